@@ -1,0 +1,5 @@
+import { serviceSchema } from './schemas';
+
+export type CatalogueResponseCode = never;
+
+export const catalogueSyncedTables = { services: serviceSchema };

@@ -1,0 +1,38 @@
+import { convertLookalikesToCyrillic } from './lookalikeLetters';
+
+const FIELD_SEPARATOR = '\n';
+const IGNORED_CHARACTERS = /[^0-9A-ZÀ-ÖØ-ɏЀ-ӿ\n]/g;
+
+function normalizeSearchText(text: string): string {
+  return convertLookalikesToCyrillic(
+    text.toUpperCase().replaceAll('Ё', 'Е').replace(IGNORED_CHARACTERS, ''),
+  );
+}
+
+/** Joins a record's searchable fields into the text that a query matcher tests. */
+export function buildSearchKey(fields: readonly (string | null | undefined)[]): string {
+  return normalizeSearchText(fields.join(FIELD_SEPARATOR));
+}
+
+/**
+ * Returns a predicate that is true when a search key contains every word of `query`.
+ * It ignores case, ё/е, punctuation and the alphabet of lookalike letters.
+ */
+export function createQueryMatcher(query: string): (searchKey: string) => boolean {
+  const words = query.split(/\s+/).map(normalizeSearchText).filter(Boolean);
+  const joinedWords = words.join('');
+
+  // Phones are stored with the country code 7 but often typed with the trunk prefix 8.
+  if (/^8\d{3,}$/.test(joinedWords)) {
+    const internationalDigits = `7${joinedWords.slice(1)}`;
+    return (searchKey) =>
+      searchKey.includes(joinedWords) || searchKey.includes(internationalDigits);
+  }
+
+  // Groups of digits are one number, not separate words.
+  if (words.length <= 1 || /^\d+$/.test(joinedWords)) {
+    return (searchKey) => searchKey.includes(joinedWords);
+  }
+
+  return (searchKey) => words.every((word) => searchKey.includes(word));
+}

@@ -1,0 +1,5 @@
+import { employeeSchema } from './schemas';
+
+export type EmployeeResponseCode = 'login_in_use';
+
+export const employeeSyncedTables = { employees: employeeSchema };

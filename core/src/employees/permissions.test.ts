@@ -1,0 +1,30 @@
+import { describe, expect, it } from 'vitest';
+import { resolvePermissions } from './permissions';
+
+describe('resolvePermissions', () => {
+  it('gives a mechanic the till and revenue in mechanic mode', () => {
+    const permissions = resolvePermissions({ role: 'mechanic', permissions: {} }, 'mechanic');
+
+    expect([...permissions]).toEqual(['orders.edit', 'till.operate', 'revenue.view']);
+  });
+
+  it('removes the till and revenue from a mechanic in cashier mode', () => {
+    const employee = { role: 'mechanic', permissions: { 'till.operate': true } };
+
+    expect([...resolvePermissions(employee, 'cashier')]).toEqual(['orders.edit']);
+  });
+
+  it('applies overrides to the role defaults', () => {
+    const overrides = { 'payments.refund': false, 'finance.view': true };
+
+    const permissions = resolvePermissions({ role: 'cashier', permissions: overrides }, 'cashier');
+
+    expect([...permissions]).toEqual(['till.operate', 'revenue.view', 'finance.view']);
+  });
+
+  it('ignores overrides for a director', () => {
+    const employee = { role: 'director', permissions: { 'team.manage': false } };
+
+    expect(resolvePermissions(employee, 'cashier')).toContain('team.manage');
+  });
+});

@@ -1,0 +1,88 @@
+export const ROLES = ['director', 'admin', 'mechanic', 'cashier'] as const;
+export type Role = (typeof ROLES)[number];
+
+export const ROLE_LABELS: Record<Role, string> = {
+  director: 'Директор',
+  admin: 'Администратор',
+  mechanic: 'Механик',
+  cashier: 'Кассир',
+};
+
+export const TILL_MODES = ['mechanic', 'cashier'] as const;
+export type TillMode = (typeof TILL_MODES)[number];
+
+export const PERMISSIONS = [
+  'orders.edit',
+  'orders.manage',
+  'clients.edit',
+  'schedule.edit',
+  'stock.edit',
+  'suppliers.manage',
+  'cost.view',
+  'marketing.manage',
+  'till.operate',
+  'revenue.view',
+  'payments.refund',
+  'finance.view',
+  'payroll.manage',
+  'knowledge.edit',
+  'settings.manage',
+  'team.manage',
+] as const;
+export type Permission = (typeof PERMISSIONS)[number];
+export type PermissionOverrides = Partial<Record<Permission, boolean>>;
+
+/** One permission, any of several, or `authenticated` for every signed-in employee. */
+export type PermissionRequirement = Permission | readonly Permission[] | 'authenticated';
+
+const ROLE_PERMISSIONS: Record<Role, readonly Permission[]> = {
+  director: PERMISSIONS,
+  admin: [
+    'orders.edit',
+    'orders.manage',
+    'clients.edit',
+    'schedule.edit',
+    'stock.edit',
+    'suppliers.manage',
+    'cost.view',
+    'marketing.manage',
+    'till.operate',
+    'revenue.view',
+  ],
+  mechanic: ['orders.edit', 'till.operate', 'revenue.view'],
+  cashier: ['till.operate', 'revenue.view', 'payments.refund'],
+};
+
+/** Applies the employee's overrides and the till mode to the role's defaults. */
+export function resolvePermissions(
+  { role, permissions: overrides }: { role: Role; permissions: PermissionOverrides },
+  tillMode: TillMode,
+): ReadonlySet<Permission> {
+  if (role === 'director') {
+    return new Set(PERMISSIONS);
+  }
+
+  const permissions = new Set(
+    PERMISSIONS.filter((name) => overrides[name] ?? ROLE_PERMISSIONS[role].includes(name)),
+  );
+
+  if (tillMode === 'cashier' && role !== 'cashier') {
+    permissions.delete('till.operate');
+  }
+
+  // By default a mechanic sees revenue only while they may operate the till.
+  if (role === 'mechanic' && !permissions.has('till.operate') && !overrides['revenue.view']) {
+    permissions.delete('revenue.view');
+  }
+
+  return permissions;
+}
+
+export function hasPermission(
+  permissions: ReadonlySet<Permission>,
+  requirement: PermissionRequirement,
+): boolean {
+  if (requirement === 'authenticated') return true;
+  if (typeof requirement === 'string') return permissions.has(requirement);
+  return requirement.some((permission) => permissions.has(permission));
+}

@@ -1,0 +1,3 @@
+export type FiscalResponseCode = never;
+
+export const fiscalSyncedTables = {};

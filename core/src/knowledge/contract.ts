@@ -1,0 +1,3 @@
+export type KnowledgeResponseCode = never;
+
+export const knowledgeSyncedTables = {};

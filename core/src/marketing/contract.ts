@@ -1,0 +1,3 @@
+export type MarketingResponseCode = never;
+
+export const marketingSyncedTables = {};

@@ -1,0 +1,3 @@
+export type MessageResponseCode = never;
+
+export const messageSyncedTables = {};

@@ -1,0 +1,3 @@
+import { notificationSchema } from './schemas';
+
+export const notificationSyncedTables = { notifications: notificationSchema };

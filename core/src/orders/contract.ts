@@ -1,0 +1,5 @@
+import { workOrderSchema } from './schemas';
+
+export type OrderResponseCode = never;
+
+export const orderSyncedTables = { work_orders: workOrderSchema };

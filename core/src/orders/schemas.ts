@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import { UNITS } from '../common/quantity';
+import { fiscalDocumentSummarySchema } from '../fiscal/schemas';
+import { instalmentPlanSchema, paymentSchema } from '../payments/schemas';
+
+export const ORDER_STATUSES = ['draft', 'open', 'ready', 'closed', 'cancelled'] as const;
+export type OrderStatus = (typeof ORDER_STATUSES)[number];
+
+export const LINE_KINDS = ['service', 'goods'] as const;
+export type LineKind = (typeof LINE_KINDS)[number];
+
+export const orderLineSchema = z
+  .object({
+    id: z.string(),
+    order_id: z.string(),
+    kind: z.enum(LINE_KINDS),
+    item_id: z.string().nullable(),
+    service_id: z.string().nullable(),
+    name: z.string(),
+    unit: z.enum(UNITS),
+    sku: z.string(),
+    manufacturer: z.string(),
+    qty: z.number(),
+    price: z.number(),
+    discount_pct: z.number(),
+    total: z.number(),
+    /** Unit cost. Omitted without `cost.view`. */
+    cost: z.number().optional(),
+    mechanic_id: z.string().nullable(),
+    is_client_part: z.boolean(),
+    returned_qty: z.number(),
+  })
+  .meta({ id: 'OrderLine' });
+export type OrderLine = z.output<typeof orderLineSchema>;
+
+export const workOrderSchema = z
+  .object({
+    id: z.string(),
+    /** Null only in the app, until the server has received the order. */
+    number: z.number().nullable(),
+    client_id: z.string(),
+    vehicle_id: z.string(),
+    column_id: z.string().nullable(),
+    status: z.enum(ORDER_STATUSES),
+    total: z.number(),
+    paid: z.number(),
+    points_spent: z.number(),
+    points_earned: z.number(),
+    /** The settlement receipt value of the lines returned after handover. */
+    returned_amount: z.number(),
+    amount_due: z.number(),
+    notes: z.string(),
+    complaint: z.string(),
+    visible_damage: z.string(),
+    mileage: z.number().nullable(),
+    promised_at: z.string().nullable(),
+    photos: z.array(z.string()),
+    cancellation_reason: z.string().nullable(),
+    created_by: z.string(),
+    created_at: z.string(),
+    closed_at: z.string().nullable(),
+    revision: z.number(),
+    lines: z.array(orderLineSchema),
+    payments: z.array(paymentSchema),
+    instalment_plan: instalmentPlanSchema.nullable(),
+    receipts: z.array(fiscalDocumentSummarySchema),
+  })
+  .meta({ id: 'WorkOrder' });
+export type WorkOrder = z.output<typeof workOrderSchema>;

@@ -1,0 +1,31 @@
+import Big from 'big.js';
+import { sumBy } from 'es-toolkit';
+import { KOPECKS_PER_ROUBLE, roundToKopecks } from '../common/money';
+
+export interface PricedLine {
+  qty: number;
+  price: number;
+  discount_pct: number;
+}
+
+export interface OrderBalance {
+  total: number;
+  paid: number;
+  points_spent: number;
+  returned_amount: number;
+}
+
+/** Returns qty × price less the discount, rounded half up to a kopeck. */
+export function calculateLineTotal({ qty, price, discount_pct }: PricedLine): number {
+  const chargedPercent = new Big(100).minus(discount_pct);
+  return roundToKopecks(new Big(price).times(qty).times(chargedPercent).times('0.01'));
+}
+
+export function calculateOrderTotal(lines: readonly PricedLine[]): number {
+  return sumBy(lines, calculateLineTotal);
+}
+
+/** Negative when an edit lowered the total below what was paid. One point is one rouble. */
+export function calculateAmountDue(order: OrderBalance): number {
+  return order.total - order.points_spent * KOPECKS_PER_ROUBLE - order.returned_amount - order.paid;
+}

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+export const TENDER_METHODS = ['cash', 'card', 'fps'] as const;
+export type TenderMethod = (typeof TENDER_METHODS)[number];
+
+/** `instalment` records credit at handover. It is not money. */
+export const PAYMENT_METHODS = [...TENDER_METHODS, 'instalment'] as const;
+export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
+
+export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
+  cash: 'Наличные',
+  card: 'Карта',
+  fps: 'СБП',
+  instalment: 'Рассрочка',
+};
+
+/** A refund is negative. A correction is one of the two entries that replace a wrong method. */
+export const PAYMENT_KINDS = ['payment', 'refund', 'correction'] as const;
+
+export const RECEIPT_STATUSES = ['pending', 'fiscalised', 'failed'] as const;
+export type ReceiptStatus = (typeof RECEIPT_STATUSES)[number];
+
+export const paymentSchema = z
+  .object({
+    id: z.string(),
+    order_id: z.string(),
+    shift_id: z.string(),
+    kind: z.enum(PAYMENT_KINDS),
+    method: z.enum(PAYMENT_METHODS),
+    amount: z.number(),
+    fiscal_document_id: z.string(),
+    receipt_status: z.enum(RECEIPT_STATUSES),
+    receipt_ref: z.string().nullable(),
+    created_by: z.string(),
+    created_at: z.string(),
+  })
+  .meta({ id: 'Payment' });
+export type Payment = z.output<typeof paymentSchema>;
+
+export const PLAN_STATUSES = ['active', 'overdue', 'closed'] as const;
+
+export const instalmentSchema = z.object({ due_date: z.string(), amount: z.number() });
+export type Instalment = z.output<typeof instalmentSchema>;
+
+export const instalmentPlanSchema = z
+  .object({
+    id: z.string(),
+    order_id: z.string(),
+    total: z.number(),
+    paid: z.number(),
+    next_due: z.string().nullable(),
+    status: z.enum(PLAN_STATUSES),
+    instalments: z.array(instalmentSchema),
+  })
+  .meta({ id: 'InstalmentPlan' });
+export type InstalmentPlan = z.output<typeof instalmentPlanSchema>;

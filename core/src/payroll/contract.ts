@@ -1,0 +1,3 @@
+export type PayrollResponseCode = never;
+
+export const payrollSyncedTables = {};

@@ -1,0 +1,3 @@
+export type RecommendationResponseCode = never;
+
+export const recommendationSyncedTables = {};

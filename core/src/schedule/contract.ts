@@ -1,0 +1,3 @@
+export type ScheduleResponseCode = never;
+
+export const scheduleSyncedTables = {};

@@ -1,0 +1,3 @@
+export type SupplierResponseCode = never;
+
+export const supplierSyncedTables = {};

@@ -1,0 +1,41 @@
+import { mapValues } from 'es-toolkit';
+import { z } from 'zod';
+import { revenueByDateSchema, type RevenueByDate } from '../dashboard/schemas';
+import { syncedTableSchemas, type SyncedRow, type SyncedTableName } from './syncedTables';
+
+/** Finished records stay in the phone's cache for this many days. */
+export const CACHE_RETENTION_DAYS = 30;
+
+export const MAX_LONG_POLL_SECONDS = 10;
+
+export const syncQuerySchema = z.object({
+  since: z.string().max(1000).optional(),
+  timeout_seconds: z.coerce.number().min(0).max(MAX_LONG_POLL_SECONDS).default(0),
+});
+export type SyncQuery = z.output<typeof syncQuerySchema>;
+
+export type SyncChanges = { [Name in SyncedTableName]?: SyncedRow<Name>[] };
+
+export interface SyncPage {
+  changes: SyncChanges;
+  /** Ids of rows that were deleted or that the employee may not see. */
+  deletions: Partial<Record<SyncedTableName, string[]>>;
+  /** Present with `revenue.view` when it may have changed. */
+  revenue_by_date?: RevenueByDate;
+  revision: number;
+  cursor: string;
+  has_more: boolean;
+  reset_required: boolean;
+  server_time: string;
+}
+
+export const syncPageSchema = z.object({
+  changes: z.object(mapValues(syncedTableSchemas, (rowSchema) => z.array(rowSchema).optional())),
+  deletions: z.record(z.string(), z.array(z.string())),
+  revenue_by_date: revenueByDateSchema.optional(),
+  revision: z.number(),
+  cursor: z.string(),
+  has_more: z.boolean(),
+  reset_required: z.boolean(),
+  server_time: z.string(),
+});

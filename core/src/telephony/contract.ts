@@ -1,0 +1,3 @@
+export type TelephonyResponseCode = never;
+
+export const telephonySyncedTables = {};

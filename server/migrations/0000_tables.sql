@@ -1,0 +1,415 @@
+CREATE TABLE "audit_entries" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"employee_id" uuid,
+	"action" text NOT NULL,
+	"entity_id" uuid NOT NULL,
+	"order_id" uuid,
+	"details" jsonb NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "audit_entries_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "device_sessions" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"device_name" text NOT NULL,
+	"app_version" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"refreshed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "device_sessions_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "session_tokens" (
+	"refresh_token_hash" text PRIMARY KEY NOT NULL,
+	"access_token_hash" text NOT NULL,
+	"predecessor_hash" text,
+	"org_id" uuid NOT NULL,
+	"session_id" uuid NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "session_tokens_access_token_hash_unique" UNIQUE("access_token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "verification_codes" (
+	"login" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "board_columns" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"title" text NOT NULL,
+	"position" integer NOT NULL,
+	"system_status" text NOT NULL,
+	CONSTRAINT "board_columns_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "services" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"name" text NOT NULL,
+	"unit" text DEFAULT 'piece' NOT NULL,
+	"price" bigint NOT NULL,
+	"labour_hours" numeric(14, 3) DEFAULT 0 NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "services_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "clients" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"field_edits" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	"messenger" text NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"loyalty_points" integer DEFAULT 0 NOT NULL,
+	"last_visit_at" date,
+	"marketing_consent_at" timestamp (3) with time zone,
+	"archived" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "clients_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "vehicles" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"field_edits" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"client_id" uuid NOT NULL,
+	"plate" text NOT NULL,
+	"plate_format" text NOT NULL,
+	"make" text DEFAULT '' NOT NULL,
+	"model" text DEFAULT '' NOT NULL,
+	"year" integer,
+	"vin" text DEFAULT '' NOT NULL,
+	"mileage" integer,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "vehicles_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "employees" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"auth_user_id" text DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	"email" text,
+	"role" text NOT NULL,
+	"permissions" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"active" boolean DEFAULT true NOT NULL,
+	"service_rate_pct" numeric(5, 2) DEFAULT 0 NOT NULL,
+	"monthly_base_pay" bigint DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "employees_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "fiscal_documents" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "fiscal_documents_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"kind" text NOT NULL,
+	"status" text NOT NULL,
+	"order_id" uuid,
+	"shift_id" uuid NOT NULL,
+	"amount" bigint NOT NULL,
+	"content" jsonb,
+	"receipt_ref" text,
+	"failure_reason" text,
+	"next_attempt_at" timestamp (3) with time zone,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "fiscal_documents_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"screen_path" text NOT NULL,
+	"is_read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "notifications_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "order_lines" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "order_lines_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"field_edits" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"order_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"item_id" uuid,
+	"service_id" uuid,
+	"name" text NOT NULL,
+	"unit" text NOT NULL,
+	"sku" text DEFAULT '' NOT NULL,
+	"manufacturer" text DEFAULT '' NOT NULL,
+	"qty" numeric(14, 3) NOT NULL,
+	"price" bigint NOT NULL,
+	"discount_pct" numeric(5, 2) NOT NULL,
+	"total" bigint NOT NULL,
+	"cost" bigint NOT NULL,
+	"mechanic_id" uuid,
+	"is_client_part" boolean DEFAULT false NOT NULL,
+	"returned_qty" numeric(14, 3) DEFAULT 0 NOT NULL,
+	CONSTRAINT "order_lines_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "work_orders" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"field_edits" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"number" integer NOT NULL,
+	"client_id" uuid NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"column_id" uuid,
+	"status" text NOT NULL,
+	"total" bigint NOT NULL,
+	"paid" bigint DEFAULT 0 NOT NULL,
+	"points_spent" integer DEFAULT 0 NOT NULL,
+	"points_earned" integer DEFAULT 0 NOT NULL,
+	"returned_amount" bigint DEFAULT 0 NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"complaint" text DEFAULT '' NOT NULL,
+	"visible_damage" text DEFAULT '' NOT NULL,
+	"mileage" integer,
+	"promised_at" timestamp (3) with time zone,
+	"photos" text[] DEFAULT '{}' NOT NULL,
+	"cancellation_reason" text,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "work_orders_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "work_orders_org_id_number_unique" UNIQUE("org_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "integrations" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"kind" text NOT NULL,
+	"encrypted_settings" text NOT NULL,
+	"status" text NOT NULL,
+	"failure_reason" text,
+	"status_changed_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "integrations_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "integrations_org_id_kind_unique" UNIQUE("org_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "organisations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"current_revision" bigint DEFAULT 0 NOT NULL,
+	"sync_epoch" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"suspended" boolean DEFAULT false NOT NULL,
+	"name" text NOT NULL,
+	"legal_name" text DEFAULT '' NOT NULL,
+	"tax_id" text DEFAULT '' NOT NULL,
+	"registration_number" text DEFAULT '' NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"phone" text,
+	"time_zone" text NOT NULL,
+	"till_mode" text DEFAULT 'mechanic' NOT NULL,
+	"tax_system" text DEFAULT 'usn_income' NOT NULL,
+	"vat_rate" text DEFAULT 'none' NOT NULL,
+	"loyalty_earn_pct" numeric(5, 2) DEFAULT 0 NOT NULL,
+	"loyalty_max_pay_pct" numeric(5, 2) DEFAULT 30 NOT NULL,
+	"winback_days" integer DEFAULT 180 NOT NULL,
+	"warranty_text" text DEFAULT '' NOT NULL,
+	"sbp_link" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "instalment_plans" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "instalment_plans_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"order_id" uuid NOT NULL,
+	"total" bigint NOT NULL,
+	"paid" bigint NOT NULL,
+	"next_due" date,
+	"status" text NOT NULL,
+	"instalments" jsonb NOT NULL,
+	CONSTRAINT "instalment_plans_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "payments_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"order_id" uuid NOT NULL,
+	"shift_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"method" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"fiscal_document_id" uuid NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"date" date NOT NULL,
+	CONSTRAINT "payments_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "cash_collections" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "cash_collections_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"shift_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"ref_id" uuid,
+	"comment" text DEFAULT '' NOT NULL,
+	"created_by" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "cash_collections_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "cash_shifts" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"number" integer NOT NULL,
+	"opened_by" uuid NOT NULL,
+	"float" bigint NOT NULL,
+	"status" text NOT NULL,
+	"opened_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	"counted_cash" bigint,
+	"cash_difference" bigint,
+	"z_ref" text,
+	CONSTRAINT "cash_shifts_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "cash_shifts_org_id_number_unique" UNIQUE("org_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "categories" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"name" text NOT NULL,
+	CONSTRAINT "categories_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "items" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"field_edits" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"category_id" uuid,
+	"name" text NOT NULL,
+	"sku" text DEFAULT '' NOT NULL,
+	"barcode" text DEFAULT '' NOT NULL,
+	"manufacturer" text DEFAULT '' NOT NULL,
+	"storage_location" text DEFAULT '' NOT NULL,
+	"unit" text DEFAULT 'piece' NOT NULL,
+	"qty" numeric(14, 3) DEFAULT 0 NOT NULL,
+	"min_qty" numeric(14, 3) DEFAULT 0 NOT NULL,
+	"price" bigint NOT NULL,
+	"cost" bigint DEFAULT 0 NOT NULL,
+	"promo_pct" numeric(5, 2),
+	"photos" text[] DEFAULT '{}' NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "items_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "stock_movements" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "stock_movements_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"item_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"source" text NOT NULL,
+	"ref_id" uuid,
+	"qty" numeric(14, 3) NOT NULL,
+	"cost" bigint NOT NULL,
+	"cost_variance" bigint NOT NULL,
+	"comment" text DEFAULT '' NOT NULL,
+	"created_by" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "stock_movements_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "row_changes" (
+	"org_id" uuid NOT NULL,
+	"table_name" text NOT NULL,
+	"row_id" uuid NOT NULL,
+	"change_revision" bigint NOT NULL,
+	CONSTRAINT "row_changes_org_id_row_id_table_name_pk" PRIMARY KEY("org_id","row_id","table_name")
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_records" (
+	"org_id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"resource_id" text NOT NULL,
+	"write_revision" bigint NOT NULL,
+	"warnings" jsonb NOT NULL,
+	"conflicts" jsonb NOT NULL,
+	CONSTRAINT "idempotency_records_org_id_employee_id_key_pk" PRIMARY KEY("org_id","employee_id","key")
+);
+--> statement-breakpoint
+ALTER TABLE "device_sessions" ADD CONSTRAINT "device_sessions_org_id_employee_id_employees_org_id_id_fk" FOREIGN KEY ("org_id","employee_id") REFERENCES "public"."employees"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_org_id_session_id_device_sessions_org_id_id_fk" FOREIGN KEY ("org_id","session_id") REFERENCES "public"."device_sessions"("org_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_org_id_client_id_clients_org_id_id_fk" FOREIGN KEY ("org_id","client_id") REFERENCES "public"."clients"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "employees" ADD CONSTRAINT "employees_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fiscal_documents" ADD CONSTRAINT "fiscal_documents_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fiscal_documents" ADD CONSTRAINT "fiscal_documents_org_id_shift_id_cash_shifts_org_id_id_fk" FOREIGN KEY ("org_id","shift_id") REFERENCES "public"."cash_shifts"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_org_id_employee_id_employees_org_id_id_fk" FOREIGN KEY ("org_id","employee_id") REFERENCES "public"."employees"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_org_id_item_id_items_org_id_id_fk" FOREIGN KEY ("org_id","item_id") REFERENCES "public"."items"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_org_id_service_id_services_org_id_id_fk" FOREIGN KEY ("org_id","service_id") REFERENCES "public"."services"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_org_id_mechanic_id_employees_org_id_id_fk" FOREIGN KEY ("org_id","mechanic_id") REFERENCES "public"."employees"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_org_id_client_id_clients_org_id_id_fk" FOREIGN KEY ("org_id","client_id") REFERENCES "public"."clients"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_org_id_vehicle_id_vehicles_org_id_id_fk" FOREIGN KEY ("org_id","vehicle_id") REFERENCES "public"."vehicles"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_org_id_column_id_board_columns_org_id_id_fk" FOREIGN KEY ("org_id","column_id") REFERENCES "public"."board_columns"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "instalment_plans" ADD CONSTRAINT "instalment_plans_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_org_id_shift_id_cash_shifts_org_id_id_fk" FOREIGN KEY ("org_id","shift_id") REFERENCES "public"."cash_shifts"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_org_id_fiscal_document_id_fiscal_documents_org_id_id_fk" FOREIGN KEY ("org_id","fiscal_document_id") REFERENCES "public"."fiscal_documents"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "cash_collections" ADD CONSTRAINT "cash_collections_org_id_shift_id_cash_shifts_org_id_id_fk" FOREIGN KEY ("org_id","shift_id") REFERENCES "public"."cash_shifts"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_org_id_category_id_categories_org_id_id_fk" FOREIGN KEY ("org_id","category_id") REFERENCES "public"."categories"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_org_id_item_id_items_org_id_id_fk" FOREIGN KEY ("org_id","item_id") REFERENCES "public"."items"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "audit_entries_org_id_at_sequence_index" ON "audit_entries" USING btree ("org_id","at","sequence");--> statement-breakpoint
+CREATE INDEX "audit_entries_org_id_order_id_index" ON "audit_entries" USING btree ("org_id","order_id") WHERE order_id is not null;--> statement-breakpoint
+CREATE INDEX "device_sessions_org_id_employee_id_index" ON "device_sessions" USING btree ("org_id","employee_id");--> statement-breakpoint
+CREATE INDEX "session_tokens_org_id_session_id_index" ON "session_tokens" USING btree ("org_id","session_id");--> statement-breakpoint
+CREATE INDEX "clients_org_id_phone_index" ON "clients" USING btree ("org_id","phone");--> statement-breakpoint
+CREATE INDEX "vehicles_org_id_client_id_index" ON "vehicles" USING btree ("org_id","client_id");--> statement-breakpoint
+CREATE INDEX "vehicles_org_id_plate_index" ON "vehicles" USING btree ("org_id","plate");--> statement-breakpoint
+CREATE UNIQUE INDEX "employees_phone_index" ON "employees" USING btree ("phone") WHERE active;--> statement-breakpoint
+CREATE UNIQUE INDEX "employees_email_index" ON "employees" USING btree ("email") WHERE active;--> statement-breakpoint
+CREATE INDEX "fiscal_documents_org_id_order_id_index" ON "fiscal_documents" USING btree ("org_id","order_id");--> statement-breakpoint
+CREATE INDEX "fiscal_documents_org_id_shift_id_index" ON "fiscal_documents" USING btree ("org_id","shift_id");--> statement-breakpoint
+CREATE INDEX "notifications_org_id_employee_id_created_at_index" ON "notifications" USING btree ("org_id","employee_id","created_at");--> statement-breakpoint
+CREATE INDEX "order_lines_org_id_order_id_index" ON "order_lines" USING btree ("org_id","order_id");--> statement-breakpoint
+CREATE INDEX "work_orders_org_id_status_closed_at_index" ON "work_orders" USING btree ("org_id","status","closed_at");--> statement-breakpoint
+CREATE INDEX "work_orders_org_id_client_id_index" ON "work_orders" USING btree ("org_id","client_id");--> statement-breakpoint
+CREATE INDEX "work_orders_org_id_vehicle_id_index" ON "work_orders" USING btree ("org_id","vehicle_id");--> statement-breakpoint
+CREATE INDEX "instalment_plans_org_id_order_id_index" ON "instalment_plans" USING btree ("org_id","order_id");--> statement-breakpoint
+CREATE INDEX "payments_org_id_order_id_index" ON "payments" USING btree ("org_id","order_id");--> statement-breakpoint
+CREATE INDEX "payments_org_id_shift_id_index" ON "payments" USING btree ("org_id","shift_id");--> statement-breakpoint
+CREATE INDEX "payments_org_id_date_method_amount_index" ON "payments" USING btree ("org_id","date","method","amount");--> statement-breakpoint
+CREATE INDEX "cash_collections_org_id_shift_id_index" ON "cash_collections" USING btree ("org_id","shift_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "cash_shifts_open_index" ON "cash_shifts" USING btree ("org_id") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "stock_movements_org_id_item_id_at_sequence_index" ON "stock_movements" USING btree ("org_id","item_id","at","sequence");--> statement-breakpoint
+CREATE INDEX "row_changes_cursor_index" ON "row_changes" USING btree ("org_id","change_revision","row_id","table_name");

@@ -1,0 +1,17 @@
+import { readFile, rm } from 'node:fs/promises';
+import { build } from 'esbuild';
+
+const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
+
+await rm('dist', { recursive: true, force: true });
+await build({
+  entryPoints: { main: 'src/main.ts', cli: 'src/cli/main.ts' },
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  // @domkrat/core is TypeScript source, so it is the one dependency that is bundled.
+  external: Object.keys(dependencies).filter((name) => name !== '@domkrat/core'),
+});

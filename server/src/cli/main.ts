@@ -1,0 +1,31 @@
+import { program } from 'commander';
+import { readConfiguration } from '../configuration';
+import { createServices } from '../createServices';
+import { migrateDatabase } from '../database/migrateDatabase';
+import { exitWithError } from '../logger';
+import { cliCommands } from '../modules';
+import { createProductionDependencies } from '../productionDependencies';
+import type { CliCommand } from './cliCommand';
+
+async function runCommand(cliCommand: CliCommand, options: unknown): Promise<void> {
+  const services = createServices(createProductionDependencies(readConfiguration(process.env)));
+
+  try {
+    await migrateDatabase(services.pool, services.logger);
+    console.log(JSON.stringify(await cliCommand.run(services, options), null, 2));
+  } finally {
+    await services.pool.end();
+  }
+}
+
+program.name('domkrat').description('Commands of the platform manager');
+
+for (const cliCommand of cliCommands) {
+  const command = program.command(cliCommand.name).description(cliCommand.description);
+  for (const [flag, description] of Object.entries(cliCommand.flags)) {
+    command.option(flag, description);
+  }
+  command.action((options: unknown) => runCommand(cliCommand, options));
+}
+
+program.parseAsync().catch(exitWithError);

@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+
+const configurationSchema = z
+  .object({
+    DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+    PUBLIC_URL: httpUrlSchema.transform((url) => url.replace(/\/+$/, '')),
+    SECRET_KEY: z.string().regex(/^[0-9a-f]{64}$/i, 'expected 64 hex digits: openssl rand -hex 32'),
+    MEDIA_DIRECTORY: z.string().min(1),
+    SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+    MAIL_FROM: z.email(),
+    HOST: z.string().default('127.0.0.1'),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+    PUSH_WEBHOOK_URL: httpUrlSchema.optional(),
+    PUSH_WEBHOOK_SECRET: z.string().min(32).optional(),
+    LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
+  })
+  .refine((values) => !values.PUSH_WEBHOOK_URL || values.PUSH_WEBHOOK_SECRET, {
+    path: ['PUSH_WEBHOOK_SECRET'],
+    error: 'required when PUSH_WEBHOOK_URL is set',
+  });
+
+export type Configuration = z.output<typeof configurationSchema>;
+
+/** Throws an error that names each missing or invalid environment variable. */
+export function readConfiguration(environment: NodeJS.ProcessEnv): Configuration {
+  const result = configurationSchema.safeParse(environment, {
+    error: (issue) => (issue.input === undefined ? 'not set' : undefined),
+  });
+
+  if (!result.success) {
+    const problems = result.error.issues.map((issue) => `${issue.path.join()}: ${issue.message}`);
+    throw new Error(`Invalid configuration\n${problems.join('\n')}`);
+  }
+
+  return result.data;
+}

@@ -1,0 +1,13 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { createRevisionListener } from './database/revisionListener';
+import type { ServerDependencies, Services } from './services';
+
+export function createServices(dependencies: ServerDependencies): Services {
+  const { pool, logger } = dependencies;
+
+  return {
+    ...dependencies,
+    database: drizzle(pool),
+    revisionListener: createRevisionListener(pool, logger),
+  };
+}

@@ -1,0 +1,32 @@
+import { createCipheriv, createDecipheriv, createHash, randomBytes } from 'node:crypto';
+
+const ALGORITHM = 'aes-256-gcm';
+const IV_LENGTH = 12;
+const TAG_LENGTH = 16;
+
+/** Returns 256 random bits as base64url. */
+export function generateToken(): string {
+  return randomBytes(32).toString('base64url');
+}
+
+export function hashText(text: string): string {
+  return createHash('sha256').update(text).digest('base64url');
+}
+
+/** Returns the IV, authentication tag and ciphertext as one base64 string. */
+export function encryptText(text: string, key: Buffer): string {
+  const iv = randomBytes(IV_LENGTH);
+  const cipher = createCipheriv(ALGORITHM, key, iv);
+  const ciphertext = Buffer.concat([cipher.update(text), cipher.final()]);
+
+  return Buffer.concat([iv, cipher.getAuthTag(), ciphertext]).toString('base64');
+}
+
+export function decryptText(encryptedText: string, key: Buffer): string {
+  const bytes = Buffer.from(encryptedText, 'base64');
+  const decipher = createDecipheriv(ALGORITHM, key, bytes.subarray(0, IV_LENGTH));
+  decipher.setAuthTag(bytes.subarray(IV_LENGTH, IV_LENGTH + TAG_LENGTH));
+  const ciphertext = bytes.subarray(IV_LENGTH + TAG_LENGTH);
+
+  return Buffer.concat([decipher.update(ciphertext), decipher.final()]).toString();
+}

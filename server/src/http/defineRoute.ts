@@ -1,0 +1,148 @@
+// Responses are parsed with their schema, which removes every column that it does not declare.
+import type { ListResponse } from '@domkrat/core/api/envelope';
+import type { PermissionRequirement } from '@domkrat/core/employees/permissions';
+import type { Request, Response } from 'express';
+import type { z } from 'zod';
+import { assertPermission, type EmployeeContext, type WriteContext } from '../context';
+import { authenticateRequest } from '../modules/auth/authenticateRequest';
+import type { Services } from '../services';
+import { runIdempotentWrite } from '../writes/runEmployeeWrite';
+import {
+  parseRequestInput,
+  readIdempotentRequest,
+  type InputDeclaration,
+  type RequestInput,
+} from './requestInput';
+import type { Route } from './route';
+
+interface HttpExchange {
+  request: Request;
+  response: Response;
+}
+
+interface ProtectedDeclaration<Path extends string, Query, Body> extends InputDeclaration<
+  Path,
+  Query,
+  Body
+> {
+  summary: string;
+  permission: PermissionRequirement;
+}
+
+type CustomDeclaration = Pick<
+  Route,
+  'method' | 'summary' | 'response' | 'envelope' | 'bodyParsers'
+>;
+
+/** A route without authentication that writes its own response. */
+export function definePublicRoute<Path extends string, Query = undefined, Body = undefined>(
+  declaration: CustomDeclaration &
+    InputDeclaration<Path, Query, Body> & {
+      respond(
+        services: Services,
+        input: RequestInput<Path, Query, Body> & HttpExchange,
+      ): Promise<void>;
+    },
+): Route {
+  return {
+    ...declaration,
+    permission: 'public',
+    async handle(services, request, response) {
+      const input = parseRequestInput(declaration, request);
+      await declaration.respond(services, { ...input, request, response });
+    },
+  };
+}
+
+/** An authenticated route that writes its own response, such as an upload or a download. */
+export function defineProtectedRoute<Path extends string, Query = undefined, Body = undefined>(
+  declaration: CustomDeclaration &
+    ProtectedDeclaration<Path, Query, Body> & {
+      respond(
+        context: EmployeeContext,
+        input: RequestInput<Path, Query, Body> & HttpExchange,
+      ): Promise<void>;
+    },
+): Route {
+  return {
+    ...declaration,
+    async handle(services, request, response) {
+      const context = await authenticateRequest(services, request);
+      assertPermission(context, declaration.permission);
+
+      const input = parseRequestInput(declaration, request);
+      await declaration.respond(context, { ...input, request, response });
+    },
+  };
+}
+
+export function defineReadRoute<Path extends string, Data, Query = undefined>(
+  declaration: ProtectedDeclaration<Path, Query, undefined> & {
+    response: z.ZodType<Data>;
+    read(
+      context: EmployeeContext,
+      input: RequestInput<Path, Query, undefined>,
+    ): Promise<NoInfer<Data>>;
+  },
+): Route {
+  return defineProtectedRoute({
+    ...declaration,
+    method: 'get',
+    envelope: 'data',
+    async respond(context, input) {
+      const data = await declaration.read(context, input);
+      input.response.json({ data: declaration.response.parse(data) });
+    },
+  });
+}
+
+export function defineListRoute<Path extends string, Row, Query = undefined>(
+  declaration: ProtectedDeclaration<Path, Query, undefined> & {
+    response: z.ZodType<Row>;
+    list(
+      context: EmployeeContext,
+      input: RequestInput<Path, Query, undefined>,
+    ): Promise<ListResponse<NoInfer<Row>>>;
+  },
+): Route {
+  return defineProtectedRoute({
+    ...declaration,
+    method: 'get',
+    envelope: 'list',
+    async respond(context, input) {
+      const { data, next_cursor } = await declaration.list(context, input);
+      input.response.json({
+        data: data.map((row) => declaration.response.parse(row)),
+        next_cursor,
+      });
+    },
+  });
+}
+
+/**
+ * `write` runs under the organisation's lock, once per idempotency key, and returns a resource id.
+ * `read` runs after the commit, for the first response and for every replay.
+ */
+export function defineWriteRoute<Path extends string, Data, Body = undefined>(
+  declaration: ProtectedDeclaration<Path, undefined, Body> & {
+    method: Exclude<Route['method'], 'get'>;
+    response: z.ZodType<Data>;
+    write(context: WriteContext, input: RequestInput<Path, undefined, Body>): Promise<string>;
+    read(context: EmployeeContext, resourceId: string): Promise<NoInfer<Data>> | NoInfer<Data>;
+  },
+): Route {
+  return defineProtectedRoute({
+    ...declaration,
+    envelope: 'write',
+    async respond(context, input) {
+      const { resourceId, ...outcome } = await runIdempotentWrite(
+        context,
+        readIdempotentRequest(input.request),
+        (writeContext) => declaration.write(writeContext, input),
+      );
+
+      const data = await declaration.read(context, resourceId);
+      input.response.json({ data: declaration.response.parse(data), ...outcome });
+    },
+  });
+}

@@ -1,0 +1,64 @@
+import { sql } from 'drizzle-orm';
+import { z } from 'zod';
+import type { TenantContext } from '../context';
+import type { Database } from '../database/connection';
+import { loadTenantContext } from '../modules/organisations/queries';
+import type { Services } from '../services';
+
+export interface JobDefinition<Payload> {
+  name: string;
+  payloadSchema: z.ZodType<Payload>;
+}
+
+export interface JobOptions {
+  /** Jobs with one queue name run one at a time, in no guaranteed order. */
+  queueName?: string;
+  /** Replaces a queued job that has the same key. */
+  jobKey?: string;
+  /** A lower value runs first. The default is 0. */
+  priority?: number;
+  /** Measured by PostgreSQL's clock. A business deadline belongs in a column instead. */
+  delayMs?: number;
+}
+
+export interface JobHandler {
+  name: string;
+  run(services: Services, envelope: unknown): Promise<void>;
+}
+
+/** Inside a write, the job is stored only if the transaction commits. */
+export async function enqueueJob<Payload>(
+  context: { database: Database; organisation: { id: string } },
+  job: JobDefinition<Payload>,
+  payload: Payload,
+  { queueName, jobKey, priority = 0, delayMs = 0 }: JobOptions = {},
+): Promise<void> {
+  const envelope = JSON.stringify({ org_id: context.organisation.id, payload });
+
+  await context.database.execute(sql`
+    select from graphile_worker.add_job(
+      ${job.name},
+      ${envelope}::json,
+      queue_name => ${queueName ?? null},
+      job_key => ${jobKey ?? null},
+      priority => ${priority},
+      run_at => now() + ${delayMs} * interval '1 millisecond'
+    )
+  `);
+}
+
+/** A job can run twice, even concurrently, after a crash or a lost connection. */
+export function defineJobHandler<Payload>(
+  job: JobDefinition<Payload>,
+  handleJob: (context: TenantContext, payload: Payload) => Promise<void>,
+): JobHandler {
+  const envelopeSchema = z.object({ org_id: z.string(), payload: job.payloadSchema });
+
+  return {
+    name: job.name,
+    async run(services, envelope) {
+      const { org_id, payload } = envelopeSchema.parse(envelope);
+      await handleJob(await loadTenantContext(services, org_id), payload);
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import type { Details } from '@domkrat/core/api/envelope';
+import { sql } from 'drizzle-orm';
+import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { definePrimaryKey, instant, sequenceColumns, tenantColumns } from '../../database/columns';
+
+export interface AuditEvent {
+  /** `<entity>.<past participle>`, such as `order.cancelled`. */
+  action: string;
+  entity_id: string;
+  /** Shows the event in that order's history. */
+  order_id?: string;
+  details?: Details;
+}
+
+export const auditEntries = pgTable(
+  'audit_entries',
+  {
+    ...tenantColumns,
+    ...sequenceColumns,
+    employee_id: uuid(),
+    action: text().notNull(),
+    entity_id: uuid().notNull(),
+    order_id: uuid(),
+    details: jsonb().$type<Details>().notNull(),
+    at: instant().notNull(),
+  },
+  (table) => [
+    definePrimaryKey(table),
+    index().on(table.org_id, table.at, table.sequence),
+    index()
+      .on(table.org_id, table.order_id)
+      .where(sql`order_id is not null`),
+  ],
+);

@@ -1,0 +1,15 @@
+import { addMilliseconds } from '@domkrat/core/common/localTime';
+import { lt } from 'drizzle-orm';
+import type { Services } from '../../services';
+import { REFRESH_TOKEN_LIFETIME_MS } from './credentials';
+import { deviceSessions, rateLimits, verificationCodes } from './tables';
+
+export async function deleteExpiredCredentials({ database, clock }: Services): Promise<void> {
+  const now = clock.now().toISOString();
+  const minRefreshTime = addMilliseconds(now, -REFRESH_TOKEN_LIFETIME_MS);
+
+  await database.delete(verificationCodes).where(lt(verificationCodes.expires_at, now));
+  await database.delete(deviceSessions).where(lt(deviceSessions.refreshed_at, minRefreshTime));
+  // rate-limiter-flexible reads the system clock.
+  await database.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
+}

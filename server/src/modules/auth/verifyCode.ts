@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import type { SessionTokens, VerifyCodeInput } from '@domkrat/core/auth/schemas';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
+import { runTransaction } from '../../database/connection';
+import { AuthenticationError } from '../../errors';
+import type { Services } from '../../services';
+import { hashVerificationCode, issueTokenPair, MAX_CODE_ATTEMPTS } from './credentials';
+import { getEmployeeForSignIn } from './signInAccess';
+import { deviceSessions, verificationCodes } from './tables';
+
+/** Counts the attempt before comparing, so concurrent guesses cannot exceed the limit. */
+async function consumeCode(services: Services, login: string, code: string): Promise<void> {
+  const { database, clock } = services;
+
+  const [attempt] = await database
+    .update(verificationCodes)
+    .set({ attempt_count: sql`attempt_count + 1` })
+    .where(
+      and(
+        eq(verificationCodes.login, login),
+        lt(verificationCodes.attempt_count, MAX_CODE_ATTEMPTS),
+        gt(verificationCodes.expires_at, clock.now().toISOString()),
+      ),
+    )
+    .returning();
+  if (!attempt) {
+    throw new AuthenticationError('code_expired', 'The login has no valid code; request a new one');
+  }
+
+  const codeHash = hashVerificationCode(services, login, code);
+  const { rowCount } = await database
+    .delete(verificationCodes)
+    .where(and(eq(verificationCodes.login, login), eq(verificationCodes.code_hash, codeHash)));
+  if (rowCount === 0) {
+    throw new AuthenticationError('code_incorrect', 'code does not match', {
+      remaining_attempt_count: MAX_CODE_ATTEMPTS - attempt.attempt_count,
+    });
+  }
+}
+
+/** Exchanges a code for the tokens of a new device session. */
+export async function verifyCode(
+  services: Services,
+  { login, code, ...device }: VerifyCodeInput,
+): Promise<SessionTokens> {
+  const employee = await getEmployeeForSignIn(services.database, login);
+  await consumeCode(services, login, code);
+
+  return runTransaction(services.pool, 'write', async (database) => {
+    const sessionId = randomUUID();
+    const now = services.clock.now().toISOString();
+
+    await database.insert(deviceSessions).values({
+      ...device,
+      org_id: employee.org_id,
+      id: sessionId,
+      employee_id: employee.id,
+      created_at: now,
+      refreshed_at: now,
+    });
+    const tokens = await issueTokenPair(database, {
+      org_id: employee.org_id,
+      session_id: sessionId,
+      issued_at: now,
+    });
+
+    return { ...tokens, employee_id: employee.id };
+  });
+}

@@ -1,0 +1,12 @@
+import type { ServerModule } from '../serverModule';
+import { listClientsByIds, listVehiclesByIds } from './queries';
+import { clientRoutes } from './routes';
+import { clients, vehicles } from './tables';
+
+export const clientModule: ServerModule = {
+  routes: clientRoutes,
+  syncSources: [
+    { name: 'clients', keyColumns: clients, loadRows: listClientsByIds },
+    { name: 'vehicles', keyColumns: vehicles, loadRows: listVehiclesByIds },
+  ],
+};

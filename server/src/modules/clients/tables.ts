@@ -1,0 +1,57 @@
+import { PLATE_FORMATS } from '@domkrat/core/clients/plates';
+import { MESSENGERS } from '@domkrat/core/clients/schemas';
+import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  defineForeignKey,
+  definePrimaryKey,
+  instant,
+  mergeColumns,
+  syncColumns,
+  tenantColumns,
+} from '../../database/columns';
+
+export const clients = pgTable(
+  'clients',
+  {
+    ...tenantColumns,
+    ...syncColumns,
+    ...mergeColumns,
+    name: text().notNull(),
+    phone: text(),
+    messenger: text({ enum: MESSENGERS }).notNull(),
+    address: text().notNull().default(''),
+    notes: text().notNull().default(''),
+    loyalty_points: integer().notNull().default(0),
+    last_visit_at: date(),
+    marketing_consent_at: instant(),
+    archived: boolean().notNull().default(false),
+    created_at: instant().notNull(),
+  },
+  (table) => [definePrimaryKey(table), index().on(table.org_id, table.phone)],
+);
+export type ClientRow = typeof clients.$inferSelect;
+
+export const vehicles = pgTable(
+  'vehicles',
+  {
+    ...tenantColumns,
+    ...syncColumns,
+    ...mergeColumns,
+    client_id: uuid().notNull(),
+    plate: text().notNull(),
+    plate_format: text({ enum: PLATE_FORMATS }).notNull(),
+    make: text().notNull().default(''),
+    model: text().notNull().default(''),
+    year: integer(),
+    vin: text().notNull().default(''),
+    mileage: integer(),
+    archived: boolean().notNull().default(false),
+  },
+  (table) => [
+    definePrimaryKey(table),
+    defineForeignKey(table, table.client_id, clients),
+    index().on(table.org_id, table.client_id),
+    index().on(table.org_id, table.plate),
+  ],
+);
+export type VehicleRow = typeof vehicles.$inferSelect;

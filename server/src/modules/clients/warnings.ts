@@ -1,0 +1,57 @@
+import { isStandardVin } from '@domkrat/core/clients/plates';
+import { and, eq, ne, not } from 'drizzle-orm';
+import type { TenantWriteContext } from '../../context';
+import { matchTenant } from '../../database/conditions';
+import { clients, vehicles } from './tables';
+
+export async function warnAboutDuplicatePhone(
+  context: TenantWriteContext,
+  clientId: string,
+  phone: string,
+): Promise<void> {
+  const [duplicate] = await context.database
+    .select({ client_id: clients.id, name: clients.name })
+    .from(clients)
+    .where(
+      and(
+        matchTenant(context, clients),
+        eq(clients.phone, phone),
+        ne(clients.id, clientId),
+        not(clients.archived),
+      ),
+    )
+    .limit(1);
+
+  if (duplicate) {
+    context.warnings.push({ code: 'duplicate_phone', details: duplicate });
+  }
+}
+
+export async function warnAboutDuplicatePlate(
+  context: TenantWriteContext,
+  vehicleId: string,
+  plate: string,
+): Promise<void> {
+  const [duplicate] = await context.database
+    .select({ vehicle_id: vehicles.id, plate: vehicles.plate })
+    .from(vehicles)
+    .where(
+      and(
+        matchTenant(context, vehicles),
+        eq(vehicles.plate, plate),
+        ne(vehicles.id, vehicleId),
+        not(vehicles.archived),
+      ),
+    )
+    .limit(1);
+
+  if (duplicate) {
+    context.warnings.push({ code: 'duplicate_plate', details: duplicate });
+  }
+}
+
+export function warnAboutUnusualVin(context: TenantWriteContext, vin: string | undefined): void {
+  if (vin && !isStandardVin(vin)) {
+    context.warnings.push({ code: 'unusual_vin', details: { vin } });
+  }
+}

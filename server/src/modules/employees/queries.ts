@@ -1,0 +1,50 @@
+import type { Employee } from '@domkrat/core/employees/schemas';
+import { and, eq, or } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
+import type { EmployeeContext, TenantContext } from '../../context';
+import { matchRow, matchRows } from '../../database/conditions';
+import type { Database } from '../../database/connection';
+import { NotFoundError } from '../../errors';
+import { employees, type EmployeeRow } from './tables';
+
+/** Searches all organisations. `login` is a normalised phone or email. */
+export async function findActiveEmployeeByLogin(
+  database: Database,
+  login: string,
+): Promise<EmployeeRow | undefined> {
+  const [employee] = await database
+    .select()
+    .from(employees)
+    .where(and(employees.active, or(eq(employees.phone, login), eq(employees.email, login))));
+  return employee;
+}
+
+export async function getEmployeeRow(context: TenantContext, id: string): Promise<EmployeeRow> {
+  const [employee] = await context.database
+    .select()
+    .from(employees)
+    .where(matchRow(context, employees, id));
+
+  if (!employee) {
+    throw new NotFoundError('Employee', id);
+  }
+  return employee;
+}
+
+/** Omits the pay terms that the caller may not see. */
+export function redactEmployee(context: EmployeeContext, employee: EmployeeRow): Employee {
+  const canViewPay =
+    employee.id === context.employee.id || context.permissions.has('payroll.manage');
+  return canViewPay ? employee : omit(employee, ['service_rate_pct', 'monthly_base_pay']);
+}
+
+export async function listEmployeesByIds(
+  context: EmployeeContext,
+  ids: string[],
+): Promise<Employee[]> {
+  const rows = await context.database
+    .select()
+    .from(employees)
+    .where(matchRows(context, employees, ids));
+  return rows.map((employee) => redactEmployee(context, employee));
+}

@@ -1,0 +1,47 @@
+import {
+  markNotificationsReadSchema,
+  registerPushTokenSchema,
+} from '@domkrat/core/notifications/schemas';
+import { z } from 'zod';
+import { RequestError } from '../../errors';
+import { defineProtectedRoute, defineWriteRoute } from '../../http/defineRoute';
+import { matchOwnNotifications } from './queries';
+import { notifications } from './tables';
+
+export const notificationRoutes = [
+  defineWriteRoute({
+    method: 'post',
+    path: '/notifications/mark-read',
+    summary: "Mark the caller's notifications as read",
+    permission: 'authenticated',
+    body: markNotificationsReadSchema,
+    response: z.null(),
+    async write(context, { body }) {
+      await context.database
+        .update(notifications)
+        .set({ is_read: true })
+        .where(matchOwnNotifications(context, body.ids));
+      return context.employee.id;
+    },
+    read: () => null,
+  }),
+
+  defineProtectedRoute({
+    method: 'post',
+    path: '/push-tokens',
+    summary: 'Register this device with the push gateway',
+    permission: 'authenticated',
+    body: registerPushTokenSchema,
+    envelope: 'data',
+    response: z.null(),
+    async respond({ services, employee }, { body, response }) {
+      try {
+        await services.pushGateway?.register({ ...body, user_id: employee.auth_user_id });
+      } catch (error) {
+        services.logger.warn({ error }, 'Push token registration failed');
+        throw new RequestError(503, 'service_unavailable', 'The push gateway is unavailable');
+      }
+      response.json({ data: null });
+    },
+  }),
+];

@@ -1,0 +1,25 @@
+import { eq } from 'drizzle-orm';
+import type { TenantContext } from '../../context';
+import type { Database } from '../../database/connection';
+import { NotFoundError } from '../../errors';
+import type { Services } from '../../services';
+import { organisations, type OrganisationRow } from './tables';
+
+export async function getOrganisation(database: Database, orgId: string): Promise<OrganisationRow> {
+  const [organisation] = await database
+    .select()
+    .from(organisations)
+    .where(eq(organisations.id, orgId));
+
+  if (!organisation) {
+    throw new NotFoundError('Organisation', orgId);
+  }
+  return organisation;
+}
+
+export async function loadTenantContext(services: Services, orgId: string): Promise<TenantContext> {
+  const { database, clock } = services;
+  const organisation = await getOrganisation(database, orgId);
+
+  return { services, database, organisation, now: clock.now().toISOString() };
+}

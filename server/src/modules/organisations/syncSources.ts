@@ -1,0 +1,21 @@
+import { matchRows } from '../../database/conditions';
+import type { SyncSource } from '../sync/syncSource';
+import { getOrganisation } from './queries';
+import { integrations, organisations } from './tables';
+
+export const organisationSyncSources: SyncSource[] = [
+  {
+    name: 'organisations',
+    keyColumns: { org_id: organisations.id, id: organisations.id },
+    loadRows: async (context) => [await getOrganisation(context.database, context.organisation.id)],
+  },
+  {
+    name: 'integrations',
+    keyColumns: integrations,
+    loadRows: (context, ids) =>
+      context.database
+        .select()
+        .from(integrations)
+        .where(matchRows(context, integrations, ids)),
+  },
+];

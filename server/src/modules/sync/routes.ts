@@ -1,0 +1,51 @@
+import { SECOND_MS } from '@domkrat/core/common/localTime';
+import { syncPageSchema, syncQuerySchema } from '@domkrat/core/sync/schemas';
+import type { EmployeeContext } from '../../context';
+import { runTransaction } from '../../database/connection';
+import { decodeCursor } from '../../database/pagination';
+import { defineProtectedRoute } from '../../http/defineRoute';
+import type { Route } from '../../http/route';
+import { authenticateRequest } from '../auth/authenticateRequest';
+import { readSyncPage } from './readSyncPage';
+import { calculateCursorScope, syncCursorSchema, type SyncCursor } from './syncCursor';
+import type { SyncSource } from './syncSource';
+
+function isCursorCurrent(context: EmployeeContext, cursor: SyncCursor): boolean {
+  return (
+    cursor.scope === calculateCursorScope(context) &&
+    cursor.revision === context.organisation.current_revision &&
+    !cursor.snapshotKey
+  );
+}
+
+export function createSyncRoute(sources: SyncSource[]): Route {
+  return defineProtectedRoute({
+    method: 'get',
+    path: '/sync',
+    summary: 'Read the cached set or the changes after a cursor, optionally as a long poll',
+    permission: 'authenticated',
+    query: syncQuerySchema,
+    envelope: 'data',
+    response: syncPageSchema,
+
+    async respond(initialContext, { query, request, response }) {
+      const { services, organisation } = initialContext;
+      const cursor = query.since ? decodeCursor(query.since, syncCursorSchema) : undefined;
+      let context = initialContext;
+
+      if (cursor && query.timeout_seconds > 0 && isCursorCurrent(context, cursor)) {
+        const timeoutMs = query.timeout_seconds * SECOND_MS;
+        await services.revisionListener.waitForCommit(organisation.id, cursor.revision, timeoutMs);
+        if (response.closed) return;
+
+        // The commit that ended the wait may have changed the employee's access.
+        context = await authenticateRequest(services, request);
+      }
+
+      const page = await runTransaction(services.pool, 'snapshot', (database) =>
+        readSyncPage({ ...context, database }, sources, cursor),
+      );
+      response.json({ data: syncPageSchema.parse(page) });
+    },
+  });
+}

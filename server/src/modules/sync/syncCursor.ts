@@ -1,0 +1,39 @@
+import { SYNCED_TABLE_NAMES, syncedTableSchemas } from '@domkrat/core/sync/syncedTables';
+import { z } from 'zod';
+import type { EmployeeContext } from '../../context';
+import { hashText } from '../../encryption';
+
+export const SYNC_PAGE_SIZE = 2000;
+
+const rowFormatHash = hashText(JSON.stringify(z.toJSONSchema(z.object(syncedTableSchemas))));
+
+export const syncCursorSchema = z.object({
+  scope: z.string(),
+  /** The phone has every change up to this revision. */
+  revision: z.int().min(0),
+  /** During the first sync: the last row sent. */
+  snapshotKey: z.object({ table: z.enum(SYNCED_TABLE_NAMES), id: z.uuid() }).optional(),
+  /** When a page of changes was full: the last change sent. */
+  changeKey: z.object({ revision: z.int(), id: z.uuid(), table: z.string() }).optional(),
+});
+export type SyncCursor = z.output<typeof syncCursorSchema>;
+
+/** The rows that one page of `GET /sync` covers. */
+export interface RowSelection {
+  idsByTable: Partial<Record<string, string[]>>;
+  nextCursor: SyncCursor;
+  hasMore: boolean;
+}
+
+/**
+ * Identifies what the phone's cache was built from. It changes with the employee, their effective
+ * permissions, a restore from backup and the row schemas, and each change needs a full sync.
+ */
+export function calculateCursorScope({
+  organisation,
+  employee,
+  permissions,
+}: EmployeeContext): string {
+  const parts = [organisation.sync_epoch, rowFormatHash, employee.id, ...permissions];
+  return hashText(parts.join()).slice(0, 16);
+}

@@ -1,0 +1,43 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Database } from './database/connection';
+import type { RevisionListener } from './database/revisionListener';
+import type { MailGateway } from './integrations/mail/mailGateway';
+import type { PushGateway } from './integrations/push/pushGateway';
+
+export interface Clock {
+  now(): Date;
+}
+
+export interface CodeRequestLimits {
+  perLoginIn10Minutes: number;
+  perLoginInDay: number;
+  perAddressIn10Minutes: number;
+}
+
+export interface ServerSettings {
+  /** The origin at which clients reach this server, without a trailing slash. */
+  publicUrl: string;
+  mediaDirectory: string;
+  /** 32 bytes that encrypt integration secrets and key the hashes of verification codes. */
+  secretKey: Buffer;
+  /** The number of reverse proxies in front of the server. */
+  trustedProxyCount: number;
+  codeRequestLimits: CodeRequestLimits;
+}
+
+/** What an entry point passes to `createServer`. */
+export interface ServerDependencies {
+  pool: Pool;
+  clock: Clock;
+  logger: Logger;
+  mailGateway: MailGateway;
+  /** Null disables push and sign-in by phone. */
+  pushGateway: PushGateway | null;
+  settings: ServerSettings;
+}
+
+export interface Services extends ServerDependencies {
+  database: Database;
+  revisionListener: RevisionListener;
+}

@@ -1,0 +1,66 @@
+import type { Patch } from '@domkrat/core/api/envelope';
+import { isEqual } from 'es-toolkit';
+import type { TenantContext, TenantWriteContext } from '../context';
+import type { FieldEdits } from '../database/columns';
+
+interface MergeableRow {
+  id: string;
+  field_edits: FieldEdits;
+}
+
+/** Returns a time reported by a device, capped at the server's time and defaulting to it. */
+export function resolveEditTime(context: TenantContext, deviceTime: string | undefined): string {
+  return deviceTime !== undefined && deviceTime < context.now ? deviceTime : context.now;
+}
+
+/**
+ * Applies last write wins per field. Returns the values for the UPDATE: the fields of `patch` that
+ * won, and the new `field_edits`. Each conflict is added to the response and the audit log.
+ */
+export function mergePatch<Fields extends object>(
+  context: TenantWriteContext,
+  tableName: string,
+  row: MergeableRow & Record<keyof NoInfer<Fields>, unknown>,
+  patch: Patch<Fields>,
+): Partial<Fields> & { field_edits: FieldEdits } {
+  const editedAt = resolveEditTime(context, patch.edited_at);
+  const edit = { edited_at: editedAt, revision: context.revision, session_id: context.sessionId };
+  const winningFields: Partial<Fields> = {};
+  const fieldEdits = { ...row.field_edits };
+
+  for (const field of Object.keys(patch.changed_fields) as (keyof Fields & string)[]) {
+    const value = patch.changed_fields[field];
+    const lastEdit = row.field_edits[field];
+
+    const isApplied = !lastEdit || editedAt >= lastEdit.edited_at;
+    if (isApplied) {
+      winningFields[field] = value;
+      fieldEdits[field] = edit;
+    }
+
+    const isConcurrent =
+      lastEdit !== undefined &&
+      lastEdit.session_id !== context.sessionId &&
+      lastEdit.revision > (patch.base_revision ?? Infinity);
+    if ((isConcurrent || !isApplied) && !isEqual(value, row[field])) {
+      const values = {
+        winning_value: isApplied ? value : row[field],
+        losing_value: isApplied ? row[field] : value,
+      };
+      context.conflicts.push({
+        table: tableName,
+        id: row.id,
+        field,
+        is_applied: isApplied,
+        ...values,
+      });
+      context.auditEvents.push({
+        action: 'edit.conflicted',
+        entity_id: row.id,
+        details: { table: tableName, field, ...values },
+      });
+    }
+  }
+
+  return { ...winningFields, field_edits: fieldEdits };
+}

@@ -1,0 +1,25 @@
+import type { TenantContext } from '../context';
+import { getOrganisation } from '../modules/organisations/queries';
+
+/**
+ * Evaluates `isSatisfied` after each commit of the organisation, until it is true or `timeoutMs`
+ * passes. Call it outside a write.
+ */
+export async function waitUntil(
+  { services, organisation }: TenantContext,
+  timeoutMs: number,
+  isSatisfied: () => Promise<boolean>,
+): Promise<void> {
+  const deadline = performance.now() + timeoutMs;
+
+  while (performance.now() < deadline) {
+    // The revision is read before the condition, so a commit between the two ends the wait.
+    const { current_revision } = await getOrganisation(services.database, organisation.id);
+    if (await isSatisfied()) {
+      return;
+    }
+
+    const remainingMs = Math.max(0, deadline - performance.now());
+    await services.revisionListener.waitForCommit(organisation.id, current_revision, remainingMs);
+  }
+}

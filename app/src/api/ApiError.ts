@@ -1,0 +1,31 @@
+import type { ResponseCode } from '@domkrat/core/api/codes';
+import type { Details } from '@domkrat/core/api/envelope';
+
+/** Failures that the app detects without an answer from the server. */
+export type LocalErrorCode =
+  'network_failure' | 'offline' | 'order_has_rejected_edits' | 'write_unconfirmed';
+
+export class ApiError extends Error {
+  constructor(
+    /** The HTTP status; 0 without a response. */
+    readonly status: number,
+    readonly code: ResponseCode | LocalErrorCode,
+    message: string,
+    readonly details: Details = {},
+  ) {
+    super(message);
+  }
+}
+
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+
+/** True when the server refused the request and would refuse it again. */
+export function isDefiniteRejection(error: unknown): boolean {
+  return (
+    error instanceof ApiError &&
+    error.status >= 400 &&
+    error.status < 500 &&
+    !RETRYABLE_CLIENT_STATUSES.includes(error.status) &&
+    error.code !== 'organisation_suspended'
+  );
+}

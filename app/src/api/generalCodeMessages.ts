@@ -1,0 +1,33 @@
+import type { GeneralErrorCode } from '@domkrat/core/api/codes';
+import { formatDuration } from '@domkrat/core/common/dateFormat';
+import { z } from 'zod';
+import type { LocalErrorCode } from './ApiError';
+import type { CodeMessages } from './codeMessage';
+
+const issuesSchema = z.array(z.object({ message: z.string() })).catch([]);
+
+export const generalCodeMessages: CodeMessages<GeneralErrorCode | LocalErrorCode> = {
+  network_failure: 'Сервер не ответил. Проверьте интернет и повторите.',
+  offline: 'Нет связи с сервером. Это действие доступно только при подключении к интернету.',
+  order_has_rejected_edits:
+    'Часть правок этого заказа не сохранилась. Сначала разберите список «Не отправлено».',
+  write_unconfirmed: 'Прошлая операция ещё не подтверждена. Сначала отправьте её повторно.',
+  malformed_request: 'Сервер не понял запрос. Обновите приложение и повторите.',
+  unauthenticated: 'Сеанс завершён. Войдите заново.',
+  permission_denied: 'У вас нет прав на это действие. Обратитесь к директору.',
+  organisation_suspended: 'Доступ организации приостановлен. Обратитесь к своему менеджеру.',
+  not_found: 'Запись не найдена: возможно, её удалили на другом устройстве.',
+  already_exists: 'Такая запись уже есть.',
+  payload_too_large: 'Слишком большой объём данных. Уменьшите его и повторите.',
+  invalid_value: ({ issues }) => {
+    const russianIssue = issuesSchema.parse(issues).find(({ message }) => /[а-я]/.test(message));
+    return russianIssue
+      ? `Проверьте данные. ${russianIssue.message}.`
+      : 'Проверьте введённые данные.';
+  },
+  idempotency_key_reused: 'Этот запрос уже был отправлен с другими данными. Откройте форму заново.',
+  rate_limited: ({ retry_after_seconds = 60 }) =>
+    `Слишком много попыток. Повторите через ${formatDuration(Math.ceil(Number(retry_after_seconds) / 60))}.`,
+  internal_error: 'На сервере произошла ошибка. Повторите чуть позже.',
+  service_unavailable: 'Сервер временно занят. Повторите через минуту.',
+};

@@ -1,0 +1,37 @@
+import { formatPhone } from '@domkrat/core/common/phone';
+import type { ReactNode } from 'react';
+import { ListCard, ListRow, Text, type PressHandler } from '../../../ui';
+import type { ClientEntry } from '../clientDirectory';
+import { formatVehicleName } from '../clientLabels';
+import { PlateBadge } from './PlateBadge';
+
+export function ClientRow({
+  entry: { client, vehicles },
+  onPress,
+}: {
+  entry: ClientEntry;
+  onPress: PressHandler;
+}): ReactNode {
+  const [firstVehicle, ...otherVehicles] = vehicles;
+
+  return (
+    <ListCard>
+      <ListRow
+        title={client.name}
+        subtitle={client.phone ? formatPhone(client.phone) : 'Без телефона'}
+        trailing={
+          firstVehicle && (
+            <>
+              <PlateBadge vehicle={firstVehicle} />
+              <Text variant="caption" color="secondary">
+                {formatVehicleName(firstVehicle).slice(0, 20)}
+                {otherVehicles.length > 0 && ` +${otherVehicles.length}`}
+              </Text>
+            </>
+          )
+        }
+        onPress={onPress}
+      />
+    </ListCard>
+  );
+}

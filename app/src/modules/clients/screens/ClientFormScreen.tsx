@@ -1,0 +1,117 @@
+import {
+  clientFieldsSchema,
+  MESSENGERS,
+  type Client,
+  type ClientFields,
+} from '@domkrat/core/clients/schemas';
+import { phoneSchema } from '@domkrat/core/common/fieldSchemas';
+import { formatPhone } from '@domkrat/core/common/phone';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useState, type ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { allowBlank, pickChangedFields } from '../../../common/formValues';
+import { useFormExit } from '../../../common/useFormExit';
+import { useFormSubmit } from '../../../common/useFormSubmit';
+import { useRouteParams } from '../../../navigation/routeParams';
+import { useRow } from '../../../sync/useCache';
+import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
+import {
+  Button,
+  FormChipField,
+  FormTextField,
+  MissingRecordScreen,
+  ScrollContent,
+  StackScreen,
+  SwitchField,
+} from '../../../ui';
+import { MESSENGER_LABELS } from '../clientLabels';
+import { createClientOperation, updateClientOperation } from '../services/clientOperations';
+
+const formSchema = clientFieldsSchema.extend({ phone: allowBlank(phoneSchema) });
+
+const MESSENGER_OPTIONS = MESSENGERS.map((value) => ({ value, label: MESSENGER_LABELS[value] }));
+
+function ClientForm(props: { client: Client | undefined }): ReactNode {
+  // The form keeps the row that it opened with, so a background sync changes nothing in it.
+  const [client] = useState(props.client);
+  const enqueueOperation = useEnqueueOperation();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: {
+      name: client?.name ?? '',
+      phone: client?.phone ? formatPhone(client.phone) : '',
+      messenger: client?.messenger ?? 'whatsapp',
+      address: client?.address ?? '',
+      notes: client?.notes ?? '',
+      marketing_consent_at: client?.marketing_consent_at ?? null,
+    },
+  });
+  const exitForm = useFormExit(formState.isDirty);
+
+  function saveClient(fields: ClientFields): Promise<boolean> {
+    if (!client) {
+      const messenger =
+        !fields.phone && fields.messenger === 'whatsapp' ? 'none' : fields.messenger;
+      return enqueueOperation(createClientOperation, { ...fields, id: randomUUID(), messenger });
+    }
+
+    return enqueueOperation(updateClientOperation, {
+      id: client.id,
+      changed_fields: pickChangedFields(fields, client),
+      base_revision: client.revision,
+    });
+  }
+
+  const submitForm = useFormSubmit(handleSubmit, saveClient, () => exitForm());
+
+  return (
+    <StackScreen
+      title={client ? 'Данные клиента' : 'Новый клиент'}
+      footer={<Button label="Сохранить" size="large" onPress={submitForm} />}
+    >
+      <ScrollContent isRefreshable={false}>
+        <FormTextField control={control} name="name" label="Фамилия и имя" autoCapitalize="words" />
+        <FormTextField control={control} name="phone" label="Телефон" inputMode="tel" />
+        <FormChipField
+          control={control}
+          name="messenger"
+          label="Куда писать"
+          options={MESSENGER_OPTIONS}
+        />
+        <Controller
+          control={control}
+          name="marketing_consent_at"
+          render={({ field }) => (
+            <SwitchField
+              label="Согласие на рассылку"
+              hint="Без него клиент получает только сообщения о своих заказах"
+              value={field.value !== null}
+              onChange={(hasConsent) =>
+                field.onChange(hasConsent ? new Date().toISOString() : null)
+              }
+            />
+          )}
+        />
+        <FormTextField
+          control={control}
+          name="address"
+          label="Адрес"
+          hint="Печатается в заказ-наряде"
+        />
+        <FormTextField control={control} name="notes" label="Заметка" multiline />
+      </ScrollContent>
+    </StackScreen>
+  );
+}
+
+export function ClientFormScreen(): ReactNode {
+  const clientId = useRouteParams('ClientForm')?.clientId;
+  const client = useRow('clients', clientId);
+
+  return clientId && !client ? (
+    <MissingRecordScreen title="Клиент" />
+  ) : (
+    <ClientForm client={client} />
+  );
+}

@@ -1,0 +1,86 @@
+import { formatCount } from '@domkrat/core/common/numberFormat';
+import { useNavigation } from '@react-navigation/native';
+import { partition } from 'es-toolkit';
+import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useHasPermission } from '../../../sync/useCache';
+import {
+  ChipGroup,
+  FloatingButton,
+  NoMatchMessage,
+  SearchField,
+  StateMessage,
+  TabScreen,
+  VirtualList,
+} from '../../../ui';
+import { searchClients } from '../clientDirectory';
+import { ClientRow } from '../components/ClientRow';
+import { useClientDirectory } from '../hooks/useClientDirectory';
+
+const FILTER_OPTIONS = [
+  { value: 'active', label: 'Все' },
+  { value: 'archived', label: 'Архив' },
+] as const;
+
+export function ClientListScreen(): ReactNode {
+  const navigation = useNavigation();
+  const canCreate = useHasPermission(['clients.edit', 'orders.edit']);
+  const directory = useClientDirectory();
+  const [filter, setFilter] = useState<'active' | 'archived'>('active');
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+
+  const [archivedEntries, activeEntries] = useMemo(
+    () => partition(directory, ({ client }) => client.archived),
+    [directory],
+  );
+  const filteredEntries = filter === 'archived' ? archivedEntries : activeEntries;
+  const entries = useMemo(
+    () => searchClients(filteredEntries, deferredQuery),
+    [filteredEntries, deferredQuery],
+  );
+
+  function openClientForm(): void {
+    navigation.navigate('ClientForm');
+  }
+
+  return (
+    <TabScreen
+      title="Клиенты"
+      subtitle={formatCount(activeEntries.length, ['клиент', 'клиента', 'клиентов'])}
+      searchField={
+        <SearchField placeholder="Имя, телефон или госномер" value={query} onChange={setQuery} />
+      }
+    >
+      <ChipGroup options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+      <VirtualList
+        rows={entries}
+        renderRow={(entry) => (
+          <ClientRow
+            entry={entry}
+            onPress={() => navigation.navigate('ClientForm', { clientId: entry.id })}
+          />
+        )}
+        emptyState={
+          directory.length > 0 ? (
+            <NoMatchMessage />
+          ) : (
+            <StateMessage
+              icon={UsersIcon}
+              title="Клиентов пока нет"
+              hint="Клиент появится здесь с первым заказом."
+              action={canCreate && { label: 'Добавить клиента', onPress: openClientForm }}
+            />
+          )
+        }
+      />
+      {canCreate && directory.length > 0 && (
+        <FloatingButton
+          label="Клиент"
+          accessibilityLabel="Добавить клиента"
+          onPress={openClientForm}
+        />
+      )}
+    </TabScreen>
+  );
+}

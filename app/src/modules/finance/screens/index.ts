@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from '../../../navigation/screenDefinition';
+
+export const financeScreens: ScreenDefinition[] = [];

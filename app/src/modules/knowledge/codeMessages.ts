@@ -1,0 +1,4 @@
+import type { KnowledgeResponseCode } from '@domkrat/core/knowledge/contract';
+import type { CodeMessages } from '../../api/codeMessage';
+
+export const knowledgeCodeMessages: CodeMessages<KnowledgeResponseCode> = {};

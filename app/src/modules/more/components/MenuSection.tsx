@@ -1,0 +1,58 @@
+import { hasPermission, type PermissionRequirement } from '@domkrat/core/employees/permissions';
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import type { RouteParams } from '../../../navigation/routeParams';
+import { usePermissions } from '../../../sync/useCache';
+import { Badge, ListCard, ListRow, Section, type IconComponent } from '../../../ui';
+
+export interface MenuEntry {
+  /** A screen that has no required parameters. */
+  screen: keyof RouteParams;
+  title: string;
+  subtitle?: string;
+  icon: IconComponent;
+  permission?: PermissionRequirement;
+}
+
+export interface MenuGroup {
+  title: string;
+  entries: MenuEntry[];
+}
+
+interface Props {
+  group: MenuGroup;
+  badgeCounts?: Partial<Record<keyof RouteParams, number>>;
+}
+
+/** Omits the entries that the employee may not open, and itself when none is left. */
+export function MenuSection({ group, badgeCounts = {} }: Props): ReactNode {
+  const navigation = useNavigation();
+  const permissions = usePermissions();
+  const entries = group.entries.filter(({ permission = 'authenticated' }) =>
+    hasPermission(permissions, permission),
+  );
+  if (entries.length === 0) {
+    return null;
+  }
+
+  return (
+    <Section title={group.title}>
+      <ListCard>
+        {entries.map(({ screen, title, subtitle, icon }) => (
+          <ListRow
+            key={screen}
+            title={title}
+            subtitle={subtitle}
+            icon={icon}
+            trailing={
+              badgeCounts[screen] ? (
+                <Badge tone="error" label={String(badgeCounts[screen])} />
+              ) : undefined
+            }
+            onPress={() => navigation.dispatch(CommonActions.navigate(screen))}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

@@ -1,0 +1,45 @@
+import { ROLE_LABELS } from '@domkrat/core/employees/permissions';
+import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
+import type { ReactNode } from 'react';
+import { useThemeStore, type ThemePreference } from '../../../stores/themeStore';
+import { useCurrentEmployee } from '../../../sync/useCache';
+import { Button, ChipGroup, ScrollContent, Section, TabScreen, type Option } from '../../../ui';
+import { MenuSection } from '../components/MenuSection';
+import { useSignOut } from '../hooks/useSignOut';
+import { menuGroups } from '../menuGroups';
+
+const THEME_OPTIONS: Option<ThemePreference>[] = [
+  { value: 'system', label: 'Как в системе' },
+  { value: 'light', label: 'Светлая' },
+  { value: 'dark', label: 'Тёмная' },
+];
+
+export function MoreScreen(): ReactNode {
+  const employee = useCurrentEmployee();
+  const themePreference = useThemeStore((state) => state.preference);
+  const signOut = useSignOut();
+
+  return (
+    <TabScreen title="Ещё" subtitle={`${employee.name} · ${ROLE_LABELS[employee.role]}`}>
+      <ScrollContent>
+        {menuGroups.map((group) => (
+          <MenuSection key={group.title} group={group} />
+        ))}
+        <Section title="Тема">
+          <ChipGroup
+            layout="wrap"
+            options={THEME_OPTIONS}
+            value={themePreference}
+            onChange={(preference) => useThemeStore.setState({ preference })}
+          />
+        </Section>
+        <Button
+          label="Выйти из приложения"
+          variant="destructiveText"
+          icon={SignOutIcon}
+          onPress={signOut}
+        />
+      </ScrollContent>
+    </TabScreen>
+  );
+}

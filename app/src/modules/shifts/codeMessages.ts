@@ -1,0 +1,4 @@
+import type { ShiftResponseCode } from '@domkrat/core/shifts/contract';
+import type { CodeMessages } from '../../api/codeMessage';
+
+export const shiftCodeMessages: CodeMessages<ShiftResponseCode> = {};

@@ -1,0 +1,4 @@
+import type { SupplierResponseCode } from '@domkrat/core/suppliers/contract';
+import type { CodeMessages } from '../../api/codeMessage';
+
+export const supplierCodeMessages: CodeMessages<SupplierResponseCode> = {};

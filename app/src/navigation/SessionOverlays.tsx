@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { ConfirmationSheet } from '../ui/ConfirmationSheet';
+
+/** Components that stay mounted above every screen while an employee is signed in. */
+export function SessionOverlays(): ReactNode {
+  return (
+    <>
+      <ConfirmationSheet />
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import type { SessionTokens } from '@domkrat/core/auth/schemas';
+import { noop } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
+import { createApiClient } from '../api/createApiClient';
+import { getErrorMessage } from '../api/getErrorMessage';
+import { appStorage } from '../common/appStorage';
+import type { TokenStorage } from '../device/deviceAdapters';
+import { showToast } from '../stores/toastStore';
+import { clearStoredCache } from '../sync/cacheStorage';
+import { createSyncEngine } from '../sync/createSyncEngine';
+import { createQueryClient } from './createQueryClient';
+import { reportWriteResponse } from './reportWriteResponse';
+import type { Session } from './SessionContext';
+
+interface SessionOptions {
+  apiUrl: string;
+  tokens: SessionTokens;
+  tokenStorage: TokenStorage;
+  onEnded: () => void;
+}
+
+export function createSession({ apiUrl, tokens, tokenStorage, onEnded }: SessionOptions): Session {
+  const queryClient = createQueryClient();
+  let isEnded = false;
+
+  const api = createApiClient({
+    apiUrl,
+    tokens,
+    async onTokensRefreshed(newTokens) {
+      if (!isEnded) await tokenStorage.writeTokens(newTokens);
+    },
+    onSessionRevoked() {
+      if (isEnded) return;
+      showToast('info', 'Сеанс завершён. Войдите заново.');
+      void endSession();
+    },
+  });
+
+  const sync = createSyncEngine({
+    employeeId: tokens.employee_id,
+    api,
+    storage: appStorage,
+    generateId: randomUUID,
+    onWriteResponse: (response) => reportWriteResponse(response, sync.store.getState().tables),
+    onOperationRejected: ({ description }, error) =>
+      showToast('error', `Не отправлено: ${description.title}`, getErrorMessage(error)),
+    onCacheReset: () => void queryClient.resetQueries(),
+  });
+
+  async function endSession(): Promise<void> {
+    isEnded = true;
+    sync.stopLoop();
+    await queryClient.cancelQueries();
+    await tokenStorage.clearTokens();
+    await clearStoredCache(appStorage);
+    onEnded();
+  }
+
+  return {
+    employeeId: tokens.employee_id,
+    api,
+    sync,
+    queryClient,
+    signOut() {
+      // Offline the request fails, and the server's session expires with its refresh token.
+      api.sendWrite({ method: 'post', path: '/auth/sign-out' }, randomUUID()).catch(noop);
+      return endSession();
+    },
+  };
+}

@@ -1,0 +1,41 @@
+import type { Operation } from './operation';
+import { operationDefinitions } from './operationDefinitions';
+import type { Cache, SyncContext } from './syncState';
+import { TablesDraft, type Tables } from './tables';
+
+const definitionsByType = new Map(
+  operationDefinitions.map((definition) => [definition.type, definition]),
+);
+
+export function applyOperations(
+  tables: Tables,
+  operations: readonly Operation[],
+  employeeId: string,
+): Tables {
+  const draft = new TablesDraft(tables);
+  for (const { type, payload, editedAt } of operations) {
+    definitionsByType.get(type)?.applyEdit(draft, payload, { editedAt, employeeId });
+  }
+  return draft.tables;
+}
+
+export function isIncludedInCache(operation: Operation, cache: Cache): boolean {
+  return operation.acceptedRevision !== undefined && operation.acceptedRevision <= cache.revision;
+}
+
+/** Stores `cache` and `operations` together with the tables that follow from them. */
+export function publishState(
+  { store, employeeId }: SyncContext,
+  cache: Cache,
+  operations: readonly Operation[],
+): void {
+  const visibleOperations = operations.filter(
+    (operation) => operation.status !== 'rejected' && !isIncludedInCache(operation, cache),
+  );
+
+  store.setState({
+    cache,
+    operations,
+    tables: applyOperations(cache.tables, visibleOperations, employeeId),
+  });
+}

@@ -1,0 +1,80 @@
+import { addMilliseconds, DAY_MS } from '@domkrat/core/common/localTime';
+import { CACHE_RETENTION_DAYS, type SyncPage } from '@domkrat/core/sync/schemas';
+import { SYNCED_TABLE_NAMES, type SyncedTableName } from '@domkrat/core/sync/syncedTables';
+import type { ChangedIds } from './cacheStorage';
+import { evictionRules } from './evictionRules';
+import { mentionsId, type Operation } from './operation';
+import type { Cache } from './syncState';
+import { listRows, TablesDraft, type Tables } from './tables';
+
+export interface CacheUpdate {
+  cache: Cache;
+  changedIds: ChangedIds;
+}
+
+function applyTableChanges<Name extends SyncedTableName>(
+  draft: TablesDraft,
+  name: Name,
+  page: SyncPage,
+): string[] {
+  const rows = page.changes[name] ?? [];
+  const deletedIds = (page.deletions[name] ?? []).filter((id) => draft.tables[name].has(id));
+
+  rows.forEach((row) => draft.setRow(name, row));
+  deletedIds.forEach((id) => draft.deleteRow(name, id));
+
+  return [...rows.map((row) => row.id), ...deletedIds];
+}
+
+/** Applies all pages of one pull together, because one revision can span pages. */
+export function applySyncPages(baseCache: Cache, pages: SyncPage[]): CacheUpdate {
+  const draft = new TablesDraft(baseCache.tables);
+  const changedIds: ChangedIds = {};
+  for (const name of SYNCED_TABLE_NAMES) {
+    changedIds[name] = pages.flatMap((page) => applyTableChanges(draft, name, page));
+  }
+
+  const cache = { ...baseCache, tables: draft.tables };
+  for (const page of pages) {
+    cache.cursor = page.cursor;
+    cache.revision = page.revision;
+    cache.revenueByDate = page.revenue_by_date ?? cache.revenueByDate;
+  }
+
+  return { cache, changedIds };
+}
+
+function listExpiredIds<Name extends SyncedTableName>(
+  tables: Tables,
+  name: Name,
+  retentionStart: string,
+): string[] {
+  const isExpired = evictionRules[name];
+  if (!isExpired) {
+    return [];
+  }
+
+  return listRows(tables[name])
+    .filter((row) => isExpired(row, retentionStart))
+    .map((row) => row.id);
+}
+
+/** Removes the rows that have left the cached set and that no operation refers to. */
+export function evictExpiredRows(cache: Cache, operations: readonly Operation[]): CacheUpdate {
+  const retentionStart = addMilliseconds(
+    Date.now() + cache.clockOffsetMs,
+    -CACHE_RETENTION_DAYS * DAY_MS,
+  );
+  const draft = new TablesDraft(cache.tables);
+  const changedIds: ChangedIds = {};
+
+  for (const name of SYNCED_TABLE_NAMES) {
+    const ids = listExpiredIds(cache.tables, name, retentionStart).filter(
+      (id) => !operations.some((operation) => mentionsId(operation, id)),
+    );
+    ids.forEach((id) => draft.deleteRow(name, id));
+    changedIds[name] = ids;
+  }
+
+  return { cache: { ...cache, tables: draft.tables }, changedIds };
+}

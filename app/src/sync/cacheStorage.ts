@@ -1,0 +1,89 @@
+import { SYNCED_TABLE_NAMES, type SyncedTableName } from '@domkrat/core/sync/syncedTables';
+import { listKeys, readJsonValues, type KeyValueStorage } from './keyValueStorage';
+import { createEmptyCache, type Cache } from './syncState';
+import { createEmptyTables, type Tables } from './tables';
+
+/** Everything under this prefix is deleted at sign-out and when permissions change. */
+export const CACHE_KEY_PREFIX = 'cache:';
+const HEADER_KEY = `${CACHE_KEY_PREFIX}header`;
+
+type StoredHeader = Omit<Cache, 'tables'> & { employeeId: string };
+type StoredRow = { id: string };
+
+export type ChangedIds = Partial<Record<SyncedTableName, string[]>>;
+
+function getTablePrefix(name: SyncedTableName): string {
+  return `${CACHE_KEY_PREFIX}rows:${name}:`;
+}
+
+/** The last two hex digits of a UUID spread a table over 256 chunks. */
+function getChunkName(id: string): string {
+  return id.slice(-2);
+}
+
+function serializeChunks(tables: Tables, name: SyncedTableName, ids: string[]): [string, string][] {
+  const chunks = new Map<string, StoredRow[]>(ids.map((id) => [getChunkName(id), []]));
+  const table: ReadonlyMap<string, StoredRow> = tables[name];
+  table.forEach((row, id) => chunks.get(getChunkName(id))?.push(row));
+
+  return Array.from(chunks, ([chunkName, rows]) => [
+    getTablePrefix(name) + chunkName,
+    JSON.stringify(rows),
+  ]);
+}
+
+async function readTable(
+  storage: KeyValueStorage,
+  chunkKeys: string[],
+): Promise<Map<string, StoredRow>> {
+  const table = new Map<string, StoredRow>();
+  for (const rows of await readJsonValues<StoredRow[]>(storage, chunkKeys)) {
+    rows.forEach((row) => table.set(row.id, row));
+  }
+  return table;
+}
+
+export async function clearStoredCache(storage: KeyValueStorage): Promise<void> {
+  // Without its header a partly deleted cache is never read.
+  await storage.removeMany([HEADER_KEY]);
+  await storage.removeMany(await listKeys(storage, CACHE_KEY_PREFIX));
+}
+
+/** Writes the chunks that hold `changedIds` and the cursor in one atomic call. */
+export async function writeCache(
+  storage: KeyValueStorage,
+  employeeId: string,
+  { tables, ...headerFields }: Cache,
+  changedIds: ChangedIds,
+): Promise<void> {
+  const header: StoredHeader = { ...headerFields, employeeId };
+  const chunkEntries = SYNCED_TABLE_NAMES.flatMap((name) => {
+    const ids = changedIds[name];
+    return ids?.length ? serializeChunks(tables, name, ids) : [];
+  });
+
+  await storage.setMany({
+    ...Object.fromEntries(chunkEntries),
+    [HEADER_KEY]: JSON.stringify(header),
+  });
+}
+
+/** Returns an empty cache when the stored one is missing or belongs to another employee. */
+export async function readCache(storage: KeyValueStorage, employeeId: string): Promise<Cache> {
+  const [header] = await readJsonValues<StoredHeader>(storage, [HEADER_KEY]);
+  if (header?.employeeId !== employeeId) {
+    return createEmptyCache();
+  }
+
+  const keys = await storage.getAllKeys();
+  const tables = createEmptyTables();
+  await Promise.all(
+    SYNCED_TABLE_NAMES.map(async (name) => {
+      const prefix = getTablePrefix(name);
+      const chunkKeys = keys.filter((key) => key.startsWith(prefix));
+      Object.assign(tables, { [name]: await readTable(storage, chunkKeys) });
+    }),
+  );
+
+  return { ...header, tables };
+}

@@ -1,0 +1,16 @@
+import type { SyncedRow, SyncedTableName } from '@domkrat/core/sync/syncedTables';
+
+type EvictionRules = {
+  [Name in SyncedTableName]?: (row: SyncedRow<Name>, retentionStart: string) => boolean;
+};
+
+/** Tells for each growing table whether a row has left the cached set. */
+export const evictionRules: EvictionRules = {
+  work_orders: (order, retentionStart) =>
+    order.closed_at !== null &&
+    order.closed_at < retentionStart &&
+    (order.status === 'cancelled' || order.amount_due === 0) &&
+    order.receipts.every((receipt) => receipt.status === 'fiscalised'),
+  cash_shifts: (shift, retentionStart) =>
+    shift.closed_at !== null && shift.closed_at < retentionStart,
+};

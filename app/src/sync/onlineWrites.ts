@@ -1,0 +1,132 @@
+import type { WriteResponse } from '@domkrat/core/api/envelope';
+import { SECOND_MS } from '@domkrat/core/common/localTime';
+import { ApiError, isDefiniteRejection } from '../api/ApiError';
+import type { WriteRequest } from '../api/createApiClient';
+import { listKeys, readJsonValues } from './keyValueStorage';
+import { mentionsId } from './operation';
+import { findPendingOperation } from './sendPendingOperations';
+import { waitForState, type SyncContext, type UnconfirmedWrite } from './syncState';
+
+const OUTBOX_DRAIN_TIMEOUT_MS = 15 * SECOND_MS;
+const CACHE_UPDATE_TIMEOUT_MS = 3 * SECOND_MS;
+
+export interface OnlineWriteRequest extends WriteRequest {
+  /** The order that the write concerns. It is refused while that order has a rejected edit. */
+  orderId?: string;
+}
+
+type NewMoneyWrite = Pick<UnconfirmedWrite, 'scope' | 'description'> & {
+  request: OnlineWriteRequest;
+};
+
+export interface OnlineWrites {
+  sendOnlineWrite: <Data>(
+    request: OnlineWriteRequest,
+    idempotencyKey: string,
+  ) => Promise<WriteResponse<Data>>;
+  /** Persists the key and the body first, so an unknown outcome can be resolved after a restart. */
+  sendMoneyWrite: <Data>(write: NewMoneyWrite) => Promise<WriteResponse<Data>>;
+  resendMoneyWrite: <Data>(write: UnconfirmedWrite) => Promise<WriteResponse<Data>>;
+}
+
+function getKeyPrefix({ employeeId }: SyncContext): string {
+  return `unconfirmed:${employeeId}:`;
+}
+
+export async function readUnconfirmedWrites(context: SyncContext): Promise<UnconfirmedWrite[]> {
+  return readJsonValues(context.storage, await listKeys(context.storage, getKeyPrefix(context)));
+}
+
+export function createOnlineWrites(context: SyncContext, wakeLoop: () => void): OnlineWrites {
+  const { api, storage, store } = context;
+
+  /** The write may refer to rows that the outbox has yet to create or change. */
+  async function waitForOutbox({ orderId }: OnlineWriteRequest): Promise<void> {
+    const isDrained = await waitForState(
+      store,
+      OUTBOX_DRAIN_TIMEOUT_MS,
+      (state) => !state.isOnline || !findPendingOperation(state),
+    );
+
+    const { isOnline, operations } = store.getState();
+    if (!isOnline || !isDrained) {
+      wakeLoop();
+      throw new ApiError(0, 'offline', 'The write needs a connection');
+    }
+    if (
+      orderId &&
+      operations.some((operation) => operation.rejection && mentionsId(operation, orderId))
+    ) {
+      throw new ApiError(
+        0,
+        'order_has_rejected_edits',
+        `Order ${orderId} has a rejected operation`,
+      );
+    }
+  }
+
+  async function sendAndPull<Data>(
+    request: WriteRequest,
+    idempotencyKey: string,
+  ): Promise<WriteResponse<Data>> {
+    const response = await api.sendWrite<Data>(request, idempotencyKey).finally(wakeLoop);
+
+    context.onWriteResponse(response);
+    await waitForState(
+      store,
+      CACHE_UPDATE_TIMEOUT_MS,
+      ({ cache }) => cache.revision >= response.revision,
+    );
+    return response;
+  }
+
+  async function recordOutcome(write: UnconfirmedWrite, isDefinite: boolean): Promise<void> {
+    store.setState(({ unconfirmedWrites }) => {
+      const otherWrites = unconfirmedWrites.filter(
+        ({ idempotencyKey }) => idempotencyKey !== write.idempotencyKey,
+      );
+      return { unconfirmedWrites: isDefinite ? otherWrites : [...otherWrites, write] };
+    });
+
+    if (isDefinite) {
+      await storage.removeMany([getKeyPrefix(context) + write.idempotencyKey]);
+    }
+  }
+
+  async function sendStoredWrite<Data>(write: UnconfirmedWrite): Promise<WriteResponse<Data>> {
+    try {
+      const response = await sendAndPull<Data>(write.request, write.idempotencyKey);
+      await recordOutcome(write, true);
+      return response;
+    } catch (error) {
+      await recordOutcome(write, isDefiniteRejection(error));
+      throw error;
+    }
+  }
+
+  return {
+    async sendOnlineWrite(request, idempotencyKey) {
+      await waitForOutbox(request);
+      return sendAndPull(request, idempotencyKey);
+    },
+
+    async sendMoneyWrite(newWrite) {
+      if (store.getState().unconfirmedWrites.some(({ scope }) => scope === newWrite.scope)) {
+        throw new ApiError(
+          0,
+          'write_unconfirmed',
+          `Scope ${newWrite.scope} has an unconfirmed write`,
+        );
+      }
+      await waitForOutbox(newWrite.request);
+
+      const write = { ...newWrite, idempotencyKey: context.generateId() };
+      await storage.setMany({
+        [getKeyPrefix(context) + write.idempotencyKey]: JSON.stringify(write),
+      });
+      return sendStoredWrite(write);
+    },
+
+    resendMoneyWrite: sendStoredWrite,
+  };
+}

@@ -1,0 +1,59 @@
+import { sortBy } from 'es-toolkit';
+import { publishState } from './applyOperations';
+import { listKeys, readJsonValues } from './keyValueStorage';
+import type { Operation } from './operation';
+import type { SyncContext } from './syncState';
+
+function getKeyPrefix({ employeeId }: SyncContext): string {
+  return `outbox:${employeeId}:`;
+}
+
+export async function readOperations(context: SyncContext): Promise<Operation[]> {
+  const keys = await listKeys(context.storage, getKeyPrefix(context));
+  return sortBy(await readJsonValues<Operation>(context.storage, keys), ['sequence']);
+}
+
+export function writeOperations(context: SyncContext, operations: Operation[]): Promise<void> {
+  const entries = operations.map(
+    (operation) => [getKeyPrefix(context) + operation.id, JSON.stringify(operation)] as const,
+  );
+  return context.storage.setMany(Object.fromEntries(entries));
+}
+
+/** Persists new versions of existing operations, then publishes them. */
+export async function replaceOperations(
+  context: SyncContext,
+  replacements: Operation[],
+): Promise<void> {
+  await writeOperations(context, replacements);
+
+  const { cache, operations } = context.store.getState();
+  const replacementsById = new Map(replacements.map((operation) => [operation.id, operation]));
+  publishState(
+    context,
+    cache,
+    operations.map((operation) => replacementsById.get(operation.id) ?? operation),
+  );
+}
+
+export async function removeOperations(
+  context: SyncContext,
+  shouldRemove: (operation: Operation) => boolean,
+): Promise<void> {
+  const ids = context.store
+    .getState()
+    .operations.filter(shouldRemove)
+    .map(({ id }) => id);
+  if (ids.length === 0) {
+    return;
+  }
+
+  await context.storage.removeMany(ids.map((id) => getKeyPrefix(context) + id));
+
+  const { cache, operations } = context.store.getState();
+  publishState(
+    context,
+    cache,
+    operations.filter(({ id }) => !ids.includes(id)),
+  );
+}

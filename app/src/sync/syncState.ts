@@ -1,0 +1,101 @@
+import type { RevenueByDate } from '@domkrat/core/dashboard/schemas';
+import type { WriteResponse } from '@domkrat/core/api/envelope';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { ApiClient, WriteRequest } from '../api/createApiClient';
+import type { KeyValueStorage } from './keyValueStorage';
+import type { Operation } from './operation';
+import { createEmptyTables, type Tables } from './tables';
+
+/** The server's data as of `revision`. */
+export interface Cache {
+  tables: Tables;
+  /** Null before the first sync. */
+  cursor: string | null;
+  revision: number;
+  /** Null without `revenue.view`. */
+  revenueByDate: RevenueByDate | null;
+  /** The server's time minus the device's. */
+  clockOffsetMs: number;
+}
+
+/** A write that moves money and has no definite answer yet. */
+export interface UnconfirmedWrite {
+  scope: string;
+  idempotencyKey: string;
+  request: WriteRequest;
+  description: string;
+}
+
+export interface SyncState {
+  cache: Cache;
+  operations: readonly Operation[];
+  /** What screens show: `cache.tables` with the outbox applied. */
+  tables: Tables;
+  unconfirmedWrites: readonly UnconfirmedWrite[];
+  isOnline: boolean;
+  /** The failure of the last sync cycle; null after a success. */
+  syncError: unknown;
+  completedCycleCount: number;
+}
+
+export interface SyncDependencies {
+  employeeId: string;
+  api: ApiClient;
+  storage: KeyValueStorage;
+  generateId: () => string;
+  /** Receives every successful write, for its warnings and conflicts. */
+  onWriteResponse: (response: WriteResponse<unknown>) => void;
+  onOperationRejected: (operation: Operation, error: unknown) => void;
+  /** Called after a full sync, when data read under the previous permissions must be dropped. */
+  onCacheReset: () => void;
+}
+
+export interface SyncContext extends SyncDependencies {
+  store: StoreApi<SyncState>;
+}
+
+export function createEmptyCache(): Cache {
+  return {
+    tables: createEmptyTables(),
+    cursor: null,
+    revision: 0,
+    revenueByDate: null,
+    clockOffsetMs: 0,
+  };
+}
+
+export function createSyncStore(): StoreApi<SyncState> {
+  const cache = createEmptyCache();
+
+  return createStore<SyncState>(() => ({
+    cache,
+    operations: [],
+    tables: cache.tables,
+    unconfirmedWrites: [],
+    isOnline: true,
+    syncError: null,
+    completedCycleCount: 0,
+  }));
+}
+
+/** Resolves to true when the state satisfies `isSatisfied`, or to false after `timeoutMs`. */
+export function waitForState(
+  store: StoreApi<SyncState>,
+  timeoutMs: number,
+  isSatisfied: (state: SyncState) => boolean,
+): Promise<boolean> {
+  if (isSatisfied(store.getState())) {
+    return Promise.resolve(true);
+  }
+
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => finishWait(false), timeoutMs);
+    const unsubscribe = store.subscribe((state) => isSatisfied(state) && finishWait(true));
+
+    function finishWait(result: boolean): void {
+      clearTimeout(timer);
+      unsubscribe();
+      resolve(result);
+    }
+  });
+}

@@ -1,0 +1,63 @@
+import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import {
+  SYNCED_TABLE_NAMES,
+  type SyncedRow,
+  type SyncedTableName,
+} from '@domkrat/core/sync/syncedTables';
+
+/** Rows by id. A table and its rows keep their identity until they change. */
+export type Table<Name extends SyncedTableName> = ReadonlyMap<string, SyncedRow<Name>>;
+export type Tables = { [Name in SyncedTableName]: Table<Name> };
+
+export function createEmptyTables(): Tables {
+  const entries = SYNCED_TABLE_NAMES.map((name) => [name, new Map()]);
+  return Object.fromEntries(entries) as Tables;
+}
+
+const listValues = memoizeWeakly((table: ReadonlyMap<string, unknown>) =>
+  Array.from(table.values()),
+);
+
+/** Returns the same array for as long as `table` is unchanged. */
+export function listRows<Row>(table: ReadonlyMap<string, Row>): readonly Row[] {
+  return listValues(table) as Row[];
+}
+
+/** Changes tables without mutating them: each is copied at its first change. */
+export class TablesDraft {
+  readonly tables: Tables;
+
+  constructor(private readonly baseTables: Tables) {
+    this.tables = { ...baseTables };
+  }
+
+  setRow<Name extends SyncedTableName>(name: Name, row: SyncedRow<Name>): void {
+    this.getWritableTable(name).set(row.id, row);
+  }
+
+  /** Does nothing when the row is not cached. */
+  updateRow<Name extends SyncedTableName>(
+    name: Name,
+    id: string,
+    changes: Partial<SyncedRow<Name>>,
+  ): void {
+    const row = this.tables[name].get(id);
+    if (row) {
+      this.setRow(name, { ...row, ...changes });
+    }
+  }
+
+  deleteRow(name: SyncedTableName, id: string): void {
+    if (this.tables[name].has(id)) {
+      this.getWritableTable(name).delete(id);
+    }
+  }
+
+  private getWritableTable<Name extends SyncedTableName>(name: Name): Map<string, SyncedRow<Name>> {
+    if (this.tables[name] === this.baseTables[name]) {
+      Object.assign(this.tables, { [name]: new Map(this.baseTables[name]) });
+    }
+    const table: Table<Name> = this.tables[name];
+    return table as Map<string, SyncedRow<Name>>;
+  }
+}

@@ -1,0 +1,27 @@
+import { useCallback } from 'react';
+import { useSession } from '../session/SessionContext';
+import { showToast } from '../stores/toastStore';
+import type { OperationDefinition } from './operation';
+
+export type EnqueueOperation = <Payload>(
+  definition: OperationDefinition<Payload>,
+  payload: NoInfer<Payload>,
+) => Promise<boolean>;
+
+/** The returned function resolves to false, after showing a toast, when the edit was not stored. */
+export function useEnqueueOperation(): EnqueueOperation {
+  const { sync } = useSession();
+
+  return useCallback(
+    async (definition, payload) => {
+      try {
+        await sync.enqueueOperation(definition, payload);
+        return true;
+      } catch {
+        showToast('error', 'Не удалось сохранить', 'Освободите память телефона и повторите.');
+        return false;
+      }
+    },
+    [sync],
+  );
+}

@@ -1,0 +1,7 @@
+import type { RouteParams } from '../navigation/routeParams';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RouteParams {}
+  }
+}

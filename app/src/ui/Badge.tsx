@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { CORNER_RADII, TONE_COLORS, useColors, type Tone } from '../theme';
+import { Icon, type IconComponent } from './Icon';
+import { Row } from './layout';
+import { Text } from './Text';
+
+interface Props {
+  label: string;
+  tone?: Tone;
+  icon?: IconComponent;
+}
+
+export function Badge({ label, tone = 'brand', icon }: Props): ReactNode {
+  const { foreground, background } = TONE_COLORS[tone];
+
+  return (
+    <Row gap={4} style={[styles.badge, { backgroundColor: useColors()[background] }]}>
+      {icon && <Icon icon={icon} size={14} color={foreground} />}
+      <Text variant="caption" color={foreground} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexShrink: 1,
+    paddingHorizontal: 8,
+    paddingVertical: 3,
+    borderRadius: CORNER_RADII.badge,
+  },
+  label: { flexShrink: 1 },
+});

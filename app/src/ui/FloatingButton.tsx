@@ -1,0 +1,43 @@
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import type { ReactNode } from 'react';
+import { CORNER_RADII, createStylesHook, FLOATING_SHADOW, SCREEN_PADDING } from '../theme';
+import { Icon } from './Icon';
+import { PressableView, type PressHandler } from './PressableView';
+import { Text } from './Text';
+
+interface Props {
+  /** What is added: `Заказ`. */
+  label: string;
+  /** The whole action: `Новый заказ`. */
+  accessibilityLabel: string;
+  onPress: PressHandler;
+}
+
+export function FloatingButton({ label, accessibilityLabel, onPress }: Props): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <PressableView aria-label={accessibilityLabel} onPress={onPress} style={styles.button}>
+      <Icon icon={PlusIcon} size={20} color="onBrand" />
+      <Text variant="strong" color="onBrand">
+        {label}
+      </Text>
+    </PressableView>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  button: {
+    position: 'absolute',
+    right: SCREEN_PADDING,
+    bottom: SCREEN_PADDING,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
+    minHeight: 56,
+    paddingHorizontal: 20,
+    borderRadius: CORNER_RADII.card,
+    backgroundColor: colors.brand,
+    boxShadow: FLOATING_SHADOW,
+  },
+}));

@@ -1,0 +1,102 @@
+import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { ColorName, Tone } from '../theme';
+import { Icon, IconTile, type IconComponent } from './Icon';
+import { Column, Row } from './layout';
+import { PressableView, type PressHandler } from './PressableView';
+import { Text } from './Text';
+
+interface ListRowProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  icon?: IconComponent;
+  iconTone?: Tone;
+  leading?: ReactNode;
+  /** An amount on the right. */
+  value?: string;
+  valueColor?: ColorName;
+  /** Shown below `value`. A pressable row with neither of them ends in a chevron. */
+  trailing?: ReactNode;
+  onPress?: PressHandler;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  icon,
+  iconTone,
+  leading,
+  value,
+  valueColor,
+  trailing,
+  onPress,
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {icon ? <IconTile icon={icon} tone={iconTone} size={32} /> : leading}
+      <Column fill gap={2}>
+        <Text variant="rowTitle" color={titleColor} numberOfLines={3}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="detail" color="secondary" numberOfLines={4}>
+            {subtitle}
+          </Text>
+        )}
+      </Column>
+      <Column gap={4} align="flex-end">
+        {value !== undefined && (
+          <Text variant="amount" color={valueColor}>
+            {value}
+          </Text>
+        )}
+        {trailing}
+        {onPress && value === undefined && trailing === undefined && (
+          <Icon icon={CaretRightIcon} size={18} color="secondary" />
+        )}
+      </Column>
+    </>
+  );
+
+  return onPress ? (
+    <PressableView onPress={onPress} style={styles.row}>
+      {content}
+    </PressableView>
+  ) : (
+    <View style={styles.row}>{content}</View>
+  );
+}
+
+interface ValueRowProps {
+  label: string;
+  value: string;
+  valueColor?: ColorName;
+  isTotal?: boolean;
+}
+
+/** A line of a statement: a label on the left and its value on the right. */
+export function ValueRow({ label, value, valueColor, isTotal }: ValueRowProps): ReactNode {
+  return (
+    <Row gap={12} align="flex-start" accessible aria-label={`${label}: ${value}`}>
+      <Text fill variant={isTotal ? 'strong' : 'body'}>
+        {label}
+      </Text>
+      <Text
+        variant={isTotal ? 'strong' : 'amount'}
+        color={valueColor}
+        align="right"
+        style={styles.value}
+      >
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52, paddingVertical: 10 },
+  value: { maxWidth: '65%' },
+});

@@ -1,0 +1,168 @@
+import {
+  BottomSheetModal,
+  BottomSheetView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import { createContext, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native-gesture-handler';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { confirmDiscard } from '../stores/confirmationStore';
+import { CORNER_RADII, createStylesHook, SCREEN_PADDING } from '../theme';
+import { IconButton } from './IconButton';
+import { Column, Row } from './layout';
+import { Text } from './Text';
+
+const ANIMATION = { duration: 220 };
+const TOP_CLEARANCE = 44;
+
+/** Text inputs inside a sheet must report their focus to it. */
+export const IsInsideSheetContext = createContext(false);
+
+interface Props {
+  title: string;
+  /** The parent unmounts the sheet in response. */
+  onClose: () => void;
+  /** Closing then asks for confirmation. */
+  hasUnsavedInput?: boolean;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+function Backdrop({
+  animatedIndex,
+  onPress,
+}: BottomSheetBackdropProps & { onPress: () => void }): ReactNode {
+  const styles = useStyles();
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.get() + 1) }));
+
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, fadeStyle]}>
+      <Pressable accessible={false} onPress={onPress} style={styles.backdrop} />
+    </Animated.View>
+  );
+}
+
+/**
+ * A bottom sheet that is open while it is mounted. Its content renders in a portal, outside the
+ * screen's own context providers.
+ */
+export function Sheet({
+  title,
+  onClose,
+  hasUnsavedInput = false,
+  footer,
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const maxHeight = useSafeAreaFrame().height - insets.top - keyboardHeight - TOP_CLEARANCE;
+  const modal = useRef<BottomSheetModal>(null);
+  const closeHandler = useRef<() => Promise<void>>(null);
+
+  useEffect(() => {
+    closeHandler.current = async () => {
+      if (!hasUnsavedInput || (await confirmDiscard())) onClose();
+    };
+    // The library reports the dismissal of an unmounted sheet, when another one may be open.
+    return () => {
+      closeHandler.current = null;
+    };
+  });
+
+  const requestClose = useCallback(() => void closeHandler.current?.(), []);
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => <Backdrop {...props} onPress={requestClose} />,
+    [requestClose],
+  );
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modal.current?.present();
+
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [requestClose]);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      animationConfigs={ANIMATION}
+      topInset={insets.top}
+      enableContentPanningGesture={false}
+      enablePanDownToClose={!hasUnsavedInput}
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      backgroundComponent={null}
+      handleComponent={Handle}
+      style={styles.sheet}
+      onDismiss={requestClose}
+    >
+      <BottomSheetView>
+        <IsInsideSheetContext value>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={title}
+            style={{ maxHeight, paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom }}
+          >
+            <Row style={styles.header}>
+              <Text fill variant="heading" role="heading">
+                {title}
+              </Text>
+              <IconButton icon={XIcon} label="Закрыть" onPress={requestClose} />
+            </Row>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+            {!!footer && (
+              <Column gap={8} style={styles.footer}>
+                {footer}
+              </Column>
+            )}
+          </View>
+        </IsInsideSheetContext>
+      </BottomSheetView>
+    </BottomSheetModal>
+  );
+}
+
+function Handle(): ReactNode {
+  const styles = useStyles();
+
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  backdrop: { flex: 1, backgroundColor: 'rgba(0, 0, 0, 0.55)' },
+  sheet: {
+    borderTopLeftRadius: CORNER_RADII.sheet,
+    borderTopRightRadius: CORNER_RADII.sheet,
+    backgroundColor: colors.surface,
+  },
+  handleArea: { alignItems: 'center', paddingVertical: 8 },
+  handle: { width: 40, height: 4, borderRadius: 2, backgroundColor: colors.border },
+  header: { paddingHorizontal: SCREEN_PADDING },
+  content: { gap: 14, paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 16 },
+  footer: {
+    paddingHorizontal: SCREEN_PADDING,
+    paddingVertical: 12,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: colors.border,
+  },
+}));

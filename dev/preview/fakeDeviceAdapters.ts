@@ -1,0 +1,35 @@
+import type { DeviceAdapters } from '@domkrat/app/device/deviceAdapters';
+import { sessionTokensSchema } from '@domkrat/core/auth/schemas';
+import { fakeCamera } from './fakeCamera';
+import { FakeDatePicker, FakeTimePicker } from './fakeDateTimePickers';
+import { fakeFiles, fakePickers } from './fakeFiles';
+
+const TOKENS_KEY = 'tokens';
+
+export const fakeDeviceAdapters: DeviceAdapters = {
+  tokenStorage: {
+    readTokens: () =>
+      Promise.resolve(
+        sessionTokensSchema
+          .nullable()
+          .parse(JSON.parse(localStorage.getItem(TOKENS_KEY) ?? 'null')),
+      ),
+    writeTokens: (tokens) =>
+      Promise.resolve(localStorage.setItem(TOKENS_KEY, JSON.stringify(tokens))),
+    clearTokens: () => Promise.resolve(localStorage.removeItem(TOKENS_KEY)),
+  },
+  camera: fakeCamera,
+  pickers: fakePickers,
+  files: fakeFiles,
+  DatePicker: FakeDatePicker,
+  TimePicker: FakeTimePicker,
+  getDeviceDetails: () =>
+    Promise.resolve({
+      name: 'Браузер',
+      appVersion: '1.0.0',
+      platform: 'preview',
+      installationId: 'preview',
+    }),
+  openUrl: (url) => Promise.resolve(console.info(`Opened URL: ${url}`)),
+  recordError: (error) => console.error(error),
+};

@@ -1,0 +1,15 @@
+import { App } from '@domkrat/app/App';
+import NetInfo from '@react-native-community/netinfo';
+import { registerRootComponent } from 'expo';
+import { TextInput } from 'react-native';
+import { fakeDeviceAdapters } from './fakeDeviceAdapters';
+import { apiUrl } from './previewSettings';
+
+// BottomSheetTextInput calls currentlyFocusedInput on blur, and react-native-web lacks it.
+Object.assign(TextInput.State, {
+  currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+});
+
+NetInfo.configure({ reachabilityUrl: `${apiUrl}/health` });
+
+registerRootComponent(() => <App apiUrl={apiUrl} device={fakeDeviceAdapters} />);

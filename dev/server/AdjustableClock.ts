@@ -1,0 +1,14 @@
+import type { Clock } from '@domkrat/server/services';
+
+/** A running clock that can be moved to any instant. */
+export class AdjustableClock implements Clock {
+  private offsetMs = 0;
+
+  now(): Date {
+    return new Date(Date.now() + this.offsetMs);
+  }
+
+  setTime(instant: Date | string): void {
+    this.offsetMs = new Date(instant).getTime() - Date.now();
+  }
+}

@@ -1,0 +1,15 @@
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+
+/** Returns Playwright launch options for `CHROMIUM_PATH` or the Chromium on `PATH`. */
+export function getChromiumLaunchOptions(): { executablePath: string; args: string[] } {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  }
+
+  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+}

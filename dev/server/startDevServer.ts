@@ -1,0 +1,104 @@
+import { createServer } from '@domkrat/server/createServer';
+import { createPool } from '@domkrat/server/database/connection';
+import { createSmtpMailGateway } from '@domkrat/server/integrations/mail/mailGateway';
+import { createLogger } from '@domkrat/server/logger';
+import type { Services } from '@domkrat/server/services';
+import cors from 'cors';
+import express from 'express';
+import { AdjustableClock } from './AdjustableClock';
+import { createDatabaseIfMissing } from './databaseAdministration';
+import type { Emulator } from './emulators/emulator';
+import { startEmulators, type Emulators } from './emulators/startEmulators';
+import { FakePushGateway } from './FakePushGateway';
+import { startLoopbackServer } from './loopbackServer';
+import { startSmtpServer } from './smtpServer';
+
+export const DEV_SECRET_KEY = Buffer.alloc(32, 'development');
+
+export const allowPreviewOrigin = cors({
+  origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
+  maxAge: 3600,
+});
+
+export interface DevServerOptions {
+  databaseUrl: string;
+  mediaDirectory: string;
+  /** The default is a free port. */
+  port?: number;
+  onVerificationCode?: (login: string, code: string) => void;
+}
+
+export interface DevServer {
+  apiUrl: string;
+  services: Services;
+  clock: AdjustableClock;
+  pushGateway: FakePushGateway;
+  emulators: Emulators;
+  /** The last code sent to each login, by push or by email. */
+  verificationCodes: Map<string, string>;
+  /** Moves the clock of the server and the emulators, then runs the periodic tasks once. */
+  setTime(instant: Date | string): Promise<void>;
+  stop(): Promise<void>;
+}
+
+/** Runs the production server with stand-ins for everything outside it except PostgreSQL. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  await createDatabaseIfMissing(options.databaseUrl);
+
+  const verificationCodes = new Map<string, string>();
+  function recordCode(login: string, code: string): void {
+    verificationCodes.set(login, code);
+    options.onVerificationCode?.(login, code);
+  }
+
+  const logger = createLogger('warn');
+  const pool = createPool(options.databaseUrl, logger);
+  const clock = new AdjustableClock();
+  const pushGateway = new FakePushGateway(recordCode);
+  const smtpServer = await startSmtpServer(recordCode);
+  const emulators = await startEmulators(clock);
+  const httpApp = express().use(allowPreviewOrigin);
+  const httpServer = await startLoopbackServer(httpApp, options.port);
+
+  const server = await createServer({
+    pool,
+    clock,
+    logger,
+    pushGateway,
+    mailGateway: createSmtpMailGateway(smtpServer.url, 'no-reply@domkrat.test'),
+    settings: {
+      publicUrl: httpServer.url,
+      mediaDirectory: options.mediaDirectory,
+      secretKey: DEV_SECRET_KEY,
+      trustedProxyCount: 0,
+      codeRequestLimits: {
+        perLoginIn10Minutes: 1000,
+        perLoginInDay: 10_000,
+        perAddressIn10Minutes: 100_000,
+      },
+    },
+  });
+  httpApp.use(server.httpApp);
+
+  return {
+    apiUrl: httpServer.url,
+    services: server.services,
+    clock,
+    pushGateway,
+    emulators,
+    verificationCodes,
+
+    async setTime(instant) {
+      clock.setTime(instant);
+      await server.runPeriodicTasks();
+    },
+
+    async stop() {
+      await httpServer.stop();
+      await server.stop();
+      await Promise.all(Object.values<Emulator>(emulators).map((emulator) => emulator.stop()));
+      await smtpServer.stop();
+      await pool.end();
+    },
+  };
+}

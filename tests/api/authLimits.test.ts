@@ -1,0 +1,74 @@
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '@domkrat/core/common/localTime';
+import { DEFAULT_CODE_REQUEST_LIMITS } from '@domkrat/server/modules/auth/codeRequestLimits';
+import { requestCode } from '@domkrat/server/modules/auth/requestCode';
+import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { createTestOrganisation } from '../support/testOrganisation';
+import { startTestServer } from '../support/testServer';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+let admin;
+beforeEach(async () => {
+  ({ admin } = await createTestOrganisation(server));
+});
+
+function advanceClock(durationMs) {
+  server.clock.setTime(addMilliseconds(server.clock.now(), durationMs));
+}
+
+describe('credential expiry', () => {
+  it('rejects a code after 10 minutes', async () => {
+    await admin.post('/auth/request-code', { login: admin.login });
+    const code = server.verificationCodes.get(admin.login);
+
+    advanceClock(10 * MINUTE_MS);
+
+    const { error } = await admin.post('/auth/verify', { login: admin.login, code });
+    expect(error.code).toBe('code_expired');
+  });
+
+  it('rejects an access token after 60 minutes', async () => {
+    advanceClock(60 * MINUTE_MS);
+
+    expect((await admin.get('/dashboard')).status).toBe(401);
+  });
+
+  it('rejects a refresh token after 30 days', async () => {
+    advanceClock(30 * DAY_MS);
+
+    expect((await admin.post('/auth/refresh', admin.tokens)).status).toBe(401);
+  });
+
+  it('deletes expired sessions in the periodic cleanup', async () => {
+    await server.setTime(addMilliseconds(server.clock.now(), 31 * DAY_MS));
+
+    expect((await server.services.pool.query('select from session_tokens')).rowCount).toBe(0);
+  });
+});
+
+describe('requestCode', () => {
+  it('rejects the sixth request for a login within 10 minutes', async () => {
+    const settings = {
+      ...server.services.settings,
+      codeRequestLimits: DEFAULT_CODE_REQUEST_LIMITS,
+    };
+    const services = { ...server.services, settings };
+    // The sign-in of the fixture made the first request.
+    for (let index = 0; index < 4; index++) {
+      await requestCode(services, admin.login, 'address');
+    }
+
+    await expect(requestCode(services, admin.login, 'address')).rejects.toMatchObject({
+      status: 429,
+    });
+  });
+
+  it('refuses a phone when no push gateway is configured', async () => {
+    const services = { ...server.services, pushGateway: null };
+
+    await expect(requestCode(services, admin.login, 'address')).rejects.toMatchObject({
+      code: 'phone_sign_in_unavailable',
+    });
+  });
+});

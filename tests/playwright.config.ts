@@ -1,0 +1,24 @@
+import { getChromiumLaunchOptions } from '@domkrat/dev/chromium';
+import { defineConfig } from '@playwright/test';
+
+export default defineConfig({
+  testDir: 'e2e',
+  testMatch: '*.spec.ts',
+  globalSetup: './e2e/support/servePreview.ts',
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    launchOptions: getChromiumLaunchOptions(),
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    locale: 'ru-RU',
+    // Differs from the shop's zone, so a time shown in the phone's zone fails a test.
+    timezoneId: 'Asia/Vladivostok',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+  },
+});

@@ -1,0 +1,58 @@
+import type { TestServer } from './testServer';
+
+/** Each method resolves to the JSON envelope together with the HTTP `status`. */
+export function createTestClient(apiUrl: string, accessToken?: string) {
+  async function sendRequest(method: string, path: string, body?: unknown, headers = {}) {
+    const response = await fetch(apiUrl + path, {
+      method,
+      headers: {
+        'Content-Type': 'application/json',
+        ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+        ...headers,
+      },
+      body: body === undefined ? undefined : JSON.stringify(body),
+    });
+
+    return { status: response.status, ...(await response.json()) };
+  }
+
+  return {
+    sendRequest,
+    get: (path: string, query = {}) => sendRequest('GET', `${path}?${new URLSearchParams(query)}`),
+    post: (path: string, body = {}, headers = {}) => sendRequest('POST', path, body, headers),
+    put: (path: string, body = {}) => sendRequest('PUT', path, body),
+    /** `mergeFields` holds `edited_at` and `base_revision`. */
+    patch: (path: string, changedFields: object, mergeFields = {}) =>
+      sendRequest('PATCH', path, { changed_fields: changedFields, ...mergeFields }),
+    delete: (path: string, body = {}) => sendRequest('DELETE', path, body),
+  };
+}
+
+/** Signs in through the API as a new device. */
+export async function signIn(
+  server: Pick<TestServer, 'apiUrl' | 'verificationCodes'>,
+  login: string,
+) {
+  const anonymousClient = createTestClient(server.apiUrl);
+  await anonymousClient.post('/auth/request-code', { login });
+  const code = server.verificationCodes.get(login);
+  const { data: tokens } = await anonymousClient.post('/auth/verify', { login, code });
+
+  return {
+    ...createTestClient(server.apiUrl, tokens.access_token),
+    id: tokens.employee_id,
+    login,
+    tokens,
+  };
+}
+
+export type TestEmployee = Awaited<ReturnType<typeof signIn>>;
+
+/** Returns `data` of a request that prepares a test, or throws its error. */
+export async function requireData(request: ReturnType<TestEmployee['get']>) {
+  const { status, data, error } = await request;
+  if (error) {
+    throw new Error(`Setup request failed with status ${status}: ${JSON.stringify(error)}`);
+  }
+  return data;
+}

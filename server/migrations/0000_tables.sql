@@ -59,12 +59,25 @@ CREATE TABLE "services" (
 	"org_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"revision" bigint DEFAULT 0 NOT NULL,
+	"field_edits" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"name" text NOT NULL,
 	"unit" text DEFAULT 'piece' NOT NULL,
 	"price" bigint NOT NULL,
+	"earlier_prices" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	"labour_hours" numeric(14, 3) DEFAULT 0 NOT NULL,
 	"archived" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "services_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "service_packages" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"field_edits" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"name" text NOT NULL,
+	"lines" jsonb NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "service_packages_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "clients" (
@@ -119,6 +132,24 @@ CREATE TABLE "employees" (
 	CONSTRAINT "employees_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "fiscal_attempts" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer NOT NULL,
+	"document_id" uuid NOT NULL,
+	"task" jsonb NOT NULL,
+	"completes_document" boolean NOT NULL,
+	"last_document_number" integer NOT NULL,
+	"cash_operation_count" integer NOT NULL,
+	"status" text DEFAULT 'unknown' NOT NULL,
+	"error_code" integer,
+	"is_print_pending" boolean DEFAULT false NOT NULL,
+	"follow_up_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "fiscal_attempts_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "fiscal_attempts_org_id_number_unique" UNIQUE("org_id","number")
+);
+--> statement-breakpoint
 CREATE TABLE "fiscal_documents" (
 	"org_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -130,11 +161,28 @@ CREATE TABLE "fiscal_documents" (
 	"amount" bigint NOT NULL,
 	"content" jsonb,
 	"receipt_ref" text,
+	"fiscal_details" jsonb,
+	"is_correction" boolean DEFAULT false NOT NULL,
+	"reversed_task_type" text,
+	"resolved_by" uuid,
 	"failure_reason" text,
+	"failure_detail" text,
+	"failure_count" integer DEFAULT 0 NOT NULL,
 	"next_attempt_at" timestamp (3) with time zone,
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "fiscal_documents_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "media_files" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"content_type" text NOT NULL,
+	"byte_count" integer NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "media_files_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "notifications" (
@@ -254,6 +302,19 @@ CREATE TABLE "instalment_plans" (
 	CONSTRAINT "instalment_plans_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "loyalty_entries" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "loyalty_entries_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"client_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"points" integer NOT NULL,
+	"earn_pct" numeric(5, 2),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "loyalty_entries_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "payments" (
 	"org_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -263,11 +324,114 @@ CREATE TABLE "payments" (
 	"kind" text NOT NULL,
 	"method" text NOT NULL,
 	"amount" bigint NOT NULL,
+	"corrected_payment_id" uuid,
 	"fiscal_document_id" uuid NOT NULL,
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"date" date NOT NULL,
 	CONSTRAINT "payments_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sale_entries" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"date" date NOT NULL,
+	"order_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"line_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"item_id" uuid,
+	"service_id" uuid,
+	"mechanic_id" uuid,
+	"name" text NOT NULL,
+	"qty" numeric(14, 3) NOT NULL,
+	"amount" bigint NOT NULL,
+	"cost" bigint NOT NULL,
+	CONSTRAINT "sale_entries_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "pay_entries" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "pay_entries_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"employee_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"comment" text DEFAULT '' NOT NULL,
+	"status" text DEFAULT 'confirmed' NOT NULL,
+	"period" text NOT NULL,
+	"date" date NOT NULL,
+	"accrual_kind" text,
+	"order_id" uuid,
+	"order_number" integer,
+	"line_id" uuid,
+	"line_amount" bigint,
+	"rate_pct" numeric(5, 2),
+	"payment_source" text,
+	"reversed_entry_id" uuid,
+	"reversed_at" timestamp (3) with time zone,
+	"confirmed_at" timestamp (3) with time zone,
+	"created_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "pay_entries_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "pay_period_totals" (
+	"org_id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"period" text NOT NULL,
+	"type" text NOT NULL,
+	"amount" bigint NOT NULL,
+	CONSTRAINT "pay_period_totals_org_id_employee_id_period_type_pk" PRIMARY KEY("org_id","employee_id","period","type")
+);
+--> statement-breakpoint
+CREATE TABLE "absences" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"reason" text NOT NULL,
+	CONSTRAINT "absences_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "bays" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"name" text NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "bays_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"mechanic_id" uuid NOT NULL,
+	"bay_id" uuid,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"status" text NOT NULL,
+	"order_id" uuid,
+	"client_id" uuid,
+	"vehicle_id" uuid,
+	"contact_name" text DEFAULT '' NOT NULL,
+	"contact_phone" text,
+	"vehicle_name" text DEFAULT '' NOT NULL,
+	"service_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	CONSTRAINT "bookings_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "working_hours" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"pattern" jsonb NOT NULL,
+	CONSTRAINT "working_hours_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "cash_collections" (
@@ -293,7 +457,9 @@ CREATE TABLE "cash_shifts" (
 	"float" bigint NOT NULL,
 	"status" text NOT NULL,
 	"opened_at" timestamp (3) with time zone NOT NULL,
+	"closed_by" uuid,
 	"closed_at" timestamp (3) with time zone,
+	"totals" jsonb,
 	"counted_cash" bigint,
 	"cash_difference" bigint,
 	"z_ref" text,
@@ -306,6 +472,7 @@ CREATE TABLE "categories" (
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"revision" bigint DEFAULT 0 NOT NULL,
 	"name" text NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "categories_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
@@ -331,6 +498,17 @@ CREATE TABLE "items" (
 	CONSTRAINT "items_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "price_changes" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "price_changes_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"item_id" uuid NOT NULL,
+	"price" bigint NOT NULL,
+	"created_by" uuid,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "price_changes_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "stock_movements" (
 	"org_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -346,6 +524,30 @@ CREATE TABLE "stock_movements" (
 	"created_by" uuid,
 	"at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "stock_movements_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "stocktake_lines" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "stocktake_lines_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"stocktake_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"counted_qty" numeric(14, 3) NOT NULL,
+	"counted_at" timestamp (3) with time zone NOT NULL,
+	"cost" bigint NOT NULL,
+	"is_skipped" boolean NOT NULL,
+	CONSTRAINT "stocktake_lines_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "stocktakes" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer NOT NULL,
+	"line_count" integer NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "stocktakes_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "stocktakes_org_id_number_unique" UNIQUE("org_id","number")
 );
 --> statement-breakpoint
 CREATE TABLE "row_changes" (
@@ -372,6 +574,7 @@ ALTER TABLE "device_sessions" ADD CONSTRAINT "device_sessions_org_id_employee_id
 ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_org_id_session_id_device_sessions_org_id_id_fk" FOREIGN KEY ("org_id","session_id") REFERENCES "public"."device_sessions"("org_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_org_id_client_id_clients_org_id_id_fk" FOREIGN KEY ("org_id","client_id") REFERENCES "public"."clients"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "fiscal_attempts" ADD CONSTRAINT "fiscal_attempts_org_id_document_id_fiscal_documents_org_id_id_fk" FOREIGN KEY ("org_id","document_id") REFERENCES "public"."fiscal_documents"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fiscal_documents" ADD CONSTRAINT "fiscal_documents_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fiscal_documents" ADD CONSTRAINT "fiscal_documents_org_id_shift_id_cash_shifts_org_id_id_fk" FOREIGN KEY ("org_id","shift_id") REFERENCES "public"."cash_shifts"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_org_id_employee_id_employees_org_id_id_fk" FOREIGN KEY ("org_id","employee_id") REFERENCES "public"."employees"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -383,12 +586,27 @@ ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_org_id_client_id_clients_o
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_org_id_vehicle_id_vehicles_org_id_id_fk" FOREIGN KEY ("org_id","vehicle_id") REFERENCES "public"."vehicles"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_org_id_column_id_board_columns_org_id_id_fk" FOREIGN KEY ("org_id","column_id") REFERENCES "public"."board_columns"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "instalment_plans" ADD CONSTRAINT "instalment_plans_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loyalty_entries" ADD CONSTRAINT "loyalty_entries_org_id_client_id_clients_org_id_id_fk" FOREIGN KEY ("org_id","client_id") REFERENCES "public"."clients"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "loyalty_entries" ADD CONSTRAINT "loyalty_entries_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_org_id_shift_id_cash_shifts_org_id_id_fk" FOREIGN KEY ("org_id","shift_id") REFERENCES "public"."cash_shifts"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "payments" ADD CONSTRAINT "payments_org_id_fiscal_document_id_fiscal_documents_org_id_id_fk" FOREIGN KEY ("org_id","fiscal_document_id") REFERENCES "public"."fiscal_documents"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sale_entries" ADD CONSTRAINT "sale_entries_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_entries" ADD CONSTRAINT "pay_entries_org_id_employee_id_employees_org_id_id_fk" FOREIGN KEY ("org_id","employee_id") REFERENCES "public"."employees"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_entries" ADD CONSTRAINT "pay_entries_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "absences" ADD CONSTRAINT "absences_org_id_employee_id_employees_org_id_id_fk" FOREIGN KEY ("org_id","employee_id") REFERENCES "public"."employees"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_org_id_mechanic_id_employees_org_id_id_fk" FOREIGN KEY ("org_id","mechanic_id") REFERENCES "public"."employees"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_org_id_bay_id_bays_org_id_id_fk" FOREIGN KEY ("org_id","bay_id") REFERENCES "public"."bays"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_org_id_client_id_clients_org_id_id_fk" FOREIGN KEY ("org_id","client_id") REFERENCES "public"."clients"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_org_id_vehicle_id_vehicles_org_id_id_fk" FOREIGN KEY ("org_id","vehicle_id") REFERENCES "public"."vehicles"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "working_hours" ADD CONSTRAINT "working_hours_org_id_id_employees_org_id_id_fk" FOREIGN KEY ("org_id","id") REFERENCES "public"."employees"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cash_collections" ADD CONSTRAINT "cash_collections_org_id_shift_id_cash_shifts_org_id_id_fk" FOREIGN KEY ("org_id","shift_id") REFERENCES "public"."cash_shifts"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_org_id_category_id_categories_org_id_id_fk" FOREIGN KEY ("org_id","category_id") REFERENCES "public"."categories"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "price_changes" ADD CONSTRAINT "price_changes_org_id_item_id_items_org_id_id_fk" FOREIGN KEY ("org_id","item_id") REFERENCES "public"."items"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_org_id_item_id_items_org_id_id_fk" FOREIGN KEY ("org_id","item_id") REFERENCES "public"."items"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stocktake_lines" ADD CONSTRAINT "stocktake_lines_org_id_stocktake_id_stocktakes_org_id_id_fk" FOREIGN KEY ("org_id","stocktake_id") REFERENCES "public"."stocktakes"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stocktake_lines" ADD CONSTRAINT "stocktake_lines_org_id_item_id_items_org_id_id_fk" FOREIGN KEY ("org_id","item_id") REFERENCES "public"."items"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_org_id_at_sequence_index" ON "audit_entries" USING btree ("org_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "audit_entries_org_id_order_id_index" ON "audit_entries" USING btree ("org_id","order_id") WHERE order_id is not null;--> statement-breakpoint
 CREATE INDEX "device_sessions_org_id_employee_id_index" ON "device_sessions" USING btree ("org_id","employee_id");--> statement-breakpoint
@@ -398,18 +616,38 @@ CREATE INDEX "vehicles_org_id_client_id_index" ON "vehicles" USING btree ("org_i
 CREATE INDEX "vehicles_org_id_plate_index" ON "vehicles" USING btree ("org_id","plate");--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_phone_index" ON "employees" USING btree ("phone") WHERE active;--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_email_index" ON "employees" USING btree ("email") WHERE active;--> statement-breakpoint
+CREATE INDEX "fiscal_attempts_follow_up_at_index" ON "fiscal_attempts" USING btree ("follow_up_at") WHERE follow_up_at is not null;--> statement-breakpoint
 CREATE INDEX "fiscal_documents_org_id_order_id_index" ON "fiscal_documents" USING btree ("org_id","order_id");--> statement-breakpoint
 CREATE INDEX "fiscal_documents_org_id_shift_id_index" ON "fiscal_documents" USING btree ("org_id","shift_id");--> statement-breakpoint
+CREATE INDEX "fiscal_documents_org_id_receipt_ref_index" ON "fiscal_documents" USING btree ("org_id","receipt_ref") WHERE receipt_ref is not null;--> statement-breakpoint
+CREATE INDEX "fiscal_documents_queue_index" ON "fiscal_documents" USING btree ("org_id","sequence") WHERE status in ('pending', 'failed');--> statement-breakpoint
 CREATE INDEX "notifications_org_id_employee_id_created_at_index" ON "notifications" USING btree ("org_id","employee_id","created_at");--> statement-breakpoint
 CREATE INDEX "order_lines_org_id_order_id_index" ON "order_lines" USING btree ("org_id","order_id");--> statement-breakpoint
 CREATE INDEX "work_orders_org_id_status_closed_at_index" ON "work_orders" USING btree ("org_id","status","closed_at");--> statement-breakpoint
 CREATE INDEX "work_orders_org_id_client_id_index" ON "work_orders" USING btree ("org_id","client_id");--> statement-breakpoint
 CREATE INDEX "work_orders_org_id_vehicle_id_index" ON "work_orders" USING btree ("org_id","vehicle_id");--> statement-breakpoint
 CREATE INDEX "instalment_plans_org_id_order_id_index" ON "instalment_plans" USING btree ("org_id","order_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "instalment_plans_open_index" ON "instalment_plans" USING btree ("org_id","order_id") WHERE status <> 'closed';--> statement-breakpoint
+CREATE INDEX "loyalty_entries_org_id_client_id_created_at_sequence_index" ON "loyalty_entries" USING btree ("org_id","client_id","created_at","sequence");--> statement-breakpoint
 CREATE INDEX "payments_org_id_order_id_index" ON "payments" USING btree ("org_id","order_id");--> statement-breakpoint
 CREATE INDEX "payments_org_id_shift_id_index" ON "payments" USING btree ("org_id","shift_id");--> statement-breakpoint
 CREATE INDEX "payments_org_id_date_method_amount_index" ON "payments" USING btree ("org_id","date","method","amount");--> statement-breakpoint
+CREATE INDEX "sale_entries_org_id_date_index" ON "sale_entries" USING btree ("org_id","date");--> statement-breakpoint
+CREATE INDEX "pay_entries_org_id_employee_id_period_sequence_index" ON "pay_entries" USING btree ("org_id","employee_id","period","sequence");--> statement-breakpoint
+CREATE INDEX "pay_entries_org_id_order_id_index" ON "pay_entries" USING btree ("org_id","order_id");--> statement-breakpoint
+CREATE INDEX "pay_entries_org_id_date_type_amount_index" ON "pay_entries" USING btree ("org_id","date","type","amount");--> statement-breakpoint
+CREATE INDEX "pay_entries_pending_index" ON "pay_entries" USING btree ("org_id","employee_id") WHERE status = 'pending' and reversed_at is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "pay_entries_base_pay_index" ON "pay_entries" USING btree ("org_id","employee_id","period") WHERE accrual_kind = 'base_pay' and reversed_entry_id is null;--> statement-breakpoint
+CREATE INDEX "absences_org_id_end_date_index" ON "absences" USING btree ("org_id","end_date");--> statement-breakpoint
+CREATE INDEX "bookings_org_id_start_index" ON "bookings" USING btree ("org_id","start");--> statement-breakpoint
+CREATE INDEX "bookings_org_id_order_id_index" ON "bookings" USING btree ("org_id","order_id");--> statement-breakpoint
+CREATE INDEX "bookings_org_id_client_id_start_index" ON "bookings" USING btree ("org_id","client_id","start");--> statement-breakpoint
 CREATE INDEX "cash_collections_org_id_shift_id_index" ON "cash_collections" USING btree ("org_id","shift_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cash_shifts_open_index" ON "cash_shifts" USING btree ("org_id") WHERE status = 'open';--> statement-breakpoint
+CREATE INDEX "items_org_id_barcode_index" ON "items" USING btree ("org_id","barcode") WHERE barcode <> '';--> statement-breakpoint
+CREATE INDEX "price_changes_org_id_item_id_at_sequence_index" ON "price_changes" USING btree ("org_id","item_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "stock_movements_org_id_item_id_at_sequence_index" ON "stock_movements" USING btree ("org_id","item_id","at","sequence");--> statement-breakpoint
+CREATE INDEX "stock_movements_org_id_ref_id_index" ON "stock_movements" USING btree ("org_id","ref_id") WHERE source = 'stocktake';--> statement-breakpoint
+CREATE INDEX "stocktake_lines_org_id_stocktake_id_index" ON "stocktake_lines" USING btree ("org_id","stocktake_id");--> statement-breakpoint
+CREATE INDEX "stocktake_lines_org_id_item_id_counted_at_index" ON "stocktake_lines" USING btree ("org_id","item_id","counted_at");--> statement-breakpoint
 CREATE INDEX "row_changes_cursor_index" ON "row_changes" USING btree ("org_id","change_revision","row_id","table_name");

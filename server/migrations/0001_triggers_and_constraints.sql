@@ -87,3 +87,18 @@ CREATE TRIGGER stamp_parent_shift AFTER INSERT ON payments
 FOR EACH ROW EXECUTE FUNCTION stamp_parent_shift();
 CREATE TRIGGER stamp_parent_shift AFTER INSERT ON cash_collections
 FOR EACH ROW EXECUTE FUNCTION stamp_parent_shift();
+
+-- pay_period_totals holds the sums of pay_entries, whose amounts never change after the insert.
+CREATE FUNCTION update_pay_period_totals() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO pay_period_totals (org_id, employee_id, period, type, amount)
+  SELECT org_id, employee_id, period, type, sum(amount) FROM inserted_entries
+  GROUP BY org_id, employee_id, period, type
+  ON CONFLICT (org_id, employee_id, period, type)
+  DO UPDATE SET amount = pay_period_totals.amount + excluded.amount;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER update_pay_period_totals AFTER INSERT ON pay_entries
+REFERENCING NEW TABLE AS inserted_entries
+FOR EACH STATEMENT EXECUTE FUNCTION update_pay_period_totals();

@@ -11,6 +11,7 @@ export const evictionRules: EvictionRules = {
     order.closed_at < retentionStart &&
     (order.status === 'cancelled' || order.amount_due === 0) &&
     order.receipts.every((receipt) => receipt.status === 'fiscalised'),
+  notifications: (notification, retentionStart) => notification.created_at < retentionStart,
   cash_shifts: (shift, retentionStart) =>
     shift.closed_at !== null && shift.closed_at < retentionStart,
 };

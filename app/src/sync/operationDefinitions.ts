@@ -1,4 +1,8 @@
 import { clientOperations } from '../modules/clients/services/clientOperations';
+import { markNotificationsReadOperation } from '../modules/notifications/services/notificationRequests';
 import type { OperationDefinition } from './operation';
 
-export const operationDefinitions: OperationDefinition<unknown>[] = [...clientOperations];
+export const operationDefinitions: OperationDefinition<unknown>[] = [
+  ...clientOperations,
+  markNotificationsReadOperation,
+];

@@ -1,5 +1,6 @@
-import type { Messenger, Vehicle } from '@domkrat/core/clients/schemas';
+import type { Client, Messenger, Vehicle } from '@domkrat/core/clients/schemas';
 import { formatCount, formatNumber } from '@domkrat/core/common/numberFormat';
+import { formatPhone } from '@domkrat/core/common/phone';
 
 export const MESSENGER_LABELS: Record<Messenger, string> = {
   whatsapp: 'WhatsApp',
@@ -17,6 +18,10 @@ export function formatVehicleWithYear(vehicle: Vehicle): string {
   return vehicle.year
     ? `${formatVehicleName(vehicle)}, ${vehicle.year}`
     : formatVehicleName(vehicle);
+}
+
+export function formatClientPhone({ phone }: Pick<Client, 'phone'>): string {
+  return phone ? formatPhone(phone) : 'Без телефона';
 }
 
 export function formatMileage(mileage: number): string {

@@ -1,8 +1,7 @@
-import { formatPhone } from '@domkrat/core/common/phone';
 import type { ReactNode } from 'react';
 import { ListCard, ListRow, Text, type PressHandler } from '../../../ui';
 import type { ClientEntry } from '../clientDirectory';
-import { formatVehicleName } from '../clientLabels';
+import { formatClientPhone, formatVehicleName } from '../clientLabels';
 import { PlateBadge } from './PlateBadge';
 
 export function ClientRow({
@@ -18,7 +17,7 @@ export function ClientRow({
     <ListCard>
       <ListRow
         title={client.name}
-        subtitle={client.phone ? formatPhone(client.phone) : 'Без телефона'}
+        subtitle={formatClientPhone(client)}
         trailing={
           firstVehicle && (
             <>

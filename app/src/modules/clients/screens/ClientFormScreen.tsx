@@ -7,9 +7,10 @@ import {
 import { phoneSchema } from '@domkrat/core/common/fieldSchemas';
 import { formatPhone } from '@domkrat/core/common/phone';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 import { allowBlank, pickChangedFields } from '../../../common/formValues';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
@@ -26,44 +27,57 @@ import {
   SwitchField,
 } from '../../../ui';
 import { MESSENGER_LABELS } from '../clientLabels';
+import { DuplicatePhoneNotice } from '../components/DuplicateNotices';
 import { createClientOperation, updateClientOperation } from '../services/clientOperations';
 
 const formSchema = clientFieldsSchema.extend({ phone: allowBlank(phoneSchema) });
 
 const MESSENGER_OPTIONS = MESSENGERS.map((value) => ({ value, label: MESSENGER_LABELS[value] }));
 
-function ClientForm(props: { client: Client | undefined }): ReactNode {
+function ClientForm(props: {
+  client: Client | undefined;
+  phone: string | null | undefined;
+}): ReactNode {
   // The form keeps the row that it opened with, so a background sync changes nothing in it.
   const [client] = useState(props.client);
+  const [id] = useState(() => client?.id ?? randomUUID());
+  const navigation = useNavigation();
   const enqueueOperation = useEnqueueOperation();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       name: client?.name ?? '',
-      phone: client?.phone ? formatPhone(client.phone) : '',
+      phone: props.phone ? formatPhone(props.phone) : '',
       messenger: client?.messenger ?? 'whatsapp',
       address: client?.address ?? '',
       notes: client?.notes ?? '',
       marketing_consent_at: client?.marketing_consent_at ?? null,
     },
   });
+  const typedPhone = useWatch({ control, name: 'phone' });
   const exitForm = useFormExit(formState.isDirty);
 
   function saveClient(fields: ClientFields): Promise<boolean> {
     if (!client) {
       const messenger =
         !fields.phone && fields.messenger === 'whatsapp' ? 'none' : fields.messenger;
-      return enqueueOperation(createClientOperation, { ...fields, id: randomUUID(), messenger });
+      return enqueueOperation(createClientOperation, { ...fields, id, messenger });
     }
 
     return enqueueOperation(updateClientOperation, {
-      id: client.id,
+      id,
       changed_fields: pickChangedFields(fields, client),
       base_revision: client.revision,
     });
   }
 
-  const submitForm = useFormSubmit(handleSubmit, saveClient, () => exitForm());
+  function openNewClientCard(): void {
+    navigation.dispatch(StackActions.replace('ClientCard', { clientId: id }));
+  }
+
+  const submitForm = useFormSubmit(handleSubmit, saveClient, () =>
+    exitForm(client ? undefined : openNewClientCard),
+  );
 
   return (
     <StackScreen
@@ -73,6 +87,12 @@ function ClientForm(props: { client: Client | undefined }): ReactNode {
       <ScrollContent isRefreshable={false}>
         <FormTextField control={control} name="name" label="Фамилия и имя" autoCapitalize="words" />
         <FormTextField control={control} name="phone" label="Телефон" inputMode="tel" />
+        <DuplicatePhoneNotice
+          text={typedPhone}
+          ownId={id}
+          actionLabel="Открыть карточку"
+          onSelect={(duplicate) => navigation.navigate('ClientCard', { clientId: duplicate.id })}
+        />
         <FormChipField
           control={control}
           name="messenger"
@@ -106,12 +126,12 @@ function ClientForm(props: { client: Client | undefined }): ReactNode {
 }
 
 export function ClientFormScreen(): ReactNode {
-  const clientId = useRouteParams('ClientForm')?.clientId;
+  const { clientId, phone } = useRouteParams('ClientForm') ?? {};
   const client = useRow('clients', clientId);
 
   return clientId && !client ? (
     <MissingRecordScreen title="Клиент" />
   ) : (
-    <ClientForm client={client} />
+    <ClientForm client={client} phone={client ? client.phone : phone} />
   );
 }

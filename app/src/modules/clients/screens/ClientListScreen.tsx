@@ -58,7 +58,7 @@ export function ClientListScreen(): ReactNode {
         renderRow={(entry) => (
           <ClientRow
             entry={entry}
-            onPress={() => navigation.navigate('ClientForm', { clientId: entry.id })}
+            onPress={() => navigation.navigate('ClientCard', { clientId: entry.id })}
           />
         )}
         emptyState={

@@ -1,17 +1,29 @@
 import type { ScreenDefinition } from '../../../navigation/screenDefinition';
+import { ClientCardScreen } from './ClientCardScreen';
 import { ClientFormScreen } from './ClientFormScreen';
+import { VehicleCardScreen } from './VehicleCardScreen';
+import { VehicleFormScreen } from './VehicleFormScreen';
 
 declare module '../../../navigation/routeParams' {
   interface RouteParams {
-    ClientForm: { clientId?: string } | undefined;
+    ClientCard: { clientId: string };
+    /** `phone` fills the form of a new client. */
+    ClientForm: { clientId?: string; phone?: string } | undefined;
+    VehicleCard: { vehicleId: string };
+    VehicleForm: { clientId: string; vehicleId?: string };
   }
 }
 
+const permission = ['clients.edit', 'orders.edit'] as const;
+
 export const clientScreens: ScreenDefinition[] = [
+  { name: 'ClientCard', component: ClientCardScreen, path: 'client/:clientId' },
+  { name: 'ClientForm', component: ClientFormScreen, path: 'client-form', permission },
+  { name: 'VehicleCard', component: VehicleCardScreen, path: 'vehicle/:vehicleId' },
   {
-    name: 'ClientForm',
-    component: ClientFormScreen,
-    path: 'client-form',
-    permission: ['clients.edit', 'orders.edit'],
+    name: 'VehicleForm',
+    component: VehicleFormScreen,
+    path: 'client/:clientId/vehicle-form',
+    permission,
   },
 ];

@@ -1,3 +1,12 @@
 import type { ScreenDefinition } from '../../../navigation/screenDefinition';
+import { NotificationListScreen } from './NotificationListScreen';
 
-export const notificationScreens: ScreenDefinition[] = [];
+declare module '../../../navigation/routeParams' {
+  interface RouteParams {
+    Notifications: undefined;
+  }
+}
+
+export const notificationScreens: ScreenDefinition[] = [
+  { name: 'Notifications', component: NotificationListScreen, path: 'notifications' },
+];

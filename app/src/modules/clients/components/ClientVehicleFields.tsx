@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { Button, FormTextField, ListCard, ListRow } from '../../../ui';
+import { formatClientPhone, formatVehicleName } from '../clientLabels';
+import type { ClientVehicleForm } from '../hooks/useClientVehicleForm';
+import { DuplicatePhoneNotice, DuplicatePlateNotice } from './DuplicateNotices';
+import { FormCarNameField } from './FormCarNameField';
+
+export function ClientVehicleFields({ form }: { form: ClientVehicleForm }): ReactNode {
+  const { control, client, vehicle, selectRecords } = form;
+  const [plate, phone] = useWatch({ control, name: ['plate', 'phone'] });
+  const changeButton = (
+    <Button label="Изменить" variant="text" size="small" onPress={() => selectRecords({})} />
+  );
+
+  if (vehicle) {
+    return (
+      <ListCard>
+        <ListRow
+          title={`${vehicle.plate} · ${formatVehicleName(vehicle)}`}
+          subtitle={client?.name}
+          trailing={changeButton}
+        />
+      </ListCard>
+    );
+  }
+
+  return (
+    <>
+      <FormTextField
+        control={control}
+        name="plate"
+        label="Госномер"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <DuplicatePlateNotice
+        text={plate}
+        actionLabel="Выбрать этот автомобиль"
+        onSelect={({ id, client_id }) => selectRecords({ client_id, vehicle_id: id })}
+      />
+      <FormCarNameField control={control} name="car_name" />
+      {client ? (
+        <ListCard>
+          <ListRow
+            title={client.name}
+            subtitle={formatClientPhone(client)}
+            trailing={changeButton}
+          />
+        </ListCard>
+      ) : (
+        <>
+          <FormTextField control={control} name="phone" label="Телефон" inputMode="tel" />
+          <DuplicatePhoneNotice
+            text={phone}
+            actionLabel="Выбрать этого клиента"
+            onSelect={({ id }) => selectRecords({ client_id: id })}
+          />
+          <FormTextField
+            control={control}
+            name="name"
+            label="Фамилия и имя"
+            autoCapitalize="words"
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { normalizePlate } from '@domkrat/core/clients/plates';
+import type { Client, Vehicle } from '@domkrat/core/clients/schemas';
+import { normalizePhone } from '@domkrat/core/common/phone';
+import { useMemo, type ReactNode } from 'react';
+import { useRow, useRows } from '../../../sync/useCache';
+import { Button, Notice } from '../../../ui';
+import { formatVehicleName } from '../clientLabels';
+
+interface Props<Row> {
+  /** The text of the field, as typed. */
+  text: string;
+  /** The record that the form creates or edits. */
+  ownId?: string;
+  actionLabel: string;
+  onSelect: (duplicate: Row) => void;
+}
+
+/** Offers the existing client who has the typed phone. */
+export function DuplicatePhoneNotice({
+  text,
+  ownId,
+  actionLabel,
+  onSelect,
+}: Props<Client>): ReactNode {
+  const clients = useRows('clients');
+  const phone = normalizePhone(text);
+  const duplicate = useMemo(
+    () =>
+      phone &&
+      clients.find((client) => client.phone === phone && client.id !== ownId && !client.archived),
+    [clients, phone, ownId],
+  );
+
+  if (!duplicate) {
+    return null;
+  }
+
+  return (
+    <Notice tone="warning" message={`С этим телефоном уже есть клиент: ${duplicate.name}.`}>
+      <Button
+        label={actionLabel}
+        variant="outlined"
+        size="small"
+        onPress={() => onSelect(duplicate)}
+      />
+    </Notice>
+  );
+}
+
+/** Offers the existing vehicle that has the typed plate. */
+export function DuplicatePlateNotice({
+  text,
+  ownId,
+  actionLabel,
+  onSelect,
+}: Props<Vehicle>): ReactNode {
+  const vehicles = useRows('vehicles');
+  const { plate } = normalizePlate(text);
+  const duplicate = useMemo(
+    () =>
+      vehicles.find(
+        (vehicle) => vehicle.plate === plate && vehicle.id !== ownId && !vehicle.archived,
+      ),
+    [vehicles, plate, ownId],
+  );
+  const owner = useRow('clients', duplicate?.client_id);
+
+  if (!duplicate || !owner) {
+    return null;
+  }
+
+  return (
+    <Notice
+      tone="warning"
+      message={`С этим номером уже есть ${formatVehicleName(duplicate)}, владелец ${owner.name}.`}
+    >
+      <Button
+        label={actionLabel}
+        variant="outlined"
+        size="small"
+        onPress={() => onSelect(duplicate)}
+      />
+    </Notice>
+  );
+}

@@ -1,0 +1,88 @@
+import { createHmac } from 'node:crypto';
+import { startLoopbackServer } from '@domkrat/dev/loopbackServer';
+import { createWebhookPushGateway } from '@domkrat/server/integrations/push/webhookPushGateway';
+import { notifyEmployees } from '@domkrat/server/modules/notifications/notifyEmployees';
+import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
+import express from 'express';
+import { afterAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { createTestOrganisation } from '../support/testOrganisation';
+import { startTestServer } from '../support/testServer';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+async function listNotifications(employee) {
+  return (await employee.get('/sync')).data.changes.notifications ?? [];
+}
+
+describe('notifications', () => {
+  let orgId, admin, mechanic;
+  beforeEach(async () => {
+    ({ orgId, admin, mechanic } = await createTestOrganisation(server));
+    await runTenantWrite(server.services, orgId, (context) =>
+      notifyEmployees(context, [mechanic.id], {
+        kind: 'payout_pending',
+        title: 'Выплата',
+        body: '',
+        screen_path: 'my-pay',
+      }),
+    );
+  });
+
+  it('are synced only to their recipient', async () => {
+    expect(await listNotifications(mechanic)).toMatchObject([{ title: 'Выплата', is_read: false }]);
+    expect(await listNotifications(admin)).toEqual([]);
+  });
+
+  it('are sent through the push gateway with a link', async () => {
+    const [{ id }] = await listNotifications(mechanic);
+
+    await expect
+      .poll(
+        () => server.pushGateway.messages.find(({ payload }) => payload.id === id)?.payload.link,
+      )
+      .toBe('domkrat://my-pay');
+  });
+
+  it('cannot be marked as read by another employee', async () => {
+    const [{ id }] = await listNotifications(mechanic);
+
+    await admin.post('/notifications/mark-read', { ids: [id] });
+
+    expect(await listNotifications(mechanic)).toMatchObject([{ is_read: false }]);
+  });
+});
+
+describe('POST /push-tokens', () => {
+  it('registers the token with the push gateway', async () => {
+    const { mechanic } = await createTestOrganisation(server);
+
+    await mechanic.post('/push-tokens', { value: 'installation-1', platform: 'android' });
+
+    expect(server.pushGateway.tokens).toMatchObject([{ value: 'installation-1' }]);
+  });
+});
+
+describe('createWebhookPushGateway', () => {
+  it('signs the request body with the secret', async () => {
+    let receivedRequest;
+    const relay = await startLoopbackServer(
+      express().use(express.text({ type: '*/*' }), (request, response) => {
+        receivedRequest = request;
+        response.end();
+      }),
+    );
+    onTestFinished(relay.stop);
+
+    await createWebhookPushGateway(relay.url, 'secret').send('user', {
+      type: 'verification_code',
+      phone: '+79001234567',
+      code: '123456',
+    });
+
+    const expectedSignature = createHmac('sha256', 'secret')
+      .update(receivedRequest.body)
+      .digest('hex');
+    expect(receivedRequest.get('X-Domkrat-Signature')).toBe(`sha256=${expectedSignature}`);
+  });
+});

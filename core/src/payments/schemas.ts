@@ -28,6 +28,8 @@ export const paymentSchema = z
     kind: z.enum(PAYMENT_KINDS),
     method: z.enum(PAYMENT_METHODS),
     amount: z.number(),
+    /** Set on both entries of a correction. */
+    corrected_payment_id: z.string().nullable(),
     fiscal_document_id: z.string(),
     receipt_status: z.enum(RECEIPT_STATUSES),
     receipt_ref: z.string().nullable(),
@@ -54,3 +56,21 @@ export const instalmentPlanSchema = z
   })
   .meta({ id: 'InstalmentPlan' });
 export type InstalmentPlan = z.output<typeof instalmentPlanSchema>;
+
+/** `restored` returns spent points to the client; `revoked` takes earned points back. */
+export const LOYALTY_ENTRY_KINDS = ['earned', 'spent', 'restored', 'revoked'] as const;
+export type LoyaltyEntryKind = (typeof LOYALTY_ENTRY_KINDS)[number];
+
+export const loyaltyEntrySchema = z
+  .object({
+    id: z.string(),
+    client_id: z.string(),
+    order_id: z.string(),
+    order_number: z.number(),
+    kind: z.enum(LOYALTY_ENTRY_KINDS),
+    /** Signed: negative when the balance decreases. */
+    points: z.number(),
+    created_at: z.string(),
+  })
+  .meta({ id: 'LoyaltyEntry' });
+export type LoyaltyEntry = z.output<typeof loyaltyEntrySchema>;

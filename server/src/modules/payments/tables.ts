@@ -1,18 +1,24 @@
+import { LINE_KINDS } from '@domkrat/core/orders/schemas';
 import {
+  LOYALTY_ENTRY_KINDS,
   PAYMENT_KINDS,
   PAYMENT_METHODS,
   PLAN_STATUSES,
   type Instalment,
 } from '@domkrat/core/payments/schemas';
-import { date, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import {
   defineForeignKey,
   definePrimaryKey,
   instant,
   kopecks,
+  percent,
+  quantity,
   sequenceColumns,
   tenantColumns,
 } from '../../database/columns';
+import { clients } from '../clients/tables';
 import { fiscalDocuments } from '../fiscal/tables';
 import { workOrders } from '../orders/tables';
 import { cashShifts } from '../shifts/tables';
@@ -28,6 +34,7 @@ export const payments = pgTable(
     kind: text({ enum: PAYMENT_KINDS }).notNull(),
     method: text({ enum: PAYMENT_METHODS }).notNull(),
     amount: kopecks().notNull(),
+    corrected_payment_id: uuid(),
     fiscal_document_id: uuid().notNull(),
     created_by: uuid().notNull(),
     created_at: instant().notNull(),
@@ -62,6 +69,59 @@ export const instalmentPlans = pgTable(
     definePrimaryKey(table),
     defineForeignKey(table, table.order_id, workOrders),
     index().on(table.org_id, table.order_id),
+    uniqueIndex('instalment_plans_open_index')
+      .on(table.org_id, table.order_id)
+      .where(sql`status <> 'closed'`),
   ],
 );
 export type InstalmentPlanRow = typeof instalmentPlans.$inferSelect;
+
+/** Append-only. A client's entries sum to `loyalty_points`. */
+export const loyaltyEntries = pgTable(
+  'loyalty_entries',
+  {
+    ...tenantColumns,
+    ...sequenceColumns,
+    client_id: uuid().notNull(),
+    order_id: uuid().notNull(),
+    kind: text({ enum: LOYALTY_ENTRY_KINDS }).notNull(),
+    points: integer().notNull(),
+    /** The rate of an `earned` entry. A refund applies it instead of the current rate. */
+    earn_pct: percent(),
+    created_at: instant().notNull(),
+  },
+  (table) => [
+    definePrimaryKey(table),
+    defineForeignKey(table, table.client_id, clients),
+    defineForeignKey(table, table.order_id, workOrders),
+    index().on(table.org_id, table.client_id, table.created_at, table.sequence),
+  ],
+);
+
+/** Append-only: a row for each line at handover, and a negative row for each return of a line. */
+export const saleEntries = pgTable(
+  'sale_entries',
+  {
+    ...tenantColumns,
+    /** The local date of the handover or the refund. */
+    date: date().notNull(),
+    order_id: uuid().notNull(),
+    client_id: uuid().notNull(),
+    line_id: uuid().notNull(),
+    kind: text({ enum: LINE_KINDS }).notNull(),
+    item_id: uuid(),
+    service_id: uuid(),
+    mechanic_id: uuid(),
+    name: text().notNull(),
+    qty: quantity().notNull(),
+    /** The settlement receipt value, which is net of points. */
+    amount: kopecks().notNull(),
+    /** The cost of the whole `qty`; 0 for a return that is not restocked. */
+    cost: kopecks().notNull(),
+  },
+  (table) => [
+    definePrimaryKey(table),
+    defineForeignKey(table, table.order_id, workOrders),
+    index().on(table.org_id, table.date),
+  ],
+);

@@ -1,0 +1,95 @@
+import type { ReceiptContent, ReceiptKind } from '../../fiscal/schemas';
+import type { Tender } from '../requestSchemas';
+import type { TenderMethod } from '../schemas';
+import { sumMoney } from '../tenders';
+import { buildLinePositions, buildPaymentPosition, type LineAmount } from './positions';
+
+/** A register does not distinguish a card from SBP. */
+const REGISTER_TENDER_TYPES = {
+  cash: 'cash',
+  card: 'electronically',
+  fps: 'electronically',
+} as const;
+
+export interface Receipt {
+  kind: ReceiptKind;
+  amount: number;
+  content: ReceiptContent;
+}
+
+interface ReceiptPayment {
+  tenders: readonly Tender[];
+  /** Money received before the handover, which this receipt offsets. */
+  prepaid?: number;
+  credit?: number;
+  contact?: string | null;
+}
+
+function buildReceipt(
+  kind: ReceiptKind,
+  payment_method: ReceiptContent['payment_method'],
+  positions: ReceiptContent['positions'],
+  { tenders, prepaid = 0, credit = 0, contact = null }: ReceiptPayment,
+): Receipt {
+  const registerTenders = { cash: 0, electronically: 0, prepaid, credit };
+  for (const { method, amount } of tenders) {
+    registerTenders[REGISTER_TENDER_TYPES[method]] += amount;
+  }
+
+  return {
+    kind,
+    amount: sumMoney(tenders) + prepaid + credit,
+    content: { payment_method, positions, tenders: registerTenders, contact },
+  };
+}
+
+/** Money before handover is an advance, because the lines of the order can still change. */
+export function buildPrepaymentReceipt(
+  kind: 'prepayment' | 'return',
+  orderNumber: number,
+  payment: ReceiptPayment,
+): Receipt {
+  const name = `Предоплата по заказ-наряду № ${orderNumber}`;
+  const position = buildPaymentPosition(name, sumMoney(payment.tenders));
+
+  return buildReceipt(kind, 'advance', [position], payment);
+}
+
+export function buildCreditPaymentReceipt(orderNumber: number, payment: ReceiptPayment): Receipt {
+  const name = `Оплата рассрочки по заказ-наряду № ${orderNumber}`;
+  const position = buildPaymentPosition(name, sumMoney(payment.tenders));
+
+  return buildReceipt('credit_payment', 'creditPayment', [position], payment);
+}
+
+function getSettlementMethod({
+  tenders,
+  prepaid = 0,
+  credit = 0,
+}: ReceiptPayment): ReceiptContent['payment_method'] {
+  if (credit === 0) return 'fullPayment';
+  return sumMoney(tenders) + prepaid > 0 ? 'partialPayment' : 'credit';
+}
+
+/** The receipt of a handover, or of a return of lines after it. */
+export function buildItemisedReceipt(
+  kind: 'settlement' | 'return',
+  lineAmounts: readonly LineAmount[],
+  payment: ReceiptPayment,
+): Receipt {
+  const positions = lineAmounts.flatMap(buildLinePositions);
+  return buildReceipt(kind, getSettlementMethod(payment), positions, payment);
+}
+
+/** Returns a copy of `content` in which `tender` is paid by `newMethod`. */
+export function replaceTenderMethod(
+  content: ReceiptContent,
+  tender: Tender,
+  newMethod: TenderMethod,
+): ReceiptContent {
+  const tenders = { ...content.tenders };
+  tenders[REGISTER_TENDER_TYPES[tender.method]] -= tender.amount;
+  tenders[REGISTER_TENDER_TYPES[newMethod]] += tender.amount;
+
+  return { ...content, tenders };
+}

@@ -1,0 +1,41 @@
+import type { Payment, TenderMethod } from '../schemas';
+
+type LedgerPayment = Pick<
+  Payment,
+  'id' | 'method' | 'amount' | 'corrected_payment_id' | 'fiscal_document_id'
+>;
+
+export function isCorrected(payments: readonly LedgerPayment[], payment: LedgerPayment): boolean {
+  return payments.some(({ corrected_payment_id }) => corrected_payment_id === payment.id);
+}
+
+/** True for received money that no correction has replaced. */
+export function isCorrectable<Entry extends LedgerPayment>(
+  payments: readonly LedgerPayment[],
+  payment: Entry,
+): payment is Entry & { method: TenderMethod } {
+  return payment.method !== 'instalment' && payment.amount > 0 && !isCorrected(payments, payment);
+}
+
+function getOriginalReceiptId(payments: readonly LedgerPayment[], payment: LedgerPayment): string {
+  const correctedPayment = payments.find(({ id }) => id === payment.corrected_payment_id);
+  return correctedPayment
+    ? getOriginalReceiptId(payments, correctedPayment)
+    : payment.fiscal_document_id;
+}
+
+/**
+ * Returns the receipt that now holds `payment`. It differs from the payment's own once another
+ * tender of the same receipt has been corrected. `payments` are in creation order.
+ */
+export function getCurrentReceiptId(
+  payments: readonly LedgerPayment[],
+  payment: LedgerPayment,
+): string {
+  const originalId = getOriginalReceiptId(payments, payment);
+  const relatedPayments = payments.filter(
+    (entry) => entry.amount > 0 && getOriginalReceiptId(payments, entry) === originalId,
+  );
+
+  return (relatedPayments.at(-1) ?? payment).fiscal_document_id;
+}

@@ -1,0 +1,25 @@
+import { sumBy, uniq } from 'es-toolkit';
+import type { PaymentMethod } from './schemas';
+
+/** 100, 500, 1,000 and 5,000 roubles. */
+const BANKNOTE_AMOUNTS = [10_000, 50_000, 100_000, 500_000];
+
+export interface MethodAmount {
+  method: PaymentMethod;
+  amount: number;
+}
+
+/** Sums every method but `instalment`, which records credit. */
+export function sumMoney(entries: readonly MethodAmount[]): number {
+  return sumBy(entries, ({ method, amount }) => (method === 'instalment' ? 0 : amount));
+}
+
+export function sumByMethod(entries: readonly MethodAmount[], method: PaymentMethod): number {
+  return sumBy(entries, (entry) => (entry.method === method ? entry.amount : 0));
+}
+
+/** Returns the round sums above `amount` that a client is likely to give in cash. */
+export function suggestCashAmounts(amount: number): number[] {
+  const roundedAmounts = BANKNOTE_AMOUNTS.map((note) => Math.ceil(amount / note) * note);
+  return uniq(roundedAmounts).filter((roundedAmount) => roundedAmount > amount);
+}

@@ -1,0 +1,69 @@
+import {
+  buildItemisedReceipt,
+  buildPrepaymentReceipt,
+  type Receipt,
+} from '@domkrat/core/payments/receipts/receipts';
+import { calculateLineRefund } from '@domkrat/core/payments/refunds/lineRefund';
+import { findRefundViolation } from '@domkrat/core/payments/refunds/refundRules';
+import type { CreateRefundInput } from '@domkrat/core/payments/requestSchemas';
+import { sumByMethod, sumMoney } from '@domkrat/core/payments/tenders';
+import type { WriteContext } from '../../../context';
+import { getOrderRow, listOrderLineRows } from '../../orders/queries';
+import { assertCashAvailable } from '../../shifts/cashBalance';
+import { getOpenShift } from '../../shifts/queries';
+import { assertNoViolation } from '../assertNoViolation';
+import { listOrderPaymentRows } from '../queries';
+import { recordPayments } from '../recordPayments';
+import { returnLines } from './returnLines';
+
+/** Returns an amount of prepayment before handover, or quantities of lines after it. */
+export async function createRefund(
+  context: WriteContext,
+  orderId: string,
+  input: CreateRefundInput,
+): Promise<string> {
+  const { tenders, reason } = input;
+  const order = await getOrderRow(context, orderId);
+  const lines = await listOrderLineRows(context, orderId);
+  const payments = await listOrderPaymentRows(context, orderId);
+  const shift = await getOpenShift(context);
+
+  assertNoViolation(findRefundViolation({ ...order, lines, payments }, input));
+  await assertCashAvailable(context, shift, sumByMethod(tenders, 'cash'));
+
+  const lineRefund =
+    order.status === 'closed' ? calculateLineRefund(order, lines, input.lines) : null;
+  const credit = lineRefund?.creditAmount ?? 0;
+  const receipt: Receipt = lineRefund
+    ? buildItemisedReceipt('return', lineRefund.returnedAmounts, { tenders, credit })
+    : buildPrepaymentReceipt('return', order.number, { tenders });
+
+  await recordPayments(context, {
+    orderId,
+    shiftId: shift.id,
+    kind: 'refund',
+    receipt,
+    entries: [
+      ...tenders.map(({ method, amount }) => ({ method, amount: -amount })),
+      { method: 'instalment', amount: -credit },
+    ],
+  });
+  if (lineRefund) {
+    await returnLines(context, order, lineRefund);
+  }
+
+  context.auditEvents.push({
+    action: 'payment.refunded',
+    entity_id: orderId,
+    order_id: orderId,
+    details: {
+      amount: sumMoney(tenders),
+      credit_amount: credit,
+      tenders,
+      reason,
+      lines: lineRefund?.returnedAmounts.map(({ line, qty }) => ({ name: line.name, qty })) ?? [],
+    },
+  });
+
+  return orderId;
+}

@@ -1,0 +1,93 @@
+import { multiplyAmount } from '@domkrat/core/common/money';
+import { sumQuantities } from '@domkrat/core/common/quantity';
+import { calculateAmountDue } from '@domkrat/core/orders/totals';
+import { calculatePoints } from '@domkrat/core/payments/loyalty/points';
+import {
+  calculateReturnShare,
+  type LineRefund,
+  type ReturnedAmount,
+} from '@domkrat/core/payments/refunds/lineRefund';
+import type { WriteContext } from '../../../context';
+import { matchRow } from '../../../database/conditions';
+import { orderLines, workOrders, type OrderLineRow, type WorkOrderRow } from '../../orders/tables';
+import { reverseOrderPay } from '../../payroll/orderPay';
+import { recordStockMovements } from '../../stock/recordStockMovements';
+import { shrinkOpenPlan } from '../instalments/shrinkOpenPlan';
+import { getOrderEarnPercent } from '../loyalty/queries';
+import { recordLoyaltyEntry } from '../loyalty/recordLoyaltyEntry';
+import { recordSaleEntries } from '../recordSaleEntries';
+
+function calculateRestockedCost({ line, qty, restock }: ReturnedAmount<OrderLineRow>): number {
+  return restock && line.item_id
+    ? calculateReturnShare(multiplyAmount(line.cost, line.qty), line, qty)
+    : 0;
+}
+
+async function restockLines(
+  context: WriteContext,
+  returnedAmounts: ReturnedAmount<OrderLineRow>[],
+): Promise<void> {
+  const movement = { type: 'return', source: 'refund', at: context.now } as const;
+
+  await recordStockMovements(
+    context,
+    returnedAmounts.flatMap(({ line: { item_id, order_id, cost }, qty, restock }) =>
+      restock && item_id ? [{ ...movement, item_id, ref_id: order_id, qty, cost }] : [],
+    ),
+  );
+}
+
+/** Restores spent points and revokes earned ones. Returns the order's new `points_earned`. */
+async function adjustPoints(
+  context: WriteContext,
+  order: WorkOrderRow,
+  { moneyAmount, restoredPoints }: LineRefund<OrderLineRow>,
+): Promise<number> {
+  const earnPercent = await getOrderEarnPercent(context, order);
+  const recalculatedPoints = calculatePoints(order.paid - moneyAmount, earnPercent);
+  // Credit payments raise `paid` after the handover, but they earn no points.
+  const pointsEarned = Math.min(order.points_earned, recalculatedPoints);
+
+  await recordLoyaltyEntry(context, order, { kind: 'restored', points: restoredPoints });
+  await recordLoyaltyEntry(context, order, {
+    kind: 'revoked',
+    points: pointsEarned - order.points_earned,
+  });
+  return pointsEarned;
+}
+
+/** Writes every effect of a return except its money and receipt. `order` is the row before it. */
+export async function returnLines(
+  context: WriteContext,
+  order: WorkOrderRow,
+  refund: LineRefund<OrderLineRow>,
+): Promise<void> {
+  const { returnedAmounts } = refund;
+
+  const points_earned = await adjustPoints(context, order, refund);
+  await context.database
+    .update(workOrders)
+    .set({ returned_amount: order.returned_amount + refund.amount, points_earned })
+    .where(matchRow(context, workOrders, order.id));
+
+  for (const { line, qty } of returnedAmounts) {
+    await context.database
+      .update(orderLines)
+      .set({ returned_qty: sumQuantities([line.returned_qty, qty]) })
+      .where(matchRow(context, orderLines, line.id));
+  }
+
+  await shrinkOpenPlan(context, order.id, calculateAmountDue(order) - refund.creditAmount);
+  await restockLines(context, returnedAmounts);
+  await reverseOrderPay(context, order, returnedAmounts);
+  await recordSaleEntries(
+    context,
+    order,
+    returnedAmounts.map((returned) => ({
+      line: returned.line,
+      qty: -returned.qty,
+      amount: -returned.amount,
+      cost: -calculateRestockedCost(returned),
+    })),
+  );
+}

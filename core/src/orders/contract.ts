@@ -1,5 +1,15 @@
 import { workOrderSchema } from './schemas';
 
-export type OrderResponseCode = never;
+export type OrderResponseCode =
+  | 'order_closed'
+  | 'order_cancelled'
+  | 'handover_required'
+  | 'order_client_locked'
+  | 'order_has_payments'
+  | 'vehicle_client_mismatch'
+  | 'too_many_lines'
+  | 'too_many_order_photos'
+  | 'order_total_too_large'
+  | 'line_deleted';
 
 export const orderSyncedTables = { work_orders: workOrderSchema };

@@ -94,3 +94,6 @@ export const orderLines = pgTable(
   ],
 );
 export type OrderLineRow = typeof orderLines.$inferSelect;
+
+/** A line with its cost, whether or not it is stored yet. */
+export type CostedLine = Omit<OrderLineRow, 'org_id' | 'sequence' | 'field_edits'>;

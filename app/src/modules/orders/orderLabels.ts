@@ -1,0 +1,51 @@
+import { formatMoney, formatNumber, formatQuantity } from '@domkrat/core/common/numberFormat';
+import type { OrderLine, OrderStatus, WorkOrder } from '@domkrat/core/orders/schemas';
+import { compact } from 'es-toolkit';
+import type { Tone } from '../../theme/colors';
+
+export const ORDER_STATUS_LABELS: Record<OrderStatus, string> = {
+  draft: 'Расчёт',
+  open: 'В работе',
+  ready: 'Готов',
+  closed: 'Выдан',
+  cancelled: 'Отменён',
+};
+
+export const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
+  draft: 'warning',
+  open: 'brand',
+  ready: 'success',
+  closed: 'neutral',
+  cancelled: 'error',
+};
+
+/** Formats as `№ 1042`, or `Новый` until the server has assigned the number. */
+export function formatOrderNumber({ number }: Pick<WorkOrder, 'number'>): string {
+  return number === null ? 'Новый' : `№\u00A0${number}`;
+}
+
+/** Joins the non-empty parts as `84 500 км · замена масла`. */
+export function joinDetails(parts: (string | false | null | undefined)[]): string {
+  return compact(parts).join(' · ');
+}
+
+/** Returns the complaint, or else the names of the services, or else those of the goods. */
+export function summarizeOrder({ complaint, lines }: WorkOrder): string {
+  const serviceLines = lines.filter((line) => line.kind === 'service');
+  const namedLines = serviceLines.length > 0 ? serviceLines : lines;
+
+  return complaint || namedLines.map((line) => line.name).join(', ');
+}
+
+/** Formats as `1,5 ч × 1 850 ₽ · −7%`. */
+export function formatLinePricing(line: OrderLine): string {
+  const quantity = formatQuantity(line.qty, line.unit);
+  if (line.is_client_part) {
+    return joinDetails([quantity, 'запчасть клиента']);
+  }
+
+  return joinDetails([
+    `${quantity} × ${formatMoney(line.price)}`,
+    line.discount_pct > 0 && `−${formatNumber(line.discount_pct)}%`,
+  ]);
+}

@@ -1,0 +1,126 @@
+import { formatNumber } from '@domkrat/core/common/numberFormat';
+import { sumQuantities } from '@domkrat/core/common/quantity';
+import type { UpdateAllLinesInput, UpdateLineInput } from '@domkrat/core/orders/inputSchemas';
+import { applyLineChanges } from '@domkrat/core/orders/lines';
+import { unionBy } from 'es-toolkit';
+import { describeFields } from '../../../sync/describeFields';
+import type { OperationDefinition } from '../../../sync/operation';
+import type { Tables } from '../../../sync/tables';
+import { formatLinePricing } from '../orderLabels';
+import { describeOrder } from './describeOrder';
+import { buildPredictedLine, replaceLines, type IdentifiedLine } from './orderPrediction';
+
+interface LineKey {
+  orderId: string;
+  lineId: string;
+}
+
+function getLineName({ orderId, lineId }: LineKey, tables: Tables): string {
+  return tables.work_orders.get(orderId)?.lines.find(({ id }) => id === lineId)?.name ?? 'Позиция';
+}
+
+export function describeNewLines(
+  orderId: string,
+  lines: IdentifiedLine[],
+  tables: Tables,
+): string[] {
+  return lines.map(
+    (line) => `${line.name}: ${formatLinePricing(buildPredictedLine(tables, orderId, line))}`,
+  );
+}
+
+export const addLinesOperation: OperationDefinition<{ orderId: string; lines: IdentifiedLine[] }> =
+  {
+    type: 'order.addLines',
+    buildRequest: ({ orderId, lines }) => ({
+      method: 'post',
+      path: `/orders/${orderId}/lines/batch`,
+      body: { lines },
+    }),
+    listCreatedIds: ({ lines }) => lines.map((line) => line.id),
+    describeEdit: ({ orderId, lines }, tables) => ({
+      title: describeOrder(orderId, tables),
+      values: describeNewLines(orderId, lines, tables),
+    }),
+    applyEdit(draft, { orderId, lines: inputs }) {
+      const newLines = inputs.map((input) => buildPredictedLine(draft.tables, orderId, input));
+      replaceLines(draft, orderId, (lines) => unionBy(lines, newLines, (line) => line.id));
+    },
+  };
+
+export const updateLineOperation: OperationDefinition<LineKey & UpdateLineInput> = {
+  type: 'order.updateLine',
+  buildRequest: ({ orderId, lineId, ...body }) => ({
+    method: 'patch',
+    path: `/orders/${orderId}/lines/${lineId}`,
+    body,
+  }),
+  describeEdit: (payload, tables) => ({
+    title: describeOrder(payload.orderId, tables),
+    values: [getLineName(payload, tables), ...describeFields(payload.changed_fields, tables)],
+  }),
+  applyEdit: (draft, { orderId, lineId, changed_fields }) =>
+    replaceLines(draft, orderId, (lines) =>
+      lines.map((line) => (line.id === lineId ? applyLineChanges(line, changed_fields) : line)),
+    ),
+};
+
+export const incrementLineOperation: OperationDefinition<LineKey & { qty: number }> = {
+  type: 'order.incrementLine',
+  buildRequest: ({ orderId, lineId, qty }) => ({
+    method: 'post',
+    path: `/orders/${orderId}/lines/${lineId}/increment`,
+    body: { qty },
+  }),
+  describeEdit: (payload, tables) => ({
+    title: describeOrder(payload.orderId, tables),
+    values: [`${getLineName(payload, tables)}: ещё ${formatNumber(payload.qty)}`],
+  }),
+  applyEdit: (draft, { orderId, lineId, qty }) =>
+    replaceLines(draft, orderId, (lines) =>
+      lines.map((line) =>
+        line.id === lineId ? applyLineChanges(line, { qty: sumQuantities([line.qty, qty]) }) : line,
+      ),
+    ),
+};
+
+export const updateAllLinesOperation: OperationDefinition<
+  UpdateAllLinesInput & { orderId: string }
+> = {
+  type: 'order.updateAllLines',
+  buildRequest: ({ orderId, ...body }) => ({
+    method: 'patch',
+    path: `/orders/${orderId}/lines`,
+    body,
+  }),
+  describeEdit: ({ orderId, changed_fields }, tables) => ({
+    title: describeOrder(orderId, tables),
+    values: ['Все позиции', ...describeFields(changed_fields, tables)],
+  }),
+  applyEdit: (draft, { orderId, changed_fields }) =>
+    replaceLines(draft, orderId, (lines) =>
+      lines.map((line) => (line.is_client_part ? line : applyLineChanges(line, changed_fields))),
+    ),
+};
+
+export const deleteLineOperation: OperationDefinition<LineKey> = {
+  type: 'order.deleteLine',
+  buildRequest: ({ orderId, lineId }) => ({
+    method: 'delete',
+    path: `/orders/${orderId}/lines/${lineId}`,
+  }),
+  describeEdit: (payload, tables) => ({
+    title: describeOrder(payload.orderId, tables),
+    values: [`Удалить: ${getLineName(payload, tables)}`],
+  }),
+  applyEdit: (draft, { orderId, lineId }) =>
+    replaceLines(draft, orderId, (lines) => lines.filter((line) => line.id !== lineId)),
+};
+
+export const lineOperations = [
+  addLinesOperation,
+  updateLineOperation,
+  incrementLineOperation,
+  updateAllLinesOperation,
+  deleteLineOperation,
+];

@@ -1,0 +1,70 @@
+// Computes on the device what the server will store once it receives an order's operation.
+import { sumQuantities } from '@domkrat/core/common/quantity';
+import type { NewLine } from '@domkrat/core/orders/inputSchemas';
+import { buildLine, calculateStockChanges } from '@domkrat/core/orders/lines';
+import { isOrderActive, isOrderFinished } from '@domkrat/core/orders/orderStatus';
+import type { OrderLine, WorkOrder } from '@domkrat/core/orders/schemas';
+import { calculateAmountDue } from '@domkrat/core/orders/totals';
+import { calculatePoints } from '@domkrat/core/payments/loyalty/points';
+import { sumBy } from 'es-toolkit';
+import { listRows, type Tables, type TablesDraft } from '../../../sync/tables';
+
+export type IdentifiedLine = NewLine & { id: string };
+
+export function buildPredictedLine(
+  tables: Tables,
+  orderId: string,
+  input: IdentifiedLine,
+): OrderLine {
+  const item = input.item_id ? tables.items.get(input.item_id) : undefined;
+  const service = input.service_id ? tables.services.get(input.service_id) : undefined;
+
+  return buildLine(orderId, input, item ?? service);
+}
+
+function listPostedLines(order: WorkOrder | undefined): OrderLine[] {
+  return order && isOrderActive(order) ? order.lines : [];
+}
+
+/** A lower total also lowers the cap on the spent points. */
+function recalculateBalance(order: WorkOrder, tables: Tables): WorkOrder {
+  const total = sumBy(order.lines, (line) => line.total);
+  if (total === order.total) {
+    return order;
+  }
+
+  const [organisation] = listRows(tables.organisations);
+  const pointsCap = calculatePoints(total, organisation?.loyalty_max_pay_pct ?? 0);
+  const nextOrder = { ...order, total, points_spent: Math.min(order.points_spent, pointsCap) };
+
+  return { ...nextOrder, amount_due: calculateAmountDue(nextOrder) };
+}
+
+/** Stores `order` with recalculated totals, and changes the quantities of its items. */
+export function storeOrder(draft: TablesDraft, order: WorkOrder): void {
+  const previousOrder = draft.tables.work_orders.get(order.id);
+  draft.setRow('work_orders', recalculateBalance(order, draft.tables));
+
+  const stockChanges = calculateStockChanges(
+    listPostedLines(previousOrder),
+    listPostedLines(order),
+  );
+  for (const { item_id, qty } of stockChanges) {
+    const item = draft.tables.items.get(item_id);
+    if (item) {
+      draft.updateRow('items', item_id, { qty: sumQuantities([item.qty, qty]) });
+    }
+  }
+}
+
+/** Does nothing for a finished order, because the server will reject the operation. */
+export function replaceLines(
+  draft: TablesDraft,
+  orderId: string,
+  changeLines: (lines: OrderLine[]) => OrderLine[],
+): void {
+  const order = draft.tables.work_orders.get(orderId);
+  if (order && !isOrderFinished(order)) {
+    storeOrder(draft, { ...order, lines: changeLines(order.lines) });
+  }
+}

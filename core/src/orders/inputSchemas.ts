@@ -1,0 +1,130 @@
+import { z } from 'zod';
+import { editTimeShape, pageQuerySchema, patchShape } from '../api/envelope';
+import { mileageSchema } from '../clients/schemas';
+import {
+  amountSchema,
+  idSchema,
+  instantSchema,
+  nameSchema,
+  notesSchema,
+  percentSchema,
+  positiveQtySchema,
+  shortTextSchema,
+  unitSchema,
+} from '../common/fieldSchemas';
+import { LINE_KINDS, ORDER_STATUSES } from './schemas';
+
+export const MAX_LINE_COUNT = 200;
+export const MAX_ORDER_PHOTO_COUNT = 50;
+export const MAX_SEARCH_ID_COUNT = 80;
+
+export const lineFieldsSchema = z.object({
+  name: nameSchema,
+  unit: unitSchema,
+  qty: positiveQtySchema,
+  price: amountSchema,
+  discount_pct: percentSchema,
+  mechanic_id: idSchema.nullable(),
+});
+export type LineFields = z.output<typeof lineFieldsSchema>;
+
+export const newLineSchema = lineFieldsSchema
+  .partial({ unit: true, discount_pct: true, mechanic_id: true })
+  .extend({
+    id: idSchema.optional(),
+    kind: z.enum(LINE_KINDS),
+    item_id: idSchema.nullish(),
+    service_id: idSchema.nullish(),
+    is_client_part: z.boolean().optional(),
+  })
+  .refine((line) => line.kind === 'goods' || (!line.item_id && !line.is_client_part), {
+    path: ['kind'],
+    error: 'Запчасть нельзя добавить как работу',
+  })
+  .refine((line) => line.kind === 'service' || !line.service_id, {
+    path: ['kind'],
+    error: 'Работу нельзя добавить как запчасть',
+  })
+  .refine((line) => !line.is_client_part || (!line.item_id && line.price === 0), {
+    path: ['is_client_part'],
+    error: 'Запчасть клиента не имеет цены и не списывается со склада',
+  });
+export type NewLine = z.output<typeof newLineSchema>;
+
+export const addLineSchema = newLineSchema.safeExtend(editTimeShape);
+
+export const addLinesSchema = z.object({ lines: z.array(newLineSchema).min(1), ...editTimeShape });
+export type AddLinesInput = z.output<typeof addLinesSchema>;
+
+export const updateLineSchema = z.object({
+  changed_fields: lineFieldsSchema.partial().strict(),
+  ...patchShape,
+});
+export type UpdateLineInput = z.output<typeof updateLineSchema>;
+
+export const updateAllLinesSchema = z.object({
+  changed_fields: lineFieldsSchema
+    .pick({ discount_pct: true, mechanic_id: true })
+    .partial()
+    .strict(),
+  ...patchShape,
+});
+export type UpdateAllLinesInput = z.output<typeof updateAllLinesSchema>;
+
+export const incrementLineSchema = z.object({ qty: positiveQtySchema, ...editTimeShape });
+export type IncrementLineInput = z.output<typeof incrementLineSchema>;
+
+export const deletionSchema = z.object(editTimeShape);
+export type DeletionInput = z.output<typeof deletionSchema>;
+
+export const orderFieldsSchema = z.object({
+  notes: notesSchema,
+  complaint: notesSchema,
+  visible_damage: notesSchema,
+  mileage: mileageSchema.nullable(),
+  promised_at: instantSchema.nullable(),
+});
+export type OrderFields = z.output<typeof orderFieldsSchema>;
+
+export const createOrderSchema = orderFieldsSchema.partial().extend({
+  id: idSchema.optional(),
+  client_id: idSchema,
+  vehicle_id: idSchema,
+  status: z.enum(['draft', 'open']).optional(),
+  lines: z.array(newLineSchema).optional(),
+  ...editTimeShape,
+});
+export type CreateOrderInput = z.output<typeof createOrderSchema>;
+
+export const updateOrderSchema = z.object({
+  changed_fields: orderFieldsSchema
+    .extend({ column_id: idSchema, client_id: idSchema, vehicle_id: idSchema })
+    .partial()
+    .strict(),
+  ...patchShape,
+});
+export type UpdateOrderInput = z.output<typeof updateOrderSchema>;
+
+export const addOrderPhotosSchema = z.object({
+  photo_ids: z.array(idSchema).min(1),
+  ...editTimeShape,
+});
+
+export const cancelOrderSchema = z.object({ reason: shortTextSchema.min(1, 'Укажите причину') });
+
+const idListSchema = z
+  .string()
+  .transform((text) => text.split(','))
+  .pipe(z.array(idSchema).max(MAX_SEARCH_ID_COUNT));
+
+export const orderListQuerySchema = pageQuerySchema.extend({
+  client_id: idSchema.optional(),
+  vehicle_id: idSchema.optional(),
+  status: z.enum(ORDER_STATUSES).optional(),
+  // The app caches every client and vehicle, so it resolves the search text to ids.
+  // An order matches the search when it matches any of the three parameters.
+  search_number: z.coerce.number().int().min(0).max(999_999_999).optional(),
+  search_client_ids: idListSchema.optional(),
+  search_vehicle_ids: idListSchema.optional(),
+});
+export type OrderListQuery = z.output<typeof orderListQuerySchema>;

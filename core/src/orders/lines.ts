@@ -1,0 +1,75 @@
+// The server and the app's prediction of an offline edit both use these rules.
+import { sumQuantities, type Unit } from '../common/quantity';
+import type { LineFields, NewLine } from './inputSchemas';
+import type { OrderLine } from './schemas';
+import { calculateLineTotal } from './totals';
+
+/** The item or the service from which a line is added. */
+export interface LineSource {
+  unit: Unit;
+  sku?: string;
+  manufacturer?: string;
+}
+
+export function buildLine(
+  orderId: string,
+  input: NewLine & { id: string },
+  source: LineSource | undefined,
+): OrderLine {
+  const pricedLine = { qty: input.qty, price: input.price, discount_pct: input.discount_pct ?? 0 };
+
+  return {
+    ...pricedLine,
+    id: input.id,
+    order_id: orderId,
+    kind: input.kind,
+    item_id: input.item_id ?? null,
+    service_id: input.service_id ?? null,
+    name: input.name,
+    unit: input.unit ?? source?.unit ?? 'piece',
+    sku: source?.sku ?? '',
+    manufacturer: source?.manufacturer ?? '',
+    total: calculateLineTotal(pricedLine),
+    mechanic_id: input.mechanic_id ?? null,
+    is_client_part: input.is_client_part ?? false,
+    returned_qty: 0,
+  };
+}
+
+/** Recalculates the total. The price of a client's own part stays 0. */
+export function applyLineChanges<Line extends OrderLine>(
+  line: Line,
+  changes: Partial<LineFields>,
+): Line {
+  const price = line.is_client_part ? 0 : (changes.price ?? line.price);
+  const changedLine = { ...line, ...changes, price };
+
+  return { ...changedLine, total: calculateLineTotal(changedLine) };
+}
+
+export interface StockChange<Line> {
+  line: Line;
+  item_id: string;
+  /** Negative when stock decreases. */
+  qty: number;
+}
+
+/** Returns the stock changes that replace the posted `previousLines` with `nextLines`. */
+export function calculateStockChanges<Line extends Pick<OrderLine, 'id' | 'item_id' | 'qty'>>(
+  previousLines: readonly Line[],
+  nextLines: readonly Line[],
+): StockChange<Line>[] {
+  const changesByLineId = new Map<string, StockChange<Line>>();
+
+  function addChange(line: Line, qty: number): void {
+    if (line.item_id) {
+      const totalQty = sumQuantities([changesByLineId.get(line.id)?.qty ?? 0, qty]);
+      changesByLineId.set(line.id, { line, item_id: line.item_id, qty: totalQty });
+    }
+  }
+
+  previousLines.forEach((line) => addChange(line, line.qty));
+  nextLines.forEach((line) => addChange(line, -line.qty));
+
+  return Array.from(changesByLineId.values()).filter((change) => change.qty !== 0);
+}

@@ -1,0 +1,52 @@
+import type { WriteContext } from '../../context';
+import { matchRow } from '../../database/conditions';
+import { ConflictError } from '../../errors';
+import { releaseOrderBalance } from '../payments/releaseOrderBalance';
+import { cancelFutureBookings } from '../schedule/cancelFutureBookings';
+import { assertOrderUnfinished } from './orderChecks';
+import { postLineChange } from './orderEffects';
+import { getOrderRow, listOrderLineRows } from './queries';
+import { workOrders } from './tables';
+
+/** Returns the order's stock and points, closes its plan and cancels its future bookings. */
+export async function cancelOrder(
+  context: WriteContext,
+  id: string,
+  reason: string,
+): Promise<string> {
+  const order = await getOrderRow(context, id);
+  assertOrderUnfinished(order);
+  if (order.paid !== 0) {
+    throw new ConflictError(
+      'order_has_payments',
+      `Order ${id} has paid ${order.paid}, expected 0`,
+      {
+        paid: order.paid,
+      },
+    );
+  }
+
+  await context.database
+    .update(workOrders)
+    .set({
+      status: 'cancelled',
+      column_id: null,
+      cancellation_reason: reason,
+      closed_at: context.now,
+    })
+    .where(matchRow(context, workOrders, id));
+  context.auditEvents.push({
+    action: 'order.cancelled',
+    entity_id: id,
+    order_id: id,
+    details: { number: order.number, total: order.total, reason },
+  });
+
+  if (order.status !== 'draft') {
+    const previousLines = await listOrderLineRows(context, id);
+    await postLineChange(context, order, { previousLines, nextLines: [] });
+  }
+  await releaseOrderBalance(context, order);
+  await cancelFutureBookings(context, id);
+  return id;
+}

@@ -1,0 +1,36 @@
+import { assertPermission, type WriteContext } from '../../context';
+import { isCataloguePrice } from '../catalogue/cataloguePrices';
+import type { CostedLine } from './tables';
+
+/** A free-text line has no catalogue entry, so any price is its regular price. */
+async function hasRegularPrice(
+  context: WriteContext,
+  { item_id, service_id, price }: CostedLine,
+): Promise<boolean> {
+  if (item_id) return isCataloguePrice(context, { item_id }, price);
+  if (service_id) return isCataloguePrice(context, { service_id }, price);
+  return true;
+}
+
+/**
+ * A discount, a price outside the catalogue and the reassignment of another employee's line need
+ * `orders.manage`. `previousLine` is omitted for a new line.
+ */
+export async function assertLinePermitted(
+  context: WriteContext,
+  line: CostedLine,
+  previousLine?: CostedLine,
+): Promise<void> {
+  if (context.permissions.has('orders.manage')) {
+    return;
+  }
+
+  const assigneeId = previousLine?.mechanic_id ?? context.employee.id;
+  const isReassigned = assigneeId !== context.employee.id && assigneeId !== line.mechanic_id;
+  const isDiscountChanged = line.discount_pct !== (previousLine?.discount_pct ?? 0);
+  const isRepriced = line.price !== previousLine?.price && !(await hasRegularPrice(context, line));
+
+  if (isReassigned || isDiscountChanged || isRepriced) {
+    assertPermission(context, 'orders.manage');
+  }
+}

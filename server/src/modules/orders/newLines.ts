@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import type { NewLine } from '@domkrat/core/orders/inputSchemas';
+import { buildLine, type LineSource } from '@domkrat/core/orders/lines';
+import { compact } from 'es-toolkit';
+import type { WriteContext } from '../../context';
+import { NotFoundError } from '../../errors';
+import { listServiceRowsByIds } from '../catalogue/queries';
+import { listItemRowsByIds } from '../stock/queries';
+import { assertLinePermitted } from './linePermissions';
+import { orderLines, type CostedLine } from './tables';
+
+async function loadLineSources(
+  context: WriteContext,
+  inputs: NewLine[],
+): Promise<Map<string, LineSource & { cost?: number }>> {
+  const itemIds = compact(inputs.map((input) => input.item_id));
+  const serviceIds = compact(inputs.map((input) => input.service_id));
+  const items = itemIds.length > 0 ? await listItemRowsByIds(context, itemIds) : [];
+  const services = await listServiceRowsByIds(context, serviceIds);
+
+  return new Map([...items, ...services].map((source) => [source.id, source]));
+}
+
+/** Completes `inputs` from their items and services, and checks the employee's permissions. */
+export async function buildNewLines(
+  context: WriteContext,
+  orderId: string,
+  inputs: NewLine[],
+): Promise<CostedLine[]> {
+  const sourcesById = await loadLineSources(context, inputs);
+
+  const lines = inputs.map((input) => {
+    const sourceId = input.item_id ?? input.service_id;
+    const source = sourceId ? sourcesById.get(sourceId) : undefined;
+    if (sourceId && !source) {
+      throw new NotFoundError(input.item_id ? 'Item' : 'Service', sourceId);
+    }
+
+    const line = buildLine(orderId, { ...input, id: input.id ?? randomUUID() }, source);
+    return { ...line, cost: source?.cost ?? 0 };
+  });
+
+  for (const line of lines) {
+    await assertLinePermitted(context, line);
+  }
+  return lines;
+}
+
+export async function insertLines(context: WriteContext, lines: CostedLine[]): Promise<void> {
+  if (lines.length > 0) {
+    const rows = lines.map((line) => ({ ...line, org_id: context.organisation.id }));
+    await context.database.insert(orderLines).values(rows);
+  }
+}

@@ -1,0 +1,66 @@
+import { MAX_AMOUNT } from '@domkrat/core/common/money';
+import { MAX_LINE_COUNT } from '@domkrat/core/orders/inputSchemas';
+import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
+import { and, eq, sql } from 'drizzle-orm';
+import type { TenantContext } from '../../context';
+import { definePreparedQuery } from '../../database/connection';
+import { ConflictError, NotFoundError, ValidationError } from '../../errors';
+import { getClient } from '../clients/queries';
+import { vehicles } from '../clients/tables';
+import type { WorkOrderRow } from './tables';
+
+const prepareOwnerSelect = definePreparedQuery((database) =>
+  database
+    .select({ client_id: vehicles.client_id })
+    .from(vehicles)
+    .where(
+      and(eq(vehicles.org_id, sql.placeholder('orgId')), eq(vehicles.id, sql.placeholder('id'))),
+    )
+    .prepare('select_vehicle_owner'),
+);
+
+export function assertOrderUnfinished(order: WorkOrderRow): void {
+  if (isOrderFinished(order)) {
+    throw new ConflictError(
+      order.status === 'closed' ? 'order_closed' : 'order_cancelled',
+      `Order ${order.id} has status ${order.status}`,
+    );
+  }
+}
+
+export function assertLineCount(lineCount: number): void {
+  if (lineCount > MAX_LINE_COUNT) {
+    throw new ValidationError(
+      'too_many_lines',
+      `Line count ${lineCount} exceeds ${MAX_LINE_COUNT}`,
+    );
+  }
+}
+
+export function assertOrderTotal(total: number): void {
+  if (total > MAX_AMOUNT) {
+    throw new ValidationError('order_total_too_large', `total ${total} exceeds ${MAX_AMOUNT}`);
+  }
+}
+
+export async function assertVehicleOwner(
+  context: TenantContext,
+  { client_id, vehicle_id }: Pick<WorkOrderRow, 'client_id' | 'vehicle_id'>,
+): Promise<void> {
+  const [vehicle] = await prepareOwnerSelect(context.database).execute({
+    orgId: context.organisation.id,
+    id: vehicle_id,
+  });
+  if (!vehicle) {
+    throw new NotFoundError('Vehicle', vehicle_id);
+  }
+
+  if (vehicle.client_id !== client_id) {
+    // An unknown client is a 404 rather than a mismatch.
+    const client = await getClient(context, client_id);
+    throw new ValidationError(
+      'vehicle_client_mismatch',
+      `Vehicle ${vehicle_id} does not belong to client ${client.id}`,
+    );
+  }
+}

@@ -1,0 +1,108 @@
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { calculateAmountDue } from '@domkrat/core/orders/totals';
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
+import type { EmployeeContext } from '../../context';
+import { matchAny } from '../../database/conditions';
+import { definePreparedQuery } from '../../database/connection';
+import { NotFoundError } from '../../errors';
+import { workOrders } from './tables';
+
+// One statement reads an order with its parts, so they come from one snapshot.
+const detailColumns = {
+  ...omit(getTableColumns(workOrders), ['org_id', 'field_edits']),
+  lines: sql<WorkOrder['lines']>`(
+    select coalesce(json_agg(line order by line.sequence), '[]')
+    from order_lines line
+    where line.org_id = work_orders.org_id and line.order_id = work_orders.id
+  )`,
+  payments: sql<WorkOrder['payments']>`(
+    select coalesce(json_agg(payment order by payment.sequence), '[]')
+    from (
+      select payments.*, document.status as receipt_status, document.receipt_ref
+      from payments
+      join fiscal_documents document
+        on document.org_id = payments.org_id and document.id = payments.fiscal_document_id
+      where payments.org_id = work_orders.org_id and payments.order_id = work_orders.id
+    ) payment
+  )`,
+  instalment_plan: sql<WorkOrder['instalment_plan']>`(
+    select to_json(plan)
+    from instalment_plans plan
+    where plan.org_id = work_orders.org_id and plan.order_id = work_orders.id
+    order by plan.sequence desc
+    limit 1
+  )`,
+  receipts: sql<WorkOrder['receipts']>`(
+    select coalesce(json_agg(to_jsonb(document) - 'content' order by document.sequence), '[]')
+    from fiscal_documents document
+    where document.org_id = work_orders.org_id and document.order_id = work_orders.id
+  )`,
+};
+
+const matchOrganisation = eq(workOrders.org_id, sql.placeholder('orgId'));
+
+const prepareDetailSelect = definePreparedQuery((database) =>
+  database
+    .select(detailColumns)
+    .from(workOrders)
+    .where(and(matchOrganisation, eq(workOrders.id, sql.placeholder('id'))))
+    .prepare('select_order_detail'),
+);
+
+const prepareDetailListSelect = definePreparedQuery((database) =>
+  database
+    .select(detailColumns)
+    .from(workOrders)
+    .where(and(matchOrganisation, matchAny(workOrders.id, sql.placeholder('ids'))))
+    .orderBy(desc(workOrders.number))
+    .prepare('select_order_details'),
+);
+
+/** PostgreSQL writes an instant in JSON with an offset; the API writes it with `Z`. */
+function normalizeInstant(text: string): string {
+  return new Date(text).toISOString();
+}
+
+function buildDetail(context: EmployeeContext, row: Omit<WorkOrder, 'amount_due'>): WorkOrder {
+  const canViewCost = context.permissions.has('cost.view');
+
+  return {
+    ...row,
+    amount_due: calculateAmountDue(row),
+    lines: canViewCost ? row.lines : row.lines.map((line) => omit(line, ['cost'])),
+    payments: row.payments.map((payment) => ({
+      ...payment,
+      created_at: normalizeInstant(payment.created_at),
+    })),
+    receipts: row.receipts.map((receipt) => ({
+      ...receipt,
+      created_at: normalizeInstant(receipt.created_at),
+      next_attempt_at: receipt.next_attempt_at && normalizeInstant(receipt.next_attempt_at),
+    })),
+  };
+}
+
+export async function getOrderDetail(context: EmployeeContext, id: string): Promise<WorkOrder> {
+  const [row] = await prepareDetailSelect(context.database).execute({
+    orgId: context.organisation.id,
+    id,
+  });
+
+  if (!row) {
+    throw new NotFoundError('Order', id);
+  }
+  return buildDetail(context, row);
+}
+
+/** Returns the orders by descending number. */
+export async function listOrderDetails(
+  context: EmployeeContext,
+  ids: string[],
+): Promise<WorkOrder[]> {
+  const rows = await prepareDetailListSelect(context.database).execute({
+    orgId: context.organisation.id,
+    ids,
+  });
+  return rows.map((row) => buildDetail(context, row));
+}

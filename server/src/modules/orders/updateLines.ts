@@ -1,0 +1,122 @@
+import { positiveQtySchema } from '@domkrat/core/common/fieldSchemas';
+import { sumQuantities } from '@domkrat/core/common/quantity';
+import {
+  lineFieldsSchema,
+  type IncrementLineInput,
+  type UpdateAllLinesInput,
+  type UpdateLineInput,
+} from '@domkrat/core/orders/inputSchemas';
+import { applyLineChanges } from '@domkrat/core/orders/lines';
+import type { WriteContext } from '../../context';
+import { matchRow } from '../../database/conditions';
+import { parseValue } from '../../http/requestInput';
+import { resolveEditTime } from '../../writes/mergePatch';
+import { assertLineDeleted } from './deleteLine';
+import { assertLinePermitted } from './linePermissions';
+import { assertOrderUnfinished } from './orderChecks';
+import { propagateLineChange } from './orderEffects';
+import { auditFieldChanges, mergeOrderPatch } from './orderHistory';
+import { getOrderRow, listOrderLineRows } from './queries';
+import { orderLines, type OrderLineRow } from './tables';
+
+const AUDITED_FIELDS = lineFieldsSchema.keyof().options;
+
+/** Merges `patch` into the line and returns the stored result. */
+async function saveLinePatch(
+  context: WriteContext,
+  line: OrderLineRow,
+  patch: UpdateLineInput,
+): Promise<OrderLineRow> {
+  const changes = mergeOrderPatch(context, 'order_lines', line, patch);
+  const nextLine = applyLineChanges(line, changes);
+  await assertLinePermitted(context, nextLine, line);
+
+  await context.database
+    .update(orderLines)
+    .set({ ...changes, price: nextLine.price, total: nextLine.total })
+    .where(matchRow(context, orderLines, line.id));
+  return nextLine;
+}
+
+/** A deletion wins over an edit: the edit of a deleted line succeeds with a warning. */
+export async function updateLine(
+  context: WriteContext,
+  orderId: string,
+  lineId: string,
+  patch: UpdateLineInput,
+): Promise<string> {
+  const order = await getOrderRow(context, orderId);
+  const previousLines = await listOrderLineRows(context, orderId);
+  assertOrderUnfinished(order);
+
+  const before = previousLines.find(({ id }) => id === lineId);
+  if (!before) {
+    await assertLineDeleted(context, orderId, lineId);
+    context.warnings.push({ code: 'line_deleted', details: { line_id: lineId } });
+    return orderId;
+  }
+
+  const after = await saveLinePatch(context, before, patch);
+  const event = {
+    action: 'order_line.updated',
+    entity_id: lineId,
+    order_id: orderId,
+    details: { name: after.name },
+  };
+  auditFieldChanges(context, event, AUDITED_FIELDS, { before, after });
+
+  const nextLines = previousLines.map((line) => (line === before ? after : line));
+  await propagateLineChange(context, order, {
+    previousLines,
+    nextLines,
+    editedAt: patch.edited_at,
+  });
+  return orderId;
+}
+
+/** Adds to the current quantity, so increments made on several devices all count. */
+export async function incrementLine(
+  context: WriteContext,
+  orderId: string,
+  lineId: string,
+  input: IncrementLineInput,
+): Promise<string> {
+  const line = (await listOrderLineRows(context, orderId)).find(({ id }) => id === lineId);
+  const qty = parseValue(positiveQtySchema, sumQuantities([line?.qty ?? 0, input.qty]), 'qty');
+
+  // An increment dated before the last edit of qty would lose the merge.
+  const incrementTime = resolveEditTime(context, input.edited_at);
+  const lastEditTime = line?.field_edits.qty?.edited_at ?? incrementTime;
+  const editedAt = incrementTime > lastEditTime ? incrementTime : lastEditTime;
+
+  return updateLine(context, orderId, lineId, { changed_fields: { qty }, edited_at: editedAt });
+}
+
+/** Sets one discount or mechanic on every line except the client's own parts. */
+export async function updateAllLines(
+  context: WriteContext,
+  orderId: string,
+  patch: UpdateAllLinesInput,
+): Promise<string> {
+  const order = await getOrderRow(context, orderId);
+  const previousLines = await listOrderLineRows(context, orderId);
+  assertOrderUnfinished(order);
+
+  const nextLines: OrderLineRow[] = [];
+  for (const line of previousLines) {
+    nextLines.push(line.is_client_part ? line : await saveLinePatch(context, line, patch));
+  }
+  context.auditEvents.push({
+    action: 'order.lines_updated',
+    entity_id: orderId,
+    order_id: orderId,
+    details: patch.changed_fields,
+  });
+
+  await propagateLineChange(context, order, {
+    previousLines,
+    nextLines,
+    editedAt: patch.edited_at,
+  });
+  return orderId;
+}

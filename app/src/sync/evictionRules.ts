@@ -1,3 +1,4 @@
+import { isAwaitingConfirmation } from '@domkrat/core/payroll/payEntries';
 import type { SyncedRow, SyncedTableName } from '@domkrat/core/sync/syncedTables';
 
 type EvictionRules = {
@@ -12,6 +13,9 @@ export const evictionRules: EvictionRules = {
     (order.status === 'cancelled' || order.amount_due === 0) &&
     order.receipts.every((receipt) => receipt.status === 'fiscalised'),
   notifications: (notification, retentionStart) => notification.created_at < retentionStart,
+  pay_entries: (entry, retentionStart) =>
+    entry.period < retentionStart.slice(0, 7) && !isAwaitingConfirmation(entry),
+  bookings: (booking, retentionStart) => booking.end < retentionStart,
   cash_shifts: (shift, retentionStart) =>
     shift.closed_at !== null && shift.closed_at < retentionStart,
 };

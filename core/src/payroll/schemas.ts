@@ -1,6 +1,104 @@
-export const PAY_ENTRY_TYPES = ['accrual', 'bonus', 'fine', 'advance', 'salary'] as const;
+import { z } from 'zod';
+import {
+  idSchema,
+  monthSchema,
+  positiveAmountSchema,
+  shortTextSchema,
+} from '../common/fieldSchemas';
+import { PAYMENT_SOURCES, paymentSourceSchema } from '../shifts/schemas';
+
+export const MIN_FINE_COMMENT_LENGTH = 5;
+
+/** The types that an employee with `payroll.manage` records. Only the server creates accruals. */
+export const MANUAL_PAY_ENTRY_TYPES = ['bonus', 'fine', 'advance', 'salary'] as const;
+export type ManualPayEntryType = (typeof MANUAL_PAY_ENTRY_TYPES)[number];
+
+export const PAY_ENTRY_TYPES = ['accrual', ...MANUAL_PAY_ENTRY_TYPES] as const;
 export type PayEntryType = (typeof PAY_ENTRY_TYPES)[number];
+
+export const PAY_ENTRY_TYPE_LABELS: Record<PayEntryType, string> = {
+  accrual: 'Начислено',
+  bonus: 'Премия',
+  fine: 'Штраф',
+  advance: 'Аванс',
+  salary: 'Зарплата',
+};
 
 export const PAY_ENTRY_STATUSES = ['pending', 'confirmed'] as const;
 
 export const ACCRUAL_KINDS = ['service', 'promo', 'base_pay'] as const;
+
+export const payEntrySchema = z
+  .object({
+    id: z.string(),
+    employee_id: z.string(),
+    type: z.enum(PAY_ENTRY_TYPES),
+    /** Positive for every type. Negative in a reversal and in the share of a refund. */
+    amount: z.number(),
+    /** In an accrual from an order, the name of the line. */
+    comment: z.string(),
+    status: z.enum(PAY_ENTRY_STATUSES),
+    period: z.string(),
+    /** The local date of `created_at`. It can lie outside `period`. */
+    date: z.string(),
+    accrual_kind: z.enum(ACCRUAL_KINDS).nullable(),
+    order_id: z.string().nullable(),
+    order_number: z.number().nullable(),
+    /** The part of the line total to which `rate_pct` was applied. */
+    line_amount: z.number().nullable(),
+    rate_pct: z.number().nullable(),
+    /** Null unless the entry is a payout. */
+    payment_source: z.enum(PAYMENT_SOURCES).nullable(),
+    /** In a reversal, the entry that it reverses. */
+    reversed_entry_id: z.string().nullable(),
+    reversed_at: z.string().nullable(),
+    confirmed_at: z.string().nullable(),
+    created_by: z.string().nullable(),
+    created_at: z.string(),
+    revision: z.number(),
+  })
+  .meta({ id: 'PayEntry' });
+export type PayEntry = z.output<typeof payEntrySchema>;
+
+export const createPayEntrySchema = z
+  .object({
+    id: idSchema.optional(),
+    employee_id: idSchema,
+    type: z.enum(MANUAL_PAY_ENTRY_TYPES, 'Выберите вид записи'),
+    amount: positiveAmountSchema,
+    period: monthSchema,
+    comment: shortTextSchema.default(''),
+    payment_source: paymentSourceSchema.default('external'),
+  })
+  .refine(({ type, comment }) => type !== 'fine' || comment.length >= MIN_FINE_COMMENT_LENGTH, {
+    path: ['comment'],
+    error: `Укажите причину штрафа: не меньше ${MIN_FINE_COMMENT_LENGTH} символов`,
+  });
+export type CreatePayEntryInput = z.output<typeof createPayEntrySchema>;
+
+export const payPeriodQuerySchema = z.object({ period: monthSchema });
+
+const payTotalsSchema = z.record(z.enum(PAY_ENTRY_TYPES), z.number());
+export type PayTotals = z.output<typeof payTotalsSchema>;
+
+const payBalanceSchema = z.object({
+  period: z.string(),
+  totals: payTotalsSchema,
+  /** The negative balance of the preceding period, or 0. */
+  carried_over: z.number(),
+  /** Includes `carried_over` and pending payouts. */
+  balance: z.number(),
+  /** The earlier periods with a positive balance, oldest first. */
+  unpaid_periods: z.array(z.object({ period: z.string(), balance: z.number() })),
+});
+export type PayBalance = z.output<typeof payBalanceSchema>;
+
+export const payrollSummarySchema = payBalanceSchema
+  .extend({ employee_id: z.string(), pending_payout_count: z.number() })
+  .meta({ id: 'PayrollSummary' });
+export type PayrollSummary = z.output<typeof payrollSummarySchema>;
+
+export const payslipSchema = payBalanceSchema
+  .extend({ employee_id: z.string(), entries: z.array(payEntrySchema) })
+  .meta({ id: 'Payslip' });
+export type Payslip = z.output<typeof payslipSchema>;

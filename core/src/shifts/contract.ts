@@ -1,5 +1,10 @@
 import { cashShiftSchema } from './schemas';
 
-export type ShiftResponseCode = never;
+export type ShiftResponseCode =
+  | 'shift_not_open'
+  | 'shift_already_open'
+  | 'shift_closed'
+  | 'insufficient_cash'
+  | 'receipts_unresolved';
 
 export const shiftSyncedTables = { cash_shifts: cashShiftSchema };

@@ -1,15 +1,33 @@
 import { z } from 'zod';
+import {
+  amountSchema,
+  idSchema,
+  positiveAmountSchema,
+  shortTextSchema,
+} from '../common/fieldSchemas';
+import { TENDER_METHODS } from '../payments/schemas';
 
 export const SHIFT_STATUSES = ['open', 'closed'] as const;
 
+/** The kinds that an employee records on the shift screen. */
+export const CASH_TRANSFER_KINDS = ['collection', 'deposit'] as const;
+export type CashTransferKind = (typeof CASH_TRANSFER_KINDS)[number];
+
 export const CASH_COLLECTION_KINDS = [
-  'collection',
-  'deposit',
+  ...CASH_TRANSFER_KINDS,
   'payroll',
   'supplier',
   'expense',
 ] as const;
 export type CashCollectionKind = (typeof CASH_COLLECTION_KINDS)[number];
+
+export const CASH_COLLECTION_LABELS: Record<CashCollectionKind, string> = {
+  collection: 'Инкассация',
+  deposit: 'Внесение',
+  payroll: 'Зарплата',
+  supplier: 'Оплата поставщику',
+  expense: 'Расход',
+};
 
 /** Where the money of a payout, a supplier payment or an expense comes from. */
 export const PAYMENT_SOURCES = ['till', 'external'] as const;
@@ -20,19 +38,73 @@ export const PAYMENT_SOURCE_LABELS: Record<PaymentSource, string> = {
   external: 'Не из кассы',
 };
 
+export const paymentSourceSchema = z.enum(PAYMENT_SOURCES, 'Выберите, откуда взяты деньги');
+
+export const cashCollectionSchema = z
+  .object({
+    id: z.string(),
+    shift_id: z.string(),
+    kind: z.enum(CASH_COLLECTION_KINDS),
+    /** Positive when cash leaves the till. */
+    amount: z.number(),
+    comment: z.string(),
+    created_by: z.string(),
+    at: z.string(),
+  })
+  .meta({ id: 'CashCollection' });
+export type CashCollection = z.output<typeof cashCollectionSchema>;
+
+const amountByMethodSchema = z.record(z.enum(TENDER_METHODS), z.number());
+
+export const shiftTotalsSchema = z
+  .object({
+    /** Money received, net of refunds and method corrections. */
+    takings: amountByMethodSchema,
+    /** Money refunded, as positive amounts. */
+    refunds: amountByMethodSchema,
+    payment_count: z.number(),
+    /** Handed over on credit. It is not part of `takings`. */
+    credit_amount: z.number(),
+    /** Positive when cash left the till. */
+    collections: z.record(z.enum(CASH_COLLECTION_KINDS), z.number()),
+  })
+  .meta({ id: 'ShiftTotals' });
+export type ShiftTotals = z.output<typeof shiftTotalsSchema>;
+
 export const cashShiftSchema = z
   .object({
     id: z.string(),
     number: z.number(),
-    opened_by: z.string(),
     status: z.enum(SHIFT_STATUSES),
+    opened_by: z.string(),
     opened_at: z.string(),
+    closed_by: z.string().nullable(),
     closed_at: z.string().nullable(),
     z_ref: z.string().nullable(),
-    /** Amounts are omitted for an employee who may not see the till's money. */
+    revision: z.number(),
+    // The remaining fields are omitted unless `canViewShiftAmounts` is true for the caller.
     float: z.number().optional(),
     expected_cash: z.number().optional(),
-    revision: z.number(),
+    counted_cash: z.number().nullable().optional(),
+    /** Counted minus expected cash. */
+    cash_difference: z.number().nullable().optional(),
+    totals: shiftTotalsSchema.optional(),
+    collections: z.array(cashCollectionSchema).optional(),
   })
   .meta({ id: 'CashShift' });
 export type CashShift = z.output<typeof cashShiftSchema>;
+
+export const openShiftSchema = z.object({ id: idSchema.optional(), float: amountSchema });
+export type OpenShiftInput = z.output<typeof openShiftSchema>;
+
+export const cashTransferSchema = z.object({
+  id: idSchema.optional(),
+  kind: z.enum(CASH_TRANSFER_KINDS).default('collection'),
+  /** Positive for both kinds. */
+  amount: positiveAmountSchema,
+  comment: shortTextSchema.default(''),
+});
+export type CashTransferInput = z.output<typeof cashTransferSchema>;
+
+export const closeShiftSchema = z.object({ counted_cash: amountSchema });
+export type CloseShiftInput = z.output<typeof closeShiftSchema>;

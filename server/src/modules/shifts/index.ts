@@ -1,3 +1,27 @@
+import { sql, type SQL } from 'drizzle-orm';
+import type { TenantContext } from '../../context';
+import { matchTenant } from '../../database/conditions';
 import type { ServerModule } from '../serverModule';
+import { shiftRoutes } from './routes';
+import { listShiftsByIds } from './shiftDetails';
+import { cashShifts } from './tables';
 
-export const shiftModule: ServerModule = {};
+/** Matches the last closed shift and the open shift that follows it. */
+function matchCurrentShifts(context: TenantContext): SQL {
+  return sql`${cashShifts.number} >= (
+    select coalesce(max(${cashShifts.number}), 0) from ${cashShifts}
+    where ${matchTenant(context, cashShifts)} and ${cashShifts.status} = 'closed'
+  )`;
+}
+
+export const shiftModule: ServerModule = {
+  routes: shiftRoutes,
+  syncSources: [
+    {
+      name: 'cash_shifts',
+      keyColumns: cashShifts,
+      matchCachedRows: matchCurrentShifts,
+      loadRows: listShiftsByIds,
+    },
+  ],
+};

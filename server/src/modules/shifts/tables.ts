@@ -1,6 +1,19 @@
-import { CASH_COLLECTION_KINDS, SHIFT_STATUSES } from '@domkrat/core/shifts/schemas';
+import {
+  CASH_COLLECTION_KINDS,
+  SHIFT_STATUSES,
+  type ShiftTotals,
+} from '@domkrat/core/shifts/schemas';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import {
   defineForeignKey,
   definePrimaryKey,
@@ -21,7 +34,10 @@ export const cashShifts = pgTable(
     float: kopecks().notNull(),
     status: text({ enum: SHIFT_STATUSES }).notNull(),
     opened_at: instant().notNull(),
+    closed_by: uuid(),
     closed_at: instant(),
+    /** Stored at the close, so that a reprinted report never changes. */
+    totals: jsonb().$type<ShiftTotals>(),
     counted_cash: kopecks(),
     /** Counted minus expected cash at the close. */
     cash_difference: kopecks(),

@@ -1,3 +1,23 @@
 import type { ScreenDefinition } from '../../../navigation/screenDefinition';
+import { EmployeePayScreen } from './EmployeePayScreen';
+import { MyPayScreen } from './MyPayScreen';
+import { PayrollScreen } from './PayrollScreen';
 
-export const payrollScreens: ScreenDefinition[] = [];
+declare module '../../../navigation/routeParams' {
+  interface RouteParams {
+    Payroll: undefined;
+    EmployeePay: { employeeId: string; period?: string };
+    MyPay: undefined;
+  }
+}
+
+export const payrollScreens: ScreenDefinition[] = [
+  { name: 'Payroll', component: PayrollScreen, path: 'payroll', permission: 'payroll.manage' },
+  {
+    name: 'EmployeePay',
+    component: EmployeePayScreen,
+    path: 'payroll/:employeeId',
+    permission: 'payroll.manage',
+  },
+  { name: 'MyPay', component: MyPayScreen, path: 'my-pay' },
+];

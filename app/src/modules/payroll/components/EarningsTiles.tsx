@@ -1,0 +1,31 @@
+import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type ReactNode } from 'react';
+import { useToday } from '../../../common/useNow';
+import { useRows } from '../../../sync/useCache';
+import { FigureTile, Row, Section } from '../../../ui';
+import { calculateOwnEarnings } from '../ownEarnings';
+
+/** What the signed-in employee earned today and this month, from the cache. */
+export function EarningsTiles(): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  const entries = useRows('pay_entries');
+  const { dayAmount, monthAmount } = useMemo(
+    () => calculateOwnEarnings(entries, today),
+    [entries, today],
+  );
+
+  function openMyPay(): void {
+    navigation.navigate('MyPay');
+  }
+
+  return (
+    <Section title="Мой заработок">
+      <Row gap={10} align="stretch">
+        <FigureTile label="Сегодня" value={formatMoney(dayAmount)} onPress={openMyPay} />
+        <FigureTile label="За месяц" value={formatMoney(monthAmount)} onPress={openMyPay} />
+      </Row>
+    </Section>
+  );
+}

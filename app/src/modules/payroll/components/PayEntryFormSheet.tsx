@@ -1,0 +1,92 @@
+import { positiveAmountSchema } from '@domkrat/core/common/fieldSchemas';
+import { formatMoney } from '@domkrat/core/common/numberFormat';
+import type { Employee } from '@domkrat/core/employees/schemas';
+import { formatPayEntryPurpose, isPayout } from '@domkrat/core/payroll/payEntries';
+import {
+  createPayEntrySchema,
+  type ManualPayEntryType,
+  type PayBalance,
+} from '@domkrat/core/payroll/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useMoneyWrite } from '../../../api/useMoneyWrite';
+import { useFormSubmit } from '../../../common/useFormSubmit';
+import { FormMoneyField, FormTextField, Text } from '../../../ui';
+import { MoneyFormSheet } from '../../shifts/components/MoneyFormSheet';
+import { PaymentSourceField } from '../../shifts/components/PaymentSourceField';
+import { reportTillError } from '../../shifts/reportTillError';
+import { buildCreatePayEntryRequest } from '../services/payrollRequests';
+import { PayEntryWarning } from './PayEntryWarning';
+
+const SUBMIT_LABELS: Record<ManualPayEntryType, string> = {
+  bonus: 'Начислить премию',
+  fine: 'Назначить штраф',
+  advance: 'Выдать аванс',
+  salary: 'Выплатить',
+};
+
+interface Props {
+  type: ManualPayEntryType;
+  employee: Employee;
+  payBalance: PayBalance;
+  onClose: () => void;
+}
+
+export function PayEntryFormSheet({ type, employee, payBalance, onClose }: Props): ReactNode {
+  const { period, balance } = payBalance;
+  const title = formatPayEntryPurpose({ type, period });
+  const { control, handleSubmit, formState, setError } = useForm({
+    resolver: zodResolver(createPayEntrySchema),
+    defaultValues: {
+      employee_id: employee.id,
+      type,
+      period,
+      amount: type === 'salary' && balance > 0 ? balance : undefined,
+      comment: '',
+      payment_source: 'external',
+    },
+  });
+  const validAmount = positiveAmountSchema.safeParse(useWatch({ control, name: 'amount' })).data;
+  const moneyWrite = useMoneyWrite(`pay-entry:${employee.id}`, {
+    onError: (error) =>
+      reportTillError(error, (message) => setError('payment_source', { message })),
+  });
+
+  const submitForm = useFormSubmit(
+    handleSubmit,
+    (input) =>
+      moneyWrite.sendWrite(
+        buildCreatePayEntryRequest(input),
+        `${title}, ${employee.name}: ${formatMoney(input.amount)}`,
+      ),
+    () => onClose(),
+  );
+
+  return (
+    <MoneyFormSheet
+      title={title}
+      submitLabel={SUBMIT_LABELS[type]}
+      moneyWrite={moneyWrite}
+      hasUnsavedInput={formState.isDirty}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <Text color="secondary">
+        {isPayout(type)
+          ? `${employee.name} подтвердит получение в своём телефоне.`
+          : `${employee.name} увидит запись в своей зарплате.`}
+      </Text>
+      <FormMoneyField control={control} name="amount" label="Сумма" />
+      {validAmount !== undefined && (
+        <PayEntryWarning type={type} amount={validAmount} payBalance={payBalance} />
+      )}
+      {isPayout(type) && <PaymentSourceField control={control} name="payment_source" />}
+      <FormTextField
+        control={control}
+        name="comment"
+        label={type === 'fine' ? 'Причина' : 'Комментарий'}
+      />
+    </MoneyFormSheet>
+  );
+}

@@ -1,0 +1,84 @@
+import { formatDayAndMonth } from '@domkrat/core/common/dateFormat';
+import type { PayEntry, PayEntryType } from '@domkrat/core/payroll/schemas';
+import { PAYMENT_SOURCE_LABELS } from '@domkrat/core/shifts/schemas';
+import { compact } from 'es-toolkit';
+import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
+import { HandCoinsIcon } from 'phosphor-react-native/src/icons/HandCoins';
+import { MinusCircleIcon } from 'phosphor-react-native/src/icons/MinusCircle';
+import { MoneyIcon } from 'phosphor-react-native/src/icons/Money';
+import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Tone } from '../../../theme';
+import {
+  Badge,
+  Card,
+  Column,
+  IconTile,
+  Row,
+  Text,
+  type IconComponent,
+  type PressHandler,
+} from '../../../ui';
+import {
+  describePayEntryBasis,
+  formatBalanceChange,
+  getPayEntryStatus,
+  getPayEntryTitle,
+} from '../payLabels';
+
+const TYPE_ICONS: Record<PayEntryType, { icon: IconComponent; tone: Tone }> = {
+  accrual: { icon: WrenchIcon, tone: 'brand' },
+  bonus: { icon: GiftIcon, tone: 'success' },
+  fine: { icon: MinusCircleIcon, tone: 'error' },
+  advance: { icon: HandCoinsIcon, tone: 'neutral' },
+  salary: { icon: MoneyIcon, tone: 'neutral' },
+};
+
+export function PayEntryRow({
+  entry,
+  onPress,
+}: {
+  entry: PayEntry;
+  onPress: PressHandler;
+}): ReactNode {
+  const status = getPayEntryStatus(entry);
+  const basis = describePayEntryBasis(entry);
+  const source = entry.payment_source && PAYMENT_SOURCE_LABELS[entry.payment_source].toLowerCase();
+  const isReversed = entry.reversed_at !== null;
+
+  return (
+    <Card onPress={onPress}>
+      <Row gap={12}>
+        <IconTile {...TYPE_ICONS[entry.type]} />
+        <Column fill gap={2}>
+          <Row align="flex-start">
+            <Text fill variant="rowTitle" numberOfLines={2}>
+              {getPayEntryTitle(entry)}
+            </Text>
+            <Text
+              variant="amount"
+              color={isReversed ? 'secondary' : 'text'}
+              style={isReversed && styles.reversed}
+            >
+              {formatBalanceChange(entry)}
+            </Text>
+          </Row>
+          {!!basis && (
+            <Text variant="detail" color="secondary" numberOfLines={2}>
+              {basis}
+            </Text>
+          )}
+          <Row wrap gap={4} justify="space-between">
+            <Text variant="detail" color="secondary">
+              {compact([formatDayAndMonth(entry.date), source]).join(' · ')}
+            </Text>
+            {status && <Badge {...status} />}
+          </Row>
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ reversed: { textDecorationLine: 'line-through' } });

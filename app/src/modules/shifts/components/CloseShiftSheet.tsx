@@ -1,0 +1,61 @@
+import { amountSchema } from '@domkrat/core/common/fieldSchemas';
+import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { closeShiftSchema, type CashShift } from '@domkrat/core/shifts/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useMoneyWrite } from '../../../api/useMoneyWrite';
+import { useFormSubmit } from '../../../common/useFormSubmit';
+import { Card, FormMoneyField, ValueRow } from '../../../ui';
+import { buildCloseShiftRequest } from '../services/shiftRequests';
+import { CashDifferenceNotice } from './CashDifferenceNotice';
+import { MoneyFormSheet } from './MoneyFormSheet';
+
+export function CloseShiftSheet({
+  shift,
+  onClose,
+}: {
+  shift: CashShift;
+  onClose: () => void;
+}): ReactNode {
+  const moneyWrite = useMoneyWrite(`shift-close:${shift.id}`);
+  const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(closeShiftSchema) });
+  const validCount = amountSchema.safeParse(useWatch({ control, name: 'counted_cash' })).data;
+  const expectedCash = shift.expected_cash;
+
+  const submitForm = useFormSubmit(
+    handleSubmit,
+    (input) =>
+      moneyWrite.sendWrite(
+        buildCloseShiftRequest(shift.id, input),
+        `Закрытие смены № ${shift.number}, в кассе ${formatMoney(input.counted_cash)}`,
+      ),
+    () => onClose(),
+  );
+
+  return (
+    <MoneyFormSheet
+      title="Закрытие смены"
+      submitLabel="Закрыть и снять Z-отчёт"
+      moneyWrite={moneyWrite}
+      hasUnsavedInput={formState.dirtyFields.counted_cash === true}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      {expectedCash !== undefined && (
+        <Card>
+          <ValueRow isTotal label="Должно быть в кассе" value={formatMoney(expectedCash)} />
+        </Card>
+      )}
+      <FormMoneyField
+        control={control}
+        name="counted_cash"
+        label="Наличных по пересчёту"
+        hint="Пересчитайте все деньги в кассе вместе с разменом"
+      />
+      {expectedCash !== undefined && validCount !== undefined && (
+        <CashDifferenceNotice difference={validCount - expectedCash} />
+      )}
+    </MoneyFormSheet>
+  );
+}

@@ -1,0 +1,48 @@
+import { formatDate, formatTime } from '@domkrat/core/common/dateFormat';
+import { getLocalDate } from '@domkrat/core/common/localTime';
+import { formatMoney } from '@domkrat/core/common/numberFormat';
+import type { CashShift } from '@domkrat/core/shifts/schemas';
+import { calculateShiftRevenue } from '@domkrat/core/shifts/shiftTotals';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useToday } from '../../../common/useNow';
+import { useOrganisation } from '../../../sync/useCache';
+import { Badge, Card, Row, Text } from '../../../ui';
+import { describeCashDifference, formatShiftNumber } from '../shiftLabels';
+
+function ShiftBadge({ shift: { status, cash_difference } }: { shift: CashShift }): ReactNode {
+  if (status === 'open') return <Badge tone="success" label="Открыта" />;
+  if (!cash_difference) return null;
+
+  const { label, tone } = describeCashDifference(cash_difference);
+  return <Badge tone={tone} label={`${label} ${formatMoney(Math.abs(cash_difference))}`} />;
+}
+
+export function ShiftRow({ shift }: { shift: CashShift }): ReactNode {
+  const navigation = useNavigation();
+  const { time_zone } = useOrganisation();
+  const openingDay = formatDate(getLocalDate(shift.opened_at, time_zone), useToday());
+  const openingTime = formatTime(shift.opened_at, time_zone);
+  const hours = shift.closed_at
+    ? `${openingTime}–${formatTime(shift.closed_at, time_zone)}`
+    : `с ${openingTime}`;
+
+  return (
+    <Card gap={4} onPress={() => navigation.navigate('Shift', { shiftId: shift.id })}>
+      <Row>
+        <Text fill variant="rowTitle">
+          {formatShiftNumber(shift)}
+        </Text>
+        {shift.totals && (
+          <Text variant="amount">{formatMoney(calculateShiftRevenue(shift.totals))}</Text>
+        )}
+      </Row>
+      <Row wrap gap={4} justify="space-between">
+        <Text variant="detail" color="secondary">
+          {openingDay}, {hours}
+        </Text>
+        <ShiftBadge shift={shift} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,109 @@
+import { calculatePayBalance } from '@domkrat/core/payroll/payBalance';
+import type { PayBalance, PayrollSummary, Payslip } from '@domkrat/core/payroll/schemas';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
+import { assertPermission, type EmployeeContext, type TenantContext } from '../../context';
+import { matchRow, matchTenant } from '../../database/conditions';
+import { runTransaction } from '../../database/connection';
+import { NotFoundError } from '../../errors';
+import { getEmployeeRow } from '../employees/queries';
+import { employees } from '../employees/tables';
+import { payEntries, payPeriodTotals, type PayEntryRow } from './tables';
+
+export const matchPendingPayouts = sql`${payEntries.status} = 'pending' and ${payEntries.reversed_at} is null`;
+
+export async function getPayEntry(context: TenantContext, id: string): Promise<PayEntryRow> {
+  const [entry] = await context.database
+    .select()
+    .from(payEntries)
+    .where(matchRow(context, payEntries, id));
+
+  if (!entry) {
+    throw new NotFoundError('Pay entry', id);
+  }
+  return entry;
+}
+
+export async function getPayBalance(
+  context: TenantContext,
+  employeeId: string,
+  period: string,
+): Promise<PayBalance> {
+  const amounts = await context.database
+    .select()
+    .from(payPeriodTotals)
+    .where(and(matchTenant(context, payPeriodTotals), eq(payPeriodTotals.employee_id, employeeId)));
+
+  return calculatePayBalance(amounts, period);
+}
+
+/** Every employee may read their own payslip; another employee's needs `payroll.manage`. */
+export async function getPayslip(
+  context: EmployeeContext,
+  employeeId: string,
+  period: string,
+): Promise<Payslip> {
+  const employee = await getEmployeeRow(context, employeeId);
+  if (employee.id !== context.employee.id) {
+    assertPermission(context, 'payroll.manage');
+  }
+
+  // One snapshot makes the entries sum to the totals during a concurrent write.
+  return runTransaction(context.services.pool, 'snapshot', async (database) => {
+    const balance = await getPayBalance({ ...context, database }, employee.id, period);
+    const entries = await database
+      .select()
+      .from(payEntries)
+      .where(
+        and(
+          matchTenant(context, payEntries),
+          eq(payEntries.employee_id, employee.id),
+          eq(payEntries.period, period),
+        ),
+      )
+      .orderBy(desc(payEntries.sequence));
+
+    return { ...balance, employee_id: employee.id, entries };
+  });
+}
+
+function hasPayActivity(summary: PayrollSummary): boolean {
+  return (
+    summary.balance !== 0 ||
+    summary.pending_payout_count > 0 ||
+    summary.unpaid_periods.length > 0 ||
+    Object.values(summary.totals).some((amount) => amount !== 0)
+  );
+}
+
+/** Lists the active employees, and the inactive ones with pay in `period` or an open balance. */
+export async function listPayrollSummaries(
+  context: TenantContext,
+  period: string,
+): Promise<PayrollSummary[]> {
+  const { database } = context;
+  const [employeeRows, amounts, pendingPayouts] = await Promise.all([
+    database
+      .select({ id: employees.id, active: employees.active })
+      .from(employees)
+      .where(matchTenant(context, employees)),
+    database.select().from(payPeriodTotals).where(matchTenant(context, payPeriodTotals)),
+    database
+      .select({ employee_id: payEntries.employee_id })
+      .from(payEntries)
+      .where(
+        and(matchTenant(context, payEntries), matchPendingPayouts, eq(payEntries.period, period)),
+      ),
+  ]);
+  const amountsByEmployeeId = groupBy(amounts, (row) => row.employee_id);
+  const payoutsByEmployeeId = groupBy(pendingPayouts, (row) => row.employee_id);
+
+  return employeeRows.flatMap(({ id, active }) => {
+    const summary = {
+      ...calculatePayBalance(amountsByEmployeeId[id] ?? [], period),
+      employee_id: id,
+      pending_payout_count: payoutsByEmployeeId[id]?.length ?? 0,
+    };
+    return active || hasPayActivity(summary) ? summary : [];
+  });
+}

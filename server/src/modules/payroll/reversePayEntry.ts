@@ -1,0 +1,48 @@
+import { getReversalErrorCode } from '@domkrat/core/payroll/payEntries';
+import { pick } from 'es-toolkit';
+import type { WriteContext } from '../../context';
+import { matchRow } from '../../database/conditions';
+import { ConflictError } from '../../errors';
+import { getEmployeeRow } from '../employees/queries';
+import { recordCashCollection } from '../shifts/recordCashCollection';
+import { auditPayEntry } from './auditPayEntry';
+import { insertPayEntries } from './insertPayEntries';
+import { getPayEntry } from './queries';
+import { payEntries } from './tables';
+
+/** Appends the opposite entry to the same period. Cash of a till payout returns to the open shift. */
+export async function reversePayEntry(context: WriteContext, entryId: string): Promise<string> {
+  const entry = await getPayEntry(context, entryId);
+  const recipient = await getEmployeeRow(context, entry.employee_id);
+
+  const errorCode = getReversalErrorCode(entry);
+  if (errorCode) {
+    throw new ConflictError(
+      errorCode,
+      `Pay entry ${entry.id} with type ${entry.type} and status ${entry.status} cannot be reversed`,
+    );
+  }
+
+  if (entry.payment_source === 'till') {
+    await recordCashCollection(context, {
+      kind: 'payroll',
+      amount: -entry.amount,
+      ref_id: entry.id,
+    });
+  }
+
+  await context.database
+    .update(payEntries)
+    .set({ reversed_at: context.now })
+    .where(matchRow(context, payEntries, entry.id));
+  await insertPayEntries(context, [
+    {
+      ...pick(entry, ['employee_id', 'type', 'period', 'accrual_kind', 'payment_source']),
+      amount: -entry.amount,
+      reversed_entry_id: entry.id,
+    },
+  ]);
+  auditPayEntry(context, 'pay_entry.reversed', entry, recipient);
+
+  return entry.id;
+}

@@ -1,0 +1,99 @@
+import type { ListResponse, PageQuery } from '@domkrat/core/api/envelope';
+import { getLocalDate } from '@domkrat/core/common/localTime';
+import type { CashCollection, CashShift } from '@domkrat/core/shifts/schemas';
+import { canViewShiftAmounts } from '@domkrat/core/shifts/shiftAccess';
+import { calculateExpectedCash, calculateShiftTotals } from '@domkrat/core/shifts/shiftTotals';
+import { and } from 'drizzle-orm';
+import { groupBy, omit } from 'es-toolkit';
+import { getToday, type EmployeeContext } from '../../context';
+import { matchTenant } from '../../database/conditions';
+import { createPagination } from '../../database/pagination';
+import { NotFoundError } from '../../errors';
+import { listCashCollections, listPaymentGroups } from './cashBalance';
+import { getLastShiftNumber, listShiftRowsByIds } from './queries';
+import { cashShifts, type CashShiftRow } from './tables';
+
+function canViewAmounts(context: EmployeeContext, { closed_at }: CashShiftRow): boolean {
+  const closingDate = closed_at && getLocalDate(closed_at, context.organisation.time_zone);
+  return canViewShiftAmounts(context.permissions, closingDate, getToday(context));
+}
+
+/** A till operator keeps `counted_cash` of the last shift, which is the default of the next float. */
+async function omitAmounts(context: EmployeeContext, shift: CashShiftRow): Promise<CashShift> {
+  const redactedShift = omit(shift, ['float', 'totals', 'counted_cash', 'cash_difference']);
+  const isDefaultFloat =
+    shift.status === 'closed' &&
+    context.permissions.has('till.operate') &&
+    shift.number === (await getLastShiftNumber(context));
+
+  return isDefaultFloat ? { ...redactedShift, counted_cash: shift.counted_cash } : redactedShift;
+}
+
+async function addAmounts(
+  context: EmployeeContext,
+  shift: CashShiftRow,
+  collections: CashCollection[],
+): Promise<CashShift> {
+  const totals =
+    shift.totals ?? calculateShiftTotals(await listPaymentGroups(context, shift.id), collections);
+
+  return {
+    ...shift,
+    totals,
+    collections,
+    expected_cash: calculateExpectedCash(shift.float, totals),
+  };
+}
+
+async function buildShiftDetails(
+  context: EmployeeContext,
+  rows: CashShiftRow[],
+): Promise<CashShift[]> {
+  const shiftIds = rows.map((shift) => shift.id);
+  const collectionsByShiftId = groupBy(
+    await listCashCollections(context, shiftIds),
+    (collection) => collection.shift_id,
+  );
+
+  const shifts: CashShift[] = [];
+  for (const shift of rows) {
+    shifts.push(
+      canViewAmounts(context, shift)
+        ? await addAmounts(context, shift, collectionsByShiftId[shift.id] ?? [])
+        : await omitAmounts(context, shift),
+    );
+  }
+  return shifts;
+}
+
+export async function listShiftsByIds(
+  context: EmployeeContext,
+  ids: string[],
+): Promise<CashShift[]> {
+  return buildShiftDetails(context, await listShiftRowsByIds(context, ids));
+}
+
+export async function getShift(context: EmployeeContext, id: string): Promise<CashShift> {
+  const [shift] = await listShiftsByIds(context, [id]);
+
+  if (!shift) {
+    throw new NotFoundError('Shift', id);
+  }
+  return shift;
+}
+
+export async function listShifts(
+  context: EmployeeContext,
+  query: PageQuery,
+): Promise<ListResponse<CashShift>> {
+  const pagination = createPagination(query, cashShifts.number, cashShifts.id);
+  const rows = await context.database
+    .select()
+    .from(cashShifts)
+    .where(and(matchTenant(context, cashShifts), pagination.condition))
+    .orderBy(...pagination.order)
+    .limit(pagination.rowLimit);
+
+  const page = pagination.buildPage(rows);
+  return { ...page, data: await buildShiftDetails(context, page.data) };
+}

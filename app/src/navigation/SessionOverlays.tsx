@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { PushRegistration } from '../modules/notifications/components/PushRegistration';
+import { PhotoUploader } from '../modules/media/components/PhotoUploader';
+import { WidgetPublisher } from '../modules/widgets/components/WidgetPublisher';
 import { ConfirmationSheet } from '../ui/ConfirmationSheet';
 
 /** Components that stay mounted above every screen while an employee is signed in. */
@@ -7,6 +9,8 @@ export function SessionOverlays(): ReactNode {
   return (
     <>
       <PushRegistration />
+      <PhotoUploader />
+      <WidgetPublisher />
       <ConfirmationSheet />
     </>
   );

@@ -1,1 +1,2 @@
-export type MediaResponseCode = never;
+export type MediaResponseCode =
+  'unsupported_photo' | 'unsupported_video' | 'media_too_large' | 'photo_limit_exceeded';

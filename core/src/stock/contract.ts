@@ -1,5 +1,10 @@
 import { categorySchema, itemSchema } from './schemas';
 
-export type StockResponseCode = never;
+export type StockResponseCode =
+  | 'negative_stock'
+  | 'duplicate_barcode'
+  | 'duplicate_category'
+  | 'category_deleted'
+  | 'counts_skipped';
 
 export const stockSyncedTables = { categories: categorySchema, items: itemSchema };

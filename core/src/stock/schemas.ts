@@ -1,5 +1,18 @@
 import { z } from 'zod';
+import { editTimeShape, patchShape } from '../api/envelope';
+import {
+  amountSchema,
+  idSchema,
+  nameSchema,
+  percentSchema,
+  positiveQtySchema,
+  qtySchema,
+  shortTextSchema,
+  signedQtySchema,
+  unitSchema,
+} from '../common/fieldSchemas';
 import { UNITS } from '../common/quantity';
+import { photoIdsSchema } from '../media/schemas';
 
 export const MOVEMENT_TYPES = ['in', 'out', 'adjust', 'return'] as const;
 export type MovementType = (typeof MOVEMENT_TYPES)[number];
@@ -21,6 +34,14 @@ export const categorySchema = z
   .object({ id: z.string(), name: z.string(), revision: z.number() })
   .meta({ id: 'Category' });
 export type Category = z.output<typeof categorySchema>;
+
+export const categoryFieldsSchema = z.object({ name: nameSchema });
+export type CategoryFields = z.output<typeof categoryFieldsSchema>;
+
+export const createCategorySchema = categoryFieldsSchema.extend({ id: idSchema.optional() });
+export type CreateCategoryInput = z.output<typeof createCategorySchema>;
+
+export const updateCategorySchema = z.object({ changed_fields: categoryFieldsSchema.strict() });
 
 export const itemSchema = z
   .object({
@@ -44,3 +65,81 @@ export const itemSchema = z
   })
   .meta({ id: 'Item' });
 export type Item = z.output<typeof itemSchema>;
+
+export const itemFieldsSchema = z.object({
+  name: nameSchema,
+  category_id: idSchema.nullable(),
+  sku: shortTextSchema,
+  barcode: shortTextSchema,
+  manufacturer: shortTextSchema,
+  storage_location: shortTextSchema,
+  unit: unitSchema,
+  min_qty: qtySchema,
+  price: amountSchema,
+  /** Needs `cost.view`. */
+  cost: amountSchema,
+  promo_pct: percentSchema.nullable(),
+});
+
+export const createItemSchema = itemFieldsSchema.partial().extend({
+  id: idSchema.optional(),
+  name: nameSchema,
+  price: amountSchema,
+  opening_qty: qtySchema.optional(),
+  photos: photoIdsSchema.optional(),
+  ...editTimeShape,
+});
+export type CreateItemInput = z.output<typeof createItemSchema>;
+
+export const updateItemSchema = z.object({
+  changed_fields: itemFieldsSchema.extend({ archived: z.boolean() }).partial().strict(),
+  ...patchShape,
+});
+export type UpdateItemInput = z.output<typeof updateItemSchema>;
+
+export const addItemPhotosSchema = z.object({ photo_ids: photoIdsSchema, ...editTimeShape });
+
+const reasonSchema = shortTextSchema.min(1, 'Укажите причину');
+
+export const writeOffSchema = z.object({
+  qty: positiveQtySchema,
+  comment: reasonSchema,
+  ...editTimeShape,
+});
+
+export const adjustmentSchema = writeOffSchema.extend({
+  /** Signed: negative when stock decreases. */
+  qty: signedQtySchema.refine((qty) => qty !== 0, 'Количество не может быть нулевым'),
+});
+export type AdjustmentInput = z.output<typeof adjustmentSchema>;
+
+export const stockMovementSchema = z
+  .object({
+    id: z.string(),
+    item_id: z.string(),
+    type: z.enum(MOVEMENT_TYPES),
+    source: z.enum(MOVEMENT_SOURCES),
+    ref_id: z.string().nullable(),
+    /** The number of the order or the stocktake that `ref_id` refers to. */
+    document_number: z.number().nullable(),
+    qty: z.number(),
+    /** The cost of one unit. Omitted without `cost.view`, as is `cost_variance`. */
+    cost: z.number().optional(),
+    cost_variance: z.number().optional(),
+    comment: z.string(),
+    created_by: z.string().nullable(),
+    at: z.string(),
+  })
+  .meta({ id: 'StockMovement' });
+export type StockMovement = z.output<typeof stockMovementSchema>;
+
+export const priceChangeSchema = z
+  .object({
+    id: z.string(),
+    item_id: z.string(),
+    price: z.number(),
+    created_by: z.string().nullable(),
+    at: z.string(),
+  })
+  .meta({ id: 'PriceChange' });
+export type PriceChange = z.output<typeof priceChangeSchema>;

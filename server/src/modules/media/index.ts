@@ -1,3 +1,4 @@
 import type { ServerModule } from '../serverModule';
+import { mediaRoutes } from './routes';
 
-export const mediaModule: ServerModule = {};
+export const mediaModule: ServerModule = { routes: mediaRoutes };

@@ -1,3 +1,12 @@
 import type { ServerModule } from '../serverModule';
+import { listActiveCategoriesByIds, listItemsByIds } from './queries';
+import { stockRoutes } from './routes';
+import { categories, items } from './tables';
 
-export const stockModule: ServerModule = {};
+export const stockModule: ServerModule = {
+  routes: stockRoutes,
+  syncSources: [
+    { name: 'categories', keyColumns: categories, loadRows: listActiveCategoriesByIds },
+    { name: 'items', keyColumns: items, loadRows: listItemsByIds },
+  ],
+};

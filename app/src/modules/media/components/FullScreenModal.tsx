@@ -1,0 +1,57 @@
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import type { ReactNode } from 'react';
+import { Modal, StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { darkColors, IsDarkThemeContext, SCREEN_PADDING } from '../../../theme';
+import { Column, IconButton, Row, Text } from '../../../ui';
+
+interface Props {
+  title: string;
+  actions?: ReactNode;
+  footer: ReactNode;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The frame of the camera and the photo viewer. It is dark in both themes and covers sheets. */
+export function FullScreenModal({ title, actions, footer, onClose, children }: Props): ReactNode {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal
+      aria-label={title}
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <StatusBar barStyle="light-content" />
+      <IsDarkThemeContext value>
+        <GestureHandlerRootView
+          style={[styles.frame, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+        >
+          <Row gap={12} style={styles.bar}>
+            <IconButton icon={XIcon} label="Закрыть" onPress={onClose} />
+            <Text fill variant="heading" role="heading">
+              {title}
+            </Text>
+            {actions}
+          </Row>
+          <Column fill style={styles.content}>
+            {children}
+          </Column>
+          <Column gap={12} style={styles.bar}>
+            {footer}
+          </Column>
+        </GestureHandlerRootView>
+      </IsDarkThemeContext>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: darkColors.page },
+  bar: { padding: SCREEN_PADDING },
+  content: { overflow: 'hidden' },
+});

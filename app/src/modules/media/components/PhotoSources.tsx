@@ -1,0 +1,74 @@
+import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
+import { ImagesIcon } from 'phosphor-react-native/src/icons/Images';
+import { useState, type ReactNode } from 'react';
+import { useAsyncAction } from '../../../common/useAsyncAction';
+import type { LocalFile } from '../../../device/deviceAdapters';
+import { useDevice } from '../../../device/DeviceContext';
+import { showToast } from '../../../stores/toastStore';
+import { usePhotoQueue } from '../hooks/usePhotoQueue';
+import { CameraModal } from './CameraModal';
+import { AddPhotoTile } from './PhotoTiles';
+
+interface Props {
+  /** The number of photos that can still be added. */
+  remainingCount: number;
+  onAdd: (ids: string[]) => unknown;
+}
+
+/** The camera and gallery tiles. Each new photo is queued for upload before `onAdd` receives it. */
+export function PhotoSources({ remainingCount, onAdd }: Props): ReactNode {
+  const { camera, pickers } = useDevice();
+  const { enqueuePhoto } = usePhotoQueue();
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const { runAction, isRunning } = useAsyncAction({
+    onError: () =>
+      showToast(
+        'error',
+        'Не удалось добавить фото',
+        'Выберите другой снимок или освободите память.',
+      ),
+  });
+
+  async function addPhotos(files: LocalFile[]): Promise<void> {
+    // One at a time, because each resize holds a decoded photo in memory.
+    const ids: string[] = [];
+    for (const file of files) {
+      ids.push(await enqueuePhoto(file));
+    }
+    if (ids.length > 0) await onAdd(ids);
+  }
+
+  async function pickPhotos(): Promise<void> {
+    await addPhotos(await pickers.pickPhotos(remainingCount));
+  }
+
+  async function openCamera(): Promise<void> {
+    if (await camera.requestPermission()) {
+      setIsCameraOpen(true);
+    } else {
+      showToast(
+        'warning',
+        'Нет доступа к камере',
+        'Разрешите его в настройках телефона или выберите фото в галерее.',
+      );
+    }
+  }
+
+  return (
+    <>
+      <AddPhotoTile icon={CameraIcon} label="Камера" onPress={openCamera} />
+      <AddPhotoTile
+        icon={ImagesIcon}
+        label="Галерея"
+        isLoading={isRunning}
+        onPress={() => runAction(pickPhotos)}
+      />
+      {isCameraOpen && (
+        <CameraModal
+          onCapture={(file) => addPhotos([file])}
+          onClose={() => setIsCameraOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,139 @@
+import { formatQuantity } from '@domkrat/core/common/numberFormat';
+import { sumQuantities } from '@domkrat/core/common/quantity';
+import type {
+  AdjustmentInput,
+  CreateItemInput,
+  UpdateItemInput,
+} from '@domkrat/core/stock/schemas';
+import type { StocktakeLine } from '@domkrat/core/stock/stocktakeSchemas';
+import { omit, union, without } from 'es-toolkit';
+import { describeFields } from '../../../sync/describeFields';
+import type { OperationDefinition } from '../../../sync/operation';
+import type { Tables, TablesDraft } from '../../../sync/tables';
+
+/** `difference_qty` is the phone's estimate, which the server does not receive. */
+export type PostedCount = Pick<
+  StocktakeLine,
+  'item_id' | 'counted_qty' | 'counted_at' | 'difference_qty'
+>;
+
+function formatTitle(action: string, itemId: string, tables: Tables): string {
+  return `${action} «${tables.items.get(itemId)?.name ?? ''}»`;
+}
+
+function addToQuantity(draft: TablesDraft, itemId: string, change: number): void {
+  const item = draft.tables.items.get(itemId);
+  if (item && change !== 0) {
+    draft.updateRow('items', itemId, { qty: sumQuantities([item.qty, change]) });
+  }
+}
+
+export const createItemOperation: OperationDefinition<CreateItemInput & { id: string }> = {
+  type: 'item.create',
+  buildRequest: (body) => ({ method: 'post', path: '/items', body }),
+  listCreatedIds: ({ id }) => [id],
+  describeEdit: (fields, tables) => ({
+    title: 'Новый товар',
+    values: describeFields(fields, tables),
+  }),
+  applyEdit: (draft, { opening_qty = 0, ...fields }) =>
+    draft.setRow('items', {
+      category_id: null,
+      sku: '',
+      barcode: '',
+      manufacturer: '',
+      storage_location: '',
+      unit: 'piece',
+      min_qty: 0,
+      promo_pct: null,
+      photos: [],
+      ...fields,
+      qty: opening_qty,
+      archived: false,
+      revision: 0,
+    }),
+};
+
+export const updateItemOperation: OperationDefinition<UpdateItemInput & { id: string }> = {
+  type: 'item.update',
+  buildRequest: ({ id, ...body }) => ({ method: 'patch', path: `/items/${id}`, body }),
+  describeEdit: ({ id, changed_fields }, tables) => ({
+    title: formatTitle('Товар', id, tables),
+    values: describeFields(changed_fields, tables),
+  }),
+  applyEdit: (draft, { id, changed_fields }) => draft.updateRow('items', id, changed_fields),
+};
+
+export const addItemPhotosOperation: OperationDefinition<{ id: string; photo_ids: string[] }> = {
+  type: 'item.add_photos',
+  buildRequest: ({ id, ...body }) => ({ method: 'post', path: `/items/${id}/photos`, body }),
+  describeEdit: ({ id }, tables) => ({ title: formatTitle('Фото товара', id, tables), values: [] }),
+  applyEdit(draft, { id, photo_ids }) {
+    const photos = draft.tables.items.get(id)?.photos ?? [];
+    draft.updateRow('items', id, { photos: union(photos, photo_ids) });
+  },
+};
+
+export const removeItemPhotoOperation: OperationDefinition<{ id: string; photo_id: string }> = {
+  type: 'item.remove_photo',
+  buildRequest: ({ id, photo_id }) => ({
+    method: 'delete',
+    path: `/items/${id}/photos/${photo_id}`,
+  }),
+  describeEdit: ({ id }, tables) => ({
+    title: formatTitle('Удаление фото товара', id, tables),
+    values: [],
+  }),
+  applyEdit(draft, { id, photo_id }) {
+    const photos = draft.tables.items.get(id)?.photos ?? [];
+    draft.updateRow('items', id, { photos: without(photos, photo_id) });
+  },
+};
+
+export const writeOffOperation: OperationDefinition<AdjustmentInput & { id: string }> = {
+  type: 'item.write_off',
+  buildRequest: ({ id, ...body }) => ({ method: 'post', path: `/items/${id}/write-offs`, body }),
+  describeEdit: (fields, tables) => ({
+    title: formatTitle('Списание', fields.id, tables),
+    values: describeFields(fields, tables),
+  }),
+  applyEdit: (draft, { id, qty }) => addToQuantity(draft, id, -qty),
+};
+
+export const adjustmentOperation: OperationDefinition<AdjustmentInput & { id: string }> = {
+  type: 'item.adjust',
+  buildRequest: ({ id, ...body }) => ({ method: 'post', path: `/items/${id}/adjustments`, body }),
+  describeEdit: (fields, tables) => ({
+    title: formatTitle('Корректировка', fields.id, tables),
+    values: describeFields(fields, tables),
+  }),
+  applyEdit: (draft, { id, qty }) => addToQuantity(draft, id, qty),
+};
+
+export const postStocktakeOperation: OperationDefinition<{ id: string; lines: PostedCount[] }> = {
+  type: 'stocktake.post',
+  buildRequest: ({ id, lines }) => ({
+    method: 'post',
+    path: '/stocktakes',
+    body: { id, lines: lines.map((line) => omit(line, ['difference_qty'])) },
+  }),
+  describeEdit: ({ lines }, tables) => ({
+    title: 'Инвентаризация',
+    values: lines.flatMap(({ item_id, counted_qty }) => {
+      const item = tables.items.get(item_id);
+      return item ? `${item.name}: ${formatQuantity(counted_qty, item.unit)}` : [];
+    }),
+  }),
+  applyEdit: (draft, { lines }) =>
+    lines.forEach((line) => addToQuantity(draft, line.item_id, line.difference_qty)),
+};
+
+export const stockOperations = [
+  createItemOperation,
+  updateItemOperation,
+  addItemPhotosOperation,
+  removeItemPhotoOperation,
+  writeOffOperation,
+  adjustmentOperation,
+  postStocktakeOperation,
+];

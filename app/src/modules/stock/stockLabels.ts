@@ -1,0 +1,51 @@
+import { formatCount, formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
+import { UNIT_LABELS, UNITS, type Unit } from '@domkrat/core/common/quantity';
+import type { Item, MovementSource, StockMovement } from '@domkrat/core/stock/schemas';
+import { compact } from 'es-toolkit';
+
+export const ITEM_UNIT_OPTIONS = UNITS.filter((unit) => unit !== 'hour').map((value) => ({
+  value,
+  label: UNIT_LABELS[value],
+}));
+
+const MOVEMENT_SOURCE_LABELS: Record<MovementSource, string> = {
+  order: 'Заказ-наряд',
+  refund: 'Возврат по заказу',
+  goods_receipt: 'Приход',
+  supplier_return: 'Возврат поставщику',
+  stocktake: 'Инвентаризация',
+  opening_stock: 'Начальный остаток',
+  write_off: 'Списание',
+  adjustment: 'Корректировка',
+};
+
+/** Formats as `MANN · W712/95`. */
+export function formatItemDetails({ manufacturer, sku }: Item): string {
+  return compact([manufacturer, sku]).join(' · ');
+}
+
+export function formatItemCount(count: number): string {
+  return formatCount(count, ['товар', 'товара', 'товаров']);
+}
+
+export function formatLowStockCount(count: number): string {
+  return formatCount(count, [
+    'товар заканчивается',
+    'товара заканчиваются',
+    'товаров заканчиваются',
+  ]);
+}
+
+export function formatMovementTitle({ source, document_number }: StockMovement): string {
+  const label = MOVEMENT_SOURCE_LABELS[source];
+  return document_number === null ? label : `${label} №\u00A0${document_number}`;
+}
+
+/** Formats as `+2 шт` or `−1 шт`. */
+export function formatQuantityChange(qty: number, unit: Unit): string {
+  return (qty > 0 ? '+' : '') + formatQuantity(qty, unit);
+}
+
+export function formatMoneyChange(amount: number): string {
+  return (amount > 0 ? '+' : '') + formatMoney(amount);
+}

@@ -1,0 +1,33 @@
+import path from 'node:path';
+import type { Response } from 'express';
+import type { TenantContext } from '../../context';
+import { NotFoundError } from '../../errors';
+import { getMediaFile } from './queries';
+
+/** Also the name of the file in the directory of a photo or a video. */
+export type MediaVariant = 'content' | 'thumbnail';
+
+export function getMediaFileDirectory(context: TenantContext, id: string): string {
+  return path.resolve(context.services.settings.mediaDirectory, context.organisation.id, id);
+}
+
+/** Streams the file, or the part of it that the Range header names. */
+export async function sendMediaFile(
+  context: TenantContext,
+  response: Response,
+  id: string,
+  variant: MediaVariant,
+): Promise<void> {
+  const file = await getMediaFile(context, id);
+  if (variant === 'thumbnail' && file.kind !== 'photo') {
+    throw new NotFoundError('Thumbnail', id);
+  }
+
+  response.sendFile(variant, {
+    root: getMediaFileDirectory(context, id),
+    headers: {
+      'Content-Type': file.content_type,
+      'Cache-Control': 'private, max-age=31536000, immutable',
+    },
+  });
+}

@@ -1,0 +1,18 @@
+import { MEDIA_KINDS } from '@domkrat/core/media/schemas';
+import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { definePrimaryKey, instant, tenantColumns } from '../../database/columns';
+
+/** A row exists only for a complete file, and neither changes afterwards. */
+export const mediaFiles = pgTable(
+  'media_files',
+  {
+    ...tenantColumns,
+    kind: text({ enum: MEDIA_KINDS }).notNull(),
+    content_type: text().notNull(),
+    byte_count: integer().notNull(),
+    created_by: uuid().notNull(),
+    created_at: instant().notNull(),
+  },
+  (table) => [definePrimaryKey(table)],
+);
+export type MediaFileRow = typeof mediaFiles.$inferSelect;

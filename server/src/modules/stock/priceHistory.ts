@@ -1,0 +1,44 @@
+import type { ListResponse, PageQuery } from '@domkrat/core/api/envelope';
+import type { PriceChange } from '@domkrat/core/stock/schemas';
+import { and, eq } from 'drizzle-orm';
+import type { TenantContext, TenantWriteContext } from '../../context';
+import { matchTenant } from '../../database/conditions';
+import { createPagination } from '../../database/pagination';
+import { getItemRow } from './queries';
+import { priceChanges } from './tables';
+
+/** `changes` must not be empty. */
+export async function recordPriceChanges(
+  context: TenantWriteContext,
+  changes: readonly Pick<PriceChange, 'item_id' | 'price' | 'at'>[],
+): Promise<void> {
+  const commonFields = { org_id: context.organisation.id, created_by: context.employee?.id };
+
+  await context.database
+    .insert(priceChanges)
+    .values(changes.map((change) => ({ ...change, ...commonFields })));
+}
+
+export async function listPriceChanges(
+  context: TenantContext,
+  itemId: string,
+  query: PageQuery,
+): Promise<ListResponse<PriceChange>> {
+  const item = await getItemRow(context, itemId);
+  const pagination = createPagination(query, priceChanges.at, priceChanges.sequence);
+
+  const rows = await context.database
+    .select()
+    .from(priceChanges)
+    .where(
+      and(
+        matchTenant(context, priceChanges),
+        eq(priceChanges.item_id, item.id),
+        pagination.condition,
+      ),
+    )
+    .orderBy(...pagination.order)
+    .limit(pagination.rowLimit);
+
+  return pagination.buildPage(rows);
+}

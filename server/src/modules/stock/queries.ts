@@ -1,0 +1,69 @@
+import type { Item } from '@domkrat/core/stock/schemas';
+import { and, eq, not, sql } from 'drizzle-orm';
+import type { EmployeeContext, TenantContext } from '../../context';
+import { matchAny, matchRows } from '../../database/conditions';
+import { definePreparedQuery } from '../../database/connection';
+import { NotFoundError } from '../../errors';
+import { redactCost } from './redactCost';
+import { categories, items, type CategoryRow, type ItemRow } from './tables';
+
+const prepareItemSelect = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(items)
+    .where(
+      and(eq(items.org_id, sql.placeholder('orgId')), matchAny(items.id, sql.placeholder('ids'))),
+    )
+    .prepare('select_items'),
+);
+
+/** The rows include `cost`, so they must not be sent to an employee as they are. */
+export async function listItemRowsByIds(
+  context: TenantContext,
+  ids: readonly string[],
+): Promise<ItemRow[]> {
+  if (ids.length === 0) {
+    return [];
+  }
+  return prepareItemSelect(context.database).execute({ orgId: context.organisation.id, ids });
+}
+
+export async function getItemRow(context: TenantContext, id: string): Promise<ItemRow> {
+  const [item] = await listItemRowsByIds(context, [id]);
+
+  if (!item) {
+    throw new NotFoundError('Item', id);
+  }
+  return item;
+}
+
+export async function listItemsByIds(context: EmployeeContext, ids: string[]): Promise<Item[]> {
+  const rows = await listItemRowsByIds(context, ids);
+  return rows.map((row) => redactCost(context, row));
+}
+
+export async function getItem(context: EmployeeContext, id: string): Promise<Item> {
+  return redactCost(context, await getItemRow(context, id));
+}
+
+export function listActiveCategoriesByIds(
+  context: TenantContext,
+  ids: string[],
+): Promise<CategoryRow[]> {
+  return context.database
+    .select()
+    .from(categories)
+    .where(and(matchRows(context, categories, ids), not(categories.archived)));
+}
+
+export async function getCategory(context: TenantContext, id: string): Promise<CategoryRow> {
+  const [category] = await context.database
+    .select()
+    .from(categories)
+    .where(matchRows(context, categories, [id]));
+
+  if (!category) {
+    throw new NotFoundError('Category', id);
+  }
+  return category;
+}

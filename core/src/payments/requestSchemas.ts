@@ -68,7 +68,7 @@ export type PaymentTerms = Omit<CreatePaymentInput, 'order_id' | 'expected_amoun
 export const handOverOrderSchema = z.object({ receipt_contact: receiptContactSchema.nullish() });
 export type HandOverOrderInput = z.output<typeof handOverOrderSchema>;
 
-const returnedLineSchema = z.object({
+export const returnedLineSchema = z.object({
   line_id: idSchema,
   qty: positiveQtySchema,
   restock: z.boolean().default(false),

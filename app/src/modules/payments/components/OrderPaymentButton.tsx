@@ -1,0 +1,30 @@
+import { formatMoney } from '@domkrat/core/common/numberFormat';
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { useState, type ReactNode } from 'react';
+import { useMoneyWrite } from '../../../api/useMoneyWrite';
+import { Button } from '../../../ui';
+import { getPaymentScope } from '../services/paymentRequests';
+import { PaymentSheet } from './PaymentSheet';
+
+function getButtonLabel({ status, amount_due, lines }: WorkOrder): string | null {
+  if (status === 'draft' || status === 'cancelled') return null;
+  if (amount_due > 0) return `К оплате ${formatMoney(amount_due)}`;
+  if (amount_due < 0) return `Переплата ${formatMoney(-amount_due)}`;
+
+  const isFinishable = status === 'ready' || (status === 'open' && lines.length > 0);
+  return isFinishable ? 'Выдать автомобиль' : null;
+}
+
+/** Keep it mounted for an order of any status: its sheet shows the receipt after the handover. */
+export function OrderPaymentButton({ order }: { order: WorkOrder }): ReactNode {
+  const { unconfirmedWrite } = useMoneyWrite(getPaymentScope(order.id));
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const label = unconfirmedWrite ? 'Проверить оплату' : getButtonLabel(order);
+
+  return (
+    <>
+      {label !== null && <Button label={label} size="large" onPress={() => setIsSheetOpen(true)} />}
+      {isSheetOpen && <PaymentSheet orderId={order.id} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import type { ReactNode } from 'react';
+import { useHasPermission } from '../../../sync/useCache';
+import { Card, Divider, Section } from '../../../ui';
+import { UnresolvedReceiptCard } from '../../fiscal/components/UnresolvedReceiptCard';
+import { hasOpenPlan } from '../instalments/openPlans';
+import { PlanProgress } from '../instalments/PlanProgress';
+import { RescheduleButton } from '../instalments/RescheduleButton';
+import { ScheduleList } from '../instalments/ScheduleList';
+import { RefundActions } from '../refunds/RefundActions';
+import { OrderTotalsCard } from './OrderTotalsCard';
+
+/** The totals of an order with its payments, failed receipts, refund actions and plan. */
+export function OrderPaymentsSection({ order }: { order: WorkOrder }): ReactNode {
+  const canRefund = useHasPermission('payments.refund');
+  const firstFailedReceipt = order.receipts.find(({ status }) => status === 'failed');
+
+  return (
+    <>
+      <OrderTotalsCard order={order} />
+      {firstFailedReceipt && <UnresolvedReceiptCard receipt={firstFailedReceipt} />}
+      {canRefund && <RefundActions order={order} />}
+      {hasOpenPlan(order) && (
+        <Section title="Рассрочка">
+          <Card gap={12}>
+            <PlanProgress plan={order.instalment_plan} />
+            <Divider />
+            <ScheduleList schedule={order.instalment_plan} />
+            <RescheduleButton order={order} />
+          </Card>
+        </Section>
+      )}
+    </>
+  );
+}

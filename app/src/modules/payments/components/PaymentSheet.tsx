@@ -1,0 +1,98 @@
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { UnconfirmedWriteNotice } from '../../../api/UnconfirmedWriteNotice';
+import { useMoneyWrite } from '../../../api/useMoneyWrite';
+import { useOrganisation, usePermissions, useRow } from '../../../sync/useCache';
+import { Button, Notice, Sheet } from '../../../ui';
+import { OpenShiftSheet } from '../../shifts/components/OpenShiftSheet';
+import { useOpenShift } from '../../shifts/hooks/useOpenShift';
+import { PaymentFormSheet } from '../checkout/PaymentFormSheet';
+import { findPaymentRefusal } from '../checkout/paymentRefusal';
+import { PaymentResultSheet, type PaymentResult } from '../checkout/PaymentResultSheet';
+import { getPaymentSheetTitle } from '../paymentLabels';
+import { getPaymentScope } from '../services/paymentRequests';
+import { ClosedShiftNotice } from './ClosedShiftNotice';
+
+interface Props {
+  orderId: string;
+  /** Turns the handover switch on. It is always on at first for a ready order. */
+  isHandover?: boolean;
+  onClose: () => void;
+}
+
+/** Takes a payment, hands the order over, or says what prevents both. */
+export function PaymentSheet({ orderId, isHandover = false, onClose }: Props): ReactNode {
+  const navigation = useNavigation();
+  const order = useRow('work_orders', orderId);
+  const permissions = usePermissions();
+  const { till_mode } = useOrganisation();
+  const openShift = useOpenShift();
+  const moneyWrite = useMoneyWrite<WorkOrder>(getPaymentScope(orderId));
+  const [isOpeningShift, setIsOpeningShift] = useState(false);
+  const [formKey, setFormKey] = useState(0);
+  const [result, setResult] = useState<PaymentResult | null>(null);
+
+  if (!order) {
+    return null;
+  }
+  if (result) {
+    return <PaymentResultSheet order={order} result={result} onClose={onClose} />;
+  }
+
+  if (moneyWrite.unconfirmedWrite) {
+    return (
+      <Sheet title="Оплата не подтверждена" onClose={onClose}>
+        <UnconfirmedWriteNotice
+          write={moneyWrite.unconfirmedWrite}
+          onConfirmed={() => setResult({ title: 'Операция проведена', firstReceiptIndex: 0 })}
+        />
+      </Sheet>
+    );
+  }
+
+  // The sync can deliver this sheet's own payment before the response to it.
+  const refusal = moneyWrite.isSending ? null : findPaymentRefusal(order, permissions, till_mode);
+  if (refusal) {
+    return (
+      <Sheet title={getPaymentSheetTitle(order)} onClose={onClose}>
+        <Notice tone="warning" {...refusal} />
+        {order.amount_due < 0 && permissions.has('payments.refund') && (
+          <Button
+            label="Оформить возврат"
+            onPress={() => {
+              onClose();
+              navigation.navigate('Refund', { orderId });
+            }}
+          />
+        )}
+      </Sheet>
+    );
+  }
+
+  if (!openShift && order.total > 0) {
+    return isOpeningShift ? (
+      <OpenShiftSheet onClose={() => setIsOpeningShift(false)} />
+    ) : (
+      <Sheet title={getPaymentSheetTitle(order)} onClose={onClose}>
+        <ClosedShiftNotice onOpenShift={() => setIsOpeningShift(true)} />
+      </Sheet>
+    );
+  }
+
+  const isOnlyHandoverPossible = order.amount_due === 0 || !permissions.has('till.operate');
+  return (
+    <PaymentFormSheet
+      key={formKey}
+      order={order}
+      isHandover={
+        order.status !== 'closed' &&
+        (isHandover || isOnlyHandoverPossible || order.status === 'ready')
+      }
+      moneyWrite={moneyWrite}
+      onSaved={setResult}
+      onReset={() => setFormKey(formKey + 1)}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import { addMonths, type LocalDate } from '@domkrat/core/common/localTime';
+import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import type { PlanTerms } from '@domkrat/core/payments/requestSchemas';
+import type { InstalmentPlan } from '@domkrat/core/payments/schemas';
+import { sortBy } from 'es-toolkit';
+
+export type OrderWithPlan = WorkOrder & { instalment_plan: InstalmentPlan };
+
+export function getOpenPlan({ instalment_plan }: WorkOrder): InstalmentPlan | null {
+  return instalment_plan?.status === 'closed' ? null : instalment_plan;
+}
+
+export function hasOpenPlan(order: WorkOrder): order is OrderWithPlan {
+  return getOpenPlan(order) !== null;
+}
+
+/** Sorted by `next_due`, so the plans that are overdue the longest come first. */
+export const listOrdersWithOpenPlan = memoizeWeakly((orders: readonly WorkOrder[]) =>
+  sortBy(orders.filter(hasOpenPlan), [(order) => order.instalment_plan.next_due, 'number']),
+);
+
+/** A client's debt is the `amount_due` of their closed orders. */
+export function listDebtOrders(orders: readonly WorkOrder[], clientId: string): WorkOrder[] {
+  return orders.filter(
+    (order) => order.client_id === clientId && order.status === 'closed' && order.amount_due > 0,
+  );
+}
+
+export function getDefaultPlanTerms(today: LocalDate): PlanTerms {
+  return { instalment_count: 3, first_due_date: addMonths(today, 1) };
+}

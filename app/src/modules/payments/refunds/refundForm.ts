@@ -1,0 +1,111 @@
+import { amountSchema, positiveQtySchema } from '@domkrat/core/common/fieldSchemas';
+import type { OrderLine, WorkOrder } from '@domkrat/core/orders/schemas';
+import {
+  calculateLineRefund,
+  getReturnableQty,
+  type LineRefund,
+} from '@domkrat/core/payments/refunds/lineRefund';
+import {
+  findRefundViolation,
+  suggestRefundTenders,
+} from '@domkrat/core/payments/refunds/refundRules';
+import {
+  refundReasonSchema,
+  returnedLineSchema,
+  type CreateRefundInput,
+  type ReturnedLine,
+} from '@domkrat/core/payments/requestSchemas';
+import { TENDER_METHODS } from '@domkrat/core/payments/schemas';
+import type { Violation } from '@domkrat/core/payments/violation';
+import { z } from 'zod';
+import { getCodeMessage } from '../../../api/getErrorMessage';
+
+const optionalAmountSchema = amountSchema.nullable();
+
+const fieldsSchema = z.object({
+  lines: z.array(returnedLineSchema.extend({ restock: z.boolean() })),
+  amounts: z.object({
+    cash: optionalAmountSchema,
+    card: optionalAmountSchema,
+    fps: optionalAmountSchema,
+  }),
+  reason: refundReasonSchema,
+});
+export type RefundFormValues = z.input<typeof fieldsSchema>;
+
+export function isRefundable({ status, total, paid, lines }: WorkOrder): boolean {
+  return status === 'closed'
+    ? total > 0 && lines.some((line) => getReturnableQty(line) > 0)
+    : paid > 0;
+}
+
+/** Values the selected lines while the form is being filled. An invalid quantity counts as 0. */
+export function previewLineRefund(
+  order: WorkOrder,
+  returnedLines: ReturnedLine[],
+): LineRefund<OrderLine> {
+  const validLines = returnedLines.filter(
+    ({ line_id, qty }) =>
+      positiveQtySchema.safeParse(qty).success &&
+      order.lines.some((line) => line.id === line_id && qty <= getReturnableQty(line)),
+  );
+  return calculateLineRefund(order, order.lines, validLines);
+}
+
+export function suggestAmounts(order: WorkOrder, total: number): RefundFormValues['amounts'] {
+  const amounts: RefundFormValues['amounts'] = { cash: null, card: null, fps: null };
+  for (const { method, amount } of suggestRefundTenders(order.payments, total)) {
+    amounts[method] = amount;
+  }
+  return amounts;
+}
+
+/** Before handover the form offers the overpayment, or else the whole prepayment. */
+export function getDefaultRefundValues(order: WorkOrder): RefundFormValues {
+  const prepaymentAmount = order.amount_due < 0 ? -order.amount_due : order.paid;
+
+  return {
+    lines: [],
+    amounts: suggestAmounts(order, order.status === 'closed' ? 0 : prepaymentAmount),
+    reason: order.amount_due < 0 ? 'Переплата' : '',
+  };
+}
+
+/** Returns the path of the field that shows `violation`. */
+function getViolationPath(
+  { code, details }: Violation,
+  lines: ReturnedLine[],
+): (string | number)[] {
+  switch (code) {
+    case 'refund_lines_required':
+      return ['lines'];
+    case 'refund_qty_exceeds_sold':
+      return ['lines', lines.findIndex(({ line_id }) => line_id === details?.line_id), 'qty'];
+    case 'refund_exceeds_paid':
+      return ['amounts', String(details?.method)];
+    default:
+      return ['amounts'];
+  }
+}
+
+/** Validates each field, then the whole refund by the rules that the server applies. */
+export function createRefundFormSchema(
+  order: WorkOrder,
+): z.ZodType<CreateRefundInput, RefundFormValues> {
+  return fieldsSchema.transform(({ lines, amounts, reason }, context) => {
+    const tenders = TENDER_METHODS.map((method) => ({
+      method,
+      amount: amounts[method] ?? 0,
+    })).filter(({ amount }) => amount > 0);
+
+    const violation = findRefundViolation(order, { lines, tenders });
+    if (violation) {
+      const path = getViolationPath(violation, lines);
+      context.addIssue({ code: 'custom', path, message: getCodeMessage(violation) });
+    } else if (tenders.length === 0 && lines.length === 0) {
+      context.addIssue({ code: 'custom', path: ['amounts'], message: 'Введите сумму возврата' });
+    }
+
+    return { lines, tenders, reason };
+  });
+}

@@ -1,0 +1,110 @@
+import { formatCount, formatMoney } from '@domkrat/core/common/numberFormat';
+import { calculateOverdueAmount } from '@domkrat/core/payments/instalments/schedule';
+import { useNavigation } from '@react-navigation/native';
+import { sumBy } from 'es-toolkit';
+import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
+import { useState, type ReactNode } from 'react';
+import { useToday } from '../../../common/useNow';
+import { useRouteParams } from '../../../navigation/routeParams';
+import { useRows, useTable } from '../../../sync/useCache';
+import {
+  FigureTile,
+  NoMatchMessage,
+  Row,
+  SearchField,
+  StackScreen,
+  StateMessage,
+  VirtualList,
+} from '../../../ui';
+import { searchOrders } from '../../orders/orderSearch';
+import { PaymentSheet } from '../components/PaymentSheet';
+import { hasOpenPlan, listOrdersWithOpenPlan, type OrderWithPlan } from '../instalments/openPlans';
+import { PlanCard } from '../instalments/PlanCard';
+import { RescheduleSheet } from '../instalments/RescheduleSheet';
+
+const PLAN_FORMS = ['рассрочка', 'рассрочки', 'рассрочек'] as const;
+
+function PlanTotals({ orders }: { orders: OrderWithPlan[] }): ReactNode {
+  const today = useToday();
+  const plans = orders.map((order) => order.instalment_plan);
+  const overduePlans = plans.filter((plan) => calculateOverdueAmount(plan, today) > 0);
+
+  return (
+    <Row gap={10} align="stretch">
+      <FigureTile
+        label="К получению"
+        value={formatMoney(sumBy(plans, (plan) => plan.total - plan.paid))}
+        caption={formatCount(plans.length, PLAN_FORMS)}
+      />
+      <FigureTile
+        label="Просрочено"
+        value={formatMoney(sumBy(overduePlans, (plan) => calculateOverdueAmount(plan, today)))}
+        valueColor={overduePlans.length > 0 ? 'error' : 'text'}
+        caption={formatCount(overduePlans.length, PLAN_FORMS)}
+      />
+    </Row>
+  );
+}
+
+export function InstalmentsScreen(): ReactNode {
+  const navigation = useNavigation();
+  const clientId = useRouteParams('Instalments')?.clientId;
+  const orders = listOrdersWithOpenPlan(useRows('work_orders')).filter(
+    (order) => !clientId || order.client_id === clientId,
+  );
+  const clients = useTable('clients');
+  const vehicles = useTable('vehicles');
+  const [query, setQuery] = useState('');
+  const [paymentOrderId, setPaymentOrderId] = useState<string | null>(null);
+  const [rescheduleOrderId, setRescheduleOrderId] = useState<string | null>(null);
+
+  const rescheduleOrder = orders.find((order) => order.id === rescheduleOrderId);
+
+  return (
+    <StackScreen title="Рассрочки" subtitle={clientId && clients.get(clientId)?.name}>
+      <VirtualList
+        rows={searchOrders(orders, query, { clients, vehicles }).filter(hasOpenPlan)}
+        header={
+          orders.length > 0 && (
+            <>
+              <PlanTotals orders={orders} />
+              <SearchField
+                placeholder="Клиент, госномер или заказ"
+                value={query}
+                onChange={setQuery}
+              />
+            </>
+          )
+        }
+        renderRow={(order) => (
+          <PlanCard
+            order={order}
+            onPay={() => setPaymentOrderId(order.id)}
+            onReschedule={() => setRescheduleOrderId(order.id)}
+          />
+        )}
+        emptyState={
+          orders.length > 0 ? (
+            <NoMatchMessage />
+          ) : (
+            <StateMessage
+              icon={CalendarDotsIcon}
+              title="Открытых рассрочек нет"
+              hint="Рассрочку оформляют при оплате заказа."
+              action={{
+                label: 'Выбрать заказ',
+                onPress: () => navigation.navigate('Tabs', { screen: 'Orders' }, { pop: true }),
+              }}
+            />
+          )
+        }
+      />
+      {paymentOrderId !== null && (
+        <PaymentSheet orderId={paymentOrderId} onClose={() => setPaymentOrderId(null)} />
+      )}
+      {rescheduleOrder && (
+        <RescheduleSheet order={rescheduleOrder} onClose={() => setRescheduleOrderId(null)} />
+      )}
+    </StackScreen>
+  );
+}

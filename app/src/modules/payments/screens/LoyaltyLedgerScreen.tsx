@@ -1,0 +1,77 @@
+import { formatNumber } from '@domkrat/core/common/numberFormat';
+import type { LoyaltyEntry } from '@domkrat/core/payments/schemas';
+import { useNavigation } from '@react-navigation/native';
+import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
+import type { ReactNode } from 'react';
+import { useServerList } from '../../../api/useServerQuery';
+import { useDateTimeFormatter } from '../../../common/useNow';
+import { useRouteParams } from '../../../navigation/routeParams';
+import { useOrganisation, useRow } from '../../../sync/useCache';
+import {
+  FigureCard,
+  ListCard,
+  ListRow,
+  MissingRecordScreen,
+  PagedList,
+  StackScreen,
+  StateMessage,
+} from '../../../ui';
+import { formatPoints } from '../../clients/clientLabels';
+import { formatOrderNumber, joinDetails } from '../../orders/orderLabels';
+import { LOYALTY_ENTRY_LABELS } from '../paymentLabels';
+
+function LoyaltyEntryRow({ entry }: { entry: LoyaltyEntry }): ReactNode {
+  const navigation = useNavigation();
+  const formatDateTime = useDateTimeFormatter();
+  const orderNumber = formatOrderNumber({ number: entry.order_number });
+
+  return (
+    <ListCard>
+      <ListRow
+        title={LOYALTY_ENTRY_LABELS[entry.kind]}
+        subtitle={joinDetails([`Заказ ${orderNumber}`, formatDateTime(entry.created_at)])}
+        value={`${entry.points > 0 ? '+' : ''}${formatNumber(entry.points)}`}
+        valueColor={entry.points > 0 ? 'success' : 'text'}
+        onPress={() => navigation.navigate('Order', { orderId: entry.order_id })}
+      />
+    </ListCard>
+  );
+}
+
+export function LoyaltyLedgerScreen(): ReactNode {
+  const { clientId } = useRouteParams('LoyaltyLedger');
+  const client = useRow('clients', clientId);
+  const { loyalty_earn_pct, loyalty_max_pay_pct } = useOrganisation();
+  const entries = useServerList<LoyaltyEntry>(`/clients/${clientId}/loyalty-entries`);
+
+  if (!client) {
+    return <MissingRecordScreen title="Баллы" />;
+  }
+
+  return (
+    <StackScreen title="Баллы" subtitle={client.name}>
+      <PagedList
+        list={entries}
+        header={
+          <FigureCard
+            label="На счёте"
+            value={formatPoints(client.loyalty_points)}
+            caption={`1 балл = 1 ₽ · до ${formatNumber(loyalty_max_pay_pct)}% от суммы заказа`}
+          />
+        }
+        renderRow={(entry) => <LoyaltyEntryRow entry={entry} />}
+        emptyState={
+          <StateMessage
+            icon={GiftIcon}
+            title="Начислений пока нет"
+            hint={
+              loyalty_earn_pct > 0
+                ? `При выдаче заказа клиент получит баллами ${formatNumber(loyalty_earn_pct)}% от оплаты.`
+                : 'Начисление баллов выключено. Директор может включить его в настройках.'
+            }
+          />
+        }
+      />
+    </StackScreen>
+  );
+}

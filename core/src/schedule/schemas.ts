@@ -1,2 +1,196 @@
+import { z } from 'zod';
+import {
+  idSchema,
+  instantSchema,
+  localDateSchema,
+  nameSchema,
+  notesSchema,
+  phoneSchema,
+  shortTextSchema,
+} from '../common/fieldSchemas';
+import { countDaysBetween } from '../common/localTime';
+
+export const DAY_MINUTES = 24 * 60;
+export const GRID_STEP_MINUTES = 15;
+export const MAX_BOOKING_MINUTES = DAY_MINUTES;
+const MAX_QUERY_DAY_COUNT = 31;
+
 export const BOOKING_STATUSES = ['booked', 'arrived', 'no_show', 'cancelled'] as const;
 export type BookingStatus = (typeof BOOKING_STATUSES)[number];
+
+/** A booking with one of these statuses occupies its mechanic and its bay. */
+export const ACTIVE_BOOKING_STATUSES: readonly BookingStatus[] = ['booked', 'arrived'];
+
+export const bookingSchema = z
+  .object({
+    id: z.string(),
+    mechanic_id: z.string(),
+    bay_id: z.string().nullable(),
+    start: z.string(),
+    /** Exclusive. */
+    end: z.string(),
+    status: z.enum(BOOKING_STATUSES),
+    order_id: z.string().nullable(),
+    client_id: z.string().nullable(),
+    vehicle_id: z.string().nullable(),
+    /** The contact fields and `vehicle_name` describe a caller who has no client record yet. */
+    contact_name: z.string(),
+    contact_phone: z.string().nullable(),
+    vehicle_name: z.string(),
+    service_ids: z.array(z.string()),
+    notes: z.string(),
+    revision: z.number(),
+  })
+  .meta({ id: 'Booking' });
+export type Booking = z.output<typeof bookingSchema>;
+
+export const slotSchema = bookingSchema.pick({
+  mechanic_id: true,
+  bay_id: true,
+  start: true,
+  end: true,
+});
+export type Slot = z.output<typeof slotSchema>;
+
+export const bookingFieldsSchema = z.object({
+  mechanic_id: idSchema,
+  bay_id: idSchema.nullable(),
+  start: instantSchema,
+  end: instantSchema,
+  order_id: idSchema.nullable(),
+  client_id: idSchema.nullable(),
+  vehicle_id: idSchema.nullable(),
+  contact_name: shortTextSchema,
+  contact_phone: phoneSchema.nullable(),
+  vehicle_name: shortTextSchema,
+  service_ids: z.array(idSchema).max(50, 'Не больше 50 работ'),
+  notes: notesSchema,
+});
+export type BookingFields = z.output<typeof bookingFieldsSchema>;
+
+export const createBookingSchema = bookingFieldsSchema
+  .partial()
+  .required({ mechanic_id: true, start: true, end: true })
+  .extend({ id: idSchema.optional() });
+export type CreateBookingInput = z.output<typeof createBookingSchema>;
+
+export const updateBookingSchema = z.object({
+  changed_fields: bookingFieldsSchema
+    .extend({ status: z.enum(BOOKING_STATUSES).exclude(['arrived']) })
+    .partial()
+    .strict(),
+});
+export type BookingChanges = z.output<typeof updateBookingSchema>['changed_fields'];
+
+/** `vehicle_id` is required when the booking has neither a vehicle nor an order. */
+export const arrivalSchema = z.object({ vehicle_id: idSchema.optional() });
+export type ArrivalInput = z.output<typeof arrivalSchema>;
+
+export const bookingRangeQuerySchema = z
+  .object({ start_date: localDateSchema, end_date: localDateSchema })
+  .refine(
+    ({ start_date, end_date }) =>
+      start_date <= end_date && countDaysBetween(start_date, end_date) < MAX_QUERY_DAY_COUNT,
+    { path: ['end_date'], error: `Выберите период от 1 до ${MAX_QUERY_DAY_COUNT} дня` },
+  );
+
+/** The `details` of a `booking_overlap` error. */
+export const overlapDetailsSchema = z.object({
+  conflicting_booking: slotSchema.extend({ id: z.string(), client_name: z.string() }),
+  /** The name of the occupied mechanic or bay. */
+  resource_name: z.string(),
+  free_slots: z.array(slotSchema),
+  time_zone: z.string(),
+});
+export type OverlapDetails = z.output<typeof overlapDetailsSchema>;
+
+export const baySchema = z
+  .object({ id: z.string(), name: z.string(), archived: z.boolean(), revision: z.number() })
+  .meta({ id: 'Bay' });
+export type Bay = z.output<typeof baySchema>;
+
+export const bayFieldsSchema = z.object({ name: nameSchema });
+export const createBaySchema = bayFieldsSchema.extend({ id: idSchema.optional() });
+export type CreateBayInput = z.output<typeof createBaySchema>;
+
+export const updateBaySchema = z.object({
+  changed_fields: bayFieldsSchema.extend({ archived: z.boolean() }).partial().strict(),
+});
+export type BayChanges = z.output<typeof updateBaySchema>['changed_fields'];
+
+const timeOfDaySchema = z.int('Укажите время').min(0).max(DAY_MINUTES);
+
+/** Minutes after midnight in the organisation's time zone. */
+export const timeRangeSchema = z
+  .object({ start: timeOfDaySchema, end: timeOfDaySchema })
+  .refine(({ start, end }) => start < end, {
+    path: ['end'],
+    error: 'Конец должен быть позже начала',
+  });
+export type TimeRange = z.output<typeof timeRangeSchema>;
+
+const rotationDayCountSchema = z.int('От 1 до 30').min(1, 'От 1 до 30').max(30, 'От 1 до 30');
+
+export const weeklyPatternSchema = z.object({
+  kind: z.literal('weekly'),
+  /** Monday through Sunday; null is a day off. */
+  days: z.array(timeRangeSchema.nullable()).length(7),
+});
+export type WeeklyPattern = z.output<typeof weeklyPatternSchema>;
+
+export const rotationPatternSchema = z.object({
+  kind: z.literal('rotation'),
+  /** The first working day of any one cycle. */
+  start_date: localDateSchema,
+  work_day_count: rotationDayCountSchema,
+  rest_day_count: rotationDayCountSchema,
+  hours: timeRangeSchema,
+});
+export type RotationPattern = z.output<typeof rotationPatternSchema>;
+
+export const workingPatternSchema = z.discriminatedUnion('kind', [
+  weeklyPatternSchema,
+  rotationPatternSchema,
+]);
+export type WorkingPattern = z.output<typeof workingPatternSchema>;
+
+export const workingHoursSchema = z
+  .object({
+    /** The employee's id. */
+    id: z.string(),
+    pattern: workingPatternSchema,
+    revision: z.number(),
+  })
+  .meta({ id: 'WorkingHours' });
+export type WorkingHours = z.output<typeof workingHoursSchema>;
+
+export const setWorkingHoursSchema = z.object({ pattern: workingPatternSchema });
+
+export const ABSENCE_REASONS = ['vacation', 'sick_leave', 'day_off'] as const;
+export type AbsenceReason = (typeof ABSENCE_REASONS)[number];
+
+export const absenceSchema = z
+  .object({
+    id: z.string(),
+    employee_id: z.string(),
+    start_date: z.string(),
+    /** Inclusive. */
+    end_date: z.string(),
+    reason: z.enum(ABSENCE_REASONS),
+    revision: z.number(),
+  })
+  .meta({ id: 'Absence' });
+export type Absence = z.output<typeof absenceSchema>;
+
+export const absenceFieldsSchema = z
+  .object({
+    employee_id: idSchema,
+    start_date: localDateSchema,
+    end_date: localDateSchema,
+    reason: z.enum(ABSENCE_REASONS, 'Выберите причину'),
+  })
+  .refine(({ start_date, end_date }) => start_date <= end_date, {
+    path: ['end_date'],
+    error: 'Последний день не может быть раньше первого',
+  });
+export type AbsenceFields = z.output<typeof absenceFieldsSchema>;

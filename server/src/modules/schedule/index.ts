@@ -1,3 +1,28 @@
+import { getMinOverlappingStart } from '@domkrat/core/schedule/bookings';
+import { gt } from 'drizzle-orm';
 import type { ServerModule } from '../serverModule';
+import { getRetentionStart } from '../sync/syncSource';
+import {
+  listAbsencesByIds,
+  listBaysByIds,
+  listBookingsByIds,
+  listWorkingHoursByIds,
+} from './queries';
+import { scheduleRoutes } from './routes';
+import { absences, bays, bookings, workingHours } from './tables';
 
-export const scheduleModule: ServerModule = {};
+export const scheduleModule: ServerModule = {
+  routes: scheduleRoutes,
+  syncSources: [
+    { name: 'bays', keyColumns: bays, loadRows: listBaysByIds },
+    { name: 'working_hours', keyColumns: workingHours, loadRows: listWorkingHoursByIds },
+    { name: 'absences', keyColumns: absences, loadRows: listAbsencesByIds },
+    {
+      name: 'bookings',
+      keyColumns: bookings,
+      matchCachedRows: (context) =>
+        gt(bookings.start, getMinOverlappingStart(getRetentionStart(context))),
+      loadRows: listBookingsByIds,
+    },
+  ],
+};

@@ -1,0 +1,77 @@
+import { isActiveBooking } from '@domkrat/core/schedule/bookings';
+import type { Booking } from '@domkrat/core/schedule/schemas';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useNow } from '../../../common/useNow';
+import { showToast } from '../../../stores/toastStore';
+import { Button, Row } from '../../../ui';
+import { buildUpdateBookingRequest } from '../services/scheduleRequests';
+
+const RELEASE_MESSAGES = { no_show: 'Отмечено: не приехал', cancelled: 'Запись отменена' };
+
+interface Props {
+  booking: Booking;
+  isAwaitingArrival: boolean;
+  onDone: () => void;
+}
+
+/** The actions that need `schedule.edit`. */
+export function BookingActions({ booking, isAwaitingArrival, onDone }: Props): ReactNode {
+  const navigation = useNavigation();
+  const hasStarted = Date.parse(booking.start) <= useNow();
+  const { sendWrite, isSending } = useOnlineWrite();
+
+  async function restoreBooking(): Promise<void> {
+    if (await sendWrite(buildUpdateBookingRequest(booking.id, { status: 'booked' }))) {
+      showToast('success', 'Запись восстановлена');
+    }
+  }
+
+  async function releaseSlot(status: keyof typeof RELEASE_MESSAGES): Promise<void> {
+    if (await sendWrite(buildUpdateBookingRequest(booking.id, { status }))) {
+      onDone();
+      showToast('success', RELEASE_MESSAGES[status], 'Время снова свободно', {
+        label: 'Вернуть',
+        onPress: restoreBooking,
+      });
+    }
+  }
+
+  function openForm(): void {
+    onDone();
+    navigation.navigate('BookingForm', { bookingId: booking.id });
+  }
+
+  if (!isActiveBooking(booking)) {
+    return (
+      <Button
+        label="Восстановить запись"
+        variant="outlined"
+        isLoading={isSending}
+        onPress={restoreBooking}
+      />
+    );
+  }
+
+  const buttonProps = {
+    variant: 'outlined',
+    size: 'small',
+    fill: true,
+    isDisabled: isSending,
+  } as const;
+  return (
+    <Row>
+      <Button {...buttonProps} label="Изменить" onPress={openForm} />
+      {isAwaitingArrival && hasStarted && (
+        <Button {...buttonProps} label="Не приехал" onPress={() => releaseSlot('no_show')} />
+      )}
+      <Button
+        {...buttonProps}
+        label="Отменить"
+        accessibilityLabel="Отменить запись"
+        onPress={() => releaseSlot('cancelled')}
+      />
+    </Row>
+  );
+}

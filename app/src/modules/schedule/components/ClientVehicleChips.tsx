@@ -1,0 +1,31 @@
+import type { Vehicle } from '@domkrat/core/clients/schemas';
+import type { ReactNode } from 'react';
+import { useRows } from '../../../sync/useCache';
+import { Chip, Row } from '../../../ui';
+import { formatVehicleName } from '../../clients/clientLabels';
+
+interface Props {
+  clientId: string;
+  onSelect: (vehicle: Vehicle) => void;
+}
+
+export function ClientVehicleChips({ clientId, onSelect }: Props): ReactNode {
+  const vehicles = useRows('vehicles').filter(
+    (vehicle) => vehicle.client_id === clientId && !vehicle.archived,
+  );
+  if (vehicles.length === 0) {
+    return null;
+  }
+
+  return (
+    <Row wrap>
+      {vehicles.map((vehicle) => (
+        <Chip
+          key={vehicle.id}
+          label={`${formatVehicleName(vehicle)} · ${vehicle.plate}`}
+          onPress={() => onSelect(vehicle)}
+        />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,96 @@
+import { formatTime } from '@domkrat/core/common/dateFormat';
+import { getLocalDate } from '@domkrat/core/common/localTime';
+import { listDayBookings } from '@domkrat/core/schedule/bookings';
+import type { Booking } from '@domkrat/core/schedule/schemas';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useNow } from '../../../common/useNow';
+import { useCurrentEmployee, useOrganisation, useRows, useTable } from '../../../sync/useCache';
+import { Badge, Button, Card, Column, ListCard, ListRow, Row, Section, Text } from '../../../ui';
+import { joinDetails } from '../../orders/orderLabels';
+import { describeBooking } from '../describeBooking';
+import { useBookingTables } from '../hooks/useBookingTables';
+import { formatShortName } from '../scheduleLabels';
+import { ArrivalButton } from './ArrivalButton';
+import { BookingSheet } from './BookingSheet';
+
+const MAX_ROW_COUNT = 4;
+
+/** Today's next bookings, including late clients. A mechanic sees only their own. */
+export function UpcomingBookingsSection(): ReactNode {
+  const navigation = useNavigation();
+  const employee = useCurrentEmployee();
+  const employees = useTable('employees');
+  const timeZone = useOrganisation().time_zone;
+  const tables = useBookingTables();
+  const now = useNow();
+  const [openedBooking, setOpenedBooking] = useState<Booking | null>(null);
+
+  function isUpcoming(booking: Booking): boolean {
+    const { isAwaitingArrival } = describeBooking(booking, tables);
+    return Date.parse(isAwaitingArrival ? booking.end : booking.start) > now;
+  }
+
+  const employeeNames = Array.from(employees.values(), ({ name }) => name);
+  const bookings = listDayBookings(useRows('bookings'), getLocalDate(now, timeZone), timeZone)
+    .filter((booking) => employee.role !== 'mechanic' || booking.mechanic_id === employee.id)
+    .filter(isUpcoming)
+    .slice(0, MAX_ROW_COUNT);
+
+  function renderBooking(booking: Booking): ReactNode {
+    const { vehicleName, clientName, workText, state, isAwaitingArrival } = describeBooking(
+      booking,
+      tables,
+    );
+    const mechanicName = employees.get(booking.mechanic_id)?.name ?? '';
+    const isLate = Date.parse(booking.start) <= now;
+
+    return (
+      <Row key={booking.id} gap={0}>
+        <Column fill>
+          <ListRow
+            leading={
+              <Text variant="amount" color={isLate ? 'warning' : 'text'}>
+                {formatTime(booking.start, timeZone)}
+              </Text>
+            }
+            title={vehicleName || clientName}
+            subtitle={joinDetails([
+              isLate && 'Опаздывает',
+              workText,
+              formatShortName(mechanicName, employeeNames),
+            ])}
+            trailing={!isAwaitingArrival && <Badge {...state} />}
+            onPress={() => setOpenedBooking(booking)}
+          />
+        </Column>
+        {isAwaitingArrival && <ArrivalButton booking={booking} size="small" />}
+      </Row>
+    );
+  }
+
+  return (
+    <Section
+      title="Ближайшие записи"
+      action={
+        <Button
+          label="Все записи"
+          variant="text"
+          size="small"
+          onPress={() => navigation.navigate('Schedule')}
+        />
+      }
+    >
+      {bookings.length > 0 ? (
+        <ListCard>{bookings.map(renderBooking)}</ListCard>
+      ) : (
+        <Card>
+          <Text color="secondary">На сегодня больше никто не записан</Text>
+        </Card>
+      )}
+      {openedBooking && (
+        <BookingSheet booking={openedBooking} onClose={() => setOpenedBooking(null)} />
+      )}
+    </Section>
+  );
+}

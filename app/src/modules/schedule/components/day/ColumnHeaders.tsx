@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { createStylesHook } from '../../../../theme';
+import { Column, ProgressBar, Row, Text } from '../../../../ui';
+import type { DayColumn } from '../../dayLayout';
+import { TIME_AXIS_WIDTH } from '../../dragGeometry';
+import type { GridSurface } from '../../hooks/useGridSurface';
+import { HIGH_WORKLOAD_PERCENT } from '../../scheduleLabels';
+
+export const COLUMN_HEADER_HEIGHT = 46;
+
+const MAX_FONT_SCALE = 1.2;
+
+export function ColumnHeaders({
+  columns,
+  surface,
+}: {
+  columns: DayColumn[];
+  surface: GridSurface;
+}): ReactNode {
+  const styles = useStyles();
+  const { metrics, scrollX } = surface;
+  const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
+
+  return (
+    <View style={styles.bar}>
+      <View style={styles.viewport}>
+        <Animated.View style={[styles.headers, scrollStyle]}>
+          {columns.map(({ key, title, workingRange, workloadPercent }) => (
+            <Column key={key} gap={4} style={[styles.header, { width: metrics.columnWidth }]}>
+              <Row gap={2}>
+                <Text fill variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                  {title}
+                </Text>
+                {workingRange && (
+                  <Text variant="footnote" color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                    {workloadPercent}%
+                  </Text>
+                )}
+              </Row>
+              <ProgressBar
+                label={`Загрузка: ${title}`}
+                fraction={workloadPercent / 100}
+                color={workloadPercent >= HIGH_WORKLOAD_PERCENT ? 'warning' : 'accent'}
+              />
+            </Column>
+          ))}
+        </Animated.View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  bar: {
+    height: COLUMN_HEADER_HEIGHT,
+    paddingLeft: TIME_AXIS_WIDTH,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+  viewport: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+  headers: { flexDirection: 'row' },
+  header: { paddingLeft: 4, paddingRight: 6 },
+}));

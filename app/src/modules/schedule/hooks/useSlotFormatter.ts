@@ -1,0 +1,34 @@
+import { formatRelativeDate } from '@domkrat/core/common/dateFormat';
+import { getLocalDate } from '@domkrat/core/common/localTime';
+import type { Slot } from '@domkrat/core/schedule/schemas';
+import { upperFirst } from 'es-toolkit';
+import { useToday } from '../../../common/useNow';
+import { useOrganisation, useTable } from '../../../sync/useCache';
+import { joinDetails } from '../../orders/orderLabels';
+import { formatSlotTimes } from '../scheduleLabels';
+
+interface SlotTexts {
+  /** `Сегодня, 14:30–16:00`. */
+  timeText: string;
+  /** `Сергей Козлов · Пост 1`. */
+  resourceText: string;
+}
+
+export function useSlotFormatter(): (slot: Slot) => SlotTexts {
+  const timeZone = useOrganisation().time_zone;
+  const employees = useTable('employees');
+  const bays = useTable('bays');
+  const today = useToday();
+
+  return (slot) => {
+    const dateText = formatRelativeDate(getLocalDate(slot.start, timeZone), today);
+
+    return {
+      timeText: `${upperFirst(dateText)}, ${formatSlotTimes(slot, timeZone)}`,
+      resourceText: joinDetails([
+        employees.get(slot.mechanic_id)?.name,
+        slot.bay_id && bays.get(slot.bay_id)?.name,
+      ]),
+    };
+  };
+}

@@ -1,0 +1,55 @@
+import { addDays, getDayStart, type LocalDate } from '@domkrat/core/common/localTime';
+import { listActiveBookings } from '@domkrat/core/schedule/bookings';
+import type { Booking } from '@domkrat/core/schedule/schemas';
+import { CACHE_RETENTION_DAYS } from '@domkrat/core/sync/schemas';
+import { unionBy } from 'es-toolkit';
+import { useMemo } from 'react';
+import { useServerQuery } from '../../../api/useServerQuery';
+import { useToday } from '../../../common/useNow';
+import { useTable } from '../../../sync/useCache';
+import { getWeekStart } from '../weekLayout';
+import { useSchedule, type CachedSchedule } from './useSchedule';
+
+interface WeekScheduleQuery {
+  data: CachedSchedule | undefined;
+  error: unknown;
+  refetch: () => unknown;
+}
+
+/**
+ * Returns the schedule for the week of `date`, loading it from the server when it precedes the
+ * cached range. `mechanics` also holds each former employee who has a booking in that week.
+ */
+export function useWeekSchedule(date: LocalDate): WeekScheduleQuery {
+  const schedule = useSchedule();
+  const employees = useTable('employees');
+  const weekStart = getWeekStart(date);
+  const isCached = weekStart > addDays(useToday(), -CACHE_RETENTION_DAYS);
+
+  const {
+    data: loadedBookings,
+    error,
+    refetch,
+  } = useServerQuery<Booking[]>(
+    '/bookings',
+    { start_date: weekStart, end_date: addDays(weekStart, 6) },
+    { enabled: !isCached },
+  );
+  const bookings = isCached ? schedule.bookings : loadedBookings;
+
+  const data = useMemo(() => {
+    if (!bookings) {
+      return undefined;
+    }
+
+    const bookedEmployees = listActiveBookings(bookings, {
+      start: getDayStart(weekStart, schedule.timeZone).getTime(),
+      end: getDayStart(addDays(weekStart, 7), schedule.timeZone).getTime(),
+    }).flatMap((booking) => employees.get(booking.mechanic_id) ?? []);
+    const mechanics = unionBy(schedule.mechanics, bookedEmployees, ({ id }) => id);
+
+    return { ...schedule, bookings, mechanics };
+  }, [schedule, bookings, employees, weekStart]);
+
+  return { data, error, refetch };
+}

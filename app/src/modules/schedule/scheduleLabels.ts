@@ -1,0 +1,90 @@
+import {
+  formatDate,
+  formatRelativeDate,
+  formatTime,
+  formatTimeOfDay,
+  SHORT_WEEKDAY_NAMES,
+} from '@domkrat/core/common/dateFormat';
+import { getWeekdayIndex, type LocalDate } from '@domkrat/core/common/localTime';
+import { formatCount } from '@domkrat/core/common/numberFormat';
+import type {
+  AbsenceFields,
+  AbsenceReason,
+  Slot,
+  TimeRange,
+  WeeklyPattern,
+  WorkingPattern,
+} from '@domkrat/core/schedule/schemas';
+import { upperFirst } from 'es-toolkit';
+
+/** A workload from this value is drawn in the warning colour. */
+export const HIGH_WORKLOAD_PERCENT = 85;
+
+export const ABSENCE_REASON_LABELS: Record<AbsenceReason, string> = {
+  vacation: 'Отпуск',
+  sick_leave: 'Больничный',
+  day_off: 'Отгул',
+};
+
+export function formatBookingCount(count: number): string {
+  return formatCount(count, ['запись', 'записи', 'записей']);
+}
+
+/** Formats as `09:00–18:00`. */
+export function formatTimeRange({ start, end }: TimeRange): string {
+  return `${formatTimeOfDay(start)}–${formatTimeOfDay(end)}`;
+}
+
+export function formatSlotTimes({ start, end }: Slot, timeZone: string): string {
+  return `${formatTime(start, timeZone)}–${formatTime(end, timeZone)}`;
+}
+
+export function formatWeekday(date: LocalDate): string {
+  return SHORT_WEEKDAY_NAMES[getWeekdayIndex(date)] ?? '';
+}
+
+/** Formats as `Сегодня, пт` or `18 января, пн`. */
+export function formatDayTitle(date: LocalDate, today: LocalDate): string {
+  return `${upperFirst(formatRelativeDate(date, today))}, ${formatWeekday(date).toLowerCase()}`;
+}
+
+export function formatAbsenceDates(absence: AbsenceFields, today: LocalDate): string {
+  const endText = formatDate(absence.end_date, today);
+  return absence.start_date === absence.end_date
+    ? endText
+    : `${formatDate(absence.start_date, today)} — ${endText}`;
+}
+
+/** Returns the first word of `name`, with an initial when another of `allNames` starts with it. */
+export function formatShortName(name: string, allNames: readonly string[]): string {
+  const [firstWord = name, secondWord] = name.split(' ');
+  const matchCount = allNames.filter((otherName) => otherName.split(' ')[0] === firstWord).length;
+
+  return matchCount > 1 && secondWord ? `${firstWord} ${secondWord.charAt(0)}.` : firstWord;
+}
+
+function formatWeeklyPattern({ days }: WeeklyPattern): string {
+  const hourTexts = days.map((hours) => hours && formatTimeRange(hours));
+  const lines: string[] = [];
+
+  let firstIndex = 0;
+  hourTexts.forEach((hourText, index) => {
+    if (hourText === hourTexts[index + 1]) {
+      return;
+    }
+    if (hourText) {
+      const prefix = firstIndex < index ? `${SHORT_WEEKDAY_NAMES[firstIndex]}–` : '';
+      lines.push(`${prefix}${SHORT_WEEKDAY_NAMES[index]} ${hourText}`);
+    }
+    firstIndex = index + 1;
+  });
+
+  return lines.join(', ') || 'Нет рабочих дней';
+}
+
+/** Formats as `Пн–Пт 09:00–18:00, Сб 10:00–15:00` or `2 через 2, 09:00–21:00`. */
+export function formatPattern(pattern: WorkingPattern): string {
+  return pattern.kind === 'weekly'
+    ? formatWeeklyPattern(pattern)
+    : `${pattern.work_day_count} через ${pattern.rest_day_count}, ${formatTimeRange(pattern.hours)}`;
+}

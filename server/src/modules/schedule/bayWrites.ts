@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import type { BayChanges, CreateBayInput } from '@domkrat/core/schedule/schemas';
+import { and, eq, gt } from 'drizzle-orm';
+import type { TenantWriteContext } from '../../context';
+import { matchRow, matchTenant } from '../../database/conditions';
+import { getBay } from './queries';
+import { bays, bookings } from './tables';
+
+export async function createBay(
+  context: TenantWriteContext,
+  { id = randomUUID(), name }: CreateBayInput,
+): Promise<string> {
+  await context.database.insert(bays).values({ org_id: context.organisation.id, id, name });
+  return id;
+}
+
+/** Archiving clears `bay_id` of the bookings that have not ended; they keep their time. */
+export async function updateBay(
+  context: TenantWriteContext,
+  id: string,
+  changes: BayChanges,
+): Promise<string> {
+  const { name, archived } = { ...(await getBay(context, id)), ...changes };
+
+  await context.database
+    .update(bays)
+    .set({ name, archived })
+    .where(matchRow(context, bays, id));
+
+  if (changes.archived) {
+    await context.database
+      .update(bookings)
+      .set({ bay_id: null })
+      .where(
+        and(matchTenant(context, bookings), eq(bookings.bay_id, id), gt(bookings.end, context.now)),
+      );
+  }
+  return id;
+}

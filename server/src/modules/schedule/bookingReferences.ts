@@ -1,0 +1,55 @@
+import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
+import type { TenantContext } from '../../context';
+import { ConflictError, NotFoundError, ValidationError } from '../../errors';
+import { listServiceRowsByIds } from '../catalogue/queries';
+import { getVehicle } from '../clients/queries';
+import { getOrderRow } from '../orders/queries';
+import type { BookingRow } from './tables';
+
+export type BookingSubject = Pick<BookingRow, 'order_id' | 'client_id' | 'vehicle_id'>;
+
+/** Takes the client and the vehicle from the order, or else the client from the vehicle. */
+export async function resolveSubject(
+  context: TenantContext,
+  { order_id = null, client_id = null, vehicle_id = null }: Partial<BookingSubject>,
+): Promise<BookingSubject> {
+  if (order_id) {
+    const order = await getOrderRow(context, order_id);
+    if (isOrderFinished(order)) {
+      throw new ConflictError(
+        'booking_order_finished',
+        `Order ${order_id} has status ${order.status}`,
+      );
+    }
+    return { order_id, client_id: order.client_id, vehicle_id: order.vehicle_id };
+  }
+
+  if (vehicle_id) {
+    const vehicle = await getVehicle(context, vehicle_id);
+    if (client_id && client_id !== vehicle.client_id) {
+      throw new ValidationError(
+        'booking_vehicle_mismatch',
+        `Vehicle ${vehicle_id} does not belong to client ${client_id}`,
+      );
+    }
+    return { order_id, client_id: vehicle.client_id, vehicle_id };
+  }
+
+  return { order_id, client_id, vehicle_id };
+}
+
+/** `service_ids` is an array column, which has no foreign key. */
+export async function assertServicesExist(
+  context: TenantContext,
+  serviceIds: string[] = [],
+): Promise<void> {
+  if (serviceIds.length === 0) {
+    return;
+  }
+
+  const services = await listServiceRowsByIds(context, serviceIds);
+  const missingId = serviceIds.find((id) => !services.some((service) => service.id === id));
+  if (missingId) {
+    throw new NotFoundError('Service', missingId);
+  }
+}

@@ -1,0 +1,109 @@
+import { addDays, getLocalDate } from '@domkrat/core/common/localTime';
+import { findConflictingBooking, getDurationMinutes } from '@domkrat/core/schedule/bookings';
+import {
+  MAX_BOOKING_MINUTES,
+  slotSchema,
+  type OverlapDetails,
+  type Slot,
+} from '@domkrat/core/schedule/schemas';
+import { findFreeSlots } from '@domkrat/core/schedule/slotSearch';
+import { isBookableEmployee, isWithinWorkingHours } from '@domkrat/core/schedule/workingHours';
+import type { TenantContext, TenantWriteContext } from '../../context';
+import { ConflictError, ValidationError } from '../../errors';
+import { getClient } from '../clients/queries';
+import { getEmployeeRow } from '../employees/queries';
+import { getBay, listOverlappingBookings, loadSchedule, loadWorkCalendar } from './queries';
+import type { BookingRow } from './tables';
+
+const ALTERNATIVE_SLOT_COUNT = 3;
+const ALTERNATIVE_DAY_COUNT = 7;
+
+function assertValidInterval(slot: Slot): void {
+  const durationMinutes = getDurationMinutes(slot);
+
+  if (durationMinutes <= 0) {
+    throw new ValidationError(
+      'booking_interval_invalid',
+      `end ${slot.end} is not after start ${slot.start}`,
+    );
+  }
+  if (durationMinutes > MAX_BOOKING_MINUTES) {
+    throw new ValidationError(
+      'booking_too_long',
+      `The duration of ${durationMinutes} minutes exceeds ${MAX_BOOKING_MINUTES}`,
+    );
+  }
+}
+
+async function findAlternativeSlots(context: TenantContext, booking: BookingRow): Promise<Slot[]> {
+  const earliestStart = Math.max(Date.parse(booking.start), Date.parse(context.now));
+  const firstDate = getLocalDate(earliestStart, context.organisation.time_zone);
+  const lastDate = addDays(firstDate, ALTERNATIVE_DAY_COUNT - 1);
+
+  return findFreeSlots(await loadSchedule(context, firstDate, lastDate), {
+    durationMinutes: getDurationMinutes(booking),
+    earliestStart,
+    mechanicIds: [booking.mechanic_id],
+    bayIds: booking.bay_id ? [booking.bay_id] : [],
+    limit: ALTERNATIVE_SLOT_COUNT,
+    dayCount: ALTERNATIVE_DAY_COUNT,
+    ignoredBookingId: booking.id,
+  });
+}
+
+async function describeOverlap(
+  context: TenantContext,
+  booking: BookingRow,
+  conflictingBooking: BookingRow,
+): Promise<OverlapDetails> {
+  const { id, mechanic_id, client_id, contact_name } = conflictingBooking;
+  const clientName = client_id ? (await getClient(context, client_id)).name : contact_name;
+  const resource =
+    booking.bay_id && mechanic_id !== booking.mechanic_id
+      ? await getBay(context, booking.bay_id)
+      : await getEmployeeRow(context, mechanic_id);
+
+  return {
+    conflicting_booking: { ...slotSchema.parse(conflictingBooking), id, client_name: clientName },
+    resource_name: resource.name,
+    free_slots: await findAlternativeSlots(context, booking),
+    time_zone: context.organisation.time_zone,
+  };
+}
+
+/**
+ * Throws unless `booking` may occupy its interval, mechanic and bay, and warns when it is outside
+ * working hours. The organisation's write lock keeps the result valid until the commit.
+ */
+export async function checkSlot(context: TenantWriteContext, booking: BookingRow): Promise<void> {
+  assertValidInterval(booking);
+
+  const date = getLocalDate(booking.start, context.organisation.time_zone);
+  const calendar = await loadWorkCalendar(context, date, date);
+  const mechanic = await getEmployeeRow(context, booking.mechanic_id);
+  if (!isBookableEmployee(calendar, mechanic)) {
+    throw new ValidationError(
+      'booking_mechanic_inactive',
+      `Employee ${mechanic.id} is inactive, or has role ${mechanic.role} and no working hours`,
+      { name: mechanic.name },
+    );
+  }
+
+  if (booking.bay_id && (await getBay(context, booking.bay_id)).archived) {
+    throw new ValidationError('booking_bay_archived', `Bay ${booking.bay_id} is archived`);
+  }
+
+  const overlappingBookings = await listOverlappingBookings(context, booking);
+  const conflictingBooking = findConflictingBooking(overlappingBookings, booking, booking.id);
+  if (conflictingBooking) {
+    throw new ConflictError(
+      'booking_overlap',
+      `The interval from ${booking.start} to ${booking.end} overlaps booking ${conflictingBooking.id}`,
+      await describeOverlap(context, booking, conflictingBooking),
+    );
+  }
+
+  if (!isWithinWorkingHours(calendar, booking)) {
+    context.warnings.push({ code: 'outside_working_hours', details: { name: mechanic.name } });
+  }
+}

@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+import type { CreateBookingInput } from '@domkrat/core/schedule/schemas';
+import type { TenantWriteContext } from '../../context';
+import { auditBooking, notifyAssignedMechanic } from './bookingEvents';
+import { assertServicesExist, resolveSubject } from './bookingReferences';
+import { checkSlot } from './checkSlot';
+import { bookings, type BookingRow } from './tables';
+
+export async function createBooking(
+  context: TenantWriteContext,
+  { id = randomUUID(), ...fields }: CreateBookingInput,
+): Promise<string> {
+  const booking: BookingRow = {
+    bay_id: null,
+    contact_name: '',
+    contact_phone: null,
+    vehicle_name: '',
+    service_ids: [],
+    notes: '',
+    ...fields,
+    ...(await resolveSubject(context, fields)),
+    org_id: context.organisation.id,
+    id,
+    status: 'booked',
+    revision: context.revision,
+  };
+
+  await assertServicesExist(context, booking.service_ids);
+  await checkSlot(context, booking);
+
+  await context.database.insert(bookings).values(booking);
+  await auditBooking(context, 'booking.created', booking);
+  await notifyAssignedMechanic(context, booking);
+  return id;
+}

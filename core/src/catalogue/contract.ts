@@ -1,5 +1,8 @@
-import { serviceSchema } from './schemas';
+import { servicePackageSchema, serviceSchema } from './schemas';
 
 export type CatalogueResponseCode = never;
 
-export const catalogueSyncedTables = { services: serviceSchema };
+export const catalogueSyncedTables = {
+  services: serviceSchema,
+  service_packages: servicePackageSchema,
+};

@@ -1,7 +1,9 @@
 import type { ServerModule } from '../serverModule';
 import { listColumnsByIds } from './queries';
+import { boardRoutes } from './routes';
 import { boardColumns } from './tables';
 
 export const boardModule: ServerModule = {
+  routes: boardRoutes,
   syncSources: [{ name: 'board_columns', keyColumns: boardColumns, loadRows: listColumnsByIds }],
 };

@@ -1,10 +1,36 @@
+import { eq, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchRows } from '../../database/conditions';
+import { definePreparedQuery } from '../../database/connection';
+import { NotFoundError } from '../../errors';
 import { boardColumns, type BoardColumnRow } from './tables';
+
+const prepareColumnsSelect = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(boardColumns)
+    .where(eq(boardColumns.org_id, sql.placeholder('orgId')))
+    .orderBy(boardColumns.position)
+    .prepare('select_board_columns'),
+);
+
+/** Returns the columns in board order. */
+export function listBoardColumns(context: TenantContext): Promise<BoardColumnRow[]> {
+  return prepareColumnsSelect(context.database).execute({ orgId: context.organisation.id });
+}
 
 export function listColumnsByIds(context: TenantContext, ids: string[]): Promise<BoardColumnRow[]> {
   return context.database
     .select()
     .from(boardColumns)
     .where(matchRows(context, boardColumns, ids));
+}
+
+export async function getBoardColumn(context: TenantContext, id: string): Promise<BoardColumnRow> {
+  const [column] = await listColumnsByIds(context, [id]);
+
+  if (!column) {
+    throw new NotFoundError('BoardColumn', id);
+  }
+  return column;
 }

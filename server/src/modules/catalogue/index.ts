@@ -1,3 +1,12 @@
 import type { ServerModule } from '../serverModule';
+import { listPackageRowsByIds, listServiceRowsByIds } from './queries';
+import { catalogueRoutes } from './routes';
+import { catalogueServices, servicePackages } from './tables';
 
-export const catalogueModule: ServerModule = {};
+export const catalogueModule: ServerModule = {
+  routes: catalogueRoutes,
+  syncSources: [
+    { name: 'services', keyColumns: catalogueServices, loadRows: listServiceRowsByIds },
+    { name: 'service_packages', keyColumns: servicePackages, loadRows: listPackageRowsByIds },
+  ],
+};

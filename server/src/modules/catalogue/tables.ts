@@ -1,8 +1,10 @@
+import type { EarlierPrice, PackageLine } from '@domkrat/core/catalogue/schemas';
 import { UNITS } from '@domkrat/core/common/quantity';
-import { boolean, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import {
   definePrimaryKey,
   kopecks,
+  mergeColumns,
   quantity,
   syncColumns,
   tenantColumns,
@@ -13,11 +15,28 @@ export const catalogueServices = pgTable(
   {
     ...tenantColumns,
     ...syncColumns,
+    ...mergeColumns,
     name: text().notNull(),
     unit: text({ enum: UNITS }).notNull().default('piece'),
     price: kopecks().notNull(),
+    earlier_prices: jsonb().$type<EarlierPrice[]>().notNull().default([]),
     labour_hours: quantity().notNull().default(0),
     archived: boolean().notNull().default(false),
   },
   (table) => [definePrimaryKey(table)],
 );
+export type ServiceRow = typeof catalogueServices.$inferSelect;
+
+export const servicePackages = pgTable(
+  'service_packages',
+  {
+    ...tenantColumns,
+    ...syncColumns,
+    ...mergeColumns,
+    name: text().notNull(),
+    lines: jsonb().$type<PackageLine[]>().notNull(),
+    archived: boolean().notNull().default(false),
+  },
+  (table) => [definePrimaryKey(table)],
+);
+export type PackageRow = typeof servicePackages.$inferSelect;

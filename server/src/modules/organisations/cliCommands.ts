@@ -1,5 +1,6 @@
 import { emailSchema, idSchema, nameSchema, phoneSchema } from '@domkrat/core/common/fieldSchemas';
 import { isValidTimeZone } from '@domkrat/core/common/localTime';
+import { taxIdSchema } from '@domkrat/core/organisations/settingsSchemas';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { defineCliCommand } from '../../cli/cliCommand';
@@ -30,10 +31,7 @@ export const organisationCliCommands = [
     optionsSchema: z
       .object({
         name: nameSchema,
-        taxId: z
-          .string()
-          .regex(/^(\d{10}|\d{12})$/)
-          .optional(),
+        taxId: taxIdSchema.optional(),
         timeZone: z.string().refine(isValidTimeZone).default('Europe/Moscow'),
         directorName: nameSchema,
         directorEmail: emailSchema.optional(),

@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { patchShape } from '../api/envelope';
+import {
+  createTextSchema,
+  nameSchema,
+  notesSchema,
+  percentSchema,
+  phoneSchema,
+  shortTextSchema,
+} from '../common/fieldSchemas';
+import { TILL_MODES } from '../employees/permissions';
+import { isReusableSbpLink, isSbpLink, isValidInn, isValidOgrn } from './identifiers';
+import { TAX_SYSTEMS, VAT_RATES } from './schemas';
+
+/** May be empty. */
+export const taxIdSchema = shortTextSchema.refine(
+  (inn) => inn === '' || isValidInn(inn),
+  'Проверьте ИНН: у организации 10 цифр, у ИП — 12',
+);
+
+export const sbpLinkSchema = createTextSchema(300)
+  .refine(isSbpLink, 'Нужна ссылка из QR-кода СБП: https://qr.nspk.ru/…')
+  .refine(
+    isReusableSbpLink,
+    'В этом коде указана сумма. Попросите в банке статический QR-код без суммы',
+  );
+
+export const organisationSettingsSchema = z.object({
+  name: nameSchema,
+  legal_name: shortTextSchema,
+  tax_id: taxIdSchema,
+  registration_number: shortTextSchema.refine(
+    (ogrn) => ogrn === '' || isValidOgrn(ogrn),
+    'Проверьте номер: в ОГРН 13 цифр, в ОГРНИП — 15',
+  ),
+  address: shortTextSchema,
+  phone: phoneSchema.nullable(),
+  till_mode: z.enum(TILL_MODES),
+  tax_system: z.enum(TAX_SYSTEMS),
+  vat_rate: z.enum(VAT_RATES),
+  loyalty_earn_pct: percentSchema,
+  loyalty_max_pay_pct: percentSchema,
+  winback_days: z
+    .int('Введите число дней')
+    .min(1, 'От 1 до 3650 дней')
+    .max(3650, 'От 1 до 3650 дней'),
+  warranty_text: notesSchema,
+  sbp_link: sbpLinkSchema.nullable(),
+});
+export type OrganisationSettings = z.output<typeof organisationSettingsSchema>;
+
+export const updateOrganisationSchema = z.object({
+  changed_fields: organisationSettingsSchema.partial().strict(),
+  ...patchShape,
+});

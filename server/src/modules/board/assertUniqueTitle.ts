@@ -1,0 +1,8 @@
+import { ConflictError } from '../../errors';
+import type { BoardColumnRow } from './tables';
+
+export function assertUniqueTitle(otherColumns: BoardColumnRow[], title: string): void {
+  if (otherColumns.some((column) => column.title.toLowerCase() === title.toLowerCase())) {
+    throw new ConflictError('column_title_taken', `Another column has title "${title}"`);
+  }
+}

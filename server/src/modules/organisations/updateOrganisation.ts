@@ -1,0 +1,28 @@
+import type { OrganisationSettings } from '@domkrat/core/organisations/settingsSchemas';
+import { eq } from 'drizzle-orm';
+import { pickBy } from 'es-toolkit';
+import type { TenantWriteContext } from '../../context';
+import { organisations } from './tables';
+
+export async function updateOrganisation(
+  context: TenantWriteContext,
+  settings: Partial<OrganisationSettings>,
+): Promise<string> {
+  const { organisation } = context;
+  const changes = pickBy(settings, (value, field) => value !== organisation[field]);
+  if (Object.keys(changes).length === 0) {
+    return organisation.id;
+  }
+
+  await context.database
+    .update(organisations)
+    .set(changes)
+    .where(eq(organisations.id, organisation.id));
+
+  context.auditEvents.push({
+    action: 'organisation.updated',
+    entity_id: organisation.id,
+    details: { before: pickBy(organisation, (_value, field) => field in changes), after: changes },
+  });
+  return organisation.id;
+}

@@ -1,7 +1,18 @@
 import { z } from 'zod';
+import { shortTextSchema } from '../common/fieldSchemas';
 import { UNITS } from '../common/quantity';
+import { paymentSchema } from '../payments/schemas';
+import { FAILURE_REASONS } from './failureReasons';
+import { parseReceiptQr, receiptQrFieldsSchema } from './receiptQr';
 
-export const RECEIPT_KINDS = ['prepayment', 'settlement', 'credit_payment', 'return'] as const;
+/** A `reversal` cancels a receipt that the register issued after the director recorded another. */
+export const RECEIPT_KINDS = [
+  'prepayment',
+  'settlement',
+  'credit_payment',
+  'return',
+  'reversal',
+] as const;
 export type ReceiptKind = (typeof RECEIPT_KINDS)[number];
 
 export const FISCAL_DOCUMENT_KINDS = [
@@ -14,6 +25,26 @@ export const FISCAL_DOCUMENT_KINDS = [
 export type FiscalDocumentKind = (typeof FISCAL_DOCUMENT_KINDS)[number];
 
 export const FISCAL_DOCUMENT_STATUSES = ['pending', 'fiscalised', 'failed', 'skipped'] as const;
+export type FiscalDocumentStatus = (typeof FISCAL_DOCUMENT_STATUSES)[number];
+
+export const FISCAL_DOCUMENT_KIND_LABELS: Record<FiscalDocumentKind, string> = {
+  prepayment: 'Чек предоплаты',
+  settlement: 'Чек при выдаче',
+  credit_payment: 'Чек по рассрочке',
+  return: 'Чек возврата',
+  reversal: 'Отмена дубля чека',
+  opening_report: 'Открытие смены',
+  cash_in: 'Внесение',
+  cash_out: 'Выплата',
+  z_report: 'Z-отчёт',
+};
+
+export const RECEIPT_RETRY_PERMISSIONS = ['till.operate', 'payments.refund'] as const;
+export const REGISTER_STATUS_PERMISSIONS = ['till.operate', 'settings.manage'] as const;
+
+export function isUnresolved({ status }: { status: FiscalDocumentStatus }): boolean {
+  return status === 'pending' || status === 'failed';
+}
 
 export const receiptPositionSchema = z.object({
   /** The order line; null for the single position of a prepayment or a credit payment. */
@@ -67,3 +98,61 @@ export const fiscalDocumentSummarySchema = z
   })
   .meta({ id: 'FiscalDocumentSummary' });
 export type FiscalDocumentSummary = z.output<typeof fiscalDocumentSummarySchema>;
+
+/** The optional fields are known only from the register's own response. */
+export const fiscalDetailsSchema = receiptQrFieldsSchema.extend({
+  registration_number: z.string().optional(),
+  shift_number: z.number().optional(),
+  receipt_number: z.number().optional(),
+});
+export type FiscalDetails = z.output<typeof fiscalDetailsSchema>;
+
+export const fiscalDocumentSchema = fiscalDocumentSummarySchema
+  .extend({
+    order_number: z.number().nullable(),
+    operator_name: z.string(),
+    content: receiptContentSchema.nullable(),
+    fiscal_details: fiscalDetailsSchema.nullable(),
+    /** The register's own description of the last error. */
+    failure_detail: z.string().nullable(),
+    is_correction: z.boolean(),
+    /** The director who recorded a receipt issued elsewhere. */
+    resolved_by: z.string().nullable(),
+  })
+  .meta({ id: 'FiscalDocument' });
+export type FiscalDocument = z.output<typeof fiscalDocumentSchema>;
+
+export const paymentReceiptSchema = paymentSchema.extend({
+  receipt_error: z.enum(FAILURE_REASONS).optional(),
+});
+export type PaymentReceipt = z.output<typeof paymentReceiptSchema>;
+
+export const resolveReceiptSchema = z.object({
+  qr: shortTextSchema
+    .transform(parseReceiptQr)
+    .pipe(z.object(receiptQrFieldsSchema.shape, 'Это не QR-код кассового чека')),
+});
+
+export const REGISTER_SHIFT_STATES = ['closed', 'opened', 'expired'] as const;
+export type RegisterShiftState = (typeof REGISTER_SHIFT_STATES)[number];
+
+export const registerDiagnosticsSchema = z.object({
+  shift_state: z.enum(REGISTER_SHIFT_STATES),
+  has_paper: z.boolean(),
+  is_cover_open: z.boolean(),
+  fn_number: z.string(),
+  fn_valid_until: z.string(),
+  /** Documents that the fiscal data operator has not received yet. */
+  ofd_unsent_count: z.number(),
+});
+export type RegisterDiagnostics = z.output<typeof registerDiagnosticsSchema>;
+
+export const registerStatusSchema = z
+  .object({
+    failure_reason: z.enum(FAILURE_REASONS).nullable(),
+    /** Null when the register did not answer. */
+    diagnostics: registerDiagnosticsSchema.nullable(),
+    checked_at: z.string(),
+  })
+  .meta({ id: 'RegisterStatus' });
+export type RegisterStatus = z.output<typeof registerStatusSchema>;

@@ -1,9 +1,16 @@
 import type { Clock } from '@domkrat/server/services';
-import type { Emulator } from './emulator';
+import {
+  startFiscalRegisterEmulator,
+  type FiscalRegisterEmulator,
+} from './fiscalRegister/startFiscalRegisterEmulator';
 
 // A type alias, unlike an interface, lets Object.values infer the element type.
-export type Emulators = Record<never, Emulator>;
+export type Emulators = {
+  fiscalRegister: FiscalRegisterEmulator;
+};
 
 export async function startEmulators(clock: Clock): Promise<Emulators> {
-  return {};
+  return {
+    fiscalRegister: await startFiscalRegisterEmulator(clock),
+  };
 }

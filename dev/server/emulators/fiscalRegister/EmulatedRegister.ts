@@ -1,0 +1,195 @@
+import { executeTask } from './deviceCommands';
+import { DeviceError } from './DeviceError';
+import type { RegisterDevice } from './RegisterDevice';
+import { parseTask } from './taskSchemas';
+
+export const REGISTER_MODES = [
+  'fiscalised',
+  'pending',
+  'failed',
+  'unreachable',
+  'no_paper',
+  'response_lost',
+  'paper_ends',
+  'queue_blocked',
+  'device_disconnects',
+] as const;
+export type RegisterMode = (typeof REGISTER_MODES)[number];
+
+export const MODE_DESCRIPTIONS: Record<RegisterMode, string> = {
+  fiscalised: 'works normally',
+  pending: 'accepts tasks and does not finish them',
+  failed: 'rejects each receipt with error 143',
+  unreachable: 'drops every connection',
+  no_paper: 'rejects printing with error 44',
+  response_lost: 'executes a task, then drops that connection',
+  paper_ends: 'registers the next receipt unprinted, then switches to no_paper',
+  queue_blocked: 'registers the next receipt and reports it as blocked',
+  device_disconnects: 'registers each receipt and reports error 2',
+};
+
+export interface TaskJson {
+  type: string;
+  [field: string]: unknown;
+}
+
+interface TaskResult {
+  status: 'wait' | 'inProgress' | 'blocked' | 'ready' | 'error' | 'interrupted' | 'canceled';
+  error: { code: number; description: string };
+  result?: object | null;
+}
+
+interface QueuedRequest {
+  uuid: string;
+  tasks: TaskJson[];
+  /** Set when the request has finished. */
+  results?: TaskResult[];
+}
+
+const NO_ERROR = { code: 0, description: 'Ошибок нет' };
+const INTERRUPTED_RESULT: TaskResult = {
+  status: 'interrupted',
+  error: { code: 502, description: 'Выполнение прервано из-за предыдущих ошибок' },
+  result: null,
+};
+const CANCELED_RESULT: TaskResult = {
+  status: 'canceled',
+  error: { code: 503, description: 'Задание отменено' },
+  result: null,
+};
+
+/** The request queue of an ATOL Web Requests server, with switchable faults. */
+export class EmulatedRegister {
+  /** Every task that the device has executed, as it was received. */
+  readonly executedTasks: TaskJson[] = [];
+  private readonly requests = new Map<string, QueuedRequest>();
+  private queue: QueuedRequest[] = [];
+  private currentMode: RegisterMode = 'fiscalised';
+  private blockedRequest: QueuedRequest | undefined;
+
+  constructor(readonly device: RegisterDevice) {}
+
+  get mode(): RegisterMode {
+    return this.currentMode;
+  }
+
+  get blockedUuid(): string | undefined {
+    return this.blockedRequest?.uuid;
+  }
+
+  get queueLength(): number {
+    return this.queue.length;
+  }
+
+  /** The executed receipts, shift reports and cash tasks. */
+  listDocuments(): TaskJson[] {
+    return this.executedTasks.filter(({ type }) => /^(sell|cash|openShift|closeShift)/.test(type));
+  }
+
+  setMode(mode: RegisterMode): void {
+    this.currentMode = mode;
+    this.device.hasPaper = mode !== 'no_paper';
+    if (mode !== 'queue_blocked') {
+      this.blockedRequest = undefined;
+    }
+    this.processQueue();
+  }
+
+  /** Returns false when `uuid` exists already. */
+  addRequest(uuid: string, tasks: TaskJson[]): boolean {
+    if (this.requests.has(uuid)) {
+      return false;
+    }
+
+    const request = { uuid, tasks };
+    this.requests.set(uuid, request);
+    this.queue.push(request);
+    this.processQueue();
+    return true;
+  }
+
+  findResults(uuid: string): TaskResult[] | undefined {
+    const request = this.requests.get(uuid);
+    if (!request) {
+      return undefined;
+    }
+    if (request === this.blockedRequest) {
+      return request.tasks.map(() => ({ status: 'blocked', error: new DeviceError(2).body }));
+    }
+
+    const status = request === this.queue[0] && !this.blockedRequest ? 'inProgress' : 'wait';
+    return request.results ?? request.tasks.map(() => ({ status, error: NO_ERROR }));
+  }
+
+  /** Returns false unless the request was still waiting. */
+  cancelRequest(uuid: string): boolean {
+    const request = this.requests.get(uuid);
+    if (!request || this.findResults(uuid)?.[0]?.status !== 'wait') {
+      return false;
+    }
+
+    request.results = request.tasks.map(() => CANCELED_RESULT);
+    this.queue = this.queue.filter((queuedRequest) => queuedRequest !== request);
+    return true;
+  }
+
+  /** Loses the server's request records, as a reinstallation does. The device keeps its data. */
+  eraseRequests(): void {
+    this.requests.clear();
+    this.queue = [];
+    this.blockedRequest = undefined;
+  }
+
+  private processQueue(): void {
+    while (this.mode !== 'pending' && !this.blockedRequest) {
+      const request = this.queue.shift();
+      if (!request) {
+        return;
+      }
+
+      request.results = [];
+      for (const taskJson of request.tasks) {
+        const hasFailed = request.results.some(({ status }) => status !== 'ready');
+        request.results.push(hasFailed ? INTERRUPTED_RESULT : this.runTask(request, taskJson));
+      }
+    }
+  }
+
+  private runTask(request: QueuedRequest, taskJson: TaskJson): TaskResult {
+    try {
+      const task = parseTask(taskJson);
+      if ('items' in task && this.mode === 'failed') {
+        throw new DeviceError(143);
+      }
+
+      const result = executeTask(this.device, task);
+      this.executedTasks.push(taskJson);
+
+      const warnings = 'items' in task ? this.applyReceiptFault(request) : null;
+      return { status: 'ready', error: NO_ERROR, result: result && { ...result, warnings } };
+    } catch (error) {
+      if (error instanceof DeviceError) {
+        return { status: 'error', error: error.body, result: null };
+      }
+      throw error;
+    }
+  }
+
+  /** Applies a fault that follows the registration of a receipt. Returns the result's warnings. */
+  private applyReceiptFault(request: QueuedRequest): object {
+    switch (this.mode) {
+      case 'device_disconnects':
+        throw new DeviceError(2);
+      case 'queue_blocked':
+        this.blockedRequest = request;
+        return { notPrinted: false, recovered: true };
+      case 'paper_ends':
+        this.currentMode = 'no_paper';
+        this.device.hasPaper = false;
+        this.device.hasUnprintedDocument = true;
+        return { notPrinted: true };
+      default:
+        return { notPrinted: false };
+    }
+  }
+}

@@ -1,0 +1,80 @@
+import { SECOND_MS } from '@domkrat/core/common/localTime';
+import { isUnresolved, type PaymentReceipt } from '@domkrat/core/fiscal/schemas';
+import { eq } from 'drizzle-orm';
+import type { TenantContext, WriteContext } from '../../context';
+import { matchRow } from '../../database/conditions';
+import { NotFoundError } from '../../errors';
+import { waitUntil } from '../../writes/waitUntil';
+import { payments, type PaymentRow } from '../payments/tables';
+import { getFiscalDocument, type FiscalDocumentDetail } from './queries';
+import { enqueueFiscalQueueJob } from './queueJob';
+import { fiscalDocuments } from './tables';
+import { requeueFailedDocuments } from './worker/documentQueue';
+
+const OUTCOME_TIMEOUT_MS = 5 * SECOND_MS;
+
+/** Makes an unresolved document due at once. Does nothing for any other. */
+export async function retryFiscalDocument(
+  context: WriteContext,
+  documentId: string,
+): Promise<string> {
+  const document = await getFiscalDocument(context, documentId);
+
+  if (isUnresolved(document)) {
+    await requeueFailedDocuments(context, eq(fiscalDocuments.id, document.id));
+    await enqueueFiscalQueueJob(context.database, context.organisation.id);
+  }
+  return document.id;
+}
+
+/** Returns the document once it is no longer pending, or after the timeout. */
+export async function waitForDocumentOutcome(
+  context: TenantContext,
+  documentId: string,
+): Promise<FiscalDocumentDetail> {
+  await waitUntil(
+    context,
+    OUTCOME_TIMEOUT_MS,
+    async () => (await getFiscalDocument(context, documentId)).status !== 'pending',
+  );
+  return getFiscalDocument(context, documentId);
+}
+
+async function getPayment(context: TenantContext, paymentId: string): Promise<PaymentRow> {
+  const [payment] = await context.database
+    .select()
+    .from(payments)
+    .where(matchRow(context, payments, paymentId));
+
+  if (!payment) {
+    throw new NotFoundError('Payment', paymentId);
+  }
+  return payment;
+}
+
+export async function retryPaymentReceipt(
+  context: WriteContext,
+  paymentId: string,
+): Promise<string> {
+  const payment = await getPayment(context, paymentId);
+  await retryFiscalDocument(context, payment.fiscal_document_id);
+  return payment.id;
+}
+
+export async function waitForPaymentReceipt(
+  context: TenantContext,
+  paymentId: string,
+): Promise<PaymentReceipt> {
+  const payment = await getPayment(context, paymentId);
+  const receipt = await waitForDocumentOutcome(context, payment.fiscal_document_id);
+  if (receipt.status === 'skipped') {
+    throw new Error(`Receipt ${receipt.id} has status skipped`);
+  }
+
+  return {
+    ...payment,
+    receipt_status: receipt.status,
+    receipt_ref: receipt.receipt_ref,
+    receipt_error: receipt.failure_reason ?? undefined,
+  };
+}

@@ -1,0 +1,52 @@
+import { addMilliseconds, DAY_MS } from '@domkrat/core/common/localTime';
+import { RECEIPT_KINDS } from '@domkrat/core/fiscal/schemas';
+import { desc } from 'drizzle-orm';
+import type { TenantContext } from '../../../context';
+import { matchAny, matchTenant } from '../../../database/conditions';
+import { runTenantWrite } from '../../../writes/runTenantWrite';
+import { cashShifts } from '../../shifts/tables';
+import { fiscalDocuments } from '../tables';
+import { DEQUEUED_FIELDS, matchQueuedDocuments, type QueuedDocument } from './documentQueue';
+
+/** Keeps the documents that are 24 hours old and whose shift has a successor. */
+async function filterOutdatedDocuments(
+  context: TenantContext,
+  documents: QueuedDocument[],
+): Promise<QueuedDocument[]> {
+  const maxCreationTime = addMilliseconds(context.now, -DAY_MS);
+  const oldDocuments = documents.filter((document) => document.created_at <= maxCreationTime);
+  if (oldDocuments.length === 0) {
+    return [];
+  }
+
+  const [lastShift] = await context.database
+    .select({ id: cashShifts.id })
+    .from(cashShifts)
+    .where(matchTenant(context, cashShifts))
+    .orderBy(desc(cashShifts.number))
+    .limit(1);
+  return oldDocuments.filter((document) => document.shift_id !== lastShift?.id);
+}
+
+/** Skips opening, cash and Z documents that are no longer worth sending. Returns their count. */
+export async function skipObsoleteDocuments(
+  context: TenantContext,
+  unsentDocuments: QueuedDocument[],
+  hasRegister: boolean,
+): Promise<number> {
+  const candidates = unsentDocuments.filter(
+    (document) => !RECEIPT_KINDS.some((kind) => kind === document.kind),
+  );
+  const documents = hasRegister ? await filterOutdatedDocuments(context, candidates) : candidates;
+  const ids = documents.map((document) => document.id);
+
+  if (ids.length > 0) {
+    await runTenantWrite(context.services, context.organisation.id, ({ database }) =>
+      database
+        .update(fiscalDocuments)
+        .set({ ...DEQUEUED_FIELDS, status: 'skipped' })
+        .where(matchQueuedDocuments(context, matchAny(fiscalDocuments.id, ids))),
+    );
+  }
+  return ids.length;
+}

@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
 import { calculatePercentage } from '../common/money';
-import type { PayBalance, PayEntry, PayTotals } from './schemas';
+import type { PayBalance, PayEntry, PayrollSummary, PayTotals } from './schemas';
 
 /** Labour Code, articles 135 and 138: the largest lawful reduction of a month's pay. */
 export const FINE_LIMIT_PCT = 20;
@@ -59,4 +59,13 @@ export function calculateFineLimit(totals: PayTotals): number {
 
 export function exceedsFineLimit(totals: PayTotals, newFineAmount: number): boolean {
   return totals.fine + newFineAmount > calculateFineLimit(totals);
+}
+
+export function hasPayActivity(summary: PayrollSummary): boolean {
+  return (
+    summary.balance !== 0 ||
+    summary.pending_payout_count > 0 ||
+    summary.unpaid_periods.length > 0 ||
+    Object.values(summary.totals).some((amount) => amount !== 0)
+  );
 }

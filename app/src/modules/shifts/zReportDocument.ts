@@ -123,7 +123,7 @@ export function buildZReportDocument(
       ['Открыл(а)', employees.get(shift.opened_by)?.name],
       ['Закрыта', shift.closed_at && formatNumericDateTime(shift.closed_at, time_zone)],
       ['Закрыл(а)', closerName],
-      ['Отчёт кассы', shift.z_ref ?? 'не получен'],
+      ['Отчёт кассы', shift.z_ref ? `Фискальный документ № ${shift.z_ref}` : 'Не снят'],
     ])}
     ${renderTakings(shift.totals)} ${renderCashStatement(shift)}
     ${shift.collections.length > 0 && renderCollections(shift.collections, employees, time_zone)}

@@ -1,4 +1,4 @@
-import { calculatePayBalance } from '@domkrat/core/payroll/payBalance';
+import { calculatePayBalance, hasPayActivity } from '@domkrat/core/payroll/payBalance';
 import type { PayBalance, PayrollSummary, Payslip } from '@domkrat/core/payroll/schemas';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
@@ -65,15 +65,6 @@ export async function getPayslip(
 
     return { ...balance, employee_id: employee.id, entries };
   });
-}
-
-function hasPayActivity(summary: PayrollSummary): boolean {
-  return (
-    summary.balance !== 0 ||
-    summary.pending_payout_count > 0 ||
-    summary.unpaid_periods.length > 0 ||
-    Object.values(summary.totals).some((amount) => amount !== 0)
-  );
 }
 
 /** Lists the active employees, and the inactive ones with pay in `period` or an open balance. */

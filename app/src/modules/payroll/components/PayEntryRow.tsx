@@ -6,6 +6,7 @@ import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
 import { HandCoinsIcon } from 'phosphor-react-native/src/icons/HandCoins';
 import { MinusCircleIcon } from 'phosphor-react-native/src/icons/MinusCircle';
 import { MoneyIcon } from 'phosphor-react-native/src/icons/Money';
+import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
 import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -42,6 +43,7 @@ export function PayEntryRow({
   entry: PayEntry;
   onPress: PressHandler;
 }): ReactNode {
+  const { icon, tone } = TYPE_ICONS[entry.type];
   const status = getPayEntryStatus(entry);
   const basis = describePayEntryBasis(entry);
   const source = entry.payment_source && PAYMENT_SOURCE_LABELS[entry.payment_source].toLowerCase();
@@ -50,7 +52,7 @@ export function PayEntryRow({
   return (
     <Card onPress={onPress}>
       <Row gap={12}>
-        <IconTile {...TYPE_ICONS[entry.type]} />
+        <IconTile icon={entry.accrual_kind === 'base_pay' ? WalletIcon : icon} tone={tone} />
         <Column fill gap={2}>
           <Row align="flex-start">
             <Text fill variant="rowTitle" numberOfLines={2}>

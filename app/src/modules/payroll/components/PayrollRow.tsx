@@ -15,6 +15,8 @@ export function PayrollRow({
 }): ReactNode {
   const navigation = useNavigation();
   const { employee_id, period, totals, balance, unpaid_periods, pending_payout_count } = summary;
+  const earnings = calculateEarnings(totals);
+  const payouts = calculatePayouts(totals);
   const earlierBalance = sumBy(unpaid_periods, (unpaid) => unpaid.balance);
 
   return (
@@ -31,8 +33,9 @@ export function PayrollRow({
             </Text>
           </Row>
           <Text variant="detail" color="secondary">
-            Заработок {formatAmount(calculateEarnings(totals))} · выдано{' '}
-            {formatAmount(calculatePayouts(totals))}
+            {earnings === 0 && payouts === 0
+              ? 'Начислений нет'
+              : `Заработок ${formatAmount(earnings)} · выдано ${formatAmount(payouts)}`}
           </Text>
           {earlierBalance > 0 && (
             <Row>

@@ -1,7 +1,7 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
-import { calculateEarnings } from '@domkrat/core/payroll/payBalance';
+import { calculateEarnings, hasPayActivity } from '@domkrat/core/payroll/payBalance';
 import type { PayrollSummary } from '@domkrat/core/payroll/schemas';
-import { sumBy } from 'es-toolkit';
+import { partition, sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useServerQuery } from '../../../api/useServerQuery';
 import { sortByName } from '../../../common/sortByName';
@@ -13,12 +13,13 @@ import { usePayPeriod } from '../hooks/usePayPeriod';
 
 function PayrollSummaries({ summaries }: { summaries: PayrollSummary[] }): ReactNode {
   const employees = useTable('employees');
-  const rows = sortByName(
+  const rowsByName = sortByName(
     summaries.map((summary) => ({
       summary,
       name: employees.get(summary.employee_id)?.name ?? 'Сотрудник',
     })),
   );
+  const rows = partition(rowsByName, ({ summary }) => hasPayActivity(summary)).flat();
 
   // One employee's debt does not reduce what the others are due.
   const dueAmount = sumBy(summaries, ({ balance }) => Math.max(0, balance));

@@ -20,7 +20,7 @@ export function ClosingSummary({ shift }: { shift: CashShift }): ReactNode {
         {!!closed_at && <ValueRow label="Закрыта" value={formatInstant(closed_at)} />}
         <ValueRow
           label="Z-отчёт на кассе"
-          value={z_ref ? 'Снят' : 'Не снят'}
+          value={z_ref ? `ФД № ${z_ref}` : 'Не снят'}
           valueColor={z_ref ? 'success' : 'warning'}
         />
       </Card>

@@ -17,7 +17,7 @@ export function ShiftActions({ shift }: { shift: CashShift }): ReactNode {
 
   async function printXReport(): Promise<void> {
     if (await sendWrite(buildXReportRequest(shift.id))) {
-      showToast('success', 'X-отчёт отправлен на кассу');
+      showToast('success', 'X-отчёт напечатан на кассе');
     }
   }
 

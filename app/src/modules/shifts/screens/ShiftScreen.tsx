@@ -1,3 +1,4 @@
+import { REGISTER_STATUS_PERMISSIONS } from '@domkrat/core/fiscal/schemas';
 import type { CashShift } from '@domkrat/core/shifts/schemas';
 import { hasShiftAmounts } from '@domkrat/core/shifts/shiftAccess';
 import { useNavigation } from '@react-navigation/native';
@@ -20,7 +21,7 @@ import { describeShiftStatus, formatShiftNumber } from '../shiftLabels';
 
 function ShiftMenu(): ReactNode {
   const navigation = useNavigation();
-  const canOperateTill = useHasPermission('till.operate');
+  const canViewRegister = useHasPermission(REGISTER_STATUS_PERMISSIONS);
 
   return (
     <ActionMenu
@@ -30,7 +31,7 @@ function ShiftMenu(): ReactNode {
           icon: ClockCounterClockwiseIcon,
           onPress: () => navigation.navigate('ShiftHistory'),
         },
-        canOperateTill && {
+        canViewRegister && {
           label: 'Состояние кассы',
           icon: CashRegisterIcon,
           onPress: () => navigation.navigate('RegisterStatus'),
@@ -50,7 +51,7 @@ function ShiftView({ shift, isLast }: { shift: CashShift; isLast: boolean }): Re
   return (
     <StackScreen
       title={formatShiftNumber(shift)}
-      subtitle={compact([statusText, employee?.name]).join(' · ')}
+      subtitle={compact([statusText, employee?.name.split(' ')[0]]).join(' · ')}
       actions={isLast && <ShiftMenu />}
       footer={
         (canClose || canOpenNext || hasZReport) && (

@@ -43,9 +43,11 @@ const FIELD_FORMATS: Partial<Record<string, [label: string, formatValue: ValueFo
   complaint: ['Причина обращения', formatText],
   visible_damage: ['Повреждения', formatText],
   promised_at: ['Срок готовности', formatInstant],
+  start: ['Начало', formatInstant],
   qty: ['Количество', formatDecimal],
   price: ['Цена', formatKopecks],
   discount_pct: ['Скидка, %', formatDecimal],
+  labour_hours: ['Нормо-часы', formatDecimal],
   category_id: ['Категория', (id, tables) => tables.categories.get(String(id))?.name],
   sku: ['Артикул', formatText],
   barcode: ['Штрихкод', formatText],
@@ -59,17 +61,20 @@ const FIELD_FORMATS: Partial<Record<string, [label: string, formatValue: ValueFo
   comment: ['Комментарий', formatText],
 };
 
+export function formatFieldValue(field: string, value: unknown, tables: Tables): string {
+  const [, formatValue = formatText] = FIELD_FORMATS[field] ?? [];
+  const isScalar =
+    typeof value === 'string' || typeof value === 'number' || typeof value === 'boolean';
+
+  return (isScalar && formatValue(value, tables)) || 'не указано';
+}
+
 /** Returns a `label: value` line for each field of `fields` that users know by name. */
 export function describeFields(fields: object, tables: Tables): string[] {
   return Object.entries(fields).flatMap(([field, value]: [string, unknown]) => {
-    const format = FIELD_FORMATS[field];
-    if (!format || value === undefined) {
-      return [];
-    }
-
-    const [label, formatValue] = format;
-    const isScalar =
-      typeof value === 'string' || typeof value === 'number' || typeof value === 'boolean';
-    return `${label}: ${(isScalar && formatValue(value, tables)) || 'не указано'}`;
+    const [label] = FIELD_FORMATS[field] ?? [];
+    return label && value !== undefined
+      ? `${label}: ${formatFieldValue(field, value, tables)}`
+      : [];
   });
 }

@@ -121,6 +121,7 @@ export const orderListQuerySchema = pageQuerySchema.extend({
   client_id: idSchema.optional(),
   vehicle_id: idSchema.optional(),
   status: z.enum(ORDER_STATUSES).optional(),
+  closed_before: instantSchema.optional(),
   // The app caches every client and vehicle, so it resolves the search text to ids.
   // An order matches the search when it matches any of the three parameters.
   search_number: z.coerce.number().int().min(0).max(999_999_999).optional(),

@@ -13,7 +13,7 @@ export interface ClientEntry {
   searchKey: string;
 }
 
-const getClientSearchKey = memoizeWeakly(({ name, phone }: Client) =>
+export const getClientSearchKey = memoizeWeakly(({ name, phone }: Client) =>
   buildSearchKey([name, phone]),
 );
 

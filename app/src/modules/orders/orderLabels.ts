@@ -24,6 +24,15 @@ export function formatOrderNumber({ number }: Pick<WorkOrder, 'number'>): string
   return number === null ? 'Новый' : `№\u00A0${number}`;
 }
 
+/** Formats as `Заказ-наряд № 1042`, `Расчёт № 1043` or `Новый заказ`. */
+export function formatOrderTitle(order: Pick<WorkOrder, 'number' | 'status'>): string {
+  const isDraft = order.status === 'draft';
+  if (order.number === null) {
+    return isDraft ? 'Новый расчёт' : 'Новый заказ';
+  }
+  return `${isDraft ? 'Расчёт' : 'Заказ-наряд'} ${formatOrderNumber(order)}`;
+}
+
 /** Joins the non-empty parts as `84 500 км · замена масла`. */
 export function joinDetails(parts: (string | false | null | undefined)[]): string {
   return compact(parts).join(' · ');

@@ -1,10 +1,8 @@
-import type { Client } from '@domkrat/core/clients/schemas';
-import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
-import { buildSearchKey, createQueryMatcher } from '@domkrat/core/common/search';
+import { createQueryMatcher } from '@domkrat/core/common/search';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { compact } from 'es-toolkit';
 import type { Tables } from '../../sync/tables';
-import { getVehicleSearchKey } from '../clients/clientDirectory';
+import { getClientSearchKey, getVehicleSearchKey } from '../clients/clientDirectory';
 
 export type OrderSearchTables = Pick<Tables, 'clients' | 'vehicles'>;
 
@@ -13,10 +11,6 @@ interface BookingAssignment {
   mechanic_id: string;
   status: string;
 }
-
-export const getClientSearchKey = memoizeWeakly(({ name, phone }: Client) =>
-  buildSearchKey([name, phone]),
-);
 
 /** Matches any part of the order number, the client's name or phone, the plate, VIN or model. */
 export function searchOrders(

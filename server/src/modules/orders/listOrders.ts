@@ -1,7 +1,7 @@
 import type { ListResponse } from '@domkrat/core/api/envelope';
 import type { OrderListQuery } from '@domkrat/core/orders/inputSchemas';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
-import { and, eq, or } from 'drizzle-orm';
+import { and, eq, lt, or } from 'drizzle-orm';
 import type { EmployeeContext } from '../../context';
 import { matchAny, matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
@@ -28,6 +28,7 @@ export async function listOrders(
         query.client_id ? eq(workOrders.client_id, query.client_id) : undefined,
         query.vehicle_id ? eq(workOrders.vehicle_id, query.vehicle_id) : undefined,
         query.status && eq(workOrders.status, query.status),
+        query.closed_before ? lt(workOrders.closed_at, query.closed_before) : undefined,
         searchCondition,
         pagination.condition,
       ),

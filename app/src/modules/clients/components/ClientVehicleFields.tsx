@@ -6,7 +6,13 @@ import type { ClientVehicleForm } from '../hooks/useClientVehicleForm';
 import { DuplicatePhoneNotice, DuplicatePlateNotice } from './DuplicateNotices';
 import { FormCarNameField } from './FormCarNameField';
 
-export function ClientVehicleFields({ form }: { form: ClientVehicleForm }): ReactNode {
+interface Props {
+  form: ClientVehicleForm;
+  /** Makes the plate field a search: it takes the focus and shows these matches below itself. */
+  renderSuggestions?: (plateText: string) => ReactNode;
+}
+
+export function ClientVehicleFields({ form, renderSuggestions }: Props): ReactNode {
   const { control, client, vehicle, selectRecords } = form;
   const [plate, phone] = useWatch({ control, name: ['plate', 'phone'] });
   const changeButton = (
@@ -33,12 +39,17 @@ export function ClientVehicleFields({ form }: { form: ClientVehicleForm }): Reac
         label="Госномер"
         autoCapitalize="characters"
         autoCorrect={false}
+        autoFocus={!!renderSuggestions}
       />
-      <DuplicatePlateNotice
-        text={plate}
-        actionLabel="Выбрать этот автомобиль"
-        onSelect={({ id, client_id }) => selectRecords({ client_id, vehicle_id: id })}
-      />
+      {renderSuggestions ? (
+        renderSuggestions(plate)
+      ) : (
+        <DuplicatePlateNotice
+          text={plate}
+          actionLabel="Выбрать этот автомобиль"
+          onSelect={({ id, client_id }) => selectRecords({ client_id, vehicle_id: id })}
+        />
+      )}
       <FormCarNameField control={control} name="car_name" />
       {client ? (
         <ListCard>

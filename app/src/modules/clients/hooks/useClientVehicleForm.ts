@@ -42,16 +42,22 @@ export interface ClientVehicleForm {
 interface Options {
   /** The owner of the new vehicle, when the client is already known. */
   clientId?: string | null;
+  /** The existing records with which the form opens. */
+  initialIds?: Partial<ClientVehicleIds>;
   initialValues?: Partial<ClientVehicleValues>;
 }
 
 /** The state of `ClientVehicleFields`: one form that creates a vehicle and, if needed, its owner. */
-export function useClientVehicleForm({ clientId, initialValues }: Options = {}): ClientVehicleForm {
+export function useClientVehicleForm({
+  clientId,
+  initialIds,
+  initialValues,
+}: Options = {}): ClientVehicleForm {
   const { sync } = useSession();
   const enqueueOperation = useEnqueueOperation();
   // The ids are fixed in advance, so a repeated save creates nothing twice.
   const [newIds, setNewIds] = useState(generateIds);
-  const [selectedIds, setSelectedIds] = useState<Partial<ClientVehicleIds>>();
+  const [selectedIds, setSelectedIds] = useState(initialIds);
   const { control, formState, getValues, reset, handleSubmit, trigger } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { ...BLANK_VALUES, ...initialValues },

@@ -1,0 +1,23 @@
+import type { AuditEntry } from '@domkrat/core/audit/schemas';
+import type { Tables } from '../../sync/tables';
+import { orderActionDescriptions } from '../orders/orderActionDescriptions';
+import type { ActionDescriptions } from './actionDescriptions';
+
+export interface AuditDescription {
+  title: string;
+  /** One line of text for each recorded value. */
+  values: string[];
+}
+
+const actionDescriptions: ActionDescriptions = { ...orderActionDescriptions };
+
+/** An action that only a newer server knows gets a general title. */
+export function describeAuditEntry(
+  { action, details }: Pick<AuditEntry, 'action' | 'details'>,
+  tables: Tables,
+): AuditDescription {
+  const [title, formatDetails] = actionDescriptions[action] ?? ['Изменены данные'];
+  const values = formatDetails?.(details, tables) ?? [];
+
+  return { title, values: values.filter((value) => value !== false) };
+}

@@ -1,0 +1,81 @@
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { useNavigation } from '@react-navigation/native';
+import { CarProfileIcon } from 'phosphor-react-native/src/icons/CarProfile';
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
+import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
+import { useState, type ReactNode } from 'react';
+import { useDateTimeFormatter } from '../../../common/useNow';
+import { useHasPermission } from '../../../sync/useCache';
+import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
+import { Button, ListCard, ListRow, Section } from '../../../ui';
+import { PhotoStrip } from '../../media/components/PhotoStrip';
+import { useCanEditLines } from '../hooks/useCanEditLines';
+import { addOrderPhotosOperation, removeOrderPhotoOperation } from '../services/orderOperations';
+import { OrderNotesSheet } from './OrderNotesSheet';
+
+/** The intake details, photos and notes. The notes stay editable after the order is finished. */
+export function OrderDetailsSection({ order }: { order: WorkOrder }): ReactNode {
+  const navigation = useNavigation();
+  const canEditIntake = useCanEditLines(order);
+  const canEditNotes = useHasPermission('orders.edit');
+  const formatDateTime = useDateTimeFormatter();
+  const enqueueOperation = useEnqueueOperation();
+  const [isEditingNotes, setIsEditingNotes] = useState(false);
+  const { id, promised_at, visible_damage, notes, photos } = order;
+
+  function openIntakeForm(): void {
+    navigation.navigate('OrderIntake', { orderId: id });
+  }
+
+  return (
+    <Section
+      title="Приёмка и заметки"
+      action={
+        canEditIntake && (
+          <Button
+            label="Изменить"
+            accessibilityLabel="Изменить данные приёмки"
+            variant="text"
+            size="small"
+            onPress={openIntakeForm}
+          />
+        )
+      }
+    >
+      <ListCard>
+        {(canEditIntake || promised_at !== null) && (
+          <ListRow
+            icon={ClockIcon}
+            title="Срок готовности"
+            subtitle={promised_at ? formatDateTime(promised_at) : 'Не назначен'}
+            onPress={canEditIntake ? openIntakeForm : undefined}
+          />
+        )}
+        {(canEditIntake || visible_damage !== '') && (
+          <ListRow
+            icon={CarProfileIcon}
+            title="Повреждения"
+            subtitle={visible_damage || 'Не отмечены'}
+            onPress={canEditIntake ? openIntakeForm : undefined}
+          />
+        )}
+        <ListRow
+          icon={NotePencilIcon}
+          title="Заметка"
+          subtitle={notes || 'Не добавлена'}
+          onPress={canEditNotes ? () => setIsEditingNotes(true) : undefined}
+        />
+      </ListCard>
+      {canEditIntake ? (
+        <PhotoStrip
+          photoIds={photos}
+          onAdd={(photo_ids) => void enqueueOperation(addOrderPhotosOperation, { id, photo_ids })}
+          onRemove={(photoId) => void enqueueOperation(removeOrderPhotoOperation, { id, photoId })}
+        />
+      ) : (
+        photos.length > 0 && <PhotoStrip photoIds={photos} />
+      )}
+      {isEditingNotes && <OrderNotesSheet order={order} onClose={() => setIsEditingNotes(false)} />}
+    </Section>
+  );
+}

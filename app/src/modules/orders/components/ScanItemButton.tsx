@@ -1,0 +1,40 @@
+import { BarcodeIcon } from 'phosphor-react-native/src/icons/Barcode';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE } from '../../../theme';
+import { Icon, PressableView } from '../../../ui';
+import { BarcodeScannerSheet } from '../../stock/components/BarcodeScannerSheet';
+import { useLinePicks } from '../hooks/useLinePicks';
+import { getItemEntry } from '../picker/pickerEntry';
+
+export function ScanItemButton({ orderId }: { orderId: string }): ReactNode {
+  const { addEntry } = useLinePicks(orderId);
+  const [isScanning, setIsScanning] = useState(false);
+
+  return (
+    <>
+      <PressableView
+        aria-label="Сканировать штрихкод"
+        onPress={() => setIsScanning(true)}
+        style={styles.button}
+      >
+        <Icon icon={BarcodeIcon} color="brandText" />
+      </PressableView>
+      {isScanning && (
+        <BarcodeScannerSheet
+          onItemScanned={(item) => addEntry(getItemEntry(item))}
+          onClose={() => setIsScanning(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,22 @@
+import { ROLE_LABELS } from '@domkrat/core/employees/permissions';
+import { partition } from 'es-toolkit';
+import { sortByName } from '../../../common/sortByName';
+import { useRows } from '../../../sync/useCache';
+import type { Option } from '../../../ui';
+
+/** Lists mechanics first. `selectedId` stays in the list after that employee is deactivated. */
+export function useMechanicOptions(selectedId?: string | null): Option<string | null>[] {
+  const employees = sortByName(useRows('employees')).filter(
+    ({ id, active, role }) => id === selectedId || (active && role !== 'cashier'),
+  );
+  const [mechanics, otherEmployees] = partition(employees, ({ role }) => role === 'mechanic');
+
+  return [
+    ...[...mechanics, ...otherEmployees].map(({ id, name, role }) => ({
+      value: id,
+      label: name,
+      description: ROLE_LABELS[role],
+    })),
+    { value: null, label: 'Не назначен' },
+  ];
+}

@@ -1,0 +1,57 @@
+import { createQueryMatcher } from '@domkrat/core/common/search';
+import { MAX_SEARCH_ID_COUNT } from '@domkrat/core/orders/inputSchemas';
+import { isOrderActive, isOrderFinished } from '@domkrat/core/orders/orderStatus';
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { orderBy, partition } from 'es-toolkit';
+import { listRows } from '../../sync/tables';
+import { getClientSearchKey, getVehicleSearchKey } from '../clients/clientDirectory';
+import type { OrderSearchTables } from './orderSearch';
+
+export type StatusFilter = 'all' | 'active' | 'draft' | 'debt' | 'closed' | 'cancelled';
+
+export function matchesStatusFilter(order: WorkOrder, filter: StatusFilter): boolean {
+  if (filter === 'all') return true;
+  if (filter === 'active') return isOrderActive(order);
+  if (filter === 'debt') return order.status === 'closed' && order.amount_due > 0;
+  return order.status === filter;
+}
+
+/** Puts unfinished orders before finished ones, and the newest first within each group. */
+export function sortOrders(orders: readonly WorkOrder[]): WorkOrder[] {
+  const [finishedOrders, unfinishedOrders] = partition(
+    orderBy(orders, ['created_at'], ['desc']),
+    isOrderFinished,
+  );
+  return [...unfinishedOrders, ...finishedOrders];
+}
+
+/**
+ * Converts search text to the `search_*` parameters of `GET /orders`. The result is `no_match`
+ * when no order can match, and `too_broad` when the ids would not fit in a request.
+ */
+export function buildSearchParameters(
+  query: string,
+  { clients, vehicles }: OrderSearchTables,
+): Record<string, string | undefined> | 'no_match' | 'too_broad' {
+  if (query.trim() === '') {
+    return {};
+  }
+
+  const matchesQuery = createQueryMatcher(query);
+  const clientIds = listRows(clients)
+    .filter((client) => matchesQuery(getClientSearchKey(client)))
+    .map(({ id }) => id);
+  const vehicleIds = listRows(vehicles)
+    .filter((vehicle) => matchesQuery(getVehicleSearchKey(vehicle)))
+    .map(({ id }) => id);
+  const idCount = clientIds.length + vehicleIds.length;
+  const search_number = /^[№\s]*(\d{1,9})\s*$/.exec(query)?.[1];
+
+  if (idCount === 0) return search_number ? { search_number } : 'no_match';
+  if (idCount > MAX_SEARCH_ID_COUNT) return search_number ? { search_number } : 'too_broad';
+  return {
+    search_number,
+    search_client_ids: clientIds.join(',') || undefined,
+    search_vehicle_ids: vehicleIds.join(',') || undefined,
+  };
+}

@@ -1,0 +1,50 @@
+import type { AuditEntry } from '@domkrat/core/audit/schemas';
+import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
+import type { ReactNode } from 'react';
+import { useServerList } from '../../../api/useServerQuery';
+import { useDateTimeFormatter } from '../../../common/useNow';
+import { useRouteParams } from '../../../navigation/routeParams';
+import { useRow, useSyncState } from '../../../sync/useCache';
+import { Card, PagedList, StackScreen, StateMessage, Text } from '../../../ui';
+import { describeAuditEntry } from '../../audit/describeAuditEntry';
+import { formatOrderTitle, joinDetails } from '../orderLabels';
+
+function HistoryCard({ entry }: { entry: AuditEntry }): ReactNode {
+  const tables = useSyncState((state) => state.tables);
+  const author = useRow('employees', entry.employee_id);
+  const formatDateTime = useDateTimeFormatter();
+  const { title, values } = describeAuditEntry(entry, tables);
+
+  return (
+    <Card gap={4}>
+      <Text variant="rowTitle">{title}</Text>
+      {values.length > 0 && <Text>{values.join('\n')}</Text>}
+      <Text variant="detail" color="secondary">
+        {joinDetails([author?.name ?? 'Автоматически', formatDateTime(entry.at)])}
+      </Text>
+    </Card>
+  );
+}
+
+export function OrderHistoryScreen(): ReactNode {
+  const { orderId } = useRouteParams('OrderHistory');
+  const order = useRow('work_orders', orderId);
+  const isUnsent = order?.number === null;
+  const list = useServerList<AuditEntry>(`/orders/${orderId}/history`, {}, { enabled: !isUnsent });
+
+  return (
+    <StackScreen title="История изменений" subtitle={order && formatOrderTitle(order)}>
+      <PagedList
+        list={isUnsent ? { ...list, rows: [] } : list}
+        renderRow={(entry) => <HistoryCard entry={entry} />}
+        emptyState={
+          <StateMessage
+            icon={ClockCounterClockwiseIcon}
+            title="Истории пока нет"
+            hint="Она появится, когда заказ будет отправлен."
+          />
+        }
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,95 @@
+import { createTestClientWithVehicle } from '../support/clientFixtures';
+import { createTestOrder } from '../support/orderFixtures';
+import { createTestItem, getItemQty, listItemMovements } from '../support/stockFixtures';
+import { requireData } from '../support/testClient';
+import {
+  fillField,
+  getButton,
+  getSheet,
+  getVisibleText,
+  openTab,
+  tapButton,
+} from './support/actions';
+import { expect, test } from './support/fixtures';
+
+test('acceptance check 1: a new client, vehicle and order give a card in intake', async ({
+  organisation: { admin },
+  openApp,
+}) => {
+  const page = await openApp(admin);
+  await openTab(page, 'Заказы');
+  await tapButton(page, 'Новый заказ');
+
+  await fillField(page, 'Госномер', 'А123ВС77');
+  await fillField(page, 'Телефон', '8 900 123-45-67');
+  await fillField(page, 'Фамилия и имя', 'Фёдоров Игорь');
+  await tapButton(page, 'Своя работа');
+  const sheet = getSheet(page, 'Работа');
+  await fillField(sheet, 'Наименование', 'Замена масла');
+  await fillField(sheet, 'Цена', '2000');
+  await tapButton(sheet, 'Добавить');
+  await tapButton(page, 'Принять');
+  await getVisibleText(page, 'Заказ-наряд № 1').waitFor();
+  await tapButton(page, 'Назад');
+  await openTab(page, 'Доска');
+
+  await expect(getVisibleText(page, /Приёмка\s1/)).toBeVisible();
+  await expect(getButton(page, /А123ВС77.*2\s000\s₽/)).toBeVisible();
+});
+
+test('creates an order for a returning vehicle in 4 taps', async ({
+  organisation: { admin },
+  openApp,
+}) => {
+  const { vehicle } = await createTestClientWithVehicle(admin);
+  await requireData(admin.post('/services', { name: 'Замена масла', price: 185_000 }));
+  const page = await openApp(admin);
+  await openTab(page, 'Заказы');
+
+  await tapButton(page, 'Новый заказ');
+  await page.locator('input:focus').fill('123');
+  await tapButton(page, /^Toyota Camry/);
+  await tapButton(page, /^Замена масла/);
+  await tapButton(page, 'Принять');
+
+  await expect
+    .poll(() => requireData(admin.get('/orders')))
+    .toMatchObject([{ vehicle_id: vehicle.id, total: 185_000 }]);
+});
+
+test('acceptance check 3: adding 2 of 5 to an order leaves 3 and posts an out movement', async ({
+  organisation: { admin, mechanic },
+  openApp,
+}) => {
+  const item = await createTestItem(admin, { opening_qty: 5 });
+  const order = await createTestOrder(admin);
+  const page = await openApp(mechanic, `/order/${order.id}`);
+
+  await tapButton(page, 'Добавить запчасть');
+  await tapButton(page, /^Фильтр масляный/);
+  await tapButton(page, 'Прибавить: Фильтр масляный');
+
+  await expect(getButton(page, /^Фильтр масляный.*3\sшт/)).toBeVisible();
+  await expect.poll(() => getItemQty(admin, item)).toBe(3);
+  expect((await listItemMovements(admin, item))[0]).toMatchObject({
+    type: 'out',
+    ref_id: order.id,
+  });
+});
+
+test('4 presses in one frame give one line with quantity 4', async ({
+  organisation: { admin },
+  openApp,
+}) => {
+  await createTestItem(admin);
+  const order = await createTestOrder(admin, { lines: [] });
+  const page = await openApp(admin, `/order/${order.id}/add?kind=goods`);
+
+  await getButton(page, /^Фильтр масляный/).evaluate((button: HTMLElement) => {
+    for (let pressIndex = 0; pressIndex < 4; pressIndex++) button.click();
+  });
+
+  await expect
+    .poll(() => requireData(admin.get(`/orders/${order.id}`)))
+    .toMatchObject({ lines: [{ qty: 4 }] });
+});

@@ -15,7 +15,7 @@ import { TAX_SYSTEMS, VAT_RATES } from './schemas';
 /** May be empty. */
 export const taxIdSchema = shortTextSchema.refine(
   (inn) => inn === '' || isValidInn(inn),
-  'Проверьте ИНН: у организации 10 цифр, у ИП — 12',
+  'В ИНН ошибка. Сверьте каждую цифру: у организации их 10, у ИП — 12',
 );
 
 export const sbpLinkSchema = createTextSchema(300)
@@ -31,7 +31,7 @@ export const organisationSettingsSchema = z.object({
   tax_id: taxIdSchema,
   registration_number: shortTextSchema.refine(
     (ogrn) => ogrn === '' || isValidOgrn(ogrn),
-    'Проверьте номер: в ОГРН 13 цифр, в ОГРНИП — 15',
+    'В номере ошибка. Сверьте каждую цифру: в ОГРН их 13, в ОГРНИП — 15',
   ),
   address: shortTextSchema,
   phone: phoneSchema.nullable(),

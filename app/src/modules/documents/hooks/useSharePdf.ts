@@ -4,8 +4,6 @@ import { useDevice } from '../../../device/DeviceContext';
 import { showToast } from '../../../stores/toastStore';
 import type { PdfDocument } from '../printLayout';
 
-export type { PdfDocument };
-
 interface PdfSharing {
   /** Prints each document and opens one share sheet for all of them. Reports its own failure. */
   sharePdf: (...documents: PdfDocument[]) => Promise<void>;

@@ -1,0 +1,8 @@
+import type { BoardColumn } from '@domkrat/core/board/schemas';
+import { useRows } from '../../../sync/useCache';
+import { sortColumns } from '../boardColumns';
+
+/** Returns the columns in board order. */
+export function useBoardColumns(): BoardColumn[] {
+  return sortColumns(useRows('board_columns'));
+}

@@ -1,0 +1,47 @@
+import type { BoardColumn } from '@domkrat/core/board/schemas';
+import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { useCallback, useState, type ReactNode } from 'react';
+import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
+import { updateOrderOperation } from '../../orders/services/orderOperations';
+import { PaymentSheet } from '../../payments/components/PaymentSheet';
+
+export type MoveOrder = (order: WorkOrder, column: BoardColumn) => Promise<void>;
+
+interface OrderMove {
+  /** A move to the handed_over column opens the payment sheet, which performs the handover. */
+  moveOrder: MoveOrder;
+  /** The caller renders this node. */
+  moveSheets: ReactNode;
+}
+
+/** The only way in which a screen changes the column of an order. */
+export function useMoveOrder(): OrderMove {
+  const enqueueOperation = useEnqueueOperation();
+  const [handoverOrderId, setHandoverOrderId] = useState<string | null>(null);
+
+  const moveOrder = useCallback<MoveOrder>(
+    async (order, column) => {
+      if (column.id === order.column_id || isOrderFinished(order)) {
+        return;
+      }
+      if (column.system_status === 'handed_over') {
+        setHandoverOrderId(order.id);
+        return;
+      }
+
+      await enqueueOperation(updateOrderOperation, {
+        id: order.id,
+        changed_fields: { column_id: column.id },
+        base_revision: order.revision,
+      });
+    },
+    [enqueueOperation],
+  );
+
+  const moveSheets = handoverOrderId !== null && (
+    <PaymentSheet orderId={handoverOrderId} isHandover onClose={() => setHandoverOrderId(null)} />
+  );
+
+  return { moveOrder, moveSheets };
+}

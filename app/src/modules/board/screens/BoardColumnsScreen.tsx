@@ -1,0 +1,100 @@
+import { isMovablePosition } from '@domkrat/core/board/columnOrder';
+import type { BoardColumn, SystemStatus } from '@domkrat/core/board/schemas';
+import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
+import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import { useState, type ReactNode } from 'react';
+import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import {
+  Button,
+  Column,
+  IconButton,
+  ListCard,
+  ListRow,
+  Row,
+  ScrollContent,
+  StackScreen,
+  Text,
+} from '../../../ui';
+import { ColumnFormSheet } from '../components/ColumnFormSheet';
+import { DeleteColumnSheet } from '../components/DeleteColumnSheet';
+import { useBoardColumns } from '../hooks/useBoardColumns';
+import { buildUpdateColumnRequest } from '../services/columnRequests';
+
+const COLUMN_DESCRIPTIONS: Record<SystemStatus, string> = {
+  intake: 'Всегда первый: новые заказы',
+  in_progress: 'Основной этап',
+  ready: 'Можно выдавать',
+  handed_over: 'Всегда последний: заказ закрыт',
+  custom: 'Ваш этап',
+};
+
+const REORDER_ACTIONS = [
+  { offset: -1, icon: ArrowUpIcon, label: 'Выше' },
+  { offset: 1, icon: ArrowDownIcon, label: 'Ниже' },
+];
+
+type OpenSheet = { name: 'form'; column?: BoardColumn } | { name: 'delete'; column: BoardColumn };
+
+export function BoardColumnsScreen(): ReactNode {
+  const columns = useBoardColumns();
+  const { sendWrite, isSending } = useOnlineWrite();
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+
+  return (
+    <StackScreen
+      title="Этапы доски"
+      footer={
+        <Button
+          label="Добавить этап"
+          size="large"
+          icon={PlusIcon}
+          onPress={() => setSheet({ name: 'form' })}
+        />
+      }
+    >
+      <ScrollContent>
+        <ListCard>
+          {columns.map((column, index) => (
+            <Row key={column.id}>
+              <Column fill>
+                <ListRow
+                  title={column.title}
+                  subtitle={COLUMN_DESCRIPTIONS[column.system_status]}
+                  trailing={null}
+                  onPress={() => setSheet({ name: 'form', column })}
+                />
+              </Column>
+              {isMovablePosition(index, columns.length) &&
+                REORDER_ACTIONS.map(({ offset, icon, label }) => (
+                  <IconButton
+                    key={label}
+                    icon={icon}
+                    label={`${label}: ${column.title}`}
+                    isDisabled={isSending || !isMovablePosition(index + offset, columns.length)}
+                    onPress={() =>
+                      sendWrite(buildUpdateColumnRequest(column.id, { position: index + offset }))
+                    }
+                  />
+                ))}
+            </Row>
+          ))}
+        </ListCard>
+        <Text variant="detail" color="secondary">
+          Нажмите на этап, чтобы переименовать его. Удалить можно только этап, который вы добавили
+          сами.
+        </Text>
+      </ScrollContent>
+      {sheet?.name === 'form' && (
+        <ColumnFormSheet
+          column={sheet.column}
+          onDeletePress={(column) => setSheet({ name: 'delete', column })}
+          onClose={() => setSheet(null)}
+        />
+      )}
+      {sheet?.name === 'delete' && (
+        <DeleteColumnSheet column={sheet.column} onClose={() => setSheet(null)} />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,71 @@
+import type {
+  CreatePackageInput,
+  PackageLine,
+  ServiceFields,
+  UpdatePackageInput,
+  UpdateServiceInput,
+} from '@domkrat/core/catalogue/schemas';
+import { formatNumber } from '@domkrat/core/common/numberFormat';
+import { describeFields } from '../../../sync/describeFields';
+import type { OperationDefinition } from '../../../sync/operation';
+import type { Tables } from '../../../sync/tables';
+import { findLineEntry } from '../packageLines';
+
+function describePackageFields(fields: { lines?: PackageLine[] }, tables: Tables): string[] {
+  const lineDescriptions = (fields.lines ?? []).map(
+    (line) => `${findLineEntry(line, tables)?.name ?? 'Позиция'}: ${formatNumber(line.qty)}`,
+  );
+  return [...describeFields(fields, tables), ...lineDescriptions];
+}
+
+export const createServiceOperation: OperationDefinition<ServiceFields & { id: string }> = {
+  type: 'service.create',
+  buildRequest: (body) => ({ method: 'post', path: '/services', body }),
+  listCreatedIds: ({ id }) => [id],
+  describeEdit: (fields, tables) => ({
+    title: 'Новая работа в прайсе',
+    values: describeFields(fields, tables),
+  }),
+  applyEdit: (draft, fields) =>
+    draft.setRow('services', { ...fields, earlier_prices: [], archived: false, revision: 0 }),
+};
+
+export const updateServiceOperation: OperationDefinition<UpdateServiceInput & { id: string }> = {
+  type: 'service.update',
+  buildRequest: ({ id, ...body }) => ({ method: 'patch', path: `/services/${id}`, body }),
+  describeEdit: ({ id, changed_fields }, tables) => ({
+    title: `Работа «${tables.services.get(id)?.name ?? ''}»`,
+    values: describeFields(changed_fields, tables),
+  }),
+  applyEdit: (draft, { id, changed_fields }) => draft.updateRow('services', id, changed_fields),
+};
+
+export const createPackageOperation: OperationDefinition<CreatePackageInput & { id: string }> = {
+  type: 'service_package.create',
+  buildRequest: (body) => ({ method: 'post', path: '/service-packages', body }),
+  listCreatedIds: ({ id }) => [id],
+  describeEdit: (fields, tables) => ({
+    title: 'Новый комплекс',
+    values: describePackageFields(fields, tables),
+  }),
+  applyEdit: (draft, fields) =>
+    draft.setRow('service_packages', { ...fields, archived: false, revision: 0 }),
+};
+
+export const updatePackageOperation: OperationDefinition<UpdatePackageInput & { id: string }> = {
+  type: 'service_package.update',
+  buildRequest: ({ id, ...body }) => ({ method: 'patch', path: `/service-packages/${id}`, body }),
+  describeEdit: ({ id, changed_fields }, tables) => ({
+    title: `Комплекс «${tables.service_packages.get(id)?.name ?? ''}»`,
+    values: describePackageFields(changed_fields, tables),
+  }),
+  applyEdit: (draft, { id, changed_fields }) =>
+    draft.updateRow('service_packages', id, changed_fields),
+};
+
+export const catalogueOperations = [
+  createServiceOperation,
+  updateServiceOperation,
+  createPackageOperation,
+  updatePackageOperation,
+];

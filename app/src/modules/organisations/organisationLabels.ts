@@ -1,0 +1,8 @@
+import type { TaxSystem } from '@domkrat/core/organisations/schemas';
+
+export const TAX_SYSTEM_LABELS: Record<TaxSystem, string> = {
+  osn: 'Общая (ОСН)',
+  usn_income: 'УСН «Доходы»',
+  usn_income_outcome: 'УСН «Доходы минус расходы»',
+  patent: 'Патент',
+};

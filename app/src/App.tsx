@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppErrorBoundary } from './common/AppErrorBoundary';
 import type { DeviceAdapters } from './device/deviceAdapters';
 import { DeviceContext } from './device/DeviceContext';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -21,9 +22,14 @@ export function App({ apiUrl, device }: Props): ReactNode {
         <SafeAreaProvider>
           <KeyboardProvider>
             <ThemeProvider>
-              <SessionGate apiUrl={apiUrl}>
-                <RootNavigator />
-              </SessionGate>
+              <AppErrorBoundary>
+                <SessionGate apiUrl={apiUrl}>
+                  {/* A screen's error stops here, so the session keeps sending its outbox. */}
+                  <AppErrorBoundary>
+                    <RootNavigator />
+                  </AppErrorBoundary>
+                </SessionGate>
+              </AppErrorBoundary>
               <ToastStack />
             </ThemeProvider>
           </KeyboardProvider>

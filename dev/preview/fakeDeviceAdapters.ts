@@ -3,6 +3,7 @@ import { sessionTokensSchema } from '@domkrat/core/auth/schemas';
 import { fakeCamera } from './fakeCamera';
 import { FakeDatePicker, FakeTimePicker } from './fakeDateTimePickers';
 import { fakeFiles, fakePickers } from './fakeFiles';
+import { fakeWidgets } from './fakeWidgets';
 
 const TOKENS_KEY = 'tokens';
 
@@ -21,6 +22,7 @@ export const fakeDeviceAdapters: DeviceAdapters = {
   camera: fakeCamera,
   pickers: fakePickers,
   files: fakeFiles,
+  widgets: fakeWidgets,
   DatePicker: FakeDatePicker,
   TimePicker: FakeTimePicker,
   getDeviceDetails: () =>

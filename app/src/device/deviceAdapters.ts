@@ -1,6 +1,7 @@
 import type { SessionTokens } from '@domkrat/core/auth/schemas';
 import type { LocalDate } from '@domkrat/core/common/localTime';
 import type { ComponentType, Ref } from 'react';
+import type { WidgetAdapter } from './widgetAdapter';
 
 export interface LocalFile {
   uri: string;
@@ -93,6 +94,7 @@ export interface DeviceAdapters {
   camera: CameraAdapter;
   pickers: PickerAdapter;
   files: FileAdapter;
+  widgets: WidgetAdapter;
   /** Each picker is visible while it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
   TimePicker: ComponentType<TimePickerProps>;

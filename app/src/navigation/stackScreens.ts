@@ -22,6 +22,7 @@ import { shiftScreens } from '../modules/shifts/screens';
 import { stockScreens } from '../modules/stock/screens';
 import { supplierScreens } from '../modules/suppliers/screens';
 import { telephonyScreens } from '../modules/telephony/screens';
+import { widgetScreens } from '../modules/widgets/screens';
 import type { ScreenDefinition } from './screenDefinition';
 
 /** Every screen that opens above the tabs. */
@@ -50,4 +51,5 @@ export const stackScreens: ScreenDefinition[] = [
   ...stockScreens,
   ...supplierScreens,
   ...telephonyScreens,
+  ...widgetScreens,
 ];

@@ -38,7 +38,7 @@ export function SessionGate({
   apiUrl: string;
   children: ReactNode;
 }): ReactNode {
-  const { tokenStorage } = useDevice();
+  const { tokenStorage, widgets } = useDevice();
   const [session, setSession] = useState<Session | 'restoring' | 'signed_out'>('restoring');
   const runningSession = useRef<Session>(null);
 
@@ -68,6 +68,10 @@ export function SessionGate({
       runningSession.current?.queryClient.clear();
     };
   }, [tokenStorage, startSession]);
+
+  useEffect(() => {
+    if (session === 'signed_out') widgets.clearContent();
+  }, [session, widgets]);
 
   if (session === 'restoring') return <LaunchScreen />;
   if (session === 'signed_out') return <SignInFlow apiUrl={apiUrl} onSignedIn={startSession} />;

@@ -1,0 +1,20 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="184"
+    android:viewportHeight="184">
+    <group android:translateX="44" android:translateY="44">
+        <path
+            android:pathData="M8 48h78v12"
+            android:strokeColor="@color/accent_soft"
+            android:strokeLineCap="round"
+            android:strokeLineJoin="round"
+            android:strokeWidth="6" />
+        <path
+            android:pathData="M48 22L74 48L48 74L22 48ZM34 12v8h28v-8M28 82h40M48 74v8"
+            android:strokeColor="@color/on_band"
+            android:strokeLineCap="round"
+            android:strokeLineJoin="round"
+            android:strokeWidth="6" />
+    </group>
+</vector>

@@ -1,0 +1,83 @@
+// Runs the steps of a release build that need no platform SDK: codegen, Metro and hermesc.
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import { findDevelopmentContent } from './findDevelopmentContent.mjs';
+
+const HERMESC_PATHS = {
+  'darwin-arm64': 'osx-bin/hermesc',
+  'darwin-x64': 'osx-bin/hermesc',
+  'linux-x64': 'linux64-bin/hermesc',
+  'win32-x64': 'win64-bin/hermesc.exe',
+};
+
+const appDirectory = path.dirname(import.meta.dirname);
+// These bundles are only inspected, so the address may be a placeholder.
+const environment = { DOMKRAT_API_URL: 'https://api.example.com', ...process.env };
+
+function resolvePackageFile(packageName, ...segments) {
+  const manifestPath = createRequire(import.meta.url).resolve(`${packageName}/package.json`);
+  return path.join(path.dirname(manifestPath), ...segments);
+}
+
+function runReactNativeCommand(command, options) {
+  const cliPath = resolvePackageFile('react-native', 'cli.js');
+  const flags = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
+
+  execFileSync(process.execPath, [cliPath, command, ...flags], {
+    cwd: appDirectory,
+    env: environment,
+    stdio: ['ignore', 'pipe', 'inherit'],
+    encoding: 'utf8',
+  });
+}
+
+function reportFileSize(filePath) {
+  const megabytes = (statSync(filePath).size / 1e6).toFixed(1);
+  console.log(`${path.relative(appDirectory, filePath)}: ${megabytes} MB`);
+}
+
+function assertNoDevelopmentContent(bundlePath) {
+  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
+  const modulePaths = sources.map((source) => path.relative(path.dirname(appDirectory), source));
+
+  const matches = findDevelopmentContent(modulePaths, readFileSync(bundlePath, 'utf8'));
+  if (matches.length > 0) {
+    throw new Error(`${bundlePath} contains development content: ${matches.join(', ')}`);
+  }
+}
+
+function compileBytecode(bundlePath) {
+  const host = `${process.platform}-${process.arch}`;
+  if (!(host in HERMESC_PATHS)) {
+    console.warn(`Skipped bytecode compilation: hermes-compiler has no binary for ${host}`);
+    return;
+  }
+
+  const hermescPath = resolvePackageFile('hermes-compiler', 'hermesc', HERMESC_PATHS[host]);
+  const bytecodePath = `${bundlePath}.hbc`;
+  const flags = ['-O', '-w', '-emit-binary', '-output-source-map', '-out', bytecodePath];
+  execFileSync(hermescPath, [...flags, bundlePath], { stdio: 'inherit' });
+  reportFileSize(bytecodePath);
+}
+
+for (const platform of ['android', 'ios']) {
+  const outputDirectory = path.join(appDirectory, 'dist', platform);
+  const bundlePath = path.join(outputDirectory, 'index.bundle');
+  rmSync(outputDirectory, { recursive: true, force: true });
+  mkdirSync(outputDirectory, { recursive: true });
+
+  runReactNativeCommand('codegen', { platform, outputPath: path.join(outputDirectory, 'codegen') });
+  runReactNativeCommand('bundle', {
+    platform,
+    dev: 'false',
+    'entry-file': 'index.js',
+    'bundle-output': bundlePath,
+    'sourcemap-output': `${bundlePath}.map`,
+  });
+  reportFileSize(bundlePath);
+
+  assertNoDevelopmentContent(bundlePath);
+  compileBytecode(bundlePath);
+}

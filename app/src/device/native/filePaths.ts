@@ -1,0 +1,14 @@
+const FILE_SCHEME = 'file://';
+
+export function convertPathToUri(path: string): string {
+  return FILE_SCHEME + path.split('/').map(encodeURIComponent).join('/');
+}
+
+export function convertUriToPath(uri: string): string {
+  return decodeURIComponent(uri.replace(FILE_SCHEME, ''));
+}
+
+/** Replaces the characters that have a meaning in a path or a URI. */
+export function sanitizeFileName(name: string): string {
+  return name.replace(/[\\/:*?"<>|#%]/g, '-');
+}

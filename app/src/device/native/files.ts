@@ -1,0 +1,116 @@
+import {
+  CachesDirectoryPath,
+  copyFile,
+  DocumentDirectoryPath,
+  downloadFile,
+  exists,
+  mkdir,
+  moveFile,
+  stat,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import { Mutex } from 'es-toolkit';
+import { randomUUID } from 'expo-crypto';
+import { generatePDF } from 'react-native-html-to-pdf';
+import Share from 'react-native-share';
+import { ApiError } from '../../api/ApiError';
+import { lightColors } from '../../theme';
+import type { FileAdapter, LocalFile } from '../deviceAdapters';
+import { convertPathToUri, convertUriToPath, sanitizeFileName } from './filePaths';
+import { resizeImage } from './resizeImage';
+
+const JPEG_QUALITY = 80;
+const A4_POINTS = { width: 595, height: 842 };
+const PERSISTENT_SUBDIRECTORY = '/pending-uploads/';
+const PERSISTENT_DIRECTORY = DocumentDirectoryPath + PERSISTENT_SUBDIRECTORY;
+
+// Android rejects a conversion while another one runs.
+const pdfMutex = new Mutex();
+
+async function describeFile(path: string, name: string, mimeType: string): Promise<LocalFile> {
+  return { uri: convertPathToUri(path), name, mimeType, size: (await stat(path)).size };
+}
+
+/** The share sheet shows the name on disk, and on Android reads only the cache directory. */
+async function createShareablePath(name: string): Promise<string> {
+  const directory = `${CachesDirectoryPath}/shared/${randomUUID()}`;
+  await mkdir(directory);
+  return `${directory}/${sanitizeFileName(name)}`;
+}
+
+/** iOS moves the app's directories at an update, which invalidates a stored absolute URI. */
+function resolveUri({ uri }: LocalFile): string {
+  const [, persistentName] = uri.split(PERSISTENT_SUBDIRECTORY);
+  return persistentName ? convertPathToUri(PERSISTENT_DIRECTORY) + persistentName : uri;
+}
+
+async function printMarkup(markup: string): Promise<string> {
+  await pdfMutex.acquire();
+  try {
+    const { filePath } = await generatePDF({
+      html: markup,
+      ...A4_POINTS,
+      // The default page on iOS is grey.
+      bgColor: lightColors.surface,
+      shouldPrintBackgrounds: true,
+    });
+    return filePath;
+  } finally {
+    pdfMutex.release();
+  }
+}
+
+export const files: FileAdapter = {
+  async resizePhoto(file, maxSide) {
+    const path = await resizeImage(resolveUri(file), maxSide, JPEG_QUALITY);
+    return describeFile(path, 'photo.jpg', 'image/jpeg');
+  },
+
+  async createPdf(markup, name) {
+    const path = await createShareablePath(name);
+    await moveFile(await printMarkup(markup), path);
+    return describeFile(path, name, 'application/pdf');
+  },
+
+  async persistFile(file) {
+    const path = `${PERSISTENT_DIRECTORY}${randomUUID()}-${sanitizeFileName(file.name)}`;
+    await mkdir(PERSISTENT_DIRECTORY, { NSURLIsExcludedFromBackupKey: true });
+    await copyFile(convertUriToPath(file.uri), path);
+    return { ...file, uri: convertPathToUri(path) };
+  },
+
+  async deleteFile(file) {
+    const path = convertUriToPath(resolveUri(file));
+    if (await exists(path)) await unlink(path);
+  },
+
+  async appendToFormData(formData, fieldName, file) {
+    const uri = resolveUri(file);
+    // React Native reports an unreadable file as a network failure, which would be retried forever.
+    if (uri.startsWith('file:') && !(await exists(convertUriToPath(uri)))) {
+      throw new Error(`File ${uri} does not exist`);
+    }
+    formData.append(fieldName, { uri, name: file.name, type: file.mimeType });
+  },
+
+  async downloadFile({ url, headers, name, mimeType }) {
+    const path = await createShareablePath(name);
+    const download = downloadFile({ fromUrl: url, toFile: path, headers });
+
+    const { statusCode } = await download.promise.catch((error: unknown) => {
+      throw new ApiError(0, 'network_failure', `The download of ${url} failed: ${String(error)}`);
+    });
+    if (statusCode !== 200) {
+      throw new Error(`The download of ${url} failed with status ${statusCode}`);
+    }
+    return describeFile(path, name, mimeType);
+  },
+
+  async shareFiles(sharedFiles) {
+    await Share.open({ urls: sharedFiles.map(resolveUri), failOnCancel: false });
+  },
+
+  async shareText(text) {
+    await Share.open({ message: text, failOnCancel: false });
+  },
+};

@@ -1,0 +1,93 @@
+import {
+  buildOrderActivity,
+  buildWidgetSnapshot,
+} from '@domkrat/app/modules/widgets/widgetSnapshot';
+import type { WidgetSource } from '@domkrat/app/modules/widgets/widgetSource';
+import { describe, expect, it } from 'vitest';
+import { listCaptures, readAppFile, readAppFiles, readPlist } from './appFiles';
+
+const source: WidgetSource = {
+  timeZone: 'Europe/Moscow',
+  clockOffsetMs: 0,
+  revenueByDate: {},
+  openOrders: [
+    {
+      id: '1',
+      number: 1,
+      status: 'open',
+      created_at: '',
+      vehicleName: 'Lada',
+      columnTitle: 'Приём',
+    },
+  ],
+  openShift: undefined,
+};
+
+describe('JSON keys', () => {
+  const json = JSON.stringify([buildWidgetSnapshot(source, 0), buildOrderActivity(source, 0)]);
+  const publishedKeys = listCaptures(json, /"(\w+)":/g);
+
+  it('equal the properties that Swift decodes', () => {
+    const swiftText = readAppFiles(
+      'ios/Shared/WidgetSnapshot.swift',
+      'ios/Shared/OrderActivity.swift',
+    );
+
+    expect(listCaptures(swiftText, /^ +let (\w+):/gm)).toEqual(publishedKeys);
+  });
+
+  it('equal the keys that Kotlin reads, except for those that only iOS uses', () => {
+    const keyPattern = /\b(?:get(?:String|Int|Long|JSON\w+)|REVENUE|ORDERS|TILL)\(\s*"(\w+)"/g;
+
+    expect(listCaptures(readAppFiles('android/*.kt'), keyPattern)).toEqual(
+      publishedKeys.filter((key) => key !== 'speech' && key !== 'link'),
+    );
+  });
+});
+
+describe('TurboModule spec', () => {
+  const specText = readAppFile('src/device/native/specs/NativeWidgetBridge.ts');
+  const methodNames = listCaptures(specText, /^ {2}(\w+)\(/gm);
+  const objectiveCText = readAppFile('ios/Domkrat/RCTWidgetBridge.mm');
+
+  it('is implemented in Kotlin', () => {
+    expect(listCaptures(readAppFiles('*/WidgetBridgeModule.kt'), /override fun (\w+)/g)).toEqual(
+      methodNames,
+    );
+  });
+
+  it('is implemented in Objective-C++', () => {
+    expect(listCaptures(objectiveCText, /^- \(void\)(\w+)/gm)).toEqual(methodNames);
+  });
+
+  it('is mapped to its Objective-C++ class in codegenConfig', () => {
+    const [moduleName] = listCaptures(specText, /getEnforcing<Spec>\('(\w+)'/g);
+    const [className] = listCaptures(objectiveCText, /@implementation (\w+)/g);
+    const { codegenConfig } = JSON.parse(readAppFile('package.json'));
+
+    expect(codegenConfig.ios.modulesProvider).toEqual({ [moduleName]: className });
+  });
+});
+
+describe('links', () => {
+  it('registers the domkrat scheme on iOS', () => {
+    expect(readPlist('ios/Domkrat/Info.plist').CFBundleURLTypes).toMatchObject([
+      { CFBundleURLSchemes: ['domkrat'] },
+    ]);
+  });
+
+  it('registers the domkrat scheme on Android', () => {
+    expect(listCaptures(readAppFiles('*/AndroidManifest.xml'), /android:scheme="(\w+)"/g)).toEqual([
+      'domkrat',
+    ]);
+  });
+
+  it('has a screen for every path that native code opens', () => {
+    const nativePaths = listCaptures(readAppFiles('*.swift', '*.kt'), /"domkrat:\/\/([\w-]*)"/g);
+    const routeText = readAppFiles('src/navigation', 'src/modules/*/screens/index.ts');
+
+    expect(listCaptures(routeText, /\b(?:path|Home|Board): '([\w-]*)(?:\/:\w+\?)?'/g)).toEqual(
+      expect.arrayContaining(nativePaths),
+    );
+  });
+});

@@ -35,7 +35,6 @@ export const settingsGroups: MenuGroup[] = [
         title: 'Посты',
         subtitle: 'Подъёмники и места для записи',
         icon: GarageIcon,
-        permission: 'schedule.edit',
       },
     ],
   },

@@ -3,7 +3,7 @@ import { addDays, getLocalDate, MINUTE_MS, type LocalDate } from '../common/loca
 import { compareByStart, listDayBookings, type BookedSlot } from './bookings';
 import { parseInterval, subtractIntervals, type Interval } from './intervals';
 import { GRID_STEP_MINUTES, type Slot } from './schemas';
-import { getWorkingInterval, type Schedule } from './workingHours';
+import { getWorkingInterval, type Schedule, type WorkCalendar } from './workingHours';
 
 export const SEARCH_DAY_COUNT = 30;
 
@@ -24,6 +24,10 @@ export interface SlotQuery {
   ignoredBookingId?: string;
 }
 
+interface MechanicGap extends Interval {
+  mechanicId: string;
+}
+
 interface BayGap extends Interval {
   bayId: string | null;
 }
@@ -32,25 +36,57 @@ export function roundUpToGrid(epochMs: number): number {
   return Math.ceil(epochMs / GRID_STEP_MS) * GRID_STEP_MS;
 }
 
-function listBayGaps(dayBookings: BookedSlot[], { bayIds, durationMinutes }: SlotQuery): BayGap[] {
-  if (bayIds.length === 0) {
+function listSufficientGaps(
+  bounds: Interval,
+  bookings: BookedSlot[],
+  query: SlotQuery,
+): Interval[] {
+  return subtractIntervals(bounds, bookings.map(parseInterval)).filter(
+    (gap) => gap.end - gap.start >= query.durationMinutes * MINUTE_MS,
+  );
+}
+
+function listMechanicGaps(
+  calendar: WorkCalendar,
+  date: LocalDate,
+  dayBookings: BookedSlot[],
+  query: SlotQuery,
+): MechanicGap[] {
+  const bookingsByMechanicId = groupBy(dayBookings, (booking) => booking.mechanic_id);
+
+  return query.mechanicIds.flatMap((mechanicId) => {
+    const workingInterval = getWorkingInterval(calendar, mechanicId, date);
+    if (!workingInterval) {
+      return [];
+    }
+
+    const bounds = {
+      start: Math.max(workingInterval.start, query.earliestStart),
+      end: workingInterval.end,
+    };
+    const gaps = listSufficientGaps(bounds, bookingsByMechanicId[mechanicId] ?? [], query);
+    return gaps.map((gap) => ({ ...gap, mechanicId }));
+  });
+}
+
+function listBayGaps(dayBookings: BookedSlot[], query: SlotQuery): BayGap[] {
+  if (query.bayIds.length === 0) {
     return [{ ...UNBOUNDED_INTERVAL, bayId: null }];
   }
 
-  return bayIds.flatMap((bayId) => {
-    const bayBookings = dayBookings.filter((booking) => booking.bay_id === bayId);
-    return subtractIntervals(UNBOUNDED_INTERVAL, bayBookings.map(parseInterval))
-      .filter((gap) => gap.end - gap.start >= durationMinutes * MINUTE_MS)
-      .map((gap) => ({ ...gap, bayId }));
+  const bookingsByBayId = groupBy(dayBookings, (booking) => booking.bay_id ?? '');
+  return query.bayIds.flatMap((bayId) => {
+    const gaps = listSufficientGaps(UNBOUNDED_INTERVAL, bookingsByBayId[bayId] ?? [], query);
+    return gaps.map((gap) => ({ ...gap, bayId }));
   });
 }
 
 function findFirstSlotInGap(
-  mechanicId: string,
-  mechanicGap: Interval,
+  mechanicGap: MechanicGap,
   bayGaps: BayGap[],
-  durationMs: number,
+  query: SlotQuery,
 ): Slot | undefined {
+  const durationMs = query.durationMinutes * MINUTE_MS;
   const getStart = (bayGap: BayGap): number =>
     roundUpToGrid(Math.max(mechanicGap.start, bayGap.start));
 
@@ -61,7 +97,7 @@ function findFirstSlotInGap(
 
   return (
     bayGap && {
-      mechanic_id: mechanicId,
+      mechanic_id: mechanicGap.mechanicId,
       bay_id: bayGap.bayId,
       start: new Date(getStart(bayGap)).toISOString(),
       end: new Date(getStart(bayGap) + durationMs).toISOString(),
@@ -70,27 +106,18 @@ function findFirstSlotInGap(
 }
 
 function findDaySlots(schedule: Schedule, date: LocalDate, query: SlotQuery): Slot[] {
-  const durationMs = query.durationMinutes * MINUTE_MS;
   const dayBookings = listDayBookings(schedule.bookings, date, schedule.timeZone).filter(
     ({ id }) => id !== query.ignoredBookingId,
   );
-  const bookingsByMechanicId = groupBy(dayBookings, (booking) => booking.mechanic_id);
+  const mechanicGaps = listMechanicGaps(schedule, date, dayBookings, query);
+  if (mechanicGaps.length === 0) {
+    return [];
+  }
+
   const bayGaps = listBayGaps(dayBookings, query);
-
-  const slots = query.mechanicIds.flatMap((mechanicId) => {
-    const workingInterval = getWorkingInterval(schedule, mechanicId, date);
-    if (!workingInterval) {
-      return [];
-    }
-
-    const start = Math.max(workingInterval.start, query.earliestStart);
-    const busyIntervals = (bookingsByMechanicId[mechanicId] ?? []).map(parseInterval);
-    return subtractIntervals({ start, end: workingInterval.end }, busyIntervals)
-      .filter((gap) => gap.end - gap.start >= durationMs)
-      .flatMap((gap) => findFirstSlotInGap(mechanicId, gap, bayGaps, durationMs) ?? []);
-  });
-
-  return slots.sort(compareByStart);
+  return mechanicGaps
+    .flatMap((gap) => findFirstSlotInGap(gap, bayGaps, query) ?? [])
+    .sort(compareByStart);
 }
 
 /** Returns the first grid-aligned slot of each gap in the mechanics' working time, earliest first. */

@@ -15,13 +15,14 @@ import {
   bookingFieldsSchema,
   GRID_STEP_MINUTES,
   type Booking,
+  type BookingChanges,
   type BookingFields,
   type Slot,
 } from '@domkrat/core/schedule/schemas';
 import { findFreeSlots, roundUpToGrid } from '@domkrat/core/schedule/slotSearch';
 import { omit, range, union } from 'es-toolkit';
 import { z } from 'zod';
-import { allowBlank } from '../../common/formValues';
+import { allowBlank, pickChangedFields } from '../../common/formValues';
 import { listRows, type Tables } from '../../sync/tables';
 import { calculateUnscheduledMinutes } from './bookingSelectors';
 import type { CachedSchedule } from './hooks/useSchedule';
@@ -107,6 +108,14 @@ export function convertValuesToFields(values: BookingFormOutput, timeZone: strin
     ...omit(values, ['date', 'start_minutes', 'duration_minutes']),
     ...convertValuesToSlot(values, timeZone),
   };
+}
+
+/** `start` and `end` change together, since another device may have moved the booking. */
+export function pickBookingChanges(fields: BookingFields, booking: Booking): BookingChanges {
+  const changes = pickChangedFields(fields, booking);
+  return changes.start || changes.end
+    ? { ...changes, start: fields.start, end: fields.end }
+    : changes;
 }
 
 export function convertBookingToValues(booking: Booking, timeZone: string): BookingFormValues {

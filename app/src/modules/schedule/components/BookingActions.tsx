@@ -20,6 +20,7 @@ interface Props {
 export function BookingActions({ booking, isAwaitingArrival, onDone }: Props): ReactNode {
   const navigation = useNavigation();
   const hasStarted = Date.parse(booking.start) <= useNow();
+  const canMarkNoShow = isAwaitingArrival && hasStarted;
   const { sendWrite, isSending } = useOnlineWrite();
 
   async function restoreBooking(): Promise<void> {
@@ -63,12 +64,12 @@ export function BookingActions({ booking, isAwaitingArrival, onDone }: Props): R
   return (
     <Row>
       <Button {...buttonProps} label="Изменить" onPress={openForm} />
-      {isAwaitingArrival && hasStarted && (
+      {canMarkNoShow && (
         <Button {...buttonProps} label="Не приехал" onPress={() => releaseSlot('no_show')} />
       )}
       <Button
         {...buttonProps}
-        label="Отменить"
+        label={canMarkNoShow ? 'Отменить' : 'Отменить запись'}
         accessibilityLabel="Отменить запись"
         onPress={() => releaseSlot('cancelled')}
       />

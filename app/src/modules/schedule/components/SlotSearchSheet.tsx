@@ -74,6 +74,7 @@ export function SlotSearchSheet({
 
   function renderSlot(slot: Slot): ReactNode {
     const { timeText, resourceText } = formatSlot(slot);
+    const bay = bays.find(({ id }) => id === slot.bay_id);
 
     return (
       <PressableView
@@ -86,9 +87,14 @@ export function SlotSearchSheet({
           {formatTime(slot.start, timeZone)}
           <Text variant="detail" color="secondary">{` до ${formatTime(slot.end, timeZone)}`}</Text>
         </Text>
-        <Text variant="caption" numberOfLines={2}>
-          {resourceText}
+        <Text variant="caption" numberOfLines={1}>
+          {mechanics.find(({ id }) => id === slot.mechanic_id)?.name}
         </Text>
+        {bay && (
+          <Text variant="caption" color="secondary" numberOfLines={1}>
+            {bay.name}
+          </Text>
+        )}
       </PressableView>
     );
   }

@@ -53,11 +53,14 @@ export function useBlockGesture(
       'worklet';
       // A second finger on another block replaces the state, which this gesture must then ignore.
       const state = drag.get();
-      if (state && isSamePlacement(state.origin, origin)) {
-        const scroll = { x: scrollX.get(), y: scrollY.get() };
-        drag.set(null);
-        scheduleOnRN(onEnd, canceled ? null : calculatePlacement(state, scroll, metrics));
+      if (!state || !isSamePlacement(state.origin, origin)) {
+        scheduleOnRN(onEnd, null);
+        return;
       }
+
+      const scroll = { x: scrollX.get(), y: scrollY.get() };
+      drag.set(null);
+      scheduleOnRN(onEnd, canceled ? null : calculatePlacement(state, scroll, metrics));
     },
   });
 }

@@ -3,7 +3,6 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useOnlineWrite } from '../../../api/useOnlineWrite';
 import { useServerQuery } from '../../../api/useServerQuery';
-import { pickChangedFields } from '../../../common/formValues';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useNow } from '../../../common/useNow';
@@ -18,6 +17,7 @@ import {
   convertValuesToFields,
   convertValuesToSlot,
   getNewBookingValues,
+  pickBookingChanges,
   type BookingFormOutput,
   type BookingFormParams,
 } from '../bookingFormValues';
@@ -58,7 +58,7 @@ function BookingEditor(props: { params: BookingFormParams; booking?: Booking }):
 
     const response = await sendWrite(
       savedBooking
-        ? buildUpdateBookingRequest(bookingId, pickChangedFields(fields, savedBooking))
+        ? buildUpdateBookingRequest(bookingId, pickBookingChanges(fields, savedBooking))
         : buildCreateBookingRequest({ ...fields, id: bookingId }),
     );
     if (response && savedBooking) {

@@ -17,7 +17,8 @@ import {
   ScrollContent,
   StackScreen,
 } from '../../../ui';
-import { RotationFields, WeeklyFields } from '../components/PatternFields';
+import { RotationFields } from '../components/workingHours/RotationFields';
+import { WeeklyFields } from '../components/workingHours/WeeklyFields';
 import {
   buildDeleteWorkingHoursRequest,
   buildSetWorkingHoursRequest,

@@ -103,7 +103,8 @@ export function BookingBlocks({
       >
         <BookingCard
           description={description}
-          durationMinutes={end - start}
+          placement={origin}
+          scrollY={surface.scrollY}
           hasHandle={!!onDrop && !isClipped}
         />
       </PressableView>

@@ -1,36 +1,81 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { TEXT_VARIANTS, TONE_COLORS, useColors } from '../../../../theme';
 import { Text } from '../../../../ui';
+import { joinDetails } from '../../../orders/orderLabels';
 import type { BookingDescription } from '../../describeBooking';
-import { MINUTE_HEIGHT } from '../../dragGeometry';
+import { clampValue, MINUTE_HEIGHT, type Placement } from '../../dragGeometry';
 
 export const CARD_RADIUS = 10;
 
-const VERTICAL_INSETS = 12;
+const LINE_HEIGHT = TEXT_VARIANTS.caption.lineHeight;
+const VERTICAL_INSETS = 11;
+const STICKY_LINE_COUNT = 2;
 const MAX_FONT_SCALE = 1.15;
 
-interface Props {
+interface CardTextProps {
   description: BookingDescription;
-  durationMinutes: number;
-  hasHandle: boolean;
+  lineCount: number;
 }
 
-/** Fills its parent. A shorter card drops the state first, then the work, then the car. */
-export function BookingCard({ description, durationMinutes, hasHandle }: Props): ReactNode {
-  const colors = useColors();
+/** With fewer lines the state is dropped first, then the work joins the line of the car. */
+function CardText({ description, lineCount }: CardTextProps): ReactNode {
   const { vehicle, vehicleName, clientName, workText, state } = description;
-  const { foreground, background } = TONE_COLORS[state.tone];
-
+  const { foreground } = TONE_COLORS[state.tone];
   const title = vehicle?.plate ?? (vehicleName || clientName);
   const subtitle = vehicle ? vehicle.model || vehicle.make : vehicleName && clientName;
 
-  const textHeight = durationMinutes * MINUTE_HEIGHT - VERTICAL_INSETS;
-  const lineCount = Math.round(textHeight / TEXT_VARIANTS.caption.lineHeight - 0.4);
   const spareLineCount = lineCount - (subtitle ? 2 : 1);
   const hasStateLine = spareLineCount >= (workText ? 2 : 1);
   const workLineCount = spareLineCount - (hasStateLine ? 1 : 0);
-  const textProps = { variant: 'caption', maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
+  const textProps = {
+    variant: 'caption',
+    numberOfLines: 1,
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
+  } as const;
+
+  return (
+    <>
+      <Text {...textProps} color={foreground} style={styles.title}>
+        {title}
+      </Text>
+      {subtitle !== '' && lineCount >= 2 && (
+        <Text {...textProps}>{joinDetails([subtitle, workLineCount === 0 && workText])}</Text>
+      )}
+      {workText !== '' && workLineCount > 0 && (
+        <Text {...textProps} numberOfLines={workLineCount} style={styles.work}>
+          {workText}
+        </Text>
+      )}
+      {hasStateLine && (
+        <Text {...textProps} color={foreground}>
+          {state.label}
+        </Text>
+      )}
+    </>
+  );
+}
+
+interface Props {
+  description: BookingDescription;
+  placement: Placement;
+  scrollY: SharedValue<number>;
+  hasHandle: boolean;
+}
+
+/** Fills its parent. The text stays visible while the top of the card is scrolled out of view. */
+export function BookingCard({ description, placement, scrollY, hasHandle }: Props): ReactNode {
+  const colors = useColors();
+  const { foreground, background } = TONE_COLORS[description.state.tone];
+  const top = placement.start * MINUTE_HEIGHT;
+  const textHeight = (placement.end - placement.start) * MINUTE_HEIGHT - VERTICAL_INSETS;
+  const lineCount = Math.floor(textHeight / LINE_HEIGHT);
+
+  const maxTextOffset = Math.max(0, textHeight - STICKY_LINE_COUNT * LINE_HEIGHT);
+  const stickyStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: clampValue(scrollY.get() - top, 0, maxTextOffset) }],
+  }));
 
   return (
     <View
@@ -40,24 +85,9 @@ export function BookingCard({ description, durationMinutes, hasHandle }: Props):
         { backgroundColor: colors[background], borderLeftColor: colors[foreground] },
       ]}
     >
-      <Text {...textProps} color={foreground} numberOfLines={1} style={styles.title}>
-        {title}
-      </Text>
-      {subtitle !== '' && lineCount >= 2 && (
-        <Text {...textProps} numberOfLines={1}>
-          {subtitle}
-        </Text>
-      )}
-      {workText !== '' && workLineCount > 0 && (
-        <Text {...textProps} numberOfLines={workLineCount} style={styles.work}>
-          {workText}
-        </Text>
-      )}
-      {hasStateLine && (
-        <Text {...textProps} color={foreground} numberOfLines={1}>
-          {state.label}
-        </Text>
-      )}
+      <Animated.View style={stickyStyle}>
+        <CardText description={description} lineCount={lineCount} />
+      </Animated.View>
       {hasHandle && lineCount >= 2 && (
         <View style={[styles.handle, { backgroundColor: colors[foreground] }]} />
       )}
@@ -80,7 +110,7 @@ const styles = StyleSheet.create({
   work: { fontWeight: '400' },
   handle: {
     position: 'absolute',
-    bottom: 3,
+    bottom: 2,
     alignSelf: 'center',
     width: 22,
     height: 3,

@@ -80,7 +80,7 @@ const useStyles = createStylesHook((colors) => ({
     borderLeftColor: colors.inset,
   },
   cell: { position: 'absolute', left: 0, right: 0 },
-  offTime: { backgroundColor: colors.inset },
+  offTime: { backgroundColor: colors.border, opacity: 0.55 },
   label: { height: HOUR_HEIGHT, justifyContent: 'center' },
   pressedCell: { backgroundColor: colors.accentSoft },
 }));

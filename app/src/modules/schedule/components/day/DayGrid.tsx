@@ -72,14 +72,15 @@ function MeasuredGrid({
                 />
               ))}
               <HourLines />
-              <BookingBlocks
-                columns={columns}
-                surface={surface}
-                pendingBookingId={pendingBookingId}
-                onPress={onPressBooking}
-                onDrop={onDropBooking}
-              />
-              {nowMinutes !== null && <NowLine nowMinutes={nowMinutes} />}
+              <NowLine nowMinutes={nowMinutes}>
+                <BookingBlocks
+                  columns={columns}
+                  surface={surface}
+                  pendingBookingId={pendingBookingId}
+                  onPress={onPressBooking}
+                  onDrop={onDropBooking}
+                />
+              </NowLine>
             </View>
           </Animated.ScrollView>
         </View>

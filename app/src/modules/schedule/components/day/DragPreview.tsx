@@ -34,7 +34,7 @@ export function DragPreview({ surface, origin, description }: Props): ReactNode 
   const styles = useStyles();
   const { metrics, scrollX, scrollY, drag } = surface;
   const placement = useSharedValue(origin);
-  const [timeRange, setTimeRange] = useState(origin);
+  const [renderedPlacement, setRenderedPlacement] = useState(origin);
 
   useAutoScroll(surface);
 
@@ -46,7 +46,7 @@ export function DragPreview({ surface, origin, description }: Props): ReactNode 
     (nextPlacement) => {
       if (nextPlacement && !isSamePlacement(nextPlacement, placement.get())) {
         placement.set(nextPlacement);
-        scheduleOnRN(setTimeRange, nextPlacement);
+        scheduleOnRN(setRenderedPlacement, nextPlacement);
       }
     },
   );
@@ -68,12 +68,13 @@ export function DragPreview({ surface, origin, description }: Props): ReactNode 
     <Animated.View style={[styles.preview, frameStyle]}>
       <BookingCard
         description={description}
-        durationMinutes={timeRange.end - timeRange.start}
+        placement={renderedPlacement}
+        scrollY={scrollY}
         hasHandle
       />
       <View role="status" style={styles.timeLabel}>
         <Text variant="caption" color="onBrand" allowFontScaling={false} numberOfLines={1}>
-          {formatTimeRange(timeRange)}
+          {formatTimeRange(renderedPlacement)}
         </Text>
       </View>
     </Animated.View>

@@ -42,9 +42,28 @@ export function HourLines(): ReactNode {
   ));
 }
 
-export function NowLine({ nowMinutes }: { nowMinutes: number }): ReactNode {
+/** Draws the line below `children`, and a translucent copy above them that keeps their text legible. */
+export function NowLine({
+  nowMinutes,
+  children,
+}: {
+  nowMinutes: number | null;
+  children: ReactNode;
+}): ReactNode {
   const styles = useStyles();
-  return <View style={[styles.line, styles.nowLine, { top: nowMinutes * MINUTE_HEIGHT }]} />;
+  const lineStyle = nowMinutes !== null && [
+    styles.line,
+    styles.nowLine,
+    { top: nowMinutes * MINUTE_HEIGHT },
+  ];
+
+  return (
+    <>
+      {lineStyle && <View style={lineStyle} />}
+      {children}
+      {lineStyle && <View style={[lineStyle, styles.translucent]} />}
+    </>
+  );
 }
 
 const useStyles = createStylesHook((colors) => ({
@@ -67,5 +86,6 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.border,
     pointerEvents: 'none',
   },
+  translucent: { opacity: 0.3 },
   nowLine: { height: 2, marginTop: -1, backgroundColor: colors.error },
 }));

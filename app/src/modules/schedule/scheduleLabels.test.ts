@@ -1,0 +1,18 @@
+import { formatPattern, formatShortName } from './scheduleLabels';
+
+describe('formatPattern', () => {
+  it('merges consecutive weekdays with equal hours', () => {
+    const hours = { start: 540, end: 1080 };
+    const days = [hours, hours, null, hours, hours, { start: 600, end: 900 }, null];
+
+    expect(formatPattern({ kind: 'weekly', days })).toBe(
+      'Пн–Вт 09:00–18:00, Чт–Пт 09:00–18:00, Сб 10:00–15:00',
+    );
+  });
+});
+
+describe('formatShortName', () => {
+  it('adds an initial when the first name is ambiguous', () => {
+    expect(formatShortName('Сергей Козлов', ['Сергей Козлов', 'Сергей Орлов'])).toBe('Сергей К.');
+  });
+});

@@ -1,9 +1,61 @@
+import { SHIFT_VIEW_PERMISSIONS } from '@domkrat/core/shifts/shiftAccess';
+import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
+import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
+import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdown';
 import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
+import { GearIcon } from 'phosphor-react-native/src/icons/Gear';
+import { HandCoinsIcon } from 'phosphor-react-native/src/icons/HandCoins';
+import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
+import { ListNumbersIcon } from 'phosphor-react-native/src/icons/ListNumbers';
+import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
+import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
 import type { MenuGroup } from './components/MenuSection';
 
 export const menuGroups: MenuGroup[] = [
   {
+    title: 'Работа',
+    entries: [
+      { screen: 'Schedule', title: 'Расписание', icon: CalendarBlankIcon },
+      { screen: 'Catalogue', title: 'Прайс', icon: ListChecksIcon },
+    ],
+  },
+  {
+    title: 'Деньги',
+    entries: [
+      {
+        screen: 'Shift',
+        title: 'Кассовая смена',
+        icon: CashRegisterIcon,
+        permission: SHIFT_VIEW_PERMISSIONS,
+      },
+      { screen: 'Instalments', title: 'Рассрочки', icon: ClockCountdownIcon },
+      { screen: 'Payroll', title: 'Зарплата', icon: HandCoinsIcon, permission: 'payroll.manage' },
+      { screen: 'MyPay', title: 'Моя зарплата', icon: WalletIcon },
+    ],
+  },
+  {
+    title: 'Склад',
+    entries: [
+      {
+        screen: 'Stocktakes',
+        title: 'Инвентаризация',
+        icon: ListNumbersIcon,
+        permission: 'stock.edit',
+      },
+    ],
+  },
+  { title: 'Клиенты', entries: [] },
+  {
+    title: 'Управление',
+    entries: [
+      { screen: 'Settings', title: 'Настройки', icon: GearIcon, permission: 'settings.manage' },
+    ],
+  },
+  {
     title: 'Приложение',
-    entries: [{ screen: 'Outbox', title: 'Не отправлено', icon: CloudArrowUpIcon }],
+    entries: [
+      { screen: 'Widgets', title: 'Виджеты и Siri', icon: SquaresFourIcon },
+      { screen: 'Outbox', title: 'Не отправлено', icon: CloudArrowUpIcon },
+    ],
   },
 ];

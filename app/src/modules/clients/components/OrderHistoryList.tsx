@@ -3,19 +3,26 @@ import { formatDate } from '@domkrat/core/common/dateFormat';
 import { getLocalDate } from '@domkrat/core/common/localTime';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { useNavigation } from '@react-navigation/native';
-import { compact, orderBy, uniqBy } from 'es-toolkit';
+import { orderBy, uniqBy } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
 import { useServerList } from '../../../api/useServerQuery';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation, useRow, useRows } from '../../../sync/useCache';
-import { Card, PagedList, Row, Text } from '../../../ui';
+import { Badge, Card, PagedList, Row, Text } from '../../../ui';
+import { useOrderStatusLabel } from '../../orders/hooks/useOrderStatusLabel';
+import { formatOrderNumber, joinDetails, ORDER_STATUS_TONES } from '../../orders/orderLabels';
 import { formatMileage } from '../clientLabels';
 
 function VisitCard({ order }: { order: WorkOrder }): ReactNode {
   const navigation = useNavigation();
   const vehicle = useRow('vehicles', order.vehicle_id);
   const date = formatDate(getLocalDate(order.created_at, useOrganisation().time_zone), useToday());
-  const details = compact([vehicle?.plate, order.mileage !== null && formatMileage(order.mileage)]);
+  const statusLabel = useOrderStatusLabel(order);
+  const details = joinDetails([
+    formatOrderNumber(order),
+    vehicle?.plate,
+    order.mileage !== null && formatMileage(order.mileage),
+  ]);
 
   return (
     <Card gap={4} onPress={() => navigation.navigate('Order', { orderId: order.id })}>
@@ -27,8 +34,9 @@ function VisitCard({ order }: { order: WorkOrder }): ReactNode {
       </Row>
       <Row>
         <Text fill variant="detail" color="secondary">
-          {details.join(' · ')}
+          {details}
         </Text>
+        <Badge label={statusLabel} tone={ORDER_STATUS_TONES[order.status]} />
       </Row>
       {order.lines.length > 0 && (
         <Text variant="detail" numberOfLines={3}>

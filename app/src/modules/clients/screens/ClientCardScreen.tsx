@@ -20,6 +20,8 @@ import {
   StackScreen,
   Text,
 } from '../../../ui';
+import { ClientBalanceSection } from '../../payments/components/ClientBalanceSection';
+import { ClientBookingsSection } from '../../schedule/components/ClientBookingsSection';
 import { buildArchiveAction } from '../archiveAction';
 import { formatClientPhone } from '../clientLabels';
 import { CallButton } from '../components/CallButton';
@@ -102,7 +104,9 @@ export function ClientCardScreen(): ReactNode {
               <Notice tone="neutral" message="Клиент в архиве и не появляется в поиске." />
             )}
             <ContactCard client={client} />
+            <ClientBalanceSection client={client} />
             <ClientVehiclesSection clientId={clientId} />
+            <ClientBookingsSection clientId={clientId} />
             <Text variant="label" color="secondary" role="heading">
               Визиты
             </Text>

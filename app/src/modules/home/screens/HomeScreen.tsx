@@ -2,22 +2,42 @@ import { formatDayAndMonth, WEEKDAY_NAMES } from '@domkrat/core/common/dateForma
 import { getWeekdayIndex } from '@domkrat/core/common/localTime';
 import type { ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
-import { useOrganisation, useSyncState } from '../../../sync/useCache';
+import { useCurrentEmployee, useOrganisation, useSyncState } from '../../../sync/useCache';
 import { ScrollContent, TabScreen } from '../../../ui';
+import { MenuSection } from '../../more/components/MenuSection';
+import { NotificationBell } from '../../notifications/components/NotificationBell';
+import { EarningsTiles } from '../../payroll/components/EarningsTiles';
+import { PendingPayoutsSection } from '../../payroll/components/PendingPayoutsSection';
+import { UpcomingBookingsSection } from '../../schedule/components/UpcomingBookingsSection';
 import { RevenueCard } from '../components/RevenueCard';
+import { ShortcutRow } from '../components/ShortcutRow';
+import { StatusTiles } from '../components/StatusTiles';
+import { useAttentionEntries } from '../hooks/useAttentionEntries';
+import { useFirstStepEntries } from '../hooks/useFirstStepEntries';
 
 export function HomeScreen(): ReactNode {
   const organisation = useOrganisation();
+  const employee = useCurrentEmployee();
   const today = useToday();
   const revenueByDate = useSyncState((state) => state.cache.revenueByDate);
+  const firstStepEntries = useFirstStepEntries();
+  const attentionEntries = useAttentionEntries();
 
   return (
     <TabScreen
       title={organisation.name}
       subtitle={`${WEEKDAY_NAMES[getWeekdayIndex(today)]}, ${formatDayAndMonth(today)}`}
+      actions={<NotificationBell />}
     >
       <ScrollContent>
+        <PendingPayoutsSection />
         {revenueByDate && <RevenueCard revenueByDate={revenueByDate} today={today} />}
+        <StatusTiles />
+        <ShortcutRow />
+        <MenuSection group={{ title: 'Требует внимания', entries: attentionEntries }} />
+        <MenuSection group={{ title: 'Первые шаги', entries: firstStepEntries }} />
+        <UpcomingBookingsSection />
+        {employee.role === 'mechanic' && <EarningsTiles />}
       </ScrollContent>
     </TabScreen>
   );

@@ -3,14 +3,16 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { RouteParams } from '../../../navigation/routeParams';
 import { usePermissions } from '../../../sync/useCache';
+import type { Tone } from '../../../theme';
 import { Badge, ListCard, ListRow, Section, type IconComponent } from '../../../ui';
 
 export interface MenuEntry {
-  /** A screen that has no required parameters. */
   screen: keyof RouteParams;
+  params?: object;
   title: string;
   subtitle?: string;
   icon: IconComponent;
+  iconTone?: Tone;
   permission?: PermissionRequirement;
 }
 
@@ -38,18 +40,19 @@ export function MenuSection({ group, badgeCounts = {} }: Props): ReactNode {
   return (
     <Section title={group.title}>
       <ListCard>
-        {entries.map(({ screen, title, subtitle, icon }) => (
+        {entries.map(({ screen, params, title, subtitle, icon, iconTone }) => (
           <ListRow
             key={screen}
             title={title}
             subtitle={subtitle}
             icon={icon}
+            iconTone={iconTone}
             trailing={
               badgeCounts[screen] ? (
                 <Badge tone="error" label={String(badgeCounts[screen])} />
               ) : undefined
             }
-            onPress={() => navigation.dispatch(CommonActions.navigate(screen))}
+            onPress={() => navigation.dispatch(CommonActions.navigate(screen, params))}
           />
         ))}
       </ListCard>

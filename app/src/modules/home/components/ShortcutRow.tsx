@@ -1,0 +1,46 @@
+import { hasPermission } from '@domkrat/core/employees/permissions';
+import { useNavigation } from '@react-navigation/native';
+import { BarcodeIcon } from 'phosphor-react-native/src/icons/Barcode';
+import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
+import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
+import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { usePermissions } from '../../../sync/useCache';
+import { Card, IconTile, Row, Text } from '../../../ui';
+
+const SHORTCUTS = [
+  { screen: 'NewOrder', label: 'Заказ', icon: PlusIcon, permission: 'orders.edit' },
+  { screen: 'Schedule', label: 'Запись', icon: CalendarBlankIcon, permission: 'authenticated' },
+  { screen: 'Scanner', label: 'Сканер', icon: BarcodeIcon, permission: 'authenticated' },
+  { screen: 'Shift', label: 'Смена', icon: CashRegisterIcon, permission: 'till.operate' },
+] as const;
+
+export function ShortcutRow(): ReactNode {
+  const navigation = useNavigation();
+  const permissions = usePermissions();
+
+  return (
+    <Row align="stretch">
+      {SHORTCUTS.filter(({ permission }) => hasPermission(permissions, permission)).map(
+        ({ screen, label, icon }) => (
+          <Card
+            key={screen}
+            gap={4}
+            onPress={() => navigation.navigate(screen)}
+            style={styles.shortcut}
+          >
+            <IconTile icon={icon} size={44} />
+            <Text variant="chip" numberOfLines={1}>
+              {label}
+            </Text>
+          </Card>
+        ),
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcut: { flex: 1, alignItems: 'center', paddingHorizontal: 4, paddingVertical: 12 },
+});

@@ -1,0 +1,74 @@
+import { getLocalDate } from '@domkrat/core/common/localTime';
+import { formatCount } from '@domkrat/core/common/numberFormat';
+import { calculateOverdueAmount } from '@domkrat/core/payments/instalments/schedule';
+import { compact } from 'es-toolkit';
+import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
+import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdown';
+import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
+import { ReceiptXIcon } from 'phosphor-react-native/src/icons/ReceiptX';
+import { useToday } from '../../../common/useNow';
+import { useOrganisation, useRows } from '../../../sync/useCache';
+import { useUnresolvedReceipts } from '../../fiscal/hooks/useUnresolvedReceipts';
+import type { MenuEntry } from '../../more/components/MenuSection';
+import { listOrdersWithOpenPlan } from '../../payments/instalments/openPlans';
+import { useOpenShift } from '../../shifts/hooks/useOpenShift';
+import { countLowStockItems } from '../../stock/stockSelectors';
+
+/** Returns an entry for each kind of problem that the shop has now, the most urgent first. */
+export function useAttentionEntries(): MenuEntry[] {
+  const today = useToday();
+  const { time_zone } = useOrganisation();
+  const shift = useOpenShift();
+  const failedReceiptCount = useUnresolvedReceipts().filter(
+    ({ status }) => status === 'failed',
+  ).length;
+  const overduePlanCount = listOrdersWithOpenPlan(useRows('work_orders')).filter(
+    (order) => calculateOverdueAmount(order.instalment_plan, today) > 0,
+  ).length;
+  const lowStockCount = countLowStockItems(useRows('items'));
+
+  return compact<MenuEntry | false>([
+    failedReceiptCount > 0 && {
+      screen: 'UnresolvedReceipts',
+      title: formatCount(failedReceiptCount, [
+        'чек не пробит',
+        'чека не пробиты',
+        'чеков не пробиты',
+      ]),
+      icon: ReceiptXIcon,
+      iconTone: 'error',
+      permission: 'till.operate',
+    },
+    shift !== undefined &&
+      getLocalDate(shift.opened_at, time_zone) < today && {
+        screen: 'Shift',
+        title: 'Прошлая смена не закрыта',
+        icon: CashRegisterIcon,
+        iconTone: 'warning',
+        permission: 'till.operate',
+      },
+    overduePlanCount > 0 && {
+      screen: 'Instalments',
+      title: formatCount(overduePlanCount, [
+        'рассрочка просрочена',
+        'рассрочки просрочены',
+        'рассрочек просрочены',
+      ]),
+      icon: ClockCountdownIcon,
+      iconTone: 'warning',
+      permission: 'till.operate',
+    },
+    lowStockCount > 0 && {
+      screen: 'Tabs',
+      params: { screen: 'Stock', params: { filter: 'low' } },
+      title: formatCount(lowStockCount, [
+        'товар заканчивается',
+        'товара заканчиваются',
+        'товаров заканчиваются',
+      ]),
+      icon: PackageIcon,
+      iconTone: 'warning',
+      permission: ['stock.edit', 'suppliers.manage'],
+    },
+  ]);
+}

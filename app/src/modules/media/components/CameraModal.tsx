@@ -1,9 +1,10 @@
 import { CameraIcon } from 'phosphor-react-native/src/icons/Camera';
 import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useAsyncAction } from '../../../common/useAsyncAction';
 import type { LocalFile, PhotoCamera } from '../../../device/deviceAdapters';
 import { useDevice } from '../../../device/DeviceContext';
-import { createStylesHook } from '../../../theme';
+import { darkColors } from '../../../theme';
 import { Button, Column, Icon, Notice, PressableView, Row, Text } from '../../../ui';
 import { FullScreenModal } from './FullScreenModal';
 
@@ -14,7 +15,6 @@ interface Props {
 
 /** Stays open between shots, and reports each photo as soon as it is taken. */
 export function CameraModal({ onCapture, onClose }: Props): ReactNode {
-  const styles = useStyles();
   const { PhotoCameraView } = useDevice().camera;
   const camera = useRef<PhotoCamera>(null);
   const [capturedCount, setCapturedCount] = useState(0);
@@ -66,14 +66,14 @@ export function CameraModal({ onCapture, onClose }: Props): ReactNode {
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   shutter: {
     width: 72,
     height: 72,
     borderRadius: 36,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.brand,
+    backgroundColor: darkColors.brand,
   },
   busyShutter: { opacity: 0.4 },
-}));
+});

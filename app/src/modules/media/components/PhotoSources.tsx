@@ -30,12 +30,15 @@ export function PhotoSources({ remainingCount, onAdd }: Props): ReactNode {
   });
 
   async function addPhotos(files: LocalFile[]): Promise<void> {
-    // One at a time, because each resize holds a decoded photo in memory.
     const ids: string[] = [];
-    for (const file of files) {
-      ids.push(await enqueuePhoto(file));
+    try {
+      // One at a time, because each resize holds a decoded photo in memory.
+      for (const file of files) {
+        ids.push(await enqueuePhoto(file));
+      }
+    } finally {
+      if (ids.length > 0) await onAdd(ids);
     }
-    if (ids.length > 0) await onAdd(ids);
   }
 
   async function pickPhotos(): Promise<void> {

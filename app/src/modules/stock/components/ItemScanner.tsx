@@ -1,10 +1,12 @@
 import type { Item } from '@domkrat/core/stock/schemas';
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Vibration } from 'react-native';
 import { useRows } from '../../../sync/useCache';
 import { findItemByBarcode } from '../barcodes';
 import { BarcodeScanner } from './BarcodeScanner';
 import { UnknownBarcodeNotice, type BarcodeSheetName } from './UnknownBarcodeNotice';
+
+const VIBRATION_MS = 40;
 
 interface Props {
   onItemScanned: (item: Item) => unknown;
@@ -20,6 +22,7 @@ export function ItemScanner({ onItemScanned, isActive }: Props): ReactNode {
   function acceptItem(item: Item): void {
     setUnknownBarcode(null);
     setOpenSheet(null);
+    Vibration.vibrate(VIBRATION_MS);
     AccessibilityInfo.announceForAccessibility(item.name);
     onItemScanned(item);
   }

@@ -1,0 +1,71 @@
+import { formatQuantity } from '@domkrat/core/common/numberFormat';
+import { compact } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRow, useRows } from '../../../sync/useCache';
+import { Card, Column, NumberField, Row, Text } from '../../../ui';
+import { convertToPostedCount, getCountError } from '../draftCounts';
+import { useDraftCount, useStocktakeDraft } from '../hooks/useStocktakeDraft';
+import { sumOpenOrderQuantities } from '../stockSelectors';
+import { DifferenceBadge } from './DifferenceBadge';
+
+/** An item with the field for its count. Each keystroke is saved to the draft. */
+export function CountRow({ itemId }: { itemId: string }): ReactNode {
+  const item = useRow('items', itemId);
+  const openOrderQty = sumOpenOrderQuantities(useRows('work_orders')).get(itemId);
+  const { setCount } = useStocktakeDraft();
+  const count = useDraftCount(itemId);
+  if (!item) {
+    return null;
+  }
+
+  const error = count && getCountError(count);
+  const postedCount = count && convertToPostedCount(count);
+  const expectedQty = postedCount ? count.expected_qty : item.qty;
+  const identification = compact([item.sku, item.storage_location]).join(' · ');
+
+  return (
+    <Card gap={6}>
+      <Row gap={12} align="flex-start">
+        <Column fill gap={2}>
+          <Text variant="rowTitle" numberOfLines={3}>
+            {item.name}
+          </Text>
+          {!!identification && (
+            <Text variant="detail" color="secondary" numberOfLines={2}>
+              {identification}
+            </Text>
+          )}
+          <Text variant="detail">По учёту {formatQuantity(expectedQty, item.unit)}</Text>
+          {postedCount && (
+            <Row>
+              <DifferenceBadge difference={{ ...postedCount, cost: item.cost }} unit={item.unit} />
+            </Row>
+          )}
+        </Column>
+        <View style={styles.field}>
+          {/* The key keeps a recycled row from passing its focus to another item. */}
+          <NumberField
+            key={item.id}
+            label="Факт"
+            aria-label={`Факт: ${item.name}`}
+            value={count?.counted_qty ?? null}
+            onChange={(countedQty) => void setCount(item, countedQty)}
+          />
+        </View>
+      </Row>
+      {!!error && (
+        <Text variant="detail" color="error" align="right" role="alert">
+          {error}
+        </Text>
+      )}
+      {!!openOrderQty && (
+        <Text variant="detail" color="warning">
+          В открытых заказах {formatQuantity(openOrderQty, item.unit)} — не считайте
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ field: { width: 96 } });

@@ -1,0 +1,76 @@
+import { calculateStocktakeTotals } from '@domkrat/core/stock/stocktakeTotals';
+import { randomUUID } from 'expo-crypto';
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import type { ReactNode } from 'react';
+import { useAsyncAction } from '../../../common/useAsyncAction';
+import { useHasPermission, useTable } from '../../../sync/useCache';
+import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
+import { Button, Column, Notice, Sheet, Text } from '../../../ui';
+import { useStocktakeDraft } from '../hooks/useStocktakeDraft';
+import { postStocktakeOperation, type PostedCount } from '../services/stockOperations';
+import { formatItemCount } from '../stockLabels';
+import { StocktakeLineRow } from './StocktakeLineRow';
+import { StocktakeTotalTiles } from './StocktakeTotalTiles';
+
+const MAX_VISIBLE_COUNT = 50;
+
+interface Props {
+  lines: PostedCount[];
+  onPosted: () => void;
+  onClose: () => void;
+}
+
+export function StocktakeReviewSheet({ lines, onPosted, onClose }: Props): ReactNode {
+  const items = useTable('items');
+  const canViewCost = useHasPermission('cost.view');
+  const { clearCounts } = useStocktakeDraft();
+  const enqueueOperation = useEnqueueOperation();
+  const { runAction, isRunning } = useAsyncAction();
+
+  const differences = lines
+    .filter((line) => line.difference_qty !== 0)
+    .map((line) => ({ ...line, cost: items.get(line.item_id)?.cost }));
+  const hiddenCount = differences.length - MAX_VISIBLE_COUNT;
+
+  async function postStocktake(): Promise<void> {
+    // A draft that survives a crash here is harmless: counts posted twice adjust only once.
+    if (await enqueueOperation(postStocktakeOperation, { id: randomUUID(), lines })) {
+      await clearCounts();
+      onPosted();
+    }
+  }
+
+  return (
+    <Sheet
+      title="Итоги пересчёта"
+      onClose={onClose}
+      footer={
+        <Button
+          label="Провести инвентаризацию"
+          size="large"
+          isLoading={isRunning}
+          onPress={() => runAction(postStocktake)}
+        />
+      }
+    >
+      <Text color="secondary">
+        Посчитано: {formatItemCount(lines.length)}. Остатки остальных не изменятся.
+      </Text>
+      {differences.length === 0 ? (
+        <Notice tone="success" icon={CheckCircleIcon} title="Расхождений нет" />
+      ) : (
+        <Column gap={10}>
+          <StocktakeTotalTiles totals={calculateStocktakeTotals(differences, { canViewCost })} />
+          {differences.slice(0, MAX_VISIBLE_COUNT).map((line) => (
+            <StocktakeLineRow key={line.item_id} line={line} />
+          ))}
+        </Column>
+      )}
+      {hiddenCount > 0 && (
+        <Text variant="detail" color="secondary" align="center">
+          И ещё {formatItemCount(hiddenCount)} с расхождением
+        </Text>
+      )}
+    </Sheet>
+  );
+}

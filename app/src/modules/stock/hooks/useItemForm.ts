@@ -1,0 +1,87 @@
+import { amountSchema, qtySchema } from '@domkrat/core/common/fieldSchemas';
+import { photoIdsSchema } from '@domkrat/core/media/schemas';
+import { itemFieldsSchema, type Item } from '@domkrat/core/stock/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useForm, type Control, type DefaultValues } from 'react-hook-form';
+import type { z } from 'zod';
+import { pickChangedFields } from '../../../common/formValues';
+import { useFormExit } from '../../../common/useFormExit';
+import { useFormSubmit } from '../../../common/useFormSubmit';
+import { showToast } from '../../../stores/toastStore';
+import { useHasPermission } from '../../../sync/useCache';
+import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
+import { createItemOperation, updateItemOperation } from '../services/stockOperations';
+
+function treatBlankAsZero(schema: z.ZodNumber): z.ZodType<number, number | null> {
+  return schema.nullable().transform((value) => value ?? 0);
+}
+
+const formSchema = itemFieldsSchema.extend({
+  cost: treatBlankAsZero(amountSchema),
+  min_qty: treatBlankAsZero(qtySchema),
+  opening_qty: treatBlankAsZero(qtySchema),
+  photos: photoIdsSchema,
+});
+type FormInput = z.input<typeof formSchema>;
+type FormOutput = z.output<typeof formSchema>;
+
+const EMPTY_VALUES: DefaultValues<FormInput> = {
+  name: '',
+  category_id: null,
+  sku: '',
+  barcode: '',
+  manufacturer: '',
+  storage_location: '',
+  unit: 'piece',
+  price: undefined,
+  cost: null,
+  promo_pct: null,
+  min_qty: null,
+  opening_qty: null,
+  photos: [],
+};
+
+interface ItemForm {
+  control: Control<FormInput, unknown, FormOutput>;
+  canViewCost: boolean;
+  submitForm: () => Promise<void>;
+}
+
+export function useItemForm(currentItem: Item | undefined): ItemForm {
+  // The form keeps the row that it opened with, so a background sync changes nothing in it.
+  const [item] = useState(currentItem);
+  const canViewCost = useHasPermission('cost.view');
+  const enqueueOperation = useEnqueueOperation();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { ...EMPTY_VALUES, ...item },
+  });
+  const exitForm = useFormExit(formState.isDirty);
+
+  function saveItem({ opening_qty, photos, cost, ...otherFields }: FormOutput): Promise<boolean> {
+    const fields = { ...otherFields, cost: canViewCost ? cost : undefined };
+    if (!item) {
+      return enqueueOperation(createItemOperation, {
+        ...fields,
+        id: randomUUID(),
+        opening_qty,
+        photos,
+      });
+    }
+
+    return enqueueOperation(updateItemOperation, {
+      id: item.id,
+      changed_fields: pickChangedFields(fields, item),
+      base_revision: item.revision,
+    });
+  }
+
+  const submitForm = useFormSubmit(handleSubmit, saveItem, () => {
+    if (!item) showToast('success', 'Товар добавлен');
+    exitForm();
+  });
+
+  return { control, canViewCost, submitForm };
+}

@@ -1,0 +1,122 @@
+import { UNIT_LABELS } from '@domkrat/core/common/quantity';
+import type { Item } from '@domkrat/core/stock/schemas';
+import { without } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { Controller, useWatch } from 'react-hook-form';
+import { useRouteParams } from '../../../navigation/routeParams';
+import { useRow } from '../../../sync/useCache';
+import {
+  Button,
+  FieldFrame,
+  FormChipField,
+  FormMoneyField,
+  FormNumberField,
+  FormTextField,
+  MissingRecordScreen,
+  Row,
+  ScrollContent,
+  StackScreen,
+} from '../../../ui';
+import { PhotoStrip } from '../../media/components/PhotoStrip';
+import { BarcodeField } from '../components/BarcodeField';
+import { CategoryField } from '../components/CategoryField';
+import { useItemForm } from '../hooks/useItemForm';
+import { ITEM_UNIT_OPTIONS } from '../stockLabels';
+
+function ItemForm({ item }: { item: Item | undefined }): ReactNode {
+  const { control, canViewCost, submitForm } = useItemForm(item);
+  const unitLabel = UNIT_LABELS[useWatch({ control, name: 'unit' })];
+
+  return (
+    <StackScreen
+      title={item ? 'Данные товара' : 'Новый товар'}
+      footer={<Button label="Сохранить" size="large" onPress={submitForm} />}
+    >
+      <ScrollContent isRefreshable={false}>
+        <FormTextField control={control} name="name" label="Название" />
+        <Row align="flex-start">
+          <FormMoneyField fill control={control} name="price" label="Цена" />
+          {canViewCost && (
+            <FormMoneyField fill control={control} name="cost" label="Себестоимость" />
+          )}
+        </Row>
+        <FormChipField control={control} name="unit" label="Единица" options={ITEM_UNIT_OPTIONS} />
+        <Row align="flex-start">
+          {!item && (
+            <FormNumberField
+              fill
+              control={control}
+              name="opening_qty"
+              label="Начальный остаток"
+              suffix={unitLabel}
+            />
+          )}
+          <FormNumberField
+            fill
+            control={control}
+            name="min_qty"
+            label="Минимум"
+            suffix={unitLabel}
+          />
+        </Row>
+        <Controller
+          control={control}
+          name="category_id"
+          render={({ field }) => <CategoryField value={field.value} onChange={field.onChange} />}
+        />
+        <Row align="flex-start">
+          <FormTextField fill control={control} name="manufacturer" label="Производитель" />
+          <FormTextField
+            fill
+            control={control}
+            name="sku"
+            label="Артикул"
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </Row>
+        <Controller
+          control={control}
+          name="barcode"
+          render={({ field, fieldState }) => (
+            <BarcodeField
+              value={field.value}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <FormTextField control={control} name="storage_location" label="Место хранения" />
+        <FormNumberField
+          control={control}
+          name="promo_pct"
+          label="Процент механику"
+          hint="Для акционного товара: доля механика с продажи"
+          suffix="%"
+        />
+        {!item && (
+          <Controller
+            control={control}
+            name="photos"
+            render={({ field }) => (
+              <FieldFrame label="Фото">
+                <PhotoStrip
+                  photoIds={field.value}
+                  onAdd={(ids) => field.onChange([...field.value, ...ids])}
+                  onRemove={(id) => field.onChange(without(field.value, id))}
+                />
+              </FieldFrame>
+            )}
+          />
+        )}
+      </ScrollContent>
+    </StackScreen>
+  );
+}
+
+export function ItemFormScreen(): ReactNode {
+  const itemId = useRouteParams('ItemForm')?.itemId;
+  const item = useRow('items', itemId);
+
+  return itemId && !item ? <MissingRecordScreen title="Товар" /> : <ItemForm item={item} />;
+}

@@ -1,0 +1,37 @@
+import type { StockMovement } from '@domkrat/core/stock/schemas';
+import { ArrowsDownUpIcon } from 'phosphor-react-native/src/icons/ArrowsDownUp';
+import type { ReactNode } from 'react';
+import { useServerList } from '../../../api/useServerQuery';
+import { useRouteParams } from '../../../navigation/routeParams';
+import { useRow } from '../../../sync/useCache';
+import { ListCard, MissingRecordScreen, PagedList, StackScreen, StateMessage } from '../../../ui';
+import { MovementRow } from '../components/MovementRow';
+
+export function ItemMovementsScreen(): ReactNode {
+  const { itemId } = useRouteParams('ItemMovements');
+  const item = useRow('items', itemId);
+  const list = useServerList<StockMovement>(`/items/${itemId}/movements`, {}, { enabled: !!item });
+  if (!item) {
+    return <MissingRecordScreen title="Движение товара" />;
+  }
+
+  return (
+    <StackScreen title="Движение товара" subtitle={item.name}>
+      <PagedList
+        list={list}
+        renderRow={(movement) => (
+          <ListCard>
+            <MovementRow movement={movement} unit={item.unit} />
+          </ListCard>
+        )}
+        emptyState={
+          <StateMessage
+            icon={ArrowsDownUpIcon}
+            title="Движений пока нет"
+            hint="Здесь будут приходы, продажи и списания."
+          />
+        }
+      />
+    </StackScreen>
+  );
+}

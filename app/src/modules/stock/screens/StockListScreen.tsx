@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { BarcodeIcon } from 'phosphor-react-native/src/icons/Barcode';
+import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
+import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useHasPermission, useRows } from '../../../sync/useCache';
+import {
+  ChipGroup,
+  FloatingButton,
+  IconButton,
+  NoMatchMessage,
+  SearchField,
+  StateMessage,
+  TabScreen,
+  VirtualList,
+} from '../../../ui';
+import { ItemRow } from '../components/ItemRow';
+import { useStockFilter } from '../hooks/useStockFilter';
+import { formatItemCount, formatLowStockCount } from '../stockLabels';
+import { countArchivedItems, countLowStockItems, filterItems } from '../stockSelectors';
+
+export function StockListScreen(): ReactNode {
+  const navigation = useNavigation();
+  const canEdit = useHasPermission('stock.edit');
+  const items = useRows('items');
+  const { filter, options, setFilter } = useStockFilter();
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+
+  const visibleItems = useMemo(
+    () => filterItems(items, filter, deferredQuery),
+    [items, filter, deferredQuery],
+  );
+  const lowStockCount = countLowStockItems(items);
+  const activeCount = items.length - countArchivedItems(items);
+
+  function openItemForm(): void {
+    navigation.navigate('ItemForm');
+  }
+
+  return (
+    <TabScreen
+      title="Склад"
+      subtitle={
+        lowStockCount > 0 ? formatLowStockCount(lowStockCount) : formatItemCount(activeCount)
+      }
+      actions={
+        <IconButton
+          icon={BarcodeIcon}
+          label="Сканировать штрихкод"
+          onPress={() => navigation.navigate('Scanner')}
+        />
+      }
+      searchField={
+        <SearchField
+          placeholder="Название, артикул или штрихкод"
+          value={query}
+          onChange={setQuery}
+        />
+      }
+    >
+      {options.length > 1 && <ChipGroup options={options} value={filter} onChange={setFilter} />}
+      <VirtualList
+        key={filter}
+        rows={visibleItems}
+        renderRow={(item) => (
+          <ItemRow
+            item={item}
+            onPress={() => navigation.navigate('ItemCard', { itemId: item.id })}
+          />
+        )}
+        emptyState={
+          items.length > 0 ? (
+            <NoMatchMessage />
+          ) : (
+            <StateMessage
+              icon={PackageIcon}
+              title="На складе пока пусто"
+              hint="Здесь будут запчасти, масла и их остатки."
+              action={canEdit && { label: 'Добавить товар', onPress: openItemForm }}
+            />
+          )
+        }
+      />
+      {canEdit && items.length > 0 && (
+        <FloatingButton label="Товар" accessibilityLabel="Добавить товар" onPress={openItemForm} />
+      )}
+    </TabScreen>
+  );
+}

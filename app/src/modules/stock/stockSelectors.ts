@@ -1,0 +1,45 @@
+import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { sumQuantities } from '@domkrat/core/common/quantity';
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import type { Item } from '@domkrat/core/stock/schemas';
+import { isLowStock } from '@domkrat/core/stock/stockBalance';
+import { searchArchivedItems, searchItems } from './itemSearch';
+
+export type StockFilter = 'all' | 'low' | 'archived' | `category:${string}`;
+
+/** Counts the items that are below their minimum or negative. */
+export const countLowStockItems = memoizeWeakly(
+  (items: readonly Item[]) => items.filter(isLowStock).length,
+);
+
+export const countArchivedItems = memoizeWeakly(
+  (items: readonly Item[]) => items.filter((item) => item.archived).length,
+);
+
+export function filterItems(items: readonly Item[], filter: StockFilter, query: string): Item[] {
+  if (filter === 'archived') return searchArchivedItems(items, query);
+
+  const matchingItems = searchItems(items, query);
+  if (filter === 'all') return matchingItems;
+  if (filter === 'low') return matchingItems.filter(isLowStock);
+
+  const categoryId = filter.replace('category:', '');
+  return matchingItems.filter((item) => item.category_id === categoryId);
+}
+
+/** Returns, by item id, the quantity that unfinished orders have already taken from stock. */
+export const sumOpenOrderQuantities = memoizeWeakly(
+  (orders: readonly WorkOrder[]): ReadonlyMap<string, number> => {
+    const openLines = orders
+      .filter(({ status }) => status === 'open' || status === 'ready')
+      .flatMap(({ lines }) => lines);
+
+    const quantities = new Map<string, number>();
+    for (const { item_id, qty, is_client_part } of openLines) {
+      if (item_id && !is_client_part) {
+        quantities.set(item_id, sumQuantities([quantities.get(item_id) ?? 0, qty]));
+      }
+    }
+    return quantities;
+  },
+);

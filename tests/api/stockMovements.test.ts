@@ -1,0 +1,241 @@
+import { randomUUID } from 'node:crypto';
+import { addMilliseconds, MINUTE_MS } from '@domkrat/core/common/localTime';
+import { multiplyAmount } from '@domkrat/core/common/money';
+import { sumQuantities } from '@domkrat/core/common/quantity';
+import { recordStockMovements } from '@domkrat/server/modules/stock/recordStockMovements';
+import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
+import fc from 'fast-check';
+import { afterAll, describe, expect, it } from 'vitest';
+import { buildGoodsLine, createTestOrder } from '../support/orderFixtures';
+import { createTestItem, getItemQty, listItemMovements } from '../support/stockFixtures';
+import { requireData } from '../support/testClient';
+import { createTestOrganisation } from '../support/testOrganisation';
+import { startTestServer } from '../support/testServer';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+const { orgId, admin } = await createTestOrganisation(server);
+
+function receiveGoods(item, deliveries) {
+  return runTenantWrite(server.services, orgId, (context) => {
+    const movement = {
+      item_id: item.id,
+      type: 'in',
+      source: 'goods_receipt',
+      ref_id: null,
+      at: context.now,
+    };
+    return recordStockMovements(
+      context,
+      deliveries.map((delivery) => ({ ...movement, ...delivery })),
+    );
+  });
+}
+
+describe('goods lines', () => {
+  async function createOrderWithLine(item, qty) {
+    const order = await createTestOrder(admin, { lines: [buildGoodsLine(item, qty)] });
+    return { order, linePath: `/orders/${order.id}/lines/${order.lines[0].id}` };
+  }
+
+  /** Returns the quantity on hand before the first edit and after each edit. */
+  async function trackQuantities(item, edits) {
+    const quantities = [await getItemQty(admin, item)];
+    for (const sendEdit of edits) {
+      await requireData(sendEdit());
+      quantities.push(await getItemQty(admin, item));
+    }
+    return quantities;
+  }
+
+  it('posts the difference of each change', async () => {
+    const item = await createTestItem(admin);
+    const { linePath } = await createOrderWithLine(item, 2);
+
+    const quantities = await trackQuantities(item, [
+      () => admin.patch(linePath, { qty: 3 }),
+      () => admin.patch(linePath, { qty: 1 }),
+      () => admin.delete(linePath),
+    ]);
+
+    expect(quantities).toEqual([3, 2, 4, 5]);
+  });
+
+  it('does not post a line again when the note changes', async () => {
+    const item = await createTestItem(admin, { opening_qty: 10 });
+    const { order, linePath } = await createOrderWithLine(item, 2);
+
+    const quantities = await trackQuantities(item, [
+      () => admin.patch(`/orders/${order.id}`, { notes: 'Позвонить после 18:00' }),
+      () => admin.patch(linePath, { qty: 3.5 }),
+      () => admin.delete(linePath),
+    ]);
+
+    expect(quantities).toEqual([8, 8, 6.5, 10]);
+  });
+
+  it('links the movement to its order', async () => {
+    const item = await createTestItem(admin);
+    const { order } = await createOrderWithLine(item, 2);
+
+    const [movement] = await listItemMovements(admin, item);
+
+    expect(movement).toMatchObject({
+      source: 'order',
+      ref_id: order.id,
+      document_number: order.number,
+    });
+  });
+});
+
+describe('moving average cost', () => {
+  it('averages 4 at 400.00 and 6 at 455.50 to 433.30', async () => {
+    const item = await createTestItem(admin, { opening_qty: 4 });
+
+    await receiveGoods(item, [{ qty: 6, cost: 45_550 }]);
+
+    expect((await admin.get(`/items/${item.id}`)).data).toMatchObject({ qty: 10, cost: 43_330 });
+  });
+
+  it('stores the price of a part used before its receipt as cost_variance', async () => {
+    const item = await createTestItem(admin, { opening_qty: 0, cost: 0 });
+    await createTestOrder(admin, { lines: [buildGoodsLine(item)] });
+
+    await receiveGoods(item, [{ qty: 1, cost: 45_550 }]);
+
+    expect((await listItemMovements(admin, item))[0].cost_variance).toBe(45_550);
+  });
+
+  it('applies 500 movements of one call in sequence', async () => {
+    const item = await createTestItem(admin);
+
+    await receiveGoods(item, Array(500).fill({ qty: 0.1 }));
+
+    expect(await getItemQty(admin, item)).toBe(55);
+  });
+});
+
+describe('write-offs and adjustments', () => {
+  const writeOff = { qty: 2, comment: 'Брак' };
+
+  it('stores a write-off with its reason at the average cost', async () => {
+    const item = await createTestItem(admin);
+
+    await admin.post(`/items/${item.id}/write-offs`, writeOff);
+
+    expect((await listItemMovements(admin, item))[0]).toMatchObject({
+      source: 'write_off',
+      qty: -2,
+      cost: 40_000,
+      comment: 'Брак',
+    });
+  });
+
+  it('applies a repeated idempotency key once', async () => {
+    const item = await createTestItem(admin);
+    const headers = { 'Idempotency-Key': randomUUID() };
+
+    await admin.post(`/items/${item.id}/write-offs`, writeOff, headers);
+    await admin.post(`/items/${item.id}/write-offs`, writeOff, headers);
+
+    expect(await getItemQty(admin, item)).toBe(3);
+  });
+
+  it.each([
+    ['write-offs', { qty: 1, comment: ' ' }],
+    ['write-offs', { qty: -1, comment: 'Брак' }],
+    ['adjustments', { qty: 0, comment: 'Пересортица' }],
+  ])('rejects %s with body %j', async (route, body) => {
+    const item = await createTestItem(admin);
+
+    expect((await admin.post(`/items/${item.id}/${route}`, body)).status).toBe(422);
+  });
+
+  it('warns when stock becomes negative', async () => {
+    const item = await createTestItem(admin, { opening_qty: 1 });
+
+    const { warnings } = await admin.post(`/items/${item.id}/write-offs`, writeOff);
+
+    expect(warnings).toMatchObject([{ code: 'negative_stock', details: { qty: -1 } }]);
+  });
+
+  it('does not warn when negative stock increases', async () => {
+    const item = await createTestItem(admin, { opening_qty: 0 });
+    await admin.post(`/items/${item.id}/write-offs`, writeOff);
+
+    const { warnings } = await admin.post(`/items/${item.id}/adjustments`, {
+      qty: 1,
+      comment: 'Нашёлся',
+    });
+
+    expect(warnings).toEqual([]);
+  });
+});
+
+describe('GET /items/:id/movements', () => {
+  it('pages movements with equal times, newest first', async () => {
+    const item = await createTestItem(admin);
+    await receiveGoods(item, [{ qty: 1 }, { qty: 2 }, { qty: 3 }]);
+
+    const firstPage = await admin.get(`/items/${item.id}/movements`, { limit: 2 });
+    const secondPage = await admin.get(`/items/${item.id}/movements`, {
+      cursor: firstPage.next_cursor,
+    });
+
+    expect([...firstPage.data, ...secondPage.data].map(({ qty }) => qty)).toEqual([3, 2, 1, 5]);
+  });
+});
+
+describe('ledger invariants', () => {
+  const stepArbitrary = fc.record({
+    kind: fc.constantFrom('receipt', 'order', 'writeOff', 'adjustment', 'count'),
+    qty: fc.integer({ min: 1, max: 20_000 }).map((thousandths) => thousandths / 1000),
+    cost: fc.nat(500_000),
+    ageMinutes: fc.nat(60),
+  });
+
+  function applyStep(item, { kind, qty, cost, ageMinutes }) {
+    const at = addMilliseconds(server.clock.now(), -ageMinutes * MINUTE_MS);
+    const body = { qty, comment: 'Проверка', edited_at: at };
+    const count = { item_id: item.id, counted_qty: qty, counted_at: at };
+
+    return {
+      receipt: () => receiveGoods(item, [{ qty, cost, at }]),
+      order: () => createTestOrder(admin, { lines: [buildGoodsLine(item, qty)], edited_at: at }),
+      writeOff: () => requireData(admin.post(`/items/${item.id}/write-offs`, body)),
+      adjustment: () => requireData(admin.post(`/items/${item.id}/adjustments`, body)),
+      count: () => requireData(admin.post('/stocktakes', { lines: [count] })),
+    }[kind]();
+  }
+
+  function assertAfterRandomSteps(assertInvariant) {
+    const property = fc.asyncProperty(
+      fc.array(stepArbitrary, { minLength: 4, maxLength: 10 }),
+      async (steps) => {
+        const item = await createTestItem(admin);
+        for (const step of steps) await applyStep(item, step);
+
+        assertInvariant(
+          await requireData(admin.get(`/items/${item.id}`)),
+          await listItemMovements(admin, item),
+        );
+      },
+    );
+    return fc.assert(property, { seed: 20_270_108, numRuns: 20 });
+  }
+
+  it('keeps qty equal to the sum of the movements', () =>
+    assertAfterRandomSteps((item, movements) => {
+      expect(sumQuantities(movements.map(({ qty }) => qty))).toBe(item.qty);
+    }));
+
+  it('keeps the stock value equal to the movement values minus their variances', () =>
+    assertAfterRandomSteps((item, movements) => {
+      const ledgerValue = movements.reduce(
+        (sum, { qty, cost, cost_variance }) => sum + multiplyAmount(cost, qty) - cost_variance,
+        0,
+      );
+      expect(ledgerValue).toBe(multiplyAmount(item.cost, item.qty));
+    }));
+});

@@ -1,4 +1,4 @@
-import { formatRelativeDate, formatTime } from '@domkrat/core/common/dateFormat';
+import { formatDate, formatRelativeDate, formatTime } from '@domkrat/core/common/dateFormat';
 import { getLocalDate, type LocalDate } from '@domkrat/core/common/localTime';
 import { formatAmount, formatCount, selectPluralForm } from '@domkrat/core/common/numberFormat';
 import {
@@ -24,6 +24,29 @@ export function describeShiftStatus(
   const day = date === today ? '' : ` ${formatRelativeDate(date, today)}`;
 
   return `${closed_at ? 'Закрыта' : 'Открыта'}${day} в ${formatTime(instant, timeZone)}`;
+}
+
+/** Formats as `15 января, 08:52–20:05`, or `14 января – 15 января` for a shift of several days. */
+export function describeShiftInterval(
+  { opened_at, closed_at }: CashShift,
+  timeZone: string,
+  today: LocalDate,
+): string {
+  const openingDay = formatDate(getLocalDate(opened_at, timeZone), today);
+  const openingTime = formatTime(opened_at, timeZone);
+  if (!closed_at) {
+    return `${openingDay}, с ${openingTime}`;
+  }
+
+  const closingDay = formatDate(getLocalDate(closed_at, timeZone), today);
+  return closingDay === openingDay
+    ? `${openingDay}, ${openingTime}–${formatTime(closed_at, timeZone)}`
+    : `${openingDay} – ${closingDay}`;
+}
+
+/** Appends the first word of the employee's name: `Открыта в 08:52 · Ольга`. */
+export function appendAuthor(text: string, author: { name: string } | undefined): string {
+  return author ? `${text} · ${author.name.split(' ')[0]}` : text;
 }
 
 /** Formats as `Размен 5 000 + оплаты 48 300 − инкассация 30 000`, without the zero terms. */

@@ -8,7 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useHasPermission, useTable } from '../../../sync/useCache';
 import { ListCard, ListRow, Section } from '../../../ui';
-import { getCashCollectionTitle } from '../shiftLabels';
+import { appendAuthor, getCashCollectionTitle } from '../shiftLabels';
 import { CashTransferSheet, type CashTransferDraft } from './CashTransferSheet';
 
 /** Returns null for a movement that is reversed only with its payout, supplier payment or expense. */
@@ -29,7 +29,7 @@ export function CashCollectionsSection({ shift }: { shift: ShiftWithAmounts }): 
     const { id, amount, comment, created_by, at } = collection;
     const isInflow = amount < 0;
     const oppositeTransfer = canReverse && buildOppositeTransfer(collection);
-    const origin = compact([formatInstant(at), employees.get(created_by)?.name]).join(' · ');
+    const origin = appendAuthor(formatInstant(at), employees.get(created_by));
 
     return (
       <ListRow

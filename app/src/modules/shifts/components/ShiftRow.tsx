@@ -1,5 +1,3 @@
-import { formatDate, formatTime } from '@domkrat/core/common/dateFormat';
-import { getLocalDate } from '@domkrat/core/common/localTime';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { CashShift } from '@domkrat/core/shifts/schemas';
 import { calculateShiftRevenue } from '@domkrat/core/shifts/shiftTotals';
@@ -8,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation } from '../../../sync/useCache';
 import { Badge, Card, Row, Text } from '../../../ui';
-import { describeCashDifference, formatShiftNumber } from '../shiftLabels';
+import { describeCashDifference, describeShiftInterval, formatShiftNumber } from '../shiftLabels';
 
 function ShiftBadge({ shift: { status, cash_difference } }: { shift: CashShift }): ReactNode {
   if (status === 'open') return <Badge tone="success" label="Открыта" />;
@@ -20,12 +18,7 @@ function ShiftBadge({ shift: { status, cash_difference } }: { shift: CashShift }
 
 export function ShiftRow({ shift }: { shift: CashShift }): ReactNode {
   const navigation = useNavigation();
-  const { time_zone } = useOrganisation();
-  const openingDay = formatDate(getLocalDate(shift.opened_at, time_zone), useToday());
-  const openingTime = formatTime(shift.opened_at, time_zone);
-  const hours = shift.closed_at
-    ? `${openingTime}–${formatTime(shift.closed_at, time_zone)}`
-    : `с ${openingTime}`;
+  const interval = describeShiftInterval(shift, useOrganisation().time_zone, useToday());
 
   return (
     <Card gap={4} onPress={() => navigation.navigate('Shift', { shiftId: shift.id })}>
@@ -39,7 +32,7 @@ export function ShiftRow({ shift }: { shift: CashShift }): ReactNode {
       </Row>
       <Row wrap gap={4} justify="space-between">
         <Text variant="detail" color="secondary">
-          {openingDay}, {hours}
+          {interval}
         </Text>
         <ShiftBadge shift={shift} />
       </Row>

@@ -2,7 +2,6 @@ import { REGISTER_STATUS_PERMISSIONS } from '@domkrat/core/fiscal/schemas';
 import type { CashShift } from '@domkrat/core/shifts/schemas';
 import { hasShiftAmounts } from '@domkrat/core/shifts/shiftAccess';
 import { useNavigation } from '@react-navigation/native';
-import { compact } from 'es-toolkit';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import type { ReactNode } from 'react';
@@ -17,7 +16,7 @@ import { ShiftContent } from '../components/ShiftContent';
 import { ZReportButton } from '../components/ZReportButton';
 import { useCanOpenShift } from '../hooks/useCanOpenShift';
 import { useLastShift } from '../hooks/useLastShift';
-import { describeShiftStatus, formatShiftNumber } from '../shiftLabels';
+import { appendAuthor, describeShiftStatus, formatShiftNumber } from '../shiftLabels';
 
 function ShiftMenu(): ReactNode {
   const navigation = useNavigation();
@@ -51,7 +50,7 @@ function ShiftView({ shift, isLast }: { shift: CashShift; isLast: boolean }): Re
   return (
     <StackScreen
       title={formatShiftNumber(shift)}
-      subtitle={compact([statusText, employee?.name.split(' ')[0]]).join(' · ')}
+      subtitle={appendAuthor(statusText, employee)}
       actions={isLast && <ShiftMenu />}
       footer={
         (canClose || canOpenNext || hasZReport) && (

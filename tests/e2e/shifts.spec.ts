@@ -1,0 +1,92 @@
+import { createTestTill } from '../support/fiscalFixtures';
+import { createTestOrder } from '../support/orderFixtures';
+import { payTestOrder } from '../support/paymentFixtures';
+import { closeTestShift, getExpectedCash } from '../support/shiftFixtures';
+import {
+  fillField,
+  getButton,
+  getField,
+  getSheet,
+  getVisibleText,
+  tapButton,
+} from './support/actions';
+import { expect, test } from './support/fixtures';
+import { readSharedPdf } from './support/readSharedPdf';
+
+test('a shift runs from its opening to the Z report PDF', async ({ organisation, openApp }) => {
+  const { admin, cashier } = organisation;
+  const page = await openApp(cashier, '/shift');
+
+  await tapButton(page, 'Открыть смену');
+  await fillField(page, 'Размен', '5000');
+  await tapButton(getSheet(page, 'Открытие смены'), 'Открыть смену');
+  await getVisibleText(page, 'Смена № 1').waitFor();
+  await payTestOrder(cashier, await createTestOrder(admin), { hand_over: true });
+
+  await tapButton(page, 'Инкассация');
+  await fillField(page, 'Сумма', '3000');
+  await tapButton(page, 'Изъять из кассы');
+
+  await tapButton(page, 'Закрыть смену');
+  await fillField(page, 'Наличных по пересчёту', '3 850');
+  await tapButton(page, 'Закрыть и снять Z-отчёт');
+  const { text } = await readSharedPdf(page, 'Z-отчёт в PDF');
+
+  expect(text).toMatch(/Z-отчёт по смене № 1 .*Фискальный документ № \d+/);
+  expect(text).toContain('Должно быть в кассе 4 000,00 По пересчёту 3 850,00 Недостача 150,00');
+});
+
+test.describe('with a float of 5,000', () => {
+  let till;
+  test.beforeEach(async ({ server }) => {
+    till = await createTestTill(server, 500_000);
+  });
+
+  test('an empty count is a validation error', async ({ openApp }) => {
+    const page = await openApp(till.cashier, '/shift');
+
+    await tapButton(page, 'Закрыть смену');
+    await tapButton(page, 'Закрыть и снять Z-отчёт');
+
+    await expect(getSheet(page, 'Закрытие смены')).toContainText('Введите сумму');
+  });
+
+  test('the next float defaults to the last counted cash', async ({ openApp }) => {
+    await closeTestShift(till.cashier, till.shift, 95_050);
+    const page = await openApp(till.cashier, '/shift');
+
+    await tapButton(page, 'Открыть смену');
+
+    await expect(getField(page, 'Размен')).toHaveValue('950,5');
+  });
+
+  test('closing is refused offline with the reason', async ({ openApp }) => {
+    const page = await openApp(till.cashier, '/shift');
+    await getButton(page, 'Закрыть смену').waitFor();
+
+    await page.context().setOffline(true);
+
+    await expect(getVisibleText(page, 'Смену нельзя закрыть без связи')).toBeVisible();
+    await expect(getButton(page, 'Закрыть смену')).toBeDisabled();
+  });
+
+  test('a collection resent after a lost response is recorded once', async ({ openApp }) => {
+    const page = await openApp(till.cashier, '/shift');
+    await page.route(
+      '**/collections',
+      async (route) => {
+        await route.fetch();
+        await route.abort();
+      },
+      { times: 1 },
+    );
+
+    await tapButton(page, 'Инкассация');
+    await fillField(page, 'Сумма', '1000');
+    await tapButton(page, 'Изъять из кассы');
+    await tapButton(page, 'Отправить ещё раз');
+
+    await getVisibleText(page, 'Операция проведена').waitFor();
+    expect(await getExpectedCash(till.cashier, till.shift)).toBe(400_000);
+  });
+});

@@ -124,6 +124,17 @@ describe('PATCH /orders/:id', () => {
     },
   );
 
+  it("copies a new client and vehicle to the order's bookings", async () => {
+    const interval = { start: '2099-03-02T07:00:00Z', end: '2099-03-02T08:00:00Z' };
+    await admin.post('/bookings', { ...interval, mechanic_id: mechanic.id, order_id: order.id });
+    const { client, vehicle } = await createTestClientWithVehicle(admin);
+    const fields = { client_id: client.id, vehicle_id: vehicle.id };
+
+    await admin.patch(`/orders/${order.id}`, fields);
+
+    expect((await admin.get('/sync')).data.changes.bookings).toMatchObject([fields]);
+  });
+
   it('changes the client and the vehicle together', async () => {
     const { client, vehicle } = await createTestClientWithVehicle(admin);
     const fields = { client_id: client.id, vehicle_id: vehicle.id };
@@ -156,6 +167,12 @@ describe('GET /orders', () => {
 
   it.each(['client_id', 'vehicle_id'])('filters by %s', async (field) => {
     expect(await listNumbers({ [field]: owner[field] })).toEqual([2, 1]);
+  });
+
+  it('filters by closed_before', async () => {
+    await admin.post(`/orders/${otherOrder.id}/cancel`, { reason: 'Дорого' });
+
+    expect(await listNumbers({ closed_before: '2199-01-01T00:00:00Z' })).toEqual([3]);
   });
 
   it('matches any of the search parameters', async () => {

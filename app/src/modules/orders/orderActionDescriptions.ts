@@ -93,7 +93,8 @@ export const orderActionDescriptions: ActionDescriptions = {
   ],
   'edit.conflicted': [
     'Правки с двух устройств',
-    ({ field, winning_value, losing_value }, tables) => [
+    ({ line_name, field, winning_value, losing_value }, tables) => [
+      typeof line_name === 'string' && line_name,
       ...describeFields({ [String(field)]: winning_value }, tables),
       `Не сохранено: ${formatFieldValue(String(field), losing_value, tables)}`,
     ],

@@ -38,7 +38,7 @@ export async function listOrderHistory(
 export function mergeOrderPatch<Fields extends object>(
   context: TenantWriteContext,
   tableName: 'work_orders' | 'order_lines',
-  row: { id: string; order_id?: string; field_edits: FieldEdits } & Record<
+  row: { id: string; order_id?: string; name?: string; field_edits: FieldEdits } & Record<
     keyof NoInfer<Fields>,
     unknown
   >,
@@ -47,8 +47,13 @@ export function mergeOrderPatch<Fields extends object>(
   const conflictEvents: AuditEvent[] = [];
   const changes = mergePatch({ ...context, auditEvents: conflictEvents }, tableName, row, patch);
 
-  const orderId = row.order_id ?? row.id;
-  context.auditEvents.push(...conflictEvents.map((event) => ({ ...event, order_id: orderId })));
+  for (const event of conflictEvents) {
+    context.auditEvents.push({
+      ...event,
+      order_id: row.order_id ?? row.id,
+      details: { ...event.details, line_name: row.name },
+    });
+  }
   return changes;
 }
 

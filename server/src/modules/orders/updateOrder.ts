@@ -8,6 +8,7 @@ import { ConflictError } from '../../errors';
 import { getBoardColumn } from '../board/queries';
 import type { BoardColumnRow } from '../board/tables';
 import { payments } from '../payments/tables';
+import { bookings } from '../schedule/tables';
 import { assertOrderUnfinished, assertVehicleOwner } from './orderChecks';
 import { copyMileageToVehicle, postLineChange } from './orderEffects';
 import { auditFieldChanges, mergeOrderPatch } from './orderHistory';
@@ -50,6 +51,16 @@ async function assertClientChangeable(context: WriteContext, order: WorkOrderRow
   }
 }
 
+async function copyOwnerToBookings(
+  context: WriteContext,
+  { id, client_id, vehicle_id }: WorkOrderRow,
+): Promise<void> {
+  await context.database
+    .update(bookings)
+    .set({ client_id, vehicle_id })
+    .where(and(matchTenant(context, bookings), eq(bookings.order_id, id)));
+}
+
 /** Merges `patch` per field. A `column_id` moves the order, and opens it if it is a draft. */
 export async function updateOrder(
   context: WriteContext,
@@ -87,6 +98,9 @@ export async function updateOrder(
       nextLines,
       editedAt: patch.edited_at,
     });
+  }
+  if (changes.client_id || changes.vehicle_id) {
+    await copyOwnerToBookings(context, nextOrder);
   }
   if (changes.mileage !== undefined && !isOrderFinished(order)) {
     await copyMileageToVehicle(context, nextOrder, patch.edited_at);

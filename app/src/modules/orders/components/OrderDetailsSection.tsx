@@ -4,14 +4,52 @@ import { CarProfileIcon } from 'phosphor-react-native/src/icons/CarProfile';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useHasPermission } from '../../../sync/useCache';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
-import { Button, ListCard, ListRow, Section } from '../../../ui';
+import {
+  Button,
+  Column,
+  IconTile,
+  ListCard,
+  ListRow,
+  Row,
+  Section,
+  Text,
+  type IconComponent,
+  type PressHandler,
+} from '../../../ui';
 import { PhotoStrip } from '../../media/components/PhotoStrip';
 import { useCanEditLines } from '../hooks/useCanEditLines';
 import { addOrderPhotosOperation, removeOrderPhotoOperation } from '../services/orderOperations';
 import { OrderNotesSheet } from './OrderNotesSheet';
+
+interface DetailRowProps {
+  icon: IconComponent;
+  title: string;
+  text: string;
+  onPress: PressHandler | undefined;
+}
+
+/** A row that opens no form is the only place to read `text`, so it does not truncate it. */
+function DetailRow({ icon, title, text, onPress }: DetailRowProps): ReactNode {
+  if (onPress) {
+    return <ListRow icon={icon} title={title} subtitle={text} onPress={onPress} />;
+  }
+
+  return (
+    <Row gap={12} style={styles.readOnlyRow}>
+      <IconTile icon={icon} size={32} />
+      <Column fill gap={2}>
+        <Text variant="rowTitle">{title}</Text>
+        <Text variant="detail" color="secondary" selectable>
+          {text}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
 
 /** The intake details, photos and notes. The notes stay editable after the order is finished. */
 export function OrderDetailsSection({ order }: { order: WorkOrder }): ReactNode {
@@ -44,25 +82,25 @@ export function OrderDetailsSection({ order }: { order: WorkOrder }): ReactNode 
     >
       <ListCard>
         {(canEditIntake || promised_at !== null) && (
-          <ListRow
+          <DetailRow
             icon={ClockIcon}
             title="Срок готовности"
-            subtitle={promised_at ? formatDateTime(promised_at) : 'Не назначен'}
+            text={promised_at ? formatDateTime(promised_at) : 'Не назначен'}
             onPress={canEditIntake ? openIntakeForm : undefined}
           />
         )}
         {(canEditIntake || visible_damage !== '') && (
-          <ListRow
+          <DetailRow
             icon={CarProfileIcon}
             title="Повреждения"
-            subtitle={visible_damage || 'Не отмечены'}
+            text={visible_damage || 'Не отмечены'}
             onPress={canEditIntake ? openIntakeForm : undefined}
           />
         )}
-        <ListRow
+        <DetailRow
           icon={NotePencilIcon}
           title="Заметка"
-          subtitle={notes || 'Не добавлена'}
+          text={notes || 'Не добавлена'}
           onPress={canEditNotes ? () => setIsEditingNotes(true) : undefined}
         />
       </ListCard>
@@ -79,3 +117,5 @@ export function OrderDetailsSection({ order }: { order: WorkOrder }): ReactNode 
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ readOnlyRow: { paddingVertical: 10 } });

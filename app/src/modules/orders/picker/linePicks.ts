@@ -23,7 +23,7 @@ export function getDefaultMechanicId(
   return otherIds.length === 0 ? mechanicId : null;
 }
 
-/** Adds the entry's lines. One that the order has at the same price and mechanic gains quantity. */
+/** An existing line gains quantity, unless it has another price or is another mechanic's. */
 export function addPick(
   lines: readonly IdentifiedLine[],
   entry: PickerEntry,
@@ -35,7 +35,7 @@ export function addPick(
   for (const template of entry.lines) {
     const line = listMatchingLines(nextLines, template).find(
       ({ price, mechanic_id }) =>
-        price === template.price && (!mechanicId || mechanic_id === mechanicId),
+        price === template.price && (!mechanicId || !mechanic_id || mechanic_id === mechanicId),
     );
 
     if (line) {

@@ -110,9 +110,9 @@ export function NewOrderScreen(): ReactNode {
     >
       <ScrollContent isRefreshable={false}>
         <OrderVehicleFields form={vehicleForm} />
+        <FormTextField control={control} name="complaint" label="Причина обращения" />
         <ServiceSuggestions vehicleId={vehicleForm.vehicle?.id} lines={lines} setLines={setLines} />
         <NewOrderLines lines={lines} setLines={setLines} />
-        <FormTextField control={control} name="complaint" label="Причина обращения" />
         <FormNumberField
           control={control}
           name="mileage"

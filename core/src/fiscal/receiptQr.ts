@@ -18,7 +18,8 @@ export const receiptQrFieldsSchema = z.object({
   document_number: z
     .string()
     .trim()
-    .regex(/^[1-9]\d{0,9}$/, 'До 10 цифр, без нулей в начале'),
+    .overwrite((digits) => digits.replace(/^0+/, ''))
+    .regex(/^\d{1,10}$/, 'От 1 до 10 цифр'),
   fiscal_sign: z
     .string()
     .trim()
@@ -52,7 +53,7 @@ export function parseReceiptQr(text: string): ReceiptQrFields | null {
     ),
     amount: roubles === null ? null : convertToKopecks(roubles),
     fn_number: getParameter('fn'),
-    document_number: getParameter('i').replace(/^0+/, ''),
+    document_number: getParameter('i'),
     fiscal_sign: getParameter('fp'),
     operation_type: Number(getParameter('n')),
   });

@@ -1,0 +1,72 @@
+import { SECOND_MS } from '@domkrat/core/common/localTime';
+import { formatMoney } from '@domkrat/core/common/numberFormat';
+import {
+  FISCAL_DOCUMENT_KIND_LABELS,
+  RECEIPT_RETRY_PERMISSIONS,
+  type FiscalDocumentSummary,
+} from '@domkrat/core/fiscal/schemas';
+import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
+import { HourglassIcon } from 'phosphor-react-native/src/icons/Hourglass';
+import { ReceiptXIcon } from 'phosphor-react-native/src/icons/ReceiptX';
+import type { ReactNode } from 'react';
+import { useNow } from '../../../common/useNow';
+import { useHasPermission, useRow } from '../../../sync/useCache';
+import { Button, Notice, Text } from '../../../ui';
+import { useReceiptRetry } from '../hooks/useReceiptRetry';
+import {
+  describeUnresolvedReceipt,
+  formatRetryCountdown,
+  RECEIPT_STATUS_LABELS,
+  RECEIPT_STATUS_TONES,
+} from '../receiptLabels';
+
+interface Props {
+  receipt: FiscalDocumentSummary;
+  /** Further actions, below the retry button. */
+  children?: ReactNode;
+}
+
+function ReceiptCaption({ receipt }: Props): ReactNode {
+  const now = useNow(SECOND_MS);
+  const orderNumber = useRow('work_orders', receipt.order_id)?.number;
+  const subject = orderNumber
+    ? `Заказ № ${orderNumber}`
+    : FISCAL_DOCUMENT_KIND_LABELS[receipt.kind];
+
+  return (
+    <Text variant="detail" color="secondary">
+      {receipt.status === 'failed' && receipt.next_attempt_at
+        ? `${subject} · ${formatRetryCountdown(receipt.next_attempt_at, now)}`
+        : subject}
+    </Text>
+  );
+}
+
+export function UnresolvedReceiptCard({ receipt, children }: Props): ReactNode {
+  const { retryReceipt, isRetrying } = useReceiptRetry(receipt.id);
+  const canRetry = useHasPermission(RECEIPT_RETRY_PERMISSIONS);
+  const isFailed = receipt.status === 'failed';
+
+  return (
+    <Notice
+      tone={RECEIPT_STATUS_TONES[receipt.status]}
+      icon={isFailed ? ReceiptXIcon : HourglassIcon}
+      title={RECEIPT_STATUS_LABELS[receipt.status]}
+      value={formatMoney(receipt.amount)}
+      message={describeUnresolvedReceipt(receipt)}
+    >
+      <ReceiptCaption receipt={receipt} />
+      {canRetry && (isFailed || isRetrying) && (
+        <Button
+          label="Повторить сейчас"
+          variant="outlined"
+          size="small"
+          icon={ArrowClockwiseIcon}
+          isLoading={isRetrying}
+          onPress={retryReceipt}
+        />
+      )}
+      {children}
+    </Notice>
+  );
+}

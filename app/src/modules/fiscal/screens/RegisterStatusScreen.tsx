@@ -1,0 +1,143 @@
+import { formatFullDate } from '@domkrat/core/common/dateFormat';
+import { countDaysBetween } from '@domkrat/core/common/localTime';
+import { formatCount } from '@domkrat/core/common/numberFormat';
+import { getFailureText } from '@domkrat/core/fiscal/failureReasons';
+import type {
+  RegisterDiagnostics,
+  RegisterShiftState,
+  RegisterStatus,
+} from '@domkrat/core/fiscal/schemas';
+import { useNavigation } from '@react-navigation/native';
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import type { ReactNode } from 'react';
+import { useServerQuery } from '../../../api/useServerQuery';
+import { useAsyncAction } from '../../../common/useAsyncAction';
+import { useDateTimeFormatter, useToday } from '../../../common/useNow';
+import {
+  Button,
+  Card,
+  ListCard,
+  ListRow,
+  Notice,
+  QueryContent,
+  ScrollContent,
+  Section,
+  StackScreen,
+  Text,
+  ValueRow,
+} from '../../../ui';
+import { useUnresolvedReceipts } from '../hooks/useUnresolvedReceipts';
+import { RECEIPT_FORMS } from '../receiptLabels';
+
+const STORAGE_WARNING_DAY_COUNT = 30;
+
+const SHIFT_STATE_LABELS: Record<RegisterShiftState, string> = {
+  closed: 'Закрыта',
+  opened: 'Открыта',
+  expired: 'Больше 24 часов',
+};
+
+function StatusNotice({ reason }: { reason: string | null }): ReactNode {
+  if (!reason) {
+    return (
+      <Notice
+        tone="success"
+        icon={CheckCircleIcon}
+        title="Касса на связи"
+        message="Отвечает на запросы и готова к печати."
+      />
+    );
+  }
+
+  const { cause, remedy } = getFailureText(reason);
+  return <Notice tone="error" icon={WarningCircleIcon} title={cause} message={remedy} />;
+}
+
+function DiagnosticsSections({ diagnostics }: { diagnostics: RegisterDiagnostics }): ReactNode {
+  const { shift_state, has_paper, fn_number, fn_valid_until, ofd_unsent_count } = diagnostics;
+  const isStorageExpiring =
+    countDaysBetween(useToday(), fn_valid_until) <= STORAGE_WARNING_DAY_COUNT;
+
+  return (
+    <>
+      <Section title="Касса АТОЛ">
+        <Card>
+          <ValueRow
+            label="Бумага"
+            value={has_paper ? 'Есть' : 'Закончилась'}
+            valueColor={has_paper ? 'text' : 'error'}
+          />
+          <ValueRow label="Смена на кассе" value={SHIFT_STATE_LABELS[shift_state]} />
+          {shift_state === 'expired' && (
+            <Text variant="detail" color="secondary">
+              Перед следующим чеком касса сама снимет Z-отчёт и откроет новую.
+            </Text>
+          )}
+        </Card>
+      </Section>
+      <Section title="Фискальный накопитель">
+        <Card>
+          <ValueRow label="Номер" value={fn_number} />
+          <ValueRow
+            label="Передача в ОФД"
+            value={ofd_unsent_count > 0 ? `В очереди: ${ofd_unsent_count}` : 'Всё передано'}
+            valueColor={ofd_unsent_count > 0 ? 'warning' : 'text'}
+          />
+          <ValueRow
+            label="Действует до"
+            value={formatFullDate(fn_valid_until)}
+            valueColor={isStorageExpiring ? 'error' : 'text'}
+          />
+          {isStorageExpiring && (
+            <Text variant="detail" color="error">
+              Закажите новый накопитель: после этой даты чеки не пробиваются.
+            </Text>
+          )}
+        </Card>
+      </Section>
+    </>
+  );
+}
+
+export function RegisterStatusScreen(): ReactNode {
+  const navigation = useNavigation();
+  const formatDateTime = useDateTimeFormatter();
+  const query = useServerQuery<RegisterStatus>('/fiscal-register');
+  const { runAction, isRunning } = useAsyncAction();
+  const receiptCount = useUnresolvedReceipts().length;
+
+  return (
+    <StackScreen
+      title="Онлайн-касса"
+      subtitle={query.data && `Проверена ${formatDateTime(query.data.checked_at)}`}
+      footer={
+        <Button
+          label="Проверить связь"
+          size="large"
+          isLoading={isRunning}
+          onPress={() => runAction(() => query.refetch({ throwOnError: true }))}
+        />
+      }
+    >
+      <QueryContent query={query}>
+        {({ failure_reason, diagnostics }) => (
+          <ScrollContent>
+            <StatusNotice reason={failure_reason} />
+            <ListCard>
+              <ListRow
+                icon={ReceiptIcon}
+                iconTone={receiptCount > 0 ? 'error' : 'success'}
+                title="Непробитые чеки"
+                subtitle={receiptCount > 0 ? formatCount(receiptCount, RECEIPT_FORMS) : 'Таких нет'}
+                onPress={() => navigation.navigate('UnresolvedReceipts', undefined, { pop: true })}
+              />
+            </ListCard>
+            {diagnostics && <DiagnosticsSections diagnostics={diagnostics} />}
+          </ScrollContent>
+        )}
+      </QueryContent>
+    </StackScreen>
+  );
+}

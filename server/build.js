@@ -1,12 +1,13 @@
 import { readFile, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 
+const [outputDirectory = 'dist'] = process.argv.slice(2);
 const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
-await rm('dist', { recursive: true, force: true });
+await rm(outputDirectory, { recursive: true, force: true });
 await build({
   entryPoints: { main: 'src/main.ts', cli: 'src/cli/main.ts' },
-  outdir: 'dist',
+  outdir: outputDirectory,
   bundle: true,
   platform: 'node',
   format: 'esm',

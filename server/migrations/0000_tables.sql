@@ -185,6 +185,84 @@ CREATE TABLE "media_files" (
 	CONSTRAINT "media_files_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "message_logs" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "message_logs_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"client_id" uuid NOT NULL,
+	"order_id" uuid,
+	"booking_start" timestamp (3) with time zone,
+	"campaign_id" uuid,
+	"channel" text NOT NULL,
+	"template" text NOT NULL,
+	"origin" text NOT NULL,
+	"status" text NOT NULL,
+	"delivery_status" text,
+	"failure_reason" text,
+	"text" text NOT NULL,
+	"placeholder_values" jsonb NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"sent_at" timestamp (3) with time zone,
+	CONSTRAINT "message_logs_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "message_queue_leases" (
+	"org_id" uuid NOT NULL,
+	"channel" text NOT NULL,
+	"origin" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "message_queue_leases_org_id_channel_origin_pk" PRIMARY KEY("org_id","channel","origin")
+);
+--> statement-breakpoint
+CREATE TABLE "message_templates" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"template" text NOT NULL,
+	"text" text NOT NULL,
+	"is_enabled" boolean NOT NULL,
+	CONSTRAINT "message_templates_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "message_templates_org_id_template_unique" UNIQUE("org_id","template")
+);
+--> statement-breakpoint
+CREATE TABLE "queued_messages" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "queued_messages_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"channel" text NOT NULL,
+	"origin" text NOT NULL,
+	"attempt_count" integer DEFAULT 0 NOT NULL,
+	"next_attempt_at" timestamp (3) with time zone NOT NULL,
+	"is_in_flight" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "queued_messages_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "telegram_chats" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"chat_id" bigint NOT NULL,
+	"linked_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "telegram_chats_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "telegram_link_tokens" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"token" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "telegram_link_tokens_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "telegram_link_tokens_org_id_token_unique" UNIQUE("org_id","token")
+);
+--> statement-breakpoint
+CREATE TABLE "telegram_offsets" (
+	"org_id" uuid NOT NULL,
+	"bot_id" bigint NOT NULL,
+	"next_update_id" bigint NOT NULL,
+	CONSTRAINT "telegram_offsets_org_id_bot_id_pk" PRIMARY KEY("org_id","bot_id")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"org_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -577,6 +655,11 @@ ALTER TABLE "employees" ADD CONSTRAINT "employees_org_id_organisations_id_fk" FO
 ALTER TABLE "fiscal_attempts" ADD CONSTRAINT "fiscal_attempts_org_id_document_id_fiscal_documents_org_id_id_fk" FOREIGN KEY ("org_id","document_id") REFERENCES "public"."fiscal_documents"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fiscal_documents" ADD CONSTRAINT "fiscal_documents_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fiscal_documents" ADD CONSTRAINT "fiscal_documents_org_id_shift_id_cash_shifts_org_id_id_fk" FOREIGN KEY ("org_id","shift_id") REFERENCES "public"."cash_shifts"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_logs" ADD CONSTRAINT "message_logs_org_id_client_id_clients_org_id_id_fk" FOREIGN KEY ("org_id","client_id") REFERENCES "public"."clients"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "message_logs" ADD CONSTRAINT "message_logs_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "queued_messages" ADD CONSTRAINT "queued_messages_org_id_id_message_logs_org_id_id_fk" FOREIGN KEY ("org_id","id") REFERENCES "public"."message_logs"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "telegram_chats" ADD CONSTRAINT "telegram_chats_org_id_id_clients_org_id_id_fk" FOREIGN KEY ("org_id","id") REFERENCES "public"."clients"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "telegram_link_tokens" ADD CONSTRAINT "telegram_link_tokens_org_id_id_clients_org_id_id_fk" FOREIGN KEY ("org_id","id") REFERENCES "public"."clients"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_org_id_employee_id_employees_org_id_id_fk" FOREIGN KEY ("org_id","employee_id") REFERENCES "public"."employees"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_org_id_item_id_items_org_id_id_fk" FOREIGN KEY ("org_id","item_id") REFERENCES "public"."items"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -621,6 +704,13 @@ CREATE INDEX "fiscal_documents_org_id_order_id_index" ON "fiscal_documents" USIN
 CREATE INDEX "fiscal_documents_org_id_shift_id_index" ON "fiscal_documents" USING btree ("org_id","shift_id");--> statement-breakpoint
 CREATE INDEX "fiscal_documents_org_id_receipt_ref_index" ON "fiscal_documents" USING btree ("org_id","receipt_ref") WHERE receipt_ref is not null;--> statement-breakpoint
 CREATE INDEX "fiscal_documents_queue_index" ON "fiscal_documents" USING btree ("org_id","sequence") WHERE status in ('pending', 'failed');--> statement-breakpoint
+CREATE INDEX "message_logs_org_id_at_sequence_index" ON "message_logs" USING btree ("org_id","at","sequence");--> statement-breakpoint
+CREATE INDEX "message_logs_org_id_status_at_sequence_index" ON "message_logs" USING btree ("org_id","status","at","sequence");--> statement-breakpoint
+CREATE INDEX "message_logs_org_id_client_id_at_sequence_index" ON "message_logs" USING btree ("org_id","client_id","at","sequence");--> statement-breakpoint
+CREATE INDEX "message_logs_org_id_order_id_index" ON "message_logs" USING btree ("org_id","order_id");--> statement-breakpoint
+CREATE INDEX "message_logs_org_id_campaign_id_status_index" ON "message_logs" USING btree ("org_id","campaign_id","status");--> statement-breakpoint
+CREATE INDEX "message_logs_org_id_channel_sent_at_index" ON "message_logs" USING btree ("org_id","channel","sent_at");--> statement-breakpoint
+CREATE INDEX "telegram_chats_org_id_chat_id_index" ON "telegram_chats" USING btree ("org_id","chat_id");--> statement-breakpoint
 CREATE INDEX "notifications_org_id_employee_id_created_at_index" ON "notifications" USING btree ("org_id","employee_id","created_at");--> statement-breakpoint
 CREATE INDEX "order_lines_org_id_order_id_index" ON "order_lines" USING btree ("org_id","order_id");--> statement-breakpoint
 CREATE INDEX "work_orders_org_id_status_closed_at_index" ON "work_orders" USING btree ("org_id","status","closed_at");--> statement-breakpoint

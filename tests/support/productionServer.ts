@@ -1,0 +1,116 @@
+import { execFile, spawn } from 'node:child_process';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { rm } from 'node:fs/promises';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { createDatabaseIfMissing, dropDatabase } from '@domkrat/dev/databaseAdministration';
+import { LOOPBACK_HOST } from '@domkrat/dev/loopbackServer';
+import { startSmtpServer } from '@domkrat/dev/smtpServer';
+import { signIn } from './testClient';
+import { generateTestDatabaseUrl } from './testServer';
+
+const SERVER_DIRECTORY = fileURLToPath(new URL('../../server', import.meta.url));
+const WARN_LOG_LEVEL = 40;
+
+const runProgram = promisify(execFile);
+
+/** Starts one server process on a free port. Its warnings and errors go to stderr. */
+async function spawnServerProcess(entryPath: string, env: NodeJS.ProcessEnv) {
+  const child = spawn(process.execPath, [entryPath], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const exit = once(child, 'exit');
+
+  const port = await new Promise<number>((resolve, reject) => {
+    child.once('exit', (code) => reject(new Error(`The server exited with code ${code}`)));
+    createInterface(child.stdout).on('line', (line) => {
+      const { level, address } = JSON.parse(line);
+      if (address) resolve(address.port);
+      if (level >= WARN_LOG_LEVEL) console.error(line);
+    });
+  });
+
+  return {
+    apiUrl: `http://${LOOPBACK_HOST}:${port}`,
+    pid: child.pid,
+    async kill() {
+      child.kill('SIGKILL');
+      await exit;
+    },
+  };
+}
+
+/**
+ * Builds the production bundle and runs it as a child process, with its own database and a local
+ * SMTP server. `environmentOverrides` adds or replaces configuration variables.
+ */
+export async function startProductionServer(environmentOverrides = {}) {
+  // The bundle resolves its dependencies from its own location, so it stays inside the workspace.
+  const runDirectory = path.join(SERVER_DIRECTORY, '.data', randomUUID());
+  const outputDirectory = path.join(runDirectory, 'dist');
+  await runProgram(process.execPath, ['build.js', outputDirectory], { cwd: SERVER_DIRECTORY });
+
+  const databaseUrl = generateTestDatabaseUrl();
+  await createDatabaseIfMissing(databaseUrl);
+
+  const verificationCodes = new Map<string, string>();
+  const smtpServer = await startSmtpServer((login, code) => verificationCodes.set(login, code));
+  const env = {
+    NODE_ENV: 'production',
+    DATABASE_URL: databaseUrl,
+    HOST: LOOPBACK_HOST,
+    PORT: '0',
+    PUBLIC_URL: 'https://domkrat.test',
+    SECRET_KEY: randomBytes(32).toString('hex'),
+    MEDIA_DIRECTORY: path.join(runDirectory, 'media'),
+    SMTP_URL: smtpServer.url,
+    MAIL_FROM: 'no-reply@domkrat.test',
+    ...environmentOverrides,
+  };
+
+  const processes = [];
+  async function addProcess() {
+    const serverProcess = await spawnServerProcess(path.join(outputDirectory, 'main.js'), env);
+    processes.push(serverProcess);
+    return serverProcess;
+  }
+
+  return {
+    /** `apiUrl`, `pid` and `kill` belong to the first process. */
+    ...(await addProcess()),
+    databaseUrl,
+    verificationCodes,
+    /** Starts another process on the same database. */
+    addProcess,
+
+    /** Runs the platform manager's CLI and returns its JSON output. */
+    async runCli(...args: string[]) {
+      const cliPath = path.join(outputDirectory, 'cli.js');
+      const { stdout } = await runProgram(process.execPath, [cliPath, ...args], { env });
+      return JSON.parse(stdout);
+    },
+
+    async stop() {
+      await Promise.all(processes.map((serverProcess) => serverProcess.kill()));
+      await smtpServer.stop();
+      await dropDatabase(databaseUrl);
+      await rm(runDirectory, { recursive: true });
+    },
+  };
+}
+
+export type ProductionServer = Awaited<ReturnType<typeof startProductionServer>>;
+
+/** Creates an organisation through the CLI and signs its director in by email. */
+export async function createProductionOrganisation(server: ProductionServer) {
+  const email = `director-${randomUUID()}@domkrat.test`;
+  const { org_id } = await server.runCli(
+    'create-organisation',
+    '--name=Автосервис на Репина',
+    '--director-name=Виктор Лебедев',
+    `--director-email=${email}`,
+  );
+
+  return { orgId: org_id, director: await signIn(server, email) };
+}

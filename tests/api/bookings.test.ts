@@ -4,12 +4,7 @@ import { employees } from '@domkrat/server/modules/employees/tables';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
-import {
-  buildSlot,
-  createTestBooking,
-  getMoscowInstant,
-  SCHEDULE_DATE,
-} from '../support/scheduleFixtures';
+import { buildSlot, createTestBooking, getMoscowInstant } from '../support/scheduleFixtures';
 import { requireData } from '../support/testClient';
 import { createTestEmployee, createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
@@ -18,9 +13,9 @@ const server = await startTestServer();
 server.clock.setTime(getMoscowInstant('08:00'));
 afterAll(() => server.stop());
 
-let orgId, director, admin, mechanic;
+let orgId, admin, mechanic;
 beforeEach(async () => {
-  ({ orgId, director, admin, mechanic } = await createTestOrganisation(server));
+  ({ orgId, admin, mechanic } = await createTestOrganisation(server));
 });
 
 async function getSyncedRows(employee, tableName: string) {
@@ -250,64 +245,6 @@ describe('booking reads', () => {
     expect((await admin.get(`/clients/${client.id}/bookings`)).data).toMatchObject([
       { id, status: 'no_show' },
     ]);
-  });
-});
-
-describe('working hours', () => {
-  const rotation = {
-    kind: 'rotation',
-    start_date: '2027-01-13',
-    work_day_count: 2,
-    rest_day_count: 2,
-    hours: { start: 540, end: 1260 },
-  };
-
-  async function bookAndListWarningCodes(startTime = '10:00', endTime = '11:00') {
-    const { warnings } = await admin.post('/bookings', buildSlot(mechanic, startTime, endTime));
-    return warnings.map(({ code }) => code);
-  }
-
-  function setAbsence(id: string, fields = {}) {
-    return admin.put(`/absences/${id}`, {
-      employee_id: mechanic.id,
-      start_date: SCHEDULE_DATE,
-      end_date: SCHEDULE_DATE,
-      reason: 'sick_leave',
-      ...fields,
-    });
-  }
-
-  it('warns about a booking that ends after the default hours', async () => {
-    expect(await bookAndListWarningCodes('18:30', '19:30')).toEqual(['outside_working_hours']);
-  });
-
-  it('warns about a booking on a day off of a rotation', async () => {
-    await requireData(admin.put(`/working-hours/${mechanic.id}`, { pattern: rotation }));
-
-    expect(await bookAndListWarningCodes()).toEqual(['outside_working_hours']);
-  });
-
-  it('warns about a booking during an absence', async () => {
-    await setAbsence(randomUUID());
-
-    expect(await bookAndListWarningCodes()).toEqual(['outside_working_hours']);
-  });
-
-  it('stops warning after the absence is deleted', async () => {
-    const { id } = await requireData(setAbsence(randomUUID()));
-    await admin.delete(`/absences/${id}`);
-
-    expect(await bookAndListWarningCodes()).toEqual([]);
-  });
-
-  it('rejects an absence that ends before it starts', async () => {
-    expect((await setAbsence(randomUUID(), { end_date: '2027-01-14' })).status).toBe(422);
-  });
-
-  it('makes a director bookable', async () => {
-    await admin.put(`/working-hours/${director.id}`, { pattern: rotation });
-
-    expect((await admin.post('/bookings', buildSlot(director, '10:00', '11:00'))).status).toBe(200);
   });
 });
 

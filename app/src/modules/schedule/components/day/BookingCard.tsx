@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { TEXT_VARIANTS, TONE_COLORS, useColors } from '../../../../theme';
 import { Text } from '../../../../ui';
 import { joinDetails } from '../../../orders/orderLabels';
@@ -11,7 +15,6 @@ export const CARD_RADIUS = 10;
 
 const LINE_HEIGHT = TEXT_VARIANTS.caption.lineHeight;
 const VERTICAL_INSETS = 11;
-const STICKY_LINE_COUNT = 2;
 const MAX_FONT_SCALE = 1.15;
 
 interface CardTextProps {
@@ -69,13 +72,14 @@ export function BookingCard({ description, placement, scrollY, hasHandle }: Prop
   const colors = useColors();
   const { foreground, background } = TONE_COLORS[description.state.tone];
   const top = placement.start * MINUTE_HEIGHT;
-  const textHeight = (placement.end - placement.start) * MINUTE_HEIGHT - VERTICAL_INSETS;
-  const lineCount = Math.floor(textHeight / LINE_HEIGHT);
+  const contentHeight = (placement.end - placement.start) * MINUTE_HEIGHT - VERTICAL_INSETS;
+  const lineCount = Math.floor(contentHeight / LINE_HEIGHT);
 
-  const maxTextOffset = Math.max(0, textHeight - STICKY_LINE_COUNT * LINE_HEIGHT);
-  const stickyStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: clampValue(scrollY.get() - top, 0, maxTextOffset) }],
-  }));
+  const textHeight = useSharedValue(contentHeight);
+  const stickyStyle = useAnimatedStyle(() => {
+    const maxOffset = Math.max(0, contentHeight - textHeight.get());
+    return { transform: [{ translateY: clampValue(scrollY.get() - top, 0, maxOffset) }] };
+  });
 
   return (
     <View
@@ -85,7 +89,10 @@ export function BookingCard({ description, placement, scrollY, hasHandle }: Prop
         { backgroundColor: colors[background], borderLeftColor: colors[foreground] },
       ]}
     >
-      <Animated.View style={stickyStyle}>
+      <Animated.View
+        style={stickyStyle}
+        onLayout={({ nativeEvent }) => textHeight.set(nativeEvent.layout.height)}
+      >
         <CardText description={description} lineCount={lineCount} />
       </Animated.View>
       {hasHandle && lineCount >= 2 && (

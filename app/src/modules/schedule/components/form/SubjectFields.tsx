@@ -30,6 +30,7 @@ const BLANK_SUBJECT = {
   vehicle_name: '',
 };
 
+const NAME_QUERY_PATTERN = /^\D+$/;
 const PHONE_QUERY_PATTERN = /^[+\d][\d\s()-]{4,}$/;
 
 interface Props {
@@ -109,9 +110,8 @@ export function SubjectFields({ form, isLocked }: Props): ReactNode {
     const text = query.trim();
     if (PHONE_QUERY_PATTERN.test(text)) {
       changeValues({ contact_phone: text });
-    } else {
-      // Other text with a digit is a plate.
-      changeValues(/\d/.test(text) ? { vehicle_name: text } : { contact_name: text });
+    } else if (NAME_QUERY_PATTERN.test(text)) {
+      changeValues({ contact_name: text });
     }
     setIsNewContact(true);
   }

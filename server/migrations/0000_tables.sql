@@ -211,6 +211,7 @@ CREATE TABLE "message_queue_leases" (
 	"org_id" uuid NOT NULL,
 	"channel" text NOT NULL,
 	"origin" text NOT NULL,
+	"acquired_at" timestamp (3) with time zone NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "message_queue_leases_org_id_channel_origin_pk" PRIMARY KEY("org_id","channel","origin")
 );
@@ -636,6 +637,21 @@ CREATE TABLE "row_changes" (
 	CONSTRAINT "row_changes_org_id_row_id_table_name_pk" PRIMARY KEY("org_id","row_id","table_name")
 );
 --> statement-breakpoint
+CREATE TABLE "calls" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"pbx_call_id" text NOT NULL,
+	"direction" text NOT NULL,
+	"phone" text,
+	"status" text NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"duration_seconds" integer DEFAULT 0 NOT NULL,
+	"returned_at" timestamp (3) with time zone,
+	CONSTRAINT "calls_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "calls_org_id_pbx_call_id_unique" UNIQUE("org_id","pbx_call_id")
+);
+--> statement-breakpoint
 CREATE TABLE "idempotency_records" (
 	"org_id" uuid NOT NULL,
 	"employee_id" uuid NOT NULL,
@@ -740,4 +756,5 @@ CREATE INDEX "stock_movements_org_id_item_id_at_sequence_index" ON "stock_moveme
 CREATE INDEX "stock_movements_org_id_ref_id_index" ON "stock_movements" USING btree ("org_id","ref_id") WHERE source = 'stocktake';--> statement-breakpoint
 CREATE INDEX "stocktake_lines_org_id_stocktake_id_index" ON "stocktake_lines" USING btree ("org_id","stocktake_id");--> statement-breakpoint
 CREATE INDEX "stocktake_lines_org_id_item_id_counted_at_index" ON "stocktake_lines" USING btree ("org_id","item_id","counted_at");--> statement-breakpoint
-CREATE INDEX "row_changes_cursor_index" ON "row_changes" USING btree ("org_id","change_revision","row_id","table_name");
+CREATE INDEX "row_changes_cursor_index" ON "row_changes" USING btree ("org_id","change_revision","row_id","table_name");--> statement-breakpoint
+CREATE INDEX "calls_org_id_started_at_id_index" ON "calls" USING btree ("org_id","started_at","id");

@@ -42,11 +42,14 @@ describe("the register's cash counter", () => {
     ]);
   });
 
-  it('receives the shortfall before an outflow that exceeds it', async () => {
+  it('receives the shortfall after an outflow fails with error 80', async () => {
     const till = await createTestTill(server, 500_000);
-    till.register.device.cashAmount = 100_000;
-
+    till.register.setMode('pending');
     await till.cashier.post(`/shifts/${till.shift.id}/collections`, { amount: 400_000 });
+    await expect.poll(() => till.register.queueLength).toBe(1);
+
+    till.register.device.cashAmount = 100_000;
+    till.register.setMode('fiscalised');
     await waitForFiscalWorker(till);
 
     expect(till.register.listDocuments().slice(2)).toMatchObject([

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as delay } from 'node:timers/promises';
 import { SECOND_MS } from '@domkrat/core/common/localTime';
+import { noop } from 'es-toolkit';
 import type { RegisterClient, TaskResult } from './registerClient';
 import { convertDriverError, RegisterError } from './registerErrors';
 import type { RepeatableTask } from './tasks';
@@ -38,7 +39,8 @@ export async function runRepeatableTask(
   task: RepeatableTask,
 ): Promise<unknown> {
   const requestId = randomUUID();
-  await register.submitTask(requestId, task);
+  // A failed POST may have been delivered, so only the poll decides the outcome.
+  await register.submitTask(requestId, task).catch(noop);
 
   const taskResult = await waitForTaskResult(register, requestId, REPEATABLE_TASK_TIMEOUT_MS);
   if (!taskResult || isTaskRunning(taskResult)) {

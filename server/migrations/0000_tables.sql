@@ -80,6 +80,17 @@ CREATE TABLE "service_packages" (
 	CONSTRAINT "service_packages_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "order_links" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"token_hash" text NOT NULL,
+	"order_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "order_links_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "order_links_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "clients" (
 	"org_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -172,6 +183,50 @@ CREATE TABLE "fiscal_documents" (
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "fiscal_documents_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "map_links" (
+	"org_id" uuid PRIMARY KEY NOT NULL,
+	"yandex" text NOT NULL,
+	"two_gis" text NOT NULL,
+	"google" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "reviews_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"order_id" uuid,
+	"order_number" integer,
+	"client_id" uuid,
+	"mechanic_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"rating" integer NOT NULL,
+	"text" text DEFAULT '' NOT NULL,
+	"source" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"handled_at" timestamp (3) with time zone,
+	"handled_by" uuid,
+	"handling_note" text DEFAULT '' NOT NULL,
+	CONSTRAINT "reviews_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "reviews_org_id_order_id_unique" UNIQUE("org_id","order_id")
+);
+--> statement-breakpoint
+CREATE TABLE "winback_campaigns" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "winback_campaigns_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "winback_campaigns_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "winback_skips" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"campaign_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	CONSTRAINT "winback_skips_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "media_files" (
@@ -465,6 +520,26 @@ CREATE TABLE "pay_period_totals" (
 	CONSTRAINT "pay_period_totals_org_id_employee_id_period_type_pk" PRIMARY KEY("org_id","employee_id","period","type")
 );
 --> statement-breakpoint
+CREATE TABLE "recommendations" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"field_edits" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "recommendations_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"order_id" uuid NOT NULL,
+	"vehicle_id" uuid NOT NULL,
+	"offer" jsonb NOT NULL,
+	"comment" text DEFAULT '' NOT NULL,
+	"photos" text[] DEFAULT '{}' NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"answered_at" timestamp (3) with time zone,
+	"answered_by_client_id" uuid,
+	"answer_recorded_by" uuid,
+	CONSTRAINT "recommendations_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "absences" (
 	"org_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -666,11 +741,17 @@ CREATE TABLE "idempotency_records" (
 --> statement-breakpoint
 ALTER TABLE "device_sessions" ADD CONSTRAINT "device_sessions_org_id_employee_id_employees_org_id_id_fk" FOREIGN KEY ("org_id","employee_id") REFERENCES "public"."employees"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_tokens" ADD CONSTRAINT "session_tokens_org_id_session_id_device_sessions_org_id_id_fk" FOREIGN KEY ("org_id","session_id") REFERENCES "public"."device_sessions"("org_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_links" ADD CONSTRAINT "order_links_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_links" ADD CONSTRAINT "order_links_org_id_client_id_clients_org_id_id_fk" FOREIGN KEY ("org_id","client_id") REFERENCES "public"."clients"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_org_id_client_id_clients_org_id_id_fk" FOREIGN KEY ("org_id","client_id") REFERENCES "public"."clients"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "employees" ADD CONSTRAINT "employees_org_id_organisations_id_fk" FOREIGN KEY ("org_id") REFERENCES "public"."organisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fiscal_attempts" ADD CONSTRAINT "fiscal_attempts_org_id_document_id_fiscal_documents_org_id_id_fk" FOREIGN KEY ("org_id","document_id") REFERENCES "public"."fiscal_documents"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fiscal_documents" ADD CONSTRAINT "fiscal_documents_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fiscal_documents" ADD CONSTRAINT "fiscal_documents_org_id_shift_id_cash_shifts_org_id_id_fk" FOREIGN KEY ("org_id","shift_id") REFERENCES "public"."cash_shifts"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_org_id_handled_by_employees_org_id_id_fk" FOREIGN KEY ("org_id","handled_by") REFERENCES "public"."employees"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "winback_skips" ADD CONSTRAINT "winback_skips_org_id_campaign_id_winback_campaigns_org_id_id_fk" FOREIGN KEY ("org_id","campaign_id") REFERENCES "public"."winback_campaigns"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "winback_skips" ADD CONSTRAINT "winback_skips_org_id_client_id_clients_org_id_id_fk" FOREIGN KEY ("org_id","client_id") REFERENCES "public"."clients"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "message_logs" ADD CONSTRAINT "message_logs_org_id_client_id_clients_org_id_id_fk" FOREIGN KEY ("org_id","client_id") REFERENCES "public"."clients"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "message_logs" ADD CONSTRAINT "message_logs_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "queued_messages" ADD CONSTRAINT "queued_messages_org_id_id_message_logs_org_id_id_fk" FOREIGN KEY ("org_id","id") REFERENCES "public"."message_logs"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -693,6 +774,9 @@ ALTER TABLE "payments" ADD CONSTRAINT "payments_org_id_fiscal_document_id_fiscal
 ALTER TABLE "sale_entries" ADD CONSTRAINT "sale_entries_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pay_entries" ADD CONSTRAINT "pay_entries_org_id_employee_id_employees_org_id_id_fk" FOREIGN KEY ("org_id","employee_id") REFERENCES "public"."employees"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "pay_entries" ADD CONSTRAINT "pay_entries_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recommendations" ADD CONSTRAINT "recommendations_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recommendations" ADD CONSTRAINT "recommendations_org_id_vehicle_id_vehicles_org_id_id_fk" FOREIGN KEY ("org_id","vehicle_id") REFERENCES "public"."vehicles"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "recommendations" ADD CONSTRAINT "recommendations_org_id_answered_by_client_id_clients_org_id_id_fk" FOREIGN KEY ("org_id","answered_by_client_id") REFERENCES "public"."clients"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "absences" ADD CONSTRAINT "absences_org_id_employee_id_employees_org_id_id_fk" FOREIGN KEY ("org_id","employee_id") REFERENCES "public"."employees"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_org_id_mechanic_id_employees_org_id_id_fk" FOREIGN KEY ("org_id","mechanic_id") REFERENCES "public"."employees"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_org_id_bay_id_bays_org_id_id_fk" FOREIGN KEY ("org_id","bay_id") REFERENCES "public"."bays"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -710,6 +794,7 @@ CREATE INDEX "audit_entries_org_id_at_sequence_index" ON "audit_entries" USING b
 CREATE INDEX "audit_entries_org_id_order_id_index" ON "audit_entries" USING btree ("org_id","order_id") WHERE order_id is not null;--> statement-breakpoint
 CREATE INDEX "device_sessions_org_id_employee_id_index" ON "device_sessions" USING btree ("org_id","employee_id");--> statement-breakpoint
 CREATE INDEX "session_tokens_org_id_session_id_index" ON "session_tokens" USING btree ("org_id","session_id");--> statement-breakpoint
+CREATE INDEX "order_links_org_id_order_id_index" ON "order_links" USING btree ("org_id","order_id");--> statement-breakpoint
 CREATE INDEX "clients_org_id_phone_index" ON "clients" USING btree ("org_id","phone");--> statement-breakpoint
 CREATE INDEX "vehicles_org_id_client_id_index" ON "vehicles" USING btree ("org_id","client_id");--> statement-breakpoint
 CREATE INDEX "vehicles_org_id_plate_index" ON "vehicles" USING btree ("org_id","plate");--> statement-breakpoint
@@ -720,6 +805,10 @@ CREATE INDEX "fiscal_documents_org_id_order_id_index" ON "fiscal_documents" USIN
 CREATE INDEX "fiscal_documents_org_id_shift_id_index" ON "fiscal_documents" USING btree ("org_id","shift_id");--> statement-breakpoint
 CREATE INDEX "fiscal_documents_org_id_receipt_ref_index" ON "fiscal_documents" USING btree ("org_id","receipt_ref") WHERE receipt_ref is not null;--> statement-breakpoint
 CREATE INDEX "fiscal_documents_queue_index" ON "fiscal_documents" USING btree ("org_id","sequence") WHERE status in ('pending', 'failed');--> statement-breakpoint
+CREATE INDEX "reviews_org_id_created_at_sequence_index" ON "reviews" USING btree ("org_id","created_at","sequence");--> statement-breakpoint
+CREATE INDEX "reviews_org_id_rating_mechanic_ids_index" ON "reviews" USING btree ("org_id","rating","mechanic_ids");--> statement-breakpoint
+CREATE INDEX "winback_campaigns_org_id_created_at_sequence_index" ON "winback_campaigns" USING btree ("org_id","created_at","sequence");--> statement-breakpoint
+CREATE INDEX "winback_skips_org_id_campaign_id_index" ON "winback_skips" USING btree ("org_id","campaign_id");--> statement-breakpoint
 CREATE INDEX "message_logs_org_id_at_sequence_index" ON "message_logs" USING btree ("org_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "message_logs_org_id_status_at_sequence_index" ON "message_logs" USING btree ("org_id","status","at","sequence");--> statement-breakpoint
 CREATE INDEX "message_logs_org_id_client_id_at_sequence_index" ON "message_logs" USING btree ("org_id","client_id","at","sequence");--> statement-breakpoint
@@ -744,6 +833,7 @@ CREATE INDEX "pay_entries_org_id_order_id_index" ON "pay_entries" USING btree ("
 CREATE INDEX "pay_entries_org_id_date_type_amount_index" ON "pay_entries" USING btree ("org_id","date","type","amount");--> statement-breakpoint
 CREATE INDEX "pay_entries_pending_index" ON "pay_entries" USING btree ("org_id","employee_id") WHERE status = 'pending' and reversed_at is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "pay_entries_base_pay_index" ON "pay_entries" USING btree ("org_id","employee_id","period") WHERE accrual_kind = 'base_pay' and reversed_entry_id is null;--> statement-breakpoint
+CREATE INDEX "recommendations_org_id_order_id_index" ON "recommendations" USING btree ("org_id","order_id");--> statement-breakpoint
 CREATE INDEX "absences_org_id_end_date_index" ON "absences" USING btree ("org_id","end_date");--> statement-breakpoint
 CREATE INDEX "bookings_org_id_start_index" ON "bookings" USING btree ("org_id","start");--> statement-breakpoint
 CREATE INDEX "bookings_org_id_order_id_index" ON "bookings" USING btree ("org_id","order_id");--> statement-breakpoint

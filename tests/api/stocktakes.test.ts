@@ -1,3 +1,5 @@
+import { items } from '@domkrat/server/modules/stock/tables';
+import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { buildGoodsLine, createTestOrder } from '../support/orderFixtures';
 import { createTestItem, getItemQty, listItemMovements } from '../support/stockFixtures';
@@ -99,6 +101,21 @@ describe('POST /stocktakes', () => {
     const { data } = await postCount(9, '23:00');
 
     expect(data.lines[0].counted_at).toMatch(/^2027-03-10T15:/);
+  });
+
+  it('posts more lines than fit in one batch', async () => {
+    const itemRows = await runTenantWrite(server.services, orgId, ({ database }) =>
+      database
+        .insert(items)
+        .values(Array(501).fill({ org_id: orgId, name: 'Болт', price: 1000 }))
+        .returning(),
+    );
+
+    const { data } = await admin.post('/stocktakes', {
+      lines: itemRows.map(({ id }) => ({ item_id: id, counted_qty: 1 })),
+    });
+
+    expect(data.surplus_count).toBe(501);
   });
 
   it('rejects an item that is listed twice', async () => {

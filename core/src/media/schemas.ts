@@ -8,7 +8,7 @@ export const BYTES_PER_MEGABYTE = 1024 * 1024;
 export const MAX_MEDIA_MEGABYTES: Record<MediaKind, number> = { photo: 10, video: 200 };
 
 /** The number of photos that one record can hold. */
-export const MAX_PHOTO_COUNT = 20;
+export const MAX_PHOTO_COUNT = 50;
 
 /** The longer side of a stored photo, in pixels. */
 export const MAX_PHOTO_SIDE = 1600;

@@ -17,12 +17,12 @@ interface Props {
 }
 
 interface PhotoProps extends Omit<Props, 'style'> {
+  localUri: string | undefined;
   onError: () => void;
 }
 
-function Photo({ mediaId, variant, onError }: PhotoProps): ReactNode {
+function Photo({ mediaId, variant, localUri, onError }: PhotoProps): ReactNode {
   const { api } = useSession();
-  const localUri = useQueuedPhoto(mediaId)?.file.uri;
   const path = variant === 'thumbnail' ? `/media/${mediaId}/thumbnail` : `/media/${mediaId}`;
 
   const source = useMemo(
@@ -51,17 +51,20 @@ function Photo({ mediaId, variant, onError }: PhotoProps): ReactNode {
 export function MediaImage({ mediaId, variant = 'thumbnail', style }: Props): ReactNode {
   const styles = useStyles();
   const { sync } = useSession();
-  const [failure, setFailure] = useState<{ mediaId: string; cycleCount: number }>();
+  const localUri = useQueuedPhoto(mediaId)?.file.uri;
+  // After a restart the download can fail before the queue has loaded the local file's entry.
+  const sourceKey = localUri ?? mediaId;
+  const [failure, setFailure] = useState<{ sourceKey: string; cycleCount: number }>();
   const hasFailed = useSyncState(
     ({ completedCycleCount, isOnline }) =>
-      failure?.mediaId === mediaId && (failure.cycleCount === completedCycleCount || !isOnline),
+      failure?.sourceKey === sourceKey && (failure.cycleCount === completedCycleCount || !isOnline),
   );
   if (failure && !hasFailed) {
     setFailure(undefined);
   }
 
   function recordFailure(): void {
-    setFailure({ mediaId, cycleCount: sync.store.getState().completedCycleCount });
+    setFailure({ sourceKey, cycleCount: sync.store.getState().completedCycleCount });
   }
 
   return (
@@ -71,7 +74,7 @@ export function MediaImage({ mediaId, variant = 'thumbnail', style }: Props): Re
           <Icon icon={ImageBrokenIcon} color="secondary" size={variant === 'full' ? 48 : 22} />
         </View>
       ) : (
-        <Photo mediaId={mediaId} variant={variant} onError={recordFailure} />
+        <Photo mediaId={mediaId} variant={variant} localUri={localUri} onError={recordFailure} />
       )}
     </View>
   );

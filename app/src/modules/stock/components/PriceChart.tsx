@@ -47,6 +47,7 @@ export function PriceChart({ changes }: { changes: readonly PriceChange[] }): Re
             text: colors.text,
             mutedText: colors.secondary,
             series: [colors.accent],
+            typography: { fontFamily: 'sans-serif' },
           }}
         />
       )}

@@ -1,16 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
-import { create } from 'zustand';
 import { sortByName } from '../../../common/sortByName';
 import { useRows } from '../../../sync/useCache';
 import type { Option } from '../../../ui';
 import { countArchivedItems, countLowStockItems, type StockFilter } from '../stockSelectors';
-
-const useFilterStore = create<{ filter: StockFilter }>(() => ({ filter: 'all' }));
-
-function setFilter(filter: StockFilter): void {
-  useFilterStore.setState({ filter });
-}
 
 interface StockFilterState {
   filter: StockFilter;
@@ -18,8 +11,10 @@ interface StockFilterState {
   setFilter: (filter: StockFilter) => void;
 }
 
+/** The filter is a parameter of the tab's route, so Home and links can open the tab with one. */
 export function useStockFilter(): StockFilterState {
-  const selectedFilter = useFilterStore((state) => state.filter);
+  const navigation = useNavigation();
+  const params: { filter?: string } | undefined = useRoute().params;
   const items = useRows('items');
   const categories = sortByName(useRows('categories'));
   const lowStockCount = countLowStockItems(items);
@@ -30,17 +25,10 @@ export function useStockFilter(): StockFilterState {
     ...categories.map(({ id, name }) => ({ value: `category:${id}` as const, label: name })),
     countArchivedItems(items) > 0 && { value: 'archived', label: 'Архив' },
   ]);
-  const isAvailable = options.some(({ value }) => value === selectedFilter);
 
-  return { filter: isAvailable ? selectedFilter : 'all', options, setFilter };
-}
-
-/** Returns a function that opens the Stock tab with the low-stock filter. */
-export function useOpenLowStock(): () => void {
-  const navigation = useNavigation();
-
-  return () => {
-    setFilter('low');
-    navigation.navigate('Tabs', { screen: 'Stock' });
+  return {
+    filter: options.find(({ value }) => value === params?.filter)?.value ?? 'all',
+    options,
+    setFilter: (filter) => navigation.dispatch(CommonActions.setParams({ filter })),
   };
 }

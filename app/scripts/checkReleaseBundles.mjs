@@ -28,8 +28,7 @@ function runReactNativeCommand(command, options) {
   execFileSync(process.execPath, [cliPath, command, ...flags], {
     cwd: appDirectory,
     env: environment,
-    stdio: ['ignore', 'pipe', 'inherit'],
-    encoding: 'utf8',
+    stdio: 'inherit',
   });
 }
 

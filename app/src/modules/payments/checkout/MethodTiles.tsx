@@ -4,8 +4,12 @@ import { CreditCardIcon } from 'phosphor-react-native/src/icons/CreditCard';
 import { MoneyIcon } from 'phosphor-react-native/src/icons/Money';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { CORNER_RADII, createStylesHook } from '../../../theme';
 import { Icon, PressableView, Row, Text, type IconComponent } from '../../../ui';
+
+/** Fits the longest label at the default font scale. Larger text wraps the tiles. */
+const MIN_TILE_WIDTH = 74;
 
 const METHOD_ICONS: Record<PaymentMethod, IconComponent> = {
   cash: MoneyIcon,
@@ -26,6 +30,7 @@ export function MethodTiles<Method extends PaymentMethod>({
   onChange,
 }: Props<Method>): ReactNode {
   const styles = useStyles();
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
 
   return (
     <Row wrap role="radiogroup" aria-label="Способ оплаты" align="stretch">
@@ -39,7 +44,7 @@ export function MethodTiles<Method extends PaymentMethod>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(method)}
-            style={[styles.tile, isSelected && styles.selectedTile]}
+            style={[styles.tile, { flexBasis }, isSelected && styles.selectedTile]}
           >
             <Icon icon={METHOD_ICONS[method]} size={26} weight="light" color={color} />
             <Text variant="chip" color={color}>
@@ -55,7 +60,6 @@ export function MethodTiles<Method extends PaymentMethod>({
 const useStyles = createStylesHook((colors) => ({
   tile: {
     flexGrow: 1,
-    minWidth: 74,
     minHeight: 72,
     alignItems: 'center',
     justifyContent: 'center',

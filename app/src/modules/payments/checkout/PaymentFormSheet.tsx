@@ -97,7 +97,10 @@ export function PaymentFormSheet({
         </Notice>
       )}
       {order.amount_due > 0 ? (
-        <AmountHeading label="К оплате" amount={preview.amountDue} />
+        <AmountHeading
+          label={state.openPlan ? 'Остаток по рассрочке' : 'К оплате'}
+          amount={preview.amountDue}
+        />
       ) : (
         <Notice
           tone="success"

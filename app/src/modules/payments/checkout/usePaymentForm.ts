@@ -12,6 +12,7 @@ import { z } from 'zod';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation, useRow } from '../../../sync/useCache';
 import { getOpenPlan } from '../instalments/openPlans';
+import { reportFirstIssue } from '../reportFirstIssue';
 import {
   createPaymentFormSchema,
   type PaymentFormOutput,
@@ -46,9 +47,11 @@ export function usePaymentForm(order: WorkOrder, isHandover: boolean): PaymentFo
         : calculateSpendablePoints(order, pointsBalance, loyalty_max_pay_pct),
   };
 
+  const paymentSchema = createPaymentFormSchema(state);
+
   // The fields depend on each other, so they are one form value that is validated as a whole.
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(z.object({ payment: createPaymentFormSchema(state) })),
+    resolver: zodResolver(z.object({ payment: paymentSchema })),
     defaultValues: {
       payment: {
         tenders: [],
@@ -68,6 +71,6 @@ export function usePaymentForm(order: WorkOrder, isHandover: boolean): PaymentFo
     preview: calculatePreview(state, values),
     errors: formState.errors.payment,
     changeValues: (changes) => onChange({ ...values, ...changes }),
-    handleSubmit,
+    handleSubmit: (onValid) => handleSubmit(onValid, () => reportFirstIssue(paymentSchema, values)),
   };
 }

@@ -3,14 +3,15 @@ import { calculateOverdueAmount } from '@domkrat/core/payments/instalments/sched
 import { useNavigation } from '@react-navigation/native';
 import { sumBy } from 'es-toolkit';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
+import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdown';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRows, useTable } from '../../../sync/useCache';
 import {
-  FigureTile,
+  FigureCard,
   NoMatchMessage,
-  Row,
+  Notice,
   SearchField,
   StackScreen,
   StateMessage,
@@ -27,22 +28,24 @@ const PLAN_FORMS = ['рассрочка', 'рассрочки', 'рассроч�
 function PlanTotals({ orders }: { orders: OrderWithPlan[] }): ReactNode {
   const today = useToday();
   const plans = orders.map((order) => order.instalment_plan);
-  const overduePlans = plans.filter((plan) => calculateOverdueAmount(plan, today) > 0);
+  const overdueAmount = sumBy(plans, (plan) => calculateOverdueAmount(plan, today));
 
   return (
-    <Row gap={10} align="stretch">
-      <FigureTile
+    <>
+      <FigureCard
         label="К получению"
         value={formatMoney(sumBy(plans, (plan) => plan.total - plan.paid))}
         caption={formatCount(plans.length, PLAN_FORMS)}
       />
-      <FigureTile
-        label="Просрочено"
-        value={formatMoney(sumBy(overduePlans, (plan) => calculateOverdueAmount(plan, today)))}
-        valueColor={overduePlans.length > 0 ? 'error' : 'text'}
-        caption={formatCount(overduePlans.length, PLAN_FORMS)}
-      />
-    </Row>
+      {overdueAmount > 0 && (
+        <Notice
+          tone="error"
+          icon={ClockCountdownIcon}
+          title="Просрочено"
+          value={formatMoney(overdueAmount)}
+        />
+      )}
+    </>
   );
 }
 

@@ -36,6 +36,7 @@ import {
   getDefaultRefundValues,
   isRefundable,
 } from '../refunds/refundForm';
+import { reportFirstIssue } from '../reportFirstIssue';
 import { buildRefundRequest, getRefundScope } from '../services/paymentRequests';
 
 function confirmRefund({ tenders }: CreateRefundInput): Promise<boolean> {
@@ -55,9 +56,11 @@ function RefundForm({ order }: { order: WorkOrder }): ReactNode {
   const [isOpeningShift, setIsOpeningShift] = useState(false);
   const { sendWrite, isSending, unconfirmedWrite } = useMoneyWrite(getRefundScope(order.id));
 
+  const refundSchema = createRefundFormSchema(order);
+
   // The fields depend on each other, so they are one form value that is validated as a whole.
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(z.object({ refund: createRefundFormSchema(order) })),
+    resolver: zodResolver(z.object({ refund: refundSchema })),
     defaultValues: { refund: getDefaultRefundValues(order) },
   });
   const { value, onChange } = useController({ control, name: 'refund' }).field;
@@ -89,7 +92,10 @@ function RefundForm({ order }: { order: WorkOrder }): ReactNode {
             size="large"
             isLoading={isSending}
             isDisabled={!isOnline || !openShift}
-            onPress={submitForm}
+            onPress={() => {
+              reportFirstIssue(refundSchema, value);
+              return submitForm();
+            }}
           />
         )
       }

@@ -2,6 +2,7 @@ import { App } from '@domkrat/app/App';
 import NetInfo from '@react-native-community/netinfo';
 import { registerRootComponent } from 'expo';
 import { TextInput } from 'react-native';
+import { enableTouchScrolling } from './enableTouchScrolling';
 import { fakeDeviceAdapters } from './fakeDeviceAdapters';
 import { apiUrl } from './previewSettings';
 
@@ -10,6 +11,7 @@ Object.assign(TextInput.State, {
   currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
 });
 
+enableTouchScrolling();
 NetInfo.configure({ reachabilityUrl: `${apiUrl}/health` });
 
 registerRootComponent(() => <App apiUrl={apiUrl} device={fakeDeviceAdapters} />);

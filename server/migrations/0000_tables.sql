@@ -216,6 +216,7 @@ CREATE TABLE "winback_campaigns" (
 	"org_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "winback_campaigns_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"pending_client_ids" uuid[] NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "winback_campaigns_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
@@ -704,6 +705,57 @@ CREATE TABLE "stocktakes" (
 	CONSTRAINT "stocktakes_org_id_number_unique" UNIQUE("org_id","number")
 );
 --> statement-breakpoint
+CREATE TABLE "supplier_entries" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "supplier_entries_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"supplier_id" uuid NOT NULL,
+	"supplier_order_id" uuid,
+	"type" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"debt_after" bigint NOT NULL,
+	"lines" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"invoice_no" text DEFAULT '' NOT NULL,
+	"invoice_key" text DEFAULT '' NOT NULL,
+	"payment_source" text,
+	"comment" text DEFAULT '' NOT NULL,
+	"reversed_entry_id" uuid,
+	"reversed_at" timestamp (3) with time zone,
+	"created_by" uuid NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	"local_date" date NOT NULL,
+	CONSTRAINT "supplier_entries_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "supplier_orders" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"lines" jsonb NOT NULL,
+	"invoice_no" text DEFAULT '' NOT NULL,
+	"comment" text DEFAULT '' NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "supplier_orders_org_id_id_pk" PRIMARY KEY("org_id","id"),
+	CONSTRAINT "supplier_orders_org_id_number_unique" UNIQUE("org_id","number")
+);
+--> statement-breakpoint
+CREATE TABLE "suppliers" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"field_edits" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	"tax_id" text DEFAULT '' NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"debt" bigint DEFAULT 0 NOT NULL,
+	"archived" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "suppliers_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "row_changes" (
 	"org_id" uuid NOT NULL,
 	"table_name" text NOT NULL,
@@ -790,12 +842,16 @@ ALTER TABLE "price_changes" ADD CONSTRAINT "price_changes_org_id_item_id_items_o
 ALTER TABLE "stock_movements" ADD CONSTRAINT "stock_movements_org_id_item_id_items_org_id_id_fk" FOREIGN KEY ("org_id","item_id") REFERENCES "public"."items"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stocktake_lines" ADD CONSTRAINT "stocktake_lines_org_id_stocktake_id_stocktakes_org_id_id_fk" FOREIGN KEY ("org_id","stocktake_id") REFERENCES "public"."stocktakes"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stocktake_lines" ADD CONSTRAINT "stocktake_lines_org_id_item_id_items_org_id_id_fk" FOREIGN KEY ("org_id","item_id") REFERENCES "public"."items"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "supplier_entries" ADD CONSTRAINT "supplier_entries_org_id_supplier_id_suppliers_org_id_id_fk" FOREIGN KEY ("org_id","supplier_id") REFERENCES "public"."suppliers"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "supplier_entries" ADD CONSTRAINT "supplier_entries_org_id_supplier_order_id_supplier_orders_org_id_id_fk" FOREIGN KEY ("org_id","supplier_order_id") REFERENCES "public"."supplier_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "supplier_orders" ADD CONSTRAINT "supplier_orders_org_id_supplier_id_suppliers_org_id_id_fk" FOREIGN KEY ("org_id","supplier_id") REFERENCES "public"."suppliers"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_org_id_at_sequence_index" ON "audit_entries" USING btree ("org_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "audit_entries_org_id_order_id_index" ON "audit_entries" USING btree ("org_id","order_id") WHERE order_id is not null;--> statement-breakpoint
 CREATE INDEX "device_sessions_org_id_employee_id_index" ON "device_sessions" USING btree ("org_id","employee_id");--> statement-breakpoint
 CREATE INDEX "session_tokens_org_id_session_id_index" ON "session_tokens" USING btree ("org_id","session_id");--> statement-breakpoint
 CREATE INDEX "order_links_org_id_order_id_index" ON "order_links" USING btree ("org_id","order_id");--> statement-breakpoint
 CREATE INDEX "clients_org_id_phone_index" ON "clients" USING btree ("org_id","phone");--> statement-breakpoint
+CREATE INDEX "clients_org_id_last_visit_at_id_index" ON "clients" USING btree ("org_id","last_visit_at","id");--> statement-breakpoint
 CREATE INDEX "vehicles_org_id_client_id_index" ON "vehicles" USING btree ("org_id","client_id");--> statement-breakpoint
 CREATE INDEX "vehicles_org_id_plate_index" ON "vehicles" USING btree ("org_id","plate");--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_phone_index" ON "employees" USING btree ("phone") WHERE active;--> statement-breakpoint
@@ -846,5 +902,10 @@ CREATE INDEX "stock_movements_org_id_item_id_at_sequence_index" ON "stock_moveme
 CREATE INDEX "stock_movements_org_id_ref_id_index" ON "stock_movements" USING btree ("org_id","ref_id") WHERE source = 'stocktake';--> statement-breakpoint
 CREATE INDEX "stocktake_lines_org_id_stocktake_id_index" ON "stocktake_lines" USING btree ("org_id","stocktake_id");--> statement-breakpoint
 CREATE INDEX "stocktake_lines_org_id_item_id_counted_at_index" ON "stocktake_lines" USING btree ("org_id","item_id","counted_at");--> statement-breakpoint
+CREATE INDEX "supplier_entries_org_id_supplier_id_sequence_index" ON "supplier_entries" USING btree ("org_id","supplier_id","sequence");--> statement-breakpoint
+CREATE INDEX "supplier_entries_org_id_invoice_key_index" ON "supplier_entries" USING btree ("org_id","invoice_key");--> statement-breakpoint
+CREATE INDEX "supplier_entries_org_id_supplier_order_id_index" ON "supplier_entries" USING btree ("org_id","supplier_order_id") WHERE supplier_order_id is not null;--> statement-breakpoint
+CREATE INDEX "supplier_entries_org_id_type_local_date_index" ON "supplier_entries" USING btree ("org_id","type","local_date");--> statement-breakpoint
+CREATE INDEX "supplier_orders_org_id_supplier_id_number_index" ON "supplier_orders" USING btree ("org_id","supplier_id","number");--> statement-breakpoint
 CREATE INDEX "row_changes_cursor_index" ON "row_changes" USING btree ("org_id","change_revision","row_id","table_name");--> statement-breakpoint
 CREATE INDEX "calls_org_id_started_at_id_index" ON "calls" USING btree ("org_id","started_at","id");

@@ -12,10 +12,10 @@ import {
   shortTextSchema,
   unitSchema,
 } from '../common/fieldSchemas';
+import { MAX_PHOTO_COUNT } from '../media/schemas';
 import { LINE_KINDS, ORDER_STATUSES } from './schemas';
 
 export const MAX_LINE_COUNT = 200;
-export const MAX_ORDER_PHOTO_COUNT = 50;
 export const MAX_SEARCH_ID_COUNT = 80;
 
 export const lineFieldsSchema = z.object({

@@ -1,13 +1,17 @@
 import { SHIFT_VIEW_PERMISSIONS } from '@domkrat/core/shifts/shiftAccess';
+import { CALL_PERMISSIONS } from '@domkrat/core/telephony/schemas';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
+import { ChatCircleTextIcon } from 'phosphor-react-native/src/icons/ChatCircleText';
 import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdown';
 import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
 import { GearIcon } from 'phosphor-react-native/src/icons/Gear';
 import { HandCoinsIcon } from 'phosphor-react-native/src/icons/HandCoins';
 import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import { ListNumbersIcon } from 'phosphor-react-native/src/icons/ListNumbers';
+import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
+import { TagIcon } from 'phosphor-react-native/src/icons/Tag';
 import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
 import type { MenuGroup } from './components/MenuSection';
 
@@ -36,6 +40,7 @@ export const menuGroups: MenuGroup[] = [
   {
     title: 'Склад',
     entries: [
+      { screen: 'Categories', title: 'Категории товаров', icon: TagIcon, permission: 'stock.edit' },
       {
         screen: 'Stocktakes',
         title: 'Инвентаризация',
@@ -44,7 +49,18 @@ export const menuGroups: MenuGroup[] = [
       },
     ],
   },
-  { title: 'Клиенты', entries: [] },
+  {
+    title: 'Клиенты',
+    entries: [
+      { screen: 'CallLog', title: 'Звонки', icon: PhoneIcon, permission: CALL_PERMISSIONS },
+      {
+        screen: 'MessageLog',
+        title: 'Сообщения',
+        icon: ChatCircleTextIcon,
+        permission: ['clients.edit', 'marketing.manage'],
+      },
+    ],
+  },
   {
     title: 'Управление',
     entries: [

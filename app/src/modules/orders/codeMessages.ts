@@ -1,7 +1,8 @@
+import { MAX_PHOTO_COUNT } from '@domkrat/core/media/schemas';
 import { MAX_AMOUNT } from '@domkrat/core/common/money';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { OrderResponseCode } from '@domkrat/core/orders/contract';
-import { MAX_LINE_COUNT, MAX_ORDER_PHOTO_COUNT } from '@domkrat/core/orders/inputSchemas';
+import { MAX_LINE_COUNT } from '@domkrat/core/orders/inputSchemas';
 import type { CodeMessages } from '../../api/codeMessage';
 
 export const orderCodeMessages = {
@@ -12,7 +13,7 @@ export const orderCodeMessages = {
   order_has_payments: 'По заказу внесены деньги. Сначала оформите возврат, затем отмените заказ.',
   vehicle_client_mismatch: 'Автомобиль записан на другого клиента. Выберите автомобиль заново.',
   too_many_lines: `В заказе может быть не больше ${MAX_LINE_COUNT} позиций. Остальные оформите вторым заказом.`,
-  too_many_order_photos: `К заказу можно приложить не больше ${MAX_ORDER_PHOTO_COUNT} фото. Удалите лишние.`,
+  too_many_order_photos: `К заказу можно приложить не больше ${MAX_PHOTO_COUNT} фото. Удалите лишние.`,
   order_total_too_large: `Сумма заказа не может превышать ${formatMoney(MAX_AMOUNT)}. Проверьте цену и количество.`,
   line_deleted: 'Эту позицию уже удалили из заказа на другом устройстве. Правка не применена.',
 } satisfies CodeMessages<OrderResponseCode>;

@@ -1,5 +1,5 @@
+import { MAX_PHOTO_COUNT } from '@domkrat/core/media/schemas';
 // Photos are added and removed by id, never replaced as a list, so concurrent edits all survive.
-import { MAX_ORDER_PHOTO_COUNT } from '@domkrat/core/orders/inputSchemas';
 import { union, without } from 'es-toolkit';
 import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
@@ -37,10 +37,10 @@ export async function addOrderPhotos(
   const order = await getOrderRow(context, orderId);
 
   const photos = union(order.photos, photoIds);
-  if (photos.length > MAX_ORDER_PHOTO_COUNT) {
+  if (photos.length > MAX_PHOTO_COUNT) {
     throw new ValidationError(
       'too_many_order_photos',
-      `Photo count ${photos.length} exceeds ${MAX_ORDER_PHOTO_COUNT}`,
+      `Photo count ${photos.length} exceeds ${MAX_PHOTO_COUNT}`,
     );
   }
 

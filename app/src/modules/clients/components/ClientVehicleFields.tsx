@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Button, FormTextField, ListCard, ListRow } from '../../../ui';
+import { Button, Card, Column, FormTextField, ListCard, ListRow, Row, Text } from '../../../ui';
 import { formatClientPhone, formatVehicleName } from '../clientLabels';
 import type { ClientVehicleForm } from '../hooks/useClientVehicleForm';
 import { DuplicatePhoneNotice, DuplicatePlateNotice } from './DuplicateNotices';
 import { FormCarNameField } from './FormCarNameField';
+import { PlateBadge } from './PlateBadge';
 
 interface Props {
   form: ClientVehicleForm;
@@ -21,13 +22,18 @@ export function ClientVehicleFields({ form, renderSuggestions }: Props): ReactNo
 
   if (vehicle) {
     return (
-      <ListCard>
-        <ListRow
-          title={`${vehicle.plate} · ${formatVehicleName(vehicle)}`}
-          subtitle={client?.name}
-          trailing={changeButton}
-        />
-      </ListCard>
+      <Card>
+        <Row>
+          <Column fill gap={4} align="flex-start">
+            <PlateBadge vehicle={vehicle} />
+            <Text variant="rowTitle">{formatVehicleName(vehicle)}</Text>
+            <Text variant="detail" color="secondary">
+              {client?.name}
+            </Text>
+          </Column>
+          {changeButton}
+        </Row>
+      </Card>
     );
   }
 

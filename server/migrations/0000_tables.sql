@@ -4,6 +4,7 @@ CREATE TABLE "audit_entries" (
 	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "audit_entries_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"employee_id" uuid,
 	"action" text NOT NULL,
+	"kind" text,
 	"entity_id" uuid NOT NULL,
 	"order_id" uuid,
 	"details" jsonb NOT NULL,
@@ -183,6 +184,36 @@ CREATE TABLE "fiscal_documents" (
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "fiscal_documents_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "acknowledgements" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"doc_id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "acknowledgements_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "docs" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"revision" bigint DEFAULT 0 NOT NULL,
+	"kind" text NOT NULL,
+	"section" text DEFAULT '' NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"media" text[] NOT NULL,
+	"video_ids" text[] NOT NULL,
+	"requires_ack" boolean NOT NULL,
+	"version" integer NOT NULL,
+	"required_version" integer NOT NULL,
+	"updated_by" uuid NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "docs_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "map_links" (
@@ -800,6 +831,9 @@ ALTER TABLE "employees" ADD CONSTRAINT "employees_org_id_organisations_id_fk" FO
 ALTER TABLE "fiscal_attempts" ADD CONSTRAINT "fiscal_attempts_org_id_document_id_fiscal_documents_org_id_id_fk" FOREIGN KEY ("org_id","document_id") REFERENCES "public"."fiscal_documents"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fiscal_documents" ADD CONSTRAINT "fiscal_documents_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "fiscal_documents" ADD CONSTRAINT "fiscal_documents_org_id_shift_id_cash_shifts_org_id_id_fk" FOREIGN KEY ("org_id","shift_id") REFERENCES "public"."cash_shifts"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "acknowledgements" ADD CONSTRAINT "acknowledgements_org_id_doc_id_docs_org_id_id_fk" FOREIGN KEY ("org_id","doc_id") REFERENCES "public"."docs"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "acknowledgements" ADD CONSTRAINT "acknowledgements_org_id_employee_id_employees_org_id_id_fk" FOREIGN KEY ("org_id","employee_id") REFERENCES "public"."employees"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "docs" ADD CONSTRAINT "docs_org_id_updated_by_employees_org_id_id_fk" FOREIGN KEY ("org_id","updated_by") REFERENCES "public"."employees"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_org_id_order_id_work_orders_org_id_id_fk" FOREIGN KEY ("org_id","order_id") REFERENCES "public"."work_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_org_id_handled_by_employees_org_id_id_fk" FOREIGN KEY ("org_id","handled_by") REFERENCES "public"."employees"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "winback_skips" ADD CONSTRAINT "winback_skips_org_id_campaign_id_winback_campaigns_org_id_id_fk" FOREIGN KEY ("org_id","campaign_id") REFERENCES "public"."winback_campaigns"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -845,7 +879,9 @@ ALTER TABLE "stocktake_lines" ADD CONSTRAINT "stocktake_lines_org_id_item_id_ite
 ALTER TABLE "supplier_entries" ADD CONSTRAINT "supplier_entries_org_id_supplier_id_suppliers_org_id_id_fk" FOREIGN KEY ("org_id","supplier_id") REFERENCES "public"."suppliers"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "supplier_entries" ADD CONSTRAINT "supplier_entries_org_id_supplier_order_id_supplier_orders_org_id_id_fk" FOREIGN KEY ("org_id","supplier_order_id") REFERENCES "public"."supplier_orders"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "supplier_orders" ADD CONSTRAINT "supplier_orders_org_id_supplier_id_suppliers_org_id_id_fk" FOREIGN KEY ("org_id","supplier_id") REFERENCES "public"."suppliers"("org_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "audit_entries_org_id_at_sequence_index" ON "audit_entries" USING btree ("org_id","at","sequence");--> statement-breakpoint
+CREATE INDEX "audit_entries_org_id_at_sequence_index" ON "audit_entries" USING btree ("org_id","at","sequence") WHERE kind is not null;--> statement-breakpoint
+CREATE INDEX "audit_entries_org_id_kind_at_sequence_index" ON "audit_entries" USING btree ("org_id","kind","at","sequence") WHERE kind is not null;--> statement-breakpoint
+CREATE INDEX "audit_entries_org_id_employee_id_at_sequence_index" ON "audit_entries" USING btree ("org_id","employee_id","at","sequence") WHERE kind is not null;--> statement-breakpoint
 CREATE INDEX "audit_entries_org_id_order_id_index" ON "audit_entries" USING btree ("org_id","order_id") WHERE order_id is not null;--> statement-breakpoint
 CREATE INDEX "device_sessions_org_id_employee_id_index" ON "device_sessions" USING btree ("org_id","employee_id");--> statement-breakpoint
 CREATE INDEX "session_tokens_org_id_session_id_index" ON "session_tokens" USING btree ("org_id","session_id");--> statement-breakpoint
@@ -861,6 +897,7 @@ CREATE INDEX "fiscal_documents_org_id_order_id_index" ON "fiscal_documents" USIN
 CREATE INDEX "fiscal_documents_org_id_shift_id_index" ON "fiscal_documents" USING btree ("org_id","shift_id");--> statement-breakpoint
 CREATE INDEX "fiscal_documents_org_id_receipt_ref_index" ON "fiscal_documents" USING btree ("org_id","receipt_ref") WHERE receipt_ref is not null;--> statement-breakpoint
 CREATE INDEX "fiscal_documents_queue_index" ON "fiscal_documents" USING btree ("org_id","sequence") WHERE status in ('pending', 'failed');--> statement-breakpoint
+CREATE UNIQUE INDEX "acknowledgements_org_id_doc_id_employee_id_version_index" ON "acknowledgements" USING btree ("org_id","doc_id","employee_id","version");--> statement-breakpoint
 CREATE INDEX "reviews_org_id_created_at_sequence_index" ON "reviews" USING btree ("org_id","created_at","sequence");--> statement-breakpoint
 CREATE INDEX "reviews_org_id_rating_mechanic_ids_index" ON "reviews" USING btree ("org_id","rating","mechanic_ids");--> statement-breakpoint
 CREATE INDEX "winback_campaigns_org_id_created_at_sequence_index" ON "winback_campaigns" USING btree ("org_id","created_at","sequence");--> statement-breakpoint

@@ -13,6 +13,7 @@ import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
 import { TagIcon } from 'phosphor-react-native/src/icons/Tag';
 import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
+import { WIDGETS_SCREEN_TITLE } from '../widgets/screens/WidgetsScreen';
 import type { MenuGroup } from './components/MenuSection';
 
 export const menuGroups: MenuGroup[] = [
@@ -70,7 +71,7 @@ export const menuGroups: MenuGroup[] = [
   {
     title: 'Приложение',
     entries: [
-      { screen: 'Widgets', title: 'Виджеты и Siri', icon: SquaresFourIcon },
+      { screen: 'Widgets', title: WIDGETS_SCREEN_TITLE, icon: SquaresFourIcon },
       { screen: 'Outbox', title: 'Не отправлено', icon: CloudArrowUpIcon },
     ],
   },

@@ -144,6 +144,48 @@ CREATE TABLE "employees" (
 	CONSTRAINT "employees_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "expenses" (
+	"org_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"sequence" bigint GENERATED ALWAYS AS IDENTITY (sequence name "expenses_sequence_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"category" text NOT NULL,
+	"amount" bigint NOT NULL,
+	"date" date NOT NULL,
+	"comment" text DEFAULT '' NOT NULL,
+	"payment_source" text NOT NULL,
+	"reversed_expense_id" uuid,
+	"reversed_at" timestamp (3) with time zone,
+	"created_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "expenses_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "finance_daily_totals" (
+	"org_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"revenue" bigint DEFAULT 0 NOT NULL,
+	"sales" bigint DEFAULT 0 NOT NULL,
+	"returns" bigint DEFAULT 0 NOT NULL,
+	"cost_of_goods" bigint DEFAULT 0 NOT NULL,
+	"stock_losses" bigint DEFAULT 0 NOT NULL,
+	"pay" bigint DEFAULT 0 NOT NULL,
+	"expenses" bigint DEFAULT 0 NOT NULL,
+	"cash_difference" bigint DEFAULT 0 NOT NULL,
+	"supplier_payments" bigint DEFAULT 0 NOT NULL,
+	"payouts" bigint DEFAULT 0 NOT NULL,
+	CONSTRAINT "finance_daily_totals_org_id_date_pk" PRIMARY KEY("org_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "sale_daily_totals" (
+	"org_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"kind" text NOT NULL,
+	"mechanic_id" uuid,
+	"amount" bigint NOT NULL,
+	"line_count" integer NOT NULL,
+	CONSTRAINT "sale_daily_totals_org_id_date_kind_mechanic_id_unique" UNIQUE NULLS NOT DISTINCT("org_id","date","kind","mechanic_id")
+);
+--> statement-breakpoint
 CREATE TABLE "fiscal_attempts" (
 	"org_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -184,6 +226,17 @@ CREATE TABLE "fiscal_documents" (
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "fiscal_documents_org_id_id_pk" PRIMARY KEY("org_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "import_runs" (
+	"org_id" uuid NOT NULL,
+	"employee_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"request_hash" text NOT NULL,
+	"written_count" integer DEFAULT 0 NOT NULL,
+	"total_count" integer DEFAULT 0 NOT NULL,
+	"result" json,
+	CONSTRAINT "import_runs_org_id_employee_id_key_pk" PRIMARY KEY("org_id","employee_id","key")
 );
 --> statement-breakpoint
 CREATE TABLE "acknowledgements" (
@@ -892,6 +945,7 @@ CREATE INDEX "vehicles_org_id_client_id_index" ON "vehicles" USING btree ("org_i
 CREATE INDEX "vehicles_org_id_plate_index" ON "vehicles" USING btree ("org_id","plate");--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_phone_index" ON "employees" USING btree ("phone") WHERE active;--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_email_index" ON "employees" USING btree ("email") WHERE active;--> statement-breakpoint
+CREATE INDEX "expenses_org_id_date_sequence_index" ON "expenses" USING btree ("org_id","date","sequence");--> statement-breakpoint
 CREATE INDEX "fiscal_attempts_follow_up_at_index" ON "fiscal_attempts" USING btree ("follow_up_at") WHERE follow_up_at is not null;--> statement-breakpoint
 CREATE INDEX "fiscal_documents_org_id_order_id_index" ON "fiscal_documents" USING btree ("org_id","order_id");--> statement-breakpoint
 CREATE INDEX "fiscal_documents_org_id_shift_id_index" ON "fiscal_documents" USING btree ("org_id","shift_id");--> statement-breakpoint

@@ -88,6 +88,139 @@ FOR EACH ROW EXECUTE FUNCTION stamp_parent_shift();
 CREATE TRIGGER stamp_parent_shift AFTER INSERT ON cash_collections
 FOR EACH ROW EXECUTE FUNCTION stamp_parent_shift();
 
+-- finance_daily_totals and sale_daily_totals hold the sums of ledgers whose amounts and dates never
+-- change after the insert. docs/rules/finance.md defines each sum.
+CREATE FUNCTION add_payments_to_daily_totals() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO finance_daily_totals AS totals (org_id, date, revenue)
+  SELECT org_id, date, sum(amount) FROM inserted_rows
+  WHERE method <> 'instalment'
+  GROUP BY org_id, date
+  ON CONFLICT (org_id, date) DO UPDATE SET revenue = totals.revenue + excluded.revenue;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER update_daily_totals AFTER INSERT ON payments
+REFERENCING NEW TABLE AS inserted_rows
+FOR EACH STATEMENT EXECUTE FUNCTION add_payments_to_daily_totals();
+
+CREATE FUNCTION add_sale_entries_to_daily_totals() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO finance_daily_totals AS totals (org_id, date, sales, returns, cost_of_goods)
+  SELECT org_id, date, sum(greatest(amount, 0)), sum(greatest(-amount, 0)), sum(cost)
+  FROM inserted_rows
+  GROUP BY org_id, date
+  ON CONFLICT (org_id, date) DO UPDATE SET
+    sales = totals.sales + excluded.sales,
+    returns = totals.returns + excluded.returns,
+    cost_of_goods = totals.cost_of_goods + excluded.cost_of_goods;
+
+  INSERT INTO sale_daily_totals AS totals (org_id, date, kind, mechanic_id, amount, line_count)
+  SELECT org_id, date, kind, mechanic_id, sum(amount), count(*) FILTER (WHERE qty > 0)
+  FROM inserted_rows
+  GROUP BY org_id, date, kind, mechanic_id
+  ON CONFLICT (org_id, date, kind, mechanic_id) DO UPDATE SET
+    amount = totals.amount + excluded.amount,
+    line_count = totals.line_count + excluded.line_count;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER update_daily_totals AFTER INSERT ON sale_entries
+REFERENCING NEW TABLE AS inserted_rows
+FOR EACH STATEMENT EXECUTE FUNCTION add_sale_entries_to_daily_totals();
+
+CREATE FUNCTION add_stock_movements_to_daily_totals() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+  loss_sources constant text[] := ARRAY['write_off', 'adjustment', 'stocktake'];
+BEGIN
+  INSERT INTO finance_daily_totals AS totals (org_id, date, cost_of_goods, stock_losses)
+  SELECT
+    org_id,
+    (at AT TIME ZONE organisations.time_zone)::date AS local_date,
+    sum(cost_variance),
+    coalesce(sum(round(-qty * cost)) FILTER (WHERE source = ANY (loss_sources)), 0)
+  FROM inserted_rows JOIN organisations ON organisations.id = org_id
+  WHERE cost_variance <> 0 OR source = ANY (loss_sources)
+  GROUP BY org_id, local_date
+  ON CONFLICT (org_id, date) DO UPDATE SET
+    cost_of_goods = totals.cost_of_goods + excluded.cost_of_goods,
+    stock_losses = totals.stock_losses + excluded.stock_losses;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER update_daily_totals AFTER INSERT ON stock_movements
+REFERENCING NEW TABLE AS inserted_rows
+FOR EACH STATEMENT EXECUTE FUNCTION add_stock_movements_to_daily_totals();
+
+CREATE FUNCTION add_pay_entries_to_daily_totals() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO finance_daily_totals AS totals (org_id, date, pay, payouts)
+  SELECT
+    org_id,
+    date,
+    sum(CASE WHEN type IN ('accrual', 'bonus') THEN amount WHEN type = 'fine' THEN -amount ELSE 0 END),
+    sum(CASE WHEN type IN ('advance', 'salary') THEN amount ELSE 0 END)
+  FROM inserted_rows
+  GROUP BY org_id, date
+  ON CONFLICT (org_id, date) DO UPDATE SET
+    pay = totals.pay + excluded.pay,
+    payouts = totals.payouts + excluded.payouts;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER update_daily_totals AFTER INSERT ON pay_entries
+REFERENCING NEW TABLE AS inserted_rows
+FOR EACH STATEMENT EXECUTE FUNCTION add_pay_entries_to_daily_totals();
+
+CREATE FUNCTION add_supplier_entries_to_daily_totals() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO finance_daily_totals AS totals (org_id, date, supplier_payments)
+  SELECT org_id, local_date, sum(amount) FROM inserted_rows
+  WHERE type = 'payment'
+  GROUP BY org_id, local_date
+  ON CONFLICT (org_id, date) DO UPDATE SET
+    supplier_payments = totals.supplier_payments + excluded.supplier_payments;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER update_daily_totals AFTER INSERT ON supplier_entries
+REFERENCING NEW TABLE AS inserted_rows
+FOR EACH STATEMENT EXECUTE FUNCTION add_supplier_entries_to_daily_totals();
+
+CREATE FUNCTION add_expenses_to_daily_totals() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO finance_daily_totals AS totals (org_id, date, expenses)
+  SELECT org_id, date, sum(amount) FROM inserted_rows
+  GROUP BY org_id, date
+  ON CONFLICT (org_id, date) DO UPDATE SET expenses = totals.expenses + excluded.expenses;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER update_daily_totals AFTER INSERT ON expenses
+REFERENCING NEW TABLE AS inserted_rows
+FOR EACH STATEMENT EXECUTE FUNCTION add_expenses_to_daily_totals();
+
+-- cash_difference is set once, together with closed_at.
+CREATE FUNCTION add_cash_difference_to_daily_totals() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO finance_daily_totals AS totals (org_id, date, cash_difference)
+  SELECT id, (NEW.closed_at AT TIME ZONE time_zone)::date, NEW.cash_difference
+  FROM organisations WHERE id = NEW.org_id
+  ON CONFLICT (org_id, date) DO UPDATE SET
+    cash_difference = totals.cash_difference + excluded.cash_difference;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER update_daily_totals AFTER INSERT OR UPDATE OF cash_difference ON cash_shifts
+FOR EACH ROW WHEN (NEW.cash_difference <> 0) EXECUTE FUNCTION add_cash_difference_to_daily_totals();
+
+-- Covering indexes of the analytics queries. Drizzle cannot declare INCLUDE columns.
+CREATE INDEX sale_entries_top_sales_index ON sale_entries (org_id, kind, date)
+INCLUDE (amount, cost, item_id, service_id, qty, name);
+
+CREATE INDEX work_orders_handover_index ON work_orders (org_id, client_id)
+INCLUDE (closed_at) WHERE status = 'closed';
+
 -- pay_period_totals holds the sums of pay_entries, whose amounts never change after the insert.
 CREATE FUNCTION update_pay_period_totals() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

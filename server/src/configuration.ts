@@ -1,6 +1,8 @@
+import { omitBy } from 'es-toolkit';
 import { z } from 'zod';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
+const portSchema = z.coerce.number().int().min(0).max(65_535);
 
 const configurationSchema = z
   .object({
@@ -11,7 +13,8 @@ const configurationSchema = z
     SMTP_URL: z.url({ protocol: /^smtps?$/ }),
     MAIL_FROM: z.email(),
     HOST: z.string().default('127.0.0.1'),
-    PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
+    PORT: portSchema.default(4000),
+    METRICS_PORT: portSchema.optional(),
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     PUSH_WEBHOOK_URL: httpUrlSchema.optional(),
     PUSH_WEBHOOK_SECRET: z.string().min(32).optional(),
@@ -24,9 +27,10 @@ const configurationSchema = z
 
 export type Configuration = z.output<typeof configurationSchema>;
 
-/** Throws an error that names each missing or invalid environment variable. */
+/** Throws an error that names each missing or invalid variable. An empty one counts as missing. */
 export function readConfiguration(environment: NodeJS.ProcessEnv): Configuration {
-  const result = configurationSchema.safeParse(environment, {
+  const values = omitBy(environment, (value) => value === '');
+  const result = configurationSchema.safeParse(values, {
     error: (issue) => (issue.input === undefined ? 'not set' : undefined),
   });
 

@@ -4,12 +4,14 @@ import { migrateDatabase } from './database/migrateDatabase';
 import { createHttpApp } from './http/createHttpApp';
 import { startJobRunner } from './jobs/jobRunner';
 import { startPeriodicTasks } from './jobs/periodicTasks';
+import { createMetrics, type Metrics } from './metrics';
 import { backgroundProcesses, jobHandlers, periodicTasks, routes } from './modules';
 import type { ServerDependencies, Services } from './services';
 
 export interface Server {
   httpApp: Express;
   services: Services;
+  metrics: Metrics;
   /** Runs every periodic task once, whatever its interval. */
   runPeriodicTasks(): Promise<void>;
   /** Finishes running jobs and releases every connection except those of the pool. */
@@ -19,6 +21,7 @@ export interface Server {
 /** Migrates the database, starts the background work and builds the HTTP application. */
 export async function createServer(dependencies: ServerDependencies): Promise<Server> {
   const services = createServices(dependencies);
+  const metrics = createMetrics(services);
 
   await migrateDatabase(services.pool, services.logger);
   await services.revisionListener.start();
@@ -30,8 +33,9 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   ];
 
   return {
-    httpApp: createHttpApp(services, routes),
+    httpApp: createHttpApp(services, routes, metrics),
     services,
+    metrics,
 
     async runPeriodicTasks() {
       for (const task of periodicTasks) {

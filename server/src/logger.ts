@@ -8,10 +8,24 @@ interface SerializedError {
   stack?: string[];
 }
 
+// Other programs quote their input in errors, as an SMTP server does with a rejected recipient.
+const SENSITIVE_TEXT_PATTERNS = {
+  url: /\b[a-z]+:\/\/\S+/g,
+  email: /[\w.+-]{1,64}@[\w-]+\.[\w.-]+/g,
+  phone: /(?<![\w-])\+?\d{11,15}\b/g,
+};
+
+function redactText(text: string): string {
+  return Object.entries(SENSITIVE_TEXT_PATTERNS).reduce(
+    (redactedText, [name, pattern]) => redactedText.replace(pattern, `[${name}]`),
+    text,
+  );
+}
+
 /** Omits query parameters, which Drizzle puts in `message` and `stack`, and nested objects. */
 export function serializeError(error: unknown): SerializedError {
   if (!(error instanceof Error)) {
-    return { type: typeof error, message: String(error) };
+    return { type: typeof error, message: redactText(String(error)) };
   }
 
   const stack = error.stack?.split('\n').filter((line) => line.startsWith('    at '));
@@ -20,7 +34,12 @@ export function serializeError(error: unknown): SerializedError {
     return { type: 'DrizzleQueryError', message: `Query failed: ${error.query}`, code, stack };
   }
 
-  return { type: error.name, message: error.message, code: Reflect.get(error, 'code'), stack };
+  return {
+    type: error.name,
+    message: redactText(error.message),
+    code: Reflect.get(error, 'code'),
+    stack,
+  };
 }
 
 /** Log an error under the `error` key, so that `serializeError` applies. */

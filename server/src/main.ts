@@ -1,21 +1,41 @@
 import { once } from 'node:events';
 import { readConfiguration } from './configuration';
 import { createServer } from './createServer';
+import { startHttpServer } from './http/startHttpServer';
 import { exitWithError } from './logger';
+import { createMetricsApp } from './metrics';
 import { createProductionDependencies } from './productionDependencies';
+import { assertDatabaseReachable, ensureMediaDirectory } from './startupChecks';
+
+// Metrics have no authentication.
+const METRICS_HOST = '127.0.0.1';
 
 async function main(): Promise<void> {
   const configuration = readConfiguration(process.env);
+  const { HOST, PORT, METRICS_PORT } = configuration;
   const dependencies = createProductionDependencies(configuration);
+  const { pool, logger, settings } = dependencies;
+
+  await ensureMediaDirectory(settings.mediaDirectory);
+  await assertDatabaseReachable(pool);
+
   const server = await createServer(dependencies);
+  const httpServer = await startHttpServer(server.httpApp, HOST, PORT);
+  const metricsServer =
+    METRICS_PORT === undefined
+      ? undefined
+      : await startHttpServer(createMetricsApp(server.metrics), METRICS_HOST, METRICS_PORT);
 
-  const httpServer = server.httpApp.listen(configuration.PORT, configuration.HOST);
-  await once(httpServer, 'listening');
-  dependencies.logger.info({ address: httpServer.address() }, 'Server is listening');
+  const stopSignal = Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  logger.info(
+    { address: httpServer.address, metrics_address: metricsServer?.address },
+    'Server is listening',
+  );
+  await stopSignal;
 
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  await Promise.all([once(httpServer.close(), 'close'), server.stop()]);
-  await dependencies.pool.end();
+  logger.info('Server is stopping');
+  await Promise.all([httpServer.stop(), metricsServer?.stop(), server.stop()]);
+  await pool.end();
 }
 
 main().catch(exitWithError);

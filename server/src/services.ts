@@ -4,6 +4,7 @@ import type { Database } from './database/connection';
 import type { RevisionListener } from './database/revisionListener';
 import type { MailGateway } from './integrations/mail/mailGateway';
 import type { PushGateway } from './integrations/push/pushGateway';
+import type { WriteQueue } from './writes/writeQueue';
 
 export interface Clock {
   now(): Date;
@@ -40,4 +41,5 @@ export interface ServerDependencies {
 export interface Services extends ServerDependencies {
   database: Database;
   revisionListener: RevisionListener;
+  writeQueue: WriteQueue;
 }

@@ -2,6 +2,7 @@ import { execFile, spawn } from 'node:child_process';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
+import type { AddressInfo } from 'node:net';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
@@ -17,23 +18,40 @@ const WARN_LOG_LEVEL = 40;
 
 const runProgram = promisify(execFile);
 
+interface ListeningRecord {
+  address: AddressInfo;
+  metrics_address?: AddressInfo;
+}
+
 /** Starts one server process on a free port. Its warnings and errors go to stderr. */
 async function spawnServerProcess(entryPath: string, env: NodeJS.ProcessEnv) {
   const child = spawn(process.execPath, [entryPath], { env, stdio: ['ignore', 'pipe', 'inherit'] });
   const exit = once(child, 'exit');
 
-  const port = await new Promise<number>((resolve, reject) => {
+  const logLines = createInterface(child.stdout);
+
+  const { address, metrics_address } = await new Promise<ListeningRecord>((resolve, reject) => {
     child.once('exit', (code) => reject(new Error(`The server exited with code ${code}`)));
-    createInterface(child.stdout).on('line', (line) => {
-      const { level, address } = JSON.parse(line);
-      if (address) resolve(address.port);
-      if (level >= WARN_LOG_LEVEL) console.error(line);
+    logLines.on('line', (line) => {
+      const record = JSON.parse(line);
+      if (record.address) resolve(record);
+      if (record.level >= WARN_LOG_LEVEL) console.error(line);
     });
   });
 
   return {
-    apiUrl: `http://${LOOPBACK_HOST}:${port}`,
+    apiUrl: `http://${LOOPBACK_HOST}:${address.port}`,
+    /** Needs the variable METRICS_PORT. */
+    metricsUrl: `http://${metrics_address?.address}:${metrics_address?.port}/metrics`,
     pid: child.pid,
+    /** Emits `line` for each log record. */
+    logLines,
+    /** Sends SIGTERM and returns the exit code. */
+    async terminate() {
+      child.kill('SIGTERM');
+      const [exitCode] = await exit;
+      return exitCode;
+    },
     async kill() {
       child.kill('SIGKILL');
       await exit;
@@ -77,9 +95,11 @@ export async function startProductionServer(environmentOverrides = {}) {
   }
 
   return {
-    /** `apiUrl`, `pid` and `kill` belong to the first process. */
+    /** `apiUrl`, `pid`, `kill` and the like belong to the first process. */
     ...(await addProcess()),
     databaseUrl,
+    outputDirectory,
+    environment: env,
     verificationCodes,
     /** Starts another process on the same database. */
     addProcess,

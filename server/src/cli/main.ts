@@ -5,12 +5,14 @@ import { migrateDatabase } from '../database/migrateDatabase';
 import { exitWithError } from '../logger';
 import { cliCommands } from '../modules';
 import { createProductionDependencies } from '../productionDependencies';
+import { assertDatabaseReachable } from '../startupChecks';
 import type { CliCommand } from './cliCommand';
 
 async function runCommand(cliCommand: CliCommand, options: unknown): Promise<void> {
   const services = createServices(createProductionDependencies(readConfiguration(process.env)));
 
   try {
+    await assertDatabaseReachable(services.pool);
     await migrateDatabase(services.pool, services.logger);
     console.log(JSON.stringify(await cliCommand.run(services, options), null, 2));
   } finally {

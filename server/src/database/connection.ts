@@ -1,10 +1,22 @@
 import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { noop } from 'es-toolkit';
-import { Pool, type PoolClient } from 'pg';
+import { Pool, type PoolClient, type PoolConfig } from 'pg';
 import type { Logger } from 'pino';
 
 export type Database = NodePgDatabase;
+
+export const LOCK_TIMEOUT_MS = 5000;
+
+const SESSION_SETTINGS = [
+  // JIT compilation takes longer than any query of this server.
+  'jit=off',
+  'timezone=UTC',
+  // When the server's host disappears, PostgreSQL releases its locks in 25 s instead of 2 hours.
+  'tcp_keepalives_idle=10',
+  'tcp_keepalives_interval=5',
+  'tcp_keepalives_count=3',
+];
 
 const BEGIN_STATEMENTS = {
   write: 'begin',
@@ -14,22 +26,39 @@ const BEGIN_STATEMENTS = {
 // One Drizzle instance per connection lets transactions reuse prepared queries.
 const getClientDatabase = memoizeWeakly((client: PoolClient): Database => drizzle(client));
 
-export function createPool(databaseUrl: string, logger: Logger): Pool {
-  const pool = new Pool({
-    connectionString: databaseUrl,
-    max: 20,
-    connectionTimeoutMillis: 10_000,
-    idleTimeoutMillis: 60_000,
-    lock_timeout: 5000,
-    // JIT compilation takes longer than any query of this server.
-    options: '-c jit=off -c timezone=UTC',
-  });
+function openPool(options: PoolConfig, logger: Logger): Pool {
+  const pool = new Pool(options);
 
-  pool.on('error', (error) => logger.warn({ error }, 'Idle database connection failed'));
+  pool.on('error', (error) => {
+    // `pool.end()` resolves before the sockets close, so their errors can still arrive.
+    if (!pool.ending) logger.warn({ error }, 'Idle database connection failed');
+  });
   // A failure of a connection in use also rejects its query, which is where it is handled.
   pool.on('connect', (client) => client.on('error', noop));
 
   return pool;
+}
+
+export function createPool(databaseUrl: string, logger: Logger): Pool {
+  const options: PoolConfig = {
+    connectionString: databaseUrl,
+    application_name: 'domkrat',
+    max: 20,
+    connectionTimeoutMillis: 10_000,
+    idleTimeoutMillis: 60_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    lock_timeout: LOCK_TIMEOUT_MS,
+    // Releases the organisation's lock that a suspended process holds.
+    idle_in_transaction_session_timeout: 60_000,
+    options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
+  };
+  return openPool(options, logger);
+}
+
+/** Opens a separate pool with the connection settings of `pool`. */
+export function clonePool(pool: Pool, maxConnectionCount: number, logger: Logger): Pool {
+  return openPool({ ...pool.options, max: maxConnectionCount }, logger);
 }
 
 export async function runTransaction<Result>(
@@ -43,7 +72,12 @@ export async function runTransaction<Result>(
   try {
     await client.query(BEGIN_STATEMENTS[mode]);
     const result = await runStatements(getClientDatabase(client));
-    await client.query('commit');
+
+    // After a failed statement whose error was caught, COMMIT succeeds but rolls back.
+    const { command } = await client.query('commit');
+    if (command !== 'COMMIT') {
+      throw new Error(`The transaction ended with ${command} instead of COMMIT`);
+    }
     return result;
   } catch (error) {
     await client.query('rollback').catch(() => {

@@ -10,7 +10,7 @@ export interface DedicatedConnection {
 
 /**
  * Keeps a connection open outside the pool, for LISTEN and session locks.
- * `initializeSession` runs again after each reconnection.
+ * `initializeSession` runs again after each reconnection. A failure of the first attempt rejects.
  */
 export async function openDedicatedConnection(
   pool: Pool,
@@ -28,12 +28,21 @@ export async function openDedicatedConnection(
   function scheduleReconnect(): void {
     clearTimeout(reconnectTimer);
     if (!isClosed) {
-      reconnectTimer = setTimeout(() => void connectClient().catch(logFailure), RECONNECT_DELAY_MS);
+      reconnectTimer = setTimeout(() => void reconnectClient(), RECONNECT_DELAY_MS);
+    }
+  }
+
+  async function reconnectClient(): Promise<void> {
+    try {
+      await connectClient();
+    } catch (error) {
+      logFailure(error);
+      scheduleReconnect();
     }
   }
 
   async function connectClient(): Promise<void> {
-    client = new Client({ ...pool.options, keepAlive: true });
+    client = new Client(pool.options);
     client.on('error', logFailure);
 
     try {
@@ -42,7 +51,6 @@ export async function openDedicatedConnection(
       client.once('end', scheduleReconnect);
     } catch (error) {
       client.end().catch(noop);
-      scheduleReconnect();
       throw error;
     }
   }

@@ -10,7 +10,7 @@ import { createQueueLogger } from '../jobs/queueLogger';
 const manifestPath = createRequire(import.meta.url).resolve('@domkrat/server/package.json');
 const migrationsDirectory = path.join(path.dirname(manifestPath), 'migrations');
 
-/** Applies pending migrations. An advisory lock makes concurrent starts take turns. */
+/** Applies pending migrations. An advisory lock makes concurrent starts run it one at a time. */
 export async function migrateDatabase(pool: Pool, logger: Logger): Promise<void> {
   const client = await pool.connect();
 

@@ -12,6 +12,8 @@ export interface RevisionListener {
    * It also resolves early on shutdown and after a reconnection, so the caller must read again.
    */
   waitForCommit(orgId: string, knownRevision: number, timeoutMs: number): Promise<void>;
+  getSubscriberCount(): number;
+  isStopped(): boolean;
   stop(): Promise<void>;
 }
 
@@ -25,6 +27,7 @@ export function createRevisionListener(pool: Pool, logger: Logger): RevisionList
   const latestRevisions = new Map<string, number>();
   const subscribers = new Set<Subscriber>();
   let connection: DedicatedConnection | undefined;
+  let isStopped = false;
 
   function handleNotification({ payload = '' }: Notification): void {
     const [orgId = '', revisionText] = payload.split(':');
@@ -54,7 +57,7 @@ export function createRevisionListener(pool: Pool, logger: Logger): RevisionList
     },
 
     waitForCommit(orgId, knownRevision, timeoutMs) {
-      if ((latestRevisions.get(orgId) ?? 0) > knownRevision) {
+      if (isStopped || (latestRevisions.get(orgId) ?? 0) > knownRevision) {
         return Promise.resolve();
       }
 
@@ -71,7 +74,11 @@ export function createRevisionListener(pool: Pool, logger: Logger): RevisionList
       });
     },
 
+    getSubscriberCount: () => subscribers.size,
+    isStopped: () => isStopped,
+
     async stop() {
+      isStopped = true;
       notifyAllSubscribers();
       await connection?.close();
     },

@@ -1,26 +1,32 @@
+import { SECOND_MS } from '@domkrat/core/common/localTime';
 import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
 import helmet from 'helmet';
 import { NotFoundError } from '../errors';
+import type { Metrics } from '../metrics';
 import type { Services } from '../services';
 import { createErrorHandler } from './errorHandler';
 import type { Route } from './route';
 
-/** Logs the route's pattern and not the URL, which can hold tokens and search text. */
-function createRequestLogger({ logger }: Services, route: Route): RequestHandler {
+/** Records the route's pattern and not the URL, which can hold tokens and search text. */
+function createRequestRecorder(
+  { logger }: Services,
+  metrics: Metrics,
+  route: Route,
+): RequestHandler {
   return (_request, response, next) => {
-    const startTime = performance.now();
+    const stopTimer = metrics.requestDuration.startTimer();
 
     response.once('finish', () => {
-      const duration_ms = Math.round(performance.now() - startTime);
-      const { method, path } = route;
-      logger.info({ method, path, status: response.statusCode, duration_ms }, 'Request finished');
+      const labels = { method: route.method, path: route.path, status: response.statusCode };
+      const duration_ms = Math.round(stopTimer(labels) * SECOND_MS);
+      logger.info({ ...labels, duration_ms }, 'Request finished');
     });
     next();
   };
 }
 
-export function createHttpApp(services: Services, routes: Route[]): Express {
+export function createHttpApp(services: Services, routes: Route[], metrics: Metrics): Express {
   const app = express();
   const jsonParser = express.json({ limit: '1mb' });
 
@@ -34,7 +40,7 @@ export function createHttpApp(services: Services, routes: Route[]): Express {
   for (const route of routes) {
     app[route.method](
       route.path,
-      createRequestLogger(services, route),
+      createRequestRecorder(services, metrics, route),
       ...(route.bodyParsers ?? [jsonParser]),
       (request, response) => route.handle(services, request, response),
     );

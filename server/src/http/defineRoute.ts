@@ -31,7 +31,7 @@ interface ProtectedDeclaration<Path extends string, Query, Body> extends InputDe
 
 type CustomDeclaration = Pick<
   Route,
-  'method' | 'summary' | 'response' | 'envelope' | 'bodyParsers'
+  'method' | 'summary' | 'response' | 'envelope' | 'bodyParsers' | 'bodyContentType'
 >;
 
 /** A route without authentication that writes its own response. */

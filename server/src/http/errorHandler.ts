@@ -6,13 +6,14 @@ import { RequestError } from '../errors';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 const UNIQUE_VIOLATION = '23505';
-const LOCK_NOT_AVAILABLE = '55P03';
+// lock_not_available, deadlock_detected, idle_in_transaction_session_timeout
+const RETRYABLE_CODES = ['55P03', '40P01', '25P03'];
 const DATA_EXCEPTION_CLASS = '22';
 const UNAVAILABILITY_CLASSES = ['08', '53', '57'];
 
 // node-postgres reports these as plain errors without a SQLSTATE.
 const CONNECTION_FAILURE_PATTERN =
-  /ECONNREFUSED|ECONNRESET|EPIPE|Connection terminated|not queryable|timeout exceeded when trying to connect/;
+  /ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|Connection terminated|not queryable|timeout exceeded when trying to connect/;
 
 function convertDatabaseError({ code = '', constraint }: DatabaseError): RequestError | undefined {
   if (code === FOREIGN_KEY_VIOLATION) {
@@ -24,7 +25,7 @@ function convertDatabaseError({ code = '', constraint }: DatabaseError): Request
   if (code.startsWith(DATA_EXCEPTION_CLASS)) {
     return new RequestError(422, 'invalid_value', `A value cannot be stored: SQLSTATE ${code}`);
   }
-  if (code === LOCK_NOT_AVAILABLE || UNAVAILABILITY_CLASSES.includes(code.slice(0, 2))) {
+  if (RETRYABLE_CODES.includes(code) || UNAVAILABILITY_CLASSES.includes(code.slice(0, 2))) {
     return new RequestError(503, 'service_unavailable', `The database is busy: SQLSTATE ${code}`);
   }
   return undefined;
@@ -34,6 +35,8 @@ function convertError(error: unknown): RequestError | undefined {
   if (error instanceof RequestError) return error;
   if (error instanceof DrizzleQueryError) return convertError(error.cause);
   if (error instanceof DatabaseError) return convertDatabaseError(error);
+  // Node reports one error per address of a host that refuses connections.
+  if (error instanceof AggregateError) return convertError(error.errors[0]);
   if (!(error instanceof Error)) return undefined;
 
   // Express and its body parsers set `status` on the errors that a request caused.

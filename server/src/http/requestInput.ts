@@ -7,7 +7,7 @@ import { hashText } from '../encryption';
 import { NotFoundError, ValidationError } from '../errors';
 import type { IdempotentRequest } from '../writes/runEmployeeWrite';
 
-const idempotencyKeySchema = z.string().min(1).max(200).optional();
+export const idempotencyKeySchema = z.string().min(1).max(200).optional();
 
 export interface InputDeclaration<Path extends string, Query, Body> {
   path: Path;
@@ -36,8 +36,12 @@ export function parseValue<Value>(schema: z.ZodType<Value>, value: unknown, name
 }
 
 /** A path parameter named `id` or `*_id` must be a UUID. */
+export function isIdParameter(name: string): boolean {
+  return /(^|_)id$/.test(name);
+}
+
 function parsePathParameter(value: unknown, name: string | number): unknown {
-  if (!/(^|_)id$/.test(String(name))) {
+  if (!isIdParameter(String(name))) {
     return value;
   }
 

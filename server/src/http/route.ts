@@ -17,5 +17,7 @@ export interface Route {
   envelope: 'data' | 'list' | 'write' | 'none';
   /** Replaces the JSON body parser. */
   bodyParsers?: RequestHandler[];
+  /** What `bodyParsers` or the handler reads, when it is not JSON. */
+  bodyContentType?: 'multipart/form-data' | 'application/x-www-form-urlencoded';
   handle(services: Services, request: Request, response: Response): Promise<void>;
 }

@@ -1,20 +1,20 @@
-import { EventEmitter } from 'node:events';
-import { run, type Task, type WorkerEvents } from 'graphile-worker';
-import { openDedicatedConnection } from '../database/dedicatedConnection';
+import { SECOND_MS } from '@domkrat/core/common/localTime';
+import { clonePool } from '../database/connection';
 import type { Services } from '../services';
 import type { JobHandler } from './job';
 import { startPeriodicTasks, type PeriodicTask, type RunningProcess } from './periodicTasks';
-import { createQueueLogger } from './queueLogger';
+import { startWorkerPool } from './workerPool';
 
-const JOB_CONCURRENCY = 24;
+// One connection listens for new jobs; the others lock and release them.
+const QUEUE_POOL_SIZE = 3;
 
 /**
- * graphile-worker keeps the jobs of a killed process locked for 4 hours. A live process holds an
- * advisory lock on its worker pool's id, so an id whose lock can be taken belongs to a dead one.
+ * graphile-worker keeps the jobs of a killed process locked for 4 hours. A running worker pool holds
+ * an advisory lock on its id, so an id whose lock can be taken belongs to one that has ended.
  */
 const unlockOrphanedJobsTask: PeriodicTask = {
   name: 'unlock_orphaned_jobs',
-  intervalMs: 1000,
+  intervalMs: SECOND_MS,
   async run({ pool }) {
     await pool.query(`
       select graphile_worker.force_unlock_workers(array_agg(locked_by))
@@ -28,50 +28,32 @@ const unlockOrphanedJobsTask: PeriodicTask = {
   },
 };
 
-function createTask(services: Services, handler: JobHandler): Task {
-  return async (envelope) => {
-    try {
-      await handler.run(services, envelope);
-    } catch (error) {
-      services.logger.error({ error, job: handler.name }, 'Job failed');
-      // The queue stores and logs the message, and the original one can hold query parameters.
-      throw new Error(`Job ${handler.name} failed`, { cause: error });
-    }
-  };
-}
-
+/** Runs jobs until it is stopped. The workers poll through a pool of their own. */
 export async function startJobRunner(
   services: Services,
   handlers: JobHandler[],
 ): Promise<RunningProcess> {
-  const { pool, logger } = services;
-  const events: WorkerEvents = new EventEmitter();
-  const workerPoolId = new Promise<string>((resolve) => {
-    events.once('pool:create', ({ workerPool }) => resolve(workerPool.id));
-  });
+  const queuePool = clonePool(services.pool, QUEUE_POOL_SIZE, services.logger);
+  let workerPool = await startWorkerPool(services, queuePool, handlers);
 
-  const runner = await run({
-    pgPool: pool,
-    events,
-    concurrency: JOB_CONCURRENCY,
-    noHandleSignals: true,
-    parsedCronItems: [],
-    logger: createQueueLogger(logger),
-    taskList: Object.fromEntries(
-      handlers.map((handler) => [handler.name, createTask(services, handler)]),
-    ),
-  });
+  // The replacement has a new id, so the jobs that the failed pool left locked become orphans.
+  async function replaceFailedWorkerPool(): Promise<void> {
+    if (workerPool.hasFailed()) {
+      await workerPool.stop();
+      workerPool = await startWorkerPool(services, queuePool, handlers);
+    }
+  }
 
-  const lockConnection = await openDedicatedConnection(pool, logger, async (client) => {
-    await client.query('select pg_advisory_lock(hashtextextended($1, 0))', [await workerPoolId]);
-  });
-  const crashRecovery = startPeriodicTasks(services, [unlockOrphanedJobsTask]);
+  const recovery = startPeriodicTasks(services, [
+    { name: 'replace_failed_worker_pool', intervalMs: SECOND_MS, run: replaceFailedWorkerPool },
+    unlockOrphanedJobsTask,
+  ]);
 
   return {
     async stop() {
-      await crashRecovery.stop();
-      await runner.stop();
-      await lockConnection.close();
+      await recovery.stop();
+      await workerPool.stop();
+      await queuePool.end();
     },
   };
 }

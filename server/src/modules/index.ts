@@ -24,6 +24,7 @@ import { scheduleModule } from './schedule';
 import { shiftModule } from './shifts';
 import { stockModule } from './stock';
 import { supplierModule } from './suppliers';
+import { syncModule } from './sync';
 import { telephonyModule } from './telephony';
 import type { ServerModule } from './serverModule';
 import { createSyncRoute } from './sync/routes';
@@ -54,6 +55,7 @@ const modules: ServerModule[] = [
   shiftModule,
   stockModule,
   supplierModule,
+  syncModule,
   telephonyModule,
 ];
 

@@ -1,6 +1,6 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { TenantWriteContext } from '../context';
-import { definePreparedQuery, runTransaction } from '../database/connection';
+import { definePreparedQuery, runTransaction, type Database } from '../database/connection';
 import { REVISION_CHANNEL } from '../database/revisionListener';
 import { NotFoundError } from '../errors';
 import { insertAuditEvents } from '../modules/audit/insertAuditEvents';
@@ -36,7 +36,7 @@ export function runTenantWrite<Result>(
   write: (context: TenantWriteContext) => Promise<Result>,
   author: Author = SYSTEM_AUTHOR,
 ): Promise<Result> {
-  return runTransaction(services.pool, 'write', async (database) => {
+  async function runStatements(database: Database): Promise<Result> {
     const [lockedRow] = await prepareRevisionIncrement(database).execute({ orgId });
     if (!lockedRow) {
       throw new NotFoundError('Organisation', orgId);
@@ -58,5 +58,9 @@ export function runTenantWrite<Result>(
     const result = await write(context);
     await insertAuditEvents(context);
     return result;
-  });
+  }
+
+  return services.writeQueue.runExclusive(orgId, () =>
+    runTransaction(services.pool, 'write', runStatements),
+  );
 }

@@ -2,8 +2,8 @@ import type { TenantContext } from '../context';
 import { getOrganisation } from '../modules/organisations/queries';
 
 /**
- * Evaluates `isSatisfied` after each commit of the organisation, until it is true or `timeoutMs`
- * passes. Call it outside a write.
+ * Evaluates `isSatisfied` after each commit of the organisation, until it is true, `timeoutMs`
+ * passes or the server stops. Call it outside a write.
  */
 export async function waitUntil(
   { services, organisation }: TenantContext,
@@ -12,7 +12,7 @@ export async function waitUntil(
 ): Promise<void> {
   const deadline = performance.now() + timeoutMs;
 
-  while (performance.now() < deadline) {
+  while (performance.now() < deadline && !services.revisionListener.isStopped()) {
     // The revision is read before the condition, so a commit between the two ends the wait.
     const { current_revision } = await getOrganisation(services.database, organisation.id);
     if (await isSatisfied()) {

@@ -1,12 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import type { SessionTokens, VerifyCodeInput } from '@domkrat/core/auth/schemas';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import { runTransaction } from '../../database/connection';
 import { AuthenticationError } from '../../errors';
 import type { Services } from '../../services';
-import { hashVerificationCode, issueTokenPair, MAX_CODE_ATTEMPTS } from './credentials';
+import { createDeviceSession } from './createDeviceSession';
+import { hashVerificationCode, MAX_CODE_ATTEMPTS } from './credentials';
 import { getEmployeeForSignIn } from './signInAccess';
-import { deviceSessions, verificationCodes } from './tables';
+import { verificationCodes } from './tables';
 
 /** Counts the attempt before comparing, so concurrent guesses cannot exceed the limit. */
 async function consumeCode(services: Services, login: string, code: string): Promise<void> {
@@ -46,24 +45,5 @@ export async function verifyCode(
   const employee = await getEmployeeForSignIn(services.database, login);
   await consumeCode(services, login, code);
 
-  return runTransaction(services.pool, 'write', async (database) => {
-    const sessionId = randomUUID();
-    const now = services.clock.now().toISOString();
-
-    await database.insert(deviceSessions).values({
-      ...device,
-      org_id: employee.org_id,
-      id: sessionId,
-      employee_id: employee.id,
-      created_at: now,
-      refreshed_at: now,
-    });
-    const tokens = await issueTokenPair(database, {
-      org_id: employee.org_id,
-      session_id: sessionId,
-      issued_at: now,
-    });
-
-    return { ...tokens, employee_id: employee.id };
-  });
+  return createDeviceSession(services, employee, device);
 }

@@ -1,4 +1,11 @@
+import { HOUR_MS } from '@domkrat/core/common/localTime';
 import type { ServerModule } from '../serverModule';
+import { deleteAbandonedUploads } from './deleteAbandonedUploads';
 import { mediaRoutes } from './routes';
 
-export const mediaModule: ServerModule = { routes: mediaRoutes };
+export const mediaModule: ServerModule = {
+  routes: mediaRoutes,
+  periodicTasks: [
+    { name: 'delete_abandoned_uploads', intervalMs: HOUR_MS, run: deleteAbandonedUploads },
+  ],
+};

@@ -2,10 +2,16 @@ import path from 'node:path';
 import type { Response } from 'express';
 import type { TenantContext } from '../../context';
 import { NotFoundError } from '../../errors';
+import type { Services } from '../../services';
 import { getMediaFile } from './queries';
 
 /** Also the name of the file in the directory of a photo or a video. */
 export type MediaVariant = 'content' | 'thumbnail';
+
+/** It is on the file system of the final directories, which makes a rename into them atomic. */
+export function getUploadRootDirectory({ settings }: Services): string {
+  return path.resolve(settings.mediaDirectory, 'uploads');
+}
 
 export function getMediaFileDirectory(context: TenantContext, id: string): string {
   return path.resolve(context.services.settings.mediaDirectory, context.organisation.id, id);

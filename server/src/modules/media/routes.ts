@@ -12,6 +12,7 @@ export const mediaRoutes = [
     summary: 'Upload a photo of up to 10 MB as the multipart field file',
     permission: ['stock.edit', 'orders.edit', 'clients.edit', 'knowledge.edit'],
     bodyParsers: [],
+    bodyContentType: 'multipart/form-data',
     envelope: 'data',
     response: mediaFileSchema,
     async respond(context, input) {
@@ -26,6 +27,7 @@ export const mediaRoutes = [
     summary: 'Upload a video of up to 200 MB as the multipart field file',
     permission: 'knowledge.edit',
     bodyParsers: [],
+    bodyContentType: 'multipart/form-data',
     envelope: 'data',
     response: mediaFileSchema,
     async respond(context, input) {

@@ -5,7 +5,7 @@ import { MAX_MEDIA_MEGABYTES, type MediaFile, type MediaKind } from '@domkrat/co
 import type { EmployeeContext, WriteContext } from '../../context';
 import { ConflictError } from '../../errors';
 import { runEmployeeWrite } from '../../writes/runEmployeeWrite';
-import { getMediaFileDirectory } from './mediaStorage';
+import { getMediaFileDirectory, getUploadRootDirectory } from './mediaStorage';
 import { preparePhoto, prepareVideo } from './prepareMedia';
 import { findMediaFile } from './queries';
 import { receiveFile, type UploadExchange } from './receiveFile';
@@ -51,12 +51,7 @@ export async function uploadMedia(
   id: string,
   kind: MediaKind,
 ): Promise<MediaFile> {
-  // It is on the file system of the final directory, which makes the rename atomic.
-  const uploadDirectory = path.join(
-    context.services.settings.mediaDirectory,
-    'uploads',
-    randomUUID(),
-  );
+  const uploadDirectory = path.join(getUploadRootDirectory(context.services), randomUUID());
   const preparedDirectory = path.join(uploadDirectory, 'prepared');
   await mkdir(preparedDirectory, { recursive: true });
 

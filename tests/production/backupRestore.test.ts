@@ -1,0 +1,136 @@
+// Follows the procedure of docs/deployment.md.
+import { execFile } from 'node:child_process';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import { updateClientOperation } from '@domkrat/app/modules/clients/services/clientOperations';
+import { createDatabaseIfMissing, dropDatabase } from '@domkrat/dev/databaseAdministration';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { createMediaClient, createTestImage } from '../support/mediaFixtures';
+import { createTestOrder } from '../support/orderFixtures';
+import { payTestOrder } from '../support/paymentFixtures';
+import { createProductionOrganisation, startProductionServer } from '../support/productionServer';
+import { openTestShift } from '../support/shiftFixtures';
+import { createTestClient, requireData } from '../support/testClient';
+import { startTestDevice } from '../support/testDevice';
+
+const runProgram = promisify(execFile);
+
+const server = await startProductionServer();
+const { director } = await createProductionOrganisation(server);
+const { DATABASE_URL, MEDIA_DIRECTORY } = server.environment;
+const backupDirectory = await mkdtemp(path.join(tmpdir(), 'domkrat-backup-'));
+const dumpPath = path.join(backupDirectory, 'database.dump');
+const mediaBackupDirectory = path.join(backupDirectory, 'media');
+
+async function createBackup() {
+  await runProgram('pg_dump', ['--format=custom', `--file=${dumpPath}`, DATABASE_URL]);
+  await cp(MEDIA_DIRECTORY, mediaBackupDirectory, { recursive: true });
+}
+
+async function destroyServerData() {
+  await server.kill();
+  await dropDatabase(DATABASE_URL);
+  await rm(MEDIA_DIRECTORY, { recursive: true });
+}
+
+async function restoreBackup() {
+  await createDatabaseIfMissing(DATABASE_URL);
+  await runProgram('pg_restore', [
+    '--no-owner',
+    '--single-transaction',
+    `--dbname=${DATABASE_URL}`,
+    dumpPath,
+  ]);
+  await cp(mediaBackupDirectory, MEDIA_DIRECTORY, { recursive: true });
+  await server.runCli('rotate-sync-epoch');
+}
+
+/** The counter passes the phone's cursor again, so only `sync_epoch` shows that it is outdated. */
+async function advanceRevisionPast(employee, previousRevision: number) {
+  let revision = 0;
+  while (revision <= previousRevision) {
+    ({ revision } = await employee.post('/categories', { name: `Категория ${revision}` }));
+  }
+}
+
+let order, photo, restoredServer, restoredDirector, device;
+
+beforeAll(async () => {
+  await openTestShift(director);
+  order = await payTestOrder(director, await createTestOrder(director));
+  const image = await createTestImage().jpeg().toBuffer();
+  photo = await requireData(createMediaClient(server, director).uploadPhoto(image));
+  await createBackup();
+
+  const lostClient = await director.post('/clients', { name: 'После копии' });
+  const previousDevice = await startTestDevice(server.apiUrl, director);
+  await previousDevice.setNetworkMode('offline');
+  for (const id of [order.client_id, lostClient.data.id]) {
+    await previousDevice.enqueueOperation(updateClientOperation, {
+      id,
+      changed_fields: { notes: 'Звонить вечером' },
+    });
+  }
+  await previousDevice.stop();
+
+  await destroyServerData();
+  await restoreBackup();
+  restoredServer = await server.addProcess();
+  restoredDirector = createTestClient(restoredServer.apiUrl, director.tokens.access_token);
+
+  await requireData(restoredDirector.post('/clients', { name: 'После восстановления' }));
+  await advanceRevisionPast(restoredDirector, lostClient.revision);
+  device = await startTestDevice(restoredServer.apiUrl, director, {
+    storage: previousDevice.storage,
+  });
+});
+
+afterAll(async () => {
+  await device?.stop();
+  await server.stop();
+  await rm(backupDirectory, { recursive: true });
+});
+
+describe('a restored server', () => {
+  it('has the order with its payment', async () => {
+    const { data } = await restoredDirector.get(`/orders/${order.id}`);
+
+    expect(data).toMatchObject({ amount_due: 0, payments: [{ amount: 200_000 }] });
+  });
+
+  it('serves the photo', async () => {
+    const response = await createMediaClient(restoredServer, director).downloadFile(
+      `/media/${photo.id}`,
+    );
+
+    expect((await response.arrayBuffer()).byteLength).toBe(photo.byte_count);
+  });
+
+  it('continues the order numbers', async () => {
+    const { client_id, vehicle_id } = order;
+
+    expect((await createTestOrder(restoredDirector, { client_id, vehicle_id })).number).toBe(2);
+  });
+});
+
+describe('a phone that synced past the backup', () => {
+  it('replaces its cache with the restored data', () => {
+    const clientNames = [...device.getState().cache.tables.clients.values()].map(
+      ({ name }) => name,
+    );
+
+    expect(clientNames.sort()).toEqual(['После восстановления', 'Фёдоров Игорь']);
+  });
+
+  it('sends its offline edit of a restored row', async () => {
+    const { data } = await restoredDirector.get(`/clients/${order.client_id}`);
+
+    expect(data.notes).toBe('Звонить вечером');
+  });
+
+  it('keeps its offline edit of a lost row as rejected', () => {
+    expect(device.getState().operations).toMatchObject([{ status: 'rejected' }]);
+  });
+});

@@ -1,4 +1,10 @@
-import { createCipheriv, createDecipheriv, createHash, randomBytes } from 'node:crypto';
+import {
+  createCipheriv,
+  createDecipheriv,
+  createHash,
+  randomBytes,
+  timingSafeEqual,
+} from 'node:crypto';
 
 const ALGORITHM = 'aes-256-gcm';
 const IV_LENGTH = 12;
@@ -11,6 +17,11 @@ export function generateToken(): string {
 
 export function hashText(text: string): string {
   return createHash('sha256').update(text).digest('base64url');
+}
+
+/** Compares in constant time. Hashing gives both inputs the same length. */
+export function areSecretsEqual(actual: string, expected: string): boolean {
+  return timingSafeEqual(Buffer.from(hashText(actual)), Buffer.from(hashText(expected)));
 }
 
 /** Returns the IV, authentication tag and ciphertext as one base64 string. */

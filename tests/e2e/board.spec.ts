@@ -4,33 +4,12 @@ import { createTestOrder, getColumnId, SERVICE_LINE } from '../support/orderFixt
 import { openTestShift } from '../support/shiftFixtures';
 import { requireData } from '../support/testClient';
 import { getSheet, tapButton } from './support/actions';
-import { getCenter, startTouch } from './support/dragByTouch';
+import { dragCardRight, getCard } from './support/boardActions';
+import { getCenter } from './support/dragByTouch';
 import { expect, test } from './support/fixtures';
-
-const RIGHT_EDGE = { x: 380, y: 300 };
-
-function getCard(page: Page, columnTitle: string) {
-  return page.getByRole('group', { name: columnTitle }).getByRole('button', { name: 'А123ВС77' });
-}
 
 function getColumnChip(page: Page, label: string) {
   return page.getByRole('radio', { name: label, exact: true });
-}
-
-/** Holds the card at the right edge until `targetTitle` scrolls into view, then releases it. */
-async function dragCardRight(page: Page, sourceTitle: string, targetTitle: string) {
-  const card = getCard(page, sourceTitle);
-  await expect(card).toBeInViewport({ ratio: 1 });
-  const touch = await startTouch(page, await getCenter(card));
-  await page.getByText('Потяните к краю экрана').waitFor();
-
-  await touch.moveTo(RIGHT_EDGE);
-  // Checked on every frame, because the board keeps scrolling while the card is held.
-  await page.waitForFunction(
-    (hint) => document.body.textContent.includes(hint),
-    `Отпустите: этап «${targetTitle}»`,
-  );
-  await touch.endTouch();
 }
 
 test('a card dragged by touch appears in its new column on a second device', async ({

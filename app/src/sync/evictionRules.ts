@@ -15,6 +15,10 @@ export const evictionRules: EvictionRules = {
   notifications: (notification, retentionStart) => notification.created_at < retentionStart,
   pay_entries: (entry, retentionStart) =>
     entry.period < retentionStart.slice(0, 7) && !isAwaitingConfirmation(entry),
+  message_logs: (message, retentionStart) => message.at < retentionStart,
+  calls: (call, retentionStart) => call.started_at < retentionStart,
+  recommendations: ({ status, answered_at }, retentionStart) =>
+    status === 'approved' && answered_at !== null && answered_at < retentionStart,
   bookings: (booking, retentionStart) => booking.end < retentionStart,
   cash_shifts: (shift, retentionStart) =>
     shift.closed_at !== null && shift.closed_at < retentionStart,

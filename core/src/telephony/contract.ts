@@ -1,3 +1,5 @@
-export type TelephonyResponseCode = never;
+import { callSchema } from './schemas';
 
-export const telephonySyncedTables = {};
+export type TelephonyResponseCode = 'call_not_missed';
+
+export const telephonySyncedTables = { calls: callSchema };

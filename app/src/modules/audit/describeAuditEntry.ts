@@ -1,7 +1,12 @@
 import type { AuditEntry } from '@domkrat/core/audit/schemas';
 import type { Tables } from '../../sync/tables';
+import { employeeActionDescriptions } from '../employees/employeeActionDescriptions';
+import { marketingActionDescriptions } from '../marketing/marketingActionDescriptions';
+import { messageActionDescriptions } from '../messages/messageActionDescriptions';
 import { orderActionDescriptions } from '../orders/orderActionDescriptions';
+import { recommendationActionDescriptions } from '../recommendations/recommendationActionDescriptions';
 import type { ActionDescriptions } from './actionDescriptions';
+import { shopActionDescriptions } from './shopActionDescriptions';
 
 export interface AuditDescription {
   title: string;
@@ -9,7 +14,14 @@ export interface AuditDescription {
   values: string[];
 }
 
-const actionDescriptions: ActionDescriptions = { ...orderActionDescriptions };
+const actionDescriptions: ActionDescriptions = {
+  ...employeeActionDescriptions,
+  ...shopActionDescriptions,
+  ...messageActionDescriptions,
+  ...marketingActionDescriptions,
+  ...recommendationActionDescriptions,
+  ...orderActionDescriptions,
+};
 
 /** An action that only a newer server knows gets a general title. */
 export function describeAuditEntry(

@@ -1,17 +1,25 @@
+import { ANY_IMPORT_PERMISSION } from '@domkrat/core/imports/fields';
 import { SHIFT_VIEW_PERMISSIONS } from '@domkrat/core/shifts/shiftAccess';
 import { CALL_PERMISSIONS } from '@domkrat/core/telephony/schemas';
+import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
 import { ChatCircleTextIcon } from 'phosphor-react-native/src/icons/ChatCircleText';
+import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
 import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdown';
 import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
 import { GearIcon } from 'phosphor-react-native/src/icons/Gear';
 import { HandCoinsIcon } from 'phosphor-react-native/src/icons/HandCoins';
 import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import { ListNumbersIcon } from 'phosphor-react-native/src/icons/ListNumbers';
+import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { SquaresFourIcon } from 'phosphor-react-native/src/icons/SquaresFour';
+import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { TagIcon } from 'phosphor-react-native/src/icons/Tag';
+import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
+import { TableIcon } from 'phosphor-react-native/src/icons/Table';
+import { TruckIcon } from 'phosphor-react-native/src/icons/Truck';
 import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
 import { WIDGETS_SCREEN_TITLE } from '../widgets/screens/WidgetsScreen';
 import type { MenuGroup } from './components/MenuSection';
@@ -22,6 +30,7 @@ export const menuGroups: MenuGroup[] = [
     entries: [
       { screen: 'Schedule', title: 'Расписание', icon: CalendarBlankIcon },
       { screen: 'Catalogue', title: 'Прайс', icon: ListChecksIcon },
+      { screen: 'KnowledgeBase', title: 'База знаний', icon: BookOpenTextIcon },
     ],
   },
   {
@@ -33,6 +42,7 @@ export const menuGroups: MenuGroup[] = [
         icon: CashRegisterIcon,
         permission: SHIFT_VIEW_PERMISSIONS,
       },
+      { screen: 'Finance', title: 'Финансы', icon: ChartBarIcon, permission: 'finance.view' },
       { screen: 'Instalments', title: 'Рассрочки', icon: ClockCountdownIcon },
       { screen: 'Payroll', title: 'Зарплата', icon: HandCoinsIcon, permission: 'payroll.manage' },
       { screen: 'MyPay', title: 'Моя зарплата', icon: WalletIcon },
@@ -41,6 +51,12 @@ export const menuGroups: MenuGroup[] = [
   {
     title: 'Склад',
     entries: [
+      {
+        screen: 'Suppliers',
+        title: 'Поставщики и приход',
+        icon: TruckIcon,
+        permission: 'suppliers.manage',
+      },
       { screen: 'Categories', title: 'Категории товаров', icon: TagIcon, permission: 'stock.edit' },
       {
         screen: 'Stocktakes',
@@ -53,6 +69,13 @@ export const menuGroups: MenuGroup[] = [
   {
     title: 'Клиенты',
     entries: [
+      { screen: 'Reviews', title: 'Отзывы', icon: StarIcon, permission: 'marketing.manage' },
+      {
+        screen: 'Winback',
+        title: 'Давно не были',
+        icon: MegaphoneIcon,
+        permission: 'marketing.manage',
+      },
       { screen: 'CallLog', title: 'Звонки', icon: PhoneIcon, permission: CALL_PERMISSIONS },
       {
         screen: 'MessageLog',
@@ -65,6 +88,13 @@ export const menuGroups: MenuGroup[] = [
   {
     title: 'Управление',
     entries: [
+      {
+        screen: 'Import',
+        title: 'Импорт и экспорт',
+        icon: TableIcon,
+        permission: ANY_IMPORT_PERMISSION,
+      },
+      { screen: 'Team', title: 'Команда', icon: UsersThreeIcon, permission: 'team.manage' },
       { screen: 'Settings', title: 'Настройки', icon: GearIcon, permission: 'settings.manage' },
     ],
   },

@@ -1,8 +1,11 @@
 import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
+import { ChatCircleTextIcon } from 'phosphor-react-native/src/icons/ChatCircleText';
 import { GarageIcon } from 'phosphor-react-native/src/icons/Garage';
 import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
 import { KanbanIcon } from 'phosphor-react-native/src/icons/Kanban';
+import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
+import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { UserSwitchIcon } from 'phosphor-react-native/src/icons/UserSwitch';
@@ -69,6 +72,24 @@ export const settingsGroups: MenuGroup[] = [
         title: 'Баллы клиентов',
         subtitle: 'Начисление и списание',
         icon: GiftIcon,
+      },
+      {
+        screen: 'MapLinks',
+        title: 'Ссылки на карты',
+        subtitle: 'Где клиенты оставляют отзывы',
+        icon: MapPinIcon,
+      },
+      {
+        screen: 'MessageSettings',
+        title: 'Сообщения клиентам',
+        subtitle: 'Мессенджеры, шаблоны, напоминания',
+        icon: ChatCircleTextIcon,
+      },
+      {
+        screen: 'TelephonyStatus',
+        title: 'Телефония',
+        subtitle: 'Подключение АТС',
+        icon: PhoneIcon,
       },
     ],
   },

@@ -1,3 +1,27 @@
+import { defineJobHandler } from '../../jobs/job';
 import type { ServerModule } from '../serverModule';
+import { bookingReminderTask } from './automatic/bookingReminders';
+import { instalmentReminderTask } from './automatic/instalmentReminders';
+import { reviewRequestTask } from './automatic/reviewRequests';
+import { setTelegramCommand, setWhatsAppCommand } from './messengerSettings';
+import { messageBatchJob } from './queueJob';
+import { messageRoutes } from './routes';
+import { messageSyncSources } from './syncSources';
+import { startTelegramPolling } from './telegram/startTelegramPolling';
+import { whatsappWebhookRoutes } from './whatsapp/webhookRoutes';
+import { enqueueDueBatches } from './worker/enqueueDueBatches';
+import { sendMessageBatch } from './worker/sendMessageBatch';
 
-export const messageModule: ServerModule = {};
+export const messageModule: ServerModule = {
+  routes: [...messageRoutes, ...whatsappWebhookRoutes],
+  syncSources: messageSyncSources,
+  jobHandlers: [defineJobHandler(messageBatchJob, sendMessageBatch)],
+  periodicTasks: [
+    instalmentReminderTask,
+    bookingReminderTask,
+    reviewRequestTask,
+    { name: 'enqueue_due_message_batches', intervalMs: 500, run: enqueueDueBatches },
+  ],
+  backgroundProcesses: [startTelegramPolling],
+  cliCommands: [setTelegramCommand, setWhatsAppCommand],
+};

@@ -1,3 +1,22 @@
+import { CALL_PERMISSIONS } from '@domkrat/core/telephony/schemas';
+import { gte } from 'drizzle-orm';
 import type { ServerModule } from '../serverModule';
+import { getRetentionStart } from '../sync/syncSource';
+import { setTelephonyCommand } from './crmToken';
+import { listCallsByIds } from './queries';
+import { telephonyRoutes } from './routes';
+import { calls } from './tables';
 
-export const telephonyModule: ServerModule = {};
+export const telephonyModule: ServerModule = {
+  routes: telephonyRoutes,
+  syncSources: [
+    {
+      name: 'calls',
+      keyColumns: calls,
+      permission: CALL_PERMISSIONS,
+      matchCachedRows: (context) => gte(calls.started_at, getRetentionStart(context)),
+      loadRows: listCallsByIds,
+    },
+  ],
+  cliCommands: [setTelephonyCommand],
+};

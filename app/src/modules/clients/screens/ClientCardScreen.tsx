@@ -20,6 +20,7 @@ import {
   StackScreen,
   Text,
 } from '../../../ui';
+import { ClientMessagesSection } from '../../messages/components/ClientMessagesSection';
 import { ClientBalanceSection } from '../../payments/components/ClientBalanceSection';
 import { ClientBookingsSection } from '../../schedule/components/ClientBookingsSection';
 import { buildArchiveAction } from '../archiveAction';
@@ -107,6 +108,7 @@ export function ClientCardScreen(): ReactNode {
             <ClientBalanceSection client={client} />
             <ClientVehiclesSection clientId={clientId} />
             <ClientBookingsSection clientId={clientId} />
+            <ClientMessagesSection client={client} />
             <Text variant="label" color="secondary" role="heading">
               Визиты
             </Text>

@@ -1,11 +1,15 @@
 import { getLocalDate } from '@domkrat/core/common/localTime';
 import { formatCount } from '@domkrat/core/common/numberFormat';
 import { calculateOverdueAmount } from '@domkrat/core/payments/instalments/schedule';
+import { listCallsToReturn } from '@domkrat/core/telephony/calls';
+import { CALL_PERMISSIONS } from '@domkrat/core/telephony/schemas';
 import { compact } from 'es-toolkit';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
 import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdown';
 import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
+import { PhoneXIcon } from 'phosphor-react-native/src/icons/PhoneX';
 import { ReceiptXIcon } from 'phosphor-react-native/src/icons/ReceiptX';
+import { StarHalfIcon } from 'phosphor-react-native/src/icons/StarHalf';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation, useRows } from '../../../sync/useCache';
 import { useUnresolvedReceipts } from '../../fiscal/hooks/useUnresolvedReceipts';
@@ -25,6 +29,8 @@ export function useAttentionEntries(): MenuEntry[] {
   const overduePlanCount = listOrdersWithOpenPlan(useRows('work_orders')).filter(
     (order) => calculateOverdueAmount(order.instalment_plan, today) > 0,
   ).length;
+  const missedCallCount = listCallsToReturn(useRows('calls')).length;
+  const lowRatingCount = useRows('reviews').length;
   const lowStockCount = countLowStockItems(useRows('items'));
 
   return compact<MenuEntry | false>([
@@ -47,6 +53,17 @@ export function useAttentionEntries(): MenuEntry[] {
         iconTone: 'warning',
         permission: 'till.operate',
       },
+    missedCallCount > 0 && {
+      screen: 'CallLog',
+      title: formatCount(missedCallCount, [
+        'пропущенный звонок',
+        'пропущенных звонка',
+        'пропущенных звонков',
+      ]),
+      icon: PhoneXIcon,
+      iconTone: 'error',
+      permission: CALL_PERMISSIONS,
+    },
     overduePlanCount > 0 && {
       screen: 'Instalments',
       title: formatCount(overduePlanCount, [
@@ -57,6 +74,13 @@ export function useAttentionEntries(): MenuEntry[] {
       icon: ClockCountdownIcon,
       iconTone: 'warning',
       permission: 'till.operate',
+    },
+    lowRatingCount > 0 && {
+      screen: 'Reviews',
+      title: formatCount(lowRatingCount, ['низкая оценка', 'низкие оценки', 'низких оценок']),
+      icon: StarHalfIcon,
+      iconTone: 'warning',
+      permission: 'marketing.manage',
     },
     lowStockCount > 0 && {
       screen: 'Tabs',

@@ -8,8 +8,10 @@ import { useRouteParams } from '../../../navigation/routeParams';
 import { useOrganisation, useRow } from '../../../sync/useCache';
 import { Notice, QueryContent, ScrollContent, StackScreen } from '../../../ui';
 import { OrderDocumentButtons } from '../../documents/components/OrderDocumentButtons';
+import { CarReadySection } from '../../messages/components/CarReadySection';
 import { OrderPaymentButton } from '../../payments/components/OrderPaymentButton';
 import { OrderPaymentsSection } from '../../payments/components/OrderPaymentsSection';
+import { OrderRecommendationsSection } from '../../recommendations/components/OrderRecommendationsSection';
 import { OrderBookingsSection } from '../../schedule/components/OrderBookingsSection';
 import { OpenDraftButton } from '../components/OpenDraftButton';
 import { OrderActionMenu } from '../components/OrderActionMenu';
@@ -61,9 +63,11 @@ function OrderContent({ order }: { order: WorkOrder }): ReactNode {
           <Notice tone="error" title="Заказ отменён" message={order.cancellation_reason} />
         )}
         <OrderSummaryCard order={order} />
+        <CarReadySection order={order} />
         <OrderLinesSection order={order} kind="service" />
         <OrderLinesSection order={order} kind="goods" />
         <OrderPaymentsSection order={order} />
+        <OrderRecommendationsSection order={order} />
         <OrderBookingsSection order={order} />
         <OrderDetailsSection order={order} />
       </ScrollContent>

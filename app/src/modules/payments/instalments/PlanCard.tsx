@@ -10,6 +10,7 @@ import { Button, Card, IconButton, PressableView, Row, Text } from '../../../ui'
 import { formatVehicleName } from '../../clients/clientLabels';
 import { CallButton } from '../../clients/components/CallButton';
 import { PlateBadge } from '../../clients/components/PlateBadge';
+import { InstalmentReminderRow } from '../../messages/components/InstalmentReminderRow';
 import { formatOrderNumber, joinDetails } from '../../orders/orderLabels';
 import type { OrderWithPlan } from './openPlans';
 import { PlanProgress } from './PlanProgress';
@@ -52,6 +53,7 @@ export function PlanCard({ order, onPay, onReschedule }: Props): ReactNode {
         </Text>
       </PressableView>
       <PlanProgress plan={plan} />
+      {canOperateTill && <InstalmentReminderRow order={order} />}
       <Row justify="flex-end">
         {canOperateTill && (
           <>

@@ -1,0 +1,49 @@
+import type { Client } from '@domkrat/core/clients/schemas';
+import type { MessageLog } from '@domkrat/core/messages/schemas';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useServerList } from '../../../api/useServerQuery';
+import { useDateTimeFormatter } from '../../../common/useNow';
+import { Badge, Button, ListCard, ListRow, Section } from '../../../ui';
+import { getStatusAppearance, TEMPLATE_LABELS } from '../messageLabels';
+import { TelegramLinkRow } from './TelegramLinkRow';
+
+const PREVIEW_MESSAGE_COUNT = 3;
+
+export function ClientMessagesSection({ client }: { client: Client }): ReactNode {
+  const navigation = useNavigation();
+  const formatDateTime = useDateTimeFormatter();
+  const { rows: messages = [] } = useServerList<MessageLog>(`/clients/${client.id}/messages`);
+
+  const openHistory = (): void => navigation.navigate('ClientMessages', { clientId: client.id });
+
+  return (
+    <Section
+      title="Сообщения"
+      action={
+        messages.length > 0 && (
+          <Button
+            label="Вся история"
+            accessibilityLabel="Вся история сообщений"
+            variant="text"
+            size="small"
+            onPress={openHistory}
+          />
+        )
+      }
+    >
+      <ListCard>
+        <TelegramLinkRow client={client} />
+        {messages.slice(0, PREVIEW_MESSAGE_COUNT).map((message) => (
+          <ListRow
+            key={message.id}
+            title={TEMPLATE_LABELS[message.template]}
+            subtitle={formatDateTime(message.sent_at ?? message.at)}
+            trailing={<Badge {...getStatusAppearance(message)} />}
+            onPress={openHistory}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

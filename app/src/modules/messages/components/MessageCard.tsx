@@ -1,0 +1,54 @@
+import type { MessageLog } from '@domkrat/core/messages/schemas';
+import type { ReactNode } from 'react';
+import { useDateTimeFormatter } from '../../../common/useNow';
+import { useRow } from '../../../sync/useCache';
+import { Badge, Card, Column, Row, Text } from '../../../ui';
+import { MESSENGER_LABELS } from '../../clients/clientLabels';
+import { joinDetails } from '../../orders/orderLabels';
+import { FAILURE_TEXTS, getStatusAppearance, TEMPLATE_LABELS } from '../messageLabels';
+import { ManualSendButtons } from './ManualSendButtons';
+import { MessageBubble } from './MessageBubble';
+
+interface Props {
+  message: MessageLog;
+  showsClient: boolean;
+}
+
+export function MessageCard({ message, showsClient }: Props): ReactNode {
+  const { channel, template, status, failure_reason, text } = message;
+  const client = useRow('clients', message.client_id);
+  const formatDateTime = useDateTimeFormatter();
+
+  const isAdvertisingWithoutConsent =
+    failure_reason === 'opted_out' || (template === 'winback' && !client?.marketing_consent_at);
+
+  return (
+    <Card gap={10}>
+      <Column gap={2}>
+        <Row align="flex-start">
+          <Text fill variant="rowTitle">
+            {showsClient ? client?.name : TEMPLATE_LABELS[template]}
+          </Text>
+          <Badge {...getStatusAppearance(message)} />
+        </Row>
+        <Text variant="detail" color="secondary">
+          {joinDetails([
+            showsClient && TEMPLATE_LABELS[template],
+            channel !== 'none' && MESSENGER_LABELS[channel],
+            formatDateTime(message.sent_at ?? message.at),
+          ])}
+        </Text>
+      </Column>
+      <MessageBubble text={text} />
+      {failure_reason !== null && (
+        <Text variant="detail" color={status === 'failed' ? 'error' : 'warning'}>
+          {FAILURE_TEXTS[failure_reason]}
+          {status === 'queued' && ' Попробуем ещё раз.'}
+        </Text>
+      )}
+      {status === 'failed' && !isAdvertisingWithoutConsent && (
+        <ManualSendButtons phone={client?.phone ?? null} text={text} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,150 @@
+import { buildPlaceholderValues } from '@domkrat/core/messages/placeholderValues';
+import type { MessageLog } from '@domkrat/core/messages/schemas';
+import {
+  DEFAULT_TEMPLATE_TEXTS,
+  getTemplateSettings,
+  renderTemplate,
+  type PlaceholderValues,
+  type TemplateName,
+} from '@domkrat/core/messages/templates';
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
+import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
+import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { showToast } from '../../../stores/toastStore';
+import type { OnlineWriteRequest } from '../../../sync/onlineWrites';
+import { useIsOnline, useOrganisation, useRow, useRows } from '../../../sync/useCache';
+import { Avatar, Button, Column, Notice, Row, Sheet, Text } from '../../../ui';
+import { formatClientPhone, MESSENGER_LABELS } from '../../clients/clientLabels';
+import { joinDetails } from '../../orders/orderLabels';
+import { FAILURE_TEXTS } from '../messageLabels';
+import { ManualSendButtons } from './ManualSendButtons';
+import { MessageBubble } from './MessageBubble';
+
+interface Props {
+  title: string;
+  order: WorkOrder;
+  template: TemplateName;
+  /** Added to the values read from the order, for the preview. */
+  values?: PlaceholderValues;
+  request: OnlineWriteRequest;
+  /** Shows the SMS and share buttons even while the messenger is usable. */
+  offersManualSend?: boolean;
+  onClose: () => void;
+}
+
+function ProgressNotice({
+  message: { status, failure_reason },
+}: {
+  message: MessageLog;
+}): ReactNode {
+  if (failure_reason === null) {
+    return <Notice tone="brand" icon={PaperPlaneTiltIcon} title="Отправляем…" />;
+  }
+
+  return (
+    <Notice
+      tone={status === 'failed' ? 'error' : 'warning'}
+      icon={WarningCircleIcon}
+      title={status === 'failed' ? 'Сообщение не отправлено' : 'Пробуем ещё раз'}
+      message={`${FAILURE_TEXTS[failure_reason]} Отправьте текст со своего телефона.`}
+    />
+  );
+}
+
+/** Shows a message, sends it on confirmation and closes once the messenger has accepted it. */
+export function OrderMessageSheet({
+  title,
+  order,
+  template,
+  values,
+  request,
+  offersManualSend = false,
+  onClose,
+}: Props): ReactNode {
+  const organisation = useOrganisation();
+  const isOnline = useIsOnline();
+  const client = useRow('clients', order.client_id);
+  const vehicle = useRow('vehicles', order.vehicle_id);
+  const templateSettings = getTemplateSettings(useRows('message_templates'), template);
+  const { sendWrite, isSending } = useOnlineWrite<MessageLog>();
+  const [queuedMessage, setQueuedMessage] = useState<MessageLog>();
+  const message = useRow('message_logs', queuedMessage?.id) ?? queuedMessage;
+  const isSent = message?.status === 'sent';
+
+  useEffect(() => {
+    if (isSent) {
+      showToast('success', 'Сообщение отправлено');
+      onClose();
+    }
+  }, [isSent, onClose]);
+
+  if (!client) {
+    return null;
+  }
+
+  async function sendMessage(): Promise<void> {
+    setQueuedMessage((await sendWrite(request))?.data);
+  }
+
+  const hasMessenger = client.messenger !== 'none';
+  const needsManualSend = !isOnline || !hasMessenger || !!message?.failure_reason;
+  const usesApprovedText = client.messenger === 'whatsapp' && !needsManualSend;
+  const text = renderTemplate(
+    template,
+    usesApprovedText ? DEFAULT_TEMPLATE_TEXTS[template] : templateSettings.text,
+    {
+      ...buildPlaceholderValues({ organisation, client, order, vehicle }),
+      ...values,
+    },
+  );
+
+  const footer =
+    isOnline && !message ? (
+      <Row>
+        <Button fill label="Не сейчас" variant="outlined" size="large" onPress={onClose} />
+        <Button
+          fill
+          label="Отправить"
+          size="large"
+          icon={PaperPlaneTiltIcon}
+          isLoading={isSending}
+          onPress={sendMessage}
+        />
+      </Row>
+    ) : (
+      <Button label="Понятно" variant="outlined" size="large" onPress={onClose} />
+    );
+
+  return (
+    <Sheet title={title} footer={footer} onClose={onClose}>
+      <Row gap={12}>
+        <Avatar name={client.name} />
+        <Column fill>
+          <Text variant="rowTitle">{client.name}</Text>
+          <Text variant="detail" color="secondary">
+            {joinDetails([
+              hasMessenger ? MESSENGER_LABELS[client.messenger] : 'Без мессенджера',
+              formatClientPhone(client),
+            ])}
+          </Text>
+        </Column>
+      </Row>
+      <MessageBubble text={text} />
+      {message && <ProgressNotice message={message} />}
+      {!message && !isOnline && (
+        <Notice
+          tone="warning"
+          icon={CloudSlashIcon}
+          title="Нет связи с сервером"
+          message="Отправьте SMS со своего телефона или вернитесь к сообщению, когда появится связь."
+        />
+      )}
+      {(needsManualSend || offersManualSend) && (
+        <ManualSendButtons phone={client.phone} text={text} />
+      )}
+    </Sheet>
+  );
+}

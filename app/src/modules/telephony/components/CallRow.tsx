@@ -1,0 +1,93 @@
+import { formatDuration } from '@domkrat/core/common/dateFormat';
+import { isMissedCall } from '@domkrat/core/telephony/calls';
+import type { Call } from '@domkrat/core/telephony/schemas';
+import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
+import { PhoneIncomingIcon } from 'phosphor-react-native/src/icons/PhoneIncoming';
+import { PhoneOutgoingIcon } from 'phosphor-react-native/src/icons/PhoneOutgoing';
+import { PhoneXIcon } from 'phosphor-react-native/src/icons/PhoneX';
+import type { ReactNode } from 'react';
+import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useDateTimeFormatter } from '../../../common/useNow';
+import { showToast } from '../../../stores/toastStore';
+import { useRows } from '../../../sync/useCache';
+import type { Tone } from '../../../theme';
+import { Button, Column, ListCard, ListRow, Row, type IconComponent } from '../../../ui';
+import { CallButton } from '../../clients/components/CallButton';
+import { joinDetails } from '../../orders/orderLabels';
+import { findCaller, formatCallerPhone } from '../callers';
+import { buildSetReturnedRequest } from '../services/callRequests';
+
+interface Props {
+  call: Call;
+  needsReturn: boolean;
+  onPress: () => void;
+}
+
+function getCallAppearance(call: Call): { label: string; icon: IconComponent; tone: Tone } {
+  if (isMissedCall(call)) {
+    return call.returned_at === null
+      ? { label: 'Пропущен', icon: PhoneXIcon, tone: 'error' }
+      : { label: 'Пропущен, перезвонили', icon: PhoneXIcon, tone: 'neutral' };
+  }
+  if (call.direction === 'in') {
+    return { label: 'Входящий', icon: PhoneIncomingIcon, tone: 'success' };
+  }
+  return {
+    label: call.status === 'missed' ? 'Не дозвонились' : 'Исходящий',
+    icon: PhoneOutgoingIcon,
+    tone: 'brand',
+  };
+}
+
+function formatCallDuration(seconds: number): string {
+  return seconds < 60 ? `${seconds} с` : formatDuration(Math.round(seconds / 60));
+}
+
+export function CallRow({ call, needsReturn, onPress }: Props): ReactNode {
+  const formatDateTime = useDateTimeFormatter();
+  const client = findCaller(useRows('clients'), call.phone);
+  const { sendWrite, isSending } = useOnlineWrite();
+  const { label, icon, tone } = getCallAppearance(call);
+  const subtitle = joinDetails([
+    label,
+    formatDateTime(call.started_at),
+    call.status === 'answered' && formatCallDuration(call.duration_seconds),
+  ]);
+
+  async function markReturned(): Promise<void> {
+    if (await sendWrite(buildSetReturnedRequest(call.id, true))) {
+      showToast('success', 'Отметили, что перезвонили', undefined, {
+        label: 'Отменить',
+        onPress: () => sendWrite(buildSetReturnedRequest(call.id, false)),
+      });
+    }
+  }
+
+  return (
+    <ListCard>
+      <Row gap={0}>
+        <Column fill>
+          <ListRow
+            icon={icon}
+            iconTone={tone}
+            title={client?.name ?? formatCallerPhone(call.phone)}
+            subtitle={subtitle}
+            trailing={null}
+            onPress={onPress}
+          />
+        </Column>
+        {call.phone !== null && <CallButton phone={call.phone} />}
+      </Row>
+      {needsReturn && (
+        <Button
+          label="Уже перезвонили"
+          variant="text"
+          size="small"
+          icon={CheckIcon}
+          isLoading={isSending}
+          onPress={markReturned}
+        />
+      )}
+    </ListCard>
+  );
+}

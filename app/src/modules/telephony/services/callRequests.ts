@@ -1,0 +1,5 @@
+import type { WriteRequest } from '../../../api/createApiClient';
+
+export function buildSetReturnedRequest(callId: string, is_returned: boolean): WriteRequest {
+  return { method: 'put', path: `/calls/${callId}/returned`, body: { is_returned } };
+}

@@ -1,0 +1,29 @@
+import {
+  addDays,
+  getLocalDate,
+  getLocalMinutes,
+  type Instant,
+  type LocalDate,
+} from '../common/localTime';
+import type { MessageOrigin } from './schemas';
+
+const SENDING_START_MINUTES = 9 * 60;
+const SENDING_END_MINUTES = 20 * 60;
+
+export const REMINDER_INTERVAL_DAYS = 3;
+
+/** Automatic and bulk messages are sent from 09:00 until 20:00 in the organisation's time zone. */
+export function canSendAt(origin: MessageOrigin, instant: Instant, timeZone: string): boolean {
+  const minutes = getLocalMinutes(instant, timeZone);
+  return origin === 'manual' || (minutes >= SENDING_START_MINUTES && minutes < SENDING_END_MINUTES);
+}
+
+/** Returns the first date on which a plan may get another reminder. */
+export function getNextReminderDate(lastReminderAt: Instant, timeZone: string): LocalDate {
+  return addDays(getLocalDate(lastReminderAt, timeZone), REMINDER_INTERVAL_DAYS);
+}
+
+/** Tells whether a client's reply withdraws the marketing consent. */
+export function isOptOutText(text: string): boolean {
+  return /^\/?(стоп|stop)[.!]*$/i.test(text.trim());
+}

@@ -1,0 +1,161 @@
+import { createHmac, randomInt, randomUUID } from 'node:crypto';
+import { DAY_MS, SECOND_MS } from '@domkrat/core/common/localTime';
+import { DEFAULT_TEMPLATE_TEXTS } from '@domkrat/core/messages/templates';
+import type { Clock } from '@domkrat/server/services';
+import type { Request, Response } from 'express';
+import { z } from 'zod';
+import { MessengerAccount, type MessengerMode } from './MessengerAccount';
+
+const MAX_MESSAGES_PER_SECOND = 80;
+const RECIPIENT_INTERVAL_MS = 6 * SECOND_MS;
+const MAX_BODY_LENGTH = 1024;
+const INVALID_PARAMETER_PATTERN = /^$|[\n\t]| {5}/;
+
+/** The text around the variables of each approved template. */
+const TEMPLATE_FRAGMENTS = new Map(
+  Object.entries(DEFAULT_TEMPLATE_TEXTS).map(([name, text]) => [name, text.split(/\{.+?\}/)]),
+);
+
+const ERROR_CODES_BY_MODE: Partial<Record<MessengerMode, number>> = {
+  invalid_token: 190,
+  rate_limited: 130429,
+  recipient_unavailable: 131026,
+};
+
+const parameterSchema = z.object({ type: z.literal('text'), text: z.string() });
+const sendRequestSchema = z.object({
+  messaging_product: z.literal('whatsapp'),
+  to: z.string().regex(/^\d{7,15}$/),
+  type: z.literal('template'),
+  biz_opaque_callback_data: z.string().optional(),
+  template: z.object({
+    name: z.string(),
+    language: z.object({ code: z.literal('ru') }),
+    components: z.tuple([
+      z.object({ type: z.literal('body'), parameters: z.array(parameterSchema) }),
+    ]),
+  }),
+});
+
+type TemplateResult = { text: string } | { errorCode: number };
+
+function renderApprovedTemplate({
+  name,
+  components: [{ parameters }],
+}: z.output<typeof sendRequestSchema>['template']): TemplateResult {
+  const fragments = TEMPLATE_FRAGMENTS.get(name);
+  if (!fragments) return { errorCode: 132001 };
+  if (parameters.length !== fragments.length - 1) return { errorCode: 132000 };
+  if (parameters.some(({ text }) => INVALID_PARAMETER_PATTERN.test(text)))
+    return { errorCode: 132012 };
+
+  const text = fragments
+    .map((fragment, index) => fragment + (parameters[index]?.text ?? ''))
+    .join('');
+  return text.length > MAX_BODY_LENGTH ? { errorCode: 132005 } : { text };
+}
+
+function sendError(response: Response, code: number): void {
+  response.status(400).json({ error: { message: `(#${code})`, type: 'OAuthException', code } });
+}
+
+/** One sending number of the WhatsApp Cloud API. */
+export class WhatsAppNumber {
+  readonly settings = {
+    phone_number_id: String(randomInt(100_000_000_000, 200_000_000_000)),
+    access_token: randomUUID(),
+    app_secret: randomUUID(),
+    daily_recipient_limit: 10_000,
+  };
+  readonly account: MessengerAccount;
+  webhook = { webhook_url: '', verify_token: '' };
+
+  constructor(clock: Clock) {
+    this.account = new MessengerAccount('whatsapp', clock);
+  }
+
+  handleSendRequest(request: Request, response: Response): void {
+    this.account.sendRequestCount++;
+    if (this.account.mode === 'unreachable') {
+      response.destroy();
+      return;
+    }
+    if (request.get('Authorization') !== `Bearer ${this.settings.access_token}`) {
+      return sendError(response, 190);
+    }
+
+    const { data } = sendRequestSchema.safeParse(request.body);
+    if (!data) {
+      return sendError(response, 100);
+    }
+    const template = renderApprovedTemplate(data.template);
+    if ('errorCode' in template) {
+      return sendError(response, template.errorCode);
+    }
+    const errorCode = ERROR_CODES_BY_MODE[this.account.mode] ?? this.findLimitErrorCode(data.to);
+    if (errorCode) {
+      return sendError(response, errorCode);
+    }
+
+    this.account.acceptMessage(
+      { to: data.to, text: template.text, callback_data: data.biz_opaque_callback_data },
+      response,
+      {
+        messaging_product: 'whatsapp',
+        contacts: [{ input: data.to, wa_id: data.to }],
+        messages: [{ id: `wamid.${randomUUID()}`, message_status: 'accepted' }],
+      },
+    );
+  }
+
+  /** Posts a status webhook and returns the HTTP status of the reply. */
+  postStatus(
+    callbackData: string,
+    status: string,
+    appSecret: string = this.settings.app_secret,
+  ): Promise<number> {
+    const errors =
+      status === 'failed' ? [{ code: 131026, title: 'Message undeliverable' }] : undefined;
+    return this.postWebhook(
+      { statuses: [{ status, biz_opaque_callback_data: callbackData, errors }] },
+      appSecret,
+    );
+  }
+
+  /** Posts the text that the owner of the phone `from` wrote at `sentAt`. */
+  postReply(from: string, text: string, sentAt = this.account.clock.now()): Promise<number> {
+    const timestamp = String(Math.floor(sentAt.getTime() / SECOND_MS));
+    return this.postWebhook(
+      { messages: [{ from, timestamp, type: 'text', text: { body: text } }] },
+      this.settings.app_secret,
+    );
+  }
+
+  private findLimitErrorCode(recipient: string): number | undefined {
+    const { account, settings } = this;
+    if (account.listRecentMessages(SECOND_MS).length >= MAX_MESSAGES_PER_SECOND) return 130429;
+    if (account.listRecentMessages(RECIPIENT_INTERVAL_MS, recipient).length > 0) return 131056;
+
+    const dailyRecipients = new Set(account.listRecentMessages(DAY_MS).map(({ to }) => to)).add(
+      recipient,
+    );
+    return dailyRecipients.size > settings.daily_recipient_limit ? 131048 : undefined;
+  }
+
+  private async postWebhook(events: object, appSecret: string): Promise<number> {
+    const value = { metadata: { phone_number_id: this.settings.phone_number_id }, ...events };
+    const body = JSON.stringify({
+      object: 'whatsapp_business_account',
+      entry: [{ changes: [{ field: 'messages', value }] }],
+    });
+    const signature = createHmac('sha256', appSecret).update(body).digest('hex');
+
+    const response = await fetch(this.webhook.webhook_url, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json', 'X-Hub-Signature-256': `sha256=${signature}` },
+      body,
+    });
+    await response.body?.cancel();
+    return response.status;
+  }
+}

@@ -1,0 +1,31 @@
+import type { MessageFailureReason } from '@domkrat/core/messages/schemas';
+import type { PlaceholderValues, TemplateName } from '@domkrat/core/messages/templates';
+import { z } from 'zod';
+
+export const SEND_TIMEOUT_MS = 10_000;
+
+export const apiUrlSchema = z
+  .url({ protocol: /^https?$/ })
+  .transform((url) => url.replace(/\/+$/, ''));
+
+export interface OutgoingMessage {
+  id: string;
+  template: TemplateName;
+  order_id: string | null;
+  text: string;
+  placeholder_values: PlaceholderValues;
+}
+
+/** Holds nothing from the messenger's error text, which can contain a token or a phone. */
+export interface SendFailure {
+  reason: MessageFailureReason;
+  /** The messenger's error code. */
+  code?: number;
+  retryAfterMs?: number;
+}
+
+/** Resolves to null when the messenger accepted the message. It never rejects. */
+export type MessageSender = (
+  address: string,
+  message: OutgoingMessage,
+) => Promise<SendFailure | null>;

@@ -1,0 +1,95 @@
+import { SECOND_MS } from '@domkrat/core/common/localTime';
+import type { MessageFailureReason } from '@domkrat/core/messages/schemas';
+import { Api, GrammyError } from 'grammy';
+import type { Update } from 'grammy/types';
+import { z } from 'zod';
+import {
+  apiUrlSchema,
+  SEND_TIMEOUT_MS,
+  type MessageSender,
+  type SendFailure,
+} from '../messageSender';
+import { buildRatingKeyboard } from './ratingButtons';
+
+const LONG_POLL_TIMEOUT_MS = 25_000;
+
+export const telegramSettingsSchema = z.object({
+  api_url: apiUrlSchema.default('https://api.telegram.org'),
+  bot_token: z.string().regex(/^\d+:[\w-]+$/),
+  bot_id: z.number(),
+  bot_username: z.string(),
+});
+export type TelegramSettings = z.output<typeof telegramSettingsSchema>;
+export type TelegramCredentials = Pick<TelegramSettings, 'api_url' | 'bot_token'>;
+
+/** grammY declares its signal with the type of a polyfill, and accepts the native one. */
+type GrammySignal = Parameters<Api['getUpdates']>[1];
+
+const REASONS_BY_ERROR_CODE: Partial<Record<number, MessageFailureReason>> = {
+  400: 'message_rejected',
+  401: 'invalid_credentials',
+  403: 'bot_blocked',
+  404: 'invalid_credentials',
+  409: 'polling_conflict',
+  429: 'rate_limited',
+};
+
+export function createTelegramApi(
+  { api_url, bot_token }: TelegramCredentials,
+  timeoutMs = SEND_TIMEOUT_MS,
+): Api {
+  return new Api(bot_token, { apiRoot: api_url, timeoutSeconds: timeoutMs / SECOND_MS });
+}
+
+/** Log this result instead of `error`: a network error of grammY contains the bot token. */
+export function classifyTelegramError(error: unknown): SendFailure {
+  if (!(error instanceof GrammyError)) {
+    return { reason: 'unreachable' };
+  }
+
+  const { error_code: code, description, parameters } = error;
+  if (description.includes('chat not found')) {
+    return { reason: 'bot_blocked', code };
+  }
+  return {
+    reason: REASONS_BY_ERROR_CODE[code] ?? 'unreachable',
+    code,
+    retryAfterMs: parameters.retry_after && parameters.retry_after * SECOND_MS,
+  };
+}
+
+/** Sends plain text without `parse_mode`, so names need no escaping. */
+export function createTelegramSender(settings: TelegramSettings): MessageSender {
+  const api = createTelegramApi(settings);
+
+  return async (chatId, { template, order_id, text }) => {
+    const reply_markup =
+      template === 'review_request' && order_id ? buildRatingKeyboard(order_id) : undefined;
+
+    try {
+      await api.sendMessage(Number(chatId), text, {
+        reply_markup,
+        link_preview_options: { is_disabled: true },
+      });
+      return null;
+    } catch (error) {
+      return classifyTelegramError(error);
+    }
+  };
+}
+
+/** Long-polls for updates. Passing `offset` confirms every update below it. */
+export function fetchTelegramUpdates(
+  settings: TelegramSettings,
+  offset: number | undefined,
+  signal: AbortSignal,
+): Promise<Update[]> {
+  return createTelegramApi(settings, LONG_POLL_TIMEOUT_MS + SEND_TIMEOUT_MS).getUpdates(
+    {
+      offset,
+      timeout: LONG_POLL_TIMEOUT_MS / SECOND_MS,
+      allowed_updates: ['message', 'callback_query'],
+    },
+    signal as AbortSignal & GrammySignal,
+  );
+}

@@ -1,0 +1,15 @@
+import { expect, it } from 'vitest';
+import { classifyWhatsAppError } from './errorCodes';
+
+it.each([
+  [131016, 'unreachable'],
+  [131056, 'rate_limited'],
+  [131026, 'undeliverable'],
+  [131050, 'opted_out'],
+  [132001, 'message_rejected'],
+  [0, 'invalid_credentials'],
+  [299, 'invalid_credentials'],
+  [130497, 'account_restricted'],
+])('classifies error code %i as %s', (code, expectedReason) => {
+  expect(classifyWhatsAppError(code)).toBe(expectedReason);
+});

@@ -1,0 +1,76 @@
+import { canSendAt } from '@domkrat/core/messages/sendingRules';
+import type { AutomaticTemplateName } from '@domkrat/core/messages/templates';
+import { and, eq, not, notExists } from 'drizzle-orm';
+import type { TenantContext, TenantWriteContext } from '../../../context';
+import type { PeriodicTask } from '../../../jobs/periodicTasks';
+import type { Services } from '../../../services';
+import { runTenantWrite } from '../../../writes/runTenantWrite';
+import { organisations } from '../../organisations/tables';
+import { messageTemplates } from '../tables';
+
+/** Bounds one transaction. The next run takes the rest. */
+const MAX_MESSAGE_COUNT = 100;
+
+interface AutomaticMessage<Subject> {
+  template: AutomaticTemplateName;
+  intervalMs: number;
+  /** Returns the plans, bookings or orders that need the message and have not had it. */
+  listDueSubjects(context: TenantContext): Promise<Subject[]>;
+  queueSubjectMessages(context: TenantWriteContext, subjects: Subject[]): Promise<unknown>;
+}
+
+/** Returns a context for each organisation that sends `template` at this time. */
+async function listSendingContexts(
+  services: Services,
+  template: AutomaticTemplateName,
+): Promise<TenantContext[]> {
+  const { database, clock } = services;
+  const now = clock.now().toISOString();
+
+  const disabledTemplate = database
+    .select()
+    .from(messageTemplates)
+    .where(
+      and(
+        eq(messageTemplates.org_id, organisations.id),
+        eq(messageTemplates.template, template),
+        not(messageTemplates.is_enabled),
+      ),
+    );
+  const organisationRows = await database
+    .select()
+    .from(organisations)
+    .where(and(not(organisations.suspended), notExists(disabledTemplate)));
+
+  return organisationRows
+    .filter(({ time_zone }) => canSendAt('automatic', now, time_zone))
+    .map((organisation) => ({ services, database, organisation, now }));
+}
+
+export function defineAutomaticMessageTask<Subject>(
+  message: AutomaticMessage<Subject>,
+): PeriodicTask {
+  async function queueDueMessages(context: TenantContext): Promise<void> {
+    if ((await message.listDueSubjects(context)).length === 0) {
+      return;
+    }
+
+    // The subjects are read again under the lock, because another process runs the same task.
+    await runTenantWrite(context.services, context.organisation.id, async (writeContext) =>
+      message.queueSubjectMessages(
+        writeContext,
+        (await message.listDueSubjects(writeContext)).slice(0, MAX_MESSAGE_COUNT),
+      ),
+    );
+  }
+
+  return {
+    name: `queue_${message.template}_messages`,
+    intervalMs: message.intervalMs,
+    async run(services) {
+      for (const context of await listSendingContexts(services, message.template)) {
+        await queueDueMessages(context);
+      }
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import { formatDayAndMonth, formatTime } from '@domkrat/core/common/dateFormat';
+import { addDays, getDayStart, getLocalDate, MINUTE_MS } from '@domkrat/core/common/localTime';
+import { and, eq, gte, isNull, lt, notExists, or } from 'drizzle-orm';
+import { getToday, type TenantContext } from '../../../context';
+import { matchReference, matchTenant } from '../../../database/conditions';
+import { clients } from '../../clients/tables';
+import { workOrders } from '../../orders/tables';
+import { bookings } from '../../schedule/tables';
+import { queueMessages } from '../queueMessage';
+import { messageLogs } from '../tables';
+import { defineAutomaticMessageTask } from './automaticMessageTask';
+
+/** Returns each client's first booking of tomorrow, unless its car is already in the shop. */
+function listVisitsToRemind(
+  context: TenantContext,
+): Promise<{ clientId: string; start: string }[]> {
+  const { database, organisation } = context;
+  const getDayStartAfter = (dayCount: number): string =>
+    getDayStart(addDays(getToday(context), dayCount), organisation.time_zone).toISOString();
+
+  const visits = database
+    .selectDistinctOn([clients.id], { clientId: clients.id, start: bookings.start })
+    .from(bookings)
+    .innerJoin(clients, matchReference(bookings, bookings.client_id, clients))
+    .leftJoin(workOrders, matchReference(bookings, bookings.order_id, workOrders))
+    .where(
+      and(
+        matchTenant(context, bookings),
+        eq(bookings.status, 'booked'),
+        gte(bookings.start, getDayStartAfter(1)),
+        lt(bookings.start, getDayStartAfter(2)),
+        or(isNull(bookings.order_id), eq(workOrders.status, 'draft')),
+      ),
+    )
+    .orderBy(clients.id, bookings.start)
+    .as('visits');
+  const reminder = database
+    .select()
+    .from(messageLogs)
+    .where(
+      and(
+        matchTenant(context, messageLogs),
+        eq(messageLogs.client_id, visits.clientId),
+        eq(messageLogs.booking_start, visits.start),
+      ),
+    );
+
+  return database.select().from(visits).where(notExists(reminder));
+}
+
+export const bookingReminderTask = defineAutomaticMessageTask({
+  template: 'booking_reminder',
+  intervalMs: 5 * MINUTE_MS,
+  listDueSubjects: listVisitsToRemind,
+  queueSubjectMessages(context, visits) {
+    const { time_zone } = context.organisation;
+
+    return queueMessages(
+      context,
+      visits.map(({ clientId, start }) => ({
+        template: 'booking_reminder',
+        origin: 'automatic',
+        client_id: clientId,
+        booking_start: start,
+        values: {
+          date: formatDayAndMonth(getLocalDate(start, time_zone)),
+          time: formatTime(start, time_zone),
+        },
+      })),
+    );
+  },
+});

@@ -1,0 +1,63 @@
+import { addMilliseconds, DAY_MS, SECOND_MS } from '@domkrat/core/common/localTime';
+import { and, eq, gt, notExists } from 'drizzle-orm';
+import type { TenantContext } from '../../../context';
+import { matchReference, matchTenant } from '../../../database/conditions';
+import { issueOrderLink } from '../../clientPage/orderLinks';
+import { reviews } from '../../marketing/tables';
+import { workOrders } from '../../orders/tables';
+import { queueMessages, type NewMessage } from '../queueMessage';
+import { messageLogs } from '../tables';
+import { defineAutomaticMessageTask } from './automaticMessageTask';
+
+/** The 24-hour bound covers a handover at night, and excludes old orders when the switch is turned on. */
+function listOrdersToReview(context: TenantContext): Promise<{ id: string; client_id: string }[]> {
+  const { database, now } = context;
+  const review = database
+    .select()
+    .from(reviews)
+    .where(matchReference(reviews, reviews.order_id, workOrders));
+  const request = database
+    .select()
+    .from(messageLogs)
+    .where(
+      and(
+        matchReference(messageLogs, messageLogs.order_id, workOrders),
+        eq(messageLogs.template, 'review_request'),
+      ),
+    );
+
+  return database
+    .select({ id: workOrders.id, client_id: workOrders.client_id })
+    .from(workOrders)
+    .where(
+      and(
+        matchTenant(context, workOrders),
+        eq(workOrders.status, 'closed'),
+        gt(workOrders.closed_at, addMilliseconds(now, -DAY_MS)),
+        notExists(request),
+        notExists(review),
+      ),
+    );
+}
+
+/** A periodic task finds the orders, so that a handover runs no statement for its review request. */
+export const reviewRequestTask = defineAutomaticMessageTask({
+  template: 'review_request',
+  intervalMs: 10 * SECOND_MS,
+  listDueSubjects: listOrdersToReview,
+  async queueSubjectMessages(context, orders) {
+    const messages: NewMessage[] = [];
+    for (const { id, client_id } of orders) {
+      const values = { link: await issueOrderLink(context, id) };
+      messages.push({
+        template: 'review_request',
+        origin: 'automatic',
+        client_id,
+        order_id: id,
+        values,
+      });
+    }
+
+    return queueMessages(context, messages);
+  },
+});

@@ -1,0 +1,32 @@
+import { addMilliseconds, MINUTE_MS } from '@domkrat/core/common/localTime';
+import type { WriteContext } from '../../context';
+import { ConflictError } from '../../errors';
+import { getOrderRow } from '../orders/queries';
+import { findLastOrderMessage } from './queries';
+import { queueMessage } from './queueMessage';
+
+const DEDUPLICATION_PERIOD_MS = 10 * MINUTE_MS;
+
+/** Returns the message's id. Two employees who confirm within 10 minutes get the same message. */
+export async function notifyCarReady(context: WriteContext, orderId: string): Promise<string> {
+  const order = await getOrderRow(context, orderId);
+  if (order.status !== 'ready') {
+    throw new ConflictError('order_not_ready', `Order ${orderId} has status ${order.status}`);
+  }
+
+  const lastMessage = await findLastOrderMessage(context, order, 'car_ready');
+  if (lastMessage && context.now < addMilliseconds(lastMessage.at, DEDUPLICATION_PERIOD_MS)) {
+    return lastMessage.id;
+  }
+
+  context.auditEvents.push({
+    action: 'ready_message.requested',
+    entity_id: orderId,
+    order_id: orderId,
+  });
+  return queueMessage(context, {
+    template: 'car_ready',
+    client_id: order.client_id,
+    order_id: orderId,
+  });
+}

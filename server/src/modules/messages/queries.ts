@@ -1,0 +1,133 @@
+import type { ListResponse } from '@domkrat/core/api/envelope';
+import type { MessageListQuery, MessageLog, MessageTemplate } from '@domkrat/core/messages/schemas';
+import {
+  DEFAULT_TEMPLATE_TEXTS,
+  renderTemplate,
+  type TemplateName,
+} from '@domkrat/core/messages/templates';
+import { and, desc, eq, inArray, ne } from 'drizzle-orm';
+import type { TenantContext } from '../../context';
+import { matchRow, matchRows, matchTenant } from '../../database/conditions';
+import { createPagination } from '../../database/pagination';
+import { NotFoundError } from '../../errors';
+import { messageLogs, messageTemplates, type MessageLogRow } from './tables';
+
+/** Phones cache the messages whose state an order or an instalment plan shows. */
+export const IS_CACHED_MESSAGE = inArray(messageLogs.template, [
+  'car_ready',
+  'instalment_reminder',
+  'order_link',
+]);
+
+/** WhatsApp delivers the approved default text. After a failure, the organisation's text is offered. */
+function buildMessageLog(row: MessageLogRow): MessageLog {
+  const { channel, status, template, placeholder_values } = row;
+
+  return channel === 'whatsapp' && status === 'sent'
+    ? {
+        ...row,
+        text: renderTemplate(template, DEFAULT_TEMPLATE_TEXTS[template], placeholder_values),
+      }
+    : row;
+}
+
+export async function getMessage(context: TenantContext, id: string): Promise<MessageLog> {
+  const [row] = await context.database
+    .select()
+    .from(messageLogs)
+    .where(matchRow(context, messageLogs, id));
+
+  if (!row) {
+    throw new NotFoundError('Message', id);
+  }
+  return buildMessageLog(row);
+}
+
+export async function listCachedMessagesByIds(
+  context: TenantContext,
+  ids: string[],
+): Promise<MessageLog[]> {
+  const rows = await context.database
+    .select()
+    .from(messageLogs)
+    .where(and(matchRows(context, messageLogs, ids), IS_CACHED_MESSAGE));
+
+  return rows.map(buildMessageLog);
+}
+
+/** Returns the newest messages first. */
+export async function listMessages(
+  context: TenantContext,
+  query: MessageListQuery & { client_id?: string },
+): Promise<ListResponse<MessageLog>> {
+  const pagination = createPagination(query, messageLogs.at, messageLogs.sequence);
+  const rows = await context.database
+    .select()
+    .from(messageLogs)
+    .where(
+      and(
+        matchTenant(context, messageLogs),
+        query.client_id ? eq(messageLogs.client_id, query.client_id) : undefined,
+        query.status && eq(messageLogs.status, query.status),
+        pagination.condition,
+      ),
+    )
+    .orderBy(...pagination.order)
+    .limit(pagination.rowLimit);
+
+  const { data, next_cursor } = pagination.buildPage(rows);
+  return { data: data.map(buildMessageLog), next_cursor };
+}
+
+/** Returns the newest `queued` or `sent` message of `template` to the order's current client. */
+export async function findLastOrderMessage(
+  context: TenantContext,
+  order: { id: string; client_id: string },
+  template: TemplateName,
+): Promise<Pick<MessageLog, 'id' | 'at'> | undefined> {
+  const [message] = await context.database
+    .select({ id: messageLogs.id, at: messageLogs.at })
+    .from(messageLogs)
+    .where(
+      and(
+        matchTenant(context, messageLogs),
+        eq(messageLogs.order_id, order.id),
+        eq(messageLogs.client_id, order.client_id),
+        eq(messageLogs.template, template),
+        ne(messageLogs.status, 'failed'),
+      ),
+    )
+    .orderBy(desc(messageLogs.sequence))
+    .limit(1);
+
+  return message;
+}
+
+export function listMessageTemplates(context: TenantContext): Promise<MessageTemplate[]> {
+  return context.database
+    .select()
+    .from(messageTemplates)
+    .where(matchTenant(context, messageTemplates));
+}
+
+export function listMessageTemplatesByIds(
+  context: TenantContext,
+  ids: string[],
+): Promise<MessageTemplate[]> {
+  return context.database
+    .select()
+    .from(messageTemplates)
+    .where(matchRows(context, messageTemplates, ids));
+}
+
+export async function getMessageTemplate(
+  context: TenantContext,
+  id: string,
+): Promise<MessageTemplate> {
+  const [template] = await listMessageTemplatesByIds(context, [id]);
+
+  if (!template) {
+    throw new NotFoundError('Message template', id);
+  }
+  return template;
+}

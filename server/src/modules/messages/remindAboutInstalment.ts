@@ -1,0 +1,47 @@
+import { buildInstalmentValues } from '@domkrat/core/messages/placeholderValues';
+import { getNextReminderDate } from '@domkrat/core/messages/sendingRules';
+import { getToday, type WriteContext } from '../../context';
+import { ConflictError } from '../../errors';
+import { getOrderRow } from '../orders/queries';
+import { findOpenPlan } from '../payments/instalments/queries';
+import { findLastOrderMessage } from './queries';
+import { queueMessage } from './queueMessage';
+
+/** Returns the message's id. A failed reminder does not count towards the 3-day limit. */
+export async function remindAboutInstalment(
+  context: WriteContext,
+  orderId: string,
+): Promise<string> {
+  const order = await getOrderRow(context, orderId);
+  const plan = await findOpenPlan(context, orderId);
+  if (!plan) {
+    throw new ConflictError(
+      'reminder_without_plan',
+      `Order ${orderId} has no open instalment plan`,
+    );
+  }
+
+  const today = getToday(context);
+  const lastReminder = await findLastOrderMessage(context, order, 'instalment_reminder');
+  const next_date =
+    lastReminder && getNextReminderDate(lastReminder.at, context.organisation.time_zone);
+  if (next_date && today < next_date) {
+    throw new ConflictError(
+      'reminder_too_soon',
+      `Order ${orderId} can get its next reminder on ${next_date}`,
+      { next_date },
+    );
+  }
+
+  context.auditEvents.push({
+    action: 'instalment_reminder.requested',
+    entity_id: plan.id,
+    order_id: orderId,
+  });
+  return queueMessage(context, {
+    template: 'instalment_reminder',
+    client_id: order.client_id,
+    order_id: orderId,
+    values: buildInstalmentValues(plan, today),
+  });
+}

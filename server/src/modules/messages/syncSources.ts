@@ -1,0 +1,29 @@
+import { and, gte } from 'drizzle-orm';
+import { matchRows } from '../../database/conditions';
+import { getRetentionStart, type SyncSource } from '../sync/syncSource';
+import { IS_CACHED_MESSAGE, listCachedMessagesByIds, listMessageTemplatesByIds } from './queries';
+import { messageLogs, messageTemplates, telegramChats } from './tables';
+
+export const messageSyncSources: SyncSource[] = [
+  {
+    name: 'message_logs',
+    keyColumns: messageLogs,
+    matchCachedRows: (context) =>
+      and(IS_CACHED_MESSAGE, gte(messageLogs.at, getRetentionStart(context))),
+    loadRows: listCachedMessagesByIds,
+  },
+  { name: 'message_templates', keyColumns: messageTemplates, loadRows: listMessageTemplatesByIds },
+  {
+    name: 'telegram_chats',
+    keyColumns: telegramChats,
+    loadRows: (context, ids) =>
+      context.database
+        .select({
+          id: telegramChats.id,
+          linked_at: telegramChats.linked_at,
+          revision: telegramChats.revision,
+        })
+        .from(telegramChats)
+        .where(matchRows(context, telegramChats, ids)),
+  },
+];

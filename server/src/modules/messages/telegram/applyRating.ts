@@ -1,0 +1,43 @@
+import { and, eq } from 'drizzle-orm';
+import type { CallbackQuery } from 'grammy/types';
+import type { TenantWriteContext } from '../../../context';
+import { matchAny, matchRow } from '../../../database/conditions';
+import { parseRatingData } from '../../../integrations/telegram/ratingButtons';
+import { listMapListings } from '../../marketing/mapLinks';
+import { saveReview } from '../../marketing/saveReview';
+import { workOrders } from '../../orders/tables';
+import { listChatClientIds } from './applyChatMessage';
+
+/**
+ * Saves the rating of a pressed button and returns the text of the bot's reply. Returns null unless
+ * the sender is the client of that closed order.
+ */
+export async function applyRating(
+  context: TenantWriteContext,
+  { data, from }: CallbackQuery,
+): Promise<string | null> {
+  const review = parseRatingData(data);
+  if (!review) {
+    return null;
+  }
+
+  const clientIds = await listChatClientIds(context, from.id);
+  const orderCount = await context.database.$count(
+    workOrders,
+    and(
+      matchRow(context, workOrders, review.order_id),
+      eq(workOrders.status, 'closed'),
+      matchAny(workOrders.client_id, clientIds),
+    ),
+  );
+  if (orderCount === 0) {
+    return null;
+  }
+
+  await saveReview(context, { ...review, source: 'telegram' });
+
+  const listings = (await listMapListings(context)).map(({ label, url }) => `${label}: ${url}`);
+  return listings.length > 0
+    ? ['Спасибо за оценку! Будем рады и отзыву на картах:', ...listings].join('\n')
+    : 'Спасибо за оценку!';
+}

@@ -1,0 +1,96 @@
+import type { MessageChannel, MessageFailureReason } from '@domkrat/core/messages/schemas';
+import { canSendAt } from '@domkrat/core/messages/sendingRules';
+import type { TenantContext } from '../../../context';
+import type { MessageSender, SendFailure } from '../../../integrations/messageSender';
+import { runTenantWrite } from '../../../writes/runTenantWrite';
+import { reportIntegrationStatus } from '../../organisations/integrations';
+import { findMessageSender } from '../messengerSettings';
+import type { MessageQueue } from '../queueJob';
+import { resolveAddress } from '../recipients';
+import { claimBatch, listInFlightMessageIds, type ClaimedMessage } from './claimBatch';
+import { acquireLease, releaseLease } from './queueLease';
+import { BATCH_INTERVAL_MS } from './rateLimits';
+import { finishMessages, recordOutcomes, type SendOutcome } from './recordOutcomes';
+
+/** The reasons that concern the organisation's connection and not one recipient. */
+const CONNECTION_FAILURE_REASONS: MessageFailureReason[] = [
+  'invalid_credentials',
+  'account_restricted',
+  'unreachable',
+];
+
+/** Neither messenger has an idempotency key, so a message that may have arrived is not resent. */
+async function failInterruptedMessages(context: TenantContext, queue: MessageQueue): Promise<void> {
+  const ids = await listInFlightMessageIds(context, queue);
+
+  if (ids.length > 0) {
+    await runTenantWrite(context.services, context.organisation.id, (writeContext) =>
+      finishMessages(writeContext, ids, 'outcome_unknown'),
+    );
+  }
+}
+
+/** Checks the client again, since the address or the consent can change while a message is queued. */
+async function attemptDelivery(
+  claimedMessage: ClaimedMessage,
+  channel: MessageChannel,
+  sendMessage: MessageSender | undefined,
+): Promise<SendFailure | null> {
+  const { message, client } = claimedMessage;
+  const { address, failureReason } = resolveAddress(claimedMessage, channel);
+
+  if (address === null) {
+    return { reason: failureReason };
+  }
+  if (message.template === 'winback' && client.marketing_consent_at === null) {
+    return { reason: 'opted_out' };
+  }
+  return sendMessage ? sendMessage(address, message) : { reason: 'not_configured' };
+}
+
+async function reportChannelStatus(
+  context: TenantContext,
+  channel: MessageChannel,
+  outcomes: SendOutcome[],
+): Promise<void> {
+  const reasons = outcomes.map(({ failure }) => failure?.reason ?? null);
+  const connectionFailure = CONNECTION_FAILURE_REASONS.find((reason) => reasons.includes(reason));
+
+  if (reasons.includes(null)) {
+    await reportIntegrationStatus(context, channel, null);
+  } else if (connectionFailure) {
+    await reportIntegrationStatus(context, channel, connectionFailure);
+  }
+}
+
+/** Sends one batch of `queue`. If this throws, the lease expires by itself. */
+export async function sendMessageBatch(context: TenantContext, queue: MessageQueue): Promise<void> {
+  const { services, organisation, now } = context;
+  if (
+    !canSendAt(queue.origin, now, organisation.time_zone) ||
+    !(await acquireLease(context, queue))
+  ) {
+    return;
+  }
+
+  await failInterruptedMessages(context, queue);
+  const sendMessage = await findMessageSender(context, queue.channel);
+  const batch = await claimBatch(context, queue);
+  if (batch.length === 0) {
+    return releaseLease(context, queue, 0);
+  }
+
+  const outcomes = await Promise.all(
+    batch.map(async (claimedMessage) => ({
+      ...claimedMessage,
+      failure: await attemptDelivery(claimedMessage, queue.channel, sendMessage),
+    })),
+  );
+  const retryAfterMs = Math.max(...outcomes.map(({ failure }) => failure?.retryAfterMs ?? 0));
+
+  await runTenantWrite(services, organisation.id, async (writeContext) => {
+    await recordOutcomes(writeContext, outcomes);
+    await releaseLease(writeContext, queue, Math.max(BATCH_INTERVAL_MS, retryAfterMs));
+  });
+  await reportChannelStatus(context, queue.channel, outcomes);
+}

@@ -1,0 +1,54 @@
+import type { ListResponse, PageQuery } from '@domkrat/core/api/envelope';
+import { and, desc, eq } from 'drizzle-orm';
+import type { TenantContext } from '../../context';
+import { matchRows, matchTenant } from '../../database/conditions';
+import { createPagination } from '../../database/pagination';
+import { NotFoundError } from '../../errors';
+import { clients } from '../clients/tables';
+import { calls, type CallRow } from './tables';
+
+export function listCallsByIds(context: TenantContext, ids: string[]): Promise<CallRow[]> {
+  return context.database
+    .select()
+    .from(calls)
+    .where(matchRows(context, calls, ids));
+}
+
+export async function getCall(context: TenantContext, id: string): Promise<CallRow> {
+  const [call] = await listCallsByIds(context, [id]);
+
+  if (!call) {
+    throw new NotFoundError('Call', id);
+  }
+  return call;
+}
+
+export async function listCalls(
+  context: TenantContext,
+  query: PageQuery,
+): Promise<ListResponse<CallRow>> {
+  const pagination = createPagination(query, calls.started_at, calls.id);
+  const rows = await context.database
+    .select()
+    .from(calls)
+    .where(and(matchTenant(context, calls), pagination.condition))
+    .orderBy(...pagination.order)
+    .limit(pagination.rowLimit);
+
+  return pagination.buildPage(rows);
+}
+
+/** Among the clients who share `phone`, prefers the newest one that is not archived. */
+export async function findClientName(
+  context: TenantContext,
+  phone: string,
+): Promise<string | undefined> {
+  const [client] = await context.database
+    .select({ name: clients.name })
+    .from(clients)
+    .where(and(matchTenant(context, clients), eq(clients.phone, phone)))
+    .orderBy(clients.archived, desc(clients.created_at))
+    .limit(1);
+
+  return client?.name;
+}

@@ -1,0 +1,54 @@
+import { pageQuerySchema } from '@domkrat/core/api/envelope';
+import {
+  CALL_PERMISSIONS,
+  callSchema,
+  setCallReturnedSchema,
+} from '@domkrat/core/telephony/schemas';
+import express from 'express';
+import { defineListRoute, definePublicRoute, defineWriteRoute } from '../../http/defineRoute';
+import { reportIntegrationStatus } from '../organisations/integrations';
+import { loadTenantContext } from '../organisations/queries';
+import { assertCrmToken } from './crmToken';
+import { pbxRequestSchema } from './pbxRequests';
+import { getCall, listCalls } from './queries';
+import { runPbxCommand } from './runPbxCommand';
+import { setCallReturned } from './setCallReturned';
+
+export const telephonyRoutes = [
+  definePublicRoute({
+    method: 'post',
+    path: '/webhooks/telephony/:org_id',
+    summary: 'Receive a PBX command, as a form or as JSON, authenticated by crm_token',
+    body: pbxRequestSchema,
+    envelope: 'none',
+    bodyParsers: [express.urlencoded(), express.json()],
+    async respond(services, { params, body, response }) {
+      const context = await loadTenantContext(services, params.org_id);
+      await assertCrmToken(context, body.crm_token);
+
+      const reply = await runPbxCommand(context, body);
+      await reportIntegrationStatus(context, 'telephony', null);
+      response.json(reply);
+    },
+  }),
+
+  defineListRoute({
+    path: '/calls',
+    summary: 'List calls, newest first',
+    permission: CALL_PERMISSIONS,
+    query: pageQuerySchema,
+    response: callSchema,
+    list: (context, { query }) => listCalls(context, query),
+  }),
+
+  defineWriteRoute({
+    method: 'put',
+    path: '/calls/:id/returned',
+    summary: 'Mark a missed call as returned, or remove the mark',
+    permission: CALL_PERMISSIONS,
+    body: setCallReturnedSchema,
+    response: callSchema,
+    write: (context, { params, body }) => setCallReturned(context, params.id, body.is_returned),
+    read: getCall,
+  }),
+];

@@ -1,0 +1,140 @@
+import { createServer } from '@domkrat/server/createServer';
+import { clients } from '@domkrat/server/modules/clients/tables';
+import { setWhatsAppAccount } from '@domkrat/server/modules/messages/messengerSettings';
+import { queueMessages } from '@domkrat/server/modules/messages/queueMessage';
+import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
+import { chunk, range, uniq } from 'es-toolkit';
+import { afterEach, beforeEach, expect, it } from 'vitest';
+import {
+  advanceClock,
+  createMessagingOrganisation,
+  createReadyOrder,
+  listClientMessages,
+} from '../support/messageFixtures';
+import { payTestOrder } from '../support/paymentFixtures';
+import { openTestShift } from '../support/shiftFixtures';
+import { requireData, signIn } from '../support/testClient';
+import { startTestServer } from '../support/testServer';
+
+let server, orgId, director, whatsapp;
+beforeEach(async () => {
+  server = await startTestServer();
+  ({ orgId, director, whatsapp } = await createMessagingOrganisation(server));
+});
+afterEach(() => server.stop());
+
+async function queueBulkSend(clientCount) {
+  for (const indexes of chunk(range(clientCount), 500)) {
+    await runTenantWrite(server.services, orgId, async (context) => {
+      const newClients = indexes.map((index) => ({
+        org_id: orgId,
+        name: `Клиент ${index}`,
+        phone: `+7916${1_000_000 + index}`,
+        messenger: 'whatsapp' as const,
+        marketing_consent_at: context.now,
+        created_at: context.now,
+      }));
+      const rows = await context.database.insert(clients).values(newClients).returning();
+
+      await queueMessages(
+        context,
+        rows.map(({ id }) => ({ template: 'winback', origin: 'bulk', client_id: id })),
+      );
+    });
+  }
+}
+
+/** Skips the pauses between batches until the emulator has accepted `expectedCount` messages. */
+function waitForAcceptedCount(expectedCount) {
+  return expect
+    .poll(() => advanceClock(server, 1000).then(() => whatsapp.account.messages.length), {
+      timeout: 100_000,
+    })
+    .toBeGreaterThanOrEqual(expectedCount);
+}
+
+async function notifyReady(order) {
+  await requireData(director.post(`/orders/${order.id}/notify-ready`));
+  await expect.poll(() => listClientMessages(director, order)).toMatchObject([{ status: 'sent' }]);
+}
+
+it(
+  'sends 2,000 messages once each within the rate limits, from two servers of which one restarts',
+  { timeout: 120_000 },
+  async () => {
+    await queueBulkSend(2000);
+
+    for (const expectedCount of [1000, 2000]) {
+      const secondServer = await createServer(server.services);
+      await waitForAcceptedCount(expectedCount).finally(() => secondServer.stop());
+    }
+
+    expect(uniq(whatsapp.account.messages.map((message) => message.to))).toHaveLength(2000);
+    expect(whatsapp.account.sendRequestCount).toBe(2000);
+  },
+);
+
+it('sends a later car_ready message before the rest of a bulk send', async () => {
+  const order = await createReadyOrder(director);
+  await queueBulkSend(2000);
+
+  await notifyReady(order);
+
+  expect(
+    whatsapp.account.messages.findIndex((message) => message.to === '79001234567'),
+  ).toBeLessThan(1950);
+});
+
+it('fiscalises a later receipt before the rest of a bulk send', async () => {
+  const order = await createReadyOrder(director);
+  await openTestShift(director);
+  await queueBulkSend(2000);
+
+  await payTestOrder(director, order);
+
+  await expect
+    .poll(async () => (await director.get(`/orders/${order.id}`)).data.payments)
+    .toMatchObject([{ receipt_status: 'fiscalised' }]);
+  expect(whatsapp.account.messages.length).toBeLessThan(2000);
+});
+
+it('holds a bulk send made in the evening until 09:00', async () => {
+  await server.setTime('2027-01-15T20:00:00+03:00');
+  director = await signIn(server, director.login);
+  await queueBulkSend(1);
+  await notifyReady(await createReadyOrder(director));
+
+  await server.setTime('2027-01-16T09:00:00+03:00');
+
+  await expect
+    .poll(() => whatsapp.account.messages[1])
+    .toMatchObject({ to: '79161000000', at: expect.stringContaining('2027-01-16T06:00') });
+});
+
+it('fails a queued message whose client has withdrawn the consent', async () => {
+  await server.setTime('2027-01-15T08:00:00+03:00');
+  await queueBulkSend(1);
+  await whatsapp.postReply('79161000000', 'СТОП');
+
+  await server.setTime('2027-01-15T12:00:00+03:00');
+
+  await expect
+    .poll(() => requireData(director.get('/messages')))
+    .toMatchObject([{ status: 'failed', failure_reason: 'opted_out' }]);
+});
+
+it("leaves a fifth of WhatsApp's daily recipient limit to other messages", async () => {
+  whatsapp.settings.daily_recipient_limit = 100;
+  await setWhatsAppAccount(server.services, orgId, {
+    api_url: server.emulators.messengers.apiUrl,
+    ...whatsapp.settings,
+  });
+  await queueBulkSend(120);
+  await waitForAcceptedCount(80);
+  await notifyReady(await createReadyOrder(director));
+
+  await server.setTime('2027-01-16T13:00:00+03:00');
+  await waitForAcceptedCount(121);
+
+  expect(whatsapp.account.messages.filter((message) => message.at < '2027-01-16')).toHaveLength(81);
+});

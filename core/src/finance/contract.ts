@@ -1,1 +1,1 @@
-export type FinanceResponseCode = never;
+export type FinanceResponseCode = 'expense_date_invalid' | 'expense_not_reversible';

@@ -1,0 +1,94 @@
+import { formatMoney } from '@domkrat/core/common/numberFormat';
+import {
+  createExpenseSchema,
+  DEFAULT_EXPENSE_CATEGORIES,
+  type Expense,
+} from '@domkrat/core/finance/expenseSchemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useMoneyWrite } from '../../../api/useMoneyWrite';
+import { useServerQuery } from '../../../api/useServerQuery';
+import { useFormSubmit } from '../../../common/useFormSubmit';
+import { useToday } from '../../../common/useNow';
+import { showToast } from '../../../stores/toastStore';
+import { ChipGroup, FormDateField, FormMoneyField, FormTextField } from '../../../ui';
+import { MoneyFormSheet } from '../../shifts/components/MoneyFormSheet';
+import { PaymentSourceField } from '../../shifts/components/PaymentSourceField';
+import { reportTillError } from '../../shifts/reportTillError';
+import { buildCreateExpenseRequest } from '../services/expenseRequests';
+
+const MAX_SUGGESTION_COUNT = 8;
+
+export function ExpenseFormSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const today = useToday();
+  const { data: categories = DEFAULT_EXPENSE_CATEGORIES } =
+    useServerQuery<string[]>('/expense-categories');
+  const { control, handleSubmit, formState, setError, setValue } = useForm({
+    resolver: zodResolver(createExpenseSchema),
+    defaultValues: {
+      amount: undefined,
+      category: '',
+      date: today,
+      comment: '',
+      payment_source: 'external',
+    },
+  });
+  const [category, paymentSource] = useWatch({ control, name: ['category', 'payment_source'] });
+  const moneyWrite = useMoneyWrite<Expense>('expense', {
+    onError: (error) =>
+      reportTillError(error, (message) => setError('payment_source', { message })),
+  });
+
+  const submitForm = useFormSubmit(
+    handleSubmit,
+    (input) =>
+      moneyWrite.sendWrite(
+        buildCreateExpenseRequest(input),
+        `Расход «${input.category}»: ${formatMoney(input.amount)}`,
+      ),
+    ({ data }) => {
+      showToast('success', 'Расход записан', `${data.category}: ${formatMoney(data.amount)}`);
+      onClose();
+    },
+  );
+
+  return (
+    <MoneyFormSheet
+      title="Новый расход"
+      submitLabel="Записать расход"
+      moneyWrite={moneyWrite}
+      hasUnsavedInput={formState.isDirty}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <FormMoneyField
+        control={control}
+        name="amount"
+        label="Сумма"
+        hint="Зарплата и запчасти уже учтены, их вносить не нужно"
+      />
+      <FormTextField
+        control={control}
+        name="category"
+        label="Статья"
+        placeholder="Выберите ниже или введите свою"
+      />
+      <ChipGroup
+        layout="wrap"
+        options={categories
+          .slice(0, MAX_SUGGESTION_COUNT)
+          .map((value) => ({ value, label: value }))}
+        value={category}
+        onChange={(value) =>
+          setValue('category', value, { shouldDirty: true, shouldValidate: true })
+        }
+      />
+      <PaymentSourceField control={control} name="payment_source" />
+      {paymentSource === 'external' && (
+        <FormDateField control={control} name="date" label="Дата" maxDate={today} />
+      )}
+      <FormTextField control={control} name="comment" label="Комментарий" />
+    </MoneyFormSheet>
+  );
+}

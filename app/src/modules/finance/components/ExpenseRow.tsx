@@ -1,0 +1,37 @@
+import { formatDate } from '@domkrat/core/common/dateFormat';
+import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { isExpenseReversible, type Expense } from '@domkrat/core/finance/expenseSchemas';
+import { PAYMENT_SOURCE_LABELS } from '@domkrat/core/shifts/schemas';
+import type { ReactNode } from 'react';
+import { useToday } from '../../../common/useNow';
+import { Badge, ListCard, ListRow, type PressHandler } from '../../../ui';
+import { joinDetails } from '../../orders/orderLabels';
+
+interface Props {
+  expense: Expense;
+  onPress: PressHandler;
+}
+
+export function ExpenseRow({ expense, onPress }: Props): ReactNode {
+  const today = useToday();
+  const isInEffect = isExpenseReversible(expense);
+
+  return (
+    <ListCard>
+      <ListRow
+        title={expense.category}
+        subtitle={joinDetails([
+          formatDate(expense.date, today),
+          PAYMENT_SOURCE_LABELS[expense.payment_source].toLowerCase(),
+          expense.comment,
+        ])}
+        value={formatMoney(expense.amount)}
+        valueColor={isInEffect ? 'text' : 'secondary'}
+        trailing={
+          !isInEffect && <Badge label={expense.amount < 0 ? 'Отмена' : 'Отменён'} tone="neutral" />
+        }
+        onPress={onPress}
+      />
+    </ListCard>
+  );
+}

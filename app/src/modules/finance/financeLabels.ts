@@ -1,0 +1,39 @@
+import type { LocalDate } from '@domkrat/core/common/localTime';
+import { formatMoney, formatNumber } from '@domkrat/core/common/numberFormat';
+import { formatDateRange, type DateRange } from '@domkrat/core/finance/dateRanges';
+
+const MAX_SHOWN_PERCENT = 300;
+
+/** Formats as `+2 000 ₽`, `−850 ₽` or `0 ₽`. */
+export function formatSignedMoney(amount: number): string {
+  return (amount > 0 ? '+' : '') + formatMoney(amount);
+}
+
+/** Uses roubles where a percentage says nothing: across zero, below 1% and for a manifold growth. */
+function formatDifference(amount: number, previousAmount: number): string {
+  const difference = Math.abs(amount - previousAmount);
+  if (amount <= 0 || previousAmount <= 0) {
+    return formatMoney(difference);
+  }
+
+  const percent = Math.round((difference / previousAmount) * 100);
+  return percent >= 1 && percent <= MAX_SHOWN_PERCENT
+    ? `${formatNumber(percent)}%`
+    : formatMoney(difference);
+}
+
+/** Formats as `На 8% больше, чем за 1–15 декабря`. */
+export function describeChange(
+  amount: number,
+  previousAmount: number,
+  previousRange: DateRange,
+  today: LocalDate,
+): string {
+  const rangeText = formatDateRange(previousRange, today);
+
+  if (previousAmount === 0) return `За ${rangeText}: ${formatMoney(0)}`;
+  if (amount === previousAmount) return `Столько же, сколько за ${rangeText}`;
+
+  const direction = amount > previousAmount ? 'больше' : 'меньше';
+  return `На ${formatDifference(amount, previousAmount)} ${direction}, чем за ${rangeText}`;
+}

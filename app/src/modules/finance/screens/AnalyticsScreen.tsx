@@ -1,0 +1,38 @@
+import type { SalesSummary } from '@domkrat/core/finance/analyticsSchemas';
+import type { ReactNode } from 'react';
+import { useServerQuery } from '../../../api/useServerQuery';
+import { useHasPermission } from '../../../sync/useCache';
+import { QueryContent, ScrollContent, StackScreen } from '../../../ui';
+import { MechanicsSection } from '../components/analytics/MechanicsSection';
+import { SalesSections } from '../components/analytics/SalesSections';
+import { TopSalesSection } from '../components/analytics/TopSalesSection';
+import { PeriodBar } from '../components/PeriodBar';
+import { useReportPeriod } from '../hooks/useReportPeriod';
+
+export function AnalyticsScreen(): ReactNode {
+  const { range, label } = useReportPeriod();
+  const canViewCost = useHasPermission('cost.view');
+  const query = useServerQuery<SalesSummary>('/reports/sales', range);
+
+  return (
+    <StackScreen title="Аналитика" subtitle={label}>
+      <PeriodBar />
+      <ScrollContent>
+        <QueryContent query={query}>
+          {(summary) => (
+            <>
+              <SalesSections summary={summary} />
+              <MechanicsSection range={range} />
+              <TopSalesSection title="Самые доходные работы" kind="service" range={range} />
+              <TopSalesSection
+                title={canViewCost ? 'Запчасти с наибольшей маржой' : 'Самые продаваемые запчасти'}
+                kind="goods"
+                range={range}
+              />
+            </>
+          )}
+        </QueryContent>
+      </ScrollContent>
+    </StackScreen>
+  );
+}

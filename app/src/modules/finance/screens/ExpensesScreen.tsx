@@ -1,0 +1,65 @@
+import { formatMoney } from '@domkrat/core/common/numberFormat';
+import type { CategoryTotal, Expense } from '@domkrat/core/finance/expenseSchemas';
+import { sumBy } from 'es-toolkit';
+import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
+import { useState, type ReactNode } from 'react';
+import { useServerList, useServerQuery } from '../../../api/useServerQuery';
+import { FigureCard, PagedList, StackScreen, StateMessage, Text } from '../../../ui';
+import { AddExpenseButton } from '../components/AddExpenseButton';
+import { ExpenseRow } from '../components/ExpenseRow';
+import { ExpenseSheet } from '../components/ExpenseSheet';
+import { PeriodBar } from '../components/PeriodBar';
+import { ShareCard } from '../components/ShareCard';
+import { useReportPeriod } from '../hooks/useReportPeriod';
+
+function CategorySummary({ totals }: { totals: CategoryTotal[] }): ReactNode {
+  return (
+    <>
+      <FigureCard label="Потрачено" value={formatMoney(sumBy(totals, ({ amount }) => amount))} />
+      <ShareCard
+        formatValue={formatMoney}
+        parts={totals.map(({ category, amount }) => ({ label: category, value: amount }))}
+      />
+      <Text variant="label" color="secondary" role="heading">
+        Все записи
+      </Text>
+    </>
+  );
+}
+
+export function ExpensesScreen(): ReactNode {
+  const { range, label } = useReportPeriod();
+  const list = useServerList<Expense>('/expenses', range);
+  const { data: totals = [] } = useServerQuery<CategoryTotal[]>('/reports/expenses', range);
+  const [openExpenseId, setOpenExpenseId] = useState<string | null>(null);
+
+  return (
+    <StackScreen title="Расходы" subtitle={label} footer={<AddExpenseButton variant="filled" />}>
+      <PeriodBar />
+      <PagedList
+        list={list}
+        header={totals.length > 0 && <CategorySummary totals={totals} />}
+        renderRow={(expense) => (
+          <ExpenseRow
+            expense={expense}
+            onPress={() => setOpenExpenseId(expense.reversed_expense_id ?? expense.id)}
+          />
+        )}
+        emptyState={
+          <StateMessage
+            icon={ReceiptIcon}
+            title="За этот период расходов нет"
+            hint="Записывайте аренду, налоги и другие траты, чтобы прибыль была точной."
+          />
+        }
+      />
+      {openExpenseId !== null && (
+        <ExpenseSheet
+          expenseId={openExpenseId}
+          listedExpense={list.rows?.find(({ id }) => id === openExpenseId)}
+          onClose={() => setOpenExpenseId(null)}
+        />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,81 @@
+import type { FinanceReport } from '@domkrat/core/finance/reportSchemas';
+import { PROFIT_LINES } from '@domkrat/core/finance/totals';
+import { useNavigation } from '@react-navigation/native';
+import { ChartPieSliceIcon } from 'phosphor-react-native/src/icons/ChartPieSlice';
+import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
+import type { ReactNode } from 'react';
+import {
+  Button,
+  ListCard,
+  ListRow,
+  QueryContent,
+  Row,
+  ScrollContent,
+  StackScreen,
+} from '../../../ui';
+import { AddExpenseButton } from '../components/AddExpenseButton';
+import { BalancesSection } from '../components/BalancesSection';
+import { ExportButton } from '../components/ExportButton';
+import { PeriodBar } from '../components/PeriodBar';
+import { ResultCard } from '../components/ResultCard';
+import { StatementCard } from '../components/StatementCard';
+import { TrendCard } from '../components/TrendCard';
+import { useFinanceReport } from '../hooks/useFinanceReport';
+import { useReportPeriod } from '../hooks/useReportPeriod';
+
+function ProfitCards({ report }: { report: FinanceReport }): ReactNode {
+  const resultLabel = report.profit < 0 ? 'Убыток' : 'Прибыль';
+
+  return (
+    <>
+      <ResultCard label={resultLabel} report={report} field="profit" />
+      <TrendCard report={report} />
+      <StatementCard totals={report} lines={PROFIT_LINES} resultLabel={resultLabel} />
+    </>
+  );
+}
+
+export function FinanceScreen(): ReactNode {
+  const navigation = useNavigation();
+  const { range, unit, label } = useReportPeriod();
+  const query = useFinanceReport(range, unit);
+
+  return (
+    <StackScreen
+      title="Финансы"
+      subtitle={label}
+      actions={<ExportButton range={range} />}
+      footer={
+        <Row>
+          <Button
+            fill
+            label="Движение денег"
+            variant="outlined"
+            onPress={() => navigation.navigate('CashFlow')}
+          />
+          <AddExpenseButton variant="outlined" />
+        </Row>
+      }
+    >
+      <PeriodBar />
+      <ScrollContent>
+        <QueryContent query={query}>{(report) => <ProfitCards report={report} />}</QueryContent>
+        <ListCard>
+          <ListRow
+            icon={ChartPieSliceIcon}
+            title="Аналитика"
+            subtitle="Средний заказ, механики, клиенты"
+            onPress={() => navigation.navigate('Analytics')}
+          />
+          <ListRow
+            icon={ReceiptIcon}
+            title="Расходы по статьям"
+            subtitle="Аренда, налоги и другие траты"
+            onPress={() => navigation.navigate('Expenses')}
+          />
+        </ListCard>
+        <BalancesSection />
+      </ScrollContent>
+    </StackScreen>
+  );
+}

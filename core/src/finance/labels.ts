@@ -1,0 +1,7 @@
+import type { Payment } from '../payments/schemas';
+
+export const PAYMENT_KIND_LABELS: Record<Payment['kind'], string> = {
+  payment: 'Оплата',
+  refund: 'Возврат',
+  correction: 'Исправление',
+};

@@ -1,0 +1,59 @@
+import type { Balances } from '@domkrat/core/finance/analyticsSchemas';
+import { calculateAmountDue } from '@domkrat/core/orders/totals';
+import { and, eq, gt, ne, sql } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
+import type { TenantContext } from '../../../context';
+import { matchReference, matchTenant, sumValues } from '../../../database/conditions';
+import { workOrders } from '../../orders/tables';
+import { instalmentPlans } from '../../payments/tables';
+import { items } from '../../stock/tables';
+import { suppliers } from '../../suppliers/tables';
+import { getAggregateRow } from './aggregates';
+
+/** A closed order with an amount due always has an open plan, so only those orders are read. */
+async function sumClientDebt(context: TenantContext): Promise<number> {
+  const { total, paid, points_spent, returned_amount } = workOrders;
+
+  const orders = await context.database
+    .select({ total, paid, points_spent, returned_amount })
+    .from(instalmentPlans)
+    .innerJoin(workOrders, matchReference(instalmentPlans, instalmentPlans.order_id, workOrders))
+    .where(
+      and(
+        matchTenant(context, instalmentPlans),
+        ne(instalmentPlans.status, 'closed'),
+        eq(workOrders.status, 'closed'),
+      ),
+    );
+  return sumBy(orders, calculateAmountDue);
+}
+
+/** An overpayment to one supplier does not reduce the debt to another. */
+async function sumSupplierDebt(context: TenantContext): Promise<number> {
+  const { debt } = await getAggregateRow(
+    context.database
+      .select({ debt: sumValues(suppliers.debt) })
+      .from(suppliers)
+      .where(and(matchTenant(context, suppliers), gt(suppliers.debt, 0))),
+  );
+  return debt;
+}
+
+async function sumStockValue(context: TenantContext): Promise<number> {
+  const { value } = await getAggregateRow(
+    context.database
+      .select({ value: sumValues(sql`round(${items.qty} * ${items.cost})`) })
+      .from(items)
+      .where(and(matchTenant(context, items), gt(items.qty, 0))),
+  );
+  return value;
+}
+
+export async function getBalances(context: TenantContext): Promise<Balances> {
+  const [client_debt, supplier_debt, stock_value] = await Promise.all([
+    sumClientDebt(context),
+    sumSupplierDebt(context),
+    sumStockValue(context),
+  ]);
+  return { client_debt, supplier_debt, stock_value };
+}

@@ -1,0 +1,117 @@
+import { getLocalDate } from '@domkrat/core/common/localTime';
+import type { MechanicOutput } from '@domkrat/core/finance/analyticsSchemas';
+import { listRangeDates, type DateRange } from '@domkrat/core/finance/dateRanges';
+import { calculateRangeWorkload } from '@domkrat/core/finance/rangeWorkload';
+import { getMinOverlappingStart } from '@domkrat/core/schedule/bookings';
+import type { Interval } from '@domkrat/core/schedule/intervals';
+import { ACTIVE_BOOKING_STATUSES } from '@domkrat/core/schedule/schemas';
+import { isBookableEmployee } from '@domkrat/core/schedule/workingHours';
+import { and, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
+import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import { orderBy } from 'es-toolkit';
+import type { TenantContext } from '../../../context';
+import { matchTenant, sumValues } from '../../../database/conditions';
+import { employees } from '../../employees/tables';
+import { loadWorkCalendar } from '../../schedule/queries';
+import { bookings } from '../../schedule/tables';
+import { getRangeInstants, matchDateRange } from '../rangeConditions';
+import { saleDailyTotals } from '../tables';
+
+type ServiceTotals = Pick<MechanicOutput, 'service_sales' | 'service_count'>;
+
+async function sumServicesByMechanic(
+  context: TenantContext,
+  range: DateRange,
+): Promise<Map<string | null, ServiceTotals>> {
+  const { mechanic_id, kind, amount, line_count } = saleDailyTotals;
+
+  const rows = await context.database
+    .select({
+      id: mechanic_id,
+      service_sales: sumValues(amount),
+      service_count: sumValues(line_count),
+    })
+    .from(saleDailyTotals)
+    .where(and(matchDateRange(context, saleDailyTotals, range), eq(kind, 'service')))
+    .groupBy(mechanic_id);
+
+  return new Map(rows.map(({ id, ...totals }) => [id, totals]));
+}
+
+function convertToEpochMs(column: AnyPgColumn): SQL {
+  return sql`(date_part('epoch', ${column}) * 1000)::bigint`;
+}
+
+/** Reads a year of bookings as one JSON array per mechanic, which is several times faster than rows. */
+async function listBookedIntervalsByMechanic(
+  context: TenantContext,
+  range: DateRange,
+): Promise<Map<string, Interval[]>> {
+  const instants = getRangeInstants(context, range);
+  const bounds = sql`array[${convertToEpochMs(bookings.start)}, ${convertToEpochMs(bookings.end)}]`;
+
+  const rows = await context.database
+    .select({
+      id: bookings.mechanic_id,
+      bounds: sql<[number, number][]>`to_json(array_agg(${bounds}))`,
+    })
+    .from(bookings)
+    .where(
+      and(
+        matchTenant(context, bookings),
+        gt(bookings.start, getMinOverlappingStart(instants.start)),
+        lt(bookings.start, instants.end),
+        inArray(bookings.status, ACTIVE_BOOKING_STATUSES),
+      ),
+    )
+    .groupBy(bookings.mechanic_id);
+
+  return new Map(
+    rows.map((row) => {
+      const intervals = row.bounds.map(([start, end]) => ({ start, end }));
+      return [row.id, intervals.sort((first, second) => first.start - second.start)];
+    }),
+  );
+}
+
+/** Lists the employees who are in the schedule or sold a service, by descending sales. */
+export async function listMechanicOutputs(
+  context: TenantContext,
+  range: DateRange,
+): Promise<MechanicOutput[]> {
+  const [intervalsByMechanic, totalsByMechanic, calendar, employeeRows] = await Promise.all([
+    listBookedIntervalsByMechanic(context, range),
+    sumServicesByMechanic(context, range),
+    loadWorkCalendar(context, range.start_date, range.end_date),
+    context.database.select().from(employees).where(matchTenant(context, employees)),
+  ]);
+  const dates = listRangeDates(range);
+
+  const outputs = employeeRows.flatMap((employee): MechanicOutput[] => {
+    const totals = totalsByMechanic.get(employee.id);
+    const isInSchedule = isBookableEmployee(calendar, employee);
+    if (!totals && !isInSchedule) {
+      return [];
+    }
+
+    const hireDate = getLocalDate(employee.created_at, calendar.timeZone);
+    const workload = calculateRangeWorkload(
+      calendar,
+      employee.id,
+      isInSchedule ? dates.filter((date) => date >= hireDate) : [],
+      intervalsByMechanic.get(employee.id) ?? [],
+    );
+
+    return [
+      {
+        employee_id: employee.id,
+        name: employee.name,
+        service_sales: totals?.service_sales ?? 0,
+        service_count: totals?.service_count ?? 0,
+        booked_minutes: workload.bookedMinutes,
+        working_minutes: workload.workingMinutes,
+      },
+    ];
+  });
+  return orderBy(outputs, ['service_sales', 'name'], ['desc', 'asc']);
+}

@@ -1,0 +1,100 @@
+import type { SalesSummary } from '@domkrat/core/finance/analyticsSchemas';
+import type { DateRange } from '@domkrat/core/finance/dateRanges';
+import { and, eq, gt, gte, lt, min, sql } from 'drizzle-orm';
+import type { TenantContext } from '../../../context';
+import { matchTenant, sumValues } from '../../../database/conditions';
+import { workOrders } from '../../orders/tables';
+import { payments } from '../../payments/tables';
+import { getRangeInstants, matchDateRange } from '../rangeConditions';
+import { financeDailyTotals, saleDailyTotals } from '../tables';
+import { countRows, getAggregateRow } from './aggregates';
+
+function countOrdersAndClients(
+  context: TenantContext,
+  range: DateRange,
+): Promise<Pick<SalesSummary, 'order_count' | 'new_client_count' | 'returning_client_count'>> {
+  const { start, end } = getRangeInstants(context, range);
+  const { closed_at } = workOrders;
+
+  const visits = context.database
+    .select({
+      first_handover_at: min(closed_at).as('first_handover_at'),
+      order_count: countRows(gte(closed_at, start)).as('order_count'),
+    })
+    .from(workOrders)
+    .where(
+      and(matchTenant(context, workOrders), eq(workOrders.status, 'closed'), lt(closed_at, end)),
+    )
+    .groupBy(workOrders.client_id)
+    .as('client_visits');
+
+  return getAggregateRow(
+    context.database
+      .select({
+        order_count: sumValues(visits.order_count),
+        new_client_count: countRows(gte(visits.first_handover_at, start)),
+        returning_client_count: countRows(lt(visits.first_handover_at, start)),
+      })
+      .from(visits)
+      .where(gt(visits.order_count, 0)),
+  );
+}
+
+function sumSalesByKind(
+  context: TenantContext,
+  range: DateRange,
+): Promise<SalesSummary['sales_by_kind']> {
+  const { amount, kind } = saleDailyTotals;
+
+  return getAggregateRow(
+    context.database
+      .select({
+        service: sumValues(amount, eq(kind, 'service')),
+        goods: sumValues(amount, eq(kind, 'goods')),
+      })
+      .from(saleDailyTotals)
+      .where(matchDateRange(context, saleDailyTotals, range)),
+  );
+}
+
+function sumRevenueByMethod(
+  context: TenantContext,
+  range: DateRange,
+): Promise<SalesSummary['revenue_by_method']> {
+  const { amount, method } = payments;
+
+  return getAggregateRow(
+    context.database
+      .select({
+        cash: sumValues(amount, eq(method, 'cash')),
+        card: sumValues(amount, eq(method, 'card')),
+        fps: sumValues(amount, eq(method, 'fps')),
+      })
+      .from(payments)
+      .where(matchDateRange(context, payments, range)),
+  );
+}
+
+function sumSales(context: TenantContext, range: DateRange): Promise<{ sales: number }> {
+  return getAggregateRow(
+    context.database
+      .select({ sales: sumValues(financeDailyTotals.sales) })
+      .from(financeDailyTotals)
+      .where(matchDateRange(context, financeDailyTotals, range)),
+  );
+}
+
+export async function getSalesSummary(
+  context: TenantContext,
+  range: DateRange,
+): Promise<SalesSummary> {
+  const [counts, sales_by_kind, revenue_by_method, { sales }] = await Promise.all([
+    countOrdersAndClients(context, range),
+    sumSalesByKind(context, range),
+    sumRevenueByMethod(context, range),
+    sumSales(context, range),
+  ]);
+  const average_order = counts.order_count === 0 ? 0 : Math.round(sales / counts.order_count);
+
+  return { ...counts, average_order, sales_by_kind, revenue_by_method };
+}

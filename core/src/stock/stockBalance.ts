@@ -24,13 +24,17 @@ function calculateValue({ qty, cost }: StockBalance): number {
 
 function calculateAverageCost(balance: StockBalance, movement: ValuedMovement): number {
   // A stocktake corrects the quantity of stock whose price is already in the average.
-  if (movement.qty <= 0 || movement.source === 'stocktake') return balance.cost;
-  if (balance.qty <= 0) return movement.cost;
+  if (movement.source === 'stocktake') return balance.cost;
+  // The only outflow that changes the average is the reversal of a goods receipt.
+  if (movement.qty <= 0 && movement.source !== 'goods_receipt') return balance.cost;
+  if (movement.qty > 0 && balance.qty <= 0) return movement.cost;
 
   const balanceValue = new Big(balance.qty).times(balance.cost);
-  const movementValue = new Big(movement.qty).times(movement.cost);
+  const totalValue = balanceValue.plus(new Big(movement.qty).times(movement.cost));
   const totalQty = sumQuantities([balance.qty, movement.qty]);
-  return roundToKopecks(balanceValue.plus(movementValue).div(totalQty));
+  return totalQty > 0 && totalValue.gte(0)
+    ? roundToKopecks(totalValue.div(totalQty))
+    : balance.cost;
 }
 
 /** `costVariance` is the value that the new balance does not hold. It counts in cost of goods. */

@@ -1,3 +1,17 @@
 import type { ServerModule } from '../serverModule';
+import { supplierOrderRoutes } from './orderRoutes';
+import { listSuppliersByIds } from './queries';
+import { supplierRoutes } from './routes';
+import { suppliers } from './tables';
 
-export const supplierModule: ServerModule = {};
+export const supplierModule: ServerModule = {
+  routes: [...supplierRoutes, ...supplierOrderRoutes],
+  syncSources: [
+    {
+      name: 'suppliers',
+      keyColumns: suppliers,
+      permission: 'suppliers.manage',
+      loadRows: listSuppliersByIds,
+    },
+  ],
+};

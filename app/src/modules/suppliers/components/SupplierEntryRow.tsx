@@ -1,0 +1,53 @@
+import { PAYMENT_SOURCE_LABELS } from '@domkrat/core/shifts/schemas';
+import type { SupplierEntry, SupplierEntryType } from '@domkrat/core/suppliers/schemas';
+import { calculateDebtChange, isReversible } from '@domkrat/core/suppliers/supplierRules';
+import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
+import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
+import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
+import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
+import type { ReactNode } from 'react';
+import { useDateTimeFormatter } from '../../../common/useNow';
+import type { Tone } from '../../../theme';
+import { ListCard, ListRow, Text, type IconComponent } from '../../../ui';
+import { formatMoneyChange } from '../../stock/stockLabels';
+import { describeDebt, getEntryTitle } from '../supplierLabels';
+
+const ENTRY_ICONS: Record<SupplierEntryType, { icon: IconComponent; tone: Tone }> = {
+  goods_receipt: { icon: PackageIcon, tone: 'brand' },
+  return: { icon: ArrowUUpLeftIcon, tone: 'warning' },
+  payment: { icon: WalletIcon, tone: 'success' },
+};
+
+export function SupplierEntryRow({ entry }: { entry: SupplierEntry }): ReactNode {
+  const navigation = useNavigation();
+  const formatDateTime = useDateTimeFormatter();
+  const { icon, tone } = ENTRY_ICONS[entry.type];
+  const isEffective = isReversible(entry);
+
+  const details = compact([
+    entry.invoice_no && `Накладная ${entry.invoice_no}`,
+    entry.payment_source && PAYMENT_SOURCE_LABELS[entry.payment_source],
+    entry.reversed_at && 'Запись отменена',
+    formatDateTime(entry.at),
+  ]);
+
+  return (
+    <ListCard>
+      <ListRow
+        icon={icon}
+        iconTone={isEffective ? tone : 'neutral'}
+        title={getEntryTitle(entry)}
+        subtitle={details.join('\n')}
+        value={formatMoneyChange(calculateDebtChange(entry))}
+        valueColor={isEffective ? 'text' : 'secondary'}
+        trailing={
+          <Text variant="caption" color="secondary">
+            {describeDebt(entry.debt_after)}
+          </Text>
+        }
+        onPress={() => navigation.navigate('SupplierEntry', { entryId: entry.id })}
+      />
+    </ListCard>
+  );
+}

@@ -1,0 +1,46 @@
+import { UNIT_LABELS } from '@domkrat/core/common/quantity';
+import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import type { ReactNode } from 'react';
+import { useRow } from '../../../sync/useCache';
+import { Card, Column, FormMoneyField, FormNumberField, IconButton, Row, Text } from '../../../ui';
+import { formatItemDetails } from '../../stock/stockLabels';
+import type { SupplyForm } from '../hooks/useSupplyLines';
+
+interface Props {
+  control: SupplyForm['control'];
+  index: number;
+  itemId: string;
+  onRemove: () => void;
+}
+
+export function SupplyLineCard({ control, index, itemId, onRemove }: Props): ReactNode {
+  const item = useRow('items', itemId);
+  const name = item?.name ?? 'Товар';
+  const details = item && formatItemDetails(item);
+
+  return (
+    <Card>
+      <Row>
+        <Column fill gap={2}>
+          <Text variant="rowTitle">{name}</Text>
+          {!!details && (
+            <Text variant="detail" color="secondary">
+              {details}
+            </Text>
+          )}
+        </Column>
+        <IconButton icon={TrashIcon} label={`Убрать: ${name}`} onPress={onRemove} />
+      </Row>
+      <Row gap={12} align="flex-start">
+        <FormNumberField
+          fill
+          control={control}
+          name={`lines.${index}.qty`}
+          label="Количество"
+          suffix={UNIT_LABELS[item?.unit ?? 'piece']}
+        />
+        <FormMoneyField fill control={control} name={`lines.${index}.price`} label="Цена" />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,41 @@
+import { formatMoney } from '@domkrat/core/common/numberFormat';
+import type { GoodsReceiptInput, SupplierEntry } from '@domkrat/core/suppliers/schemas';
+import { useAsyncAction } from '../../../common/useAsyncAction';
+import { useDateTimeFormatter } from '../../../common/useNow';
+import { useSession } from '../../../session/SessionContext';
+import { requestConfirmation } from '../../../stores/confirmationStore';
+
+interface InvoiceCheck {
+  /** Resolves to true when the delivery note number is empty, new, or confirmed by the user. */
+  confirmInvoice: (input: GoodsReceiptInput) => Promise<boolean>;
+  isChecking: boolean;
+}
+
+export function useInvoiceCheck(): InvoiceCheck {
+  const { api } = useSession();
+  const formatDateTime = useDateTimeFormatter();
+  const { runAction, isRunning } = useAsyncAction();
+
+  async function confirmInvoice({ supplier_id, invoice_no }: GoodsReceiptInput): Promise<boolean> {
+    if (!invoice_no) {
+      return true;
+    }
+
+    const page = await runAction(() =>
+      api.readPage<SupplierEntry>(`/suppliers/${supplier_id}/entries`, { invoice_no, limit: 1 }),
+    );
+    const duplicate = page?.data[0];
+    if (!duplicate) {
+      return page !== null;
+    }
+
+    return requestConfirmation({
+      title: 'Эту накладную уже принимали',
+      message: `№ ${duplicate.invoice_no} на ${formatMoney(duplicate.amount)}, ${formatDateTime(duplicate.at)}. Остатки и долг вырастут ещё раз.`,
+      confirmLabel: 'Всё равно принять',
+      cancelLabel: 'Проверить',
+    });
+  }
+
+  return { confirmInvoice, isChecking: isRunning };
+}

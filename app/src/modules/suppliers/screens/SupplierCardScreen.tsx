@@ -1,0 +1,100 @@
+import type { Supplier, SupplierEntry } from '@domkrat/core/suppliers/schemas';
+import { useNavigation } from '@react-navigation/native';
+import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
+import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { useState, type ReactNode } from 'react';
+import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useServerList } from '../../../api/useServerQuery';
+import { useRouteParams } from '../../../navigation/routeParams';
+import { useRow } from '../../../sync/useCache';
+import {
+  ActionMenu,
+  Button,
+  ChipGroup,
+  MissingRecordScreen,
+  PagedList,
+  StackScreen,
+  StateMessage,
+} from '../../../ui';
+import { buildArchiveAction } from '../../clients/archiveAction';
+import { SupplierEntryRow } from '../components/SupplierEntryRow';
+import { SupplierFormSheet } from '../components/SupplierFormSheet';
+import { SupplierOrderList } from '../components/SupplierOrderList';
+import { SupplierPaymentSheet } from '../components/SupplierPaymentSheet';
+import { SupplierSummary } from '../components/SupplierSummary';
+import { buildUpdateSupplierRequest } from '../services/supplierRequests';
+
+const TAB_OPTIONS = [
+  { value: 'ledger', label: 'Расчёты' },
+  { value: 'orders', label: 'Заказы' },
+] as const;
+
+function SupplierCard({ supplier }: { supplier: Supplier }): ReactNode {
+  const navigation = useNavigation();
+  const { sendWrite } = useOnlineWrite();
+  const ledger = useServerList<SupplierEntry>(`/suppliers/${supplier.id}/entries`);
+  const [tab, setTab] = useState<'ledger' | 'orders'>('ledger');
+  const [openSheet, setOpenSheet] = useState<'form' | 'payment' | null>(null);
+
+  function closeSheet(): void {
+    setOpenSheet(null);
+  }
+
+  const menuActions = [
+    {
+      label: 'Вернуть товар',
+      icon: ArrowUUpLeftIcon,
+      onPress: () => navigation.navigate('SupplierReturn', { supplierId: supplier.id }),
+    },
+    { label: 'Изменить данные', icon: PencilSimpleIcon, onPress: () => setOpenSheet('form') },
+    buildArchiveAction(supplier, (patch) => sendWrite(buildUpdateSupplierRequest(patch))),
+  ];
+  const header = (
+    <>
+      <SupplierSummary supplier={supplier} />
+      <ChipGroup layout="wrap" options={TAB_OPTIONS} value={tab} onChange={setTab} />
+    </>
+  );
+
+  return (
+    <StackScreen
+      title={supplier.name}
+      subtitle={supplier.archived ? 'В архиве' : undefined}
+      actions={<ActionMenu actions={menuActions} />}
+      footer={<Button label="Оплатить" size="large" onPress={() => setOpenSheet('payment')} />}
+    >
+      {tab === 'orders' ? (
+        <SupplierOrderList supplierId={supplier.id} header={header} />
+      ) : (
+        <PagedList
+          list={ledger}
+          header={header}
+          renderRow={(entry) => <SupplierEntryRow entry={entry} />}
+          emptyState={
+            <StateMessage
+              icon={PackageIcon}
+              title="Расчётов пока нет"
+              hint="Долг появится с первым приходом товара."
+            />
+          }
+        />
+      )}
+
+      {openSheet === 'form' && (
+        <SupplierFormSheet supplier={supplier} onSaved={closeSheet} onClose={closeSheet} />
+      )}
+      {openSheet === 'payment' && <SupplierPaymentSheet supplier={supplier} onClose={closeSheet} />}
+    </StackScreen>
+  );
+}
+
+export function SupplierCardScreen(): ReactNode {
+  const supplier = useRow('suppliers', useRouteParams('SupplierCard').supplierId);
+
+  return supplier ? (
+    <SupplierCard supplier={supplier} />
+  ) : (
+    <MissingRecordScreen title="Поставщик" />
+  );
+}

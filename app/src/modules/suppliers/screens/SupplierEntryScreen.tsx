@@ -1,0 +1,67 @@
+import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { PAYMENT_SOURCE_LABELS } from '@domkrat/core/shifts/schemas';
+import type { SupplierEntry } from '@domkrat/core/suppliers/schemas';
+import type { ReactNode } from 'react';
+import { useServerQuery } from '../../../api/useServerQuery';
+import { useDateTimeFormatter } from '../../../common/useNow';
+import { useRouteParams } from '../../../navigation/routeParams';
+import { useRow } from '../../../sync/useCache';
+import {
+  Card,
+  FigureCard,
+  Notice,
+  QueryContent,
+  ScrollContent,
+  StackScreen,
+  Text,
+  ValueRow,
+} from '../../../ui';
+import { ReverseEntryButton } from '../components/ReverseEntryButton';
+import { SupplyLinesSection } from '../components/SupplyLinesSection';
+import { describeDebt, getEntryTitle } from '../supplierLabels';
+
+function EntryDetails({ entry }: { entry: SupplierEntry }): ReactNode {
+  const formatDateTime = useDateTimeFormatter();
+  const author = useRow('employees', entry.created_by);
+
+  return (
+    <>
+      {!!entry.reversed_at && (
+        <Notice tone="warning" title={`Запись отменена ${formatDateTime(entry.reversed_at)}`} />
+      )}
+      <FigureCard
+        label="Сумма"
+        value={formatMoney(Math.abs(entry.amount))}
+        caption={`После этой записи: ${describeDebt(entry.debt_after)}`}
+      />
+      <Card>
+        {!!entry.invoice_no && <ValueRow label="Накладная" value={`№ ${entry.invoice_no}`} />}
+        {entry.payment_source && (
+          <ValueRow label="Откуда деньги" value={PAYMENT_SOURCE_LABELS[entry.payment_source]} />
+        )}
+        <ValueRow label="Когда" value={formatDateTime(entry.at)} />
+        {author && <ValueRow label="Сотрудник" value={author.name} />}
+        {!!entry.comment && <Text color="secondary">{entry.comment}</Text>}
+      </Card>
+      {entry.lines.length > 0 && <SupplyLinesSection lines={entry.lines} />}
+      <ReverseEntryButton entry={entry} />
+    </>
+  );
+}
+
+export function SupplierEntryScreen(): ReactNode {
+  const { entryId } = useRouteParams('SupplierEntry');
+  const query = useServerQuery<SupplierEntry>(`/supplier-entries/${entryId}`);
+  const supplier = useRow('suppliers', query.data?.supplier_id);
+
+  return (
+    <StackScreen
+      title={query.data ? getEntryTitle(query.data) : 'Расчёты с поставщиком'}
+      subtitle={supplier?.name}
+    >
+      <ScrollContent>
+        <QueryContent query={query}>{(entry) => <EntryDetails entry={entry} />}</QueryContent>
+      </ScrollContent>
+    </StackScreen>
+  );
+}

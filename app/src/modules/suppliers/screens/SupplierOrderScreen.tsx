@@ -1,0 +1,120 @@
+import { formatMoney } from '@domkrat/core/common/numberFormat';
+import type { SupplierEntry, SupplierOrder } from '@domkrat/core/suppliers/schemas';
+import { calculateSupplyTotal } from '@domkrat/core/suppliers/supplyTotal';
+import { useNavigation } from '@react-navigation/native';
+import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
+import type { ReactNode } from 'react';
+import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useServerList } from '../../../api/useServerQuery';
+import { useDateTimeFormatter } from '../../../common/useNow';
+import { useRouteParams } from '../../../navigation/routeParams';
+import { useOrganisation, useRow, useTable } from '../../../sync/useCache';
+import { Button, Card, Row, ScrollContent, Section, StackScreen, Text } from '../../../ui';
+import { useSharePdf } from '../../documents/hooks/useSharePdf';
+import { SupplierEntryRow } from '../components/SupplierEntryRow';
+import { SupplierOrderBadge } from '../components/SupplierOrderBadge';
+import { SupplierOrderLoader } from '../components/SupplierOrderLoader';
+import { SupplierOrderMenu } from '../components/SupplierOrderMenu';
+import { SupplyLinesSection } from '../components/SupplyLinesSection';
+import { buildUpdateOrderRequest } from '../services/supplierRequests';
+import { formatLineCount } from '../supplierLabels';
+import { buildSupplierOrderDocument } from '../supplierOrderDocument';
+
+interface Props {
+  order: SupplierOrder;
+}
+
+function NextStepButton({ order }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { sendWrite, isSending } = useOnlineWrite();
+
+  return order.status === 'draft' ? (
+    <Button
+      label="Отметить отправленным"
+      size="large"
+      isLoading={isSending}
+      onPress={() => sendWrite(buildUpdateOrderRequest(order.id, { status: 'sent' }))}
+    />
+  ) : (
+    <Button
+      label="Принять товар"
+      size="large"
+      onPress={() =>
+        navigation.navigate('GoodsReceipt', { supplierId: order.supplier_id, orderId: order.id })
+      }
+    />
+  );
+}
+
+function DeliveriesSection({ order }: Props): ReactNode {
+  const { rows = [] } = useServerList<SupplierEntry>(`/suppliers/${order.supplier_id}/entries`, {
+    supplier_order_id: order.id,
+    limit: 200,
+  });
+
+  return (
+    rows.length > 0 && (
+      <Section title="Приходы">
+        {rows.map((entry) => (
+          <SupplierEntryRow key={entry.id} entry={entry} />
+        ))}
+      </Section>
+    )
+  );
+}
+
+function SupplierOrderContent({ order }: Props): ReactNode {
+  const organisation = useOrganisation();
+  const supplier = useRow('suppliers', order.supplier_id);
+  const items = useTable('items');
+  const formatDateTime = useDateTimeFormatter();
+  const { sharePdf, isSharing } = useSharePdf();
+  const isOpen = order.status !== 'received';
+
+  return (
+    <StackScreen
+      title={`Заказ № ${order.number}`}
+      subtitle={supplier?.name}
+      actions={isOpen && <SupplierOrderMenu order={order} />}
+      footer={isOpen && <NextStepButton order={order} />}
+    >
+      <ScrollContent>
+        <Card>
+          <Row>
+            <Text fill variant="title">
+              {formatMoney(calculateSupplyTotal(order.lines))}
+            </Text>
+            <SupplierOrderBadge order={order} />
+          </Row>
+          <Text variant="detail" color="secondary">
+            {formatLineCount(order.lines.length)} · создан {formatDateTime(order.created_at)}
+          </Text>
+          {!!order.comment && <Text>{order.comment}</Text>}
+          {supplier && (
+            <Button
+              label="Отправить PDF"
+              variant="outlined"
+              icon={ShareNetworkIcon}
+              isLoading={isSharing}
+              onPress={() =>
+                sharePdf(buildSupplierOrderDocument({ organisation, supplier, order, items }))
+              }
+            />
+          )}
+        </Card>
+        <SupplyLinesSection lines={order.lines} />
+        <DeliveriesSection order={order} />
+      </ScrollContent>
+    </StackScreen>
+  );
+}
+
+export function SupplierOrderScreen(): ReactNode {
+  const { orderId } = useRouteParams('SupplierOrder');
+
+  return (
+    <SupplierOrderLoader title="Заказ поставщику" orderId={orderId}>
+      {(order) => <SupplierOrderContent order={order} />}
+    </SupplierOrderLoader>
+  );
+}

@@ -1,0 +1,32 @@
+import { subtractQuantity } from '../common/quantity';
+import type { SupplierEntry, SupplierOrder, SupplyLine } from './schemas';
+
+export function calculateDebtChange({
+  type,
+  amount,
+}: Pick<SupplierEntry, 'type' | 'amount'>): number {
+  return type === 'goods_receipt' ? amount : -amount;
+}
+
+export function isReversible(entry: SupplierEntry): boolean {
+  return entry.reversed_at === null && entry.reversed_entry_id === null;
+}
+
+export function hasDeliveries({ lines }: Pick<SupplierOrder, 'lines'>): boolean {
+  return lines.some((line) => line.received_qty > 0);
+}
+
+/** True while the order's lines can be changed and the order can be deleted. */
+export function isEditable(order: Pick<SupplierOrder, 'lines' | 'status'>): boolean {
+  return order.status !== 'received' && !hasDeliveries(order);
+}
+
+/** Returns the ordered quantities that have not arrived. */
+export function listOutstandingLines({ lines }: Pick<SupplierOrder, 'lines'>): SupplyLine[] {
+  return lines
+    .map(({ received_qty, ...line }) => ({
+      ...line,
+      qty: subtractQuantity(line.qty, received_qty),
+    }))
+    .filter((line) => line.qty > 0);
+}

@@ -1,0 +1,42 @@
+import { subtractQuantity, sumQuantities } from '@domkrat/core/common/quantity';
+import { MAX_SUPPLY_LINE_COUNT, type SupplyLine } from '@domkrat/core/suppliers/schemas';
+import { listOutstandingLines } from '@domkrat/core/suppliers/supplierRules';
+import { and, eq, lt, not } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
+import type { EmployeeContext } from '../../context';
+import { matchTenant } from '../../database/conditions';
+import { items } from '../stock/tables';
+import { supplierOrders } from './tables';
+
+/** Returns the lines that bring each item up to its minimum, less what sent orders will deliver. */
+export async function listReorderLines(context: EmployeeContext): Promise<SupplyLine[]> {
+  const lowStockItems = await context.database
+    .select({ id: items.id, qty: items.qty, min_qty: items.min_qty, cost: items.cost })
+    .from(items)
+    .where(and(matchTenant(context, items), not(items.archived), lt(items.qty, items.min_qty)))
+    .orderBy(items.name);
+  const sentOrders = await context.database
+    .select({ lines: supplierOrders.lines })
+    .from(supplierOrders)
+    .where(
+      and(
+        matchTenant(context, supplierOrders),
+        eq(supplierOrders.status, 'sent'),
+        not(supplierOrders.archived),
+      ),
+    );
+
+  const outstandingLines = groupBy(
+    sentOrders.flatMap(listOutstandingLines),
+    (line) => line.item_id,
+  );
+  const lines = lowStockItems.map((item) => {
+    const outstandingQuantities = (outstandingLines[item.id] ?? []).map(({ qty }) => qty);
+    return {
+      item_id: item.id,
+      qty: subtractQuantity(item.min_qty, sumQuantities([item.qty, ...outstandingQuantities])),
+      price: context.permissions.has('cost.view') ? item.cost : 0,
+    };
+  });
+  return lines.filter(({ qty }) => qty > 0).slice(0, MAX_SUPPLY_LINE_COUNT);
+}

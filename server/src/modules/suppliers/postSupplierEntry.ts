@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { buildSearchKey } from '@domkrat/core/common/search';
+import { calculateDebtChange } from '@domkrat/core/suppliers/supplierRules';
+import { getToday, type WriteContext } from '../../context';
+import { matchRow } from '../../database/conditions';
+import { recordCashCollection } from '../shifts/recordCashCollection';
+import { recordStockMovements } from '../stock/recordStockMovements';
+import { getSupplier } from './queries';
+import { reconcileDeliveries } from './reconcileDeliveries';
+import { supplierEntries, suppliers, type SupplierRow } from './tables';
+
+type NewSupplierEntry = Omit<
+  typeof supplierEntries.$inferInsert,
+  'org_id' | 'debt_after' | 'invoice_key' | 'created_by' | 'at' | 'local_date'
+>;
+
+function moveStock(
+  context: WriteContext,
+  supplier: SupplierRow,
+  { id, type, lines = [], invoice_no, reversed_entry_id }: NewSupplierEntry & { id: string },
+): Promise<void> {
+  const isGoodsReceipt = type === 'goods_receipt';
+  const isIncoming = reversed_entry_id ? !isGoodsReceipt : isGoodsReceipt;
+  const description = invoice_no ? `${supplier.name}, накладная № ${invoice_no}` : supplier.name;
+
+  return recordStockMovements(
+    context,
+    lines.map((line) => ({
+      item_id: line.item_id,
+      type: isIncoming ? 'in' : 'out',
+      source: isGoodsReceipt ? 'goods_receipt' : 'supplier_return',
+      ref_id: id,
+      qty: isIncoming ? line.qty : -line.qty,
+      cost: line.price,
+      at: context.now,
+      comment: reversed_entry_id ? `Отмена: ${description}` : description,
+    })),
+  );
+}
+
+/** Appends a ledger entry and applies it to the debt, the stock, the till and its order. */
+export async function postSupplierEntry(
+  context: WriteContext,
+  { id = randomUUID(), ...entry }: NewSupplierEntry,
+): Promise<string> {
+  const supplier = await getSupplier(context, entry.supplier_id);
+  const debt = supplier.debt + calculateDebtChange(entry);
+
+  await context.database.insert(supplierEntries).values({
+    ...entry,
+    org_id: context.organisation.id,
+    id,
+    debt_after: debt,
+    invoice_key: buildSearchKey([entry.invoice_no]),
+    created_by: context.employee.id,
+    at: context.now,
+    local_date: getToday(context),
+  });
+  // An entry restores an archived supplier, so that no debt is hidden in the archive.
+  await context.database
+    .update(suppliers)
+    .set({ debt, archived: false })
+    .where(matchRow(context, suppliers, supplier.id));
+
+  await moveStock(context, supplier, { ...entry, id });
+  if (entry.payment_source === 'till') {
+    await recordCashCollection(context, {
+      kind: 'supplier',
+      amount: entry.amount,
+      ref_id: id,
+      comment: supplier.name,
+    });
+  }
+  if (entry.supplier_order_id) {
+    await reconcileDeliveries(context, entry.supplier_order_id);
+  }
+
+  context.auditEvents.push({
+    action: entry.reversed_entry_id ? 'supplier_entry.reversed' : 'supplier_entry.created',
+    entity_id: entry.reversed_entry_id ?? id,
+    details: { name: supplier.name, type: entry.type, invoice_no: entry.invoice_no },
+  });
+  return id;
+}

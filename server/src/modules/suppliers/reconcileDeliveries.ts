@@ -1,0 +1,50 @@
+import { sumQuantities } from '@domkrat/core/common/quantity';
+import { listOutstandingLines } from '@domkrat/core/suppliers/supplierRules';
+import { and, eq } from 'drizzle-orm';
+import { compact, groupBy, uniq } from 'es-toolkit';
+import type { TenantWriteContext } from '../../context';
+import { matchRow, matchTenant } from '../../database/conditions';
+import { effectiveEntryCondition } from './queries';
+import { supplierEntries, supplierOrders } from './tables';
+
+/** Derives an order's received quantities, `invoice_no` and status from its goods receipts. */
+export async function reconcileDeliveries(
+  context: TenantWriteContext,
+  orderId: string,
+): Promise<void> {
+  const orderCondition = matchRow(context, supplierOrders, orderId);
+  const [order] = await context.database.select().from(supplierOrders).where(orderCondition);
+  if (!order || order.archived) {
+    return;
+  }
+
+  const deliveries = await context.database
+    .select()
+    .from(supplierEntries)
+    .where(
+      and(
+        matchTenant(context, supplierEntries),
+        eq(supplierEntries.supplier_order_id, orderId),
+        effectiveEntryCondition,
+      ),
+    )
+    .orderBy(supplierEntries.sequence);
+
+  const deliveredLines = groupBy(
+    deliveries.flatMap((delivery) => delivery.lines),
+    (line) => line.item_id,
+  );
+  const lines = order.lines.map((line) => ({
+    ...line,
+    received_qty: sumQuantities((deliveredLines[line.item_id] ?? []).map(({ qty }) => qty)),
+  }));
+
+  await context.database
+    .update(supplierOrders)
+    .set({
+      lines,
+      status: listOutstandingLines({ lines }).length > 0 ? 'sent' : 'received',
+      invoice_no: uniq(compact(deliveries.map((delivery) => delivery.invoice_no))).join(', '),
+    })
+    .where(orderCondition);
+}

@@ -1,0 +1,37 @@
+import { isReversible } from '@domkrat/core/suppliers/supplierRules';
+import { pick } from 'es-toolkit';
+import type { WriteContext } from '../../context';
+import { matchRow } from '../../database/conditions';
+import { ConflictError } from '../../errors';
+import { postSupplierEntry } from './postSupplierEntry';
+import { getSupplierEntry } from './queries';
+import { supplierEntries } from './tables';
+
+/** Appends the opposite entry, dated today. Cash of a till payment returns to the open shift. */
+export async function reverseSupplierEntry(context: WriteContext, id: string): Promise<string> {
+  const entry = await getSupplierEntry(context, id);
+  if (!isReversible(entry)) {
+    throw new ConflictError(
+      'supplier_entry_irreversible',
+      `Supplier entry ${id} is a reversal or is already reversed`,
+    );
+  }
+
+  await context.database
+    .update(supplierEntries)
+    .set({ reversed_at: context.now })
+    .where(matchRow(context, supplierEntries, id));
+  await postSupplierEntry(context, {
+    ...pick(entry, [
+      'supplier_id',
+      'supplier_order_id',
+      'type',
+      'lines',
+      'invoice_no',
+      'payment_source',
+    ]),
+    amount: -entry.amount,
+    reversed_entry_id: id,
+  });
+  return id;
+}

@@ -1,7 +1,9 @@
 import { catalogueOperations } from '../modules/catalogue/services/catalogueOperations';
 import { clientOperations } from '../modules/clients/services/clientOperations';
+import { acknowledgeDocOperation } from '../modules/knowledge/services/docRequests';
 import { markNotificationsReadOperation } from '../modules/notifications/services/notificationRequests';
 import { orderOperations } from '../modules/orders/services/orderOperations';
+import { recommendationOperations } from '../modules/recommendations/services/recommendationOperations';
 import { stockOperations } from '../modules/stock/services/stockOperations';
 import type { OperationDefinition } from './operation';
 
@@ -10,5 +12,7 @@ export const operationDefinitions: OperationDefinition<unknown>[] = [
   ...clientOperations,
   ...stockOperations,
   ...orderOperations,
+  ...recommendationOperations,
+  acknowledgeDocOperation,
   markNotificationsReadOperation,
 ];

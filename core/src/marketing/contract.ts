@@ -1,3 +1,5 @@
-export type MarketingResponseCode = never;
+import { reviewSchema } from './schemas';
 
-export const marketingSyncedTables = {};
+export type MarketingResponseCode = 'review_before_handover' | 'review_exists';
+
+export const marketingSyncedTables = { reviews: reviewSchema };

@@ -1,3 +1,5 @@
-export type RecommendationResponseCode = never;
+import { recommendationSchema } from './schemas';
 
-export const recommendationSyncedTables = {};
+export type RecommendationResponseCode = 'recommendation_closed';
+
+export const recommendationSyncedTables = { recommendations: recommendationSchema };

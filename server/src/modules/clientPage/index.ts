@@ -1,3 +1,5 @@
 import type { ServerModule } from '../serverModule';
+import { linkRoutes } from './linkRoutes';
+import { pageRoutes } from './pageRoutes';
 
-export const clientPageModule: ServerModule = {};
+export const clientPageModule: ServerModule = { routes: [...linkRoutes, ...pageRoutes] };

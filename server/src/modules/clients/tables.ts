@@ -27,7 +27,11 @@ export const clients = pgTable(
     archived: boolean().notNull().default(false),
     created_at: instant().notNull(),
   },
-  (table) => [definePrimaryKey(table), index().on(table.org_id, table.phone)],
+  (table) => [
+    definePrimaryKey(table),
+    index().on(table.org_id, table.phone),
+    index().on(table.org_id, table.last_visit_at, table.id),
+  ],
 );
 export type ClientRow = typeof clients.$inferSelect;
 

@@ -2,15 +2,16 @@ import { randomUUID } from 'node:crypto';
 import type { NewLine } from '@domkrat/core/orders/inputSchemas';
 import { buildLine, type LineSource } from '@domkrat/core/orders/lines';
 import { compact } from 'es-toolkit';
-import type { WriteContext } from '../../context';
+import type { TenantContext, TenantWriteContext, WriteContext } from '../../context';
 import { NotFoundError } from '../../errors';
+import { auditLineDiscounts } from '../audit/auditLineDiscounts';
 import { listServiceRowsByIds } from '../catalogue/queries';
 import { listItemRowsByIds } from '../stock/queries';
 import { assertLinePermitted } from './linePermissions';
 import { orderLines, type CostedLine } from './tables';
 
 async function loadLineSources(
-  context: WriteContext,
+  context: TenantContext,
   inputs: NewLine[],
 ): Promise<Map<string, LineSource & { cost?: number }>> {
   const itemIds = compact(inputs.map((input) => input.item_id));
@@ -21,15 +22,15 @@ async function loadLineSources(
   return new Map([...items, ...services].map((source) => [source.id, source]));
 }
 
-/** Completes `inputs` from their items and services, and checks the employee's permissions. */
-export async function buildNewLines(
-  context: WriteContext,
+/** Completes `inputs` from their items and services. */
+export async function buildCostedLines(
+  context: TenantContext,
   orderId: string,
   inputs: NewLine[],
 ): Promise<CostedLine[]> {
   const sourcesById = await loadLineSources(context, inputs);
 
-  const lines = inputs.map((input) => {
+  return inputs.map((input) => {
     const sourceId = input.item_id ?? input.service_id;
     const source = sourceId ? sourcesById.get(sourceId) : undefined;
     if (sourceId && !source) {
@@ -39,6 +40,15 @@ export async function buildNewLines(
     const line = buildLine(orderId, { ...input, id: input.id ?? randomUUID() }, source);
     return { ...line, cost: source?.cost ?? 0 };
   });
+}
+
+/** `buildCostedLines` with a check of the employee's permissions. */
+export async function buildNewLines(
+  context: WriteContext,
+  orderId: string,
+  inputs: NewLine[],
+): Promise<CostedLine[]> {
+  const lines = await buildCostedLines(context, orderId, inputs);
 
   for (const line of lines) {
     await assertLinePermitted(context, line);
@@ -46,9 +56,10 @@ export async function buildNewLines(
   return lines;
 }
 
-export async function insertLines(context: WriteContext, lines: CostedLine[]): Promise<void> {
+export async function insertLines(context: TenantWriteContext, lines: CostedLine[]): Promise<void> {
   if (lines.length > 0) {
     const rows = lines.map((line) => ({ ...line, org_id: context.organisation.id }));
     await context.database.insert(orderLines).values(rows);
+    auditLineDiscounts(context, lines);
   }
 }

@@ -2,7 +2,7 @@ import { calculateStockChanges } from '@domkrat/core/orders/lines';
 import { isOrderActive } from '@domkrat/core/orders/orderStatus';
 import { calculateOrderTotal } from '@domkrat/core/orders/totals';
 import { compact, difference } from 'es-toolkit';
-import type { WriteContext } from '../../context';
+import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { getVehicle } from '../clients/queries';
@@ -23,7 +23,7 @@ interface LineChange {
 type OrderKey = Pick<WorkOrderRow, 'id' | 'number' | 'vehicle_id'>;
 
 async function postStockChanges(
-  context: WriteContext,
+  context: TenantWriteContext,
   orderId: string,
   { previousLines, nextLines, editedAt }: LineChange,
 ): Promise<void> {
@@ -48,14 +48,14 @@ async function postStockChanges(
 
 /** A mechanic is notified about their first line in the order, unless they assigned it. */
 async function notifyAssignedMechanics(
-  context: WriteContext,
+  context: TenantWriteContext,
   order: OrderKey,
   { previousLines, nextLines }: LineChange,
 ): Promise<void> {
-  const mechanicIds = difference(compact(nextLines.map((line) => line.mechanic_id)), [
-    ...compact(previousLines.map((line) => line.mechanic_id)),
-    context.employee.id,
-  ]);
+  const mechanicIds = difference(
+    compact(nextLines.map((line) => line.mechanic_id)),
+    compact([...previousLines.map((line) => line.mechanic_id), context.employee?.id]),
+  );
   if (mechanicIds.length === 0) {
     return;
   }
@@ -71,7 +71,7 @@ async function notifyAssignedMechanics(
 
 /** Moves stock and notifies mechanics, for lines that enter or leave an active order. */
 export async function postLineChange(
-  context: WriteContext,
+  context: TenantWriteContext,
   order: OrderKey,
   change: LineChange,
 ): Promise<void> {
@@ -81,7 +81,7 @@ export async function postLineChange(
 
 /** Updates all that depends on an order's lines: the total, points, plan, stock and mechanics. */
 export async function propagateLineChange(
-  context: WriteContext,
+  context: TenantWriteContext,
   order: WorkOrderRow,
   change: LineChange,
 ): Promise<void> {
@@ -101,7 +101,7 @@ export async function propagateLineChange(
 }
 
 export async function copyMileageToVehicle(
-  context: WriteContext,
+  context: TenantWriteContext,
   { vehicle_id, mileage }: Pick<WorkOrderRow, 'vehicle_id' | 'mileage'>,
   editedAt: string | undefined,
 ): Promise<void> {

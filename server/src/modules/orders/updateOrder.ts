@@ -8,6 +8,7 @@ import { ConflictError } from '../../errors';
 import { getBoardColumn } from '../board/queries';
 import type { BoardColumnRow } from '../board/tables';
 import { payments } from '../payments/tables';
+import { copyVehicleToRecommendations } from '../recommendations/copyVehicleToRecommendations';
 import { bookings } from '../schedule/tables';
 import { assertOrderUnfinished, assertVehicleOwner } from './orderChecks';
 import { copyMileageToVehicle, postLineChange } from './orderEffects';
@@ -101,6 +102,7 @@ export async function updateOrder(
   }
   if (changes.client_id || changes.vehicle_id) {
     await copyOwnerToBookings(context, nextOrder);
+    await copyVehicleToRecommendations(context, nextOrder);
   }
   if (changes.mileage !== undefined && !isOrderFinished(order)) {
     await copyMileageToVehicle(context, nextOrder, patch.edited_at);

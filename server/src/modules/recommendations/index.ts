@@ -1,3 +1,22 @@
+import { gte, inArray, or } from 'drizzle-orm';
 import type { ServerModule } from '../serverModule';
+import { getRetentionStart } from '../sync/syncSource';
+import { listVisibleRecommendationsByIds } from './queries';
+import { recommendationRoutes } from './routes';
+import { recommendations } from './tables';
 
-export const recommendationModule: ServerModule = {};
+export const recommendationModule: ServerModule = {
+  routes: recommendationRoutes,
+  syncSources: [
+    {
+      name: 'recommendations',
+      keyColumns: recommendations,
+      matchCachedRows: (context) =>
+        or(
+          inArray(recommendations.status, ['pending', 'declined']),
+          gte(recommendations.answered_at, getRetentionStart(context)),
+        ),
+      loadRows: listVisibleRecommendationsByIds,
+    },
+  ],
+};

@@ -21,6 +21,7 @@ import {
   Text,
   ValueRow,
 } from '../../../ui';
+import { VehicleRecommendationsSection } from '../../recommendations/components/VehicleRecommendationsSection';
 import { buildArchiveAction } from '../archiveAction';
 import { formatClientPhone, formatMileage, formatVehicleWithYear } from '../clientLabels';
 import { OrderHistoryList } from '../components/OrderHistoryList';
@@ -105,6 +106,7 @@ export function VehicleCardScreen(): ReactNode {
         header={
           <>
             <VehicleDetails vehicle={vehicle} owner={owner} />
+            <VehicleRecommendationsSection vehicleId={vehicleId} />
             <Text variant="label" color="secondary" role="heading">
               История обслуживания
             </Text>

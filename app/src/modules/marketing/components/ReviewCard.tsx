@@ -1,0 +1,74 @@
+import {
+  isUnhandledLowRating,
+  REVIEW_SOURCE_LABELS,
+  type Review,
+} from '@domkrat/core/marketing/schemas';
+import { useNavigation } from '@react-navigation/native';
+import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import type { ReactNode } from 'react';
+import { useDateTimeFormatter } from '../../../common/useNow';
+import { useRow, useTable } from '../../../sync/useCache';
+import { Button, Card, Column, Notice, Row, Text } from '../../../ui';
+import { CallButton } from '../../clients/components/CallButton';
+import { formatOrderNumber, joinDetails } from '../../orders/orderLabels';
+import { RatingStars } from './RatingStars';
+
+interface Props {
+  review: Review;
+  onHandle: (review: Review) => void;
+}
+
+export function ReviewCard({ review, onHandle }: Props): ReactNode {
+  const navigation = useNavigation();
+  const formatDateTime = useDateTimeFormatter();
+  const employees = useTable('employees');
+  const client = useRow('clients', review.client_id);
+  const handler = useRow('employees', review.handled_by);
+
+  const { order_id: orderId } = review;
+  const sourceLabel = REVIEW_SOURCE_LABELS[review.source];
+  const mechanicNames = review.mechanic_ids.map((id) => employees.get(id)?.name);
+
+  return (
+    <Card>
+      <Row>
+        <Column fill gap={4}>
+          <Text variant="rowTitle">{client?.name ?? sourceLabel}</Text>
+          <RatingStars rating={review.rating} />
+        </Column>
+        {orderId !== null && (
+          <Button
+            label={`Заказ ${formatOrderNumber({ number: review.order_number })}`}
+            variant="text"
+            size="small"
+            onPress={() => navigation.navigate('Order', { orderId })}
+          />
+        )}
+      </Row>
+      {review.text !== '' && <Text selectable>{review.text}</Text>}
+      <Text variant="detail" color="secondary">
+        {joinDetails([formatDateTime(review.created_at), client && sourceLabel, ...mechanicNames])}
+      </Text>
+      {review.handled_at !== null && (
+        <Notice
+          tone="success"
+          icon={CheckCircleIcon}
+          title={joinDetails(['Разобран', handler?.name])}
+          message={review.handling_note}
+        />
+      )}
+      {isUnhandledLowRating(review) && (
+        <Row>
+          <Button
+            fill
+            label="Отметить разобранным"
+            variant="outlined"
+            size="small"
+            onPress={() => onHandle(review)}
+          />
+          {!!client?.phone && <CallButton phone={client.phone} />}
+        </Row>
+      )}
+    </Card>
+  );
+}

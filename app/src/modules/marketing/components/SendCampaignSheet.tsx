@@ -1,0 +1,62 @@
+import type { Campaign } from '@domkrat/core/marketing/winbackSchemas';
+import { buildPlaceholderValues } from '@domkrat/core/messages/placeholderValues';
+import {
+  DEFAULT_TEMPLATE_TEXTS,
+  getTemplateSettings,
+  renderTemplate,
+} from '@domkrat/core/messages/templates';
+import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
+import type { ReactNode } from 'react';
+import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOrganisation, useRow, useRows } from '../../../sync/useCache';
+import { Button, Sheet, Text } from '../../../ui';
+import { MessageBubble } from '../../messages/components/MessageBubble';
+import { buildCreateCampaignRequest } from '../services/marketingRequests';
+import { formatRecipientCount } from '../winbackLabels';
+
+interface Props {
+  clientIds: string[];
+  onSent: (campaign: Campaign) => void;
+  onClose: () => void;
+}
+
+export function SendCampaignSheet({ clientIds, onSent, onClose }: Props): ReactNode {
+  const organisation = useOrganisation();
+  const firstClient = useRow('clients', clientIds[0]);
+  const { text } = getTemplateSettings(useRows('message_templates'), 'winback');
+  const { sendWrite, isSending } = useOnlineWrite<Campaign>();
+
+  const values = buildPlaceholderValues({
+    organisation,
+    client: firstClient ?? { name: 'клиент' },
+  });
+
+  async function sendCampaign(): Promise<void> {
+    const response = await sendWrite(buildCreateCampaignRequest(clientIds));
+    if (response) {
+      onSent(response.data);
+    }
+  }
+
+  return (
+    <Sheet
+      title={`Сообщение ${formatRecipientCount(clientIds.length)}`}
+      footer={
+        <Button
+          label="Отправить"
+          size="large"
+          icon={PaperPlaneTiltIcon}
+          isLoading={isSending}
+          onPress={sendCampaign}
+        />
+      }
+      onClose={onClose}
+    >
+      <MessageBubble text={renderTemplate('winback', text, values)} />
+      <Text variant="detail" color="secondary">
+        Сообщения уходят с 9:00 до 20:00, приложение можно закрыть.
+        {text !== DEFAULT_TEMPLATE_TEXTS.winback && ' В WhatsApp уйдёт стандартный текст.'}
+      </Text>
+    </Sheet>
+  );
+}

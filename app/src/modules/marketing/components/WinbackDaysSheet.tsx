@@ -1,0 +1,51 @@
+import { winbackSettingsSchema } from '@domkrat/core/marketing/winbackSchemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useFormSubmit } from '../../../common/useFormSubmit';
+import { useOrganisation } from '../../../sync/useCache';
+import { Button, FormChipField, FormNumberField, Sheet } from '../../../ui';
+import { buildSaveWinbackDaysRequest } from '../services/marketingRequests';
+
+const PRESET_OPTIONS = [
+  { value: 90, label: '3 месяца' },
+  { value: 180, label: 'Полгода' },
+  { value: 365, label: 'Год' },
+];
+
+export function WinbackDaysSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { winback_days } = useOrganisation();
+  const { sendWrite, isSending } = useOnlineWrite();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(winbackSettingsSchema),
+    defaultValues: { winback_days },
+  });
+  const submitForm = useFormSubmit(
+    handleSubmit,
+    (values) => sendWrite(buildSaveWinbackDaysRequest(values.winback_days)),
+    onClose,
+  );
+
+  return (
+    <Sheet
+      title="Кого показывать"
+      hasUnsavedInput={formState.isDirty}
+      footer={<Button label="Сохранить" size="large" isLoading={isSending} onPress={submitForm} />}
+      onClose={onClose}
+    >
+      <FormNumberField
+        control={control}
+        name="winback_days"
+        label="Дней с последнего визита"
+        inputMode="numeric"
+      />
+      <FormChipField
+        control={control}
+        name="winback_days"
+        label="Частые сроки"
+        options={PRESET_OPTIONS}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,19 @@
+import { formatCount } from '@domkrat/core/common/numberFormat';
+import type { SkipReason } from '@domkrat/core/marketing/winbackSchemas';
+
+export const SKIP_REASON_LABELS: Record<SkipReason, string> = {
+  not_listed: 'Недавний визит или клиент в архиве',
+  open_order: 'Автомобиль сейчас в работе',
+  future_booking: 'Уже есть запись',
+  no_consent: 'Нет согласия на рассылку',
+  recently_messaged: 'Писали за последние 30 дней',
+};
+
+export function formatDayCount(dayCount: number): string {
+  return formatCount(dayCount, ['день', 'дня', 'дней']);
+}
+
+/** Formats as `12 клиентам`. */
+export function formatRecipientCount(clientCount: number): string {
+  return formatCount(clientCount, ['клиенту', 'клиентам', 'клиентам']);
+}

@@ -1,0 +1,98 @@
+import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { UNIT_LABELS } from '@domkrat/core/common/quantity';
+import type { LineKind } from '@domkrat/core/orders/schemas';
+import type { Offer, RecommendationFields } from '@domkrat/core/recommendations/schemas';
+import { XIcon } from 'phosphor-react-native/src/icons/X';
+import type { ReactNode } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useHasPermission } from '../../../sync/useCache';
+import {
+  FormChipField,
+  FormMoneyField,
+  FormNumberField,
+  FormTextField,
+  IconButton,
+  ListCard,
+  ListRow,
+  Row,
+  type Option,
+} from '../../../ui';
+import { OfferSuggestions } from './OfferSuggestions';
+
+const KIND_OPTIONS: Option<LineKind>[] = [
+  { value: 'service', label: 'Работа' },
+  { value: 'goods', label: 'Запчасть' },
+];
+
+export const BLANK_OFFER = {
+  name: '',
+  unit: 'piece',
+  qty: 1,
+  item_id: null,
+  service_id: null,
+} as const;
+
+/** The offer is free text until a suggestion links it to a service or an item. */
+export function OfferFields({
+  form: { control, setValue },
+}: {
+  form: UseFormReturn<RecommendationFields>;
+}): ReactNode {
+  const offer = useWatch({ control, name: 'offer' });
+  const canManage = useHasPermission('orders.manage');
+  const isFreeText = !offer.item_id && !offer.service_id;
+
+  function replaceOffer(nextOffer: Offer): void {
+    setValue('offer', nextOffer, { shouldDirty: true });
+  }
+
+  return (
+    <>
+      {isFreeText ? (
+        <>
+          <FormChipField
+            control={control}
+            name="offer.kind"
+            label="Что предлагаем"
+            options={KIND_OPTIONS}
+          />
+          <FormTextField
+            control={control}
+            name="offer.name"
+            label="Наименование"
+            placeholder={offer.kind === 'goods' ? 'Со склада или своё' : 'Из прайса или своё'}
+          />
+          {offer.name.trim() !== '' && (
+            <OfferSuggestions kind={offer.kind} query={offer.name} onSelect={replaceOffer} />
+          )}
+        </>
+      ) : (
+        <ListCard>
+          <ListRow
+            title={offer.name}
+            subtitle={`${offer.item_id ? 'Со склада' : 'Из прайса'} · ${formatMoney(offer.price || 0)}`}
+            trailing={
+              <IconButton
+                icon={XIcon}
+                label="Выбрать другое"
+                onPress={() => replaceOffer({ ...offer, ...BLANK_OFFER })}
+              />
+            }
+          />
+        </ListCard>
+      )}
+      <Row align="flex-start">
+        <FormNumberField
+          fill
+          control={control}
+          name="offer.qty"
+          label="Количество"
+          suffix={UNIT_LABELS[offer.unit]}
+        />
+        {(isFreeText || canManage) && (
+          <FormMoneyField fill control={control} name="offer.price" label="Цена" />
+        )}
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,133 @@
+import { formatMoney } from '@domkrat/core/common/numberFormat';
+import {
+  calculateOfferTotal,
+  isRecommendationOpen,
+  type Answer,
+  type CreateRecommendationInput,
+  type Offer,
+  type Recommendation,
+  type RecommendationFields,
+  type UpdateRecommendationInput,
+} from '@domkrat/core/recommendations/schemas';
+import { selectAssigneeId } from '@domkrat/core/recommendations/selectAssigneeId';
+import { compact } from 'es-toolkit';
+import type { OperationDefinition } from '../../../sync/operation';
+import type { Tables } from '../../../sync/tables';
+import { buildPredictedLine, replaceLines } from '../../orders/services/orderPrediction';
+
+function describeValues({ offer, comment }: Partial<RecommendationFields> = {}): string[] {
+  return compact([offer && `${offer.name}: ${formatMoney(calculateOfferTotal(offer))}`, comment]);
+}
+
+function findOpenRecommendation(tables: Tables, id: string): Recommendation | undefined {
+  const recommendation = tables.recommendations.get(id);
+  return recommendation && isRecommendationOpen(recommendation) ? recommendation : undefined;
+}
+
+export const createRecommendationOperation: OperationDefinition<
+  CreateRecommendationInput & { id: string }
+> = {
+  type: 'recommendation.create',
+  buildRequest: (body) => ({ method: 'post', path: '/recommendations', body }),
+  listCreatedIds: ({ id }) => [id],
+  describeEdit: (fields) => ({ title: 'Новая рекомендация', values: describeValues(fields) }),
+  applyEdit(draft, { previous_id, ...fields }, { editedAt, employeeId }) {
+    const order = draft.tables.work_orders.get(fields.order_id);
+    if (!order || draft.tables.recommendations.has(fields.id)) {
+      return;
+    }
+
+    if (previous_id) {
+      draft.deleteRow('recommendations', previous_id);
+    }
+    draft.setRow('recommendations', {
+      comment: '',
+      photos: [],
+      ...fields,
+      vehicle_id: order.vehicle_id,
+      status: 'pending',
+      created_by: employeeId,
+      created_at: editedAt,
+      answered_at: null,
+      answered_by_client_id: null,
+      answer_recorded_by: null,
+      revision: 0,
+    });
+  },
+};
+
+export const updateRecommendationOperation: OperationDefinition<
+  UpdateRecommendationInput & { id: string }
+> = {
+  type: 'recommendation.update',
+  buildRequest: ({ id, ...body }) => ({ method: 'patch', path: `/recommendations/${id}`, body }),
+  describeEdit: ({ id, changed_fields }, tables) => ({
+    title: 'Изменение рекомендации',
+    values: describeValues({ ...tables.recommendations.get(id), ...changed_fields }),
+  }),
+  applyEdit(draft, { id, changed_fields }) {
+    const recommendation = findOpenRecommendation(draft.tables, id);
+    if (recommendation) {
+      const status = changed_fields.offer ? 'pending' : recommendation.status;
+      draft.updateRow('recommendations', id, { ...changed_fields, status });
+    }
+  },
+};
+
+export const removeRecommendationOperation: OperationDefinition<{ id: string }> = {
+  type: 'recommendation.remove',
+  buildRequest: ({ id }) => ({ method: 'delete', path: `/recommendations/${id}`, body: {} }),
+  describeEdit: ({ id }, tables) => ({
+    title: 'Удаление рекомендации',
+    values: describeValues(tables.recommendations.get(id)),
+  }),
+  applyEdit: (draft, { id }) => draft.deleteRow('recommendations', id),
+};
+
+export const answerRecommendationOperation: OperationDefinition<{
+  id: string;
+  answer: Answer;
+  offer: Offer;
+}> = {
+  type: 'recommendation.answer',
+  buildRequest: ({ id, ...body }) => ({
+    method: 'post',
+    path: `/recommendations/${id}/answer`,
+    body,
+  }),
+  describeEdit: ({ answer, offer }) => ({
+    title: answer === 'approved' ? 'Согласие клиента' : 'Отказ клиента',
+    values: describeValues({ offer }),
+  }),
+  applyEdit(draft, { id, answer, offer }, { editedAt, employeeId }) {
+    const recommendation = findOpenRecommendation(draft.tables, id);
+    if (!recommendation) {
+      return;
+    }
+
+    const { order_id, created_by } = recommendation;
+    draft.updateRow('recommendations', id, {
+      status: answer,
+      offer,
+      answered_at: editedAt,
+      answer_recorded_by: employeeId,
+    });
+
+    if (answer === 'approved') {
+      replaceLines(draft, order_id, (lines) => {
+        const mechanic_id = selectAssigneeId(draft.tables.employees.get(created_by), lines);
+        return [
+          ...lines,
+          buildPredictedLine(draft.tables, order_id, { ...offer, id, mechanic_id }),
+        ];
+      });
+    }
+  },
+};
+
+export const recommendationOperations = [
+  createRecommendationOperation,
+  updateRecommendationOperation,
+  removeRecommendationOperation,
+  answerRecommendationOperation,
+];

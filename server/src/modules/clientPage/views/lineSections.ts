@@ -1,0 +1,84 @@
+import { html, type Html, type HtmlValue } from '@domkrat/core/common/html';
+import { KOPECKS_PER_ROUBLE } from '@domkrat/core/common/money';
+import { formatMoney, formatNumber, formatQuantity } from '@domkrat/core/common/numberFormat';
+import type { LineKind } from '@domkrat/core/orders/schemas';
+import { calculateAmountDue } from '@domkrat/core/orders/totals';
+import { compact } from 'es-toolkit';
+import type { WorkOrderRow } from '../../orders/tables';
+import type { PageData, PageLine } from '../pageData';
+
+const SECTION_TITLES: Record<LineKind, string> = { service: 'Работы', goods: 'Запчасти' };
+
+function renderLine(line: PageLine): Html {
+  const quantity = formatQuantity(line.qty, line.unit);
+  const details = compact([
+    line.is_client_part
+      ? `${quantity} · ваша запчасть`
+      : `${quantity} × ${formatMoney(line.price)}`,
+    line.discount_pct > 0 && `скидка ${formatNumber(line.discount_pct)}%`,
+    line.returned_qty > 0 && `возврат ${formatQuantity(line.returned_qty, line.unit)}`,
+  ]);
+
+  return html`<li class="row">
+    <div>
+      <p>${line.name}</p>
+      <p class="detail">${details.join(' · ')}</p>
+    </div>
+    ${!line.is_client_part && html`<p class="amount">${formatMoney(line.total)}</p>`}
+  </li>`;
+}
+
+function renderLineSection(allLines: PageLine[], kind: LineKind): HtmlValue {
+  const lines = allLines.filter((line) => line.kind === kind);
+  if (lines.length === 0) {
+    return null;
+  }
+
+  return html`<section class="stack">
+    <h2>${SECTION_TITLES[kind]}</h2>
+    <ul class="card lines">
+      ${lines.map(renderLine)}
+    </ul>
+  </section>`;
+}
+
+function renderAmountRow(label: string, amount: number): Html {
+  return html`<p class="row">${label} <span class="amount">${formatMoney(amount)}</span></p>`;
+}
+
+function renderBalance(order: WorkOrderRow): Html {
+  const amountDue = calculateAmountDue(order);
+  if (amountDue === 0 && order.paid > 0) {
+    return html`<p class="figure success">Заказ оплачен полностью</p>`;
+  }
+
+  const dueLabel = order.status === 'draft' ? 'По расчёту' : 'К оплате';
+  const row = renderAmountRow(amountDue < 0 ? 'Вернём вам' : dueLabel, Math.abs(amountDue));
+  return html`<div class="figure">${row}</div>`;
+}
+
+function renderTotals(order: WorkOrderRow): Html {
+  const pointsAmount = order.points_spent * KOPECKS_PER_ROUBLE;
+
+  return html`<section class="card stack" aria-label="Оплата">
+    ${renderAmountRow('Итого', order.total)}
+    ${order.returned_amount > 0 && renderAmountRow('Возврат', order.returned_amount)}
+    ${pointsAmount > 0 && renderAmountRow('Оплачено баллами', pointsAmount)}
+    ${order.paid > 0 && renderAmountRow('Оплачено', order.paid)} ${renderBalance(order)}
+  </section>`;
+}
+
+export function renderLineSections({ order, lines }: PageData): HtmlValue {
+  if (order.status === 'cancelled') {
+    return html`<p class="card">Платить по этому заказу не нужно. Будем рады видеть вас снова.</p>`;
+  }
+  if (lines.length === 0) {
+    return html`<p class="card">Работы и запчасти появятся здесь после осмотра автомобиля.</p>`;
+  }
+
+  return [
+    renderLineSection(lines, 'service'),
+    renderLineSection(lines, 'goods'),
+    renderTotals(order),
+  ];
+}

@@ -1,0 +1,56 @@
+import type { ResponseCode } from '@domkrat/core/api/codes';
+import { html, type Html } from '@domkrat/core/common/html';
+import { formatPhone } from '@domkrat/core/common/phone';
+import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
+import type { OrganisationRow } from '../../organisations/tables';
+import type { PageData } from '../pageData';
+import { renderConsentSection } from './consentSection';
+import { renderDocument } from './document';
+import { renderLineSections } from './lineSections';
+import { renderPageHeader } from './pageHeader';
+import { renderRecommendationSection } from './recommendationSection';
+import { renderReviewSection } from './reviewSection';
+
+const FAILURE_MESSAGES: Partial<Record<ResponseCode, string>> = {
+  invalid_value: 'Не удалось сохранить. Проверьте форму и отправьте её ещё раз.',
+  order_closed: 'Автомобиль уже выдан, поэтому дополнить заказ нельзя.',
+  order_cancelled: 'Заказ отменён, поэтому дополнить его нельзя.',
+  recommendation_closed:
+    'Эта рекомендация уже согласована или снята. Чтобы изменить заказ, позвоните нам.',
+  review_before_handover: 'Отзыв можно будет оставить после выдачи автомобиля.',
+};
+
+export interface FormFailure {
+  code: ResponseCode;
+  reviewText: string | undefined;
+}
+
+function renderFailure({ code }: FormFailure): Html {
+  const message = FAILURE_MESSAGES[code] ?? 'Не удалось сохранить ответ. Позвоните нам.';
+  return html`<p class="notice error" role="alert">${message}</p>`;
+}
+
+function renderFooter({ name, address, phone }: OrganisationRow): Html {
+  return html`<footer class="detail">
+    <strong>${name}</strong>
+    <p>${address}</p>
+    <p>${phone && formatPhone(phone)}</p>
+  </footer>`;
+}
+
+export function renderOrderPage(page: PageData, failure?: FormFailure): Html {
+  const { order, context } = page;
+  const lines = renderLineSections(page);
+  const recommendations = renderRecommendationSection(page);
+
+  const sections = [
+    failure && renderFailure(failure),
+    order.status === 'closed' && renderReviewSection(page, failure?.reviewText),
+    isOrderFinished(order) ? [lines, recommendations] : [recommendations, lines],
+    renderConsentSection(page),
+    renderFooter(context.organisation),
+  ];
+
+  const title = `Заказ № ${order.number} — ${context.organisation.name}`;
+  return renderDocument(title, renderPageHeader(page), html`${sections}`);
+}

@@ -1,0 +1,74 @@
+import { formatDateTime } from '@domkrat/core/common/dateFormat';
+import { html, type Html, type HtmlValue } from '@domkrat/core/common/html';
+import type { OrderStatus } from '@domkrat/core/orders/schemas';
+import { getToday } from '../../../context';
+import type { VehicleRow } from '../../clients/tables';
+import type { PageData } from '../pageData';
+
+const STATUS_HEADINGS: Record<OrderStatus, string> = {
+  draft: 'Расчёт стоимости',
+  open: 'Автомобиль в работе',
+  ready: 'Автомобиль готов',
+  closed: 'Автомобиль выдан',
+  cancelled: 'Заказ отменён',
+};
+
+const STEP_LABELS = ['Принят', 'В работе', 'Готов', 'Выдан'];
+const STEP_INDEXES: Partial<Record<OrderStatus, number>> = { open: 1, ready: 2, closed: 3 };
+
+function renderSteps(status: OrderStatus): HtmlValue {
+  const currentIndex = STEP_INDEXES[status];
+  const steps = STEP_LABELS.map(
+    (label, index) =>
+      html`<li aria-current="${index === currentIndex ? 'step' : 'false'}">${label}</li>`,
+  );
+
+  return (
+    currentIndex !== undefined &&
+    html`<ol class="steps">
+      ${steps}
+    </ol>`
+  );
+}
+
+function renderPlate({ plate, plate_format }: VehicleRow): Html {
+  const series = `${plate.slice(0, 1)} ${plate.slice(1, 4)} ${plate.slice(4, 6)}`;
+  const parts = plate_format === 'ru' ? [series, plate.slice(6)] : [plate];
+
+  return html`<p class="plate">${parts.map((part) => html`<span>${part}</span>`)}</p>`;
+}
+
+function formatSubtitle({ context, order }: PageData): string {
+  const title = `Заказ № ${order.number}`;
+  const formatInstant = (instant: string): string =>
+    formatDateTime(instant, context.organisation.time_zone, getToday(context));
+
+  if (order.closed_at) {
+    return `${title} · ${formatInstant(order.closed_at)}`;
+  }
+  if (order.status === 'open' && order.promised_at) {
+    return `${title} · срок: ${formatInstant(order.promised_at)}`;
+  }
+  return order.status === 'ready' ? `${title} · можно забирать` : title;
+}
+
+export function renderPageHeader(page: PageData): Html {
+  const { order, vehicle } = page;
+  const { name, phone } = page.context.organisation;
+
+  return html`
+    <div class="row centered">
+      <strong>${name}</strong>
+      ${phone && html`<a class="button" href="tel:${phone}">Позвонить</a>`}
+    </div>
+    <div>
+      <h1>${STATUS_HEADINGS[order.status]}</h1>
+      <p class="detail">${formatSubtitle(page)}</p>
+    </div>
+    <div class="row centered">
+      <strong>${`${vehicle.make} ${vehicle.model}`.trim() || 'Автомобиль'}</strong>
+      ${renderPlate(vehicle)}
+    </div>
+    ${renderSteps(order.status)}
+  `;
+}

@@ -1,0 +1,97 @@
+import type { ListResponse, PageQuery } from '@domkrat/core/api/envelope';
+import {
+  MAX_LOW_RATING,
+  RATINGS,
+  type ReviewFilter,
+  type ReviewSummary,
+} from '@domkrat/core/marketing/schemas';
+import { and, arrayContains, count, eq, isNull, lte, type SQL } from 'drizzle-orm';
+import { round, sumBy } from 'es-toolkit';
+import type { TenantContext } from '../../context';
+import { matchRow, matchRows, matchTenant } from '../../database/conditions';
+import { createPagination } from '../../database/pagination';
+import { NotFoundError } from '../../errors';
+import { reviews, type ReviewRow } from './tables';
+
+export const IS_UNHANDLED_LOW_RATING = and(
+  lte(reviews.rating, MAX_LOW_RATING),
+  isNull(reviews.handled_at),
+);
+
+function matchFilter(context: TenantContext, { mechanic_id }: ReviewFilter): SQL | undefined {
+  return and(
+    matchTenant(context, reviews),
+    mechanic_id ? arrayContains(reviews.mechanic_ids, [mechanic_id]) : undefined,
+  );
+}
+
+export async function getReview(context: TenantContext, id: string): Promise<ReviewRow> {
+  const [review] = await context.database
+    .select()
+    .from(reviews)
+    .where(matchRow(context, reviews, id));
+
+  if (!review) {
+    throw new NotFoundError('Review', id);
+  }
+  return review;
+}
+
+export async function findOrderReview(
+  context: TenantContext,
+  orderId: string,
+): Promise<ReviewRow | undefined> {
+  const [review] = await context.database
+    .select()
+    .from(reviews)
+    .where(and(matchTenant(context, reviews), eq(reviews.order_id, orderId)));
+  return review;
+}
+
+export function listUnhandledReviewsByIds(
+  context: TenantContext,
+  ids: string[],
+): Promise<ReviewRow[]> {
+  return context.database
+    .select()
+    .from(reviews)
+    .where(and(matchRows(context, reviews, ids), IS_UNHANDLED_LOW_RATING));
+}
+
+/** Returns the newest reviews first. */
+export async function listReviews(
+  context: TenantContext,
+  query: PageQuery & ReviewFilter,
+): Promise<ListResponse<ReviewRow>> {
+  const pagination = createPagination(query, reviews.created_at, reviews.sequence);
+  const rows = await context.database
+    .select()
+    .from(reviews)
+    .where(and(matchFilter(context, query), pagination.condition))
+    .orderBy(...pagination.order)
+    .limit(pagination.rowLimit);
+
+  return pagination.buildPage(rows);
+}
+
+export async function getReviewSummary(
+  context: TenantContext,
+  filter: ReviewFilter,
+): Promise<ReviewSummary> {
+  const rows = await context.database
+    .select({ rating: reviews.rating, review_count: count() })
+    .from(reviews)
+    .where(matchFilter(context, filter))
+    .groupBy(reviews.rating);
+
+  const reviewCount = sumBy(rows, (row) => row.review_count);
+  const ratingSum = sumBy(rows, (row) => row.rating * row.review_count);
+
+  return {
+    review_count: reviewCount,
+    average_rating: reviewCount > 0 ? round(ratingSum / reviewCount, 1) : null,
+    distribution: RATINGS.map(
+      (rating) => rows.find((row) => row.rating === rating) ?? { rating, review_count: 0 },
+    ),
+  };
+}

@@ -1,0 +1,95 @@
+import { randomUUID } from 'node:crypto';
+import {
+  MAX_LOW_RATING,
+  REVIEW_SOURCE_LABELS,
+  type ReviewSource,
+} from '@domkrat/core/marketing/schemas';
+import { compact, uniq } from 'es-toolkit';
+import type { TenantContext, TenantWriteContext } from '../../context';
+import { ConflictError } from '../../errors';
+import { listEmployeeIdsWithPermission, notifyEmployees } from '../notifications/notifyEmployees';
+import { getOrderRow, listOrderLineRows } from '../orders/queries';
+import { findOrderReview } from './reviewQueries';
+import { reviews, type ReviewRow } from './tables';
+
+const MAX_EXCERPT_LENGTH = 200;
+
+export interface ReviewInput {
+  order_id?: string | null;
+  rating: number;
+  /** When omitted, the text of the order's earlier review is kept. */
+  text?: string;
+  source: ReviewSource;
+}
+
+type OrderFields = Pick<ReviewRow, 'order_id' | 'order_number' | 'client_id' | 'mechanic_ids'>;
+
+async function loadOrderFields(context: TenantContext, orderId: string): Promise<OrderFields> {
+  const order = await getOrderRow(context, orderId);
+  if (order.status !== 'closed') {
+    throw new ConflictError(
+      'review_before_handover',
+      `Order ${orderId} has status ${order.status}`,
+    );
+  }
+
+  const lines = await listOrderLineRows(context, orderId);
+  const serviceLines = lines.filter((line) => line.kind === 'service');
+
+  return {
+    order_id: orderId,
+    order_number: order.number,
+    client_id: order.client_id,
+    mechanic_ids: uniq(compact(serviceLines.map((line) => line.mechanic_id))),
+  };
+}
+
+/** An order has one review: a different rating or text replaces it and makes it unhandled again. */
+export async function saveReview(context: TenantWriteContext, input: ReviewInput): Promise<string> {
+  const { order_id: orderId, rating, source } = input;
+  const orderFields = orderId ? await loadOrderFields(context, orderId) : undefined;
+  const previousReview = orderId ? await findOrderReview(context, orderId) : undefined;
+
+  const id = previousReview?.id ?? randomUUID();
+  const text = input.text ?? previousReview?.text ?? '';
+  if (previousReview?.rating === rating && previousReview.text === text) {
+    return id;
+  }
+
+  const values = { rating, text, source, handled_at: null, handled_by: null };
+  await context.database
+    .insert(reviews)
+    .values({
+      ...orderFields,
+      ...values,
+      org_id: context.organisation.id,
+      id,
+      created_at: context.now,
+    })
+    .onConflictDoUpdate({ target: [reviews.org_id, reviews.id], set: values });
+  context.auditEvents.push({
+    action: 'review.saved',
+    entity_id: id,
+    order_id: orderId ?? undefined,
+    details: { rating, text },
+  });
+
+  if (rating <= MAX_LOW_RATING && rating !== previousReview?.rating) {
+    const subject = orderFields
+      ? `заказ № ${orderFields.order_number}`
+      : REVIEW_SOURCE_LABELS[source];
+    await notifyEmployees(
+      context,
+      await listEmployeeIdsWithPermission(context, 'marketing.manage'),
+      {
+        kind: 'low_rating',
+        title: `Оценка ${rating} из 5: ${subject}`,
+        body:
+          Array.from(text).slice(0, MAX_EXCERPT_LENGTH).join('') ||
+          'Свяжитесь с клиентом и узнайте, что случилось.',
+        screen_path: 'reviews',
+      },
+    );
+  }
+  return id;
+}

@@ -1,0 +1,108 @@
+import type { ListResponse, PageQuery } from '@domkrat/core/api/envelope';
+import { addDays, addMilliseconds, DAY_MS } from '@domkrat/core/common/localTime';
+import {
+  MAX_CAMPAIGN_SIZE,
+  WINBACK_INTERVAL_DAYS,
+  type SkipReason,
+  type WinbackClient,
+  type WinbackSelection,
+} from '@domkrat/core/marketing/winbackSchemas';
+import { and, desc, eq, gt, inArray, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { getToday, type TenantContext } from '../../../context';
+import { matchReference, matchRows, matchTenant } from '../../../database/conditions';
+import { createPagination } from '../../../database/pagination';
+import { clients } from '../../clients/tables';
+import { messageLogs } from '../../messages/tables';
+import { workOrders } from '../../orders/tables';
+import { bookings } from '../../schedule/tables';
+
+function matchLapsedClient(context: TenantContext): SQL {
+  const latestVisitDate = addDays(getToday(context), -context.organisation.winback_days);
+  return sql`(${clients.last_visit_at} <= ${latestVisitDate} and not ${clients.archived})`;
+}
+
+/** Unlike EXISTS, which the planner may turn into a hash of all rows, this is one index lookup. */
+function matchClientWithRow(
+  table: typeof workOrders | typeof bookings | typeof messageLogs,
+  ...conditions: (SQL | undefined)[]
+): SQL {
+  const condition = and(matchReference(table, table.client_id, clients), ...conditions);
+  return sql`(select true from ${table} where ${condition} limit 1)`;
+}
+
+function selectSkipReason(context: TenantContext): SQL<SkipReason | null> {
+  const hasOpenOrder = matchClientWithRow(
+    workOrders,
+    inArray(workOrders.status, ['open', 'ready']),
+  );
+  const hasFutureBooking = matchClientWithRow(
+    bookings,
+    eq(bookings.status, 'booked'),
+    gt(bookings.end, context.now),
+  );
+  const hasRecentMessage = matchClientWithRow(
+    messageLogs,
+    eq(messageLogs.template, 'winback'),
+    gt(messageLogs.at, addMilliseconds(context.now, -WINBACK_INTERVAL_DAYS * DAY_MS)),
+    or(ne(messageLogs.status, 'failed'), eq(messageLogs.failure_reason, 'outcome_unknown')),
+  );
+
+  return sql`case
+    when ${matchLapsedClient(context)} is not true then 'not_listed'
+    when ${hasOpenOrder} then 'open_order'
+    when ${hasFutureBooking} then 'future_booking'
+    when ${clients.marketing_consent_at} is null then 'no_consent'
+    when ${hasRecentMessage} then 'recently_messaged'
+  end`;
+}
+
+/** Returns the clients with the latest visit first. */
+export async function listWinbackClients(
+  context: TenantContext,
+  query: PageQuery,
+): Promise<ListResponse<WinbackClient>> {
+  const pagination = createPagination(query, clients.last_visit_at, clients.id);
+  const rows = await context.database
+    .select({
+      id: clients.id,
+      name: clients.name,
+      last_visit_at: clients.last_visit_at,
+      skip_reason: selectSkipReason(context),
+    })
+    .from(clients)
+    .where(and(matchTenant(context, clients), matchLapsedClient(context), pagination.condition))
+    .orderBy(...pagination.order)
+    .limit(pagination.rowLimit);
+
+  return pagination.buildPage(rows);
+}
+
+/** Returns the first clients of the list who would not be skipped, as many as fit one campaign. */
+export async function getWinbackSelection(context: TenantContext): Promise<WinbackSelection> {
+  const rows = await context.database
+    .select({ id: clients.id })
+    .from(clients)
+    .where(
+      and(
+        matchTenant(context, clients),
+        matchLapsedClient(context),
+        // Implied by the next condition, but it spares the subqueries for most clients.
+        isNotNull(clients.marketing_consent_at),
+        isNull(selectSkipReason(context)),
+      ),
+    )
+    .orderBy(desc(clients.last_visit_at), desc(clients.id))
+    .limit(MAX_CAMPAIGN_SIZE);
+
+  return { client_ids: rows.map((row) => row.id) };
+}
+
+export function listSkipReasons(
+  context: TenantContext,
+  clientIds: string[],
+): Promise<{ client_id: string; reason: SkipReason | null }[]> {
+  return context.database
+    .select({ client_id: clients.id, reason: selectSkipReason(context) })
+    .from(clients)
+    .where(matchRows(context, clients, clientIds));
+}

@@ -1,0 +1,31 @@
+import { isRecommendationOpen, type Offer } from '@domkrat/core/recommendations/schemas';
+import { isEqual, pick } from 'es-toolkit';
+import type { WriteContext } from '../../context';
+import { ConflictError } from '../../errors';
+import { buildNewLines } from '../orders/newLines';
+import type { RecommendationRow } from './tables';
+
+const PRICING_FIELDS = ['price', 'item_id', 'service_id'] as const;
+
+export function assertRecommendationOpen({ id, status }: RecommendationRow): void {
+  if (!isRecommendationOpen({ status })) {
+    throw new ConflictError('recommendation_closed', `Recommendation ${id} has status ${status}`, {
+      status,
+    });
+  }
+}
+
+/** An employee may offer only a line that they could add to the order themselves. */
+export async function assertOfferPermitted(
+  context: WriteContext,
+  orderId: string,
+  offer: Offer,
+  previousOffer?: Offer,
+): Promise<void> {
+  const isPricingUnchanged =
+    previousOffer && isEqual(pick(offer, PRICING_FIELDS), pick(previousOffer, PRICING_FIELDS));
+
+  if (!isPricingUnchanged) {
+    await buildNewLines(context, orderId, [offer]);
+  }
+}

@@ -6,7 +6,12 @@ const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
 await rm(outputDirectory, { recursive: true, force: true });
 await build({
-  entryPoints: { main: 'src/main.ts', cli: 'src/cli/main.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    cli: 'src/cli/main.ts',
+    readWorker: 'src/spreadsheets/readWorker.js',
+    writeWorker: 'src/spreadsheets/writeWorker.js',
+  },
   outdir: outputDirectory,
   bundle: true,
   platform: 'node',

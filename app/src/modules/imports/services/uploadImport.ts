@@ -1,0 +1,53 @@
+import type { DataResponse } from '@domkrat/core/api/envelope';
+import { MINUTE_MS } from '@domkrat/core/common/localTime';
+import {
+  MAX_IMPORT_BYTE_COUNT,
+  type ImportOptions,
+  type ImportResult,
+} from '@domkrat/core/imports/schemas';
+import { ApiError } from '../../../api/ApiError';
+import type { ApiClient } from '../../../api/createApiClient';
+import type { FileAdapter, LocalFile } from '../../../device/deviceAdapters';
+
+const IMPORT_TIMEOUT_MS = 10 * MINUTE_MS;
+
+export interface ImportUpload {
+  file: LocalFile;
+  options: ImportOptions;
+  idempotencyKey: string;
+  /** Receives the sent fraction, from 0 to 1. */
+  onUploadProgress: (fraction: number) => void;
+}
+
+export async function uploadImport(
+  api: ApiClient,
+  files: FileAdapter,
+  { file, options, idempotencyKey, onUploadProgress }: ImportUpload,
+): Promise<ImportResult> {
+  if (file.size !== null && file.size > MAX_IMPORT_BYTE_COUNT) {
+    throw new ApiError(
+      413,
+      'spreadsheet_too_large',
+      `size ${file.size} exceeds ${MAX_IMPORT_BYTE_COUNT} bytes`,
+    );
+  }
+
+  const formData = new FormData();
+  for (const [name, value] of Object.entries(options)) {
+    if (value !== undefined) {
+      formData.append(name, typeof value === 'string' ? value : JSON.stringify(value));
+    }
+  }
+  await files.appendToFormData(formData, 'file', file);
+
+  const response = await api.sendRequest<DataResponse<ImportResult>>({
+    method: 'post',
+    url: '/imports',
+    data: formData,
+    // In React Native axios would otherwise label the body as URL-encoded.
+    headers: { 'Content-Type': 'multipart/form-data', 'Idempotency-Key': idempotencyKey },
+    timeout: IMPORT_TIMEOUT_MS,
+    onUploadProgress: ({ progress = 0 }) => onUploadProgress(progress),
+  });
+  return response.data;
+}

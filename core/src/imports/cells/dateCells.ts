@@ -1,0 +1,51 @@
+import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
+import { enUS } from 'date-fns/locale/en-US';
+import { ru } from 'date-fns/locale/ru';
+import { parse } from 'date-fns/parse';
+import { uniq } from 'es-toolkit';
+import type { LocalDate } from '../../common/localTime';
+import { RowRejection } from '../RowRejection';
+import { parseTextCell, type Cell } from './textCells';
+
+/** The formats to try for each shape of text. With slashes both day-first and month-first occur. */
+const DATE_FORMATS: [shape: RegExp, formats: string[]][] = [
+  [/^\d{8}$/, ['yyyyMMdd']],
+  [/^\d{4}\D/, ['yyyy M d']],
+  [/^\d+\/\d+\/\d+$/, ['d M yy', 'd M yyyy', 'M d yy', 'M d yyyy']],
+  [/^[\d. -]+$/, ['d M yy', 'd M yyyy']],
+  [/\p{L}/u, ['d MMMM yy', 'd MMMM yyyy', 'MMMM d yyyy']],
+];
+const MIN_YEAR = 1990;
+
+function listCandidateDates(text: string, today: LocalDate): LocalDate[] {
+  const formats = DATE_FORMATS.find(([shape]) => shape.test(text))?.[1] ?? [];
+  const locale = /[a-z]/i.test(text) ? enUS : ru;
+  const spacedText = text.replace(/[ .,/-]+/g, ' ').trim();
+
+  const dates = formats
+    .map((format) => parse(spacedText, format, new Date(today), { locale }))
+    .filter((date) => isValid(date) && date.getFullYear() >= MIN_YEAR);
+  return uniq(dates.map((date) => formatISO(date, { representation: 'date' })));
+}
+
+/** Parses a date that is not after `today`. A time of day is ignored. */
+export function parsePastDateCell(cell: Cell, today: LocalDate): LocalDate {
+  const text = parseTextCell(cell)
+    .replace(/(T|,? )\d{1,2}:\d\d.*$/, '')
+    .replace(/(\d) ?(г\.?|года)$/i, '$1');
+
+  const [date, otherDate] = listCandidateDates(text, today);
+  if (!date) {
+    throw new RowRejection('Нужна дата, например 15.01.2026');
+  }
+  if (otherDate) {
+    throw new RowRejection(
+      'Непонятно, где день, а где месяц. Запишите дату через точки: 15.01.2026',
+    );
+  }
+  if (date > today) {
+    throw new RowRejection('Эта дата ещё не наступила');
+  }
+  return date;
+}

@@ -1,0 +1,81 @@
+import type { Messenger } from '../../clients/schemas';
+import { UNITS, type Unit } from '../../common/quantity';
+import { RowRejection } from '../RowRejection';
+
+export type Cell = string | number;
+
+const EMPTY_VALUE_PATTERN =
+  /^([-–—?]*|#?н\/д|#?n\/a|na|nan|null|none|\\n|нет данных|не указан[оа]?)$/i;
+
+const UNIT_PATTERNS: Record<Unit, RegExp> = {
+  piece:
+    /^(шт|штук[аи]?|ед|уп|упак|упаковка|бут|кан|канистра|бан|банка|фл|усл|услуга|раз|pcs?|piece)$/,
+  hour: /^(ч|час(а|ов)?|нч|нормоч(ас(а|ов|ы)?)?|h|hours?)$/,
+  liter: /^(л|литр(а|ов|ы)?|l|liter)$/,
+  kilogram: /^(кг|килограмм|kg|kilogram)$/,
+  meter: /^(м|метр(а|ов|ы)?|пм|погм|m|meter)$/,
+  set: /^(компл?|комплект(а|ов)?|кт|набор|пара?|set)$/,
+};
+
+/** Removes invisible characters and collapses whitespace. */
+export function parseTextCell(cell: Cell): string {
+  return String(cell)
+    .normalize()
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+export function isEmptyValue(cell: Cell): boolean {
+  return typeof cell === 'string' && EMPTY_VALUE_PATTERN.test(cell.trim());
+}
+
+/** Removes the `="00123"` and `'00123` notations that keep a value as text in Excel. */
+export function removeTextMarker(text: string): string {
+  return text.replace(/^="(.*)"$/, '$1').replace(/^'(?=[\d+-])/, '');
+}
+
+/** Parses an identifier such as a SKU. */
+export function parseCodeCell(cell: Cell): string {
+  const text = removeTextMarker(parseTextCell(cell));
+  if (/^\d([.,]\d+)?e\+\d+$/i.test(text)) {
+    throw new RowRejection(
+      'Excel сократил число, и цифры потеряны. Задайте столбцу текстовый формат',
+    );
+  }
+  return text;
+}
+
+/** Parses a phone or a barcode, to which a spreadsheet may have added a zero fraction. */
+export function parseDigitsCell(cell: Cell): string {
+  return parseCodeCell(cell).replace(/^(\d+)[.,]0+$/, '$1');
+}
+
+export function findUnit(text: string): Unit | undefined {
+  const word = text.toLowerCase().replace(/[\s./-]/g, '');
+  return UNITS.find((unit) => UNIT_PATTERNS[unit].test(word));
+}
+
+export function parseUnitCell(cell: Cell): Unit {
+  const unit = findUnit(parseTextCell(cell));
+  if (!unit) {
+    throw new RowRejection('Укажите одну из единиц: шт, л, кг, м, компл, ч');
+  }
+  return unit;
+}
+
+/** Returns undefined when the cell is not a spelling of yes or no. */
+export function findBoolean(cell: Cell): boolean | undefined {
+  const text = parseTextCell(cell);
+  if (/^(да?|есть|соглас(ен|на|ны)|получено|истина|y|yes|true|1|\+|✓)$/i.test(text)) return true;
+  if (/^(н|нет|отказ|не соглас(ен|на|ны)|ложь|no?|false|0)$/i.test(text)) return false;
+  return undefined;
+}
+
+export function parseMessengerCell(cell: Cell): Messenger {
+  const text = parseTextCell(cell);
+  if (/^(whats ?app|wa|в[ао](тс|ц)апп?)$/i.test(text)) return 'whatsapp';
+  if (/^(telegram|tg|тг|телеграмм?)$/i.test(text)) return 'telegram';
+  if (findBoolean(text) === false) return 'none';
+  throw new RowRejection('Укажите WhatsApp, Telegram или «нет»');
+}

@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { serviceFieldsSchema, type ServiceFields } from '@domkrat/core/catalogue/schemas';
+import { shortTextSchema } from '@domkrat/core/common/fieldSchemas';
+import { parseAmountCell, parseQuantityCell } from '@domkrat/core/imports/cells/numberCells';
+import { parseTextCell, parseUnitCell } from '@domkrat/core/imports/cells/textCells';
+import { compact, keyBy } from 'es-toolkit';
+import type { TenantContext, TenantWriteContext } from '../../../context';
+import { listServiceRowsByIds } from '../../catalogue/queries';
+import { catalogueServices } from '../../catalogue/tables';
+import { processInBatches } from '../processInBatches';
+import { requireValue, type FieldReader } from '../table/rowReader';
+import { insertRows, updateRows, type RowPatch } from './bulkStatements';
+import type { Importer, RowPlanner } from './importer';
+import {
+  ARCHIVED_RECORD_NOTICE,
+  createDuplicateRejection,
+  createRecordIndex,
+  normalizeKey,
+  pickChangedValues,
+} from './recordMatching';
+import { listStoredServices } from './storedRecords';
+
+type StoredService = ServiceFields & { id: string; archived: boolean };
+
+interface ServiceWrite {
+  newService?: StoredService;
+  patch?: RowPatch<Partial<ServiceFields>>;
+}
+
+const SERVICE_DEFAULTS = { unit: 'piece', labour_hours: 0, archived: false } as const;
+
+function readServiceValues(readField: FieldReader): Partial<ServiceFields> & { name: string } {
+  const { shape } = serviceFieldsSchema;
+
+  return {
+    name: requireValue(readField('name', parseTextCell, shape.name), 'Не указано наименование'),
+    price: readField('price', parseAmountCell, shape.price),
+    unit: readField('unit', parseUnitCell, shape.unit),
+    labour_hours: readField('labour_hours', parseQuantityCell, shape.labour_hours),
+  };
+}
+
+function listServiceKeys(id: string | undefined, name: string): string[] {
+  return compact([id && `id:${id}`, `name:${normalizeKey(name)}`]);
+}
+
+async function createServicePlanner(context: TenantContext): Promise<RowPlanner<ServiceWrite>> {
+  const index = createRecordIndex<StoredService>();
+  const rowNumbersByServiceId = new Map<string, number>();
+  await processInBatches(await listStoredServices(context), (service) =>
+    index.addRecord(service, listServiceKeys(service.id, service.name)),
+  );
+
+  return ({ rowNumber, readField }) => {
+    const values = readServiceValues(readField);
+    const { name } = values;
+    const keys = listServiceKeys(readField('id', parseTextCell, shortTextSchema), name);
+    const service = index.findRecord(keys, name);
+    const changes = pickChangedValues(values, service ?? SERVICE_DEFAULTS);
+
+    if (!service) {
+      const price = requireValue(values.price, 'Для новой работы нужна цена');
+      const newService = { ...SERVICE_DEFAULTS, ...changes, id: randomUUID(), name, price };
+      index.addRecord(newService, keys);
+      rowNumbersByServiceId.set(newService.id, rowNumber);
+      return {
+        recordId: newService.id,
+        isNewRecord: true,
+        name,
+        values: changes,
+        write: { newService },
+      };
+    }
+
+    const firstRowNumber = rowNumbersByServiceId.get(service.id);
+    if (firstRowNumber) {
+      throw createDuplicateRejection(firstRowNumber, 'та же работа');
+    }
+    rowNumbersByServiceId.set(service.id, rowNumber);
+    return {
+      recordId: service.id,
+      isNewRecord: false,
+      name: service.name,
+      values: changes,
+      notices: [service.archived && ARCHIVED_RECORD_NOTICE],
+      write: { patch: { id: service.id, changes } },
+    };
+  };
+}
+
+async function writeServices(context: TenantWriteContext, writes: ServiceWrite[]): Promise<void> {
+  await insertRows(context, catalogueServices, compact(writes.map(({ newService }) => newService)));
+
+  const patchesById = keyBy(compact(writes.map(({ patch }) => patch)), ({ id }) => id);
+  const services = await listServiceRowsByIds(context, Object.keys(patchesById));
+  const patches = services.map(({ id, price, earlier_prices }) => {
+    const changes = patchesById[id]?.changes ?? {};
+    const priceHistory = {
+      earlier_prices: [{ price, replaced_at: context.now }, ...earlier_prices],
+    };
+    return { id, changes: changes.price === undefined ? changes : { ...changes, ...priceHistory } };
+  });
+  await updateRows(context, catalogueServices, patches);
+}
+
+export const serviceImporter: Importer<ServiceWrite> = {
+  createPlanner: createServicePlanner,
+  writeBatch: writeServices,
+};

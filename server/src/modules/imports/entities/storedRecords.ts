@@ -1,0 +1,70 @@
+import { groupBy, pick } from 'es-toolkit';
+import type { TenantContext } from '../../../context';
+import { matchReference, matchTenant } from '../../../database/conditions';
+import { catalogueServices, type ServiceRow } from '../../catalogue/tables';
+import { clients, vehicles, type ClientRow, type VehicleRow } from '../../clients/tables';
+import { categories, items, stockMovements, type ItemRow } from '../../stock/tables';
+
+const ITEM_COLUMN_NAMES = [
+  'id',
+  'name',
+  'sku',
+  'barcode',
+  'manufacturer',
+  'storage_location',
+  'unit',
+  'qty',
+  'min_qty',
+  'price',
+  'cost',
+  'archived',
+] as const;
+
+export interface StoredItem extends Pick<ItemRow, (typeof ITEM_COLUMN_NAMES)[number]> {
+  /** The category's name. */
+  category: string | null;
+}
+
+export function listStoredItems(context: TenantContext): Promise<StoredItem[]> {
+  return context.database
+    .select({ ...pick(items, ITEM_COLUMN_NAMES), category: categories.name })
+    .from(items)
+    .leftJoin(categories, matchReference(items, items.category_id, categories))
+    .where(matchTenant(context, items))
+    .orderBy(items.name);
+}
+
+export async function listItemIdsWithMovements(context: TenantContext): Promise<Set<string>> {
+  const rows = await context.database
+    .selectDistinct({ id: stockMovements.item_id })
+    .from(stockMovements)
+    .where(matchTenant(context, stockMovements));
+  return new Set(rows.map(({ id }) => id));
+}
+
+export function listStoredServices(context: TenantContext): Promise<ServiceRow[]> {
+  return context.database
+    .select()
+    .from(catalogueServices)
+    .where(matchTenant(context, catalogueServices))
+    .orderBy(catalogueServices.name);
+}
+
+export async function listStoredClients(
+  context: TenantContext,
+): Promise<(ClientRow & { vehicles: VehicleRow[] })[]> {
+  const { database } = context;
+  const clientRows = await database
+    .select()
+    .from(clients)
+    .where(matchTenant(context, clients))
+    .orderBy(clients.name);
+  const vehicleRows = await database
+    .select()
+    .from(vehicles)
+    .where(matchTenant(context, vehicles))
+    .orderBy(vehicles.archived, vehicles.plate);
+
+  const vehiclesByClientId = groupBy(vehicleRows, (vehicle) => vehicle.client_id);
+  return clientRows.map((client) => ({ ...client, vehicles: vehiclesByClientId[client.id] ?? [] }));
+}

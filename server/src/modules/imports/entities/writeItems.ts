@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { and, not } from 'drizzle-orm';
+import { compact, omit, uniqBy } from 'es-toolkit';
+import type { TenantWriteContext } from '../../../context';
+import { matchTenant } from '../../../database/conditions';
+import { recordStockMovements } from '../../stock/recordStockMovements';
+import { categories, items, priceChanges } from '../../stock/tables';
+import { insertRows, updateRows } from './bulkStatements';
+import type { ItemWrite } from './createItemPlanner';
+import { normalizeKey } from './recordMatching';
+
+/** Creates the categories that are missing. Returns the ids of all by their normalised names. */
+async function ensureCategories(
+  context: TenantWriteContext,
+  names: string[],
+): Promise<Map<string, string>> {
+  const storedCategories = await context.database
+    .select({ id: categories.id, name: categories.name })
+    .from(categories)
+    .where(and(matchTenant(context, categories), not(categories.archived)));
+  const idsByKey = new Map(storedCategories.map(({ id, name }) => [normalizeKey(name), id]));
+
+  const newCategories = uniqBy(names, (name) => normalizeKey(name))
+    .filter((name) => !idsByKey.has(normalizeKey(name)))
+    .map((name) => ({ id: randomUUID(), name }));
+  await insertRows(context, categories, newCategories);
+
+  newCategories.forEach(({ id, name }) => idsByKey.set(normalizeKey(name), id));
+  return idsByKey;
+}
+
+export async function writeItems(context: TenantWriteContext, writes: ItemWrite[]): Promise<void> {
+  const at = context.now;
+  const categoryIds = await ensureCategories(
+    context,
+    compact(writes.map(({ changes }) => changes.category)),
+  );
+
+  const newRows = [];
+  const patches = [];
+  const priceRows = [];
+  for (const { id, changes, newItem } of writes) {
+    const category_id = categoryIds.get(normalizeKey(changes.category ?? '')) ?? null;
+
+    if (newItem) {
+      newRows.push({ ...omit(newItem, ['category', 'qty']), category_id });
+    } else {
+      patches.push({
+        id,
+        changes: { ...omit(changes, ['category', 'qty']), ...(category_id && { category_id }) },
+      });
+    }
+    if (changes.price !== undefined) {
+      priceRows.push({ item_id: id, price: changes.price, created_by: context.employee?.id, at });
+    }
+  }
+
+  await insertRows(context, items, newRows);
+  await updateRows(context, items, patches);
+  await insertRows(context, priceChanges, priceRows);
+  await recordStockMovements(
+    context,
+    writes.map(({ id, changes: { qty = 0 } }) => ({
+      item_id: id,
+      type: 'adjust',
+      source: 'opening_stock',
+      ref_id: null,
+      qty,
+      at,
+    })),
+  );
+}

@@ -1,0 +1,15 @@
+import { setImmediate } from 'node:timers/promises';
+import { chunk } from 'es-toolkit';
+
+export const BATCH_SIZE = 500;
+
+/** Yields to the event loop after each batch, so that a long list delays no other request. */
+export async function processInBatches<Value>(
+  values: readonly Value[],
+  processValue: (value: Value) => void,
+): Promise<void> {
+  for (const batch of chunk(values, BATCH_SIZE)) {
+    batch.forEach((value) => processValue(value));
+    await setImmediate();
+  }
+}

@@ -1,0 +1,62 @@
+import { ANY_IMPORT_PERMISSION, IMPORT_PERMISSIONS } from '@domkrat/core/imports/fields';
+import {
+  importOptionsSchema,
+  importProgressSchema,
+  importResultSchema,
+} from '@domkrat/core/imports/schemas';
+import { assertPermission } from '../../context';
+import { defineProtectedRoute, defineReadRoute } from '../../http/defineRoute';
+import { readIdempotentRequest } from '../../http/requestInput';
+import { sendWorkbook } from '../../spreadsheets/writeWorkbook';
+import { getOrganisation } from '../organisations/queries';
+import { buildExportSheet } from './buildExportSheet';
+import { getImportRun, importUpload } from './importRuns';
+import { receiveUpload } from './receiveUpload';
+
+export const importRoutes = [
+  defineProtectedRoute({
+    method: 'post',
+    path: '/imports',
+    summary:
+      'Import a spreadsheet sent as the multipart fields file, entity_type, column_mapping, dry_run, sheet_name and decimal_separator',
+    permission: ANY_IMPORT_PERMISSION,
+    bodyParsers: [],
+    envelope: 'write',
+    response: importResultSchema,
+    async respond(context, { request, response }) {
+      const upload = await receiveUpload(request, response);
+      assertPermission(context, IMPORT_PERMISSIONS[upload.options.entity_type]);
+
+      const result = await importUpload(context, upload, readIdempotentRequest(request)?.key);
+      const { current_revision } = await getOrganisation(context.database, context.organisation.id);
+      response.json({
+        data: importResultSchema.parse(result),
+        revision: current_revision,
+        warnings: [],
+        conflicts: [],
+      });
+    },
+  }),
+  defineReadRoute({
+    path: '/imports/:key/progress',
+    summary: 'Get the progress of the import that was sent with this Idempotency-Key',
+    permission: ANY_IMPORT_PERMISSION,
+    response: importProgressSchema,
+    read: (context, { params }) => getImportRun(context, params.key),
+  }),
+  defineProtectedRoute({
+    method: 'get',
+    path: '/exports',
+    summary: 'Download the items, the services or the clients as XLSX',
+    permission: ANY_IMPORT_PERMISSION,
+    query: importOptionsSchema.pick({ entity_type: true }),
+    envelope: 'none',
+    async respond(context, { query: { entity_type }, response }) {
+      assertPermission(context, IMPORT_PERMISSIONS[entity_type]);
+
+      const canViewCost = context.permissions.has('cost.view');
+      const sheet = await buildExportSheet(context, { entityType: entity_type, canViewCost });
+      await sendWorkbook(response, `${entity_type}.xlsx`, [sheet]);
+    },
+  }),
+];

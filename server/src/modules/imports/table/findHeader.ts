@@ -1,0 +1,112 @@
+import { parseTextCell, type Cell } from '@domkrat/core/imports/cells/textCells';
+import { listImportFields, type ImportField, type ImportScope } from '@domkrat/core/imports/fields';
+import { compact, maxBy, uniq } from 'es-toolkit';
+import { HEADER_PATTERNS } from './headerPatterns';
+
+export const MAX_HEADER_ROW_NUMBER = 100;
+export const MAX_COLUMN_COUNT = 200;
+
+export interface ColumnMatch {
+  field: ImportField;
+  columnIndex: number;
+  /** Lower for a more specific title. */
+  rank: number;
+}
+
+export interface Header {
+  /** The index of the first row below the header. */
+  dataRowIndex: number;
+  titles: string[];
+  matches: ColumnMatch[];
+}
+
+/** The texts above one column, from top to bottom. */
+type TitleParts = string[];
+
+export function normalizeTitle(title: string): string {
+  return title
+    .toLowerCase()
+    .replaceAll('ё', 'е')
+    .replace(/[^\p{L}\d$€%]+/gu, ' ')
+    .trim();
+}
+
+export function countMatchedFields({ matches }: Header): number {
+  return uniq(matches.map(({ field }) => field)).length;
+}
+
+function matchColumn(
+  scope: ImportScope,
+  parts: TitleParts,
+  columnIndex: number,
+): ColumnMatch | undefined {
+  // The whole title goes first, so that «Цена» under «Закупочная» is not the sale price.
+  const titles = uniq([parts.join(' '), ...parts.toReversed()].map(normalizeTitle));
+
+  for (const title of compact(titles)) {
+    for (const field of listImportFields(scope)) {
+      const patterns = HEADER_PATTERNS[scope.entityType][field] ?? [];
+      const rank = patterns.findIndex((pattern) => pattern.test(title));
+      if (rank >= 0) return { field, columnIndex, rank };
+    }
+  }
+  return undefined;
+}
+
+function buildHeader(scope: ImportScope, columns: TitleParts[], dataRowIndex: number): Header {
+  return {
+    dataRowIndex,
+    titles: columns.map((parts) => compact(parts).join(' ')),
+    matches: compact(columns.map((parts, index) => matchColumn(scope, parts, index))),
+  };
+}
+
+/** A merged upper cell holds its text in the first of its columns only. */
+function combineRows(upperRow: string[], lowerRow: string[]): TitleParts[] {
+  let upperText = '';
+
+  return Array.from({ length: Math.max(upperRow.length, lowerRow.length) }, (_value, index) => {
+    const lowerText = lowerRow[index] ?? '';
+    const isMerged = lowerText !== '' && !upperRow[index] && !!lowerRow[index - 1];
+    upperText = isMerged ? upperText : (upperRow[index] ?? '');
+    return [upperText, lowerText];
+  });
+}
+
+function hasNumber(row: string[]): boolean {
+  return row.some((text) => /^[+-]?\d/.test(text));
+}
+
+function readHeader(scope: ImportScope, rows: string[][], rowIndex: number): Header | undefined {
+  const [row = [], nextRow = []] = rows.slice(rowIndex, rowIndex + 2);
+  const header = buildHeader(
+    scope,
+    row.map((text) => [text]),
+    rowIndex + 1,
+  );
+  if (countMatchedFields(header) < (hasNumber(row) ? 2 : 1)) {
+    return undefined;
+  }
+  if (hasNumber(nextRow) || compact(nextRow).length === 0 || compact(row).length === 1) {
+    return header;
+  }
+
+  // A row of data or a group row has a name below the name's title, and a second header row has none.
+  const twoRowHeader = buildHeader(scope, combineRows(row, nextRow), rowIndex + 2);
+  const nameMatch = header.matches.find(({ field }) => field === 'name');
+  const hasName = !nameMatch || !!nextRow[nameMatch.columnIndex];
+  const addedFieldCount = countMatchedFields(twoRowHeader) - countMatchedFields(header);
+  const addsTitles =
+    twoRowHeader.matches.length > header.matches.length || compact(nextRow).length > 1;
+  return addedFieldCount > 0 || (!hasName && addsTitles) ? twoRowHeader : header;
+}
+
+/** Returns the header of one or two rows that names the most fields. It is empty when there is none. */
+export function findHeader(scope: ImportScope, rows: Cell[][]): Header {
+  const textRows = rows
+    .slice(0, MAX_HEADER_ROW_NUMBER)
+    .map((row) => row.slice(0, MAX_COLUMN_COUNT).map(parseTextCell));
+  const headers = compact(textRows.map((_row, index) => readHeader(scope, textRows, index)));
+
+  return maxBy(headers, countMatchedFields) ?? { dataRowIndex: 0, titles: [], matches: [] };
+}

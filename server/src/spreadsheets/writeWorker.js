@@ -1,0 +1,33 @@
+// The worker thread of writeWorkbook.ts, which declares the type of `workerData`.
+import { parentPort, workerData } from 'node:worker_threads';
+import { utils, write } from '@e965/xlsx';
+
+const MONEY_FORMAT = '#,##0.00';
+// The text format keeps `=1+1` and `00123` as text after the user edits the cell too.
+const TEXT_FORMAT = '@';
+const MIN_COLUMN_WIDTH = 12;
+
+function buildCell(value, column) {
+  if (value === null || value === '') return null;
+  if (typeof value === 'string') return { t: 's', v: value, z: TEXT_FORMAT };
+  return column?.isMoney ? { t: 'n', v: value, z: MONEY_FORMAT } : { t: 'n', v: value };
+}
+
+function buildWorksheet({ columns, rows }) {
+  const header = columns.map(({ title }) => title);
+  const cellRows = rows.map((row) => row.map((value, index) => buildCell(value, columns[index])));
+
+  const worksheet = utils.aoa_to_sheet([header, ...cellRows], { dense: true });
+  worksheet['!cols'] = columns.map(({ title, width }) => ({
+    wch: width ?? Math.max(MIN_COLUMN_WIDTH, title.length + 2),
+  }));
+  return worksheet;
+}
+
+const workbook = utils.book_new();
+for (const sheet of workerData) {
+  utils.book_append_sheet(workbook, buildWorksheet(sheet), sheet.name);
+}
+parentPort.postMessage(
+  write(workbook, { type: 'buffer', bookType: 'xlsx', bookSST: true, compression: true }),
+);

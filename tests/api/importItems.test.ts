@@ -1,0 +1,219 @@
+import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { createImportClient, listSyncedRows, readFirstSheet } from '../support/importFixtures';
+import { createTestItem } from '../support/stockFixtures';
+import { createTestEmployee, createTestOrganisation } from '../support/testOrganisation';
+import { startTestServer } from '../support/testServer';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+const OIL_CSV = 'Товар;Остаток;Цена\nМасло моторное;4;850\n';
+const KEY_HEADERS = { 'Idempotency-Key': 'first-import' };
+
+let orgId, admin, mechanic, importFile, exportFile;
+beforeEach(async () => {
+  ({ orgId, admin, mechanic } = await createTestOrganisation(server));
+  ({ importFile, exportFile } = createImportClient(server, admin));
+});
+
+describe('item import', () => {
+  it('writes nothing in a dry run', async () => {
+    await importFile('items', OIL_CSV, { dry_run: true });
+
+    expect(await listSyncedRows(admin, 'items')).toEqual([]);
+  });
+
+  it('adds the item and its stock once when a file is imported twice at the same time', async () => {
+    await Promise.all([importFile('items', OIL_CSV), importFile('items', OIL_CSV)]);
+
+    expect(await listSyncedRows(admin, 'items')).toMatchObject([
+      { name: 'Масло моторное', qty: 4 },
+    ]);
+  });
+
+  it('updates the price by SKU and keeps the stock and the empty fields', async () => {
+    await createTestItem(admin);
+
+    await importFile('items', 'Артикул;Товар;Бренд;Остаток;Цена\nw 712/95;Фильтр масляный;;9;700');
+
+    expect(await listSyncedRows(admin, 'items')).toMatchObject([
+      { price: 70_000, qty: 5, manufacturer: 'MANN' },
+    ]);
+  });
+
+  it('records an imported price in the price history', async () => {
+    await createTestItem(admin);
+
+    await importFile('items', 'Товар;Цена\nФильтр масляный;700');
+
+    const { rows } = await server.services.pool.query(
+      'select price::int from price_changes where org_id = $1 order by sequence',
+      [orgId],
+    );
+    expect(rows).toEqual([{ price: 64_950 }, { price: 70_000 }]);
+  });
+
+  it('wins over an earlier offline edit that arrives later', async () => {
+    const item = await createTestItem(admin);
+    await importFile('items', 'Товар;Цена\nФильтр масляный;700');
+
+    const { data } = await admin.patch(
+      `/items/${item.id}`,
+      { price: 1 },
+      { edited_at: '2020-01-01T00:00:00Z' },
+    );
+
+    expect(data.price).toBe(70_000);
+  });
+
+  it('reports the second of two rows with one SKU', async () => {
+    const { data } = await importFile('items', 'Артикул;Товар;Цена\nA1;Фильтр;100\na1;Свеча;200');
+
+    expect(data).toMatchObject({
+      created_count: 1,
+      row_errors: [{ row_number: 3, code: 'duplicate_row' }],
+    });
+  });
+
+  it.each([
+    ['one SKU of two manufacturers', 'A1;Фильтр;MANN;100\nA1;Фильтр;Bosch;200'],
+    ['one name with two SKUs', 'A1;Фильтр;MANN;100\nA2;Фильтр;MANN;200'],
+  ])('creates two items for %s', async (_description, rows) => {
+    const { data } = await importFile('items', `Артикул;Товар;Бренд;Цена\n${rows}`);
+
+    expect(data.created_count).toBe(2);
+  });
+
+  it('rejects a row that matches two stored items', async () => {
+    await createTestItem(admin, { sku: 'A1' });
+    await createTestItem(admin, { sku: 'A2', barcode: '4011558727109' });
+
+    const { data } = await importFile('items', 'Товар;Цена\nФильтр масляный;700');
+
+    expect(data.row_errors).toMatchObject([{ code: 'ambiguous_record' }]);
+  });
+
+  it('creates one category for names that differ in case', async () => {
+    await importFile('items', 'Товар;Цена;Группа\nМасло 1 л;850;Масла\nМасло 4 л;3000;МАСЛА');
+
+    expect(await listSyncedRows(admin, 'categories')).toMatchObject([{ name: 'Масла' }]);
+  });
+});
+
+describe('import runs', () => {
+  const LONG_CSV = `Товар;Цена\n${Array.from({ length: 501 }, (_value, index) => `Болт ${index};5`).join('\n')}`;
+
+  it('commits 501 rows in two transactions', async () => {
+    const preview = await importFile('items', OIL_CSV, { dry_run: true });
+
+    expect((await importFile('items', LONG_CSV)).revision - preview.revision).toBe(2);
+  });
+
+  it('reports its progress under the idempotency key', async () => {
+    await importFile('items', OIL_CSV, {}, KEY_HEADERS);
+
+    expect((await admin.get('/imports/first-import/progress')).data).toEqual({
+      written_count: 1,
+      total_count: 1,
+    });
+  });
+
+  it('answers a repeated idempotency key with the first result', async () => {
+    await importFile('items', OIL_CSV, {}, KEY_HEADERS);
+
+    expect((await importFile('items', OIL_CSV, {}, KEY_HEADERS)).data.created_count).toBe(1);
+  });
+
+  it('rejects an idempotency key that was used with another file', async () => {
+    await importFile('items', OIL_CSV, {}, KEY_HEADERS);
+
+    expect((await importFile('items', LONG_CSV, {}, KEY_HEADERS)).error.code).toBe(
+      'idempotency_key_reused',
+    );
+  });
+
+  it('rejects an employee without stock.edit', async () => {
+    expect((await createImportClient(server, mechanic).importFile('items', OIL_CSV)).status).toBe(
+      403,
+    );
+  });
+});
+
+describe('service import', () => {
+  it('updates a service by name and keeps its earlier price', async () => {
+    await importFile('services', 'Услуга;Стоимость;Н/ч\nЗамена масла;900;0,5');
+
+    await importFile('services', 'Работа;Цена\nЗамена масла;990');
+
+    expect(await listSyncedRows(admin, 'services')).toMatchObject([
+      { price: 99_000, labour_hours: 0.5, earlier_prices: [{ price: 90_000 }] },
+    ]);
+  });
+});
+
+describe('GET /exports', () => {
+  it('imports items back unchanged, even two that are equal', async () => {
+    await createTestItem(admin, {
+      name: 'Масло  "Лукойл"',
+      sku: '00123',
+      unit: 'liter',
+      opening_qty: 1.125,
+    });
+    await createTestItem(admin);
+    await createTestItem(admin);
+
+    const { data } = await importFile('items', await exportFile('items'));
+
+    expect(data).toMatchObject({
+      created_count: 0,
+      updated_count: 0,
+      unchanged_count: 3,
+      row_errors: [],
+      row_notices: [],
+    });
+  });
+
+  it('imports services back unchanged', async () => {
+    await admin.post('/services', {
+      name: 'Диагностика',
+      price: 150_050,
+      unit: 'hour',
+      labour_hours: 1.5,
+    });
+
+    expect((await importFile('services', await exportFile('services'))).data.unchanged_count).toBe(
+      1,
+    );
+  });
+
+  it('writes a name that looks like a formula as text', async () => {
+    await createTestItem(admin, { name: '=1+1' });
+
+    const { t: type, v: value, f: formula } = readFirstSheet(await exportFile('items')).A2;
+
+    expect({ type, value, formula }).toEqual({ type: 's', value: '=1+1', formula: undefined });
+  });
+
+  it('omits the cost without cost.view', async () => {
+    await createTestItem(admin);
+    const employee = await createTestEmployee(server, orgId, {
+      permissions: { 'stock.edit': true },
+    });
+
+    const sheet = readFirstSheet(await createImportClient(server, employee).exportFile('items'));
+
+    expect(
+      Object.values(sheet)
+        .filter((cell) => cell.t === 'n')
+        .map((cell) => cell.v),
+    ).toEqual([649.5, 5, 0]);
+  });
+
+  it('rejects the client export without clients.edit', async () => {
+    const employee = await createTestEmployee(server, orgId, {
+      permissions: { 'stock.edit': true },
+    });
+
+    expect((await createImportClient(server, employee).requestExport('clients')).status).toBe(403);
+  });
+});

@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import { pageQuerySchema } from '../api/envelope';
+import { idSchema, localDateSchema } from '../common/fieldSchemas';
+import { AUDIT_KINDS } from './auditKinds';
 
 export const auditEntrySchema = z
   .object({
@@ -14,3 +17,18 @@ export const auditEntrySchema = z
   })
   .meta({ id: 'AuditEntry' });
 export type AuditEntry = z.output<typeof auditEntrySchema>;
+
+export const auditLogEntrySchema = auditEntrySchema
+  .extend({ kind: z.enum(AUDIT_KINDS).nullable(), order_number: z.number().nullable() })
+  .meta({ id: 'AuditLogEntry' });
+export type AuditLogEntry = z.output<typeof auditLogEntrySchema>;
+
+export const auditLogQuerySchema = pageQuerySchema.extend({
+  kind: z.enum(AUDIT_KINDS).optional(),
+  /** The author of the change. */
+  employee_id: idSchema.optional(),
+  start_date: localDateSchema.optional(),
+  /** Inclusive. */
+  end_date: localDateSchema.optional(),
+});
+export type AuditLogQuery = z.output<typeof auditLogQuerySchema>;

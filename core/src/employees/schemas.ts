@@ -1,4 +1,13 @@
 import { z } from 'zod';
+import { patchShape } from '../api/envelope';
+import {
+  amountSchema,
+  emailSchema,
+  idSchema,
+  nameSchema,
+  percentSchema,
+  phoneSchema,
+} from '../common/fieldSchemas';
 import { PERMISSIONS, ROLES } from './permissions';
 
 export const permissionOverridesSchema = z.partialRecord(z.enum(PERMISSIONS), z.boolean());
@@ -20,3 +29,48 @@ export const employeeSchema = z
   })
   .meta({ id: 'Employee' });
 export type Employee = z.output<typeof employeeSchema>;
+
+export const employeeFieldsSchema = z.strictObject({
+  name: nameSchema,
+  phone: phoneSchema.nullable(),
+  email: emailSchema.nullable(),
+  role: z.enum(ROLES, 'Выберите должность'),
+  /** Replaces all of the employee's overrides. */
+  permissions: permissionOverridesSchema,
+  active: z.boolean(),
+  service_rate_pct: percentSchema,
+  monthly_base_pay: amountSchema,
+});
+export type EmployeeFields = z.output<typeof employeeFieldsSchema>;
+
+export function hasLogin({ phone, email }: Partial<Pick<Employee, 'phone' | 'email'>>): boolean {
+  return Boolean(phone) || Boolean(email);
+}
+
+export const MISSING_LOGIN_ISSUE = { path: ['phone'], error: 'Укажите телефон или почту' };
+
+export const createEmployeeSchema = employeeFieldsSchema
+  .partial()
+  .required({ name: true, role: true })
+  .extend({ id: idSchema.optional() })
+  .refine(hasLogin, MISSING_LOGIN_ISSUE);
+export type CreateEmployeeInput = z.output<typeof createEmployeeSchema>;
+
+export const updateEmployeeSchema = z.object({
+  ...patchShape,
+  changed_fields: employeeFieldsSchema.partial(),
+});
+
+export const deviceSessionSchema = z
+  .object({
+    id: z.string(),
+    device_name: z.string(),
+    app_version: z.string(),
+    created_at: z.string(),
+    /** A phone in use refreshes its tokens every hour. */
+    refreshed_at: z.string(),
+    /** True for the device that made the request. */
+    is_current: z.boolean(),
+  })
+  .meta({ id: 'DeviceSession' });
+export type DeviceSession = z.output<typeof deviceSessionSchema>;

@@ -1,3 +1,5 @@
-export type KnowledgeResponseCode = never;
+import { acknowledgementSchema, docSchema } from './schemas';
 
-export const knowledgeSyncedTables = {};
+export type KnowledgeResponseCode = 'doc_changed';
+
+export const knowledgeSyncedTables = { docs: docSchema, acknowledgements: acknowledgementSchema };

@@ -1,3 +1,4 @@
+import { getAuditKind } from '@domkrat/core/audit/auditKinds';
 import { sql } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import { definePreparedQuery } from '../../database/connection';
@@ -10,6 +11,7 @@ const prepareEntryInsert = definePreparedQuery((database) =>
       org_id: sql.placeholder('orgId'),
       employee_id: sql.placeholder('employeeId'),
       action: sql.placeholder('action'),
+      kind: sql.placeholder('kind'),
       entity_id: sql.placeholder('entityId'),
       order_id: sql.placeholder('orderId'),
       details: sql.placeholder('details'),
@@ -24,6 +26,7 @@ export async function insertAuditEvents(context: TenantWriteContext): Promise<vo
       orgId: context.organisation.id,
       employeeId: context.employee?.id ?? null,
       action: event.action,
+      kind: getAuditKind(event),
       entityId: event.entity_id,
       orderId: event.order_id ?? null,
       details: event.details ?? {},

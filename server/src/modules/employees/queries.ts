@@ -38,6 +38,10 @@ export function redactEmployee(context: EmployeeContext, employee: EmployeeRow):
   return canViewPay ? employee : omit(employee, ['service_rate_pct', 'monthly_base_pay']);
 }
 
+export async function getEmployee(context: EmployeeContext, id: string): Promise<Employee> {
+  return redactEmployee(context, await getEmployeeRow(context, id));
+}
+
 export async function listEmployeesByIds(
   context: EmployeeContext,
   ids: string[],

@@ -3,6 +3,7 @@ import type { NewLine } from '@domkrat/core/orders/inputSchemas';
 import { buildLine, type LineSource } from '@domkrat/core/orders/lines';
 import { compact } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext, WriteContext } from '../../context';
+import { insertRows } from '../../database/insertRows';
 import { NotFoundError } from '../../errors';
 import { auditLineDiscounts } from '../audit/auditLineDiscounts';
 import { listServiceRowsByIds } from '../catalogue/queries';
@@ -57,9 +58,6 @@ export async function buildNewLines(
 }
 
 export async function insertLines(context: TenantWriteContext, lines: CostedLine[]): Promise<void> {
-  if (lines.length > 0) {
-    const rows = lines.map((line) => ({ ...line, org_id: context.organisation.id }));
-    await context.database.insert(orderLines).values(rows);
-    auditLineDiscounts(context, lines);
-  }
+  await insertRows(context, orderLines, lines);
+  auditLineDiscounts(context, lines);
 }

@@ -1,0 +1,82 @@
+import { isPlainObject } from 'es-toolkit';
+import type { Details } from '../api/envelope';
+import type { Permission } from '../employees/permissions';
+
+export const AUDIT_KINDS = [
+  'discount',
+  'deletion',
+  'refund',
+  'stock',
+  'team',
+  'price',
+  'till',
+  'expense',
+  'payroll',
+  'settings',
+] as const;
+export type AuditKind = (typeof AUDIT_KINDS)[number];
+
+/** The actions that the audit log lists. Routine actions appear only in an order's history. */
+export const AUDIT_KIND_ACTIONS: Record<AuditKind, readonly string[]> = {
+  discount: ['order.lines_discounted', 'order.lines_updated', 'order_line.updated'],
+  deletion: ['order_line.deleted', 'order.cancelled', 'supplier_order.deleted', 'doc.deleted'],
+  refund: ['payment.refunded', 'payment.corrected'],
+  stock: ['stock.adjusted', 'stock.written_off', 'stocktake.posted', 'item.cost_corrected'],
+  team: [
+    'employee.created',
+    'employee.renamed',
+    'employee.login_changed',
+    'employee.access_changed',
+    'employee.deactivated',
+    'employee.reactivated',
+    'device.signed_out',
+  ],
+  price: ['item.price_changed', 'service.repriced'],
+  till: [
+    'shift.opened',
+    'shift.closed',
+    'cash.deposited',
+    'cash.collected',
+    'receipt.resolved',
+    'receipt.duplicate_reversed',
+  ],
+  expense: [
+    'expense.created',
+    'expense.reversed',
+    'supplier_entry.created',
+    'supplier_entry.reversed',
+  ],
+  payroll: [
+    'employee.pay_terms_changed',
+    'item.promo_changed',
+    'pay_entry.created',
+    'pay_entry.confirmed',
+    'pay_entry.reversed',
+  ],
+  settings: ['organisation.updated', 'import.completed'],
+};
+
+/** What a viewer needs in addition to `team.manage`, which opens the log. */
+const KIND_PERMISSIONS: Partial<Record<AuditKind, Permission>> = {
+  till: 'finance.view',
+  expense: 'finance.view',
+  payroll: 'payroll.manage',
+  settings: 'settings.manage',
+};
+
+export function listVisibleAuditKinds(permissions: ReadonlySet<Permission>): AuditKind[] {
+  return AUDIT_KINDS.filter((kind) => permissions.has(KIND_PERMISSIONS[kind] ?? 'team.manage'));
+}
+
+function hasPricingField(fields: unknown): boolean {
+  return isPlainObject(fields) && ('discount_pct' in fields || 'price' in fields);
+}
+
+/** Returns null for an event that the log omits, such as a line edit that keeps the price. */
+export function getAuditKind(event: { action: string; details?: Details }): AuditKind | null {
+  const { action, details } = event;
+  if (action === 'order.lines_updated' && !hasPricingField(details)) return null;
+  if (action === 'order_line.updated' && !hasPricingField(details?.after)) return null;
+
+  return AUDIT_KINDS.find((kind) => AUDIT_KIND_ACTIONS[kind].includes(action)) ?? null;
+}

@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { hasLogin, type EmployeeFields } from '@domkrat/core/employees/schemas';
+import { and, eq, ne } from 'drizzle-orm';
+import type { WriteContext } from '../../context';
+import { matchRow, matchTenant } from '../../database/conditions';
+import { ConflictError, ForbiddenError, ValidationError } from '../../errors';
+import {
+  assertAccessGrantable,
+  assertEmployeeManageable,
+  assertPayTermsEditable,
+} from './accessChecks';
+import { auditEmployeeChanges } from './auditEmployeeChanges';
+import { signOutAllDevices } from './devices';
+import { assertLoginsAvailable } from './insertEmployee';
+import { getEmployeeRow } from './queries';
+import { employees, type EmployeeRow } from './tables';
+
+function isActiveDirector({ role, active }: EmployeeRow): boolean {
+  return active && role === 'director';
+}
+
+async function assertOtherDirectorExists(context: WriteContext, id: string): Promise<void> {
+  const directorCount = await context.database.$count(
+    employees,
+    and(
+      matchTenant(context, employees),
+      employees.active,
+      eq(employees.role, 'director'),
+      ne(employees.id, id),
+    ),
+  );
+
+  if (directorCount === 0) {
+    throw new ConflictError('last_director', `Employee ${id} is the last active director`);
+  }
+}
+
+function assertLoginChangeAllowed(context: WriteContext, employee: EmployeeRow): void {
+  if (context.employee.role !== 'director') {
+    throw new ForbiddenError(
+      'director_required',
+      `Role ${context.employee.role} cannot change phone or email`,
+    );
+  }
+  if (!hasLogin(employee)) {
+    throw new ValidationError('login_required', 'phone and email cannot both be null');
+  }
+}
+
+export async function updateEmployee(
+  context: WriteContext,
+  id: string,
+  changes: Partial<EmployeeFields>,
+): Promise<string> {
+  const before = await getEmployeeRow(context, id);
+  const after = { ...before, ...changes };
+  const isLoginChanged = after.phone !== before.phone || after.email !== before.email;
+  const isReactivated = after.active && !before.active;
+
+  assertEmployeeManageable(context, before);
+  assertAccessGrantable(context, { before: isReactivated ? null : before, after });
+  assertPayTermsEditable(context, changes);
+  if (isLoginChanged) {
+    assertLoginChangeAllowed(context, after);
+  }
+  if (isReactivated || (isLoginChanged && after.active)) {
+    await assertLoginsAvailable(context, after);
+  }
+  if (isActiveDirector(before) && !isActiveDirector(after)) {
+    await assertOtherDirectorExists(context, id);
+  }
+
+  // The push relay routes sign-in codes by auth_user_id, and the old phone must not receive them.
+  const auth_user_id = after.phone === before.phone ? before.auth_user_id : randomUUID();
+  await context.database
+    .update(employees)
+    .set({ ...changes, auth_user_id })
+    .where(matchRow(context, employees, id));
+  if (isLoginChanged || !after.active) {
+    await signOutAllDevices(context, id);
+  }
+
+  auditEmployeeChanges(context, before, after);
+  return id;
+}

@@ -1,0 +1,15 @@
+import type { WriteContext } from '../../context';
+import { matchRow } from '../../database/conditions';
+import { getPublishedDoc } from './queries';
+import { docs } from './tables';
+
+export async function deleteDoc(context: WriteContext, id: string): Promise<string> {
+  const { title } = await getPublishedDoc(context, id);
+
+  await context.database
+    .update(docs)
+    .set({ deleted_at: context.now })
+    .where(matchRow(context, docs, id));
+  context.auditEvents.push({ action: 'doc.deleted', entity_id: id, details: { title } });
+  return id;
+}

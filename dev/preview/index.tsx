@@ -5,6 +5,7 @@ import { TextInput } from 'react-native';
 import { enableTouchScrolling } from './enableTouchScrolling';
 import { fakeDeviceAdapters } from './fakeDeviceAdapters';
 import { apiUrl } from './previewSettings';
+import { startSignInPanel } from './startSignInPanel';
 
 // BottomSheetTextInput calls currentlyFocusedInput on blur, and react-native-web lacks it.
 Object.assign(TextInput.State, {
@@ -12,6 +13,7 @@ Object.assign(TextInput.State, {
 });
 
 enableTouchScrolling();
+startSignInPanel();
 NetInfo.configure({ reachabilityUrl: `${apiUrl}/health` });
 
 registerRootComponent(() => <App apiUrl={apiUrl} device={fakeDeviceAdapters} />);

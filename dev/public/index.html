@@ -42,6 +42,71 @@
           border-radius: 28px;
         }
       }
+      #sign-in-panel {
+        display: none;
+        box-sizing: border-box;
+        width: 320px;
+        max-height: 100%;
+        margin-left: 32px;
+        padding: 20px;
+        overflow-y: auto;
+        border-radius: 20px;
+        font:
+          14px/1.4 system-ui,
+          sans-serif;
+        color: #1a1f23;
+        background: white;
+        h1 {
+          margin: 0;
+          font-size: 18px;
+        }
+        h2 {
+          margin: 14px 0 4px;
+          font-size: 13px;
+        }
+        p {
+          margin: 4px 0 0;
+        }
+        h2,
+        p,
+        span {
+          color: #5f6b73;
+        }
+        button {
+          display: flex;
+          justify-content: space-between;
+          width: 100%;
+          margin-top: 4px;
+          padding: 8px 12px;
+          border: 0;
+          border-radius: 10px;
+          font: inherit;
+          color: inherit;
+          background: #f5f6f7;
+          cursor: pointer;
+        }
+        button:hover {
+          background: #dde3e6;
+        }
+        .code {
+          justify-content: center;
+          font-size: 28px;
+          font-weight: 700;
+          letter-spacing: 6px;
+          color: #03444a;
+          background: #eaf6f7;
+        }
+        a {
+          display: block;
+          margin-top: 14px;
+          color: #03444a;
+        }
+      }
+      @media (min-width: 780px) {
+        #sign-in-panel {
+          display: block;
+        }
+      }
     </style>
   </head>
   <body>

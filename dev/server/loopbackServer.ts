@@ -9,6 +9,10 @@ export interface LoopbackServer {
   stop(): Promise<void>;
 }
 
+export function getLoopbackUrl(port: number): string {
+  return `http://${LOOPBACK_HOST}:${port}`;
+}
+
 /** Serves HTTP on 127.0.0.1. Port 0 selects a free port. */
 export async function startLoopbackServer(
   handleRequest: RequestListener,
@@ -21,7 +25,7 @@ export async function startLoopbackServer(
   await once(server, 'listening');
 
   return {
-    url: `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`,
+    url: getLoopbackUrl((server.address() as AddressInfo).port),
     async stop() {
       server.close().closeAllConnections();
       await once(server, 'close');

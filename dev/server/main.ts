@@ -1,31 +1,26 @@
-import { once } from 'node:events';
 import path from 'node:path';
 import { ROLES } from '@domkrat/core/employees/permissions';
 import { exitWithError } from '@domkrat/server/logger';
-import { organisations } from '@domkrat/server/modules/organisations/tables';
 import { startControlServer } from './control/startControlServer';
-import { connectEmulators, createDevOrganisation } from './createDevOrganisation';
-import { DATABASE_URL } from './databaseAdministration';
-import { seedDemoShop } from './demo/seedDemoShop';
+import { createDatabaseIfMissing, DATABASE_URL } from './databaseAdministration';
+import { prepareOrganisations } from './demo/prepareOrganisations';
 import { DEV_DIRECTORY, spawnExpoCli } from './expoCli';
-import { startDevServer, type DevServer } from './startDevServer';
+import { getLoopbackUrl } from './loopbackServer';
+import { startDevServer } from './startDevServer';
+import { lockDatabase, requireFreePort } from './startupChecks';
 import { getDemoShopLogins, getEmptyShopLogins } from './testLogins';
 
-const { PORT = '4000', DEV_CONTROL_PORT = '4001', PREVIEW_PORT = '8090' } = process.env;
+/** Starts Metro, whose lifetime equals that of this process. Returns the preview's address. */
+async function startPreview(apiPort: number, controlPort: number): Promise<string> {
+  const port = await requireFreePort('PREVIEW_PORT', 8090, 'localhost');
+  const metroProcess = spawnExpoCli(['start', '--web', '--localhost', '--port', String(port)], {
+    EXPO_PUBLIC_API_URL: getLoopbackUrl(apiPort),
+    EXPO_PUBLIC_CONTROL_URL: getLoopbackUrl(controlPort),
+  });
 
-async function prepareOrganisations(server: DevServer): Promise<void> {
-  const existingOrganisations = await server.services.database.select().from(organisations);
-
-  // The emulators get new ports at each start.
-  for (const organisation of existingOrganisations) {
-    await connectEmulators(server, organisation.id);
-  }
-
-  if (existingOrganisations.length === 0) {
-    console.log('Seeding the demo shop');
-    await seedDemoShop(server);
-    await createDevOrganisation(server, { getLogins: getEmptyShopLogins });
-  }
+  process.on('exit', () => metroProcess.kill());
+  metroProcess.on('exit', (exitCode) => process.exit(exitCode ?? 1));
+  return `http://localhost:${port}`;
 }
 
 function printTestLogins(): void {
@@ -38,37 +33,38 @@ function printTestLogins(): void {
     },
   ]);
   console.table(Object.fromEntries(rows));
-  console.log('Sign-in codes appear here and on the control page.');
+  console.log('Sign-in codes appear here, beside the preview and on the control page.');
 }
 
 async function main(): Promise<void> {
+  // The server and the seed recover from termination at any point, so nothing is drained.
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, () => process.exit());
+  }
+
+  const apiPort = await requireFreePort('PORT', 4000);
+  const controlPort = await requireFreePort('DEV_CONTROL_PORT', 4001);
+  await createDatabaseIfMissing(DATABASE_URL);
+  await lockDatabase(DATABASE_URL);
+
+  const previewUrl = process.argv.includes('--preview')
+    ? await startPreview(apiPort, controlPort)
+    : undefined;
   const server = await startDevServer({
     databaseUrl: DATABASE_URL,
     mediaDirectory: path.join(DEV_DIRECTORY, '.data', 'media'),
-    port: Number(PORT),
+    port: apiPort,
     onVerificationCode: (login, code) => console.log(`Sign-in code for ${login}: ${code}`),
+    prepareData: prepareOrganisations,
   });
-  await prepareOrganisations(server);
-  const controlServer = await startControlServer(server, Number(DEV_CONTROL_PORT));
+  const controlServer = await startControlServer(server, controlPort);
 
-  const previewProcess = process.argv.includes('--preview')
-    ? spawnExpoCli(['start', '--web', '--localhost', '--port', PREVIEW_PORT], {
-        EXPO_PUBLIC_API_URL: server.apiUrl,
-        EXPO_PUBLIC_CONTROL_URL: controlServer.url,
-      })
-    : undefined;
-
-  if (previewProcess) {
-    console.log(`App preview:  http://localhost:${PREVIEW_PORT}`);
+  if (previewUrl) {
+    console.log(`App preview:  ${previewUrl}`);
   }
   console.log(`API:          ${server.apiUrl}`);
   console.log(`Control page: ${controlServer.url}`);
   printTestLogins();
-
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
-  previewProcess?.kill();
-  await controlServer.stop();
-  await server.stop();
 }
 
 main().catch(exitWithError);

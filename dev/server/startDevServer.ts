@@ -4,13 +4,13 @@ import { createSmtpMailGateway } from '@domkrat/server/integrations/mail/mailGat
 import { createLogger } from '@domkrat/server/logger';
 import type { Services } from '@domkrat/server/services';
 import cors from 'cors';
-import express from 'express';
+import express, { type Express } from 'express';
 import { AdjustableClock } from './AdjustableClock';
 import { createDatabaseIfMissing } from './databaseAdministration';
 import type { Emulator } from './emulators/emulator';
 import { startEmulators, type Emulators } from './emulators/startEmulators';
 import { FakePushGateway } from './FakePushGateway';
-import { startLoopbackServer } from './loopbackServer';
+import { getLoopbackUrl, startLoopbackServer } from './loopbackServer';
 import { startSmtpServer } from './smtpServer';
 
 export const DEV_SECRET_KEY = Buffer.alloc(32, 'development');
@@ -26,6 +26,8 @@ export interface DevServerOptions {
   /** The default is a free port. */
   port?: number;
   onVerificationCode?: (login: string, code: string) => void;
+  /** Runs before `port` accepts connections. */
+  prepareData?: (server: DevServer) => Promise<void>;
 }
 
 export interface DevServer {
@@ -34,19 +36,22 @@ export interface DevServer {
   clock: AdjustableClock;
   pushGateway: FakePushGateway;
   emulators: Emulators;
-  /** The last code sent to each login, by push or by email. */
+  /** The last code sent to each login, by push or by email. The newest entry is last. */
   verificationCodes: Map<string, string>;
   /** Moves the clock of the server and the emulators, then runs the periodic tasks once. */
   setTime(instant: Date | string): Promise<void>;
   stop(): Promise<void>;
 }
 
-/** Runs the production server with stand-ins for everything outside it except PostgreSQL. */
-export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+/** Starts everything except the API's listener. */
+async function createDevServer(
+  options: DevServerOptions,
+): Promise<DevServer & { httpApp: Express }> {
   await createDatabaseIfMissing(options.databaseUrl);
 
   const verificationCodes = new Map<string, string>();
   function recordCode(login: string, code: string): void {
+    verificationCodes.delete(login);
     verificationCodes.set(login, code);
     options.onVerificationCode?.(login, code);
   }
@@ -57,8 +62,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const pushGateway = new FakePushGateway(recordCode);
   const smtpServer = await startSmtpServer(recordCode);
   const emulators = await startEmulators(clock);
-  const httpApp = express().use(allowPreviewOrigin);
-  const httpServer = await startLoopbackServer(httpApp, options.port);
+  const apiUrl = getLoopbackUrl(options.port ?? 0);
 
   const server = await createServer({
     pool,
@@ -67,7 +71,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     pushGateway,
     mailGateway: createSmtpMailGateway(smtpServer.url, 'no-reply@domkrat.test'),
     settings: {
-      publicUrl: httpServer.url,
+      publicUrl: apiUrl,
       mediaDirectory: options.mediaDirectory,
       secretKey: DEV_SECRET_KEY,
       trustedProxyCount: 0,
@@ -78,10 +82,10 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
       },
     },
   });
-  httpApp.use(server.httpApp);
 
   return {
-    apiUrl: httpServer.url,
+    apiUrl,
+    httpApp: express().use(allowPreviewOrigin, server.httpApp),
     services: server.services,
     clock,
     pushGateway,
@@ -94,11 +98,29 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     },
 
     async stop() {
-      await httpServer.stop();
       await server.stop();
       await Promise.all(Object.values<Emulator>(emulators).map((emulator) => emulator.stop()));
       await smtpServer.stop();
       await pool.end();
+    },
+  };
+}
+
+/** Runs the production server with stand-ins for everything outside it except PostgreSQL. */
+export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
+  const { httpApp, ...server } = await createDevServer(options);
+  await options.prepareData?.(server);
+
+  const httpServer = await startLoopbackServer(httpApp, options.port);
+  // Without `options.port`, the address is known only after listening starts.
+  server.services.settings.publicUrl = httpServer.url;
+
+  return {
+    ...server,
+    apiUrl: httpServer.url,
+    async stop() {
+      await httpServer.stop();
+      await server.stop();
     },
   };
 }

@@ -2,8 +2,10 @@ import { html, type Html } from '@domkrat/core/common/html';
 import { ROLE_LABELS } from '@domkrat/core/employees/permissions';
 import { employees, type EmployeeRow } from '@domkrat/server/modules/employees/tables';
 import { organisations, type OrganisationRow } from '@domkrat/server/modules/organisations/tables';
+import { not } from 'drizzle-orm';
 import type { Emulator } from '../emulators/emulator';
 import type { DevServer } from '../startDevServer';
+import { CONTROL_PAGE_STYLES } from './controlPageStyles';
 
 const MAX_ORGANISATION_COUNT = 10;
 const MAX_PUSH_COUNT = 20;
@@ -24,6 +26,7 @@ function renderOrganisation(
 
   return html`<section>
     <h2>${organisation.name}</h2>
+    <p>org_id <code>${organisation.id}</code></p>
     <h3>Logins and their last codes</h3>
     <table>
       ${rows}
@@ -37,6 +40,7 @@ export async function renderControlPage(server: DevServer): Promise<Html> {
   const organisationRows = await database
     .select()
     .from(organisations)
+    .where(not(organisations.suspended))
     .orderBy(organisations.created_at)
     .limit(MAX_ORGANISATION_COUNT);
   const employeeRows = await database.select().from(employees).orderBy(employees.phone);
@@ -44,37 +48,20 @@ export async function renderControlPage(server: DevServer): Promise<Html> {
 
   return html`<!doctype html>
     <meta charset="utf-8" />
+    <link rel="icon" href="data:," />
     <title>Domkrat development controls</title>
-    <style>
-      body {
-        font:
-          15px/1.5 system-ui,
-          sans-serif;
-        max-width: 960px;
-        margin: 24px auto;
-        background: #f5f6f7;
-      }
-      section {
-        background: white;
-        border: 1px solid #dde3e6;
-        border-radius: 16px;
-        padding: 0 24px 24px;
-        margin: 16px 0;
-      }
-      td,
-      th {
-        padding: 2px 16px 2px 0;
-        text-align: left;
-      }
-    </style>
+    ${CONTROL_PAGE_STYLES}
     <h1>Domkrat development controls</h1>
-    ${organisationRows.map((organisation) =>
-      renderOrganisation(
-        server,
-        organisation,
-        employeeRows.filter((employee) => employee.org_id === organisation.id && employee.active),
-      ),
-    )}
+    <p>Server time: ${server.clock.now().toISOString()}. Reload the page to see new data.</p>
+    <main>
+      ${organisationRows.map((organisation) =>
+        renderOrganisation(
+          server,
+          organisation,
+          employeeRows.filter((employee) => employee.org_id === organisation.id && employee.active),
+        ),
+      )}
+    </main>
     <section>
       <h2>Push messages</h2>
       ${pushMessages.map(({ payload }) => html`<div><code>${JSON.stringify(payload)}</code></div>`)}

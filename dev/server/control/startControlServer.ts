@@ -1,6 +1,7 @@
 import { loginSchema } from '@domkrat/core/auth/schemas';
 import { instantSchema } from '@domkrat/core/common/fieldSchemas';
 import { isValidTimeZone } from '@domkrat/core/common/localTime';
+import { ROLE_LABELS, ROLES } from '@domkrat/core/employees/permissions';
 import { NotFoundError } from '@domkrat/server/errors';
 import { createErrorHandler } from '@domkrat/server/http/errorHandler';
 import { parseValue } from '@domkrat/server/http/requestInput';
@@ -11,6 +12,7 @@ import type { Emulator } from '../emulators/emulator';
 import { startLoopbackServer, type LoopbackServer } from '../loopbackServer';
 import { printPdf } from '../printPdf';
 import { allowPreviewOrigin, type DevServer } from '../startDevServer';
+import { getDemoShopLogins, getEmptyShopLogins } from '../testLogins';
 import { renderControlPage } from './renderControlPage';
 
 const organisationBodySchema = z.object({
@@ -18,6 +20,10 @@ const organisationBodySchema = z.object({
 });
 const pdfBodySchema = z.object({ markup: z.string() });
 const clockBodySchema = z.object({ now: instantSchema });
+
+function listLogins(getLogins: typeof getDemoShopLogins): object[] {
+  return ROLES.map((role) => ({ role, role_label: ROLE_LABELS[role], ...getLogins(role) }));
+}
 
 /** Serves the API and the page that inspect and steer the stand-ins. */
 export function startControlServer(server: DevServer, port?: number): Promise<LoopbackServer> {
@@ -39,6 +45,16 @@ export function startControlServer(server: DevServer, port?: number): Promise<Lo
       throw new NotFoundError('Verification code for login', login);
     }
     response.json({ code });
+  });
+
+  app.get('/test-logins', (_request, response) => {
+    response.json({
+      shops: [
+        { name: 'Demo shop', logins: listLogins(getDemoShopLogins) },
+        { name: 'Empty shop', logins: listLogins(getEmptyShopLogins) },
+      ],
+      latest_code: [...server.verificationCodes.values()].at(-1) ?? null,
+    });
   });
 
   app.put('/clock', async (request, response) => {

@@ -1,10 +1,139 @@
+import { addDays, getLocalDate, type LocalDate } from '@domkrat/core/common/localTime';
+import { organisationSettingsSchema } from '@domkrat/core/organisations/settingsSchemas';
+import type { WriteContext } from '@domkrat/server/context';
+import { matchTenant } from '@domkrat/server/database/conditions';
+import { notifications } from '@domkrat/server/modules/notifications/tables';
+import { updateOrganisation } from '@domkrat/server/modules/organisations/updateOrganisation';
+import { Faker, ru } from '@faker-js/faker';
+import { and, lt } from 'drizzle-orm';
+import { range } from 'es-toolkit';
 import { createDevOrganisation, type DevOrganisation } from '../createDevOrganisation';
 import type { DevServer } from '../startDevServer';
 import { getDemoShopLogins } from '../testLogins';
+import { scheduleFutureBookings } from './bookings';
+import { scheduleCalls } from './calls';
+import { createCatalogue, schedulePriceChange } from './catalogue';
+import { ClientPool } from './ClientPool';
+import { SHOP_NAME, SHOP_SETTINGS } from './data/settings';
+import { scheduleWrite, type DemoShop } from './demoShop';
+import { addWorkingHours, getDayOfMonth, getPastTime, OPENING_HOUR, TIME_ZONE } from './demoTime';
+import { scheduleExpenses } from './expenses';
+import { scheduleDailyOrders, scheduleSpecialOrders } from './history';
+import { scheduleDocs } from './knowledge';
+import { scheduleAutomaticMessages, setAutomaticMessages } from './messages';
+import { schedulePayroll, setServiceRates } from './payroll';
+import { scheduleReviews } from './reviews';
+import { scheduleClosedShifts } from './shifts';
+import { createStaff, createWorkCalendar } from './staff';
+import { createSuppliers, scheduleDeliveries, scheduleStocktake } from './supplies';
+import { planSupplies } from './supplyPlan';
+import { Timeline } from './Timeline';
+import { scheduleToday } from './today';
 
-export function seedDemoShop(server: DevServer): Promise<DevOrganisation> {
-  return createDevOrganisation(server, {
-    name: 'Автосервис на Репина',
-    getLogins: getDemoShopLogins,
+const RANDOM_SEED = 34;
+const SHOP_AGE_DAYS = 270;
+const MIN_HISTORY_DAY_COUNT = 100;
+
+export interface DemoShopOptions {
+  /** The number of days of daily orders before today. The default is about four months. */
+  historyDayCount?: number;
+}
+
+/** Starts the history on the first day of a month, so that its earliest month is complete. */
+function getDefaultHistoryDayCount(today: LocalDate): number {
+  return MIN_HISTORY_DAY_COUNT + getDayOfMonth(addDays(today, -MIN_HISTORY_DAY_COUNT)) - 1;
+}
+
+function listPrecedingDates(today: LocalDate, dayCount: number): LocalDate[] {
+  return range(dayCount).map((index) => addDays(today, index - dayCount));
+}
+
+async function markNotificationsRead(context: WriteContext, createdBefore: Date): Promise<void> {
+  await context.database
+    .update(notifications)
+    .set({ is_read: true })
+    .where(
+      and(
+        matchTenant(context, notifications),
+        lt(notifications.created_at, createdBefore.toISOString()),
+      ),
+    );
+}
+
+function scheduleEvents(shop: DemoShop, createdAt: Date): void {
+  const clientPool = new ClientPool(shop.faker);
+  const specialOrders = scheduleSpecialOrders(shop);
+  const dailyOrders = scheduleDailyOrders(shop, clientPool);
+  const todayOrders = scheduleToday(shop, clientPool);
+  const supplyPlan = planSupplies(shop, createdAt, [
+    ...specialOrders,
+    ...dailyOrders,
+    ...todayOrders,
+  ]);
+
+  scheduleWrite(shop, createdAt, 'director', async (context) => {
+    await updateOrganisation(context, organisationSettingsSchema.partial().parse(SHOP_SETTINGS));
+    await setServiceRates(context, shop);
+    await createWorkCalendar(context, shop);
+    await createCatalogue(context, shop, supplyPlan.openingStock);
+    await createSuppliers(context);
+    await setAutomaticMessages(context, false);
   });
+
+  scheduleFutureBookings(shop, clientPool);
+  schedulePriceChange(shop);
+  scheduleDeliveries(shop, supplyPlan.deliveries);
+  scheduleStocktake(shop);
+  schedulePayroll(shop, [...listPrecedingDates(shop.today, SHOP_AGE_DAYS), shop.today]);
+  scheduleExpenses(shop);
+  scheduleReviews(shop, dailyOrders);
+  scheduleAutomaticMessages(shop);
+  scheduleCalls(shop, todayOrders);
+  scheduleDocs(shop);
+  scheduleClosedShifts(shop);
+  scheduleWrite(shop, shop.now, 'director', (context) =>
+    markNotificationsRead(context, addWorkingHours(shop.now, -6)),
+  );
+}
+
+/**
+ * Creates the demo shop with a history that ends at the current time of the server's clock. The
+ * clock is moved into the past meanwhile, so nothing else may use the server until this resolves.
+ */
+export async function seedDemoShop(
+  server: DevServer,
+  options: DemoShopOptions = {},
+): Promise<DevOrganisation> {
+  const { clock, services } = server;
+  const now = clock.now();
+  const clockOffsetMs = now.getTime() - Date.now();
+  const today = getLocalDate(now, TIME_ZONE);
+  const { historyDayCount = getDefaultHistoryDayCount(today) } = options;
+  const createdAt = getPastTime({ today }, SHOP_AGE_DAYS, OPENING_HOUR);
+
+  try {
+    clock.setTime(createdAt);
+    const organisation = await createDevOrganisation(server, {
+      name: SHOP_NAME,
+      time_zone: TIME_ZONE,
+      getLogins: getDemoShopLogins,
+    });
+    const shop: DemoShop = {
+      server,
+      orgId: organisation.org_id,
+      staff: await createStaff(services, organisation),
+      faker: new Faker({ locale: ru, seed: RANDOM_SEED }),
+      timeline: new Timeline(clock, now),
+      now,
+      today,
+      historyDates: listPrecedingDates(today, historyDayCount),
+      tillDates: new Set(),
+    };
+
+    scheduleEvents(shop, createdAt);
+    await shop.timeline.runEvents();
+    return organisation;
+  } finally {
+    await server.setTime(new Date(Date.now() + clockOffsetMs));
+  }
 }

@@ -1,0 +1,33 @@
+import { sortedLastIndexBy } from 'es-toolkit/compat';
+import type { AdjustableClock } from '../AdjustableClock';
+
+interface TimelineEvent {
+  at: Date;
+  action: () => Promise<unknown>;
+}
+
+/** Replays actions in time order, with the clock set to the time of each. */
+export class Timeline {
+  private readonly events: TimelineEvent[] = [];
+
+  constructor(
+    private readonly clock: AdjustableClock,
+    private readonly endTime: Date,
+  ) {}
+
+  /** Drops an action that is later than `endTime`. Actions with equal times keep their order. */
+  addEvent(at: Date, action: TimelineEvent['action']): void {
+    if (at <= this.endTime) {
+      const event = { at, action };
+      const index = sortedLastIndexBy(this.events, event, (entry) => entry.at.getTime());
+      this.events.splice(index, 0, event);
+    }
+  }
+
+  async runEvents(): Promise<void> {
+    for (const { at, action } of this.events) {
+      this.clock.setTime(at);
+      await action();
+    }
+  }
+}

@@ -1,0 +1,147 @@
+import { countDaysBetween, type LocalDate } from '@domkrat/core/common/localTime';
+import { getPatternHours } from '@domkrat/core/schedule/workingHours';
+import { cancelOrder } from '@domkrat/server/modules/orders/cancelOrder';
+import { SimpleFaker } from '@faker-js/faker';
+import { range, uniq } from 'es-toolkit';
+import { getVisitEnd, pickRepair, scheduleArrivedBooking, type Visit } from './bookings';
+import { generateClient, type ClientPool, type DemoClient } from './ClientPool';
+import { CREDIT_ORDERS, LAPSED_ORDERS, REFUNDED_ORDERS } from './data/pastOrders';
+import { REPAIRS, type Repair } from './data/repairs';
+import { MECHANIC_KEYS, scheduleWrite, type DemoShop } from './demoShop';
+import { addMinutes, getPastTime, getTime } from './demoTime';
+import {
+  calculateDurationHours,
+  scheduleColumnMove,
+  scheduleOrder,
+  type DemoOrder,
+} from './orders';
+import {
+  scheduleCreditHandover,
+  scheduleHandover,
+  scheduleRefund,
+  type DemoPaymentMethod,
+} from './payments';
+import { getWorkingPatterns } from './staff';
+
+/** Older orders get no booking and no column moves, which shortens seeding. */
+const DETAILED_DAY_COUNT = 6;
+const MAX_VISIT_HOURS = 4.5;
+const MAX_REPAIR_COUNT = 3;
+
+const PAYMENT_METHOD_WEIGHTS: { weight: number; value: DemoPaymentMethod }[] = [
+  { weight: 45, value: 'card' },
+  { weight: 27, value: 'cash' },
+  { weight: 21, value: 'fps' },
+  { weight: 7, value: 'mixed' },
+];
+
+function pickRepairs(faker: SimpleFaker): Repair[] {
+  let repairs: Repair[] = [];
+
+  for (const repair of range(faker.number.int({ min: 1, max: MAX_REPAIR_COUNT })).map(() =>
+    pickRepair(faker),
+  )) {
+    const candidates = [...repairs, repair];
+    const services = candidates.flatMap((candidate) => candidate.services);
+    if (
+      calculateDurationHours(candidates) <= MAX_VISIT_HOURS &&
+      uniq(services).length === services.length
+    ) {
+      repairs = candidates;
+    }
+  }
+  return repairs;
+}
+
+/** Each mechanic on duty has a morning and an afternoon visit. */
+function planPastVisits({ today }: DemoShop, date: LocalDate): Visit[] {
+  // Seeding by the day's offset gives the recent days the same sales on any date of seeding.
+  const faker = new SimpleFaker({ seed: countDaysBetween(date, today) });
+
+  return MECHANIC_KEYS.flatMap((mechanic) => {
+    const hours = getPatternHours(getWorkingPatterns(today)[mechanic], date);
+    const startHours = hours ? [hours.start / 60, hours.end / 60 - MAX_VISIT_HOURS] : [];
+    return startHours.map((hour) => ({
+      mechanic,
+      repairs: pickRepairs(faker),
+      start: getTime(date, hour),
+    }));
+  });
+}
+
+function scheduleCompletedVisit(shop: DemoShop, visit: Visit, client: DemoClient): DemoOrder {
+  const { number, datatype, helpers } = shop.faker;
+  const readyAt = addMinutes(getVisitEnd(visit), -number.int(20));
+  const order = scheduleOrder(shop, {
+    client,
+    repairs: visit.repairs,
+    mechanic: visit.mechanic,
+    createdAt: addMinutes(visit.start, -number.int(12)),
+    discountPercent: datatype.boolean(0.12) ? helpers.arrayElement([5, 7, 10]) : 0,
+  });
+
+  if (visit.start >= getPastTime(shop, DETAILED_DAY_COUNT, 0)) {
+    scheduleArrivedBooking(shop, visit, order);
+    scheduleColumnMove(shop, addMinutes(visit.start, 5), order, 'in_progress');
+    scheduleColumnMove(shop, readyAt, order, 'ready');
+  }
+  scheduleHandover(
+    shop,
+    addMinutes(readyAt, 12),
+    order,
+    helpers.weightedArrayElement(PAYMENT_METHOD_WEIGHTS),
+  );
+  return order;
+}
+
+/** Returns the orders of `historyDates`, oldest day first. */
+export function scheduleDailyOrders(shop: DemoShop, clientPool: ClientPool): DemoOrder[] {
+  return shop.historyDates
+    .flatMap((date) => planPastVisits(shop, date))
+    .map((visit) => scheduleCompletedVisit(shop, visit, clientPool.pickClient(visit.start)));
+}
+
+/** Schedules the lapsed, credit, refunded and cancelled orders, whatever the history's length. */
+export function scheduleSpecialOrders(shop: DemoShop): DemoOrder[] {
+  const orders: DemoOrder[] = [];
+
+  function addOrder(daysAgo: number, repairs: Repair[]): DemoOrder {
+    const client = { ...generateClient(shop.faker), hasConsent: orders.length % 5 !== 4 };
+    const createdAt = getPastTime(shop, daysAgo, shop.faker.number.float({ min: 9, max: 12 }));
+    const order = scheduleOrder(shop, {
+      client,
+      repairs,
+      createdAt,
+      mechanic: shop.faker.helpers.arrayElement(MECHANIC_KEYS),
+    });
+    orders.push(order);
+    return order;
+  }
+
+  for (const { daysAgo, repairs } of LAPSED_ORDERS) {
+    const order = addOrder(daysAgo, repairs);
+    scheduleHandover(shop, addMinutes(order.createdAt, 150), order, 'card');
+  }
+
+  for (const { daysAgo, repairs, paidCount } of CREDIT_ORDERS) {
+    scheduleCreditHandover(
+      shop,
+      getPastTime(shop, daysAgo, 18.3),
+      addOrder(daysAgo, repairs),
+      paidCount,
+    );
+  }
+
+  for (const { daysAgo, repairs, reason } of REFUNDED_ORDERS) {
+    const order = addOrder(daysAgo, repairs);
+    scheduleHandover(shop, addMinutes(order.createdAt, 100), order, 'card');
+    scheduleRefund(shop, getPastTime(shop, daysAgo, 17.7), order, reason);
+  }
+
+  const cancelledOrder = addOrder(4, [REPAIRS.inspection]);
+  scheduleWrite(shop, addMinutes(cancelledOrder.createdAt, 25), 'admin', (context) =>
+    cancelOrder(context, cancelledOrder.id, 'Продавец отказался от осмотра'),
+  );
+
+  return orders;
+}

@@ -1,0 +1,31 @@
+import { markReviewHandled } from '@domkrat/server/modules/marketing/markReviewHandled';
+import { saveReview } from '@domkrat/server/modules/marketing/saveReview';
+import { REVIEWS } from './data/reviews';
+import { scheduleWrite, type DemoShop } from './demoShop';
+import { addMinutes } from './demoTime';
+import type { DemoOrder } from './orders';
+
+const ORDERS_PER_REVIEW = 7;
+const REVIEW_DELAY_MINUTES = 340;
+
+/** `completedOrders` are sorted oldest first. */
+export function scheduleReviews(shop: DemoShop, completedOrders: DemoOrder[]): void {
+  for (const [index, { handlingNote, ...review }] of REVIEWS.entries()) {
+    const order = completedOrders.at(-1 - index * ORDERS_PER_REVIEW);
+    if (!order) {
+      return;
+    }
+
+    scheduleWrite(
+      shop,
+      addMinutes(order.createdAt, REVIEW_DELAY_MINUTES),
+      'admin',
+      async (context) => {
+        const id = await saveReview(context, { ...review, order_id: order.id });
+        if (handlingNote) {
+          await markReviewHandled(context, id, handlingNote);
+        }
+      },
+    );
+  }
+}

@@ -4,7 +4,7 @@ import { noop } from 'es-toolkit';
 import { Pool, type PoolClient, type PoolConfig } from 'pg';
 import type { Logger } from 'pino';
 
-export type Database = NodePgDatabase;
+export type Database = NodePgDatabase & { $client: Pool | PoolClient };
 
 export const LOCK_TIMEOUT_MS = 5000;
 

@@ -1,14 +1,9 @@
 import type { TenantContext } from '../../context';
-import { matchRows } from '../../database/conditions';
+import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { NotFoundError } from '../../errors';
 import { clients, vehicles, type ClientRow, type VehicleRow } from './tables';
 
-export function listClientsByIds(context: TenantContext, ids: string[]): Promise<ClientRow[]> {
-  return context.database
-    .select()
-    .from(clients)
-    .where(matchRows(context, clients, ids));
-}
+export const listClientsByIds = defineRowsByIdQuery(clients);
 
 export async function getClient(context: TenantContext, id: string): Promise<ClientRow> {
   const [client] = await listClientsByIds(context, [id]);
@@ -19,12 +14,7 @@ export async function getClient(context: TenantContext, id: string): Promise<Cli
   return client;
 }
 
-export function listVehiclesByIds(context: TenantContext, ids: string[]): Promise<VehicleRow[]> {
-  return context.database
-    .select()
-    .from(vehicles)
-    .where(matchRows(context, vehicles, ids));
-}
+export const listVehiclesByIds = defineRowsByIdQuery(vehicles);
 
 export async function getVehicle(context: TenantContext, id: string): Promise<VehicleRow> {
   const [vehicle] = await listVehiclesByIds(context, [id]);

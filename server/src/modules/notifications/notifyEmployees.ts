@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   hasPermission,
   resolvePermissions,
@@ -8,6 +9,7 @@ import { and } from 'drizzle-orm';
 import { uniq } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
+import { insertRows } from '../../database/insertRows';
 import { enqueueJob } from '../../jobs/job';
 import { employees } from '../employees/tables';
 import { sendPushJob } from './sendPush';
@@ -36,25 +38,17 @@ export async function notifyEmployees(
   content: Pick<Notification, 'kind' | 'title' | 'body' | 'screen_path'>,
 ): Promise<void> {
   const recipientIds = uniq(employeeIds).filter((id) => id !== context.employee?.id);
-  if (recipientIds.length === 0) {
-    return;
-  }
-
-  const rows = await context.database
-    .insert(notifications)
-    .values(
-      recipientIds.map((employee_id) => ({
-        ...content,
-        org_id: context.organisation.id,
-        employee_id,
-        created_at: context.now,
-      })),
-    )
-    .returning({ notification_id: notifications.id });
+  const rows = recipientIds.map((employee_id) => ({
+    ...content,
+    id: randomUUID(),
+    employee_id,
+    created_at: context.now,
+  }));
+  await insertRows(context, notifications, rows);
 
   if (context.services.pushGateway) {
-    for (const payload of rows) {
-      await enqueueJob(context, sendPushJob, payload);
+    for (const { id } of rows) {
+      await enqueueJob(context, sendPushJob, { notification_id: id });
     }
   }
 }

@@ -34,9 +34,13 @@ const detailColumns = {
     limit 1
   )`,
   receipts: sql<WorkOrder['receipts']>`(
-    select coalesce(json_agg(to_jsonb(document) - 'content' order by document.sequence), '[]')
-    from fiscal_documents document
-    where document.org_id = work_orders.org_id and document.order_id = work_orders.id
+    select coalesce(json_agg(document order by document.sequence), '[]')
+    from (
+      select id, sequence, kind, status, order_id, shift_id, amount, receipt_ref, failure_reason,
+        next_attempt_at, created_at
+      from fiscal_documents
+      where fiscal_documents.org_id = work_orders.org_id and order_id = work_orders.id
+    ) document
   )`,
 };
 

@@ -1,5 +1,6 @@
 import { getLocalMonth } from '@domkrat/core/common/localTime';
 import { getToday, type TenantContext, type TenantWriteContext } from '../../context';
+import { insertRows } from '../../database/insertRows';
 import { payEntries } from './tables';
 
 export type NewPayEntry = Omit<
@@ -20,13 +21,12 @@ export async function insertPayEntries(
     .filter((entry) => entry.amount !== 0)
     .map((entry) => ({
       ...entry,
-      org_id: context.organisation.id,
+      comment: entry.comment ?? '',
+      status: entry.status ?? 'confirmed',
       date: getToday(context),
       created_by: context.employee?.id,
       created_at: context.now,
     }));
 
-  if (rows.length > 0) {
-    await context.database.insert(payEntries).values(rows);
-  }
+  await insertRows(context, payEntries, rows);
 }

@@ -3,6 +3,7 @@ import { applyMovement, type StockBalance } from '@domkrat/core/stock/stockBalan
 import { and, eq, gt, not } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
+import { insertRows } from '../../database/insertRows';
 import {
   getItemBalance,
   loadItemBalances,
@@ -93,7 +94,7 @@ export async function recordStockMovements(
   }
 
   const balances = new Map<string, StockBalance>();
-  const rows: (typeof stockMovements.$inferInsert)[] = [];
+  const rows: Omit<typeof stockMovements.$inferInsert, 'org_id'>[] = [];
   for (const movement of movements) {
     const { item_id } = movement;
     const previousBalance = balances.get(item_id) ?? getItemBalance(initialBalances, item_id);
@@ -103,13 +104,13 @@ export async function recordStockMovements(
     balances.set(item_id, balance);
     rows.push({
       ...valuedMovement,
-      org_id: context.organisation.id,
+      comment: movement.comment ?? '',
       cost_variance: costVariance,
       created_by: context.employee?.id,
     });
   }
 
-  await context.database.insert(stockMovements).values(rows);
+  await insertRows(context, stockMovements, rows);
   await updateItemBalances(context, balances);
 
   for (const [itemId, { qty }] of balances) {

@@ -34,5 +34,8 @@ export function createQueryMatcher(query: string): (searchKey: string) => boolea
     return (searchKey) => searchKey.includes(joinedWords);
   }
 
-  return (searchKey) => words.every((word) => searchKey.includes(word));
+  // Most keys fail on the first word, before the callback of `every` is allocated.
+  const [firstWord = '', ...otherWords] = words;
+  return (searchKey) =>
+    searchKey.includes(firstWord) && otherWords.every((word) => searchKey.includes(word));
 }

@@ -1,9 +1,11 @@
+import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
 import { createQueryMatcher } from '@domkrat/core/common/search';
 import { MAX_SEARCH_ID_COUNT } from '@domkrat/core/orders/inputSchemas';
 import { isOrderActive, isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
-import { orderBy, partition } from 'es-toolkit';
-import { listRows } from '../../sync/tables';
+import { partition } from 'es-toolkit';
+import { sortByNewest } from '../../common/sortByNewest';
+import { listRows, type Table } from '../../sync/tables';
 import { getClientSearchKey, getVehicleSearchKey } from '../clients/clientDirectory';
 import type { OrderSearchTables } from './orderSearch';
 
@@ -18,11 +20,26 @@ export function matchesStatusFilter(order: WorkOrder, filter: StatusFilter): boo
 
 /** Puts unfinished orders before finished ones, and the newest first within each group. */
 export function sortOrders(orders: readonly WorkOrder[]): WorkOrder[] {
-  const [finishedOrders, unfinishedOrders] = partition(
-    orderBy(orders, ['created_at'], ['desc']),
-    isOrderFinished,
-  );
+  const [finishedOrders, unfinishedOrders] = partition(sortByNewest(orders), isOrderFinished);
   return [...unfinishedOrders, ...finishedOrders];
+}
+
+const listClientKeys = memoizeWeakly((clients: Table<'clients'>) =>
+  listRows(clients).map(getClientSearchKey),
+);
+
+const listVehicleKeys = memoizeWeakly((vehicles: Table<'vehicles'>) =>
+  listRows(vehicles).map(getVehicleSearchKey),
+);
+
+function filterIds(
+  table: ReadonlyMap<string, { id: string }>,
+  searchKeys: string[],
+  matchesQuery: (searchKey: string) => boolean,
+): string[] {
+  return listRows(table)
+    .filter((_row, index) => matchesQuery(searchKeys[index] ?? ''))
+    .map(({ id }) => id);
 }
 
 /**
@@ -38,12 +55,8 @@ export function buildSearchParameters(
   }
 
   const matchesQuery = createQueryMatcher(query);
-  const clientIds = listRows(clients)
-    .filter((client) => matchesQuery(getClientSearchKey(client)))
-    .map(({ id }) => id);
-  const vehicleIds = listRows(vehicles)
-    .filter((vehicle) => matchesQuery(getVehicleSearchKey(vehicle)))
-    .map(({ id }) => id);
+  const clientIds = filterIds(clients, listClientKeys(clients), matchesQuery);
+  const vehicleIds = filterIds(vehicles, listVehicleKeys(vehicles), matchesQuery);
   const idCount = clientIds.length + vehicleIds.length;
   const search_number = /^[№\s]*(\d{1,9})\s*$/.exec(query)?.[1];
 

@@ -1,5 +1,6 @@
 import type { LineKind, OrderLine, WorkOrder } from '@domkrat/core/orders/schemas';
-import { orderBy, partition } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
+import { sortByNewest } from '../../../common/sortByNewest';
 import { listRows, type Tables } from '../../../sync/tables';
 import { searchCatalogue } from '../../catalogue/catalogueSearch';
 import { searchItems } from '../../stock/itemSearch';
@@ -11,6 +12,9 @@ import {
   getServiceEntry,
   type PickerEntry,
 } from './pickerEntry';
+
+/** Larger than any line count, so that a vehicle's previous entries come first. */
+const VEHICLE_RANK_OFFSET = 1_000_000;
 
 export type PickerTables = Pick<Tables, 'services' | 'service_packages' | 'items'>;
 
@@ -30,7 +34,7 @@ export function countLineUsage(
   const usageByKey = new Map<string, Usage>();
   const countedOrders = orders.filter((order) => order.status !== 'cancelled');
 
-  for (const order of orderBy(countedOrders, ['created_at'], ['desc'])) {
+  for (const order of sortByNewest(countedOrders)) {
     for (const line of order.lines) {
       const key = getLineKey(line);
       const usage = usageByKey.get(key) ?? {
@@ -51,8 +55,16 @@ export function isUsedOnVehicle(entry: PickerEntry, usage: LineUsage): boolean {
 }
 
 /** Lines do not record their package, so a package counts as often as its least used line. */
-function countEntryUses(entry: PickerEntry, usage: LineUsage): number {
-  return Math.min(...entry.lines.map((line) => usage.get(getLineKey(line))?.lineCount ?? 0));
+function getEntryUsage(entry: PickerEntry, usage: LineUsage): Omit<Usage, 'latestLine'> {
+  return {
+    lineCount: Math.min(...entry.lines.map((line) => usage.get(getLineKey(line))?.lineCount ?? 0)),
+    isUsedOnVehicle: isUsedOnVehicle(entry, usage),
+  };
+}
+
+/** Returns 0 for an unused entry. */
+function calculateRank(usage: Omit<Usage, 'latestLine'> | undefined): number {
+  return usage ? usage.lineCount + (usage.isUsedOnVehicle ? VEHICLE_RANK_OFFSET : 0) : 0;
 }
 
 function listServiceEntries(tables: PickerTables, usage: LineUsage): PickerEntry[] {
@@ -84,16 +96,11 @@ export function searchPickerEntries(
       ? searchItems(listRows(tables.items), query).map(getItemEntry)
       : searchCatalogue(listServiceEntries(tables, usage), query);
 
-  const [usedEntries, unusedEntries] = partition(entries, (entry) =>
-    entry.item ? usage.has(entry.id) : countEntryUses(entry, usage) > 0,
+  // There are few distinct ranks, so grouping is faster than sorting the entries.
+  const entriesByRank = groupBy(entries, (entry) =>
+    calculateRank(entry.item ? usage.get(entry.id) : getEntryUsage(entry, usage)),
   );
-  const rankedEntries = usedEntries.map((entry) => ({
-    entry,
-    isPrevious: isUsedOnVehicle(entry, usage),
-    useCount: countEntryUses(entry, usage),
-  }));
-
-  return orderBy(rankedEntries, ['isPrevious', 'useCount'], ['desc', 'desc'])
-    .map(({ entry }) => entry)
-    .concat(unusedEntries);
+  return Object.entries(entriesByRank)
+    .sort(([firstRank], [secondRank]) => Number(secondRank) - Number(firstRank))
+    .flatMap(([_rank, rankEntries]) => rankEntries);
 }

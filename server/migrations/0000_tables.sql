@@ -939,7 +939,7 @@ CREATE INDEX "audit_entries_org_id_order_id_index" ON "audit_entries" USING btre
 CREATE INDEX "device_sessions_org_id_employee_id_index" ON "device_sessions" USING btree ("org_id","employee_id");--> statement-breakpoint
 CREATE INDEX "session_tokens_org_id_session_id_index" ON "session_tokens" USING btree ("org_id","session_id");--> statement-breakpoint
 CREATE INDEX "order_links_org_id_order_id_index" ON "order_links" USING btree ("org_id","order_id");--> statement-breakpoint
-CREATE INDEX "clients_org_id_phone_index" ON "clients" USING btree ("org_id","phone");--> statement-breakpoint
+CREATE INDEX "clients_org_id_phone_index" ON "clients" USING btree ("org_id","phone") WHERE phone is not null;--> statement-breakpoint
 CREATE INDEX "clients_org_id_last_visit_at_id_index" ON "clients" USING btree ("org_id","last_visit_at","id");--> statement-breakpoint
 CREATE INDEX "vehicles_org_id_client_id_index" ON "vehicles" USING btree ("org_id","client_id");--> statement-breakpoint
 CREATE INDEX "vehicles_org_id_plate_index" ON "vehicles" USING btree ("org_id","plate");--> statement-breakpoint
@@ -962,6 +962,7 @@ CREATE INDEX "message_logs_org_id_client_id_at_sequence_index" ON "message_logs"
 CREATE INDEX "message_logs_org_id_order_id_index" ON "message_logs" USING btree ("org_id","order_id");--> statement-breakpoint
 CREATE INDEX "message_logs_org_id_campaign_id_status_index" ON "message_logs" USING btree ("org_id","campaign_id","status");--> statement-breakpoint
 CREATE INDEX "message_logs_org_id_channel_sent_at_index" ON "message_logs" USING btree ("org_id","channel","sent_at");--> statement-breakpoint
+CREATE INDEX "message_logs_org_id_template_at_index" ON "message_logs" USING btree ("org_id","template","at");--> statement-breakpoint
 CREATE INDEX "telegram_chats_org_id_chat_id_index" ON "telegram_chats" USING btree ("org_id","chat_id");--> statement-breakpoint
 CREATE INDEX "notifications_org_id_employee_id_created_at_index" ON "notifications" USING btree ("org_id","employee_id","created_at");--> statement-breakpoint
 CREATE INDEX "order_lines_org_id_order_id_index" ON "order_lines" USING btree ("org_id","order_id");--> statement-breakpoint
@@ -988,6 +989,7 @@ CREATE INDEX "bookings_org_id_client_id_start_index" ON "bookings" USING btree (
 CREATE INDEX "cash_collections_org_id_shift_id_index" ON "cash_collections" USING btree ("org_id","shift_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cash_shifts_open_index" ON "cash_shifts" USING btree ("org_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "items_org_id_barcode_index" ON "items" USING btree ("org_id","barcode") WHERE barcode <> '';--> statement-breakpoint
+CREATE INDEX "items_low_stock_index" ON "items" USING btree ("org_id","name") WHERE qty < min_qty;--> statement-breakpoint
 CREATE INDEX "price_changes_org_id_item_id_at_sequence_index" ON "price_changes" USING btree ("org_id","item_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "stock_movements_org_id_item_id_at_sequence_index" ON "stock_movements" USING btree ("org_id","item_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "stock_movements_org_id_ref_id_index" ON "stock_movements" USING btree ("org_id","ref_id") WHERE source = 'stocktake';--> statement-breakpoint
@@ -998,5 +1000,6 @@ CREATE INDEX "supplier_entries_org_id_invoice_key_index" ON "supplier_entries" U
 CREATE INDEX "supplier_entries_org_id_supplier_order_id_index" ON "supplier_entries" USING btree ("org_id","supplier_order_id") WHERE supplier_order_id is not null;--> statement-breakpoint
 CREATE INDEX "supplier_entries_org_id_type_local_date_index" ON "supplier_entries" USING btree ("org_id","type","local_date");--> statement-breakpoint
 CREATE INDEX "supplier_orders_org_id_supplier_id_number_index" ON "supplier_orders" USING btree ("org_id","supplier_id","number");--> statement-breakpoint
+CREATE INDEX "supplier_orders_org_id_status_index" ON "supplier_orders" USING btree ("org_id","status");--> statement-breakpoint
 CREATE INDEX "row_changes_cursor_index" ON "row_changes" USING btree ("org_id","change_revision","row_id","table_name");--> statement-breakpoint
 CREATE INDEX "calls_org_id_started_at_id_index" ON "calls" USING btree ("org_id","started_at","id");

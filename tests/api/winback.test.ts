@@ -71,11 +71,14 @@ describe('GET /winback/clients', () => {
 });
 
 describe('GET /winback/selection', () => {
-  it('omits the clients who would be skipped', async () => {
-    const [client] = await insertClients({}, { marketing_consent_at: null });
+  it.each([{ marketing_consent_at: null }, { messenger: 'none' }])(
+    'omits a client with %o',
+    async (fields) => {
+      const [client] = await insertClients({}, fields);
 
-    expect((await admin.get('/winback/selection')).data.client_ids).toEqual([client.id]);
-  });
+      expect((await admin.get('/winback/selection')).data.client_ids).toEqual([client.id]);
+    },
+  );
 });
 
 describe('POST /winback/campaigns', () => {

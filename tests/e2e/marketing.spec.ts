@@ -101,7 +101,7 @@ test('a win-back send shows its progress and who did not get the message', async
   const { admin, orgId } = await createMessagingOrganisation(server);
   await insertLapsedClients(server, orgId, [
     {},
-    { name: 'Белов Олег', messenger: 'none' },
+    { name: 'Белов Олег', messenger: 'telegram' },
     { name: 'Зуев Иван', marketing_consent_at: null },
   ]);
   const page = await openApp(admin, '/winback');
@@ -111,5 +111,5 @@ test('a win-back send shows its progress and who did not get the message', async
   await tapButton(page, 'Отправить');
 
   await expect(getVisibleText(page, 'Отправлено 1 из 2')).toBeVisible();
-  await expect(getButton(page, /Белов Олег.*не выбран мессенджер/)).toBeVisible();
+  await expect(getButton(page, /Белов Олег.*не подключил Telegram/)).toBeVisible();
 });

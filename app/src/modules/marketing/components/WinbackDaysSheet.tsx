@@ -1,11 +1,11 @@
 import { winbackSettingsSchema } from '@domkrat/core/marketing/winbackSchemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { useOnlineWrite } from '../../../api/useOnlineWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useOrganisation } from '../../../sync/useCache';
-import { Button, FormChipField, FormNumberField, Sheet } from '../../../ui';
+import { Button, ChipGroup, FormNumberField, Sheet } from '../../../ui';
 import { buildSaveWinbackDaysRequest } from '../services/marketingRequests';
 
 const PRESET_OPTIONS = [
@@ -21,6 +21,7 @@ export function WinbackDaysSheet({ onClose }: { onClose: () => void }): ReactNod
     resolver: zodResolver(winbackSettingsSchema),
     defaultValues: { winback_days },
   });
+  const { field } = useController({ control, name: 'winback_days' });
   const submitForm = useFormSubmit(
     handleSubmit,
     (values) => sendWrite(buildSaveWinbackDaysRequest(values.winback_days)),
@@ -40,11 +41,11 @@ export function WinbackDaysSheet({ onClose }: { onClose: () => void }): ReactNod
         label="Дней с последнего визита"
         inputMode="numeric"
       />
-      <FormChipField
-        control={control}
-        name="winback_days"
-        label="Частые сроки"
+      <ChipGroup
+        layout="wrap"
         options={PRESET_OPTIONS}
+        value={field.value}
+        onChange={field.onChange}
       />
     </Sheet>
   );

@@ -45,7 +45,7 @@ export function useWinbackSelection(): Selection {
 
     setSelectedIds(selection.client_ids);
     if (selection.client_ids.length === 0) {
-      showToast('info', 'Сейчас написать некому', 'Причина указана у каждого клиента.');
+      showToast('info', 'Сейчас написать некому', 'Проверьте согласие и мессенджер клиентов.');
     } else if (selection.client_ids.length === MAX_CAMPAIGN_SIZE) {
       showLimitToast();
     }

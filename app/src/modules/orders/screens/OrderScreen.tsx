@@ -11,6 +11,7 @@ import { OrderDocumentButtons } from '../../documents/components/OrderDocumentBu
 import { CarReadySection } from '../../messages/components/CarReadySection';
 import { OrderPaymentButton } from '../../payments/components/OrderPaymentButton';
 import { OrderPaymentsSection } from '../../payments/components/OrderPaymentsSection';
+import { DeferredRecommendationsSection } from '../../recommendations/components/DeferredRecommendationsSection';
 import { OrderRecommendationsSection } from '../../recommendations/components/OrderRecommendationsSection';
 import { OrderBookingsSection } from '../../schedule/components/OrderBookingsSection';
 import { OpenDraftButton } from '../components/OpenDraftButton';
@@ -64,6 +65,7 @@ function OrderContent({ order }: { order: WorkOrder }): ReactNode {
         )}
         <OrderSummaryCard order={order} />
         <CarReadySection order={order} />
+        <DeferredRecommendationsSection order={order} />
         <OrderLinesSection order={order} kind="service" />
         <OrderLinesSection order={order} kind="goods" />
         <OrderPaymentsSection order={order} />

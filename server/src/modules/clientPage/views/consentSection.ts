@@ -3,7 +3,7 @@ import type { OrganisationRow } from '../../organisations/tables';
 import type { PageData } from '../pageData';
 
 export function formatConsentText({ name, legal_name }: OrganisationRow): string {
-  return `Я соглашаюсь получать от ${legal_name || name} рекламные сообщения в мессенджерах и по SMS. Отказаться можно в любой момент.`;
+  return `Я соглашаюсь получать рекламные сообщения в мессенджерах и по SMS. Отправитель — ${legal_name || name}. Отказаться можно в любой момент.`;
 }
 
 /** A form of its own: consent to advertising must not be combined with another action. */

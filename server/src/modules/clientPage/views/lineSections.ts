@@ -19,12 +19,12 @@ function renderLine(line: PageLine): Html {
     line.returned_qty > 0 && `возврат ${formatQuantity(line.returned_qty, line.unit)}`,
   ]);
 
-  return html`<li class="row">
-    <div>
+  return html`<li>
+    <div class="row">
       <p>${line.name}</p>
-      <p class="detail">${details.join(' · ')}</p>
+      ${!line.is_client_part && html`<p class="amount">${formatMoney(line.total)}</p>`}
     </div>
-    ${!line.is_client_part && html`<p class="amount">${formatMoney(line.total)}</p>`}
+    <p class="detail">${details.join(' · ')}</p>
   </li>`;
 }
 

@@ -3,7 +3,7 @@ export const PAGE_STYLES = `
 :root {
   color-scheme: light dark;
   --page: #f5f6f7; --surface: #fff; --inset: #eceff1; --border: #dde3e6;
-  --text: #1a1f23; --secondary: #5f6b73;
+  --text: #1a1f23; --secondary: #5f6b73; --accent: #0d8f96;
   --brand: #03444a; --brand-text: #023a3f; --brand-tint: #eaf6f7; --on-brand: #fff;
   --band-start: #022f33; --band-end: #0b5e66; --on-band: #fff; --on-band-secondary: #cddadb;
   --band-control: rgba(255, 255, 255, 0.16); --band-accent: #9ad3da; --star: #c77700;
@@ -22,14 +22,14 @@ export const PAGE_STYLES = `
 * { box-sizing: border-box; margin: 0; padding: 0; min-width: 0; }
 body {
   background: var(--page); color: var(--text); overflow-wrap: break-word;
-  font: 1rem/1.4 system-ui, -apple-system, Roboto, sans-serif;
+  font: 1rem/1.4 -apple-system, Roboto, system-ui, sans-serif;
 }
 h1 { font-size: 1.75rem; line-height: 1.2; letter-spacing: -0.02em; }
 h2 { font-size: 1.125rem; letter-spacing: -0.01em; }
 h3 { font-size: 1rem; font-weight: 600; }
 li { list-style: none; }
 a { color: inherit; }
-:focus-visible, input:focus-visible + label { outline: 2px solid var(--star); outline-offset: 2px; }
+:focus-visible, input:focus-visible + label { outline: 2px solid var(--accent); outline-offset: 1px; }
 
 header {
   background: linear-gradient(150deg, var(--band-start), var(--band-end));

@@ -7,9 +7,10 @@ import {
   type WinbackClient,
   type WinbackSelection,
 } from '@domkrat/core/marketing/winbackSchemas';
+import { getMinOverlappingStart } from '@domkrat/core/schedule/bookings';
 import { and, desc, eq, gt, inArray, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { getToday, type TenantContext } from '../../../context';
-import { matchReference, matchRows, matchTenant } from '../../../database/conditions';
+import { matchRows, matchTenant } from '../../../database/conditions';
 import { createPagination } from '../../../database/pagination';
 import { clients } from '../../clients/tables';
 import { messageLogs } from '../../messages/tables';
@@ -21,26 +22,34 @@ function matchLapsedClient(context: TenantContext): SQL {
   return sql`(${clients.last_visit_at} <= ${latestVisitDate} and not ${clients.archived})`;
 }
 
-/** Unlike EXISTS, which the planner may turn into a hash of all rows, this is one index lookup. */
+/** `conditions` select few rows, so PostgreSQL hashes them once instead of probing per client. */
 function matchClientWithRow(
+  context: TenantContext,
   table: typeof workOrders | typeof bookings | typeof messageLogs,
   ...conditions: (SQL | undefined)[]
 ): SQL {
-  const condition = and(matchReference(table, table.client_id, clients), ...conditions);
-  return sql`(select true from ${table} where ${condition} limit 1)`;
+  const rows = context.database
+    .select({ client_id: table.client_id })
+    .from(table)
+    .where(and(matchTenant(context, table), ...conditions));
+  return inArray(clients.id, rows);
 }
 
 function selectSkipReason(context: TenantContext): SQL<SkipReason | null> {
   const hasOpenOrder = matchClientWithRow(
+    context,
     workOrders,
     inArray(workOrders.status, ['open', 'ready']),
   );
   const hasFutureBooking = matchClientWithRow(
+    context,
     bookings,
     eq(bookings.status, 'booked'),
+    gt(bookings.start, getMinOverlappingStart(context.now)),
     gt(bookings.end, context.now),
   );
   const hasRecentMessage = matchClientWithRow(
+    context,
     messageLogs,
     eq(messageLogs.template, 'winback'),
     gt(messageLogs.at, addMilliseconds(context.now, -WINBACK_INTERVAL_DAYS * DAY_MS)),
@@ -77,7 +86,7 @@ export async function listWinbackClients(
   return pagination.buildPage(rows);
 }
 
-/** Returns the first clients of the list who would not be skipped, as many as fit one campaign. */
+/** Returns up to one campaign of listed clients who have a messenger and no skip reason. */
 export async function getWinbackSelection(context: TenantContext): Promise<WinbackSelection> {
   const rows = await context.database
     .select({ id: clients.id })
@@ -86,6 +95,7 @@ export async function getWinbackSelection(context: TenantContext): Promise<Winba
       and(
         matchTenant(context, clients),
         matchLapsedClient(context),
+        ne(clients.messenger, 'none'),
         // Implied by the next condition, but it spares the subqueries for most clients.
         isNotNull(clients.marketing_consent_at),
         isNull(selectSkipReason(context)),

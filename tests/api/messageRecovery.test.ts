@@ -12,7 +12,10 @@ let server, emulator, orgId, director, telegram, whatsapp;
 beforeEach(async () => {
   server = await startProductionServer();
   emulator = await startMessengerEmulator({ now: () => new Date() });
-  ({ orgId, director } = await createProductionOrganisation(server));
+  ({ orgId, director } = await createProductionOrganisation(
+    server,
+    `--time-zone=${findDaytimeZone()}`,
+  ));
   ({ telegram, whatsapp } = emulator.addMessengers(orgId));
 });
 afterEach(async () => {
@@ -20,10 +23,10 @@ afterEach(async () => {
   await emulator.stop();
 });
 
-async function runStatement(statement, values = []) {
+async function runStatement(statement) {
   const client = new Client(server.databaseUrl);
   await client.connect();
-  const { rows } = await client.query(statement, values).finally(() => client.end());
+  const { rows } = await client.query(statement).finally(() => client.end());
   return rows;
 }
 
@@ -56,8 +59,8 @@ it('continues a bulk send after SIGKILL without repeating the interrupted batch'
     `--app-secret=${app_secret}`,
     '--daily-recipient-limit=10000',
   );
-  await runStatement('update organisations set time_zone = $1', [findDaytimeZone()]);
   const client_ids = await Promise.all(range(80).map(createConsentingClient));
+  await runStatement(`set domkrat.revision = 1; update clients set last_visit_at = '2020-01-10'`);
   whatsapp.account.mode = 'no_response';
   await requireData(director.post('/winback/campaigns', { client_ids }));
   await expect.poll(() => whatsapp.account.messages).toHaveLength(50);

@@ -123,13 +123,14 @@ export async function startProductionServer(environmentOverrides = {}) {
 export type ProductionServer = Awaited<ReturnType<typeof startProductionServer>>;
 
 /** Creates an organisation through the CLI and signs its director in by email. */
-export async function createProductionOrganisation(server: ProductionServer) {
+export async function createProductionOrganisation(server: ProductionServer, ...flags: string[]) {
   const email = `director-${randomUUID()}@domkrat.test`;
   const { org_id } = await server.runCli(
     'create-organisation',
     '--name=Автосервис на Репина',
     '--director-name=Виктор Лебедев',
     `--director-email=${email}`,
+    ...flags,
   );
 
   return { orgId: org_id, director: await signIn(server, email) };

@@ -1,4 +1,3 @@
-import { formatDuration } from '@domkrat/core/common/dateFormat';
 import { isMissedCall } from '@domkrat/core/telephony/calls';
 import type { Call } from '@domkrat/core/telephony/schemas';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
@@ -40,7 +39,7 @@ function getCallAppearance(call: Call): { label: string; icon: IconComponent; to
 }
 
 function formatCallDuration(seconds: number): string {
-  return seconds < 60 ? `${seconds} с` : formatDuration(Math.round(seconds / 60));
+  return seconds < 60 ? `${seconds}\u00A0с` : `${Math.round(seconds / 60)}\u00A0мин`;
 }
 
 export function CallRow({ call, needsReturn, onPress }: Props): ReactNode {

@@ -1,12 +1,10 @@
 import type { AuditEntry } from '@domkrat/core/audit/schemas';
 import type { Tables } from '../../sync/tables';
 import { employeeActionDescriptions } from '../employees/employeeActionDescriptions';
-import { importActionDescriptions } from '../imports/importActionDescriptions';
 import { marketingActionDescriptions } from '../marketing/marketingActionDescriptions';
 import { messageActionDescriptions } from '../messages/messageActionDescriptions';
 import { orderActionDescriptions } from '../orders/orderActionDescriptions';
 import { recommendationActionDescriptions } from '../recommendations/recommendationActionDescriptions';
-import { supplierActionDescriptions } from '../suppliers/supplierActionDescriptions';
 import type { ActionDescriptions } from './actionDescriptions';
 import { shopActionDescriptions } from './shopActionDescriptions';
 
@@ -18,8 +16,6 @@ export interface AuditDescription {
 
 const actionDescriptions: ActionDescriptions = {
   ...employeeActionDescriptions,
-  ...importActionDescriptions,
-  ...supplierActionDescriptions,
   ...shopActionDescriptions,
   ...messageActionDescriptions,
   ...marketingActionDescriptions,

@@ -1,25 +1,17 @@
 import type { Details } from '@domkrat/core/api/envelope';
 import { formatCount, formatMoney, formatNumber } from '@domkrat/core/common/numberFormat';
 import { PAYMENT_METHOD_LABELS } from '@domkrat/core/payments/schemas';
-import { isPlainObject } from 'es-toolkit';
 import { describeFields, formatFieldValue } from '../../sync/describeFields';
 import type { Tables } from '../../sync/tables';
 import type { ActionDescriptions } from '../audit/actionDescriptions';
+import { formatKopecks, readObject } from '../audit/detailValues';
 import { formatPoints } from '../clients/clientLabels';
 import { joinDetails } from './orderLabels';
 
 const METHOD_LABELS: Partial<Record<string, string>> = PAYMENT_METHOD_LABELS;
 
-function readObject(value: unknown): Details {
-  return isPlainObject(value) ? value : {};
-}
-
 function readArray(value: unknown): unknown[] {
   return Array.isArray(value) ? value : [];
-}
-
-function formatKopecks(amount: unknown): string {
-  return formatMoney(Number(amount));
 }
 
 function describeChanges({ before, after }: Details, tables: Tables): string[] {
@@ -71,6 +63,13 @@ export const orderActionDescriptions: ActionDescriptions = {
   'order.lines_added': [
     'Добавлено в заказ',
     ({ lines }, tables) => readArray(lines).map((line) => describeLine(readObject(line), tables)),
+  ],
+  'order.lines_discounted': [
+    'Дана скидка',
+    ({ lines }) =>
+      readArray(lines)
+        .map(readObject)
+        .map(({ name, discount_pct }) => `${String(name)}: ${formatNumber(Number(discount_pct))}%`),
   ],
   'order.lines_updated': ['Изменены все позиции', describeFields],
   'order_line.updated': [

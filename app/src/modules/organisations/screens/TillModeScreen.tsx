@@ -8,18 +8,19 @@ import { useController, useForm } from 'react-hook-form';
 import { useOrganisation } from '../../../sync/useCache';
 import { Icon, ListCard, ListRow, PressableView, type Option } from '../../../ui';
 import { SettingsForm } from '../components/SettingsForm';
+import { TILL_MODE_LABELS } from '../organisationLabels';
 
 const formSchema = organisationSettingsSchema.pick({ till_mode: true });
 
 const TILL_MODE_OPTIONS: Option<TillMode>[] = [
   {
     value: 'mechanic',
-    label: 'Кассу ведёт механик',
+    label: TILL_MODE_LABELS.mechanic,
     description: 'Оплату принимает любой сотрудник с правом работать с кассой',
   },
   {
     value: 'cashier',
-    label: 'Отдельный кассир',
+    label: TILL_MODE_LABELS.cashier,
     description: 'Смену ведут и оплату принимают только кассир и директор',
   },
 ];

@@ -1,0 +1,42 @@
+import type { AuditLogEntry } from '@domkrat/core/audit/schemas';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useDateTimeFormatter } from '../../../common/useNow';
+import { useRow, useSyncState } from '../../../sync/useCache';
+import { Badge, Card, Column, IconTile, Row, Text } from '../../../ui';
+import { formatOrderNumber, joinDetails } from '../../orders/orderLabels';
+import { AUDIT_KIND_APPEARANCE } from '../auditKindAppearance';
+import { describeAuditEntry } from '../describeAuditEntry';
+
+export function AuditEntryCard({ entry }: { entry: AuditLogEntry }): ReactNode {
+  const navigation = useNavigation();
+  const formatDateTime = useDateTimeFormatter();
+  const tables = useSyncState((state) => state.tables);
+  const author = useRow('employees', entry.employee_id);
+
+  const { title, values } = describeAuditEntry(entry, tables);
+  const appearance = entry.kind && AUDIT_KIND_APPEARANCE[entry.kind];
+  const orderId = entry.order_id;
+
+  return (
+    <Card onPress={orderId ? () => navigation.navigate('Order', { orderId }) : undefined}>
+      <Row gap={12} align="flex-start">
+        {appearance && <IconTile icon={appearance.icon} tone={appearance.tone} />}
+        <Column fill gap={4}>
+          <Row align="flex-start">
+            <Text fill variant="rowTitle">
+              {title}
+            </Text>
+            {orderId !== null && (
+              <Badge tone="neutral" label={formatOrderNumber({ number: entry.order_number })} />
+            )}
+          </Row>
+          {values.length > 0 && <Text>{values.join('\n')}</Text>}
+          <Text variant="detail" color="secondary">
+            {joinDetails([author?.name ?? 'Автоматически', formatDateTime(entry.at)])}
+          </Text>
+        </Column>
+      </Row>
+    </Card>
+  );
+}

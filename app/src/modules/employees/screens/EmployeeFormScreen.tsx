@@ -1,0 +1,102 @@
+import { canManageEmployee } from '@domkrat/core/employees/permissionGrants';
+import { ROLE_LABELS, ROLES } from '@domkrat/core/employees/permissions';
+import type { Employee } from '@domkrat/core/employees/schemas';
+import type { ReactNode } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useRouteParams } from '../../../navigation/routeParams';
+import { useCurrentEmployee, useRow } from '../../../sync/useCache';
+import {
+  Button,
+  FormChipField,
+  FormMoneyField,
+  FormNumberField,
+  FormTextField,
+  MissingRecordScreen,
+  Row,
+  ScrollContent,
+  StackScreen,
+} from '../../../ui';
+import { PermissionToggles } from '../components/PermissionToggles';
+import { useEmployeeForm } from '../hooks/useEmployeeForm';
+
+function EmployeeForm({ employee }: { employee: Employee | undefined }): ReactNode {
+  const manager = useCurrentEmployee();
+  const { form, canEditPay, submitForm, isSending } = useEmployeeForm(employee);
+  const { control } = form;
+  const role = useWatch({ control, name: 'role' });
+  const { field: overridesField } = useController({ control, name: 'permissions' });
+
+  const canEditLogin = !employee || manager.role === 'director';
+  const roleOptions = ROLES.filter((value) => canManageEmployee(manager, { role: value })).map(
+    (value) => ({ value, label: ROLE_LABELS[value] }),
+  );
+
+  return (
+    <StackScreen
+      title={employee ? 'Данные и права' : 'Новый сотрудник'}
+      subtitle={employee?.name}
+      footer={<Button label="Сохранить" size="large" isLoading={isSending} onPress={submitForm} />}
+    >
+      <ScrollContent isRefreshable={false}>
+        <FormTextField control={control} name="name" label="Имя и фамилия" autoCapitalize="words" />
+        <FormTextField
+          control={control}
+          name="phone"
+          label="Телефон"
+          inputMode="tel"
+          readOnly={!canEditLogin}
+        />
+        <FormTextField
+          control={control}
+          name="email"
+          label="Почта"
+          hint={
+            canEditLogin
+              ? 'Для входа достаточно телефона или почты'
+              : 'Телефон и почту меняет только директор'
+          }
+          inputMode="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          readOnly={!canEditLogin}
+        />
+        <FormChipField control={control} name="role" label="Должность" options={roleOptions} />
+        {canEditPay && (
+          <Row gap={10} align="flex-start">
+            <FormNumberField
+              fill
+              control={control}
+              name="service_rate_pct"
+              label="Процент с работ"
+              placeholder="0"
+              suffix="%"
+            />
+            <FormMoneyField
+              fill
+              control={control}
+              name="monthly_base_pay"
+              label="Оклад в месяц"
+              placeholder="0"
+            />
+          </Row>
+        )}
+        <PermissionToggles
+          savedAccess={employee ?? null}
+          access={{ role, permissions: overridesField.value }}
+          onChange={overridesField.onChange}
+        />
+      </ScrollContent>
+    </StackScreen>
+  );
+}
+
+export function EmployeeFormScreen(): ReactNode {
+  const { employeeId } = useRouteParams('EmployeeForm') ?? {};
+  const employee = useRow('employees', employeeId);
+
+  return employeeId && !employee ? (
+    <MissingRecordScreen title="Сотрудник" />
+  ) : (
+    <EmployeeForm employee={employee} />
+  );
+}

@@ -1,6 +1,7 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { confirmDiscard } from '../stores/confirmationStore';
+import { useInterruptionLock } from '../stores/interruptionStore';
 
 /**
  * Asks for confirmation before the screen closes with unsaved input. Returns the function that
@@ -9,6 +10,7 @@ import { confirmDiscard } from '../stores/confirmationStore';
 export function useFormExit(hasUnsavedInput: boolean): (leaveScreen?: () => void) => void {
   const navigation = useNavigation();
   const isSaved = useRef(false);
+  useInterruptionLock(useIsFocused());
 
   usePreventRemove(hasUnsavedInput, ({ data }) => {
     if (isSaved.current) {

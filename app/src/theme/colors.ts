@@ -14,6 +14,7 @@ export const lightColors = {
   onBand: '#ffffff',
   onBandSecondary: '#cddadb',
   bandControl: 'rgba(255, 255, 255, 0.16)',
+  backdrop: 'rgba(0, 0, 0, 0.55)',
   gradientStart: '#022f33',
   gradientEnd: '#0b5e66',
   accent: '#0d8f96',

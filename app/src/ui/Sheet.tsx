@@ -11,6 +11,7 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { confirmDiscard } from '../stores/confirmationStore';
+import { useInterruptionLock } from '../stores/interruptionStore';
 import { CORNER_RADII, createStylesHook, SCREEN_PADDING } from '../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
@@ -63,6 +64,7 @@ export function Sheet({
   const maxHeight = useSafeAreaFrame().height - insets.top - keyboardHeight - TOP_CLEARANCE;
   const modal = useRef<BottomSheetModal>(null);
   const closeHandler = useRef<() => Promise<void>>(null);
+  useInterruptionLock();
 
   useEffect(() => {
     closeHandler.current = async () => {
@@ -149,7 +151,7 @@ function Handle(): ReactNode {
 }
 
 const useStyles = createStylesHook((colors) => ({
-  backdrop: { flex: 1, backgroundColor: 'rgba(0, 0, 0, 0.55)' },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   sheet: {
     borderTopLeftRadius: CORNER_RADII.sheet,
     borderTopRightRadius: CORNER_RADII.sheet,

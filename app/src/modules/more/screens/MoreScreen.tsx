@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useThemeStore, type ThemePreference } from '../../../stores/themeStore';
 import { useCurrentEmployee } from '../../../sync/useCache';
 import { Button, ChipGroup, ScrollContent, Section, TabScreen, type Option } from '../../../ui';
+import { usePendingProcedures } from '../../knowledge/hooks/usePendingProcedures';
 import { MenuSection } from '../components/MenuSection';
 import { useSignOut } from '../hooks/useSignOut';
 import { menuGroups } from '../menuGroups';
@@ -18,12 +19,13 @@ export function MoreScreen(): ReactNode {
   const employee = useCurrentEmployee();
   const themePreference = useThemeStore((state) => state.preference);
   const signOut = useSignOut();
+  const badgeCounts = { KnowledgeBase: usePendingProcedures().length };
 
   return (
     <TabScreen title="Ещё" subtitle={`${employee.name} · ${ROLE_LABELS[employee.role]}`}>
       <ScrollContent>
         {menuGroups.map((group) => (
-          <MenuSection key={group.title} group={group} />
+          <MenuSection key={group.title} group={group} badgeCounts={badgeCounts} />
         ))}
         <Section title="Тема">
           <ChipGroup

@@ -1,0 +1,89 @@
+import { DOC_KINDS, type Doc, type DocKind } from '@domkrat/core/knowledge/schemas';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useInterruptionLock } from '../../../stores/interruptionStore';
+import { useHasPermission, useRows } from '../../../sync/useCache';
+import { SCREEN_PADDING } from '../../../theme';
+import {
+  ChipGroup,
+  FloatingButton,
+  NoMatchMessage,
+  SearchField,
+  Section,
+  StackScreen,
+  StateMessage,
+  VirtualList,
+} from '../../../ui';
+import { DocCard } from '../components/DocCard';
+import { DOC_KIND_LABELS } from '../docLabels';
+import { getSectionTitle, searchDocs } from '../docSearch';
+import { usePendingProcedures } from '../hooks/usePendingProcedures';
+
+export function KnowledgeBaseScreen(): ReactNode {
+  const navigation = useNavigation();
+  const canEdit = useHasPermission('knowledge.edit');
+  const allDocs = useRows('docs');
+  const pendingProcedures = usePendingProcedures();
+  const [kind, setKind] = useState<DocKind>('procedure');
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query.trim());
+  const matchingDocs = useMemo(() => searchDocs(allDocs, deferredQuery), [allDocs, deferredQuery]);
+  useInterruptionLock(useIsFocused());
+
+  const labels = DOC_KIND_LABELS[kind];
+  const docs = matchingDocs.filter((doc) => doc.kind === kind);
+  const isEmpty = docs.length === 0 && deferredQuery === '';
+  const kindOptions = DOC_KINDS.map((value) => {
+    const docCount = matchingDocs.filter((doc) => doc.kind === value).length;
+    return { value, label: `${DOC_KIND_LABELS[value].listTitle} ${docCount}` };
+  });
+
+  function openEditor(): void {
+    navigation.navigate('DocEditor', { kind });
+  }
+
+  function renderDoc(doc: Doc, index: number): ReactElement {
+    const card = <DocCard doc={doc} isPending={pendingProcedures.includes(doc)} />;
+    const previousDoc = docs[index - 1];
+    const startsSection = !previousDoc || getSectionTitle(previousDoc) !== getSectionTitle(doc);
+
+    return startsSection ? <Section title={getSectionTitle(doc)}>{card}</Section> : card;
+  }
+
+  return (
+    <StackScreen title="База знаний">
+      <View style={styles.search}>
+        <SearchField placeholder="Название или слова из текста" value={query} onChange={setQuery} />
+      </View>
+      <ChipGroup options={kindOptions} value={kind} onChange={setKind} />
+      <VirtualList
+        key={kind}
+        rows={docs}
+        renderRow={renderDoc}
+        emptyState={
+          isEmpty ? (
+            <StateMessage
+              icon={BookOpenTextIcon}
+              title={labels.emptyTitle}
+              hint={labels.emptyHint}
+              action={canEdit && { label: labels.createTitle, onPress: openEditor }}
+            />
+          ) : (
+            <NoMatchMessage />
+          )
+        }
+      />
+      {canEdit && !isEmpty && (
+        <FloatingButton
+          label={labels.name}
+          accessibilityLabel={labels.createTitle}
+          onPress={openEditor}
+        />
+      )}
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: SCREEN_PADDING, paddingTop: 8 } });

@@ -940,7 +940,7 @@ CREATE INDEX "device_sessions_org_id_employee_id_index" ON "device_sessions" USI
 CREATE INDEX "session_tokens_org_id_session_id_index" ON "session_tokens" USING btree ("org_id","session_id");--> statement-breakpoint
 CREATE INDEX "order_links_org_id_order_id_index" ON "order_links" USING btree ("org_id","order_id");--> statement-breakpoint
 CREATE INDEX "clients_org_id_phone_index" ON "clients" USING btree ("org_id","phone") WHERE phone is not null;--> statement-breakpoint
-CREATE INDEX "clients_org_id_last_visit_at_id_index" ON "clients" USING btree ("org_id","last_visit_at","id");--> statement-breakpoint
+CREATE INDEX "clients_org_id_last_visit_at_id_index" ON "clients" USING btree ("org_id","last_visit_at","id") WHERE last_visit_at is not null;--> statement-breakpoint
 CREATE INDEX "vehicles_org_id_client_id_index" ON "vehicles" USING btree ("org_id","client_id");--> statement-breakpoint
 CREATE INDEX "vehicles_org_id_plate_index" ON "vehicles" USING btree ("org_id","plate");--> statement-breakpoint
 CREATE UNIQUE INDEX "employees_phone_index" ON "employees" USING btree ("phone") WHERE active;--> statement-breakpoint

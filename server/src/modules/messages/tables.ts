@@ -64,6 +64,7 @@ export const messageLogs = pgTable(
     index().on(table.org_id, table.order_id),
     index().on(table.org_id, table.campaign_id, table.status),
     index().on(table.org_id, table.channel, table.sent_at),
+    index().on(table.org_id, table.template, table.at),
   ],
 );
 export type MessageLogRow = typeof messageLogs.$inferSelect;

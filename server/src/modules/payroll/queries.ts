@@ -1,7 +1,7 @@
 import { calculatePayBalance, hasPayActivity } from '@domkrat/core/payroll/payBalance';
 import type { PayBalance, PayrollSummary, Payslip } from '@domkrat/core/payroll/schemas';
-import { and, desc, eq, sql } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { and, desc, eq, getTableColumns, lte, sql } from 'drizzle-orm';
+import { groupBy, omit } from 'es-toolkit';
 import { assertPermission, type EmployeeContext, type TenantContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
 import { runTransaction } from '../../database/connection';
@@ -78,7 +78,10 @@ export async function listPayrollSummaries(
       .select({ id: employees.id, active: employees.active })
       .from(employees)
       .where(matchTenant(context, employees)),
-    database.select().from(payPeriodTotals).where(matchTenant(context, payPeriodTotals)),
+    database
+      .select(omit(getTableColumns(payPeriodTotals), ['org_id']))
+      .from(payPeriodTotals)
+      .where(and(matchTenant(context, payPeriodTotals), lte(payPeriodTotals.period, period))),
     database
       .select({ employee_id: payEntries.employee_id })
       .from(payEntries)

@@ -55,6 +55,9 @@ export const items = pgTable(
     index()
       .on(table.org_id, table.barcode)
       .where(sql`barcode <> ''`),
+    index('items_low_stock_index')
+      .on(table.org_id, table.name)
+      .where(sql`qty < min_qty`),
   ],
 );
 export type ItemRow = typeof items.$inferSelect;

@@ -64,6 +64,7 @@ export const supplierOrders = pgTable(
     defineForeignKey(table, table.supplier_id, suppliers),
     unique().on(table.org_id, table.number),
     index().on(table.org_id, table.supplier_id, table.number),
+    index().on(table.org_id, table.status),
   ],
 );
 export type SupplierOrderRow = typeof supplierOrders.$inferSelect;

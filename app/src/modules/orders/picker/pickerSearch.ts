@@ -1,5 +1,4 @@
 import type { LineKind, OrderLine, WorkOrder } from '@domkrat/core/orders/schemas';
-import { groupBy } from 'es-toolkit';
 import { sortByNewest } from '../../../common/sortByNewest';
 import { listRows, type Tables } from '../../../sync/tables';
 import { searchCatalogue } from '../../catalogue/catalogueSearch';
@@ -62,9 +61,27 @@ function getEntryUsage(entry: PickerEntry, usage: LineUsage): Omit<Usage, 'lates
   };
 }
 
-/** Returns 0 for an unused entry. */
-function calculateRank(usage: Omit<Usage, 'latestLine'> | undefined): number {
-  return usage ? usage.lineCount + (usage.isUsedOnVehicle ? VEHICLE_RANK_OFFSET : 0) : 0;
+/** There are few distinct ranks, so grouping the rows is faster than sorting them. */
+function sortByUsage<Row>(
+  rows: Row[],
+  getUsage: (row: Row) => Omit<Usage, 'latestLine'> | undefined,
+): Row[] {
+  const rowsByRank = new Map<number, Row[]>();
+
+  rows.forEach((row) => {
+    const usage = getUsage(row);
+    const rank = usage ? usage.lineCount + (usage.isUsedOnVehicle ? VEHICLE_RANK_OFFSET : 0) : 0;
+    const rankRows = rowsByRank.get(rank);
+    if (rankRows) {
+      rankRows.push(row);
+    } else {
+      rowsByRank.set(rank, [row]);
+    }
+  });
+
+  return Array.from(rowsByRank)
+    .sort(([firstRank], [secondRank]) => secondRank - firstRank)
+    .reduce<Row[]>((sortedRows, [_rank, rankRows]) => sortedRows.concat(rankRows), []);
 }
 
 function listServiceEntries(tables: PickerTables, usage: LineUsage): PickerEntry[] {
@@ -91,16 +108,11 @@ export function searchPickerEntries(
   kind: LineKind,
   query: string,
 ): PickerEntry[] {
-  const entries =
-    kind === 'goods'
-      ? searchItems(listRows(tables.items), query).map(getItemEntry)
-      : searchCatalogue(listServiceEntries(tables, usage), query);
+  if (kind === 'goods') {
+    const items = searchItems(listRows(tables.items), query);
+    return sortByUsage(items, (item) => usage.get(item.id)).map(getItemEntry);
+  }
 
-  // There are few distinct ranks, so grouping is faster than sorting the entries.
-  const entriesByRank = groupBy(entries, (entry) =>
-    calculateRank(entry.item ? usage.get(entry.id) : getEntryUsage(entry, usage)),
-  );
-  return Object.entries(entriesByRank)
-    .sort(([firstRank], [secondRank]) => Number(secondRank) - Number(firstRank))
-    .flatMap(([_rank, rankEntries]) => rankEntries);
+  const entries = searchCatalogue(listServiceEntries(tables, usage), query);
+  return sortByUsage(entries, (entry) => getEntryUsage(entry, usage));
 }

@@ -38,22 +38,22 @@ async function sumServicesByMechanic(
   return new Map(rows.map(({ id, ...totals }) => [id, totals]));
 }
 
-function convertToEpochMs(column: AnyPgColumn): SQL {
-  return sql`(date_part('epoch', ${column}) * 1000)::bigint`;
+function aggregateEpochMs(column: AnyPgColumn): SQL<number[]> {
+  return sql`to_json(array_agg((date_part('epoch', ${column}) * 1000)::bigint))`;
 }
 
-/** Reads a year of bookings as one JSON array per mechanic, which is several times faster than rows. */
+/** Reads a year of bookings as JSON arrays per mechanic, which is several times faster than rows. */
 async function listBookedIntervalsByMechanic(
   context: TenantContext,
   range: DateRange,
 ): Promise<Map<string, Interval[]>> {
   const instants = getRangeInstants(context, range);
-  const bounds = sql`array[${convertToEpochMs(bookings.start)}, ${convertToEpochMs(bookings.end)}]`;
 
   const rows = await context.database
     .select({
       id: bookings.mechanic_id,
-      bounds: sql<[number, number][]>`to_json(array_agg(${bounds}))`,
+      starts: aggregateEpochMs(bookings.start),
+      ends: aggregateEpochMs(bookings.end),
     })
     .from(bookings)
     .where(
@@ -68,7 +68,10 @@ async function listBookedIntervalsByMechanic(
 
   return new Map(
     rows.map((row) => {
-      const intervals = row.bounds.map(([start, end]) => ({ start, end }));
+      const intervals = row.starts.map((start, index) => ({
+        start,
+        end: row.ends[index] ?? start,
+      }));
       return [row.id, intervals.sort((first, second) => first.start - second.start)];
     }),
   );

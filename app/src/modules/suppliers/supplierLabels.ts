@@ -1,7 +1,7 @@
 import { formatCount, formatMoney } from '@domkrat/core/common/numberFormat';
 import type { SupplierEntry, SupplierEntryType } from '@domkrat/core/suppliers/schemas';
 
-export const ENTRY_TITLES: Record<SupplierEntryType, string> = {
+const ENTRY_TITLES: Record<SupplierEntryType, string> = {
   goods_receipt: 'Приход',
   return: 'Возврат',
   payment: 'Оплата',

@@ -56,9 +56,12 @@ describe('parseIntegerCell', () => {
 });
 
 describe('parseDigitsCell', () => {
-  it.each([79001234567, '79001234567.0', '="79001234567"'])('parses %s', (cell) => {
-    expect(parseDigitsCell(cell)).toBe('79001234567');
-  });
+  it.each([79001234567, '79001234567.0', '79 001 234 567,00', '="79001234567"'])(
+    'parses %s',
+    (cell) => {
+      expect(parseDigitsCell(cell)).toBe('79001234567');
+    },
+  );
 
   it('rejects scientific notation', () => {
     expect(() => parseDigitsCell('7,9E+10')).toThrow('цифры потеряны');
@@ -69,6 +72,7 @@ describe('parsePastDateCell', () => {
   it.each([
     '15.01.2026',
     '15.1.26',
+    46037,
     '2026-01-15T10:30:00Z',
     '15/01/2026',
     '1/15/26',

@@ -4,7 +4,7 @@ import { enUS } from 'date-fns/locale/en-US';
 import { ru } from 'date-fns/locale/ru';
 import { parse } from 'date-fns/parse';
 import { uniq } from 'es-toolkit';
-import type { LocalDate } from '../../common/localTime';
+import { addDays, type LocalDate } from '../../common/localTime';
 import { RowRejection } from '../RowRejection';
 import { parseTextCell, type Cell } from './textCells';
 
@@ -17,8 +17,14 @@ const DATE_FORMATS: [shape: RegExp, formats: string[]][] = [
   [/\p{L}/u, ['d MMMM yy', 'd MMMM yyyy', 'MMMM d yyyy']],
 ];
 const MIN_YEAR = 1990;
+// A date cell that lost its format holds the number of days since this date.
+const EXCEL_EPOCH = '1899-12-30';
 
 function listCandidateDates(text: string, today: LocalDate): LocalDate[] {
+  if (/^[4-9]\d{4}$/.test(text)) {
+    return [addDays(EXCEL_EPOCH, Number(text))];
+  }
+
   const formats = DATE_FORMATS.find(([shape]) => shape.test(text))?.[1] ?? [];
   const locale = /[a-z]/i.test(text) ? enUS : ru;
   const spacedText = text.replace(/[ .,/-]+/g, ' ').trim();

@@ -4,8 +4,7 @@ import { RowRejection } from '../RowRejection';
 
 export type Cell = string | number;
 
-const EMPTY_VALUE_PATTERN =
-  /^([-–—?]*|#?н\/д|#?n\/a|na|nan|null|none|\\n|нет данных|не указан[оа]?)$/i;
+const EMPTY_VALUE_PATTERN = /^([-–—?]*|н\/д|n\/a|null|\\n|нет данных|не указан[оа]?)$/i;
 
 const UNIT_PATTERNS: Record<Unit, RegExp> = {
   piece:
@@ -17,11 +16,11 @@ const UNIT_PATTERNS: Record<Unit, RegExp> = {
   set: /^(компл?|комплект(а|ов)?|кт|набор|пара?|set)$/,
 };
 
-/** Removes invisible characters and collapses whitespace. */
+/** Removes invisible characters, except the joiner inside an emoji, and collapses whitespace. */
 export function parseTextCell(cell: Cell): string {
   return String(cell)
     .normalize()
-    .replace(/\p{Cf}/gu, '')
+    .replace(/(?!\u200D\p{Extended_Pictographic})\p{Cf}/gu, '')
     .replace(/\s+/g, ' ')
     .trim();
 }
@@ -46,9 +45,10 @@ export function parseCodeCell(cell: Cell): string {
   return text;
 }
 
-/** Parses a phone or a barcode, to which a spreadsheet may have added a zero fraction. */
+/** Parses a phone or a barcode, to which a spreadsheet may have added digit groups or `,00`. */
 export function parseDigitsCell(cell: Cell): string {
-  return parseCodeCell(cell).replace(/^(\d+)[.,]0+$/, '$1');
+  const text = parseCodeCell(cell).replace(/^(\d+(?:[ .,]\d{3})*)[.,]00?$/, '$1');
+  return /^\d[\d ]*$|^\d{1,3}([.,]\d{3})+$/.test(text) ? text.replace(/\D/g, '') : text;
 }
 
 export function findUnit(text: string): Unit | undefined {
@@ -76,6 +76,6 @@ export function parseMessengerCell(cell: Cell): Messenger {
   const text = parseTextCell(cell);
   if (/^(whats ?app|wa|в[ао](тс|ц)апп?)$/i.test(text)) return 'whatsapp';
   if (/^(telegram|tg|тг|телеграмм?)$/i.test(text)) return 'telegram';
-  if (findBoolean(text) === false) return 'none';
+  if (text === 'none' || findBoolean(text) === false) return 'none';
   throw new RowRejection('Укажите WhatsApp, Telegram или «нет»');
 }

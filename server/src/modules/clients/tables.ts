@@ -1,5 +1,6 @@
 import { PLATE_FORMATS } from '@domkrat/core/clients/plates';
 import { MESSENGERS } from '@domkrat/core/clients/schemas';
+import { sql } from 'drizzle-orm';
 import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import {
   defineForeignKey,
@@ -29,8 +30,15 @@ export const clients = pgTable(
   },
   (table) => [
     definePrimaryKey(table),
-    index().on(table.org_id, table.phone),
-    index().on(table.org_id, table.last_visit_at, table.id),
+
+    // Both are partial, so that a foreign key check that is planned while the table is small can
+    // use only the primary key.
+    index()
+      .on(table.org_id, table.phone)
+      .where(sql`phone is not null`),
+    index()
+      .on(table.org_id, table.last_visit_at, table.id)
+      .where(sql`last_visit_at is not null`),
   ],
 );
 export type ClientRow = typeof clients.$inferSelect;

@@ -21,6 +21,7 @@ export const importRoutes = [
       'Import a spreadsheet sent as the multipart fields file, entity_type, column_mapping, dry_run, sheet_name and decimal_separator',
     permission: ANY_IMPORT_PERMISSION,
     bodyParsers: [],
+    bodyContentType: 'multipart/form-data',
     envelope: 'write',
     response: importResultSchema,
     async respond(context, { request, response }) {

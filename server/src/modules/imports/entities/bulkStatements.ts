@@ -1,5 +1,3 @@
-// Each statement binds its rows as one JSON parameter. Drizzle's multi-row insert binds every value
-// separately, which takes longer to build than the statement takes to run.
 import { sql, type SQL } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { mapValues, uniq } from 'es-toolkit';
@@ -18,24 +16,6 @@ function listColumns(rows: object[]): SQL {
     names.map((name) => sql.identifier(name)),
     sql`, `,
   );
-}
-
-/** Every row must have the same keys: a column that only some rows set is null in the others. */
-export async function insertRows<Table extends PgTable>(
-  context: TenantWriteContext,
-  table: Table,
-  rows: Omit<Table['$inferInsert'], 'org_id'>[],
-): Promise<void> {
-  if (rows.length === 0) {
-    return;
-  }
-
-  const columns = listColumns(rows);
-  await context.database.execute(sql`
-    insert into ${table} (org_id, ${columns})
-    select ${context.organisation.id}, ${columns}
-    from jsonb_populate_recordset(null::${table}, ${JSON.stringify(rows)})
-  `);
 }
 
 /** Sets only the changed fields and records them in `field_edits`, so an older offline edit loses. */

@@ -5,11 +5,12 @@ import { parseAmountCell, parseQuantityCell } from '@domkrat/core/imports/cells/
 import { parseTextCell, parseUnitCell } from '@domkrat/core/imports/cells/textCells';
 import { compact, keyBy } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../../context';
+import { insertRows } from '../../../database/insertRows';
 import { listServiceRowsByIds } from '../../catalogue/queries';
 import { catalogueServices } from '../../catalogue/tables';
 import { processInBatches } from '../processInBatches';
 import { requireValue, type FieldReader } from '../table/rowReader';
-import { insertRows, updateRows, type RowPatch } from './bulkStatements';
+import { updateRows, type RowPatch } from './bulkStatements';
 import type { Importer, RowPlanner } from './importer';
 import {
   ARCHIVED_RECORD_NOTICE,

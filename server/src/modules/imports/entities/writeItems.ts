@@ -3,9 +3,10 @@ import { and, not } from 'drizzle-orm';
 import { compact, omit, uniqBy } from 'es-toolkit';
 import type { TenantWriteContext } from '../../../context';
 import { matchTenant } from '../../../database/conditions';
+import { insertRows } from '../../../database/insertRows';
 import { recordStockMovements } from '../../stock/recordStockMovements';
 import { categories, items, priceChanges } from '../../stock/tables';
-import { insertRows, updateRows } from './bulkStatements';
+import { updateRows } from './bulkStatements';
 import type { ItemWrite } from './createItemPlanner';
 import { normalizeKey } from './recordMatching';
 

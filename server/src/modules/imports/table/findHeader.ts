@@ -92,13 +92,17 @@ function readHeader(scope: ImportScope, rows: string[][], rowIndex: number): Hea
   }
 
   // A row of data or a group row has a name below the name's title, and a second header row has none.
-  const twoRowHeader = buildHeader(scope, combineRows(row, nextRow), rowIndex + 2);
   const nameMatch = header.matches.find(({ field }) => field === 'name');
-  const hasName = !nameMatch || !!nextRow[nameMatch.columnIndex];
+  const lowerNameText = nameMatch && nextRow[nameMatch.columnIndex];
+  if (lowerNameText && !matchColumn(scope, [lowerNameText], nameMatch.columnIndex)) {
+    return header;
+  }
+
+  const twoRowHeader = buildHeader(scope, combineRows(row, nextRow), rowIndex + 2);
   const addedFieldCount = countMatchedFields(twoRowHeader) - countMatchedFields(header);
   const addsTitles =
     twoRowHeader.matches.length > header.matches.length || compact(nextRow).length > 1;
-  return addedFieldCount > 0 || (!hasName && addsTitles) ? twoRowHeader : header;
+  return addedFieldCount > 0 || (nameMatch && addsTitles) ? twoRowHeader : header;
 }
 
 /** Returns the header of one or two rows that names the most fields. It is empty when there is none. */

@@ -10,7 +10,7 @@ import type { z } from 'zod';
 import type { Table, TableRow } from './readTable';
 
 const DECIMAL_FIELDS: ImportField[] = ['price', 'cost', 'qty', 'min_qty', 'labour_hours'];
-const FORMULA_ERROR_PATTERN = /^#([\p{L}/0]+[!?]|#+)$/u;
+const FORMULA_ERROR_PATTERN = /^#([\p{L}/0]+[!?]|N\/A|Н\/Д|#+)$/u;
 const MAX_QUOTED_LENGTH = 40;
 
 type CellParser = (cell: Cell, separatorRoles: SeparatorRoles) => unknown;

@@ -3,7 +3,7 @@ import type { CashFlowEntry } from '@domkrat/core/finance/reportSchemas';
 import { PAYMENT_METHOD_LABELS } from '@domkrat/core/payments/schemas';
 import { formatPayEntryPurpose } from '@domkrat/core/payroll/payEntries';
 import { PAYMENT_SOURCE_LABELS, type PaymentSource } from '@domkrat/core/shifts/schemas';
-import { joinDetails } from '../orders/orderLabels';
+import { formatOrderNumber, joinDetails } from '../orders/orderLabels';
 
 /** An outflow has a positive amount only in its reversal. */
 function describeOutflow(entry: { amount: number; payment_source: PaymentSource | null }): string {
@@ -17,7 +17,7 @@ export function describeCashFlowEntry(entry: CashFlowEntry): { title: string; de
   switch (entry.source) {
     case 'order':
       return {
-        title: `Заказ № ${entry.order_number}`,
+        title: `Заказ ${formatOrderNumber({ number: entry.order_number })}`,
         details: joinDetails([
           entry.kind !== 'payment' && PAYMENT_KIND_LABELS[entry.kind],
           PAYMENT_METHOD_LABELS[entry.method],

@@ -1,8 +1,10 @@
 import { getPreviousRange, listRangeDates, type DateRange } from '@domkrat/core/finance/dateRanges';
 import type { FinanceReport, FinanceReportQuery } from '@domkrat/core/finance/reportSchemas';
-import { calculateFinanceTotals } from '@domkrat/core/finance/totals';
-import { groupBy, pick } from 'es-toolkit';
+import { calculateFinanceTotals, type LedgerTotals } from '@domkrat/core/finance/totals';
+import { getTableColumns } from 'drizzle-orm';
+import { groupBy, mapValues, omit, pick } from 'es-toolkit';
 import type { TenantContext } from '../../context';
+import { sumValues } from '../../database/conditions';
 import { matchDateRange } from './rangeConditions';
 import { financeDailyTotals } from './tables';
 
@@ -16,6 +18,15 @@ function listStoredTotals(
     .where(matchDateRange(context, financeDailyTotals, range));
 }
 
+function sumStoredTotals(context: TenantContext, range: DateRange): Promise<LedgerTotals[]> {
+  const amountColumns = omit(getTableColumns(financeDailyTotals), ['org_id', 'date']);
+
+  return context.database
+    .select(mapValues(amountColumns, (column) => sumValues(column)))
+    .from(financeDailyTotals)
+    .where(matchDateRange(context, financeDailyTotals, range));
+}
+
 export async function getFinanceReport(
   context: TenantContext,
   query: FinanceReportQuery,
@@ -24,7 +35,7 @@ export async function getFinanceReport(
   const previousRange = getPreviousRange(range, query.comparison_unit);
 
   const rows = await listStoredTotals(context, range);
-  const previousRows = await listStoredTotals(context, previousRange);
+  const previousRows = await sumStoredTotals(context, previousRange);
   const rowsByDate = groupBy(rows, ({ date }) => date);
 
   return {

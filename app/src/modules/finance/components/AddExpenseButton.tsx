@@ -8,7 +8,6 @@ export function AddExpenseButton({ variant }: { variant: 'filled' | 'outlined' }
   return (
     <>
       <Button
-        fill
         label="+ Расход"
         accessibilityLabel="Добавить расход"
         variant={variant}

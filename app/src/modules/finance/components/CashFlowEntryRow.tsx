@@ -42,7 +42,7 @@ export function CashFlowEntryRow({ entry, date, onOpenExpense }: Props): ReactNo
         return () => onOpenExpense(entry.expense_id);
       case 'supplier':
         return canOpenSupplier
-          ? () => navigation.navigate('SupplierCard', { supplierId: entry.supplier_id })
+          ? () => navigation.navigate('SupplierEntry', { entryId: entry.id })
           : undefined;
       case 'payout': {
         const { recipient, period } = entry;

@@ -1,8 +1,11 @@
 import type { CalendarUnit } from '@domkrat/core/finance/dateRanges';
 import { useState, type ReactNode } from 'react';
-import { ChipGroup, type Option } from '../../../ui';
+import { StyleSheet, View } from 'react-native';
+import { SCREEN_PADDING } from '../../../theme';
+import type { Option } from '../../../ui';
 import { selectReportPeriod, useReportPeriod } from '../hooks/useReportPeriod';
 import { DateRangeSheet } from './DateRangeSheet';
+import { SegmentedControl } from './SegmentedControl';
 
 const PERIOD_OPTIONS: Option<CalendarUnit | 'custom'>[] = [
   { value: 'day', label: 'День' },
@@ -17,8 +20,9 @@ export function PeriodBar(): ReactNode {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   return (
-    <>
-      <ChipGroup
+    <View style={styles.bar}>
+      <SegmentedControl
+        variant="chips"
         options={PERIOD_OPTIONS}
         value={unit ?? 'custom'}
         onChange={(value) =>
@@ -32,6 +36,10 @@ export function PeriodBar(): ReactNode {
           onClose={() => setIsSheetOpen(false)}
         />
       )}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: SCREEN_PADDING, paddingTop: 10, paddingBottom: 4 },
+});

@@ -1,24 +1,34 @@
 import type { ReactNode } from 'react';
-import { CORNER_RADII, createStylesHook } from '../../../theme';
+import { CORNER_RADII, createStylesHook, type ColorName } from '../../../theme';
 import { PressableView, Row, Text, type Option } from '../../../ui';
 
 const TRACK_PADDING = 3;
+const SEGMENT_HEIGHT = 38;
 
 interface Props<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** `chips` sits on the page and `track` inside a card. */
+  variant: 'chips' | 'track';
 }
 
+/** Unlike `ChipGroup`, fits all of its options into the available width. */
 export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
+  variant,
 }: Props<Value>): ReactNode {
   const styles = useStyles();
+  const isTrack = variant === 'track';
+  const variantStyle = isTrack ? styles.trackSegment : styles.chip;
+  const selectedStyle = isTrack ? styles.selectedTrackSegment : styles.selectedChip;
+  const selectedColor: ColorName = isTrack ? 'brandText' : 'onBrand';
+  const defaultColor: ColorName = isTrack ? 'secondary' : 'text';
 
   return (
-    <Row gap={0} role="radiogroup" style={styles.track}>
+    <Row gap={isTrack ? 0 : 6} role="radiogroup" style={isTrack && styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
 
@@ -29,9 +39,13 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             hitSlop={TRACK_PADDING}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[styles.segment, variantStyle, isSelected && selectedStyle]}
           >
-            <Text variant="chip" color={isSelected ? 'brandText' : 'secondary'} numberOfLines={1}>
+            <Text
+              variant="chip"
+              color={isSelected ? selectedColor : defaultColor}
+              numberOfLines={1}
+            >
               {option.label}
             </Text>
           </PressableView>
@@ -42,16 +56,18 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createStylesHook((colors) => ({
-  track: { padding: TRACK_PADDING, borderRadius: CORNER_RADII.tile, backgroundColor: colors.inset },
   segment: {
-    flex: 1,
-    minHeight: 38,
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: SEGMENT_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: CORNER_RADII.tile - TRACK_PADDING,
     borderWidth: 1,
-    borderColor: colors.inset,
     backgroundColor: colors.inset,
   },
-  selectedSegment: { borderColor: colors.border, backgroundColor: colors.surface },
+  track: { padding: TRACK_PADDING, borderRadius: CORNER_RADII.tile, backgroundColor: colors.inset },
+  trackSegment: { borderRadius: CORNER_RADII.tile - TRACK_PADDING, borderColor: colors.inset },
+  selectedTrackSegment: { borderColor: colors.border, backgroundColor: colors.surface },
+  chip: { borderRadius: SEGMENT_HEIGHT / 2, borderColor: colors.border },
+  selectedChip: { borderColor: colors.brand, backgroundColor: colors.brand },
 }));

@@ -79,12 +79,21 @@ export function TrendCard({ report }: { report: FinanceReport }): ReactNode {
 
   return (
     <Card gap={10}>
-      <SegmentedControl options={METRIC_OPTIONS} value={metric} onChange={setMetric} />
+      <SegmentedControl
+        variant="track"
+        options={METRIC_OPTIONS}
+        value={metric}
+        onChange={setMetric}
+      />
       <Column gap={4}>
         <QueryContent query={chartQuery}>
           {({ daily_totals }) => <MetricChart days={daily_totals} metric={metric} />}
         </QueryContent>
-        <ValueRow isTotal label="За период" value={formatMoney(report[metric])} />
+        <ValueRow
+          isTotal
+          label={isSingleDay ? 'За день' : 'За период'}
+          value={formatMoney(report[metric])}
+        />
         <Text variant="detail" color="secondary">
           {describeChange(report[metric], previous_period[metric], previous_period, today)}
         </Text>

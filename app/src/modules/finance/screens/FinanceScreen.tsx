@@ -6,6 +6,7 @@ import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import type { ReactNode } from 'react';
 import {
   Button,
+  Column,
   ListCard,
   ListRow,
   QueryContent,
@@ -24,13 +25,11 @@ import { useFinanceReport } from '../hooks/useFinanceReport';
 import { useReportPeriod } from '../hooks/useReportPeriod';
 
 function ProfitCards({ report }: { report: FinanceReport }): ReactNode {
-  const resultLabel = report.profit < 0 ? 'Убыток' : 'Прибыль';
-
   return (
     <>
-      <ResultCard label={resultLabel} report={report} field="profit" />
+      <ResultCard label="Прибыль" report={report} field="profit" />
       <TrendCard report={report} />
-      <StatementCard totals={report} lines={PROFIT_LINES} resultLabel={resultLabel} />
+      <StatementCard totals={report} lines={PROFIT_LINES} resultLabel="Прибыль" />
     </>
   );
 }
@@ -47,13 +46,16 @@ export function FinanceScreen(): ReactNode {
       actions={<ExportButton range={range} />}
       footer={
         <Row>
-          <Button
-            fill
-            label="Движение денег"
-            variant="outlined"
-            onPress={() => navigation.navigate('CashFlow')}
-          />
-          <AddExpenseButton variant="outlined" />
+          <Column fill>
+            <Button
+              label="Движение денег"
+              variant="outlined"
+              onPress={() => navigation.navigate('CashFlow')}
+            />
+          </Column>
+          <Column fill>
+            <AddExpenseButton variant="outlined" />
+          </Column>
         </Row>
       }
     >

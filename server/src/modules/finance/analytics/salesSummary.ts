@@ -1,6 +1,6 @@
 import type { SalesSummary } from '@domkrat/core/finance/analyticsSchemas';
 import type { DateRange } from '@domkrat/core/finance/dateRanges';
-import { and, eq, gt, gte, lt, min, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, lt, min } from 'drizzle-orm';
 import type { TenantContext } from '../../../context';
 import { matchTenant, sumValues } from '../../../database/conditions';
 import { workOrders } from '../../orders/tables';

@@ -218,14 +218,8 @@ FOR EACH ROW WHEN (NEW.cash_difference <> 0) EXECUTE FUNCTION add_cash_differenc
 CREATE INDEX work_orders_handover_index ON work_orders (org_id, client_id)
 INCLUDE (closed_at) WHERE status = 'closed';
 
--- Ordered by the GROUP BY of listTopSales, so that a large catalogue is summed without a hash table.
-CREATE INDEX sale_entries_top_sales_index ON sale_entries (
-  org_id,
-  kind,
-  coalesce(item_id, service_id),
-  (CASE WHEN coalesce(item_id, service_id) IS NULL THEN name END),
-  date
-) INCLUDE (amount, cost, qty, item_id, service_id, name);
+CREATE INDEX sale_entries_top_sales_index ON sale_entries (org_id, kind, date)
+INCLUDE (amount, cost, item_id, service_id, qty, name);
 
 -- pay_period_totals holds the sums of pay_entries, whose amounts never change after the insert.
 CREATE FUNCTION update_pay_period_totals() RETURNS trigger LANGUAGE plpgsql AS $$

@@ -73,7 +73,12 @@ export function SessionGate({
     if (session === 'signed_out') widgets.clearContent();
   }, [session, widgets]);
 
+  function completeSignIn(tokens: SessionTokens): void {
+    tokenStorage.writeTokens(tokens).catch(showErrorToast);
+    startSession(tokens);
+  }
+
   if (session === 'restoring') return <LaunchScreen />;
-  if (session === 'signed_out') return <SignInFlow apiUrl={apiUrl} onSignedIn={startSession} />;
+  if (session === 'signed_out') return <SignInFlow apiUrl={apiUrl} onSignedIn={completeSignIn} />;
   return <SessionProvider session={session}>{children}</SessionProvider>;
 }

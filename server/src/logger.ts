@@ -49,6 +49,7 @@ export function createLogger(level: string): Logger {
 
 /** Reports the failure of an entry point as one message. */
 export function exitWithError(error: unknown): never {
-  console.error(serializeError(error).message);
+  const { message, code } = serializeError(error);
+  console.error(typeof code === 'string' ? `${code}: ${message}` : message);
   process.exit(1);
 }

@@ -20,9 +20,14 @@ const signInDataSchema = z.object({
 /** Replaces the text of the app's field that has `label`, if that field is on the screen. */
 function fillField(label: string, text: string): void {
   const input = document.querySelector<HTMLInputElement>(`#root input[aria-label="${label}"]`);
-  input?.focus();
-  input?.setRangeText(text, 0, input.value.length, 'end');
-  input?.dispatchEvent(new Event('input', { bubbles: true }));
+  if (!input) {
+    return;
+  }
+
+  input.focus();
+  // React ignores an input event after a plain assignment, so the prototype's setter is called.
+  Reflect.set(HTMLInputElement.prototype, 'value', text, input);
+  input.dispatchEvent(new Event('input', { bubbles: true }));
 }
 
 function renderPanel({ shops, latest_code }: z.output<typeof signInDataSchema>): Html {
@@ -39,7 +44,7 @@ function renderPanel({ shops, latest_code }: z.output<typeof signInDataSchema>):
     <button class="code" name="${CODE_FIELD_LABEL}" value="${latest_code}">
       ${latest_code ?? '······'}
     </button>
-    <a href="${controlUrl}" target="_blank">Control page: register, messengers, calls</a>`;
+    <a href="${controlUrl}" target="_blank">Open the control page</a>`;
 }
 
 async function loadPanel(): Promise<Html> {

@@ -52,6 +52,14 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   });
 }
 
+/** Seeding commits thousands of times, and would otherwise wait for the disk at each commit. */
+export function disableSynchronousCommit(databaseUrl: string): Promise<void> {
+  const name = escapeIdentifier(getDatabaseName(databaseUrl));
+  return runMaintenance(databaseUrl, (client) =>
+    client.query(`alter role current_user in database ${name} set synchronous_commit = off`),
+  );
+}
+
 export function dropDatabase(databaseUrl: string): Promise<void> {
   const name = escapeIdentifier(getDatabaseName(databaseUrl));
   return runMaintenance(databaseUrl, (client) =>

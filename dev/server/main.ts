@@ -1,8 +1,11 @@
 import path from 'node:path';
 import { ROLES } from '@domkrat/core/employees/permissions';
-import { exitWithError } from '@domkrat/server/logger';
 import { startControlServer } from './control/startControlServer';
-import { createDatabaseIfMissing, DATABASE_URL } from './databaseAdministration';
+import {
+  createDatabaseIfMissing,
+  DATABASE_URL,
+  disableSynchronousCommit,
+} from './databaseAdministration';
 import { prepareOrganisations } from './demo/prepareOrganisations';
 import { DEV_DIRECTORY, spawnExpoCli } from './expoCli';
 import { getLoopbackUrl } from './loopbackServer';
@@ -46,6 +49,7 @@ async function main(): Promise<void> {
   const controlPort = await requireFreePort('DEV_CONTROL_PORT', 4001);
   await createDatabaseIfMissing(DATABASE_URL);
   await lockDatabase(DATABASE_URL);
+  await disableSynchronousCommit(DATABASE_URL);
 
   const previewUrl = process.argv.includes('--preview')
     ? await startPreview(apiPort, controlPort)
@@ -67,4 +71,8 @@ async function main(): Promise<void> {
   printTestLogins();
 }
 
-main().catch(exitWithError);
+// The server's exitWithError redacts URLs, which would hide the example DATABASE_URL.
+main().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error);
+  process.exit(1);
+});

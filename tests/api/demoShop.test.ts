@@ -36,6 +36,12 @@ describe('seedDemoShop just after midnight', () => {
     );
   });
 
+  it('closes each past shift with one Z report', async () => {
+    const query = `select distinct z_ref ~ '^[0-9]+$' as is_single from cash_shifts where status = 'closed'`;
+
+    expect(await selectRows(query)).toEqual([{ is_single: true }]);
+  });
+
   it('leaves two instalment plans overdue', async () => {
     expect(await selectRows(`select from instalment_plans where status = 'overdue'`)).toHaveLength(
       2,

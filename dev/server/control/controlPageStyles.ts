@@ -47,7 +47,7 @@ export const CONTROL_PAGE_STYLES = html`<style>
   }
   td {
     padding: 2px 14px 2px 0;
-    white-space: nowrap;
+    font-size: 13px;
   }
   input,
   select,

@@ -8,7 +8,7 @@ import type { DevServer } from '../startDevServer';
 import { CONTROL_PAGE_STYLES } from './controlPageStyles';
 
 const MAX_ORGANISATION_COUNT = 10;
-const MAX_PUSH_COUNT = 20;
+const MAX_PUSH_COUNT = 10;
 
 function renderOrganisation(
   server: DevServer,

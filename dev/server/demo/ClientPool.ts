@@ -118,9 +118,10 @@ export class ClientPool {
   private generateNextClient(): DemoClient {
     const clientIndex = this.lastVisitTimes.size;
     const isSpecial = clientIndex % SPECIAL_PROFILE_INTERVAL === 0;
-    return generateClient(
-      this.faker,
-      isSpecial ? SPECIAL_PROFILES[clientIndex / SPECIAL_PROFILE_INTERVAL] : {},
-    );
+    const profile = isSpecial ? SPECIAL_PROFILES[clientIndex / SPECIAL_PROFILE_INTERVAL] : {};
+    const client = generateClient(this.faker, profile);
+
+    const isDuplicate = [...this.lastVisitTimes.keys()].some(({ name }) => name === client.name);
+    return isDuplicate ? this.generateNextClient() : client;
   }
 }

@@ -16,6 +16,7 @@ import { BAYS, getWorkingPatterns } from './staff';
 
 /** Reaches the end of next week from any weekday. */
 const BOOKED_DAY_COUNT = 13;
+const MAX_BOOKED_SERVICE_COUNT = 2;
 
 export interface Visit {
   mechanic: MechanicKey;
@@ -34,12 +35,14 @@ export function getVisitEnd({ start, repairs }: Visit): Date {
 }
 
 function buildBooking(shop: DemoShop, visit: Visit): CreateBookingInput {
+  const services = visit.repairs.flatMap((repair) => repair.services);
+
   return {
     mechanic_id: shop.staff[visit.mechanic].id,
     bay_id: BAYS[visit.mechanic].id,
     start: visit.start.toISOString(),
     end: getVisitEnd(visit).toISOString(),
-    service_ids: visit.repairs.flatMap((repair) => repair.services.map((service) => service.id)),
+    service_ids: services.slice(0, MAX_BOOKED_SERVICE_COUNT).map((service) => service.id),
     notes: formatComplaint(visit.repairs),
   };
 }

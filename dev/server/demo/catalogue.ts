@@ -14,7 +14,7 @@ import { getPastTime } from './demoTime';
 import type { Delivery } from './supplyPlan';
 
 const EARLIER_PRICE_RATIO = 0.94;
-const COST_RATIO = 0.68;
+const COST_RATIO = 0.62;
 const PROMO_PERCENT = 10;
 const RACK_LETTERS = 'АБВГДЕЖИК';
 

@@ -4,11 +4,12 @@ import { resolvePermissions } from '@domkrat/core/employees/permissions';
 import type { WriteContext } from '@domkrat/server/context';
 import type { EmployeeRow } from '@domkrat/server/modules/employees/tables';
 import { listQueuedDocuments } from '@domkrat/server/modules/fiscal/worker/documentQueue';
+import { loadTenantContext } from '@domkrat/server/modules/organisations/queries';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { waitUntil } from '@domkrat/server/writes/waitUntil';
 import type { Faker } from '@faker-js/faker';
 import type { DevServer } from '../startDevServer';
-import { TIME_ZONE } from './demoTime';
+import { getPastTime, TIME_ZONE } from './demoTime';
 import type { Timeline } from './Timeline';
 
 export const MECHANIC_KEYS = ['sergey', 'artem', 'denis'] as const;
@@ -18,6 +19,8 @@ export const EMPLOYEE_KEYS = ['director', 'admin', 'cashier', ...MECHANIC_KEYS] 
 export type EmployeeKey = (typeof EMPLOYEE_KEYS)[number];
 
 const SESSION_ID = randomUUID();
+/** Earlier days are seeded in less detail, which is faster. */
+const RECENT_DAY_COUNT = 6;
 
 export interface DemoShop {
   server: DevServer;
@@ -62,29 +65,35 @@ export function scheduleWrite(
   shop.timeline.addEvent(at, () => runWrite(shop, employeeKey, write));
 }
 
-/** Also waits for the register, so that each fiscal document gets the time of its write. */
+export function isRecent(shop: DemoShop, at: Date): boolean {
+  return at >= getPastTime(shop, RECENT_DAY_COUNT, 0);
+}
+
+/** Resolves when the register holds every fiscal document. */
+export async function waitForRegister({ server, orgId }: DemoShop): Promise<void> {
+  const context = await loadTenantContext(server.services, orgId);
+
+  await waitUntil(context, MINUTE_MS, async () => {
+    const [document] = await listQueuedDocuments(context);
+    if (document?.status === 'failed') {
+      throw new Error(`Fiscal document ${document.id} failed: ${document.failure_reason}`);
+    }
+    return document === undefined;
+  });
+}
+
+/** Schedules a write that needs an open shift. */
 export function scheduleTillWrite(
   shop: DemoShop,
   at: Date,
   employeeKey: EmployeeKey,
   write: (context: WriteContext) => Promise<unknown>,
 ): void {
-  const { services } = shop.server;
   shop.tillDates.add(getLocalDate(at, TIME_ZONE));
+  scheduleWrite(shop, at, employeeKey, write);
 
-  shop.timeline.addEvent(at, async () => {
-    const { organisation, now } = await runWrite(shop, employeeKey, async (context) => {
-      await write(context);
-      return context;
-    });
-
-    const context = { services, database: services.database, organisation, now };
-    await waitUntil(context, MINUTE_MS, async () => {
-      const [document] = await listQueuedDocuments(context);
-      if (document?.status === 'failed') {
-        throw new Error(`Fiscal document ${document.id} failed: ${document.failure_reason}`);
-      }
-      return document === undefined;
-    });
-  });
+  // Without this wait the clock moves on, and the receipt gets a later time within its shift.
+  if (isRecent(shop, at)) {
+    shop.timeline.addEvent(at, () => waitForRegister(shop));
+  }
 }

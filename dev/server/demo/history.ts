@@ -7,7 +7,7 @@ import { getVisitEnd, pickRepair, scheduleArrivedBooking, type Visit } from './b
 import { generateClient, type ClientPool, type DemoClient } from './ClientPool';
 import { CREDIT_ORDERS, LAPSED_ORDERS, REFUNDED_ORDERS } from './data/pastOrders';
 import { REPAIRS, type Repair } from './data/repairs';
-import { MECHANIC_KEYS, scheduleWrite, type DemoShop } from './demoShop';
+import { isRecent, MECHANIC_KEYS, scheduleWrite, type DemoShop } from './demoShop';
 import { addMinutes, getPastTime, getTime } from './demoTime';
 import {
   calculateDurationHours,
@@ -23,10 +23,9 @@ import {
 } from './payments';
 import { getWorkingPatterns } from './staff';
 
-/** Older orders get no booking and no column moves, which shortens seeding. */
-const DETAILED_DAY_COUNT = 6;
 const MAX_VISIT_HOURS = 4.5;
-const MAX_REPAIR_COUNT = 3;
+/** Orders of these last days are larger, so that reports show growth. */
+const GROWTH_DAY_COUNT = 28;
 
 const PAYMENT_METHOD_WEIGHTS: { weight: number; value: DemoPaymentMethod }[] = [
   { weight: 45, value: 'card' },
@@ -35,12 +34,11 @@ const PAYMENT_METHOD_WEIGHTS: { weight: number; value: DemoPaymentMethod }[] = [
   { weight: 7, value: 'mixed' },
 ];
 
-function pickRepairs(faker: SimpleFaker): Repair[] {
+function pickRepairs(faker: SimpleFaker, daysAgo: number): Repair[] {
+  const candidateCount = (daysAgo < GROWTH_DAY_COUNT ? 2 : 1) + faker.number.int(1);
   let repairs: Repair[] = [];
 
-  for (const repair of range(faker.number.int({ min: 1, max: MAX_REPAIR_COUNT })).map(() =>
-    pickRepair(faker),
-  )) {
+  for (const repair of range(candidateCount).map(() => pickRepair(faker))) {
     const candidates = [...repairs, repair];
     const services = candidates.flatMap((candidate) => candidate.services);
     if (
@@ -55,15 +53,16 @@ function pickRepairs(faker: SimpleFaker): Repair[] {
 
 /** Each mechanic on duty has a morning and an afternoon visit. */
 function planPastVisits({ today }: DemoShop, date: LocalDate): Visit[] {
+  const daysAgo = countDaysBetween(date, today);
   // Seeding by the day's offset gives the recent days the same sales on any date of seeding.
-  const faker = new SimpleFaker({ seed: countDaysBetween(date, today) });
+  const faker = new SimpleFaker({ seed: daysAgo });
 
   return MECHANIC_KEYS.flatMap((mechanic) => {
     const hours = getPatternHours(getWorkingPatterns(today)[mechanic], date);
     const startHours = hours ? [hours.start / 60, hours.end / 60 - MAX_VISIT_HOURS] : [];
     return startHours.map((hour) => ({
       mechanic,
-      repairs: pickRepairs(faker),
+      repairs: pickRepairs(faker, daysAgo),
       start: getTime(date, hour),
     }));
   });
@@ -80,7 +79,7 @@ function scheduleCompletedVisit(shop: DemoShop, visit: Visit, client: DemoClient
     discountPercent: datatype.boolean(0.12) ? helpers.arrayElement([5, 7, 10]) : 0,
   });
 
-  if (visit.start >= getPastTime(shop, DETAILED_DAY_COUNT, 0)) {
+  if (isRecent(shop, visit.start)) {
     scheduleArrivedBooking(shop, visit, order);
     scheduleColumnMove(shop, addMinutes(visit.start, 5), order, 'in_progress');
     scheduleColumnMove(shop, readyAt, order, 'ready');

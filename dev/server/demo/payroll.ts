@@ -17,9 +17,9 @@ import {
 import { getDayOfMonth, getPastTime, getTime } from './demoTime';
 
 const SERVICE_RATES = { sergey: 40, artem: 38, denis: 35 };
-const BASE_PAY_ROUBLES = { admin: 55_000, cashier: 42_000 };
+const BASE_PAY_ROUBLES = { admin: 38_000, cashier: 30_000 };
 const SALARIED_KEYS = ['admin', 'cashier'] as const;
-const ADVANCE_AMOUNT = convertToKopecks(25_000);
+const ADVANCE_AMOUNT = convertToKopecks(20_000);
 const ADVANCE_DAY = 20;
 const SALARY_DAY = 5;
 

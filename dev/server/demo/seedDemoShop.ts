@@ -32,10 +32,10 @@ import { scheduleToday } from './today';
 
 const RANDOM_SEED = 34;
 const SHOP_AGE_DAYS = 270;
-const MIN_HISTORY_DAY_COUNT = 100;
+const MIN_HISTORY_DAY_COUNT = 92;
 
 export interface DemoShopOptions {
-  /** The number of days of daily orders before today. The default is about four months. */
+  /** The number of days of daily orders before today. The default is three to four months. */
   historyDayCount?: number;
 }
 

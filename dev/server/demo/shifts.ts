@@ -11,7 +11,7 @@ import { cashShifts } from '@domkrat/server/modules/shifts/tables';
 import { transferCash } from '@domkrat/server/modules/shifts/transferCash';
 import { desc } from 'drizzle-orm';
 import { roundAmountDown } from './catalogue';
-import { scheduleTillWrite, type DemoShop } from './demoShop';
+import { scheduleTillWrite, scheduleWrite, waitForRegister, type DemoShop } from './demoShop';
 import { addMinutes, CLOSING_HOUR, getTime, OPENING_HOUR } from './demoTime';
 
 const MIN_FLOAT = convertToKopecks(5000);
@@ -54,7 +54,8 @@ function scheduleClosedShift(shop: DemoShop, date: LocalDate): void {
 
   scheduleShiftOpening(shop, openedAt);
 
-  scheduleTillWrite(shop, closedAt, 'cashier', async (context) => {
+  shop.timeline.addEvent(closedAt, () => waitForRegister(shop));
+  scheduleWrite(shop, closedAt, 'cashier', async (context) => {
     const { shiftId, expectedCash } = await getTillState(context);
     const surplus = roundAmountDown(expectedCash - MIN_FLOAT, 1000);
     const collectedAmount = surplus >= MIN_COLLECTION_AMOUNT ? surplus : 0;
@@ -66,6 +67,9 @@ function scheduleClosedShift(shop: DemoShop, date: LocalDate): void {
       counted_cash: expectedCash - collectedAmount + cashDifference,
     });
   });
+
+  // The Z report must be sent before the clock moves on and the register's shift expires.
+  shop.timeline.addEvent(closedAt, () => waitForRegister(shop));
 }
 
 /** Call this after every other till write is scheduled. */

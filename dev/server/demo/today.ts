@@ -29,7 +29,7 @@ const HANDOVERS: [Repair, MechanicKey, DemoPaymentMethod][] = [
   [REPAIRS.minorService, 'sergey', 'cash'],
   [REPAIRS.headlight, 'artem', 'fps'],
   [REPAIRS.calipers, 'artem', 'cash'],
-  [REPAIRS.tyres, 'denis', 'fps'],
+  [REPAIRS.rearShocks, 'denis', 'fps'],
   [REPAIRS.wheelBearing, 'sergey', 'mixed'],
 ];
 
@@ -148,6 +148,13 @@ function scheduleProgress(
   }
 }
 
+/** A delay counts clock hours, so that the late order is not late by a whole night. */
+function getPromisedTime({ now }: DemoShop, hourCount: number): Date {
+  return roundUpToHalfHour(
+    hourCount < 0 ? addMinutes(now, hourCount * 60) : addWorkingHours(now, hourCount),
+  );
+}
+
 function scheduleOpenOrders(shop: DemoShop, clientPool: ClientPool): DemoOrder[] {
   return OPEN_ORDERS.map((openOrder, index) => {
     const { repair, mechanic, profile, promisedInHours, visibleDamage } = openOrder;
@@ -156,9 +163,7 @@ function scheduleOpenOrders(shop: DemoShop, clientPool: ClientPool): DemoOrder[]
       getTime(shop.today, openOrder.bookingHour ?? CLOSING_HOUR),
     );
     const client = profile ? generateClient(shop.faker, profile) : clientPool.pickClient(createdAt);
-    const promisedAt = promisedInHours
-      ? roundUpToHalfHour(addWorkingHours(shop.now, promisedInHours))
-      : undefined;
+    const promisedAt = promisedInHours ? getPromisedTime(shop, promisedInHours) : undefined;
 
     const order = scheduleOrder(
       shop,

@@ -4,15 +4,26 @@ import { createApiClient } from '@domkrat/app/api/createApiClient';
 import { createSyncEngine } from '@domkrat/app/sync/createSyncEngine';
 import type { TestEmployee } from './testClient';
 
+/** In `response_lost` the server executes each write, and the device receives a network failure. */
+type NetworkMode = 'online' | 'offline' | 'response_lost';
+
+/** SQLite before Android 12 rejects a statement with more than 999 parameters. */
+function limitKeyCount(keys: string[]) {
+  if (keys.length > 999) {
+    throw new Error(`keys.length ${keys.length} exceeds SQLite's 999 parameters`);
+  }
+  return keys;
+}
+
 export function createMemoryStorage(entries = new Map<string, string>()) {
   return {
     entries,
     getAllKeys: async () => [...entries.keys()],
     getMany: async (keys: string[]) =>
-      Object.fromEntries(keys.map((key) => [key, entries.get(key) ?? null])),
+      Object.fromEntries(limitKeyCount(keys).map((key) => [key, entries.get(key) ?? null])),
     setMany: async (values: Record<string, string>) =>
       Object.entries(values).forEach(([key, value]) => entries.set(key, value)),
-    removeMany: async (keys: string[]) => keys.forEach((key) => entries.delete(key)),
+    removeMany: async (keys: string[]) => limitKeyCount(keys).forEach((key) => entries.delete(key)),
   };
 }
 
@@ -20,7 +31,7 @@ export function createMemoryStorage(entries = new Map<string, string>()) {
 export async function startTestDevice(
   apiUrl: string,
   employee: TestEmployee,
-  { storage = createMemoryStorage(), networkMode = 'online' } = {},
+  { storage = createMemoryStorage(), networkMode = 'online' as NetworkMode } = {},
 ) {
   const api = createApiClient({
     apiUrl,
@@ -30,11 +41,11 @@ export async function startTestDevice(
   });
   const writeResponses = [];
 
-  function applyNetworkMode(sendRequest) {
+  function applyNetworkMode(sendRequest, failingModes: NetworkMode[]) {
     return async (...requestArguments) => {
       const mode = networkMode;
       const response = mode === 'offline' ? undefined : await sendRequest(...requestArguments);
-      if (mode !== 'online') {
+      if (failingModes.includes(mode)) {
         throw new ApiError(0, 'network_failure', `networkMode is ${mode}`);
       }
       return response;
@@ -45,8 +56,8 @@ export async function startTestDevice(
     employeeId: employee.id,
     api: {
       ...api,
-      readData: applyNetworkMode(api.readData),
-      sendWrite: applyNetworkMode(api.sendWrite),
+      readData: applyNetworkMode(api.readData, ['offline']),
+      sendWrite: applyNetworkMode(api.sendWrite, ['offline', 'response_lost']),
     },
     storage,
     generateId: randomUUID,
@@ -70,7 +81,7 @@ export async function startTestDevice(
     writeResponses,
     synchronize,
     getState: engine.store.getState,
-    setNetworkMode(mode: 'online' | 'offline' | 'response_lost') {
+    setNetworkMode(mode: NetworkMode) {
       networkMode = mode;
       return synchronize();
     },

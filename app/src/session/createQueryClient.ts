@@ -4,14 +4,13 @@ import { experimental_createQueryPersister } from '@tanstack/react-query-persist
 import { ApiError } from '../api/ApiError';
 import { appStorage } from '../common/appStorage';
 import { CACHE_KEY_PREFIX } from '../sync/cacheStorage';
-import { listKeys } from '../sync/keyValueStorage';
+import { listKeys, readEntries } from '../sync/keyValueStorage';
 
 const QUERY_KEY_PREFIX = `${CACHE_KEY_PREFIX}query`;
 const MAX_RETRY_COUNT = 2;
 
 async function listStoredQueries(): Promise<[string, string][]> {
-  const entries = await appStorage.getMany(await listKeys(appStorage, QUERY_KEY_PREFIX));
-  return Object.entries(entries).map(([key, value]) => [key, value ?? '']);
+  return readEntries(appStorage, await listKeys(appStorage, QUERY_KEY_PREFIX));
 }
 
 export function createQueryClient(): QueryClient {

@@ -5,7 +5,7 @@ import { createApiClient } from '../api/createApiClient';
 import { getErrorMessage } from '../api/getErrorMessage';
 import { appStorage } from '../common/appStorage';
 import type { TokenStorage } from '../device/deviceAdapters';
-import { showToast } from '../stores/toastStore';
+import { showErrorToast, showToast } from '../stores/toastStore';
 import { clearStoredCache } from '../sync/cacheStorage';
 import { createSyncEngine } from '../sync/createSyncEngine';
 import { createQueryClient } from './createQueryClient';
@@ -51,8 +51,9 @@ export function createSession({ apiUrl, tokens, tokenStorage, onEnded }: Session
     isEnded = true;
     sync.stopLoop();
     await queryClient.cancelQueries();
-    await tokenStorage.clearTokens();
-    await clearStoredCache(appStorage);
+    // The loop has stopped, so the session must end even when the storage fails.
+    await tokenStorage.clearTokens().catch(showErrorToast);
+    await clearStoredCache(appStorage).catch(showErrorToast);
     onEnded();
   }
 

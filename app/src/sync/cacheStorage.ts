@@ -1,5 +1,5 @@
 import { SYNCED_TABLE_NAMES, type SyncedTableName } from '@domkrat/core/sync/syncedTables';
-import { listKeys, readJsonValues, type KeyValueStorage } from './keyValueStorage';
+import { listKeys, readJsonValues, removeKeys, type KeyValueStorage } from './keyValueStorage';
 import { createEmptyCache, type Cache } from './syncState';
 import { createEmptyTables, type Tables } from './tables';
 
@@ -46,7 +46,7 @@ async function readTable(
 export async function clearStoredCache(storage: KeyValueStorage): Promise<void> {
   // Without its header a partly deleted cache is never read.
   await storage.removeMany([HEADER_KEY]);
-  await storage.removeMany(await listKeys(storage, CACHE_KEY_PREFIX));
+  await removeKeys(storage, await listKeys(storage, CACHE_KEY_PREFIX));
 }
 
 /** Writes the chunks that hold `changedIds` and the cursor in one atomic call. */

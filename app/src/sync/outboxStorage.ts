@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { publishState } from './applyOperations';
-import { listKeys, readJsonValues } from './keyValueStorage';
+import { listKeys, readJsonValues, removeKeys } from './keyValueStorage';
 import type { Operation } from './operation';
 import type { SyncContext } from './syncState';
 
@@ -48,7 +48,10 @@ export async function removeOperations(
     return;
   }
 
-  await context.storage.removeMany(ids.map((id) => getKeyPrefix(context) + id));
+  await removeKeys(
+    context.storage,
+    ids.map((id) => getKeyPrefix(context) + id),
+  );
 
   const { cache, operations } = context.store.getState();
   publishState(

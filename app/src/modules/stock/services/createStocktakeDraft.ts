@@ -2,7 +2,12 @@ import { sumQuantities } from '@domkrat/core/common/quantity';
 import type { Item } from '@domkrat/core/stock/schemas';
 import { keyBy } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { listKeys, readJsonValues, type KeyValueStorage } from '../../../sync/keyValueStorage';
+import {
+  listKeys,
+  readJsonValues,
+  removeKeys,
+  type KeyValueStorage,
+} from '../../../sync/keyValueStorage';
 import type { DraftCount } from '../draftCounts';
 
 type CountedItem = Pick<Item, 'id' | 'qty'>;
@@ -71,7 +76,9 @@ export function createStocktakeDraft(dependencies: Dependencies): StocktakeDraft
 
     clearCounts() {
       store.setState({ countsByItemId: {} });
-      return enqueueStorageTask(async () => storage.removeMany(await listKeys(storage, keyPrefix)));
+      return enqueueStorageTask(async () =>
+        removeKeys(storage, await listKeys(storage, keyPrefix)),
+      );
     },
   };
 }

@@ -322,6 +322,7 @@ CREATE TABLE "media_files" (
 	"byte_count" integer NOT NULL,
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
+	"unreferenced_since" timestamp (3) with time zone,
 	CONSTRAINT "media_files_org_id_id_pk" PRIMARY KEY("org_id","id")
 );
 --> statement-breakpoint

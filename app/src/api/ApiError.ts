@@ -3,7 +3,11 @@ import type { Details } from '@domkrat/core/api/envelope';
 
 /** Failures that the app detects without an answer from the server. */
 export type LocalErrorCode =
-  'network_failure' | 'offline' | 'order_has_rejected_edits' | 'write_unconfirmed';
+  | 'network_failure'
+  | 'offline'
+  | 'order_has_rejected_edits'
+  | 'write_in_progress'
+  | 'write_unconfirmed';
 
 export class ApiError extends Error {
   constructor(

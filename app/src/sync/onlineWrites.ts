@@ -39,6 +39,8 @@ export async function readUnconfirmedWrites(context: SyncContext): Promise<Uncon
 
 export function createOnlineWrites(context: SyncContext, wakeLoop: () => void): OnlineWrites {
   const { api, storage, store } = context;
+  // A form can be closed and opened again while its request awaits an answer.
+  const sendingScopes = new Set<string>();
 
   /** The write may refer to rows that the outbox has yet to create or change. */
   async function waitForOutbox({ orderId }: OnlineWriteRequest): Promise<void> {
@@ -104,6 +106,15 @@ export function createOnlineWrites(context: SyncContext, wakeLoop: () => void): 
     }
   }
 
+  function assertScopeAvailable(scope: string): void {
+    if (sendingScopes.has(scope)) {
+      throw new ApiError(0, 'write_in_progress', `Scope ${scope} has a write in progress`);
+    }
+    if (store.getState().unconfirmedWrites.some((write) => write.scope === scope)) {
+      throw new ApiError(0, 'write_unconfirmed', `Scope ${scope} has an unconfirmed write`);
+    }
+  }
+
   return {
     async sendOnlineWrite(request, idempotencyKey) {
       await waitForOutbox(request);
@@ -111,20 +122,20 @@ export function createOnlineWrites(context: SyncContext, wakeLoop: () => void): 
     },
 
     async sendMoneyWrite(newWrite) {
-      if (store.getState().unconfirmedWrites.some(({ scope }) => scope === newWrite.scope)) {
-        throw new ApiError(
-          0,
-          'write_unconfirmed',
-          `Scope ${newWrite.scope} has an unconfirmed write`,
-        );
-      }
-      await waitForOutbox(newWrite.request);
+      assertScopeAvailable(newWrite.scope);
+      sendingScopes.add(newWrite.scope);
 
-      const write = { ...newWrite, idempotencyKey: context.generateId() };
-      await storage.setMany({
-        [getKeyPrefix(context) + write.idempotencyKey]: JSON.stringify(write),
-      });
-      return sendStoredWrite(write);
+      try {
+        await waitForOutbox(newWrite.request);
+
+        const write = { ...newWrite, idempotencyKey: context.generateId() };
+        await storage.setMany({
+          [getKeyPrefix(context) + write.idempotencyKey]: JSON.stringify(write),
+        });
+        return await sendStoredWrite(write);
+      } finally {
+        sendingScopes.delete(newWrite.scope);
+      }
     },
 
     resendMoneyWrite: sendStoredWrite,

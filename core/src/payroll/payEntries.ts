@@ -1,6 +1,4 @@
-import Big from 'big.js';
 import { formatMonth } from '../common/dateFormat';
-import { roundToKopecks } from '../common/money';
 import type { PayrollResponseCode } from './contract';
 import { PAY_ENTRY_TYPE_LABELS, type PayEntry, type PayEntryType } from './schemas';
 
@@ -25,19 +23,4 @@ export function getReversalErrorCode(entry: PayEntry): PayrollResponseCode | nul
     return 'pay_entry_not_reversible';
   }
   return isPayout(entry.type) && entry.status === 'confirmed' ? 'payout_confirmed' : null;
-}
-
-/**
- * Returns the part of a line's `amount` that falls on a refund of `qty`. Rounding is cumulative, so
- * the shares of partial refunds sum to `amount`. `line.returned_qty` excludes this refund.
- */
-export function calculateRefundShare(
-  amount: number,
-  line: { qty: number; returned_qty: number },
-  qty: number,
-): number {
-  const previousQty = new Big(line.returned_qty);
-  const previousShare = roundToKopecks(previousQty.times(amount).div(line.qty));
-
-  return roundToKopecks(previousQty.plus(qty).times(amount).div(line.qty)) - previousShare;
 }

@@ -7,7 +7,7 @@ import { calculatePoints } from '../loyalty/points';
 import { buildPaymentReceipt } from '../paymentOutcome';
 import type { ReceiptLine } from '../receipts/positions';
 import { buildItemisedReceipt, type Receipt } from '../receipts/receipts';
-import { calculateLineRefund, getReturnableQty } from './lineRefund';
+import { calculateLineRefund, calculateReturnShare, getReturnableQty } from './lineRefund';
 
 const PROPERTY_OPTIONS = { seed: 2027, numRuns: 300 };
 
@@ -152,5 +152,19 @@ describe('any sale', () => {
       }),
       PROPERTY_OPTIONS,
     );
+  });
+});
+
+describe('calculateReturnShare', () => {
+  it('returns shares of partial refunds that sum to the whole amount', () => {
+    const shares = [0, 1, 2].map((returned_qty) =>
+      calculateReturnShare(10_000, { qty: 3, returned_qty }, 1),
+    );
+
+    expect(shares).toEqual([3333, 3334, 3333]);
+  });
+
+  it('accepts fractional quantities', () => {
+    expect(calculateReturnShare(17_994, { qty: 4.3, returned_qty: 0 }, 0.3)).toBe(1255);
   });
 });

@@ -7,6 +7,8 @@ import { distributePoints } from '../loyalty/points';
 import type { LineAmount, ReceiptLine } from '../receipts/positions';
 import type { ReturnedLine } from '../requestSchemas';
 
+type LineQuantities = Pick<ReceiptLine, 'qty' | 'returned_qty'>;
+
 export interface ReturnedAmount<Line> extends LineAmount<Line> {
   restock: boolean;
 }
@@ -29,14 +31,14 @@ export function getReturnableQty(line: ReceiptLine): number {
  * Returns the share of a whole line's `amount` for returning `qty` more. It is the difference of two
  * cumulative shares, so the shares of successive returns sum exactly to `amount`.
  */
-export function calculateReturnShare(amount: number, line: ReceiptLine, qty: number): number {
+export function calculateReturnShare(amount: number, line: LineQuantities, qty: number): number {
   const cumulativeQty = sumQuantities([line.returned_qty, qty]);
   return (
     prorateAmount(amount, line, cumulativeQty) - prorateAmount(amount, line, line.returned_qty)
   );
 }
 
-function prorateAmount(amount: number, line: ReceiptLine, qty: number): number {
+function prorateAmount(amount: number, line: LineQuantities, qty: number): number {
   return roundToKopecks(new Big(amount).times(qty).div(line.qty));
 }
 

@@ -1,5 +1,5 @@
 import { calculatePercentage } from '@domkrat/core/common/money';
-import { calculateRefundShare } from '@domkrat/core/payroll/payEntries';
+import { calculateReturnShare } from '@domkrat/core/payments/refunds/lineRefund';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
@@ -109,8 +109,8 @@ export async function reverseOrderPay(
     return buildLineAccrual(context, order, line, {
       employee_id: accrual.employee_id,
       rate_pct: accrual.rate_pct,
-      line_amount: -calculateRefundShare(line.total, line, qty),
-      amount: -calculateRefundShare(accrual.amount, line, qty),
+      line_amount: -calculateReturnShare(line.total, line, qty),
+      amount: -calculateReturnShare(accrual.amount, line, qty),
     });
   });
   await insertPayEntries(context, reversals);

@@ -13,12 +13,26 @@ async function requestCode(page, login) {
   await tapButton(page, 'Получить код');
 }
 
+async function signInByCode(page, server, login) {
+  await requestCode(page, login);
+  await getField(page, 'Код из сообщения').waitFor();
+  await fillField(page, 'Код из сообщения', server.verificationCodes.get(login));
+}
+
 test('a phone and its code lead to Home', async ({ server, organisation, openApp }) => {
   const page = await openApp(null);
 
-  await requestCode(page, organisation.admin.login);
-  await getField(page, 'Код из сообщения').waitFor();
-  await fillField(page, 'Код из сообщения', server.verificationCodes.get(organisation.admin.login));
+  await signInByCode(page, server, organisation.admin.login);
+
+  await expect(getVisibleText(page, 'Выручка сегодня')).toBeVisible();
+});
+
+test('the session survives a restart of the app', async ({ server, organisation, openApp }) => {
+  const page = await openApp(null);
+  await signInByCode(page, server, organisation.admin.login);
+  await getVisibleText(page, 'Выручка сегодня').waitFor();
+
+  await page.reload();
 
   await expect(getVisibleText(page, 'Выручка сегодня')).toBeVisible();
 });

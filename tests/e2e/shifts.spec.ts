@@ -1,7 +1,8 @@
 import { createTestTill } from '../support/fiscalFixtures';
 import { createTestOrder } from '../support/orderFixtures';
 import { payTestOrder } from '../support/paymentFixtures';
-import { closeTestShift, getExpectedCash } from '../support/shiftFixtures';
+import { closeTestShift, getExpectedCash, openTestShift } from '../support/shiftFixtures';
+import { requireData } from '../support/testClient';
 import {
   fillField,
   getButton,
@@ -58,6 +59,33 @@ test.describe('with a float of 5,000', () => {
     await tapButton(page, 'Открыть смену');
 
     await expect(getField(page, 'Размен')).toHaveValue('950,5');
+  });
+
+  test('a past shift opens from the history with its Z report', async ({ openApp }) => {
+    await closeTestShift(till.cashier, till.shift, 485_000);
+    await openTestShift(till.cashier);
+    const page = await openApp(till.cashier, '/shifts');
+
+    await tapButton(page, /^Смена №\s1\s/);
+    const { text } = await readSharedPdf(page, 'Z-отчёт в PDF');
+
+    expect(text).toContain('По пересчёту 4 850,00 Недостача 150,00');
+  });
+
+  test('a collection is reversed from the list of cash movements', async ({ openApp }) => {
+    await requireData(
+      till.cashier.post(`/shifts/${till.shift.id}/collections`, {
+        amount: 100_000,
+        comment: 'В банк',
+      }),
+    );
+    const page = await openApp(till.cashier, '/shift');
+
+    await tapButton(page, /В банк/);
+    await tapButton(page, 'Отменить инкассацию');
+
+    await getVisibleText(page, 'Инкассация: отмена').waitFor();
+    expect(await getExpectedCash(till.cashier, till.shift)).toBe(500_000);
   });
 
   test('closing is refused offline with the reason', async ({ openApp }) => {

@@ -47,6 +47,8 @@ export const cashCollectionSchema = z
     kind: z.enum(CASH_COLLECTION_KINDS),
     /** Positive when cash leaves the till. */
     amount: z.number(),
+    /** The payout, supplier payment or expense that moved the cash, or the reversed transfer. */
+    ref_id: z.string().nullable(),
     comment: z.string(),
     created_by: z.string(),
     at: z.string(),

@@ -74,6 +74,8 @@ export const shopActionDescriptions: ActionDescriptions = {
   ],
   'cash.deposited': ['Внесение в кассу', describeCashTransfer],
   'cash.collected': ['Инкассация', describeCashTransfer],
+  'cash.deposit_reversed': ['Отмена внесения', describeCashTransfer],
+  'cash.collection_reversed': ['Отмена инкассации', describeCashTransfer],
 
   'expense.created': ['Записан расход', describeName],
   'expense.reversed': ['Отменён расход', describeName],

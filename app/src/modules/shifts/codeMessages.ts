@@ -10,5 +10,6 @@ export const shiftCodeMessages: CodeMessages<ShiftResponseCode> = {
     available_amount === undefined
       ? 'В кассе не хватает наличных. Уменьшите сумму или сделайте внесение.'
       : `В кассе только ${formatMoney(Number(available_amount))}. Уменьшите сумму или сделайте внесение.`,
+  cash_transfer_not_reversible: 'Эту операцию уже отменили.',
   receipts_unresolved: 'Смену нельзя закрыть, пока в ней есть непробитые чеки.',
 };

@@ -1,6 +1,7 @@
 import { formatDate, formatRelativeDate, formatTime } from '@domkrat/core/common/dateFormat';
 import { getLocalDate, type LocalDate } from '@domkrat/core/common/localTime';
 import { formatAmount, formatCount, selectPluralForm } from '@domkrat/core/common/numberFormat';
+import { isCashReversal } from '@domkrat/core/shifts/cashTransfers';
 import {
   CASH_COLLECTION_LABELS,
   type CashCollection,
@@ -81,7 +82,6 @@ export function describeBlockedClose(receiptCount: number): string {
   return `Смену нельзя закрыть, пока не ${verb} ${formatCount(receiptCount, ['чек', 'чека', 'чеков'])}`;
 }
 
-export function getCashCollectionTitle({ kind, amount }: CashCollection): string {
-  const isReversal = kind !== 'deposit' && amount < 0;
-  return CASH_COLLECTION_LABELS[kind] + (isReversal ? ': отмена' : '');
+export function getCashCollectionTitle(collection: CashCollection): string {
+  return CASH_COLLECTION_LABELS[collection.kind] + (isCashReversal(collection) ? ': отмена' : '');
 }

@@ -9,6 +9,7 @@ import { SHIFT_VIEW_PERMISSIONS } from '@domkrat/core/shifts/shiftAccess';
 import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
 import { closeShift } from './closeShift';
 import { openShift } from './openShift';
+import { reverseCashTransfer } from './reverseCashTransfer';
 import { getShift, listShifts } from './shiftDetails';
 import { transferCash } from './transferCash';
 import { waitForZReport } from './waitForZReport';
@@ -50,6 +51,16 @@ export const shiftRoutes = [
     body: cashTransferSchema,
     response: cashShiftSchema,
     write: (context, { params, body }) => transferCash(context, params.id, body),
+    read: getShift,
+  }),
+
+  defineWriteRoute({
+    method: 'post',
+    path: '/cash-collections/:id/reverse',
+    summary: 'Reverse a collection or a deposit of the open shift',
+    permission: 'till.operate',
+    response: cashShiftSchema,
+    write: (context, { params }) => reverseCashTransfer(context, params.id),
     read: getShift,
   }),
 

@@ -62,7 +62,7 @@ export const cashCollections = pgTable(
     kind: text({ enum: CASH_COLLECTION_KINDS }).notNull(),
     /** Positive when cash leaves the till. */
     amount: kopecks().notNull(),
-    /** The payout, supplier payment or expense that moved the cash. */
+    /** The payout, supplier payment or expense that moved the cash, or the reversed transfer. */
     ref_id: uuid(),
     comment: text().notNull().default(''),
     created_by: uuid().notNull(),

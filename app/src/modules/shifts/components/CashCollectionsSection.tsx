@@ -1,4 +1,5 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { isReversibleTransfer } from '@domkrat/core/shifts/cashTransfers';
 import type { CashCollection } from '@domkrat/core/shifts/schemas';
 import type { ShiftWithAmounts } from '@domkrat/core/shifts/shiftAccess';
 import { compact } from 'es-toolkit';
@@ -9,26 +10,18 @@ import { useDateTimeFormatter } from '../../../common/useNow';
 import { useHasPermission, useTable } from '../../../sync/useCache';
 import { ListCard, ListRow, Section } from '../../../ui';
 import { appendAuthor, getCashCollectionTitle } from '../shiftLabels';
-import { CashTransferSheet, type CashTransferDraft } from './CashTransferSheet';
-
-/** Returns null for a movement that is reversed only with its payout, supplier payment or expense. */
-function buildOppositeTransfer({ kind, amount }: CashCollection): CashTransferDraft | null {
-  if (kind === 'collection') return { kind: 'deposit', amount, comment: 'Отмена инкассации' };
-  if (kind === 'deposit')
-    return { kind: 'collection', amount: -amount, comment: 'Отмена внесения' };
-  return null;
-}
+import { CashReversalSheet } from './CashReversalSheet';
 
 export function CashCollectionsSection({ shift }: { shift: ShiftWithAmounts }): ReactNode {
   const formatInstant = useDateTimeFormatter();
   const employees = useTable('employees');
   const canReverse = useHasPermission('till.operate') && shift.status === 'open';
-  const [reversal, setReversal] = useState<CashTransferDraft | null>(null);
+  const [selectedTransfer, setSelectedTransfer] = useState<CashCollection | null>(null);
 
   function renderCollection(collection: CashCollection): ReactNode {
     const { id, amount, comment, created_by, at } = collection;
     const isInflow = amount < 0;
-    const oppositeTransfer = canReverse && buildOppositeTransfer(collection);
+    const isReversible = canReverse && isReversibleTransfer(collection, shift.collections);
     const origin = appendAuthor(formatInstant(at), employees.get(created_by));
 
     return (
@@ -39,7 +32,7 @@ export function CashCollectionsSection({ shift }: { shift: ShiftWithAmounts }): 
         title={getCashCollectionTitle(collection)}
         subtitle={compact([comment, origin]).join('\n')}
         value={(isInflow ? '+' : '') + formatMoney(-amount)}
-        onPress={oppositeTransfer ? () => setReversal(oppositeTransfer) : undefined}
+        onPress={isReversible ? () => setSelectedTransfer(collection) : undefined}
       />
     );
   }
@@ -47,13 +40,8 @@ export function CashCollectionsSection({ shift }: { shift: ShiftWithAmounts }): 
   return (
     <Section title="Движение наличных">
       <ListCard>{shift.collections.map(renderCollection)}</ListCard>
-      {reversal && (
-        <CashTransferSheet
-          title={reversal.comment}
-          shift={shift}
-          draft={reversal}
-          onClose={() => setReversal(null)}
-        />
+      {selectedTransfer && (
+        <CashReversalSheet transfer={selectedTransfer} onClose={() => setSelectedTransfer(null)} />
       )}
     </Section>
   );

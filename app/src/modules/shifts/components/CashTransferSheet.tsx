@@ -20,29 +20,17 @@ const SUBMIT_LABELS: Record<CashTransferKind, string> = {
   deposit: 'Внести в кассу',
 };
 
-export interface CashTransferDraft {
-  kind: CashTransferKind;
-  amount?: number;
-  comment?: string;
-}
-
 interface Props {
   shift: CashShift;
-  draft: CashTransferDraft;
-  title?: string;
+  kind: CashTransferKind;
   onClose: () => void;
 }
 
-export function CashTransferSheet({
-  shift,
-  draft,
-  title = CASH_COLLECTION_LABELS[draft.kind],
-  onClose,
-}: Props): ReactNode {
-  const { kind, amount, comment = '' } = draft;
+export function CashTransferSheet({ shift, kind, onClose }: Props): ReactNode {
+  const title = CASH_COLLECTION_LABELS[kind];
   const { control, handleSubmit, formState, setError } = useForm({
     resolver: zodResolver(cashTransferSchema),
-    defaultValues: { kind, amount, comment },
+    defaultValues: { kind, amount: undefined, comment: '' },
   });
   const moneyWrite = useMoneyWrite(`cash-transfer:${shift.id}`, {
     onError: (error) => reportTillError(error, (message) => setError('amount', { message })),

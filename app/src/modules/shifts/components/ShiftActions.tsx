@@ -46,7 +46,7 @@ export function ShiftActions({ shift }: { shift: CashShift }): ReactNode {
       {transferKind && (
         <CashTransferSheet
           shift={shift}
-          draft={{ kind: transferKind }}
+          kind={transferKind}
           onClose={() => setTransferKind(null)}
         />
       )}

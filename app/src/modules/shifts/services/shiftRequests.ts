@@ -16,6 +16,10 @@ export function buildCashTransferRequest(
   return { method: 'post', path: `/shifts/${shiftId}/collections`, body };
 }
 
+export function buildCashReversalRequest(transferId: string): OnlineWriteRequest {
+  return { method: 'post', path: `/cash-collections/${transferId}/reverse` };
+}
+
 export function buildCloseShiftRequest(shiftId: string, body: CloseShiftInput): OnlineWriteRequest {
   return { method: 'post', path: `/shifts/${shiftId}/close`, body };
 }

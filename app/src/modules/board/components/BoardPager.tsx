@@ -7,6 +7,7 @@ import type { ColumnOrders } from '../boardColumns';
 import { COLUMN_GAP } from '../boardMetrics';
 import { useColumnPager } from '../hooks/useColumnPager';
 import { useDragMotion } from '../hooks/useDragMotion';
+import { useDropTargetIndex } from '../hooks/useDropTargetIndex';
 import { useMoveOrder } from '../hooks/useMoveOrder';
 import { ColumnCardList } from './ColumnCardList';
 import { ColumnChips } from './ColumnChips';
@@ -35,6 +36,7 @@ export function BoardPager({ groups: currentGroups, query, floatingButton }: Pro
 
   const pager = useColumnPager();
   const motion = useDragMotion(pager, groups.length, drag !== null);
+  const dropTargetIndex = useDropTargetIndex(motion);
   const { scrollRef, pageWidth, visibleIndex, scrollToColumn } = pager;
   const { boardRef } = motion;
   const columnWidth = pageWidth - COLUMN_GAP;
@@ -84,7 +86,7 @@ export function BoardPager({ groups: currentGroups, query, floatingButton }: Pro
             columnIndex={index}
             width={columnWidth}
             isSearching={query !== ''}
-            isDropTarget={drag !== null && index === visibleIndex}
+            isDropTarget={drag !== null && index === dropTargetIndex}
             controls={controls}
           />
         ))}
@@ -92,7 +94,7 @@ export function BoardPager({ groups: currentGroups, query, floatingButton }: Pro
       {drag ? (
         <DragOverlay
           order={drag.order}
-          targetColumn={groups[visibleIndex]?.column}
+          targetColumn={groups[dropTargetIndex]?.column}
           cardWidth={columnWidth}
           motion={motion}
         />

@@ -1,12 +1,12 @@
 import { isOrderActive } from '@domkrat/core/orders/orderStatus';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
-import { sortBy } from 'es-toolkit';
 import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useHasPermission, useRows } from '../../../sync/useCache';
+import { useHasPermission } from '../../../sync/useCache';
 import { CORNER_RADII, TONE_COLORS, useColors } from '../../../theme';
-import { Badge, Icon, OptionSheet, PressableView, Text } from '../../../ui';
+import { Badge, Icon, PressableView, Text } from '../../../ui';
+import { ColumnOptionSheet } from '../../board/components/ColumnOptionSheet';
 import { useMoveOrder } from '../../board/hooks/useMoveOrder';
 import { useOrderStatusLabel } from '../hooks/useOrderStatusLabel';
 import { ORDER_STATUS_TONES } from '../orderLabels';
@@ -14,7 +14,6 @@ import { ORDER_STATUS_TONES } from '../orderLabels';
 /** Shows the order's column, and moves the order to another one. */
 export function OrderStatusButton({ order }: { order: WorkOrder }): ReactNode {
   const colors = useColors();
-  const columns = sortBy(useRows('board_columns'), ['position']);
   const canMove = useHasPermission('orders.edit') && isOrderActive(order);
   const label = useOrderStatusLabel(order);
   const { moveOrder, moveSheets } = useMoveOrder();
@@ -22,11 +21,6 @@ export function OrderStatusButton({ order }: { order: WorkOrder }): ReactNode {
 
   const tone = ORDER_STATUS_TONES[order.status];
   const { foreground, background } = TONE_COLORS[tone];
-
-  function selectColumn(columnId: string): unknown {
-    const column = columns.find(({ id }) => id === columnId);
-    return column && moveOrder(order, column);
-  }
 
   return (
     <>
@@ -46,11 +40,9 @@ export function OrderStatusButton({ order }: { order: WorkOrder }): ReactNode {
         <Badge label={label} tone={tone} />
       )}
       {isSelecting && (
-        <OptionSheet
-          title="Этап"
-          options={columns.map(({ id, title }) => ({ value: id, label: title }))}
-          value={order.column_id ?? undefined}
-          onSelect={selectColumn}
+        <ColumnOptionSheet
+          order={order}
+          onSelect={(column) => moveOrder(order, column)}
           onClose={() => setIsSelecting(false)}
         />
       )}

@@ -8,7 +8,14 @@ import {
 import { openTestShift } from '../support/shiftFixtures';
 import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
-import { fillField, getButton, getSheet, getVisibleText, tapButton } from './support/actions';
+import {
+  fillField,
+  getButton,
+  getSheet,
+  getVisibleText,
+  selectOption,
+  tapButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
 async function moveOrderToReady(employee, order) {
@@ -22,11 +29,6 @@ async function createReadyOrder(employee, fields = {}) {
 
 function getOrder(employee, order) {
   return requireData(employee.get(`/orders/${order.id}`));
-}
-
-/** The last match is the option of the tender that was added last. */
-function selectOption(page, name) {
-  return page.getByRole('radio', { name, exact: true }).last().tap();
 }
 
 test('acceptance check 4: paying without a shift asks to open one, then continues', async ({

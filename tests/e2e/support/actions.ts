@@ -26,6 +26,11 @@ export function getSheet(page: Page, title: string | RegExp) {
   return page.getByRole('dialog', { name: title });
 }
 
+/** Taps the last radio button named `name`, which belongs to the group that was added last. */
+export function selectOption(page: Page, name: string) {
+  return page.getByRole('radio', { name, exact: true }).last().tap();
+}
+
 export function openTab(page: Page, label: string) {
   return page.getByRole('tab', { name: label }).tap();
 }

@@ -8,6 +8,7 @@ import { findRefundViolation } from '@domkrat/core/payments/refunds/refundRules'
 import type { CreateRefundInput } from '@domkrat/core/payments/requestSchemas';
 import { sumByMethod, sumMoney } from '@domkrat/core/payments/tenders';
 import type { WriteContext } from '../../../context';
+import { NotFoundError } from '../../../errors';
 import { getOrderRow, listOrderLineRows } from '../../orders/queries';
 import { assertCashAvailable } from '../../shifts/cashBalance';
 import { getOpenShift } from '../../shifts/queries';
@@ -28,6 +29,10 @@ export async function createRefund(
   const payments = await listOrderPaymentRows(context, orderId);
   const shift = await getOpenShift(context);
 
+  const unknownLine = input.lines.find(({ line_id }) => !lines.some(({ id }) => id === line_id));
+  if (unknownLine) {
+    throw new NotFoundError('Order line', unknownLine.line_id);
+  }
   assertNoViolation(findRefundViolation({ ...order, lines, payments }, input));
   await assertCashAvailable(context, shift, sumByMethod(tenders, 'cash'));
 

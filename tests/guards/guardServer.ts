@@ -1,0 +1,115 @@
+import { randomUUID } from 'node:crypto';
+import type { Route } from '@domkrat/server/http/route';
+import { escapeIdentifier, escapeLiteral } from 'pg';
+import { readSheetRows } from '../support/financeFixtures';
+import { getMoscowInstant } from '../support/scheduleFixtures';
+import type { TestEmployee } from '../support/testClient';
+import { startTestServer } from '../support/testServer';
+import type { RouteRequest } from './requestSchema';
+
+const DRY_RUN_KEY = 'dry_run';
+
+// A write stores its idempotency record after its use case has succeeded, so failing that insert
+// rolls a successful write back and identifies it in the response.
+const DRY_RUN_TRIGGER = `
+  create function abort_dry_run() returns trigger language plpgsql as $$ begin
+    raise unique_violation using constraint = '${DRY_RUN_KEY}';
+  end $$;
+  create trigger abort_dry_run after insert on idempotency_records
+    for each row when (new.key = '${DRY_RUN_KEY}') execute function abort_dry_run()`;
+
+function buildUrl(route: Route, { params, query }: RouteRequest) {
+  const path = route.path.replace(/:(\w+)/g, (_match, name) =>
+    encodeURIComponent(String(params[name] ?? randomUUID()).toWellFormed()),
+  );
+  return `${path}?${new URLSearchParams(query)}`;
+}
+
+async function readResponse(response: Response) {
+  const contentType = response.headers.get('Content-Type') ?? '';
+  const text = contentType.includes('spreadsheet')
+    ? JSON.stringify(readSheetRows(new Uint8Array(await response.arrayBuffer())))
+    : await response.text();
+  const error = contentType.includes('json') ? JSON.parse(text).error : undefined;
+  const isDryRunSuccess = error?.message.endsWith(`exists: ${DRY_RUN_KEY}`);
+
+  return isDryRunSuccess
+    ? { status: 200, text: '' }
+    : { status: response.status, code: error?.code, text };
+}
+
+/** A test server that sends requests by route and inspects all tables of an organisation. */
+export async function startGuardServer() {
+  const server = await startTestServer();
+  const { pool } = server.services;
+  server.clock.setTime(getMoscowInstant('12:00'));
+  await pool.query(DRY_RUN_TRIGGER);
+
+  const { rows: tenantTables } = await pool.query(
+    `select table_name from information_schema.columns where table_schema = 'public' and column_name = 'org_id'`,
+  );
+  const tenantRowsQuery = tenantTables
+    .map(
+      ({ table_name }) =>
+        `select ${escapeLiteral(table_name)} as table_name, to_jsonb(record) as record from ${escapeIdentifier(table_name)} as record where org_id = $1`,
+    )
+    .concat(`select 'organisations', to_jsonb(organisations) from organisations where id = $1`)
+    .join(' union all ');
+
+  async function sendRequest(
+    employee: TestEmployee | null,
+    route: Route,
+    request: RouteRequest = { params: {} },
+    idempotencyKey: string = randomUUID(),
+  ) {
+    const response = await fetch(server.apiUrl + buildUrl(route, request), {
+      method: route.method.toUpperCase(),
+      redirect: 'manual',
+      headers: {
+        'Content-Type': 'application/json',
+        'Idempotency-Key': idempotencyKey,
+        ...(employee && { Authorization: `Bearer ${employee.tokens.access_token}` }),
+      },
+      body: JSON.stringify(request.body),
+    });
+    return readResponse(response);
+  }
+
+  /** A write that succeeds is rolled back and reported as 200. A failing one runs as usual. */
+  function sendDryRun(employee: TestEmployee, route: Route, request: RouteRequest) {
+    return sendRequest(employee, route, request, DRY_RUN_KEY);
+  }
+
+  return {
+    ...server,
+    sendRequest,
+    sendDryRun,
+
+    /** Returns the first request that succeeds, or else all that only a business rule rejects. */
+    async findValidRequests(employee: TestEmployee, route: Route, requests: RouteRequest[]) {
+      const fallbackRequests: RouteRequest[] = [];
+
+      for (const request of requests) {
+        const { status, code } = await sendDryRun(employee, route, request);
+        if (status === 200) return [request];
+        if ([409, 422].includes(status) && code !== 'invalid_value') fallbackRequests.push(request);
+      }
+      return fallbackRequests;
+    },
+
+    async listTenantRows(orgId: string) {
+      return (await pool.query(tenantRowsQuery, [orgId])).rows;
+    },
+
+    async hashTenantRows(orgId: string) {
+      const { rows } = await pool.query({
+        name: 'hash_tenant_rows',
+        text: `select sum(hashtextextended(record::text, 0)) as hash from (${tenantRowsQuery}) as records`,
+        values: [orgId],
+      });
+      return rows[0].hash;
+    },
+  };
+}
+
+export type GuardServer = Awaited<ReturnType<typeof startGuardServer>>;

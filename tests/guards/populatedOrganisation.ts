@@ -1,0 +1,210 @@
+import { randomUUID } from 'node:crypto';
+import { notifyEmployees } from '@domkrat/server/modules/notifications/notifyEmployees';
+import { calls } from '@domkrat/server/modules/telephony/tables';
+import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
+import { groupBy, mapValues, sortBy } from 'es-toolkit';
+import { vi } from 'vitest';
+import { createTestClientWithVehicle } from '../support/clientFixtures';
+import { createTestExpense } from '../support/financeFixtures';
+import { createImportClient } from '../support/importFixtures';
+import { createTestProcedure } from '../support/knowledgeFixtures';
+import {
+  createTestRecommendation,
+  insertLapsedClients,
+  issueTestLink,
+} from '../support/marketingFixtures';
+import { createMediaClient, createTestImage, createTestVideo } from '../support/mediaFixtures';
+import { createOrderWithPlan } from '../support/messageFixtures';
+import { buildGoodsLine, createTestOrder, SERVICE_LINE } from '../support/orderFixtures';
+import { payTestOrder } from '../support/paymentFixtures';
+import { createTestPayEntry } from '../support/payrollFixtures';
+import { buildSlot, createTestBooking } from '../support/scheduleFixtures';
+import { openTestShift } from '../support/shiftFixtures';
+import { createTestItem } from '../support/stockFixtures';
+import { createTestSupplier } from '../support/supplierFixtures';
+import { requireData, type TestEmployee } from '../support/testClient';
+import {
+  createTestEmployee,
+  createTestOrganisation,
+  type TestOrganisation,
+} from '../support/testOrganisation';
+import type { GuardServer } from './guardServer';
+
+/** Each value occurs in the organisation with this one meaning. */
+export const SENTINELS = {
+  itemCost: 43_319,
+  /** A service of 2,000, an item of 649.50 and a first instalment of 1,000 roubles. */
+  revenueTotal: 364_950,
+  colleagueRatePercent: 37.31,
+  colleagueAccrual: 74_620,
+  colleagueBasePay: 5_173_147,
+  colleagueBonus: 918_273,
+  colleaguePayout: 1_234_571,
+};
+
+export const IMPORT_KEY = 'import-1';
+
+async function createPaidColleague(server: GuardServer, { orgId, director }: TestOrganisation) {
+  const colleague = await createTestEmployee(server, orgId);
+  await requireData(
+    director.patch(`/employees/${colleague.id}`, {
+      service_rate_pct: SENTINELS.colleagueRatePercent,
+      monthly_base_pay: SENTINELS.colleagueBasePay,
+    }),
+  );
+
+  await createTestPayEntry(director, colleague, {
+    type: 'bonus',
+    amount: SENTINELS.colleagueBonus,
+  });
+  await createTestPayEntry(director, colleague, { amount: SENTINELS.colleaguePayout });
+  await createTestPayEntry(director, director);
+  return colleague;
+}
+
+async function createStockRecords(director: TestEmployee) {
+  const item = await createTestItem(director, { cost: 1 });
+  await requireData(director.patch(`/items/${item.id}`, { cost: SENTINELS.itemCost }));
+  await requireData(
+    director.post('/stocktakes', { lines: [{ item_id: item.id, counted_qty: 4 }] }),
+  );
+  await requireData(director.post('/categories', { name: 'Фильтры' }));
+
+  const service = await requireData(
+    director.post('/services', { name: 'Диагностика', price: 90_000 }),
+  );
+  const packageLine = { kind: 'service', service_id: service.id, item_id: null, qty: 1 };
+  await requireData(director.post('/service-packages', { name: 'ТО-1', lines: [packageLine] }));
+  return item;
+}
+
+async function createSupplierRecords(director: TestEmployee) {
+  const supplier = await createTestSupplier(director);
+  const item = await createTestItem(director, { name: 'Свеча зажигания', sku: 'BKR6E' });
+  const body = { supplier_id: supplier.id, lines: [{ item_id: item.id, qty: 2, price: 30_000 }] };
+
+  await requireData(director.post('/supplier-orders', body));
+  await requireData(director.post('/goods-receipts', body));
+}
+
+/** The two transfers cancel out, so the expected cash equals the revenue. */
+async function openShiftWithTransfers(director: TestEmployee) {
+  const shift = await openTestShift(director);
+  for (const kind of ['deposit', 'collection']) {
+    await requireData(director.post(`/shifts/${shift.id}/collections`, { kind, amount: 100 }));
+  }
+}
+
+/** Creates a closed order, one with an instalment plan and an open one, which it returns. */
+async function createOrders(director: TestEmployee, item, colleague: TestEmployee) {
+  const { client, vehicle } = await createTestClientWithVehicle(director);
+  const owner = { client_id: client.id, vehicle_id: vehicle.id };
+  const fields = {
+    ...owner,
+    lines: [{ ...SERVICE_LINE, mechanic_id: colleague.id }, buildGoodsLine(item)],
+  };
+
+  await payTestOrder(director, await createTestOrder(director, fields), { hand_over: true });
+  await createOrderWithPlan(director, owner);
+
+  const order = await createTestOrder(director, fields);
+  await requireData(director.post(`/orders/${order.id}/lines`, buildGoodsLine(item)));
+  await requireData(director.delete(`/orders/${order.id}/lines/${order.lines[1].id}`));
+  await createTestRecommendation(director, order);
+  return order;
+}
+
+async function createScheduleRecords({ director, mechanic }: TestOrganisation, order) {
+  const absence = {
+    employee_id: mechanic.id,
+    start_date: '2027-03-01',
+    end_date: '2027-03-07',
+    reason: 'vacation',
+  };
+
+  await requireData(director.post('/bays', { name: 'Подъёмник' }));
+  await requireData(director.put(`/absences/${randomUUID()}`, absence));
+  await createTestBooking(director, buildSlot(mechanic, '13:00', '14:00'), {
+    client_id: order.client_id,
+  });
+}
+
+async function createClientContactRecords(
+  server: GuardServer,
+  { orgId, director }: TestOrganisation,
+) {
+  const [lapsedClient] = await insertLapsedClients(server, orgId, [{}]);
+  await requireData(director.post('/winback/campaigns', { client_ids: [lapsedClient.id] }));
+  await requireData(director.post('/reviews', { rating: 2, source: 'yandex' }));
+
+  await runTenantWrite(server.services, orgId, async (context) => {
+    await context.database.insert(calls).values({
+      org_id: orgId,
+      pbx_call_id: '1',
+      direction: 'in',
+      phone: lapsedClient.phone,
+      status: 'missed',
+      started_at: context.now,
+    });
+    await notifyEmployees(context, [director.id], {
+      kind: 'order_assigned',
+      title: 'Новый заказ',
+      body: '',
+      screen_path: 'board',
+    });
+  });
+}
+
+async function uploadFiles(server: GuardServer, director: TestEmployee) {
+  const mediaClient = createMediaClient(server, director);
+  await requireData(mediaClient.uploadPhoto(await createTestImage(8, 8).jpeg().toBuffer()));
+  await requireData(mediaClient.uploadVideo(createTestVideo()));
+
+  const importClient = createImportClient(server, director);
+  const headers = { 'Idempotency-Key': IMPORT_KEY };
+  await requireData(
+    importClient.importFile('services', 'Наименование;Цена\nМойка;500', {}, headers),
+  );
+}
+
+/** Afterwards only a request changes the organisation's rows. */
+async function finishBackgroundWork(server: GuardServer) {
+  await vi.waitUntil(
+    async () => {
+      await server.setTime(server.clock.now());
+      return (await server.services.pool.query('select from graphile_worker.jobs')).rowCount === 0;
+    },
+    { timeout: 60_000, interval: 200 },
+  );
+}
+
+/** Creates an organisation with a record of every kind that a route refers to. */
+export async function createPopulatedOrganisation(server: GuardServer) {
+  const organisation = await createTestOrganisation(server);
+  const { orgId, director } = organisation;
+
+  const colleague = await createPaidColleague(server, organisation);
+  await openShiftWithTransfers(director);
+  const order = await createOrders(director, await createStockRecords(director), colleague);
+  const orderLink = await issueTestLink(director, order);
+  await createSupplierRecords(director);
+  await createScheduleRecords(organisation, order);
+  await createClientContactRecords(server, organisation);
+  await uploadFiles(server, director);
+  await createTestExpense(director);
+  await createTestProcedure(director);
+  await finishBackgroundWork(server);
+
+  // Ids are random, so the seeded samples repeat only if the order does not depend on them.
+  const rows = sortBy(await server.listTenantRows(orgId), [
+    ({ record }) => record.sequence ?? record.revision ?? record.created_at,
+  ]);
+  const idsByTable = mapValues(
+    groupBy(rows, (row) => row.table_name),
+    (tableRows) => tableRows.map(({ record }) => record.id),
+  );
+
+  return { ...organisation, idsByTable, orderLinkToken: orderLink.split('/').at(-1) };
+}
+
+export type PopulatedOrganisation = Awaited<ReturnType<typeof createPopulatedOrganisation>>;

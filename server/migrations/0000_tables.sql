@@ -18,6 +18,7 @@ CREATE TABLE "device_sessions" (
 	"employee_id" uuid NOT NULL,
 	"device_name" text NOT NULL,
 	"app_version" text NOT NULL,
+	"push_token" text,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"refreshed_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "device_sessions_org_id_id_pk" PRIMARY KEY("org_id","id")

@@ -2,7 +2,7 @@ import { MEDIA_KINDS } from '@domkrat/core/media/schemas';
 import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { definePrimaryKey, instant, tenantColumns } from '../../database/columns';
 
-/** A row exists only for a complete file, and neither changes afterwards. */
+/** A row exists only for a complete file, whose content never changes. */
 export const mediaFiles = pgTable(
   'media_files',
   {
@@ -12,6 +12,8 @@ export const mediaFiles = pgTable(
     byte_count: integer().notNull(),
     created_by: uuid().notNull(),
     created_at: instant().notNull(),
+    /** When the cleanup first found that no record refers to the file. */
+    unreferenced_since: instant(),
   },
   (table) => [definePrimaryKey(table)],
 );

@@ -1,0 +1,101 @@
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { addMilliseconds, DAY_MS } from '@domkrat/core/common/localTime';
+import { deleteUnreferencedMedia } from '@domkrat/server/modules/media/deleteUnreferencedMedia';
+import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { createTestProcedure } from '../support/knowledgeFixtures';
+import { createTestRecommendation } from '../support/marketingFixtures';
+import { createMediaClient, createTestImage } from '../support/mediaFixtures';
+import { createTestOrder } from '../support/orderFixtures';
+import { createTestItem } from '../support/stockFixtures';
+import { requireData, signIn } from '../support/testClient';
+import { createTestOrganisation } from '../support/testOrganisation';
+import { startTestServer } from '../support/testServer';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+const photoBytes = await createTestImage(8, 8).jpeg().toBuffer();
+
+let orgId, director, photoId;
+beforeEach(async () => {
+  ({ orgId, director } = await createTestOrganisation(server));
+  photoId = (await createMediaClient(server, director).uploadPhoto(photoBytes)).data.id;
+});
+
+/** Runs the cleanup before and after moving the clock. */
+async function advanceDays(dayCount: number) {
+  await deleteUnreferencedMedia(server.services);
+  server.clock.setTime(addMilliseconds(server.clock.now(), dayCount * DAY_MS));
+  await deleteUnreferencedMedia(server.services);
+  director = await signIn(server, director.login);
+}
+
+function listStoredIds() {
+  return readdir(path.join(server.services.settings.mediaDirectory, orgId));
+}
+
+function attachPhoto(recordPath: string) {
+  return requireData(director.post(`${recordPath}/photos`, { photo_ids: [photoId] }));
+}
+
+describe('deleteUnreferencedMedia', () => {
+  it('deletes a file that is unreferenced for 91 days', async () => {
+    await advanceDays(91);
+
+    expect(await listStoredIds()).toEqual([]);
+  });
+
+  it('makes the download of a deleted file a 404', async () => {
+    await advanceDays(91);
+
+    const response = await createMediaClient(server, director).downloadFile(`/media/${photoId}`);
+
+    expect(response.status).toBe(404);
+  });
+
+  it('keeps a file whose reference arrives 89 days after its upload', async () => {
+    await advanceDays(89);
+    await attachPhoto(`/items/${(await createTestItem(director)).id}`);
+
+    await advanceDays(91);
+
+    expect(await listStoredIds()).toEqual([photoId]);
+  });
+
+  it('counts the grace period from the removal of the last reference', async () => {
+    const item = await createTestItem(director);
+    await attachPhoto(`/items/${item.id}`);
+    await advanceDays(91);
+    await requireData(director.delete(`/items/${item.id}/photos/${photoId}`));
+
+    await advanceDays(89);
+
+    expect(await listStoredIds()).toEqual([photoId]);
+  });
+
+  it("keeps an order's photo", async () => {
+    await attachPhoto(`/orders/${(await createTestOrder(director)).id}`);
+
+    await advanceDays(91);
+
+    expect(await listStoredIds()).toEqual([photoId]);
+  });
+
+  it("keeps a recommendation's photo", async () => {
+    const order = await createTestOrder(director);
+    await createTestRecommendation(director, order, { photos: [photoId] });
+
+    await advanceDays(91);
+
+    expect(await listStoredIds()).toEqual([photoId]);
+  });
+
+  it("keeps a doc's media", async () => {
+    await createTestProcedure(director, { media: [photoId] });
+
+    await advanceDays(91);
+
+    expect(await listStoredIds()).toEqual([photoId]);
+  });
+});

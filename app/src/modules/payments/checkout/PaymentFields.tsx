@@ -11,7 +11,7 @@ import { hasOpenPlan } from '../instalments/openPlans';
 import { PlanTermsFields } from '../instalments/PlanTermsFields';
 import { RescheduleButton } from '../instalments/RescheduleButton';
 import { MethodTiles } from './MethodTiles';
-import { addTender, previewSchedule, selectMethod } from './paymentFormValues';
+import { addTender, hasPlan, previewSchedule, selectMethod } from './paymentFormValues';
 import { PointsField } from './PointsField';
 import { TenderFields } from './TenderFields';
 import type { PaymentForm } from './usePaymentForm';
@@ -43,12 +43,10 @@ function MethodFields({ form }: { form: PaymentForm }): ReactNode {
 }
 
 function getHandoverHint({ state, values, preview: { remainingAmount } }: PaymentForm): string {
-  const hasPlan = Boolean(state.openPlan ?? values.instalment_plan);
-
   if (!values.hand_over) {
     return 'Заказ останется открытым';
   }
-  if (remainingAmount > 0 && hasPlan) {
+  if (remainingAmount > 0 && hasPlan(state, values)) {
     return `Заказ будет закрыт с долгом ${formatMoney(remainingAmount)}`;
   }
   if (remainingAmount > 0 && values.tenders.length > 0) {

@@ -56,7 +56,7 @@ export function PaymentFormSheet({
   const { state, values, preview } = form;
 
   async function savePayment({
-    payment: { cash_received, ...terms },
+    payment: { cash_received, is_first_amount_typed, ...terms },
   }: {
     payment: PaymentFormOutput;
   }): Promise<PaymentResult | null> {

@@ -47,7 +47,7 @@ export function TenderFields({ form, tender, index }: Props): ReactNode {
             <IconButton
               icon={TrashIcon}
               label={`Убрать способ ${index + 1}`}
-              onPress={() => changeValues(removeTender(values, index))}
+              onPress={() => changeValues(removeTender(state, values, index))}
             />
           </Row>
         </>

@@ -22,6 +22,8 @@ const fieldsSchema = z.object({
   ),
   /** The cash that the client gave. It only determines the change and is never sent. */
   cash_received: amountSchema.nullable(),
+  /** False while the first tender holds the amount that the form filled in. It is never sent. */
+  is_first_amount_typed: z.boolean(),
   points_spent: pointsSchema.nullable().transform((points) => points ?? 0),
   instalment_plan: planTermsSchema.nullable(),
   hand_over: z.boolean(),

@@ -6,6 +6,7 @@ import {
   changePoints,
   changeTender,
   previewSchedule,
+  removeTender,
   selectMethod,
 } from './paymentFormValues';
 
@@ -22,6 +23,7 @@ function buildValues(changes: Partial<PaymentFormValues> = {}): PaymentFormValue
   return {
     tenders: [],
     cash_received: null,
+    is_first_amount_typed: false,
     points_spent: null,
     instalment_plan: null,
     hand_over: true,
@@ -75,6 +77,37 @@ describe('a form with two tenders', () => {
 
   it('calculates the change from the cash tender only', () => {
     expect(calculatePreview(STATE, values).changeAmount).toBe(25_100);
+  });
+});
+
+describe('a second tender added to a first one that covers the amount due', () => {
+  const values = buildValues({
+    tenders: [
+      { method: 'cash', amount: 200_000 },
+      { method: 'card', amount: NaN },
+    ],
+  });
+
+  function typeAmount(
+    currentValues: PaymentFormValues,
+    index: number,
+    amount: number,
+  ): PaymentFormValues {
+    return { ...currentValues, ...changeTender(STATE, currentValues, index, { amount }) };
+  }
+
+  it('lowers the first amount by its own', () => {
+    expect(typeAmount(values, 1, 50_000).tenders[0]?.amount).toBe(150_000);
+  });
+
+  it('leaves a typed first amount unchanged', () => {
+    expect(typeAmount(typeAmount(values, 0, 70_000), 1, 50_000).tenders[0]?.amount).toBe(70_000);
+  });
+
+  it('restores the first amount when it is removed', () => {
+    expect(removeTender(STATE, typeAmount(values, 1, 50_000), 1).tenders).toEqual([
+      { method: 'cash', amount: 200_000 },
+    ]);
   });
 });
 

@@ -86,6 +86,11 @@ function balanceLastTender(tenders: TenderValues[], amountDue: number): TenderVa
   );
 }
 
+/** True when the order has an open plan or the form creates one. */
+export function hasPlan(state: PaymentState, values: PaymentFormValues): boolean {
+  return Boolean(state.openPlan ?? values.instalment_plan);
+}
+
 function replaceTenders(tenders: TenderValues[]): PaymentFormChanges {
   const hasCash = tenders.some(({ method }) => method === 'cash');
   return hasCash ? { tenders } : { tenders, cash_received: null };
@@ -134,7 +139,22 @@ export function addTender(state: PaymentState, values: PaymentFormValues): Payme
   return { tenders: [...values.tenders, { method: null, amount: amount > 0 ? amount : NaN }] };
 }
 
-/** Without a plan, the last tender follows the amounts of the earlier ones. */
+/** Without a plan, a first amount that was not typed covers what the later `tenders` leave. */
+function balanceFirstTender(
+  state: PaymentState,
+  values: PaymentFormValues,
+  tenders: TenderValues[],
+): TenderValues[] {
+  const [firstTender, ...laterTenders] = tenders;
+  if (!firstTender || values.is_first_amount_typed || hasPlan(state, values)) {
+    return tenders;
+  }
+
+  const remainder = calculatePreview(state, values).amountDue - sumValidAmounts(laterTenders);
+  return [{ ...firstTender, amount: Math.max(0, remainder) }, ...laterTenders];
+}
+
+/** Without a plan, the last tender follows an earlier amount, and the first follows the last. */
 export function changeTender(
   state: PaymentState,
   values: PaymentFormValues,
@@ -144,15 +164,31 @@ export function changeTender(
   const tenders = values.tenders.map((tender, index) =>
     index === changedIndex ? { ...tender, ...changes } : tender,
   );
-  const isEarlierAmountChanged = 'amount' in changes && changedIndex < tenders.length - 1;
+  if (!('amount' in changes)) {
+    return replaceTenders(tenders);
+  }
 
-  return isEarlierAmountChanged && !values.instalment_plan && !state.openPlan
-    ? { tenders: balanceLastTender(tenders, calculatePreview(state, values).amountDue) }
-    : replaceTenders(tenders);
+  const isLastTender = changedIndex === tenders.length - 1;
+  if (isLastTender && changedIndex > 0) {
+    return { tenders: balanceFirstTender(state, values, tenders) };
+  }
+
+  return {
+    is_first_amount_typed: values.is_first_amount_typed || changedIndex === 0,
+    tenders:
+      isLastTender || hasPlan(state, values)
+        ? tenders
+        : balanceLastTender(tenders, calculatePreview(state, values).amountDue),
+  };
 }
 
-export function removeTender(values: PaymentFormValues, removedIndex: number): PaymentFormChanges {
-  return replaceTenders(values.tenders.filter((_tender, index) => index !== removedIndex));
+export function removeTender(
+  state: PaymentState,
+  values: PaymentFormValues,
+  removedIndex: number,
+): PaymentFormChanges {
+  const tenders = values.tenders.filter((_tender, index) => index !== removedIndex);
+  return replaceTenders(balanceFirstTender(state, values, tenders));
 }
 
 export function getSubmitLabel(state: PaymentState, values: PaymentFormValues): string {

@@ -56,6 +56,7 @@ export function usePaymentForm(order: WorkOrder, isHandover: boolean): PaymentFo
       payment: {
         tenders: [],
         cash_received: null,
+        is_first_amount_typed: false,
         points_spent: null,
         instalment_plan: null,
         hand_over: isHandover,

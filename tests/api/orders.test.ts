@@ -135,6 +135,14 @@ describe('PATCH /orders/:id', () => {
     expect((await admin.get('/sync')).data.changes.bookings).toMatchObject([fields]);
   });
 
+  it("rejects a client who does not own the order's vehicle", async () => {
+    const { client } = await createTestClientWithVehicle(admin);
+
+    const { error } = await admin.patch(`/orders/${order.id}`, { client_id: client.id });
+
+    expect(error.code).toBe('vehicle_client_mismatch');
+  });
+
   it('changes the client and the vehicle together', async () => {
     const { client, vehicle } = await createTestClientWithVehicle(admin);
     const fields = { client_id: client.id, vehicle_id: vehicle.id };
@@ -183,6 +191,14 @@ describe('GET /orders', () => {
 });
 
 describe('GET /orders/:id/history', () => {
+  it('starts with the creation of an order that has a discount', async () => {
+    const { id } = await createTestOrder(admin, { lines: [{ ...SERVICE_LINE, discount_pct: 5 }] });
+
+    const { data } = await admin.get(`/orders/${id}/history`);
+
+    expect(data.at(-1).action).toBe('order.created');
+  });
+
   it('lists each change with its author and values, newest first', async () => {
     const order = await createTestOrder(admin, owner);
     await mechanic.patch(`/orders/${order.id}/lines/${order.lines[0].id}`, { qty: 2 });

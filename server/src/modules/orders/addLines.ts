@@ -17,13 +17,13 @@ export async function addLines(
   assertLineCount(previousLines.length + input.lines.length);
 
   const lines = await buildNewLines(context, orderId, input.lines);
-  await insertLines(context, lines);
   context.auditEvents.push({
     action: 'order.lines_added',
     entity_id: orderId,
     order_id: orderId,
     details: { lines: lines.map((line) => pick(line, ['name', 'qty', 'unit', 'total'])) },
   });
+  await insertLines(context, lines);
 
   const nextLines = [...previousLines, ...lines];
   await propagateLineChange(context, order, {

@@ -74,6 +74,12 @@ export async function createOrder(context: WriteContext, input: CreateOrderInput
   if (!order) {
     throw new Error(`The insert of order ${id} returned no row`);
   }
+  context.auditEvents.push({
+    action: 'order.created',
+    entity_id: id,
+    order_id: id,
+    details: { number: order.number, status, total, line_names: lines.map((line) => line.name) },
+  });
   await insertLines(context, lines);
 
   if (status === 'open') {
@@ -85,11 +91,5 @@ export async function createOrder(context: WriteContext, input: CreateOrderInput
   }
   await copyMileageToVehicle(context, order, edited_at);
 
-  context.auditEvents.push({
-    action: 'order.created',
-    entity_id: id,
-    order_id: id,
-    details: { number: order.number, status, total, line_names: lines.map((line) => line.name) },
-  });
   return id;
 }

@@ -82,7 +82,7 @@ export async function updateOrder(
   if (nextOrder.client_id !== order.client_id) {
     await assertClientChangeable(context, order);
   }
-  if (nextOrder.vehicle_id !== order.vehicle_id) {
+  if (nextOrder.client_id !== order.client_id || nextOrder.vehicle_id !== order.vehicle_id) {
     await assertVehicleOwner(context, nextOrder);
   }
 

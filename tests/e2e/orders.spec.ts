@@ -1,10 +1,12 @@
 import { createTestClientWithVehicle } from '../support/clientFixtures';
+import { createMediaClient } from '../support/mediaFixtures';
 import { createTestOrder } from '../support/orderFixtures';
 import { createTestItem, getItemQty, listItemMovements } from '../support/stockFixtures';
 import { requireData } from '../support/testClient';
 import {
   fillField,
   getButton,
+  getField,
   getSheet,
   getVisibleText,
   openTab,
@@ -65,6 +67,36 @@ test('creates an order for a returning vehicle in 4 taps', async ({
     .toMatchObject([{ vehicle_id: vehicle.id, total: 249_950 }]);
 });
 
+test('creates an order for a new client in 6 taps', async ({
+  organisation: { admin },
+  openApp,
+}) => {
+  await requireData(admin.post('/services', { name: 'Замена масла', price: 185_000 }));
+  const page = await openApp(admin);
+  await openTab(page, 'Заказы');
+  const fillFocusedField = (label: string, text: string) =>
+    getField(page, label).and(page.locator(':focus')).fill(text);
+
+  await tapButton(page, 'Новый заказ');
+  await fillFocusedField('Госномер', 'А123ВС77');
+  await getField(page, 'Марка и модель').tap();
+  await fillFocusedField('Марка и модель', 'рио');
+  await tapButton(page, 'Kia Rio');
+  await fillFocusedField('Телефон', '8 900 123-45-67');
+  await getField(page, 'Фамилия и имя').tap();
+  await fillFocusedField('Фамилия и имя', 'Фёдоров Игорь');
+  await tapButton(page, /^Замена масла/);
+  await tapButton(page, 'Принять');
+
+  await expect
+    .poll(async () => (await requireData(admin.get('/sync'))).changes)
+    .toMatchObject({
+      clients: [{ name: 'Фёдоров Игорь', phone: '+79001234567' }],
+      vehicles: [{ plate: 'А123ВС77', make: 'Kia', model: 'Rio' }],
+      work_orders: [{ total: 185_000 }],
+    });
+});
+
 test('acceptance check 3: adding 2 of 5 to an order leaves 3 and posts an out movement', async ({
   organisation: { admin, mechanic },
   openApp,
@@ -100,4 +132,53 @@ test('4 presses in one frame give one line with quantity 4', async ({
   await expect
     .poll(() => requireData(admin.get(`/orders/${order.id}`)))
     .toMatchObject({ lines: [{ qty: 4 }] });
+});
+
+test("a client's own part is added without a price", async ({
+  organisation: { mechanic },
+  openApp,
+}) => {
+  const order = await createTestOrder(mechanic, { lines: [] });
+  const page = await openApp(mechanic, `/order/${order.id}/add?kind=goods`);
+
+  await tapButton(page, 'Запчасть от клиента');
+  await fillField(page, 'Наименование', 'Колодки Brembo');
+  await tapButton(page, 'Добавить');
+
+  await expect
+    .poll(() => requireData(mechanic.get(`/orders/${order.id}`)))
+    .toMatchObject({ total: 0, lines: [{ name: 'Колодки Brembo', is_client_part: true }] });
+});
+
+test('an intake photo taken offline is uploaded after reconnecting', async ({
+  server,
+  organisation: { mechanic },
+  openApp,
+}) => {
+  const order = await createTestOrder(mechanic);
+  const page = await openApp(mechanic, `/order/${order.id}`);
+  await tapButton(page, 'Камера');
+  await page.context().setOffline(true);
+
+  await tapButton(page, 'Снять');
+  await getVisibleText(page, 'Снято: 1').waitFor();
+  await page.context().setOffline(false);
+
+  await expect(async () => {
+    const { photos } = await requireData(mechanic.get(`/orders/${order.id}`));
+    const response = await createMediaClient(server, mechanic).downloadFile(`/media/${photos[0]}`);
+    expect(response.status).toBe(200);
+  }).toPass({ timeout: 20_000 });
+});
+
+test('a cashier is not offered to open a draft', async ({
+  organisation: { admin, cashier },
+  openApp,
+}) => {
+  const draft = await createTestOrder(admin, { status: 'draft' });
+  const page = await openApp(cashier, `/order/${draft.id}`);
+
+  await getButton(page, 'Отправить расчёт').waitFor();
+
+  await expect(getButton(page, 'Принять в работу')).toBeHidden();
 });

@@ -14,7 +14,7 @@ interface Props {
 }
 
 export function ClientVehicleFields({ form, renderSuggestions }: Props): ReactNode {
-  const { control, client, vehicle, selectRecords } = form;
+  const { control, client, vehicle, selectRecords, focusField } = form;
   const [plate, phone] = useWatch({ control, name: ['plate', 'phone'] });
   const changeButton = (
     <Button label="Изменить" variant="text" size="small" onPress={() => selectRecords({})} />
@@ -56,7 +56,11 @@ export function ClientVehicleFields({ form, renderSuggestions }: Props): ReactNo
           onSelect={({ id, client_id }) => selectRecords({ client_id, vehicle_id: id })}
         />
       )}
-      <FormCarNameField control={control} name="car_name" />
+      <FormCarNameField
+        control={control}
+        name="car_name"
+        onSuggestionSelect={client ? undefined : () => focusField('phone')}
+      />
       {client ? (
         <ListCard>
           <ListRow

@@ -11,14 +11,22 @@ import { suggestCarNames } from '../carNames';
 interface Props<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPathByValue<Values, string>;
+  /** Called after a suggestion has filled the field. */
+  onSuggestionSelect?: () => void;
 }
 
 export function FormCarNameField<Values extends FieldValues, Output>({
   control,
   name,
+  onSuggestionSelect,
 }: Props<Values, Output>): ReactNode {
   const { field } = useController({ control, name });
   const suggestions = suggestCarNames(field.value);
+
+  function selectSuggestion(carName: string): void {
+    field.onChange(carName);
+    onSuggestionSelect?.();
+  }
 
   return (
     <Column gap={8}>
@@ -32,7 +40,7 @@ export function FormCarNameField<Values extends FieldValues, Output>({
       {suggestions.length > 0 && (
         <Row wrap>
           {suggestions.map((carName) => (
-            <Chip key={carName} label={carName} onPress={() => field.onChange(carName)} />
+            <Chip key={carName} label={carName} onPress={() => selectSuggestion(carName)} />
           ))}
         </Row>
       )}

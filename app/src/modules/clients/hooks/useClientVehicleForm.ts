@@ -35,6 +35,7 @@ export interface ClientVehicleForm {
   selectRecords: (ids: Partial<ClientVehicleIds>) => void;
   /** Replaces the typed values, for example with the text of a search that found nothing. */
   fillValues: (values: Partial<ClientVehicleValues>) => void;
+  focusField: (name: keyof ClientVehicleValues) => void;
   /** Resolves to null when a field is invalid or the outbox cannot be written. */
   saveClientAndVehicle: () => Promise<ClientVehicleIds | null>;
 }
@@ -58,7 +59,7 @@ export function useClientVehicleForm({
   // The ids are fixed in advance, so a repeated save creates nothing twice.
   const [newIds, setNewIds] = useState(generateIds);
   const [selectedIds, setSelectedIds] = useState(initialIds);
-  const { control, formState, getValues, reset, handleSubmit, trigger } = useForm({
+  const { control, formState, getValues, reset, handleSubmit, setFocus, trigger } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { ...BLANK_VALUES, ...initialValues },
   });
@@ -108,6 +109,7 @@ export function useClientVehicleForm({
       setNewIds(generateIds());
     },
     fillValues: (values) => reset({ ...BLANK_VALUES, ...values }, { keepDefaultValues: true }),
+    focusField: setFocus,
     saveClientAndVehicle,
   };
 }

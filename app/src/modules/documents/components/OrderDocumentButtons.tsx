@@ -18,9 +18,10 @@ interface DocumentAction {
 }
 
 function listDocumentActions({ status }: WorkOrder): DocumentAction[] {
-  if (status === 'draft' || status === 'cancelled') {
-    const label = status === 'draft' ? 'Отправить расчёт' : 'Наряд';
-    return [{ label, icon: FilePdfIcon, documentBuilders: [buildWorkOrderDocument] }];
+  if (status === 'draft') {
+    return [
+      { label: 'Отправить расчёт', icon: FilePdfIcon, documentBuilders: [buildWorkOrderDocument] },
+    ];
   }
 
   return [

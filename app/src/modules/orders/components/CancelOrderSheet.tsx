@@ -6,6 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useOnlineWrite } from '../../../api/useOnlineWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { Button, Chip, FormTextField, Notice, Row, Sheet, Text } from '../../../ui';
+import { StartRefundButton } from '../../payments/refunds/StartRefundButton';
 import { orderCodeMessages } from '../codeMessages';
 import { buildCancelOrderRequest } from '../services/orderRequests';
 
@@ -37,6 +38,7 @@ export function CancelOrderSheet({
           title="Нужен возврат"
           message={orderCodeMessages.order_has_payments}
         />
+        <StartRefundButton orderId={order.id} onNavigate={onClose} />
       </Sheet>
     );
   }

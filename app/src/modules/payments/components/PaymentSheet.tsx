@@ -1,16 +1,16 @@
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { UnconfirmedWriteNotice } from '../../../api/UnconfirmedWriteNotice';
 import { useMoneyWrite } from '../../../api/useMoneyWrite';
 import { useOrganisation, usePermissions, useRow } from '../../../sync/useCache';
-import { Button, Notice, Sheet } from '../../../ui';
+import { Notice, Sheet } from '../../../ui';
 import { OpenShiftSheet } from '../../shifts/components/OpenShiftSheet';
 import { useOpenShift } from '../../shifts/hooks/useOpenShift';
 import { PaymentFormSheet } from '../checkout/PaymentFormSheet';
 import { findPaymentRefusal } from '../checkout/paymentRefusal';
 import { PaymentResultSheet, type PaymentResult } from '../checkout/PaymentResultSheet';
 import { getPaymentSheetTitle } from '../paymentLabels';
+import { StartRefundButton } from '../refunds/StartRefundButton';
 import { getPaymentScope } from '../services/paymentRequests';
 import { ClosedShiftNotice } from './ClosedShiftNotice';
 
@@ -23,7 +23,6 @@ interface Props {
 
 /** Takes a payment, hands the order over, or says what prevents both. */
 export function PaymentSheet({ orderId, isHandover = false, onClose }: Props): ReactNode {
-  const navigation = useNavigation();
   const order = useRow('work_orders', orderId);
   const permissions = usePermissions();
   const { till_mode } = useOrganisation();
@@ -57,15 +56,7 @@ export function PaymentSheet({ orderId, isHandover = false, onClose }: Props): R
     return (
       <Sheet title={getPaymentSheetTitle(order)} onClose={onClose}>
         <Notice tone="warning" {...refusal} />
-        {order.amount_due < 0 && permissions.has('payments.refund') && (
-          <Button
-            label="Оформить возврат"
-            onPress={() => {
-              onClose();
-              navigation.navigate('Refund', { orderId });
-            }}
-          />
-        )}
+        {order.amount_due < 0 && <StartRefundButton orderId={orderId} onNavigate={onClose} />}
       </Sheet>
     );
   }

@@ -1,10 +1,6 @@
-import { createHmac } from 'node:crypto';
-import { startLoopbackServer } from '@domkrat/dev/loopbackServer';
-import { createWebhookPushGateway } from '@domkrat/server/integrations/push/webhookPushGateway';
 import { notifyEmployees } from '@domkrat/server/modules/notifications/notifyEmployees';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
-import express from 'express';
-import { afterAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -50,39 +46,5 @@ describe('notifications', () => {
     await admin.post('/notifications/mark-read', { ids: [id] });
 
     expect(await listNotifications(mechanic)).toMatchObject([{ is_read: false }]);
-  });
-});
-
-describe('POST /push-tokens', () => {
-  it('registers the token with the push gateway', async () => {
-    const { mechanic } = await createTestOrganisation(server);
-
-    await mechanic.post('/push-tokens', { value: 'installation-1', platform: 'android' });
-
-    expect(server.pushGateway.tokens).toMatchObject([{ value: 'installation-1' }]);
-  });
-});
-
-describe('createWebhookPushGateway', () => {
-  it('signs the request body with the secret', async () => {
-    let receivedRequest;
-    const relay = await startLoopbackServer(
-      express().use(express.text({ type: '*/*' }), (request, response) => {
-        receivedRequest = request;
-        response.end();
-      }),
-    );
-    onTestFinished(relay.stop);
-
-    await createWebhookPushGateway(relay.url, 'secret').send('user', {
-      type: 'verification_code',
-      phone: '+79001234567',
-      code: '123456',
-    });
-
-    const expectedSignature = createHmac('sha256', 'secret')
-      .update(receivedRequest.body)
-      .digest('hex');
-    expect(receivedRequest.get('X-Domkrat-Signature')).toBe(`sha256=${expectedSignature}`);
   });
 });

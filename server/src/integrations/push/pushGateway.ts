@@ -5,9 +5,17 @@ export interface PushToken {
   platform: string;
 }
 
+/** A payload names its own destination: a phone number, or the tokens of signed-in devices. */
 export type PushPayload =
   | { type: 'verification_code'; phone: string; code: string }
-  | { type: 'notification'; id: string; title: string; body: string; link: string };
+  | {
+      type: 'notification';
+      tokens: string[];
+      id: string;
+      title: string;
+      body: string;
+      link: string;
+    };
 
 export interface PushGateway {
   register(token: PushToken): Promise<void>;

@@ -25,6 +25,12 @@ export function createWebhookPushGateway(webhookUrl: string, secret: string): Pu
 
   return {
     register: (token) => postEvent({ event: 'register', token }),
-    send: (userId, payload) => postEvent({ event: 'send', user_id: userId, payload }),
+    // userId is withheld: a relay that routed by it would also reach signed-out devices.
+    async send(_userId, payload) {
+      if (payload.type === 'notification' && payload.tokens.length === 0) {
+        return;
+      }
+      await postEvent({ event: 'send', payload });
+    },
   };
 }

@@ -18,6 +18,8 @@ export const deviceSessions = pgTable(
     employee_id: uuid().notNull(),
     device_name: text().notNull(),
     app_version: text().notNull(),
+    /** Null until the phone registers it. Only tokens stored here receive pushes. */
+    push_token: text(),
     created_at: instant().notNull(),
     refreshed_at: instant().notNull(),
   },

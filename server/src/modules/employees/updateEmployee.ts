@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { hasLogin, type EmployeeFields } from '@domkrat/core/employees/schemas';
 import { and, eq, ne } from 'drizzle-orm';
 import type { WriteContext } from '../../context';
@@ -58,6 +57,10 @@ export async function updateEmployee(
   const isReactivated = after.active && !before.active;
 
   assertEmployeeManageable(context, before);
+  if (Object.keys(changes).length === 0) {
+    return id;
+  }
+
   assertAccessGrantable(context, { before: isReactivated ? null : before, after });
   assertPayTermsEditable(context, changes);
   if (isLoginChanged) {
@@ -70,11 +73,9 @@ export async function updateEmployee(
     await assertOtherDirectorExists(context, id);
   }
 
-  // The push relay routes sign-in codes by auth_user_id, and the old phone must not receive them.
-  const auth_user_id = after.phone === before.phone ? before.auth_user_id : randomUUID();
   await context.database
     .update(employees)
-    .set({ ...changes, auth_user_id })
+    .set(changes)
     .where(matchRow(context, employees, id));
   if (isLoginChanged || !after.active) {
     await signOutAllDevices(context, id);

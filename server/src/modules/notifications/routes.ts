@@ -3,8 +3,8 @@ import {
   registerPushTokenSchema,
 } from '@domkrat/core/notifications/schemas';
 import { z } from 'zod';
-import { RequestError } from '../../errors';
 import { defineProtectedRoute, defineWriteRoute } from '../../http/defineRoute';
+import { registerPushToken } from './pushTokens';
 import { matchOwnNotifications } from './queries';
 import { notifications } from './tables';
 
@@ -34,13 +34,8 @@ export const notificationRoutes = [
     body: registerPushTokenSchema,
     envelope: 'data',
     response: z.null(),
-    async respond({ services, employee }, { body, response }) {
-      try {
-        await services.pushGateway?.register({ ...body, user_id: employee.auth_user_id });
-      } catch (error) {
-        services.logger.warn({ error }, 'Push token registration failed');
-        throw new RequestError(503, 'service_unavailable', 'The push gateway is unavailable');
-      }
+    async respond(context, { body, response }) {
+      await registerPushToken(context, body);
       response.json({ data: null });
     },
   }),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { matchReference, matchRow } from '../../database/conditions';
 import { defineJobHandler } from '../../jobs/job';
 import { employees } from '../employees/tables';
+import { listPushTokens } from './pushTokens';
 import { notifications } from './tables';
 
 export const sendPushJob = {
@@ -19,9 +20,10 @@ export const sendPushHandler = defineJobHandler(sendPushJob, async (context, pay
     return;
   }
 
-  const { id, title, body, screen_path } = row.notification;
+  const { id, employee_id, title, body, screen_path } = row.notification;
   await context.services.pushGateway?.send(row.userId, {
     type: 'notification',
+    tokens: await listPushTokens(context, employee_id),
     id,
     title,
     body,

@@ -10,7 +10,7 @@ export const auditEntrySchema = z
     action: z.string(),
     entity_id: z.string(),
     order_id: z.string().nullable(),
-    /** Null when a job or a webhook made the change. */
+    /** Null when a client, a job or a webhook made the change. */
     employee_id: z.string().nullable(),
     details: z.record(z.string(), z.unknown()),
     at: z.string(),

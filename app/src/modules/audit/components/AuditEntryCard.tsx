@@ -2,17 +2,17 @@ import type { AuditLogEntry } from '@domkrat/core/audit/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useDateTimeFormatter } from '../../../common/useNow';
-import { useRow, useSyncState } from '../../../sync/useCache';
+import { useSyncState } from '../../../sync/useCache';
 import { Badge, Card, Column, IconTile, Row, Text } from '../../../ui';
 import { formatOrderNumber, joinDetails } from '../../orders/orderLabels';
 import { AUDIT_KIND_APPEARANCE } from '../auditKindAppearance';
 import { describeAuditEntry } from '../describeAuditEntry';
+import { getAuthorName } from '../getAuthorName';
 
 export function AuditEntryCard({ entry }: { entry: AuditLogEntry }): ReactNode {
   const navigation = useNavigation();
   const formatDateTime = useDateTimeFormatter();
   const tables = useSyncState((state) => state.tables);
-  const author = useRow('employees', entry.employee_id);
 
   const { title, values } = describeAuditEntry(entry, tables);
   const appearance = entry.kind && AUDIT_KIND_APPEARANCE[entry.kind];
@@ -33,7 +33,7 @@ export function AuditEntryCard({ entry }: { entry: AuditLogEntry }): ReactNode {
           </Row>
           {values.length > 0 && <Text>{values.join('\n')}</Text>}
           <Text variant="detail" color="secondary">
-            {joinDetails([author?.name ?? 'Автоматически', formatDateTime(entry.at)])}
+            {joinDetails([getAuthorName(entry, tables), formatDateTime(entry.at)])}
           </Text>
         </Column>
       </Row>

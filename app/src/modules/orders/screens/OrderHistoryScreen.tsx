@@ -7,11 +7,11 @@ import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow, useSyncState } from '../../../sync/useCache';
 import { Card, PagedList, StackScreen, StateMessage, Text } from '../../../ui';
 import { describeAuditEntry } from '../../audit/describeAuditEntry';
+import { getAuthorName } from '../../audit/getAuthorName';
 import { formatOrderTitle, joinDetails } from '../orderLabels';
 
 function HistoryCard({ entry }: { entry: AuditEntry }): ReactNode {
   const tables = useSyncState((state) => state.tables);
-  const author = useRow('employees', entry.employee_id);
   const formatDateTime = useDateTimeFormatter();
   const { title, values } = describeAuditEntry(entry, tables);
 
@@ -20,7 +20,7 @@ function HistoryCard({ entry }: { entry: AuditEntry }): ReactNode {
       <Text variant="rowTitle">{title}</Text>
       {values.length > 0 && <Text>{values.join('\n')}</Text>}
       <Text variant="detail" color="secondary">
-        {joinDetails([author?.name ?? 'Автоматически', formatDateTime(entry.at)])}
+        {joinDetails([getAuthorName(entry, tables), formatDateTime(entry.at)])}
       </Text>
     </Card>
   );

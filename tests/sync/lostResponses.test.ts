@@ -91,7 +91,7 @@ describe('a payment that awaits its response', () => {
 describe('a payment whose response is lost before a restart', () => {
   let order;
 
-  function resendPayment(order) {
+  function resendPayment() {
     return device.resendMoneyWrite(device.getState().unconfirmedWrites[0]);
   }
 
@@ -109,7 +109,7 @@ describe('a payment whose response is lost before a restart', () => {
   });
 
   it('is stored once, with one receipt, when it is resent', async () => {
-    await resendPayment(order);
+    await resendPayment();
 
     expect(await requireData(admin.get(`/orders/${order.id}`))).toMatchObject({
       payments: [{ amount: 50_000 }],
@@ -118,7 +118,7 @@ describe('a payment whose response is lost before a restart', () => {
   });
 
   it('is removed from the storage when it is resent', async () => {
-    await resendPayment(order);
+    await resendPayment();
 
     await restartDevice();
 

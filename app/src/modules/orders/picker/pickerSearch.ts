@@ -81,7 +81,7 @@ function sortByUsage<Row>(
 
   return Array.from(rowsByRank)
     .sort(([firstRank], [secondRank]) => secondRank - firstRank)
-    .reduce<Row[]>((sortedRows, [_rank, rankRows]) => sortedRows.concat(rankRows), []);
+    .reduce<Row[]>((sortedRows, [, rankRows]) => sortedRows.concat(rankRows), []);
 }
 
 function listServiceEntries(tables: PickerTables, usage: LineUsage): PickerEntry[] {

@@ -52,6 +52,12 @@ export function CampaignScreen(): ReactNode {
         header={
           <>
             {query.data && <CampaignCard campaign={query.data} />}
+            {!!query.data?.queued_count && (
+              <Text variant="detail" color="secondary">
+                WhatsApp ограничивает число получателей в сутки, поэтому большая рассылка может идти
+                несколько дней.
+              </Text>
+            )}
             {unreachedClients.length > 0 && (
               <Text variant="label" color="secondary" role="heading">
                 Кто не получил и почему

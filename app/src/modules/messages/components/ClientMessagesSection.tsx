@@ -1,10 +1,12 @@
 import type { Client } from '@domkrat/core/clients/schemas';
 import type { MessageLog } from '@domkrat/core/messages/schemas';
 import { useNavigation } from '@react-navigation/native';
+import { ChatCircleTextIcon } from 'phosphor-react-native/src/icons/ChatCircleText';
 import type { ReactNode } from 'react';
 import { useServerList } from '../../../api/useServerQuery';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { Badge, Button, ListCard, ListRow, Section } from '../../../ui';
+import { MESSENGER_LABELS } from '../../clients/clientLabels';
 import { getStatusAppearance, TEMPLATE_LABELS } from '../messageLabels';
 import { TelegramLinkRow } from './TelegramLinkRow';
 
@@ -33,6 +35,17 @@ export function ClientMessagesSection({ client }: { client: Client }): ReactNode
       }
     >
       <ListCard>
+        <ListRow
+          icon={ChatCircleTextIcon}
+          title={
+            client.messenger === 'none'
+              ? 'Клиенту не пишем'
+              : `Пишем в ${MESSENGER_LABELS[client.messenger]}`
+          }
+          subtitle={
+            client.marketing_consent_at ? 'Есть согласие на рассылку' : 'Нет согласия на рассылку'
+          }
+        />
         <TelegramLinkRow client={client} />
         {messages.slice(0, PREVIEW_MESSAGE_COUNT).map((message) => (
           <ListRow

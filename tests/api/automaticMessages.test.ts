@@ -1,24 +1,27 @@
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
+import { waitForFiscalWorker } from '../support/fiscalFixtures';
 import {
   createMessagingOrganisation,
   createOrderWithPlan,
   listClientMessages,
+  suspendOrganisation,
 } from '../support/messageFixtures';
 import { createTestOrder } from '../support/orderFixtures';
 import { payTestOrder } from '../support/paymentFixtures';
 import { buildSlot, createTestBooking } from '../support/scheduleFixtures';
-import { openTestShift } from '../support/shiftFixtures';
+import { closeTestShift, openTestShift } from '../support/shiftFixtures';
 import { requireData, signIn } from '../support/testClient';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
 
-let director, mechanic;
+let orgId, director, mechanic, whatsapp;
 beforeEach(async () => {
-  ({ director, mechanic } = await createMessagingOrganisation(server));
+  ({ orgId, director, mechanic, whatsapp } = await createMessagingOrganisation(server));
 });
+afterEach(() => suspendOrganisation(server, orgId));
 
 /** Runs the periodic tasks twice at once, as two server processes do. */
 async function setMoscowTime(localTime) {
@@ -27,10 +30,22 @@ async function setMoscowTime(localTime) {
   director = await signIn(server, director.login);
 }
 
+function waitForMessage(subject, expectedFields) {
+  return expect.poll(() => listClientMessages(director, subject)).toMatchObject([expectedFields]);
+}
+
+/** Leaves the reminder that is due at `localTime` queued for a retry. */
+async function failFirstAttempt(subject, localTime) {
+  whatsapp.account.mode = 'unreachable';
+  await setMoscowTime(localTime);
+  await waitForMessage(subject, { status: 'queued', failure_reason: 'unreachable' });
+  whatsapp.account.mode = 'working';
+}
+
 describe('instalment reminders', () => {
-  let order;
+  let shift, order;
   beforeEach(async () => {
-    await openTestShift(director);
+    shift = await openTestShift(director);
     order = await createOrderWithPlan(director);
   });
 
@@ -112,6 +127,18 @@ describe('instalment reminders', () => {
     expect(await listClientMessages(director, order)).toMatchObject([{ status: 'failed' }]);
   });
 
+  it('are not retried after the debt is paid', async () => {
+    await waitForFiscalWorker({ server, orgId });
+    await failFirstAttempt(order, '2027-01-21T10:00');
+    await closeTestShift(director, shift, 100_000);
+    await openTestShift(director);
+    await payTestOrder(director, order);
+
+    await setMoscowTime('2027-01-21T10:10');
+
+    await waitForMessage(order, { status: 'failed', failure_reason: 'outdated' });
+  });
+
   it('refuse a manual one for a paid plan', async () => {
     await payTestOrder(director, order);
 
@@ -165,6 +192,23 @@ describe('booking reminders', () => {
     await setMoscowTime('2027-01-17T09:00');
 
     expect(await listTexts()).toEqual([]);
+  });
+
+  it('are retried after a failure', async () => {
+    await failFirstAttempt(booking, '2027-01-17T09:00');
+
+    await setMoscowTime('2027-01-17T09:10');
+
+    await waitForMessage(booking, { status: 'sent' });
+  });
+
+  it('are not retried after the booking is cancelled', async () => {
+    await failFirstAttempt(booking, '2027-01-17T09:00');
+    await requireData(director.patch(`/bookings/${booking.id}`, { status: 'cancelled' }));
+
+    await setMoscowTime('2027-01-17T09:10');
+
+    await waitForMessage(booking, { status: 'failed', failure_reason: 'outdated' });
   });
 
   it('skip a car that is already in the shop', async () => {

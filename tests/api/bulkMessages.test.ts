@@ -1,53 +1,57 @@
+import { addMilliseconds } from '@domkrat/core/common/localTime';
 import { createServer } from '@domkrat/server/createServer';
-import { clients } from '@domkrat/server/modules/clients/tables';
 import { setWhatsAppAccount } from '@domkrat/server/modules/messages/messengerSettings';
 import { queueMessages } from '@domkrat/server/modules/messages/queueMessage';
+import { enqueueDueBatches } from '@domkrat/server/modules/messages/worker/enqueueDueBatches';
+import { BATCH_INTERVAL_MS } from '@domkrat/server/modules/messages/worker/rateLimits';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
-import { chunk, range, uniq } from 'es-toolkit';
-import { afterEach, beforeEach, expect, it } from 'vitest';
+import { chunk, uniq } from 'es-toolkit';
+import { afterAll, afterEach, beforeEach, expect, it } from 'vitest';
+import { insertLapsedClients } from '../support/marketingFixtures';
 import {
-  advanceClock,
   createMessagingOrganisation,
   createReadyOrder,
   listClientMessages,
+  suspendOrganisation,
 } from '../support/messageFixtures';
+import { createTestOrder } from '../support/orderFixtures';
 import { payTestOrder } from '../support/paymentFixtures';
 import { openTestShift } from '../support/shiftFixtures';
 import { requireData, signIn } from '../support/testClient';
 import { startTestServer } from '../support/testServer';
 
-let server, orgId, director, whatsapp;
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+let orgId, director, whatsapp;
 beforeEach(async () => {
-  server = await startTestServer();
   ({ orgId, director, whatsapp } = await createMessagingOrganisation(server));
 });
-afterEach(() => server.stop());
+afterEach(() => suspendOrganisation(server, orgId));
 
+/** Returns the recipients. */
 async function queueBulkSend(clientCount) {
-  for (const indexes of chunk(range(clientCount), 500)) {
-    await runTenantWrite(server.services, orgId, async (context) => {
-      const newClients = indexes.map((index) => ({
-        org_id: orgId,
-        name: `Клиент ${index}`,
-        phone: `+7916${1_000_000 + index}`,
-        messenger: 'whatsapp' as const,
-        marketing_consent_at: context.now,
-        created_at: context.now,
-      }));
-      const rows = await context.database.insert(clients).values(newClients).returning();
+  const clients = await insertLapsedClients(server, orgId, Array(clientCount).fill({}));
 
-      await queueMessages(
+  for (const batch of chunk(clients, 500)) {
+    await runTenantWrite(server.services, orgId, (context) =>
+      queueMessages(
         context,
-        rows.map(({ id }) => ({ template: 'winback', origin: 'bulk', client_id: id })),
-      );
-    });
+        batch.map(({ id }) => ({ template: 'winback', origin: 'bulk', client_id: id })),
+      ),
+    );
   }
+  return clients;
 }
 
-/** Skips the pauses between batches until the emulator has accepted `expectedCount` messages. */
+async function skipBatchInterval() {
+  server.clock.setTime(addMilliseconds(server.clock.now(), BATCH_INTERVAL_MS));
+  await enqueueDueBatches(server.services);
+}
+
 function waitForAcceptedCount(expectedCount) {
   return expect
-    .poll(() => advanceClock(server, 1000).then(() => whatsapp.account.messages.length), {
+    .poll(() => skipBatchInterval().then(() => whatsapp.account.messages.length), {
       timeout: 100_000,
     })
     .toBeGreaterThanOrEqual(expectedCount);
@@ -121,6 +125,19 @@ it('fails a queued message whose client has withdrawn the consent', async () => 
   await expect
     .poll(() => requireData(director.get('/messages')))
     .toMatchObject([{ status: 'failed', failure_reason: 'opted_out' }]);
+});
+
+it('cancels a queued message whose client has returned', async () => {
+  await server.setTime('2027-01-15T08:00:00+03:00');
+  const [{ id: client_id }] = await queueBulkSend(1);
+  const vehicle = await requireData(director.post('/vehicles', { client_id, plate: 'А123ВС77' }));
+  await createTestOrder(director, { client_id, vehicle_id: vehicle.id });
+
+  await server.setTime('2027-01-15T12:00:00+03:00');
+
+  await expect
+    .poll(() => requireData(director.get('/messages')))
+    .toMatchObject([{ status: 'failed', failure_reason: 'outdated' }]);
 });
 
 it("leaves a fifth of WhatsApp's daily recipient limit to other messages", async () => {

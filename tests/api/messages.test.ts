@@ -1,9 +1,10 @@
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterAll, afterEach, beforeEach, describe, expect, it } from 'vitest';
 import {
   advanceClock,
   createMessagingOrganisation,
   createReadyOrder,
   listClientMessages,
+  suspendOrganisation,
 } from '../support/messageFixtures';
 import { createTestOrder } from '../support/orderFixtures';
 import { requireData, signIn } from '../support/testClient';
@@ -17,6 +18,7 @@ beforeEach(async () => {
   ({ orgId, director, cashier, whatsapp } = await createMessagingOrganisation(server));
   order = await createReadyOrder(director);
 });
+afterEach(() => suspendOrganisation(server, orgId));
 
 function notifyReady() {
   return requireData(director.post(`/orders/${order.id}/notify-ready`));
@@ -28,6 +30,11 @@ function waitForMessage(expectedFields) {
 
 function updateClient(fields) {
   return requireData(director.patch(`/clients/${order.client_id}`, fields));
+}
+
+async function getWhatsAppIntegration() {
+  const { changes } = await requireData(director.get('/sync'));
+  return changes.integrations.find(({ kind }) => kind === 'whatsapp');
 }
 
 describe('POST /orders/:id/notify-ready', () => {
@@ -133,14 +140,8 @@ describe('delivery failures', () => {
     await notifyReady();
 
     await expect
-      .poll(async () => (await director.get('/sync')).data.changes.integrations)
-      .toContainEqual(
-        expect.objectContaining({
-          kind: 'whatsapp',
-          status: 'failing',
-          failure_reason: 'invalid_credentials',
-        }),
-      );
+      .poll(getWhatsAppIntegration)
+      .toMatchObject({ status: 'failing', failure_reason: 'invalid_credentials' });
   });
 });
 
@@ -183,8 +184,16 @@ describe('WhatsApp webhook', () => {
     expect(await listClientMessages(director, order)).toMatchObject([expectedFields]);
   });
 
+  it('reports a country restriction as the status of the integration', async () => {
+    await expect.poll(getWhatsAppIntegration).toMatchObject({ status: 'working' });
+
+    await whatsapp.postStatus(message.id, 'failed', { errorCode: 130497 });
+
+    expect((await getWhatsAppIntegration()).failure_reason).toBe('account_restricted');
+  });
+
   it('rejects a wrong signature and changes nothing', async () => {
-    expect(await whatsapp.postStatus(message.id, 'failed', 'wrong secret')).toBe(401);
+    expect(await whatsapp.postStatus(message.id, 'failed', { appSecret: 'wrong' })).toBe(401);
     expect(await listClientMessages(director, order)).toMatchObject([{ status: 'sent' }]);
   });
 

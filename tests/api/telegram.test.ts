@@ -1,4 +1,4 @@
-import { afterAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterAll, afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import {
   advanceClock,
   createMessagingOrganisation,
@@ -7,6 +7,7 @@ import {
   linkTelegramChat,
   listClientMessages,
   sendTextToBot,
+  suspendOrganisation,
 } from '../support/messageFixtures';
 import { payTestOrder } from '../support/paymentFixtures';
 import { openTestShift } from '../support/shiftFixtures';
@@ -25,6 +26,7 @@ beforeEach(async () => {
   ({ orgId, director, telegram } = await createMessagingOrganisation(server));
   order = await createReadyOrder(director, { marketing_consent_at: '2027-01-10T09:00:00.000Z' });
 });
+afterEach(() => suspendOrganisation(server, orgId));
 
 function getClient() {
   return requireData(director.get(`/clients/${order.client_id}`));

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { addMilliseconds } from '@domkrat/core/common/localTime';
 import type { TelegramBot } from '@domkrat/dev/emulators/messengers/TelegramBot';
+import { setSuspension } from '@domkrat/server/modules/organisations/cliCommands';
 import { retry } from 'es-toolkit';
 import { createTestClientWithVehicle } from './clientFixtures';
 import { createTestOrder, getColumnId, SERVICE_LINE } from './orderFixtures';
@@ -17,6 +18,11 @@ export async function createMessagingOrganisation(server: TestServer) {
   const organisation = await createTestOrganisation(server, { name: 'Мотор' });
 
   return { ...organisation, ...server.emulators.messengers.getMessengers(organisation.orgId) };
+}
+
+/** Excludes a finished test's organisation from the periodic tasks and the Telegram polling. */
+export async function suspendOrganisation(server: TestServer, orgId: string) {
+  await setSuspension(server.services, orgId, true);
 }
 
 export function advanceClock(server: Pick<TestServer, 'clock' | 'setTime'>, durationMs: number) {

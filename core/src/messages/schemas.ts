@@ -18,7 +18,6 @@ export type MessageStatus = (typeof MESSAGE_STATUSES)[number];
 
 /** The statuses of WhatsApp's webhooks, by ascending precedence. */
 export const DELIVERY_STATUSES = ['sent', 'failed', 'delivered', 'read'] as const;
-export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
 
 export const MESSAGE_FAILURE_REASONS = [
   'no_messenger',
@@ -26,6 +25,7 @@ export const MESSAGE_FAILURE_REASONS = [
   'telegram_not_linked',
   'not_configured',
   'opted_out',
+  'outdated',
   'bot_blocked',
   'undeliverable',
   'marketing_limit',

@@ -4,6 +4,12 @@ import { z } from 'zod';
 
 export const SEND_TIMEOUT_MS = 10_000;
 
+/** The reasons that fail every message until the organisation's account is repaired. */
+export const ACCOUNT_FAILURE_REASONS: MessageFailureReason[] = [
+  'invalid_credentials',
+  'account_restricted',
+];
+
 export const apiUrlSchema = z
   .url({ protocol: /^https?$/ })
   .transform((url) => url.replace(/\/+$/, ''));

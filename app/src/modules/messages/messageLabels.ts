@@ -17,6 +17,7 @@ export const FAILURE_TEXTS: Record<MessageFailureReason, string> = {
   telegram_not_linked: 'Клиент ещё не подключил Telegram.',
   not_configured: 'Этот мессенджер не подключён к автосервису.',
   opted_out: 'Клиент отказался от рассылки.',
+  outdated: 'Пока сообщение ждало отправки, оно стало ненужным.',
   bot_blocked: 'Клиент остановил бота в Telegram.',
   undeliverable: 'WhatsApp не смог доставить сообщение на этот номер.',
   marketing_limit: 'WhatsApp ограничил рекламу для этого клиента.',
@@ -29,11 +30,12 @@ export const FAILURE_TEXTS: Record<MessageFailureReason, string> = {
   outcome_unknown: 'Отправка прервалась: неизвестно, дошло ли сообщение.',
 };
 
-export function getStatusAppearance({ status, delivery_status }: MessageLog): {
+export function getStatusAppearance({ status, delivery_status, failure_reason }: MessageLog): {
   label: string;
   tone: Tone;
 } {
   if (status === 'queued') return { label: 'В очереди', tone: 'warning' };
+  if (failure_reason === 'outdated') return { label: 'Отменено', tone: 'neutral' };
   if (status === 'failed') return { label: 'Не отправлено', tone: 'error' };
   if (delivery_status === 'read') return { label: 'Прочитано', tone: 'success' };
   return { label: delivery_status === 'delivered' ? 'Доставлено' : 'Отправлено', tone: 'success' };

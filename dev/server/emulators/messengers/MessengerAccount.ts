@@ -32,6 +32,9 @@ export class MessengerAccount {
   /** Includes the refused requests. */
   sendRequestCount = 0;
 
+  /** The parsed `at` of each message, since every request checks all of them against the limits. */
+  private readonly acceptances: { message: AcceptedMessage; atMs: number }[] = [];
+
   constructor(
     private readonly channel: MessageChannel,
     readonly clock: Clock,
@@ -40,18 +43,21 @@ export class MessengerAccount {
   listRecentMessages(periodMs: number, recipient?: string): AcceptedMessage[] {
     const nowMs = this.clock.now().getTime();
 
-    return this.messages.filter(
-      ({ at, to }) =>
-        Math.abs(nowMs - Date.parse(at)) < periodMs && (!recipient || to === recipient),
-    );
+    return this.acceptances
+      .filter(({ atMs }) => Math.abs(nowMs - atMs) < periodMs)
+      .map(({ message }) => message)
+      .filter(({ to }) => !recipient || to === recipient);
   }
 
   acceptMessage(
-    message: Omit<AcceptedMessage, 'channel' | 'at'>,
+    content: Omit<AcceptedMessage, 'channel' | 'at'>,
     response: Response,
     responseBody: object,
   ): void {
-    this.messages.push({ channel: this.channel, at: this.clock.now().toISOString(), ...message });
+    const now = this.clock.now();
+    const message = { channel: this.channel, at: now.toISOString(), ...content };
+    this.messages.push(message);
+    this.acceptances.push({ message, atMs: now.getTime() });
 
     if (this.mode !== 'no_response') {
       response.json(responseBody);

@@ -37,6 +37,12 @@ const sendRequestSchema = z.object({
   }),
 });
 
+interface StatusOptions {
+  /** The code of a `failed` status. The default is an undeliverable message. */
+  errorCode?: number;
+  appSecret?: string;
+}
+
 type TemplateResult = { text: string } | { errorCode: number };
 
 function renderApprovedTemplate({
@@ -112,10 +118,9 @@ export class WhatsAppNumber {
   postStatus(
     callbackData: string,
     status: string,
-    appSecret: string = this.settings.app_secret,
+    { errorCode = 131026, appSecret = this.settings.app_secret }: StatusOptions = {},
   ): Promise<number> {
-    const errors =
-      status === 'failed' ? [{ code: 131026, title: 'Message undeliverable' }] : undefined;
+    const errors = status === 'failed' ? [{ code: errorCode }] : undefined;
     return this.postWebhook(
       { statuses: [{ status, biz_opaque_callback_data: callbackData, errors }] },
       appSecret,

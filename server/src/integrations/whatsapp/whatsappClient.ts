@@ -1,4 +1,5 @@
 import { listTemplateParameters } from '@domkrat/core/messages/templates';
+import { noop } from 'es-toolkit';
 import { z } from 'zod';
 import {
   apiUrlSchema,
@@ -65,12 +66,13 @@ export function createWhatsAppSender({
         redirect: 'error',
         signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
       });
-      const body: unknown = await response.json();
       if (response.ok) {
+        // The status confirms acceptance, so a retry after a truncated body would be a duplicate.
+        await response.arrayBuffer().catch(noop);
         return null;
       }
 
-      const { code } = errorResponseSchema.parse(body).error;
+      const { code } = errorResponseSchema.parse(await response.json()).error;
       return { reason: classifyWhatsAppError(code), code };
     } catch {
       return { reason: 'unreachable' };

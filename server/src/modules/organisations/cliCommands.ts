@@ -9,7 +9,11 @@ import { runTenantWrite } from '../../writes/runTenantWrite';
 import { createOrganisation } from './createOrganisation';
 import { organisations } from './tables';
 
-function setSuspension(services: Services, orgId: string, suspended: boolean): Promise<object> {
+export function setSuspension(
+  services: Services,
+  orgId: string,
+  suspended: boolean,
+): Promise<object> {
   return runTenantWrite(services, orgId, async ({ database }) => {
     await database.update(organisations).set({ suspended }).where(eq(organisations.id, orgId));
     return { org_id: orgId, suspended };

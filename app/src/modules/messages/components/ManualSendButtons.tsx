@@ -4,8 +4,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { useDevice } from '../../../device/DeviceContext';
 import { showErrorToast, showToast } from '../../../stores/toastStore';
-import { Button, Row } from '../../../ui';
-import { CallButton } from '../../clients/components/CallButton';
+import { Button, CallButton, Row } from '../../../ui';
 
 const SMS_BODY_SEPARATOR = Platform.OS === 'ios' ? '&' : '?';
 

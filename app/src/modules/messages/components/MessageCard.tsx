@@ -1,10 +1,10 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import type { MessageLog } from '@domkrat/core/messages/schemas';
 import type { ReactNode } from 'react';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRow } from '../../../sync/useCache';
 import { Badge, Card, Column, Row, Text } from '../../../ui';
 import { MESSENGER_LABELS } from '../../clients/clientLabels';
-import { joinDetails } from '../../orders/orderLabels';
 import { FAILURE_TEXTS, getStatusAppearance, TEMPLATE_LABELS } from '../messageLabels';
 import { ManualSendButtons } from './ManualSendButtons';
 import { MessageBubble } from './MessageBubble';
@@ -19,6 +19,8 @@ export function MessageCard({ message, showsClient }: Props): ReactNode {
   const client = useRow('clients', message.client_id);
   const formatDateTime = useDateTimeFormatter();
 
+  const isOutdated = failure_reason === 'outdated';
+  const failureColor = status === 'failed' ? 'error' : 'warning';
   const isAdvertisingWithoutConsent =
     failure_reason === 'opted_out' || (template === 'winback' && !client?.marketing_consent_at);
 
@@ -41,12 +43,12 @@ export function MessageCard({ message, showsClient }: Props): ReactNode {
       </Column>
       <MessageBubble text={text} />
       {failure_reason !== null && (
-        <Text variant="detail" color={status === 'failed' ? 'error' : 'warning'}>
+        <Text variant="detail" color={isOutdated ? 'secondary' : failureColor}>
           {FAILURE_TEXTS[failure_reason]}
           {status === 'queued' && ' Попробуем ещё раз.'}
         </Text>
       )}
-      {status === 'failed' && !isAdvertisingWithoutConsent && (
+      {status === 'failed' && !isOutdated && !isAdvertisingWithoutConsent && (
         <ManualSendButtons phone={client?.phone ?? null} text={text} />
       )}
     </Card>

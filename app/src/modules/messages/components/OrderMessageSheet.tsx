@@ -1,3 +1,4 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { buildPlaceholderValues } from '@domkrat/core/messages/placeholderValues';
 import type { MessageLog } from '@domkrat/core/messages/schemas';
 import {
@@ -18,7 +19,6 @@ import type { OnlineWriteRequest } from '../../../sync/onlineWrites';
 import { useIsOnline, useOrganisation, useRow, useRows } from '../../../sync/useCache';
 import { Avatar, Button, Column, Notice, Row, Sheet, Text } from '../../../ui';
 import { formatClientPhone, MESSENGER_LABELS } from '../../clients/clientLabels';
-import { joinDetails } from '../../orders/orderLabels';
 import { FAILURE_TEXTS } from '../messageLabels';
 import { ManualSendButtons } from './ManualSendButtons';
 import { MessageBubble } from './MessageBubble';

@@ -12,7 +12,8 @@ export function useLastOrderMessage(
     (message) =>
       message.order_id === order.id &&
       message.client_id === order.client_id &&
-      message.template === template,
+      message.template === template &&
+      message.failure_reason !== 'outdated',
   );
 
   return maxBy(messages, (message) => Date.parse(message.at));

@@ -1,10 +1,11 @@
 import { idSchema } from '@domkrat/core/common/fieldSchemas';
 import { addMilliseconds, SECOND_MS } from '@domkrat/core/common/localTime';
-import { DELIVERY_STATUSES } from '@domkrat/core/messages/schemas';
+import { DELIVERY_STATUSES, type MessageFailureReason } from '@domkrat/core/messages/schemas';
 import { isOptOutText } from '@domkrat/core/messages/sendingRules';
 import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../../context';
 import { matchRow } from '../../../database/conditions';
+import { ACCOUNT_FAILURE_REASONS } from '../../../integrations/messageSender';
 import { classifyWhatsAppError } from '../../../integrations/whatsapp/errorCodes';
 import type {
   WhatsAppEvents,
@@ -15,15 +16,18 @@ import { clients } from '../../clients/tables';
 import { messageLogs, queuedMessages } from '../tables';
 import { withdrawConsent } from '../withdrawConsent';
 
-/** A status replaces only one of lower precedence, so the result does not depend on their order. */
+/**
+ * A status replaces only one of lower precedence, so the result does not depend on their order.
+ * Returns the reason when the status has failed the message.
+ */
 async function applyStatus(
   context: TenantWriteContext,
   { status, biz_opaque_callback_data, errors: [error] }: WhatsAppStatus,
-): Promise<void> {
+): Promise<MessageFailureReason | null> {
   const deliveryStatus = DELIVERY_STATUSES.find((knownStatus) => knownStatus === status);
   const messageId = idSchema.safeParse(biz_opaque_callback_data).data;
   if (!deliveryStatus || !messageId) {
-    return;
+    return null;
   }
 
   const lowerStatuses = DELIVERY_STATUSES.slice(0, DELIVERY_STATUSES.indexOf(deliveryStatus));
@@ -49,12 +53,13 @@ async function applyStatus(
       ),
     );
 
-  // A status can precede the response to the send request, or follow a request that timed out.
-  if (rowCount === 1) {
-    await context.database
-      .delete(queuedMessages)
-      .where(matchRow(context, queuedMessages, messageId));
+  if (rowCount === 0) {
+    return null;
   }
+
+  // A status can precede the response to the send request, or follow a request that timed out.
+  await context.database.delete(queuedMessages).where(matchRow(context, queuedMessages, messageId));
+  return isFailed ? failureReason : null;
 }
 
 async function applyReply(
@@ -67,14 +72,18 @@ async function applyReply(
   }
 }
 
+/** Returns the failure of the organisation's account, if a new status reports one. */
 export async function applyWebhookEvents(
   context: TenantWriteContext,
   { statuses, replies }: WhatsAppEvents,
-): Promise<void> {
+): Promise<MessageFailureReason | undefined> {
+  const failureReasons: (MessageFailureReason | null)[] = [];
   for (const status of statuses) {
-    await applyStatus(context, status);
+    failureReasons.push(await applyStatus(context, status));
   }
   for (const reply of replies) {
     await applyReply(context, reply);
   }
+
+  return ACCOUNT_FAILURE_REASONS.find((reason) => failureReasons.includes(reason));
 }

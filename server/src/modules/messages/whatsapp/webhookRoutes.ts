@@ -8,6 +8,7 @@ import {
   parseWebhookEvents,
 } from '../../../integrations/whatsapp/webhookPayload';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
+import { reportIntegrationStatus } from '../../organisations/integrations';
 import { loadTenantContext } from '../../organisations/queries';
 import { findWhatsAppSettings } from '../messengerSettings';
 import { applyWebhookEvents } from './applyWebhookEvents';
@@ -44,7 +45,8 @@ export const whatsappWebhookRoutes = [
     async respond(services, { params, request, response }) {
       const rawBody = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
       const signature = request.get('X-Hub-Signature-256') ?? '';
-      const settings = await findWhatsAppSettings(await loadTenantContext(services, params.org_id));
+      const context = await loadTenantContext(services, params.org_id);
+      const settings = await findWhatsAppSettings(context);
       if (
         !settings ||
         !areSecretsEqual(signature, calculateWebhookSignature(rawBody, settings.app_secret))
@@ -64,9 +66,12 @@ export const whatsappWebhookRoutes = [
         );
       }
 
-      await runTenantWrite(services, params.org_id, (context) =>
-        applyWebhookEvents(context, events),
+      const accountFailure = await runTenantWrite(services, params.org_id, (writeContext) =>
+        applyWebhookEvents(writeContext, events),
       );
+      if (accountFailure) {
+        await reportIntegrationStatus(context, 'whatsapp', accountFailure);
+      }
       response.json({});
     },
   }),

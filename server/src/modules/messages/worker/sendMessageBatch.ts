@@ -1,21 +1,25 @@
 import type { MessageChannel, MessageFailureReason } from '@domkrat/core/messages/schemas';
 import { canSendAt } from '@domkrat/core/messages/sendingRules';
 import type { TenantContext } from '../../../context';
-import type { MessageSender, SendFailure } from '../../../integrations/messageSender';
+import {
+  ACCOUNT_FAILURE_REASONS,
+  type MessageSender,
+  type SendFailure,
+} from '../../../integrations/messageSender';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
 import { reportIntegrationStatus } from '../../organisations/integrations';
 import { findMessageSender } from '../messengerSettings';
 import type { MessageQueue } from '../queueJob';
 import { resolveAddress } from '../recipients';
 import { claimBatch, listInFlightMessageIds, type ClaimedMessage } from './claimBatch';
+import { listOutdatedMessageIds } from './listOutdatedMessageIds';
 import { acquireLease, releaseLease } from './queueLease';
 import { BATCH_INTERVAL_MS } from './rateLimits';
 import { finishMessages, recordOutcomes, type SendOutcome } from './recordOutcomes';
 
 /** The reasons that concern the organisation's connection and not one recipient. */
 const CONNECTION_FAILURE_REASONS: MessageFailureReason[] = [
-  'invalid_credentials',
-  'account_restricted',
+  ...ACCOUNT_FAILURE_REASONS,
   'unreachable',
 ];
 
@@ -80,10 +84,14 @@ export async function sendMessageBatch(context: TenantContext, queue: MessageQue
     return releaseLease(context, queue, 0);
   }
 
+  const messages = batch.map(({ message }) => message);
+  const outdatedIds = await listOutdatedMessageIds(context, queue, messages);
   const outcomes = await Promise.all(
-    batch.map(async (claimedMessage) => ({
+    batch.map(async (claimedMessage): Promise<SendOutcome> => ({
       ...claimedMessage,
-      failure: await attemptDelivery(claimedMessage, queue.channel, sendMessage),
+      failure: outdatedIds.includes(claimedMessage.message.id)
+        ? { reason: 'outdated' }
+        : await attemptDelivery(claimedMessage, queue.channel, sendMessage),
     })),
   );
   const retryAfterMs = Math.max(...outcomes.map(({ failure }) => failure?.retryAfterMs ?? 0));

@@ -1,46 +1,56 @@
 // Runs the production bundle as separate processes, on the system clock.
 import { canSendAt } from '@domkrat/core/messages/sendingRules';
 import { startMessengerEmulator } from '@domkrat/dev/emulators/messengers/startMessengerEmulator';
-import { range } from 'es-toolkit';
+import { uniq } from 'es-toolkit';
 import { Client } from 'pg';
-import { afterEach, beforeEach, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
+import { queryDatabase } from '../support/databaseAccess';
 import { createReadyOrder, linkTelegramChat } from '../support/messageFixtures';
 import { createProductionOrganisation, startProductionServer } from '../support/productionServer';
 import { createTestClient, requireData } from '../support/testClient';
 
-let server, emulator, orgId, director, telegram, whatsapp;
-beforeEach(async () => {
-  server = await startProductionServer();
-  emulator = await startMessengerEmulator({ now: () => new Date() });
+const WAIT_OPTIONS = { timeout: 30_000 };
+
+const server = await startProductionServer();
+const emulator = await startMessengerEmulator({ now: () => new Date() });
+afterAll(async () => {
+  await server.stop();
+  await emulator.stop();
+});
+
+let orgId, director, telegram, whatsapp;
+beforeAll(async () => {
   ({ orgId, director } = await createProductionOrganisation(
     server,
     `--time-zone=${findDaytimeZone()}`,
   ));
   ({ telegram, whatsapp } = emulator.addMessengers(orgId));
-});
-afterEach(async () => {
-  await server.stop();
-  await emulator.stop();
+
+  await Promise.all([
+    runSetupCommand('set-telegram', `--bot-token=${telegram.token}`),
+    runSetupCommand(
+      'set-whatsapp',
+      `--phone-number-id=${whatsapp.settings.phone_number_id}`,
+      `--access-token=${whatsapp.settings.access_token}`,
+      `--app-secret=${whatsapp.settings.app_secret}`,
+      '--daily-recipient-limit=10000',
+    ),
+  ]);
 });
 
-async function runStatement(statement) {
-  const client = new Client(server.databaseUrl);
-  await client.connect();
-  const { rows } = await client.query(statement).finally(() => client.end());
-  return rows;
+/** The only running process. A test that kills it stores its replacement here. */
+let currentProcess: Awaited<ReturnType<typeof server.addProcess>> = server;
+
+function connectDirector({ apiUrl }) {
+  return { ...director, ...createTestClient(apiUrl, director.tokens.access_token) };
+}
+
+function runStatement(statement) {
+  return queryDatabase(server.databaseUrl, statement);
 }
 
 function runSetupCommand(name, ...flags) {
   return server.runCli(name, `--org-id=${orgId}`, `--api-url=${emulator.apiUrl}`, ...flags);
-}
-
-async function createConsentingClient(index) {
-  const fields = {
-    name: `Клиент ${index}`,
-    phone: `+7916${1_000_000 + index}`,
-    marketing_consent_at: '2026-01-10T09:00:00Z',
-  };
-  return (await requireData(director.post('/clients', fields))).id;
 }
 
 /** Returns a time zone in which the sending hours last for at least 10 more minutes. */
@@ -50,53 +60,85 @@ function findDaytimeZone() {
   );
 }
 
-it('continues a bulk send after SIGKILL without repeating the interrupted batch', async () => {
-  const { phone_number_id, access_token, app_secret } = whatsapp.settings;
-  await runSetupCommand(
-    'set-whatsapp',
-    `--phone-number-id=${phone_number_id}`,
-    `--access-token=${access_token}`,
-    `--app-secret=${app_secret}`,
-    '--daily-recipient-limit=10000',
-  );
-  const client_ids = await Promise.all(range(80).map(createConsentingClient));
-  await runStatement(`set domkrat.revision = 1; update clients set last_visit_at = '2020-01-10'`);
-  whatsapp.account.mode = 'no_response';
-  await requireData(director.post('/winback/campaigns', { client_ids }));
-  await expect.poll(() => whatsapp.account.messages).toHaveLength(50);
+async function insertLapsedClients(clientCount) {
+  await runStatement(`
+    set domkrat.revision = 1;
+    insert into clients (org_id, name, phone, messenger, last_visit_at, marketing_consent_at, created_at)
+    select '${orgId}', 'Клиент', '+7916' || 1000000 + index, 'whatsapp', '2020-01-10', now(), now()
+    from generate_series(1, ${clientCount}) as index
+  `);
 
-  await server.kill();
-  whatsapp.account.mode = 'working';
-  await runStatement(`update message_queue_leases set expires_at = now() + interval '1 second'`);
-  await server.addProcess();
+  const selection = await requireData(connectDirector(currentProcess).get('/winback/selection'));
+  return selection.client_ids;
+}
 
-  await expect
-    .poll(() =>
-      runStatement(
-        'select status, failure_reason, count(*)::int from message_logs group by 1, 2 order by 1',
-      ),
-    )
-    .toEqual([
+/** Blocks the insertion of a message to `clientId` until the returned connection ends. */
+async function lockClientRow(clientId) {
+  const connection = new Client(server.databaseUrl);
+  await connection.connect();
+  await connection.query('begin');
+  await connection.query('select from clients where id = $1 for update', [clientId]);
+  return connection;
+}
+
+describe('a campaign killed with 50 messages in flight, 50 queued and 10 not yet queued', () => {
+  let campaignId;
+
+  function getCampaign() {
+    return requireData(connectDirector(currentProcess).get(`/winback/campaigns/${campaignId}`));
+  }
+
+  beforeAll(async () => {
+    const client_ids = await insertLapsedClients(110);
+    const lockConnection = await lockClientRow(client_ids.at(-1));
+    whatsapp.account.mode = 'no_response';
+    ({ id: campaignId } = await requireData(
+      connectDirector(currentProcess).post('/winback/campaigns', { client_ids }),
+    ));
+    await vi.waitFor(async () => {
+      expect(whatsapp.account.messages).toHaveLength(50);
+      expect(await runStatement('select from message_logs')).toHaveLength(100);
+    }, WAIT_OPTIONS);
+
+    await currentProcess.kill();
+    await lockConnection.end();
+    whatsapp.account.mode = 'working';
+    await runStatement(`update message_queue_leases set expires_at = now() + interval '1 second'`);
+    currentProcess = await server.addProcess();
+
+    await vi.waitUntil(async () => (await getCampaign()).queued_count === 0, WAIT_OPTIONS);
+  });
+
+  it('reaches every client after the restart', () => {
+    expect(uniq(whatsapp.account.messages.map((message) => message.to))).toHaveLength(110);
+  });
+
+  it('repeats no message', () => {
+    expect(whatsapp.account.messages).toHaveLength(110);
+  });
+
+  it('logs the interrupted batch as outcome_unknown', async () => {
+    const rows = await runStatement(
+      'select status, failure_reason, count(*)::int from message_logs group by 1, 2 order by 1',
+    );
+
+    expect(rows).toEqual([
       { status: 'failed', failure_reason: 'outcome_unknown', count: 50 },
-      { status: 'sent', failure_reason: null, count: 30 },
+      { status: 'sent', failure_reason: null, count: 60 },
     ]);
-  expect(whatsapp.account.messages).toHaveLength(80);
+  });
 });
 
 it('polls Telegram from one process, and from the other after the first is killed', async () => {
-  await runSetupCommand('set-telegram', `--bot-token=${telegram.token}`);
-  const order = await createReadyOrder(director);
-  await linkTelegramChat(telegram, director, order.client_id);
-  const secondProcess = await server.addProcess();
-  const secondClient = {
-    ...director,
-    ...createTestClient(secondProcess.apiUrl, director.tokens.access_token),
-  };
-  await linkTelegramChat(telegram, secondClient, order.client_id);
+  const firstProcess = currentProcess;
+  const { client_id } = await createReadyOrder(connectDirector(firstProcess));
+  await linkTelegramChat(telegram, connectDirector(firstProcess), client_id);
+  currentProcess = await server.addProcess();
+  await linkTelegramChat(telegram, connectDirector(currentProcess), client_id);
   await expect.poll(() => telegram.unconfirmedUpdates).toEqual([]);
 
-  await server.kill();
-  await linkTelegramChat(telegram, secondClient, order.client_id);
+  await firstProcess.kill();
+  await linkTelegramChat(telegram, connectDirector(currentProcess), client_id);
 
   expect(telegram.account.messages).toHaveLength(3);
   expect(telegram.pollConflictCount).toBe(0);

@@ -93,6 +93,21 @@ describe('CLI', () => {
     });
   });
 
+  it('issues a crm_token that the telephony webhook accepts', async () => {
+    const { orgId, director } = await createProductionOrganisation(server);
+
+    const { webhook_url, crm_token } = await server.runCli('set-telephony', `--org-id=${orgId}`);
+    await anonymousClient.post(new URL(webhook_url).pathname, {
+      cmd: 'event',
+      type: 'INCOMING',
+      callid: 'call-1',
+      phone: '79001234567',
+      crm_token,
+    });
+
+    expect((await director.get('/calls')).data).toMatchObject([{ phone: '+79001234567' }]);
+  });
+
   it('suspends an organisation for a device that is already signed in', async () => {
     const { orgId, director } = await createProductionOrganisation(server);
 

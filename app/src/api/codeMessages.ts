@@ -1,7 +1,6 @@
 import type { ResponseCode } from '@domkrat/core/api/codes';
 import { authCodeMessages } from '../modules/auth/codeMessages';
 import { boardCodeMessages } from '../modules/board/codeMessages';
-import { catalogueCodeMessages } from '../modules/catalogue/codeMessages';
 import { clientCodeMessages } from '../modules/clients/codeMessages';
 import { employeeCodeMessages } from '../modules/employees/codeMessages';
 import { financeCodeMessages } from '../modules/finance/codeMessages';
@@ -12,7 +11,6 @@ import { marketingCodeMessages } from '../modules/marketing/codeMessages';
 import { mediaCodeMessages } from '../modules/media/codeMessages';
 import { messageCodeMessages } from '../modules/messages/codeMessages';
 import { orderCodeMessages } from '../modules/orders/codeMessages';
-import { organisationCodeMessages } from '../modules/organisations/codeMessages';
 import { paymentCodeMessages } from '../modules/payments/codeMessages';
 import { payrollCodeMessages } from '../modules/payroll/codeMessages';
 import { recommendationCodeMessages } from '../modules/recommendations/codeMessages';
@@ -30,7 +28,6 @@ export const codeMessages: CodeMessages<ResponseCode | LocalErrorCode> = {
   ...generalCodeMessages,
   ...authCodeMessages,
   ...boardCodeMessages,
-  ...catalogueCodeMessages,
   ...clientCodeMessages,
   ...employeeCodeMessages,
   ...financeCodeMessages,
@@ -41,7 +38,6 @@ export const codeMessages: CodeMessages<ResponseCode | LocalErrorCode> = {
   ...mediaCodeMessages,
   ...messageCodeMessages,
   ...orderCodeMessages,
-  ...organisationCodeMessages,
   ...paymentCodeMessages,
   ...payrollCodeMessages,
   ...recommendationCodeMessages,

@@ -8,7 +8,6 @@ import { fiscalScreens } from '../modules/fiscal/screens';
 import { importScreens } from '../modules/imports/screens';
 import { knowledgeScreens } from '../modules/knowledge/screens';
 import { marketingScreens } from '../modules/marketing/screens';
-import { mediaScreens } from '../modules/media/screens';
 import { messageScreens } from '../modules/messages/screens';
 import { moreScreens } from '../modules/more/screens';
 import { notificationScreens } from '../modules/notifications/screens';
@@ -37,7 +36,6 @@ export const stackScreens: ScreenDefinition[] = [
   ...importScreens,
   ...knowledgeScreens,
   ...marketingScreens,
-  ...mediaScreens,
   ...messageScreens,
   ...moreScreens,
   ...notificationScreens,

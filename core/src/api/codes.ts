@@ -1,6 +1,5 @@
 import type { AuthResponseCode } from '../auth/contract';
 import type { BoardResponseCode } from '../board/contract';
-import type { CatalogueResponseCode } from '../catalogue/contract';
 import type { ClientResponseCode } from '../clients/contract';
 import type { EmployeeResponseCode } from '../employees/contract';
 import type { FinanceResponseCode } from '../finance/contract';
@@ -11,7 +10,6 @@ import type { MarketingResponseCode } from '../marketing/contract';
 import type { MediaResponseCode } from '../media/contract';
 import type { MessageResponseCode } from '../messages/contract';
 import type { OrderResponseCode } from '../orders/contract';
-import type { OrganisationResponseCode } from '../organisations/contract';
 import type { PaymentResponseCode } from '../payments/contract';
 import type { PayrollResponseCode } from '../payroll/contract';
 import type { RecommendationResponseCode } from '../recommendations/contract';
@@ -40,7 +38,6 @@ export type ResponseCode =
   | GeneralErrorCode
   | AuthResponseCode
   | BoardResponseCode
-  | CatalogueResponseCode
   | ClientResponseCode
   | EmployeeResponseCode
   | FinanceResponseCode
@@ -51,7 +48,6 @@ export type ResponseCode =
   | MediaResponseCode
   | MessageResponseCode
   | OrderResponseCode
-  | OrganisationResponseCode
   | PaymentResponseCode
   | PayrollResponseCode
   | RecommendationResponseCode

@@ -4,5 +4,3 @@ export type FiscalResponseCode =
   | 'receipt_already_recorded'
   | 'receipt_amount_mismatch'
   | 'receipt_operation_mismatch';
-
-export const fiscalSyncedTables = {};

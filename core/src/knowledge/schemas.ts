@@ -43,7 +43,6 @@ export const docFieldsSchema = z.strictObject({
   media: z.array(idSchema).max(MAX_MEDIA_COUNT, `Не больше ${MAX_MEDIA_COUNT} файлов`),
   requires_ack: z.boolean(),
 });
-export type DocFields = z.output<typeof docFieldsSchema>;
 
 export const createDocSchema = docFieldsSchema
   .partial({ section: true, media: true, requires_ack: true })

@@ -84,7 +84,6 @@ export const orderFieldsSchema = z.object({
   mileage: mileageSchema.nullable(),
   promised_at: instantSchema.nullable(),
 });
-export type OrderFields = z.output<typeof orderFieldsSchema>;
 
 export const createOrderSchema = orderFieldsSchema.partial().extend({
   id: idSchema.optional(),

@@ -1,7 +1,5 @@
 import { integrationSchema, organisationSchema } from './schemas';
 
-export type OrganisationResponseCode = never;
-
 export const organisationSyncedTables = {
   organisations: organisationSchema,
   integrations: integrationSchema,

@@ -18,7 +18,6 @@ export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
 export const PAYMENT_KINDS = ['payment', 'refund', 'correction'] as const;
 
 export const RECEIPT_STATUSES = ['pending', 'fiscalised', 'failed'] as const;
-export type ReceiptStatus = (typeof RECEIPT_STATUSES)[number];
 
 export const paymentSchema = z
   .object({

@@ -12,7 +12,6 @@ export const syncQuerySchema = z.object({
   since: z.string().max(1000).optional(),
   timeout_seconds: z.coerce.number().min(0).max(MAX_LONG_POLL_SECONDS).default(0),
 });
-export type SyncQuery = z.output<typeof syncQuerySchema>;
 
 export type SyncChanges = { [Name in SyncedTableName]?: SyncedRow<Name>[] };
 

@@ -3,7 +3,6 @@ import { boardSyncedTables } from '../board/contract';
 import { catalogueSyncedTables } from '../catalogue/contract';
 import { clientSyncedTables } from '../clients/contract';
 import { employeeSyncedTables } from '../employees/contract';
-import { fiscalSyncedTables } from '../fiscal/contract';
 import { knowledgeSyncedTables } from '../knowledge/contract';
 import { marketingSyncedTables } from '../marketing/contract';
 import { messageSyncedTables } from '../messages/contract';
@@ -24,7 +23,6 @@ export const syncedTableSchemas = {
   ...catalogueSyncedTables,
   ...clientSyncedTables,
   ...employeeSyncedTables,
-  ...fiscalSyncedTables,
   ...knowledgeSyncedTables,
   ...marketingSyncedTables,
   ...messageSyncedTables,

@@ -1,3 +1,0 @@
-import type { ScreenDefinition } from '../../../navigation/screenDefinition';
-
-export const mediaScreens: ScreenDefinition[] = [];

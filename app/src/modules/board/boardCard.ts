@@ -1,11 +1,12 @@
 import type { Vehicle } from '@domkrat/core/clients/schemas';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { isActiveBooking } from '@domkrat/core/schedule/bookings';
 import { compact, groupBy, uniq } from 'es-toolkit';
 import { listRows, type Table, type Tables } from '../../sync/tables';
 import { formatVehicleName } from '../clients/clientLabels';
-import { joinDetails, summarizeOrder } from '../orders/orderLabels';
+import { summarizeOrder } from '../orders/orderLabels';
 
 export type BoardTables = Pick<Tables, 'clients' | 'vehicles' | 'employees' | 'bookings'>;
 

@@ -1,9 +1,10 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { PAYMENT_KIND_LABELS } from '@domkrat/core/finance/labels';
 import type { CashFlowEntry } from '@domkrat/core/finance/reportSchemas';
 import { PAYMENT_METHOD_LABELS } from '@domkrat/core/payments/schemas';
 import { formatPayEntryPurpose } from '@domkrat/core/payroll/payEntries';
 import { PAYMENT_SOURCE_LABELS, type PaymentSource } from '@domkrat/core/shifts/schemas';
-import { formatOrderNumber, joinDetails } from '../orders/orderLabels';
+import { formatOrderNumber } from '../orders/orderLabels';
 
 /** An outflow has a positive amount only in its reversal. */
 function describeOutflow(entry: { amount: number; payment_source: PaymentSource | null }): string {

@@ -21,8 +21,8 @@ import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
 import { TableIcon } from 'phosphor-react-native/src/icons/Table';
 import { TruckIcon } from 'phosphor-react-native/src/icons/Truck';
 import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
+import type { MenuGroup } from '../../navigation/MenuSection';
 import { WIDGETS_SCREEN_TITLE } from '../widgets/screens/WidgetsScreen';
-import type { MenuGroup } from './components/MenuSection';
 
 export const menuGroups: MenuGroup[] = [
   {

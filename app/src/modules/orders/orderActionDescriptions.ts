@@ -1,4 +1,5 @@
 import type { Details } from '@domkrat/core/api/envelope';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatCount, formatMoney, formatNumber } from '@domkrat/core/common/numberFormat';
 import { PAYMENT_METHOD_LABELS } from '@domkrat/core/payments/schemas';
 import { describeFields, formatFieldValue } from '../../sync/describeFields';
@@ -6,7 +7,6 @@ import type { Tables } from '../../sync/tables';
 import type { ActionDescriptions } from '../audit/actionDescriptions';
 import { formatKopecks, readObject } from '../audit/detailValues';
 import { formatPoints } from '../clients/clientLabels';
-import { joinDetails } from './orderLabels';
 
 const METHOD_LABELS: Partial<Record<string, string>> = PAYMENT_METHOD_LABELS;
 

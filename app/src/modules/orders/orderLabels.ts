@@ -1,6 +1,6 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatMoney, formatNumber, formatQuantity } from '@domkrat/core/common/numberFormat';
 import type { OrderLine, OrderStatus, WorkOrder } from '@domkrat/core/orders/schemas';
-import { compact } from 'es-toolkit';
 import type { Tone } from '../../theme/colors';
 
 export const ORDER_STATUS_LABELS: Record<OrderStatus, string> = {
@@ -31,11 +31,6 @@ export function formatOrderTitle(order: Pick<WorkOrder, 'number' | 'status'>): s
     return isDraft ? 'Новый расчёт' : 'Новый заказ';
   }
   return `${isDraft ? 'Расчёт' : 'Заказ-наряд'} ${formatOrderNumber(order)}`;
-}
-
-/** Joins the non-empty parts as `84 500 км · замена масла`. */
-export function joinDetails(parts: (string | false | null | undefined)[]): string {
-  return compact(parts).join(' · ');
 }
 
 /** Returns the complaint, or else the names of the services, or else those of the goods. */

@@ -9,7 +9,7 @@ import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { UserSwitchIcon } from 'phosphor-react-native/src/icons/UserSwitch';
-import type { MenuGroup } from '../more/components/MenuSection';
+import type { MenuGroup } from '../../navigation/MenuSection';
 
 export const settingsGroups: MenuGroup[] = [
   {

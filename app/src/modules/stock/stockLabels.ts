@@ -1,7 +1,7 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatCount, formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
 import { UNIT_LABELS, UNITS, type Unit } from '@domkrat/core/common/quantity';
 import type { Item, MovementSource, StockMovement } from '@domkrat/core/stock/schemas';
-import { compact } from 'es-toolkit';
 
 export const ITEM_UNIT_OPTIONS = UNITS.filter((unit) => unit !== 'hour').map((value) => ({
   value,
@@ -21,7 +21,7 @@ const MOVEMENT_SOURCE_LABELS: Record<MovementSource, string> = {
 
 /** Formats as `MANN · W712/95`. */
 export function formatItemDetails({ manufacturer, sku }: Item): string {
-  return compact([manufacturer, sku]).join(' · ');
+  return joinDetails([manufacturer, sku]);
 }
 
 export function formatItemCount(count: number): string {

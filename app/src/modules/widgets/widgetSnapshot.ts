@@ -1,9 +1,10 @@
 import { formatDayAndMonth, formatTime } from '@domkrat/core/common/dateFormat';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { addDays, getDayStart, getLocalDate, type LocalDate } from '@domkrat/core/common/localTime';
 import { formatCount, formatMoney, formatNumber } from '@domkrat/core/common/numberFormat';
 import { sortBy } from 'es-toolkit';
 import type { OrderActivity, WidgetContent, WidgetSnapshot } from '../../device/widgetAdapter';
-import { formatOrderNumber, joinDetails } from '../orders/orderLabels';
+import { formatOrderNumber } from '../orders/orderLabels';
 import type { OpenOrder, WidgetSource } from './widgetSource';
 
 const MAX_ACTIVITY_ORDER_COUNT = 3;

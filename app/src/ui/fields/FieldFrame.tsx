@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { CORNER_RADII, createStylesHook } from '../../theme';
 import { Column } from '../layout';
 import { Text } from '../Text';
+import { ErrorText } from './ErrorText';
 
 export interface FieldProps {
   label: string;
@@ -25,9 +26,7 @@ export function FieldFrame({
       </Text>
       {children}
       {error ? (
-        <Text variant="detail" color="error" role="alert">
-          {error}
-        </Text>
+        <ErrorText message={error} />
       ) : (
         !!hint && (
           <Text variant="detail" color="secondary">

@@ -1,4 +1,5 @@
 import { formatDayAndMonth, formatTime } from '@domkrat/core/common/dateFormat';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { getLocalDate } from '@domkrat/core/common/localTime';
 import { compact } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
@@ -61,7 +62,7 @@ export async function notifyAssignedMechanic(
   await notifyEmployees(context, [booking.mechanic_id], {
     kind: 'booking_assigned',
     title: 'Новая запись к вам',
-    body: compact([startText, await describeSubject(context, booking)]).join(' · '),
+    body: joinDetails([startText, await describeSubject(context, booking)]),
     screen_path: `schedule?date=${date}`,
   });
 }

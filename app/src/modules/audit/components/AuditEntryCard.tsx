@@ -1,10 +1,11 @@
 import type { AuditLogEntry } from '@domkrat/core/audit/schemas';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useSyncState } from '../../../sync/useCache';
 import { Badge, Card, Column, IconTile, Row, Text } from '../../../ui';
-import { formatOrderNumber, joinDetails } from '../../orders/orderLabels';
+import { formatOrderNumber } from '../../orders/orderLabels';
 import { AUDIT_KIND_APPEARANCE } from '../auditKindAppearance';
 import { describeAuditEntry } from '../describeAuditEntry';
 import { getAuthorName } from '../getAuthorName';

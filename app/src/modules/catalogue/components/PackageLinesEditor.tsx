@@ -4,7 +4,7 @@ import type { LineKind } from '@domkrat/core/orders/schemas';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState, type ReactNode } from 'react';
 import { Controller, useFieldArray, useFormState, useWatch, type Control } from 'react-hook-form';
-import { Button, Notice, Row, Section, Text } from '../../../ui';
+import { Button, ErrorText, Notice, Row, Section } from '../../../ui';
 import { useCatalogueTables } from '../hooks/useCatalogueTables';
 import { calculatePackageTotal } from '../packageLines';
 import { PackageLineCard } from './PackageLineCard';
@@ -59,11 +59,7 @@ export function PackageLinesEditor({ control }: { control: Control<PackageFields
           onPress={() => setPickerKind('goods')}
         />
       </Row>
-      {!!listError && (
-        <Text role="alert" variant="detail" color="error">
-          {listError}
-        </Text>
-      )}
+      <ErrorText message={listError} />
       {lines.length > 0 && (
         <Notice tone="brand" title="По текущим ценам" value={formatMoney(total)} />
       )}

@@ -1,7 +1,7 @@
 import type { ServicePackage } from '@domkrat/core/catalogue/schemas';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { useNavigation } from '@react-navigation/native';
-import { compact } from 'es-toolkit';
 import { StackIcon } from 'phosphor-react-native/src/icons/Stack';
 import type { ReactNode } from 'react';
 import { ListCard, ListRow } from '../../../ui';
@@ -22,7 +22,7 @@ export function PackageRow({ servicePackage: { id, name, lines }, canEdit }: Pro
       <ListRow
         icon={StackIcon}
         title={name}
-        subtitle={compact(lines.map((line) => findLineEntry(line, tables)?.name)).join(' · ')}
+        subtitle={joinDetails(lines.map((line) => findLineEntry(line, tables)?.name))}
         value={formatMoney(calculatePackageTotal(lines, tables))}
         onPress={canEdit ? () => navigation.navigate('PackageForm', { packageId: id }) : undefined}
       />

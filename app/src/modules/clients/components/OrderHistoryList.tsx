@@ -1,3 +1,4 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { formatDate } from '@domkrat/core/common/dateFormat';
 import { getLocalDate } from '@domkrat/core/common/localTime';
@@ -10,7 +11,7 @@ import { useToday } from '../../../common/useNow';
 import { useOrganisation, useRow, useRows } from '../../../sync/useCache';
 import { Badge, Card, PagedList, Row, Text } from '../../../ui';
 import { useOrderStatusLabel } from '../../orders/hooks/useOrderStatusLabel';
-import { formatOrderNumber, joinDetails, ORDER_STATUS_TONES } from '../../orders/orderLabels';
+import { formatOrderNumber, ORDER_STATUS_TONES } from '../../orders/orderLabels';
 import { formatMileage } from '../clientLabels';
 
 function VisitCard({ order }: { order: WorkOrder }): ReactNode {

@@ -3,6 +3,7 @@ import { formatRelativeDate } from '@domkrat/core/common/dateFormat';
 import { useNavigation } from '@react-navigation/native';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import type { ReactNode } from 'react';
+import { buildArchiveAction } from '../../../common/buildArchiveAction';
 import { useToday } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useHasPermission, useRow } from '../../../sync/useCache';
@@ -11,6 +12,7 @@ import {
   ActionMenu,
   Avatar,
   Button,
+  CallButton,
   Card,
   Column,
   Divider,
@@ -23,9 +25,7 @@ import {
 import { ClientMessagesSection } from '../../messages/components/ClientMessagesSection';
 import { ClientBalanceSection } from '../../payments/components/ClientBalanceSection';
 import { ClientBookingsSection } from '../../schedule/components/ClientBookingsSection';
-import { buildArchiveAction } from '../archiveAction';
 import { formatClientPhone } from '../clientLabels';
-import { CallButton } from '../components/CallButton';
 import { ClientVehiclesSection } from '../components/ClientVehiclesSection';
 import { OrderHistoryList } from '../components/OrderHistoryList';
 import { updateClientOperation } from '../services/clientOperations';

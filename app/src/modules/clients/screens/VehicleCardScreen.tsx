@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { UserSwitchIcon } from 'phosphor-react-native/src/icons/UserSwitch';
 import { useState, type ReactNode } from 'react';
+import { buildArchiveAction } from '../../../common/buildArchiveAction';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useHasPermission, useRow } from '../../../sync/useCache';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
@@ -22,7 +23,6 @@ import {
   ValueRow,
 } from '../../../ui';
 import { VehicleRecommendationsSection } from '../../recommendations/components/VehicleRecommendationsSection';
-import { buildArchiveAction } from '../archiveAction';
 import { formatClientPhone, formatMileage, formatVehicleWithYear } from '../clientLabels';
 import { OrderHistoryList } from '../components/OrderHistoryList';
 import { PlateBadge } from '../components/PlateBadge';

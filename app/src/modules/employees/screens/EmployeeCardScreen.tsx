@@ -13,6 +13,7 @@ import { useCurrentEmployee, useHasPermission, useRow } from '../../../sync/useC
 import {
   Avatar,
   Button,
+  CallButton,
   Card,
   Column,
   ListCard,
@@ -26,7 +27,6 @@ import {
   Text,
   ValueRow,
 } from '../../../ui';
-import { CallButton } from '../../clients/components/CallButton';
 import { DevicesSection } from '../components/DevicesSection';
 import { PermissionSummary } from '../components/PermissionSummary';
 import { buildUpdateEmployeeRequest } from '../services/employeeRequests';

@@ -6,17 +6,17 @@ import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import type { ReactNode } from 'react';
 import { sortByName } from '../../../common/sortByName';
+import { MenuSection, type MenuGroup } from '../../../navigation/MenuSection';
 import { useCurrentEmployee, useOrganisation, useRows } from '../../../sync/useCache';
 import {
   Avatar,
-  Button,
+  FloatingButton,
   ListCard,
   ListRow,
   ScrollContent,
   Section,
   StackScreen,
 } from '../../../ui';
-import { MenuSection, type MenuGroup } from '../../more/components/MenuSection';
 import { TILL_MODE_LABELS } from '../../organisations/organisationLabels';
 import { describePayTerms } from '../../payroll/payLabels';
 
@@ -70,15 +70,8 @@ export function TeamScreen(): ReactNode {
     <StackScreen
       title="Команда"
       subtitle={formatCount(activeEmployees.length, ['сотрудник', 'сотрудника', 'сотрудников'])}
-      footer={
-        <Button
-          label="Добавить сотрудника"
-          size="large"
-          onPress={() => navigation.navigate('EmployeeForm')}
-        />
-      }
     >
-      <ScrollContent>
+      <ScrollContent hasFloatingButton>
         <EmployeeList employees={activeEmployees} />
         <MenuSection group={controlGroup} />
         {inactiveEmployees.length > 0 && (
@@ -87,6 +80,11 @@ export function TeamScreen(): ReactNode {
           </Section>
         )}
       </ScrollContent>
+      <FloatingButton
+        label="Сотрудник"
+        accessibilityLabel="Добавить сотрудника"
+        onPress={() => navigation.navigate('EmployeeForm')}
+      />
     </StackScreen>
   );
 }

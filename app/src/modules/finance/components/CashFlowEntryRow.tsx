@@ -1,4 +1,5 @@
 import { formatTime } from '@domkrat/core/common/dateFormat';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { getLocalDate, type LocalDate } from '@domkrat/core/common/localTime';
 import type { CashFlowEntry } from '@domkrat/core/finance/reportSchemas';
 import { useNavigation } from '@react-navigation/native';
@@ -10,7 +11,6 @@ import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import type { ReactNode } from 'react';
 import { useHasPermission, useOrganisation } from '../../../sync/useCache';
 import { ListCard, ListRow, type IconComponent, type PressHandler } from '../../../ui';
-import { joinDetails } from '../../orders/orderLabels';
 import { describeCashFlowEntry } from '../cashFlowLabels';
 import { formatSignedMoney } from '../financeLabels';
 

@@ -7,13 +7,13 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { MoneyFormSheet } from '../../../api/MoneyFormSheet';
 import { useMoneyWrite } from '../../../api/useMoneyWrite';
 import { useServerQuery } from '../../../api/useServerQuery';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useToday } from '../../../common/useNow';
 import { showToast } from '../../../stores/toastStore';
 import { ChipGroup, FormDateField, FormMoneyField, FormTextField } from '../../../ui';
-import { MoneyFormSheet } from '../../shifts/components/MoneyFormSheet';
 import { PaymentSourceField } from '../../shifts/components/PaymentSourceField';
 import { reportTillError } from '../../shifts/reportTillError';
 import { buildCreateExpenseRequest } from '../services/expenseRequests';

@@ -1,11 +1,11 @@
 import { formatDate } from '@domkrat/core/common/dateFormat';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { isExpenseReversible, type Expense } from '@domkrat/core/finance/expenseSchemas';
 import { PAYMENT_SOURCE_LABELS } from '@domkrat/core/shifts/schemas';
 import type { ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
 import { Badge, ListCard, ListRow, type PressHandler } from '../../../ui';
-import { joinDetails } from '../../orders/orderLabels';
 
 interface Props {
   expense: Expense;

@@ -2,7 +2,7 @@ import type { DateRange } from '@domkrat/core/finance/dateRanges';
 import { ExportIcon } from 'phosphor-react-native/src/icons/Export';
 import type { ReactNode } from 'react';
 import { IconButton } from '../../../ui';
-import { useShareWorkbook } from '../../imports/hooks/useShareWorkbook';
+import { useShareWorkbook } from '../../documents/hooks/useShareWorkbook';
 
 export function ExportButton({ range }: { range: DateRange }): ReactNode {
   const { shareWorkbook, isSharing } = useShareWorkbook();

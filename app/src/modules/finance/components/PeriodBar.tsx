@@ -2,10 +2,9 @@ import type { CalendarUnit } from '@domkrat/core/finance/dateRanges';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SCREEN_PADDING } from '../../../theme';
-import type { Option } from '../../../ui';
+import { SegmentedControl, type Option } from '../../../ui';
 import { selectReportPeriod, useReportPeriod } from '../hooks/useReportPeriod';
 import { DateRangeSheet } from './DateRangeSheet';
-import { SegmentedControl } from './SegmentedControl';
 
 const PERIOD_OPTIONS: Option<CalendarUnit | 'custom'>[] = [
   { value: 'day', label: 'День' },

@@ -5,13 +5,12 @@ import type { DailyTotals, FinanceReport } from '@domkrat/core/finance/reportSch
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../../common/useNow';
-import { Card, Column, QueryContent, Row, Text, ValueRow } from '../../../ui';
+import { Card, Column, QueryContent, Row, SegmentedControl, Text, ValueRow } from '../../../ui';
 import { buildChartBars, getAxisScale, getBarUnit, type BarUnit } from '../chartBars';
 import { describeChange } from '../financeLabels';
 import { useFinanceReport } from '../hooks/useFinanceReport';
 import { useReportPeriod } from '../hooks/useReportPeriod';
 import { AmountChart, CHART_HEIGHT } from './AmountChart';
-import { SegmentedControl } from './SegmentedControl';
 
 const METRICS = ['sales', 'revenue', 'expenses', 'profit'] as const;
 type Metric = (typeof METRICS)[number];
@@ -66,11 +65,17 @@ function MetricChart({ days, metric }: { days: DailyTotals[]; metric: Metric }):
   );
 }
 
+interface Props {
+  report: FinanceReport;
+  /** A missing or unknown value selects sales. */
+  initialMetric?: string;
+}
+
 /** The chart of a single day also shows the six days before it. */
-export function TrendCard({ report }: { report: FinanceReport }): ReactNode {
+export function TrendCard({ report, initialMetric }: Props): ReactNode {
   const today = useToday();
   const { range, unit } = useReportPeriod();
-  const [metric, setMetric] = useState<Metric>('sales');
+  const [metric, setMetric] = useState(METRICS.find((name) => name === initialMetric) ?? 'sales');
 
   const isSingleDay = countRangeDays(range) === 1;
   const chartRange = isSingleDay ? { ...range, start_date: addDays(range.end_date, -6) } : range;

@@ -2,9 +2,9 @@ import { formatDayAndMonth, WEEKDAY_NAMES } from '@domkrat/core/common/dateForma
 import { getWeekdayIndex } from '@domkrat/core/common/localTime';
 import type { ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
+import { MenuSection } from '../../../navigation/MenuSection';
 import { useCurrentEmployee, useOrganisation, useSyncState } from '../../../sync/useCache';
 import { ScrollContent, TabScreen } from '../../../ui';
-import { MenuSection } from '../../more/components/MenuSection';
 import { NotificationBell } from '../../notifications/components/NotificationBell';
 import { EarningsTiles } from '../../payroll/components/EarningsTiles';
 import { PendingPayoutsSection } from '../../payroll/components/PendingPayoutsSection';
@@ -34,10 +34,10 @@ export function HomeScreen(): ReactNode {
         {revenueByDate && <RevenueCard revenueByDate={revenueByDate} today={today} />}
         <StatusTiles />
         <ShortcutRow />
+        {employee.role === 'mechanic' && <EarningsTiles />}
         <MenuSection group={{ title: 'Требует внимания', entries: attentionEntries }} />
         <MenuSection group={{ title: 'Первые шаги', entries: firstStepEntries }} />
         <UpcomingBookingsSection />
-        {employee.role === 'mechanic' && <EarningsTiles />}
       </ScrollContent>
     </TabScreen>
   );

@@ -22,7 +22,7 @@ import {
   type IconComponent,
   type PressHandler,
 } from '../../../ui';
-import { useShareWorkbook } from '../hooks/useShareWorkbook';
+import { useShareWorkbook } from '../../documents/hooks/useShareWorkbook';
 
 const ENTITY_APPEARANCE: Record<ImportEntityType, { icon: IconComponent; description: string }> = {
   items: { icon: PackageIcon, description: 'Цены, артикулы и остатки' },

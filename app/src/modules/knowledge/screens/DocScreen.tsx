@@ -1,3 +1,4 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { findCurrentAcknowledgement } from '@domkrat/core/knowledge/acknowledgements';
 import type { Doc } from '@domkrat/core/knowledge/schemas';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
@@ -20,7 +21,6 @@ import {
   StackScreen,
   Text,
 } from '../../../ui';
-import { joinDetails } from '../../orders/orderLabels';
 import { AcknowledgementsCard } from '../components/AcknowledgementsCard';
 import { DocActionMenu } from '../components/DocActionMenu';
 import { DocContent } from '../components/DocContent';

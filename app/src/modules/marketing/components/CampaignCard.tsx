@@ -1,3 +1,4 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatNumber } from '@domkrat/core/common/numberFormat';
 import type { Campaign } from '@domkrat/core/marketing/winbackSchemas';
 import { canSendAt } from '@domkrat/core/messages/sendingRules';
@@ -5,7 +6,6 @@ import type { ReactNode } from 'react';
 import { useDateTimeFormatter, useNow } from '../../../common/useNow';
 import { useOrganisation } from '../../../sync/useCache';
 import { Badge, Card, ProgressBar, Row, Text, type PressHandler } from '../../../ui';
-import { joinDetails } from '../../orders/orderLabels';
 
 function StatusBadge({ campaign }: { campaign: Campaign }): ReactNode {
   const isSendingAllowed = canSendAt('bulk', useNow(), useOrganisation().time_zone);

@@ -1,9 +1,10 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { orderBy } from 'es-toolkit';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactNode } from 'react';
 import { useRow, useRows, useTable } from '../../../sync/useCache';
 import { IconButton, ListCard, ListRow, SearchField, Section, Text } from '../../../ui';
-import { formatOrderTitle, joinDetails } from '../../orders/orderLabels';
+import { formatOrderTitle } from '../../orders/orderLabels';
 import { searchOrders } from '../../orders/orderSearch';
 
 const MAX_MATCH_COUNT = 3;
@@ -31,7 +32,11 @@ export function ClosedOrderField({ orderId, onChange }: Props): ReactNode {
   return (
     <Section title="Заказ, если известен">
       {!selectedOrder && (
-        <SearchField placeholder="Клиент, госномер или заказ" value={query} onChange={setQuery} />
+        <SearchField
+          placeholder="Госномер, клиент или № заказа"
+          value={query}
+          onChange={setQuery}
+        />
       )}
       {listedOrders.length === 0 ? (
         <Text variant="detail" color="secondary">

@@ -1,3 +1,4 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import {
   isUnhandledLowRating,
   REVIEW_SOURCE_LABELS,
@@ -8,9 +9,8 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactNode } from 'react';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRow, useTable } from '../../../sync/useCache';
-import { Button, Card, Column, Notice, Row, Text } from '../../../ui';
-import { CallButton } from '../../clients/components/CallButton';
-import { formatOrderNumber, joinDetails } from '../../orders/orderLabels';
+import { Button, CallButton, Card, Column, Notice, Row, Text } from '../../../ui';
+import { formatOrderNumber } from '../../orders/orderLabels';
 import { RatingStars } from './RatingStars';
 
 interface Props {

@@ -1,11 +1,11 @@
 import { ROLE_LABELS } from '@domkrat/core/employees/permissions';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import type { ReactNode } from 'react';
+import { MenuSection } from '../../../navigation/MenuSection';
 import { useThemeStore, type ThemePreference } from '../../../stores/themeStore';
 import { useCurrentEmployee } from '../../../sync/useCache';
 import { Button, ChipGroup, ScrollContent, Section, TabScreen, type Option } from '../../../ui';
 import { usePendingProcedures } from '../../knowledge/hooks/usePendingProcedures';
-import { MenuSection } from '../components/MenuSection';
 import { useSignOut } from '../hooks/useSignOut';
 import { menuGroups } from '../menuGroups';
 

@@ -1,3 +1,4 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
 import type { LineKind, OrderLine, WorkOrder } from '@domkrat/core/orders/schemas';
 import { useNavigation } from '@react-navigation/native';
@@ -5,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useRow } from '../../../sync/useCache';
 import { Button, Card, ListCard, ListRow, Section, Text, type PressHandler } from '../../../ui';
 import { useCanEditLines } from '../hooks/useCanEditLines';
-import { formatLinePricing, joinDetails } from '../orderLabels';
+import { formatLinePricing } from '../orderLabels';
 import { EditLineSheet, type LineSnapshot } from './EditLineSheet';
 import { ScanItemButton } from './ScanItemButton';
 

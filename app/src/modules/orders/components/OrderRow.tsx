@@ -1,3 +1,4 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useNavigation } from '@react-navigation/native';
@@ -8,7 +9,7 @@ import { Badge, Card, Column, Row, Text } from '../../../ui';
 import { formatVehicleName } from '../../clients/clientLabels';
 import { PlateBadge } from '../../clients/components/PlateBadge';
 import { useOrderStatusLabel } from '../hooks/useOrderStatusLabel';
-import { formatOrderNumber, joinDetails, ORDER_STATUS_TONES, summarizeOrder } from '../orderLabels';
+import { formatOrderNumber, ORDER_STATUS_TONES, summarizeOrder } from '../orderLabels';
 
 /** A card that opens the order. */
 export function OrderRow({ order }: { order: WorkOrder }): ReactNode {

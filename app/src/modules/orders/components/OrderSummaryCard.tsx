@@ -1,18 +1,17 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRow } from '../../../sync/useCache';
-import { Card, Divider, PressableView, Row, Text } from '../../../ui';
+import { CallButton, Card, Divider, PressableView, Row, Text } from '../../../ui';
 import {
   formatClientPhone,
   formatMileage,
   formatPoints,
   formatVehicleWithYear,
 } from '../../clients/clientLabels';
-import { CallButton } from '../../clients/components/CallButton';
 import { PlateBadge } from '../../clients/components/PlateBadge';
-import { joinDetails } from '../orderLabels';
 import { OrderStatusButton } from './OrderStatusButton';
 
 export function OrderSummaryCard({ order }: { order: WorkOrder }): ReactNode {

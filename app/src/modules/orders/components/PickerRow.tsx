@@ -1,3 +1,4 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
 import { MinusIcon } from 'phosphor-react-native/src/icons/Minus';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
@@ -6,7 +7,6 @@ import { StyleSheet } from 'react-native';
 import { Column, IconButton, ListCard, ListRow, Row, Text } from '../../../ui';
 import { StockBadge } from '../../stock/components/StockBadge';
 import type { LinePicks } from '../hooks/useLinePicks';
-import { joinDetails } from '../orderLabels';
 import { calculatePickedQty } from '../picker/linePicks';
 import { calculateNewLinesTotal, type PickerEntry } from '../picker/pickerEntry';
 import { isUsedOnVehicle, type LineUsage } from '../picker/pickerSearch';

@@ -1,4 +1,5 @@
 import type { Service, ServicePackage } from '@domkrat/core/catalogue/schemas';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
 import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
 import type { NewLine } from '@domkrat/core/orders/inputSchemas';
@@ -6,7 +7,6 @@ import type { OrderLine } from '@domkrat/core/orders/schemas';
 import { calculateOrderTotal } from '@domkrat/core/orders/totals';
 import type { Item } from '@domkrat/core/stock/schemas';
 import type { CatalogueTables } from '../../catalogue/packageLines';
-import { joinDetails } from '../orderLabels';
 
 /** A row of the picker. One tap on it adds its `lines` to the order. */
 export interface PickerEntry {

@@ -1,4 +1,5 @@
 import type { AuditEntry } from '@domkrat/core/audit/schemas';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import type { ReactNode } from 'react';
 import { useServerList } from '../../../api/useServerQuery';
@@ -8,7 +9,7 @@ import { useRow, useSyncState } from '../../../sync/useCache';
 import { Card, PagedList, StackScreen, StateMessage, Text } from '../../../ui';
 import { describeAuditEntry } from '../../audit/describeAuditEntry';
 import { getAuthorName } from '../../audit/getAuthorName';
-import { formatOrderTitle, joinDetails } from '../orderLabels';
+import { formatOrderTitle } from '../orderLabels';
 
 function HistoryCard({ entry }: { entry: AuditEntry }): ReactNode {
   const tables = useSyncState((state) => state.tables);

@@ -1,5 +1,6 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import type { Tables } from '../../../sync/tables';
-import { formatOrderNumber, joinDetails } from '../orderLabels';
+import { formatOrderNumber } from '../orderLabels';
 
 /** Names an order in the «Не отправлено» list, as `Заказ № 1042 · А123ВС77`. */
 export function describeOrder(orderId: string, tables: Tables): string {

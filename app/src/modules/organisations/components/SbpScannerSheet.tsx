@@ -1,11 +1,7 @@
 import { sbpLinkSchema } from '@domkrat/core/organisations/settingsSchemas';
-import { CameraSlashIcon } from 'phosphor-react-native/src/icons/CameraSlash';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../../device/DeviceContext';
-import { CORNER_RADII, darkColors } from '../../../theme';
-import { Notice, Sheet, Text } from '../../../ui';
-import { useCameraAccess } from '../../stock/hooks/useCameraAccess';
+import { ScannerFrame, Sheet, Text } from '../../../ui';
 
 interface Props {
   /** Called only with a valid SBP link. */
@@ -15,7 +11,6 @@ interface Props {
 
 export function SbpScannerSheet({ onScanned, onClose }: Props): ReactNode {
   const { BarcodeScannerView } = useDevice().camera;
-  const cameraAccess = useCameraAccess();
   const [scanError, setScanError] = useState<string>();
 
   function handleFrame(barcodes: string[]): void {
@@ -31,34 +26,17 @@ export function SbpScannerSheet({ onScanned, onClose }: Props): ReactNode {
 
   return (
     <Sheet title="QR-код СБП" onClose={onClose}>
-      {cameraAccess === 'denied' ? (
-        <Notice
-          tone="neutral"
-          icon={CameraSlashIcon}
-          title="Нет доступа к камере"
-          message="Вставьте ссылку из личного кабинета банка или разрешите доступ в настройках телефона."
-        />
-      ) : (
-        <>
-          <View style={styles.viewfinder}>
-            {cameraAccess === 'granted' && (
-              <BarcodeScannerView isActive isTorchOn={false} onBarcodesDetected={handleFrame} />
-            )}
-          </View>
+      <ScannerFrame
+        height={280}
+        deniedMessage="Вставьте ссылку из личного кабинета банка или разрешите доступ в настройках телефона."
+        hint={
           <Text color={scanError ? 'error' : 'secondary'} align="center" aria-live="polite">
             {scanError ?? 'Наведите камеру на табличку с QR-кодом'}
           </Text>
-        </>
-      )}
+        }
+      >
+        <BarcodeScannerView isActive isTorchOn={false} onBarcodesDetected={handleFrame} />
+      </ScannerFrame>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  viewfinder: {
-    height: 280,
-    overflow: 'hidden',
-    borderRadius: CORNER_RADII.figure,
-    backgroundColor: darkColors.inset,
-  },
-});

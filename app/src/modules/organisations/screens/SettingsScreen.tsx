@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
+import { MenuSection } from '../../../navigation/MenuSection';
 import { useOrganisation } from '../../../sync/useCache';
 import { ScrollContent, StackScreen } from '../../../ui';
-import { MenuSection } from '../../more/components/MenuSection';
 import { settingsGroups } from '../settingsGroups';
 
 export function SettingsScreen(): ReactNode {

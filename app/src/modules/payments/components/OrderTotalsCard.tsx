@@ -1,3 +1,4 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { KOPECKS_PER_ROUBLE } from '@domkrat/core/common/money';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
@@ -9,7 +10,6 @@ import { MIN_TOUCH_SIZE } from '../../../theme';
 import { Card, Divider, PressableView, Row, Text, ValueRow } from '../../../ui';
 import { formatPoints } from '../../clients/clientLabels';
 import { ReceiptStatusBadge } from '../../fiscal/components/ReceiptStatusBadge';
-import { joinDetails } from '../../orders/orderLabels';
 import { listStatementEntries, type StatementEntry } from '../orderStatement';
 
 function StatementRow({ receipt, title, methodsText, moneyAmount }: StatementEntry): ReactNode {

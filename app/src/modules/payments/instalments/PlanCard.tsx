@@ -1,3 +1,4 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { getPlanState } from '@domkrat/core/payments/instalments/schedule';
 import { useNavigation } from '@react-navigation/native';
@@ -6,12 +7,11 @@ import type { ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
 import { createStylesHook } from '../../../theme';
 import { useHasPermission, useRow } from '../../../sync/useCache';
-import { Button, Card, IconButton, PressableView, Row, Text } from '../../../ui';
+import { Button, CallButton, Card, IconButton, PressableView, Row, Text } from '../../../ui';
 import { formatVehicleName } from '../../clients/clientLabels';
-import { CallButton } from '../../clients/components/CallButton';
 import { PlateBadge } from '../../clients/components/PlateBadge';
 import { InstalmentReminderRow } from '../../messages/components/InstalmentReminderRow';
-import { formatOrderNumber, joinDetails } from '../../orders/orderLabels';
+import { formatOrderNumber } from '../../orders/orderLabels';
 import type { OrderWithPlan } from './openPlans';
 import { PlanProgress } from './PlanProgress';
 

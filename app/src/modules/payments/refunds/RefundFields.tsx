@@ -7,9 +7,8 @@ import type { ReturnedLine } from '@domkrat/core/payments/requestSchemas';
 import { PAYMENT_METHOD_LABELS } from '@domkrat/core/payments/schemas';
 import type { ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
-import { Card, MoneyField, Section, Text, TextField, ValueRow } from '../../../ui';
+import { Card, ErrorText, MoneyField, Section, Text, TextField, ValueRow } from '../../../ui';
 import { formatPoints } from '../../clients/clientLabels';
-import { ErrorText } from '../components/ErrorText';
 import { previewLineRefund, suggestAmounts, type RefundFormValues } from './refundForm';
 import { RefundLineCard } from './RefundLineCard';
 

@@ -1,10 +1,10 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
 import type { OrderLine } from '@domkrat/core/orders/schemas';
 import { getReturnableQty } from '@domkrat/core/payments/refunds/lineRefund';
 import type { ReturnedLine } from '@domkrat/core/payments/requestSchemas';
 import type { ReactNode } from 'react';
 import { Card, NumberField, SwitchField } from '../../../ui';
-import { joinDetails } from '../../orders/orderLabels';
 
 interface Props {
   line: OrderLine;

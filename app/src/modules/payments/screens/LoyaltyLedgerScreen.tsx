@@ -1,3 +1,4 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatNumber } from '@domkrat/core/common/numberFormat';
 import type { LoyaltyEntry } from '@domkrat/core/payments/schemas';
 import { useNavigation } from '@react-navigation/native';
@@ -17,7 +18,7 @@ import {
   StateMessage,
 } from '../../../ui';
 import { formatPoints } from '../../clients/clientLabels';
-import { formatOrderNumber, joinDetails } from '../../orders/orderLabels';
+import { formatOrderNumber } from '../../orders/orderLabels';
 import { LOYALTY_ENTRY_LABELS } from '../paymentLabels';
 
 function LoyaltyEntryRow({ entry }: { entry: LoyaltyEntry }): ReactNode {

@@ -10,12 +10,13 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { MoneyFormSheet } from '../../../api/MoneyFormSheet';
 import { useMoneyWrite } from '../../../api/useMoneyWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { FormMoneyField, FormTextField, Text } from '../../../ui';
-import { MoneyFormSheet } from '../../shifts/components/MoneyFormSheet';
 import { PaymentSourceField } from '../../shifts/components/PaymentSourceField';
 import { reportTillError } from '../../shifts/reportTillError';
+import { describeRecipientAction } from '../payLabels';
 import { buildCreatePayEntryRequest } from '../services/payrollRequests';
 import { PayEntryWarning } from './PayEntryWarning';
 
@@ -72,11 +73,7 @@ export function PayEntryFormSheet({ type, employee, payBalance, onClose }: Props
       onSubmit={submitForm}
       onClose={onClose}
     >
-      <Text color="secondary">
-        {isPayout(type)
-          ? `${employee.name} подтвердит получение в своём телефоне.`
-          : `${employee.name} увидит запись в своей зарплате.`}
-      </Text>
+      <Text color="secondary">{describeRecipientAction(type, employee)}</Text>
       <FormMoneyField control={control} name="amount" label="Сумма" />
       {validAmount !== undefined && (
         <PayEntryWarning type={type} amount={validAmount} payBalance={payBalance} />

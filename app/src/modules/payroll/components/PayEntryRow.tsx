@@ -1,7 +1,7 @@
 import { formatDayAndMonth } from '@domkrat/core/common/dateFormat';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import type { PayEntry, PayEntryType } from '@domkrat/core/payroll/schemas';
 import { PAYMENT_SOURCE_LABELS } from '@domkrat/core/shifts/schemas';
-import { compact } from 'es-toolkit';
 import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
 import { HandCoinsIcon } from 'phosphor-react-native/src/icons/HandCoins';
 import { MinusCircleIcon } from 'phosphor-react-native/src/icons/MinusCircle';
@@ -73,7 +73,7 @@ export function PayEntryRow({
           )}
           <Row wrap gap={4} justify="space-between">
             <Text variant="detail" color="secondary">
-              {compact([formatDayAndMonth(entry.date), source]).join(' · ')}
+              {joinDetails([formatDayAndMonth(entry.date), source])}
             </Text>
             {status && <Badge {...status} />}
           </Row>

@@ -1,7 +1,8 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { formatPayEntryPurpose, isAwaitingConfirmation } from '@domkrat/core/payroll/payEntries';
 import type { PayEntry } from '@domkrat/core/payroll/schemas';
-import { compact, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { HandCoinsIcon } from 'phosphor-react-native/src/icons/HandCoins';
 import type { ReactNode } from 'react';
 import { useOnlineWrite } from '../../../api/useOnlineWrite';
@@ -39,7 +40,7 @@ function PendingPayoutCard({ payout }: { payout: PayEntry }): ReactNode {
       message={payout.comment}
     >
       <Text variant="detail" color="secondary">
-        {compact([author?.name, formatInstant(payout.created_at)]).join(' · ')}
+        {joinDetails([author?.name, formatInstant(payout.created_at)])}
       </Text>
       <Button
         label="Подтвердить получение"

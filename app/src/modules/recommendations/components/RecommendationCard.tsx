@@ -1,3 +1,4 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
 import { calculateOfferTotal, type Recommendation } from '@domkrat/core/recommendations/schemas';
 import type { ReactNode } from 'react';
@@ -6,7 +7,6 @@ import { useRow } from '../../../sync/useCache';
 import type { Tone } from '../../../theme';
 import { Badge, Card, Column, Row, Text } from '../../../ui';
 import { PhotoStrip } from '../../media/components/PhotoStrip';
-import { joinDetails } from '../../orders/orderLabels';
 
 const STATUS_BADGES: Record<Recommendation['status'], { label: string; tone: Tone }> = {
   pending: { label: 'Ждёт ответа', tone: 'warning' },

@@ -1,9 +1,10 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useState, type ReactNode } from 'react';
 import { Column, ListRow, NoMatchMessage, SearchField, Sheet, Text } from '../../../ui';
 import { formatVehicleName } from '../../clients/clientLabels';
 import { PlateBadge } from '../../clients/components/PlateBadge';
-import { formatOrderNumber, joinDetails, summarizeOrder } from '../../orders/orderLabels';
+import { formatOrderNumber, summarizeOrder } from '../../orders/orderLabels';
 import { searchOrders } from '../../orders/orderSearch';
 import { useBookingTables } from '../hooks/useBookingTables';
 
@@ -45,7 +46,7 @@ export function OrderPickerSheet({ title, orders, onSelect, onClose }: Props): R
     <Sheet title={title} onClose={onClose}>
       {orders.length >= MIN_SEARCHABLE_COUNT && (
         <SearchField
-          placeholder="Госномер, клиент или номер заказа"
+          placeholder="Госномер, клиент или № заказа"
           value={query}
           onChange={setQuery}
         />

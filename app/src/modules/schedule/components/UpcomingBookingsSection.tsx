@@ -1,15 +1,16 @@
 import { formatTime } from '@domkrat/core/common/dateFormat';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { getLocalDate } from '@domkrat/core/common/localTime';
 import { listDayBookings } from '@domkrat/core/schedule/bookings';
 import type { Booking } from '@domkrat/core/schedule/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useNow } from '../../../common/useNow';
-import { useCurrentEmployee, useOrganisation, useRows, useTable } from '../../../sync/useCache';
+import { useCurrentEmployee, useTable } from '../../../sync/useCache';
 import { Badge, Button, Card, Column, ListCard, ListRow, Row, Section, Text } from '../../../ui';
-import { joinDetails } from '../../orders/orderLabels';
 import { describeBooking } from '../describeBooking';
 import { useBookingTables } from '../hooks/useBookingTables';
+import { useSchedule } from '../hooks/useSchedule';
 import { formatShortName } from '../scheduleLabels';
 import { ArrivalButton } from './ArrivalButton';
 import { BookingSheet } from './BookingSheet';
@@ -21,7 +22,8 @@ export function UpcomingBookingsSection(): ReactNode {
   const navigation = useNavigation();
   const employee = useCurrentEmployee();
   const employees = useTable('employees');
-  const timeZone = useOrganisation().time_zone;
+  const schedule = useSchedule();
+  const { timeZone } = schedule;
   const tables = useBookingTables();
   const now = useNow();
   const [openedBooking, setOpenedBooking] = useState<Booking | null>(null);
@@ -31,8 +33,8 @@ export function UpcomingBookingsSection(): ReactNode {
     return Date.parse(isAwaitingArrival ? booking.end : booking.start) > now;
   }
 
-  const employeeNames = Array.from(employees.values(), ({ name }) => name);
-  const bookings = listDayBookings(useRows('bookings'), getLocalDate(now, timeZone), timeZone)
+  const mechanicNames = schedule.mechanics.map(({ name }) => name);
+  const bookings = listDayBookings(schedule.bookings, getLocalDate(now, timeZone), timeZone)
     .filter((booking) => employee.role !== 'mechanic' || booking.mechanic_id === employee.id)
     .filter(isUpcoming)
     .slice(0, MAX_ROW_COUNT);
@@ -57,8 +59,8 @@ export function UpcomingBookingsSection(): ReactNode {
             title={vehicleName || clientName}
             subtitle={joinDetails([
               isLate && 'Опаздывает',
+              formatShortName(mechanicName, mechanicNames),
               workText,
-              formatShortName(mechanicName, employeeNames),
             ])}
             trailing={!isAwaitingArrival && <Badge {...state} />}
             onPress={() => setOpenedBooking(booking)}

@@ -1,10 +1,10 @@
 import { formatRelativeDate } from '@domkrat/core/common/dateFormat';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { getLocalDate } from '@domkrat/core/common/localTime';
 import type { Slot } from '@domkrat/core/schedule/schemas';
 import { upperFirst } from 'es-toolkit';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation, useTable } from '../../../sync/useCache';
-import { joinDetails } from '../../orders/orderLabels';
 import { formatSlotTimes } from '../scheduleLabels';
 
 interface SlotTexts {

@@ -1,3 +1,4 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { getDurationMinutes } from '@domkrat/core/schedule/bookings';
 import type { Booking, Slot } from '@domkrat/core/schedule/schemas';
 import { findFreeSlots } from '@domkrat/core/schedule/slotSearch';
@@ -8,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useNow } from '../../../common/useNow';
 import {
   Button,
+  CallButton,
   Card,
   Column,
   Notice,
@@ -17,8 +19,6 @@ import {
   Text,
   VirtualList,
 } from '../../../ui';
-import { CallButton } from '../../clients/components/CallButton';
-import { joinDetails } from '../../orders/orderLabels';
 import { listUnstaffedBookings } from '../bookingSelectors';
 import { describeBooking } from '../describeBooking';
 import { useBookingTables } from '../hooks/useBookingTables';

@@ -1,10 +1,10 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { CashCollection } from '@domkrat/core/shifts/schemas';
 import type { ReactNode } from 'react';
+import { MoneyFormSheet } from '../../../api/MoneyFormSheet';
 import { useMoneyWrite } from '../../../api/useMoneyWrite';
 import { Card, Text, ValueRow } from '../../../ui';
 import { buildCashReversalRequest } from '../services/shiftRequests';
-import { MoneyFormSheet } from './MoneyFormSheet';
 
 const COLLECTION_TEXTS = {
   title: 'Отмена инкассации',

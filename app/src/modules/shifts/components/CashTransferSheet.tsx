@@ -8,12 +8,12 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { MoneyFormSheet } from '../../../api/MoneyFormSheet';
 import { useMoneyWrite } from '../../../api/useMoneyWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { FormMoneyField, FormTextField } from '../../../ui';
 import { reportTillError } from '../reportTillError';
 import { buildCashTransferRequest } from '../services/shiftRequests';
-import { MoneyFormSheet } from './MoneyFormSheet';
 
 const SUBMIT_LABELS: Record<CashTransferKind, string> = {
   collection: 'Изъять из кассы',

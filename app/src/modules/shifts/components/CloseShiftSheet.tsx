@@ -4,12 +4,12 @@ import { closeShiftSchema, type CashShift } from '@domkrat/core/shifts/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { MoneyFormSheet } from '../../../api/MoneyFormSheet';
 import { useMoneyWrite } from '../../../api/useMoneyWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { Card, FormMoneyField, ValueRow } from '../../../ui';
 import { buildCloseShiftRequest } from '../services/shiftRequests';
 import { CashDifferenceNotice } from './CashDifferenceNotice';
-import { MoneyFormSheet } from './MoneyFormSheet';
 
 export function CloseShiftSheet({
   shift,

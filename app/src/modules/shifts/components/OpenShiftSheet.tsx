@@ -3,12 +3,12 @@ import { openShiftSchema } from '@domkrat/core/shifts/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { MoneyFormSheet } from '../../../api/MoneyFormSheet';
 import { useMoneyWrite } from '../../../api/useMoneyWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { FormMoneyField } from '../../../ui';
 import { useLastShift } from '../hooks/useLastShift';
 import { buildOpenShiftRequest } from '../services/shiftRequests';
-import { MoneyFormSheet } from './MoneyFormSheet';
 
 interface Props {
   onClose: () => void;

@@ -1,13 +1,11 @@
 import { MAX_NAME_LENGTH } from '@domkrat/core/common/fieldSchemas';
-import { CameraSlashIcon } from 'phosphor-react-native/src/icons/CameraSlash';
 import { FlashlightIcon } from 'phosphor-react-native/src/icons/Flashlight';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDevice } from '../../../device/DeviceContext';
-import { CORNER_RADII, createStylesHook, darkColors } from '../../../theme';
-import { Button, IconButton, Notice, Row, TextField } from '../../../ui';
+import { CORNER_RADII, createStylesHook } from '../../../theme';
+import { Button, IconButton, Row, ScannerFrame, TextField } from '../../../ui';
 import { createScanFilter, extractProductCode } from '../barcodes';
-import { useCameraAccess } from '../hooks/useCameraAccess';
 
 interface Props {
   /** Called once for a code held in view, and for each code that is typed. */
@@ -82,35 +80,20 @@ function ManualEntry({ onBarcode }: Props): ReactNode {
 
 /** Scans continuously. Manual entry is always available, and is all that remains without a camera. */
 export function BarcodeScanner(props: Props): ReactNode {
-  const styles = useStyles();
-  const cameraAccess = useCameraAccess();
-
   return (
     <>
-      {cameraAccess === 'denied' ? (
-        <Notice
-          tone="neutral"
-          icon={CameraSlashIcon}
-          title="Нет доступа к камере"
-          message="Введите штрихкод вручную или разрешите доступ в настройках телефона."
-        />
-      ) : (
-        <View style={styles.viewfinder}>
-          {cameraAccess === 'granted' && <Viewfinder {...props} />}
-        </View>
-      )}
+      <ScannerFrame
+        height={210}
+        deniedMessage="Введите штрихкод вручную или разрешите доступ в настройках телефона."
+      >
+        <Viewfinder {...props} />
+      </ScannerFrame>
       <ManualEntry onBarcode={props.onBarcode} />
     </>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  viewfinder: {
-    height: 210,
-    overflow: 'hidden',
-    borderRadius: CORNER_RADII.figure,
-    backgroundColor: darkColors.inset,
-  },
   targetFrame: {
     position: 'absolute',
     top: 56,

@@ -1,9 +1,9 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatQuantity } from '@domkrat/core/common/numberFormat';
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRow, useRows } from '../../../sync/useCache';
-import { Card, Column, NumberField, Row, Text } from '../../../ui';
+import { Card, Column, ErrorText, NumberField, Row, Text } from '../../../ui';
 import { convertToPostedCount, getCountError } from '../draftCounts';
 import { useDraftCount, useStocktakeDraft } from '../hooks/useStocktakeDraft';
 import { sumOpenOrderQuantities } from '../stockSelectors';
@@ -22,7 +22,7 @@ export function CountRow({ itemId }: { itemId: string }): ReactNode {
   const error = count && getCountError(count);
   const postedCount = count && convertToPostedCount(count);
   const expectedQty = postedCount ? count.expected_qty : item.qty;
-  const identification = compact([item.sku, item.storage_location]).join(' · ');
+  const identification = joinDetails([item.sku, item.storage_location]);
 
   return (
     <Card gap={6}>
@@ -54,11 +54,7 @@ export function CountRow({ itemId }: { itemId: string }): ReactNode {
           />
         </View>
       </Row>
-      {!!error && (
-        <Text variant="detail" color="error" align="right" role="alert">
-          {error}
-        </Text>
-      )}
+      <ErrorText message={error} align="right" />
       {!!openOrderQty && (
         <Text variant="detail" color="warning">
           В открытых заказах {formatQuantity(openOrderQty, item.unit)} — не считайте

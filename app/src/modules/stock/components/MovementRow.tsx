@@ -1,3 +1,4 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import type { Unit } from '@domkrat/core/common/quantity';
 import type { StockMovement } from '@domkrat/core/stock/schemas';
 import { useNavigation } from '@react-navigation/native';
@@ -37,7 +38,7 @@ export function MovementRow({
   const formatDateTime = useDateTimeFormatter();
   const author = useRow('employees', movement.created_by);
   const openSourceDocument = useOpenSourceDocument(movement);
-  const timeAndAuthor = compact([formatDateTime(movement.at), author?.name]).join(' · ');
+  const timeAndAuthor = joinDetails([formatDateTime(movement.at), author?.name]);
 
   return (
     <ListRow

@@ -1,7 +1,7 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { StocktakeSummary } from '@domkrat/core/stock/stocktakeSchemas';
 import { useNavigation } from '@react-navigation/native';
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRow } from '../../../sync/useCache';
@@ -30,7 +30,7 @@ export function StocktakeCard({ stocktake }: { stocktake: StocktakeSummary }): R
           </Text>
         </Row>
         <Text variant="detail" color="secondary">
-          {compact([formatDateTime(stocktake.created_at), author?.name]).join(' · ')}
+          {joinDetails([formatDateTime(stocktake.created_at), author?.name])}
         </Text>
       </Column>
       <Row wrap gap={6}>

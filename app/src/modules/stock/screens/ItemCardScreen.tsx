@@ -4,6 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useState, type ReactNode } from 'react';
+import { buildArchiveAction } from '../../../common/buildArchiveAction';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { requestConfirmation } from '../../../stores/confirmationStore';
 import { useHasPermission, useRow } from '../../../sync/useCache';
@@ -44,17 +45,11 @@ function ItemActions({ item }: { item: Item }): ReactNode {
   const navigation = useNavigation();
   const enqueueOperation = useEnqueueOperation();
 
-  async function toggleArchived(): Promise<void> {
+  const archiveAction = buildArchiveAction(item, async (patch) => {
     if (item.archived || (await confirmArchiving(item))) {
-      await enqueueOperation(updateItemOperation, {
-        id: item.id,
-        changed_fields: { archived: !item.archived },
-        base_revision: item.revision,
-      });
+      await enqueueOperation(updateItemOperation, patch);
     }
-  }
-
-  const archiveLabel = item.archived ? 'Вернуть из архива' : 'Убрать в архив';
+  });
 
   return (
     <>
@@ -63,7 +58,7 @@ function ItemActions({ item }: { item: Item }): ReactNode {
         label="Изменить товар"
         onPress={() => navigation.navigate('ItemForm', { itemId: item.id })}
       />
-      <ActionMenu actions={[{ label: archiveLabel, icon: ArchiveIcon, onPress: toggleArchived }]} />
+      <ActionMenu actions={[archiveAction]} />
     </>
   );
 }

@@ -1,6 +1,7 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import type { Stocktake } from '@domkrat/core/stock/stocktakeSchemas';
 import { useNavigation } from '@react-navigation/native';
-import { compact, partition } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
 import { useServerQuery } from '../../../api/useServerQuery';
 import { useDateTimeFormatter } from '../../../common/useNow';
@@ -30,9 +31,7 @@ export function StocktakeScreen(): ReactNode {
   return (
     <StackScreen
       title={stocktake ? `Инвентаризация № ${stocktake.number}` : 'Инвентаризация'}
-      subtitle={
-        stocktake && compact([formatDateTime(stocktake.created_at), author?.name]).join(' · ')
-      }
+      subtitle={stocktake && joinDetails([formatDateTime(stocktake.created_at), author?.name])}
     >
       <VirtualList
         rows={lines}

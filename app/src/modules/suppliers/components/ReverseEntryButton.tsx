@@ -2,10 +2,7 @@ import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { SupplierEntry } from '@domkrat/core/suppliers/schemas';
 import { isReversible } from '@domkrat/core/suppliers/supplierRules';
 import type { ReactNode } from 'react';
-import { UnconfirmedWriteNotice } from '../../../api/UnconfirmedWriteNotice';
-import { useMoneyWrite } from '../../../api/useMoneyWrite';
-import { requestConfirmation } from '../../../stores/confirmationStore';
-import { Button } from '../../../ui';
+import { ReversalButton } from '../../../api/ReversalButton';
 import { buildReverseEntryRequest } from '../services/supplierRequests';
 import { getEntryTitle } from '../supplierLabels';
 
@@ -18,35 +15,14 @@ function describeReversal({ type, payment_source }: SupplierEntry): string {
 }
 
 export function ReverseEntryButton({ entry }: { entry: SupplierEntry }): ReactNode {
-  const { sendWrite, isSending, unconfirmedWrite } = useMoneyWrite(`supplier-reversal:${entry.id}`);
-
-  async function reverseEntry(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Отменить запись?',
-      message: describeReversal(entry),
-      confirmLabel: 'Да, отменить',
-      cancelLabel: 'Оставить',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await sendWrite(
-        buildReverseEntryRequest(entry.id),
-        `Отмена записи «${getEntryTitle(entry)} ${formatMoney(entry.amount)}»`,
-      );
-    }
-  }
-
-  if (unconfirmedWrite) {
-    return <UnconfirmedWriteNotice write={unconfirmedWrite} />;
-  }
   return (
-    isReversible(entry) && (
-      <Button
-        label="Отменить запись"
-        variant="destructiveText"
-        isLoading={isSending}
-        onPress={reverseEntry}
-      />
-    )
+    <ReversalButton
+      label="Отменить запись"
+      confirmationMessage={describeReversal(entry)}
+      scope={`supplier-reversal:${entry.id}`}
+      request={buildReverseEntryRequest(entry.id)}
+      description={`Отмена записи «${getEntryTitle(entry)} ${formatMoney(entry.amount)}»`}
+      isReversible={isReversible(entry)}
+    />
   );
 }

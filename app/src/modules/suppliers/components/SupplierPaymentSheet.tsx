@@ -4,10 +4,10 @@ import { supplierPaymentSchema, type Supplier } from '@domkrat/core/suppliers/sc
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { MoneyFormSheet } from '../../../api/MoneyFormSheet';
 import { useMoneyWrite } from '../../../api/useMoneyWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { FormMoneyField, FormTextField } from '../../../ui';
-import { MoneyFormSheet } from '../../shifts/components/MoneyFormSheet';
 import { PaymentSourceField } from '../../shifts/components/PaymentSourceField';
 import { reportTillError } from '../../shifts/reportTillError';
 import { buildPaymentRequest } from '../services/supplierRequests';

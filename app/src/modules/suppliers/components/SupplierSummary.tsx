@@ -6,8 +6,7 @@ import { compact } from 'es-toolkit';
 import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
 import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import type { ReactNode } from 'react';
-import { Button, FigureCard, ListCard, ListRow, Row } from '../../../ui';
-import { CallButton } from '../../clients/components/CallButton';
+import { Button, CallButton, FigureCard, ListCard, ListRow, Row } from '../../../ui';
 
 export function SupplierSummary({ supplier }: { supplier: Supplier }): ReactNode {
   const navigation = useNavigation();

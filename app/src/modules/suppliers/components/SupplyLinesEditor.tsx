@@ -5,7 +5,7 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { showToast } from '../../../stores/toastStore';
-import { Button, Row, Section, Text } from '../../../ui';
+import { Button, ErrorText, Row, Section } from '../../../ui';
 import { BarcodeScannerSheet } from '../../stock/components/BarcodeScannerSheet';
 import { ItemPickerSheet } from '../../stock/components/ItemPickerSheet';
 import { useSupplyLines, type SupplyForm } from '../hooks/useSupplyLines';
@@ -68,11 +68,7 @@ export function SupplyLinesEditor({
         />
       </Row>
       {hasReorderButton && <ReorderButton addLines={addLines} />}
-      {!!listError && (
-        <Text role="alert" variant="detail" color="error">
-          {listError}
-        </Text>
-      )}
+      <ErrorText message={listError} />
 
       {openSheet === 'picker' && (
         <ItemPickerSheet onSelect={pickItem} onClose={() => setOpenSheet(null)} />

@@ -6,6 +6,7 @@ import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useState, type ReactNode } from 'react';
 import { useOnlineWrite } from '../../../api/useOnlineWrite';
 import { useServerList } from '../../../api/useServerQuery';
+import { buildArchiveAction } from '../../../common/buildArchiveAction';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
 import {
@@ -17,7 +18,6 @@ import {
   StackScreen,
   StateMessage,
 } from '../../../ui';
-import { buildArchiveAction } from '../../clients/archiveAction';
 import { SupplierEntryRow } from '../components/SupplierEntryRow';
 import { SupplierFormSheet } from '../components/SupplierFormSheet';
 import { SupplierOrderList } from '../components/SupplierOrderList';

@@ -1,3 +1,4 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { isMissedCall } from '@domkrat/core/telephony/calls';
 import type { Call } from '@domkrat/core/telephony/schemas';
 import { CheckIcon } from 'phosphor-react-native/src/icons/Check';
@@ -10,9 +11,15 @@ import { useDateTimeFormatter } from '../../../common/useNow';
 import { showToast } from '../../../stores/toastStore';
 import { useRows } from '../../../sync/useCache';
 import type { Tone } from '../../../theme';
-import { Button, Column, ListCard, ListRow, Row, type IconComponent } from '../../../ui';
-import { CallButton } from '../../clients/components/CallButton';
-import { joinDetails } from '../../orders/orderLabels';
+import {
+  Button,
+  CallButton,
+  Column,
+  ListCard,
+  ListRow,
+  Row,
+  type IconComponent,
+} from '../../../ui';
 import { findCaller, formatCallerPhone } from '../callers';
 import { buildSetReturnedRequest } from '../services/callRequests';
 

@@ -1,4 +1,5 @@
 import type { Vehicle } from '@domkrat/core/clients/schemas';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatCount, formatMoney } from '@domkrat/core/common/numberFormat';
 import { isOrderActive } from '@domkrat/core/orders/orderStatus';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
@@ -11,7 +12,7 @@ import { Badge, Column, Icon, PressableView, Row, Text } from '../../../ui';
 import { formatVehicleName } from '../../clients/clientLabels';
 import { PlateBadge } from '../../clients/components/PlateBadge';
 import { useOrderStatusLabel } from '../../orders/hooks/useOrderStatusLabel';
-import { formatOrderNumber, joinDetails, ORDER_STATUS_TONES } from '../../orders/orderLabels';
+import { formatOrderNumber, ORDER_STATUS_TONES } from '../../orders/orderLabels';
 
 const MAX_ROW_COUNT = 3;
 

@@ -1,3 +1,4 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatCount, formatMoney } from '@domkrat/core/common/numberFormat';
 import type { MechanicOutput } from '@domkrat/core/finance/analyticsSchemas';
 import type { DateRange } from '@domkrat/core/finance/dateRanges';
@@ -14,7 +15,6 @@ import {
   Section,
   Text,
 } from '../../../../ui';
-import { joinDetails } from '../../../orders/orderLabels';
 
 function MechanicRow({ output }: { output: MechanicOutput }): ReactNode {
   const { name, service_sales, service_count, booked_minutes, working_minutes } = output;
@@ -57,6 +57,11 @@ export function MechanicsSection({ range }: { range: DateRange }): ReactNode {
             {outputs.map((output) => (
               <MechanicRow key={output.employee_id} output={output} />
             ))}
+            {outputs.some(({ working_minutes }) => working_minutes > 0) && (
+              <Text variant="detail" color="secondary">
+                Загрузка — по нынешнему графику работы
+              </Text>
+            )}
             {outputs.length === 0 && <Text color="secondary">В команде пока нет механиков</Text>}
           </Card>
         )}

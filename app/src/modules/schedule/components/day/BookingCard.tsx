@@ -1,3 +1,4 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
@@ -7,7 +8,6 @@ import Animated, {
 } from 'react-native-reanimated';
 import { TEXT_VARIANTS, TONE_COLORS, useColors } from '../../../../theme';
 import { Text } from '../../../../ui';
-import { joinDetails } from '../../../orders/orderLabels';
 import type { BookingDescription } from '../../describeBooking';
 import { clampValue, MINUTE_HEIGHT, type Placement } from '../../dragGeometry';
 

@@ -1,3 +1,4 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useRow } from '../../../../sync/useCache';
@@ -16,7 +17,7 @@ import { formatVehicleName } from '../../../clients/clientLabels';
 import { DuplicatePhoneNotice } from '../../../clients/components/DuplicateNotices';
 import { FormCarNameField } from '../../../clients/components/FormCarNameField';
 import { VehicleSuggestions } from '../../../clients/components/VehicleSuggestions';
-import { formatOrderNumber, joinDetails } from '../../../orders/orderLabels';
+import { formatOrderNumber } from '../../../orders/orderLabels';
 import type { BookingForm } from '../../hooks/useBookingForm';
 import { ClientVehicleChips } from '../ClientVehicleChips';
 import { OrderChip } from './OrderChip';
@@ -131,7 +132,7 @@ export function SubjectFields({ form, isLocked }: Props): ReactNode {
   return (
     <FieldFrame label="Клиент" error={errors.contact_name?.message}>
       <SearchField
-        placeholder="Госномер, телефон или имя"
+        placeholder="Имя, телефон или госномер"
         value={query}
         onChange={setQuery}
         autoFocus

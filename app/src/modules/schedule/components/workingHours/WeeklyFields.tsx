@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, useFormState, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../../../device/DeviceContext';
-import { Button, Chip, Column, ListCard, Row, SwitchField, Text } from '../../../../ui';
+import { Button, Chip, Column, ErrorText, ListCard, Row, SwitchField, Text } from '../../../../ui';
 import { formatTimeRange } from '../../scheduleLabels';
 
 interface WeekdayRowProps {
@@ -71,11 +71,7 @@ function WeekdayRow({ name, hours, defaultHours, error, onChange }: WeekdayRowPr
           <Text color="secondary">Выходной</Text>
         )}
       </Row>
-      {!!error && (
-        <Text variant="detail" color="error" align="right" role="alert">
-          {error}
-        </Text>
-      )}
+      <ErrorText message={error} align="right" />
     </Column>
   );
 }

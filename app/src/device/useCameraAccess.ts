@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useDevice } from '../../../device/DeviceContext';
+import { useDevice } from './DeviceContext';
 
 type CameraAccess = 'requesting' | 'granted' | 'denied';
 

@@ -1,10 +1,10 @@
 import { hasPermission, type PermissionRequirement } from '@domkrat/core/employees/permissions';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import type { RouteParams } from '../../../navigation/routeParams';
-import { usePermissions } from '../../../sync/useCache';
-import type { Tone } from '../../../theme';
-import { Badge, ListCard, ListRow, Section, type IconComponent } from '../../../ui';
+import { usePermissions } from '../sync/useCache';
+import type { Tone } from '../theme';
+import { Badge, ListCard, ListRow, Section, type IconComponent } from '../ui';
+import type { RouteParams } from './routeParams';
 
 export interface MenuEntry {
   screen: keyof RouteParams;

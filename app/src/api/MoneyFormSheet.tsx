@@ -1,9 +1,9 @@
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import type { ReactNode } from 'react';
-import { UnconfirmedWriteNotice } from '../../../api/UnconfirmedWriteNotice';
-import type { MoneyWrite } from '../../../api/useMoneyWrite';
-import { useIsOnline } from '../../../sync/useCache';
-import { Button, Notice, Sheet, type PressHandler } from '../../../ui';
+import { useIsOnline } from '../sync/useCache';
+import { Button, Notice, Sheet, type PressHandler } from '../ui';
+import { UnconfirmedWriteNotice } from './UnconfirmedWriteNotice';
+import type { MoneyWrite } from './useMoneyWrite';
 
 interface Props {
   title: string;

@@ -1,8 +1,8 @@
 import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
 import type { ReactNode } from 'react';
-import { useDevice } from '../../../device/DeviceContext';
-import { showToast } from '../../../stores/toastStore';
-import { IconButton } from '../../../ui';
+import { useDevice } from '../device/DeviceContext';
+import { showToast } from '../stores/toastStore';
+import { IconButton } from './IconButton';
 
 export function CallButton({ phone }: { phone: string }): ReactNode {
   const { openUrl } = useDevice();

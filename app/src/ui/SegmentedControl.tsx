@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
-import { CORNER_RADII, createStylesHook, type ColorName } from '../../../theme';
-import { PressableView, Row, Text, type Option } from '../../../ui';
+import { CORNER_RADII, createStylesHook, type ColorName } from '../theme';
+import type { Option } from './Chip';
+import { Row } from './layout';
+import { PressableView } from './PressableView';
+import { Text } from './Text';
 
 const TRACK_PADDING = 3;
 const SEGMENT_HEIGHT = 38;

@@ -7,7 +7,7 @@ import { getWorkingInterval, type Schedule, type WorkCalendar } from './workingH
 
 export const SEARCH_DAY_COUNT = 30;
 
-const GRID_STEP_MS = GRID_STEP_MINUTES * MINUTE_MS;
+export const GRID_STEP_MS = GRID_STEP_MINUTES * MINUTE_MS;
 const UNBOUNDED_INTERVAL: Interval = { start: -Infinity, end: Infinity };
 
 export interface SlotQuery {
@@ -30,6 +30,11 @@ interface MechanicGap extends Interval {
 
 interface BayGap extends Interval {
   bayId: string | null;
+}
+
+interface DayGaps {
+  mechanicGaps: MechanicGap[];
+  bayGaps: BayGap[];
 }
 
 export function roundUpToGrid(epochMs: number): number {
@@ -105,16 +110,19 @@ function findFirstSlotInGap(
   );
 }
 
-function findDaySlots(schedule: Schedule, date: LocalDate, query: SlotQuery): Slot[] {
+/** Returns the free intervals of `date` that fit the duration, in the order of the query's ids. */
+export function listDayGaps(schedule: Schedule, date: LocalDate, query: SlotQuery): DayGaps {
   const dayBookings = listDayBookings(schedule.bookings, date, schedule.timeZone).filter(
     ({ id }) => id !== query.ignoredBookingId,
   );
   const mechanicGaps = listMechanicGaps(schedule, date, dayBookings, query);
-  if (mechanicGaps.length === 0) {
-    return [];
-  }
 
-  const bayGaps = listBayGaps(dayBookings, query);
+  return { mechanicGaps, bayGaps: mechanicGaps.length > 0 ? listBayGaps(dayBookings, query) : [] };
+}
+
+function findDaySlots(schedule: Schedule, date: LocalDate, query: SlotQuery): Slot[] {
+  const { mechanicGaps, bayGaps } = listDayGaps(schedule, date, query);
+
   return mechanicGaps
     .flatMap((gap) => findFirstSlotInGap(gap, bayGaps, query) ?? [])
     .sort(compareByStart);

@@ -12,7 +12,11 @@ describe('formatPattern', () => {
 });
 
 describe('formatShortName', () => {
-  it('adds an initial when the first name is ambiguous', () => {
-    expect(formatShortName('Сергей Козлов', ['Сергей Козлов', 'Сергей Орлов'])).toBe('Сергей К.');
+  it('returns a unique first name', () => {
+    expect(formatShortName('Сергей Козлов', ['Сергей Козлов', 'Денис Котов'])).toBe('Сергей');
+  });
+
+  it('returns the surname when the first name is ambiguous', () => {
+    expect(formatShortName('Сергей Козлов', ['Сергей Козлов', 'Сергей Котов'])).toBe('Козлов');
   });
 });

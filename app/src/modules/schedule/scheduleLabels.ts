@@ -15,7 +15,7 @@ import type {
   WeeklyPattern,
   WorkingPattern,
 } from '@domkrat/core/schedule/schemas';
-import { upperFirst } from 'es-toolkit';
+import { upperFirst, without } from 'es-toolkit';
 
 /** A workload from this value is drawn in the warning colour. */
 export const HIGH_WORKLOAD_PERCENT = 85;
@@ -55,12 +55,10 @@ export function formatAbsenceDates(absence: AbsenceFields, today: LocalDate): st
     : `${formatDate(absence.start_date, today)} — ${endText}`;
 }
 
-/** Returns the first word of `name`, with an initial when another of `allNames` starts with it. */
+/** Returns the first word of `name` that no other of `allNames` contains, or else the whole name. */
 export function formatShortName(name: string, allNames: readonly string[]): string {
-  const [firstWord = name, secondWord] = name.split(' ');
-  const matchCount = allNames.filter((otherName) => otherName.split(' ')[0] === firstWord).length;
-
-  return matchCount > 1 && secondWord ? `${firstWord} ${secondWord.charAt(0)}.` : firstWord;
+  const otherWords = without(allNames, name).join(' ').split(' ');
+  return name.split(' ').find((word) => !otherWords.includes(word)) ?? name;
 }
 
 function formatWeeklyPattern({ days }: WeeklyPattern): string {

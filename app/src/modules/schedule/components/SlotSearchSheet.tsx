@@ -1,11 +1,13 @@
 import { formatDuration, formatTime } from '@domkrat/core/common/dateFormat';
 import { getDayStart, getLocalDate, type LocalDate } from '@domkrat/core/common/localTime';
 import type { Slot } from '@domkrat/core/schedule/schemas';
-import { findFreeSlots, SEARCH_DAY_COUNT } from '@domkrat/core/schedule/slotSearch';
-import { groupBy, union } from 'es-toolkit';
+import { SEARCH_DAY_COUNT } from '@domkrat/core/schedule/slotSearch';
+import { suggestHourlySlots } from '@domkrat/core/schedule/slotSuggestions';
+import { union } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useNow, useToday } from '../../../common/useNow';
-import { CORNER_RADII, createStylesHook } from '../../../theme';
+import { CORNER_RADII, createStylesHook, SCREEN_PADDING } from '../../../theme';
 import {
   ChipGroup,
   Notice,
@@ -18,16 +20,16 @@ import {
 } from '../../../ui';
 import { useSchedule } from '../hooks/useSchedule';
 import { useSlotFormatter } from '../hooks/useSlotFormatter';
-import { formatDayTitle } from '../scheduleLabels';
+import { formatDayTitle, formatShortName } from '../scheduleLabels';
+import { WeekStrip } from './WeekStrip';
 
 const DURATION_PRESETS = [30, 60, 90, 120, 180, 240, 360, 480];
-const SLOT_COUNT = 12;
 const ANY_RESOURCE = 'any';
 
 interface Props {
   initialDurationMinutes: number;
-  /** The search starts on this date, or now if that is later. */
-  firstDate: LocalDate;
+  /** A past date is replaced by today. */
+  initialDate: LocalDate;
   ignoredBookingId?: string;
   onSelect: (slot: Slot) => void;
   onClose: () => void;
@@ -35,7 +37,7 @@ interface Props {
 
 export function SlotSearchSheet({
   initialDurationMinutes,
-  firstDate,
+  initialDate,
   ignoredBookingId,
   onSelect,
   onClose,
@@ -46,25 +48,27 @@ export function SlotSearchSheet({
   const today = useToday();
   const formatSlot = useSlotFormatter();
   const [durationMinutes, setDurationMinutes] = useState(initialDurationMinutes);
+  const [selectedDate, setSelectedDate] = useState(initialDate);
   const [mechanicFilter, setMechanicFilter] = useState(ANY_RESOURCE);
   const [bayFilter, setBayFilter] = useState<string | null>(ANY_RESOURCE);
   const { mechanics, mechanicIds, bays, timeZone } = schedule;
 
-  const slots = findFreeSlots(schedule, {
+  const date = selectedDate > today ? selectedDate : today;
+  const slots = suggestHourlySlots(schedule, {
     durationMinutes,
-    earliestStart: Math.max(now, getDayStart(firstDate, timeZone).getTime()),
+    earliestStart: Math.max(now, getDayStart(date, timeZone).getTime()),
     mechanicIds: mechanicFilter === ANY_RESOURCE ? mechanicIds : [mechanicFilter],
     bayIds: bays.map(({ id }) => id).filter((id) => bayFilter === ANY_RESOURCE || id === bayFilter),
-    limit: SLOT_COUNT,
     ignoredBookingId,
   });
-  const slotsByDate = groupBy(slots, (slot) => getLocalDate(slot.start, timeZone));
+  const slotDate = slots[0] && getLocalDate(slots[0].start, timeZone);
 
   const durationOptions = union(DURATION_PRESETS, [initialDurationMinutes])
     .sort((first, second) => first - second)
     .map((value) => ({ value, label: formatDuration(value) }));
   const anyOption = { value: ANY_RESOURCE, label: 'Любой' };
   const mechanicOptions = mechanics.map(({ id, name }) => ({ value: id, label: name }));
+  const mechanicNames = mechanics.map(({ name }) => name);
   const bayOptions = bays.map(({ id, name }) => ({ value: id, label: name }));
 
   function selectSlot(slot: Slot): void {
@@ -74,21 +78,21 @@ export function SlotSearchSheet({
 
   function renderSlot(slot: Slot): ReactNode {
     const { timeText, resourceText } = formatSlot(slot);
+    const mechanicName = mechanics.find(({ id }) => id === slot.mechanic_id)?.name ?? '';
     const bay = bays.find(({ id }) => id === slot.bay_id);
 
     return (
       <PressableView
-        key={slot.mechanic_id + slot.start}
+        key={slot.start}
         aria-label={`${timeText}, ${resourceText}`}
         onPress={() => selectSlot(slot)}
         style={styles.slot}
       >
         <Text variant="heading" color="brandText">
           {formatTime(slot.start, timeZone)}
-          <Text variant="detail" color="secondary">{` до ${formatTime(slot.end, timeZone)}`}</Text>
         </Text>
         <Text variant="caption" numberOfLines={1}>
-          {mechanics.find(({ id }) => id === slot.mechanic_id)?.name}
+          {formatShortName(mechanicName, mechanicNames)}
         </Text>
         {bay && (
           <Text variant="caption" color="secondary" numberOfLines={1}>
@@ -125,30 +129,47 @@ export function SlotSearchSheet({
           />
         )}
       </Row>
-      {Object.entries(slotsByDate).map(([date, dateSlots]) => (
-        <Section key={date} title={formatDayTitle(date, today)}>
-          <Row wrap align="stretch">
-            {dateSlots.map(renderSlot)}
-          </Row>
-        </Section>
-      ))}
-      {slots.length === 0 && (
-        <Notice
-          tone="neutral"
-          title={`Нет такого окна на ${SEARCH_DAY_COUNT} дней вперёд`}
-          message="Выберите другого механика или разбейте работу на несколько записей."
+      <View style={styles.dates}>
+        <WeekStrip
+          date={date}
+          isDateHighlighted
+          onSelectDay={setSelectedDate}
+          onChangeWeek={setSelectedDate}
         />
-      )}
+      </View>
+      <View style={styles.results}>
+        {slotDate !== undefined && slotDate !== date && (
+          <Text variant="detail" color="warning">
+            В этот день такого окна нет. Ближайшее время:
+          </Text>
+        )}
+        {slotDate ? (
+          <Section title={formatDayTitle(slotDate, today)}>
+            <Row wrap align="stretch">
+              {slots.map(renderSlot)}
+            </Row>
+          </Section>
+        ) : (
+          <Notice
+            tone="neutral"
+            title={`Нет такого окна на ${SEARCH_DAY_COUNT} дней вперёд`}
+            message="Выберите другого механика или разбейте работу на несколько записей."
+          />
+        )}
+      </View>
     </Sheet>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
+  dates: { marginHorizontal: -SCREEN_PADDING, marginVertical: -6 },
+  // Holds four rows, so the controls above stay in position when the number of slots changes.
+  results: { minHeight: 356, gap: 8 },
   slot: {
-    width: '48.5%',
+    width: '31.4%',
     gap: 2,
-    paddingHorizontal: 12,
-    paddingVertical: 10,
+    paddingHorizontal: 10,
+    paddingVertical: 8,
     borderRadius: CORNER_RADII.tile,
     backgroundColor: colors.brandTint,
   },

@@ -72,13 +72,13 @@ function DayCell({ mechanicName, cell, onPress }: DayCellProps): ReactNode {
 interface Props {
   schedule: CachedSchedule;
   date: LocalDate;
-  onOpenDay: (date: LocalDate) => void;
+  onOpenDay: (date: LocalDate, mechanicId: string) => void;
 }
 
 export function WeekView({ schedule, date, onOpenDay }: Props): ReactNode {
   const rows = useMemo(() => buildWeekRows(schedule, schedule.mechanics, date), [schedule, date]);
 
-  function renderRow({ name, cells, workload }: WeekRow): ReactElement {
+  function renderRow({ id, name, cells, workload }: WeekRow): ReactElement {
     const bookingCount = sumBy(cells, (cell) => cell.bookings.length);
 
     return (
@@ -88,7 +88,9 @@ export function WeekView({ schedule, date, onOpenDay }: Props): ReactNode {
             {name}
           </Text>
           <Text variant="detail" color="secondary">
-            {formatBookingCount(bookingCount)} · {getWorkloadPercent(workload)}%
+            {bookingCount > 0
+              ? `${formatBookingCount(bookingCount)} · ${getWorkloadPercent(workload)}%`
+              : 'Нет записей'}
           </Text>
         </Row>
         <Row gap={0}>
@@ -97,7 +99,7 @@ export function WeekView({ schedule, date, onOpenDay }: Props): ReactNode {
               key={cell.date}
               mechanicName={name}
               cell={cell}
-              onPress={() => onOpenDay(cell.date)}
+              onPress={() => onOpenDay(cell.date, id)}
             />
           ))}
         </Row>

@@ -11,6 +11,7 @@ import { requestConfirmation } from '../../../stores/confirmationStore';
 import { useRows } from '../../../sync/useCache';
 import {
   Button,
+  FloatingButton,
   FormTextField,
   ListCard,
   ListRow,
@@ -66,7 +67,7 @@ function BaySheet({ bay, defaultName, onClose }: BaySheetProps): ReactNode {
       <FormTextField control={control} name="name" label="Название" selectTextOnFocus />
       {bay && (
         <Button
-          label={bay.archived ? 'Вернуть из архива' : 'В архив'}
+          label={bay.archived ? 'Вернуть из архива' : 'Убрать в архив'}
           variant={bay.archived ? 'text' : 'destructiveText'}
           size="small"
           onPress={() => toggleArchived(bay)}
@@ -81,6 +82,10 @@ export function BaysScreen(): ReactNode {
   const [archivedBays, activeBays] = partition(bays, (bay) => bay.archived);
   const [sheet, setSheet] = useState<{ bay?: Bay } | null>(null);
 
+  function openEmptySheet(): void {
+    setSheet({});
+  }
+
   function renderBay(bay: Bay): ReactNode {
     return (
       <ListRow
@@ -94,12 +99,8 @@ export function BaysScreen(): ReactNode {
   }
 
   return (
-    <StackScreen
-      title="Посты"
-      subtitle="Подъёмники, ямы и стенды"
-      footer={<Button label="Добавить пост" size="large" onPress={() => setSheet({})} />}
-    >
-      <ScrollContent>
+    <StackScreen title="Посты" subtitle="Подъёмники, ямы и стенды">
+      <ScrollContent hasFloatingButton>
         {activeBays.length > 0 ? (
           <ListCard>{activeBays.map(renderBay)}</ListCard>
         ) : (
@@ -107,6 +108,7 @@ export function BaysScreen(): ReactNode {
             icon={GarageIcon}
             title="Постов пока нет"
             hint="Добавьте их, и расписание не даст поставить две машины на один подъёмник."
+            action={{ label: 'Добавить пост', onPress: openEmptySheet }}
           />
         )}
         {archivedBays.length > 0 && (
@@ -115,6 +117,9 @@ export function BaysScreen(): ReactNode {
           </Section>
         )}
       </ScrollContent>
+      {activeBays.length > 0 && (
+        <FloatingButton label="Пост" accessibilityLabel="Добавить пост" onPress={openEmptySheet} />
+      )}
       {sheet && (
         <BaySheet
           bay={sheet.bay}

@@ -4,7 +4,6 @@ import { getLocalDate, type LocalDate } from '@domkrat/core/common/localTime';
 import type { Slot } from '@domkrat/core/schedule/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
-import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../../common/useNow';
@@ -18,11 +17,11 @@ import {
   QueryContent,
   Row,
   StackScreen,
-  StateMessage,
   type Option,
 } from '../../../ui';
 import { DEFAULT_DURATION_MINUTES } from '../bookingFormValues';
 import { DayView, type DayViewKind } from '../components/day/DayView';
+import { NoMechanicsMessage } from '../components/NoMechanicsMessage';
 import { ScheduleHeaderActions } from '../components/ScheduleHeaderActions';
 import { SlotSearchSheet } from '../components/SlotSearchSheet';
 import { UnscheduledOrdersButton } from '../components/UnscheduledOrdersButton';
@@ -49,19 +48,22 @@ function ScheduleContent({ initialDate }: { initialDate: LocalDate }): ReactNode
   const { mechanics, bays, timeZone } = useSchedule();
   const [date, setDate] = useState(initialDate);
   const [selectedView, setSelectedView] = useState<ViewKind>(isMechanic ? 'own' : 'mechanics');
+  const [focusedMechanicId, setFocusedMechanicId] = useState<string>();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const weekQuery = useWeekSchedule(date);
 
   const view = selectedView === 'bays' && bays.length === 0 ? 'mechanics' : selectedView;
   const canBook = canEdit && mechanics.length > 0;
 
-  function openDay(day: LocalDate): void {
+  function openDay(day: LocalDate, mechanicId?: string): void {
     setDate(day);
+    setFocusedMechanicId(mechanicId);
     if (view === 'week') setSelectedView('mechanics');
   }
 
   function bookSlot({ mechanic_id, bay_id, start, end }: Slot): void {
     setDate(getLocalDate(start, timeZone));
+    setFocusedMechanicId(mechanic_id);
     navigation.navigate('BookingForm', {
       mechanicId: mechanic_id,
       bayId: bay_id ?? undefined,
@@ -72,25 +74,13 @@ function ScheduleContent({ initialDate }: { initialDate: LocalDate }): ReactNode
 
   function renderView(schedule: CachedSchedule): ReactNode {
     if (schedule.mechanics.length === 0) {
-      return (
-        <StateMessage
-          icon={UsersIcon}
-          title="В расписании нет механиков"
-          hint="Добавьте механика в команду или задайте график другому сотруднику."
-          action={
-            canEdit && {
-              label: 'Графики работы',
-              onPress: () => navigation.navigate('WorkingHours'),
-            }
-          }
-        />
-      );
+      return <NoMechanicsMessage />;
     }
 
     return view === 'week' ? (
       <WeekView schedule={schedule} date={date} onOpenDay={openDay} />
     ) : (
-      <DayView kind={view} schedule={schedule} date={date} />
+      <DayView kind={view} schedule={schedule} date={date} focusedMechanicId={focusedMechanicId} />
     );
   }
 
@@ -136,7 +126,7 @@ function ScheduleContent({ initialDate }: { initialDate: LocalDate }): ReactNode
       {isSearchOpen && (
         <SlotSearchSheet
           initialDurationMinutes={DEFAULT_DURATION_MINUTES}
-          firstDate={date}
+          initialDate={date}
           onSelect={bookSlot}
           onClose={() => setIsSearchOpen(false)}
         />

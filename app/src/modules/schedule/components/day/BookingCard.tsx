@@ -29,9 +29,9 @@ function CardText({ description, lineCount }: CardTextProps): ReactNode {
   const title = vehicle?.plate ?? (vehicleName || clientName);
   const subtitle = vehicle ? vehicle.model || vehicle.make : vehicleName && clientName;
 
-  const spareLineCount = lineCount - (subtitle ? 2 : 1);
-  const hasStateLine = spareLineCount >= (workText ? 2 : 1);
-  const workLineCount = spareLineCount - (hasStateLine ? 1 : 0);
+  const remainingLineCount = lineCount - (subtitle ? 2 : 1);
+  const hasStateLine = remainingLineCount >= (workText ? 2 : 1);
+  const workLineCount = remainingLineCount - (hasStateLine ? 1 : 0);
   const textProps = {
     variant: 'caption',
     numberOfLines: 1,

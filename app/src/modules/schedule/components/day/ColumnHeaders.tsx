@@ -28,22 +28,27 @@ export function ColumnHeaders({
       <View style={styles.viewport}>
         <Animated.View style={[styles.headers, scrollStyle]}>
           {columns.map(({ key, title, workingRange, workloadPercent }) => (
-            <Column key={key} gap={4} style={[styles.header, { width: metrics.columnWidth }]}>
-              <Row gap={2}>
-                <Text fill variant="label" numberOfLines={1} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                  {title}
+            <Column key={key} style={[styles.header, { width: metrics.columnWidth }]}>
+              <Text
+                variant="label"
+                numberOfLines={1}
+                ellipsizeMode="middle"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
+                {title}
+              </Text>
+              <Row gap={4} style={styles.workload}>
+                <Column fill>
+                  <ProgressBar
+                    label={`Загрузка: ${title}`}
+                    fraction={workloadPercent / 100}
+                    color={workloadPercent >= HIGH_WORKLOAD_PERCENT ? 'warning' : 'accent'}
+                  />
+                </Column>
+                <Text variant="footnote" color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+                  {workingRange ? `${workloadPercent}%` : '—'}
                 </Text>
-                {workingRange && (
-                  <Text variant="footnote" color="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-                    {workloadPercent}%
-                  </Text>
-                )}
               </Row>
-              <ProgressBar
-                label={`Загрузка: ${title}`}
-                fraction={workloadPercent / 100}
-                color={workloadPercent >= HIGH_WORKLOAD_PERCENT ? 'warning' : 'accent'}
-              />
             </Column>
           ))}
         </Animated.View>
@@ -62,5 +67,6 @@ const useStyles = createStylesHook((colors) => ({
   },
   viewport: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
   headers: { flexDirection: 'row' },
-  header: { paddingLeft: 4, paddingRight: 6 },
+  header: { paddingLeft: 4 },
+  workload: { paddingRight: 6 },
 }));

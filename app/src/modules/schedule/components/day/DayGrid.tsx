@@ -10,11 +10,13 @@ import { useGridSurface } from '../../hooks/useGridSurface';
 import { BookingBlocks } from './BookingBlocks';
 import { ColumnBackground } from './ColumnBackground';
 import { COLUMN_HEADER_HEIGHT, ColumnHeaders } from './ColumnHeaders';
+import { EmptyDayHint } from './EmptyDayHint';
 import { HourLines, NowLine, TimeAxis } from './TimeAxis';
 
 interface Props {
   date: LocalDate;
   columns: DayColumn[];
+  focusedColumnKey: string | undefined;
   /** Null on any day but today. */
   nowMinutes: number | null;
   pendingBookingId: string | undefined;
@@ -27,6 +29,7 @@ function MeasuredGrid({
   size,
   date,
   columns,
+  focusedColumnKey,
   nowMinutes,
   pendingBookingId,
   onPressBooking,
@@ -38,12 +41,23 @@ function MeasuredGrid({
   const surface = useGridSurface(columns.length, size.width - TIME_AXIS_WIDTH, viewportHeight);
   const { metrics, horizontalRef, verticalRef } = surface;
   const [hasContentSize, setHasContentSize] = useState(false);
+  const isEmptyWorkingDay =
+    columns.some(({ workingRange }) => workingRange !== null) &&
+    columns.every(({ blocks }) => blocks.length === 0);
 
   const scrollToOpeningTime = useEffectEvent(() => {
     const minutes = getFirstVisibleMinutes(columns, nowMinutes, viewportHeight / MINUTE_HEIGHT);
     verticalRef.current?.scrollTo({ y: minutes * MINUTE_HEIGHT, animated: false });
   });
   useEffect(() => scrollToOpeningTime(), [date, hasContentSize]);
+
+  const scrollToFocusedColumn = useEffectEvent(() => {
+    const columnIndex = columns.findIndex(({ key }) => key === focusedColumnKey);
+    if (columnIndex >= 0) {
+      horizontalRef.current?.scrollTo({ x: columnIndex * metrics.columnWidth, animated: false });
+    }
+  });
+  useEffect(() => scrollToFocusedColumn(), [focusedColumnKey, hasContentSize]);
 
   return (
     <>
@@ -85,6 +99,7 @@ function MeasuredGrid({
           </Animated.ScrollView>
         </View>
       </Animated.ScrollView>
+      {isEmptyWorkingDay && <EmptyDayHint canBook={!!onPressCell} />}
     </>
   );
 }

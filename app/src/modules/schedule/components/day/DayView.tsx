@@ -23,9 +23,11 @@ interface Props {
   kind: DayViewKind;
   schedule: CachedSchedule;
   date: LocalDate;
+  /** The grid scrolls to this mechanic's column. */
+  focusedMechanicId: string | undefined;
 }
 
-export function DayView({ kind, schedule, date }: Props): ReactNode {
+export function DayView({ kind, schedule, date, focusedMechanicId }: Props): ReactNode {
   const navigation = useNavigation();
   const employee = useCurrentEmployee();
   const canEdit = useHasPermission('schedule.edit');
@@ -81,8 +83,10 @@ export function DayView({ kind, schedule, date }: Props): ReactNode {
   return (
     <>
       <DayGrid
+        key={kind}
         date={date}
         columns={columns}
+        focusedColumnKey={focusedMechanicId}
         nowMinutes={getLocalDate(now, timeZone) === date ? getLocalMinutes(now, timeZone) : null}
         pendingBookingId={pendingBooking?.id}
         onPressBooking={openBooking}

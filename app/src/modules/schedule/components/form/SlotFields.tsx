@@ -70,7 +70,7 @@ export function SlotFields({
       {isSearchOpen && (
         <SlotSearchSheet
           initialDurationMinutes={values.duration_minutes}
-          firstDate={values.date}
+          initialDate={values.date}
           ignoredBookingId={bookingId}
           onSelect={(slot) => changeValues(convertSlotToValues(slot, timeZone))}
           onClose={() => setIsSearchOpen(false)}

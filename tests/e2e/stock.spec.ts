@@ -1,4 +1,4 @@
-import { createMediaClient } from '../support/mediaFixtures';
+import { createMediaClient, createTestImage } from '../support/mediaFixtures';
 import { createTestOrder } from '../support/orderFixtures';
 import { createTestItem, getItemQty, listItemMovements } from '../support/stockFixtures';
 import { requireData } from '../support/testClient';
@@ -145,6 +145,27 @@ test('a photo taken offline is uploaded after a restart', async ({
     const response = await createMediaClient(server, admin).downloadFile(`/media/${photos[0]}`);
     expect(response.headers.get('Content-Type')).toBe('image/jpeg');
   }).toPass({ timeout: 20_000 });
+});
+
+test('an unreadable gallery file does not discard the other picked photos', async ({
+  organisation: { admin },
+  openApp,
+}) => {
+  const item = await createTestItem(admin);
+  const photo = {
+    name: 'photo.jpg',
+    mimeType: 'image/jpeg',
+    buffer: await createTestImage().jpeg().toBuffer(),
+  };
+  const page = await openApp(admin, `/item/${item.id}`);
+
+  const [fileChooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tapButton(page, 'Галерея'),
+  ]);
+  await fileChooser.setFiles([photo, { ...photo, buffer: Buffer.from('not an image') }, photo]);
+
+  await expect.poll(async () => (await admin.get(`/items/${item.id}`)).data.photos).toHaveLength(2);
 });
 
 test('two devices that each use 1 of 5 offline leave 3', async ({

@@ -15,34 +15,33 @@ interface Props {
   onAdd: (ids: string[]) => unknown;
 }
 
+function showPhotoError(): void {
+  showToast('error', 'Не удалось добавить фото', 'Выберите другой снимок или освободите память.');
+}
+
 /** The camera and gallery tiles. Each new photo is queued for upload before `onAdd` receives it. */
 export function PhotoSources({ remainingCount, onAdd }: Props): ReactNode {
   const { camera, pickers } = useDevice();
   const { enqueuePhoto } = usePhotoQueue();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
-  const { runAction, isRunning } = useAsyncAction({
-    onError: () =>
-      showToast(
-        'error',
-        'Не удалось добавить фото',
-        'Выберите другой снимок или освободите память.',
-      ),
-  });
-
-  async function addPhotos(files: LocalFile[]): Promise<void> {
-    const ids: string[] = [];
-    try {
-      // One at a time, because each resize holds a decoded photo in memory.
-      for (const file of files) {
-        ids.push(await enqueuePhoto(file));
-      }
-    } finally {
-      if (ids.length > 0) await onAdd(ids);
-    }
-  }
+  const { runAction, isRunning } = useAsyncAction({ onError: showPhotoError });
 
   async function pickPhotos(): Promise<void> {
-    await addPhotos(await pickers.pickPhotos(remainingCount));
+    const ids: string[] = [];
+    // One at a time, because each resize holds a decoded photo in memory.
+    for (const file of await pickers.pickPhotos(remainingCount)) {
+      try {
+        ids.push(await enqueuePhoto(file));
+      } catch {
+        showPhotoError();
+      }
+    }
+
+    if (ids.length > 0) await onAdd(ids);
+  }
+
+  async function addCapturedPhoto(file: LocalFile): Promise<void> {
+    await onAdd([await enqueuePhoto(file)]);
   }
 
   async function openCamera(): Promise<void> {
@@ -67,10 +66,7 @@ export function PhotoSources({ remainingCount, onAdd }: Props): ReactNode {
         onPress={() => runAction(pickPhotos)}
       />
       {isCameraOpen && (
-        <CameraModal
-          onCapture={(file) => addPhotos([file])}
-          onClose={() => setIsCameraOpen(false)}
-        />
+        <CameraModal onCapture={addCapturedPhoto} onClose={() => setIsCameraOpen(false)} />
       )}
     </>
   );

@@ -32,6 +32,18 @@ describe('client import', () => {
     ]);
   });
 
+  it('recognises abbreviated titles', async () => {
+    const { data } = await importFile('clients', 'ФИО;Конт. тел.;Марка а/м\nКим;89001234567;Kia');
+
+    expect(data.column_mapping).toEqual({ name: 0, phone: 1, make: 2 });
+  });
+
+  it('reads the VIN «нет» as empty', async () => {
+    await importFile('clients', 'ФИО;Госномер;VIN\nКим;А001АА96;нет');
+
+    expect(await listSyncedRows(admin, 'vehicles')).toMatchObject([{ vin: '' }]);
+  });
+
   it('joins the columns of a name', async () => {
     await importFile('clients', 'Имя;Отчество;Фамилия\nИгорь;Петрович;Фёдоров');
 

@@ -8,6 +8,7 @@ const server = await startTestServer();
 afterAll(() => server.stop());
 
 const OIL_CSV = 'Товар;Остаток;Цена\nМасло моторное;4;850\n';
+const TOTAL_COST_CSV = 'Товар;Количество;Себестоимость;Цена\nМасло разливное;41,5;17 430;650';
 const KEY_HEADERS = { 'Idempotency-Key': 'first-import' };
 
 let orgId, admin, mechanic, importFile, exportFile;
@@ -39,6 +40,46 @@ describe('item import', () => {
     expect(await listSyncedRows(admin, 'items')).toMatchObject([
       { price: 70_000, qty: 5, manufacturer: 'MANN' },
     ]);
+  });
+
+  it('rejects a purchase price that is the total of the row', async () => {
+    const { data } = await importFile('items', TOTAL_COST_CSV);
+
+    expect(data.row_errors).toMatchObject([
+      { row_number: 2, message: expect.stringContaining('Сумма закупки') },
+    ]);
+  });
+
+  it('divides total_cost by the quantity', async () => {
+    await importFile('items', TOTAL_COST_CSV, { column_mapping: { total_cost: 'Себестоимость' } });
+
+    expect(await listSyncedRows(admin, 'items')).toMatchObject([{ qty: 41.5, cost: 42_000 }]);
+  });
+
+  it('reads the 1С unit «л (дм3)» as liter', async () => {
+    await importFile('items', 'Товар;Ед. изм.;Цена\nМасло разливное;л (дм3);650');
+
+    expect(await listSyncedRows(admin, 'items')).toMatchObject([{ unit: 'liter' }]);
+  });
+
+  it('reads the closing quantity of a two-row header whose name column is mapped manually', async () => {
+    const rows = ['ТМЦ;Количество;;Цена', ';Начальный остаток;Конечный остаток;', 'Свеча;10;8;390'];
+
+    await importFile('items', rows.join('\n'), { column_mapping: { name: 0 } });
+
+    expect(await listSyncedRows(admin, 'items')).toMatchObject([{ name: 'Свеча', qty: 8 }]);
+  });
+
+  it("recognises the titles of a supplier's price list", async () => {
+    await importFile('items', 'Каталожный номер;Описание;РРЦ\n2756;Свеча;390');
+
+    expect(await listSyncedRows(admin, 'items')).toMatchObject([{ name: 'Свеча', price: 39_000 }]);
+  });
+
+  it("does not read a supplier's availability as opening stock", async () => {
+    await importFile('items', 'Товар;Наличие;Цена\nСвеча;40;390');
+
+    expect(await listSyncedRows(admin, 'items')).toMatchObject([{ qty: 0 }]);
   });
 
   it('records an imported price in the price history', async () => {

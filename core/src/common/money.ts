@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { sum, sumBy } from 'es-toolkit';
 
 export const KOPECKS_PER_ROUBLE = 100;
 
@@ -13,6 +14,10 @@ export function roundToKopecks(value: Big): number {
 
 export function multiplyAmount(amount: number, factor: number): number {
   return roundToKopecks(new Big(amount).times(factor));
+}
+
+export function divideAmount(amount: number, divisor: number): number {
+  return roundToKopecks(new Big(amount).div(divisor));
 }
 
 export function calculatePercentage(amount: number, percent: number): number {
@@ -37,7 +42,7 @@ export function distributeAmount(amount: number, weights: readonly number[]): nu
     return weights.map(() => 0);
   }
 
-  const weightSum = BigInt(weights.reduce((sum, weight) => sum + weight, 0));
+  const weightSum = BigInt(sum(weights));
   if (weightSum === 0n) {
     throw new RangeError(`Cannot distribute amount ${amount}: weights sum to 0`);
   }
@@ -47,7 +52,7 @@ export function distributeAmount(amount: number, weights: readonly number[]): nu
     return { value: Number(product / weightSum), remainder: Number(product % weightSum) };
   });
 
-  const undistributedAmount = amount - shares.reduce((sum, share) => sum + share.value, 0);
+  const undistributedAmount = amount - sumBy(shares, (share) => share.value);
   const sharesByRemainder = shares
     .map((share, index) => ({ share, index }))
     .sort((a, b) => b.share.remainder - a.share.remainder || a.index - b.index);

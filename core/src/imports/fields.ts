@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import type { Permission } from '../employees/permissions';
 
 export const IMPORT_ENTITY_TYPES = ['items', 'services', 'clients'] as const;
@@ -15,7 +16,7 @@ export const IMPORT_PERMISSIONS: Record<ImportEntityType, Permission> = {
   services: 'stock.edit',
   clients: 'clients.edit',
 };
-export const ANY_IMPORT_PERMISSION = [...new Set(Object.values(IMPORT_PERMISSIONS))];
+export const ANY_IMPORT_PERMISSION = uniq(Object.values(IMPORT_PERMISSIONS));
 
 /** Also the column titles of an export. */
 export const IMPORT_FIELD_LABELS = {
@@ -29,6 +30,7 @@ export const IMPORT_FIELD_LABELS = {
   min_qty: 'Минимальный остаток',
   price: 'Цена',
   cost: 'Закупочная цена',
+  total_cost: 'Сумма закупки',
   storage_location: 'Место хранения',
   labour_hours: 'Нормо-часы',
   last_name: 'Фамилия',
@@ -57,6 +59,7 @@ const ENTITY_FIELDS: Record<ImportEntityType, ImportField[]> = {
     'sku',
     'manufacturer',
     'cost',
+    'total_cost',
     'barcode',
     'category',
     'min_qty',
@@ -83,13 +86,15 @@ const ENTITY_FIELDS: Record<ImportEntityType, ImportField[]> = {
   ],
 };
 
+const COST_FIELDS: ImportField[] = ['cost', 'total_cost'];
+
 export interface ImportScope {
   entityType: ImportEntityType;
   canViewCost: boolean;
 }
 
 export function listImportFields({ entityType, canViewCost }: ImportScope): ImportField[] {
-  return ENTITY_FIELDS[entityType].filter((field) => canViewCost || field !== 'cost');
+  return ENTITY_FIELDS[entityType].filter((field) => canViewCost || !COST_FIELDS.includes(field));
 }
 
 export function getFieldLabel(entityType: ImportEntityType, field: ImportField): string {

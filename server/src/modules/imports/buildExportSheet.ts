@@ -84,7 +84,7 @@ export async function buildExportSheet(
   context: TenantContext,
   scope: ImportScope,
 ): Promise<WorkbookSheet> {
-  const fields = without(listImportFields(scope), 'last_name', 'middle_name');
+  const fields = without(listImportFields(scope), 'last_name', 'middle_name', 'total_cost');
   const rows = await ROW_LOADERS[scope.entityType](context);
 
   return {

@@ -4,6 +4,7 @@ import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useHasPermission, useRows } from '../../../sync/useCache';
 import {
+  Button,
   ChipGroup,
   FloatingButton,
   IconButton,
@@ -72,12 +73,21 @@ export function StockListScreen(): ReactNode {
           items.length > 0 ? (
             <NoMatchMessage />
           ) : (
-            <StateMessage
-              icon={PackageIcon}
-              title="На складе пока пусто"
-              hint="Здесь будут запчасти, масла и их остатки."
-              action={canEdit && { label: 'Добавить товар', onPress: openItemForm }}
-            />
+            <>
+              <StateMessage
+                icon={PackageIcon}
+                title="На складе пока пусто"
+                hint="Здесь будут запчасти, масла и их остатки."
+                action={canEdit && { label: 'Добавить товар', onPress: openItemForm }}
+              />
+              {canEdit && (
+                <Button
+                  label="Загрузить из Excel или 1С"
+                  variant="text"
+                  onPress={() => navigation.navigate('Import')}
+                />
+              )}
+            </>
           )
         }
       />

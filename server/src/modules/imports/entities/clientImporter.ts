@@ -7,7 +7,6 @@ import type { TenantContext, TenantWriteContext } from '../../../context';
 import { insertRows } from '../../../database/insertRows';
 import { clients, vehicles } from '../../clients/tables';
 import { processInBatches } from '../processInBatches';
-import { updateRows, type RowPatch } from './bulkStatements';
 import { createClientIndex, type StoredClient } from './clientIndex';
 import type { Importer, RowPlanner } from './importer';
 import { planVehicle, type VehiclePlan } from './planVehicle';
@@ -19,6 +18,7 @@ import {
   pickChangedValues,
 } from './recordMatching';
 import { listStoredClients } from './storedRecords';
+import { updateRows, type RowPatch } from './updateRows';
 
 interface ClientWrite extends Pick<VehiclePlan, 'newVehicle' | 'vehiclePatch'> {
   newClient?: Omit<StoredClient, 'vehicles'>;

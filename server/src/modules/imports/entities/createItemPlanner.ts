@@ -1,31 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import {
-  nameSchema,
-  shortTextSchema,
-  signedQtySchema,
-  unitSchema,
-} from '@domkrat/core/common/fieldSchemas';
+import { shortTextSchema } from '@domkrat/core/common/fieldSchemas';
 import { formatQuantity } from '@domkrat/core/common/numberFormat';
-import type { Unit } from '@domkrat/core/common/quantity';
-import {
-  findQuantityUnit,
-  parseAmountCell,
-  parseQuantityCell,
-} from '@domkrat/core/imports/cells/numberCells';
-import {
-  parseCodeCell,
-  parseDigitsCell,
-  parseTextCell,
-  parseUnitCell,
-} from '@domkrat/core/imports/cells/textCells';
+import { parseTextCell } from '@domkrat/core/imports/cells/textCells';
 import { RowRejection } from '@domkrat/core/imports/RowRejection';
-import { itemFieldsSchema } from '@domkrat/core/stock/schemas';
 import type { TenantContext } from '../../../context';
 import { processInBatches } from '../processInBatches';
-import { requireValue, type FieldReader } from '../table/rowReader';
-import type { RowPatch } from './bulkStatements';
+import { requireValue } from '../table/rowReader';
 import type { RowPlan, RowPlanner } from './importer';
 import { createItemIndex } from './itemIndex';
+import { readItemValues, type ItemValues } from './readItemRow';
 import {
   ARCHIVED_RECORD_NOTICE,
   createDuplicateRejection,
@@ -33,8 +16,7 @@ import {
   pickChangedValues,
 } from './recordMatching';
 import { listItemIdsWithMovements, listStoredItems, type StoredItem } from './storedRecords';
-
-type ItemValues = Partial<Omit<StoredItem, 'id' | 'archived'>> & { name: string };
+import type { RowPatch } from './updateRows';
 
 /** `changes.qty` is the opening stock. `newItem` is set when the item does not exist yet. */
 export interface ItemWrite extends RowPatch<Partial<ItemValues>> {
@@ -54,38 +36,19 @@ const ITEM_DEFAULTS = {
   archived: false,
 } as const;
 
-const optionalUnitSchema = unitSchema.optional();
-
-function readUnit(readField: FieldReader): Unit | undefined {
-  const unit = readField('unit', parseUnitCell, unitSchema);
-  const qtyUnit = readField('qty', findQuantityUnit, optionalUnitSchema);
-  if (unit && qtyUnit && unit !== qtyUnit) {
-    throw new RowRejection('Единица в остатке не совпадает со столбцом «Единица»');
+/** 1С reports use the title «Себестоимость» for the cost of the whole quantity. */
+function assertUnitCost({ cost = 0, qty = 0 }: ItemValues, price: number): void {
+  if (cost > price && cost <= price * qty) {
+    throw new RowRejection(
+      'Закупочная цена выше цены продажи. Если это сумма за весь остаток, выберите этот столбец в поле «Сумма закупки»',
+    );
   }
-  return unit ?? qtyUnit;
-}
-
-function readItemValues(readField: FieldReader): ItemValues {
-  const { shape } = itemFieldsSchema;
-
-  return {
-    name: requireValue(readField('name', parseTextCell, shape.name), 'Не указано наименование'),
-    price: readField('price', parseAmountCell, shape.price),
-    qty: readField('qty', parseQuantityCell, signedQtySchema),
-    unit: readUnit(readField),
-    sku: readField('sku', parseCodeCell, shape.sku),
-    manufacturer: readField('manufacturer', parseTextCell, shape.manufacturer),
-    cost: readField('cost', parseAmountCell, shape.cost),
-    barcode: readField('barcode', parseDigitsCell, shape.barcode),
-    category: readField('category', parseTextCell, nameSchema),
-    min_qty: readField('min_qty', parseQuantityCell, shape.min_qty),
-    storage_location: readField('storage_location', parseTextCell, shape.storage_location),
-  };
 }
 
 function planNewItem(values: ItemValues, groupTitle: string | undefined): RowPlan<ItemWrite> {
   const { name, category = groupTitle } = values;
   const price = requireValue(values.price, 'Для нового товара нужна цена');
+  assertUnitCost(values, price);
 
   const id = randomUUID();
   const changes = pickChangedValues({ ...values, category }, ITEM_DEFAULTS);
@@ -105,6 +68,10 @@ function planItemUpdate(
   hasMovements: boolean,
 ): RowPlan<ItemWrite> {
   const changes = pickChangedValues(values, item);
+  if (changes.cost !== undefined) {
+    assertUnitCost(values, values.price ?? item.price);
+  }
+
   const isQtyIgnored = hasMovements && changes.qty !== undefined;
   if (isQtyIgnored) {
     delete changes.qty;

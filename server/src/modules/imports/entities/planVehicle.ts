@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { normalizePlate } from '@domkrat/core/clients/plates';
 import { RowRejection } from '@domkrat/core/imports/RowRejection';
-import type { RowPatch } from './bulkStatements';
 import type { ClientIndex, StoredClient, StoredVehicle } from './clientIndex';
 import type { VehicleValues } from './readClientRow';
 import { normalizeKey, pickChangedValues } from './recordMatching';
+import type { RowPatch } from './updateRows';
 
 const VEHICLE_DEFAULTS = {
   make: '',

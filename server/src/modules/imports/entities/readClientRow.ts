@@ -28,9 +28,15 @@ export type VehicleValues = Partial<Omit<VehicleFields, 'plate_format'>>;
 const NO_NUMBER_PATTERN = /^(нет|б\/н|без номер(а|ов))$/i;
 const optionalPhoneSchema = clientFieldsSchema.shape.phone.optional();
 const optionalPlateSchema = vehicleFieldsSchema.shape.plate.optional();
+const optionalVinSchema = vehicleFieldsSchema.shape.vin.optional();
 
 function parseOptionalNumberCell(cell: Cell): string | undefined {
   const text = parseDigitsCell(cell);
+  return NO_NUMBER_PATTERN.test(text) ? undefined : text;
+}
+
+function parseVinCell(cell: Cell): string | undefined {
+  const text = parseCodeCell(cell);
   return NO_NUMBER_PATTERN.test(text) ? undefined : text;
 }
 
@@ -98,7 +104,7 @@ export function readVehicleValues(readField: FieldReader): VehicleValues {
     make: readField('make', parseTextCell, shape.make),
     model: readField('model', parseTextCell, shape.model),
     year: readField('year', parseIntegerCell, shape.year),
-    vin: readField('vin', parseCodeCell, shape.vin),
+    vin: readField('vin', parseVinCell, optionalVinSchema),
     mileage: readField('mileage', parseIntegerCell, shape.mileage),
   };
 }

@@ -10,7 +10,6 @@ import { listServiceRowsByIds } from '../../catalogue/queries';
 import { catalogueServices } from '../../catalogue/tables';
 import { processInBatches } from '../processInBatches';
 import { requireValue, type FieldReader } from '../table/rowReader';
-import { updateRows, type RowPatch } from './bulkStatements';
 import type { Importer, RowPlanner } from './importer';
 import {
   ARCHIVED_RECORD_NOTICE,
@@ -20,6 +19,7 @@ import {
   pickChangedValues,
 } from './recordMatching';
 import { listStoredServices } from './storedRecords';
+import { updateRows, type RowPatch } from './updateRows';
 
 type StoredService = ServiceFields & { id: string; archived: boolean };
 

@@ -6,9 +6,9 @@ import { matchTenant } from '../../../database/conditions';
 import { insertRows } from '../../../database/insertRows';
 import { recordStockMovements } from '../../stock/recordStockMovements';
 import { categories, items, priceChanges } from '../../stock/tables';
-import { updateRows } from './bulkStatements';
 import type { ItemWrite } from './createItemPlanner';
 import { normalizeKey } from './recordMatching';
+import { updateRows } from './updateRows';
 
 /** Creates the categories that are missing. Returns the ids of all by their normalised names. */
 async function ensureCategories(

@@ -100,9 +100,10 @@ function readHeader(scope: ImportScope, rows: string[][], rowIndex: number): Hea
 
   const twoRowHeader = buildHeader(scope, combineRows(row, nextRow), rowIndex + 2);
   const addedFieldCount = countMatchedFields(twoRowHeader) - countMatchedFields(header);
-  const addsTitles =
-    twoRowHeader.matches.length > header.matches.length || compact(nextRow).length > 1;
-  return addedFieldCount > 0 || (nameMatch && addsTitles) ? twoRowHeader : header;
+  const addsMatches = twoRowHeader.matches.length > header.matches.length;
+  return addedFieldCount > 0 || addsMatches || (nameMatch && compact(nextRow).length > 1)
+    ? twoRowHeader
+    : header;
 }
 
 /** Returns the header of one or two rows that names the most fields. It is empty when there is none. */

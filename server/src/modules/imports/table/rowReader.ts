@@ -9,7 +9,14 @@ import type { ImportOptions } from '@domkrat/core/imports/schemas';
 import type { z } from 'zod';
 import type { Table, TableRow } from './readTable';
 
-const DECIMAL_FIELDS: ImportField[] = ['price', 'cost', 'qty', 'min_qty', 'labour_hours'];
+const DECIMAL_FIELDS: ImportField[] = [
+  'price',
+  'cost',
+  'total_cost',
+  'qty',
+  'min_qty',
+  'labour_hours',
+];
 const FORMULA_ERROR_PATTERN = /^#([\p{L}/0]+[!?]|N\/A|Н\/Д|#+)$/u;
 const MAX_QUOTED_LENGTH = 40;
 

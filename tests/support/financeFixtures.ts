@@ -23,9 +23,12 @@ export function getDayTotals(employee: TestEmployee, date: string) {
 
 /** Returns the rows below the header of each sheet, by sheet name. */
 export function readSheetRows(bytes: Uint8Array) {
-  const sheets = Object.entries(read(bytes).Sheets);
+  const sheets = Object.entries(read(bytes, { cellDates: true }).Sheets);
 
   return Object.fromEntries(
-    sheets.map(([name, sheet]) => [name, utils.sheet_to_json(sheet, { header: 1 }).slice(1)]),
+    sheets.map(([name, sheet]) => [
+      name,
+      utils.sheet_to_json(sheet, { header: 1, UTC: true }).slice(1),
+    ]),
   );
 }

@@ -7,6 +7,8 @@ export interface WorkbookColumn {
   width?: number;
   /** Shows the column's numbers, which are roubles, with two decimals. */
   isMoney?: boolean;
+  /** Writes the column's `YYYY-MM-DD` strings as date cells. */
+  isDate?: boolean;
 }
 
 export type WorkbookValue = string | number | null;
@@ -18,7 +20,7 @@ export interface WorkbookSheet {
   rows: WorkbookValue[][];
 }
 
-/** Builds an XLSX file in a worker thread. A string is always a text cell, never a formula. */
+/** Builds an XLSX file in a worker thread. A string never becomes a formula. */
 export async function writeWorkbook(sheets: WorkbookSheet[]): Promise<Buffer> {
   return Buffer.from(await runWorker<Uint8Array>('writeWorker.js', sheets));
 }

@@ -3,12 +3,14 @@ import { parentPort, workerData } from 'node:worker_threads';
 import { utils, write } from '@e965/xlsx';
 
 const MONEY_FORMAT = '#,##0.00';
+const DATE_FORMAT = 'dd\\.mm\\.yyyy';
 // The text format keeps `=1+1` and `00123` as text after the user edits the cell too.
 const TEXT_FORMAT = '@';
 const MIN_COLUMN_WIDTH = 12;
 
 function buildCell(value, column) {
   if (value === null || value === '') return null;
+  if (column?.isDate) return { t: 'd', v: new Date(value), z: DATE_FORMAT };
   if (typeof value === 'string') return { t: 's', v: value, z: TEXT_FORMAT };
   return column?.isMoney ? { t: 'n', v: value, z: MONEY_FORMAT } : { t: 'n', v: value };
 }

@@ -1,4 +1,5 @@
-import { formatNumericDate, formatNumericDateTime } from '@domkrat/core/common/dateFormat';
+import { formatNumericDate, formatTime } from '@domkrat/core/common/dateFormat';
+import { getLocalDate } from '@domkrat/core/common/localTime';
 import { convertToRoubles } from '@domkrat/core/common/money';
 import type { DateRange } from '@domkrat/core/finance/dateRanges';
 import { PAYMENT_KIND_LABELS } from '@domkrat/core/finance/labels';
@@ -14,7 +15,7 @@ import { runTransaction } from '../../../database/connection';
 import type { WorkbookSheet, WorkbookValue } from '../../../spreadsheets/writeWorkbook';
 import { getFinanceReport } from '../financeReport';
 import { listClientPayments, listExpenses, listSupplierPayments } from '../ledgerQueries';
-import { buildOutflowSheet, defineMoneyColumn } from './outflowSheet';
+import { buildOutflowSheet, DATE_COLUMN, defineMoneyColumn } from './outflowSheet';
 import { buildPayoutSheet, buildPayTotalsSheet } from './payrollSheets';
 
 async function buildSummarySheet(context: TenantContext, range: DateRange): Promise<WorkbookSheet> {
@@ -39,12 +40,14 @@ async function buildSummarySheet(context: TenantContext, range: DateRange): Prom
 }
 
 async function buildPaymentSheet(context: TenantContext, range: DateRange): Promise<WorkbookSheet> {
+  const { time_zone } = context.organisation;
   const payments = await listClientPayments(context, range);
 
   return {
     name: 'Оплаты',
     columns: [
-      { title: 'Дата и время', width: 18 },
+      DATE_COLUMN,
+      { title: 'Время', width: 8 },
       { title: 'Заказ' },
       { title: 'Клиент', width: 32 },
       { title: 'Операция', width: 14 },
@@ -53,7 +56,8 @@ async function buildPaymentSheet(context: TenantContext, range: DateRange): Prom
       { title: 'Чек, № ФД', width: 16 },
     ],
     rows: payments.map((payment) => [
-      formatNumericDateTime(payment.created_at, context.organisation.time_zone),
+      getLocalDate(payment.created_at, time_zone),
+      formatTime(payment.created_at, time_zone),
       payment.order_number,
       payment.client_name,
       PAYMENT_KIND_LABELS[payment.kind],

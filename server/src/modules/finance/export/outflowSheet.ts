@@ -1,4 +1,3 @@
-import { formatNumericDate } from '@domkrat/core/common/dateFormat';
 import type { LocalDate } from '@domkrat/core/common/localTime';
 import { convertToRoubles } from '@domkrat/core/common/money';
 import { PAYMENT_SOURCE_LABELS, type PaymentSource } from '@domkrat/core/shifts/schemas';
@@ -14,6 +13,8 @@ interface Outflow {
   comment: string;
 }
 
+export const DATE_COLUMN: WorkbookColumn = { title: 'Дата', isDate: true };
+
 export function defineMoneyColumn(title: string): WorkbookColumn {
   return { title: `${title}, ₽`, width: 16, isMoney: true };
 }
@@ -27,14 +28,14 @@ export function buildOutflowSheet(
   return {
     name,
     columns: [
-      { title: 'Дата', width: 12 },
+      DATE_COLUMN,
       { title: subjectTitle, width: 44 },
       defineMoneyColumn('Сумма'),
       { title: 'Откуда деньги', width: 16 },
       { title: 'Комментарий', width: 40 },
     ],
     rows: outflows.map(({ date, subject, amount, payment_source, comment }) => [
-      formatNumericDate(date),
+      date,
       subject,
       convertToRoubles(amount),
       payment_source && PAYMENT_SOURCE_LABELS[payment_source],

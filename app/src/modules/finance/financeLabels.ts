@@ -4,11 +4,6 @@ import { formatDateRange, type DateRange } from '@domkrat/core/finance/dateRange
 
 const MAX_SHOWN_PERCENT = 300;
 
-/** Formats as `+2 000 ₽`, `−850 ₽` or `0 ₽`. */
-export function formatSignedMoney(amount: number): string {
-  return (amount > 0 ? '+' : '') + formatMoney(amount);
-}
-
 /** Uses roubles where a percentage says nothing: across zero, below 1% and for a manifold growth. */
 function formatDifference(amount: number, previousAmount: number): string {
   const difference = Math.abs(amount - previousAmount);

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { Button } from '../../../ui';
 import { ExpenseFormSheet } from './ExpenseFormSheet';
 
-export function AddExpenseButton({ variant }: { variant: 'filled' | 'outlined' }): ReactNode {
+export function AddExpenseButton(): ReactNode {
   const [isFormOpen, setIsFormOpen] = useState(false);
 
   return (
@@ -10,7 +10,7 @@ export function AddExpenseButton({ variant }: { variant: 'filled' | 'outlined' }
       <Button
         label="+ Расход"
         accessibilityLabel="Добавить расход"
-        variant={variant}
+        variant="outlined"
         onPress={() => setIsFormOpen(true)}
       />
       {isFormOpen && <ExpenseFormSheet onClose={() => setIsFormOpen(false)} />}

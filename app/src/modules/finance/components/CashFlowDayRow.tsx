@@ -1,14 +1,13 @@
 import { formatDate, SHORT_WEEKDAY_NAMES } from '@domkrat/core/common/dateFormat';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { getWeekdayIndex, type LocalDate } from '@domkrat/core/common/localTime';
-import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { formatMoney, formatSignedMoney } from '@domkrat/core/common/numberFormat';
 import type { DailyTotals } from '@domkrat/core/finance/reportSchemas';
 import { CASH_FLOW_LINES, getLineAmount } from '@domkrat/core/finance/totals';
 import { useNavigation } from '@react-navigation/native';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import { Card, Icon, Row, Text } from '../../../ui';
-import { formatSignedMoney } from '../financeLabels';
 
 export function CashFlowDayRow({ day, today }: { day: DailyTotals; today: LocalDate }): ReactNode {
   const navigation = useNavigation();

@@ -1,6 +1,7 @@
 import { formatTime } from '@domkrat/core/common/dateFormat';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { getLocalDate, type LocalDate } from '@domkrat/core/common/localTime';
+import { formatSignedMoney } from '@domkrat/core/common/numberFormat';
 import type { CashFlowEntry } from '@domkrat/core/finance/reportSchemas';
 import { useNavigation } from '@react-navigation/native';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
@@ -12,7 +13,6 @@ import type { ReactNode } from 'react';
 import { useHasPermission, useOrganisation } from '../../../sync/useCache';
 import { ListCard, ListRow, type IconComponent, type PressHandler } from '../../../ui';
 import { describeCashFlowEntry } from '../cashFlowLabels';
-import { formatSignedMoney } from '../financeLabels';
 
 const SOURCE_ICONS: Record<CashFlowEntry['source'], IconComponent> = {
   order: WrenchIcon,

@@ -1,6 +1,6 @@
 import { formatDate } from '@domkrat/core/common/dateFormat';
 import { localDateSchema } from '@domkrat/core/common/fieldSchemas';
-import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { formatMoney, formatSignedMoney } from '@domkrat/core/common/numberFormat';
 import type { CashFlowEntry } from '@domkrat/core/finance/reportSchemas';
 import { sumBy } from 'es-toolkit';
 import { CoinsIcon } from 'phosphor-react-native/src/icons/Coins';
@@ -11,7 +11,6 @@ import { useRouteParams } from '../../../navigation/routeParams';
 import { FigureCard, QueryContent, StackScreen, StateMessage, VirtualList } from '../../../ui';
 import { CashFlowEntryRow } from '../components/CashFlowEntryRow';
 import { ExpenseSheet } from '../components/ExpenseSheet';
-import { formatSignedMoney } from '../financeLabels';
 
 function DayTotalCard({ entries }: { entries: CashFlowEntry[] }): ReactNode {
   const inflow = sumBy(entries, ({ amount }) => Math.max(0, amount));

@@ -4,8 +4,15 @@ import { sumBy } from 'es-toolkit';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { useState, type ReactNode } from 'react';
 import { useServerList, useServerQuery } from '../../../api/useServerQuery';
-import { FigureCard, PagedList, StackScreen, StateMessage, Text } from '../../../ui';
-import { AddExpenseButton } from '../components/AddExpenseButton';
+import {
+  FigureCard,
+  FloatingButton,
+  PagedList,
+  StackScreen,
+  StateMessage,
+  Text,
+} from '../../../ui';
+import { ExpenseFormSheet } from '../components/ExpenseFormSheet';
 import { ExpenseRow } from '../components/ExpenseRow';
 import { ExpenseSheet } from '../components/ExpenseSheet';
 import { PeriodBar } from '../components/PeriodBar';
@@ -32,9 +39,15 @@ export function ExpensesScreen(): ReactNode {
   const list = useServerList<Expense>('/expenses', range);
   const { data: totals = [] } = useServerQuery<CategoryTotal[]>('/reports/expenses', range);
   const [openExpenseId, setOpenExpenseId] = useState<string | null>(null);
+  const [isFormOpen, setIsFormOpen] = useState(false);
+  const isEmpty = list.rows?.length === 0;
+
+  function openExpenseForm(): void {
+    setIsFormOpen(true);
+  }
 
   return (
-    <StackScreen title="Расходы" subtitle={label} footer={<AddExpenseButton variant="filled" />}>
+    <StackScreen title="Расходы" subtitle={label}>
       <PeriodBar />
       <PagedList
         list={list}
@@ -50,9 +63,18 @@ export function ExpensesScreen(): ReactNode {
             icon={ReceiptIcon}
             title="За этот период расходов нет"
             hint="Записывайте аренду, налоги и другие траты, чтобы прибыль была точной."
+            action={{ label: 'Добавить расход', onPress: openExpenseForm }}
           />
         }
       />
+      {!isEmpty && (
+        <FloatingButton
+          label="Расход"
+          accessibilityLabel="Добавить расход"
+          onPress={openExpenseForm}
+        />
+      )}
+      {isFormOpen && <ExpenseFormSheet onClose={() => setIsFormOpen(false)} />}
       {openExpenseId !== null && (
         <ExpenseSheet
           expenseId={openExpenseId}

@@ -1,9 +1,9 @@
-import type { FinanceReport } from '@domkrat/core/finance/reportSchemas';
 import { PROFIT_LINES } from '@domkrat/core/finance/totals';
 import { useNavigation } from '@react-navigation/native';
 import { ChartPieSliceIcon } from 'phosphor-react-native/src/icons/ChartPieSlice';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import type { ReactNode } from 'react';
+import { useRouteParams } from '../../../navigation/routeParams';
 import {
   Button,
   Column,
@@ -24,18 +24,9 @@ import { TrendCard } from '../components/TrendCard';
 import { useFinanceReport } from '../hooks/useFinanceReport';
 import { useReportPeriod } from '../hooks/useReportPeriod';
 
-function ProfitCards({ report }: { report: FinanceReport }): ReactNode {
-  return (
-    <>
-      <ResultCard label="Прибыль" report={report} field="profit" />
-      <TrendCard report={report} />
-      <StatementCard totals={report} lines={PROFIT_LINES} resultLabel="Прибыль" />
-    </>
-  );
-}
-
 export function FinanceScreen(): ReactNode {
   const navigation = useNavigation();
+  const routeParams = useRouteParams('Finance');
   const { range, unit, label } = useReportPeriod();
   const query = useFinanceReport(range, unit);
 
@@ -54,14 +45,22 @@ export function FinanceScreen(): ReactNode {
             />
           </Column>
           <Column fill>
-            <AddExpenseButton variant="outlined" />
+            <AddExpenseButton />
           </Column>
         </Row>
       }
     >
       <PeriodBar />
       <ScrollContent>
-        <QueryContent query={query}>{(report) => <ProfitCards report={report} />}</QueryContent>
+        <QueryContent query={query}>
+          {(report) => (
+            <>
+              <ResultCard label="Прибыль" report={report} field="profit" />
+              <TrendCard report={report} initialMetric={routeParams?.metric} />
+              <StatementCard totals={report} lines={PROFIT_LINES} resultLabel="Прибыль" />
+            </>
+          )}
+        </QueryContent>
         <ListCard>
           <ListRow
             icon={ChartPieSliceIcon}

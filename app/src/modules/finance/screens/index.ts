@@ -7,7 +7,7 @@ import { FinanceScreen } from './FinanceScreen';
 
 declare module '../../../navigation/routeParams' {
   interface RouteParams {
-    Finance: undefined;
+    Finance: { metric?: string } | undefined;
     CashFlow: undefined;
     CashFlowDay: { date: string };
     Expenses: undefined;

@@ -1,5 +1,5 @@
 import { addDays, type LocalDate } from '@domkrat/core/common/localTime';
-import { formatMoney, formatNumber } from '@domkrat/core/common/numberFormat';
+import { formatMoney, formatSignedNumber } from '@domkrat/core/common/numberFormat';
 import { RECENT_REVENUE_DAY_COUNT, type RevenueByDate } from '@domkrat/core/dashboard/schemas';
 import { rangeRight } from 'es-toolkit';
 import { TrendDownIcon } from 'phosphor-react-native/src/icons/TrendDown';
@@ -8,7 +8,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { CORNER_RADII, createStylesHook, useColors } from '../../../theme';
-import { Column, Icon, Row, Text } from '../../../ui';
+import { Column, Icon, PressableView, Row, Text } from '../../../ui';
+import { useOpenTodayRevenue } from '../../finance/hooks/useOpenTodayRevenue';
 
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 62;
@@ -23,6 +24,7 @@ export function RevenueCard({
 }): ReactNode {
   const styles = useStyles();
   const colors = useColors();
+  const openTodayRevenue = useOpenTodayRevenue();
 
   const dailyAmounts = rangeRight(RECENT_REVENUE_DAY_COUNT).map(
     (age) => revenueByDate[addDays(today, -age)] ?? 0,
@@ -34,9 +36,10 @@ export function RevenueCard({
       ? Math.round((todayAmount / yesterdayAmount - 1) * 100)
       : null;
   const amountText = formatMoney(todayAmount);
+  const label = `Выручка сегодня: ${amountText}`;
 
-  return (
-    <View accessible aria-label={`Выручка сегодня: ${amountText}`} style={styles.card}>
+  const content = (
+    <>
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Defs>
           <LinearGradient id="revenue" x1="0" y1="0" x2="0" y2="1">
@@ -68,7 +71,7 @@ export function RevenueCard({
             <Text variant="caption" color="onBand">
               {changePercent === null
                 ? `Вчера ${formatMoney(yesterdayAmount)}`
-                : `${changePercent > 0 ? '+' : ''}${formatNumber(changePercent)}% ко вчерашней`}
+                : `${formatSignedNumber(changePercent)}% ко вчерашней`}
             </Text>
           </Row>
         </Column>
@@ -85,6 +88,16 @@ export function RevenueCard({
           ))}
         </Row>
       </Row>
+    </>
+  );
+
+  return openTodayRevenue ? (
+    <PressableView aria-label={label} onPress={openTodayRevenue} style={styles.card}>
+      {content}
+    </PressableView>
+  ) : (
+    <View accessible aria-label={label} style={styles.card}>
+      {content}
     </View>
   );
 }

@@ -1,11 +1,13 @@
-import { formatMoney, formatNumber } from '@domkrat/core/common/numberFormat';
+import { formatMoney, formatNumber, formatSignedMoney } from '@domkrat/core/common/numberFormat';
 import { ROLE_LABELS } from '@domkrat/core/employees/permissions';
 import type { Employee } from '@domkrat/core/employees/schemas';
 import { calculateBalanceChange } from '@domkrat/core/payroll/payBalance';
+import { isPayout } from '@domkrat/core/payroll/payEntries';
 import {
   PAY_ENTRY_TYPE_LABELS,
   type PayBalance,
   type PayEntry,
+  type PayEntryType,
 } from '@domkrat/core/payroll/schemas';
 import type { Tone } from '../../theme';
 
@@ -36,7 +38,23 @@ export function getPayEntryStatus(entry: PayEntry): { label: string; tone: Tone 
 /** Formats the entry's effect on the balance as `+800 ₽` or `−5 000 ₽`. */
 export function formatBalanceChange(entry: PayEntry): string {
   const change = calculateBalanceChange([entry]);
-  return (change > 0 ? '+' : '') + formatMoney(change);
+  return formatSignedMoney(change);
+}
+
+/** Tells the author of a new entry what its recipient will do. */
+export function describeRecipientAction(
+  type: PayEntryType,
+  { name, active }: Pick<Employee, 'name' | 'active'>,
+): string {
+  if (active) {
+    return isPayout(type)
+      ? `${name} подтвердит получение в своём телефоне.`
+      : `${name} увидит запись в своей зарплате.`;
+  }
+
+  return isPayout(type)
+    ? `${name} не сможет подтвердить выплату: доступ закрыт. Возьмите подпись на расчётном листке.`
+    : `${name} не увидит запись: доступ закрыт.`;
 }
 
 export function getBalanceLabel(balance: number): string {

@@ -89,7 +89,7 @@ export function buildPayslipDocument(
     <h1>${title}</h1>
     ${renderFields([
       ['Сотрудник', employee.name],
-      ['Условия оплаты', describePayTerms(employee)],
+      ['Текущие условия', describePayTerms(employee)],
     ])}
     ${renderEntryTable('Начисления', payslip, ['accrual', 'bonus'])}
     ${renderEntryTable('Удержания', payslip, ['fine'])}

@@ -1,0 +1,15 @@
+import { describeRecipientAction } from './payLabels';
+
+describe('describeRecipientAction', () => {
+  it('says that an active employee confirms a payout', () => {
+    expect(describeRecipientAction('salary', { name: 'Артём', active: true })).toBe(
+      'Артём подтвердит получение в своём телефоне.',
+    );
+  });
+
+  it('asks for a signature when the recipient of a payout is deactivated', () => {
+    expect(describeRecipientAction('salary', { name: 'Артём', active: false })).toBe(
+      'Артём не сможет подтвердить выплату: доступ закрыт. Возьмите подпись на расчётном листке.',
+    );
+  });
+});

@@ -34,7 +34,7 @@ function sendAcknowledgement(fields = {}) {
   return mechanic.post(`${path}/acknowledgements`, { version: 1, ...fields });
 }
 
-function requireAckAgain() {
+function resetAcknowledgements() {
   return requireData(director.patch(path, { body: 'Новые правила' }, { require_ack_again: true }));
 }
 
@@ -105,7 +105,7 @@ describe('/docs/:id/acknowledgements', () => {
   });
 
   it('does not count a late acknowledgement of a superseded version', async () => {
-    await requireAckAgain();
+    await resetAcknowledgements();
 
     await requireData(sendAcknowledgement({ version: 1 }));
 
@@ -141,7 +141,7 @@ describe('PATCH /docs/:id', () => {
   });
 
   it('makes the procedure pending again with require_ack_again', async () => {
-    await requireAckAgain();
+    await resetAcknowledgements();
 
     expect(await countPendingProcedures(mechanic)).toBe(1);
   });

@@ -1,5 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { formatMoney, parseDecimal, selectPluralForm } from './numberFormat';
+import {
+  formatMoney,
+  formatSignedMoney,
+  formatSignedNumber,
+  parseDecimal,
+  selectPluralForm,
+} from './numberFormat';
 
 describe('formatMoney', () => {
   it.each([
@@ -32,5 +38,25 @@ describe('selectPluralForm', () => {
     [112, 'заказов'],
   ])('selects the form for %i', (count, expected) => {
     expect(selectPluralForm(count, ['заказ', 'заказа', 'заказов'])).toBe(expected);
+  });
+});
+
+describe('formatSignedNumber', () => {
+  it.each([
+    [12, '+12'],
+    [-3.5, '−3,5'],
+    [0, '0'],
+  ])('formats %d as %s', (value, expectedText) => {
+    expect(formatSignedNumber(value)).toBe(expectedText);
+  });
+});
+
+describe('formatSignedMoney', () => {
+  it.each([
+    [85_000, '+850\u00A0₽'],
+    [-85_000, '−850\u00A0₽'],
+    [0, '0\u00A0₽'],
+  ])('formats %d kopecks as %s', (amount, expectedText) => {
+    expect(formatSignedMoney(amount)).toBe(expectedText);
   });
 });

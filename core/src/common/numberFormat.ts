@@ -16,6 +16,11 @@ export function formatNumber(value: number): string {
   return sign + groupDigits(integerPart) + (fractionPart ? `,${fractionPart}` : '');
 }
 
+/** Formats as `+12`, `−3,5` or `0`. */
+export function formatSignedNumber(value: number): string {
+  return (value > 0 ? '+' : '') + formatNumber(value);
+}
+
 /** Formats kopecks as `2 000,00`, for columns of printed documents. */
 export function formatFixedAmount(amount: number): string {
   const roubles = Math.floor(Math.abs(amount) / KOPECKS_PER_ROUBLE);
@@ -33,6 +38,11 @@ export function formatAmount(amount: number): string {
 /** Formats kopecks as `2 000 ₽` or `6 783,49 ₽`. */
 export function formatMoney(amount: number): string {
   return `${formatAmount(amount)}${NO_BREAK_SPACE}₽`;
+}
+
+/** Formats kopecks as `+2 000 ₽`, `−850 ₽` or `0 ₽`. */
+export function formatSignedMoney(amount: number): string {
+  return (amount > 0 ? '+' : '') + formatMoney(amount);
 }
 
 /** Formats as `4,3 л`. */

@@ -6,6 +6,8 @@ export function isOrderFinished({ status }: { status: OrderStatus }): boolean {
 }
 
 /** An active order is on the board, and its goods are deducted from stock. */
+export const ACTIVE_ORDER_STATUSES: OrderStatus[] = ['open', 'ready'];
+
 export function isOrderActive({ status }: { status: OrderStatus }): boolean {
-  return status === 'open' || status === 'ready';
+  return ACTIVE_ORDER_STATUSES.includes(status);
 }

@@ -15,7 +15,7 @@ import { TENDER_METHODS } from './schemas';
 export const MAX_TENDER_COUNT = 5;
 const MAX_INSTALMENT_COUNT = 60;
 /** The length of FFD tag 1008. */
-const MAX_CONTACT_LENGTH = 64;
+export const MAX_CONTACT_LENGTH = 64;
 
 export const tenderMethodSchema = z.enum(TENDER_METHODS, 'Выберите способ оплаты');
 

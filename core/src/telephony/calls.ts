@@ -32,11 +32,11 @@ export function listActiveIncomingCalls(calls: readonly Call[], nowMs: number): 
 
 /** Returns each number's last missed call, unless it is marked returned or a later call was answered. */
 export const listCallsToReturn = memoizeWeakly((calls: readonly Call[]) => {
-  const decisiveCalls = sortCalls(calls).filter(
+  const missedOrAnsweredCalls = sortCalls(calls).filter(
     (call) => call.phone !== null && (isMissedCall(call) || call.status === 'answered'),
   );
 
-  return uniqBy(decisiveCalls, (call) => call.phone).filter(
+  return uniqBy(missedOrAnsweredCalls, (call) => call.phone).filter(
     (call) => isMissedCall(call) && call.returned_at === null,
   );
 });

@@ -2,17 +2,18 @@ import { addDays, addMonths, getLocalDate } from '@domkrat/core/common/localTime
 import { calculatePercentage, convertToKopecks } from '@domkrat/core/common/money';
 import { calculateAmountDue } from '@domkrat/core/orders/totals';
 import { findNextInstalment } from '@domkrat/core/payments/instalments/schedule';
-import { calculateSpendablePoints } from '@domkrat/core/payments/loyalty/points';
 import { calculateLineRefund } from '@domkrat/core/payments/refunds/lineRefund';
 import { suggestRefundTenders } from '@domkrat/core/payments/refunds/refundRules';
 import type { PaymentTerms, Tender } from '@domkrat/core/payments/requestSchemas';
 import type { TenderMethod } from '@domkrat/core/payments/schemas';
 import type { WriteContext } from '@domkrat/server/context';
-import { getClient } from '@domkrat/server/modules/clients/queries';
 import { getOrderDetail } from '@domkrat/server/modules/orders/orderDetails';
 import { getOrderRow } from '@domkrat/server/modules/orders/queries';
 import type { WorkOrderRow } from '@domkrat/server/modules/orders/tables';
-import { applyPaymentTerms } from '@domkrat/server/modules/payments/applyPaymentTerms';
+import {
+  applyPaymentTerms,
+  getSpendablePoints,
+} from '@domkrat/server/modules/payments/applyPaymentTerms';
 import { createRefund } from '@domkrat/server/modules/payments/refunds/createRefund';
 import { range } from 'es-toolkit';
 import { roundAmountDown } from './catalogue';
@@ -49,11 +50,6 @@ function payOrder(
     hand_over: false,
     ...terms,
   });
-}
-
-async function getSpendablePoints(context: WriteContext, order: WorkOrderRow): Promise<number> {
-  const { loyalty_points } = await getClient(context, order.client_id);
-  return calculateSpendablePoints(order, loyalty_points, context.organisation.loyalty_max_pay_pct);
 }
 
 /** Takes the whole amount due and hands the order over. */

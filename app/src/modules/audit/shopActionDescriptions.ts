@@ -1,6 +1,6 @@
 import type { Details } from '@domkrat/core/api/envelope';
 import { formatMonth } from '@domkrat/core/common/dateFormat';
-import { formatCount, formatNumber } from '@domkrat/core/common/numberFormat';
+import { formatCount, formatNumber, formatSignedNumber } from '@domkrat/core/common/numberFormat';
 import { UNIT_LABELS } from '@domkrat/core/common/quantity';
 import { PAY_ENTRY_TYPE_LABELS } from '@domkrat/core/payroll/schemas';
 import type { ActionDescriptions } from './actionDescriptions';
@@ -10,7 +10,7 @@ import { describeName, formatKopecks, getLabel } from './detailValues';
 const SUPPLIER_ENTRY_LABELS = { goods_receipt: 'Поставка', return: 'Возврат', payment: 'Оплата' };
 
 function describeStockChange({ name, qty, unit, comment }: Details): (string | false)[] {
-  const signedQty = `${Number(qty) > 0 ? '+' : ''}${formatNumber(Number(qty))}`;
+  const signedQty = formatSignedNumber(Number(qty));
 
   return [
     `${String(name)}: ${signedQty}\u00A0${getLabel(UNIT_LABELS, unit)}`,

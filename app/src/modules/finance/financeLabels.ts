@@ -4,7 +4,7 @@ import { formatDateRange, type DateRange } from '@domkrat/core/finance/dateRange
 
 const MAX_SHOWN_PERCENT = 300;
 
-/** Uses roubles where a percentage says nothing: across zero, below 1% and for a manifold growth. */
+/** Uses roubles where a percentage misleads: across zero, below 1% and for a very large ratio. */
 function formatDifference(amount: number, previousAmount: number): string {
   const difference = Math.abs(amount - previousAmount);
   if (amount <= 0 || previousAmount <= 0) {

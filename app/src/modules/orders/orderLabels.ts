@@ -1,5 +1,10 @@
 import { joinDetails } from '@domkrat/core/common/joinDetails';
-import { formatMoney, formatNumber, formatQuantity } from '@domkrat/core/common/numberFormat';
+import {
+  formatCount,
+  formatMoney,
+  formatNumber,
+  formatQuantity,
+} from '@domkrat/core/common/numberFormat';
 import type { OrderLine, OrderStatus, WorkOrder } from '@domkrat/core/orders/schemas';
 import type { Tone } from '../../theme/colors';
 
@@ -31,6 +36,10 @@ export function formatOrderTitle(order: Pick<WorkOrder, 'number' | 'status'>): s
     return isDraft ? 'Новый расчёт' : 'Новый заказ';
   }
   return `${isDraft ? 'Расчёт' : 'Заказ-наряд'} ${formatOrderNumber(order)}`;
+}
+
+export function formatOpenOrderCount(orderCount: number): string {
+  return formatCount(orderCount, ['открытый заказ', 'открытых заказа', 'открытых заказов']);
 }
 
 /** Returns the complaint, or else the names of the services, or else those of the goods. */

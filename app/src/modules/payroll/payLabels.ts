@@ -37,11 +37,10 @@ export function getPayEntryStatus(entry: PayEntry): { label: string; tone: Tone 
 
 /** Formats the entry's effect on the balance as `+800 ₽` or `−5 000 ₽`. */
 export function formatBalanceChange(entry: PayEntry): string {
-  const change = calculateBalanceChange([entry]);
-  return formatSignedMoney(change);
+  return formatSignedMoney(calculateBalanceChange([entry]));
 }
 
-/** Tells the author of a new entry what its recipient will do. */
+/** Describes how the recipient sees or confirms a new entry. */
 export function describeRecipientAction(
   type: PayEntryType,
   { name, active }: Pick<Employee, 'name' | 'active'>,

@@ -1,5 +1,5 @@
 import { joinDetails } from '@domkrat/core/common/joinDetails';
-import { formatCount, formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
+import { formatCount, formatQuantity } from '@domkrat/core/common/numberFormat';
 import { UNIT_LABELS, UNITS, type Unit } from '@domkrat/core/common/quantity';
 import type { Item, MovementSource, StockMovement } from '@domkrat/core/stock/schemas';
 
@@ -44,8 +44,4 @@ export function formatMovementTitle({ source, document_number }: StockMovement):
 /** Formats as `+2 шт` or `−1 шт`. */
 export function formatQuantityChange(qty: number, unit: Unit): string {
   return (qty > 0 ? '+' : '') + formatQuantity(qty, unit);
-}
-
-export function formatMoneyChange(amount: number): string {
-  return (amount > 0 ? '+' : '') + formatMoney(amount);
 }

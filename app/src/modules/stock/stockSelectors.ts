@@ -1,5 +1,6 @@
 import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
 import { sumQuantities } from '@domkrat/core/common/quantity';
+import { isOrderActive } from '@domkrat/core/orders/orderStatus';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import type { Item } from '@domkrat/core/stock/schemas';
 import { isLowStock } from '@domkrat/core/stock/stockBalance';
@@ -30,9 +31,7 @@ export function filterItems(items: readonly Item[], filter: StockFilter, query: 
 /** Returns, by item id, the quantity that unfinished orders have already taken from stock. */
 export const sumOpenOrderQuantities = memoizeWeakly(
   (orders: readonly WorkOrder[]): ReadonlyMap<string, number> => {
-    const openLines = orders
-      .filter(({ status }) => status === 'open' || status === 'ready')
-      .flatMap(({ lines }) => lines);
+    const openLines = orders.filter(isOrderActive).flatMap(({ lines }) => lines);
 
     const quantities = new Map<string, number>();
     for (const { item_id, qty, is_client_part } of openLines) {

@@ -13,7 +13,7 @@ const REVERSAL_TITLES: Record<SupplierEntryType, string> = {
   payment: 'Отмена оплаты',
 };
 
-export function getEntryTitle({ type, reversed_entry_id }: SupplierEntry): string {
+export function getSupplierEntryTitle({ type, reversed_entry_id }: SupplierEntry): string {
   return reversed_entry_id ? REVERSAL_TITLES[type] : ENTRY_TITLES[type];
 }
 

@@ -1,4 +1,4 @@
-import { clamp } from 'es-toolkit';
+import { clamp, sumBy } from 'es-toolkit';
 import { addMonths, type LocalDate } from '../../common/localTime';
 import { distributeAmount } from '../../common/money';
 import type { PlanTerms } from '../requestSchemas';
@@ -85,9 +85,10 @@ export function findNextInstalment(schedule: Schedule): InstalmentBalance | unde
 }
 
 export function calculateOverdueAmount(schedule: Schedule, today: LocalDate): number {
-  return listInstalmentBalances(schedule)
-    .filter(({ due_date }) => due_date < today)
-    .reduce((sum, { unpaidAmount }) => sum + unpaidAmount, 0);
+  const overdueBalances = listInstalmentBalances(schedule).filter(
+    ({ due_date }) => due_date < today,
+  );
+  return sumBy(overdueBalances, ({ unpaidAmount }) => unpaidAmount);
 }
 
 /** A plan is overdue from the local day after `next_due`. */

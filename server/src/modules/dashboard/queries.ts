@@ -4,6 +4,7 @@ import {
   type Dashboard,
   type RevenueByDate,
 } from '@domkrat/core/dashboard/schemas';
+import { ACTIVE_ORDER_STATUSES } from '@domkrat/core/orders/orderStatus';
 import { and, eq, gt, inArray, ne, sql } from 'drizzle-orm';
 import { getToday, type EmployeeContext } from '../../context';
 import { matchTenant, sumValues } from '../../database/conditions';
@@ -47,7 +48,7 @@ export async function getDashboard(context: EmployeeContext): Promise<Dashboard>
     getRecentRevenue(context),
     context.database.$count(
       workOrders,
-      and(matchTenant(context, workOrders), inArray(workOrders.status, ['open', 'ready'])),
+      and(matchTenant(context, workOrders), inArray(workOrders.status, ACTIVE_ORDER_STATUSES)),
     ),
     context.database.$count(
       cashShifts,

@@ -19,7 +19,10 @@ import { findOpenPlan } from './instalments/queries';
 import { setPointsSpent } from './loyalty/setPointsSpent';
 import { recordPayments } from './recordPayments';
 
-async function getSpendablePoints(context: WriteContext, order: WorkOrderRow): Promise<number> {
+export async function getSpendablePoints(
+  context: WriteContext,
+  order: WorkOrderRow,
+): Promise<number> {
   const { loyalty_points } = await getClient(context, order.client_id);
   return calculateSpendablePoints(order, loyalty_points, context.organisation.loyalty_max_pay_pct);
 }

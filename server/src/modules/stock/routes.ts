@@ -19,10 +19,10 @@ import {
 } from '@domkrat/core/stock/stocktakeSchemas';
 import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
 import { adjustStock } from './adjustStock';
+import { createCategory, deleteCategory, renameCategory } from './categoryWrites';
 import { createItem } from './createItem';
 import { addItemPhotos, removeItemPhoto } from './itemPhotos';
 import { listMovements } from './listMovements';
-import { createCategory, deleteCategory, renameCategory } from './manageCategories';
 import { postStocktake } from './postStocktake';
 import { listPriceChanges } from './priceHistory';
 import { getCategory, getItem } from './queries';

@@ -1,13 +1,11 @@
-import { formatCount } from '@domkrat/core/common/numberFormat';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useCurrentEmployee, useHasPermission, useRow } from '../../../sync/useCache';
 import { FloatingButton, SearchField, TabScreen } from '../../../ui';
+import { formatOpenOrderCount } from '../../orders/orderLabels';
 import { BoardPager } from '../components/BoardPager';
 import { MechanicFilterButton } from '../components/MechanicFilterButton';
 import { useBoard } from '../hooks/useBoard';
-
-const OPEN_ORDER_FORMS = ['открытый заказ', 'открытых заказа', 'открытых заказов'] as const;
 
 export function BoardScreen(): ReactNode {
   const navigation = useNavigation();
@@ -24,7 +22,7 @@ export function BoardScreen(): ReactNode {
   return (
     <TabScreen
       title="Доска"
-      subtitle={filterLabel ?? formatCount(activeOrderCount, OPEN_ORDER_FORMS)}
+      subtitle={filterLabel ?? formatOpenOrderCount(activeOrderCount)}
       actions={<MechanicFilterButton mechanicId={mechanicId} onChange={setMechanicId} />}
       searchField={
         <SearchField placeholder="Госномер, клиент или телефон" value={query} onChange={setQuery} />

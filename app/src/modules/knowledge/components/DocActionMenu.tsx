@@ -14,7 +14,7 @@ export function DocActionMenu({ doc }: { doc: Doc }): ReactNode {
   const navigation = useNavigation();
   const { sendWrite } = useOnlineWrite();
 
-  async function requireAckAgain(): Promise<void> {
+  async function resetAcknowledgements(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Ознакомить всех заново?',
       message: 'Сотрудники продолжат работу, только когда снова прочитают регламент.',
@@ -49,7 +49,7 @@ export function DocActionMenu({ doc }: { doc: Doc }): ReactNode {
         doc.requires_ack && {
           label: 'Ознакомить заново',
           icon: ArrowClockwiseIcon,
-          onPress: requireAckAgain,
+          onPress: resetAcknowledgements,
         },
         { label: 'Удалить', icon: TrashIcon, isDestructive: true, onPress: deleteDoc },
       ]}

@@ -15,10 +15,10 @@ interface Props {
   editor: DocEditor;
   kind: DocKind;
   /** True when the published version already requires an acknowledgement. */
-  canRequireAckAgain: boolean;
+  canResetAcknowledgements: boolean;
 }
 
-export function DocFields({ editor, kind, canRequireAckAgain }: Props): ReactNode {
+export function DocFields({ editor, kind, canResetAcknowledgements }: Props): ReactNode {
   const { control, values, videoUpload } = editor;
   const section = useController({ control, name: 'section' });
   const body = useController({ control, name: 'body' });
@@ -69,7 +69,7 @@ export function DocFields({ editor, kind, canRequireAckAgain }: Props): ReactNod
             label="Обязателен для всех"
             hint="Сотрудники продолжат работу только после ознакомления"
           />
-          {canRequireAckAgain && values.requires_ack && (
+          {canResetAcknowledgements && values.requires_ack && (
             <FormSwitchField
               control={control}
               name="require_ack_again"

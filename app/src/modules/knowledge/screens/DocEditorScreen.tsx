@@ -65,7 +65,11 @@ function DocForm({ doc, kind }: { doc: Doc | undefined; kind: DocKind }): ReactN
       <ChipGroup options={MODE_OPTIONS} value={mode} onChange={setMode} />
       <ScrollContent key={mode} isRefreshable={false}>
         {mode === 'edit' ? (
-          <DocFields editor={editor} kind={kind} canRequireAckAgain={doc?.requires_ack ?? false} />
+          <DocFields
+            editor={editor}
+            kind={kind}
+            canResetAcknowledgements={doc?.requires_ack ?? false}
+          />
         ) : (
           <DocContent {...values} title={values.title.trim() || 'Без названия'} />
         )}

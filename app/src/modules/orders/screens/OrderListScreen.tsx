@@ -1,4 +1,3 @@
-import { formatCount } from '@domkrat/core/common/numberFormat';
 import { isOrderActive } from '@domkrat/core/orders/orderStatus';
 import { useNavigation } from '@react-navigation/native';
 import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
@@ -21,6 +20,7 @@ import {
 import { OrderRow } from '../components/OrderRow';
 import type { OlderOrders } from '../hooks/useOlderOrders';
 import { useOrderList, type OrderFilter } from '../hooks/useOrderList';
+import { formatOpenOrderCount } from '../orderLabels';
 
 const FILTER_OPTIONS: Option<OrderFilter>[] = [
   { value: 'all', label: 'Все' },
@@ -34,8 +34,6 @@ const MECHANIC_FILTER_OPTIONS: Option<OrderFilter>[] = [
   { value: 'own', label: 'Мои' },
   ...FILTER_OPTIONS,
 ];
-
-const OPEN_ORDER_FORMS = ['открытый заказ', 'открытых заказа', 'открытых заказов'] as const;
 
 function OlderOrdersFooter({ state, loadMore }: OlderOrders): ReactNode {
   if (state === 'complete') return null;
@@ -71,7 +69,7 @@ export function OrderListScreen(): ReactNode {
   return (
     <TabScreen
       title="Заказы"
-      subtitle={formatCount(cachedOrders.filter(isOrderActive).length, OPEN_ORDER_FORMS)}
+      subtitle={formatOpenOrderCount(cachedOrders.filter(isOrderActive).length)}
       searchField={
         <SearchField
           placeholder="Госномер, клиент или № заказа"

@@ -1,5 +1,5 @@
 import { joinDetails } from '@domkrat/core/common/joinDetails';
-import { formatNumber } from '@domkrat/core/common/numberFormat';
+import { formatNumber, formatSignedNumber } from '@domkrat/core/common/numberFormat';
 import type { LoyaltyEntry } from '@domkrat/core/payments/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
@@ -31,7 +31,7 @@ function LoyaltyEntryRow({ entry }: { entry: LoyaltyEntry }): ReactNode {
       <ListRow
         title={LOYALTY_ENTRY_LABELS[entry.kind]}
         subtitle={joinDetails([`Заказ ${orderNumber}`, formatDateTime(entry.created_at)])}
-        value={`${entry.points > 0 ? '+' : ''}${formatNumber(entry.points)}`}
+        value={formatSignedNumber(entry.points)}
         valueColor={entry.points > 0 ? 'success' : 'text'}
         onPress={() => navigation.navigate('Order', { orderId: entry.order_id })}
       />

@@ -1,4 +1,4 @@
-import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { formatSignedMoney } from '@domkrat/core/common/numberFormat';
 import { isReversibleTransfer } from '@domkrat/core/shifts/cashTransfers';
 import type { CashCollection } from '@domkrat/core/shifts/schemas';
 import type { ShiftWithAmounts } from '@domkrat/core/shifts/shiftAccess';
@@ -31,7 +31,7 @@ export function CashCollectionsSection({ shift }: { shift: ShiftWithAmounts }): 
         iconTone={isInflow ? 'success' : 'neutral'}
         title={getCashCollectionTitle(collection)}
         subtitle={compact([comment, origin]).join('\n')}
-        value={(isInflow ? '+' : '') + formatMoney(-amount)}
+        value={formatSignedMoney(-amount)}
         onPress={isReversible ? () => setSelectedTransfer(collection) : undefined}
       />
     );

@@ -1,9 +1,10 @@
 import { multiplyAmount } from '@domkrat/core/common/money';
+import { formatSignedMoney } from '@domkrat/core/common/numberFormat';
 import type { Unit } from '@domkrat/core/common/quantity';
 import type { CountDifference } from '@domkrat/core/stock/stocktakeTotals';
 import type { ReactNode } from 'react';
 import { Badge } from '../../../ui';
-import { formatMoneyChange, formatQuantityChange } from '../stockLabels';
+import { formatQuantityChange } from '../stockLabels';
 
 interface Props {
   difference: CountDifference;
@@ -15,7 +16,7 @@ export function DifferenceBadge({ difference: { difference_qty, cost }, unit }: 
     return <Badge label="Сходится" tone="success" />;
   }
 
-  const amountText = cost ? ` · ${formatMoneyChange(multiplyAmount(cost, difference_qty))}` : '';
+  const amountText = cost ? ` · ${formatSignedMoney(multiplyAmount(cost, difference_qty))}` : '';
   return (
     <Badge
       label={formatQuantityChange(difference_qty, unit) + amountText}

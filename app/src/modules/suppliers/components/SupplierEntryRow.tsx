@@ -1,3 +1,4 @@
+import { formatSignedMoney } from '@domkrat/core/common/numberFormat';
 import { PAYMENT_SOURCE_LABELS } from '@domkrat/core/shifts/schemas';
 import type { SupplierEntry, SupplierEntryType } from '@domkrat/core/suppliers/schemas';
 import { calculateDebtChange, isReversible } from '@domkrat/core/suppliers/supplierRules';
@@ -10,8 +11,7 @@ import type { ReactNode } from 'react';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import type { Tone } from '../../../theme';
 import { ListCard, ListRow, Text, type IconComponent } from '../../../ui';
-import { formatMoneyChange } from '../../stock/stockLabels';
-import { describeDebt, getEntryTitle } from '../supplierLabels';
+import { describeDebt, getSupplierEntryTitle } from '../supplierLabels';
 
 const ENTRY_ICONS: Record<SupplierEntryType, { icon: IconComponent; tone: Tone }> = {
   goods_receipt: { icon: PackageIcon, tone: 'brand' },
@@ -37,9 +37,9 @@ export function SupplierEntryRow({ entry }: { entry: SupplierEntry }): ReactNode
       <ListRow
         icon={icon}
         iconTone={isEffective ? tone : 'neutral'}
-        title={getEntryTitle(entry)}
+        title={getSupplierEntryTitle(entry)}
         subtitle={details.join('\n')}
-        value={formatMoneyChange(calculateDebtChange(entry))}
+        value={formatSignedMoney(calculateDebtChange(entry))}
         valueColor={isEffective ? 'text' : 'secondary'}
         trailing={
           <Text variant="caption" color="secondary">

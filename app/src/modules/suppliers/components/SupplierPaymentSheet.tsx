@@ -10,7 +10,7 @@ import { useFormSubmit } from '../../../common/useFormSubmit';
 import { FormMoneyField, FormTextField } from '../../../ui';
 import { PaymentSourceField } from '../../shifts/components/PaymentSourceField';
 import { reportTillError } from '../../shifts/reportTillError';
-import { buildPaymentRequest } from '../services/supplierRequests';
+import { buildSupplierPaymentRequest } from '../services/supplierRequests';
 import { describeDebt } from '../supplierLabels';
 
 interface Props {
@@ -38,7 +38,7 @@ export function SupplierPaymentSheet({ supplier: { id, name, debt }, onClose }: 
     handleSubmit,
     (input) =>
       moneyWrite.sendWrite(
-        buildPaymentRequest(input),
+        buildSupplierPaymentRequest(input),
         `Оплата поставщику «${name}» ${formatMoney(input.amount)}`,
       ),
     () => onClose(),

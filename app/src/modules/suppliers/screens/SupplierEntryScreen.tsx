@@ -16,9 +16,9 @@ import {
   Text,
   ValueRow,
 } from '../../../ui';
-import { ReverseEntryButton } from '../components/ReverseEntryButton';
+import { ReverseSupplierEntryButton } from '../components/ReverseSupplierEntryButton';
 import { SupplyLinesSection } from '../components/SupplyLinesSection';
-import { describeDebt, getEntryTitle } from '../supplierLabels';
+import { describeDebt, getSupplierEntryTitle } from '../supplierLabels';
 
 function EntryDetails({ entry }: { entry: SupplierEntry }): ReactNode {
   const formatDateTime = useDateTimeFormatter();
@@ -44,7 +44,7 @@ function EntryDetails({ entry }: { entry: SupplierEntry }): ReactNode {
         {!!entry.comment && <Text color="secondary">{entry.comment}</Text>}
       </Card>
       {entry.lines.length > 0 && <SupplyLinesSection lines={entry.lines} />}
-      <ReverseEntryButton entry={entry} />
+      <ReverseSupplierEntryButton entry={entry} />
     </>
   );
 }
@@ -56,7 +56,7 @@ export function SupplierEntryScreen(): ReactNode {
 
   return (
     <StackScreen
-      title={query.data ? getEntryTitle(query.data) : 'Расчёты с поставщиком'}
+      title={query.data ? getSupplierEntryTitle(query.data) : 'Расчёты с поставщиком'}
       subtitle={supplier?.name}
     >
       <ScrollContent>

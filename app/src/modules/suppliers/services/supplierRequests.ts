@@ -39,10 +39,10 @@ export function buildReturnRequest(body: SupplyDocumentInput): WriteRequest {
   return { method: 'post', path: '/supplier-returns', body };
 }
 
-export function buildPaymentRequest(body: SupplierPaymentInput): WriteRequest {
+export function buildSupplierPaymentRequest(body: SupplierPaymentInput): WriteRequest {
   return { method: 'post', path: '/supplier-payments', body };
 }
 
-export function buildReverseEntryRequest(id: string): WriteRequest {
+export function buildReverseSupplierEntryRequest(id: string): WriteRequest {
   return { method: 'post', path: `/supplier-entries/${id}/reverse` };
 }

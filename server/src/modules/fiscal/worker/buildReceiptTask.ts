@@ -3,6 +3,7 @@ import { convertToRoubles } from '@domkrat/core/common/money';
 import { normalizePhone } from '@domkrat/core/common/phone';
 import type { ReceiptContent, ReceiptPosition } from '@domkrat/core/fiscal/schemas';
 import type { TaxSystem, VatRate } from '@domkrat/core/organisations/schemas';
+import { MAX_CONTACT_LENGTH } from '@domkrat/core/payments/requestSchemas';
 import { sumBy } from 'es-toolkit';
 import { sanitizeText } from '../../../integrations/fiscalRegister/sanitizeText';
 import type {
@@ -16,7 +17,6 @@ import type { FiscalDocumentDetail } from '../queries';
 
 const MAX_POSITION_NAME_LENGTH = 128;
 const MAX_OPERATOR_NAME_LENGTH = 64;
-const MAX_CONTACT_LENGTH = 64;
 
 /** Cash is last because only cash may exceed the unpaid remainder. */
 const TENDER_TYPES = ['prepaid', 'credit', 'electronically', 'cash'] as const;

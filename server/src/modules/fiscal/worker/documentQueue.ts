@@ -90,7 +90,7 @@ export async function requeueFailedDocuments(
 }
 
 /** Requeues the documents that waited for the register, and all those of `orderId`. */
-export function requeueWaitingDocuments(
+export function requeueRetryableDocuments(
   context: TenantWriteContext,
   orderId: string | null = null,
 ): Promise<void> {

@@ -8,7 +8,7 @@ import { cashShifts } from '../../shifts/tables';
 import { getFiscalDocument } from '../queries';
 import { fiscalDocuments, type FiscalAttemptRow, type FiscalDocumentRow } from '../tables';
 import { finishAttempt } from './attempts';
-import { DEQUEUED_FIELDS, requeueWaitingDocuments } from './documentQueue';
+import { DEQUEUED_FIELDS, requeueRetryableDocuments } from './documentQueue';
 import { reverseDuplicate } from './reverseDuplicate';
 
 type FiscalisedFields = Partial<
@@ -25,7 +25,7 @@ export async function markFiscalised(
     .update(fiscalDocuments)
     .set({ ...DEQUEUED_FIELDS, ...fields, status: 'fiscalised' })
     .where(matchRow(context, fiscalDocuments, document.id));
-  await requeueWaitingDocuments(context, document.order_id);
+  await requeueRetryableDocuments(context, document.order_id);
 }
 
 async function appendZReference(

@@ -12,7 +12,7 @@ import {
 } from '../../notifications/notifyEmployees';
 import { reportIntegrationStatus } from '../../organisations/integrations';
 import { fiscalAttempts, fiscalDocuments, type FiscalDocumentRow } from '../tables';
-import { matchQueuedDocuments, requeueWaitingDocuments } from './documentQueue';
+import { matchQueuedDocuments, requeueRetryableDocuments } from './documentQueue';
 
 /** The last delay repeats without limit. */
 const RETRY_DELAYS_SECONDS = [5, 15, 30, 60];
@@ -125,6 +125,6 @@ export function recordContentRejection(
       );
     }
 
-    await requeueWaitingDocuments(context);
+    await requeueRetryableDocuments(context);
   });
 }

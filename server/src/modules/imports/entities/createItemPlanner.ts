@@ -36,9 +36,9 @@ const ITEM_DEFAULTS = {
   archived: false,
 } as const;
 
-/** 1С reports use the title «Себестоимость» for the cost of the whole quantity. */
-function assertUnitCost({ cost = 0, qty = 0 }: ItemValues, price: number): void {
-  if (cost > price && cost <= price * qty) {
+/** Unless its title says «цена», a cost column can hold the total of the row, as in 1С reports. */
+function assertUnitCost({ cost = 0, qty = 0 }: ItemValues, price: number, columnTitle = ''): void {
+ if (!/цена/i.test(columnTitle) && cost > price && cost <= price * qty) {
     throw new RowRejection(
       'Закупочная цена выше цены продажи. Если это сумма за весь остаток, выберите этот столбец в поле «Сумма закупки»',
     );
@@ -48,7 +48,7 @@ function assertUnitCost({ cost = 0, qty = 0 }: ItemValues, price: number): void 
 function planNewItem(values: ItemValues, groupTitle: string | undefined): RowPlan<ItemWrite> {
   const { name, category = groupTitle } = values;
   const price = requireValue(values.price, 'Для нового товара нужна цена');
-  assertUnitCost(values, price);
+  
 
   const id = randomUUID();
   const changes = pickChangedValues({ ...values, category }, ITEM_DEFAULTS);
@@ -68,9 +68,7 @@ function planItemUpdate(
   hasMovements: boolean,
 ): RowPlan<ItemWrite> {
   const changes = pickChangedValues(values, item);
-  if (changes.cost !== undefined) {
-    assertUnitCost(values, values.price ?? item.price);
-  }
+  
 
   const isQtyIgnored = hasMovements && changes.qty !== undefined;
   if (isQtyIgnored) {
@@ -100,7 +98,7 @@ export async function createItemPlanner(context: TenantContext): Promise<RowPlan
   const itemIdsWithMovements = await listItemIdsWithMovements(context);
   const rowNumbersByItemId = new Map<string, number>();
 
-  return ({ rowNumber, groupTitle, readField }) => {
+  return ({ rowNumber, groupTitle, columnTitles, readField }) => {
     const values = readItemValues(readField);
     const item = findItem(readField('id', parseTextCell, shortTextSchema), values);
 
@@ -112,7 +110,8 @@ export async function createItemPlanner(context: TenantContext): Promise<RowPlan
     const plan = item
       ? planItemUpdate(values, item, itemIdsWithMovements.has(item.id))
       : planNewItem(values, groupTitle);
-    if ((plan.write.changes.qty ?? 0) < 0) {
+    if (plan.write.changes.cost !== undefined) { assertUnitCost(values, values.price ?? item?.price ?? 0, columnTitles.cost); }
+if ((plan.write.changes.qty ?? 0) < 0) {
       throw new RowRejection('Начальный остаток не может быть отрицательным');
     }
 

@@ -7,6 +7,7 @@ import {
   type WinbackClient,
   type WinbackSelection,
 } from '@domkrat/core/marketing/winbackSchemas';
+import { ACTIVE_ORDER_STATUSES } from '@domkrat/core/orders/orderStatus';
 import { getMinOverlappingStart } from '@domkrat/core/schedule/bookings';
 import { and, desc, eq, gt, inArray, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { getToday, type TenantContext } from '../../../context';
@@ -39,7 +40,7 @@ function selectSkipReason(context: TenantContext): SQL<SkipReason | null> {
   const hasOpenOrder = matchClientWithRow(
     context,
     workOrders,
-    inArray(workOrders.status, ['open', 'ready']),
+    inArray(workOrders.status, ACTIVE_ORDER_STATUSES),
   );
   const hasFutureBooking = matchClientWithRow(
     context,

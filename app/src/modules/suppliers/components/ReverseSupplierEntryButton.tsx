@@ -3,8 +3,8 @@ import type { SupplierEntry } from '@domkrat/core/suppliers/schemas';
 import { isReversible } from '@domkrat/core/suppliers/supplierRules';
 import type { ReactNode } from 'react';
 import { ReversalButton } from '../../../api/ReversalButton';
-import { buildReverseEntryRequest } from '../services/supplierRequests';
-import { getEntryTitle } from '../supplierLabels';
+import { buildReverseSupplierEntryRequest } from '../services/supplierRequests';
+import { getSupplierEntryTitle } from '../supplierLabels';
 
 function describeReversal({ type, payment_source }: SupplierEntry): string {
   if (type === 'goods_receipt') return 'Товары спишутся со склада, долг уменьшится.';
@@ -14,14 +14,14 @@ function describeReversal({ type, payment_source }: SupplierEntry): string {
     : 'Долг увеличится на сумму оплаты.';
 }
 
-export function ReverseEntryButton({ entry }: { entry: SupplierEntry }): ReactNode {
+export function ReverseSupplierEntryButton({ entry }: { entry: SupplierEntry }): ReactNode {
   return (
     <ReversalButton
       label="Отменить запись"
       confirmationMessage={describeReversal(entry)}
       scope={`supplier-reversal:${entry.id}`}
-      request={buildReverseEntryRequest(entry.id)}
-      description={`Отмена записи «${getEntryTitle(entry)} ${formatMoney(entry.amount)}»`}
+      request={buildReverseSupplierEntryRequest(entry.id)}
+      description={`Отмена записи «${getSupplierEntryTitle(entry)} ${formatMoney(entry.amount)}»`}
       isReversible={isReversible(entry)}
     />
   );

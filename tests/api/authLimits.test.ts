@@ -64,7 +64,7 @@ describe('requestCode', () => {
     });
   });
 
-  it('refuses a phone when no push gateway is configured', async () => {
+  it('rejects a phone when no push gateway is configured', async () => {
     const services = { ...server.services, pushGateway: null };
 
     await expect(requestCode(services, admin.login, 'address')).rejects.toMatchObject({

@@ -101,7 +101,7 @@ describe('instalment reminders', () => {
     expect(await listClientMessages(director, order)).toMatchObject([{ origin: 'manual' }]);
   });
 
-  it('refuse a manual one within 3 days of an automatic one', async () => {
+  it('reject a manual one within 3 days of an automatic one', async () => {
     await setMoscowTime('2027-01-21T10:00');
     await setMoscowTime('2027-01-23T19:00');
 
@@ -139,7 +139,7 @@ describe('instalment reminders', () => {
     await waitForMessage(order, { status: 'failed', failure_reason: 'outdated' });
   });
 
-  it('refuse a manual one for a paid plan', async () => {
+  it('reject a manual one for a paid plan', async () => {
     await payTestOrder(director, order);
 
     expect((await sendReminder()).error.code).toBe('reminder_without_plan');
@@ -211,7 +211,7 @@ describe('booking reminders', () => {
     await waitForMessage(booking, { status: 'failed', failure_reason: 'outdated' });
   });
 
-  it('skip a car that is already in the shop', async () => {
+  it('skip a vehicle that has already arrived', async () => {
     const order = await createTestOrder(director);
     await createTestBooking(director, buildMondaySlot('10:00', '11:00'), { order_id: order.id });
 

@@ -102,7 +102,7 @@ it('fiscalises a later receipt before the rest of a bulk send', async () => {
   expect(whatsapp.account.messages.length).toBeLessThan(2000);
 });
 
-it('holds a bulk send made in the evening until 09:00', async () => {
+it('defers a bulk send made in the evening until 09:00', async () => {
   await server.setTime('2027-01-15T20:00:00+03:00');
   director = await signIn(server, director.login);
   await queueBulkSend(1);

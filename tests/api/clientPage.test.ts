@@ -152,7 +152,7 @@ describe('POST /o/:token/answer', () => {
     });
   });
 
-  it('refuses an altered offer_token', async () => {
+  it('rejects an altered offer_token', async () => {
     const response = await submitPageForm(url, 'answer', {
       ...form,
       offer_token: form.offer_token.slice(4),
@@ -161,19 +161,19 @@ describe('POST /o/:token/answer', () => {
     expect(response.status).toBe(422);
   });
 
-  it("refuses the form through another order's link", async () => {
+  it("rejects the form through another order's link", async () => {
     const otherUrl = await issueTestLink(admin, await createTestOrder(admin));
 
     expect((await submitPageForm(otherUrl, 'answer', form)).status).toBe(404);
   });
 
-  it('refuses a removed recommendation', async () => {
+  it('rejects a removed recommendation', async () => {
     await requireData(admin.delete(`/recommendations/${recommendation.id}`));
 
     expect((await submitPageForm(url, 'answer', form)).status).toBe(409);
   });
 
-  it('explains a refusal after the handover', async () => {
+  it('explains a rejection after the handover', async () => {
     await payTestOrder(admin, order, { hand_over: true });
 
     const response = await submitPageForm(url, 'answer', form);

@@ -207,7 +207,7 @@ describe('an unavailable register', () => {
     expect(skippedDocuments).toMatchObject([{ kind: 'z_report' }]);
   });
 
-  it('refuses an X report with the reason', async () => {
+  it('rejects an X report with the reason', async () => {
     till.register.setMode('no_paper');
 
     const response = await till.cashier.post(`/shifts/${till.shift.id}/x-report`);

@@ -69,7 +69,7 @@ describe('after 24 hours', () => {
     expect(listRegisteredTypes(till)).toEqual(['openShift', 'closeShift', 'openShift', 'sell']);
   });
 
-  it('the cash shift holds the reference of each Z report', async () => {
+  it('the cash shift stores the reference of each Z report', async () => {
     const till = await createTestTill(server);
     await advanceClock(till, 25 * HOUR_MS);
     await waitForReceipt(till, await createTestSale(till));

@@ -159,7 +159,7 @@ describe('refused files', () => {
     ['an unclosed quote', 'Товар;Цена\n"Масло;850\n', 422, 'spreadsheet_quote_unclosed'],
     ['100,001 rows', `Товар;Цена\n${'Масло;1\n'.repeat(100_001)}`, 413, 'spreadsheet_too_large'],
     ['21 MB', 'a'.repeat(21 * 1024 * 1024), 413, 'spreadsheet_too_large'],
-  ])('refuses %s', async (_description, content, status, code) => {
+  ])('rejects %s', async (_description, content, status, code) => {
     expect(await previewItems(content)).toMatchObject({ status, error: { code } });
   });
 });

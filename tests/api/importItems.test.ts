@@ -50,6 +50,12 @@ describe('item import', () => {
     ]);
   });
 
+  it('accepts a unit cost above the price', async () => {
+    await importFile('items', 'Товар;Остаток;Закупочная цена;Цена\nУценённый фильтр;5;500;400');
+
+    expect(await listSyncedRows(admin, 'items')).toMatchObject([{ cost: 50_000, price: 40_000 }]);
+  });
+
   it('divides total_cost by the quantity', async () => {
     await importFile('items', TOTAL_COST_CSV, { column_mapping: { total_cost: 'Себестоимость' } });
 
@@ -94,7 +100,7 @@ describe('item import', () => {
     expect(rows).toEqual([{ price: 64_950 }, { price: 70_000 }]);
   });
 
-  it('wins over an earlier offline edit that arrives later', async () => {
+  it('takes precedence over an earlier offline edit that arrives later', async () => {
     const item = await createTestItem(admin);
     await importFile('items', 'Товар;Цена\nФильтр масляный;700');
 
@@ -227,7 +233,7 @@ describe('GET /exports', () => {
     );
   });
 
-  it('writes a name that looks like a formula as text', async () => {
+  it('writes a name with formula syntax as text', async () => {
     await createTestItem(admin, { name: '=1+1' });
 
     const { t: type, v: value, f: formula } = readFirstSheet(await exportFile('items')).A2;

@@ -72,7 +72,7 @@ describe('POST /orders/:id/notify-ready', () => {
     await waitForMessage({ status: 'sent' });
   });
 
-  it('refuses an order that is not ready', async () => {
+  it('rejects an order that is not ready', async () => {
     const openOrder = await createTestOrder(director);
 
     const { error } = await director.post(`/orders/${openOrder.id}/notify-ready`);
@@ -80,7 +80,7 @@ describe('POST /orders/:id/notify-ready', () => {
     expect(error.code).toBe('order_not_ready');
   });
 
-  it('refuses an employee without orders.edit', async () => {
+  it('rejects an employee without orders.edit', async () => {
     expect((await cashier.post(`/orders/${order.id}/notify-ready`)).status).toBe(403);
   });
 

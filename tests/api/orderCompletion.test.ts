@@ -25,7 +25,7 @@ function cancelOrder(order, employee = admin, reason = 'Клиент отказ�
 }
 
 describe('POST /orders/:id/cancel', () => {
-  it('takes the order off the board and stores the reason', async () => {
+  it('removes the order from the board and stores the reason', async () => {
     const { data } = await cancelOrder(await createTestOrder(admin));
 
     expect(data).toMatchObject({
@@ -122,7 +122,7 @@ describe.each([
 });
 
 describe('the cached set', () => {
-  it('holds only unfinished orders and debts after 31 days', async ({ onTestFinished }) => {
+  it('contains only unfinished orders and debts after 31 days', async ({ onTestFinished }) => {
     const ownServer = await startTestServer();
     onTestFinished(() => ownServer.stop());
     const { director } = await createTestOrganisation(ownServer);

@@ -41,17 +41,17 @@ describe('a review from the client page', () => {
     ]);
   });
 
-  it('is refused before the handover', async () => {
+  it('is rejected before the handover', async () => {
     url = await issueTestLink(admin, await createTestOrder(admin));
 
     expect((await submitReview(5)).status).toBe(409);
   });
 
-  it.each([0, 6, 4.5, 'пять'])('is refused with rating %s', async (rating) => {
+  it.each([0, 6, 4.5, 'пять'])('is rejected with rating %s', async (rating) => {
     expect((await submitReview(rating)).status).toBe(422);
   });
 
-  it('keeps the text in the form after a refusal', async () => {
+  it('keeps the text in the form after a rejection', async () => {
     const response = await submitReview('', 'Долго ждал');
 
     expect(await response.text()).toContain('Долго ждал</textarea');
@@ -155,7 +155,7 @@ describe('several reviews', () => {
 });
 
 describe('PUT /map-links', () => {
-  it('refuses a link that is not HTTPS', async () => {
+  it('rejects a link that is not HTTPS', async () => {
     const { status } = await admin.put('/map-links', {
       yandex: 'ftp://maps.example',
       two_gis: '',

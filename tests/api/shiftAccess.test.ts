@@ -39,7 +39,7 @@ describe('a till operator without revenue.view', () => {
     expect(data.changes.cash_shifts.map(listAmountFields)).toEqual([[]]);
   });
 
-  it('does not learn the expected cash from a rejected collection', async () => {
+  it('receives no expected cash in the error of a rejected collection', async () => {
     const { error } = await operator.post(`/shifts/${shift.id}/collections`, { amount: 900_000 });
 
     expect(error).toEqual({

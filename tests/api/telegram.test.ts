@@ -47,13 +47,13 @@ describe('a Telegram link', () => {
     expect((await getClient()).messenger).toBe('telegram');
   });
 
-  it('stays the same until it is used', async () => {
+  it('is unchanged until it is used', async () => {
     const firstCommand = await getStartCommand(director, order.client_id);
 
     expect(await getStartCommand(director, order.client_id)).toBe(firstCommand);
   });
 
-  it('works once', async () => {
+  it('is valid for one use', async () => {
     const command = await getStartCommand(director, order.client_id);
     await linkTelegramChat(telegram, director, order.client_id);
 

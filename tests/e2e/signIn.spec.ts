@@ -27,7 +27,11 @@ test('a phone and its code lead to Home', async ({ server, organisation, openApp
   await expect(getVisibleText(page, 'Выручка сегодня')).toBeVisible();
 });
 
-test('the session survives a restart of the app', async ({ server, organisation, openApp }) => {
+test('the session persists across a restart of the app', async ({
+  server,
+  organisation,
+  openApp,
+}) => {
   const page = await openApp(null);
   await signInByCode(page, server, organisation.admin.login);
   await getVisibleText(page, 'Выручка сегодня').waitFor();
@@ -37,7 +41,7 @@ test('the session survives a restart of the app', async ({ server, organisation,
   await expect(getVisibleText(page, 'Выручка сегодня')).toBeVisible();
 });
 
-test('an unknown login is told to contact the director', async ({ openApp }) => {
+test('an unknown login shows a message to contact the director', async ({ openApp }) => {
   const page = await openApp(null);
 
   await requestCode(page, 'stranger@example.ru');

@@ -48,7 +48,7 @@ test('acceptance check 11: a count of 2 against 3, posted from the focused field
   expect((await listItemMovements(admin, item))[0]).toMatchObject({ type: 'adjust', qty: -1 });
 });
 
-test('a scanned count survives a restart and is posted offline', async ({
+test('a scanned count persists across a restart and is posted offline', async ({
   organisation: { admin },
   openApp,
 }) => {

@@ -40,7 +40,7 @@ function endFault({ register }: RunContext, fault: Round['fault']) {
   register.setMode('fiscalised');
 }
 
-/** Aims at the interval between the register storing a document and the server committing that. */
+/** Targets the interval between the register storing a document and the server committing that. */
 async function killAtNextRegistration({ cluster, register }: RunContext) {
   const { storage } = register.device;
   const knownDocumentNumber = storage.lastDocumentNumber;

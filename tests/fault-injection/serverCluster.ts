@@ -17,7 +17,7 @@ export async function waitUntil<Value>(getValue: () => Value | Promise<Value>, i
   throw new Error(`Timeout of ${WAIT_TIMEOUT_MS} ms exceeded while waiting for ${getValue}`);
 }
 
-/** Two server processes on one database, and a client that outlives them. */
+/** Two server processes on one database, and a client that spans their restarts. */
 export async function startServerCluster(server: ProductionServer, accessToken: string) {
   let processes = [server, await server.addProcess()];
   let requestCount = 0;

@@ -60,7 +60,7 @@ describe('production build', () => {
     expect(bundleText.match(/@(demo|empty)\.test|\+790000000\d*/g)).toBeNull();
   });
 
-  it('refuses a test login', async () => {
+  it('rejects a test login', async () => {
     const response = await anonymousClient.post('/auth/request-code', {
       login: 'director@demo.test',
     });
@@ -78,7 +78,7 @@ describe('production build', () => {
 });
 
 describe('CLI', () => {
-  it('refuses an INN with a wrong check digit', async () => {
+  it('rejects an INN with a wrong check digit', async () => {
     const result = server.runCli(
       'create-organisation',
       '--name=Автосервис',

@@ -61,7 +61,7 @@ describe('metrics', () => {
 });
 
 describe('log', () => {
-  it('holds no login, code, token, phone or query parameter', async () => {
+  it('contains no login, code, token, phone or query parameter', async () => {
     const lines: string[] = [];
     server.logLines.on('line', (line) => lines.push(line));
 

@@ -22,7 +22,7 @@ function convertAxiosError({
     return new ApiError(413, 'payload_too_large', message);
   }
 
-  // An error page of a proxy says nothing about the outcome, so it counts as no response.
+  // An error page of a proxy does not indicate the outcome, so it counts as no response.
   return new ApiError(0, 'network_failure', message);
 }
 

@@ -68,7 +68,7 @@ export function createSyncLoop(context: SyncContext): SyncLoop {
           await delay(getPauseMs(), { signal: wakeSignal }).catch(noop);
         }
 
-        // After a wake-up or a failure someone is waiting for the result, so the pull is immediate.
+        // After a wake-up or a failure the user awaits the result, so the pull is immediate.
         canLongPoll = isForeground && failureCount === 0 && !wakeSignal.aborted;
       }
     },

@@ -69,7 +69,7 @@ export function formatFieldValue(field: string, value: unknown, tables: Tables):
   return (isScalar && formatValue(value, tables)) || 'не указано';
 }
 
-/** Returns a `label: value` line for each field of `fields` that users know by name. */
+/** Returns a `label: value` line for each field of `fields` that has a user-facing label. */
 export function describeFields(fields: object, tables: Tables): string[] {
   return Object.entries(fields).flatMap(([field, value]: [string, unknown]) => {
     const [label] = FIELD_FORMATS[field] ?? [];

@@ -5,7 +5,7 @@ type EvictionRules = {
   [Name in SyncedTableName]?: (row: SyncedRow<Name>, retentionStart: string) => boolean;
 };
 
-/** Tells for each growing table whether a row has left the cached set. */
+/** For each growing table, the predicate of rows that are outside the cached set. */
 export const evictionRules: EvictionRules = {
   work_orders: (order, retentionStart) =>
     order.closed_at !== null &&

@@ -24,5 +24,5 @@ export function Section({ title, action, children }: Props): ReactNode {
   );
 }
 
-// The action's touch target is taller than the title and takes the place of the gaps around it.
+// The action's touch target is taller than the title and replaces the gaps around it.
 const styles = StyleSheet.create({ withAction: { marginTop: -10 } });

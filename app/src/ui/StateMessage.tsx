@@ -21,7 +21,7 @@ interface Props {
   action?: { label: string; onPress: PressHandler } | false;
 }
 
-/** Fills the place of content that is empty or unavailable. */
+/** Replaces content that is empty or unavailable. */
 export function StateMessage({ icon, tone, title, hint, action }: Props): ReactNode {
   return (
     <Column gap={20} style={styles.container}>

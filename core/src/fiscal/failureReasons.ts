@@ -95,7 +95,7 @@ const FAILURE_TEXTS: Record<FailureReason, FailureText> = {
   },
 };
 
-/** A reason that this build does not know is worded as a general register error. */
+/** An unknown reason gets the text of a generic register error. */
 export function getFailureText(reason: string | null): FailureText {
   return FAILURE_TEXTS[FAILURE_REASONS.find((known) => known === reason) ?? 'register_error'];
 }

@@ -23,7 +23,7 @@ export function getNextReminderDate(lastReminderAt: Instant, timeZone: string): 
   return addDays(getLocalDate(lastReminderAt, timeZone), REMINDER_INTERVAL_DAYS);
 }
 
-/** Tells whether a client's reply withdraws the marketing consent. */
+/** Returns whether a client's reply withdraws the marketing consent. */
 export function isOptOutText(text: string): boolean {
   return /^\/?(стоп|stop)[.!]*$/i.test(text.trim());
 }

@@ -87,7 +87,7 @@ export type UpdateRecommendationInput = z.output<typeof updateRecommendationSche
 
 export const answerRecommendationSchema = z.object({
   answer: z.enum(ANSWERS),
-  /** The offer that the client was told. The default is the current one. */
+  /** The offer quoted to the client. The default is the current one. */
   offer: offerSchema.optional(),
   ...editTimeShape,
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-/** Whoever answers the shop's phone keeps its clients or its schedule. */
+/** Calls are visible to employees who edit clients or the schedule. */
 export const CALL_PERMISSIONS = ['clients.edit', 'schedule.edit'] as const;
 
 export const CALL_DIRECTIONS = ['in', 'out'] as const;

@@ -25,7 +25,7 @@ function listLogins(getLogins: typeof getDemoShopLogins): object[] {
   return ROLES.map((role) => ({ role, role_label: ROLE_LABELS[role], ...getLogins(role) }));
 }
 
-/** Serves the API and the page that inspect and steer the stand-ins. */
+/** Serves the API and the page that inspect and control the stand-ins. */
 export function startControlServer(server: DevServer, port?: number): Promise<LoopbackServer> {
   const app = express().use(allowPreviewOrigin, express.json({ limit: '20mb' }));
 

@@ -2,7 +2,7 @@ import type { Html } from '@domkrat/core/common/html';
 import type { Services } from '@domkrat/server/services';
 import type { Router } from 'express';
 
-/** A local stand-in that speaks the protocol of an external system. */
+/** A local stand-in that implements the protocol of an external system. */
 export interface Emulator {
   /** Saves the emulator's address and credentials as the organisation's integration settings. */
   connectOrganisation(services: Services, orgId: string): Promise<{ fiscal_register_url?: string }>;

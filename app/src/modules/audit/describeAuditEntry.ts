@@ -23,7 +23,7 @@ const actionDescriptions: ActionDescriptions = {
   ...orderActionDescriptions,
 };
 
-/** An action that only a newer server knows gets a general title. */
+/** An action that this build does not define gets a generic title. */
 export function describeAuditEntry(
   { action, details }: Pick<AuditEntry, 'action' | 'details'>,
   tables: Tables,

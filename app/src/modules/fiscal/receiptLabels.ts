@@ -20,7 +20,7 @@ export const RECEIPT_STATUS_TONES: Record<FiscalDocumentStatus, Tone> = {
   skipped: 'neutral',
 };
 
-/** Says why the receipt is not registered yet and what to do. */
+/** Returns the cause and the remedy for an unregistered receipt. */
 export function describeUnresolvedReceipt(receipt: FiscalDocumentSummary): string {
   const savedNote = receipt.kind === 'return' ? 'Возврат сохранён' : 'Оплата сохранена';
   if (receipt.status === 'pending') {

@@ -1,7 +1,7 @@
 import { describeRecipientAction } from './payLabels';
 
 describe('describeRecipientAction', () => {
-  it('says that an active employee confirms a payout', () => {
+  it('describes the confirmation of a payout for an active employee', () => {
     expect(describeRecipientAction('salary', { name: 'Артём', active: true })).toBe(
       'Артём подтвердит получение в своём телефоне.',
     );

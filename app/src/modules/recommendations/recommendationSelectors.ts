@@ -16,7 +16,7 @@ export function listVehicleRecommendations(
   return sortBy(groupByVehicle(recommendations)[vehicleId] ?? [], ['created_at', 'id']);
 }
 
-/** Tells whether an earlier order left the recommendation undone. An uncached order is finished. */
+/** True if an earlier order left the recommendation undone. An uncached order is finished. */
 export function isRecommendationDeferred(
   recommendation: Recommendation,
   orders: Table<'work_orders'>,

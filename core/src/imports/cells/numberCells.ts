@@ -13,7 +13,7 @@ const PLAIN_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]\d{1,2})?$/;
 const GROUPED_PATTERN = /^([+-]?\d{1,3}([ '’.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const ROUBLE_SIGN_PATTERN = /^(₽|руб\.?|rub) ?| ?(₽|р|руб|рубл(ь|я|ей)|rub|rur)\.?( ?\/ ?\D+)?$/g;
 const UNIT_SUFFIX_PATTERN = / ?\p{L}[\p{L} ./-]{0,15}$/u;
-// Fewer digits than a double holds, which removes the noise of `0.1 + 0.2`.
+// Fewer digits than a double holds, which removes the rounding error of `0.1 + 0.2`.
 const SIGNIFICANT_DIGIT_COUNT = 13;
 
 /** Without `requestedSeparator`, a separator is decimal when no other one is used so in `cells`. */

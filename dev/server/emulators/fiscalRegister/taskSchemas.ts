@@ -1,4 +1,4 @@
-// Written from the protocol, apart from the server's types, so that it catches their mistakes.
+// Written from the protocol, apart from the server's types, so that it detects their errors.
 import { convertToKopecks, MAX_AMOUNT, multiplyAmount } from '@domkrat/core/common/money';
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';

@@ -16,7 +16,7 @@ function convertUploadError(error: unknown, maxMegabytes: number): unknown {
     });
   }
 
-  // A failed system call, such as a write to a full disk, is a server error that is worth a retry.
+  // A failed system call, such as a write to a full disk, is a retryable server error.
   const isParserError = error instanceof Error && !('syscall' in error);
   return isParserError ? new RequestError(400, 'malformed_request', error.message) : error;
 }

@@ -1,5 +1,5 @@
 import { MAX_PHOTO_COUNT } from '@domkrat/core/media/schemas';
-// Photos are added and removed by id, never replaced as a list, so concurrent edits all survive.
+// Photos are added and removed by id, never replaced as a list, so concurrent edits are merged.
 import { union, without } from 'es-toolkit';
 import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';

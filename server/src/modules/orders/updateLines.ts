@@ -38,7 +38,7 @@ async function saveLinePatch(
   return nextLine;
 }
 
-/** A deletion wins over an edit: the edit of a deleted line succeeds with a warning. */
+/** A deletion takes precedence: the edit of a deleted line succeeds with a warning. */
 export async function updateLine(
   context: WriteContext,
   orderId: string,

@@ -19,7 +19,7 @@ export const organisations = pgTable('organisations', {
   ...syncColumns,
   /** The counter that every write increments. `revision` is the last change of this row's settings. */
   current_revision: bigint({ mode: 'number' }).notNull().default(0),
-  /** Replaced after a restore from backup, which makes every phone sync from scratch. */
+  /** Replaced after a restore from backup, which forces a full sync on every device. */
   sync_epoch: uuid().notNull().defaultRandom(),
   suspended: boolean().notNull().default(false),
   name: text().notNull(),

@@ -1,4 +1,4 @@
-// Photos are added and removed by id, so that the additions of two devices both survive.
+// Photos are added and removed by id, so that the additions of two devices are merged.
 import { MAX_PHOTO_COUNT } from '@domkrat/core/media/schemas';
 import { union, without } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';

@@ -18,7 +18,7 @@ interface TableSyncSource<Name extends SyncedTableName> {
   loadRows: (context: EmployeeContext, ids: string[]) => Promise<SyncedRow<Name>[]>;
 }
 
-/** Tells `GET /sync` how to read one table. */
+/** Defines how `GET /sync` reads one table. */
 export type SyncSource = { [Name in SyncedTableName]: TableSyncSource<Name> }[SyncedTableName];
 
 /** Returns the instant from which finished records belong to the cached set. */

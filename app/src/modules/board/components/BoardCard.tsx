@@ -63,7 +63,7 @@ export const BoardCard = memo(function BoardCard({ order }: { order: WorkOrder }
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 12, paddingVertical: 12, borderLeftWidth: 5 },
-  // Leaves room for the move button.
+  // Reserves the width of the move button.
   description: { paddingRight: 32 },
   mechanic: { flexGrow: 1, minHeight: 26 },
 });

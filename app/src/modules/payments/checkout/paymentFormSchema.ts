@@ -20,7 +20,7 @@ const fieldsSchema = z.object({
   tenders: z.array(
     tenderSchema.extend({ method: tenderMethodSchema.nullable().pipe(tenderMethodSchema) }),
   ),
-  /** The cash that the client gave. It only determines the change and is never sent. */
+  /** The cash received from the client. It only determines the change and is never sent. */
   cash_received: amountSchema.nullable(),
   /** False while the first tender holds the amount that the form filled in. It is never sent. */
   is_first_amount_typed: z.boolean(),

@@ -9,7 +9,7 @@ export interface PaymentRefusal {
   message: string;
 }
 
-/** Says why the employee can neither take a payment for `order` nor hand it over. */
+/** Returns the reason why the employee can neither take a payment for `order` nor hand it over. */
 export function findPaymentRefusal(
   order: WorkOrder,
   permissions: ReadonlySet<Permission>,

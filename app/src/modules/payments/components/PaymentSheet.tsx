@@ -21,7 +21,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** Takes a payment, hands the order over, or says what prevents both. */
+/** Takes a payment, hands the order over, or shows the reason that prevents both. */
 export function PaymentSheet({ orderId, isHandover = false, onClose }: Props): ReactNode {
   const order = useRow('work_orders', orderId);
   const permissions = usePermissions();

@@ -16,7 +16,7 @@ interface Props {
 
 function AnswerSheet({ recommendation, onClose }: Props & { onClose: () => void }): ReactNode {
   const enqueueOperation = useEnqueueOperation();
-  // A sync must not replace the offer that the employee has just told the client.
+  // A sync must not replace the offer that the employee has just quoted to the client.
   const [{ id, offer }] = useState(recommendation);
 
   const options: Option<Answer>[] = [

@@ -6,7 +6,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { LIST_GAP, SCREEN_PADDING } from '../../../theme';
 import { CountRow } from './CountRow';
 
-/** Keeps the focused row above the footer, which rides on the keyboard. */
+/** Keeps the focused row above the footer, which moves with the keyboard. */
 const KEYBOARD_CLEARANCE = 140;
 
 function CountScrollView(props: ScrollViewProps): ReactNode {

@@ -33,7 +33,7 @@ export function StocktakeReviewSheet({ lines, onPosted, onClose }: Props): React
   const hiddenCount = differences.length - MAX_VISIBLE_COUNT;
 
   async function postStocktake(): Promise<void> {
-    // A draft that survives a crash here is harmless: counts posted twice adjust only once.
+    // A crash here leaves the draft stored. Posting its counts again is idempotent.
     if (await enqueueOperation(postStocktakeOperation, { id: randomUUID(), lines })) {
       await clearCounts();
       onPosted();

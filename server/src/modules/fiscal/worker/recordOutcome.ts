@@ -45,7 +45,7 @@ async function recordRejection(
     throw error;
   }
 
-  // A document that overtook an opening or a Z report would enter the wrong register shift.
+  // A later document sent before an opening or a Z report would enter the wrong register shift.
   const document = await getFiscalDocument(context, attempt.document_id);
   if (document.kind === 'opening_report' || document.kind === 'z_report') {
     throw new RegisterError('register_error', error.message, error.detail);

@@ -28,7 +28,7 @@ async function filterOutdatedDocuments(
   return oldDocuments.filter((document) => document.shift_id !== lastShift?.id);
 }
 
-/** Skips opening, cash and Z documents that are no longer worth sending. Returns their count. */
+/** Skips opening, cash and Z documents that are obsolete. Returns their count. */
 export async function skipObsoleteDocuments(
   context: TenantContext,
   unsentDocuments: QueuedDocument[],

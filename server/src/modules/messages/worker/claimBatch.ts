@@ -22,7 +22,7 @@ function matchQueue(context: TenantContext, { channel, origin }: MessageQueue): 
   );
 }
 
-/** Under the queue's lease, these are the messages whose process died before storing an outcome. */
+/** Under the queue's lease, these are messages whose process exited before storing an outcome. */
 export async function listInFlightMessageIds(
   context: TenantContext,
   queue: MessageQueue,

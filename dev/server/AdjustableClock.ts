@@ -11,4 +11,8 @@ export class AdjustableClock implements Clock {
   setTime(instant: Date | string): void {
     this.offsetMs = new Date(instant).getTime() - Date.now();
   }
+
+  advanceTime(durationMs: number): void {
+    this.offsetMs += durationMs;
+  }
 }

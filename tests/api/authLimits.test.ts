@@ -1,4 +1,4 @@
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '@domkrat/core/common/localTime';
+import { DAY_MS, MINUTE_MS } from '@domkrat/core/common/localTime';
 import { DEFAULT_CODE_REQUEST_LIMITS } from '@domkrat/server/modules/auth/codeRequestLimits';
 import { requestCode } from '@domkrat/server/modules/auth/requestCode';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
@@ -13,35 +13,31 @@ beforeEach(async () => {
   ({ admin } = await createTestOrganisation(server));
 });
 
-function advanceClock(durationMs) {
-  server.clock.setTime(addMilliseconds(server.clock.now(), durationMs));
-}
-
 describe('credential expiry', () => {
   it('rejects a code after 10 minutes', async () => {
     await admin.post('/auth/request-code', { login: admin.login });
     const code = server.verificationCodes.get(admin.login);
 
-    advanceClock(10 * MINUTE_MS);
+    server.clock.advanceTime(10 * MINUTE_MS);
 
     const { error } = await admin.post('/auth/verify', { login: admin.login, code });
     expect(error.code).toBe('code_expired');
   });
 
   it('rejects an access token after 60 minutes', async () => {
-    advanceClock(60 * MINUTE_MS);
+    server.clock.advanceTime(60 * MINUTE_MS);
 
     expect((await admin.get('/dashboard')).status).toBe(401);
   });
 
   it('rejects a refresh token after 30 days', async () => {
-    advanceClock(30 * DAY_MS);
+    server.clock.advanceTime(30 * DAY_MS);
 
     expect((await admin.post('/auth/refresh', admin.tokens)).status).toBe(401);
   });
 
   it('deletes expired sessions in the periodic cleanup', async () => {
-    await server.setTime(addMilliseconds(server.clock.now(), 31 * DAY_MS));
+    await server.advanceTime(31 * DAY_MS);
 
     expect((await server.services.pool.query('select from session_tokens')).rowCount).toBe(0);
   });

@@ -1,5 +1,5 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { createTestOrder, getColumnId } from '../support/orderFixtures';
+import { createTestOrder, getColumnId, getOrder } from '../support/orderFixtures';
 import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
@@ -81,7 +81,7 @@ describe('DELETE /board-columns/:id', () => {
 
     await deleteColumn(customColumn.id, 'ready');
 
-    expect((await director.get(`/orders/${order.id}`)).data).toMatchObject({
+    expect(await getOrder(director, order)).toMatchObject({
       column_id: await getColumnId(director, 'ready'),
       status: 'ready',
     });

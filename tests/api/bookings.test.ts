@@ -5,7 +5,7 @@ import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
 import { buildSlot, createTestBooking, getMoscowInstant } from '../support/scheduleFixtures';
-import { requireData } from '../support/testClient';
+import { listSyncedRows, requireData } from '../support/testClient';
 import { createTestEmployee, createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -17,11 +17,6 @@ let orgId, admin, mechanic;
 beforeEach(async () => {
   ({ orgId, admin, mechanic } = await createTestOrganisation(server));
 });
-
-async function getSyncedRows(employee, tableName: string) {
-  const { changes } = await requireData(employee.get('/sync'));
-  return changes[tableName] ?? [];
-}
 
 describe('POST /bookings', () => {
   it('accepts exactly one of 20 concurrent requests for one slot', async () => {
@@ -149,7 +144,7 @@ describe('POST /bookings', () => {
 
     await createTestBooking(shop.admin, slot, { vehicle_name: 'Haval Jolion' });
 
-    expect(await getSyncedRows(shop.mechanic, 'notifications')).toMatchObject([
+    expect(await listSyncedRows(shop.mechanic, 'notifications')).toMatchObject([
       {
         kind: 'booking_assigned',
         body: '16 января, 09:00 · Haval Jolion',
@@ -185,7 +180,7 @@ describe('PATCH /bookings/:id', () => {
 
     await admin.patch(path, { mechanic_id: colleague.id });
 
-    expect(await getSyncedRows(colleague, 'notifications')).toMatchObject([
+    expect(await listSyncedRows(colleague, 'notifications')).toMatchObject([
       { kind: 'booking_assigned' },
     ]);
   });
@@ -217,7 +212,7 @@ describe('booking reads', () => {
     await createTestBooking(admin, buildSlot(mechanic, '10:00', '11:00', '2026-11-02'));
     const { id } = await createTestBooking(admin, buildSlot(mechanic, '10:00', '11:00'));
 
-    expect(await getSyncedRows(mechanic, 'bookings')).toMatchObject([{ id }]);
+    expect(await listSyncedRows(mechanic, 'bookings')).toMatchObject([{ id }]);
   });
 
   it("selects a date range in the organisation's zone", async () => {

@@ -1,4 +1,3 @@
-import { addMilliseconds } from '@domkrat/core/common/localTime';
 import { createServer } from '@domkrat/server/createServer';
 import { setWhatsAppAccount } from '@domkrat/server/modules/messages/messengerSettings';
 import { queueMessages } from '@domkrat/server/modules/messages/queueMessage';
@@ -14,7 +13,7 @@ import {
   listClientMessages,
   suspendOrganisation,
 } from '../support/messageFixtures';
-import { createTestOrder } from '../support/orderFixtures';
+import { createTestOrder, getOrder } from '../support/orderFixtures';
 import { payTestOrder } from '../support/paymentFixtures';
 import { openTestShift } from '../support/shiftFixtures';
 import { requireData, signIn } from '../support/testClient';
@@ -45,7 +44,7 @@ async function queueBulkSend(clientCount) {
 }
 
 async function skipBatchInterval() {
-  server.clock.setTime(addMilliseconds(server.clock.now(), BATCH_INTERVAL_MS));
+  server.clock.advanceTime(BATCH_INTERVAL_MS);
   await enqueueDueBatches(server.services);
 }
 
@@ -97,7 +96,7 @@ it('fiscalises a later receipt before the rest of a bulk send', async () => {
   await payTestOrder(director, order);
 
   await expect
-    .poll(async () => (await director.get(`/orders/${order.id}`)).data.payments)
+    .poll(async () => (await getOrder(director, order)).payments)
     .toMatchObject([{ receipt_status: 'fiscalised' }]);
   expect(whatsapp.account.messages.length).toBeLessThan(2000);
 });

@@ -10,7 +10,7 @@ import {
   TEST_OFFER,
 } from '../support/marketingFixtures';
 import { createMediaClient, createTestImage } from '../support/mediaFixtures';
-import { buildGoodsLine, createTestOrder } from '../support/orderFixtures';
+import { buildGoodsLine, createTestOrder, getOrder } from '../support/orderFixtures';
 import { buildTenders, payTestOrder } from '../support/paymentFixtures';
 import { openTestShift } from '../support/shiftFixtures';
 import { createTestItem } from '../support/stockFixtures';
@@ -28,10 +28,6 @@ beforeEach(async () => {
   order = await createTestOrder(admin, { notes: 'Внутренняя заметка' });
   url = await issueTestLink(admin, order);
 });
-
-function getOrder() {
-  return requireData(admin.get(`/orders/${order.id}`));
-}
 
 describe('GET /o/:token', () => {
   it('shows the amount due after a partial payment', async () => {
@@ -119,7 +115,7 @@ describe('POST /o/:token/answer', () => {
     ]);
 
     expect(responses.map((response) => response.status)).toEqual([200, 200]);
-    expect((await getOrder()).total).toBe(350_000);
+    expect((await getOrder(admin, order)).total).toBe(350_000);
   });
 
   it('uses the price that the page showed when staff changed it meanwhile', async () => {
@@ -131,7 +127,7 @@ describe('POST /o/:token/answer', () => {
 
     await submitPageForm(url, 'answer', form);
 
-    expect((await getOrder()).lines[1].price).toBe(150_000);
+    expect((await getOrder(admin, order)).lines[1].price).toBe(150_000);
   });
 
   it('does not restore a deleted line when the form is posted again', async () => {
@@ -140,7 +136,7 @@ describe('POST /o/:token/answer', () => {
 
     await submitPageForm(url, 'answer', form);
 
-    expect((await getOrder()).total).toBe(200_000);
+    expect((await getOrder(admin, order)).total).toBe(200_000);
   });
 
   it("records the client in the order's history", async () => {

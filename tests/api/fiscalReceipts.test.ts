@@ -16,7 +16,7 @@ import {
 } from '../support/fiscalFixtures';
 import { SERVICE_LINE } from '../support/orderFixtures';
 import { closeTestShift } from '../support/shiftFixtures';
-import { createTestClient } from '../support/testClient';
+import { createTestClient, listSyncedRows } from '../support/testClient';
 import { startTestServer, type TestServer } from '../support/testServer';
 
 let server: TestServer;
@@ -224,7 +224,7 @@ describe('an unavailable register', () => {
     await createTestSale(till);
 
     await expect
-      .poll(async () => (await till.cashier.get('/sync')).data.changes.integrations)
+      .poll(() => listSyncedRows(till.cashier, 'integrations'))
       .toContainEqual(
         expect.objectContaining({ status: 'failing', failure_reason: 'register_unreachable' }),
       );

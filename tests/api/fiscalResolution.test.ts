@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@domkrat/core/common/localTime';
 import type { RegisterMode } from '@domkrat/dev/emulators/fiscalRegister/EmulatedRegister';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import {
-  advanceClock,
+  advanceTillTime,
   createTestSale,
   createTestTill,
   EXTERNAL_RECEIPT_QR,
@@ -12,6 +12,7 @@ import {
   type TestTill,
 } from '../support/fiscalFixtures';
 import { closeTestShift } from '../support/shiftFixtures';
+import { listSyncedRows } from '../support/testClient';
 import { startTestServer, type TestServer } from '../support/testServer';
 
 let server: TestServer;
@@ -39,7 +40,7 @@ async function closeShiftAndRestoreRegister() {
   await closeTestShift(till.cashier, till.shift, 200_000);
   await waitForFiscalWorker(till);
   till.register.setMode('fiscalised');
-  await advanceClock(till, MINUTE_MS);
+  await advanceTillTime(till, MINUTE_MS);
   await expect.poll(() => till.register.device.shiftState).toBe('closed');
 }
 
@@ -118,10 +119,10 @@ describe('an attempt with an unknown outcome at the time of the resolution', () 
     await resolveReceipt((await createReceiptInMode('queue_blocked')).id);
 
     till.register.setMode('fiscalised');
-    await advanceClock(till, MINUTE_MS);
+    await advanceTillTime(till, MINUTE_MS);
 
     await expect
-      .poll(async () => (await till.director.get('/sync')).data.changes.notifications)
+      .poll(() => listSyncedRows(till.director, 'notifications'))
       .toContainEqual(expect.objectContaining({ title: expect.stringContaining('дубль чека') }));
   });
 

@@ -2,7 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '@domkrat/core/common/localTime';
 import { processFiscalQueue } from '@domkrat/server/modules/fiscal/worker/processFiscalQueue';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
-  advanceClock,
+  advanceTillTime,
   createTestSale,
   createTestTill,
   listRegisteredReceipts,
@@ -115,7 +115,7 @@ describe('one registered document per event', () => {
     const receipt = await waitForReceipt(till, await createTestSale(till));
 
     till.register.setMode('fiscalised');
-    await advanceClock(till, 5 * SECOND_MS);
+    await advanceTillTime(till, 5 * SECOND_MS);
 
     await expect.poll(() => till.register.device.hasUnprintedDocument).toBe(false);
     expect(receipt.status).toBe('fiscalised');
@@ -171,7 +171,7 @@ describe('a register failure', () => {
     const payment = await createTestSale(till);
     await expect.poll(() => till.register.queueLength).toBe(1);
 
-    await advanceClock(till, 3 * MINUTE_MS);
+    await advanceTillTime(till, 3 * MINUTE_MS);
 
     expect((await waitForReceipt(till, payment)).failure_reason).toBe('register_busy');
   });

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@domkrat/core/common/localTime';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import {
-  advanceClock,
+  advanceTillTime,
   createTestSale,
   createTestTill,
   listRegisteredTypes,
@@ -62,7 +62,7 @@ describe("the register's cash counter", () => {
 describe('after 24 hours', () => {
   it('the expired register shift is closed and reopened before a receipt', async () => {
     const till = await createTestTill(server);
-    await advanceClock(till, 25 * HOUR_MS);
+    await advanceTillTime(till, 25 * HOUR_MS);
 
     await waitForReceipt(till, await createTestSale(till));
 
@@ -71,7 +71,7 @@ describe('after 24 hours', () => {
 
   it('the cash shift stores the reference of each Z report', async () => {
     const till = await createTestTill(server);
-    await advanceClock(till, 25 * HOUR_MS);
+    await advanceTillTime(till, 25 * HOUR_MS);
     await waitForReceipt(till, await createTestSale(till));
 
     await closeTestShift(till.cashier, till.shift, 200_000);
@@ -84,7 +84,7 @@ describe('after 24 hours', () => {
     const till = await createTestTill(server);
     till.register.setMode('unreachable');
     const payment = await createTestSale(till);
-    await advanceClock(till, 25 * HOUR_MS);
+    await advanceTillTime(till, 25 * HOUR_MS);
     await waitForFiscalWorker(till);
 
     await restoreRegisterAndRetry(till, payment);
@@ -101,7 +101,7 @@ describe('after 24 hours', () => {
     till.register.setMode('queue_blocked');
     const payment = await createTestSale(till);
     await waitForFiscalWorker(till);
-    await advanceClock(till, 25 * HOUR_MS);
+    await advanceTillTime(till, 25 * HOUR_MS);
     await waitForFiscalWorker(till);
 
     await restoreRegisterAndRetry(till, payment);
@@ -117,12 +117,12 @@ describe('after 24 hours', () => {
       amount: 50_000,
     });
     await closeTestShift(till.cashier, till.shift, 50_000);
-    await advanceClock(till, 25 * HOUR_MS);
+    await advanceTillTime(till, 25 * HOUR_MS);
     await openTestShift(till.cashier, 0);
     await waitForFiscalWorker(till);
 
     till.register.setMode('fiscalised');
-    await advanceClock(till, MINUTE_MS);
+    await advanceTillTime(till, MINUTE_MS);
 
     // The expired register shift is still closed, and its Z report belongs to the earlier shift.
     expect(await waitForZReference(till)).toBe('3');

@@ -1,5 +1,5 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { createImportClient, listSyncedRows } from '../support/importFixtures';
+import { createImportClient, listRowsByName } from '../support/importFixtures';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -25,8 +25,8 @@ describe('client import', () => {
       'Фёдоров Игорь;9001234567;А001АА96',
     );
 
-    expect(await listSyncedRows(admin, 'clients')).toMatchObject([{ phone: '+79001234567' }]);
-    expect(await listSyncedRows(admin, 'vehicles')).toMatchObject([
+    expect(await listRowsByName(admin, 'clients')).toMatchObject([{ phone: '+79001234567' }]);
+    expect(await listRowsByName(admin, 'vehicles')).toMatchObject([
       { plate: 'А001АА96' },
       { plate: 'Н845ВС77' },
     ]);
@@ -41,13 +41,13 @@ describe('client import', () => {
   it('reads the VIN «нет» as empty', async () => {
     await importFile('clients', 'ФИО;Госномер;VIN\nКим;А001АА96;нет');
 
-    expect(await listSyncedRows(admin, 'vehicles')).toMatchObject([{ vin: '' }]);
+    expect(await listRowsByName(admin, 'vehicles')).toMatchObject([{ vin: '' }]);
   });
 
   it('joins the columns of a name', async () => {
     await importFile('clients', 'Имя;Отчество;Фамилия\nИгорь;Петрович;Фёдоров');
 
-    expect(await listSyncedRows(admin, 'clients')).toMatchObject([
+    expect(await listRowsByName(admin, 'clients')).toMatchObject([
       { name: 'Фёдоров Игорь Петрович' },
     ]);
   });
@@ -78,7 +78,7 @@ describe('client import', () => {
 
     await importClients('Игорь;89001234567;Н845ВС77;90000');
 
-    expect(await listSyncedRows(admin, 'vehicles')).toMatchObject([{ mileage: 120_000 }]);
+    expect(await listRowsByName(admin, 'vehicles')).toMatchObject([{ mileage: 120_000 }]);
   });
 
   it('imports an export back unchanged', async () => {
@@ -109,18 +109,18 @@ describe('marketing consent', () => {
   ])('records the cell "%s"', async (cell, expectedTime) => {
     await importClients(`Игорь;89001234567;;;${cell}`);
 
-    expect(await listSyncedRows(admin, 'clients')).toMatchObject([
+    expect(await listRowsByName(admin, 'clients')).toMatchObject([
       { marketing_consent_at: expectedTime },
     ]);
   });
 
   it('does not restore a withdrawn consent', async () => {
     await importClients('Игорь;89001234567;;;да');
-    const [client] = await listSyncedRows(admin, 'clients');
+    const [client] = await listRowsByName(admin, 'clients');
     await admin.patch(`/clients/${client.id}`, { marketing_consent_at: null });
 
     await importClients('Игорь;89001234567;;;да');
 
-    expect(await listSyncedRows(admin, 'clients')).toMatchObject([{ marketing_consent_at: null }]);
+    expect(await listRowsByName(admin, 'clients')).toMatchObject([{ marketing_consent_at: null }]);
   });
 });

@@ -1,5 +1,5 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { createImportClient, listSyncedRows, readFirstSheet } from '../support/importFixtures';
+import { createImportClient, listRowsByName, readFirstSheet } from '../support/importFixtures';
 import { createTestItem } from '../support/stockFixtures';
 import { createTestEmployee, createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
@@ -21,13 +21,13 @@ describe('item import', () => {
   it('writes nothing in a dry run', async () => {
     await importFile('items', OIL_CSV, { dry_run: true });
 
-    expect(await listSyncedRows(admin, 'items')).toEqual([]);
+    expect(await listRowsByName(admin, 'items')).toEqual([]);
   });
 
   it('adds the item and its stock once when a file is imported twice at the same time', async () => {
     await Promise.all([importFile('items', OIL_CSV), importFile('items', OIL_CSV)]);
 
-    expect(await listSyncedRows(admin, 'items')).toMatchObject([
+    expect(await listRowsByName(admin, 'items')).toMatchObject([
       { name: 'Масло моторное', qty: 4 },
     ]);
   });
@@ -37,7 +37,7 @@ describe('item import', () => {
 
     await importFile('items', 'Артикул;Товар;Бренд;Остаток;Цена\nw 712/95;Фильтр масляный;;9;700');
 
-    expect(await listSyncedRows(admin, 'items')).toMatchObject([
+    expect(await listRowsByName(admin, 'items')).toMatchObject([
       { price: 70_000, qty: 5, manufacturer: 'MANN' },
     ]);
   });
@@ -53,19 +53,19 @@ describe('item import', () => {
   it('accepts a unit cost above the price', async () => {
     await importFile('items', 'Товар;Остаток;Закупочная цена;Цена\nУценённый фильтр;5;500;400');
 
-    expect(await listSyncedRows(admin, 'items')).toMatchObject([{ cost: 50_000, price: 40_000 }]);
+    expect(await listRowsByName(admin, 'items')).toMatchObject([{ cost: 50_000, price: 40_000 }]);
   });
 
   it('divides total_cost by the quantity', async () => {
     await importFile('items', TOTAL_COST_CSV, { column_mapping: { total_cost: 'Себестоимость' } });
 
-    expect(await listSyncedRows(admin, 'items')).toMatchObject([{ qty: 41.5, cost: 42_000 }]);
+    expect(await listRowsByName(admin, 'items')).toMatchObject([{ qty: 41.5, cost: 42_000 }]);
   });
 
   it('reads the 1С unit «л (дм3)» as liter', async () => {
     await importFile('items', 'Товар;Ед. изм.;Цена\nМасло разливное;л (дм3);650');
 
-    expect(await listSyncedRows(admin, 'items')).toMatchObject([{ unit: 'liter' }]);
+    expect(await listRowsByName(admin, 'items')).toMatchObject([{ unit: 'liter' }]);
   });
 
   it('reads the closing quantity of a two-row header whose name column is mapped manually', async () => {
@@ -73,19 +73,19 @@ describe('item import', () => {
 
     await importFile('items', rows.join('\n'), { column_mapping: { name: 0 } });
 
-    expect(await listSyncedRows(admin, 'items')).toMatchObject([{ name: 'Свеча', qty: 8 }]);
+    expect(await listRowsByName(admin, 'items')).toMatchObject([{ name: 'Свеча', qty: 8 }]);
   });
 
   it("recognises the titles of a supplier's price list", async () => {
     await importFile('items', 'Каталожный номер;Описание;РРЦ\n2756;Свеча;390');
 
-    expect(await listSyncedRows(admin, 'items')).toMatchObject([{ name: 'Свеча', price: 39_000 }]);
+    expect(await listRowsByName(admin, 'items')).toMatchObject([{ name: 'Свеча', price: 39_000 }]);
   });
 
   it("does not read a supplier's availability as opening stock", async () => {
     await importFile('items', 'Товар;Наличие;Цена\nСвеча;40;390');
 
-    expect(await listSyncedRows(admin, 'items')).toMatchObject([{ qty: 0 }]);
+    expect(await listRowsByName(admin, 'items')).toMatchObject([{ qty: 0 }]);
   });
 
   it('records an imported price in the price history', async () => {
@@ -143,7 +143,7 @@ describe('item import', () => {
   it('creates one category for names that differ in case', async () => {
     await importFile('items', 'Товар;Цена;Группа\nМасло 1 л;850;Масла\nМасло 4 л;3000;МАСЛА');
 
-    expect(await listSyncedRows(admin, 'categories')).toMatchObject([{ name: 'Масла' }]);
+    expect(await listRowsByName(admin, 'categories')).toMatchObject([{ name: 'Масла' }]);
   });
 });
 
@@ -192,7 +192,7 @@ describe('service import', () => {
 
     await importFile('services', 'Работа;Цена\nЗамена масла;990');
 
-    expect(await listSyncedRows(admin, 'services')).toMatchObject([
+    expect(await listRowsByName(admin, 'services')).toMatchObject([
       { price: 99_000, labour_hours: 0.5, earlier_prices: [{ price: 90_000 }] },
     ]);
   });

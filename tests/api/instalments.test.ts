@@ -1,5 +1,5 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { createTestOrder, SERVICE_LINE } from '../support/orderFixtures';
+import { createTestOrder, getOrder, SERVICE_LINE } from '../support/orderFixtures';
 import {
   buildPaymentBody,
   buildTenders,
@@ -31,13 +31,13 @@ beforeEach(async () => {
   });
 });
 
-async function advanceClock(instant) {
+async function setTimeAndSignIn(instant) {
   await server.setTime(instant);
   director = await signIn(server, director.login);
 }
 
 async function getPlan() {
-  return (await requireData(director.get(`/orders/${order.id}`))).instalment_plan;
+  return (await getOrder(director, order)).instalment_plan;
 }
 
 function changeQty(qty) {
@@ -108,7 +108,7 @@ describe('handover on credit', () => {
   });
 
   it('is rejected while the plan is overdue', async () => {
-    await advanceClock('2027-03-11T09:00:00Z');
+    await setTimeAndSignIn('2027-03-11T09:00:00Z');
 
     expect((await sendHandover()).error.code).toBe('reschedule_required');
   });
@@ -151,13 +151,13 @@ describe('overdue status', () => {
     ['2027-03-10T23:55:00+03:00', 'active'],
     ['2027-03-11T00:00:00+03:00', 'overdue'],
   ])('at %s is %s for next_due 10 March', async (instant, expectedStatus) => {
-    await advanceClock(instant);
+    await setTimeAndSignIn(instant);
 
     expect((await getPlan()).status).toBe(expectedStatus);
   });
 
   it('ends when the overdue instalment is paid', async () => {
-    await advanceClock('2027-03-11T09:00:00Z');
+    await setTimeAndSignIn('2027-03-11T09:00:00Z');
 
     await payTestOrder(director, order, { tenders: buildTenders({ cash: 250_000 }) });
 

@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
-import { addMilliseconds, DAY_MS } from '@domkrat/core/common/localTime';
+import { DAY_MS } from '@domkrat/core/common/localTime';
 import { deleteUnreferencedMedia } from '@domkrat/server/modules/media/deleteUnreferencedMedia';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createTestProcedure } from '../support/knowledgeFixtures';
@@ -26,7 +26,7 @@ beforeEach(async () => {
 /** Runs the cleanup before and after moving the clock. */
 async function advanceDays(dayCount: number) {
   await deleteUnreferencedMedia(server.services);
-  server.clock.setTime(addMilliseconds(server.clock.now(), dayCount * DAY_MS));
+  server.clock.advanceTime(dayCount * DAY_MS);
   await deleteUnreferencedMedia(server.services);
   director = await signIn(server, director.login);
 }

@@ -1,13 +1,12 @@
 import { afterAll, afterEach, beforeEach, describe, expect, it } from 'vitest';
 import {
-  advanceClock,
   createMessagingOrganisation,
   createReadyOrder,
   listClientMessages,
   suspendOrganisation,
 } from '../support/messageFixtures';
 import { createTestOrder } from '../support/orderFixtures';
-import { requireData, signIn } from '../support/testClient';
+import { listSyncedRows, requireData, signIn } from '../support/testClient';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -33,8 +32,8 @@ function updateClient(fields) {
 }
 
 async function getWhatsAppIntegration() {
-  const { changes } = await requireData(director.get('/sync'));
-  return changes.integrations.find(({ kind }) => kind === 'whatsapp');
+  const rows = await listSyncedRows(director, 'integrations');
+  return rows.find(({ kind }) => kind === 'whatsapp');
 }
 
 describe('POST /orders/:id/notify-ready', () => {
@@ -52,7 +51,7 @@ describe('POST /orders/:id/notify-ready', () => {
   });
 
   it('is not triggered by the move to the ready column', async () => {
-    await advanceClock(server, 60_000);
+    await server.advanceTime(60_000);
 
     expect(await listClientMessages(director, order)).toEqual([]);
   });
@@ -110,7 +109,7 @@ describe('delivery failures', () => {
     await waitForMessage({ status: 'queued', failure_reason: mode });
 
     whatsapp.account.mode = 'working';
-    await advanceClock(server, 6000);
+    await server.advanceTime(6000);
 
     await waitForMessage({ status: 'sent', failure_reason: null });
   });
@@ -120,7 +119,7 @@ describe('delivery failures', () => {
     await notifyReady();
 
     await expect
-      .poll(() => advanceClock(server, 10_000).then(() => listClientMessages(director, order)))
+      .poll(() => server.advanceTime(10_000).then(() => listClientMessages(director, order)))
       .toMatchObject([{ status: 'failed', failure_reason: 'unreachable' }]);
     expect(whatsapp.account.sendRequestCount).toBe(3);
   });

@@ -1,15 +1,12 @@
 import { notifyEmployees } from '@domkrat/server/modules/notifications/notifyEmployees';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { listSyncedRows } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
-
-async function listNotifications(employee) {
-  return (await employee.get('/sync')).data.changes.notifications ?? [];
-}
 
 describe('notifications', () => {
   let orgId, admin, mechanic;
@@ -26,12 +23,14 @@ describe('notifications', () => {
   });
 
   it('are synced only to their recipient', async () => {
-    expect(await listNotifications(mechanic)).toMatchObject([{ title: 'Выплата', is_read: false }]);
-    expect(await listNotifications(admin)).toEqual([]);
+    expect(await listSyncedRows(mechanic, 'notifications')).toMatchObject([
+      { title: 'Выплата', is_read: false },
+    ]);
+    expect(await listSyncedRows(admin, 'notifications')).toEqual([]);
   });
 
   it('are sent through the push gateway with a link', async () => {
-    const [{ id }] = await listNotifications(mechanic);
+    const [{ id }] = await listSyncedRows(mechanic, 'notifications');
 
     await expect
       .poll(
@@ -41,10 +40,10 @@ describe('notifications', () => {
   });
 
   it('cannot be marked as read by another employee', async () => {
-    const [{ id }] = await listNotifications(mechanic);
+    const [{ id }] = await listSyncedRows(mechanic, 'notifications');
 
     await admin.post('/notifications/mark-read', { ids: [id] });
 
-    expect(await listNotifications(mechanic)).toMatchObject([{ is_read: false }]);
+    expect(await listSyncedRows(mechanic, 'notifications')).toMatchObject([{ is_read: false }]);
   });
 });

@@ -4,10 +4,11 @@ import {
   buildGoodsLine,
   createTestOrder,
   getColumnId,
+  getOrder,
   SERVICE_LINE,
 } from '../support/orderFixtures';
 import { createTestItem, getItemQty, listItemMovements } from '../support/stockFixtures';
-import { requireData } from '../support/testClient';
+import { listSyncedRows, requireData } from '../support/testClient';
 import { createTestEmployee, createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -126,7 +127,7 @@ describe('adding lines', () => {
 
     await admin.post(`${linesPath}/batch`, { lines });
 
-    expect((await admin.get(`/orders/${order.id}`)).data.lines).toHaveLength(1);
+    expect((await getOrder(admin, order)).lines).toHaveLength(1);
   });
 
   it('rejects line 201', async () => {
@@ -138,7 +139,7 @@ describe('adding lines', () => {
   it('counts 4 equal concurrent increments', async () => {
     await Promise.all([1, 2, 3, 4].map(() => admin.post(`${linePath}/increment`, { qty: 1 })));
 
-    expect((await admin.get(`/orders/${order.id}`)).data.lines[0].qty).toBe(6);
+    expect((await getOrder(admin, order)).lines[0].qty).toBe(6);
   });
 
   it("rejects a client's part with a price", async () => {
@@ -164,7 +165,7 @@ describe('PATCH /orders/:id/lines', () => {
     await admin.patch(linesPath, { mechanic_id: assignee.id });
     await admin.post(linesPath, { ...SERVICE_LINE, mechanic_id: assignee.id });
 
-    expect((await assignee.get('/sync')).data.changes.notifications).toMatchObject([
+    expect(await listSyncedRows(assignee, 'notifications')).toMatchObject([
       { kind: 'order_assigned', screen_path: `order/${order.id}` },
     ]);
   });
@@ -177,7 +178,7 @@ describe('an employee without orders.manage and cost.view', () => {
   });
 
   it('reads an order without line costs', async () => {
-    expect((await mechanic.get(`/orders/${order.id}`)).data.lines[0]).not.toHaveProperty('cost');
+    expect((await getOrder(mechanic, order)).lines[0]).not.toHaveProperty('cost');
   });
 
   it('syncs orders and items without costs', async () => {

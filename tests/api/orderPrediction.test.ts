@@ -20,6 +20,7 @@ import {
   buildGoodsLine,
   createTestOrder,
   getColumnId,
+  getOrder,
   SERVICE_LINE,
 } from '../support/orderFixtures';
 import { createTestItem, getItemQty } from '../support/stockFixtures';
@@ -167,7 +168,7 @@ describe('offline edits of one line', () => {
       }
 
       const { qty } = maxBy(edits, (edit) => edit.minute);
-      const { total } = await requireData(admin.get(`/orders/${order.id}`));
+      const { total } = await getOrder(admin, order);
       expect([total, await getItemQty(admin, item)]).toEqual([qty * 64_950, 20 - qty]);
     });
 

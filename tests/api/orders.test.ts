@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
 import { createTestOrder, getColumnId, SERVICE_LINE } from '../support/orderFixtures';
+import { listSyncedRows } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -132,7 +133,7 @@ describe('PATCH /orders/:id', () => {
 
     await admin.patch(`/orders/${order.id}`, fields);
 
-    expect((await admin.get('/sync')).data.changes.bookings).toMatchObject([fields]);
+    expect(await listSyncedRows(admin, 'bookings')).toMatchObject([fields]);
   });
 
   it("rejects a client who does not own the order's vehicle", async () => {

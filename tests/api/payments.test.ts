@@ -1,5 +1,5 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { createTestOrder, getColumnId, SERVICE_LINE } from '../support/orderFixtures';
+import { createTestOrder, getColumnId, getOrder, SERVICE_LINE } from '../support/orderFixtures';
 import {
   buildPaymentBody,
   buildTenders,
@@ -196,7 +196,7 @@ describe('handover', () => {
     });
 
     expect(response).toMatchObject({ status: 409, error: { code: 'order_not_paid' } });
-    expect((await admin.get(`/orders/${order.id}`)).data.paid).toBe(0);
+    expect((await getOrder(admin, order)).paid).toBe(0);
   });
 
   it('is rejected while the order is overpaid', async () => {

@@ -6,9 +6,9 @@ import {
 import { afterAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
 import { createTestRecommendation, TEST_OFFER } from '../support/marketingFixtures';
-import { buildGoodsLine, createTestOrder } from '../support/orderFixtures';
+import { buildGoodsLine, createTestOrder, getOrder } from '../support/orderFixtures';
 import { createTestItem } from '../support/stockFixtures';
-import { requireData } from '../support/testClient';
+import { listSyncedRows, requireData } from '../support/testClient';
 import { startTestDevice } from '../support/testDevice';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
@@ -27,13 +27,9 @@ function sendAnswer(answer, { id } = recommendation) {
   return admin.post(`/recommendations/${id}/answer`, { answer });
 }
 
-function getOrder() {
-  return requireData(admin.get(`/orders/${order.id}`));
-}
-
 async function findSyncedRow(tableName, id) {
-  const { changes } = await requireData(mechanic.get('/sync'));
-  return changes[tableName].find((row) => row.id === id);
+  const rows = await listSyncedRows(mechanic, tableName);
+  return rows.find((row) => row.id === id);
 }
 
 async function createItemOffer() {
@@ -43,7 +39,7 @@ async function createItemOffer() {
 
 describe('a pending recommendation', () => {
   it("is outside the order's total", async () => {
-    expect((await getOrder()).total).toBe(200_000);
+    expect((await getOrder(admin, order)).total).toBe(200_000);
   });
 
   it('does not move stock', async () => {
@@ -87,7 +83,7 @@ describe('an approval', () => {
   it('adds a line assigned to the recommending mechanic', async () => {
     await sendAnswer('approved');
 
-    expect(await getOrder()).toMatchObject({
+    expect(await getOrder(admin, order)).toMatchObject({
       total: 350_000,
       lines: [{}, { name: 'Замена колодок', price: 150_000, mechanic_id: mechanic.id }],
     });
@@ -114,7 +110,7 @@ describe('an approval', () => {
   it('notifies the recommending mechanic', async () => {
     await sendAnswer('approved');
 
-    expect((await mechanic.get('/sync')).data.changes.notifications).toContainEqual(
+    expect(await listSyncedRows(mechanic, 'notifications')).toContainEqual(
       expect.objectContaining({
         kind: 'recommendation_answered',
         screen_path: `order/${order.id}`,
@@ -158,7 +154,7 @@ describe('an approval', () => {
     await device.setNetworkMode('response_lost');
     await device.setNetworkMode('online');
 
-    expect((await getOrder()).total).toBe(350_000);
+    expect((await getOrder(admin, order)).total).toBe(350_000);
   });
 });
 

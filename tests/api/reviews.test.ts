@@ -2,7 +2,7 @@ import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createClosedOrder, issueTestLink, submitPageForm } from '../support/marketingFixtures';
 import { createTestOrder, SERVICE_LINE } from '../support/orderFixtures';
 import { openTestShift } from '../support/shiftFixtures';
-import { requireData } from '../support/testClient';
+import { listSyncedRows, requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -25,10 +25,6 @@ function submitReview(rating, text = '') {
 
 function listReviews(query = {}) {
   return requireData(admin.get('/reviews', query));
-}
-
-async function listSyncedRows(employee, tableName) {
-  return (await requireData(employee.get('/sync'))).changes[tableName] ?? [];
 }
 
 describe('a review from the client page', () => {

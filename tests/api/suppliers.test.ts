@@ -3,7 +3,7 @@ import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { getExpectedCash, openTestShift } from '../support/shiftFixtures';
 import { createTestItem, getItemQty, listItemMovements } from '../support/stockFixtures';
 import { createTestSupplier, getSupplierDebt } from '../support/supplierFixtures';
-import { requireData } from '../support/testClient';
+import { listSyncedRows, requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -25,11 +25,11 @@ function buildDocument(qty, price, fields = {}) {
   return { supplier_id: supplier.id, lines: [{ item_id: item.id, qty, price }], ...fields };
 }
 
-function createOrder() {
+function createSupplierOrder() {
   return requireData(admin.post('/supplier-orders', buildDocument(10, 45_000)));
 }
 
-function getOrder(order) {
+function getSupplierOrder(order) {
   return requireData(admin.get(`/supplier-orders/${order.id}`));
 }
 
@@ -47,7 +47,7 @@ function reverseEntry({ data }) {
 
 describe('POST /goods-receipts', () => {
   it('adds the received value to the debt, not the ordered value', async () => {
-    await receiveGoods(6, { supplier_order_id: (await createOrder()).id });
+    await receiveGoods(6, { supplier_order_id: (await createSupplierOrder()).id });
 
     expect(await getSupplierDebt(admin, supplier)).toBe(273_300);
   });
@@ -91,7 +91,7 @@ describe('POST /goods-receipts', () => {
   });
 
   it('rejects the order of another supplier', async () => {
-    const order = await createOrder();
+    const order = await createSupplierOrder();
     const { id } = await createTestSupplier(admin);
 
     expect((await receiveGoods(1, { supplier_id: id, supplier_order_id: order.id })).status).toBe(
@@ -106,39 +106,48 @@ describe('POST /goods-receipts', () => {
 
 describe('supplier orders', () => {
   it('stays sent after a partial delivery', async () => {
-    const order = await createOrder();
+    const order = await createSupplierOrder();
 
     await receiveGoods(6, { supplier_order_id: order.id });
 
-    expect(await getOrder(order)).toMatchObject({ status: 'sent', lines: [{ received_qty: 6 }] });
+    expect(await getSupplierOrder(order)).toMatchObject({
+      status: 'sent',
+      lines: [{ received_qty: 6 }],
+    });
   });
 
   it('becomes received with its last delivery', async () => {
-    const order = await createOrder();
+    const order = await createSupplierOrder();
 
     await receiveGoods(6, { supplier_order_id: order.id, invoice_no: '118' });
     await receiveGoods(4, { supplier_order_id: order.id, invoice_no: '131' });
 
-    expect(await getOrder(order)).toMatchObject({ status: 'received', invoice_no: '118, 131' });
+    expect(await getSupplierOrder(order)).toMatchObject({
+      status: 'received',
+      invoice_no: '118, 131',
+    });
   });
 
   it('rejects a delivery for a received order', async () => {
-    const fields = { supplier_order_id: (await createOrder()).id };
+    const fields = { supplier_order_id: (await createSupplierOrder()).id };
     await receiveGoods(10, fields);
 
     expect((await receiveGoods(10, fields)).error.code).toBe('supplier_order_received');
   });
 
   it('returns to sent when its delivery is reversed', async () => {
-    const order = await createOrder();
+    const order = await createSupplierOrder();
 
     await reverseEntry(await receiveGoods(10, { supplier_order_id: order.id }));
 
-    expect(await getOrder(order)).toMatchObject({ status: 'sent', lines: [{ received_qty: 0 }] });
+    expect(await getSupplierOrder(order)).toMatchObject({
+      status: 'sent',
+      lines: [{ received_qty: 0 }],
+    });
   });
 
   it('rejects deletion after a delivery', async () => {
-    const order = await createOrder();
+    const order = await createSupplierOrder();
     await receiveGoods(1, { supplier_order_id: order.id });
 
     expect((await admin.delete(`/supplier-orders/${order.id}`)).error.code).toBe(
@@ -147,10 +156,10 @@ describe('supplier orders', () => {
   });
 
   it('does not reuse the number of a deleted order', async () => {
-    const order = await createOrder();
+    const order = await createSupplierOrder();
     await requireData(admin.delete(`/supplier-orders/${order.id}`));
 
-    expect((await createOrder()).number).toBe(order.number + 1);
+    expect((await createSupplierOrder()).number).toBe(order.number + 1);
   });
 });
 
@@ -167,7 +176,7 @@ describe('GET /reorder-lines', () => {
 
   it('subtracts the quantity of sent orders from the shortage', async () => {
     await admin.patch(`/items/${item.id}`, { min_qty: 15 });
-    await admin.patch(`/supplier-orders/${(await createOrder()).id}`, { status: 'sent' });
+    await admin.patch(`/supplier-orders/${(await createSupplierOrder()).id}`, { status: 'sent' });
 
     expect((await findReorderLine()).qty).toBe(1);
   });
@@ -248,7 +257,7 @@ describe('suppliers', () => {
   });
 
   it('syncs no suppliers without suppliers.manage', async () => {
-    expect((await mechanic.get('/sync')).data.changes.suppliers ?? []).toEqual([]);
+    expect(await listSyncedRows(mechanic, 'suppliers')).toEqual([]);
   });
 
   it.each(['/supplier-orders', '/goods-receipts'])(

@@ -1,6 +1,5 @@
 import { afterAll, afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import {
-  advanceClock,
   createMessagingOrganisation,
   createReadyOrder,
   getStartCommand,
@@ -95,7 +94,7 @@ describe('a linked chat', () => {
     telegram.account.mode = 'working';
 
     await expect
-      .poll(() => advanceClock(server, 5000).then(() => listClientMessages(director, order)))
+      .poll(() => server.advanceTime(5000).then(() => listClientMessages(director, order)))
       .toMatchObject([{ status: 'sent' }]);
 
     expect(
@@ -143,7 +142,7 @@ describe('rating buttons', () => {
     chatId = await linkTelegramChat(telegram, director, order.client_id);
     await openTestShift(director);
     await payTestOrder(director, order, { hand_over: true });
-    await advanceClock(server, 60_000);
+    await server.advanceTime(60_000);
     await waitForMessage({ template: 'review_request', status: 'sent' });
     ({ buttons } = telegram.account.messages.at(-1));
   });

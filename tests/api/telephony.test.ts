@@ -1,7 +1,7 @@
 import { issueCrmToken } from '@domkrat/server/modules/telephony/crmToken';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
-import { createTestClient, requireData } from '../support/testClient';
+import { createTestClient, listSyncedRows, requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -37,8 +37,8 @@ function listCalls() {
 }
 
 async function getTelephonyStatus() {
-  const { changes } = await requireData(admin.get('/sync'));
-  return changes.integrations.find(({ kind }) => kind === 'telephony').status;
+  const rows = await listSyncedRows(admin, 'integrations');
+  return rows.find(({ kind }) => kind === 'telephony').status;
 }
 
 describe('POST /webhooks/telephony/:org_id', () => {
@@ -151,7 +151,7 @@ describe('calls', () => {
   it('are not synced to a mechanic', async () => {
     await pbx.startCall('79001234567');
 
-    expect((await requireData(mechanic.get('/sync'))).changes.calls ?? []).toEqual([]);
+    expect(await listSyncedRows(mechanic, 'calls')).toEqual([]);
   });
 
   it('can be marked returned when missed', async () => {

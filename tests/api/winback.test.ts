@@ -3,7 +3,7 @@ import { DAY_MS } from '@domkrat/core/common/localTime';
 import { range, sumBy } from 'es-toolkit';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { insertLapsedClients } from '../support/marketingFixtures';
-import { advanceClock, createMessagingOrganisation } from '../support/messageFixtures';
+import { createMessagingOrganisation } from '../support/messageFixtures';
 import { createTestOrder } from '../support/orderFixtures';
 import { buildSlot, createTestBooking } from '../support/scheduleFixtures';
 import { requireData, signIn } from '../support/testClient';
@@ -125,7 +125,7 @@ describe('POST /winback/campaigns', () => {
       const clients = await insertClients({});
       await runCampaign(clients);
 
-      await advanceClock(server, dayCount * DAY_MS);
+      await server.advanceTime(dayCount * DAY_MS);
       admin = await signIn(server, admin.login);
 
       expect((await runCampaign(clients)).sent_count).toBe(sentCount);

@@ -1,6 +1,6 @@
 import { addMilliseconds, MINUTE_MS } from '@domkrat/core/common/localTime';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { requireData } from '../support/testClient';
+import { listSyncedRows, requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -21,7 +21,7 @@ describe('Idempotency-Key', () => {
     );
 
     expect(responses.map(({ status }) => status)).toEqual(Array(10).fill(200));
-    expect((await admin.get('/sync')).data.changes.clients).toHaveLength(1);
+    expect(await listSyncedRows(admin, 'clients')).toHaveLength(1);
   });
 
   it('answers 422 for the same key with another body', async () => {

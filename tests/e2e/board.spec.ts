@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
-import { createTestOrder, getColumnId, SERVICE_LINE } from '../support/orderFixtures';
+import { createTestOrder, getColumnId, getOrder, SERVICE_LINE } from '../support/orderFixtures';
 import { openTestShift } from '../support/shiftFixtures';
 import { requireData } from '../support/testClient';
 import { getSheet, tapButton } from './support/actions';
@@ -37,7 +37,7 @@ test('edge auto-scroll reaches the last column, where an unpaid card opens the p
   await dragCardRight(page, 'Приёмка', 'Выдан');
 
   await expect(page.getByRole('dialog')).toContainText('Оплатить и выдать');
-  expect((await admin.get(`/orders/${order.id}`)).data.column_id).toBe(order.column_id);
+  expect((await getOrder(admin, order)).column_id).toBe(order.column_id);
 });
 
 test('a card moved by taps while offline is marked unsent until it syncs', async ({

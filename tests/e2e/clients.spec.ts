@@ -1,13 +1,6 @@
 import { createTestClientWithVehicle } from '../support/clientFixtures';
-import { requireData } from '../support/testClient';
-import {
-  fillField,
-  getButton,
-  getField,
-  getSheet,
-  getVisibleText,
-  tapButton,
-} from './support/actions';
+import { listSyncedRows, requireData } from '../support/testClient';
+import { fillField, getButton, getField, getSheet, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 let admin, client, vehicle;
@@ -27,7 +20,7 @@ test('acceptance check 2: a foreign plate is saved without spaces with format fo
 
   await expect(getButton(page, /AB1234CD/)).toBeVisible();
   await expect
-    .poll(async () => (await admin.get('/sync')).data.changes.vehicles)
+    .poll(() => listSyncedRows(admin, 'vehicles'))
     .toContainEqual(expect.objectContaining({ plate: 'AB1234CD', plate_format: 'foreign' }));
 });
 

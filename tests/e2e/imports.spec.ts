@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { listSyncedRows, readFirstSheet } from '../support/importFixtures';
+import { listRowsByName, readFirstSheet } from '../support/importFixtures';
 import { createTestItem } from '../support/stockFixtures';
 import { getSheet, getVisibleText, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
@@ -26,7 +26,7 @@ test('an import previews a rejected row and creates the other items', async ({
   await tapButton(page, 'Загрузить 1 товар');
 
   await expect(getVisibleText(page, 'Файл загружен')).toBeVisible();
-  expect(await listSyncedRows(admin, 'items')).toMatchObject([{ name: 'Масло моторное', qty: 4 }]);
+  expect(await listRowsByName(admin, 'items')).toMatchObject([{ name: 'Масло моторное', qty: 4 }]);
 });
 
 test('a file without a header is imported with a manual column mapping', async ({
@@ -42,7 +42,7 @@ test('a file without a header is imported with a manual column mapping', async (
   await tapButton(page, 'Загрузить 1 работу');
 
   await expect(getVisibleText(page, 'Файл загружен')).toBeVisible();
-  expect(await listSyncedRows(admin, 'services')).toMatchObject([
+  expect(await listRowsByName(admin, 'services')).toMatchObject([
     { name: 'Замена масла', price: 90_000 },
   ]);
 });

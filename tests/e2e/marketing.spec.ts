@@ -5,7 +5,7 @@ import {
   issueTestLink,
 } from '../support/marketingFixtures';
 import { createMessagingOrganisation } from '../support/messageFixtures';
-import { createTestOrder } from '../support/orderFixtures';
+import { createTestOrder, getOrder } from '../support/orderFixtures';
 import { payTestOrder } from '../support/paymentFixtures';
 import { openTestShift } from '../support/shiftFixtures';
 import { fillField, getButton, getSheet, getVisibleText, tapButton } from './support/actions';
@@ -52,9 +52,7 @@ test("a declined recommendation is offered in the vehicle's next order", async (
   await tapButton(page, 'Записать ответ');
   await getSheet(page, 'Ответ клиента').getByText('Клиент согласен').tap();
 
-  await expect
-    .poll(async () => (await admin.get(`/orders/${nextOrder.id}`)).data.total)
-    .toBe(350_000);
+  await expect.poll(async () => (await getOrder(admin, nextOrder)).total).toBe(350_000);
 });
 
 test('a low rating from the client page stays on Home until it is handled', async ({

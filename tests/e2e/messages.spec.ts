@@ -5,7 +5,7 @@ import {
   listClientMessages,
   MESSAGE_TEST_TIME,
 } from '../support/messageFixtures';
-import { createTestOrder } from '../support/orderFixtures';
+import { createTestOrder, getOrder } from '../support/orderFixtures';
 import { openTestShift } from '../support/shiftFixtures';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { fillField, getButton, getSheet, getVisibleText, tapButton } from './support/actions';
@@ -47,7 +47,7 @@ test('declining the prompt on the order screen sends nothing', async ({
   await getSheet(page, 'Этап').getByText('Готов').tap();
   await tapButton(getReadyPrompt(page), 'Не сейчас');
 
-  await expect.poll(async () => (await admin.get(`/orders/${order.id}`)).data.status).toBe('ready');
+  await expect.poll(async () => (await getOrder(admin, order)).status).toBe('ready');
   expect(await listClientMessages(admin, order)).toEqual([]);
 });
 

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { createTestOrder } from '../support/orderFixtures';
+import { createTestOrder, getOrder } from '../support/orderFixtures';
 import { payTestOrder } from '../support/paymentFixtures';
 import { openTestShift } from '../support/shiftFixtures';
 import { createTestItem } from '../support/stockFixtures';
@@ -30,9 +30,7 @@ test('acceptance check 12: a note edited offline reaches the server after reconn
   await saveNotes(page, 'Позвонить после 18:00');
   await page.context().setOffline(false);
 
-  await expect
-    .poll(() => requireData(admin.get(`/orders/${order.id}`)))
-    .toMatchObject({ notes: 'Позвонить после 18:00' });
+  await expect.poll(() => getOrder(admin, order)).toMatchObject({ notes: 'Позвонить после 18:00' });
 });
 
 test('shows the conflict toast when a later edit of the same field wins', async ({
@@ -88,6 +86,6 @@ test('keeps a typed price when a sync changes the line', async ({
   await tapButton(page, 'Сохранить');
 
   await expect
-    .poll(() => requireData(admin.get(`/orders/${order.id}`)))
+    .poll(() => getOrder(admin, order))
     .toMatchObject({ lines: [{ qty: 2, price: 150_000 }] });
 });

@@ -1,6 +1,6 @@
 import { createTestClientWithVehicle } from '../support/clientFixtures';
 import { createMediaClient } from '../support/mediaFixtures';
-import { createTestOrder } from '../support/orderFixtures';
+import { createTestOrder, getOrder } from '../support/orderFixtures';
 import { createTestItem, getItemQty, listItemMovements } from '../support/stockFixtures';
 import { requireData } from '../support/testClient';
 import {
@@ -129,9 +129,7 @@ test('4 presses in one frame give one line with quantity 4', async ({
     for (let pressIndex = 0; pressIndex < 4; pressIndex++) button.click();
   });
 
-  await expect
-    .poll(() => requireData(admin.get(`/orders/${order.id}`)))
-    .toMatchObject({ lines: [{ qty: 4 }] });
+  await expect.poll(() => getOrder(admin, order)).toMatchObject({ lines: [{ qty: 4 }] });
 });
 
 test("a client's own part is added without a price", async ({
@@ -146,7 +144,7 @@ test("a client's own part is added without a price", async ({
   await tapButton(page, 'Добавить');
 
   await expect
-    .poll(() => requireData(mechanic.get(`/orders/${order.id}`)))
+    .poll(() => getOrder(mechanic, order))
     .toMatchObject({ total: 0, lines: [{ name: 'Колодки Brembo', is_client_part: true }] });
 });
 
@@ -165,7 +163,7 @@ test('an intake photo taken offline is uploaded after reconnecting', async ({
   await page.context().setOffline(false);
 
   await expect(async () => {
-    const { photos } = await requireData(mechanic.get(`/orders/${order.id}`));
+    const { photos } = await getOrder(mechanic, order);
     const response = await createMediaClient(server, mechanic).downloadFile(`/media/${photos[0]}`);
     expect(response.status).toBe(200);
   }).toPass({ timeout: 20_000 });

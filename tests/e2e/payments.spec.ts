@@ -1,4 +1,9 @@
-import { createTestOrder, getColumnId, SERVICE_LINE } from '../support/orderFixtures';
+import {
+  createTestOrder,
+  getOrder,
+  moveOrderToReady,
+  SERVICE_LINE,
+} from '../support/orderFixtures';
 import {
   buildTenders,
   createClientWithPoints,
@@ -18,17 +23,8 @@ import {
 } from './support/actions';
 import { expect, test } from './support/fixtures';
 
-async function moveOrderToReady(employee, order) {
-  const column_id = await getColumnId(employee, 'ready');
-  return requireData(employee.patch(`/orders/${order.id}`, { column_id }));
-}
-
 async function createReadyOrder(employee, fields = {}) {
   return moveOrderToReady(employee, await createTestOrder(employee, fields));
-}
-
-function getOrder(employee, order) {
-  return requireData(employee.get(`/orders/${order.id}`));
 }
 
 test('acceptance check 4: paying without a shift asks to open one, then continues', async ({

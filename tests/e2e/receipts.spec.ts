@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@domkrat/core/common/localTime';
 import type { Page } from '@playwright/test';
 import {
-  advanceClock,
+  advanceTillTime,
   createTestSale,
   createTestTill,
   EXTERNAL_RECEIPT_QR,
@@ -60,7 +60,7 @@ test('the automatic retry unblocks closing the shift', async ({ server, openApp 
   await expect(getVisibleText(page, 'В кассе закончилась бумага')).toBeVisible();
 
   till.register.setMode('fiscalised');
-  await advanceClock(till, MINUTE_MS);
+  await advanceTillTime(till, MINUTE_MS);
 
   await expect(getButton(page, 'Закрыть смену')).toBeEnabled();
 });

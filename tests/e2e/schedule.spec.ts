@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
-import { createTestOrder, SERVICE_LINE } from '../support/orderFixtures';
+import { createTestOrder, getOrder, SERVICE_LINE } from '../support/orderFixtures';
 import { buildSlot, createTestBooking, getMoscowInstant } from '../support/scheduleFixtures';
 import { requireData } from '../support/testClient';
 import { createTestEmployee } from '../support/testOrganisation';
@@ -85,7 +85,7 @@ test("drags a booking to another mechanic and reassigns the order's lines", asyn
 
   await expect(getButton(page, /^Артём, 11:15–12:15/)).toBeVisible();
   await expect
-    .poll(async () => (await admin.get(`/orders/${order.id}`)).data.lines[0].mechanic_id)
+    .poll(async () => (await getOrder(admin, order)).lines[0].mechanic_id)
     .toBe(colleague.id);
 });
 

@@ -1,7 +1,7 @@
 import { createMediaClient, createTestImage } from '../support/mediaFixtures';
 import { createTestOrder } from '../support/orderFixtures';
 import { createTestItem, getItemQty, listItemMovements } from '../support/stockFixtures';
-import { requireData } from '../support/testClient';
+import { listSyncedRows, requireData } from '../support/testClient';
 import {
   fillField,
   getButton,
@@ -26,10 +26,6 @@ async function pickItem(page, tapCount = 1) {
       .last()
       .tap();
   }
-}
-
-async function listSyncedItems(employee) {
-  return (await requireData(employee.get('/sync'))).changes.items;
 }
 
 test('acceptance check 11: a count of 2 against 3, posted from the focused field, adjusts by −1', async ({
@@ -86,7 +82,7 @@ test('manual entry of an unknown barcode creates an item when the camera is deni
   await tapButton(page, 'Сохранить');
 
   await expect
-    .poll(() => listSyncedItems(admin))
+    .poll(() => listSyncedRows(admin, 'items'))
     .toMatchObject([{ name: 'Свеча зажигания', barcode: '4011558727109' }]);
 });
 
@@ -102,7 +98,9 @@ test('the item form saves a decimal price and opening stock', async ({
   await fillField(page, 'Начальный остаток', '42,7');
   await tapButton(page, 'Сохранить');
 
-  await expect.poll(() => listSyncedItems(admin)).toMatchObject([{ price: 89_990, qty: 42.7 }]);
+  await expect
+    .poll(() => listSyncedRows(admin, 'items'))
+    .toMatchObject([{ price: 89_990, qty: 42.7 }]);
 });
 
 test('the item form keeps an unsaved price through a sync and sends only that field', async ({
@@ -119,7 +117,7 @@ test('the item form keeps an unsaved price through a sync and sends only that fi
   await tapButton(page, 'Сохранить');
 
   await expect
-    .poll(() => listSyncedItems(admin))
+    .poll(() => listSyncedRows(admin, 'items'))
     .toMatchObject([{ price: 70_000, storage_location: 'Стеллаж 2' }]);
 });
 

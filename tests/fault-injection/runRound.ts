@@ -1,4 +1,4 @@
-import { addMilliseconds, HOUR_MS } from '@domkrat/core/common/localTime';
+import { HOUR_MS } from '@domkrat/core/common/localTime';
 import type { AdjustableClock } from '@domkrat/dev/AdjustableClock';
 import type { EmulatedRegister } from '@domkrat/dev/emulators/fiscalRegister/EmulatedRegister';
 import { buildPaymentBody } from '../support/paymentFixtures';
@@ -26,7 +26,7 @@ async function paySale({ cluster }: RunContext, newOrder, { method, hasPrepaymen
 
 function startFault({ register, registerClock }: RunContext, fault: Round['fault']) {
   if (fault === 'shift_expired') {
-    registerClock.setTime(addMilliseconds(registerClock.now(), 25 * HOUR_MS));
+    registerClock.advanceTime(25 * HOUR_MS);
   } else {
     // A blocked queue holds a registered receipt whose result the server has not read.
     register.setMode(fault === 'request_records_lost' ? 'queue_blocked' : fault);

@@ -5,7 +5,7 @@ import { AdjustableClock } from '@domkrat/dev/AdjustableClock';
 import { startFiscalRegisterEmulator } from '@domkrat/dev/emulators/fiscalRegister/startFiscalRegisterEmulator';
 import { uniq } from 'es-toolkit';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
-import { createTestOrder } from '../support/orderFixtures';
+import { createTestOrder, getOrder } from '../support/orderFixtures';
 import { payTestOrder } from '../support/paymentFixtures';
 import { createProductionOrganisation, startProductionServer } from '../support/productionServer';
 import { openTestShift } from '../support/shiftFixtures';
@@ -35,7 +35,7 @@ describe('production build', () => {
     await payTestOrder(director, order, { hand_over: true });
 
     await expect
-      .poll(async () => (await director.get(`/orders/${order.id}`)).data.payments)
+      .poll(async () => (await getOrder(director, order)).payments)
       .toMatchObject([{ amount: 200_000, receipt_status: 'fiscalised' }]);
     expect(emulator.getRegister(orgId).listDocuments()).toMatchObject([
       { type: 'openShift' },

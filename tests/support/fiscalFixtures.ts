@@ -1,4 +1,3 @@
-import { addMilliseconds } from '@domkrat/core/common/localTime';
 import { listQueuedDocuments } from '@domkrat/server/modules/fiscal/worker/documentQueue';
 import { loadTenantContext } from '@domkrat/server/modules/organisations/queries';
 import { waitUntil } from '@domkrat/server/writes/waitUntil';
@@ -81,9 +80,9 @@ export function listRegisteredTypes({ register }: TestTill) {
 }
 
 /** Also renews the sessions of the director and the cashier. */
-export async function advanceClock(till: TestTill, durationMs: number) {
+export async function advanceTillTime(till: TestTill, durationMs: number) {
   const { server } = till;
-  await server.setTime(addMilliseconds(server.clock.now(), durationMs));
+  await server.advanceTime(durationMs);
   till.director = await signIn(server, till.director.login);
   till.cashier = await signIn(server, till.cashier.login);
 }

@@ -1,5 +1,5 @@
 import { read, utils, write, type BookType } from '@e965/xlsx';
-import type { TestEmployee } from './testClient';
+import { listSyncedRows, type TestEmployee } from './testClient';
 
 /** `sheets` holds the rows of each sheet by its name. A cell can be a SheetJS cell object. */
 export function buildWorkbook(sheets: Record<string, unknown[][]>, bookType: BookType = 'xlsx') {
@@ -47,9 +47,8 @@ export function createImportClient({ apiUrl }: { apiUrl: string }, employee: Tes
   };
 }
 
-/** Returns the rows of a table from the first page of a full sync, ordered by name or plate. */
-export async function listSyncedRows(employee: TestEmployee, tableName: string) {
-  const { data } = await employee.get('/sync');
-  const rows = data.changes[tableName] ?? [];
+/** Returns the synced rows of a table, ordered by name or plate. */
+export async function listRowsByName(employee: TestEmployee, tableName: string) {
+  const rows = await listSyncedRows(employee, tableName);
   return rows.sort((a, b) => (a.name ?? a.plate).localeCompare(b.name ?? b.plate, 'ru'));
 }

@@ -1,10 +1,9 @@
 import { randomInt } from 'node:crypto';
-import { addMilliseconds } from '@domkrat/core/common/localTime';
 import type { TelegramBot } from '@domkrat/dev/emulators/messengers/TelegramBot';
 import { setSuspension } from '@domkrat/server/modules/organisations/cliCommands';
 import { retry } from 'es-toolkit';
 import { createTestClientWithVehicle } from './clientFixtures';
-import { createTestOrder, getColumnId, SERVICE_LINE } from './orderFixtures';
+import { createTestOrder, moveOrderToReady, SERVICE_LINE } from './orderFixtures';
 import { buildTenders, payTestOrder } from './paymentFixtures';
 import { requireData, type TestEmployee } from './testClient';
 import { createTestOrganisation } from './testOrganisation';
@@ -25,17 +24,11 @@ export async function suspendOrganisation(server: TestServer, orgId: string) {
   await setSuspension(server.services, orgId, true);
 }
 
-export function advanceClock(server: Pick<TestServer, 'clock' | 'setTime'>, durationMs: number) {
-  return server.setTime(addMilliseconds(server.clock.now(), durationMs));
-}
-
 export async function createReadyOrder(employee: TestEmployee, clientFields = {}) {
   const { client, vehicle } = await createTestClientWithVehicle(employee, clientFields);
   const order = await createTestOrder(employee, { client_id: client.id, vehicle_id: vehicle.id });
 
-  return requireData(
-    employee.patch(`/orders/${order.id}`, { column_id: await getColumnId(employee, 'ready') }),
-  );
+  return moveOrderToReady(employee, order);
 }
 
 /** 10,000 roubles in 4 instalments from 20 January 2027, with 1,000 paid. It needs an open shift. */

@@ -1,5 +1,5 @@
 import { createTestClientWithVehicle } from './clientFixtures';
-import { requireData, type TestEmployee } from './testClient';
+import { listSyncedRows, requireData, type TestEmployee } from './testClient';
 
 export const SERVICE_LINE = { kind: 'service', name: 'Замена масла', qty: 1, price: 200_000 };
 
@@ -21,7 +21,16 @@ export async function createTestOrder(employee: TestEmployee, fields = {}) {
   );
 }
 
+export function getOrder(employee: TestEmployee, order: { id: string }) {
+  return requireData(employee.get(`/orders/${order.id}`));
+}
+
 export async function getColumnId(employee: TestEmployee, systemStatus: string) {
-  const { changes } = await requireData(employee.get('/sync'));
-  return changes.board_columns.find((column) => column.system_status === systemStatus).id;
+  const rows = await listSyncedRows(employee, 'board_columns');
+  return rows.find((column) => column.system_status === systemStatus).id;
+}
+
+export async function moveOrderToReady(employee: TestEmployee, order: { id: string }) {
+  const column_id = await getColumnId(employee, 'ready');
+  return requireData(employee.patch(`/orders/${order.id}`, { column_id }));
 }

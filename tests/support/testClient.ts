@@ -56,3 +56,9 @@ export async function requireData(request: ReturnType<TestEmployee['get']>) {
   }
   return data;
 }
+
+/** Returns the rows of a table from the first page of a full sync. */
+export async function listSyncedRows(employee: TestEmployee, tableName: string) {
+  const { changes } = await requireData(employee.get('/sync'));
+  return changes[tableName] ?? [];
+}

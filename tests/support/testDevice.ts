@@ -69,21 +69,21 @@ export async function startTestDevice(
   const loop = engine.runLoop();
 
   /** The cycle in progress may have started before the call, so this waits for two. */
-  async function synchronize() {
+  async function runSync() {
     await engine.refreshCache();
     await engine.refreshCache();
   }
-  await synchronize();
+  await runSync();
 
   return {
     ...engine,
     storage,
     writeResponses,
-    synchronize,
+    runSync,
     getState: engine.store.getState,
     setNetworkMode(mode: NetworkMode) {
       networkMode = mode;
-      return synchronize();
+      return runSync();
     },
     async stop() {
       engine.stopLoop();

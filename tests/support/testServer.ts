@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { addMilliseconds } from '@domkrat/core/common/localTime';
 import { startControlServer } from '@domkrat/dev/control/startControlServer';
 import {
   DATABASE_URL,
@@ -25,6 +26,10 @@ export async function startTestServer() {
     ...server,
     databaseUrl,
     controlUrl: controlServer.url,
+    /** Like `setTime`, also runs the periodic tasks once. */
+    advanceTime(durationMs: number) {
+      return server.setTime(addMilliseconds(server.clock.now(), durationMs));
+    },
     async stop() {
       await controlServer.stop();
       await server.stop();

@@ -6,7 +6,7 @@ import {
 } from '@domkrat/app/modules/payments/services/paymentRequests';
 import { afterAll, afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
-import { buildGoodsLine, createTestOrder } from '../support/orderFixtures';
+import { buildGoodsLine, createTestOrder, getOrder } from '../support/orderFixtures';
 import { buildTenders } from '../support/paymentFixtures';
 import { openTestShift } from '../support/shiftFixtures';
 import { createTestItem, getItemQty } from '../support/stockFixtures';
@@ -111,7 +111,7 @@ describe('a payment whose response is lost before a restart', () => {
   it('is stored once, with one receipt, when it is resent', async () => {
     await resendPayment();
 
-    expect(await requireData(admin.get(`/orders/${order.id}`))).toMatchObject({
+    expect(await getOrder(admin, order)).toMatchObject({
       payments: [{ amount: 50_000 }],
       receipts: [{ amount: 50_000 }],
     });

@@ -99,7 +99,7 @@ describe('outbox', () => {
     await admin.post('/clients', { id: clientId, name: 'Орлова' });
 
     await device.retryOperation(device.getState().operations[0].id);
-    await device.synchronize();
+    await device.runSync();
 
     expect((await admin.get(`/vehicles/${vehicleId}`)).status).toBe(200);
   });

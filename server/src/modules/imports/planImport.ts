@@ -1,7 +1,7 @@
 import { nameSchema } from '@domkrat/core/common/fieldSchemas';
 import { RowRejection } from '@domkrat/core/imports/RowRejection';
 import type { ImportOptions, ImportResult } from '@domkrat/core/imports/schemas';
-import { compact } from 'es-toolkit';
+import { compact, mapValues } from 'es-toolkit';
 import type { RowPlanner } from './entities/importer';
 import { createImportReport } from './importReport';
 import { processInBatches } from './processInBatches';
@@ -36,6 +36,8 @@ export async function planImport<Write>(
   planRow: RowPlanner<Write>,
 ): Promise<{ result: ImportResult; writes: Write[] }> {
   const createFieldReader = prepareFieldReaders(table, options);
+  const { columns, column_mapping } = table.layout;
+  const columnTitles = mapValues(column_mapping, (index) => columns[index]?.title);
   const report = createImportReport();
   const writes: Write[] = [];
   let groupTitle: string | undefined;
@@ -53,7 +55,12 @@ export async function planImport<Write>(
     }
 
     assertCellCount(table, row);
-    const plan = planRow({ rowNumber, groupTitle, readField: createFieldReader(row) });
+    const plan = planRow({
+      rowNumber,
+      groupTitle,
+      columnTitles,
+      readField: createFieldReader(row),
+    });
     report.addPlan(rowNumber, plan);
     compact(plan.notices ?? []).forEach((message) => report.addNotice(rowNumber, message));
     if (Object.keys(plan.values).length > 0) writes.push(plan.write);

@@ -6,6 +6,8 @@ export interface ImportRow {
   rowNumber: number;
   /** The title of the nearest group row above. */
   groupTitle: string | undefined;
+  /** The title of each mapped column, by field. */
+  columnTitles: Partial<Record<string, string>>;
   readField: FieldReader;
 }
 

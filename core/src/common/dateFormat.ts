@@ -2,9 +2,11 @@ import {
   countDaysBetween,
   getLocalDate,
   getLocalMinutes,
+  getWeekdayIndex,
   type Instant,
   type LocalDate,
 } from './localTime';
+import { formatCount } from './numberFormat';
 
 export const WEEKDAY_NAMES = 'Понедельник Вторник Среда Четверг Пятница Суббота Воскресенье'.split(
   ' ',
@@ -23,6 +25,11 @@ const RELATIVE_DAY_NAMES = new Map([
 
 function getMonthIndex(dateOrMonth: string): number {
   return Number(dateOrMonth.slice(5, 7)) - 1;
+}
+
+/** Formats as `Пн`. */
+export function formatWeekday(date: LocalDate): string {
+  return SHORT_WEEKDAY_NAMES[getWeekdayIndex(date)] ?? '';
 }
 
 /** Formats as `15 января`. */
@@ -84,4 +91,9 @@ export function formatDuration(totalMinutes: number): string {
 
   if (hours === 0) return `${minutes} мин`;
   return minutes === 0 ? `${hours} ч` : `${hours} ч ${minutes} мин`;
+}
+
+/** Formats as `21 день`. */
+export function formatDayCount(dayCount: number): string {
+  return formatCount(dayCount, ['день', 'дня', 'дней']);
 }

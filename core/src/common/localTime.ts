@@ -97,3 +97,8 @@ export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): numb
 export function getWeekdayIndex(date: LocalDate): number {
   return (new Date(date).getUTCDay() + 6) % 7;
 }
+
+/** Returns the Monday of the week of `date`. */
+export function getWeekStart(date: LocalDate): LocalDate {
+  return addDays(date, -getWeekdayIndex(date));
+}

@@ -6,7 +6,7 @@ import {
   addDays,
   addMonths,
   countDaysBetween,
-  getWeekdayIndex,
+  getWeekStart,
   type LocalDate,
 } from '../common/localTime';
 
@@ -45,7 +45,7 @@ export function getUnitStart(unit: CalendarUnit, date: LocalDate): LocalDate {
     case 'day':
       return date;
     case 'week':
-      return addDays(date, -getWeekdayIndex(date));
+      return getWeekStart(date);
     case 'month':
       return `${date.slice(0, 7)}-01`;
     case 'year':

@@ -42,7 +42,7 @@ export const FISCAL_DOCUMENT_KIND_LABELS: Record<FiscalDocumentKind, string> = {
 export const RECEIPT_RETRY_PERMISSIONS = ['till.operate', 'payments.refund'] as const;
 export const REGISTER_STATUS_PERMISSIONS = ['till.operate', 'settings.manage'] as const;
 
-export function isUnresolved({ status }: { status: FiscalDocumentStatus }): boolean {
+export function isDocumentUnresolved({ status }: { status: FiscalDocumentStatus }): boolean {
   return status === 'pending' || status === 'failed';
 }
 

@@ -12,7 +12,6 @@ import {
   shortTextSchema,
   unitSchema,
 } from '../common/fieldSchemas';
-import { MAX_PHOTO_COUNT } from '../media/schemas';
 import { LINE_KINDS, ORDER_STATUSES } from './schemas';
 
 export const MAX_LINE_COUNT = 200;

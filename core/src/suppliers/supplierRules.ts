@@ -8,7 +8,7 @@ export function calculateDebtChange({
   return type === 'goods_receipt' ? amount : -amount;
 }
 
-export function isReversible(entry: SupplierEntry): boolean {
+export function isSupplierEntryReversible(entry: SupplierEntry): boolean {
   return entry.reversed_at === null && entry.reversed_entry_id === null;
 }
 
@@ -17,7 +17,7 @@ export function hasDeliveries({ lines }: Pick<SupplierOrder, 'lines'>): boolean 
 }
 
 /** True while the order's lines can be changed and the order can be deleted. */
-export function isEditable(order: Pick<SupplierOrder, 'lines' | 'status'>): boolean {
+export function isSupplierOrderEditable(order: Pick<SupplierOrder, 'lines' | 'status'>): boolean {
   return order.status !== 'received' && !hasDeliveries(order);
 }
 

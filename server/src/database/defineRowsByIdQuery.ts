@@ -19,9 +19,10 @@ export function defineRowsByIdQuery<Row>(
       .prepare(`select_${getTableName(table)}_rows_by_id`),
   );
 
-  return async (context, ids) =>
-    (await prepareSelect(context.database).execute({
-      orgId: context.organisation.id,
-      ids,
-    })) as Row[];
+  return async ({ database, organisation }, ids) => {
+    if (ids.length === 0) {
+      return [];
+    }
+    return (await prepareSelect(database).execute({ orgId: organisation.id, ids })) as Row[];
+  };
 }

@@ -1,8 +1,9 @@
 import type { Details } from '@domkrat/core/api/envelope';
 import { formatMonth } from '@domkrat/core/common/dateFormat';
-import { formatCount, formatNumber, formatSignedNumber } from '@domkrat/core/common/numberFormat';
+import { formatNumber, formatSignedNumber } from '@domkrat/core/common/numberFormat';
 import { UNIT_LABELS } from '@domkrat/core/common/quantity';
 import { PAY_ENTRY_TYPE_LABELS } from '@domkrat/core/payroll/schemas';
+import { formatItemCount } from '../stock/stockLabels';
 import type { ActionDescriptions } from './actionDescriptions';
 import { describeSettingChanges } from './describeSettingChanges';
 import { describeName, formatKopecks, getLabel } from './detailValues';
@@ -52,9 +53,7 @@ export const shopActionDescriptions: ActionDescriptions = {
   'stock.written_off': ['Списан товар', describeStockChange],
   'stocktake.posted': [
     'Проведена инвентаризация',
-    ({ number, line_count }) => [
-      `№ ${String(number)}: ${formatCount(Number(line_count), ['товар', 'товара', 'товаров'])}`,
-    ],
+    ({ number, line_count }) => [`№ ${String(number)}: ${formatItemCount(Number(line_count))}`],
   ],
   'item.cost_corrected': ['Исправлена себестоимость', describeName],
   'item.promo_changed': ['Изменён процент за товар', describeName],

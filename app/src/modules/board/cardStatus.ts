@@ -1,6 +1,10 @@
-import { formatDateTime, formatDuration, formatTime } from '@domkrat/core/common/dateFormat';
+import {
+  formatDateTime,
+  formatDayCount,
+  formatDuration,
+  formatTime,
+} from '@domkrat/core/common/dateFormat';
 import { DAY_MS, getLocalDate, HOUR_MS, MINUTE_MS } from '@domkrat/core/common/localTime';
-import { formatCount } from '@domkrat/core/common/numberFormat';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { compact } from 'es-toolkit';
 import type { ColorName, Tone } from '../../theme/colors';
@@ -21,7 +25,7 @@ function calculateDelayMs({ status, promised_at }: CardOrder, now: number): numb
 }
 
 function formatDelay(delayMs: number): string {
-  if (delayMs >= DAY_MS) return formatCount(Math.floor(delayMs / DAY_MS), ['день', 'дня', 'дней']);
+  if (delayMs >= DAY_MS) return formatDayCount(Math.floor(delayMs / DAY_MS));
   if (delayMs >= HOUR_MS) return `${Math.floor(delayMs / HOUR_MS)} ч`;
   return formatDuration(Math.ceil(delayMs / MINUTE_MS));
 }

@@ -1,5 +1,5 @@
-import { SHORT_WEEKDAY_NAMES } from '@domkrat/core/common/dateFormat';
-import { getWeekdayIndex, type LocalDate } from '@domkrat/core/common/localTime';
+import { formatWeekday } from '@domkrat/core/common/dateFormat';
+import type { LocalDate } from '@domkrat/core/common/localTime';
 import { KOPECKS_PER_ROUBLE } from '@domkrat/core/common/money';
 import { getUnitStart, type DateRange } from '@domkrat/core/finance/dateRanges';
 
@@ -27,7 +27,7 @@ export function getBarUnit(dayCount: number): BarUnit {
 
 function formatAxisLabel(date: LocalDate, dayCount: number): string {
   if (dayCount <= MAX_DAY_COUNTS.weekdayLabels) {
-    return SHORT_WEEKDAY_NAMES[getWeekdayIndex(date)] ?? '';
+    return formatWeekday(date);
   }
 
   const day = String(Number(date.slice(8)));

@@ -1,10 +1,10 @@
 import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
-import { isUnresolved, type FiscalDocumentSummary } from '@domkrat/core/fiscal/schemas';
+import { isDocumentUnresolved, type FiscalDocumentSummary } from '@domkrat/core/fiscal/schemas';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { sortBy } from 'es-toolkit';
 
 /** Returns the pending and failed receipts of `orders`, oldest first. */
 export const selectUnresolvedReceipts = memoizeWeakly(
   (orders: readonly WorkOrder[]): FiscalDocumentSummary[] =>
-    sortBy(orders.flatMap((order) => order.receipts).filter(isUnresolved), ['created_at']),
+    sortBy(orders.flatMap((order) => order.receipts).filter(isDocumentUnresolved), ['created_at']),
 );

@@ -9,10 +9,6 @@ export const SKIP_REASON_LABELS: Record<SkipReason, string> = {
   recently_messaged: 'Писали за последние 30 дней',
 };
 
-export function formatDayCount(dayCount: number): string {
-  return formatCount(dayCount, ['день', 'дня', 'дней']);
-}
-
 /** Formats as `12 клиентам`. */
 export function formatRecipientCount(clientCount: number): string {
   return formatCount(clientCount, ['клиенту', 'клиентам', 'клиентам']);

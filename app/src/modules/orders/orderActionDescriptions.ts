@@ -1,6 +1,6 @@
 import type { Details } from '@domkrat/core/api/envelope';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
-import { formatCount, formatMoney, formatNumber } from '@domkrat/core/common/numberFormat';
+import { formatCount, formatNumber } from '@domkrat/core/common/numberFormat';
 import { PAYMENT_METHOD_LABELS } from '@domkrat/core/payments/schemas';
 import { describeFields, formatFieldValue } from '../../sync/describeFields';
 import type { Tables } from '../../sync/tables';

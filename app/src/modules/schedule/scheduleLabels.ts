@@ -3,9 +3,10 @@ import {
   formatRelativeDate,
   formatTime,
   formatTimeOfDay,
+  formatWeekday,
   SHORT_WEEKDAY_NAMES,
 } from '@domkrat/core/common/dateFormat';
-import { getWeekdayIndex, type LocalDate } from '@domkrat/core/common/localTime';
+import type { LocalDate } from '@domkrat/core/common/localTime';
 import { formatCount } from '@domkrat/core/common/numberFormat';
 import type {
   AbsenceFields,
@@ -37,10 +38,6 @@ export function formatTimeRange({ start, end }: TimeRange): string {
 
 export function formatSlotTimes({ start, end }: Slot, timeZone: string): string {
   return `${formatTime(start, timeZone)}–${formatTime(end, timeZone)}`;
-}
-
-export function formatWeekday(date: LocalDate): string {
-  return SHORT_WEEKDAY_NAMES[getWeekdayIndex(date)] ?? '';
 }
 
 /** Formats as `Сегодня, пт` or `18 января, пн`. */

@@ -1,4 +1,4 @@
-import { addDays, getWeekdayIndex, type LocalDate } from '@domkrat/core/common/localTime';
+import { addDays, getWeekStart, type LocalDate } from '@domkrat/core/common/localTime';
 import { listDayBookings } from '@domkrat/core/schedule/bookings';
 import { FULL_DAY, getDateInterval, type Interval } from '@domkrat/core/schedule/intervals';
 import type { Booking } from '@domkrat/core/schedule/schemas';
@@ -20,10 +20,6 @@ export interface WeekCell {
 export interface WeekRow extends Resource {
   cells: WeekCell[];
   workload: Workload;
-}
-
-export function getWeekStart(date: LocalDate): LocalDate {
-  return addDays(date, -getWeekdayIndex(date));
 }
 
 /** Returns Monday through Sunday of the week that contains `date`. */

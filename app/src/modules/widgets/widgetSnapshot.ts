@@ -1,10 +1,10 @@
 import { formatDayAndMonth, formatTime } from '@domkrat/core/common/dateFormat';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { addDays, getDayStart, getLocalDate, type LocalDate } from '@domkrat/core/common/localTime';
-import { formatCount, formatMoney, formatNumber } from '@domkrat/core/common/numberFormat';
+import { formatMoney, formatNumber } from '@domkrat/core/common/numberFormat';
 import { sortBy } from 'es-toolkit';
 import type { OrderActivity, WidgetContent, WidgetSnapshot } from '../../device/widgetAdapter';
-import { formatOrderNumber } from '../orders/orderLabels';
+import { formatOpenOrderCount, formatOrderNumber } from '../orders/orderLabels';
 import type { OpenOrder, WidgetSource } from './widgetSource';
 
 const MAX_ACTIVITY_ORDER_COUNT = 3;
@@ -25,10 +25,6 @@ function countReadyOrders(orders: OpenOrder[]): number {
   return orders.filter(({ status }) => status === 'ready').length;
 }
 
-function formatOpenOrderCount(orders: OpenOrder[]): string {
-  return formatCount(orders.length, ['открытый заказ', 'открытых заказа', 'открытых заказов']);
-}
-
 function describeRevenue({ revenueByDate }: WidgetSource, date: LocalDate): WidgetContent {
   if (!revenueByDate) return FORBIDDEN_REVENUE;
 
@@ -43,7 +39,7 @@ function describeOrders({ openOrders }: WidgetSource): WidgetContent {
   }
 
   const detail = `К выдаче: ${formatNumber(countReadyOrders(openOrders))}`;
-  const speech = `${formatOpenOrderCount(openOrders)}. ${detail}.`;
+  const speech = `${formatOpenOrderCount(openOrders.length)}. ${detail}.`;
   return { value: formatNumber(openOrders.length), detail, speech };
 }
 
@@ -96,7 +92,7 @@ export function buildOrderActivity(
   ]);
 
   return {
-    title: formatOpenOrderCount(openOrders),
+    title: formatOpenOrderCount(openOrders.length),
     orderCount: openOrders.length,
     orders: sortedOrders.slice(0, MAX_ACTIVITY_ORDER_COUNT).map((order) => ({
       title: joinDetails([formatOrderNumber(order), order.vehicleName]),

@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
-import { matchRows } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
+import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { NotFoundError } from '../../errors';
 import { boardColumns, type BoardColumnRow } from './tables';
 
@@ -19,12 +19,7 @@ export function listBoardColumns(context: TenantContext): Promise<BoardColumnRow
   return prepareColumnsSelect(context.database).execute({ orgId: context.organisation.id });
 }
 
-export function listColumnsByIds(context: TenantContext, ids: string[]): Promise<BoardColumnRow[]> {
-  return context.database
-    .select()
-    .from(boardColumns)
-    .where(matchRows(context, boardColumns, ids));
-}
+export const listColumnsByIds = defineRowsByIdQuery(boardColumns);
 
 export async function getBoardColumn(context: TenantContext, id: string): Promise<BoardColumnRow> {
   const [column] = await listColumnsByIds(context, [id]);

@@ -1,5 +1,5 @@
 import { isSameReceipt, type ReceiptQrFields } from '@domkrat/core/fiscal/receiptQr';
-import { isUnresolved } from '@domkrat/core/fiscal/schemas';
+import { isDocumentUnresolved } from '@domkrat/core/fiscal/schemas';
 import { and, eq } from 'drizzle-orm';
 import type { WriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
@@ -65,7 +65,7 @@ export async function resolveReceipt(
   if (!document.content) {
     throw new NotFoundError('Receipt', documentId);
   }
-  if (!isUnresolved(document)) {
+  if (!isDocumentUnresolved(document)) {
     throw new ConflictError(
       'receipt_already_resolved',
       `Receipt ${document.id} has status ${document.status}`,

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@domkrat/core/common/localTime';
-import { isUnresolved, type PaymentReceipt } from '@domkrat/core/fiscal/schemas';
+import { isDocumentUnresolved, type PaymentReceipt } from '@domkrat/core/fiscal/schemas';
 import { eq } from 'drizzle-orm';
 import type { TenantContext, WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
@@ -20,7 +20,7 @@ export async function retryFiscalDocument(
 ): Promise<string> {
   const document = await getFiscalDocument(context, documentId);
 
-  if (isUnresolved(document)) {
+  if (isDocumentUnresolved(document)) {
     await requeueFailedDocuments(context, eq(fiscalDocuments.id, document.id));
     await enqueueFiscalQueueJob(context.database, context.organisation.id);
   }

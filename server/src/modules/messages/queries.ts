@@ -8,6 +8,7 @@ import {
 import { and, desc, eq, inArray, ne } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchRow, matchRows, matchTenant } from '../../database/conditions';
+import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { createPagination } from '../../database/pagination';
 import { NotFoundError } from '../../errors';
 import { messageLogs, messageTemplates, type MessageLogRow } from './tables';
@@ -110,15 +111,7 @@ export function listMessageTemplates(context: TenantContext): Promise<MessageTem
     .where(matchTenant(context, messageTemplates));
 }
 
-export function listMessageTemplatesByIds(
-  context: TenantContext,
-  ids: string[],
-): Promise<MessageTemplate[]> {
-  return context.database
-    .select()
-    .from(messageTemplates)
-    .where(matchRows(context, messageTemplates, ids));
-}
+export const listMessageTemplatesByIds = defineRowsByIdQuery(messageTemplates);
 
 export async function getMessageTemplate(
   context: TenantContext,

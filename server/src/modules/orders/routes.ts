@@ -12,9 +12,9 @@ import { workOrderSchema } from '@domkrat/core/orders/schemas';
 import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
 import { cancelOrder } from './cancelOrder';
 import { createOrder } from './createOrder';
+import { listOrderHistory } from './listOrderHistory';
 import { listOrders } from './listOrders';
 import { getOrderDetail } from './orderDetails';
-import { listOrderHistory } from './orderHistory';
 import { addOrderPhotos, removeOrderPhoto } from './orderPhotos';
 import { updateOrder } from './updateOrder';
 

@@ -13,9 +13,9 @@ import { parseValue } from '../../http/requestInput';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { assertLineDeleted } from './deleteLine';
 import { assertLinePermitted } from './linePermissions';
+import { auditFieldChanges, mergeOrderPatch } from './orderAudit';
 import { assertOrderUnfinished } from './orderChecks';
 import { propagateLineChange } from './orderEffects';
-import { auditFieldChanges, mergeOrderPatch } from './orderHistory';
 import { getOrderRow, listOrderLineRows } from './queries';
 import { orderLines, type OrderLineRow } from './tables';
 

@@ -10,9 +10,9 @@ import type { BoardColumnRow } from '../board/tables';
 import { payments } from '../payments/tables';
 import { copyVehicleToRecommendations } from '../recommendations/copyVehicleToRecommendations';
 import { bookings } from '../schedule/tables';
+import { auditFieldChanges, mergeOrderPatch } from './orderAudit';
 import { assertOrderUnfinished, assertVehicleOwner } from './orderChecks';
 import { copyMileageToVehicle, postLineChange } from './orderEffects';
-import { auditFieldChanges, mergeOrderPatch } from './orderHistory';
 import { getOrderRow, listOrderLineRows } from './queries';
 import { workOrders, type WorkOrderRow } from './tables';
 

@@ -4,21 +4,13 @@ import { getMinOverlappingStart } from '@domkrat/core/schedule/bookings';
 import type { Schedule, WorkCalendar } from '@domkrat/core/schedule/workingHours';
 import { and, eq, gt, gte, lt, lte, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
-import { matchRows, matchTenant } from '../../database/conditions';
+import { matchTenant } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
+import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { createPagination } from '../../database/pagination';
 import { NotFoundError } from '../../errors';
 import { getClient } from '../clients/queries';
-import {
-  absences,
-  bays,
-  bookings,
-  workingHours,
-  type AbsenceRow,
-  type BayRow,
-  type BookingRow,
-  type WorkingHoursRow,
-} from './tables';
+import { absences, bays, bookings, workingHours, type BayRow, type BookingRow } from './tables';
 
 const prepareOverlapSelect = definePreparedQuery((database) =>
   database
@@ -84,12 +76,7 @@ export async function listClientBookings(
   return pagination.buildPage(rows);
 }
 
-export function listBookingsByIds(context: TenantContext, ids: string[]): Promise<BookingRow[]> {
-  return context.database
-    .select()
-    .from(bookings)
-    .where(matchRows(context, bookings, ids));
-}
+export const listBookingsByIds = defineRowsByIdQuery(bookings);
 
 export async function getBooking(context: TenantContext, id: string): Promise<BookingRow> {
   const [booking] = await listBookingsByIds(context, [id]);
@@ -100,12 +87,7 @@ export async function getBooking(context: TenantContext, id: string): Promise<Bo
   return booking;
 }
 
-export function listBaysByIds(context: TenantContext, ids: string[]): Promise<BayRow[]> {
-  return context.database
-    .select()
-    .from(bays)
-    .where(matchRows(context, bays, ids));
-}
+export const listBaysByIds = defineRowsByIdQuery(bays);
 
 export async function getBay(context: TenantContext, id: string): Promise<BayRow> {
   const [bay] = await listBaysByIds(context, [id]);
@@ -116,22 +98,9 @@ export async function getBay(context: TenantContext, id: string): Promise<BayRow
   return bay;
 }
 
-export function listWorkingHoursByIds(
-  context: TenantContext,
-  ids: string[],
-): Promise<WorkingHoursRow[]> {
-  return context.database
-    .select()
-    .from(workingHours)
-    .where(matchRows(context, workingHours, ids));
-}
+export const listWorkingHoursByIds = defineRowsByIdQuery(workingHours);
 
-export function listAbsencesByIds(context: TenantContext, ids: string[]): Promise<AbsenceRow[]> {
-  return context.database
-    .select()
-    .from(absences)
-    .where(matchRows(context, absences, ids));
-}
+export const listAbsencesByIds = defineRowsByIdQuery(absences);
 
 /** Loads all working hours, and the absences from `startDate` through `endDate`. */
 export async function loadWorkCalendar(

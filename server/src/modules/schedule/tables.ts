@@ -66,7 +66,6 @@ export const workingHours = pgTable(
   { ...tenantColumns, ...syncColumns, pattern: jsonb().$type<WorkingPattern>().notNull() },
   (table) => [definePrimaryKey(table), defineForeignKey(table, table.id, employees)],
 );
-export type WorkingHoursRow = typeof workingHours.$inferSelect;
 
 export const absences = pgTable(
   'absences',
@@ -84,4 +83,3 @@ export const absences = pgTable(
     index().on(table.org_id, table.end_date),
   ],
 );
-export type AbsenceRow = typeof absences.$inferSelect;

@@ -1,7 +1,8 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
-import { matchAny, matchTenant } from '../../database/conditions';
+import { matchTenant } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
+import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { ConflictError, NotFoundError } from '../../errors';
 import { cashShifts, type CashShiftRow } from './tables';
 
@@ -14,14 +15,6 @@ const prepareOpenShiftSelect = definePreparedQuery((database) =>
     // A literal lets the generic plan use the partial index.
     .where(and(matchOrganisation, sql`${cashShifts.status} = 'open'`))
     .prepare('select_open_shift'),
-);
-
-const prepareShiftSelect = definePreparedQuery((database) =>
-  database
-    .select()
-    .from(cashShifts)
-    .where(and(matchOrganisation, matchAny(cashShifts.id, sql.placeholder('ids'))))
-    .prepare('select_shifts'),
 );
 
 export async function findOpenShift(context: TenantContext): Promise<CashShiftRow | undefined> {
@@ -43,9 +36,7 @@ export async function getOpenShift(context: TenantContext): Promise<CashShiftRow
   return shift;
 }
 
-export function listShiftRowsByIds(context: TenantContext, ids: string[]): Promise<CashShiftRow[]> {
-  return prepareShiftSelect(context.database).execute({ orgId: context.organisation.id, ids });
-}
+export const listShiftRowsByIds = defineRowsByIdQuery(cashShifts);
 
 /** Rejects a closed shift, so a request from an outdated screen cannot change a later one. */
 export async function getOpenShiftById(context: TenantContext, id: string): Promise<CashShiftRow> {

@@ -1,32 +1,14 @@
 import type { Item } from '@domkrat/core/stock/schemas';
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, not } from 'drizzle-orm';
 import type { EmployeeContext, TenantContext } from '../../context';
-import { matchAny, matchRows } from '../../database/conditions';
-import { definePreparedQuery } from '../../database/connection';
+import { matchRows } from '../../database/conditions';
+import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { NotFoundError } from '../../errors';
 import { redactCost } from './redactCost';
 import { categories, items, type CategoryRow, type ItemRow } from './tables';
 
-const prepareItemSelect = definePreparedQuery((database) =>
-  database
-    .select()
-    .from(items)
-    .where(
-      and(eq(items.org_id, sql.placeholder('orgId')), matchAny(items.id, sql.placeholder('ids'))),
-    )
-    .prepare('select_items'),
-);
-
 /** The rows include `cost`, so they must not be sent to an employee as they are. */
-export async function listItemRowsByIds(
-  context: TenantContext,
-  ids: readonly string[],
-): Promise<ItemRow[]> {
-  if (ids.length === 0) {
-    return [];
-  }
-  return prepareItemSelect(context.database).execute({ orgId: context.organisation.id, ids });
-}
+export const listItemRowsByIds = defineRowsByIdQuery(items);
 
 export async function getItemRow(context: TenantContext, id: string): Promise<ItemRow> {
   const [item] = await listItemRowsByIds(context, [id]);

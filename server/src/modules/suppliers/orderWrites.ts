@@ -6,7 +6,7 @@ import type {
   SupplyDocumentInput,
   SupplyLine,
 } from '@domkrat/core/suppliers/schemas';
-import { isEditable } from '@domkrat/core/suppliers/supplierRules';
+import { isSupplierOrderEditable } from '@domkrat/core/suppliers/supplierRules';
 import { max } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
@@ -37,7 +37,7 @@ async function buildOrderLines(
 }
 
 function assertEditable(order: SupplierOrderRow): void {
-  if (!isEditable(order)) {
+  if (!isSupplierOrderEditable(order)) {
     throw new ConflictError(
       'supplier_order_locked',
       `Supplier order ${order.id} has a delivery or status received`,

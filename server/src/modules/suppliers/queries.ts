@@ -3,7 +3,8 @@ import { buildSearchKey } from '@domkrat/core/common/search';
 import type { SupplierEntryQuery, SupplierOrderQuery } from '@domkrat/core/suppliers/schemas';
 import { and, eq, isNull, ne, not, type SQL } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
-import { matchRow, matchRows, matchTenant } from '../../database/conditions';
+import { matchRow, matchTenant } from '../../database/conditions';
+import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { createPagination } from '../../database/pagination';
 import { NotFoundError } from '../../errors';
 import {
@@ -21,12 +22,7 @@ export const effectiveEntryCondition = and(
   isNull(supplierEntries.reversed_entry_id),
 );
 
-export function listSuppliersByIds(context: TenantContext, ids: string[]): Promise<SupplierRow[]> {
-  return context.database
-    .select()
-    .from(suppliers)
-    .where(matchRows(context, suppliers, ids));
-}
+export const listSuppliersByIds = defineRowsByIdQuery(suppliers);
 
 export async function getSupplier(context: TenantContext, id: string): Promise<SupplierRow> {
   const [supplier] = await listSuppliersByIds(context, [id]);

@@ -1,4 +1,4 @@
-import { isReversible } from '@domkrat/core/suppliers/supplierRules';
+import { isSupplierEntryReversible } from '@domkrat/core/suppliers/supplierRules';
 import { pick } from 'es-toolkit';
 import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
@@ -10,7 +10,7 @@ import { supplierEntries } from './tables';
 /** Appends the opposite entry, dated today. Cash of a till payment returns to the open shift. */
 export async function reverseSupplierEntry(context: WriteContext, id: string): Promise<string> {
   const entry = await getSupplierEntry(context, id);
-  if (!isReversible(entry)) {
+  if (!isSupplierEntryReversible(entry)) {
     throw new ConflictError(
       'supplier_entry_irreversible',
       `Supplier entry ${id} is a reversal or is already reversed`,

@@ -1,18 +1,14 @@
 import type { ListResponse, PageQuery } from '@domkrat/core/api/envelope';
 import { and, desc, eq } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
-import { matchRows, matchTenant } from '../../database/conditions';
+import { matchTenant } from '../../database/conditions';
+import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { createPagination } from '../../database/pagination';
 import { NotFoundError } from '../../errors';
 import { clients } from '../clients/tables';
 import { calls, type CallRow } from './tables';
 
-export function listCallsByIds(context: TenantContext, ids: string[]): Promise<CallRow[]> {
-  return context.database
-    .select()
-    .from(calls)
-    .where(matchRows(context, calls, ids));
-}
+export const listCallsByIds = defineRowsByIdQuery(calls);
 
 export async function getCall(context: TenantContext, id: string): Promise<CallRow> {
   const [call] = await listCallsByIds(context, [id]);

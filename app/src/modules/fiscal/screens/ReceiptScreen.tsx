@@ -2,7 +2,7 @@ import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { formatPhone } from '@domkrat/core/common/phone';
 import {
   FISCAL_DOCUMENT_KIND_LABELS,
-  isUnresolved,
+  isDocumentUnresolved,
   type FiscalDocument,
 } from '@domkrat/core/fiscal/schemas';
 import { useNavigation } from '@react-navigation/native';
@@ -43,7 +43,7 @@ function ReceiptSections({ document }: { document: FiscalDocument }): ReactNode 
 
   return (
     <ScrollContent>
-      {isUnresolved(document) ? (
+      {isDocumentUnresolved(document) ? (
         <UnresolvedReceiptCard receipt={document}>
           <ResolveReceiptButton documentId={document.id} />
         </UnresolvedReceiptCard>

@@ -1,4 +1,4 @@
-import { formatDate } from '@domkrat/core/common/dateFormat';
+import { formatDate, formatDayCount } from '@domkrat/core/common/dateFormat';
 import { countDaysBetween, type LocalDate } from '@domkrat/core/common/localTime';
 import type { WinbackClient } from '@domkrat/core/marketing/winbackSchemas';
 import { useNavigation } from '@react-navigation/native';
@@ -9,7 +9,7 @@ import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Icon, IconButton, ListCard, PressableView, Row, Text } from '../../../ui';
-import { formatDayCount, SKIP_REASON_LABELS } from '../winbackLabels';
+import { SKIP_REASON_LABELS } from '../winbackLabels';
 
 interface Props {
   client: WinbackClient;

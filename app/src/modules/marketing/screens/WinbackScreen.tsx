@@ -1,3 +1,4 @@
+import { formatDayCount } from '@domkrat/core/common/dateFormat';
 import type { Campaign, WinbackClient } from '@domkrat/core/marketing/winbackSchemas';
 import { useNavigation } from '@react-navigation/native';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
@@ -13,7 +14,7 @@ import { SendCampaignSheet } from '../components/SendCampaignSheet';
 import { WinbackClientRow } from '../components/WinbackClientRow';
 import { WinbackDaysSheet } from '../components/WinbackDaysSheet';
 import { useWinbackSelection } from '../hooks/useWinbackSelection';
-import { formatDayCount, formatRecipientCount } from '../winbackLabels';
+import { formatRecipientCount } from '../winbackLabels';
 
 export function WinbackScreen(): ReactNode {
   const navigation = useNavigation();

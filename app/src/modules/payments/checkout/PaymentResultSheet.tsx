@@ -1,5 +1,5 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
-import { isUnresolved } from '@domkrat/core/fiscal/schemas';
+import { isDocumentUnresolved } from '@domkrat/core/fiscal/schemas';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
@@ -53,7 +53,7 @@ export function PaymentResultSheet({ order: cachedOrder, result, onClose }: Prop
       {receipt?.kind === 'settlement' && order.points_earned > 0 && (
         <ValueRow label="Клиенту начислено" value={formatPoints(order.points_earned)} />
       )}
-      {receipt && isUnresolved(receipt) && <UnresolvedReceiptCard receipt={receipt} />}
+      {receipt && isDocumentUnresolved(receipt) && <UnresolvedReceiptCard receipt={receipt} />}
       {receipt?.status === 'fiscalised' && (
         <Notice
           tone="success"

@@ -1,6 +1,6 @@
-import { formatRelativeDate } from '@domkrat/core/common/dateFormat';
+import { formatDayCount, formatRelativeDate } from '@domkrat/core/common/dateFormat';
 import { countDaysBetween } from '@domkrat/core/common/localTime';
-import { formatCount, formatMoney } from '@domkrat/core/common/numberFormat';
+import { formatMoney } from '@domkrat/core/common/numberFormat';
 import {
   calculateOverdueAmount,
   findNextInstalment,
@@ -20,7 +20,7 @@ export function PlanProgress({ plan }: { plan: InstalmentPlan }): ReactNode {
 
   const { due_date, unpaidAmount } = nextInstalment;
   const overdueAmount = calculateOverdueAmount(plan, today);
-  const overdueDays = formatCount(countDaysBetween(due_date, today), ['день', 'дня', 'дней']);
+  const overdueDays = formatDayCount(countDaysBetween(due_date, today));
   const progressText = `Оплачено ${formatMoney(plan.paid)} из ${formatMoney(plan.total)}`;
 
   return (

@@ -1,4 +1,4 @@
-import { formatDayAndMonth } from '@domkrat/core/common/dateFormat';
+import { formatDayAndMonth, formatWeekday } from '@domkrat/core/common/dateFormat';
 import { addDays, type LocalDate } from '@domkrat/core/common/localTime';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
@@ -6,7 +6,6 @@ import type { ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
 import { CORNER_RADII, createStylesHook, MIN_TOUCH_SIZE } from '../../../theme';
 import { Icon, PressableView, Row, Text } from '../../../ui';
-import { formatWeekday } from '../scheduleLabels';
 import { listWeekDates } from '../weekLayout';
 
 /** Equals the inset of the week view's cells, so that the dates are their column headers. */

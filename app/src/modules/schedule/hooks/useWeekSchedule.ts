@@ -1,4 +1,4 @@
-import { addDays, getDayStart, type LocalDate } from '@domkrat/core/common/localTime';
+import { addDays, getDayStart, getWeekStart, type LocalDate } from '@domkrat/core/common/localTime';
 import { listActiveBookings } from '@domkrat/core/schedule/bookings';
 import type { Booking } from '@domkrat/core/schedule/schemas';
 import { CACHE_RETENTION_DAYS } from '@domkrat/core/sync/schemas';
@@ -7,7 +7,6 @@ import { useMemo } from 'react';
 import { useServerQuery } from '../../../api/useServerQuery';
 import { useToday } from '../../../common/useNow';
 import { useTable } from '../../../sync/useCache';
-import { getWeekStart } from '../weekLayout';
 import { useSchedule, type CachedSchedule } from './useSchedule';
 
 interface WeekScheduleQuery {

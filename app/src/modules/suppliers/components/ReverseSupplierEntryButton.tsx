@@ -1,6 +1,6 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { SupplierEntry } from '@domkrat/core/suppliers/schemas';
-import { isReversible } from '@domkrat/core/suppliers/supplierRules';
+import { isSupplierEntryReversible } from '@domkrat/core/suppliers/supplierRules';
 import type { ReactNode } from 'react';
 import { ReversalButton } from '../../../api/ReversalButton';
 import { buildReverseSupplierEntryRequest } from '../services/supplierRequests';
@@ -22,7 +22,7 @@ export function ReverseSupplierEntryButton({ entry }: { entry: SupplierEntry }):
       scope={`supplier-reversal:${entry.id}`}
       request={buildReverseSupplierEntryRequest(entry.id)}
       description={`Отмена записи «${getSupplierEntryTitle(entry)} ${formatMoney(entry.amount)}»`}
-      isReversible={isReversible(entry)}
+      isReversible={isSupplierEntryReversible(entry)}
     />
   );
 }

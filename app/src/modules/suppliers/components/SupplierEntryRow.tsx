@@ -1,7 +1,10 @@
 import { formatSignedMoney } from '@domkrat/core/common/numberFormat';
 import { PAYMENT_SOURCE_LABELS } from '@domkrat/core/shifts/schemas';
 import type { SupplierEntry, SupplierEntryType } from '@domkrat/core/suppliers/schemas';
-import { calculateDebtChange, isReversible } from '@domkrat/core/suppliers/supplierRules';
+import {
+  calculateDebtChange,
+  isSupplierEntryReversible,
+} from '@domkrat/core/suppliers/supplierRules';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
@@ -23,7 +26,7 @@ export function SupplierEntryRow({ entry }: { entry: SupplierEntry }): ReactNode
   const navigation = useNavigation();
   const formatDateTime = useDateTimeFormatter();
   const { icon, tone } = ENTRY_ICONS[entry.type];
-  const isEffective = isReversible(entry);
+  const isEffective = isSupplierEntryReversible(entry);
 
   const details = compact([
     entry.invoice_no && `Накладная ${entry.invoice_no}`,

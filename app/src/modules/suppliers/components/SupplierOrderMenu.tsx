@@ -1,5 +1,5 @@
 import type { SupplierOrder } from '@domkrat/core/suppliers/schemas';
-import { isEditable } from '@domkrat/core/suppliers/supplierRules';
+import { isSupplierOrderEditable } from '@domkrat/core/suppliers/supplierRules';
 import { useNavigation } from '@react-navigation/native';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
@@ -14,7 +14,7 @@ import { buildDeleteOrderRequest, buildUpdateOrderRequest } from '../services/su
 export function SupplierOrderMenu({ order }: { order: SupplierOrder }): ReactNode {
   const navigation = useNavigation();
   const { sendWrite } = useOnlineWrite();
-  const canEdit = isEditable(order);
+  const canEdit = isSupplierOrderEditable(order);
 
   function openOrderForm(): void {
     navigation.navigate('SupplierOrderForm', { supplierId: order.supplier_id, orderId: order.id });

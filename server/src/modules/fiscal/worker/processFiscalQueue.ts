@@ -1,4 +1,4 @@
-import { isUnresolved } from '@domkrat/core/fiscal/schemas';
+import { isDocumentUnresolved } from '@domkrat/core/fiscal/schemas';
 import type { TenantContext } from '../../../context';
 import type { RegisterClient } from '../../../integrations/fiscalRegister/registerClient';
 import { RegisterError } from '../../../integrations/fiscalRegister/registerErrors';
@@ -75,7 +75,7 @@ async function sendDocument(
 ): Promise<StepResult> {
   const state = await readRegisterState(register);
   const document = await getFiscalDocument(context, documentId);
-  if (!isUnresolved(document)) {
+  if (!isDocumentUnresolved(document)) {
     return 'continue';
   }
 

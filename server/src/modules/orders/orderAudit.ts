@@ -1,38 +1,9 @@
-import type { ListResponse, PageQuery, Patch } from '@domkrat/core/api/envelope';
-import type { AuditEntry } from '@domkrat/core/audit/schemas';
-import { and, eq } from 'drizzle-orm';
+import type { Patch } from '@domkrat/core/api/envelope';
 import { pick } from 'es-toolkit';
-import type { TenantContext, TenantWriteContext } from '../../context';
+import type { TenantWriteContext } from '../../context';
 import type { FieldEdits } from '../../database/columns';
-import { matchTenant } from '../../database/conditions';
-import { createPagination } from '../../database/pagination';
 import { mergePatch } from '../../writes/mergePatch';
-import { auditEntries, type AuditEvent } from '../audit/tables';
-import { getOrderRow } from './queries';
-
-export async function listOrderHistory(
-  context: TenantContext,
-  orderId: string,
-  query: PageQuery,
-): Promise<ListResponse<AuditEntry>> {
-  const order = await getOrderRow(context, orderId);
-  const pagination = createPagination(query, auditEntries.at, auditEntries.sequence);
-
-  const entries = await context.database
-    .select()
-    .from(auditEntries)
-    .where(
-      and(
-        matchTenant(context, auditEntries),
-        eq(auditEntries.order_id, order.id),
-        pagination.condition,
-      ),
-    )
-    .orderBy(...pagination.order)
-    .limit(pagination.rowLimit);
-
-  return pagination.buildPage(entries);
-}
+import type { AuditEvent } from '../audit/tables';
 
 /** `mergePatch` for an order or its line. The losing values appear in the order's history. */
 export function mergeOrderPatch<Fields extends object>(

@@ -5,18 +5,27 @@ import { useInterruptionLock } from '../stores/interruptionStore';
 
 /**
  * Asks for confirmation before the screen closes with unsaved input. Returns the function that
- * leaves it after a save, by default with `goBack`.
+ * leaves it after a save, by default with `goBack`. `onInputResolved` runs when the screen closes
+ * because its input was saved or discarded.
  */
-export function useFormExit(hasUnsavedInput: boolean): (leaveScreen?: () => void) => void {
+export function useFormExit(
+  hasUnsavedInput: boolean,
+  onInputResolved?: () => void,
+): (leaveScreen?: () => void) => void {
   const navigation = useNavigation();
   const isSaved = useRef(false);
   useInterruptionLock(useIsFocused());
 
   usePreventRemove(hasUnsavedInput, ({ data }) => {
-    if (isSaved.current) {
+    function closeScreen(): void {
+      onInputResolved?.();
       navigation.dispatch(data.action);
+    }
+
+    if (isSaved.current) {
+      closeScreen();
     } else {
-      void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
+      void confirmDiscard().then((isConfirmed) => isConfirmed && closeScreen());
     }
   });
 

@@ -53,15 +53,14 @@ export function useDocEditor(doc: Doc | undefined, kind: DocKind): DocEditor {
   const values = useWatch({ control, compute: (formValues) => formValues });
   const videoUpload = useVideoUpload((id) => setValue('videoIds', [...getValues('videoIds'), id]));
   const isEdited = !isEqual(values, savedValues);
-  const exitForm = useFormExit(isEdited || videoUpload.state.status === 'uploading');
+  const exitForm = useFormExit(isEdited || videoUpload.state.status === 'uploading', () =>
+    deleteDraft(draftKey),
+  );
 
   useEffect(() => {
     if (isEdited) saveDraft(draftKey, { docId, baseRevision, values });
     else deleteDraft(draftKey);
   }, [draftKey, docId, baseRevision, values, isEdited]);
-
-  // The editor unmounts after a save or a confirmed discard, but not when the app is killed.
-  useEffect(() => () => deleteDraft(draftKey), [draftKey]);
 
   function reportError(error: unknown): void {
     if (error instanceof ApiError && error.code === 'doc_changed') setHasConflict(true);

@@ -3,8 +3,9 @@ import {
   BottomSheetView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { createContext, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { createContext, useCallback, useContext, useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -62,6 +63,8 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => state.height);
   const maxHeight = useSafeAreaFrame().height - insets.top - keyboardHeight - TOP_CLEARANCE;
+  // Undefined for a sheet that belongs to no screen.
+  const screenNavigation = useContext(NavigationContext);
   const modal = useRef<BottomSheetModal>(null);
   const closeHandler = useRef<() => Promise<void>>(null);
   useInterruptionLock();
@@ -83,9 +86,20 @@ export function Sheet({
   );
 
   useEffect(() => {
+    const sheet = modal.current;
     Keyboard.dismiss();
-    modal.current?.present();
+    sheet?.present();
+    // Without this call, a sheet unmounted before its opening animation stays in the portal.
+    return () => sheet?.dismiss();
+  }, []);
 
+  // The portal would cover the next screen, and a frozen tab cannot unmount the sheet later.
+  useEffect(
+    () => screenNavigation?.addListener('blur', requestClose),
+    [screenNavigation, requestClose],
+  );
+
+  useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       requestClose();
       return true;
@@ -103,6 +117,8 @@ export function Sheet({
       animationConfigs={ANIMATION}
       topInset={insets.top}
       enableContentPanningGesture={false}
+      // Over-drag adds padding below the screen, into which a focused field can scroll the sheet.
+      overDragResistanceFactor={0}
       enablePanDownToClose={!hasUnsavedInput}
       keyboardBlurBehavior="restore"
       backdropComponent={renderBackdrop}

@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useContext, type ReactNode } from 'react';
+import { startTransition, useContext, useState, type ComponentProps, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useColors, useIsDarkTheme } from '../../theme';
 import { IsInsideSheetContext } from '../Sheet';
@@ -10,12 +10,32 @@ export interface PlainInputProps extends TextInputProps {
   inputRef?: (input: TextInput | null | undefined) => void;
 }
 
+/**
+ * A sheet's portal delivers `value` one render after the keystroke. The typed text is shown
+ * meanwhile, because TextInput would restore the previous `value` and move the cursor.
+ */
+function SheetInput({
+  value,
+  onChangeText,
+  ...props
+}: ComponentProps<typeof BottomSheetTextInput>): ReactNode {
+  const [typedText, setTypedText] = useState<string | null>(null);
+
+  function changeText(text: string): void {
+    setTypedText(text);
+    onChangeText?.(text);
+    startTransition(() => setTypedText(null));
+  }
+
+  return <BottomSheetTextInput {...props} value={typedText ?? value} onChangeText={changeText} />;
+}
+
 /** A themed text input without a box or a label. */
 export function PlainInput({ inputRef, style, ...props }: PlainInputProps): ReactNode {
   const styles = useFieldStyles();
   const colors = useColors();
   const isDarkTheme = useIsDarkTheme();
-  const Input = useContext(IsInsideSheetContext) ? BottomSheetTextInput : TextInput;
+  const Input = useContext(IsInsideSheetContext) ? SheetInput : TextInput;
 
   return (
     <Input

@@ -6,6 +6,7 @@ import { AppErrorBoundary } from './common/AppErrorBoundary';
 import type { DeviceAdapters } from './device/deviceAdapters';
 import { DeviceContext } from './device/DeviceContext';
 import { RootNavigator } from './navigation/RootNavigator';
+import { useLinkSource } from './navigation/useLinkSource';
 import { SessionGate } from './session/SessionGate';
 import { ThemeProvider } from './theme/ThemeProvider';
 import { ToastStack } from './ui/ToastStack';
@@ -16,6 +17,8 @@ interface Props {
 }
 
 export function App({ apiUrl, device }: Props): ReactNode {
+  const linkSource = useLinkSource();
+
   return (
     <DeviceContext value={device}>
       <GestureHandlerRootView>
@@ -26,7 +29,7 @@ export function App({ apiUrl, device }: Props): ReactNode {
                 <SessionGate apiUrl={apiUrl}>
                   {/* A screen's error stops here, so the session keeps sending its outbox. */}
                   <AppErrorBoundary>
-                    <RootNavigator />
+                    <RootNavigator linkSource={linkSource} />
                   </AppErrorBoundary>
                 </SessionGate>
               </AppErrorBoundary>

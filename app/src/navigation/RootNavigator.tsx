@@ -8,6 +8,7 @@ import type { RouteParams } from './routeParams';
 import { SessionOverlays } from './SessionOverlays';
 import { stackScreens } from './stackScreens';
 import { TabNavigator } from './TabNavigator';
+import type { LinkSource } from './useLinkSource';
 
 const Stack = createNativeStackNavigator();
 
@@ -31,7 +32,7 @@ const linking: LinkingOptions<RouteParams> = {
   },
 };
 
-export function RootNavigator(): ReactNode {
+export function RootNavigator({ linkSource }: { linkSource: LinkSource }): ReactNode {
   const colors = useColors();
   const theme = {
     ...DefaultTheme,
@@ -40,7 +41,11 @@ export function RootNavigator(): ReactNode {
   };
 
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      linking={{ ...linking, ...linkSource }}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -129,6 +129,15 @@ describe('downloadFile', () => {
     await expect(files.downloadFile(download)).rejects.toThrow('status 403');
   });
 
+  it('reports an interruption that iOS could resume as network_failure', async () => {
+    jest.mocked(downloadFile).mockImplementationOnce(({ resumable }) => {
+      resumable({ jobId: 1 });
+      return { promise: new Promise(() => {}) };
+    });
+
+    await expect(files.downloadFile(download)).rejects.toMatchObject({ code: 'network_failure' });
+  });
+
   it('reports a connection error as network_failure', async () => {
     jest
       .mocked(downloadFile)

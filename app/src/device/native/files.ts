@@ -15,7 +15,7 @@ import { generatePDF } from 'react-native-html-to-pdf';
 import Share from 'react-native-share';
 import { ApiError } from '../../api/ApiError';
 import { lightColors } from '../../theme';
-import type { FileAdapter, LocalFile } from '../deviceAdapters';
+import type { FileAdapter, FileDownload, LocalFile } from '../deviceAdapters';
 import { convertPathToUri, convertUriToPath, sanitizeFileName } from './filePaths';
 import { resizeImage } from './resizeImage';
 
@@ -60,6 +60,19 @@ async function printMarkup(markup: string): Promise<string> {
   }
 }
 
+/** Resolves to the HTTP status. */
+function runDownload({ url, headers }: FileDownload, path: string): Promise<number> {
+  return new Promise((resolve, reject) => {
+    downloadFile({
+      fromUrl: url,
+      toFile: path,
+      headers,
+      // On iOS the library never settles the promise of a download that could be resumed.
+      resumable: () => reject(new Error('The connection was interrupted')),
+    }).promise.then(({ statusCode }) => resolve(statusCode), reject);
+  });
+}
+
 export const files: FileAdapter = {
   async resizePhoto(file, maxSide) {
     const path = await resizeImage(resolveUri(file), maxSide, JPEG_QUALITY);
@@ -93,11 +106,11 @@ export const files: FileAdapter = {
     formData.append(fieldName, { uri, name: file.name, type: file.mimeType });
   },
 
-  async downloadFile({ url, headers, name, mimeType }) {
+  async downloadFile(download) {
+    const { url, name, mimeType } = download;
     const path = await createShareablePath(name);
-    const download = downloadFile({ fromUrl: url, toFile: path, headers });
 
-    const { statusCode } = await download.promise.catch((error: unknown) => {
+    const statusCode = await runDownload(download, path).catch((error: unknown) => {
       throw new ApiError(0, 'network_failure', `The download of ${url} failed: ${String(error)}`);
     });
     if (statusCode !== 200) {

@@ -37,7 +37,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['app/*.js'],
+    files: ['app/*.js', 'tests/phone/support/*.cjs'],
     languageOptions: { globals: globals.jest },
     // React Native's tools load their configuration as CommonJS.
     rules: { '@typescript-eslint/no-require-imports': 'off' },

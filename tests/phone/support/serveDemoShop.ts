@@ -1,0 +1,40 @@
+import { seedDemoShop } from '@domkrat/dev/demo/seedDemoShop';
+import { requireData, signIn } from '../../support/testClient';
+import { startTestServer } from '../../support/testServer';
+
+/** Selects a record for each parameter of the screens' link paths. */
+const LINK_PARAMETERS_QUERY = `
+  select
+    (select id from work_orders order by number desc limit 1) as "orderId",
+    (select order_id from sale_entries limit 1) as "paidOrderId",
+    (select client_id from loyalty_entries limit 1) as "clientId",
+    (select id from vehicles limit 1) as "vehicleId",
+    (select id from employees where role = 'mechanic' limit 1) as "employeeId",
+    (select id from fiscal_documents where order_id is not null limit 1) as "documentId",
+    (select id from docs limit 1) as "docId",
+    (select id from items limit 1) as "itemId",
+    (select id from stocktakes limit 1) as "stocktakeId",
+    (select id from suppliers limit 1) as "supplierId",
+    (select id from supplier_orders limit 1) as "supplierOrderId",
+    (select id from supplier_entries limit 1) as "entryId",
+    (select id from winback_campaigns limit 1) as "campaignId",
+    (current_date - 1)::text as "date",
+    'car_ready' as "template"`;
+
+const server = await startTestServer();
+process.once('disconnect', () => server.stop());
+
+const { employees } = await seedDemoShop(server, { historyDayCount: 3 });
+const director = await signIn(server, employees.director.phone);
+const [lapsedClient] = await requireData(director.get('/winback/clients'));
+await requireData(director.post('/winback/campaigns', { client_ids: [lapsedClient.id] }));
+const { rows } = await server.services.pool.query(LINK_PARAMETERS_QUERY);
+
+process.send(
+  JSON.stringify({
+    apiUrl: server.apiUrl,
+    controlUrl: server.controlUrl,
+    directorTokens: director.tokens,
+    linkParameters: rows[0],
+  }),
+);

@@ -3,6 +3,7 @@ import { addMilliseconds, DAY_MS } from '@domkrat/core/common/localTime';
 import { and, isNotNull, isNull, lt, not, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchAny, matchRow, matchRows, matchTenant } from '../../database/conditions';
+import { runIndependently } from '../../jobs/runIndependently';
 import type { Services } from '../../services';
 import { docs } from '../knowledge/tables';
 import { workOrders } from '../orders/tables';
@@ -76,9 +77,9 @@ export async function deleteUnreferencedMedia(services: Services): Promise<void>
     .selectDistinct({ orgId: mediaFiles.org_id })
     .from(mediaFiles);
 
-  for (const { orgId } of owners) {
+  await runIndependently(owners, async ({ orgId }) => {
     const context = await loadTenantContext(services, orgId);
     await markUnreferencedFiles(context);
     await deleteExpiredFiles(context);
-  }
+  });
 }

@@ -2,6 +2,7 @@ import { and, eq, gt, isNull, not, notExists, sql, type SQL } from 'drizzle-orm'
 import type { TenantWriteContext } from '../../context';
 import { matchReference, matchTenant } from '../../database/conditions';
 import type { Database } from '../../database/connection';
+import { runIndependently } from '../../jobs/runIndependently';
 import type { Services } from '../../services';
 import { runTenantWrite } from '../../writes/runTenantWrite';
 import { employees } from '../employees/tables';
@@ -57,7 +58,7 @@ export async function accrueBasePay(services: Services): Promise<void> {
       ),
     );
 
-  for (const { id } of dueOrganisations) {
-    await runTenantWrite(services, id, accrueOrganisationBasePay);
-  }
+  await runIndependently(dueOrganisations, ({ id }) =>
+    runTenantWrite(services, id, accrueOrganisationBasePay),
+  );
 }

@@ -3,6 +3,7 @@ import type { AutomaticTemplateName } from '@domkrat/core/messages/templates';
 import { and, eq, not, notExists } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../../context';
 import type { PeriodicTask } from '../../../jobs/periodicTasks';
+import { runIndependently } from '../../../jobs/runIndependently';
 import type { Services } from '../../../services';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
 import { organisations } from '../../organisations/tables';
@@ -68,9 +69,11 @@ export function defineAutomaticMessageTask<Subject>(
     name: `queue_${message.template}_messages`,
     intervalMs: message.intervalMs,
     async run(services) {
-      for (const context of await listSendingContexts(services, message.template)) {
+      const contexts = await listSendingContexts(services, message.template);
+
+      await runIndependently(contexts, async (context) => {
         await queueDueMessages(context);
-      }
+      });
     },
   };
 }

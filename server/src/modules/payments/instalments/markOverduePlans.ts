@@ -2,6 +2,7 @@ import { getLocalDate } from '@domkrat/core/common/localTime';
 import { and, eq, lt, min } from 'drizzle-orm';
 import { getToday, type TenantWriteContext } from '../../../context';
 import { matchTenant } from '../../../database/conditions';
+import { runIndependently } from '../../../jobs/runIndependently';
 import type { Services } from '../../../services';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
 import { organisations } from '../../organisations/tables';
@@ -34,9 +35,11 @@ export async function markOverduePlans(services: Services): Promise<void> {
     .where(eq(instalmentPlans.status, 'active'))
     .groupBy(organisations.id);
 
-  for (const { orgId, timeZone, earliestDueDate } of rows) {
-    if (earliestDueDate !== null && earliestDueDate < getLocalDate(now, timeZone)) {
-      await runTenantWrite(services, orgId, markOrganisationPlans);
-    }
-  }
+  const dueRows = rows.filter(
+    ({ timeZone, earliestDueDate }) =>
+      earliestDueDate !== null && earliestDueDate < getLocalDate(now, timeZone),
+  );
+  await runIndependently(dueRows, ({ orgId }) =>
+    runTenantWrite(services, orgId, markOrganisationPlans),
+  );
 }

@@ -8,13 +8,13 @@ test('a package of a new service and an item reaches the server', async ({
 }) => {
   const item = await createTestItem(admin, { name: 'Масло 5W-30', unit: 'liter', price: 89_990 });
   const page = await openApp(admin, '/catalogue');
-  await tapButton(page, 'Новая работа');
+  await tapButton(page, 'Добавить работу');
   await fillField(page, 'Название', 'Замена масла');
   await fillField(page, 'Цена', '1 500');
   await tapButton(page, 'Сохранить');
 
   await page.getByRole('radio', { name: 'Комплексы' }).tap();
-  await tapButton(page, 'Новый комплекс');
+  await tapButton(page, 'Добавить комплекс');
   await fillField(page, 'Название', 'ТО-1');
   await tapButton(page, 'Добавить запчасть');
   await tapButton(page.getByRole('dialog'), /Масло 5W-30/);

@@ -32,7 +32,7 @@ test("a published procedure blocks input on a mechanic's phone", async ({
 }) => {
   const mechanicPage = await openApp(mechanic, '/board');
   const directorPage = await openApp(director, '/knowledge-base');
-  await tapButton(directorPage, 'Новый регламент');
+  await tapButton(directorPage, 'Добавить регламент');
   await fillField(directorPage, 'Название', 'Работа на подъёмнике');
   await fillField(directorPage, 'Текст', 'Проверьте стопоры');
   await tapButton(directorPage, 'Опубликовать');

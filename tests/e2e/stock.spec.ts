@@ -40,7 +40,7 @@ test('acceptance check 11: a count of 2 against 3, posted from the focused field
   await tapButton(page, 'Провести');
   await tapButton(page, 'Провести инвентаризацию');
 
-  await expect(getButton(page, /Инвентаризация № 1/)).toContainText('Недостача: 400 ₽');
+  await expect(getButton(page, /Инвентаризация № 1/)).toContainText('Недостача 400 ₽');
   expect((await listItemMovements(admin, item))[0]).toMatchObject({ type: 'adjust', qty: -1 });
 });
 

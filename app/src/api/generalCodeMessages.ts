@@ -16,8 +16,8 @@ export const generalCodeMessages: CodeMessages<GeneralErrorCode | LocalErrorCode
   malformed_request: 'Сервер не понял запрос. Обновите приложение и повторите.',
   unauthenticated: 'Сеанс завершён. Войдите заново.',
   permission_denied: 'У вас нет прав на это действие. Обратитесь к директору.',
-  organisation_suspended: 'Доступ организации приостановлен. Обратитесь к своему менеджеру.',
-  not_found: 'Запись не найдена: возможно, её удалили на другом устройстве.',
+  organisation_suspended: 'Доступ организации приостановлен. Напишите в поддержку «Домкрата».',
+  not_found: 'Данные не найдены: возможно, их удалили на другом устройстве.',
   already_exists: 'Такая запись уже есть.',
   payload_too_large: 'Слишком большой объём данных. Уменьшите его и повторите.',
   invalid_value: ({ issues }) => {

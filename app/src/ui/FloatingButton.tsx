@@ -5,6 +5,9 @@ import { Icon } from './Icon';
 import { PressableView, type PressHandler } from './PressableView';
 import { Text } from './Text';
 
+/** The bottom padding that lets the last row of a list scroll above the button. */
+export const FLOATING_BUTTON_CLEARANCE = 88;
+
 interface Props {
   /** What is added: `Заказ`. */
   label: string;

@@ -60,8 +60,8 @@ export function MissingRecordScreen({ title }: { title: string }): ReactNode {
       <StateMessage
         icon={QuestionIcon}
         tone="neutral"
-        title="Запись не найдена"
-        hint="Возможно, её удалили или у вас нет к ней доступа."
+        title="Данные не найдены"
+        hint="Возможно, их удалили или у вас нет к ним доступа."
       />
     </StackScreen>
   );

@@ -12,17 +12,30 @@ import { Column } from './layout';
 import type { PressHandler } from './PressableView';
 import { Text } from './Text';
 
+export interface StateAction {
+  label: string;
+  onPress: PressHandler;
+}
+
 interface Props {
   icon: IconComponent;
   tone?: Tone;
   title: string;
   hint: string;
   /** False hides the button, for an employee without the permission. */
-  action?: { label: string; onPress: PressHandler } | false;
+  action?: StateAction | false;
+  secondaryAction?: StateAction | false;
 }
 
 /** Replaces content that is empty or unavailable. */
-export function StateMessage({ icon, tone, title, hint, action }: Props): ReactNode {
+export function StateMessage({
+  icon,
+  tone,
+  title,
+  hint,
+  action,
+  secondaryAction,
+}: Props): ReactNode {
   return (
     <Column gap={20} style={styles.container}>
       <Column gap={8} align="center">
@@ -34,7 +47,12 @@ export function StateMessage({ icon, tone, title, hint, action }: Props): ReactN
           {hint}
         </Text>
       </Column>
-      {action && <Button label={action.label} onPress={action.onPress} />}
+      {action && (
+        <Column gap={4}>
+          <Button {...action} />
+          {secondaryAction && <Button {...secondaryAction} variant="text" />}
+        </Column>
+      )}
     </Column>
   );
 }

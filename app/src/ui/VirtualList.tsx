@@ -3,12 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ServerList } from '../api/useServerQuery';
 import { LIST_GAP, SCREEN_PADDING } from '../theme';
+import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { QueryContent } from './QueryContent';
 import { SkeletonList } from './SkeletonList';
 import { ErrorMessage } from './StateMessage';
 import { useRefreshControl } from './useRefreshControl';
-
-const FLOATING_BUTTON_CLEARANCE = 88;
 
 interface ListProps<Row> {
   renderRow: (row: Row, index: number) => ReactElement;

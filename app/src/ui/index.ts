@@ -32,7 +32,7 @@ export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { SkeletonList } from './SkeletonList';
 export { MissingRecordScreen, StackScreen } from './StackScreen';
-export { ErrorMessage, NoMatchMessage, StateMessage } from './StateMessage';
+export { ErrorMessage, NoMatchMessage, StateMessage, type StateAction } from './StateMessage';
 export { TabScreen } from './TabScreen';
 export { Text } from './Text';
 export { PagedList, VirtualList } from './VirtualList';

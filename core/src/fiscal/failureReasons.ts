@@ -37,7 +37,7 @@ export interface FailureText {
 const FAILURE_TEXTS: Record<FailureReason, FailureText> = {
   register_not_configured: {
     cause: 'Касса не подключена',
-    remedy: 'Попросите своего менеджера подключить её.',
+    remedy: 'Её подключит поддержка «Домкрата».',
   },
   register_unreachable: {
     cause: 'Нет связи с кассой',
@@ -45,7 +45,7 @@ const FAILURE_TEXTS: Record<FailureReason, FailureText> = {
   },
   register_access_denied: {
     cause: 'Касса отказала в доступе',
-    remedy: 'Попросите своего менеджера проверить подключение.',
+    remedy: 'Попросите поддержку «Домкрата» проверить подключение.',
   },
   register_disconnected: {
     cause: 'Касса не отвечает компьютеру',
@@ -79,7 +79,7 @@ const FAILURE_TEXTS: Record<FailureReason, FailureText> = {
   },
   register_error: {
     cause: 'Касса сообщила об ошибке',
-    remedy: 'Выключите и включите её. Если не поможет, обратитесь к своему менеджеру.',
+    remedy: 'Выключите и включите её. Если не поможет, напишите в поддержку «Домкрата».',
   },
   tax_settings_rejected: {
     cause: 'Касса не приняла налоговые настройки',

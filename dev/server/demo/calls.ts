@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { reportIntegrationStatus } from '@domkrat/server/modules/organisations/integrations';
+import { loadTenantContext } from '@domkrat/server/modules/organisations/queries';
 import type { CallUpdate } from '@domkrat/server/modules/telephony/pbxRequests';
 import { recordCall } from '@domkrat/server/modules/telephony/recordCall';
 import { generateClientPhone } from './ClientPool';
@@ -29,5 +31,9 @@ export function scheduleCalls(shop: DemoShop, orders: DemoOrder[]): void {
     direction: 'in',
     phone: generateClientPhone(faker),
     status: 'missed',
+  });
+  shop.timeline.addEvent(shop.now, async () => {
+    const context = await loadTenantContext(shop.server.services, shop.orgId);
+    await reportIntegrationStatus(context, 'telephony', null);
   });
 }

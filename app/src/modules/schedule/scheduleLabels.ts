@@ -1,5 +1,4 @@
 import {
-  formatDate,
   formatRelativeDate,
   formatTime,
   formatTimeOfDay,
@@ -9,7 +8,6 @@ import {
 import type { LocalDate } from '@domkrat/core/common/localTime';
 import { formatCount } from '@domkrat/core/common/numberFormat';
 import type {
-  AbsenceFields,
   AbsenceReason,
   Slot,
   TimeRange,
@@ -45,13 +43,6 @@ export function formatDayTitle(date: LocalDate, today: LocalDate): string {
   return `${upperFirst(formatRelativeDate(date, today))}, ${formatWeekday(date).toLowerCase()}`;
 }
 
-export function formatAbsenceDates(absence: AbsenceFields, today: LocalDate): string {
-  const endText = formatDate(absence.end_date, today);
-  return absence.start_date === absence.end_date
-    ? endText
-    : `${formatDate(absence.start_date, today)} — ${endText}`;
-}
-
 /** Returns the first word of `name` that no other of `allNames` contains, or else the whole name. */
 export function formatShortName(name: string, allNames: readonly string[]): string {
   const otherWords = without(allNames, name).join(' ').split(' ');
@@ -60,7 +51,7 @@ export function formatShortName(name: string, allNames: readonly string[]): stri
 
 function formatWeeklyPattern({ days }: WeeklyPattern): string {
   const hourTexts = days.map((hours) => hours && formatTimeRange(hours));
-  const lines: string[] = [];
+  const dayRangesByHours = new Map<string, string[]>();
 
   let firstIndex = 0;
   hourTexts.forEach((hourText, index) => {
@@ -69,15 +60,17 @@ function formatWeeklyPattern({ days }: WeeklyPattern): string {
     }
     if (hourText) {
       const prefix = firstIndex < index ? `${SHORT_WEEKDAY_NAMES[firstIndex]}–` : '';
-      lines.push(`${prefix}${SHORT_WEEKDAY_NAMES[index]} ${hourText}`);
+      const dayRanges = dayRangesByHours.get(hourText) ?? [];
+      dayRangesByHours.set(hourText, [...dayRanges, `${prefix}${SHORT_WEEKDAY_NAMES[index]}`]);
     }
     firstIndex = index + 1;
   });
 
-  return lines.join(', ') || 'Нет рабочих дней';
+  const lines = [...dayRangesByHours].map(([hours, ranges]) => `${ranges.join(', ')} ${hours}`);
+  return lines.join('\n') || 'Нет рабочих дней';
 }
 
-/** Formats as `Пн–Пт 09:00–18:00, Сб 10:00–15:00` or `2 через 2, 09:00–21:00`. */
+/** Formats as `Пн–Чт, Вс 09:00–18:00`, one line per time range, or as `2 через 2, 09:00–21:00`. */
 export function formatPattern(pattern: WorkingPattern): string {
   return pattern.kind === 'weekly'
     ? formatWeeklyPattern(pattern)

@@ -36,4 +36,22 @@ describe('MoneyField', () => {
 
     expect(input).toHaveDisplayValue('12,');
   });
+
+  it('groups the digits on blur', () => {
+    const { input } = renderMoneyField();
+
+    fireEvent.changeText(input, '15000');
+    fireEvent(input, 'blur');
+
+    expect(input).toHaveDisplayValue(/^15\s000$/);
+  });
+
+  it('keeps invalid text on blur', () => {
+    const { input } = renderMoneyField();
+
+    fireEvent.changeText(input, '12a');
+    fireEvent(input, 'blur');
+
+    expect(input).toHaveDisplayValue('12a');
+  });
 });

@@ -3,7 +3,10 @@ import { formatNumber, parseDecimal } from '@domkrat/core/common/numberFormat';
 import { useState, type ReactNode } from 'react';
 import { TextField, type TextFieldProps } from './TextField';
 
-export interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'onChangeText'> {
+export interface NumberFieldProps extends Omit<
+  TextFieldProps,
+  'value' | 'onChangeText' | 'onBlur'
+> {
   /** Null for an empty field and NaN for text that is not a number; schemas reject NaN. */
   value: number | null;
   onChange: (value: number | null) => void;
@@ -29,6 +32,13 @@ export function NumberField({ value, onChange, ...props }: NumberFieldProps): Re
     onChange(parseValue(newText));
   }
 
+  /** Invalid text stays, so that the user can correct it. */
+  function formatValidText(): void {
+    if (!Number.isNaN(value)) {
+      setTypedText('');
+    }
+  }
+
   return (
     <TextField
       inputMode="decimal"
@@ -36,6 +46,7 @@ export function NumberField({ value, onChange, ...props }: NumberFieldProps): Re
       maxLength={16}
       value={text}
       onChangeText={changeText}
+      onBlur={formatValidText}
       {...props}
     />
   );

@@ -8,6 +8,7 @@ export interface TextFieldProps
   extends FieldProps, Omit<PlainInputProps, 'onFocus' | 'onBlur' | 'onChange'> {
   /** A unit after the value. */
   suffix?: string;
+  onBlur?: () => void;
 }
 
 export function TextField({
@@ -16,10 +17,16 @@ export function TextField({
   hint,
   fill,
   suffix,
+  onBlur,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const styles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    onBlur?.();
+  }
 
   return (
     <FieldFrame label={label} error={error} hint={hint} fill={fill}>
@@ -27,7 +34,7 @@ export function TextField({
         <PlainInput
           aria-label={label}
           onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
+          onBlur={handleBlur}
           {...inputProps}
         />
         {!!suffix && <Text color="secondary">{suffix}</Text>}

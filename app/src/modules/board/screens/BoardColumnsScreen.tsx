@@ -2,12 +2,11 @@ import { isMovablePosition } from '@domkrat/core/board/columnOrder';
 import type { BoardColumn, SystemStatus } from '@domkrat/core/board/schemas';
 import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
 import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
-import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState, type ReactNode } from 'react';
 import { useOnlineWrite } from '../../../api/useOnlineWrite';
 import {
-  Button,
   Column,
+  FloatingButton,
   IconButton,
   ListCard,
   ListRow,
@@ -42,18 +41,8 @@ export function BoardColumnsScreen(): ReactNode {
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
 
   return (
-    <StackScreen
-      title="Этапы доски"
-      footer={
-        <Button
-          label="Добавить этап"
-          size="large"
-          icon={PlusIcon}
-          onPress={() => setSheet({ name: 'form' })}
-        />
-      }
-    >
-      <ScrollContent>
+    <StackScreen title="Этапы доски">
+      <ScrollContent hasFloatingButton>
         <ListCard>
           {columns.map((column, index) => (
             <Row key={column.id}>
@@ -85,6 +74,11 @@ export function BoardColumnsScreen(): ReactNode {
           сами.
         </Text>
       </ScrollContent>
+      <FloatingButton
+        label="Этап"
+        accessibilityLabel="Добавить этап"
+        onPress={() => setSheet({ name: 'form' })}
+      />
       {sheet?.name === 'form' && (
         <ColumnFormSheet
           column={sheet.column}

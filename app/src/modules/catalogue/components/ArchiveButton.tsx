@@ -29,7 +29,7 @@ export function ArchiveButton({ isArchived, onChange }: Props): ReactNode {
       message="Не предлагается в новых заказах. Прежние заказы не меняются."
     >
       <Button
-        label="Вернуть в прайс"
+        label="Вернуть из архива"
         variant="outlined"
         size="small"
         icon={ArrowCounterClockwiseIcon}

@@ -16,6 +16,7 @@ import {
   StateMessage,
   VirtualList,
 } from '../../../ui';
+import { useImportAction } from '../../imports/hooks/useImportAction';
 import { searchCatalogue } from '../catalogueSearch';
 import { PackageRow } from '../components/PackageRow';
 import { ServiceRow } from '../components/ServiceRow';
@@ -31,7 +32,7 @@ const SECTIONS = {
       title: 'Прайс пока пуст',
       hint: 'Работы из прайса добавляются в заказ одним касанием.',
     },
-    form: { screen: 'ServiceForm', entryLabel: 'Работа', actionLabel: 'Новая работа' },
+    form: { screen: 'ServiceForm', entryLabel: 'Работа', actionLabel: 'Добавить работу' },
   },
   packages: {
     label: 'Комплексы',
@@ -40,7 +41,7 @@ const SECTIONS = {
       title: 'Комплексов пока нет',
       hint: 'Комплекс добавляет в заказ сразу несколько работ и запчастей.',
     },
-    form: { screen: 'PackageForm', entryLabel: 'Комплекс', actionLabel: 'Новый комплекс' },
+    form: { screen: 'PackageForm', entryLabel: 'Комплекс', actionLabel: 'Добавить комплекс' },
   },
   archive: {
     label: 'Архив',
@@ -56,6 +57,7 @@ const SECTIONS = {
 export function CatalogueScreen(): ReactNode {
   const navigation = useNavigation();
   const canEdit = useHasPermission('stock.edit');
+  const importAction = useImportAction('services');
   const services = useRows('services');
   const packages = useRows('service_packages');
   const [sectionName, setSectionName] = useState<SectionName>('services');
@@ -101,7 +103,11 @@ export function CatalogueScreen(): ReactNode {
         }
         emptyState={
           isSectionEmpty ? (
-            <StateMessage {...emptyState} action={createAction} />
+            <StateMessage
+              {...emptyState}
+              action={createAction}
+              secondaryAction={sectionName === 'services' && importAction}
+            />
           ) : (
             <NoMatchMessage />
           )

@@ -1,6 +1,7 @@
 import { formatCount } from '@domkrat/core/common/numberFormat';
 import { useNavigation } from '@react-navigation/native';
 import { partition } from 'es-toolkit';
+import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useHasPermission } from '../../../sync/useCache';
@@ -13,6 +14,7 @@ import {
   TabScreen,
   VirtualList,
 } from '../../../ui';
+import { useImportAction } from '../../imports/hooks/useImportAction';
 import { searchClients } from '../clientDirectory';
 import { ClientRow } from '../components/ClientRow';
 import { useClientDirectory } from '../hooks/useClientDirectory';
@@ -25,6 +27,7 @@ const FILTER_OPTIONS = [
 export function ClientListScreen(): ReactNode {
   const navigation = useNavigation();
   const canCreate = useHasPermission(['clients.edit', 'orders.edit']);
+  const importAction = useImportAction('clients');
   const directory = useClientDirectory();
   const [filter, setFilter] = useState<'active' | 'archived'>('active');
   const [query, setQuery] = useState('');
@@ -44,6 +47,17 @@ export function ClientListScreen(): ReactNode {
     navigation.navigate('ClientForm');
   }
 
+  const filteredEmptyState =
+    filter === 'archived' && archivedEntries.length === 0 ? (
+      <StateMessage
+        icon={ArchiveIcon}
+        title="Архив пуст"
+        hint="Сюда убирают клиентов, которые больше не приезжают."
+      />
+    ) : (
+      <NoMatchMessage />
+    );
+
   return (
     <TabScreen
       title="Клиенты"
@@ -52,7 +66,9 @@ export function ClientListScreen(): ReactNode {
         <SearchField placeholder="Имя, телефон или госномер" value={query} onChange={setQuery} />
       }
     >
-      <ChipGroup options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+      {directory.length > 0 && (
+        <ChipGroup options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
+      )}
       <VirtualList
         rows={entries}
         renderRow={(entry) => (
@@ -63,13 +79,14 @@ export function ClientListScreen(): ReactNode {
         )}
         emptyState={
           directory.length > 0 ? (
-            <NoMatchMessage />
+            filteredEmptyState
           ) : (
             <StateMessage
               icon={UsersIcon}
               title="Клиентов пока нет"
               hint="Клиент появится здесь с первым заказом."
               action={canCreate && { label: 'Добавить клиента', onPress: openClientForm }}
+              secondaryAction={importAction}
             />
           )
         }

@@ -13,7 +13,7 @@ import { useReportPeriod } from '../hooks/useReportPeriod';
 function CashFlowSummary({ report }: { report: FinanceReport }): ReactNode {
   return (
     <>
-      <ResultCard label="Пришло минус ушло" report={report} field="cash_flow" />
+      <ResultCard label="Итого за период" report={report} field="cash_flow" />
       <StatementCard totals={report} lines={CASH_FLOW_LINES} resultLabel="Итого" />
       <Text variant="label" color="secondary" role="heading">
         По дням

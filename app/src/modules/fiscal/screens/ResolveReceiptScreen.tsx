@@ -95,7 +95,7 @@ function ResolveReceiptForm({ document }: { document: FiscalDocument }): ReactNo
       <ScrollContent isRefreshable={false}>
         <Notice
           tone="brand"
-          message="Если этот чек пробили на другой кассе или без Домкрата, запишите его здесь. Повторы прекратятся."
+          message="Если этот чек пробили на другой кассе или без «Домкрата», запишите его здесь. Повторы прекратятся."
         />
         <ReceiptScanner onScanned={fillForm} />
         <Row gap={10} align="flex-start">

@@ -18,7 +18,7 @@ export function isOpenableLink(href: string): boolean {
 
 function getPlainText(token: MarkedToken): string {
   if (token.type === 'list') {
-    return token.items.map((item) => getPlainText(item).trim()).join(' · ');
+    return token.items.map((item) => getPlainText(item).trim().replace(/[.;]$/, '')).join(' · ');
   }
   if ('tokens' in token && token.tokens) {
     return narrowTokens(token.tokens).map(getPlainText).join('');

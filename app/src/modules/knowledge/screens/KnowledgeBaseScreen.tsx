@@ -68,7 +68,7 @@ export function KnowledgeBaseScreen(): ReactNode {
               icon={BookOpenTextIcon}
               title={labels.emptyTitle}
               hint={labels.emptyHint}
-              action={canEdit && { label: labels.createTitle, onPress: openEditor }}
+              action={canEdit && { label: labels.createLabel, onPress: openEditor }}
             />
           ) : (
             <NoMatchMessage />
@@ -78,7 +78,7 @@ export function KnowledgeBaseScreen(): ReactNode {
       {canEdit && !isEmpty && (
         <FloatingButton
           label={labels.name}
-          accessibilityLabel={labels.createTitle}
+          accessibilityLabel={labels.createLabel}
           onPress={openEditor}
         />
       )}

@@ -1,5 +1,5 @@
 import type { Campaign } from '@domkrat/core/marketing/winbackSchemas';
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
 import type { ReactNode } from 'react';
 import { useServerList } from '../../../api/useServerQuery';
@@ -27,6 +27,10 @@ export function CampaignListScreen(): ReactNode {
             icon={MegaphoneIcon}
             title="Рассылок ещё не было"
             hint="Выберите клиентов в списке «Давно не были» и напишите им."
+            action={{
+              label: 'Выбрать клиентов',
+              onPress: () => navigation.dispatch(StackActions.popTo('Winback')),
+            }}
           />
         }
       />

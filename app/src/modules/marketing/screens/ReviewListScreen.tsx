@@ -49,6 +49,11 @@ export function ReviewListScreen(): ReactNode {
     (review) => mechanicId === null || review.mechanic_ids.includes(mechanicId),
   );
   const otherReviews = list.rows?.filter((review) => !cachedReviews.has(review.id));
+  const isEmpty = otherReviews?.length === 0 && unhandledReviews.length === 0;
+
+  function openReviewForm(): void {
+    navigation.navigate('ReviewForm');
+  }
 
   const header = (
     <>
@@ -79,12 +84,9 @@ export function ReviewListScreen(): ReactNode {
         />
       }
     >
-      <ChipGroup
-        layout="strip"
-        options={mechanicOptions}
-        value={mechanicId}
-        onChange={setMechanicId}
-      />
+      {mechanicOptions.length > 1 && (
+        <ChipGroup options={mechanicOptions} value={mechanicId} onChange={setMechanicId} />
+      )}
       <PagedList
         list={{ ...list, rows: otherReviews }}
         header={header}
@@ -95,15 +97,18 @@ export function ReviewListScreen(): ReactNode {
               icon={StarIcon}
               title="Отзывов пока нет"
               hint="После выдачи клиент может оценить работу по ссылке на заказ. Отзыв с карт добавьте сами."
+              action={{ label: 'Добавить отзыв', onPress: openReviewForm }}
             />
           )
         }
       />
-      <FloatingButton
-        label="Отзыв"
-        accessibilityLabel="Добавить отзыв"
-        onPress={() => navigation.navigate('ReviewForm')}
-      />
+      {!isEmpty && (
+        <FloatingButton
+          label="Отзыв"
+          accessibilityLabel="Добавить отзыв"
+          onPress={openReviewForm}
+        />
+      )}
       {selectedReview && (
         <HandleReviewSheet review={selectedReview} onClose={() => setSelectedReview(null)} />
       )}

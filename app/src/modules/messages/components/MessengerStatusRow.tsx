@@ -17,7 +17,7 @@ function describeStatus(integration: Integration | undefined): {
   hint?: string;
 } {
   if (!integration) {
-    return { label: 'Не подключён', tone: 'neutral', hint: 'Подключит поддержка «Домкрата».' };
+    return { label: 'Не подключён', tone: 'neutral', hint: 'Напишите в поддержку' };
   }
   if (integration.status === 'working') {
     return { label: 'Работает', tone: 'success' };

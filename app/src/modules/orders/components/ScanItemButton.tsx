@@ -2,24 +2,32 @@ import { BarcodeIcon } from 'phosphor-react-native/src/icons/Barcode';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../../theme';
-import { Icon, PressableView } from '../../../ui';
+import { Icon, IconButton, PressableView } from '../../../ui';
 import { BarcodeScannerSheet } from '../../stock/components/BarcodeScannerSheet';
 import { useLinePicks } from '../hooks/useLinePicks';
 import { getItemEntry } from '../picker/pickerEntry';
 
-export function ScanItemButton({ orderId }: { orderId: string }): ReactNode {
+const LABEL = 'Сканировать штрихкод';
+
+interface Props {
+  orderId: string;
+  /** A screen header has round buttons, and a section title has plain ones. */
+  isInHeader?: boolean;
+}
+
+export function ScanItemButton({ orderId, isInHeader }: Props): ReactNode {
   const { addEntry } = useLinePicks(orderId);
   const [isScanning, setIsScanning] = useState(false);
 
   return (
     <>
-      <PressableView
-        aria-label="Сканировать штрихкод"
-        onPress={() => setIsScanning(true)}
-        style={styles.button}
-      >
-        <Icon icon={BarcodeIcon} color="brandText" />
-      </PressableView>
+      {isInHeader ? (
+        <IconButton icon={BarcodeIcon} label={LABEL} onPress={() => setIsScanning(true)} />
+      ) : (
+        <PressableView aria-label={LABEL} onPress={() => setIsScanning(true)} style={styles.button}>
+          <Icon icon={BarcodeIcon} color="brandText" />
+        </PressableView>
+      )}
       {isScanning && (
         <BarcodeScannerSheet
           onItemScanned={(item) => addEntry(getItemEntry(item))}

@@ -112,7 +112,7 @@ function LinePicker({
     <StackScreen
       title="Добавить в заказ"
       subtitle={`${formatCount(order.lines.length, ['позиция', 'позиции', 'позиций'])} на ${formatMoney(order.total)}`}
-      actions={<ScanItemButton orderId={order.id} />}
+      actions={<ScanItemButton orderId={order.id} isInHeader />}
       footer={footer}
     >
       <View style={styles.search}>

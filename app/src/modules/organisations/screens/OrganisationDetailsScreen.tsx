@@ -54,7 +54,13 @@ export function OrganisationDetailsScreen(): ReactNode {
         label="ОГРН или ОГРНИП"
         inputMode="numeric"
       />
-      <FormTextField control={control} name="address" label="Адрес" />
+      <FormTextField
+        control={control}
+        name="address"
+        label="Адрес"
+        multiline
+        submitBehavior="blurAndSubmit"
+      />
       <FormTextField control={control} name="phone" label="Телефон" inputMode="tel" />
       <FormSelectField
         control={control}

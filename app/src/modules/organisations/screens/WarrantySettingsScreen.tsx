@@ -24,6 +24,7 @@ export function WarrantySettingsScreen(): ReactNode {
         label="Условия гарантии"
         hint="Печатаются в заказ-наряде и акте"
         multiline
+        numberOfLines={8}
       />
       {warrantyText === '' && (
         <Notice tone="brand" title="Пример" message={WARRANTY_TEMPLATE}>

@@ -72,7 +72,7 @@ export function InstalmentsScreen(): ReactNode {
             <>
               <PlanTotals orders={orders} />
               <SearchField
-                placeholder="Клиент, госномер или заказ"
+                placeholder="Госномер, клиент или № заказа"
                 value={query}
                 onChange={setQuery}
               />

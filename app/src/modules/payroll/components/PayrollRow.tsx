@@ -47,7 +47,7 @@ export function PayrollRow({
           )}
           {pending_payout_count > 0 && (
             <Row>
-              <Badge tone="neutral" label="Выплата не подтверждена" />
+              <Badge tone="warning" label="Выплата не подтверждена" />
             </Row>
           )}
         </Column>

@@ -1,3 +1,4 @@
+import { formatDateRange } from '@domkrat/core/finance/dateRanges';
 import { ROLE_LABELS } from '@domkrat/core/employees/permissions';
 import type { Absence } from '@domkrat/core/schedule/schemas';
 import { getWorkingPattern } from '@domkrat/core/schedule/workingHours';
@@ -24,12 +25,7 @@ import {
 } from '../../../ui';
 import { listUnstaffedBookings } from '../bookingSelectors';
 import { useSchedule } from '../hooks/useSchedule';
-import {
-  ABSENCE_REASON_LABELS,
-  formatAbsenceDates,
-  formatBookingCount,
-  formatPattern,
-} from '../scheduleLabels';
+import { ABSENCE_REASON_LABELS, formatBookingCount, formatPattern } from '../scheduleLabels';
 
 const PAST_ABSENCE_COUNT = 10;
 
@@ -100,7 +96,7 @@ function AbsenceSections(): ReactNode {
       <ListRow
         key={absence.id}
         title={employees.get(absence.employee_id)?.name ?? 'Сотрудник'}
-        subtitle={formatAbsenceDates(absence, today)}
+        subtitle={formatDateRange(absence, today)}
         trailing={<Badge label={ABSENCE_REASON_LABELS[absence.reason]} tone="neutral" />}
         onPress={() => navigation.navigate('AbsenceForm', { absenceId: absence.id })}
       />

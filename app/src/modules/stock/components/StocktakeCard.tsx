@@ -35,13 +35,10 @@ export function StocktakeCard({ stocktake }: { stocktake: StocktakeSummary }): R
       </Column>
       <Row wrap gap={6}>
         {shortage_count > 0 && (
-          <Badge
-            tone="error"
-            label={`Недостача: ${formatTotal(shortage_count, shortage_amount)}`}
-          />
+          <Badge tone="error" label={`Недостача ${formatTotal(shortage_count, shortage_amount)}`} />
         )}
         {surplus_count > 0 && (
-          <Badge tone="warning" label={`Излишки: ${formatTotal(surplus_count, surplus_amount)}`} />
+          <Badge tone="warning" label={`Излишки ${formatTotal(surplus_count, surplus_amount)}`} />
         )}
         {shortage_count + surplus_count === 0 && <Badge tone="success" label="Без расхождений" />}
       </Row>

@@ -4,7 +4,6 @@ import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useHasPermission, useRows } from '../../../sync/useCache';
 import {
-  Button,
   ChipGroup,
   FloatingButton,
   IconButton,
@@ -14,6 +13,7 @@ import {
   TabScreen,
   VirtualList,
 } from '../../../ui';
+import { useImportAction } from '../../imports/hooks/useImportAction';
 import { ItemRow } from '../components/ItemRow';
 import { useStockFilter } from '../hooks/useStockFilter';
 import { formatItemCount, formatLowStockCount } from '../stockLabels';
@@ -22,6 +22,7 @@ import { countArchivedItems, countLowStockItems, filterItems } from '../stockSel
 export function StockListScreen(): ReactNode {
   const navigation = useNavigation();
   const canEdit = useHasPermission('stock.edit');
+  const importAction = useImportAction('items');
   const items = useRows('items');
   const { filter, options, setFilter } = useStockFilter();
   const [query, setQuery] = useState('');
@@ -73,21 +74,13 @@ export function StockListScreen(): ReactNode {
           items.length > 0 ? (
             <NoMatchMessage />
           ) : (
-            <>
-              <StateMessage
-                icon={PackageIcon}
-                title="На складе пока пусто"
-                hint="Здесь будут запчасти, масла и их остатки."
-                action={canEdit && { label: 'Добавить товар', onPress: openItemForm }}
-              />
-              {canEdit && (
-                <Button
-                  label="Загрузить из Excel или 1С"
-                  variant="text"
-                  onPress={() => navigation.navigate('Import')}
-                />
-              )}
-            </>
+            <StateMessage
+              icon={PackageIcon}
+              title="На складе пока пусто"
+              hint="Здесь будут запчасти, масла и их остатки."
+              action={canEdit && { label: 'Добавить товар', onPress: openItemForm }}
+              secondaryAction={importAction}
+            />
           )
         }
       />

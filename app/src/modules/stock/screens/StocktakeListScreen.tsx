@@ -26,7 +26,7 @@ export function StocktakeListScreen(): ReactNode {
 
   return (
     <StackScreen
-      title="Инвентаризации"
+      title="Инвентаризация"
       subtitle={draftLineCount > 0 ? `В черновике ${formatItemCount(draftLineCount)}` : undefined}
       footer={
         <Button

@@ -29,7 +29,7 @@ export function SupplierEntryRow({ entry }: { entry: SupplierEntry }): ReactNode
   const isEffective = isSupplierEntryReversible(entry);
 
   const details = compact([
-    entry.invoice_no && `Накладная ${entry.invoice_no}`,
+    entry.invoice_no && `Накладная №\u00A0${entry.invoice_no}`,
     entry.payment_source && PAYMENT_SOURCE_LABELS[entry.payment_source],
     entry.reversed_at && 'Запись отменена',
     formatDateTime(entry.at),

@@ -36,7 +36,7 @@ export function CallLogScreen(): ReactNode {
 
   const filterOptions: Option<CallFilter>[] = [
     { value: 'all', label: 'Все' },
-    { value: 'to_return', label: `Перезвонить · ${callsToReturn.length}` },
+    { value: 'to_return', label: `Перезвонить ${callsToReturn.length}` },
   ];
 
   return (

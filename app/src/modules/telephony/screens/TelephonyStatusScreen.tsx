@@ -60,7 +60,7 @@ export function TelephonyStatusScreen(): ReactNode {
             />
           </ListCard>
         )}
-        <Section title="Что видят те, кто ведёт клиентов и запись">
+        <Section title="Что видит администратор">
           <ListCard>
             <ListRow
               icon={PhoneIncomingIcon}

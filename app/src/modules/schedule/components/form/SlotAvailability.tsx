@@ -47,6 +47,10 @@ export function SlotAvailability({ slot, bookingId, onSelectAlternative }: Props
   const formatDateTime = useDateTimeFormatter();
   const { timeText } = useSlotFormatter()(slot);
 
+  if (!slot.mechanic_id) {
+    return null;
+  }
+
   const conflictingBooking = findConflictingBooking(schedule.bookings, slot, bookingId);
   if (!conflictingBooking) {
     if (Date.parse(slot.end) <= now) {

@@ -38,7 +38,7 @@ const ITEM_DEFAULTS = {
 
 /** Unless its title says «цена», a cost column can hold the total of the row, as in 1С reports. */
 function assertUnitCost({ cost = 0, qty = 0 }: ItemValues, price: number, columnTitle = ''): void {
- if (!/цена/i.test(columnTitle) && cost > price && cost <= price * qty) {
+  if (!/цена/i.test(columnTitle) && cost > price && cost <= price * qty) {
     throw new RowRejection(
       'Закупочная цена выше цены продажи. Если это сумма за весь остаток, выберите этот столбец в поле «Сумма закупки»',
     );
@@ -48,7 +48,6 @@ function assertUnitCost({ cost = 0, qty = 0 }: ItemValues, price: number, column
 function planNewItem(values: ItemValues, groupTitle: string | undefined): RowPlan<ItemWrite> {
   const { name, category = groupTitle } = values;
   const price = requireValue(values.price, 'Для нового товара нужна цена');
-  
 
   const id = randomUUID();
   const changes = pickChangedValues({ ...values, category }, ITEM_DEFAULTS);
@@ -68,7 +67,6 @@ function planItemUpdate(
   hasMovements: boolean,
 ): RowPlan<ItemWrite> {
   const changes = pickChangedValues(values, item);
-  
 
   const isQtyIgnored = hasMovements && changes.qty !== undefined;
   if (isQtyIgnored) {
@@ -110,8 +108,10 @@ export async function createItemPlanner(context: TenantContext): Promise<RowPlan
     const plan = item
       ? planItemUpdate(values, item, itemIdsWithMovements.has(item.id))
       : planNewItem(values, groupTitle);
-    if (plan.write.changes.cost !== undefined) { assertUnitCost(values, values.price ?? item?.price ?? 0, columnTitles.cost); }
-if ((plan.write.changes.qty ?? 0) < 0) {
+    if (plan.write.changes.cost !== undefined) {
+      assertUnitCost(values, values.price ?? item?.price ?? 0, columnTitles.cost);
+    }
+    if ((plan.write.changes.qty ?? 0) < 0) {
       throw new RowRejection('Начальный остаток не может быть отрицательным');
     }
 

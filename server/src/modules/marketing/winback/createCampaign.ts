@@ -28,14 +28,12 @@ export async function createCampaign(
   }
 
   const id = randomUUID();
-  await context.database
-    .insert(winbackCampaigns)
-    .values({
-      org_id: context.organisation.id,
-      id,
-      pending_client_ids: clientIds,
-      created_at: context.now,
-    });
+  await context.database.insert(winbackCampaigns).values({
+    org_id: context.organisation.id,
+    id,
+    pending_client_ids: clientIds,
+    created_at: context.now,
+  });
   await enqueueJob(context, queueCampaignJob, { campaign_id: id });
   context.auditEvents.push({
     action: 'campaign.created',

@@ -1,5 +1,13 @@
 import { SYNCED_TABLE_NAMES, type SyncedTableName } from '@domkrat/core/sync/syncedTables';
-import { listKeys, readJsonValues, removeKeys, type KeyValueStorage } from './keyValueStorage';
+import { groupBy, union } from 'es-toolkit';
+import {
+  listKeys,
+  readEntries,
+  readJsonValues,
+  removeKeys,
+  type KeyValueStorage,
+} from './keyValueStorage';
+import { RowTable } from './RowTable';
 import { createEmptyCache, type Cache } from './syncState';
 import { createEmptyTables, type Tables } from './tables';
 
@@ -21,24 +29,35 @@ function getChunkName(id: string): string {
   return id.slice(-2);
 }
 
-function serializeChunks(tables: Tables, name: SyncedTableName, ids: string[]): [string, string][] {
-  const chunks = new Map<string, StoredRow[]>(ids.map((id) => [getChunkName(id), []]));
+/** The stored chunks list their rows, which saves a scan of the whole table at each change. */
+async function serializeChunks(
+  storage: KeyValueStorage,
+  tables: Tables,
+  name: SyncedTableName,
+  changedIds: string[],
+): Promise<[string, string][]> {
   const table: ReadonlyMap<string, StoredRow> = tables[name];
-  table.forEach((row, id) => chunks.get(getChunkName(id))?.push(row));
+  const changedChunks = Object.entries(groupBy(changedIds, getChunkName)).map(
+    ([chunkName, ids]) => ({ key: getTablePrefix(name) + chunkName, ids }),
+  );
+  const chunkKeys = changedChunks.map(({ key }) => key);
+  const storedChunks = new Map(await readEntries(storage, chunkKeys));
 
-  return Array.from(chunks, ([chunkName, rows]) => [
-    getTablePrefix(name) + chunkName,
-    JSON.stringify(rows),
-  ]);
+  return changedChunks.map(({ key, ids }) => {
+    const storedRows = JSON.parse(storedChunks.get(key) ?? '[]') as StoredRow[];
+    const storedIds = storedRows.map(({ id }) => id);
+    const rows = union(storedIds, ids).map((id) => table.get(id));
+    return [key, JSON.stringify(rows.filter(Boolean))];
+  });
 }
 
 async function readTable(
   storage: KeyValueStorage,
   chunkKeys: string[],
-): Promise<Map<string, StoredRow>> {
-  const table = new Map<string, StoredRow>();
+): Promise<RowTable<StoredRow>> {
+  const table = new RowTable<StoredRow>();
   for (const rows of await readJsonValues<StoredRow[]>(storage, chunkKeys)) {
-    rows.forEach((row) => table.set(row.id, row));
+    rows.forEach((row) => table.setRow(row));
   }
   return table;
 }
@@ -57,13 +76,14 @@ export async function writeCache(
   changedIds: ChangedIds,
 ): Promise<void> {
   const header: StoredHeader = { ...headerFields, employeeId };
-  const chunkEntries = SYNCED_TABLE_NAMES.flatMap((name) => {
-    const ids = changedIds[name];
-    return ids?.length ? serializeChunks(tables, name, ids) : [];
-  });
+  const chunkEntries = await Promise.all(
+    SYNCED_TABLE_NAMES.map((name) =>
+      serializeChunks(storage, tables, name, changedIds[name] ?? []),
+    ),
+  );
 
   await storage.setMany({
-    ...Object.fromEntries(chunkEntries),
+    ...Object.fromEntries(chunkEntries.flat()),
     [HEADER_KEY]: JSON.stringify(header),
   });
 }

@@ -4,6 +4,7 @@ import {
   type SyncedRow,
   type SyncedTableName,
 } from '@domkrat/core/sync/syncedTables';
+import { RowTable } from './RowTable';
 
 /** Rows by id. A table and its rows keep their identity until they change. */
 export type Table<Name extends SyncedTableName> = ReadonlyMap<string, SyncedRow<Name>>;
@@ -14,8 +15,8 @@ export function createEmptyTables(): Tables {
   return Object.fromEntries(entries) as Tables;
 }
 
-const listValues = memoizeWeakly((table: ReadonlyMap<string, unknown>) =>
-  Array.from(table.values()),
+const listValues = memoizeWeakly((table: ReadonlyMap<string, unknown>): readonly unknown[] =>
+  table instanceof RowTable ? table.listRows() : Array.from(table.values()),
 );
 
 /** Returns the same array for as long as `table` is unchanged. */
@@ -32,7 +33,7 @@ export class TablesDraft {
   }
 
   setRow<Name extends SyncedTableName>(name: Name, row: SyncedRow<Name>): void {
-    this.getWritableTable(name).set(row.id, row);
+    this.getWritableTable(name).setRow(row);
   }
 
   /** Does nothing when the row is not cached. */
@@ -49,15 +50,17 @@ export class TablesDraft {
 
   deleteRow(name: SyncedTableName, id: string): void {
     if (this.tables[name].has(id)) {
-      this.getWritableTable(name).delete(id);
+      this.getWritableTable(name).deleteRow(id);
     }
   }
 
-  private getWritableTable<Name extends SyncedTableName>(name: Name): Map<string, SyncedRow<Name>> {
+  private getWritableTable<Name extends SyncedTableName>(name: Name): RowTable<SyncedRow<Name>> {
     if (this.tables[name] === this.baseTables[name]) {
-      Object.assign(this.tables, { [name]: new Map(this.baseTables[name]) });
+      Object.assign(this.tables, {
+        [name]: RowTable.copyTable<SyncedRow<Name>>(this.baseTables[name]),
+      });
     }
     const table: Table<Name> = this.tables[name];
-    return table as Map<string, SyncedRow<Name>>;
+    return table as RowTable<SyncedRow<Name>>;
   }
 }

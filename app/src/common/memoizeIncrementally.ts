@@ -1,3 +1,5 @@
+import type { Steps } from './steps';
+
 /** Above this number of changed rows, a full build is faster than an update. */
 const MAX_CHANGED_ROW_COUNT = 100;
 
@@ -12,23 +14,34 @@ interface RowChanges<Row> {
   addedRows: Row[];
 }
 
-/** Keeps the last call and passes it to `calculateResult`, which can then update its result. */
+/**
+ * Keeps the last call and derives the next result from it with `updateResult`. `buildResult` runs
+ * for the first call and whenever `updateResult` returns null.
+ */
 export function memoizeIncrementally<Source extends object, Result>(
-  calculateResult: (source: Source, previous?: PreviousCall<Source, Result>) => Result,
-): (source: Source) => Result {
-  let previous: PreviousCall<Source, Result> | undefined;
+  buildResult: (source: Source) => Steps<Result>,
+  updateResult: (source: Source, previous: PreviousCall<Source, Result>) => Result | null,
+): (source: Source) => Steps<Result> {
+  let lastCall: PreviousCall<Source, Result> | undefined;
 
-  return (source) => {
-    if (!previous || previous.source !== source) {
-      previous = { source, result: calculateResult(source, previous) };
+  return function* getResultInSteps(source) {
+    const previous = lastCall;
+    if (previous?.source === source) {
+      return previous.result;
     }
-    return previous.result;
+
+    const result = (previous && updateResult(source, previous)) ?? (yield* buildResult(source));
+    // A call that finished while this build was suspended has a newer source.
+    if (lastCall === previous) {
+      lastCall = { source, result };
+    }
+    return result;
   };
 }
 
 /**
  * Compares by index, since a table keeps an edited row at its index and appends a new one.
- * Returns null when too many indexes differ, as after an import or a deletion.
+ * Returns null when too many indexes differ, as after an import.
  */
 export function diffRows<Row extends object>(
   previousRows: readonly Row[],

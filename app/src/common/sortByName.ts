@@ -1,6 +1,10 @@
 import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { partition } from 'es-toolkit';
+import { mapInSteps, runSteps, type Steps } from './steps';
 
 const KEY_SEPARATOR = '\0';
+/** The built-in sort of this many keys takes a few milliseconds. */
+const MAX_KEYS_PER_SORT = 2000;
 
 interface NamedRow {
   id?: string;
@@ -12,18 +16,40 @@ function getSortKey({ name, id = '' }: NamedRow): string {
   return name.toLowerCase().replaceAll('ё', 'е') + KEY_SEPARATOR + id;
 }
 
+/** A quicksort that leaves short ranges to the built-in sort. It mutates `keys`. */
+function* sortKeysInSteps(keys: string[]): Steps<string[]> {
+  yield;
+  if (keys.length <= MAX_KEYS_PER_SORT) {
+    return keys.sort();
+  }
+
+  const [pivot = ''] = keys.splice(Math.floor(keys.length / 2), 1);
+  const [lowerKeys, higherKeys] = partition(keys, (key) => key < pivot);
+  const sortedLowerKeys = yield* sortKeysInSteps(lowerKeys);
+  return sortedLowerKeys.concat(pivot, yield* sortKeysInSteps(higherKeys));
+}
+
 // Intl.Collator and comparator callbacks are too slow on Hermes for tens of thousands of rows, so
-// the rows are ordered by the built-in sort of strings that end with the row's index.
-const getSortedIndexes = memoizeWeakly((rows: readonly NamedRow[]) =>
-  rows
-    .map((row, index) => getSortKey(row) + KEY_SEPARATOR + index)
-    .sort()
-    .map((key) => Number(key.slice(key.lastIndexOf(KEY_SEPARATOR) + 1))),
+// the rows are ordered by strings that end with the row's index.
+export function* sortByNameInSteps<Row extends NamedRow>(rows: readonly Row[]): Steps<Row[]> {
+  const keys = yield* mapInSteps(rows, (row, index) =>
+    [getSortKey(row), index].join(KEY_SEPARATOR),
+  );
+  const sortedKeys = yield* sortKeysInSteps(keys);
+
+  return yield* mapInSteps(
+    sortedKeys,
+    (key) => rows[Number(key.slice(key.lastIndexOf(KEY_SEPARATOR) + 1))] as Row,
+  );
+}
+
+const getSortedRows = memoizeWeakly((rows: readonly NamedRow[]) =>
+  runSteps(sortByNameInSteps(rows)),
 );
 
 /** Sorts alphabetically, ignoring case and ё/е. */
 export function sortByName<Row extends NamedRow>(rows: readonly Row[]): Row[] {
-  return getSortedIndexes(rows).map((index) => rows[index] as Row);
+  return getSortedRows(rows).slice() as Row[];
 }
 
 /** Returns by binary search the index at which `row` is, or belongs, in `sortedRows`. */

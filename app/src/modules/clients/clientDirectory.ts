@@ -1,13 +1,14 @@
 import type { Client, Vehicle } from '@domkrat/core/clients/schemas';
 import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
 import { buildSearchKey, createQueryMatcher } from '@domkrat/core/common/search';
-import { groupBy, union } from 'es-toolkit';
+import { once } from 'es-toolkit';
 import {
   diffRows,
   memoizeIncrementally,
   type PreviousCall,
 } from '../../common/memoizeIncrementally';
-import { findSortedIndex, sortByName } from '../../common/sortByName';
+import { findSortedIndex, sortByNameInSteps } from '../../common/sortByName';
+import { forEachInSteps, mapInSteps, runSteps, type Steps } from '../../common/steps';
 import { listRows, type Table, type Tables } from '../../sync/tables';
 
 export interface ClientEntry {
@@ -34,37 +35,48 @@ function buildEntry(client: Client, vehicles: Vehicle[]): ClientEntry {
   return { id: client.id, name: client.name, client, vehicles, searchKey };
 }
 
-const groupActiveVehicles = memoizeWeakly((vehicles: Table<'vehicles'>) =>
-  groupBy(
-    listRows(vehicles).filter((vehicle) => !vehicle.archived),
-    (vehicle) => vehicle.client_id,
-  ),
-);
+function* groupActiveVehicles(vehicles: readonly Vehicle[]): Steps<Map<string, Vehicle[]>> {
+  const vehiclesByClientId = new Map<string, Vehicle[]>();
 
-function buildDirectory({ clients, vehicles }: DirectoryTables): ClientEntry[] {
-  const vehiclesByClientId = groupActiveVehicles(vehicles);
-  return sortByName(listRows(clients)).map((client) =>
-    buildEntry(client, vehiclesByClientId[client.id] ?? []),
+  yield* forEachInSteps(vehicles, (vehicle) => {
+    if (!vehicle.archived) {
+      const ownedVehicles = vehiclesByClientId.get(vehicle.client_id) ?? [];
+      vehiclesByClientId.set(vehicle.client_id, ownedVehicles.concat([vehicle]));
+    }
+  });
+  return vehiclesByClientId;
+}
+
+function* buildDirectory({ clients, vehicles }: DirectoryTables): Steps<ClientEntry[]> {
+  const vehiclesByClientId = yield* groupActiveVehicles(listRows(vehicles));
+  const sortedClients = yield* sortByNameInSteps(listRows(clients));
+
+  return yield* mapInSteps(sortedClients, (client) =>
+    buildEntry(client, vehiclesByClientId.get(client.id) ?? []),
   );
 }
 
 function updateDirectory(
   tables: DirectoryTables,
-  previous?: PreviousCall<DirectoryTables, ClientEntry[]>,
-): ClientEntry[] {
-  const clients = previous && diffRows(listRows(previous.source.clients), listRows(tables.clients));
-  const vehicles =
-    previous && diffRows(listRows(previous.source.vehicles), listRows(tables.vehicles));
+  previous: PreviousCall<DirectoryTables, ClientEntry[]>,
+): ClientEntry[] | null {
+  const clients = diffRows(listRows(previous.source.clients), listRows(tables.clients));
+  const vehicles = diffRows(listRows(previous.source.vehicles), listRows(tables.vehicles));
   if (!clients || !vehicles) {
-    return buildDirectory(tables);
+    return null;
   }
 
   const ownerIds = [...vehicles.removedRows, ...vehicles.addedRows].map((row) => row.client_id);
   const clientIds = [...clients.removedRows, ...clients.addedRows].map((row) => row.id);
-  const changedIds = union(ownerIds, clientIds);
-  if (changedIds.length === 0) {
+  const changedIds = new Set([...ownerIds, ...clientIds]);
+  if (changedIds.size === 0) {
     return previous.result;
   }
+
+  const getVehiclesByClientId = once(() => {
+    const ownedVehicles = listRows(tables.vehicles).filter((row) => changedIds.has(row.client_id));
+    return runSteps(groupActiveVehicles(ownedVehicles));
+  });
 
   const entries = previous.result.slice();
   for (const id of changedIds) {
@@ -76,21 +88,21 @@ function updateDirectory(
       const ownedVehicles =
         oldEntry && !ownerIds.includes(id)
           ? oldEntry.vehicles
-          : (groupActiveVehicles(tables.vehicles)[id] ?? []);
+          : (getVehiclesByClientId().get(id) ?? []);
       entries.splice(findSortedIndex(entries, client), 0, buildEntry(client, ownedVehicles));
     }
   }
   return entries;
 }
 
-const getDirectory = memoizeIncrementally(updateDirectory);
+export const getClientDirectoryInSteps = memoizeIncrementally(buildDirectory, updateDirectory);
 
 /** Returns all clients with their vehicles, sorted by name: the same array until a row changes. */
 export function getClientDirectory(
   clients: Table<'clients'>,
   vehicles: Table<'vehicles'>,
 ): ClientEntry[] {
-  return getDirectory({ clients, vehicles });
+  return runSteps(getClientDirectoryInSteps({ clients, vehicles }));
 }
 
 /** Matches any part of a name, phone, plate, VIN, make or model. */

@@ -1,3 +1,4 @@
+import type { Vehicle } from '@domkrat/core/clients/schemas';
 import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
 import { createQueryMatcher } from '@domkrat/core/common/search';
 import { MAX_SEARCH_ID_COUNT } from '@domkrat/core/orders/inputSchemas';
@@ -6,7 +7,12 @@ import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { partition } from 'es-toolkit';
 import { sortByNewest } from '../../common/sortByNewest';
 import { listRows, type Table } from '../../sync/tables';
-import { getClientSearchKey, getVehicleSearchKey } from '../clients/clientDirectory';
+import {
+  getClientDirectory,
+  getClientSearchKey,
+  getVehicleSearchKey,
+  searchClients,
+} from '../clients/clientDirectory';
 import type { OrderSearchTables } from './orderSearch';
 
 export type StatusFilter = 'all' | 'active' | 'draft' | 'debt' | 'closed' | 'cancelled';
@@ -24,22 +30,31 @@ export function sortOrders(orders: readonly WorkOrder[]): WorkOrder[] {
   return [...unfinishedOrders, ...finishedOrders];
 }
 
-const listClientKeys = memoizeWeakly((clients: Table<'clients'>) =>
-  listRows(clients).map(getClientSearchKey),
+/** The client directory omits these vehicles. */
+const listArchivedVehicles = memoizeWeakly((vehicles: Table<'vehicles'>) =>
+  listRows(vehicles).filter((vehicle) => vehicle.archived),
 );
 
-const listVehicleKeys = memoizeWeakly((vehicles: Table<'vehicles'>) =>
-  listRows(vehicles).map(getVehicleSearchKey),
-);
+/** The lists are incomplete when they hold more than `MAX_SEARCH_ID_COUNT` ids together. */
+function findMatchingIds(
+  query: string,
+  tables: OrderSearchTables,
+): { clientIds: string[]; vehicleIds: string[] } {
+  const matchesQuery = createQueryMatcher(query);
+  const filterVehicleIds = (vehicles: Vehicle[]): string[] =>
+    vehicles.filter((vehicle) => matchesQuery(getVehicleSearchKey(vehicle))).map(({ id }) => id);
 
-function filterIds(
-  table: ReadonlyMap<string, { id: string }>,
-  searchKeys: string[],
-  matchesQuery: (searchKey: string) => boolean,
-): string[] {
-  return listRows(table)
-    .filter((_row, index) => matchesQuery(searchKeys[index] ?? ''))
-    .map(({ id }) => id);
+  const clientIds: string[] = [];
+  const vehicleIds = filterVehicleIds(listArchivedVehicles(tables.vehicles));
+  const directory = getClientDirectory(tables.clients, tables.vehicles);
+
+  for (const { client, vehicles } of searchClients(directory, query)) {
+    if (clientIds.length + vehicleIds.length > MAX_SEARCH_ID_COUNT) break;
+
+    if (matchesQuery(getClientSearchKey(client))) clientIds.push(client.id);
+    vehicleIds.push(...filterVehicleIds(vehicles));
+  }
+  return { clientIds, vehicleIds };
 }
 
 /**
@@ -48,15 +63,13 @@ function filterIds(
  */
 export function buildSearchParameters(
   query: string,
-  { clients, vehicles }: OrderSearchTables,
+  tables: OrderSearchTables,
 ): Record<string, string | undefined> | 'no_match' | 'too_broad' {
   if (query.trim() === '') {
     return {};
   }
 
-  const matchesQuery = createQueryMatcher(query);
-  const clientIds = filterIds(clients, listClientKeys(clients), matchesQuery);
-  const vehicleIds = filterIds(vehicles, listVehicleKeys(vehicles), matchesQuery);
+  const { clientIds, vehicleIds } = findMatchingIds(query, tables);
   const idCount = clientIds.length + vehicleIds.length;
   const search_number = /^[№\s]*(\d{1,9})\s*$/.exec(query)?.[1];
 

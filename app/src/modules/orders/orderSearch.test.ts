@@ -4,7 +4,7 @@ import { filterMechanicOrders, searchOrders } from './orderSearch';
 const order = { id: 'order', number: 1042, client_id: 'client', vehicle_id: 'vehicle', lines: [] };
 const tables = {
   clients: new Map([['client', { id: 'client', name: 'Фёдоров', phone: '+79001234567' }]]),
-  vehicles: new Map([['vehicle', { id: 'vehicle', plate: 'Н845ВС77' }]]),
+  vehicles: new Map([['vehicle', { id: 'vehicle', client_id: 'client', plate: 'Н845ВС77' }]]),
 };
 
 describe('searchOrders', () => {
@@ -17,6 +17,18 @@ describe('buildSearchParameters', () => {
   it('converts digits to an order number and the matching vehicles', () => {
     expect(buildSearchParameters('845', tables)).toEqual({
       search_number: '845',
+      search_vehicle_ids: 'vehicle',
+    });
+  });
+
+  it('converts a name to the matching clients', () => {
+    expect(buildSearchParameters('федоров', tables)).toEqual({ search_client_ids: 'client' });
+  });
+
+  it('includes an archived vehicle', () => {
+    const vehicles = new Map([['vehicle', { ...tables.vehicles.get('vehicle'), archived: true }]]);
+
+    expect(buildSearchParameters('Н845', { ...tables, vehicles })).toEqual({
       search_vehicle_ids: 'vehicle',
     });
   });

@@ -6,7 +6,8 @@ import {
   memoizeIncrementally,
   type PreviousCall,
 } from '../../common/memoizeIncrementally';
-import { findSortedIndex, sortByName } from '../../common/sortByName';
+import { findSortedIndex, sortByNameInSteps } from '../../common/sortByName';
+import { mapInSteps, runSteps, type Steps } from '../../common/steps';
 
 interface SearchIndex {
   sortedItems: Item[];
@@ -21,18 +22,22 @@ function isActive(item: Item): boolean {
   return !item.archived;
 }
 
-function buildIndex(items: readonly Item[]): SearchIndex {
-  const sortedItems = sortByName(items);
-  return { sortedItems, searchKeys: sortedItems.map(getItemSearchKey) };
+function* buildIndex(items: readonly Item[]): Steps<SearchIndex> {
+  const sortedItems = yield* sortByNameInSteps(items);
+  return { sortedItems, searchKeys: yield* mapInSteps(sortedItems, getItemSearchKey) };
+}
+
+function buildActiveIndex(items: readonly Item[]): Steps<SearchIndex> {
+  return buildIndex(items.filter(isActive));
 }
 
 function updateActiveIndex(
   items: readonly Item[],
-  previous?: PreviousCall<readonly Item[], SearchIndex>,
-): SearchIndex {
-  const changes = previous && diffRows(previous.source, items);
+  previous: PreviousCall<readonly Item[], SearchIndex>,
+): SearchIndex | null {
+  const changes = diffRows(previous.source, items);
   if (!changes) {
-    return buildIndex(items.filter(isActive));
+    return null;
   }
 
   const sortedItems = previous.result.sortedItems.slice();
@@ -50,10 +55,10 @@ function updateActiveIndex(
   return { sortedItems, searchKeys };
 }
 
-const getActiveIndex = memoizeIncrementally(updateActiveIndex);
+export const getActiveItemIndexInSteps = memoizeIncrementally(buildActiveIndex, updateActiveIndex);
 
 const getArchivedIndex = memoizeWeakly((items: readonly Item[]) =>
-  buildIndex(items.filter((item) => item.archived)),
+  runSteps(buildIndex(items.filter((item) => item.archived))),
 );
 
 function searchIndex({ sortedItems, searchKeys }: SearchIndex, query: string): Item[] {
@@ -70,7 +75,7 @@ function searchIndex({ sortedItems, searchKeys }: SearchIndex, query: string): I
  * barcode or manufacturer. The index of the previous call is updated with the changed items.
  */
 export function searchItems(items: readonly Item[], query: string): Item[] {
-  return searchIndex(getActiveIndex(items), query);
+  return searchIndex(runSteps(getActiveItemIndexInSteps(items)), query);
 }
 
 export function searchArchivedItems(items: readonly Item[], query: string): Item[] {

@@ -94,3 +94,34 @@ describe('searchPickerEntries', () => {
     expect(listEntryNames([{ vehicle_id: 'rio', name: 'Сварка' }])).toContain('Сварка');
   });
 });
+
+describe('searchPickerEntries after an item changes', () => {
+  const oil = { id: 'oil', name: 'Масло', qty: 5 };
+  const filter = { id: 'filter', name: 'Фильтр', qty: 3 };
+
+  function listItemsAfterEdit(changedFields) {
+    const usage = countLineUsage([], undefined);
+    const searchGoods = (items) =>
+      searchPickerEntries(
+        { ...createEmptyTables(), items: new Map(items.map((item) => [item.id, item])) },
+        usage,
+        'goods',
+        '',
+      );
+
+    searchGoods([oil, filter]);
+    return searchGoods([{ ...oil, ...changedFields }, filter]).map(({ item }) => item);
+  }
+
+  it('shows the new stock at the same index', () => {
+    expect(listItemsAfterEdit({ qty: 4 })).toMatchObject([{ qty: 4 }, { qty: 3 }]);
+  });
+
+  it('moves a renamed item', () => {
+    expect(listItemsAfterEdit({ name: 'Щётка' })).toMatchObject([{ id: 'filter' }, { id: 'oil' }]);
+  });
+
+  it('drops an archived item', () => {
+    expect(listItemsAfterEdit({ archived: true })).toMatchObject([{ id: 'filter' }]);
+  });
+});

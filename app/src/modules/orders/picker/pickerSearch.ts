@@ -1,8 +1,16 @@
 import type { LineKind, OrderLine, WorkOrder } from '@domkrat/core/orders/schemas';
+import type { Item } from '@domkrat/core/stock/schemas';
+import { isEqual } from 'es-toolkit';
+import {
+  diffRows,
+  memoizeIncrementally,
+  type PreviousCall,
+} from '../../../common/memoizeIncrementally';
 import { sortByNewest } from '../../../common/sortByNewest';
+import { mapInSteps, runSteps, type Steps } from '../../../common/steps';
 import { listRows, type Tables } from '../../../sync/tables';
 import { searchCatalogue } from '../../catalogue/catalogueSearch';
-import { searchItems } from '../../stock/itemSearch';
+import { getItemSearchKey, searchItems } from '../../stock/itemSearch';
 import {
   buildFreeTextEntry,
   buildPackageEntry,
@@ -25,6 +33,12 @@ interface Usage {
 
 /** Keyed by `getLineKey`. */
 export type LineUsage = ReadonlyMap<string, Usage>;
+
+interface GoodsSearch {
+  items: readonly Item[];
+  usage: LineUsage;
+  query: string;
+}
 
 export function countLineUsage(
   orders: readonly WorkOrder[],
@@ -101,6 +115,43 @@ function listServiceEntries(tables: PickerTables, usage: LineUsage): PickerEntry
   ];
 }
 
+function buildGoodsEntries({ items, usage, query }: GoodsSearch): Steps<PickerEntry[]> {
+  const sortedItems = sortByUsage(searchItems(items, query), (item) => usage.get(item.id));
+  return mapInSteps(sortedItems, getItemEntry);
+}
+
+/** Returns the values that decide whether an item is listed and at which index. */
+function getListingFields(item: Item): unknown[] {
+  return [item.id, item.name, item.archived, getItemSearchKey(item)];
+}
+
+/** Each pick changes an item's stock, which replaces its entry and moves no other. */
+function updateGoodsEntries(
+  { items, usage, query }: GoodsSearch,
+  { source, result }: PreviousCall<GoodsSearch, PickerEntry[]>,
+): PickerEntry[] | null {
+  const changes = usage === source.usage && query === source.query && diffRows(source.items, items);
+  if (!changes) {
+    return null;
+  }
+
+  const { removedRows, addedRows } = changes;
+  if (!isEqual(removedRows.map(getListingFields), addedRows.map(getListingFields))) {
+    return null;
+  }
+
+  const entries = result.slice();
+  removedRows.forEach((oldItem, changeIndex) => {
+    const entryIndex = entries.indexOf(getItemEntry(oldItem));
+    if (entryIndex !== -1) {
+      entries[entryIndex] = getItemEntry(addedRows[changeIndex] as Item);
+    }
+  });
+  return entries;
+}
+
+const getGoodsEntriesInSteps = memoizeIncrementally(buildGoodsEntries, updateGoodsEntries);
+
 /** Orders the matches: this vehicle's previous entries, the shop's most used, the rest by name. */
 export function searchPickerEntries(
   tables: PickerTables,
@@ -109,8 +160,7 @@ export function searchPickerEntries(
   query: string,
 ): PickerEntry[] {
   if (kind === 'goods') {
-    const items = searchItems(listRows(tables.items), query);
-    return sortByUsage(items, (item) => usage.get(item.id)).map(getItemEntry);
+    return runSteps(getGoodsEntriesInSteps({ items: listRows(tables.items), usage, query }));
   }
 
   const entries = searchCatalogue(listServiceEntries(tables, usage), query);

@@ -100,6 +100,7 @@ async function createDevServer(
     async stop() {
       await server.stop();
       await Promise.all(Object.values<Emulator>(emulators).map((emulator) => emulator.stop()));
+      server.services.mailGateway.close();
       await smtpServer.stop();
       await pool.end();
     },

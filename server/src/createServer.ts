@@ -14,7 +14,7 @@ export interface Server {
   metrics: Metrics;
   /** Runs every periodic task once, whatever its interval. */
   runPeriodicTasks(): Promise<void>;
-  /** Finishes running jobs and releases every connection except those of the pool. */
+  /** Finishes running jobs and releases every connection except those of `dependencies`. */
   stop(): Promise<void>;
 }
 

@@ -14,7 +14,7 @@ async function main(): Promise<void> {
   const configuration = readConfiguration(process.env);
   const { HOST, PORT, METRICS_PORT } = configuration;
   const dependencies = createProductionDependencies(configuration);
-  const { pool, logger, settings } = dependencies;
+  const { pool, logger, mailGateway, settings } = dependencies;
 
   await ensureMediaDirectory(settings.mediaDirectory);
   await assertDatabaseReachable(pool);
@@ -35,6 +35,7 @@ async function main(): Promise<void> {
 
   logger.info('Server is stopping');
   await Promise.all([httpServer.stop(), metricsServer?.stop(), server.stop()]);
+  mailGateway.close();
   await pool.end();
 }
 

@@ -44,6 +44,13 @@ describe('SIGTERM', () => {
     const { status, headers } = await longPoll;
     expect([status, headers.get('Connection'), exitCode]).toEqual([200, 'close', 0]);
   });
+
+  it('exits with code 0 while an SMTP connection is idle', async () => {
+    const serverProcess = await server.addProcess();
+    await signIn({ ...server, apiUrl: serverProcess.apiUrl }, director.login);
+
+    expect(await serverProcess.terminate()).toBe(0);
+  });
 });
 
 describe('metrics', () => {

@@ -16,6 +16,7 @@ async function runCommand(cliCommand: CliCommand, options: unknown): Promise<voi
     await migrateDatabase(services.pool, services.logger);
     console.log(JSON.stringify(await cliCommand.run(services, options), null, 2));
   } finally {
+    services.mailGateway.close();
     await services.pool.end();
   }
 }

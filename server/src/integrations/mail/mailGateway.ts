@@ -1,6 +1,6 @@
 import { createTransport } from 'nodemailer';
 
-const SMTP_TIMEOUT_MS = 10_000;
+const SEND_TIMEOUT_MS = 10_000;
 
 export interface MailMessage {
   to: string;
@@ -10,19 +10,26 @@ export interface MailMessage {
 
 export interface MailGateway {
   send(message: MailMessage): Promise<void>;
+  /** Closes the idle connections now, and each busy one after its message. */
+  close(): void;
 }
 
 export function createSmtpMailGateway(smtpUrl: string, senderAddress: string): MailGateway {
-  const transport = createTransport({
-    url: smtpUrl,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
+  // The pool connects on the first message and replaces a connection that the server closed.
+  const transport = createTransport({ url: smtpUrl, pool: true });
 
   return {
     async send(message) {
-      await transport.sendMail({ from: { name: 'Домкрат', address: senderAddress }, ...message });
+      await transport.sendMail({
+        ...message,
+        from: { name: 'Домкрат', address: senderAddress },
+        // Unlike `socketTimeout`, this does not close idle connections.
+        signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
+      });
+    },
+
+    close() {
+      transport.close();
     },
   };
 }

@@ -6,6 +6,7 @@ import { buffer } from 'node:stream/consumers';
 import { MAX_PHOTO_SIDE } from '@domkrat/core/media/schemas';
 import sharp from 'sharp';
 import { ValidationError } from '../../errors';
+import type { MediaVariant } from './mediaStorage';
 
 const PHOTO_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_INPUT_PIXEL_COUNT = 50_000_000;
@@ -22,33 +23,35 @@ const VIDEO_SIGNATURES = [
 sharp.cache(false);
 
 /** Re-encoding applies the EXIF orientation and drops the metadata, the location included. */
-async function convertToJpeg(inputPath: string): Promise<Buffer> {
+async function encodePhotoVariants(inputPath: string): Promise<Record<MediaVariant, Buffer>> {
   const image = sharp(inputPath, { limitInputPixels: MAX_INPUT_PIXEL_COUNT, autoOrient: true });
   const { format } = await image.metadata();
   if (!PHOTO_FORMATS.includes(format)) {
     throw new Error(`Image format ${format} is not supported`);
   }
 
-  return image
-    .resize(MAX_PHOTO_SIDE, MAX_PHOTO_SIDE, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg()
-    .toBuffer();
+  // Optimised Huffman tables would double the conversion time to save about 4% of the size.
+  const jpeg = image.flatten({ background: 'white' }).jpeg({ optimiseCoding: false });
+  const [content, thumbnail] = await Promise.all([
+    jpeg
+      .clone()
+      .resize(MAX_PHOTO_SIDE, MAX_PHOTO_SIDE, { fit: 'inside', withoutEnlargement: true })
+      .toBuffer(),
+    jpeg.clone().resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE).toBuffer(),
+  ]);
+  return { content, thumbnail };
 }
 
 export async function preparePhoto(inputPath: string, outputDirectory: string): Promise<string> {
-  const photo = await convertToJpeg(inputPath).catch(() => {
+  const { content, thumbnail } = await encodePhotoVariants(inputPath).catch(() => {
     throw new ValidationError(
       'unsupported_photo',
       `The file is not a JPEG, PNG or WebP image of at most ${MAX_INPUT_PIXEL_COUNT} pixels`,
     );
   });
 
-  await writeFile(path.join(outputDirectory, 'content'), photo, { flush: true });
-  await sharp(photo)
-    .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE)
-    .jpeg()
-    .toFile(path.join(outputDirectory, 'thumbnail'));
+  await writeFile(path.join(outputDirectory, 'content'), content, { flush: true });
+  await writeFile(path.join(outputDirectory, 'thumbnail'), thumbnail);
   return 'image/jpeg';
 }
 

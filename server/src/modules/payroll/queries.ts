@@ -52,7 +52,7 @@ export async function getPayslip(
   return runTransaction(context.services.pool, 'snapshot', async (database) => {
     const balance = await getPayBalance({ ...context, database }, employee.id, period);
     const entries = await database
-      .select()
+      .select(omit(getTableColumns(payEntries), ['org_id', 'sequence', 'line_id']))
       .from(payEntries)
       .where(
         and(

@@ -9,7 +9,7 @@ import {
 } from '@domkrat/core/marketing/winbackSchemas';
 import { ACTIVE_ORDER_STATUSES } from '@domkrat/core/orders/orderStatus';
 import { getMinOverlappingStart } from '@domkrat/core/schedule/bookings';
-import { and, desc, eq, gt, inArray, isNotNull, isNull, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, inArray, isNotNull, ne, or, sql, type SQL } from 'drizzle-orm';
 import { getToday, type TenantContext } from '../../../context';
 import { matchRows, matchTenant } from '../../../database/conditions';
 import { createPagination } from '../../../database/pagination';
@@ -99,7 +99,9 @@ export async function getWinbackSelection(context: TenantContext): Promise<Winba
         ne(clients.messenger, 'none'),
         // Implied by the next condition, but it spares the subqueries for most clients.
         isNotNull(clients.marketing_consent_at),
-        isNull(selectSkipReason(context)),
+        // Equivalent to `is null`, for which the planner expects 0.5% of the rows and therefore
+        // sorts all clients instead of reading the index on `last_visit_at` up to the limit.
+        sql`num_nulls(${selectSkipReason(context)}) <> 0`,
       ),
     )
     .orderBy(desc(clients.last_visit_at), desc(clients.id))

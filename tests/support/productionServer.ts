@@ -10,6 +10,7 @@ import { promisify } from 'node:util';
 import { createDatabaseIfMissing, dropDatabase } from '@domkrat/dev/databaseAdministration';
 import { LOOPBACK_HOST } from '@domkrat/dev/loopbackServer';
 import { startSmtpServer } from '@domkrat/dev/smtpServer';
+import packageJson from '../../package.json' with { type: 'json' };
 import { signIn } from './testClient';
 import { generateTestDatabaseUrl } from './testServer';
 
@@ -23,9 +24,14 @@ interface ListeningRecord {
   metrics_address?: AddressInfo;
 }
 
-/** Starts one server process on a free port. Its warnings and errors go to stderr. */
+/** Runs the command of `npm start` on `entryPath`. The server's warnings and errors go to stderr. */
 async function spawnServerProcess(entryPath: string, env: NodeJS.ProcessEnv) {
-  const child = spawn(process.execPath, [entryPath], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+  const command = packageJson.scripts.start.replace('server/dist/main.js', `"${entryPath}"`);
+  const child = spawn(command, {
+    shell: true,
+    env: { ...env, PATH: path.dirname(process.execPath) },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
   const exit = once(child, 'exit');
 
   const logLines = createInterface(child.stdout);

@@ -1,6 +1,6 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createImportClient, listRowsByName, readFirstSheet } from '../support/importFixtures';
-import { createTestItem } from '../support/stockFixtures';
+import { createTestItem, listItemMovements } from '../support/stockFixtures';
 import { createTestEmployee, createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -30,6 +30,23 @@ describe('item import', () => {
     expect(await listRowsByName(admin, 'items')).toMatchObject([
       { name: 'Масло моторное', qty: 4 },
     ]);
+  });
+
+  it('posts the quantity of a new item as its opening stock', async () => {
+    await importFile('items', 'Товар;Остаток;Закупочная цена;Цена\nМасло моторное;4,5;500;850');
+
+    const [item] = await listRowsByName(admin, 'items');
+    expect(await listItemMovements(admin, item)).toMatchObject([
+      { type: 'adjust', source: 'opening_stock', qty: 4.5, cost: 50_000, created_by: admin.id },
+    ]);
+  });
+
+  it('posts the opening stock of an item that was imported without a quantity', async () => {
+    await importFile('items', 'Товар;Цена\nМасло моторное;850');
+
+    await importFile('items', OIL_CSV);
+
+    expect(await listRowsByName(admin, 'items')).toMatchObject([{ qty: 4 }]);
   });
 
   it('updates the price by SKU and keeps the stock and the empty fields', async () => {
@@ -154,6 +171,16 @@ describe('import runs', () => {
     const preview = await importFile('items', OIL_CSV, { dry_run: true });
 
     expect((await importFile('items', LONG_CSV)).revision - preview.revision).toBe(2);
+  });
+
+  it('matches stored items beyond the first page of 2,000', async () => {
+    const rows = Array.from({ length: 2001 }, (_value, index) => `Болт ${index};5`);
+    const csv = ['Товар;Цена', ...rows].join('\n');
+    await importFile('items', csv);
+
+    const { data } = await importFile('items', csv);
+
+    expect(data).toMatchObject({ created_count: 0, unchanged_count: 2001 });
   });
 
   it('reports its progress under the idempotency key', async () => {

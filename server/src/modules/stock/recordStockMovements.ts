@@ -70,7 +70,7 @@ function warnAboutNegativeStock(context: TenantWriteContext, item: ItemBalance, 
 
 /**
  * Appends up to 500 movements in the given order and updates `qty` and the moving average `cost`
- * of their items. Nothing else changes `qty`.
+ * of their items. Nothing else changes the `qty` of a stored item.
  */
 export async function recordStockMovements(
   context: TenantWriteContext,

@@ -4,7 +4,6 @@ import { formatQuantity } from '@domkrat/core/common/numberFormat';
 import { parseTextCell } from '@domkrat/core/imports/cells/textCells';
 import { RowRejection } from '@domkrat/core/imports/RowRejection';
 import type { TenantContext } from '../../../context';
-import { processInBatches } from '../processInBatches';
 import { requireValue } from '../table/rowReader';
 import type { RowPlan, RowPlanner } from './importer';
 import { createItemIndex } from './itemIndex';
@@ -15,7 +14,7 @@ import {
   normalizeKey,
   pickChangedValues,
 } from './recordMatching';
-import { listItemIdsWithMovements, listStoredItems, type StoredItem } from './storedRecords';
+import { listItemIdsWithMovements, readStoredItemPages, type StoredItem } from './storedRecords';
 import type { RowPatch } from './updateRows';
 
 /** `changes.qty` is the opening stock. `newItem` is set when the item does not exist yet. */
@@ -51,7 +50,7 @@ function planNewItem(values: ItemValues, groupTitle: string | undefined): RowPla
 
   const id = randomUUID();
   const changes = pickChangedValues({ ...values, category }, ITEM_DEFAULTS);
-  const newItem = { ...ITEM_DEFAULTS, ...changes, id, name, price };
+  const newItem = { id, name, price, ...ITEM_DEFAULTS, ...changes };
   return {
     recordId: id,
     isNewRecord: true,
@@ -92,7 +91,9 @@ function planItemUpdate(
 
 export async function createItemPlanner(context: TenantContext): Promise<RowPlanner<ItemWrite>> {
   const { addItem, findItem } = createItemIndex();
-  await processInBatches(await listStoredItems(context), addItem);
+  for await (const page of readStoredItemPages(context)) {
+    page.forEach((item) => addItem(item));
+  }
   const itemIdsWithMovements = await listItemIdsWithMovements(context);
   const rowNumbersByItemId = new Map<string, number>();
 

@@ -1,3 +1,4 @@
+import { and, gt } from 'drizzle-orm';
 import { groupBy, pick } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
 import { matchReference, matchTenant } from '../../../database/conditions';
@@ -19,6 +20,8 @@ const ITEM_COLUMN_NAMES = [
   'cost',
   'archived',
 ] as const;
+const STORED_ITEM_COLUMNS = { ...pick(items, ITEM_COLUMN_NAMES), category: categories.name };
+const ITEM_PAGE_SIZE = 2000;
 
 export interface StoredItem extends Pick<ItemRow, (typeof ITEM_COLUMN_NAMES)[number]> {
   /** The category's name. */
@@ -27,11 +30,29 @@ export interface StoredItem extends Pick<ItemRow, (typeof ITEM_COLUMN_NAMES)[num
 
 export function listStoredItems(context: TenantContext): Promise<StoredItem[]> {
   return context.database
-    .select({ ...pick(items, ITEM_COLUMN_NAMES), category: categories.name })
+    .select(STORED_ITEM_COLUMNS)
     .from(items)
     .leftJoin(categories, matchReference(items, items.category_id, categories))
     .where(matchTenant(context, items))
     .orderBy(items.name);
+}
+
+/** Pages by id, because mapping one result of 60,000 rows blocks the event loop. */
+export async function* readStoredItemPages(context: TenantContext): AsyncGenerator<StoredItem[]> {
+  let lastId: string | undefined;
+
+  do {
+    const page = await context.database
+      .select(STORED_ITEM_COLUMNS)
+      .from(items)
+      .leftJoin(categories, matchReference(items, items.category_id, categories))
+      .where(and(matchTenant(context, items), lastId ? gt(items.id, lastId) : undefined))
+      .orderBy(items.id)
+      .limit(ITEM_PAGE_SIZE);
+
+    yield page;
+    lastId = page.at(-1)?.id;
+  } while (lastId);
 }
 
 export async function listItemIdsWithMovements(context: TenantContext): Promise<Set<string>> {

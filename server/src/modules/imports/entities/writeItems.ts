@@ -4,7 +4,8 @@ import { compact, omit, uniqBy } from 'es-toolkit';
 import type { TenantWriteContext } from '../../../context';
 import { matchTenant } from '../../../database/conditions';
 import { insertRows } from '../../../database/insertRows';
-import { recordStockMovements } from '../../stock/recordStockMovements';
+import { insertItemsWithOpeningStock } from '../../stock/insertItemsWithOpeningStock';
+import { recordStockMovements, type StockMovementInput } from '../../stock/recordStockMovements';
 import { categories, items, priceChanges } from '../../stock/tables';
 import type { ItemWrite } from './createItemPlanner';
 import { normalizeKey } from './recordMatching';
@@ -40,15 +41,25 @@ export async function writeItems(context: TenantWriteContext, writes: ItemWrite[
   const newRows = [];
   const patches = [];
   const priceRows = [];
+  const movements: StockMovementInput[] = [];
   for (const { id, changes, newItem } of writes) {
     const category_id = categoryIds.get(normalizeKey(changes.category ?? '')) ?? null;
 
     if (newItem) {
-      newRows.push({ ...omit(newItem, ['category', 'qty']), category_id });
+      newRows.push({ category_id, ...omit(newItem, ['category']) });
     } else {
+      const { qty = 0 } = changes;
       patches.push({
         id,
         changes: { ...omit(changes, ['category', 'qty']), ...(category_id && { category_id }) },
+      });
+      movements.push({
+        item_id: id,
+        type: 'adjust',
+        source: 'opening_stock',
+        ref_id: null,
+        qty,
+        at,
       });
     }
     if (changes.price !== undefined) {
@@ -56,18 +67,8 @@ export async function writeItems(context: TenantWriteContext, writes: ItemWrite[
     }
   }
 
-  await insertRows(context, items, newRows);
+  await insertItemsWithOpeningStock(context, newRows);
   await updateRows(context, items, patches);
   await insertRows(context, priceChanges, priceRows);
-  await recordStockMovements(
-    context,
-    writes.map(({ id, changes: { qty = 0 } }) => ({
-      item_id: id,
-      type: 'adjust',
-      source: 'opening_stock',
-      ref_id: null,
-      qty,
-      at,
-    })),
-  );
+  await recordStockMovements(context, movements);
 }

@@ -31,6 +31,21 @@ describe('GET /payroll/:employee_id', () => {
     expect((await getOwnPayslip(mechanic, '2027-02')).balance).toBe(1_000_000);
   });
 
+  it('limits the entries but not the balance with entry_limit', async () => {
+    await createTestPayEntry(director, mechanic, { amount: 400_000, period: '2027-02' });
+
+    const { data } = await mechanic.get(`/payroll/${mechanic.id}`, {
+      period: '2027-02',
+      entry_limit: 1,
+    });
+
+    expect(data).toMatchObject({
+      entries: [{ amount: 400_000 }],
+      has_more_entries: true,
+      balance: 600_000,
+    });
+  });
+
   it("rejects a request for another employee's pay without payroll.manage", async () => {
     expect((await admin.get(`/payroll/${mechanic.id}`, { period: '2027-02' })).status).toBe(403);
   });

@@ -1,6 +1,6 @@
 import { createTestOrder, SERVICE_LINE } from '../support/orderFixtures';
 import { payTestOrder } from '../support/paymentFixtures';
-import { getOwnPayslip } from '../support/payrollFixtures';
+import { createTestPayEntry, getOwnPayslip } from '../support/payrollFixtures';
 import { openTestShift } from '../support/shiftFixtures';
 import { createTestEmployee, createTestOrganisation } from '../support/testOrganisation';
 import { fillField, getVisibleText, tapButton } from './support/actions';
@@ -60,4 +60,19 @@ test('the payslip PDF lists an accrual with its order and rate', async ({ openAp
   const { text } = await readSharedPdf(page, 'Расчётный листок в PDF');
 
   expect(text).toContain('Замена масла Заказ № 1 · 40% от 2 000 ₽ 800,00');
+});
+
+test('a payslip loads the entries after the first 100 when its list is scrolled to the end', async ({
+  openApp,
+}) => {
+  for (let index = 0; index < 101; index++) {
+    await createTestPayEntry(director, mechanic, { type: 'bonus', comment: `Заказ ${index}.` });
+  }
+  const page = await openApp(director, `/payroll/${mechanic.id}?period=2027-01`);
+  await getVisibleText(page, 'Заказ 100.').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 5000);
+    expect(await getVisibleText(page, 'Заказ 0.').isVisible()).toBe(true);
+  }).toPass();
 });

@@ -99,6 +99,16 @@ export const payrollSummarySchema = payBalanceSchema
 export type PayrollSummary = z.output<typeof payrollSummarySchema>;
 
 export const payslipSchema = payBalanceSchema
-  .extend({ employee_id: z.string(), entries: z.array(payEntrySchema) })
+  .extend({
+    employee_id: z.string(),
+    entries: z.array(payEntrySchema),
+    has_more_entries: z.boolean(),
+  })
   .meta({ id: 'Payslip' });
 export type Payslip = z.output<typeof payslipSchema>;
+
+export const payslipQuerySchema = payPeriodQuerySchema.extend({
+  /** Returns only the newest entries. The totals always cover the whole period. */
+  entry_limit: z.coerce.number().int().min(1).max(200).optional(),
+});
+export type PayslipQuery = z.output<typeof payslipQuerySchema>;

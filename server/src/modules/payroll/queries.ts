@@ -1,5 +1,10 @@
 import { calculatePayBalance, hasPayActivity } from '@domkrat/core/payroll/payBalance';
-import type { PayBalance, PayrollSummary, Payslip } from '@domkrat/core/payroll/schemas';
+import type {
+  PayBalance,
+  PayrollSummary,
+  Payslip,
+  PayslipQuery,
+} from '@domkrat/core/payroll/schemas';
 import { and, desc, eq, getTableColumns, lte, sql } from 'drizzle-orm';
 import { groupBy, omit } from 'es-toolkit';
 import { assertPermission, type EmployeeContext, type TenantContext } from '../../context';
@@ -41,7 +46,7 @@ export async function getPayBalance(
 export async function getPayslip(
   context: EmployeeContext,
   employeeId: string,
-  period: string,
+  { period, entry_limit }: PayslipQuery,
 ): Promise<Payslip> {
   const employee = await getEmployeeRow(context, employeeId);
   if (employee.id !== context.employee.id) {
@@ -51,7 +56,7 @@ export async function getPayslip(
   // One snapshot makes the entries sum to the totals during a concurrent write.
   return runTransaction(context.services.pool, 'snapshot', async (database) => {
     const balance = await getPayBalance({ ...context, database }, employee.id, period);
-    const entries = await database
+    const entryQuery = database
       .select(omit(getTableColumns(payEntries), ['org_id', 'sequence', 'line_id']))
       .from(payEntries)
       .where(
@@ -63,7 +68,15 @@ export async function getPayslip(
       )
       .orderBy(desc(payEntries.sequence));
 
-    return { ...balance, employee_id: employee.id, entries };
+    const rows = await (entry_limit ? entryQuery.limit(entry_limit + 1) : entryQuery);
+    const entries = rows.slice(0, entry_limit);
+
+    return {
+      ...balance,
+      employee_id: employee.id,
+      entries,
+      has_more_entries: rows.length > entries.length,
+    };
   });
 }
 

@@ -3,6 +3,7 @@ import {
   payEntrySchema,
   payPeriodQuerySchema,
   payrollSummarySchema,
+  payslipQuerySchema,
   payslipSchema,
 } from '@domkrat/core/payroll/schemas';
 import { z } from 'zod';
@@ -26,9 +27,9 @@ export const payrollRoutes = [
     path: '/payroll/:employee_id',
     summary: "Get a period's entries and balance: the caller's own, or any with payroll.manage",
     permission: 'authenticated',
-    query: payPeriodQuerySchema,
+    query: payslipQuerySchema,
     response: payslipSchema,
-    read: (context, { params, query }) => getPayslip(context, params.employee_id, query.period),
+    read: (context, { params, query }) => getPayslip(context, params.employee_id, query),
   }),
 
   defineWriteRoute({

@@ -4,7 +4,7 @@ import { useNavigation } from '@react-navigation/native';
 import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
 import { useMemo, useState, type ReactNode } from 'react';
 import { QueryContent, StateMessage, Text, VirtualList } from '../../../ui';
-import { usePayslip } from '../hooks/usePayslip';
+import { useCompletePayslip, usePayslip } from '../hooks/usePayslip';
 import { PayBalanceCards } from './PayBalanceCards';
 import { PayEntryRow } from './PayEntryRow';
 import { PayEntrySheet } from './PayEntrySheet';
@@ -21,7 +21,10 @@ interface Props {
 export function PayslipList({ employee, period, onPeriodChange, header }: Props): ReactNode {
   const navigation = useNavigation();
   const query = usePayslip(employee.id, period);
-  const payslip = query.data;
+  const [expandedPeriod, setExpandedPeriod] = useState<string | null>(null);
+  const isExpanded = expandedPeriod === period;
+  const completeQuery = useCompletePayslip(employee.id, period, isExpanded);
+  const payslip = (isExpanded && completeQuery.data) || query.data;
   const [selectedEntryId, setSelectedEntryId] = useState<string | null>(null);
 
   // A reversal has no row of its own: the entry that it reverses is struck out.
@@ -43,6 +46,12 @@ export function PayslipList({ employee, period, onPeriodChange, header }: Props)
     <>
       <VirtualList
         rows={entries}
+        onEndReached={() => payslip?.has_more_entries && setExpandedPeriod(period)}
+        footer={
+          payslip?.has_more_entries && (
+            <QueryContent query={completeQuery}>{() => null}</QueryContent>
+          )
+        }
         renderRow={(entry) => <PayEntryRow entry={entry} onPress={() => openEntry(entry)} />}
         header={
           <>

@@ -1,6 +1,9 @@
 import type { Employee } from '@domkrat/core/employees/schemas';
+import type { Payslip } from '@domkrat/core/payroll/schemas';
 import { FilePdfIcon } from 'phosphor-react-native/src/icons/FilePdf';
 import type { ReactNode } from 'react';
+import { useAsyncAction } from '../../../common/useAsyncAction';
+import { useSession } from '../../../session/SessionContext';
 import { useOrganisation } from '../../../sync/useCache';
 import { IconButton } from '../../../ui';
 import { useSharePdf } from '../../documents/hooks/useSharePdf';
@@ -17,13 +20,25 @@ export function SharePayslipButton({
   const organisation = useOrganisation();
   const { data: payslip } = usePayslip(employee.id, period);
   const { sharePdf, isSharing } = useSharePdf();
+  const { api } = useSession();
+  const { runAction, isRunning } = useAsyncAction();
+
+  async function sharePayslip(): Promise<void> {
+    const completePayslip = payslip?.has_more_entries
+      ? await runAction(() => api.readData<Payslip>(`/payroll/${employee.id}`, { period }))
+      : payslip;
+
+    if (completePayslip) {
+      await sharePdf(buildPayslipDocument(completePayslip, employee, organisation));
+    }
+  }
 
   return (
     <IconButton
       icon={FilePdfIcon}
       label="Расчётный листок в PDF"
-      isDisabled={!payslip || isSharing}
-      onPress={() => payslip && sharePdf(buildPayslipDocument(payslip, employee, organisation))}
+      isDisabled={!payslip || isRunning || isSharing}
+      onPress={sharePayslip}
     />
   );
 }

@@ -173,14 +173,12 @@ describe('import runs', () => {
     expect((await importFile('items', LONG_CSV)).revision - preview.revision).toBe(2);
   });
 
-  it('matches stored items beyond the first page of 2,000', async () => {
-    const rows = Array.from({ length: 2001 }, (_value, index) => `Болт ${index};5`);
-    const csv = ['Товар;Цена', ...rows].join('\n');
-    await importFile('items', csv);
+  it('matches stored items beyond the first page of 500', async () => {
+    await importFile('items', LONG_CSV);
 
-    const { data } = await importFile('items', csv);
+    const { data } = await importFile('items', LONG_CSV);
 
-    expect(data).toMatchObject({ created_count: 0, unchanged_count: 2001 });
+    expect(data).toMatchObject({ created_count: 0, unchanged_count: 501 });
   });
 
   it('reports its progress under the idempotency key', async () => {

@@ -8,7 +8,6 @@ import type { Importer } from './entities/importer';
 import { serviceImporter } from './entities/serviceImporter';
 import { writeItems } from './entities/writeItems';
 import { planImport } from './planImport';
-import { BATCH_SIZE } from './processInBatches';
 import { runWithImportLock } from './runWithImportLock';
 import { readTable, type Table } from './table/readTable';
 
@@ -21,6 +20,8 @@ export interface ImportRequest {
   /** Called after each committed batch. */
   onProgress: (progress: ImportProgress) => unknown;
 }
+
+const WRITE_BATCH_SIZE = 500;
 
 // Bounds the memory and the database connections that imports take in one process.
 const importSemaphore = new Semaphore(2);
@@ -46,8 +47,8 @@ async function runImporter<Write>(
     },
   };
 
-  for (const [batchIndex, batch] of chunk(writes, BATCH_SIZE).entries()) {
-    const writtenCount = batchIndex * BATCH_SIZE + batch.length;
+  for (const [batchIndex, batch] of chunk(writes, WRITE_BATCH_SIZE).entries()) {
+    const writtenCount = batchIndex * WRITE_BATCH_SIZE + batch.length;
     await runTenantWrite(
       services,
       organisation.id,

@@ -1,7 +1,8 @@
 import { setImmediate } from 'node:timers/promises';
 import { chunk } from 'es-toolkit';
 
-export const BATCH_SIZE = 500;
+// Every statement of a concurrent request waits for one batch.
+const BATCH_SIZE = 50;
 
 /** Yields to the event loop after each batch, so that a long list delays no other request. */
 export async function processInBatches<Value>(

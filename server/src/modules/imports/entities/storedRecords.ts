@@ -21,7 +21,7 @@ const ITEM_COLUMN_NAMES = [
   'archived',
 ] as const;
 const STORED_ITEM_COLUMNS = { ...pick(items, ITEM_COLUMN_NAMES), category: categories.name };
-const ITEM_PAGE_SIZE = 2000;
+const ITEM_PAGE_SIZE = 500;
 
 export interface StoredItem extends Pick<ItemRow, (typeof ITEM_COLUMN_NAMES)[number]> {
   /** The category's name. */

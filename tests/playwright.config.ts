@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { getChromiumLaunchOptions } from '@domkrat/dev/chromium';
 import { defineConfig } from '@playwright/test';
 
@@ -5,7 +6,8 @@ export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
   globalSetup: './e2e/support/servePreview.ts',
-  workers: 2,
+  // Each worker runs a server, and PostgreSQL allows 100 connections by default.
+  workers: Math.min(3, availableParallelism()),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: true,

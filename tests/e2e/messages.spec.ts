@@ -44,7 +44,7 @@ test('declining the prompt on the order screen sends nothing', async ({
   const page = await openApp(admin, `/order/${order.id}`);
 
   await tapButton(page, 'Этап: Приёмка');
-  await getSheet(page, 'Этап').getByText('Готов').tap();
+  await getSheet(page, 'Переместить заказ').getByText('Готов').tap();
   await tapButton(getReadyPrompt(page), 'Не сейчас');
 
   await expect.poll(async () => (await getOrder(admin, order)).status).toBe('ready');

@@ -1,4 +1,4 @@
-import { eq, sql, type Placeholder, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { TenantKeyColumns } from './columns';
 
@@ -15,8 +15,16 @@ export function matchRow(context: TenantScope, table: TenantKeyColumns, id: stri
 }
 
 /** Unlike `inArray`, binds `values` as one parameter, so the SQL does not depend on their count. */
-export function matchAny(column: AnyPgColumn, values: readonly string[] | Placeholder): SQL {
-  return sql`${column} = any(${Array.isArray(values) ? sql.param(values) : values})`;
+export function matchAny(column: AnyPgColumn, values: readonly string[]): SQL {
+  return sql`${column} = any(${sql.param(values)})`;
+}
+
+/**
+ * `matchAny` for a prepared query, whose placeholder `ids` holds UUIDs. The subquery hides their
+ * count from PostgreSQL, which would otherwise plan the statement again for every short list.
+ */
+export function matchIdsPlaceholder(column: AnyPgColumn): SQL {
+  return sql`${column} = any(array(select unnest(${sql.placeholder('ids')}::uuid[])))`;
 }
 
 export function matchRows(

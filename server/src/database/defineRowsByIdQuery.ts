@@ -2,7 +2,7 @@ import { and, eq, getTableName, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { TenantContext } from '../context';
 import type { TenantKeyColumns } from './columns';
-import { matchAny } from './conditions';
+import { matchIdsPlaceholder } from './conditions';
 import { definePreparedQuery } from './connection';
 
 /** Returns a prepared query for the organisation's rows of `table` that have one of `ids`. */
@@ -14,7 +14,7 @@ export function defineRowsByIdQuery<Row>(
       .select()
       .from(table)
       .where(
-        and(eq(table.org_id, sql.placeholder('orgId')), matchAny(table.id, sql.placeholder('ids'))),
+        and(eq(table.org_id, sql.placeholder('orgId')), matchIdsPlaceholder(table.id)),
       )
       .prepare(`select_${getTableName(table)}_rows_by_id`),
   );

@@ -8,6 +8,9 @@ import type { Services } from '../services';
 import { createErrorHandler } from './errorHandler';
 import type { Route } from './route';
 
+// Each chunk of output takes a round trip to the thread pool, so a typical response fits in one.
+const COMPRESSION_OPTIONS = { threshold: '8kb', chunkSize: 64 * 1024 };
+
 /** Records the route's pattern and not the URL, which can hold tokens and search text. */
 function createRequestRecorder(
   { logger }: Services,
@@ -32,7 +35,7 @@ export function createHttpApp(services: Services, routes: Route[], metrics: Metr
 
   app.set('trust proxy', services.settings.trustedProxyCount);
   app.set('etag', false);
-  app.use(helmet(), compression({ threshold: '8kb' }), (_request, response, next) => {
+  app.use(helmet(), compression(COMPRESSION_OPTIONS), (_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();
   });

@@ -2,7 +2,7 @@
 import type { ListResponse } from '@domkrat/core/api/envelope';
 import type { PermissionRequirement } from '@domkrat/core/employees/permissions';
 import type { Request, Response } from 'express';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { assertPermission, type EmployeeContext, type WriteContext } from '../context';
 import { authenticateRequest } from '../modules/auth/authenticateRequest';
 import type { Services } from '../services';
@@ -85,13 +85,15 @@ export function defineReadRoute<Path extends string, Data, Query = undefined>(
     ): Promise<NoInfer<Data>>;
   },
 ): Route {
+  const dataSchema = z.compile(declaration.response);
+
   return defineProtectedRoute({
     ...declaration,
     method: 'get',
     envelope: 'data',
     async respond(context, input) {
       const data = await declaration.read(context, input);
-      input.response.json({ data: declaration.response.parse(data) });
+      input.response.json({ data: dataSchema.parse(data) });
     },
   });
 }
@@ -105,6 +107,8 @@ export function defineListRoute<Path extends string, Row, Query = undefined>(
     ): Promise<ListResponse<NoInfer<Row>>>;
   },
 ): Route {
+  const rowSchema = z.compile(declaration.response);
+
   return defineProtectedRoute({
     ...declaration,
     method: 'get',
@@ -112,7 +116,7 @@ export function defineListRoute<Path extends string, Row, Query = undefined>(
     async respond(context, input) {
       const { data, next_cursor } = await declaration.list(context, input);
       input.response.json({
-        data: data.map((row) => declaration.response.parse(row)),
+        data: data.map((row) => rowSchema.parse(row)),
         next_cursor,
       });
     },

@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { TenantContext } from '../context';
 import type { Database } from '../database/connection';
@@ -35,16 +34,19 @@ export async function enqueueJob<Payload>(
 ): Promise<void> {
   const envelope = JSON.stringify({ org_id: context.organisation.id, payload });
 
-  await context.database.execute(sql`
-    select from graphile_worker.add_job(
-      ${job.name},
-      ${envelope}::json,
-      queue_name => ${queueName ?? null},
-      job_key => ${jobKey ?? null},
-      priority => ${priority},
-      run_at => now() + ${delayMs} * interval '1 millisecond'
-    )
-  `);
+  await context.database.$client.query({
+    name: 'add_job',
+    text: `
+      select from graphile_worker.add_job(
+        identifier => $1,
+        payload => $2,
+        queue_name => $3,
+        job_key => $4,
+        priority => $5,
+        run_at => now() + $6 * interval '1 millisecond'
+      )`,
+    values: [job.name, envelope, queueName, jobKey, priority, delayMs],
+  });
 }
 
 /** A job can run twice, even concurrently, after a crash or a lost connection. */

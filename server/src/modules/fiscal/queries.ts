@@ -2,7 +2,8 @@ import { RECEIPT_KINDS, type FiscalDocumentSummary } from '@domkrat/core/fiscal/
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { TenantContext } from '../../context';
-import { matchAny, matchReference, matchRow, matchTenant } from '../../database/conditions';
+import { matchAny, matchReference, matchTenant } from '../../database/conditions';
+import { definePreparedQuery } from '../../database/connection';
 import { NotFoundError } from '../../errors';
 import { employees } from '../employees/tables';
 import { workOrders } from '../orders/tables';
@@ -29,11 +30,8 @@ export interface FiscalDocumentDetail extends FiscalDocumentRow {
   order_number: number | null;
 }
 
-export async function getFiscalDocument(
-  context: TenantContext,
-  documentId: string,
-): Promise<FiscalDocumentDetail> {
-  const [document] = await context.database
+const prepareDocumentSelect = definePreparedQuery((database) =>
+  database
     .select({
       ...getTableColumns(fiscalDocuments),
       operator_name: employees.name,
@@ -42,7 +40,23 @@ export async function getFiscalDocument(
     .from(fiscalDocuments)
     .innerJoin(employees, matchReference(fiscalDocuments, fiscalDocuments.created_by, employees))
     .leftJoin(workOrders, matchReference(fiscalDocuments, fiscalDocuments.order_id, workOrders))
-    .where(matchRow(context, fiscalDocuments, documentId));
+    .where(
+      and(
+        eq(fiscalDocuments.org_id, sql.placeholder('orgId')),
+        eq(fiscalDocuments.id, sql.placeholder('documentId')),
+      ),
+    )
+    .prepare('select_fiscal_document'),
+);
+
+export async function getFiscalDocument(
+  context: TenantContext,
+  documentId: string,
+): Promise<FiscalDocumentDetail> {
+  const [document] = await prepareDocumentSelect(context.database).execute({
+    orgId: context.organisation.id,
+    documentId,
+  });
 
   if (!document) {
     throw new NotFoundError('Fiscal document', documentId);

@@ -2,7 +2,10 @@ import type { Notification } from '@domkrat/core/notifications/schemas';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { EmployeeContext } from '../../context';
 import { matchRows } from '../../database/conditions';
+import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { notifications } from './tables';
+
+const listNotificationsByIds = defineRowsByIdQuery(notifications);
 
 export function matchOwnNotifications(context: EmployeeContext, ids: string[]): SQL | undefined {
   return and(
@@ -11,9 +14,10 @@ export function matchOwnNotifications(context: EmployeeContext, ids: string[]): 
   );
 }
 
-export function listOwnNotificationsByIds(
+export async function listOwnNotificationsByIds(
   context: EmployeeContext,
   ids: string[],
 ): Promise<Notification[]> {
-  return context.database.select().from(notifications).where(matchOwnNotifications(context, ids));
+  const rows = await listNotificationsByIds(context, ids);
+  return rows.filter((row) => row.employee_id === context.employee.id);
 }

@@ -3,7 +3,7 @@ import { calculateAmountDue } from '@domkrat/core/orders/totals';
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { EmployeeContext } from '../../context';
-import { matchAny } from '../../database/conditions';
+import { matchIdsPlaceholder } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
 import { NotFoundError } from '../../errors';
 import { workOrders } from './tables';
@@ -58,7 +58,7 @@ const prepareDetailListSelect = definePreparedQuery((database) =>
   database
     .select(detailColumns)
     .from(workOrders)
-    .where(and(matchOrganisation, matchAny(workOrders.id, sql.placeholder('ids'))))
+    .where(and(matchOrganisation, matchIdsPlaceholder(workOrders.id)))
     .orderBy(desc(workOrders.number))
     .prepare('select_order_details'),
 );

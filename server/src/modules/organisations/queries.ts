@@ -1,15 +1,20 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
-import type { Database } from '../../database/connection';
+import { definePreparedQuery, type Database } from '../../database/connection';
 import { NotFoundError } from '../../errors';
 import type { Services } from '../../services';
 import { organisations, type OrganisationRow } from './tables';
 
-export async function getOrganisation(database: Database, orgId: string): Promise<OrganisationRow> {
-  const [organisation] = await database
+const prepareOrganisationSelect = definePreparedQuery((database) =>
+  database
     .select()
     .from(organisations)
-    .where(eq(organisations.id, orgId));
+    .where(eq(organisations.id, sql.placeholder('orgId')))
+    .prepare('select_organisation'),
+);
+
+export async function getOrganisation(database: Database, orgId: string): Promise<OrganisationRow> {
+  const [organisation] = await prepareOrganisationSelect(database).execute({ orgId });
 
   if (!organisation) {
     throw new NotFoundError('Organisation', orgId);

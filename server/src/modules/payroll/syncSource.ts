@@ -1,9 +1,11 @@
 import { and, eq, gte, or } from 'drizzle-orm';
-import { matchRows } from '../../database/conditions';
+import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import type { SyncSource } from '../sync/syncSource';
 import { getCurrentPeriod } from './insertPayEntries';
 import { matchPendingPayouts } from './queries';
 import { payEntries } from './tables';
+
+const listPayEntriesByIds = defineRowsByIdQuery(payEntries);
 
 /** Delivers only the caller's own entries, whatever their permissions. */
 export const payEntrySyncSource: SyncSource = {
@@ -14,11 +16,8 @@ export const payEntrySyncSource: SyncSource = {
       eq(payEntries.employee_id, context.employee.id),
       or(gte(payEntries.period, getCurrentPeriod(context)), matchPendingPayouts),
     ),
-  loadRows: (context, ids) =>
-    context.database
-      .select()
-      .from(payEntries)
-      .where(
-        and(matchRows(context, payEntries, ids), eq(payEntries.employee_id, context.employee.id)),
-      ),
+  async loadRows(context, ids) {
+    const entries = await listPayEntriesByIds(context, ids);
+    return entries.filter((entry) => entry.employee_id === context.employee.id);
+  },
 };

@@ -7,7 +7,7 @@ import {
 } from '@domkrat/core/shifts/shiftTotals';
 import { and, count, desc, eq, sql } from 'drizzle-orm';
 import { getToday, type EmployeeContext, type TenantContext } from '../../context';
-import { matchAny, sumValues } from '../../database/conditions';
+import { matchIdsPlaceholder, sumValues } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
 import { ConflictError } from '../../errors';
 import { payments } from '../payments/tables';
@@ -39,7 +39,7 @@ const prepareCollectionSelect = definePreparedQuery((database) =>
     .where(
       and(
         eq(cashCollections.org_id, sql.placeholder('orgId')),
-        matchAny(cashCollections.shift_id, sql.placeholder('shiftIds')),
+        matchIdsPlaceholder(cashCollections.shift_id),
       ),
     )
     .orderBy(desc(cashCollections.sequence))
@@ -63,7 +63,7 @@ export function listCashCollections(
 ): Promise<CashCollection[]> {
   return prepareCollectionSelect(context.database).execute({
     orgId: context.organisation.id,
-    shiftIds,
+    ids: shiftIds,
   });
 }
 

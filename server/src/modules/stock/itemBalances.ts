@@ -1,7 +1,7 @@
 import type { StockBalance } from '@domkrat/core/stock/stockBalance';
 import { and, eq, max, sql } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../context';
-import { matchAny, matchReference } from '../../database/conditions';
+import { matchIdsPlaceholder, matchReference } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
 import { NotFoundError } from '../../errors';
 import { items, stocktakeLines, type ItemRow } from './tables';
@@ -15,7 +15,7 @@ export type ItemBalances = ReadonlyMap<string, ItemBalance>;
 
 const itemCondition = and(
   eq(items.org_id, sql.placeholder('orgId')),
-  matchAny(items.id, sql.placeholder('ids')),
+  matchIdsPlaceholder(items.id),
 );
 
 const prepareBalanceSelect = definePreparedQuery((database) => {

@@ -89,7 +89,7 @@ export async function listWinbackClients(
 
 /** Returns up to one campaign of listed clients who have a messenger and no skip reason. */
 export async function getWinbackSelection(context: TenantContext): Promise<WinbackSelection> {
-  const rows = await context.database
+  const clientIds = context.database
     .select({ id: clients.id })
     .from(clients)
     .where(
@@ -107,7 +107,11 @@ export async function getWinbackSelection(context: TenantContext): Promise<Winba
     .orderBy(desc(clients.last_visit_at), desc(clients.id))
     .limit(MAX_CAMPAIGN_SIZE);
 
-  return { client_ids: rows.map((row) => row.id) };
+  // One JSON array is parsed several times faster than 2,000 rows.
+  const { rows } = await context.database.execute<WinbackSelection>(
+    sql`select to_json(array${clientIds}) as client_ids`,
+  );
+  return { client_ids: rows[0]?.client_ids ?? [] };
 }
 
 export function listSkipReasons(

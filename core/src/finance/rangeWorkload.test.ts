@@ -8,7 +8,7 @@ import { MAX_BOOKING_MINUTES } from '../schedule/schemas';
 import type { WorkCalendar } from '../schedule/workingHours';
 import { calculateWorkload } from '../schedule/workload';
 import { listRangeDates } from './dateRanges';
-import { calculateRangeWorkload } from './rangeWorkload';
+import { calculateRangeWorkload, listWorkingIntervals } from './rangeWorkload';
 
 const calendar: WorkCalendar = {
   timeZone: 'Europe/Moscow',
@@ -45,12 +45,11 @@ describe('calculateRangeWorkload', () => {
   it('equals the workload that the schedule shows', () => {
     const minuteOffsets = fc.uniqueArray(fc.nat(7 * 24 * 60), { minLength: 20, maxLength: 60 });
     const dates = listRangeDates({ start_date: '2027-01-11', end_date: '2027-01-15' });
+    const workingIntervals = listWorkingIntervals(calendar, 'mechanic', dates);
 
     fc.assert(
       fc.property(minuteOffsets.map(buildBookings), (bookings) => {
-        expect(
-          calculateRangeWorkload(calendar, 'mechanic', dates, bookings.map(parseInterval)),
-        ).toEqual(
+        expect(calculateRangeWorkload(workingIntervals, bookings.map(parseInterval))).toEqual(
           calculateWorkload({ ...calendar, bookings }, 'mechanic', '2027-01-11', '2027-01-15'),
         );
       }),

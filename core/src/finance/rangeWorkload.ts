@@ -29,20 +29,22 @@ function sumOverlapLengths(
   }
 }
 
+export function listWorkingIntervals(
+  calendar: WorkCalendar,
+  mechanicId: string,
+  dates: readonly LocalDate[],
+): Interval[] {
+  return compact(dates.map((date) => getWorkingInterval(calendar, mechanicId, date)));
+}
+
 /**
  * Equals `calculateWorkload`, but needs only the sorted intervals of the mechanic's active bookings,
  * so a yearly report does not load the bookings themselves.
  */
 export function calculateRangeWorkload(
-  calendar: WorkCalendar,
-  mechanicId: string,
-  dates: readonly LocalDate[],
+  workingIntervals: readonly Interval[],
   bookedIntervals: readonly Interval[],
 ): Workload {
-  const workingIntervals = compact(
-    dates.map((date) => getWorkingInterval(calendar, mechanicId, date)),
-  );
-
   return {
     bookedMinutes: Math.round(sumOverlapLengths(workingIntervals, bookedIntervals) / MINUTE_MS),
     workingMinutes: sumBy(workingIntervals, ({ start, end }) => end - start) / MINUTE_MS,

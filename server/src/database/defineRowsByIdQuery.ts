@@ -13,9 +13,7 @@ export function defineRowsByIdQuery<Row>(
     database
       .select()
       .from(table)
-      .where(
-        and(eq(table.org_id, sql.placeholder('orgId')), matchIdsPlaceholder(table.id)),
-      )
+      .where(and(eq(table.org_id, sql.placeholder('orgId')), matchIdsPlaceholder(table.id)))
       .prepare(`select_${getTableName(table)}_rows_by_id`),
   );
 

@@ -1,7 +1,7 @@
 import { getLocalDate } from '@domkrat/core/common/localTime';
 import type { MechanicOutput } from '@domkrat/core/finance/analyticsSchemas';
 import { listRangeDates, type DateRange } from '@domkrat/core/finance/dateRanges';
-import { calculateRangeWorkload } from '@domkrat/core/finance/rangeWorkload';
+import { calculateRangeWorkload, listWorkingIntervals } from '@domkrat/core/finance/rangeWorkload';
 import { getMinOverlappingStart } from '@domkrat/core/schedule/bookings';
 import type { Interval } from '@domkrat/core/schedule/intervals';
 import { ACTIVE_BOOKING_STATUSES } from '@domkrat/core/schedule/schemas';
@@ -11,7 +11,7 @@ import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { orderBy } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
 import { matchTenant, sumValues } from '../../../database/conditions';
-import { employees } from '../../employees/tables';
+import { employees, type EmployeeRow } from '../../employees/tables';
 import { loadWorkCalendar } from '../../schedule/queries';
 import { bookings } from '../../schedule/tables';
 import { getRangeInstants, matchDateRange } from '../rangeConditions';
@@ -77,32 +77,51 @@ async function listBookedIntervalsByMechanic(
   );
 }
 
+/** Returns the sorted working intervals since the hire date of each employee in the schedule. */
+async function listWorkingIntervalsByMechanic(
+  context: TenantContext,
+  range: DateRange,
+  employeeRows: EmployeeRow[],
+): Promise<Map<string, Interval[]>> {
+  const calendar = await loadWorkCalendar(context, range.start_date, range.end_date);
+  const mechanics = employeeRows.filter((employee) => isBookableEmployee(calendar, employee));
+  const dates = listRangeDates(range);
+
+  return new Map(
+    mechanics.map(({ id, created_at }) => {
+      const hireDate = getLocalDate(created_at, calendar.timeZone);
+      const employedDates = dates.filter((date) => date >= hireDate);
+      return [id, listWorkingIntervals(calendar, id, employedDates)];
+    }),
+  );
+}
+
 /** Lists the employees who are in the schedule or sold a service, by descending sales. */
 export async function listMechanicOutputs(
   context: TenantContext,
   range: DateRange,
 ): Promise<MechanicOutput[]> {
-  const [intervalsByMechanic, totalsByMechanic, calendar, employeeRows] = await Promise.all([
-    listBookedIntervalsByMechanic(context, range),
-    sumServicesByMechanic(context, range),
-    loadWorkCalendar(context, range.start_date, range.end_date),
-    context.database.select().from(employees).where(matchTenant(context, employees)),
-  ]);
-  const dates = listRangeDates(range);
+  const employeeRows = await context.database
+    .select()
+    .from(employees)
+    .where(matchTenant(context, employees));
+  const [bookedIntervalsByMechanic, workingIntervalsByMechanic, totalsByMechanic] =
+    await Promise.all([
+      listBookedIntervalsByMechanic(context, range),
+      listWorkingIntervalsByMechanic(context, range, employeeRows),
+      sumServicesByMechanic(context, range),
+    ]);
 
   const outputs = employeeRows.flatMap((employee): MechanicOutput[] => {
     const totals = totalsByMechanic.get(employee.id);
-    const isInSchedule = isBookableEmployee(calendar, employee);
-    if (!totals && !isInSchedule) {
+    const workingIntervals = workingIntervalsByMechanic.get(employee.id);
+    if (!totals && !workingIntervals) {
       return [];
     }
 
-    const hireDate = getLocalDate(employee.created_at, calendar.timeZone);
     const workload = calculateRangeWorkload(
-      calendar,
-      employee.id,
-      isInSchedule ? dates.filter((date) => date >= hireDate) : [],
-      intervalsByMechanic.get(employee.id) ?? [],
+      workingIntervals ?? [],
+      bookedIntervalsByMechanic.get(employee.id) ?? [],
     );
 
     return [

@@ -67,3 +67,35 @@ export const workOrderSchema = z
   })
   .meta({ id: 'WorkOrder' });
 export type WorkOrder = z.output<typeof workOrderSchema>;
+
+const orderLineSummarySchema = orderLineSchema.pick({
+  kind: true,
+  item_id: true,
+  service_id: true,
+  name: true,
+  unit: true,
+  price: true,
+});
+export type OrderLineSummary = z.output<typeof orderLineSummarySchema>;
+
+/** The fields that lists read. A `WorkOrder` has all of them, so a list can mix the two. */
+export const orderSummarySchema = workOrderSchema
+  .pick({
+    id: true,
+    number: true,
+    client_id: true,
+    vehicle_id: true,
+    column_id: true,
+    status: true,
+    total: true,
+    amount_due: true,
+    complaint: true,
+    mileage: true,
+    created_at: true,
+  })
+  .extend({
+    lines: z.array(orderLineSummarySchema),
+    receipts: z.array(fiscalDocumentSummarySchema.pick({ status: true })),
+  })
+  .meta({ id: 'OrderSummary' });
+export type OrderSummary = z.output<typeof orderSummarySchema>;

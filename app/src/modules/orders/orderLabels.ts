@@ -5,7 +5,7 @@ import {
   formatNumber,
   formatQuantity,
 } from '@domkrat/core/common/numberFormat';
-import type { OrderLine, OrderStatus, WorkOrder } from '@domkrat/core/orders/schemas';
+import type { OrderLine, OrderStatus, OrderSummary, WorkOrder } from '@domkrat/core/orders/schemas';
 import type { Tone } from '../../theme/colors';
 
 export const ORDER_STATUS_LABELS: Record<OrderStatus, string> = {
@@ -43,7 +43,7 @@ export function formatOpenOrderCount(orderCount: number): string {
 }
 
 /** Returns the complaint, or else the names of the services, or else those of the goods. */
-export function summarizeOrder({ complaint, lines }: WorkOrder): string {
+export function summarizeOrder({ complaint, lines }: OrderSummary): string {
   const serviceLines = lines.filter((line) => line.kind === 'service');
   const namedLines = serviceLines.length > 0 ? serviceLines : lines;
 

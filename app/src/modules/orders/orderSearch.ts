@@ -1,5 +1,5 @@
 import { createQueryMatcher } from '@domkrat/core/common/search';
-import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import type { OrderSummary, WorkOrder } from '@domkrat/core/orders/schemas';
 import { compact } from 'es-toolkit';
 import type { Tables } from '../../sync/tables';
 import { getClientSearchKey, getVehicleSearchKey } from '../clients/clientDirectory';
@@ -13,11 +13,11 @@ interface BookingAssignment {
 }
 
 /** Matches any part of the order number, the client's name or phone, the plate, VIN or model. */
-export function searchOrders(
-  orders: readonly WorkOrder[],
+export function searchOrders<Order extends OrderSummary>(
+  orders: readonly Order[],
   query: string,
   { clients, vehicles }: OrderSearchTables,
-): readonly WorkOrder[] {
+): readonly Order[] {
   if (query.trim() === '') {
     return orders;
   }

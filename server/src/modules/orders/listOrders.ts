@@ -1,17 +1,49 @@
 import type { ListResponse } from '@domkrat/core/api/envelope';
 import type { OrderListQuery } from '@domkrat/core/orders/inputSchemas';
-import type { WorkOrder } from '@domkrat/core/orders/schemas';
-import { and, eq, lt, or } from 'drizzle-orm';
-import type { EmployeeContext } from '../../context';
+import type { OrderSummary } from '@domkrat/core/orders/schemas';
+import { calculateAmountDue } from '@domkrat/core/orders/totals';
+import { and, eq, getTableColumns, lt, or, sql } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
+import type { TenantContext } from '../../context';
 import { matchAny, matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
-import { listOrderDetails } from './orderDetails';
 import { workOrders } from './tables';
 
+const summaryColumns = {
+  ...pick(getTableColumns(workOrders), [
+    'id',
+    'number',
+    'client_id',
+    'vehicle_id',
+    'column_id',
+    'status',
+    'total',
+    'paid',
+    'points_spent',
+    'returned_amount',
+    'complaint',
+    'mileage',
+    'created_at',
+  ]),
+  lines: sql<OrderSummary['lines']>`(
+    select coalesce(json_agg(line order by line.sequence), '[]')
+    from (
+      select sequence, kind, item_id, service_id, name, unit, price
+      from order_lines
+      where order_lines.org_id = work_orders.org_id and order_id = work_orders.id
+    ) line
+  )`,
+  receipts: sql<OrderSummary['receipts']>`(
+    select coalesce(json_agg(json_build_object('status', status) order by sequence), '[]')
+    from fiscal_documents
+    where fiscal_documents.org_id = work_orders.org_id and order_id = work_orders.id
+  )`,
+};
+
 export async function listOrders(
-  context: EmployeeContext,
+  context: TenantContext,
   query: OrderListQuery,
-): Promise<ListResponse<WorkOrder>> {
+): Promise<ListResponse<OrderSummary>> {
   const pagination = createPagination(query, workOrders.number, workOrders.id);
   const searchCondition = or(
     query.search_number === undefined ? undefined : eq(workOrders.number, query.search_number),
@@ -19,8 +51,8 @@ export async function listOrders(
     query.search_vehicle_ids && matchAny(workOrders.vehicle_id, query.search_vehicle_ids),
   );
 
-  const keys = await context.database
-    .select({ id: workOrders.id, number: workOrders.number })
+  const rows = await context.database
+    .select(summaryColumns)
     .from(workOrders)
     .where(
       and(
@@ -36,7 +68,5 @@ export async function listOrders(
     .orderBy(...pagination.order)
     .limit(pagination.rowLimit);
 
-  const page = pagination.buildPage(keys);
-  const ids = page.data.map((key) => key.id);
-  return { ...page, data: await listOrderDetails(context, ids) };
+  return pagination.buildPage(rows.map((row) => ({ ...row, amount_due: calculateAmountDue(row) })));
 }

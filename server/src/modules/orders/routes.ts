@@ -8,7 +8,7 @@ import {
   orderListQuerySchema,
   updateOrderSchema,
 } from '@domkrat/core/orders/inputSchemas';
-import { workOrderSchema } from '@domkrat/core/orders/schemas';
+import { orderSummarySchema, workOrderSchema } from '@domkrat/core/orders/schemas';
 import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
 import { cancelOrder } from './cancelOrder';
 import { createOrder } from './createOrder';
@@ -35,7 +35,7 @@ export const orderRoutes = [
     summary: 'List orders, newest first',
     permission: 'authenticated',
     query: orderListQuerySchema,
-    response: workOrderSchema,
+    response: orderSummarySchema,
     list: (context, { query }) => listOrders(context, query),
   }),
 

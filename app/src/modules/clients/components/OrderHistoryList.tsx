@@ -1,5 +1,5 @@
 import { joinDetails } from '@domkrat/core/common/joinDetails';
-import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import type { OrderSummary } from '@domkrat/core/orders/schemas';
 import { formatDate } from '@domkrat/core/common/dateFormat';
 import { getLocalDate } from '@domkrat/core/common/localTime';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
@@ -14,7 +14,7 @@ import { useOrderStatusLabel } from '../../orders/hooks/useOrderStatusLabel';
 import { formatOrderNumber, ORDER_STATUS_TONES } from '../../orders/orderLabels';
 import { formatMileage } from '../clientLabels';
 
-function VisitCard({ order }: { order: WorkOrder }): ReactNode {
+function VisitCard({ order }: { order: OrderSummary }): ReactNode {
   const navigation = useNavigation();
   const vehicle = useRow('vehicles', order.vehicle_id);
   const date = formatDate(getLocalDate(order.created_at, useOrganisation().time_zone), useToday());
@@ -57,7 +57,7 @@ interface Props {
 /** Shows the cached orders of a client or a vehicle at once, and older ones from the server. */
 export function OrderHistoryList({ field, id, header }: Props): ReactNode {
   const cachedOrders = useRows('work_orders');
-  const list = useServerList<WorkOrder>('/orders', { [field]: id });
+  const list = useServerList<OrderSummary>('/orders', { [field]: id });
 
   const orders = useMemo(() => {
     const matchingOrders = cachedOrders.filter((order) => order[field] === id);

@@ -1,6 +1,6 @@
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
-import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import type { OrderSummary } from '@domkrat/core/orders/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useDateTimeFormatter } from '../../../common/useNow';
@@ -12,7 +12,7 @@ import { useOrderStatusLabel } from '../hooks/useOrderStatusLabel';
 import { formatOrderNumber, ORDER_STATUS_TONES, summarizeOrder } from '../orderLabels';
 
 /** A card that opens the order. */
-export function OrderRow({ order }: { order: WorkOrder }): ReactNode {
+export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
   const navigation = useNavigation();
   const client = useRow('clients', order.client_id);
   const vehicle = useRow('vehicles', order.vehicle_id);

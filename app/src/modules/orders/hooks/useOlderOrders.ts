@@ -1,5 +1,5 @@
 import { addDays, getDayStart } from '@domkrat/core/common/localTime';
-import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import type { OrderSummary } from '@domkrat/core/orders/schemas';
 import { CACHE_RETENTION_DAYS } from '@domkrat/core/sync/schemas';
 import { useEffect, useMemo, useState } from 'react';
 import { useServerList } from '../../../api/useServerQuery';
@@ -10,7 +10,7 @@ import { buildSearchParameters, type StatusFilter } from '../orderList';
 const SEARCH_DEBOUNCE_MS = 300;
 
 export interface OlderOrders {
-  rows: WorkOrder[] | undefined;
+  rows: OrderSummary[] | undefined;
   state: 'complete' | 'loading' | 'failed' | 'too_broad';
   /** Requests the first page, the next page or the page that failed. */
   loadMore: () => void;
@@ -52,7 +52,7 @@ export function useOlderOrders(
   const hasOlderOrders = filter === 'all' || status !== undefined;
   const searchParameters = typeof search === 'object' ? search : undefined;
   const isEnabled = hasOlderOrders && searchParameters !== undefined && (isNeeded || isRequested);
-  const list = useServerList<WorkOrder>(
+  const list = useServerList<OrderSummary>(
     '/orders',
     { ...searchParameters, status, closed_before },
     { enabled: isEnabled },

@@ -1,4 +1,4 @@
-import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import type { OrderSummary } from '@domkrat/core/orders/schemas';
 import { useDeferredValue, useMemo } from 'react';
 import { listRows } from '../../../sync/tables';
 import { useCurrentEmployee, useRows, useTable } from '../../../sync/useCache';
@@ -15,7 +15,7 @@ export type OrderFilter = StatusFilter | 'own';
 export function useOrderList(
   filter: OrderFilter,
   query: string,
-): { orders: WorkOrder[]; olderOrders: OlderOrders } {
+): { orders: OrderSummary[]; olderOrders: OlderOrders } {
   const employeeId = useCurrentEmployee().id;
   const orderTable = useTable('work_orders');
   const clients = useTable('clients');

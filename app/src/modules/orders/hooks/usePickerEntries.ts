@@ -1,4 +1,4 @@
-import type { LineKind, WorkOrder } from '@domkrat/core/orders/schemas';
+import type { LineKind, OrderSummary } from '@domkrat/core/orders/schemas';
 import { unionBy } from 'es-toolkit';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useServerList } from '../../../api/useServerQuery';
@@ -26,7 +26,7 @@ export function usePickerEntries({ kind, query, vehicleId, orderId }: Options): 
 
   // The ranking ignores this order and later syncs, so that rows do not move between taps.
   const [cachedOrders] = useState(useRows('work_orders'));
-  const { rows: vehicleOrders } = useServerList<WorkOrder>(
+  const { rows: vehicleOrders } = useServerList<OrderSummary>(
     '/orders',
     { vehicle_id: vehicleId, status: 'closed', limit: PREVIOUS_ORDER_COUNT },
     { enabled: vehicleId !== undefined },

@@ -3,7 +3,7 @@ import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
 import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
 import type { NewLine } from '@domkrat/core/orders/inputSchemas';
-import type { OrderLine } from '@domkrat/core/orders/schemas';
+import type { OrderLineSummary } from '@domkrat/core/orders/schemas';
 import { calculateOrderTotal } from '@domkrat/core/orders/totals';
 import type { Item } from '@domkrat/core/stock/schemas';
 import type { CatalogueTables } from '../../catalogue/packageLines';
@@ -18,7 +18,12 @@ export interface PickerEntry {
 }
 
 /** Identifies what a line sells: its item, its service or, for free text, its name. */
-export function getLineKey({ kind, item_id, service_id, name }: NewLine): string {
+export function getLineKey({
+  kind,
+  item_id,
+  service_id,
+  name,
+}: Pick<NewLine, 'kind' | 'item_id' | 'service_id' | 'name'>): string {
   return item_id ?? service_id ?? `${kind}:${name.toLowerCase()}`;
 }
 
@@ -77,7 +82,7 @@ export function buildPackageEntry(
 }
 
 /** Offers a free-text service of an earlier order again. */
-export function buildFreeTextEntry({ kind, name, unit, price }: OrderLine): PickerEntry {
+export function buildFreeTextEntry({ kind, name, unit, price }: OrderLineSummary): PickerEntry {
   const line = { kind, name, unit, price, qty: 1 };
   return { id: getLineKey(line), name, detail: 'Не из прайса', lines: [line] };
 }

@@ -1,4 +1,4 @@
-import type { LineKind, OrderLine, WorkOrder } from '@domkrat/core/orders/schemas';
+import type { LineKind, OrderLineSummary, OrderSummary } from '@domkrat/core/orders/schemas';
 import type { Item } from '@domkrat/core/stock/schemas';
 import { isEqual } from 'es-toolkit';
 import {
@@ -28,7 +28,7 @@ export type PickerTables = Pick<Tables, 'services' | 'service_packages' | 'items
 interface Usage {
   lineCount: number;
   isUsedOnVehicle: boolean;
-  latestLine: OrderLine;
+  latestLine: OrderLineSummary;
 }
 
 /** Keyed by `getLineKey`. */
@@ -41,7 +41,7 @@ interface GoodsSearch {
 }
 
 export function countLineUsage(
-  orders: readonly WorkOrder[],
+  orders: readonly OrderSummary[],
   vehicleId: string | undefined,
 ): LineUsage {
   const usageByKey = new Map<string, Usage>();

@@ -42,7 +42,8 @@ export async function openDedicatedConnection(
   }
 
   async function connectClient(): Promise<void> {
-    client = new Client(pool.options);
+    // With pipelining, `end` would wait for a statement that hangs.
+    client = new Client({ ...pool.options, pipeline: false });
     client.on('error', logFailure);
 
     try {

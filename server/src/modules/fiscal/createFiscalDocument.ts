@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { FiscalDocumentKind, ReceiptContent } from '@domkrat/core/fiscal/schemas';
 import { sql } from 'drizzle-orm';
 import type { WriteContext } from '../../context';
+import { awaitStatements } from '../../database/awaitStatements';
 import { definePreparedQuery } from '../../database/connection';
 import { enqueueFiscalQueueJob } from './queueJob';
 import { fiscalDocuments } from './tables';
@@ -42,8 +43,7 @@ export async function createFiscalDocument(
   document: NewFiscalDocument,
 ): Promise<string> {
   const id = randomUUID();
-
-  await prepareDocumentInsert(context.database).execute({
+  const values = {
     orgId: context.organisation.id,
     id,
     kind: document.kind,
@@ -53,8 +53,11 @@ export async function createFiscalDocument(
     contentJson: document.content ? JSON.stringify(document.content) : null,
     employeeId: context.employee.id,
     now: context.now,
-  });
-  await enqueueFiscalQueueJob(context.database, context.organisation.id);
+  };
 
+  await awaitStatements(
+    prepareDocumentInsert(context.database).execute(values),
+    enqueueFiscalQueueJob(context.database, context.organisation.id),
+  );
   return id;
 }

@@ -3,6 +3,7 @@ import type { CreateOrderInput } from '@domkrat/core/orders/inputSchemas';
 import { calculateOrderTotal } from '@domkrat/core/orders/totals';
 import { and, eq, max, sql } from 'drizzle-orm';
 import type { WriteContext } from '../../context';
+import { awaitStatements } from '../../database/awaitStatements';
 import { definePreparedQuery } from '../../database/connection';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { boardColumns } from '../board/tables';
@@ -51,8 +52,10 @@ export async function createOrder(context: WriteContext, input: CreateOrderInput
   const { id = randomUUID(), status = 'open', lines: lineInputs = [], edited_at } = input;
 
   assertLineCount(lineInputs.length);
-  await assertVehicleOwner(context, input);
-  const lines = await buildNewLines(context, id, lineInputs);
+  const [, lines] = await awaitStatements(
+    assertVehicleOwner(context, input),
+    buildNewLines(context, id, lineInputs),
+  );
   const total = calculateOrderTotal(lines);
   assertOrderTotal(total);
 
@@ -80,15 +83,16 @@ export async function createOrder(context: WriteContext, input: CreateOrderInput
     order_id: id,
     details: { number: order.number, status, total, line_names: lines.map((line) => line.name) },
   });
-  await insertLines(context, lines);
 
-  if (status === 'open') {
-    await postLineChange(context, order, {
+  const postedLines = status === 'open' ? lines : [];
+  await awaitStatements(
+    insertLines(context, lines),
+    postLineChange(context, order, {
       previousLines: [],
-      nextLines: lines,
+      nextLines: postedLines,
       editedAt: edited_at,
-    });
-  }
+    }),
+  );
   await copyMileageToVehicle(context, order, edited_at);
 
   return id;

@@ -3,6 +3,7 @@ import type { NewLine } from '@domkrat/core/orders/inputSchemas';
 import { buildLine, type LineSource } from '@domkrat/core/orders/lines';
 import { compact } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext, WriteContext } from '../../context';
+import { awaitStatements } from '../../database/awaitStatements';
 import { insertRows } from '../../database/insertRows';
 import { NotFoundError } from '../../errors';
 import { auditLineDiscounts } from '../audit/auditLineDiscounts';
@@ -17,8 +18,10 @@ async function loadLineSources(
 ): Promise<Map<string, LineSource & { cost?: number }>> {
   const itemIds = compact(inputs.map((input) => input.item_id));
   const serviceIds = compact(inputs.map((input) => input.service_id));
-  const items = itemIds.length > 0 ? await listItemRowsByIds(context, itemIds) : [];
-  const services = await listServiceRowsByIds(context, serviceIds);
+  const [items, services] = await awaitStatements(
+    listItemRowsByIds(context, itemIds),
+    listServiceRowsByIds(context, serviceIds),
+  );
 
   return new Map([...items, ...services].map((source) => [source.id, source]));
 }

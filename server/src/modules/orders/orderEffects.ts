@@ -3,6 +3,7 @@ import { isOrderActive } from '@domkrat/core/orders/orderStatus';
 import { calculateOrderTotal } from '@domkrat/core/orders/totals';
 import { compact, difference } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
+import { awaitStatements } from '../../database/awaitStatements';
 import { matchRow } from '../../database/conditions';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { getVehicle } from '../clients/queries';
@@ -75,8 +76,10 @@ export async function postLineChange(
   order: OrderKey,
   change: LineChange,
 ): Promise<void> {
-  await postStockChanges(context, order.id, change);
-  await notifyAssignedMechanics(context, order, change);
+  await awaitStatements(
+    postStockChanges(context, order.id, change),
+    notifyAssignedMechanics(context, order, change),
+  );
 }
 
 /** Updates all that depends on an order's lines: the total, points, plan, stock and mechanics. */

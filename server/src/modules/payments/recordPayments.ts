@@ -3,6 +3,7 @@ import type { Receipt } from '@domkrat/core/payments/receipts/receipts';
 import { sumMoney, type MethodAmount } from '@domkrat/core/payments/tenders';
 import { and, eq, sql } from 'drizzle-orm';
 import { getToday, type WriteContext } from '../../context';
+import { awaitStatements } from '../../database/awaitStatements';
 import { definePreparedQuery } from '../../database/connection';
 import { createFiscalDocument } from '../fiscal/createFiscalDocument';
 import { workOrders } from '../orders/tables';
@@ -62,12 +63,10 @@ export async function recordPayments(context: WriteContext, batch: PaymentBatch)
   const entries = batch.entries.filter(({ amount }) => amount !== 0);
 
   // Updating the order first stamps it, so the triggers of the inserts below skip that write.
-  await preparePaidUpdate(context.database).execute({ orgId, orderId, amount: sumMoney(entries) });
-  const documentId = await createFiscalDocument(context, {
-    ...receipt,
-    shift_id: shiftId,
-    order_id: orderId,
-  });
+  const [, documentId] = await awaitStatements(
+    preparePaidUpdate(context.database).execute({ orgId, orderId, amount: sumMoney(entries) }),
+    createFiscalDocument(context, { ...receipt, shift_id: shiftId, order_id: orderId }),
+  );
 
   for (const [index, { method, amount }] of entries.entries()) {
     await preparePaymentInsert(context.database).execute({

@@ -2,6 +2,7 @@ import type { MovementSource, MovementType } from '@domkrat/core/stock/schemas';
 import { applyMovement, type StockBalance } from '@domkrat/core/stock/stockBalance';
 import { and, eq, gt, not } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../context';
+import { awaitStatements } from '../../database/awaitStatements';
 import { matchTenant } from '../../database/conditions';
 import { insertRows } from '../../database/insertRows';
 import {
@@ -110,8 +111,10 @@ export async function recordStockMovements(
     });
   }
 
-  await insertRows(context, stockMovements, rows);
-  await updateItemBalances(context, balances);
+  await awaitStatements(
+    insertRows(context, stockMovements, rows),
+    updateItemBalances(context, balances),
+  );
 
   for (const [itemId, { qty }] of balances) {
     warnAboutNegativeStock(context, getItemBalance(initialBalances, itemId), qty);

@@ -3,6 +3,7 @@ import type { SyncPage } from '@domkrat/core/sync/schemas';
 import { eq, sql } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 import type { EmployeeContext } from '../../context';
+import { awaitStatements } from '../../database/awaitStatements';
 import { definePreparedQuery } from '../../database/connection';
 import { encodeCursor } from '../../database/pagination';
 import { getRecentRevenue } from '../dashboard/queries';
@@ -28,9 +29,9 @@ async function loadSelectedRows(
   const changes: Record<string, unknown[]> = {};
   const deletions: SyncPage['deletions'] = {};
 
-  for (const source of sources) {
+  async function loadSourceRows(source: SyncSource): Promise<void> {
     const ids = idsByTable[source.name];
-    if (!ids?.length) continue;
+    if (!ids?.length) return;
 
     const rows = await source.loadRows(context, ids);
     const missingIds = difference(
@@ -41,6 +42,7 @@ async function loadSelectedRows(
     if (missingIds.length > 0) deletions[source.name] = missingIds;
   }
 
+  await awaitStatements(...sources.map(loadSourceRows));
   return { changes, deletions };
 }
 
@@ -69,10 +71,14 @@ export async function readSyncPage(
 
   // Each payment stamps its shift, so revenue can change only together with cash_shifts.
   const isRevenueOutdated = !canResume || 'cash_shifts' in selection.idsByTable;
+  const [rows, revenue_by_date] = await awaitStatements(
+    loadSelectedRows(context, sources, selection),
+    isRevenueOutdated ? getRecentRevenue(context) : Promise.resolve(undefined),
+  );
 
   return {
-    ...(await loadSelectedRows(context, sources, selection)),
-    revenue_by_date: isRevenueOutdated ? await getRecentRevenue(context) : undefined,
+    ...rows,
+    revenue_by_date,
     revision: selection.nextCursor.revision,
     cursor: encodeCursor(selection.nextCursor),
     has_more: selection.hasMore,

@@ -1,4 +1,4 @@
-import { getLocalDate } from '@domkrat/core/common/localTime';
+import { getLocalDate, SECOND_MS } from '@domkrat/core/common/localTime';
 import type { MechanicOutput } from '@domkrat/core/finance/analyticsSchemas';
 import { listRangeDates, type DateRange } from '@domkrat/core/finance/dateRanges';
 import { calculateRangeWorkload, listWorkingIntervals } from '@domkrat/core/finance/rangeWorkload';
@@ -38,8 +38,10 @@ async function sumServicesByMechanic(
   return new Map(rows.map(({ id, ...totals }) => [id, totals]));
 }
 
-function aggregateEpochMs(column: AnyPgColumn): SQL<number[]> {
-  return sql`to_json(array_agg((date_part('epoch', ${column}) * 1000)::bigint))`;
+/** Small integers are printed and parsed faster than epoch milliseconds. */
+function aggregateSecondsSince(origin: string, column: AnyPgColumn): SQL<number[]> {
+  const originSeconds = Date.parse(origin) / SECOND_MS;
+  return sql`to_json(array_agg((date_part('epoch', ${column}) - ${originSeconds})::integer))`;
 }
 
 /** Reads a year of bookings as JSON arrays per mechanic, which is several times faster than rows. */
@@ -52,8 +54,8 @@ async function listBookedIntervalsByMechanic(
   const rows = await context.database
     .select({
       id: bookings.mechanic_id,
-      starts: aggregateEpochMs(bookings.start),
-      ends: aggregateEpochMs(bookings.end),
+      starts: aggregateSecondsSince(instants.start, bookings.start),
+      ends: aggregateSecondsSince(instants.start, bookings.end),
     })
     .from(bookings)
     .where(
@@ -66,11 +68,12 @@ async function listBookedIntervalsByMechanic(
     )
     .groupBy(bookings.mechanic_id);
 
+  const originMs = Date.parse(instants.start);
   return new Map(
     rows.map((row) => {
       const intervals = row.starts.map((start, index) => ({
-        start,
-        end: row.ends[index] ?? start,
+        start: originMs + start * SECOND_MS,
+        end: originMs + (row.ends[index] ?? start) * SECOND_MS,
       }));
       return [row.id, intervals.sort((first, second) => first.start - second.start)];
     }),

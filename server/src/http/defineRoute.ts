@@ -135,8 +135,11 @@ export function defineWriteRoute<Path extends string, Data, Body = undefined>(
     read(context: EmployeeContext, resourceId: string): Promise<NoInfer<Data>> | NoInfer<Data>;
   },
 ): Route {
+  const dataSchema = z.compile(declaration.response);
+
   return defineProtectedRoute({
     ...declaration,
+    body: declaration.body && z.compile(declaration.body),
     envelope: 'write',
     async respond(context, input) {
       const { resourceId, ...outcome } = await runIdempotentWrite(
@@ -146,7 +149,7 @@ export function defineWriteRoute<Path extends string, Data, Body = undefined>(
       );
 
       const data = await declaration.read(context, resourceId);
-      input.response.json({ data: declaration.response.parse(data), ...outcome });
+      input.response.json({ data: dataSchema.parse(data), ...outcome });
     },
   });
 }

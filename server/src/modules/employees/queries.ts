@@ -2,8 +2,8 @@ import type { Employee } from '@domkrat/core/employees/schemas';
 import { and, eq, or } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { EmployeeContext, TenantContext } from '../../context';
-import { matchRow, matchRows } from '../../database/conditions';
 import type { Database } from '../../database/connection';
+import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { NotFoundError } from '../../errors';
 import { employees, type EmployeeRow } from './tables';
 
@@ -19,11 +19,10 @@ export async function findActiveEmployeeByLogin(
   return employee;
 }
 
+const listEmployeeRowsByIds = defineRowsByIdQuery(employees);
+
 export async function getEmployeeRow(context: TenantContext, id: string): Promise<EmployeeRow> {
-  const [employee] = await context.database
-    .select()
-    .from(employees)
-    .where(matchRow(context, employees, id));
+  const [employee] = await listEmployeeRowsByIds(context, [id]);
 
   if (!employee) {
     throw new NotFoundError('Employee', id);
@@ -46,9 +45,6 @@ export async function listEmployeesByIds(
   context: EmployeeContext,
   ids: string[],
 ): Promise<Employee[]> {
-  const rows = await context.database
-    .select()
-    .from(employees)
-    .where(matchRows(context, employees, ids));
+  const rows = await listEmployeeRowsByIds(context, ids);
   return rows.map((employee) => redactEmployee(context, employee));
 }

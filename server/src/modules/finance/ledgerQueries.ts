@@ -1,117 +1,126 @@
 // The individual entries behind cash flow, oldest first, with the amounts as their ledgers store them.
 import type { DateRange } from '@domkrat/core/finance/dateRanges';
-import { and, between, eq, getTableColumns, gte, inArray, lt, ne } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, gte, inArray, lt, ne, sql } from 'drizzle-orm';
+import { pick } from 'es-toolkit';
 import type { TenantContext } from '../../context';
-import { matchReference, matchTenant } from '../../database/conditions';
+import { matchReference } from '../../database/conditions';
+import { definePreparedQuery, type Database } from '../../database/connection';
 import { clients } from '../clients/tables';
 import { employees } from '../employees/tables';
 import { fiscalDocuments } from '../fiscal/tables';
 import { workOrders } from '../orders/tables';
-import { payments, type PaymentRow } from '../payments/tables';
-import { payEntries, type PayEntryRow } from '../payroll/tables';
-import { cashShifts, type CashShiftRow } from '../shifts/tables';
-import { supplierEntries, suppliers, type SupplierEntryRow } from '../suppliers/tables';
-import { getRangeInstants, matchDateRange } from './rangeConditions';
-import { expenses, type ExpenseRow } from './tables';
+import { payments } from '../payments/tables';
+import { payEntries } from '../payroll/tables';
+import { cashShifts } from '../shifts/tables';
+import { supplierEntries, suppliers } from '../suppliers/tables';
+import { getRangeInstants } from './rangeConditions';
+import { expenses } from './tables';
 
-export interface ClientPayment extends Pick<
-  PaymentRow,
-  'id' | 'order_id' | 'kind' | 'method' | 'amount' | 'created_at'
-> {
-  order_number: number;
-  client_name: string;
-  receipt_ref: string | null;
+const orgId = sql.placeholder('orgId');
+const startDate = sql.placeholder('start_date');
+const endDate = sql.placeholder('end_date');
+
+/** Binds `orgId`, the range's `start_date` and `end_date`, and its instants `start` and `end`. */
+function defineRangeQuery<Row>(
+  prepareQuery: (database: Database) => { execute(values: Record<string, string>): Promise<Row[]> },
+): (context: TenantContext, range: DateRange) => Promise<Row[]> {
+  const prepareSelect = definePreparedQuery(prepareQuery);
+
+  return (context, range) =>
+    prepareSelect(context.database).execute({
+      orgId: context.organisation.id,
+      ...range,
+      ...getRangeInstants(context, range),
+    });
 }
 
 /** Includes refunds and method corrections. Credit is not money and is left out. */
-export function listClientPayments(
-  context: TenantContext,
-  range: DateRange,
-): Promise<ClientPayment[]> {
-  const { id, order_id, kind, method, amount, created_at } = payments;
-
-  return context.database
+export const listClientPayments = defineRangeQuery((database) =>
+  database
     .select({
-      id,
-      order_id,
-      kind,
-      method,
-      amount,
-      created_at,
+      ...pick(getTableColumns(payments), [
+        'id',
+        'order_id',
+        'kind',
+        'method',
+        'amount',
+        'created_at',
+      ]),
       order_number: workOrders.number,
       client_name: clients.name,
       receipt_ref: fiscalDocuments.receipt_ref,
     })
     .from(payments)
-    .innerJoin(workOrders, matchReference(payments, order_id, workOrders))
+    .innerJoin(workOrders, matchReference(payments, payments.order_id, workOrders))
     .innerJoin(clients, matchReference(workOrders, workOrders.client_id, clients))
     .innerJoin(
       fiscalDocuments,
       matchReference(payments, payments.fiscal_document_id, fiscalDocuments),
     )
-    .where(and(matchDateRange(context, payments, range), ne(method, 'instalment')))
-    .orderBy(payments.sequence);
-}
+    .where(
+      and(
+        eq(payments.org_id, orgId),
+        between(payments.date, startDate, endDate),
+        ne(payments.method, 'instalment'),
+      ),
+    )
+    .orderBy(payments.sequence)
+    .prepare('select_range_payments'),
+);
 
-export function listExpenses(context: TenantContext, range: DateRange): Promise<ExpenseRow[]> {
-  return context.database
+export const listExpenses = defineRangeQuery((database) =>
+  database
     .select()
     .from(expenses)
-    .where(matchDateRange(context, expenses, range))
-    .orderBy(expenses.date, expenses.sequence);
-}
+    .where(and(eq(expenses.org_id, orgId), between(expenses.date, startDate, endDate)))
+    .orderBy(expenses.date, expenses.sequence)
+    .prepare('select_range_expenses'),
+);
 
-export function listSupplierPayments(
-  context: TenantContext,
-  { start_date, end_date }: DateRange,
-): Promise<(SupplierEntryRow & { supplier_name: string })[]> {
-  return context.database
+export const listSupplierPayments = defineRangeQuery((database) =>
+  database
     .select({ ...getTableColumns(supplierEntries), supplier_name: suppliers.name })
     .from(supplierEntries)
     .innerJoin(suppliers, matchReference(supplierEntries, supplierEntries.supplier_id, suppliers))
     .where(
       and(
-        matchTenant(context, supplierEntries),
+        eq(supplierEntries.org_id, orgId),
         eq(supplierEntries.type, 'payment'),
-        between(supplierEntries.local_date, start_date, end_date),
+        between(supplierEntries.local_date, startDate, endDate),
       ),
     )
-    .orderBy(supplierEntries.sequence);
-}
+    .orderBy(supplierEntries.sequence)
+    .prepare('select_range_supplier_payments'),
+);
 
-export function listPayouts(
-  context: TenantContext,
-  range: DateRange,
-): Promise<(PayEntryRow & { employee_name: string })[]> {
-  return context.database
+export const listPayouts = defineRangeQuery((database) =>
+  database
     .select({ ...getTableColumns(payEntries), employee_name: employees.name })
     .from(payEntries)
     .innerJoin(employees, matchReference(payEntries, payEntries.employee_id, employees))
     .where(
       and(
-        matchDateRange(context, payEntries, range),
+        eq(payEntries.org_id, orgId),
+        between(payEntries.date, startDate, endDate),
         inArray(payEntries.type, ['advance', 'salary']),
       ),
     )
-    .orderBy(payEntries.sequence);
-}
+    .orderBy(payEntries.sequence)
+    .prepare('select_range_payouts'),
+);
 
-export function listShiftsWithCashDifference(
-  context: TenantContext,
-  range: DateRange,
-): Promise<CashShiftRow[]> {
-  const { start, end } = getRangeInstants(context, range);
-
-  return context.database
+export const listShiftsWithCashDifference = defineRangeQuery((database) =>
+  database
     .select()
     .from(cashShifts)
     .where(
       and(
-        matchTenant(context, cashShifts),
-        gte(cashShifts.closed_at, start),
-        lt(cashShifts.closed_at, end),
+        eq(cashShifts.org_id, orgId),
+        gte(cashShifts.closed_at, sql.placeholder('start')),
+        lt(cashShifts.closed_at, sql.placeholder('end')),
         ne(cashShifts.cash_difference, 0),
       ),
     )
-    .orderBy(cashShifts.number);
-}
+    .orderBy(cashShifts.number)
+    .prepare('select_range_shifts'),
+);

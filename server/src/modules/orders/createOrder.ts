@@ -8,9 +8,9 @@ import { definePreparedQuery } from '../../database/connection';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { boardColumns } from '../board/tables';
 import { buildNewLines, insertLines } from './newLines';
-import { assertLineCount, assertOrderTotal, assertVehicleOwner } from './orderChecks';
-import { copyMileageToVehicle, postLineChange } from './orderEffects';
-import { workOrders } from './tables';
+import { assertLineCount, assertOrderTotal, getClientVehicle } from './orderChecks';
+import { copyMileageToVehicle, notifyAssignedMechanics, postStockChanges } from './orderEffects';
+import { workOrders, type WorkOrderRow } from './tables';
 
 const prepareOrderInsert = definePreparedQuery((database) => {
   const orgId = sql.placeholder('orgId');
@@ -43,57 +43,68 @@ const prepareOrderInsert = definePreparedQuery((database) => {
       created_by: sql.placeholder('created_by'),
       created_at: sql.placeholder('created_at'),
     })
-    .returning()
+    .returning({ number: workOrders.number })
     .prepare('insert_order');
 });
 
+/** Returns the number of the new order. */
+async function insertOrder(
+  context: WriteContext,
+  order: CreateOrderInput & Pick<WorkOrderRow, 'id' | 'status' | 'total' | 'mileage'>,
+): Promise<number> {
+  const [row] = await prepareOrderInsert(context.database).execute({
+    ...order,
+    orgId: context.organisation.id,
+    notes: order.notes ?? '',
+    complaint: order.complaint ?? '',
+    visible_damage: order.visible_damage ?? '',
+    promised_at: order.promised_at ?? null,
+    created_by: context.employee.id,
+    created_at: resolveEditTime(context, order.edited_at),
+  });
+
+  if (!row) {
+    throw new Error(`The insert of order ${order.id} returned no row`);
+  }
+  return row.number;
+}
+
 /** Creates an order in the intake column, or a draft that is off the board and moves no stock. */
 export async function createOrder(context: WriteContext, input: CreateOrderInput): Promise<string> {
-  const { id = randomUUID(), status = 'open', lines: lineInputs = [], edited_at } = input;
+  const { id = randomUUID(), status = 'open', mileage = null, lines: lineInputs = [] } = input;
 
   assertLineCount(lineInputs.length);
-  const [, lines] = await awaitStatements(
-    assertVehicleOwner(context, input),
+  const [vehicle, lines] = await awaitStatements(
+    getClientVehicle(context, input),
     buildNewLines(context, id, lineInputs),
   );
   const total = calculateOrderTotal(lines);
   assertOrderTotal(total);
 
-  const [order] = await prepareOrderInsert(context.database).execute({
-    orgId: context.organisation.id,
-    id,
-    client_id: input.client_id,
-    vehicle_id: input.vehicle_id,
-    status,
-    total,
-    notes: input.notes ?? '',
-    complaint: input.complaint ?? '',
-    visible_damage: input.visible_damage ?? '',
-    mileage: input.mileage ?? null,
-    promised_at: input.promised_at ?? null,
-    created_by: context.employee.id,
-    created_at: resolveEditTime(context, edited_at),
-  });
-  if (!order) {
-    throw new Error(`The insert of order ${id} returned no row`);
-  }
-  context.auditEvents.push({
-    action: 'order.created',
-    entity_id: id,
-    order_id: id,
-    details: { number: order.number, status, total, line_names: lines.map((line) => line.name) },
-  });
+  const order = { ...input, id, status, total, mileage };
+  const lineChange = {
+    previousLines: [],
+    nextLines: status === 'open' ? lines : [],
+    editedAt: input.edited_at,
+  };
 
-  const postedLines = status === 'open' ? lines : [];
-  await awaitStatements(
-    insertLines(context, lines),
-    postLineChange(context, order, {
-      previousLines: [],
-      nextLines: postedLines,
-      editedAt: edited_at,
-    }),
-  );
-  await copyMileageToVehicle(context, order, edited_at);
+  async function insertOrderWithLines(): Promise<void> {
+    const number = await insertOrder(context, order);
+    context.auditEvents.push({
+      action: 'order.created',
+      entity_id: id,
+      order_id: id,
+      details: { number, status, total, line_names: lines.map((line) => line.name) },
+    });
+
+    await awaitStatements(
+      insertLines(context, lines),
+      notifyAssignedMechanics(context, { ...order, number, vehicle }, lineChange),
+    );
+  }
+
+  await awaitStatements(insertOrderWithLines(), postStockChanges(context, id, lineChange));
+  await copyMileageToVehicle(context, order, input.edited_at);
 
   return id;
 }

@@ -1,23 +1,11 @@
 import { MAX_AMOUNT } from '@domkrat/core/common/money';
 import { MAX_LINE_COUNT } from '@domkrat/core/orders/inputSchemas';
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
-import { and, eq, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
-import { definePreparedQuery } from '../../database/connection';
-import { ConflictError, NotFoundError, ValidationError } from '../../errors';
-import { getClient } from '../clients/queries';
-import { vehicles } from '../clients/tables';
+import { ConflictError, ValidationError } from '../../errors';
+import { getClient, getVehicle } from '../clients/queries';
+import type { VehicleRow } from '../clients/tables';
 import type { WorkOrderRow } from './tables';
-
-const prepareOwnerSelect = definePreparedQuery((database) =>
-  database
-    .select({ client_id: vehicles.client_id })
-    .from(vehicles)
-    .where(
-      and(eq(vehicles.org_id, sql.placeholder('orgId')), eq(vehicles.id, sql.placeholder('id'))),
-    )
-    .prepare('select_vehicle_owner'),
-);
 
 export function assertOrderUnfinished(order: WorkOrderRow): void {
   if (isOrderFinished(order)) {
@@ -43,17 +31,12 @@ export function assertOrderTotal(total: number): void {
   }
 }
 
-export async function assertVehicleOwner(
+/** Throws unless the vehicle belongs to `client_id`. */
+export async function getClientVehicle(
   context: TenantContext,
   { client_id, vehicle_id }: Pick<WorkOrderRow, 'client_id' | 'vehicle_id'>,
-): Promise<void> {
-  const [vehicle] = await prepareOwnerSelect(context.database).execute({
-    orgId: context.organisation.id,
-    id: vehicle_id,
-  });
-  if (!vehicle) {
-    throw new NotFoundError('Vehicle', vehicle_id);
-  }
+): Promise<VehicleRow> {
+  const vehicle = await getVehicle(context, vehicle_id);
 
   if (vehicle.client_id !== client_id) {
     // An unknown client is a 404 rather than a mismatch.
@@ -63,4 +46,5 @@ export async function assertVehicleOwner(
       `Vehicle ${vehicle_id} does not belong to client ${client.id}`,
     );
   }
+  return vehicle;
 }

@@ -7,6 +7,7 @@ import { awaitStatements } from '../../database/awaitStatements';
 import { matchRow } from '../../database/conditions';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { getVehicle } from '../clients/queries';
+import type { VehicleRow } from '../clients/tables';
 import { updateVehicle } from '../clients/updateVehicle';
 import { notifyEmployees } from '../notifications/notifyEmployees';
 import { reconcileOrderBalance } from '../payments/reconcileOrderBalance';
@@ -21,9 +22,12 @@ interface LineChange {
   editedAt?: string;
 }
 
-type OrderKey = Pick<WorkOrderRow, 'id' | 'number' | 'vehicle_id'>;
+interface OrderKey extends Pick<WorkOrderRow, 'id' | 'number' | 'vehicle_id'> {
+  /** Saves a query when the caller has already read the vehicle. */
+  vehicle?: VehicleRow;
+}
 
-async function postStockChanges(
+export async function postStockChanges(
   context: TenantWriteContext,
   orderId: string,
   { previousLines, nextLines, editedAt }: LineChange,
@@ -48,7 +52,7 @@ async function postStockChanges(
 }
 
 /** A mechanic is notified about their first line in the order, unless they assigned it. */
-async function notifyAssignedMechanics(
+export async function notifyAssignedMechanics(
   context: TenantWriteContext,
   order: OrderKey,
   { previousLines, nextLines }: LineChange,
@@ -61,7 +65,7 @@ async function notifyAssignedMechanics(
     return;
   }
 
-  const { plate, make, model } = await getVehicle(context, order.vehicle_id);
+  const { plate, make, model } = order.vehicle ?? (await getVehicle(context, order.vehicle_id));
   await notifyEmployees(context, mechanicIds, {
     kind: 'order_assigned',
     title: `Вам назначен заказ № ${order.number}`,

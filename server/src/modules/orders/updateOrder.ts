@@ -11,7 +11,7 @@ import { payments } from '../payments/tables';
 import { copyVehicleToRecommendations } from '../recommendations/copyVehicleToRecommendations';
 import { bookings } from '../schedule/tables';
 import { auditFieldChanges, mergeOrderPatch } from './orderAudit';
-import { assertOrderUnfinished, assertVehicleOwner } from './orderChecks';
+import { assertOrderUnfinished, getClientVehicle } from './orderChecks';
 import { copyMileageToVehicle, postLineChange } from './orderEffects';
 import { getOrderRow, listOrderLineRows } from './queries';
 import { workOrders, type WorkOrderRow } from './tables';
@@ -83,7 +83,7 @@ export async function updateOrder(
     await assertClientChangeable(context, order);
   }
   if (nextOrder.client_id !== order.client_id || nextOrder.vehicle_id !== order.vehicle_id) {
-    await assertVehicleOwner(context, nextOrder);
+    await getClientVehicle(context, nextOrder);
   }
 
   await context.database

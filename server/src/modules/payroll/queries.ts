@@ -8,14 +8,45 @@ import type {
 import { and, desc, eq, getTableColumns, lte, sql } from 'drizzle-orm';
 import { groupBy, omit } from 'es-toolkit';
 import { assertPermission, type EmployeeContext, type TenantContext } from '../../context';
+import { awaitStatements } from '../../database/awaitStatements';
 import { matchRow, matchTenant } from '../../database/conditions';
-import { runTransaction } from '../../database/connection';
+import { definePreparedQuery, runTransaction } from '../../database/connection';
 import { NotFoundError } from '../../errors';
 import { getEmployeeRow } from '../employees/queries';
 import { employees } from '../employees/tables';
 import { payEntries, payPeriodTotals, type PayEntryRow } from './tables';
 
 export const matchPendingPayouts = sql`${payEntries.status} = 'pending' and ${payEntries.reversed_at} is null`;
+
+const prepareTotalSelect = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(payPeriodTotals)
+    .where(
+      and(
+        eq(payPeriodTotals.org_id, sql.placeholder('orgId')),
+        eq(payPeriodTotals.employee_id, sql.placeholder('employeeId')),
+      ),
+    )
+    .prepare('select_pay_period_totals'),
+);
+
+const prepareEntrySelect = definePreparedQuery((database) =>
+  database
+    .select(omit(getTableColumns(payEntries), ['org_id', 'sequence', 'line_id']))
+    .from(payEntries)
+    .where(
+      and(
+        eq(payEntries.org_id, sql.placeholder('orgId')),
+        eq(payEntries.employee_id, sql.placeholder('employeeId')),
+        eq(payEntries.period, sql.placeholder('period')),
+      ),
+    )
+    .orderBy(desc(payEntries.sequence))
+    // LIMIT NULL returns every row.
+    .limit(sql.placeholder('rowLimit'))
+    .prepare('select_period_pay_entries'),
+);
 
 export async function getPayEntry(context: TenantContext, id: string): Promise<PayEntryRow> {
   const [entry] = await context.database
@@ -34,11 +65,10 @@ export async function getPayBalance(
   employeeId: string,
   period: string,
 ): Promise<PayBalance> {
-  const amounts = await context.database
-    .select()
-    .from(payPeriodTotals)
-    .where(and(matchTenant(context, payPeriodTotals), eq(payPeriodTotals.employee_id, employeeId)));
-
+  const amounts = await prepareTotalSelect(context.database).execute({
+    orgId: context.organisation.id,
+    employeeId,
+  });
   return calculatePayBalance(amounts, period);
 }
 
@@ -55,20 +85,15 @@ export async function getPayslip(
 
   // One snapshot makes the entries sum to the totals during a concurrent write.
   return runTransaction(context.services.pool, 'snapshot', async (database) => {
-    const balance = await getPayBalance({ ...context, database }, employee.id, period);
-    const entryQuery = database
-      .select(omit(getTableColumns(payEntries), ['org_id', 'sequence', 'line_id']))
-      .from(payEntries)
-      .where(
-        and(
-          matchTenant(context, payEntries),
-          eq(payEntries.employee_id, employee.id),
-          eq(payEntries.period, period),
-        ),
-      )
-      .orderBy(desc(payEntries.sequence));
-
-    const rows = await (entry_limit ? entryQuery.limit(entry_limit + 1) : entryQuery);
+    const [balance, rows] = await awaitStatements(
+      getPayBalance({ ...context, database }, employee.id, period),
+      prepareEntrySelect(database).execute({
+        orgId: context.organisation.id,
+        employeeId: employee.id,
+        period,
+        rowLimit: entry_limit ? entry_limit + 1 : null,
+      }),
+    );
     const entries = rows.slice(0, entry_limit);
 
     return {

@@ -10,12 +10,12 @@ import { supplierOrders } from './tables';
 
 /** Returns the lines that bring each item up to its minimum, less what sent orders will deliver. */
 export async function listReorderLines(context: EmployeeContext): Promise<SupplyLine[]> {
-  const lowStockItems = await context.database
+  const itemQuery = context.database
     .select({ id: items.id, qty: items.qty, min_qty: items.min_qty, cost: items.cost })
     .from(items)
     .where(and(matchTenant(context, items), not(items.archived), lt(items.qty, items.min_qty)))
     .orderBy(items.name);
-  const sentOrders = await context.database
+  const orderQuery = context.database
     .select({ lines: supplierOrders.lines })
     .from(supplierOrders)
     .where(
@@ -25,6 +25,7 @@ export async function listReorderLines(context: EmployeeContext): Promise<Supply
         not(supplierOrders.archived),
       ),
     );
+  const [lowStockItems, sentOrders] = await Promise.all([itemQuery, orderQuery]);
 
   const outstandingLines = groupBy(
     sentOrders.flatMap(listOutstandingLines),

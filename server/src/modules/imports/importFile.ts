@@ -9,7 +9,7 @@ import { serviceImporter } from './entities/serviceImporter';
 import { writeItems } from './entities/writeItems';
 import { planImport } from './planImport';
 import { runWithImportLock } from './runWithImportLock';
-import { readTable, type Table } from './table/readTable';
+import { readTable } from './table/readTable';
 
 export interface ImportRequest {
   bytes: Uint8Array;
@@ -28,11 +28,14 @@ const importSemaphore = new Semaphore(2);
 
 async function runImporter<Write>(
   context: TenantContext,
-  { options, author, onProgress }: ImportRequest,
-  table: Table,
+  { bytes, options, canViewCost, author, onProgress }: ImportRequest,
   { createPlanner, writeBatch }: Importer<Write>,
 ): Promise<ImportResult> {
-  const { result, writes } = await planImport(table, options, await createPlanner(context));
+  const [table, planRow] = await Promise.all([
+    readTable(bytes, { entityType: options.entity_type, canViewCost }, options),
+    createPlanner(context),
+  ]);
+  const { result, writes } = await planImport(table, options, planRow);
   if (options.dry_run) {
     return result;
   }
@@ -63,21 +66,17 @@ async function runImporter<Write>(
   return result;
 }
 
-function importTable(
-  context: TenantContext,
-  request: ImportRequest,
-  table: Table,
-): Promise<ImportResult> {
+function importEntities(context: TenantContext, request: ImportRequest): Promise<ImportResult> {
   switch (request.options.entity_type) {
     case 'items':
-      return runImporter(context, request, table, {
+      return runImporter(context, request, {
         createPlanner: createItemPlanner,
         writeBatch: writeItems,
       });
     case 'services':
-      return runImporter(context, request, table, serviceImporter);
+      return runImporter(context, request, serviceImporter);
     case 'clients':
-      return runImporter(context, request, table, clientImporter);
+      return runImporter(context, request, clientImporter);
   }
 }
 
@@ -89,14 +88,11 @@ export async function importFile(
   context: TenantContext,
   request: ImportRequest,
 ): Promise<ImportResult> {
-  const { bytes, options, canViewCost } = request;
-
   await importSemaphore.acquire();
   try {
-    const table = await readTable(bytes, { entityType: options.entity_type, canViewCost }, options);
-    return options.dry_run
-      ? await importTable(context, request, table)
-      : await runWithImportLock(context, () => importTable(context, request, table));
+    return request.options.dry_run
+      ? await importEntities(context, request)
+      : await runWithImportLock(context, () => importEntities(context, request));
   } finally {
     importSemaphore.release();
   }

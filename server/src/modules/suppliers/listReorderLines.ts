@@ -10,12 +10,7 @@ import { supplierOrders } from './tables';
 
 /** Returns the lines that bring each item up to its minimum, less what sent orders will deliver. */
 export async function listReorderLines(context: EmployeeContext): Promise<SupplyLine[]> {
-  const itemQuery = context.database
-    .select({ id: items.id, qty: items.qty, min_qty: items.min_qty, cost: items.cost })
-    .from(items)
-    .where(and(matchTenant(context, items), not(items.archived), lt(items.qty, items.min_qty)))
-    .orderBy(items.name);
-  const orderQuery = context.database
+  const sentOrders = await context.database
     .select({ lines: supplierOrders.lines })
     .from(supplierOrders)
     .where(
@@ -25,12 +20,19 @@ export async function listReorderLines(context: EmployeeContext): Promise<Supply
         not(supplierOrders.archived),
       ),
     );
-  const [lowStockItems, sentOrders] = await Promise.all([itemQuery, orderQuery]);
-
   const outstandingLines = groupBy(
     sentOrders.flatMap(listOutstandingLines),
     (line) => line.item_id,
   );
+
+  const lowStockItems = await context.database
+    .select({ id: items.id, qty: items.qty, min_qty: items.min_qty, cost: items.cost })
+    .from(items)
+    .where(and(matchTenant(context, items), not(items.archived), lt(items.qty, items.min_qty)))
+    .orderBy(items.name)
+    // Only an item with an outstanding line can be filtered out below.
+    .limit(MAX_SUPPLY_LINE_COUNT + Object.keys(outstandingLines).length);
+
   const lines = lowStockItems.map((item) => {
     const outstandingQuantities = (outstandingLines[item.id] ?? []).map(({ qty }) => qty);
     return {

@@ -277,6 +277,14 @@ CREATE TABLE "map_links" (
 	"google" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "review_counts" (
+	"org_id" uuid NOT NULL,
+	"mechanic_id" uuid,
+	"rating" integer NOT NULL,
+	"review_count" integer NOT NULL,
+	CONSTRAINT "review_counts_org_id_mechanic_id_rating_unique" UNIQUE NULLS NOT DISTINCT("org_id","mechanic_id","rating")
+);
+--> statement-breakpoint
 CREATE TABLE "reviews" (
 	"org_id" uuid NOT NULL,
 	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -955,7 +963,7 @@ CREATE INDEX "fiscal_documents_org_id_receipt_ref_index" ON "fiscal_documents" U
 CREATE INDEX "fiscal_documents_queue_index" ON "fiscal_documents" USING btree ("org_id","sequence") WHERE status in ('pending', 'failed');--> statement-breakpoint
 CREATE UNIQUE INDEX "acknowledgements_org_id_doc_id_employee_id_version_index" ON "acknowledgements" USING btree ("org_id","doc_id","employee_id","version");--> statement-breakpoint
 CREATE INDEX "reviews_org_id_created_at_sequence_index" ON "reviews" USING btree ("org_id","created_at","sequence");--> statement-breakpoint
-CREATE INDEX "reviews_org_id_rating_mechanic_ids_index" ON "reviews" USING btree ("org_id","rating","mechanic_ids");--> statement-breakpoint
+CREATE INDEX "reviews_org_id_rating_index" ON "reviews" USING btree ("org_id","rating");--> statement-breakpoint
 CREATE INDEX "winback_campaigns_org_id_created_at_sequence_index" ON "winback_campaigns" USING btree ("org_id","created_at","sequence");--> statement-breakpoint
 CREATE INDEX "winback_skips_org_id_campaign_id_index" ON "winback_skips" USING btree ("org_id","campaign_id");--> statement-breakpoint
 CREATE INDEX "message_logs_org_id_at_sequence_index" ON "message_logs" USING btree ("org_id","at","sequence");--> statement-breakpoint
@@ -971,6 +979,7 @@ CREATE INDEX "order_lines_org_id_order_id_index" ON "order_lines" USING btree ("
 CREATE INDEX "work_orders_org_id_status_closed_at_index" ON "work_orders" USING btree ("org_id","status","closed_at");--> statement-breakpoint
 CREATE INDEX "work_orders_org_id_client_id_index" ON "work_orders" USING btree ("org_id","client_id");--> statement-breakpoint
 CREATE INDEX "work_orders_org_id_vehicle_id_index" ON "work_orders" USING btree ("org_id","vehicle_id");--> statement-breakpoint
+CREATE INDEX "work_orders_org_id_column_id_index" ON "work_orders" USING btree ("org_id","column_id");--> statement-breakpoint
 CREATE INDEX "instalment_plans_org_id_order_id_index" ON "instalment_plans" USING btree ("org_id","order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "instalment_plans_open_index" ON "instalment_plans" USING btree ("org_id","order_id") WHERE status <> 'closed';--> statement-breakpoint
 CREATE INDEX "loyalty_entries_org_id_client_id_created_at_sequence_index" ON "loyalty_entries" USING btree ("org_id","client_id","created_at","sequence");--> statement-breakpoint

@@ -221,6 +221,15 @@ INCLUDE (closed_at) WHERE status = 'closed';
 CREATE INDEX sale_entries_top_sales_index ON sale_entries (org_id, kind, date)
 INCLUDE (amount, cost, item_id, service_id, qty, name);
 
+-- Sorted by the group key of listTopSales, so a long period needs no sort.
+CREATE INDEX sale_entries_sale_key_index ON sale_entries (
+  org_id,
+  kind,
+  coalesce(item_id, service_id),
+  (CASE WHEN coalesce(item_id, service_id) IS NULL THEN name END),
+  date
+) INCLUDE (amount, cost, item_id, service_id, qty, name);
+
 -- pay_period_totals holds the sums of pay_entries, whose amounts never change after the insert.
 CREATE FUNCTION update_pay_period_totals() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
@@ -235,3 +244,27 @@ END $$;
 CREATE TRIGGER update_pay_period_totals AFTER INSERT ON pay_entries
 REFERENCING NEW TABLE AS inserted_entries
 FOR EACH STATEMENT EXECUTE FUNCTION update_pay_period_totals();
+
+-- Adds changed_reviews to review_counts. The trigger's argument is the sign: 1 or -1.
+CREATE FUNCTION update_review_counts() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO review_counts (org_id, mechanic_id, rating, review_count)
+  SELECT org_id, mechanic_id, rating, count(*) * TG_ARGV[0]::integer
+  FROM changed_reviews, unnest(array_append(mechanic_ids, NULL)) AS mechanic_id
+  GROUP BY org_id, mechanic_id, rating
+  ON CONFLICT (org_id, mechanic_id, rating)
+  DO UPDATE SET review_count = review_counts.review_count + excluded.review_count;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER add_inserted_reviews AFTER INSERT ON reviews
+REFERENCING NEW TABLE AS changed_reviews
+FOR EACH STATEMENT EXECUTE FUNCTION update_review_counts('1');
+
+CREATE TRIGGER add_updated_reviews AFTER UPDATE ON reviews
+REFERENCING NEW TABLE AS changed_reviews
+FOR EACH STATEMENT EXECUTE FUNCTION update_review_counts('1');
+
+CREATE TRIGGER subtract_updated_reviews AFTER UPDATE ON reviews
+REFERENCING OLD TABLE AS changed_reviews
+FOR EACH STATEMENT EXECUTE FUNCTION update_review_counts('-1');

@@ -135,6 +135,20 @@ describe('several reviews', () => {
     expect(data.distribution.map((entry) => entry.review_count)).toEqual([0, 0, 1, 0, 2]);
   });
 
+  it('are counted once after a rating changes', async () => {
+    await submitReview(4);
+
+    const { data } = await admin.get('/reviews/summary');
+
+    expect(data.distribution.map((entry) => entry.review_count)).toEqual([0, 0, 0, 1, 2]);
+  });
+
+  it('have a summary per mechanic', async () => {
+    const { data } = await admin.get('/reviews/summary', { mechanic_id: mechanic.id });
+
+    expect(data).toMatchObject({ review_count: 1, average_rating: 3 });
+  });
+
   it('are filtered by mechanic', async () => {
     expect(await listReviews({ mechanic_id: mechanic.id })).toMatchObject([{ rating: 3 }]);
   });

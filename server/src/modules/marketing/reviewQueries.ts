@@ -5,25 +5,18 @@ import {
   type ReviewFilter,
   type ReviewSummary,
 } from '@domkrat/core/marketing/schemas';
-import { and, arrayContains, count, eq, isNull, lte, type SQL } from 'drizzle-orm';
+import { and, arrayContains, eq, isNull, lte } from 'drizzle-orm';
 import { round, sumBy } from 'es-toolkit';
 import type { TenantContext } from '../../context';
 import { matchRow, matchRows, matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
 import { NotFoundError } from '../../errors';
-import { reviews, type ReviewRow } from './tables';
+import { reviewCounts, reviews, type ReviewRow } from './tables';
 
 export const IS_UNHANDLED_LOW_RATING = and(
   lte(reviews.rating, MAX_LOW_RATING),
   isNull(reviews.handled_at),
 );
-
-function matchFilter(context: TenantContext, { mechanic_id }: ReviewFilter): SQL | undefined {
-  return and(
-    matchTenant(context, reviews),
-    mechanic_id ? arrayContains(reviews.mechanic_ids, [mechanic_id]) : undefined,
-  );
-}
 
 export async function getReview(context: TenantContext, id: string): Promise<ReviewRow> {
   const [review] = await context.database
@@ -67,7 +60,13 @@ export async function listReviews(
   const rows = await context.database
     .select()
     .from(reviews)
-    .where(and(matchFilter(context, query), pagination.condition))
+    .where(
+      and(
+        matchTenant(context, reviews),
+        query.mechanic_id ? arrayContains(reviews.mechanic_ids, [query.mechanic_id]) : undefined,
+        pagination.condition,
+      ),
+    )
     .orderBy(...pagination.order)
     .limit(pagination.rowLimit);
 
@@ -76,13 +75,17 @@ export async function listReviews(
 
 export async function getReviewSummary(
   context: TenantContext,
-  filter: ReviewFilter,
+  { mechanic_id }: ReviewFilter,
 ): Promise<ReviewSummary> {
   const rows = await context.database
-    .select({ rating: reviews.rating, review_count: count() })
-    .from(reviews)
-    .where(matchFilter(context, filter))
-    .groupBy(reviews.rating);
+    .select({ rating: reviewCounts.rating, review_count: reviewCounts.review_count })
+    .from(reviewCounts)
+    .where(
+      and(
+        matchTenant(context, reviewCounts),
+        mechanic_id ? eq(reviewCounts.mechanic_id, mechanic_id) : isNull(reviewCounts.mechanic_id),
+      ),
+    );
 
   const reviewCount = sumBy(rows, (row) => row.review_count);
   const ratingSum = sumBy(rows, (row) => row.rating * row.review_count);

@@ -38,10 +38,23 @@ export const reviews = pgTable(
     defineForeignKey(table, table.handled_by, employees),
     unique().on(table.org_id, table.order_id),
     index().on(table.org_id, table.created_at, table.sequence),
-    index().on(table.org_id, table.rating, table.mechanic_ids),
+    index().on(table.org_id, table.rating),
   ],
 );
 export type ReviewRow = typeof reviews.$inferSelect;
+
+/** The number of `reviews` per rating, kept by triggers. */
+export const reviewCounts = pgTable(
+  'review_counts',
+  {
+    org_id: uuid().notNull(),
+    /** Null for the count of all reviews. */
+    mechanic_id: uuid(),
+    rating: integer().notNull(),
+    review_count: integer().notNull(),
+  },
+  (table) => [unique().on(table.org_id, table.mechanic_id, table.rating).nullsNotDistinct()],
+);
 
 export const mapLinks = pgTable('map_links', {
   org_id: uuid().primaryKey(),

@@ -57,6 +57,7 @@ export const workOrders = pgTable(
     index().on(table.org_id, table.status, table.closed_at),
     index().on(table.org_id, table.client_id),
     index().on(table.org_id, table.vehicle_id),
+    index().on(table.org_id, table.column_id),
   ],
 );
 export type WorkOrderRow = typeof workOrders.$inferSelect;

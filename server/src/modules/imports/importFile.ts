@@ -9,7 +9,7 @@ import { serviceImporter } from './entities/serviceImporter';
 import { writeItems } from './entities/writeItems';
 import { planImport } from './planImport';
 import { runWithImportLock } from './runWithImportLock';
-import { readTable } from './table/readTable';
+import { readTable, type Table } from './table/readTable';
 
 export interface ImportRequest {
   bytes: Uint8Array;
@@ -28,14 +28,11 @@ const importSemaphore = new Semaphore(2);
 
 async function runImporter<Write>(
   context: TenantContext,
-  { bytes, options, canViewCost, author, onProgress }: ImportRequest,
+  { options, author, onProgress }: ImportRequest,
+  table: Table,
   { createPlanner, writeBatch }: Importer<Write>,
 ): Promise<ImportResult> {
-  const [table, planRow] = await Promise.all([
-    readTable(bytes, { entityType: options.entity_type, canViewCost }, options),
-    createPlanner(context),
-  ]);
-  const { result, writes } = await planImport(table, options, planRow);
+  const { result, writes } = await planImport(table, options, await createPlanner(context));
   if (options.dry_run) {
     return result;
   }
@@ -66,17 +63,21 @@ async function runImporter<Write>(
   return result;
 }
 
-function importEntities(context: TenantContext, request: ImportRequest): Promise<ImportResult> {
+function importTable(
+  context: TenantContext,
+  request: ImportRequest,
+  table: Table,
+): Promise<ImportResult> {
   switch (request.options.entity_type) {
     case 'items':
-      return runImporter(context, request, {
+      return runImporter(context, request, table, {
         createPlanner: createItemPlanner,
         writeBatch: writeItems,
       });
     case 'services':
-      return runImporter(context, request, serviceImporter);
+      return runImporter(context, request, table, serviceImporter);
     case 'clients':
-      return runImporter(context, request, clientImporter);
+      return runImporter(context, request, table, clientImporter);
   }
 }
 
@@ -88,11 +89,14 @@ export async function importFile(
   context: TenantContext,
   request: ImportRequest,
 ): Promise<ImportResult> {
+  const { bytes, options, canViewCost } = request;
+
   await importSemaphore.acquire();
   try {
-    return request.options.dry_run
-      ? await importEntities(context, request)
-      : await runWithImportLock(context, () => importEntities(context, request));
+    const table = await readTable(bytes, { entityType: options.entity_type, canViewCost }, options);
+    return options.dry_run
+      ? await importTable(context, request, table)
+      : await runWithImportLock(context, () => importTable(context, request, table));
   } finally {
     importSemaphore.release();
   }

@@ -73,6 +73,23 @@ describe('a write that catches the error of a statement', () => {
 });
 
 describe('job runner', () => {
+  it('unlocks a queue that is locked without a job', async () => {
+    const till = await createTestTill(server);
+    await expect
+      .poll(() => queryDatabase(server.databaseUrl, 'select id from graphile_worker.jobs'))
+      .toEqual([]);
+    const lockedQueues = await queryDatabase(
+      server.databaseUrl,
+      `update graphile_worker._private_job_queues set locked_by = 'other-pool', locked_at = now()
+       where queue_name = 'fiscal:${till.orgId}' returning id`,
+    );
+    expect(lockedQueues).toHaveLength(1);
+
+    await waitForReceipt(till, await createTestSale(till));
+
+    expect(listRegisteredReceipts(till)).toHaveLength(1);
+  });
+
   it('runs the next job of a queue after losing the connection that completes a job', async () => {
     const till = await createTestTill(server);
     await queryDatabase(

@@ -28,6 +28,27 @@ const unlockOrphanedJobsTask: PeriodicTask = {
   },
 };
 
+/**
+ * A pool that only lost its connection still completes the job that another pool took over, which
+ * deletes the job and leaves the other pool's lock on its queue. graphile-worker has no public view
+ * of queue locks.
+ */
+const unlockIdleQueuesTask: PeriodicTask = {
+  name: 'unlock_idle_queues',
+  intervalMs: SECOND_MS,
+  async run({ pool }) {
+    await pool.query(`
+      update graphile_worker._private_job_queues as queues
+      set locked_at = null, locked_by = null
+      where locked_at < now() - interval '2 seconds'
+        and not exists (
+          select from graphile_worker.jobs
+          where jobs.queue_name = queues.queue_name and jobs.locked_by = queues.locked_by
+        )
+    `);
+  },
+};
+
 /** Runs jobs until it is stopped. The workers poll through a pool of their own. */
 export async function startJobRunner(
   services: Services,
@@ -47,6 +68,7 @@ export async function startJobRunner(
   const recovery = startPeriodicTasks(services, [
     { name: 'replace_failed_worker_pool', intervalMs: SECOND_MS, run: replaceFailedWorkerPool },
     unlockOrphanedJobsTask,
+    unlockIdleQueuesTask,
   ]);
 
   return {

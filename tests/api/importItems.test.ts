@@ -1,3 +1,5 @@
+import { writeItems } from '@domkrat/server/modules/imports/entities/writeItems';
+import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createImportClient, listRowsByName, readFirstSheet } from '../support/importFixtures';
 import { createTestItem, listItemMovements } from '../support/stockFixtures';
@@ -39,6 +41,16 @@ describe('item import', () => {
     expect(await listItemMovements(admin, item)).toMatchObject([
       { type: 'adjust', source: 'opening_stock', qty: 4.5, cost: 50_000, created_by: admin.id },
     ]);
+  });
+
+  it('skips the opening stock of an item that got a movement after planning', async () => {
+    const item = await createTestItem(admin, { opening_qty: 10 });
+
+    await runTenantWrite(server.services, orgId, (context) =>
+      writeItems(context, [{ id: item.id, changes: { qty: 10 } }]),
+    );
+
+    expect(await listRowsByName(admin, 'items')).toMatchObject([{ qty: 10 }]);
   });
 
   it('posts the opening stock of an item that was imported without a quantity', async () => {

@@ -1,7 +1,7 @@
 import { and, gt } from 'drizzle-orm';
 import { groupBy, pick } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
-import { matchReference, matchTenant } from '../../../database/conditions';
+import { matchAny, matchReference, matchTenant } from '../../../database/conditions';
 import { catalogueServices, type ServiceRow } from '../../catalogue/tables';
 import { clients, vehicles, type ClientRow, type VehicleRow } from '../../clients/tables';
 import { categories, items, stockMovements, type ItemRow } from '../../stock/tables';
@@ -55,11 +55,20 @@ export async function* readStoredItemPages(context: TenantContext): AsyncGenerat
   } while (lastId);
 }
 
-export async function listItemIdsWithMovements(context: TenantContext): Promise<Set<string>> {
+/** Without `itemIds`, checks every item. */
+export async function listItemIdsWithMovements(
+  context: TenantContext,
+  itemIds?: string[],
+): Promise<Set<string>> {
   const rows = await context.database
     .selectDistinct({ id: stockMovements.item_id })
     .from(stockMovements)
-    .where(matchTenant(context, stockMovements));
+    .where(
+      and(
+        matchTenant(context, stockMovements),
+        itemIds && matchAny(stockMovements.item_id, itemIds),
+      ),
+    );
   return new Set(rows.map(({ id }) => id));
 }
 

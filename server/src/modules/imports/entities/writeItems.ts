@@ -9,6 +9,7 @@ import { recordStockMovements, type StockMovementInput } from '../../stock/recor
 import { categories, items, priceChanges } from '../../stock/tables';
 import type { ItemWrite } from './createItemPlanner';
 import { normalizeKey } from './recordMatching';
+import { listItemIdsWithMovements } from './storedRecords';
 import { updateRows } from './updateRows';
 
 /** Creates the categories that are missing. Returns the ids of all by their normalised names. */
@@ -29,6 +30,20 @@ async function ensureCategories(
 
   newCategories.forEach(({ id, name }) => idsByKey.set(normalizeKey(name), id));
   return idsByKey;
+}
+
+/** An item can get its first movement between the planning and this batch. */
+async function postOpeningStock(
+  context: TenantWriteContext,
+  movements: StockMovementInput[],
+): Promise<void> {
+  const itemIds = movements.filter(({ qty }) => qty !== 0).map(({ item_id }) => item_id);
+  const itemIdsWithMovements = await listItemIdsWithMovements(context, itemIds);
+
+  await recordStockMovements(
+    context,
+    movements.filter(({ item_id }) => !itemIdsWithMovements.has(item_id)),
+  );
 }
 
 export async function writeItems(context: TenantWriteContext, writes: ItemWrite[]): Promise<void> {
@@ -70,5 +85,5 @@ export async function writeItems(context: TenantWriteContext, writes: ItemWrite[
   await insertItemsWithOpeningStock(context, newRows);
   await updateRows(context, items, patches);
   await insertRows(context, priceChanges, priceRows);
-  await recordStockMovements(context, movements);
+  await postOpeningStock(context, movements);
 }

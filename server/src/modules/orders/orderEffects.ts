@@ -74,7 +74,10 @@ export async function notifyAssignedMechanics(
   });
 }
 
-/** Moves stock and notifies mechanics, for lines that enter or leave an active order. */
+/**
+ * Moves stock and notifies mechanics, for lines that enter or leave an active order.
+ * `createOrder` runs the same two steps itself, around the insert of the order.
+ */
 export async function postLineChange(
   context: TenantWriteContext,
   order: OrderKey,

@@ -83,6 +83,7 @@ export async function updateOrder(
     await assertClientChangeable(context, order);
   }
   if (nextOrder.client_id !== order.client_id || nextOrder.vehicle_id !== order.vehicle_id) {
+    // Throws unless the vehicle belongs to the client.
     await getClientVehicle(context, nextOrder);
   }
 

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import { syncPageSchema, syncQuerySchema } from '@domkrat/core/sync/schemas';
+import { z } from 'zod';
 import type { EmployeeContext } from '../../context';
 import { runTransaction } from '../../database/connection';
 import { decodeCursor } from '../../database/pagination';
@@ -19,6 +20,8 @@ function isCursorCurrent(context: EmployeeContext, cursor: SyncCursor): boolean 
 }
 
 export function createSyncRoute(sources: SyncSource[]): Route {
+  const pageSchema = z.compile(syncPageSchema);
+
   return defineProtectedRoute({
     method: 'get',
     path: '/sync',
@@ -45,7 +48,7 @@ export function createSyncRoute(sources: SyncSource[]): Route {
       const page = await runTransaction(services.pool, 'snapshot', (database) =>
         readSyncPage({ ...context, database }, sources, cursor),
       );
-      response.json({ data: syncPageSchema.parse(page) });
+      response.json({ data: pageSchema.parse(page) });
     },
   });
 }

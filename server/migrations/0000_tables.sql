@@ -1000,6 +1000,7 @@ CREATE INDEX "bookings_org_id_client_id_start_index" ON "bookings" USING btree (
 CREATE INDEX "cash_collections_org_id_shift_id_index" ON "cash_collections" USING btree ("org_id","shift_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cash_shifts_open_index" ON "cash_shifts" USING btree ("org_id") WHERE status = 'open';--> statement-breakpoint
 CREATE INDEX "items_org_id_barcode_index" ON "items" USING btree ("org_id","barcode") WHERE barcode <> '';--> statement-breakpoint
+CREATE INDEX "items_org_id_category_id_index" ON "items" USING btree ("org_id","category_id") WHERE category_id is not null;--> statement-breakpoint
 CREATE INDEX "items_low_stock_index" ON "items" USING btree ("org_id","name") WHERE qty < min_qty;--> statement-breakpoint
 CREATE INDEX "price_changes_org_id_item_id_at_sequence_index" ON "price_changes" USING btree ("org_id","item_id","at","sequence");--> statement-breakpoint
 CREATE INDEX "stock_movements_org_id_item_id_at_sequence_index" ON "stock_movements" USING btree ("org_id","item_id","at","sequence");--> statement-breakpoint

@@ -55,6 +55,9 @@ export const items = pgTable(
     index()
       .on(table.org_id, table.barcode)
       .where(sql`barcode <> ''`),
+    index()
+      .on(table.org_id, table.category_id)
+      .where(sql`category_id is not null`),
     index('items_low_stock_index')
       .on(table.org_id, table.name)
       .where(sql`qty < min_qty`),

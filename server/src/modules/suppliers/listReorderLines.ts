@@ -20,8 +20,8 @@ export async function listReorderLines(context: EmployeeContext): Promise<Supply
         not(supplierOrders.archived),
       ),
     );
-  const outstandingLines = groupBy(
-    sentOrders.flatMap(listOutstandingLines),
+  const sentLinesByItemId = groupBy(
+    sentOrders.flatMap((order) => order.lines),
     (line) => line.item_id,
   );
 
@@ -30,11 +30,12 @@ export async function listReorderLines(context: EmployeeContext): Promise<Supply
     .from(items)
     .where(and(matchTenant(context, items), not(items.archived), lt(items.qty, items.min_qty)))
     .orderBy(items.name)
-    // Only an item with an outstanding line can be filtered out below.
-    .limit(MAX_SUPPLY_LINE_COUNT + Object.keys(outstandingLines).length);
+    // Only an item of a sent order can be filtered out below.
+    .limit(MAX_SUPPLY_LINE_COUNT + Object.keys(sentLinesByItemId).length);
 
   const lines = lowStockItems.map((item) => {
-    const outstandingQuantities = (outstandingLines[item.id] ?? []).map(({ qty }) => qty);
+    const outstandingLines = listOutstandingLines({ lines: sentLinesByItemId[item.id] ?? [] });
+    const outstandingQuantities = outstandingLines.map(({ qty }) => qty);
     return {
       item_id: item.id,
       qty: subtractQuantity(item.min_qty, sumQuantities([item.qty, ...outstandingQuantities])),

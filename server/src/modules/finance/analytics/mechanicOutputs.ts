@@ -1,21 +1,18 @@
-import { getLocalDate, SECOND_MS } from '@domkrat/core/common/localTime';
+import { getLocalDate } from '@domkrat/core/common/localTime';
 import type { MechanicOutput } from '@domkrat/core/finance/analyticsSchemas';
 import { listRangeDates, type DateRange } from '@domkrat/core/finance/dateRanges';
 import { calculateRangeWorkload, listWorkingIntervals } from '@domkrat/core/finance/rangeWorkload';
-import { getMinOverlappingStart } from '@domkrat/core/schedule/bookings';
 import type { Interval } from '@domkrat/core/schedule/intervals';
-import { ACTIVE_BOOKING_STATUSES } from '@domkrat/core/schedule/schemas';
 import { isBookableEmployee } from '@domkrat/core/schedule/workingHours';
-import { and, eq, gt, inArray, lt, sql, type SQL } from 'drizzle-orm';
-import type { AnyPgColumn } from 'drizzle-orm/pg-core';
+import { and, eq } from 'drizzle-orm';
 import { orderBy } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
 import { matchTenant, sumValues } from '../../../database/conditions';
 import { employees, type EmployeeRow } from '../../employees/tables';
 import { loadWorkCalendar } from '../../schedule/queries';
-import { bookings } from '../../schedule/tables';
-import { getRangeInstants, matchDateRange } from '../rangeConditions';
+import { matchDateRange } from '../rangeConditions';
 import { saleDailyTotals } from '../tables';
+import { listBookedIntervalsByMechanic } from './bookedIntervals';
 
 type ServiceTotals = Pick<MechanicOutput, 'service_sales' | 'service_count'>;
 
@@ -36,48 +33,6 @@ async function sumServicesByMechanic(
     .groupBy(mechanic_id);
 
   return new Map(rows.map(({ id, ...totals }) => [id, totals]));
-}
-
-/** Small integers are printed and parsed faster than epoch milliseconds. */
-function aggregateSecondsSince(origin: string, column: AnyPgColumn): SQL<number[]> {
-  const originSeconds = Date.parse(origin) / SECOND_MS;
-  return sql`to_json(array_agg((date_part('epoch', ${column}) - ${originSeconds})::integer))`;
-}
-
-/** Reads a year of bookings as JSON arrays per mechanic, which is several times faster than rows. */
-async function listBookedIntervalsByMechanic(
-  context: TenantContext,
-  range: DateRange,
-): Promise<Map<string, Interval[]>> {
-  const instants = getRangeInstants(context, range);
-
-  const rows = await context.database
-    .select({
-      id: bookings.mechanic_id,
-      starts: aggregateSecondsSince(instants.start, bookings.start),
-      ends: aggregateSecondsSince(instants.start, bookings.end),
-    })
-    .from(bookings)
-    .where(
-      and(
-        matchTenant(context, bookings),
-        gt(bookings.start, getMinOverlappingStart(instants.start)),
-        lt(bookings.start, instants.end),
-        inArray(bookings.status, ACTIVE_BOOKING_STATUSES),
-      ),
-    )
-    .groupBy(bookings.mechanic_id);
-
-  const originMs = Date.parse(instants.start);
-  return new Map(
-    rows.map((row) => {
-      const intervals = row.starts.map((start, index) => ({
-        start: originMs + start * SECOND_MS,
-        end: originMs + (row.ends[index] ?? start) * SECOND_MS,
-      }));
-      return [row.id, intervals.sort((first, second) => first.start - second.start)];
-    }),
-  );
 }
 
 /** Returns the sorted working intervals since the hire date of each employee in the schedule. */

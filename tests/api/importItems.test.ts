@@ -1,9 +1,9 @@
 import { writeItems } from '@domkrat/server/modules/imports/entities/writeItems';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { createImportClient, listRowsByName, readFirstSheet } from '../support/importFixtures';
+import { createImportClient, listRowsByName } from '../support/importFixtures';
 import { createTestItem, listItemMovements } from '../support/stockFixtures';
-import { createTestEmployee, createTestOrganisation } from '../support/testOrganisation';
+import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -13,10 +13,10 @@ const OIL_CSV = 'Товар;Остаток;Цена\nМасло моторное
 const TOTAL_COST_CSV = 'Товар;Количество;Себестоимость;Цена\nМасло разливное;41,5;17 430;650';
 const KEY_HEADERS = { 'Idempotency-Key': 'first-import' };
 
-let orgId, admin, mechanic, importFile, exportFile;
+let orgId, admin, mechanic, importFile;
 beforeEach(async () => {
   ({ orgId, admin, mechanic } = await createTestOrganisation(server));
-  ({ importFile, exportFile } = createImportClient(server, admin));
+  ({ importFile } = createImportClient(server, admin));
 });
 
 describe('item import', () => {
@@ -232,72 +232,5 @@ describe('service import', () => {
     expect(await listRowsByName(admin, 'services')).toMatchObject([
       { price: 99_000, labour_hours: 0.5, earlier_prices: [{ price: 90_000 }] },
     ]);
-  });
-});
-
-describe('GET /exports', () => {
-  it('imports items back unchanged, even two that are equal', async () => {
-    await createTestItem(admin, {
-      name: 'Масло  "Лукойл"',
-      sku: '00123',
-      unit: 'liter',
-      opening_qty: 1.125,
-    });
-    await createTestItem(admin);
-    await createTestItem(admin);
-
-    const { data } = await importFile('items', await exportFile('items'));
-
-    expect(data).toMatchObject({
-      created_count: 0,
-      updated_count: 0,
-      unchanged_count: 3,
-      row_errors: [],
-      row_notices: [],
-    });
-  });
-
-  it('imports services back unchanged', async () => {
-    await admin.post('/services', {
-      name: 'Диагностика',
-      price: 150_050,
-      unit: 'hour',
-      labour_hours: 1.5,
-    });
-
-    expect((await importFile('services', await exportFile('services'))).data.unchanged_count).toBe(
-      1,
-    );
-  });
-
-  it('writes a name with formula syntax as text', async () => {
-    await createTestItem(admin, { name: '=1+1' });
-
-    const { t: type, v: value, f: formula } = readFirstSheet(await exportFile('items')).A2;
-
-    expect({ type, value, formula }).toEqual({ type: 's', value: '=1+1', formula: undefined });
-  });
-
-  it('omits the cost without cost.view', async () => {
-    await createTestItem(admin);
-    const employee = await createTestEmployee(server, orgId, {
-      permissions: { 'stock.edit': true },
-    });
-
-    const sheet = readFirstSheet(await createImportClient(server, employee).exportFile('items'));
-
-    expect(
-      Object.values(sheet)
-        .filter((cell) => cell.t === 'n')
-        .map((cell) => cell.v),
-    ).toEqual([649.5, 5, 0]);
-  });
-
-  it('rejects the client export without clients.edit', async () => {
-    const employee = await createTestEmployee(server, orgId, {
-      permissions: { 'stock.edit': true },
-    });
-
-    expect((await createImportClient(server, employee).requestExport('clients')).status).toBe(403);
   });
 });

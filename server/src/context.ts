@@ -7,9 +7,9 @@ import {
 } from '@domkrat/core/employees/permissions';
 import type { Database } from './database/connection';
 import { ForbiddenError } from './errors';
-import type { AuditEvent } from './modules/audit/tables';
-import type { EmployeeRow } from './modules/employees/tables';
-import type { OrganisationRow } from './modules/organisations/tables';
+import type { AuditEvent } from './database/schema/audit';
+import type { EmployeeRow } from './database/schema/employees';
+import type { OrganisationRow } from './database/schema/organisations';
 import type { Services } from './services';
 
 /** Access to the data of one organisation. */

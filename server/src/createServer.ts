@@ -5,7 +5,7 @@ import { createHttpApp } from './http/createHttpApp';
 import { startJobRunner } from './jobs/jobRunner';
 import { startPeriodicTasks } from './jobs/periodicTasks';
 import { createMetrics, type Metrics } from './metrics';
-import { backgroundProcesses, jobHandlers, periodicTasks, routes } from './modules';
+import { backgroundProcesses, jobHandlers, periodicTasks, routes } from './moduleRegistry';
 import type { ServerDependencies, Services } from './services';
 
 export interface Server {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { matchRow } from '@domkrat/server/database/conditions';
-import { employees } from '@domkrat/server/modules/employees/tables';
+import { employees } from '@domkrat/server/database/schema/employees';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';

@@ -1,4 +1,4 @@
-import { items } from '@domkrat/server/modules/stock/tables';
+import { items } from '@domkrat/server/database/schema/stock';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { buildGoodsLine, createTestOrder } from '../support/orderFixtures';

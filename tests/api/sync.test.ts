@@ -1,5 +1,5 @@
 import { SYNCED_TABLE_NAMES } from '@domkrat/core/sync/syncedTables';
-import { syncSources } from '@domkrat/server/modules/index';
+import { syncSources } from '@domkrat/server/moduleRegistry';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';

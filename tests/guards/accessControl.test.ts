@@ -1,5 +1,5 @@
 import { PERMISSIONS } from '@domkrat/core/employees/permissions';
-import { routes } from '@domkrat/server/modules/index';
+import { routes } from '@domkrat/server/moduleRegistry';
 import { memoize } from 'es-toolkit';
 import { afterAll, describe, expect, it } from 'vitest';
 import { createTestEmployee, createTestOrganisation } from '../support/testOrganisation';

@@ -1,5 +1,5 @@
 import { PERMISSIONS } from '@domkrat/core/employees/permissions';
-import { routes } from '@domkrat/server/modules/index';
+import { routes } from '@domkrat/server/moduleRegistry';
 import { pick } from 'es-toolkit';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { requireData, type TestEmployee } from '../support/testClient';

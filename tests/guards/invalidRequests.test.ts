@@ -1,6 +1,6 @@
 import { encodeCursor } from '@domkrat/server/database/pagination';
 import type { Route } from '@domkrat/server/http/route';
-import { routes } from '@domkrat/server/modules/index';
+import { routes } from '@domkrat/server/moduleRegistry';
 import { attempt, partition, toMerged } from 'es-toolkit';
 import { has, set } from 'es-toolkit/compat';
 import fc from 'fast-check';

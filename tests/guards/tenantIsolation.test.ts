@@ -1,5 +1,5 @@
 import type { Route } from '@domkrat/server/http/route';
-import { routes } from '@domkrat/server/modules/index';
+import { routes } from '@domkrat/server/moduleRegistry';
 import { findKey } from 'es-toolkit';
 import { get, set } from 'es-toolkit/compat';
 import { afterAll, describe, expect, it } from 'vitest';

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { generateOpenApiDocument } from '@domkrat/server/http/openApiDocument';
-import { routes } from '@domkrat/server/modules/index';
+import { routes } from '@domkrat/server/moduleRegistry';
 import { describe, expect, it } from 'vitest';
 
 const documentText = generateOpenApiDocument(routes);

@@ -1,5 +1,5 @@
 import { addDays, getLocalDate } from '@domkrat/core/common/localTime';
-import { clients } from '@domkrat/server/modules/clients/tables';
+import { clients } from '@domkrat/server/database/schema/clients';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { createTestOrder } from './orderFixtures';
 import { payTestOrder } from './paymentFixtures';

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { StatusBar } from 'react-native';
 import { useDevice } from '../device/DeviceContext';
-import { useColors, useIsDarkTheme } from '../theme';
+import { useThemeColors, useIsDarkTheme } from '../theme';
 import { Column } from '../ui/layout';
 import { StateMessage } from '../ui/StateMessage';
 
 function RecoveryScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   return (
-    <Column fill justify="center" style={{ backgroundColor: useColors().page }}>
+    <Column fill justify="center" style={{ backgroundColor: useThemeColors().page }}>
       <StatusBar barStyle={useIsDarkTheme() ? 'light-content' : 'dark-content'} />
       <StateMessage
         icon={WarningCircleIcon}

@@ -2,7 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { useColors, useIsDarkTheme } from '../theme';
+import { useThemeColors, useIsDarkTheme } from '../theme';
 import { PermissionGate } from './PermissionGate';
 import type { RouteParams } from './routeParams';
 import { SessionOverlays } from './SessionOverlays';
@@ -33,7 +33,7 @@ const linking: LinkingOptions<RouteParams> = {
 };
 
 export function RootNavigator({ linkSource }: { linkSource: LinkSource }): ReactNode {
-  const colors = useColors();
+  const colors = useThemeColors();
   const theme = {
     ...DefaultTheme,
     dark: useIsDarkTheme(),

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { useThemeStore } from '../stores/themeStore';
-import { IsDarkThemeContext } from './useColors';
+import { IsDarkThemeContext } from './useThemeColors';
 
 export function ThemeProvider({ children }: { children: ReactNode }): ReactNode {
   const systemScheme = useColorScheme();

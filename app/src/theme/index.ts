@@ -1,3 +1,3 @@
 export * from './colors';
 export * from './metrics';
-export * from './useColors';
+export * from './useThemeColors';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { CORNER_RADII, TONE_COLORS, useColors, type Tone } from '../theme';
+import { CORNER_RADII, TONE_COLORS, useThemeColors, type Tone } from '../theme';
 import { Icon, type IconComponent } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
@@ -15,7 +15,7 @@ export function Badge({ label, tone = 'brand', icon }: Props): ReactNode {
   const { foreground, background } = TONE_COLORS[tone];
 
   return (
-    <Row gap={4} style={[styles.badge, { backgroundColor: useColors()[background] }]}>
+    <Row gap={4} style={[styles.badge, { backgroundColor: useThemeColors()[background] }]}>
       {icon && <Icon icon={icon} size={14} color={foreground} />}
       <Text variant="caption" color={foreground} numberOfLines={1} style={styles.label}>
         {label}

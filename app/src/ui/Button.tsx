@@ -4,7 +4,7 @@ import {
   CORNER_RADII,
   createStylesHook,
   MIN_TOUCH_SIZE,
-  useColors,
+  useThemeColors,
   type ColorName,
 } from '../theme';
 import { Icon, type IconComponent } from './Icon';
@@ -45,7 +45,7 @@ export function Button({
   accessibilityLabel = label,
 }: Props): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
+  const colors = useThemeColors();
   const color = isDisabled ? 'secondary' : LABEL_COLORS[variant];
   const hasBackground = variant !== 'text' && variant !== 'destructiveText';
 

@@ -1,6 +1,6 @@
 import type { ComponentType, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TONE_COLORS, useColors, type ColorName, type Tone } from '../theme';
+import { TONE_COLORS, useThemeColors, type ColorName, type Tone } from '../theme';
 
 type IconWeight = 'light' | 'regular' | 'bold' | 'fill';
 
@@ -20,7 +20,7 @@ export function Icon({
   color = 'text',
   weight = 'regular',
 }: IconProps): ReactNode {
-  return <Glyph size={size} color={useColors()[color]} weight={weight} />;
+  return <Glyph size={size} color={useThemeColors()[color]} weight={weight} />;
 }
 
 interface IconTileProps {
@@ -31,7 +31,7 @@ interface IconTileProps {
 
 export function IconTile({ icon, tone = 'brand', size = 36 }: IconTileProps): ReactNode {
   const { foreground, background } = TONE_COLORS[tone];
-  const backgroundColor = useColors()[background];
+  const backgroundColor = useThemeColors()[background];
 
   return (
     <View

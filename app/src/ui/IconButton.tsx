@@ -1,6 +1,6 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStylesHook, MIN_TOUCH_SIZE, TONE_COLORS, useColors, type Tone } from '../theme';
+import { createStylesHook, MIN_TOUCH_SIZE, TONE_COLORS, useThemeColors, type Tone } from '../theme';
 import { Icon, type IconComponent } from './Icon';
 import { PressableView, type PressHandler } from './PressableView';
 import { Text } from './Text';
@@ -30,7 +30,7 @@ export function IconButton({
   isDisabled,
 }: Props): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
+  const colors = useThemeColors();
   const contextColors = useContext(IsOnBandContext) ? BAND_COLORS : DEFAULT_COLORS;
   const { foreground, background } = tone ? TONE_COLORS[tone] : contextColors;
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { TONE_COLORS, useColors, type Tone } from '../theme';
+import { TONE_COLORS, useThemeColors, type Tone } from '../theme';
 import { Card } from './Card';
 import { Icon, type IconComponent } from './Icon';
 import { Row } from './layout';
@@ -16,7 +16,7 @@ interface Props {
 }
 
 export function Notice({ tone, title, icon, value, message, children }: Props): ReactNode {
-  const colors = useColors();
+  const colors = useThemeColors();
   const { foreground, background } = TONE_COLORS[tone];
   const isAlert = tone === 'error' || tone === 'warning';
 

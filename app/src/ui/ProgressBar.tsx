@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStylesHook, useColors, type ColorName } from '../theme';
+import { createStylesHook, useThemeColors, type ColorName } from '../theme';
 
 interface Props {
   /** From 0 to 1. */
@@ -24,7 +24,7 @@ export function ProgressBar({ fraction, label, color = 'accent' }: Props): React
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.track, { width: `${percent}%`, backgroundColor: useColors()[color] }]} />
+      <View style={[styles.track, { width: `${percent}%`, backgroundColor: useThemeColors()[color] }]} />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../api/getErrorMessage';
 import type { SyncState } from '../sync/syncState';
 import { useSyncState } from '../sync/useCache';
-import { CORNER_RADII, SCREEN_PADDING, useColors } from '../theme';
+import { CORNER_RADII, SCREEN_PADDING, useThemeColors } from '../theme';
 import { PressableView } from './PressableView';
 import { Text } from './Text';
 
@@ -31,7 +31,7 @@ function describeSyncProblem({
 /** Appears below the header while the phone and the server are out of sync. */
 export function SyncStatusStrip(): ReactNode {
   const navigation = useNavigation();
-  const colors = useColors();
+  const colors = useThemeColors();
   const problem = useSyncState(describeSyncProblem);
 
   if (!problem) {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
-import { TEXT_VARIANTS, useColors, type ColorName, type TextVariant } from '../theme';
+import { TEXT_VARIANTS, useThemeColors, type ColorName, type TextVariant } from '../theme';
 
 export const MAX_FONT_SCALE = 1.6;
 
@@ -20,7 +20,7 @@ export function Text({
   style,
   ...props
 }: Props): ReactNode {
-  const colors = useColors();
+  const colors = useThemeColors();
 
   return (
     <NativeText

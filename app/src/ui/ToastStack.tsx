@@ -7,7 +7,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissToast, useToastStore, type Toast } from '../stores/toastStore';
-import { CORNER_RADII, FLOATING_SHADOW, SCREEN_PADDING, TONE_COLORS, useColors } from '../theme';
+import { CORNER_RADII, FLOATING_SHADOW, SCREEN_PADDING, TONE_COLORS, useThemeColors } from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -25,7 +25,7 @@ const TOAST_APPEARANCES = {
 const ACTION_TOAST_DURATION_MS = 8000;
 
 function ToastCard({ toast }: { toast: Toast }): ReactNode {
-  const colors = useColors();
+  const colors = useThemeColors();
   const { tone, icon, durationMs } = TOAST_APPEARANCES[toast.kind];
   const { foreground, background } = TONE_COLORS[tone];
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
-import { useColors, type Spacing } from '../theme';
+import { useThemeColors, type Spacing } from '../theme';
 
 interface StackProps extends ViewProps {
   gap?: Spacing;
@@ -26,7 +26,7 @@ export function Row({ wrap, style, ...props }: StackProps & { wrap?: boolean }):
 }
 
 export function Divider(): ReactNode {
-  return <View style={[styles.divider, { backgroundColor: useColors().border }]} />;
+  return <View style={[styles.divider, { backgroundColor: useThemeColors().border }]} />;
 }
 
 const styles = StyleSheet.create({

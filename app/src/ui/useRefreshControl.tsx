@@ -2,12 +2,12 @@ import { useContext, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useAsyncAction } from '../common/useAsyncAction';
 import { SessionContext } from '../session/SessionContext';
-import { useColors } from '../theme';
+import { useThemeColors } from '../theme';
 
 /** Pull to refresh: runs a sync cycle and refetches the server queries in use. */
 export function useRefreshControl(): ReactElement<RefreshControlProps> {
   const session = useContext(SessionContext);
-  const colors = useColors();
+  const colors = useThemeColors();
   const { runAction, isRunning } = useAsyncAction();
 
   function refreshData(): void {

@@ -1,7 +1,7 @@
 import { html, type Html } from '@domkrat/core/common/html';
 import { ROLE_LABELS } from '@domkrat/core/employees/permissions';
-import { employees, type EmployeeRow } from '@domkrat/server/modules/employees/tables';
-import { organisations, type OrganisationRow } from '@domkrat/server/modules/organisations/tables';
+import { employees, type EmployeeRow } from '@domkrat/server/database/schema/employees';
+import { organisations, type OrganisationRow } from '@domkrat/server/database/schema/organisations';
 import { not } from 'drizzle-orm';
 import type { Emulator } from '../emulators/emulator';
 import type { DevServer } from '../startDevServer';

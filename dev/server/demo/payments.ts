@@ -9,7 +9,7 @@ import type { TenderMethod } from '@domkrat/core/payments/schemas';
 import type { WriteContext } from '@domkrat/server/context';
 import { getOrderDetail } from '@domkrat/server/modules/orders/orderDetails';
 import { getOrderRow } from '@domkrat/server/modules/orders/queries';
-import type { WorkOrderRow } from '@domkrat/server/modules/orders/tables';
+import type { WorkOrderRow } from '@domkrat/server/database/schema/orders';
 import {
   applyPaymentTerms,
   getSpendablePoints,

@@ -2,7 +2,7 @@ import { addDays, getLocalDate, type LocalDate } from '@domkrat/core/common/loca
 import { organisationSettingsSchema } from '@domkrat/core/organisations/settingsSchemas';
 import type { WriteContext } from '@domkrat/server/context';
 import { matchTenant } from '@domkrat/server/database/conditions';
-import { notifications } from '@domkrat/server/modules/notifications/tables';
+import { notifications } from '@domkrat/server/database/schema/notifications';
 import { updateOrganisation } from '@domkrat/server/modules/organisations/updateOrganisation';
 import { Faker, ru } from '@faker-js/faker';
 import { and, lt } from 'drizzle-orm';

@@ -7,7 +7,7 @@ import { getShiftTotals } from '@domkrat/server/modules/shifts/cashBalance';
 import { closeShift } from '@domkrat/server/modules/shifts/closeShift';
 import { openShift } from '@domkrat/server/modules/shifts/openShift';
 import { getOpenShift } from '@domkrat/server/modules/shifts/queries';
-import { cashShifts } from '@domkrat/server/modules/shifts/tables';
+import { cashShifts } from '@domkrat/server/database/schema/shifts';
 import { transferCash } from '@domkrat/server/modules/shifts/transferCash';
 import { desc } from 'drizzle-orm';
 import { roundAmountDown } from './catalogue';

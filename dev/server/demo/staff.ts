@@ -4,7 +4,7 @@ import type { WorkingPattern } from '@domkrat/core/schedule/schemas';
 import type { WriteContext } from '@domkrat/server/context';
 import { insertEmployee } from '@domkrat/server/modules/employees/insertEmployee';
 import { getEmployeeRow } from '@domkrat/server/modules/employees/queries';
-import type { EmployeeRow } from '@domkrat/server/modules/employees/tables';
+import type { EmployeeRow } from '@domkrat/server/database/schema/employees';
 import { createBay } from '@domkrat/server/modules/schedule/bayWrites';
 import { setAbsence, setWorkingHours } from '@domkrat/server/modules/schedule/workCalendarWrites';
 import type { Services } from '@domkrat/server/services';

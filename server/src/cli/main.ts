@@ -3,7 +3,7 @@ import { readConfiguration } from '../configuration';
 import { createServices } from '../createServices';
 import { migrateDatabase } from '../database/migrateDatabase';
 import { exitWithError } from '../logger';
-import { cliCommands } from '../modules';
+import { cliCommands } from '../moduleRegistry';
 import { createProductionDependencies } from '../productionDependencies';
 import { assertDatabaseReachable } from '../startupChecks';
 import type { CliCommand } from './cliCommand';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { TenantContext } from '../context';
 import type { Database } from '../database/connection';
-import { loadTenantContext } from '../modules/organisations/queries';
+import { loadTenantContext } from '../database/organisationQueries';
 import type { Services } from '../services';
 
 export interface JobDefinition<Payload> {

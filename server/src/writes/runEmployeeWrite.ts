@@ -4,7 +4,7 @@ import type { EmployeeContext, WriteContext } from '../context';
 import { definePreparedQuery } from '../database/connection';
 import { ValidationError } from '../errors';
 import { runTenantWrite } from './runTenantWrite';
-import { idempotencyRecords } from './tables';
+import { idempotencyRecords } from '../database/schema/idempotency';
 
 export interface IdempotentRequest {
   key: string;

@@ -3,8 +3,8 @@ import type { TenantWriteContext } from '../context';
 import { definePreparedQuery, runTransaction, type Database } from '../database/connection';
 import { REVISION_CHANNEL } from '../database/revisionListener';
 import { NotFoundError } from '../errors';
-import { insertAuditEvents } from '../modules/audit/insertAuditEvents';
-import { organisations } from '../modules/organisations/tables';
+import { insertAuditEvents } from './insertAuditEvents';
+import { organisations } from '../database/schema/organisations';
 import type { Services } from '../services';
 
 type Author = Pick<TenantWriteContext, 'employee' | 'sessionId'>;

@@ -1,5 +1,5 @@
 import type { TenantContext } from '../context';
-import { getOrganisation } from '../modules/organisations/queries';
+import { getOrganisation } from '../database/organisationQueries';
 
 /**
  * Evaluates `isSatisfied` after each commit of the organisation, until it is true, `timeoutMs`

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import DateTimePickerModal, {
   type ReactNativeModalDateTimePickerProps,
 } from 'react-native-modal-datetime-picker';
-import { useColors, useIsDarkTheme } from '../../theme';
+import { useThemeColors, useIsDarkTheme } from '../../theme';
 import type { DatePickerProps, TimePickerProps } from '../deviceAdapters';
 
 // The system pickers work in the device's time zone, which can differ from the organisation's,
@@ -18,7 +18,7 @@ function getDeviceLocalDate(date: Date): LocalDate {
 }
 
 function SystemPicker(props: ReactNativeModalDateTimePickerProps): ReactNode {
-  const colors = useColors();
+  const colors = useThemeColors();
   const isDarkTheme = useIsDarkTheme();
 
   return (

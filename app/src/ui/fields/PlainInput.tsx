@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { startTransition, useContext, useState, type ComponentProps, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { useColors, useIsDarkTheme } from '../../theme';
+import { useThemeColors, useIsDarkTheme } from '../../theme';
 import { IsInsideSheetContext } from '../Sheet';
 import { MAX_FONT_SCALE } from '../Text';
 import { useFieldStyles } from './FieldFrame';
@@ -33,7 +33,7 @@ function SheetInput({
 /** A themed text input without a box or a label. */
 export function PlainInput({ inputRef, style, ...props }: PlainInputProps): ReactNode {
   const styles = useFieldStyles();
-  const colors = useColors();
+  const colors = useThemeColors();
   const isDarkTheme = useIsDarkTheme();
   const Input = useContext(IsInsideSheetContext) ? SheetInput : TextInput;
 

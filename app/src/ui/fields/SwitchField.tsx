@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch } from 'react-native';
-import { useColors } from '../../theme';
+import { useThemeColors } from '../../theme';
 import { Column, Row } from '../layout';
 import { Text } from '../Text';
 
@@ -19,7 +19,7 @@ export function SwitchField({
   onChange,
   isDisabled,
 }: SwitchFieldProps): ReactNode {
-  const colors = useColors();
+  const colors = useThemeColors();
 
   return (
     <Row gap={12} style={styles.row}>

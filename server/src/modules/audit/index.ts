@@ -1,6 +1,6 @@
 import { auditLogEntrySchema, auditLogQuerySchema } from '@domkrat/core/audit/schemas';
 import { defineListRoute } from '../../http/defineRoute';
-import type { ServerModule } from '../serverModule';
+import type { ServerModule } from '../../serverModule';
 import { listAuditLog } from './listAuditLog';
 
 export const auditModule: ServerModule = {

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { SessionTokens, VerifyCodeInput } from '@domkrat/core/auth/schemas';
 import { runTransaction } from '../../database/connection';
 import type { Services } from '../../services';
-import type { EmployeeRow } from '../employees/tables';
+import type { EmployeeRow } from '../../database/schema/employees';
 import { issueTokenPair } from './credentials';
-import { deviceSessions } from './tables';
+import { deviceSessions } from '../../database/schema/auth';
 
 export function createDeviceSession(
   services: Services,

@@ -2,7 +2,7 @@ import { addMilliseconds } from '@domkrat/core/common/localTime';
 import { lt } from 'drizzle-orm';
 import type { Services } from '../../services';
 import { REFRESH_TOKEN_LIFETIME_MS } from './credentials';
-import { deviceSessions, rateLimits, verificationCodes } from './tables';
+import { deviceSessions, rateLimits, verificationCodes } from '../../database/schema/auth';
 
 export async function deleteExpiredCredentials({ database, clock }: Services): Promise<void> {
   const now = clock.now().toISOString();

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@domkrat/core/common/localTime';
-import type { ServerModule } from '../serverModule';
+import type { ServerModule } from '../../serverModule';
 import { deleteExpiredCredentials } from './deleteExpiredCredentials';
 import { authRoutes } from './routes';
 

@@ -6,9 +6,9 @@ import { runTransaction } from '../../database/connection';
 import { hashText } from '../../encryption';
 import { AuthenticationError } from '../../errors';
 import type { Services } from '../../services';
-import { employees } from '../employees/tables';
+import { employees } from '../../database/schema/employees';
 import { issueTokenPair, REFRESH_TOKEN_LIFETIME_MS } from './credentials';
-import { deviceSessions, sessionTokens } from './tables';
+import { deviceSessions, sessionTokens } from '../../database/schema/auth';
 
 /**
  * Issues a successor of `refreshToken`. The token stays valid until a successor is used, so a lost

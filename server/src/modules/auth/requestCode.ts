@@ -5,8 +5,8 @@ import { ConflictError, RequestError } from '../../errors';
 import type { Services } from '../../services';
 import { enforceCodeRequestLimits } from './codeRequestLimits';
 import { CODE_LIFETIME_MS, hashVerificationCode } from './credentials';
-import { getEmployeeForSignIn } from './signInAccess';
-import { verificationCodes } from './tables';
+import { getEmployeeForSignIn } from '../../http/signInAccess';
+import { verificationCodes } from '../../database/schema/auth';
 
 async function deliverCode(
   services: Services,

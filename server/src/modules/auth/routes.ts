@@ -9,7 +9,7 @@ import { matchRow } from '../../database/conditions';
 import { definePublicRoute, defineWriteRoute } from '../../http/defineRoute';
 import { refreshTokens } from './refreshTokens';
 import { requestCode } from './requestCode';
-import { deviceSessions } from './tables';
+import { deviceSessions } from '../../database/schema/auth';
 import { verifyCode } from './verifyCode';
 
 export const authRoutes = [

@@ -4,8 +4,8 @@ import { AuthenticationError } from '../../errors';
 import type { Services } from '../../services';
 import { createDeviceSession } from './createDeviceSession';
 import { hashVerificationCode, MAX_CODE_ATTEMPTS } from './credentials';
-import { getEmployeeForSignIn } from './signInAccess';
-import { verificationCodes } from './tables';
+import { getEmployeeForSignIn } from '../../http/signInAccess';
+import { verificationCodes } from '../../database/schema/auth';
 
 /** Counts the attempt before comparing, so concurrent guesses cannot exceed the limit. */
 async function consumeCode(services: Services, login: string, code: string): Promise<void> {

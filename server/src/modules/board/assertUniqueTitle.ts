@@ -1,5 +1,5 @@
 import { ConflictError } from '../../errors';
-import type { BoardColumnRow } from './tables';
+import type { BoardColumnRow } from '../../database/schema/board';
 
 export function assertUniqueTitle(otherColumns: BoardColumnRow[], title: string): void {
   if (otherColumns.some((column) => column.title.toLowerCase() === title.toLowerCase())) {

@@ -6,7 +6,7 @@ import { ConflictError } from '../../errors';
 import { assertUniqueTitle } from './assertUniqueTitle';
 import { listBoardColumns } from './queries';
 import { saveColumnOrder } from './saveColumnOrder';
-import { boardColumns } from './tables';
+import { boardColumns } from '../../database/schema/board';
 
 /** Inserts a custom column before the ready column. */
 export async function createColumn(

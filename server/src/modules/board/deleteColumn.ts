@@ -3,10 +3,10 @@ import { and, eq } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
 import { ConflictError, ValidationError } from '../../errors';
-import { workOrders } from '../orders/tables';
+import { workOrders } from '../../database/schema/orders';
 import { getBoardColumn, listBoardColumns } from './queries';
 import { saveColumnOrder } from './saveColumnOrder';
-import { boardColumns, type BoardColumnRow } from './tables';
+import { boardColumns, type BoardColumnRow } from '../../database/schema/board';
 
 async function moveColumnOrders(
   context: TenantWriteContext,

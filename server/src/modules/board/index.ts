@@ -1,7 +1,7 @@
-import type { ServerModule } from '../serverModule';
+import type { ServerModule } from '../../serverModule';
 import { listColumnsByIds } from './queries';
 import { boardRoutes } from './routes';
-import { boardColumns } from './tables';
+import { boardColumns } from '../../database/schema/board';
 
 export const boardModule: ServerModule = {
   routes: boardRoutes,

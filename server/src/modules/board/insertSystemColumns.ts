@@ -1,5 +1,5 @@
 import type { TenantWriteContext } from '../../context';
-import { boardColumns } from './tables';
+import { boardColumns } from '../../database/schema/board';
 
 const SYSTEM_COLUMNS = [
   { system_status: 'intake', title: 'Приёмка' },

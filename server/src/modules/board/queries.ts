@@ -3,7 +3,7 @@ import type { TenantContext } from '../../context';
 import { definePreparedQuery } from '../../database/connection';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { NotFoundError } from '../../errors';
-import { boardColumns, type BoardColumnRow } from './tables';
+import { boardColumns, type BoardColumnRow } from '../../database/schema/board';
 
 const prepareColumnsSelect = definePreparedQuery((database) =>
   database

@@ -1,7 +1,7 @@
 import { and, ne, sql } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import { boardColumns } from './tables';
+import { boardColumns } from '../../database/schema/board';
 
 /** Sets the `position` of each column to the index of its id in `columnIds`. */
 export async function saveColumnOrder(

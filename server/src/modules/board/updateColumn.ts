@@ -6,7 +6,7 @@ import { ConflictError } from '../../errors';
 import { assertUniqueTitle } from './assertUniqueTitle';
 import { getBoardColumn, listBoardColumns } from './queries';
 import { saveColumnOrder } from './saveColumnOrder';
-import { boardColumns } from './tables';
+import { boardColumns } from '../../database/schema/board';
 
 export async function updateColumn(
   context: TenantWriteContext,

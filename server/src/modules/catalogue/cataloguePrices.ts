@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { listItemRowsByIds } from '../stock/queries';
-import { priceChanges } from '../stock/tables';
+import { priceChanges } from '../../database/schema/stock';
 import { getServiceRow } from './queries';
 
 async function isServicePrice(

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { CreatePackageInput } from '@domkrat/core/catalogue/schemas';
 import type { TenantWriteContext } from '../../context';
 import { assertLineReferences } from './assertLineReferences';
-import { servicePackages } from './tables';
+import { servicePackages } from '../../database/schema/catalogue';
 
 export async function createPackage(
   context: TenantWriteContext,

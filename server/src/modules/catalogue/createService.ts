@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { CreateServiceInput } from '@domkrat/core/catalogue/schemas';
 import type { TenantWriteContext } from '../../context';
-import { catalogueServices } from './tables';
+import { catalogueServices } from '../../database/schema/catalogue';
 
 export async function createService(
   context: TenantWriteContext,

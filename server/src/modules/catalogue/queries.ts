@@ -1,7 +1,7 @@
 import type { TenantContext } from '../../context';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { NotFoundError } from '../../errors';
-import { catalogueServices, servicePackages, type PackageRow, type ServiceRow } from './tables';
+import { catalogueServices, servicePackages, type PackageRow, type ServiceRow } from '../../database/schema/catalogue';
 
 export const listServiceRowsByIds = defineRowsByIdQuery(catalogueServices);
 

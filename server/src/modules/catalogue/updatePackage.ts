@@ -4,7 +4,7 @@ import { matchRow } from '../../database/conditions';
 import { mergePatch } from '../../writes/mergePatch';
 import { assertLineReferences } from './assertLineReferences';
 import { getPackageRow } from './queries';
-import { servicePackages } from './tables';
+import { servicePackages } from '../../database/schema/catalogue';
 
 /** `lines` merges as one field: the later edit replaces the whole list. */
 export async function updatePackage(

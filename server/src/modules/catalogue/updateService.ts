@@ -3,7 +3,7 @@ import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { mergePatch } from '../../writes/mergePatch';
 import { getServiceRow } from './queries';
-import { catalogueServices } from './tables';
+import { catalogueServices } from '../../database/schema/catalogue';
 
 export async function updateService(
   context: TenantWriteContext,

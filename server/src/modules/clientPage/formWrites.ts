@@ -5,7 +5,7 @@ import type { TenantWriteContext } from '../../context';
 import { NotFoundError } from '../../errors';
 import { getClient } from '../clients/queries';
 import { updateClient } from '../clients/updateClient';
-import type { WorkOrderRow } from '../orders/tables';
+import type { WorkOrderRow } from '../../database/schema/orders';
 import { answerRecommendation } from '../recommendations/answerRecommendation';
 import { getRecommendation } from '../recommendations/queries';
 import { parseOfferToken } from './offerTokens';

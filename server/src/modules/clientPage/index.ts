@@ -1,4 +1,4 @@
-import type { ServerModule } from '../serverModule';
+import type { ServerModule } from '../../serverModule';
 import { linkRoutes } from './linkRoutes';
 import { pageRoutes } from './pageRoutes';
 

@@ -7,9 +7,9 @@ import { definePreparedQuery } from '../../database/connection';
 import { hashText } from '../../encryption';
 import type { Services } from '../../services';
 import { getOrderRow } from '../orders/queries';
-import { workOrders, type WorkOrderRow } from '../orders/tables';
-import { organisations } from '../organisations/tables';
-import { orderLinks } from './tables';
+import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
+import { organisations } from '../../database/schema/organisations';
+import { orderLinks } from '../../database/schema/clientPage';
 
 const LINK_LIFETIME_MS = 30 * DAY_MS;
 

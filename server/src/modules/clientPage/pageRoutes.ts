@@ -9,7 +9,7 @@ import type { Route } from '../../http/route';
 import { runTenantWrite } from '../../writes/runTenantWrite';
 import { saveReview } from '../marketing/saveReview';
 import { sendMediaFile } from '../media/mediaStorage';
-import type { WorkOrderRow } from '../orders/tables';
+import type { WorkOrderRow } from '../../database/schema/orders';
 import { listOrderRecommendations } from '../recommendations/queries';
 import {
   answerFormSchema,

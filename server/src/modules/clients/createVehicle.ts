@@ -3,7 +3,7 @@ import { normalizePlate } from '@domkrat/core/clients/plates';
 import type { CreateVehicleInput } from '@domkrat/core/clients/schemas';
 import { omit } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
-import { vehicles } from './tables';
+import { vehicles } from '../../database/schema/clients';
 import { warnAboutDuplicatePlate, warnAboutUnusualVin } from './warnings';
 
 export async function createVehicle(

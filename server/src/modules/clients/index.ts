@@ -1,7 +1,7 @@
-import type { ServerModule } from '../serverModule';
+import type { ServerModule } from '../../serverModule';
 import { listClientsByIds, listVehiclesByIds } from './queries';
 import { clientRoutes } from './routes';
-import { clients, vehicles } from './tables';
+import { clients, vehicles } from '../../database/schema/clients';
 
 export const clientModule: ServerModule = {
   routes: clientRoutes,

@@ -3,7 +3,7 @@ import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { mergePatch } from '../../writes/mergePatch';
 import { getClient } from './queries';
-import { clients } from './tables';
+import { clients } from '../../database/schema/clients';
 import { warnAboutDuplicatePhone } from './warnings';
 
 export async function updateClient(

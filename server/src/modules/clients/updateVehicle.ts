@@ -4,7 +4,7 @@ import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { mergePatch } from '../../writes/mergePatch';
 import { getVehicle } from './queries';
-import { vehicles } from './tables';
+import { vehicles } from '../../database/schema/clients';
 import { warnAboutDuplicatePlate, warnAboutUnusualVin } from './warnings';
 
 /** A new `client_id` transfers the vehicle with its service history. Its orders keep their client. */

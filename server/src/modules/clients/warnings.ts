@@ -2,7 +2,7 @@ import { isStandardVin } from '@domkrat/core/clients/plates';
 import { and, eq, ne, not } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import { clients, vehicles } from './tables';
+import { clients, vehicles } from '../../database/schema/clients';
 
 export async function warnAboutDuplicatePhone(
   context: TenantWriteContext,

@@ -1,6 +1,6 @@
 import { dashboardSchema } from '@domkrat/core/dashboard/schemas';
 import { defineReadRoute } from '../../http/defineRoute';
-import type { ServerModule } from '../serverModule';
+import type { ServerModule } from '../../serverModule';
 import { getDashboard } from './queries';
 
 export const dashboardModule: ServerModule = {

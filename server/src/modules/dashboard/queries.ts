@@ -9,9 +9,9 @@ import { and, eq, gt, inArray, ne, sql } from 'drizzle-orm';
 import { getToday, type EmployeeContext } from '../../context';
 import { matchTenant, sumValues } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
-import { workOrders } from '../orders/tables';
-import { payments } from '../payments/tables';
-import { cashShifts } from '../shifts/tables';
+import { workOrders } from '../../database/schema/orders';
+import { payments } from '../../database/schema/payments';
+import { cashShifts } from '../../database/schema/shifts';
 
 const prepareRevenueSelect = definePreparedQuery((database) =>
   database

@@ -6,7 +6,7 @@ import {
 import type { Permission } from '@domkrat/core/employees/permissions';
 import { isEqual } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
-import type { EmployeeRow } from './tables';
+import type { EmployeeRow } from '../../database/schema/employees';
 
 export function comparePermissions(
   { organisation }: TenantContext,

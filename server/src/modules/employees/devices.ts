@@ -3,7 +3,7 @@ import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { EmployeeContext, TenantContext, WriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { NotFoundError } from '../../errors';
-import { deviceSessions } from '../auth/tables';
+import { deviceSessions } from '../../database/schema/auth';
 import { assertEmployeeManageable } from './accessChecks';
 import { getEmployeeRow } from './queries';
 

@@ -1,7 +1,7 @@
-import type { ServerModule } from '../serverModule';
+import type { ServerModule } from '../../serverModule';
 import { listEmployeesByIds } from './queries';
 import { employeeRoutes } from './routes';
-import { employees } from './tables';
+import { employees } from '../../database/schema/employees';
 
 export const employeeModule: ServerModule = {
   routes: employeeRoutes,

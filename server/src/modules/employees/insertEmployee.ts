@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
 import { ConflictError } from '../../errors';
 import { findActiveEmployeeByLogin } from './queries';
-import { employees } from './tables';
+import { employees } from '../../database/schema/employees';
 
 type NewEmployee = Omit<typeof employees.$inferInsert, 'org_id' | 'created_at'>;
 

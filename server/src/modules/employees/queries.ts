@@ -5,7 +5,7 @@ import type { EmployeeContext, TenantContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { NotFoundError } from '../../errors';
-import { employees, type EmployeeRow } from './tables';
+import { employees, type EmployeeRow } from '../../database/schema/employees';
 
 /** Searches all organisations. `login` is a normalised phone or email. */
 export async function findActiveEmployeeByLogin(

@@ -12,7 +12,7 @@ import { auditEmployeeChanges } from './auditEmployeeChanges';
 import { signOutAllDevices } from './devices';
 import { assertLoginsAvailable } from './insertEmployee';
 import { getEmployeeRow } from './queries';
-import { employees, type EmployeeRow } from './tables';
+import { employees, type EmployeeRow } from '../../database/schema/employees';
 
 function isActiveDirector({ role, active }: EmployeeRow): boolean {
   return active && role === 'director';

@@ -6,7 +6,7 @@ import { groupBy, mapValues, omit, pick } from 'es-toolkit';
 import type { TenantContext } from '../../context';
 import { sumValues } from '../../database/conditions';
 import { matchDateRange } from './rangeConditions';
-import { financeDailyTotals } from './tables';
+import { financeDailyTotals } from '../../database/schema/finance';
 
 function listStoredTotals(
   context: TenantContext,

@@ -1,4 +1,4 @@
-import type { ServerModule } from '../serverModule';
+import type { ServerModule } from '../../serverModule';
 import { expenseRoutes } from './expenses/routes';
 import { reportRoutes } from './reportRoutes';
 

@@ -5,7 +5,7 @@ import type { WriteContext } from '../../context';
 import { awaitStatements } from '../../database/awaitStatements';
 import { definePreparedQuery } from '../../database/connection';
 import { enqueueFiscalQueueJob } from './queueJob';
-import { fiscalDocuments } from './tables';
+import { fiscalDocuments } from '../../database/schema/fiscal';
 
 export interface NewFiscalDocument {
   kind: FiscalDocumentKind;

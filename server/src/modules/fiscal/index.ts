@@ -1,5 +1,5 @@
 import { defineJobHandler } from '../../jobs/job';
-import type { ServerModule } from '../serverModule';
+import type { ServerModule } from '../../serverModule';
 import { fiscalQueueJob } from './queueJob';
 import { fiscalRoutes } from './routes';
 import { setFiscalRegisterCommand } from './setFiscalRegister';

@@ -5,9 +5,9 @@ import type { TenantContext } from '../../context';
 import { matchAny, matchReference, matchTenant } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
 import { NotFoundError } from '../../errors';
-import { employees } from '../employees/tables';
-import { workOrders } from '../orders/tables';
-import { fiscalDocuments, type FiscalDocumentRow } from './tables';
+import { employees } from '../../database/schema/employees';
+import { workOrders } from '../../database/schema/orders';
+import { fiscalDocuments, type FiscalDocumentRow } from '../../database/schema/fiscal';
 
 /** Written with literals, so that PostgreSQL can use the partial index with the same condition. */
 export const IS_UNRESOLVED = sql`${fiscalDocuments.status} in ('pending', 'failed')`;

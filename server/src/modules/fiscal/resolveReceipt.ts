@@ -7,7 +7,7 @@ import { ConflictError, ForbiddenError, NotFoundError, ValidationError } from '.
 import { getOperationType } from '../../integrations/fiscalRegister/taskExecution';
 import { getFiscalDocument, type FiscalDocumentDetail } from './queries';
 import { enqueueFiscalQueueJob } from './queueJob';
-import { fiscalDocuments } from './tables';
+import { fiscalDocuments } from '../../database/schema/fiscal';
 import { scheduleFollowUp } from './worker/attempts';
 import { getReceiptTaskType } from './worker/buildReceiptTask';
 import { markFiscalised } from './worker/recordExecution';

@@ -5,10 +5,10 @@ import type { TenantContext, WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { NotFoundError } from '../../errors';
 import { waitUntil } from '../../writes/waitUntil';
-import { payments, type PaymentRow } from '../payments/tables';
+import { payments, type PaymentRow } from '../../database/schema/payments';
 import { getFiscalDocument, type FiscalDocumentDetail } from './queries';
 import { enqueueFiscalQueueJob } from './queueJob';
-import { fiscalDocuments } from './tables';
+import { fiscalDocuments } from '../../database/schema/fiscal';
 import { requeueFailedDocuments } from './worker/documentQueue';
 
 const OUTCOME_TIMEOUT_MS = 5 * SECOND_MS;

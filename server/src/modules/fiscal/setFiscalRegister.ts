@@ -9,7 +9,7 @@ import {
 import type { Services } from '../../services';
 import { runTenantWrite } from '../../writes/runTenantWrite';
 import { saveIntegrationSettings } from '../organisations/integrations';
-import { loadTenantContext } from '../organisations/queries';
+import { loadTenantContext } from '../../database/organisationQueries';
 import { getRegisterStatus } from './getRegisterStatus';
 import { findRegisterSettings } from './registerConnection';
 import { findLastAttempt } from './worker/attempts';

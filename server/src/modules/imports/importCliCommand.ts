@@ -3,7 +3,7 @@ import { idSchema } from '@domkrat/core/common/fieldSchemas';
 import { importOptionsSchema } from '@domkrat/core/imports/schemas';
 import { z } from 'zod';
 import { defineCliCommand } from '../../cli/cliCommand';
-import { loadTenantContext } from '../organisations/queries';
+import { loadTenantContext } from '../../database/organisationQueries';
 import { importFile } from './importFile';
 
 const { shape } = importOptionsSchema;

@@ -7,7 +7,7 @@ import { matchTenant } from '../../database/conditions';
 import { NotFoundError, ValidationError } from '../../errors';
 import { importFile } from './importFile';
 import type { ImportUpload } from './receiveUpload';
-import { importRuns, type ImportRunRow } from './tables';
+import { importRuns, type ImportRunRow } from '../../database/schema/imports';
 
 function matchRun(context: EmployeeContext, key: string): SQL | undefined {
   return and(

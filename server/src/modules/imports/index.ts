@@ -1,4 +1,4 @@
-import type { ServerModule } from '../serverModule';
+import type { ServerModule } from '../../serverModule';
 import { importCliCommand } from './importCliCommand';
 import { importRoutes } from './routes';
 

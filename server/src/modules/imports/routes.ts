@@ -8,7 +8,7 @@ import { assertPermission } from '../../context';
 import { defineProtectedRoute, defineReadRoute } from '../../http/defineRoute';
 import { readIdempotentRequest } from '../../http/requestInput';
 import { sendWorkbook } from '../../spreadsheets/writeWorkbook';
-import { getOrganisation } from '../organisations/queries';
+import { getOrganisation } from '../../database/organisationQueries';
 import { buildExportSheet } from './buildExportSheet';
 import { getImportRun, importUpload } from './importRuns';
 import { receiveUpload } from './receiveUpload';

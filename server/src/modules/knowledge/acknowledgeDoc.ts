@@ -3,7 +3,7 @@ import type { WriteContext } from '../../context';
 import { ValidationError } from '../../errors';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { getDocRow } from './queries';
-import { acknowledgements } from './tables';
+import { acknowledgements } from '../../database/schema/knowledge';
 
 /** Records the version that was read, even if it is outdated. A repetition keeps the first time. */
 export async function acknowledgeDoc(

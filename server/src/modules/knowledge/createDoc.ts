@@ -5,7 +5,7 @@ import type { WriteContext } from '../../context';
 import { announceProcedure } from './announceProcedure';
 import { assertAckAllowed } from './assertAckAllowed';
 import { filterVideoIds } from './queries';
-import { docs } from './tables';
+import { docs } from '../../database/schema/knowledge';
 
 export async function createDoc(context: WriteContext, input: CreateDocInput): Promise<string> {
   const { id = randomUUID(), media = [], requires_ack = false } = input;

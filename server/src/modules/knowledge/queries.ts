@@ -3,8 +3,8 @@ import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { EmployeeContext, TenantContext } from '../../context';
 import { matchRow, matchRows, matchTenant } from '../../database/conditions';
 import { NotFoundError } from '../../errors';
-import { mediaFiles } from '../media/tables';
-import { acknowledgements, docs, type DocRow } from './tables';
+import { mediaFiles } from '../../database/schema/media';
+import { acknowledgements, docs, type DocRow } from '../../database/schema/knowledge';
 
 /** Also returns a deleted doc. */
 export async function getDocRow(context: TenantContext, id: string): Promise<DocRow> {

@@ -6,7 +6,7 @@ import { ConflictError } from '../../errors';
 import { announceProcedure } from './announceProcedure';
 import { assertAckAllowed } from './assertAckAllowed';
 import { filterVideoIds, getPublishedDoc } from './queries';
-import { docs } from './tables';
+import { docs } from '../../database/schema/knowledge';
 
 /** A long text cannot be merged, so an edit of an outdated `base_revision` is refused. */
 export async function updateDoc(

@@ -1,7 +1,7 @@
 import { MAP_SERVICES, REVIEW_SOURCE_LABELS, type MapLinks } from '@domkrat/core/marketing/schemas';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import { mapLinks } from './tables';
+import { mapLinks } from '../../database/schema/marketing';
 
 export interface MapListing {
   label: string;

@@ -11,7 +11,7 @@ import type { TenantContext } from '../../context';
 import { matchRow, matchRows, matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
 import { NotFoundError } from '../../errors';
-import { reviewCounts, reviews, type ReviewRow } from './tables';
+import { reviewCounts, reviews, type ReviewRow } from '../../database/schema/marketing';
 
 export const IS_UNHANDLED_LOW_RATING = and(
   lte(reviews.rating, MAX_LOW_RATING),

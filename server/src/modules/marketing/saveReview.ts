@@ -10,7 +10,7 @@ import { ConflictError } from '../../errors';
 import { listEmployeeIdsWithPermission, notifyEmployees } from '../notifications/notifyEmployees';
 import { getOrderRow, listOrderLineRows } from '../orders/queries';
 import { findOrderReview } from './reviewQueries';
-import { reviews, type ReviewRow } from './tables';
+import { reviews, type ReviewRow } from '../../database/schema/marketing';
 
 const MAX_EXCERPT_LENGTH = 200;
 

@@ -5,13 +5,13 @@ import type { TenantContext } from '../../context';
 import { matchAny, matchRow, matchRows, matchTenant } from '../../database/conditions';
 import { runIndependently } from '../../jobs/runIndependently';
 import type { Services } from '../../services';
-import { docs } from '../knowledge/tables';
-import { workOrders } from '../orders/tables';
-import { loadTenantContext } from '../organisations/queries';
-import { recommendations } from '../recommendations/tables';
-import { items } from '../stock/tables';
+import { docs } from '../../database/schema/knowledge';
+import { workOrders } from '../../database/schema/orders';
+import { loadTenantContext } from '../../database/organisationQueries';
+import { recommendations } from '../../database/schema/recommendations';
+import { items } from '../../database/schema/stock';
 import { getMediaFileDirectory } from './mediaStorage';
-import { mediaFiles } from './tables';
+import { mediaFiles } from '../../database/schema/media';
 
 // The edit that refers to an uploaded file can still be in the outbox of an offline phone.
 const GRACE_PERIOD_MS = 90 * DAY_MS;

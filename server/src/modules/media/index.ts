@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@domkrat/core/common/localTime';
-import type { ServerModule } from '../serverModule';
+import type { ServerModule } from '../../serverModule';
 import { deleteAbandonedUploads } from './deleteAbandonedUploads';
 import { deleteUnreferencedMedia } from './deleteUnreferencedMedia';
 import { mediaRoutes } from './routes';

@@ -8,10 +8,10 @@ import { matchReference, matchRow } from '../../database/conditions';
 import { decryptText, encryptText } from '../../encryption';
 import { AuthenticationError } from '../../errors';
 import type { Services } from '../../services';
-import { assertOrganisationActive } from '../auth/signInAccess';
-import { deviceSessions } from '../auth/tables';
-import { employees } from '../employees/tables';
-import { loadTenantContext } from '../organisations/queries';
+import { assertOrganisationActive } from '../../http/signInAccess';
+import { deviceSessions } from '../../database/schema/auth';
+import { employees } from '../../database/schema/employees';
+import { loadTenantContext } from '../../database/organisationQueries';
 import { getMediaFile } from './queries';
 
 const LINK_LIFETIME_MS = 2 * HOUR_MS;

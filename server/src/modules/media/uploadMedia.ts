@@ -9,7 +9,7 @@ import { getMediaFileDirectory, getUploadRootDirectory } from './mediaStorage';
 import { preparePhoto, prepareVideo } from './prepareMedia';
 import { findMediaFile } from './queries';
 import { receiveFile, type UploadExchange } from './receiveFile';
-import { mediaFiles } from './tables';
+import { mediaFiles } from '../../database/schema/media';
 
 const PREPARE_FUNCTIONS = { photo: preparePhoto, video: prepareVideo };
 

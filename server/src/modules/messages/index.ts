@@ -1,5 +1,5 @@
 import { defineJobHandler } from '../../jobs/job';
-import type { ServerModule } from '../serverModule';
+import type { ServerModule } from '../../serverModule';
 import { bookingReminderTask } from './automatic/bookingReminders';
 import { instalmentReminderTask } from './automatic/instalmentReminders';
 import { reviewRequestTask } from './automatic/reviewRequests';

@@ -25,7 +25,7 @@ import {
   reportIntegrationStatus,
   saveIntegrationSettings,
 } from '../organisations/integrations';
-import { loadTenantContext } from '../organisations/queries';
+import { loadTenantContext } from '../../database/organisationQueries';
 
 export function findTelegramSettings(
   context: TenantContext,

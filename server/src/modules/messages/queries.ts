@@ -11,7 +11,7 @@ import { matchRow, matchRows, matchTenant } from '../../database/conditions';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { createPagination } from '../../database/pagination';
 import { NotFoundError } from '../../errors';
-import { messageLogs, messageTemplates, type MessageLogRow } from './tables';
+import { messageLogs, messageTemplates, type MessageLogRow } from '../../database/schema/messages';
 
 /** Phones cache the messages whose state an order or an instalment plan shows. */
 export const IS_CACHED_MESSAGE = inArray(messageLogs.template, [

@@ -11,13 +11,13 @@ import { compact, uniqBy } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchReference, matchRows, matchTenant } from '../../database/conditions';
 import { NotFoundError } from '../../errors';
-import { vehicles, type VehicleRow } from '../clients/tables';
-import { workOrders, type WorkOrderRow } from '../orders/tables';
-import { integrations } from '../organisations/tables';
+import { vehicles, type VehicleRow } from '../../database/schema/clients';
+import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
+import { integrations } from '../../database/schema/organisations';
 import { listMessageTemplates } from './queries';
 import { enqueueMessageBatchJob } from './queueJob';
 import { listRecipients, resolveAddress, type Recipient } from './recipients';
-import { messageLogs, queuedMessages } from './tables';
+import { messageLogs, queuedMessages } from '../../database/schema/messages';
 
 export interface NewMessage {
   id?: string;

@@ -1,8 +1,8 @@
 import type { MessageChannel, MessageFailureReason } from '@domkrat/core/messages/schemas';
 import type { TenantContext } from '../../context';
 import { matchReference, matchRows } from '../../database/conditions';
-import { clients, type ClientRow } from '../clients/tables';
-import { telegramChats } from './tables';
+import { clients, type ClientRow } from '../../database/schema/clients';
+import { telegramChats } from '../../database/schema/messages';
 
 export interface Recipient {
   client: ClientRow;

@@ -3,7 +3,7 @@ import type { SaveTemplateInput } from '@domkrat/core/messages/schemas';
 import { getTemplateSettings } from '@domkrat/core/messages/templates';
 import type { WriteContext } from '../../context';
 import { listMessageTemplates } from './queries';
-import { messageTemplates } from './tables';
+import { messageTemplates } from '../../database/schema/messages';
 
 export async function saveTemplate(
   context: WriteContext,

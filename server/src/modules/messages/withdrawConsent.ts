@@ -1,7 +1,7 @@
 import { and, lte, type SQL } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import { clients } from '../clients/tables';
+import { clients } from '../../database/schema/clients';
 import { updateClient } from '../clients/updateClient';
 
 /**

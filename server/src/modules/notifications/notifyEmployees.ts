@@ -11,9 +11,9 @@ import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { insertRows } from '../../database/insertRows';
 import { enqueueJob } from '../../jobs/job';
-import { employees } from '../employees/tables';
+import { employees } from '../../database/schema/employees';
 import { sendPushJob } from './sendPush';
-import { notifications } from './tables';
+import { notifications } from '../../database/schema/notifications';
 
 export async function listEmployeeIdsWithPermission(
   context: TenantContext,

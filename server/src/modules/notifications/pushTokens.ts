@@ -4,7 +4,7 @@ import type { EmployeeContext, TenantContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
 import { RequestError } from '../../errors';
 import type { PushToken } from '../../integrations/push/pushGateway';
-import { deviceSessions } from '../auth/tables';
+import { deviceSessions } from '../../database/schema/auth';
 
 /**
  * Binds the token to the caller's session. An earlier session of the same phone loses it, so the

@@ -3,7 +3,7 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import type { EmployeeContext } from '../../context';
 import { matchRows } from '../../database/conditions';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
-import { notifications } from './tables';
+import { notifications } from '../../database/schema/notifications';
 
 const listNotificationsByIds = defineRowsByIdQuery(notifications);
 

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { defineProtectedRoute, defineWriteRoute } from '../../http/defineRoute';
 import { registerPushToken } from './pushTokens';
 import { matchOwnNotifications } from './queries';
-import { notifications } from './tables';
+import { notifications } from '../../database/schema/notifications';
 
 export const notificationRoutes = [
   defineWriteRoute({

@@ -6,7 +6,7 @@ import { cancelFutureBookings } from '../schedule/cancelFutureBookings';
 import { assertOrderUnfinished } from './orderChecks';
 import { postLineChange } from './orderEffects';
 import { getOrderRow, listOrderLineRows } from './queries';
-import { workOrders } from './tables';
+import { workOrders } from '../../database/schema/orders';
 
 /** Returns the order's stock and points, closes its plan and cancels its future bookings. */
 export async function cancelOrder(

@@ -6,11 +6,11 @@ import type { WriteContext } from '../../context';
 import { awaitStatements } from '../../database/awaitStatements';
 import { definePreparedQuery } from '../../database/connection';
 import { resolveEditTime } from '../../writes/mergePatch';
-import { boardColumns } from '../board/tables';
+import { boardColumns } from '../../database/schema/board';
 import { buildNewLines, insertLines } from './newLines';
 import { assertLineCount, assertOrderTotal, getClientVehicle } from './orderChecks';
 import { copyMileageToVehicle, notifyAssignedMechanics, postStockChanges } from './orderEffects';
-import { workOrders, type WorkOrderRow } from './tables';
+import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
 
 const prepareOrderInsert = definePreparedQuery((database) => {
   const orgId = sql.placeholder('orgId');

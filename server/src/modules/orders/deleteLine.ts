@@ -4,11 +4,11 @@ import { pick, without } from 'es-toolkit';
 import type { WriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
 import { NotFoundError } from '../../errors';
-import { auditEntries } from '../audit/tables';
+import { auditEntries } from '../../database/schema/audit';
 import { assertOrderUnfinished } from './orderChecks';
 import { propagateLineChange } from './orderEffects';
 import { getOrderRow, listOrderLineRows } from './queries';
-import { orderLines } from './tables';
+import { orderLines } from '../../database/schema/orders';
 
 const DELETION_ACTION = 'order_line.deleted';
 

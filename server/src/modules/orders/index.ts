@@ -1,4 +1,4 @@
-import type { ServerModule } from '../serverModule';
+import type { ServerModule } from '../../serverModule';
 import { lineRoutes } from './lineRoutes';
 import { orderRoutes } from './routes';
 import { orderSyncSource } from './syncSource';

@@ -4,7 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
-import { auditEntries } from '../audit/tables';
+import { auditEntries } from '../../database/schema/audit';
 import { getOrderRow } from './queries';
 
 export async function listOrderHistory(

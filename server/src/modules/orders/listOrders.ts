@@ -7,7 +7,7 @@ import { pick } from 'es-toolkit';
 import type { TenantContext } from '../../context';
 import { matchAny, matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
-import { workOrders } from './tables';
+import { workOrders } from '../../database/schema/orders';
 
 const summaryColumns = {
   ...pick(getTableColumns(workOrders), [

@@ -10,7 +10,7 @@ import { auditLineDiscounts } from '../audit/auditLineDiscounts';
 import { listServiceRowsByIds } from '../catalogue/queries';
 import { listItemRowsByIds } from '../stock/queries';
 import { assertLinePermitted } from './linePermissions';
-import { orderLines, type CostedLine } from './tables';
+import { orderLines, type CostedLine } from '../../database/schema/orders';
 
 async function loadLineSources(
   context: TenantContext,

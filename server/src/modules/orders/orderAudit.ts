@@ -3,7 +3,7 @@ import { pick } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
 import type { FieldEdits } from '../../database/columns';
 import { mergePatch } from '../../writes/mergePatch';
-import type { AuditEvent } from '../audit/tables';
+import type { AuditEvent } from '../../database/schema/audit';
 
 /** `mergePatch` for an order or its line. The losing values appear in the order's history. */
 export function mergeOrderPatch<Fields extends object>(

@@ -4,8 +4,8 @@ import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import type { TenantContext } from '../../context';
 import { ConflictError, ValidationError } from '../../errors';
 import { getClient, getVehicle } from '../clients/queries';
-import type { VehicleRow } from '../clients/tables';
-import type { WorkOrderRow } from './tables';
+import type { VehicleRow } from '../../database/schema/clients';
+import type { WorkOrderRow } from '../../database/schema/orders';
 
 export function assertOrderUnfinished(order: WorkOrderRow): void {
   if (isOrderFinished(order)) {

@@ -6,7 +6,7 @@ import type { EmployeeContext } from '../../context';
 import { matchIdsPlaceholder } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
 import { NotFoundError } from '../../errors';
-import { workOrders } from './tables';
+import { workOrders } from '../../database/schema/orders';
 
 // One statement reads an order with its parts, so they come from one snapshot.
 const detailColumns = {

@@ -7,13 +7,13 @@ import { awaitStatements } from '../../database/awaitStatements';
 import { matchRow } from '../../database/conditions';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { getVehicle } from '../clients/queries';
-import type { VehicleRow } from '../clients/tables';
+import type { VehicleRow } from '../../database/schema/clients';
 import { updateVehicle } from '../clients/updateVehicle';
 import { notifyEmployees } from '../notifications/notifyEmployees';
 import { reconcileOrderBalance } from '../payments/reconcileOrderBalance';
 import { recordStockMovements } from '../stock/recordStockMovements';
 import { assertOrderTotal } from './orderChecks';
-import { workOrders, type CostedLine, type WorkOrderRow } from './tables';
+import { workOrders, type CostedLine, type WorkOrderRow } from '../../database/schema/orders';
 
 /** All lines of an order before and after an edit. */
 interface LineChange {

@@ -5,7 +5,7 @@ import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { ValidationError } from '../../errors';
 import { getOrderRow } from './queries';
-import { workOrders, type WorkOrderRow } from './tables';
+import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
 
 async function savePhotos(
   context: WriteContext,

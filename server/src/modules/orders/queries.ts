@@ -2,7 +2,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { definePreparedQuery } from '../../database/connection';
 import { NotFoundError } from '../../errors';
-import { orderLines, workOrders, type OrderLineRow, type WorkOrderRow } from './tables';
+import { orderLines, workOrders, type OrderLineRow, type WorkOrderRow } from '../../database/schema/orders';
 
 const prepareOrderSelect = definePreparedQuery((database) =>
   database

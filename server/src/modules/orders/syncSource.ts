@@ -2,10 +2,10 @@ import { KOPECKS_PER_ROUBLE } from '@domkrat/core/common/money';
 import { and, eq, gte, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { EmployeeContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import { fiscalDocuments } from '../fiscal/tables';
-import { getRetentionStart, type SyncSource } from '../sync/syncSource';
+import { fiscalDocuments } from '../../database/schema/fiscal';
+import { getRetentionStart, type SyncSource } from '../../syncSource';
 import { listOrderDetails } from './orderDetails';
-import { workOrders } from './tables';
+import { workOrders } from '../../database/schema/orders';
 
 /** Matches orders that are unfinished, finished recently, or have debt or an unresolved receipt. */
 function matchCachedOrders(context: EmployeeContext): SQL | undefined {

@@ -17,7 +17,7 @@ import { auditFieldChanges, mergeOrderPatch } from './orderAudit';
 import { assertOrderUnfinished } from './orderChecks';
 import { propagateLineChange } from './orderEffects';
 import { getOrderRow, listOrderLineRows } from './queries';
-import { orderLines, type OrderLineRow } from './tables';
+import { orderLines, type OrderLineRow } from '../../database/schema/orders';
 
 const AUDITED_FIELDS = lineFieldsSchema.keyof().options;
 

@@ -6,15 +6,15 @@ import type { WriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
 import { ConflictError } from '../../errors';
 import { getBoardColumn } from '../board/queries';
-import type { BoardColumnRow } from '../board/tables';
-import { payments } from '../payments/tables';
+import type { BoardColumnRow } from '../../database/schema/board';
+import { payments } from '../../database/schema/payments';
 import { copyVehicleToRecommendations } from '../recommendations/copyVehicleToRecommendations';
-import { bookings } from '../schedule/tables';
+import { bookings } from '../../database/schema/schedule';
 import { auditFieldChanges, mergeOrderPatch } from './orderAudit';
 import { assertOrderUnfinished, getClientVehicle } from './orderChecks';
 import { copyMileageToVehicle, postLineChange } from './orderEffects';
 import { getOrderRow, listOrderLineRows } from './queries';
-import { workOrders, type WorkOrderRow } from './tables';
+import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
 
 const AUDITED_FIELDS = [
   'client_id',

@@ -7,7 +7,7 @@ import { defineCliCommand } from '../../cli/cliCommand';
 import type { Services } from '../../services';
 import { runTenantWrite } from '../../writes/runTenantWrite';
 import { createOrganisation } from './createOrganisation';
-import { organisations } from './tables';
+import { organisations } from '../../database/schema/organisations';
 
 export function setSuspension(
   services: Services,

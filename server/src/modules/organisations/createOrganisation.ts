@@ -4,7 +4,7 @@ import type { Services } from '../../services';
 import { runTenantWrite } from '../../writes/runTenantWrite';
 import { insertSystemColumns } from '../board/insertSystemColumns';
 import { insertEmployee } from '../employees/insertEmployee';
-import { organisations } from './tables';
+import { organisations } from '../../database/schema/organisations';
 
 export interface NewOrganisation {
   name: string;

@@ -1,4 +1,4 @@
-import type { ServerModule } from '../serverModule';
+import type { ServerModule } from '../../serverModule';
 import { organisationCliCommands } from './cliCommands';
 import { organisationRoutes } from './routes';
 import { organisationSyncSources } from './syncSources';

@@ -5,7 +5,7 @@ import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { decryptText, encryptText } from '../../encryption';
 import { runTenantWrite } from '../../writes/runTenantWrite';
-import { integrations, type IntegrationRow } from './tables';
+import { integrations, type IntegrationRow } from '../../database/schema/organisations';
 
 function matchIntegration(context: TenantContext, kind: IntegrationKind): SQL | undefined {
   return and(matchTenant(context, integrations), eq(integrations.kind, kind));

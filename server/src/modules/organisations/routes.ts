@@ -1,7 +1,7 @@
 import { organisationSchema } from '@domkrat/core/organisations/schemas';
 import { updateOrganisationSchema } from '@domkrat/core/organisations/settingsSchemas';
 import { defineWriteRoute } from '../../http/defineRoute';
-import { getOrganisation } from './queries';
+import { getOrganisation } from '../../database/organisationQueries';
 import { updateOrganisation } from './updateOrganisation';
 
 export const organisationRoutes = [

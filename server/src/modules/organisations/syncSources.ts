@@ -1,7 +1,7 @@
 import { matchRows } from '../../database/conditions';
-import type { SyncSource } from '../sync/syncSource';
-import { getOrganisation } from './queries';
-import { integrations, organisations } from './tables';
+import type { SyncSource } from '../../syncSource';
+import { getOrganisation } from '../../database/organisationQueries';
+import { integrations, organisations } from '../../database/schema/organisations';
 
 export const organisationSyncSources: SyncSource[] = [
   {

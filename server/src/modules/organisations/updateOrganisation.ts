@@ -2,7 +2,7 @@ import type { OrganisationSettings } from '@domkrat/core/organisations/settingsS
 import { eq } from 'drizzle-orm';
 import { pickBy } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
-import { organisations } from './tables';
+import { organisations } from '../../database/schema/organisations';
 
 export async function updateOrganisation(
   context: TenantWriteContext,

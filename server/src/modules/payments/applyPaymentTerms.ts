@@ -10,7 +10,7 @@ import { sumMoney } from '@domkrat/core/payments/tenders';
 import { getToday, type WriteContext } from '../../context';
 import { getClient } from '../clients/queries';
 import { listOrderLineRows } from '../orders/queries';
-import type { WorkOrderRow } from '../orders/tables';
+import type { WorkOrderRow } from '../../database/schema/orders';
 import { getOpenShift } from '../shifts/queries';
 import { assertNoViolation } from './assertNoViolation';
 import { closeOrder } from './closeOrder';

@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
 import { NotFoundError } from '../../errors';
-import { payments, type PaymentRow } from './tables';
+import { payments, type PaymentRow } from '../../database/schema/payments';
 
 export async function getPaymentRow(context: TenantContext, id: string): Promise<PaymentRow> {
   const [payment] = await context.database

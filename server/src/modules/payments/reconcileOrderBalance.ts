@@ -1,7 +1,7 @@
 import { calculateAmountDue } from '@domkrat/core/orders/totals';
 import { calculatePoints } from '@domkrat/core/payments/loyalty/points';
 import type { TenantWriteContext } from '../../context';
-import type { WorkOrderRow } from '../orders/tables';
+import type { WorkOrderRow } from '../../database/schema/orders';
 import { shrinkOpenPlan } from './instalments/shrinkOpenPlan';
 import { setPointsSpent } from './loyalty/setPointsSpent';
 

@@ -6,8 +6,8 @@ import { getToday, type WriteContext } from '../../context';
 import { awaitStatements } from '../../database/awaitStatements';
 import { definePreparedQuery } from '../../database/connection';
 import { createFiscalDocument } from '../fiscal/createFiscalDocument';
-import { workOrders } from '../orders/tables';
-import { payments, type PaymentRow } from './tables';
+import { workOrders } from '../../database/schema/orders';
+import { payments, type PaymentRow } from '../../database/schema/payments';
 
 interface PaymentBatch {
   orderId: string;

@@ -2,8 +2,8 @@ import type { LineAmount } from '@domkrat/core/payments/receipts/positions';
 import { pick } from 'es-toolkit';
 import { getToday, type TenantWriteContext } from '../../context';
 import { insertRows } from '../../database/insertRows';
-import type { OrderLineRow, WorkOrderRow } from '../orders/tables';
-import { saleEntries } from './tables';
+import type { OrderLineRow, WorkOrderRow } from '../../database/schema/orders';
+import { saleEntries } from '../../database/schema/payments';
 
 /** `qty`, `amount` and `cost` are negative for a return. */
 type NewSaleEntry = LineAmount<OrderLineRow> & { cost: number };

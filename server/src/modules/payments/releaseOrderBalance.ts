@@ -1,5 +1,5 @@
 import type { TenantWriteContext } from '../../context';
-import type { WorkOrderRow } from '../orders/tables';
+import type { WorkOrderRow } from '../../database/schema/orders';
 import { shrinkOpenPlan } from './instalments/shrinkOpenPlan';
 import { setPointsSpent } from './loyalty/setPointsSpent';
 

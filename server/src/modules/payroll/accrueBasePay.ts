@@ -5,10 +5,10 @@ import type { Database } from '../../database/connection';
 import { runIndependently } from '../../jobs/runIndependently';
 import type { Services } from '../../services';
 import { runTenantWrite } from '../../writes/runTenantWrite';
-import { employees } from '../employees/tables';
-import { organisations } from '../organisations/tables';
+import { employees } from '../../database/schema/employees';
+import { organisations } from '../../database/schema/organisations';
 import { getCurrentPeriod, insertPayEntries } from './insertPayEntries';
-import { payEntries } from './tables';
+import { payEntries } from '../../database/schema/payroll';
 
 /** A reversed accrual also counts as made, so reversing it does not cause a second one. */
 function matchEmployeesDueBasePay(database: Database, period: string | SQL): SQL | undefined {

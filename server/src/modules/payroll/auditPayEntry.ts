@@ -1,6 +1,6 @@
 import type { TenantWriteContext } from '../../context';
-import type { EmployeeRow } from '../employees/tables';
-import type { PayEntryRow } from './tables';
+import type { EmployeeRow } from '../../database/schema/employees';
+import type { PayEntryRow } from '../../database/schema/payroll';
 
 /** Omits the amount and the comment, because reading the audit log needs no `payroll.manage`. */
 export function auditPayEntry(

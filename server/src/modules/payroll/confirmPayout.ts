@@ -3,7 +3,7 @@ import { matchRow } from '../../database/conditions';
 import { ConflictError, ForbiddenError } from '../../errors';
 import { auditPayEntry } from './auditPayEntry';
 import { getPayEntry } from './queries';
-import { payEntries } from './tables';
+import { payEntries } from '../../database/schema/payroll';
 
 /** Confirming a confirmed entry succeeds and changes nothing. */
 export async function confirmPayout(context: WriteContext, entryId: string): Promise<string> {

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@domkrat/core/common/localTime';
-import type { ServerModule } from '../serverModule';
+import type { ServerModule } from '../../serverModule';
 import { accrueBasePay } from './accrueBasePay';
 import { payrollRoutes } from './routes';
 import { payEntrySyncSource } from './syncSource';

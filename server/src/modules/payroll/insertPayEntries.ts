@@ -1,7 +1,7 @@
 import { getLocalMonth } from '@domkrat/core/common/localTime';
 import { getToday, type TenantContext, type TenantWriteContext } from '../../context';
 import { insertRows } from '../../database/insertRows';
-import { payEntries } from './tables';
+import { payEntries } from '../../database/schema/payroll';
 
 export type NewPayEntry = Omit<
   typeof payEntries.$inferInsert,

@@ -5,11 +5,11 @@ import { keyBy } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
 import { matchReference, matchTenant } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
-import { employees } from '../employees/tables';
-import { orderLines, type OrderLineRow, type WorkOrderRow } from '../orders/tables';
-import { items } from '../stock/tables';
+import { employees } from '../../database/schema/employees';
+import { orderLines, type OrderLineRow, type WorkOrderRow } from '../../database/schema/orders';
+import { items } from '../../database/schema/stock';
 import { getCurrentPeriod, insertPayEntries, type NewPayEntry } from './insertPayEntries';
-import { payEntries } from './tables';
+import { payEntries } from '../../database/schema/payroll';
 
 type OrderReference = Pick<WorkOrderRow, 'id' | 'number'>;
 

@@ -13,8 +13,8 @@ import { matchRow, matchTenant } from '../../database/conditions';
 import { definePreparedQuery, runTransaction } from '../../database/connection';
 import { NotFoundError } from '../../errors';
 import { getEmployeeRow } from '../employees/queries';
-import { employees } from '../employees/tables';
-import { payEntries, payPeriodTotals, type PayEntryRow } from './tables';
+import { employees } from '../../database/schema/employees';
+import { payEntries, payPeriodTotals, type PayEntryRow } from '../../database/schema/payroll';
 
 export const matchPendingPayouts = sql`${payEntries.status} = 'pending' and ${payEntries.reversed_at} is null`;
 

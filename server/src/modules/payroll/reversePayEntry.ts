@@ -8,7 +8,7 @@ import { recordCashCollection } from '../shifts/recordCashCollection';
 import { auditPayEntry } from './auditPayEntry';
 import { insertPayEntries } from './insertPayEntries';
 import { getPayEntry } from './queries';
-import { payEntries } from './tables';
+import { payEntries } from '../../database/schema/payroll';
 
 /** Appends the opposite entry to the same period. Cash of a till payout returns to the open shift. */
 export async function reversePayEntry(context: WriteContext, entryId: string): Promise<string> {

@@ -11,16 +11,16 @@ import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { getClient } from '../clients/queries';
-import { employees } from '../employees/tables';
+import { employees } from '../../database/schema/employees';
 import { notifyEmployees } from '../notifications/notifyEmployees';
 import { buildCostedLines, insertLines } from '../orders/newLines';
 import { assertLineCount, assertOrderUnfinished } from '../orders/orderChecks';
 import { propagateLineChange } from '../orders/orderEffects';
 import { getOrderRow, listOrderLineRows } from '../orders/queries';
-import type { OrderLineRow, WorkOrderRow } from '../orders/tables';
+import type { OrderLineRow, WorkOrderRow } from '../../database/schema/orders';
 import { auditRecommendation } from './auditRecommendation';
 import { assertRecommendationOpen } from './recommendationChecks';
-import { recommendations, type RecommendationRow } from './tables';
+import { recommendations, type RecommendationRow } from '../../database/schema/recommendations';
 
 const NOTIFICATION_TITLES: Record<Answer, string> = {
   approved: 'Клиент согласовал',

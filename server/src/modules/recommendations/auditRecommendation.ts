@@ -1,7 +1,7 @@
 import type { Details } from '@domkrat/core/api/envelope';
 import { calculateOfferTotal, type Answer } from '@domkrat/core/recommendations/schemas';
 import type { TenantWriteContext } from '../../context';
-import type { RecommendationRow } from './tables';
+import type { RecommendationRow } from '../../database/schema/recommendations';
 
 export function auditRecommendation(
   context: TenantWriteContext,

@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import type { WorkOrderRow } from '../orders/tables';
-import { recommendations } from './tables';
+import type { WorkOrderRow } from '../../database/schema/orders';
+import { recommendations } from '../../database/schema/recommendations';
 
 export async function copyVehicleToRecommendations(
   context: TenantWriteContext,

@@ -7,7 +7,7 @@ import { getOrderRow } from '../orders/queries';
 import { auditRecommendation } from './auditRecommendation';
 import { getRecommendation } from './queries';
 import { assertOfferPermitted, assertRecommendationOpen } from './recommendationChecks';
-import { recommendations } from './tables';
+import { recommendations } from '../../database/schema/recommendations';
 
 /** A finished order accepts a recommendation too: it is then offered in the vehicle's next order. */
 export async function createRecommendation(

@@ -3,7 +3,7 @@ import { isEqual, pick } from 'es-toolkit';
 import type { WriteContext } from '../../context';
 import { ConflictError } from '../../errors';
 import { buildNewLines } from '../orders/newLines';
-import type { RecommendationRow } from './tables';
+import type { RecommendationRow } from '../../database/schema/recommendations';
 
 const PRICING_FIELDS = ['price', 'item_id', 'service_id'] as const;
 

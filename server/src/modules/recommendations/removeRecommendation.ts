@@ -3,7 +3,7 @@ import { matchRow } from '../../database/conditions';
 import { auditRecommendation } from './auditRecommendation';
 import { getRecommendation } from './queries';
 import { assertRecommendationOpen } from './recommendationChecks';
-import { recommendations } from './tables';
+import { recommendations } from '../../database/schema/recommendations';
 
 export async function removeRecommendation(context: WriteContext, id: string): Promise<string> {
   const recommendation = await getRecommendation(context, id);

@@ -6,7 +6,7 @@ import { mergePatch } from '../../writes/mergePatch';
 import { auditRecommendation } from './auditRecommendation';
 import { getRecommendation } from './queries';
 import { assertOfferPermitted, assertRecommendationOpen } from './recommendationChecks';
-import { recommendations } from './tables';
+import { recommendations } from '../../database/schema/recommendations';
 
 /** A changed offer needs a new answer, so it makes a declined recommendation pending again. */
 export async function updateRecommendation(

@@ -4,7 +4,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
 import { getBay } from './queries';
-import { bays, bookings } from './tables';
+import { bays, bookings } from '../../database/schema/schedule';
 
 export async function createBay(
   context: TenantWriteContext,

@@ -6,7 +6,7 @@ import type { TenantContext, TenantWriteContext } from '../../context';
 import { getVehicle } from '../clients/queries';
 import { getEmployeeRow } from '../employees/queries';
 import { notifyEmployees } from '../notifications/notifyEmployees';
-import type { BookingRow } from './tables';
+import type { BookingRow } from '../../database/schema/schedule';
 
 export type BookingAction =
   | 'booking.created'

@@ -4,7 +4,7 @@ import { ConflictError, NotFoundError, ValidationError } from '../../errors';
 import { listServiceRowsByIds } from '../catalogue/queries';
 import { getVehicle } from '../clients/queries';
 import { getOrderRow } from '../orders/queries';
-import type { BookingRow } from './tables';
+import type { BookingRow } from '../../database/schema/schedule';
 
 export type BookingSubject = Pick<BookingRow, 'order_id' | 'client_id' | 'vehicle_id'>;
 

@@ -2,7 +2,7 @@ import { ACTIVE_BOOKING_STATUSES } from '@domkrat/core/schedule/schemas';
 import { and, eq, gt } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import { matchAny, matchTenant } from '../../database/conditions';
-import { bookings } from './tables';
+import { bookings } from '../../database/schema/schedule';
 
 /** Frees the slots of a cancelled order: cancels each of its bookings that has not ended. */
 export async function cancelFutureBookings(

@@ -13,7 +13,7 @@ import { ConflictError, ValidationError } from '../../errors';
 import { getClient } from '../clients/queries';
 import { getEmployeeRow } from '../employees/queries';
 import { getBay, listOverlappingBookings, loadSchedule, loadWorkCalendar } from './queries';
-import type { BookingRow } from './tables';
+import type { BookingRow } from '../../database/schema/schedule';
 
 const ALTERNATIVE_SLOT_COUNT = 3;
 const ALTERNATIVE_DAY_COUNT = 7;

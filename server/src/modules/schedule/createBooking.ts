@@ -4,7 +4,7 @@ import type { TenantWriteContext } from '../../context';
 import { auditBooking, notifyAssignedMechanic } from './bookingEvents';
 import { assertServicesExist, resolveSubject } from './bookingReferences';
 import { checkSlot } from './checkSlot';
-import { bookings, type BookingRow } from './tables';
+import { bookings, type BookingRow } from '../../database/schema/schedule';
 
 export async function createBooking(
   context: TenantWriteContext,

@@ -1,7 +1,7 @@
 import { getMinOverlappingStart } from '@domkrat/core/schedule/bookings';
 import { gt } from 'drizzle-orm';
-import type { ServerModule } from '../serverModule';
-import { getRetentionStart } from '../sync/syncSource';
+import type { ServerModule } from '../../serverModule';
+import { getRetentionStart } from '../../syncSource';
 import {
   listAbsencesByIds,
   listBaysByIds,
@@ -9,7 +9,7 @@ import {
   listWorkingHoursByIds,
 } from './queries';
 import { scheduleRoutes } from './routes';
-import { absences, bays, bookings, workingHours } from './tables';
+import { absences, bays, bookings, workingHours } from '../../database/schema/schedule';
 
 export const scheduleModule: ServerModule = {
   routes: scheduleRoutes,

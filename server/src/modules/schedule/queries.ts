@@ -10,7 +10,7 @@ import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { createPagination } from '../../database/pagination';
 import { NotFoundError } from '../../errors';
 import { getClient } from '../clients/queries';
-import { absences, bays, bookings, workingHours, type BayRow, type BookingRow } from './tables';
+import { absences, bays, bookings, workingHours, type BayRow, type BookingRow } from '../../database/schema/schedule';
 
 const prepareOverlapSelect = definePreparedQuery((database) =>
   database

@@ -14,7 +14,7 @@ import { updateOrder } from '../orders/updateOrder';
 import { auditBooking } from './bookingEvents';
 import type { BookingSubject } from './bookingReferences';
 import { getBooking } from './queries';
-import { bookings, type BookingRow } from './tables';
+import { bookings, type BookingRow } from '../../database/schema/schedule';
 
 async function buildServiceLines(context: WriteContext, booking: BookingRow): Promise<NewLine[]> {
   const services = await listServiceRowsByIds(context, booking.service_ids);

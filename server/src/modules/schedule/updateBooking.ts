@@ -7,7 +7,7 @@ import { auditBooking, notifyAssignedMechanic, type BookingAction } from './book
 import { assertServicesExist, resolveSubject } from './bookingReferences';
 import { checkSlot } from './checkSlot';
 import { getBooking } from './queries';
-import { bookings, type BookingRow } from './tables';
+import { bookings, type BookingRow } from '../../database/schema/schedule';
 
 const STATUS_ACTIONS: Record<BookingStatus, BookingAction> = {
   booked: 'booking.restored',

@@ -1,7 +1,7 @@
 import type { AbsenceFields, WorkingPattern } from '@domkrat/core/schedule/schemas';
 import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
-import { absences, workingHours } from './tables';
+import { absences, workingHours } from '../../database/schema/schedule';
 
 export async function setWorkingHours(
   context: TenantWriteContext,

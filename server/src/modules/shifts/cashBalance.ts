@@ -10,8 +10,8 @@ import { getToday, type EmployeeContext, type TenantContext } from '../../contex
 import { matchIdsPlaceholder, sumValues } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
 import { ConflictError } from '../../errors';
-import { payments } from '../payments/tables';
-import { cashCollections, type CashShiftRow } from './tables';
+import { payments } from '../../database/schema/payments';
+import { cashCollections, type CashShiftRow } from '../../database/schema/shifts';
 
 const preparePaymentGroupSelect = definePreparedQuery((database) =>
   database

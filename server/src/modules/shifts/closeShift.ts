@@ -7,7 +7,7 @@ import { createFiscalDocument } from '../fiscal/createFiscalDocument';
 import { listUnresolvedReceipts } from '../fiscal/queries';
 import { getShiftTotals } from './cashBalance';
 import { getOpenShiftById } from './queries';
-import { cashShifts } from './tables';
+import { cashShifts } from '../../database/schema/shifts';
 
 /** Closes the shift, stores its totals and enqueues its Z report. */
 export async function closeShift(

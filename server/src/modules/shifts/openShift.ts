@@ -4,7 +4,7 @@ import type { WriteContext } from '../../context';
 import { ConflictError } from '../../errors';
 import { createFiscalDocument } from '../fiscal/createFiscalDocument';
 import { findOpenShift, getLastShiftNumber } from './queries';
-import { cashShifts } from './tables';
+import { cashShifts } from '../../database/schema/shifts';
 
 /** Opens a shift and enqueues its opening report, without waiting for the register. */
 export async function openShift(

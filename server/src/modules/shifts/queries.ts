@@ -4,7 +4,7 @@ import { matchTenant } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { ConflictError, NotFoundError } from '../../errors';
-import { cashShifts, type CashShiftRow } from './tables';
+import { cashShifts, type CashShiftRow } from '../../database/schema/shifts';
 
 const matchOrganisation = eq(cashShifts.org_id, sql.placeholder('orgId'));
 

@@ -3,7 +3,7 @@ import type { WriteContext } from '../../context';
 import { createFiscalDocument } from '../fiscal/createFiscalDocument';
 import { assertCashAvailable } from './cashBalance';
 import { getOpenShift } from './queries';
-import { cashCollections } from './tables';
+import { cashCollections } from '../../database/schema/shifts';
 
 interface NewCashCollection {
   id?: string;

@@ -11,7 +11,7 @@ import { createPagination } from '../../database/pagination';
 import { NotFoundError } from '../../errors';
 import { listCashCollections, listPaymentGroups } from './cashBalance';
 import { getLastShiftNumber, listShiftRowsByIds } from './queries';
-import { cashShifts, type CashShiftRow } from './tables';
+import { cashShifts, type CashShiftRow } from '../../database/schema/shifts';
 
 function canViewAmounts(context: EmployeeContext, { closed_at }: CashShiftRow): boolean {
   const closingDate = closed_at && getLocalDate(closed_at, context.organisation.time_zone);

@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { waitUntil } from '../../writes/waitUntil';
-import { fiscalDocuments } from '../fiscal/tables';
+import { fiscalDocuments } from '../../database/schema/fiscal';
 
 const Z_REPORT_TIMEOUT_MS = 5 * SECOND_MS;
 

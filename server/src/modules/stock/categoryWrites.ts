@@ -5,7 +5,7 @@ import type { TenantWriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
 import { ConflictError } from '../../errors';
 import { getCategory } from './queries';
-import { categories, items } from './tables';
+import { categories, items } from '../../database/schema/stock';
 
 async function assertNameAvailable(
   context: TenantWriteContext,

@@ -5,7 +5,7 @@ import { resolveEditTime } from '../../writes/mergePatch';
 import { resolveCategoryId, warnAboutDuplicateBarcode } from './itemChecks';
 import { recordPriceChanges } from './priceHistory';
 import { recordStockMovements } from './recordStockMovements';
-import { items } from './tables';
+import { items } from '../../database/schema/stock';
 
 export async function createItem(
   context: WriteContext,

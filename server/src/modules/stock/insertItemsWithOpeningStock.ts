@@ -1,6 +1,6 @@
 import type { TenantWriteContext } from '../../context';
 import { insertRows } from '../../database/insertRows';
-import { items, stockMovements, type ItemRow } from './tables';
+import { items, stockMovements, type ItemRow } from '../../database/schema/stock';
 
 type NewItemRow = Omit<typeof items.$inferInsert, 'org_id'> & Pick<ItemRow, 'id' | 'qty' | 'cost'>;
 

@@ -4,7 +4,7 @@ import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchIdsPlaceholder, matchReference } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
 import { NotFoundError } from '../../errors';
-import { items, stocktakeLines, type ItemRow } from './tables';
+import { items, stocktakeLines, type ItemRow } from '../../database/schema/stock';
 
 export interface ItemBalance extends Pick<ItemRow, 'id' | 'name' | 'unit' | 'qty' | 'cost'> {
   /** The time of the item's last posted count. */

@@ -2,7 +2,7 @@ import { and, eq, ne, not } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { getCategory } from './queries';
-import { items } from './tables';
+import { items } from '../../database/schema/stock';
 
 export async function warnAboutDuplicateBarcode(
   context: TenantWriteContext,

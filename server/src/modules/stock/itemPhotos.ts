@@ -5,7 +5,7 @@ import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { ValidationError } from '../../errors';
 import { getItemRow } from './queries';
-import { items } from './tables';
+import { items } from '../../database/schema/stock';
 
 async function setPhotos(context: TenantWriteContext, id: string, photos: string[]): Promise<void> {
   await context.database

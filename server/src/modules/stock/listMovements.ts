@@ -4,10 +4,10 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { EmployeeContext } from '../../context';
 import { matchReference, matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
-import { workOrders } from '../orders/tables';
+import { workOrders } from '../../database/schema/orders';
 import { getItemRow } from './queries';
 import { redactCost } from './redactCost';
-import { stockMovements, stocktakes } from './tables';
+import { stockMovements, stocktakes } from '../../database/schema/stock';
 
 export async function listMovements(
   context: EmployeeContext,

@@ -8,7 +8,7 @@ import { matchTenant } from '../../database/conditions';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { getItemBalance, loadItemBalances } from './itemBalances';
 import { recordStockMovements, type StockMovementInput } from './recordStockMovements';
-import { stockMovements, stocktakeLines, stocktakes } from './tables';
+import { stockMovements, stocktakeLines, stocktakes } from '../../database/schema/stock';
 
 const BATCH_SIZE = 500;
 

@@ -5,7 +5,7 @@ import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
 import { getItemRow } from './queries';
-import { priceChanges } from './tables';
+import { priceChanges } from '../../database/schema/stock';
 
 /** `changes` must not be empty. */
 export async function recordPriceChanges(

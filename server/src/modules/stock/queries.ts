@@ -5,7 +5,7 @@ import { matchRows } from '../../database/conditions';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { NotFoundError } from '../../errors';
 import { redactCost } from './redactCost';
-import { categories, items, type CategoryRow, type ItemRow } from './tables';
+import { categories, items, type CategoryRow, type ItemRow } from '../../database/schema/stock';
 
 /** The rows include `cost`, so they must not be sent to an employee as they are. */
 export const listItemRowsByIds = defineRowsByIdQuery(items);

@@ -11,7 +11,7 @@ import {
   updateItemBalances,
   type ItemBalance,
 } from './itemBalances';
-import { stockMovements, stocktakeLines } from './tables';
+import { stockMovements, stocktakeLines } from '../../database/schema/stock';
 
 export interface StockMovementInput {
   item_id: string;

@@ -10,7 +10,7 @@ import { matchAny, matchRow, matchTenant, sumValues } from '../../database/condi
 import { createPagination } from '../../database/pagination';
 import { NotFoundError } from '../../errors';
 import { redactCost } from './redactCost';
-import { stockMovements, stocktakeLines, stocktakes, type StocktakeRow } from './tables';
+import { stockMovements, stocktakeLines, stocktakes, type StocktakeRow } from '../../database/schema/stock';
 
 interface LineDifference extends CountDifference {
   stocktake_id: string | null;

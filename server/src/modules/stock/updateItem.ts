@@ -5,7 +5,7 @@ import { mergePatch, resolveEditTime } from '../../writes/mergePatch';
 import { resolveCategoryId, warnAboutDuplicateBarcode } from './itemChecks';
 import { recordPriceChanges } from './priceHistory';
 import { getItemRow } from './queries';
-import { items, type ItemRow } from './tables';
+import { items, type ItemRow } from '../../database/schema/stock';
 
 function auditItemChanges(context: WriteContext, previousItem: ItemRow, item: ItemRow): void {
   function addEvent(action: string, details = {}): void {

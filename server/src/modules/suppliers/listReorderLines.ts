@@ -5,8 +5,8 @@ import { and, eq, lt, not } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import type { EmployeeContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import { items } from '../stock/tables';
-import { supplierOrders } from './tables';
+import { items } from '../../database/schema/stock';
+import { supplierOrders } from '../../database/schema/suppliers';
 
 /** Returns the lines that bring each item up to its minimum, less what sent orders will deliver. */
 export async function listReorderLines(context: EmployeeContext): Promise<SupplyLine[]> {

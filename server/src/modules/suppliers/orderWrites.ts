@@ -14,7 +14,7 @@ import { matchRow, matchTenant } from '../../database/conditions';
 import { ConflictError, NotFoundError } from '../../errors';
 import { listItemRowsByIds } from '../stock/queries';
 import { getSupplierOrder } from './queries';
-import { supplierOrders, type SupplierOrderRow } from './tables';
+import { supplierOrders, type SupplierOrderRow } from '../../database/schema/suppliers';
 
 const REACHABLE_STATUSES: Record<SupplierOrderStatus, SupplierOrderStatus[]> = {
   draft: ['draft', 'sent'],

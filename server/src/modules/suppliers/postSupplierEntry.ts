@@ -7,7 +7,7 @@ import { recordCashCollection } from '../shifts/recordCashCollection';
 import { recordStockMovements } from '../stock/recordStockMovements';
 import { getSupplier } from './queries';
 import { reconcileDeliveries } from './reconcileDeliveries';
-import { supplierEntries, suppliers, type SupplierRow } from './tables';
+import { supplierEntries, suppliers, type SupplierRow } from '../../database/schema/suppliers';
 
 type NewSupplierEntry = Omit<
   typeof supplierEntries.$inferInsert,

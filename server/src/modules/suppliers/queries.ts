@@ -14,7 +14,7 @@ import {
   type SupplierEntryRow,
   type SupplierOrderRow,
   type SupplierRow,
-} from './tables';
+} from '../../database/schema/suppliers';
 
 /** Excludes reversed entries and their reversals. */
 export const effectiveEntryCondition = and(

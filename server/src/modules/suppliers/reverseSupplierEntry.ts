@@ -5,7 +5,7 @@ import { matchRow } from '../../database/conditions';
 import { ConflictError } from '../../errors';
 import { postSupplierEntry } from './postSupplierEntry';
 import { getSupplierEntry } from './queries';
-import { supplierEntries } from './tables';
+import { supplierEntries } from '../../database/schema/suppliers';
 
 /** Appends the opposite entry, dated today. Cash of a till payment returns to the open shift. */
 export async function reverseSupplierEntry(context: WriteContext, id: string): Promise<string> {

@@ -5,7 +5,7 @@ import { matchRow } from '../../database/conditions';
 import { ConflictError } from '../../errors';
 import { mergePatch } from '../../writes/mergePatch';
 import { getSupplier } from './queries';
-import { suppliers } from './tables';
+import { suppliers } from '../../database/schema/suppliers';
 
 export async function createSupplier(
   context: TenantWriteContext,

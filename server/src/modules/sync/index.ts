@@ -1,4 +1,4 @@
-import type { ServerModule } from '../serverModule';
+import type { ServerModule } from '../../serverModule';
 import { rotateSyncEpochCommand } from './rotateSyncEpoch';
 
 export const syncModule: ServerModule = { cliCommands: [rotateSyncEpochCommand] };

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { defineCliCommand } from '../../cli/cliCommand';
 import { runTenantWrite } from '../../writes/runTenantWrite';
-import { organisations } from '../organisations/tables';
+import { organisations } from '../../database/schema/organisations';
 
 /**
  * After a restore the revision counter issues numbers that phones have already seen, so their

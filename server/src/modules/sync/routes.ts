@@ -6,10 +6,10 @@ import { runTransaction } from '../../database/connection';
 import { decodeCursor } from '../../database/pagination';
 import { defineProtectedRoute } from '../../http/defineRoute';
 import type { Route } from '../../http/route';
-import { authenticateRequest } from '../auth/authenticateRequest';
+import { authenticateRequest } from '../../http/authenticateRequest';
 import { readSyncPage } from './readSyncPage';
 import { calculateCursorScope, syncCursorSchema, type SyncCursor } from './syncCursor';
-import type { SyncSource } from './syncSource';
+import type { SyncSource } from '../../syncSource';
 
 function isCursorCurrent(context: EmployeeContext, cursor: SyncCursor): boolean {
   return (

@@ -2,7 +2,7 @@ import { and, gt, sql } from 'drizzle-orm';
 import type { EmployeeContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { SYNC_PAGE_SIZE, type RowSelection, type SyncCursor } from './syncCursor';
-import type { SyncSource } from './syncSource';
+import type { SyncSource } from '../../syncSource';
 
 async function listCachedRowIds(
   context: EmployeeContext,

@@ -1,11 +1,11 @@
 import { CALL_PERMISSIONS } from '@domkrat/core/telephony/schemas';
 import { gte } from 'drizzle-orm';
-import type { ServerModule } from '../serverModule';
-import { getRetentionStart } from '../sync/syncSource';
+import type { ServerModule } from '../../serverModule';
+import { getRetentionStart } from '../../syncSource';
 import { setTelephonyCommand } from './crmToken';
 import { listCallsByIds } from './queries';
 import { telephonyRoutes } from './routes';
-import { calls } from './tables';
+import { calls } from '../../database/schema/telephony';
 
 export const telephonyModule: ServerModule = {
   routes: telephonyRoutes,

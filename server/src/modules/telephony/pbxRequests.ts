@@ -3,7 +3,7 @@ import { instantSchema, nameSchema } from '@domkrat/core/common/fieldSchemas';
 import { normalizePhone } from '@domkrat/core/common/phone';
 import { CALL_DIRECTIONS, type CallStatus } from '@domkrat/core/telephony/schemas';
 import { z } from 'zod';
-import type { CallRow } from './tables';
+import type { CallRow } from '../../database/schema/telephony';
 
 const MAX_DURATION_SECONDS = 1_000_000;
 

@@ -5,8 +5,8 @@ import { matchTenant } from '../../database/conditions';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { createPagination } from '../../database/pagination';
 import { NotFoundError } from '../../errors';
-import { clients } from '../clients/tables';
-import { calls, type CallRow } from './tables';
+import { clients } from '../../database/schema/clients';
+import { calls, type CallRow } from '../../database/schema/telephony';
 
 export const listCallsByIds = defineRowsByIdQuery(calls);
 

@@ -2,7 +2,7 @@ import { CALL_STATUSES } from '@domkrat/core/telephony/schemas';
 import { inArray } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import type { CallUpdate } from './pbxRequests';
-import { calls } from './tables';
+import { calls } from '../../database/schema/telephony';
 
 /** A status replaces only one of lower precedence, so repeated and reordered requests agree. */
 export async function recordCall(

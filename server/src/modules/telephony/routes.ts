@@ -7,7 +7,7 @@ import {
 import express from 'express';
 import { defineListRoute, definePublicRoute, defineWriteRoute } from '../../http/defineRoute';
 import { reportIntegrationStatus } from '../organisations/integrations';
-import { loadTenantContext } from '../organisations/queries';
+import { loadTenantContext } from '../../database/organisationQueries';
 import { assertCrmToken } from './crmToken';
 import { pbxRequestSchema } from './pbxRequests';
 import { getCall, listCalls } from './queries';

@@ -3,7 +3,7 @@ import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { ConflictError } from '../../errors';
 import { getCall } from './queries';
-import { calls } from './tables';
+import { calls } from '../../database/schema/telephony';
 
 export async function setCallReturned(
   context: WriteContext,

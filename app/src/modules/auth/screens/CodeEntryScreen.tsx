@@ -10,7 +10,7 @@ import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import { getErrorMessage } from '../../../api/getErrorMessage';
 import { useAsyncAction } from '../../../common/useAsyncAction';
 import { useDevice } from '../../../device/DeviceContext';
-import { CORNER_RADII, createStylesHook, TEXT_VARIANTS, useColors } from '../../../theme';
+import { CORNER_RADII, createStylesHook, TEXT_VARIANTS, useThemeColors } from '../../../theme';
 import { Button, Column, Text } from '../../../ui';
 import { SignInLayout } from '../components/SignInLayout';
 import { useCountdown } from '../hooks/useCountdown';
@@ -27,7 +27,7 @@ interface Props {
 
 export function CodeEntryScreen({ apiUrl, login, onSignedIn, onBack }: Props): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
+  const colors = useThemeColors();
   const { getDeviceDetails } = useDevice();
   const codeInput = useRef<OtpInputRef>(null);
   const [code, setCode] = useState('');

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StatusBar } from 'react-native';
-import { useColors } from '../../../theme';
+import { useThemeColors } from '../../../theme';
 import { Column } from '../../../ui';
 import { Logo } from '../components/Logo';
 
 export function LaunchScreen(): ReactNode {
-  const colors = useColors();
+  const colors = useThemeColors();
 
   return (
     <Column fill gap={24} align="center" justify="center" style={{ backgroundColor: colors.band }}>

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useNow } from '../../../common/useNow';
 import { mentionsId } from '../../../sync/operation';
 import { useOrganisation, useSyncState } from '../../../sync/useCache';
-import { useColors } from '../../../theme';
+import { useThemeColors } from '../../../theme';
 import { Avatar, Badge, Card, Column, Row, Text } from '../../../ui';
 import { PlateBadge } from '../../clients/components/PlateBadge';
 import { buildBoardCard } from '../boardCard';
@@ -26,7 +26,7 @@ function MechanicLabel({ names: [name, ...otherNames] }: { names: string[] }): R
 }
 
 export const BoardCard = memo(function BoardCard({ order }: { order: WorkOrder }): ReactNode {
-  const colors = useColors();
+  const colors = useThemeColors();
   const now = useNow();
   const { time_zone } = useOrganisation();
   const { vehicle, title, subtitle, mechanicNames } = buildBoardCard(order, useBoardTables());

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
 import { Rect } from 'react-native-svg';
 import { useToday } from '../../../common/useNow';
-import { useColors } from '../../../theme';
+import { useThemeColors } from '../../../theme';
 import { ValueRow } from '../../../ui';
 import type { AxisScale, ChartBar } from '../chartBars';
 
@@ -19,7 +19,7 @@ interface Props {
 
 /** A bar chart with the exact amount of the selected bar, which is the last one until a tap. */
 export function AmountChart({ bars, scale }: Props): ReactNode {
-  const colors = useColors();
+  const colors = useThemeColors();
   const today = useToday();
   const [width, setWidth] = useState(0);
   const [tappedDate, setTappedDate] = useState<string>();

@@ -6,7 +6,7 @@ import { QueryContent, ScrollContent, StackScreen } from '../../../ui';
 import { MechanicsSection } from '../components/analytics/MechanicsSection';
 import { SalesSections } from '../components/analytics/SalesSections';
 import { TopSalesSection } from '../components/analytics/TopSalesSection';
-import { PeriodBar } from '../components/PeriodBar';
+import { ReportPeriodPicker } from '../components/ReportPeriodPicker';
 import { useReportPeriod } from '../hooks/useReportPeriod';
 
 export function AnalyticsScreen(): ReactNode {
@@ -16,7 +16,7 @@ export function AnalyticsScreen(): ReactNode {
 
   return (
     <StackScreen title="Аналитика" subtitle={label}>
-      <PeriodBar />
+      <ReportPeriodPicker />
       <ScrollContent>
         <QueryContent query={query}>
           {(summary) => (

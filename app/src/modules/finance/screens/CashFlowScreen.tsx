@@ -4,7 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
 import { QueryContent, StackScreen, Text, VirtualList } from '../../../ui';
 import { CashFlowDayRow } from '../components/CashFlowDayRow';
-import { PeriodBar } from '../components/PeriodBar';
+import { ReportPeriodPicker } from '../components/ReportPeriodPicker';
 import { ResultCard } from '../components/ResultCard';
 import { StatementCard } from '../components/StatementCard';
 import { useFinanceReport } from '../hooks/useFinanceReport';
@@ -34,7 +34,7 @@ export function CashFlowScreen(): ReactNode {
 
   return (
     <StackScreen title="Движение денег" subtitle={label}>
-      <PeriodBar />
+      <ReportPeriodPicker />
       <VirtualList
         rows={days}
         header={report && <CashFlowSummary report={report} />}

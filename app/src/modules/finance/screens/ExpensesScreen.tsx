@@ -15,7 +15,7 @@ import {
 import { ExpenseFormSheet } from '../components/ExpenseFormSheet';
 import { ExpenseRow } from '../components/ExpenseRow';
 import { ExpenseSheet } from '../components/ExpenseSheet';
-import { PeriodBar } from '../components/PeriodBar';
+import { ReportPeriodPicker } from '../components/ReportPeriodPicker';
 import { ShareCard } from '../components/ShareCard';
 import { useReportPeriod } from '../hooks/useReportPeriod';
 
@@ -48,7 +48,7 @@ export function ExpensesScreen(): ReactNode {
 
   return (
     <StackScreen title="Расходы" subtitle={label}>
-      <PeriodBar />
+      <ReportPeriodPicker />
       <PagedList
         list={list}
         header={totals.length > 0 && <CategorySummary totals={totals} />}

@@ -17,7 +17,7 @@ import {
 import { AddExpenseButton } from '../components/AddExpenseButton';
 import { BalancesSection } from '../components/BalancesSection';
 import { ExportButton } from '../components/ExportButton';
-import { PeriodBar } from '../components/PeriodBar';
+import { ReportPeriodPicker } from '../components/ReportPeriodPicker';
 import { ResultCard } from '../components/ResultCard';
 import { StatementCard } from '../components/StatementCard';
 import { TrendCard } from '../components/TrendCard';
@@ -50,7 +50,7 @@ export function FinanceScreen(): ReactNode {
         </Row>
       }
     >
-      <PeriodBar />
+      <ReportPeriodPicker />
       <ScrollContent>
         <QueryContent query={query}>
           {(report) => (

@@ -7,7 +7,7 @@ import { TrendUpIcon } from 'phosphor-react-native/src/icons/TrendUp';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
-import { CORNER_RADII, createStylesHook, useColors } from '../../../theme';
+import { CORNER_RADII, createStylesHook, useThemeColors } from '../../../theme';
 import { Column, Icon, PressableView, Row, Text } from '../../../ui';
 import { useOpenTodayRevenue } from '../../finance/hooks/useOpenTodayRevenue';
 
@@ -23,7 +23,7 @@ export function RevenueCard({
   today: LocalDate;
 }): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
+  const colors = useThemeColors();
   const openTodayRevenue = useOpenTodayRevenue();
 
   const dailyAmounts = rangeRight(RECENT_REVENUE_DAY_COUNT).map(

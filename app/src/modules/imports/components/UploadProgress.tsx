@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { useSession } from '../../../session/SessionContext';
-import { useColors } from '../../../theme';
+import { useThemeColors } from '../../../theme';
 import { Card, ProgressBar, Row, ScrollContent, StackScreen, Text } from '../../../ui';
 import type { RunningUpload } from '../hooks/useFileImport';
 
@@ -29,7 +29,7 @@ function describeProgress(
 export function UploadProgress({ upload }: { upload: RunningUpload }): ReactNode {
   const { file, options, idempotencyKey, sentFraction } = upload;
   const { api } = useSession();
-  const colors = useColors();
+  const colors = useThemeColors();
 
   const { data: progress } = useQuery({
     queryKey: ['import-progress', idempotencyKey],

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Video from 'react-native-video';
 import { useIsOnline } from '../../../sync/useCache';
-import { CORNER_RADII, createStylesHook, useColors } from '../../../theme';
+import { CORNER_RADII, createStylesHook, useThemeColors } from '../../../theme';
 import { Icon, PressableView, Text, type IconComponent } from '../../../ui';
 import { useVideoUrl } from '../../media/hooks/useVideoUrl';
 
@@ -31,7 +31,7 @@ function Poster({ icon, label, onPress }: PosterProps): ReactNode {
 }
 
 function Playback({ mediaId, onRetry }: { mediaId: string; onRetry: () => void }): ReactNode {
-  const colors = useColors();
+  const colors = useThemeColors();
   const isOnline = useIsOnline();
   const { data: uri, isError } = useVideoUrl(mediaId);
   const [hasPlaybackFailed, setHasPlaybackFailed] = useState(false);

@@ -2,7 +2,7 @@ import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { CORNER_RADII, createStylesHook, useColors } from '../../../theme';
+import { CORNER_RADII, createStylesHook, useThemeColors } from '../../../theme';
 import {
   Icon,
   IconTile,
@@ -48,7 +48,7 @@ export function AddPhotoTile({
   onPress,
 }: TileProps & { icon: IconComponent; isLoading?: boolean }): ReactNode {
   const styles = useStyles();
-  const colors = useColors();
+  const colors = useThemeColors();
 
   return (
     <PressableView disabled={isLoading} onPress={onPress} style={[styles.tile, styles.addTile]}>

@@ -4,7 +4,7 @@ import { CaretDownIcon } from 'phosphor-react-native/src/icons/CaretDown';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useHasPermission } from '../../../sync/useCache';
-import { CORNER_RADII, TONE_COLORS, useColors } from '../../../theme';
+import { CORNER_RADII, TONE_COLORS, useThemeColors } from '../../../theme';
 import { Badge, Icon, PressableView, Text } from '../../../ui';
 import { ColumnOptionSheet } from '../../board/components/ColumnOptionSheet';
 import { useMoveOrder } from '../../board/hooks/useMoveOrder';
@@ -13,7 +13,7 @@ import { ORDER_STATUS_TONES } from '../orderLabels';
 
 /** Shows the order's column, and moves the order to another one. */
 export function OrderStatusButton({ order }: { order: WorkOrder }): ReactNode {
-  const colors = useColors();
+  const colors = useThemeColors();
   const canMove = useHasPermission('orders.edit') && isOrderActive(order);
   const label = useOrderStatusLabel(order);
   const { moveOrder, moveSheets } = useMoveOrder();

@@ -6,7 +6,7 @@ import { getWorkloadPercent } from '@domkrat/core/schedule/workload';
 import { sumBy } from 'es-toolkit';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { CORNER_RADII, createStylesHook, useColors } from '../../../theme';
+import { CORNER_RADII, createStylesHook, useThemeColors } from '../../../theme';
 import { Card, PressableView, Row, Text, VirtualList } from '../../../ui';
 import type { CachedSchedule } from '../hooks/useSchedule';
 import { formatBookingCount, HIGH_WORKLOAD_PERCENT } from '../scheduleLabels';
@@ -39,7 +39,7 @@ function DayCell({ mechanicName, cell, onPress }: DayCellProps): ReactNode {
   const styles = useStyles();
   const { date, bookings, interval, workload, dayOffLabel } = cell;
   const percent = getWorkloadPercent(workload);
-  const backgroundColor = useColors()[percent >= HIGH_WORKLOAD_PERCENT ? 'warning' : 'accent'];
+  const backgroundColor = useThemeColors()[percent >= HIGH_WORKLOAD_PERCENT ? 'warning' : 'accent'];
   const labelParts = [
     mechanicName,
     formatDayAndMonth(date),

@@ -6,13 +6,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-chart-kit/v2';
 import { useOrganisation } from '../../../sync/useCache';
-import { useColors } from '../../../theme';
+import { useThemeColors } from '../../../theme';
 
 const CHART_HEIGHT = 170;
 
 /** `changes` are newest first. Points are evenly spaced, so changes of one day stay apart. */
 export function PriceChart({ changes }: { changes: readonly PriceChange[] }): ReactNode {
-  const colors = useColors();
+  const colors = useThemeColors();
   const { time_zone } = useOrganisation();
   const [width, setWidth] = useState(0);
 

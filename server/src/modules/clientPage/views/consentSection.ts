@@ -1,5 +1,5 @@
 import { html, type Html } from '@domkrat/core/common/html';
-import type { OrganisationRow } from '../../organisations/tables';
+import type { OrganisationRow } from '../../../database/schema/organisations';
 import type { PageData } from '../pageData';
 
 export function formatConsentText({ name, legal_name }: OrganisationRow): string {

@@ -4,7 +4,7 @@ import { formatMoney, formatNumber, formatQuantity } from '@domkrat/core/common/
 import type { LineKind } from '@domkrat/core/orders/schemas';
 import { calculateAmountDue } from '@domkrat/core/orders/totals';
 import { compact } from 'es-toolkit';
-import type { WorkOrderRow } from '../../orders/tables';
+import type { WorkOrderRow } from '../../../database/schema/orders';
 import type { PageData, PageLine } from '../pageData';
 
 const SECTION_TITLES: Record<LineKind, string> = { service: 'Работы', goods: 'Запчасти' };

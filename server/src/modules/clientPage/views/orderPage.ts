@@ -2,7 +2,7 @@ import type { ResponseCode } from '@domkrat/core/api/codes';
 import { html, type Html } from '@domkrat/core/common/html';
 import { formatPhone } from '@domkrat/core/common/phone';
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
-import type { OrganisationRow } from '../../organisations/tables';
+import type { OrganisationRow } from '../../../database/schema/organisations';
 import type { PageData } from '../pageData';
 import { renderConsentSection } from './consentSection';
 import { renderDocument } from './document';

@@ -2,7 +2,7 @@ import { formatDateTime } from '@domkrat/core/common/dateFormat';
 import { html, type Html, type HtmlValue } from '@domkrat/core/common/html';
 import type { OrderStatus } from '@domkrat/core/orders/schemas';
 import { getToday } from '../../../context';
-import type { VehicleRow } from '../../clients/tables';
+import type { VehicleRow } from '../../../database/schema/clients';
 import type { PageData } from '../pageData';
 
 const STATUS_HEADINGS: Record<OrderStatus, string> = {

@@ -4,10 +4,10 @@ import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
 import { matchReference, matchTenant, sumValues } from '../../../database/conditions';
-import { workOrders } from '../../orders/tables';
-import { instalmentPlans } from '../../payments/tables';
-import { items } from '../../stock/tables';
-import { suppliers } from '../../suppliers/tables';
+import { workOrders } from '../../../database/schema/orders';
+import { instalmentPlans } from '../../../database/schema/payments';
+import { items } from '../../../database/schema/stock';
+import { suppliers } from '../../../database/schema/suppliers';
 import { getAggregateRow } from './aggregates';
 
 /** A closed order with an amount due always has an open plan, so only those orders are read. */

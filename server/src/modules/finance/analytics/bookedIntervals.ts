@@ -6,7 +6,7 @@ import { and, gt, inArray, lt, sql } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
 import { matchTenant } from '../../../database/conditions';
-import { bookings } from '../../schedule/tables';
+import { bookings } from '../../../database/schema/schedule';
 import { getRangeInstants } from '../rangeConditions';
 
 const INSTANT_BYTE_COUNT = 8;

@@ -3,9 +3,9 @@ import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { EmployeeContext } from '../../../context';
 import { matchTenant, sumValues } from '../../../database/conditions';
-import { catalogueServices } from '../../catalogue/tables';
-import { saleEntries } from '../../payments/tables';
-import { items } from '../../stock/tables';
+import { catalogueServices } from '../../../database/schema/catalogue';
+import { saleEntries } from '../../../database/schema/payments';
+import { items } from '../../../database/schema/stock';
 import { matchDateRange } from '../rangeConditions';
 
 const TOP_SALE_COUNT = 5;

@@ -1,6 +1,6 @@
 import type { WriteContext } from '../../../context';
 import { recordCashCollection } from '../../shifts/recordCashCollection';
-import { expenses } from '../tables';
+import { expenses } from '../../../database/schema/finance';
 
 type NewExpense = Omit<typeof expenses.$inferInsert, 'org_id' | 'created_by' | 'created_at'> & {
   id: string;

@@ -13,7 +13,7 @@ import { matchRow, sumValues } from '../../../database/conditions';
 import { createPagination } from '../../../database/pagination';
 import { NotFoundError } from '../../../errors';
 import { matchDateRange } from '../rangeConditions';
-import { expenses, type ExpenseRow } from '../tables';
+import { expenses, type ExpenseRow } from '../../../database/schema/finance';
 
 export async function getExpense(context: TenantContext, id: string): Promise<ExpenseRow> {
   const [expense] = await context.database

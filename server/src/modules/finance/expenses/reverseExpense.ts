@@ -3,7 +3,7 @@ import { isExpenseReversible } from '@domkrat/core/finance/expenseSchemas';
 import { getToday, type WriteContext } from '../../../context';
 import { matchRow } from '../../../database/conditions';
 import { ConflictError } from '../../../errors';
-import { expenses } from '../tables';
+import { expenses } from '../../../database/schema/finance';
 import { postExpense } from './postExpense';
 import { getExpense } from './queries';
 

@@ -13,7 +13,7 @@ import {
   type TaskExecution,
 } from '../../../integrations/fiscalRegister/taskExecution';
 import { waitForTaskResult } from '../../../integrations/fiscalRegister/taskPolling';
-import type { FiscalAttemptRow } from '../tables';
+import type { FiscalAttemptRow } from '../../../database/schema/fiscal';
 
 /** After this time the job ends and the next one continues to poll. */
 const POLL_TIMEOUT_MS = 2 * SECOND_MS;

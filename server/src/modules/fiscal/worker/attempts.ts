@@ -1,7 +1,7 @@
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { TenantContext } from '../../../context';
 import { matchRow, matchTenant } from '../../../database/conditions';
-import { fiscalAttempts, type FiscalAttemptRow } from '../tables';
+import { fiscalAttempts, type FiscalAttemptRow } from '../../../database/schema/fiscal';
 
 type NewAttempt = Pick<
   FiscalAttemptRow,

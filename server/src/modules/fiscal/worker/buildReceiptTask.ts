@@ -12,7 +12,7 @@ import type {
   ReceiptTask,
   ReceiptTaskType,
 } from '../../../integrations/fiscalRegister/tasks';
-import type { OrganisationRow } from '../../organisations/tables';
+import type { OrganisationRow } from '../../../database/schema/organisations';
 import type { FiscalDocumentDetail } from '../queries';
 
 const MAX_POSITION_NAME_LENGTH = 128;

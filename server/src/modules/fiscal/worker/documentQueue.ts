@@ -3,7 +3,7 @@ import { and, eq, notInArray, or, type SQL } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../../context';
 import { matchTenant } from '../../../database/conditions';
 import { IS_UNRESOLVED } from '../queries';
-import { fiscalDocuments, type FiscalDocumentRow } from '../tables';
+import { fiscalDocuments, type FiscalDocumentRow } from '../../../database/schema/fiscal';
 
 export type QueuedDocument = Pick<
   FiscalDocumentRow,

@@ -7,10 +7,10 @@ import { runRepeatableTask } from '../../../integrations/fiscalRegister/taskPoll
 import type { Services } from '../../../services';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
 import { reportIntegrationStatus } from '../../organisations/integrations';
-import { loadTenantContext } from '../../organisations/queries';
+import { loadTenantContext } from '../../../database/organisationQueries';
 import { getFiscalDocument } from '../queries';
 import { findRegister, requireRegister } from '../registerConnection';
-import type { FiscalAttemptRow } from '../tables';
+import type { FiscalAttemptRow } from '../../../database/schema/fiscal';
 import { abandonAttempt, resumeAttempt, sendAttempt, type AttemptOutcome } from './attemptOutcome';
 import { findLastAttempt, insertNextAttempt, markAttemptPrinted } from './attempts';
 import { isDue, listQueuedDocuments, selectNextDocument } from './documentQueue';

@@ -11,7 +11,7 @@ import {
   notifyEmployees,
 } from '../../notifications/notifyEmployees';
 import { reportIntegrationStatus } from '../../organisations/integrations';
-import { fiscalAttempts, fiscalDocuments, type FiscalDocumentRow } from '../tables';
+import { fiscalAttempts, fiscalDocuments, type FiscalDocumentRow } from '../../../database/schema/fiscal';
 import { matchQueuedDocuments, requeueRetryableDocuments } from './documentQueue';
 
 /** The last delay repeats without limit. */

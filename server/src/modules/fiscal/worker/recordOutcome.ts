@@ -9,7 +9,7 @@ import {
   type DriverError,
 } from '../../../integrations/fiscalRegister/registerErrors';
 import { getFiscalDocument } from '../queries';
-import type { FiscalAttemptRow } from '../tables';
+import type { FiscalAttemptRow } from '../../../database/schema/fiscal';
 import type { AttemptOutcome } from './attemptOutcome';
 import { findPreviousErrorCode, finishAttempt } from './attempts';
 import { recordExecution } from './recordExecution';

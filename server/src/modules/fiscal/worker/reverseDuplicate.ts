@@ -5,10 +5,10 @@ import { pick } from 'es-toolkit';
 import type { TenantWriteContext } from '../../../context';
 import { matchTenant } from '../../../database/conditions';
 import type { ReceiptTaskType } from '../../../integrations/fiscalRegister/tasks';
-import { employees } from '../../employees/tables';
+import { employees } from '../../../database/schema/employees';
 import { notifyEmployees } from '../../notifications/notifyEmployees';
 import type { FiscalDocumentDetail } from '../queries';
-import { fiscalDocuments } from '../tables';
+import { fiscalDocuments } from '../../../database/schema/fiscal';
 
 async function listDirectorIds(context: TenantWriteContext): Promise<string[]> {
   const directors = await context.database

@@ -4,8 +4,8 @@ import { desc } from 'drizzle-orm';
 import type { TenantContext } from '../../../context';
 import { matchAny, matchTenant } from '../../../database/conditions';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
-import { cashShifts } from '../../shifts/tables';
-import { fiscalDocuments } from '../tables';
+import { cashShifts } from '../../../database/schema/shifts';
+import { fiscalDocuments } from '../../../database/schema/fiscal';
 import { DEQUEUED_FIELDS, matchQueuedDocuments, type QueuedDocument } from './documentQueue';
 
 /** Keeps the documents that are 24 hours old and whose shift has a successor. */

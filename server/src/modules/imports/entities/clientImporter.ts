@@ -5,7 +5,7 @@ import { parseTextCell } from '@domkrat/core/imports/cells/textCells';
 import { compact, omit } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../../context';
 import { insertRows } from '../../../database/insertRows';
-import { clients, vehicles } from '../../clients/tables';
+import { clients, vehicles } from '../../../database/schema/clients';
 import { processInBatches } from '../processInBatches';
 import { createClientIndex, type StoredClient } from './clientIndex';
 import type { Importer, RowPlanner } from './importer';

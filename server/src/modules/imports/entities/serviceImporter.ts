@@ -7,7 +7,7 @@ import { compact, keyBy } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../../context';
 import { insertRows } from '../../../database/insertRows';
 import { listServiceRowsByIds } from '../../catalogue/queries';
-import { catalogueServices } from '../../catalogue/tables';
+import { catalogueServices } from '../../../database/schema/catalogue';
 import { processInBatches } from '../processInBatches';
 import { requireValue, type FieldReader } from '../table/rowReader';
 import type { Importer, RowPlanner } from './importer';

@@ -6,7 +6,7 @@ import { matchTenant } from '../../../database/conditions';
 import { insertRows } from '../../../database/insertRows';
 import { insertItemsWithOpeningStock } from '../../stock/insertItemsWithOpeningStock';
 import { recordStockMovements, type StockMovementInput } from '../../stock/recordStockMovements';
-import { categories, items, priceChanges } from '../../stock/tables';
+import { categories, items, priceChanges } from '../../../database/schema/stock';
 import type { ItemWrite } from './createItemPlanner';
 import { normalizeKey } from './recordMatching';
 import { listItemIdsWithMovements } from './storedRecords';

@@ -6,8 +6,8 @@ import type { TenantContext } from '../../../context';
 import { matchReference, matchRow, matchTenant } from '../../../database/conditions';
 import { createPagination } from '../../../database/pagination';
 import { NotFoundError } from '../../../errors';
-import { messageLogs } from '../../messages/tables';
-import { winbackCampaigns, winbackSkips } from '../tables';
+import { messageLogs } from '../../../database/schema/messages';
+import { winbackCampaigns, winbackSkips } from '../../../database/schema/marketing';
 
 function countCampaignRows(
   table: typeof messageLogs | typeof winbackSkips,

@@ -13,10 +13,10 @@ import { and, desc, eq, gt, inArray, isNotNull, ne, or, sql, type SQL } from 'dr
 import { getToday, type TenantContext } from '../../../context';
 import { matchRows, matchTenant } from '../../../database/conditions';
 import { createPagination } from '../../../database/pagination';
-import { clients } from '../../clients/tables';
-import { messageLogs } from '../../messages/tables';
-import { workOrders } from '../../orders/tables';
-import { bookings } from '../../schedule/tables';
+import { clients } from '../../../database/schema/clients';
+import { messageLogs } from '../../../database/schema/messages';
+import { workOrders } from '../../../database/schema/orders';
+import { bookings } from '../../../database/schema/schedule';
 
 function matchLapsedClient(context: TenantContext): SQL {
   const latestVisitDate = addDays(getToday(context), -context.organisation.winback_days);

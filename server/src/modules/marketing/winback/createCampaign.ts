@@ -4,8 +4,8 @@ import type { WriteContext } from '../../../context';
 import { matchRows } from '../../../database/conditions';
 import { NotFoundError } from '../../../errors';
 import { enqueueJob } from '../../../jobs/job';
-import { clients } from '../../clients/tables';
-import { winbackCampaigns } from '../tables';
+import { clients } from '../../../database/schema/clients';
+import { winbackCampaigns } from '../../../database/schema/marketing';
 import { queueCampaignJob } from './queueCampaign';
 
 /** Stores the selection. A job then checks each client and queues the messages. */

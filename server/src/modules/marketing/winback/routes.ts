@@ -8,7 +8,7 @@ import {
   winbackSettingsSchema,
 } from '@domkrat/core/marketing/winbackSchemas';
 import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../../http/defineRoute';
-import { getOrganisation } from '../../organisations/queries';
+import { getOrganisation } from '../../../database/organisationQueries';
 import { updateOrganisation } from '../../organisations/updateOrganisation';
 import { getCampaignDetail, listCampaigns } from './campaignQueries';
 import { getWinbackSelection, listWinbackClients } from './clientQueries';

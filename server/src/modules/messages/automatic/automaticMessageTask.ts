@@ -6,8 +6,8 @@ import type { PeriodicTask } from '../../../jobs/periodicTasks';
 import { runIndependently } from '../../../jobs/runIndependently';
 import type { Services } from '../../../services';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
-import { organisations } from '../../organisations/tables';
-import { messageTemplates } from '../tables';
+import { organisations } from '../../../database/schema/organisations';
+import { messageTemplates } from '../../../database/schema/messages';
 
 /** Bounds one transaction. The next run takes the rest. */
 const MAX_MESSAGE_COUNT = 100;

@@ -3,11 +3,11 @@ import { addDays, getDayStart, getLocalDate, MINUTE_MS } from '@domkrat/core/com
 import { and, eq, gte, isNull, lt, notExists, or } from 'drizzle-orm';
 import { getToday, type TenantContext } from '../../../context';
 import { matchReference, matchTenant } from '../../../database/conditions';
-import { clients } from '../../clients/tables';
-import { workOrders } from '../../orders/tables';
-import { bookings } from '../../schedule/tables';
+import { clients } from '../../../database/schema/clients';
+import { workOrders } from '../../../database/schema/orders';
+import { bookings } from '../../../database/schema/schedule';
 import { queueMessages } from '../queueMessage';
-import { messageLogs } from '../tables';
+import { messageLogs } from '../../../database/schema/messages';
 import { defineAutomaticMessageTask } from './automaticMessageTask';
 
 /** Returns each client's first booking of tomorrow, unless its car is already in the shop. */

@@ -3,10 +3,10 @@ import { and, eq, gt, notExists } from 'drizzle-orm';
 import type { TenantContext } from '../../../context';
 import { matchReference, matchTenant } from '../../../database/conditions';
 import { issueOrderLink } from '../../clientPage/orderLinks';
-import { reviews } from '../../marketing/tables';
-import { workOrders } from '../../orders/tables';
+import { reviews } from '../../../database/schema/marketing';
+import { workOrders } from '../../../database/schema/orders';
 import { queueMessages, type NewMessage } from '../queueMessage';
-import { messageLogs } from '../tables';
+import { messageLogs } from '../../../database/schema/messages';
 import { defineAutomaticMessageTask } from './automaticMessageTask';
 
 /** The 24-hour bound covers a handover at night, and excludes old orders when the switch is turned on. */

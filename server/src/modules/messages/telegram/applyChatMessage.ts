@@ -3,8 +3,8 @@ import { isOptOutText } from '@domkrat/core/messages/sendingRules';
 import { and, eq } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../../context';
 import { matchAny, matchTenant } from '../../../database/conditions';
-import { clients } from '../../clients/tables';
-import { telegramChats } from '../tables';
+import { clients } from '../../../database/schema/clients';
+import { telegramChats } from '../../../database/schema/messages';
 import { withdrawConsent } from '../withdrawConsent';
 import { linkTelegramChat } from './chatLinks';
 

@@ -5,7 +5,7 @@ import { matchAny, matchRow } from '../../../database/conditions';
 import { parseRatingData } from '../../../integrations/telegram/ratingButtons';
 import { listMapListings } from '../../marketing/mapLinks';
 import { saveReview } from '../../marketing/saveReview';
-import { workOrders } from '../../orders/tables';
+import { workOrders } from '../../../database/schema/orders';
 import { listChatClientIds } from './applyChatMessage';
 
 /**

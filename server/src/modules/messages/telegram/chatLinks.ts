@@ -9,7 +9,7 @@ import { ConflictError, NotFoundError } from '../../../errors';
 import { getClient } from '../../clients/queries';
 import { updateClient } from '../../clients/updateClient';
 import { findTelegramSettings } from '../messengerSettings';
-import { telegramChats, telegramLinkTokens as linkTokens } from '../tables';
+import { telegramChats, telegramLinkTokens as linkTokens } from '../../../database/schema/messages';
 
 const LINK_LIFETIME_MS = 7 * DAY_MS;
 

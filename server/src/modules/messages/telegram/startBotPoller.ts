@@ -11,9 +11,9 @@ import {
 import type { RunningProcess } from '../../../jobs/periodicTasks';
 import type { Services } from '../../../services';
 import { reportIntegrationStatus } from '../../organisations/integrations';
-import { loadTenantContext } from '../../organisations/queries';
+import { loadTenantContext } from '../../../database/organisationQueries';
 import { findTelegramSettings } from '../messengerSettings';
-import { telegramOffsets } from '../tables';
+import { telegramOffsets } from '../../../database/schema/messages';
 import { handleUpdate } from './handleUpdate';
 
 const RETRY_DELAY_MS = 5000;

@@ -4,7 +4,7 @@ import type { Client } from 'pg';
 import { openDedicatedConnection } from '../../../database/dedicatedConnection';
 import { startPeriodicTasks, type RunningProcess } from '../../../jobs/periodicTasks';
 import type { Services } from '../../../services';
-import { integrations, organisations } from '../../organisations/tables';
+import { integrations, organisations } from '../../../database/schema/organisations';
 import { startBotPoller } from './startBotPoller';
 
 /** Also returns true when the session holds the lock already. A lost connection has lost the lock. */

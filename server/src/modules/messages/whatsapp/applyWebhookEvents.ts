@@ -12,8 +12,8 @@ import type {
   WhatsAppReply,
   WhatsAppStatus,
 } from '../../../integrations/whatsapp/webhookPayload';
-import { clients } from '../../clients/tables';
-import { messageLogs, queuedMessages } from '../tables';
+import { clients } from '../../../database/schema/clients';
+import { messageLogs, queuedMessages } from '../../../database/schema/messages';
 import { withdrawConsent } from '../withdrawConsent';
 
 /**

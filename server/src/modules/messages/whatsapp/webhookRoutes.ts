@@ -9,7 +9,7 @@ import {
 } from '../../../integrations/whatsapp/webhookPayload';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
 import { reportIntegrationStatus } from '../../organisations/integrations';
-import { loadTenantContext } from '../../organisations/queries';
+import { loadTenantContext } from '../../../database/organisationQueries';
 import { findWhatsAppSettings } from '../messengerSettings';
 import { applyWebhookEvents } from './applyWebhookEvents';
 

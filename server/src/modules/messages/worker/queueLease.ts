@@ -4,7 +4,7 @@ import type { TenantContext } from '../../../context';
 import { matchTenant } from '../../../database/conditions';
 import { SEND_TIMEOUT_MS } from '../../../integrations/messageSender';
 import type { MessageQueue } from '../queueJob';
-import { messageQueueLeases as leases } from '../tables';
+import { messageQueueLeases as leases } from '../../../database/schema/messages';
 
 const LEASE_DURATION_MS = 3 * SEND_TIMEOUT_MS;
 const MAX_CLOCK_SKEW_MS = MINUTE_MS;

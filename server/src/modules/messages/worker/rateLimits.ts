@@ -6,7 +6,7 @@ import type { TenantContext } from '../../../context';
 import { matchTenant } from '../../../database/conditions';
 import { findWhatsAppSettings } from '../messengerSettings';
 import type { MessageQueue } from '../queueJob';
-import { messageLogs } from '../tables';
+import { messageLogs } from '../../../database/schema/messages';
 
 /** The pause from the end of a queue's batch to the start of its next one. */
 export const BATCH_INTERVAL_MS = SECOND_MS;

@@ -5,7 +5,7 @@ import { compact } from 'es-toolkit';
 import type { TenantWriteContext } from '../../../context';
 import { matchRow, matchRows, matchTenant } from '../../../database/conditions';
 import type { SendFailure } from '../../../integrations/messageSender';
-import { messageLogs, queuedMessages, telegramChats } from '../tables';
+import { messageLogs, queuedMessages, telegramChats } from '../../../database/schema/messages';
 import type { ClaimedMessage } from './claimBatch';
 
 const RETRYABLE_REASONS: MessageFailureReason[] = ['rate_limited', 'unreachable'];

@@ -5,8 +5,8 @@ import { matchTenant } from '../../../database/conditions';
 import { runIndependently } from '../../../jobs/runIndependently';
 import type { Services } from '../../../services';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
-import { organisations } from '../../organisations/tables';
-import { instalmentPlans } from '../tables';
+import { organisations } from '../../../database/schema/organisations';
+import { instalmentPlans } from '../../../database/schema/payments';
 
 async function markOrganisationPlans(context: TenantWriteContext): Promise<void> {
   await context.database

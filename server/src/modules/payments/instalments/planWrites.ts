@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { getPlanState, type Schedule } from '@domkrat/core/payments/instalments/schedule';
 import { getToday, type TenantWriteContext } from '../../../context';
 import { matchRow } from '../../../database/conditions';
-import { instalmentPlans } from '../tables';
+import { instalmentPlans } from '../../../database/schema/payments';
 
 export async function insertPlan(
   context: TenantWriteContext,

@@ -1,7 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../../context';
 import { definePreparedQuery } from '../../../database/connection';
-import { instalmentPlans, type InstalmentPlanRow } from '../tables';
+import { instalmentPlans, type InstalmentPlanRow } from '../../../database/schema/payments';
 
 const prepareOpenPlanSelect = definePreparedQuery((database) =>
   database

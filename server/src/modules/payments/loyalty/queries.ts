@@ -5,8 +5,8 @@ import type { TenantContext } from '../../../context';
 import { matchReference, matchTenant } from '../../../database/conditions';
 import { createPagination } from '../../../database/pagination';
 import { getClient } from '../../clients/queries';
-import { workOrders, type WorkOrderRow } from '../../orders/tables';
-import { loyaltyEntries } from '../tables';
+import { workOrders, type WorkOrderRow } from '../../../database/schema/orders';
+import { loyaltyEntries } from '../../../database/schema/payments';
 
 export async function listLoyaltyEntries(
   context: TenantContext,

@@ -2,9 +2,9 @@ import type { LoyaltyEntryKind } from '@domkrat/core/payments/schemas';
 import { and, eq, sql } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../../context';
 import { definePreparedQuery } from '../../../database/connection';
-import { clients } from '../../clients/tables';
-import type { WorkOrderRow } from '../../orders/tables';
-import { loyaltyEntries } from '../tables';
+import { clients } from '../../../database/schema/clients';
+import type { WorkOrderRow } from '../../../database/schema/orders';
+import { loyaltyEntries } from '../../../database/schema/payments';
 
 interface NewLoyaltyEntry {
   kind: LoyaltyEntryKind;

@@ -1,6 +1,6 @@
 import type { TenantWriteContext } from '../../../context';
 import { matchRow } from '../../../database/conditions';
-import { workOrders, type WorkOrderRow } from '../../orders/tables';
+import { workOrders, type WorkOrderRow } from '../../../database/schema/orders';
 import { recordLoyaltyEntry } from './recordLoyaltyEntry';
 
 /** Sets the order's `points_spent` and moves the difference from or to the client's balance. */

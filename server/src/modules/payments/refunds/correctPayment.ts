@@ -7,7 +7,7 @@ import { z } from 'zod';
 import type { TenantContext, WriteContext } from '../../../context';
 import { matchRow } from '../../../database/conditions';
 import { ConflictError, ValidationError } from '../../../errors';
-import { fiscalDocuments } from '../../fiscal/tables';
+import { fiscalDocuments } from '../../../database/schema/fiscal';
 import { assertCashAvailable } from '../../shifts/cashBalance';
 import { getOpenShift } from '../../shifts/queries';
 import { assertNoViolation } from '../assertNoViolation';

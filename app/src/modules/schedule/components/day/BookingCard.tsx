@@ -6,7 +6,7 @@ import Animated, {
   useSharedValue,
   type SharedValue,
 } from 'react-native-reanimated';
-import { TEXT_VARIANTS, TONE_COLORS, useColors } from '../../../../theme';
+import { TEXT_VARIANTS, TONE_COLORS, useThemeColors } from '../../../../theme';
 import { Text } from '../../../../ui';
 import type { BookingDescription } from '../../describeBooking';
 import { clampValue, MINUTE_HEIGHT, type Placement } from '../../dragGeometry';
@@ -69,7 +69,7 @@ interface Props {
 
 /** Fills its parent. The text stays visible while the top of the card is scrolled out of view. */
 export function BookingCard({ description, placement, scrollY, hasHandle }: Props): ReactNode {
-  const colors = useColors();
+  const colors = useThemeColors();
   const { foreground, background } = TONE_COLORS[description.state.tone];
   const top = placement.start * MINUTE_HEIGHT;
   const contentHeight = (placement.end - placement.start) * MINUTE_HEIGHT - VERTICAL_INSETS;

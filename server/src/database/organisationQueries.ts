@@ -1,0 +1,30 @@
+import { eq, sql } from 'drizzle-orm';
+import type { TenantContext } from '../context';
+import { definePreparedQuery, type Database } from './connection';
+import { NotFoundError } from '../errors';
+import type { Services } from '../services';
+import { organisations, type OrganisationRow } from './schema/organisations';
+
+const prepareOrganisationSelect = definePreparedQuery((database) =>
+  database
+    .select()
+    .from(organisations)
+    .where(eq(organisations.id, sql.placeholder('orgId')))
+    .prepare('select_organisation'),
+);
+
+export async function getOrganisation(database: Database, orgId: string): Promise<OrganisationRow> {
+  const [organisation] = await prepareOrganisationSelect(database).execute({ orgId });
+
+  if (!organisation) {
+    throw new NotFoundError('Organisation', orgId);
+  }
+  return organisation;
+}
+
+export async function loadTenantContext(services: Services, orgId: string): Promise<TenantContext> {
+  const { database, clock } = services;
+  const organisation = await getOrganisation(database, orgId);
+
+  return { services, database, organisation, now: clock.now().toISOString() };
+}

@@ -1,0 +1,22 @@
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { defineForeignKey, definePrimaryKey, instant, tenantColumns } from '../columns';
+import { clients } from './clients';
+import { workOrders } from './orders';
+
+export const orderLinks = pgTable(
+  'order_links',
+  {
+    ...tenantColumns,
+    token_hash: text().notNull().unique(),
+    order_id: uuid().notNull(),
+    /** The recipient. The link stops working when the order moves to another client. */
+    client_id: uuid().notNull(),
+    expires_at: instant().notNull(),
+  },
+  (table) => [
+    definePrimaryKey(table),
+    defineForeignKey(table, table.order_id, workOrders),
+    defineForeignKey(table, table.client_id, clients),
+    index().on(table.org_id, table.order_id),
+  ],
+);

@@ -1,0 +1,45 @@
+import { ROLES, type PermissionOverrides } from '@domkrat/core/employees/permissions';
+import { sql } from 'drizzle-orm';
+import { boolean, foreignKey, jsonb, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import {
+  definePrimaryKey,
+  instant,
+  kopecks,
+  percent,
+  syncColumns,
+  tenantColumns,
+} from '../columns';
+import { organisations } from './organisations';
+
+export const employees = pgTable(
+  'employees',
+  {
+    ...tenantColumns,
+    ...syncColumns,
+    /** Identifies the employee to the push relay. Unlike `id`, it is unique across organisations. */
+    auth_user_id: text()
+      .notNull()
+      .default(sql`gen_random_uuid()`),
+    name: text().notNull(),
+    phone: text(),
+    email: text(),
+    role: text({ enum: ROLES }).notNull(),
+    permissions: jsonb().$type<PermissionOverrides>().notNull().default({}),
+    active: boolean().notNull().default(true),
+    service_rate_pct: percent().notNull().default(0),
+    monthly_base_pay: kopecks().notNull().default(0),
+    created_at: instant().notNull(),
+  },
+  (table) => [
+    definePrimaryKey(table),
+    foreignKey({ columns: [table.org_id], foreignColumns: [organisations.id] }),
+    // A login identifies one active employee across all organisations.
+    uniqueIndex()
+      .on(table.phone)
+      .where(sql`active`),
+    uniqueIndex()
+      .on(table.email)
+      .where(sql`active`),
+  ],
+);
+export type EmployeeRow = typeof employees.$inferSelect;

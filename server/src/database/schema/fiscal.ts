@@ -1,0 +1,98 @@
+import { FAILURE_REASONS } from '@domkrat/core/fiscal/failureReasons';
+import {
+  FISCAL_DOCUMENT_KINDS,
+  FISCAL_DOCUMENT_STATUSES,
+  type FiscalDetails,
+  type ReceiptContent,
+} from '@domkrat/core/fiscal/schemas';
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  defineForeignKey,
+  definePrimaryKey,
+  instant,
+  kopecks,
+  sequenceColumns,
+  tenantColumns,
+} from '../columns';
+import type { DocumentTask, ReceiptTaskType } from '../../integrations/fiscalRegister/tasks';
+import { workOrders } from './orders';
+import { cashShifts } from './shifts';
+
+export const fiscalDocuments = pgTable(
+  'fiscal_documents',
+  {
+    ...tenantColumns,
+    ...sequenceColumns,
+    kind: text({ enum: FISCAL_DOCUMENT_KINDS }).notNull(),
+    status: text({ enum: FISCAL_DOCUMENT_STATUSES }).notNull(),
+    order_id: uuid(),
+    shift_id: uuid().notNull(),
+    amount: kopecks().notNull(),
+    /** Null for a document that is not a receipt. */
+    content: jsonb().$type<ReceiptContent>(),
+    /** The fiscal document number that the register assigned. */
+    receipt_ref: text(),
+    fiscal_details: jsonb().$type<FiscalDetails>(),
+    is_correction: boolean().notNull().default(false),
+    /** For a reversal, the type of the duplicate that it cancels. */
+    reversed_task_type: text().$type<ReceiptTaskType>(),
+    /** The director who recorded a receipt issued elsewhere. */
+    resolved_by: uuid(),
+    failure_reason: text({ enum: FAILURE_REASONS }),
+    failure_detail: text(),
+    failure_count: integer().notNull().default(0),
+    /** Set exactly while `status` is pending or failed. */
+    next_attempt_at: instant(),
+    created_by: uuid().notNull(),
+    created_at: instant().notNull(),
+  },
+  (table) => [
+    definePrimaryKey(table),
+    defineForeignKey(table, table.order_id, workOrders),
+    defineForeignKey(table, table.shift_id, cashShifts),
+    index().on(table.org_id, table.order_id),
+    index().on(table.org_id, table.shift_id),
+    index()
+      .on(table.org_id, table.receipt_ref)
+      .where(sql`receipt_ref is not null`),
+    index('fiscal_documents_queue_index')
+      .on(table.org_id, table.sequence)
+      .where(sql`status in ('pending', 'failed')`),
+  ],
+);
+export type FiscalDocumentRow = typeof fiscalDocuments.$inferSelect;
+
+/** One request to the register, committed before it is sent. `id` is the request's uuid. */
+export const fiscalAttempts = pgTable(
+  'fiscal_attempts',
+  {
+    ...tenantColumns,
+    /** Consecutive in the organisation. Only the last attempt can have status `unknown`. */
+    number: integer().notNull(),
+    document_id: uuid().notNull(),
+    task: jsonb().$type<DocumentTask>().notNull(),
+    /** False for a task that prepares the register, such as closing an expired shift. */
+    completes_document: boolean().notNull(),
+    /** The register's counters before sending. They reveal an execution whose result was lost. */
+    last_document_number: integer().notNull(),
+    cash_operation_count: integer().notNull(),
+    status: text({ enum: ['unknown', 'executed', 'not_executed'] })
+      .notNull()
+      .default('unknown'),
+    error_code: integer(),
+    is_print_pending: boolean().notNull().default(false),
+    /** Set when polling or printing must continue after the document has left the queue. */
+    follow_up_at: instant(),
+    created_at: instant().notNull(),
+  },
+  (table) => [
+    definePrimaryKey(table),
+    defineForeignKey(table, table.document_id, fiscalDocuments),
+    unique().on(table.org_id, table.number),
+    index()
+      .on(table.follow_up_at)
+      .where(sql`follow_up_at is not null`),
+  ],
+);
+export type FiscalAttemptRow = typeof fiscalAttempts.$inferSelect;

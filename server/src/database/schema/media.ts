@@ -1,0 +1,20 @@
+import { MEDIA_KINDS } from '@domkrat/core/media/schemas';
+import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { definePrimaryKey, instant, tenantColumns } from '../columns';
+
+/** A row exists only for a complete file, whose content never changes. */
+export const mediaFiles = pgTable(
+  'media_files',
+  {
+    ...tenantColumns,
+    kind: text({ enum: MEDIA_KINDS }).notNull(),
+    content_type: text().notNull(),
+    byte_count: integer().notNull(),
+    created_by: uuid().notNull(),
+    created_at: instant().notNull(),
+    /** When the cleanup first found that no record refers to the file. */
+    unreferenced_since: instant(),
+  },
+  (table) => [definePrimaryKey(table)],
+);
+export type MediaFileRow = typeof mediaFiles.$inferSelect;

@@ -1,0 +1,148 @@
+import { MESSENGERS } from '@domkrat/core/clients/schemas';
+import {
+  DELIVERY_STATUSES,
+  MESSAGE_CHANNELS,
+  MESSAGE_FAILURE_REASONS,
+  MESSAGE_ORIGINS,
+  MESSAGE_STATUSES,
+} from '@domkrat/core/messages/schemas';
+import { TEMPLATE_NAMES, type PlaceholderValues } from '@domkrat/core/messages/templates';
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {
+  defineForeignKey,
+  definePrimaryKey,
+  instant,
+  sequenceColumns,
+  syncColumns,
+  tenantColumns,
+} from '../columns';
+import { clients } from './clients';
+import { workOrders } from './orders';
+
+export const messageLogs = pgTable(
+  'message_logs',
+  {
+    ...tenantColumns,
+    ...syncColumns,
+    ...sequenceColumns,
+    client_id: uuid().notNull(),
+    order_id: uuid(),
+    /** The start that a booking reminder announces. */
+    booking_start: instant(),
+    /** Shared by the messages of one bulk send. */
+    campaign_id: uuid(),
+    channel: text({ enum: MESSENGERS }).notNull(),
+    template: text({ enum: TEMPLATE_NAMES }).notNull(),
+    origin: text({ enum: MESSAGE_ORIGINS }).notNull(),
+    status: text({ enum: MESSAGE_STATUSES }).notNull(),
+    delivery_status: text({ enum: DELIVERY_STATUSES }),
+    failure_reason: text({ enum: MESSAGE_FAILURE_REASONS }),
+    /** The organisation's text with `placeholder_values` filled in. */
+    text: text().notNull(),
+    placeholder_values: jsonb().$type<PlaceholderValues>().notNull(),
+    at: instant().notNull(),
+    sent_at: instant(),
+  },
+  (table) => [
+    definePrimaryKey(table),
+    defineForeignKey(table, table.client_id, clients),
+    defineForeignKey(table, table.order_id, workOrders),
+    index().on(table.org_id, table.at, table.sequence),
+    index().on(table.org_id, table.status, table.at, table.sequence),
+    index().on(table.org_id, table.client_id, table.at, table.sequence),
+    index().on(table.org_id, table.order_id),
+    index().on(table.org_id, table.campaign_id, table.status),
+    index().on(table.org_id, table.channel, table.sent_at),
+    index().on(table.org_id, table.template, table.at),
+  ],
+);
+export type MessageLogRow = typeof messageLogs.$inferSelect;
+
+/** The delivery state of each message with status `queued`. `id` is the message's id. */
+export const queuedMessages = pgTable(
+  'queued_messages',
+  {
+    ...tenantColumns,
+    ...sequenceColumns,
+    channel: text({ enum: MESSAGE_CHANNELS }).notNull(),
+    origin: text({ enum: MESSAGE_ORIGINS }).notNull(),
+    attempt_count: integer().notNull().default(0),
+    next_attempt_at: instant().notNull(),
+    /** True from before the request to the messenger until its outcome is stored. */
+    is_in_flight: boolean().notNull().default(false),
+  },
+  (table) => [definePrimaryKey(table), defineForeignKey(table, table.id, messageLogs)],
+);
+
+/** Lets one process at a time send a batch from a queue, and spaces the batches. */
+export const messageQueueLeases = pgTable(
+  'message_queue_leases',
+  {
+    org_id: uuid().notNull(),
+    channel: text({ enum: MESSAGE_CHANNELS }).notNull(),
+    origin: text({ enum: MESSAGE_ORIGINS }).notNull(),
+    acquired_at: instant().notNull(),
+    expires_at: instant().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.org_id, table.channel, table.origin] })],
+);
+
+export const messageTemplates = pgTable(
+  'message_templates',
+  {
+    ...tenantColumns,
+    ...syncColumns,
+    template: text({ enum: TEMPLATE_NAMES }).notNull(),
+    text: text().notNull(),
+    is_enabled: boolean().notNull(),
+  },
+  (table) => [definePrimaryKey(table), unique().on(table.org_id, table.template)],
+);
+
+/** `id` is the client's id. Several clients can share a chat. */
+export const telegramChats = pgTable(
+  'telegram_chats',
+  {
+    ...tenantColumns,
+    ...syncColumns,
+    chat_id: bigint({ mode: 'number' }).notNull(),
+    linked_at: instant().notNull(),
+  },
+  (table) => [
+    definePrimaryKey(table),
+    defineForeignKey(table, table.id, clients),
+    index().on(table.org_id, table.chat_id),
+  ],
+);
+
+/** The unused `/start` payload of a client. `id` is the client's id. */
+export const telegramLinkTokens = pgTable(
+  'telegram_link_tokens',
+  { ...tenantColumns, token: text().notNull(), expires_at: instant().notNull() },
+  (table) => [
+    definePrimaryKey(table),
+    defineForeignKey(table, table.id, clients),
+    unique().on(table.org_id, table.token),
+  ],
+);
+
+export const telegramOffsets = pgTable(
+  'telegram_offsets',
+  {
+    org_id: uuid().notNull(),
+    bot_id: bigint({ mode: 'number' }).notNull(),
+    next_update_id: bigint({ mode: 'number' }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.org_id, table.bot_id] })],
+);

@@ -1,0 +1,44 @@
+import { RECOMMENDATION_STATUSES, type Offer } from '@domkrat/core/recommendations/schemas';
+import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  defineForeignKey,
+  definePrimaryKey,
+  instant,
+  mergeColumns,
+  sequenceColumns,
+  syncColumns,
+  tenantColumns,
+} from '../columns';
+import { clients, vehicles } from './clients';
+import { workOrders } from './orders';
+
+export const recommendations = pgTable(
+  'recommendations',
+  {
+    ...tenantColumns,
+    ...syncColumns,
+    ...mergeColumns,
+    ...sequenceColumns,
+    order_id: uuid().notNull(),
+    /** Always the order's vehicle. Phones need it after the order has left their cache. */
+    vehicle_id: uuid().notNull(),
+    /** One value, so that a merge never combines the name of one edit with the price of another. */
+    offer: jsonb().$type<Offer>().notNull(),
+    comment: text().notNull().default(''),
+    photos: text().array().notNull().default([]),
+    status: text({ enum: RECOMMENDATION_STATUSES }).notNull().default('pending'),
+    created_by: uuid().notNull(),
+    created_at: instant().notNull(),
+    answered_at: instant(),
+    answered_by_client_id: uuid(),
+    answer_recorded_by: uuid(),
+  },
+  (table) => [
+    definePrimaryKey(table),
+    defineForeignKey(table, table.order_id, workOrders),
+    defineForeignKey(table, table.vehicle_id, vehicles),
+    defineForeignKey(table, table.answered_by_client_id, clients),
+    index().on(table.org_id, table.order_id),
+  ],
+);
+export type RecommendationRow = typeof recommendations.$inferSelect;

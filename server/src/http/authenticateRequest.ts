@@ -1,0 +1,63 @@
+import { addMilliseconds } from '@domkrat/core/common/localTime';
+import { resolvePermissions } from '@domkrat/core/employees/permissions';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import type { Request } from 'express';
+import type { EmployeeContext } from '../context';
+import { matchReference } from '../database/conditions';
+import { definePreparedQuery } from '../database/connection';
+import { hashText } from '../encryption';
+import { AuthenticationError } from '../errors';
+import type { Services } from '../services';
+import { employees } from '../database/schema/employees';
+import { organisations } from '../database/schema/organisations';
+import { ACCESS_TOKEN_LIFETIME_MS } from '../modules/auth/credentials';
+import { assertOrganisationActive } from './signInAccess';
+import { deviceSessions, sessionTokens } from '../database/schema/auth';
+
+const prepareSessionSelect = definePreparedQuery((database) =>
+  database
+    .select({ sessionId: deviceSessions.id, employee: employees, organisation: organisations })
+    .from(sessionTokens)
+    .innerJoin(
+      deviceSessions,
+      matchReference(sessionTokens, sessionTokens.session_id, deviceSessions),
+    )
+    .innerJoin(employees, matchReference(deviceSessions, deviceSessions.employee_id, employees))
+    .innerJoin(organisations, eq(organisations.id, sessionTokens.org_id))
+    .where(
+      and(
+        eq(sessionTokens.access_token_hash, sql.placeholder('tokenHash')),
+        gt(sessionTokens.issued_at, sql.placeholder('minIssueTime')),
+        employees.active,
+      ),
+    )
+    .prepare('select_session'),
+);
+
+/** Loads the employee on each request, so that deactivation and permission changes apply at once. */
+export async function authenticateRequest(
+  services: Services,
+  request: Request,
+): Promise<EmployeeContext> {
+  const accessToken = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
+  if (!accessToken) {
+    throw new AuthenticationError(
+      'unauthenticated',
+      'The Authorization header has no bearer token',
+    );
+  }
+
+  const { database, clock } = services;
+  const now = clock.now().toISOString();
+  const [session] = await prepareSessionSelect(database).execute({
+    tokenHash: hashText(accessToken),
+    minIssueTime: addMilliseconds(now, -ACCESS_TOKEN_LIFETIME_MS),
+  });
+  if (!session) {
+    throw new AuthenticationError('unauthenticated', 'The access token is invalid or expired');
+  }
+  assertOrganisationActive(session.organisation);
+
+  const permissions = resolvePermissions(session.employee, session.organisation.till_mode);
+  return { ...session, services, database, now, permissions };
+}

@@ -1,0 +1,29 @@
+import type { Database } from '../database/connection';
+import { ForbiddenError } from '../errors';
+import { findActiveEmployeeByLogin } from '../modules/employees/queries';
+import type { EmployeeRow } from '../database/schema/employees';
+import { getOrganisation } from '../database/organisationQueries';
+import type { OrganisationRow } from '../database/schema/organisations';
+
+export function assertOrganisationActive(organisation: OrganisationRow): void {
+  if (organisation.suspended) {
+    throw new ForbiddenError(
+      'organisation_suspended',
+      `Organisation ${organisation.id} is suspended`,
+    );
+  }
+}
+
+/** Throws a 403 unless `login` belongs to an active employee of an active organisation. */
+export async function getEmployeeForSignIn(
+  database: Database,
+  login: string,
+): Promise<EmployeeRow> {
+  const employee = await findActiveEmployeeByLogin(database, login);
+  if (!employee) {
+    throw new ForbiddenError('no_access', 'No access');
+  }
+
+  assertOrganisationActive(await getOrganisation(database, employee.org_id));
+  return employee;
+}

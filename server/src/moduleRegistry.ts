@@ -1,0 +1,71 @@
+import { healthRoute } from './http/healthRoute';
+import { auditModule } from './modules/audit';
+import { authModule } from './modules/auth';
+import { boardModule } from './modules/board';
+import { catalogueModule } from './modules/catalogue';
+import { clientPageModule } from './modules/clientPage';
+import { clientModule } from './modules/clients';
+import { dashboardModule } from './modules/dashboard';
+import { employeeModule } from './modules/employees';
+import { financeModule } from './modules/finance';
+import { fiscalModule } from './modules/fiscal';
+import { importModule } from './modules/imports';
+import { knowledgeModule } from './modules/knowledge';
+import { marketingModule } from './modules/marketing';
+import { mediaModule } from './modules/media';
+import { messageModule } from './modules/messages';
+import { notificationModule } from './modules/notifications';
+import { orderModule } from './modules/orders';
+import { organisationModule } from './modules/organisations';
+import { paymentModule } from './modules/payments';
+import { payrollModule } from './modules/payroll';
+import { recommendationModule } from './modules/recommendations';
+import { scheduleModule } from './modules/schedule';
+import { shiftModule } from './modules/shifts';
+import { stockModule } from './modules/stock';
+import { supplierModule } from './modules/suppliers';
+import { syncModule } from './modules/sync';
+import { telephonyModule } from './modules/telephony';
+import type { ServerModule } from './serverModule';
+import { createSyncRoute } from './modules/sync/routes';
+
+const modules: ServerModule[] = [
+  auditModule,
+  authModule,
+  boardModule,
+  catalogueModule,
+  clientPageModule,
+  clientModule,
+  dashboardModule,
+  employeeModule,
+  financeModule,
+  fiscalModule,
+  importModule,
+  knowledgeModule,
+  marketingModule,
+  mediaModule,
+  messageModule,
+  notificationModule,
+  orderModule,
+  organisationModule,
+  paymentModule,
+  payrollModule,
+  recommendationModule,
+  scheduleModule,
+  shiftModule,
+  stockModule,
+  supplierModule,
+  syncModule,
+  telephonyModule,
+];
+
+export const syncSources = modules.flatMap((module) => module.syncSources ?? []);
+export const routes = [
+  ...modules.flatMap((module) => module.routes ?? []),
+  createSyncRoute(syncSources),
+  healthRoute,
+];
+export const jobHandlers = modules.flatMap((module) => module.jobHandlers ?? []);
+export const periodicTasks = modules.flatMap((module) => module.periodicTasks ?? []);
+export const backgroundProcesses = modules.flatMap((module) => module.backgroundProcesses ?? []);
+export const cliCommands = modules.flatMap((module) => module.cliCommands ?? []);

@@ -59,3 +59,6 @@ export interface Patch<Fields> {
   edited_at?: string;
   base_revision?: number;
 }
+
+/** The response of a write that returns only the id of its resource. */
+export const resourceIdSchema = z.object({ id: z.string() });

@@ -78,6 +78,8 @@ export function defineProtectedRoute<Path extends string, Query = undefined, Bod
 
 export function defineReadRoute<Path extends string, Data, Query = undefined>(
   declaration: ProtectedDeclaration<Path, Query, undefined> & {
+    method: 'get';
+    envelope: 'data';
     response: z.ZodType<Data>;
     read(
       context: EmployeeContext,
@@ -89,8 +91,6 @@ export function defineReadRoute<Path extends string, Data, Query = undefined>(
 
   return defineProtectedRoute({
     ...declaration,
-    method: 'get',
-    envelope: 'data',
     async respond(context, input) {
       const data = await declaration.read(context, input);
       input.response.json({ data: dataSchema.parse(data) });
@@ -100,6 +100,8 @@ export function defineReadRoute<Path extends string, Data, Query = undefined>(
 
 export function defineListRoute<Path extends string, Row, Query = undefined>(
   declaration: ProtectedDeclaration<Path, Query, undefined> & {
+    method: 'get';
+    envelope: 'list';
     response: z.ZodType<Row>;
     list(
       context: EmployeeContext,
@@ -111,8 +113,6 @@ export function defineListRoute<Path extends string, Row, Query = undefined>(
 
   return defineProtectedRoute({
     ...declaration,
-    method: 'get',
-    envelope: 'list',
     async respond(context, input) {
       const { data, next_cursor } = await declaration.list(context, input);
       input.response.json({
@@ -130,6 +130,7 @@ export function defineListRoute<Path extends string, Row, Query = undefined>(
 export function defineWriteRoute<Path extends string, Data, Body = undefined>(
   declaration: ProtectedDeclaration<Path, undefined, Body> & {
     method: Exclude<Route['method'], 'get'>;
+    envelope: 'write';
     response: z.ZodType<Data>;
     write(context: WriteContext, input: RequestInput<Path, undefined, Body>): Promise<string>;
     read(context: EmployeeContext, resourceId: string): Promise<NoInfer<Data>> | NoInfer<Data>;
@@ -140,7 +141,6 @@ export function defineWriteRoute<Path extends string, Data, Body = undefined>(
   return defineProtectedRoute({
     ...declaration,
     body: declaration.body && z.compile(declaration.body),
-    envelope: 'write',
     async respond(context, input) {
       const { resourceId, ...outcome } = await runIdempotentWrite(
         context,

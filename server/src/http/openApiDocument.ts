@@ -3,13 +3,12 @@ import {
   OpenAPIRegistry,
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
+import { PATH_PARAMETER_PATTERN } from '@domkrat/core/api/endpoint';
 import type { Conflict } from '@domkrat/core/api/envelope';
 import { camelCase } from 'es-toolkit';
 import { z } from 'zod';
 import { idempotencyKeySchema, isIdParameter } from './requestInput';
 import type { Route } from './route';
-
-const PATH_PARAMETER_PATTERN = /:(\w+)/g;
 
 const detailsSchema = z.record(z.string(), z.unknown()).optional();
 

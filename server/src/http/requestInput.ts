@@ -1,7 +1,7 @@
+import type { PathParameters } from '@domkrat/core/api/endpoint';
 import { idSchema } from '@domkrat/core/common/fieldSchemas';
 import { mapValues } from 'es-toolkit';
 import type { Request } from 'express';
-import type { RouteParameters } from 'express-serve-static-core';
 import { z } from 'zod';
 import { hashText } from '../encryption';
 import { NotFoundError, ValidationError } from '../errors';
@@ -11,12 +11,12 @@ export const idempotencyKeySchema = z.string().min(1).max(200).optional();
 
 export interface InputDeclaration<Path extends string, Query, Body> {
   path: Path;
-  query?: z.ZodType<Query>;
-  body?: z.ZodType<Body>;
+  query?: z.ZodType<Query, object>;
+  body?: z.ZodType<Body, object>;
 }
 
 export interface RequestInput<Path extends string, Query, Body> {
-  params: RouteParameters<Path>;
+  params: PathParameters<Path>;
   query: Query;
   body: Body;
 }

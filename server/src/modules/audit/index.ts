@@ -1,4 +1,4 @@
-import { auditLogEntrySchema, auditLogQuerySchema } from '@domkrat/core/audit/schemas';
+import { auditEndpoints } from '@domkrat/core/audit/endpoints';
 import { defineListRoute } from '../../http/defineRoute';
 import type { ServerModule } from '../../serverModule';
 import { listAuditLog } from './listAuditLog';
@@ -6,11 +6,9 @@ import { listAuditLog } from './listAuditLog';
 export const auditModule: ServerModule = {
   routes: [
     defineListRoute({
-      path: '/audit-log',
+      ...auditEndpoints.listAuditLog,
       summary: 'List discounts, deletions, refunds and other sensitive changes, newest first',
       permission: 'team.manage',
-      query: auditLogQuerySchema,
-      response: auditLogEntrySchema,
       list: (context, { query }) => listAuditLog(context, query),
     }),
   ],

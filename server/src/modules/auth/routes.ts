@@ -1,10 +1,4 @@
-import {
-  refreshTokensSchema,
-  requestCodeSchema,
-  sessionTokensSchema,
-  verifyCodeSchema,
-} from '@domkrat/core/auth/schemas';
-import { z } from 'zod';
+import { authEndpoints } from '@domkrat/core/auth/endpoints';
 import { matchRow } from '../../database/conditions';
 import { definePublicRoute, defineWriteRoute } from '../../http/defineRoute';
 import { refreshTokens } from './refreshTokens';
@@ -14,12 +8,8 @@ import { verifyCode } from './verifyCode';
 
 export const authRoutes = [
   definePublicRoute({
-    method: 'post',
-    path: '/auth/request-code',
+    ...authEndpoints.requestCode,
     summary: 'Send a sign-in code to a phone or an email',
-    body: requestCodeSchema,
-    envelope: 'data',
-    response: z.null(),
     async respond(services, { body, request, response }) {
       await requestCode(services, body.login, request.ip ?? '');
       response.json({ data: null });
@@ -27,35 +17,25 @@ export const authRoutes = [
   }),
 
   definePublicRoute({
-    method: 'post',
-    path: '/auth/verify',
+    ...authEndpoints.verifyCode,
     summary: 'Exchange a sign-in code for tokens',
-    body: verifyCodeSchema,
-    envelope: 'data',
-    response: sessionTokensSchema,
     async respond(services, { body, response }) {
       response.json({ data: await verifyCode(services, body) });
     },
   }),
 
   definePublicRoute({
-    method: 'post',
-    path: '/auth/refresh',
+    ...authEndpoints.refreshTokens,
     summary: 'Exchange a refresh token for new tokens',
-    body: refreshTokensSchema,
-    envelope: 'data',
-    response: sessionTokensSchema,
     async respond(services, { body, response }) {
       response.json({ data: await refreshTokens(services, body.refresh_token) });
     },
   }),
 
   defineWriteRoute({
-    method: 'post',
-    path: '/auth/sign-out',
+    ...authEndpoints.signOut,
     summary: 'Revoke the tokens of this device',
     permission: 'authenticated',
-    response: z.null(),
     async write(context) {
       await context.database
         .delete(deviceSessions)

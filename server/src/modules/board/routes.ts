@@ -1,9 +1,4 @@
-import {
-  boardColumnSchema,
-  createColumnSchema,
-  deleteColumnSchema,
-  updateColumnSchema,
-} from '@domkrat/core/board/schemas';
+import { boardEndpoints } from '@domkrat/core/board/endpoints';
 import { defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
 import { createColumn } from './createColumn';
 import { deleteColumn } from './deleteColumn';
@@ -12,42 +7,32 @@ import { updateColumn } from './updateColumn';
 
 export const boardRoutes = [
   defineReadRoute({
-    path: '/board-columns',
+    ...boardEndpoints.listBoardColumns,
     summary: 'List the board columns in order',
     permission: 'authenticated',
-    response: boardColumnSchema.array(),
     read: listBoardColumns,
   }),
 
   defineWriteRoute({
-    method: 'post',
-    path: '/board-columns',
+    ...boardEndpoints.createColumn,
     summary: 'Add a custom column',
     permission: 'settings.manage',
-    body: createColumnSchema,
-    response: boardColumnSchema,
     write: (context, { body }) => createColumn(context, body),
     read: getBoardColumn,
   }),
 
   defineWriteRoute({
-    method: 'patch',
-    path: '/board-columns/:id',
+    ...boardEndpoints.updateColumn,
     summary: 'Rename or reorder a column',
     permission: 'settings.manage',
-    body: updateColumnSchema,
-    response: boardColumnSchema,
     write: (context, { params, body }) => updateColumn(context, params.id, body.changed_fields),
     read: getBoardColumn,
   }),
 
   defineWriteRoute({
-    method: 'delete',
-    path: '/board-columns/:id',
+    ...boardEndpoints.deleteColumn,
     summary: 'Delete a custom column, move its cards and return the remaining columns',
     permission: 'settings.manage',
-    body: deleteColumnSchema,
-    response: boardColumnSchema.array(),
     write: (context, { params, body }) => deleteColumn(context, params.id, body.target_column_id),
     read: listBoardColumns,
   }),

@@ -1,5 +1,4 @@
-import { messageLogSchema } from '@domkrat/core/messages/schemas';
-import { orderLinkSchema } from '@domkrat/core/recommendations/schemas';
+import { clientPageEndpoints } from '@domkrat/core/clientPage/endpoints';
 import { defineWriteRoute } from '../../http/defineRoute';
 import { getMessage } from '../messages/queries';
 import { queueMessage } from '../messages/queueMessage';
@@ -8,21 +7,17 @@ import { issueOrderLink } from './orderLinks';
 
 export const linkRoutes = [
   defineWriteRoute({
-    method: 'post',
-    path: '/orders/:id/links',
+    ...clientPageEndpoints.issueOrderLink,
     summary: "Issue a link to the order's client page",
     permission: 'orders.edit',
-    response: orderLinkSchema,
     write: (context, { params }) => issueOrderLink(context, params.id),
     read: (_context, url) => ({ url }),
   }),
 
   defineWriteRoute({
-    method: 'post',
-    path: '/orders/:id/send-link',
+    ...clientPageEndpoints.sendOrderLink,
     summary: "Send a link to the order's client page through the client's messenger",
     permission: 'orders.edit',
-    response: messageLogSchema,
     async write(context, { params }) {
       const order = await getOrderRow(context, params.id);
       const link = await issueOrderLink(context, order.id);

@@ -1,4 +1,4 @@
-import { dashboardSchema } from '@domkrat/core/dashboard/schemas';
+import { dashboardEndpoints } from '@domkrat/core/dashboard/endpoints';
 import { defineReadRoute } from '../../http/defineRoute';
 import type { ServerModule } from '../../serverModule';
 import { getDashboard } from './queries';
@@ -6,10 +6,9 @@ import { getDashboard } from './queries';
 export const dashboardModule: ServerModule = {
   routes: [
     defineReadRoute({
-      path: '/dashboard',
+      ...dashboardEndpoints.getDashboard,
       summary: "Get today's revenue, the open order count and the shift status",
       permission: 'authenticated',
-      response: dashboardSchema,
       read: getDashboard,
     }),
   ],

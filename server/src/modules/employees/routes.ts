@@ -1,10 +1,4 @@
-import {
-  createEmployeeSchema,
-  deviceSessionSchema,
-  employeeSchema,
-  updateEmployeeSchema,
-} from '@domkrat/core/employees/schemas';
-import { z } from 'zod';
+import { employeeEndpoints } from '@domkrat/core/employees/endpoints';
 import { defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
 import { createEmployee } from './createEmployee';
 import { listDevices, signOutDevice } from './devices';
@@ -13,41 +7,32 @@ import { updateEmployee } from './updateEmployee';
 
 export const employeeRoutes = [
   defineWriteRoute({
-    method: 'post',
-    path: '/employees',
+    ...employeeEndpoints.createEmployee,
     summary: 'Add an employee',
     permission: 'team.manage',
-    body: createEmployeeSchema,
-    response: employeeSchema,
     write: (context, { body }) => createEmployee(context, body),
     read: getEmployee,
   }),
 
   defineWriteRoute({
-    method: 'patch',
-    path: '/employees/:id',
+    ...employeeEndpoints.updateEmployee,
     summary: 'Change, deactivate or reactivate an employee',
     permission: 'team.manage',
-    body: updateEmployeeSchema,
-    response: employeeSchema,
     write: (context, { params, body }) => updateEmployee(context, params.id, body.changed_fields),
     read: getEmployee,
   }),
 
   defineReadRoute({
-    path: '/employees/:id/devices',
+    ...employeeEndpoints.listDevices,
     summary: "List an employee's signed-in devices",
     permission: 'team.manage',
-    response: z.array(deviceSessionSchema),
     read: (context, { params }) => listDevices(context, params.id),
   }),
 
   defineWriteRoute({
-    method: 'delete',
-    path: '/employees/:id/devices/:device_id',
+    ...employeeEndpoints.signOutDevice,
     summary: 'Sign a device out',
     permission: 'team.manage',
-    response: z.null(),
     write: (context, { params }) => signOutDevice(context, params.id, params.device_id),
     read: () => null,
   }),

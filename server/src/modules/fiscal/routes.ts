@@ -1,13 +1,9 @@
 import type { WriteResponse } from '@domkrat/core/api/envelope';
+import { fiscalEndpoints } from '@domkrat/core/fiscal/endpoints';
 import {
-  fiscalDocumentSchema,
-  paymentReceiptSchema,
   RECEIPT_RETRY_PERMISSIONS,
   REGISTER_STATUS_PERMISSIONS,
-  registerStatusSchema,
-  resolveReceiptSchema,
 } from '@domkrat/core/fiscal/schemas';
-import { z } from 'zod';
 import { defineProtectedRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
 import { getRegisterStatus } from './getRegisterStatus';
 import { printXReport } from './printXReport';
@@ -22,51 +18,40 @@ import {
 
 export const fiscalRoutes = [
   defineReadRoute({
-    path: '/fiscal-documents/:id',
+    ...fiscalEndpoints.getFiscalDocument,
     summary: 'Get a fiscal document with its positions and fiscal details',
     permission: 'authenticated',
-    response: fiscalDocumentSchema,
     read: (context, { params }) => getFiscalDocument(context, params.id),
   }),
 
   defineWriteRoute({
-    method: 'post',
-    path: '/fiscal-documents/:id/retry',
+    ...fiscalEndpoints.retryFiscalDocument,
     summary: 'Retry a fiscal document if needed, and wait up to 5 s for the outcome',
     permission: RECEIPT_RETRY_PERMISSIONS,
-    response: fiscalDocumentSchema,
     write: (context, { params }) => retryFiscalDocument(context, params.id),
     read: waitForDocumentOutcome,
   }),
 
   defineWriteRoute({
-    method: 'post',
-    path: '/payments/:id/receipt',
+    ...fiscalEndpoints.retryPaymentReceipt,
     summary: "Retry a payment's receipt if needed, and wait up to 5 s for the outcome",
     permission: RECEIPT_RETRY_PERMISSIONS,
-    response: paymentReceiptSchema,
     write: (context, { params }) => retryPaymentReceipt(context, params.id),
     read: waitForPaymentReceipt,
   }),
 
   defineWriteRoute({
-    method: 'post',
-    path: '/fiscal-documents/:id/resolve',
+    ...fiscalEndpoints.resolveReceipt,
     summary: 'Record a receipt issued elsewhere by its QR data (directors only)',
     permission: 'settings.manage',
-    body: resolveReceiptSchema,
-    response: fiscalDocumentSchema,
     write: (context, { params, body }) => resolveReceipt(context, params.id, body.qr),
     read: getFiscalDocument,
   }),
 
   defineProtectedRoute({
-    method: 'post',
-    path: '/shifts/:id/x-report',
+    ...fiscalEndpoints.printXReport,
     summary: 'Print an X report on the register',
     permission: 'till.operate',
-    envelope: 'write',
-    response: z.null(),
     async respond(context, { params, response }) {
       await printXReport(context, params.id);
 
@@ -81,10 +66,9 @@ export const fiscalRoutes = [
   }),
 
   defineReadRoute({
-    path: '/fiscal-register',
+    ...fiscalEndpoints.getRegisterStatus,
     summary: 'Ask the register for its state',
     permission: REGISTER_STATUS_PERMISSIONS,
-    response: registerStatusSchema,
     read: getRegisterStatus,
   }),
 ];

@@ -1,9 +1,6 @@
+import { importEndpoints } from '@domkrat/core/imports/endpoints';
 import { ANY_IMPORT_PERMISSION, IMPORT_PERMISSIONS } from '@domkrat/core/imports/fields';
-import {
-  importOptionsSchema,
-  importProgressSchema,
-  importResultSchema,
-} from '@domkrat/core/imports/schemas';
+import { importResultSchema } from '@domkrat/core/imports/schemas';
 import { assertPermission } from '../../context';
 import { defineProtectedRoute, defineReadRoute } from '../../http/defineRoute';
 import { readIdempotentRequest } from '../../http/requestInput';
@@ -15,15 +12,12 @@ import { receiveUpload } from './receiveUpload';
 
 export const importRoutes = [
   defineProtectedRoute({
-    method: 'post',
-    path: '/imports',
+    ...importEndpoints.importFile,
     summary:
       'Import a spreadsheet sent as the multipart fields file, entity_type, column_mapping, dry_run, sheet_name and decimal_separator',
     permission: ANY_IMPORT_PERMISSION,
     bodyParsers: [],
     bodyContentType: 'multipart/form-data',
-    envelope: 'write',
-    response: importResultSchema,
     async respond(context, { request, response }) {
       const upload = await receiveUpload(request, response);
       assertPermission(context, IMPORT_PERMISSIONS[upload.options.entity_type]);
@@ -39,19 +33,15 @@ export const importRoutes = [
     },
   }),
   defineReadRoute({
-    path: '/imports/:key/progress',
+    ...importEndpoints.getImportProgress,
     summary: 'Get the progress of the import that was sent with this Idempotency-Key',
     permission: ANY_IMPORT_PERMISSION,
-    response: importProgressSchema,
     read: (context, { params }) => getImportRun(context, params.key),
   }),
   defineProtectedRoute({
-    method: 'get',
-    path: '/exports',
+    ...importEndpoints.exportRecords,
     summary: 'Download the items, the services or the clients as XLSX',
     permission: ANY_IMPORT_PERMISSION,
-    query: importOptionsSchema.pick({ entity_type: true }),
-    envelope: 'none',
     async respond(context, { query: { entity_type }, response }) {
       assertPermission(context, IMPORT_PERMISSIONS[entity_type]);
 

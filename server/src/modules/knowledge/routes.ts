@@ -1,11 +1,4 @@
-import {
-  acknowledgeDocSchema,
-  acknowledgementSchema,
-  createDocSchema,
-  docSchema,
-  updateDocSchema,
-} from '@domkrat/core/knowledge/schemas';
-import { z } from 'zod';
+import { knowledgeEndpoints } from '@domkrat/core/knowledge/endpoints';
 import { defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
 import { acknowledgeDoc } from './acknowledgeDoc';
 import { createDoc } from './createDoc';
@@ -15,53 +8,41 @@ import { updateDoc } from './updateDoc';
 
 export const knowledgeRoutes = [
   defineWriteRoute({
-    method: 'post',
-    path: '/docs',
+    ...knowledgeEndpoints.createDoc,
     summary: 'Publish a procedure or an article',
     permission: 'knowledge.edit',
-    body: createDocSchema,
-    response: docSchema,
     write: (context, { body }) => createDoc(context, body),
     read: getDocRow,
   }),
 
   defineWriteRoute({
-    method: 'patch',
-    path: '/docs/:id',
+    ...knowledgeEndpoints.updateDoc,
     summary: 'Edit a procedure or an article, or require its acknowledgement again',
     permission: 'knowledge.edit',
-    body: updateDocSchema,
-    response: docSchema,
     write: (context, { params, body }) => updateDoc(context, params.id, body),
     read: getDocRow,
   }),
 
   defineWriteRoute({
-    method: 'delete',
-    path: '/docs/:id',
+    ...knowledgeEndpoints.deleteDoc,
     summary: 'Delete a procedure or an article',
     permission: 'knowledge.edit',
-    response: z.null(),
     write: (context, { params }) => deleteDoc(context, params.id),
     read: () => null,
   }),
 
   defineWriteRoute({
-    method: 'post',
-    path: '/docs/:id/acknowledgements',
+    ...knowledgeEndpoints.acknowledgeDoc,
     summary: 'Acknowledge a version of a procedure',
     permission: 'authenticated',
-    body: acknowledgeDocSchema,
-    response: z.null(),
     write: (context, { params, body }) => acknowledgeDoc(context, params.id, body),
     read: () => null,
   }),
 
   defineReadRoute({
-    path: '/docs/:id/acknowledgements',
+    ...knowledgeEndpoints.listLatestAcknowledgements,
     summary: "List each employee's latest acknowledgement of a procedure",
     permission: 'knowledge.edit',
-    response: z.array(acknowledgementSchema),
     read: (context, { params }) => listLatestAcknowledgements(context, params.id),
   }),
 ];

@@ -1,5 +1,5 @@
-import { mediaFileSchema, playbackLinkSchema } from '@domkrat/core/media/schemas';
-import { z } from 'zod';
+import { mediaEndpoints } from '@domkrat/core/media/endpoints';
+import { mediaFileSchema } from '@domkrat/core/media/schemas';
 import { defineProtectedRoute, definePublicRoute, defineReadRoute } from '../../http/defineRoute';
 import { sendMediaFile } from './mediaStorage';
 import { authenticatePlayback, createPlaybackLink } from './playbackLinks';
@@ -7,14 +7,11 @@ import { uploadMedia } from './uploadMedia';
 
 export const mediaRoutes = [
   defineProtectedRoute({
-    method: 'put',
-    path: '/media/photos/:id',
+    ...mediaEndpoints.uploadPhoto,
     summary: 'Upload a photo of up to 10 MB as the multipart field file',
     permission: ['stock.edit', 'orders.edit', 'clients.edit', 'knowledge.edit'],
     bodyParsers: [],
     bodyContentType: 'multipart/form-data',
-    envelope: 'data',
-    response: mediaFileSchema,
     async respond(context, input) {
       const file = await uploadMedia(context, input, input.params.id, 'photo');
       input.response.json({ data: mediaFileSchema.parse(file) });
@@ -22,14 +19,11 @@ export const mediaRoutes = [
   }),
 
   defineProtectedRoute({
-    method: 'put',
-    path: '/media/videos/:id',
+    ...mediaEndpoints.uploadVideo,
     summary: 'Upload a video of up to 200 MB as the multipart field file',
     permission: 'knowledge.edit',
     bodyParsers: [],
     bodyContentType: 'multipart/form-data',
-    envelope: 'data',
-    response: mediaFileSchema,
     async respond(context, input) {
       const file = await uploadMedia(context, input, input.params.id, 'video');
       input.response.json({ data: mediaFileSchema.parse(file) });
@@ -37,39 +31,31 @@ export const mediaRoutes = [
   }),
 
   defineProtectedRoute({
-    method: 'get',
-    path: '/media/:id',
+    ...mediaEndpoints.downloadMedia,
     summary: 'Download a photo or a video',
     permission: 'authenticated',
-    envelope: 'none',
     respond: (context, { params, response }) =>
       sendMediaFile(context, response, params.id, 'content'),
   }),
 
   defineProtectedRoute({
-    method: 'get',
-    path: '/media/:id/thumbnail',
+    ...mediaEndpoints.downloadThumbnail,
     summary: 'Download the thumbnail of a photo',
     permission: 'authenticated',
-    envelope: 'none',
     respond: (context, { params, response }) =>
       sendMediaFile(context, response, params.id, 'thumbnail'),
   }),
 
   defineReadRoute({
-    path: '/media/:id/playback-link',
+    ...mediaEndpoints.createPlaybackLink,
     summary: 'Get a temporary link for a video player',
     permission: 'authenticated',
-    response: playbackLinkSchema,
     read: (context, { params }) => createPlaybackLink(context, params.id),
   }),
 
   definePublicRoute({
-    method: 'get',
-    path: '/media/:id/stream',
+    ...mediaEndpoints.streamVideo,
     summary: 'Download a video with the token of a playback link',
-    query: z.object({ token: z.string().max(1000).default('') }),
-    envelope: 'none',
     async respond(services, { params, query, response }) {
       const context = await authenticatePlayback(services, params.id, query.token);
 

@@ -1,12 +1,4 @@
-import { pageQuerySchema } from '@domkrat/core/api/envelope';
-import { clientSchema } from '@domkrat/core/clients/schemas';
-import {
-  messageListQuerySchema,
-  messageLogSchema,
-  messageTemplateSchema,
-  saveTemplateSchema,
-  telegramLinkSchema,
-} from '@domkrat/core/messages/schemas';
+import { messageEndpoints } from '@domkrat/core/messages/endpoints';
 import { defineListRoute, defineWriteRoute } from '../../http/defineRoute';
 import { getClient } from '../clients/queries';
 import { notifyCarReady } from './notifyCarReady';
@@ -17,31 +9,25 @@ import { getTelegramLink, issueTelegramLink, unlinkTelegramChat } from './telegr
 
 export const messageRoutes = [
   defineWriteRoute({
-    method: 'post',
-    path: '/orders/:id/notify-ready',
+    ...messageEndpoints.notifyCarReady,
     summary: 'Tell the client that the car is ready',
     permission: 'orders.edit',
-    response: messageLogSchema,
     write: (context, { params }) => notifyCarReady(context, params.id),
     read: getMessage,
   }),
 
   defineWriteRoute({
-    method: 'post',
-    path: '/orders/:id/instalment-plan/remind',
+    ...messageEndpoints.remindAboutInstalment,
     summary: 'Remind the client about an instalment',
     permission: 'till.operate',
-    response: messageLogSchema,
     write: (context, { params }) => remindAboutInstalment(context, params.id),
     read: getMessage,
   }),
 
   defineListRoute({
-    path: '/clients/:id/messages',
+    ...messageEndpoints.listClientMessages,
     summary: "List a client's messages, newest first",
     permission: 'authenticated',
-    query: pageQuerySchema,
-    response: messageLogSchema,
     async list(context, { params, query }) {
       const client = await getClient(context, params.id);
       return listMessages(context, { ...query, client_id: client.id });
@@ -49,41 +35,32 @@ export const messageRoutes = [
   }),
 
   defineListRoute({
-    path: '/messages',
+    ...messageEndpoints.listMessages,
     summary: "List the organisation's messages, newest first",
     permission: ['clients.edit', 'marketing.manage'],
-    query: messageListQuerySchema,
-    response: messageLogSchema,
     list: (context, { query }) => listMessages(context, query),
   }),
 
   defineWriteRoute({
-    method: 'put',
-    path: '/message-templates',
+    ...messageEndpoints.saveTemplate,
     summary: 'Change the text or the switch of one template',
     permission: 'settings.manage',
-    body: saveTemplateSchema,
-    response: messageTemplateSchema,
     write: (context, { body }) => saveTemplate(context, body),
     read: getMessageTemplate,
   }),
 
   defineWriteRoute({
-    method: 'post',
-    path: '/clients/:id/telegram-link',
+    ...messageEndpoints.issueTelegramLink,
     summary: "Issue the single-use link that connects a client to the organisation's bot",
     permission: ['clients.edit', 'orders.edit'],
-    response: telegramLinkSchema,
     write: (context, { params }) => issueTelegramLink(context, params.id),
     read: getTelegramLink,
   }),
 
   defineWriteRoute({
-    method: 'delete',
-    path: '/clients/:id/telegram-chat',
+    ...messageEndpoints.unlinkTelegramChat,
     summary: "Disconnect a client from the organisation's bot",
     permission: 'clients.edit',
-    response: clientSchema,
     write: (context, { params }) => unlinkTelegramChat(context, params.id),
     read: getClient,
   }),

@@ -1,8 +1,4 @@
-import {
-  markNotificationsReadSchema,
-  registerPushTokenSchema,
-} from '@domkrat/core/notifications/schemas';
-import { z } from 'zod';
+import { notificationEndpoints } from '@domkrat/core/notifications/endpoints';
 import { defineProtectedRoute, defineWriteRoute } from '../../http/defineRoute';
 import { registerPushToken } from './pushTokens';
 import { matchOwnNotifications } from './queries';
@@ -10,12 +6,9 @@ import { notifications } from '../../database/schema/notifications';
 
 export const notificationRoutes = [
   defineWriteRoute({
-    method: 'post',
-    path: '/notifications/mark-read',
+    ...notificationEndpoints.markNotificationsRead,
     summary: "Mark the caller's notifications as read",
     permission: 'authenticated',
-    body: markNotificationsReadSchema,
-    response: z.null(),
     async write(context, { body }) {
       await context.database
         .update(notifications)
@@ -27,13 +20,9 @@ export const notificationRoutes = [
   }),
 
   defineProtectedRoute({
-    method: 'post',
-    path: '/push-tokens',
+    ...notificationEndpoints.registerPushToken,
     summary: 'Register this device with the push gateway',
     permission: 'authenticated',
-    body: registerPushTokenSchema,
-    envelope: 'data',
-    response: z.null(),
     async respond(context, { body, response }) {
       await registerPushToken(context, body);
       response.json({ data: null });

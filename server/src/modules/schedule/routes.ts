@@ -1,17 +1,4 @@
-import { pageQuerySchema } from '@domkrat/core/api/envelope';
-import {
-  absenceFieldsSchema,
-  arrivalSchema,
-  baySchema,
-  bookingRangeQuerySchema,
-  bookingSchema,
-  createBaySchema,
-  createBookingSchema,
-  setWorkingHoursSchema,
-  updateBaySchema,
-  updateBookingSchema,
-} from '@domkrat/core/schedule/schemas';
-import { z } from 'zod';
+import { scheduleEndpoints } from '@domkrat/core/schedule/endpoints';
 import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
 import { createBay, updateBay } from './bayWrites';
 import { createBooking } from './createBooking';
@@ -25,129 +12,97 @@ import {
   setWorkingHours,
 } from './workCalendarWrites';
 
-const resourceIdSchema = z.object({ id: z.string() });
-
 export const scheduleRoutes = [
   defineReadRoute({
-    path: '/bookings',
+    ...scheduleEndpoints.listBookings,
     summary: 'List the bookings of up to 31 days',
     permission: 'authenticated',
-    query: bookingRangeQuerySchema,
-    response: bookingSchema.array(),
     read: (context, { query }) => listBookingsByDates(context, query.start_date, query.end_date),
   }),
 
   defineWriteRoute({
-    method: 'post',
-    path: '/bookings',
+    ...scheduleEndpoints.createBooking,
     summary: 'Create a booking',
     permission: 'schedule.edit',
-    body: createBookingSchema,
-    response: bookingSchema,
     write: (context, { body }) => createBooking(context, body),
     read: getBooking,
   }),
 
   defineReadRoute({
-    path: '/bookings/:id',
+    ...scheduleEndpoints.getBooking,
     summary: 'Get a booking',
     permission: 'authenticated',
-    response: bookingSchema,
     read: (context, { params }) => getBooking(context, params.id),
   }),
 
   defineWriteRoute({
-    method: 'patch',
-    path: '/bookings/:id',
+    ...scheduleEndpoints.updateBooking,
     summary: 'Move, change, cancel or restore a booking, or mark a no-show',
     permission: 'schedule.edit',
-    body: updateBookingSchema,
-    response: bookingSchema,
     write: (context, { params, body }) => updateBooking(context, params.id, body.changed_fields),
     read: getBooking,
   }),
 
   defineWriteRoute({
-    method: 'post',
-    path: '/bookings/:id/arrive',
+    ...scheduleEndpoints.recordArrival,
     summary: 'Record the arrival and open the order',
     permission: 'orders.edit',
-    body: arrivalSchema,
-    response: bookingSchema,
     write: (context, { params, body }) => recordArrival(context, params.id, body),
     read: getBooking,
   }),
 
   defineListRoute({
-    path: '/clients/:id/bookings',
+    ...scheduleEndpoints.listClientBookings,
     summary: "List a client's bookings, latest first",
     permission: 'authenticated',
-    query: pageQuerySchema,
-    response: bookingSchema,
     list: (context, { params, query }) => listClientBookings(context, params.id, query),
   }),
 
   defineWriteRoute({
-    method: 'post',
-    path: '/bays',
+    ...scheduleEndpoints.createBay,
     summary: 'Create a bay',
     permission: ['schedule.edit', 'settings.manage'],
-    body: createBaySchema,
-    response: baySchema,
     write: (context, { body }) => createBay(context, body),
     read: getBay,
   }),
 
   defineWriteRoute({
-    method: 'patch',
-    path: '/bays/:id',
+    ...scheduleEndpoints.updateBay,
     summary: 'Rename, archive or restore a bay',
     permission: ['schedule.edit', 'settings.manage'],
-    body: updateBaySchema,
-    response: baySchema,
     write: (context, { params, body }) => updateBay(context, params.id, body.changed_fields),
     read: getBay,
   }),
 
   defineWriteRoute({
-    method: 'put',
-    path: '/working-hours/:employee_id',
+    ...scheduleEndpoints.setWorkingHours,
     summary: "Set an employee's working hours",
     permission: 'schedule.edit',
-    body: setWorkingHoursSchema,
-    response: resourceIdSchema,
     write: (context, { params, body }) =>
       setWorkingHours(context, params.employee_id, body.pattern),
     read: (_context, id) => ({ id }),
   }),
 
   defineWriteRoute({
-    method: 'delete',
-    path: '/working-hours/:employee_id',
+    ...scheduleEndpoints.deleteWorkingHours,
     summary: "Delete an employee's working hours",
     permission: 'schedule.edit',
-    response: resourceIdSchema,
     write: (context, { params }) => deleteWorkingHours(context, params.employee_id),
     read: (_context, id) => ({ id }),
   }),
 
   defineWriteRoute({
-    method: 'put',
-    path: '/absences/:id',
+    ...scheduleEndpoints.setAbsence,
     summary: 'Create or replace an absence',
     permission: 'schedule.edit',
-    body: absenceFieldsSchema,
-    response: resourceIdSchema,
     write: (context, { params, body }) => setAbsence(context, params.id, body),
     read: (_context, id) => ({ id }),
   }),
 
   defineWriteRoute({
-    method: 'delete',
-    path: '/absences/:id',
+    ...scheduleEndpoints.deleteAbsence,
     summary: 'Delete an absence',
     permission: 'schedule.edit',
-    response: resourceIdSchema,
     write: (context, { params }) => deleteAbsence(context, params.id),
     read: (_context, id) => ({ id }),
   }),

@@ -1,22 +1,4 @@
-import { pageQuerySchema } from '@domkrat/core/api/envelope';
-import {
-  addItemPhotosSchema,
-  adjustmentSchema,
-  categorySchema,
-  createCategorySchema,
-  createItemSchema,
-  itemSchema,
-  priceChangeSchema,
-  stockMovementSchema,
-  updateCategorySchema,
-  updateItemSchema,
-  writeOffSchema,
-} from '@domkrat/core/stock/schemas';
-import {
-  postStocktakeSchema,
-  stocktakeSchema,
-  stocktakeSummarySchema,
-} from '@domkrat/core/stock/stocktakeSchemas';
+import { stockEndpoints } from '@domkrat/core/stock/endpoints';
 import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
 import { adjustStock } from './adjustStock';
 import { createCategory, deleteCategory, renameCategory } from './categoryWrites';
@@ -31,155 +13,119 @@ import { updateItem } from './updateItem';
 
 export const stockRoutes = [
   defineWriteRoute({
-    method: 'post',
-    path: '/items',
+    ...stockEndpoints.createItem,
     summary: 'Create an item with its opening stock',
     permission: 'stock.edit',
-    body: createItemSchema,
-    response: itemSchema,
     write: (context, { body }) => createItem(context, body),
     read: getItem,
   }),
 
   defineReadRoute({
-    path: '/items/:id',
+    ...stockEndpoints.getItem,
     summary: 'Get an item',
     permission: 'authenticated',
-    response: itemSchema,
     read: (context, { params }) => getItem(context, params.id),
   }),
 
   defineWriteRoute({
-    method: 'patch',
-    path: '/items/:id',
+    ...stockEndpoints.updateItem,
     summary: 'Change or archive an item',
     permission: 'stock.edit',
-    body: updateItemSchema,
-    response: itemSchema,
     write: (context, { params, body }) => updateItem(context, params.id, body),
     read: getItem,
   }),
 
   defineWriteRoute({
-    method: 'post',
-    path: '/items/:id/photos',
+    ...stockEndpoints.addItemPhotos,
     summary: 'Add photos to an item',
     permission: 'stock.edit',
-    body: addItemPhotosSchema,
-    response: itemSchema,
     write: (context, { params, body }) => addItemPhotos(context, params.id, body.photo_ids),
     read: getItem,
   }),
 
   defineWriteRoute({
-    method: 'delete',
-    path: '/items/:id/photos/:photo_id',
+    ...stockEndpoints.removeItemPhoto,
     summary: 'Remove a photo from an item',
     permission: 'stock.edit',
-    response: itemSchema,
     write: (context, { params }) => removeItemPhoto(context, params.id, params.photo_id),
     read: getItem,
   }),
 
   defineWriteRoute({
-    method: 'post',
-    path: '/items/:id/write-offs',
+    ...stockEndpoints.writeOffStock,
     summary: 'Write off a quantity of an item',
     permission: 'stock.edit',
-    body: writeOffSchema,
-    response: itemSchema,
     write: (context, { params, body }) =>
       adjustStock(context, params.id, 'write_off', { ...body, qty: -body.qty }),
     read: getItem,
   }),
 
   defineWriteRoute({
-    method: 'post',
-    path: '/items/:id/adjustments',
+    ...stockEndpoints.adjustStock,
     summary: 'Change the quantity of an item by a signed difference',
     permission: 'stock.edit',
-    body: adjustmentSchema,
-    response: itemSchema,
     write: (context, { params, body }) => adjustStock(context, params.id, 'adjustment', body),
     read: getItem,
   }),
 
   defineListRoute({
-    path: '/items/:id/movements',
+    ...stockEndpoints.listMovements,
     summary: 'List the movements of an item, newest first',
     permission: 'authenticated',
-    query: pageQuerySchema,
-    response: stockMovementSchema,
     list: (context, { params, query }) => listMovements(context, params.id, query),
   }),
 
   defineListRoute({
-    path: '/items/:id/price-changes',
+    ...stockEndpoints.listPriceChanges,
     summary: 'List the prices of an item, newest first',
     permission: 'authenticated',
-    query: pageQuerySchema,
-    response: priceChangeSchema,
     list: (context, { params, query }) => listPriceChanges(context, params.id, query),
   }),
 
   defineWriteRoute({
-    method: 'post',
-    path: '/categories',
+    ...stockEndpoints.createCategory,
     summary: 'Create a category of items',
     permission: 'stock.edit',
-    body: createCategorySchema,
-    response: categorySchema,
     write: (context, { body }) => createCategory(context, body),
     read: getCategory,
   }),
 
   defineWriteRoute({
-    method: 'patch',
-    path: '/categories/:id',
+    ...stockEndpoints.renameCategory,
     summary: 'Rename a category',
     permission: 'stock.edit',
-    body: updateCategorySchema,
-    response: categorySchema,
     write: (context, { params, body }) =>
       renameCategory(context, params.id, body.changed_fields.name),
     read: getCategory,
   }),
 
   defineWriteRoute({
-    method: 'delete',
-    path: '/categories/:id',
+    ...stockEndpoints.deleteCategory,
     summary: 'Delete a category and keep its items',
     permission: 'stock.edit',
-    response: categorySchema,
     write: (context, { params }) => deleteCategory(context, params.id),
     read: getCategory,
   }),
 
   defineWriteRoute({
-    method: 'post',
-    path: '/stocktakes',
+    ...stockEndpoints.postStocktake,
     summary: 'Post counted quantities',
     permission: 'stock.edit',
-    body: postStocktakeSchema,
-    response: stocktakeSchema,
     write: (context, { body }) => postStocktake(context, body),
     read: getStocktake,
   }),
 
   defineListRoute({
-    path: '/stocktakes',
+    ...stockEndpoints.listStocktakes,
     summary: 'List stocktakes, newest first',
     permission: 'stock.edit',
-    query: pageQuerySchema,
-    response: stocktakeSummarySchema,
     list: (context, { query }) => listStocktakes(context, query),
   }),
 
   defineReadRoute({
-    path: '/stocktakes/:id',
+    ...stockEndpoints.getStocktake,
     summary: 'Get a stocktake with its lines',
     permission: 'stock.edit',
-    response: stocktakeSchema,
     read: (context, { params }) => getStocktake(context, params.id),
   }),
 ];

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@domkrat/core/common/localTime';
-import { syncPageSchema, syncQuerySchema } from '@domkrat/core/sync/schemas';
+import { syncEndpoints } from '@domkrat/core/sync/endpoints';
+import { syncPageSchema } from '@domkrat/core/sync/schemas';
 import { z } from 'zod';
 import type { EmployeeContext } from '../../context';
 import { runTransaction } from '../../database/connection';
@@ -23,13 +24,9 @@ export function createSyncRoute(sources: SyncSource[]): Route {
   const pageSchema = z.compile(syncPageSchema);
 
   return defineProtectedRoute({
-    method: 'get',
-    path: '/sync',
+    ...syncEndpoints.getSyncPage,
     summary: 'Read the cached set or the changes after a cursor, optionally as a long poll',
     permission: 'authenticated',
-    query: syncQuerySchema,
-    envelope: 'data',
-    response: syncPageSchema,
 
     async respond(initialContext, { query, request, response }) {
       const { services, organisation } = initialContext;

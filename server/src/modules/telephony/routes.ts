@@ -1,9 +1,5 @@
-import { pageQuerySchema } from '@domkrat/core/api/envelope';
-import {
-  CALL_PERMISSIONS,
-  callSchema,
-  setCallReturnedSchema,
-} from '@domkrat/core/telephony/schemas';
+import { telephonyEndpoints } from '@domkrat/core/telephony/endpoints';
+import { CALL_PERMISSIONS } from '@domkrat/core/telephony/schemas';
 import express from 'express';
 import { defineListRoute, definePublicRoute, defineWriteRoute } from '../../http/defineRoute';
 import { reportIntegrationStatus } from '../organisations/integrations';
@@ -33,21 +29,16 @@ export const telephonyRoutes = [
   }),
 
   defineListRoute({
-    path: '/calls',
+    ...telephonyEndpoints.listCalls,
     summary: 'List calls, newest first',
     permission: CALL_PERMISSIONS,
-    query: pageQuerySchema,
-    response: callSchema,
     list: (context, { query }) => listCalls(context, query),
   }),
 
   defineWriteRoute({
-    method: 'put',
-    path: '/calls/:id/returned',
+    ...telephonyEndpoints.setCallReturned,
     summary: 'Mark a missed call as returned, or remove the mark',
     permission: CALL_PERMISSIONS,
-    body: setCallReturnedSchema,
-    response: callSchema,
     write: (context, { params, body }) => setCallReturned(context, params.id, body.is_returned),
     read: getCall,
   }),

@@ -1,0 +1,46 @@
+import type { Endpoints } from '../api/endpoint';
+import { pageQuerySchema } from '../api/envelope';
+import { cashShiftSchema, cashTransferSchema, closeShiftSchema, openShiftSchema } from './schemas';
+
+export const shiftEndpoints = {
+  openShift: {
+    method: 'post',
+    path: '/shifts',
+    envelope: 'write',
+    body: openShiftSchema,
+    response: cashShiftSchema,
+  },
+  listShifts: {
+    method: 'get',
+    path: '/shifts',
+    envelope: 'list',
+    query: pageQuerySchema,
+    response: cashShiftSchema,
+  },
+  getShift: {
+    method: 'get',
+    path: '/shifts/:id',
+    envelope: 'data',
+    response: cashShiftSchema,
+  },
+  transferCash: {
+    method: 'post',
+    path: '/shifts/:id/collections',
+    envelope: 'write',
+    body: cashTransferSchema,
+    response: cashShiftSchema,
+  },
+  reverseCashTransfer: {
+    method: 'post',
+    path: '/cash-collections/:id/reverse',
+    envelope: 'write',
+    response: cashShiftSchema,
+  },
+  closeShift: {
+    method: 'post',
+    path: '/shifts/:id/close',
+    envelope: 'write',
+    body: closeShiftSchema,
+    response: cashShiftSchema,
+  },
+} as const satisfies Endpoints;

@@ -1,0 +1,117 @@
+import type { Endpoints } from '../api/endpoint';
+import { resourceIdSchema } from '../api/envelope';
+import {
+  createSupplierSchema,
+  goodsReceiptSchema,
+  supplierEntryQuerySchema,
+  supplierEntrySchema,
+  supplierOrderQuerySchema,
+  supplierOrderSchema,
+  supplierPaymentSchema,
+  supplierSchema,
+  supplyDocumentSchema,
+  updateSupplierOrderSchema,
+  updateSupplierSchema,
+} from './schemas';
+
+export const supplierEndpoints = {
+  createSupplierOrder: {
+    method: 'post',
+    path: '/supplier-orders',
+    envelope: 'write',
+    body: supplyDocumentSchema,
+    response: supplierOrderSchema,
+  },
+  listSupplierOrders: {
+    method: 'get',
+    path: '/supplier-orders',
+    envelope: 'list',
+    query: supplierOrderQuerySchema,
+    response: supplierOrderSchema,
+  },
+  getSupplierOrder: {
+    method: 'get',
+    path: '/supplier-orders/:id',
+    envelope: 'data',
+    response: supplierOrderSchema,
+  },
+  updateSupplierOrder: {
+    method: 'patch',
+    path: '/supplier-orders/:id',
+    envelope: 'write',
+    body: updateSupplierOrderSchema,
+    response: supplierOrderSchema,
+  },
+  deleteSupplierOrder: {
+    method: 'delete',
+    path: '/supplier-orders/:id',
+    envelope: 'write',
+    response: resourceIdSchema,
+  },
+  listReorderLines: {
+    method: 'get',
+    path: '/reorder-lines',
+    envelope: 'data',
+    response: supplierEntrySchema.shape.lines,
+  },
+  createSupplier: {
+    method: 'post',
+    path: '/suppliers',
+    envelope: 'write',
+    body: createSupplierSchema,
+    response: supplierSchema,
+  },
+  getSupplier: {
+    method: 'get',
+    path: '/suppliers/:id',
+    envelope: 'data',
+    response: supplierSchema,
+  },
+  updateSupplier: {
+    method: 'patch',
+    path: '/suppliers/:id',
+    envelope: 'write',
+    body: updateSupplierSchema,
+    response: supplierSchema,
+  },
+  listSupplierEntries: {
+    method: 'get',
+    path: '/suppliers/:id/entries',
+    envelope: 'list',
+    query: supplierEntryQuerySchema,
+    response: supplierEntrySchema,
+  },
+  receiveGoods: {
+    method: 'post',
+    path: '/goods-receipts',
+    envelope: 'write',
+    body: goodsReceiptSchema,
+    response: supplierEntrySchema,
+  },
+  returnGoods: {
+    method: 'post',
+    path: '/supplier-returns',
+    envelope: 'write',
+    body: supplyDocumentSchema,
+    response: supplierEntrySchema,
+  },
+  paySupplier: {
+    method: 'post',
+    path: '/supplier-payments',
+    envelope: 'write',
+    body: supplierPaymentSchema,
+    response: supplierEntrySchema,
+  },
+  getSupplierEntry: {
+    method: 'get',
+    path: '/supplier-entries/:id',
+    envelope: 'data',
+    response: supplierEntrySchema,
+  },
+  reverseSupplierEntry: {
+    method: 'post',
+    path: '/supplier-entries/:id/reverse',
+    envelope: 'write',
+    response: supplierEntrySchema,
+  },
+} as const satisfies Endpoints;

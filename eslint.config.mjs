@@ -24,9 +24,22 @@ export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/.data/', '**/test-results/', 'app/{android,ios}/']),
   {
     extends: [js.configs.recommended, tseslint.configs.recommended],
+    plugins: { 'import-x': importX },
     languageOptions: { globals: globals.node },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver-next': [createTypeScriptImportResolver()],
+    },
     rules: {
       eqeqeq: 'error',
+      'import-x/no-duplicates': ['error', { 'prefer-inline': true }],
+      'import-x/order': [
+        'error',
+        {
+          groups: ['builtin', ['external', 'internal'], 'parent', ['sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       // Playwright requires a fixture without dependencies to destructure an empty object.
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       '@typescript-eslint/no-empty-object-type': [
@@ -46,12 +59,7 @@ export default defineConfig(
     files: sourceFiles,
     ignores: testFiles,
     extends: [tseslint.configs.recommendedTypeCheckedOnly],
-    plugins: { 'import-x': importX },
     languageOptions: { parserOptions: { projectService: true } },
-    settings: {
-      'import-x/extensions': ['.ts', '.tsx'],
-      'import-x/resolver-next': [createTypeScriptImportResolver()],
-    },
     rules: {
       '@typescript-eslint/consistent-type-imports': 'error',
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

@@ -6,10 +6,10 @@ import {
   type PermissionRequirement,
 } from '@domkrat/core/employees/permissions';
 import type { Database } from './database/connection';
-import { ForbiddenError } from './errors';
 import type { AuditEvent } from './database/schema/audit';
 import type { EmployeeRow } from './database/schema/employees';
 import type { OrganisationRow } from './database/schema/organisations';
+import { ForbiddenError } from './errors';
 import type { Services } from './services';
 
 /** Access to the data of one organisation. */

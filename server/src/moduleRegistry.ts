@@ -25,9 +25,9 @@ import { shiftModule } from './modules/shifts';
 import { stockModule } from './modules/stock';
 import { supplierModule } from './modules/suppliers';
 import { syncModule } from './modules/sync';
+import { createSyncRoute } from './modules/sync/routes';
 import { telephonyModule } from './modules/telephony';
 import type { ServerModule } from './serverModule';
-import { createSyncRoute } from './modules/sync/routes';
 
 const modules: ServerModule[] = [
   auditModule,

@@ -1,8 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { addMilliseconds, MINUTE_MS } from '@domkrat/core/common/localTime';
-import { maxBy, omit } from 'es-toolkit';
-import fc from 'fast-check';
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import {
   addLinesOperation,
   deleteLineOperation,
@@ -16,6 +12,10 @@ import {
   updateOrderOperation,
 } from '@domkrat/app/modules/orders/services/orderOperations';
 import { createEmptyTables, TablesDraft } from '@domkrat/app/sync/tables';
+import { addMilliseconds, MINUTE_MS } from '@domkrat/core/common/localTime';
+import { maxBy, omit } from 'es-toolkit';
+import fc from 'fast-check';
+import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import {
   buildGoodsLine,
   createTestOrder,

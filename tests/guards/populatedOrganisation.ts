@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { notifyEmployees } from '@domkrat/server/modules/notifications/notifyEmployees';
 import { calls } from '@domkrat/server/database/schema/telephony';
+import { notifyEmployees } from '@domkrat/server/modules/notifications/notifyEmployees';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { groupBy, mapValues, sortBy } from 'es-toolkit';
 import { vi } from 'vitest';

@@ -1,5 +1,5 @@
-import { listQueuedDocuments } from '@domkrat/server/modules/fiscal/worker/documentQueue';
 import { loadTenantContext } from '@domkrat/server/database/organisationQueries';
+import { listQueuedDocuments } from '@domkrat/server/modules/fiscal/worker/documentQueue';
 import { waitUntil } from '@domkrat/server/writes/waitUntil';
 import { createTestOrder } from './orderFixtures';
 import { payTestOrder } from './paymentFixtures';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ProcedureBanner } from '../modules/knowledge/components/ProcedureBanner';
-import { PushRegistration } from '../modules/notifications/components/PushRegistration';
 import { PhotoUploader } from '../modules/media/components/PhotoUploader';
+import { PushRegistration } from '../modules/notifications/components/PushRegistration';
 import { IncomingCallOverlay } from '../modules/telephony/components/IncomingCallOverlay';
 import { WidgetPublisher } from '../modules/widgets/components/WidgetPublisher';
 import { ConfirmationSheet } from '../ui/ConfirmationSheet';

@@ -1,5 +1,5 @@
-import type { RevenueByDate } from '@domkrat/core/dashboard/schemas';
 import type { WriteResponse } from '@domkrat/core/api/envelope';
+import type { RevenueByDate } from '@domkrat/core/dashboard/schemas';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient, WriteRequest } from '../api/createApiClient';
 import type { KeyValueStorage } from './keyValueStorage';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { reportIntegrationStatus } from '@domkrat/server/modules/organisations/integrations';
 import { loadTenantContext } from '@domkrat/server/database/organisationQueries';
+import { reportIntegrationStatus } from '@domkrat/server/modules/organisations/integrations';
 import type { CallUpdate } from '@domkrat/server/modules/telephony/pbxRequests';
 import { recordCall } from '@domkrat/server/modules/telephony/recordCall';
 import { generateClientPhone } from './ClientPool';

@@ -1,10 +1,10 @@
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import type { WriteContext } from '@domkrat/server/context';
 import { matchTenant } from '@domkrat/server/database/conditions';
+import { loadTenantContext } from '@domkrat/server/database/organisationQueries';
+import { queuedMessages } from '@domkrat/server/database/schema/messages';
 import { notifyCarReady } from '@domkrat/server/modules/messages/notifyCarReady';
 import { saveTemplate } from '@domkrat/server/modules/messages/saveTemplate';
-import { queuedMessages } from '@domkrat/server/database/schema/messages';
-import { loadTenantContext } from '@domkrat/server/database/organisationQueries';
 import { waitUntil } from '@domkrat/server/writes/waitUntil';
 import { range } from 'es-toolkit';
 import { scheduleWrite, type DemoShop } from './demoShop';

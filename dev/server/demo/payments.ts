@@ -7,9 +7,9 @@ import { suggestRefundTenders } from '@domkrat/core/payments/refunds/refundRules
 import type { PaymentTerms, Tender } from '@domkrat/core/payments/requestSchemas';
 import type { TenderMethod } from '@domkrat/core/payments/schemas';
 import type { WriteContext } from '@domkrat/server/context';
+import type { WorkOrderRow } from '@domkrat/server/database/schema/orders';
 import { getOrderDetail } from '@domkrat/server/modules/orders/orderDetails';
 import { getOrderRow } from '@domkrat/server/modules/orders/queries';
-import type { WorkOrderRow } from '@domkrat/server/database/schema/orders';
 import {
   applyPaymentTerms,
   getSpendablePoints,

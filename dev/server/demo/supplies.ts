@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { calculateSupplyTotal } from '@domkrat/core/suppliers/supplyTotal';
 import type { SupplyDocumentInput } from '@domkrat/core/suppliers/schemas';
+import { calculateSupplyTotal } from '@domkrat/core/suppliers/supplyTotal';
 import type { WriteContext } from '@domkrat/server/context';
 import { postStocktake } from '@domkrat/server/modules/stock/postStocktake';
 import { listItemRowsByIds } from '@domkrat/server/modules/stock/queries';

@@ -3,6 +3,7 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { noop } from 'es-toolkit';
 import { Pool, type PoolClient, type PoolConfig } from 'pg';
 import type { Logger } from 'pino';
+import { StatementCachingClient } from './StatementCachingClient';
 
 export type Database = NodePgDatabase & { $client: Pool | PoolClient };
 
@@ -41,6 +42,7 @@ function openPool(options: PoolConfig, logger: Logger): Pool {
 
 export function createPool(databaseUrl: string, logger: Logger): Pool {
   const options: PoolConfig = {
+    Client: StatementCachingClient,
     connectionString: databaseUrl,
     application_name: 'domkrat',
     max: 20,

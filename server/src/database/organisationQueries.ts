@@ -1,8 +1,8 @@
 import { eq, sql } from 'drizzle-orm';
 import type { TenantContext } from '../context';
-import { definePreparedQuery, type Database } from './connection';
 import { NotFoundError } from '../errors';
 import type { Services } from '../services';
+import { definePreparedQuery, type Database } from './connection';
 import { organisations, type OrganisationRow } from './schema/organisations';
 
 const prepareOrganisationSelect = definePreparedQuery((database) =>

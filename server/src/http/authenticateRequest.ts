@@ -5,14 +5,14 @@ import type { Request } from 'express';
 import type { EmployeeContext } from '../context';
 import { matchReference } from '../database/conditions';
 import { definePreparedQuery } from '../database/connection';
-import { hashText } from '../encryption';
-import { AuthenticationError } from '../errors';
-import type { Services } from '../services';
+import { deviceSessions, sessionTokens } from '../database/schema/auth';
 import { employees } from '../database/schema/employees';
 import { organisations } from '../database/schema/organisations';
+import { hashText } from '../encryption';
+import { AuthenticationError } from '../errors';
 import { ACCESS_TOKEN_LIFETIME_MS } from '../modules/auth/credentials';
-import { assertOrganisationActive } from './signInAccess';
-import { deviceSessions, sessionTokens } from '../database/schema/auth';
+import type { Services } from '../services';
+import { assertOrganisationActive } from '../modules/auth/signInAccess';
 
 const prepareSessionSelect = definePreparedQuery((database) =>
   database

@@ -4,9 +4,9 @@ import type { PermissionRequirement } from '@domkrat/core/employees/permissions'
 import type { Request, Response } from 'express';
 import { z } from 'zod';
 import { assertPermission, type EmployeeContext, type WriteContext } from '../context';
-import { authenticateRequest } from './authenticateRequest';
 import type { Services } from '../services';
 import { runIdempotentWrite } from '../writes/runEmployeeWrite';
+import { authenticateRequest } from './authenticateRequest';
 import {
   parseRequestInput,
   readIdempotentRequest,

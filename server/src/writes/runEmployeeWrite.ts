@@ -2,9 +2,9 @@ import type { Conflict, Warning } from '@domkrat/core/api/envelope';
 import { and, eq, sql } from 'drizzle-orm';
 import type { EmployeeContext, WriteContext } from '../context';
 import { definePreparedQuery } from '../database/connection';
+import { idempotencyRecords } from '../database/schema/idempotency';
 import { ValidationError } from '../errors';
 import { runTenantWrite } from './runTenantWrite';
-import { idempotencyRecords } from '../database/schema/idempotency';
 
 export interface IdempotentRequest {
   key: string;

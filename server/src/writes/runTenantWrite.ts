@@ -2,10 +2,10 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { TenantWriteContext } from '../context';
 import { definePreparedQuery, runTransaction, type Database } from '../database/connection';
 import { REVISION_CHANNEL } from '../database/revisionListener';
-import { NotFoundError } from '../errors';
-import { insertAuditEvents } from './insertAuditEvents';
 import { organisations } from '../database/schema/organisations';
+import { NotFoundError } from '../errors';
 import type { Services } from '../services';
+import { insertAuditEvents } from './insertAuditEvents';
 
 type Author = Pick<TenantWriteContext, 'employee' | 'sessionId'>;
 

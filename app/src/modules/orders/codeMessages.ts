@@ -1,6 +1,6 @@
-import { MAX_PHOTO_COUNT } from '@domkrat/core/media/schemas';
 import { MAX_AMOUNT } from '@domkrat/core/common/money';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { MAX_PHOTO_COUNT } from '@domkrat/core/media/schemas';
 import type { OrderResponseCode } from '@domkrat/core/orders/contract';
 import { MAX_LINE_COUNT } from '@domkrat/core/orders/inputSchemas';
 import type { CodeMessages } from '../../api/codeMessage';

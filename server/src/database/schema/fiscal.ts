@@ -7,6 +7,7 @@ import {
 } from '@domkrat/core/fiscal/schemas';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import type { DocumentTask, ReceiptTaskType } from '../../integrations/fiscalRegister/tasks';
 import {
   defineForeignKey,
   definePrimaryKey,
@@ -15,7 +16,6 @@ import {
   sequenceColumns,
   tenantColumns,
 } from '../columns';
-import type { DocumentTask, ReceiptTaskType } from '../../integrations/fiscalRegister/tasks';
 import { workOrders } from './orders';
 import { cashShifts } from './shifts';
 

@@ -6,8 +6,8 @@ import { and, eq, getTableColumns, gte, lt, type SQL } from 'drizzle-orm';
 import type { EmployeeContext } from '../../context';
 import { matchAny, matchReference, matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
-import { workOrders } from '../../database/schema/orders';
 import { auditEntries } from '../../database/schema/audit';
+import { workOrders } from '../../database/schema/orders';
 
 function matchFilters(context: EmployeeContext, query: AuditLogQuery): SQL | undefined {
   const { kind, employee_id, start_date, end_date } = query;

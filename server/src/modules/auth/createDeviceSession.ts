@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { SessionTokens, VerifyCodeInput } from '@domkrat/core/auth/schemas';
 import { runTransaction } from '../../database/connection';
-import type { Services } from '../../services';
-import type { EmployeeRow } from '../../database/schema/employees';
-import { issueTokenPair } from './credentials';
 import { deviceSessions } from '../../database/schema/auth';
+import type { EmployeeRow } from '../../database/schema/employees';
+import type { Services } from '../../services';
+import { issueTokenPair } from './credentials';
 
 export function createDeviceSession(
   services: Services,

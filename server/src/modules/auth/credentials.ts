@@ -1,9 +1,9 @@
 import { createHmac } from 'node:crypto';
 import { DAY_MS, MINUTE_MS } from '@domkrat/core/common/localTime';
 import type { Database } from '../../database/connection';
+import { sessionTokens } from '../../database/schema/auth';
 import { generateToken, hashText } from '../../encryption';
 import type { Services } from '../../services';
-import { sessionTokens } from '../../database/schema/auth';
 
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const MAX_CODE_ATTEMPTS = 5;

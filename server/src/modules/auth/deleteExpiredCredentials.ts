@@ -1,8 +1,8 @@
 import { addMilliseconds } from '@domkrat/core/common/localTime';
 import { lt } from 'drizzle-orm';
+import { deviceSessions, rateLimits, verificationCodes } from '../../database/schema/auth';
 import type { Services } from '../../services';
 import { REFRESH_TOKEN_LIFETIME_MS } from './credentials';
-import { deviceSessions, rateLimits, verificationCodes } from '../../database/schema/auth';
 
 export async function deleteExpiredCredentials({ database, clock }: Services): Promise<void> {
   const now = clock.now().toISOString();

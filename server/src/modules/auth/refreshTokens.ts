@@ -3,12 +3,12 @@ import { addMilliseconds } from '@domkrat/core/common/localTime';
 import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import { matchReference } from '../../database/conditions';
 import { runTransaction } from '../../database/connection';
+import { deviceSessions, sessionTokens } from '../../database/schema/auth';
+import { employees } from '../../database/schema/employees';
 import { hashText } from '../../encryption';
 import { AuthenticationError } from '../../errors';
 import type { Services } from '../../services';
-import { employees } from '../../database/schema/employees';
 import { issueTokenPair, REFRESH_TOKEN_LIFETIME_MS } from './credentials';
-import { deviceSessions, sessionTokens } from '../../database/schema/auth';
 
 /**
  * Issues a successor of `refreshToken`. The token stays valid until a successor is used, so a lost

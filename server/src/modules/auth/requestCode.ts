@@ -1,12 +1,12 @@
 import { randomInt } from 'node:crypto';
 import { isEmailLogin, VERIFICATION_CODE_LENGTH } from '@domkrat/core/auth/schemas';
 import { addMilliseconds } from '@domkrat/core/common/localTime';
+import { verificationCodes } from '../../database/schema/auth';
 import { ConflictError, RequestError } from '../../errors';
+import { getEmployeeForSignIn } from './signInAccess';
 import type { Services } from '../../services';
 import { enforceCodeRequestLimits } from './codeRequestLimits';
 import { CODE_LIFETIME_MS, hashVerificationCode } from './credentials';
-import { getEmployeeForSignIn } from '../../http/signInAccess';
-import { verificationCodes } from '../../database/schema/auth';
 
 async function deliverCode(
   services: Services,

@@ -1,9 +1,9 @@
 import { authEndpoints } from '@domkrat/core/auth/endpoints';
 import { matchRow } from '../../database/conditions';
+import { deviceSessions } from '../../database/schema/auth';
 import { definePublicRoute, defineWriteRoute } from '../../http/defineRoute';
 import { refreshTokens } from './refreshTokens';
 import { requestCode } from './requestCode';
-import { deviceSessions } from '../../database/schema/auth';
 import { verifyCode } from './verifyCode';
 
 export const authRoutes = [

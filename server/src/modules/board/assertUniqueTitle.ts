@@ -1,5 +1,5 @@
-import { ConflictError } from '../../errors';
 import type { BoardColumnRow } from '../../database/schema/board';
+import { ConflictError } from '../../errors';
 
 export function assertUniqueTitle(otherColumns: BoardColumnRow[], title: string): void {
   if (otherColumns.some((column) => column.title.toLowerCase() === title.toLowerCase())) {

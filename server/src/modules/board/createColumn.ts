@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { MAX_COLUMN_COUNT } from '@domkrat/core/board/columnOrder';
 import type { CreateColumnInput } from '@domkrat/core/board/schemas';
 import type { TenantWriteContext } from '../../context';
+import { boardColumns } from '../../database/schema/board';
 import { ConflictError } from '../../errors';
 import { assertUniqueTitle } from './assertUniqueTitle';
 import { listBoardColumns } from './queries';
 import { saveColumnOrder } from './saveColumnOrder';
-import { boardColumns } from '../../database/schema/board';
 
 /** Inserts a custom column before the ready column. */
 export async function createColumn(

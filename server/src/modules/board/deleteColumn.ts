@@ -2,11 +2,11 @@ import { getOrderStatusForColumn } from '@domkrat/core/board/columnStatus';
 import { and, eq } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
-import { ConflictError, ValidationError } from '../../errors';
+import { boardColumns, type BoardColumnRow } from '../../database/schema/board';
 import { workOrders } from '../../database/schema/orders';
+import { ConflictError, ValidationError } from '../../errors';
 import { getBoardColumn, listBoardColumns } from './queries';
 import { saveColumnOrder } from './saveColumnOrder';
-import { boardColumns, type BoardColumnRow } from '../../database/schema/board';
 
 async function moveColumnOrders(
   context: TenantWriteContext,

@@ -1,7 +1,7 @@
+import { boardColumns } from '../../database/schema/board';
 import type { ServerModule } from '../../serverModule';
 import { listColumnsByIds } from './queries';
 import { boardRoutes } from './routes';
-import { boardColumns } from '../../database/schema/board';
 
 export const boardModule: ServerModule = {
   routes: boardRoutes,

@@ -2,8 +2,8 @@ import { eq, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { definePreparedQuery } from '../../database/connection';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
-import { NotFoundError } from '../../errors';
 import { boardColumns, type BoardColumnRow } from '../../database/schema/board';
+import { NotFoundError } from '../../errors';
 
 const prepareColumnsSelect = definePreparedQuery((database) =>
   database

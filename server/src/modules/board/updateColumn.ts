@@ -2,11 +2,11 @@ import { isMovablePosition } from '@domkrat/core/board/columnOrder';
 import type { ColumnChanges } from '@domkrat/core/board/schemas';
 import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { boardColumns } from '../../database/schema/board';
 import { ConflictError } from '../../errors';
 import { assertUniqueTitle } from './assertUniqueTitle';
 import { getBoardColumn, listBoardColumns } from './queries';
 import { saveColumnOrder } from './saveColumnOrder';
-import { boardColumns } from '../../database/schema/board';
 
 export async function updateColumn(
   context: TenantWriteContext,

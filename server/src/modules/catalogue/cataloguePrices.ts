@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import { listItemRowsByIds } from '../stock/queries';
 import { priceChanges } from '../../database/schema/stock';
+import { listItemRowsByIds } from '../stock/queries';
 import { getServiceRow } from './queries';
 
 async function isServicePrice(

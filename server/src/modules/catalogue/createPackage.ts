@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { CreatePackageInput } from '@domkrat/core/catalogue/schemas';
 import type { TenantWriteContext } from '../../context';
-import { assertLineReferences } from './assertLineReferences';
 import { servicePackages } from '../../database/schema/catalogue';
+import { assertLineReferences } from './assertLineReferences';
 
 export async function createPackage(
   context: TenantWriteContext,

@@ -1,7 +1,7 @@
+import { catalogueServices, servicePackages } from '../../database/schema/catalogue';
 import type { ServerModule } from '../../serverModule';
 import { listPackageRowsByIds, listServiceRowsByIds } from './queries';
 import { catalogueRoutes } from './routes';
-import { catalogueServices, servicePackages } from '../../database/schema/catalogue';
 
 export const catalogueModule: ServerModule = {
   routes: catalogueRoutes,

@@ -1,7 +1,7 @@
 import type { TenantContext } from '../../context';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
-import { NotFoundError } from '../../errors';
 import { catalogueServices, servicePackages, type PackageRow, type ServiceRow } from '../../database/schema/catalogue';
+import { NotFoundError } from '../../errors';
 
 export const listServiceRowsByIds = defineRowsByIdQuery(catalogueServices);
 

@@ -1,10 +1,10 @@
 import type { UpdatePackageInput } from '@domkrat/core/catalogue/schemas';
 import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { servicePackages } from '../../database/schema/catalogue';
 import { mergePatch } from '../../writes/mergePatch';
 import { assertLineReferences } from './assertLineReferences';
 import { getPackageRow } from './queries';
-import { servicePackages } from '../../database/schema/catalogue';
 
 /** `lines` merges as one field: the later edit replaces the whole list. */
 export async function updatePackage(

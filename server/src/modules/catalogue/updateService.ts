@@ -1,9 +1,9 @@
 import type { UpdateServiceInput } from '@domkrat/core/catalogue/schemas';
 import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { catalogueServices } from '../../database/schema/catalogue';
 import { mergePatch } from '../../writes/mergePatch';
 import { getServiceRow } from './queries';
-import { catalogueServices } from '../../database/schema/catalogue';
 
 export async function updateService(
   context: TenantWriteContext,

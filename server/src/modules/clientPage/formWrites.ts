@@ -2,10 +2,10 @@ import { ratingSchema, reviewTextSchema } from '@domkrat/core/marketing/schemas'
 import { ANSWERS } from '@domkrat/core/recommendations/schemas';
 import { z } from 'zod';
 import type { TenantWriteContext } from '../../context';
+import type { WorkOrderRow } from '../../database/schema/orders';
 import { NotFoundError } from '../../errors';
 import { getClient } from '../clients/queries';
 import { updateClient } from '../clients/updateClient';
-import type { WorkOrderRow } from '../../database/schema/orders';
 import { answerRecommendation } from '../recommendations/answerRecommendation';
 import { getRecommendation } from '../recommendations/queries';
 import { parseOfferToken } from './offerTokens';

@@ -4,12 +4,12 @@ import { and, eq, gt, not, sql } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchReference } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
+import { orderLinks } from '../../database/schema/clientPage';
+import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
+import { organisations } from '../../database/schema/organisations';
 import { hashText } from '../../encryption';
 import type { Services } from '../../services';
 import { getOrderRow } from '../orders/queries';
-import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
-import { organisations } from '../../database/schema/organisations';
-import { orderLinks } from '../../database/schema/clientPage';
 
 const LINK_LIFETIME_MS = 30 * DAY_MS;
 

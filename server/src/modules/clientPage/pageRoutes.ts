@@ -2,6 +2,7 @@ import type { Html } from '@domkrat/core/common/html';
 import express, { type Response } from 'express';
 import { z } from 'zod';
 import type { TenantWriteContext } from '../../context';
+import type { WorkOrderRow } from '../../database/schema/orders';
 import { NotFoundError, RequestError } from '../../errors';
 import { definePublicRoute } from '../../http/defineRoute';
 import { parseValue } from '../../http/requestInput';
@@ -9,7 +10,6 @@ import type { Route } from '../../http/route';
 import { runTenantWrite } from '../../writes/runTenantWrite';
 import { saveReview } from '../marketing/saveReview';
 import { sendMediaFile } from '../media/mediaStorage';
-import type { WorkOrderRow } from '../../database/schema/orders';
 import { listOrderRecommendations } from '../recommendations/queries';
 import {
   answerFormSchema,

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { getDefaultMessenger, type CreateClientInput } from '@domkrat/core/clients/schemas';
 import type { TenantWriteContext } from '../../context';
-import { resolveEditTime } from '../../writes/mergePatch';
 import { clients } from '../../database/schema/clients';
+import { resolveEditTime } from '../../writes/mergePatch';
 import { warnAboutDuplicatePhone } from './warnings';
 
 export async function createClient(

@@ -1,7 +1,7 @@
+import { clients, vehicles } from '../../database/schema/clients';
 import type { ServerModule } from '../../serverModule';
 import { listClientsByIds, listVehiclesByIds } from './queries';
 import { clientRoutes } from './routes';
-import { clients, vehicles } from '../../database/schema/clients';
 
 export const clientModule: ServerModule = {
   routes: clientRoutes,

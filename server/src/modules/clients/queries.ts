@@ -1,7 +1,7 @@
 import type { TenantContext } from '../../context';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
-import { NotFoundError } from '../../errors';
 import { clients, vehicles, type ClientRow, type VehicleRow } from '../../database/schema/clients';
+import { NotFoundError } from '../../errors';
 
 export const listClientsByIds = defineRowsByIdQuery(clients);
 

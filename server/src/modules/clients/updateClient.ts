@@ -1,9 +1,9 @@
 import type { UpdateClientInput } from '@domkrat/core/clients/schemas';
 import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { clients } from '../../database/schema/clients';
 import { mergePatch } from '../../writes/mergePatch';
 import { getClient } from './queries';
-import { clients } from '../../database/schema/clients';
 import { warnAboutDuplicatePhone } from './warnings';
 
 export async function updateClient(

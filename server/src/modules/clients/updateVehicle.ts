@@ -2,9 +2,9 @@ import { normalizePlateChange } from '@domkrat/core/clients/plates';
 import type { UpdateVehicleInput } from '@domkrat/core/clients/schemas';
 import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { vehicles } from '../../database/schema/clients';
 import { mergePatch } from '../../writes/mergePatch';
 import { getVehicle } from './queries';
-import { vehicles } from '../../database/schema/clients';
 import { warnAboutDuplicatePlate, warnAboutUnusualVin } from './warnings';
 
 /** A new `client_id` transfers the vehicle with its service history. Its orders keep their client. */

@@ -2,8 +2,8 @@ import type { DeviceSession } from '@domkrat/core/employees/schemas';
 import { and, desc, eq, type SQL } from 'drizzle-orm';
 import type { EmployeeContext, TenantContext, WriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import { NotFoundError } from '../../errors';
 import { deviceSessions } from '../../database/schema/auth';
+import { NotFoundError } from '../../errors';
 import { assertEmployeeManageable } from './accessChecks';
 import { getEmployeeRow } from './queries';
 

@@ -1,7 +1,7 @@
+import { employees } from '../../database/schema/employees';
 import type { ServerModule } from '../../serverModule';
 import { listEmployeesByIds } from './queries';
 import { employeeRoutes } from './routes';
-import { employees } from '../../database/schema/employees';
 
 export const employeeModule: ServerModule = {
   routes: employeeRoutes,

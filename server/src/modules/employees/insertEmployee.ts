@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { compact } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
+import { employees } from '../../database/schema/employees';
 import { ConflictError } from '../../errors';
 import { findActiveEmployeeByLogin } from './queries';
-import { employees } from '../../database/schema/employees';
 
 type NewEmployee = Omit<typeof employees.$inferInsert, 'org_id' | 'created_at'>;
 

@@ -4,8 +4,8 @@ import { omit } from 'es-toolkit';
 import type { EmployeeContext, TenantContext } from '../../context';
 import type { Database } from '../../database/connection';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
-import { NotFoundError } from '../../errors';
 import { employees, type EmployeeRow } from '../../database/schema/employees';
+import { NotFoundError } from '../../errors';
 
 /** Searches all organisations. `login` is a normalised phone or email. */
 export async function findActiveEmployeeByLogin(

@@ -2,6 +2,7 @@ import { hasLogin, type EmployeeFields } from '@domkrat/core/employees/schemas';
 import { and, eq, ne } from 'drizzle-orm';
 import type { WriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
+import { employees, type EmployeeRow } from '../../database/schema/employees';
 import { ConflictError, ForbiddenError, ValidationError } from '../../errors';
 import {
   assertAccessGrantable,
@@ -12,7 +13,6 @@ import { auditEmployeeChanges } from './auditEmployeeChanges';
 import { signOutAllDevices } from './devices';
 import { assertLoginsAvailable } from './insertEmployee';
 import { getEmployeeRow } from './queries';
-import { employees, type EmployeeRow } from '../../database/schema/employees';
 
 function isActiveDirector({ role, active }: EmployeeRow): boolean {
   return active && role === 'director';

@@ -5,8 +5,8 @@ import { getTableColumns } from 'drizzle-orm';
 import { groupBy, mapValues, omit, pick } from 'es-toolkit';
 import type { TenantContext } from '../../context';
 import { sumValues } from '../../database/conditions';
-import { matchDateRange } from './rangeConditions';
 import { financeDailyTotals } from '../../database/schema/finance';
+import { matchDateRange } from './rangeConditions';
 
 function listStoredTotals(
   context: TenantContext,

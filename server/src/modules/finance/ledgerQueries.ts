@@ -7,6 +7,7 @@ import { matchReference } from '../../database/conditions';
 import { definePreparedQuery, type Database } from '../../database/connection';
 import { clients } from '../../database/schema/clients';
 import { employees } from '../../database/schema/employees';
+import { expenses } from '../../database/schema/finance';
 import { fiscalDocuments } from '../../database/schema/fiscal';
 import { workOrders } from '../../database/schema/orders';
 import { payments } from '../../database/schema/payments';
@@ -14,7 +15,6 @@ import { payEntries } from '../../database/schema/payroll';
 import { cashShifts } from '../../database/schema/shifts';
 import { supplierEntries, suppliers } from '../../database/schema/suppliers';
 import { getRangeInstants } from './rangeConditions';
-import { expenses } from '../../database/schema/finance';
 
 const orgId = sql.placeholder('orgId');
 const startDate = sql.placeholder('start_date');

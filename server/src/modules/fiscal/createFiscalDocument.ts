@@ -4,8 +4,8 @@ import { sql } from 'drizzle-orm';
 import type { WriteContext } from '../../context';
 import { awaitStatements } from '../../database/awaitStatements';
 import { definePreparedQuery } from '../../database/connection';
-import { enqueueFiscalQueueJob } from './queueJob';
 import { fiscalDocuments } from '../../database/schema/fiscal';
+import { enqueueFiscalQueueJob } from './queueJob';
 
 export interface NewFiscalDocument {
   kind: FiscalDocumentKind;

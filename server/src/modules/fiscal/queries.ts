@@ -4,10 +4,10 @@ import { pick } from 'es-toolkit';
 import type { TenantContext } from '../../context';
 import { matchAny, matchReference, matchTenant } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
-import { NotFoundError } from '../../errors';
 import { employees } from '../../database/schema/employees';
-import { workOrders } from '../../database/schema/orders';
 import { fiscalDocuments, type FiscalDocumentRow } from '../../database/schema/fiscal';
+import { workOrders } from '../../database/schema/orders';
+import { NotFoundError } from '../../errors';
 
 /** Written with literals, so that PostgreSQL can use the partial index with the same condition. */
 export const IS_UNRESOLVED = sql`${fiscalDocuments.status} in ('pending', 'failed')`;

@@ -3,12 +3,12 @@ import { isDocumentUnresolved, type PaymentReceipt } from '@domkrat/core/fiscal/
 import { eq } from 'drizzle-orm';
 import type { TenantContext, WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { fiscalDocuments } from '../../database/schema/fiscal';
+import { payments, type PaymentRow } from '../../database/schema/payments';
 import { NotFoundError } from '../../errors';
 import { waitUntil } from '../../writes/waitUntil';
-import { payments, type PaymentRow } from '../../database/schema/payments';
 import { getFiscalDocument, type FiscalDocumentDetail } from './queries';
 import { enqueueFiscalQueueJob } from './queueJob';
-import { fiscalDocuments } from '../../database/schema/fiscal';
 import { requeueFailedDocuments } from './worker/documentQueue';
 
 const OUTCOME_TIMEOUT_MS = 5 * SECOND_MS;

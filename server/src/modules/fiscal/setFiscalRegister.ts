@@ -2,6 +2,7 @@ import { idSchema } from '@domkrat/core/common/fieldSchemas';
 import { z } from 'zod';
 import { defineCliCommand } from '../../cli/cliCommand';
 import type { TenantContext } from '../../context';
+import { loadTenantContext } from '../../database/organisationQueries';
 import {
   registerSettingsSchema,
   type RegisterSettings,
@@ -9,7 +10,6 @@ import {
 import type { Services } from '../../services';
 import { runTenantWrite } from '../../writes/runTenantWrite';
 import { saveIntegrationSettings } from '../organisations/integrations';
-import { loadTenantContext } from '../../database/organisationQueries';
 import { getRegisterStatus } from './getRegisterStatus';
 import { findRegisterSettings } from './registerConnection';
 import { findLastAttempt } from './worker/attempts';

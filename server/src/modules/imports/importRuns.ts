@@ -4,10 +4,10 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import { noop } from 'es-toolkit';
 import type { EmployeeContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
+import { importRuns, type ImportRunRow } from '../../database/schema/imports';
 import { NotFoundError, ValidationError } from '../../errors';
 import { importFile } from './importFile';
 import type { ImportUpload } from './receiveUpload';
-import { importRuns, type ImportRunRow } from '../../database/schema/imports';
 
 function matchRun(context: EmployeeContext, key: string): SQL | undefined {
   return and(

@@ -1,9 +1,9 @@
 import type { AcknowledgeDocInput } from '@domkrat/core/knowledge/schemas';
 import type { WriteContext } from '../../context';
+import { acknowledgements } from '../../database/schema/knowledge';
 import { ValidationError } from '../../errors';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { getDocRow } from './queries';
-import { acknowledgements } from '../../database/schema/knowledge';
 
 /** Records the version that was read, even if it is outdated. A repetition keeps the first time. */
 export async function acknowledgeDoc(

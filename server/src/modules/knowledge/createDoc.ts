@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import type { CreateDocInput } from '@domkrat/core/knowledge/schemas';
 import { uniq } from 'es-toolkit';
 import type { WriteContext } from '../../context';
+import { docs } from '../../database/schema/knowledge';
 import { announceProcedure } from './announceProcedure';
 import { assertAckAllowed } from './assertAckAllowed';
 import { filterVideoIds } from './queries';
-import { docs } from '../../database/schema/knowledge';
 
 export async function createDoc(context: WriteContext, input: CreateDocInput): Promise<string> {
   const { id = randomUUID(), media = [], requires_ack = false } = input;

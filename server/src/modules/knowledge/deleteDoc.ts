@@ -1,7 +1,7 @@
 import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
-import { getPublishedDoc } from './queries';
 import { docs } from '../../database/schema/knowledge';
+import { getPublishedDoc } from './queries';
 
 export async function deleteDoc(context: WriteContext, id: string): Promise<string> {
   const { title } = await getPublishedDoc(context, id);

@@ -1,8 +1,8 @@
 import { eq, isNull } from 'drizzle-orm';
+import { acknowledgements, docs } from '../../database/schema/knowledge';
 import type { ServerModule } from '../../serverModule';
 import { listOwnAcknowledgementsByIds, listPublishedDocsByIds } from './queries';
 import { knowledgeRoutes } from './routes';
-import { acknowledgements, docs } from '../../database/schema/knowledge';
 
 export const knowledgeModule: ServerModule = {
   routes: knowledgeRoutes,

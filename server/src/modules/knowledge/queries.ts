@@ -2,9 +2,9 @@ import type { Acknowledgement, Doc } from '@domkrat/core/knowledge/schemas';
 import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { EmployeeContext, TenantContext } from '../../context';
 import { matchRow, matchRows, matchTenant } from '../../database/conditions';
-import { NotFoundError } from '../../errors';
-import { mediaFiles } from '../../database/schema/media';
 import { acknowledgements, docs, type DocRow } from '../../database/schema/knowledge';
+import { mediaFiles } from '../../database/schema/media';
+import { NotFoundError } from '../../errors';
 
 /** Also returns a deleted doc. */
 export async function getDocRow(context: TenantContext, id: string): Promise<DocRow> {

@@ -2,11 +2,11 @@ import type { UpdateDocInput } from '@domkrat/core/knowledge/schemas';
 import { uniq } from 'es-toolkit';
 import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { docs } from '../../database/schema/knowledge';
 import { ConflictError } from '../../errors';
 import { announceProcedure } from './announceProcedure';
 import { assertAckAllowed } from './assertAckAllowed';
 import { filterVideoIds, getPublishedDoc } from './queries';
-import { docs } from '../../database/schema/knowledge';
 
 /** A long text cannot be merged, so an edit of an outdated `base_revision` is refused. */
 export async function updateDoc(

@@ -1,7 +1,7 @@
+import { reviews } from '../../database/schema/marketing';
 import type { ServerModule } from '../../serverModule';
 import { IS_UNHANDLED_LOW_RATING, listUnhandledReviewsByIds } from './reviewQueries';
 import { reviewRoutes } from './reviewRoutes';
-import { reviews } from '../../database/schema/marketing';
 import { queueCampaignHandler } from './winback/queueCampaign';
 import { winbackRoutes } from './winback/routes';
 

@@ -1,7 +1,7 @@
 import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
-import { getReview } from './reviewQueries';
 import { reviews } from '../../database/schema/marketing';
+import { getReview } from './reviewQueries';
 
 export async function markReviewHandled(
   context: WriteContext,

@@ -10,8 +10,8 @@ import { round, sumBy } from 'es-toolkit';
 import type { TenantContext } from '../../context';
 import { matchRow, matchRows, matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
-import { NotFoundError } from '../../errors';
 import { reviewCounts, reviews, type ReviewRow } from '../../database/schema/marketing';
+import { NotFoundError } from '../../errors';
 
 export const IS_UNHANDLED_LOW_RATING = and(
   lte(reviews.rating, MAX_LOW_RATING),

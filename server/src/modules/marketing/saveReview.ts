@@ -6,11 +6,11 @@ import {
 } from '@domkrat/core/marketing/schemas';
 import { compact, uniq } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
+import { reviews, type ReviewRow } from '../../database/schema/marketing';
 import { ConflictError } from '../../errors';
 import { listEmployeeIdsWithPermission, notifyEmployees } from '../notifications/notifyEmployees';
 import { getOrderRow, listOrderLineRows } from '../orders/queries';
 import { findOrderReview } from './reviewQueries';
-import { reviews, type ReviewRow } from '../../database/schema/marketing';
 
 const MAX_EXCERPT_LENGTH = 200;
 

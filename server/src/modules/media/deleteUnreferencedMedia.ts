@@ -3,15 +3,15 @@ import { addMilliseconds, DAY_MS } from '@domkrat/core/common/localTime';
 import { and, isNotNull, isNull, lt, not, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchAny, matchRow, matchRows, matchTenant } from '../../database/conditions';
-import { runIndependently } from '../../jobs/runIndependently';
-import type { Services } from '../../services';
-import { docs } from '../../database/schema/knowledge';
-import { workOrders } from '../../database/schema/orders';
 import { loadTenantContext } from '../../database/organisationQueries';
+import { docs } from '../../database/schema/knowledge';
+import { mediaFiles } from '../../database/schema/media';
+import { workOrders } from '../../database/schema/orders';
 import { recommendations } from '../../database/schema/recommendations';
 import { items } from '../../database/schema/stock';
+import { runIndependently } from '../../jobs/runIndependently';
+import type { Services } from '../../services';
 import { getMediaFileDirectory } from './mediaStorage';
-import { mediaFiles } from '../../database/schema/media';
 
 // The edit that refers to an uploaded file can still be in the outbox of an offline phone.
 const GRACE_PERIOD_MS = 90 * DAY_MS;

@@ -5,13 +5,13 @@ import { and } from 'drizzle-orm';
 import { z } from 'zod';
 import type { EmployeeContext, TenantContext } from '../../context';
 import { matchReference, matchRow } from '../../database/conditions';
-import { decryptText, encryptText } from '../../encryption';
-import { AuthenticationError } from '../../errors';
-import type { Services } from '../../services';
-import { assertOrganisationActive } from '../../http/signInAccess';
+import { loadTenantContext } from '../../database/organisationQueries';
 import { deviceSessions } from '../../database/schema/auth';
 import { employees } from '../../database/schema/employees';
-import { loadTenantContext } from '../../database/organisationQueries';
+import { decryptText, encryptText } from '../../encryption';
+import { AuthenticationError } from '../../errors';
+import { assertOrganisationActive } from '../auth/signInAccess';
+import type { Services } from '../../services';
 import { getMediaFile } from './queries';
 
 const LINK_LIFETIME_MS = 2 * HOUR_MS;

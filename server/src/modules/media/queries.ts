@@ -1,7 +1,7 @@
 import type { TenantContext } from '../../context';
 import { matchRow } from '../../database/conditions';
-import { NotFoundError } from '../../errors';
 import { mediaFiles, type MediaFileRow } from '../../database/schema/media';
+import { NotFoundError } from '../../errors';
 
 export async function findMediaFile(
   context: TenantContext,

@@ -3,13 +3,13 @@ import { mkdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { MAX_MEDIA_MEGABYTES, type MediaFile, type MediaKind } from '@domkrat/core/media/schemas';
 import type { EmployeeContext, WriteContext } from '../../context';
+import { mediaFiles } from '../../database/schema/media';
 import { ConflictError } from '../../errors';
 import { runEmployeeWrite } from '../../writes/runEmployeeWrite';
 import { getMediaFileDirectory, getUploadRootDirectory } from './mediaStorage';
 import { preparePhoto, prepareVideo } from './prepareMedia';
 import { findMediaFile } from './queries';
 import { receiveFile, type UploadExchange } from './receiveFile';
-import { mediaFiles } from '../../database/schema/media';
 
 const PREPARE_FUNCTIONS = { photo: preparePhoto, video: prepareVideo };
 

@@ -3,6 +3,7 @@ import type { MessageChannel } from '@domkrat/core/messages/schemas';
 import { z } from 'zod';
 import { defineCliCommand } from '../../cli/cliCommand';
 import type { TenantContext } from '../../context';
+import { loadTenantContext } from '../../database/organisationQueries';
 import { generateToken } from '../../encryption';
 import type { MessageSender } from '../../integrations/messageSender';
 import {
@@ -25,7 +26,6 @@ import {
   reportIntegrationStatus,
   saveIntegrationSettings,
 } from '../organisations/integrations';
-import { loadTenantContext } from '../../database/organisationQueries';
 
 export function findTelegramSettings(
   context: TenantContext,

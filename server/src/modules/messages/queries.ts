@@ -10,8 +10,8 @@ import type { TenantContext } from '../../context';
 import { matchRow, matchRows, matchTenant } from '../../database/conditions';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { createPagination } from '../../database/pagination';
-import { NotFoundError } from '../../errors';
 import { messageLogs, messageTemplates, type MessageLogRow } from '../../database/schema/messages';
+import { NotFoundError } from '../../errors';
 
 /** Phones cache the messages whose state an order or an instalment plan shows. */
 export const IS_CACHED_MESSAGE = inArray(messageLogs.template, [

@@ -10,14 +10,14 @@ import {
 import { compact, uniqBy } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchReference, matchRows, matchTenant } from '../../database/conditions';
-import { NotFoundError } from '../../errors';
 import { vehicles, type VehicleRow } from '../../database/schema/clients';
+import { messageLogs, queuedMessages } from '../../database/schema/messages';
 import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
 import { integrations } from '../../database/schema/organisations';
+import { NotFoundError } from '../../errors';
 import { listMessageTemplates } from './queries';
 import { enqueueMessageBatchJob } from './queueJob';
 import { listRecipients, resolveAddress, type Recipient } from './recipients';
-import { messageLogs, queuedMessages } from '../../database/schema/messages';
 
 export interface NewMessage {
   id?: string;

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import type { SaveTemplateInput } from '@domkrat/core/messages/schemas';
 import { getTemplateSettings } from '@domkrat/core/messages/templates';
 import type { WriteContext } from '../../context';
-import { listMessageTemplates } from './queries';
 import { messageTemplates } from '../../database/schema/messages';
+import { listMessageTemplates } from './queries';
 
 export async function saveTemplate(
   context: WriteContext,

@@ -1,8 +1,8 @@
 import { and, gte } from 'drizzle-orm';
 import { matchRows } from '../../database/conditions';
+import { messageLogs, messageTemplates, telegramChats } from '../../database/schema/messages';
 import { getRetentionStart, type SyncSource } from '../../syncSource';
 import { IS_CACHED_MESSAGE, listCachedMessagesByIds, listMessageTemplatesByIds } from './queries';
-import { messageLogs, messageTemplates, telegramChats } from '../../database/schema/messages';
 
 export const messageSyncSources: SyncSource[] = [
   {

@@ -1,10 +1,10 @@
 import { and, eq, gte } from 'drizzle-orm';
+import { notifications } from '../../database/schema/notifications';
 import type { ServerModule } from '../../serverModule';
 import { getRetentionStart } from '../../syncSource';
 import { listOwnNotificationsByIds } from './queries';
 import { notificationRoutes } from './routes';
 import { sendPushHandler } from './sendPush';
-import { notifications } from '../../database/schema/notifications';
 
 export const notificationModule: ServerModule = {
   routes: notificationRoutes,

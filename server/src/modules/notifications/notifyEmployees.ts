@@ -10,10 +10,10 @@ import { uniq } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { insertRows } from '../../database/insertRows';
-import { enqueueJob } from '../../jobs/job';
 import { employees } from '../../database/schema/employees';
-import { sendPushJob } from './sendPush';
 import { notifications } from '../../database/schema/notifications';
+import { enqueueJob } from '../../jobs/job';
+import { sendPushJob } from './sendPush';
 
 export async function listEmployeeIdsWithPermission(
   context: TenantContext,

@@ -2,9 +2,9 @@ import { and, eq } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 import type { EmployeeContext, TenantContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
+import { deviceSessions } from '../../database/schema/auth';
 import { RequestError } from '../../errors';
 import type { PushToken } from '../../integrations/push/pushGateway';
-import { deviceSessions } from '../../database/schema/auth';
 
 /**
  * Binds the token to the caller's session. An earlier session of the same phone loses it, so the

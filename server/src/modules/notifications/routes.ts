@@ -1,8 +1,8 @@
 import { notificationEndpoints } from '@domkrat/core/notifications/endpoints';
+import { notifications } from '../../database/schema/notifications';
 import { defineProtectedRoute, defineWriteRoute } from '../../http/defineRoute';
 import { registerPushToken } from './pushTokens';
 import { matchOwnNotifications } from './queries';
-import { notifications } from '../../database/schema/notifications';
 
 export const notificationRoutes = [
   defineWriteRoute({

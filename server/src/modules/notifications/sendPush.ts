@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { matchReference, matchRow } from '../../database/conditions';
-import { defineJobHandler } from '../../jobs/job';
 import { employees } from '../../database/schema/employees';
-import { listPushTokens } from './pushTokens';
 import { notifications } from '../../database/schema/notifications';
+import { defineJobHandler } from '../../jobs/job';
+import { listPushTokens } from './pushTokens';
 
 export const sendPushJob = {
   name: 'send_push',

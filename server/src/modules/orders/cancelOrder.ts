@@ -1,12 +1,12 @@
 import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { workOrders } from '../../database/schema/orders';
 import { ConflictError } from '../../errors';
 import { releaseOrderBalance } from '../payments/releaseOrderBalance';
 import { cancelFutureBookings } from '../schedule/cancelFutureBookings';
 import { assertOrderUnfinished } from './orderChecks';
 import { postLineChange } from './orderEffects';
 import { getOrderRow, listOrderLineRows } from './queries';
-import { workOrders } from '../../database/schema/orders';
 
 /** Returns the order's stock and points, closes its plan and cancels its future bookings. */
 export async function cancelOrder(

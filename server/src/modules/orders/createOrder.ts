@@ -5,12 +5,12 @@ import { and, eq, max, sql } from 'drizzle-orm';
 import type { WriteContext } from '../../context';
 import { awaitStatements } from '../../database/awaitStatements';
 import { definePreparedQuery } from '../../database/connection';
-import { resolveEditTime } from '../../writes/mergePatch';
 import { boardColumns } from '../../database/schema/board';
+import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
+import { resolveEditTime } from '../../writes/mergePatch';
 import { buildNewLines, insertLines } from './newLines';
 import { assertLineCount, assertOrderTotal, getClientVehicle } from './orderChecks';
 import { copyMileageToVehicle, notifyAssignedMechanics, postStockChanges } from './orderEffects';
-import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
 
 const prepareOrderInsert = definePreparedQuery((database) => {
   const orgId = sql.placeholder('orgId');

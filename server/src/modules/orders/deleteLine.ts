@@ -3,12 +3,12 @@ import { and, eq } from 'drizzle-orm';
 import { pick, without } from 'es-toolkit';
 import type { WriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
-import { NotFoundError } from '../../errors';
 import { auditEntries } from '../../database/schema/audit';
+import { orderLines } from '../../database/schema/orders';
+import { NotFoundError } from '../../errors';
 import { assertOrderUnfinished } from './orderChecks';
 import { propagateLineChange } from './orderEffects';
 import { getOrderRow, listOrderLineRows } from './queries';
-import { orderLines } from '../../database/schema/orders';
 
 const DELETION_ACTION = 'order_line.deleted';
 

@@ -1,6 +1,6 @@
 import { assertPermission, type WriteContext } from '../../context';
-import { isCataloguePrice } from '../catalogue/cataloguePrices';
 import type { CostedLine } from '../../database/schema/orders';
+import { isCataloguePrice } from '../catalogue/cataloguePrices';
 
 /** A free-text line has no catalogue entry, so any price is its regular price. */
 async function hasRegularPrice(

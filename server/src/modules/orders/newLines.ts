@@ -5,12 +5,12 @@ import { compact } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext, WriteContext } from '../../context';
 import { awaitStatements } from '../../database/awaitStatements';
 import { insertRows } from '../../database/insertRows';
+import { orderLines, type CostedLine } from '../../database/schema/orders';
 import { NotFoundError } from '../../errors';
 import { auditLineDiscounts } from '../audit/auditLineDiscounts';
 import { listServiceRowsByIds } from '../catalogue/queries';
 import { listItemRowsByIds } from '../stock/queries';
 import { assertLinePermitted } from './linePermissions';
-import { orderLines, type CostedLine } from '../../database/schema/orders';
 
 async function loadLineSources(
   context: TenantContext,

@@ -2,8 +2,8 @@ import type { Patch } from '@domkrat/core/api/envelope';
 import { pick } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
 import type { FieldEdits } from '../../database/columns';
-import { mergePatch } from '../../writes/mergePatch';
 import type { AuditEvent } from '../../database/schema/audit';
+import { mergePatch } from '../../writes/mergePatch';
 
 /** `mergePatch` for an order or its line. The losing values appear in the order's history. */
 export function mergeOrderPatch<Fields extends object>(

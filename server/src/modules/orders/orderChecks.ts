@@ -2,10 +2,10 @@ import { MAX_AMOUNT } from '@domkrat/core/common/money';
 import { MAX_LINE_COUNT } from '@domkrat/core/orders/inputSchemas';
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import type { TenantContext } from '../../context';
-import { ConflictError, ValidationError } from '../../errors';
-import { getClient, getVehicle } from '../clients/queries';
 import type { VehicleRow } from '../../database/schema/clients';
 import type { WorkOrderRow } from '../../database/schema/orders';
+import { ConflictError, ValidationError } from '../../errors';
+import { getClient, getVehicle } from '../clients/queries';
 
 export function assertOrderUnfinished(order: WorkOrderRow): void {
   if (isOrderFinished(order)) {

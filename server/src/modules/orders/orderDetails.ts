@@ -5,8 +5,8 @@ import { omit } from 'es-toolkit';
 import type { EmployeeContext } from '../../context';
 import { matchIdsPlaceholder } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
-import { NotFoundError } from '../../errors';
 import { workOrders } from '../../database/schema/orders';
+import { NotFoundError } from '../../errors';
 
 // One statement reads an order with its parts, so they come from one snapshot.
 const detailColumns = {

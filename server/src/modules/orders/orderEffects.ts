@@ -5,15 +5,15 @@ import { compact, difference } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
 import { awaitStatements } from '../../database/awaitStatements';
 import { matchRow } from '../../database/conditions';
+import type { VehicleRow } from '../../database/schema/clients';
+import { workOrders, type CostedLine, type WorkOrderRow } from '../../database/schema/orders';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { getVehicle } from '../clients/queries';
-import type { VehicleRow } from '../../database/schema/clients';
 import { updateVehicle } from '../clients/updateVehicle';
 import { notifyEmployees } from '../notifications/notifyEmployees';
 import { reconcileOrderBalance } from '../payments/reconcileOrderBalance';
 import { recordStockMovements } from '../stock/recordStockMovements';
 import { assertOrderTotal } from './orderChecks';
-import { workOrders, type CostedLine, type WorkOrderRow } from '../../database/schema/orders';
 
 /** All lines of an order before and after an edit. */
 interface LineChange {

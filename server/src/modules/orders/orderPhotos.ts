@@ -3,9 +3,9 @@ import { MAX_PHOTO_COUNT } from '@domkrat/core/media/schemas';
 import { union, without } from 'es-toolkit';
 import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
 import { ValidationError } from '../../errors';
 import { getOrderRow } from './queries';
-import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
 
 async function savePhotos(
   context: WriteContext,

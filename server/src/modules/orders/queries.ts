@@ -1,8 +1,8 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { definePreparedQuery } from '../../database/connection';
-import { NotFoundError } from '../../errors';
 import { orderLines, workOrders, type OrderLineRow, type WorkOrderRow } from '../../database/schema/orders';
+import { NotFoundError } from '../../errors';
 
 const prepareOrderSelect = definePreparedQuery((database) =>
   database

@@ -3,9 +3,9 @@ import { and, eq, gte, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { EmployeeContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { fiscalDocuments } from '../../database/schema/fiscal';
+import { workOrders } from '../../database/schema/orders';
 import { getRetentionStart, type SyncSource } from '../../syncSource';
 import { listOrderDetails } from './orderDetails';
-import { workOrders } from '../../database/schema/orders';
 
 /** Matches orders that are unfinished, finished recently, or have debt or an unresolved receipt. */
 function matchCachedOrders(context: EmployeeContext): SQL | undefined {

@@ -9,6 +9,7 @@ import {
 import { applyLineChanges } from '@domkrat/core/orders/lines';
 import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { orderLines, type OrderLineRow } from '../../database/schema/orders';
 import { parseValue } from '../../http/requestInput';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { assertLineDeleted } from './deleteLine';
@@ -17,7 +18,6 @@ import { auditFieldChanges, mergeOrderPatch } from './orderAudit';
 import { assertOrderUnfinished } from './orderChecks';
 import { propagateLineChange } from './orderEffects';
 import { getOrderRow, listOrderLineRows } from './queries';
-import { orderLines, type OrderLineRow } from '../../database/schema/orders';
 
 const AUDITED_FIELDS = lineFieldsSchema.keyof().options;
 

@@ -4,17 +4,17 @@ import { isOrderActive, isOrderFinished } from '@domkrat/core/orders/orderStatus
 import { and, eq } from 'drizzle-orm';
 import type { WriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
+import type { BoardColumnRow } from '../../database/schema/board';
+import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
+import { payments } from '../../database/schema/payments';
+import { bookings } from '../../database/schema/schedule';
 import { ConflictError } from '../../errors';
 import { getBoardColumn } from '../board/queries';
-import type { BoardColumnRow } from '../../database/schema/board';
-import { payments } from '../../database/schema/payments';
 import { copyVehicleToRecommendations } from '../recommendations/copyVehicleToRecommendations';
-import { bookings } from '../../database/schema/schedule';
 import { auditFieldChanges, mergeOrderPatch } from './orderAudit';
 import { assertOrderUnfinished, getClientVehicle } from './orderChecks';
 import { copyMileageToVehicle, postLineChange } from './orderEffects';
 import { getOrderRow, listOrderLineRows } from './queries';
-import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
 
 const AUDITED_FIELDS = [
   'client_id',

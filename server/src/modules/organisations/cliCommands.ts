@@ -4,10 +4,10 @@ import { taxIdSchema } from '@domkrat/core/organisations/settingsSchemas';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { defineCliCommand } from '../../cli/cliCommand';
+import { organisations } from '../../database/schema/organisations';
 import type { Services } from '../../services';
 import { runTenantWrite } from '../../writes/runTenantWrite';
 import { createOrganisation } from './createOrganisation';
-import { organisations } from '../../database/schema/organisations';
 
 export function setSuspension(
   services: Services,

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
+import { organisations } from '../../database/schema/organisations';
 import type { Services } from '../../services';
 import { runTenantWrite } from '../../writes/runTenantWrite';
 import { insertSystemColumns } from '../board/insertSystemColumns';
 import { insertEmployee } from '../employees/insertEmployee';
-import { organisations } from '../../database/schema/organisations';
 
 export interface NewOrganisation {
   name: string;

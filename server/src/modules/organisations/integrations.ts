@@ -3,9 +3,9 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
+import { integrations, type IntegrationRow } from '../../database/schema/organisations';
 import { decryptText, encryptText } from '../../encryption';
 import { runTenantWrite } from '../../writes/runTenantWrite';
-import { integrations, type IntegrationRow } from '../../database/schema/organisations';
 
 function matchIntegration(context: TenantContext, kind: IntegrationKind): SQL | undefined {
   return and(matchTenant(context, integrations), eq(integrations.kind, kind));

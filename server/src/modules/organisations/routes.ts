@@ -1,6 +1,6 @@
 import { organisationEndpoints } from '@domkrat/core/organisations/endpoints';
-import { defineWriteRoute } from '../../http/defineRoute';
 import { getOrganisation } from '../../database/organisationQueries';
+import { defineWriteRoute } from '../../http/defineRoute';
 import { updateOrganisation } from './updateOrganisation';
 
 export const organisationRoutes = [

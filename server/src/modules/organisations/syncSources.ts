@@ -1,7 +1,7 @@
 import { matchRows } from '../../database/conditions';
-import type { SyncSource } from '../../syncSource';
 import { getOrganisation } from '../../database/organisationQueries';
 import { integrations, organisations } from '../../database/schema/organisations';
+import type { SyncSource } from '../../syncSource';
 
 export const organisationSyncSources: SyncSource[] = [
   {

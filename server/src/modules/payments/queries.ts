@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
-import { NotFoundError } from '../../errors';
 import { payments, type PaymentRow } from '../../database/schema/payments';
+import { NotFoundError } from '../../errors';
 
 export async function getPaymentRow(context: TenantContext, id: string): Promise<PaymentRow> {
   const [payment] = await context.database

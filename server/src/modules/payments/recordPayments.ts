@@ -5,9 +5,9 @@ import { and, eq, sql } from 'drizzle-orm';
 import { getToday, type WriteContext } from '../../context';
 import { awaitStatements } from '../../database/awaitStatements';
 import { definePreparedQuery } from '../../database/connection';
-import { createFiscalDocument } from '../fiscal/createFiscalDocument';
 import { workOrders } from '../../database/schema/orders';
 import { payments, type PaymentRow } from '../../database/schema/payments';
+import { createFiscalDocument } from '../fiscal/createFiscalDocument';
 
 interface PaymentBatch {
   orderId: string;

@@ -2,13 +2,13 @@ import { and, eq, gt, isNull, not, notExists, sql, type SQL } from 'drizzle-orm'
 import type { TenantWriteContext } from '../../context';
 import { matchReference, matchTenant } from '../../database/conditions';
 import type { Database } from '../../database/connection';
+import { employees } from '../../database/schema/employees';
+import { organisations } from '../../database/schema/organisations';
+import { payEntries } from '../../database/schema/payroll';
 import { runIndependently } from '../../jobs/runIndependently';
 import type { Services } from '../../services';
 import { runTenantWrite } from '../../writes/runTenantWrite';
-import { employees } from '../../database/schema/employees';
-import { organisations } from '../../database/schema/organisations';
 import { getCurrentPeriod, insertPayEntries } from './insertPayEntries';
-import { payEntries } from '../../database/schema/payroll';
 
 /** A reversed accrual also counts as made, so reversing it does not cause a second one. */
 function matchEmployeesDueBasePay(database: Database, period: string | SQL): SQL | undefined {

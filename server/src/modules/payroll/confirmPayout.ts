@@ -1,9 +1,9 @@
 import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { payEntries } from '../../database/schema/payroll';
 import { ConflictError, ForbiddenError } from '../../errors';
 import { auditPayEntry } from './auditPayEntry';
 import { getPayEntry } from './queries';
-import { payEntries } from '../../database/schema/payroll';
 
 /** Confirming a confirmed entry succeeds and changes nothing. */
 export async function confirmPayout(context: WriteContext, entryId: string): Promise<string> {

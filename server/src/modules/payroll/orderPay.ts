@@ -7,9 +7,9 @@ import { matchReference, matchTenant } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
 import { employees } from '../../database/schema/employees';
 import { orderLines, type OrderLineRow, type WorkOrderRow } from '../../database/schema/orders';
+import { payEntries } from '../../database/schema/payroll';
 import { items } from '../../database/schema/stock';
 import { getCurrentPeriod, insertPayEntries, type NewPayEntry } from './insertPayEntries';
-import { payEntries } from '../../database/schema/payroll';
 
 type OrderReference = Pick<WorkOrderRow, 'id' | 'number'>;
 

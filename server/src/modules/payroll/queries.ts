@@ -11,10 +11,10 @@ import { assertPermission, type EmployeeContext, type TenantContext } from '../.
 import { awaitStatements } from '../../database/awaitStatements';
 import { matchRow, matchTenant } from '../../database/conditions';
 import { definePreparedQuery, runTransaction } from '../../database/connection';
-import { NotFoundError } from '../../errors';
-import { getEmployeeRow } from '../employees/queries';
 import { employees } from '../../database/schema/employees';
 import { payEntries, payPeriodTotals, type PayEntryRow } from '../../database/schema/payroll';
+import { NotFoundError } from '../../errors';
+import { getEmployeeRow } from '../employees/queries';
 
 export const matchPendingPayouts = sql`${payEntries.status} = 'pending' and ${payEntries.reversed_at} is null`;
 

@@ -2,13 +2,13 @@ import { getReversalErrorCode } from '@domkrat/core/payroll/payEntries';
 import { pick } from 'es-toolkit';
 import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { payEntries } from '../../database/schema/payroll';
 import { ConflictError } from '../../errors';
 import { getEmployeeRow } from '../employees/queries';
 import { recordCashCollection } from '../shifts/recordCashCollection';
 import { auditPayEntry } from './auditPayEntry';
 import { insertPayEntries } from './insertPayEntries';
 import { getPayEntry } from './queries';
-import { payEntries } from '../../database/schema/payroll';
 
 /** Appends the opposite entry to the same period. Cash of a till payout returns to the open shift. */
 export async function reversePayEntry(context: WriteContext, entryId: string): Promise<string> {

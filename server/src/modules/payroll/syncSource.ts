@@ -1,9 +1,9 @@
 import { and, eq, gte, or } from 'drizzle-orm';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
+import { payEntries } from '../../database/schema/payroll';
 import type { SyncSource } from '../../syncSource';
 import { getCurrentPeriod } from './insertPayEntries';
 import { matchPendingPayouts } from './queries';
-import { payEntries } from '../../database/schema/payroll';
 
 const listPayEntriesByIds = defineRowsByIdQuery(payEntries);
 

@@ -9,18 +9,18 @@ import { selectAssigneeId } from '@domkrat/core/recommendations/selectAssigneeId
 import { compact, isEqual } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { employees } from '../../database/schema/employees';
+import type { OrderLineRow, WorkOrderRow } from '../../database/schema/orders';
+import { recommendations, type RecommendationRow } from '../../database/schema/recommendations';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { getClient } from '../clients/queries';
-import { employees } from '../../database/schema/employees';
 import { notifyEmployees } from '../notifications/notifyEmployees';
 import { buildCostedLines, insertLines } from '../orders/newLines';
 import { assertLineCount, assertOrderUnfinished } from '../orders/orderChecks';
 import { propagateLineChange } from '../orders/orderEffects';
 import { getOrderRow, listOrderLineRows } from '../orders/queries';
-import type { OrderLineRow, WorkOrderRow } from '../../database/schema/orders';
 import { auditRecommendation } from './auditRecommendation';
 import { assertRecommendationOpen } from './recommendationChecks';
-import { recommendations, type RecommendationRow } from '../../database/schema/recommendations';
 
 const NOTIFICATION_TITLES: Record<Answer, string> = {
   approved: 'Клиент согласовал',

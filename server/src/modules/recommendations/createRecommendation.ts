@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { CreateRecommendationInput } from '@domkrat/core/recommendations/schemas';
 import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { recommendations } from '../../database/schema/recommendations';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { getOrderRow } from '../orders/queries';
 import { auditRecommendation } from './auditRecommendation';
 import { getRecommendation } from './queries';
 import { assertOfferPermitted, assertRecommendationOpen } from './recommendationChecks';
-import { recommendations } from '../../database/schema/recommendations';
 
 /** A finished order accepts a recommendation too: it is then offered in the vehicle's next order. */
 export async function createRecommendation(

@@ -1,9 +1,9 @@
 import { gte, inArray, or } from 'drizzle-orm';
+import { recommendations } from '../../database/schema/recommendations';
 import type { ServerModule } from '../../serverModule';
 import { getRetentionStart } from '../../syncSource';
 import { listVisibleRecommendationsByIds } from './queries';
 import { recommendationRoutes } from './routes';
-import { recommendations } from '../../database/schema/recommendations';
 
 export const recommendationModule: ServerModule = {
   routes: recommendationRoutes,

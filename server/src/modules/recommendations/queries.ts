@@ -1,8 +1,8 @@
 import { and, eq, ne } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchRow, matchRows, matchTenant } from '../../database/conditions';
-import { NotFoundError } from '../../errors';
 import { recommendations, type RecommendationRow } from '../../database/schema/recommendations';
+import { NotFoundError } from '../../errors';
 
 const IS_VISIBLE = ne(recommendations.status, 'removed');
 

@@ -1,9 +1,9 @@
 import { isRecommendationOpen, type Offer } from '@domkrat/core/recommendations/schemas';
 import { isEqual, pick } from 'es-toolkit';
 import type { WriteContext } from '../../context';
+import type { RecommendationRow } from '../../database/schema/recommendations';
 import { ConflictError } from '../../errors';
 import { buildNewLines } from '../orders/newLines';
-import type { RecommendationRow } from '../../database/schema/recommendations';
 
 const PRICING_FIELDS = ['price', 'item_id', 'service_id'] as const;
 

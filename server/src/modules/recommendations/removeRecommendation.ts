@@ -1,9 +1,9 @@
 import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { recommendations } from '../../database/schema/recommendations';
 import { auditRecommendation } from './auditRecommendation';
 import { getRecommendation } from './queries';
 import { assertRecommendationOpen } from './recommendationChecks';
-import { recommendations } from '../../database/schema/recommendations';
 
 export async function removeRecommendation(context: WriteContext, id: string): Promise<string> {
   const recommendation = await getRecommendation(context, id);

@@ -2,11 +2,11 @@ import type { UpdateRecommendationInput } from '@domkrat/core/recommendations/sc
 import { isEqual } from 'es-toolkit';
 import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { recommendations } from '../../database/schema/recommendations';
 import { mergePatch } from '../../writes/mergePatch';
 import { auditRecommendation } from './auditRecommendation';
 import { getRecommendation } from './queries';
 import { assertOfferPermitted, assertRecommendationOpen } from './recommendationChecks';
-import { recommendations } from '../../database/schema/recommendations';
 
 /** A changed offer needs a new answer, so it makes a declined recommendation pending again. */
 export async function updateRecommendation(

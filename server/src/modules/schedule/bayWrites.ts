@@ -3,8 +3,8 @@ import type { BayChanges, CreateBayInput } from '@domkrat/core/schedule/schemas'
 import { and, eq, gt } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
-import { getBay } from './queries';
 import { bays, bookings } from '../../database/schema/schedule';
+import { getBay } from './queries';
 
 export async function createBay(
   context: TenantWriteContext,

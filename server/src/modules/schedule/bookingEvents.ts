@@ -3,10 +3,10 @@ import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { getLocalDate } from '@domkrat/core/common/localTime';
 import { compact } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
+import type { BookingRow } from '../../database/schema/schedule';
 import { getVehicle } from '../clients/queries';
 import { getEmployeeRow } from '../employees/queries';
 import { notifyEmployees } from '../notifications/notifyEmployees';
-import type { BookingRow } from '../../database/schema/schedule';
 
 export type BookingAction =
   | 'booking.created'

@@ -1,10 +1,10 @@
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import type { TenantContext } from '../../context';
+import type { BookingRow } from '../../database/schema/schedule';
 import { ConflictError, NotFoundError, ValidationError } from '../../errors';
 import { listServiceRowsByIds } from '../catalogue/queries';
 import { getVehicle } from '../clients/queries';
 import { getOrderRow } from '../orders/queries';
-import type { BookingRow } from '../../database/schema/schedule';
 
 export type BookingSubject = Pick<BookingRow, 'order_id' | 'client_id' | 'vehicle_id'>;
 

@@ -9,11 +9,11 @@ import {
 import { findFreeSlots } from '@domkrat/core/schedule/slotSearch';
 import { isBookableEmployee, isWithinWorkingHours } from '@domkrat/core/schedule/workingHours';
 import type { TenantContext, TenantWriteContext } from '../../context';
+import type { BookingRow } from '../../database/schema/schedule';
 import { ConflictError, ValidationError } from '../../errors';
 import { getClient } from '../clients/queries';
 import { getEmployeeRow } from '../employees/queries';
 import { getBay, listOverlappingBookings, loadSchedule, loadWorkCalendar } from './queries';
-import type { BookingRow } from '../../database/schema/schedule';
 
 const ALTERNATIVE_SLOT_COUNT = 3;
 const ALTERNATIVE_DAY_COUNT = 7;

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { CreateBookingInput } from '@domkrat/core/schedule/schemas';
 import type { TenantWriteContext } from '../../context';
+import { bookings, type BookingRow } from '../../database/schema/schedule';
 import { auditBooking, notifyAssignedMechanic } from './bookingEvents';
 import { assertServicesExist, resolveSubject } from './bookingReferences';
 import { checkSlot } from './checkSlot';
-import { bookings, type BookingRow } from '../../database/schema/schedule';
 
 export async function createBooking(
   context: TenantWriteContext,

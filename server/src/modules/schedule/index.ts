@@ -1,5 +1,6 @@
 import { getMinOverlappingStart } from '@domkrat/core/schedule/bookings';
 import { gt } from 'drizzle-orm';
+import { absences, bays, bookings, workingHours } from '../../database/schema/schedule';
 import type { ServerModule } from '../../serverModule';
 import { getRetentionStart } from '../../syncSource';
 import {
@@ -9,7 +10,6 @@ import {
   listWorkingHoursByIds,
 } from './queries';
 import { scheduleRoutes } from './routes';
-import { absences, bays, bookings, workingHours } from '../../database/schema/schedule';
 
 export const scheduleModule: ServerModule = {
   routes: scheduleRoutes,

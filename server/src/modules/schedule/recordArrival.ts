@@ -3,6 +3,7 @@ import type { ArrivalInput } from '@domkrat/core/schedule/schemas';
 import { sortBy } from 'es-toolkit';
 import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { bookings, type BookingRow } from '../../database/schema/schedule';
 import { ConflictError, ValidationError } from '../../errors';
 import { listBoardColumns } from '../board/queries';
 import { listServiceRowsByIds } from '../catalogue/queries';
@@ -14,7 +15,6 @@ import { updateOrder } from '../orders/updateOrder';
 import { auditBooking } from './bookingEvents';
 import type { BookingSubject } from './bookingReferences';
 import { getBooking } from './queries';
-import { bookings, type BookingRow } from '../../database/schema/schedule';
 
 async function buildServiceLines(context: WriteContext, booking: BookingRow): Promise<NewLine[]> {
   const services = await listServiceRowsByIds(context, booking.service_ids);

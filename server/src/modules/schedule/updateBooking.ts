@@ -2,12 +2,12 @@ import { isActiveBooking } from '@domkrat/core/schedule/bookings';
 import type { BookingChanges, BookingStatus } from '@domkrat/core/schedule/schemas';
 import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { bookings, type BookingRow } from '../../database/schema/schedule';
 import { ConflictError } from '../../errors';
 import { auditBooking, notifyAssignedMechanic, type BookingAction } from './bookingEvents';
 import { assertServicesExist, resolveSubject } from './bookingReferences';
 import { checkSlot } from './checkSlot';
 import { getBooking } from './queries';
-import { bookings, type BookingRow } from '../../database/schema/schedule';
 
 const STATUS_ACTIONS: Record<BookingStatus, BookingAction> = {
   booked: 'booking.restored',

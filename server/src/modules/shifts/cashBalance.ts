@@ -9,9 +9,9 @@ import { and, count, desc, eq, sql } from 'drizzle-orm';
 import { getToday, type EmployeeContext, type TenantContext } from '../../context';
 import { matchIdsPlaceholder, sumValues } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
-import { ConflictError } from '../../errors';
 import { payments } from '../../database/schema/payments';
 import { cashCollections, type CashShiftRow } from '../../database/schema/shifts';
+import { ConflictError } from '../../errors';
 
 const preparePaymentGroupSelect = definePreparedQuery((database) =>
   database

@@ -2,12 +2,12 @@ import type { CloseShiftInput } from '@domkrat/core/shifts/schemas';
 import { calculateExpectedCash } from '@domkrat/core/shifts/shiftTotals';
 import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { cashShifts } from '../../database/schema/shifts';
 import { ConflictError } from '../../errors';
 import { createFiscalDocument } from '../fiscal/createFiscalDocument';
 import { listUnresolvedReceipts } from '../fiscal/queries';
 import { getShiftTotals } from './cashBalance';
 import { getOpenShiftById } from './queries';
-import { cashShifts } from '../../database/schema/shifts';
 
 /** Closes the shift, stores its totals and enqueues its Z report. */
 export async function closeShift(

@@ -1,10 +1,10 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
+import { cashShifts } from '../../database/schema/shifts';
 import type { ServerModule } from '../../serverModule';
 import { shiftRoutes } from './routes';
 import { listShiftsByIds } from './shiftDetails';
-import { cashShifts } from '../../database/schema/shifts';
 
 /** Matches the last closed shift and the open shift that follows it. */
 function matchCurrentShifts(context: TenantContext): SQL {

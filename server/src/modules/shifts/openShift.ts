@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { OpenShiftInput } from '@domkrat/core/shifts/schemas';
 import type { WriteContext } from '../../context';
+import { cashShifts } from '../../database/schema/shifts';
 import { ConflictError } from '../../errors';
 import { createFiscalDocument } from '../fiscal/createFiscalDocument';
 import { findOpenShift, getLastShiftNumber } from './queries';
-import { cashShifts } from '../../database/schema/shifts';
 
 /** Opens a shift and enqueues its opening report, without waiting for the register. */
 export async function openShift(

@@ -3,8 +3,8 @@ import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
-import { ConflictError, NotFoundError } from '../../errors';
 import { cashShifts, type CashShiftRow } from '../../database/schema/shifts';
+import { ConflictError, NotFoundError } from '../../errors';
 
 const matchOrganisation = eq(cashShifts.org_id, sql.placeholder('orgId'));
 

@@ -1,9 +1,9 @@
 import type { CashCollectionKind } from '@domkrat/core/shifts/schemas';
 import type { WriteContext } from '../../context';
+import { cashCollections } from '../../database/schema/shifts';
 import { createFiscalDocument } from '../fiscal/createFiscalDocument';
 import { assertCashAvailable } from './cashBalance';
 import { getOpenShift } from './queries';
-import { cashCollections } from '../../database/schema/shifts';
 
 interface NewCashCollection {
   id?: string;

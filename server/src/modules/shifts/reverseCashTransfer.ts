@@ -1,11 +1,11 @@
 import { isReversibleTransfer } from '@domkrat/core/shifts/cashTransfers';
 import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { cashCollections } from '../../database/schema/shifts';
 import { ConflictError, NotFoundError } from '../../errors';
 import { listCashCollections } from './cashBalance';
 import { getOpenShiftById } from './queries';
 import { recordCashCollection } from './recordCashCollection';
-import { cashCollections } from '../../database/schema/shifts';
 
 /** Appends the opposite of a collection or a deposit of the open shift. Returns the shift's id. */
 export async function reverseCashTransfer(context: WriteContext, id: string): Promise<string> {

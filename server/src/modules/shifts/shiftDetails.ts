@@ -8,10 +8,10 @@ import { groupBy, omit } from 'es-toolkit';
 import { getToday, type EmployeeContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
+import { cashShifts, type CashShiftRow } from '../../database/schema/shifts';
 import { NotFoundError } from '../../errors';
 import { listCashCollections, listPaymentGroups } from './cashBalance';
 import { getLastShiftNumber, listShiftRowsByIds } from './queries';
-import { cashShifts, type CashShiftRow } from '../../database/schema/shifts';
 
 function canViewAmounts(context: EmployeeContext, { closed_at }: CashShiftRow): boolean {
   const closingDate = closed_at && getLocalDate(closed_at, context.organisation.time_zone);

@@ -2,8 +2,8 @@ import { SECOND_MS } from '@domkrat/core/common/localTime';
 import { and, eq } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import { waitUntil } from '../../writes/waitUntil';
 import { fiscalDocuments } from '../../database/schema/fiscal';
+import { waitUntil } from '../../writes/waitUntil';
 
 const Z_REPORT_TIMEOUT_MS = 5 * SECOND_MS;
 

@@ -3,9 +3,9 @@ import type { CreateCategoryInput } from '@domkrat/core/stock/schemas';
 import { and, eq, ne, not } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
+import { categories, items } from '../../database/schema/stock';
 import { ConflictError } from '../../errors';
 import { getCategory } from './queries';
-import { categories, items } from '../../database/schema/stock';
 
 async function assertNameAvailable(
   context: TenantWriteContext,

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import type { CreateItemInput } from '@domkrat/core/stock/schemas';
 import { assertPermission, type WriteContext } from '../../context';
+import { items } from '../../database/schema/stock';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { resolveCategoryId, warnAboutDuplicateBarcode } from './itemChecks';
 import { recordPriceChanges } from './priceHistory';
 import { recordStockMovements } from './recordStockMovements';
-import { items } from '../../database/schema/stock';
 
 export async function createItem(
   context: WriteContext,

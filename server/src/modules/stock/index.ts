@@ -1,7 +1,7 @@
+import { categories, items } from '../../database/schema/stock';
 import type { ServerModule } from '../../serverModule';
 import { listActiveCategoriesByIds, listItemsByIds } from './queries';
 import { stockRoutes } from './routes';
-import { categories, items } from '../../database/schema/stock';
 
 export const stockModule: ServerModule = {
   routes: stockRoutes,

@@ -3,8 +3,8 @@ import { and, eq, max, sql } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchIdsPlaceholder, matchReference } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
-import { NotFoundError } from '../../errors';
 import { items, stocktakeLines, type ItemRow } from '../../database/schema/stock';
+import { NotFoundError } from '../../errors';
 
 export interface ItemBalance extends Pick<ItemRow, 'id' | 'name' | 'unit' | 'qty' | 'cost'> {
   /** The time of the item's last posted count. */

@@ -1,8 +1,8 @@
 import { and, eq, ne, not } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import { getCategory } from './queries';
 import { items } from '../../database/schema/stock';
+import { getCategory } from './queries';
 
 export async function warnAboutDuplicateBarcode(
   context: TenantWriteContext,

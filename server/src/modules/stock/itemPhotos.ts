@@ -3,9 +3,9 @@ import { MAX_PHOTO_COUNT } from '@domkrat/core/media/schemas';
 import { union, without } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { items } from '../../database/schema/stock';
 import { ValidationError } from '../../errors';
 import { getItemRow } from './queries';
-import { items } from '../../database/schema/stock';
 
 async function setPhotos(context: TenantWriteContext, id: string, photos: string[]): Promise<void> {
   await context.database

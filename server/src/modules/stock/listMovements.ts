@@ -5,9 +5,9 @@ import type { EmployeeContext } from '../../context';
 import { matchReference, matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
 import { workOrders } from '../../database/schema/orders';
+import { stockMovements, stocktakes } from '../../database/schema/stock';
 import { getItemRow } from './queries';
 import { redactCost } from './redactCost';
-import { stockMovements, stocktakes } from '../../database/schema/stock';
 
 export async function listMovements(
   context: EmployeeContext,

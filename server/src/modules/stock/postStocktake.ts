@@ -5,10 +5,10 @@ import { max, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import type { TenantContext, WriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
+import { stockMovements, stocktakeLines, stocktakes } from '../../database/schema/stock';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { getItemBalance, loadItemBalances } from './itemBalances';
 import { recordStockMovements, type StockMovementInput } from './recordStockMovements';
-import { stockMovements, stocktakeLines, stocktakes } from '../../database/schema/stock';
 
 const BATCH_SIZE = 500;
 

@@ -4,8 +4,8 @@ import { and, eq } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
-import { getItemRow } from './queries';
 import { priceChanges } from '../../database/schema/stock';
+import { getItemRow } from './queries';
 
 /** `changes` must not be empty. */
 export async function recordPriceChanges(

@@ -3,9 +3,9 @@ import { and, not } from 'drizzle-orm';
 import type { EmployeeContext, TenantContext } from '../../context';
 import { matchRows } from '../../database/conditions';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
+import { categories, items, type CategoryRow, type ItemRow } from '../../database/schema/stock';
 import { NotFoundError } from '../../errors';
 import { redactCost } from './redactCost';
-import { categories, items, type CategoryRow, type ItemRow } from '../../database/schema/stock';
 
 /** The rows include `cost`, so they must not be sent to an employee as they are. */
 export const listItemRowsByIds = defineRowsByIdQuery(items);

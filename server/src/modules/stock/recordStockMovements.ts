@@ -5,13 +5,13 @@ import type { TenantContext, TenantWriteContext } from '../../context';
 import { awaitStatements } from '../../database/awaitStatements';
 import { matchTenant } from '../../database/conditions';
 import { insertRows } from '../../database/insertRows';
+import { stockMovements, stocktakeLines } from '../../database/schema/stock';
 import {
   getItemBalance,
   loadItemBalances,
   updateItemBalances,
   type ItemBalance,
 } from './itemBalances';
-import { stockMovements, stocktakeLines } from '../../database/schema/stock';
 
 export interface StockMovementInput {
   item_id: string;

@@ -8,9 +8,9 @@ import { and, eq } from 'drizzle-orm';
 import type { EmployeeContext, TenantContext } from '../../context';
 import { matchAny, matchRow, matchTenant, sumValues } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
+import { stockMovements, stocktakeLines, stocktakes, type StocktakeRow } from '../../database/schema/stock';
 import { NotFoundError } from '../../errors';
 import { redactCost } from './redactCost';
-import { stockMovements, stocktakeLines, stocktakes, type StocktakeRow } from '../../database/schema/stock';
 
 interface LineDifference extends CountDifference {
   stocktake_id: string | null;

@@ -1,11 +1,11 @@
 import type { UpdateItemInput } from '@domkrat/core/stock/schemas';
 import { assertPermission, type WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { items, type ItemRow } from '../../database/schema/stock';
 import { mergePatch, resolveEditTime } from '../../writes/mergePatch';
 import { resolveCategoryId, warnAboutDuplicateBarcode } from './itemChecks';
 import { recordPriceChanges } from './priceHistory';
 import { getItemRow } from './queries';
-import { items, type ItemRow } from '../../database/schema/stock';
 
 function auditItemChanges(context: WriteContext, previousItem: ItemRow, item: ItemRow): void {
   function addEvent(action: string, details = {}): void {

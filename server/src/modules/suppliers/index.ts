@@ -1,8 +1,8 @@
+import { suppliers } from '../../database/schema/suppliers';
 import type { ServerModule } from '../../serverModule';
 import { supplierOrderRoutes } from './orderRoutes';
 import { listSuppliersByIds } from './queries';
 import { supplierRoutes } from './routes';
-import { suppliers } from '../../database/schema/suppliers';
 
 export const supplierModule: ServerModule = {
   routes: [...supplierRoutes, ...supplierOrderRoutes],

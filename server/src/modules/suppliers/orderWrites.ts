@@ -11,10 +11,10 @@ import { max } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
+import { supplierOrders, type SupplierOrderRow } from '../../database/schema/suppliers';
 import { ConflictError, NotFoundError } from '../../errors';
 import { listItemRowsByIds } from '../stock/queries';
 import { getSupplierOrder } from './queries';
-import { supplierOrders, type SupplierOrderRow } from '../../database/schema/suppliers';
 
 const REACHABLE_STATUSES: Record<SupplierOrderStatus, SupplierOrderStatus[]> = {
   draft: ['draft', 'sent'],

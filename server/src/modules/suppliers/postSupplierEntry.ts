@@ -3,11 +3,11 @@ import { buildSearchKey } from '@domkrat/core/common/search';
 import { calculateDebtChange } from '@domkrat/core/suppliers/supplierRules';
 import { getToday, type WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { supplierEntries, suppliers, type SupplierRow } from '../../database/schema/suppliers';
 import { recordCashCollection } from '../shifts/recordCashCollection';
 import { recordStockMovements } from '../stock/recordStockMovements';
 import { getSupplier } from './queries';
 import { reconcileDeliveries } from './reconcileDeliveries';
-import { supplierEntries, suppliers, type SupplierRow } from '../../database/schema/suppliers';
 
 type NewSupplierEntry = Omit<
   typeof supplierEntries.$inferInsert,

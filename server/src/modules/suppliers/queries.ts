@@ -6,7 +6,6 @@ import type { TenantContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { createPagination } from '../../database/pagination';
-import { NotFoundError } from '../../errors';
 import {
   supplierEntries,
   supplierOrders,
@@ -15,6 +14,7 @@ import {
   type SupplierOrderRow,
   type SupplierRow,
 } from '../../database/schema/suppliers';
+import { NotFoundError } from '../../errors';
 
 /** Excludes reversed entries and their reversals. */
 export const effectiveEntryCondition = and(

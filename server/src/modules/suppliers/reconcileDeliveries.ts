@@ -4,8 +4,8 @@ import { and, eq } from 'drizzle-orm';
 import { compact, groupBy, uniq } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
-import { effectiveEntryCondition } from './queries';
 import { supplierEntries, supplierOrders } from '../../database/schema/suppliers';
+import { effectiveEntryCondition } from './queries';
 
 /** Derives an order's received quantities, `invoice_no` and status from its goods receipts. */
 export async function reconcileDeliveries(

@@ -2,10 +2,10 @@ import { isSupplierEntryReversible } from '@domkrat/core/suppliers/supplierRules
 import { pick } from 'es-toolkit';
 import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { supplierEntries } from '../../database/schema/suppliers';
 import { ConflictError } from '../../errors';
 import { postSupplierEntry } from './postSupplierEntry';
 import { getSupplierEntry } from './queries';
-import { supplierEntries } from '../../database/schema/suppliers';
 
 /** Appends the opposite entry, dated today. Cash of a till payment returns to the open shift. */
 export async function reverseSupplierEntry(context: WriteContext, id: string): Promise<string> {

@@ -2,10 +2,10 @@ import { randomUUID } from 'node:crypto';
 import type { CreateSupplierInput, UpdateSupplierInput } from '@domkrat/core/suppliers/schemas';
 import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { suppliers } from '../../database/schema/suppliers';
 import { ConflictError } from '../../errors';
 import { mergePatch } from '../../writes/mergePatch';
 import { getSupplier } from './queries';
-import { suppliers } from '../../database/schema/suppliers';
 
 export async function createSupplier(
   context: TenantWriteContext,

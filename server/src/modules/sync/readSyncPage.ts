@@ -6,12 +6,12 @@ import type { EmployeeContext } from '../../context';
 import { awaitStatements } from '../../database/awaitStatements';
 import { definePreparedQuery } from '../../database/connection';
 import { encodeCursor } from '../../database/pagination';
-import { getRecentRevenue } from '../dashboard/queries';
 import { organisations } from '../../database/schema/organisations';
+import type { SyncSource } from '../../syncSource';
+import { getRecentRevenue } from '../dashboard/queries';
 import { selectChangedRows } from './selectChangedRows';
 import { selectSnapshotRows } from './selectSnapshotRows';
 import { calculateCursorScope, type RowSelection, type SyncCursor } from './syncCursor';
-import type { SyncSource } from '../../syncSource';
 
 const prepareRevisionSelect = definePreparedQuery((database) =>
   database

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import { defineCliCommand } from '../../cli/cliCommand';
-import { runTenantWrite } from '../../writes/runTenantWrite';
 import { organisations } from '../../database/schema/organisations';
+import { runTenantWrite } from '../../writes/runTenantWrite';
 
 /**
  * After a restore the revision counter issues numbers that phones have already seen, so their

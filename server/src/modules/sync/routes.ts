@@ -5,12 +5,12 @@ import { z } from 'zod';
 import type { EmployeeContext } from '../../context';
 import { runTransaction } from '../../database/connection';
 import { decodeCursor } from '../../database/pagination';
+import { authenticateRequest } from '../../http/authenticateRequest';
 import { defineProtectedRoute } from '../../http/defineRoute';
 import type { Route } from '../../http/route';
-import { authenticateRequest } from '../../http/authenticateRequest';
+import type { SyncSource } from '../../syncSource';
 import { readSyncPage } from './readSyncPage';
 import { calculateCursorScope, syncCursorSchema, type SyncCursor } from './syncCursor';
-import type { SyncSource } from '../../syncSource';
 
 function isCursorCurrent(context: EmployeeContext, cursor: SyncCursor): boolean {
   return (

@@ -2,8 +2,8 @@ import { and, eq, sql } from 'drizzle-orm';
 import { groupBy, mapValues } from 'es-toolkit';
 import type { EmployeeContext } from '../../context';
 import { definePreparedQuery } from '../../database/connection';
-import { SYNC_PAGE_SIZE, type RowSelection, type SyncCursor } from './syncCursor';
 import { rowChanges } from '../../database/schema/sync';
+import { SYNC_PAGE_SIZE, type RowSelection, type SyncCursor } from './syncCursor';
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 

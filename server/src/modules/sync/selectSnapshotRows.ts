@@ -1,8 +1,8 @@
 import { and, gt, sql } from 'drizzle-orm';
 import type { EmployeeContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import { SYNC_PAGE_SIZE, type RowSelection, type SyncCursor } from './syncCursor';
 import type { SyncSource } from '../../syncSource';
+import { SYNC_PAGE_SIZE, type RowSelection, type SyncCursor } from './syncCursor';
 
 async function listCachedRowIds(
   context: EmployeeContext,

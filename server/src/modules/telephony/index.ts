@@ -1,11 +1,11 @@
 import { CALL_PERMISSIONS } from '@domkrat/core/telephony/schemas';
 import { gte } from 'drizzle-orm';
+import { calls } from '../../database/schema/telephony';
 import type { ServerModule } from '../../serverModule';
 import { getRetentionStart } from '../../syncSource';
 import { setTelephonyCommand } from './crmToken';
 import { listCallsByIds } from './queries';
 import { telephonyRoutes } from './routes';
-import { calls } from '../../database/schema/telephony';
 
 export const telephonyModule: ServerModule = {
   routes: telephonyRoutes,

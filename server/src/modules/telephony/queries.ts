@@ -4,9 +4,9 @@ import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { createPagination } from '../../database/pagination';
-import { NotFoundError } from '../../errors';
 import { clients } from '../../database/schema/clients';
 import { calls, type CallRow } from '../../database/schema/telephony';
+import { NotFoundError } from '../../errors';
 
 export const listCallsByIds = defineRowsByIdQuery(calls);
 

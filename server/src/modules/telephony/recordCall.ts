@@ -1,8 +1,8 @@
 import { CALL_STATUSES } from '@domkrat/core/telephony/schemas';
 import { inArray } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
-import type { CallUpdate } from './pbxRequests';
 import { calls } from '../../database/schema/telephony';
+import type { CallUpdate } from './pbxRequests';
 
 /** A status replaces only one of lower precedence, so repeated and reordered requests agree. */
 export async function recordCall(

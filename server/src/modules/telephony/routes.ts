@@ -1,9 +1,9 @@
 import { telephonyEndpoints } from '@domkrat/core/telephony/endpoints';
 import { CALL_PERMISSIONS } from '@domkrat/core/telephony/schemas';
 import express from 'express';
+import { loadTenantContext } from '../../database/organisationQueries';
 import { defineListRoute, definePublicRoute, defineWriteRoute } from '../../http/defineRoute';
 import { reportIntegrationStatus } from '../organisations/integrations';
-import { loadTenantContext } from '../../database/organisationQueries';
 import { assertCrmToken } from './crmToken';
 import { pbxRequestSchema } from './pbxRequests';
 import { getCall, listCalls } from './queries';

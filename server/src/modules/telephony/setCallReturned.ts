@@ -1,9 +1,9 @@
 import { isMissedCall } from '@domkrat/core/telephony/calls';
 import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { calls } from '../../database/schema/telephony';
 import { ConflictError } from '../../errors';
 import { getCall } from './queries';
-import { calls } from '../../database/schema/telephony';
 
 export async function setCallReturned(
   context: WriteContext,

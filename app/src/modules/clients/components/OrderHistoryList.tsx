@@ -1,8 +1,8 @@
-import { joinDetails } from '@domkrat/core/common/joinDetails';
-import type { OrderSummary } from '@domkrat/core/orders/schemas';
 import { formatDate } from '@domkrat/core/common/dateFormat';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { getLocalDate } from '@domkrat/core/common/localTime';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
+import type { OrderSummary } from '@domkrat/core/orders/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { orderBy, uniqBy } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';

@@ -1,6 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { ArrowClockwiseIcon } from 'phosphor-react-native/src/icons/ArrowClockwise';
 import { PlayIcon } from 'phosphor-react-native/src/icons/Play';
-import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import Video from 'react-native-video';

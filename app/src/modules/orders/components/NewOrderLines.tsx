@@ -1,5 +1,5 @@
-import type { LineFields } from '@domkrat/core/orders/inputSchemas';
 import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
+import type { LineFields } from '@domkrat/core/orders/inputSchemas';
 import { without } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';

@@ -1,5 +1,5 @@
-import { formatDateRange } from '@domkrat/core/finance/dateRanges';
 import { ROLE_LABELS } from '@domkrat/core/employees/permissions';
+import { formatDateRange } from '@domkrat/core/finance/dateRanges';
 import type { Absence } from '@domkrat/core/schedule/schemas';
 import { getWorkingPattern } from '@domkrat/core/schedule/workingHours';
 import { useNavigation } from '@react-navigation/native';

@@ -9,9 +9,9 @@ import { orderBy } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
 import { matchTenant, sumValues } from '../../../database/conditions';
 import { employees, type EmployeeRow } from '../../../database/schema/employees';
+import { saleDailyTotals } from '../../../database/schema/finance';
 import { loadWorkCalendar } from '../../schedule/queries';
 import { matchDateRange } from '../rangeConditions';
-import { saleDailyTotals } from '../../../database/schema/finance';
 import { listBookedIntervalsByMechanic } from './bookedIntervals';
 
 type ServiceTotals = Pick<MechanicOutput, 'service_sales' | 'service_count'>;

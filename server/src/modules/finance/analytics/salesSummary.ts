@@ -3,10 +3,10 @@ import type { DateRange } from '@domkrat/core/finance/dateRanges';
 import { and, eq, gt, gte, lt, min } from 'drizzle-orm';
 import type { TenantContext } from '../../../context';
 import { matchTenant, sumValues } from '../../../database/conditions';
+import { financeDailyTotals, saleDailyTotals } from '../../../database/schema/finance';
 import { workOrders } from '../../../database/schema/orders';
 import { payments } from '../../../database/schema/payments';
 import { getRangeInstants, matchDateRange } from '../rangeConditions';
-import { financeDailyTotals, saleDailyTotals } from '../../../database/schema/finance';
 import { countRows, getAggregateRow } from './aggregates';
 
 function countOrdersAndClients(

@@ -1,6 +1,6 @@
 import type { WriteContext } from '../../../context';
-import { recordCashCollection } from '../../shifts/recordCashCollection';
 import { expenses } from '../../../database/schema/finance';
+import { recordCashCollection } from '../../shifts/recordCashCollection';
 
 type NewExpense = Omit<typeof expenses.$inferInsert, 'org_id' | 'created_by' | 'created_at'> & {
   id: string;

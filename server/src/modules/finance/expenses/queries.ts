@@ -11,9 +11,9 @@ import { union } from 'es-toolkit';
 import { getToday, type TenantContext } from '../../../context';
 import { matchRow, sumValues } from '../../../database/conditions';
 import { createPagination } from '../../../database/pagination';
+import { expenses, type ExpenseRow } from '../../../database/schema/finance';
 import { NotFoundError } from '../../../errors';
 import { matchDateRange } from '../rangeConditions';
-import { expenses, type ExpenseRow } from '../../../database/schema/finance';
 
 export async function getExpense(context: TenantContext, id: string): Promise<ExpenseRow> {
   const [expense] = await context.database

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { isExpenseReversible } from '@domkrat/core/finance/expenseSchemas';
 import { getToday, type WriteContext } from '../../../context';
 import { matchRow } from '../../../database/conditions';
-import { ConflictError } from '../../../errors';
 import { expenses } from '../../../database/schema/finance';
+import { ConflictError } from '../../../errors';
 import { postExpense } from './postExpense';
 import { getExpense } from './queries';
 

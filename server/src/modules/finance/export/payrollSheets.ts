@@ -6,9 +6,9 @@ import { PAY_ENTRY_TYPE_LABELS, PAY_ENTRY_TYPES } from '@domkrat/core/payroll/sc
 import { eq } from 'drizzle-orm';
 import type { TenantContext } from '../../../context';
 import { matchReference, sumValues } from '../../../database/conditions';
-import type { WorkbookSheet } from '../../../spreadsheets/writeWorkbook';
 import { employees } from '../../../database/schema/employees';
 import { payEntries } from '../../../database/schema/payroll';
+import type { WorkbookSheet } from '../../../spreadsheets/writeWorkbook';
 import { listPayouts } from '../ledgerQueries';
 import { matchDateRange } from '../rangeConditions';
 import { buildOutflowSheet, defineMoneyColumn } from './outflowSheet';

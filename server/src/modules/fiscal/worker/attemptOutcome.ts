@@ -1,6 +1,7 @@
 // A function here that throws leaves the attempt `unknown`, so the next run polls the same uuid.
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import { isPlainObject, noop } from 'es-toolkit';
+import type { FiscalAttemptRow } from '../../../database/schema/fiscal';
 import type { RegisterClient } from '../../../integrations/fiscalRegister/registerClient';
 import {
   CONNECTION_ERROR_CODES,
@@ -13,7 +14,6 @@ import {
   type TaskExecution,
 } from '../../../integrations/fiscalRegister/taskExecution';
 import { waitForTaskResult } from '../../../integrations/fiscalRegister/taskPolling';
-import type { FiscalAttemptRow } from '../../../database/schema/fiscal';
 
 /** After this time the job ends and the next one continues to poll. */
 const POLL_TIMEOUT_MS = 2 * SECOND_MS;

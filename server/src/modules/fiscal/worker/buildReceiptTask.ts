@@ -5,6 +5,7 @@ import type { ReceiptContent, ReceiptPosition } from '@domkrat/core/fiscal/schem
 import type { TaxSystem, VatRate } from '@domkrat/core/organisations/schemas';
 import { MAX_CONTACT_LENGTH } from '@domkrat/core/payments/requestSchemas';
 import { sumBy } from 'es-toolkit';
+import type { OrganisationRow } from '../../../database/schema/organisations';
 import { sanitizeText } from '../../../integrations/fiscalRegister/sanitizeText';
 import type {
   Operator,
@@ -12,7 +13,6 @@ import type {
   ReceiptTask,
   ReceiptTaskType,
 } from '../../../integrations/fiscalRegister/tasks';
-import type { OrganisationRow } from '../../../database/schema/organisations';
 import type { FiscalDocumentDetail } from '../queries';
 
 const MAX_POSITION_NAME_LENGTH = 128;

@@ -2,8 +2,8 @@ import { CONTENT_FAILURE_REASONS, isContentFailure } from '@domkrat/core/fiscal/
 import { and, eq, notInArray, or, type SQL } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../../context';
 import { matchTenant } from '../../../database/conditions';
-import { IS_UNRESOLVED } from '../queries';
 import { fiscalDocuments, type FiscalDocumentRow } from '../../../database/schema/fiscal';
+import { IS_UNRESOLVED } from '../queries';
 
 export type QueuedDocument = Pick<
   FiscalDocumentRow,

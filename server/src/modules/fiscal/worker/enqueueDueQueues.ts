@@ -1,9 +1,9 @@
 import { and, eq, lte, or } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
+import { fiscalAttempts, fiscalDocuments } from '../../../database/schema/fiscal';
 import type { Services } from '../../../services';
 import { IS_UNRESOLVED } from '../queries';
 import { enqueueFiscalQueueJob } from '../queueJob';
-import { fiscalAttempts, fiscalDocuments } from '../../../database/schema/fiscal';
 
 /** Enqueues the worker of each organisation that has something due by the injected clock. */
 export async function enqueueDueQueues({ database, clock }: Services): Promise<void> {

@@ -1,5 +1,7 @@
 import { isDocumentUnresolved } from '@domkrat/core/fiscal/schemas';
 import type { TenantContext } from '../../../context';
+import { loadTenantContext } from '../../../database/organisationQueries';
+import type { FiscalAttemptRow } from '../../../database/schema/fiscal';
 import type { RegisterClient } from '../../../integrations/fiscalRegister/registerClient';
 import { RegisterError } from '../../../integrations/fiscalRegister/registerErrors';
 import { readRegisterState } from '../../../integrations/fiscalRegister/registerState';
@@ -7,10 +9,8 @@ import { runRepeatableTask } from '../../../integrations/fiscalRegister/taskPoll
 import type { Services } from '../../../services';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
 import { reportIntegrationStatus } from '../../organisations/integrations';
-import { loadTenantContext } from '../../../database/organisationQueries';
 import { getFiscalDocument } from '../queries';
 import { findRegister, requireRegister } from '../registerConnection';
-import type { FiscalAttemptRow } from '../../../database/schema/fiscal';
 import { abandonAttempt, resumeAttempt, sendAttempt, type AttemptOutcome } from './attemptOutcome';
 import { findLastAttempt, insertNextAttempt, markAttemptPrinted } from './attempts';
 import { isDue, listQueuedDocuments, selectNextDocument } from './documentQueue';

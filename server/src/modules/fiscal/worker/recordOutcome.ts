@@ -1,6 +1,7 @@
 import { addMilliseconds, MINUTE_MS } from '@domkrat/core/common/localTime';
 import { isContentFailure } from '@domkrat/core/fiscal/failureReasons';
 import type { TenantContext } from '../../../context';
+import type { FiscalAttemptRow } from '../../../database/schema/fiscal';
 import {
   convertDriverError,
   isPrinterFailure,
@@ -9,7 +10,6 @@ import {
   type DriverError,
 } from '../../../integrations/fiscalRegister/registerErrors';
 import { getFiscalDocument } from '../queries';
-import type { FiscalAttemptRow } from '../../../database/schema/fiscal';
 import type { AttemptOutcome } from './attemptOutcome';
 import { findPreviousErrorCode, finishAttempt } from './attempts';
 import { recordExecution } from './recordExecution';

@@ -4,11 +4,11 @@ import { and, eq } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { TenantWriteContext } from '../../../context';
 import { matchTenant } from '../../../database/conditions';
-import type { ReceiptTaskType } from '../../../integrations/fiscalRegister/tasks';
 import { employees } from '../../../database/schema/employees';
+import { fiscalDocuments } from '../../../database/schema/fiscal';
+import type { ReceiptTaskType } from '../../../integrations/fiscalRegister/tasks';
 import { notifyEmployees } from '../../notifications/notifyEmployees';
 import type { FiscalDocumentDetail } from '../queries';
-import { fiscalDocuments } from '../../../database/schema/fiscal';
 
 async function listDirectorIds(context: TenantWriteContext): Promise<string[]> {
   const directors = await context.database

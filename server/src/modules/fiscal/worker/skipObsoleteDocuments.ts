@@ -3,9 +3,9 @@ import { RECEIPT_KINDS } from '@domkrat/core/fiscal/schemas';
 import { desc } from 'drizzle-orm';
 import type { TenantContext } from '../../../context';
 import { matchAny, matchTenant } from '../../../database/conditions';
-import { runTenantWrite } from '../../../writes/runTenantWrite';
-import { cashShifts } from '../../../database/schema/shifts';
 import { fiscalDocuments } from '../../../database/schema/fiscal';
+import { cashShifts } from '../../../database/schema/shifts';
+import { runTenantWrite } from '../../../writes/runTenantWrite';
 import { DEQUEUED_FIELDS, matchQueuedDocuments, type QueuedDocument } from './documentQueue';
 
 /** Keeps the documents that are 24 hours old and whose shift has a successor. */

@@ -6,8 +6,8 @@ import { parseTextCell, parseUnitCell } from '@domkrat/core/imports/cells/textCe
 import { compact, keyBy } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../../context';
 import { insertRows } from '../../../database/insertRows';
-import { listServiceRowsByIds } from '../../catalogue/queries';
 import { catalogueServices } from '../../../database/schema/catalogue';
+import { listServiceRowsByIds } from '../../catalogue/queries';
 import { processInBatches } from '../processInBatches';
 import { requireValue, type FieldReader } from '../table/rowReader';
 import type { Importer, RowPlanner } from './importer';

@@ -5,9 +5,9 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { TenantContext } from '../../../context';
 import { matchReference, matchRow, matchTenant } from '../../../database/conditions';
 import { createPagination } from '../../../database/pagination';
-import { NotFoundError } from '../../../errors';
-import { messageLogs } from '../../../database/schema/messages';
 import { winbackCampaigns, winbackSkips } from '../../../database/schema/marketing';
+import { messageLogs } from '../../../database/schema/messages';
+import { NotFoundError } from '../../../errors';
 
 function countCampaignRows(
   table: typeof messageLogs | typeof winbackSkips,

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import type { TenantWriteContext } from '../../../context';
 import { matchRow } from '../../../database/conditions';
+import { winbackCampaigns, winbackSkips } from '../../../database/schema/marketing';
 import { defineJobHandler } from '../../../jobs/job';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
 import { queueMessages, type NewMessage } from '../../messages/queueMessage';
-import { winbackCampaigns, winbackSkips } from '../../../database/schema/marketing';
 import { listSkipReasons } from './clientQueries';
 
 /** Small, because a batch holds the organisation's lock, for which payments also wait. */

@@ -1,6 +1,6 @@
 import { marketingEndpoints } from '@domkrat/core/marketing/endpoints';
-import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../../http/defineRoute';
 import { getOrganisation } from '../../../database/organisationQueries';
+import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../../http/defineRoute';
 import { updateOrganisation } from '../../organisations/updateOrganisation';
 import { getCampaignDetail, listCampaigns } from './campaignQueries';
 import { getWinbackSelection, listWinbackClients } from './clientQueries';

@@ -2,12 +2,12 @@ import { canSendAt } from '@domkrat/core/messages/sendingRules';
 import type { AutomaticTemplateName } from '@domkrat/core/messages/templates';
 import { and, eq, not, notExists } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../../context';
+import { messageTemplates } from '../../../database/schema/messages';
+import { organisations } from '../../../database/schema/organisations';
 import type { PeriodicTask } from '../../../jobs/periodicTasks';
 import { runIndependently } from '../../../jobs/runIndependently';
 import type { Services } from '../../../services';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
-import { organisations } from '../../../database/schema/organisations';
-import { messageTemplates } from '../../../database/schema/messages';
 
 /** Bounds one transaction. The next run takes the rest. */
 const MAX_MESSAGE_COUNT = 100;

@@ -4,10 +4,10 @@ import { and, eq, gte, isNull, lt, notExists, or } from 'drizzle-orm';
 import { getToday, type TenantContext } from '../../../context';
 import { matchReference, matchTenant } from '../../../database/conditions';
 import { clients } from '../../../database/schema/clients';
+import { messageLogs } from '../../../database/schema/messages';
 import { workOrders } from '../../../database/schema/orders';
 import { bookings } from '../../../database/schema/schedule';
 import { queueMessages } from '../queueMessage';
-import { messageLogs } from '../../../database/schema/messages';
 import { defineAutomaticMessageTask } from './automaticMessageTask';
 
 /** Returns each client's first booking of tomorrow, unless its car is already in the shop. */

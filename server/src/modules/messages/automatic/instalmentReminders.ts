@@ -4,10 +4,10 @@ import { REMINDER_INTERVAL_DAYS } from '@domkrat/core/messages/sendingRules';
 import { and, eq, gte, lt, notExists, sql } from 'drizzle-orm';
 import { getToday, type TenantContext } from '../../../context';
 import { matchReference, matchTenant } from '../../../database/conditions';
+import { messageLogs } from '../../../database/schema/messages';
 import { workOrders } from '../../../database/schema/orders';
 import { instalmentPlans, type InstalmentPlanRow } from '../../../database/schema/payments';
 import { queueMessages } from '../queueMessage';
-import { messageLogs } from '../../../database/schema/messages';
 import { defineAutomaticMessageTask } from './automaticMessageTask';
 
 /** A failed reminder counts here too, or an unreachable client would get a log entry at every run. */

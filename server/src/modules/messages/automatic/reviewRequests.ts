@@ -2,11 +2,11 @@ import { addMilliseconds, DAY_MS, SECOND_MS } from '@domkrat/core/common/localTi
 import { and, eq, gt, notExists } from 'drizzle-orm';
 import type { TenantContext } from '../../../context';
 import { matchReference, matchTenant } from '../../../database/conditions';
-import { issueOrderLink } from '../../clientPage/orderLinks';
 import { reviews } from '../../../database/schema/marketing';
-import { workOrders } from '../../../database/schema/orders';
-import { queueMessages, type NewMessage } from '../queueMessage';
 import { messageLogs } from '../../../database/schema/messages';
+import { workOrders } from '../../../database/schema/orders';
+import { issueOrderLink } from '../../clientPage/orderLinks';
+import { queueMessages, type NewMessage } from '../queueMessage';
 import { defineAutomaticMessageTask } from './automaticMessageTask';
 
 /** The 24-hour bound covers a handover at night, and excludes old orders when the switch is turned on. */

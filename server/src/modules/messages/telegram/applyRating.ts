@@ -2,10 +2,10 @@ import { and, eq } from 'drizzle-orm';
 import type { CallbackQuery } from 'grammy/types';
 import type { TenantWriteContext } from '../../../context';
 import { matchAny, matchRow } from '../../../database/conditions';
+import { workOrders } from '../../../database/schema/orders';
 import { parseRatingData } from '../../../integrations/telegram/ratingButtons';
 import { listMapListings } from '../../marketing/mapLinks';
 import { saveReview } from '../../marketing/saveReview';
-import { workOrders } from '../../../database/schema/orders';
 import { listChatClientIds } from './applyChatMessage';
 
 /**

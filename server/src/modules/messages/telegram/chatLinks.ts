@@ -4,12 +4,12 @@ import type { TelegramLink } from '@domkrat/core/messages/schemas';
 import { and, eq, gt } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../../context';
 import { matchRow, matchTenant } from '../../../database/conditions';
+import { telegramChats, telegramLinkTokens as linkTokens } from '../../../database/schema/messages';
 import { generateToken } from '../../../encryption';
 import { ConflictError, NotFoundError } from '../../../errors';
 import { getClient } from '../../clients/queries';
 import { updateClient } from '../../clients/updateClient';
 import { findTelegramSettings } from '../messengerSettings';
-import { telegramChats, telegramLinkTokens as linkTokens } from '../../../database/schema/messages';
 
 const LINK_LIFETIME_MS = 7 * DAY_MS;
 

@@ -3,6 +3,8 @@ import { and, eq } from 'drizzle-orm';
 import { noop } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
 import { matchTenant } from '../../../database/conditions';
+import { loadTenantContext } from '../../../database/organisationQueries';
+import { telegramOffsets } from '../../../database/schema/messages';
 import {
   classifyTelegramError,
   createTelegramApi,
@@ -11,9 +13,7 @@ import {
 import type { RunningProcess } from '../../../jobs/periodicTasks';
 import type { Services } from '../../../services';
 import { reportIntegrationStatus } from '../../organisations/integrations';
-import { loadTenantContext } from '../../../database/organisationQueries';
 import { findTelegramSettings } from '../messengerSettings';
-import { telegramOffsets } from '../../../database/schema/messages';
 import { handleUpdate } from './handleUpdate';
 
 const RETRY_DELAY_MS = 5000;

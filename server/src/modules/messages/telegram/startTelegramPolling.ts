@@ -2,9 +2,9 @@ import { SECOND_MS } from '@domkrat/core/common/localTime';
 import { and, eq, not } from 'drizzle-orm';
 import type { Client } from 'pg';
 import { openDedicatedConnection } from '../../../database/dedicatedConnection';
+import { integrations, organisations } from '../../../database/schema/organisations';
 import { startPeriodicTasks, type RunningProcess } from '../../../jobs/periodicTasks';
 import type { Services } from '../../../services';
-import { integrations, organisations } from '../../../database/schema/organisations';
 import { startBotPoller } from './startBotPoller';
 
 /** Also returns true when the session holds the lock already. A lost connection has lost the lock. */

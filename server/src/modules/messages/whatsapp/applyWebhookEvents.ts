@@ -5,6 +5,8 @@ import { isOptOutText } from '@domkrat/core/messages/sendingRules';
 import { and, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../../context';
 import { matchRow } from '../../../database/conditions';
+import { clients } from '../../../database/schema/clients';
+import { messageLogs, queuedMessages } from '../../../database/schema/messages';
 import { ACCOUNT_FAILURE_REASONS } from '../../../integrations/messageSender';
 import { classifyWhatsAppError } from '../../../integrations/whatsapp/errorCodes';
 import type {
@@ -12,8 +14,6 @@ import type {
   WhatsAppReply,
   WhatsAppStatus,
 } from '../../../integrations/whatsapp/webhookPayload';
-import { clients } from '../../../database/schema/clients';
-import { messageLogs, queuedMessages } from '../../../database/schema/messages';
 import { withdrawConsent } from '../withdrawConsent';
 
 /**

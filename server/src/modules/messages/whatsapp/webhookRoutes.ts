@@ -1,5 +1,6 @@
 import express from 'express';
 import { z } from 'zod';
+import { loadTenantContext } from '../../../database/organisationQueries';
 import { areSecretsEqual } from '../../../encryption';
 import { AuthenticationError, RequestError } from '../../../errors';
 import { definePublicRoute } from '../../../http/defineRoute';
@@ -9,7 +10,6 @@ import {
 } from '../../../integrations/whatsapp/webhookPayload';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
 import { reportIntegrationStatus } from '../../organisations/integrations';
-import { loadTenantContext } from '../../../database/organisationQueries';
 import { findWhatsAppSettings } from '../messengerSettings';
 import { applyWebhookEvents } from './applyWebhookEvents';
 

@@ -1,9 +1,9 @@
 import { canSendAt } from '@domkrat/core/messages/sendingRules';
 import { and, eq, lte, not } from 'drizzle-orm';
-import type { Services } from '../../../services';
-import { organisations } from '../../../database/schema/organisations';
-import { enqueueMessageBatchJob } from '../queueJob';
 import { queuedMessages } from '../../../database/schema/messages';
+import { organisations } from '../../../database/schema/organisations';
+import type { Services } from '../../../services';
+import { enqueueMessageBatchJob } from '../queueJob';
 
 /** Enqueues a job for each queue that has a message due by the injected clock. */
 export async function enqueueDueBatches({ database, clock }: Services): Promise<void> {

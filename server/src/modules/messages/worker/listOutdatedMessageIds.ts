@@ -2,11 +2,11 @@ import type { SkipReason } from '@domkrat/core/marketing/winbackSchemas';
 import { and, eq, lt, ne, notExists, or } from 'drizzle-orm';
 import { getToday, type TenantContext } from '../../../context';
 import { matchRows, matchTenant } from '../../../database/conditions';
-import { listSkipReasons } from '../../marketing/winback/clientQueries';
+import { messageLogs, type MessageLogRow } from '../../../database/schema/messages';
 import { instalmentPlans } from '../../../database/schema/payments';
 import { bookings } from '../../../database/schema/schedule';
+import { listSkipReasons } from '../../marketing/winback/clientQueries';
 import type { MessageQueue } from '../queueJob';
-import { messageLogs, type MessageLogRow } from '../../../database/schema/messages';
 
 const RETURNED_CLIENT_REASONS: SkipReason[] = ['not_listed', 'open_order', 'future_booking'];
 

@@ -2,9 +2,9 @@ import { addMilliseconds, MINUTE_MS } from '@domkrat/core/common/localTime';
 import { and, eq, gt, lte, or } from 'drizzle-orm';
 import type { TenantContext } from '../../../context';
 import { matchTenant } from '../../../database/conditions';
+import { messageQueueLeases as leases } from '../../../database/schema/messages';
 import { SEND_TIMEOUT_MS } from '../../../integrations/messageSender';
 import type { MessageQueue } from '../queueJob';
-import { messageQueueLeases as leases } from '../../../database/schema/messages';
 
 const LEASE_DURATION_MS = 3 * SEND_TIMEOUT_MS;
 const MAX_CLOCK_SKEW_MS = MINUTE_MS;

@@ -4,9 +4,9 @@ import { and, countDistinct, eq, gt, type SQL } from 'drizzle-orm';
 import { clamp } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
 import { matchTenant } from '../../../database/conditions';
+import { messageLogs } from '../../../database/schema/messages';
 import { findWhatsAppSettings } from '../messengerSettings';
 import type { MessageQueue } from '../queueJob';
-import { messageLogs } from '../../../database/schema/messages';
 
 /** The pause from the end of a queue's batch to the start of its next one. */
 export const BATCH_INTERVAL_MS = SECOND_MS;

@@ -4,8 +4,8 @@ import { and, inArray } from 'drizzle-orm';
 import { compact } from 'es-toolkit';
 import type { TenantWriteContext } from '../../../context';
 import { matchRow, matchRows, matchTenant } from '../../../database/conditions';
-import type { SendFailure } from '../../../integrations/messageSender';
 import { messageLogs, queuedMessages, telegramChats } from '../../../database/schema/messages';
+import type { SendFailure } from '../../../integrations/messageSender';
 import type { ClaimedMessage } from './claimBatch';
 
 const RETRYABLE_REASONS: MessageFailureReason[] = ['rate_limited', 'unreachable'];

@@ -2,11 +2,11 @@ import { getLocalDate } from '@domkrat/core/common/localTime';
 import { and, eq, lt, min } from 'drizzle-orm';
 import { getToday, type TenantWriteContext } from '../../../context';
 import { matchTenant } from '../../../database/conditions';
+import { organisations } from '../../../database/schema/organisations';
+import { instalmentPlans } from '../../../database/schema/payments';
 import { runIndependently } from '../../../jobs/runIndependently';
 import type { Services } from '../../../services';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
-import { organisations } from '../../../database/schema/organisations';
-import { instalmentPlans } from '../../../database/schema/payments';
 
 async function markOrganisationPlans(context: TenantWriteContext): Promise<void> {
   await context.database

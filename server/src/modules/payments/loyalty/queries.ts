@@ -4,9 +4,9 @@ import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { TenantContext } from '../../../context';
 import { matchReference, matchTenant } from '../../../database/conditions';
 import { createPagination } from '../../../database/pagination';
-import { getClient } from '../../clients/queries';
 import { workOrders, type WorkOrderRow } from '../../../database/schema/orders';
 import { loyaltyEntries } from '../../../database/schema/payments';
+import { getClient } from '../../clients/queries';
 
 export async function listLoyaltyEntries(
   context: TenantContext,

@@ -6,8 +6,8 @@ import type { CorrectPaymentInput } from '@domkrat/core/payments/requestSchemas'
 import { z } from 'zod';
 import type { TenantContext, WriteContext } from '../../../context';
 import { matchRow } from '../../../database/conditions';
-import { ConflictError, ValidationError } from '../../../errors';
 import { fiscalDocuments } from '../../../database/schema/fiscal';
+import { ConflictError, ValidationError } from '../../../errors';
 import { assertCashAvailable } from '../../shifts/cashBalance';
 import { getOpenShift } from '../../shifts/queries';
 import { assertNoViolation } from '../assertNoViolation';

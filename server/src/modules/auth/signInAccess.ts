@@ -1,9 +1,9 @@
-import type { Database } from '../database/connection';
-import { ForbiddenError } from '../errors';
-import { findActiveEmployeeByLogin } from '../modules/employees/queries';
-import type { EmployeeRow } from '../database/schema/employees';
-import { getOrganisation } from '../database/organisationQueries';
-import type { OrganisationRow } from '../database/schema/organisations';
+import type { Database } from '../../database/connection';
+import { getOrganisation } from '../../database/organisationQueries';
+import type { EmployeeRow } from '../../database/schema/employees';
+import type { OrganisationRow } from '../../database/schema/organisations';
+import { ForbiddenError } from '../../errors';
+import { findActiveEmployeeByLogin } from '../employees/queries';
 
 export function assertOrganisationActive(organisation: OrganisationRow): void {
   if (organisation.suspended) {

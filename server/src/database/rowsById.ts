@@ -1,0 +1,53 @@
+import { getTableName } from 'drizzle-orm';
+import type { PgTable } from 'drizzle-orm/pg-core';
+import type { TenantContext } from '../context';
+import { NotFoundError } from '../errors';
+import type { TenantKeyColumns } from './columns';
+import { matchRow, matchRows } from './conditions';
+
+type TenantTable<Row> = PgTable & TenantKeyColumns & { $inferSelect: Row };
+
+export async function findRowById<Row>(
+  context: TenantContext,
+  table: TenantTable<Row>,
+  id: string,
+): Promise<Row | undefined> {
+  const [row] = await context.database
+    .select()
+    .from(table)
+    .where(matchRow(context, table, id));
+
+  return row as Row | undefined;
+}
+
+/** Throws a 404 when the organisation has no such row. */
+export async function getRowById<Row>(
+  context: TenantContext,
+  table: TenantTable<Row>,
+  id: string,
+): Promise<Row> {
+  const row = await findRowById(context, table, id);
+
+  if (!row) {
+    throw new NotFoundError(`Row of ${getTableName(table)}`, id);
+  }
+  return row;
+}
+
+/** Returns the rows in no particular order, and omits an id that has none. */
+export async function listRowsByIds<Row>(
+  context: TenantContext,
+  table: TenantTable<Row>,
+  ids: readonly string[],
+): Promise<Row[]> {
+  if (ids.length === 0) {
+    return [];
+  }
+
+  const rows = await context.database
+    .select()
+    .from(table)
+    .where(matchRows(context, table, ids));
+
+  return rows as Row[];
+}

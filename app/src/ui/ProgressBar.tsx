@@ -24,7 +24,9 @@ export function ProgressBar({ fraction, label, color = 'accent' }: Props): React
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.track, { width: `${percent}%`, backgroundColor: useThemeColors()[color] }]} />
+      <View
+        style={[styles.track, { width: `${percent}%`, backgroundColor: useThemeColors()[color] }]}
+      />
     </View>
   );
 }

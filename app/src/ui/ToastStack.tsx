@@ -7,7 +7,13 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dismissToast, useToastStore, type Toast } from '../stores/toastStore';
-import { CORNER_RADII, FLOATING_SHADOW, SCREEN_PADDING, TONE_COLORS, useThemeColors } from '../theme';
+import {
+  CORNER_RADII,
+  FLOATING_SHADOW,
+  SCREEN_PADDING,
+  TONE_COLORS,
+  useThemeColors,
+} from '../theme';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';

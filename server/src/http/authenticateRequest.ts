@@ -1,4 +1,4 @@
-import { addMilliseconds } from '@domkrat/core/common/localTime';
+import { addMilliseconds, MINUTE_MS } from '@domkrat/core/common/localTime';
 import { resolvePermissions } from '@domkrat/core/employees/permissions';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { Request } from 'express';
@@ -7,12 +7,12 @@ import { matchReference } from '../database/conditions';
 import { definePreparedQuery } from '../database/connection';
 import { deviceSessions, sessionTokens } from '../database/schema/auth';
 import { employees } from '../database/schema/employees';
-import { organisations } from '../database/schema/organisations';
+import { organisations, type OrganisationRow } from '../database/schema/organisations';
 import { hashText } from '../encryption';
-import { AuthenticationError } from '../errors';
-import { ACCESS_TOKEN_LIFETIME_MS } from '../modules/auth/credentials';
+import { AuthenticationError, ForbiddenError } from '../errors';
 import type { Services } from '../services';
-import { assertOrganisationActive } from '../modules/auth/signInAccess';
+
+export const ACCESS_TOKEN_LIFETIME_MS = 60 * MINUTE_MS;
 
 const prepareSessionSelect = definePreparedQuery((database) =>
   database
@@ -33,6 +33,15 @@ const prepareSessionSelect = definePreparedQuery((database) =>
     )
     .prepare('select_session'),
 );
+
+export function assertOrganisationActive(organisation: OrganisationRow): void {
+  if (organisation.suspended) {
+    throw new ForbiddenError(
+      'organisation_suspended',
+      `Organisation ${organisation.id} is suspended`,
+    );
+  }
+}
 
 /** Loads the employee on each request, so that deactivation and permission changes apply at once. */
 export async function authenticateRequest(

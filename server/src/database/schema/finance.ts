@@ -1,13 +1,7 @@
 import { LINE_KINDS } from '@domkrat/core/orders/schemas';
 import { PAYMENT_SOURCES } from '@domkrat/core/shifts/schemas';
 import { date, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
-import {
-  definePrimaryKey,
-  instant,
-  kopecks,
-  sequenceColumns,
-  tenantColumns,
-} from '../columns';
+import { definePrimaryKey, instant, kopecks, sequenceColumns, tenantColumns } from '../columns';
 
 /** A ledger: only `reversed_at` changes after the insert. */
 export const expenses = pgTable(

@@ -6,13 +6,7 @@ import {
   VAT_RATES,
 } from '@domkrat/core/organisations/schemas';
 import { bigint, boolean, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import {
-  definePrimaryKey,
-  instant,
-  percent,
-  syncColumns,
-  tenantColumns,
-} from '../columns';
+import { definePrimaryKey, instant, percent, syncColumns, tenantColumns } from '../columns';
 
 export const organisations = pgTable('organisations', {
   id: uuid().primaryKey().defaultRandom(),

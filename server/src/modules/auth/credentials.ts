@@ -7,7 +7,6 @@ import type { Services } from '../../services';
 
 export const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const MAX_CODE_ATTEMPTS = 5;
-export const ACCESS_TOKEN_LIFETIME_MS = 60 * MINUTE_MS;
 export const REFRESH_TOKEN_LIFETIME_MS = 30 * DAY_MS;
 
 /** Keyed, because a plain hash of six digits can be reversed by enumeration. */

@@ -3,10 +3,10 @@ import { isEmailLogin, VERIFICATION_CODE_LENGTH } from '@domkrat/core/auth/schem
 import { addMilliseconds } from '@domkrat/core/common/localTime';
 import { verificationCodes } from '../../database/schema/auth';
 import { ConflictError, RequestError } from '../../errors';
-import { getEmployeeForSignIn } from './signInAccess';
 import type { Services } from '../../services';
 import { enforceCodeRequestLimits } from './codeRequestLimits';
 import { CODE_LIFETIME_MS, hashVerificationCode } from './credentials';
+import { getEmployeeForSignIn } from './signInAccess';
 
 async function deliverCode(
   services: Services,

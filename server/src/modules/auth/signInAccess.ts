@@ -1,18 +1,9 @@
 import type { Database } from '../../database/connection';
 import { getOrganisation } from '../../database/organisationQueries';
 import type { EmployeeRow } from '../../database/schema/employees';
-import type { OrganisationRow } from '../../database/schema/organisations';
 import { ForbiddenError } from '../../errors';
+import { assertOrganisationActive } from '../../http/authenticateRequest';
 import { findActiveEmployeeByLogin } from '../employees/queries';
-
-export function assertOrganisationActive(organisation: OrganisationRow): void {
-  if (organisation.suspended) {
-    throw new ForbiddenError(
-      'organisation_suspended',
-      `Organisation ${organisation.id} is suspended`,
-    );
-  }
-}
 
 /** Throws a 403 unless `login` belongs to an active employee of an active organisation. */
 export async function getEmployeeForSignIn(

@@ -2,10 +2,10 @@ import type { SessionTokens, VerifyCodeInput } from '@domkrat/core/auth/schemas'
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { verificationCodes } from '../../database/schema/auth';
 import { AuthenticationError } from '../../errors';
-import { getEmployeeForSignIn } from './signInAccess';
 import type { Services } from '../../services';
 import { createDeviceSession } from './createDeviceSession';
 import { hashVerificationCode, MAX_CODE_ATTEMPTS } from './credentials';
+import { getEmployeeForSignIn } from './signInAccess';
 
 /** Counts the attempt before comparing, so concurrent guesses cannot exceed the limit. */
 async function consumeCode(services: Services, login: string, code: string): Promise<void> {

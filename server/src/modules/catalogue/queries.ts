@@ -1,6 +1,11 @@
 import type { TenantContext } from '../../context';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
-import { catalogueServices, servicePackages, type PackageRow, type ServiceRow } from '../../database/schema/catalogue';
+import {
+  catalogueServices,
+  servicePackages,
+  type PackageRow,
+  type ServiceRow,
+} from '../../database/schema/catalogue';
 import { NotFoundError } from '../../errors';
 
 export const listServiceRowsByIds = defineRowsByIdQuery(catalogueServices);

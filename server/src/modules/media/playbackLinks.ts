@@ -10,7 +10,7 @@ import { deviceSessions } from '../../database/schema/auth';
 import { employees } from '../../database/schema/employees';
 import { decryptText, encryptText } from '../../encryption';
 import { AuthenticationError } from '../../errors';
-import { assertOrganisationActive } from '../auth/signInAccess';
+import { assertOrganisationActive } from '../../http/authenticateRequest';
 import type { Services } from '../../services';
 import { getMediaFile } from './queries';
 

@@ -1,7 +1,12 @@
 import { and, eq, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { definePreparedQuery } from '../../database/connection';
-import { orderLines, workOrders, type OrderLineRow, type WorkOrderRow } from '../../database/schema/orders';
+import {
+  orderLines,
+  workOrders,
+  type OrderLineRow,
+  type WorkOrderRow,
+} from '../../database/schema/orders';
 import { NotFoundError } from '../../errors';
 
 const prepareOrderSelect = definePreparedQuery((database) =>

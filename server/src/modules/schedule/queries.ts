@@ -8,7 +8,14 @@ import { matchTenant } from '../../database/conditions';
 import { definePreparedQuery } from '../../database/connection';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { createPagination } from '../../database/pagination';
-import { absences, bays, bookings, workingHours, type BayRow, type BookingRow } from '../../database/schema/schedule';
+import {
+  absences,
+  bays,
+  bookings,
+  workingHours,
+  type BayRow,
+  type BookingRow,
+} from '../../database/schema/schedule';
 import { NotFoundError } from '../../errors';
 import { getClient } from '../clients/queries';
 

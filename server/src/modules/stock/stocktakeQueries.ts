@@ -8,7 +8,12 @@ import { and, eq } from 'drizzle-orm';
 import type { EmployeeContext, TenantContext } from '../../context';
 import { matchAny, matchRow, matchTenant, sumValues } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
-import { stockMovements, stocktakeLines, stocktakes, type StocktakeRow } from '../../database/schema/stock';
+import {
+  stockMovements,
+  stocktakeLines,
+  stocktakes,
+  type StocktakeRow,
+} from '../../database/schema/stock';
 import { NotFoundError } from '../../errors';
 import { redactCost } from './redactCost';
 

@@ -2,7 +2,11 @@ import { isSameReceipt } from '@domkrat/core/fiscal/receiptQr';
 import { and, eq, sql } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../../context';
 import { matchRow, matchTenant } from '../../../database/conditions';
-import { fiscalDocuments, type FiscalAttemptRow, type FiscalDocumentRow } from '../../../database/schema/fiscal';
+import {
+  fiscalDocuments,
+  type FiscalAttemptRow,
+  type FiscalDocumentRow,
+} from '../../../database/schema/fiscal';
 import { cashShifts } from '../../../database/schema/shifts';
 import type { TaskExecution } from '../../../integrations/fiscalRegister/taskExecution';
 import { runTenantWrite } from '../../../writes/runTenantWrite';

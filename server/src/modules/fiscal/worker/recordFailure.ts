@@ -5,7 +5,11 @@ import { RECEIPT_KINDS } from '@domkrat/core/fiscal/schemas';
 import { and, eq, isNotNull, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../../context';
 import { matchAny, matchTenant } from '../../../database/conditions';
-import { fiscalAttempts, fiscalDocuments, type FiscalDocumentRow } from '../../../database/schema/fiscal';
+import {
+  fiscalAttempts,
+  fiscalDocuments,
+  type FiscalDocumentRow,
+} from '../../../database/schema/fiscal';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
 import {
   listEmployeeIdsWithPermission,

@@ -3,7 +3,12 @@ import { groupBy, pick } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
 import { matchAny, matchReference, matchTenant } from '../../../database/conditions';
 import { catalogueServices, type ServiceRow } from '../../../database/schema/catalogue';
-import { clients, vehicles, type ClientRow, type VehicleRow } from '../../../database/schema/clients';
+import {
+  clients,
+  vehicles,
+  type ClientRow,
+  type VehicleRow,
+} from '../../../database/schema/clients';
 import { categories, items, stockMovements, type ItemRow } from '../../../database/schema/stock';
 
 const ITEM_COLUMN_NAMES = [

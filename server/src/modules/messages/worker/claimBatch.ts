@@ -3,7 +3,12 @@ import { uniqBy } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
 import { matchReference, matchRows, matchTenant } from '../../../database/conditions';
 import { clients } from '../../../database/schema/clients';
-import { messageLogs, queuedMessages, telegramChats, type MessageLogRow } from '../../../database/schema/messages';
+import {
+  messageLogs,
+  queuedMessages,
+  telegramChats,
+  type MessageLogRow,
+} from '../../../database/schema/messages';
 import type { MessageQueue } from '../queueJob';
 import { resolveAddress, type Recipient } from '../recipients';
 import { calculateBatchSize, matchRecentlySent, RECIPIENT_INTERVALS_MS } from './rateLimits';

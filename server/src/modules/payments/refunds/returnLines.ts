@@ -9,7 +9,12 @@ import {
 } from '@domkrat/core/payments/refunds/lineRefund';
 import type { WriteContext } from '../../../context';
 import { matchRow } from '../../../database/conditions';
-import { orderLines, workOrders, type OrderLineRow, type WorkOrderRow } from '../../../database/schema/orders';
+import {
+  orderLines,
+  workOrders,
+  type OrderLineRow,
+  type WorkOrderRow,
+} from '../../../database/schema/orders';
 import { reverseOrderPay } from '../../payroll/orderPay';
 import { recordStockMovements } from '../../stock/recordStockMovements';
 import { shrinkOpenPlan } from '../instalments/shrinkOpenPlan';

@@ -30,5 +30,6 @@ export const generalCodeMessages: CodeMessages<GeneralErrorCode | LocalErrorCode
   rate_limited: ({ retry_after_seconds = 60 }) =>
     `Слишком много попыток. Повторите через ${formatDuration(Math.ceil(Number(retry_after_seconds) / 60))}.`,
   internal_error: 'На сервере произошла ошибка. Повторите чуть позже.',
+  app_update_required: 'Эта версия приложения устарела. Обновите его: ваши правки сохранятся.',
   service_unavailable: 'Сервер временно занят. Повторите через минуту.',
 };

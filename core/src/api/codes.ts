@@ -29,6 +29,7 @@ export type GeneralErrorCode =
   | 'payload_too_large'
   | 'invalid_value'
   | 'idempotency_key_reused'
+  | 'app_update_required'
   | 'rate_limited'
   | 'internal_error'
   | 'service_unavailable';

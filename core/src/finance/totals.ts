@@ -36,13 +36,13 @@ export function getLineAmount(totals: LedgerTotals, { field, sign }: StatementLi
   return sign * totals[field] + 0;
 }
 
-/** Adds up `rows`, in which a missing field counts as 0, and calculates profit and cash flow. */
-export function calculateFinanceTotals(rows: readonly Partial<LedgerTotals>[]): FinanceTotals {
+/** Adds up `rows`, in which a missing field counts as 0. */
+export function sumLedgerTotals(rows: readonly Partial<LedgerTotals>[]): LedgerTotals {
   function sumField(field: keyof LedgerTotals): number {
     return sumBy(rows, (row) => row[field] ?? 0);
   }
 
-  const totals: LedgerTotals = {
+  return {
     revenue: sumField('revenue'),
     sales: sumField('sales'),
     returns: sumField('returns'),
@@ -54,6 +54,11 @@ export function calculateFinanceTotals(rows: readonly Partial<LedgerTotals>[]): 
     supplier_payments: sumField('supplier_payments'),
     payouts: sumField('payouts'),
   };
+}
+
+/** Adds up `rows` and calculates profit and cash flow. */
+export function calculateFinanceTotals(rows: readonly Partial<LedgerTotals>[]): FinanceTotals {
+  const totals = sumLedgerTotals(rows);
 
   return {
     profit: sumBy(PROFIT_LINES, (line) => getLineAmount(totals, line)),

@@ -3,6 +3,8 @@ import { multiplyAmount, roundToKopecks } from '../common/money';
 import { sumQuantities } from '../common/quantity';
 import type { Item, MovementSource } from './schemas';
 
+const LOSS_SOURCES: readonly MovementSource[] = ['write_off', 'adjustment', 'stocktake'];
+
 export interface StockBalance {
   qty: number;
   /** The cost of one unit. */
@@ -20,6 +22,11 @@ export function isLowStock(item: Pick<Item, 'qty' | 'min_qty' | 'archived'>): bo
 
 function calculateValue({ qty, cost }: StockBalance): number {
   return multiplyAmount(cost, qty);
+}
+
+/** Returns the value that a write-off, an adjustment or a count removes; negative for a surplus. */
+export function calculateStockLoss({ source, qty, cost }: ValuedMovement): number {
+  return LOSS_SOURCES.includes(source) ? multiplyAmount(cost, -qty) : 0;
 }
 
 function calculateAverageCost(balance: StockBalance, movement: ValuedMovement): number {

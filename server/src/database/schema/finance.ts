@@ -24,7 +24,7 @@ export const expenses = pgTable(
 );
 export type ExpenseRow = typeof expenses.$inferSelect;
 
-/** The sums of the ledgers by local date, kept by a trigger on each. See `financeTotalsSchema`. */
+/** The sums of the ledgers by local date, kept by `dailyTotals`. See `financeTotalsSchema`. */
 export const financeDailyTotals = pgTable(
   'finance_daily_totals',
   {
@@ -44,7 +44,7 @@ export const financeDailyTotals = pgTable(
   (table) => [primaryKey({ columns: [table.org_id, table.date] })],
 );
 
-/** The sums of `sale_entries`, kept by a trigger. */
+/** The sums of `sale_entries`, kept by `dailyTotals`. */
 export const saleDailyTotals = pgTable(
   'sale_daily_totals',
   {

@@ -43,7 +43,7 @@ export const reviews = pgTable(
 );
 export type ReviewRow = typeof reviews.$inferSelect;
 
-/** The number of `reviews` per rating, kept by triggers. */
+/** The number of `reviews` per rating, kept by `addToReviewCounts`. */
 export const reviewCounts = pgTable(
   'review_counts',
   {

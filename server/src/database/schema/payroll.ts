@@ -70,7 +70,7 @@ export const payEntries = pgTable(
 );
 export type PayEntryRow = typeof payEntries.$inferSelect;
 
-/** The sums of `pay_entries`, kept by a trigger, so that a balance does not read the whole ledger. */
+/** The sums of `pay_entries`, stored so that a balance does not read the whole ledger. */
 export const payPeriodTotals = pgTable(
   'pay_period_totals',
   {

@@ -93,6 +93,7 @@ export const stockMovements = pgTable(
       .where(sql`source = 'stocktake'`),
   ],
 );
+export type StockMovementRow = typeof stockMovements.$inferSelect;
 
 /** Every price that an item has had, starting with the one that it was created with. */
 export const priceChanges = pgTable(

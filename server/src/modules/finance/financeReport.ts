@@ -1,11 +1,11 @@
 import { getPreviousRange, listRangeDates, type DateRange } from '@domkrat/core/finance/dateRanges';
 import type { FinanceReport, FinanceReportQuery } from '@domkrat/core/finance/reportSchemas';
 import { calculateFinanceTotals, type LedgerTotals } from '@domkrat/core/finance/totals';
-import { getTableColumns } from 'drizzle-orm';
-import { groupBy, mapValues, omit, pick } from 'es-toolkit';
+import { groupBy, mapValues, pick } from 'es-toolkit';
 import type { TenantContext } from '../../context';
 import { sumValues } from '../../database/conditions';
 import { financeDailyTotals } from '../../database/schema/finance';
+import { DAILY_AMOUNT_COLUMNS } from '../dailyTotals/financeDailyTotals';
 import { matchDateRange } from './rangeConditions';
 
 function listStoredTotals(
@@ -19,10 +19,8 @@ function listStoredTotals(
 }
 
 function sumStoredTotals(context: TenantContext, range: DateRange): Promise<LedgerTotals[]> {
-  const amountColumns = omit(getTableColumns(financeDailyTotals), ['org_id', 'date']);
-
   return context.database
-    .select(mapValues(amountColumns, (column) => sumValues(column)))
+    .select(mapValues(DAILY_AMOUNT_COLUMNS, (column) => sumValues(column)))
     .from(financeDailyTotals)
     .where(matchDateRange(context, financeDailyTotals, range));
 }

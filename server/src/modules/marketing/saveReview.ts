@@ -10,6 +10,7 @@ import { reviews, type ReviewRow } from '../../database/schema/marketing';
 import { ConflictError } from '../../errors';
 import { listEmployeeIdsWithPermission, notifyEmployees } from '../notifications/notifyEmployees';
 import { getOrderRow, listOrderLineRows } from '../orders/queries';
+import { addToReviewCounts } from './addToReviewCounts';
 import { findOrderReview } from './reviewQueries';
 
 const MAX_EXCERPT_LENGTH = 200;
@@ -67,6 +68,13 @@ export async function saveReview(context: TenantWriteContext, input: ReviewInput
       created_at: context.now,
     })
     .onConflictDoUpdate({ target: [reviews.org_id, reviews.id], set: values });
+
+  const mechanicIds = (previousReview ?? orderFields)?.mechanic_ids ?? [];
+  await addToReviewCounts(context, { rating, mechanic_ids: mechanicIds }, 1);
+  if (previousReview) {
+    await addToReviewCounts(context, previousReview, -1);
+  }
+
   context.auditEvents.push({
     action: 'review.saved',
     entity_id: id,

@@ -7,6 +7,7 @@ import { awaitStatements } from '../../database/awaitStatements';
 import { definePreparedQuery } from '../../database/connection';
 import { workOrders } from '../../database/schema/orders';
 import { payments, type PaymentRow } from '../../database/schema/payments';
+import { addPaymentsToDailyTotals } from '../dailyTotals/ledgerTotals';
 import { createFiscalDocument } from '../fiscal/createFiscalDocument';
 
 interface PaymentBatch {
@@ -60,6 +61,7 @@ const preparePaidUpdate = definePreparedQuery((database) =>
 export async function recordPayments(context: WriteContext, batch: PaymentBatch): Promise<void> {
   const { orderId, shiftId, kind, receipt, firstPaymentId = randomUUID() } = batch;
   const orgId = context.organisation.id;
+  const date = getToday(context);
   const entries = batch.entries.filter(({ amount }) => amount !== 0);
 
   // Updating the order first stamps it, so the triggers of the inserts below skip that write.
@@ -81,7 +83,11 @@ export async function recordPayments(context: WriteContext, batch: PaymentBatch)
       documentId,
       employeeId: context.employee.id,
       createdAt: context.now,
-      date: getToday(context),
+      date,
     });
   }
+  await addPaymentsToDailyTotals(
+    context,
+    entries.map((entry) => ({ ...entry, date })),
+  );
 }

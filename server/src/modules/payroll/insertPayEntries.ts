@@ -2,6 +2,8 @@ import { getLocalMonth } from '@domkrat/core/common/localTime';
 import { getToday, type TenantContext, type TenantWriteContext } from '../../context';
 import { insertRows } from '../../database/insertRows';
 import { payEntries } from '../../database/schema/payroll';
+import { addPayEntriesToDailyTotals } from '../dailyTotals/ledgerTotals';
+import { addToPayPeriodTotals } from './addToPayPeriodTotals';
 
 export type NewPayEntry = Omit<
   typeof payEntries.$inferInsert,
@@ -29,4 +31,6 @@ export async function insertPayEntries(
     }));
 
   await insertRows(context, payEntries, rows);
+  await addToPayPeriodTotals(context, rows);
+  await addPayEntriesToDailyTotals(context, rows);
 }

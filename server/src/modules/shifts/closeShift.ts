@@ -1,9 +1,10 @@
 import type { CloseShiftInput } from '@domkrat/core/shifts/schemas';
 import { calculateExpectedCash } from '@domkrat/core/shifts/shiftTotals';
-import type { WriteContext } from '../../context';
+import { getToday, type WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { cashShifts } from '../../database/schema/shifts';
 import { ConflictError } from '../../errors';
+import { addCashDifferenceToDailyTotals } from '../dailyTotals/ledgerTotals';
 import { createFiscalDocument } from '../fiscal/createFiscalDocument';
 import { listUnresolvedReceipts } from '../fiscal/queries';
 import { getShiftTotals } from './cashBalance';
@@ -39,6 +40,7 @@ export async function closeShift(
       cash_difference: cashDifference,
     })
     .where(matchRow(context, cashShifts, shift.id));
+  await addCashDifferenceToDailyTotals(context, getToday(context), cashDifference);
 
   await createFiscalDocument(context, { kind: 'z_report', shift_id: shift.id, amount: 0 });
   context.auditEvents.push({

@@ -2,10 +2,10 @@ import type { MovementSource, MovementType } from '@domkrat/core/stock/schemas';
 import { applyMovement, type StockBalance } from '@domkrat/core/stock/stockBalance';
 import { and, eq, gt, not } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../context';
-import { awaitStatements } from '../../database/awaitStatements';
 import { matchTenant } from '../../database/conditions';
 import { insertRows } from '../../database/insertRows';
 import { stockMovements, stocktakeLines } from '../../database/schema/stock';
+import { addStockMovementsToDailyTotals } from '../dailyTotals/ledgerTotals';
 import {
   getItemBalance,
   loadItemBalances,
@@ -111,10 +111,9 @@ export async function recordStockMovements(
     });
   }
 
-  await awaitStatements(
-    insertRows(context, stockMovements, rows),
-    updateItemBalances(context, balances),
-  );
+  await insertRows(context, stockMovements, rows);
+  await addStockMovementsToDailyTotals(context, rows);
+  await updateItemBalances(context, balances);
 
   for (const [itemId, { qty }] of balances) {
     warnAboutNegativeStock(context, getItemBalance(initialBalances, itemId), qty);

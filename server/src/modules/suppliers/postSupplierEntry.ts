@@ -4,6 +4,7 @@ import { calculateDebtChange } from '@domkrat/core/suppliers/supplierRules';
 import { getToday, type WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { supplierEntries, suppliers, type SupplierRow } from '../../database/schema/suppliers';
+import { addSupplierEntriesToDailyTotals } from '../dailyTotals/ledgerTotals';
 import { recordCashCollection } from '../shifts/recordCashCollection';
 import { recordStockMovements } from '../stock/recordStockMovements';
 import { getSupplier } from './queries';
@@ -46,7 +47,7 @@ export async function postSupplierEntry(
   const supplier = await getSupplier(context, entry.supplier_id);
   const debt = supplier.debt + calculateDebtChange(entry);
 
-  await context.database.insert(supplierEntries).values({
+  const row = {
     ...entry,
     org_id: context.organisation.id,
     id,
@@ -55,7 +56,10 @@ export async function postSupplierEntry(
     created_by: context.employee.id,
     at: context.now,
     local_date: getToday(context),
-  });
+  };
+  await context.database.insert(supplierEntries).values(row);
+  await addSupplierEntriesToDailyTotals(context, [row]);
+
   // An entry restores an archived supplier, so that no debt is hidden in the archive.
   await context.database
     .update(suppliers)

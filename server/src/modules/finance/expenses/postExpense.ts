@@ -1,5 +1,6 @@
 import type { WriteContext } from '../../../context';
 import { expenses } from '../../../database/schema/finance';
+import { addExpensesToDailyTotals } from '../../dailyTotals/ledgerTotals';
 import { recordCashCollection } from '../../shifts/recordCashCollection';
 
 type NewExpense = Omit<typeof expenses.$inferInsert, 'org_id' | 'created_by' | 'created_at'> & {
@@ -17,6 +18,7 @@ export async function postExpense(context: WriteContext, expense: NewExpense): P
     created_by: context.employee.id,
     created_at: context.now,
   });
+  await addExpensesToDailyTotals(context, [expense]);
 
   if (expense.payment_source === 'till') {
     await recordCashCollection(context, {

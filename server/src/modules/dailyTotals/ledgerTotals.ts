@@ -1,0 +1,98 @@
+// What each ledger adds to the daily totals, as docs/rules/finance.md defines it. The ledger's writer
+// calls its function with the rows that it has inserted.
+import { getLocalDate, type LocalDate } from '@domkrat/core/common/localTime';
+import { sumMoney } from '@domkrat/core/payments/tenders';
+import {
+  calculateEarnings,
+  calculatePayouts,
+  sumPayByType,
+} from '@domkrat/core/payroll/payBalance';
+import { calculateStockLoss } from '@domkrat/core/stock/stockBalance';
+import type { ExpenseRow } from '../../database/schema/finance';
+import type { PaymentRow } from '../../database/schema/payments';
+import type { PayEntryRow } from '../../database/schema/payroll';
+import type { StockMovementRow } from '../../database/schema/stock';
+import type { SupplierEntryRow } from '../../database/schema/suppliers';
+import type { TotalsContext } from '../../database/storedTotals';
+import { addToFinanceDailyTotals } from './financeDailyTotals';
+import { addToSaleDailyTotals, type SaleAmount } from './saleDailyTotals';
+
+export function addPaymentsToDailyTotals(
+  context: TotalsContext,
+  payments: readonly Pick<PaymentRow, 'date' | 'method' | 'amount'>[],
+): Promise<void> {
+  const changes = payments.map((payment) => ({ date: payment.date, revenue: sumMoney([payment]) }));
+
+  return addToFinanceDailyTotals(context, changes);
+}
+
+export async function addSaleEntriesToDailyTotals(
+  context: TotalsContext,
+  entries: readonly SaleAmount[],
+): Promise<void> {
+  const changes = entries.map(({ date, amount, cost }) => ({
+    date,
+    sales: Math.max(amount, 0),
+    returns: Math.max(-amount, 0),
+    cost_of_goods: cost,
+  }));
+
+  await addToFinanceDailyTotals(context, changes);
+  await addToSaleDailyTotals(context, entries);
+}
+
+export function addStockMovementsToDailyTotals(
+  context: TotalsContext,
+  movements: readonly Pick<StockMovementRow, 'at' | 'source' | 'qty' | 'cost' | 'cost_variance'>[],
+): Promise<void> {
+  const changes = movements
+    .filter((movement) => movement.cost_variance !== 0 || calculateStockLoss(movement) !== 0)
+    .map((movement) => ({
+      date: getLocalDate(movement.at, context.organisation.time_zone),
+      cost_of_goods: movement.cost_variance,
+      stock_losses: calculateStockLoss(movement),
+    }));
+
+  return addToFinanceDailyTotals(context, changes);
+}
+
+export function addPayEntriesToDailyTotals(
+  context: TotalsContext,
+  entries: readonly Pick<PayEntryRow, 'date' | 'period' | 'type' | 'amount'>[],
+): Promise<void> {
+  const changes = entries.map((entry) => {
+    const totals = sumPayByType([entry]);
+    return { date: entry.date, pay: calculateEarnings(totals), payouts: calculatePayouts(totals) };
+  });
+
+  return addToFinanceDailyTotals(context, changes);
+}
+
+export function addSupplierEntriesToDailyTotals(
+  context: TotalsContext,
+  entries: readonly Pick<SupplierEntryRow, 'local_date' | 'type' | 'amount'>[],
+): Promise<void> {
+  const changes = entries
+    .filter(({ type }) => type === 'payment')
+    .map(({ local_date, amount }) => ({ date: local_date, supplier_payments: amount }));
+
+  return addToFinanceDailyTotals(context, changes);
+}
+
+export function addExpensesToDailyTotals(
+  context: TotalsContext,
+  expenses: readonly Pick<ExpenseRow, 'date' | 'amount'>[],
+): Promise<void> {
+  const changes = expenses.map(({ date, amount }) => ({ date, expenses: amount }));
+
+  return addToFinanceDailyTotals(context, changes);
+}
+
+/** `date` is the local date on which the shift was closed. */
+export function addCashDifferenceToDailyTotals(
+  context: TotalsContext,
+  date: LocalDate,
+  cashDifference: number,
+): Promise<void> {
+  return addToFinanceDailyTotals(context, [{ date, cash_difference: cashDifference }]);
+}

@@ -5,9 +5,9 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppErrorBoundary } from './common/AppErrorBoundary';
 import type { DeviceAdapters } from './device/deviceAdapters';
 import { DeviceContext } from './device/DeviceContext';
-import { RootNavigator } from './navigation/RootNavigator';
-import { useLinkSource } from './navigation/useLinkSource';
-import { SessionGate } from './session/SessionGate';
+import { RootNavigator } from './root/RootNavigator';
+import { useLinkSource } from './root/useLinkSource';
+import { SessionGate } from './root/SessionGate';
 import { ThemeProvider } from './theme/ThemeProvider';
 import { ToastStack } from './ui/ToastStack';
 

@@ -1,4 +1,4 @@
-import { describeAuditEntry } from '@domkrat/app/modules/audit/describeAuditEntry';
+import { describeAuditEntry } from '@domkrat/app/modules/audit/model/describeAuditEntry';
 import { createEmptyTables } from '@domkrat/app/sync/tables';
 import { AUDIT_KIND_ACTIONS } from '@domkrat/core/audit/auditKinds';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';

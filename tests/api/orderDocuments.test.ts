@@ -1,6 +1,6 @@
-import { formatAmountInWords } from '@domkrat/app/modules/documents/amountInWords';
-import { buildCompletionActDocument } from '@domkrat/app/modules/documents/completionActDocument';
-import { buildWorkOrderDocument } from '@domkrat/app/modules/documents/workOrderDocument';
+import { formatAmountInWords } from '@domkrat/app/modules/documents/model/amountInWords';
+import { buildCompletionActDocument } from '@domkrat/app/modules/orderDocuments/model/completionActDocument';
+import { buildWorkOrderDocument } from '@domkrat/app/modules/orderDocuments/model/workOrderDocument';
 import { printPdf } from '@domkrat/dev/printPdf';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';

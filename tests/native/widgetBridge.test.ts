@@ -1,8 +1,8 @@
 import {
   buildOrderActivity,
   buildWidgetSnapshot,
-} from '@domkrat/app/modules/widgets/widgetSnapshot';
-import type { WidgetSource } from '@domkrat/app/modules/widgets/widgetSource';
+} from '@domkrat/app/modules/widgets/model/widgetSnapshot';
+import type { WidgetSource } from '@domkrat/app/modules/widgets/model/widgetSource';
 import { describe, expect, it } from 'vitest';
 import { listCaptures, readAppFile, readAppFiles, readPlist } from './appFiles';
 
@@ -84,7 +84,7 @@ describe('links', () => {
 
   it('has a screen for every path that native code opens', () => {
     const nativePaths = listCaptures(readAppFiles('*.swift', '*.kt'), /"domkrat:\/\/([\w-]*)"/g);
-    const routeText = readAppFiles('src/navigation', 'src/modules/*/screens/index.ts');
+    const routeText = readAppFiles('src/root', 'src/modules/*/manifest.ts');
 
     expect(listCaptures(routeText, /\b(?:path|Home|Board): '([\w-]*)(?:\/:\w+\?)?'/g)).toEqual(
       expect.arrayContaining(nativePaths),

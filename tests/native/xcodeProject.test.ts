@@ -1,5 +1,5 @@
 import { parse } from '@bacons/xcode/json';
-import { VOICE_SHORTCUTS } from '@domkrat/app/modules/widgets/widgetLabels';
+import { VOICE_SHORTCUTS } from '@domkrat/app/modules/widgets/model/widgetLabels';
 import { describe, expect, it } from 'vitest';
 import { listAppFiles, listCaptures, readAppFile, readAppFiles, readPlist } from './appFiles';
 

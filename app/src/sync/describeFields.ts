@@ -2,7 +2,7 @@ import { formatNumericDateTime } from '@domkrat/core/common/dateFormat';
 import { formatMoney, formatNumber } from '@domkrat/core/common/numberFormat';
 import { formatPhone } from '@domkrat/core/common/phone';
 import { UNIT_LABELS } from '@domkrat/core/common/quantity';
-import { MESSENGER_LABELS } from '../modules/clients/clientLabels';
+import { MESSENGER_LABELS } from '../modules/clients/model/clientLabels';
 import { listRows, type Tables } from './tables';
 
 type ValueFormatter = (value: string | number | boolean, tables: Tables) => string | undefined;

@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useSyncState } from '../../../sync/useCache';
 import { Badge, Card, Column, IconTile, Row, Text } from '../../../ui';
-import { formatOrderNumber } from '../../orders/orderLabels';
-import { AUDIT_KIND_APPEARANCE } from '../auditKindAppearance';
-import { describeAuditEntry } from '../describeAuditEntry';
-import { getAuthorName } from '../getAuthorName';
+import { formatOrderNumber } from '../../orders/model/orderLabels';
+import { AUDIT_KIND_APPEARANCE } from '../model/auditKindAppearance';
+import { describeAuditEntry } from '../model/describeAuditEntry';
+import { getAuthorName } from '../model/getAuthorName';
 
 export function AuditEntryCard({ entry }: { entry: AuditLogEntry }): ReactNode {
   const navigation = useNavigation();

@@ -2,12 +2,12 @@ import { listVisibleAuditKinds, type AuditKind } from '@domkrat/core/audit/audit
 import type { AuditLogEntry } from '@domkrat/core/audit/schemas';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { useState, type ReactNode } from 'react';
-import { useServerList } from '../../../api/useServerQuery';
+import { useServerList } from '../../../api/legacy/useServerQuery';
 import { sortByName } from '../../../common/sortByName';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { usePermissions, useRows } from '../../../sync/useCache';
 import { ChipGroup, PagedList, Row, SelectField, StackScreen, StateMessage } from '../../../ui';
-import { AUDIT_KIND_APPEARANCE } from '../auditKindAppearance';
+import { AUDIT_KIND_APPEARANCE } from '../model/auditKindAppearance';
 import { AuditEntryCard } from '../components/AuditEntryCard';
 import { PeriodFilter, UNBOUNDED_PERIOD } from '../components/PeriodFilter';
 

@@ -10,7 +10,7 @@ import { View } from 'react-native';
 import { CORNER_RADII, createStylesHook } from '../../../theme';
 import { NoMatchMessage, StateMessage, type IconComponent } from '../../../ui';
 import { useRefreshControl } from '../../../ui/useRefreshControl';
-import type { ColumnOrders } from '../boardColumns';
+import type { ColumnOrders } from '../model/boardColumns';
 import { DraggableCard, type CardControls } from './DraggableCard';
 
 const DRAG_HINT = 'Удерживайте карточку и перетащите её сюда.';

@@ -2,7 +2,7 @@ import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SCREEN_PADDING } from '../../../theme';
 import { Chip } from '../../../ui';
-import type { ColumnOrders } from '../boardColumns';
+import type { ColumnOrders } from '../model/boardColumns';
 
 /** Keeps the previous chip in view to the left of the selected one. */
 const SELECTED_CHIP_INSET = 130;

@@ -8,7 +8,7 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '../../../api/getErrorMessage';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { Button, FormTextField, Sheet } from '../../../ui';
 import { buildCreateColumnRequest, buildUpdateColumnRequest } from '../services/columnRequests';

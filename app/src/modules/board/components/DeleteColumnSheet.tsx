@@ -2,7 +2,7 @@ import { deleteColumnSchema, type BoardColumn } from '@domkrat/core/board/schema
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useRows } from '../../../sync/useCache';
 import { Button, FormChipField, Sheet, Text } from '../../../ui';

@@ -9,7 +9,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useHasPermission } from '../../../sync/useCache';
 import { LIST_GAP, MIN_TOUCH_SIZE } from '../../../theme';
 import { Icon, PressableView } from '../../../ui';
-import { formatOrderNumber } from '../../orders/orderLabels';
+import { formatOrderNumber } from '../../orders/model/orderLabels';
 import { LONG_PRESS_DELAY_MS, useCardDragGesture } from '../hooks/useCardDragGesture';
 import type { DragMotion } from '../hooks/useDragMotion';
 import { BoardCard } from './BoardCard';

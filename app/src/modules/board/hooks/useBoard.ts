@@ -3,8 +3,8 @@ import { useMemo } from 'react';
 import { useToday } from '../../../common/useNow';
 import { listRows } from '../../../sync/tables';
 import { useOrganisation, useRows } from '../../../sync/useCache';
-import { filterMechanicOrders, searchOrders } from '../../orders/orderSearch';
-import { filterBoardOrders, groupOrdersByColumn, type ColumnOrders } from '../boardColumns';
+import { filterMechanicOrders, searchOrders } from '../../orders/model/orderSearch';
+import { filterBoardOrders, groupOrdersByColumn, type ColumnOrders } from '../model/boardColumns';
 import { useBoardTables } from './useBoardTables';
 
 interface Board {

@@ -1,6 +1,6 @@
 import type { BoardColumn } from '@domkrat/core/board/schemas';
 import { useRows } from '../../../sync/useCache';
-import { sortColumns } from '../boardColumns';
+import { sortColumns } from '../model/boardColumns';
 
 /** Returns the columns in board order. */
 export function useBoardColumns(): BoardColumn[] {

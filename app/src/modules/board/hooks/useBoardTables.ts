@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTable } from '../../../sync/useCache';
-import type { BoardTables } from '../boardCard';
+import type { BoardTables } from '../model/boardCard';
 
 export function useBoardTables(): BoardTables {
   const clients = useTable('clients');

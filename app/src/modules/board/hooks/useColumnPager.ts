@@ -9,7 +9,7 @@ import {
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { SCREEN_PADDING } from '../../../theme';
-import { NEXT_COLUMN_VISIBLE_WIDTH } from '../boardMetrics';
+import { NEXT_COLUMN_VISIBLE_WIDTH } from '../model/boardMetrics';
 
 export interface ColumnPager {
   scrollRef: AnimatedRef<Animated.ScrollView>;

@@ -9,7 +9,7 @@ import {
   type AnimatedRef,
   type SharedValue,
 } from 'react-native-reanimated';
-import { NEXT_COLUMN_VISIBLE_WIDTH } from '../boardMetrics';
+import { NEXT_COLUMN_VISIBLE_WIDTH } from '../model/boardMetrics';
 import type { ColumnPager } from './useColumnPager';
 
 const EDGE_SCROLL_INTERVAL_MS = 900;

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useCurrentEmployee, useHasPermission, useRow } from '../../../sync/useCache';
 import { FloatingButton, SearchField, TabScreen } from '../../../ui';
-import { formatOpenOrderCount } from '../../orders/orderLabels';
+import { formatOpenOrderCount } from '../../orders/model/orderLabels';
 import { BoardPager } from '../components/BoardPager';
 import { MechanicFilterButton } from '../components/MechanicFilterButton';
 import { useBoard } from '../hooks/useBoard';

@@ -5,7 +5,7 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactNode } from 'react';
 import { Card, Column, IconButton, NumberField, Row, Text } from '../../../ui';
 import { useCatalogueTables } from '../hooks/useCatalogueTables';
-import { findLineEntry } from '../packageLines';
+import { findLineEntry } from '../model/packageLines';
 
 interface Props {
   line: PackageLine;

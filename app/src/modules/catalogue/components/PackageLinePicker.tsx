@@ -4,9 +4,9 @@ import type { LineKind } from '@domkrat/core/orders/schemas';
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useRows } from '../../../sync/useCache';
 import { Column, ListRow, SearchField, Sheet, Text } from '../../../ui';
-import { searchItems } from '../../stock/itemSearch';
-import { searchCatalogue } from '../catalogueSearch';
-import { buildPackageLine } from '../packageLines';
+import { searchItems } from '../../stock/model/itemSearch';
+import { searchCatalogue } from '../model/catalogueSearch';
+import { buildPackageLine } from '../model/packageLines';
 
 const MAX_RESULT_COUNT = 30;
 

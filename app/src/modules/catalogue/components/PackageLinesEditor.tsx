@@ -6,7 +6,7 @@ import { useState, type ReactNode } from 'react';
 import { Controller, useFieldArray, useFormState, useWatch, type Control } from 'react-hook-form';
 import { Button, ErrorText, Notice, Row, Section } from '../../../ui';
 import { useCatalogueTables } from '../hooks/useCatalogueTables';
-import { calculatePackageTotal } from '../packageLines';
+import { calculatePackageTotal } from '../model/packageLines';
 import { PackageLineCard } from './PackageLineCard';
 import { PackageLinePicker } from './PackageLinePicker';
 

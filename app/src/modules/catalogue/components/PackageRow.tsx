@@ -6,7 +6,7 @@ import { StackIcon } from 'phosphor-react-native/src/icons/Stack';
 import type { ReactNode } from 'react';
 import { ListCard, ListRow } from '../../../ui';
 import { useCatalogueTables } from '../hooks/useCatalogueTables';
-import { calculatePackageTotal, findLineEntry } from '../packageLines';
+import { calculatePackageTotal, findLineEntry } from '../model/packageLines';
 
 interface Props {
   servicePackage: ServicePackage;

@@ -1,5 +1,5 @@
 import { useTable } from '../../../sync/useCache';
-import type { CatalogueTables } from '../packageLines';
+import type { CatalogueTables } from '../model/packageLines';
 
 export function useCatalogueTables(): CatalogueTables {
   return { services: useTable('services'), items: useTable('items') };

@@ -16,8 +16,8 @@ import {
   StateMessage,
   VirtualList,
 } from '../../../ui';
-import { useImportAction } from '../../imports/hooks/useImportAction';
-import { searchCatalogue } from '../catalogueSearch';
+import { useImportAction } from '../../../navigation/useImportAction';
+import { searchCatalogue } from '../model/catalogueSearch';
 import { PackageRow } from '../components/PackageRow';
 import { ServiceRow } from '../components/ServiceRow';
 

@@ -9,7 +9,7 @@ import { formatNumber } from '@domkrat/core/common/numberFormat';
 import { describeFields } from '../../../sync/describeFields';
 import type { OperationDefinition } from '../../../sync/operation';
 import type { Tables } from '../../../sync/tables';
-import { findLineEntry } from '../packageLines';
+import { findLineEntry } from '../model/packageLines';
 
 function describePackageFields(fields: { lines?: PackageLine[] }, tables: Tables): string[] {
   const lineDescriptions = (fields.lines ?? []).map(

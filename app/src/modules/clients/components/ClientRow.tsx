@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ListCard, ListRow, Text, type PressHandler } from '../../../ui';
-import type { ClientEntry } from '../clientDirectory';
-import { formatClientPhone, formatVehicleName } from '../clientLabels';
+import type { ClientEntry } from '../model/clientDirectory';
+import { formatClientPhone, formatVehicleName } from '../model/clientLabels';
 import { PlateBadge } from './PlateBadge';
 
 export function ClientRow({

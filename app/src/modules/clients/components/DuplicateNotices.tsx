@@ -4,7 +4,7 @@ import { normalizePhone } from '@domkrat/core/common/phone';
 import { useMemo, type ReactNode } from 'react';
 import { useRow, useRows } from '../../../sync/useCache';
 import { Button, Notice } from '../../../ui';
-import { formatVehicleName } from '../clientLabels';
+import { formatVehicleName } from '../model/clientLabels';
 
 interface Props<Row> {
   /** The text of the field, as typed. */

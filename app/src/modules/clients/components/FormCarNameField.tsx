@@ -6,7 +6,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { Chip, Column, FormTextField, Row } from '../../../ui';
-import { suggestCarNames } from '../carNames';
+import { suggestCarNames } from '../model/carNames';
 
 interface Props<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;

@@ -1,8 +1,8 @@
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { ListCard, ListRow } from '../../../ui';
-import { formatClientPhone, formatVehicleName } from '../clientLabels';
+import { formatClientPhone, formatVehicleName } from '../model/clientLabels';
 import { useClientDirectory } from '../hooks/useClientDirectory';
-import { searchVehicles, type VehicleMatch } from '../vehicleSearch';
+import { searchVehicles, type VehicleMatch } from '../model/vehicleSearch';
 import { PlateBadge } from './PlateBadge';
 
 const MIN_QUERY_LENGTH = 2;

@@ -1,5 +1,5 @@
 import { useTable } from '../../../sync/useCache';
-import { getClientDirectory, type ClientEntry } from '../clientDirectory';
+import { getClientDirectory, type ClientEntry } from '../model/clientDirectory';
 
 export function useClientDirectory(): ClientEntry[] {
   return getClientDirectory(useTable('clients'), useTable('vehicles'));

@@ -9,7 +9,7 @@ import { allowBlank } from '../../../common/formValues';
 import { useSession } from '../../../session/SessionContext';
 import { useRow } from '../../../sync/useCache';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
-import { splitCarName } from '../carNames';
+import { splitCarName } from '../model/carNames';
 import { createClientOperation, createVehicleOperation } from '../services/clientOperations';
 
 const newClientSchema = z.object({ name: nameSchema, phone: allowBlank(phoneSchema) });

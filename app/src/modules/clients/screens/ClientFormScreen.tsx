@@ -26,7 +26,7 @@ import {
   StackScreen,
   SwitchField,
 } from '../../../ui';
-import { MESSENGER_LABELS } from '../clientLabels';
+import { MESSENGER_LABELS } from '../model/clientLabels';
 import { DuplicatePhoneNotice } from '../components/DuplicateNotices';
 import { createClientOperation, updateClientOperation } from '../services/clientOperations';
 

@@ -14,8 +14,8 @@ import {
   TabScreen,
   VirtualList,
 } from '../../../ui';
-import { useImportAction } from '../../imports/hooks/useImportAction';
-import { searchClients } from '../clientDirectory';
+import { useImportAction } from '../../../navigation/useImportAction';
+import { searchClients } from '../model/clientDirectory';
 import { ClientRow } from '../components/ClientRow';
 import { useClientDirectory } from '../hooks/useClientDirectory';
 

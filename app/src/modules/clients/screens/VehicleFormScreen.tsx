@@ -23,7 +23,7 @@ import {
   ScrollContent,
   StackScreen,
 } from '../../../ui';
-import { splitCarName } from '../carNames';
+import { splitCarName } from '../model/carNames';
 import { DuplicatePlateNotice } from '../components/DuplicateNotices';
 import { FormCarNameField } from '../components/FormCarNameField';
 import { createVehicleOperation, updateVehicleOperation } from '../services/clientOperations';

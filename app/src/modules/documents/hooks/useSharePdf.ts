@@ -2,7 +2,7 @@ import { useAsyncAction } from '../../../common/useAsyncAction';
 import type { LocalFile } from '../../../device/deviceAdapters';
 import { useDevice } from '../../../device/DeviceContext';
 import { showToast } from '../../../stores/toastStore';
-import type { PdfDocument } from '../printLayout';
+import type { PdfDocument } from '../model/printLayout';
 
 interface PdfSharing {
   /** Prints each document and opens one share sheet for all of them. Reports its own failure. */

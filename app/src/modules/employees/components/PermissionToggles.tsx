@@ -13,7 +13,7 @@ import { StyleSheet } from 'react-native';
 import { useCurrentEmployee, useOrganisation } from '../../../sync/useCache';
 import { MIN_TOUCH_SIZE } from '../../../theme';
 import { Button, Column, ListCard, Notice, Row, Section, SwitchField, Text } from '../../../ui';
-import { PERMISSION_GROUPS, PERMISSION_LABELS } from '../permissionLabels';
+import { PERMISSION_GROUPS, PERMISSION_LABELS } from '../model/permissionLabels';
 
 interface Props {
   /** Null for a new employee. */

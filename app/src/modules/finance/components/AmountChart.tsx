@@ -8,7 +8,7 @@ import { Rect } from 'react-native-svg';
 import { useToday } from '../../../common/useNow';
 import { useThemeColors } from '../../../theme';
 import { ValueRow } from '../../../ui';
-import type { AxisScale, ChartBar } from '../chartBars';
+import type { AxisScale, ChartBar } from '../model/chartBars';
 
 export const CHART_HEIGHT = 160;
 

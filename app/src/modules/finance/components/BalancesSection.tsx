@@ -5,7 +5,7 @@ import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdo
 import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import { TruckIcon } from 'phosphor-react-native/src/icons/Truck';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../api/useServerQuery';
+import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useHasPermission } from '../../../sync/useCache';
 import { ListCard, ListRow, QueryContent, Section } from '../../../ui';
 

@@ -12,7 +12,7 @@ import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import type { ReactNode } from 'react';
 import { useHasPermission, useOrganisation } from '../../../sync/useCache';
 import { ListCard, ListRow, type IconComponent, type PressHandler } from '../../../ui';
-import { describeCashFlowEntry } from '../cashFlowLabels';
+import { describeCashFlowEntry } from '../model/cashFlowLabels';
 
 const SOURCE_ICONS: Record<CashFlowEntry['source'], IconComponent> = {
   order: WrenchIcon,

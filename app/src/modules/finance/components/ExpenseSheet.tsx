@@ -3,7 +3,7 @@ import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { isExpenseReversible, type Expense } from '@domkrat/core/finance/expenseSchemas';
 import { PAYMENT_SOURCE_LABELS } from '@domkrat/core/shifts/schemas';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../api/useServerQuery';
+import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRow } from '../../../sync/useCache';
 import { Badge, Card, QueryContent, Row, Sheet, Text, ValueRow } from '../../../ui';

@@ -3,7 +3,7 @@ import type { FinanceReport, FinanceTotals } from '@domkrat/core/finance/reportS
 import type { ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
 import { FigureCard } from '../../../ui';
-import { describeChange } from '../financeLabels';
+import { describeChange } from '../model/financeLabels';
 
 interface Props {
   label: string;

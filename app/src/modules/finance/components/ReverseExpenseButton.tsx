@@ -1,7 +1,7 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { Expense } from '@domkrat/core/finance/expenseSchemas';
 import type { ReactNode } from 'react';
-import { ReversalButton } from '../../../api/ReversalButton';
+import { ReversalButton } from '../../../api/legacy/ReversalButton';
 import { buildReverseExpenseRequest } from '../services/expenseRequests';
 
 interface Props {

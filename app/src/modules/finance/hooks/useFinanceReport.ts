@@ -1,7 +1,7 @@
 import type { CalendarUnit, DateRange } from '@domkrat/core/finance/dateRanges';
 import type { FinanceReport } from '@domkrat/core/finance/reportSchemas';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useServerQuery } from '../../../api/useServerQuery';
+import { useServerQuery } from '../../../api/legacy/useServerQuery';
 
 export function useFinanceReport(
   range: DateRange,

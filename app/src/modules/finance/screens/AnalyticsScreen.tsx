@@ -1,6 +1,6 @@
 import type { SalesSummary } from '@domkrat/core/finance/analyticsSchemas';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../api/useServerQuery';
+import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useHasPermission } from '../../../sync/useCache';
 import { QueryContent, ScrollContent, StackScreen } from '../../../ui';
 import { MechanicsSection } from '../components/analytics/MechanicsSection';

@@ -5,7 +5,7 @@ import type { CashFlowEntry } from '@domkrat/core/finance/reportSchemas';
 import { sumBy } from 'es-toolkit';
 import { CoinsIcon } from 'phosphor-react-native/src/icons/Coins';
 import { useState, type ReactNode } from 'react';
-import { useServerQuery } from '../../../api/useServerQuery';
+import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useToday } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { FigureCard, QueryContent, StackScreen, StateMessage, VirtualList } from '../../../ui';

@@ -3,7 +3,7 @@ import type { CategoryTotal, Expense } from '@domkrat/core/finance/expenseSchema
 import { sumBy } from 'es-toolkit';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { useState, type ReactNode } from 'react';
-import { useServerList, useServerQuery } from '../../../api/useServerQuery';
+import { useServerList, useServerQuery } from '../../../api/legacy/useServerQuery';
 import {
   FigureCard,
   FloatingButton,

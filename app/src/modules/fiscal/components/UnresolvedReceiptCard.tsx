@@ -18,7 +18,7 @@ import {
   formatRetryCountdown,
   RECEIPT_STATUS_LABELS,
   RECEIPT_STATUS_TONES,
-} from '../receiptLabels';
+} from '../model/receiptLabels';
 
 interface Props {
   receipt: FiscalDocumentSummary;

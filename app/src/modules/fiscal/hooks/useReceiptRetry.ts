@@ -1,6 +1,6 @@
 import { getFailureText } from '@domkrat/core/fiscal/failureReasons';
 import type { FiscalDocument } from '@domkrat/core/fiscal/schemas';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { showToast } from '../../../stores/toastStore';
 import { buildRetryRequest } from '../services/receiptRequests';
 

@@ -1,6 +1,6 @@
 import type { FiscalDocumentSummary } from '@domkrat/core/fiscal/schemas';
 import { useRows } from '../../../sync/useCache';
-import { selectUnresolvedReceipts } from '../unresolvedReceipts';
+import { selectUnresolvedReceipts } from '../model/unresolvedReceipts';
 
 /** Returns the organisation's pending and failed receipts, oldest first. */
 export function useUnresolvedReceipts(): FiscalDocumentSummary[] {

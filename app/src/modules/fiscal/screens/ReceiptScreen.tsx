@@ -28,7 +28,7 @@ import { ReceiptContentCard } from '../components/ReceiptContentCard';
 import { ResolveReceiptButton } from '../components/ResolveReceiptButton';
 import { UnresolvedReceiptCard } from '../components/UnresolvedReceiptCard';
 import { useFiscalDocument } from '../hooks/useFiscalDocument';
-import { RECEIPT_STATUS_LABELS, RECEIPT_STATUS_TONES } from '../receiptLabels';
+import { RECEIPT_STATUS_LABELS, RECEIPT_STATUS_TONES } from '../model/receiptLabels';
 
 function describeSpecialCase(document: FiscalDocument): string | undefined {
   if (document.resolved_by) return 'Пробит вручную и записан по данным с бумажного чека.';

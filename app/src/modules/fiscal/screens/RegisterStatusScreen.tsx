@@ -12,7 +12,7 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../api/useServerQuery';
+import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useAsyncAction } from '../../../common/useAsyncAction';
 import { useDateTimeFormatter, useToday } from '../../../common/useNow';
 import {
@@ -29,7 +29,7 @@ import {
   ValueRow,
 } from '../../../ui';
 import { useUnresolvedReceipts } from '../hooks/useUnresolvedReceipts';
-import { RECEIPT_FORMS } from '../receiptLabels';
+import { RECEIPT_FORMS } from '../model/receiptLabels';
 
 const STORAGE_WARNING_DAY_COUNT = 30;
 

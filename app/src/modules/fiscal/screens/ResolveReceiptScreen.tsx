@@ -6,7 +6,7 @@ import { useCallback, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { ApiError } from '../../../api/ApiError';
 import { getErrorMessage } from '../../../api/getErrorMessage';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useToday } from '../../../common/useNow';
@@ -27,7 +27,7 @@ import {
 } from '../../../ui';
 import { ReceiptScanner } from '../components/ReceiptScanner';
 import { useFiscalDocument } from '../hooks/useFiscalDocument';
-import { convertQrToFormValues, manualReceiptFormSchema } from '../manualReceiptForm';
+import { convertQrToFormValues, manualReceiptFormSchema } from '../model/manualReceiptForm';
 import { buildResolveRequest } from '../services/receiptRequests';
 
 const TITLE = 'Чек пробит вручную';

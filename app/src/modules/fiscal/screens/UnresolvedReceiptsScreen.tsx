@@ -10,7 +10,7 @@ import { Button, IconButton, Row, StackScreen, StateMessage, Text, VirtualList }
 import { ResolveReceiptButton } from '../components/ResolveReceiptButton';
 import { UnresolvedReceiptCard } from '../components/UnresolvedReceiptCard';
 import { useUnresolvedReceipts } from '../hooks/useUnresolvedReceipts';
-import { RECEIPT_FORMS } from '../receiptLabels';
+import { RECEIPT_FORMS } from '../model/receiptLabels';
 
 export function UnresolvedReceiptsScreen(): ReactNode {
   const navigation = useNavigation();

@@ -14,9 +14,9 @@ import { useToday } from '../../../common/useNow';
 import type { MenuEntry } from '../../../navigation/MenuSection';
 import { useOrganisation, useRows } from '../../../sync/useCache';
 import { useUnresolvedReceipts } from '../../fiscal/hooks/useUnresolvedReceipts';
-import { listOrdersWithOpenPlan } from '../../payments/instalments/openPlans';
+import { listOrdersWithOpenPlan } from '../../payments/model/openPlans';
 import { useOpenShift } from '../../shifts/hooks/useOpenShift';
-import { countLowStockItems } from '../../stock/stockSelectors';
+import { countLowStockItems } from '../../stock/model/stockSelectors';
 
 /** Returns an entry for each kind of problem that the shop has now, the most urgent first. */
 export function useAttentionEntries(): MenuEntry[] {

@@ -5,7 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useHasPermission } from '../../../sync/useCache';
 import { Button, ScrollContent, SelectField, StackScreen, Text, type Option } from '../../../ui';
 import type { FileImport, ImportAttempt } from '../hooks/useFileImport';
-import { getColumnLabel } from '../importLabels';
+import { getColumnLabel } from '../model/importLabels';
 import { ImportErrorNotice } from './ImportErrorNotice';
 
 const SEPARATOR_OPTIONS: Option<DecimalSeparator | null>[] = [

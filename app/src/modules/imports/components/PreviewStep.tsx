@@ -4,7 +4,7 @@ import { TableIcon } from 'phosphor-react-native/src/icons/Table';
 import type { ReactNode } from 'react';
 import { Button, Column, ListCard, ListRow, Notice, Row, StackScreen, Text } from '../../../ui';
 import type { FileImport, ImportAttempt } from '../hooks/useFileImport';
-import { formatRecordCount, listIgnoredColumns } from '../importLabels';
+import { formatRecordCount, listIgnoredColumns } from '../model/importLabels';
 import { ImportErrorNotice } from './ImportErrorNotice';
 import { ResultList } from './ResultList';
 

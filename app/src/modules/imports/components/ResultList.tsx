@@ -3,7 +3,7 @@ import type { ImportEntityType } from '@domkrat/core/imports/fields';
 import type { ImportResult, RecordChange, RowMessage } from '@domkrat/core/imports/schemas';
 import { useState, type ReactNode } from 'react';
 import { Card, ChipGroup, FigureTile, Row, Text, VirtualList } from '../../../ui';
-import { describeRecordChange } from '../importLabels';
+import { describeRecordChange } from '../model/importLabels';
 
 interface ResultGroup {
   label: string;

@@ -4,7 +4,7 @@ import type { Acknowledgement, Doc } from '@domkrat/core/knowledge/schemas';
 import { partition } from 'es-toolkit';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { useState, type ReactNode } from 'react';
-import { useServerQuery } from '../../../api/useServerQuery';
+import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { sortByName } from '../../../common/sortByName';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRows } from '../../../sync/useCache';

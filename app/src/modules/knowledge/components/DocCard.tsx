@@ -8,8 +8,8 @@ import { StyleSheet } from 'react-native';
 import { CORNER_RADII } from '../../../theme';
 import { Badge, Card, Column, Row, Text } from '../../../ui';
 import { MediaImage } from '../../media/components/MediaImage';
-import { listPhotoIds } from '../docFormValues';
-import { getExcerpt } from '../markdown/parseMarkdown';
+import { listPhotoIds } from '../model/docFormValues';
+import { getExcerpt } from '../model/parseMarkdown';
 
 /** Enough Markdown for two lines. Parsing whole texts would slow scrolling down. */
 const EXCERPT_SOURCE_LENGTH = 500;

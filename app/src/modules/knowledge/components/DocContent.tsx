@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { Card, Section, Text } from '../../../ui';
 import { PhotoStrip } from '../../media/components/PhotoStrip';
-import type { DocFormValues } from '../docFormValues';
-import { MarkdownView } from '../markdown/MarkdownView';
+import type { DocFormValues } from '../model/docFormValues';
+import { MarkdownView } from './markdown/MarkdownView';
 import { VideoPlayer } from './VideoPlayer';
 
 type Props = Pick<DocFormValues, 'title' | 'body' | 'photoIds' | 'videoIds'>;

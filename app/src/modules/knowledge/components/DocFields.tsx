@@ -5,10 +5,10 @@ import { useController } from 'react-hook-form';
 import { useRows } from '../../../sync/useCache';
 import { ChipGroup, FieldFrame, FormSwitchField, FormTextField, ListCard } from '../../../ui';
 import { PhotoStrip } from '../../media/components/PhotoStrip';
-import { DEFAULT_SECTION_TITLE } from '../docLabels';
-import { listSections } from '../docSearch';
+import { DEFAULT_SECTION_TITLE } from '../model/docLabels';
+import { listSections } from '../model/docSearch';
 import type { DocEditor } from '../hooks/useDocEditor';
-import { MarkdownField } from '../markdown/MarkdownField';
+import { MarkdownField } from './markdown/MarkdownField';
 import { VideoField } from './VideoField';
 
 interface Props {

@@ -6,14 +6,14 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { ApiError } from '../../../api/ApiError';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useSession } from '../../../session/SessionContext';
 import { showErrorToast } from '../../../stores/toastStore';
 import { useRow } from '../../../sync/useCache';
-import { docFormSchema, getDocFormValues, type DocFormValues } from '../docFormValues';
-import { deleteDraft, findDraft, saveDraft, type DocDraft } from '../draftStore';
+import { docFormSchema, getDocFormValues, type DocFormValues } from '../model/docFormValues';
+import { deleteDraft, findDraft, saveDraft, type DocDraft } from '../services/draftStore';
 import { buildCreateDocRequest, buildUpdateDocRequest } from '../services/docRequests';
 import { useVideoUpload, type VideoUpload } from './useVideoUpload';
 

@@ -14,8 +14,8 @@ import {
 } from '../../../ui';
 import { DocContent } from '../components/DocContent';
 import { DocFields } from '../components/DocFields';
-import { docFormSchema } from '../docFormValues';
-import { DOC_KIND_LABELS } from '../docLabels';
+import { docFormSchema } from '../model/docFormValues';
+import { DOC_KIND_LABELS } from '../model/docLabels';
 import { useDocEditor, type DocEditor } from '../hooks/useDocEditor';
 
 type EditorMode = 'edit' | 'preview';

@@ -24,9 +24,9 @@ import {
 import { AcknowledgementsCard } from '../components/AcknowledgementsCard';
 import { DocActionMenu } from '../components/DocActionMenu';
 import { DocContent } from '../components/DocContent';
-import { listPhotoIds } from '../docFormValues';
-import { DOC_KIND_LABELS } from '../docLabels';
-import { getSectionTitle } from '../docSearch';
+import { listPhotoIds } from '../model/docFormValues';
+import { DOC_KIND_LABELS } from '../model/docLabels';
+import { getSectionTitle } from '../model/docSearch';
 import { acknowledgeDocOperation } from '../services/docRequests';
 
 function AcknowledgementFooter({ doc }: { doc: Doc }): ReactNode {

@@ -17,8 +17,8 @@ import {
   VirtualList,
 } from '../../../ui';
 import { DocCard } from '../components/DocCard';
-import { DOC_KIND_LABELS } from '../docLabels';
-import { getSectionTitle, searchDocs } from '../docSearch';
+import { DOC_KIND_LABELS } from '../model/docLabels';
+import { getSectionTitle, searchDocs } from '../model/docSearch';
 import { usePendingProcedures } from '../hooks/usePendingProcedures';
 
 export function KnowledgeBaseScreen(): ReactNode {

@@ -4,8 +4,8 @@ import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactNode } from 'react';
 import { useRow, useRows, useTable } from '../../../sync/useCache';
 import { IconButton, ListCard, ListRow, SearchField, Section, Text } from '../../../ui';
-import { formatOrderTitle } from '../../orders/orderLabels';
-import { searchOrders } from '../../orders/orderSearch';
+import { formatOrderTitle } from '../../orders/model/orderLabels';
+import { searchOrders } from '../../orders/model/orderSearch';
 
 const MAX_MATCH_COUNT = 3;
 

@@ -2,7 +2,7 @@ import { handleReviewSchema, type Review } from '@domkrat/core/marketing/schemas
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { Button, FormTextField, Sheet, Text } from '../../../ui';
 import { buildMarkHandledRequest } from '../services/marketingRequests';

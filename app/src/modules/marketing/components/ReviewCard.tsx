@@ -10,7 +10,7 @@ import type { ReactNode } from 'react';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRow, useTable } from '../../../sync/useCache';
 import { Button, CallButton, Card, Column, Notice, Row, Text } from '../../../ui';
-import { formatOrderNumber } from '../../orders/orderLabels';
+import { formatOrderNumber } from '../../orders/model/orderLabels';
 import { RatingStars } from './RatingStars';
 
 interface Props {

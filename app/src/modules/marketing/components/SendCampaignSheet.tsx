@@ -7,12 +7,12 @@ import {
 } from '@domkrat/core/messages/templates';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import type { ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useOrganisation, useRow, useRows } from '../../../sync/useCache';
 import { Button, Sheet, Text } from '../../../ui';
 import { MessageBubble } from '../../messages/components/MessageBubble';
 import { buildCreateCampaignRequest } from '../services/marketingRequests';
-import { formatRecipientCount } from '../winbackLabels';
+import { formatRecipientCount } from '../model/winbackLabels';
 
 interface Props {
   clientIds: string[];

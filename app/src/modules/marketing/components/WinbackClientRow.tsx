@@ -9,7 +9,7 @@ import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Icon, IconButton, ListCard, PressableView, Row, Text } from '../../../ui';
-import { SKIP_REASON_LABELS } from '../winbackLabels';
+import { SKIP_REASON_LABELS } from '../model/winbackLabels';
 
 interface Props {
   client: WinbackClient;

@@ -2,7 +2,7 @@ import { winbackSettingsSchema } from '@domkrat/core/marketing/winbackSchemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useOrganisation } from '../../../sync/useCache';
 import { Button, ChipGroup, FormNumberField, Sheet } from '../../../ui';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useAsyncAction } from '../../../common/useAsyncAction';
 import { useSession } from '../../../session/SessionContext';
 import { showToast } from '../../../stores/toastStore';
-import { formatRecipientCount } from '../winbackLabels';
+import { formatRecipientCount } from '../model/winbackLabels';
 
 interface Selection {
   selectedIds: string[];

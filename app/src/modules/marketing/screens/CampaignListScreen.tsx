@@ -2,7 +2,7 @@ import type { Campaign } from '@domkrat/core/marketing/winbackSchemas';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
 import type { ReactNode } from 'react';
-import { useServerList } from '../../../api/useServerQuery';
+import { useServerList } from '../../../api/legacy/useServerQuery';
 import { PagedList, StackScreen, StateMessage } from '../../../ui';
 import { CampaignCard } from '../components/CampaignCard';
 

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { trimEnd } from 'es-toolkit';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../api/useServerQuery';
+import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
 import {
@@ -16,9 +16,9 @@ import {
   Text,
   VirtualList,
 } from '../../../ui';
-import { FAILURE_TEXTS } from '../../messages/messageLabels';
+import { FAILURE_TEXTS } from '../../messages/model/messageLabels';
 import { CampaignCard } from '../components/CampaignCard';
-import { SKIP_REASON_LABELS } from '../winbackLabels';
+import { SKIP_REASON_LABELS } from '../model/winbackLabels';
 
 const REASON_TEXTS = { ...SKIP_REASON_LABELS, ...FAILURE_TEXTS };
 

@@ -7,8 +7,8 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
-import { useServerQuery } from '../../../api/useServerQuery';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
+import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { showToast } from '../../../stores/toastStore';

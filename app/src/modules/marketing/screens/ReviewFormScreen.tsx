@@ -6,7 +6,7 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import {

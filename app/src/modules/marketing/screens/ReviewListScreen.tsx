@@ -4,7 +4,7 @@ import { orderBy } from 'es-toolkit';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { useState, type ReactNode } from 'react';
-import { useServerList, useServerQuery } from '../../../api/useServerQuery';
+import { useServerList, useServerQuery } from '../../../api/legacy/useServerQuery';
 import { sortByName } from '../../../common/sortByName';
 import { listRows } from '../../../sync/tables';
 import { useRows, useTable } from '../../../sync/useCache';

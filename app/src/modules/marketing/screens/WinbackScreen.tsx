@@ -6,7 +6,7 @@ import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTi
 import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { useState, type ReactNode } from 'react';
-import { useServerList } from '../../../api/useServerQuery';
+import { useServerList } from '../../../api/legacy/useServerQuery';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation } from '../../../sync/useCache';
 import { Button, IconButton, PagedList, Row, StackScreen, StateMessage } from '../../../ui';
@@ -14,7 +14,7 @@ import { SendCampaignSheet } from '../components/SendCampaignSheet';
 import { WinbackClientRow } from '../components/WinbackClientRow';
 import { WinbackDaysSheet } from '../components/WinbackDaysSheet';
 import { useWinbackSelection } from '../hooks/useWinbackSelection';
-import { formatRecipientCount } from '../winbackLabels';
+import { formatRecipientCount } from '../model/winbackLabels';
 
 export function WinbackScreen(): ReactNode {
   const navigation = useNavigation();

@@ -5,7 +5,7 @@ import { useDateTimeFormatter } from '../../../common/useNow';
 import { useHasPermission } from '../../../sync/useCache';
 import { ListCard, ListRow } from '../../../ui';
 import { useLastOrderMessage } from '../hooks/useLastOrderMessage';
-import { getStatusAppearance } from '../messageLabels';
+import { getStatusAppearance } from '../model/messageLabels';
 import { CarReadySheet } from './CarReadySheet';
 
 /** Shows whether the client of a ready order was notified, and sends the message. */

@@ -3,11 +3,11 @@ import type { MessageLog } from '@domkrat/core/messages/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { ChatCircleTextIcon } from 'phosphor-react-native/src/icons/ChatCircleText';
 import type { ReactNode } from 'react';
-import { useServerList } from '../../../api/useServerQuery';
+import { useServerList } from '../../../api/legacy/useServerQuery';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { Badge, Button, ListCard, ListRow, Section } from '../../../ui';
-import { MESSENGER_LABELS } from '../../clients/clientLabels';
-import { getStatusAppearance, TEMPLATE_LABELS } from '../messageLabels';
+import { MESSENGER_LABELS } from '../../clients/model/clientLabels';
+import { getStatusAppearance, TEMPLATE_LABELS } from '../model/messageLabels';
 import { TelegramLinkRow } from './TelegramLinkRow';
 
 const PREVIEW_MESSAGE_COUNT = 3;

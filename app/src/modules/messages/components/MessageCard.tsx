@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRow } from '../../../sync/useCache';
 import { Badge, Card, Column, Row, Text } from '../../../ui';
-import { MESSENGER_LABELS } from '../../clients/clientLabels';
-import { FAILURE_TEXTS, getStatusAppearance, TEMPLATE_LABELS } from '../messageLabels';
+import { MESSENGER_LABELS } from '../../clients/model/clientLabels';
+import { FAILURE_TEXTS, getStatusAppearance, TEMPLATE_LABELS } from '../model/messageLabels';
 import { ManualSendButtons } from './ManualSendButtons';
 import { MessageBubble } from './MessageBubble';
 

@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { useRows } from '../../../sync/useCache';
 import type { Tone } from '../../../theme';
 import { Badge, ListRow } from '../../../ui';
-import { MESSENGER_LABELS } from '../../clients/clientLabels';
-import { FAILURE_TEXTS } from '../messageLabels';
+import { MESSENGER_LABELS } from '../../clients/model/clientLabels';
+import { FAILURE_TEXTS } from '../model/messageLabels';
 
 const CHANNEL_ICONS = { whatsapp: WhatsappLogoIcon, telegram: TelegramLogoIcon };
 

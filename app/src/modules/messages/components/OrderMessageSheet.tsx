@@ -13,13 +13,13 @@ import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { showToast } from '../../../stores/toastStore';
 import type { OnlineWriteRequest } from '../../../sync/onlineWrites';
 import { useIsOnline, useOrganisation, useRow, useRows } from '../../../sync/useCache';
 import { Avatar, Button, Column, Notice, Row, Sheet, Text } from '../../../ui';
-import { formatClientPhone, MESSENGER_LABELS } from '../../clients/clientLabels';
-import { FAILURE_TEXTS } from '../messageLabels';
+import { formatClientPhone, MESSENGER_LABELS } from '../../clients/model/clientLabels';
+import { FAILURE_TEXTS } from '../model/messageLabels';
 import { ManualSendButtons } from './ManualSendButtons';
 import { MessageBubble } from './MessageBubble';
 

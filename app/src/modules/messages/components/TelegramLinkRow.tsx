@@ -2,7 +2,7 @@ import type { Client } from '@domkrat/core/clients/schemas';
 import type { TelegramLink } from '@domkrat/core/messages/schemas';
 import { TelegramLogoIcon } from 'phosphor-react-native/src/icons/TelegramLogo';
 import { useState, type ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { requestConfirmation } from '../../../stores/confirmationStore';
 import { useHasPermission, useRow } from '../../../sync/useCache';
 import { Button, ListRow } from '../../../ui';

@@ -1,7 +1,7 @@
 import type { MessageLog } from '@domkrat/core/messages/schemas';
 import { ChatCircleTextIcon } from 'phosphor-react-native/src/icons/ChatCircleText';
 import type { ReactNode } from 'react';
-import { useServerList } from '../../../api/useServerQuery';
+import { useServerList } from '../../../api/legacy/useServerQuery';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
 import { PagedList, StackScreen, StateMessage } from '../../../ui';

@@ -1,7 +1,7 @@
 import type { MessageLog, MessageStatus } from '@domkrat/core/messages/schemas';
 import { ChatCircleTextIcon } from 'phosphor-react-native/src/icons/ChatCircleText';
 import { useState, type ReactNode } from 'react';
-import { useServerList } from '../../../api/useServerQuery';
+import { useServerList } from '../../../api/legacy/useServerQuery';
 import { ChipGroup, PagedList, StackScreen, StateMessage, type Option } from '../../../ui';
 import { MessageCard } from '../components/MessageCard';
 

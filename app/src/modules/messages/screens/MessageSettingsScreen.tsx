@@ -7,11 +7,11 @@ import {
 } from '@domkrat/core/messages/templates';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useRows } from '../../../sync/useCache';
 import { ListCard, ListRow, ScrollContent, Section, StackScreen, SwitchField } from '../../../ui';
 import { MessengerStatusRow } from '../components/MessengerStatusRow';
-import { TEMPLATE_LABELS } from '../messageLabels';
+import { TEMPLATE_LABELS } from '../model/messageLabels';
 import { buildSaveTemplateRequest } from '../services/messageRequests';
 
 function AutomaticMessageSwitch({

@@ -13,7 +13,7 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useRouteParams } from '../../../navigation/routeParams';
@@ -31,7 +31,7 @@ import {
   Text,
 } from '../../../ui';
 import { MessageBubble } from '../components/MessageBubble';
-import { TEMPLATE_LABELS } from '../messageLabels';
+import { TEMPLATE_LABELS } from '../model/messageLabels';
 import { buildSaveTemplateRequest } from '../services/messageRequests';
 
 const EXAMPLE_CLIENT = { name: 'Андрей' };

@@ -7,7 +7,7 @@ import { useCurrentEmployee } from '../../../sync/useCache';
 import { Button, ChipGroup, ScrollContent, Section, TabScreen, type Option } from '../../../ui';
 import { usePendingProcedures } from '../../knowledge/hooks/usePendingProcedures';
 import { useSignOut } from '../hooks/useSignOut';
-import { menuGroups } from '../menuGroups';
+import { menuGroups } from '../model/menuGroups';
 
 const THEME_OPTIONS: Option<ThemePreference>[] = [
   { value: 'system', label: 'Как в системе' },

@@ -6,10 +6,10 @@ import type { ReactNode } from 'react';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRow } from '../../../sync/useCache';
 import { Badge, Card, Column, Row, Text } from '../../../ui';
-import { formatVehicleName } from '../../clients/clientLabels';
+import { formatVehicleName } from '../../clients/model/clientLabels';
 import { PlateBadge } from '../../clients/components/PlateBadge';
 import { useOrderStatusLabel } from '../hooks/useOrderStatusLabel';
-import { formatOrderNumber, ORDER_STATUS_TONES, summarizeOrder } from '../orderLabels';
+import { formatOrderNumber, ORDER_STATUS_TONES, summarizeOrder } from '../model/orderLabels';
 
 /** A card that opens the order. */
 export function OrderRow({ order }: { order: OrderSummary }): ReactNode {

@@ -2,10 +2,10 @@ import { addDays, getDayStart } from '@domkrat/core/common/localTime';
 import type { OrderSummary } from '@domkrat/core/orders/schemas';
 import { CACHE_RETENTION_DAYS } from '@domkrat/core/sync/schemas';
 import { useEffect, useMemo, useState } from 'react';
-import { useServerList } from '../../../api/useServerQuery';
+import { useServerList } from '../../../api/legacy/useServerQuery';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation, useTable } from '../../../sync/useCache';
-import { buildSearchParameters, type StatusFilter } from '../orderList';
+import { buildSearchParameters, type StatusFilter } from '../model/orderList';
 
 const SEARCH_DEBOUNCE_MS = 300;
 

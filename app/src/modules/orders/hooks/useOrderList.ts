@@ -2,8 +2,8 @@ import type { OrderSummary } from '@domkrat/core/orders/schemas';
 import { useDeferredValue, useMemo } from 'react';
 import { listRows } from '../../../sync/tables';
 import { useCurrentEmployee, useRows, useTable } from '../../../sync/useCache';
-import { matchesStatusFilter, sortOrders, type StatusFilter } from '../orderList';
-import { filterMechanicOrders, searchOrders } from '../orderSearch';
+import { matchesStatusFilter, sortOrders, type StatusFilter } from '../model/orderList';
+import { filterMechanicOrders, searchOrders } from '../model/orderSearch';
 import { useOlderOrders, type OlderOrders } from './useOlderOrders';
 
 /** A list with fewer rows requests older orders without waiting to be scrolled. */

@@ -1,6 +1,6 @@
 import type { OrderSummary } from '@domkrat/core/orders/schemas';
 import { useRow } from '../../../sync/useCache';
-import { ORDER_STATUS_LABELS } from '../orderLabels';
+import { ORDER_STATUS_LABELS } from '../model/orderLabels';
 
 /** Returns the title of the order's column, or the name of its status when it is off the board. */
 export function useOrderStatusLabel(order: OrderSummary): string {

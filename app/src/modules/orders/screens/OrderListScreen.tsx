@@ -20,7 +20,7 @@ import {
 import { OrderRow } from '../components/OrderRow';
 import type { OlderOrders } from '../hooks/useOlderOrders';
 import { useOrderList, type OrderFilter } from '../hooks/useOrderList';
-import { formatOpenOrderCount } from '../orderLabels';
+import { formatOpenOrderCount } from '../model/orderLabels';
 
 const FILTER_OPTIONS: Option<OrderFilter>[] = [
   { value: 'all', label: 'Все' },

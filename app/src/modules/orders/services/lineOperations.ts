@@ -6,9 +6,9 @@ import { unionBy } from 'es-toolkit';
 import { describeFields } from '../../../sync/describeFields';
 import type { OperationDefinition } from '../../../sync/operation';
 import type { Tables } from '../../../sync/tables';
-import { formatLinePricing } from '../orderLabels';
-import { describeOrder } from './describeOrder';
-import { buildPredictedLine, replaceLines, type IdentifiedLine } from './orderPrediction';
+import { formatLinePricing } from '../model/orderLabels';
+import { describeOrder } from '../model/describeOrder';
+import { buildPredictedLine, replaceLines, type IdentifiedLine } from '../model/orderPrediction';
 
 interface LineKey {
   orderId: string;

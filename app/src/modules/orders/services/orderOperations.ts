@@ -5,9 +5,9 @@ import { omit, union, without } from 'es-toolkit';
 import { describeFields } from '../../../sync/describeFields';
 import type { OperationDefinition } from '../../../sync/operation';
 import { listRows } from '../../../sync/tables';
-import { describeOrder } from './describeOrder';
+import { describeOrder } from '../model/describeOrder';
 import { describeNewLines, lineOperations } from './lineOperations';
-import { buildPredictedLine, storeOrder, type IdentifiedLine } from './orderPrediction';
+import { buildPredictedLine, storeOrder, type IdentifiedLine } from '../model/orderPrediction';
 
 interface NewOrder extends CreateOrderInput {
   id: string;

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useOrganisation } from '../../../sync/useCache';
 import { FormNumberField, Notice, Text, ValueRow } from '../../../ui';
-import { formatPoints } from '../../clients/clientLabels';
+import { formatPoints } from '../../clients/model/clientLabels';
 import { SettingsForm } from '../components/SettingsForm';
 
 const formSchema = organisationSettingsSchema.pick({

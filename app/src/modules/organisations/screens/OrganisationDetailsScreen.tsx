@@ -10,7 +10,7 @@ import { allowBlank } from '../../../common/formValues';
 import { useOrganisation } from '../../../sync/useCache';
 import { FormChipField, FormSelectField, FormTextField } from '../../../ui';
 import { SettingsForm } from '../components/SettingsForm';
-import { TAX_SYSTEM_LABELS } from '../organisationLabels';
+import { TAX_SYSTEM_LABELS } from '../model/organisationLabels';
 
 const formSchema = organisationSettingsSchema
   .pick({

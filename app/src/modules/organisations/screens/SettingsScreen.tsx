@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { MenuSection } from '../../../navigation/MenuSection';
 import { useOrganisation } from '../../../sync/useCache';
 import { ScrollContent, StackScreen } from '../../../ui';
-import { settingsGroups } from '../settingsGroups';
+import { settingsGroups } from '../model/settingsGroups';
 
 export function SettingsScreen(): ReactNode {
   const organisation = useOrganisation();

@@ -8,7 +8,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useOrganisation } from '../../../sync/useCache';
 import { Icon, ListCard, ListRow, PressableView, type Option } from '../../../ui';
 import { SettingsForm } from '../components/SettingsForm';
-import { TILL_MODE_LABELS } from '../organisationLabels';
+import { TILL_MODE_LABELS } from '../model/organisationLabels';
 
 const formSchema = organisationSettingsSchema.pick({ till_mode: true });
 

@@ -1,7 +1,7 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useState, type ReactNode } from 'react';
-import { useMoneyWrite } from '../../../api/useMoneyWrite';
+import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
 import { Button } from '../../../ui';
 import { getPaymentScope } from '../services/paymentRequests';
 import { PaymentSheet } from './PaymentSheet';

@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { useHasPermission } from '../../../sync/useCache';
 import { Card, Divider, Section } from '../../../ui';
 import { UnresolvedReceiptCard } from '../../fiscal/components/UnresolvedReceiptCard';
-import { hasOpenPlan } from '../instalments/openPlans';
-import { PlanProgress } from '../instalments/PlanProgress';
-import { RescheduleButton } from '../instalments/RescheduleButton';
-import { ScheduleList } from '../instalments/ScheduleList';
-import { RefundActions } from '../refunds/RefundActions';
+import { hasOpenPlan } from '../model/openPlans';
+import { PlanProgress } from './instalments/PlanProgress';
+import { RescheduleButton } from './instalments/RescheduleButton';
+import { ScheduleList } from './instalments/ScheduleList';
+import { RefundActions } from './refunds/RefundActions';
 import { OrderTotalsCard } from './OrderTotalsCard';
 
 /** The totals of an order with its payments, failed receipts, refund actions and plan. */

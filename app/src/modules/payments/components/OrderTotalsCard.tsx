@@ -8,9 +8,9 @@ import { StyleSheet } from 'react-native';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { MIN_TOUCH_SIZE } from '../../../theme';
 import { Card, Divider, PressableView, Row, Text, ValueRow } from '../../../ui';
-import { formatPoints } from '../../clients/clientLabels';
+import { formatPoints } from '../../clients/model/clientLabels';
 import { ReceiptStatusBadge } from '../../fiscal/components/ReceiptStatusBadge';
-import { listStatementEntries, type StatementEntry } from '../orderStatement';
+import { listStatementEntries, type StatementEntry } from '../model/orderStatement';
 
 function StatementRow({ receipt, title, methodsText, moneyAmount }: StatementEntry): ReactNode {
   const navigation = useNavigation();

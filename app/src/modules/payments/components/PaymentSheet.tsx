@@ -1,16 +1,16 @@
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useState, type ReactNode } from 'react';
-import { UnconfirmedWriteNotice } from '../../../api/UnconfirmedWriteNotice';
-import { useMoneyWrite } from '../../../api/useMoneyWrite';
+import { UnconfirmedWriteNotice } from '../../../ui/UnconfirmedWriteNotice';
+import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
 import { useOrganisation, usePermissions, useRow } from '../../../sync/useCache';
 import { Notice, Sheet } from '../../../ui';
 import { OpenShiftSheet } from '../../shifts/components/OpenShiftSheet';
 import { useOpenShift } from '../../shifts/hooks/useOpenShift';
-import { PaymentFormSheet } from '../checkout/PaymentFormSheet';
-import { findPaymentRefusal } from '../checkout/paymentRefusal';
-import { PaymentResultSheet, type PaymentResult } from '../checkout/PaymentResultSheet';
-import { getPaymentSheetTitle } from '../paymentLabels';
-import { StartRefundButton } from '../refunds/StartRefundButton';
+import { PaymentFormSheet } from './checkout/PaymentFormSheet';
+import { findPaymentRefusal } from '../model/paymentRefusal';
+import { PaymentResultSheet, type PaymentResult } from './checkout/PaymentResultSheet';
+import { getPaymentSheetTitle } from '../model/paymentLabels';
+import { StartRefundButton } from './refunds/StartRefundButton';
 import { getPaymentScope } from '../services/paymentRequests';
 import { ClosedShiftNotice } from './ClosedShiftNotice';
 

@@ -17,11 +17,11 @@ import {
   StateMessage,
   VirtualList,
 } from '../../../ui';
-import { searchOrders } from '../../orders/orderSearch';
+import { searchOrders } from '../../orders/model/orderSearch';
 import { PaymentSheet } from '../components/PaymentSheet';
-import { hasOpenPlan, listOrdersWithOpenPlan, type OrderWithPlan } from '../instalments/openPlans';
-import { PlanCard } from '../instalments/PlanCard';
-import { RescheduleSheet } from '../instalments/RescheduleSheet';
+import { hasOpenPlan, listOrdersWithOpenPlan, type OrderWithPlan } from '../model/openPlans';
+import { PlanCard } from '../components/instalments/PlanCard';
+import { RescheduleSheet } from '../components/instalments/RescheduleSheet';
 
 const PLAN_FORMS = ['рассрочка', 'рассрочки', 'рассрочек'] as const;
 

@@ -4,7 +4,7 @@ import type { LoyaltyEntry } from '@domkrat/core/payments/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
 import type { ReactNode } from 'react';
-import { useServerList } from '../../../api/useServerQuery';
+import { useServerList } from '../../../api/legacy/useServerQuery';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useOrganisation, useRow } from '../../../sync/useCache';
@@ -17,9 +17,9 @@ import {
   StackScreen,
   StateMessage,
 } from '../../../ui';
-import { formatPoints } from '../../clients/clientLabels';
-import { formatOrderNumber } from '../../orders/orderLabels';
-import { LOYALTY_ENTRY_LABELS } from '../paymentLabels';
+import { formatPoints } from '../../clients/model/clientLabels';
+import { formatOrderNumber } from '../../orders/model/orderLabels';
+import { LOYALTY_ENTRY_LABELS } from '../model/paymentLabels';
 
 function LoyaltyEntryRow({ entry }: { entry: LoyaltyEntry }): ReactNode {
   const navigation = useNavigation();

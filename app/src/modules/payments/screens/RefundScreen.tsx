@@ -8,9 +8,9 @@ import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { getCodeMessage } from '../../../api/getErrorMessage';
-import { UnconfirmedWriteNotice } from '../../../api/UnconfirmedWriteNotice';
-import { useMoneyWrite } from '../../../api/useMoneyWrite';
-import { useServerQuery } from '../../../api/useServerQuery';
+import { UnconfirmedWriteNotice } from '../../../ui/UnconfirmedWriteNotice';
+import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
+import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useRouteParams } from '../../../navigation/routeParams';
@@ -25,18 +25,18 @@ import {
   StackScreen,
   StateMessage,
 } from '../../../ui';
-import { formatOrderNumber } from '../../orders/orderLabels';
+import { formatOrderNumber } from '../../orders/model/orderLabels';
 import { OpenShiftSheet } from '../../shifts/components/OpenShiftSheet';
 import { useOpenShift } from '../../shifts/hooks/useOpenShift';
 import { ClosedShiftNotice } from '../components/ClosedShiftNotice';
-import { formatTender } from '../paymentLabels';
-import { RefundFields } from '../refunds/RefundFields';
+import { formatTender } from '../model/paymentLabels';
+import { RefundFields } from '../components/refunds/RefundFields';
 import {
   createRefundFormSchema,
   getDefaultRefundValues,
   isRefundable,
-} from '../refunds/refundForm';
-import { reportFirstIssue } from '../reportFirstIssue';
+} from '../model/refundForm';
+import { reportFirstIssue } from '../components/reportFirstIssue';
 import { buildRefundRequest, getRefundScope } from '../services/paymentRequests';
 
 function confirmRefund({ tenders }: CreateRefundInput): Promise<boolean> {

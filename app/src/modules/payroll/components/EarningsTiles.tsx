@@ -5,7 +5,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
 import { useRows } from '../../../sync/useCache';
 import { FigureTile, Row, Section } from '../../../ui';
-import { calculateOwnEarnings } from '../ownEarnings';
+import { calculateOwnEarnings } from '../model/ownEarnings';
 
 /** A six-digit amount with kopecks does not fit a tile at 360 dp. */
 function formatWholeRoubles(amount: number): string {

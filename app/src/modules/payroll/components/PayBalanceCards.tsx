@@ -4,7 +4,7 @@ import type { Employee } from '@domkrat/core/employees/schemas';
 import type { PayBalance } from '@domkrat/core/payroll/schemas';
 import type { ReactNode } from 'react';
 import { Card, FigureCard, ListCard, ListRow, Section, ValueRow } from '../../../ui';
-import { describePayTerms, getBalanceLabel, listBalanceLines } from '../payLabels';
+import { describePayTerms, getBalanceLabel, listBalanceLines } from '../model/payLabels';
 
 interface Props {
   employee: Employee;

@@ -10,13 +10,13 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { MoneyFormSheet } from '../../../api/MoneyFormSheet';
-import { useMoneyWrite } from '../../../api/useMoneyWrite';
+import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
+import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { FormMoneyField, FormTextField, Text } from '../../../ui';
 import { PaymentSourceField } from '../../shifts/components/PaymentSourceField';
-import { reportTillError } from '../../shifts/reportTillError';
-import { describeRecipientAction } from '../payLabels';
+import { reportTillError } from '../../shifts/components/reportTillError';
+import { describeRecipientAction } from '../model/payLabels';
 import { buildCreatePayEntryRequest } from '../services/payrollRequests';
 import { PayEntryWarning } from './PayEntryWarning';
 

@@ -26,7 +26,7 @@ import {
   formatBalanceChange,
   getPayEntryStatus,
   getPayEntryTitle,
-} from '../payLabels';
+} from '../model/payLabels';
 
 const TYPE_ICONS: Record<PayEntryType, { icon: IconComponent; tone: Tone }> = {
   accrual: { icon: WrenchIcon, tone: 'brand' },

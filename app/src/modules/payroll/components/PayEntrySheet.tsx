@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useHasPermission, useRow } from '../../../sync/useCache';
 import { Badge, Card, Row, Sheet, Text, ValueRow } from '../../../ui';
-import { getPayEntryStatus, getPayEntryTitle } from '../payLabels';
+import { getPayEntryStatus, getPayEntryTitle } from '../model/payLabels';
 import { ReversePayEntryButton } from './ReversePayEntryButton';
 
 export function PayEntrySheet({

@@ -5,7 +5,7 @@ import type { PayEntry } from '@domkrat/core/payroll/schemas';
 import { sortBy } from 'es-toolkit';
 import { HandCoinsIcon } from 'phosphor-react-native/src/icons/HandCoins';
 import type { ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { requestConfirmation } from '../../../stores/confirmationStore';
 import { showToast } from '../../../stores/toastStore';

@@ -1,8 +1,8 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { PayEntry } from '@domkrat/core/payroll/schemas';
 import type { ReactNode } from 'react';
-import { ReversalButton } from '../../../api/ReversalButton';
-import { getPayEntryTitle } from '../payLabels';
+import { ReversalButton } from '../../../api/legacy/ReversalButton';
+import { getPayEntryTitle } from '../model/payLabels';
 import { buildReversePayEntryRequest } from '../services/payrollRequests';
 
 interface Props {

@@ -8,7 +8,7 @@ import { useOrganisation } from '../../../sync/useCache';
 import { IconButton } from '../../../ui';
 import { useSharePdf } from '../../documents/hooks/useSharePdf';
 import { usePayslip } from '../hooks/usePayslip';
-import { buildPayslipDocument } from '../payslipDocument';
+import { buildPayslipDocument } from '../model/payslipDocument';
 
 export function SharePayslipButton({
   employee,

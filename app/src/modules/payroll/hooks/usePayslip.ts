@@ -1,6 +1,6 @@
 import type { Payslip } from '@domkrat/core/payroll/schemas';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useServerQuery } from '../../../api/useServerQuery';
+import { useServerQuery } from '../../../api/legacy/useServerQuery';
 
 const FIRST_PAGE_ENTRY_COUNT = 100;
 

@@ -3,7 +3,7 @@ import { calculateEarnings, hasPayActivity } from '@domkrat/core/payroll/payBala
 import type { PayrollSummary } from '@domkrat/core/payroll/schemas';
 import { partition, sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../api/useServerQuery';
+import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { sortByName } from '../../../common/sortByName';
 import { useTable } from '../../../sync/useCache';
 import { FigureCard, QueryContent, ScrollContent, Section, StackScreen } from '../../../ui';

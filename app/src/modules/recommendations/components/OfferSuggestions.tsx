@@ -4,7 +4,7 @@ import type { LineKind } from '@domkrat/core/orders/schemas';
 import { calculateOfferTotal, type Offer } from '@domkrat/core/recommendations/schemas';
 import type { ReactNode } from 'react';
 import { ListCard, ListRow } from '../../../ui';
-import { usePickerEntries } from '../../orders/hooks/usePickerEntries';
+import { usePickerEntries } from '../../catalogue/hooks/usePickerEntries';
 import { StockBadge } from '../../stock/components/StockBadge';
 
 const MAX_SUGGESTION_COUNT = 3;

@@ -2,7 +2,7 @@ import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import type { OrderLink } from '@domkrat/core/recommendations/schemas';
 import { LinkSimpleIcon } from 'phosphor-react-native/src/icons/LinkSimple';
 import { useState, type ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { ListCard, ListRow } from '../../../ui';
 import { OrderMessageSheet } from '../../messages/components/OrderMessageSheet';
 import { buildIssueLinkRequest, buildSendLinkRequest } from '../services/orderLinkRequests';

@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useHasPermission, useRows } from '../../../sync/useCache';
 import { Button, Card, Section, Text } from '../../../ui';
 import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
-import { listVehicleRecommendations } from '../recommendationSelectors';
+import { listVehicleRecommendations } from '../model/recommendationSelectors';
 import { AnswerActions } from './AnswerActions';
 import { OrderLinkRow } from './OrderLinkRow';
 import { RecommendationCard } from './RecommendationCard';

@@ -2,7 +2,7 @@ import { isRecommendationOpen } from '@domkrat/core/recommendations/schemas';
 import type { ReactNode } from 'react';
 import { useRows } from '../../../sync/useCache';
 import { Section } from '../../../ui';
-import { listVehicleRecommendations } from '../recommendationSelectors';
+import { listVehicleRecommendations } from '../model/recommendationSelectors';
 import { RecommendationCard } from './RecommendationCard';
 
 export function VehicleRecommendationsSection({ vehicleId }: { vehicleId: string }): ReactNode {

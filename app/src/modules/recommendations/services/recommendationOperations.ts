@@ -13,7 +13,7 @@ import { selectAssigneeId } from '@domkrat/core/recommendations/selectAssigneeId
 import { compact } from 'es-toolkit';
 import type { OperationDefinition } from '../../../sync/operation';
 import type { Tables } from '../../../sync/tables';
-import { buildPredictedLine, replaceLines } from '../../orders/services/orderPrediction';
+import { buildPredictedLine, replaceLines } from '../../orders/model/orderPrediction';
 
 function describeValues({ offer, comment }: Partial<RecommendationFields> = {}): string[] {
   return compact([offer && `${offer.name}: ${formatMoney(calculateOfferTotal(offer))}`, comment]);

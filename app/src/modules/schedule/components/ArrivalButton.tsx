@@ -2,7 +2,7 @@ import { formatPhone } from '@domkrat/core/common/phone';
 import type { Booking } from '@domkrat/core/schedule/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useAsyncAction } from '../../../common/useAsyncAction';
 import { useHasPermission } from '../../../sync/useCache';
 import { Button, Sheet } from '../../../ui';

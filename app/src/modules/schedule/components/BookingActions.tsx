@@ -2,7 +2,7 @@ import { isActiveBooking } from '@domkrat/core/schedule/bookings';
 import type { Booking } from '@domkrat/core/schedule/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useNow } from '../../../common/useNow';
 import { showToast } from '../../../stores/toastStore';
 import { Button, Row } from '../../../ui';

@@ -3,7 +3,7 @@ import type { Booking } from '@domkrat/core/schedule/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { unionBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useServerList } from '../../../api/useServerQuery';
+import { useServerList } from '../../../api/legacy/useServerQuery';
 import { useNow } from '../../../common/useNow';
 import { useRows } from '../../../sync/useCache';
 import { Button } from '../../../ui';

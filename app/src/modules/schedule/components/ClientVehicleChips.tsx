@@ -2,7 +2,7 @@ import type { Vehicle } from '@domkrat/core/clients/schemas';
 import type { ReactNode } from 'react';
 import { useRows } from '../../../sync/useCache';
 import { Chip, Row } from '../../../ui';
-import { formatVehicleName } from '../../clients/clientLabels';
+import { formatVehicleName } from '../../clients/model/clientLabels';
 
 interface Props {
   clientId: string;

@@ -6,7 +6,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useRows, useTable } from '../../../sync/useCache';
 import { Text } from '../../../ui';
-import { calculateUnscheduledMinutes } from '../bookingSelectors';
+import { calculateUnscheduledMinutes } from '../model/bookingSelectors';
 import { BookingListSection } from './BookingListSection';
 
 export function OrderBookingsSection({ order }: { order: WorkOrder }): ReactNode {

@@ -2,10 +2,10 @@ import { joinDetails } from '@domkrat/core/common/joinDetails';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useState, type ReactNode } from 'react';
 import { Column, ListRow, NoMatchMessage, SearchField, Sheet, Text } from '../../../ui';
-import { formatVehicleName } from '../../clients/clientLabels';
+import { formatVehicleName } from '../../clients/model/clientLabels';
 import { PlateBadge } from '../../clients/components/PlateBadge';
-import { formatOrderNumber, summarizeOrder } from '../../orders/orderLabels';
-import { searchOrders } from '../../orders/orderSearch';
+import { formatOrderNumber, summarizeOrder } from '../../orders/model/orderLabels';
+import { searchOrders } from '../../orders/model/orderSearch';
 import { useBookingTables } from '../hooks/useBookingTables';
 
 const MIN_SEARCHABLE_COUNT = 6;

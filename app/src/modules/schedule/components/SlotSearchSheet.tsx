@@ -20,7 +20,7 @@ import {
 } from '../../../ui';
 import { useSchedule } from '../hooks/useSchedule';
 import { useSlotFormatter } from '../hooks/useSlotFormatter';
-import { formatDayTitle, formatShortName } from '../scheduleLabels';
+import { formatDayTitle, formatShortName } from '../model/scheduleLabels';
 import { WeekStrip } from './WeekStrip';
 
 const DURATION_PRESETS = [30, 60, 90, 120, 180, 240, 360, 480];

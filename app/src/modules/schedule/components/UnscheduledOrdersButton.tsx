@@ -5,7 +5,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { useRows } from '../../../sync/useCache';
 import { createStylesHook, FLOATING_SHADOW, MIN_TOUCH_SIZE, SCREEN_PADDING } from '../../../theme';
 import { Icon, PressableView, Text } from '../../../ui';
-import { listUnscheduledOrders } from '../bookingSelectors';
+import { listUnscheduledOrders } from '../model/bookingSelectors';
 import { OrderPickerSheet } from './OrderPickerSheet';
 
 /** Floats over the schedule while an open order has no booking. */

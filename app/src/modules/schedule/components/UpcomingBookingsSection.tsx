@@ -8,10 +8,10 @@ import { useState, type ReactNode } from 'react';
 import { useNow } from '../../../common/useNow';
 import { useCurrentEmployee, useTable } from '../../../sync/useCache';
 import { Badge, Button, Card, Column, ListCard, ListRow, Row, Section, Text } from '../../../ui';
-import { describeBooking } from '../describeBooking';
+import { describeBooking } from '../model/describeBooking';
 import { useBookingTables } from '../hooks/useBookingTables';
 import { useSchedule } from '../hooks/useSchedule';
-import { formatShortName } from '../scheduleLabels';
+import { formatShortName } from '../model/scheduleLabels';
 import { ArrivalButton } from './ArrivalButton';
 import { BookingSheet } from './BookingSheet';
 

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
 import { CORNER_RADII, createStylesHook, MIN_TOUCH_SIZE } from '../../../theme';
 import { Icon, PressableView, Row, Text } from '../../../ui';
-import { listWeekDates } from '../weekLayout';
+import { listWeekDates } from '../model/weekLayout';
 
 /** Equals the inset of the week view's cells, so that the dates are their column headers. */
 const ARROW_WIDTH = 33;

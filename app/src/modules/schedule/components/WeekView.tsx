@@ -9,8 +9,8 @@ import { View } from 'react-native';
 import { CORNER_RADII, createStylesHook, useThemeColors } from '../../../theme';
 import { Card, PressableView, Row, Text, VirtualList } from '../../../ui';
 import type { CachedSchedule } from '../hooks/useSchedule';
-import { formatBookingCount, HIGH_WORKLOAD_PERCENT } from '../scheduleLabels';
-import { buildWeekRows, type WeekCell, type WeekRow } from '../weekLayout';
+import { formatBookingCount, HIGH_WORKLOAD_PERCENT } from '../model/scheduleLabels';
+import { buildWeekRows, type WeekCell, type WeekRow } from '../model/weekLayout';
 
 const TRACK_HEIGHT = 72;
 const SEGMENT_GAP = 1.5;

@@ -1,5 +1,5 @@
 import { scrollTo, useFrameCallback } from 'react-native-reanimated';
-import { calculateAutoScrollSpeed, clampValue, GRID_HEIGHT } from '../dragGeometry';
+import { calculateAutoScrollSpeed, clampValue, GRID_HEIGHT } from '../model/dragGeometry';
 import type { GridSurface } from './useGridSurface';
 
 /** Limits the jump after a dropped frame. */

@@ -5,7 +5,7 @@ import {
   isSamePlacement,
   MINUTE_HEIGHT,
   type Placement,
-} from '../dragGeometry';
+} from '../model/dragGeometry';
 import type { GridSurface } from './useGridSurface';
 
 export const LONG_PRESS_MS = 300;

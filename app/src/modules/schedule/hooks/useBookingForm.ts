@@ -5,7 +5,7 @@ import {
   bookingFormSchema,
   type BookingFormOutput,
   type BookingFormValues,
-} from '../bookingFormValues';
+} from '../model/bookingFormValues';
 
 export interface BookingForm {
   control: Control<BookingFormValues, unknown, BookingFormOutput>;

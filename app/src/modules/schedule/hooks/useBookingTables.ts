@@ -1,5 +1,5 @@
 import { useTable } from '../../../sync/useCache';
-import type { BookingTables } from '../describeBooking';
+import type { BookingTables } from '../model/describeBooking';
 
 /** Subscribes to the tables that `describeBooking` reads. */
 export function useBookingTables(): BookingTables {

@@ -7,7 +7,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import type Animated from 'react-native-reanimated';
-import type { DragState, GridMetrics } from '../dragGeometry';
+import type { DragState, GridMetrics } from '../model/dragGeometry';
 
 const VISIBLE_COLUMN_COUNT = 3;
 /** The visible part of the next column shows that the grid scrolls horizontally. */

@@ -1,6 +1,6 @@
 import { slotSchema, type Booking, type Slot } from '@domkrat/core/schedule/schemas';
 import { useRef, useState } from 'react';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { showToast } from '../../../stores/toastStore';
 import { buildUpdateBookingRequest } from '../services/scheduleRequests';
 import { useLineReassignment } from './useLineReassignment';

@@ -5,7 +5,7 @@ import type { Slot } from '@domkrat/core/schedule/schemas';
 import { upperFirst } from 'es-toolkit';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation, useTable } from '../../../sync/useCache';
-import { formatSlotTimes } from '../scheduleLabels';
+import { formatSlotTimes } from '../model/scheduleLabels';
 
 interface SlotTexts {
   /** `Сегодня, 14:30–16:00`. */

@@ -4,7 +4,7 @@ import type { Booking } from '@domkrat/core/schedule/schemas';
 import { CACHE_RETENTION_DAYS } from '@domkrat/core/sync/schemas';
 import { unionBy } from 'es-toolkit';
 import { useMemo } from 'react';
-import { useServerQuery } from '../../../api/useServerQuery';
+import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useToday } from '../../../common/useNow';
 import { useTable } from '../../../sync/useCache';
 import { useSchedule, type CachedSchedule } from './useSchedule';

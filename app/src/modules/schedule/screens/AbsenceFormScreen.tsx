@@ -12,7 +12,7 @@ import { randomUUID } from 'expo-crypto';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useNow, useToday } from '../../../common/useNow';
@@ -29,9 +29,9 @@ import {
   ScrollContent,
   StackScreen,
 } from '../../../ui';
-import { listUnstaffedBookings } from '../bookingSelectors';
+import { listUnstaffedBookings } from '../model/bookingSelectors';
 import { useSchedule } from '../hooks/useSchedule';
-import { ABSENCE_REASON_LABELS, formatBookingCount } from '../scheduleLabels';
+import { ABSENCE_REASON_LABELS, formatBookingCount } from '../model/scheduleLabels';
 import { buildDeleteAbsenceRequest, buildSetAbsenceRequest } from '../services/scheduleRequests';
 
 const REASON_OPTIONS = ABSENCE_REASONS.map((value) => ({

@@ -4,7 +4,7 @@ import { partition } from 'es-toolkit';
 import { GarageIcon } from 'phosphor-react-native/src/icons/Garage';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { sortByName } from '../../../common/sortByName';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { requestConfirmation } from '../../../stores/confirmationStore';

@@ -1,8 +1,8 @@
 import type { Booking } from '@domkrat/core/schedule/schemas';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
-import { useServerQuery } from '../../../api/useServerQuery';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
+import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useNow } from '../../../common/useNow';
@@ -20,7 +20,7 @@ import {
   pickBookingChanges,
   type BookingFormOutput,
   type BookingFormParams,
-} from '../bookingFormValues';
+} from '../model/bookingFormValues';
 import { ServicesField } from '../components/form/ServicesField';
 import { SlotAvailability } from '../components/form/SlotAvailability';
 import { SlotFields } from '../components/form/SlotFields';

@@ -19,7 +19,7 @@ import {
   StackScreen,
   type Option,
 } from '../../../ui';
-import { DEFAULT_DURATION_MINUTES } from '../bookingFormValues';
+import { DEFAULT_DURATION_MINUTES } from '../model/bookingFormValues';
 import { DayView, type DayViewKind } from '../components/day/DayView';
 import { NoMechanicsMessage } from '../components/NoMechanicsMessage';
 import { ScheduleHeaderActions } from '../components/ScheduleHeaderActions';

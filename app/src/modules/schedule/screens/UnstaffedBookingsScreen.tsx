@@ -19,13 +19,13 @@ import {
   Text,
   VirtualList,
 } from '../../../ui';
-import { listUnstaffedBookings } from '../bookingSelectors';
-import { describeBooking } from '../describeBooking';
+import { listUnstaffedBookings } from '../model/bookingSelectors';
+import { describeBooking } from '../model/describeBooking';
 import { useBookingTables } from '../hooks/useBookingTables';
 import { useMoveBooking } from '../hooks/useMoveBooking';
 import { useSchedule } from '../hooks/useSchedule';
 import { useSlotFormatter } from '../hooks/useSlotFormatter';
-import { formatBookingCount } from '../scheduleLabels';
+import { formatBookingCount } from '../model/scheduleLabels';
 
 interface CardProps {
   booking: Booking;

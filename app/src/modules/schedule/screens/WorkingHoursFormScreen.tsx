@@ -4,7 +4,7 @@ import { DEFAULT_HOURS, DEFAULT_PATTERN } from '@domkrat/core/schedule/workingHo
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useToday } from '../../../common/useNow';

@@ -23,9 +23,9 @@ import {
   StackScreen,
   Text,
 } from '../../../ui';
-import { listUnstaffedBookings } from '../bookingSelectors';
+import { listUnstaffedBookings } from '../model/bookingSelectors';
 import { useSchedule } from '../hooks/useSchedule';
-import { ABSENCE_REASON_LABELS, formatBookingCount, formatPattern } from '../scheduleLabels';
+import { ABSENCE_REASON_LABELS, formatBookingCount, formatPattern } from '../model/scheduleLabels';
 
 const PAST_ABSENCE_COUNT = 10;
 

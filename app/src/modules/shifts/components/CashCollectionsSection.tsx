@@ -9,7 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useHasPermission, useTable } from '../../../sync/useCache';
 import { ListCard, ListRow, Section } from '../../../ui';
-import { appendAuthor, getCashCollectionTitle } from '../shiftLabels';
+import { appendAuthor, getCashCollectionTitle } from '../model/shiftLabels';
 import { CashReversalSheet } from './CashReversalSheet';
 
 export function CashCollectionsSection({ shift }: { shift: ShiftWithAmounts }): ReactNode {

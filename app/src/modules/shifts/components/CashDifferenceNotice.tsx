@@ -3,7 +3,7 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactNode } from 'react';
 import { Notice } from '../../../ui';
-import { describeCashDifference } from '../shiftLabels';
+import { describeCashDifference } from '../model/shiftLabels';
 
 interface Props {
   /** Counted minus expected cash. */

@@ -1,8 +1,8 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { CashCollection } from '@domkrat/core/shifts/schemas';
 import type { ReactNode } from 'react';
-import { MoneyFormSheet } from '../../../api/MoneyFormSheet';
-import { useMoneyWrite } from '../../../api/useMoneyWrite';
+import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
+import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
 import { Card, Text, ValueRow } from '../../../ui';
 import { buildCashReversalRequest } from '../services/shiftRequests';
 

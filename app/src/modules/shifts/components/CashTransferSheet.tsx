@@ -8,11 +8,11 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { MoneyFormSheet } from '../../../api/MoneyFormSheet';
-import { useMoneyWrite } from '../../../api/useMoneyWrite';
+import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
+import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { FormMoneyField, FormTextField } from '../../../ui';
-import { reportTillError } from '../reportTillError';
+import { reportTillError } from './reportTillError';
 import { buildCashTransferRequest } from '../services/shiftRequests';
 
 const SUBMIT_LABELS: Record<CashTransferKind, string> = {

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useIsOnline } from '../../../sync/useCache';
 import { Button, Text } from '../../../ui';
 import { useBlockingReceipts } from '../hooks/useBlockingReceipts';
-import { describeBlockedClose } from '../shiftLabels';
+import { describeBlockedClose } from '../model/shiftLabels';
 import { CloseShiftSheet } from './CloseShiftSheet';
 
 export function CloseShiftButton({ shift }: { shift: CashShift }): ReactNode {

@@ -5,7 +5,7 @@ import {
   type CashTransferKind,
 } from '@domkrat/core/shifts/schemas';
 import { useState, type ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { showToast } from '../../../stores/toastStore';
 import { Button, Row } from '../../../ui';
 import { buildXReportRequest } from '../services/shiftRequests';

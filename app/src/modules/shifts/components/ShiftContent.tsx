@@ -12,7 +12,7 @@ import { useOrganisation, usePermissions } from '../../../sync/useCache';
 import { Button, FigureCard, Notice, ScrollContent, Section } from '../../../ui';
 import { UnresolvedReceiptCard } from '../../fiscal/components/UnresolvedReceiptCard';
 import { useBlockingReceipts } from '../hooks/useBlockingReceipts';
-import { describeExpectedCash } from '../shiftLabels';
+import { describeExpectedCash } from '../model/shiftLabels';
 import { CashCollectionsSection } from './CashCollectionsSection';
 import { ClosingSummary } from './ClosingSummary';
 import { ShiftActions } from './ShiftActions';

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useOrganisation, useTable } from '../../../sync/useCache';
 import { Button } from '../../../ui';
 import { useSharePdf } from '../../documents/hooks/useSharePdf';
-import { buildZReportDocument } from '../zReportDocument';
+import { buildZReportDocument } from '../model/zReportDocument';
 
 export function ZReportButton({ shift }: { shift: ShiftWithAmounts }): ReactNode {
   const organisation = useOrganisation();

@@ -1,7 +1,7 @@
 import type { CashShift } from '@domkrat/core/shifts/schemas';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
 import type { ReactNode } from 'react';
-import { useServerList } from '../../../api/useServerQuery';
+import { useServerList } from '../../../api/legacy/useServerQuery';
 import { PagedList, StackScreen, StateMessage } from '../../../ui';
 import { OpenShiftButton } from '../components/OpenShiftButton';
 import { ShiftRow } from '../components/ShiftRow';

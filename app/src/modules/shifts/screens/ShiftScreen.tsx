@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../api/useServerQuery';
+import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useToday } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useHasPermission, useOrganisation, useRow } from '../../../sync/useCache';
@@ -16,7 +16,7 @@ import { ShiftContent } from '../components/ShiftContent';
 import { ZReportButton } from '../components/ZReportButton';
 import { useCanOpenShift } from '../hooks/useCanOpenShift';
 import { useLastShift } from '../hooks/useLastShift';
-import { appendAuthor, describeShiftStatus, formatShiftNumber } from '../shiftLabels';
+import { appendAuthor, describeShiftStatus, formatShiftNumber } from '../model/shiftLabels';
 
 function ShiftMenu(): ReactNode {
   const navigation = useNavigation();

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useDevice } from '../../../device/DeviceContext';
 import { CORNER_RADII, createStylesHook } from '../../../theme';
 import { Button, IconButton, Row, ScannerFrame, TextField } from '../../../ui';
-import { createScanFilter, extractProductCode } from '../barcodes';
+import { createScanFilter, extractProductCode } from '../model/barcodes';
 
 interface Props {
   /** Called once for a code held in view, and for each code that is typed. */

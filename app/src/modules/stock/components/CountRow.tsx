@@ -4,9 +4,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRow, useRows } from '../../../sync/useCache';
 import { Card, Column, ErrorText, NumberField, Row, Text } from '../../../ui';
-import { convertToPostedCount, getCountError } from '../draftCounts';
+import { convertToPostedCount, getCountError } from '../model/draftCounts';
 import { useDraftCount, useStocktakeDraft } from '../hooks/useStocktakeDraft';
-import { sumOpenOrderQuantities } from '../stockSelectors';
+import { sumOpenOrderQuantities } from '../model/stockSelectors';
 import { DifferenceBadge } from './DifferenceBadge';
 
 /** An item with the field for its count. Each keystroke is saved to the draft. */

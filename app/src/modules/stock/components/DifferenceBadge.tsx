@@ -4,7 +4,7 @@ import type { Unit } from '@domkrat/core/common/quantity';
 import type { CountDifference } from '@domkrat/core/stock/stocktakeTotals';
 import type { ReactNode } from 'react';
 import { Badge } from '../../../ui';
-import { formatQuantityChange } from '../stockLabels';
+import { formatQuantityChange } from '../model/stockLabels';
 
 interface Props {
   difference: CountDifference;

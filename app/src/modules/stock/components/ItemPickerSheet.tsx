@@ -2,8 +2,8 @@ import type { Item } from '@domkrat/core/stock/schemas';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { useRows } from '../../../sync/useCache';
 import { Column, NoMatchMessage, SearchField, Sheet, Text } from '../../../ui';
-import { searchItems } from '../itemSearch';
-import { formatItemCount } from '../stockLabels';
+import { searchItems } from '../model/itemSearch';
+import { formatItemCount } from '../model/stockLabels';
 import { ItemRow } from './ItemRow';
 
 const MAX_VISIBLE_COUNT = 20;

@@ -3,7 +3,7 @@ import type { Item } from '@domkrat/core/stock/schemas';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card, ListRow, type PressHandler } from '../../../ui';
-import { formatItemDetails } from '../stockLabels';
+import { formatItemDetails } from '../model/stockLabels';
 import { ItemThumbnail } from './ItemThumbnail';
 import { StockBadge } from './StockBadge';
 

@@ -2,7 +2,7 @@ import type { Item } from '@domkrat/core/stock/schemas';
 import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Vibration } from 'react-native';
 import { useRows } from '../../../sync/useCache';
-import { findItemByBarcode } from '../barcodes';
+import { findItemByBarcode } from '../model/barcodes';
 import { BarcodeScanner } from './BarcodeScanner';
 import { UnknownBarcodeNotice, type BarcodeSheetName } from './UnknownBarcodeNotice';
 

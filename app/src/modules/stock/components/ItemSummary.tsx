@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { useRow, useRows } from '../../../sync/useCache';
 import type { ColorName } from '../../../theme';
 import { Card, Column, FigureTile, Row, Text, ValueRow } from '../../../ui';
-import { formatItemDetails } from '../stockLabels';
-import { sumOpenOrderQuantities } from '../stockSelectors';
+import { formatItemDetails } from '../model/stockLabels';
+import { sumOpenOrderQuantities } from '../model/stockSelectors';
 import { ItemThumbnail } from './ItemThumbnail';
 
 function describeStockLevel(item: Item): { caption: string; valueColor?: ColorName } {

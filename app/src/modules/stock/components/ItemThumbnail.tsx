@@ -4,7 +4,7 @@ import { useRow } from '../../../sync/useCache';
 import { CORNER_RADII } from '../../../theme';
 import { IconTile } from '../../../ui';
 import { MediaImage } from '../../media/components/MediaImage';
-import { getItemIcon } from '../itemIcons';
+import { getItemIcon } from '../model/itemIcons';
 
 export function ItemThumbnail({ item, size = 48 }: { item: Item; size?: number }): ReactNode {
   const category = useRow('categories', item.category_id);

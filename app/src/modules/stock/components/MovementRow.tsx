@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useHasPermission, useRow } from '../../../sync/useCache';
 import { Icon, ListRow, Row, Text, type PressHandler } from '../../../ui';
-import { formatMovementTitle, formatQuantityChange } from '../stockLabels';
+import { formatMovementTitle, formatQuantityChange } from '../model/stockLabels';
 
 /** Returns undefined when the movement has no document that the employee may open. */
 function useOpenSourceDocument({ source, ref_id }: StockMovement): PressHandler | undefined {

@@ -2,7 +2,7 @@ import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { PriceChange } from '@domkrat/core/stock/schemas';
 import { upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../api/useServerQuery';
+import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { Card, QueryContent, Section, Text, ValueRow } from '../../../ui';
 import { PriceChart } from './PriceChart';

@@ -9,7 +9,7 @@ import { useSession } from '../../../session/SessionContext';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { Button, FormChipField, FormMoneyField, FormTextField, Sheet } from '../../../ui';
 import { createItemOperation } from '../services/stockOperations';
-import { ITEM_UNIT_OPTIONS } from '../stockLabels';
+import { ITEM_UNIT_OPTIONS } from '../model/stockLabels';
 
 const formSchema = itemFieldsSchema.pick({ name: true, price: true, unit: true, barcode: true });
 

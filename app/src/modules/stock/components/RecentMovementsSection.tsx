@@ -1,7 +1,7 @@
 import type { Item, StockMovement } from '@domkrat/core/stock/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useServerList } from '../../../api/useServerQuery';
+import { useServerList } from '../../../api/legacy/useServerQuery';
 import { Button, ListCard, QueryContent, Section, Text } from '../../../ui';
 import { MovementRow } from './MovementRow';
 

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRow } from '../../../sync/useCache';
 import { Badge, Card, Column, Row, Text } from '../../../ui';
-import { formatItemCount } from '../stockLabels';
+import { formatItemCount } from '../model/stockLabels';
 
 function formatTotal(itemCount: number, amount: number | undefined): string {
   return amount ? formatMoney(amount) : formatItemCount(itemCount);

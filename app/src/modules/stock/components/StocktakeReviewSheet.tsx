@@ -8,7 +8,7 @@ import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { Button, Column, Notice, Sheet, Text } from '../../../ui';
 import { useStocktakeDraft } from '../hooks/useStocktakeDraft';
 import { postStocktakeOperation, type PostedCount } from '../services/stockOperations';
-import { formatItemCount } from '../stockLabels';
+import { formatItemCount } from '../model/stockLabels';
 import { StocktakeLineRow } from './StocktakeLineRow';
 import { StocktakeTotalTiles } from './StocktakeTotalTiles';
 

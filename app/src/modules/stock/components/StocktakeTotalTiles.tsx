@@ -3,7 +3,7 @@ import type { StocktakeTotals } from '@domkrat/core/stock/stocktakeSchemas';
 import type { ReactNode } from 'react';
 import type { ColorName } from '../../../theme';
 import { FigureTile, Row } from '../../../ui';
-import { formatItemCount } from '../stockLabels';
+import { formatItemCount } from '../model/stockLabels';
 
 interface TileProps {
   label: string;

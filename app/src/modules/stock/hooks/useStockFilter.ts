@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import { sortByName } from '../../../common/sortByName';
 import { useRows } from '../../../sync/useCache';
 import type { Option } from '../../../ui';
-import { countArchivedItems, countLowStockItems, type StockFilter } from '../stockSelectors';
+import { countArchivedItems, countLowStockItems, type StockFilter } from '../model/stockSelectors';
 
 interface StockFilterState {
   filter: StockFilter;

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { appStorage } from '../../../common/appStorage';
 import { useSession, type Session } from '../../../session/SessionContext';
 import { showToast } from '../../../stores/toastStore';
-import type { DraftCount } from '../draftCounts';
+import type { DraftCount } from '../model/draftCounts';
 import { createStocktakeDraft, type StocktakeDraft } from '../services/createStocktakeDraft';
 
 const getSessionDraft = memoizeWeakly(({ employeeId, sync }: Session) => {

@@ -13,8 +13,8 @@ import {
   VirtualList,
 } from '../../../ui';
 import { CategorySheet } from '../components/CategorySheet';
-import { getItemIcon } from '../itemIcons';
-import { formatItemCount } from '../stockLabels';
+import { getItemIcon } from '../model/itemIcons';
+import { formatItemCount } from '../model/stockLabels';
 
 export function CategoryListScreen(): ReactNode {
   const categories = sortByName(useRows('categories'));

@@ -21,7 +21,7 @@ import { PhotoStrip } from '../../media/components/PhotoStrip';
 import { BarcodeField } from '../components/BarcodeField';
 import { CategoryField } from '../components/CategoryField';
 import { useItemForm } from '../hooks/useItemForm';
-import { ITEM_UNIT_OPTIONS } from '../stockLabels';
+import { ITEM_UNIT_OPTIONS } from '../model/stockLabels';
 
 function ItemForm({ item }: { item: Item | undefined }): ReactNode {
   const { control, canViewCost, submitForm } = useItemForm(item);

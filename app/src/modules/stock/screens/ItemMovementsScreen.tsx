@@ -1,7 +1,7 @@
 import type { StockMovement } from '@domkrat/core/stock/schemas';
 import { ArrowsDownUpIcon } from 'phosphor-react-native/src/icons/ArrowsDownUp';
 import type { ReactNode } from 'react';
-import { useServerList } from '../../../api/useServerQuery';
+import { useServerList } from '../../../api/legacy/useServerQuery';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
 import { ListCard, MissingRecordScreen, PagedList, StackScreen, StateMessage } from '../../../ui';

@@ -13,11 +13,11 @@ import {
   TabScreen,
   VirtualList,
 } from '../../../ui';
-import { useImportAction } from '../../imports/hooks/useImportAction';
+import { useImportAction } from '../../../navigation/useImportAction';
 import { ItemRow } from '../components/ItemRow';
 import { useStockFilter } from '../hooks/useStockFilter';
-import { formatItemCount, formatLowStockCount } from '../stockLabels';
-import { countArchivedItems, countLowStockItems, filterItems } from '../stockSelectors';
+import { formatItemCount, formatLowStockCount } from '../model/stockLabels';
+import { countArchivedItems, countLowStockItems, filterItems } from '../model/stockSelectors';
 
 export function StockListScreen(): ReactNode {
   const navigation = useNavigation();

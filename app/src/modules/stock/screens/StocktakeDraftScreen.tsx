@@ -24,9 +24,9 @@ import { BarcodeScannerSheet } from '../components/BarcodeScannerSheet';
 import { CountList } from '../components/CountList';
 import { CountRow } from '../components/CountRow';
 import { StocktakeReviewSheet } from '../components/StocktakeReviewSheet';
-import { convertToPostedCount, getCountError } from '../draftCounts';
+import { convertToPostedCount, getCountError } from '../model/draftCounts';
 import { useEnteredCounts, useStocktakeDraft } from '../hooks/useStocktakeDraft';
-import { searchItems } from '../itemSearch';
+import { searchItems } from '../model/itemSearch';
 import type { PostedCount } from '../services/stockOperations';
 
 export function StocktakeDraftScreen(): ReactNode {

@@ -3,14 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
 import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import type { ReactNode } from 'react';
-import { useServerList } from '../../../api/useServerQuery';
+import { useServerList } from '../../../api/legacy/useServerQuery';
 import type { SyncState } from '../../../sync/syncState';
 import { useSyncState } from '../../../sync/useCache';
 import { Button, Notice, PagedList, StackScreen, StateMessage } from '../../../ui';
 import { StocktakeCard } from '../components/StocktakeCard';
 import { useEnteredCounts } from '../hooks/useStocktakeDraft';
 import { postStocktakeOperation } from '../services/stockOperations';
-import { formatItemCount } from '../stockLabels';
+import { formatItemCount } from '../model/stockLabels';
 
 function hasPendingStocktake({ operations }: SyncState): boolean {
   return operations.some(

@@ -3,7 +3,7 @@ import type { Stocktake } from '@domkrat/core/stock/stocktakeSchemas';
 import { useNavigation } from '@react-navigation/native';
 import { partition } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
-import { useServerQuery } from '../../../api/useServerQuery';
+import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';

@@ -8,7 +8,7 @@ import {
   removeKeys,
   type KeyValueStorage,
 } from '../../../sync/keyValueStorage';
-import type { DraftCount } from '../draftCounts';
+import type { DraftCount } from '../model/draftCounts';
 
 type CountedItem = Pick<Item, 'id' | 'qty'>;
 

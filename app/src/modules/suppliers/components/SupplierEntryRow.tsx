@@ -14,7 +14,7 @@ import type { ReactNode } from 'react';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import type { Tone } from '../../../theme';
 import { ListCard, ListRow, Text, type IconComponent } from '../../../ui';
-import { describeDebt, getSupplierEntryTitle } from '../supplierLabels';
+import { describeDebt, getSupplierEntryTitle } from '../model/supplierLabels';
 
 const ENTRY_ICONS: Record<SupplierEntryType, { icon: IconComponent; tone: Tone }> = {
   goods_receipt: { icon: PackageIcon, tone: 'brand' },

@@ -9,7 +9,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import type { WriteRequest } from '../../../api/createApiClient';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { allowBlank, pickChangedFields } from '../../../common/formValues';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { Button, FormTextField, Sheet } from '../../../ui';

@@ -6,11 +6,11 @@ import { calculateSupplyTotal } from '@domkrat/core/suppliers/supplyTotal';
 import { useNavigation } from '@react-navigation/native';
 import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
 import type { ReactNode } from 'react';
-import { useServerList } from '../../../api/useServerQuery';
+import { useServerList } from '../../../api/legacy/useServerQuery';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation, useTable } from '../../../sync/useCache';
 import { ListCard, ListRow, PagedList, StateMessage } from '../../../ui';
-import { formatLineCount } from '../supplierLabels';
+import { formatLineCount } from '../model/supplierLabels';
 import { SupplierOrderBadge } from './SupplierOrderBadge';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type { SupplierOrder } from '@domkrat/core/suppliers/schemas';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../api/useServerQuery';
+import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { QueryContent, ScrollContent, StackScreen } from '../../../ui';
 
 interface Props {

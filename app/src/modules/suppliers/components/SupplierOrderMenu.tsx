@@ -5,7 +5,7 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { requestConfirmation } from '../../../stores/confirmationStore';
 import { ActionMenu } from '../../../ui';
 import { buildDeleteOrderRequest, buildUpdateOrderRequest } from '../services/supplierRequests';

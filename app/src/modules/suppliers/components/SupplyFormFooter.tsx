@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button, Column, ValueRow, type PressHandler } from '../../../ui';
 import type { SupplyForm } from '../hooks/useSupplyLines';
-import { formatLineCount } from '../supplierLabels';
+import { formatLineCount } from '../model/supplierLabels';
 
 interface Props {
   control: SupplyForm['control'];

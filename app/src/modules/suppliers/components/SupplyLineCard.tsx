@@ -3,7 +3,7 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactNode } from 'react';
 import { useRow } from '../../../sync/useCache';
 import { Card, Column, FormMoneyField, FormNumberField, IconButton, Row, Text } from '../../../ui';
-import { formatItemDetails } from '../../stock/stockLabels';
+import { formatItemDetails } from '../../stock/model/stockLabels';
 import type { SupplyForm } from '../hooks/useSupplyLines';
 
 interface Props {

@@ -6,7 +6,7 @@ import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useRow } from '../../../sync/useCache';
 import { Badge, ListCard, ListRow, Section } from '../../../ui';
-import { formatItemDetails } from '../../stock/stockLabels';
+import { formatItemDetails } from '../../stock/model/stockLabels';
 
 type Line = SupplyLine & { received_qty?: number };
 

@@ -2,7 +2,7 @@ import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { PAYMENT_SOURCE_LABELS } from '@domkrat/core/shifts/schemas';
 import type { SupplierEntry } from '@domkrat/core/suppliers/schemas';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../api/useServerQuery';
+import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
@@ -18,7 +18,7 @@ import {
 } from '../../../ui';
 import { ReverseSupplierEntryButton } from '../components/ReverseSupplierEntryButton';
 import { SupplyLinesSection } from '../components/SupplyLinesSection';
-import { describeDebt, getSupplierEntryTitle } from '../supplierLabels';
+import { describeDebt, getSupplierEntryTitle } from '../model/supplierLabels';
 
 function EntryDetails({ entry }: { entry: SupplierEntry }): ReactNode {
   const formatDateTime = useDateTimeFormatter();

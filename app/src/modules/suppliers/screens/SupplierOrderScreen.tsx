@@ -4,8 +4,8 @@ import { calculateSupplyTotal } from '@domkrat/core/suppliers/supplyTotal';
 import { useNavigation } from '@react-navigation/native';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import type { ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
-import { useServerList } from '../../../api/useServerQuery';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
+import { useServerList } from '../../../api/legacy/useServerQuery';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useOrganisation, useRow, useTable } from '../../../sync/useCache';
@@ -17,8 +17,8 @@ import { SupplierOrderLoader } from '../components/SupplierOrderLoader';
 import { SupplierOrderMenu } from '../components/SupplierOrderMenu';
 import { SupplyLinesSection } from '../components/SupplyLinesSection';
 import { buildUpdateOrderRequest } from '../services/supplierRequests';
-import { formatLineCount } from '../supplierLabels';
-import { buildSupplierOrderDocument } from '../supplierOrderDocument';
+import { formatLineCount } from '../model/supplierLabels';
+import { buildSupplierOrderDocument } from '../model/supplierOrderDocument';
 
 interface Props {
   order: SupplierOrder;

@@ -6,7 +6,7 @@ import { PhoneIncomingIcon } from 'phosphor-react-native/src/icons/PhoneIncoming
 import { PhoneOutgoingIcon } from 'phosphor-react-native/src/icons/PhoneOutgoing';
 import { PhoneXIcon } from 'phosphor-react-native/src/icons/PhoneX';
 import type { ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { showToast } from '../../../stores/toastStore';
 import { useRows } from '../../../sync/useCache';
@@ -20,7 +20,7 @@ import {
   Row,
   type IconComponent,
 } from '../../../ui';
-import { findCaller, formatCallerPhone } from '../callers';
+import { findCaller, formatCallerPhone } from '../model/callers';
 import { buildSetReturnedRequest } from '../services/callRequests';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useRows } from '../../../sync/useCache';
 import { Sheet, Text } from '../../../ui';
-import { findCaller, formatCallerPhone } from '../callers';
+import { findCaller, formatCallerPhone } from '../model/callers';
 import { CallerActions } from './CallerActions';
 import { CallerVehicles } from './CallerVehicles';
 

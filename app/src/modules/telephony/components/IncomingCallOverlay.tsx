@@ -9,7 +9,7 @@ import { useNow } from '../../../common/useNow';
 import { useRows } from '../../../sync/useCache';
 import { CORNER_RADII, createStylesHook, FLOATING_SHADOW, SCREEN_PADDING } from '../../../theme';
 import { Column, IconButton, IconTile, Row, Text } from '../../../ui';
-import { findCaller, formatCallerPhone } from '../callers';
+import { findCaller, formatCallerPhone } from '../model/callers';
 import { CallerActions } from './CallerActions';
 import { CallerVehicles } from './CallerVehicles';
 

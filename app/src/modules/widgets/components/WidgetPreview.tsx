@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import type { WidgetEntry, WidgetKind } from '../../../device/widgetAdapter';
 import { CORNER_RADII, createStylesHook } from '../../../theme';
 import { Column, Icon, Row, Text, type IconComponent } from '../../../ui';
-import { WIDGET_TITLES } from '../widgetLabels';
+import { WIDGET_TITLES } from '../model/widgetLabels';
 
 const WIDGET_ICONS: Record<WidgetKind, IconComponent> = {
   revenue: CurrencyRubIcon,

@@ -2,7 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useDevice } from '../../../device/DeviceContext';
 import { useSession } from '../../../session/SessionContext';
-import { useActivityStore } from '../activityStore';
+import { useActivityStore } from '../services/activityStore';
 import { startWidgetPublisher } from '../services/startWidgetPublisher';
 
 /** Unmounting keeps the content, since Android unmounts the app when its activity closes. */

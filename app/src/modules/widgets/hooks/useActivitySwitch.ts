@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useAsyncAction } from '../../../common/useAsyncAction';
 import { useDevice } from '../../../device/DeviceContext';
-import { useActivityStore } from '../activityStore';
+import { useActivityStore } from '../services/activityStore';
 
 interface ActivitySwitch {
   isEnabled: boolean;

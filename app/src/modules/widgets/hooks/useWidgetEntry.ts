@@ -2,8 +2,8 @@ import { useNow } from '../../../common/useNow';
 import type { WidgetEntry } from '../../../device/widgetAdapter';
 import { useSession } from '../../../session/SessionContext';
 import { useSyncState } from '../../../sync/useCache';
-import { buildWidgetSnapshot } from '../widgetSnapshot';
-import { selectWidgetSource } from '../widgetSource';
+import { buildWidgetSnapshot } from '../model/widgetSnapshot';
+import { selectWidgetSource } from '../model/widgetSource';
 
 /** Returns what the widgets would show after a sync at the current time. */
 export function useWidgetEntry(): WidgetEntry | null {

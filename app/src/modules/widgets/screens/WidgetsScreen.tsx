@@ -17,7 +17,7 @@ import {
 import { WidgetPreview } from '../components/WidgetPreview';
 import { useActivitySwitch } from '../hooks/useActivitySwitch';
 import { useWidgetEntry } from '../hooks/useWidgetEntry';
-import { VOICE_SHORTCUTS } from '../widgetLabels';
+import { VOICE_SHORTCUTS } from '../model/widgetLabels';
 
 const IS_ANDROID = Platform.OS === 'android';
 

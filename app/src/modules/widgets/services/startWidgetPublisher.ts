@@ -3,8 +3,8 @@ import { isEqual, throttle } from 'es-toolkit';
 import type { StoreApi } from 'zustand/vanilla';
 import type { OrderActivity, WidgetAdapter, WidgetSnapshot } from '../../../device/widgetAdapter';
 import type { SyncState } from '../../../sync/syncState';
-import { buildOrderActivity, buildWidgetSnapshot } from '../widgetSnapshot';
-import { selectWidgetSource } from '../widgetSource';
+import { buildOrderActivity, buildWidgetSnapshot } from '../model/widgetSnapshot';
+import { selectWidgetSource } from '../model/widgetSource';
 
 const PUBLISH_INTERVAL_MS = 2 * SECOND_MS;
 

@@ -4,7 +4,7 @@ import type { MechanicOutput } from '@domkrat/core/finance/analyticsSchemas';
 import type { DateRange } from '@domkrat/core/finance/dateRanges';
 import { getWorkloadPercent } from '@domkrat/core/schedule/workload';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../../api/useServerQuery';
+import { useServerQuery } from '../../../../api/legacy/useServerQuery';
 import {
   Avatar,
   Card,

@@ -3,7 +3,7 @@ import type { TopSale, TopSalesQuery } from '@domkrat/core/finance/analyticsSche
 import type { DateRange } from '@domkrat/core/finance/dateRanges';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../../api/useServerQuery';
+import { useServerQuery } from '../../../../api/legacy/useServerQuery';
 import { Card, ListCard, ListRow, QueryContent, Section, Text } from '../../../../ui';
 
 interface Props {

@@ -4,13 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { PressableView } from '../../../../ui';
-import type { DayBlock, DayColumn } from '../../dayLayout';
-import { describeBooking, type BookingDescription } from '../../describeBooking';
-import { getPlacementFrame, isSamePlacement, type Placement } from '../../dragGeometry';
+import type { DayBlock, DayColumn } from '../../model/dayLayout';
+import { describeBooking, type BookingDescription } from '../../model/describeBooking';
+import { getPlacementFrame, isSamePlacement, type Placement } from '../../model/dragGeometry';
 import { LONG_PRESS_MS, useBlockGesture } from '../../hooks/useBlockGesture';
 import { useBookingTables } from '../../hooks/useBookingTables';
 import type { GridSurface } from '../../hooks/useGridSurface';
-import { formatTimeRange } from '../../scheduleLabels';
+import { formatTimeRange } from '../../model/scheduleLabels';
 import { BookingCard } from './BookingCard';
 import { DragPreview } from './DragPreview';
 

@@ -8,8 +8,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import { TEXT_VARIANTS, TONE_COLORS, useThemeColors } from '../../../../theme';
 import { Text } from '../../../../ui';
-import type { BookingDescription } from '../../describeBooking';
-import { clampValue, MINUTE_HEIGHT, type Placement } from '../../dragGeometry';
+import type { BookingDescription } from '../../model/describeBooking';
+import { clampValue, MINUTE_HEIGHT, type Placement } from '../../model/dragGeometry';
 
 export const CARD_RADIUS = 10;
 

@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { createStylesHook } from '../../../../theme';
 import { Text } from '../../../../ui';
-import { listFreeCells, type DayColumn } from '../../dayLayout';
-import { HOUR_HEIGHT, MINUTE_HEIGHT } from '../../dragGeometry';
+import { listFreeCells, type DayColumn } from '../../model/dayLayout';
+import { HOUR_HEIGHT, MINUTE_HEIGHT } from '../../model/dragGeometry';
 
 /** A day off repeats its label at these hours, so that one is always in the viewport. */
 const DAY_OFF_LABEL_HOURS = range(1, 24, 4);

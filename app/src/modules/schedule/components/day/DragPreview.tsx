@@ -9,16 +9,16 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { CORNER_RADII, createStylesHook, FLOATING_SHADOW } from '../../../../theme';
 import { Text } from '../../../../ui';
-import type { BookingDescription } from '../../describeBooking';
+import type { BookingDescription } from '../../model/describeBooking';
 import {
   calculatePlacement,
   getPlacementFrame,
   isSamePlacement,
   type Placement,
-} from '../../dragGeometry';
+} from '../../model/dragGeometry';
 import { useAutoScroll } from '../../hooks/useAutoScroll';
 import type { GridSurface } from '../../hooks/useGridSurface';
-import { formatTimeRange } from '../../scheduleLabels';
+import { formatTimeRange } from '../../model/scheduleLabels';
 import { BookingCard, CARD_RADIUS } from './BookingCard';
 
 const SNAP_ANIMATION = { duration: 70 };

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CORNER_RADII, createStylesHook, SCREEN_PADDING } from '../../../../theme';
 import { Text } from '../../../../ui';
-import { TIME_AXIS_WIDTH } from '../../dragGeometry';
+import { TIME_AXIS_WIDTH } from '../../model/dragGeometry';
 
 /** Overlays the grid without intercepting its touches. */
 export function EmptyDayHint({ canBook }: { canBook: boolean }): ReactNode {

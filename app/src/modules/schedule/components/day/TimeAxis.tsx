@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createStylesHook } from '../../../../theme';
 import { Text } from '../../../../ui';
-import { HOUR_HEIGHT, MINUTE_HEIGHT, TIME_AXIS_WIDTH } from '../../dragGeometry';
+import { HOUR_HEIGHT, MINUTE_HEIGHT, TIME_AXIS_WIDTH } from '../../model/dragGeometry';
 
 const HOURS = range(1, 24);
 const LABEL_HEIGHT = 18;

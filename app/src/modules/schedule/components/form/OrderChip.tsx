@@ -4,8 +4,8 @@ import { union } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useRows, useTable } from '../../../../sync/useCache';
 import { Chip } from '../../../../ui';
-import { getSuggestedDuration } from '../../bookingFormValues';
-import { calculateUnscheduledMinutes, listUnscheduledOrders } from '../../bookingSelectors';
+import { getSuggestedDuration } from '../../model/bookingFormValues';
+import { calculateUnscheduledMinutes, listUnscheduledOrders } from '../../model/bookingSelectors';
 import type { BookingForm } from '../../hooks/useBookingForm';
 import { OrderPickerSheet } from '../OrderPickerSheet';
 

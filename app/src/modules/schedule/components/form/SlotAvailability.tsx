@@ -9,7 +9,7 @@ import { useDateTimeFormatter, useNow } from '../../../../common/useNow';
 import { Chip, Icon, Row, Text } from '../../../../ui';
 import { useSchedule } from '../../hooks/useSchedule';
 import { useSlotFormatter } from '../../hooks/useSlotFormatter';
-import { formatShortName, formatSlotTimes } from '../../scheduleLabels';
+import { formatShortName, formatSlotTimes } from '../../model/scheduleLabels';
 
 const ALTERNATIVE_COUNT = 2;
 

@@ -7,7 +7,7 @@ import {
   Row,
   Section,
 } from '../../../../ui';
-import { convertSlotToValues, listDurationOptions } from '../../bookingFormValues';
+import { convertSlotToValues, listDurationOptions } from '../../model/bookingFormValues';
 import type { BookingForm } from '../../hooks/useBookingForm';
 import { useSchedule } from '../../hooks/useSchedule';
 import { SlotSearchSheet } from '../SlotSearchSheet';

@@ -13,11 +13,11 @@ import {
   SearchField,
   Section,
 } from '../../../../ui';
-import { formatVehicleName } from '../../../clients/clientLabels';
+import { formatVehicleName } from '../../../clients/model/clientLabels';
 import { DuplicatePhoneNotice } from '../../../clients/components/DuplicateNotices';
 import { FormCarNameField } from '../../../clients/components/FormCarNameField';
 import { VehicleSuggestions } from '../../../clients/components/VehicleSuggestions';
-import { formatOrderNumber } from '../../../orders/orderLabels';
+import { formatOrderNumber } from '../../../orders/model/orderLabels';
 import type { BookingForm } from '../../hooks/useBookingForm';
 import { ClientVehicleChips } from '../ClientVehicleChips';
 import { OrderChip } from './OrderChip';

@@ -21,7 +21,7 @@ import {
   Section,
   Text,
 } from '../../../../ui';
-import { listWeekDates } from '../../weekLayout';
+import { listWeekDates } from '../../model/weekLayout';
 
 const PREVIEW_WEEK_COUNT = 3;
 

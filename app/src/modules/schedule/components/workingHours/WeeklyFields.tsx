@@ -7,7 +7,7 @@ import { useController, useFormState, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../../../device/DeviceContext';
 import { Button, Chip, Column, ErrorText, ListCard, Row, SwitchField, Text } from '../../../../ui';
-import { formatTimeRange } from '../../scheduleLabels';
+import { formatTimeRange } from '../../model/scheduleLabels';
 
 interface WeekdayRowProps {
   name: string;

@@ -1,0 +1,38 @@
+import type { WriteResponse } from '@domkrat/core/api/envelope';
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
+import { useAsyncAction, type AsyncActionOptions } from '../../common/useAsyncAction';
+import { useSession } from '../../session/SessionContext';
+import type { OnlineWriteRequest } from '../../sync/onlineWrites';
+
+export interface OnlineWrite<Data> {
+  /** Resolves once the cache holds the change, or to null after reporting a failure. */
+  sendWrite: (request: OnlineWriteRequest) => Promise<WriteResponse<Data> | null>;
+  isSending: boolean;
+}
+
+/** Sends a write that needs a connection and moves no money. */
+export function useOnlineWrite<Data = unknown>(options?: AsyncActionOptions): OnlineWrite<Data> {
+  const { sync } = useSession();
+  const { runAction, isRunning } = useAsyncAction(options);
+  const failedAttempt = useRef<{ requestText: string; idempotencyKey: string }>(null);
+
+  function sendWrite(request: OnlineWriteRequest): Promise<WriteResponse<Data> | null> {
+    return runAction(async () => {
+      // Repeating a failed request reuses its key, because the server may have committed it.
+      const requestText = JSON.stringify(request);
+      if (failedAttempt.current?.requestText !== requestText) {
+        failedAttempt.current = { requestText, idempotencyKey: randomUUID() };
+      }
+
+      const response = await sync.sendOnlineWrite<Data>(
+        request,
+        failedAttempt.current.idempotencyKey,
+      );
+      failedAttempt.current = null;
+      return response;
+    });
+  }
+
+  return { sendWrite, isSending: isRunning };
+}

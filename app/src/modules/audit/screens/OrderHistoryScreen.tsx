@@ -1,0 +1,51 @@
+import type { AuditEntry } from '@domkrat/core/audit/schemas';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
+import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
+import type { ReactNode } from 'react';
+import { useServerList } from '../../../api/legacy/useServerQuery';
+import { useDateTimeFormatter } from '../../../common/useNow';
+import { useRouteParams } from '../../../navigation/routeParams';
+import { useRow, useSyncState } from '../../../sync/useCache';
+import { Card, PagedList, StackScreen, StateMessage, Text } from '../../../ui';
+import { describeAuditEntry } from '../model/describeAuditEntry';
+import { getAuthorName } from '../model/getAuthorName';
+import { formatOrderTitle } from '../../orders/model/orderLabels';
+
+function HistoryCard({ entry }: { entry: AuditEntry }): ReactNode {
+  const tables = useSyncState((state) => state.tables);
+  const formatDateTime = useDateTimeFormatter();
+  const { title, values } = describeAuditEntry(entry, tables);
+
+  return (
+    <Card gap={4}>
+      <Text variant="rowTitle">{title}</Text>
+      {values.length > 0 && <Text>{values.join('\n')}</Text>}
+      <Text variant="detail" color="secondary">
+        {joinDetails([getAuthorName(entry, tables), formatDateTime(entry.at)])}
+      </Text>
+    </Card>
+  );
+}
+
+export function OrderHistoryScreen(): ReactNode {
+  const { orderId } = useRouteParams('OrderHistory');
+  const order = useRow('work_orders', orderId);
+  const isUnsent = order?.number === null;
+  const list = useServerList<AuditEntry>(`/orders/${orderId}/history`, {}, { enabled: !isUnsent });
+
+  return (
+    <StackScreen title="История изменений" subtitle={order && formatOrderTitle(order)}>
+      <PagedList
+        list={isUnsent ? { ...list, rows: [] } : list}
+        renderRow={(entry) => <HistoryCard entry={entry} />}
+        emptyState={
+          <StateMessage
+            icon={ClockCounterClockwiseIcon}
+            title="Истории пока нет"
+            hint="Она появится, когда заказ будет отправлен."
+          />
+        }
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Vehicle } from '@domkrat/core/clients/schemas';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
+import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { isActiveBooking } from '@domkrat/core/schedule/bookings';
+import { compact, groupBy, uniq } from 'es-toolkit';
+import { listRows, type Table, type Tables } from '../../../sync/tables';
+import { formatVehicleName } from '../../clients/model/clientLabels';
+import { summarizeOrder } from '../../orders/model/orderLabels';
+
+export type BoardTables = Pick<Tables, 'clients' | 'vehicles' | 'employees' | 'bookings'>;
+
+export interface BoardCardData {
+  vehicle: Vehicle | undefined;
+  title: string;
+  subtitle: string;
+  mechanicNames: string[];
+}
+
+const groupBookingsByOrderId = memoizeWeakly((bookings: Table<'bookings'>) =>
+  groupBy(listRows(bookings).filter(isActiveBooking), (booking) => booking.order_id ?? ''),
+);
+
+/** Shortens `Фёдоров Игорь` to `Фёдоров И.` and leaves a company name as it is. */
+function abbreviateClientName(name: string): string {
+  return name.replace(/^([А-ЯЁ][а-яё]\S*) ([А-ЯЁ])[а-яё]+( [А-ЯЁ][а-яё]+)?$/, '$1 $2.');
+}
+
+export function buildBoardCard(order: WorkOrder, tables: BoardTables): BoardCardData {
+  const vehicle = tables.vehicles.get(order.vehicle_id);
+  const client = tables.clients.get(order.client_id);
+  const bookings = groupBookingsByOrderId(tables.bookings)[order.id] ?? [];
+  const mechanicIds = uniq(compact([...order.lines, ...bookings].map((row) => row.mechanic_id)));
+
+  return {
+    vehicle,
+    title: vehicle ? formatVehicleName(vehicle) : 'Автомобиль',
+    subtitle: joinDetails([client && abbreviateClientName(client.name), summarizeOrder(order)]),
+    mechanicNames: compact(mechanicIds.map((id) => tables.employees.get(id)?.name)),
+  };
+}

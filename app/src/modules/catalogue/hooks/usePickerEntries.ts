@@ -1,0 +1,49 @@
+import type { LineKind, OrderSummary } from '@domkrat/core/orders/schemas';
+import { unionBy } from 'es-toolkit';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { useServerList } from '../../../api/legacy/useServerQuery';
+import { useRows, useTable } from '../../../sync/useCache';
+import type { PickerEntry } from '../model/pickerEntry';
+import { countLineUsage, searchPickerEntries, type LineUsage } from '../model/pickerSearch';
+
+const PREVIOUS_ORDER_COUNT = 10;
+
+interface Options {
+  kind: LineKind;
+  query: string;
+  vehicleId: string | undefined;
+  orderId?: string;
+}
+
+export function usePickerEntries({ kind, query, vehicleId, orderId }: Options): {
+  entries: PickerEntry[];
+  usage: LineUsage;
+} {
+  const services = useTable('services');
+  const service_packages = useTable('service_packages');
+  const items = useTable('items');
+  const deferredQuery = useDeferredValue(query);
+
+  // The ranking ignores this order and later syncs, so that rows do not move between taps.
+  const [cachedOrders] = useState(useRows('work_orders'));
+  const { rows: vehicleOrders } = useServerList<OrderSummary>(
+    '/orders',
+    { vehicle_id: vehicleId, status: 'closed', limit: PREVIOUS_ORDER_COUNT },
+    { enabled: vehicleId !== undefined },
+  );
+
+  const usage = useMemo(() => {
+    const orders = unionBy(cachedOrders, vehicleOrders ?? [], (order) => order.id);
+    return countLineUsage(
+      orders.filter((order) => order.id !== orderId),
+      vehicleId,
+    );
+  }, [cachedOrders, vehicleOrders, orderId, vehicleId]);
+
+  const entries = useMemo(
+    () => searchPickerEntries({ services, service_packages, items }, usage, kind, deferredQuery),
+    [services, service_packages, items, usage, kind, deferredQuery],
+  );
+
+  return { entries, usage };
+}

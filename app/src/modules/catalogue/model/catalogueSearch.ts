@@ -1,0 +1,14 @@
+import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { buildSearchKey, createQueryMatcher } from '@domkrat/core/common/search';
+import { sortByName } from '../../../common/sortByName';
+
+const getSearchKey = memoizeWeakly(({ name }: { name: string }) => buildSearchKey([name]));
+
+/** Returns the services or packages whose name matches `query`, in alphabetical order. */
+export function searchCatalogue<Entry extends { name: string }>(
+  entries: readonly Entry[],
+  query: string,
+): Entry[] {
+  const matchesQuery = createQueryMatcher(query);
+  return sortByName(entries).filter((entry) => matchesQuery(getSearchKey(entry)));
+}

@@ -1,0 +1,88 @@
+import type { Service, ServicePackage } from '@domkrat/core/catalogue/schemas';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
+import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
+import type { NewLine } from '@domkrat/core/orders/inputSchemas';
+import type { OrderLineSummary } from '@domkrat/core/orders/schemas';
+import { calculateOrderTotal } from '@domkrat/core/orders/totals';
+import type { Item } from '@domkrat/core/stock/schemas';
+import type { CatalogueTables } from './packageLines';
+
+/** A row of the picker. One tap on it adds its `lines` to the order. */
+export interface PickerEntry {
+  id: string;
+  name: string;
+  detail: string;
+  lines: NewLine[];
+  item?: Item;
+}
+
+/** Identifies what a line sells: its item, its service or, for free text, its name. */
+export function getLineKey({
+  kind,
+  item_id,
+  service_id,
+  name,
+}: Pick<NewLine, 'kind' | 'item_id' | 'service_id' | 'name'>): string {
+  return item_id ?? service_id ?? `${kind}:${name.toLowerCase()}`;
+}
+
+export function calculateNewLinesTotal(lines: readonly NewLine[]): number {
+  return calculateOrderTotal(lines.map((line) => ({ discount_pct: 0, ...line })));
+}
+
+function buildServiceLine({ id, name, unit, price }: Service, qty: number): NewLine {
+  return { kind: 'service', service_id: id, name, unit, price, qty };
+}
+
+function buildItemLine({ id, name, unit, price }: Item, qty: number): NewLine {
+  return { kind: 'goods', item_id: id, name, unit, price, qty };
+}
+
+export const getItemEntry = memoizeWeakly((item: Item): PickerEntry => ({
+  id: item.id,
+  name: item.name,
+  detail: joinDetails([item.sku, item.manufacturer]),
+  lines: [buildItemLine(item, 1)],
+  item,
+}));
+
+/** A service that is priced by the hour is added with its labour hours as the quantity. */
+export const getServiceEntry = memoizeWeakly((service: Service): PickerEntry => {
+  const isHourly = service.unit === 'hour' && service.labour_hours > 0;
+  const qty = isHourly ? service.labour_hours : 1;
+
+  return {
+    id: service.id,
+    name: service.name,
+    detail: isHourly ? `${formatQuantity(qty, 'hour')} × ${formatMoney(service.price)}` : '',
+    lines: [buildServiceLine(service, qty)],
+  };
+});
+
+export function buildPackageEntry(
+  servicePackage: ServicePackage,
+  tables: CatalogueTables,
+): PickerEntry {
+  const lines = servicePackage.lines.flatMap((line) => {
+    if (line.kind === 'service') {
+      const service = tables.services.get(line.service_id);
+      return service ? buildServiceLine(service, line.qty) : [];
+    }
+    const item = tables.items.get(line.item_id);
+    return item ? buildItemLine(item, line.qty) : [];
+  });
+
+  return {
+    id: servicePackage.id,
+    name: servicePackage.name,
+    detail: `Комплекс: ${lines.map((line) => line.name).join(', ')}`,
+    lines,
+  };
+}
+
+/** Offers a free-text service of an earlier order again. */
+export function buildFreeTextEntry({ kind, name, unit, price }: OrderLineSummary): PickerEntry {
+  const line = { kind, name, unit, price, qty: 1 };
+  return { id: getLineKey(line), name, detail: 'Не из прайса', lines: [line] };
+}

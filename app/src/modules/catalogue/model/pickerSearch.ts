@@ -1,0 +1,168 @@
+import type { LineKind, OrderLineSummary, OrderSummary } from '@domkrat/core/orders/schemas';
+import type { Item } from '@domkrat/core/stock/schemas';
+import { isEqual } from 'es-toolkit';
+import {
+  diffRows,
+  memoizeIncrementally,
+  type PreviousCall,
+} from '../../../common/memoizeIncrementally';
+import { sortByNewest } from '../../../common/sortByNewest';
+import { mapInSteps, runSteps, type Steps } from '../../../common/steps';
+import { listRows, type Tables } from '../../../sync/tables';
+import { searchCatalogue } from './catalogueSearch';
+import { getItemSearchKey, searchItems } from '../../stock/model/itemSearch';
+import {
+  buildFreeTextEntry,
+  buildPackageEntry,
+  getItemEntry,
+  getLineKey,
+  getServiceEntry,
+  type PickerEntry,
+} from './pickerEntry';
+
+/** Larger than any line count, so that a vehicle's previous entries come first. */
+const VEHICLE_RANK_OFFSET = 1_000_000;
+
+export type PickerTables = Pick<Tables, 'services' | 'service_packages' | 'items'>;
+
+interface Usage {
+  lineCount: number;
+  isUsedOnVehicle: boolean;
+  latestLine: OrderLineSummary;
+}
+
+/** Keyed by `getLineKey`. */
+export type LineUsage = ReadonlyMap<string, Usage>;
+
+interface GoodsSearch {
+  items: readonly Item[];
+  usage: LineUsage;
+  query: string;
+}
+
+export function countLineUsage(
+  orders: readonly OrderSummary[],
+  vehicleId: string | undefined,
+): LineUsage {
+  const usageByKey = new Map<string, Usage>();
+  const countedOrders = orders.filter((order) => order.status !== 'cancelled');
+
+  for (const order of sortByNewest(countedOrders)) {
+    for (const line of order.lines) {
+      const key = getLineKey(line);
+      const usage = usageByKey.get(key) ?? {
+        lineCount: 0,
+        isUsedOnVehicle: false,
+        latestLine: line,
+      };
+      usage.lineCount += 1;
+      usage.isUsedOnVehicle ||= order.vehicle_id === vehicleId;
+      usageByKey.set(key, usage);
+    }
+  }
+  return usageByKey;
+}
+
+export function isUsedOnVehicle(entry: PickerEntry, usage: LineUsage): boolean {
+  return entry.lines.every((line) => usage.get(getLineKey(line))?.isUsedOnVehicle);
+}
+
+/** Lines do not record their package, so a package counts as often as its least used line. */
+function getEntryUsage(entry: PickerEntry, usage: LineUsage): Omit<Usage, 'latestLine'> {
+  return {
+    lineCount: Math.min(...entry.lines.map((line) => usage.get(getLineKey(line))?.lineCount ?? 0)),
+    isUsedOnVehicle: isUsedOnVehicle(entry, usage),
+  };
+}
+
+/** There are few distinct ranks, so grouping the rows is faster than sorting them. */
+function sortByUsage<Row>(
+  rows: Row[],
+  getUsage: (row: Row) => Omit<Usage, 'latestLine'> | undefined,
+): Row[] {
+  const rowsByRank = new Map<number, Row[]>();
+
+  rows.forEach((row) => {
+    const usage = getUsage(row);
+    const rank = usage ? usage.lineCount + (usage.isUsedOnVehicle ? VEHICLE_RANK_OFFSET : 0) : 0;
+    const rankRows = rowsByRank.get(rank);
+    if (rankRows) {
+      rankRows.push(row);
+    } else {
+      rowsByRank.set(rank, [row]);
+    }
+  });
+
+  return Array.from(rowsByRank)
+    .sort(([firstRank], [secondRank]) => secondRank - firstRank)
+    .reduce<Row[]>((sortedRows, [, rankRows]) => sortedRows.concat(rankRows), []);
+}
+
+function listServiceEntries(tables: PickerTables, usage: LineUsage): PickerEntry[] {
+  const packages = listRows(tables.service_packages).filter(({ archived }) => !archived);
+  const services = listRows(tables.services).filter(({ archived }) => !archived);
+
+  const serviceNames = new Set(services.map(({ name }) => name.toLowerCase()));
+  const freeTextLines = Array.from(usage.values(), ({ latestLine }) => latestLine).filter(
+    (line) =>
+      line.kind === 'service' && !line.service_id && !serviceNames.has(line.name.toLowerCase()),
+  );
+
+  return [
+    ...packages.map((servicePackage) => buildPackageEntry(servicePackage, tables)),
+    ...services.map(getServiceEntry),
+    ...freeTextLines.map(buildFreeTextEntry),
+  ];
+}
+
+function buildGoodsEntries({ items, usage, query }: GoodsSearch): Steps<PickerEntry[]> {
+  const sortedItems = sortByUsage(searchItems(items, query), (item) => usage.get(item.id));
+  return mapInSteps(sortedItems, getItemEntry);
+}
+
+/** Returns the values that decide whether an item is listed and at which index. */
+function getListingFields(item: Item): unknown[] {
+  return [item.id, item.name, item.archived, getItemSearchKey(item)];
+}
+
+/** Each pick changes an item's stock, which replaces its entry and moves no other. */
+function updateGoodsEntries(
+  { items, usage, query }: GoodsSearch,
+  { source, result }: PreviousCall<GoodsSearch, PickerEntry[]>,
+): PickerEntry[] | null {
+  const changes = usage === source.usage && query === source.query && diffRows(source.items, items);
+  if (!changes) {
+    return null;
+  }
+
+  const { removedRows, addedRows } = changes;
+  if (!isEqual(removedRows.map(getListingFields), addedRows.map(getListingFields))) {
+    return null;
+  }
+
+  const entries = result.slice();
+  removedRows.forEach((oldItem, changeIndex) => {
+    const entryIndex = entries.indexOf(getItemEntry(oldItem));
+    if (entryIndex !== -1) {
+      entries[entryIndex] = getItemEntry(addedRows[changeIndex] as Item);
+    }
+  });
+  return entries;
+}
+
+const getGoodsEntriesInSteps = memoizeIncrementally(buildGoodsEntries, updateGoodsEntries);
+
+/** Orders the matches: this vehicle's previous entries, the shop's most used, the rest by name. */
+export function searchPickerEntries(
+  tables: PickerTables,
+  usage: LineUsage,
+  kind: LineKind,
+  query: string,
+): PickerEntry[] {
+  if (kind === 'goods') {
+    return runSteps(getGoodsEntriesInSteps({ items: listRows(tables.items), usage, query }));
+  }
+
+  const entries = searchCatalogue(listServiceEntries(tables, usage), query);
+  return sortByUsage(entries, (entry) => getEntryUsage(entry, usage));
+}

@@ -1,0 +1,121 @@
+import type { Client, Vehicle } from '@domkrat/core/clients/schemas';
+import { useNavigation } from '@react-navigation/native';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
+import { UserSwitchIcon } from 'phosphor-react-native/src/icons/UserSwitch';
+import { useState, type ReactNode } from 'react';
+import { buildArchiveAction } from '../../../common/buildArchiveAction';
+import { useRouteParams } from '../../../navigation/routeParams';
+import { useHasPermission, useRow } from '../../../sync/useCache';
+import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
+import {
+  ActionMenu,
+  Avatar,
+  Badge,
+  Button,
+  Card,
+  Divider,
+  ListCard,
+  ListRow,
+  MissingRecordScreen,
+  Row,
+  StackScreen,
+  Text,
+  ValueRow,
+} from '../../../ui';
+import { VehicleRecommendationsSection } from '../../recommendations/components/VehicleRecommendationsSection';
+import { formatClientPhone, formatMileage, formatVehicleWithYear } from '../../clients/model/clientLabels';
+import { OrderHistoryList } from '../components/OrderHistoryList';
+import { PlateBadge } from '../../clients/components/PlateBadge';
+import { TransferVehicleSheet } from '../components/TransferVehicleSheet';
+import { updateVehicleOperation } from '../../clients/services/clientOperations';
+
+function VehicleDetails({ vehicle, owner }: { vehicle: Vehicle; owner: Client }): ReactNode {
+  const navigation = useNavigation();
+
+  return (
+    <>
+      <Card>
+        <Row justify="space-between">
+          <PlateBadge vehicle={vehicle} />
+          {vehicle.plate_format === 'foreign' && <Badge label="Иностранный номер" />}
+          {vehicle.archived && <Badge tone="neutral" label="В архиве" />}
+        </Row>
+        <Text variant="heading">{formatVehicleWithYear(vehicle)}</Text>
+        <Divider />
+        <ValueRow
+          label="Пробег"
+          value={vehicle.mileage === null ? 'не указан' : formatMileage(vehicle.mileage)}
+        />
+        <ValueRow label="VIN" value={vehicle.vin || 'не указан'} />
+      </Card>
+      <ListCard>
+        <ListRow
+          leading={<Avatar name={owner.name} />}
+          title={owner.name}
+          subtitle={formatClientPhone(owner)}
+          onPress={() => navigation.navigate('ClientCard', { clientId: owner.id })}
+        />
+      </ListCard>
+    </>
+  );
+}
+
+export function VehicleCardScreen(): ReactNode {
+  const { vehicleId } = useRouteParams('VehicleCard');
+  const navigation = useNavigation();
+  const vehicle = useRow('vehicles', vehicleId);
+  const owner = useRow('clients', vehicle?.client_id);
+  const canEdit = useHasPermission('clients.edit');
+  const canCreateOrder = useHasPermission('orders.edit');
+  const enqueueOperation = useEnqueueOperation();
+  const [isTransferOpen, setIsTransferOpen] = useState(false);
+
+  if (!vehicle || !owner) {
+    return <MissingRecordScreen title="Автомобиль" />;
+  }
+
+  const ids = { clientId: owner.id, vehicleId };
+  const actions = [
+    {
+      label: 'Изменить данные',
+      icon: PencilSimpleIcon,
+      onPress: () => navigation.navigate('VehicleForm', ids),
+    },
+    { label: 'Сменить владельца', icon: UserSwitchIcon, onPress: () => setIsTransferOpen(true) },
+    buildArchiveAction(vehicle, (patch) => enqueueOperation(updateVehicleOperation, patch)),
+  ];
+
+  return (
+    <StackScreen
+      title="Автомобиль"
+      actions={canEdit && <ActionMenu actions={actions} />}
+      footer={
+        canCreateOrder &&
+        !vehicle.archived && (
+          <Button
+            label="Новый заказ"
+            size="large"
+            onPress={() => navigation.navigate('NewOrder', ids)}
+          />
+        )
+      }
+    >
+      <OrderHistoryList
+        field="vehicle_id"
+        id={vehicleId}
+        header={
+          <>
+            <VehicleDetails vehicle={vehicle} owner={owner} />
+            <VehicleRecommendationsSection vehicleId={vehicleId} />
+            <Text variant="label" color="secondary" role="heading">
+              История обслуживания
+            </Text>
+          </>
+        }
+      />
+      {isTransferOpen && (
+        <TransferVehicleSheet vehicle={vehicle} onClose={() => setIsTransferOpen(false)} />
+      )}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,11 @@
+import type { ClientResponseCode } from '@domkrat/core/clients/contract';
+import { formatNumber } from '@domkrat/core/common/numberFormat';
+import type { CodeMessages } from '../../../api/codeMessage';
+
+export const clientCodeMessages: CodeMessages<ClientResponseCode> = {
+  duplicate_phone: ({ name }) => `Такой телефон уже записан у клиента ${String(name)}.`,
+  duplicate_plate: ({ plate }) => `Автомобиль с номером ${String(plate)} уже есть в базе.`,
+  unusual_vin: 'VIN сохранён, но выглядит необычно: в стандартном 17 знаков без I, O и Q.',
+  mileage_decreased: ({ previous_mileage }) =>
+    `Пробег меньше прежнего: было ${formatNumber(Number(previous_mileage))} км.`,
+};

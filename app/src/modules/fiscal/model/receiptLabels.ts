@@ -1,0 +1,37 @@
+import { SECOND_MS } from '@domkrat/core/common/localTime';
+import type { PluralForms } from '@domkrat/core/common/numberFormat';
+import { describeFailure, isContentFailure } from '@domkrat/core/fiscal/failureReasons';
+import type { FiscalDocumentStatus, FiscalDocumentSummary } from '@domkrat/core/fiscal/schemas';
+import type { Tone } from '../../../theme/colors';
+
+export const RECEIPT_FORMS: PluralForms = ['чек', 'чека', 'чеков'];
+
+export const RECEIPT_STATUS_LABELS: Record<FiscalDocumentStatus, string> = {
+  pending: 'Чек пробивается',
+  fiscalised: 'Чек пробит',
+  failed: 'Чек не пробит',
+  skipped: 'Без кассы',
+};
+
+export const RECEIPT_STATUS_TONES: Record<FiscalDocumentStatus, Tone> = {
+  pending: 'warning',
+  fiscalised: 'success',
+  failed: 'error',
+  skipped: 'neutral',
+};
+
+/** Returns the cause and the remedy for an unregistered receipt. */
+export function describeUnresolvedReceipt(receipt: FiscalDocumentSummary): string {
+  const savedNote = receipt.kind === 'return' ? 'Возврат сохранён' : 'Оплата сохранена';
+  if (receipt.status === 'pending') {
+    return `Ждём ответа кассы. ${savedNote}.`;
+  }
+
+  const retryNote = isContentFailure(receipt.failure_reason) ? '' : ', чек пробьётся сам';
+  return `${describeFailure(receipt.failure_reason)} ${savedNote}${retryNote}.`;
+}
+
+export function formatRetryCountdown(nextAttemptAt: string, now: number): string {
+  const secondCount = Math.ceil((Date.parse(nextAttemptAt) - now) / SECOND_MS);
+  return secondCount > 0 ? `повтор через ${secondCount} с` : 'повторяем';
+}

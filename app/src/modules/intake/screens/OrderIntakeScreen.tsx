@@ -1,0 +1,72 @@
+import { orderFieldsSchema } from '@domkrat/core/orders/inputSchemas';
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { pick } from 'es-toolkit';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useFormExit } from '../../../common/useFormExit';
+import { useFormSubmit } from '../../../common/useFormSubmit';
+import { useRouteParams } from '../../../navigation/routeParams';
+import { useRow } from '../../../sync/useCache';
+import {
+  Button,
+  FormNumberField,
+  FormTextField,
+  MissingRecordScreen,
+  ScrollContent,
+  StackScreen,
+} from '../../../ui';
+import { PromisedTimeField } from '../components/PromisedTimeField';
+import { useOrderPatch } from '../../orders/hooks/useOrderPatch';
+import { formatOrderTitle } from '../../orders/model/orderLabels';
+
+const formSchema = orderFieldsSchema.omit({ notes: true });
+
+function IntakeForm({ order }: { order: WorkOrder }): ReactNode {
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: pick(order, formSchema.keyof().options),
+  });
+  const saveFields = useOrderPatch(order);
+  const exitForm = useFormExit(formState.isDirty);
+  const submitForm = useFormSubmit(handleSubmit, saveFields, () => exitForm());
+
+  return (
+    <StackScreen
+      title="Данные приёмки"
+      subtitle={formatOrderTitle(order)}
+      footer={<Button label="Сохранить" size="large" onPress={submitForm} />}
+    >
+      <ScrollContent isRefreshable={false}>
+        <FormTextField control={control} name="complaint" label="Причина обращения" multiline />
+        <FormNumberField
+          control={control}
+          name="mileage"
+          label="Пробег"
+          suffix="км"
+          inputMode="numeric"
+        />
+        <Controller
+          control={control}
+          name="promised_at"
+          render={({ field }) => (
+            <PromisedTimeField value={field.value} onChange={field.onChange} />
+          )}
+        />
+        <FormTextField
+          control={control}
+          name="visible_damage"
+          label="Повреждения"
+          hint="Царапины, вмятины, сколы. Печатаются в заказ-наряде"
+          multiline
+        />
+      </ScrollContent>
+    </StackScreen>
+  );
+}
+
+export function OrderIntakeScreen(): ReactNode {
+  const order = useRow('work_orders', useRouteParams('OrderIntake').orderId);
+
+  return order ? <IntakeForm order={order} /> : <MissingRecordScreen title="Данные приёмки" />;
+}

@@ -1,0 +1,47 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { DeviceContext } from '../../../../device/DeviceContext';
+import { MarkdownView } from './MarkdownView';
+
+function renderMarkdown(markdown: string) {
+  const openUrl = jest.fn().mockResolvedValue(undefined);
+  render(
+    <DeviceContext value={{ openUrl }}>
+      <MarkdownView markdown={markdown} />
+    </DeviceContext>,
+  );
+  return { openUrl };
+}
+
+describe('MarkdownView', () => {
+  it.each([
+    ['a paragraph', 'не **выше** 5'],
+    ['a nested list', '1. Ключ\n   - не **выше** 5'],
+    ['a task list', '- [x] не **выше** 5'],
+    ['a callout', '> не **выше** 5'],
+    ['a table', '| Момент |\n|---|\n| не **выше** 5 |'],
+  ])('renders bold text in %s', (_description, markdown) => {
+    renderMarkdown(markdown);
+
+    expect(screen.getByText('выше')).toHaveStyle({ fontWeight: '700' });
+  });
+
+  it('shows HTML and special characters as typed', () => {
+    renderMarkdown('Зазор < 2 мм & <b>"люфт"</b>');
+
+    expect(screen.getByText('Зазор < 2 мм & <b>"люфт"</b>')).toBeOnTheScreen();
+  });
+
+  it('opens a web link', async () => {
+    const { openUrl } = renderMarkdown('[Каталог](https://example.ru)');
+
+    await userEvent.press(screen.getByRole('link'));
+
+    expect(openUrl).toHaveBeenCalledWith('https://example.ru');
+  });
+
+  it('renders a link with another scheme as plain text', () => {
+    renderMarkdown('[Заказ](domkrat://new-order)');
+
+    expect(screen.queryByRole('link')).toBeNull();
+  });
+});

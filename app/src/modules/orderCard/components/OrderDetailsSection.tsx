@@ -1,0 +1,121 @@
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { useNavigation } from '@react-navigation/native';
+import { CarProfileIcon } from 'phosphor-react-native/src/icons/CarProfile';
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
+import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDateTimeFormatter } from '../../../common/useNow';
+import { useHasPermission } from '../../../sync/useCache';
+import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
+import {
+  Button,
+  Column,
+  IconTile,
+  ListCard,
+  ListRow,
+  Row,
+  Section,
+  Text,
+  type IconComponent,
+  type PressHandler,
+} from '../../../ui';
+import { PhotoStrip } from '../../media/components/PhotoStrip';
+import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
+import { addOrderPhotosOperation, removeOrderPhotoOperation } from '../../orders/services/orderOperations';
+import { OrderNotesSheet } from './OrderNotesSheet';
+
+interface DetailRowProps {
+  icon: IconComponent;
+  title: string;
+  text: string;
+  onPress: PressHandler | undefined;
+}
+
+/** A row that opens no form is the only place to read `text`, so it does not truncate it. */
+function DetailRow({ icon, title, text, onPress }: DetailRowProps): ReactNode {
+  if (onPress) {
+    return <ListRow icon={icon} title={title} subtitle={text} onPress={onPress} />;
+  }
+
+  return (
+    <Row gap={12} style={styles.readOnlyRow}>
+      <IconTile icon={icon} size={32} />
+      <Column fill gap={2}>
+        <Text variant="rowTitle">{title}</Text>
+        <Text variant="detail" color="secondary" selectable>
+          {text}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+/** The intake details, photos and notes. The notes stay editable after the order is finished. */
+export function OrderDetailsSection({ order }: { order: WorkOrder }): ReactNode {
+  const navigation = useNavigation();
+  const canEditIntake = useCanEditLines(order);
+  const canEditNotes = useHasPermission('orders.edit');
+  const formatDateTime = useDateTimeFormatter();
+  const enqueueOperation = useEnqueueOperation();
+  const [isEditingNotes, setIsEditingNotes] = useState(false);
+  const { id, promised_at, visible_damage, notes, photos } = order;
+
+  function openIntakeForm(): void {
+    navigation.navigate('OrderIntake', { orderId: id });
+  }
+
+  return (
+    <Section
+      title="Приёмка и заметки"
+      action={
+        canEditIntake && (
+          <Button
+            label="Изменить"
+            accessibilityLabel="Изменить данные приёмки"
+            variant="text"
+            size="small"
+            onPress={openIntakeForm}
+          />
+        )
+      }
+    >
+      <ListCard>
+        {(canEditIntake || promised_at !== null) && (
+          <DetailRow
+            icon={ClockIcon}
+            title="Срок готовности"
+            text={promised_at ? formatDateTime(promised_at) : 'Не назначен'}
+            onPress={canEditIntake ? openIntakeForm : undefined}
+          />
+        )}
+        {(canEditIntake || visible_damage !== '') && (
+          <DetailRow
+            icon={CarProfileIcon}
+            title="Повреждения"
+            text={visible_damage || 'Не отмечены'}
+            onPress={canEditIntake ? openIntakeForm : undefined}
+          />
+        )}
+        <DetailRow
+          icon={NotePencilIcon}
+          title="Заметка"
+          text={notes || 'Не добавлена'}
+          onPress={canEditNotes ? () => setIsEditingNotes(true) : undefined}
+        />
+      </ListCard>
+      {canEditIntake ? (
+        <PhotoStrip
+          photoIds={photos}
+          onAdd={(photo_ids) => void enqueueOperation(addOrderPhotosOperation, { id, photo_ids })}
+          onRemove={(photoId) => void enqueueOperation(removeOrderPhotoOperation, { id, photoId })}
+        />
+      ) : (
+        photos.length > 0 && <PhotoStrip photoIds={photos} />
+      )}
+      {isEditingNotes && <OrderNotesSheet order={order} onClose={() => setIsEditingNotes(false)} />}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ readOnlyRow: { paddingVertical: 10 } });

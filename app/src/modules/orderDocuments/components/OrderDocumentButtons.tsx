@@ -1,0 +1,67 @@
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { FilePdfIcon } from 'phosphor-react-native/src/icons/FilePdf';
+import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
+import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
+import { useState, type ReactNode } from 'react';
+import { Button, Row, type IconComponent } from '../../../ui';
+import { buildCompletionActDocument } from '../model/completionActDocument';
+import { useOrderDocumentData } from '../hooks/useOrderDocumentData';
+import { useSharePdf } from '../../documents/hooks/useSharePdf';
+import type { OrderDocumentData } from '../model/orderDocumentData';
+import type { PdfDocument } from '../../documents/model/printLayout';
+import { buildWorkOrderDocument } from '../model/workOrderDocument';
+
+interface DocumentAction {
+  label: string;
+  icon: IconComponent;
+  documentBuilders: ((data: OrderDocumentData) => PdfDocument)[];
+}
+
+function listDocumentActions({ status }: WorkOrder): DocumentAction[] {
+  if (status === 'draft') {
+    return [
+      { label: 'Отправить расчёт', icon: FilePdfIcon, documentBuilders: [buildWorkOrderDocument] },
+    ];
+  }
+
+  return [
+    { label: 'Наряд', icon: FilePdfIcon, documentBuilders: [buildWorkOrderDocument] },
+    { label: 'Акт', icon: FileTextIcon, documentBuilders: [buildCompletionActDocument] },
+    {
+      label: 'Отправить',
+      icon: ShareNetworkIcon,
+      documentBuilders: [buildWorkOrderDocument, buildCompletionActDocument],
+    },
+  ];
+}
+
+export function OrderDocumentButtons({ order }: { order: WorkOrder }): ReactNode {
+  const data = useOrderDocumentData(order);
+  const { sharePdf, isSharing } = useSharePdf();
+  const [pressedLabel, setPressedLabel] = useState('');
+
+  async function shareDocuments({ label, documentBuilders }: DocumentAction): Promise<void> {
+    if (data && !isSharing) {
+      setPressedLabel(label);
+      await sharePdf(...documentBuilders.map((buildDocument) => buildDocument(data)));
+    }
+  }
+
+  return (
+    <Row>
+      {listDocumentActions(order).map((action) => (
+        <Button
+          key={action.label}
+          fill
+          label={action.label}
+          icon={action.icon}
+          variant="outlined"
+          size="small"
+          isDisabled={!data}
+          isLoading={isSharing && action.label === pressedLabel}
+          onPress={() => shareDocuments(action)}
+        />
+      ))}
+    </Row>
+  );
+}

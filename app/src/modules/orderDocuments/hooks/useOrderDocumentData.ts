@@ -1,0 +1,18 @@
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { useNow } from '../../../common/useNow';
+import { useCurrentEmployee, useOrganisation, useRow, useTable } from '../../../sync/useCache';
+import type { OrderDocumentData } from '../model/orderDocumentData';
+
+/** Returns null while the order's client or vehicle is not in the cache. */
+export function useOrderDocumentData(order: WorkOrder): OrderDocumentData | null {
+  const client = useRow('clients', order.client_id);
+  const vehicle = useRow('vehicles', order.vehicle_id);
+  const organisation = useOrganisation();
+  const employees = useTable('employees');
+  const printedBy = useCurrentEmployee();
+  const printedAt = useNow();
+
+  return client && vehicle
+    ? { order, client, vehicle, organisation, employees, printedBy, printedAt }
+    : null;
+}

@@ -1,0 +1,88 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
+import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
+import type { LineKind, OrderLine, WorkOrder } from '@domkrat/core/orders/schemas';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useRow } from '../../../sync/useCache';
+import { Button, Card, ListCard, ListRow, Section, Text, type PressHandler } from '../../../ui';
+import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
+import { formatLinePricing } from '../../orders/model/orderLabels';
+import { EditLineSheet, type LineSnapshot } from './EditLineSheet';
+import { ScanItemButton } from './ScanItemButton';
+
+const SECTION_TEXTS = {
+  service: { title: 'Работы', addLabel: 'Добавить работу', emptyText: 'Работ в заказе нет' },
+  goods: { title: 'Запчасти', addLabel: 'Добавить запчасть', emptyText: 'Запчастей в заказе нет' },
+};
+
+function LineRow({ line, onPress }: { line: OrderLine; onPress?: PressHandler }): ReactNode {
+  const mechanic = useRow('employees', line.mechanic_id);
+
+  return (
+    <ListRow
+      title={line.name}
+      subtitle={joinDetails([
+        formatLinePricing(line),
+        line.kind === 'service' && mechanic?.name,
+        line.returned_qty > 0 && `возврат ${formatQuantity(line.returned_qty, line.unit)}`,
+      ])}
+      value={line.is_client_part ? undefined : formatMoney(line.total)}
+      trailing={null}
+      onPress={onPress}
+    />
+  );
+}
+
+export function OrderLinesSection({
+  order,
+  kind,
+}: {
+  order: WorkOrder;
+  kind: LineKind;
+}): ReactNode {
+  const navigation = useNavigation();
+  const canEdit = useCanEditLines(order);
+  const [editedLine, setEditedLine] = useState<LineSnapshot | null>(null);
+
+  const { title, addLabel, emptyText } = SECTION_TEXTS[kind];
+  const lines = order.lines.filter((line) => line.kind === kind);
+  if (lines.length === 0 && !canEdit) {
+    return null;
+  }
+
+  const action = canEdit && (
+    <>
+      {kind === 'goods' && <ScanItemButton orderId={order.id} />}
+      <Button
+        label="+ Добавить"
+        accessibilityLabel={addLabel}
+        variant="text"
+        size="small"
+        onPress={() => navigation.navigate('LinePicker', { orderId: order.id, kind })}
+      />
+    </>
+  );
+
+  return (
+    <Section title={title} action={action}>
+      {lines.length === 0 ? (
+        <Card>
+          <Text color="secondary">{emptyText}</Text>
+        </Card>
+      ) : (
+        <ListCard>
+          {lines.map((line) => (
+            <LineRow
+              key={line.id}
+              line={line}
+              onPress={
+                canEdit ? () => setEditedLine({ line, revision: order.revision }) : undefined
+              }
+            />
+          ))}
+        </ListCard>
+      )}
+      {editedLine && <EditLineSheet {...editedLine} onClose={() => setEditedLine(null)} />}
+    </Section>
+  );
+}

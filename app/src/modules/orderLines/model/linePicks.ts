@@ -1,0 +1,77 @@
+import { subtractQuantity, sumQuantities } from '@domkrat/core/common/quantity';
+import type { Employee } from '@domkrat/core/employees/schemas';
+import type { NewLine } from '@domkrat/core/orders/inputSchemas';
+import { compact, uniq } from 'es-toolkit';
+import type { IdentifiedLine } from '../../orders/model/orderPrediction';
+import { getLineKey, type PickerEntry } from '../../catalogue/model/pickerEntry';
+
+function listMatchingLines(lines: readonly IdentifiedLine[], template: NewLine): IdentifiedLine[] {
+  const key = getLineKey(template);
+  return lines.filter((line) => getLineKey(line) === key);
+}
+
+/** A mechanic's new line is their own. Another employee's goes to the order's only mechanic. */
+export function getDefaultMechanicId(
+  employee: Pick<Employee, 'id' | 'role'>,
+  lines: readonly NewLine[],
+): string | null {
+  if (employee.role === 'mechanic') {
+    return employee.id;
+  }
+
+  const [mechanicId = null, ...otherIds] = uniq(compact(lines.map((line) => line.mechanic_id)));
+  return otherIds.length === 0 ? mechanicId : null;
+}
+
+/** An existing line gains quantity, unless it has another price or is another mechanic's. */
+export function addPick(
+  lines: readonly IdentifiedLine[],
+  entry: PickerEntry,
+  mechanicId: string | null,
+  generateId: () => string,
+): IdentifiedLine[] {
+  const nextLines = [...lines];
+
+  for (const template of entry.lines) {
+    const line = listMatchingLines(nextLines, template).find(
+      ({ price, mechanic_id }) =>
+        price === template.price && (!mechanicId || !mechanic_id || mechanic_id === mechanicId),
+    );
+
+    if (line) {
+      nextLines[nextLines.indexOf(line)] = {
+        ...line,
+        qty: sumQuantities([line.qty, template.qty]),
+      };
+    } else {
+      nextLines.push({ ...template, id: generateId(), mechanic_id: mechanicId });
+    }
+  }
+  return nextLines;
+}
+
+/** Reverses one `addPick`. A line with no quantity left is removed. */
+export function removePick(lines: readonly IdentifiedLine[], entry: PickerEntry): IdentifiedLine[] {
+  const nextLines = [...lines];
+
+  for (const template of entry.lines) {
+    const line = listMatchingLines(nextLines, template).at(-1);
+    if (line) {
+      nextLines[nextLines.indexOf(line)] = {
+        ...line,
+        qty: subtractQuantity(line.qty, template.qty),
+      };
+    }
+  }
+  return nextLines.filter((line) => line.qty > 0);
+}
+
+/** Returns the entry's quantity in the order; for a package, the number of complete sets. */
+export function calculatePickedQty(lines: readonly IdentifiedLine[], entry: PickerEntry): number {
+  const quantities = entry.lines.map((template) => {
+    const qty = sumQuantities(listMatchingLines(lines, template).map((line) => line.qty));
+    return entry.lines.length === 1 ? qty : Math.floor(qty / template.qty);
+  });
+
+  return Math.min(...quantities);
+}

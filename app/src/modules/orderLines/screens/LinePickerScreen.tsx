@@ -1,0 +1,158 @@
+import { formatCount, formatMoney } from '@domkrat/core/common/numberFormat';
+import type { LineFields } from '@domkrat/core/orders/inputSchemas';
+import type { LineKind, WorkOrder } from '@domkrat/core/orders/schemas';
+import { useNavigation } from '@react-navigation/native';
+import { randomUUID } from 'expo-crypto';
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
+import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useRouteParams } from '../../../navigation/routeParams';
+import { showToast } from '../../../stores/toastStore';
+import { useCurrentEmployee, useRow } from '../../../sync/useCache';
+import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
+import { SCREEN_PADDING } from '../../../theme';
+import {
+  Button,
+  ChipGroup,
+  MissingRecordScreen,
+  Row,
+  SearchField,
+  StackScreen,
+  StateMessage,
+  VirtualList,
+} from '../../../ui';
+import { LineSheet, type LineDraft } from '../components/LineSheet';
+import { PickerRow } from '../components/PickerRow';
+import { ScanItemButton } from '../components/ScanItemButton';
+import { useLinePicks } from '../hooks/useLinePicks';
+import { usePickerEntries } from '../../catalogue/hooks/usePickerEntries';
+import { getDefaultMechanicId } from '../model/linePicks';
+import { addLinesOperation } from '../../orders/services/lineOperations';
+
+const KIND_OPTIONS = [
+  { value: 'service', label: 'Работы и комплексы' },
+  { value: 'goods', label: 'Запчасти' },
+] as const;
+
+const KIND_APPEARANCES = {
+  service: {
+    placeholder: 'Работа или комплекс',
+    freeTextLabel: 'Своя работа',
+    emptyTitle: 'Прайс пока пуст',
+    icon: WrenchIcon,
+  },
+  goods: {
+    placeholder: 'Название или артикул',
+    freeTextLabel: 'Не со склада',
+    emptyTitle: 'Склад пока пуст',
+    icon: PackageIcon,
+  },
+};
+
+function LinePicker({
+  order,
+  initialKind,
+}: {
+  order: WorkOrder;
+  initialKind: LineKind;
+}): ReactNode {
+  const navigation = useNavigation();
+  const mechanic_id = getDefaultMechanicId(useCurrentEmployee(), order.lines);
+  const enqueueOperation = useEnqueueOperation();
+  const picks = useLinePicks(order.id);
+  const [kind, setKind] = useState(initialKind);
+  const [query, setQuery] = useState('');
+  const [lineDraft, setLineDraft] = useState<LineDraft | null>(null);
+  const { entries, usage } = usePickerEntries({
+    kind,
+    query,
+    vehicleId: order.vehicle_id,
+    orderId: order.id,
+  });
+  const { placeholder, freeTextLabel, emptyTitle, icon } = KIND_APPEARANCES[kind];
+
+  async function addFreeTextLine(draft: LineDraft, fields: LineFields): Promise<boolean> {
+    const lines = [{ ...draft, ...fields, id: randomUUID() }];
+    const isSaved = await enqueueOperation(addLinesOperation, { orderId: order.id, lines });
+    if (isSaved) {
+      setQuery('');
+      showToast('success', 'Добавлено в заказ', fields.name);
+    }
+    return isSaved;
+  }
+
+  const footer = (
+    <>
+      <Row>
+        <Button
+          fill
+          label={freeTextLabel}
+          variant="outlined"
+          size="small"
+          onPress={() => setLineDraft({ kind, name: query, mechanic_id })}
+        />
+        {kind === 'goods' && (
+          <Button
+            fill
+            label="От клиента"
+            accessibilityLabel="Запчасть от клиента"
+            variant="outlined"
+            size="small"
+            onPress={() => setLineDraft({ kind, name: query, is_client_part: true })}
+          />
+        )}
+      </Row>
+      <Button label="Готово" size="large" onPress={() => navigation.goBack()} />
+    </>
+  );
+
+  return (
+    <StackScreen
+      title="Добавить в заказ"
+      subtitle={`${formatCount(order.lines.length, ['позиция', 'позиции', 'позиций'])} на ${formatMoney(order.total)}`}
+      actions={<ScanItemButton orderId={order.id} isInHeader />}
+      footer={footer}
+    >
+      <View style={styles.search}>
+        <SearchField placeholder={placeholder} value={query} onChange={setQuery} />
+      </View>
+      <ChipGroup options={KIND_OPTIONS} value={kind} onChange={setKind} />
+      <VirtualList
+        key={kind}
+        rows={entries}
+        renderRow={(entry) => (
+          <PickerRow entry={entry} usage={usage} orderLines={order.lines} picks={picks} />
+        )}
+        emptyState={
+          <StateMessage
+            icon={query ? MagnifyingGlassIcon : icon}
+            title={query ? 'Ничего не найдено' : emptyTitle}
+            hint={`Нажмите «${freeTextLabel}», чтобы вписать позицию вручную.`}
+          />
+        }
+      />
+      {lineDraft && (
+        <LineSheet
+          line={lineDraft}
+          onSave={(fields) => addFreeTextLine(lineDraft, fields)}
+          onClose={() => setLineDraft(null)}
+        />
+      )}
+    </StackScreen>
+  );
+}
+
+export function LinePickerScreen(): ReactNode {
+  const { orderId, kind } = useRouteParams('LinePicker');
+  const order = useRow('work_orders', orderId);
+
+  return order ? (
+    <LinePicker order={order} initialKind={kind === 'goods' ? 'goods' : 'service'} />
+  ) : (
+    <MissingRecordScreen title="Добавить в заказ" />
+  );
+}
+
+const styles = StyleSheet.create({ search: { paddingHorizontal: SCREEN_PADDING, paddingTop: 4 } });

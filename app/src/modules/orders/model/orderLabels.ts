@@ -1,0 +1,64 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
+import {
+  formatCount,
+  formatMoney,
+  formatNumber,
+  formatQuantity,
+} from '@domkrat/core/common/numberFormat';
+import type { OrderLine, OrderStatus, OrderSummary, WorkOrder } from '@domkrat/core/orders/schemas';
+import type { Tone } from '../../../theme/colors';
+
+export const ORDER_STATUS_LABELS: Record<OrderStatus, string> = {
+  draft: 'Расчёт',
+  open: 'В работе',
+  ready: 'Готов',
+  closed: 'Выдан',
+  cancelled: 'Отменён',
+};
+
+export const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
+  draft: 'warning',
+  open: 'brand',
+  ready: 'success',
+  closed: 'neutral',
+  cancelled: 'error',
+};
+
+/** Formats as `№ 1042`, or `Новый` until the server has assigned the number. */
+export function formatOrderNumber({ number }: Pick<WorkOrder, 'number'>): string {
+  return number === null ? 'Новый' : `№\u00A0${number}`;
+}
+
+/** Formats as `Заказ-наряд № 1042`, `Расчёт № 1043` or `Новый заказ`. */
+export function formatOrderTitle(order: Pick<WorkOrder, 'number' | 'status'>): string {
+  const isDraft = order.status === 'draft';
+  if (order.number === null) {
+    return isDraft ? 'Новый расчёт' : 'Новый заказ';
+  }
+  return `${isDraft ? 'Расчёт' : 'Заказ-наряд'} ${formatOrderNumber(order)}`;
+}
+
+export function formatOpenOrderCount(orderCount: number): string {
+  return formatCount(orderCount, ['открытый заказ', 'открытых заказа', 'открытых заказов']);
+}
+
+/** Returns the complaint, or else the names of the services, or else those of the goods. */
+export function summarizeOrder({ complaint, lines }: OrderSummary): string {
+  const serviceLines = lines.filter((line) => line.kind === 'service');
+  const namedLines = serviceLines.length > 0 ? serviceLines : lines;
+
+  return complaint || namedLines.map((line) => line.name).join(', ');
+}
+
+/** Formats as `1,5 ч × 1 850 ₽ · −7%`. */
+export function formatLinePricing(line: OrderLine): string {
+  const quantity = formatQuantity(line.qty, line.unit);
+  if (line.is_client_part) {
+    return joinDetails([quantity, 'запчасть клиента']);
+  }
+
+  return joinDetails([
+    `${quantity} × ${formatMoney(line.price)}`,
+    line.discount_pct > 0 && `−${formatNumber(line.discount_pct)}%`,
+  ]);
+}

@@ -1,0 +1,57 @@
+import { createQueryMatcher } from '@domkrat/core/common/search';
+import type { OrderSummary, WorkOrder } from '@domkrat/core/orders/schemas';
+import { compact } from 'es-toolkit';
+import type { Tables } from '../../../sync/tables';
+import { getClientSearchKey, getVehicleSearchKey } from '../../clients/model/clientDirectory';
+
+export type OrderSearchTables = Pick<Tables, 'clients' | 'vehicles'>;
+
+interface BookingAssignment {
+  order_id: string | null;
+  mechanic_id: string;
+  status: string;
+}
+
+/** Matches any part of the order number, the client's name or phone, the plate, VIN or model. */
+export function searchOrders<Order extends OrderSummary>(
+  orders: readonly Order[],
+  query: string,
+  { clients, vehicles }: OrderSearchTables,
+): readonly Order[] {
+  if (query.trim() === '') {
+    return orders;
+  }
+
+  const matchesQuery = createQueryMatcher(query);
+  return orders.filter((order) => {
+    const client = clients.get(order.client_id);
+    const vehicle = vehicles.get(order.vehicle_id);
+    const clientKey = client ? getClientSearchKey(client) : '';
+    const vehicleKey = vehicle ? getVehicleSearchKey(vehicle) : '';
+
+    return matchesQuery(`${order.number ?? ''}\n${clientKey}\n${vehicleKey}`);
+  });
+}
+
+/** The «Мои» filter: keeps the orders whose lines or bookings name the mechanic or nobody. */
+export function filterMechanicOrders(
+  orders: readonly WorkOrder[],
+  mechanicId: string,
+  bookings: readonly BookingAssignment[],
+): WorkOrder[] {
+  const bookedOrderIds = new Set<string | null>();
+  const ownOrderIds = new Set<string | null>();
+  for (const booking of bookings) {
+    if (booking.status === 'booked' || booking.status === 'arrived') {
+      bookedOrderIds.add(booking.order_id);
+      if (booking.mechanic_id === mechanicId) ownOrderIds.add(booking.order_id);
+    }
+  }
+
+  return orders.filter((order) => {
+    const lineMechanicIds = compact(order.lines.map((line) => line.mechanic_id));
+    const isUnassigned = lineMechanicIds.length === 0 && !bookedOrderIds.has(order.id);
+
+    return isUnassigned || lineMechanicIds.includes(mechanicId) || ownOrderIds.has(order.id);
+  });
+}

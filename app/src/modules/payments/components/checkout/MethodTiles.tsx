@@ -1,0 +1,73 @@
+import { PAYMENT_METHOD_LABELS, type PaymentMethod } from '@domkrat/core/payments/schemas';
+import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
+import { CreditCardIcon } from 'phosphor-react-native/src/icons/CreditCard';
+import { MoneyIcon } from 'phosphor-react-native/src/icons/Money';
+import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { CORNER_RADII, createStylesHook } from '../../../../theme';
+import { Icon, PressableView, Row, Text, type IconComponent } from '../../../../ui';
+
+/** Fits the longest label at the default font scale. Larger text wraps the tiles. */
+const MIN_TILE_WIDTH = 74;
+
+const METHOD_ICONS: Record<PaymentMethod, IconComponent> = {
+  cash: MoneyIcon,
+  card: CreditCardIcon,
+  fps: QrCodeIcon,
+  instalment: CalendarDotsIcon,
+};
+
+interface Props<Method> {
+  methods: readonly Method[];
+  value: Method | null | undefined;
+  onChange: (method: Method) => void;
+}
+
+export function MethodTiles<Method extends PaymentMethod>({
+  methods,
+  value,
+  onChange,
+}: Props<Method>): ReactNode {
+  const styles = useStyles();
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+
+  return (
+    <Row wrap role="radiogroup" aria-label="Способ оплаты" align="stretch">
+      {methods.map((method) => {
+        const isSelected = method === value;
+        const color = isSelected ? 'onBrand' : 'text';
+
+        return (
+          <PressableView
+            key={method}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(method)}
+            style={[styles.tile, { flexBasis }, isSelected && styles.selectedTile]}
+          >
+            <Icon icon={METHOD_ICONS[method]} size={26} weight="light" color={color} />
+            <Text variant="chip" color={color}>
+              {PAYMENT_METHOD_LABELS[method]}
+            </Text>
+          </PressableView>
+        );
+      })}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  tile: {
+    flexGrow: 1,
+    minHeight: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    paddingHorizontal: 2,
+    borderRadius: CORNER_RADII.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+  },
+  selectedTile: { borderColor: colors.brand, backgroundColor: colors.brand },
+}));

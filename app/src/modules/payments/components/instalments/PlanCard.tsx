@@ -1,0 +1,79 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
+import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { getPlanState } from '@domkrat/core/payments/instalments/schedule';
+import { useNavigation } from '@react-navigation/native';
+import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
+import type { ReactNode } from 'react';
+import { useToday } from '../../../../common/useNow';
+import { useHasPermission, useRow } from '../../../../sync/useCache';
+import { createStylesHook } from '../../../../theme';
+import { Button, CallButton, Card, IconButton, PressableView, Row, Text } from '../../../../ui';
+import { formatVehicleName } from '../../../clients/model/clientLabels';
+import { PlateBadge } from '../../../clients/components/PlateBadge';
+import { InstalmentReminderRow } from './InstalmentReminderRow';
+import { formatOrderNumber } from '../../../orders/model/orderLabels';
+import type { OrderWithPlan } from '../../model/openPlans';
+import { PlanProgress } from './PlanProgress';
+
+interface Props {
+  order: OrderWithPlan;
+  onPay: () => void;
+  onReschedule: () => void;
+}
+
+export function PlanCard({ order, onPay, onReschedule }: Props): ReactNode {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const canOperateTill = useHasPermission('till.operate');
+  const client = useRow('clients', order.client_id);
+  const vehicle = useRow('vehicles', order.vehicle_id);
+  const plan = order.instalment_plan;
+  const { status } = getPlanState(plan, useToday());
+
+  return (
+    <Card gap={12} style={status === 'overdue' && styles.overdueCard}>
+      <PressableView
+        style={styles.header}
+        onPress={() => navigation.navigate('Order', { orderId: order.id })}
+      >
+        <Row style={styles.plateRow}>
+          {vehicle && <PlateBadge vehicle={vehicle} />}
+          <Text fill variant="amount" align="right">
+            {formatMoney(plan.total - plan.paid)}
+          </Text>
+        </Row>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {client?.name}
+        </Text>
+        <Text variant="detail" color="secondary" numberOfLines={1}>
+          {joinDetails([
+            `Заказ ${formatOrderNumber(order)}`,
+            vehicle && formatVehicleName(vehicle),
+          ])}
+        </Text>
+      </PressableView>
+      <PlanProgress plan={plan} />
+      {canOperateTill && <InstalmentReminderRow order={order} />}
+      <Row justify="flex-end">
+        {canOperateTill && (
+          <>
+            <Button fill label="Принять платёж" variant="outlined" size="small" onPress={onPay} />
+            <IconButton
+              icon={CalendarDotsIcon}
+              tone="brand"
+              label="Изменить график"
+              onPress={onReschedule}
+            />
+          </>
+        )}
+        {!!client?.phone && <CallButton phone={client.phone} />}
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  overdueCard: { borderColor: colors.error },
+  header: { gap: 2 },
+  plateRow: { marginBottom: 6 },
+}));

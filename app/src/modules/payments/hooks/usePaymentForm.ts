@@ -1,0 +1,77 @@
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { calculateSpendablePoints } from '@domkrat/core/payments/loyalty/points';
+import type { PaymentState } from '@domkrat/core/payments/paymentRules';
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  useController,
+  useForm,
+  type FieldErrors,
+  type UseFormHandleSubmit,
+} from 'react-hook-form';
+import { z } from 'zod';
+import { useToday } from '../../../common/useNow';
+import { useOrganisation, useRow } from '../../../sync/useCache';
+import { getOpenPlan } from '../model/openPlans';
+import { reportFirstIssue } from '../components/reportFirstIssue';
+import {
+  createPaymentFormSchema,
+  type PaymentFormOutput,
+  type PaymentFormValues,
+} from '../model/paymentFormSchema';
+import {
+  calculatePreview,
+  type PaymentFormChanges,
+  type PaymentPreview,
+} from '../model/paymentFormValues';
+
+export interface PaymentForm {
+  state: PaymentState;
+  values: PaymentFormValues;
+  preview: PaymentPreview;
+  errors: FieldErrors<{ payment: PaymentFormValues }>['payment'];
+  changeValues: (changes: PaymentFormChanges) => void;
+  handleSubmit: UseFormHandleSubmit<{ payment: PaymentFormValues }, { payment: PaymentFormOutput }>;
+}
+
+export function usePaymentForm(order: WorkOrder, isHandover: boolean): PaymentForm {
+  const { loyalty_max_pay_pct } = useOrganisation();
+  const pointsBalance = useRow('clients', order.client_id)?.loyalty_points ?? 0;
+  const today = useToday();
+  const state = {
+    order,
+    today,
+    openPlan: getOpenPlan(order),
+    spendablePoints:
+      order.status === 'closed'
+        ? 0
+        : calculateSpendablePoints(order, pointsBalance, loyalty_max_pay_pct),
+  };
+
+  const paymentSchema = createPaymentFormSchema(state);
+
+  // The fields depend on each other, so they are one form value that is validated as a whole.
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(z.object({ payment: paymentSchema })),
+    defaultValues: {
+      payment: {
+        tenders: [],
+        cash_received: null,
+        is_first_amount_typed: false,
+        points_spent: null,
+        instalment_plan: null,
+        hand_over: isHandover,
+        receipt_contact: '',
+      },
+    },
+  });
+  const { value: values, onChange } = useController({ control, name: 'payment' }).field;
+
+  return {
+    state,
+    values,
+    preview: calculatePreview(state, values),
+    errors: formState.errors.payment,
+    changeValues: (changes) => onChange({ ...values, ...changes }),
+    handleSubmit: (onValid) => handleSubmit(onValid, () => reportFirstIssue(paymentSchema, values)),
+  };
+}

@@ -1,0 +1,31 @@
+import { formatMoney } from '@domkrat/core/common/numberFormat';
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import {
+  PAYMENT_METHOD_LABELS,
+  TENDER_METHODS,
+  type LoyaltyEntryKind,
+} from '@domkrat/core/payments/schemas';
+import type { MethodAmount } from '@domkrat/core/payments/tenders';
+import { formatOrderNumber } from '../../orders/model/orderLabels';
+
+export const TENDER_METHOD_OPTIONS = TENDER_METHODS.map((value) => ({
+  value,
+  label: PAYMENT_METHOD_LABELS[value],
+}));
+
+export const LOYALTY_ENTRY_LABELS: Record<LoyaltyEntryKind, string> = {
+  earned: 'Начислены за заказ',
+  spent: 'Списаны в оплату',
+  restored: 'Возвращены клиенту',
+  revoked: 'Сняты после возврата',
+};
+
+/** Formats as `Карта 2 000 ₽`, without the sign. */
+export function formatTender({ method, amount }: MethodAmount): string {
+  return `${PAYMENT_METHOD_LABELS[method]} ${formatMoney(Math.abs(amount))}`;
+}
+
+export function getPaymentSheetTitle(order: WorkOrder): string {
+  const action = order.amount_due > 0 ? 'Оплата заказа' : 'Выдача заказа';
+  return order.number === null ? action : `${action} ${formatOrderNumber(order)}`;
+}

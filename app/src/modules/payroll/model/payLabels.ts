@@ -1,0 +1,89 @@
+import { formatMoney, formatNumber, formatSignedMoney } from '@domkrat/core/common/numberFormat';
+import { ROLE_LABELS } from '@domkrat/core/employees/permissions';
+import type { Employee } from '@domkrat/core/employees/schemas';
+import { calculateBalanceChange } from '@domkrat/core/payroll/payBalance';
+import { isPayout } from '@domkrat/core/payroll/payEntries';
+import {
+  PAY_ENTRY_TYPE_LABELS,
+  type PayBalance,
+  type PayEntry,
+  type PayEntryType,
+} from '@domkrat/core/payroll/schemas';
+import type { Tone } from '../../../theme';
+
+export function getPayEntryTitle(entry: PayEntry): string {
+  if (entry.accrual_kind === 'base_pay') return 'Оклад';
+  if (entry.order_id === null) return PAY_ENTRY_TYPE_LABELS[entry.type];
+  return entry.amount < 0 ? `Возврат: ${entry.comment}` : entry.comment;
+}
+
+/** Returns the order and the rate of an accrual from an order, and the comment of any other entry. */
+export function describePayEntryBasis({
+  order_number,
+  rate_pct,
+  line_amount,
+  comment,
+}: PayEntry): string {
+  if (order_number === null || rate_pct === null || line_amount === null) return comment;
+  return `Заказ №\u00A0${order_number} · ${formatNumber(rate_pct)}%\u00A0от\u00A0${formatMoney(Math.abs(line_amount))}`;
+}
+
+/** Returns null for an entry that needs no confirmation and is not reversed. */
+export function getPayEntryStatus(entry: PayEntry): { label: string; tone: Tone } | null {
+  if (entry.reversed_at !== null) return { label: 'Отменено', tone: 'neutral' };
+  if (entry.status === 'pending') return { label: 'Не подтверждено', tone: 'warning' };
+  return entry.confirmed_at === null ? null : { label: 'Подтверждено', tone: 'success' };
+}
+
+/** Formats the entry's effect on the balance as `+800 ₽` or `−5 000 ₽`. */
+export function formatBalanceChange(entry: PayEntry): string {
+  return formatSignedMoney(calculateBalanceChange([entry]));
+}
+
+/** Describes how the recipient sees or confirms a new entry. */
+export function describeRecipientAction(
+  type: PayEntryType,
+  { name, active }: Pick<Employee, 'name' | 'active'>,
+): string {
+  if (active) {
+    return isPayout(type)
+      ? `${name} подтвердит получение в своём телефоне.`
+      : `${name} увидит запись в своей зарплате.`;
+  }
+
+  return isPayout(type)
+    ? `${name} не сможет подтвердить выплату: доступ закрыт. Возьмите подпись на расчётном листке.`
+    : `${name} не увидит запись: доступ закрыт.`;
+}
+
+export function getBalanceLabel(balance: number): string {
+  return balance < 0 ? 'Долг сотрудника' : 'К выплате';
+}
+
+/** Formats as `Механик · 40% с работ · оклад 20 000 ₽`. */
+export function describePayTerms({
+  role,
+  service_rate_pct = 0,
+  monthly_base_pay = 0,
+}: Employee): string {
+  const terms = [ROLE_LABELS[role]];
+  if (service_rate_pct > 0) terms.push(`${formatNumber(service_rate_pct)}% с работ`);
+  if (monthly_base_pay > 0) terms.push(`оклад ${formatMoney(monthly_base_pay)}`);
+
+  return terms.join(' · ');
+}
+
+/** Returns the signed non-zero lines that sum to the balance. */
+export function listBalanceLines({
+  totals,
+  carried_over,
+}: PayBalance): { label: string; amount: number }[] {
+  return [
+    { label: 'Долг с прошлого месяца', amount: carried_over },
+    { label: 'Начислено', amount: totals.accrual },
+    { label: 'Премии', amount: totals.bonus },
+    { label: 'Штрафы', amount: -totals.fine },
+    { label: 'Выдано авансом', amount: -totals.advance },
+    { label: 'Выплачено', amount: -totals.salary },
+  ].filter(({ amount }) => amount !== 0);
+}

@@ -1,0 +1,26 @@
+import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { isOrderActive } from '@domkrat/core/orders/orderStatus';
+import { isRecommendationOpen, type Recommendation } from '@domkrat/core/recommendations/schemas';
+import { groupBy, sortBy } from 'es-toolkit';
+import type { Table } from '../../../sync/tables';
+
+const groupByVehicle = memoizeWeakly((recommendations: readonly Recommendation[]) =>
+  groupBy(recommendations, (recommendation) => recommendation.vehicle_id),
+);
+
+/** Returns the oldest first. */
+export function listVehicleRecommendations(
+  recommendations: readonly Recommendation[],
+  vehicleId: string,
+): Recommendation[] {
+  return sortBy(groupByVehicle(recommendations)[vehicleId] ?? [], ['created_at', 'id']);
+}
+
+/** True if an earlier order left the recommendation undone. An uncached order is finished. */
+export function isRecommendationDeferred(
+  recommendation: Recommendation,
+  orders: Table<'work_orders'>,
+): boolean {
+  const order = orders.get(recommendation.order_id);
+  return isRecommendationOpen(recommendation) && (!order || !isOrderActive(order));
+}

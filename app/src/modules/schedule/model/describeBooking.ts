@@ -1,0 +1,61 @@
+import type { Vehicle } from '@domkrat/core/clients/schemas';
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { isActiveBooking } from '@domkrat/core/schedule/bookings';
+import type { Booking, BookingStatus } from '@domkrat/core/schedule/schemas';
+import { compact } from 'es-toolkit';
+import type { Tables } from '../../../sync/tables';
+import type { Tone } from '../../../theme/colors';
+import { formatVehicleName } from '../../clients/model/clientLabels';
+import { ORDER_STATUS_LABELS, ORDER_STATUS_TONES, summarizeOrder } from '../../orders/model/orderLabels';
+
+interface BookingState {
+  label: string;
+  tone: Tone;
+}
+
+const BOOKING_STATES: Record<BookingStatus, BookingState> = {
+  booked: { label: 'Записан', tone: 'warning' },
+  arrived: { label: 'Приехал', tone: 'neutral' },
+  no_show: { label: 'Не приехал', tone: 'error' },
+  cancelled: { label: 'Отменена', tone: 'neutral' },
+};
+
+export interface BookingDescription {
+  order: WorkOrder | undefined;
+  vehicle: Vehicle | undefined;
+  /** Empty when the car is unknown. */
+  vehicleName: string;
+  clientName: string;
+  phone: string | null;
+  workText: string;
+  /** The state of the order once the car is in the shop, and otherwise that of the booking. */
+  state: BookingState;
+  isAwaitingArrival: boolean;
+}
+
+export type BookingTables = Pick<Tables, 'clients' | 'vehicles' | 'work_orders' | 'services'>;
+
+function getBookingState(booking: Booking, order: WorkOrder | undefined): BookingState {
+  return order && order.status !== 'draft' && isActiveBooking(booking)
+    ? { label: ORDER_STATUS_LABELS[order.status], tone: ORDER_STATUS_TONES[order.status] }
+    : BOOKING_STATES[booking.status];
+}
+
+export function describeBooking(booking: Booking, tables: BookingTables): BookingDescription {
+  const order = tables.work_orders.get(booking.order_id ?? '');
+  const client = tables.clients.get((order ?? booking).client_id ?? '');
+  const vehicle = tables.vehicles.get((order ?? booking).vehicle_id ?? '');
+  const serviceNames = compact(booking.service_ids.map((id) => tables.services.get(id)?.name));
+
+  return {
+    order,
+    vehicle,
+    vehicleName: vehicle ? formatVehicleName(vehicle) : booking.vehicle_name,
+    clientName: client?.name ?? (booking.contact_name || 'Без имени'),
+    phone: client?.phone ?? booking.contact_phone,
+    workText: serviceNames.join(', ') || (order ? summarizeOrder(order) : ''),
+    state: getBookingState(booking, order),
+    isAwaitingArrival:
+      booking.status === 'booked' && (booking.order_id === null || order?.status === 'draft'),
+  };
+}

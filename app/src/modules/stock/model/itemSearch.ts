@@ -1,0 +1,83 @@
+import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { buildSearchKey, createQueryMatcher } from '@domkrat/core/common/search';
+import type { Item } from '@domkrat/core/stock/schemas';
+import {
+  diffRows,
+  memoizeIncrementally,
+  type PreviousCall,
+} from '../../../common/memoizeIncrementally';
+import { findSortedIndex, sortByNameInSteps } from '../../../common/sortByName';
+import { mapInSteps, runSteps, type Steps } from '../../../common/steps';
+
+interface SearchIndex {
+  sortedItems: Item[];
+  searchKeys: string[];
+}
+
+export const getItemSearchKey = memoizeWeakly(({ name, sku, barcode, manufacturer }: Item) =>
+  buildSearchKey([name, sku, barcode, manufacturer]),
+);
+
+function isActive(item: Item): boolean {
+  return !item.archived;
+}
+
+function* buildIndex(items: readonly Item[]): Steps<SearchIndex> {
+  const sortedItems = yield* sortByNameInSteps(items);
+  return { sortedItems, searchKeys: yield* mapInSteps(sortedItems, getItemSearchKey) };
+}
+
+function buildActiveIndex(items: readonly Item[]): Steps<SearchIndex> {
+  return buildIndex(items.filter(isActive));
+}
+
+function updateActiveIndex(
+  items: readonly Item[],
+  previous: PreviousCall<readonly Item[], SearchIndex>,
+): SearchIndex | null {
+  const changes = diffRows(previous.source, items);
+  if (!changes) {
+    return null;
+  }
+
+  const sortedItems = previous.result.sortedItems.slice();
+  const searchKeys = previous.result.searchKeys.slice();
+  for (const item of changes.removedRows.filter(isActive)) {
+    const index = sortedItems.indexOf(item);
+    sortedItems.splice(index, 1);
+    searchKeys.splice(index, 1);
+  }
+  for (const item of changes.addedRows.filter(isActive)) {
+    const index = findSortedIndex(sortedItems, item);
+    sortedItems.splice(index, 0, item);
+    searchKeys.splice(index, 0, getItemSearchKey(item));
+  }
+  return { sortedItems, searchKeys };
+}
+
+export const getActiveItemIndexInSteps = memoizeIncrementally(buildActiveIndex, updateActiveIndex);
+
+const getArchivedIndex = memoizeWeakly((items: readonly Item[]) =>
+  runSteps(buildIndex(items.filter((item) => item.archived))),
+);
+
+function searchIndex({ sortedItems, searchKeys }: SearchIndex, query: string): Item[] {
+  if (query === '') {
+    return sortedItems.slice();
+  }
+
+  const matchesQuery = createQueryMatcher(query);
+  return sortedItems.filter((_item, index) => matchesQuery(searchKeys[index] ?? ''));
+}
+
+/**
+ * Returns the items outside the archive, sorted by name, that have `query` in their name, SKU,
+ * barcode or manufacturer. The index of the previous call is updated with the changed items.
+ */
+export function searchItems(items: readonly Item[], query: string): Item[] {
+  return searchIndex(runSteps(getActiveItemIndexInSteps(items)), query);
+}
+
+export function searchArchivedItems(items: readonly Item[], query: string): Item[] {
+  return searchIndex(getArchivedIndex(items), query);
+}

@@ -1,0 +1,13 @@
+import type { SupplierResponseCode } from '@domkrat/core/suppliers/contract';
+import type { CodeMessages } from '../../../api/codeMessage';
+
+export const supplierCodeMessages: CodeMessages<SupplierResponseCode> = {
+  duplicate_invoice: ({ invoice_no }) =>
+    `Накладную № ${String(invoice_no)} уже принимали. Если это повтор, отмените лишний приход.`,
+  supplier_order_locked:
+    'Заказ уже отправлен или по нему был приход. Обновите экран и проверьте его.',
+  supplier_order_received: 'Этот заказ уже получен. Проверьте приходы по нему.',
+  supplier_entry_irreversible: 'Эта запись уже отменена.',
+  supplier_has_debt:
+    'С поставщиком не закрыты расчёты. В архив можно убрать только при нулевом долге.',
+};

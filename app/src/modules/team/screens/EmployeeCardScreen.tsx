@@ -1,0 +1,149 @@
+import { formatMoney, formatNumber } from '@domkrat/core/common/numberFormat';
+import { formatPhone } from '@domkrat/core/common/phone';
+import { canManageEmployee } from '@domkrat/core/employees/permissionGrants';
+import { ROLE_LABELS } from '@domkrat/core/employees/permissions';
+import type { Employee } from '@domkrat/core/employees/schemas';
+import { useNavigation } from '@react-navigation/native';
+import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
+import { UserMinusIcon } from 'phosphor-react-native/src/icons/UserMinus';
+import type { ReactNode } from 'react';
+import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
+import { useRouteParams } from '../../../navigation/routeParams';
+import { useCurrentEmployee, useHasPermission, useRow } from '../../../sync/useCache';
+import {
+  Avatar,
+  Button,
+  CallButton,
+  Card,
+  Column,
+  ListCard,
+  ListRow,
+  MissingRecordScreen,
+  Notice,
+  Row,
+  ScrollContent,
+  Section,
+  StackScreen,
+  Text,
+  ValueRow,
+} from '../../../ui';
+import { DevicesSection } from '../components/DevicesSection';
+import { PermissionSummary } from '../components/PermissionSummary';
+import { buildUpdateEmployeeRequest } from '../../employees/services/employeeRequests';
+
+interface Props {
+  employee: Employee;
+}
+
+function ReactivationNotice({ employee }: Props): ReactNode {
+  const { sendWrite, isSending } = useOnlineWrite();
+  const canManage = canManageEmployee(useCurrentEmployee(), employee);
+
+  return (
+    <Notice tone="warning" title="Доступ закрыт" message="Заказы и начисления сохранены.">
+      {canManage && (
+        <Button
+          label="Вернуть доступ"
+          variant="outlined"
+          isLoading={isSending}
+          onPress={() => sendWrite(buildUpdateEmployeeRequest(employee.id, { active: true }))}
+        />
+      )}
+    </Notice>
+  );
+}
+
+function LoginCard({ employee: { name, phone, email } }: Props): ReactNode {
+  return (
+    <Card>
+      <Row gap={12}>
+        <Avatar name={name} size={48} />
+        <Column fill>
+          <Text variant="detail" color="secondary">
+            Данные для входа
+          </Text>
+          {phone !== null && <Text variant="rowTitle">{formatPhone(phone)}</Text>}
+          {email !== null && <Text selectable>{email}</Text>}
+        </Column>
+        {phone !== null && <CallButton phone={phone} />}
+      </Row>
+    </Card>
+  );
+}
+
+function PayTermsSection({ employee }: Props): ReactNode {
+  const navigation = useNavigation();
+  const { id, service_rate_pct = 0, monthly_base_pay = 0 } = employee;
+
+  return (
+    <Section
+      title="Оплата труда"
+      action={
+        <Button
+          label="Начисления"
+          variant="text"
+          size="small"
+          onPress={() => navigation.navigate('EmployeePay', { employeeId: id })}
+        />
+      }
+    >
+      <Card>
+        <ValueRow label="Процент с работ" value={`${formatNumber(service_rate_pct)}%`} />
+        <ValueRow label="Оклад в месяц" value={formatMoney(monthly_base_pay)} />
+      </Card>
+    </Section>
+  );
+}
+
+export function EmployeeCardScreen(): ReactNode {
+  const navigation = useNavigation();
+  const { employeeId } = useRouteParams('EmployeeCard');
+  const employee = useRow('employees', employeeId);
+  const manager = useCurrentEmployee();
+  const canViewPay = useHasPermission('payroll.manage');
+  if (!employee) {
+    return <MissingRecordScreen title="Сотрудник" />;
+  }
+
+  const canManage = canManageEmployee(manager, employee);
+
+  return (
+    <StackScreen
+      title={employee.name}
+      subtitle={ROLE_LABELS[employee.role]}
+      footer={
+        canManage && (
+          <Button
+            label="Изменить данные и права"
+            size="large"
+            onPress={() => navigation.navigate('EmployeeForm', { employeeId })}
+          />
+        )
+      }
+    >
+      <ScrollContent>
+        {!employee.active && <ReactivationNotice employee={employee} />}
+        <LoginCard employee={employee} />
+        {canViewPay && <PayTermsSection employee={employee} />}
+        <PermissionSummary employee={employee} />
+        {employee.active && <DevicesSection employee={employee} canSignOut={canManage} />}
+        <ListCard>
+          <ListRow
+            icon={ClockCounterClockwiseIcon}
+            title="Журнал действий"
+            onPress={() => navigation.navigate('AuditLog', { employeeId })}
+          />
+          {canManage && employee.active && employeeId !== manager.id && (
+            <ListRow
+              icon={UserMinusIcon}
+              iconTone="error"
+              title="Закрыть доступ"
+              titleColor="error"
+              onPress={() => navigation.navigate('DeactivateEmployee', { employeeId })}
+            />
+          )}
+        </ListCard>
+      </ScrollContent>
+    </StackScreen>
+  );
+}

@@ -1,0 +1,17 @@
+import { IMPORT_PERMISSIONS, type ImportEntityType } from '@domkrat/core/imports/fields';
+import { useNavigation } from '@react-navigation/native';
+import { useHasPermission } from '../sync/useCache';
+import type { StateAction } from '../ui';
+
+/** Returns the link from an empty list to the import, or false without the permission. */
+export function useImportAction(entityType: ImportEntityType): StateAction | false {
+  const navigation = useNavigation();
+  const canImport = useHasPermission(IMPORT_PERMISSIONS[entityType]);
+
+  return (
+    canImport && {
+      label: 'Загрузить из Excel или 1С',
+      onPress: () => navigation.navigate('Import'),
+    }
+  );
+}

@@ -1,0 +1,84 @@
+import type { SessionTokens } from '@domkrat/core/auth/schemas';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useDevice } from '../device/DeviceContext';
+import { SignInFlow } from '../modules/auth/components/SignInFlow';
+import { FirstSyncScreen } from '../modules/auth/screens/FirstSyncScreen';
+import { LaunchScreen } from '../modules/auth/screens/LaunchScreen';
+import { showErrorToast } from '../stores/toastStore';
+import { createSession } from '../session/createSession';
+import { SessionContext, type Session } from '../session/SessionContext';
+import { useSessionLifecycle } from '../session/useSessionLifecycle';
+
+function SessionProvider({
+  session,
+  children,
+}: {
+  session: Session;
+  children: ReactNode;
+}): ReactNode {
+  useSessionLifecycle(session);
+  const hasCache = useStore(session.sync.store, (state) => state.cache.cursor !== null);
+
+  return (
+    <SessionContext value={session}>
+      <QueryClientProvider client={session.queryClient}>
+        {hasCache ? children : <FirstSyncScreen />}
+      </QueryClientProvider>
+    </SessionContext>
+  );
+}
+
+/** Renders `children` once an employee is signed in and their cache has data. */
+export function SessionGate({
+  apiUrl,
+  children,
+}: {
+  apiUrl: string;
+  children: ReactNode;
+}): ReactNode {
+  const { tokenStorage, widgets } = useDevice();
+  const [session, setSession] = useState<Session | 'restoring' | 'signed_out'>('restoring');
+  const runningSession = useRef<Session>(null);
+
+  const startSession = useCallback(
+    (tokens: SessionTokens) => {
+      const newSession = createSession({
+        apiUrl,
+        tokens,
+        tokenStorage,
+        onEnded: () => setSession('signed_out'),
+      });
+      runningSession.current = newSession;
+      setSession(newSession);
+      void newSession.sync.loadStoredState().catch(showErrorToast).then(newSession.sync.runLoop);
+    },
+    [apiUrl, tokenStorage],
+  );
+
+  useEffect(() => {
+    tokenStorage.readTokens().then(
+      (tokens) => (tokens ? startSession(tokens) : setSession('signed_out')),
+      () => setSession('signed_out'),
+    );
+
+    return () => {
+      runningSession.current?.sync.stopLoop();
+      runningSession.current?.queryClient.clear();
+    };
+  }, [tokenStorage, startSession]);
+
+  useEffect(() => {
+    if (session === 'signed_out') widgets.clearContent();
+  }, [session, widgets]);
+
+  function completeSignIn(tokens: SessionTokens): void {
+    tokenStorage.writeTokens(tokens).catch(showErrorToast);
+    startSession(tokens);
+  }
+
+  if (session === 'restoring') return <LaunchScreen />;
+  if (session === 'signed_out') return <SignInFlow apiUrl={apiUrl} onSignedIn={completeSignIn} />;
+  return <SessionProvider session={session}>{children}</SessionProvider>;
+}

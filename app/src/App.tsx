@@ -6,8 +6,8 @@ import { AppErrorBoundary } from './common/AppErrorBoundary';
 import type { DeviceAdapters } from './device/deviceAdapters';
 import { DeviceContext } from './device/DeviceContext';
 import { RootNavigator } from './root/RootNavigator';
-import { useLinkSource } from './root/useLinkSource';
 import { SessionGate } from './root/SessionGate';
+import { useLinkSource } from './root/useLinkSource';
 import { ThemeProvider } from './theme/ThemeProvider';
 import { ToastStack } from './ui/ToastStack';
 

@@ -1,4 +1,7 @@
-import { filterBoardOrders, groupOrdersByColumn } from '@domkrat/app/modules/board/model/boardColumns';
+import {
+  filterBoardOrders,
+  groupOrdersByColumn,
+} from '@domkrat/app/modules/board/model/boardColumns';
 import { afterAll, describe, expect, it } from 'vitest';
 import { createTestOrder } from '../support/orderFixtures';
 import { requireData } from '../support/testClient';

@@ -1,4 +1,6 @@
 import { createApiClient } from '@domkrat/app/api/createApiClient';
+import { buildRequest } from '@domkrat/core/api/buildRequest';
+import { dashboardEndpoints } from '@domkrat/core/dashboard/endpoints';
 import { startLoopbackServer } from '@domkrat/dev/loopbackServer';
 import express from 'express';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -21,6 +23,8 @@ async function startFakeApi(app) {
   return fakeApi.url;
 }
 
+const dashboardRequest = buildRequest(dashboardEndpoints.getDashboard, {});
+
 describe('createApiClient', () => {
   it('refreshes once for concurrent requests that get a 401', async () => {
     const { admin } = await createTestOrganisation(server);
@@ -29,7 +33,7 @@ describe('createApiClient', () => {
       admin.tokens.refresh_token,
     );
 
-    await Promise.all([api.readData('/dashboard'), api.readData('/dashboard')]);
+    await Promise.all([api.readData(dashboardRequest), api.readData(dashboardRequest)]);
 
     expect(onTokensRefreshed).toHaveBeenCalledOnce();
   });
@@ -37,7 +41,7 @@ describe('createApiClient', () => {
   it('ends the session when the server rejects the refresh token', async () => {
     const { api, onSessionRevoked } = createClientWithExpiredToken(server.apiUrl, 'revoked');
 
-    await expect(api.readData('/dashboard')).rejects.toMatchObject({ status: 401 });
+    await expect(api.readData(dashboardRequest)).rejects.toMatchObject({ status: 401 });
 
     expect(onSessionRevoked).toHaveBeenCalledOnce();
   });
@@ -52,7 +56,7 @@ describe('createApiClient', () => {
     );
     const { api, onSessionRevoked } = createClientWithExpiredToken(apiUrl, 'valid');
 
-    await expect(api.readData('/dashboard')).rejects.toMatchObject({ code: 'network_failure' });
+    await expect(api.readData(dashboardRequest)).rejects.toMatchObject({ code: 'network_failure' });
 
     expect(onSessionRevoked).not.toHaveBeenCalled();
   });

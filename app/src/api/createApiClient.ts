@@ -1,27 +1,27 @@
-import type { DataResponse, ListResponse, WriteResponse } from '@domkrat/core/api/envelope';
+import {
+  buildRequest,
+  type ApiRequest,
+  type ReadRequest,
+  type WriteRequest,
+} from '@domkrat/core/api/buildRequest';
+import type { WriteResponse } from '@domkrat/core/api/envelope';
+import { authEndpoints } from '@domkrat/core/auth/endpoints';
 import type { SessionTokens } from '@domkrat/core/auth/schemas';
-import type { AxiosRequestConfig } from 'axios';
+import axios from 'axios';
 import { ApiError } from './ApiError';
-import { sendHttpRequest } from './sendHttpRequest';
-
-export type QueryParameters = Record<string, string | number | boolean | undefined>;
-
-export interface WriteRequest {
-  method: 'post' | 'put' | 'patch' | 'delete';
-  path: string;
-  body?: object;
-}
-
-type RequestConfig = AxiosRequestConfig & { headers?: Record<string, string> };
+import { sendHttpRequest, type RequestOptions } from './sendHttpRequest';
 
 export interface ApiClient {
   apiUrl: string;
-  /** For image, video and download requests, which native code sends. */
+  /** The URL and the headers are for image, video and download requests, which native code sends. */
+  getUrl(request: ApiRequest): string;
   getAuthorizationHeaders(): Record<string, string>;
-  sendRequest<Envelope>(config: RequestConfig): Promise<Envelope>;
-  readData<Data>(path: string, query?: QueryParameters, signal?: AbortSignal): Promise<Data>;
-  readPage<Row>(path: string, query?: QueryParameters): Promise<ListResponse<Row>>;
-  sendWrite<Data>(request: WriteRequest, idempotencyKey: string): Promise<WriteResponse<Data>>;
+  sendRequest<Envelope>(request: ApiRequest<Envelope>, options?: RequestOptions): Promise<Envelope>;
+  readData<Data>(request: ReadRequest<Data>, signal?: AbortSignal): Promise<Data>;
+  sendWrite<Data>(
+    request: WriteRequest<Data>,
+    idempotencyKey: string,
+  ): Promise<WriteResponse<Data>>;
 }
 
 export interface ApiClientOptions {
@@ -48,11 +48,12 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
 
   async function refreshTokens(): Promise<void> {
     try {
-      const response = await sendHttpRequest<DataResponse<SessionTokens>>(apiUrl, {
-        method: 'post',
-        url: '/auth/refresh',
-        data: { refresh_token: tokens.refresh_token },
-      });
+      const response = await sendHttpRequest(
+        apiUrl,
+        buildRequest(authEndpoints.refreshTokens, {
+          body: { refresh_token: tokens.refresh_token },
+        }),
+      );
       tokens = response.data;
       await options.onTokensRefreshed(tokens);
     } catch (error) {
@@ -65,18 +66,24 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     }
   }
 
-  function sendAuthorizedRequest<Envelope>(config: RequestConfig): Promise<Envelope> {
-    return sendHttpRequest(apiUrl, {
-      ...config,
-      headers: { ...config.headers, ...getAuthorizationHeaders() },
+  function sendAuthorizedRequest<Envelope>(
+    request: ApiRequest<Envelope>,
+    requestOptions: RequestOptions,
+  ): Promise<Envelope> {
+    return sendHttpRequest(apiUrl, request, {
+      ...requestOptions,
+      headers: { ...requestOptions.headers, ...getAuthorizationHeaders() },
     });
   }
 
-  async function sendRequest<Envelope>(config: RequestConfig): Promise<Envelope> {
+  async function sendRequest<Envelope>(
+    request: ApiRequest<Envelope>,
+    requestOptions: RequestOptions = {},
+  ): Promise<Envelope> {
     const sentTokens = tokens;
 
     try {
-      return await sendAuthorizedRequest(config);
+      return await sendAuthorizedRequest(request, requestOptions);
     } catch (error) {
       if (!isUnauthenticated(error)) throw error;
 
@@ -85,7 +92,7 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
         pendingRefresh ??= refreshTokens();
         await pendingRefresh;
       }
-      return sendAuthorizedRequest(config);
+      return sendAuthorizedRequest(request, requestOptions);
     }
   }
 
@@ -94,19 +101,17 @@ export function createApiClient(options: ApiClientOptions): ApiClient {
     getAuthorizationHeaders,
     sendRequest,
 
-    async readData<Data>(path: string, query?: QueryParameters, signal?: AbortSignal) {
-      const response = await sendRequest<DataResponse<Data>>({ url: path, params: query, signal });
+    getUrl: ({ path, query }) => axios.getUri({ baseURL: apiUrl, url: path, params: query }),
+
+    async readData(request, signal) {
+      const response = await sendRequest(request, { signal });
       return response.data;
     },
 
-    readPage: (path, query) => sendRequest({ url: path, params: query }),
-
-    sendWrite: ({ method, path, body = {} }, idempotencyKey) =>
-      sendRequest({
-        method,
-        url: path,
-        data: body,
-        headers: { 'Idempotency-Key': idempotencyKey },
-      }),
+    sendWrite: (request, idempotencyKey) =>
+      sendRequest(
+        { ...request, body: request.body ?? {} },
+        { headers: { 'Idempotency-Key': idempotencyKey } },
+      ),
   };
 }

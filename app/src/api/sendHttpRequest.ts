@@ -1,9 +1,16 @@
+import type { ApiRequest } from '@domkrat/core/api/buildRequest';
 import type { ErrorResponse } from '@domkrat/core/api/envelope';
 import axios, { isAxiosError, type AxiosError, type AxiosRequestConfig } from 'axios';
 import { isPlainObject } from 'es-toolkit';
 import { ApiError } from './ApiError';
 
 const REQUEST_TIMEOUT_MS = 15_000;
+
+/** `data` replaces the request's JSON body, for an upload. */
+export type RequestOptions = Pick<
+  AxiosRequestConfig,
+  'data' | 'onUploadProgress' | 'signal' | 'timeout'
+> & { headers?: Record<string, string> };
 
 function convertAxiosError({
   response,
@@ -29,13 +36,18 @@ function convertAxiosError({
 /** Resolves to the JSON envelope, or rejects with an ApiError. */
 export async function sendHttpRequest<Envelope>(
   apiUrl: string,
-  config: AxiosRequestConfig,
+  { method, path, query, body }: ApiRequest<Envelope>,
+  options: RequestOptions = {},
 ): Promise<Envelope> {
   try {
     const { data } = await axios.request<Envelope>({
       baseURL: apiUrl,
+      method,
+      url: path,
+      params: query,
+      data: body,
       timeout: REQUEST_TIMEOUT_MS,
-      ...config,
+      ...options,
     });
 
     // A captive portal answers any request with status 200 and its own page.

@@ -6,10 +6,10 @@ import { useDevice } from '../device/DeviceContext';
 import { SignInFlow } from '../modules/auth/components/SignInFlow';
 import { FirstSyncScreen } from '../modules/auth/screens/FirstSyncScreen';
 import { LaunchScreen } from '../modules/auth/screens/LaunchScreen';
-import { showErrorToast } from '../stores/toastStore';
 import { createSession } from '../session/createSession';
 import { SessionContext, type Session } from '../session/SessionContext';
 import { useSessionLifecycle } from '../session/useSessionLifecycle';
+import { showErrorToast } from '../stores/toastStore';
 
 function SessionProvider({
   session,

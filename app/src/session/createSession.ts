@@ -1,3 +1,5 @@
+import { buildRequest } from '@domkrat/core/api/buildRequest';
+import { authEndpoints } from '@domkrat/core/auth/endpoints';
 import type { SessionTokens } from '@domkrat/core/auth/schemas';
 import { noop } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
@@ -64,7 +66,7 @@ export function createSession({ apiUrl, tokens, tokenStorage, onEnded }: Session
     queryClient,
     signOut() {
       // Offline the request fails, and the server's session expires with its refresh token.
-      api.sendWrite({ method: 'post', path: '/auth/sign-out' }, randomUUID()).catch(noop);
+      api.sendWrite(buildRequest(authEndpoints.signOut, {}), randomUUID()).catch(noop);
       return endSession();
     },
   };

@@ -1,7 +1,7 @@
+import type { WriteRequest } from '@domkrat/core/api/buildRequest';
 import type { WriteResponse } from '@domkrat/core/api/envelope';
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import { ApiError, isDefiniteRejection } from '../api/ApiError';
-import type { WriteRequest } from '../api/createApiClient';
 import { listKeys, readJsonValues } from './keyValueStorage';
 import { mentionsId } from './operation';
 import { findPendingOperation } from './sendPendingOperations';
@@ -10,23 +10,23 @@ import { waitForState, type SyncContext, type UnconfirmedWrite } from './syncSta
 const OUTBOX_DRAIN_TIMEOUT_MS = 15 * SECOND_MS;
 const CACHE_UPDATE_TIMEOUT_MS = 3 * SECOND_MS;
 
-export interface OnlineWriteRequest extends WriteRequest {
+export interface OnlineWriteRequest<Data = unknown> extends WriteRequest<Data> {
   /** The order that the write concerns. It is refused while that order has a rejected edit. */
   orderId?: string;
 }
 
-type NewMoneyWrite = Pick<UnconfirmedWrite, 'scope' | 'description'> & {
-  request: OnlineWriteRequest;
+type NewMoneyWrite<Data> = Pick<UnconfirmedWrite, 'scope' | 'description'> & {
+  request: OnlineWriteRequest<Data>;
 };
 
 export interface OnlineWrites {
   sendOnlineWrite: <Data>(
-    request: OnlineWriteRequest,
+    request: OnlineWriteRequest<Data>,
     idempotencyKey: string,
   ) => Promise<WriteResponse<Data>>;
   /** Persists the key and the body first, so an unknown outcome can be resolved after a restart. */
-  sendMoneyWrite: <Data>(write: NewMoneyWrite) => Promise<WriteResponse<Data>>;
-  resendMoneyWrite: <Data>(write: UnconfirmedWrite) => Promise<WriteResponse<Data>>;
+  sendMoneyWrite: <Data>(write: NewMoneyWrite<Data>) => Promise<WriteResponse<Data>>;
+  resendMoneyWrite: <Data>(write: UnconfirmedWrite<Data>) => Promise<WriteResponse<Data>>;
 }
 
 function getKeyPrefix({ employeeId }: SyncContext): string {
@@ -68,10 +68,10 @@ export function createOnlineWrites(context: SyncContext, wakeLoop: () => void): 
   }
 
   async function sendAndPull<Data>(
-    request: WriteRequest,
+    request: WriteRequest<Data>,
     idempotencyKey: string,
   ): Promise<WriteResponse<Data>> {
-    const response = await api.sendWrite<Data>(request, idempotencyKey).finally(wakeLoop);
+    const response = await api.sendWrite(request, idempotencyKey).finally(wakeLoop);
 
     context.onWriteResponse(response);
     await waitForState(
@@ -95,9 +95,11 @@ export function createOnlineWrites(context: SyncContext, wakeLoop: () => void): 
     }
   }
 
-  async function sendStoredWrite<Data>(write: UnconfirmedWrite): Promise<WriteResponse<Data>> {
+  async function sendStoredWrite<Data>(
+    write: UnconfirmedWrite<Data>,
+  ): Promise<WriteResponse<Data>> {
     try {
-      const response = await sendAndPull<Data>(write.request, write.idempotencyKey);
+      const response = await sendAndPull(write.request, write.idempotencyKey);
       await recordOutcome(write, true);
       return response;
     } catch (error) {

@@ -1,5 +1,5 @@
+import type { WriteRequest } from '@domkrat/core/api/buildRequest';
 import type { Details } from '@domkrat/core/api/envelope';
-import type { WriteRequest } from '../api/createApiClient';
 import type { Tables, TablesDraft } from './tables';
 
 export interface OperationDescription {

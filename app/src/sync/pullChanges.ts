@@ -1,4 +1,6 @@
+import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { SECOND_MS } from '@domkrat/core/common/localTime';
+import { syncEndpoints } from '@domkrat/core/sync/endpoints';
 import { MAX_LONG_POLL_SECONDS, type SyncPage } from '@domkrat/core/sync/schemas';
 import { isIncludedInCache, publishState } from './applyOperations';
 import { applySyncPages } from './applySyncPages';
@@ -23,11 +25,17 @@ async function fetchPages(
     since: store.getState().cache.cursor ?? undefined,
     timeout_seconds: longPollSignal ? MAX_LONG_POLL_SECONDS : 0,
   };
-  let lastPage = await api.readData<SyncPage>('/sync', query, longPollSignal ?? stopSignal);
+  let lastPage = await api.readData(
+    buildRequest(syncEndpoints.getSyncPage, { query }),
+    longPollSignal ?? stopSignal,
+  );
   let pages = [lastPage];
 
   while (lastPage.has_more) {
-    lastPage = await api.readData<SyncPage>('/sync', { since: lastPage.cursor }, stopSignal);
+    lastPage = await api.readData(
+      buildRequest(syncEndpoints.getSyncPage, { query: { since: lastPage.cursor } }),
+      stopSignal,
+    );
     pages = lastPage.reset_required ? [lastPage] : [...pages, lastPage];
   }
 

@@ -1,7 +1,8 @@
+import type { WriteRequest } from '@domkrat/core/api/buildRequest';
 import type { WriteResponse } from '@domkrat/core/api/envelope';
 import type { RevenueByDate } from '@domkrat/core/dashboard/schemas';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { ApiClient, WriteRequest } from '../api/createApiClient';
+import type { ApiClient } from '../api/createApiClient';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { Operation } from './operation';
 import { createEmptyTables, type Tables } from './tables';
@@ -19,10 +20,10 @@ export interface Cache {
 }
 
 /** A write that moves money and has no definite answer yet. */
-export interface UnconfirmedWrite {
+export interface UnconfirmedWrite<Data = unknown> {
   scope: string;
   idempotencyKey: string;
-  request: WriteRequest;
+  request: WriteRequest<Data>;
   description: string;
 }
 

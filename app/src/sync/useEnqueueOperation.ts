@@ -25,3 +25,17 @@ export function useEnqueueOperation(): EnqueueOperation {
     [sync],
   );
 }
+
+export type OfflineWrite<Payload> = (payload: Payload) => Promise<boolean>;
+
+/** `useEnqueueOperation` for one kind of operation. */
+export function useOfflineWrite<Payload>(
+  definition: OperationDefinition<Payload>,
+): OfflineWrite<Payload> {
+  const enqueueOperation = useEnqueueOperation();
+
+  return useCallback(
+    (payload) => enqueueOperation(definition, payload),
+    [enqueueOperation, definition],
+  );
+}

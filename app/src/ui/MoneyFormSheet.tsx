@@ -1,14 +1,14 @@
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import type { ReactNode } from 'react';
+import type { MoneyWriteState } from '../api/useMoneyWrite';
 import { useIsOnline } from '../sync/useCache';
 import { Button, Notice, Sheet, type PressHandler } from '.';
 import { UnconfirmedWriteNotice } from './UnconfirmedWriteNotice';
-import type { MoneyWrite } from '../api/legacy/useMoneyWrite';
 
 interface Props {
   title: string;
   submitLabel: string;
-  moneyWrite: MoneyWrite<unknown>;
+  moneyWrite: MoneyWriteState;
   hasUnsavedInput: boolean;
   onSubmit: PressHandler;
   /** Called after an unconfirmed write is resent successfully. The default is `onClose`. */

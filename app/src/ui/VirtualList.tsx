@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ServerList } from '../api/legacy/useServerQuery';
+import type { ServerList } from '../api/useServerQuery';
 import { LIST_GAP, SCREEN_PADDING } from '../theme';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { QueryContent } from './QueryContent';

@@ -28,8 +28,13 @@ export interface SyncPage {
   server_time: string;
 }
 
+// `mapValues` widens every value to the union of all row schemas, which the assertion narrows again.
+const syncChangesSchema = z.object(
+  mapValues(syncedTableSchemas, (rowSchema) => z.array(rowSchema).optional()),
+) as z.ZodType<SyncChanges>;
+
 export const syncPageSchema = z.object({
-  changes: z.object(mapValues(syncedTableSchemas, (rowSchema) => z.array(rowSchema).optional())),
+  changes: syncChangesSchema,
   deletions: z.record(z.string(), z.array(z.string())),
   revenue_by_date: revenueByDateSchema.optional(),
   revision: z.number(),

@@ -29,7 +29,13 @@ export function useMoneyWrite<Data = unknown>(
 
   return {
     sendWrite: (request, description) =>
-      runAction(() => sync.sendMoneyWrite<Data>({ scope, request, description })),
+      runAction(() =>
+        sync.sendMoneyWrite<Data>({
+          scope,
+          request: { ...request, responseType: undefined },
+          description,
+        }),
+      ),
     isSending: isRunning,
     unconfirmedWrite,
   };

@@ -26,7 +26,7 @@ export function useOnlineWrite<Data = unknown>(options?: AsyncActionOptions): On
       }
 
       const response = await sync.sendOnlineWrite<Data>(
-        request,
+        { ...request, responseType: undefined },
         failedAttempt.current.idempotencyKey,
       );
       failedAttempt.current = null;

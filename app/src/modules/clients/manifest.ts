@@ -1,7 +1,7 @@
 import type { ScreenDefinition } from '../../navigation/screenDefinition';
 import { ClientCardScreen } from '../clientCard/screens/ClientCardScreen';
-import { ClientFormScreen } from './screens/ClientFormScreen';
 import { VehicleCardScreen } from '../clientCard/screens/VehicleCardScreen';
+import { ClientFormScreen } from './screens/ClientFormScreen';
 import { VehicleFormScreen } from './screens/VehicleFormScreen';
 
 declare module '../../navigation/routeParams' {

@@ -1,8 +1,8 @@
 import type { ScreenDefinition } from '../../navigation/screenDefinition';
 import { DeactivateEmployeeScreen } from '../team/screens/DeactivateEmployeeScreen';
 import { EmployeeCardScreen } from '../team/screens/EmployeeCardScreen';
-import { EmployeeFormScreen } from './screens/EmployeeFormScreen';
 import { TeamScreen } from '../team/screens/TeamScreen';
+import { EmployeeFormScreen } from './screens/EmployeeFormScreen';
 
 declare module '../../navigation/routeParams' {
   interface RouteParams {

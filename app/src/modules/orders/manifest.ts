@@ -1,11 +1,11 @@
 import type { LineKind } from '@domkrat/core/orders/schemas';
 import type { ScreenDefinition } from '../../navigation/screenDefinition';
-import { LinePickerScreen } from '../orderLines/screens/LinePickerScreen';
-import { NewOrderScreen } from '../intake/screens/NewOrderScreen';
 import { OrderHistoryScreen } from '../audit/screens/OrderHistoryScreen';
+import { NewOrderScreen } from '../intake/screens/NewOrderScreen';
 import { OrderIntakeScreen } from '../intake/screens/OrderIntakeScreen';
-import { OrderScreen } from '../orderCard/screens/OrderScreen';
 import { OrderVehicleScreen } from '../intake/screens/OrderVehicleScreen';
+import { OrderScreen } from '../orderCard/screens/OrderScreen';
+import { LinePickerScreen } from '../orderLines/screens/LinePickerScreen';
 
 declare module '../../navigation/routeParams' {
   interface RouteParams {

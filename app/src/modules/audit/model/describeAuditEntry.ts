@@ -1,11 +1,11 @@
 import type { AuditEntry } from '@domkrat/core/audit/schemas';
+import type { ActionDescriptions } from '../../../common/actionDescriptions';
 import type { Tables } from '../../../sync/tables';
 import { employeeActionDescriptions } from '../../employees/model/employeeActionDescriptions';
 import { marketingActionDescriptions } from '../../marketing/model/marketingActionDescriptions';
 import { messageActionDescriptions } from '../../messages/model/messageActionDescriptions';
 import { orderActionDescriptions } from '../../orders/model/orderActionDescriptions';
 import { recommendationActionDescriptions } from '../../recommendations/model/recommendationActionDescriptions';
-import type { ActionDescriptions } from '../../../common/actionDescriptions';
 import { shopActionDescriptions } from './shopActionDescriptions';
 
 export interface AuditDescription {

@@ -3,10 +3,10 @@ import { formatMonth } from '@domkrat/core/common/dateFormat';
 import { formatNumber, formatSignedNumber } from '@domkrat/core/common/numberFormat';
 import { UNIT_LABELS } from '@domkrat/core/common/quantity';
 import { PAY_ENTRY_TYPE_LABELS } from '@domkrat/core/payroll/schemas';
-import { formatItemCount } from '../../stock/model/stockLabels';
 import type { ActionDescriptions } from '../../../common/actionDescriptions';
-import { describeSettingChanges } from './describeSettingChanges';
 import { describeName, formatKopecks, getLabel } from '../../../common/detailValues';
+import { formatItemCount } from '../../stock/model/stockLabels';
+import { describeSettingChanges } from './describeSettingChanges';
 
 const SUPPLIER_ENTRY_LABELS = { goods_receipt: 'Поставка', return: 'Возврат', payment: 'Оплата' };
 

@@ -7,9 +7,9 @@ import { sortByName } from '../../../common/sortByName';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { usePermissions, useRows } from '../../../sync/useCache';
 import { ChipGroup, PagedList, Row, SelectField, StackScreen, StateMessage } from '../../../ui';
-import { AUDIT_KIND_APPEARANCE } from '../model/auditKindAppearance';
 import { AuditEntryCard } from '../components/AuditEntryCard';
 import { PeriodFilter, UNBOUNDED_PERIOD } from '../components/PeriodFilter';
+import { AUDIT_KIND_APPEARANCE } from '../model/auditKindAppearance';
 
 const UNFILTERED_OPTION = { value: null, label: 'Все' };
 

@@ -7,9 +7,9 @@ import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow, useSyncState } from '../../../sync/useCache';
 import { Card, PagedList, StackScreen, StateMessage, Text } from '../../../ui';
+import { formatOrderTitle } from '../../orders/model/orderLabels';
 import { describeAuditEntry } from '../model/describeAuditEntry';
 import { getAuthorName } from '../model/getAuthorName';
-import { formatOrderTitle } from '../../orders/model/orderLabels';
 
 function HistoryCard({ entry }: { entry: AuditEntry }): ReactNode {
   const tables = useSyncState((state) => state.tables);

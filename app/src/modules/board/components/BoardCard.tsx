@@ -9,9 +9,9 @@ import { useOrganisation, useSyncState } from '../../../sync/useCache';
 import { useThemeColors } from '../../../theme';
 import { Avatar, Badge, Card, Column, Row, Text } from '../../../ui';
 import { PlateBadge } from '../../clients/components/PlateBadge';
+import { useBoardTables } from '../hooks/useBoardTables';
 import { buildBoardCard } from '../model/boardCard';
 import { getStripeColor, listCardBadges } from '../model/cardStatus';
-import { useBoardTables } from '../hooks/useBoardTables';
 
 function MechanicLabel({ names: [name, ...otherNames] }: { names: string[] }): ReactNode {
   return (

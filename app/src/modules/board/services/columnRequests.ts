@@ -1,5 +1,5 @@
+import type { WriteRequest } from '@domkrat/core/api/buildRequest';
 import type { ColumnChanges, ColumnFields } from '@domkrat/core/board/schemas';
-import type { WriteRequest } from '../../../api/createApiClient';
 
 export function buildCreateColumnRequest(fields: ColumnFields): WriteRequest {
   return { method: 'post', path: '/board-columns', body: fields };

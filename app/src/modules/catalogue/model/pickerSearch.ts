@@ -9,8 +9,8 @@ import {
 import { sortByNewest } from '../../../common/sortByNewest';
 import { mapInSteps, runSteps, type Steps } from '../../../common/steps';
 import { listRows, type Tables } from '../../../sync/tables';
-import { searchCatalogue } from './catalogueSearch';
 import { getItemSearchKey, searchItems } from '../../stock/model/itemSearch';
+import { searchCatalogue } from './catalogueSearch';
 import {
   buildFreeTextEntry,
   buildPackageEntry,

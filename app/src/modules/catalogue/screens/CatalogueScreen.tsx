@@ -5,6 +5,7 @@ import { StackIcon } from 'phosphor-react-native/src/icons/Stack';
 import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useImportAction } from '../../../navigation/useImportAction';
 import { useHasPermission, useRows } from '../../../sync/useCache';
 import { SCREEN_PADDING } from '../../../theme';
 import {
@@ -16,10 +17,9 @@ import {
   StateMessage,
   VirtualList,
 } from '../../../ui';
-import { useImportAction } from '../../../navigation/useImportAction';
-import { searchCatalogue } from '../model/catalogueSearch';
 import { PackageRow } from '../components/PackageRow';
 import { ServiceRow } from '../components/ServiceRow';
+import { searchCatalogue } from '../model/catalogueSearch';
 
 const SECTION_NAMES = ['services', 'packages', 'archive'] as const;
 type SectionName = (typeof SECTION_NAMES)[number];

@@ -3,8 +3,8 @@ import { sortBy } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
 import { useHasPermission, useRows } from '../../../sync/useCache';
 import { Button, ListCard, ListRow, Section } from '../../../ui';
-import { formatMileage, formatVehicleWithYear } from '../../clients/model/clientLabels';
 import { PlateBadge } from '../../clients/components/PlateBadge';
+import { formatMileage, formatVehicleWithYear } from '../../clients/model/clientLabels';
 
 export function ClientVehiclesSection({ clientId }: { clientId: string }): ReactNode {
   const navigation = useNavigation();

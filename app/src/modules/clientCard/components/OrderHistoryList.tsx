@@ -10,9 +10,9 @@ import { useServerList } from '../../../api/legacy/useServerQuery';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation, useRow, useRows } from '../../../sync/useCache';
 import { Badge, Card, PagedList, Row, Text } from '../../../ui';
+import { formatMileage } from '../../clients/model/clientLabels';
 import { useOrderStatusLabel } from '../../orders/hooks/useOrderStatusLabel';
 import { formatOrderNumber, ORDER_STATUS_TONES } from '../../orders/model/orderLabels';
-import { formatMileage } from '../../clients/model/clientLabels';
 
 function VisitCard({ order }: { order: OrderSummary }): ReactNode {
   const navigation = useNavigation();

@@ -4,9 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { requestConfirmation } from '../../../stores/confirmationStore';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { Button, Column, ListRow, SearchField, Sheet, Text } from '../../../ui';
+import { useClientDirectory } from '../../clients/hooks/useClientDirectory';
 import { searchClients } from '../../clients/model/clientDirectory';
 import { formatClientPhone } from '../../clients/model/clientLabels';
-import { useClientDirectory } from '../../clients/hooks/useClientDirectory';
 import { updateVehicleOperation } from '../../clients/services/clientOperations';
 
 const MAX_CANDIDATE_COUNT = 5;

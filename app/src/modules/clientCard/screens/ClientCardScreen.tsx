@@ -22,13 +22,13 @@ import {
   StackScreen,
   Text,
 } from '../../../ui';
+import { formatClientPhone } from '../../clients/model/clientLabels';
+import { updateClientOperation } from '../../clients/services/clientOperations';
 import { ClientMessagesSection } from '../../messages/components/ClientMessagesSection';
 import { ClientBalanceSection } from '../../payments/components/ClientBalanceSection';
 import { ClientBookingsSection } from '../../schedule/components/ClientBookingsSection';
-import { formatClientPhone } from '../../clients/model/clientLabels';
 import { ClientVehiclesSection } from '../components/ClientVehiclesSection';
 import { OrderHistoryList } from '../components/OrderHistoryList';
-import { updateClientOperation } from '../../clients/services/clientOperations';
 
 function ContactCard({ client }: { client: Client }): ReactNode {
   return (

@@ -22,12 +22,16 @@ import {
   Text,
   ValueRow,
 } from '../../../ui';
-import { VehicleRecommendationsSection } from '../../recommendations/components/VehicleRecommendationsSection';
-import { formatClientPhone, formatMileage, formatVehicleWithYear } from '../../clients/model/clientLabels';
-import { OrderHistoryList } from '../components/OrderHistoryList';
 import { PlateBadge } from '../../clients/components/PlateBadge';
-import { TransferVehicleSheet } from '../components/TransferVehicleSheet';
+import {
+  formatClientPhone,
+  formatMileage,
+  formatVehicleWithYear,
+} from '../../clients/model/clientLabels';
 import { updateVehicleOperation } from '../../clients/services/clientOperations';
+import { VehicleRecommendationsSection } from '../../recommendations/components/VehicleRecommendationsSection';
+import { OrderHistoryList } from '../components/OrderHistoryList';
+import { TransferVehicleSheet } from '../components/TransferVehicleSheet';
 
 function VehicleDetails({ vehicle, owner }: { vehicle: Vehicle; owner: Client }): ReactNode {
   const navigation = useNavigation();

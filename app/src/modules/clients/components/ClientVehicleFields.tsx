@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Button, Card, Column, FormTextField, ListCard, ListRow, Row, Text } from '../../../ui';
-import { formatClientPhone, formatVehicleName } from '../model/clientLabels';
 import type { ClientVehicleForm } from '../hooks/useClientVehicleForm';
+import { formatClientPhone, formatVehicleName } from '../model/clientLabels';
 import { DuplicatePhoneNotice, DuplicatePlateNotice } from './DuplicateNotices';
 import { FormCarNameField } from './FormCarNameField';
 import { PlateBadge } from './PlateBadge';

@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { ListCard, ListRow } from '../../../ui';
-import { formatClientPhone, formatVehicleName } from '../model/clientLabels';
 import { useClientDirectory } from '../hooks/useClientDirectory';
+import { formatClientPhone, formatVehicleName } from '../model/clientLabels';
 import { searchVehicles, type VehicleMatch } from '../model/vehicleSearch';
 import { PlateBadge } from './PlateBadge';
 

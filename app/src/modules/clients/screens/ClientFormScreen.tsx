@@ -26,8 +26,8 @@ import {
   StackScreen,
   SwitchField,
 } from '../../../ui';
-import { MESSENGER_LABELS } from '../model/clientLabels';
 import { DuplicatePhoneNotice } from '../components/DuplicateNotices';
+import { MESSENGER_LABELS } from '../model/clientLabels';
 import { createClientOperation, updateClientOperation } from '../services/clientOperations';
 
 const formSchema = clientFieldsSchema.extend({ phone: allowBlank(phoneSchema) });

@@ -4,6 +4,7 @@ import { partition } from 'es-toolkit';
 import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useImportAction } from '../../../navigation/useImportAction';
 import { useHasPermission } from '../../../sync/useCache';
 import {
   ChipGroup,
@@ -14,10 +15,9 @@ import {
   TabScreen,
   VirtualList,
 } from '../../../ui';
-import { useImportAction } from '../../../navigation/useImportAction';
-import { searchClients } from '../model/clientDirectory';
 import { ClientRow } from '../components/ClientRow';
 import { useClientDirectory } from '../hooks/useClientDirectory';
+import { searchClients } from '../model/clientDirectory';
 
 const FILTER_OPTIONS = [
   { value: 'active', label: 'Все' },

@@ -23,9 +23,9 @@ import {
   ScrollContent,
   StackScreen,
 } from '../../../ui';
-import { splitCarName } from '../model/carNames';
 import { DuplicatePlateNotice } from '../components/DuplicateNotices';
 import { FormCarNameField } from '../components/FormCarNameField';
+import { splitCarName } from '../model/carNames';
 import { createVehicleOperation, updateVehicleOperation } from '../services/clientOperations';
 
 const formSchema = vehicleFieldsSchema.pick({ plate: true, vin: true, mileage: true }).extend({

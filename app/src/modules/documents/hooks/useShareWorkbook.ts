@@ -1,5 +1,5 @@
 import axios from 'axios';
-import type { QueryParameters } from '../../../api/createApiClient';
+import type { QueryParameters } from '../../../api/legacy/useServerQuery';
 import { useAsyncAction } from '../../../common/useAsyncAction';
 import { useDevice } from '../../../device/DeviceContext';
 import { useSession } from '../../../session/SessionContext';

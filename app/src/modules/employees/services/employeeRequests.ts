@@ -1,5 +1,5 @@
+import type { WriteRequest } from '@domkrat/core/api/buildRequest';
 import type { CreateEmployeeInput, EmployeeFields } from '@domkrat/core/employees/schemas';
-import type { WriteRequest } from '../../../api/createApiClient';
 
 export function buildCreateEmployeeRequest(body: CreateEmployeeInput): WriteRequest {
   return { method: 'post', path: '/employees', body };

@@ -7,13 +7,13 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
 import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
 import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useToday } from '../../../common/useNow';
 import { showToast } from '../../../stores/toastStore';
 import { ChipGroup, FormDateField, FormMoneyField, FormTextField } from '../../../ui';
+import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
 import { PaymentSourceField } from '../../shifts/components/PaymentSourceField';
 import { reportTillError } from '../../shifts/components/reportTillError';
 import { buildCreateExpenseRequest } from '../services/expenseRequests';

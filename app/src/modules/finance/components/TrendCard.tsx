@@ -6,10 +6,10 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../../common/useNow';
 import { Card, Column, QueryContent, Row, SegmentedControl, Text, ValueRow } from '../../../ui';
-import { buildChartBars, getAxisScale, getBarUnit, type BarUnit } from '../model/chartBars';
-import { describeChange } from '../model/financeLabels';
 import { useFinanceReport } from '../hooks/useFinanceReport';
 import { useReportPeriod } from '../hooks/useReportPeriod';
+import { buildChartBars, getAxisScale, getBarUnit, type BarUnit } from '../model/chartBars';
+import { describeChange } from '../model/financeLabels';
 import { AmountChart, CHART_HEIGHT } from './AmountChart';
 
 const METRICS = ['sales', 'revenue', 'expenses', 'profit'] as const;

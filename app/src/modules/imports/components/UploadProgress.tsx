@@ -1,4 +1,6 @@
+import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { formatNumber } from '@domkrat/core/common/numberFormat';
+import { importEndpoints } from '@domkrat/core/imports/endpoints';
 import type { ImportProgress } from '@domkrat/core/imports/schemas';
 import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
@@ -33,7 +35,10 @@ export function UploadProgress({ upload }: { upload: RunningUpload }): ReactNode
 
   const { data: progress } = useQuery({
     queryKey: ['import-progress', idempotencyKey],
-    queryFn: () => api.readData<ImportProgress>(`/imports/${idempotencyKey}/progress`),
+    queryFn: () =>
+      api.readData(
+        buildRequest(importEndpoints.getImportProgress, { params: { key: idempotencyKey } }),
+      ),
     enabled: !options.dry_run,
     refetchInterval: POLL_INTERVAL_MS,
     persister: undefined,

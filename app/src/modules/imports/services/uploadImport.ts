@@ -1,5 +1,6 @@
-import type { DataResponse } from '@domkrat/core/api/envelope';
+import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { MINUTE_MS } from '@domkrat/core/common/localTime';
+import { importEndpoints } from '@domkrat/core/imports/endpoints';
 import {
   MAX_IMPORT_BYTE_COUNT,
   type ImportOptions,
@@ -40,9 +41,7 @@ export async function uploadImport(
   }
   await files.appendToFormData(formData, 'file', file);
 
-  const response = await api.sendRequest<DataResponse<ImportResult>>({
-    method: 'post',
-    url: '/imports',
+  const response = await api.sendRequest(buildRequest(importEndpoints.importFile, {}), {
     data: formData,
     // In React Native axios would otherwise label the body as URL-encoded.
     headers: { 'Content-Type': 'multipart/form-data', 'Idempotency-Key': idempotencyKey },

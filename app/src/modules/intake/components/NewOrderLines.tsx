@@ -5,13 +5,13 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
 import { useCurrentEmployee } from '../../../sync/useCache';
 import { Button, ListCard, ListRow, SearchField, Section, Text } from '../../../ui';
-import type { LinePicks } from '../../orderLines/hooks/useLinePicks';
 import { usePickerEntries } from '../../catalogue/hooks/usePickerEntries';
-import { addPick, getDefaultMechanicId, removePick } from '../../orderLines/model/linePicks';
 import { calculateNewLinesTotal } from '../../catalogue/model/pickerEntry';
-import type { IdentifiedLine } from '../../orders/model/orderPrediction';
 import { LineSheet } from '../../orderLines/components/LineSheet';
 import { PickerRow } from '../../orderLines/components/PickerRow';
+import type { LinePicks } from '../../orderLines/hooks/useLinePicks';
+import { addPick, getDefaultMechanicId, removePick } from '../../orderLines/model/linePicks';
+import type { IdentifiedLine } from '../../orders/model/orderPrediction';
 
 const SUGGESTION_COUNT = 5;
 

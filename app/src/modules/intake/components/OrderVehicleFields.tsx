@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useRows } from '../../../sync/useCache';
 import { ListCard, ListRow } from '../../../ui';
-import { formatVehicleWithYear } from '../../clients/model/clientLabels';
 import { ClientVehicleFields } from '../../clients/components/ClientVehicleFields';
 import { PlateBadge } from '../../clients/components/PlateBadge';
 import { VehicleSuggestions } from '../../clients/components/VehicleSuggestions';
 import type { ClientVehicleForm } from '../../clients/hooks/useClientVehicleForm';
+import { formatVehicleWithYear } from '../../clients/model/clientLabels';
 import type { VehicleMatch } from '../../clients/model/vehicleSearch';
 
 function PlateSuggestions({ form, query }: { form: ClientVehicleForm; query: string }): ReactNode {

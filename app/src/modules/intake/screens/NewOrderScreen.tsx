@@ -21,16 +21,16 @@ import {
   StackScreen,
   ValueRow,
 } from '../../../ui';
-import { formatMileage } from '../../clients/model/clientLabels';
+import { calculateNewLinesTotal } from '../../catalogue/model/pickerEntry';
 import {
   useClientVehicleForm,
   type ClientVehicleIds,
 } from '../../clients/hooks/useClientVehicleForm';
+import { formatMileage } from '../../clients/model/clientLabels';
+import type { IdentifiedLine } from '../../orders/model/orderPrediction';
+import { createOrderOperation } from '../../orders/services/orderOperations';
 import { NewOrderLines, ServiceSuggestions } from '../components/NewOrderLines';
 import { OrderVehicleFields } from '../components/OrderVehicleFields';
-import { calculateNewLinesTotal } from '../../catalogue/model/pickerEntry';
-import { createOrderOperation } from '../../orders/services/orderOperations';
-import type { IdentifiedLine } from '../../orders/model/orderPrediction';
 
 const formSchema = orderFieldsSchema
   .pick({ complaint: true, mileage: true })

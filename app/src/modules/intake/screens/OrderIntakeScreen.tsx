@@ -16,9 +16,9 @@ import {
   ScrollContent,
   StackScreen,
 } from '../../../ui';
-import { PromisedTimeField } from '../components/PromisedTimeField';
 import { useOrderPatch } from '../../orders/hooks/useOrderPatch';
 import { formatOrderTitle } from '../../orders/model/orderLabels';
+import { PromisedTimeField } from '../components/PromisedTimeField';
 
 const formSchema = orderFieldsSchema.omit({ notes: true });
 

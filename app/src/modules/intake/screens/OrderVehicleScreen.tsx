@@ -6,10 +6,10 @@ import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
 import { Button, MissingRecordScreen, Notice, ScrollContent, StackScreen } from '../../../ui';
 import { useClientVehicleForm } from '../../clients/hooks/useClientVehicleForm';
-import { orderCodeMessages } from '../../orders/model/codeMessages';
-import { OrderVehicleFields } from '../components/OrderVehicleFields';
 import { useOrderPatch } from '../../orders/hooks/useOrderPatch';
+import { orderCodeMessages } from '../../orders/model/codeMessages';
 import { formatOrderTitle } from '../../orders/model/orderLabels';
+import { OrderVehicleFields } from '../components/OrderVehicleFields';
 
 function OrderVehicleForm({ order }: { order: WorkOrder }): ReactNode {
   const isClientLocked = order.payments.length > 0 || order.points_spent > 0;

@@ -5,9 +5,9 @@ import { useController } from 'react-hook-form';
 import { useRows } from '../../../sync/useCache';
 import { ChipGroup, FieldFrame, FormSwitchField, FormTextField, ListCard } from '../../../ui';
 import { PhotoStrip } from '../../media/components/PhotoStrip';
+import type { DocEditor } from '../hooks/useDocEditor';
 import { DEFAULT_SECTION_TITLE } from '../model/docLabels';
 import { listSections } from '../model/docSearch';
-import type { DocEditor } from '../hooks/useDocEditor';
 import { MarkdownField } from './markdown/MarkdownField';
 import { VideoField } from './VideoField';
 

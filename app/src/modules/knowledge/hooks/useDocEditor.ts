@@ -13,8 +13,8 @@ import { useSession } from '../../../session/SessionContext';
 import { showErrorToast } from '../../../stores/toastStore';
 import { useRow } from '../../../sync/useCache';
 import { docFormSchema, getDocFormValues, type DocFormValues } from '../model/docFormValues';
-import { deleteDraft, findDraft, saveDraft, type DocDraft } from '../services/draftStore';
 import { buildCreateDocRequest, buildUpdateDocRequest } from '../services/docRequests';
+import { deleteDraft, findDraft, saveDraft, type DocDraft } from '../services/draftStore';
 import { useVideoUpload, type VideoUpload } from './useVideoUpload';
 
 export interface DocEditor {

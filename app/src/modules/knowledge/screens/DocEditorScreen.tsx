@@ -14,9 +14,9 @@ import {
 } from '../../../ui';
 import { DocContent } from '../components/DocContent';
 import { DocFields } from '../components/DocFields';
+import { useDocEditor, type DocEditor } from '../hooks/useDocEditor';
 import { docFormSchema } from '../model/docFormValues';
 import { DOC_KIND_LABELS } from '../model/docLabels';
-import { useDocEditor, type DocEditor } from '../hooks/useDocEditor';
 
 type EditorMode = 'edit' | 'preview';
 

@@ -17,9 +17,9 @@ import {
   VirtualList,
 } from '../../../ui';
 import { DocCard } from '../components/DocCard';
+import { usePendingProcedures } from '../hooks/usePendingProcedures';
 import { DOC_KIND_LABELS } from '../model/docLabels';
 import { getSectionTitle, searchDocs } from '../model/docSearch';
-import { usePendingProcedures } from '../hooks/usePendingProcedures';
 
 export function KnowledgeBaseScreen(): ReactNode {
   const navigation = useNavigation();

@@ -1,5 +1,5 @@
+import type { WriteRequest } from '@domkrat/core/api/buildRequest';
 import type { CreateDocInput, UpdateDocInput } from '@domkrat/core/knowledge/schemas';
-import type { WriteRequest } from '../../../api/createApiClient';
 import type { OperationDefinition } from '../../../sync/operation';
 
 export function buildCreateDocRequest(body: CreateDocInput): WriteRequest {

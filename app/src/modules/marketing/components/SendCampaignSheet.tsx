@@ -11,8 +11,8 @@ import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useOrganisation, useRow, useRows } from '../../../sync/useCache';
 import { Button, Sheet, Text } from '../../../ui';
 import { MessageBubble } from '../../messages/components/MessageBubble';
-import { buildCreateCampaignRequest } from '../services/marketingRequests';
 import { formatRecipientCount } from '../model/winbackLabels';
+import { buildCreateCampaignRequest } from '../services/marketingRequests';
 
 interface Props {
   clientIds: string[];

@@ -1,4 +1,6 @@
-import { MAX_CAMPAIGN_SIZE, type WinbackSelection } from '@domkrat/core/marketing/winbackSchemas';
+import { buildRequest } from '@domkrat/core/api/buildRequest';
+import { marketingEndpoints } from '@domkrat/core/marketing/endpoints';
+import { MAX_CAMPAIGN_SIZE } from '@domkrat/core/marketing/winbackSchemas';
 import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useAsyncAction } from '../../../common/useAsyncAction';
@@ -38,7 +40,9 @@ export function useWinbackSelection(): Selection {
   }
 
   async function selectAllClients(): Promise<void> {
-    const selection = await runAction(() => api.readData<WinbackSelection>('/winback/selection'));
+    const selection = await runAction(() =>
+      api.readData(buildRequest(marketingEndpoints.getWinbackSelection, {})),
+    );
     if (!selection) {
       return;
     }

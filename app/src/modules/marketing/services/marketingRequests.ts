@@ -1,5 +1,5 @@
+import type { WriteRequest } from '@domkrat/core/api/buildRequest';
 import type { CreateReviewInput, MapLinks } from '@domkrat/core/marketing/schemas';
-import type { WriteRequest } from '../../../api/createApiClient';
 
 export function buildCreateReviewRequest(body: CreateReviewInput): WriteRequest {
   return { method: 'post', path: '/reviews', body };

@@ -1,4 +1,5 @@
-import type { PlaybackLink } from '@domkrat/core/media/schemas';
+import { buildRequest } from '@domkrat/core/api/buildRequest';
+import { mediaEndpoints } from '@domkrat/core/media/endpoints';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useSession } from '../../../session/SessionContext';
 
@@ -9,7 +10,9 @@ export function useVideoUrl(mediaId: string): UseQueryResult<string> {
   return useQuery({
     queryKey: ['playback-link', mediaId],
     async queryFn() {
-      const link = await api.readData<PlaybackLink>(`/media/${mediaId}/playback-link`);
+      const link = await api.readData(
+        buildRequest(mediaEndpoints.createPlaybackLink, { params: { id: mediaId } }),
+      );
       return api.apiUrl + link.path;
     },
     // A new URL restarts playback and a stored one expires, so each mounted player requests one.

@@ -1,5 +1,6 @@
-import type { DataResponse } from '@domkrat/core/api/envelope';
+import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { MINUTE_MS } from '@domkrat/core/common/localTime';
+import { mediaEndpoints } from '@domkrat/core/media/endpoints';
 import {
   BYTES_PER_MEGABYTE,
   MAX_MEDIA_MEGABYTES,
@@ -10,9 +11,9 @@ import { ApiError } from '../../../api/ApiError';
 import type { ApiClient } from '../../../api/createApiClient';
 import type { FileAdapter, LocalFile } from '../../../device/deviceAdapters';
 
-const UPLOAD_ROUTES: Record<MediaKind, { path: string; timeoutMs: number }> = {
-  photo: { path: '/media/photos', timeoutMs: 2 * MINUTE_MS },
-  video: { path: '/media/videos', timeoutMs: 30 * MINUTE_MS },
+const UPLOAD_ROUTES = {
+  photo: { endpoint: mediaEndpoints.uploadPhoto, timeoutMs: 2 * MINUTE_MS },
+  video: { endpoint: mediaEndpoints.uploadVideo, timeoutMs: 30 * MINUTE_MS },
 };
 
 export interface MediaUpload {
@@ -40,10 +41,8 @@ export async function uploadMedia(
   const formData = new FormData();
   await files.appendToFormData(formData, 'file', file);
 
-  const { path, timeoutMs } = UPLOAD_ROUTES[kind];
-  const response = await api.sendRequest<DataResponse<MediaFile>>({
-    method: 'put',
-    url: `${path}/${id}`,
+  const { endpoint, timeoutMs } = UPLOAD_ROUTES[kind];
+  const response = await api.sendRequest(buildRequest(endpoint, { params: { id } }), {
     data: formData,
     // In React Native axios would otherwise label the body as URL-encoded.
     headers: { 'Content-Type': 'multipart/form-data' },

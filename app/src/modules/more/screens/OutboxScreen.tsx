@@ -1,9 +1,9 @@
 import { CloudCheckIcon } from 'phosphor-react-native/src/icons/CloudCheck';
 import type { ReactNode } from 'react';
-import { UnconfirmedWriteNotice } from '../../../ui/UnconfirmedWriteNotice';
 import type { Operation } from '../../../sync/operation';
 import { useSyncState } from '../../../sync/useCache';
 import { Badge, Card, Row, StackScreen, StateMessage, VirtualList } from '../../../ui';
+import { UnconfirmedWriteNotice } from '../../../ui/UnconfirmedWriteNotice';
 import { OperationSummary, RejectedOperationCard } from '../components/RejectedOperationCard';
 
 export function OutboxScreen(): ReactNode {

@@ -1,4 +1,4 @@
-import type { WriteRequest } from '../../../api/createApiClient';
+import type { WriteRequest } from '@domkrat/core/api/buildRequest';
 import type { DeviceDetails } from '../../../device/deviceAdapters';
 import type { OperationDefinition } from '../../../sync/operation';
 

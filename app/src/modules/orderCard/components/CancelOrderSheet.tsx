@@ -6,9 +6,9 @@ import { useForm } from 'react-hook-form';
 import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { Button, Chip, FormTextField, Notice, Row, Sheet, Text } from '../../../ui';
-import { StartRefundButton } from '../../payments/components/refunds/StartRefundButton';
 import { orderCodeMessages } from '../../orders/model/codeMessages';
 import { buildCancelOrderRequest } from '../../orders/services/orderRequests';
+import { StartRefundButton } from '../../payments/components/refunds/StartRefundButton';
 
 const COMMON_REASONS = ['Клиент отказался', 'Нет запчастей', 'Создан по ошибке'];
 

@@ -22,7 +22,10 @@ import {
 } from '../../../ui';
 import { PhotoStrip } from '../../media/components/PhotoStrip';
 import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
-import { addOrderPhotosOperation, removeOrderPhotoOperation } from '../../orders/services/orderOperations';
+import {
+  addOrderPhotosOperation,
+  removeOrderPhotoOperation,
+} from '../../orders/services/orderOperations';
 import { OrderNotesSheet } from './OrderNotesSheet';
 
 interface DetailRowProps {

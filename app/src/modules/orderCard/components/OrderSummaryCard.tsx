@@ -5,13 +5,13 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRow } from '../../../sync/useCache';
 import { CallButton, Card, Divider, PressableView, Row, Text } from '../../../ui';
+import { PlateBadge } from '../../clients/components/PlateBadge';
 import {
   formatClientPhone,
   formatMileage,
   formatPoints,
   formatVehicleWithYear,
 } from '../../clients/model/clientLabels';
-import { PlateBadge } from '../../clients/components/PlateBadge';
 import { OrderStatusButton } from './OrderStatusButton';
 
 export function OrderSummaryCard({ order }: { order: WorkOrder }): ReactNode {

@@ -7,8 +7,10 @@ import { useToday } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useOrganisation, useRow } from '../../../sync/useCache';
 import { Notice, QueryContent, ScrollContent, StackScreen } from '../../../ui';
-import { OrderDocumentButtons } from '../../orderDocuments/components/OrderDocumentButtons';
 import { CarReadySection } from '../../messages/components/CarReadySection';
+import { OrderDocumentButtons } from '../../orderDocuments/components/OrderDocumentButtons';
+import { OrderLinesSection } from '../../orderLines/components/OrderLinesSection';
+import { formatOrderTitle } from '../../orders/model/orderLabels';
 import { OrderPaymentButton } from '../../payments/components/OrderPaymentButton';
 import { OrderPaymentsSection } from '../../payments/components/OrderPaymentsSection';
 import { DeferredRecommendationsSection } from '../../recommendations/components/DeferredRecommendationsSection';
@@ -17,9 +19,7 @@ import { OrderBookingsSection } from '../../schedule/components/OrderBookingsSec
 import { OpenDraftButton } from '../components/OpenDraftButton';
 import { OrderActionMenu } from '../components/OrderActionMenu';
 import { OrderDetailsSection } from '../components/OrderDetailsSection';
-import { OrderLinesSection } from '../../orderLines/components/OrderLinesSection';
 import { OrderSummaryCard } from '../components/OrderSummaryCard';
-import { formatOrderTitle } from '../../orders/model/orderLabels';
 
 const LAST_EVENT_LABELS: Record<OrderStatus, string> = {
   draft: 'Составлен',

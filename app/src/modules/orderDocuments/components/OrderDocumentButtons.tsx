@@ -4,11 +4,11 @@ import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import { useState, type ReactNode } from 'react';
 import { Button, Row, type IconComponent } from '../../../ui';
-import { buildCompletionActDocument } from '../model/completionActDocument';
-import { useOrderDocumentData } from '../hooks/useOrderDocumentData';
 import { useSharePdf } from '../../documents/hooks/useSharePdf';
-import type { OrderDocumentData } from '../model/orderDocumentData';
 import type { PdfDocument } from '../../documents/model/printLayout';
+import { useOrderDocumentData } from '../hooks/useOrderDocumentData';
+import { buildCompletionActDocument } from '../model/completionActDocument';
+import type { OrderDocumentData } from '../model/orderDocumentData';
 import { buildWorkOrderDocument } from '../model/workOrderDocument';
 
 interface DocumentAction {

@@ -1,5 +1,11 @@
 import { formatNumericDateTime } from '@domkrat/core/common/dateFormat';
 import { html } from '@domkrat/core/common/html';
+import {
+  renderFields,
+  renderLetterhead,
+  renderPrintPage,
+  type PdfDocument,
+} from '../../documents/model/printLayout';
 import { renderLineTables } from './lineTables';
 import type { OrderDocumentData } from './orderDocumentData';
 import {
@@ -9,7 +15,6 @@ import {
   renderPartySignatures,
   renderWarranty,
 } from './partySections';
-import { renderFields, renderLetterhead, renderPrintPage, type PdfDocument } from '../../documents/model/printLayout';
 import { renderPaymentTerms, renderTotals } from './totalsSection';
 
 /** The act is dated at the handover, or at the time of printing while the order is not closed. */

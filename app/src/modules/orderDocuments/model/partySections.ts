@@ -5,8 +5,8 @@ import { formatPhone } from '@domkrat/core/common/phone';
 import { ROLE_LABELS } from '@domkrat/core/employees/permissions';
 import type { Employee } from '@domkrat/core/employees/schemas';
 import { formatMileage, formatVehicleWithYear } from '../../clients/model/clientLabels';
-import type { OrderDocumentData } from './orderDocumentData';
 import { renderFields, renderSignature } from '../../documents/model/printLayout';
+import type { OrderDocumentData } from './orderDocumentData';
 
 /** Formats as `№ 1042 от 15 января 2027 г.`. An order without a number is `б/н`. */
 export function formatNumberAndDate(

@@ -2,6 +2,12 @@ import { formatNumericDateTime } from '@domkrat/core/common/dateFormat';
 import { html, type Html } from '@domkrat/core/common/html';
 import { formatCount } from '@domkrat/core/common/numberFormat';
 import { compact } from 'es-toolkit';
+import {
+  renderFields,
+  renderLetterhead,
+  renderPrintPage,
+  type PdfDocument,
+} from '../../documents/model/printLayout';
 import { renderLineTables } from './lineTables';
 import type { OrderDocumentData } from './orderDocumentData';
 import {
@@ -11,7 +17,6 @@ import {
   renderPartySignatures,
   renderWarranty,
 } from './partySections';
-import { renderFields, renderLetterhead, renderPrintPage, type PdfDocument } from '../../documents/model/printLayout';
 import { renderPaymentTerms, renderTotals } from './totalsSection';
 
 const CONTRACT_TEXTS = {

@@ -5,12 +5,12 @@ import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, IconButton, ListCard, ListRow, Row, Text } from '../../../ui';
-import { StockBadge } from '../../stock/components/StockBadge';
-import type { LinePicks } from '../hooks/useLinePicks';
-import { calculatePickedQty } from '../model/linePicks';
 import { calculateNewLinesTotal, type PickerEntry } from '../../catalogue/model/pickerEntry';
 import { isUsedOnVehicle, type LineUsage } from '../../catalogue/model/pickerSearch';
 import type { IdentifiedLine } from '../../orders/model/orderPrediction';
+import { StockBadge } from '../../stock/components/StockBadge';
+import type { LinePicks } from '../hooks/useLinePicks';
+import { calculatePickedQty } from '../model/linePicks';
 
 interface Props {
   entry: PickerEntry;

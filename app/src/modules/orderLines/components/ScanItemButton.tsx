@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../../theme';
 import { Icon, IconButton, PressableView } from '../../../ui';
+import { getItemEntry } from '../../catalogue/model/pickerEntry';
 import { BarcodeScannerSheet } from '../../stock/components/BarcodeScannerSheet';
 import { useLinePicks } from '../hooks/useLinePicks';
-import { getItemEntry } from '../../catalogue/model/pickerEntry';
 
 const LABEL = 'Сканировать штрихкод';
 

@@ -6,15 +6,15 @@ import { useState } from 'react';
 import { useSession } from '../../../session/SessionContext';
 import { useCurrentEmployee } from '../../../sync/useCache';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
-import { addPick, getDefaultMechanicId, removePick } from '../model/linePicks';
 import type { PickerEntry } from '../../catalogue/model/pickerEntry';
+import type { IdentifiedLine } from '../../orders/model/orderPrediction';
 import {
   addLinesOperation,
   deleteLineOperation,
   incrementLineOperation,
   updateLineOperation,
 } from '../../orders/services/lineOperations';
-import type { IdentifiedLine } from '../../orders/model/orderPrediction';
+import { addPick, getDefaultMechanicId, removePick } from '../model/linePicks';
 
 export interface LinePicks {
   addEntry: (entry: PickerEntry) => unknown;

@@ -2,8 +2,8 @@ import { subtractQuantity, sumQuantities } from '@domkrat/core/common/quantity';
 import type { Employee } from '@domkrat/core/employees/schemas';
 import type { NewLine } from '@domkrat/core/orders/inputSchemas';
 import { compact, uniq } from 'es-toolkit';
-import type { IdentifiedLine } from '../../orders/model/orderPrediction';
 import { getLineKey, type PickerEntry } from '../../catalogue/model/pickerEntry';
+import type { IdentifiedLine } from '../../orders/model/orderPrediction';
 
 function listMatchingLines(lines: readonly IdentifiedLine[], template: NewLine): IdentifiedLine[] {
   const key = getLineKey(template);

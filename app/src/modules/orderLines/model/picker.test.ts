@@ -1,7 +1,7 @@
 import { createEmptyTables } from '../../../sync/tables';
-import { addPick, getDefaultMechanicId, removePick } from './linePicks';
 import { getItemEntry, getServiceEntry } from '../../catalogue/model/pickerEntry';
 import { countLineUsage, searchPickerEntries } from '../../catalogue/model/pickerSearch';
+import { addPick, getDefaultMechanicId, removePick } from './linePicks';
 
 const filterEntry = getItemEntry({ id: 'filter', name: 'Фильтр', unit: 'piece', price: 64_950 });
 const filterLine = { ...filterEntry.lines[0], id: 'line', mechanic_id: null };

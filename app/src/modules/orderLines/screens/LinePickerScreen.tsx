@@ -23,13 +23,13 @@ import {
   StateMessage,
   VirtualList,
 } from '../../../ui';
+import { usePickerEntries } from '../../catalogue/hooks/usePickerEntries';
+import { addLinesOperation } from '../../orders/services/lineOperations';
 import { LineSheet, type LineDraft } from '../components/LineSheet';
 import { PickerRow } from '../components/PickerRow';
 import { ScanItemButton } from '../components/ScanItemButton';
 import { useLinePicks } from '../hooks/useLinePicks';
-import { usePickerEntries } from '../../catalogue/hooks/usePickerEntries';
 import { getDefaultMechanicId } from '../model/linePicks';
-import { addLinesOperation } from '../../orders/services/lineOperations';
 
 const KIND_OPTIONS = [
   { value: 'service', label: 'Работы и комплексы' },

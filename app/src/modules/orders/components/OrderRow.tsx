@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRow } from '../../../sync/useCache';
 import { Badge, Card, Column, Row, Text } from '../../../ui';
-import { formatVehicleName } from '../../clients/model/clientLabels';
 import { PlateBadge } from '../../clients/components/PlateBadge';
+import { formatVehicleName } from '../../clients/model/clientLabels';
 import { useOrderStatusLabel } from '../hooks/useOrderStatusLabel';
 import { formatOrderNumber, ORDER_STATUS_TONES, summarizeOrder } from '../model/orderLabels';
 

@@ -2,10 +2,10 @@ import type { Details } from '@domkrat/core/api/envelope';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatCount, formatNumber } from '@domkrat/core/common/numberFormat';
 import { PAYMENT_METHOD_LABELS } from '@domkrat/core/payments/schemas';
-import { describeFields, formatFieldValue } from '../../../sync/describeFields';
-import type { Tables } from '../../../sync/tables';
 import type { ActionDescriptions } from '../../../common/actionDescriptions';
 import { formatKopecks, readObject } from '../../../common/detailValues';
+import { describeFields, formatFieldValue } from '../../../sync/describeFields';
+import type { Tables } from '../../../sync/tables';
 import { formatPoints } from '../../clients/model/clientLabels';
 
 const METHOD_LABELS: Partial<Record<string, string>> = PAYMENT_METHOD_LABELS;

@@ -6,8 +6,8 @@ import { unionBy } from 'es-toolkit';
 import { describeFields } from '../../../sync/describeFields';
 import type { OperationDefinition } from '../../../sync/operation';
 import type { Tables } from '../../../sync/tables';
-import { formatLinePricing } from '../model/orderLabels';
 import { describeOrder } from '../model/describeOrder';
+import { formatLinePricing } from '../model/orderLabels';
 import { buildPredictedLine, replaceLines, type IdentifiedLine } from '../model/orderPrediction';
 
 interface LineKey {

@@ -6,8 +6,8 @@ import { describeFields } from '../../../sync/describeFields';
 import type { OperationDefinition } from '../../../sync/operation';
 import { listRows } from '../../../sync/tables';
 import { describeOrder } from '../model/describeOrder';
-import { describeNewLines, lineOperations } from './lineOperations';
 import { buildPredictedLine, storeOrder, type IdentifiedLine } from '../model/orderPrediction';
+import { describeNewLines, lineOperations } from './lineOperations';
 
 interface NewOrder extends CreateOrderInput {
   id: string;

@@ -1,5 +1,5 @@
+import type { WriteRequest } from '@domkrat/core/api/buildRequest';
 import type { OrganisationSettings } from '@domkrat/core/organisations/settingsSchemas';
-import type { WriteRequest } from '../../../api/createApiClient';
 
 export function buildUpdateOrganisationRequest(
   changes: Partial<OrganisationSettings>,

@@ -7,8 +7,8 @@ import { hasOpenPlan } from '../model/openPlans';
 import { PlanProgress } from './instalments/PlanProgress';
 import { RescheduleButton } from './instalments/RescheduleButton';
 import { ScheduleList } from './instalments/ScheduleList';
-import { RefundActions } from './refunds/RefundActions';
 import { OrderTotalsCard } from './OrderTotalsCard';
+import { RefundActions } from './refunds/RefundActions';
 
 /** The totals of an order with its payments, failed receipts, refund actions and plan. */
 export function OrderPaymentsSection({ order }: { order: WorkOrder }): ReactNode {

@@ -1,18 +1,18 @@
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useState, type ReactNode } from 'react';
-import { UnconfirmedWriteNotice } from '../../../ui/UnconfirmedWriteNotice';
 import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
 import { useOrganisation, usePermissions, useRow } from '../../../sync/useCache';
 import { Notice, Sheet } from '../../../ui';
+import { UnconfirmedWriteNotice } from '../../../ui/UnconfirmedWriteNotice';
 import { OpenShiftSheet } from '../../shifts/components/OpenShiftSheet';
 import { useOpenShift } from '../../shifts/hooks/useOpenShift';
-import { PaymentFormSheet } from './checkout/PaymentFormSheet';
-import { findPaymentRefusal } from '../model/paymentRefusal';
-import { PaymentResultSheet, type PaymentResult } from './checkout/PaymentResultSheet';
 import { getPaymentSheetTitle } from '../model/paymentLabels';
-import { StartRefundButton } from './refunds/StartRefundButton';
+import { findPaymentRefusal } from '../model/paymentRefusal';
 import { getPaymentScope } from '../services/paymentRequests';
+import { PaymentFormSheet } from './checkout/PaymentFormSheet';
+import { PaymentResultSheet, type PaymentResult } from './checkout/PaymentResultSheet';
 import { ClosedShiftNotice } from './ClosedShiftNotice';
+import { StartRefundButton } from './refunds/StartRefundButton';
 
 interface Props {
   orderId: string;

@@ -11,8 +11,8 @@ import {
 import { z } from 'zod';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation, useRow } from '../../../sync/useCache';
-import { getOpenPlan } from '../model/openPlans';
 import { reportFirstIssue } from '../components/reportFirstIssue';
+import { getOpenPlan } from '../model/openPlans';
 import {
   createPaymentFormSchema,
   type PaymentFormOutput,

@@ -18,10 +18,10 @@ import {
   VirtualList,
 } from '../../../ui';
 import { searchOrders } from '../../orders/model/orderSearch';
-import { PaymentSheet } from '../components/PaymentSheet';
-import { hasOpenPlan, listOrdersWithOpenPlan, type OrderWithPlan } from '../model/openPlans';
 import { PlanCard } from '../components/instalments/PlanCard';
 import { RescheduleSheet } from '../components/instalments/RescheduleSheet';
+import { PaymentSheet } from '../components/PaymentSheet';
+import { hasOpenPlan, listOrdersWithOpenPlan, type OrderWithPlan } from '../model/openPlans';
 
 const PLAN_FORMS = ['рассрочка', 'рассрочки', 'рассрочек'] as const;
 

@@ -8,7 +8,6 @@ import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { getCodeMessage } from '../../../api/getErrorMessage';
-import { UnconfirmedWriteNotice } from '../../../ui/UnconfirmedWriteNotice';
 import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
 import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useFormExit } from '../../../common/useFormExit';
@@ -25,18 +24,15 @@ import {
   StackScreen,
   StateMessage,
 } from '../../../ui';
+import { UnconfirmedWriteNotice } from '../../../ui/UnconfirmedWriteNotice';
 import { formatOrderNumber } from '../../orders/model/orderLabels';
 import { OpenShiftSheet } from '../../shifts/components/OpenShiftSheet';
 import { useOpenShift } from '../../shifts/hooks/useOpenShift';
 import { ClosedShiftNotice } from '../components/ClosedShiftNotice';
-import { formatTender } from '../model/paymentLabels';
 import { RefundFields } from '../components/refunds/RefundFields';
-import {
-  createRefundFormSchema,
-  getDefaultRefundValues,
-  isRefundable,
-} from '../model/refundForm';
 import { reportFirstIssue } from '../components/reportFirstIssue';
+import { formatTender } from '../model/paymentLabels';
+import { createRefundFormSchema, getDefaultRefundValues, isRefundable } from '../model/refundForm';
 import { buildRefundRequest, getRefundScope } from '../services/paymentRequests';
 
 function confirmRefund({ tenders }: CreateRefundInput): Promise<boolean> {

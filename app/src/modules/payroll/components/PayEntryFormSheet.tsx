@@ -10,10 +10,10 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
 import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { FormMoneyField, FormTextField, Text } from '../../../ui';
+import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
 import { PaymentSourceField } from '../../shifts/components/PaymentSourceField';
 import { reportTillError } from '../../shifts/components/reportTillError';
 import { describeRecipientAction } from '../model/payLabels';

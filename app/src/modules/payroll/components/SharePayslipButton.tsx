@@ -1,5 +1,6 @@
+import { buildRequest } from '@domkrat/core/api/buildRequest';
 import type { Employee } from '@domkrat/core/employees/schemas';
-import type { Payslip } from '@domkrat/core/payroll/schemas';
+import { payrollEndpoints } from '@domkrat/core/payroll/endpoints';
 import { FilePdfIcon } from 'phosphor-react-native/src/icons/FilePdf';
 import type { ReactNode } from 'react';
 import { useAsyncAction } from '../../../common/useAsyncAction';
@@ -25,7 +26,14 @@ export function SharePayslipButton({
 
   async function sharePayslip(): Promise<void> {
     const completePayslip = payslip?.has_more_entries
-      ? await runAction(() => api.readData<Payslip>(`/payroll/${employee.id}`, { period }))
+      ? await runAction(() =>
+          api.readData(
+            buildRequest(payrollEndpoints.getPayslip, {
+              params: { employee_id: employee.id },
+              query: { period },
+            }),
+          ),
+        )
       : payslip;
 
     if (completePayslip) {

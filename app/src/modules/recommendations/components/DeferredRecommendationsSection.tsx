@@ -3,7 +3,10 @@ import type { ReactNode } from 'react';
 import { useRows, useTable } from '../../../sync/useCache';
 import { Section } from '../../../ui';
 import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
-import { isRecommendationDeferred, listVehicleRecommendations } from '../model/recommendationSelectors';
+import {
+  isRecommendationDeferred,
+  listVehicleRecommendations,
+} from '../model/recommendationSelectors';
 import { DeferredActions } from './DeferredActions';
 import { RecommendationCard } from './RecommendationCard';
 

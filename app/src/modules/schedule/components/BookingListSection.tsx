@@ -2,9 +2,9 @@ import type { Booking } from '@domkrat/core/schedule/schemas';
 import { useState, type ReactNode } from 'react';
 import { useHasPermission } from '../../../sync/useCache';
 import { Badge, Button, Card, ListCard, ListRow, Section, Text } from '../../../ui';
-import { describeBooking } from '../model/describeBooking';
 import { useBookingTables } from '../hooks/useBookingTables';
 import { useSlotFormatter } from '../hooks/useSlotFormatter';
+import { describeBooking } from '../model/describeBooking';
 import { BookingSheet } from './BookingSheet';
 
 interface Props {

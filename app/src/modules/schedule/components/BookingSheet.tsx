@@ -10,9 +10,9 @@ import { usePermissions, useRow } from '../../../sync/useCache';
 import { Badge, CallButton, Column, ListRow, Notice, Row, Sheet } from '../../../ui';
 import { PlateBadge } from '../../clients/components/PlateBadge';
 import { formatOrderNumber } from '../../orders/model/orderLabels';
-import { describeBooking } from '../model/describeBooking';
 import { useBookingTables } from '../hooks/useBookingTables';
 import { useSlotFormatter } from '../hooks/useSlotFormatter';
+import { describeBooking } from '../model/describeBooking';
 import { ArrivalButton } from './ArrivalButton';
 import { BookingActions } from './BookingActions';
 

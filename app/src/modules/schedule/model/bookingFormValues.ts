@@ -24,8 +24,8 @@ import { omit, range, union } from 'es-toolkit';
 import { z } from 'zod';
 import { allowBlank, pickChangedFields } from '../../../common/formValues';
 import { listRows, type Tables } from '../../../sync/tables';
-import { calculateUnscheduledMinutes } from './bookingSelectors';
 import type { CachedSchedule } from '../hooks/useSchedule';
+import { calculateUnscheduledMinutes } from './bookingSelectors';
 
 export const DEFAULT_DURATION_MINUTES = 60;
 

@@ -6,7 +6,11 @@ import { compact } from 'es-toolkit';
 import type { Tables } from '../../../sync/tables';
 import type { Tone } from '../../../theme/colors';
 import { formatVehicleName } from '../../clients/model/clientLabels';
-import { ORDER_STATUS_LABELS, ORDER_STATUS_TONES, summarizeOrder } from '../../orders/model/orderLabels';
+import {
+  ORDER_STATUS_LABELS,
+  ORDER_STATUS_TONES,
+  summarizeOrder,
+} from '../../orders/model/orderLabels';
 
 interface BookingState {
   label: string;

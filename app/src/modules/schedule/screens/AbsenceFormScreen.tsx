@@ -29,8 +29,8 @@ import {
   ScrollContent,
   StackScreen,
 } from '../../../ui';
-import { listUnstaffedBookings } from '../model/bookingSelectors';
 import { useSchedule } from '../hooks/useSchedule';
+import { listUnstaffedBookings } from '../model/bookingSelectors';
 import { ABSENCE_REASON_LABELS, formatBookingCount } from '../model/scheduleLabels';
 import { buildDeleteAbsenceRequest, buildSetAbsenceRequest } from '../services/scheduleRequests';
 

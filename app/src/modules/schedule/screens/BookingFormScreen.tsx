@@ -11,6 +11,14 @@ import { useSession } from '../../../session/SessionContext';
 import { showToast } from '../../../stores/toastStore';
 import { useRow } from '../../../sync/useCache';
 import { Button, FormTextField, QueryContent, ScrollContent, StackScreen } from '../../../ui';
+import { ServicesField } from '../components/form/ServicesField';
+import { SlotAvailability } from '../components/form/SlotAvailability';
+import { SlotFields } from '../components/form/SlotFields';
+import { SubjectFields } from '../components/form/SubjectFields';
+import { useBookingForm } from '../hooks/useBookingForm';
+import { useLineReassignment } from '../hooks/useLineReassignment';
+import { useSchedule } from '../hooks/useSchedule';
+import { useSlotFormatter } from '../hooks/useSlotFormatter';
 import {
   convertBookingToValues,
   convertSlotToValues,
@@ -21,14 +29,6 @@ import {
   type BookingFormOutput,
   type BookingFormParams,
 } from '../model/bookingFormValues';
-import { ServicesField } from '../components/form/ServicesField';
-import { SlotAvailability } from '../components/form/SlotAvailability';
-import { SlotFields } from '../components/form/SlotFields';
-import { SubjectFields } from '../components/form/SubjectFields';
-import { useBookingForm } from '../hooks/useBookingForm';
-import { useLineReassignment } from '../hooks/useLineReassignment';
-import { useSchedule } from '../hooks/useSchedule';
-import { useSlotFormatter } from '../hooks/useSlotFormatter';
 import { buildCreateBookingRequest, buildUpdateBookingRequest } from '../services/scheduleRequests';
 
 function BookingEditor(props: { params: BookingFormParams; booking?: Booking }): ReactNode {

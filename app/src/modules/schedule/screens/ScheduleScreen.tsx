@@ -19,7 +19,6 @@ import {
   StackScreen,
   type Option,
 } from '../../../ui';
-import { DEFAULT_DURATION_MINUTES } from '../model/bookingFormValues';
 import { DayView, type DayViewKind } from '../components/day/DayView';
 import { NoMechanicsMessage } from '../components/NoMechanicsMessage';
 import { ScheduleHeaderActions } from '../components/ScheduleHeaderActions';
@@ -29,6 +28,7 @@ import { WeekStrip } from '../components/WeekStrip';
 import { WeekView } from '../components/WeekView';
 import { useSchedule, type CachedSchedule } from '../hooks/useSchedule';
 import { useWeekSchedule } from '../hooks/useWeekSchedule';
+import { DEFAULT_DURATION_MINUTES } from '../model/bookingFormValues';
 
 type ViewKind = DayViewKind | 'week';
 

@@ -19,12 +19,12 @@ import {
   Text,
   VirtualList,
 } from '../../../ui';
-import { listUnstaffedBookings } from '../model/bookingSelectors';
-import { describeBooking } from '../model/describeBooking';
 import { useBookingTables } from '../hooks/useBookingTables';
 import { useMoveBooking } from '../hooks/useMoveBooking';
 import { useSchedule } from '../hooks/useSchedule';
 import { useSlotFormatter } from '../hooks/useSlotFormatter';
+import { listUnstaffedBookings } from '../model/bookingSelectors';
+import { describeBooking } from '../model/describeBooking';
 import { formatBookingCount } from '../model/scheduleLabels';
 
 interface CardProps {

@@ -23,8 +23,8 @@ import {
   StackScreen,
   Text,
 } from '../../../ui';
-import { listUnstaffedBookings } from '../model/bookingSelectors';
 import { useSchedule } from '../hooks/useSchedule';
+import { listUnstaffedBookings } from '../model/bookingSelectors';
 import { ABSENCE_REASON_LABELS, formatBookingCount, formatPattern } from '../model/scheduleLabels';
 
 const PAST_ABSENCE_COUNT = 10;

@@ -1,19 +1,17 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { CashCollection } from '@domkrat/core/shifts/schemas';
 import type { ReactNode } from 'react';
-import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
-import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
 import { Card, Text, ValueRow } from '../../../ui';
-import { buildCashReversalRequest } from '../services/shiftRequests';
+import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
+import { useCashReversalWrite } from '../hooks/useShiftWrites';
+import { getReversalTitle } from '../model/shiftLabels';
 
 const COLLECTION_TEXTS = {
-  title: 'Отмена инкассации',
   amountLabel: 'Вернётся в кассу',
   submitLabel: 'Отменить инкассацию',
 };
 
 const DEPOSIT_TEXTS = {
-  title: 'Отмена внесения',
   amountLabel: 'Уйдёт из кассы',
   submitLabel: 'Отменить внесение',
 };
@@ -24,21 +22,20 @@ interface Props {
 }
 
 export function CashReversalSheet({ transfer, onClose }: Props): ReactNode {
-  const moneyWrite = useMoneyWrite(`cash-reversal:${transfer.id}`);
-  const { title, amountLabel, submitLabel } =
+  const moneyWrite = useCashReversalWrite(transfer);
+  const { amountLabel, submitLabel } =
     transfer.kind === 'deposit' ? DEPOSIT_TEXTS : COLLECTION_TEXTS;
   const amountText = formatMoney(Math.abs(transfer.amount));
 
   async function reverseTransfer(): Promise<void> {
-    const request = buildCashReversalRequest(transfer.id);
-    if (await moneyWrite.sendWrite(request, `${title} ${amountText}`)) {
+    if (await moneyWrite.sendWrite()) {
       onClose();
     }
   }
 
   return (
     <MoneyFormSheet
-      title={title}
+      title={getReversalTitle(transfer)}
       submitLabel={submitLabel}
       moneyWrite={moneyWrite}
       hasUnsavedInput={false}

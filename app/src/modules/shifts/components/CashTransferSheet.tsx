@@ -8,12 +8,11 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
-import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { FormMoneyField, FormTextField } from '../../../ui';
+import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
+import { useCashTransferWrite } from '../hooks/useShiftWrites';
 import { reportTillError } from './reportTillError';
-import { buildCashTransferRequest } from '../services/shiftRequests';
 
 const SUBMIT_LABELS: Record<CashTransferKind, string> = {
   collection: 'Изъять из кассы',
@@ -32,19 +31,11 @@ export function CashTransferSheet({ shift, kind, onClose }: Props): ReactNode {
     resolver: zodResolver(cashTransferSchema),
     defaultValues: { kind, amount: undefined, comment: '' },
   });
-  const moneyWrite = useMoneyWrite(`cash-transfer:${shift.id}`, {
+  const moneyWrite = useCashTransferWrite(shift.id, {
     onError: (error) => reportTillError(error, (message) => setError('amount', { message })),
   });
 
-  const submitForm = useFormSubmit(
-    handleSubmit,
-    (input) =>
-      moneyWrite.sendWrite(
-        buildCashTransferRequest(shift.id, input),
-        `${title} ${formatMoney(input.amount)}`,
-      ),
-    () => onClose(),
-  );
+  const submitForm = useFormSubmit(handleSubmit, moneyWrite.sendWrite, () => onClose());
 
   return (
     <MoneyFormSheet

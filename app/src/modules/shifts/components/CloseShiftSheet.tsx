@@ -4,11 +4,10 @@ import { closeShiftSchema, type CashShift } from '@domkrat/core/shifts/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
-import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { Card, FormMoneyField, ValueRow } from '../../../ui';
-import { buildCloseShiftRequest } from '../services/shiftRequests';
+import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
+import { useCloseShiftWrite } from '../hooks/useShiftWrites';
 import { CashDifferenceNotice } from './CashDifferenceNotice';
 
 export function CloseShiftSheet({
@@ -18,20 +17,12 @@ export function CloseShiftSheet({
   shift: CashShift;
   onClose: () => void;
 }): ReactNode {
-  const moneyWrite = useMoneyWrite(`shift-close:${shift.id}`);
+  const moneyWrite = useCloseShiftWrite(shift);
   const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(closeShiftSchema) });
   const validCount = amountSchema.safeParse(useWatch({ control, name: 'counted_cash' })).data;
   const expectedCash = shift.expected_cash;
 
-  const submitForm = useFormSubmit(
-    handleSubmit,
-    (input) =>
-      moneyWrite.sendWrite(
-        buildCloseShiftRequest(shift.id, input),
-        `Закрытие смены № ${shift.number}, в кассе ${formatMoney(input.counted_cash)}`,
-      ),
-    () => onClose(),
-  );
+  const submitForm = useFormSubmit(handleSubmit, moneyWrite.sendWrite, () => onClose());
 
   return (
     <MoneyFormSheet

@@ -3,12 +3,11 @@ import { openShiftSchema } from '@domkrat/core/shifts/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
-import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { FormMoneyField } from '../../../ui';
+import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
 import { useLastShift } from '../hooks/useLastShift';
-import { buildOpenShiftRequest } from '../services/shiftRequests';
+import { useOpenShiftWrite } from '../hooks/useShiftWrites';
 
 interface Props {
   onClose: () => void;
@@ -19,21 +18,13 @@ interface Props {
 export function OpenShiftSheet({ onClose, onOpened = onClose }: Props): ReactNode {
   const lastShift = useLastShift();
   const [lastCountedCash] = useState(lastShift?.counted_cash ?? undefined);
-  const moneyWrite = useMoneyWrite(`shift-open:${(lastShift?.number ?? 0) + 1}`);
+  const moneyWrite = useOpenShiftWrite((lastShift?.number ?? 0) + 1);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(openShiftSchema),
     defaultValues: { float: lastCountedCash ?? 0 },
   });
 
-  const submitForm = useFormSubmit(
-    handleSubmit,
-    (input) =>
-      moneyWrite.sendWrite(
-        buildOpenShiftRequest(input),
-        `Открытие смены с разменом ${formatMoney(input.float)}`,
-      ),
-    () => onOpened(),
-  );
+  const submitForm = useFormSubmit(handleSubmit, moneyWrite.sendWrite, () => onOpened());
 
   return (
     <MoneyFormSheet

@@ -5,18 +5,17 @@ import {
   type CashTransferKind,
 } from '@domkrat/core/shifts/schemas';
 import { useState, type ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { showToast } from '../../../stores/toastStore';
 import { Button, Row } from '../../../ui';
-import { buildXReportRequest } from '../services/shiftRequests';
+import { useXReportWrite } from '../hooks/useShiftWrites';
 import { CashTransferSheet } from './CashTransferSheet';
 
 export function ShiftActions({ shift }: { shift: CashShift }): ReactNode {
   const [transferKind, setTransferKind] = useState<CashTransferKind | null>(null);
-  const { sendWrite, isSending } = useOnlineWrite();
+  const { sendWrite, isSending } = useXReportWrite(shift.id);
 
   async function printXReport(): Promise<void> {
-    if (await sendWrite(buildXReportRequest(shift.id))) {
+    if (await sendWrite()) {
       showToast('success', 'X-отчёт напечатан на кассе');
     }
   }

@@ -6,7 +6,11 @@ import type { ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation } from '../../../sync/useCache';
 import { Badge, Card, Row, Text } from '../../../ui';
-import { describeCashDifference, describeShiftInterval, formatShiftNumber } from '../model/shiftLabels';
+import {
+  describeCashDifference,
+  describeShiftInterval,
+  formatShiftNumber,
+} from '../model/shiftLabels';
 
 function ShiftBadge({ shift: { status, cash_difference } }: { shift: CashShift }): ReactNode {
   if (status === 'open') return <Badge tone="success" label="Открыта" />;

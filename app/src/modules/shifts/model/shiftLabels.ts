@@ -85,3 +85,7 @@ export function describeBlockedClose(receiptCount: number): string {
 export function getCashCollectionTitle(collection: CashCollection): string {
   return CASH_COLLECTION_LABELS[collection.kind] + (isCashReversal(collection) ? ': отмена' : '');
 }
+
+export function getReversalTitle({ kind }: CashCollection): string {
+  return kind === 'deposit' ? 'Отмена внесения' : 'Отмена инкассации';
+}

@@ -1,14 +1,13 @@
-import type { CashShift } from '@domkrat/core/shifts/schemas';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
 import type { ReactNode } from 'react';
-import { useServerList } from '../../../api/legacy/useServerQuery';
 import { PagedList, StackScreen, StateMessage } from '../../../ui';
 import { OpenShiftButton } from '../components/OpenShiftButton';
 import { ShiftRow } from '../components/ShiftRow';
 import { useCanOpenShift } from '../hooks/useCanOpenShift';
+import { useShiftList } from '../hooks/useShiftQueries';
 
 export function ShiftHistoryScreen(): ReactNode {
-  const list = useServerList<CashShift>('/shifts');
+  const list = useShiftList();
   const canOpenShift = useCanOpenShift();
 
   return (

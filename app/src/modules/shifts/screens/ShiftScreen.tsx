@@ -5,7 +5,6 @@ import { useNavigation } from '@react-navigation/native';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useToday } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useHasPermission, useOrganisation, useRow } from '../../../sync/useCache';
@@ -16,6 +15,7 @@ import { ShiftContent } from '../components/ShiftContent';
 import { ZReportButton } from '../components/ZReportButton';
 import { useCanOpenShift } from '../hooks/useCanOpenShift';
 import { useLastShift } from '../hooks/useLastShift';
+import { useShiftQuery } from '../hooks/useShiftQueries';
 import { appendAuthor, describeShiftStatus, formatShiftNumber } from '../model/shiftLabels';
 
 function ShiftMenu(): ReactNode {
@@ -68,7 +68,7 @@ function ShiftView({ shift, isLast }: { shift: CashShift; isLast: boolean }): Re
 }
 
 function PastShiftView({ shiftId }: { shiftId: string }): ReactNode {
-  const query = useServerQuery<CashShift>(`/shifts/${shiftId}`);
+  const query = useShiftQuery(shiftId);
 
   return query.data ? (
     <ShiftView shift={query.data} isLast={false} />

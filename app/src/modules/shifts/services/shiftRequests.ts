@@ -1,29 +1,42 @@
+import {
+  buildRequest,
+  type ListRequest,
+  type ReadRequest,
+  type WriteRequest,
+} from '@domkrat/core/api/buildRequest';
+import { fiscalEndpoints } from '@domkrat/core/fiscal/endpoints';
+import { shiftEndpoints } from '@domkrat/core/shifts/endpoints';
 import type {
+  CashShift,
   CashTransferInput,
   CloseShiftInput,
   OpenShiftInput,
 } from '@domkrat/core/shifts/schemas';
-import type { OnlineWriteRequest } from '../../../sync/onlineWrites';
 
-export function buildOpenShiftRequest(body: OpenShiftInput): OnlineWriteRequest {
-  return { method: 'post', path: '/shifts', body };
+export function buildListShiftsRequest(): ListRequest<CashShift> {
+  return buildRequest(shiftEndpoints.listShifts, { query: {} });
 }
 
-export function buildCashTransferRequest(
-  shiftId: string,
-  body: CashTransferInput,
-): OnlineWriteRequest {
-  return { method: 'post', path: `/shifts/${shiftId}/collections`, body };
+export function buildGetShiftRequest(id: string): ReadRequest<CashShift> {
+  return buildRequest(shiftEndpoints.getShift, { params: { id } });
 }
 
-export function buildCashReversalRequest(transferId: string): OnlineWriteRequest {
-  return { method: 'post', path: `/cash-collections/${transferId}/reverse` };
+export function buildOpenShiftRequest(body: OpenShiftInput): WriteRequest {
+  return buildRequest(shiftEndpoints.openShift, { body });
 }
 
-export function buildCloseShiftRequest(shiftId: string, body: CloseShiftInput): OnlineWriteRequest {
-  return { method: 'post', path: `/shifts/${shiftId}/close`, body };
+export function buildCashTransferRequest(shiftId: string, body: CashTransferInput): WriteRequest {
+  return buildRequest(shiftEndpoints.transferCash, { params: { id: shiftId }, body });
 }
 
-export function buildXReportRequest(shiftId: string): OnlineWriteRequest {
-  return { method: 'post', path: `/shifts/${shiftId}/x-report` };
+export function buildCashReversalRequest(transferId: string): WriteRequest {
+  return buildRequest(shiftEndpoints.reverseCashTransfer, { params: { id: transferId } });
+}
+
+export function buildCloseShiftRequest(shiftId: string, body: CloseShiftInput): WriteRequest {
+  return buildRequest(shiftEndpoints.closeShift, { params: { id: shiftId }, body });
+}
+
+export function buildXReportRequest(shiftId: string): WriteRequest {
+  return buildRequest(fiscalEndpoints.printXReport, { params: { id: shiftId } });
 }

@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRow, useRows } from '../../../sync/useCache';
 import { Card, Column, ErrorText, NumberField, Row, Text } from '../../../ui';
-import { convertToPostedCount, getCountError } from '../model/draftCounts';
 import { useDraftCount, useStocktakeDraft } from '../hooks/useStocktakeDraft';
+import { convertToPostedCount, getCountError } from '../model/draftCounts';
 import { sumOpenOrderQuantities } from '../model/stockSelectors';
 import { DifferenceBadge } from './DifferenceBadge';
 

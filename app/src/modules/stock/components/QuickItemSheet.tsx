@@ -8,8 +8,8 @@ import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useSession } from '../../../session/SessionContext';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { Button, FormChipField, FormMoneyField, FormTextField, Sheet } from '../../../ui';
-import { createItemOperation } from '../services/stockOperations';
 import { ITEM_UNIT_OPTIONS } from '../model/stockLabels';
+import { createItemOperation } from '../services/stockOperations';
 
 const formSchema = itemFieldsSchema.pick({ name: true, price: true, unit: true, barcode: true });
 

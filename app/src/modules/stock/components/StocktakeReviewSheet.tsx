@@ -7,8 +7,8 @@ import { useHasPermission, useTable } from '../../../sync/useCache';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { Button, Column, Notice, Sheet, Text } from '../../../ui';
 import { useStocktakeDraft } from '../hooks/useStocktakeDraft';
-import { postStocktakeOperation, type PostedCount } from '../services/stockOperations';
 import { formatItemCount } from '../model/stockLabels';
+import { postStocktakeOperation, type PostedCount } from '../services/stockOperations';
 import { StocktakeLineRow } from './StocktakeLineRow';
 import { StocktakeTotalTiles } from './StocktakeTotalTiles';
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { BarcodeIcon } from 'phosphor-react-native/src/icons/Barcode';
 import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useImportAction } from '../../../navigation/useImportAction';
 import { useHasPermission, useRows } from '../../../sync/useCache';
 import {
   ChipGroup,
@@ -13,7 +14,6 @@ import {
   TabScreen,
   VirtualList,
 } from '../../../ui';
-import { useImportAction } from '../../../navigation/useImportAction';
 import { ItemRow } from '../components/ItemRow';
 import { useStockFilter } from '../hooks/useStockFilter';
 import { formatItemCount, formatLowStockCount } from '../model/stockLabels';

@@ -24,8 +24,8 @@ import { BarcodeScannerSheet } from '../components/BarcodeScannerSheet';
 import { CountList } from '../components/CountList';
 import { CountRow } from '../components/CountRow';
 import { StocktakeReviewSheet } from '../components/StocktakeReviewSheet';
-import { convertToPostedCount, getCountError } from '../model/draftCounts';
 import { useEnteredCounts, useStocktakeDraft } from '../hooks/useStocktakeDraft';
+import { convertToPostedCount, getCountError } from '../model/draftCounts';
 import { searchItems } from '../model/itemSearch';
 import type { PostedCount } from '../services/stockOperations';
 

@@ -9,8 +9,8 @@ import { useSyncState } from '../../../sync/useCache';
 import { Button, Notice, PagedList, StackScreen, StateMessage } from '../../../ui';
 import { StocktakeCard } from '../components/StocktakeCard';
 import { useEnteredCounts } from '../hooks/useStocktakeDraft';
-import { postStocktakeOperation } from '../services/stockOperations';
 import { formatItemCount } from '../model/stockLabels';
+import { postStocktakeOperation } from '../services/stockOperations';
 
 function hasPendingStocktake({ operations }: SyncState): boolean {
   return operations.some(

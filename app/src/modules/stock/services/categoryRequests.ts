@@ -1,5 +1,5 @@
+import type { WriteRequest } from '@domkrat/core/api/buildRequest';
 import type { CategoryFields } from '@domkrat/core/stock/schemas';
-import type { WriteRequest } from '../../../api/createApiClient';
 
 export function buildCreateCategoryRequest(fields: CategoryFields): WriteRequest {
   return { method: 'post', path: '/categories', body: fields };

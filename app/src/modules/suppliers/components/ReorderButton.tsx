@@ -1,3 +1,5 @@
+import { buildRequest } from '@domkrat/core/api/buildRequest';
+import { supplierEndpoints } from '@domkrat/core/suppliers/endpoints';
 import type { SupplyLine } from '@domkrat/core/suppliers/schemas';
 import { MagicWandIcon } from 'phosphor-react-native/src/icons/MagicWand';
 import type { ReactNode } from 'react';
@@ -16,7 +18,9 @@ export function ReorderButton({
   const { runAction, isRunning } = useAsyncAction();
 
   async function addReorderLines(): Promise<void> {
-    const lines = await runAction(() => api.readData<SupplyLine[]>('/reorder-lines'));
+    const lines = await runAction(() =>
+      api.readData(buildRequest(supplierEndpoints.listReorderLines, {})),
+    );
     if (lines && addLines(lines) === 0) {
       showToast('info', 'Добавлять нечего', 'Остальных товаров хватает, или они уже заказаны.');
     }

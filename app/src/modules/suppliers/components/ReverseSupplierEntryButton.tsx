@@ -3,8 +3,8 @@ import type { SupplierEntry } from '@domkrat/core/suppliers/schemas';
 import { isSupplierEntryReversible } from '@domkrat/core/suppliers/supplierRules';
 import type { ReactNode } from 'react';
 import { ReversalButton } from '../../../api/legacy/ReversalButton';
-import { buildReverseSupplierEntryRequest } from '../services/supplierRequests';
 import { getSupplierEntryTitle } from '../model/supplierLabels';
+import { buildReverseSupplierEntryRequest } from '../services/supplierRequests';
 
 function describeReversal({ type, payment_source }: SupplierEntry): string {
   if (type === 'goods_receipt') return 'Товары спишутся со склада, долг уменьшится.';

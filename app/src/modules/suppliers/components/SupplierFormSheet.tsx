@@ -1,3 +1,4 @@
+import type { WriteRequest } from '@domkrat/core/api/buildRequest';
 import { phoneSchema } from '@domkrat/core/common/fieldSchemas';
 import { formatPhone } from '@domkrat/core/common/phone';
 import {
@@ -8,7 +9,6 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import type { WriteRequest } from '../../../api/createApiClient';
 import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { allowBlank, pickChangedFields } from '../../../common/formValues';
 import { useFormSubmit } from '../../../common/useFormSubmit';

@@ -4,14 +4,14 @@ import { supplierPaymentSchema, type Supplier } from '@domkrat/core/suppliers/sc
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
 import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { FormMoneyField, FormTextField } from '../../../ui';
+import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
 import { PaymentSourceField } from '../../shifts/components/PaymentSourceField';
 import { reportTillError } from '../../shifts/components/reportTillError';
-import { buildSupplierPaymentRequest } from '../services/supplierRequests';
 import { describeDebt } from '../model/supplierLabels';
+import { buildSupplierPaymentRequest } from '../services/supplierRequests';
 
 interface Props {
   supplier: Supplier;

@@ -1,5 +1,7 @@
+import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
-import type { GoodsReceiptInput, SupplierEntry } from '@domkrat/core/suppliers/schemas';
+import { supplierEndpoints } from '@domkrat/core/suppliers/endpoints';
+import type { GoodsReceiptInput } from '@domkrat/core/suppliers/schemas';
 import { useAsyncAction } from '../../../common/useAsyncAction';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useSession } from '../../../session/SessionContext';
@@ -22,7 +24,12 @@ export function useInvoiceCheck(): InvoiceCheck {
     }
 
     const page = await runAction(() =>
-      api.readPage<SupplierEntry>(`/suppliers/${supplier_id}/entries`, { invoice_no, limit: 1 }),
+      api.sendRequest(
+        buildRequest(supplierEndpoints.listSupplierEntries, {
+          params: { id: supplier_id },
+          query: { invoice_no, limit: 1 },
+        }),
+      ),
     );
     const duplicate = page?.data[0];
     if (!duplicate) {

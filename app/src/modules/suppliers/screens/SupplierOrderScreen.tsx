@@ -16,9 +16,9 @@ import { SupplierOrderBadge } from '../components/SupplierOrderBadge';
 import { SupplierOrderLoader } from '../components/SupplierOrderLoader';
 import { SupplierOrderMenu } from '../components/SupplierOrderMenu';
 import { SupplyLinesSection } from '../components/SupplyLinesSection';
-import { buildUpdateOrderRequest } from '../services/supplierRequests';
 import { formatLineCount } from '../model/supplierLabels';
 import { buildSupplierOrderDocument } from '../model/supplierOrderDocument';
+import { buildUpdateOrderRequest } from '../services/supplierRequests';
 
 interface Props {
   order: SupplierOrder;

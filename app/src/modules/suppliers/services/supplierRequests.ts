@@ -1,3 +1,4 @@
+import type { WriteRequest } from '@domkrat/core/api/buildRequest';
 import type {
   CreateSupplierInput,
   GoodsReceiptInput,
@@ -6,7 +7,6 @@ import type {
   SupplyDocumentInput,
   UpdateSupplierInput,
 } from '@domkrat/core/suppliers/schemas';
-import type { WriteRequest } from '../../../api/createApiClient';
 
 export function buildCreateSupplierRequest(body: CreateSupplierInput): WriteRequest {
   return { method: 'post', path: '/suppliers', body };

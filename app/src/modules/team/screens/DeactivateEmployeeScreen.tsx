@@ -4,9 +4,9 @@ import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useHasPermission, useRow } from '../../../sync/useCache';
 import { Button, MissingRecordScreen, Notice, ScrollContent, StackScreen } from '../../../ui';
+import { buildUpdateEmployeeRequest } from '../../employees/services/employeeRequests';
 import { FinalPayCard } from '../components/FinalPayCard';
 import { OpenWorkSections } from '../components/OpenWorkSections';
-import { buildUpdateEmployeeRequest } from '../../employees/services/employeeRequests';
 
 export function DeactivateEmployeeScreen(): ReactNode {
   const navigation = useNavigation();

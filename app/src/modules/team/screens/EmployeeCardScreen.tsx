@@ -27,9 +27,9 @@ import {
   Text,
   ValueRow,
 } from '../../../ui';
+import { buildUpdateEmployeeRequest } from '../../employees/services/employeeRequests';
 import { DevicesSection } from '../components/DevicesSection';
 import { PermissionSummary } from '../components/PermissionSummary';
-import { buildUpdateEmployeeRequest } from '../../employees/services/employeeRequests';
 
 interface Props {
   employee: Employee;

@@ -9,8 +9,8 @@ import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
 import { useRow, useRows } from '../../../sync/useCache';
 import { Badge, Column, Icon, PressableView, Row, Text } from '../../../ui';
-import { formatVehicleName } from '../../clients/model/clientLabels';
 import { PlateBadge } from '../../clients/components/PlateBadge';
+import { formatVehicleName } from '../../clients/model/clientLabels';
 import { useOrderStatusLabel } from '../../orders/hooks/useOrderStatusLabel';
 import { formatOrderNumber, ORDER_STATUS_TONES } from '../../orders/model/orderLabels';
 

@@ -3,8 +3,8 @@ import { useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CORNER_RADII, createStylesHook } from '../../../../theme';
 import { Column, Divider, Row, Text } from '../../../../ui';
-import { MarkdownSpans } from './MarkdownSpans';
 import { narrowTokens, parseMarkdown } from '../../model/parseMarkdown';
+import { MarkdownSpans } from './MarkdownSpans';
 
 function getListMarker(list: Tokens.List, item: Tokens.ListItem, index: number): string {
   if (item.task) return item.checked ? '✓' : '○';

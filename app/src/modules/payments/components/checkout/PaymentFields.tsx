@@ -6,14 +6,14 @@ import { PAYMENT_METHODS, TENDER_METHODS } from '@domkrat/core/payments/schemas'
 import { useState, type ReactNode } from 'react';
 import { useHasPermission, useRow } from '../../../../sync/useCache';
 import { Button, Column, Divider, ErrorText, Row, SwitchField, TextField } from '../../../../ui';
+import type { PaymentForm } from '../../hooks/usePaymentForm';
 import { hasOpenPlan } from '../../model/openPlans';
+import { addTender, hasPlan, previewSchedule, selectMethod } from '../../model/paymentFormValues';
 import { PlanTermsFields } from '../instalments/PlanTermsFields';
 import { RescheduleButton } from '../instalments/RescheduleButton';
 import { MethodTiles } from './MethodTiles';
-import { addTender, hasPlan, previewSchedule, selectMethod } from '../../model/paymentFormValues';
 import { PointsField } from './PointsField';
 import { TenderFields } from './TenderFields';
-import type { PaymentForm } from '../../hooks/usePaymentForm';
 
 function MethodFields({ form }: { form: PaymentForm }): ReactNode {
   const { state, values, errors, changeValues } = form;

@@ -3,19 +3,19 @@ import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import type { PaymentTerms } from '@domkrat/core/payments/requestSchemas';
 import { sumMoney } from '@domkrat/core/payments/tenders';
 import { useState, type ReactNode } from 'react';
-import { MoneyFormSheet } from '../../../../ui/MoneyFormSheet';
 import type { MoneyWrite } from '../../../../api/legacy/useMoneyWrite';
 import { useFormSubmit } from '../../../../common/useFormSubmit';
 import { Button, Notice } from '../../../../ui';
+import { MoneyFormSheet } from '../../../../ui/MoneyFormSheet';
 import { formatOrderNumber } from '../../../orders/model/orderLabels';
+import { usePaymentForm } from '../../hooks/usePaymentForm';
+import type { PaymentFormOutput } from '../../model/paymentFormSchema';
+import { getSubmitLabel, hasEnteredValues } from '../../model/paymentFormValues';
 import { getPaymentSheetTitle } from '../../model/paymentLabels';
 import { buildPaymentRequest } from '../../services/paymentRequests';
 import { AmountHeading } from './AmountHeading';
 import { PaymentFields } from './PaymentFields';
-import type { PaymentFormOutput } from '../../model/paymentFormSchema';
-import { getSubmitLabel, hasEnteredValues } from '../../model/paymentFormValues';
 import type { PaymentResult } from './PaymentResultSheet';
-import { usePaymentForm } from '../../hooks/usePaymentForm';
 
 interface Props {
   order: WorkOrder;

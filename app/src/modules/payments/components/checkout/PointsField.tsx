@@ -1,8 +1,8 @@
 import { formatNumber } from '@domkrat/core/common/numberFormat';
 import { useState, type ReactNode } from 'react';
 import { Chip, Column, NumberField, Row, Text } from '../../../../ui';
-import { changePoints } from '../../model/paymentFormValues';
 import type { PaymentForm } from '../../hooks/usePaymentForm';
+import { changePoints } from '../../model/paymentFormValues';
 
 /** One tap spends every available point and reveals the field for another number. */
 export function PointsField({ form }: { form: PaymentForm }): ReactNode {

@@ -1,12 +1,12 @@
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactNode } from 'react';
 import { ChipGroup, Divider, FieldFrame, IconButton, MoneyField, Row, Text } from '../../../../ui';
-import { TENDER_METHOD_OPTIONS } from '../../model/paymentLabels';
-import { CashChange } from './CashChange';
+import type { PaymentForm } from '../../hooks/usePaymentForm';
 import type { TenderValues } from '../../model/paymentFormSchema';
 import { changeTender, getDefaultAmount, removeTender } from '../../model/paymentFormValues';
+import { TENDER_METHOD_OPTIONS } from '../../model/paymentLabels';
+import { CashChange } from './CashChange';
 import { SbpCode } from './SbpCode';
-import type { PaymentForm } from '../../hooks/usePaymentForm';
 
 interface Props {
   form: PaymentForm;

@@ -6,10 +6,10 @@ import { useState, type ReactNode } from 'react';
 import { useDateTimeFormatter, useToday } from '../../../../common/useNow';
 import { useOrganisation } from '../../../../sync/useCache';
 import { Button, Row, Text } from '../../../../ui';
-import type { OrderWithPlan } from '../../model/openPlans';
+import { OrderMessageSheet } from '../../../messages/components/OrderMessageSheet';
 import { useLastOrderMessage } from '../../../messages/hooks/useLastOrderMessage';
 import { buildReminderRequest } from '../../../messages/services/messageRequests';
-import { OrderMessageSheet } from '../../../messages/components/OrderMessageSheet';
+import type { OrderWithPlan } from '../../model/openPlans';
 
 /** Shows the plan's last reminder and, outside the 3-day limit, the button that sends another. */
 export function InstalmentReminderRow({ order }: { order: OrderWithPlan }): ReactNode {

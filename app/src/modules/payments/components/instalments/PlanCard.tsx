@@ -8,11 +8,11 @@ import { useToday } from '../../../../common/useNow';
 import { useHasPermission, useRow } from '../../../../sync/useCache';
 import { createStylesHook } from '../../../../theme';
 import { Button, CallButton, Card, IconButton, PressableView, Row, Text } from '../../../../ui';
-import { formatVehicleName } from '../../../clients/model/clientLabels';
 import { PlateBadge } from '../../../clients/components/PlateBadge';
-import { InstalmentReminderRow } from './InstalmentReminderRow';
+import { formatVehicleName } from '../../../clients/model/clientLabels';
 import { formatOrderNumber } from '../../../orders/model/orderLabels';
 import type { OrderWithPlan } from '../../model/openPlans';
+import { InstalmentReminderRow } from './InstalmentReminderRow';
 import { PlanProgress } from './PlanProgress';
 
 interface Props {

@@ -10,8 +10,8 @@ import { useFormSubmit } from '../../../../common/useFormSubmit';
 import { useToday } from '../../../../common/useNow';
 import { showToast } from '../../../../stores/toastStore';
 import { Button, Sheet, ValueRow } from '../../../../ui';
-import { buildRescheduleRequest } from '../../services/paymentRequests';
 import { getDefaultPlanTerms, type OrderWithPlan } from '../../model/openPlans';
+import { buildRescheduleRequest } from '../../services/paymentRequests';
 import { PlanTermsFields } from './PlanTermsFields';
 
 const formSchema = z.object({ terms: planTermsSchema });

@@ -5,15 +5,15 @@ import { TENDER_METHODS, type Payment } from '@domkrat/core/payments/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
-import { MoneyFormSheet } from '../../../../ui/MoneyFormSheet';
 import type { MoneyWrite } from '../../../../api/legacy/useMoneyWrite';
 import { useFormSubmit } from '../../../../common/useFormSubmit';
 import { showToast } from '../../../../stores/toastStore';
 import { FieldFrame, FormChipField } from '../../../../ui';
+import { MoneyFormSheet } from '../../../../ui/MoneyFormSheet';
 import { formatOrderNumber } from '../../../orders/model/orderLabels';
-import { MethodTiles } from '../checkout/MethodTiles';
 import { formatTender } from '../../model/paymentLabels';
 import { buildCorrectionRequest } from '../../services/paymentRequests';
+import { MethodTiles } from '../checkout/MethodTiles';
 
 const formSchema = correctPaymentSchema.extend({ payment_id: idSchema });
 

@@ -4,13 +4,13 @@ import { useNavigation } from '@react-navigation/native';
 import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftRight';
 import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
 import { useState, type ReactNode } from 'react';
-import { UnconfirmedWriteNotice } from '../../../../ui/UnconfirmedWriteNotice';
 import { useMoneyWrite } from '../../../../api/legacy/useMoneyWrite';
 import { Button, Row } from '../../../../ui';
+import { UnconfirmedWriteNotice } from '../../../../ui/UnconfirmedWriteNotice';
 import { useOpenShift } from '../../../shifts/hooks/useOpenShift';
+import { isRefundable } from '../../model/refundForm';
 import { getRefundScope } from '../../services/paymentRequests';
 import { CorrectionSheet } from './CorrectionSheet';
-import { isRefundable } from '../../model/refundForm';
 
 export function RefundActions({ order }: { order: WorkOrder }): ReactNode {
   const navigation = useNavigation();

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { createStylesHook } from '../../../../theme';
 import { Column, ProgressBar, Row, Text } from '../../../../ui';
+import type { GridSurface } from '../../hooks/useGridSurface';
 import type { DayColumn } from '../../model/dayLayout';
 import { TIME_AXIS_WIDTH } from '../../model/dragGeometry';
-import type { GridSurface } from '../../hooks/useGridSurface';
 import { HIGH_WORKLOAD_PERCENT } from '../../model/scheduleLabels';
 
 export const COLUMN_HEADER_HEIGHT = 46;

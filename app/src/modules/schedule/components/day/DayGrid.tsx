@@ -4,9 +4,14 @@ import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { View, type LayoutRectangle } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { createStylesHook } from '../../../../theme';
-import { getFirstVisibleMinutes, type DayColumn } from '../../model/dayLayout';
-import { GRID_HEIGHT, MINUTE_HEIGHT, TIME_AXIS_WIDTH, type Placement } from '../../model/dragGeometry';
 import { useGridSurface } from '../../hooks/useGridSurface';
+import { getFirstVisibleMinutes, type DayColumn } from '../../model/dayLayout';
+import {
+  GRID_HEIGHT,
+  MINUTE_HEIGHT,
+  TIME_AXIS_WIDTH,
+  type Placement,
+} from '../../model/dragGeometry';
 import { BookingBlocks } from './BookingBlocks';
 import { ColumnBackground } from './ColumnBackground';
 import { COLUMN_HEADER_HEIGHT, ColumnHeaders } from './ColumnHeaders';

@@ -9,11 +9,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useNow } from '../../../../common/useNow';
 import { useCurrentEmployee, useHasPermission } from '../../../../sync/useCache';
+import { useMoveBooking } from '../../hooks/useMoveBooking';
+import type { CachedSchedule } from '../../hooks/useSchedule';
 import { DEFAULT_DURATION_MINUTES } from '../../model/bookingFormValues';
 import { buildBayColumns, buildMechanicColumns, type DayColumn } from '../../model/dayLayout';
 import type { Placement } from '../../model/dragGeometry';
-import { useMoveBooking } from '../../hooks/useMoveBooking';
-import type { CachedSchedule } from '../../hooks/useSchedule';
 import { BookingSheet } from '../BookingSheet';
 import { DayGrid } from './DayGrid';
 

@@ -9,6 +9,8 @@ import Animated, {
 import { scheduleOnRN } from 'react-native-worklets';
 import { CORNER_RADII, createStylesHook, FLOATING_SHADOW } from '../../../../theme';
 import { Text } from '../../../../ui';
+import { useAutoScroll } from '../../hooks/useAutoScroll';
+import type { GridSurface } from '../../hooks/useGridSurface';
 import type { BookingDescription } from '../../model/describeBooking';
 import {
   calculatePlacement,
@@ -16,8 +18,6 @@ import {
   isSamePlacement,
   type Placement,
 } from '../../model/dragGeometry';
-import { useAutoScroll } from '../../hooks/useAutoScroll';
-import type { GridSurface } from '../../hooks/useGridSurface';
 import { formatTimeRange } from '../../model/scheduleLabels';
 import { BookingCard, CARD_RADIUS } from './BookingCard';
 

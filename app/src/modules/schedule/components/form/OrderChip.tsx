@@ -4,9 +4,9 @@ import { union } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useRows, useTable } from '../../../../sync/useCache';
 import { Chip } from '../../../../ui';
+import type { BookingForm } from '../../hooks/useBookingForm';
 import { getSuggestedDuration } from '../../model/bookingFormValues';
 import { calculateUnscheduledMinutes, listUnscheduledOrders } from '../../model/bookingSelectors';
-import type { BookingForm } from '../../hooks/useBookingForm';
 import { OrderPickerSheet } from '../OrderPickerSheet';
 
 /** Links the booking to an unfinished order. Orders without a booking are listed first. */

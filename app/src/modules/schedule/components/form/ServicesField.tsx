@@ -7,8 +7,8 @@ import { sortByName } from '../../../../common/sortByName';
 import { listRows } from '../../../../sync/tables';
 import { useRows, useTable } from '../../../../sync/useCache';
 import { Chip, FieldFrame, Row, SearchField, Text } from '../../../../ui';
-import { getSuggestedDuration, MAX_SUGGESTED_MINUTES } from '../../model/bookingFormValues';
 import type { BookingForm } from '../../hooks/useBookingForm';
+import { getSuggestedDuration, MAX_SUGGESTED_MINUTES } from '../../model/bookingFormValues';
 
 const SUGGESTION_COUNT = 5;
 

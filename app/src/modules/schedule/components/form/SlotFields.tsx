@@ -7,9 +7,9 @@ import {
   Row,
   Section,
 } from '../../../../ui';
-import { convertSlotToValues, listDurationOptions } from '../../model/bookingFormValues';
 import type { BookingForm } from '../../hooks/useBookingForm';
 import { useSchedule } from '../../hooks/useSchedule';
+import { convertSlotToValues, listDurationOptions } from '../../model/bookingFormValues';
 import { SlotSearchSheet } from '../SlotSearchSheet';
 
 interface Props {

@@ -13,10 +13,10 @@ import {
   SearchField,
   Section,
 } from '../../../../ui';
-import { formatVehicleName } from '../../../clients/model/clientLabels';
 import { DuplicatePhoneNotice } from '../../../clients/components/DuplicateNotices';
 import { FormCarNameField } from '../../../clients/components/FormCarNameField';
 import { VehicleSuggestions } from '../../../clients/components/VehicleSuggestions';
+import { formatVehicleName } from '../../../clients/model/clientLabels';
 import { formatOrderNumber } from '../../../orders/model/orderLabels';
 import type { BookingForm } from '../../hooks/useBookingForm';
 import { ClientVehicleChips } from '../ClientVehicleChips';

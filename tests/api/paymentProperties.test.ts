@@ -2,7 +2,7 @@ import { multiplyAmount } from '@domkrat/core/common/money';
 import { calculateSpendablePoints } from '@domkrat/core/payments/loyalty/points';
 import { calculateLineRefund, getReturnableQty } from '@domkrat/core/payments/refunds/lineRefund';
 import { suggestRefundTenders } from '@domkrat/core/payments/refunds/refundRules';
-import { sumByMethod, sumMoney } from '@domkrat/core/payments/tenders';
+import { sumMethodAmounts, sumMoney } from '@domkrat/core/payments/tenders';
 import { sum, sumBy } from 'es-toolkit';
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
@@ -177,7 +177,7 @@ describe('after generated payments, edits, plans, handovers, refunds and correct
 
   it('the receipts hold the same cash and electronic money as the ledger', () => {
     for (const { order, receipts } of results) {
-      const cashAmount = sumByMethod(order.payments, 'cash');
+      const cashAmount = sumMethodAmounts(order.payments, 'cash');
 
       expect(sumReceiptTenders(receipts, 'cash')).toBe(cashAmount);
       expect(sumReceiptTenders(receipts, 'electronically')).toBe(order.paid - cashAmount);

@@ -1,18 +1,24 @@
+import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
+import { PAYMENT_METHOD_RULES, PAYMENT_METHOD_TABLE } from './methods';
 
-export const TENDER_METHODS = ['cash', 'card', 'fps'] as const;
-export type TenderMethod = (typeof TENDER_METHODS)[number];
-
-/** `instalment` records credit at handover. It is not money. */
-export const PAYMENT_METHODS = [...TENDER_METHODS, 'instalment'] as const;
+export const PAYMENT_METHODS = PAYMENT_METHOD_TABLE.map((rule) => rule.method);
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
-export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = {
-  cash: 'Наличные',
-  card: 'Карта',
-  fps: 'СБП',
-  instalment: 'Рассрочка',
-};
+const TENDER_RULES = PAYMENT_METHOD_TABLE.filter((rule) => rule.shiftTotal === 'takings');
+
+/** The methods by which the till takes and refunds money. Their payments are revenue. */
+export const TENDER_METHODS = TENDER_RULES.map((rule) => rule.method);
+export type TenderMethod = (typeof TENDER_METHODS)[number];
+
+export function isTenderMethod(method: PaymentMethod): method is TenderMethod {
+  return TENDER_METHODS.some((tenderMethod) => tenderMethod === method);
+}
+
+export const PAYMENT_METHOD_LABELS: Record<PaymentMethod, string> = mapValues(
+  PAYMENT_METHOD_RULES,
+  (rule) => rule.label,
+);
 
 /** A refund is negative. A correction is one of the two entries that replace a wrong method. */
 export const PAYMENT_KINDS = ['payment', 'refund', 'correction'] as const;

@@ -1,4 +1,5 @@
 import { sumBy, uniq } from 'es-toolkit';
+import { isMoneyMethod } from './methods';
 import type { PaymentMethod } from './schemas';
 
 /** 100, 500, 1,000 and 5,000 roubles. */
@@ -9,12 +10,12 @@ export interface MethodAmount {
   amount: number;
 }
 
-/** Sums every method but `instalment`, which records credit. */
+/** Leaves out the entries that record credit. */
 export function sumMoney(entries: readonly MethodAmount[]): number {
-  return sumBy(entries, ({ method, amount }) => (method === 'instalment' ? 0 : amount));
+  return sumBy(entries, ({ method, amount }) => (isMoneyMethod(method) ? amount : 0));
 }
 
-export function sumByMethod(entries: readonly MethodAmount[], method: PaymentMethod): number {
+export function sumMethodAmounts(entries: readonly MethodAmount[], method: PaymentMethod): number {
   return sumBy(entries, (entry) => (entry.method === method ? entry.amount : 0));
 }
 

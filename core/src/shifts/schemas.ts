@@ -56,7 +56,9 @@ export const cashCollectionSchema = z
   .meta({ id: 'CashCollection' });
 export type CashCollection = z.output<typeof cashCollectionSchema>;
 
-const amountByMethodSchema = z.record(z.enum(TENDER_METHODS), z.number());
+/** The totals stored at a close have no key for a method or a kind that was added later. */
+const totalSchema = z.number().default(0);
+const amountByMethodSchema = z.record(z.enum(TENDER_METHODS), totalSchema);
 
 export const shiftTotalsSchema = z
   .object({
@@ -68,7 +70,7 @@ export const shiftTotalsSchema = z
     /** Handed over on credit. It is not part of `takings`. */
     credit_amount: z.number(),
     /** Positive when cash left the till. */
-    collections: z.record(z.enum(CASH_COLLECTION_KINDS), z.number()),
+    collections: z.record(z.enum(CASH_COLLECTION_KINDS), totalSchema),
   })
   .meta({ id: 'ShiftTotals' });
 export type ShiftTotals = z.output<typeof shiftTotalsSchema>;

@@ -1,40 +1,43 @@
-import { sum, sumBy } from 'es-toolkit';
-import type { Payment, TenderMethod } from '../payments/schemas';
-import type { CashCollection, ShiftTotals } from './schemas';
+import { sum, sumBy, zipObject } from 'es-toolkit';
+import { PAYMENT_METHOD_RULES } from '../payments/methods';
+import { isTenderMethod, TENDER_METHODS, type Payment, type TenderMethod } from '../payments/schemas';
+import { sumMethodAmounts } from '../payments/tenders';
+import { CASH_COLLECTION_KINDS, type CashCollection, type ShiftTotals } from './schemas';
 
 /** The sum and the number of a shift's payments that share a kind and a method. */
 export type PaymentGroup = Pick<Payment, 'kind' | 'method' | 'amount'> & { count: number };
 
-function sumByMethod(groups: readonly PaymentGroup[]): Record<TenderMethod, number> {
-  const amounts = { cash: 0, card: 0, fps: 0 };
-  for (const { method, amount } of groups) {
-    if (method !== 'instalment') amounts[method] += amount;
-  }
-  return amounts;
+type CollectionAmount = Pick<CashCollection, 'kind' | 'amount'>;
+
+function calculateTenderTotals(groups: readonly PaymentGroup[]): Record<TenderMethod, number> {
+  const amounts = TENDER_METHODS.map((method) => sumMethodAmounts(groups, method));
+  return zipObject(TENDER_METHODS, amounts);
+}
+
+function calculateCollectionTotals(collections: readonly CollectionAmount[]): ShiftTotals['collections'] {
+  const amounts = CASH_COLLECTION_KINDS.map((kind) =>
+    sumBy(collections, (collection) => (collection.kind === kind ? collection.amount : 0)),
+  );
+  return zipObject(CASH_COLLECTION_KINDS, amounts);
 }
 
 export function calculateShiftTotals(
   paymentGroups: readonly PaymentGroup[],
-  cashCollections: readonly Pick<CashCollection, 'kind' | 'amount'>[],
+  cashCollections: readonly CollectionAmount[],
 ): ShiftTotals {
-  const collections = { collection: 0, deposit: 0, payroll: 0, supplier: 0, expense: 0 };
-  for (const { kind, amount } of cashCollections) {
-    collections[kind] += amount;
-  }
-
   const refundGroups = paymentGroups
     .filter(({ kind }) => kind === 'refund')
     .map((group) => ({ ...group, amount: -group.amount }));
   const receivedGroups = paymentGroups.filter(({ kind }) => kind === 'payment');
-  const moneyGroups = receivedGroups.filter(({ method }) => method !== 'instalment');
-  const creditGroups = receivedGroups.filter(({ method }) => method === 'instalment');
+  const moneyGroups = receivedGroups.filter(({ method }) => isTenderMethod(method));
+  const creditGroups = receivedGroups.filter(({ method }) => PAYMENT_METHOD_RULES[method].shiftTotal === 'credit_amount');
 
   return {
-    takings: sumByMethod(paymentGroups),
-    refunds: sumByMethod(refundGroups),
+    takings: calculateTenderTotals(paymentGroups),
+    refunds: calculateTenderTotals(refundGroups),
     payment_count: sumBy(moneyGroups, ({ count }) => count),
     credit_amount: sumBy(creditGroups, ({ amount }) => amount),
-    collections,
+    collections: calculateCollectionTotals(cashCollections),
   };
 }
 

@@ -1,15 +1,9 @@
 import type { ReceiptContent, ReceiptKind } from '../../fiscal/schemas';
+import { PAYMENT_METHOD_RULES } from '../methods';
 import type { Tender } from '../requestSchemas';
 import type { TenderMethod } from '../schemas';
 import { sumMoney } from '../tenders';
 import { buildLinePositions, buildPaymentPosition, type LineAmount } from './positions';
-
-/** A register does not distinguish a card from SBP. */
-const REGISTER_TENDER_TYPES = {
-  cash: 'cash',
-  card: 'electronically',
-  fps: 'electronically',
-} as const;
 
 export interface Receipt {
   kind: ReceiptKind;
@@ -33,7 +27,7 @@ function buildReceipt(
 ): Receipt {
   const registerTenders = { cash: 0, electronically: 0, prepaid, credit };
   for (const { method, amount } of tenders) {
-    registerTenders[REGISTER_TENDER_TYPES[method]] += amount;
+    registerTenders[PAYMENT_METHOD_RULES[method].registerTender] += amount;
   }
 
   return {
@@ -88,8 +82,8 @@ export function replaceTenderMethod(
   newMethod: TenderMethod,
 ): ReceiptContent {
   const tenders = { ...content.tenders };
-  tenders[REGISTER_TENDER_TYPES[tender.method]] -= tender.amount;
-  tenders[REGISTER_TENDER_TYPES[newMethod]] += tender.amount;
+  tenders[PAYMENT_METHOD_RULES[tender.method].registerTender] -= tender.amount;
+  tenders[PAYMENT_METHOD_RULES[newMethod].registerTender] += tender.amount;
 
   return { ...content, tenders };
 }

@@ -1,4 +1,4 @@
-import type { Payment, TenderMethod } from '../schemas';
+import { isTenderMethod, type Payment, type TenderMethod } from '../schemas';
 
 type LedgerPayment = Pick<
   Payment,
@@ -14,7 +14,7 @@ export function isCorrectable<Entry extends LedgerPayment>(
   payments: readonly LedgerPayment[],
   payment: Entry,
 ): payment is Entry & { method: TenderMethod } {
-  return payment.method !== 'instalment' && payment.amount > 0 && !isCorrected(payments, payment);
+  return isTenderMethod(payment.method) && payment.amount > 0 && !isCorrected(payments, payment);
 }
 
 function getOriginalReceiptId(payments: readonly LedgerPayment[], payment: LedgerPayment): string {

@@ -3,7 +3,7 @@ import { findOrderStatusViolation } from '../paymentRules';
 import type { ReceiptLine } from '../receipts/positions';
 import type { CreateRefundInput, Tender } from '../requestSchemas';
 import { TENDER_METHODS } from '../schemas';
-import { sumByMethod, sumMoney, type MethodAmount } from '../tenders';
+import { sumMethodAmounts, sumMoney, type MethodAmount } from '../tenders';
 import type { Violation } from '../violation';
 import { calculateLineRefund, getReturnableQty } from './lineRefund';
 
@@ -16,7 +16,7 @@ type RefundTerms = Pick<CreateRefundInput, 'tenders' | 'lines'>;
 
 /** Returns the net amount paid by each method that has one. It limits a refund by that method. */
 export function listRefundableTenders(payments: readonly MethodAmount[]): Tender[] {
-  return TENDER_METHODS.map((method) => ({ method, amount: sumByMethod(payments, method) })).filter(
+  return TENDER_METHODS.map((method) => ({ method, amount: sumMethodAmounts(payments, method) })).filter(
     ({ amount }) => amount > 0,
   );
 }
@@ -39,8 +39,8 @@ export function findMethodLimitViolation(
   tenders: readonly Tender[],
 ): Violation | null {
   for (const method of TENDER_METHODS) {
-    const amount = sumByMethod(tenders, method);
-    const paidAmount = sumByMethod(payments, method);
+    const amount = sumMethodAmounts(tenders, method);
+    const paidAmount = sumMethodAmounts(payments, method);
 
     if (amount > paidAmount) {
       return {

@@ -2,9 +2,9 @@ import { LINE_KINDS } from '@domkrat/core/orders/schemas';
 import {
   LOYALTY_ENTRY_KINDS,
   PAYMENT_KINDS,
-  PAYMENT_METHODS,
   PLAN_STATUSES,
   type Instalment,
+  type PaymentMethod,
 } from '@domkrat/core/payments/schemas';
 import { sql } from 'drizzle-orm';
 import { date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
@@ -32,7 +32,7 @@ export const payments = pgTable(
     order_id: uuid().notNull(),
     shift_id: uuid().notNull(),
     kind: text({ enum: PAYMENT_KINDS }).notNull(),
-    method: text({ enum: PAYMENT_METHODS }).notNull(),
+    method: text().$type<PaymentMethod>().notNull(),
     amount: kopecks().notNull(),
     corrected_payment_id: uuid(),
     fiscal_document_id: uuid().notNull(),

@@ -1,3 +1,4 @@
+import { getDefaultServiceQty } from '@domkrat/core/catalogue/serviceQuantity';
 import type { NewLine } from '@domkrat/core/orders/inputSchemas';
 import type { ArrivalInput } from '@domkrat/core/schedule/schemas';
 import { sortBy } from 'es-toolkit';
@@ -23,7 +24,7 @@ async function buildServiceLines(context: WriteContext, booking: BookingRow): Pr
     kind: 'service',
     service_id: service.id,
     name: service.name,
-    qty: service.unit === 'hour' && service.labour_hours > 0 ? service.labour_hours : 1,
+    qty: getDefaultServiceQty(service),
     price: service.price,
     mechanic_id: booking.mechanic_id,
   }));

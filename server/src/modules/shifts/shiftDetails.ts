@@ -1,6 +1,6 @@
 import type { ListResponse, PageQuery } from '@domkrat/core/api/envelope';
 import { getLocalDate } from '@domkrat/core/common/localTime';
-import type { CashCollection, CashShift } from '@domkrat/core/shifts/schemas';
+import { shiftTotalsSchema, type CashCollection, type CashShift } from '@domkrat/core/shifts/schemas';
 import { canViewShiftAmounts } from '@domkrat/core/shifts/shiftAccess';
 import { calculateExpectedCash, calculateShiftTotals } from '@domkrat/core/shifts/shiftTotals';
 import { and } from 'drizzle-orm';
@@ -35,7 +35,7 @@ async function addAmounts(
   collections: CashCollection[],
 ): Promise<CashShift> {
   const totals =
-    shift.totals ?? calculateShiftTotals(await listPaymentGroups(context, shift.id), collections);
+    shift.totals ? shiftTotalsSchema.parse(shift.totals) : calculateShiftTotals(await listPaymentGroups(context, shift.id), collections);
 
   return {
     ...shift,

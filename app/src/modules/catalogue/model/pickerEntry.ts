@@ -1,4 +1,5 @@
 import type { Service, ServicePackage } from '@domkrat/core/catalogue/schemas';
+import { getDefaultServiceQty, isHourlyService } from '@domkrat/core/catalogue/serviceQuantity';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
 import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
@@ -49,8 +50,8 @@ export const getItemEntry = memoizeWeakly((item: Item): PickerEntry => ({
 
 /** A service that is priced by the hour is added with its labour hours as the quantity. */
 export const getServiceEntry = memoizeWeakly((service: Service): PickerEntry => {
-  const isHourly = service.unit === 'hour' && service.labour_hours > 0;
-  const qty = isHourly ? service.labour_hours : 1;
+  const isHourly = isHourlyService(service);
+  const qty = getDefaultServiceQty(service);
 
   return {
     id: service.id,

@@ -10,7 +10,7 @@ import {
   tenderSchema,
   type PaymentTerms,
 } from '@domkrat/core/payments/requestSchemas';
-import { sumByMethod } from '@domkrat/core/payments/tenders';
+import { sumMethodAmounts } from '@domkrat/core/payments/tenders';
 import type { Violation } from '@domkrat/core/payments/violation';
 import { z } from 'zod';
 import { getCodeMessage } from '../../../api/getErrorMessage';
@@ -69,7 +69,7 @@ export function createPaymentFormSchema(
     }
 
     const violation = findPaymentViolation(state, values);
-    const cashAmount = sumByMethod(values.tenders, 'cash');
+    const cashAmount = sumMethodAmounts(values.tenders, 'cash');
 
     if (isMethodMissing(state, values)) {
       addIssue(['tenders'], 'Выберите способ оплаты');

@@ -6,7 +6,7 @@ import {
 import { calculateLineRefund } from '@domkrat/core/payments/refunds/lineRefund';
 import { findRefundViolation } from '@domkrat/core/payments/refunds/refundRules';
 import type { CreateRefundInput } from '@domkrat/core/payments/requestSchemas';
-import { sumByMethod, sumMoney } from '@domkrat/core/payments/tenders';
+import { sumMethodAmounts, sumMoney } from '@domkrat/core/payments/tenders';
 import type { WriteContext } from '../../../context';
 import { NotFoundError } from '../../../errors';
 import { getOrderRow, listOrderLineRows } from '../../orders/queries';
@@ -34,7 +34,7 @@ export async function createRefund(
     throw new NotFoundError('Order line', unknownLine.line_id);
   }
   assertNoViolation(findRefundViolation({ ...order, lines, payments }, input));
-  await assertCashAvailable(context, shift, sumByMethod(tenders, 'cash'));
+  await assertCashAvailable(context, shift, sumMethodAmounts(tenders, 'cash'));
 
   const lineRefund =
     order.status === 'closed' ? calculateLineRefund(order, lines, input.lines) : null;

@@ -15,16 +15,32 @@ interface PaymentMethodRule {
 export const PAYMENT_METHOD_TABLE = [
   {
     method: 'cash',
-    label: 'Наличные', isMoney: true, registerTender: 'cash', shiftTotal: 'takings' },
+    label: 'Наличные',
+    isMoney: true,
+    registerTender: 'cash',
+    shiftTotal: 'takings',
+  },
   {
     method: 'card',
-    label: 'Карта', isMoney: true, registerTender: 'electronically', shiftTotal: 'takings' },
+    label: 'Карта',
+    isMoney: true,
+    registerTender: 'electronically',
+    shiftTotal: 'takings',
+  },
   {
     method: 'fps',
-    label: 'СБП', isMoney: true, registerTender: 'electronically', shiftTotal: 'takings' },
+    label: 'СБП',
+    isMoney: true,
+    registerTender: 'electronically',
+    shiftTotal: 'takings',
+  },
   {
     method: 'instalment',
-    label: 'Рассрочка', isMoney: false, registerTender: 'credit', shiftTotal: 'credit_amount' },
+    label: 'Рассрочка',
+    isMoney: false,
+    registerTender: 'credit',
+    shiftTotal: 'credit_amount',
+  },
 ] as const satisfies readonly PaymentMethodRule[];
 
 export const PAYMENT_METHOD_RULES = keyBy(PAYMENT_METHOD_TABLE, (rule) => rule.method);

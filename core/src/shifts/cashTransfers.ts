@@ -1,7 +1,16 @@
-import { CASH_TRANSFER_KINDS, type CashCollection } from './schemas';
+import {
+  CASH_TRANSFER_KINDS,
+  type CashCollection,
+  type CashCollectionKind,
+  type CashTransferKind,
+} from './schemas';
+
+export function isCashTransferKind(kind: CashCollectionKind): kind is CashTransferKind {
+  return CASH_TRANSFER_KINDS.some((transferKind) => transferKind === kind);
+}
 
 /** A reversal has the kind of the reversed movement and the opposite sign. */
-export function isCashReversal({ kind, amount }: CashCollection): boolean {
+export function isCashReversal({ kind, amount }: Pick<CashCollection, 'kind' | 'amount'>): boolean {
   return kind === 'deposit' ? amount > 0 : amount < 0;
 }
 
@@ -14,7 +23,7 @@ export function isReversibleTransfer(
   shiftCollections: readonly CashCollection[],
 ): boolean {
   return (
-    CASH_TRANSFER_KINDS.some((kind) => kind === collection.kind) &&
+    isCashTransferKind(collection.kind) &&
     !isCashReversal(collection) &&
     !shiftCollections.some(({ ref_id }) => ref_id === collection.id)
   );

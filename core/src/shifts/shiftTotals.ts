@@ -1,6 +1,11 @@
 import { sum, sumBy, zipObject } from 'es-toolkit';
 import { PAYMENT_METHOD_RULES } from '../payments/methods';
-import { isTenderMethod, TENDER_METHODS, type Payment, type TenderMethod } from '../payments/schemas';
+import {
+  isTenderMethod,
+  TENDER_METHODS,
+  type Payment,
+  type TenderMethod,
+} from '../payments/schemas';
 import { sumMethodAmounts } from '../payments/tenders';
 import { CASH_COLLECTION_KINDS, type CashCollection, type ShiftTotals } from './schemas';
 
@@ -14,7 +19,9 @@ function calculateTenderTotals(groups: readonly PaymentGroup[]): Record<TenderMe
   return zipObject(TENDER_METHODS, amounts);
 }
 
-function calculateCollectionTotals(collections: readonly CollectionAmount[]): ShiftTotals['collections'] {
+function calculateCollectionTotals(
+  collections: readonly CollectionAmount[],
+): ShiftTotals['collections'] {
   const amounts = CASH_COLLECTION_KINDS.map((kind) =>
     sumBy(collections, (collection) => (collection.kind === kind ? collection.amount : 0)),
   );
@@ -30,7 +37,9 @@ export function calculateShiftTotals(
     .map((group) => ({ ...group, amount: -group.amount }));
   const receivedGroups = paymentGroups.filter(({ kind }) => kind === 'payment');
   const moneyGroups = receivedGroups.filter(({ method }) => isTenderMethod(method));
-  const creditGroups = receivedGroups.filter(({ method }) => PAYMENT_METHOD_RULES[method].shiftTotal === 'credit_amount');
+  const creditGroups = receivedGroups.filter(
+    ({ method }) => PAYMENT_METHOD_RULES[method].shiftTotal === 'credit_amount',
+  );
 
   return {
     takings: calculateTenderTotals(paymentGroups),

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS } from '@domkrat/core/common/localTime';
 import type { WriteContext } from '@domkrat/server/context';
-import { createClient } from '@domkrat/server/modules/clients/createClient';
-import { createVehicle } from '@domkrat/server/modules/clients/createVehicle';
+import { createClient } from '@domkrat/server/modules/clients/clientWrites';
+import { createVehicle } from '@domkrat/server/modules/clients/vehicleWrites';
 import type { Faker } from '@faker-js/faker';
 import {
   CLIENT_NOTES,

@@ -1,7 +1,7 @@
 import { convertToKopecks } from '@domkrat/core/common/money';
 import type { WriteContext } from '@domkrat/server/context';
 import { createPackage } from '@domkrat/server/modules/catalogue/createPackage';
-import { createService } from '@domkrat/server/modules/catalogue/createService';
+import { createService } from '@domkrat/server/modules/catalogue/serviceWrites';
 import { createCategory } from '@domkrat/server/modules/stock/categoryWrites';
 import { createItem } from '@domkrat/server/modules/stock/createItem';
 import { updateItem } from '@domkrat/server/modules/stock/updateItem';

@@ -16,9 +16,10 @@ type RefundTerms = Pick<CreateRefundInput, 'tenders' | 'lines'>;
 
 /** Returns the net amount paid by each method that has one. It limits a refund by that method. */
 export function listRefundableTenders(payments: readonly MethodAmount[]): Tender[] {
-  return TENDER_METHODS.map((method) => ({ method, amount: sumMethodAmounts(payments, method) })).filter(
-    ({ amount }) => amount > 0,
-  );
+  return TENDER_METHODS.map((method) => ({
+    method,
+    amount: sumMethodAmounts(payments, method),
+  })).filter(({ amount }) => amount > 0);
 }
 
 /** Splits `amount` over the methods that the order was paid by, using cash last. */

@@ -1,10 +1,9 @@
 import { catalogueEndpoints } from '@domkrat/core/catalogue/endpoints';
 import { defineWriteRoute } from '../../http/defineRoute';
 import { createPackage } from './createPackage';
-import { createService } from './createService';
 import { getPackageRow, getServiceRow } from './queries';
+import { createService, updateService } from './serviceWrites';
 import { updatePackage } from './updatePackage';
-import { updateService } from './updateService';
 
 export const catalogueRoutes = [
   defineWriteRoute({

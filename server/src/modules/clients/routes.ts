@@ -1,10 +1,8 @@
 import { clientEndpoints } from '@domkrat/core/clients/endpoints';
 import { defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
-import { createClient } from './createClient';
-import { createVehicle } from './createVehicle';
+import { createClient, updateClient } from './clientWrites';
 import { getClient, getVehicle } from './queries';
-import { updateClient } from './updateClient';
-import { updateVehicle } from './updateVehicle';
+import { createVehicle, updateVehicle } from './vehicleWrites';
 
 export const clientRoutes = [
   defineWriteRoute({

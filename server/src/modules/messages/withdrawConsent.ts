@@ -2,7 +2,7 @@ import { and, lte, type SQL } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { clients } from '../../database/schema/clients';
-import { updateClient } from '../clients/updateClient';
+import { updateClient } from '../clients/clientWrites';
 
 /**
  * Clears the marketing consent of the clients that satisfy `clientCondition`. A consent given after

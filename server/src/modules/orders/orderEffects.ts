@@ -9,7 +9,7 @@ import type { VehicleRow } from '../../database/schema/clients';
 import { workOrders, type CostedLine, type WorkOrderRow } from '../../database/schema/orders';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { getVehicle } from '../clients/queries';
-import { updateVehicle } from '../clients/updateVehicle';
+import { updateVehicle } from '../clients/vehicleWrites';
 import { notifyEmployees } from '../notifications/notifyEmployees';
 import { reconcileOrderBalance } from '../payments/reconcileOrderBalance';
 import { recordStockMovements } from '../stock/recordStockMovements';

@@ -5,7 +5,7 @@ import type { CreatePayEntryInput } from '@domkrat/core/payroll/schemas';
 import type { WriteContext } from '../../context';
 import { getEmployeeRow } from '../employees/queries';
 import { notifyEmployees } from '../notifications/notifyEmployees';
-import { recordCashCollection } from '../shifts/recordCashCollection';
+import { recordCashCollections } from '../shifts/recordCashCollections';
 import { auditPayEntry } from './auditPayEntry';
 import { insertPayEntries } from './insertPayEntries';
 import { getPayBalance } from './queries';
@@ -26,7 +26,7 @@ async function recordPayout(
 
   if (payout.payment_source === 'till') {
     // The movement names no recipient, because till operators may not see others' pay.
-    await recordCashCollection(context, { kind: 'payroll', amount, ref_id: id });
+    await recordCashCollections(context, [{ kind: 'payroll', amount, ref_id: id }]);
   }
 
   await insertPayEntries(context, [{ ...payout, status: 'pending' }]);

@@ -5,7 +5,7 @@ import { matchRow } from '../../database/conditions';
 import { payEntries } from '../../database/schema/payroll';
 import { ConflictError } from '../../errors';
 import { getEmployeeRow } from '../employees/queries';
-import { recordCashCollection } from '../shifts/recordCashCollection';
+import { recordCashCollections } from '../shifts/recordCashCollections';
 import { auditPayEntry } from './auditPayEntry';
 import { insertPayEntries } from './insertPayEntries';
 import { getPayEntry } from './queries';
@@ -24,11 +24,13 @@ export async function reversePayEntry(context: WriteContext, entryId: string): P
   }
 
   if (entry.payment_source === 'till') {
-    await recordCashCollection(context, {
-      kind: 'payroll',
-      amount: -entry.amount,
-      ref_id: entry.id,
-    });
+    await recordCashCollections(context, [
+      {
+        kind: 'payroll',
+        amount: -entry.amount,
+        ref_id: entry.id,
+      },
+    ]);
   }
 
   await context.database

@@ -5,7 +5,7 @@ import { cashCollections } from '../../database/schema/shifts';
 import { ConflictError, NotFoundError } from '../../errors';
 import { listCashCollections } from './cashBalance';
 import { getOpenShiftById } from './queries';
-import { recordCashCollection } from './recordCashCollection';
+import { recordCashCollections } from './recordCashCollections';
 
 /** Appends the opposite of a collection or a deposit of the open shift. Returns the shift's id. */
 export async function reverseCashTransfer(context: WriteContext, id: string): Promise<string> {
@@ -26,12 +26,6 @@ export async function reverseCashTransfer(context: WriteContext, id: string): Pr
     );
   }
 
-  await recordCashCollection(context, { kind, comment, amount: -amount, ref_id: id });
-  context.auditEvents.push({
-    action: kind === 'deposit' ? 'cash.deposit_reversed' : 'cash.collection_reversed',
-    entity_id: shift.id,
-    details: { number: shift.number, amount: Math.abs(amount), comment },
-  });
-
+  await recordCashCollections(context, [{ kind, comment, amount: -amount, ref_id: id }]);
   return shift.id;
 }

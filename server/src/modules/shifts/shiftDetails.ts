@@ -1,6 +1,10 @@
 import type { ListResponse, PageQuery } from '@domkrat/core/api/envelope';
 import { getLocalDate } from '@domkrat/core/common/localTime';
-import { shiftTotalsSchema, type CashCollection, type CashShift } from '@domkrat/core/shifts/schemas';
+import {
+  shiftTotalsSchema,
+  type CashCollection,
+  type CashShift,
+} from '@domkrat/core/shifts/schemas';
 import { canViewShiftAmounts } from '@domkrat/core/shifts/shiftAccess';
 import { calculateExpectedCash, calculateShiftTotals } from '@domkrat/core/shifts/shiftTotals';
 import { and } from 'drizzle-orm';
@@ -34,8 +38,9 @@ async function addAmounts(
   shift: CashShiftRow,
   collections: CashCollection[],
 ): Promise<CashShift> {
-  const totals =
-    shift.totals ? shiftTotalsSchema.parse(shift.totals) : calculateShiftTotals(await listPaymentGroups(context, shift.id), collections);
+  const totals = shift.totals
+    ? shiftTotalsSchema.parse(shift.totals)
+    : calculateShiftTotals(await listPaymentGroups(context, shift.id), collections);
 
   return {
     ...shift,

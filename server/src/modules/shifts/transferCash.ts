@@ -1,7 +1,7 @@
 import type { CashTransferInput } from '@domkrat/core/shifts/schemas';
 import type { WriteContext } from '../../context';
 import { getOpenShiftById } from './queries';
-import { recordCashCollection } from './recordCashCollection';
+import { recordCashCollections } from './recordCashCollections';
 
 /** Records a collection or a deposit. */
 export async function transferCash(
@@ -10,14 +10,8 @@ export async function transferCash(
   { id, kind, amount, comment }: CashTransferInput,
 ): Promise<string> {
   const shift = await getOpenShiftById(context, shiftId);
-  const isDeposit = kind === 'deposit';
+  const outflow = kind === 'deposit' ? -amount : amount;
 
-  await recordCashCollection(context, { id, kind, comment, amount: isDeposit ? -amount : amount });
-  context.auditEvents.push({
-    action: isDeposit ? 'cash.deposited' : 'cash.collected',
-    entity_id: shift.id,
-    details: { number: shift.number, amount, comment },
-  });
-
+  await recordCashCollections(context, [{ id, kind, comment, amount: outflow }]);
   return shift.id;
 }

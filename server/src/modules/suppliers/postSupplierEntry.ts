@@ -5,7 +5,7 @@ import { getToday, type WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { supplierEntries, suppliers, type SupplierRow } from '../../database/schema/suppliers';
 import { addSupplierEntriesToDailyTotals } from '../dailyTotals/ledgerTotals';
-import { recordCashCollection } from '../shifts/recordCashCollection';
+import { recordCashCollections } from '../shifts/recordCashCollections';
 import { recordStockMovements } from '../stock/recordStockMovements';
 import { getSupplier } from './queries';
 import { reconcileDeliveries } from './reconcileDeliveries';
@@ -68,12 +68,14 @@ export async function postSupplierEntry(
 
   await moveStock(context, supplier, { ...entry, id });
   if (entry.payment_source === 'till') {
-    await recordCashCollection(context, {
-      kind: 'supplier',
-      amount: entry.amount,
-      ref_id: id,
-      comment: supplier.name,
-    });
+    await recordCashCollections(context, [
+      {
+        kind: 'supplier',
+        amount: entry.amount,
+        ref_id: id,
+        comment: supplier.name,
+      },
+    ]);
   }
   if (entry.supplier_order_id) {
     await reconcileDeliveries(context, entry.supplier_order_id);

@@ -1,7 +1,7 @@
 import type { WriteContext } from '../../../context';
 import { expenses } from '../../../database/schema/finance';
 import { addExpensesToDailyTotals } from '../../dailyTotals/ledgerTotals';
-import { recordCashCollection } from '../../shifts/recordCashCollection';
+import { recordCashCollections } from '../../shifts/recordCashCollections';
 
 type NewExpense = Omit<typeof expenses.$inferInsert, 'org_id' | 'created_by' | 'created_at'> & {
   id: string;
@@ -21,12 +21,14 @@ export async function postExpense(context: WriteContext, expense: NewExpense): P
   await addExpensesToDailyTotals(context, [expense]);
 
   if (expense.payment_source === 'till') {
-    await recordCashCollection(context, {
-      kind: 'expense',
-      amount,
-      ref_id: originalId,
-      comment: category,
-    });
+    await recordCashCollections(context, [
+      {
+        kind: 'expense',
+        amount,
+        ref_id: originalId,
+        comment: category,
+      },
+    ]);
   }
 
   // The amount is omitted, because reading the audit log needs no `finance.view`.

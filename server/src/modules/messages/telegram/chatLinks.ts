@@ -7,8 +7,8 @@ import { matchRow, matchTenant } from '../../../database/conditions';
 import { telegramChats, telegramLinkTokens as linkTokens } from '../../../database/schema/messages';
 import { generateToken } from '../../../encryption';
 import { ConflictError, NotFoundError } from '../../../errors';
+import { updateClient } from '../../clients/clientWrites';
 import { getClient } from '../../clients/queries';
-import { updateClient } from '../../clients/updateClient';
 import { findTelegramSettings } from '../messengerSettings';
 
 const LINK_LIFETIME_MS = 7 * DAY_MS;

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
 import type { Role } from '@domkrat/core/employees/permissions';
 import { insertEmployee } from '@domkrat/server/modules/employees/insertEmployee';
-import { createOrganisation } from '@domkrat/server/modules/organisations/createOrganisation';
+import { createOrganisation } from '@domkrat/server/modules/onboarding/createOrganisation';
 import type { Services } from '@domkrat/server/services';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import type { Emulator } from './emulators/emulator';

@@ -10,21 +10,23 @@ import { employeeModule } from './modules/employees';
 import { financeModule } from './modules/finance';
 import { fiscalModule } from './modules/fiscal';
 import { importModule } from './modules/imports';
+import { inboundMessageModule } from './modules/inboundMessages';
 import { knowledgeModule } from './modules/knowledge';
 import { marketingModule } from './modules/marketing';
 import { mediaModule } from './modules/media';
 import { messageModule } from './modules/messages';
 import { notificationModule } from './modules/notifications';
+import { onboardingModule } from './modules/onboarding';
 import { orderModule } from './modules/orders';
 import { organisationModule } from './modules/organisations';
 import { paymentModule } from './modules/payments';
 import { payrollModule } from './modules/payroll';
 import { recommendationModule } from './modules/recommendations';
+import { reviewModule } from './modules/reviews';
 import { scheduleModule } from './modules/schedule';
 import { shiftModule } from './modules/shifts';
 import { stockModule } from './modules/stock';
 import { supplierModule } from './modules/suppliers';
-import { syncModule } from './modules/sync';
 import { createSyncRoute } from './modules/sync/routes';
 import { telephonyModule } from './modules/telephony';
 import type { ServerModule } from './serverModule';
@@ -41,21 +43,23 @@ const modules: ServerModule[] = [
   financeModule,
   fiscalModule,
   importModule,
+  inboundMessageModule,
   knowledgeModule,
   marketingModule,
   mediaModule,
   messageModule,
   notificationModule,
+  onboardingModule,
   orderModule,
   organisationModule,
   paymentModule,
   payrollModule,
   recommendationModule,
+  reviewModule,
   scheduleModule,
   shiftModule,
   stockModule,
   supplierModule,
-  syncModule,
   telephonyModule,
 ];
 

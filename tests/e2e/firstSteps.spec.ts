@@ -1,5 +1,5 @@
 import { generatePhone } from '@domkrat/dev/createDevOrganisation';
-import { createOrganisation } from '@domkrat/server/modules/organisations/createOrganisation';
+import { createOrganisation } from '@domkrat/server/modules/onboarding/createOrganisation';
 import { createTestOrder } from '../support/orderFixtures';
 import { payTestOrder } from '../support/paymentFixtures';
 import { openTestShift } from '../support/shiftFixtures';

@@ -1,7 +1,7 @@
 import { matchTenant } from '@domkrat/server/database/conditions';
 import { employees } from '@domkrat/server/database/schema/employees';
 import { organisations } from '@domkrat/server/database/schema/organisations';
-import { findActiveEmployeeByLogin } from '@domkrat/server/modules/employees/queries';
+import { findActiveEmployeeByLogin } from '@domkrat/server/modules/auth/findActiveEmployeeByLogin';
 import type { Services } from '@domkrat/server/services';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { eq } from 'drizzle-orm';

@@ -1,5 +1,5 @@
-import { markReviewHandled } from '@domkrat/server/modules/marketing/markReviewHandled';
-import { saveReview } from '@domkrat/server/modules/marketing/saveReview';
+import { markReviewHandled } from '@domkrat/server/modules/reviews/markReviewHandled';
+import { saveReview } from '@domkrat/server/modules/reviews/saveReview';
 import { REVIEWS } from './data/reviews';
 import { scheduleWrite, type DemoShop } from './demoShop';
 import { addMinutes } from './demoTime';

@@ -1,8 +1,9 @@
 import { authEndpoints } from '@domkrat/core/auth/endpoints';
-import { matchRow } from '../../database/conditions';
-import { deviceSessions } from '../../database/schema/auth';
-import { definePublicRoute, defineWriteRoute } from '../../http/defineRoute';
+import { notificationEndpoints } from '@domkrat/core/notifications/endpoints';
+import { defineProtectedRoute, definePublicRoute, defineWriteRoute } from '../../http/defineRoute';
+import { deleteDeviceSession } from './deviceSessions';
 import { refreshTokens } from './refreshTokens';
+import { registerPushToken } from './registerPushToken';
 import { requestCode } from './requestCode';
 import { verifyCode } from './verifyCode';
 
@@ -37,11 +38,19 @@ export const authRoutes = [
     summary: 'Revoke the tokens of this device',
     permission: 'authenticated',
     async write(context) {
-      await context.database
-        .delete(deviceSessions)
-        .where(matchRow(context, deviceSessions, context.sessionId));
+      await deleteDeviceSession(context, context.employee.id, context.sessionId);
       return context.sessionId;
     },
     read: () => null,
+  }),
+
+  defineProtectedRoute({
+    ...notificationEndpoints.registerPushToken,
+    summary: 'Register this device with the push gateway',
+    permission: 'authenticated',
+    async respond(context, { body, response }) {
+      await registerPushToken(context, body);
+      response.json({ data: null });
+    },
   }),
 ];

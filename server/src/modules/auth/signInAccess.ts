@@ -3,7 +3,7 @@ import { getOrganisation } from '../../database/organisationQueries';
 import type { EmployeeRow } from '../../database/schema/employees';
 import { ForbiddenError } from '../../errors';
 import { assertOrganisationActive } from '../../http/authenticateRequest';
-import { findActiveEmployeeByLogin } from '../employees/queries';
+import { findActiveEmployeeByLogin } from './findActiveEmployeeByLogin';
 
 /** Throws a 403 unless `login` belongs to an active employee of an active organisation. */
 export async function getEmployeeForSignIn(

@@ -1,9 +1,10 @@
 import { clientPageEndpoints } from '@domkrat/core/clientPage/endpoints';
+import { getRowById } from '../../database/rowsById';
+import { workOrders } from '../../database/schema/orders';
 import { defineWriteRoute } from '../../http/defineRoute';
 import { getMessage } from '../messages/queries';
 import { queueMessage } from '../messages/queueMessage';
-import { getOrderRow } from '../orders/queries';
-import { issueOrderLink } from './orderLinks';
+import { issueOrderLink } from '../orderLinks/orderLinks';
 
 export const linkRoutes = [
   defineWriteRoute({
@@ -19,7 +20,7 @@ export const linkRoutes = [
     summary: "Send a link to the order's client page through the client's messenger",
     permission: 'orders.edit',
     async write(context, { params }) {
-      const order = await getOrderRow(context, params.id);
+      const order = await getRowById(context, workOrders, params.id);
       const link = await issueOrderLink(context, order.id);
 
       return queueMessage(context, {

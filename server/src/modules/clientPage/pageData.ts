@@ -8,12 +8,12 @@ import { mediaFiles } from '../../database/schema/media';
 import type { OrderLineRow } from '../../database/schema/orders';
 import type { RecommendationRow } from '../../database/schema/recommendations';
 import { getClient, getVehicle } from '../clients/queries';
-import { listMapListings, type MapListing } from '../marketing/mapLinks';
-import { findOrderReview } from '../marketing/reviewQueries';
+import type { LinkedOrder } from '../orderLinks/orderLinks';
 import { listOrderLineRows } from '../orders/queries';
 import { listOrderRecommendations } from '../recommendations/queries';
+import { listMapListings, type MapListing } from '../reviews/mapLinks';
+import { findOrderReview } from '../reviews/queries';
 import { createOfferToken } from './offerTokens';
-import type { LinkedOrder } from './orderLinks';
 
 export type PageLine = Omit<OrderLineRow, 'cost' | 'mechanic_id'>;
 export type PageRecommendation = RecommendationRow & { offerToken: string };
@@ -46,13 +46,11 @@ export async function listUploadedPhotoIds(
 
 export async function loadPageData(link: LinkedOrder): Promise<PageData> {
   const { context, order } = link;
-  const [client, vehicle, lines, recommendations, review] = await Promise.all([
-    getClient(context, order.client_id),
-    getVehicle(context, order.vehicle_id),
-    listOrderLineRows(context, order.id),
-    listOrderRecommendations(context, order.id),
-    order.status === 'closed' ? findOrderReview(context, order.id) : undefined,
-  ]);
+  const client = await getClient(context, order.client_id);
+  const vehicle = await getVehicle(context, order.vehicle_id);
+  const lines = await listOrderLineRows(context, order.id);
+  const recommendations = await listOrderRecommendations(context, order.id);
+  const review = order.status === 'closed' ? await findOrderReview(context, order.id) : undefined;
   const photoIds = await listUploadedPhotoIds(context, recommendations);
 
   return {

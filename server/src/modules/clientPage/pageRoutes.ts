@@ -8,9 +8,10 @@ import { definePublicRoute } from '../../http/defineRoute';
 import { parseValue } from '../../http/requestInput';
 import type { Route } from '../../http/route';
 import { runTenantWrite } from '../../writes/runTenantWrite';
-import { saveReview } from '../marketing/saveReview';
 import { sendMediaFile } from '../media/mediaStorage';
+import { findLinkedOrder } from '../orderLinks/orderLinks';
 import { listOrderRecommendations } from '../recommendations/queries';
+import { saveReview } from '../reviews/saveReview';
 import {
   answerFormSchema,
   consentFormSchema,
@@ -18,7 +19,6 @@ import {
   saveClientAnswer,
   saveClientConsent,
 } from './formWrites';
-import { findLinkedOrder } from './orderLinks';
 import { listUploadedPhotoIds, loadPageData } from './pageData';
 import { CONTENT_SECURITY_POLICY, EXPIRED_LINK_PAGE } from './views/document';
 import { renderOrderPage } from './views/orderPage';

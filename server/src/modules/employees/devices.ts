@@ -1,26 +1,16 @@
 import type { DeviceSession } from '@domkrat/core/employees/schemas';
-import { and, desc, eq, type SQL } from 'drizzle-orm';
-import type { EmployeeContext, TenantContext, WriteContext } from '../../context';
-import { matchTenant } from '../../database/conditions';
-import { deviceSessions } from '../../database/schema/auth';
+import type { EmployeeContext, WriteContext } from '../../context';
 import { NotFoundError } from '../../errors';
+import { deleteDeviceSession, listDeviceSessions } from '../auth/deviceSessions';
 import { assertEmployeeManageable } from './accessChecks';
 import { getEmployeeRow } from './queries';
-
-function matchEmployeeDevices(context: TenantContext, employeeId: string): SQL | undefined {
-  return and(matchTenant(context, deviceSessions), eq(deviceSessions.employee_id, employeeId));
-}
 
 export async function listDevices(
   context: EmployeeContext,
   employeeId: string,
 ): Promise<DeviceSession[]> {
   const employee = await getEmployeeRow(context, employeeId);
-  const sessions = await context.database
-    .select()
-    .from(deviceSessions)
-    .where(matchEmployeeDevices(context, employee.id))
-    .orderBy(desc(deviceSessions.refreshed_at));
+  const sessions = await listDeviceSessions(context, employee.id);
 
   return sessions.map((session) => ({ ...session, is_current: session.id === context.sessionId }));
 }
@@ -33,10 +23,7 @@ export async function signOutDevice(
   const employee = await getEmployeeRow(context, employeeId);
   assertEmployeeManageable(context, employee);
 
-  const [session] = await context.database
-    .delete(deviceSessions)
-    .where(and(matchEmployeeDevices(context, employeeId), eq(deviceSessions.id, sessionId)))
-    .returning();
+  const session = await deleteDeviceSession(context, employeeId, sessionId);
   if (!session) {
     throw new NotFoundError('Device session', sessionId);
   }
@@ -47,8 +34,4 @@ export async function signOutDevice(
     details: { name: employee.name, device_name: session.device_name },
   });
   return sessionId;
-}
-
-export async function signOutAllDevices(context: WriteContext, employeeId: string): Promise<void> {
-  await context.database.delete(deviceSessions).where(matchEmployeeDevices(context, employeeId));
 }

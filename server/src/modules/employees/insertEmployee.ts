@@ -3,7 +3,7 @@ import { compact } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
 import { employees } from '../../database/schema/employees';
 import { ConflictError } from '../../errors';
-import { findActiveEmployeeByLogin } from './queries';
+import { findActiveEmployeeByLogin } from '../auth/findActiveEmployeeByLogin';
 
 type NewEmployee = Omit<typeof employees.$inferInsert, 'org_id' | 'created_at'>;
 

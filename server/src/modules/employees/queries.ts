@@ -1,33 +1,11 @@
 import type { Employee } from '@domkrat/core/employees/schemas';
-import { and, eq, or } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { EmployeeContext, TenantContext } from '../../context';
-import type { Database } from '../../database/connection';
-import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
+import { getRowById, listRowsByIds } from '../../database/rowsById';
 import { employees, type EmployeeRow } from '../../database/schema/employees';
-import { NotFoundError } from '../../errors';
 
-/** Searches all organisations. `login` is a normalised phone or email. */
-export async function findActiveEmployeeByLogin(
-  database: Database,
-  login: string,
-): Promise<EmployeeRow | undefined> {
-  const [employee] = await database
-    .select()
-    .from(employees)
-    .where(and(employees.active, or(eq(employees.phone, login), eq(employees.email, login))));
-  return employee;
-}
-
-const listEmployeeRowsByIds = defineRowsByIdQuery(employees);
-
-export async function getEmployeeRow(context: TenantContext, id: string): Promise<EmployeeRow> {
-  const [employee] = await listEmployeeRowsByIds(context, [id]);
-
-  if (!employee) {
-    throw new NotFoundError('Employee', id);
-  }
-  return employee;
+export function getEmployeeRow(context: TenantContext, id: string): Promise<EmployeeRow> {
+  return getRowById(context, employees, id);
 }
 
 /** Omits the pay terms that the caller may not see. */
@@ -45,6 +23,6 @@ export async function listEmployeesByIds(
   context: EmployeeContext,
   ids: string[],
 ): Promise<Employee[]> {
-  const rows = await listEmployeeRowsByIds(context, ids);
+  const rows = await listRowsByIds(context, employees, ids);
   return rows.map((employee) => redactEmployee(context, employee));
 }

@@ -4,13 +4,13 @@ import type { WriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
 import { employees, type EmployeeRow } from '../../database/schema/employees';
 import { ConflictError, ForbiddenError, ValidationError } from '../../errors';
+import { deleteAllDeviceSessions } from '../auth/deviceSessions';
 import {
   assertAccessGrantable,
   assertEmployeeManageable,
   assertPayTermsEditable,
 } from './accessChecks';
 import { auditEmployeeChanges } from './auditEmployeeChanges';
-import { signOutAllDevices } from './devices';
 import { assertLoginsAvailable } from './insertEmployee';
 import { getEmployeeRow } from './queries';
 
@@ -78,7 +78,7 @@ export async function updateEmployee(
     .set(changes)
     .where(matchRow(context, employees, id));
   if (isLoginChanged || !after.active) {
-    await signOutAllDevices(context, id);
+    await deleteAllDeviceSessions(context, id);
   }
 
   auditEmployeeChanges(context, before, after);

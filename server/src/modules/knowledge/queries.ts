@@ -1,22 +1,15 @@
 import type { Acknowledgement, Doc } from '@domkrat/core/knowledge/schemas';
 import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { EmployeeContext, TenantContext } from '../../context';
-import { matchRow, matchRows, matchTenant } from '../../database/conditions';
+import { matchRows, matchTenant } from '../../database/conditions';
+import { getRowById } from '../../database/rowsById';
 import { acknowledgements, docs, type DocRow } from '../../database/schema/knowledge';
 import { mediaFiles } from '../../database/schema/media';
 import { NotFoundError } from '../../errors';
 
 /** Also returns a deleted doc. */
-export async function getDocRow(context: TenantContext, id: string): Promise<DocRow> {
-  const [doc] = await context.database
-    .select()
-    .from(docs)
-    .where(matchRow(context, docs, id));
-
-  if (!doc) {
-    throw new NotFoundError('Doc', id);
-  }
-  return doc;
+export function getDocRow(context: TenantContext, id: string): Promise<DocRow> {
+  return getRowById(context, docs, id);
 }
 
 export async function getPublishedDoc(context: TenantContext, id: string): Promise<Doc> {

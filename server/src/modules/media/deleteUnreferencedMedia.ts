@@ -3,12 +3,9 @@ import { addMilliseconds, DAY_MS } from '@domkrat/core/common/localTime';
 import { and, isNotNull, isNull, lt, not, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchAny, matchRow, matchRows, matchTenant } from '../../database/conditions';
+import type { Database } from '../../database/connection';
 import { loadTenantContext } from '../../database/organisationQueries';
-import { docs } from '../../database/schema/knowledge';
 import { mediaFiles } from '../../database/schema/media';
-import { workOrders } from '../../database/schema/orders';
-import { recommendations } from '../../database/schema/recommendations';
-import { items } from '../../database/schema/stock';
 import { runIndependently } from '../../jobs/runIndependently';
 import type { Services } from '../../services';
 import { getMediaFileDirectory } from './mediaStorage';
@@ -16,31 +13,39 @@ import { getMediaFileDirectory } from './mediaStorage';
 // The edit that refers to an uploaded file can still be in the outbox of an offline phone.
 const GRACE_PERIOD_MS = 90 * DAY_MS;
 
-/** Every column that holds media ids. A file that none of them lists is eventually deleted. */
-const MEDIA_REFERENCES = [
-  { table: workOrders, column: workOrders.photos },
-  { table: recommendations, column: recommendations.photos },
-  { table: items, column: items.photos },
-  { table: docs, column: docs.media },
-];
+type ArrayColumn = { table_name: string; column_name: string };
 
-async function listUnreferencedIds(context: TenantContext): Promise<string[]> {
-  const exclusions = MEDIA_REFERENCES.map(
-    ({ table, column }) =>
-      sql`except select unnest(${column})::uuid from ${table} where ${matchTenant(context, table)}`,
+/**
+ * Returns every `text[]` and `uuid[]` column. Any of them can hold media ids, and PostgreSQL's
+ * catalog includes a new one as soon as its migration runs.
+ */
+async function listArrayColumns(database: Database): Promise<ArrayColumn[]> {
+  const { rows } = await database.execute<ArrayColumn>(sql`
+    select table_name, column_name from information_schema.columns
+    where table_schema = current_schema() and udt_name in ('_text', '_uuid')
+  `);
+  return rows;
+}
+
+async function listUnreferencedIds(
+  context: TenantContext,
+  columns: ArrayColumn[],
+): Promise<string[]> {
+  const exclusions = columns.map(
+    ({ table_name, column_name }) => sql`
+      except select lower(unnest(${sql.identifier(column_name)})::text)
+      from ${sql.identifier(table_name)} where org_id = ${context.organisation.id}`,
   );
   const { rows } = await context.database.execute<{ id: string }>(sql`
-    select ${mediaFiles.id} from ${mediaFiles} where ${matchTenant(context, mediaFiles)}
-    ${sql.join(exclusions, sql` `)}
+    select ${mediaFiles.id}::text from ${mediaFiles} where ${matchTenant(context, mediaFiles)}
+    ${sql.join(exclusions)}
   `);
 
   return rows.map(({ id }) => id);
 }
 
 /** Starts the grace period of newly unreferenced files, and cancels that of referenced ones. */
-async function markUnreferencedFiles(context: TenantContext): Promise<void> {
-  const ids = await listUnreferencedIds(context);
-
+async function markUnreferencedFiles(context: TenantContext, ids: string[]): Promise<void> {
   await context.database
     .update(mediaFiles)
     .set({ unreferenced_since: context.now })
@@ -73,13 +78,14 @@ async function deleteExpiredFiles(context: TenantContext): Promise<void> {
 
 /** Takes no write lock, since `media_files` is not synced. */
 export async function deleteUnreferencedMedia(services: Services): Promise<void> {
+  const columns = await listArrayColumns(services.database);
   const owners = await services.database
     .selectDistinct({ orgId: mediaFiles.org_id })
     .from(mediaFiles);
 
   await runIndependently(owners, async ({ orgId }) => {
     const context = await loadTenantContext(services, orgId);
-    await markUnreferencedFiles(context);
+    await markUnreferencedFiles(context, await listUnreferencedIds(context, columns));
     await deleteExpiredFiles(context);
   });
 }

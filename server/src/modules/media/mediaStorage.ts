@@ -1,9 +1,10 @@
 import path from 'node:path';
 import type { Response } from 'express';
 import type { TenantContext } from '../../context';
+import { getRowById } from '../../database/rowsById';
+import { mediaFiles } from '../../database/schema/media';
 import { NotFoundError } from '../../errors';
 import type { Services } from '../../services';
-import { getMediaFile } from './queries';
 
 /** Also the name of the file in the directory of a photo or a video. */
 export type MediaVariant = 'content' | 'thumbnail';
@@ -24,7 +25,7 @@ export async function sendMediaFile(
   id: string,
   variant: MediaVariant,
 ): Promise<void> {
-  const file = await getMediaFile(context, id);
+  const file = await getRowById(context, mediaFiles, id);
   if (variant === 'thumbnail' && file.kind !== 'photo') {
     throw new NotFoundError('Thumbnail', id);
   }

@@ -6,13 +6,14 @@ import { z } from 'zod';
 import type { EmployeeContext, TenantContext } from '../../context';
 import { matchReference, matchRow } from '../../database/conditions';
 import { loadTenantContext } from '../../database/organisationQueries';
+import { getRowById } from '../../database/rowsById';
 import { deviceSessions } from '../../database/schema/auth';
 import { employees } from '../../database/schema/employees';
+import { mediaFiles } from '../../database/schema/media';
 import { decryptText, encryptText } from '../../encryption';
 import { AuthenticationError } from '../../errors';
 import { assertOrganisationActive } from '../../http/authenticateRequest';
 import type { Services } from '../../services';
-import { getMediaFile } from './queries';
 
 const LINK_LIFETIME_MS = 2 * HOUR_MS;
 
@@ -28,7 +29,7 @@ export async function createPlaybackLink(
   context: EmployeeContext,
   id: string,
 ): Promise<PlaybackLink> {
-  const file = await getMediaFile(context, id);
+  const file = await getRowById(context, mediaFiles, id);
   const claims: PlaybackClaims = {
     org_id: file.org_id,
     session_id: context.sessionId,

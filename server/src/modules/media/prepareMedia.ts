@@ -1,9 +1,8 @@
 // Each function checks an uploaded file, writes its variants and returns their content type.
-import { createReadStream } from 'node:fs';
 import { rename, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { buffer } from 'node:stream/consumers';
 import { MAX_PHOTO_SIDE } from '@domkrat/core/media/schemas';
+import { fileTypeFromFile } from 'file-type';
 import sharp from 'sharp';
 import { ValidationError } from '../../errors';
 import type { MediaVariant } from './mediaStorage';
@@ -12,12 +11,14 @@ const PHOTO_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_INPUT_PIXEL_COUNT = 50_000_000;
 const THUMBNAIL_SIDE = 320;
 
-const VIDEO_SIGNATURE_LENGTH = 12;
-const VIDEO_SIGNATURES = [
-  { contentType: 'video/quicktime', offset: 4, signature: 'ftypqt' },
-  { contentType: 'video/mp4', offset: 4, signature: 'ftyp' },
-  { contentType: 'video/webm', offset: 0, signature: '\x1a\x45\xdf\xa3' },
-];
+/** By the extension of the detected file type. M4V and 3GP are MP4 containers. */
+const VIDEO_CONTENT_TYPES: Partial<Record<string, string>> = {
+  mp4: 'video/mp4',
+  m4v: 'video/mp4',
+  '3gp': 'video/mp4',
+  mov: 'video/quicktime',
+  webm: 'video/webm',
+};
 
 // Each photo is processed once, so the operation cache would only hold memory and open files.
 sharp.cache(false);
@@ -56,14 +57,12 @@ export async function preparePhoto(inputPath: string, outputDirectory: string): 
 }
 
 export async function prepareVideo(inputPath: string, outputDirectory: string): Promise<string> {
-  const header = await buffer(createReadStream(inputPath, { end: VIDEO_SIGNATURE_LENGTH - 1 }));
-  const format = VIDEO_SIGNATURES.find(({ offset, signature }) =>
-    header.toString('latin1').startsWith(signature, offset),
-  );
-  if (!format) {
+  const fileType = await fileTypeFromFile(inputPath);
+  const contentType = fileType && VIDEO_CONTENT_TYPES[fileType.ext];
+  if (!contentType) {
     throw new ValidationError('unsupported_video', 'The file is not an MP4, MOV or WebM video');
   }
 
   await rename(inputPath, path.join(outputDirectory, 'content'));
-  return format.contentType;
+  return contentType;
 }

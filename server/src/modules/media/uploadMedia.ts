@@ -3,12 +3,12 @@ import { mkdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { MAX_MEDIA_MEGABYTES, type MediaFile, type MediaKind } from '@domkrat/core/media/schemas';
 import type { EmployeeContext, WriteContext } from '../../context';
+import { findRowById } from '../../database/rowsById';
 import { mediaFiles } from '../../database/schema/media';
 import { ConflictError } from '../../errors';
 import { runEmployeeWrite } from '../../writes/runEmployeeWrite';
 import { getMediaFileDirectory, getUploadRootDirectory } from './mediaStorage';
 import { preparePhoto, prepareVideo } from './prepareMedia';
-import { findMediaFile } from './queries';
 import { receiveFile, type UploadExchange } from './receiveFile';
 
 const PREPARE_FUNCTIONS = { photo: preparePhoto, video: prepareVideo };
@@ -18,7 +18,7 @@ async function commitMediaFile(
   file: MediaFile,
   preparedDirectory: string,
 ): Promise<MediaFile> {
-  const existingFile = await findMediaFile(context, file.id);
+  const existingFile = await findRowById(context, mediaFiles, file.id);
   if (existingFile && existingFile.kind !== file.kind) {
     throw new ConflictError('already_exists', `Media file ${file.id} is a ${existingFile.kind}`);
   }

@@ -7,13 +7,11 @@ import { setTelegramCommand, setWhatsAppCommand } from './messengerSettings';
 import { messageBatchJob } from './queueJob';
 import { messageRoutes } from './routes';
 import { messageSyncSources } from './syncSources';
-import { startTelegramPolling } from './telegram/startTelegramPolling';
-import { whatsappWebhookRoutes } from './whatsapp/webhookRoutes';
 import { enqueueDueBatches } from './worker/enqueueDueBatches';
 import { sendMessageBatch } from './worker/sendMessageBatch';
 
 export const messageModule: ServerModule = {
-  routes: [...messageRoutes, ...whatsappWebhookRoutes],
+  routes: messageRoutes,
   syncSources: messageSyncSources,
   jobHandlers: [defineJobHandler(messageBatchJob, sendMessageBatch)],
   periodicTasks: [
@@ -22,6 +20,5 @@ export const messageModule: ServerModule = {
     reviewRequestTask,
     { name: 'enqueue_due_message_batches', intervalMs: 500, run: enqueueDueBatches },
   ],
-  backgroundProcesses: [startTelegramPolling],
   cliCommands: [setTelegramCommand, setWhatsAppCommand],
 };

@@ -1,7 +1,8 @@
 import { addMilliseconds, MINUTE_MS } from '@domkrat/core/common/localTime';
 import type { WriteContext } from '../../context';
+import { getRowById } from '../../database/rowsById';
+import { workOrders } from '../../database/schema/orders';
 import { ConflictError } from '../../errors';
-import { getOrderRow } from '../orders/queries';
 import { findLastOrderMessage } from './queries';
 import { queueMessage } from './queueMessage';
 
@@ -9,7 +10,7 @@ const DEDUPLICATION_PERIOD_MS = 10 * MINUTE_MS;
 
 /** Returns the message's id. Two employees who confirm within 10 minutes get the same message. */
 export async function notifyCarReady(context: WriteContext, orderId: string): Promise<string> {
-  const order = await getOrderRow(context, orderId);
+  const order = await getRowById(context, workOrders, orderId);
   if (order.status !== 'ready') {
     throw new ConflictError('order_not_ready', `Order ${orderId} has status ${order.status}`);
   }

@@ -7,11 +7,10 @@ import {
 } from '@domkrat/core/messages/templates';
 import { and, desc, eq, inArray, ne } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
-import { matchRow, matchRows, matchTenant } from '../../database/conditions';
-import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
+import { matchRows, matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
+import { getRowById } from '../../database/rowsById';
 import { messageLogs, messageTemplates, type MessageLogRow } from '../../database/schema/messages';
-import { NotFoundError } from '../../errors';
 
 /** Phones cache the messages whose state an order or an instalment plan shows. */
 export const IS_CACHED_MESSAGE = inArray(messageLogs.template, [
@@ -33,15 +32,7 @@ function buildMessageLog(row: MessageLogRow): MessageLog {
 }
 
 export async function getMessage(context: TenantContext, id: string): Promise<MessageLog> {
-  const [row] = await context.database
-    .select()
-    .from(messageLogs)
-    .where(matchRow(context, messageLogs, id));
-
-  if (!row) {
-    throw new NotFoundError('Message', id);
-  }
-  return buildMessageLog(row);
+  return buildMessageLog(await getRowById(context, messageLogs, id));
 }
 
 export async function listCachedMessagesByIds(
@@ -109,18 +100,4 @@ export function listMessageTemplates(context: TenantContext): Promise<MessageTem
     .select()
     .from(messageTemplates)
     .where(matchTenant(context, messageTemplates));
-}
-
-export const listMessageTemplatesByIds = defineRowsByIdQuery(messageTemplates);
-
-export async function getMessageTemplate(
-  context: TenantContext,
-  id: string,
-): Promise<MessageTemplate> {
-  const [template] = await listMessageTemplatesByIds(context, [id]);
-
-  if (!template) {
-    throw new NotFoundError('Message template', id);
-  }
-  return template;
 }

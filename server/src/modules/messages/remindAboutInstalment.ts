@@ -1,8 +1,9 @@
 import { buildInstalmentValues } from '@domkrat/core/messages/placeholderValues';
 import { getNextReminderDate } from '@domkrat/core/messages/sendingRules';
 import { getToday, type WriteContext } from '../../context';
+import { getRowById } from '../../database/rowsById';
+import { workOrders } from '../../database/schema/orders';
 import { ConflictError } from '../../errors';
-import { getOrderRow } from '../orders/queries';
 import { findOpenPlan } from '../payments/instalments/queries';
 import { findLastOrderMessage } from './queries';
 import { queueMessage } from './queueMessage';
@@ -12,7 +13,7 @@ export async function remindAboutInstalment(
   context: WriteContext,
   orderId: string,
 ): Promise<string> {
-  const order = await getOrderRow(context, orderId);
+  const order = await getRowById(context, workOrders, orderId);
   const plan = await findOpenPlan(context, orderId);
   if (!plan) {
     throw new ConflictError(

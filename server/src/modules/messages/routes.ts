@@ -1,11 +1,13 @@
 import { messageEndpoints } from '@domkrat/core/messages/endpoints';
+import { getRowById } from '../../database/rowsById';
+import { messageTemplates } from '../../database/schema/messages';
 import { defineListRoute, defineWriteRoute } from '../../http/defineRoute';
 import { getClient } from '../clients/queries';
 import { notifyCarReady } from './notifyCarReady';
-import { getMessage, getMessageTemplate, listMessages } from './queries';
+import { getMessage, listMessages } from './queries';
 import { remindAboutInstalment } from './remindAboutInstalment';
 import { saveTemplate } from './saveTemplate';
-import { getTelegramLink, issueTelegramLink, unlinkTelegramChat } from './telegram/chatLinks';
+import { getTelegramLink, issueTelegramLink, unlinkTelegramChat } from './telegramLinks';
 
 export const messageRoutes = [
   defineWriteRoute({
@@ -46,7 +48,7 @@ export const messageRoutes = [
     summary: 'Change the text or the switch of one template',
     permission: 'settings.manage',
     write: (context, { body }) => saveTemplate(context, body),
-    read: getMessageTemplate,
+    read: (context, id) => getRowById(context, messageTemplates, id),
   }),
 
   defineWriteRoute({

@@ -1,8 +1,9 @@
 import { and, gte } from 'drizzle-orm';
 import { matchRows } from '../../database/conditions';
+import { listRowsByIds } from '../../database/rowsById';
 import { messageLogs, messageTemplates, telegramChats } from '../../database/schema/messages';
 import { getRetentionStart, type SyncSource } from '../../syncSource';
-import { IS_CACHED_MESSAGE, listCachedMessagesByIds, listMessageTemplatesByIds } from './queries';
+import { IS_CACHED_MESSAGE, listCachedMessagesByIds } from './queries';
 
 export const messageSyncSources: SyncSource[] = [
   {
@@ -12,7 +13,11 @@ export const messageSyncSources: SyncSource[] = [
       and(IS_CACHED_MESSAGE, gte(messageLogs.at, getRetentionStart(context))),
     loadRows: listCachedMessagesByIds,
   },
-  { name: 'message_templates', keyColumns: messageTemplates, loadRows: listMessageTemplatesByIds },
+  {
+    name: 'message_templates',
+    keyColumns: messageTemplates,
+    loadRows: (context, ids) => listRowsByIds(context, messageTemplates, ids),
+  },
   {
     name: 'telegram_chats',
     keyColumns: telegramChats,

@@ -2,10 +2,7 @@ import type { Notification } from '@domkrat/core/notifications/schemas';
 import { and, eq, type SQL } from 'drizzle-orm';
 import type { EmployeeContext } from '../../context';
 import { matchRows } from '../../database/conditions';
-import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { notifications } from '../../database/schema/notifications';
-
-const listNotificationsByIds = defineRowsByIdQuery(notifications);
 
 export function matchOwnNotifications(context: EmployeeContext, ids: string[]): SQL | undefined {
   return and(
@@ -14,10 +11,9 @@ export function matchOwnNotifications(context: EmployeeContext, ids: string[]): 
   );
 }
 
-export async function listOwnNotificationsByIds(
+export function listOwnNotificationsByIds(
   context: EmployeeContext,
   ids: string[],
 ): Promise<Notification[]> {
-  const rows = await listNotificationsByIds(context, ids);
-  return rows.filter((row) => row.employee_id === context.employee.id);
+  return context.database.select().from(notifications).where(matchOwnNotifications(context, ids));
 }

@@ -1,7 +1,6 @@
 import { notificationEndpoints } from '@domkrat/core/notifications/endpoints';
 import { notifications } from '../../database/schema/notifications';
-import { defineProtectedRoute, defineWriteRoute } from '../../http/defineRoute';
-import { registerPushToken } from './pushTokens';
+import { defineWriteRoute } from '../../http/defineRoute';
 import { matchOwnNotifications } from './queries';
 
 export const notificationRoutes = [
@@ -17,15 +16,5 @@ export const notificationRoutes = [
       return context.employee.id;
     },
     read: () => null,
-  }),
-
-  defineProtectedRoute({
-    ...notificationEndpoints.registerPushToken,
-    summary: 'Register this device with the push gateway',
-    permission: 'authenticated',
-    async respond(context, { body, response }) {
-      await registerPushToken(context, body);
-      response.json({ data: null });
-    },
   }),
 ];

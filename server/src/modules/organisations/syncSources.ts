@@ -1,5 +1,5 @@
-import { matchRows } from '../../database/conditions';
 import { getOrganisation } from '../../database/organisationQueries';
+import { listRowsByIds } from '../../database/rowsById';
 import { integrations, organisations } from '../../database/schema/organisations';
 import type { SyncSource } from '../../syncSource';
 
@@ -12,10 +12,6 @@ export const organisationSyncSources: SyncSource[] = [
   {
     name: 'integrations',
     keyColumns: integrations,
-    loadRows: (context, ids) =>
-      context.database
-        .select()
-        .from(integrations)
-        .where(matchRows(context, integrations, ids)),
+    loadRows: (context, ids) => listRowsByIds(context, integrations, ids),
   },
 ];

@@ -3,7 +3,6 @@ import type { SyncPage } from '@domkrat/core/sync/schemas';
 import { eq, sql } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 import type { EmployeeContext } from '../../context';
-import { awaitStatements } from '../../database/awaitStatements';
 import { definePreparedQuery } from '../../database/connection';
 import { encodeCursor } from '../../database/pagination';
 import { organisations } from '../../database/schema/organisations';
@@ -29,9 +28,9 @@ async function loadSelectedRows(
   const changes: Record<string, unknown[]> = {};
   const deletions: SyncPage['deletions'] = {};
 
-  async function loadSourceRows(source: SyncSource): Promise<void> {
+  for (const source of sources) {
     const ids = idsByTable[source.name];
-    if (!ids?.length) return;
+    if (!ids?.length) continue;
 
     const rows = await source.loadRows(context, ids);
     const missingIds = difference(
@@ -42,7 +41,6 @@ async function loadSelectedRows(
     if (missingIds.length > 0) deletions[source.name] = missingIds;
   }
 
-  await awaitStatements(...sources.map(loadSourceRows));
   return { changes, deletions };
 }
 
@@ -68,13 +66,11 @@ export async function readSyncPage(
     canResume && !cursor.snapshotKey
       ? await selectChangedRows(context, cursor, currentRevision)
       : await selectSnapshotRows(context, sources, cursor, currentRevision);
+  const rows = await loadSelectedRows(context, sources, selection);
 
   // Each payment stamps its shift, so revenue can change only together with cash_shifts.
   const isRevenueOutdated = !canResume || 'cash_shifts' in selection.idsByTable;
-  const [rows, revenue_by_date] = await awaitStatements(
-    loadSelectedRows(context, sources, selection),
-    isRevenueOutdated ? getRecentRevenue(context) : Promise.resolve(undefined),
-  );
+  const revenue_by_date = isRevenueOutdated ? await getRecentRevenue(context) : undefined;
 
   return {
     ...rows,

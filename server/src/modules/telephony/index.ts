@@ -1,10 +1,10 @@
 import { CALL_PERMISSIONS } from '@domkrat/core/telephony/schemas';
 import { gte } from 'drizzle-orm';
+import { listRowsByIds } from '../../database/rowsById';
 import { calls } from '../../database/schema/telephony';
 import type { ServerModule } from '../../serverModule';
 import { getRetentionStart } from '../../syncSource';
 import { setTelephonyCommand } from './crmToken';
-import { listCallsByIds } from './queries';
 import { telephonyRoutes } from './routes';
 
 export const telephonyModule: ServerModule = {
@@ -15,7 +15,7 @@ export const telephonyModule: ServerModule = {
       keyColumns: calls,
       permission: CALL_PERMISSIONS,
       matchCachedRows: (context) => gte(calls.started_at, getRetentionStart(context)),
-      loadRows: listCallsByIds,
+      loadRows: (context, ids) => listRowsByIds(context, calls, ids),
     },
   ],
   cliCommands: [setTelephonyCommand],

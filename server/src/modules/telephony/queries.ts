@@ -2,21 +2,13 @@ import type { ListResponse, PageQuery } from '@domkrat/core/api/envelope';
 import { and, desc, eq } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { createPagination } from '../../database/pagination';
+import { getRowById } from '../../database/rowsById';
 import { clients } from '../../database/schema/clients';
 import { calls, type CallRow } from '../../database/schema/telephony';
-import { NotFoundError } from '../../errors';
 
-export const listCallsByIds = defineRowsByIdQuery(calls);
-
-export async function getCall(context: TenantContext, id: string): Promise<CallRow> {
-  const [call] = await listCallsByIds(context, [id]);
-
-  if (!call) {
-    throw new NotFoundError('Call', id);
-  }
-  return call;
+export function getCall(context: TenantContext, id: string): Promise<CallRow> {
+  return getRowById(context, calls, id);
 }
 
 export async function listCalls(

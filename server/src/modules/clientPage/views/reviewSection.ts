@@ -1,6 +1,6 @@
 import { html, type Html } from '@domkrat/core/common/html';
 import { MAX_LOW_RATING, MAX_REVIEW_LENGTH, RATINGS } from '@domkrat/core/marketing/schemas';
-import type { MapListing } from '../../marketing/mapLinks';
+import type { MapListing } from '../../reviews/mapLinks';
 import type { PageData } from '../pageData';
 
 const STAR_PATH = 'M12 2.5l2.9 6.1 6.6.8-4.9 4.6 1.3 6.6-5.9-3.3-5.9 3.3 1.3-6.6-4.9-4.6 6.6-.8z';

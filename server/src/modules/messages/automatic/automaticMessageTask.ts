@@ -71,9 +71,7 @@ export function defineAutomaticMessageTask<Subject>(
     async run(services) {
       const contexts = await listSendingContexts(services, message.template);
 
-      await runIndependently(contexts, async (context) => {
-        await queueDueMessages(context);
-      });
+      await runIndependently(contexts, queueDueMessages);
     },
   };
 }

@@ -5,7 +5,7 @@ import { matchReference, matchTenant } from '../../../database/conditions';
 import { reviews } from '../../../database/schema/marketing';
 import { messageLogs } from '../../../database/schema/messages';
 import { workOrders } from '../../../database/schema/orders';
-import { issueOrderLink } from '../../clientPage/orderLinks';
+import { issueOrderLink } from '../../orderLinks/orderLinks';
 import { queueMessages, type NewMessage } from '../queueMessage';
 import { defineAutomaticMessageTask } from './automaticMessageTask';
 

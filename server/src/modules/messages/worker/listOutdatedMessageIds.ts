@@ -5,8 +5,8 @@ import { matchRows, matchTenant } from '../../../database/conditions';
 import { messageLogs, type MessageLogRow } from '../../../database/schema/messages';
 import { instalmentPlans } from '../../../database/schema/payments';
 import { bookings } from '../../../database/schema/schedule';
-import { listSkipReasons } from '../../marketing/winback/clientQueries';
 import type { MessageQueue } from '../queueJob';
+import { listSkipReasons } from '../winbackEligibility';
 
 const RETURNED_CLIENT_REASONS: SkipReason[] = ['not_listed', 'open_order', 'future_booking'];
 

@@ -1,7 +1,7 @@
 import { marketingEndpoints } from '@domkrat/core/marketing/endpoints';
-import { getOrganisation } from '../../../database/organisationQueries';
-import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../../http/defineRoute';
-import { updateOrganisation } from '../../organisations/updateOrganisation';
+import { getOrganisation } from '../../database/organisationQueries';
+import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
+import { updateOrganisation } from '../organisations/updateOrganisation';
 import { getCampaignDetail, listCampaigns } from './campaignQueries';
 import { getWinbackSelection, listWinbackClients } from './clientQueries';
 import { createCampaign } from './createCampaign';

@@ -12,8 +12,8 @@ import {
 } from '../../../integrations/telegram/telegramClient';
 import type { RunningProcess } from '../../../jobs/periodicTasks';
 import type { Services } from '../../../services';
+import { findTelegramSettings } from '../../messages/messengerSettings';
 import { reportIntegrationStatus } from '../../organisations/integrations';
-import { findTelegramSettings } from '../messengerSettings';
 import { handleUpdate } from './handleUpdate';
 
 const RETRY_DELAY_MS = 5000;

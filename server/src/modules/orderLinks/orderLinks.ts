@@ -1,15 +1,14 @@
 import { randomBytes } from 'node:crypto';
 import { addMilliseconds, DAY_MS } from '@domkrat/core/common/localTime';
-import { and, eq, gt, not, sql } from 'drizzle-orm';
+import { and, eq, gt, not } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchReference } from '../../database/conditions';
-import { definePreparedQuery } from '../../database/connection';
+import { getRowById } from '../../database/rowsById';
 import { orderLinks } from '../../database/schema/clientPage';
 import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
 import { organisations } from '../../database/schema/organisations';
 import { hashText } from '../../encryption';
 import type { Services } from '../../services';
-import { getOrderRow } from '../orders/queries';
 
 const LINK_LIFETIME_MS = 30 * DAY_MS;
 
@@ -22,23 +21,6 @@ export interface LinkedOrder {
   pagePath: string;
 }
 
-const prepareLinkSelect = definePreparedQuery((database) =>
-  database
-    .select({ organisation: organisations, order: workOrders })
-    .from(orderLinks)
-    .innerJoin(workOrders, matchReference(orderLinks, orderLinks.order_id, workOrders))
-    .innerJoin(organisations, eq(organisations.id, orderLinks.org_id))
-    .where(
-      and(
-        eq(orderLinks.token_hash, sql.placeholder('tokenHash')),
-        gt(orderLinks.expires_at, sql.placeholder('now')),
-        eq(orderLinks.client_id, workOrders.client_id),
-        not(organisations.suspended),
-      ),
-    )
-    .prepare('select_linked_order'),
-);
-
 function buildPagePath(token: string): string {
   return `/o/${token}`;
 }
@@ -48,7 +30,7 @@ export async function issueOrderLink(
   context: TenantWriteContext,
   orderId: string,
 ): Promise<string> {
-  const order = await getOrderRow(context, orderId);
+  const order = await getRowById(context, workOrders, orderId);
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('hex');
 
   await context.database.insert(orderLinks).values({
@@ -68,7 +50,19 @@ export async function findLinkedOrder(
   const { database, clock } = services;
   const now = clock.now().toISOString();
 
-  const [row] = await prepareLinkSelect(database).execute({ tokenHash: hashText(token), now });
+  const [row] = await database
+    .select({ organisation: organisations, order: workOrders })
+    .from(orderLinks)
+    .innerJoin(workOrders, matchReference(orderLinks, orderLinks.order_id, workOrders))
+    .innerJoin(organisations, eq(organisations.id, orderLinks.org_id))
+    .where(
+      and(
+        eq(orderLinks.token_hash, hashText(token)),
+        gt(orderLinks.expires_at, now),
+        eq(orderLinks.client_id, workOrders.client_id),
+        not(organisations.suspended),
+      ),
+    );
   if (!row) {
     return undefined;
   }

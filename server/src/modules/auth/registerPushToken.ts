@@ -1,6 +1,5 @@
 import { and, eq } from 'drizzle-orm';
-import { compact } from 'es-toolkit';
-import type { EmployeeContext, TenantContext } from '../../context';
+import type { EmployeeContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
 import { deviceSessions } from '../../database/schema/auth';
 import { RequestError } from '../../errors';
@@ -31,17 +30,4 @@ export async function registerPushToken(
     services.logger.warn({ error }, 'Push token registration failed');
     throw new RequestError(503, 'service_unavailable', 'The push gateway is unavailable');
   }
-}
-
-/** Lists the tokens of the phones on which the employee is signed in now. */
-export async function listPushTokens(
-  context: TenantContext,
-  employeeId: string,
-): Promise<string[]> {
-  const sessions = await context.database
-    .select({ token: deviceSessions.push_token })
-    .from(deviceSessions)
-    .where(and(matchTenant(context, deviceSessions), eq(deviceSessions.employee_id, employeeId)));
-
-  return compact(sessions.map(({ token }) => token));
 }

@@ -1,7 +1,7 @@
 import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { reviews } from '../../database/schema/marketing';
-import { getReview } from './reviewQueries';
+import { getReview } from './queries';
 
 export async function markReviewHandled(
   context: WriteContext,

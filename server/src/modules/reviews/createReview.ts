@@ -1,7 +1,7 @@
 import type { CreateReviewInput } from '@domkrat/core/marketing/schemas';
 import type { WriteContext } from '../../context';
 import { ConflictError } from '../../errors';
-import { findOrderReview } from './reviewQueries';
+import { findOrderReview } from './queries';
 import { saveReview } from './saveReview';
 
 /** Unlike the client, an employee cannot replace an order's review. */

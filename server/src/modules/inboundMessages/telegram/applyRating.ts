@@ -4,8 +4,8 @@ import type { TenantWriteContext } from '../../../context';
 import { matchAny, matchRow } from '../../../database/conditions';
 import { workOrders } from '../../../database/schema/orders';
 import { parseRatingData } from '../../../integrations/telegram/ratingButtons';
-import { listMapListings } from '../../marketing/mapLinks';
-import { saveReview } from '../../marketing/saveReview';
+import { listMapListings } from '../../reviews/mapLinks';
+import { saveReview } from '../../reviews/saveReview';
 import { listChatClientIds } from './applyChatMessage';
 
 /**

@@ -5,8 +5,8 @@ import type { TenantContext, TenantWriteContext } from '../../../context';
 import { matchAny, matchTenant } from '../../../database/conditions';
 import { clients } from '../../../database/schema/clients';
 import { telegramChats } from '../../../database/schema/messages';
+import { linkTelegramChat } from '../../messages/telegramLinks';
 import { withdrawConsent } from '../withdrawConsent';
-import { linkTelegramChat } from './chatLinks';
 
 const START_COMMAND_PATTERN = /^\/start ([\w-]{1,64})$/;
 

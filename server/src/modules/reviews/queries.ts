@@ -8,26 +8,18 @@ import {
 import { and, arrayContains, eq, isNull, lte } from 'drizzle-orm';
 import { round, sumBy } from 'es-toolkit';
 import type { TenantContext } from '../../context';
-import { matchRow, matchRows, matchTenant } from '../../database/conditions';
+import { matchRows, matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
+import { getRowById } from '../../database/rowsById';
 import { reviewCounts, reviews, type ReviewRow } from '../../database/schema/marketing';
-import { NotFoundError } from '../../errors';
 
 export const IS_UNHANDLED_LOW_RATING = and(
   lte(reviews.rating, MAX_LOW_RATING),
   isNull(reviews.handled_at),
 );
 
-export async function getReview(context: TenantContext, id: string): Promise<ReviewRow> {
-  const [review] = await context.database
-    .select()
-    .from(reviews)
-    .where(matchRow(context, reviews, id));
-
-  if (!review) {
-    throw new NotFoundError('Review', id);
-  }
-  return review;
+export function getReview(context: TenantContext, id: string): Promise<ReviewRow> {
+  return getRowById(context, reviews, id);
 }
 
 export async function findOrderReview(

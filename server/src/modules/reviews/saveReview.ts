@@ -4,14 +4,17 @@ import {
   REVIEW_SOURCE_LABELS,
   type ReviewSource,
 } from '@domkrat/core/marketing/schemas';
+import { and, eq } from 'drizzle-orm';
 import { compact, uniq } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
+import { matchTenant } from '../../database/conditions';
+import { getRowById } from '../../database/rowsById';
 import { reviews, type ReviewRow } from '../../database/schema/marketing';
+import { orderLines, workOrders } from '../../database/schema/orders';
 import { ConflictError } from '../../errors';
 import { listEmployeeIdsWithPermission, notifyEmployees } from '../notifications/notifyEmployees';
-import { getOrderRow, listOrderLineRows } from '../orders/queries';
 import { addToReviewCounts } from './addToReviewCounts';
-import { findOrderReview } from './reviewQueries';
+import { findOrderReview } from './queries';
 
 const MAX_EXCERPT_LENGTH = 200;
 
@@ -26,7 +29,7 @@ export interface ReviewInput {
 type OrderFields = Pick<ReviewRow, 'order_id' | 'order_number' | 'client_id' | 'mechanic_ids'>;
 
 async function loadOrderFields(context: TenantContext, orderId: string): Promise<OrderFields> {
-  const order = await getOrderRow(context, orderId);
+  const order = await getRowById(context, workOrders, orderId);
   if (order.status !== 'closed') {
     throw new ConflictError(
       'review_before_handover',
@@ -34,8 +37,17 @@ async function loadOrderFields(context: TenantContext, orderId: string): Promise
     );
   }
 
-  const lines = await listOrderLineRows(context, orderId);
-  const serviceLines = lines.filter((line) => line.kind === 'service');
+  const serviceLines = await context.database
+    .select({ mechanic_id: orderLines.mechanic_id })
+    .from(orderLines)
+    .where(
+      and(
+        matchTenant(context, orderLines),
+        eq(orderLines.order_id, orderId),
+        eq(orderLines.kind, 'service'),
+      ),
+    )
+    .orderBy(orderLines.sequence);
 
   return {
     order_id: orderId,

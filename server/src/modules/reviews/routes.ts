@@ -3,7 +3,7 @@ import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/d
 import { createReview } from './createReview';
 import { getMapLinks, saveMapLinks } from './mapLinks';
 import { markReviewHandled } from './markReviewHandled';
-import { getReview, getReviewSummary, listReviews } from './reviewQueries';
+import { getReview, getReviewSummary, listReviews } from './queries';
 
 export const reviewRoutes = [
   defineListRoute({

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { difference, uniq } from 'es-toolkit';
-import type { WriteContext } from '../../../context';
-import { matchRows } from '../../../database/conditions';
-import { clients } from '../../../database/schema/clients';
-import { winbackCampaigns } from '../../../database/schema/marketing';
-import { NotFoundError } from '../../../errors';
-import { enqueueJob } from '../../../jobs/job';
+import type { WriteContext } from '../../context';
+import { matchRows } from '../../database/conditions';
+import { clients } from '../../database/schema/clients';
+import { winbackCampaigns } from '../../database/schema/marketing';
+import { NotFoundError } from '../../errors';
+import { enqueueJob } from '../../jobs/job';
 import { queueCampaignJob } from './queueCampaign';
 
 /** Stores the selection. A job then checks each client and queues the messages. */

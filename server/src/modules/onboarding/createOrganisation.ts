@@ -1,15 +1,14 @@
-import { randomUUID } from 'node:crypto';
-import { eq } from 'drizzle-orm';
-import { organisations } from '../../database/schema/organisations';
 import type { Services } from '../../services';
 import { runTenantWrite } from '../../writes/runTenantWrite';
 import { insertSystemColumns } from '../board/insertSystemColumns';
 import { insertEmployee } from '../employees/insertEmployee';
+import {
+  deleteEmptyOrganisation,
+  insertOrganisation,
+  type InitialSettings,
+} from '../organisations/organisationWrites';
 
-export interface NewOrganisation {
-  name: string;
-  tax_id?: string;
-  time_zone: string;
+export interface NewOrganisation extends InitialSettings {
   director: { name: string; phone?: string; email?: string };
 }
 
@@ -18,11 +17,7 @@ export async function createOrganisation(
   services: Services,
   { director, ...settings }: NewOrganisation,
 ): Promise<{ org_id: string; director_id: string }> {
-  const orgId = randomUUID();
-  const createdAt = services.clock.now().toISOString();
-  await services.database
-    .insert(organisations)
-    .values({ ...settings, id: orgId, created_at: createdAt });
+  const orgId = await insertOrganisation(services, settings);
 
   try {
     return await runTenantWrite(services, orgId, async (context) => {
@@ -32,7 +27,7 @@ export async function createOrganisation(
     });
   } catch (error) {
     // A write locks a committed organisation row, so the rollback does not remove that row.
-    await services.database.delete(organisations).where(eq(organisations.id, orgId));
+    await deleteEmptyOrganisation(services, orgId);
     throw error;
   }
 }

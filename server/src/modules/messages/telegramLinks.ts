@@ -2,14 +2,14 @@ import { getDefaultMessenger } from '@domkrat/core/clients/schemas';
 import { addMilliseconds, DAY_MS } from '@domkrat/core/common/localTime';
 import type { TelegramLink } from '@domkrat/core/messages/schemas';
 import { and, eq, gt } from 'drizzle-orm';
-import type { TenantContext, TenantWriteContext } from '../../../context';
-import { matchRow, matchTenant } from '../../../database/conditions';
-import { telegramChats, telegramLinkTokens as linkTokens } from '../../../database/schema/messages';
-import { generateToken } from '../../../encryption';
-import { ConflictError, NotFoundError } from '../../../errors';
-import { updateClient } from '../../clients/clientWrites';
-import { getClient } from '../../clients/queries';
-import { findTelegramSettings } from '../messengerSettings';
+import type { TenantContext, TenantWriteContext } from '../../context';
+import { matchRow, matchTenant } from '../../database/conditions';
+import { telegramChats, telegramLinkTokens as linkTokens } from '../../database/schema/messages';
+import { generateToken } from '../../encryption';
+import { ConflictError, NotFoundError } from '../../errors';
+import { updateClient } from '../clients/clientWrites';
+import { getClient } from '../clients/queries';
+import { findTelegramSettings } from './messengerSettings';
 
 const LINK_LIFETIME_MS = 7 * DAY_MS;
 

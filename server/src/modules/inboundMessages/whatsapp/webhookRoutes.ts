@@ -9,8 +9,8 @@ import {
   parseWebhookEvents,
 } from '../../../integrations/whatsapp/webhookPayload';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
+import { findWhatsAppSettings } from '../../messages/messengerSettings';
 import { reportIntegrationStatus } from '../../organisations/integrations';
-import { findWhatsAppSettings } from '../messengerSettings';
 import { applyWebhookEvents } from './applyWebhookEvents';
 
 const handshakeQuerySchema = z.object({

@@ -2,12 +2,12 @@ import type { ListResponse, PageQuery } from '@domkrat/core/api/envelope';
 import type { Campaign, CampaignDetail } from '@domkrat/core/marketing/winbackSchemas';
 import type { MessageStatus } from '@domkrat/core/messages/schemas';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { TenantContext } from '../../../context';
-import { matchReference, matchRow, matchTenant } from '../../../database/conditions';
-import { createPagination } from '../../../database/pagination';
-import { winbackCampaigns, winbackSkips } from '../../../database/schema/marketing';
-import { messageLogs } from '../../../database/schema/messages';
-import { NotFoundError } from '../../../errors';
+import type { TenantContext } from '../../context';
+import { matchReference, matchRow, matchTenant } from '../../database/conditions';
+import { createPagination } from '../../database/pagination';
+import { winbackCampaigns, winbackSkips } from '../../database/schema/marketing';
+import { messageLogs } from '../../database/schema/messages';
+import { NotFoundError } from '../../errors';
 
 function countCampaignRows(
   table: typeof messageLogs | typeof winbackSkips,

@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import type { TenantWriteContext } from '../../../context';
-import { matchRow } from '../../../database/conditions';
-import { winbackCampaigns, winbackSkips } from '../../../database/schema/marketing';
-import { defineJobHandler } from '../../../jobs/job';
-import { runTenantWrite } from '../../../writes/runTenantWrite';
-import { queueMessages, type NewMessage } from '../../messages/queueMessage';
-import { listSkipReasons } from './clientQueries';
+import type { TenantWriteContext } from '../../context';
+import { matchRow } from '../../database/conditions';
+import { winbackCampaigns, winbackSkips } from '../../database/schema/marketing';
+import { defineJobHandler } from '../../jobs/job';
+import { runTenantWrite } from '../../writes/runTenantWrite';
+import { queueMessages, type NewMessage } from '../messages/queueMessage';
+import { listSkipReasons } from '../messages/winbackEligibility';
 
 /** Small, because a batch holds the organisation's lock, for which payments also wait. */
 const BATCH_SIZE = 50;

@@ -1,0 +1,56 @@
+import type { ListResponse, PageQuery } from '@domkrat/core/api/envelope';
+import {
+  MAX_CAMPAIGN_SIZE,
+  type WinbackClient,
+  type WinbackSelection,
+} from '@domkrat/core/marketing/winbackSchemas';
+import { and, desc, isNotNull, ne, sql } from 'drizzle-orm';
+import { type TenantContext } from '../../context';
+import { matchTenant } from '../../database/conditions';
+import { createPagination } from '../../database/pagination';
+import { clients } from '../../database/schema/clients';
+import { matchLapsedClient, selectSkipReason } from '../messages/winbackEligibility';
+
+/** Returns the clients with the latest visit first. */
+export async function listWinbackClients(
+  context: TenantContext,
+  query: PageQuery,
+): Promise<ListResponse<WinbackClient>> {
+  const pagination = createPagination(query, clients.last_visit_at, clients.id);
+  const rows = await context.database
+    .select({
+      id: clients.id,
+      name: clients.name,
+      last_visit_at: clients.last_visit_at,
+      skip_reason: selectSkipReason(context),
+    })
+    .from(clients)
+    .where(and(matchTenant(context, clients), matchLapsedClient(context), pagination.condition))
+    .orderBy(...pagination.order)
+    .limit(pagination.rowLimit);
+
+  return pagination.buildPage(rows);
+}
+
+/** Returns up to one campaign of listed clients who have a messenger and no skip reason. */
+export async function getWinbackSelection(context: TenantContext): Promise<WinbackSelection> {
+  const rows = await context.database
+    .select({ id: clients.id })
+    .from(clients)
+    .where(
+      and(
+        matchTenant(context, clients),
+        matchLapsedClient(context),
+        ne(clients.messenger, 'none'),
+        // Implied by the next condition, but it spares the subqueries for most clients.
+        isNotNull(clients.marketing_consent_at),
+        // Equivalent to `is null`, for which the planner expects 0.5% of the rows and therefore
+        // sorts all clients instead of reading the index on `last_visit_at` up to the limit.
+        sql`num_nulls(${selectSkipReason(context)}) <> 0`,
+      ),
+    )
+    .orderBy(desc(clients.last_visit_at), desc(clients.id))
+    .limit(MAX_CAMPAIGN_SIZE);
+
+  return { client_ids: rows.map((row) => row.id) };
+}

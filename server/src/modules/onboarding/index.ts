@@ -1,0 +1,4 @@
+import type { ServerModule } from '../../serverModule';
+import { createOrganisationCommand } from './cliCommands';
+
+export const onboardingModule: ServerModule = { cliCommands: [createOrganisationCommand] };

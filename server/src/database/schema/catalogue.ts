@@ -1,6 +1,7 @@
 import type { EarlierPrice, PackageLine } from '@domkrat/core/catalogue/schemas';
 import { UNITS } from '@domkrat/core/common/quantity';
 import { boolean, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { defineNonNegativeCheck } from '../checks';
 import {
   definePrimaryKey,
   kopecks,
@@ -23,7 +24,7 @@ export const catalogueServices = pgTable(
     labour_hours: quantity().notNull().default(0),
     archived: boolean().notNull().default(false),
   },
-  (table) => [definePrimaryKey(table)],
+  (table) => [definePrimaryKey(table), defineNonNegativeCheck(table.price)],
 );
 export type ServiceRow = typeof catalogueServices.$inferSelect;
 

@@ -1,6 +1,8 @@
 import { LINE_KINDS } from '@domkrat/core/orders/schemas';
 import { PAYMENT_SOURCES } from '@domkrat/core/shifts/schemas';
+import { sql } from 'drizzle-orm';
 import { date, index, integer, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { defineCheck, defineEnumCheck } from '../checks';
 import { definePrimaryKey, instant, kopecks, sequenceColumns, tenantColumns } from '../columns';
 
 /** A ledger: only `reversed_at` changes after the insert. */
@@ -20,7 +22,15 @@ export const expenses = pgTable(
     created_by: uuid().notNull(),
     created_at: instant().notNull(),
   },
-  (table) => [definePrimaryKey(table), index().on(table.org_id, table.date, table.sequence)],
+  (table) => [
+    definePrimaryKey(table),
+    index().on(table.org_id, table.date, table.sequence),
+    defineEnumCheck(table.payment_source, PAYMENT_SOURCES),
+    defineCheck(
+      table.amount,
+      sql`case when reversed_expense_id is null then amount > 0 else amount < 0 end`,
+    ),
+  ],
 );
 export type ExpenseRow = typeof expenses.$inferSelect;
 

@@ -8,6 +8,7 @@ import {
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import type { DocumentTask, ReceiptTaskType } from '../../integrations/fiscalRegister/tasks';
+import { defineEnumCheck } from '../checks';
 import {
   defineForeignKey,
   definePrimaryKey,
@@ -59,9 +60,13 @@ export const fiscalDocuments = pgTable(
     index('fiscal_documents_queue_index')
       .on(table.org_id, table.sequence)
       .where(sql`status in ('pending', 'failed')`),
+    defineEnumCheck(table.kind, FISCAL_DOCUMENT_KINDS),
+    defineEnumCheck(table.status, FISCAL_DOCUMENT_STATUSES),
   ],
 );
 export type FiscalDocumentRow = typeof fiscalDocuments.$inferSelect;
+
+const ATTEMPT_STATUSES = ['unknown', 'executed', 'not_executed'] as const;
 
 /** One request to the register, committed before it is sent. `id` is the request's uuid. */
 export const fiscalAttempts = pgTable(
@@ -77,9 +82,7 @@ export const fiscalAttempts = pgTable(
     /** The register's counters before sending. They reveal an execution whose result was lost. */
     last_document_number: integer().notNull(),
     cash_operation_count: integer().notNull(),
-    status: text({ enum: ['unknown', 'executed', 'not_executed'] })
-      .notNull()
-      .default('unknown'),
+    status: text({ enum: ATTEMPT_STATUSES }).notNull().default('unknown'),
     error_code: integer(),
     is_print_pending: boolean().notNull().default(false),
     /** Set when polling or printing must continue after the document has left the queue. */
@@ -93,6 +96,7 @@ export const fiscalAttempts = pgTable(
     index()
       .on(table.follow_up_at)
       .where(sql`follow_up_at is not null`),
+    defineEnumCheck(table.status, ATTEMPT_STATUSES),
   ],
 );
 export type FiscalAttemptRow = typeof fiscalAttempts.$inferSelect;

@@ -19,6 +19,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { defineEnumCheck } from '../checks';
 import {
   defineForeignKey,
   definePrimaryKey,
@@ -65,6 +66,8 @@ export const messageLogs = pgTable(
     index().on(table.org_id, table.campaign_id, table.status),
     index().on(table.org_id, table.channel, table.sent_at),
     index().on(table.org_id, table.template, table.at),
+    defineEnumCheck(table.status, MESSAGE_STATUSES),
+    defineEnumCheck(table.delivery_status, DELIVERY_STATUSES),
   ],
 );
 export type MessageLogRow = typeof messageLogs.$inferSelect;

@@ -1,6 +1,8 @@
 import { UNITS } from '@domkrat/core/common/quantity';
 import { LINE_KINDS, ORDER_STATUSES } from '@domkrat/core/orders/schemas';
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { defineCheck, defineEnumCheck, defineNonNegativeCheck } from '../checks';
 import {
   defineForeignKey,
   definePrimaryKey,
@@ -58,6 +60,8 @@ export const workOrders = pgTable(
     index().on(table.org_id, table.client_id),
     index().on(table.org_id, table.vehicle_id),
     index().on(table.org_id, table.column_id),
+    defineEnumCheck(table.status, ORDER_STATUSES),
+    defineNonNegativeCheck(table.total),
   ],
 );
 export type WorkOrderRow = typeof workOrders.$inferSelect;
@@ -92,6 +96,12 @@ export const orderLines = pgTable(
     defineForeignKey(table, table.service_id, catalogueServices),
     defineForeignKey(table, table.mechanic_id, employees),
     index().on(table.org_id, table.order_id),
+    defineEnumCheck(table.kind, LINE_KINDS),
+    defineNonNegativeCheck(table.qty),
+    defineNonNegativeCheck(table.price),
+    defineNonNegativeCheck(table.total),
+    defineNonNegativeCheck(table.cost),
+    defineCheck(table.returned_qty, sql`returned_qty between 0 and qty`),
   ],
 );
 export type OrderLineRow = typeof orderLines.$inferSelect;

@@ -6,6 +6,7 @@ import {
   VAT_RATES,
 } from '@domkrat/core/organisations/schemas';
 import { bigint, boolean, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { defineEnumCheck } from '../checks';
 import { definePrimaryKey, instant, percent, syncColumns, tenantColumns } from '../columns';
 
 export const organisations = pgTable('organisations', {
@@ -46,6 +47,10 @@ export const integrations = pgTable(
     failure_reason: text(),
     status_changed_at: instant().notNull(),
   },
-  (table) => [definePrimaryKey(table), unique().on(table.org_id, table.kind)],
+  (table) => [
+    definePrimaryKey(table),
+    unique().on(table.org_id, table.kind),
+    defineEnumCheck(table.status, INTEGRATION_STATUSES),
+  ],
 );
 export type IntegrationRow = typeof integrations.$inferSelect;

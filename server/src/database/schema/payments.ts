@@ -2,12 +2,14 @@ import { LINE_KINDS } from '@domkrat/core/orders/schemas';
 import {
   LOYALTY_ENTRY_KINDS,
   PAYMENT_KINDS,
+  PAYMENT_METHODS,
   PLAN_STATUSES,
   type Instalment,
   type PaymentMethod,
 } from '@domkrat/core/payments/schemas';
 import { sql } from 'drizzle-orm';
 import { date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { defineCheck, defineEnumCheck } from '../checks';
 import {
   defineForeignKey,
   definePrimaryKey,
@@ -49,6 +51,12 @@ export const payments = pgTable(
     index().on(table.org_id, table.order_id),
     index().on(table.org_id, table.shift_id),
     index().on(table.org_id, table.date, table.method, table.amount),
+    defineEnumCheck(table.kind, PAYMENT_KINDS),
+    defineEnumCheck(table.method, PAYMENT_METHODS),
+    defineCheck(
+      table.amount,
+      sql`case kind when 'payment' then amount > 0 when 'refund' then amount < 0 else amount <> 0 end`,
+    ),
   ],
 );
 export type PaymentRow = typeof payments.$inferSelect;
@@ -72,6 +80,7 @@ export const instalmentPlans = pgTable(
     uniqueIndex('instalment_plans_open_index')
       .on(table.org_id, table.order_id)
       .where(sql`status <> 'closed'`),
+    defineEnumCheck(table.status, PLAN_STATUSES),
   ],
 );
 export type InstalmentPlanRow = typeof instalmentPlans.$inferSelect;
@@ -95,6 +104,11 @@ export const loyaltyEntries = pgTable(
     defineForeignKey(table, table.client_id, clients),
     defineForeignKey(table, table.order_id, workOrders),
     index().on(table.org_id, table.client_id, table.created_at, table.sequence),
+    defineEnumCheck(table.kind, LOYALTY_ENTRY_KINDS),
+    defineCheck(
+      table.points,
+      sql`case when kind in ('spent', 'revoked') then points < 0 else points > 0 end`,
+    ),
   ],
 );
 
@@ -123,5 +137,8 @@ export const saleEntries = pgTable(
     definePrimaryKey(table),
     defineForeignKey(table, table.order_id, workOrders),
     index().on(table.org_id, table.date),
+    defineEnumCheck(table.kind, LINE_KINDS),
+    defineCheck(table.amount, sql`amount * qty >= 0`),
+    defineCheck(table.cost, sql`cost * qty >= 0`),
   ],
 );

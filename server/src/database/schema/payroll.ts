@@ -11,6 +11,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { defineCheck, defineEnumCheck } from '../checks';
 import {
   defineForeignKey,
   definePrimaryKey,
@@ -66,6 +67,14 @@ export const payEntries = pgTable(
     uniqueIndex('pay_entries_base_pay_index')
       .on(table.org_id, table.employee_id, table.period)
       .where(sql`accrual_kind = 'base_pay' and reversed_entry_id is null`),
+    defineEnumCheck(table.type, PAY_ENTRY_TYPES),
+    defineEnumCheck(table.status, PAY_ENTRY_STATUSES),
+    defineEnumCheck(table.accrual_kind, ACCRUAL_KINDS),
+    defineEnumCheck(table.payment_source, PAYMENT_SOURCES),
+    defineCheck(
+      table.amount,
+      sql`case when type = 'accrual' then amount <> 0 when reversed_entry_id is null then amount > 0 else amount < 0 end`,
+    ),
   ],
 );
 export type PayEntryRow = typeof payEntries.$inferSelect;

@@ -1,5 +1,6 @@
 import { RECOMMENDATION_STATUSES, type Offer } from '@domkrat/core/recommendations/schemas';
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { defineEnumCheck } from '../checks';
 import {
   defineForeignKey,
   definePrimaryKey,
@@ -39,6 +40,7 @@ export const recommendations = pgTable(
     defineForeignKey(table, table.vehicle_id, vehicles),
     defineForeignKey(table, table.answered_by_client_id, clients),
     index().on(table.org_id, table.order_id),
+    defineEnumCheck(table.status, RECOMMENDATION_STATUSES),
   ],
 );
 export type RecommendationRow = typeof recommendations.$inferSelect;

@@ -4,6 +4,7 @@ import {
   type WorkingPattern,
 } from '@domkrat/core/schedule/schemas';
 import { boolean, date, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { defineEnumCheck } from '../checks';
 import {
   defineForeignKey,
   definePrimaryKey,
@@ -56,6 +57,7 @@ export const bookings = pgTable(
     index().on(table.org_id, table.start),
     index().on(table.org_id, table.order_id),
     index().on(table.org_id, table.client_id, table.start),
+    defineEnumCheck(table.status, BOOKING_STATUSES),
   ],
 );
 export type BookingRow = typeof bookings.$inferSelect;

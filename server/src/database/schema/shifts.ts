@@ -14,6 +14,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { defineCheck, defineEnumCheck, defineNonNegativeCheck } from '../checks';
 import {
   defineForeignKey,
   definePrimaryKey,
@@ -49,6 +50,9 @@ export const cashShifts = pgTable(
     uniqueIndex('cash_shifts_open_index')
       .on(table.org_id)
       .where(sql`status = 'open'`),
+    defineEnumCheck(table.status, SHIFT_STATUSES),
+    defineNonNegativeCheck(table.float),
+    defineNonNegativeCheck(table.counted_cash),
   ],
 );
 export type CashShiftRow = typeof cashShifts.$inferSelect;
@@ -72,5 +76,7 @@ export const cashCollections = pgTable(
     definePrimaryKey(table),
     defineForeignKey(table, table.shift_id, cashShifts),
     index().on(table.org_id, table.shift_id),
+    defineEnumCheck(table.kind, CASH_COLLECTION_KINDS),
+    defineCheck(table.amount, sql`amount <> 0`),
   ],
 );

@@ -2,6 +2,7 @@ import { UNITS } from '@domkrat/core/common/quantity';
 import { MOVEMENT_SOURCES, MOVEMENT_TYPES } from '@domkrat/core/stock/schemas';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { defineCheck, defineEnumCheck, defineNonNegativeCheck } from '../checks';
 import {
   defineForeignKey,
   definePrimaryKey,
@@ -61,6 +62,9 @@ export const items = pgTable(
     index('items_low_stock_index')
       .on(table.org_id, table.name)
       .where(sql`qty < min_qty`),
+    defineNonNegativeCheck(table.price),
+    defineNonNegativeCheck(table.cost),
+    defineNonNegativeCheck(table.min_qty),
   ],
 );
 export type ItemRow = typeof items.$inferSelect;
@@ -91,6 +95,13 @@ export const stockMovements = pgTable(
     index()
       .on(table.org_id, table.ref_id)
       .where(sql`source = 'stocktake'`),
+    defineEnumCheck(table.type, MOVEMENT_TYPES),
+    defineEnumCheck(table.source, MOVEMENT_SOURCES),
+    defineNonNegativeCheck(table.cost),
+    defineCheck(
+      table.qty,
+      sql`case type when 'adjust' then qty <> 0 when 'out' then qty < 0 else qty > 0 end`,
+    ),
   ],
 );
 export type StockMovementRow = typeof stockMovements.$inferSelect;
@@ -147,5 +158,6 @@ export const stocktakeLines = pgTable(
     defineForeignKey(table, table.item_id, items),
     index().on(table.org_id, table.stocktake_id),
     index().on(table.org_id, table.item_id, table.counted_at),
+    defineNonNegativeCheck(table.counted_qty),
   ],
 );

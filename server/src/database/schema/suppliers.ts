@@ -17,6 +17,7 @@ import {
   unique,
   uuid,
 } from 'drizzle-orm/pg-core';
+import { defineCheck, defineEnumCheck } from '../checks';
 import {
   defineForeignKey,
   definePrimaryKey,
@@ -65,6 +66,7 @@ export const supplierOrders = pgTable(
     unique().on(table.org_id, table.number),
     index().on(table.org_id, table.supplier_id, table.number),
     index().on(table.org_id, table.status),
+    defineEnumCheck(table.status, SUPPLIER_ORDER_STATUSES),
   ],
 );
 export type SupplierOrderRow = typeof supplierOrders.$inferSelect;
@@ -104,6 +106,12 @@ export const supplierEntries = pgTable(
       .on(table.org_id, table.supplier_order_id)
       .where(sql`supplier_order_id is not null`),
     index().on(table.org_id, table.type, table.local_date),
+    defineEnumCheck(table.type, SUPPLIER_ENTRY_TYPES),
+    defineEnumCheck(table.payment_source, PAYMENT_SOURCES),
+    defineCheck(
+      table.amount,
+      sql`case when reversed_entry_id is null then amount >= 0 else amount <= 0 end`,
+    ),
   ],
 );
 export type SupplierEntryRow = typeof supplierEntries.$inferSelect;

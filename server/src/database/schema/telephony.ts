@@ -1,5 +1,6 @@
 import { CALL_DIRECTIONS, CALL_STATUSES } from '@domkrat/core/telephony/schemas';
 import { index, integer, pgTable, text, unique } from 'drizzle-orm/pg-core';
+import { defineEnumCheck } from '../checks';
 import { definePrimaryKey, instant, syncColumns, tenantColumns } from '../columns';
 
 export const calls = pgTable(
@@ -19,6 +20,7 @@ export const calls = pgTable(
     definePrimaryKey(table),
     unique().on(table.org_id, table.pbx_call_id),
     index().on(table.org_id, table.started_at, table.id),
+    defineEnumCheck(table.status, CALL_STATUSES),
   ],
 );
 export type CallRow = typeof calls.$inferSelect;

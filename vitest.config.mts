@@ -7,6 +7,7 @@ export default defineConfig({
     isolate: false,
     // Each worker holds up to 25 connections, and PostgreSQL allows 100 by default.
     maxWorkers: 3,
+    experimental: { fsModuleCache: true },
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 30_000 } },

@@ -13,7 +13,8 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-async function runMaintenance(
+/** Connects to the `postgres` database of the cluster at `databaseUrl`. */
+export async function runMaintenance(
   databaseUrl: string,
   runStatements: (client: Client) => Promise<unknown>,
 ): Promise<void> {
@@ -50,6 +51,14 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
       );
     }
   });
+}
+
+/** Nothing may be connected to `templateName` during the copy. */
+export function cloneDatabase(databaseUrl: string, templateName: string): Promise<void> {
+  const name = escapeIdentifier(getDatabaseName(databaseUrl));
+  return runMaintenance(databaseUrl, (client) =>
+    client.query(`create database ${name} template ${escapeIdentifier(templateName)}`),
+  );
 }
 
 /** Seeding commits thousands of times, and would otherwise wait for the disk at each commit. */

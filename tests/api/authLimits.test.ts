@@ -50,8 +50,7 @@ describe('requestCode', () => {
       codeRequestLimits: DEFAULT_CODE_REQUEST_LIMITS,
     };
     const services = { ...server.services, settings };
-    // The sign-in of the fixture made the first request.
-    for (let index = 0; index < 4; index++) {
+    for (let index = 0; index < 5; index++) {
       await requestCode(services, admin.login, 'address');
     }
 

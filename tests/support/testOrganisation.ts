@@ -3,10 +3,23 @@ import {
   generatePhone,
   type DevOrganisationOptions,
 } from '@domkrat/dev/createDevOrganisation';
+import { createDeviceSession } from '@domkrat/server/modules/auth/createDeviceSession';
+import { getEmployeeForSignIn } from '@domkrat/server/modules/auth/signInAccess';
 import { insertEmployee } from '@domkrat/server/modules/employees/insertEmployee';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
-import { signIn } from './testClient';
+import { createTestClient } from './testClient';
 import type { TestServer } from './testServer';
+
+/** Returns what `signIn` does, without the two requests that exchange a verification code. */
+export async function createTestSession({ services, apiUrl }: TestServer, login: string) {
+  const employee = await getEmployeeForSignIn(services.database, login);
+  const tokens = await createDeviceSession(services, employee, {
+    device_name: '',
+    app_version: '',
+  });
+
+  return { ...createTestClient(apiUrl, tokens.access_token), id: employee.id, login, tokens };
+}
 
 /** Creates an empty organisation with a signed-in employee of each role. */
 export async function createTestOrganisation(server: TestServer, options?: DevOrganisationOptions) {
@@ -14,10 +27,10 @@ export async function createTestOrganisation(server: TestServer, options?: DevOr
 
   return {
     orgId: org_id,
-    director: await signIn(server, employees.director.phone),
-    admin: await signIn(server, employees.admin.phone),
-    mechanic: await signIn(server, employees.mechanic.phone),
-    cashier: await signIn(server, employees.cashier.phone),
+    director: await createTestSession(server, employees.director.phone),
+    admin: await createTestSession(server, employees.admin.phone),
+    mechanic: await createTestSession(server, employees.mechanic.phone),
+    cashier: await createTestSession(server, employees.cashier.phone),
   };
 }
 
@@ -30,5 +43,5 @@ export async function createTestEmployee(server: TestServer, orgId: string, fiel
     insertEmployee(context, { name: 'Артём Морозов', role: 'mechanic', phone, ...fields }),
   );
 
-  return signIn(server, phone);
+  return createTestSession(server, phone);
 }

@@ -5,11 +5,13 @@ import path from 'node:path';
 import { addMilliseconds } from '@domkrat/core/common/localTime';
 import { startControlServer } from '@domkrat/dev/control/startControlServer';
 import {
+  cloneDatabase,
   DATABASE_URL,
   dropDatabase,
   replaceDatabaseName,
 } from '@domkrat/dev/databaseAdministration';
 import { startDevServer } from '@domkrat/dev/startDevServer';
+import { prepareTemplateDatabase } from './templateDatabase';
 
 export function generateTestDatabaseUrl() {
   return replaceDatabaseName(DATABASE_URL, `domkrat_test_${randomUUID().replaceAll('-', '')}`);
@@ -18,6 +20,7 @@ export function generateTestDatabaseUrl() {
 /** Starts a server with its own database, media directory, clock and emulators. */
 export async function startTestServer() {
   const databaseUrl = generateTestDatabaseUrl();
+  await cloneDatabase(databaseUrl, await prepareTemplateDatabase());
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'domkrat-media-'));
   const server = await startDevServer({ databaseUrl, mediaDirectory });
   const controlServer = await startControlServer(server);

@@ -21,6 +21,13 @@ beforeEach(async () => {
   ({ director, admin, mechanic } = await createTestOrganisation(server));
 });
 
+const actionDescriptions = Object.assign(
+  {},
+  ...Object.values(
+    import.meta.glob('../../app/src/modules/*/model/*ActionDescriptions.ts', { eager: true }),
+  ).flatMap(Object.values),
+);
+
 function listEntries(query = {}, viewer = director) {
   return requireData(viewer.get('/audit-log', query));
 }
@@ -30,7 +37,7 @@ async function listEntryTexts(kind) {
   const entries = await listEntries({ kind });
 
   return entries
-    .map((entry) => describeAuditEntry(entry, createEmptyTables()))
+    .map((entry) => describeAuditEntry(entry, actionDescriptions, createEmptyTables()))
     .map(({ title, values }) => [title, ...values].map((text) => text.replace(/\s/g, ' ')));
 }
 
@@ -116,8 +123,8 @@ describe('entries of GET /audit-log', () => {
       .flat()
       .filter(
         (action) =>
-          describeAuditEntry({ action, details: {} }, createEmptyTables()).title ===
-          'Изменены данные',
+          describeAuditEntry({ action, details: {} }, actionDescriptions, createEmptyTables())
+            .title === 'Изменены данные',
       );
 
     expect(undescribedActions).toEqual([]);

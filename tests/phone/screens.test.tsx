@@ -1,4 +1,4 @@
-import { stackScreens } from '@domkrat/app/root/stackScreens';
+import { stackScreens } from '@domkrat/app/root/manifests';
 import { SkeletonList } from '@domkrat/app/ui';
 import { screen, waitFor } from '@testing-library/react-native';
 import { listStringsOutsideText, reportLayouts } from './support/actions';

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { ApiError } from '@domkrat/app/api/ApiError';
 import { createApiClient } from '@domkrat/app/api/createApiClient';
 import { createSyncEngine } from '@domkrat/app/sync/createSyncEngine';
+import { operationDefinitions } from './operationDefinitions';
 import type { TestEmployee } from './testClient';
 
 /** In `response_lost` the server executes each write, and the device receives a network failure. */
@@ -60,6 +61,7 @@ export async function startTestDevice(
       sendWrite: applyNetworkMode(api.sendWrite, ['offline', 'response_lost']),
     },
     storage,
+    operationDefinitions,
     generateId: randomUUID,
     onWriteResponse: (response) => writeResponses.push(response),
     onOperationRejected: () => {},

@@ -1,9 +1,17 @@
+import type { ModuleResponseCode } from '@domkrat/core/api/codes';
 import type { Details } from '@domkrat/core/api/envelope';
 import { ApiError } from './ApiError';
-import type { CodeMessage } from './codeMessage';
-import { codeMessages } from './codeMessages';
+import type { CodeMessage, CodeMessages } from './codeMessage';
+import { generalCodeMessages } from './generalCodeMessages';
 
 const UNKNOWN_ERROR_MESSAGE = 'Что-то пошло не так. Повторите попытку.';
+
+const messagesByCode: Partial<Record<string, CodeMessage>> = { ...generalCodeMessages };
+
+/** Called once at startup. Errors are also worded outside React, where no context is available. */
+export function registerCodeMessages(messages: CodeMessages<ModuleResponseCode>): void {
+  Object.assign(messagesByCode, messages);
+}
 
 /** `code` can be unknown when the server is newer than the app. */
 export function getCodeMessage({
@@ -13,7 +21,6 @@ export function getCodeMessage({
   code: string;
   details?: Details;
 }): string {
-  const messagesByCode: Partial<Record<string, CodeMessage>> = codeMessages;
   const message = messagesByCode[code] ?? UNKNOWN_ERROR_MESSAGE;
 
   return typeof message === 'string' ? message : message(details);

@@ -7,6 +7,10 @@ export function readObject(value: unknown): Details {
   return isPlainObject(value) ? value : {};
 }
 
+export function readArray(value: unknown): unknown[] {
+  return Array.isArray(value) ? value : [];
+}
+
 export function formatKopecks(amount: unknown): string {
   return formatMoney(Number(amount));
 }

@@ -5,7 +5,7 @@ export type TabParams = Record<
   undefined
 >;
 
-/** The parameters of each screen by its name. Each module adds its own in `screens/index.ts`. */
+/** The parameters of each screen by its name. Each module adds its own in `manifest.ts`. */
 export interface RouteParams {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
 }

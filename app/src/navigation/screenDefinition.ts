@@ -1,6 +1,17 @@
 import type { PermissionRequirement } from '@domkrat/core/employees/permissions';
 import type { ComponentType } from 'react';
+import type { IconComponent } from '../ui';
+import type { MenuGroupName } from './menuGroups';
 import type { RouteParams } from './routeParams';
+
+interface ScreenMenuEntry {
+  group: MenuGroupName;
+  /** The sort key within the group. */
+  position: number;
+  title: string;
+  subtitle?: string;
+  icon: IconComponent;
+}
 
 export interface ScreenDefinition {
   name: keyof RouteParams;
@@ -9,4 +20,6 @@ export interface ScreenDefinition {
   path: string;
   /** The default is every employee. */
   permission?: PermissionRequirement;
+  /** Lists the screen in a menu, for employees who have `permission`. */
+  menuEntry?: ScreenMenuEntry;
 }

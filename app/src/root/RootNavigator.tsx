@@ -4,9 +4,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import type { RouteParams } from '../navigation/routeParams';
 import { useThemeColors, useIsDarkTheme } from '../theme';
+import { stackScreens } from './manifests';
 import { PermissionGate } from './PermissionGate';
 import { SessionOverlays } from './SessionOverlays';
-import { stackScreens } from './stackScreens';
 import { TabNavigator } from './TabNavigator';
 import type { LinkSource } from './useLinkSource';
 

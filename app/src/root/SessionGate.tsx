@@ -10,6 +10,7 @@ import { createSession } from '../session/createSession';
 import { SessionContext, type Session } from '../session/SessionContext';
 import { useSessionLifecycle } from '../session/useSessionLifecycle';
 import { showErrorToast } from '../stores/toastStore';
+import { manifests } from './manifests';
 
 function SessionProvider({
   session,
@@ -48,6 +49,7 @@ export function SessionGate({
         apiUrl,
         tokens,
         tokenStorage,
+        manifests,
         onEnded: () => setSession('signed_out'),
       });
       runningSession.current = newSession;

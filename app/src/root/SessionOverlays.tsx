@@ -1,10 +1,6 @@
 import type { ReactNode } from 'react';
-import { ProcedureBanner } from '../modules/knowledge/components/ProcedureBanner';
-import { PhotoUploader } from '../modules/media/components/PhotoUploader';
-import { PushRegistration } from '../modules/notifications/components/PushRegistration';
-import { IncomingCallOverlay } from '../modules/telephony/components/IncomingCallOverlay';
-import { WidgetPublisher } from '../modules/widgets/components/WidgetPublisher';
 import { ConfirmationSheet } from '../ui/ConfirmationSheet';
+import { sessionOverlays } from './manifests';
 import { usePreparedSearchIndexes } from './usePreparedSearchIndexes';
 
 /** Components that stay mounted above every screen while an employee is signed in. */
@@ -13,12 +9,10 @@ export function SessionOverlays(): ReactNode {
 
   return (
     <>
-      <PushRegistration />
-      <PhotoUploader />
-      <WidgetPublisher />
-      <IncomingCallOverlay />
+      {sessionOverlays.map(({ component: Overlay }, index) => (
+        <Overlay key={index} />
+      ))}
       <ConfirmationSheet />
-      <ProcedureBanner />
     </>
   );
 }

@@ -7,6 +7,7 @@ import { createApiClient } from '../api/createApiClient';
 import { getErrorMessage } from '../api/getErrorMessage';
 import { appStorage } from '../common/appStorage';
 import type { TokenStorage } from '../device/deviceAdapters';
+import type { ModuleManifest } from '../manifest/moduleManifest';
 import { showErrorToast, showToast } from '../stores/toastStore';
 import { clearStoredCache } from '../sync/cacheStorage';
 import { createSyncEngine } from '../sync/createSyncEngine';
@@ -18,10 +19,17 @@ interface SessionOptions {
   apiUrl: string;
   tokens: SessionTokens;
   tokenStorage: TokenStorage;
+  manifests: ModuleManifest[];
   onEnded: () => void;
 }
 
-export function createSession({ apiUrl, tokens, tokenStorage, onEnded }: SessionOptions): Session {
+export function createSession({
+  apiUrl,
+  tokens,
+  tokenStorage,
+  manifests,
+  onEnded,
+}: SessionOptions): Session {
   const queryClient = createQueryClient();
   let isEnded = false;
 
@@ -42,8 +50,10 @@ export function createSession({ apiUrl, tokens, tokenStorage, onEnded }: Session
     employeeId: tokens.employee_id,
     api,
     storage: appStorage,
+    operationDefinitions: manifests.flatMap(({ operations = [] }) => operations),
     generateId: randomUUID,
-    onWriteResponse: (response) => reportWriteResponse(response, sync.store.getState().tables),
+    onWriteResponse: (response) =>
+      reportWriteResponse(response, manifests, sync.store.getState().tables),
     onOperationRejected: ({ description }, error) =>
       showToast('error', `Не отправлено: ${description.title}`, getErrorMessage(error)),
     onCacheReset: () => void queryClient.resetQueries(),

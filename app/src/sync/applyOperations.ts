@@ -1,20 +1,17 @@
 import type { Operation } from './operation';
-import { operationDefinitions } from './operationDefinitions';
 import type { Cache, SyncContext } from './syncState';
 import { TablesDraft, type Tables } from './tables';
-
-const definitionsByType = new Map(
-  operationDefinitions.map((definition) => [definition.type, definition]),
-);
 
 export function applyOperations(
   tables: Tables,
   operations: readonly Operation[],
-  employeeId: string,
+  { employeeId, operationDefinitions }: SyncContext,
 ): Tables {
   const draft = new TablesDraft(tables);
   for (const { type, payload, editedAt } of operations) {
-    definitionsByType.get(type)?.applyEdit(draft, payload, { editedAt, employeeId });
+    operationDefinitions
+      .find((definition) => definition.type === type)
+      ?.applyEdit(draft, payload, { editedAt, employeeId });
   }
   return draft.tables;
 }
@@ -25,7 +22,7 @@ export function isIncludedInCache(operation: Operation, cache: Cache): boolean {
 
 /** Stores `cache` and `operations` together with the tables that follow from them. */
 export function publishState(
-  { store, employeeId }: SyncContext,
+  context: SyncContext,
   cache: Cache,
   operations: readonly Operation[],
 ): void {
@@ -33,9 +30,9 @@ export function publishState(
     (operation) => operation.status !== 'rejected' && !isIncludedInCache(operation, cache),
   );
 
-  store.setState({
+  context.store.setState({
     cache,
     operations,
-    tables: applyOperations(cache.tables, visibleOperations, employeeId),
+    tables: applyOperations(cache.tables, visibleOperations, context),
   });
 }

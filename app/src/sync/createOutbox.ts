@@ -59,7 +59,7 @@ export function createOutbox(context: SyncContext, onOperationQueued: () => void
 
         store.setState(({ operations, tables }) => ({
           operations: [...operations, operation],
-          tables: applyOperations(tables, [operation], context.employeeId),
+          tables: applyOperations(tables, [operation], context),
         }));
       } finally {
         enqueueMutex.release();

@@ -4,7 +4,7 @@ import type { RevenueByDate } from '@domkrat/core/dashboard/schemas';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/createApiClient';
 import type { KeyValueStorage } from './keyValueStorage';
-import type { Operation } from './operation';
+import type { Operation, OperationDefinition } from './operation';
 import { createEmptyTables, type Tables } from './tables';
 
 /** The server's data as of `revision`. */
@@ -43,6 +43,7 @@ export interface SyncDependencies {
   employeeId: string;
   api: ApiClient;
   storage: KeyValueStorage;
+  operationDefinitions: readonly OperationDefinition<unknown>[];
   generateId: () => string;
   /** Receives every successful write, for its warnings and conflicts. */
   onWriteResponse: (response: WriteResponse<unknown>) => void;

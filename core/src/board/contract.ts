@@ -1,10 +1,15 @@
+import type { ModuleContract } from '../api/moduleContract';
 import { boardColumnSchema } from './schemas';
 
-export type BoardResponseCode =
-  | 'column_limit_reached'
-  | 'column_title_taken'
-  | 'column_position_fixed'
-  | 'system_column_required'
-  | 'invalid_target_column';
+export const boardContract = {
+  responseCodes: [
+    'column_limit_reached',
+    'column_title_taken',
+    'column_position_fixed',
+    'system_column_required',
+    'invalid_target_column',
+  ],
+  syncedTables: { board_columns: boardColumnSchema },
+} as const satisfies ModuleContract;
 
-export const boardSyncedTables = { board_columns: boardColumnSchema };
+export type BoardResponseCode = (typeof boardContract.responseCodes)[number];

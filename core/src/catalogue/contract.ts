@@ -1,6 +1,10 @@
+import type { ModuleContract } from '../api/moduleContract';
 import { servicePackageSchema, serviceSchema } from './schemas';
 
-export const catalogueSyncedTables = {
-  services: serviceSchema,
-  service_packages: servicePackageSchema,
-};
+export const catalogueContract = {
+  responseCodes: [],
+  syncedTables: {
+    services: serviceSchema,
+    service_packages: servicePackageSchema,
+  },
+} as const satisfies ModuleContract;

@@ -1,6 +1,9 @@
+import type { ModuleContract } from '../api/moduleContract';
 import { clientSchema, vehicleSchema } from './schemas';
 
-export type ClientResponseCode =
-  'duplicate_phone' | 'duplicate_plate' | 'unusual_vin' | 'mileage_decreased';
+export const clientContract = {
+  responseCodes: ['duplicate_phone', 'duplicate_plate', 'unusual_vin', 'mileage_decreased'],
+  syncedTables: { clients: clientSchema, vehicles: vehicleSchema },
+} as const satisfies ModuleContract;
 
-export const clientSyncedTables = { clients: clientSchema, vehicles: vehicleSchema };
+export type ClientResponseCode = (typeof clientContract.responseCodes)[number];

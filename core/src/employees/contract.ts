@@ -1,10 +1,15 @@
+import type { ModuleContract } from '../api/moduleContract';
 import { employeeSchema } from './schemas';
 
-export type EmployeeResponseCode =
-  | 'login_in_use'
-  | 'login_required'
-  | 'director_required'
-  | 'permission_not_grantable'
-  | 'last_director';
+export const employeeContract = {
+  responseCodes: [
+    'login_in_use',
+    'login_required',
+    'director_required',
+    'permission_not_grantable',
+    'last_director',
+  ],
+  syncedTables: { employees: employeeSchema },
+} as const satisfies ModuleContract;
 
-export const employeeSyncedTables = { employees: employeeSchema };
+export type EmployeeResponseCode = (typeof employeeContract.responseCodes)[number];

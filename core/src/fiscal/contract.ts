@@ -1,6 +1,14 @@
-export type FiscalResponseCode =
-  | 'register_unavailable'
-  | 'receipt_already_resolved'
-  | 'receipt_already_recorded'
-  | 'receipt_amount_mismatch'
-  | 'receipt_operation_mismatch';
+import type { ModuleContract } from '../api/moduleContract';
+
+export const fiscalContract = {
+  responseCodes: [
+    'register_unavailable',
+    'receipt_already_resolved',
+    'receipt_already_recorded',
+    'receipt_amount_mismatch',
+    'receipt_operation_mismatch',
+  ],
+  syncedTables: {},
+} as const satisfies ModuleContract;
+
+export type FiscalResponseCode = (typeof fiscalContract.responseCodes)[number];

@@ -1,5 +1,9 @@
+import type { ModuleContract } from '../api/moduleContract';
 import { acknowledgementSchema, docSchema } from './schemas';
 
-export type KnowledgeResponseCode = 'doc_changed';
+export const knowledgeContract = {
+  responseCodes: ['doc_changed'],
+  syncedTables: { docs: docSchema, acknowledgements: acknowledgementSchema },
+} as const satisfies ModuleContract;
 
-export const knowledgeSyncedTables = { docs: docSchema, acknowledgements: acknowledgementSchema };
+export type KnowledgeResponseCode = (typeof knowledgeContract.responseCodes)[number];

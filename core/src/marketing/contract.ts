@@ -1,5 +1,9 @@
+import type { ModuleContract } from '../api/moduleContract';
 import { reviewSchema } from './schemas';
 
-export type MarketingResponseCode = 'review_before_handover' | 'review_exists';
+export const marketingContract = {
+  responseCodes: ['review_before_handover', 'review_exists'],
+  syncedTables: { reviews: reviewSchema },
+} as const satisfies ModuleContract;
 
-export const marketingSyncedTables = { reviews: reviewSchema };
+export type MarketingResponseCode = (typeof marketingContract.responseCodes)[number];

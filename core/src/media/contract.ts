@@ -1,2 +1,13 @@
-export type MediaResponseCode =
-  'unsupported_photo' | 'unsupported_video' | 'media_too_large' | 'photo_limit_exceeded';
+import type { ModuleContract } from '../api/moduleContract';
+
+export const mediaContract = {
+  responseCodes: [
+    'unsupported_photo',
+    'unsupported_video',
+    'media_too_large',
+    'photo_limit_exceeded',
+  ],
+  syncedTables: {},
+} as const satisfies ModuleContract;
+
+export type MediaResponseCode = (typeof mediaContract.responseCodes)[number];

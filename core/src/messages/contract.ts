@@ -1,10 +1,18 @@
+import type { ModuleContract } from '../api/moduleContract';
 import { messageLogSchema, messageTemplateSchema, telegramChatSchema } from './schemas';
 
-export type MessageResponseCode =
-  'order_not_ready' | 'reminder_without_plan' | 'reminder_too_soon' | 'telegram_not_configured';
+export const messageContract = {
+  responseCodes: [
+    'order_not_ready',
+    'reminder_without_plan',
+    'reminder_too_soon',
+    'telegram_not_configured',
+  ],
+  syncedTables: {
+    message_logs: messageLogSchema,
+    message_templates: messageTemplateSchema,
+    telegram_chats: telegramChatSchema,
+  },
+} as const satisfies ModuleContract;
 
-export const messageSyncedTables = {
-  message_logs: messageLogSchema,
-  message_templates: messageTemplateSchema,
-  telegram_chats: telegramChatSchema,
-};
+export type MessageResponseCode = (typeof messageContract.responseCodes)[number];

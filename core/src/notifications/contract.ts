@@ -1,3 +1,7 @@
+import type { ModuleContract } from '../api/moduleContract';
 import { notificationSchema } from './schemas';
 
-export const notificationSyncedTables = { notifications: notificationSchema };
+export const notificationContract = {
+  responseCodes: [],
+  syncedTables: { notifications: notificationSchema },
+} as const satisfies ModuleContract;

@@ -1,15 +1,20 @@
+import type { ModuleContract } from '../api/moduleContract';
 import { workOrderSchema } from './schemas';
 
-export type OrderResponseCode =
-  | 'order_closed'
-  | 'order_cancelled'
-  | 'handover_required'
-  | 'order_client_locked'
-  | 'order_has_payments'
-  | 'vehicle_client_mismatch'
-  | 'too_many_lines'
-  | 'too_many_order_photos'
-  | 'order_total_too_large'
-  | 'line_deleted';
+export const orderContract = {
+  responseCodes: [
+    'order_closed',
+    'order_cancelled',
+    'handover_required',
+    'order_client_locked',
+    'order_has_payments',
+    'vehicle_client_mismatch',
+    'too_many_lines',
+    'too_many_order_photos',
+    'order_total_too_large',
+    'line_deleted',
+  ],
+  syncedTables: { work_orders: workOrderSchema },
+} as const satisfies ModuleContract;
 
-export const orderSyncedTables = { work_orders: workOrderSchema };
+export type OrderResponseCode = (typeof orderContract.responseCodes)[number];

@@ -1,6 +1,10 @@
+import type { ModuleContract } from '../api/moduleContract';
 import { integrationSchema, organisationSchema } from './schemas';
 
-export const organisationSyncedTables = {
-  organisations: organisationSchema,
-  integrations: integrationSchema,
-};
+export const organisationContract = {
+  responseCodes: [],
+  syncedTables: {
+    organisations: organisationSchema,
+    integrations: integrationSchema,
+  },
+} as const satisfies ModuleContract;

@@ -1,10 +1,15 @@
+import type { ModuleContract } from '../api/moduleContract';
 import { payEntrySchema } from './schemas';
 
-export type PayrollResponseCode =
-  | 'payout_exceeds_balance'
-  | 'payout_recipient_required'
-  | 'payout_confirmed'
-  | 'pay_entry_reversed'
-  | 'pay_entry_not_reversible';
+export const payrollContract = {
+  responseCodes: [
+    'payout_exceeds_balance',
+    'payout_recipient_required',
+    'payout_confirmed',
+    'pay_entry_reversed',
+    'pay_entry_not_reversible',
+  ],
+  syncedTables: { pay_entries: payEntrySchema },
+} as const satisfies ModuleContract;
 
-export const payrollSyncedTables = { pay_entries: payEntrySchema };
+export type PayrollResponseCode = (typeof payrollContract.responseCodes)[number];

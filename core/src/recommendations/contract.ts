@@ -1,5 +1,9 @@
+import type { ModuleContract } from '../api/moduleContract';
 import { recommendationSchema } from './schemas';
 
-export type RecommendationResponseCode = 'recommendation_closed';
+export const recommendationContract = {
+  responseCodes: ['recommendation_closed'],
+  syncedTables: { recommendations: recommendationSchema },
+} as const satisfies ModuleContract;
 
-export const recommendationSyncedTables = { recommendations: recommendationSchema };
+export type RecommendationResponseCode = (typeof recommendationContract.responseCodes)[number];

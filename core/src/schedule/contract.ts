@@ -1,21 +1,26 @@
+import type { ModuleContract } from '../api/moduleContract';
 import { absenceSchema, baySchema, bookingSchema, workingHoursSchema } from './schemas';
 
-export type ScheduleResponseCode =
-  | 'booking_overlap'
-  | 'booking_interval_invalid'
-  | 'booking_too_long'
-  | 'booking_mechanic_inactive'
-  | 'booking_bay_archived'
-  | 'booking_order_finished'
-  | 'booking_vehicle_mismatch'
-  | 'booking_vehicle_required'
-  | 'booking_already_arrived'
-  | 'booking_not_active'
-  | 'outside_working_hours';
+export const scheduleContract = {
+  responseCodes: [
+    'booking_overlap',
+    'booking_interval_invalid',
+    'booking_too_long',
+    'booking_mechanic_inactive',
+    'booking_bay_archived',
+    'booking_order_finished',
+    'booking_vehicle_mismatch',
+    'booking_vehicle_required',
+    'booking_already_arrived',
+    'booking_not_active',
+    'outside_working_hours',
+  ],
+  syncedTables: {
+    bookings: bookingSchema,
+    bays: baySchema,
+    working_hours: workingHoursSchema,
+    absences: absenceSchema,
+  },
+} as const satisfies ModuleContract;
 
-export const scheduleSyncedTables = {
-  bookings: bookingSchema,
-  bays: baySchema,
-  working_hours: workingHoursSchema,
-  absences: absenceSchema,
-};
+export type ScheduleResponseCode = (typeof scheduleContract.responseCodes)[number];

@@ -1,10 +1,15 @@
+import type { ModuleContract } from '../api/moduleContract';
 import { categorySchema, itemSchema } from './schemas';
 
-export type StockResponseCode =
-  | 'negative_stock'
-  | 'duplicate_barcode'
-  | 'duplicate_category'
-  | 'category_deleted'
-  | 'counts_skipped';
+export const stockContract = {
+  responseCodes: [
+    'negative_stock',
+    'duplicate_barcode',
+    'duplicate_category',
+    'category_deleted',
+    'counts_skipped',
+  ],
+  syncedTables: { categories: categorySchema, items: itemSchema },
+} as const satisfies ModuleContract;
 
-export const stockSyncedTables = { categories: categorySchema, items: itemSchema };
+export type StockResponseCode = (typeof stockContract.responseCodes)[number];

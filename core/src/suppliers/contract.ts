@@ -1,10 +1,15 @@
+import type { ModuleContract } from '../api/moduleContract';
 import { supplierSchema } from './schemas';
 
-export type SupplierResponseCode =
-  | 'duplicate_invoice'
-  | 'supplier_order_locked'
-  | 'supplier_order_received'
-  | 'supplier_entry_irreversible'
-  | 'supplier_has_debt';
+export const supplierContract = {
+  responseCodes: [
+    'duplicate_invoice',
+    'supplier_order_locked',
+    'supplier_order_received',
+    'supplier_entry_irreversible',
+    'supplier_has_debt',
+  ],
+  syncedTables: { suppliers: supplierSchema },
+} as const satisfies ModuleContract;
 
-export const supplierSyncedTables = { suppliers: supplierSchema };
+export type SupplierResponseCode = (typeof supplierContract.responseCodes)[number];

@@ -1,5 +1,9 @@
+import type { ModuleContract } from '../api/moduleContract';
 import { callSchema } from './schemas';
 
-export type TelephonyResponseCode = 'call_not_missed';
+export const telephonyContract = {
+  responseCodes: ['call_not_missed'],
+  syncedTables: { calls: callSchema },
+} as const satisfies ModuleContract;
 
-export const telephonySyncedTables = { calls: callSchema };
+export type TelephonyResponseCode = (typeof telephonyContract.responseCodes)[number];

@@ -1,4 +1,6 @@
-import type { ScreenDefinition } from '../../navigation/screenDefinition';
+import { KanbanIcon } from 'phosphor-react-native/src/icons/Kanban';
+import type { ModuleManifest } from '../../manifest/moduleManifest';
+import { boardCodeMessages } from './model/codeMessages';
 import { BoardColumnsScreen } from './screens/BoardColumnsScreen';
 
 declare module '../../navigation/routeParams' {
@@ -7,11 +9,21 @@ declare module '../../navigation/routeParams' {
   }
 }
 
-export const boardScreens: ScreenDefinition[] = [
-  {
-    name: 'BoardColumns',
-    component: BoardColumnsScreen,
-    path: 'board-columns',
-    permission: 'settings.manage',
-  },
-];
+export const boardManifest = {
+  screens: [
+    {
+      name: 'BoardColumns',
+      component: BoardColumnsScreen,
+      path: 'board-columns',
+      permission: 'settings.manage',
+      menuEntry: {
+        group: 'shopSettings',
+        position: 30,
+        title: 'Этапы доски',
+        subtitle: 'Названия и порядок колонок',
+        icon: KanbanIcon,
+      },
+    },
+  ],
+  codeMessages: boardCodeMessages,
+} satisfies ModuleManifest;

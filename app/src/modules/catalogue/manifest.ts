@@ -1,7 +1,11 @@
-import type { ScreenDefinition } from '../../navigation/screenDefinition';
+import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
+import type { ModuleManifest } from '../../manifest/moduleManifest';
+import { catalogueActionDescriptions } from './model/catalogueActionDescriptions';
+import { catalogueFieldFormats } from './model/fieldFormats';
 import { CatalogueScreen } from './screens/CatalogueScreen';
 import { PackageFormScreen } from './screens/PackageFormScreen';
 import { ServiceFormScreen } from './screens/ServiceFormScreen';
+import { catalogueOperations } from './services/catalogueOperations';
 
 declare module '../../navigation/routeParams' {
   interface RouteParams {
@@ -11,18 +15,28 @@ declare module '../../navigation/routeParams' {
   }
 }
 
-export const catalogueScreens: ScreenDefinition[] = [
-  { name: 'Catalogue', component: CatalogueScreen, path: 'catalogue' },
-  {
-    name: 'ServiceForm',
-    component: ServiceFormScreen,
-    path: 'service-form',
-    permission: 'stock.edit',
-  },
-  {
-    name: 'PackageForm',
-    component: PackageFormScreen,
-    path: 'package-form',
-    permission: 'stock.edit',
-  },
-];
+export const catalogueManifest = {
+  screens: [
+    {
+      name: 'Catalogue',
+      component: CatalogueScreen,
+      path: 'catalogue',
+      menuEntry: { group: 'work', position: 20, title: 'Прайс', icon: ListChecksIcon },
+    },
+    {
+      name: 'ServiceForm',
+      component: ServiceFormScreen,
+      path: 'service-form',
+      permission: 'stock.edit',
+    },
+    {
+      name: 'PackageForm',
+      component: PackageFormScreen,
+      path: 'package-form',
+      permission: 'stock.edit',
+    },
+  ],
+  operations: catalogueOperations,
+  fieldFormats: { services: catalogueFieldFormats },
+  actionDescriptions: catalogueActionDescriptions,
+} satisfies ModuleManifest;

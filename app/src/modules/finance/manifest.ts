@@ -1,4 +1,7 @@
-import type { ScreenDefinition } from '../../navigation/screenDefinition';
+import { ChartBarIcon } from 'phosphor-react-native/src/icons/ChartBar';
+import type { ModuleManifest } from '../../manifest/moduleManifest';
+import { financeCodeMessages } from './model/codeMessages';
+import { financeActionDescriptions } from './model/financeActionDescriptions';
 import { AnalyticsScreen } from './screens/AnalyticsScreen';
 import { CashFlowDayScreen } from './screens/CashFlowDayScreen';
 import { CashFlowScreen } from './screens/CashFlowScreen';
@@ -17,10 +20,20 @@ declare module '../../navigation/routeParams' {
 
 const permission = 'finance.view';
 
-export const financeScreens: ScreenDefinition[] = [
-  { name: 'Finance', component: FinanceScreen, path: 'finance', permission },
-  { name: 'CashFlow', component: CashFlowScreen, path: 'cash-flow', permission },
-  { name: 'CashFlowDay', component: CashFlowDayScreen, path: 'cash-flow/:date', permission },
-  { name: 'Expenses', component: ExpensesScreen, path: 'expenses', permission },
-  { name: 'Analytics', component: AnalyticsScreen, path: 'analytics', permission },
-];
+export const financeManifest = {
+  screens: [
+    {
+      name: 'Finance',
+      component: FinanceScreen,
+      path: 'finance',
+      permission,
+      menuEntry: { group: 'money', position: 20, title: 'Финансы', icon: ChartBarIcon },
+    },
+    { name: 'CashFlow', component: CashFlowScreen, path: 'cash-flow', permission },
+    { name: 'CashFlowDay', component: CashFlowDayScreen, path: 'cash-flow/:date', permission },
+    { name: 'Expenses', component: ExpensesScreen, path: 'expenses', permission },
+    { name: 'Analytics', component: AnalyticsScreen, path: 'analytics', permission },
+  ],
+  codeMessages: financeCodeMessages,
+  actionDescriptions: financeActionDescriptions,
+} satisfies ModuleManifest;

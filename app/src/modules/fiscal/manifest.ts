@@ -1,5 +1,8 @@
 import { REGISTER_STATUS_PERMISSIONS } from '@domkrat/core/fiscal/schemas';
-import type { ScreenDefinition } from '../../navigation/screenDefinition';
+import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
+import type { ModuleManifest } from '../../manifest/moduleManifest';
+import { fiscalCodeMessages } from './model/codeMessages';
+import { fiscalActionDescriptions } from './model/fiscalActionDescriptions';
 import { ReceiptScreen } from './screens/ReceiptScreen';
 import { RegisterStatusScreen } from './screens/RegisterStatusScreen';
 import { ResolveReceiptScreen } from './screens/ResolveReceiptScreen';
@@ -14,19 +17,34 @@ declare module '../../navigation/routeParams' {
   }
 }
 
-export const fiscalScreens: ScreenDefinition[] = [
-  { name: 'Receipt', component: ReceiptScreen, path: 'receipt/:documentId' },
-  {
-    name: 'ResolveReceipt',
-    component: ResolveReceiptScreen,
-    path: 'resolve-receipt/:documentId',
-    permission: 'settings.manage',
-  },
-  { name: 'UnresolvedReceipts', component: UnresolvedReceiptsScreen, path: 'unresolved-receipts' },
-  {
-    name: 'RegisterStatus',
-    component: RegisterStatusScreen,
-    path: 'register-status',
-    permission: REGISTER_STATUS_PERMISSIONS,
-  },
-];
+export const fiscalManifest = {
+  screens: [
+    { name: 'Receipt', component: ReceiptScreen, path: 'receipt/:documentId' },
+    {
+      name: 'ResolveReceipt',
+      component: ResolveReceiptScreen,
+      path: 'resolve-receipt/:documentId',
+      permission: 'settings.manage',
+    },
+    {
+      name: 'UnresolvedReceipts',
+      component: UnresolvedReceiptsScreen,
+      path: 'unresolved-receipts',
+    },
+    {
+      name: 'RegisterStatus',
+      component: RegisterStatusScreen,
+      path: 'register-status',
+      permission: REGISTER_STATUS_PERMISSIONS,
+      menuEntry: {
+        group: 'paymentSettings',
+        position: 10,
+        title: 'Онлайн-касса',
+        subtitle: 'Подключение и состояние',
+        icon: CashRegisterIcon,
+      },
+    },
+  ],
+  codeMessages: fiscalCodeMessages,
+  actionDescriptions: fiscalActionDescriptions,
+} satisfies ModuleManifest;

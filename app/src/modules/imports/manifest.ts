@@ -1,5 +1,8 @@
 import { ANY_IMPORT_PERMISSION } from '@domkrat/core/imports/fields';
-import type { ScreenDefinition } from '../../navigation/screenDefinition';
+import { TableIcon } from 'phosphor-react-native/src/icons/Table';
+import type { ModuleManifest } from '../../manifest/moduleManifest';
+import { importCodeMessages } from './model/codeMessages';
+import { importActionDescriptions } from './model/importActionDescriptions';
 import { ImportScreen } from './screens/ImportScreen';
 
 declare module '../../navigation/routeParams' {
@@ -8,6 +11,16 @@ declare module '../../navigation/routeParams' {
   }
 }
 
-export const importScreens: ScreenDefinition[] = [
-  { name: 'Import', component: ImportScreen, path: 'import', permission: ANY_IMPORT_PERMISSION },
-];
+export const importManifest = {
+  screens: [
+    {
+      name: 'Import',
+      component: ImportScreen,
+      path: 'import',
+      permission: ANY_IMPORT_PERMISSION,
+      menuEntry: { group: 'management', position: 10, title: 'Импорт и экспорт', icon: TableIcon },
+    },
+  ],
+  codeMessages: importCodeMessages,
+  actionDescriptions: importActionDescriptions,
+} satisfies ModuleManifest;

@@ -1,8 +1,13 @@
 import type { DocKind } from '@domkrat/core/knowledge/schemas';
-import type { ScreenDefinition } from '../../navigation/screenDefinition';
+import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
+import type { ModuleManifest } from '../../manifest/moduleManifest';
+import { ProcedureBanner } from './components/ProcedureBanner';
+import { knowledgeCodeMessages } from './model/codeMessages';
+import { knowledgeActionDescriptions } from './model/knowledgeActionDescriptions';
 import { DocEditorScreen } from './screens/DocEditorScreen';
 import { DocScreen } from './screens/DocScreen';
 import { KnowledgeBaseScreen } from './screens/KnowledgeBaseScreen';
+import { acknowledgeDocOperation } from './services/docRequests';
 
 declare module '../../navigation/routeParams' {
   interface RouteParams {
@@ -12,13 +17,24 @@ declare module '../../navigation/routeParams' {
   }
 }
 
-export const knowledgeScreens: ScreenDefinition[] = [
-  { name: 'KnowledgeBase', component: KnowledgeBaseScreen, path: 'knowledge-base' },
-  { name: 'Doc', component: DocScreen, path: 'doc/:docId' },
-  {
-    name: 'DocEditor',
-    component: DocEditorScreen,
-    path: 'doc-editor',
-    permission: 'knowledge.edit',
-  },
-];
+export const knowledgeManifest = {
+  screens: [
+    {
+      name: 'KnowledgeBase',
+      component: KnowledgeBaseScreen,
+      path: 'knowledge-base',
+      menuEntry: { group: 'work', position: 30, title: 'База знаний', icon: BookOpenTextIcon },
+    },
+    { name: 'Doc', component: DocScreen, path: 'doc/:docId' },
+    {
+      name: 'DocEditor',
+      component: DocEditorScreen,
+      path: 'doc-editor',
+      permission: 'knowledge.edit',
+    },
+  ],
+  overlays: [{ component: ProcedureBanner, zOrder: 1 }],
+  operations: [acknowledgeDocOperation],
+  codeMessages: knowledgeCodeMessages,
+  actionDescriptions: knowledgeActionDescriptions,
+} satisfies ModuleManifest;

@@ -1,5 +1,8 @@
 import type { TemplateName } from '@domkrat/core/messages/templates';
-import type { ScreenDefinition } from '../../navigation/screenDefinition';
+import { ChatCircleTextIcon } from 'phosphor-react-native/src/icons/ChatCircleText';
+import type { ModuleManifest } from '../../manifest/moduleManifest';
+import { messageCodeMessages } from './model/codeMessages';
+import { messageActionDescriptions } from './model/messageActionDescriptions';
 import { ClientMessagesScreen } from './screens/ClientMessagesScreen';
 import { MessageLogScreen } from './screens/MessageLogScreen';
 import { MessageSettingsScreen } from './screens/MessageSettingsScreen';
@@ -14,24 +17,36 @@ declare module '../../navigation/routeParams' {
   }
 }
 
-export const messageScreens: ScreenDefinition[] = [
-  {
-    name: 'MessageLog',
-    component: MessageLogScreen,
-    path: 'messages',
-    permission: ['clients.edit', 'marketing.manage'],
-  },
-  { name: 'ClientMessages', component: ClientMessagesScreen, path: 'client/:clientId/messages' },
-  {
-    name: 'MessageSettings',
-    component: MessageSettingsScreen,
-    path: 'settings/messages',
-    permission: 'settings.manage',
-  },
-  {
-    name: 'MessageTemplate',
-    component: MessageTemplateScreen,
-    path: 'settings/messages/:template',
-    permission: 'settings.manage',
-  },
-];
+export const messageManifest = {
+  screens: [
+    {
+      name: 'MessageLog',
+      component: MessageLogScreen,
+      path: 'messages',
+      permission: ['clients.edit', 'marketing.manage'],
+      menuEntry: { group: 'clients', position: 40, title: 'Сообщения', icon: ChatCircleTextIcon },
+    },
+    { name: 'ClientMessages', component: ClientMessagesScreen, path: 'client/:clientId/messages' },
+    {
+      name: 'MessageSettings',
+      component: MessageSettingsScreen,
+      path: 'settings/messages',
+      permission: 'settings.manage',
+      menuEntry: {
+        group: 'clientSettings',
+        position: 30,
+        title: 'Сообщения клиентам',
+        subtitle: 'Мессенджеры, шаблоны, напоминания',
+        icon: ChatCircleTextIcon,
+      },
+    },
+    {
+      name: 'MessageTemplate',
+      component: MessageTemplateScreen,
+      path: 'settings/messages/:template',
+      permission: 'settings.manage',
+    },
+  ],
+  codeMessages: messageCodeMessages,
+  actionDescriptions: messageActionDescriptions,
+} satisfies ModuleManifest;

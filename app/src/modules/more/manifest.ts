@@ -1,4 +1,5 @@
-import type { ScreenDefinition } from '../../navigation/screenDefinition';
+import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
+import type { ModuleManifest } from '../../manifest/moduleManifest';
 import { OutboxScreen } from './screens/OutboxScreen';
 
 declare module '../../navigation/routeParams' {
@@ -7,6 +8,13 @@ declare module '../../navigation/routeParams' {
   }
 }
 
-export const moreScreens: ScreenDefinition[] = [
-  { name: 'Outbox', component: OutboxScreen, path: 'outbox' },
-];
+export const moreManifest = {
+  screens: [
+    {
+      name: 'Outbox',
+      component: OutboxScreen,
+      path: 'outbox',
+      menuEntry: { group: 'app', position: 20, title: 'Не отправлено', icon: CloudArrowUpIcon },
+    },
+  ],
+} satisfies ModuleManifest;

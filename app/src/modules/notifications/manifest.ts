@@ -1,5 +1,7 @@
-import type { ScreenDefinition } from '../../navigation/screenDefinition';
+import type { ModuleManifest } from '../../manifest/moduleManifest';
+import { PushRegistration } from './components/PushRegistration';
 import { NotificationListScreen } from './screens/NotificationListScreen';
+import { markNotificationsReadOperation } from './services/notificationRequests';
 
 declare module '../../navigation/routeParams' {
   interface RouteParams {
@@ -7,6 +9,8 @@ declare module '../../navigation/routeParams' {
   }
 }
 
-export const notificationScreens: ScreenDefinition[] = [
-  { name: 'Notifications', component: NotificationListScreen, path: 'notifications' },
-];
+export const notificationManifest = {
+  screens: [{ name: 'Notifications', component: NotificationListScreen, path: 'notifications' }],
+  overlays: [{ component: PushRegistration }],
+  operations: [markNotificationsReadOperation],
+} satisfies ModuleManifest;

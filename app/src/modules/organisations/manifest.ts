@@ -1,4 +1,11 @@
-import type { ScreenDefinition } from '../../navigation/screenDefinition';
+import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
+import { GearIcon } from 'phosphor-react-native/src/icons/Gear';
+import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
+import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
+import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
+import { UserSwitchIcon } from 'phosphor-react-native/src/icons/UserSwitch';
+import type { ModuleManifest } from '../../manifest/moduleManifest';
+import { organisationActionDescriptions } from './model/organisationActionDescriptions';
 import { LoyaltySettingsScreen } from './screens/LoyaltySettingsScreen';
 import { OrganisationDetailsScreen } from './screens/OrganisationDetailsScreen';
 import { SbpSettingsScreen } from './screens/SbpSettingsScreen';
@@ -19,26 +26,80 @@ declare module '../../navigation/routeParams' {
 
 const permission = 'settings.manage';
 
-export const organisationScreens: ScreenDefinition[] = [
-  { name: 'Settings', component: SettingsScreen, path: 'settings', permission },
-  {
-    name: 'OrganisationDetails',
-    component: OrganisationDetailsScreen,
-    path: 'settings/details',
-    permission,
-  },
-  {
-    name: 'WarrantySettings',
-    component: WarrantySettingsScreen,
-    path: 'settings/warranty',
-    permission,
-  },
-  { name: 'TillMode', component: TillModeScreen, path: 'settings/till-mode', permission },
-  { name: 'SbpSettings', component: SbpSettingsScreen, path: 'settings/sbp', permission },
-  {
-    name: 'LoyaltySettings',
-    component: LoyaltySettingsScreen,
-    path: 'settings/loyalty',
-    permission,
-  },
-];
+export const organisationManifest = {
+  screens: [
+    {
+      name: 'Settings',
+      component: SettingsScreen,
+      path: 'settings',
+      permission,
+      menuEntry: { group: 'management', position: 30, title: 'Настройки', icon: GearIcon },
+    },
+    {
+      name: 'OrganisationDetails',
+      component: OrganisationDetailsScreen,
+      path: 'settings/details',
+      permission,
+      menuEntry: {
+        group: 'shopSettings',
+        position: 10,
+        title: 'Реквизиты и налоги',
+        subtitle: 'Для документов и чеков',
+        icon: BuildingsIcon,
+      },
+    },
+    {
+      name: 'WarrantySettings',
+      component: WarrantySettingsScreen,
+      path: 'settings/warranty',
+      permission,
+      menuEntry: {
+        group: 'shopSettings',
+        position: 20,
+        title: 'Гарантия',
+        subtitle: 'Текст в заказ-наряде и акте',
+        icon: ShieldCheckIcon,
+      },
+    },
+    {
+      name: 'TillMode',
+      component: TillModeScreen,
+      path: 'settings/till-mode',
+      permission,
+      menuEntry: {
+        group: 'paymentSettings',
+        position: 20,
+        title: 'Режим кассы',
+        subtitle: 'Кто принимает оплату',
+        icon: UserSwitchIcon,
+      },
+    },
+    {
+      name: 'SbpSettings',
+      component: SbpSettingsScreen,
+      path: 'settings/sbp',
+      permission,
+      menuEntry: {
+        group: 'paymentSettings',
+        position: 30,
+        title: 'Оплата по СБП',
+        subtitle: 'QR-код вашего банка',
+        icon: QrCodeIcon,
+      },
+    },
+    {
+      name: 'LoyaltySettings',
+      component: LoyaltySettingsScreen,
+      path: 'settings/loyalty',
+      permission,
+      menuEntry: {
+        group: 'clientSettings',
+        position: 10,
+        title: 'Баллы клиентов',
+        subtitle: 'Начисление и списание',
+        icon: GiftIcon,
+      },
+    },
+  ],
+  actionDescriptions: organisationActionDescriptions,
+} satisfies ModuleManifest;

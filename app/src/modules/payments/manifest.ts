@@ -1,4 +1,7 @@
-import type { ScreenDefinition } from '../../navigation/screenDefinition';
+import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdown';
+import type { ModuleManifest } from '../../manifest/moduleManifest';
+import { paymentCodeMessages } from './model/codeMessages';
+import { paymentActionDescriptions } from './model/paymentActionDescriptions';
 import { InstalmentsScreen } from './screens/InstalmentsScreen';
 import { LoyaltyLedgerScreen } from './screens/LoyaltyLedgerScreen';
 import { RefundScreen } from './screens/RefundScreen';
@@ -11,13 +14,22 @@ declare module '../../navigation/routeParams' {
   }
 }
 
-export const paymentScreens: ScreenDefinition[] = [
-  { name: 'Instalments', component: InstalmentsScreen, path: 'instalments' },
-  { name: 'LoyaltyLedger', component: LoyaltyLedgerScreen, path: 'loyalty/:clientId' },
-  {
-    name: 'Refund',
-    component: RefundScreen,
-    path: 'refund/:orderId',
-    permission: 'payments.refund',
-  },
-];
+export const paymentManifest = {
+  screens: [
+    {
+      name: 'Instalments',
+      component: InstalmentsScreen,
+      path: 'instalments',
+      menuEntry: { group: 'money', position: 30, title: 'Рассрочки', icon: ClockCountdownIcon },
+    },
+    { name: 'LoyaltyLedger', component: LoyaltyLedgerScreen, path: 'loyalty/:clientId' },
+    {
+      name: 'Refund',
+      component: RefundScreen,
+      path: 'refund/:orderId',
+      permission: 'payments.refund',
+    },
+  ],
+  codeMessages: paymentCodeMessages,
+  actionDescriptions: paymentActionDescriptions,
+} satisfies ModuleManifest;

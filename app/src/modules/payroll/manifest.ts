@@ -1,4 +1,8 @@
-import type { ScreenDefinition } from '../../navigation/screenDefinition';
+import { HandCoinsIcon } from 'phosphor-react-native/src/icons/HandCoins';
+import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
+import type { ModuleManifest } from '../../manifest/moduleManifest';
+import { payrollCodeMessages } from './model/codeMessages';
+import { payrollActionDescriptions } from './model/payrollActionDescriptions';
 import { EmployeePayScreen } from './screens/EmployeePayScreen';
 import { MyPayScreen } from './screens/MyPayScreen';
 import { PayrollScreen } from './screens/PayrollScreen';
@@ -11,13 +15,28 @@ declare module '../../navigation/routeParams' {
   }
 }
 
-export const payrollScreens: ScreenDefinition[] = [
-  { name: 'Payroll', component: PayrollScreen, path: 'payroll', permission: 'payroll.manage' },
-  {
-    name: 'EmployeePay',
-    component: EmployeePayScreen,
-    path: 'payroll/:employeeId',
-    permission: 'payroll.manage',
-  },
-  { name: 'MyPay', component: MyPayScreen, path: 'my-pay' },
-];
+export const payrollManifest = {
+  screens: [
+    {
+      name: 'Payroll',
+      component: PayrollScreen,
+      path: 'payroll',
+      permission: 'payroll.manage',
+      menuEntry: { group: 'money', position: 40, title: 'Зарплата', icon: HandCoinsIcon },
+    },
+    {
+      name: 'EmployeePay',
+      component: EmployeePayScreen,
+      path: 'payroll/:employeeId',
+      permission: 'payroll.manage',
+    },
+    {
+      name: 'MyPay',
+      component: MyPayScreen,
+      path: 'my-pay',
+      menuEntry: { group: 'money', position: 50, title: 'Моя зарплата', icon: WalletIcon },
+    },
+  ],
+  codeMessages: payrollCodeMessages,
+  actionDescriptions: payrollActionDescriptions,
+} satisfies ModuleManifest;

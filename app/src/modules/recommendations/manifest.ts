@@ -1,5 +1,8 @@
-import type { ScreenDefinition } from '../../navigation/screenDefinition';
+import type { ModuleManifest } from '../../manifest/moduleManifest';
+import { recommendationCodeMessages } from './model/codeMessages';
+import { recommendationActionDescriptions } from './model/recommendationActionDescriptions';
 import { RecommendationFormScreen } from './screens/RecommendationFormScreen';
+import { recommendationOperations } from './services/recommendationOperations';
 
 declare module '../../navigation/routeParams' {
   interface RouteParams {
@@ -7,11 +10,16 @@ declare module '../../navigation/routeParams' {
   }
 }
 
-export const recommendationScreens: ScreenDefinition[] = [
-  {
-    name: 'RecommendationForm',
-    component: RecommendationFormScreen,
-    path: 'order/:orderId/recommendation',
-    permission: 'orders.edit',
-  },
-];
+export const recommendationManifest = {
+  screens: [
+    {
+      name: 'RecommendationForm',
+      component: RecommendationFormScreen,
+      path: 'order/:orderId/recommendation',
+      permission: 'orders.edit',
+    },
+  ],
+  operations: recommendationOperations,
+  codeMessages: recommendationCodeMessages,
+  actionDescriptions: recommendationActionDescriptions,
+} satisfies ModuleManifest;

@@ -1,6 +1,10 @@
 import type { LocalDate } from '@domkrat/core/common/localTime';
-import type { ScreenDefinition } from '../../navigation/screenDefinition';
+import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
+import { GarageIcon } from 'phosphor-react-native/src/icons/Garage';
+import type { ModuleManifest } from '../../manifest/moduleManifest';
 import type { BookingFormParams } from './model/bookingFormValues';
+import { scheduleCodeMessages } from './model/codeMessages';
+import { scheduleActionDescriptions } from './model/scheduleActionDescriptions';
 import { AbsenceFormScreen } from './screens/AbsenceFormScreen';
 import { BaysScreen } from './screens/BaysScreen';
 import { BookingFormScreen } from './screens/BookingFormScreen';
@@ -21,42 +25,58 @@ declare module '../../navigation/routeParams' {
   }
 }
 
-export const scheduleScreens: ScreenDefinition[] = [
-  { name: 'Schedule', component: ScheduleScreen, path: 'schedule' },
-  {
-    name: 'BookingForm',
-    component: BookingFormScreen,
-    path: 'booking-form',
-    permission: 'schedule.edit',
-  },
-  {
-    name: 'Bays',
-    component: BaysScreen,
-    path: 'bays',
-    permission: ['schedule.edit', 'settings.manage'],
-  },
-  {
-    name: 'WorkingHours',
-    component: WorkingHoursScreen,
-    path: 'working-hours',
-    permission: 'schedule.edit',
-  },
-  {
-    name: 'WorkingHoursForm',
-    component: WorkingHoursFormScreen,
-    path: 'working-hours/:employeeId',
-    permission: 'schedule.edit',
-  },
-  {
-    name: 'AbsenceForm',
-    component: AbsenceFormScreen,
-    path: 'absence-form',
-    permission: 'schedule.edit',
-  },
-  {
-    name: 'UnstaffedBookings',
-    component: UnstaffedBookingsScreen,
-    path: 'unstaffed-bookings',
-    permission: 'schedule.edit',
-  },
-];
+export const scheduleManifest = {
+  screens: [
+    {
+      name: 'Schedule',
+      component: ScheduleScreen,
+      path: 'schedule',
+      menuEntry: { group: 'work', position: 10, title: 'Расписание', icon: CalendarBlankIcon },
+    },
+    {
+      name: 'BookingForm',
+      component: BookingFormScreen,
+      path: 'booking-form',
+      permission: 'schedule.edit',
+    },
+    {
+      name: 'Bays',
+      component: BaysScreen,
+      path: 'bays',
+      permission: ['schedule.edit', 'settings.manage'],
+      menuEntry: {
+        group: 'shopSettings',
+        position: 40,
+        title: 'Посты',
+        subtitle: 'Подъёмники и места для записи',
+        icon: GarageIcon,
+      },
+    },
+    {
+      name: 'WorkingHours',
+      component: WorkingHoursScreen,
+      path: 'working-hours',
+      permission: 'schedule.edit',
+    },
+    {
+      name: 'WorkingHoursForm',
+      component: WorkingHoursFormScreen,
+      path: 'working-hours/:employeeId',
+      permission: 'schedule.edit',
+    },
+    {
+      name: 'AbsenceForm',
+      component: AbsenceFormScreen,
+      path: 'absence-form',
+      permission: 'schedule.edit',
+    },
+    {
+      name: 'UnstaffedBookings',
+      component: UnstaffedBookingsScreen,
+      path: 'unstaffed-bookings',
+      permission: 'schedule.edit',
+    },
+  ],
+  codeMessages: scheduleCodeMessages,
+  actionDescriptions: scheduleActionDescriptions,
+} satisfies ModuleManifest;

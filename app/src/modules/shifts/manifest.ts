@@ -1,5 +1,8 @@
 import { SHIFT_VIEW_PERMISSIONS } from '@domkrat/core/shifts/shiftAccess';
-import type { ScreenDefinition } from '../../navigation/screenDefinition';
+import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
+import type { ModuleManifest } from '../../manifest/moduleManifest';
+import { shiftCodeMessages } from './model/codeMessages';
+import { shiftActionDescriptions } from './model/shiftActionDescriptions';
 import { ShiftHistoryScreen } from './screens/ShiftHistoryScreen';
 import { ShiftScreen } from './screens/ShiftScreen';
 
@@ -10,12 +13,22 @@ declare module '../../navigation/routeParams' {
   }
 }
 
-export const shiftScreens: ScreenDefinition[] = [
-  { name: 'Shift', component: ShiftScreen, path: 'shift', permission: SHIFT_VIEW_PERMISSIONS },
-  {
-    name: 'ShiftHistory',
-    component: ShiftHistoryScreen,
-    path: 'shifts',
-    permission: SHIFT_VIEW_PERMISSIONS,
-  },
-];
+export const shiftManifest = {
+  screens: [
+    {
+      name: 'Shift',
+      component: ShiftScreen,
+      path: 'shift',
+      permission: SHIFT_VIEW_PERMISSIONS,
+      menuEntry: { group: 'money', position: 10, title: 'Кассовая смена', icon: CashRegisterIcon },
+    },
+    {
+      name: 'ShiftHistory',
+      component: ShiftHistoryScreen,
+      path: 'shifts',
+      permission: SHIFT_VIEW_PERMISSIONS,
+    },
+  ],
+  codeMessages: shiftCodeMessages,
+  actionDescriptions: shiftActionDescriptions,
+} satisfies ModuleManifest;

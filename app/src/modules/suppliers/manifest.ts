@@ -1,4 +1,7 @@
-import type { ScreenDefinition } from '../../navigation/screenDefinition';
+import { TruckIcon } from 'phosphor-react-native/src/icons/Truck';
+import type { ModuleManifest } from '../../manifest/moduleManifest';
+import { supplierCodeMessages } from './model/codeMessages';
+import { supplierActionDescriptions } from './model/supplierActionDescriptions';
 import { GoodsReceiptScreen } from './screens/GoodsReceiptScreen';
 import { SupplierCardScreen } from './screens/SupplierCardScreen';
 import { SupplierEntryScreen } from './screens/SupplierEntryScreen';
@@ -19,25 +22,54 @@ declare module '../../navigation/routeParams' {
   }
 }
 
-const screens: ScreenDefinition[] = [
-  { name: 'Suppliers', component: SupplierListScreen, path: 'suppliers' },
-  { name: 'SupplierCard', component: SupplierCardScreen, path: 'supplier/:supplierId' },
-  { name: 'SupplierOrder', component: SupplierOrderScreen, path: 'supplier-order/:orderId' },
-  {
-    name: 'SupplierOrderForm',
-    component: SupplierOrderFormScreen,
-    path: 'supplier/:supplierId/order-form',
-  },
-  {
-    name: 'GoodsReceipt',
-    component: GoodsReceiptScreen,
-    path: 'supplier/:supplierId/goods-receipt',
-  },
-  { name: 'SupplierReturn', component: SupplierReturnScreen, path: 'supplier/:supplierId/return' },
-  { name: 'SupplierEntry', component: SupplierEntryScreen, path: 'supplier-entry/:entryId' },
-];
+const permission = 'suppliers.manage';
 
-export const supplierScreens: ScreenDefinition[] = screens.map((screen) => ({
-  ...screen,
-  permission: 'suppliers.manage',
-}));
+export const supplierManifest = {
+  screens: [
+    {
+      name: 'Suppliers',
+      component: SupplierListScreen,
+      path: 'suppliers',
+      permission,
+      menuEntry: { group: 'stock', position: 10, title: 'Поставщики и приход', icon: TruckIcon },
+    },
+    {
+      name: 'SupplierCard',
+      component: SupplierCardScreen,
+      path: 'supplier/:supplierId',
+      permission,
+    },
+    {
+      name: 'SupplierOrder',
+      component: SupplierOrderScreen,
+      path: 'supplier-order/:orderId',
+      permission,
+    },
+    {
+      name: 'SupplierOrderForm',
+      component: SupplierOrderFormScreen,
+      path: 'supplier/:supplierId/order-form',
+      permission,
+    },
+    {
+      name: 'GoodsReceipt',
+      component: GoodsReceiptScreen,
+      path: 'supplier/:supplierId/goods-receipt',
+      permission,
+    },
+    {
+      name: 'SupplierReturn',
+      component: SupplierReturnScreen,
+      path: 'supplier/:supplierId/return',
+      permission,
+    },
+    {
+      name: 'SupplierEntry',
+      component: SupplierEntryScreen,
+      path: 'supplier-entry/:entryId',
+      permission,
+    },
+  ],
+  codeMessages: supplierCodeMessages,
+  actionDescriptions: supplierActionDescriptions,
+} satisfies ModuleManifest;

@@ -1,5 +1,8 @@
 import { CALL_PERMISSIONS } from '@domkrat/core/telephony/schemas';
-import type { ScreenDefinition } from '../../navigation/screenDefinition';
+import { PhoneIcon } from 'phosphor-react-native/src/icons/Phone';
+import type { ModuleManifest } from '../../manifest/moduleManifest';
+import { IncomingCallOverlay } from './components/IncomingCallOverlay';
+import { telephonyCodeMessages } from './model/codeMessages';
 import { CallLogScreen } from './screens/CallLogScreen';
 import { TelephonyStatusScreen } from './screens/TelephonyStatusScreen';
 
@@ -10,12 +13,29 @@ declare module '../../navigation/routeParams' {
   }
 }
 
-export const telephonyScreens: ScreenDefinition[] = [
-  { name: 'CallLog', component: CallLogScreen, path: 'calls', permission: CALL_PERMISSIONS },
-  {
-    name: 'TelephonyStatus',
-    component: TelephonyStatusScreen,
-    path: 'settings/telephony',
-    permission: 'settings.manage',
-  },
-];
+export const telephonyManifest = {
+  screens: [
+    {
+      name: 'CallLog',
+      component: CallLogScreen,
+      path: 'calls',
+      permission: CALL_PERMISSIONS,
+      menuEntry: { group: 'clients', position: 30, title: 'Звонки', icon: PhoneIcon },
+    },
+    {
+      name: 'TelephonyStatus',
+      component: TelephonyStatusScreen,
+      path: 'settings/telephony',
+      permission: 'settings.manage',
+      menuEntry: {
+        group: 'clientSettings',
+        position: 40,
+        title: 'Телефония',
+        subtitle: 'Подключение АТС',
+        icon: PhoneIcon,
+      },
+    },
+  ],
+  overlays: [{ component: IncomingCallOverlay }],
+  codeMessages: telephonyCodeMessages,
+} satisfies ModuleManifest;

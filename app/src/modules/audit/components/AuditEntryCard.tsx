@@ -6,6 +6,7 @@ import { useDateTimeFormatter } from '../../../common/useNow';
 import { useSyncState } from '../../../sync/useCache';
 import { Badge, Card, Column, IconTile, Row, Text } from '../../../ui';
 import { formatOrderNumber } from '../../orders/model/orderLabels';
+import { useActionDescriptions } from '../hooks/useActionDescriptions';
 import { AUDIT_KIND_APPEARANCE } from '../model/auditKindAppearance';
 import { describeAuditEntry } from '../model/describeAuditEntry';
 import { getAuthorName } from '../model/getAuthorName';
@@ -15,7 +16,7 @@ export function AuditEntryCard({ entry }: { entry: AuditLogEntry }): ReactNode {
   const formatDateTime = useDateTimeFormatter();
   const tables = useSyncState((state) => state.tables);
 
-  const { title, values } = describeAuditEntry(entry, tables);
+  const { title, values } = describeAuditEntry(entry, useActionDescriptions(), tables);
   const appearance = entry.kind && AUDIT_KIND_APPEARANCE[entry.kind];
   const orderId = entry.order_id;
 

@@ -1,12 +1,6 @@
 import type { AuditEntry } from '@domkrat/core/audit/schemas';
 import type { ActionDescriptions } from '../../../common/actionDescriptions';
 import type { Tables } from '../../../sync/tables';
-import { employeeActionDescriptions } from '../../employees/model/employeeActionDescriptions';
-import { marketingActionDescriptions } from '../../marketing/model/marketingActionDescriptions';
-import { messageActionDescriptions } from '../../messages/model/messageActionDescriptions';
-import { orderActionDescriptions } from '../../orders/model/orderActionDescriptions';
-import { recommendationActionDescriptions } from '../../recommendations/model/recommendationActionDescriptions';
-import { shopActionDescriptions } from './shopActionDescriptions';
 
 export interface AuditDescription {
   title: string;
@@ -14,18 +8,10 @@ export interface AuditDescription {
   values: string[];
 }
 
-const actionDescriptions: ActionDescriptions = {
-  ...employeeActionDescriptions,
-  ...shopActionDescriptions,
-  ...messageActionDescriptions,
-  ...marketingActionDescriptions,
-  ...recommendationActionDescriptions,
-  ...orderActionDescriptions,
-};
-
 /** An action that this build does not define gets a generic title. */
 export function describeAuditEntry(
   { action, details }: Pick<AuditEntry, 'action' | 'details'>,
+  actionDescriptions: ActionDescriptions,
   tables: Tables,
 ): AuditDescription {
   const [title, formatDetails] = actionDescriptions[action] ?? ['Изменены данные'];

@@ -8,13 +8,14 @@ import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow, useSyncState } from '../../../sync/useCache';
 import { Card, PagedList, StackScreen, StateMessage, Text } from '../../../ui';
 import { formatOrderTitle } from '../../orders/model/orderLabels';
+import { useActionDescriptions } from '../hooks/useActionDescriptions';
 import { describeAuditEntry } from '../model/describeAuditEntry';
 import { getAuthorName } from '../model/getAuthorName';
 
 function HistoryCard({ entry }: { entry: AuditEntry }): ReactNode {
   const tables = useSyncState((state) => state.tables);
   const formatDateTime = useDateTimeFormatter();
-  const { title, values } = describeAuditEntry(entry, tables);
+  const { title, values } = describeAuditEntry(entry, useActionDescriptions(), tables);
 
   return (
     <Card gap={4}>

@@ -9,13 +9,14 @@ import { formatNumber } from '@domkrat/core/common/numberFormat';
 import { describeFields } from '../../../sync/describeFields';
 import type { OperationDefinition } from '../../../sync/operation';
 import type { Tables } from '../../../sync/tables';
+import { catalogueFieldFormats } from '../model/fieldFormats';
 import { findLineEntry } from '../model/packageLines';
 
 function describePackageFields(fields: { lines?: PackageLine[] }, tables: Tables): string[] {
   const lineDescriptions = (fields.lines ?? []).map(
     (line) => `${findLineEntry(line, tables)?.name ?? 'Позиция'}: ${formatNumber(line.qty)}`,
   );
-  return [...describeFields(fields, tables), ...lineDescriptions];
+  return [...describeFields(fields, catalogueFieldFormats, tables), ...lineDescriptions];
 }
 
 export const createServiceOperation: OperationDefinition<ServiceFields & { id: string }> = {
@@ -24,7 +25,7 @@ export const createServiceOperation: OperationDefinition<ServiceFields & { id: s
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields, tables) => ({
     title: 'Новая работа в прайсе',
-    values: describeFields(fields, tables),
+    values: describeFields(fields, catalogueFieldFormats, tables),
   }),
   applyEdit: (draft, fields) =>
     draft.setRow('services', { ...fields, earlier_prices: [], archived: false, revision: 0 }),
@@ -35,7 +36,7 @@ export const updateServiceOperation: OperationDefinition<UpdateServiceInput & { 
   buildRequest: ({ id, ...body }) => ({ method: 'patch', path: `/services/${id}`, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({
     title: `Работа «${tables.services.get(id)?.name ?? ''}»`,
-    values: describeFields(changed_fields, tables),
+    values: describeFields(changed_fields, catalogueFieldFormats, tables),
   }),
   applyEdit: (draft, { id, changed_fields }) => draft.updateRow('services', id, changed_fields),
 };

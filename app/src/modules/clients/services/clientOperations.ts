@@ -8,6 +8,7 @@ import {
 } from '@domkrat/core/clients/schemas';
 import { describeFields } from '../../../sync/describeFields';
 import type { OperationDefinition } from '../../../sync/operation';
+import { clientFieldFormats } from '../model/fieldFormats';
 
 export const createClientOperation: OperationDefinition<CreateClientInput & { id: string }> = {
   type: 'client.create',
@@ -15,7 +16,7 @@ export const createClientOperation: OperationDefinition<CreateClientInput & { id
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields, tables) => ({
     title: 'Новый клиент',
-    values: describeFields(fields, tables),
+    values: describeFields(fields, clientFieldFormats, tables),
   }),
   applyEdit: (draft, fields, { editedAt }) =>
     draft.setRow('clients', {
@@ -38,7 +39,7 @@ export const updateClientOperation: OperationDefinition<UpdateClientInput & { id
   buildRequest: ({ id, ...body }) => ({ method: 'patch', path: `/clients/${id}`, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({
     title: `Клиент ${tables.clients.get(id)?.name ?? ''}`,
-    values: describeFields(changed_fields, tables),
+    values: describeFields(changed_fields, clientFieldFormats, tables),
   }),
   applyEdit: (draft, { id, changed_fields }) => draft.updateRow('clients', id, changed_fields),
 };
@@ -49,7 +50,7 @@ export const createVehicleOperation: OperationDefinition<CreateVehicleInput & { 
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields, tables) => ({
     title: 'Новый автомобиль',
-    values: describeFields(fields, tables),
+    values: describeFields(fields, clientFieldFormats, tables),
   }),
   applyEdit: (draft, fields) =>
     draft.setRow('vehicles', {
@@ -70,7 +71,7 @@ export const updateVehicleOperation: OperationDefinition<UpdateVehicleInput & { 
   buildRequest: ({ id, ...body }) => ({ method: 'patch', path: `/vehicles/${id}`, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({
     title: `Автомобиль ${tables.vehicles.get(id)?.plate ?? ''}`,
-    values: describeFields(changed_fields, tables),
+    values: describeFields(changed_fields, clientFieldFormats, tables),
   }),
   applyEdit(draft, { id, changed_fields }) {
     const vehicle = draft.tables.vehicles.get(id);

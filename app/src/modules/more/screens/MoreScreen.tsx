@@ -1,13 +1,14 @@
 import { ROLE_LABELS } from '@domkrat/core/employees/permissions';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import type { ReactNode } from 'react';
+import { MORE_GROUP_TITLES } from '../../../navigation/menuGroups';
 import { MenuSection } from '../../../navigation/MenuSection';
+import { useMenuGroups } from '../../../navigation/useMenuGroups';
 import { useThemeStore, type ThemePreference } from '../../../stores/themeStore';
 import { useCurrentEmployee } from '../../../sync/useCache';
 import { Button, ChipGroup, ScrollContent, Section, TabScreen, type Option } from '../../../ui';
 import { usePendingProcedures } from '../../knowledge/hooks/usePendingProcedures';
 import { useSignOut } from '../hooks/useSignOut';
-import { menuGroups } from '../model/menuGroups';
 
 const THEME_OPTIONS: Option<ThemePreference>[] = [
   { value: 'system', label: 'Как в системе' },
@@ -19,6 +20,7 @@ export function MoreScreen(): ReactNode {
   const employee = useCurrentEmployee();
   const themePreference = useThemeStore((state) => state.preference);
   const signOut = useSignOut();
+  const menuGroups = useMenuGroups(MORE_GROUP_TITLES);
   const badgeCounts = { KnowledgeBase: usePendingProcedures().length };
 
   return (

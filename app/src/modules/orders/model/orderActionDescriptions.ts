@@ -1,53 +1,26 @@
 import type { Details } from '@domkrat/core/api/envelope';
-import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatCount, formatNumber } from '@domkrat/core/common/numberFormat';
-import { PAYMENT_METHOD_LABELS } from '@domkrat/core/payments/schemas';
 import type { ActionDescriptions } from '../../../common/actionDescriptions';
-import { formatKopecks, readObject } from '../../../common/detailValues';
+import { formatKopecks, readArray, readObject } from '../../../common/detailValues';
 import { describeFields, formatFieldValue } from '../../../sync/describeFields';
 import type { Tables } from '../../../sync/tables';
 import { formatPoints } from '../../clients/model/clientLabels';
-
-const METHOD_LABELS: Partial<Record<string, string>> = PAYMENT_METHOD_LABELS;
-
-function readArray(value: unknown): unknown[] {
-  return Array.isArray(value) ? value : [];
-}
+import { orderFieldFormats } from './fieldFormats';
 
 function describeChanges({ before, after }: Details, tables: Tables): string[] {
   return Object.entries(readObject(after)).flatMap(([field, value]) =>
-    describeFields({ [field]: readObject(before)[field] }, tables).map(
-      (previousText) => `${previousText} → ${formatFieldValue(field, value, tables)}`,
+    describeFields({ [field]: readObject(before)[field] }, orderFieldFormats, tables).map(
+      (previousText) =>
+        `${previousText} → ${formatFieldValue(field, value, orderFieldFormats, tables)}`,
     ),
   );
 }
 
 function describeLine({ name, qty, unit, total }: Details, tables: Tables): string {
-  const quantity = `${formatNumber(Number(qty))}\u00A0${formatFieldValue('unit', unit, tables)}`;
+  const quantity = `${formatNumber(Number(qty))}\u00A0${formatFieldValue('unit', unit, orderFieldFormats, tables)}`;
   return `${String(name)}: ${quantity} на ${formatKopecks(total)}`;
 }
 
-function describeTenders({ tenders }: Details): string[] {
-  return readArray(tenders)
-    .map(readObject)
-    .map(({ method, amount }) => `${METHOD_LABELS[String(method)]}: ${formatKopecks(amount)}`);
-}
-
-function describePlan({ amount, instalment_count }: Details): string[] {
-  const countText = formatCount(Number(instalment_count), ['платёж', 'платежа', 'платежей']);
-  return [`${countText} на ${formatKopecks(amount)}`];
-}
-
-function describeReceipt({ amount, document_number }: Details): string[] {
-  return [`Документ № ${String(document_number)} на ${formatKopecks(amount)}`];
-}
-
-function describeBooking({ start, mechanic_name }: Details, tables: Tables): string[] {
-  const startText = formatFieldValue('start', start, tables);
-  return [joinDetails([startText, typeof mechanic_name === 'string' && mechanic_name])];
-}
-
-/** Covers every action that the server records with an `order_id`. */
 export const orderActionDescriptions: ActionDescriptions = {
   'order.created': [
     'Заказ создан',
@@ -71,7 +44,10 @@ export const orderActionDescriptions: ActionDescriptions = {
         .map(readObject)
         .map(({ name, discount_pct }) => `${String(name)}: ${formatNumber(Number(discount_pct))}%`),
   ],
-  'order.lines_updated': ['Изменены все позиции', describeFields],
+  'order.lines_updated': [
+    'Изменены все позиции',
+    (details, tables) => describeFields(details, orderFieldFormats, tables),
+  ],
   'order_line.updated': [
     'Изменена позиция',
     (details, tables) => [String(details.name), ...describeChanges(details, tables)],
@@ -94,41 +70,8 @@ export const orderActionDescriptions: ActionDescriptions = {
     'Правки с двух устройств',
     ({ line_name, field, winning_value, losing_value }, tables) => [
       typeof line_name === 'string' && line_name,
-      ...describeFields({ [String(field)]: winning_value }, tables),
-      `Не сохранено: ${formatFieldValue(String(field), losing_value, tables)}`,
+      ...describeFields({ [String(field)]: winning_value }, orderFieldFormats, tables),
+      `Не сохранено: ${formatFieldValue(String(field), losing_value, orderFieldFormats, tables)}`,
     ],
   ],
-
-  'payment.received': ['Принята оплата', describeTenders],
-  'payment.refunded': [
-    'Оформлен возврат',
-    (details) => [
-      ...readArray(details.lines)
-        .map(readObject)
-        .map(({ name, qty }) => `${String(name)} × ${formatNumber(Number(qty))}`),
-      ...describeTenders(details),
-      Number(details.credit_amount) > 0 &&
-        `Долг уменьшен на ${formatKopecks(details.credit_amount)}`,
-      `Причина: ${String(details.reason)}`,
-    ],
-  ],
-  'payment.corrected': [
-    'Исправлен способ оплаты',
-    ({ amount, previous_method, method }) => [
-      `${formatKopecks(amount)}: ${METHOD_LABELS[String(previous_method)]} → ${METHOD_LABELS[String(method)]}`,
-    ],
-  ],
-  'points.spent': ['Списаны баллы', ({ points }) => [formatPoints(Number(points))]],
-  'points.restored': ['Баллы возвращены клиенту', ({ points }) => [formatPoints(Number(points))]],
-  'instalment_plan.created': ['Оформлена рассрочка', describePlan],
-  'instalment_plan.rescheduled': ['Изменён график рассрочки', describePlan],
-  'receipt.resolved': ['Учтён чек с другой кассы', describeReceipt],
-  'receipt.duplicate_reversed': ['Отменён повторный чек', describeReceipt],
-
-  'booking.created': ['Создана запись', describeBooking],
-  'booking.moved': ['Запись перенесена', describeBooking],
-  'booking.arrived': ['Клиент приехал по записи', describeBooking],
-  'booking.missed': ['Клиент не приехал', describeBooking],
-  'booking.cancelled': ['Запись отменена', describeBooking],
-  'booking.restored': ['Запись восстановлена', describeBooking],
 };

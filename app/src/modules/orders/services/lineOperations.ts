@@ -7,6 +7,7 @@ import { describeFields } from '../../../sync/describeFields';
 import type { OperationDefinition } from '../../../sync/operation';
 import type { Tables } from '../../../sync/tables';
 import { describeOrder } from '../model/describeOrder';
+import { orderFieldFormats } from '../model/fieldFormats';
 import { formatLinePricing } from '../model/orderLabels';
 import { buildPredictedLine, replaceLines, type IdentifiedLine } from '../model/orderPrediction';
 
@@ -57,7 +58,10 @@ export const updateLineOperation: OperationDefinition<LineKey & UpdateLineInput>
   }),
   describeEdit: (payload, tables) => ({
     title: describeOrder(payload.orderId, tables),
-    values: [getLineName(payload, tables), ...describeFields(payload.changed_fields, tables)],
+    values: [
+      getLineName(payload, tables),
+      ...describeFields(payload.changed_fields, orderFieldFormats, tables),
+    ],
   }),
   applyEdit: (draft, { orderId, lineId, changed_fields }) =>
     replaceLines(draft, orderId, (lines) =>
@@ -95,7 +99,7 @@ export const updateAllLinesOperation: OperationDefinition<
   }),
   describeEdit: ({ orderId, changed_fields }, tables) => ({
     title: describeOrder(orderId, tables),
-    values: ['Все позиции', ...describeFields(changed_fields, tables)],
+    values: ['Все позиции', ...describeFields(changed_fields, orderFieldFormats, tables)],
   }),
   applyEdit: (draft, { orderId, changed_fields }) =>
     replaceLines(draft, orderId, (lines) =>

@@ -6,6 +6,7 @@ import { describeFields } from '../../../sync/describeFields';
 import type { OperationDefinition } from '../../../sync/operation';
 import { listRows } from '../../../sync/tables';
 import { describeOrder } from '../model/describeOrder';
+import { orderFieldFormats } from '../model/fieldFormats';
 import { buildPredictedLine, storeOrder, type IdentifiedLine } from '../model/orderPrediction';
 import { describeNewLines, lineOperations } from './lineOperations';
 
@@ -20,7 +21,10 @@ export const createOrderOperation: OperationDefinition<NewOrder> = {
   listCreatedIds: ({ id, lines }) => [id, ...lines.map((line) => line.id)],
   describeEdit: ({ lines, ...fields }, tables) => ({
     title: 'Новый заказ',
-    values: [...describeFields(fields, tables), ...describeNewLines(fields.id, lines, tables)],
+    values: [
+      ...describeFields(fields, orderFieldFormats, tables),
+      ...describeNewLines(fields.id, lines, tables),
+    ],
   }),
   applyEdit(draft, { status = 'open', lines, ...fields }, { editedAt, employeeId }) {
     // After a lost response, the order can be pulled while its operation is still pending.
@@ -70,7 +74,7 @@ export const updateOrderOperation: OperationDefinition<UpdateOrderInput & { id: 
   buildRequest: ({ id, ...body }) => ({ method: 'patch', path: `/orders/${id}`, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({
     title: describeOrder(id, tables),
-    values: describeFields(changed_fields, tables),
+    values: describeFields(changed_fields, orderFieldFormats, tables),
   }),
   applyEdit(draft, { id, changed_fields: fields }) {
     const order = draft.tables.work_orders.get(id);

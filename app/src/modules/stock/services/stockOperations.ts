@@ -10,6 +10,7 @@ import { omit, union, without } from 'es-toolkit';
 import { describeFields } from '../../../sync/describeFields';
 import type { OperationDefinition } from '../../../sync/operation';
 import type { Tables, TablesDraft } from '../../../sync/tables';
+import { stockFieldFormats } from '../model/fieldFormats';
 
 /** `difference_qty` is the phone's estimate, which the server does not receive. */
 export type PostedCount = Pick<
@@ -34,7 +35,7 @@ export const createItemOperation: OperationDefinition<CreateItemInput & { id: st
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields, tables) => ({
     title: 'Новый товар',
-    values: describeFields(fields, tables),
+    values: describeFields(fields, stockFieldFormats, tables),
   }),
   applyEdit: (draft, { opening_qty = 0, ...fields }) =>
     draft.setRow('items', {
@@ -59,7 +60,7 @@ export const updateItemOperation: OperationDefinition<UpdateItemInput & { id: st
   buildRequest: ({ id, ...body }) => ({ method: 'patch', path: `/items/${id}`, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({
     title: formatTitle('Товар', id, tables),
-    values: describeFields(changed_fields, tables),
+    values: describeFields(changed_fields, stockFieldFormats, tables),
   }),
   applyEdit: (draft, { id, changed_fields }) => draft.updateRow('items', id, changed_fields),
 };
@@ -95,7 +96,7 @@ export const writeOffOperation: OperationDefinition<AdjustmentInput & { id: stri
   buildRequest: ({ id, ...body }) => ({ method: 'post', path: `/items/${id}/write-offs`, body }),
   describeEdit: (fields, tables) => ({
     title: formatTitle('Списание', fields.id, tables),
-    values: describeFields(fields, tables),
+    values: describeFields(fields, stockFieldFormats, tables),
   }),
   applyEdit: (draft, { id, qty }) => addToQuantity(draft, id, -qty),
 };
@@ -105,7 +106,7 @@ export const adjustmentOperation: OperationDefinition<AdjustmentInput & { id: st
   buildRequest: ({ id, ...body }) => ({ method: 'post', path: `/items/${id}/adjustments`, body }),
   describeEdit: (fields, tables) => ({
     title: formatTitle('Корректировка', fields.id, tables),
-    values: describeFields(fields, tables),
+    values: describeFields(fields, stockFieldFormats, tables),
   }),
   applyEdit: (draft, { id, qty }) => addToQuantity(draft, id, qty),
 };

@@ -5,7 +5,7 @@ import { VAT_RATES } from '@domkrat/core/organisations/schemas';
 import type { OrganisationSettings } from '@domkrat/core/organisations/settingsSchemas';
 import { formatVatRate } from '@domkrat/core/organisations/taxes';
 import { getLabel, readObject } from '../../../common/detailValues';
-import { TAX_SYSTEM_LABELS, TILL_MODE_LABELS } from '../../organisations/model/organisationLabels';
+import { TAX_SYSTEM_LABELS, TILL_MODE_LABELS } from './organisationLabels';
 
 type SettingFormat = [label: string, formatValue?: (value: unknown) => string];
 

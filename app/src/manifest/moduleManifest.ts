@@ -1,0 +1,26 @@
+import type { ComponentType } from 'react';
+import type { CodeMessages } from '../api/codeMessage';
+import type { ActionDescriptions } from '../common/actionDescriptions';
+import type { ScreenDefinition } from '../navigation/screenDefinition';
+import type { FieldFormats } from '../sync/fieldFormats';
+import type { OperationDefinition } from '../sync/operation';
+
+/** A component that stays mounted above every screen while an employee is signed in. */
+interface OverlayDefinition {
+  component: ComponentType;
+  /** An overlay covers those with a lower value. The default is 0. */
+  zOrder?: number;
+}
+
+/** What a module adds to the app. Use it with `satisfies`, which keeps the codes as types. */
+export interface ModuleManifest {
+  /** The screens that open above the tabs. */
+  screens?: ScreenDefinition[];
+  overlays?: OverlayDefinition[];
+  operations?: OperationDefinition<unknown>[];
+  /** By table name, for the text of an edit conflict. The default is `commonFieldFormats`. */
+  fieldFormats?: Record<string, FieldFormats>;
+  codeMessages?: CodeMessages<string>;
+  /** For the audit log and an order's history. */
+  actionDescriptions?: ActionDescriptions;
+}

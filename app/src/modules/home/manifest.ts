@@ -1,0 +1,3 @@
+import type { ModuleManifest } from '../../manifest/moduleManifest';
+
+export const homeManifest = {} satisfies ModuleManifest;

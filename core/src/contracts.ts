@@ -1,0 +1,24 @@
+// The registry: one line for each module.
+export { authContract } from './auth/contract';
+export { boardContract } from './board/contract';
+export { catalogueContract } from './catalogue/contract';
+export { clientContract } from './clients/contract';
+export { employeeContract } from './employees/contract';
+export { financeContract } from './finance/contract';
+export { fiscalContract } from './fiscal/contract';
+export { importContract } from './imports/contract';
+export { knowledgeContract } from './knowledge/contract';
+export { marketingContract } from './marketing/contract';
+export { mediaContract } from './media/contract';
+export { messageContract } from './messages/contract';
+export { notificationContract } from './notifications/contract';
+export { orderContract } from './orders/contract';
+export { organisationContract } from './organisations/contract';
+export { paymentContract } from './payments/contract';
+export { payrollContract } from './payroll/contract';
+export { recommendationContract } from './recommendations/contract';
+export { scheduleContract } from './schedule/contract';
+export { shiftContract } from './shifts/contract';
+export { stockContract } from './stock/contract';
+export { supplierContract } from './suppliers/contract';
+export { telephonyContract } from './telephony/contract';

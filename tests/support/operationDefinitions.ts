@@ -1,0 +1,18 @@
+import { catalogueOperations } from '@domkrat/app/modules/catalogue/services/catalogueOperations';
+import { clientOperations } from '@domkrat/app/modules/clients/services/clientOperations';
+import { acknowledgeDocOperation } from '@domkrat/app/modules/knowledge/services/docRequests';
+import { markNotificationsReadOperation } from '@domkrat/app/modules/notifications/services/notificationRequests';
+import { orderOperations } from '@domkrat/app/modules/orders/services/orderOperations';
+import { recommendationOperations } from '@domkrat/app/modules/recommendations/services/recommendationOperations';
+import { stockOperations } from '@domkrat/app/modules/stock/services/stockOperations';
+
+/** The manifests import screens, which Node cannot load, so their operations are listed here. */
+export const operationDefinitions = [
+  ...catalogueOperations,
+  ...clientOperations,
+  ...stockOperations,
+  ...orderOperations,
+  ...recommendationOperations,
+  acknowledgeDocOperation,
+  markNotificationsReadOperation,
+];

@@ -1,17 +1,8 @@
-import {
-  columnFieldsSchema,
-  type BoardColumn,
-  type ColumnFields,
-} from '@domkrat/core/board/schemas';
-import { zodResolver } from '@hookform/resolvers/zod';
+import type { BoardColumn } from '@domkrat/core/board/schemas';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { getErrorMessage } from '../../../api/getErrorMessage';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
-import { useFormSubmit } from '../../../common/useFormSubmit';
 import { Button, FormTextField, Sheet } from '../../../ui';
-import { buildCreateColumnRequest, buildUpdateColumnRequest } from '../services/columnRequests';
+import { useColumnForm } from '../hooks/useColumnForm';
 
 interface Props {
   /** Undefined for a new column. */
@@ -21,26 +12,12 @@ interface Props {
 }
 
 export function ColumnFormSheet({ column, onDeletePress, onClose }: Props): ReactNode {
-  const { control, handleSubmit, formState, setError } = useForm({
-    resolver: zodResolver(columnFieldsSchema),
-    defaultValues: { title: column?.title ?? '' },
-  });
-  const { sendWrite, isSending } = useOnlineWrite({
-    onError: (error) => setError('title', { message: getErrorMessage(error) }),
-  });
-
-  function saveColumn(fields: ColumnFields): Promise<unknown> {
-    return sendWrite(
-      column ? buildUpdateColumnRequest(column.id, fields) : buildCreateColumnRequest(fields),
-    );
-  }
-
-  const submitForm = useFormSubmit(handleSubmit, saveColumn, onClose);
+  const { control, isDirty, isSending, submitForm } = useColumnForm(column, onClose);
 
   return (
     <Sheet
       title={column ? 'Этап' : 'Новый этап'}
-      hasUnsavedInput={formState.isDirty}
+      hasUnsavedInput={isDirty}
       onClose={onClose}
       footer={<Button label="Сохранить" size="large" isLoading={isSending} onPress={submitForm} />}
     >

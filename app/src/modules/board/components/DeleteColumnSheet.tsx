@@ -1,13 +1,7 @@
-import { deleteColumnSchema, type BoardColumn } from '@domkrat/core/board/schemas';
-import { zodResolver } from '@hookform/resolvers/zod';
+import type { BoardColumn } from '@domkrat/core/board/schemas';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
-import { useFormSubmit } from '../../../common/useFormSubmit';
-import { useRows } from '../../../sync/useCache';
 import { Button, FormChipField, Sheet, Text } from '../../../ui';
-import { useBoardColumns } from '../hooks/useBoardColumns';
-import { buildDeleteColumnRequest } from '../services/columnRequests';
+import { useDeleteColumnForm } from '../hooks/useDeleteColumnForm';
 
 interface Props {
   column: BoardColumn;
@@ -15,20 +9,8 @@ interface Props {
 }
 
 export function DeleteColumnSheet({ column, onClose }: Props): ReactNode {
-  const columns = useBoardColumns();
-  const orderCount = useRows('work_orders').filter((order) => order.column_id === column.id).length;
-  const { sendWrite, isSending } = useOnlineWrite();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(deleteColumnSchema),
-    defaultValues: { target_column_id: columns[column.position - 1]?.id ?? '' },
-  });
-
-  const targetOptions = columns
-    .filter(({ id, system_status }) => id !== column.id && system_status !== 'handed_over')
-    .map(({ id, title }) => ({ value: id, label: title }));
-  const submitForm = useFormSubmit(
-    handleSubmit,
-    ({ target_column_id }) => sendWrite(buildDeleteColumnRequest(column.id, target_column_id)),
+  const { control, orderCount, targetOptions, isSending, submitForm } = useDeleteColumnForm(
+    column,
     onClose,
   );
 

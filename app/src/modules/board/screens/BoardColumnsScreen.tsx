@@ -3,7 +3,6 @@ import type { BoardColumn, SystemStatus } from '@domkrat/core/board/schemas';
 import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
 import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
 import { useState, type ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import {
   Column,
   FloatingButton,
@@ -18,7 +17,7 @@ import {
 import { ColumnFormSheet } from '../components/ColumnFormSheet';
 import { DeleteColumnSheet } from '../components/DeleteColumnSheet';
 import { useBoardColumns } from '../hooks/useBoardColumns';
-import { buildUpdateColumnRequest } from '../services/columnRequests';
+import { useMoveColumnWrite } from '../hooks/useMoveColumnWrite';
 
 const COLUMN_DESCRIPTIONS: Record<SystemStatus, string> = {
   intake: 'Всегда первый: новые заказы',
@@ -37,7 +36,7 @@ type OpenSheet = { name: 'form'; column?: BoardColumn } | { name: 'delete'; colu
 
 export function BoardColumnsScreen(): ReactNode {
   const columns = useBoardColumns();
-  const { sendWrite, isSending } = useOnlineWrite();
+  const { sendWrite: moveColumn, isSending } = useMoveColumnWrite();
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
 
   return (
@@ -61,9 +60,7 @@ export function BoardColumnsScreen(): ReactNode {
                     icon={icon}
                     label={`${label}: ${column.title}`}
                     isDisabled={isSending || !isMovablePosition(index + offset, columns.length)}
-                    onPress={() =>
-                      sendWrite(buildUpdateColumnRequest(column.id, { position: index + offset }))
-                    }
+                    onPress={() => moveColumn({ id: column.id, position: index + offset })}
                   />
                 ))}
             </Row>

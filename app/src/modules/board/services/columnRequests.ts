@@ -1,18 +1,21 @@
-import type { WriteRequest } from '@domkrat/core/api/buildRequest';
+import { buildRequest, type WriteRequest } from '@domkrat/core/api/buildRequest';
+import { boardEndpoints } from '@domkrat/core/board/endpoints';
 import type { ColumnChanges, ColumnFields } from '@domkrat/core/board/schemas';
 
-export function buildCreateColumnRequest(fields: ColumnFields): WriteRequest {
-  return { method: 'post', path: '/board-columns', body: fields };
+export function buildCreateColumnRequest(body: ColumnFields): WriteRequest {
+  return buildRequest(boardEndpoints.createColumn, { body });
 }
 
 export function buildUpdateColumnRequest(id: string, changes: ColumnChanges): WriteRequest {
-  return { method: 'patch', path: `/board-columns/${id}`, body: { changed_fields: changes } };
+  return buildRequest(boardEndpoints.updateColumn, {
+    params: { id },
+    body: { changed_fields: changes },
+  });
 }
 
 export function buildDeleteColumnRequest(id: string, targetColumnId: string): WriteRequest {
-  return {
-    method: 'delete',
-    path: `/board-columns/${id}`,
+  return buildRequest(boardEndpoints.deleteColumn, {
+    params: { id },
     body: { target_column_id: targetColumnId },
-  };
+  });
 }

@@ -1,8 +1,9 @@
-import type { LineKind, OrderSummary } from '@domkrat/core/orders/schemas';
+import type { LineKind } from '@domkrat/core/orders/schemas';
 import { unionBy } from 'es-toolkit';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { useServerList } from '../../../api/legacy/useServerQuery';
+import { useServerList } from '../../../api/useServerQuery';
 import { useRows, useTable } from '../../../sync/useCache';
+import { buildListOrdersRequest } from '../../orders/services/orderRequests';
 import type { PickerEntry } from '../model/pickerEntry';
 import { countLineUsage, searchPickerEntries, type LineUsage } from '../model/pickerSearch';
 
@@ -26,9 +27,12 @@ export function usePickerEntries({ kind, query, vehicleId, orderId }: Options): 
 
   // The ranking ignores this order and later syncs, so that rows do not move between taps.
   const [cachedOrders] = useState(useRows('work_orders'));
-  const { rows: vehicleOrders } = useServerList<OrderSummary>(
-    '/orders',
-    { vehicle_id: vehicleId, status: 'closed', limit: PREVIOUS_ORDER_COUNT },
+  const { rows: vehicleOrders } = useServerList(
+    buildListOrdersRequest({
+      vehicle_id: vehicleId,
+      status: 'closed',
+      limit: PREVIOUS_ORDER_COUNT,
+    }),
     { enabled: vehicleId !== undefined },
   );
 

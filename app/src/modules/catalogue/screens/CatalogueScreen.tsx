@@ -1,12 +1,11 @@
-import type { Service, ServicePackage } from '@domkrat/core/catalogue/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
 import { StackIcon } from 'phosphor-react-native/src/icons/Stack';
 import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useImportAction } from '../../../navigation/useImportAction';
-import { useHasPermission, useRows } from '../../../sync/useCache';
+import { useHasPermission } from '../../../sync/useCache';
 import { SCREEN_PADDING } from '../../../theme';
 import {
   ChipGroup,
@@ -19,10 +18,11 @@ import {
 } from '../../../ui';
 import { PackageRow } from '../components/PackageRow';
 import { ServiceRow } from '../components/ServiceRow';
-import { searchCatalogue } from '../model/catalogueSearch';
-
-const SECTION_NAMES = ['services', 'packages', 'archive'] as const;
-type SectionName = (typeof SECTION_NAMES)[number];
+import {
+  SECTION_NAMES,
+  useCatalogueSections,
+  type SectionName,
+} from '../hooks/useCatalogueSections';
 
 const SECTIONS = {
   services: {
@@ -58,22 +58,11 @@ export function CatalogueScreen(): ReactNode {
   const navigation = useNavigation();
   const canEdit = useHasPermission('stock.edit');
   const importAction = useImportAction('services');
-  const services = useRows('services');
-  const packages = useRows('service_packages');
   const [sectionName, setSectionName] = useState<SectionName>('services');
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
 
-  const entriesBySection = useMemo((): Record<SectionName, (Service | ServicePackage)[]> => {
-    const matchingServices = searchCatalogue(services, deferredQuery);
-    const matchingPackages = searchCatalogue(packages, deferredQuery);
-
-    return {
-      services: matchingServices.filter((entry) => !entry.archived),
-      packages: matchingPackages.filter((entry) => !entry.archived),
-      archive: [...matchingServices, ...matchingPackages].filter((entry) => entry.archived),
-    };
-  }, [services, packages, deferredQuery]);
+  const entriesBySection = useCatalogueSections(deferredQuery);
 
   const entries = entriesBySection[sectionName];
   const isSectionEmpty = entries.length === 0 && deferredQuery === '';

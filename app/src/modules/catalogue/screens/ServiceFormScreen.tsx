@@ -1,20 +1,8 @@
-import {
-  serviceFieldsSchema,
-  type Service,
-  type ServiceFields,
-} from '@domkrat/core/catalogue/schemas';
+import type { Service } from '@domkrat/core/catalogue/schemas';
 import type { Unit } from '@domkrat/core/common/quantity';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import type { z } from 'zod';
-import { pickChangedFields } from '../../../common/formValues';
-import { useFormExit } from '../../../common/useFormExit';
-import { useFormSubmit } from '../../../common/useFormSubmit';
+import type { ReactNode } from 'react';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
-import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import {
   Button,
   FormChipField,
@@ -28,11 +16,7 @@ import {
 } from '../../../ui';
 import { ArchiveButton } from '../components/ArchiveButton';
 import { EarlierPricesSection } from '../components/EarlierPricesSection';
-import { createServiceOperation, updateServiceOperation } from '../services/catalogueOperations';
-
-const formSchema = serviceFieldsSchema.extend({
-  labour_hours: serviceFieldsSchema.shape.labour_hours.nullable().transform((hours) => hours ?? 0),
-});
+import { useServiceForm } from '../hooks/useServiceForm';
 
 const UNIT_OPTIONS: Option<Unit>[] = [
   { value: 'piece', label: 'За работу' },
@@ -41,32 +25,7 @@ const UNIT_OPTIONS: Option<Unit>[] = [
 ];
 
 function ServiceForm({ service }: { service: Service | undefined }): ReactNode {
-  // Changes are measured from the row that the form opened with, not from a later sync.
-  const [initialService] = useState(service);
-  const enqueueOperation = useEnqueueOperation();
-  const { control, handleSubmit, formState } = useForm<
-    z.input<typeof formSchema>,
-    unknown,
-    ServiceFields
-  >({
-    resolver: zodResolver(formSchema),
-    defaultValues: initialService ?? { name: '', unit: 'piece', labour_hours: null },
-  });
-  const exitForm = useFormExit(formState.isDirty);
-
-  function saveService(fields: ServiceFields): Promise<boolean> {
-    if (!initialService) {
-      return enqueueOperation(createServiceOperation, { ...fields, id: randomUUID() });
-    }
-
-    return enqueueOperation(updateServiceOperation, {
-      id: initialService.id,
-      changed_fields: pickChangedFields(fields, initialService),
-      base_revision: initialService.revision,
-    });
-  }
-
-  const submitForm = useFormSubmit(handleSubmit, saveService, () => exitForm());
+  const { control, submitForm, setArchived } = useServiceForm(service);
 
   return (
     <StackScreen
@@ -89,12 +48,7 @@ function ServiceForm({ service }: { service: Service | undefined }): ReactNode {
             <EarlierPricesSection prices={service.earlier_prices} />
             <ArchiveButton
               isArchived={service.archived}
-              onChange={(archived) =>
-                enqueueOperation(updateServiceOperation, {
-                  id: service.id,
-                  changed_fields: { archived },
-                })
-              }
+              onChange={(archived) => setArchived(service.id, archived)}
             />
           </>
         )}

@@ -1,3 +1,5 @@
+import { buildRequest } from '@domkrat/core/api/buildRequest';
+import { catalogueEndpoints } from '@domkrat/core/catalogue/endpoints';
 import type {
   CreatePackageInput,
   PackageLine,
@@ -21,7 +23,7 @@ function describePackageFields(fields: { lines?: PackageLine[] }, tables: Tables
 
 export const createServiceOperation: OperationDefinition<ServiceFields & { id: string }> = {
   type: 'service.create',
-  buildRequest: (body) => ({ method: 'post', path: '/services', body }),
+  buildRequest: (body) => buildRequest(catalogueEndpoints.createService, { body }),
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields, tables) => ({
     title: 'Новая работа в прайсе',
@@ -33,7 +35,8 @@ export const createServiceOperation: OperationDefinition<ServiceFields & { id: s
 
 export const updateServiceOperation: OperationDefinition<UpdateServiceInput & { id: string }> = {
   type: 'service.update',
-  buildRequest: ({ id, ...body }) => ({ method: 'patch', path: `/services/${id}`, body }),
+  buildRequest: ({ id, ...body }) =>
+    buildRequest(catalogueEndpoints.updateService, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({
     title: `Работа «${tables.services.get(id)?.name ?? ''}»`,
     values: describeFields(changed_fields, catalogueFieldFormats, tables),
@@ -43,7 +46,7 @@ export const updateServiceOperation: OperationDefinition<UpdateServiceInput & { 
 
 export const createPackageOperation: OperationDefinition<CreatePackageInput & { id: string }> = {
   type: 'service_package.create',
-  buildRequest: (body) => ({ method: 'post', path: '/service-packages', body }),
+  buildRequest: (body) => buildRequest(catalogueEndpoints.createPackage, { body }),
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields, tables) => ({
     title: 'Новый комплекс',
@@ -55,7 +58,8 @@ export const createPackageOperation: OperationDefinition<CreatePackageInput & { 
 
 export const updatePackageOperation: OperationDefinition<UpdatePackageInput & { id: string }> = {
   type: 'service_package.update',
-  buildRequest: ({ id, ...body }) => ({ method: 'patch', path: `/service-packages/${id}`, body }),
+  buildRequest: ({ id, ...body }) =>
+    buildRequest(catalogueEndpoints.updatePackage, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({
     title: `Комплекс «${tables.service_packages.get(id)?.name ?? ''}»`,
     values: describePackageFields(changed_fields, tables),

@@ -4,15 +4,14 @@ import { getLocalDate } from '@domkrat/core/common/localTime';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { OrderSummary } from '@domkrat/core/orders/schemas';
 import { useNavigation } from '@react-navigation/native';
-import { orderBy, uniqBy } from 'es-toolkit';
-import { useMemo, type ReactNode } from 'react';
-import { useServerList } from '../../../api/legacy/useServerQuery';
+import type { ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
-import { useOrganisation, useRow, useRows } from '../../../sync/useCache';
+import { useOrganisation, useRow } from '../../../sync/useCache';
 import { Badge, Card, PagedList, Row, Text } from '../../../ui';
 import { formatMileage } from '../../clients/model/clientLabels';
 import { useOrderStatusLabel } from '../../orders/hooks/useOrderStatusLabel';
 import { formatOrderNumber, ORDER_STATUS_TONES } from '../../orders/model/orderLabels';
+import { useVisitHistory } from '../hooks/useVisitHistory';
 
 function VisitCard({ order }: { order: OrderSummary }): ReactNode {
   const navigation = useNavigation();
@@ -54,21 +53,13 @@ interface Props {
   header: ReactNode;
 }
 
-/** Shows the cached orders of a client or a vehicle at once, and older ones from the server. */
 export function OrderHistoryList({ field, id, header }: Props): ReactNode {
-  const cachedOrders = useRows('work_orders');
-  const list = useServerList<OrderSummary>('/orders', { [field]: id });
-
-  const orders = useMemo(() => {
-    const matchingOrders = cachedOrders.filter((order) => order[field] === id);
-    const allOrders = uniqBy([...matchingOrders, ...(list.rows ?? [])], (order) => order.id);
-    return orderBy(allOrders, ['created_at'], ['desc']);
-  }, [cachedOrders, list.rows, field, id]);
+  const history = useVisitHistory(field, id);
 
   return (
     <PagedList
       header={header}
-      list={orders.length > 0 ? { ...list, rows: orders } : list}
+      list={history}
       renderRow={(order) => <VisitCard order={order} />}
       emptyState={
         <Card>

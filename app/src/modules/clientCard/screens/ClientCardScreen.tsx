@@ -7,7 +7,6 @@ import { buildArchiveAction } from '../../../common/buildArchiveAction';
 import { useToday } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useHasPermission, useRow } from '../../../sync/useCache';
-import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import {
   ActionMenu,
   Avatar,
@@ -22,8 +21,8 @@ import {
   StackScreen,
   Text,
 } from '../../../ui';
+import { useUpdateClientWrite } from '../../clients/hooks/useClientWrites';
 import { formatClientPhone } from '../../clients/model/clientLabels';
-import { updateClientOperation } from '../../clients/services/clientOperations';
 import { ClientMessagesSection } from '../../messages/components/ClientMessagesSection';
 import { ClientBalanceSection } from '../../payments/components/ClientBalanceSection';
 import { ClientBookingsSection } from '../../schedule/components/ClientBookingsSection';
@@ -61,7 +60,7 @@ export function ClientCardScreen(): ReactNode {
   const today = useToday();
   const canEdit = useHasPermission('clients.edit');
   const canCreateOrder = useHasPermission('orders.edit');
-  const enqueueOperation = useEnqueueOperation();
+  const updateClient = useUpdateClientWrite();
 
   if (!client) {
     return <MissingRecordScreen title="Клиент" />;
@@ -73,7 +72,7 @@ export function ClientCardScreen(): ReactNode {
       icon: PencilSimpleIcon,
       onPress: () => navigation.navigate('ClientForm', { clientId }),
     },
-    buildArchiveAction(client, (patch) => enqueueOperation(updateClientOperation, patch)),
+    buildArchiveAction(client, updateClient),
   ];
 
   return (

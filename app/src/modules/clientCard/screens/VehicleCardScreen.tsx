@@ -6,7 +6,6 @@ import { useState, type ReactNode } from 'react';
 import { buildArchiveAction } from '../../../common/buildArchiveAction';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useHasPermission, useRow } from '../../../sync/useCache';
-import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import {
   ActionMenu,
   Avatar,
@@ -23,12 +22,12 @@ import {
   ValueRow,
 } from '../../../ui';
 import { PlateBadge } from '../../clients/components/PlateBadge';
+import { useUpdateVehicleWrite } from '../../clients/hooks/useClientWrites';
 import {
   formatClientPhone,
   formatMileage,
   formatVehicleWithYear,
 } from '../../clients/model/clientLabels';
-import { updateVehicleOperation } from '../../clients/services/clientOperations';
 import { VehicleRecommendationsSection } from '../../recommendations/components/VehicleRecommendationsSection';
 import { OrderHistoryList } from '../components/OrderHistoryList';
 import { TransferVehicleSheet } from '../components/TransferVehicleSheet';
@@ -71,7 +70,7 @@ export function VehicleCardScreen(): ReactNode {
   const owner = useRow('clients', vehicle?.client_id);
   const canEdit = useHasPermission('clients.edit');
   const canCreateOrder = useHasPermission('orders.edit');
-  const enqueueOperation = useEnqueueOperation();
+  const updateVehicle = useUpdateVehicleWrite();
   const [isTransferOpen, setIsTransferOpen] = useState(false);
 
   if (!vehicle || !owner) {
@@ -86,7 +85,7 @@ export function VehicleCardScreen(): ReactNode {
       onPress: () => navigation.navigate('VehicleForm', ids),
     },
     { label: 'Сменить владельца', icon: UserSwitchIcon, onPress: () => setIsTransferOpen(true) },
-    buildArchiveAction(vehicle, (patch) => enqueueOperation(updateVehicleOperation, patch)),
+    buildArchiveAction(vehicle, updateVehicle),
   ];
 
   return (

@@ -1,9 +1,8 @@
 import { formatCount } from '@domkrat/core/common/numberFormat';
 import { useNavigation } from '@react-navigation/native';
-import { partition } from 'es-toolkit';
 import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useImportAction } from '../../../navigation/useImportAction';
 import { useHasPermission } from '../../../sync/useCache';
 import {
@@ -16,8 +15,7 @@ import {
   VirtualList,
 } from '../../../ui';
 import { ClientRow } from '../components/ClientRow';
-import { useClientDirectory } from '../hooks/useClientDirectory';
-import { searchClients } from '../model/clientDirectory';
+import { useClientList, type ClientFilter } from '../hooks/useClientList';
 
 const FILTER_OPTIONS = [
   { value: 'active', label: 'Все' },
@@ -28,27 +26,17 @@ export function ClientListScreen(): ReactNode {
   const navigation = useNavigation();
   const canCreate = useHasPermission(['clients.edit', 'orders.edit']);
   const importAction = useImportAction('clients');
-  const directory = useClientDirectory();
-  const [filter, setFilter] = useState<'active' | 'archived'>('active');
+  const [filter, setFilter] = useState<ClientFilter>('active');
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-
-  const [archivedEntries, activeEntries] = useMemo(
-    () => partition(directory, ({ client }) => client.archived),
-    [directory],
-  );
-  const filteredEntries = filter === 'archived' ? archivedEntries : activeEntries;
-  const entries = useMemo(
-    () => searchClients(filteredEntries, deferredQuery),
-    [filteredEntries, deferredQuery],
-  );
+  const { entries, activeCount, archivedCount } = useClientList(filter, query);
+  const hasClients = activeCount + archivedCount > 0;
 
   function openClientForm(): void {
     navigation.navigate('ClientForm');
   }
 
   const filteredEmptyState =
-    filter === 'archived' && archivedEntries.length === 0 ? (
+    filter === 'archived' && archivedCount === 0 ? (
       <StateMessage
         icon={ArchiveIcon}
         title="Архив пуст"
@@ -61,14 +49,12 @@ export function ClientListScreen(): ReactNode {
   return (
     <TabScreen
       title="Клиенты"
-      subtitle={formatCount(activeEntries.length, ['клиент', 'клиента', 'клиентов'])}
+      subtitle={formatCount(activeCount, ['клиент', 'клиента', 'клиентов'])}
       searchField={
         <SearchField placeholder="Имя, телефон или госномер" value={query} onChange={setQuery} />
       }
     >
-      {directory.length > 0 && (
-        <ChipGroup options={FILTER_OPTIONS} value={filter} onChange={setFilter} />
-      )}
+      {hasClients && <ChipGroup options={FILTER_OPTIONS} value={filter} onChange={setFilter} />}
       <VirtualList
         rows={entries}
         renderRow={(entry) => (
@@ -78,7 +64,7 @@ export function ClientListScreen(): ReactNode {
           />
         )}
         emptyState={
-          directory.length > 0 ? (
+          hasClients ? (
             filteredEmptyState
           ) : (
             <StateMessage
@@ -91,7 +77,7 @@ export function ClientListScreen(): ReactNode {
           )
         }
       />
-      {canCreate && directory.length > 0 && (
+      {canCreate && hasClients && (
         <FloatingButton
           label="Клиент"
           accessibilityLabel="Добавить клиента"

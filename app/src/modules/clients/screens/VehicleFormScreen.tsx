@@ -1,18 +1,8 @@
-import { normalizePlate } from '@domkrat/core/clients/plates';
-import { vehicleFieldsSchema, type Vehicle } from '@domkrat/core/clients/schemas';
-import { shortTextSchema } from '@domkrat/core/common/fieldSchemas';
-import { zodResolver } from '@hookform/resolvers/zod';
+import type { Vehicle } from '@domkrat/core/clients/schemas';
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
-import { useState, type ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
-import { pickChangedFields } from '../../../common/formValues';
-import { useFormExit } from '../../../common/useFormExit';
-import { useFormSubmit } from '../../../common/useFormSubmit';
+import type { ReactNode } from 'react';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
-import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import {
   Button,
   FormNumberField,
@@ -25,66 +15,17 @@ import {
 } from '../../../ui';
 import { DuplicatePlateNotice } from '../components/DuplicateNotices';
 import { FormCarNameField } from '../components/FormCarNameField';
-import { splitCarName } from '../model/carNames';
-import { createVehicleOperation, updateVehicleOperation } from '../services/clientOperations';
-
-const formSchema = vehicleFieldsSchema.pick({ plate: true, vin: true, mileage: true }).extend({
-  is_foreign: z.boolean(),
-  car_name: shortTextSchema,
-  // A number field would show the year as `2 019`.
-  year: z
-    .string()
-    .transform((text) => (text.trim() ? Number(text) : null))
-    .pipe(vehicleFieldsSchema.shape.year),
-});
+import { useVehicleForm } from '../hooks/useVehicleForm';
 
 function VehicleForm({
   clientId,
-  ...props
+  vehicle,
 }: {
   clientId: string;
   vehicle: Vehicle | undefined;
 }): ReactNode {
   const navigation = useNavigation();
-  const [vehicle] = useState(props.vehicle);
-  const [id] = useState(() => vehicle?.id ?? randomUUID());
-  const enqueueOperation = useEnqueueOperation();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: {
-      plate: vehicle?.plate ?? '',
-      is_foreign: vehicle?.plate_format === 'foreign',
-      car_name: vehicle ? `${vehicle.make} ${vehicle.model}`.trim() : '',
-      year: String(vehicle?.year ?? ''),
-      vin: vehicle?.vin ?? '',
-      mileage: vehicle?.mileage ?? null,
-    },
-  });
-  const typedPlate = useWatch({ control, name: 'plate' });
-  const exitForm = useFormExit(formState.isDirty);
-
-  function saveVehicle({
-    plate,
-    is_foreign,
-    car_name,
-    ...otherFields
-  }: z.output<typeof formSchema>): Promise<boolean> {
-    const plateFields = normalizePlate(plate, is_foreign ? 'foreign' : undefined);
-    const fields = { ...plateFields, ...splitCarName(car_name), ...otherFields };
-    if (!vehicle) {
-      return enqueueOperation(createVehicleOperation, { ...fields, id, client_id: clientId });
-    }
-
-    const changedFields = pickChangedFields(fields, vehicle);
-    return enqueueOperation(updateVehicleOperation, {
-      id,
-      // A plate sent without its format has the format detected again.
-      changed_fields: changedFields.plate ? { ...changedFields, ...plateFields } : changedFields,
-      base_revision: vehicle.revision,
-    });
-  }
-
-  const submitForm = useFormSubmit(handleSubmit, saveVehicle, () => exitForm());
+  const { control, id, typedPlate, submitForm } = useVehicleForm(clientId, vehicle);
 
   return (
     <StackScreen

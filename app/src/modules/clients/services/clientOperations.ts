@@ -1,3 +1,5 @@
+import { buildRequest } from '@domkrat/core/api/buildRequest';
+import { clientEndpoints } from '@domkrat/core/clients/endpoints';
 import { normalizePlate, normalizePlateChange } from '@domkrat/core/clients/plates';
 import {
   getDefaultMessenger,
@@ -12,7 +14,7 @@ import { clientFieldFormats } from '../model/fieldFormats';
 
 export const createClientOperation: OperationDefinition<CreateClientInput & { id: string }> = {
   type: 'client.create',
-  buildRequest: (body) => ({ method: 'post', path: '/clients', body }),
+  buildRequest: (body) => buildRequest(clientEndpoints.createClient, { body }),
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields, tables) => ({
     title: 'Новый клиент',
@@ -36,7 +38,8 @@ export const createClientOperation: OperationDefinition<CreateClientInput & { id
 
 export const updateClientOperation: OperationDefinition<UpdateClientInput & { id: string }> = {
   type: 'client.update',
-  buildRequest: ({ id, ...body }) => ({ method: 'patch', path: `/clients/${id}`, body }),
+  buildRequest: ({ id, ...body }) =>
+    buildRequest(clientEndpoints.updateClient, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({
     title: `Клиент ${tables.clients.get(id)?.name ?? ''}`,
     values: describeFields(changed_fields, clientFieldFormats, tables),
@@ -46,7 +49,7 @@ export const updateClientOperation: OperationDefinition<UpdateClientInput & { id
 
 export const createVehicleOperation: OperationDefinition<CreateVehicleInput & { id: string }> = {
   type: 'vehicle.create',
-  buildRequest: (body) => ({ method: 'post', path: '/vehicles', body }),
+  buildRequest: (body) => buildRequest(clientEndpoints.createVehicle, { body }),
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields, tables) => ({
     title: 'Новый автомобиль',
@@ -68,7 +71,8 @@ export const createVehicleOperation: OperationDefinition<CreateVehicleInput & { 
 
 export const updateVehicleOperation: OperationDefinition<UpdateVehicleInput & { id: string }> = {
   type: 'vehicle.update',
-  buildRequest: ({ id, ...body }) => ({ method: 'patch', path: `/vehicles/${id}`, body }),
+  buildRequest: ({ id, ...body }) =>
+    buildRequest(clientEndpoints.updateVehicle, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({
     title: `Автомобиль ${tables.vehicles.get(id)?.plate ?? ''}`,
     values: describeFields(changed_fields, clientFieldFormats, tables),

@@ -43,7 +43,7 @@ function ReceiptCaption({ receipt }: Props): ReactNode {
 }
 
 export function UnresolvedReceiptCard({ receipt, children }: Props): ReactNode {
-  const { retryReceipt, isRetrying } = useReceiptRetry(receipt.id);
+  const { retryReceipt, isRetrying } = useReceiptRetry(receipt);
   const canRetry = useHasPermission(RECEIPT_RETRY_PERMISSIONS);
   const isFailed = receipt.status === 'failed';
 

@@ -1,7 +1,8 @@
 import type { FiscalDocument } from '@domkrat/core/fiscal/schemas';
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useServerQuery } from '../../../api/legacy/useServerQuery';
+import { useServerQuery } from '../../../api/useServerQuery';
+import { buildGetFiscalDocumentRequest } from '../services/receiptRequests';
 
 export function useFiscalDocument(documentId: string): UseQueryResult<FiscalDocument> {
-  return useServerQuery(`/fiscal-documents/${documentId}`);
+  return useServerQuery(buildGetFiscalDocumentRequest(documentId));
 }

@@ -1,26 +1,52 @@
 import { getFailureText } from '@domkrat/core/fiscal/failureReasons';
-import type { FiscalDocument } from '@domkrat/core/fiscal/schemas';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
+import type { FiscalDocumentSummary } from '@domkrat/core/fiscal/schemas';
+import { useOnlineWrite } from '../../../api/useOnlineWrite';
 import { showToast } from '../../../stores/toastStore';
-import { buildRetryRequest } from '../services/receiptRequests';
+import { useRow } from '../../../sync/useCache';
+import {
+  buildRetryFiscalDocumentRequest,
+  buildRetryPaymentReceiptRequest,
+} from '../services/receiptRequests';
 
 interface ReceiptRetry {
   retryReceipt: () => Promise<void>;
   isRetrying: boolean;
 }
 
-export function useReceiptRetry(documentId: string): ReceiptRetry {
-  const { sendWrite, isSending } = useOnlineWrite<FiscalDocument>();
+type RetryOutcome = Pick<FiscalDocumentSummary, 'status' | 'failure_reason'>;
+
+/** Retries `receipt` through its payment, or by its own id when the cache holds no such payment. */
+export function useReceiptRetry(receipt: FiscalDocumentSummary): ReceiptRetry {
+  const paymentRetry = useOnlineWrite(buildRetryPaymentReceiptRequest);
+  const documentRetry = useOnlineWrite(buildRetryFiscalDocumentRequest);
+  const payment = useRow('work_orders', receipt.order_id)?.payments.find(
+    ({ fiscal_document_id }) => fiscal_document_id === receipt.id,
+  );
+
+  async function sendRetry(): Promise<RetryOutcome | null> {
+    if (!payment) {
+      const response = await documentRetry.sendWrite(receipt.id);
+      return response && response.data;
+    }
+
+    const response = await paymentRetry.sendWrite(payment.id);
+    return (
+      response && {
+        status: response.data.receipt_status,
+        failure_reason: response.data.receipt_error ?? null,
+      }
+    );
+  }
 
   async function retryReceipt(): Promise<void> {
-    const document = (await sendWrite(buildRetryRequest(documentId)))?.data;
+    const outcome = await sendRetry();
 
-    if (document?.status === 'fiscalised') {
+    if (outcome?.status === 'fiscalised') {
       showToast('success', 'Чек пробит');
-    } else if (document?.status === 'failed') {
-      showToast('error', 'Снова не получилось', getFailureText(document.failure_reason).cause);
+    } else if (outcome?.status === 'failed') {
+      showToast('error', 'Снова не получилось', getFailureText(outcome.failure_reason).cause);
     }
   }
 
-  return { retryReceipt, isRetrying: isSending };
+  return { retryReceipt, isRetrying: paymentRetry.isSending || documentRetry.isSending };
 }

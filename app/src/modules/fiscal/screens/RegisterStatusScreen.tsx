@@ -2,18 +2,12 @@ import { formatFullDate } from '@domkrat/core/common/dateFormat';
 import { countDaysBetween } from '@domkrat/core/common/localTime';
 import { formatCount } from '@domkrat/core/common/numberFormat';
 import { getFailureText } from '@domkrat/core/fiscal/failureReasons';
-import type {
-  RegisterDiagnostics,
-  RegisterShiftState,
-  RegisterStatus,
-} from '@domkrat/core/fiscal/schemas';
+import type { RegisterDiagnostics, RegisterShiftState } from '@domkrat/core/fiscal/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../api/legacy/useServerQuery';
-import { useAsyncAction } from '../../../common/useAsyncAction';
 import { useDateTimeFormatter, useToday } from '../../../common/useNow';
 import {
   Button,
@@ -28,6 +22,7 @@ import {
   Text,
   ValueRow,
 } from '../../../ui';
+import { useRegisterStatus } from '../hooks/useRegisterStatus';
 import { useUnresolvedReceipts } from '../hooks/useUnresolvedReceipts';
 import { RECEIPT_FORMS } from '../model/receiptLabels';
 
@@ -104,8 +99,7 @@ function DiagnosticsSections({ diagnostics }: { diagnostics: RegisterDiagnostics
 export function RegisterStatusScreen(): ReactNode {
   const navigation = useNavigation();
   const formatDateTime = useDateTimeFormatter();
-  const query = useServerQuery<RegisterStatus>('/fiscal-register');
-  const { runAction, isRunning } = useAsyncAction();
+  const { query, checkRegister, isChecking } = useRegisterStatus();
   const receiptCount = useUnresolvedReceipts().length;
 
   return (
@@ -116,8 +110,8 @@ export function RegisterStatusScreen(): ReactNode {
         <Button
           label="Проверить связь"
           size="large"
-          isLoading={isRunning}
-          onPress={() => runAction(() => query.refetch({ throwOnError: true }))}
+          isLoading={isChecking}
+          onPress={checkRegister}
         />
       }
     >

@@ -1,17 +1,9 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
-import { OPERATION_TYPES, type ReceiptQrFields } from '@domkrat/core/fiscal/receiptQr';
+import { OPERATION_TYPES } from '@domkrat/core/fiscal/receiptQr';
 import type { FiscalDocument } from '@domkrat/core/fiscal/schemas';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useCallback, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { ApiError } from '../../../api/ApiError';
-import { getErrorMessage } from '../../../api/getErrorMessage';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
-import { useFormExit } from '../../../common/useFormExit';
-import { useFormSubmit } from '../../../common/useFormSubmit';
+import type { ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
-import { showErrorToast, showToast } from '../../../stores/toastStore';
 import {
   Button,
   FormChipField,
@@ -27,8 +19,7 @@ import {
 } from '../../../ui';
 import { ReceiptScanner } from '../components/ReceiptScanner';
 import { useFiscalDocument } from '../hooks/useFiscalDocument';
-import { convertQrToFormValues, manualReceiptFormSchema } from '../model/manualReceiptForm';
-import { buildResolveRequest } from '../services/receiptRequests';
+import { useManualReceiptForm } from '../hooks/useManualReceiptForm';
 
 const TITLE = 'Чек пробит вручную';
 
@@ -37,52 +28,9 @@ const OPERATION_OPTIONS = [
   { value: OPERATION_TYPES.saleReturn, label: 'Возврат прихода' },
 ];
 
-const FIELDS_BY_ERROR_CODE = new Map<string, 'amount' | 'operation_type' | 'document_number'>([
-  ['receipt_amount_mismatch', 'amount'],
-  ['receipt_operation_mismatch', 'operation_type'],
-  ['receipt_already_recorded', 'document_number'],
-]);
-
 function ResolveReceiptForm({ document }: { document: FiscalDocument }): ReactNode {
   const today = useToday();
-  const { control, handleSubmit, formState, reset, setError } = useForm({
-    resolver: zodResolver(manualReceiptFormSchema),
-    defaultValues: {
-      date: today,
-      amount: document.amount,
-      operation_type:
-        document.kind === 'return' ? OPERATION_TYPES.saleReturn : OPERATION_TYPES.sale,
-      fn_number: '',
-      document_number: '',
-      fiscal_sign: '',
-    },
-  });
-  const exitForm = useFormExit(formState.isDirty);
-
-  const { sendWrite, isSending } = useOnlineWrite({
-    onError(error) {
-      const fieldName = error instanceof ApiError && FIELDS_BY_ERROR_CODE.get(error.code);
-      if (fieldName) {
-        setError(fieldName, { message: getErrorMessage(error) }, { shouldFocus: true });
-      } else {
-        showErrorToast(error);
-      }
-    },
-  });
-
-  const fillForm = useCallback(
-    (fields: ReceiptQrFields) => reset(convertQrToFormValues(fields), { keepDefaultValues: true }),
-    [reset],
-  );
-
-  const submitForm = useFormSubmit(
-    handleSubmit,
-    ({ qr }) => sendWrite(buildResolveRequest(document.id, qr)),
-    () => {
-      showToast('success', 'Чек записан');
-      exitForm();
-    },
-  );
+  const { control, isSending, fillForm, submitForm } = useManualReceiptForm(document);
 
   return (
     <StackScreen

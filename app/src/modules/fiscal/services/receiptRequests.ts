@@ -1,9 +1,23 @@
-import type { OnlineWriteRequest } from '../../../sync/onlineWrites';
+import { buildRequest, type ReadRequest, type WriteRequest } from '@domkrat/core/api/buildRequest';
+import { fiscalEndpoints } from '@domkrat/core/fiscal/endpoints';
+import type { FiscalDocument, PaymentReceipt, RegisterStatus } from '@domkrat/core/fiscal/schemas';
 
-export function buildRetryRequest(documentId: string): OnlineWriteRequest {
-  return { method: 'post', path: `/fiscal-documents/${documentId}/retry`, body: {} };
+export function buildGetFiscalDocumentRequest(id: string): ReadRequest<FiscalDocument> {
+  return buildRequest(fiscalEndpoints.getFiscalDocument, { params: { id } });
 }
 
-export function buildResolveRequest(documentId: string, qr: string): OnlineWriteRequest {
-  return { method: 'post', path: `/fiscal-documents/${documentId}/resolve`, body: { qr } };
+export function buildGetRegisterStatusRequest(): ReadRequest<RegisterStatus> {
+  return buildRequest(fiscalEndpoints.getRegisterStatus, {});
+}
+
+export function buildRetryPaymentReceiptRequest(paymentId: string): WriteRequest<PaymentReceipt> {
+  return buildRequest(fiscalEndpoints.retryPaymentReceipt, { params: { id: paymentId } });
+}
+
+export function buildRetryFiscalDocumentRequest(id: string): WriteRequest<FiscalDocument> {
+  return buildRequest(fiscalEndpoints.retryFiscalDocument, { params: { id } });
+}
+
+export function buildResolveRequest(id: string, qr: string): WriteRequest {
+  return buildRequest(fiscalEndpoints.resolveReceipt, { params: { id }, body: { qr } });
 }

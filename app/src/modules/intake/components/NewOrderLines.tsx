@@ -1,17 +1,13 @@
 import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
 import type { LineFields } from '@domkrat/core/orders/inputSchemas';
 import { without } from 'es-toolkit';
-import { randomUUID } from 'expo-crypto';
 import { useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
-import { useCurrentEmployee } from '../../../sync/useCache';
 import { Button, ListCard, ListRow, SearchField, Section, Text } from '../../../ui';
-import { usePickerEntries } from '../../catalogue/hooks/usePickerEntries';
 import { calculateNewLinesTotal } from '../../catalogue/model/pickerEntry';
 import { LineSheet } from '../../orderLines/components/LineSheet';
 import { PickerRow } from '../../orderLines/components/PickerRow';
-import type { LinePicks } from '../../orderLines/hooks/useLinePicks';
-import { addPick, getDefaultMechanicId, removePick } from '../../orderLines/model/linePicks';
 import type { IdentifiedLine } from '../../orders/model/orderPrediction';
+import { useNewOrderPicker } from '../hooks/useNewOrderPicker';
 
 const SUGGESTION_COUNT = 5;
 
@@ -23,22 +19,12 @@ interface Props {
 
 /** Suggests services and packages for an order that is not saved yet. */
 export function ServiceSuggestions({ vehicleId, lines, setLines }: Props): ReactNode {
-  const mechanicId = getDefaultMechanicId(useCurrentEmployee(), lines);
-  const [query, setQuery] = useState('');
+  const { query, setQuery, entries, usage, picks, mechanicId, addFreeTextLine } = useNewOrderPicker(
+    vehicleId,
+    lines,
+    setLines,
+  );
   const [isAddingFreeText, setIsAddingFreeText] = useState(false);
-  const { entries, usage } = usePickerEntries({ kind: 'service', query, vehicleId });
-
-  const picks: LinePicks = {
-    addEntry: (entry) =>
-      setLines((currentLines) => addPick(currentLines, entry, mechanicId, randomUUID)),
-    removeEntry: (entry) => setLines((currentLines) => removePick(currentLines, entry)),
-  };
-
-  function addFreeTextLine(fields: LineFields): Promise<boolean> {
-    setLines([...lines, { ...fields, id: randomUUID(), kind: 'service' }]);
-    setQuery('');
-    return Promise.resolve(true);
-  }
 
   return (
     <Section

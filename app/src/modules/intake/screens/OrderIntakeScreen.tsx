@@ -1,11 +1,6 @@
-import { orderFieldsSchema } from '@domkrat/core/orders/inputSchemas';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { pick } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
-import { useFormExit } from '../../../common/useFormExit';
-import { useFormSubmit } from '../../../common/useFormSubmit';
+import { Controller } from 'react-hook-form';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
 import {
@@ -16,20 +11,12 @@ import {
   ScrollContent,
   StackScreen,
 } from '../../../ui';
-import { useOrderPatch } from '../../orders/hooks/useOrderPatch';
 import { formatOrderTitle } from '../../orders/model/orderLabels';
 import { PromisedTimeField } from '../components/PromisedTimeField';
-
-const formSchema = orderFieldsSchema.omit({ notes: true });
+import { useIntakeForm } from '../hooks/useIntakeForm';
 
 function IntakeForm({ order }: { order: WorkOrder }): ReactNode {
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: pick(order, formSchema.keyof().options),
-  });
-  const saveFields = useOrderPatch(order);
-  const exitForm = useFormExit(formState.isDirty);
-  const submitForm = useFormSubmit(handleSubmit, saveFields, () => exitForm());
+  const { control, submitForm } = useIntakeForm(order);
 
   return (
     <StackScreen

@@ -1,14 +1,9 @@
-import { cancelOrderSchema } from '@domkrat/core/orders/inputSchemas';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
-import { useFormSubmit } from '../../../common/useFormSubmit';
 import { Button, Chip, FormTextField, Notice, Row, Sheet, Text } from '../../../ui';
 import { orderCodeMessages } from '../../orders/model/codeMessages';
-import { buildCancelOrderRequest } from '../../orders/services/orderRequests';
 import { StartRefundButton } from '../../payments/components/refunds/StartRefundButton';
+import { useCancelOrderForm } from '../hooks/useCancelOrderForm';
 
 const COMMON_REASONS = ['Клиент отказался', 'Нет запчастей', 'Создан по ошибке'];
 
@@ -19,14 +14,8 @@ export function CancelOrderSheet({
   order: WorkOrder;
   onClose: () => void;
 }): ReactNode {
-  const { sendWrite, isSending } = useOnlineWrite();
-  const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(cancelOrderSchema),
-    defaultValues: { reason: '' },
-  });
-  const submitForm = useFormSubmit(
-    handleSubmit,
-    ({ reason }) => sendWrite(buildCancelOrderRequest(order.id, reason)),
+  const { control, isDirty, isSending, selectReason, submitForm } = useCancelOrderForm(
+    order.id,
     onClose,
   );
 
@@ -46,7 +35,7 @@ export function CancelOrderSheet({
   return (
     <Sheet
       title="Отмена заказа"
-      hasUnsavedInput={formState.isDirty}
+      hasUnsavedInput={isDirty}
       footer={
         <Button
           label="Отменить заказ"
@@ -65,11 +54,7 @@ export function CancelOrderSheet({
       <FormTextField control={control} name="reason" label="Причина" />
       <Row wrap>
         {COMMON_REASONS.map((reason) => (
-          <Chip
-            key={reason}
-            label={reason}
-            onPress={() => setValue('reason', reason, { shouldValidate: true })}
-          />
+          <Chip key={reason} label={reason} onPress={() => selectReason(reason)} />
         ))}
       </Row>
     </Sheet>

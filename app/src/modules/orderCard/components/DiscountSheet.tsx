@@ -1,14 +1,8 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
-import { lineFieldsSchema } from '@domkrat/core/orders/inputSchemas';
 import type { OrderLine } from '@domkrat/core/orders/schemas';
-import { calculateOrderTotal } from '@domkrat/core/orders/totals';
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { useFormSubmit } from '../../../common/useFormSubmit';
 import { Button, ChipGroup, FormNumberField, Sheet, ValueRow } from '../../../ui';
-
-const formSchema = lineFieldsSchema.pick({ discount_pct: true });
+import { useDiscountForm } from '../hooks/useDiscountForm';
 
 const DISCOUNT_OPTIONS = [0, 5, 10, 15].map((value) => ({
   value,
@@ -22,18 +16,16 @@ interface Props {
 }
 
 export function DiscountSheet({ lines, onSave, onClose }: Props): ReactNode {
-  const { control, handleSubmit, setValue, formState } = useForm({
-    resolver: zodResolver(formSchema),
-  });
-  const discount = formSchema.safeParse(useWatch({ control })).data;
-  const submitForm = useFormSubmit(handleSubmit, onSave, onClose);
-
-  const total = calculateOrderTotal(lines.map((line) => ({ ...line, ...discount })));
+  const { control, isDirty, discountPercent, total, selectDiscount, submitForm } = useDiscountForm(
+    lines,
+    onSave,
+    onClose,
+  );
 
   return (
     <Sheet
       title="Скидка на весь заказ"
-      hasUnsavedInput={formState.isDirty}
+      hasUnsavedInput={isDirty}
       footer={<Button label="Применить" size="large" onPress={submitForm} />}
       onClose={onClose}
     >
@@ -47,8 +39,8 @@ export function DiscountSheet({ lines, onSave, onClose }: Props): ReactNode {
       <ChipGroup
         layout="wrap"
         options={DISCOUNT_OPTIONS}
-        value={discount?.discount_pct}
-        onChange={(percent) => setValue('discount_pct', percent, { shouldValidate: true })}
+        value={discountPercent}
+        onChange={selectDiscount}
       />
       <ValueRow isTotal label="Итого" value={formatMoney(total)} />
     </Sheet>

@@ -1,4 +1,3 @@
-import type { UpdateAllLinesInput } from '@domkrat/core/orders/inputSchemas';
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useNavigation } from '@react-navigation/native';
@@ -8,36 +7,23 @@ import { PercentIcon } from 'phosphor-react-native/src/icons/Percent';
 import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 import { useState, type ReactNode } from 'react';
-import { useCurrentEmployee, useHasPermission } from '../../../sync/useCache';
-import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
+import { useHasPermission } from '../../../sync/useCache';
 import { ActionMenu, OptionSheet } from '../../../ui';
 import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
 import { useMechanicOptions } from '../../orders/hooks/useMechanicOptions';
-import { updateAllLinesOperation } from '../../orders/services/lineOperations';
+import { useAllLinesEditor } from '../hooks/useAllLinesEditor';
 import { CancelOrderSheet } from './CancelOrderSheet';
 import { DiscountSheet } from './DiscountSheet';
 
 export function OrderActionMenu({ order }: { order: WorkOrder }): ReactNode {
   const navigation = useNavigation();
-  const employee = useCurrentEmployee();
   const canEdit = useCanEditLines(order);
   const canManage = useHasPermission('orders.manage');
   const mechanicOptions = useMechanicOptions();
-  const enqueueOperation = useEnqueueOperation();
   const [openSheet, setOpenSheet] = useState<'mechanic' | 'discount' | 'cancel' | null>(null);
 
   const { id: orderId, lines } = order;
-  const canEditAllLines = canEdit && lines.length > 0;
-  const canAssignAll =
-    canManage || lines.every(({ mechanic_id }) => !mechanic_id || mechanic_id === employee.id);
-
-  function updateAllLines(changed_fields: UpdateAllLinesInput['changed_fields']): Promise<boolean> {
-    return enqueueOperation(updateAllLinesOperation, {
-      orderId,
-      changed_fields,
-      base_revision: order.revision,
-    });
-  }
+  const { canAssignMechanic, canSetDiscount, updateAllLines } = useAllLinesEditor(order);
 
   function closeSheet(): void {
     setOpenSheet(null);
@@ -47,18 +33,16 @@ export function OrderActionMenu({ order }: { order: WorkOrder }): ReactNode {
     <>
       <ActionMenu
         actions={[
-          canEditAllLines &&
-            canAssignAll && {
-              label: 'Механик на весь заказ',
-              icon: WrenchIcon,
-              onPress: () => setOpenSheet('mechanic'),
-            },
-          canEditAllLines &&
-            canManage && {
-              label: 'Скидка на весь заказ',
-              icon: PercentIcon,
-              onPress: () => setOpenSheet('discount'),
-            },
+          canAssignMechanic && {
+            label: 'Механик на весь заказ',
+            icon: WrenchIcon,
+            onPress: () => setOpenSheet('mechanic'),
+          },
+          canSetDiscount && {
+            label: 'Скидка на весь заказ',
+            icon: PercentIcon,
+            onPress: () => setOpenSheet('discount'),
+          },
           canEdit && {
             label: 'Сменить автомобиль или клиента',
             icon: CarProfileIcon,

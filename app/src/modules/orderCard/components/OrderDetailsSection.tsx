@@ -7,7 +7,6 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useHasPermission } from '../../../sync/useCache';
-import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import {
   Button,
   Column,
@@ -22,10 +21,7 @@ import {
 } from '../../../ui';
 import { PhotoStrip } from '../../media/components/PhotoStrip';
 import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
-import {
-  addOrderPhotosOperation,
-  removeOrderPhotoOperation,
-} from '../../orders/services/orderOperations';
+import { useOrderPhotoActions } from '../hooks/useOrderPhotoActions';
 import { OrderNotesSheet } from './OrderNotesSheet';
 
 interface DetailRowProps {
@@ -60,7 +56,7 @@ export function OrderDetailsSection({ order }: { order: WorkOrder }): ReactNode 
   const canEditIntake = useCanEditLines(order);
   const canEditNotes = useHasPermission('orders.edit');
   const formatDateTime = useDateTimeFormatter();
-  const enqueueOperation = useEnqueueOperation();
+  const { addPhotos, removePhoto } = useOrderPhotoActions(order.id);
   const [isEditingNotes, setIsEditingNotes] = useState(false);
   const { id, promised_at, visible_damage, notes, photos } = order;
 
@@ -108,11 +104,7 @@ export function OrderDetailsSection({ order }: { order: WorkOrder }): ReactNode 
         />
       </ListCard>
       {canEditIntake ? (
-        <PhotoStrip
-          photoIds={photos}
-          onAdd={(photo_ids) => void enqueueOperation(addOrderPhotosOperation, { id, photo_ids })}
-          onRemove={(photoId) => void enqueueOperation(removeOrderPhotoOperation, { id, photoId })}
-        />
+        <PhotoStrip photoIds={photos} onAdd={addPhotos} onRemove={removePhoto} />
       ) : (
         photos.length > 0 && <PhotoStrip photoIds={photos} />
       )}

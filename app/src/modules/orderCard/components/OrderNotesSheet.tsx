@@ -1,13 +1,7 @@
-import { orderFieldsSchema } from '@domkrat/core/orders/inputSchemas';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { useFormSubmit } from '../../../common/useFormSubmit';
 import { Button, FormTextField, Sheet } from '../../../ui';
-import { useOrderPatch } from '../../orders/hooks/useOrderPatch';
-
-const formSchema = orderFieldsSchema.pick({ notes: true });
+import { useOrderNotesForm } from '../hooks/useOrderNotesForm';
 
 export function OrderNotesSheet({
   order,
@@ -16,17 +10,12 @@ export function OrderNotesSheet({
   order: WorkOrder;
   onClose: () => void;
 }): ReactNode {
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: { notes: order.notes },
-  });
-  const saveFields = useOrderPatch(order);
-  const submitForm = useFormSubmit(handleSubmit, saveFields, onClose);
+  const { control, isDirty, submitForm } = useOrderNotesForm(order, onClose);
 
   return (
     <Sheet
       title="Заметка к заказу"
-      hasUnsavedInput={formState.isDirty}
+      hasUnsavedInput={isDirty}
       footer={<Button label="Сохранить" size="large" onPress={submitForm} />}
       onClose={onClose}
     >

@@ -1,15 +1,11 @@
-import { formatRelativeDate, formatTime } from '@domkrat/core/common/dateFormat';
-import { getLocalDate } from '@domkrat/core/common/localTime';
-import type { OrderStatus, WorkOrder } from '@domkrat/core/orders/schemas';
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../api/legacy/useServerQuery';
-import { useToday } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
-import { useOrganisation, useRow } from '../../../sync/useCache';
 import { Notice, QueryContent, ScrollContent, StackScreen } from '../../../ui';
 import { CarReadySection } from '../../messages/components/CarReadySection';
 import { OrderDocumentButtons } from '../../orderDocuments/components/OrderDocumentButtons';
 import { OrderLinesSection } from '../../orderLines/components/OrderLinesSection';
+import { useOrder } from '../../orders/hooks/useOrder';
 import { formatOrderTitle } from '../../orders/model/orderLabels';
 import { OrderPaymentButton } from '../../payments/components/OrderPaymentButton';
 import { OrderPaymentsSection } from '../../payments/components/OrderPaymentsSection';
@@ -20,23 +16,7 @@ import { OpenDraftButton } from '../components/OpenDraftButton';
 import { OrderActionMenu } from '../components/OrderActionMenu';
 import { OrderDetailsSection } from '../components/OrderDetailsSection';
 import { OrderSummaryCard } from '../components/OrderSummaryCard';
-
-const LAST_EVENT_LABELS: Record<OrderStatus, string> = {
-  draft: 'Составлен',
-  open: 'Принят',
-  ready: 'Принят',
-  closed: 'Выдан',
-  cancelled: 'Отменён',
-};
-
-/** Returns `Принят сегодня в 11:20`. */
-function useOrderSubtitle(order: WorkOrder): string {
-  const { time_zone } = useOrganisation();
-  const instant = order.closed_at ?? order.created_at;
-  const date = formatRelativeDate(getLocalDate(instant, time_zone), useToday());
-
-  return `${LAST_EVENT_LABELS[order.status]} ${date} в ${formatTime(instant, time_zone)}`;
-}
+import { useOrderSubtitle } from '../hooks/useOrderSubtitle';
 
 function OrderContent({ order }: { order: WorkOrder }): ReactNode {
   const subtitle = useOrderSubtitle(order);
@@ -77,12 +57,9 @@ function OrderContent({ order }: { order: WorkOrder }): ReactNode {
   );
 }
 
-/** An order outside the cached set is read from the server. */
 export function OrderScreen(): ReactNode {
   const { orderId } = useRouteParams('Order');
-  const cachedOrder = useRow('work_orders', orderId);
-  const query = useServerQuery<WorkOrder>(`/orders/${orderId}`, {}, { enabled: !cachedOrder });
-  const order = cachedOrder ?? query.data;
+  const { order, query } = useOrder(orderId);
 
   if (order) {
     return <OrderContent key={order.id} order={order} />;

@@ -1,13 +1,7 @@
-import { MAX_AMOUNT } from '@domkrat/core/common/money';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { UNIT_LABELS, UNITS } from '@domkrat/core/common/quantity';
-import { lineFieldsSchema, type LineFields, type NewLine } from '@domkrat/core/orders/inputSchemas';
-import { calculateLineTotal } from '@domkrat/core/orders/totals';
-import { zodResolver } from '@hookform/resolvers/zod';
+import type { LineFields } from '@domkrat/core/orders/inputSchemas';
 import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import type { z } from 'zod';
-import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useCurrentEmployee, useHasPermission } from '../../../sync/useCache';
 import {
   Button,
@@ -21,22 +15,9 @@ import {
   type PressHandler,
 } from '../../../ui';
 import { useMechanicOptions } from '../../orders/hooks/useMechanicOptions';
-
-const pricingSchema = lineFieldsSchema.pick({ qty: true, price: true }).extend({
-  discount_pct: lineFieldsSchema.shape.discount_pct.nullable().transform((percent) => percent ?? 0),
-});
-
-const formSchema = lineFieldsSchema
-  .extend(pricingSchema.shape)
-  .refine(({ qty, price }) => qty * price <= MAX_AMOUNT, {
-    path: ['qty'],
-    error: 'Слишком большая сумма',
-  });
+import { useLineForm, type LineDraft } from '../hooks/useLineForm';
 
 const UNIT_OPTIONS = UNITS.map((value) => ({ value, label: UNIT_LABELS[value] }));
-
-/** An existing line, or what is already known about a new one. */
-export type LineDraft = Partial<NewLine> & Pick<NewLine, 'kind'>;
 
 interface Props {
   line: LineDraft;
@@ -56,25 +37,7 @@ export function LineSheet({ line, onSave, onDelete, onClose }: Props): ReactNode
   const employee = useCurrentEmployee();
   const canManage = useHasPermission('orders.manage');
   const mechanicOptions = useMechanicOptions(line.mechanic_id);
-  const { control, handleSubmit, formState } = useForm<
-    z.input<typeof formSchema>,
-    unknown,
-    LineFields
-  >({
-    resolver: zodResolver(formSchema),
-    defaultValues: {
-      name: line.name ?? '',
-      unit: line.unit ?? 'piece',
-      qty: line.qty ?? 1,
-      price: line.is_client_part ? 0 : line.price,
-      discount_pct: line.discount_pct || null,
-      mechanic_id: line.mechanic_id ?? null,
-    },
-  });
-  const values = useWatch({ control });
-  const submitForm = useFormSubmit(handleSubmit, onSave, onClose);
-
-  const pricing = pricingSchema.safeParse(values).data;
+  const { control, isDirty, unit, total, submitForm } = useLineForm(line, onSave, onClose);
   const isFreeText = !line.item_id && !line.service_id;
   const isPriced = !line.is_client_part;
   const canAssign = canManage || !line.mechanic_id || line.mechanic_id === employee.id;
@@ -82,11 +45,7 @@ export function LineSheet({ line, onSave, onDelete, onClose }: Props): ReactNode
   const footer = (
     <>
       {isPriced && (
-        <ValueRow
-          isTotal
-          label="Сумма"
-          value={pricing ? formatMoney(calculateLineTotal(pricing)) : '—'}
-        />
+        <ValueRow isTotal label="Сумма" value={total === null ? '—' : formatMoney(total)} />
       )}
       <Row gap={16}>
         {onDelete && <Button label="Удалить" variant="destructiveText" onPress={onDelete} />}
@@ -101,12 +60,7 @@ export function LineSheet({ line, onSave, onDelete, onClose }: Props): ReactNode
   );
 
   return (
-    <Sheet
-      title={getSheetTitle(line)}
-      hasUnsavedInput={formState.isDirty}
-      footer={footer}
-      onClose={onClose}
-    >
+    <Sheet title={getSheetTitle(line)} hasUnsavedInput={isDirty} footer={footer} onClose={onClose}>
       <FormTextField control={control} name="name" label="Наименование" />
       <Row align="flex-start">
         <FormNumberField
@@ -114,7 +68,7 @@ export function LineSheet({ line, onSave, onDelete, onClose }: Props): ReactNode
           control={control}
           name="qty"
           label="Количество"
-          suffix={values.unit && UNIT_LABELS[values.unit]}
+          suffix={unit && UNIT_LABELS[unit]}
         />
         {isFreeText && (
           <FormSelectField

@@ -7,7 +7,8 @@ import { useRow } from '../../../sync/useCache';
 import { Button, Card, ListCard, ListRow, Section, Text, type PressHandler } from '../../../ui';
 import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
 import { formatLinePricing } from '../../orders/model/orderLabels';
-import { EditLineSheet, type LineSnapshot } from './EditLineSheet';
+import type { LineSnapshot } from '../hooks/useLineEditor';
+import { EditLineSheet } from './EditLineSheet';
 import { ScanItemButton } from './ScanItemButton';
 
 const SECTION_TEXTS = {

@@ -1,17 +1,13 @@
 import { formatCount, formatMoney } from '@domkrat/core/common/numberFormat';
-import type { LineFields } from '@domkrat/core/orders/inputSchemas';
 import type { LineKind, WorkOrder } from '@domkrat/core/orders/schemas';
 import { useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRouteParams } from '../../../navigation/routeParams';
-import { showToast } from '../../../stores/toastStore';
 import { useCurrentEmployee, useRow } from '../../../sync/useCache';
-import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { SCREEN_PADDING } from '../../../theme';
 import {
   Button,
@@ -23,12 +19,11 @@ import {
   StateMessage,
   VirtualList,
 } from '../../../ui';
-import { usePickerEntries } from '../../catalogue/hooks/usePickerEntries';
-import { addLinesOperation } from '../../orders/services/lineOperations';
-import { LineSheet, type LineDraft } from '../components/LineSheet';
+import { LineSheet } from '../components/LineSheet';
 import { PickerRow } from '../components/PickerRow';
 import { ScanItemButton } from '../components/ScanItemButton';
-import { useLinePicks } from '../hooks/useLinePicks';
+import type { LineDraft } from '../hooks/useLineForm';
+import { useLinePicker } from '../hooks/useLinePicker';
 import { getDefaultMechanicId } from '../model/linePicks';
 
 const KIND_OPTIONS = [
@@ -60,28 +55,10 @@ function LinePicker({
 }): ReactNode {
   const navigation = useNavigation();
   const mechanic_id = getDefaultMechanicId(useCurrentEmployee(), order.lines);
-  const enqueueOperation = useEnqueueOperation();
-  const picks = useLinePicks(order.id);
   const [kind, setKind] = useState(initialKind);
-  const [query, setQuery] = useState('');
   const [lineDraft, setLineDraft] = useState<LineDraft | null>(null);
-  const { entries, usage } = usePickerEntries({
-    kind,
-    query,
-    vehicleId: order.vehicle_id,
-    orderId: order.id,
-  });
   const { placeholder, freeTextLabel, emptyTitle, icon } = KIND_APPEARANCES[kind];
-
-  async function addFreeTextLine(draft: LineDraft, fields: LineFields): Promise<boolean> {
-    const lines = [{ ...draft, ...fields, id: randomUUID() }];
-    const isSaved = await enqueueOperation(addLinesOperation, { orderId: order.id, lines });
-    if (isSaved) {
-      setQuery('');
-      showToast('success', 'Добавлено в заказ', fields.name);
-    }
-    return isSaved;
-  }
+  const { query, setQuery, entries, usage, picks, addFreeTextLine } = useLinePicker(order, kind);
 
   const footer = (
     <>

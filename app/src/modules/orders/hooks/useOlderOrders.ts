@@ -2,10 +2,11 @@ import { addDays, getDayStart } from '@domkrat/core/common/localTime';
 import type { OrderSummary } from '@domkrat/core/orders/schemas';
 import { CACHE_RETENTION_DAYS } from '@domkrat/core/sync/schemas';
 import { useEffect, useMemo, useState } from 'react';
-import { useServerList } from '../../../api/legacy/useServerQuery';
+import { useServerList } from '../../../api/useServerQuery';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation, useTable } from '../../../sync/useCache';
 import { buildSearchParameters, type StatusFilter } from '../model/orderList';
+import { buildListOrdersRequest } from '../services/orderRequests';
 
 const SEARCH_DEBOUNCE_MS = 300;
 
@@ -52,9 +53,8 @@ export function useOlderOrders(
   const hasOlderOrders = filter === 'all' || status !== undefined;
   const searchParameters = typeof search === 'object' ? search : undefined;
   const isEnabled = hasOlderOrders && searchParameters !== undefined && (isNeeded || isRequested);
-  const list = useServerList<OrderSummary>(
-    '/orders',
-    { ...searchParameters, status, closed_before },
+  const list = useServerList(
+    buildListOrdersRequest({ ...searchParameters, status, closed_before }),
     { enabled: isEnabled },
   );
 

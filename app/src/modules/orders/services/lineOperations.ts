@@ -1,5 +1,7 @@
+import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { formatNumber } from '@domkrat/core/common/numberFormat';
 import { sumQuantities } from '@domkrat/core/common/quantity';
+import { orderEndpoints } from '@domkrat/core/orders/endpoints';
 import type { UpdateAllLinesInput, UpdateLineInput } from '@domkrat/core/orders/inputSchemas';
 import { applyLineChanges } from '@domkrat/core/orders/lines';
 import { unionBy } from 'es-toolkit';
@@ -33,11 +35,8 @@ export function describeNewLines(
 export const addLinesOperation: OperationDefinition<{ orderId: string; lines: IdentifiedLine[] }> =
   {
     type: 'order.addLines',
-    buildRequest: ({ orderId, lines }) => ({
-      method: 'post',
-      path: `/orders/${orderId}/lines/batch`,
-      body: { lines },
-    }),
+    buildRequest: ({ orderId, lines }) =>
+      buildRequest(orderEndpoints.addLines, { params: { id: orderId }, body: { lines } }),
     listCreatedIds: ({ lines }) => lines.map((line) => line.id),
     describeEdit: ({ orderId, lines }, tables) => ({
       title: describeOrder(orderId, tables),
@@ -51,11 +50,8 @@ export const addLinesOperation: OperationDefinition<{ orderId: string; lines: Id
 
 export const updateLineOperation: OperationDefinition<LineKey & UpdateLineInput> = {
   type: 'order.updateLine',
-  buildRequest: ({ orderId, lineId, ...body }) => ({
-    method: 'patch',
-    path: `/orders/${orderId}/lines/${lineId}`,
-    body,
-  }),
+  buildRequest: ({ orderId, lineId, ...body }) =>
+    buildRequest(orderEndpoints.updateLine, { params: { id: orderId, line_id: lineId }, body }),
   describeEdit: (payload, tables) => ({
     title: describeOrder(payload.orderId, tables),
     values: [
@@ -71,11 +67,11 @@ export const updateLineOperation: OperationDefinition<LineKey & UpdateLineInput>
 
 export const incrementLineOperation: OperationDefinition<LineKey & { qty: number }> = {
   type: 'order.incrementLine',
-  buildRequest: ({ orderId, lineId, qty }) => ({
-    method: 'post',
-    path: `/orders/${orderId}/lines/${lineId}/increment`,
-    body: { qty },
-  }),
+  buildRequest: ({ orderId, lineId, qty }) =>
+    buildRequest(orderEndpoints.incrementLine, {
+      params: { id: orderId, line_id: lineId },
+      body: { qty },
+    }),
   describeEdit: (payload, tables) => ({
     title: describeOrder(payload.orderId, tables),
     values: [`${getLineName(payload, tables)}: ещё ${formatNumber(payload.qty)}`],
@@ -92,11 +88,8 @@ export const updateAllLinesOperation: OperationDefinition<
   UpdateAllLinesInput & { orderId: string }
 > = {
   type: 'order.updateAllLines',
-  buildRequest: ({ orderId, ...body }) => ({
-    method: 'patch',
-    path: `/orders/${orderId}/lines`,
-    body,
-  }),
+  buildRequest: ({ orderId, ...body }) =>
+    buildRequest(orderEndpoints.updateAllLines, { params: { id: orderId }, body }),
   describeEdit: ({ orderId, changed_fields }, tables) => ({
     title: describeOrder(orderId, tables),
     values: ['Все позиции', ...describeFields(changed_fields, orderFieldFormats, tables)],
@@ -109,10 +102,8 @@ export const updateAllLinesOperation: OperationDefinition<
 
 export const deleteLineOperation: OperationDefinition<LineKey> = {
   type: 'order.deleteLine',
-  buildRequest: ({ orderId, lineId }) => ({
-    method: 'delete',
-    path: `/orders/${orderId}/lines/${lineId}`,
-  }),
+  buildRequest: ({ orderId, lineId }) =>
+    buildRequest(orderEndpoints.deleteLine, { params: { id: orderId, line_id: lineId }, body: {} }),
   describeEdit: (payload, tables) => ({
     title: describeOrder(payload.orderId, tables),
     values: [`Удалить: ${getLineName(payload, tables)}`],

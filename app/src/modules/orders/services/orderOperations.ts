@@ -1,4 +1,6 @@
+import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { getOrderStatusForColumn } from '@domkrat/core/board/columnStatus';
+import { orderEndpoints } from '@domkrat/core/orders/endpoints';
 import type { CreateOrderInput, UpdateOrderInput } from '@domkrat/core/orders/inputSchemas';
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import { omit, union, without } from 'es-toolkit';
@@ -17,7 +19,7 @@ interface NewOrder extends CreateOrderInput {
 
 export const createOrderOperation: OperationDefinition<NewOrder> = {
   type: 'order.create',
-  buildRequest: (body) => ({ method: 'post', path: '/orders', body }),
+  buildRequest: (body) => buildRequest(orderEndpoints.createOrder, { body }),
   listCreatedIds: ({ id, lines }) => [id, ...lines.map((line) => line.id)],
   describeEdit: ({ lines, ...fields }, tables) => ({
     title: 'Новый заказ',
@@ -71,7 +73,8 @@ export const createOrderOperation: OperationDefinition<NewOrder> = {
 
 export const updateOrderOperation: OperationDefinition<UpdateOrderInput & { id: string }> = {
   type: 'order.update',
-  buildRequest: ({ id, ...body }) => ({ method: 'patch', path: `/orders/${id}`, body }),
+  buildRequest: ({ id, ...body }) =>
+    buildRequest(orderEndpoints.updateOrder, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({
     title: describeOrder(id, tables),
     values: describeFields(changed_fields, orderFieldFormats, tables),
@@ -96,7 +99,8 @@ export const updateOrderOperation: OperationDefinition<UpdateOrderInput & { id: 
 
 export const addOrderPhotosOperation: OperationDefinition<{ id: string; photo_ids: string[] }> = {
   type: 'order.addPhotos',
-  buildRequest: ({ id, ...body }) => ({ method: 'post', path: `/orders/${id}/photos`, body }),
+  buildRequest: ({ id, ...body }) =>
+    buildRequest(orderEndpoints.addOrderPhotos, { params: { id }, body }),
   describeEdit: ({ id, photo_ids }, tables) => ({
     title: describeOrder(id, tables),
     values: [`Добавить фото: ${photo_ids.length}`],
@@ -109,10 +113,8 @@ export const addOrderPhotosOperation: OperationDefinition<{ id: string; photo_id
 
 export const removeOrderPhotoOperation: OperationDefinition<{ id: string; photoId: string }> = {
   type: 'order.removePhoto',
-  buildRequest: ({ id, photoId }) => ({
-    method: 'delete',
-    path: `/orders/${id}/photos/${photoId}`,
-  }),
+  buildRequest: ({ id, photoId }) =>
+    buildRequest(orderEndpoints.removeOrderPhoto, { params: { id, photo_id: photoId }, body: {} }),
   describeEdit: ({ id }, tables) => ({
     title: describeOrder(id, tables),
     values: ['Удалить фото'],

@@ -1,9 +1,8 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useState, type ReactNode } from 'react';
-import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
 import { Button } from '../../../ui';
-import { getPaymentScope } from '../services/paymentRequests';
+import { usePaymentWrite } from '../hooks/usePaymentWrites';
 import { PaymentSheet } from './PaymentSheet';
 
 function getButtonLabel({ status, amount_due, lines }: WorkOrder): string | null {
@@ -17,7 +16,7 @@ function getButtonLabel({ status, amount_due, lines }: WorkOrder): string | null
 
 /** Keep it mounted for an order of any status: its sheet shows the receipt after the handover. */
 export function OrderPaymentButton({ order }: { order: WorkOrder }): ReactNode {
-  const { unconfirmedWrite } = useMoneyWrite(getPaymentScope(order.id));
+  const { unconfirmedWrite } = usePaymentWrite(order.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = unconfirmedWrite ? 'Проверить оплату' : getButtonLabel(order);
 

@@ -1,16 +1,15 @@
-import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useState, type ReactNode } from 'react';
-import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
 import { useOrganisation, usePermissions, useRow } from '../../../sync/useCache';
 import { Notice, Sheet } from '../../../ui';
 import { UnconfirmedWriteNotice } from '../../../ui/UnconfirmedWriteNotice';
 import { OpenShiftSheet } from '../../shifts/components/OpenShiftSheet';
 import { useOpenShift } from '../../shifts/hooks/useOpenShift';
+import type { PaymentResult } from '../hooks/useCheckout';
+import { usePaymentWrite } from '../hooks/usePaymentWrites';
 import { getPaymentSheetTitle } from '../model/paymentLabels';
 import { findPaymentRefusal } from '../model/paymentRefusal';
-import { getPaymentScope } from '../services/paymentRequests';
 import { PaymentFormSheet } from './checkout/PaymentFormSheet';
-import { PaymentResultSheet, type PaymentResult } from './checkout/PaymentResultSheet';
+import { PaymentResultSheet } from './checkout/PaymentResultSheet';
 import { ClosedShiftNotice } from './ClosedShiftNotice';
 import { StartRefundButton } from './refunds/StartRefundButton';
 
@@ -27,7 +26,7 @@ export function PaymentSheet({ orderId, isHandover = false, onClose }: Props): R
   const permissions = usePermissions();
   const { till_mode } = useOrganisation();
   const openShift = useOpenShift();
-  const moneyWrite = useMoneyWrite<WorkOrder>(getPaymentScope(orderId));
+  const moneyWrite = usePaymentWrite(orderId);
   const [isOpeningShift, setIsOpeningShift] = useState(false);
   const [formKey, setFormKey] = useState(0);
   const [result, setResult] = useState<PaymentResult | null>(null);

@@ -7,7 +7,7 @@ import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdo
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
-import { useRows, useTable } from '../../../sync/useCache';
+import { useRow } from '../../../sync/useCache';
 import {
   FigureCard,
   NoMatchMessage,
@@ -17,11 +17,11 @@ import {
   StateMessage,
   VirtualList,
 } from '../../../ui';
-import { searchOrders } from '../../orders/model/orderSearch';
 import { PlanCard } from '../components/instalments/PlanCard';
 import { RescheduleSheet } from '../components/instalments/RescheduleSheet';
 import { PaymentSheet } from '../components/PaymentSheet';
-import { hasOpenPlan, listOrdersWithOpenPlan, type OrderWithPlan } from '../model/openPlans';
+import { useOpenPlanOrders } from '../hooks/useOpenPlanOrders';
+import type { OrderWithPlan } from '../model/openPlans';
 
 const PLAN_FORMS = ['рассрочка', 'рассрочки', 'рассрочек'] as const;
 
@@ -52,21 +52,18 @@ function PlanTotals({ orders }: { orders: OrderWithPlan[] }): ReactNode {
 export function InstalmentsScreen(): ReactNode {
   const navigation = useNavigation();
   const clientId = useRouteParams('Instalments')?.clientId;
-  const orders = listOrdersWithOpenPlan(useRows('work_orders')).filter(
-    (order) => !clientId || order.client_id === clientId,
-  );
-  const clients = useTable('clients');
-  const vehicles = useTable('vehicles');
+  const client = useRow('clients', clientId);
   const [query, setQuery] = useState('');
+  const { orders, matchingOrders } = useOpenPlanOrders(clientId, query);
   const [paymentOrderId, setPaymentOrderId] = useState<string | null>(null);
   const [rescheduleOrderId, setRescheduleOrderId] = useState<string | null>(null);
 
   const rescheduleOrder = orders.find((order) => order.id === rescheduleOrderId);
 
   return (
-    <StackScreen title="Рассрочки" subtitle={clientId && clients.get(clientId)?.name}>
+    <StackScreen title="Рассрочки" subtitle={client?.name}>
       <VirtualList
-        rows={searchOrders(orders, query, { clients, vehicles }).filter(hasOpenPlan)}
+        rows={matchingOrders}
         header={
           orders.length > 0 && (
             <>

@@ -4,7 +4,6 @@ import type { LoyaltyEntry } from '@domkrat/core/payments/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
 import type { ReactNode } from 'react';
-import { useServerList } from '../../../api/legacy/useServerQuery';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useOrganisation, useRow } from '../../../sync/useCache';
@@ -19,6 +18,7 @@ import {
 } from '../../../ui';
 import { formatPoints } from '../../clients/model/clientLabels';
 import { formatOrderNumber } from '../../orders/model/orderLabels';
+import { useLoyaltyEntries } from '../hooks/useLoyaltyEntries';
 import { LOYALTY_ENTRY_LABELS } from '../model/paymentLabels';
 
 function LoyaltyEntryRow({ entry }: { entry: LoyaltyEntry }): ReactNode {
@@ -43,7 +43,7 @@ export function LoyaltyLedgerScreen(): ReactNode {
   const { clientId } = useRouteParams('LoyaltyLedger');
   const client = useRow('clients', clientId);
   const { loyalty_earn_pct, loyalty_max_pay_pct } = useOrganisation();
-  const entries = useServerList<LoyaltyEntry>(`/clients/${clientId}/loyalty-entries`);
+  const entries = useLoyaltyEntries(clientId);
 
   if (!client) {
     return <MissingRecordScreen title="Баллы" />;

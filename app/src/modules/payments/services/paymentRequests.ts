@@ -1,41 +1,42 @@
+import { buildRequest, type ListRequest } from '@domkrat/core/api/buildRequest';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { paymentEndpoints } from '@domkrat/core/payments/endpoints';
 import type {
   CorrectPaymentInput,
   CreateRefundInput,
   PaymentTerms,
   PlanTerms,
 } from '@domkrat/core/payments/requestSchemas';
+import type { LoyaltyEntry } from '@domkrat/core/payments/schemas';
 import type { OnlineWriteRequest } from '../../../sync/onlineWrites';
 
-export function getPaymentScope(orderId: string): string {
-  return `payment:${orderId}`;
-}
-
-/** Refunds and method corrections share a scope, because they share their limits. */
-export function getRefundScope(orderId: string): string {
-  return `refund:${orderId}`;
-}
-
 /** A handover alone uses its own route, which needs no till permission. */
-export function buildPaymentRequest(order: WorkOrder, terms: PaymentTerms): OnlineWriteRequest {
+export function buildPaymentRequest(
+  order: WorkOrder,
+  terms: PaymentTerms,
+): OnlineWriteRequest<WorkOrder> {
   const { tenders, points_spent, instalment_plan, receipt_contact } = terms;
   const orderId = order.id;
 
   if (tenders.length === 0 && points_spent === 0 && !instalment_plan) {
     return {
-      method: 'post',
-      path: `/orders/${orderId}/hand-over`,
-      body: { receipt_contact },
+      ...buildRequest(paymentEndpoints.handOverOrder, {
+        params: { id: orderId },
+        body: { receipt_contact },
+      }),
       orderId,
     };
   }
 
   const body = { ...terms, order_id: orderId, expected_amount_due: order.amount_due };
-  return { method: 'post', path: '/payments', body, orderId };
+  return { ...buildRequest(paymentEndpoints.createPayment, { body }), orderId };
 }
 
 export function buildRefundRequest(orderId: string, body: CreateRefundInput): OnlineWriteRequest {
-  return { method: 'post', path: `/orders/${orderId}/refunds`, body, orderId };
+  return {
+    ...buildRequest(paymentEndpoints.createRefund, { params: { id: orderId }, body }),
+    orderId,
+  };
 }
 
 export function buildCorrectionRequest(
@@ -43,9 +44,19 @@ export function buildCorrectionRequest(
   paymentId: string,
   body: CorrectPaymentInput,
 ): OnlineWriteRequest {
-  return { method: 'post', path: `/payments/${paymentId}/correct`, body, orderId };
+  return {
+    ...buildRequest(paymentEndpoints.correctPayment, { params: { id: paymentId }, body }),
+    orderId,
+  };
 }
 
 export function buildRescheduleRequest(orderId: string, body: PlanTerms): OnlineWriteRequest {
-  return { method: 'post', path: `/orders/${orderId}/instalment-plan/reschedule`, body, orderId };
+  return {
+    ...buildRequest(paymentEndpoints.reschedulePlan, { params: { id: orderId }, body }),
+    orderId,
+  };
+}
+
+export function buildListLoyaltyEntriesRequest(clientId: string): ListRequest<LoyaltyEntry> {
+  return buildRequest(paymentEndpoints.listLoyaltyEntries, { params: { id: clientId }, query: {} });
 }

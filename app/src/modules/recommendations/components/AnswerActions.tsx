@@ -6,18 +6,15 @@ import {
 } from '@domkrat/core/recommendations/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { Button, OptionSheet, Row, type Option } from '../../../ui';
-import { answerRecommendationOperation } from '../services/recommendationOperations';
+import { useRecommendationAnswer } from '../hooks/useRecommendationAnswer';
 
 interface Props {
   recommendation: Recommendation;
 }
 
 function AnswerSheet({ recommendation, onClose }: Props & { onClose: () => void }): ReactNode {
-  const enqueueOperation = useEnqueueOperation();
-  // A sync must not replace the offer that the employee has just quoted to the client.
-  const [{ id, offer }] = useState(recommendation);
+  const { offer, recordAnswer } = useRecommendationAnswer(recommendation);
 
   const options: Option<Answer>[] = [
     {
@@ -32,7 +29,7 @@ function AnswerSheet({ recommendation, onClose }: Props & { onClose: () => void 
     <OptionSheet
       title="Ответ клиента"
       options={options}
-      onSelect={(answer) => enqueueOperation(answerRecommendationOperation, { id, answer, offer })}
+      onSelect={recordAnswer}
       onClose={onClose}
     />
   );

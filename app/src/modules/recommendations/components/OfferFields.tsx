@@ -17,20 +17,13 @@ import {
   Row,
   type Option,
 } from '../../../ui';
+import { BLANK_OFFER } from '../hooks/useRecommendationForm';
 import { OfferSuggestions } from './OfferSuggestions';
 
 const KIND_OPTIONS: Option<LineKind>[] = [
   { value: 'service', label: 'Работа' },
   { value: 'goods', label: 'Запчасть' },
 ];
-
-export const BLANK_OFFER = {
-  name: '',
-  unit: 'piece',
-  qty: 1,
-  item_id: null,
-  service_id: null,
-} as const;
 
 /** The offer is free text until a suggestion links it to a service or an item. */
 export function OfferFields({

@@ -1,12 +1,10 @@
-import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
 import { calculateOfferTotal, type Recommendation } from '@domkrat/core/recommendations/schemas';
 import type { ReactNode } from 'react';
-import { useDateTimeFormatter } from '../../../common/useNow';
-import { useRow } from '../../../sync/useCache';
 import type { Tone } from '../../../theme';
 import { Badge, Card, Column, Row, Text } from '../../../ui';
 import { PhotoStrip } from '../../media/components/PhotoStrip';
+import { useLastEventText } from '../hooks/useLastEventText';
 
 const STATUS_BADGES: Record<Recommendation['status'], { label: string; tone: Tone }> = {
   pending: { label: 'Ждёт ответа', tone: 'warning' },
@@ -14,18 +12,6 @@ const STATUS_BADGES: Record<Recommendation['status'], { label: string; tone: Ton
   declined: { label: 'Отказ', tone: 'neutral' },
   removed: { label: 'Удалена', tone: 'neutral' },
 };
-
-/** Returns when and by whom the recommendation was answered or, while it is pending, made. */
-function useLastEventText(recommendation: Recommendation): string {
-  const formatDateTime = useDateTimeFormatter();
-  const author = useRow('employees', recommendation.created_by);
-  const recorder = useRow('employees', recommendation.answer_recorded_by);
-  const { status, answered_at, created_at } = recommendation;
-
-  return status === 'pending' || answered_at === null
-    ? joinDetails([formatDateTime(created_at), author?.name])
-    : joinDetails([formatDateTime(answered_at), recorder?.name ?? 'по ссылке']);
-}
 
 interface Props {
   recommendation: Recommendation;

@@ -1,9 +1,18 @@
+import { buildRequest } from '@domkrat/core/api/buildRequest';
+import { clientPageEndpoints } from '@domkrat/core/clientPage/endpoints';
+import type { OrderLink } from '@domkrat/core/recommendations/schemas';
 import type { OnlineWriteRequest } from '../../../sync/onlineWrites';
 
-export function buildIssueLinkRequest(orderId: string): OnlineWriteRequest {
-  return { method: 'post', path: `/orders/${orderId}/links`, orderId };
+export function buildIssueLinkRequest(orderId: string): OnlineWriteRequest<OrderLink> {
+  return {
+    ...buildRequest(clientPageEndpoints.issueOrderLink, { params: { id: orderId } }),
+    orderId,
+  };
 }
 
 export function buildSendLinkRequest(orderId: string): OnlineWriteRequest {
-  return { method: 'post', path: `/orders/${orderId}/send-link`, orderId };
+  return {
+    ...buildRequest(clientPageEndpoints.sendOrderLink, { params: { id: orderId } }),
+    orderId,
+  };
 }

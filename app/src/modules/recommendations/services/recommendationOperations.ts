@@ -1,4 +1,6 @@
+import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { recommendationEndpoints } from '@domkrat/core/recommendations/endpoints';
 import {
   calculateOfferTotal,
   isRecommendationOpen,
@@ -28,7 +30,7 @@ export const createRecommendationOperation: OperationDefinition<
   CreateRecommendationInput & { id: string }
 > = {
   type: 'recommendation.create',
-  buildRequest: (body) => ({ method: 'post', path: '/recommendations', body }),
+  buildRequest: (body) => buildRequest(recommendationEndpoints.createRecommendation, { body }),
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields) => ({ title: 'Новая рекомендация', values: describeValues(fields) }),
   applyEdit(draft, { previous_id, ...fields }, { editedAt, employeeId }) {
@@ -60,7 +62,8 @@ export const updateRecommendationOperation: OperationDefinition<
   UpdateRecommendationInput & { id: string }
 > = {
   type: 'recommendation.update',
-  buildRequest: ({ id, ...body }) => ({ method: 'patch', path: `/recommendations/${id}`, body }),
+  buildRequest: ({ id, ...body }) =>
+    buildRequest(recommendationEndpoints.updateRecommendation, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({
     title: 'Изменение рекомендации',
     values: describeValues({ ...tables.recommendations.get(id), ...changed_fields }),
@@ -76,7 +79,8 @@ export const updateRecommendationOperation: OperationDefinition<
 
 export const removeRecommendationOperation: OperationDefinition<{ id: string }> = {
   type: 'recommendation.remove',
-  buildRequest: ({ id }) => ({ method: 'delete', path: `/recommendations/${id}`, body: {} }),
+  buildRequest: ({ id }) =>
+    buildRequest(recommendationEndpoints.removeRecommendation, { params: { id }, body: {} }),
   describeEdit: ({ id }, tables) => ({
     title: 'Удаление рекомендации',
     values: describeValues(tables.recommendations.get(id)),
@@ -90,11 +94,8 @@ export const answerRecommendationOperation: OperationDefinition<{
   offer: Offer;
 }> = {
   type: 'recommendation.answer',
-  buildRequest: ({ id, ...body }) => ({
-    method: 'post',
-    path: `/recommendations/${id}/answer`,
-    body,
-  }),
+  buildRequest: ({ id, ...body }) =>
+    buildRequest(recommendationEndpoints.answerRecommendation, { params: { id }, body }),
   describeEdit: ({ answer, offer }) => ({
     title: answer === 'approved' ? 'Согласие клиента' : 'Отказ клиента',
     values: describeValues({ offer }),

@@ -1,14 +1,11 @@
-import { formatPhone } from '@domkrat/core/common/phone';
 import type { Booking } from '@domkrat/core/schedule/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
-import { useAsyncAction } from '../../../common/useAsyncAction';
 import { useHasPermission } from '../../../sync/useCache';
 import { Button, Sheet } from '../../../ui';
 import { ClientVehicleFields } from '../../clients/components/ClientVehicleFields';
-import { useClientVehicleForm } from '../../clients/hooks/useClientVehicleForm';
-import { buildArrivalRequest } from '../services/scheduleRequests';
+import { useArrival } from '../hooks/useArrival';
+import { useArrivalVehicleForm } from '../hooks/useArrivalVehicleForm';
 import { ClientVehicleChips } from './ClientVehicleChips';
 
 interface ArrivalSheetProps {
@@ -18,22 +15,7 @@ interface ArrivalSheetProps {
 }
 
 function ArrivalSheet({ booking, onSubmit, onClose }: ArrivalSheetProps): ReactNode {
-  const { runAction, isRunning } = useAsyncAction();
-  const form = useClientVehicleForm({
-    clientId: booking.client_id,
-    initialValues: {
-      name: booking.contact_name,
-      phone: booking.contact_phone ? formatPhone(booking.contact_phone) : '',
-      car_name: booking.vehicle_name,
-    },
-  });
-
-  async function submitVehicle(): Promise<void> {
-    const ids = await form.saveClientAndVehicle();
-    if (ids) {
-      await onSubmit(ids.vehicle_id);
-    }
-  }
+  const { form, isSaving, submitForm } = useArrivalVehicleForm(booking, onSubmit);
 
   return (
     <Sheet
@@ -41,12 +23,7 @@ function ArrivalSheet({ booking, onSubmit, onClose }: ArrivalSheetProps): ReactN
       onClose={onClose}
       hasUnsavedInput={form.isDirty}
       footer={
-        <Button
-          label="Открыть заказ"
-          size="large"
-          isLoading={isRunning}
-          onPress={() => runAction(submitVehicle)}
-        />
+        <Button label="Открыть заказ" size="large" isLoading={isSaving} onPress={submitForm} />
       }
     >
       {form.client && !form.vehicle && (
@@ -70,20 +47,14 @@ interface Props {
 export function ArrivalButton({ booking, size, onArrived }: Props): ReactNode {
   const navigation = useNavigation();
   const canEditOrders = useHasPermission('orders.edit');
-  const { sendWrite, isSending } = useOnlineWrite<Booking>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { recordArrival, isSending } = useArrival(booking, (orderId) => {
+    setIsSheetOpen(false);
+    onArrived?.();
+    navigation.navigate('Order', { orderId });
+  });
   if (!canEditOrders) {
     return null;
-  }
-
-  async function recordArrival(vehicleId?: string): Promise<void> {
-    const response = await sendWrite(buildArrivalRequest(booking, { vehicle_id: vehicleId }));
-
-    if (response?.data.order_id) {
-      setIsSheetOpen(false);
-      onArrived?.();
-      navigation.navigate('Order', { orderId: response.data.order_id });
-    }
   }
 
   return (

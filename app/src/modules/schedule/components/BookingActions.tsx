@@ -2,13 +2,9 @@ import { isActiveBooking } from '@domkrat/core/schedule/bookings';
 import type { Booking } from '@domkrat/core/schedule/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useNow } from '../../../common/useNow';
-import { showToast } from '../../../stores/toastStore';
 import { Button, Row } from '../../../ui';
-import { buildUpdateBookingRequest } from '../services/scheduleRequests';
-
-const RELEASE_MESSAGES = { no_show: 'Отмечено: не приехал', cancelled: 'Запись отменена' };
+import { useBookingStatusActions } from '../hooks/useBookingStatusActions';
 
 interface Props {
   booking: Booking;
@@ -21,23 +17,7 @@ export function BookingActions({ booking, isAwaitingArrival, onDone }: Props): R
   const navigation = useNavigation();
   const hasStarted = Date.parse(booking.start) <= useNow();
   const canMarkNoShow = isAwaitingArrival && hasStarted;
-  const { sendWrite, isSending } = useOnlineWrite();
-
-  async function restoreBooking(): Promise<void> {
-    if (await sendWrite(buildUpdateBookingRequest(booking.id, { status: 'booked' }))) {
-      showToast('success', 'Запись восстановлена');
-    }
-  }
-
-  async function releaseSlot(status: keyof typeof RELEASE_MESSAGES): Promise<void> {
-    if (await sendWrite(buildUpdateBookingRequest(booking.id, { status }))) {
-      onDone();
-      showToast('success', RELEASE_MESSAGES[status], 'Время снова свободно', {
-        label: 'Вернуть',
-        onPress: restoreBooking,
-      });
-    }
-  }
+  const { releaseSlot, restoreBooking, isSending } = useBookingStatusActions(booking.id, onDone);
 
   function openForm(): void {
     onDone();

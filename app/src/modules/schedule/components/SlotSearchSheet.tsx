@@ -1,12 +1,11 @@
 import { formatDuration, formatTime } from '@domkrat/core/common/dateFormat';
-import { getDayStart, getLocalDate, type LocalDate } from '@domkrat/core/common/localTime';
+import type { LocalDate } from '@domkrat/core/common/localTime';
 import type { Slot } from '@domkrat/core/schedule/schemas';
 import { SEARCH_DAY_COUNT } from '@domkrat/core/schedule/slotSearch';
-import { suggestHourlySlots } from '@domkrat/core/schedule/slotSuggestions';
 import { union } from 'es-toolkit';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useNow, useToday } from '../../../common/useNow';
+import { useToday } from '../../../common/useNow';
 import { CORNER_RADII, createStylesHook, SCREEN_PADDING } from '../../../theme';
 import {
   ChipGroup,
@@ -20,11 +19,11 @@ import {
 } from '../../../ui';
 import { useSchedule } from '../hooks/useSchedule';
 import { useSlotFormatter } from '../hooks/useSlotFormatter';
+import { ANY_RESOURCE, useSlotSearch } from '../hooks/useSlotSearch';
 import { formatDayTitle, formatShortName } from '../model/scheduleLabels';
 import { WeekStrip } from './WeekStrip';
 
 const DURATION_PRESETS = [30, 60, 90, 120, 180, 240, 360, 480];
-const ANY_RESOURCE = 'any';
 
 interface Props {
   initialDurationMinutes: number;
@@ -43,25 +42,21 @@ export function SlotSearchSheet({
   onClose,
 }: Props): ReactNode {
   const styles = useStyles();
-  const schedule = useSchedule();
-  const now = useNow();
   const today = useToday();
   const formatSlot = useSlotFormatter();
-  const [durationMinutes, setDurationMinutes] = useState(initialDurationMinutes);
-  const [selectedDate, setSelectedDate] = useState(initialDate);
-  const [mechanicFilter, setMechanicFilter] = useState(ANY_RESOURCE);
-  const [bayFilter, setBayFilter] = useState<string | null>(ANY_RESOURCE);
-  const { mechanics, mechanicIds, bays, timeZone } = schedule;
-
-  const date = selectedDate > today ? selectedDate : today;
-  const slots = suggestHourlySlots(schedule, {
+  const { mechanics, bays, timeZone } = useSchedule();
+  const {
     durationMinutes,
-    earliestStart: Math.max(now, getDayStart(date, timeZone).getTime()),
-    mechanicIds: mechanicFilter === ANY_RESOURCE ? mechanicIds : [mechanicFilter],
-    bayIds: bays.map(({ id }) => id).filter((id) => bayFilter === ANY_RESOURCE || id === bayFilter),
-    ignoredBookingId,
-  });
-  const slotDate = slots[0] && getLocalDate(slots[0].start, timeZone);
+    setDurationMinutes,
+    date,
+    setSelectedDate,
+    mechanicFilter,
+    setMechanicFilter,
+    bayFilter,
+    setBayFilter,
+    slots,
+    slotDate,
+  } = useSlotSearch(initialDurationMinutes, initialDate, ignoredBookingId);
 
   const durationOptions = union(DURATION_PRESETS, [initialDurationMinutes])
     .sort((first, second) => first - second)

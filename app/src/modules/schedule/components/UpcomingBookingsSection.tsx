@@ -1,15 +1,14 @@
 import { formatTime } from '@domkrat/core/common/dateFormat';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
-import { getLocalDate } from '@domkrat/core/common/localTime';
-import { listDayBookings } from '@domkrat/core/schedule/bookings';
 import type { Booking } from '@domkrat/core/schedule/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useNow } from '../../../common/useNow';
-import { useCurrentEmployee, useTable } from '../../../sync/useCache';
+import { useTable } from '../../../sync/useCache';
 import { Badge, Button, Card, Column, ListCard, ListRow, Row, Section, Text } from '../../../ui';
 import { useBookingTables } from '../hooks/useBookingTables';
 import { useSchedule } from '../hooks/useSchedule';
+import { useUpcomingBookings } from '../hooks/useUpcomingBookings';
 import { describeBooking } from '../model/describeBooking';
 import { formatShortName } from '../model/scheduleLabels';
 import { ArrivalButton } from './ArrivalButton';
@@ -17,10 +16,8 @@ import { BookingSheet } from './BookingSheet';
 
 const MAX_ROW_COUNT = 4;
 
-/** Today's next bookings, including late clients. A mechanic sees only their own. */
 export function UpcomingBookingsSection(): ReactNode {
   const navigation = useNavigation();
-  const employee = useCurrentEmployee();
   const employees = useTable('employees');
   const schedule = useSchedule();
   const { timeZone } = schedule;
@@ -28,16 +25,8 @@ export function UpcomingBookingsSection(): ReactNode {
   const now = useNow();
   const [openedBooking, setOpenedBooking] = useState<Booking | null>(null);
 
-  function isUpcoming(booking: Booking): boolean {
-    const { isAwaitingArrival } = describeBooking(booking, tables);
-    return Date.parse(isAwaitingArrival ? booking.end : booking.start) > now;
-  }
-
   const mechanicNames = schedule.mechanics.map(({ name }) => name);
-  const bookings = listDayBookings(schedule.bookings, getLocalDate(now, timeZone), timeZone)
-    .filter((booking) => employee.role !== 'mechanic' || booking.mechanic_id === employee.id)
-    .filter(isUpcoming)
-    .slice(0, MAX_ROW_COUNT);
+  const bookings = useUpcomingBookings(now).slice(0, MAX_ROW_COUNT);
 
   function renderBooking(booking: Booking): ReactNode {
     const { vehicleName, clientName, workText, state, isAwaitingArrival } = describeBooking(

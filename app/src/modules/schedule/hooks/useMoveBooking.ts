@@ -1,6 +1,6 @@
 import { slotSchema, type Booking, type Slot } from '@domkrat/core/schedule/schemas';
 import { useRef, useState } from 'react';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/useOnlineWrite';
 import { showToast } from '../../../stores/toastStore';
 import { buildUpdateBookingRequest } from '../services/scheduleRequests';
 import { useLineReassignment } from './useLineReassignment';
@@ -14,7 +14,9 @@ interface BookingMove {
 }
 
 export function useMoveBooking(): BookingMove {
-  const { sendWrite } = useOnlineWrite();
+  const { sendWrite } = useOnlineWrite(({ id, slot }: { id: string; slot: Slot }) =>
+    buildUpdateBookingRequest(id, slot),
+  );
   const { offerReassignment, assignLines } = useLineReassignment();
   const formatSlot = useSlotFormatter();
   const [pendingBooking, setPendingBooking] = useState<Booking | null>(null);
@@ -29,7 +31,7 @@ export function useMoveBooking(): BookingMove {
 
     isSaving.current = true;
     setPendingBooking({ ...booking, ...slot });
-    const response = await sendWrite(buildUpdateBookingRequest(booking.id, slot));
+    const response = await sendWrite({ id: booking.id, slot });
     isSaving.current = false;
     setPendingBooking(null);
 

@@ -1,12 +1,12 @@
 import { addDays, getDayStart, getWeekStart, type LocalDate } from '@domkrat/core/common/localTime';
 import { listActiveBookings } from '@domkrat/core/schedule/bookings';
-import type { Booking } from '@domkrat/core/schedule/schemas';
 import { CACHE_RETENTION_DAYS } from '@domkrat/core/sync/schemas';
 import { unionBy } from 'es-toolkit';
 import { useMemo } from 'react';
-import { useServerQuery } from '../../../api/legacy/useServerQuery';
+import { useServerQuery } from '../../../api/useServerQuery';
 import { useToday } from '../../../common/useNow';
 import { useTable } from '../../../sync/useCache';
+import { buildListBookingsRequest } from '../services/scheduleRequests';
 import { useSchedule, type CachedSchedule } from './useSchedule';
 
 interface WeekScheduleQuery {
@@ -29,11 +29,9 @@ export function useWeekSchedule(date: LocalDate): WeekScheduleQuery {
     data: loadedBookings,
     error,
     refetch,
-  } = useServerQuery<Booking[]>(
-    '/bookings',
-    { start_date: weekStart, end_date: addDays(weekStart, 6) },
-    { enabled: !isCached },
-  );
+  } = useServerQuery(buildListBookingsRequest(weekStart, addDays(weekStart, 6)), {
+    enabled: !isCached,
+  });
   const bookings = isCached ? schedule.bookings : loadedBookings;
 
   const data = useMemo(() => {

@@ -1,21 +1,6 @@
-import { getLocalDate } from '@domkrat/core/common/localTime';
-import {
-  ABSENCE_REASONS,
-  absenceFieldsSchema,
-  type Absence,
-  type AbsenceFields,
-} from '@domkrat/core/schedule/schemas';
-import { findAbsence } from '@domkrat/core/schedule/workingHours';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
+import { ABSENCE_REASONS, type Absence } from '@domkrat/core/schedule/schemas';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useState, type ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
-import { useFormExit } from '../../../common/useFormExit';
-import { useFormSubmit } from '../../../common/useFormSubmit';
-import { useNow, useToday } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
 import {
@@ -29,10 +14,9 @@ import {
   ScrollContent,
   StackScreen,
 } from '../../../ui';
+import { useAbsenceForm } from '../hooks/useAbsenceForm';
 import { useSchedule } from '../hooks/useSchedule';
-import { listUnstaffedBookings } from '../model/bookingSelectors';
 import { ABSENCE_REASON_LABELS, formatBookingCount } from '../model/scheduleLabels';
-import { buildDeleteAbsenceRequest, buildSetAbsenceRequest } from '../services/scheduleRequests';
 
 const REASON_OPTIONS = ABSENCE_REASONS.map((value) => ({
   value,
@@ -40,46 +24,8 @@ const REASON_OPTIONS = ABSENCE_REASONS.map((value) => ({
 }));
 
 function AbsenceForm({ absence }: { absence: Absence | undefined }): ReactNode {
-  const navigation = useNavigation();
+  const { control, affectedCount, isSending, submitForm, deleteAbsence } = useAbsenceForm(absence);
   const schedule = useSchedule();
-  const now = useNow();
-  const today = useToday();
-  const { sendWrite, isSending } = useOnlineWrite();
-  const [absenceId] = useState(() => absence?.id ?? randomUUID());
-
-  const defaultValues: AbsenceFields = absence ?? {
-    employee_id: '',
-    start_date: today,
-    end_date: today,
-    reason: 'vacation',
-  };
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(absenceFieldsSchema),
-    defaultValues,
-  });
-  const exitForm = useFormExit(formState.isDirty);
-
-  const draftSchedule = { ...schedule, absences: [{ ...defaultValues, ...useWatch({ control }) }] };
-  const affectedCount = listUnstaffedBookings(draftSchedule, schedule.mechanicIds, now).filter(
-    ({ mechanic_id, start }) =>
-      findAbsence(draftSchedule, mechanic_id, getLocalDate(start, schedule.timeZone)),
-  ).length;
-
-  function openAffectedBookings(): void {
-    navigation.dispatch(StackActions.replace('UnstaffedBookings'));
-  }
-
-  const submitForm = useFormSubmit(
-    handleSubmit,
-    (fields) => sendWrite(buildSetAbsenceRequest(absenceId, fields)),
-    () => exitForm(affectedCount > 0 ? openAffectedBookings : undefined),
-  );
-
-  async function deleteAbsence(): Promise<void> {
-    if (await sendWrite(buildDeleteAbsenceRequest(absenceId))) {
-      exitForm();
-    }
-  }
 
   return (
     <StackScreen

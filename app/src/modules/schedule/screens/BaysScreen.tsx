@@ -1,13 +1,8 @@
-import { bayFieldsSchema, type Bay } from '@domkrat/core/schedule/schemas';
-import { zodResolver } from '@hookform/resolvers/zod';
+import type { Bay } from '@domkrat/core/schedule/schemas';
 import { partition } from 'es-toolkit';
 import { GarageIcon } from 'phosphor-react-native/src/icons/Garage';
 import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { sortByName } from '../../../common/sortByName';
-import { useFormSubmit } from '../../../common/useFormSubmit';
-import { requestConfirmation } from '../../../stores/confirmationStore';
 import { useRows } from '../../../sync/useCache';
 import {
   Button,
@@ -21,7 +16,7 @@ import {
   StackScreen,
   StateMessage,
 } from '../../../ui';
-import { buildCreateBayRequest, buildUpdateBayRequest } from '../services/scheduleRequests';
+import { useBayForm } from '../hooks/useBayForm';
 
 interface BaySheetProps {
   bay: Bay | undefined;
@@ -30,38 +25,17 @@ interface BaySheetProps {
 }
 
 function BaySheet({ bay, defaultName, onClose }: BaySheetProps): ReactNode {
-  const { sendWrite, isSending } = useOnlineWrite();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(bayFieldsSchema),
-    defaultValues: { name: bay?.name ?? defaultName },
-  });
-  const submitForm = useFormSubmit(
-    handleSubmit,
-    (fields) =>
-      sendWrite(bay ? buildUpdateBayRequest(bay.id, fields) : buildCreateBayRequest(fields)),
+  const { control, isDirty, isSending, submitForm, toggleArchived } = useBayForm(
+    bay,
+    defaultName,
     onClose,
   );
-
-  async function toggleArchived({ id, archived }: Bay): Promise<void> {
-    const isConfirmed =
-      archived ||
-      (await requestConfirmation({
-        title: 'Убрать пост в архив?',
-        message: 'Предстоящие записи сохранят время и механика, но останутся без поста.',
-        confirmLabel: 'Убрать в архив',
-        isDestructive: true,
-      }));
-
-    if (isConfirmed && (await sendWrite(buildUpdateBayRequest(id, { archived: !archived })))) {
-      onClose();
-    }
-  }
 
   return (
     <Sheet
       title={bay ? 'Пост' : 'Новый пост'}
       onClose={onClose}
-      hasUnsavedInput={formState.isDirty}
+      hasUnsavedInput={isDirty}
       footer={<Button label="Сохранить" size="large" isLoading={isSending} onPress={submitForm} />}
     >
       <FormTextField control={control} name="name" label="Название" selectTextOnFocus />

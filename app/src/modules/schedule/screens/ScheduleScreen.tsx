@@ -19,13 +19,14 @@ import {
   StackScreen,
   type Option,
 } from '../../../ui';
-import { DayView, type DayViewKind } from '../components/day/DayView';
+import { DayView } from '../components/day/DayView';
 import { NoMechanicsMessage } from '../components/NoMechanicsMessage';
 import { ScheduleHeaderActions } from '../components/ScheduleHeaderActions';
 import { SlotSearchSheet } from '../components/SlotSearchSheet';
 import { UnscheduledOrdersButton } from '../components/UnscheduledOrdersButton';
 import { WeekStrip } from '../components/WeekStrip';
 import { WeekView } from '../components/WeekView';
+import type { DayViewKind } from '../hooks/useDayColumns';
 import { useSchedule, type CachedSchedule } from '../hooks/useSchedule';
 import { useWeekSchedule } from '../hooks/useWeekSchedule';
 import { DEFAULT_DURATION_MINUTES } from '../model/bookingFormValues';

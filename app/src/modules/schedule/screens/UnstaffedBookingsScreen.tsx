@@ -1,9 +1,6 @@
 import { joinDetails } from '@domkrat/core/common/joinDetails';
-import { getDurationMinutes } from '@domkrat/core/schedule/bookings';
 import type { Booking, Slot } from '@domkrat/core/schedule/schemas';
-import { findFreeSlots } from '@domkrat/core/schedule/slotSearch';
 import { useNavigation } from '@react-navigation/native';
-import { union } from 'es-toolkit';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactNode } from 'react';
 import { useNow } from '../../../common/useNow';
@@ -21,6 +18,7 @@ import {
 } from '../../../ui';
 import { useBookingTables } from '../hooks/useBookingTables';
 import { useMoveBooking } from '../hooks/useMoveBooking';
+import { useReplacementSlot } from '../hooks/useReplacementSlot';
 import { useSchedule } from '../hooks/useSchedule';
 import { useSlotFormatter } from '../hooks/useSlotFormatter';
 import { listUnstaffedBookings } from '../model/bookingSelectors';
@@ -35,23 +33,10 @@ interface CardProps {
 
 function UnstaffedBookingCard({ booking, isMoving, onMove }: CardProps): ReactNode {
   const navigation = useNavigation();
-  const schedule = useSchedule();
   const formatSlot = useSlotFormatter();
   const { vehicleName, clientName, phone } = describeBooking(booking, useBookingTables());
 
-  const [freeSlot] = findFreeSlots(schedule, {
-    durationMinutes: getDurationMinutes(booking),
-    earliestStart: Math.max(useNow(), Date.parse(booking.start)),
-    mechanicIds: schedule.mechanicIds,
-    bayIds: booking.bay_id
-      ? union(
-          [booking.bay_id],
-          schedule.bays.map(({ id }) => id),
-        )
-      : [],
-    limit: 1,
-    ignoredBookingId: booking.id,
-  });
+  const freeSlot = useReplacementSlot(booking);
   const { timeText, resourceText } = formatSlot(booking);
 
   return (

@@ -1,3 +1,11 @@
+import {
+  buildRequest,
+  type ListRequest,
+  type ReadRequest,
+  type WriteRequest,
+} from '@domkrat/core/api/buildRequest';
+import type { LocalDate } from '@domkrat/core/common/localTime';
+import { scheduleEndpoints } from '@domkrat/core/schedule/endpoints';
 import type {
   AbsenceFields,
   ArrivalInput,
@@ -10,44 +18,82 @@ import type {
 } from '@domkrat/core/schedule/schemas';
 import type { OnlineWriteRequest } from '../../../sync/onlineWrites';
 
-export function buildCreateBookingRequest(body: CreateBookingInput): OnlineWriteRequest {
-  return { method: 'post', path: '/bookings', body, orderId: body.order_id ?? undefined };
+export function buildListBookingsRequest(
+  start_date: LocalDate,
+  end_date: LocalDate,
+): ReadRequest<Booking[]> {
+  return buildRequest(scheduleEndpoints.listBookings, { query: { start_date, end_date } });
 }
 
-export function buildUpdateBookingRequest(id: string, changes: BookingChanges): OnlineWriteRequest {
-  return { method: 'patch', path: `/bookings/${id}`, body: { changed_fields: changes } };
+export function buildListClientBookingsRequest(clientId: string): ListRequest<Booking> {
+  return buildRequest(scheduleEndpoints.listClientBookings, {
+    params: { id: clientId },
+    query: {},
+  });
+}
+
+export function buildGetBookingRequest(id: string): ReadRequest<Booking> {
+  return buildRequest(scheduleEndpoints.getBooking, { params: { id } });
+}
+
+export function buildCreateBookingRequest(body: CreateBookingInput): OnlineWriteRequest<Booking> {
+  return {
+    ...buildRequest(scheduleEndpoints.createBooking, { body }),
+    orderId: body.order_id ?? undefined,
+  };
+}
+
+export function buildUpdateBookingRequest(
+  id: string,
+  changes: BookingChanges,
+): WriteRequest<Booking> {
+  return buildRequest(scheduleEndpoints.updateBooking, {
+    params: { id },
+    body: { changed_fields: changes },
+  });
 }
 
 export function buildArrivalRequest(
   { id, order_id }: Booking,
   body: ArrivalInput,
-): OnlineWriteRequest {
-  return { method: 'post', path: `/bookings/${id}/arrive`, body, orderId: order_id ?? undefined };
+): OnlineWriteRequest<Booking> {
+  return {
+    ...buildRequest(scheduleEndpoints.recordArrival, { params: { id }, body }),
+    orderId: order_id ?? undefined,
+  };
 }
 
-export function buildCreateBayRequest(body: CreateBayInput): OnlineWriteRequest {
-  return { method: 'post', path: '/bays', body };
+export function buildCreateBayRequest(body: CreateBayInput): WriteRequest {
+  return buildRequest(scheduleEndpoints.createBay, { body });
 }
 
-export function buildUpdateBayRequest(id: string, changes: BayChanges): OnlineWriteRequest {
-  return { method: 'patch', path: `/bays/${id}`, body: { changed_fields: changes } };
+export function buildUpdateBayRequest(id: string, changes: BayChanges): WriteRequest {
+  return buildRequest(scheduleEndpoints.updateBay, {
+    params: { id },
+    body: { changed_fields: changes },
+  });
 }
 
 export function buildSetWorkingHoursRequest(
   employeeId: string,
   pattern: WorkingPattern,
-): OnlineWriteRequest {
-  return { method: 'put', path: `/working-hours/${employeeId}`, body: { pattern } };
+): WriteRequest {
+  return buildRequest(scheduleEndpoints.setWorkingHours, {
+    params: { employee_id: employeeId },
+    body: { pattern },
+  });
 }
 
-export function buildDeleteWorkingHoursRequest(employeeId: string): OnlineWriteRequest {
-  return { method: 'delete', path: `/working-hours/${employeeId}` };
+export function buildDeleteWorkingHoursRequest(employeeId: string): WriteRequest {
+  return buildRequest(scheduleEndpoints.deleteWorkingHours, {
+    params: { employee_id: employeeId },
+  });
 }
 
-export function buildSetAbsenceRequest(id: string, body: AbsenceFields): OnlineWriteRequest {
-  return { method: 'put', path: `/absences/${id}`, body };
+export function buildSetAbsenceRequest(id: string, body: AbsenceFields): WriteRequest {
+  return buildRequest(scheduleEndpoints.setAbsence, { params: { id }, body });
 }
 
-export function buildDeleteAbsenceRequest(id: string): OnlineWriteRequest {
-  return { method: 'delete', path: `/absences/${id}` };
+export function buildDeleteAbsenceRequest(id: string): WriteRequest {
+  return buildRequest(scheduleEndpoints.deleteAbsence, { params: { id } });
 }

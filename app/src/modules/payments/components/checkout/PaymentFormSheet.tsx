@@ -1,42 +1,23 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
-import type { PaymentTerms } from '@domkrat/core/payments/requestSchemas';
-import { sumMoney } from '@domkrat/core/payments/tenders';
-import { useState, type ReactNode } from 'react';
-import type { MoneyWrite } from '../../../../api/legacy/useMoneyWrite';
-import { useFormSubmit } from '../../../../common/useFormSubmit';
+import type { ReactNode } from 'react';
 import { Button, Notice } from '../../../../ui';
 import { MoneyFormSheet } from '../../../../ui/MoneyFormSheet';
-import { formatOrderNumber } from '../../../orders/model/orderLabels';
-import { usePaymentForm } from '../../hooks/usePaymentForm';
-import type { PaymentFormOutput } from '../../model/paymentFormSchema';
+import { useCheckout, type PaymentResult } from '../../hooks/useCheckout';
+import type { PaymentWrite } from '../../hooks/usePaymentWrites';
 import { getSubmitLabel, hasEnteredValues } from '../../model/paymentFormValues';
 import { getPaymentSheetTitle } from '../../model/paymentLabels';
-import { buildPaymentRequest } from '../../services/paymentRequests';
 import { AmountHeading } from './AmountHeading';
 import { PaymentFields } from './PaymentFields';
-import type { PaymentResult } from './PaymentResultSheet';
 
 interface Props {
   order: WorkOrder;
   isHandover: boolean;
-  moneyWrite: MoneyWrite<WorkOrder>;
+  moneyWrite: PaymentWrite;
   onSaved: (result: PaymentResult) => void;
   /** The parent mounts a new form for the latest order in response. */
   onReset: () => void;
   onClose: () => void;
-}
-
-function describeTerms(terms: PaymentTerms): string {
-  if (terms.tenders.length > 0) return `Оплата ${formatMoney(sumMoney(terms.tenders))}`;
-  if (terms.hand_over) return 'Выдача автомобиля';
-  return terms.instalment_plan ? 'Рассрочка' : 'Списание баллов';
-}
-
-function getResultTitle(terms: PaymentTerms): string {
-  if (terms.hand_over) return 'Автомобиль выдан';
-  if (terms.instalment_plan) return 'Рассрочка оформлена';
-  return terms.tenders.length > 0 ? 'Оплата принята' : 'Баллы списаны';
 }
 
 export function PaymentFormSheet({
@@ -47,36 +28,13 @@ export function PaymentFormSheet({
   onReset,
   onClose,
 }: Props): ReactNode {
-  // The cashier may have charged a card already, so the amount changes only with their consent.
-  const [initialOrder] = useState(latestOrder);
-  const isAmountOutdated = initialOrder.amount_due !== latestOrder.amount_due;
-  const order = isAmountOutdated ? initialOrder : latestOrder;
-
-  const form = usePaymentForm(order, isHandover);
+  const { order, isAmountOutdated, form, submitForm } = useCheckout({
+    latestOrder,
+    isHandover,
+    moneyWrite,
+    onSaved,
+  });
   const { state, values, preview } = form;
-
-  async function savePayment({
-    payment: { cash_received, is_first_amount_typed, ...terms },
-  }: {
-    payment: PaymentFormOutput;
-  }): Promise<PaymentResult | null> {
-    const response = await moneyWrite.sendWrite(
-      buildPaymentRequest(order, terms),
-      `${describeTerms(terms)}, заказ ${formatOrderNumber(order)}`,
-    );
-
-    return (
-      response && {
-        title: getResultTitle(terms),
-        savedOrder: response.data,
-        firstReceiptIndex: order.receipts.length,
-        moneyAmount: preview.moneyAmount,
-        changeAmount: preview.changeAmount,
-      }
-    );
-  }
-
-  const submitForm = useFormSubmit(form.handleSubmit, savePayment, onSaved);
 
   return (
     <MoneyFormSheet

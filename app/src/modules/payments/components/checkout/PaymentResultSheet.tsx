@@ -8,18 +8,9 @@ import { Button, Notice, Sheet, ValueRow } from '../../../../ui';
 import { formatPoints } from '../../../clients/model/clientLabels';
 import { UnresolvedReceiptCard } from '../../../fiscal/components/UnresolvedReceiptCard';
 import { RECEIPT_STATUS_LABELS } from '../../../fiscal/model/receiptLabels';
+import type { PaymentResult } from '../../hooks/useCheckout';
 import { AmountHeading } from './AmountHeading';
 import { ChangeBanner } from './CashChange';
-
-export interface PaymentResult {
-  title: string;
-  /** The response, which is shown until the sync delivers its revision. */
-  savedOrder?: WorkOrder;
-  /** The order's receipts before this index belong to earlier writes. */
-  firstReceiptIndex: number;
-  moneyAmount?: number;
-  changeAmount?: number;
-}
 
 interface Props {
   order: WorkOrder;

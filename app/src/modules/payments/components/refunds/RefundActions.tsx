@@ -4,18 +4,17 @@ import { useNavigation } from '@react-navigation/native';
 import { ArrowsLeftRightIcon } from 'phosphor-react-native/src/icons/ArrowsLeftRight';
 import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
 import { useState, type ReactNode } from 'react';
-import { useMoneyWrite } from '../../../../api/legacy/useMoneyWrite';
 import { Button, Row } from '../../../../ui';
 import { UnconfirmedWriteNotice } from '../../../../ui/UnconfirmedWriteNotice';
 import { useOpenShift } from '../../../shifts/hooks/useOpenShift';
+import { useCorrectionWrite } from '../../hooks/usePaymentWrites';
 import { isRefundable } from '../../model/refundForm';
-import { getRefundScope } from '../../services/paymentRequests';
 import { CorrectionSheet } from './CorrectionSheet';
 
 export function RefundActions({ order }: { order: WorkOrder }): ReactNode {
   const navigation = useNavigation();
   const openShift = useOpenShift();
-  const moneyWrite = useMoneyWrite(getRefundScope(order.id));
+  const moneyWrite = useCorrectionWrite(order);
   const [isCorrecting, setIsCorrecting] = useState(false);
 
   const correctablePayments = order.payments.filter(

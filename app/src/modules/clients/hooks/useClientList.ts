@@ -1,0 +1,30 @@
+import { partition } from 'es-toolkit';
+import { useDeferredValue, useMemo } from 'react';
+import { searchClients, type ClientEntry } from '../model/clientDirectory';
+import { useClientDirectory } from './useClientDirectory';
+
+export type ClientFilter = 'active' | 'archived';
+
+interface ClientList {
+  entries: ClientEntry[];
+  /** Both counts ignore the search query. */
+  activeCount: number;
+  archivedCount: number;
+}
+
+export function useClientList(filter: ClientFilter, query: string): ClientList {
+  const directory = useClientDirectory();
+  const deferredQuery = useDeferredValue(query);
+
+  const [archivedEntries, activeEntries] = useMemo(
+    () => partition(directory, ({ client }) => client.archived),
+    [directory],
+  );
+  const filteredEntries = filter === 'archived' ? archivedEntries : activeEntries;
+  const entries = useMemo(
+    () => searchClients(filteredEntries, deferredQuery),
+    [filteredEntries, deferredQuery],
+  );
+
+  return { entries, activeCount: activeEntries.length, archivedCount: archivedEntries.length };
+}

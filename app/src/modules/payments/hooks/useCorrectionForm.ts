@@ -1,0 +1,53 @@
+import { idSchema } from '@domkrat/core/common/fieldSchemas';
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { correctPaymentSchema } from '@domkrat/core/payments/requestSchemas';
+import { TENDER_METHODS, type Payment, type TenderMethod } from '@domkrat/core/payments/schemas';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import type { SchemaControl } from '../../../common/SchemaControl';
+import { useFormSubmit } from '../../../common/useFormSubmit';
+import { showToast } from '../../../stores/toastStore';
+import type { CorrectionWrite } from './usePaymentWrites';
+
+const formSchema = correctPaymentSchema.extend({ payment_id: idSchema });
+
+interface CorrectionForm {
+  control: SchemaControl<typeof formSchema>;
+  /** Every tender method except that of the selected payment. */
+  methods: TenderMethod[];
+  selectedMethod: TenderMethod | undefined;
+  selectMethod: (method: TenderMethod) => void;
+  methodError: string | undefined;
+  isDirty: boolean;
+  submitForm: () => Promise<void>;
+}
+
+export function useCorrectionForm(
+  order: WorkOrder,
+  payments: Payment[],
+  moneyWrite: CorrectionWrite,
+  onSaved: () => void,
+): CorrectionForm {
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { payment_id: payments.at(-1)?.id },
+  });
+  const { field: methodField, fieldState } = useController({ control, name: 'method' });
+  const paymentId = useWatch({ control, name: 'payment_id' });
+  const recordedMethod = payments.find(({ id }) => id === paymentId)?.method;
+
+  const submitForm = useFormSubmit(handleSubmit, moneyWrite.sendWrite, () => {
+    showToast('success', 'Способ оплаты исправлен');
+    onSaved();
+  });
+
+  return {
+    control,
+    methods: TENDER_METHODS.filter((method) => method !== recordedMethod),
+    selectedMethod: methodField.value,
+    selectMethod: methodField.onChange,
+    methodError: fieldState.error?.message,
+    isDirty: formState.isDirty,
+    submitForm,
+  };
+}

@@ -1,0 +1,21 @@
+import type { Answer, Offer, Recommendation } from '@domkrat/core/recommendations/schemas';
+import { useState } from 'react';
+import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
+import { answerRecommendationOperation } from '../services/recommendationOperations';
+
+interface RecommendationAnswer {
+  offer: Offer;
+  recordAnswer: (answer: Answer) => Promise<boolean>;
+}
+
+export function useRecommendationAnswer(recommendation: Recommendation): RecommendationAnswer {
+  const enqueueOperation = useEnqueueOperation();
+  // A sync must not replace the offer that the employee has just quoted to the client.
+  const [{ id, offer }] = useState(recommendation);
+
+  return {
+    offer,
+    recordAnswer: (answer) =>
+      enqueueOperation(answerRecommendationOperation, { id, answer, offer }),
+  };
+}

@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
@@ -5,6 +7,7 @@ import { importX } from 'eslint-plugin-import-x';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
+import { appLayers } from './app/layers.mjs';
 
 const sourceFiles = ['{app,core,server}/src/**/*.{ts,tsx}', 'dev/{server,preview}/**/*.{ts,tsx}'];
 const testFiles = ['**/*.test.{ts,tsx}'];
@@ -18,6 +21,50 @@ function restrictImports(workspace, forbiddenWorkspaces, paths = []) {
     files: [`${workspace}/**/*.{js,ts,tsx}`],
     rules: { 'no-restricted-imports': ['error', { paths, patterns: [{ group, message }] }] },
   };
+}
+
+/**
+ * Lets a module of `workspace` import only modules with a lower number in `layerByModule`. Outside
+ * src/modules, only `compositionPaths` (entries of src) may import a module or each other.
+ */
+function enforceLayers(workspace, layerByModule, compositionPaths) {
+  const basePath = path.join(import.meta.dirname, workspace, 'src');
+  const moduleNames = Object.keys(layerByModule);
+  const sharedPaths = readdirSync(basePath).filter(
+    (name) => name !== 'modules' && !compositionPaths.includes(name),
+  );
+
+  const zones = [
+    ...moduleNames.map((name) => ({
+      target: `modules/${name}`,
+      from: 'modules',
+      except: [name, ...moduleNames.filter((other) => layerByModule[other] < layerByModule[name])],
+      message: `A module imports only lower layers of ${workspace}/layers.mjs.`,
+    })),
+    { target: sharedPaths, from: 'modules', message: 'Shared code imports no module.' },
+    {
+      target: ['modules', ...sharedPaths],
+      from: compositionPaths,
+      message: 'The composition root is above all layers.',
+    },
+  ];
+
+  return [
+    {
+      files: [`${workspace}/src/**/*.{ts,tsx}`],
+      rules: { 'import-x/no-restricted-paths': ['error', { basePath, zones }] },
+    },
+    {
+      files: [`${workspace}/src/modules/*/**/*.{ts,tsx}`],
+      ignores: moduleNames.map((name) => `${workspace}/src/modules/${name}/**`),
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          { selector: 'Program', message: `Add this module to ${workspace}/layers.mjs.` },
+        ],
+      },
+    },
+  ];
 }
 
 export default defineConfig(
@@ -89,4 +136,5 @@ export default defineConfig(
     [{ name: 'phosphor-react-native', message: 'Import phosphor-react-native/src/icons/<Name>.' }],
   ),
   restrictImports('dev', ['tests']),
+  enforceLayers('app', appLayers, ['App.tsx', 'root']),
 );

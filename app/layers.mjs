@@ -1,0 +1,49 @@
+const FOUNDATION = 1;
+const RECORDS = 2;
+const DOMAIN = 3;
+const FEATURES = 4;
+const WORKFLOWS = 5;
+const OVERVIEWS = 6;
+
+/** The layer of each directory in src/modules. A module imports only lower layers. */
+export const appLayers = {
+  auth: FOUNDATION,
+  documents: FOUNDATION,
+  fiscal: FOUNDATION,
+  media: FOUNDATION,
+  notifications: FOUNDATION,
+
+  clients: RECORDS,
+  employees: RECORDS,
+  knowledge: RECORDS,
+  shifts: RECORDS,
+  stock: RECORDS,
+
+  catalogue: DOMAIN,
+  imports: DOMAIN,
+  messages: DOMAIN,
+  orders: DOMAIN,
+  organisations: DOMAIN,
+  payroll: DOMAIN,
+  suppliers: DOMAIN,
+
+  finance: FEATURES,
+  marketing: FEATURES,
+  orderDocuments: FEATURES,
+  orderLines: FEATURES,
+  payments: FEATURES,
+  recommendations: FEATURES,
+  schedule: FEATURES,
+  telephony: FEATURES,
+  widgets: FEATURES,
+
+  board: WORKFLOWS,
+  intake: WORKFLOWS,
+
+  audit: OVERVIEWS,
+  clientCard: OVERVIEWS,
+  home: OVERVIEWS,
+  more: OVERVIEWS,
+  orderCard: OVERVIEWS,
+  team: OVERVIEWS,
+};

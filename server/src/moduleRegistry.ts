@@ -1,4 +1,5 @@
 import { healthRoute } from './http/healthRoute';
+import { arrivalModule } from './modules/arrival';
 import { auditModule } from './modules/audit';
 import { authModule } from './modules/auth';
 import { boardModule } from './modules/board';
@@ -9,13 +10,16 @@ import { dashboardModule } from './modules/dashboard';
 import { employeeModule } from './modules/employees';
 import { financeModule } from './modules/finance';
 import { fiscalModule } from './modules/fiscal';
+import { fiscalRegisterModule } from './modules/fiscalRegister';
 import { importModule } from './modules/imports';
 import { inboundMessageModule } from './modules/inboundMessages';
+import { instalmentModule } from './modules/instalments';
 import { knowledgeModule } from './modules/knowledge';
 import { marketingModule } from './modules/marketing';
 import { mediaModule } from './modules/media';
 import { messageModule } from './modules/messages';
 import { notificationModule } from './modules/notifications';
+import { offerModule } from './modules/offers';
 import { onboardingModule } from './modules/onboarding';
 import { orderModule } from './modules/orders';
 import { organisationModule } from './modules/organisations';
@@ -32,6 +36,7 @@ import { telephonyModule } from './modules/telephony';
 import type { ServerModule } from './serverModule';
 
 const modules: ServerModule[] = [
+  arrivalModule,
   auditModule,
   authModule,
   boardModule,
@@ -42,13 +47,16 @@ const modules: ServerModule[] = [
   employeeModule,
   financeModule,
   fiscalModule,
+  fiscalRegisterModule,
   importModule,
   inboundMessageModule,
+  instalmentModule,
   knowledgeModule,
   marketingModule,
   mediaModule,
   messageModule,
   notificationModule,
+  offerModule,
   onboardingModule,
   orderModule,
   organisationModule,

@@ -1,7 +1,7 @@
 import { matchTenant } from '@domkrat/server/database/conditions';
 import { fiscalDocuments } from '@domkrat/server/database/schema/fiscal';
 import { integrations } from '@domkrat/server/database/schema/organisations';
-import { setFiscalRegister } from '@domkrat/server/modules/fiscal/setFiscalRegister';
+import { setFiscalRegister } from '@domkrat/server/modules/fiscalRegister/setFiscalRegister';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { and, eq } from 'drizzle-orm';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';

@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@domkrat/core/common/localTime';
-import { processFiscalQueue } from '@domkrat/server/modules/fiscal/worker/processFiscalQueue';
+import { processFiscalQueue } from '@domkrat/server/modules/fiscalRegister/worker/processFiscalQueue';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   advanceTillTime,

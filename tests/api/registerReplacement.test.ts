@@ -1,4 +1,4 @@
-import { setFiscalRegisterCommand } from '@domkrat/server/modules/fiscal/setFiscalRegister';
+import { setFiscalRegisterCommand } from '@domkrat/server/modules/fiscalRegister/setFiscalRegister';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import {
   createTestSale,

@@ -1,5 +1,5 @@
 import { loadTenantContext } from '@domkrat/server/database/organisationQueries';
-import { listQueuedDocuments } from '@domkrat/server/modules/fiscal/worker/documentQueue';
+import { listQueuedDocuments } from '@domkrat/server/modules/fiscal/documentQueue';
 import { waitUntil } from '@domkrat/server/writes/waitUntil';
 import { createTestOrder } from './orderFixtures';
 import { payTestOrder } from './paymentFixtures';

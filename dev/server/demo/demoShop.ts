@@ -4,7 +4,7 @@ import { resolvePermissions } from '@domkrat/core/employees/permissions';
 import type { WriteContext } from '@domkrat/server/context';
 import { loadTenantContext } from '@domkrat/server/database/organisationQueries';
 import type { EmployeeRow } from '@domkrat/server/database/schema/employees';
-import { listQueuedDocuments } from '@domkrat/server/modules/fiscal/worker/documentQueue';
+import { listQueuedDocuments } from '@domkrat/server/modules/fiscal/documentQueue';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { waitUntil } from '@domkrat/server/writes/waitUntil';
 import type { Faker } from '@faker-js/faker';

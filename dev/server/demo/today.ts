@@ -1,5 +1,5 @@
 import { convertToKopecks } from '@domkrat/core/common/money';
-import { createRecommendation } from '@domkrat/server/modules/recommendations/createRecommendation';
+import { createRecommendation } from '@domkrat/server/modules/offers/createRecommendation';
 import { scheduleArrivedBooking, scheduleBooking } from './bookings';
 import { generateClient, type ClientPool } from './ClientPool';
 import { OPEN_ORDERS, type OpenOrder } from './data/openOrders';

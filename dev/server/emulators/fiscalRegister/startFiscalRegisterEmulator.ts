@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { html } from '@domkrat/core/common/html';
 import { getOrganisation } from '@domkrat/server/database/organisationQueries';
 import { NotFoundError } from '@domkrat/server/errors';
-import { setFiscalRegister } from '@domkrat/server/modules/fiscal/setFiscalRegister';
+import { setFiscalRegister } from '@domkrat/server/modules/fiscalRegister/setFiscalRegister';
 import type { Clock } from '@domkrat/server/services';
 import express from 'express';
 import { startLoopbackServer } from '../../loopbackServer';

@@ -1,9 +1,15 @@
+import { listRowsByIds } from '../../database/rowsById';
 import { boardColumns } from '../../database/schema/board';
 import type { ServerModule } from '../../serverModule';
-import { listColumnsByIds } from './queries';
 import { boardRoutes } from './routes';
 
 export const boardModule: ServerModule = {
   routes: boardRoutes,
-  syncSources: [{ name: 'board_columns', keyColumns: boardColumns, loadRows: listColumnsByIds }],
+  syncSources: [
+    {
+      name: 'board_columns',
+      keyColumns: boardColumns,
+      loadRows: (context, ids) => listRowsByIds(context, boardColumns, ids),
+    },
+  ],
 };

@@ -1,31 +1,33 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
-import { definePreparedQuery } from '../../database/connection';
-import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
+import { matchTenant } from '../../database/conditions';
+import { getRowById } from '../../database/rowsById';
 import { boardColumns, type BoardColumnRow } from '../../database/schema/board';
-import { NotFoundError } from '../../errors';
-
-const prepareColumnsSelect = definePreparedQuery((database) =>
-  database
-    .select()
-    .from(boardColumns)
-    .where(eq(boardColumns.org_id, sql.placeholder('orgId')))
-    .orderBy(boardColumns.position)
-    .prepare('select_board_columns'),
-);
 
 /** Returns the columns in board order. */
 export function listBoardColumns(context: TenantContext): Promise<BoardColumnRow[]> {
-  return prepareColumnsSelect(context.database).execute({ orgId: context.organisation.id });
+  return context.database
+    .select()
+    .from(boardColumns)
+    .where(matchTenant(context, boardColumns))
+    .orderBy(boardColumns.position);
 }
 
-export const listColumnsByIds = defineRowsByIdQuery(boardColumns);
+export function getBoardColumn(context: TenantContext, id: string): Promise<BoardColumnRow> {
+  return getRowById(context, boardColumns, id);
+}
 
-export async function getBoardColumn(context: TenantContext, id: string): Promise<BoardColumnRow> {
-  const [column] = await listColumnsByIds(context, [id]);
+export async function getSystemColumnId(
+  context: TenantContext,
+  status: Exclude<BoardColumnRow['system_status'], 'custom'>,
+): Promise<string> {
+  const [column] = await context.database
+    .select({ id: boardColumns.id })
+    .from(boardColumns)
+    .where(and(matchTenant(context, boardColumns), eq(boardColumns.system_status, status)));
 
   if (!column) {
-    throw new NotFoundError('BoardColumn', id);
+    throw new Error(`Organisation ${context.organisation.id} has no ${status} column`);
   }
-  return column;
+  return column.id;
 }

@@ -1,7 +1,6 @@
 import { boardEndpoints } from '@domkrat/core/board/endpoints';
 import { defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
 import { createColumn } from './createColumn';
-import { deleteColumn } from './deleteColumn';
 import { getBoardColumn, listBoardColumns } from './queries';
 import { updateColumn } from './updateColumn';
 
@@ -27,13 +26,5 @@ export const boardRoutes = [
     permission: 'settings.manage',
     write: (context, { params, body }) => updateColumn(context, params.id, body.changed_fields),
     read: getBoardColumn,
-  }),
-
-  defineWriteRoute({
-    ...boardEndpoints.deleteColumn,
-    summary: 'Delete a custom column, move its cards and return the remaining columns',
-    permission: 'settings.manage',
-    write: (context, { params, body }) => deleteColumn(context, params.id, body.target_column_id),
-    read: listBoardColumns,
   }),
 ];

@@ -1,8 +1,8 @@
 import { and, eq } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import { priceChanges } from '../../database/schema/stock';
-import { listItemRowsByIds } from '../stock/queries';
+import { findRowById } from '../../database/rowsById';
+import { items, priceChanges } from '../../database/schema/stock';
 import { getServiceRow } from './queries';
 
 async function isServicePrice(
@@ -19,7 +19,7 @@ async function isItemPrice(
   itemId: string,
   price: number,
 ): Promise<boolean> {
-  const [item] = await listItemRowsByIds(context, [itemId]);
+  const item = await findRowById(context, items, itemId);
   if (item?.price === price) {
     return true;
   }

@@ -6,7 +6,7 @@ import type { WorkOrderRow } from '../../database/schema/orders';
 import { NotFoundError } from '../../errors';
 import { updateClient } from '../clients/clientWrites';
 import { getClient } from '../clients/queries';
-import { answerRecommendation } from '../recommendations/answerRecommendation';
+import { answerRecommendation } from '../offers/answerRecommendation';
 import { getRecommendation } from '../recommendations/queries';
 import { parseOfferToken } from './offerTokens';
 import { formatConsentText } from './views/consentSection';

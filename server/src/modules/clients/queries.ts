@@ -1,26 +1,11 @@
 import type { TenantContext } from '../../context';
-import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
+import { getRowById } from '../../database/rowsById';
 import { clients, vehicles, type ClientRow, type VehicleRow } from '../../database/schema/clients';
-import { NotFoundError } from '../../errors';
 
-export const listClientsByIds = defineRowsByIdQuery(clients);
-
-export async function getClient(context: TenantContext, id: string): Promise<ClientRow> {
-  const [client] = await listClientsByIds(context, [id]);
-
-  if (!client) {
-    throw new NotFoundError('Client', id);
-  }
-  return client;
+export function getClient(context: TenantContext, id: string): Promise<ClientRow> {
+  return getRowById(context, clients, id);
 }
 
-export const listVehiclesByIds = defineRowsByIdQuery(vehicles);
-
-export async function getVehicle(context: TenantContext, id: string): Promise<VehicleRow> {
-  const [vehicle] = await listVehiclesByIds(context, [id]);
-
-  if (!vehicle) {
-    throw new NotFoundError('Vehicle', id);
-  }
-  return vehicle;
+export function getVehicle(context: TenantContext, id: string): Promise<VehicleRow> {
+  return getRowById(context, vehicles, id);
 }

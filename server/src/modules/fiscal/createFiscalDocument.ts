@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { FiscalDocumentKind, ReceiptContent } from '@domkrat/core/fiscal/schemas';
-import { sql } from 'drizzle-orm';
-import type { WriteContext } from '../../context';
-import { awaitStatements } from '../../database/awaitStatements';
-import { definePreparedQuery } from '../../database/connection';
-import { fiscalDocuments } from '../../database/schema/fiscal';
+import { pick } from 'es-toolkit';
+import type { TenantWriteContext, WriteContext } from '../../context';
+import { fiscalDocuments, type FiscalDocumentRow } from '../../database/schema/fiscal';
+import type { ReceiptTaskType } from '../../integrations/fiscalRegister/tasks';
 import { enqueueFiscalQueueJob } from './queueJob';
 
 export interface NewFiscalDocument {
@@ -17,47 +16,42 @@ export interface NewFiscalDocument {
   content?: ReceiptContent;
 }
 
-const prepareDocumentInsert = definePreparedQuery((database) =>
-  database
-    .insert(fiscalDocuments)
-    .values({
-      org_id: sql.placeholder('orgId'),
-      id: sql.placeholder('id'),
-      kind: sql.placeholder('kind'),
-      status: 'pending',
-      order_id: sql.placeholder('orderId'),
-      shift_id: sql.placeholder('shiftId'),
-      amount: sql.placeholder('amount'),
-      // A bare placeholder would store null as the JSON value null.
-      content: sql`${sql.placeholder('contentJson')}::jsonb`,
-      next_attempt_at: sql.placeholder('now'),
-      created_by: sql.placeholder('employeeId'),
-      created_at: sql.placeholder('now'),
-    })
-    .prepare('insert_fiscal_document'),
-);
-
 /** Stores a pending document and returns its id. The worker sends it after the commit. */
 export async function createFiscalDocument(
   context: WriteContext,
   document: NewFiscalDocument,
 ): Promise<string> {
   const id = randomUUID();
-  const values = {
-    orgId: context.organisation.id,
-    id,
-    kind: document.kind,
-    orderId: document.order_id ?? null,
-    shiftId: document.shift_id,
-    amount: document.amount,
-    contentJson: document.content ? JSON.stringify(document.content) : null,
-    employeeId: context.employee.id,
-    now: context.now,
-  };
 
-  await awaitStatements(
-    prepareDocumentInsert(context.database).execute(values),
-    enqueueFiscalQueueJob(context.database, context.organisation.id),
-  );
+  await context.database.insert(fiscalDocuments).values({
+    ...document,
+    org_id: context.organisation.id,
+    id,
+    status: 'pending',
+    next_attempt_at: context.now,
+    created_by: context.employee.id,
+    created_at: context.now,
+  });
+  await enqueueFiscalQueueJob(context.database, context.organisation.id);
+  return id;
+}
+
+/** Stores the pending opposite of a duplicate of `document`, and returns its id. */
+export async function createReversalDocument(
+  context: TenantWriteContext,
+  document: FiscalDocumentRow,
+  duplicateTaskType: ReceiptTaskType,
+): Promise<string> {
+  const id = randomUUID();
+
+  await context.database.insert(fiscalDocuments).values({
+    ...pick(document, ['org_id', 'order_id', 'shift_id', 'amount', 'content', 'created_by']),
+    id,
+    kind: 'reversal',
+    status: 'pending',
+    reversed_task_type: duplicateTaskType,
+    next_attempt_at: context.now,
+    created_at: context.now,
+  });
   return id;
 }

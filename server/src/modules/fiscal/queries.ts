@@ -2,8 +2,7 @@ import { RECEIPT_KINDS, type FiscalDocumentSummary } from '@domkrat/core/fiscal/
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { TenantContext } from '../../context';
-import { matchAny, matchReference, matchTenant } from '../../database/conditions';
-import { definePreparedQuery } from '../../database/connection';
+import { matchAny, matchReference, matchRow, matchTenant } from '../../database/conditions';
 import { employees } from '../../database/schema/employees';
 import { fiscalDocuments, type FiscalDocumentRow } from '../../database/schema/fiscal';
 import { workOrders } from '../../database/schema/orders';
@@ -30,8 +29,11 @@ export interface FiscalDocumentDetail extends FiscalDocumentRow {
   order_number: number | null;
 }
 
-const prepareDocumentSelect = definePreparedQuery((database) =>
-  database
+export async function getFiscalDocument(
+  context: TenantContext,
+  documentId: string,
+): Promise<FiscalDocumentDetail> {
+  const [document] = await context.database
     .select({
       ...getTableColumns(fiscalDocuments),
       operator_name: employees.name,
@@ -40,23 +42,7 @@ const prepareDocumentSelect = definePreparedQuery((database) =>
     .from(fiscalDocuments)
     .innerJoin(employees, matchReference(fiscalDocuments, fiscalDocuments.created_by, employees))
     .leftJoin(workOrders, matchReference(fiscalDocuments, fiscalDocuments.order_id, workOrders))
-    .where(
-      and(
-        eq(fiscalDocuments.org_id, sql.placeholder('orgId')),
-        eq(fiscalDocuments.id, sql.placeholder('documentId')),
-      ),
-    )
-    .prepare('select_fiscal_document'),
-);
-
-export async function getFiscalDocument(
-  context: TenantContext,
-  documentId: string,
-): Promise<FiscalDocumentDetail> {
-  const [document] = await prepareDocumentSelect(context.database).execute({
-    orgId: context.organisation.id,
-    documentId,
-  });
+    .where(matchRow(context, fiscalDocuments, documentId));
 
   if (!document) {
     throw new NotFoundError('Fiscal document', documentId);

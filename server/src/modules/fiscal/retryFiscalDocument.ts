@@ -2,14 +2,13 @@ import { SECOND_MS } from '@domkrat/core/common/localTime';
 import { isDocumentUnresolved, type PaymentReceipt } from '@domkrat/core/fiscal/schemas';
 import { eq } from 'drizzle-orm';
 import type { TenantContext, WriteContext } from '../../context';
-import { matchRow } from '../../database/conditions';
+import { getRowById } from '../../database/rowsById';
 import { fiscalDocuments } from '../../database/schema/fiscal';
-import { payments, type PaymentRow } from '../../database/schema/payments';
-import { NotFoundError } from '../../errors';
+import { payments } from '../../database/schema/payments';
 import { waitUntil } from '../../writes/waitUntil';
+import { requeueFailedDocuments } from './documentQueue';
 import { getFiscalDocument, type FiscalDocumentDetail } from './queries';
 import { enqueueFiscalQueueJob } from './queueJob';
-import { requeueFailedDocuments } from './worker/documentQueue';
 
 const OUTCOME_TIMEOUT_MS = 5 * SECOND_MS;
 
@@ -40,23 +39,11 @@ export async function waitForDocumentOutcome(
   return getFiscalDocument(context, documentId);
 }
 
-async function getPayment(context: TenantContext, paymentId: string): Promise<PaymentRow> {
-  const [payment] = await context.database
-    .select()
-    .from(payments)
-    .where(matchRow(context, payments, paymentId));
-
-  if (!payment) {
-    throw new NotFoundError('Payment', paymentId);
-  }
-  return payment;
-}
-
 export async function retryPaymentReceipt(
   context: WriteContext,
   paymentId: string,
 ): Promise<string> {
-  const payment = await getPayment(context, paymentId);
+  const payment = await getRowById(context, payments, paymentId);
   await retryFiscalDocument(context, payment.fiscal_document_id);
   return payment.id;
 }
@@ -65,7 +52,7 @@ export async function waitForPaymentReceipt(
   context: TenantContext,
   paymentId: string,
 ): Promise<PaymentReceipt> {
-  const payment = await getPayment(context, paymentId);
+  const payment = await getRowById(context, payments, paymentId);
   const receipt = await waitForDocumentOutcome(context, payment.fiscal_document_id);
   if (receipt.status === 'skipped') {
     throw new Error(`Receipt ${receipt.id} has status skipped`);

@@ -4,7 +4,7 @@ import { getToday, type WriteContext } from '../../context';
 import { getRowById } from '../../database/rowsById';
 import { workOrders } from '../../database/schema/orders';
 import { ConflictError } from '../../errors';
-import { findOpenPlan } from '../payments/instalments/queries';
+import { findOpenPlan } from '../instalments/queries';
 import { findLastOrderMessage } from './queries';
 import { queueMessage } from './queueMessage';
 

@@ -1,7 +1,8 @@
 import type { AddLinesInput } from '@domkrat/core/orders/inputSchemas';
 import { pick } from 'es-toolkit';
 import type { WriteContext } from '../../context';
-import { buildNewLines, insertLines } from './newLines';
+import { insertLines } from './lineWrites';
+import { buildNewLines } from './newLines';
 import { assertLineCount, assertOrderUnfinished } from './orderChecks';
 import { propagateLineChange } from './orderEffects';
 import { getOrderRow, listOrderLineRows } from './queries';

@@ -1,11 +1,10 @@
 import type { WriteContext } from '../../context';
-import { matchRow } from '../../database/conditions';
-import { workOrders } from '../../database/schema/orders';
 import { ConflictError } from '../../errors';
-import { releaseOrderBalance } from '../payments/releaseOrderBalance';
-import { cancelFutureBookings } from '../schedule/cancelFutureBookings';
+import { cancelFutureBookings } from '../schedule/bookingWrites';
+import { releaseOrderBalance } from './orderBalance';
 import { assertOrderUnfinished } from './orderChecks';
 import { postLineChange } from './orderEffects';
+import { saveOrderChanges } from './orderWrites';
 import { getOrderRow, listOrderLineRows } from './queries';
 
 /** Returns the order's stock and points, closes its plan and cancels its future bookings. */
@@ -20,21 +19,16 @@ export async function cancelOrder(
     throw new ConflictError(
       'order_has_payments',
       `Order ${id} has paid ${order.paid}, expected 0`,
-      {
-        paid: order.paid,
-      },
+      { paid: order.paid },
     );
   }
 
-  await context.database
-    .update(workOrders)
-    .set({
-      status: 'cancelled',
-      column_id: null,
-      cancellation_reason: reason,
-      closed_at: context.now,
-    })
-    .where(matchRow(context, workOrders, id));
+  await saveOrderChanges(context, id, {
+    status: 'cancelled',
+    column_id: null,
+    cancellation_reason: reason,
+    closed_at: context.now,
+  });
   context.auditEvents.push({
     action: 'order.cancelled',
     entity_id: id,

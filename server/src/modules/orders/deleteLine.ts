@@ -2,10 +2,10 @@ import type { DeletionInput } from '@domkrat/core/orders/inputSchemas';
 import { and, eq } from 'drizzle-orm';
 import { pick, without } from 'es-toolkit';
 import type { WriteContext } from '../../context';
-import { matchRow, matchTenant } from '../../database/conditions';
+import { matchTenant } from '../../database/conditions';
 import { auditEntries } from '../../database/schema/audit';
-import { orderLines } from '../../database/schema/orders';
 import { NotFoundError } from '../../errors';
+import { deleteLineRow } from './lineWrites';
 import { assertOrderUnfinished } from './orderChecks';
 import { propagateLineChange } from './orderEffects';
 import { getOrderRow, listOrderLineRows } from './queries';
@@ -49,7 +49,7 @@ export async function deleteLine(
   }
   assertOrderUnfinished(order);
 
-  await context.database.delete(orderLines).where(matchRow(context, orderLines, lineId));
+  await deleteLineRow(context, lineId);
   context.auditEvents.push({
     action: DELETION_ACTION,
     entity_id: lineId,

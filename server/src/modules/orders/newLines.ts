@@ -2,14 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { NewLine } from '@domkrat/core/orders/inputSchemas';
 import { buildLine, type LineSource } from '@domkrat/core/orders/lines';
 import { compact } from 'es-toolkit';
-import type { TenantContext, TenantWriteContext, WriteContext } from '../../context';
-import { awaitStatements } from '../../database/awaitStatements';
-import { insertRows } from '../../database/insertRows';
-import { orderLines, type CostedLine } from '../../database/schema/orders';
+import type { TenantContext, WriteContext } from '../../context';
+import { listRowsByIds } from '../../database/rowsById';
+import { catalogueServices } from '../../database/schema/catalogue';
+import type { CostedLine } from '../../database/schema/orders';
+import { items } from '../../database/schema/stock';
 import { NotFoundError } from '../../errors';
-import { auditLineDiscounts } from '../audit/auditLineDiscounts';
-import { listServiceRowsByIds } from '../catalogue/queries';
-import { listItemRowsByIds } from '../stock/queries';
 import { assertLinePermitted } from './linePermissions';
 
 async function loadLineSources(
@@ -18,12 +16,10 @@ async function loadLineSources(
 ): Promise<Map<string, LineSource & { cost?: number }>> {
   const itemIds = compact(inputs.map((input) => input.item_id));
   const serviceIds = compact(inputs.map((input) => input.service_id));
-  const [items, services] = await awaitStatements(
-    listItemRowsByIds(context, itemIds),
-    listServiceRowsByIds(context, serviceIds),
-  );
+  const itemRows = await listRowsByIds(context, items, itemIds);
+  const serviceRows = await listRowsByIds(context, catalogueServices, serviceIds);
 
-  return new Map([...items, ...services].map((source) => [source.id, source]));
+  return new Map([...itemRows, ...serviceRows].map((source) => [source.id, source]));
 }
 
 /** Completes `inputs` from their items and services. */
@@ -58,9 +54,4 @@ export async function buildNewLines(
     await assertLinePermitted(context, line);
   }
   return lines;
-}
-
-export async function insertLines(context: TenantWriteContext, lines: CostedLine[]): Promise<void> {
-  await insertRows(context, orderLines, lines);
-  auditLineDiscounts(context, lines);
 }

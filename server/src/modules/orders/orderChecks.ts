@@ -2,7 +2,6 @@ import { MAX_AMOUNT } from '@domkrat/core/common/money';
 import { MAX_LINE_COUNT } from '@domkrat/core/orders/inputSchemas';
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import type { TenantContext } from '../../context';
-import type { VehicleRow } from '../../database/schema/clients';
 import type { WorkOrderRow } from '../../database/schema/orders';
 import { ConflictError, ValidationError } from '../../errors';
 import { getClient, getVehicle } from '../clients/queries';
@@ -31,11 +30,10 @@ export function assertOrderTotal(total: number): void {
   }
 }
 
-/** Throws unless the vehicle belongs to `client_id`. */
-export async function getClientVehicle(
+export async function assertClientOwnsVehicle(
   context: TenantContext,
   { client_id, vehicle_id }: Pick<WorkOrderRow, 'client_id' | 'vehicle_id'>,
-): Promise<VehicleRow> {
+): Promise<void> {
   const vehicle = await getVehicle(context, vehicle_id);
 
   if (vehicle.client_id !== client_id) {
@@ -46,5 +44,4 @@ export async function getClientVehicle(
       `Vehicle ${vehicle_id} does not belong to client ${client.id}`,
     );
   }
-  return vehicle;
 }

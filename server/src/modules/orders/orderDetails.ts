@@ -1,10 +1,9 @@
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { calculateAmountDue } from '@domkrat/core/orders/totals';
-import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm';
+import { desc, getTableColumns, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { EmployeeContext } from '../../context';
-import { matchIdsPlaceholder } from '../../database/conditions';
-import { definePreparedQuery } from '../../database/connection';
+import { matchRow, matchRows } from '../../database/conditions';
 import { workOrders } from '../../database/schema/orders';
 import { NotFoundError } from '../../errors';
 
@@ -44,25 +43,6 @@ const detailColumns = {
   )`,
 };
 
-const matchOrganisation = eq(workOrders.org_id, sql.placeholder('orgId'));
-
-const prepareDetailSelect = definePreparedQuery((database) =>
-  database
-    .select(detailColumns)
-    .from(workOrders)
-    .where(and(matchOrganisation, eq(workOrders.id, sql.placeholder('id'))))
-    .prepare('select_order_detail'),
-);
-
-const prepareDetailListSelect = definePreparedQuery((database) =>
-  database
-    .select(detailColumns)
-    .from(workOrders)
-    .where(and(matchOrganisation, matchIdsPlaceholder(workOrders.id)))
-    .orderBy(desc(workOrders.number))
-    .prepare('select_order_details'),
-);
-
 /** PostgreSQL writes an instant in JSON with an offset; the API writes it with `Z`. */
 function normalizeInstant(text: string): string {
   return new Date(text).toISOString();
@@ -88,10 +68,10 @@ function buildDetail(context: EmployeeContext, row: Omit<WorkOrder, 'amount_due'
 }
 
 export async function getOrderDetail(context: EmployeeContext, id: string): Promise<WorkOrder> {
-  const [row] = await prepareDetailSelect(context.database).execute({
-    orgId: context.organisation.id,
-    id,
-  });
+  const [row] = await context.database
+    .select(detailColumns)
+    .from(workOrders)
+    .where(matchRow(context, workOrders, id));
 
   if (!row) {
     throw new NotFoundError('Order', id);
@@ -104,9 +84,11 @@ export async function listOrderDetails(
   context: EmployeeContext,
   ids: string[],
 ): Promise<WorkOrder[]> {
-  const rows = await prepareDetailListSelect(context.database).execute({
-    orgId: context.organisation.id,
-    ids,
-  });
+  const rows = await context.database
+    .select(detailColumns)
+    .from(workOrders)
+    .where(matchRows(context, workOrders, ids))
+    .orderBy(desc(workOrders.number));
+
   return rows.map((row) => buildDetail(context, row));
 }

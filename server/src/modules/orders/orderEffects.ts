@@ -3,17 +3,15 @@ import { isOrderActive } from '@domkrat/core/orders/orderStatus';
 import { calculateOrderTotal } from '@domkrat/core/orders/totals';
 import { compact, difference } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
-import { awaitStatements } from '../../database/awaitStatements';
-import { matchRow } from '../../database/conditions';
-import type { VehicleRow } from '../../database/schema/clients';
-import { workOrders, type CostedLine, type WorkOrderRow } from '../../database/schema/orders';
+import type { CostedLine, WorkOrderRow } from '../../database/schema/orders';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { getVehicle } from '../clients/queries';
 import { updateVehicle } from '../clients/vehicleWrites';
 import { notifyEmployees } from '../notifications/notifyEmployees';
-import { reconcileOrderBalance } from '../payments/reconcileOrderBalance';
 import { recordStockMovements } from '../stock/recordStockMovements';
+import { reconcileOrderBalance } from './orderBalance';
 import { assertOrderTotal } from './orderChecks';
+import { saveOrderChanges } from './orderWrites';
 
 /** All lines of an order before and after an edit. */
 interface LineChange {
@@ -22,12 +20,9 @@ interface LineChange {
   editedAt?: string;
 }
 
-interface OrderKey extends Pick<WorkOrderRow, 'id' | 'number' | 'vehicle_id'> {
-  /** Saves a query when the caller has already read the vehicle. */
-  vehicle?: VehicleRow;
-}
+type OrderKey = Pick<WorkOrderRow, 'id' | 'number' | 'vehicle_id'>;
 
-export async function postStockChanges(
+async function postStockChanges(
   context: TenantWriteContext,
   orderId: string,
   { previousLines, nextLines, editedAt }: LineChange,
@@ -52,7 +47,7 @@ export async function postStockChanges(
 }
 
 /** A mechanic is notified about their first line in the order, unless they assigned it. */
-export async function notifyAssignedMechanics(
+async function notifyAssignedMechanics(
   context: TenantWriteContext,
   order: OrderKey,
   { previousLines, nextLines }: LineChange,
@@ -65,7 +60,7 @@ export async function notifyAssignedMechanics(
     return;
   }
 
-  const { plate, make, model } = order.vehicle ?? (await getVehicle(context, order.vehicle_id));
+  const { plate, make, model } = await getVehicle(context, order.vehicle_id);
   await notifyEmployees(context, mechanicIds, {
     kind: 'order_assigned',
     title: `Вам назначен заказ № ${order.number}`,
@@ -74,19 +69,14 @@ export async function notifyAssignedMechanics(
   });
 }
 
-/**
- * Moves stock and notifies mechanics, for lines that enter or leave an active order.
- * `createOrder` runs the same two steps itself, around the insert of the order.
- */
+/** Moves stock and notifies mechanics, for lines that enter or leave an active order. */
 export async function postLineChange(
   context: TenantWriteContext,
   order: OrderKey,
   change: LineChange,
 ): Promise<void> {
-  await awaitStatements(
-    postStockChanges(context, order.id, change),
-    notifyAssignedMechanics(context, order, change),
-  );
+  await postStockChanges(context, order.id, change);
+  await notifyAssignedMechanics(context, order, change);
 }
 
 /** Updates all that depends on an order's lines: the total, points, plan, stock and mechanics. */
@@ -99,10 +89,7 @@ export async function propagateLineChange(
   assertOrderTotal(total);
 
   if (total !== order.total) {
-    await context.database
-      .update(workOrders)
-      .set({ total })
-      .where(matchRow(context, workOrders, order.id));
+    await saveOrderChanges(context, order.id, { total });
     await reconcileOrderBalance(context, { ...order, total });
   }
   if (isOrderActive(order)) {

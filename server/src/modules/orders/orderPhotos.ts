@@ -1,10 +1,10 @@
-import { MAX_PHOTO_COUNT } from '@domkrat/core/media/schemas';
 // Photos are added and removed by id, never replaced as a list, so concurrent edits are merged.
+import { MAX_PHOTO_COUNT } from '@domkrat/core/media/schemas';
 import { union, without } from 'es-toolkit';
 import type { WriteContext } from '../../context';
-import { matchRow } from '../../database/conditions';
-import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
+import type { WorkOrderRow } from '../../database/schema/orders';
 import { ValidationError } from '../../errors';
+import { saveOrderChanges } from './orderWrites';
 import { getOrderRow } from './queries';
 
 async function savePhotos(
@@ -17,10 +17,7 @@ async function savePhotos(
     return;
   }
 
-  await context.database
-    .update(workOrders)
-    .set({ photos })
-    .where(matchRow(context, workOrders, order.id));
+  await saveOrderChanges(context, order.id, { photos });
   context.auditEvents.push({
     action: addedCount > 0 ? 'order.photos_added' : 'order.photo_removed',
     entity_id: order.id,

@@ -1,9 +1,12 @@
+import { boardEndpoints } from '@domkrat/core/board/endpoints';
 import { orderEndpoints } from '@domkrat/core/orders/endpoints';
 import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
+import { listBoardColumns } from '../board/queries';
 import { cancelOrder } from './cancelOrder';
 import { createOrder } from './createOrder';
 import { listOrderHistory } from './listOrderHistory';
 import { listOrders } from './listOrders';
+import { moveOrdersAndDeleteColumn } from './moveOrdersAndDeleteColumn';
 import { getOrderDetail } from './orderDetails';
 import { addOrderPhotos, removeOrderPhoto } from './orderPhotos';
 import { updateOrder } from './updateOrder';
@@ -68,5 +71,14 @@ export const orderRoutes = [
     summary: 'List the changes of an order, newest first',
     permission: 'authenticated',
     list: (context, { params, query }) => listOrderHistory(context, params.id, query),
+  }),
+
+  defineWriteRoute({
+    ...boardEndpoints.deleteColumn,
+    summary: 'Delete a custom column, move its cards and return the remaining columns',
+    permission: 'settings.manage',
+    write: (context, { params, body }) =>
+      moveOrdersAndDeleteColumn(context, params.id, body.target_column_id),
+    read: listBoardColumns,
   }),
 ];

@@ -8,12 +8,12 @@ import {
 } from '@domkrat/core/orders/inputSchemas';
 import { applyLineChanges } from '@domkrat/core/orders/lines';
 import type { WriteContext } from '../../context';
-import { matchRow } from '../../database/conditions';
-import { orderLines, type OrderLineRow } from '../../database/schema/orders';
+import type { OrderLineRow } from '../../database/schema/orders';
 import { parseValue } from '../../http/requestInput';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { assertLineDeleted } from './deleteLine';
 import { assertLinePermitted } from './linePermissions';
+import { saveLineChanges } from './lineWrites';
 import { auditFieldChanges, mergeOrderPatch } from './orderAudit';
 import { assertOrderUnfinished } from './orderChecks';
 import { propagateLineChange } from './orderEffects';
@@ -31,10 +31,11 @@ async function saveLinePatch(
   const nextLine = applyLineChanges(line, changes);
   await assertLinePermitted(context, nextLine, line);
 
-  await context.database
-    .update(orderLines)
-    .set({ ...changes, price: nextLine.price, total: nextLine.total })
-    .where(matchRow(context, orderLines, line.id));
+  await saveLineChanges(context, line.id, {
+    ...changes,
+    price: nextLine.price,
+    total: nextLine.total,
+  });
   return nextLine;
 }
 

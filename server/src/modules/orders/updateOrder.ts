@@ -3,17 +3,18 @@ import type { UpdateOrderInput } from '@domkrat/core/orders/inputSchemas';
 import { isOrderActive, isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import { and, eq } from 'drizzle-orm';
 import type { WriteContext } from '../../context';
-import { matchRow, matchTenant } from '../../database/conditions';
+import { matchTenant } from '../../database/conditions';
 import type { BoardColumnRow } from '../../database/schema/board';
-import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
+import type { WorkOrderRow } from '../../database/schema/orders';
 import { payments } from '../../database/schema/payments';
-import { bookings } from '../../database/schema/schedule';
 import { ConflictError } from '../../errors';
 import { getBoardColumn } from '../board/queries';
-import { copyVehicleToRecommendations } from '../recommendations/copyVehicleToRecommendations';
+import { copyVehicleToRecommendations } from '../recommendations/recommendationWrites';
+import { copyOwnerToBookings } from '../schedule/bookingWrites';
 import { auditFieldChanges, mergeOrderPatch } from './orderAudit';
-import { assertOrderUnfinished, getClientVehicle } from './orderChecks';
+import { assertOrderUnfinished, assertClientOwnsVehicle } from './orderChecks';
 import { copyMileageToVehicle, postLineChange } from './orderEffects';
+import { saveOrderChanges } from './orderWrites';
 import { getOrderRow, listOrderLineRows } from './queries';
 
 const AUDITED_FIELDS = [
@@ -52,16 +53,6 @@ async function assertClientChangeable(context: WriteContext, order: WorkOrderRow
   }
 }
 
-async function copyOwnerToBookings(
-  context: WriteContext,
-  { id, client_id, vehicle_id }: WorkOrderRow,
-): Promise<void> {
-  await context.database
-    .update(bookings)
-    .set({ client_id, vehicle_id })
-    .where(and(matchTenant(context, bookings), eq(bookings.order_id, id)));
-}
-
 /** Merges `patch` per field. A `column_id` moves the order, and opens it if it is a draft. */
 export async function updateOrder(
   context: WriteContext,
@@ -83,14 +74,10 @@ export async function updateOrder(
     await assertClientChangeable(context, order);
   }
   if (nextOrder.client_id !== order.client_id || nextOrder.vehicle_id !== order.vehicle_id) {
-    // Throws unless the vehicle belongs to the client.
-    await getClientVehicle(context, nextOrder);
+    await assertClientOwnsVehicle(context, nextOrder);
   }
 
-  await context.database
-    .update(workOrders)
-    .set({ ...changes, status })
-    .where(matchRow(context, workOrders, id));
+  await saveOrderChanges(context, id, { ...changes, status });
 
   const isOpened = order.status === 'draft' && isOrderActive(nextOrder);
   if (isOpened) {

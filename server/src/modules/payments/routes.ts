@@ -1,12 +1,12 @@
 import { paymentEndpoints } from '@domkrat/core/payments/endpoints';
 import { defineListRoute, defineWriteRoute } from '../../http/defineRoute';
+import { listLoyaltyEntries } from '../clients/loyaltyQueries';
 import { getOrderDetail } from '../orders/orderDetails';
 import { createPayment } from './createPayment';
 import { handOverOrder } from './handOverOrder';
-import { reschedulePlan } from './instalments/reschedulePlan';
-import { listLoyaltyEntries } from './loyalty/queries';
 import { correctPayment } from './refunds/correctPayment';
 import { createRefund } from './refunds/createRefund';
+import { reschedulePlan } from './reschedulePlan';
 
 export const paymentRoutes = [
   defineWriteRoute({

@@ -1,9 +1,8 @@
 import type { WriteContext } from '../../context';
-import { matchRow } from '../../database/conditions';
-import { recommendations } from '../../database/schema/recommendations';
+import { assertRecommendationOpen } from './assertRecommendationOpen';
 import { auditRecommendation } from './auditRecommendation';
 import { getRecommendation } from './queries';
-import { assertRecommendationOpen } from './recommendationChecks';
+import { saveRecommendationChanges } from './recommendationWrites';
 
 export async function removeRecommendation(context: WriteContext, id: string): Promise<string> {
   const recommendation = await getRecommendation(context, id);
@@ -12,10 +11,7 @@ export async function removeRecommendation(context: WriteContext, id: string): P
   }
   assertRecommendationOpen(recommendation);
 
-  await context.database
-    .update(recommendations)
-    .set({ status: 'removed' })
-    .where(matchRow(context, recommendations, id));
+  await saveRecommendationChanges(context, id, { status: 'removed' });
   auditRecommendation(context, 'removed', recommendation);
   return id;
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { BayChanges, CreateBayInput } from '@domkrat/core/schedule/schemas';
-import { and, eq, gt } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
-import { matchRow, matchTenant } from '../../database/conditions';
-import { bays, bookings } from '../../database/schema/schedule';
+import { matchRow } from '../../database/conditions';
+import { bays } from '../../database/schema/schedule';
+import { clearBayOfFutureBookings } from './bookingWrites';
 import { getBay } from './queries';
 
 export async function createBay(
@@ -28,12 +28,7 @@ export async function updateBay(
     .where(matchRow(context, bays, id));
 
   if (changes.archived) {
-    await context.database
-      .update(bookings)
-      .set({ bay_id: null })
-      .where(
-        and(matchTenant(context, bookings), eq(bookings.bay_id, id), gt(bookings.end, context.now)),
-      );
+    await clearBayOfFutureBookings(context, id);
   }
   return id;
 }

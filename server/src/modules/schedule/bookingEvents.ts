@@ -3,9 +3,10 @@ import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { getLocalDate } from '@domkrat/core/common/localTime';
 import { compact } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
+import { getRowById } from '../../database/rowsById';
+import { vehicles } from '../../database/schema/clients';
+import { employees } from '../../database/schema/employees';
 import type { BookingRow } from '../../database/schema/schedule';
-import { getVehicle } from '../clients/queries';
-import { getEmployeeRow } from '../employees/queries';
 import { notifyEmployees } from '../notifications/notifyEmployees';
 
 export type BookingAction =
@@ -27,9 +28,10 @@ export async function auditBooking(
     return;
   }
 
-  const mechanic = await getEmployeeRow(context, mechanic_id);
+  const mechanic = await getRowById(context, employees, mechanic_id);
   const previousValues = previousBooking && {
-    previous_mechanic_name: (await getEmployeeRow(context, previousBooking.mechanic_id)).name,
+    previous_mechanic_name: (await getRowById(context, employees, previousBooking.mechanic_id))
+      .name,
     previous_start: previousBooking.start,
     previous_end: previousBooking.end,
   };
@@ -47,7 +49,7 @@ async function describeSubject(context: TenantContext, booking: BookingRow): Pro
     return booking.vehicle_name || booking.contact_name;
   }
 
-  const { make, model, plate } = await getVehicle(context, booking.vehicle_id);
+  const { make, model, plate } = await getRowById(context, vehicles, booking.vehicle_id);
   return compact([make, model, plate]).join(' ');
 }
 

@@ -1,10 +1,11 @@
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import type { TenantContext } from '../../context';
+import { getRowById, listRowsByIds } from '../../database/rowsById';
+import { catalogueServices } from '../../database/schema/catalogue';
+import { vehicles } from '../../database/schema/clients';
+import { workOrders } from '../../database/schema/orders';
 import type { BookingRow } from '../../database/schema/schedule';
 import { ConflictError, NotFoundError, ValidationError } from '../../errors';
-import { listServiceRowsByIds } from '../catalogue/queries';
-import { getVehicle } from '../clients/queries';
-import { getOrderRow } from '../orders/queries';
 
 export type BookingSubject = Pick<BookingRow, 'order_id' | 'client_id' | 'vehicle_id'>;
 
@@ -14,7 +15,7 @@ export async function resolveSubject(
   { order_id = null, client_id = null, vehicle_id = null }: Partial<BookingSubject>,
 ): Promise<BookingSubject> {
   if (order_id) {
-    const order = await getOrderRow(context, order_id);
+    const order = await getRowById(context, workOrders, order_id);
     if (isOrderFinished(order)) {
       throw new ConflictError(
         'booking_order_finished',
@@ -25,7 +26,7 @@ export async function resolveSubject(
   }
 
   if (vehicle_id) {
-    const vehicle = await getVehicle(context, vehicle_id);
+    const vehicle = await getRowById(context, vehicles, vehicle_id);
     if (client_id && client_id !== vehicle.client_id) {
       throw new ValidationError(
         'booking_vehicle_mismatch',
@@ -47,7 +48,7 @@ export async function assertServicesExist(
     return;
   }
 
-  const services = await listServiceRowsByIds(context, serviceIds);
+  const services = await listRowsByIds(context, catalogueServices, serviceIds);
   const missingId = serviceIds.find((id) => !services.some((service) => service.id === id));
   if (missingId) {
     throw new NotFoundError('Service', missingId);

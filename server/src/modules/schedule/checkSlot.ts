@@ -9,10 +9,11 @@ import {
 import { findFreeSlots } from '@domkrat/core/schedule/slotSearch';
 import { isBookableEmployee, isWithinWorkingHours } from '@domkrat/core/schedule/workingHours';
 import type { TenantContext, TenantWriteContext } from '../../context';
+import { getRowById } from '../../database/rowsById';
+import { clients } from '../../database/schema/clients';
+import { employees } from '../../database/schema/employees';
 import type { BookingRow } from '../../database/schema/schedule';
 import { ConflictError, ValidationError } from '../../errors';
-import { getClient } from '../clients/queries';
-import { getEmployeeRow } from '../employees/queries';
 import { getBay, listOverlappingBookings, loadSchedule, loadWorkCalendar } from './queries';
 
 const ALTERNATIVE_SLOT_COUNT = 3;
@@ -57,11 +58,13 @@ async function describeOverlap(
   conflictingBooking: BookingRow,
 ): Promise<OverlapDetails> {
   const { id, mechanic_id, client_id, contact_name } = conflictingBooking;
-  const clientName = client_id ? (await getClient(context, client_id)).name : contact_name;
+  const clientName = client_id
+    ? (await getRowById(context, clients, client_id)).name
+    : contact_name;
   const resource =
     booking.bay_id && mechanic_id !== booking.mechanic_id
       ? await getBay(context, booking.bay_id)
-      : await getEmployeeRow(context, mechanic_id);
+      : await getRowById(context, employees, mechanic_id);
 
   return {
     conflicting_booking: { ...slotSchema.parse(conflictingBooking), id, client_name: clientName },
@@ -80,7 +83,7 @@ export async function checkSlot(context: TenantWriteContext, booking: BookingRow
 
   const date = getLocalDate(booking.start, context.organisation.time_zone);
   const calendar = await loadWorkCalendar(context, date, date);
-  const mechanic = await getEmployeeRow(context, booking.mechanic_id);
+  const mechanic = await getRowById(context, employees, booking.mechanic_id);
   if (!isBookableEmployee(calendar, mechanic)) {
     throw new ValidationError(
       'booking_mechanic_inactive',

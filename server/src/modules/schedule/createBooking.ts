@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { CreateBookingInput } from '@domkrat/core/schedule/schemas';
 import type { TenantWriteContext } from '../../context';
-import { bookings, type BookingRow } from '../../database/schema/schedule';
+import type { BookingRow } from '../../database/schema/schedule';
 import { auditBooking, notifyAssignedMechanic } from './bookingEvents';
 import { assertServicesExist, resolveSubject } from './bookingReferences';
+import { insertBooking } from './bookingWrites';
 import { checkSlot } from './checkSlot';
 
 export async function createBooking(
@@ -28,7 +29,7 @@ export async function createBooking(
   await assertServicesExist(context, booking.service_ids);
   await checkSlot(context, booking);
 
-  await context.database.insert(bookings).values(booking);
+  await insertBooking(context, booking);
   await auditBooking(context, 'booking.created', booking);
   await notifyAssignedMechanic(context, booking);
   return id;

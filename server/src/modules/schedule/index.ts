@@ -1,28 +1,35 @@
 import { getMinOverlappingStart } from '@domkrat/core/schedule/bookings';
 import { gt } from 'drizzle-orm';
+import { listRowsByIds } from '../../database/rowsById';
 import { absences, bays, bookings, workingHours } from '../../database/schema/schedule';
 import type { ServerModule } from '../../serverModule';
 import { getRetentionStart } from '../../syncSource';
-import {
-  listAbsencesByIds,
-  listBaysByIds,
-  listBookingsByIds,
-  listWorkingHoursByIds,
-} from './queries';
 import { scheduleRoutes } from './routes';
 
 export const scheduleModule: ServerModule = {
   routes: scheduleRoutes,
   syncSources: [
-    { name: 'bays', keyColumns: bays, loadRows: listBaysByIds },
-    { name: 'working_hours', keyColumns: workingHours, loadRows: listWorkingHoursByIds },
-    { name: 'absences', keyColumns: absences, loadRows: listAbsencesByIds },
+    {
+      name: 'bays',
+      keyColumns: bays,
+      loadRows: (context, ids) => listRowsByIds(context, bays, ids),
+    },
+    {
+      name: 'working_hours',
+      keyColumns: workingHours,
+      loadRows: (context, ids) => listRowsByIds(context, workingHours, ids),
+    },
+    {
+      name: 'absences',
+      keyColumns: absences,
+      loadRows: (context, ids) => listRowsByIds(context, absences, ids),
+    },
     {
       name: 'bookings',
       keyColumns: bookings,
       matchCachedRows: (context) =>
         gt(bookings.start, getMinOverlappingStart(getRetentionStart(context))),
-      loadRows: listBookingsByIds,
+      loadRows: (context, ids) => listRowsByIds(context, bookings, ids),
     },
   ],
 };

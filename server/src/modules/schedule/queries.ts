@@ -2,12 +2,12 @@ import type { ListResponse, PageQuery } from '@domkrat/core/api/envelope';
 import { addDays, getDayStart, type LocalDate } from '@domkrat/core/common/localTime';
 import { getMinOverlappingStart } from '@domkrat/core/schedule/bookings';
 import type { Schedule, WorkCalendar } from '@domkrat/core/schedule/workingHours';
-import { and, eq, gt, gte, lt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, gte, lt, lte } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import { definePreparedQuery } from '../../database/connection';
-import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { createPagination } from '../../database/pagination';
+import { getRowById } from '../../database/rowsById';
+import { clients } from '../../database/schema/clients';
 import {
   absences,
   bays,
@@ -16,37 +16,25 @@ import {
   type BayRow,
   type BookingRow,
 } from '../../database/schema/schedule';
-import { NotFoundError } from '../../errors';
-import { getClient } from '../clients/queries';
-
-const prepareOverlapSelect = definePreparedQuery((database) =>
-  database
-    .select()
-    .from(bookings)
-    .where(
-      and(
-        eq(bookings.org_id, sql.placeholder('orgId')),
-        // Implied by the maximum duration; it bounds the scan of the index on `start`.
-        gt(bookings.start, sql.placeholder('minStart')),
-        lt(bookings.start, sql.placeholder('end')),
-        gt(bookings.end, sql.placeholder('start')),
-      ),
-    )
-    .orderBy(bookings.start)
-    .prepare('select_overlapping_bookings'),
-);
 
 /** Returns the bookings of every status that overlap the interval, sorted by `start`. */
 export function listOverlappingBookings(
   context: TenantContext,
   { start, end }: { start: string; end: string },
 ): Promise<BookingRow[]> {
-  return prepareOverlapSelect(context.database).execute({
-    orgId: context.organisation.id,
-    minStart: getMinOverlappingStart(start),
-    start,
-    end,
-  });
+  return context.database
+    .select()
+    .from(bookings)
+    .where(
+      and(
+        matchTenant(context, bookings),
+        // Implied by the maximum duration; it bounds the scan of the index on `start`.
+        gt(bookings.start, getMinOverlappingStart(start)),
+        lt(bookings.start, end),
+        gt(bookings.end, start),
+      ),
+    )
+    .orderBy(bookings.start);
 }
 
 /** Both dates are inclusive. */
@@ -68,7 +56,7 @@ export async function listClientBookings(
   clientId: string,
   query: PageQuery,
 ): Promise<ListResponse<BookingRow>> {
-  await getClient(context, clientId);
+  await getRowById(context, clients, clientId);
 
   const pagination = createPagination(query, bookings.start, bookings.id);
   const rows = await context.database
@@ -83,31 +71,13 @@ export async function listClientBookings(
   return pagination.buildPage(rows);
 }
 
-export const listBookingsByIds = defineRowsByIdQuery(bookings);
-
-export async function getBooking(context: TenantContext, id: string): Promise<BookingRow> {
-  const [booking] = await listBookingsByIds(context, [id]);
-
-  if (!booking) {
-    throw new NotFoundError('Booking', id);
-  }
-  return booking;
+export function getBooking(context: TenantContext, id: string): Promise<BookingRow> {
+  return getRowById(context, bookings, id);
 }
 
-export const listBaysByIds = defineRowsByIdQuery(bays);
-
-export async function getBay(context: TenantContext, id: string): Promise<BayRow> {
-  const [bay] = await listBaysByIds(context, [id]);
-
-  if (!bay) {
-    throw new NotFoundError('Bay', id);
-  }
-  return bay;
+export function getBay(context: TenantContext, id: string): Promise<BayRow> {
+  return getRowById(context, bays, id);
 }
-
-export const listWorkingHoursByIds = defineRowsByIdQuery(workingHours);
-
-export const listAbsencesByIds = defineRowsByIdQuery(absences);
 
 /** Loads all working hours, and the absences from `startDate` through `endDate`. */
 export async function loadWorkCalendar(

@@ -3,7 +3,6 @@ import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/d
 import { createBay, updateBay } from './bayWrites';
 import { createBooking } from './createBooking';
 import { getBay, getBooking, listBookingsByDates, listClientBookings } from './queries';
-import { recordArrival } from './recordArrival';
 import { updateBooking } from './updateBooking';
 import {
   deleteAbsence,
@@ -40,14 +39,6 @@ export const scheduleRoutes = [
     summary: 'Move, change, cancel or restore a booking, or mark a no-show',
     permission: 'schedule.edit',
     write: (context, { params, body }) => updateBooking(context, params.id, body.changed_fields),
-    read: getBooking,
-  }),
-
-  defineWriteRoute({
-    ...scheduleEndpoints.recordArrival,
-    summary: 'Record the arrival and open the order',
-    permission: 'orders.edit',
-    write: (context, { params, body }) => recordArrival(context, params.id, body),
     read: getBooking,
   }),
 

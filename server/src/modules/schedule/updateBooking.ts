@@ -1,11 +1,11 @@
 import { isActiveBooking } from '@domkrat/core/schedule/bookings';
 import type { BookingChanges, BookingStatus } from '@domkrat/core/schedule/schemas';
 import type { TenantWriteContext } from '../../context';
-import { matchRow } from '../../database/conditions';
-import { bookings, type BookingRow } from '../../database/schema/schedule';
+import type { BookingRow } from '../../database/schema/schedule';
 import { ConflictError } from '../../errors';
 import { auditBooking, notifyAssignedMechanic, type BookingAction } from './bookingEvents';
 import { assertServicesExist, resolveSubject } from './bookingReferences';
+import { saveBookingChanges } from './bookingWrites';
 import { checkSlot } from './checkSlot';
 import { getBooking } from './queries';
 
@@ -45,10 +45,7 @@ export async function updateBooking(
   }
   await assertServicesExist(context, changes.service_ids);
 
-  await context.database
-    .update(bookings)
-    .set(booking)
-    .where(matchRow(context, bookings, id));
+  await saveBookingChanges(context, id, booking);
 
   if (hasChanged('order_id')) {
     await auditBooking(context, 'booking.cancelled', previousBooking);

@@ -5,16 +5,18 @@ import {
   calculateShiftTotals,
   type PaymentGroup,
 } from '@domkrat/core/shifts/shiftTotals';
-import { and, count, desc, eq, sql } from 'drizzle-orm';
+import { and, count, desc, eq } from 'drizzle-orm';
 import { getToday, type EmployeeContext, type TenantContext } from '../../context';
-import { matchIdsPlaceholder, sumValues } from '../../database/conditions';
-import { definePreparedQuery } from '../../database/connection';
+import { matchAny, matchTenant, sumValues } from '../../database/conditions';
 import { payments } from '../../database/schema/payments';
 import { cashCollections, type CashShiftRow } from '../../database/schema/shifts';
 import { ConflictError } from '../../errors';
 
-const preparePaymentGroupSelect = definePreparedQuery((database) =>
-  database
+export function listPaymentGroups(
+  context: TenantContext,
+  shiftId: string,
+): Promise<PaymentGroup[]> {
+  return context.database
     .select({
       kind: payments.kind,
       method: payments.method,
@@ -22,38 +24,8 @@ const preparePaymentGroupSelect = definePreparedQuery((database) =>
       count: count(),
     })
     .from(payments)
-    .where(
-      and(
-        eq(payments.org_id, sql.placeholder('orgId')),
-        eq(payments.shift_id, sql.placeholder('shiftId')),
-      ),
-    )
-    .groupBy(payments.kind, payments.method)
-    .prepare('select_shift_payment_groups'),
-);
-
-const prepareCollectionSelect = definePreparedQuery((database) =>
-  database
-    .select()
-    .from(cashCollections)
-    .where(
-      and(
-        eq(cashCollections.org_id, sql.placeholder('orgId')),
-        matchIdsPlaceholder(cashCollections.shift_id),
-      ),
-    )
-    .orderBy(desc(cashCollections.sequence))
-    .prepare('select_cash_collections'),
-);
-
-export function listPaymentGroups(
-  context: TenantContext,
-  shiftId: string,
-): Promise<PaymentGroup[]> {
-  return preparePaymentGroupSelect(context.database).execute({
-    orgId: context.organisation.id,
-    shiftId,
-  });
+    .where(and(matchTenant(context, payments), eq(payments.shift_id, shiftId)))
+    .groupBy(payments.kind, payments.method);
 }
 
 /** Returns the newest first. */
@@ -61,10 +33,11 @@ export function listCashCollections(
   context: TenantContext,
   shiftIds: string[],
 ): Promise<CashCollection[]> {
-  return prepareCollectionSelect(context.database).execute({
-    orgId: context.organisation.id,
-    ids: shiftIds,
-  });
+  return context.database
+    .select()
+    .from(cashCollections)
+    .where(and(matchTenant(context, cashCollections), matchAny(cashCollections.shift_id, shiftIds)))
+    .orderBy(desc(cashCollections.sequence));
 }
 
 export async function getShiftTotals(

@@ -1,14 +1,12 @@
 import type { CloseShiftInput } from '@domkrat/core/shifts/schemas';
 import { calculateExpectedCash } from '@domkrat/core/shifts/shiftTotals';
-import { getToday, type WriteContext } from '../../context';
-import { matchRow } from '../../database/conditions';
-import { cashShifts } from '../../database/schema/shifts';
+import type { WriteContext } from '../../context';
 import { ConflictError } from '../../errors';
-import { addCashDifferenceToDailyTotals } from '../dailyTotals/ledgerTotals';
 import { createFiscalDocument } from '../fiscal/createFiscalDocument';
 import { listUnresolvedReceipts } from '../fiscal/queries';
 import { getShiftTotals } from './cashBalance';
 import { getOpenShiftById } from './queries';
+import { markShiftClosed } from './shiftWrites';
 
 /** Closes the shift, stores its totals and enqueues its Z report. */
 export async function closeShift(
@@ -29,18 +27,11 @@ export async function closeShift(
 
   const totals = await getShiftTotals(context, shift.id);
   const cashDifference = counted_cash - calculateExpectedCash(shift.float, totals);
-  await context.database
-    .update(cashShifts)
-    .set({
-      status: 'closed',
-      closed_by: context.employee.id,
-      closed_at: context.now,
-      totals,
-      counted_cash,
-      cash_difference: cashDifference,
-    })
-    .where(matchRow(context, cashShifts, shift.id));
-  await addCashDifferenceToDailyTotals(context, getToday(context), cashDifference);
+  await markShiftClosed(context, shift.id, {
+    totals,
+    counted_cash,
+    cash_difference: cashDifference,
+  });
 
   await createFiscalDocument(context, { kind: 'z_report', shift_id: shift.id, amount: 0 });
   context.auditEvents.push({

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { OpenShiftInput } from '@domkrat/core/shifts/schemas';
 import type { WriteContext } from '../../context';
-import { cashShifts } from '../../database/schema/shifts';
 import { ConflictError } from '../../errors';
 import { createFiscalDocument } from '../fiscal/createFiscalDocument';
-import { findOpenShift, getLastShiftNumber } from './queries';
+import { findOpenShift } from './queries';
+import { insertShift } from './shiftWrites';
 
 /** Opens a shift and enqueues its opening report, without waiting for the register. */
 export async function openShift(
@@ -16,16 +16,7 @@ export async function openShift(
     throw new ConflictError('shift_already_open', `Shift ${currentShift.id} has status open`);
   }
 
-  const number = (await getLastShiftNumber(context)) + 1;
-  await context.database.insert(cashShifts).values({
-    org_id: context.organisation.id,
-    id,
-    number,
-    float,
-    status: 'open',
-    opened_by: context.employee.id,
-    opened_at: context.now,
-  });
+  const number = await insertShift(context, id, float);
   await createFiscalDocument(context, { kind: 'opening_report', shift_id: id, amount: float });
   context.auditEvents.push({ action: 'shift.opened', entity_id: id, details: { number, float } });
 

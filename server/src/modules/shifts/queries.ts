@@ -1,26 +1,18 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import { definePreparedQuery } from '../../database/connection';
-import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
+import { getRowById } from '../../database/rowsById';
 import { cashShifts, type CashShiftRow } from '../../database/schema/shifts';
-import { ConflictError, NotFoundError } from '../../errors';
+import { ConflictError } from '../../errors';
 
-const matchOrganisation = eq(cashShifts.org_id, sql.placeholder('orgId'));
-
-const prepareOpenShiftSelect = definePreparedQuery((database) =>
-  database
-    .select()
-    .from(cashShifts)
-    // A literal lets the generic plan use the partial index.
-    .where(and(matchOrganisation, sql`${cashShifts.status} = 'open'`))
-    .prepare('select_open_shift'),
-);
+/** Written with a literal, so that PostgreSQL can use the partial index with the same condition. */
+const IS_OPEN = sql`${cashShifts.status} = 'open'`;
 
 export async function findOpenShift(context: TenantContext): Promise<CashShiftRow | undefined> {
-  const [shift] = await prepareOpenShiftSelect(context.database).execute({
-    orgId: context.organisation.id,
-  });
+  const [shift] = await context.database
+    .select()
+    .from(cashShifts)
+    .where(and(matchTenant(context, cashShifts), IS_OPEN));
   return shift;
 }
 
@@ -36,15 +28,10 @@ export async function getOpenShift(context: TenantContext): Promise<CashShiftRow
   return shift;
 }
 
-export const listShiftRowsByIds = defineRowsByIdQuery(cashShifts);
-
 /** Rejects a closed shift, so a request from an outdated screen cannot change a later one. */
 export async function getOpenShiftById(context: TenantContext, id: string): Promise<CashShiftRow> {
-  const [shift] = await listShiftRowsByIds(context, [id]);
+  const shift = await getRowById(context, cashShifts, id);
 
-  if (!shift) {
-    throw new NotFoundError('Shift', id);
-  }
   if (shift.status === 'closed') {
     throw new ConflictError('shift_closed', `Shift ${id} has status closed`);
   }

@@ -12,10 +12,11 @@ import { groupBy, omit } from 'es-toolkit';
 import { getToday, type EmployeeContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
+import { listRowsByIds } from '../../database/rowsById';
 import { cashShifts, type CashShiftRow } from '../../database/schema/shifts';
 import { NotFoundError } from '../../errors';
 import { listCashCollections, listPaymentGroups } from './cashBalance';
-import { getLastShiftNumber, listShiftRowsByIds } from './queries';
+import { getLastShiftNumber } from './queries';
 
 function canViewAmounts(context: EmployeeContext, { closed_at }: CashShiftRow): boolean {
   const closingDate = closed_at && getLocalDate(closed_at, context.organisation.time_zone);
@@ -75,7 +76,7 @@ export async function listShiftsByIds(
   context: EmployeeContext,
   ids: string[],
 ): Promise<CashShift[]> {
-  return buildShiftDetails(context, await listShiftRowsByIds(context, ids));
+  return buildShiftDetails(context, await listRowsByIds(context, cashShifts, ids));
 }
 
 export async function getShift(context: EmployeeContext, id: string): Promise<CashShift> {

@@ -6,8 +6,8 @@ import { parseTextCell, parseUnitCell } from '@domkrat/core/imports/cells/textCe
 import { compact, keyBy } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../../context';
 import { insertRows } from '../../../database/insertRows';
+import { listRowsByIds } from '../../../database/rowsById';
 import { catalogueServices } from '../../../database/schema/catalogue';
-import { listServiceRowsByIds } from '../../catalogue/queries';
 import { processInBatches } from '../processInBatches';
 import { requireValue, type FieldReader } from '../table/rowReader';
 import type { Importer, RowPlanner } from './importer';
@@ -93,7 +93,7 @@ async function writeServices(context: TenantWriteContext, writes: ServiceWrite[]
   await insertRows(context, catalogueServices, compact(writes.map(({ newService }) => newService)));
 
   const patchesById = keyBy(compact(writes.map(({ patch }) => patch)), ({ id }) => id);
-  const services = await listServiceRowsByIds(context, Object.keys(patchesById));
+  const services = await listRowsByIds(context, catalogueServices, Object.keys(patchesById));
   const patches = services.map(({ id, price, earlier_prices }) => {
     const changes = patchesById[id]?.changes ?? {};
     const priceHistory = {

@@ -6,15 +6,15 @@ import {
 import { calculateLineRefund } from '@domkrat/core/payments/refunds/lineRefund';
 import { findRefundViolation } from '@domkrat/core/payments/refunds/refundRules';
 import type { CreateRefundInput } from '@domkrat/core/payments/requestSchemas';
-import { sumMethodAmounts, sumMoney } from '@domkrat/core/payments/tenders';
+import { sumMethodAmounts } from '@domkrat/core/payments/tenders';
 import type { WriteContext } from '../../../context';
 import { NotFoundError } from '../../../errors';
 import { getOrderRow, listOrderLineRows } from '../../orders/queries';
 import { assertCashAvailable } from '../../shifts/cashBalance';
 import { getOpenShift } from '../../shifts/queries';
 import { assertNoViolation } from '../assertNoViolation';
+import { recordRefund } from '../paymentLedger';
 import { listOrderPaymentRows } from '../queries';
-import { recordPayments } from '../recordPayments';
 import { returnLines } from './returnLines';
 
 /** Returns an amount of prepayment before handover, or quantities of lines after it. */
@@ -43,32 +43,16 @@ export async function createRefund(
     ? buildItemisedReceipt('return', lineRefund.returnedAmounts, { tenders, credit })
     : buildPrepaymentReceipt('return', order.number, { tenders });
 
-  await recordPayments(context, {
-    orderId,
-    shiftId: shift.id,
-    kind: 'refund',
+  await recordRefund(context, {
+    order_id: orderId,
+    shift_id: shift.id,
     receipt,
-    entries: [
-      ...tenders.map(({ method, amount }) => ({ method, amount: -amount })),
-      { method: 'instalment', amount: -credit },
-    ],
+    tenders,
+    reason,
+    lines: lineRefund?.returnedAmounts.map(({ line, qty }) => ({ name: line.name, qty })) ?? [],
   });
   if (lineRefund) {
     await returnLines(context, order, lineRefund);
   }
-
-  context.auditEvents.push({
-    action: 'payment.refunded',
-    entity_id: orderId,
-    order_id: orderId,
-    details: {
-      amount: sumMoney(tenders),
-      credit_amount: credit,
-      tenders,
-      reason,
-      lines: lineRefund?.returnedAmounts.map(({ line, qty }) => ({ name: line.name, qty })) ?? [],
-    },
-  });
-
   return orderId;
 }

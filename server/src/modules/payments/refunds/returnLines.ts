@@ -8,18 +8,14 @@ import {
   type ReturnedAmount,
 } from '@domkrat/core/payments/refunds/lineRefund';
 import type { WriteContext } from '../../../context';
-import { matchRow } from '../../../database/conditions';
-import {
-  orderLines,
-  workOrders,
-  type OrderLineRow,
-  type WorkOrderRow,
-} from '../../../database/schema/orders';
+import type { OrderLineRow, WorkOrderRow } from '../../../database/schema/orders';
+import { getOrderEarnPercent } from '../../clients/loyaltyQueries';
+import { recordLoyaltyEntries } from '../../clients/recordLoyaltyEntries';
+import { shrinkOpenPlan } from '../../instalments/shrinkOpenPlan';
+import { saveLineChanges } from '../../orders/lineWrites';
+import { saveOrderChanges } from '../../orders/orderWrites';
 import { reverseOrderPay } from '../../payroll/orderPay';
 import { recordStockMovements } from '../../stock/recordStockMovements';
-import { shrinkOpenPlan } from '../instalments/shrinkOpenPlan';
-import { getOrderEarnPercent } from '../loyalty/queries';
-import { recordLoyaltyEntry } from '../loyalty/recordLoyaltyEntry';
 import { recordSaleEntries } from '../recordSaleEntries';
 
 function calculateRestockedCost({ line, qty, restock }: ReturnedAmount<OrderLineRow>): number {
@@ -53,11 +49,11 @@ async function adjustPoints(
   // Credit payments raise `paid` after the handover, but they earn no points.
   const pointsEarned = Math.min(order.points_earned, recalculatedPoints);
 
-  await recordLoyaltyEntry(context, order, { kind: 'restored', points: restoredPoints });
-  await recordLoyaltyEntry(context, order, {
-    kind: 'revoked',
-    points: pointsEarned - order.points_earned,
-  });
+  const references = { client_id: order.client_id, order_id: order.id };
+  await recordLoyaltyEntries(context, [
+    { ...references, kind: 'restored', points: restoredPoints },
+    { ...references, kind: 'revoked', points: pointsEarned - order.points_earned },
+  ]);
   return pointsEarned;
 }
 
@@ -70,16 +66,15 @@ export async function returnLines(
   const { returnedAmounts } = refund;
 
   const points_earned = await adjustPoints(context, order, refund);
-  await context.database
-    .update(workOrders)
-    .set({ returned_amount: order.returned_amount + refund.amount, points_earned })
-    .where(matchRow(context, workOrders, order.id));
+  await saveOrderChanges(context, order.id, {
+    returned_amount: order.returned_amount + refund.amount,
+    points_earned,
+  });
 
   for (const { line, qty } of returnedAmounts) {
-    await context.database
-      .update(orderLines)
-      .set({ returned_qty: sumQuantities([line.returned_qty, qty]) })
-      .where(matchRow(context, orderLines, line.id));
+    await saveLineChanges(context, line.id, {
+      returned_qty: sumQuantities([line.returned_qty, qty]),
+    });
   }
 
   await shrinkOpenPlan(context, order.id, calculateAmountDue(order) - refund.creditAmount);
@@ -87,8 +82,8 @@ export async function returnLines(
   await reverseOrderPay(context, order, returnedAmounts);
   await recordSaleEntries(
     context,
-    order,
     returnedAmounts.map((returned) => ({
+      client_id: order.client_id,
       line: returned.line,
       qty: -returned.qty,
       amount: -returned.amount,

@@ -1,0 +1,4 @@
+import type { ServerModule } from '../../serverModule';
+import { arrivalRoutes } from './routes';
+
+export const arrivalModule: ServerModule = { routes: arrivalRoutes };

@@ -1,0 +1,29 @@
+import type { LoyaltyEntryKind } from '@domkrat/core/payments/schemas';
+import type { TenantWriteContext } from '../../context';
+import { insertRows } from '../../database/insertRows';
+import { loyaltyEntries } from '../../database/schema/payments';
+import { addLoyaltyPoints } from './clientWrites';
+
+interface NewLoyaltyEntry {
+  client_id: string;
+  order_id: string;
+  kind: LoyaltyEntryKind;
+  /** Signed: negative when the balance decreases. */
+  points: number;
+  earn_pct?: number;
+}
+
+/** The only writer of `loyalty_entries` and `loyalty_points`. It skips an entry of 0 points. */
+export async function recordLoyaltyEntries(
+  context: TenantWriteContext,
+  entries: readonly NewLoyaltyEntry[],
+): Promise<void> {
+  const rows = entries
+    .filter((entry) => entry.points !== 0)
+    .map((entry) => ({ ...entry, created_at: context.now }));
+
+  await insertRows(context, loyaltyEntries, rows);
+  for (const { client_id, points } of rows) {
+    await addLoyaltyPoints(context, client_id, points);
+  }
+}

@@ -1,0 +1,31 @@
+import { and, eq, lte, or } from 'drizzle-orm';
+import { union } from 'drizzle-orm/pg-core';
+import { fiscalAttempts, fiscalDocuments } from '../../../database/schema/fiscal';
+import type { Services } from '../../../services';
+import { IS_UNRESOLVED } from '../../fiscal/queries';
+import { enqueueFiscalQueueJob } from '../../fiscal/queueJob';
+
+/** Enqueues the worker of each organisation that has something due by the injected clock. */
+export async function enqueueDueQueues({ database, clock }: Services): Promise<void> {
+  const now = clock.now().toISOString();
+
+  const dueOrganisations = await union(
+    database
+      .select({ orgId: fiscalDocuments.org_id })
+      .from(fiscalDocuments)
+      .where(
+        and(
+          IS_UNRESOLVED,
+          or(eq(fiscalDocuments.status, 'pending'), lte(fiscalDocuments.next_attempt_at, now)),
+        ),
+      ),
+    database
+      .select({ orgId: fiscalAttempts.org_id })
+      .from(fiscalAttempts)
+      .where(lte(fiscalAttempts.follow_up_at, now)),
+  );
+
+  for (const { orgId } of dueOrganisations) {
+    await enqueueFiscalQueueJob(database, orgId);
+  }
+}

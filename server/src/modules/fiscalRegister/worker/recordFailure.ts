@@ -1,0 +1,101 @@
+import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { describeFailure, type FailureReason } from '@domkrat/core/fiscal/failureReasons';
+import { RECEIPT_KINDS } from '@domkrat/core/fiscal/schemas';
+import { and, eq, lte, ne, or, sql, type SQL } from 'drizzle-orm';
+import type { TenantContext, TenantWriteContext } from '../../../context';
+import { matchAny } from '../../../database/conditions';
+import { fiscalDocuments, type FiscalDocumentRow } from '../../../database/schema/fiscal';
+import { runTenantWrite } from '../../../writes/runTenantWrite';
+import {
+  failDocuments,
+  matchQueuedDocuments,
+  requeueRetryableDocuments,
+  type Failure,
+} from '../../fiscal/documentQueue';
+import {
+  listEmployeeIdsWithPermission,
+  notifyEmployees,
+} from '../../notifications/notifyEmployees';
+import { reportIntegrationStatus } from '../../organisations/integrations';
+import { postponeFollowUps } from './attempts';
+
+/** Notifies about a receipt's first failure, unless another receipt already waits for `reason`. */
+async function notifyAboutFirstFailure(
+  context: TenantWriteContext,
+  condition: SQL | undefined,
+  reason: FailureReason,
+): Promise<void> {
+  const matchReceipts = matchQueuedDocuments(
+    context,
+    matchAny(fiscalDocuments.kind, RECEIPT_KINDS),
+  );
+  const [receipt] = await context.database
+    .select()
+    .from(fiscalDocuments)
+    .where(and(matchReceipts, condition, eq(fiscalDocuments.failure_count, 0)))
+    .orderBy(fiscalDocuments.sequence)
+    .limit(1);
+  if (!receipt) {
+    return;
+  }
+
+  const reportedCount = await context.database.$count(
+    fiscalDocuments,
+    and(matchReceipts, eq(fiscalDocuments.failure_reason, reason)),
+  );
+  if (reportedCount > 0) {
+    return;
+  }
+
+  await notifyEmployees(
+    context,
+    [receipt.created_by, ...(await listEmployeeIdsWithPermission(context, 'till.operate'))],
+    {
+      kind: 'receipt_failed',
+      title: `Чек на ${formatMoney(receipt.amount)} не пробит`,
+      body: describeFailure(reason),
+      screen_path: 'unresolved-receipts',
+    },
+  );
+}
+
+/** Fails the whole queue. A document that is not due and has this reason keeps its schedule. */
+export async function recordRegisterFailure(
+  tenantContext: TenantContext,
+  failure: Failure,
+): Promise<void> {
+  await runTenantWrite(tenantContext.services, tenantContext.organisation.id, async (context) => {
+    const condition = or(
+      lte(fiscalDocuments.next_attempt_at, context.now),
+      sql`${fiscalDocuments.failure_reason} is distinct from ${failure.reason}`,
+    );
+    await notifyAboutFirstFailure(context, condition, failure.reason);
+    await failDocuments(context, condition, failure);
+    await postponeFollowUps(context);
+  });
+
+  await reportIntegrationStatus(tenantContext, 'fiscal_register', failure.reason);
+}
+
+/** Fails `document` and the rest of its order. The register works, so other documents continue. */
+export function recordContentRejection(
+  { services, organisation }: TenantContext,
+  document: FiscalDocumentRow,
+  failure: Failure,
+): Promise<void> {
+  return runTenantWrite(services, organisation.id, async (context) => {
+    const matchDocument = eq(fiscalDocuments.id, document.id);
+    await notifyAboutFirstFailure(context, matchDocument, failure.reason);
+    await failDocuments(context, matchDocument, failure);
+
+    if (document.order_id) {
+      await failDocuments(
+        context,
+        and(eq(fiscalDocuments.order_id, document.order_id), ne(fiscalDocuments.id, document.id)),
+        { reason: 'earlier_receipt_rejected', detail: null },
+      );
+    }
+
+    await requeueRetryableDocuments(context);
+  });
+}

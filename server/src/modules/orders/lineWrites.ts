@@ -1,0 +1,26 @@
+// Every statement that changes `order_lines` is in this file.
+import type { TenantWriteContext } from '../../context';
+import { matchRow } from '../../database/conditions';
+import { insertRows } from '../../database/insertRows';
+import { orderLines, type CostedLine, type OrderLineRow } from '../../database/schema/orders';
+import { auditLineDiscounts } from '../audit/auditLineDiscounts';
+
+export async function insertLines(context: TenantWriteContext, lines: CostedLine[]): Promise<void> {
+  await insertRows(context, orderLines, lines);
+  auditLineDiscounts(context, lines);
+}
+
+export async function saveLineChanges(
+  context: TenantWriteContext,
+  id: string,
+  changes: Partial<Omit<OrderLineRow, 'org_id' | 'id' | 'order_id' | 'sequence'>>,
+): Promise<void> {
+  await context.database
+    .update(orderLines)
+    .set(changes)
+    .where(matchRow(context, orderLines, id));
+}
+
+export async function deleteLineRow(context: TenantWriteContext, id: string): Promise<void> {
+  await context.database.delete(orderLines).where(matchRow(context, orderLines, id));
+}

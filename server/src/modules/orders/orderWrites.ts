@@ -1,0 +1,87 @@
+// Every statement that changes `work_orders` is in this file.
+import { getOrderStatusForColumn } from '@domkrat/core/board/columnStatus';
+import { and, eq, max, sql } from 'drizzle-orm';
+import type { TenantWriteContext } from '../../context';
+import { matchRow, matchTenant } from '../../database/conditions';
+import type { BoardColumnRow } from '../../database/schema/board';
+import { workOrders } from '../../database/schema/orders';
+
+type NewOrder = Omit<typeof workOrders.$inferInsert, 'org_id' | 'number' | 'paid' | 'revision'>;
+
+/** Returns the number of the new order. */
+export async function insertOrder(context: TenantWriteContext, order: NewOrder): Promise<number> {
+  const lastNumber = context.database
+    .select({ number: max(workOrders.number) })
+    .from(workOrders)
+    .where(matchTenant(context, workOrders));
+
+  // The organisation's lock serialises inserts, so the numbers have no gaps.
+  const [row] = await context.database
+    .insert(workOrders)
+    .values({
+      ...order,
+      org_id: context.organisation.id,
+      number: sql`coalesce(${lastNumber}, 0) + 1`,
+    })
+    .returning({ number: workOrders.number });
+
+  if (!row) {
+    throw new Error(`The insert of order ${order.id} returned no row`);
+  }
+  return row.number;
+}
+
+export async function saveOrderChanges(
+  context: TenantWriteContext,
+  id: string,
+  changes: Partial<Omit<NewOrder, 'id'>>,
+): Promise<void> {
+  await context.database
+    .update(workOrders)
+    .set(changes)
+    .where(matchRow(context, workOrders, id));
+}
+
+/** For the payment ledger only: `paid` is the sum of the order's money entries. */
+export async function addPaidAmount(
+  context: TenantWriteContext,
+  id: string,
+  amount: number,
+): Promise<void> {
+  await context.database
+    .update(workOrders)
+    .set({ paid: sql`${workOrders.paid} + ${amount}` })
+    .where(matchRow(context, workOrders, id));
+}
+
+/** Moves every order of a custom column. */
+export async function moveColumnOrders(
+  context: TenantWriteContext,
+  column: BoardColumnRow,
+  targetColumn: BoardColumnRow,
+): Promise<void> {
+  const movedOrders = await context.database
+    .update(workOrders)
+    .set({
+      column_id: targetColumn.id,
+      status: getOrderStatusForColumn(targetColumn.system_status),
+    })
+    .where(
+      and(
+        matchTenant(context, workOrders),
+        // Every order of a custom column is open; the condition lets the status index be used.
+        eq(workOrders.status, 'open'),
+        eq(workOrders.column_id, column.id),
+      ),
+    )
+    .returning({ id: workOrders.id });
+
+  for (const { id } of movedOrders) {
+    context.auditEvents.push({
+      action: 'order.moved',
+      entity_id: id,
+      order_id: id,
+      details: { column_title: targetColumn.title },
+    });
+  }
+}

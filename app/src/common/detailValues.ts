@@ -1,7 +1,7 @@
-// The details of an audit entry are untyped JSON, so these functions accept any value.
 import type { Details } from '@domkrat/core/api/envelope';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { isPlainObject } from 'es-toolkit';
+import { getEnumEntry } from './getEnumEntry';
 
 export function readObject(value: unknown): Details {
   return isPlainObject(value) ? value : {};
@@ -16,7 +16,7 @@ export function formatKopecks(amount: unknown): string {
 }
 
 export function getLabel(labels: Partial<Record<string, string>>, value: unknown): string {
-  return labels[String(value)] ?? String(value);
+  return getEnumEntry(labels, String(value), 'Другое');
 }
 
 export function describeName({ name }: Details): string[] {

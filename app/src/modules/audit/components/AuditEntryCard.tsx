@@ -2,6 +2,7 @@ import type { AuditLogEntry } from '@domkrat/core/audit/schemas';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useSyncState } from '../../../sync/useCache';
 import { Badge, Card, Column, IconTile, Row, Text } from '../../../ui';
@@ -17,7 +18,7 @@ export function AuditEntryCard({ entry }: { entry: AuditLogEntry }): ReactNode {
   const tables = useSyncState((state) => state.tables);
 
   const { title, values } = describeAuditEntry(entry, useActionDescriptions(), tables);
-  const appearance = entry.kind && AUDIT_KIND_APPEARANCE[entry.kind];
+  const appearance = entry.kind && getEnumEntry(AUDIT_KIND_APPEARANCE, entry.kind, null);
   const orderId = entry.order_id;
 
   return (

@@ -1,32 +1,13 @@
 import { formatNumericDate } from '@domkrat/core/common/dateFormat';
-import { addDays, type LocalDate } from '@domkrat/core/common/localTime';
+import type { LocalDate } from '@domkrat/core/common/localTime';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
 import { Button, Chip, DateField, PickerField, Row, Sheet } from '../../../ui';
-
-export interface AuditPeriod {
-  label: string;
-  startDate?: LocalDate;
-  endDate?: LocalDate;
-}
-
-export const UNBOUNDED_PERIOD: AuditPeriod = { label: 'Всё время' };
+import { listPresetPeriods, type AuditPeriod } from '../model/auditPeriod';
 
 interface Props {
   period: AuditPeriod;
   onChange: (period: AuditPeriod) => void;
-}
-
-function listPresetPeriods(today: LocalDate): AuditPeriod[] {
-  const yesterday = addDays(today, -1);
-
-  return [
-    UNBOUNDED_PERIOD,
-    { label: 'Сегодня', startDate: today, endDate: today },
-    { label: 'Вчера', startDate: yesterday, endDate: yesterday },
-    { label: '7 дней', startDate: addDays(today, -6), endDate: today },
-    { label: '30 дней', startDate: addDays(today, -29), endDate: today },
-  ];
 }
 
 /** Formats as `15.01`. */

@@ -1,17 +1,10 @@
-import { listVisibleAuditKinds, type AuditKind } from '@domkrat/core/audit/auditKinds';
-import type { AuditLogEntry } from '@domkrat/core/audit/schemas';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
-import { useState, type ReactNode } from 'react';
-import { useServerList } from '../../../api/legacy/useServerQuery';
-import { sortByName } from '../../../common/sortByName';
+import type { ReactNode } from 'react';
 import { useRouteParams } from '../../../navigation/routeParams';
-import { usePermissions, useRows } from '../../../sync/useCache';
 import { ChipGroup, PagedList, Row, SelectField, StackScreen, StateMessage } from '../../../ui';
 import { AuditEntryCard } from '../components/AuditEntryCard';
-import { PeriodFilter, UNBOUNDED_PERIOD } from '../components/PeriodFilter';
-import { AUDIT_KIND_APPEARANCE } from '../model/auditKindAppearance';
-
-const UNFILTERED_OPTION = { value: null, label: 'Все' };
+import { PeriodFilter } from '../components/PeriodFilter';
+import { useAuditLog } from '../hooks/useAuditLog';
 
 const EMPTY_LOG_TEXT = {
   title: 'Журнал пока пуст',
@@ -24,29 +17,12 @@ const NO_MATCH_TEXT = {
 
 export function AuditLogScreen(): ReactNode {
   const routeParams = useRouteParams('AuditLog');
-  const [kind, setKind] = useState<AuditKind | null>(null);
-  const [employeeId, setEmployeeId] = useState(routeParams?.employeeId ?? null);
-  const [period, setPeriod] = useState(UNBOUNDED_PERIOD);
-  const entries = useServerList<AuditLogEntry>('/audit-log', {
-    kind: kind ?? undefined,
-    employee_id: employeeId ?? undefined,
-    start_date: period.startDate,
-    end_date: period.endDate,
-  });
-
-  const isFiltered = kind !== null || employeeId !== null || period !== UNBOUNDED_PERIOD;
-  const kindOptions = listVisibleAuditKinds(usePermissions()).map((value) => ({
-    value,
-    label: AUDIT_KIND_APPEARANCE[value].label,
-  }));
-  const employeeOptions = sortByName(useRows('employees')).map(({ id, name }) => ({
-    value: id,
-    label: name,
-  }));
+  const auditLog = useAuditLog(routeParams?.employeeId ?? null);
+  const { entries, isFiltered, kind, employeeId, period } = auditLog;
 
   return (
     <StackScreen title="Журнал действий">
-      <ChipGroup options={[UNFILTERED_OPTION, ...kindOptions]} value={kind} onChange={setKind} />
+      <ChipGroup options={auditLog.kindOptions} value={kind} onChange={auditLog.setKind} />
       <PagedList
         key={kind}
         list={entries}
@@ -55,11 +31,11 @@ export function AuditLogScreen(): ReactNode {
             <SelectField
               fill
               label="Сотрудник"
-              options={[UNFILTERED_OPTION, ...employeeOptions]}
+              options={auditLog.employeeOptions}
               value={employeeId}
-              onChange={setEmployeeId}
+              onChange={auditLog.setEmployeeId}
             />
-            <PeriodFilter period={period} onChange={setPeriod} />
+            <PeriodFilter period={period} onChange={auditLog.setPeriod} />
           </Row>
         }
         renderRow={(entry) => <AuditEntryCard entry={entry} />}

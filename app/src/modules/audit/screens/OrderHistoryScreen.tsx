@@ -2,13 +2,13 @@ import type { AuditEntry } from '@domkrat/core/audit/schemas';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import type { ReactNode } from 'react';
-import { useServerList } from '../../../api/legacy/useServerQuery';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow, useSyncState } from '../../../sync/useCache';
 import { Card, PagedList, StackScreen, StateMessage, Text } from '../../../ui';
 import { formatOrderTitle } from '../../orders/model/orderLabels';
 import { useActionDescriptions } from '../hooks/useActionDescriptions';
+import { useOrderAuditEntries } from '../hooks/useOrderAuditEntries';
 import { describeAuditEntry } from '../model/describeAuditEntry';
 import { getAuthorName } from '../model/getAuthorName';
 
@@ -31,13 +31,12 @@ function HistoryCard({ entry }: { entry: AuditEntry }): ReactNode {
 export function OrderHistoryScreen(): ReactNode {
   const { orderId } = useRouteParams('OrderHistory');
   const order = useRow('work_orders', orderId);
-  const isUnsent = order?.number === null;
-  const list = useServerList<AuditEntry>(`/orders/${orderId}/history`, {}, { enabled: !isUnsent });
+  const list = useOrderAuditEntries(orderId);
 
   return (
     <StackScreen title="История изменений" subtitle={order && formatOrderTitle(order)}>
       <PagedList
-        list={isUnsent ? { ...list, rows: [] } : list}
+        list={list}
         renderRow={(entry) => <HistoryCard entry={entry} />}
         emptyState={
           <StateMessage

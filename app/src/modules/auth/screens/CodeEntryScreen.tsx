@@ -4,19 +4,14 @@ import {
   type SessionTokens,
 } from '@domkrat/core/auth/schemas';
 import { formatPhone } from '@domkrat/core/common/phone';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { BackHandler } from 'react-native';
-import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
+import { OtpInput } from 'react-native-otp-entry';
 import { getErrorMessage } from '../../../api/getErrorMessage';
-import { useAsyncAction } from '../../../common/useAsyncAction';
-import { useDevice } from '../../../device/DeviceContext';
 import { CORNER_RADII, createStylesHook, TEXT_VARIANTS, useThemeColors } from '../../../theme';
 import { Button, Column, Text } from '../../../ui';
 import { SignInLayout } from '../components/SignInLayout';
-import { useCountdown } from '../hooks/useCountdown';
-import { requestCode, verifyCode } from '../services/signInRequests';
-
-const RESEND_DELAY_SECONDS = 30;
+import { useCodeEntry } from '../hooks/useCodeEntry';
 
 interface Props {
   apiUrl: string;
@@ -28,12 +23,16 @@ interface Props {
 export function CodeEntryScreen({ apiUrl, login, onSignedIn, onBack }: Props): ReactNode {
   const styles = useStyles();
   const colors = useThemeColors();
-  const { getDeviceDetails } = useDevice();
-  const codeInput = useRef<OtpInputRef>(null);
-  const [code, setCode] = useState('');
-  const [error, setError] = useState<unknown>(null);
-  const { runAction, isRunning } = useAsyncAction({ onError: setError });
-  const { remainingSeconds, restartCountdown } = useCountdown(RESEND_DELAY_SECONDS);
+  const {
+    codeInputRef,
+    code,
+    error,
+    isSending,
+    remainingSeconds,
+    changeCode,
+    submitCode,
+    resendCode,
+  } = useCodeEntry(apiUrl, login, onSignedIn);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -43,42 +42,18 @@ export function CodeEntryScreen({ apiUrl, login, onSignedIn, onBack }: Props): R
     return () => subscription.remove();
   }, [onBack]);
 
-  async function submitCode(enteredCode: string): Promise<void> {
-    const { name, appVersion } = await getDeviceDetails();
-    onSignedIn(
-      await verifyCode(apiUrl, {
-        login,
-        code: enteredCode,
-        device_name: name,
-        app_version: appVersion,
-      }),
-    );
-  }
-
-  async function resendCode(): Promise<void> {
-    await requestCode(apiUrl, login);
-    codeInput.current?.clear();
-    changeCode('');
-    restartCountdown();
-  }
-
-  function changeCode(enteredCode: string): void {
-    setCode(enteredCode);
-    setError(null);
-  }
-
   return (
     <SignInLayout
       title="Введите код"
       description={`Отправили его на ${isEmailLogin(login) ? login : formatPhone(login)}. Код действует 10 минут.`}
     >
       <OtpInput
-        ref={codeInput}
+        ref={codeInputRef}
         numberOfDigits={VERIFICATION_CODE_LENGTH}
         type="numeric"
         focusColor={colors.brand}
         onTextChange={changeCode}
-        onFilled={(enteredCode) => void runAction(() => submitCode(enteredCode))}
+        onFilled={(enteredCode) => void submitCode(enteredCode)}
         textInputProps={{ 'aria-label': 'Код из сообщения' }}
         theme={{ pinCodeContainerStyle: styles.digitBox, pinCodeTextStyle: styles.digit }}
       />
@@ -91,9 +66,9 @@ export function CodeEntryScreen({ apiUrl, login, onSignedIn, onBack }: Props): R
         <Button
           label="Войти"
           size="large"
-          isLoading={isRunning}
+          isLoading={isSending}
           isDisabled={code.length < VERIFICATION_CODE_LENGTH}
-          onPress={() => runAction(() => submitCode(code))}
+          onPress={() => submitCode(code)}
         />
         <Button
           label={
@@ -101,7 +76,7 @@ export function CodeEntryScreen({ apiUrl, login, onSignedIn, onBack }: Props): R
           }
           variant="text"
           isDisabled={remainingSeconds > 0}
-          onPress={() => runAction(resendCode)}
+          onPress={resendCode}
         />
         <Button label="Изменить телефон или почту" variant="text" size="small" onPress={onBack} />
       </Column>

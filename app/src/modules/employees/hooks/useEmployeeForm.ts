@@ -1,5 +1,7 @@
 import { emailSchema, phoneSchema } from '@domkrat/core/common/fieldSchemas';
 import { formatPhone } from '@domkrat/core/common/phone';
+import { canManageEmployee } from '@domkrat/core/employees/permissionGrants';
+import { ROLE_LABELS, ROLES, type Role } from '@domkrat/core/employees/permissions';
 import {
   employeeFieldsSchema,
   hasLogin,
@@ -10,21 +12,21 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 import { ApiError } from '../../../api/ApiError';
 import { getErrorMessage } from '../../../api/getErrorMessage';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/useOnlineWrite';
 import { allowBlank, pickChangedFields } from '../../../common/formValues';
+import type { SubmittableForm } from '../../../common/submittableForm';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { requestConfirmation } from '../../../stores/confirmationStore';
 import { showErrorToast } from '../../../stores/toastStore';
-import { useHasPermission } from '../../../sync/useCache';
-import {
-  buildCreateEmployeeRequest,
-  buildUpdateEmployeeRequest,
-} from '../services/employeeRequests';
+import { useCurrentEmployee, useHasPermission } from '../../../sync/useCache';
+import type { Option } from '../../../ui';
+import { buildCreateEmployeeRequest } from '../services/employeeRequests';
+import { useUpdateEmployeeWrite } from './useEmployeeWrites';
 
 const formSchema = employeeFieldsSchema
   .omit({ active: true })
@@ -38,11 +40,10 @@ const formSchema = employeeFieldsSchema
 type FormInput = z.input<typeof formSchema>;
 type FormOutput = z.output<typeof formSchema>;
 
-interface EmployeeForm {
-  form: UseFormReturn<FormInput, unknown, FormOutput>;
+interface EmployeeForm extends SubmittableForm<FormInput, FormOutput> {
+  roleOptions: Option<Role>[];
+  canEditLogin: boolean;
   canEditPay: boolean;
-  submitForm: () => Promise<void>;
-  isSending: boolean;
 }
 
 function getDefaultValues(employee: Employee | undefined): FormInput {
@@ -72,12 +73,14 @@ export function useEmployeeForm(cachedEmployee: Employee | undefined): EmployeeF
   const [canEditPay] = useState(useHasPermission('payroll.manage'));
   const [id] = useState(() => employee?.id ?? randomUUID());
   const navigation = useNavigation();
+  const manager = useCurrentEmployee();
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: getDefaultValues(employee),
   });
   const exitForm = useFormExit(form.formState.isDirty);
-  const { sendWrite, isSending } = useOnlineWrite({ onError: reportError });
+  const creation = useOnlineWrite(buildCreateEmployeeRequest, { onError: reportError });
+  const update = useUpdateEmployeeWrite(id, { onError: reportError });
 
   function reportError(error: unknown): void {
     if (error instanceof ApiError && error.code === 'login_in_use') {
@@ -96,7 +99,7 @@ export function useEmployeeForm(cachedEmployee: Employee | undefined): EmployeeF
     };
     const fields = { ...profile, ...(canEditPay && payTerms) };
     if (!employee) {
-      return sendWrite(buildCreateEmployeeRequest({ ...fields, id }));
+      return creation.sendWrite({ ...fields, id });
     }
 
     const changes = pickChangedFields(fields, employee);
@@ -104,7 +107,7 @@ export function useEmployeeForm(cachedEmployee: Employee | undefined): EmployeeF
     if (isLoginChanged && employee.active && !(await confirmLoginChange(employee))) {
       return null;
     }
-    return sendWrite(buildUpdateEmployeeRequest(id, changes));
+    return update.sendWrite(changes);
   }
 
   function openNewEmployeeCard(): void {
@@ -115,5 +118,14 @@ export function useEmployeeForm(cachedEmployee: Employee | undefined): EmployeeF
     exitForm(employee ? undefined : openNewEmployeeCard),
   );
 
-  return { form, canEditPay, submitForm, isSending };
+  const assignableRoles = ROLES.filter((role) => canManageEmployee(manager, { role }));
+
+  return {
+    control: form.control,
+    roleOptions: assignableRoles.map((value) => ({ value, label: ROLE_LABELS[value] })),
+    canEditLogin: !employee || manager.role === 'director',
+    canEditPay,
+    submitForm,
+    isSending: creation.isSending || update.isSending,
+  };
 }

@@ -1,10 +1,8 @@
-import { canManageEmployee } from '@domkrat/core/employees/permissionGrants';
-import { ROLE_LABELS, ROLES } from '@domkrat/core/employees/permissions';
 import type { Employee } from '@domkrat/core/employees/schemas';
 import type { ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useRouteParams } from '../../../navigation/routeParams';
-import { useCurrentEmployee, useRow } from '../../../sync/useCache';
+import { useRow } from '../../../sync/useCache';
 import {
   Button,
   FormChipField,
@@ -20,16 +18,10 @@ import { PermissionToggles } from '../components/PermissionToggles';
 import { useEmployeeForm } from '../hooks/useEmployeeForm';
 
 function EmployeeForm({ employee }: { employee: Employee | undefined }): ReactNode {
-  const manager = useCurrentEmployee();
-  const { form, canEditPay, submitForm, isSending } = useEmployeeForm(employee);
-  const { control } = form;
+  const { control, roleOptions, canEditLogin, canEditPay, submitForm, isSending } =
+    useEmployeeForm(employee);
   const role = useWatch({ control, name: 'role' });
   const { field: overridesField } = useController({ control, name: 'permissions' });
-
-  const canEditLogin = !employee || manager.role === 'director';
-  const roleOptions = ROLES.filter((value) => canManageEmployee(manager, { role: value })).map(
-    (value) => ({ value, label: ROLE_LABELS[value] }),
-  );
 
   return (
     <StackScreen

@@ -1,17 +1,31 @@
-import type { WriteRequest } from '@domkrat/core/api/buildRequest';
-import type { CreateEmployeeInput, EmployeeFields } from '@domkrat/core/employees/schemas';
+import { buildRequest, type ReadRequest, type WriteRequest } from '@domkrat/core/api/buildRequest';
+import { employeeEndpoints } from '@domkrat/core/employees/endpoints';
+import type {
+  CreateEmployeeInput,
+  DeviceSession,
+  EmployeeFields,
+} from '@domkrat/core/employees/schemas';
 
 export function buildCreateEmployeeRequest(body: CreateEmployeeInput): WriteRequest {
-  return { method: 'post', path: '/employees', body };
+  return buildRequest(employeeEndpoints.createEmployee, { body });
 }
 
 export function buildUpdateEmployeeRequest(
   id: string,
   changes: Partial<EmployeeFields>,
 ): WriteRequest {
-  return { method: 'patch', path: `/employees/${id}`, body: { changed_fields: changes } };
+  return buildRequest(employeeEndpoints.updateEmployee, {
+    params: { id },
+    body: { changed_fields: changes },
+  });
+}
+
+export function buildListDevicesRequest(employeeId: string): ReadRequest<DeviceSession[]> {
+  return buildRequest(employeeEndpoints.listDevices, { params: { id: employeeId } });
 }
 
 export function buildSignOutDeviceRequest(employeeId: string, deviceId: string): WriteRequest {
-  return { method: 'delete', path: `/employees/${employeeId}/devices/${deviceId}`, body: {} };
+  return buildRequest(employeeEndpoints.signOutDevice, {
+    params: { id: employeeId, device_id: deviceId },
+  });
 }

@@ -1,18 +1,17 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
-import type { Balances } from '@domkrat/core/finance/analyticsSchemas';
 import { useNavigation } from '@react-navigation/native';
 import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdown';
 import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import { TruckIcon } from 'phosphor-react-native/src/icons/Truck';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useHasPermission } from '../../../sync/useCache';
 import { ListCard, ListRow, QueryContent, Section } from '../../../ui';
+import { useBalancesQuery } from '../hooks/useReportQueries';
 
 export function BalancesSection(): ReactNode {
   const navigation = useNavigation();
   const canOpenSuppliers = useHasPermission('suppliers.manage');
-  const query = useServerQuery<Balances>('/reports/balances');
+  const query = useBalancesQuery();
 
   return (
     <Section title="На сегодня">

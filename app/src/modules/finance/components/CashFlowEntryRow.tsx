@@ -5,11 +5,13 @@ import { formatSignedMoney } from '@domkrat/core/common/numberFormat';
 import type { CashFlowEntry } from '@domkrat/core/finance/reportSchemas';
 import { useNavigation } from '@react-navigation/native';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
+import { CoinsIcon } from 'phosphor-react-native/src/icons/Coins';
 import { HandCoinsIcon } from 'phosphor-react-native/src/icons/HandCoins';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { TruckIcon } from 'phosphor-react-native/src/icons/Truck';
 import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import type { ReactNode } from 'react';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useHasPermission, useOrganisation } from '../../../sync/useCache';
 import { ListCard, ListRow, type IconComponent, type PressHandler } from '../../../ui';
 import { describeCashFlowEntry } from '../model/cashFlowLabels';
@@ -33,7 +35,7 @@ export function CashFlowEntryRow({ entry, date, onOpenExpense }: Props): ReactNo
   const { time_zone } = useOrganisation();
   const canOpenSupplier = useHasPermission('suppliers.manage');
 
-  /** Returns undefined when the employee may not open the source. */
+  /** Returns undefined when the source is unknown or the employee may not open it. */
   function getPressHandler(): PressHandler | undefined {
     switch (entry.source) {
       case 'order':
@@ -53,6 +55,8 @@ export function CashFlowEntryRow({ entry, date, onOpenExpense }: Props): ReactNo
       }
       case 'shift':
         return () => navigation.navigate('Shift', { shiftId: entry.id });
+      default:
+        return undefined;
     }
   }
 
@@ -63,7 +67,7 @@ export function CashFlowEntryRow({ entry, date, onOpenExpense }: Props): ReactNo
   return (
     <ListCard>
       <ListRow
-        icon={SOURCE_ICONS[entry.source]}
+        icon={getEnumEntry(SOURCE_ICONS, entry.source, CoinsIcon)}
         iconTone={isInflow ? 'success' : 'neutral'}
         title={title}
         subtitle={joinDetails([

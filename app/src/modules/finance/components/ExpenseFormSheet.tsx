@@ -1,14 +1,8 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
-import {
-  createExpenseSchema,
-  DEFAULT_EXPENSE_CATEGORIES,
-  type Expense,
-} from '@domkrat/core/finance/expenseSchemas';
+import { createExpenseSchema } from '@domkrat/core/finance/expenseSchemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
-import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useToday } from '../../../common/useNow';
 import { showToast } from '../../../stores/toastStore';
@@ -16,14 +10,14 @@ import { ChipGroup, FormDateField, FormMoneyField, FormTextField } from '../../.
 import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
 import { PaymentSourceField } from '../../shifts/components/PaymentSourceField';
 import { reportTillError } from '../../shifts/components/reportTillError';
-import { buildCreateExpenseRequest } from '../services/expenseRequests';
+import { useExpenseCategories } from '../hooks/useExpenseQueries';
+import { useCreateExpenseWrite } from '../hooks/useExpenseWrites';
 
 const MAX_SUGGESTION_COUNT = 8;
 
 export function ExpenseFormSheet({ onClose }: { onClose: () => void }): ReactNode {
   const today = useToday();
-  const { data: categories = DEFAULT_EXPENSE_CATEGORIES } =
-    useServerQuery<string[]>('/expense-categories');
+  const categories = useExpenseCategories();
   const { control, handleSubmit, formState, setError, setValue } = useForm({
     resolver: zodResolver(createExpenseSchema),
     defaultValues: {
@@ -35,23 +29,15 @@ export function ExpenseFormSheet({ onClose }: { onClose: () => void }): ReactNod
     },
   });
   const [category, paymentSource] = useWatch({ control, name: ['category', 'payment_source'] });
-  const moneyWrite = useMoneyWrite<Expense>('expense', {
+  const moneyWrite = useCreateExpenseWrite({
     onError: (error) =>
       reportTillError(error, (message) => setError('payment_source', { message })),
   });
 
-  const submitForm = useFormSubmit(
-    handleSubmit,
-    (input) =>
-      moneyWrite.sendWrite(
-        buildCreateExpenseRequest(input),
-        `Расход «${input.category}»: ${formatMoney(input.amount)}`,
-      ),
-    ({ data }) => {
-      showToast('success', 'Расход записан', `${data.category}: ${formatMoney(data.amount)}`);
-      onClose();
-    },
-  );
+  const submitForm = useFormSubmit(handleSubmit, moneyWrite.sendWrite, ({ data }) => {
+    showToast('success', 'Расход записан', `${data.category}: ${formatMoney(data.amount)}`);
+    onClose();
+  });
 
   return (
     <MoneyFormSheet

@@ -2,8 +2,8 @@ import { formatDate } from '@domkrat/core/common/dateFormat';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { isExpenseReversible, type Expense } from '@domkrat/core/finance/expenseSchemas';
-import { PAYMENT_SOURCE_LABELS } from '@domkrat/core/shifts/schemas';
 import type { ReactNode } from 'react';
+import { getPaymentSourceLabel } from '../../../common/enumLabels';
 import { useToday } from '../../../common/useNow';
 import { Badge, ListCard, ListRow, type PressHandler } from '../../../ui';
 
@@ -22,7 +22,7 @@ export function ExpenseRow({ expense, onPress }: Props): ReactNode {
         title={expense.category}
         subtitle={joinDetails([
           formatDate(expense.date, today),
-          PAYMENT_SOURCE_LABELS[expense.payment_source].toLowerCase(),
+          getPaymentSourceLabel(expense.payment_source).toLowerCase(),
           expense.comment,
         ])}
         value={formatMoney(expense.amount)}

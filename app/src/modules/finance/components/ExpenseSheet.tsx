@@ -1,12 +1,12 @@
 import { formatFullDate } from '@domkrat/core/common/dateFormat';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { isExpenseReversible, type Expense } from '@domkrat/core/finance/expenseSchemas';
-import { PAYMENT_SOURCE_LABELS } from '@domkrat/core/shifts/schemas';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../api/legacy/useServerQuery';
+import { getPaymentSourceLabel } from '../../../common/enumLabels';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRow } from '../../../sync/useCache';
 import { Badge, Card, QueryContent, Row, Sheet, Text, ValueRow } from '../../../ui';
+import { useExpenseQuery } from '../hooks/useExpenseQueries';
 import { ReverseExpenseButton } from './ReverseExpenseButton';
 
 interface Props {
@@ -30,7 +30,7 @@ function ExpenseDetails({ expense }: { expense: Expense }): ReactNode {
       <Card>
         <ValueRow label="Статья" value={expense.category} />
         <ValueRow label="Дата" value={formatFullDate(expense.date)} />
-        <ValueRow label="Откуда деньги" value={PAYMENT_SOURCE_LABELS[expense.payment_source]} />
+        <ValueRow label="Откуда деньги" value={getPaymentSourceLabel(expense.payment_source)} />
         {author && <ValueRow label="Автор" value={author.name} />}
         <ValueRow label="Записан" value={formatInstant(expense.created_at)} />
         {expense.reversed_at !== null && (
@@ -42,11 +42,7 @@ function ExpenseDetails({ expense }: { expense: Expense }): ReactNode {
 }
 
 export function ExpenseSheet({ expenseId, listedExpense, onClose }: Props): ReactNode {
-  const {
-    data = listedExpense,
-    error,
-    refetch,
-  } = useServerQuery<Expense>(`/expenses/${expenseId}`);
+  const { data = listedExpense, error, refetch } = useExpenseQuery(expenseId);
 
   return (
     <Sheet

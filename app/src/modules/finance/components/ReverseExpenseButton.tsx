@@ -1,8 +1,8 @@
-import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { Expense } from '@domkrat/core/finance/expenseSchemas';
 import type { ReactNode } from 'react';
-import { ReversalButton } from '../../../api/legacy/ReversalButton';
-import { buildReverseExpenseRequest } from '../services/expenseRequests';
+import { ReversalButton } from '../../../ui/ReversalButton';
+import { useExpenseReversalWrite } from '../hooks/useExpenseWrites';
+import { describeExpense } from '../model/financeLabels';
 
 interface Props {
   expense: Expense;
@@ -10,7 +10,7 @@ interface Props {
 }
 
 export function ReverseExpenseButton({ expense, onReversed }: Props): ReactNode {
-  const description = `«${expense.category}»: ${formatMoney(expense.amount)}`;
+  const moneyWrite = useExpenseReversalWrite(expense);
   const consequence =
     expense.payment_source === 'till'
       ? 'Верните наличные в кассу: сумма добавится в открытую смену.'
@@ -19,10 +19,8 @@ export function ReverseExpenseButton({ expense, onReversed }: Props): ReactNode 
   return (
     <ReversalButton
       label="Отменить расход"
-      confirmationMessage={`${description}. ${consequence}`}
-      scope={`expense-reversal:${expense.id}`}
-      request={buildReverseExpenseRequest(expense.id)}
-      description={`Отмена расхода ${description}`}
+      confirmationMessage={`${describeExpense(expense)}. ${consequence}`}
+      moneyWrite={moneyWrite}
       onReversed={onReversed}
     />
   );

@@ -3,14 +3,16 @@ import { PAYMENT_KIND_LABELS } from '@domkrat/core/finance/labels';
 import type { CashFlowEntry } from '@domkrat/core/finance/reportSchemas';
 import { PAYMENT_METHOD_LABELS } from '@domkrat/core/payments/schemas';
 import { formatPayEntryPurpose } from '@domkrat/core/payroll/payEntries';
-import { PAYMENT_SOURCE_LABELS, type PaymentSource } from '@domkrat/core/shifts/schemas';
+import type { PaymentSource } from '@domkrat/core/shifts/schemas';
+import { getPaymentSourceLabel } from '../../../common/enumLabels';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import { formatOrderNumber } from '../../orders/model/orderLabels';
 
 /** An outflow has a positive amount only in its reversal. */
 function describeOutflow(entry: { amount: number; payment_source: PaymentSource | null }): string {
   return joinDetails([
     entry.amount > 0 && 'Отмена',
-    entry.payment_source && PAYMENT_SOURCE_LABELS[entry.payment_source],
+    entry.payment_source && getPaymentSourceLabel(entry.payment_source),
   ]);
 }
 
@@ -20,8 +22,8 @@ export function describeCashFlowEntry(entry: CashFlowEntry): { title: string; de
       return {
         title: `Заказ ${formatOrderNumber({ number: entry.order_number })}`,
         details: joinDetails([
-          entry.kind !== 'payment' && PAYMENT_KIND_LABELS[entry.kind],
-          PAYMENT_METHOD_LABELS[entry.method],
+          entry.kind !== 'payment' && getEnumEntry(PAYMENT_KIND_LABELS, entry.kind, null),
+          getEnumEntry(PAYMENT_METHOD_LABELS, entry.method, null),
           entry.client_name,
         ]),
       };
@@ -39,5 +41,8 @@ export function describeCashFlowEntry(entry: CashFlowEntry): { title: string; de
         title: entry.amount > 0 ? 'Излишек в кассе' : 'Недостача в кассе',
         details: `Смена № ${entry.shift_number}`,
       };
+    default:
+      // A newer server can send another source.
+      return { title: 'Другая операция', details: '' };
   }
 }

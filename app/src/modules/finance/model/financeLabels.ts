@@ -1,6 +1,7 @@
 import type { LocalDate } from '@domkrat/core/common/localTime';
 import { formatMoney, formatNumber } from '@domkrat/core/common/numberFormat';
 import { formatDateRange, type DateRange } from '@domkrat/core/finance/dateRanges';
+import type { Expense } from '@domkrat/core/finance/expenseSchemas';
 
 const MAX_SHOWN_PERCENT = 300;
 
@@ -31,4 +32,12 @@ export function describeChange(
 
   const direction = amount > previousAmount ? 'больше' : 'меньше';
   return `На ${formatDifference(amount, previousAmount)} ${direction}, чем за ${rangeText}`;
+}
+
+/** Formats as `«Аренда»: 40 000 ₽`. */
+export function describeExpense({
+  category,
+  amount,
+}: Pick<Expense, 'category' | 'amount'>): string {
+  return `«${category}»: ${formatMoney(amount)}`;
 }

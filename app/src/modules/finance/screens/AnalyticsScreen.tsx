@@ -1,6 +1,4 @@
-import type { SalesSummary } from '@domkrat/core/finance/analyticsSchemas';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useHasPermission } from '../../../sync/useCache';
 import { QueryContent, ScrollContent, StackScreen } from '../../../ui';
 import { MechanicsSection } from '../components/analytics/MechanicsSection';
@@ -8,11 +6,12 @@ import { SalesSections } from '../components/analytics/SalesSections';
 import { TopSalesSection } from '../components/analytics/TopSalesSection';
 import { ReportPeriodPicker } from '../components/ReportPeriodPicker';
 import { useReportPeriod } from '../hooks/useReportPeriod';
+import { useSalesSummaryQuery } from '../hooks/useReportQueries';
 
 export function AnalyticsScreen(): ReactNode {
   const { range, label } = useReportPeriod();
   const canViewCost = useHasPermission('cost.view');
-  const query = useServerQuery<SalesSummary>('/reports/sales', range);
+  const query = useSalesSummaryQuery(range);
 
   return (
     <StackScreen title="Аналитика" subtitle={label}>

@@ -5,12 +5,12 @@ import type { CashFlowEntry } from '@domkrat/core/finance/reportSchemas';
 import { sumBy } from 'es-toolkit';
 import { CoinsIcon } from 'phosphor-react-native/src/icons/Coins';
 import { useState, type ReactNode } from 'react';
-import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useToday } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { FigureCard, QueryContent, StackScreen, StateMessage, VirtualList } from '../../../ui';
 import { CashFlowEntryRow } from '../components/CashFlowEntryRow';
 import { ExpenseSheet } from '../components/ExpenseSheet';
+import { useCashFlowEntriesQuery } from '../hooks/useReportQueries';
 
 function DayTotalCard({ entries }: { entries: CashFlowEntry[] }): ReactNode {
   const inflow = sumBy(entries, ({ amount }) => Math.max(0, amount));
@@ -29,7 +29,7 @@ function DayTotalCard({ entries }: { entries: CashFlowEntry[] }): ReactNode {
 export function CashFlowDayScreen(): ReactNode {
   const today = useToday();
   const date = localDateSchema.catch(today).parse(useRouteParams('CashFlowDay').date);
-  const query = useServerQuery<CashFlowEntry[]>('/reports/cash-flow-entries', { date });
+  const query = useCashFlowEntriesQuery(date);
   const entries = query.data ?? [];
   const [openExpenseId, setOpenExpenseId] = useState<string | null>(null);
 

@@ -7,8 +7,8 @@ import { CashFlowDayRow } from '../components/CashFlowDayRow';
 import { ReportPeriodPicker } from '../components/ReportPeriodPicker';
 import { ResultCard } from '../components/ResultCard';
 import { StatementCard } from '../components/StatementCard';
-import { useFinanceReport } from '../hooks/useFinanceReport';
 import { useReportPeriod } from '../hooks/useReportPeriod';
+import { useFinanceReport } from '../hooks/useReportQueries';
 
 function CashFlowSummary({ report }: { report: FinanceReport }): ReactNode {
   return (

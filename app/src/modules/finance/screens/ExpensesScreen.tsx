@@ -1,9 +1,8 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
-import type { CategoryTotal, Expense } from '@domkrat/core/finance/expenseSchemas';
+import type { CategoryTotal } from '@domkrat/core/finance/expenseSchemas';
 import { sumBy } from 'es-toolkit';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { useState, type ReactNode } from 'react';
-import { useServerList, useServerQuery } from '../../../api/legacy/useServerQuery';
 import {
   FigureCard,
   FloatingButton,
@@ -17,7 +16,9 @@ import { ExpenseRow } from '../components/ExpenseRow';
 import { ExpenseSheet } from '../components/ExpenseSheet';
 import { ReportPeriodPicker } from '../components/ReportPeriodPicker';
 import { ShareCard } from '../components/ShareCard';
+import { useExpenseList } from '../hooks/useExpenseQueries';
 import { useReportPeriod } from '../hooks/useReportPeriod';
+import { useCategoryTotalsQuery } from '../hooks/useReportQueries';
 
 function CategorySummary({ totals }: { totals: CategoryTotal[] }): ReactNode {
   return (
@@ -36,8 +37,8 @@ function CategorySummary({ totals }: { totals: CategoryTotal[] }): ReactNode {
 
 export function ExpensesScreen(): ReactNode {
   const { range, label } = useReportPeriod();
-  const list = useServerList<Expense>('/expenses', range);
-  const { data: totals = [] } = useServerQuery<CategoryTotal[]>('/reports/expenses', range);
+  const list = useExpenseList(range);
+  const { data: totals = [] } = useCategoryTotalsQuery(range);
   const [openExpenseId, setOpenExpenseId] = useState<string | null>(null);
   const [isFormOpen, setIsFormOpen] = useState(false);
   const isEmpty = list.rows?.length === 0;

@@ -21,8 +21,8 @@ import { ReportPeriodPicker } from '../components/ReportPeriodPicker';
 import { ResultCard } from '../components/ResultCard';
 import { StatementCard } from '../components/StatementCard';
 import { TrendCard } from '../components/TrendCard';
-import { useFinanceReport } from '../hooks/useFinanceReport';
 import { useReportPeriod } from '../hooks/useReportPeriod';
+import { useFinanceReport } from '../hooks/useReportQueries';
 
 export function FinanceScreen(): ReactNode {
   const navigation = useNavigation();

@@ -1,4 +1,3 @@
-import { formatNumericDate } from '@domkrat/core/common/dateFormat';
 import { formatNumber } from '@domkrat/core/common/numberFormat';
 import {
   IMPORT_ENTITY_LABELS,
@@ -9,7 +8,6 @@ import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import type { ReactNode } from 'react';
-import { useToday } from '../../../common/useNow';
 import { useHasPermission, useRows } from '../../../sync/useCache';
 import {
   Badge,
@@ -22,7 +20,7 @@ import {
   type IconComponent,
   type PressHandler,
 } from '../../../ui';
-import { useShareWorkbook } from '../../documents/hooks/useShareWorkbook';
+import { useRecordExport } from '../hooks/useRecordExport';
 
 const ENTITY_APPEARANCE: Record<ImportEntityType, { icon: IconComponent; description: string }> = {
   items: { icon: PackageIcon, description: 'Цены, артикулы и остатки' },
@@ -38,8 +36,7 @@ interface Props {
 export function EntityCard({ entityType, onImport }: Props): ReactNode {
   const isPermitted = useHasPermission(IMPORT_PERMISSIONS[entityType]);
   const recordCount = useRows(entityType).filter(({ archived }) => !archived).length;
-  const today = useToday();
-  const { shareWorkbook, isSharing } = useShareWorkbook();
+  const { shareWorkbook, isSharing } = useRecordExport(entityType);
   if (!isPermitted) {
     return null;
   }
@@ -74,11 +71,7 @@ export function EntityCard({ entityType, onImport }: Props): ReactNode {
           accessibilityLabel={`${exportLabel}: ${label}`}
           variant="outlined"
           isLoading={isSharing}
-          onPress={() =>
-            shareWorkbook('/exports', `${label} ${formatNumericDate(today)}.xlsx`, {
-              entity_type: entityType,
-            })
-          }
+          onPress={shareWorkbook}
         />
       </Row>
     </Card>

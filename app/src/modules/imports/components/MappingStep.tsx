@@ -1,9 +1,8 @@
-import { getFieldLabel, listImportFields } from '@domkrat/core/imports/fields';
+import { getFieldLabel } from '@domkrat/core/imports/fields';
 import type { DecimalSeparator, FileLayout } from '@domkrat/core/imports/schemas';
-import { mapValues } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
-import { useHasPermission } from '../../../sync/useCache';
 import { Button, ScrollContent, SelectField, StackScreen, Text, type Option } from '../../../ui';
+import { useColumnMapping } from '../hooks/useColumnMapping';
 import type { FileImport, ImportAttempt } from '../hooks/useFileImport';
 import { getColumnLabel } from '../model/importLabels';
 import { ImportErrorNotice } from './ImportErrorNotice';
@@ -35,22 +34,10 @@ export function MappingStep({
   layout,
 }: Props): ReactNode {
   const { entity_type: entityType, decimal_separator = null } = attempt.options;
-  const fields = listImportFields({ entityType, canViewCost: useHasPermission('cost.view') });
+  const { fields, mapping, hasName, selectColumn } = useColumnMapping(entityType, layout);
   const columnOptions = listColumnOptions(layout);
 
   const [separator, setSeparator] = useState(decimal_separator);
-  const [mapping, setMapping] = useState(() =>
-    Object.fromEntries(fields.map((field) => [field, layout.column_mapping[field] ?? null])),
-  );
-  const hasName = (mapping.name ?? mapping.last_name ?? null) !== null;
-
-  /** A column belongs to one field, so selecting it clears its previous field. */
-  function selectColumn(field: string, columnIndex: number | null): void {
-    setMapping({
-      ...mapValues(mapping, (index) => (index === columnIndex ? null : index)),
-      [field]: columnIndex,
-    });
-  }
 
   return (
     <StackScreen

@@ -1,16 +1,11 @@
-import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { formatNumber } from '@domkrat/core/common/numberFormat';
-import { importEndpoints } from '@domkrat/core/imports/endpoints';
 import type { ImportProgress } from '@domkrat/core/imports/schemas';
-import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
-import { useSession } from '../../../session/SessionContext';
 import { useThemeColors } from '../../../theme';
 import { Card, ProgressBar, Row, ScrollContent, StackScreen, Text } from '../../../ui';
 import type { RunningUpload } from '../hooks/useFileImport';
-
-const POLL_INTERVAL_MS = 700;
+import { useImportProgress } from '../hooks/useImportProgress';
 
 function describeProgress(
   sentFraction: number,
@@ -29,20 +24,10 @@ function describeProgress(
 }
 
 export function UploadProgress({ upload }: { upload: RunningUpload }): ReactNode {
-  const { file, options, idempotencyKey, sentFraction } = upload;
-  const { api } = useSession();
+  const { file, options, sentFraction } = upload;
   const colors = useThemeColors();
 
-  const { data: progress } = useQuery({
-    queryKey: ['import-progress', idempotencyKey],
-    queryFn: () =>
-      api.readData(
-        buildRequest(importEndpoints.getImportProgress, { params: { key: idempotencyKey } }),
-      ),
-    enabled: !options.dry_run,
-    refetchInterval: POLL_INTERVAL_MS,
-    persister: undefined,
-  });
+  const progress = useImportProgress(upload);
   const { title, fraction } = describeProgress(sentFraction, progress);
 
   return (

@@ -1,5 +1,3 @@
-import { clientFieldsSchema } from '@domkrat/core/clients/schemas';
-import { unitSchema } from '@domkrat/core/common/fieldSchemas';
 import {
   formatCount,
   formatMoney,
@@ -7,7 +5,6 @@ import {
   type PluralForms,
 } from '@domkrat/core/common/numberFormat';
 import { formatPhone } from '@domkrat/core/common/phone';
-import { UNIT_LABELS } from '@domkrat/core/common/quantity';
 import {
   getFieldLabel,
   listImportFields,
@@ -15,6 +12,8 @@ import {
   type ImportField,
 } from '@domkrat/core/imports/fields';
 import type { FileLayout, RecordChange } from '@domkrat/core/imports/schemas';
+import { getUnitLabel } from '../../../common/enumLabels';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import { MESSENGER_LABELS } from '../../clients/model/clientLabels';
 
 /** In the accusative case, as after «Загрузить». */
@@ -44,9 +43,8 @@ function formatFieldValue(field: ImportField, value: string | number | null): st
   if (field === 'marketing_consent_at') return value ? 'да' : 'нет';
   if (field === 'price' || field === 'cost') return formatMoney(Number(value));
   if (field === 'phone') return formatPhone(String(value));
-  if (field === 'unit') return UNIT_LABELS[unitSchema.parse(value)];
-  if (field === 'messenger')
-    return MESSENGER_LABELS[clientFieldsSchema.shape.messenger.parse(value)];
+  if (field === 'unit') return getUnitLabel(String(value));
+  if (field === 'messenger') return getEnumEntry(MESSENGER_LABELS, String(value), 'другой');
   return typeof value === 'number' && field !== 'year' ? formatNumber(value) : String(value);
 }
 

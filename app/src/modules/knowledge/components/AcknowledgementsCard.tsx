@@ -1,13 +1,9 @@
 import type { Employee } from '@domkrat/core/employees/schemas';
 import { findCurrentAcknowledgement } from '@domkrat/core/knowledge/acknowledgements';
 import type { Acknowledgement, Doc } from '@domkrat/core/knowledge/schemas';
-import { partition } from 'es-toolkit';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import { useState, type ReactNode } from 'react';
-import { useServerQuery } from '../../../api/legacy/useServerQuery';
-import { sortByName } from '../../../common/sortByName';
 import { useDateTimeFormatter } from '../../../common/useNow';
-import { useRows } from '../../../sync/useCache';
 import {
   Avatar,
   Badge,
@@ -21,6 +17,7 @@ import {
   Sheet,
   Text,
 } from '../../../ui';
+import { useDocReaders } from '../hooks/useDocReaders';
 
 interface ReaderRowProps {
   doc: Doc;
@@ -53,13 +50,9 @@ function ReaderRow({ doc, employee, acknowledgements }: ReaderRowProps): ReactNo
 
 /** Shows how many employees have acknowledged the procedure, and opens the list of them. */
 export function AcknowledgementsCard({ doc }: { doc: Doc }): ReactNode {
-  const query = useServerQuery<Acknowledgement[]>(`/docs/${doc.id}/acknowledgements`);
+  const { query, readers, pendingEmployees } = useDocReaders(doc);
   const [isListOpen, setIsListOpen] = useState(false);
-  const employees = sortByName(useRows('employees')).filter((employee) => employee.active);
-  const [readers, pendingEmployees] = partition(
-    employees,
-    ({ id }) => findCurrentAcknowledgement(doc, query.data ?? [], id) !== undefined,
-  );
+  const employees = [...pendingEmployees, ...readers];
 
   return (
     <>
@@ -78,7 +71,7 @@ export function AcknowledgementsCard({ doc }: { doc: Doc }): ReactNode {
           <QueryContent query={query}>
             {(acknowledgements) => (
               <Column>
-                {[...pendingEmployees, ...readers].map((employee) => (
+                {employees.map((employee) => (
                   <ReaderRow
                     key={employee.id}
                     doc={doc}

@@ -1,3 +1,4 @@
+import type { WriteRequest } from '@domkrat/core/api/buildRequest';
 import type { Doc, DocKind } from '@domkrat/core/knowledge/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
@@ -6,7 +7,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { ApiError } from '../../../api/ApiError';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
+import { useOnlineWrite } from '../../../api/useOnlineWrite';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useSession } from '../../../session/SessionContext';
@@ -44,7 +45,7 @@ export function useDocEditor(doc: Doc | undefined, kind: DocKind): DocEditor {
   // A new doc also exists when its creation was committed but the response was lost.
   const isPublished = useRow('docs', docId) !== undefined || doc !== undefined;
   const [hasConflict, setHasConflict] = useState(false);
-  const { sendWrite, isSending } = useOnlineWrite({ onError: reportError });
+  const { sendWrite, isSending } = useOnlineWrite(buildSaveRequest, { onError: reportError });
 
   const { control, handleSubmit, getValues, setValue } = useForm({
     resolver: zodResolver(docFormSchema),
@@ -67,24 +68,26 @@ export function useDocEditor(doc: Doc | undefined, kind: DocKind): DocEditor {
     else showErrorToast(error);
   }
 
-  function saveDoc(formValues: DocFormValues): Promise<unknown> {
+  function buildSaveRequest(formValues: DocFormValues): WriteRequest {
     const { photoIds, videoIds, require_ack_again, ...otherFields } = formValues;
     const fields = { ...otherFields, media: [...photoIds, ...videoIds] };
     if (!isPublished) {
-      return sendWrite(buildCreateDocRequest({ ...fields, id: docId, kind }));
+      return buildCreateDocRequest({ ...fields, id: docId, kind });
     }
 
     const base_revision = hasConflict ? undefined : baseRevision;
-    return sendWrite(
-      buildUpdateDocRequest(docId, { changed_fields: fields, base_revision, require_ack_again }),
-    );
+    return buildUpdateDocRequest(docId, {
+      changed_fields: fields,
+      base_revision,
+      require_ack_again,
+    });
   }
 
   function openNewDoc(): void {
     navigation.dispatch(StackActions.replace('Doc', { docId }));
   }
 
-  const submitForm = useFormSubmit(handleSubmit, saveDoc, () =>
+  const submitForm = useFormSubmit(handleSubmit, sendWrite, () =>
     exitForm(doc ? undefined : openNewDoc),
   );
 

@@ -1,4 +1,5 @@
 import type { DocKind } from '@domkrat/core/knowledge/schemas';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 
 export const DOC_KIND_LABELS = {
   procedure: {
@@ -20,3 +21,8 @@ export const DOC_KIND_LABELS = {
 } satisfies Record<DocKind, Record<string, string>>;
 
 export const DEFAULT_SECTION_TITLE = 'Общее';
+
+/** A doc of an unknown kind is labelled as an article. */
+export function getDocKindLabels(kind: DocKind): (typeof DOC_KIND_LABELS)[DocKind] {
+  return getEnumEntry(DOC_KIND_LABELS, kind, DOC_KIND_LABELS.article);
+}

@@ -16,7 +16,7 @@ import { DocContent } from '../components/DocContent';
 import { DocFields } from '../components/DocFields';
 import { useDocEditor, type DocEditor } from '../hooks/useDocEditor';
 import { docFormSchema } from '../model/docFormValues';
-import { DOC_KIND_LABELS } from '../model/docLabels';
+import { getDocKindLabels } from '../model/docLabels';
 
 type EditorMode = 'edit' | 'preview';
 
@@ -36,7 +36,7 @@ function DocForm({ doc, kind }: { doc: Doc | undefined; kind: DocKind }): ReactN
   const editor = useDocEditor(doc, kind);
   const { values, videoUpload, hasConflict } = editor;
   const [mode, setMode] = useState<EditorMode>('edit');
-  const labels = DOC_KIND_LABELS[kind];
+  const labels = getDocKindLabels(kind);
 
   function submitForm(): Promise<void> {
     // Errors appear beside their fields, which the preview hides.

@@ -1,17 +1,13 @@
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { findCurrentAcknowledgement } from '@domkrat/core/knowledge/acknowledgements';
 import type { Doc } from '@domkrat/core/knowledge/schemas';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
+import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useAsyncAction } from '../../../common/useAsyncAction';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useSession } from '../../../session/SessionContext';
 import { useInterruptionLock } from '../../../stores/interruptionStore';
-import { showToast } from '../../../stores/toastStore';
 import { useHasPermission, useRow, useRows } from '../../../sync/useCache';
-import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import {
   Button,
   Column,
@@ -24,31 +20,21 @@ import {
 import { AcknowledgementsCard } from '../components/AcknowledgementsCard';
 import { DocActionMenu } from '../components/DocActionMenu';
 import { DocContent } from '../components/DocContent';
+import { useAcknowledgeDoc } from '../hooks/useAcknowledgeDoc';
 import { listPhotoIds } from '../model/docFormValues';
-import { DOC_KIND_LABELS } from '../model/docLabels';
+import { getDocKindLabels } from '../model/docLabels';
 import { getSectionTitle } from '../model/docSearch';
-import { acknowledgeDocOperation } from '../services/docRequests';
 
 function AcknowledgementFooter({ doc }: { doc: Doc }): ReactNode {
-  const navigation = useNavigation();
-  const enqueueOperation = useEnqueueOperation();
-  const { runAction } = useAsyncAction();
+  const acknowledgeDoc = useAcknowledgeDoc(doc);
   const [openedVersion] = useState(doc.version);
-
-  async function acknowledgeDoc(): Promise<void> {
-    const payload = { id: randomUUID(), doc_id: doc.id, version: doc.version };
-    if (await enqueueOperation(acknowledgeDocOperation, payload)) {
-      showToast('success', 'Ознакомление отмечено');
-      navigation.goBack();
-    }
-  }
 
   return (
     <>
       {doc.version !== openedVersion && (
         <Notice tone="warning" message="Регламент только что изменили. Прочитайте его ещё раз." />
       )}
-      <Button label="Ознакомлен" size="large" onPress={() => runAction(acknowledgeDoc)} />
+      <Button label="Ознакомлен" size="large" onPress={acknowledgeDoc} />
     </>
   );
 }
@@ -69,7 +55,7 @@ export function DocScreen(): ReactNode {
 
   return (
     <StackScreen
-      title={DOC_KIND_LABELS[doc.kind].name}
+      title={getDocKindLabels(doc.kind).name}
       subtitle={getSectionTitle(doc)}
       actions={canEdit && <DocActionMenu doc={doc} />}
       footer={

@@ -1,10 +1,10 @@
-import { DOC_KINDS, type Doc, type DocKind } from '@domkrat/core/knowledge/schemas';
+import type { Doc } from '@domkrat/core/knowledge/schemas';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { BookOpenTextIcon } from 'phosphor-react-native/src/icons/BookOpenText';
-import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useInterruptionLock } from '../../../stores/interruptionStore';
-import { useHasPermission, useRows } from '../../../sync/useCache';
+import { useHasPermission } from '../../../sync/useCache';
 import { SCREEN_PADDING } from '../../../theme';
 import {
   ChipGroup,
@@ -17,28 +17,19 @@ import {
   VirtualList,
 } from '../../../ui';
 import { DocCard } from '../components/DocCard';
+import { useDocSearch } from '../hooks/useDocSearch';
 import { usePendingProcedures } from '../hooks/usePendingProcedures';
 import { DOC_KIND_LABELS } from '../model/docLabels';
-import { getSectionTitle, searchDocs } from '../model/docSearch';
+import { getSectionTitle } from '../model/docSearch';
 
 export function KnowledgeBaseScreen(): ReactNode {
   const navigation = useNavigation();
   const canEdit = useHasPermission('knowledge.edit');
-  const allDocs = useRows('docs');
   const pendingProcedures = usePendingProcedures();
-  const [kind, setKind] = useState<DocKind>('procedure');
-  const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query.trim());
-  const matchingDocs = useMemo(() => searchDocs(allDocs, deferredQuery), [allDocs, deferredQuery]);
+  const { docs, isEmpty, kind, kindOptions, setKind, query, setQuery } = useDocSearch();
   useInterruptionLock(useIsFocused());
 
   const labels = DOC_KIND_LABELS[kind];
-  const docs = matchingDocs.filter((doc) => doc.kind === kind);
-  const isEmpty = docs.length === 0 && deferredQuery === '';
-  const kindOptions = DOC_KINDS.map((value) => {
-    const docCount = matchingDocs.filter((doc) => doc.kind === value).length;
-    return { value, label: `${DOC_KIND_LABELS[value].listTitle} ${docCount}` };
-  });
 
   function openEditor(): void {
     navigation.navigate('DocEditor', { kind });

@@ -2,10 +2,9 @@ import { handleReviewSchema, type Review } from '@domkrat/core/marketing/schemas
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { Button, FormTextField, Sheet, Text } from '../../../ui';
-import { buildMarkHandledRequest } from '../services/marketingRequests';
+import { useHandleReviewWrite } from '../hooks/useMarketingWrites';
 import { RatingStars } from './RatingStars';
 
 export function HandleReviewSheet({
@@ -15,16 +14,12 @@ export function HandleReviewSheet({
   review: Review;
   onClose: () => void;
 }): ReactNode {
-  const { sendWrite, isSending } = useOnlineWrite();
+  const { sendWrite, isSending } = useHandleReviewWrite(review.id);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(handleReviewSchema),
     defaultValues: { note: review.handling_note },
   });
-  const submitForm = useFormSubmit(
-    handleSubmit,
-    ({ note }) => sendWrite(buildMarkHandledRequest(review.id, note)),
-    onClose,
-  );
+  const submitForm = useFormSubmit(handleSubmit, sendWrite, onClose);
 
   return (
     <Sheet

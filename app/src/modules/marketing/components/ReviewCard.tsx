@@ -7,6 +7,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactNode } from 'react';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRow, useTable } from '../../../sync/useCache';
 import { Button, CallButton, Card, Column, Notice, Row, Text } from '../../../ui';
@@ -26,7 +27,7 @@ export function ReviewCard({ review, onHandle }: Props): ReactNode {
   const handler = useRow('employees', review.handled_by);
 
   const { order_id: orderId } = review;
-  const sourceLabel = REVIEW_SOURCE_LABELS[review.source];
+  const sourceLabel = getEnumEntry(REVIEW_SOURCE_LABELS, review.source, 'Другой источник');
   const mechanicNames = review.mechanic_ids.map((id) => employees.get(id)?.name);
 
   return (

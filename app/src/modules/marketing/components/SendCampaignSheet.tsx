@@ -7,12 +7,11 @@ import {
 } from '@domkrat/core/messages/templates';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import type { ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useOrganisation, useRow, useRows } from '../../../sync/useCache';
 import { Button, Sheet, Text } from '../../../ui';
 import { MessageBubble } from '../../messages/components/MessageBubble';
+import { useCreateCampaignWrite } from '../hooks/useMarketingWrites';
 import { formatRecipientCount } from '../model/winbackLabels';
-import { buildCreateCampaignRequest } from '../services/marketingRequests';
 
 interface Props {
   clientIds: string[];
@@ -24,7 +23,7 @@ export function SendCampaignSheet({ clientIds, onSent, onClose }: Props): ReactN
   const organisation = useOrganisation();
   const firstClient = useRow('clients', clientIds[0]);
   const { text } = getTemplateSettings(useRows('message_templates'), 'winback');
-  const { sendWrite, isSending } = useOnlineWrite<Campaign>();
+  const { sendWrite, isSending } = useCreateCampaignWrite();
 
   const values = buildPlaceholderValues({
     organisation,
@@ -32,7 +31,7 @@ export function SendCampaignSheet({ clientIds, onSent, onClose }: Props): ReactN
   });
 
   async function sendCampaign(): Promise<void> {
-    const response = await sendWrite(buildCreateCampaignRequest(clientIds));
+    const response = await sendWrite(clientIds);
     if (response) {
       onSent(response.data);
     }

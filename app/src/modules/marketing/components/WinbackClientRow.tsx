@@ -8,6 +8,7 @@ import { CircleIcon } from 'phosphor-react-native/src/icons/Circle';
 import { ProhibitIcon } from 'phosphor-react-native/src/icons/Prohibit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import { Column, Icon, IconButton, ListCard, PressableView, Row, Text } from '../../../ui';
 import { SKIP_REASON_LABELS } from '../model/winbackLabels';
 
@@ -33,7 +34,7 @@ export function WinbackClientRow({ client, today, isSelected, onToggle }: Props)
       )}
       {skip_reason && (
         <Text variant="detail" color="warning">
-          {SKIP_REASON_LABELS[skip_reason]}
+          {getEnumEntry(SKIP_REASON_LABELS, skip_reason, 'Сейчас написать нельзя')}
         </Text>
       )}
     </Column>

@@ -2,11 +2,10 @@ import { winbackSettingsSchema } from '@domkrat/core/marketing/winbackSchemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useOrganisation } from '../../../sync/useCache';
 import { Button, ChipGroup, FormNumberField, Sheet } from '../../../ui';
-import { buildSaveWinbackDaysRequest } from '../services/marketingRequests';
+import { useWinbackDaysWrite } from '../hooks/useMarketingWrites';
 
 const PRESET_OPTIONS = [
   { value: 90, label: '3 месяца' },
@@ -16,17 +15,13 @@ const PRESET_OPTIONS = [
 
 export function WinbackDaysSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { winback_days } = useOrganisation();
-  const { sendWrite, isSending } = useOnlineWrite();
+  const { sendWrite, isSending } = useWinbackDaysWrite();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(winbackSettingsSchema),
     defaultValues: { winback_days },
   });
   const { field } = useController({ control, name: 'winback_days' });
-  const submitForm = useFormSubmit(
-    handleSubmit,
-    (values) => sendWrite(buildSaveWinbackDaysRequest(values.winback_days)),
-    onClose,
-  );
+  const submitForm = useFormSubmit(handleSubmit, sendWrite, onClose);
 
   return (
     <Sheet

@@ -1,5 +1,3 @@
-import { buildRequest } from '@domkrat/core/api/buildRequest';
-import { marketingEndpoints } from '@domkrat/core/marketing/endpoints';
 import { MAX_CAMPAIGN_SIZE } from '@domkrat/core/marketing/winbackSchemas';
 import { xor } from 'es-toolkit';
 import { useState } from 'react';
@@ -7,6 +5,7 @@ import { useAsyncAction } from '../../../common/useAsyncAction';
 import { useSession } from '../../../session/SessionContext';
 import { showToast } from '../../../stores/toastStore';
 import { formatRecipientCount } from '../model/winbackLabels';
+import { buildGetWinbackSelectionRequest } from '../services/marketingRequests';
 
 interface Selection {
   selectedIds: string[];
@@ -40,9 +39,7 @@ export function useWinbackSelection(): Selection {
   }
 
   async function selectAllClients(): Promise<void> {
-    const selection = await runAction(() =>
-      api.readData(buildRequest(marketingEndpoints.getWinbackSelection, {})),
-    );
+    const selection = await runAction(() => api.readData(buildGetWinbackSelectionRequest()));
     if (!selection) {
       return;
     }

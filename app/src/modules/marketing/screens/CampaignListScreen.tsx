@@ -1,16 +1,13 @@
-import type { Campaign } from '@domkrat/core/marketing/winbackSchemas';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { MegaphoneIcon } from 'phosphor-react-native/src/icons/Megaphone';
 import type { ReactNode } from 'react';
-import { useServerList } from '../../../api/legacy/useServerQuery';
 import { PagedList, StackScreen, StateMessage } from '../../../ui';
 import { CampaignCard } from '../components/CampaignCard';
-
-const PAGE_SIZE = 10;
+import { useCampaignList } from '../hooks/useMarketingQueries';
 
 export function CampaignListScreen(): ReactNode {
   const navigation = useNavigation();
-  const list = useServerList<Campaign>('/winback/campaigns', { limit: PAGE_SIZE });
+  const list = useCampaignList();
 
   return (
     <StackScreen title="Рассылки">

@@ -1,9 +1,9 @@
-import type { CampaignDetail, UnreachedClient } from '@domkrat/core/marketing/winbackSchemas';
+import type { UnreachedClient } from '@domkrat/core/marketing/winbackSchemas';
 import { useNavigation } from '@react-navigation/native';
 import { trimEnd } from 'es-toolkit';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../api/legacy/useServerQuery';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
 import {
@@ -18,6 +18,7 @@ import {
 } from '../../../ui';
 import { FAILURE_TEXTS } from '../../messages/model/messageLabels';
 import { CampaignCard } from '../components/CampaignCard';
+import { useCampaignQuery } from '../hooks/useMarketingQueries';
 import { SKIP_REASON_LABELS } from '../model/winbackLabels';
 
 const REASON_TEXTS = { ...SKIP_REASON_LABELS, ...FAILURE_TEXTS };
@@ -33,7 +34,7 @@ function UnreachedClientRow({ client: { id, reason } }: { client: UnreachedClien
       <ListRow
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={trimEnd(REASON_TEXTS[reason], '.')}
+        subtitle={trimEnd(getEnumEntry(REASON_TEXTS, reason, 'Другая причина'), '.')}
         onPress={() => navigation.navigate(screen, { clientId: id })}
       />
     </ListCard>
@@ -42,7 +43,7 @@ function UnreachedClientRow({ client: { id, reason } }: { client: UnreachedClien
 
 export function CampaignScreen(): ReactNode {
   const { campaignId } = useRouteParams('Campaign');
-  const query = useServerQuery<CampaignDetail>(`/winback/campaigns/${campaignId}`);
+  const query = useCampaignQuery(campaignId);
   const unreachedClients = query.data?.unreached_clients ?? [];
 
   return (

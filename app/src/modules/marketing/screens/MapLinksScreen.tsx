@@ -1,39 +1,10 @@
-import {
-  MAP_SERVICES,
-  mapLinksSchema,
-  REVIEW_SOURCE_LABELS,
-  type MapLinks,
-} from '@domkrat/core/marketing/schemas';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { MAP_SERVICES, REVIEW_SOURCE_LABELS } from '@domkrat/core/marketing/schemas';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
-import { useServerQuery } from '../../../api/legacy/useServerQuery';
-import { useFormExit } from '../../../common/useFormExit';
-import { useFormSubmit } from '../../../common/useFormSubmit';
-import { showToast } from '../../../stores/toastStore';
 import { Button, FormTextField, QueryContent, ScrollContent, StackScreen, Text } from '../../../ui';
-import { buildSaveMapLinksRequest } from '../services/marketingRequests';
+import { useMapLinksForm } from '../hooks/useMapLinksForm';
 
 export function MapLinksScreen(): ReactNode {
-  const query = useServerQuery<MapLinks>('/map-links');
-  const { sendWrite, isSending } = useOnlineWrite();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(mapLinksSchema),
-    defaultValues: { yandex: '', two_gis: '', google: '' },
-    values: query.data,
-    resetOptions: { keepDirtyValues: true },
-  });
-  const exitForm = useFormExit(Object.keys(formState.dirtyFields).length > 0);
-
-  const submitForm = useFormSubmit(
-    handleSubmit,
-    (links) => sendWrite(buildSaveMapLinksRequest(links)),
-    () => {
-      showToast('success', 'Ссылки сохранены');
-      exitForm();
-    },
-  );
+  const { query, control, submitForm, isSending } = useMapLinksForm();
 
   return (
     <StackScreen

@@ -1,14 +1,6 @@
-import {
-  createReviewSchema,
-  MANUAL_REVIEW_SOURCES,
-  REVIEW_SOURCE_LABELS,
-} from '@domkrat/core/marketing/schemas';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { MANUAL_REVIEW_SOURCES, REVIEW_SOURCE_LABELS } from '@domkrat/core/marketing/schemas';
 import type { ReactNode } from 'react';
-import { useController, useForm } from 'react-hook-form';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
-import { useFormExit } from '../../../common/useFormExit';
-import { useFormSubmit } from '../../../common/useFormSubmit';
+import { useController } from 'react-hook-form';
 import {
   Button,
   Card,
@@ -20,7 +12,7 @@ import {
 } from '../../../ui';
 import { ClosedOrderField } from '../components/ClosedOrderField';
 import { RatingInput } from '../components/RatingStars';
-import { buildCreateReviewRequest } from '../services/marketingRequests';
+import { useReviewForm } from '../hooks/useReviewForm';
 
 const SOURCE_OPTIONS = MANUAL_REVIEW_SOURCES.map((value) => ({
   value,
@@ -28,19 +20,9 @@ const SOURCE_OPTIONS = MANUAL_REVIEW_SOURCES.map((value) => ({
 }));
 
 export function ReviewFormScreen(): ReactNode {
-  const { sendWrite, isSending } = useOnlineWrite();
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(createReviewSchema),
-    defaultValues: { order_id: null, rating: undefined, text: '', source: 'yandex' },
-  });
+  const { control, submitForm, isSending } = useReviewForm();
   const rating = useController({ control, name: 'rating' });
   const orderId = useController({ control, name: 'order_id' });
-  const exitForm = useFormExit(formState.isDirty);
-  const submitForm = useFormSubmit(
-    handleSubmit,
-    (review) => sendWrite(buildCreateReviewRequest(review)),
-    () => exitForm(),
-  );
 
   return (
     <StackScreen

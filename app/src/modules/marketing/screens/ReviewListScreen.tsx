@@ -1,13 +1,8 @@
-import type { Review, ReviewSummary } from '@domkrat/core/marketing/schemas';
+import type { Review } from '@domkrat/core/marketing/schemas';
 import { useNavigation } from '@react-navigation/native';
-import { orderBy } from 'es-toolkit';
 import { MapPinIcon } from 'phosphor-react-native/src/icons/MapPin';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { useState, type ReactNode } from 'react';
-import { useServerList, useServerQuery } from '../../../api/legacy/useServerQuery';
-import { sortByName } from '../../../common/sortByName';
-import { listRows } from '../../../sync/tables';
-import { useRows, useTable } from '../../../sync/useCache';
 import {
   ChipGroup,
   FloatingButton,
@@ -17,21 +12,12 @@ import {
   StackScreen,
   StateMessage,
   Text,
-  type Option,
 } from '../../../ui';
 import { HandleReviewSheet } from '../components/HandleReviewSheet';
 import { ReviewCard } from '../components/ReviewCard';
 import { ReviewSummaryCard } from '../components/ReviewSummaryCard';
-
-function useMechanicFilterOptions(): Option<string | null>[] {
-  const mechanics = sortByName(useRows('employees')).filter(
-    ({ role, active }) => role === 'mechanic' && active,
-  );
-  return [
-    { value: null, label: 'Все' },
-    ...mechanics.map(({ id, name }) => ({ value: id, label: name })),
-  ];
-}
+import { useMechanicFilterOptions } from '../hooks/useMechanicFilterOptions';
+import { useReviews } from '../hooks/useReviews';
 
 export function ReviewListScreen(): ReactNode {
   const navigation = useNavigation();
@@ -39,17 +25,8 @@ export function ReviewListScreen(): ReactNode {
   const [mechanicId, setMechanicId] = useState<string | null>(null);
   const [selectedReview, setSelectedReview] = useState<Review | null>(null);
 
-  const filter = { mechanic_id: mechanicId ?? undefined };
-  const { data: summary } = useServerQuery<ReviewSummary>('/reviews/summary', filter);
-  const list = useServerList<Review>('/reviews', filter);
-
-  // The cache holds exactly the unhandled low ratings.
-  const cachedReviews = useTable('reviews');
-  const unhandledReviews = orderBy(listRows(cachedReviews), ['created_at'], ['desc']).filter(
-    (review) => mechanicId === null || review.mechanic_ids.includes(mechanicId),
-  );
-  const otherReviews = list.rows?.filter((review) => !cachedReviews.has(review.id));
-  const isEmpty = otherReviews?.length === 0 && unhandledReviews.length === 0;
+  const { summary, unhandledReviews, otherReviews } = useReviews(mechanicId);
+  const isEmpty = otherReviews.rows?.length === 0 && unhandledReviews.length === 0;
 
   function openReviewForm(): void {
     navigation.navigate('ReviewForm');
@@ -65,7 +42,7 @@ export function ReviewListScreen(): ReactNode {
           ))}
         </Section>
       )}
-      {unhandledReviews.length > 0 && !!otherReviews?.length && (
+      {unhandledReviews.length > 0 && !!otherReviews.rows?.length && (
         <Text variant="label" color="secondary" role="heading">
           Остальные отзывы
         </Text>
@@ -88,7 +65,7 @@ export function ReviewListScreen(): ReactNode {
         <ChipGroup options={mechanicOptions} value={mechanicId} onChange={setMechanicId} />
       )}
       <PagedList
-        list={{ ...list, rows: otherReviews }}
+        list={otherReviews}
         header={header}
         renderRow={(review) => <ReviewCard review={review} onHandle={setSelectedReview} />}
         emptyState={

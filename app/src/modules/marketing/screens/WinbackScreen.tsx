@@ -1,18 +1,18 @@
 import { formatDayCount } from '@domkrat/core/common/dateFormat';
-import type { Campaign, WinbackClient } from '@domkrat/core/marketing/winbackSchemas';
+import type { Campaign } from '@domkrat/core/marketing/winbackSchemas';
 import { useNavigation } from '@react-navigation/native';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { SlidersHorizontalIcon } from 'phosphor-react-native/src/icons/SlidersHorizontal';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { useState, type ReactNode } from 'react';
-import { useServerList } from '../../../api/legacy/useServerQuery';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation } from '../../../sync/useCache';
 import { Button, IconButton, PagedList, Row, StackScreen, StateMessage } from '../../../ui';
 import { SendCampaignSheet } from '../components/SendCampaignSheet';
 import { WinbackClientRow } from '../components/WinbackClientRow';
 import { WinbackDaysSheet } from '../components/WinbackDaysSheet';
+import { useWinbackClientList } from '../hooks/useMarketingQueries';
 import { useWinbackSelection } from '../hooks/useWinbackSelection';
 import { formatRecipientCount } from '../model/winbackLabels';
 
@@ -20,7 +20,7 @@ export function WinbackScreen(): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const { winback_days } = useOrganisation();
-  const list = useServerList<WinbackClient>('/winback/clients');
+  const list = useWinbackClientList();
   const { selectedIds, isLoading, toggleClient, selectAllClients, clearSelection } =
     useWinbackSelection();
   const [openSheet, setOpenSheet] = useState<'days' | 'send' | null>(null);

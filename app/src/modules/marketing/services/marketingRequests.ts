@@ -1,22 +1,73 @@
-import type { WriteRequest } from '@domkrat/core/api/buildRequest';
-import type { CreateReviewInput, MapLinks } from '@domkrat/core/marketing/schemas';
+import {
+  buildRequest,
+  type ListRequest,
+  type ReadRequest,
+  type WriteRequest,
+} from '@domkrat/core/api/buildRequest';
+import { marketingEndpoints } from '@domkrat/core/marketing/endpoints';
+import type {
+  CreateReviewInput,
+  MapLinks,
+  Review,
+  ReviewFilter,
+  ReviewSummary,
+} from '@domkrat/core/marketing/schemas';
+import type {
+  Campaign,
+  CampaignDetail,
+  WinbackClient,
+  WinbackSelection,
+} from '@domkrat/core/marketing/winbackSchemas';
+
+const CAMPAIGN_PAGE_SIZE = 10;
+
+export function buildListReviewsRequest(filter: ReviewFilter): ListRequest<Review> {
+  return buildRequest(marketingEndpoints.listReviews, { query: filter });
+}
+
+export function buildGetReviewSummaryRequest(filter: ReviewFilter): ReadRequest<ReviewSummary> {
+  return buildRequest(marketingEndpoints.getReviewSummary, { query: filter });
+}
 
 export function buildCreateReviewRequest(body: CreateReviewInput): WriteRequest {
-  return { method: 'post', path: '/reviews', body };
+  return buildRequest(marketingEndpoints.createReview, { body });
 }
 
 export function buildMarkHandledRequest(reviewId: string, note: string): WriteRequest {
-  return { method: 'post', path: `/reviews/${reviewId}/mark-handled`, body: { note } };
+  return buildRequest(marketingEndpoints.markReviewHandled, {
+    params: { id: reviewId },
+    body: { note },
+  });
+}
+
+export function buildGetMapLinksRequest(): ReadRequest<MapLinks> {
+  return buildRequest(marketingEndpoints.getMapLinks, {});
 }
 
 export function buildSaveMapLinksRequest(body: MapLinks): WriteRequest {
-  return { method: 'put', path: '/map-links', body };
+  return buildRequest(marketingEndpoints.saveMapLinks, { body });
+}
+
+export function buildListWinbackClientsRequest(): ListRequest<WinbackClient> {
+  return buildRequest(marketingEndpoints.listWinbackClients, { query: {} });
+}
+
+export function buildGetWinbackSelectionRequest(): ReadRequest<WinbackSelection> {
+  return buildRequest(marketingEndpoints.getWinbackSelection, {});
 }
 
 export function buildSaveWinbackDaysRequest(dayCount: number): WriteRequest {
-  return { method: 'put', path: '/winback/settings', body: { winback_days: dayCount } };
+  return buildRequest(marketingEndpoints.saveWinbackSettings, { body: { winback_days: dayCount } });
 }
 
-export function buildCreateCampaignRequest(clientIds: string[]): WriteRequest {
-  return { method: 'post', path: '/winback/campaigns', body: { client_ids: clientIds } };
+export function buildListCampaignsRequest(): ListRequest<Campaign> {
+  return buildRequest(marketingEndpoints.listCampaigns, { query: { limit: CAMPAIGN_PAGE_SIZE } });
+}
+
+export function buildGetCampaignRequest(id: string): ReadRequest<CampaignDetail> {
+  return buildRequest(marketingEndpoints.getCampaignDetail, { params: { id } });
+}
+
+export function buildCreateCampaignRequest(clientIds: string[]): WriteRequest<Campaign> {
+  return buildRequest(marketingEndpoints.createCampaign, { body: { client_ids: clientIds } });
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useRow } from '../../../sync/useCache';
-import { buildNotifyReadyRequest } from '../services/messageRequests';
 import { OrderMessageSheet } from './OrderMessageSheet';
 
 interface Props {
@@ -17,7 +16,6 @@ export function CarReadySheet({ orderId, onClose }: Props): ReactNode {
         title="Сообщить о готовности?"
         order={order}
         template="car_ready"
-        request={buildNotifyReadyRequest(orderId)}
         onClose={onClose}
       />
     )

@@ -1,13 +1,13 @@
 import type { Client } from '@domkrat/core/clients/schemas';
-import type { MessageLog } from '@domkrat/core/messages/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { ChatCircleTextIcon } from 'phosphor-react-native/src/icons/ChatCircleText';
 import type { ReactNode } from 'react';
-import { useServerList } from '../../../api/legacy/useServerQuery';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { Badge, Button, ListCard, ListRow, Section } from '../../../ui';
 import { MESSENGER_LABELS } from '../../clients/model/clientLabels';
-import { getStatusAppearance, TEMPLATE_LABELS } from '../model/messageLabels';
+import { useClientMessageList } from '../hooks/useMessageQueries';
+import { getStatusAppearance, getTemplateLabel } from '../model/messageLabels';
 import { TelegramLinkRow } from './TelegramLinkRow';
 
 const PREVIEW_MESSAGE_COUNT = 3;
@@ -15,7 +15,7 @@ const PREVIEW_MESSAGE_COUNT = 3;
 export function ClientMessagesSection({ client }: { client: Client }): ReactNode {
   const navigation = useNavigation();
   const formatDateTime = useDateTimeFormatter();
-  const { rows: messages = [] } = useServerList<MessageLog>(`/clients/${client.id}/messages`);
+  const { rows: messages = [] } = useClientMessageList(client.id);
 
   const openHistory = (): void => navigation.navigate('ClientMessages', { clientId: client.id });
 
@@ -40,7 +40,7 @@ export function ClientMessagesSection({ client }: { client: Client }): ReactNode
           title={
             client.messenger === 'none'
               ? 'Клиенту не пишем'
-              : `Пишем в ${MESSENGER_LABELS[client.messenger]}`
+              : `Пишем в ${getEnumEntry(MESSENGER_LABELS, client.messenger, 'мессенджер')}`
           }
           subtitle={
             client.marketing_consent_at ? 'Есть согласие на рассылку' : 'Нет согласия на рассылку'
@@ -50,7 +50,7 @@ export function ClientMessagesSection({ client }: { client: Client }): ReactNode
         {messages.slice(0, PREVIEW_MESSAGE_COUNT).map((message) => (
           <ListRow
             key={message.id}
-            title={TEMPLATE_LABELS[message.template]}
+            title={getTemplateLabel(message.template)}
             subtitle={formatDateTime(message.sent_at ?? message.at)}
             trailing={<Badge {...getStatusAppearance(message)} />}
             onPress={openHistory}

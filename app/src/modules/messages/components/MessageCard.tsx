@@ -1,11 +1,12 @@
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import type { MessageLog } from '@domkrat/core/messages/schemas';
 import type { ReactNode } from 'react';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRow } from '../../../sync/useCache';
 import { Badge, Card, Column, Row, Text } from '../../../ui';
 import { MESSENGER_LABELS } from '../../clients/model/clientLabels';
-import { FAILURE_TEXTS, getStatusAppearance, TEMPLATE_LABELS } from '../model/messageLabels';
+import { getFailureText, getStatusAppearance, getTemplateLabel } from '../model/messageLabels';
 import { ManualSendButtons } from './ManualSendButtons';
 import { MessageBubble } from './MessageBubble';
 
@@ -29,14 +30,14 @@ export function MessageCard({ message, showsClient }: Props): ReactNode {
       <Column gap={2}>
         <Row align="flex-start">
           <Text fill variant="rowTitle">
-            {showsClient ? client?.name : TEMPLATE_LABELS[template]}
+            {showsClient ? client?.name : getTemplateLabel(template)}
           </Text>
           <Badge {...getStatusAppearance(message)} />
         </Row>
         <Text variant="detail" color="secondary">
           {joinDetails([
-            showsClient && TEMPLATE_LABELS[template],
-            channel !== 'none' && MESSENGER_LABELS[channel],
+            showsClient && getTemplateLabel(template),
+            channel !== 'none' && getEnumEntry(MESSENGER_LABELS, channel, null),
             formatDateTime(message.sent_at ?? message.at),
           ])}
         </Text>
@@ -44,7 +45,7 @@ export function MessageCard({ message, showsClient }: Props): ReactNode {
       <MessageBubble text={text} />
       {failure_reason !== null && (
         <Text variant="detail" color={isOutdated ? 'secondary' : failureColor}>
-          {FAILURE_TEXTS[failure_reason]}
+          {getFailureText(failure_reason)}
           {status === 'queued' && ' Попробуем ещё раз.'}
         </Text>
       )}

@@ -6,30 +6,28 @@ import {
   getTemplateSettings,
   renderTemplate,
   type PlaceholderValues,
-  type TemplateName,
 } from '@domkrat/core/messages/templates';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { CloudSlashIcon } from 'phosphor-react-native/src/icons/CloudSlash';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
-import { useEffect, useState, type ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
-import { showToast } from '../../../stores/toastStore';
-import type { OnlineWriteRequest } from '../../../sync/onlineWrites';
+import type { ReactNode } from 'react';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useIsOnline, useOrganisation, useRow, useRows } from '../../../sync/useCache';
 import { Avatar, Button, Column, Notice, Row, Sheet, Text } from '../../../ui';
 import { formatClientPhone, MESSENGER_LABELS } from '../../clients/model/clientLabels';
-import { FAILURE_TEXTS } from '../model/messageLabels';
+import { useOrderMessage } from '../hooks/useOrderMessage';
+import { getFailureText } from '../model/messageLabels';
+import type { OrderTemplateName } from '../model/orderTemplateName';
 import { ManualSendButtons } from './ManualSendButtons';
 import { MessageBubble } from './MessageBubble';
 
 interface Props {
   title: string;
   order: WorkOrder;
-  template: TemplateName;
+  template: OrderTemplateName;
   /** Added to the values read from the order, for the preview. */
   values?: PlaceholderValues;
-  request: OnlineWriteRequest;
   /** Shows the SMS and share buttons even while the messenger is usable. */
   offersManualSend?: boolean;
   onClose: () => void;
@@ -49,7 +47,7 @@ function ProgressNotice({
       tone={status === 'failed' ? 'error' : 'warning'}
       icon={WarningCircleIcon}
       title={status === 'failed' ? 'Сообщение не отправлено' : 'Пробуем ещё раз'}
-      message={`${FAILURE_TEXTS[failure_reason]} Отправьте текст со своего телефона.`}
+      message={`${getFailureText(failure_reason)} Отправьте текст со своего телефона.`}
     />
   );
 }
@@ -60,7 +58,6 @@ export function OrderMessageSheet({
   order,
   template,
   values,
-  request,
   offersManualSend = false,
   onClose,
 }: Props): ReactNode {
@@ -69,24 +66,10 @@ export function OrderMessageSheet({
   const client = useRow('clients', order.client_id);
   const vehicle = useRow('vehicles', order.vehicle_id);
   const templateSettings = getTemplateSettings(useRows('message_templates'), template);
-  const { sendWrite, isSending } = useOnlineWrite<MessageLog>();
-  const [queuedMessage, setQueuedMessage] = useState<MessageLog>();
-  const message = useRow('message_logs', queuedMessage?.id) ?? queuedMessage;
-  const isSent = message?.status === 'sent';
-
-  useEffect(() => {
-    if (isSent) {
-      showToast('success', 'Сообщение отправлено');
-      onClose();
-    }
-  }, [isSent, onClose]);
+  const { message, sendMessage, isSending } = useOrderMessage(order.id, template, onClose);
 
   if (!client) {
     return null;
-  }
-
-  async function sendMessage(): Promise<void> {
-    setQueuedMessage((await sendWrite(request))?.data);
   }
 
   const hasMessenger = client.messenger !== 'none';
@@ -126,7 +109,9 @@ export function OrderMessageSheet({
           <Text variant="rowTitle">{client.name}</Text>
           <Text variant="detail" color="secondary">
             {joinDetails([
-              hasMessenger ? MESSENGER_LABELS[client.messenger] : 'Без мессенджера',
+              hasMessenger
+                ? getEnumEntry(MESSENGER_LABELS, client.messenger, null)
+                : 'Без мессенджера',
               formatClientPhone(client),
             ])}
           </Text>

@@ -2,15 +2,14 @@ import type { Client } from '@domkrat/core/clients/schemas';
 import type { TelegramLink } from '@domkrat/core/messages/schemas';
 import { TelegramLogoIcon } from 'phosphor-react-native/src/icons/TelegramLogo';
 import { useState, type ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { requestConfirmation } from '../../../stores/confirmationStore';
 import { useHasPermission, useRow } from '../../../sync/useCache';
 import { Button, ListRow } from '../../../ui';
-import { buildTelegramLinkRequest, buildTelegramUnlinkRequest } from '../services/messageRequests';
+import { useTelegramLinkWrite, useTelegramUnlinkWrite } from '../hooks/useMessageWrites';
 import { TelegramLinkSheet } from './TelegramLinkSheet';
 
 function UnlinkButton({ clientId }: { clientId: string }): ReactNode {
-  const { sendWrite, isSending } = useOnlineWrite();
+  const { sendWrite, isSending } = useTelegramUnlinkWrite(clientId);
 
   async function unlinkChat(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -20,7 +19,7 @@ function UnlinkButton({ clientId }: { clientId: string }): ReactNode {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await sendWrite(buildTelegramUnlinkRequest(clientId));
+      await sendWrite();
     }
   }
 
@@ -40,11 +39,11 @@ export function TelegramLinkRow({ client }: { client: Client }): ReactNode {
   const isLinked = useRow('telegram_chats', client.id) !== undefined;
   const canLink = useHasPermission(['clients.edit', 'orders.edit']);
   const canUnlink = useHasPermission('clients.edit');
-  const { sendWrite, isSending } = useOnlineWrite<TelegramLink>();
+  const { sendWrite, isSending } = useTelegramLinkWrite(client.id);
   const [link, setLink] = useState<TelegramLink>();
 
   async function requestLink(): Promise<void> {
-    setLink((await sendWrite(buildTelegramLinkRequest(client.id)))?.data);
+    setLink((await sendWrite())?.data);
   }
 
   const linkButton = canLink && (

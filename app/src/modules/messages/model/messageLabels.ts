@@ -1,5 +1,6 @@
 import type { MessageFailureReason, MessageLog } from '@domkrat/core/messages/schemas';
 import type { TemplateName } from '@domkrat/core/messages/templates';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import type { Tone } from '../../../theme/colors';
 
 export const TEMPLATE_LABELS: Record<TemplateName, string> = {
@@ -30,13 +31,27 @@ export const FAILURE_TEXTS: Record<MessageFailureReason, string> = {
   outcome_unknown: 'Отправка прервалась: неизвестно, дошло ли сообщение.',
 };
 
-export function getStatusAppearance({ status, delivery_status, failure_reason }: MessageLog): {
+export function getTemplateLabel(template: string): string {
+  return getEnumEntry(TEMPLATE_LABELS, template, 'Сообщение');
+}
+
+export function getFailureText(reason: string): string {
+  return getEnumEntry(FAILURE_TEXTS, reason, 'Отправить не удалось.');
+}
+
+export function getStatusAppearance({
+  status,
+  delivery_status,
+  failure_reason,
+}: Pick<MessageLog, 'status' | 'delivery_status' | 'failure_reason'>): {
   label: string;
   tone: Tone;
 } {
   if (status === 'queued') return { label: 'В очереди', tone: 'warning' };
   if (failure_reason === 'outdated') return { label: 'Отменено', tone: 'neutral' };
   if (status === 'failed') return { label: 'Не отправлено', tone: 'error' };
+  // A status from a newer server must not read as a delivery.
+  if (status !== 'sent') return { label: 'Другой статус', tone: 'neutral' };
   if (delivery_status === 'read') return { label: 'Прочитано', tone: 'success' };
   return { label: delivery_status === 'delivered' ? 'Доставлено' : 'Отправлено', tone: 'success' };
 }

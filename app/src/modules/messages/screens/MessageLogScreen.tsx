@@ -1,9 +1,9 @@
-import type { MessageLog, MessageStatus } from '@domkrat/core/messages/schemas';
+import type { MessageStatus } from '@domkrat/core/messages/schemas';
 import { ChatCircleTextIcon } from 'phosphor-react-native/src/icons/ChatCircleText';
 import { useState, type ReactNode } from 'react';
-import { useServerList } from '../../../api/legacy/useServerQuery';
 import { ChipGroup, PagedList, StackScreen, StateMessage, type Option } from '../../../ui';
 import { MessageCard } from '../components/MessageCard';
+import { useMessageList } from '../hooks/useMessageQueries';
 
 const STATUS_OPTIONS: Option<MessageStatus | null>[] = [
   { value: null, label: 'Все' },
@@ -13,7 +13,7 @@ const STATUS_OPTIONS: Option<MessageStatus | null>[] = [
 
 export function MessageLogScreen(): ReactNode {
   const [status, setStatus] = useState<MessageStatus | null>(null);
-  const list = useServerList<MessageLog>('/messages', { status: status ?? undefined });
+  const list = useMessageList(status);
 
   return (
     <StackScreen title="Сообщения" subtitle="Всё, что автосервис писал клиентам">

@@ -7,12 +7,11 @@ import {
 } from '@domkrat/core/messages/templates';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useRows } from '../../../sync/useCache';
 import { ListCard, ListRow, ScrollContent, Section, StackScreen, SwitchField } from '../../../ui';
 import { MessengerStatusRow } from '../components/MessengerStatusRow';
+import { useSaveTemplateWrite } from '../hooks/useMessageWrites';
 import { TEMPLATE_LABELS } from '../model/messageLabels';
-import { buildSaveTemplateRequest } from '../services/messageRequests';
 
 function AutomaticMessageSwitch({
   template,
@@ -22,7 +21,7 @@ function AutomaticMessageSwitch({
   hint: string;
 }): ReactNode {
   const settings = getTemplateSettings(useRows('message_templates'), template);
-  const { sendWrite, isSending } = useOnlineWrite();
+  const { sendWrite, isSending } = useSaveTemplateWrite();
 
   return (
     <SwitchField
@@ -30,7 +29,7 @@ function AutomaticMessageSwitch({
       hint={hint}
       value={settings.is_enabled}
       isDisabled={isSending}
-      onChange={(is_enabled) => sendWrite(buildSaveTemplateRequest({ template, is_enabled }))}
+      onChange={(is_enabled) => sendWrite({ template, is_enabled })}
     />
   );
 }

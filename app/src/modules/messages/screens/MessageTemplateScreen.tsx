@@ -1,8 +1,6 @@
 import { buildPlaceholderValues } from '@domkrat/core/messages/placeholderValues';
-import { saveTemplateSchema } from '@domkrat/core/messages/schemas';
 import {
   DEFAULT_TEMPLATE_TEXTS,
-  getTemplateSettings,
   PLACEHOLDER_TOKENS,
   renderTemplate,
   TEMPLATE_NAMES,
@@ -10,14 +8,9 @@ import {
   type PlaceholderValues,
   type TemplateName,
 } from '@domkrat/core/messages/templates';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
-import { useFormExit } from '../../../common/useFormExit';
-import { useFormSubmit } from '../../../common/useFormSubmit';
+import type { ReactNode } from 'react';
 import { useRouteParams } from '../../../navigation/routeParams';
-import { useOrganisation, useRows } from '../../../sync/useCache';
+import { useOrganisation } from '../../../sync/useCache';
 import {
   Button,
   Card,
@@ -31,8 +24,8 @@ import {
   Text,
 } from '../../../ui';
 import { MessageBubble } from '../components/MessageBubble';
+import { useTemplateForm } from '../hooks/useTemplateForm';
 import { TEMPLATE_LABELS } from '../model/messageLabels';
-import { buildSaveTemplateRequest } from '../services/messageRequests';
 
 const EXAMPLE_CLIENT = { name: 'Андрей' };
 const EXAMPLE_VALUES: PlaceholderValues = {
@@ -46,31 +39,8 @@ const EXAMPLE_VALUES: PlaceholderValues = {
 
 function TemplateForm({ template }: { template: TemplateName }): ReactNode {
   const organisation = useOrganisation();
-  const savedText = getTemplateSettings(useRows('message_templates'), template).text;
-  const { control, handleSubmit, formState, setValue } = useForm({
-    resolver: zodResolver(saveTemplateSchema),
-    defaultValues: { template, text: savedText },
-  });
-  const text = useWatch({ control, name: 'text' }) ?? '';
-  const [selection, setSelection] = useState<{ start: number; end: number }>();
-  const { sendWrite, isSending } = useOnlineWrite();
-  const exitForm = useFormExit(formState.isDirty);
-  const submitForm = useFormSubmit(
-    handleSubmit,
-    (input) => sendWrite(buildSaveTemplateRequest(input)),
-    () => exitForm(),
-  );
-
-  function replaceText(newText: string): void {
-    setValue('text', newText, { shouldDirty: true, shouldValidate: true });
-  }
-
-  function insertToken(token: string): void {
-    const { start, end } = selection ?? { start: text.length, end: text.length };
-
-    replaceText(text.slice(0, start) + token + text.slice(end));
-    setSelection({ start: start + token.length, end: start + token.length });
-  }
+  const { control, text, setSelection, replaceText, insertToken, submitForm, isSending } =
+    useTemplateForm(template);
 
   const previewValues = {
     ...buildPlaceholderValues({ organisation, client: EXAMPLE_CLIENT }),

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { getCodeMessage } from '../../../api/getErrorMessage';
-import { useSession } from '../../../session/SessionContext';
-import { requestConfirmation } from '../../../stores/confirmationStore';
-import { showErrorToast } from '../../../stores/toastStore';
 import type { Operation } from '../../../sync/operation';
 import { Button, Card, Column, Divider, Row, Text } from '../../../ui';
+import { useRejectedOperation } from '../hooks/useRejectedOperation';
 
 export function OperationSummary({
   operation: { description },
@@ -30,19 +28,7 @@ export function RejectedOperationCard({
   operation: Operation;
   dependants: Operation[];
 }): ReactNode {
-  const { sync } = useSession();
-
-  async function discardOperation(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Удалить правку?',
-      message: 'Она и связанные с ней правки не попадут на сервер.',
-      confirmLabel: 'Удалить правку',
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await sync.discardOperation(operation.id).catch(showErrorToast);
-    }
-  }
+  const { retryOperation, discardOperation } = useRejectedOperation(operation.id);
 
   return (
     <Card gap={10}>
@@ -60,13 +46,7 @@ export function RejectedOperationCard({
         </>
       )}
       <Row>
-        <Button
-          fill
-          label="Повторить"
-          variant="outlined"
-          size="small"
-          onPress={() => sync.retryOperation(operation.id).catch(showErrorToast)}
-        />
+        <Button fill label="Повторить" variant="outlined" size="small" onPress={retryOperation} />
         <Button
           fill
           label="Удалить"

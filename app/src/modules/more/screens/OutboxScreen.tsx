@@ -1,22 +1,12 @@
 import { CloudCheckIcon } from 'phosphor-react-native/src/icons/CloudCheck';
 import type { ReactNode } from 'react';
-import type { Operation } from '../../../sync/operation';
-import { useSyncState } from '../../../sync/useCache';
 import { Badge, Card, Row, StackScreen, StateMessage, VirtualList } from '../../../ui';
 import { UnconfirmedWriteNotice } from '../../../ui/UnconfirmedWriteNotice';
 import { OperationSummary, RejectedOperationCard } from '../components/RejectedOperationCard';
+import { useOutbox } from '../hooks/useOutbox';
 
 export function OutboxScreen(): ReactNode {
-  const operations = useSyncState((state) => state.operations);
-  const unconfirmedWrites = useSyncState((state) => state.unconfirmedWrites);
-  const rejectedOperations = operations.filter(({ id, rejection }) => rejection?.causeId === id);
-  const pendingOperations = operations.filter(({ status }) => status === 'pending');
-
-  function listDependants(cause: Operation): Operation[] {
-    return operations.filter(
-      (operation) => operation !== cause && operation.rejection?.causeId === cause.id,
-    );
-  }
+  const { unsentOperations, unconfirmedWrites, listDependants } = useOutbox();
 
   return (
     <StackScreen title="Не отправлено" subtitle="Правки хранятся на этом телефоне">
@@ -27,7 +17,7 @@ export function OutboxScreen(): ReactNode {
             <UnconfirmedWriteNotice key={write.idempotencyKey} write={write} />
           ))
         }
-        rows={[...rejectedOperations, ...pendingOperations]}
+        rows={unsentOperations}
         renderRow={(operation) =>
           operation.status === 'rejected' ? (
             <RejectedOperationCard operation={operation} dependants={listDependants(operation)} />

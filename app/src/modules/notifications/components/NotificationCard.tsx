@@ -1,4 +1,5 @@
 import type { Notification, NotificationKind } from '@domkrat/core/notifications/schemas';
+import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { ChatCircleTextIcon } from 'phosphor-react-native/src/icons/ChatCircleText';
@@ -7,6 +8,7 @@ import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
 import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import type { ReactNode } from 'react';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import type { Tone } from '../../../theme';
 import { Badge, Card, Column, IconTile, Row, Text, type IconComponent } from '../../../ui';
@@ -21,6 +23,8 @@ const KIND_ICONS: Record<NotificationKind, { icon: IconComponent; tone: Tone }> 
   low_rating: { icon: StarIcon, tone: 'warning' },
 };
 
+const DEFAULT_ICON = { icon: BellIcon, tone: 'neutral' } as const;
+
 interface Props {
   notification: Notification;
   onPress: () => void;
@@ -33,7 +37,7 @@ export function NotificationCard({ notification, onPress }: Props): ReactNode {
   return (
     <Card onPress={onPress}>
       <Row gap={12} align="flex-start">
-        <IconTile {...KIND_ICONS[kind]} />
+        <IconTile {...getEnumEntry(KIND_ICONS, kind, DEFAULT_ICON)} />
         <Column fill gap={4}>
           <Text variant="rowTitle">{title}</Text>
           {body !== '' && (

@@ -1,5 +1,4 @@
 import { positiveAmountSchema } from '@domkrat/core/common/fieldSchemas';
-import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { Employee } from '@domkrat/core/employees/schemas';
 import { formatPayEntryPurpose, isPayout } from '@domkrat/core/payroll/payEntries';
 import {
@@ -10,14 +9,13 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { FormMoneyField, FormTextField, Text } from '../../../ui';
 import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
 import { PaymentSourceField } from '../../shifts/components/PaymentSourceField';
 import { reportTillError } from '../../shifts/components/reportTillError';
+import { useCreatePayEntryWrite } from '../hooks/usePayrollWrites';
 import { describeRecipientAction } from '../model/payLabels';
-import { buildCreatePayEntryRequest } from '../services/payrollRequests';
 import { PayEntryWarning } from './PayEntryWarning';
 
 const SUBMIT_LABELS: Record<ManualPayEntryType, string> = {
@@ -49,20 +47,12 @@ export function PayEntryFormSheet({ type, employee, payBalance, onClose }: Props
     },
   });
   const validAmount = positiveAmountSchema.safeParse(useWatch({ control, name: 'amount' })).data;
-  const moneyWrite = useMoneyWrite(`pay-entry:${employee.id}`, {
+  const moneyWrite = useCreatePayEntryWrite(employee, {
     onError: (error) =>
       reportTillError(error, (message) => setError('payment_source', { message })),
   });
 
-  const submitForm = useFormSubmit(
-    handleSubmit,
-    (input) =>
-      moneyWrite.sendWrite(
-        buildCreatePayEntryRequest(input),
-        `${title}, ${employee.name}: ${formatMoney(input.amount)}`,
-      ),
-    () => onClose(),
-  );
+  const submitForm = useFormSubmit(handleSubmit, moneyWrite.sendWrite, () => onClose());
 
   return (
     <MoneyFormSheet

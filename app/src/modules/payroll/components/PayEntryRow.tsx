@@ -1,7 +1,6 @@
 import { formatDayAndMonth } from '@domkrat/core/common/dateFormat';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import type { PayEntry, PayEntryType } from '@domkrat/core/payroll/schemas';
-import { PAYMENT_SOURCE_LABELS } from '@domkrat/core/shifts/schemas';
 import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
 import { HandCoinsIcon } from 'phosphor-react-native/src/icons/HandCoins';
 import { MinusCircleIcon } from 'phosphor-react-native/src/icons/MinusCircle';
@@ -10,6 +9,8 @@ import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
 import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { getPaymentSourceLabel } from '../../../common/enumLabels';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import type { Tone } from '../../../theme';
 import {
   Badge,
@@ -36,6 +37,8 @@ const TYPE_ICONS: Record<PayEntryType, { icon: IconComponent; tone: Tone }> = {
   salary: { icon: MoneyIcon, tone: 'neutral' },
 };
 
+const DEFAULT_ICON = { icon: WalletIcon, tone: 'neutral' } as const;
+
 export function PayEntryRow({
   entry,
   onPress,
@@ -43,10 +46,10 @@ export function PayEntryRow({
   entry: PayEntry;
   onPress: PressHandler;
 }): ReactNode {
-  const { icon, tone } = TYPE_ICONS[entry.type];
+  const { icon, tone } = getEnumEntry(TYPE_ICONS, entry.type, DEFAULT_ICON);
   const status = getPayEntryStatus(entry);
   const basis = describePayEntryBasis(entry);
-  const source = entry.payment_source && PAYMENT_SOURCE_LABELS[entry.payment_source].toLowerCase();
+  const source = entry.payment_source && getPaymentSourceLabel(entry.payment_source).toLowerCase();
   const isReversed = entry.reversed_at !== null;
 
   return (

@@ -2,8 +2,8 @@ import { formatMonth } from '@domkrat/core/common/dateFormat';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { getReversalErrorCode } from '@domkrat/core/payroll/payEntries';
 import type { PayEntry } from '@domkrat/core/payroll/schemas';
-import { PAYMENT_SOURCE_LABELS } from '@domkrat/core/shifts/schemas';
 import type { ReactNode } from 'react';
+import { getPaymentSourceLabel } from '../../../common/enumLabels';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useHasPermission, useRow } from '../../../sync/useCache';
 import { Badge, Card, Row, Sheet, Text, ValueRow } from '../../../ui';
@@ -36,7 +36,7 @@ export function PayEntrySheet({
       <Card>
         <ValueRow label="Месяц" value={formatMonth(entry.period)} />
         {entry.payment_source && (
-          <ValueRow label="Откуда деньги" value={PAYMENT_SOURCE_LABELS[entry.payment_source]} />
+          <ValueRow label="Откуда деньги" value={getPaymentSourceLabel(entry.payment_source)} />
         )}
         {author && <ValueRow label="Автор" value={author.name} />}
         <ValueRow label="Записано" value={formatInstant(entry.created_at)} />

@@ -2,9 +2,9 @@ import type { Employee } from '@domkrat/core/employees/schemas';
 import type { PayEntry } from '@domkrat/core/payroll/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { QueryContent, StateMessage, Text, VirtualList } from '../../../ui';
-import { useCompletePayslip, usePayslip } from '../hooks/usePayslip';
+import { usePayslipEntries } from '../hooks/usePayslipEntries';
 import { PayBalanceCards } from './PayBalanceCards';
 import { PayEntryRow } from './PayEntryRow';
 import { PayEntrySheet } from './PayEntrySheet';
@@ -20,18 +20,12 @@ interface Props {
 /** One employee's balance and entries for a period. */
 export function PayslipList({ employee, period, onPeriodChange, header }: Props): ReactNode {
   const navigation = useNavigation();
-  const query = usePayslip(employee.id, period);
-  const [expandedPeriod, setExpandedPeriod] = useState<string | null>(null);
-  const isExpanded = expandedPeriod === period;
-  const completeQuery = useCompletePayslip(employee.id, period, isExpanded);
-  const payslip = (isExpanded && completeQuery.data) || query.data;
+  const { query, completeQuery, payslip, entries, loadAllEntries } = usePayslipEntries(
+    employee.id,
+    period,
+  );
   const [selectedEntryId, setSelectedEntryId] = useState<string | null>(null);
 
-  // A reversal has no row of its own: the entry that it reverses is struck out.
-  const entries = useMemo(
-    () => payslip?.entries.filter((entry) => entry.reversed_entry_id === null) ?? [],
-    [payslip],
-  );
   const selectedEntry = entries.find((entry) => entry.id === selectedEntryId);
 
   function openEntry(entry: PayEntry): void {
@@ -46,7 +40,7 @@ export function PayslipList({ employee, period, onPeriodChange, header }: Props)
     <>
       <VirtualList
         rows={entries}
-        onEndReached={() => payslip?.has_more_entries && setExpandedPeriod(period)}
+        onEndReached={loadAllEntries}
         footer={
           payslip?.has_more_entries && (
             <QueryContent query={completeQuery}>{() => null}</QueryContent>

@@ -5,18 +5,17 @@ import type { PayEntry } from '@domkrat/core/payroll/schemas';
 import { sortBy } from 'es-toolkit';
 import { HandCoinsIcon } from 'phosphor-react-native/src/icons/HandCoins';
 import type { ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { requestConfirmation } from '../../../stores/confirmationStore';
 import { showToast } from '../../../stores/toastStore';
 import { useRow, useRows } from '../../../sync/useCache';
 import { Button, Notice, Section, Text } from '../../../ui';
-import { buildConfirmPayoutRequest } from '../services/payrollRequests';
+import { useConfirmPayoutWrite } from '../hooks/usePayrollWrites';
 
 function PendingPayoutCard({ payout }: { payout: PayEntry }): ReactNode {
   const formatInstant = useDateTimeFormatter();
   const author = useRow('employees', payout.created_by);
-  const { sendWrite, isSending } = useOnlineWrite();
+  const { sendWrite, isSending } = useConfirmPayoutWrite(payout.id);
 
   async function confirmPayout(): Promise<void> {
     const isReceived = await requestConfirmation({
@@ -26,7 +25,7 @@ function PendingPayoutCard({ payout }: { payout: PayEntry }): ReactNode {
       cancelLabel: 'Ещё нет',
     });
 
-    if (isReceived && (await sendWrite(buildConfirmPayoutRequest(payout.id)))) {
+    if (isReceived && (await sendWrite())) {
       showToast('success', 'Выплата подтверждена');
     }
   }

@@ -1,9 +1,8 @@
-import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { PayEntry } from '@domkrat/core/payroll/schemas';
 import type { ReactNode } from 'react';
-import { ReversalButton } from '../../../api/legacy/ReversalButton';
-import { getPayEntryTitle } from '../model/payLabels';
-import { buildReversePayEntryRequest } from '../services/payrollRequests';
+import { ReversalButton } from '../../../ui/ReversalButton';
+import { usePayEntryReversalWrite } from '../hooks/usePayrollWrites';
+import { formatPayEntrySummary } from '../model/payLabels';
 
 interface Props {
   entry: PayEntry;
@@ -11,7 +10,7 @@ interface Props {
 }
 
 export function ReversePayEntryButton({ entry, onReversed }: Props): ReactNode {
-  const description = `${getPayEntryTitle(entry)} ${formatMoney(entry.amount)}`;
+  const moneyWrite = usePayEntryReversalWrite(entry);
   const consequence =
     entry.payment_source === 'till'
       ? 'Верните наличные в кассу: сумма добавится в открытую смену.'
@@ -20,10 +19,8 @@ export function ReversePayEntryButton({ entry, onReversed }: Props): ReactNode {
   return (
     <ReversalButton
       label="Отменить запись"
-      confirmationMessage={`${description}. ${consequence}`}
-      scope={`pay-reversal:${entry.id}`}
-      request={buildReversePayEntryRequest(entry.id)}
-      description={`Отмена записи «${description}»`}
+      confirmationMessage={`${formatPayEntrySummary(entry)}. ${consequence}`}
+      moneyWrite={moneyWrite}
       onReversed={onReversed}
     />
   );

@@ -1,20 +1,28 @@
 import { formatMoney, formatNumber, formatSignedMoney } from '@domkrat/core/common/numberFormat';
-import { ROLE_LABELS } from '@domkrat/core/employees/permissions';
 import type { Employee } from '@domkrat/core/employees/schemas';
 import { calculateBalanceChange } from '@domkrat/core/payroll/payBalance';
 import { isPayout } from '@domkrat/core/payroll/payEntries';
 import {
   PAY_ENTRY_TYPE_LABELS,
+  PAY_ENTRY_TYPES,
   type PayBalance,
   type PayEntry,
   type PayEntryType,
 } from '@domkrat/core/payroll/schemas';
+import { getRoleLabel } from '../../../common/enumLabels';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import type { Tone } from '../../../theme';
 
 export function getPayEntryTitle(entry: PayEntry): string {
   if (entry.accrual_kind === 'base_pay') return 'Оклад';
-  if (entry.order_id === null) return PAY_ENTRY_TYPE_LABELS[entry.type];
+  if (entry.order_id === null)
+    return getEnumEntry(PAY_ENTRY_TYPE_LABELS, entry.type, 'Другая запись');
   return entry.amount < 0 ? `Возврат: ${entry.comment}` : entry.comment;
+}
+
+/** Formats as `Премия 5 000 ₽`. */
+export function formatPayEntrySummary(entry: PayEntry): string {
+  return `${getPayEntryTitle(entry)} ${formatMoney(entry.amount)}`;
 }
 
 /** Returns the order and the rate of an accrual from an order, and the comment of any other entry. */
@@ -37,7 +45,10 @@ export function getPayEntryStatus(entry: PayEntry): { label: string; tone: Tone 
 
 /** Formats the entry's effect on the balance as `+800 ₽` or `−5 000 ₽`. */
 export function formatBalanceChange(entry: PayEntry): string {
-  return formatSignedMoney(calculateBalanceChange([entry]));
+  // The sign of a type from a newer server is unknown.
+  return PAY_ENTRY_TYPES.includes(entry.type)
+    ? formatSignedMoney(calculateBalanceChange([entry]))
+    : formatMoney(entry.amount);
 }
 
 /** Describes how the recipient sees or confirms a new entry. */
@@ -66,7 +77,7 @@ export function describePayTerms({
   service_rate_pct = 0,
   monthly_base_pay = 0,
 }: Employee): string {
-  const terms = [ROLE_LABELS[role]];
+  const terms = [getRoleLabel(role)];
   if (service_rate_pct > 0) terms.push(`${formatNumber(service_rate_pct)}% с работ`);
   if (monthly_base_pay > 0) terms.push(`оклад ${formatMoney(monthly_base_pay)}`);
 

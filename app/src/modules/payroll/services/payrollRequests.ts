@@ -1,14 +1,31 @@
-import type { CreatePayEntryInput } from '@domkrat/core/payroll/schemas';
-import type { OnlineWriteRequest } from '../../../sync/onlineWrites';
+import { buildRequest, type ReadRequest, type WriteRequest } from '@domkrat/core/api/buildRequest';
+import { payrollEndpoints } from '@domkrat/core/payroll/endpoints';
+import type {
+  CreatePayEntryInput,
+  PayrollSummary,
+  Payslip,
+  PayslipQuery,
+} from '@domkrat/core/payroll/schemas';
 
-export function buildCreatePayEntryRequest(body: CreatePayEntryInput): OnlineWriteRequest {
-  return { method: 'post', path: '/pay-entries', body };
+export function buildListPayrollSummariesRequest(period: string): ReadRequest<PayrollSummary[]> {
+  return buildRequest(payrollEndpoints.listPayrollSummaries, { query: { period } });
 }
 
-export function buildConfirmPayoutRequest(entryId: string): OnlineWriteRequest {
-  return { method: 'post', path: `/pay-entries/${entryId}/confirm` };
+export function buildGetPayslipRequest(
+  employeeId: string,
+  query: PayslipQuery,
+): ReadRequest<Payslip> {
+  return buildRequest(payrollEndpoints.getPayslip, { params: { employee_id: employeeId }, query });
 }
 
-export function buildReversePayEntryRequest(entryId: string): OnlineWriteRequest {
-  return { method: 'post', path: `/pay-entries/${entryId}/reverse` };
+export function buildCreatePayEntryRequest(body: CreatePayEntryInput): WriteRequest {
+  return buildRequest(payrollEndpoints.createPayEntry, { body });
+}
+
+export function buildConfirmPayoutRequest(entryId: string): WriteRequest {
+  return buildRequest(payrollEndpoints.confirmPayout, { params: { id: entryId } });
+}
+
+export function buildReversePayEntryRequest(entryId: string): WriteRequest {
+  return buildRequest(payrollEndpoints.reversePayEntry, { params: { id: entryId } });
 }

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { ListCard, ListRow } from '../../../ui';
 import { OrderMessageSheet } from '../../messages/components/OrderMessageSheet';
 import { useOrderLink } from '../hooks/useOrderLink';
-import { buildSendLinkRequest } from '../services/orderLinkRequests';
 
 export function OrderLinkRow({ order }: { order: WorkOrder }): ReactNode {
   const { link, isIssuing, issueLink, clearLink } = useOrderLink(order.id);
@@ -28,7 +27,6 @@ export function OrderLinkRow({ order }: { order: WorkOrder }): ReactNode {
           order={order}
           template="order_link"
           values={{ link: link.url }}
-          request={buildSendLinkRequest(order.id)}
           offersManualSend
           onClose={clearLink}
         />

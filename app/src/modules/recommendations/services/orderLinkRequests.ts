@@ -9,10 +9,3 @@ export function buildIssueLinkRequest(orderId: string): OnlineWriteRequest<Order
     orderId,
   };
 }
-
-export function buildSendLinkRequest(orderId: string): OnlineWriteRequest {
-  return {
-    ...buildRequest(clientPageEndpoints.sendOrderLink, { params: { id: orderId } }),
-    orderId,
-  };
-}

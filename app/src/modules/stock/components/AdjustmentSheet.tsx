@@ -1,12 +1,12 @@
 import { formatQuantity } from '@domkrat/core/common/numberFormat';
-import { sumQuantities, UNIT_LABELS } from '@domkrat/core/common/quantity';
+import { sumQuantities } from '@domkrat/core/common/quantity';
 import { writeOffSchema, type Item } from '@domkrat/core/stock/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
+import { getUnitLabel } from '../../../common/enumLabels';
 import { useFormSubmit } from '../../../common/useFormSubmit';
-import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import {
   Button,
   Chip,
@@ -16,7 +16,7 @@ import {
   Row,
   Sheet,
 } from '../../../ui';
-import { adjustmentOperation, writeOffOperation } from '../services/stockOperations';
+import { useAdjustStock, useWriteOffStock } from '../hooks/useItemWrites';
 
 const SHEET_TEXTS = {
   write_off: {
@@ -55,7 +55,8 @@ function describeResult({ qty, unit }: Item, change: number): string {
 
 export function AdjustmentSheet({ item, kind, onClose }: Props): ReactNode {
   const { title, submitLabel, reasons } = SHEET_TEXTS[kind];
-  const enqueueOperation = useEnqueueOperation();
+  const writeOffStock = useWriteOffStock();
+  const adjustStock = useAdjustStock();
   const { control, handleSubmit, formState, setValue } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { sign: kind === 'write_off' ? -1 : 1, qty: undefined, comment: '' },
@@ -64,8 +65,8 @@ export function AdjustmentSheet({ item, kind, onClose }: Props): ReactNode {
 
   function saveAdjustment({ sign, qty, comment }: z.output<typeof formSchema>): Promise<boolean> {
     return kind === 'write_off'
-      ? enqueueOperation(writeOffOperation, { id: item.id, qty, comment })
-      : enqueueOperation(adjustmentOperation, { id: item.id, qty: sign * qty, comment });
+      ? writeOffStock({ id: item.id, qty, comment })
+      : adjustStock({ id: item.id, qty: sign * qty, comment });
   }
 
   const submitForm = useFormSubmit(handleSubmit, saveAdjustment, onClose);
@@ -84,7 +85,7 @@ export function AdjustmentSheet({ item, kind, onClose }: Props): ReactNode {
         control={control}
         name="qty"
         label="Количество"
-        suffix={UNIT_LABELS[item.unit]}
+        suffix={getUnitLabel(item.unit)}
         hint={describeResult(item, enteredSign * enteredQty)}
       />
       <FormTextField control={control} name="comment" label="Причина" />

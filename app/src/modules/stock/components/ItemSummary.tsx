@@ -1,8 +1,8 @@
 import { formatMoney, formatNumber, formatQuantity } from '@domkrat/core/common/numberFormat';
-import { UNIT_LABELS } from '@domkrat/core/common/quantity';
 import type { Item } from '@domkrat/core/stock/schemas';
 import { isLowStock } from '@domkrat/core/stock/stockBalance';
 import type { ReactNode } from 'react';
+import { getUnitLabel } from '../../../common/enumLabels';
 import { useRow, useRows } from '../../../sync/useCache';
 import type { ColorName } from '../../../theme';
 import { Card, Column, FigureTile, Row, Text, ValueRow } from '../../../ui';
@@ -45,7 +45,7 @@ export function ItemSummary({ item }: { item: Item }): ReactNode {
         <FigureTile
           label="Цена"
           value={formatMoney(item.price)}
-          caption={`за 1 ${UNIT_LABELS[item.unit]}`}
+          caption={`за 1 ${getUnitLabel(item.unit)}`}
         />
       </Row>
       <Card>

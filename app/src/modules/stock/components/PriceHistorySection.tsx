@@ -1,17 +1,16 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
-import type { PriceChange } from '@domkrat/core/stock/schemas';
 import { upperFirst } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { Card, QueryContent, Section, Text, ValueRow } from '../../../ui';
+import { usePriceChangesQuery } from '../hooks/useStockQueries';
 import { PriceChart } from './PriceChart';
 
 const LISTED_CHANGE_COUNT = 3;
 
 export function PriceHistorySection({ itemId }: { itemId: string }): ReactNode {
   const formatDateTime = useDateTimeFormatter();
-  const query = useServerQuery<PriceChange[]>(`/items/${itemId}/price-changes`);
+  const query = usePriceChangesQuery(itemId);
 
   return (
     <Section title="История цены">

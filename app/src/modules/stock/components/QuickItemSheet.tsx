@@ -1,15 +1,11 @@
 import { itemFieldsSchema, type Item } from '@domkrat/core/stock/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import type { z } from 'zod';
 import { useFormSubmit } from '../../../common/useFormSubmit';
-import { useSession } from '../../../session/SessionContext';
-import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { Button, FormChipField, FormMoneyField, FormTextField, Sheet } from '../../../ui';
+import { useCreateItem } from '../hooks/useItemWrites';
 import { ITEM_UNIT_OPTIONS } from '../model/stockLabels';
-import { createItemOperation } from '../services/stockOperations';
 
 const formSchema = itemFieldsSchema.pick({ name: true, price: true, unit: true, barcode: true });
 
@@ -21,20 +17,13 @@ interface Props {
 
 /** Creates an item for a scanned code without leaving the scanner. */
 export function QuickItemSheet({ barcode, onCreated, onClose }: Props): ReactNode {
-  const { sync } = useSession();
-  const enqueueOperation = useEnqueueOperation();
+  const createItem = useCreateItem();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { name: '', price: undefined, unit: 'piece', barcode },
   });
 
-  async function saveItem(fields: z.output<typeof formSchema>): Promise<Item | null> {
-    const id = randomUUID();
-    await enqueueOperation(createItemOperation, { ...fields, id });
-    return sync.store.getState().tables.items.get(id) ?? null;
-  }
-
-  const submitForm = useFormSubmit(handleSubmit, saveItem, onCreated);
+  const submitForm = useFormSubmit(handleSubmit, createItem, onCreated);
 
   return (
     <Sheet

@@ -1,17 +1,15 @@
-import type { Item, StockMovement } from '@domkrat/core/stock/schemas';
+import type { Item } from '@domkrat/core/stock/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useServerList } from '../../../api/legacy/useServerQuery';
 import { Button, ListCard, QueryContent, Section, Text } from '../../../ui';
+import { useMovementList } from '../hooks/useStockQueries';
 import { MovementRow } from './MovementRow';
 
 const RECENT_MOVEMENT_COUNT = 5;
 
 export function RecentMovementsSection({ item }: { item: Item }): ReactNode {
   const navigation = useNavigation();
-  const list = useServerList<StockMovement>(`/items/${item.id}/movements`, {
-    limit: RECENT_MOVEMENT_COUNT,
-  });
+  const list = useMovementList(item.id, RECENT_MOVEMENT_COUNT);
 
   return (
     <Section

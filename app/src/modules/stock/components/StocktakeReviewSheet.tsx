@@ -1,14 +1,11 @@
 import { calculateStocktakeTotals } from '@domkrat/core/stock/stocktakeTotals';
-import { randomUUID } from 'expo-crypto';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import type { ReactNode } from 'react';
-import { useAsyncAction } from '../../../common/useAsyncAction';
 import { useHasPermission, useTable } from '../../../sync/useCache';
-import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { Button, Column, Notice, Sheet, Text } from '../../../ui';
-import { useStocktakeDraft } from '../hooks/useStocktakeDraft';
+import { usePostStocktake } from '../hooks/usePostStocktake';
+import type { PostedCount } from '../model/draftCounts';
 import { formatItemCount } from '../model/stockLabels';
-import { postStocktakeOperation, type PostedCount } from '../services/stockOperations';
 import { StocktakeLineRow } from './StocktakeLineRow';
 import { StocktakeTotalTiles } from './StocktakeTotalTiles';
 
@@ -23,22 +20,12 @@ interface Props {
 export function StocktakeReviewSheet({ lines, onPosted, onClose }: Props): ReactNode {
   const items = useTable('items');
   const canViewCost = useHasPermission('cost.view');
-  const { clearCounts } = useStocktakeDraft();
-  const enqueueOperation = useEnqueueOperation();
-  const { runAction, isRunning } = useAsyncAction();
+  const { postStocktake, isPosting } = usePostStocktake(lines, onPosted);
 
   const differences = lines
     .filter((line) => line.difference_qty !== 0)
     .map((line) => ({ ...line, cost: items.get(line.item_id)?.cost }));
   const hiddenCount = differences.length - MAX_VISIBLE_COUNT;
-
-  async function postStocktake(): Promise<void> {
-    // A crash here leaves the draft stored. Posting its counts again is idempotent.
-    if (await enqueueOperation(postStocktakeOperation, { id: randomUUID(), lines })) {
-      await clearCounts();
-      onPosted();
-    }
-  }
 
   return (
     <Sheet
@@ -48,8 +35,8 @@ export function StocktakeReviewSheet({ lines, onPosted, onClose }: Props): React
         <Button
           label="Провести инвентаризацию"
           size="large"
-          isLoading={isRunning}
-          onPress={() => runAction(postStocktake)}
+          isLoading={isPosting}
+          onPress={postStocktake}
         />
       }
     >

@@ -3,9 +3,8 @@ import { BarcodeIcon } from 'phosphor-react-native/src/icons/Barcode';
 import type { ReactNode } from 'react';
 import { requestConfirmation } from '../../../stores/confirmationStore';
 import { useHasPermission } from '../../../sync/useCache';
-import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { Button, Notice } from '../../../ui';
-import { updateItemOperation } from '../services/stockOperations';
+import { useUpdateItem } from '../hooks/useItemWrites';
 import { ItemPickerSheet } from './ItemPickerSheet';
 import { QuickItemSheet } from './QuickItemSheet';
 
@@ -34,13 +33,13 @@ export function UnknownBarcodeNotice({
   onResolved,
 }: Props): ReactNode {
   const canEdit = useHasPermission('stock.edit');
-  const enqueueOperation = useEnqueueOperation();
+  const updateItem = useUpdateItem();
 
   async function assignBarcode(item: Item): Promise<void> {
     if (item.barcode && !(await confirmReplacement(item))) return;
 
     const patch = { id: item.id, changed_fields: { barcode }, base_revision: item.revision };
-    if (await enqueueOperation(updateItemOperation, patch)) {
+    if (await updateItem(patch)) {
       onResolved({ ...item, barcode });
     }
   }

@@ -1,6 +1,6 @@
 import { qtySchema } from '@domkrat/core/common/fieldSchemas';
 import { subtractQuantity } from '@domkrat/core/common/quantity';
-import type { PostedCount } from '../services/stockOperations';
+import type { StocktakeLine } from '@domkrat/core/stock/stocktakeSchemas';
 
 /** A line of an unposted stocktake, as it is stored. */
 export interface DraftCount {
@@ -11,6 +11,12 @@ export interface DraftCount {
   /** The quantity that the phone showed at `counted_at`. */
   expected_qty: number;
 }
+
+/** `difference_qty` is the phone's estimate, which the server does not receive. */
+export type PostedCount = Pick<
+  StocktakeLine,
+  'item_id' | 'counted_qty' | 'counted_at' | 'difference_qty'
+>;
 
 export function getCountError({ counted_qty }: DraftCount): string | undefined {
   return qtySchema.nullable().safeParse(counted_qty).error?.issues[0]?.message;

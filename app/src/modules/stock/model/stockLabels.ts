@@ -2,6 +2,7 @@ import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatCount, formatQuantity } from '@domkrat/core/common/numberFormat';
 import { UNIT_LABELS, UNITS, type Unit } from '@domkrat/core/common/quantity';
 import type { Item, MovementSource, StockMovement } from '@domkrat/core/stock/schemas';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 
 export const ITEM_UNIT_OPTIONS = UNITS.filter((unit) => unit !== 'hour').map((value) => ({
   value,
@@ -36,8 +37,11 @@ export function formatLowStockCount(count: number): string {
   ]);
 }
 
-export function formatMovementTitle({ source, document_number }: StockMovement): string {
-  const label = MOVEMENT_SOURCE_LABELS[source];
+export function formatMovementTitle({
+  source,
+  document_number,
+}: Pick<StockMovement, 'source' | 'document_number'>): string {
+  const label = getEnumEntry(MOVEMENT_SOURCE_LABELS, source, 'Движение товара');
   return document_number === null ? label : `${label} №\u00A0${document_number}`;
 }
 

@@ -1,7 +1,6 @@
 import type { Category } from '@domkrat/core/stock/schemas';
-import { countBy } from 'es-toolkit';
 import { TagIcon } from 'phosphor-react-native/src/icons/Tag';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { sortByName } from '../../../common/sortByName';
 import { useRows } from '../../../sync/useCache';
 import {
@@ -13,18 +12,14 @@ import {
   VirtualList,
 } from '../../../ui';
 import { CategorySheet } from '../components/CategorySheet';
+import { useCategoryItemCounts } from '../hooks/useCategoryItemCounts';
 import { getItemIcon } from '../model/itemIcons';
 import { formatItemCount } from '../model/stockLabels';
 
 export function CategoryListScreen(): ReactNode {
   const categories = sortByName(useRows('categories'));
-  const items = useRows('items');
+  const itemCounts = useCategoryItemCounts();
   const [sheet, setSheet] = useState<{ category?: Category } | null>(null);
-
-  const itemCounts = useMemo(() => {
-    const activeItems = items.filter((item) => !item.archived);
-    return countBy(activeItems, (item) => item.category_id ?? '');
-  }, [items]);
 
   function openEmptySheet(): void {
     setSheet({});

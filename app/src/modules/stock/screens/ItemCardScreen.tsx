@@ -1,14 +1,10 @@
-import { formatQuantity } from '@domkrat/core/common/numberFormat';
 import type { Item } from '@domkrat/core/stock/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useState, type ReactNode } from 'react';
-import { buildArchiveAction } from '../../../common/buildArchiveAction';
 import { useRouteParams } from '../../../navigation/routeParams';
-import { requestConfirmation } from '../../../stores/confirmationStore';
 import { useHasPermission, useRow } from '../../../sync/useCache';
-import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import {
   ActionMenu,
   Button,
@@ -25,31 +21,12 @@ import { AdjustmentSheet, type AdjustmentKind } from '../components/AdjustmentSh
 import { ItemSummary } from '../components/ItemSummary';
 import { PriceHistorySection } from '../components/PriceHistorySection';
 import { RecentMovementsSection } from '../components/RecentMovementsSection';
-import {
-  addItemPhotosOperation,
-  removeItemPhotoOperation,
-  updateItemOperation,
-} from '../services/stockOperations';
-
-function confirmArchiving({ qty, unit }: Item): Promise<boolean> {
-  const stockText = qty === 0 ? '' : `На складе числится ${formatQuantity(qty, unit)}. `;
-
-  return requestConfirmation({
-    title: 'Убрать товар в архив?',
-    message: `${stockText}Товар исчезнет из поиска, а его история сохранится.`,
-    confirmLabel: 'Убрать в архив',
-  });
-}
+import { useItemArchiveAction } from '../hooks/useItemArchiveAction';
+import { useItemPhotoWrites } from '../hooks/useItemWrites';
 
 function ItemActions({ item }: { item: Item }): ReactNode {
   const navigation = useNavigation();
-  const enqueueOperation = useEnqueueOperation();
-
-  const archiveAction = buildArchiveAction(item, async (patch) => {
-    if (item.archived || (await confirmArchiving(item))) {
-      await enqueueOperation(updateItemOperation, patch);
-    }
-  });
+  const archiveAction = useItemArchiveAction(item);
 
   return (
     <>
@@ -70,7 +47,7 @@ function PhotoSection({
   item: Item;
   canEdit: boolean;
 }): ReactNode {
-  const enqueueOperation = useEnqueueOperation();
+  const { addPhotos, removePhoto } = useItemPhotoWrites(id);
   if (!canEdit && photos.length === 0) {
     return null;
   }
@@ -78,11 +55,7 @@ function PhotoSection({
   return (
     <Section title="Фото">
       {canEdit ? (
-        <PhotoStrip
-          photoIds={photos}
-          onAdd={(photo_ids) => enqueueOperation(addItemPhotosOperation, { id, photo_ids })}
-          onRemove={(photo_id) => enqueueOperation(removeItemPhotoOperation, { id, photo_id })}
-        />
+        <PhotoStrip photoIds={photos} onAdd={addPhotos} onRemove={removePhoto} />
       ) : (
         <PhotoStrip photoIds={photos} />
       )}

@@ -1,8 +1,8 @@
-import { UNIT_LABELS } from '@domkrat/core/common/quantity';
 import type { Item } from '@domkrat/core/stock/schemas';
 import { without } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
+import { getUnitLabel } from '../../../common/enumLabels';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
 import {
@@ -25,7 +25,7 @@ import { ITEM_UNIT_OPTIONS } from '../model/stockLabels';
 
 function ItemForm({ item }: { item: Item | undefined }): ReactNode {
   const { control, canViewCost, submitForm } = useItemForm(item);
-  const unitLabel = UNIT_LABELS[useWatch({ control, name: 'unit' })];
+  const unitLabel = getUnitLabel(useWatch({ control, name: 'unit' }));
 
   return (
     <StackScreen

@@ -1,16 +1,15 @@
-import type { StockMovement } from '@domkrat/core/stock/schemas';
 import { ArrowsDownUpIcon } from 'phosphor-react-native/src/icons/ArrowsDownUp';
 import type { ReactNode } from 'react';
-import { useServerList } from '../../../api/legacy/useServerQuery';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
 import { ListCard, MissingRecordScreen, PagedList, StackScreen, StateMessage } from '../../../ui';
 import { MovementRow } from '../components/MovementRow';
+import { useMovementList } from '../hooks/useStockQueries';
 
 export function ItemMovementsScreen(): ReactNode {
   const { itemId } = useRouteParams('ItemMovements');
   const item = useRow('items', itemId);
-  const list = useServerList<StockMovement>(`/items/${itemId}/movements`, {}, { enabled: !!item });
+  const list = useMovementList(itemId);
   if (!item) {
     return <MissingRecordScreen title="Движение товара" />;
   }

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { BarcodeIcon } from 'phosphor-react-native/src/icons/Barcode';
 import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useImportAction } from '../../../navigation/useImportAction';
-import { useHasPermission, useRows } from '../../../sync/useCache';
+import { useHasPermission } from '../../../sync/useCache';
 import {
   ChipGroup,
   FloatingButton,
@@ -16,24 +16,16 @@ import {
 } from '../../../ui';
 import { ItemRow } from '../components/ItemRow';
 import { useStockFilter } from '../hooks/useStockFilter';
+import { useStockSearch } from '../hooks/useStockSearch';
 import { formatItemCount, formatLowStockCount } from '../model/stockLabels';
-import { countArchivedItems, countLowStockItems, filterItems } from '../model/stockSelectors';
 
 export function StockListScreen(): ReactNode {
   const navigation = useNavigation();
   const canEdit = useHasPermission('stock.edit');
   const importAction = useImportAction('items');
-  const items = useRows('items');
   const { filter, options, setFilter } = useStockFilter();
-  const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-
-  const visibleItems = useMemo(
-    () => filterItems(items, filter, deferredQuery),
-    [items, filter, deferredQuery],
-  );
-  const lowStockCount = countLowStockItems(items);
-  const activeCount = items.length - countArchivedItems(items);
+  const { visibleItems, hasItems, activeCount, lowStockCount, query, setQuery } =
+    useStockSearch(filter);
 
   function openItemForm(): void {
     navigation.navigate('ItemForm');
@@ -71,7 +63,7 @@ export function StockListScreen(): ReactNode {
           />
         )}
         emptyState={
-          items.length > 0 ? (
+          hasItems ? (
             <NoMatchMessage />
           ) : (
             <StateMessage
@@ -84,7 +76,7 @@ export function StockListScreen(): ReactNode {
           )
         }
       />
-      {canEdit && items.length > 0 && (
+      {canEdit && hasItems && (
         <FloatingButton label="Товар" accessibilityLabel="Добавить товар" onPress={openItemForm} />
       )}
     </TabScreen>

@@ -1,27 +1,18 @@
-import type { StocktakeSummary } from '@domkrat/core/stock/stocktakeSchemas';
 import { useNavigation } from '@react-navigation/native';
 import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
 import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import type { ReactNode } from 'react';
-import { useServerList } from '../../../api/legacy/useServerQuery';
-import type { SyncState } from '../../../sync/syncState';
-import { useSyncState } from '../../../sync/useCache';
 import { Button, Notice, PagedList, StackScreen, StateMessage } from '../../../ui';
 import { StocktakeCard } from '../components/StocktakeCard';
+import { useHasPendingStocktake } from '../hooks/usePostStocktake';
+import { useStocktakeList } from '../hooks/useStockQueries';
 import { useEnteredCounts } from '../hooks/useStocktakeDraft';
 import { formatItemCount } from '../model/stockLabels';
-import { postStocktakeOperation } from '../services/stockOperations';
-
-function hasPendingStocktake({ operations }: SyncState): boolean {
-  return operations.some(
-    ({ type, status }) => type === postStocktakeOperation.type && status === 'pending',
-  );
-}
 
 export function StocktakeListScreen(): ReactNode {
   const navigation = useNavigation();
-  const list = useServerList<StocktakeSummary>('/stocktakes');
-  const isPending = useSyncState(hasPendingStocktake);
+  const list = useStocktakeList();
+  const isPending = useHasPendingStocktake();
   const draftLineCount = useEnteredCounts().length;
 
   return (

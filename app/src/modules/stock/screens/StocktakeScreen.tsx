@@ -1,25 +1,20 @@
 import { joinDetails } from '@domkrat/core/common/joinDetails';
-import type { Stocktake } from '@domkrat/core/stock/stocktakeSchemas';
 import { useNavigation } from '@react-navigation/native';
 import { partition } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
-import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
 import { ErrorMessage, SkeletonList, StackScreen, VirtualList } from '../../../ui';
 import { StocktakeLineRow } from '../components/StocktakeLineRow';
 import { StocktakeTotalTiles } from '../components/StocktakeTotalTiles';
+import { useStocktakeQuery } from '../hooks/useStockQueries';
 
 export function StocktakeScreen(): ReactNode {
   const navigation = useNavigation();
   const formatDateTime = useDateTimeFormatter();
   const { stocktakeId } = useRouteParams('Stocktake');
-  const {
-    data: stocktake,
-    error,
-    refetch,
-  } = useServerQuery<Stocktake>(`/stocktakes/${stocktakeId}`);
+  const { data: stocktake, error, refetch } = useStocktakeQuery(stocktakeId);
   const author = useRow('employees', stocktake?.created_by);
 
   // Lines with a difference come first.

@@ -1,22 +1,18 @@
+import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { formatQuantity } from '@domkrat/core/common/numberFormat';
 import { sumQuantities } from '@domkrat/core/common/quantity';
+import { stockEndpoints } from '@domkrat/core/stock/endpoints';
 import type {
   AdjustmentInput,
   CreateItemInput,
   UpdateItemInput,
 } from '@domkrat/core/stock/schemas';
-import type { StocktakeLine } from '@domkrat/core/stock/stocktakeSchemas';
 import { omit, union, without } from 'es-toolkit';
 import { describeFields } from '../../../sync/describeFields';
 import type { OperationDefinition } from '../../../sync/operation';
 import type { Tables, TablesDraft } from '../../../sync/tables';
+import type { PostedCount } from '../model/draftCounts';
 import { stockFieldFormats } from '../model/fieldFormats';
-
-/** `difference_qty` is the phone's estimate, which the server does not receive. */
-export type PostedCount = Pick<
-  StocktakeLine,
-  'item_id' | 'counted_qty' | 'counted_at' | 'difference_qty'
->;
 
 function formatTitle(action: string, itemId: string, tables: Tables): string {
   return `${action} «${tables.items.get(itemId)?.name ?? ''}»`;
@@ -31,7 +27,7 @@ function addToQuantity(draft: TablesDraft, itemId: string, change: number): void
 
 export const createItemOperation: OperationDefinition<CreateItemInput & { id: string }> = {
   type: 'item.create',
-  buildRequest: (body) => ({ method: 'post', path: '/items', body }),
+  buildRequest: (body) => buildRequest(stockEndpoints.createItem, { body }),
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields, tables) => ({
     title: 'Новый товар',
@@ -57,7 +53,8 @@ export const createItemOperation: OperationDefinition<CreateItemInput & { id: st
 
 export const updateItemOperation: OperationDefinition<UpdateItemInput & { id: string }> = {
   type: 'item.update',
-  buildRequest: ({ id, ...body }) => ({ method: 'patch', path: `/items/${id}`, body }),
+  buildRequest: ({ id, ...body }) =>
+    buildRequest(stockEndpoints.updateItem, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({
     title: formatTitle('Товар', id, tables),
     values: describeFields(changed_fields, stockFieldFormats, tables),
@@ -67,7 +64,8 @@ export const updateItemOperation: OperationDefinition<UpdateItemInput & { id: st
 
 export const addItemPhotosOperation: OperationDefinition<{ id: string; photo_ids: string[] }> = {
   type: 'item.add_photos',
-  buildRequest: ({ id, ...body }) => ({ method: 'post', path: `/items/${id}/photos`, body }),
+  buildRequest: ({ id, ...body }) =>
+    buildRequest(stockEndpoints.addItemPhotos, { params: { id }, body }),
   describeEdit: ({ id }, tables) => ({ title: formatTitle('Фото товара', id, tables), values: [] }),
   applyEdit(draft, { id, photo_ids }) {
     const photos = draft.tables.items.get(id)?.photos ?? [];
@@ -77,10 +75,8 @@ export const addItemPhotosOperation: OperationDefinition<{ id: string; photo_ids
 
 export const removeItemPhotoOperation: OperationDefinition<{ id: string; photo_id: string }> = {
   type: 'item.remove_photo',
-  buildRequest: ({ id, photo_id }) => ({
-    method: 'delete',
-    path: `/items/${id}/photos/${photo_id}`,
-  }),
+  buildRequest: ({ id, photo_id }) =>
+    buildRequest(stockEndpoints.removeItemPhoto, { params: { id, photo_id } }),
   describeEdit: ({ id }, tables) => ({
     title: formatTitle('Удаление фото товара', id, tables),
     values: [],
@@ -93,7 +89,8 @@ export const removeItemPhotoOperation: OperationDefinition<{ id: string; photo_i
 
 export const writeOffOperation: OperationDefinition<AdjustmentInput & { id: string }> = {
   type: 'item.write_off',
-  buildRequest: ({ id, ...body }) => ({ method: 'post', path: `/items/${id}/write-offs`, body }),
+  buildRequest: ({ id, ...body }) =>
+    buildRequest(stockEndpoints.writeOffStock, { params: { id }, body }),
   describeEdit: (fields, tables) => ({
     title: formatTitle('Списание', fields.id, tables),
     values: describeFields(fields, stockFieldFormats, tables),
@@ -103,7 +100,8 @@ export const writeOffOperation: OperationDefinition<AdjustmentInput & { id: stri
 
 export const adjustmentOperation: OperationDefinition<AdjustmentInput & { id: string }> = {
   type: 'item.adjust',
-  buildRequest: ({ id, ...body }) => ({ method: 'post', path: `/items/${id}/adjustments`, body }),
+  buildRequest: ({ id, ...body }) =>
+    buildRequest(stockEndpoints.adjustStock, { params: { id }, body }),
   describeEdit: (fields, tables) => ({
     title: formatTitle('Корректировка', fields.id, tables),
     values: describeFields(fields, stockFieldFormats, tables),
@@ -113,11 +111,10 @@ export const adjustmentOperation: OperationDefinition<AdjustmentInput & { id: st
 
 export const postStocktakeOperation: OperationDefinition<{ id: string; lines: PostedCount[] }> = {
   type: 'stocktake.post',
-  buildRequest: ({ id, lines }) => ({
-    method: 'post',
-    path: '/stocktakes',
-    body: { id, lines: lines.map((line) => omit(line, ['difference_qty'])) },
-  }),
+  buildRequest: ({ id, lines }) =>
+    buildRequest(stockEndpoints.postStocktake, {
+      body: { id, lines: lines.map((line) => omit(line, ['difference_qty'])) },
+    }),
   describeEdit: ({ lines }, tables) => ({
     title: 'Инвентаризация',
     values: lines.flatMap(({ item_id, counted_qty }) => {

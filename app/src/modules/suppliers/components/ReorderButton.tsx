@@ -1,12 +1,9 @@
-import { buildRequest } from '@domkrat/core/api/buildRequest';
-import { supplierEndpoints } from '@domkrat/core/suppliers/endpoints';
 import type { SupplyLine } from '@domkrat/core/suppliers/schemas';
 import { MagicWandIcon } from 'phosphor-react-native/src/icons/MagicWand';
 import type { ReactNode } from 'react';
-import { useAsyncAction } from '../../../common/useAsyncAction';
-import { useSession } from '../../../session/SessionContext';
 import { showToast } from '../../../stores/toastStore';
 import { Button } from '../../../ui';
+import { useReorderLines } from '../hooks/useReorderLines';
 
 /** `addLines` returns the number of lines that it added. */
 export function ReorderButton({
@@ -14,13 +11,10 @@ export function ReorderButton({
 }: {
   addLines: (lines: SupplyLine[]) => number;
 }): ReactNode {
-  const { api } = useSession();
-  const { runAction, isRunning } = useAsyncAction();
+  const { loadReorderLines, isLoading } = useReorderLines();
 
   async function addReorderLines(): Promise<void> {
-    const lines = await runAction(() =>
-      api.readData(buildRequest(supplierEndpoints.listReorderLines, {})),
-    );
+    const lines = await loadReorderLines();
     if (lines && addLines(lines) === 0) {
       showToast('info', 'Добавлять нечего', 'Остальных товаров хватает, или они уже заказаны.');
     }
@@ -31,7 +25,7 @@ export function ReorderButton({
       label="Всё, что заканчивается"
       variant="outlined"
       icon={MagicWandIcon}
-      isLoading={isRunning}
+      isLoading={isLoading}
       onPress={addReorderLines}
     />
   );

@@ -1,79 +1,25 @@
-import { formatMoney } from '@domkrat/core/common/numberFormat';
-import {
-  goodsReceiptSchema,
-  type GoodsReceiptInput,
-  type SupplierOrder,
-} from '@domkrat/core/suppliers/schemas';
-import { listOutstandingLines } from '@domkrat/core/suppliers/supplierRules';
-import { calculateSupplyTotal } from '@domkrat/core/suppliers/supplyTotal';
-import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
-import { useFormExit } from '../../../common/useFormExit';
-import { useFormSubmit } from '../../../common/useFormSubmit';
+import type { ReactNode } from 'react';
 import { useRow } from '../../../sync/useCache';
 import { FormTextField, ScrollContent, StackScreen } from '../../../ui';
 import { UnconfirmedWriteNotice } from '../../../ui/UnconfirmedWriteNotice';
-import { useInvoiceCheck } from '../hooks/useInvoiceCheck';
-import { buildGoodsReceiptRequest, buildReturnRequest } from '../services/supplierRequests';
+import { useStockEntryForm, type StockEntryFormOptions } from '../hooks/useStockEntryForm';
+import { STOCK_ENTRY_LABELS } from '../model/supplierLabels';
 import { SupplyFormFooter } from './SupplyFormFooter';
 import { SupplyLinesEditor } from './SupplyLinesEditor';
 
-const FORM_VARIANTS = {
-  goods_receipt: {
-    title: 'Приход',
-    submitLabel: 'Принять на склад',
-    buildRequest: buildGoodsReceiptRequest,
-  },
-  return: {
-    title: 'Возврат поставщику',
-    submitLabel: 'Провести возврат',
-    buildRequest: buildReturnRequest,
-  },
-};
-
-interface Props {
-  type: keyof typeof FORM_VARIANTS;
-  supplierId: string;
-  order?: SupplierOrder;
-}
-
 /** The screen that posts a goods receipt or a return. */
-export function StockEntryForm({ type, supplierId, order }: Props): ReactNode {
-  const { title, submitLabel, buildRequest } = FORM_VARIANTS[type];
+export function StockEntryForm({ type, supplierId, order }: StockEntryFormOptions): ReactNode {
+  const { title, submitLabel } = STOCK_ENTRY_LABELS[type];
   const supplier = useRow('suppliers', supplierId);
-  const [expectedLines] = useState(() => (order ? listOutstandingLines(order) : []));
-  const { confirmInvoice, isChecking } = useInvoiceCheck();
-  const { sendWrite, isSending, unconfirmedWrite } = useMoneyWrite(
-    `supplier-${type}:${supplierId}`,
-  );
-
-  const form = useForm<GoodsReceiptInput>({
-    resolver: zodResolver(goodsReceiptSchema),
-    defaultValues: {
-      supplier_id: supplierId,
-      supplier_order_id: order?.id,
-      invoice_no: '',
-      comment: '',
-      lines: expectedLines,
-    },
-  });
-  const { control, handleSubmit, formState } = form;
-  const exitForm = useFormExit(formState.isDirty && !unconfirmedWrite);
-
-  async function postEntry(input: GoodsReceiptInput): Promise<unknown> {
-    const description = `${title} на ${formatMoney(calculateSupplyTotal(input.lines))}`;
-    return (await confirmInvoice(input)) && sendWrite(buildRequest(input), description);
-  }
-
-  const submitForm = useFormSubmit(handleSubmit, postEntry, () => exitForm());
+  const { form, expectedLines, unconfirmedWrite, submitForm, isSending, closeForm } =
+    useStockEntryForm({ type, supplierId, order });
+  const { control } = form;
 
   if (unconfirmedWrite) {
     return (
       <StackScreen title={title} subtitle={supplier?.name}>
         <ScrollContent>
-          <UnconfirmedWriteNotice write={unconfirmedWrite} onConfirmed={() => exitForm()} />
+          <UnconfirmedWriteNotice write={unconfirmedWrite} onConfirmed={closeForm} />
         </ScrollContent>
       </StackScreen>
     );
@@ -87,7 +33,7 @@ export function StockEntryForm({ type, supplierId, order }: Props): ReactNode {
         <SupplyFormFooter
           control={control}
           submitLabel={submitLabel}
-          isSending={isChecking || isSending}
+          isSending={isSending}
           onSubmit={submitForm}
         />
       }

@@ -1,5 +1,4 @@
 import { formatSignedMoney } from '@domkrat/core/common/numberFormat';
-import { PAYMENT_SOURCE_LABELS } from '@domkrat/core/shifts/schemas';
 import type { SupplierEntry, SupplierEntryType } from '@domkrat/core/suppliers/schemas';
 import {
   calculateDebtChange,
@@ -9,8 +8,11 @@ import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
 import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
+import { TruckIcon } from 'phosphor-react-native/src/icons/Truck';
 import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
 import type { ReactNode } from 'react';
+import { getPaymentSourceLabel } from '../../../common/enumLabels';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import type { Tone } from '../../../theme';
 import { ListCard, ListRow, Text, type IconComponent } from '../../../ui';
@@ -22,15 +24,17 @@ const ENTRY_ICONS: Record<SupplierEntryType, { icon: IconComponent; tone: Tone }
   payment: { icon: WalletIcon, tone: 'success' },
 };
 
+const DEFAULT_ICON = { icon: TruckIcon, tone: 'neutral' } as const;
+
 export function SupplierEntryRow({ entry }: { entry: SupplierEntry }): ReactNode {
   const navigation = useNavigation();
   const formatDateTime = useDateTimeFormatter();
-  const { icon, tone } = ENTRY_ICONS[entry.type];
+  const { icon, tone } = getEnumEntry(ENTRY_ICONS, entry.type, DEFAULT_ICON);
   const isEffective = isSupplierEntryReversible(entry);
 
   const details = compact([
     entry.invoice_no && `Накладная №\u00A0${entry.invoice_no}`,
-    entry.payment_source && PAYMENT_SOURCE_LABELS[entry.payment_source],
+    entry.payment_source && getPaymentSourceLabel(entry.payment_source),
     entry.reversed_at && 'Запись отменена',
     formatDateTime(entry.at),
   ]);

@@ -1,22 +1,13 @@
-import type { WriteRequest } from '@domkrat/core/api/buildRequest';
 import { phoneSchema } from '@domkrat/core/common/fieldSchemas';
 import { formatPhone } from '@domkrat/core/common/phone';
-import {
-  supplierFieldsSchema,
-  type Supplier,
-  type SupplierFields,
-} from '@domkrat/core/suppliers/schemas';
+import { supplierFieldsSchema, type Supplier } from '@domkrat/core/suppliers/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
-import { allowBlank, pickChangedFields } from '../../../common/formValues';
+import { allowBlank } from '../../../common/formValues';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { Button, FormTextField, Sheet } from '../../../ui';
-import {
-  buildCreateSupplierRequest,
-  buildUpdateSupplierRequest,
-} from '../services/supplierRequests';
+import { useSaveSupplierWrite } from '../hooks/useSupplierWrites';
 
 const formSchema = supplierFieldsSchema.extend({ phone: allowBlank(phoneSchema) });
 
@@ -26,20 +17,10 @@ interface Props {
   onClose: () => void;
 }
 
-function buildSaveRequest(supplier: Supplier | undefined, fields: SupplierFields): WriteRequest {
-  return supplier
-    ? buildUpdateSupplierRequest({
-        id: supplier.id,
-        changed_fields: pickChangedFields(fields, supplier),
-        base_revision: supplier.revision,
-      })
-    : buildCreateSupplierRequest(fields);
-}
-
 export function SupplierFormSheet({ onSaved, onClose, ...props }: Props): ReactNode {
   // The form keeps the row that it opened with, so a background sync changes nothing in it.
   const [supplier] = useState(props.supplier);
-  const { sendWrite, isSending } = useOnlineWrite<Supplier>();
+  const { sendWrite, isSending } = useSaveSupplierWrite(supplier);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
@@ -50,11 +31,7 @@ export function SupplierFormSheet({ onSaved, onClose, ...props }: Props): ReactN
     },
   });
 
-  const submitForm = useFormSubmit(
-    handleSubmit,
-    (fields) => sendWrite(buildSaveRequest(supplier, fields)),
-    ({ data }) => onSaved(data.id),
-  );
+  const submitForm = useFormSubmit(handleSubmit, sendWrite, ({ data }) => onSaved(data.id));
 
   return (
     <Sheet

@@ -6,10 +6,10 @@ import { calculateSupplyTotal } from '@domkrat/core/suppliers/supplyTotal';
 import { useNavigation } from '@react-navigation/native';
 import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
 import type { ReactNode } from 'react';
-import { useServerList } from '../../../api/legacy/useServerQuery';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation, useTable } from '../../../sync/useCache';
 import { ListCard, ListRow, PagedList, StateMessage } from '../../../ui';
+import { useSupplierOrderList } from '../hooks/useSupplierQueries';
 import { formatLineCount } from '../model/supplierLabels';
 import { SupplierOrderBadge } from './SupplierOrderBadge';
 
@@ -24,10 +24,7 @@ export function SupplierOrderList({ supplierId, header }: Props): ReactNode {
   const suppliers = useTable('suppliers');
   const { time_zone } = useOrganisation();
   const today = useToday();
-  const list = useServerList<SupplierOrder>(
-    '/supplier-orders',
-    supplierId ? { supplier_id: supplierId } : { is_open: true },
-  );
+  const list = useSupplierOrderList(supplierId);
 
   function describeOrder({ supplier_id, created_at, lines }: SupplierOrder): string {
     const date = formatRelativeDate(getLocalDate(created_at, time_zone), today);

@@ -1,7 +1,7 @@
 import type { SupplierOrder } from '@domkrat/core/suppliers/schemas';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { QueryContent, ScrollContent, StackScreen } from '../../../ui';
+import { useSupplierOrderQuery } from '../hooks/useSupplierQueries';
 
 interface Props {
   /** The title of the loading and error states. */
@@ -12,7 +12,7 @@ interface Props {
 }
 
 export function SupplierOrderLoader({ title, orderId, children }: Props): ReactNode {
-  const query = useServerQuery<SupplierOrder>(`/supplier-orders/${orderId}`);
+  const query = useSupplierOrderQuery(orderId);
   if (query.data) {
     return children(query.data);
   }

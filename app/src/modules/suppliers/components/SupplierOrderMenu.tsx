@@ -5,42 +5,17 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
-import { requestConfirmation } from '../../../stores/confirmationStore';
 import { ActionMenu } from '../../../ui';
-import { buildDeleteOrderRequest, buildUpdateOrderRequest } from '../services/supplierRequests';
+import { useSupplierOrderActions } from '../hooks/useSupplierOrderActions';
 
 /** For an order that is not received yet. */
 export function SupplierOrderMenu({ order }: { order: SupplierOrder }): ReactNode {
   const navigation = useNavigation();
-  const { sendWrite } = useOnlineWrite();
+  const { closeOrder, deleteOrder } = useSupplierOrderActions(order);
   const canEdit = isSupplierOrderEditable(order);
 
   function openOrderForm(): void {
     navigation.navigate('SupplierOrderForm', { supplierId: order.supplier_id, orderId: order.id });
-  }
-
-  async function closeOrder(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Закрыть заказ?',
-      message: 'Недовезённые товары больше не ждём. Долг не изменится.',
-      confirmLabel: 'Да, закрыть',
-    });
-    if (isConfirmed) {
-      await sendWrite(buildUpdateOrderRequest(order.id, { status: 'received' }));
-    }
-  }
-
-  async function deleteOrder(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: `Удалить заказ № ${order.number}?`,
-      message: 'Если поставщик уже получил его, предупредите об отмене.',
-      confirmLabel: 'Удалить',
-      isDestructive: true,
-    });
-    if (isConfirmed && (await sendWrite(buildDeleteOrderRequest(order.id)))) {
-      navigation.goBack();
-    }
   }
 
   return (

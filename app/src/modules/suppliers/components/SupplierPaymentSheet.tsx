@@ -1,24 +1,23 @@
 import { positiveAmountSchema } from '@domkrat/core/common/fieldSchemas';
-import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { supplierPaymentSchema, type Supplier } from '@domkrat/core/suppliers/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useMoneyWrite } from '../../../api/legacy/useMoneyWrite';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { FormMoneyField, FormTextField } from '../../../ui';
 import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
 import { PaymentSourceField } from '../../shifts/components/PaymentSourceField';
 import { reportTillError } from '../../shifts/components/reportTillError';
+import { useSupplierPaymentWrite } from '../hooks/useSupplierWrites';
 import { describeDebt } from '../model/supplierLabels';
-import { buildSupplierPaymentRequest } from '../services/supplierRequests';
 
 interface Props {
   supplier: Supplier;
   onClose: () => void;
 }
 
-export function SupplierPaymentSheet({ supplier: { id, name, debt }, onClose }: Props): ReactNode {
+export function SupplierPaymentSheet({ supplier, onClose }: Props): ReactNode {
+  const { id, debt } = supplier;
   const { control, handleSubmit, formState, setError } = useForm({
     resolver: zodResolver(supplierPaymentSchema),
     defaultValues: {
@@ -30,19 +29,11 @@ export function SupplierPaymentSheet({ supplier: { id, name, debt }, onClose }: 
   });
   const validAmount = positiveAmountSchema.safeParse(useWatch({ control, name: 'amount' })).data;
 
-  const moneyWrite = useMoneyWrite(`supplier-payment:${id}`, {
+  const moneyWrite = useSupplierPaymentWrite(supplier, {
     onError: (error) =>
       reportTillError(error, (message) => setError('payment_source', { message })),
   });
-  const submitForm = useFormSubmit(
-    handleSubmit,
-    (input) =>
-      moneyWrite.sendWrite(
-        buildSupplierPaymentRequest(input),
-        `Оплата поставщику «${name}» ${formatMoney(input.amount)}`,
-      ),
-    () => onClose(),
-  );
+  const submitForm = useFormSubmit(handleSubmit, moneyWrite.sendWrite, () => onClose());
 
   return (
     <MoneyFormSheet

@@ -1,6 +1,6 @@
-import { UNIT_LABELS } from '@domkrat/core/common/quantity';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactNode } from 'react';
+import { getUnitLabel } from '../../../common/enumLabels';
 import { useRow } from '../../../sync/useCache';
 import { Card, Column, FormMoneyField, FormNumberField, IconButton, Row, Text } from '../../../ui';
 import { formatItemDetails } from '../../stock/model/stockLabels';
@@ -37,7 +37,7 @@ export function SupplyLineCard({ control, index, itemId, onRemove }: Props): Rea
           control={control}
           name={`lines.${index}.qty`}
           label="Количество"
-          suffix={UNIT_LABELS[item?.unit ?? 'piece']}
+          suffix={getUnitLabel(item?.unit ?? 'piece')}
         />
         <FormMoneyField fill control={control} name={`lines.${index}.price`} label="Цена" />
       </Row>

@@ -1,11 +1,10 @@
-import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
-import { supplierEndpoints } from '@domkrat/core/suppliers/endpoints';
 import type { GoodsReceiptInput } from '@domkrat/core/suppliers/schemas';
 import { useAsyncAction } from '../../../common/useAsyncAction';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useSession } from '../../../session/SessionContext';
 import { requestConfirmation } from '../../../stores/confirmationStore';
+import { buildListSupplierEntriesRequest } from '../services/supplierRequests';
 
 interface InvoiceCheck {
   /** Resolves to true when the delivery note number is empty, new, or confirmed by the user. */
@@ -24,12 +23,7 @@ export function useInvoiceCheck(): InvoiceCheck {
     }
 
     const page = await runAction(() =>
-      api.sendRequest(
-        buildRequest(supplierEndpoints.listSupplierEntries, {
-          params: { id: supplier_id },
-          query: { invoice_no, limit: 1 },
-        }),
-      ),
+      api.sendRequest(buildListSupplierEntriesRequest(supplier_id, { invoice_no, limit: 1 })),
     );
     const duplicate = page?.data[0];
     if (!duplicate) {

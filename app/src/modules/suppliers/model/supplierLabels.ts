@@ -1,5 +1,6 @@
 import { formatCount, formatMoney } from '@domkrat/core/common/numberFormat';
 import type { SupplierEntry, SupplierEntryType } from '@domkrat/core/suppliers/schemas';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 
 const ENTRY_TITLES: Record<SupplierEntryType, string> = {
   goods_receipt: 'Приход',
@@ -13,8 +14,18 @@ const REVERSAL_TITLES: Record<SupplierEntryType, string> = {
   payment: 'Отмена оплаты',
 };
 
-export function getSupplierEntryTitle({ type, reversed_entry_id }: SupplierEntry): string {
-  return reversed_entry_id ? REVERSAL_TITLES[type] : ENTRY_TITLES[type];
+export const STOCK_ENTRY_LABELS = {
+  goods_receipt: { title: 'Приход', submitLabel: 'Принять на склад' },
+  return: { title: 'Возврат поставщику', submitLabel: 'Провести возврат' },
+};
+
+export function getSupplierEntryTitle({
+  type,
+  reversed_entry_id,
+}: Pick<SupplierEntry, 'type' | 'reversed_entry_id'>): string {
+  return reversed_entry_id
+    ? getEnumEntry(REVERSAL_TITLES, type, 'Отмена операции')
+    : getEnumEntry(ENTRY_TITLES, type, 'Другая операция');
 }
 
 export function describeDebt(debt: number): string {

@@ -1,11 +1,9 @@
-import type { Supplier, SupplierEntry } from '@domkrat/core/suppliers/schemas';
+import type { Supplier } from '@domkrat/core/suppliers/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
 import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useState, type ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
-import { useServerList } from '../../../api/legacy/useServerQuery';
 import { buildArchiveAction } from '../../../common/buildArchiveAction';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
@@ -23,7 +21,8 @@ import { SupplierFormSheet } from '../components/SupplierFormSheet';
 import { SupplierOrderList } from '../components/SupplierOrderList';
 import { SupplierPaymentSheet } from '../components/SupplierPaymentSheet';
 import { SupplierSummary } from '../components/SupplierSummary';
-import { buildUpdateSupplierRequest } from '../services/supplierRequests';
+import { useSupplierEntryList } from '../hooks/useSupplierQueries';
+import { useUpdateSupplierWrite } from '../hooks/useSupplierWrites';
 
 const TAB_OPTIONS = [
   { value: 'ledger', label: 'Расчёты' },
@@ -32,8 +31,8 @@ const TAB_OPTIONS = [
 
 function SupplierCard({ supplier }: { supplier: Supplier }): ReactNode {
   const navigation = useNavigation();
-  const { sendWrite } = useOnlineWrite();
-  const ledger = useServerList<SupplierEntry>(`/suppliers/${supplier.id}/entries`);
+  const { sendWrite } = useUpdateSupplierWrite();
+  const ledger = useSupplierEntryList(supplier.id);
   const [tab, setTab] = useState<'ledger' | 'orders'>('ledger');
   const [openSheet, setOpenSheet] = useState<'form' | 'payment' | null>(null);
 
@@ -48,7 +47,7 @@ function SupplierCard({ supplier }: { supplier: Supplier }): ReactNode {
       onPress: () => navigation.navigate('SupplierReturn', { supplierId: supplier.id }),
     },
     { label: 'Изменить данные', icon: PencilSimpleIcon, onPress: () => setOpenSheet('form') },
-    buildArchiveAction(supplier, (patch) => sendWrite(buildUpdateSupplierRequest(patch))),
+    buildArchiveAction(supplier, sendWrite),
   ];
   const header = (
     <>

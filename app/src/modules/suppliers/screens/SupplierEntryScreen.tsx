@@ -1,8 +1,7 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
-import { PAYMENT_SOURCE_LABELS } from '@domkrat/core/shifts/schemas';
 import type { SupplierEntry } from '@domkrat/core/suppliers/schemas';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../api/legacy/useServerQuery';
+import { getPaymentSourceLabel } from '../../../common/enumLabels';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
@@ -18,6 +17,7 @@ import {
 } from '../../../ui';
 import { ReverseSupplierEntryButton } from '../components/ReverseSupplierEntryButton';
 import { SupplyLinesSection } from '../components/SupplyLinesSection';
+import { useSupplierEntryQuery } from '../hooks/useSupplierQueries';
 import { describeDebt, getSupplierEntryTitle } from '../model/supplierLabels';
 
 function EntryDetails({ entry }: { entry: SupplierEntry }): ReactNode {
@@ -37,7 +37,7 @@ function EntryDetails({ entry }: { entry: SupplierEntry }): ReactNode {
       <Card>
         {!!entry.invoice_no && <ValueRow label="Накладная" value={`№ ${entry.invoice_no}`} />}
         {entry.payment_source && (
-          <ValueRow label="Откуда деньги" value={PAYMENT_SOURCE_LABELS[entry.payment_source]} />
+          <ValueRow label="Откуда деньги" value={getPaymentSourceLabel(entry.payment_source)} />
         )}
         <ValueRow label="Когда" value={formatDateTime(entry.at)} />
         {author && <ValueRow label="Сотрудник" value={author.name} />}
@@ -51,7 +51,7 @@ function EntryDetails({ entry }: { entry: SupplierEntry }): ReactNode {
 
 export function SupplierEntryScreen(): ReactNode {
   const { entryId } = useRouteParams('SupplierEntry');
-  const query = useServerQuery<SupplierEntry>(`/supplier-entries/${entryId}`);
+  const query = useSupplierEntryQuery(entryId);
   const supplier = useRow('suppliers', query.data?.supplier_id);
 
   return (

@@ -1,14 +1,13 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { useNavigation } from '@react-navigation/native';
-import { partition, sumBy } from 'es-toolkit';
 import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
 import { TruckIcon } from 'phosphor-react-native/src/icons/Truck';
 import { useState, type ReactNode } from 'react';
-import { useRows } from '../../../sync/useCache';
 import { ChipGroup, FigureCard, FloatingButton, StackScreen, StateMessage } from '../../../ui';
 import { SupplierFormSheet } from '../components/SupplierFormSheet';
 import { SupplierList } from '../components/SupplierList';
 import { SupplierOrderList } from '../components/SupplierOrderList';
+import { useSuppliers } from '../hooks/useSuppliers';
 
 const TAB_OPTIONS = [
   { value: 'active', label: 'Все' },
@@ -21,12 +20,8 @@ export function SupplierListScreen(): ReactNode {
   const [tab, setTab] = useState<'active' | 'orders' | 'archived'>('active');
   const [isFormOpen, setIsFormOpen] = useState(false);
 
-  const [archivedSuppliers, activeSuppliers] = partition(
-    useRows('suppliers'),
-    ({ archived }) => archived,
-  );
+  const { activeSuppliers, archivedSuppliers, totalDebt } = useSuppliers();
   const hasSuppliers = activeSuppliers.length > 0;
-  const totalDebt = sumBy(activeSuppliers, ({ debt }) => Math.max(debt, 0));
 
   function openNewSupplier(supplierId: string): void {
     setIsFormOpen(false);

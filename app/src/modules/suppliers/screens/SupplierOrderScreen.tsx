@@ -1,11 +1,9 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
-import type { SupplierEntry, SupplierOrder } from '@domkrat/core/suppliers/schemas';
+import type { SupplierOrder } from '@domkrat/core/suppliers/schemas';
 import { calculateSupplyTotal } from '@domkrat/core/suppliers/supplyTotal';
 import { useNavigation } from '@react-navigation/native';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import type { ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
-import { useServerList } from '../../../api/legacy/useServerQuery';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useOrganisation, useRow, useTable } from '../../../sync/useCache';
@@ -16,9 +14,10 @@ import { SupplierOrderBadge } from '../components/SupplierOrderBadge';
 import { SupplierOrderLoader } from '../components/SupplierOrderLoader';
 import { SupplierOrderMenu } from '../components/SupplierOrderMenu';
 import { SupplyLinesSection } from '../components/SupplyLinesSection';
+import { useDeliveryList } from '../hooks/useSupplierQueries';
+import { useUpdateSupplierOrderWrite } from '../hooks/useSupplierWrites';
 import { formatLineCount } from '../model/supplierLabels';
 import { buildSupplierOrderDocument } from '../model/supplierOrderDocument';
-import { buildUpdateOrderRequest } from '../services/supplierRequests';
 
 interface Props {
   order: SupplierOrder;
@@ -26,14 +25,14 @@ interface Props {
 
 function NextStepButton({ order }: Props): ReactNode {
   const navigation = useNavigation();
-  const { sendWrite, isSending } = useOnlineWrite();
+  const { sendWrite, isSending } = useUpdateSupplierOrderWrite(order.id);
 
   return order.status === 'draft' ? (
     <Button
       label="Отметить отправленным"
       size="large"
       isLoading={isSending}
-      onPress={() => sendWrite(buildUpdateOrderRequest(order.id, { status: 'sent' }))}
+      onPress={() => sendWrite({ status: 'sent' })}
     />
   ) : (
     <Button
@@ -47,10 +46,7 @@ function NextStepButton({ order }: Props): ReactNode {
 }
 
 function DeliveriesSection({ order }: Props): ReactNode {
-  const { rows = [] } = useServerList<SupplierEntry>(`/suppliers/${order.supplier_id}/entries`, {
-    supplier_order_id: order.id,
-    limit: 200,
-  });
+  const { rows = [] } = useDeliveryList(order);
 
   return (
     rows.length > 0 && (

@@ -1,48 +1,55 @@
-import type { WriteRequest } from '@domkrat/core/api/buildRequest';
+import {
+  buildRequest,
+  type ListRequest,
+  type ReadRequest,
+  type WriteRequest,
+} from '@domkrat/core/api/buildRequest';
+import { supplierEndpoints } from '@domkrat/core/suppliers/endpoints';
 import type {
   CreateSupplierInput,
   GoodsReceiptInput,
-  SupplierOrderChanges,
+  Supplier,
+  SupplierEntry,
+  SupplierEntryQuery,
   SupplierPaymentInput,
   SupplyDocumentInput,
   UpdateSupplierInput,
 } from '@domkrat/core/suppliers/schemas';
 
-export function buildCreateSupplierRequest(body: CreateSupplierInput): WriteRequest {
-  return { method: 'post', path: '/suppliers', body };
+export function buildCreateSupplierRequest(body: CreateSupplierInput): WriteRequest<Supplier> {
+  return buildRequest(supplierEndpoints.createSupplier, { body });
 }
 
 export function buildUpdateSupplierRequest({
   id,
   ...body
-}: UpdateSupplierInput & { id: string }): WriteRequest {
-  return { method: 'patch', path: `/suppliers/${id}`, body };
+}: UpdateSupplierInput & { id: string }): WriteRequest<Supplier> {
+  return buildRequest(supplierEndpoints.updateSupplier, { params: { id }, body });
 }
 
-export function buildCreateOrderRequest(body: SupplyDocumentInput): WriteRequest {
-  return { method: 'post', path: '/supplier-orders', body };
+export function buildListSupplierEntriesRequest(
+  supplierId: string,
+  query: Partial<SupplierEntryQuery> = {},
+): ListRequest<SupplierEntry> {
+  return buildRequest(supplierEndpoints.listSupplierEntries, { params: { id: supplierId }, query });
 }
 
-export function buildUpdateOrderRequest(id: string, changes: SupplierOrderChanges): WriteRequest {
-  return { method: 'patch', path: `/supplier-orders/${id}`, body: { changed_fields: changes } };
-}
-
-export function buildDeleteOrderRequest(id: string): WriteRequest {
-  return { method: 'delete', path: `/supplier-orders/${id}` };
+export function buildGetSupplierEntryRequest(id: string): ReadRequest<SupplierEntry> {
+  return buildRequest(supplierEndpoints.getSupplierEntry, { params: { id } });
 }
 
 export function buildGoodsReceiptRequest(body: GoodsReceiptInput): WriteRequest {
-  return { method: 'post', path: '/goods-receipts', body };
+  return buildRequest(supplierEndpoints.receiveGoods, { body });
 }
 
-export function buildReturnRequest(body: SupplyDocumentInput): WriteRequest {
-  return { method: 'post', path: '/supplier-returns', body };
+export function buildSupplierReturnRequest(body: SupplyDocumentInput): WriteRequest {
+  return buildRequest(supplierEndpoints.returnGoods, { body });
 }
 
 export function buildSupplierPaymentRequest(body: SupplierPaymentInput): WriteRequest {
-  return { method: 'post', path: '/supplier-payments', body };
+  return buildRequest(supplierEndpoints.paySupplier, { body });
 }
 
 export function buildReverseSupplierEntryRequest(id: string): WriteRequest {
-  return { method: 'post', path: `/supplier-entries/${id}/reverse` };
+  return buildRequest(supplierEndpoints.reverseSupplierEntry, { params: { id } });
 }

@@ -2,8 +2,6 @@ import type { DeviceSession, Employee } from '@domkrat/core/employees/schemas';
 import { DeviceMobileIcon } from 'phosphor-react-native/src/icons/DeviceMobile';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import type { ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
-import { useServerQuery } from '../../../api/legacy/useServerQuery';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { requestConfirmation } from '../../../stores/confirmationStore';
 import { showToast } from '../../../stores/toastStore';
@@ -17,7 +15,8 @@ import {
   Section,
   Text,
 } from '../../../ui';
-import { buildSignOutDeviceRequest } from '../../employees/services/employeeRequests';
+import { useDevicesQuery } from '../../employees/hooks/useEmployeeQueries';
+import { useSignOutDeviceWrite } from '../../employees/hooks/useEmployeeWrites';
 
 interface Props {
   employee: Employee;
@@ -26,7 +25,7 @@ interface Props {
 
 function DeviceRow({ employee, canSignOut, device }: Props & { device: DeviceSession }): ReactNode {
   const formatDateTime = useDateTimeFormatter();
-  const { sendWrite, isSending } = useOnlineWrite();
+  const { sendWrite, isSending } = useSignOutDeviceWrite(employee.id, device.id);
   const deviceName = device.device_name || 'Неизвестное устройство';
   const versionLine = device.app_version && `\nВерсия приложения ${device.app_version}`;
 
@@ -37,7 +36,7 @@ function DeviceRow({ employee, canSignOut, device }: Props & { device: DeviceSes
       confirmLabel: 'Отключить',
       isDestructive: true,
     });
-    if (isConfirmed && (await sendWrite(buildSignOutDeviceRequest(employee.id, device.id)))) {
+    if (isConfirmed && (await sendWrite())) {
       showToast('success', 'Устройство отключено');
     }
   }
@@ -63,7 +62,7 @@ function DeviceRow({ employee, canSignOut, device }: Props & { device: DeviceSes
 }
 
 export function DevicesSection(props: Props): ReactNode {
-  const devicesQuery = useServerQuery<DeviceSession[]>(`/employees/${props.employee.id}/devices`);
+  const devicesQuery = useDevicesQuery(props.employee.id);
 
   return (
     <Section title="Устройства">

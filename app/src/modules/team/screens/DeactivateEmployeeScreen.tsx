@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useHasPermission, useRow } from '../../../sync/useCache';
 import { Button, MissingRecordScreen, Notice, ScrollContent, StackScreen } from '../../../ui';
-import { buildUpdateEmployeeRequest } from '../../employees/services/employeeRequests';
+import { useUpdateEmployeeWrite } from '../../employees/hooks/useEmployeeWrites';
 import { FinalPayCard } from '../components/FinalPayCard';
 import { OpenWorkSections } from '../components/OpenWorkSections';
 
@@ -13,13 +12,13 @@ export function DeactivateEmployeeScreen(): ReactNode {
   const { employeeId } = useRouteParams('DeactivateEmployee');
   const employee = useRow('employees', employeeId);
   const canViewPay = useHasPermission('payroll.manage');
-  const { sendWrite, isSending } = useOnlineWrite();
+  const { sendWrite, isSending } = useUpdateEmployeeWrite(employeeId);
   if (!employee) {
     return <MissingRecordScreen title="Сотрудник" />;
   }
 
   async function deactivateEmployee(): Promise<void> {
-    if (await sendWrite(buildUpdateEmployeeRequest(employeeId, { active: false }))) {
+    if (await sendWrite({ active: false })) {
       navigation.goBack();
     }
   }

@@ -1,13 +1,12 @@
 import { formatMoney, formatNumber } from '@domkrat/core/common/numberFormat';
 import { formatPhone } from '@domkrat/core/common/phone';
 import { canManageEmployee } from '@domkrat/core/employees/permissionGrants';
-import { ROLE_LABELS } from '@domkrat/core/employees/permissions';
 import type { Employee } from '@domkrat/core/employees/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { UserMinusIcon } from 'phosphor-react-native/src/icons/UserMinus';
 import type { ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
+import { getRoleLabel } from '../../../common/enumLabels';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useCurrentEmployee, useHasPermission, useRow } from '../../../sync/useCache';
 import {
@@ -27,7 +26,7 @@ import {
   Text,
   ValueRow,
 } from '../../../ui';
-import { buildUpdateEmployeeRequest } from '../../employees/services/employeeRequests';
+import { useUpdateEmployeeWrite } from '../../employees/hooks/useEmployeeWrites';
 import { DevicesSection } from '../components/DevicesSection';
 import { PermissionSummary } from '../components/PermissionSummary';
 
@@ -36,7 +35,7 @@ interface Props {
 }
 
 function ReactivationNotice({ employee }: Props): ReactNode {
-  const { sendWrite, isSending } = useOnlineWrite();
+  const { sendWrite, isSending } = useUpdateEmployeeWrite(employee.id);
   const canManage = canManageEmployee(useCurrentEmployee(), employee);
 
   return (
@@ -46,7 +45,7 @@ function ReactivationNotice({ employee }: Props): ReactNode {
           label="Вернуть доступ"
           variant="outlined"
           isLoading={isSending}
-          onPress={() => sendWrite(buildUpdateEmployeeRequest(employee.id, { active: true }))}
+          onPress={() => sendWrite({ active: true })}
         />
       )}
     </Notice>
@@ -110,7 +109,7 @@ export function EmployeeCardScreen(): ReactNode {
   return (
     <StackScreen
       title={employee.name}
-      subtitle={ROLE_LABELS[employee.role]}
+      subtitle={getRoleLabel(employee.role)}
       footer={
         canManage && (
           <Button

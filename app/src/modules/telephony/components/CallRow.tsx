@@ -6,9 +6,7 @@ import { PhoneIncomingIcon } from 'phosphor-react-native/src/icons/PhoneIncoming
 import { PhoneOutgoingIcon } from 'phosphor-react-native/src/icons/PhoneOutgoing';
 import { PhoneXIcon } from 'phosphor-react-native/src/icons/PhoneX';
 import type { ReactNode } from 'react';
-import { useOnlineWrite } from '../../../api/legacy/useOnlineWrite';
 import { useDateTimeFormatter } from '../../../common/useNow';
-import { showToast } from '../../../stores/toastStore';
 import { useRows } from '../../../sync/useCache';
 import type { Tone } from '../../../theme';
 import {
@@ -20,8 +18,8 @@ import {
   Row,
   type IconComponent,
 } from '../../../ui';
+import { useCallReturn } from '../hooks/useCallReturn';
 import { findCaller, formatCallerPhone } from '../model/callers';
-import { buildSetReturnedRequest } from '../services/callRequests';
 
 interface Props {
   call: Call;
@@ -52,22 +50,13 @@ function formatCallDuration(seconds: number): string {
 export function CallRow({ call, needsReturn, onPress }: Props): ReactNode {
   const formatDateTime = useDateTimeFormatter();
   const client = findCaller(useRows('clients'), call.phone);
-  const { sendWrite, isSending } = useOnlineWrite();
+  const { markReturned, isSending } = useCallReturn(call.id);
   const { label, icon, tone } = getCallAppearance(call);
   const subtitle = joinDetails([
     label,
     formatDateTime(call.started_at),
     call.status === 'answered' && formatCallDuration(call.duration_seconds),
   ]);
-
-  async function markReturned(): Promise<void> {
-    if (await sendWrite(buildSetReturnedRequest(call.id, true))) {
-      showToast('success', 'Отметили, что перезвонили', undefined, {
-        label: 'Отменить',
-        onPress: () => sendWrite(buildSetReturnedRequest(call.id, false)),
-      });
-    }
-  }
 
   return (
     <ListCard>

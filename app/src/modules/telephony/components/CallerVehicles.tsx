@@ -7,6 +7,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { orderBy, sortBy } from 'es-toolkit';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useRow, useRows } from '../../../sync/useCache';
 import { Badge, Column, Icon, PressableView, Row, Text } from '../../../ui';
 import { PlateBadge } from '../../clients/components/PlateBadge';
@@ -54,7 +55,10 @@ function ActiveOrderLine({
         <Column fill gap={6}>
           {vehicle && <VehicleLine vehicle={vehicle} />}
           <Row wrap>
-            <Badge label={statusLabel} tone={ORDER_STATUS_TONES[order.status]} />
+            <Badge
+              label={statusLabel}
+              tone={getEnumEntry(ORDER_STATUS_TONES, order.status, 'neutral')}
+            />
             <Text variant="detail" color="secondary">
               {joinDetails([
                 `Заказ ${formatOrderNumber(order)}`,

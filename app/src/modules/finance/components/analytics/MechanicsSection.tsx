@@ -4,7 +4,6 @@ import type { MechanicOutput } from '@domkrat/core/finance/analyticsSchemas';
 import type { DateRange } from '@domkrat/core/finance/dateRanges';
 import { getWorkloadPercent } from '@domkrat/core/schedule/workload';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../../api/legacy/useServerQuery';
 import {
   Avatar,
   Card,
@@ -15,6 +14,7 @@ import {
   Section,
   Text,
 } from '../../../../ui';
+import { useMechanicOutputsQuery } from '../../hooks/useReportQueries';
 
 function MechanicRow({ output }: { output: MechanicOutput }): ReactNode {
   const { name, service_sales, service_count, booked_minutes, working_minutes } = output;
@@ -47,7 +47,7 @@ function MechanicRow({ output }: { output: MechanicOutput }): ReactNode {
 }
 
 export function MechanicsSection({ range }: { range: DateRange }): ReactNode {
-  const query = useServerQuery<MechanicOutput[]>('/reports/mechanics', range);
+  const query = useMechanicOutputsQuery(range);
 
   return (
     <Section title="Выработка механиков">

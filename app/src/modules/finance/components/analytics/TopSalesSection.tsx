@@ -3,8 +3,8 @@ import type { TopSale, TopSalesQuery } from '@domkrat/core/finance/analyticsSche
 import type { DateRange } from '@domkrat/core/finance/dateRanges';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useServerQuery } from '../../../../api/legacy/useServerQuery';
 import { Card, ListCard, ListRow, QueryContent, Section, Text } from '../../../../ui';
+import { useTopSalesQuery } from '../../hooks/useReportQueries';
 
 interface Props {
   title: string;
@@ -19,7 +19,7 @@ function describeSale({ qty, unit, amount, margin = amount }: TopSale): string {
 
 export function TopSalesSection({ title, kind, range }: Props): ReactNode {
   const navigation = useNavigation();
-  const query = useServerQuery<TopSale[]>('/reports/top-sales', { ...range, kind });
+  const query = useTopSalesQuery({ ...range, kind });
 
   function renderSale(sale: TopSale): ReactNode {
     const itemId = kind === 'goods' ? sale.catalogue_id : null;

@@ -8,7 +8,6 @@ import { useOrganisation } from '../../../../sync/useCache';
 import { Button, Row, Text } from '../../../../ui';
 import { OrderMessageSheet } from '../../../messages/components/OrderMessageSheet';
 import { useLastOrderMessage } from '../../../messages/hooks/useLastOrderMessage';
-import { buildReminderRequest } from '../../../messages/services/messageRequests';
 import type { OrderWithPlan } from '../../model/openPlans';
 
 /** Shows the plan's last reminder and, outside the 3-day limit, the button that sends another. */
@@ -53,7 +52,6 @@ export function InstalmentReminderRow({ order }: { order: OrderWithPlan }): Reac
           order={order}
           template="instalment_reminder"
           values={buildInstalmentValues(order.instalment_plan, today)}
-          request={buildReminderRequest(order.id)}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

@@ -1,0 +1,19 @@
+import type { Campaign } from '@domkrat/core/marketing/winbackSchemas';
+import { type OnlineWrite, useOnlineWrite } from '../../../api/useOnlineWrite';
+import {
+  buildCreateCampaignRequest,
+  buildMarkHandledRequest,
+  buildSaveWinbackDaysRequest,
+} from '../services/marketingRequests';
+
+export function useHandleReviewWrite(reviewId: string): OnlineWrite<{ note: string }> {
+  return useOnlineWrite(({ note }) => buildMarkHandledRequest(reviewId, note));
+}
+
+export function useWinbackDaysWrite(): OnlineWrite<{ winback_days: number }> {
+  return useOnlineWrite(({ winback_days }) => buildSaveWinbackDaysRequest(winback_days));
+}
+
+export function useCreateCampaignWrite(): OnlineWrite<string[], Campaign> {
+  return useOnlineWrite(buildCreateCampaignRequest);
+}

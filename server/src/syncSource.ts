@@ -1,9 +1,8 @@
-import { addMilliseconds, DAY_MS } from '@domkrat/core/common/localTime';
 import type { PermissionRequirement } from '@domkrat/core/employees/permissions';
 import { CACHE_RETENTION_DAYS } from '@domkrat/core/sync/schemas';
 import type { SyncedRow, SyncedTableName } from '@domkrat/core/sync/syncedTables';
-import type { SQL } from 'drizzle-orm';
-import type { EmployeeContext, TenantContext } from './context';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { EmployeeContext } from './context';
 import type { TenantKeyColumns } from './database/columns';
 
 interface TableSyncSource<Name extends SyncedTableName> {
@@ -12,8 +11,13 @@ interface TableSyncSource<Name extends SyncedTableName> {
   keyColumns: TenantKeyColumns;
   /** Without it the employee receives nothing from this table. */
   permission?: PermissionRequirement;
-  /** Limits the first sync. Later syncs return every changed row. */
+  /** Limits the first sync by anything except age. Later syncs return every changed row. */
   matchCachedRows?: (context: EmployeeContext) => SQL | undefined;
+  /**
+   * The retention rule: the instant at which a row leaves the cached set, or null to keep it. The
+   * first sync skips expired rows, and the phone evicts a row after its `cached_until`.
+   */
+  selectCacheExpiry?: (context: EmployeeContext) => SQL;
   /** Omits rows and fields that the employee may not see. An omitted row is sent as deleted. */
   loadRows: (context: EmployeeContext, ids: string[]) => Promise<SyncedRow<Name>[]>;
 }
@@ -21,7 +25,7 @@ interface TableSyncSource<Name extends SyncedTableName> {
 /** Defines how `GET /sync` reads one table. */
 export type SyncSource = { [Name in SyncedTableName]: TableSyncSource<Name> }[SyncedTableName];
 
-/** Returns the instant from which finished records belong to the cached set. */
-export function getRetentionStart(context: TenantContext): string {
-  return addMilliseconds(context.now, -CACHE_RETENTION_DAYS * DAY_MS);
+/** The cache expiry of a record that finished at `finishedAt`; null when that is null. */
+export function addRetentionPeriod(finishedAt: SQLWrapper): SQL {
+  return sql`(${finishedAt} + make_interval(days => ${CACHE_RETENTION_DAYS}))`;
 }

@@ -63,6 +63,26 @@ describe('deleteUnreferencedMedia', () => {
     expect(await listStoredIds()).toEqual([photoId]);
   });
 
+  it.each(['text', 'uuid'])('keeps a file that only a new %s[] column lists', async (type) => {
+    const { pool } = server.services;
+    await pool.query(`create table inspections_${type} (org_id uuid, damage_photos ${type}[])`);
+    await pool.query(`insert into inspections_${type} values ($1, $2)`, [orgId, [photoId]]);
+
+    await advanceDays(91);
+
+    expect(await listStoredIds()).toEqual([photoId]);
+  });
+
+  it('has no media column to miss: each one is an array of ids', async () => {
+    const { rows } = await server.services.pool.query(`
+      select table_name, column_name from information_schema.columns
+      where table_schema = 'public' and udt_name not in ('_text', '_uuid', 'bool', 'int4', 'int8')
+        and column_name ~ '(^|_)(photo|image|video|media|logo|avatar|attachment)s?(_ids?)?$'
+    `);
+
+    expect(rows).toEqual([]);
+  });
+
   it('counts the grace period from the removal of the last reference', async () => {
     const item = await createTestItem(director);
     await attachPhoto(`/items/${item.id}`);

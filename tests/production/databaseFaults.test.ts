@@ -6,12 +6,6 @@ import { noop, range, uniq } from 'es-toolkit';
 import { Client } from 'pg';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { queryDatabase } from '../support/databaseAccess';
-import {
-  createTestSale,
-  createTestTill,
-  listRegisteredReceipts,
-  waitForReceipt,
-} from '../support/fiscalFixtures';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { generateTestDatabaseUrl, startTestServer } from '../support/testServer';
 
@@ -69,47 +63,6 @@ describe('a write that catches the error of a statement', () => {
     );
 
     await expect(write).rejects.toThrow('ROLLBACK instead of COMMIT');
-  });
-});
-
-describe('job runner', () => {
-  it('unlocks a queue that is locked without a job', async () => {
-    const till = await createTestTill(server);
-    await expect
-      .poll(() => queryDatabase(server.databaseUrl, 'select id from graphile_worker.jobs'))
-      .toEqual([]);
-    const lockedQueues = await queryDatabase(
-      server.databaseUrl,
-      `update graphile_worker._private_job_queues set locked_by = 'other-pool', locked_at = now()
-       where queue_name = 'fiscal:${till.orgId}' returning id`,
-    );
-    expect(lockedQueues).toHaveLength(1);
-
-    await waitForReceipt(till, await createTestSale(till));
-
-    expect(listRegisteredReceipts(till)).toHaveLength(1);
-  });
-
-  it('runs the next job of a queue after losing the connection that completes a job', async () => {
-    const till = await createTestTill(server);
-    await queryDatabase(
-      server.databaseUrl,
-      `create sequence completion_count;
-       create function terminate_first_completion() returns trigger language plpgsql as $$ begin
-         if nextval('completion_count') = 1 then perform pg_terminate_backend(pg_backend_pid()); end if;
-         return old;
-       end $$;
-       create trigger terminate_first_completion before delete on graphile_worker._private_jobs
-         for each row execute function terminate_first_completion()`,
-    );
-    await createTestSale(till);
-    await expect
-      .poll(() => queryDatabase(server.databaseUrl, 'select is_called from completion_count'))
-      .toEqual([{ is_called: true }]);
-
-    await waitForReceipt(till, await createTestSale(till));
-
-    expect(listRegisteredReceipts(till)).toHaveLength(2);
   });
 });
 

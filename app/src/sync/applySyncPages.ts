@@ -1,11 +1,10 @@
-import { addMilliseconds, DAY_MS } from '@domkrat/core/common/localTime';
-import { CACHE_RETENTION_DAYS, type SyncPage } from '@domkrat/core/sync/schemas';
+import { addMilliseconds } from '@domkrat/core/common/localTime';
+import type { CachedRow, SyncPage } from '@domkrat/core/sync/schemas';
 import { SYNCED_TABLE_NAMES, type SyncedTableName } from '@domkrat/core/sync/syncedTables';
 import type { ChangedIds } from './cacheStorage';
-import { evictionRules } from './evictionRules';
 import { mentionsId, type Operation } from './operation';
 import type { Cache } from './syncState';
-import { listRows, TablesDraft, type Tables } from './tables';
+import { TablesDraft } from './tables';
 
 export interface CacheUpdate {
   cache: Cache;
@@ -44,32 +43,20 @@ export function applySyncPages(baseCache: Cache, pages: SyncPage[]): CacheUpdate
   return { cache, changedIds };
 }
 
-function listExpiredIds<Name extends SyncedTableName>(
-  tables: Tables,
-  name: Name,
-  retentionStart: string,
-): string[] {
-  const isExpired = evictionRules[name];
-  if (!isExpired) {
-    return [];
-  }
-
-  return listRows(tables[name])
-    .filter((row) => isExpired(row, retentionStart))
+function listExpiredIds(table: ReadonlyMap<string, CachedRow>, serverTime: string): string[] {
+  return [...table.values()]
+    .filter(({ cached_until }) => cached_until !== undefined && cached_until < serverTime)
     .map((row) => row.id);
 }
 
 /** Removes the rows that have left the cached set and that no operation refers to. */
 export function evictExpiredRows(cache: Cache, operations: readonly Operation[]): CacheUpdate {
-  const retentionStart = addMilliseconds(
-    Date.now() + cache.clockOffsetMs,
-    -CACHE_RETENTION_DAYS * DAY_MS,
-  );
+  const serverTime = addMilliseconds(Date.now(), cache.clockOffsetMs);
   const draft = new TablesDraft(cache.tables);
   const changedIds: ChangedIds = {};
 
   for (const name of SYNCED_TABLE_NAMES) {
-    const ids = listExpiredIds(cache.tables, name, retentionStart).filter(
+    const ids = listExpiredIds(cache.tables[name], serverTime).filter(
       (id) => !operations.some((operation) => mentionsId(operation, id)),
     );
     ids.forEach((id) => draft.deleteRow(name, id));

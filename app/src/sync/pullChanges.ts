@@ -1,3 +1,4 @@
+import { CACHE_SCHEMA_HASH } from './cacheSchemaHash';
 import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import { syncEndpoints } from '@domkrat/core/sync/endpoints';
@@ -18,11 +19,12 @@ export interface PullSignals {
 }
 
 async function fetchPages(
-  { api, store }: SyncContext,
+  { api }: SyncContext,
+  cursor: string | null,
   { stopSignal, longPollSignal }: PullSignals,
 ): Promise<{ pages: SyncPage[]; lastPage: SyncPage }> {
   const query = {
-    since: store.getState().cache.cursor ?? undefined,
+    since: cursor ?? undefined,
     timeout_seconds: longPollSignal ? MAX_LONG_POLL_SECONDS : 0,
   };
   let lastPage = await api.readData(
@@ -52,16 +54,18 @@ function measureClockOffset(page: SyncPage, previousOffsetMs: number): number {
 export async function pullChanges(context: SyncContext, signals: PullSignals): Promise<void> {
   const { store, storage, employeeId } = context;
   const previousCache = store.getState().cache;
+  // The cache of another app version can lack a table. It stays readable until it is replaced.
+  const cursor = previousCache.schemaHash === CACHE_SCHEMA_HASH ? previousCache.cursor : null;
 
-  const { pages, lastPage } = await fetchPages(context, signals);
+  const { pages, lastPage } = await fetchPages(context, cursor, signals);
   const clockOffsetMs = measureClockOffset(lastPage, previousCache.clockOffsetMs);
   const isUnchanged =
-    lastPage.cursor === previousCache.cursor && clockOffsetMs === previousCache.clockOffsetMs;
+    lastPage.cursor === cursor && clockOffsetMs === previousCache.clockOffsetMs;
   if (isUnchanged || signals.stopSignal.aborted) {
     return;
   }
 
-  const isFullSync = previousCache.cursor === null || pages.some((page) => page.reset_required);
+  const isFullSync = cursor === null || pages.some((page) => page.reset_required);
   const baseCache = isFullSync ? createEmptyCache() : previousCache;
   const { cache, changedIds } = applySyncPages({ ...baseCache, clockOffsetMs }, pages);
 

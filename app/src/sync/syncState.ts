@@ -1,3 +1,4 @@
+import { CACHE_SCHEMA_HASH } from './cacheSchemaHash';
 import type { WriteRequest } from '@domkrat/core/api/buildRequest';
 import type { WriteResponse } from '@domkrat/core/api/envelope';
 import type { RevenueByDate } from '@domkrat/core/dashboard/schemas';
@@ -10,6 +11,8 @@ import { createEmptyTables, type Tables } from './tables';
 /** The server's data as of `revision`. */
 export interface Cache {
   tables: Tables;
+  /** The `CACHE_SCHEMA_HASH` of the app that ran the last full sync. */
+  schemaHash: string;
   /** Null before the first sync. */
   cursor: string | null;
   revision: number;
@@ -59,6 +62,7 @@ export interface SyncContext extends SyncDependencies {
 export function createEmptyCache(): Cache {
   return {
     tables: createEmptyTables(),
+    schemaHash: CACHE_SCHEMA_HASH,
     cursor: null,
     revision: 0,
     revenueByDate: null,

@@ -13,6 +13,12 @@ export const syncQuerySchema = z.object({
   timeout_seconds: z.coerce.number().min(0).max(MAX_LONG_POLL_SECONDS).default(0),
 });
 
+export interface CachedRow {
+  id: string;
+  /** The instant after which the phone evicts the row. A row without it stays. */
+  cached_until?: string;
+}
+
 export type SyncChanges = { [Name in SyncedTableName]?: SyncedRow<Name>[] };
 
 export interface SyncPage {
@@ -30,7 +36,7 @@ export interface SyncPage {
 
 // `mapValues` widens every value to the union of all row schemas, which the assertion narrows again.
 const syncChangesSchema = z.object(
-  mapValues(syncedTableSchemas, (rowSchema) => z.array(rowSchema).optional()),
+  mapValues(syncedTableSchemas, (rowSchema) => z.array(z.object({ ...rowSchema.shape, cached_until: z.string().optional() })).optional()),
 ) as z.ZodType<SyncChanges>;
 
 export const syncPageSchema = z.object({

@@ -10,13 +10,9 @@ import {
   type PrimaryKeyBuilder,
 } from 'drizzle-orm/pg-core';
 
-/** Converts `2027-01-08 05:00:00.12+00`. Slicing is much faster than parsing a Date. */
-function convertToIsoText(text: string): string {
-  if (!text.endsWith('+00')) {
-    return new Date(text).toISOString();
-  }
-  const milliseconds = text.slice(20, -3).padEnd(3, '0').slice(0, 3);
-  return `${text.slice(0, 10)}T${text.slice(11, 19)}.${milliseconds}Z`;
+/** Converts PostgreSQL's `2027-01-08 05:00:00.12+00` to ISO 8601. */
+export function convertToIsoText(text: string): string {
+  return new Date(text).toISOString();
 }
 
 /** A timestamptz that is read and written as an ISO 8601 string, as in the API. */

@@ -1,3 +1,4 @@
+import { requireSupportedAppVersion } from './requireSupportedAppVersion';
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
@@ -44,6 +45,7 @@ export function createHttpApp(services: Services, routes: Route[], metrics: Metr
     app[route.method](
       route.path,
       createRequestRecorder(services, metrics, route),
+      requireSupportedAppVersion,
       ...(route.bodyParsers ?? [jsonParser]),
       (request, response) => route.handle(services, request, response),
     );

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { TenantContext } from '../context';
 import type { Database } from '../database/connection';
@@ -10,7 +11,10 @@ export interface JobDefinition<Payload> {
 }
 
 export interface JobOptions {
-  /** Jobs with one queue name run one at a time, in no guaranteed order. */
+  /**
+   * Jobs with one queue name run one at a time, in no guaranteed order. Such a job is discarded
+   * after a crash, so a periodic task must enqueue it for as long as its work is due.
+   */
   queueName?: string;
   /** Replaces a queued job that has the same key. */
   jobKey?: string;
@@ -34,19 +38,16 @@ export async function enqueueJob<Payload>(
 ): Promise<void> {
   const envelope = JSON.stringify({ org_id: context.organisation.id, payload });
 
-  await context.database.$client.query({
-    name: 'add_job',
-    text: `
-      select from graphile_worker.add_job(
-        identifier => $1,
-        payload => $2,
-        queue_name => $3,
-        job_key => $4,
-        priority => $5,
-        run_at => now() + $6 * interval '1 millisecond'
-      )`,
-    values: [job.name, envelope, queueName, jobKey, priority, delayMs],
-  });
+  await context.database.execute(sql`
+    select from graphile_worker.add_job(
+      identifier => ${job.name},
+      payload => ${envelope},
+      queue_name => ${queueName ?? null},
+      job_key => ${jobKey ?? null},
+      priority => ${priority},
+      run_at => now() + ${delayMs} * interval '1 millisecond'
+    )
+  `);
 }
 
 /** A job can run twice, even concurrently, after a crash or a lost connection. */

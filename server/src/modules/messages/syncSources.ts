@@ -1,17 +1,16 @@
-import { and, gte } from 'drizzle-orm';
 import { matchRows } from '../../database/conditions';
 import { listRowsByIds } from '../../database/rowsById';
 import { messageLogs, messageTemplates, telegramChats } from '../../database/schema/messages';
-import { getRetentionStart, type SyncSource } from '../../syncSource';
+import { addRetentionPeriod, type SyncSource } from '../../syncSource';
 import { IS_CACHED_MESSAGE, listCachedMessagesByIds } from './queries';
 
 export const messageSyncSources: SyncSource[] = [
   {
     name: 'message_logs',
     keyColumns: messageLogs,
-    matchCachedRows: (context) =>
-      and(IS_CACHED_MESSAGE, gte(messageLogs.at, getRetentionStart(context))),
-    loadRows: listCachedMessagesByIds,
+    matchCachedRows: () => IS_CACHED_MESSAGE,
+selectCacheExpiry: () => addRetentionPeriod(messageLogs.at),
+loadRows: listCachedMessagesByIds,
   },
   {
     name: 'message_templates',

@@ -1,7 +1,7 @@
-import { and, eq, gte } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { notifications } from '../../database/schema/notifications';
 import type { ServerModule } from '../../serverModule';
-import { getRetentionStart } from '../../syncSource';
+import { addRetentionPeriod } from '../../syncSource';
 import { listOwnNotificationsByIds } from './queries';
 import { notificationRoutes } from './routes';
 import { sendPushHandler } from './sendPush';
@@ -13,12 +13,9 @@ export const notificationModule: ServerModule = {
     {
       name: 'notifications',
       keyColumns: notifications,
-      matchCachedRows: (context) =>
-        and(
-          eq(notifications.employee_id, context.employee.id),
-          gte(notifications.created_at, getRetentionStart(context)),
-        ),
-      loadRows: listOwnNotificationsByIds,
+      matchCachedRows: (context) => eq(notifications.employee_id, context.employee.id),
+selectCacheExpiry: () => addRetentionPeriod(notifications.created_at),
+loadRows: listOwnNotificationsByIds,
     },
   ],
 };

@@ -1,14 +1,14 @@
 import { KOPECKS_PER_ROUBLE } from '@domkrat/core/common/money';
-import { and, eq, gte, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, inArray, sql, type SQL } from 'drizzle-orm';
 import type { EmployeeContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { fiscalDocuments } from '../../database/schema/fiscal';
 import { workOrders } from '../../database/schema/orders';
-import { getRetentionStart, type SyncSource } from '../../syncSource';
+import { addRetentionPeriod, type SyncSource } from '../../syncSource';
 import { listOrderDetails } from './orderDetails';
 
-/** Matches orders that are unfinished, finished recently, or have debt or an unresolved receipt. */
-function matchCachedOrders(context: EmployeeContext): SQL | undefined {
+/** Keeps an order while it is unfinished or has debt or an unresolved receipt. */
+function selectOrderExpiry(context: EmployeeContext): SQL {
   const { total, points_spent, returned_amount, paid } = workOrders;
   const hasAmountDue = sql`${total} <> ${points_spent}::bigint * ${KOPECKS_PER_ROUBLE} + ${returned_amount} + ${paid}`;
   const unresolvedOrderIds = context.database
@@ -21,17 +21,16 @@ function matchCachedOrders(context: EmployeeContext): SQL | undefined {
       ),
     );
 
-  return or(
-    isNull(workOrders.closed_at),
-    gte(workOrders.closed_at, getRetentionStart(context)),
-    and(eq(workOrders.status, 'closed'), hasAmountDue),
-    inArray(workOrders.id, unresolvedOrderIds),
-  );
+  return sql`case
+    when ${workOrders.status} = 'closed' and ${hasAmountDue} then null
+    when ${inArray(workOrders.id, unresolvedOrderIds)} then null
+    else ${addRetentionPeriod(workOrders.closed_at)}
+  end`;
 }
 
 export const orderSyncSource: SyncSource = {
   name: 'work_orders',
   keyColumns: workOrders,
-  matchCachedRows: matchCachedOrders,
-  loadRows: listOrderDetails,
+  selectCacheExpiry: selectOrderExpiry,
+loadRows: listOrderDetails,
 };

@@ -1,22 +1,30 @@
-import { and, eq, gte, or } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
+import type { TenantContext } from '../../context';
+import { eq } from 'drizzle-orm';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { payEntries } from '../../database/schema/payroll';
 import type { SyncSource } from '../../syncSource';
-import { getCurrentPeriod } from './insertPayEntries';
 import { matchPendingPayouts } from './queries';
 
 const listPayEntriesByIds = defineRowsByIdQuery(payEntries);
+
+/** An entry stays cached until its period ends, and a payout for as long as it is pending. */
+function selectPayEntryExpiry({ organisation }: TenantContext): SQL {
+  const periodEnd = sql`(to_date(${payEntries.period}, 'YYYY-MM') + interval '1 month')`;
+
+  return sql`case
+    when ${matchPendingPayouts} then null
+    else ${periodEnd} at time zone ${organisation.time_zone}
+  end`;
+}
 
 /** Delivers only the caller's own entries, whatever their permissions. */
 export const payEntrySyncSource: SyncSource = {
   name: 'pay_entries',
   keyColumns: payEntries,
-  matchCachedRows: (context) =>
-    and(
-      eq(payEntries.employee_id, context.employee.id),
-      or(gte(payEntries.period, getCurrentPeriod(context)), matchPendingPayouts),
-    ),
-  async loadRows(context, ids) {
+  matchCachedRows: (context) => eq(payEntries.employee_id, context.employee.id),
+selectCacheExpiry: selectPayEntryExpiry,
+async loadRows(context, ids) {
     const entries = await listPayEntriesByIds(context, ids);
     return entries.filter((entry) => entry.employee_id === context.employee.id);
   },

@@ -1,7 +1,7 @@
-import { gte, inArray, or } from 'drizzle-orm';
+import { ne, sql } from 'drizzle-orm';
 import { recommendations } from '../../database/schema/recommendations';
 import type { ServerModule } from '../../serverModule';
-import { getRetentionStart } from '../../syncSource';
+import { addRetentionPeriod } from '../../syncSource';
 import { listVisibleRecommendationsByIds } from './queries';
 import { recommendationRoutes } from './routes';
 
@@ -11,12 +11,11 @@ export const recommendationModule: ServerModule = {
     {
       name: 'recommendations',
       keyColumns: recommendations,
-      matchCachedRows: (context) =>
-        or(
-          inArray(recommendations.status, ['pending', 'declined']),
-          gte(recommendations.answered_at, getRetentionStart(context)),
-        ),
-      loadRows: listVisibleRecommendationsByIds,
+      matchCachedRows: () => ne(recommendations.status, 'removed'),
+selectCacheExpiry: () => sql`case
+        when ${recommendations.status} = 'approved' then ${addRetentionPeriod(recommendations.answered_at)}
+      end`,
+loadRows: listVisibleRecommendationsByIds,
     },
   ],
 };

@@ -1,9 +1,7 @@
-import { getMinOverlappingStart } from '@domkrat/core/schedule/bookings';
-import { gt } from 'drizzle-orm';
 import { listRowsByIds } from '../../database/rowsById';
 import { absences, bays, bookings, workingHours } from '../../database/schema/schedule';
 import type { ServerModule } from '../../serverModule';
-import { getRetentionStart } from '../../syncSource';
+import { addRetentionPeriod } from '../../syncSource';
 import { scheduleRoutes } from './routes';
 
 export const scheduleModule: ServerModule = {
@@ -27,9 +25,8 @@ export const scheduleModule: ServerModule = {
     {
       name: 'bookings',
       keyColumns: bookings,
-      matchCachedRows: (context) =>
-        gt(bookings.start, getMinOverlappingStart(getRetentionStart(context))),
-      loadRows: (context, ids) => listRowsByIds(context, bookings, ids),
+      selectCacheExpiry: () => addRetentionPeriod(bookings.end),
+loadRows: (context, ids) => listRowsByIds(context, bookings, ids),
     },
   ],
 };

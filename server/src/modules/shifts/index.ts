@@ -1,3 +1,4 @@
+import { addRetentionPeriod } from '../../syncSource';
 import { sql, type SQL } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
@@ -14,6 +15,14 @@ function matchCurrentShifts(context: TenantContext): SQL {
   )`;
 }
 
+/** `greatest` keeps the last closed shift in the first sync, whatever its age. */
+function selectShiftExpiry(context: TenantContext): SQL {
+  return sql`case
+    when ${cashShifts.status} = 'closed'
+    then greatest(${addRetentionPeriod(cashShifts.closed_at)}, ${context.now})
+  end`;
+}
+
 export const shiftModule: ServerModule = {
   routes: shiftRoutes,
   syncSources: [
@@ -21,7 +30,8 @@ export const shiftModule: ServerModule = {
       name: 'cash_shifts',
       keyColumns: cashShifts,
       matchCachedRows: matchCurrentShifts,
-      loadRows: listShiftsByIds,
+selectCacheExpiry: selectShiftExpiry,
+loadRows: listShiftsByIds,
     },
   ],
 };

@@ -1,3 +1,4 @@
+import { loadSourceRows } from './loadSourceRows';
 import { hasPermission } from '@domkrat/core/employees/permissions';
 import type { SyncPage } from '@domkrat/core/sync/schemas';
 import { eq, sql } from 'drizzle-orm';
@@ -32,7 +33,7 @@ async function loadSelectedRows(
     const ids = idsByTable[source.name];
     if (!ids?.length) continue;
 
-    const rows = await source.loadRows(context, ids);
+    const rows = await loadSourceRows(context, source, ids);
     const missingIds = difference(
       ids,
       rows.map((row) => row.id),

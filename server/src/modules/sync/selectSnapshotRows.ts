@@ -6,7 +6,7 @@ import { SYNC_PAGE_SIZE, type RowSelection, type SyncCursor } from './syncCursor
 
 async function listCachedRowIds(
   context: EmployeeContext,
-  { keyColumns, matchCachedRows }: SyncSource,
+  { keyColumns, matchCachedRows, selectCacheExpiry }: SyncSource,
   lastId: string | undefined,
   limit: number,
 ): Promise<string[]> {
@@ -18,6 +18,7 @@ async function listCachedRowIds(
         matchTenant(context, keyColumns),
         lastId === undefined ? undefined : gt(keyColumns.id, lastId),
         matchCachedRows?.(context),
+        selectCacheExpiry && sql`(${selectCacheExpiry(context)} < ${context.now}) is not true`,
       ),
     )
     .orderBy(keyColumns.id)

@@ -1,0 +1,50 @@
+import { DATABASE_URL, replaceDatabaseName } from '@domkrat/dev/databaseAdministration';
+import { StatementCachingClient } from '@domkrat/server/database/StatementCachingClient';
+import { sql } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { range } from 'es-toolkit';
+import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+
+let client, database;
+beforeEach(async () => {
+  client = new StatementCachingClient(replaceDatabaseName(DATABASE_URL, 'postgres'));
+  await client.connect();
+  database = drizzle(client);
+});
+afterEach(() => client.end());
+
+async function listPreparedStatements() {
+  const { rows } = await client.query('select statement from pg_prepared_statements');
+  return rows.map((row) => row.statement);
+}
+
+function selectValue(value: number) {
+  return database.execute(sql`select ${value}::integer as value`);
+}
+
+describe('StatementCachingClient', () => {
+  it('prepares a repeated statement once', async () => {
+    await selectValue(1);
+    await selectValue(2);
+
+    expect(await listPreparedStatements()).toEqual(['select $1::integer as value']);
+  });
+
+  it('binds the values of each execution', async () => {
+    await selectValue(1);
+
+    expect((await selectValue(2)).rows).toEqual([{ value: 2 }]);
+  });
+
+  it('runs a statement again after its first execution failed', async () => {
+    await expect(selectValue(1.5)).rejects.toThrow('Failed query');
+
+    expect((await selectValue(2)).rows).toEqual([{ value: 2 }]);
+  });
+
+  it('does not prepare a statement with 51 parameters', async () => {
+    await database.execute(sql`select 0 in ${range(51)}`);
+
+    expect(await listPreparedStatements()).toEqual([]);
+  });
+});

@@ -1,4 +1,4 @@
-import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { partition } from 'es-toolkit';
 import { mapInSteps, runSteps, type Steps } from './steps';
 
@@ -43,7 +43,7 @@ export function* sortByNameInSteps<Row extends NamedRow>(rows: readonly Row[]): 
   );
 }
 
-const getSortedRows = memoizeWeakly((rows: readonly NamedRow[]) =>
+const getSortedRows = memoizeByReference((rows: readonly NamedRow[]) =>
   runSteps(sortByNameInSteps(rows)),
 );
 

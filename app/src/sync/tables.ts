@@ -1,4 +1,4 @@
-import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import {
   SYNCED_TABLE_NAMES,
   type SyncedRow,
@@ -15,7 +15,7 @@ export function createEmptyTables(): Tables {
   return Object.fromEntries(entries) as Tables;
 }
 
-const listValues = memoizeWeakly((table: ReadonlyMap<string, unknown>): readonly unknown[] =>
+const listValues = memoizeByReference((table: ReadonlyMap<string, unknown>): readonly unknown[] =>
   table instanceof RowTable ? table.listRows() : Array.from(table.values()),
 );
 

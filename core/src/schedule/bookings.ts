@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
 import { addDays, addMilliseconds, MINUTE_MS, type LocalDate } from '../common/localTime';
-import { memoizeWeakly } from '../common/memoizeWeakly';
+import { memoizeByReference } from '../common/memoizeByReference';
 import { sumQuantities } from '../common/quantity';
 import { FULL_DAY, getDateInterval, parseInterval, type Interval } from './intervals';
 import {
@@ -32,7 +32,7 @@ export function getMinOverlappingStart(instant: string): string {
   return addMilliseconds(instant, -MAX_BOOKING_MINUTES * MINUTE_MS);
 }
 
-const groupByUtcStartDate = memoizeWeakly((bookings: readonly BookedSlot[]) =>
+const groupByUtcStartDate = memoizeByReference((bookings: readonly BookedSlot[]) =>
   groupBy(bookings, (booking) => booking.start.slice(0, 10)),
 );
 

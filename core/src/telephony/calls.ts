@@ -1,6 +1,6 @@
 import { orderBy, uniqBy } from 'es-toolkit';
 import { MINUTE_MS } from '../common/localTime';
-import { memoizeWeakly } from '../common/memoizeWeakly';
+import { memoizeByReference } from '../common/memoizeByReference';
 import type { Call, CallStatus } from './schemas';
 
 /** Bounds a call whose final webhook was lost. */
@@ -14,7 +14,7 @@ export function isMissedCall({ direction, status }: Pick<Call, 'direction' | 'st
 }
 
 /** Returns the newest call first. */
-export const sortCalls = memoizeWeakly((calls: readonly Call[]) =>
+export const sortCalls = memoizeByReference((calls: readonly Call[]) =>
   orderBy(calls, ['started_at'], ['desc']),
 );
 
@@ -31,7 +31,7 @@ export function listActiveIncomingCalls(calls: readonly Call[], nowMs: number): 
 }
 
 /** Returns each number's last missed call, unless it is marked returned or a later call was answered. */
-export const listCallsToReturn = memoizeWeakly((calls: readonly Call[]) => {
+export const listCallsToReturn = memoizeByReference((calls: readonly Call[]) => {
   const missedOrAnsweredCalls = sortCalls(calls).filter(
     (call) => call.phone !== null && (isMissedCall(call) || call.status === 'answered'),
   );

@@ -1,4 +1,4 @@
-import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { noop } from 'es-toolkit';
 import { Pool, type PoolClient, type PoolConfig } from 'pg';
@@ -25,7 +25,7 @@ const BEGIN_STATEMENTS = {
 };
 
 // One Drizzle instance per connection lets transactions reuse prepared queries.
-const getClientDatabase = memoizeWeakly((client: PoolClient): Database => drizzle(client));
+const getClientDatabase = memoizeByReference((client: PoolClient): Database => drizzle(client));
 
 function openPool(options: PoolConfig, logger: Logger): Pool {
   const pool = new Pool(options);
@@ -97,5 +97,5 @@ export async function runTransaction<Result>(
 export function definePreparedQuery<Query>(
   prepareQuery: (database: Database) => Query,
 ): (database: Database) => Query {
-  return memoizeWeakly(prepareQuery);
+  return memoizeByReference(prepareQuery);
 }

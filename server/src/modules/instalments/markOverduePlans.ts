@@ -4,7 +4,7 @@ import { getToday, type TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { organisations } from '../../database/schema/organisations';
 import { instalmentPlans } from '../../database/schema/payments';
-import { runIndependently } from '../../jobs/runIndependently';
+import { processAllItems } from '../../jobs/processAllItems';
 import type { Services } from '../../services';
 import { runTenantWrite } from '../../writes/runTenantWrite';
 
@@ -39,7 +39,7 @@ export async function markOverduePlans(services: Services): Promise<void> {
     ({ timeZone, earliestDueDate }) =>
       earliestDueDate !== null && earliestDueDate < getLocalDate(now, timeZone),
   );
-  await runIndependently(dueRows, ({ orgId }) =>
+  await processAllItems(dueRows, ({ orgId }) =>
     runTenantWrite(services, orgId, markOrganisationPlans),
   );
 }

@@ -6,7 +6,7 @@ import { matchAny, matchRow, matchRows, matchTenant } from '../../database/condi
 import type { Database } from '../../database/connection';
 import { loadTenantContext } from '../../database/organisationQueries';
 import { mediaFiles } from '../../database/schema/media';
-import { runIndependently } from '../../jobs/runIndependently';
+import { processAllItems } from '../../jobs/processAllItems';
 import type { Services } from '../../services';
 import { getMediaFileDirectory } from './mediaStorage';
 
@@ -83,7 +83,7 @@ export async function deleteUnreferencedMedia(services: Services): Promise<void>
     .selectDistinct({ orgId: mediaFiles.org_id })
     .from(mediaFiles);
 
-  await runIndependently(owners, async ({ orgId }) => {
+  await processAllItems(owners, async ({ orgId }) => {
     const context = await loadTenantContext(services, orgId);
     await markUnreferencedFiles(context, await listUnreferencedIds(context, columns));
     await deleteExpiredFiles(context);

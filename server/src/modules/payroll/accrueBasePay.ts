@@ -5,7 +5,7 @@ import type { Database } from '../../database/connection';
 import { employees } from '../../database/schema/employees';
 import { organisations } from '../../database/schema/organisations';
 import { payEntries } from '../../database/schema/payroll';
-import { runIndependently } from '../../jobs/runIndependently';
+import { processAllItems } from '../../jobs/processAllItems';
 import type { Services } from '../../services';
 import { runTenantWrite } from '../../writes/runTenantWrite';
 import { getCurrentPeriod, insertPayEntries } from './insertPayEntries';
@@ -58,7 +58,7 @@ export async function accrueBasePay(services: Services): Promise<void> {
       ),
     );
 
-  await runIndependently(dueOrganisations, ({ id }) =>
+  await processAllItems(dueOrganisations, ({ id }) =>
     runTenantWrite(services, id, accrueOrganisationBasePay),
   );
 }

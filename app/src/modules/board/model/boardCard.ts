@@ -1,6 +1,6 @@
 import type { Vehicle } from '@domkrat/core/clients/schemas';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
-import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { isActiveBooking } from '@domkrat/core/schedule/bookings';
 import { compact, groupBy, uniq } from 'es-toolkit';
@@ -17,7 +17,7 @@ export interface BoardCardData {
   mechanicNames: string[];
 }
 
-const groupBookingsByOrderId = memoizeWeakly((bookings: Table<'bookings'>) =>
+const groupBookingsByOrderId = memoizeByReference((bookings: Table<'bookings'>) =>
   groupBy(listRows(bookings).filter(isActiveBooking), (booking) => booking.order_id ?? ''),
 );
 

@@ -1,6 +1,6 @@
 import type { BoardColumn } from '@domkrat/core/board/schemas';
 import { addDays, getDayStart, type LocalDate } from '@domkrat/core/common/localTime';
-import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { isOrderActive } from '@domkrat/core/orders/orderStatus';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { groupBy, orderBy, partition, sortBy } from 'es-toolkit';
@@ -10,7 +10,7 @@ export interface ColumnOrders {
   orders: WorkOrder[];
 }
 
-export const sortColumns = memoizeWeakly((columns: readonly BoardColumn[]) =>
+export const sortColumns = memoizeByReference((columns: readonly BoardColumn[]) =>
   sortBy(columns, ['position']),
 );
 

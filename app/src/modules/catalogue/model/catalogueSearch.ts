@@ -1,8 +1,8 @@
-import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { buildSearchKey, createQueryMatcher } from '@domkrat/core/common/search';
 import { sortByName } from '../../../common/sortByName';
 
-const getSearchKey = memoizeWeakly(({ name }: { name: string }) => buildSearchKey([name]));
+const getSearchKey = memoizeByReference(({ name }: { name: string }) => buildSearchKey([name]));
 
 /** Returns the services or packages whose name matches `query`, in alphabetical order. */
 export function searchCatalogue<Entry extends { name: string }>(

@@ -1,7 +1,7 @@
 import type { Service, ServicePackage } from '@domkrat/core/catalogue/schemas';
 import { getDefaultServiceQty, isHourlyService } from '@domkrat/core/catalogue/serviceQuantity';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
-import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
 import type { NewLine } from '@domkrat/core/orders/inputSchemas';
 import type { OrderLineSummary } from '@domkrat/core/orders/schemas';
@@ -40,7 +40,7 @@ function buildItemLine({ id, name, unit, price }: Item, qty: number): NewLine {
   return { kind: 'goods', item_id: id, name, unit, price, qty };
 }
 
-export const getItemEntry = memoizeWeakly((item: Item): PickerEntry => ({
+export const getItemEntry = memoizeByReference((item: Item): PickerEntry => ({
   id: item.id,
   name: item.name,
   detail: joinDetails([item.sku, item.manufacturer]),
@@ -49,7 +49,7 @@ export const getItemEntry = memoizeWeakly((item: Item): PickerEntry => ({
 }));
 
 /** A service that is priced by the hour is added with its labour hours as the quantity. */
-export const getServiceEntry = memoizeWeakly((service: Service): PickerEntry => {
+export const getServiceEntry = memoizeByReference((service: Service): PickerEntry => {
   const isHourly = isHourlyService(service);
   const qty = getDefaultServiceQty(service);
 

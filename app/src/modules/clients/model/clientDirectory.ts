@@ -1,5 +1,5 @@
 import type { Client, Vehicle } from '@domkrat/core/clients/schemas';
-import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { buildSearchKey, createQueryMatcher } from '@domkrat/core/common/search';
 import { once } from 'es-toolkit';
 import {
@@ -22,11 +22,11 @@ export interface ClientEntry {
 
 type DirectoryTables = Pick<Tables, 'clients' | 'vehicles'>;
 
-export const getClientSearchKey = memoizeWeakly(({ name, phone }: Client) =>
+export const getClientSearchKey = memoizeByReference(({ name, phone }: Client) =>
   buildSearchKey([name, phone]),
 );
 
-export const getVehicleSearchKey = memoizeWeakly(({ plate, vin, make, model }: Vehicle) =>
+export const getVehicleSearchKey = memoizeByReference(({ plate, vin, make, model }: Vehicle) =>
   buildSearchKey([plate, vin, make, model]),
 );
 

@@ -1,10 +1,10 @@
-import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { buildSearchKey, createQueryMatcher } from '@domkrat/core/common/search';
 import type { Doc } from '@domkrat/core/knowledge/schemas';
 import { sortBy, uniq } from 'es-toolkit';
 import { DEFAULT_SECTION_TITLE } from './docLabels';
 
-const getSearchKey = memoizeWeakly((doc: Doc) =>
+const getSearchKey = memoizeByReference((doc: Doc) =>
   buildSearchKey([doc.title, doc.section, doc.body]),
 );
 

@@ -1,4 +1,4 @@
-import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { randomUUID } from 'expo-crypto';
 import { useStore } from 'zustand';
 import { getErrorMessage } from '../../../api/getErrorMessage';
@@ -10,8 +10,8 @@ import { showToast } from '../../../stores/toastStore';
 import { createPhotoQueue, type PhotoQueue, type QueuedPhoto } from '../services/createPhotoQueue';
 import { uploadMedia } from '../services/uploadMedia';
 
-const getQueueFactory = memoizeWeakly((files: FileAdapter) =>
-  memoizeWeakly(({ employeeId, api }: Session) =>
+const getQueueFactory = memoizeByReference((files: FileAdapter) =>
+  memoizeByReference(({ employeeId, api }: Session) =>
     createPhotoQueue({
       employeeId,
       files,

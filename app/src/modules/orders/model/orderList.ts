@@ -1,5 +1,5 @@
 import type { Vehicle } from '@domkrat/core/clients/schemas';
-import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { createQueryMatcher } from '@domkrat/core/common/search';
 import { MAX_SEARCH_ID_COUNT } from '@domkrat/core/orders/inputSchemas';
 import { isOrderActive, isOrderFinished } from '@domkrat/core/orders/orderStatus';
@@ -31,7 +31,7 @@ export function sortOrders(orders: readonly WorkOrder[]): WorkOrder[] {
 }
 
 /** The client directory omits these vehicles. */
-const listArchivedVehicles = memoizeWeakly((vehicles: Table<'vehicles'>) =>
+const listArchivedVehicles = memoizeByReference((vehicles: Table<'vehicles'>) =>
   listRows(vehicles).filter((vehicle) => vehicle.archived),
 );
 

@@ -1,5 +1,5 @@
 import { addMonths, type LocalDate } from '@domkrat/core/common/localTime';
-import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import type { PlanTerms } from '@domkrat/core/payments/requestSchemas';
 import type { InstalmentPlan } from '@domkrat/core/payments/schemas';
@@ -16,7 +16,7 @@ export function hasOpenPlan(order: WorkOrder): order is OrderWithPlan {
 }
 
 /** Sorted by `next_due`, so the plans that are overdue the longest come first. */
-export const listOrdersWithOpenPlan = memoizeWeakly((orders: readonly WorkOrder[]) =>
+export const listOrdersWithOpenPlan = memoizeByReference((orders: readonly WorkOrder[]) =>
   sortBy(orders.filter(hasOpenPlan), [(order) => order.instalment_plan.next_due, 'number']),
 );
 

@@ -1,10 +1,10 @@
-import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { isOrderActive } from '@domkrat/core/orders/orderStatus';
 import { isRecommendationOpen, type Recommendation } from '@domkrat/core/recommendations/schemas';
 import { groupBy, sortBy } from 'es-toolkit';
 import type { Table } from '../../../sync/tables';
 
-const groupByVehicle = memoizeWeakly((recommendations: readonly Recommendation[]) =>
+const groupByVehicle = memoizeByReference((recommendations: readonly Recommendation[]) =>
   groupBy(recommendations, (recommendation) => recommendation.vehicle_id),
 );
 

@@ -1,5 +1,5 @@
 import { addMilliseconds } from '@domkrat/core/common/localTime';
-import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { useStore } from 'zustand';
 import { appStorage } from '../../../common/appStorage';
 import { useSession, type Session } from '../../../session/SessionContext';
@@ -7,7 +7,7 @@ import { showToast } from '../../../stores/toastStore';
 import type { DraftCount } from '../model/draftCounts';
 import { createStocktakeDraft, type StocktakeDraft } from '../services/createStocktakeDraft';
 
-const getSessionDraft = memoizeWeakly(({ employeeId, sync }: Session) => {
+const getSessionDraft = memoizeByReference(({ employeeId, sync }: Session) => {
   const draft = createStocktakeDraft({
     employeeId,
     storage: appStorage,
@@ -24,7 +24,7 @@ const getSessionDraft = memoizeWeakly(({ employeeId, sync }: Session) => {
   return draft;
 });
 
-const listEnteredCounts = memoizeWeakly((countsByItemId: Record<string, DraftCount>) =>
+const listEnteredCounts = memoizeByReference((countsByItemId: Record<string, DraftCount>) =>
   Object.values(countsByItemId).filter((count) => count.counted_qty !== null),
 );
 

@@ -1,4 +1,4 @@
-import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { buildSearchKey } from '@domkrat/core/common/search';
 import type { Item } from '@domkrat/core/stock/schemas';
 
@@ -23,7 +23,7 @@ function getLookupKey(code: string): string {
   return GTIN_PATTERN.test(code) ? code.padStart(GTIN_LENGTH, '0') : buildSearchKey([code]);
 }
 
-const getItemKeys = memoizeWeakly(({ barcode, sku }: Item) => ({
+const getItemKeys = memoizeByReference(({ barcode, sku }: Item) => ({
   barcode: getLookupKey(barcode),
   sku: getLookupKey(sku),
 }));

@@ -1,4 +1,4 @@
-import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { buildSearchKey, createQueryMatcher } from '@domkrat/core/common/search';
 import type { Item } from '@domkrat/core/stock/schemas';
 import {
@@ -14,7 +14,7 @@ interface SearchIndex {
   searchKeys: string[];
 }
 
-export const getItemSearchKey = memoizeWeakly(({ name, sku, barcode, manufacturer }: Item) =>
+export const getItemSearchKey = memoizeByReference(({ name, sku, barcode, manufacturer }: Item) =>
   buildSearchKey([name, sku, barcode, manufacturer]),
 );
 
@@ -57,7 +57,7 @@ function updateActiveIndex(
 
 export const getActiveItemIndexInSteps = memoizeIncrementally(buildActiveIndex, updateActiveIndex);
 
-const getArchivedIndex = memoizeWeakly((items: readonly Item[]) =>
+const getArchivedIndex = memoizeByReference((items: readonly Item[]) =>
   runSteps(buildIndex(items.filter((item) => item.archived))),
 );
 

@@ -1,4 +1,4 @@
-import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { sumQuantities } from '@domkrat/core/common/quantity';
 import { isOrderActive } from '@domkrat/core/orders/orderStatus';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
@@ -9,11 +9,11 @@ import { searchArchivedItems, searchItems } from './itemSearch';
 export type StockFilter = 'all' | 'low' | 'archived' | `category:${string}`;
 
 /** Counts the items that are below their minimum or negative. */
-export const countLowStockItems = memoizeWeakly(
+export const countLowStockItems = memoizeByReference(
   (items: readonly Item[]) => items.filter(isLowStock).length,
 );
 
-export const countArchivedItems = memoizeWeakly(
+export const countArchivedItems = memoizeByReference(
   (items: readonly Item[]) => items.filter((item) => item.archived).length,
 );
 
@@ -29,7 +29,7 @@ export function filterItems(items: readonly Item[], filter: StockFilter, query: 
 }
 
 /** Returns, by item id, the quantity that unfinished orders have already taken from stock. */
-export const sumOpenOrderQuantities = memoizeWeakly(
+export const sumOpenOrderQuantities = memoizeByReference(
   (orders: readonly WorkOrder[]): ReadonlyMap<string, number> => {
     const openLines = orders.filter(isOrderActive).flatMap(({ lines }) => lines);
 

@@ -1,9 +1,9 @@
 import type { Client } from '@domkrat/core/clients/schemas';
-import { memoizeWeakly } from '@domkrat/core/common/memoizeWeakly';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { formatPhone } from '@domkrat/core/common/phone';
 import { groupBy, orderBy } from 'es-toolkit';
 
-const groupClientsByPhone = memoizeWeakly((clients: readonly Client[]) =>
+const groupClientsByPhone = memoizeByReference((clients: readonly Client[]) =>
   groupBy(clients, (client) => client.phone ?? ''),
 );
 

@@ -5,7 +5,7 @@ import type { TenantContext, TenantWriteContext } from '../../../context';
 import { messageTemplates } from '../../../database/schema/messages';
 import { organisations } from '../../../database/schema/organisations';
 import type { PeriodicTask } from '../../../jobs/periodicTasks';
-import { runIndependently } from '../../../jobs/runIndependently';
+import { processAllItems } from '../../../jobs/processAllItems';
 import type { Services } from '../../../services';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
 
@@ -71,7 +71,7 @@ export function defineAutomaticMessageTask<Subject>(
     async run(services) {
       const contexts = await listSendingContexts(services, message.template);
 
-      await runIndependently(contexts, queueDueMessages);
+      await processAllItems(contexts, queueDueMessages);
     },
   };
 }

@@ -2,7 +2,7 @@
  * Runs `processItem` for every item in order, so that one organisation's failure does not stop a
  * periodic task for the others. Rethrows the first failure at the end.
  */
-export async function runIndependently<Item>(
+export async function processAllItems<Item>(
   items: readonly Item[],
   processItem: (item: Item) => Promise<void>,
 ): Promise<void> {

@@ -1,14 +1,14 @@
 import { describe, expect, it, vi } from 'vitest';
-import { runIndependently } from './runIndependently';
+import { processAllItems } from './processAllItems';
 
-describe('runIndependently', () => {
+describe('processAllItems', () => {
   it('processes the remaining items before it rethrows a failure', async () => {
     const processItem = vi
       .fn()
       .mockRejectedValueOnce(new Error('Lock timeout'))
       .mockResolvedValue(undefined);
 
-    await expect(runIndependently(['first', 'second'], processItem)).rejects.toThrow(
+    await expect(processAllItems(['first', 'second'], processItem)).rejects.toThrow(
       'Lock timeout',
     );
 

@@ -1,5 +1,5 @@
 /** Caches the result for each argument object, for as long as that object is reachable. */
-export function memoizeWeakly<Key extends object, Result>(
+export function memoizeByReference<Key extends object, Result>(
   calculateResult: (key: Key) => Result,
 ): (key: Key) => Result {
   const results = new WeakMap<Key, Result>();

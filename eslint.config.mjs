@@ -8,6 +8,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 import { appLayers } from './app/layers.mjs';
+import { serverLayers } from './server/layers.mjs';
 
 const sourceFiles = ['{app,core,server}/src/**/*.{ts,tsx}', 'dev/{server,preview}/**/*.{ts,tsx}'];
 const testFiles = ['**/*.test.{ts,tsx}'];
@@ -136,5 +137,12 @@ export default defineConfig(
     [{ name: 'phosphor-react-native', message: 'Import phosphor-react-native/src/icons/<Name>.' }],
   ),
   restrictImports('dev', ['tests']),
+  enforceLayers('server', serverLayers, [
+    'cli',
+    'createServer.ts',
+    'main.ts',
+    'moduleRegistry.ts',
+    'productionDependencies.ts',
+  ]),
   enforceLayers('app', appLayers, ['App.tsx', 'root']),
 );

@@ -1,4 +1,4 @@
-import type { CliCommand } from './cli/cliCommand';
+import type { CliCommand } from './cliCommand';
 import type { Route } from './http/route';
 import type { JobHandler } from './jobs/job';
 import type { PeriodicTask, RunningProcess } from './jobs/periodicTasks';

@@ -16,7 +16,11 @@ beforeEach(() => {
 });
 
 function addJob(label: string, queueName: string | null) {
-  return pool.query('select from graphile_worker.add_job($1, $2, $3)', [jobName, { label }, queueName]);
+  return pool.query('select from graphile_worker.add_job($1, $2, $3)', [
+    jobName,
+    { label },
+    queueName,
+  ]);
 }
 
 /** A handler that records the label of each job and returns only after `finishJobs`. */

@@ -1,10 +1,10 @@
-import { CACHE_SCHEMA_HASH } from './cacheSchemaHash';
 import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import { syncEndpoints } from '@domkrat/core/sync/endpoints';
 import { MAX_LONG_POLL_SECONDS, type SyncPage } from '@domkrat/core/sync/schemas';
 import { isIncludedInCache, publishState } from './applyOperations';
 import { applySyncPages } from './applySyncPages';
+import { CACHE_SCHEMA_HASH } from './cacheSchemaHash';
 import { clearStoredCache, writeCache } from './cacheStorage';
 import { removeOperations } from './outboxStorage';
 import { createEmptyCache, type SyncContext } from './syncState';
@@ -59,8 +59,7 @@ export async function pullChanges(context: SyncContext, signals: PullSignals): P
 
   const { pages, lastPage } = await fetchPages(context, cursor, signals);
   const clockOffsetMs = measureClockOffset(lastPage, previousCache.clockOffsetMs);
-  const isUnchanged =
-    lastPage.cursor === cursor && clockOffsetMs === previousCache.clockOffsetMs;
+  const isUnchanged = lastPage.cursor === cursor && clockOffsetMs === previousCache.clockOffsetMs;
   if (isUnchanged || signals.stopSignal.aborted) {
     return;
   }

@@ -1,9 +1,9 @@
-import { CACHE_SCHEMA_HASH } from './cacheSchemaHash';
 import type { WriteRequest } from '@domkrat/core/api/buildRequest';
 import type { WriteResponse } from '@domkrat/core/api/envelope';
 import type { RevenueByDate } from '@domkrat/core/dashboard/schemas';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/createApiClient';
+import { CACHE_SCHEMA_HASH } from './cacheSchemaHash';
 import type { KeyValueStorage } from './keyValueStorage';
 import type { Operation, OperationDefinition } from './operation';
 import { createEmptyTables, type Tables } from './tables';

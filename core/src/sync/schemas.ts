@@ -36,7 +36,9 @@ export interface SyncPage {
 
 // `mapValues` widens every value to the union of all row schemas, which the assertion narrows again.
 const syncChangesSchema = z.object(
-  mapValues(syncedTableSchemas, (rowSchema) => z.array(z.object({ ...rowSchema.shape, cached_until: z.string().optional() })).optional()),
+  mapValues(syncedTableSchemas, (rowSchema) =>
+    z.array(z.object({ ...rowSchema.shape, cached_until: z.string().optional() })).optional(),
+  ),
 ) as z.ZodType<SyncChanges>;
 
 export const syncPageSchema = z.object({

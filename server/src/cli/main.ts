@@ -1,4 +1,5 @@
 import { program } from 'commander';
+import type { CliCommand } from '../cliCommand';
 import { readConfiguration } from '../configuration';
 import { createServices } from '../createServices';
 import { migrateDatabase } from '../database/migrateDatabase';
@@ -6,7 +7,6 @@ import { exitWithError } from '../logger';
 import { cliCommands } from '../moduleRegistry';
 import { createProductionDependencies } from '../productionDependencies';
 import { assertDatabaseReachable } from '../startupChecks';
-import type { CliCommand } from './cliCommand';
 
 async function runCommand(cliCommand: CliCommand, options: unknown): Promise<void> {
   const services = createServices(createProductionDependencies(readConfiguration(process.env)));

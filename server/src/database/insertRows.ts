@@ -2,10 +2,9 @@ import { getTableColumns, getTableName } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import { escapeIdentifier } from 'pg';
 import type { TenantWriteContext } from '../context';
-import { hashText } from '../encryption';
 
 /**
- * Inserts rows of the organisation with a prepared statement that binds them as one JSON parameter.
+ * Inserts rows of the organisation with a statement that binds them as one JSON parameter.
  * Drizzle's multi-row insert binds every value separately, which takes longer to build than the
  * statement takes to run. A column that only some rows set is null in the others.
  */
@@ -27,9 +26,5 @@ export async function insertRows<Table extends PgTable>(
     insert into ${tableName} (org_id, ${columnNames})
     select $1, ${columnNames} from jsonb_populate_recordset(null::${tableName}, $2)`;
 
-  await context.database.$client.query({
-    name: `insert_${hashText(text).slice(0, 32)}`,
-    text,
-    values: [context.organisation.id, JSON.stringify(rows)],
-  });
+  await context.database.$client.query({ text }, [context.organisation.id, JSON.stringify(rows)]);
 }

@@ -1,4 +1,3 @@
-import { requireSupportedAppVersion } from './requireSupportedAppVersion';
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import compression from 'compression';
 import express, { type Express, type RequestHandler } from 'express';
@@ -7,6 +6,7 @@ import { NotFoundError } from '../errors';
 import type { Metrics } from '../metrics';
 import type { Services } from '../services';
 import { createErrorHandler } from './errorHandler';
+import { requireSupportedAppVersion } from './requireSupportedAppVersion';
 import type { Route } from './route';
 
 // Each chunk of output takes a round trip to the thread pool, so a typical response fits in one.

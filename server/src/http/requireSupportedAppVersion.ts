@@ -7,7 +7,11 @@ import { RequestError } from '../errors';
 const MIN_APP_VERSION = '1.0.0';
 
 /** A request whose header is missing or holds no version number is served. */
-export function requireSupportedAppVersion(request: Request, _response: Response, next: NextFunction): void {
+export function requireSupportedAppVersion(
+  request: Request,
+  _response: Response,
+  next: NextFunction,
+): void {
   const appVersion = semver.coerce(request.get(APP_VERSION_HEADER));
 
   if (appVersion && semver.lt(appVersion, MIN_APP_VERSION)) {

@@ -1,9 +1,9 @@
-import { releaseOrphanedJobs } from './releaseOrphanedJobs';
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import { clonePool } from '../database/connection';
 import type { Services } from '../services';
 import type { JobHandler } from './job';
 import { startPeriodicTasks, type RunningProcess } from './periodicTasks';
+import { releaseOrphanedJobs } from './releaseOrphanedJobs';
 import { startWorkerPool } from './workerPool';
 
 // One connection listens for new jobs; the others lock and release them.

@@ -8,9 +8,7 @@ describe('processAllItems', () => {
       .mockRejectedValueOnce(new Error('Lock timeout'))
       .mockResolvedValue(undefined);
 
-    await expect(processAllItems(['first', 'second'], processItem)).rejects.toThrow(
-      'Lock timeout',
-    );
+    await expect(processAllItems(['first', 'second'], processItem)).rejects.toThrow('Lock timeout');
 
     expect(processItem).toHaveBeenLastCalledWith('second');
   });

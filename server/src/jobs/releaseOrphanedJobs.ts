@@ -23,7 +23,9 @@ export async function releaseOrphanedJobs(services: Services): Promise<void> {
   }
 
   await runTransaction(services.pool, 'write', async (database) => {
-    await database.execute(sql`select graphile_worker.force_unlock_workers(${sql.param(workerPoolIds)})`);
+    await database.execute(
+      sql`select graphile_worker.force_unlock_workers(${sql.param(workerPoolIds)})`,
+    );
 
     // An interrupted job of a named queue is deleted and not retried. A pool that only lost its
     // connection still completes it, after which the retrying pool could not unlock the queue.

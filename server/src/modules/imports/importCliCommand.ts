@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { idSchema } from '@domkrat/core/common/fieldSchemas';
 import { importOptionsSchema } from '@domkrat/core/imports/schemas';
 import { z } from 'zod';
-import { defineCliCommand } from '../../cli/cliCommand';
+import { defineCliCommand } from '../../cliCommand';
 import { loadTenantContext } from '../../database/organisationQueries';
 import { importFile } from './importFile';
 

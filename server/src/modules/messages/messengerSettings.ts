@@ -1,7 +1,7 @@
 import { idSchema } from '@domkrat/core/common/fieldSchemas';
 import type { MessageChannel } from '@domkrat/core/messages/schemas';
 import { z } from 'zod';
-import { defineCliCommand } from '../../cli/cliCommand';
+import { defineCliCommand } from '../../cliCommand';
 import type { TenantContext } from '../../context';
 import { loadTenantContext } from '../../database/organisationQueries';
 import { generateToken } from '../../encryption';

@@ -9,8 +9,8 @@ export const messageSyncSources: SyncSource[] = [
     name: 'message_logs',
     keyColumns: messageLogs,
     matchCachedRows: () => IS_CACHED_MESSAGE,
-selectCacheExpiry: () => addRetentionPeriod(messageLogs.at),
-loadRows: listCachedMessagesByIds,
+    selectCacheExpiry: () => addRetentionPeriod(messageLogs.at),
+    loadRows: listCachedMessagesByIds,
   },
   {
     name: 'message_templates',

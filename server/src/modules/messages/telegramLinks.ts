@@ -4,7 +4,7 @@ import type { TelegramLink } from '@domkrat/core/messages/schemas';
 import { and, eq, gt } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
-import { telegramChats, telegramLinkTokens as linkTokens } from '../../database/schema/messages';
+import { telegramChats, telegramLinkTokens } from '../../database/schema/messages';
 import { generateToken } from '../../encryption';
 import { ConflictError, NotFoundError } from '../../errors';
 import { updateClient } from '../clients/clientWrites';
@@ -16,11 +16,16 @@ const LINK_LIFETIME_MS = 7 * DAY_MS;
 async function findValidToken(
   context: TenantContext,
   clientId: string,
-): Promise<typeof linkTokens.$inferSelect | undefined> {
+): Promise<typeof telegramLinkTokens.$inferSelect | undefined> {
   const [row] = await context.database
     .select()
-    .from(linkTokens)
-    .where(and(matchRow(context, linkTokens, clientId), gt(linkTokens.expires_at, context.now)));
+    .from(telegramLinkTokens)
+    .where(
+      and(
+        matchRow(context, telegramLinkTokens, clientId),
+        gt(telegramLinkTokens.expires_at, context.now),
+      ),
+    );
   return row;
 }
 
@@ -42,9 +47,12 @@ export async function issueTelegramLink(
     expires_at: addMilliseconds(context.now, LINK_LIFETIME_MS),
   };
   await context.database
-    .insert(linkTokens)
+    .insert(telegramLinkTokens)
     .values({ org_id: context.organisation.id, id: client.id, ...values })
-    .onConflictDoUpdate({ target: [linkTokens.org_id, linkTokens.id], set: values });
+    .onConflictDoUpdate({
+      target: [telegramLinkTokens.org_id, telegramLinkTokens.id],
+      set: values,
+    });
   return client.id;
 }
 
@@ -71,15 +79,15 @@ export async function linkTelegramChat(
   chatId: number,
 ): Promise<boolean> {
   const [usedToken] = await context.database
-    .delete(linkTokens)
+    .delete(telegramLinkTokens)
     .where(
       and(
-        matchTenant(context, linkTokens),
-        eq(linkTokens.token, token),
-        gt(linkTokens.expires_at, context.now),
+        matchTenant(context, telegramLinkTokens),
+        eq(telegramLinkTokens.token, token),
+        gt(telegramLinkTokens.expires_at, context.now),
       ),
     )
-    .returning({ clientId: linkTokens.id });
+    .returning({ clientId: telegramLinkTokens.id });
   if (!usedToken) {
     return false;
   }

@@ -14,8 +14,8 @@ export const notificationModule: ServerModule = {
       name: 'notifications',
       keyColumns: notifications,
       matchCachedRows: (context) => eq(notifications.employee_id, context.employee.id),
-selectCacheExpiry: () => addRetentionPeriod(notifications.created_at),
-loadRows: listOwnNotificationsByIds,
+      selectCacheExpiry: () => addRetentionPeriod(notifications.created_at),
+      loadRows: listOwnNotificationsByIds,
     },
   ],
 };

@@ -2,7 +2,7 @@ import { emailSchema, nameSchema, phoneSchema } from '@domkrat/core/common/field
 import { isValidTimeZone } from '@domkrat/core/common/localTime';
 import { taxIdSchema } from '@domkrat/core/organisations/settingsSchemas';
 import { z } from 'zod';
-import { defineCliCommand } from '../../cli/cliCommand';
+import { defineCliCommand } from '../../cliCommand';
 import { createOrganisation } from '../onboarding/createOrganisation';
 
 export const createOrganisationCommand = defineCliCommand({

@@ -32,5 +32,5 @@ export const orderSyncSource: SyncSource = {
   name: 'work_orders',
   keyColumns: workOrders,
   selectCacheExpiry: selectOrderExpiry,
-loadRows: listOrderDetails,
+  loadRows: listOrderDetails,
 };

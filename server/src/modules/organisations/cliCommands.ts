@@ -1,7 +1,7 @@
 import { idSchema } from '@domkrat/core/common/fieldSchemas';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
-import { defineCliCommand } from '../../cli/cliCommand';
+import { defineCliCommand } from '../../cliCommand';
 import { organisations } from '../../database/schema/organisations';
 import type { Services } from '../../services';
 import { runTenantWrite } from '../../writes/runTenantWrite';

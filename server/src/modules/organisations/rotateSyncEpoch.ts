@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
-import { defineCliCommand } from '../../cli/cliCommand';
+import { defineCliCommand } from '../../cliCommand';
 import { organisations } from '../../database/schema/organisations';
 import { runTenantWrite } from '../../writes/runTenantWrite';
 

@@ -1,6 +1,5 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL, eq } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
-import { eq } from 'drizzle-orm';
 import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { payEntries } from '../../database/schema/payroll';
 import type { SyncSource } from '../../syncSource';
@@ -23,8 +22,8 @@ export const payEntrySyncSource: SyncSource = {
   name: 'pay_entries',
   keyColumns: payEntries,
   matchCachedRows: (context) => eq(payEntries.employee_id, context.employee.id),
-selectCacheExpiry: selectPayEntryExpiry,
-async loadRows(context, ids) {
+  selectCacheExpiry: selectPayEntryExpiry,
+  async loadRows(context, ids) {
     const entries = await listPayEntriesByIds(context, ids);
     return entries.filter((entry) => entry.employee_id === context.employee.id);
   },

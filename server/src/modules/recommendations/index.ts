@@ -12,10 +12,10 @@ export const recommendationModule: ServerModule = {
       name: 'recommendations',
       keyColumns: recommendations,
       matchCachedRows: () => ne(recommendations.status, 'removed'),
-selectCacheExpiry: () => sql`case
+      selectCacheExpiry: () => sql`case
         when ${recommendations.status} = 'approved' then ${addRetentionPeriod(recommendations.answered_at)}
       end`,
-loadRows: listVisibleRecommendationsByIds,
+      loadRows: listVisibleRecommendationsByIds,
     },
   ],
 };

@@ -26,7 +26,7 @@ export const scheduleModule: ServerModule = {
       name: 'bookings',
       keyColumns: bookings,
       selectCacheExpiry: () => addRetentionPeriod(bookings.end),
-loadRows: (context, ids) => listRowsByIds(context, bookings, ids),
+      loadRows: (context, ids) => listRowsByIds(context, bookings, ids),
     },
   ],
 };

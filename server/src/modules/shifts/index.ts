@@ -1,9 +1,9 @@
-import { addRetentionPeriod } from '../../syncSource';
 import { sql, type SQL } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { cashShifts } from '../../database/schema/shifts';
 import type { ServerModule } from '../../serverModule';
+import { addRetentionPeriod } from '../../syncSource';
 import { shiftRoutes } from './routes';
 import { listShiftsByIds } from './shiftDetails';
 
@@ -30,8 +30,8 @@ export const shiftModule: ServerModule = {
       name: 'cash_shifts',
       keyColumns: cashShifts,
       matchCachedRows: matchCurrentShifts,
-selectCacheExpiry: selectShiftExpiry,
-loadRows: listShiftsByIds,
+      selectCacheExpiry: selectShiftExpiry,
+      loadRows: listShiftsByIds,
     },
   ],
 };

@@ -1,4 +1,3 @@
-import { loadSourceRows } from './loadSourceRows';
 import { hasPermission } from '@domkrat/core/employees/permissions';
 import type { SyncPage } from '@domkrat/core/sync/schemas';
 import { eq, sql } from 'drizzle-orm';
@@ -9,6 +8,7 @@ import { encodeCursor } from '../../database/pagination';
 import { organisations } from '../../database/schema/organisations';
 import type { SyncSource } from '../../syncSource';
 import { getRecentRevenue } from '../dashboard/queries';
+import { loadSourceRows } from './loadSourceRows';
 import { selectChangedRows } from './selectChangedRows';
 import { selectSnapshotRows } from './selectSnapshotRows';
 import { calculateCursorScope, type RowSelection, type SyncCursor } from './syncCursor';

@@ -1,6 +1,6 @@
 import { idSchema } from '@domkrat/core/common/fieldSchemas';
 import { z } from 'zod';
-import { defineCliCommand } from '../../cli/cliCommand';
+import { defineCliCommand } from '../../cliCommand';
 import type { TenantContext } from '../../context';
 import { generateToken, hashText } from '../../encryption';
 import { AuthenticationError } from '../../errors';

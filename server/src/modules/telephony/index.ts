@@ -14,7 +14,7 @@ export const telephonyModule: ServerModule = {
       keyColumns: calls,
       permission: CALL_PERMISSIONS,
       selectCacheExpiry: () => addRetentionPeriod(calls.started_at),
-loadRows: (context, ids) => listRowsByIds(context, calls, ids),
+      loadRows: (context, ids) => listRowsByIds(context, calls, ids),
     },
   ],
   cliCommands: [setTelephonyCommand],

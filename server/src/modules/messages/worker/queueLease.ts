@@ -2,7 +2,7 @@ import { addMilliseconds, MINUTE_MS } from '@domkrat/core/common/localTime';
 import { and, eq, gt, lte, or } from 'drizzle-orm';
 import type { TenantContext } from '../../../context';
 import { matchTenant } from '../../../database/conditions';
-import { messageQueueLeases as leases } from '../../../database/schema/messages';
+import { messageQueueLeases } from '../../../database/schema/messages';
 import { SEND_TIMEOUT_MS } from '../../../integrations/messageSender';
 import type { MessageQueue } from '../queueJob';
 
@@ -15,15 +15,18 @@ export async function acquireLease(
   queue: MessageQueue,
 ): Promise<boolean> {
   const period = { acquired_at: now, expires_at: addMilliseconds(now, LEASE_DURATION_MS) };
-  const hasClockMovedBack = gt(leases.acquired_at, addMilliseconds(now, MAX_CLOCK_SKEW_MS));
+  const hasClockMovedBack = gt(
+    messageQueueLeases.acquired_at,
+    addMilliseconds(now, MAX_CLOCK_SKEW_MS),
+  );
 
   const { rowCount } = await database
-    .insert(leases)
+    .insert(messageQueueLeases)
     .values({ org_id: organisation.id, ...queue, ...period })
     .onConflictDoUpdate({
-      target: [leases.org_id, leases.channel, leases.origin],
+      target: [messageQueueLeases.org_id, messageQueueLeases.channel, messageQueueLeases.origin],
       set: period,
-      setWhere: or(lte(leases.expires_at, now), hasClockMovedBack),
+      setWhere: or(lte(messageQueueLeases.expires_at, now), hasClockMovedBack),
     });
   return rowCount === 1;
 }
@@ -35,9 +38,13 @@ export async function releaseLease(
   pauseMs: number,
 ): Promise<void> {
   await context.database
-    .update(leases)
+    .update(messageQueueLeases)
     .set({ expires_at: addMilliseconds(context.now, pauseMs) })
     .where(
-      and(matchTenant(context, leases), eq(leases.channel, channel), eq(leases.origin, origin)),
+      and(
+        matchTenant(context, messageQueueLeases),
+        eq(messageQueueLeases.channel, channel),
+        eq(messageQueueLeases.origin, origin),
+      ),
     );
 }

@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import type { Services } from '../services';
+import type { Services } from './services';
 
 export interface CliCommand {
   name: string;

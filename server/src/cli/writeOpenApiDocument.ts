@@ -1,5 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+import { generateOpenApiDocument } from '../http/openApiDocument';
 import { routes } from '../moduleRegistry';
-import { generateOpenApiDocument } from './openApiDocument';
 
 await writeFile(new URL('../../openapi.json', import.meta.url), generateOpenApiDocument(routes));

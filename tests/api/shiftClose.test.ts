@@ -1,3 +1,4 @@
+import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import {
   createTestSale,
@@ -78,5 +79,21 @@ describe('a shift with a failed receipt', () => {
     await restoreRegisterAndRetry(till, payment);
 
     expect((await postClose()).data.status).toBe('closed');
+  });
+});
+
+describe('GET /shifts/:id of a closed shift', () => {
+  it('returns 0 for a method and a collection kind that the stored totals lack', async () => {
+    await requireData(postClose());
+    await runTenantWrite(server.services, till.orgId, ({ database }) =>
+      database.$client.query(
+        `update cash_shifts set totals = totals #- '{takings,fps}' #- '{collections,expense}' where id = $1`,
+        [till.shift.id],
+      ),
+    );
+
+    const { data } = await till.cashier.get(shiftPath);
+
+    expect(data.totals).toMatchObject({ takings: { fps: 0 }, collections: { expense: 0 } });
   });
 });

@@ -12,6 +12,7 @@ import { NoMatchMessage, StateMessage, type IconComponent } from '../../../ui';
 import { useRefreshControl } from '../../../ui/useRefreshControl';
 import type { ColumnOrders } from '../model/boardColumns';
 import { DraggableCard, type CardControls } from './DraggableCard';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 
 const DRAG_HINT = 'Удерживайте карточку и перетащите её сюда.';
 
@@ -68,7 +69,9 @@ export function ColumnCardList({
             {isSearching ? (
               <NoMatchMessage />
             ) : (
-              <StateMessage {...EMPTY_STATES[column.system_status]} />
+              <StateMessage
+                {...getEnumEntry(EMPTY_STATES, column.system_status, EMPTY_STATES.custom)}
+              />
             )}
           </View>
         }

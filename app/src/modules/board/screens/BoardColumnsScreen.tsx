@@ -18,6 +18,7 @@ import { ColumnFormSheet } from '../components/ColumnFormSheet';
 import { DeleteColumnSheet } from '../components/DeleteColumnSheet';
 import { useBoardColumns } from '../hooks/useBoardColumns';
 import { useMoveColumnWrite } from '../hooks/useMoveColumnWrite';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 
 const COLUMN_DESCRIPTIONS: Record<SystemStatus, string> = {
   intake: 'Всегда первый: новые заказы',
@@ -48,7 +49,7 @@ export function BoardColumnsScreen(): ReactNode {
               <Column fill>
                 <ListRow
                   title={column.title}
-                  subtitle={COLUMN_DESCRIPTIONS[column.system_status]}
+                  subtitle={getEnumEntry(COLUMN_DESCRIPTIONS, column.system_status, 'Этап')}
                   trailing={null}
                   onPress={() => setSheet({ name: 'form', column })}
                 />

@@ -10,7 +10,7 @@ import { useOrganisation, useRow } from '../../../sync/useCache';
 import { Badge, Card, PagedList, Row, Text } from '../../../ui';
 import { formatMileage } from '../../clients/model/clientLabels';
 import { useOrderStatusLabel } from '../../orders/hooks/useOrderStatusLabel';
-import { formatOrderNumber, ORDER_STATUS_TONES } from '../../orders/model/orderLabels';
+import { formatOrderNumber, getOrderStatusTone } from '../../orders/model/orderLabels';
 import { useVisitHistory } from '../hooks/useVisitHistory';
 
 function VisitCard({ order }: { order: OrderSummary }): ReactNode {
@@ -36,7 +36,7 @@ function VisitCard({ order }: { order: OrderSummary }): ReactNode {
         <Text fill variant="detail" color="secondary">
           {details}
         </Text>
-        <Badge label={statusLabel} tone={ORDER_STATUS_TONES[order.status]} />
+        <Badge label={statusLabel} tone={getOrderStatusTone(order.status)} />
       </Row>
       {order.lines.length > 0 && (
         <Text variant="detail" numberOfLines={3}>

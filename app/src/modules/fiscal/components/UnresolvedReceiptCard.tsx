@@ -1,7 +1,6 @@
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import {
-  FISCAL_DOCUMENT_KIND_LABELS,
   RECEIPT_RETRY_PERMISSIONS,
   type FiscalDocumentSummary,
 } from '@domkrat/core/fiscal/schemas';
@@ -16,8 +15,9 @@ import { useReceiptRetry } from '../hooks/useReceiptRetry';
 import {
   describeUnresolvedReceipt,
   formatRetryCountdown,
-  RECEIPT_STATUS_LABELS,
-  RECEIPT_STATUS_TONES,
+  getDocumentKindLabel,
+  getReceiptStatusLabel,
+  getReceiptStatusTone,
 } from '../model/receiptLabels';
 
 interface Props {
@@ -29,9 +29,7 @@ interface Props {
 function ReceiptCaption({ receipt }: Props): ReactNode {
   const now = useNow(SECOND_MS);
   const orderNumber = useRow('work_orders', receipt.order_id)?.number;
-  const subject = orderNumber
-    ? `Заказ № ${orderNumber}`
-    : FISCAL_DOCUMENT_KIND_LABELS[receipt.kind];
+  const subject = orderNumber ? `Заказ № ${orderNumber}` : getDocumentKindLabel(receipt.kind);
 
   return (
     <Text variant="detail" color="secondary">
@@ -49,9 +47,9 @@ export function UnresolvedReceiptCard({ receipt, children }: Props): ReactNode {
 
   return (
     <Notice
-      tone={RECEIPT_STATUS_TONES[receipt.status]}
+      tone={getReceiptStatusTone(receipt.status)}
       icon={isFailed ? ReceiptXIcon : HourglassIcon}
-      title={RECEIPT_STATUS_LABELS[receipt.status]}
+      title={getReceiptStatusLabel(receipt.status)}
       value={formatMoney(receipt.amount)}
       message={describeUnresolvedReceipt(receipt)}
     >

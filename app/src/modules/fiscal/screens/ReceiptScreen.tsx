@@ -1,10 +1,6 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { formatPhone } from '@domkrat/core/common/phone';
-import {
-  FISCAL_DOCUMENT_KIND_LABELS,
-  isDocumentUnresolved,
-  type FiscalDocument,
-} from '@domkrat/core/fiscal/schemas';
+import { isDocumentUnresolved, type FiscalDocument } from '@domkrat/core/fiscal/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
@@ -28,7 +24,11 @@ import { ReceiptContentCard } from '../components/ReceiptContentCard';
 import { ResolveReceiptButton } from '../components/ResolveReceiptButton';
 import { UnresolvedReceiptCard } from '../components/UnresolvedReceiptCard';
 import { useFiscalDocument } from '../hooks/useFiscalDocument';
-import { RECEIPT_STATUS_LABELS, RECEIPT_STATUS_TONES } from '../model/receiptLabels';
+import {
+  getDocumentKindLabel,
+  getReceiptStatusLabel,
+  getReceiptStatusTone,
+} from '../model/receiptLabels';
 
 function describeSpecialCase(document: FiscalDocument): string | undefined {
   if (document.resolved_by) return 'Пробит вручную и записан по данным с бумажного чека.';
@@ -49,9 +49,9 @@ function ReceiptSections({ document }: { document: FiscalDocument }): ReactNode 
         </UnresolvedReceiptCard>
       ) : (
         <Notice
-          tone={RECEIPT_STATUS_TONES[document.status]}
+          tone={getReceiptStatusTone(document.status)}
           icon={CheckCircleIcon}
-          title={RECEIPT_STATUS_LABELS[document.status]}
+          title={getReceiptStatusLabel(document.status)}
           value={formatMoney(document.amount)}
           message={describeSpecialCase(document)}
         />
@@ -96,7 +96,7 @@ export function ReceiptScreen(): ReactNode {
 
   return (
     <StackScreen
-      title={document ? FISCAL_DOCUMENT_KIND_LABELS[document.kind] : 'Чек'}
+      title={document ? getDocumentKindLabel(document.kind) : 'Чек'}
       subtitle={
         document?.order_number
           ? `Заказ № ${document.order_number} · ${formatDateTime(document.created_at)}`

@@ -25,6 +25,7 @@ import {
 import { useRegisterStatus } from '../hooks/useRegisterStatus';
 import { useUnresolvedReceipts } from '../hooks/useUnresolvedReceipts';
 import { RECEIPT_FORMS } from '../model/receiptLabels';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 
 const STORAGE_WARNING_DAY_COUNT = 30;
 
@@ -64,7 +65,10 @@ function DiagnosticsSections({ diagnostics }: { diagnostics: RegisterDiagnostics
             value={has_paper ? 'Есть' : 'Закончилась'}
             valueColor={has_paper ? 'text' : 'error'}
           />
-          <ValueRow label="Смена на кассе" value={SHIFT_STATE_LABELS[shift_state]} />
+          <ValueRow
+            label="Смена на кассе"
+            value={getEnumEntry(SHIFT_STATE_LABELS, shift_state, 'Нет данных')}
+          />
           {shift_state === 'expired' && (
             <Text variant="detail" color="secondary">
               Перед следующим чеком касса сама снимет Z-отчёт и откроет новую.

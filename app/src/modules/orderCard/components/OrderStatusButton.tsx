@@ -9,7 +9,7 @@ import { Badge, Icon, PressableView, Text } from '../../../ui';
 import { ColumnOptionSheet } from '../../board/components/ColumnOptionSheet';
 import { useMoveOrder } from '../../board/hooks/useMoveOrder';
 import { useOrderStatusLabel } from '../../orders/hooks/useOrderStatusLabel';
-import { ORDER_STATUS_TONES } from '../../orders/model/orderLabels';
+import { getOrderStatusTone } from '../../orders/model/orderLabels';
 
 /** Shows the order's column, and moves the order to another one. */
 export function OrderStatusButton({ order }: { order: WorkOrder }): ReactNode {
@@ -19,7 +19,7 @@ export function OrderStatusButton({ order }: { order: WorkOrder }): ReactNode {
   const { moveOrder, moveSheets } = useMoveOrder();
   const [isSelecting, setIsSelecting] = useState(false);
 
-  const tone = ORDER_STATUS_TONES[order.status];
+  const tone = getOrderStatusTone(order.status);
   const { foreground, background } = TONE_COLORS[tone];
 
   return (

@@ -13,26 +13,25 @@ interface AllLinesEditor {
 
 export function useAllLinesEditor(order: WorkOrder): AllLinesEditor {
   const employee = useCurrentEmployee();
-  const canEdit = useCanEditLines(order);
+  const canEdit = useCanEditLines(order) && order.lines.length > 0;
   const canManage = useHasPermission('orders.manage');
   const enqueueOperation = useEnqueueOperation();
 
-  const { id: orderId, lines } = order;
-  const canEditAllLines = canEdit && lines.length > 0;
   const canAssignAll =
-    canManage || lines.every(({ mechanic_id }) => !mechanic_id || mechanic_id === employee.id);
+    canManage ||
+    order.lines.every(({ mechanic_id }) => !mechanic_id || mechanic_id === employee.id);
 
   function updateAllLines(changed_fields: UpdateAllLinesInput['changed_fields']): Promise<boolean> {
     return enqueueOperation(updateAllLinesOperation, {
-      orderId,
+      orderId: order.id,
       changed_fields,
       base_revision: order.revision,
     });
   }
 
   return {
-    canAssignMechanic: canEditAllLines && canAssignAll,
-    canSetDiscount: canEditAllLines && canManage,
+    canAssignMechanic: canEdit && canAssignAll,
+    canSetDiscount: canEdit && canManage,
     updateAllLines,
   };
 }

@@ -3,6 +3,7 @@ import { getLocalDate } from '@domkrat/core/common/localTime';
 import type { OrderStatus, WorkOrder } from '@domkrat/core/orders/schemas';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation } from '../../../sync/useCache';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 
 const LAST_EVENT_LABELS: Record<OrderStatus, string> = {
   draft: 'Составлен',
@@ -18,5 +19,5 @@ export function useOrderSubtitle(order: WorkOrder): string {
   const instant = order.closed_at ?? order.created_at;
   const date = formatRelativeDate(getLocalDate(instant, time_zone), useToday());
 
-  return `${LAST_EVENT_LABELS[order.status]} ${date} в ${formatTime(instant, time_zone)}`;
+  return `${getEnumEntry(LAST_EVENT_LABELS, order.status, 'Оформлен')} ${date} в ${formatTime(instant, time_zone)}`;
 }

@@ -9,7 +9,7 @@ import { Badge, Card, Column, Row, Text } from '../../../ui';
 import { PlateBadge } from '../../clients/components/PlateBadge';
 import { formatVehicleName } from '../../clients/model/clientLabels';
 import { useOrderStatusLabel } from '../hooks/useOrderStatusLabel';
-import { formatOrderNumber, ORDER_STATUS_TONES, summarizeOrder } from '../model/orderLabels';
+import { formatOrderNumber, getOrderStatusTone, summarizeOrder } from '../model/orderLabels';
 
 /** A card that opens the order. */
 export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
@@ -44,7 +44,7 @@ export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
         <Text variant="detail" color="secondary">
           {joinDetails([formatOrderNumber(order), formatDateTime(order.created_at)])}
         </Text>
-        <Badge label={statusLabel} tone={ORDER_STATUS_TONES[order.status]} />
+        <Badge label={statusLabel} tone={getOrderStatusTone(order.status)} />
       </Row>
       {(hasDebt || hasFailedReceipt) && (
         <Row wrap>

@@ -1,8 +1,8 @@
 import type { OrderSummary } from '@domkrat/core/orders/schemas';
 import { useRow } from '../../../sync/useCache';
-import { ORDER_STATUS_LABELS } from '../model/orderLabels';
+import { getOrderStatusLabel } from '../model/orderLabels';
 
 /** Returns the title of the order's column, or the name of its status when it is off the board. */
 export function useOrderStatusLabel(order: OrderSummary): string {
-  return useRow('board_columns', order.column_id)?.title ?? ORDER_STATUS_LABELS[order.status];
+  return useRow('board_columns', order.column_id)?.title ?? getOrderStatusLabel(order.status);
 }

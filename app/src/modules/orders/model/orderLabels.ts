@@ -7,8 +7,9 @@ import {
 } from '@domkrat/core/common/numberFormat';
 import type { OrderLine, OrderStatus, OrderSummary, WorkOrder } from '@domkrat/core/orders/schemas';
 import type { Tone } from '../../../theme/colors';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 
-export const ORDER_STATUS_LABELS: Record<OrderStatus, string> = {
+const ORDER_STATUS_LABELS: Record<OrderStatus, string> = {
   draft: 'Расчёт',
   open: 'В работе',
   ready: 'Готов',
@@ -23,6 +24,14 @@ export const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
   closed: 'neutral',
   cancelled: 'error',
 };
+
+export function getOrderStatusLabel(status: OrderStatus): string {
+  return getEnumEntry(ORDER_STATUS_LABELS, status, 'Другой статус');
+}
+
+export function getOrderStatusTone(status: OrderStatus): Tone {
+  return getEnumEntry(ORDER_STATUS_TONES, status, 'neutral');
+}
 
 /** Formats as `№ 1042`, or `Новый` until the server has assigned the number. */
 export function formatOrderNumber({ number }: Pick<WorkOrder, 'number'>): string {

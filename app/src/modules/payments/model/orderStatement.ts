@@ -1,12 +1,10 @@
-import {
-  FISCAL_DOCUMENT_KIND_LABELS,
-  type FiscalDocumentKind,
-  type FiscalDocumentSummary,
-} from '@domkrat/core/fiscal/schemas';
+import type { FiscalDocumentKind, FiscalDocumentSummary } from '@domkrat/core/fiscal/schemas';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
-import { PAYMENT_METHOD_LABELS, type Payment } from '@domkrat/core/payments/schemas';
+import type { Payment } from '@domkrat/core/payments/schemas';
 import { sumMoney } from '@domkrat/core/payments/tenders';
-import { formatTender } from './paymentLabels';
+import { formatTender, getPaymentMethodLabel } from './paymentLabels';
+import { getDocumentKindLabel } from '../../fiscal/model/receiptLabels';
+import { isMoneyMethod } from '@domkrat/core/payments/methods';
 
 const RECEIPT_TITLES: Partial<Record<FiscalDocumentKind, string>> = {
   prepayment: 'Предоплата',
@@ -31,15 +29,15 @@ function getEntryTitle({ kind }: FiscalDocumentSummary, payments: Payment[]): st
   if (kind === 'settlement' && sumMoney(payments) > 0) {
     return 'Оплата';
   }
-  return RECEIPT_TITLES[kind] ?? FISCAL_DOCUMENT_KIND_LABELS[kind];
+  return RECEIPT_TITLES[kind] ?? getDocumentKindLabel(kind);
 }
 
 /** Omits the amount of a single tender, which the entry shows anyway. */
 function formatMethods(payments: Payment[]): string {
   return payments
     .map((payment) =>
-      payments.length === 1 && payment.method !== 'instalment'
-        ? PAYMENT_METHOD_LABELS[payment.method]
+      payments.length === 1 && isMoneyMethod(payment.method)
+        ? getPaymentMethodLabel(payment.method)
         : formatTender(payment),
     )
     .join(', ');

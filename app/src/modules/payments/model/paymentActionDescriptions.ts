@@ -1,16 +1,16 @@
 import type { Details } from '@domkrat/core/api/envelope';
 import { formatCount, formatNumber } from '@domkrat/core/common/numberFormat';
-import { PAYMENT_METHOD_LABELS } from '@domkrat/core/payments/schemas';
 import type { ActionDescriptions } from '../../../common/actionDescriptions';
 import { formatKopecks, readArray, readObject } from '../../../common/detailValues';
 import { formatPoints } from '../../clients/model/clientLabels';
-
-const METHOD_LABELS: Partial<Record<string, string>> = PAYMENT_METHOD_LABELS;
+import { getPaymentMethodLabel } from './paymentLabels';
 
 function describeTenders({ tenders }: Details): string[] {
   return readArray(tenders)
     .map(readObject)
-    .map(({ method, amount }) => `${METHOD_LABELS[String(method)]}: ${formatKopecks(amount)}`);
+    .map(
+      ({ method, amount }) => `${getPaymentMethodLabel(String(method))}: ${formatKopecks(amount)}`,
+    );
 }
 
 function describePlan({ amount, instalment_count }: Details): string[] {
@@ -35,7 +35,7 @@ export const paymentActionDescriptions: ActionDescriptions = {
   'payment.corrected': [
     'Исправлен способ оплаты',
     ({ amount, previous_method, method }) => [
-      `${formatKopecks(amount)}: ${METHOD_LABELS[String(previous_method)]} → ${METHOD_LABELS[String(method)]}`,
+      `${formatKopecks(amount)}: ${getPaymentMethodLabel(String(previous_method))} → ${getPaymentMethodLabel(String(method))}`,
     ],
   ],
   'points.spent': ['Списаны баллы', ({ points }) => [formatPoints(Number(points))]],

@@ -7,10 +7,11 @@ import {
 } from '@domkrat/core/payments/schemas';
 import type { MethodAmount } from '@domkrat/core/payments/tenders';
 import { formatOrderNumber } from '../../orders/model/orderLabels';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 
 export const TENDER_METHOD_OPTIONS = TENDER_METHODS.map((value) => ({
   value,
-  label: PAYMENT_METHOD_LABELS[value],
+  label: getPaymentMethodLabel(value),
 }));
 
 export const LOYALTY_ENTRY_LABELS: Record<LoyaltyEntryKind, string> = {
@@ -20,9 +21,13 @@ export const LOYALTY_ENTRY_LABELS: Record<LoyaltyEntryKind, string> = {
   revoked: 'Сняты после возврата',
 };
 
+export function getPaymentMethodLabel(method: string): string {
+  return getEnumEntry(PAYMENT_METHOD_LABELS, method, 'Другой способ');
+}
+
 /** Formats as `Карта 2 000 ₽`, without the sign. */
 export function formatTender({ method, amount }: MethodAmount): string {
-  return `${PAYMENT_METHOD_LABELS[method]} ${formatMoney(Math.abs(amount))}`;
+  return `${getPaymentMethodLabel(method)} ${formatMoney(Math.abs(amount))}`;
 }
 
 export function getPaymentSheetTitle(order: WorkOrder): string {

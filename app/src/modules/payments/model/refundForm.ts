@@ -12,6 +12,7 @@ import {
 import {
   refundReasonSchema,
   returnedLineSchema,
+  tenderMethodSchema,
   type CreateRefundInput,
   type ReturnedLine,
 } from '@domkrat/core/payments/requestSchemas';
@@ -19,16 +20,11 @@ import { TENDER_METHODS } from '@domkrat/core/payments/schemas';
 import type { Violation } from '@domkrat/core/payments/violation';
 import { z } from 'zod';
 import { getCodeMessage } from '../../../api/getErrorMessage';
-
-const optionalAmountSchema = amountSchema.nullable();
+import { zipObject } from 'es-toolkit';
 
 const fieldsSchema = z.object({
   lines: z.array(returnedLineSchema.extend({ restock: z.boolean() })),
-  amounts: z.object({
-    cash: optionalAmountSchema,
-    card: optionalAmountSchema,
-    fps: optionalAmountSchema,
-  }),
+  amounts: z.record(tenderMethodSchema, amountSchema.nullable()),
   reason: refundReasonSchema,
 });
 export type RefundFormValues = z.input<typeof fieldsSchema>;
@@ -53,11 +49,14 @@ export function previewLineRefund(
 }
 
 export function suggestAmounts(order: WorkOrder, total: number): RefundFormValues['amounts'] {
-  const amounts: RefundFormValues['amounts'] = { cash: null, card: null, fps: null };
-  for (const { method, amount } of suggestRefundTenders(order.payments, total)) {
-    amounts[method] = amount;
-  }
-  return amounts;
+  const tenders = suggestRefundTenders(order.payments, total);
+
+  return zipObject(
+    TENDER_METHODS,
+    TENDER_METHODS.map(
+      (method) => tenders.find((tender) => tender.method === method)?.amount ?? null,
+    ),
+  );
 }
 
 /** Before handover the form offers the overpayment, or else the whole prepayment. */

@@ -20,6 +20,7 @@ import { formatPoints } from '../../clients/model/clientLabels';
 import { formatOrderNumber } from '../../orders/model/orderLabels';
 import { useLoyaltyEntries } from '../hooks/useLoyaltyEntries';
 import { LOYALTY_ENTRY_LABELS } from '../model/paymentLabels';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 
 function LoyaltyEntryRow({ entry }: { entry: LoyaltyEntry }): ReactNode {
   const navigation = useNavigation();
@@ -29,7 +30,7 @@ function LoyaltyEntryRow({ entry }: { entry: LoyaltyEntry }): ReactNode {
   return (
     <ListCard>
       <ListRow
-        title={LOYALTY_ENTRY_LABELS[entry.kind]}
+        title={getEnumEntry(LOYALTY_ENTRY_LABELS, entry.kind, 'Изменение баланса')}
         subtitle={joinDetails([`Заказ ${orderNumber}`, formatDateTime(entry.created_at)])}
         value={formatSignedNumber(entry.points)}
         valueColor={entry.points > 0 ? 'success' : 'text'}

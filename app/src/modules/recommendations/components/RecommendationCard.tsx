@@ -5,6 +5,7 @@ import type { Tone } from '../../../theme';
 import { Badge, Card, Column, Row, Text } from '../../../ui';
 import { PhotoStrip } from '../../media/components/PhotoStrip';
 import { useLastEventText } from '../hooks/useLastEventText';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 
 const STATUS_BADGES: Record<Recommendation['status'], { label: string; tone: Tone }> = {
   pending: { label: 'Ждёт ответа', tone: 'warning' },
@@ -12,6 +13,8 @@ const STATUS_BADGES: Record<Recommendation['status'], { label: string; tone: Ton
   declined: { label: 'Отказ', tone: 'neutral' },
   removed: { label: 'Удалена', tone: 'neutral' },
 };
+
+const UNKNOWN_STATUS_BADGE = { label: 'Другой статус', tone: 'neutral' } as const;
 
 interface Props {
   recommendation: Recommendation;
@@ -37,7 +40,7 @@ export function RecommendationCard({ recommendation, children }: Props): ReactNo
       {comment !== '' && <Text>{comment}</Text>}
       {photos.length > 0 && <PhotoStrip photoIds={photos} />}
       <Row>
-        <Badge {...STATUS_BADGES[status]} />
+        <Badge {...getEnumEntry(STATUS_BADGES, status, UNKNOWN_STATUS_BADGE)} />
         <Text fill variant="detail" color="secondary">
           {lastEventText}
         </Text>

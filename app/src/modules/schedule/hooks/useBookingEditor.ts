@@ -1,4 +1,4 @@
-import type { Booking, BookingFields, Slot } from '@domkrat/core/schedule/schemas';
+import type { Booking, Slot } from '@domkrat/core/schedule/schemas';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useOnlineWrite } from '../../../api/useOnlineWrite';
@@ -7,34 +7,20 @@ import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useNow } from '../../../common/useNow';
 import { useSession } from '../../../session/SessionContext';
 import { showToast } from '../../../stores/toastStore';
-import type { OnlineWriteRequest } from '../../../sync/onlineWrites';
 import {
   convertBookingToValues,
   convertSlotToValues,
   convertValuesToFields,
   convertValuesToSlot,
   getNewBookingValues,
-  pickBookingChanges,
   type BookingFormOutput,
   type BookingFormParams,
 } from '../model/bookingFormValues';
-import { buildCreateBookingRequest, buildUpdateBookingRequest } from '../services/scheduleRequests';
+import { buildSaveBookingRequest } from '../services/scheduleRequests';
 import { useBookingForm, type BookingForm } from './useBookingForm';
 import { useLineReassignment } from './useLineReassignment';
 import { useSchedule } from './useSchedule';
 import { useSlotFormatter } from './useSlotFormatter';
-
-interface BookingSave {
-  id: string;
-  fields: BookingFields;
-  savedBooking: Booking | undefined;
-}
-
-function buildSaveRequest({ id, fields, savedBooking }: BookingSave): OnlineWriteRequest<Booking> {
-  return savedBooking
-    ? buildUpdateBookingRequest(id, pickBookingChanges(fields, savedBooking))
-    : buildCreateBookingRequest({ ...fields, id });
-}
 
 interface BookingEditor {
   form: BookingForm;
@@ -55,7 +41,7 @@ export function useBookingEditor(
   const schedule = useSchedule();
   const now = useNow();
   const formatSlot = useSlotFormatter();
-  const { sendWrite, isSending } = useOnlineWrite(buildSaveRequest);
+  const { sendWrite, isSending } = useOnlineWrite(buildSaveBookingRequest);
   const { offerReassignment } = useLineReassignment();
   const { timeZone } = schedule;
 

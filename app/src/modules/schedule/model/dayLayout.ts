@@ -20,7 +20,7 @@ import {
 } from '@domkrat/core/schedule/workingHours';
 import { calculateDayWorkload, getWorkloadPercent } from '@domkrat/core/schedule/workload';
 import { clamp, compact, partition } from 'es-toolkit';
-import { ABSENCE_REASON_LABELS, formatShortName } from './scheduleLabels';
+import { formatShortName, getAbsenceReasonLabel } from './scheduleLabels';
 
 const FREE_CELL_MINUTES = 30;
 const EDGE_MARGIN_MINUTES = 15;
@@ -51,7 +51,7 @@ export interface DayColumn {
 
 export function getDayOffLabel(schedule: Schedule, mechanicId: string, date: LocalDate): string {
   const absence = findAbsence(schedule, mechanicId, date);
-  return absence ? ABSENCE_REASON_LABELS[absence.reason] : 'Выходной';
+  return absence ? getAbsenceReasonLabel(absence.reason) : 'Выходной';
 }
 
 function getEnclosingRange(ranges: TimeRange[]): TimeRange | null {

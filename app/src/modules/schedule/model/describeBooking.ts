@@ -7,10 +7,11 @@ import type { Tables } from '../../../sync/tables';
 import type { Tone } from '../../../theme/colors';
 import { formatVehicleName } from '../../clients/model/clientLabels';
 import {
-  ORDER_STATUS_LABELS,
-  ORDER_STATUS_TONES,
+  getOrderStatusLabel,
+  getOrderStatusTone,
   summarizeOrder,
 } from '../../orders/model/orderLabels';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 
 interface BookingState {
   label: string;
@@ -41,8 +42,8 @@ export type BookingTables = Pick<Tables, 'clients' | 'vehicles' | 'work_orders' 
 
 function getBookingState(booking: Booking, order: WorkOrder | undefined): BookingState {
   return order && order.status !== 'draft' && isActiveBooking(booking)
-    ? { label: ORDER_STATUS_LABELS[order.status], tone: ORDER_STATUS_TONES[order.status] }
-    : BOOKING_STATES[booking.status];
+    ? { label: getOrderStatusLabel(order.status), tone: getOrderStatusTone(order.status) }
+    : getEnumEntry(BOOKING_STATES, booking.status, { label: 'Другой статус', tone: 'neutral' });
 }
 
 export function describeBooking(booking: Booking, tables: BookingTables): BookingDescription {

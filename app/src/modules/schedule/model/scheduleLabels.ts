@@ -15,6 +15,7 @@ import type {
   WorkingPattern,
 } from '@domkrat/core/schedule/schemas';
 import { upperFirst, without } from 'es-toolkit';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 
 /** A workload from this value is drawn in the warning colour. */
 export const HIGH_WORKLOAD_PERCENT = 85;
@@ -24,6 +25,10 @@ export const ABSENCE_REASON_LABELS: Record<AbsenceReason, string> = {
   sick_leave: 'Больничный',
   day_off: 'Отгул',
 };
+
+export function getAbsenceReasonLabel(reason: AbsenceReason): string {
+  return getEnumEntry(ABSENCE_REASON_LABELS, reason, 'Отсутствие');
+}
 
 export function formatBookingCount(count: number): string {
   return formatCount(count, ['запись', 'записи', 'записей']);

@@ -25,7 +25,7 @@ import {
 } from '../../../ui';
 import { useSchedule } from '../hooks/useSchedule';
 import { listUnstaffedBookings } from '../model/bookingSelectors';
-import { ABSENCE_REASON_LABELS, formatBookingCount, formatPattern } from '../model/scheduleLabels';
+import { formatBookingCount, formatPattern, getAbsenceReasonLabel } from '../model/scheduleLabels';
 
 const PAST_ABSENCE_COUNT = 10;
 
@@ -97,7 +97,7 @@ function AbsenceSections(): ReactNode {
         key={absence.id}
         title={employees.get(absence.employee_id)?.name ?? 'Сотрудник'}
         subtitle={formatDateRange(absence, today)}
-        trailing={<Badge label={ABSENCE_REASON_LABELS[absence.reason]} tone="neutral" />}
+        trailing={<Badge label={getAbsenceReasonLabel(absence.reason)} tone="neutral" />}
         onPress={() => navigation.navigate('AbsenceForm', { absenceId: absence.id })}
       />
     );

@@ -12,11 +12,13 @@ import type {
   BayChanges,
   Booking,
   BookingChanges,
+  BookingFields,
   CreateBayInput,
   CreateBookingInput,
   WorkingPattern,
 } from '@domkrat/core/schedule/schemas';
 import type { OnlineWriteRequest } from '../../../sync/onlineWrites';
+import { pickBookingChanges } from '../model/bookingFormValues';
 
 export function buildListBookingsRequest(
   start_date: LocalDate,
@@ -36,7 +38,7 @@ export function buildGetBookingRequest(id: string): ReadRequest<Booking> {
   return buildRequest(scheduleEndpoints.getBooking, { params: { id } });
 }
 
-export function buildCreateBookingRequest(body: CreateBookingInput): OnlineWriteRequest<Booking> {
+function buildCreateBookingRequest(body: CreateBookingInput): OnlineWriteRequest<Booking> {
   return {
     ...buildRequest(scheduleEndpoints.createBooking, { body }),
     orderId: body.order_id ?? undefined,
@@ -96,4 +98,21 @@ export function buildSetAbsenceRequest(id: string, body: AbsenceFields): WriteRe
 
 export function buildDeleteAbsenceRequest(id: string): WriteRequest {
   return buildRequest(scheduleEndpoints.deleteAbsence, { params: { id } });
+}
+
+interface BookingSave {
+  id: string;
+  fields: BookingFields;
+  savedBooking: Booking | undefined;
+}
+
+/** Creates the booking, or sends the fields that differ from `savedBooking`. */
+export function buildSaveBookingRequest({
+  id,
+  fields,
+  savedBooking,
+}: BookingSave): OnlineWriteRequest<Booking> {
+  return savedBooking
+    ? buildUpdateBookingRequest(id, pickBookingChanges(fields, savedBooking))
+    : buildCreateBookingRequest({ ...fields, id });
 }

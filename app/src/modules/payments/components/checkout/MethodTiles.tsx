@@ -7,11 +7,13 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { CORNER_RADII, createStylesHook } from '../../../../theme';
 import { Icon, PressableView, Row, Text, type IconComponent } from '../../../../ui';
+import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
 
 /** Fits the longest label at the default font scale. Larger text wraps the tiles. */
 const MIN_TILE_WIDTH = 74;
 
-const METHOD_ICONS: Record<PaymentMethod, IconComponent> = {
+/** A method without an entry gets `WalletIcon`. */
+const METHOD_ICONS: Partial<Record<PaymentMethod, IconComponent>> = {
   cash: MoneyIcon,
   card: CreditCardIcon,
   fps: QrCodeIcon,
@@ -46,7 +48,12 @@ export function MethodTiles<Method extends PaymentMethod>({
             onPress={() => onChange(method)}
             style={[styles.tile, { flexBasis }, isSelected && styles.selectedTile]}
           >
-            <Icon icon={METHOD_ICONS[method]} size={26} weight="light" color={color} />
+            <Icon
+              icon={METHOD_ICONS[method] ?? WalletIcon}
+              size={26}
+              weight="light"
+              color={color}
+            />
             <Text variant="chip" color={color}>
               {PAYMENT_METHOD_LABELS[method]}
             </Text>

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 import { Button, Notice, Sheet, ValueRow } from '../../../../ui';
 import { formatPoints } from '../../../clients/model/clientLabels';
 import { UnresolvedReceiptCard } from '../../../fiscal/components/UnresolvedReceiptCard';
-import { RECEIPT_STATUS_LABELS } from '../../../fiscal/model/receiptLabels';
+import { getReceiptStatusLabel } from '../../../fiscal/model/receiptLabels';
 import type { PaymentResult } from '../../hooks/useCheckout';
 import { AmountHeading } from './AmountHeading';
 import { ChangeBanner } from './CashChange';
@@ -49,7 +49,7 @@ export function PaymentResultSheet({ order: cachedOrder, result, onClose }: Prop
         <Notice
           tone="success"
           icon={CheckCircleIcon}
-          title={RECEIPT_STATUS_LABELS.fiscalised}
+          title={getReceiptStatusLabel(receipt.status)}
           value={formatMoney(receipt.amount)}
         >
           <Button

@@ -16,9 +16,11 @@ export function ServicesField({ form }: { form: BookingForm }): ReactNode {
     labourMinutes,
     toggleService,
   } = useBookingServices(form);
+
   if (isCatalogueEmpty) {
     return null;
   }
+
   const overflowHint = `Работ на ${formatDuration(labourMinutes)}: остаток запишите на другой день`;
 
   return (

@@ -7,12 +7,12 @@ import { KeyIcon } from 'phosphor-react-native/src/icons/Key';
 import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import { CORNER_RADII, createStylesHook } from '../../../theme';
 import { NoMatchMessage, StateMessage, type IconComponent } from '../../../ui';
 import { useRefreshControl } from '../../../ui/useRefreshControl';
 import type { ColumnOrders } from '../model/boardColumns';
 import { DraggableCard, type CardControls } from './DraggableCard';
-import { getEnumEntry } from '../../../common/getEnumEntry';
 
 const DRAG_HINT = 'Удерживайте карточку и перетащите её сюда.';
 

@@ -3,6 +3,7 @@ import type { BoardColumn, SystemStatus } from '@domkrat/core/board/schemas';
 import { ArrowDownIcon } from 'phosphor-react-native/src/icons/ArrowDown';
 import { ArrowUpIcon } from 'phosphor-react-native/src/icons/ArrowUp';
 import { useState, type ReactNode } from 'react';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import {
   Column,
   FloatingButton,
@@ -18,7 +19,6 @@ import { ColumnFormSheet } from '../components/ColumnFormSheet';
 import { DeleteColumnSheet } from '../components/DeleteColumnSheet';
 import { useBoardColumns } from '../hooks/useBoardColumns';
 import { useMoveColumnWrite } from '../hooks/useMoveColumnWrite';
-import { getEnumEntry } from '../../../common/getEnumEntry';
 
 const COLUMN_DESCRIPTIONS: Record<SystemStatus, string> = {
   intake: 'Всегда первый: новые заказы',

@@ -1,8 +1,8 @@
 import type { PackageLine } from '@domkrat/core/catalogue/schemas';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
-import { UNIT_LABELS } from '@domkrat/core/common/quantity';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactNode } from 'react';
+import { getUnitLabel } from '../../../common/enumLabels';
 import { Card, Column, IconButton, NumberField, Row, Text } from '../../../ui';
 import { useCatalogueTables } from '../hooks/useCatalogueTables';
 import { findLineEntry } from '../model/packageLines';
@@ -17,7 +17,7 @@ interface Props {
 export function PackageLineCard({ line, qtyError, onQtyChange, onRemove }: Props): ReactNode {
   const entry = findLineEntry(line, useCatalogueTables());
   const name = entry?.name ?? 'Позиция недоступна';
-  const unitLabel = UNIT_LABELS[entry?.unit ?? 'piece'];
+  const unitLabel = getUnitLabel(entry?.unit ?? 'piece');
 
   return (
     <Card>

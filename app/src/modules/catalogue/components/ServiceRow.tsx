@@ -1,8 +1,8 @@
 import type { Service } from '@domkrat/core/catalogue/schemas';
 import { formatCount, formatMoney } from '@domkrat/core/common/numberFormat';
-import { UNIT_LABELS } from '@domkrat/core/common/quantity';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { getUnitLabel } from '../../../common/enumLabels';
 import { ListCard, ListRow } from '../../../ui';
 
 const LABOUR_HOUR_FORMS = ['нормо-час', 'нормо-часа', 'нормо-часов'] as const;
@@ -16,7 +16,7 @@ export function ServiceRow({
 }): ReactNode {
   const navigation = useNavigation();
   const { id, name, price, unit, labour_hours } = service;
-  const unitSuffix = unit === 'piece' ? '' : `/${UNIT_LABELS[unit]}`;
+  const unitSuffix = unit === 'piece' ? '' : `/${getUnitLabel(unit)}`;
 
   return (
     <ListCard>

@@ -7,8 +7,8 @@ import {
   type FiscalDocumentStatus,
   type FiscalDocumentSummary,
 } from '@domkrat/core/fiscal/schemas';
-import type { Tone } from '../../../theme/colors';
 import { getEnumEntry } from '../../../common/getEnumEntry';
+import type { Tone } from '../../../theme/colors';
 
 export const RECEIPT_FORMS: PluralForms = ['чек', 'чека', 'чеков'];
 

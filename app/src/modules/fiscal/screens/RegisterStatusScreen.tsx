@@ -8,6 +8,7 @@ import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactNode } from 'react';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useDateTimeFormatter, useToday } from '../../../common/useNow';
 import {
   Button,
@@ -25,7 +26,6 @@ import {
 import { useRegisterStatus } from '../hooks/useRegisterStatus';
 import { useUnresolvedReceipts } from '../hooks/useUnresolvedReceipts';
 import { RECEIPT_FORMS } from '../model/receiptLabels';
-import { getEnumEntry } from '../../../common/getEnumEntry';
 
 const STORAGE_WARNING_DAY_COUNT = 30;
 

@@ -1,9 +1,9 @@
 import { formatRelativeDate, formatTime } from '@domkrat/core/common/dateFormat';
 import { getLocalDate } from '@domkrat/core/common/localTime';
 import type { OrderStatus, WorkOrder } from '@domkrat/core/orders/schemas';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation } from '../../../sync/useCache';
-import { getEnumEntry } from '../../../common/getEnumEntry';
 
 const LAST_EVENT_LABELS: Record<OrderStatus, string> = {
   draft: 'Составлен',

@@ -2,8 +2,8 @@ import { formatFullDate } from '@domkrat/core/common/dateFormat';
 import { html, type Html } from '@domkrat/core/common/html';
 import { getLocalDate, type Instant } from '@domkrat/core/common/localTime';
 import { formatPhone } from '@domkrat/core/common/phone';
-import { ROLE_LABELS } from '@domkrat/core/employees/permissions';
 import type { Employee } from '@domkrat/core/employees/schemas';
+import { getRoleLabel } from '../../../common/enumLabels';
 import { formatMileage, formatVehicleWithYear } from '../../clients/model/clientLabels';
 import { renderFields, renderSignature } from '../../documents/model/printLayout';
 import type { OrderDocumentData } from './orderDocumentData';
@@ -53,7 +53,7 @@ export function renderPartySignatures(
   { client }: OrderDocumentData,
   employee: Employee | undefined,
 ): Html {
-  const position = employee ? `: ${ROLE_LABELS[employee.role].toLowerCase()}` : '';
+  const position = employee ? `: ${getRoleLabel(employee.role).toLowerCase()}` : '';
 
   return html`<div class="columns">
     ${renderSignature(`Исполнитель${position}`, employee?.name ?? '')}

@@ -1,7 +1,8 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
-import { UNIT_LABELS, UNITS } from '@domkrat/core/common/quantity';
+import { UNITS } from '@domkrat/core/common/quantity';
 import type { LineFields } from '@domkrat/core/orders/inputSchemas';
 import type { ReactNode } from 'react';
+import { getUnitLabel } from '../../../common/enumLabels';
 import { useCurrentEmployee, useHasPermission } from '../../../sync/useCache';
 import {
   Button,
@@ -17,7 +18,7 @@ import {
 import { useMechanicOptions } from '../../orders/hooks/useMechanicOptions';
 import { useLineForm, type LineDraft } from '../hooks/useLineForm';
 
-const UNIT_OPTIONS = UNITS.map((value) => ({ value, label: UNIT_LABELS[value] }));
+const UNIT_OPTIONS = UNITS.map((value) => ({ value, label: getUnitLabel(value) }));
 
 interface Props {
   line: LineDraft;
@@ -68,7 +69,7 @@ export function LineSheet({ line, onSave, onDelete, onClose }: Props): ReactNode
           control={control}
           name="qty"
           label="Количество"
-          suffix={unit && UNIT_LABELS[unit]}
+          suffix={unit && getUnitLabel(unit)}
         />
         {isFreeText && (
           <FormSelectField

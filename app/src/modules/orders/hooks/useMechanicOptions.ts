@@ -1,5 +1,5 @@
-import { ROLE_LABELS } from '@domkrat/core/employees/permissions';
 import { partition } from 'es-toolkit';
+import { getRoleLabel } from '../../../common/enumLabels';
 import { sortByName } from '../../../common/sortByName';
 import { useRows } from '../../../sync/useCache';
 import type { Option } from '../../../ui';
@@ -15,7 +15,7 @@ export function useMechanicOptions(selectedId?: string | null): Option<string | 
     ...[...mechanics, ...otherEmployees].map(({ id, name, role }) => ({
       value: id,
       label: name,
-      description: ROLE_LABELS[role],
+      description: getRoleLabel(role),
     })),
     { value: null, label: 'Не назначен' },
   ];

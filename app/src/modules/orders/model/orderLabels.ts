@@ -6,8 +6,8 @@ import {
   formatQuantity,
 } from '@domkrat/core/common/numberFormat';
 import type { OrderLine, OrderStatus, OrderSummary, WorkOrder } from '@domkrat/core/orders/schemas';
-import type { Tone } from '../../../theme/colors';
 import { getEnumEntry } from '../../../common/getEnumEntry';
+import type { Tone } from '../../../theme/colors';
 
 const ORDER_STATUS_LABELS: Record<OrderStatus, string> = {
   draft: 'Расчёт',

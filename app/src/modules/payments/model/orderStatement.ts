@@ -1,10 +1,10 @@
 import type { FiscalDocumentKind, FiscalDocumentSummary } from '@domkrat/core/fiscal/schemas';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { isMoneyMethod } from '@domkrat/core/payments/methods';
 import type { Payment } from '@domkrat/core/payments/schemas';
 import { sumMoney } from '@domkrat/core/payments/tenders';
-import { formatTender, getPaymentMethodLabel } from './paymentLabels';
 import { getDocumentKindLabel } from '../../fiscal/model/receiptLabels';
-import { isMoneyMethod } from '@domkrat/core/payments/methods';
+import { formatTender, getPaymentMethodLabel } from './paymentLabels';
 
 const RECEIPT_TITLES: Partial<Record<FiscalDocumentKind, string>> = {
   prepayment: 'Предоплата',

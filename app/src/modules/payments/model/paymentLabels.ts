@@ -6,8 +6,8 @@ import {
   type LoyaltyEntryKind,
 } from '@domkrat/core/payments/schemas';
 import type { MethodAmount } from '@domkrat/core/payments/tenders';
-import { formatOrderNumber } from '../../orders/model/orderLabels';
 import { getEnumEntry } from '../../../common/getEnumEntry';
+import { formatOrderNumber } from '../../orders/model/orderLabels';
 
 export const TENDER_METHOD_OPTIONS = TENDER_METHODS.map((value) => ({
   value,

@@ -18,9 +18,9 @@ import {
 } from '@domkrat/core/payments/requestSchemas';
 import { TENDER_METHODS } from '@domkrat/core/payments/schemas';
 import type { Violation } from '@domkrat/core/payments/violation';
+import { zipObject } from 'es-toolkit';
 import { z } from 'zod';
 import { getCodeMessage } from '../../../api/getErrorMessage';
-import { zipObject } from 'es-toolkit';
 
 const fieldsSchema = z.object({
   lines: z.array(returnedLineSchema.extend({ restock: z.boolean() })),

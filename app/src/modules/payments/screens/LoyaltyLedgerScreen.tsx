@@ -4,6 +4,7 @@ import type { LoyaltyEntry } from '@domkrat/core/payments/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
 import type { ReactNode } from 'react';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useOrganisation, useRow } from '../../../sync/useCache';
@@ -20,7 +21,6 @@ import { formatPoints } from '../../clients/model/clientLabels';
 import { formatOrderNumber } from '../../orders/model/orderLabels';
 import { useLoyaltyEntries } from '../hooks/useLoyaltyEntries';
 import { LOYALTY_ENTRY_LABELS } from '../model/paymentLabels';
-import { getEnumEntry } from '../../../common/getEnumEntry';
 
 function LoyaltyEntryRow({ entry }: { entry: LoyaltyEntry }): ReactNode {
   const navigation = useNavigation();

@@ -1,10 +1,10 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
-import { UNIT_LABELS } from '@domkrat/core/common/quantity';
 import type { LineKind } from '@domkrat/core/orders/schemas';
 import type { Offer, RecommendationFields } from '@domkrat/core/recommendations/schemas';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { getUnitLabel } from '../../../common/enumLabels';
 import { useHasPermission } from '../../../sync/useCache';
 import {
   FormChipField,
@@ -80,7 +80,7 @@ export function OfferFields({
           control={control}
           name="offer.qty"
           label="Количество"
-          suffix={UNIT_LABELS[offer.unit]}
+          suffix={getUnitLabel(offer.unit)}
         />
         {(isFreeText || canManage) && (
           <FormMoneyField fill control={control} name="offer.price" label="Цена" />

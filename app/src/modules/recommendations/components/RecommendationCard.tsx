@@ -1,11 +1,11 @@
 import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
 import { calculateOfferTotal, type Recommendation } from '@domkrat/core/recommendations/schemas';
 import type { ReactNode } from 'react';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import type { Tone } from '../../../theme';
 import { Badge, Card, Column, Row, Text } from '../../../ui';
 import { PhotoStrip } from '../../media/components/PhotoStrip';
 import { useLastEventText } from '../hooks/useLastEventText';
-import { getEnumEntry } from '../../../common/getEnumEntry';
 
 const STATUS_BADGES: Record<Recommendation['status'], { label: string; tone: Tone }> = {
   pending: { label: 'Ждёт ответа', tone: 'warning' },

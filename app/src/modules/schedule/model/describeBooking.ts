@@ -3,6 +3,7 @@ import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { isActiveBooking } from '@domkrat/core/schedule/bookings';
 import type { Booking, BookingStatus } from '@domkrat/core/schedule/schemas';
 import { compact } from 'es-toolkit';
+import { getEnumEntry } from '../../../common/getEnumEntry';
 import type { Tables } from '../../../sync/tables';
 import type { Tone } from '../../../theme/colors';
 import { formatVehicleName } from '../../clients/model/clientLabels';
@@ -11,7 +12,6 @@ import {
   getOrderStatusTone,
   summarizeOrder,
 } from '../../orders/model/orderLabels';
-import { getEnumEntry } from '../../../common/getEnumEntry';
 
 interface BookingState {
   label: string;

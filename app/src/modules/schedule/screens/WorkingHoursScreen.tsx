@@ -1,4 +1,3 @@
-import { ROLE_LABELS } from '@domkrat/core/employees/permissions';
 import { formatDateRange } from '@domkrat/core/finance/dateRanges';
 import type { Absence } from '@domkrat/core/schedule/schemas';
 import { getWorkingPattern } from '@domkrat/core/schedule/workingHours';
@@ -6,6 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { partition, sortBy } from 'es-toolkit';
 import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useState, type ReactNode } from 'react';
+import { getRoleLabel } from '../../../common/enumLabels';
 import { sortByName } from '../../../common/sortByName';
 import { useNow, useToday } from '../../../common/useNow';
 import { useRows, useTable } from '../../../sync/useCache';
@@ -35,7 +35,7 @@ function PatternsSection(): ReactNode {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const otherEmployeeOptions = sortByName(useRows('employees'))
     .filter(({ id, active }) => active && !schedule.mechanicIds.includes(id))
-    .map(({ id, name, role }) => ({ value: id, label: name, description: ROLE_LABELS[role] }));
+    .map(({ id, name, role }) => ({ value: id, label: name, description: getRoleLabel(role) }));
 
   function openForm(employeeId: string): void {
     navigation.navigate('WorkingHoursForm', { employeeId });

@@ -3,11 +3,11 @@ import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
 import { CreditCardIcon } from 'phosphor-react-native/src/icons/CreditCard';
 import { MoneyIcon } from 'phosphor-react-native/src/icons/Money';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
+import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { CORNER_RADII, createStylesHook } from '../../../../theme';
 import { Icon, PressableView, Row, Text, type IconComponent } from '../../../../ui';
-import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
 
 /** Fits the longest label at the default font scale. Larger text wraps the tiles. */
 const MIN_TILE_WIDTH = 74;

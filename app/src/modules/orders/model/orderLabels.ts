@@ -17,7 +17,7 @@ const ORDER_STATUS_LABELS: Record<OrderStatus, string> = {
   cancelled: 'Отменён',
 };
 
-export const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
+const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
   draft: 'warning',
   open: 'brand',
   ready: 'success',

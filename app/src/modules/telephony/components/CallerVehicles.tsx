@@ -7,13 +7,12 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { orderBy, sortBy } from 'es-toolkit';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
-import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useRow, useRows } from '../../../sync/useCache';
 import { Badge, Column, Icon, PressableView, Row, Text } from '../../../ui';
 import { PlateBadge } from '../../clients/components/PlateBadge';
 import { formatVehicleName } from '../../clients/model/clientLabels';
 import { useOrderStatusLabel } from '../../orders/hooks/useOrderStatusLabel';
-import { formatOrderNumber, ORDER_STATUS_TONES } from '../../orders/model/orderLabels';
+import { formatOrderNumber, getOrderStatusTone } from '../../orders/model/orderLabels';
 
 const MAX_ROW_COUNT = 3;
 
@@ -55,10 +54,7 @@ function ActiveOrderLine({
         <Column fill gap={6}>
           {vehicle && <VehicleLine vehicle={vehicle} />}
           <Row wrap>
-            <Badge
-              label={statusLabel}
-              tone={getEnumEntry(ORDER_STATUS_TONES, order.status, 'neutral')}
-            />
+            <Badge label={statusLabel} tone={getOrderStatusTone(order.status)} />
             <Text variant="detail" color="secondary">
               {joinDetails([
                 `Заказ ${formatOrderNumber(order)}`,

@@ -3,12 +3,13 @@ import type { SupplyDocumentInput } from '@domkrat/core/suppliers/schemas';
 import { calculateSupplyTotal } from '@domkrat/core/suppliers/supplyTotal';
 import type { WriteContext } from '@domkrat/server/context';
 import { postStocktake } from '@domkrat/server/modules/stock/postStocktake';
-import { listItemRowsByIds } from '@domkrat/server/modules/stock/queries';
+import { listRowsByIds } from '@domkrat/server/database/rowsById';
+import { items } from '@domkrat/server/database/schema/stock';
 import {
   createSupplierOrder,
   updateSupplierOrder,
 } from '@domkrat/server/modules/suppliers/orderWrites';
-import { postSupplierEntry } from '@domkrat/server/modules/suppliers/postSupplierEntry';
+import { recordSupplierEntry } from '@domkrat/server/modules/suppliers/recordSupplierEntries';
 import { receiveGoods } from '@domkrat/server/modules/suppliers/receiveGoods';
 import { createSupplier } from '@domkrat/server/modules/suppliers/supplierWrites';
 import { getItemCost } from './catalogue';
@@ -81,7 +82,7 @@ function scheduleDelivery(
 
   const paidAt = addWorkingHours(delivery.at, shop.faker.number.int({ min: 55, max: 105 }));
   scheduleWrite(shop, paidAt, 'director', (context) =>
-    postSupplierEntry(context, {
+    recordSupplierEntry(context, {
       supplier_id,
       type: 'payment',
       amount: calculateSupplyTotal(lines),
@@ -104,11 +105,11 @@ export function scheduleDeliveries(shop: DemoShop, deliveries: Delivery[]): void
 
 export function scheduleStocktake(shop: DemoShop): void {
   scheduleWrite(shop, getPastTime(shop, 18, 20.7), 'admin', async (context) => {
-    const items = await listItemRowsByIds(
-      context,
+    const itemRows = await listRowsByIds(
+      context, items,
       Object.values(ITEMS).map((item) => item.id),
     );
-    const lines = items.map(({ id, qty }) => ({
+    const lines = itemRows.map(({ id, qty }) => ({
       item_id: id,
       counted_qty: qty + (STOCKTAKE_DIFFERENCES.get(id) ?? 0),
     }));

@@ -3,7 +3,8 @@ import type { CreateCategoryInput } from '@domkrat/core/stock/schemas';
 import { and, eq, ne, not } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
-import { categories, items } from '../../database/schema/stock';
+import { insertRows } from '../../database/insertRows';
+import { categories, items, type CategoryRow } from '../../database/schema/stock';
 import { ConflictError } from '../../errors';
 import { getCategory } from './queries';
 
@@ -23,13 +24,18 @@ async function assertNameAvailable(
   }
 }
 
+/** The batch form of `createCategory`. The caller checks that the names are available. */
+export function createCategories(context: TenantWriteContext, rows: readonly Pick<CategoryRow, 'id' | 'name'>[]): Promise<void> {
+  return insertRows(context, categories, rows);
+}
+
 export async function createCategory(
   context: TenantWriteContext,
   { id = randomUUID(), name }: CreateCategoryInput,
 ): Promise<string> {
   await assertNameAvailable(context, id, name);
 
-  await context.database.insert(categories).values({ org_id: context.organisation.id, id, name });
+  await createCategories(context, [{ id, name }]);
   return id;
 }
 

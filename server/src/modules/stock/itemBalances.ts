@@ -1,8 +1,7 @@
 import type { StockBalance } from '@domkrat/core/stock/stockBalance';
 import { and, eq, max, sql } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../context';
-import { matchIdsPlaceholder, matchReference } from '../../database/conditions';
-import { definePreparedQuery } from '../../database/connection';
+import { matchReference, matchRows } from '../../database/conditions';
 import { items, stocktakeLines, type ItemRow } from '../../database/schema/stock';
 import { NotFoundError } from '../../errors';
 
@@ -13,49 +12,22 @@ export interface ItemBalance extends Pick<ItemRow, 'id' | 'name' | 'unit' | 'qty
 
 export type ItemBalances = ReadonlyMap<string, ItemBalance>;
 
-const itemCondition = and(
-  eq(items.org_id, sql.placeholder('orgId')),
-  matchIdsPlaceholder(items.id),
-);
-
-const prepareBalanceSelect = definePreparedQuery((database) => {
-  const lastCount = database
+export async function loadItemBalances(
+  context: TenantContext,
+  ids: readonly string[],
+): Promise<ItemBalances> {
+  const lastCount = context.database
     .select({ counted_at: max(stocktakeLines.counted_at).as('last_counted_at') })
     .from(stocktakeLines)
     .where(matchReference(stocktakeLines, stocktakeLines.item_id, items))
     .as('last_count');
   const { id, name, unit, qty, cost } = items;
 
-  return database
+  const rows = await context.database
     .select({ id, name, unit, qty, cost, last_counted_at: lastCount.counted_at })
     .from(items)
     .crossJoinLateral(lastCount)
-    .where(itemCondition)
-    .prepare('select_item_balances');
-});
-
-// `ids`, `quantities` and `costs` are parallel arrays, so one statement serves any number of items.
-const prepareBalanceUpdate = definePreparedQuery((database) => {
-  const arrayIndex = sql`array_position(${sql.placeholder('ids')}::uuid[], ${items.id})`;
-
-  return database
-    .update(items)
-    .set({
-      qty: sql`(${sql.placeholder('quantities')}::numeric[])[${arrayIndex}]`,
-      cost: sql`(${sql.placeholder('costs')}::bigint[])[${arrayIndex}]`,
-    })
-    .where(itemCondition)
-    .prepare('update_item_balances');
-});
-
-export async function loadItemBalances(
-  context: TenantContext,
-  ids: readonly string[],
-): Promise<ItemBalances> {
-  const rows = await prepareBalanceSelect(context.database).execute({
-    orgId: context.organisation.id,
-    ids,
-  });
+    .where(matchRows(context, items, ids));
   return new Map(rows.map((row) => [row.id, row]));
 }
 
@@ -73,12 +45,11 @@ export async function updateItemBalances(
   context: TenantWriteContext,
   balancesByItemId: ReadonlyMap<string, StockBalance>,
 ): Promise<void> {
-  const balances = [...balancesByItemId.values()];
+  const balances = Array.from(balancesByItemId, ([id, balance]) => ({ id, ...balance }));
 
-  await prepareBalanceUpdate(context.database).execute({
-    orgId: context.organisation.id,
-    ids: [...balancesByItemId.keys()],
-    quantities: balances.map(({ qty }) => qty),
-    costs: balances.map(({ cost }) => cost),
-  });
+  await context.database
+    .update(items)
+    .set({ qty: sql`balances.qty`, cost: sql`balances.cost` })
+    .from(sql`json_to_recordset(${JSON.stringify(balances)}) as balances(id uuid, qty numeric, cost bigint)`)
+    .where(and(matchRows(context, items, [...balancesByItemId.keys()]), eq(items.id, sql`balances.id`)));
 }

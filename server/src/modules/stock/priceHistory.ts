@@ -3,20 +3,20 @@ import type { PriceChange } from '@domkrat/core/stock/schemas';
 import { and, eq } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
+import { insertRows } from '../../database/insertRows';
 import { createPagination } from '../../database/pagination';
 import { priceChanges } from '../../database/schema/stock';
 import { getItemRow } from './queries';
 
-/** `changes` must not be empty. */
-export async function recordPriceChanges(
-  context: TenantWriteContext,
-  changes: readonly Pick<PriceChange, 'item_id' | 'price' | 'at'>[],
-): Promise<void> {
-  const commonFields = { org_id: context.organisation.id, created_by: context.employee?.id };
+export type NewPriceChange = Pick<PriceChange, 'item_id' | 'price' | 'at'>;
 
-  await context.database
-    .insert(priceChanges)
-    .values(changes.map((change) => ({ ...change, ...commonFields })));
+export function recordPriceChanges(
+  context: TenantWriteContext,
+  changes: readonly NewPriceChange[],
+): Promise<void> {
+  const rows = changes.map((change) => ({ ...change, created_by: context.employee?.id }));
+
+  return insertRows(context, priceChanges, rows);
 }
 
 export async function listPriceChanges(

@@ -3,9 +3,8 @@ import { applyMovement, type StockBalance } from '@domkrat/core/stock/stockBalan
 import { and, eq, gt, not } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import { insertRows } from '../../database/insertRows';
-import { stockMovements, stocktakeLines } from '../../database/schema/stock';
-import { addStockMovementsToDailyTotals } from '../dailyTotals/ledgerTotals';
+import { stocktakeLines } from '../../database/schema/stock';
+import { insertMovements, type NewMovement } from './insertMovements';
 import {
   getItemBalance,
   loadItemBalances,
@@ -25,6 +24,12 @@ export interface StockMovementInput {
   at: string;
   comment?: string;
 }
+
+/** A movement of any other source is audited with its document. */
+const AUDIT_ACTIONS: Partial<Record<MovementSource, string>> = {
+  write_off: 'stock.written_off',
+  adjustment: 'stock.adjusted',
+};
 
 /**
  * A posted count already reflects every movement dated before it. For such a movement this returns
@@ -60,6 +65,17 @@ async function findOppositeAdjustment(
   return count && { ...count, item_id, type: 'adjust', source: 'stocktake', qty: -qty };
 }
 
+function auditMovement(
+  context: TenantWriteContext,
+  { id, name, unit }: ItemBalance,
+  { source, qty, comment }: StockMovementInput,
+): void {
+  const action = AUDIT_ACTIONS[source];
+  if (action) {
+    context.auditEvents.push({ action, entity_id: id, details: { name, qty, unit, comment } });
+  }
+}
+
 function warnAboutNegativeStock(context: TenantWriteContext, item: ItemBalance, qty: number): void {
   if (qty < 0 && qty < item.qty) {
     context.warnings.push({
@@ -70,8 +86,8 @@ function warnAboutNegativeStock(context: TenantWriteContext, item: ItemBalance, 
 }
 
 /**
- * Appends up to 500 movements in the given order and updates `qty` and the moving average `cost`
- * of their items. Nothing else changes the `qty` of a stored item.
+ * Appends movements in the given order and updates `qty` and the moving average `cost` of their
+ * items. Nothing else changes the `qty` of a stored item.
  */
 export async function recordStockMovements(
   context: TenantWriteContext,
@@ -92,10 +108,11 @@ export async function recordStockMovements(
 
     movements.push(input);
     if (oppositeAdjustment) movements.push(oppositeAdjustment);
+    auditMovement(context, item, input);
   }
 
   const balances = new Map<string, StockBalance>();
-  const rows: Omit<typeof stockMovements.$inferInsert, 'org_id'>[] = [];
+  const rows: NewMovement[] = [];
   for (const movement of movements) {
     const { item_id } = movement;
     const previousBalance = balances.get(item_id) ?? getItemBalance(initialBalances, item_id);
@@ -103,16 +120,10 @@ export async function recordStockMovements(
     const { balance, costVariance } = applyMovement(previousBalance, valuedMovement);
 
     balances.set(item_id, balance);
-    rows.push({
-      ...valuedMovement,
-      comment: movement.comment ?? '',
-      cost_variance: costVariance,
-      created_by: context.employee?.id,
-    });
+    rows.push({ ...valuedMovement, cost_variance: costVariance });
   }
 
-  await insertRows(context, stockMovements, rows);
-  await addStockMovementsToDailyTotals(context, rows);
+  await insertMovements(context, rows);
   await updateItemBalances(context, balances);
 
   for (const [itemId, { qty }] of balances) {

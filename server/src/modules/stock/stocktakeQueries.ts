@@ -6,15 +6,15 @@ import {
 } from '@domkrat/core/stock/stocktakeTotals';
 import { and, eq } from 'drizzle-orm';
 import type { EmployeeContext, TenantContext } from '../../context';
-import { matchAny, matchRow, matchTenant, sumValues } from '../../database/conditions';
+import { matchAny, matchTenant, sumValues } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
+import { getRowById } from '../../database/rowsById';
 import {
   stockMovements,
   stocktakeLines,
   stocktakes,
   type StocktakeRow,
 } from '../../database/schema/stock';
-import { NotFoundError } from '../../errors';
 import { redactCost } from './redactCost';
 
 interface LineDifference extends CountDifference {
@@ -65,14 +65,7 @@ export async function listStocktakes(
 }
 
 export async function getStocktake(context: EmployeeContext, id: string): Promise<Stocktake> {
-  const [stocktake] = await context.database
-    .select()
-    .from(stocktakes)
-    .where(matchRow(context, stocktakes, id));
-  if (!stocktake) {
-    throw new NotFoundError('Stocktake', id);
-  }
-
+  const stocktake = await getRowById(context, stocktakes, id);
   const lines = await context.database
     .select()
     .from(stocktakeLines)

@@ -1,13 +1,14 @@
 import type { UpdateItemInput } from '@domkrat/core/stock/schemas';
-import { assertPermission, type WriteContext } from '../../context';
+import { assertPermission, type TenantWriteContext, type WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { items, type ItemRow } from '../../database/schema/stock';
 import { mergePatch, resolveEditTime } from '../../writes/mergePatch';
+import { patchRows } from '../../writes/patchRows';
 import { resolveCategoryId, warnAboutDuplicateBarcode } from './itemChecks';
-import { recordPriceChanges } from './priceHistory';
+import { recordPriceChanges, type NewPriceChange } from './priceHistory';
 import { getItemRow } from './queries';
 
-function auditItemChanges(context: WriteContext, previousItem: ItemRow, item: ItemRow): void {
+function auditItemChanges(context: TenantWriteContext, previousItem: ItemRow, item: ItemRow): void {
   function addEvent(action: string, details = {}): void {
     context.auditEvents.push({
       action,
@@ -27,11 +28,41 @@ function auditItemChanges(context: WriteContext, previousItem: ItemRow, item: It
 }
 
 /** The audit log can be read without `cost.view`, so a conflict over the cost keeps no values. */
-function redactCostConflict(context: WriteContext): void {
-  const event = context.auditEvents.find(({ details }) => details?.field === 'cost');
-  if (event) {
-    event.details = { table: 'items', field: 'cost' };
+function redactCostConflicts(context: TenantWriteContext): void {
+  for (const event of context.auditEvents) {
+    if (event.details?.field === 'cost') event.details = { table: 'items', field: 'cost' };
   }
+}
+
+/** Merges and audits `patch`. `priceChanges` holds the new price, if there is one. */
+function mergeItemPatch(
+  context: TenantWriteContext,
+  item: ItemRow,
+  patch: UpdateItemInput,
+): { changes: Partial<ItemRow>; priceChanges: NewPriceChange[] } {
+  const changes = mergePatch(context, 'items', item, patch);
+  const changedItem = { ...item, ...changes };
+  auditItemChanges(context, item, changedItem);
+
+  const { price } = changedItem;
+  const at = resolveEditTime(context, patch.edited_at);
+  return { changes, priceChanges: price === item.price ? [] : [{ item_id: item.id, price, at }] };
+}
+
+/** The batch form of `updateItem`. It checks no permission and adds no warnings. */
+export async function updateItems(
+  context: TenantWriteContext,
+  patches: readonly (UpdateItemInput & { id: string })[],
+): Promise<void> {
+  const allPriceChanges: NewPriceChange[] = [];
+
+  await patchRows(context, items, patches, (_context, item, patch) => {
+    const { changes, priceChanges } = mergeItemPatch(context, item, patch);
+    allPriceChanges.push(...priceChanges);
+    return changes;
+  });
+  redactCostConflicts(context);
+  await recordPriceChanges(context, allPriceChanges);
 }
 
 /** A new `cost` corrects the valuation of the stock on hand. It posts no movement. */
@@ -45,8 +76,8 @@ export async function updateItem(
   }
 
   const item = await getItemRow(context, id);
-  const changes = mergePatch(context, 'items', item, patch);
-  redactCostConflict(context);
+  const { changes, priceChanges } = mergeItemPatch(context, item, patch);
+  redactCostConflicts(context);
 
   if (changes.barcode) {
     await warnAboutDuplicateBarcode(context, id, changes.barcode);
@@ -59,11 +90,6 @@ export async function updateItem(
     .update(items)
     .set(changes)
     .where(matchRow(context, items, id));
-  if (changes.price !== undefined && changes.price !== item.price) {
-    const at = resolveEditTime(context, patch.edited_at);
-    await recordPriceChanges(context, [{ item_id: id, price: changes.price, at }]);
-  }
-
-  auditItemChanges(context, item, { ...item, ...changes });
+  await recordPriceChanges(context, priceChanges);
   return id;
 }

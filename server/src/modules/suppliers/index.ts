@@ -1,7 +1,7 @@
+import { listRowsByIds } from '../../database/rowsById';
 import { suppliers } from '../../database/schema/suppliers';
 import type { ServerModule } from '../../serverModule';
 import { supplierOrderRoutes } from './orderRoutes';
-import { listSuppliersByIds } from './queries';
 import { supplierRoutes } from './routes';
 
 export const supplierModule: ServerModule = {
@@ -11,7 +11,7 @@ export const supplierModule: ServerModule = {
       name: 'suppliers',
       keyColumns: suppliers,
       permission: 'suppliers.manage',
-      loadRows: listSuppliersByIds,
+      loadRows: (context, ids) => listRowsByIds(context, suppliers, ids),
     },
   ],
 };

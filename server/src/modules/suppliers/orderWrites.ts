@@ -11,9 +11,10 @@ import { max } from 'drizzle-orm';
 import { difference } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
+import { listRowsByIds } from '../../database/rowsById';
+import { items } from '../../database/schema/stock';
 import { supplierOrders, type SupplierOrderRow } from '../../database/schema/suppliers';
 import { ConflictError, NotFoundError } from '../../errors';
-import { listItemRowsByIds } from '../stock/queries';
 import { getSupplierOrder } from './queries';
 
 const REACHABLE_STATUSES: Record<SupplierOrderStatus, SupplierOrderStatus[]> = {
@@ -27,7 +28,7 @@ async function buildOrderLines(
   lines: SupplyLine[],
 ): Promise<SupplierOrderLine[]> {
   const itemIds = lines.map((line) => line.item_id);
-  const existingIds = (await listItemRowsByIds(context, itemIds)).map((item) => item.id);
+  const existingIds = (await listRowsByIds(context, items, itemIds)).map((item) => item.id);
 
   const [missingId] = difference(itemIds, existingIds);
   if (missingId) {

@@ -4,8 +4,8 @@ import type { SupplierEntryQuery, SupplierOrderQuery } from '@domkrat/core/suppl
 import { and, eq, isNull, ne, not, type SQL } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
-import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
 import { createPagination } from '../../database/pagination';
+import { getRowById } from '../../database/rowsById';
 import {
   supplierEntries,
   supplierOrders,
@@ -22,14 +22,8 @@ export const effectiveEntryCondition = and(
   isNull(supplierEntries.reversed_entry_id),
 );
 
-export const listSuppliersByIds = defineRowsByIdQuery(suppliers);
-
-export async function getSupplier(context: TenantContext, id: string): Promise<SupplierRow> {
-  const [supplier] = await listSuppliersByIds(context, [id]);
-  if (!supplier) {
-    throw new NotFoundError('Supplier', id);
-  }
-  return supplier;
+export function getSupplier(context: TenantContext, id: string): Promise<SupplierRow> {
+  return getRowById(context, suppliers, id);
 }
 
 export async function getSupplierOrder(
@@ -69,18 +63,8 @@ export async function listSupplierOrders(
   return pagination.buildPage(rows);
 }
 
-export async function getSupplierEntry(
-  context: TenantContext,
-  id: string,
-): Promise<SupplierEntryRow> {
-  const [entry] = await context.database
-    .select()
-    .from(supplierEntries)
-    .where(matchRow(context, supplierEntries, id));
-  if (!entry) {
-    throw new NotFoundError('Supplier entry', id);
-  }
-  return entry;
+export function getSupplierEntry(context: TenantContext, id: string): Promise<SupplierEntryRow> {
+  return getRowById(context, supplierEntries, id);
 }
 
 function matchInvoice(invoiceNumber: string): SQL | undefined {

@@ -2,7 +2,7 @@ import type { GoodsReceiptInput } from '@domkrat/core/suppliers/schemas';
 import { calculateSupplyTotal } from '@domkrat/core/suppliers/supplyTotal';
 import type { WriteContext } from '../../context';
 import { ConflictError, ValidationError } from '../../errors';
-import { postSupplierEntry } from './postSupplierEntry';
+import { recordSupplierEntry } from './recordSupplierEntries';
 import { getSupplierOrder, listSupplierEntries } from './queries';
 
 async function assertOrderReceivable(
@@ -42,7 +42,7 @@ export async function receiveGoods(
     }
   }
 
-  return postSupplierEntry(context, {
+  return recordSupplierEntry(context, {
     ...input,
     type: 'goods_receipt',
     amount: calculateSupplyTotal(lines),

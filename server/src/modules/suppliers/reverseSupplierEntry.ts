@@ -4,7 +4,7 @@ import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { supplierEntries } from '../../database/schema/suppliers';
 import { ConflictError } from '../../errors';
-import { postSupplierEntry } from './postSupplierEntry';
+import { recordSupplierEntry } from './recordSupplierEntries';
 import { getSupplierEntry } from './queries';
 
 /** Appends the opposite entry, dated today. Cash of a till payment returns to the open shift. */
@@ -21,7 +21,7 @@ export async function reverseSupplierEntry(context: WriteContext, id: string): P
     .update(supplierEntries)
     .set({ reversed_at: context.now })
     .where(matchRow(context, supplierEntries, id));
-  await postSupplierEntry(context, {
+  await recordSupplierEntry(context, {
     ...pick(entry, [
       'supplier_id',
       'supplier_order_id',

@@ -1,7 +1,7 @@
 import { supplierEndpoints } from '@domkrat/core/suppliers/endpoints';
 import { calculateSupplyTotal } from '@domkrat/core/suppliers/supplyTotal';
 import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
-import { postSupplierEntry } from './postSupplierEntry';
+import { recordSupplierEntry } from './recordSupplierEntries';
 import { getSupplier, getSupplierEntry, listSupplierEntries } from './queries';
 import { receiveGoods } from './receiveGoods';
 import { reverseSupplierEntry } from './reverseSupplierEntry';
@@ -46,7 +46,7 @@ export const supplierRoutes = [
     summary: 'Return goods to a supplier',
     permission: 'suppliers.manage',
     write: (context, { body }) =>
-      postSupplierEntry(context, {
+      recordSupplierEntry(context, {
         ...body,
         type: 'return',
         amount: calculateSupplyTotal(body.lines),
@@ -57,7 +57,7 @@ export const supplierRoutes = [
     ...supplierEndpoints.paySupplier,
     summary: 'Pay a supplier from the till or from outside it',
     permission: 'suppliers.manage',
-    write: (context, { body }) => postSupplierEntry(context, { ...body, type: 'payment' }),
+    write: (context, { body }) => recordSupplierEntry(context, { ...body, type: 'payment' }),
     read: getSupplierEntry,
   }),
   defineReadRoute({

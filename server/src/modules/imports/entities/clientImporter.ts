@@ -4,8 +4,8 @@ import { shortTextSchema } from '@domkrat/core/common/fieldSchemas';
 import { parseTextCell } from '@domkrat/core/imports/cells/textCells';
 import { compact, omit } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../../context';
-import { insertRows } from '../../../database/insertRows';
-import { clients, vehicles } from '../../../database/schema/clients';
+import { createClients, updateClients } from '../../clients/clientWrites';
+import { createVehicles, updateVehicles } from '../../clients/vehicleWrites';
 import { processInBatches } from '../processInBatches';
 import { createClientIndex, type StoredClient } from './clientIndex';
 import type { Importer, RowPlanner } from './importer';
@@ -18,7 +18,7 @@ import {
   pickChangedValues,
 } from './recordMatching';
 import { listStoredClients } from './storedRecords';
-import { updateRows, type RowPatch } from './updateRows';
+import { buildUpdateInputs, type RowPatch } from './rowPatches';
 
 interface ClientWrite extends Pick<VehiclePlan, 'newVehicle' | 'vehiclePatch'> {
   newClient?: Omit<StoredClient, 'vehicles'>;
@@ -130,16 +130,10 @@ async function createClientPlanner(context: TenantContext): Promise<RowPlanner<C
 }
 
 async function writeClients(context: TenantWriteContext, writes: ClientWrite[]): Promise<void> {
-  const newClients = compact(writes.map(({ newClient }) => newClient));
-
-  await insertRows(
-    context,
-    clients,
-    newClients.map((client) => ({ ...client, created_at: context.now })),
-  );
-  await updateRows(context, clients, compact(writes.map(({ clientPatch }) => clientPatch)));
-  await insertRows(context, vehicles, compact(writes.map(({ newVehicle }) => newVehicle)));
-  await updateRows(context, vehicles, compact(writes.map(({ vehiclePatch }) => vehiclePatch)));
+  await createClients(context, compact(writes.map(({ newClient }) => newClient)));
+  await updateClients(context, buildUpdateInputs(writes.map(({ clientPatch }) => clientPatch)));
+  await createVehicles(context, compact(writes.map(({ newVehicle }) => newVehicle)));
+  await updateVehicles(context, buildUpdateInputs(writes.map(({ vehiclePatch }) => vehiclePatch)));
 }
 
 export const clientImporter: Importer<ClientWrite> = {

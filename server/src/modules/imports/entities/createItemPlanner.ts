@@ -15,7 +15,7 @@ import {
   pickChangedValues,
 } from './recordMatching';
 import { listItemIdsWithMovements, readStoredItemPages, type StoredItem } from './storedRecords';
-import type { RowPatch } from './updateRows';
+import type { RowPatch } from './rowPatches';
 
 /** `changes.qty` is the opening stock. `newItem` is set when the item does not exist yet. */
 export interface ItemWrite extends RowPatch<Partial<ItemValues>> {

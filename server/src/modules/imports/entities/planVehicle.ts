@@ -4,7 +4,7 @@ import { RowRejection } from '@domkrat/core/imports/RowRejection';
 import type { ClientIndex, StoredClient, StoredVehicle } from './clientIndex';
 import type { VehicleValues } from './readClientRow';
 import { normalizeKey, pickChangedValues } from './recordMatching';
-import type { RowPatch } from './updateRows';
+import type { RowPatch } from './rowPatches';
 
 const VEHICLE_DEFAULTS = {
   make: '',

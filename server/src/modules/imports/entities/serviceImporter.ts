@@ -3,11 +3,9 @@ import { serviceFieldsSchema, type ServiceFields } from '@domkrat/core/catalogue
 import { shortTextSchema } from '@domkrat/core/common/fieldSchemas';
 import { parseAmountCell, parseQuantityCell } from '@domkrat/core/imports/cells/numberCells';
 import { parseTextCell, parseUnitCell } from '@domkrat/core/imports/cells/textCells';
-import { compact, keyBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../../context';
-import { insertRows } from '../../../database/insertRows';
-import { listRowsByIds } from '../../../database/rowsById';
-import { catalogueServices } from '../../../database/schema/catalogue';
+import { createServices, updateServices } from '../../catalogue/serviceWrites';
 import { processInBatches } from '../processInBatches';
 import { requireValue, type FieldReader } from '../table/rowReader';
 import type { Importer, RowPlanner } from './importer';
@@ -19,7 +17,7 @@ import {
   pickChangedValues,
 } from './recordMatching';
 import { listStoredServices } from './storedRecords';
-import { updateRows, type RowPatch } from './updateRows';
+import { buildUpdateInputs, type RowPatch } from './rowPatches';
 
 type StoredService = ServiceFields & { id: string; archived: boolean };
 
@@ -90,18 +88,8 @@ async function createServicePlanner(context: TenantContext): Promise<RowPlanner<
 }
 
 async function writeServices(context: TenantWriteContext, writes: ServiceWrite[]): Promise<void> {
-  await insertRows(context, catalogueServices, compact(writes.map(({ newService }) => newService)));
-
-  const patchesById = keyBy(compact(writes.map(({ patch }) => patch)), ({ id }) => id);
-  const services = await listRowsByIds(context, catalogueServices, Object.keys(patchesById));
-  const patches = services.map(({ id, price, earlier_prices }) => {
-    const changes = patchesById[id]?.changes ?? {};
-    const priceHistory = {
-      earlier_prices: [{ price, replaced_at: context.now }, ...earlier_prices],
-    };
-    return { id, changes: changes.price === undefined ? changes : { ...changes, ...priceHistory } };
-  });
-  await updateRows(context, catalogueServices, patches);
+  await createServices(context, compact(writes.map(({ newService }) => newService)));
+  await updateServices(context, buildUpdateInputs(writes.map(({ patch }) => patch)));
 }
 
 export const serviceImporter: Importer<ServiceWrite> = {

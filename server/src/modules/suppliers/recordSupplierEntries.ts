@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import { buildSearchKey } from '@domkrat/core/common/search';
+import { calculateDebtChange } from '@domkrat/core/suppliers/supplierRules';
+import { getToday, type WriteContext } from '../../context';
+import { matchRow } from '../../database/conditions';
+import { supplierEntries, suppliers, type SupplierEntryRow, type SupplierRow } from '../../database/schema/suppliers';
+import { addSupplierEntriesToDailyTotals } from '../dailyTotals/ledgerTotals';
+import { recordCashCollections } from '../shifts/recordCashCollections';
+import { recordStockMovements } from '../stock/recordStockMovements';
+import { getSupplier } from './queries';
+import { reconcileDeliveries } from './reconcileDeliveries';
+
+type NewSupplierEntry = Omit<
+  typeof supplierEntries.$inferInsert,
+  'org_id' | 'debt_after' | 'invoice_key' | 'created_by' | 'at' | 'local_date'
+>;
+
+function moveStock(
+  context: WriteContext,
+  supplier: SupplierRow,
+  { id, type, lines, invoice_no, reversed_entry_id }: SupplierEntryRow,
+): Promise<void> {
+  const isGoodsReceipt = type === 'goods_receipt';
+  const isIncoming = reversed_entry_id ? !isGoodsReceipt : isGoodsReceipt;
+  const description = invoice_no ? `${supplier.name}, накладная № ${invoice_no}` : supplier.name;
+
+  return recordStockMovements(
+    context,
+    lines.map((line) => ({
+      item_id: line.item_id,
+      type: isIncoming ? 'in' : 'out',
+      source: isGoodsReceipt ? 'goods_receipt' : 'supplier_return',
+      ref_id: id,
+      qty: isIncoming ? line.qty : -line.qty,
+      cost: line.price,
+      at: context.now,
+      comment: reversed_entry_id ? `Отмена: ${description}` : description,
+    })),
+  );
+}
+
+/** Returns the new debt. An archived supplier is restored, so that no debt is hidden in the archive. */
+async function addToSupplierDebt(context: WriteContext, entry: NewSupplierEntry): Promise<number> {
+  const supplier = await getSupplier(context, entry.supplier_id);
+  const debt = supplier.debt + calculateDebtChange(entry);
+
+  await context.database
+    .update(suppliers)
+    .set({ debt, archived: false })
+    .where(matchRow(context, suppliers, supplier.id));
+  return debt;
+}
+
+async function applyEntryEffects(context: WriteContext, entry: SupplierEntryRow): Promise<void> {
+  const { id, type, amount, invoice_no, reversed_entry_id } = entry;
+  const supplier = await getSupplier(context, entry.supplier_id);
+
+  await moveStock(context, supplier, entry);
+  if (entry.payment_source === 'till') {
+    await recordCashCollections(context, [{ kind: 'supplier', amount, ref_id: id, comment: supplier.name }]);
+  }
+  if (entry.supplier_order_id) {
+    await reconcileDeliveries(context, entry.supplier_order_id);
+  }
+
+  context.auditEvents.push({
+    action: reversed_entry_id ? 'supplier_entry.reversed' : 'supplier_entry.created',
+    entity_id: reversed_entry_id ?? id,
+    details: { name: supplier.name, type, invoice_no },
+  });
+}
+
+/** The only writer of supplier entries. Each changes the debt, the stock, the till and its order. */
+export async function recordSupplierEntries(context: WriteContext, entries: readonly NewSupplierEntry[]): Promise<void> {
+  if (entries.length === 0) {
+    return;
+  }
+
+  const newRows: (typeof supplierEntries.$inferInsert)[] = [];
+  for (const entry of entries) {
+    const debt = await addToSupplierDebt(context, entry);
+    newRows.push({
+      ...entry,
+      org_id: context.organisation.id,
+      debt_after: debt,
+      invoice_key: buildSearchKey([entry.invoice_no]),
+      created_by: context.employee.id,
+      at: context.now,
+      local_date: getToday(context),
+    });
+  }
+
+  const rows = await context.database.insert(supplierEntries).values(newRows).returning();
+  await addSupplierEntriesToDailyTotals(context, rows);
+  for (const row of rows) {
+    await applyEntryEffects(context, row);
+  }
+}
+
+export async function recordSupplierEntry(
+  context: WriteContext,
+  { id = randomUUID(), ...entry }: NewSupplierEntry,
+): Promise<string> {
+  await recordSupplierEntries(context, [{ ...entry, id }]);
+  return id;
+}

@@ -2,13 +2,17 @@ import { formatMonth } from '../common/dateFormat';
 import type { PayrollResponseCode } from './contract';
 import { PAY_ENTRY_TYPE_LABELS, type PayEntry, type PayEntryType } from './schemas';
 
-/** Formats as `Аванс за январь 2027`. */
+export const PAYOUT_TYPES: readonly PayEntryType[] = ['advance', 'salary'];
+
+/** Formats as `Аванс за январь 2027`. `type` can be one that only a newer server knows. */
 export function formatPayEntryPurpose({ type, period }: Pick<PayEntry, 'type' | 'period'>): string {
-  return `${PAY_ENTRY_TYPE_LABELS[type]} за ${formatMonth(period).toLowerCase()}`;
+  const labels: Partial<Record<string, string>> = PAY_ENTRY_TYPE_LABELS;
+
+  return `${labels[type] ?? 'Выплата'} за ${formatMonth(period).toLowerCase()}`;
 }
 
 export function isPayout(type: PayEntryType): boolean {
-  return type === 'advance' || type === 'salary';
+  return PAYOUT_TYPES.includes(type);
 }
 
 /** A reversed payout keeps the status `pending`, but can no longer be confirmed. */

@@ -2,15 +2,15 @@ import { randomUUID } from 'node:crypto';
 import type { SupplyDocumentInput } from '@domkrat/core/suppliers/schemas';
 import { calculateSupplyTotal } from '@domkrat/core/suppliers/supplyTotal';
 import type { WriteContext } from '@domkrat/server/context';
-import { postStocktake } from '@domkrat/server/modules/stock/postStocktake';
 import { listRowsByIds } from '@domkrat/server/database/rowsById';
 import { items } from '@domkrat/server/database/schema/stock';
+import { postStocktake } from '@domkrat/server/modules/stock/postStocktake';
 import {
   createSupplierOrder,
   updateSupplierOrder,
 } from '@domkrat/server/modules/suppliers/orderWrites';
-import { recordSupplierEntry } from '@domkrat/server/modules/suppliers/recordSupplierEntries';
 import { receiveGoods } from '@domkrat/server/modules/suppliers/receiveGoods';
+import { recordSupplierEntry } from '@domkrat/server/modules/suppliers/recordSupplierEntries';
 import { createSupplier } from '@domkrat/server/modules/suppliers/supplierWrites';
 import { getItemCost } from './catalogue';
 import { ITEMS } from './data/items';
@@ -106,7 +106,8 @@ export function scheduleDeliveries(shop: DemoShop, deliveries: Delivery[]): void
 export function scheduleStocktake(shop: DemoShop): void {
   scheduleWrite(shop, getPastTime(shop, 18, 20.7), 'admin', async (context) => {
     const itemRows = await listRowsByIds(
-      context, items,
+      context,
+      items,
       Object.values(ITEMS).map((item) => item.id),
     );
     const lines = itemRows.map(({ id, qty }) => ({

@@ -5,28 +5,12 @@ import {
   type RevenueByDate,
 } from '@domkrat/core/dashboard/schemas';
 import { ACTIVE_ORDER_STATUSES } from '@domkrat/core/orders/orderStatus';
-import { and, eq, gt, inArray, ne, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, ne } from 'drizzle-orm';
 import { getToday, type EmployeeContext } from '../../context';
-import { matchTenant, sumValues } from '../../database/conditions';
-import { definePreparedQuery } from '../../database/connection';
+import { matchTenant } from '../../database/conditions';
+import { financeDailyTotals } from '../../database/schema/finance';
 import { workOrders } from '../../database/schema/orders';
-import { payments } from '../../database/schema/payments';
 import { cashShifts } from '../../database/schema/shifts';
-
-const prepareRevenueSelect = definePreparedQuery((database) =>
-  database
-    .select({ date: payments.date, amount: sumValues(payments.amount) })
-    .from(payments)
-    .where(
-      and(
-        eq(payments.org_id, sql.placeholder('orgId')),
-        gt(payments.date, sql.placeholder('lastExcludedDate')),
-        ne(payments.method, 'instalment'),
-      ),
-    )
-    .groupBy(payments.date)
-    .prepare('select_recent_revenue'),
-);
 
 /** Returns undefined without `revenue.view`. */
 export async function getRecentRevenue(
@@ -36,25 +20,28 @@ export async function getRecentRevenue(
     return undefined;
   }
 
-  const rows = await prepareRevenueSelect(context.database).execute({
-    orgId: context.organisation.id,
-    lastExcludedDate: addDays(getToday(context), -RECENT_REVENUE_DAY_COUNT),
-  });
-  return Object.fromEntries(rows.map(({ date, amount }) => [date, amount]));
+  const { date, revenue } = financeDailyTotals;
+  const lastExcludedDate = addDays(getToday(context), -RECENT_REVENUE_DAY_COUNT);
+  const rows = await context.database
+    .select({ date, revenue })
+    .from(financeDailyTotals)
+    .where(
+      and(matchTenant(context, financeDailyTotals), gt(date, lastExcludedDate), ne(revenue, 0)),
+    );
+
+  return Object.fromEntries(rows.map((row) => [row.date, row.revenue]));
 }
 
 export async function getDashboard(context: EmployeeContext): Promise<Dashboard> {
-  const [revenueByDate, openOrderCount, openShiftCount] = await Promise.all([
-    getRecentRevenue(context),
-    context.database.$count(
-      workOrders,
-      and(matchTenant(context, workOrders), inArray(workOrders.status, ACTIVE_ORDER_STATUSES)),
-    ),
-    context.database.$count(
-      cashShifts,
-      and(matchTenant(context, cashShifts), eq(cashShifts.status, 'open')),
-    ),
-  ]);
+  const revenueByDate = await getRecentRevenue(context);
+  const openOrderCount = await context.database.$count(
+    workOrders,
+    and(matchTenant(context, workOrders), inArray(workOrders.status, ACTIVE_ORDER_STATUSES)),
+  );
+  const openShiftCount = await context.database.$count(
+    cashShifts,
+    and(matchTenant(context, cashShifts), eq(cashShifts.status, 'open')),
+  );
 
   return {
     revenue_today: revenueByDate && (revenueByDate[getToday(context)] ?? 0),

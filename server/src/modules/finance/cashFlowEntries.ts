@@ -18,13 +18,11 @@ export async function listCashFlowEntries(
   const range = { start_date: date, end_date: date };
   const canViewPay = context.permissions.has('payroll.manage');
 
-  const [clientPayments, expenses, supplierPayments, payouts, shifts] = await Promise.all([
-    listClientPayments(context, range),
-    listExpenses(context, range),
-    listSupplierPayments(context, range),
-    listPayouts(context, range),
-    listShiftsWithCashDifference(context, range),
-  ]);
+  const clientPayments = await listClientPayments(context, range);
+  const expenses = await listExpenses(context, range);
+  const supplierPayments = await listSupplierPayments(context, range);
+  const payouts = await listPayouts(context, range);
+  const shifts = await listShiftsWithCashDifference(context, range);
 
   const entries = [
     ...clientPayments.map((payment): CashFlowEntry => ({ ...payment, source: 'order' })),

@@ -1,51 +1,48 @@
 // The individual entries behind cash flow, oldest first, with the amounts as their ledgers store them.
 import type { DateRange } from '@domkrat/core/finance/dateRanges';
-import { and, between, eq, getTableColumns, gte, inArray, lt, ne, sql } from 'drizzle-orm';
+import { isMoneyMethod } from '@domkrat/core/payments/methods';
+import { PAYMENT_METHODS } from '@domkrat/core/payments/schemas';
+import { PAYOUT_TYPES } from '@domkrat/core/payroll/payEntries';
+import { and, between, eq, getTableColumns, gte, inArray, lt, ne } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { TenantContext } from '../../context';
-import { matchReference } from '../../database/conditions';
-import { definePreparedQuery, type Database } from '../../database/connection';
+import { matchReference, matchTenant } from '../../database/conditions';
 import { clients } from '../../database/schema/clients';
 import { employees } from '../../database/schema/employees';
-import { expenses } from '../../database/schema/finance';
+import { expenses, type ExpenseRow } from '../../database/schema/finance';
 import { fiscalDocuments } from '../../database/schema/fiscal';
 import { workOrders } from '../../database/schema/orders';
-import { payments } from '../../database/schema/payments';
-import { payEntries } from '../../database/schema/payroll';
-import { cashShifts } from '../../database/schema/shifts';
-import { supplierEntries, suppliers } from '../../database/schema/suppliers';
-import { getRangeInstants } from './rangeConditions';
+import { payments, type PaymentRow } from '../../database/schema/payments';
+import { payEntries, type PayEntryRow } from '../../database/schema/payroll';
+import { cashShifts, type CashShiftRow } from '../../database/schema/shifts';
+import { supplierEntries, suppliers, type SupplierEntryRow } from '../../database/schema/suppliers';
+import { getRangeInstants, matchDateRange } from './rangeConditions';
 
-const orgId = sql.placeholder('orgId');
-const startDate = sql.placeholder('start_date');
-const endDate = sql.placeholder('end_date');
+const MONEY_METHODS = PAYMENT_METHODS.filter(isMoneyMethod);
 
-/** Binds `orgId`, the range's `start_date` and `end_date`, and its instants `start` and `end`. */
-function defineRangeQuery<Row>(
-  prepareQuery: (database: Database) => { execute(values: Record<string, string>): Promise<Row[]> },
-): (context: TenantContext, range: DateRange) => Promise<Row[]> {
-  const prepareSelect = definePreparedQuery(prepareQuery);
+const CLIENT_PAYMENT_COLUMN_NAMES = [
+  'id',
+  'order_id',
+  'kind',
+  'method',
+  'amount',
+  'created_at',
+] as const;
 
-  return (context, range) =>
-    prepareSelect(context.database).execute({
-      orgId: context.organisation.id,
-      ...range,
-      ...getRangeInstants(context, range),
-    });
+interface ClientPayment extends Pick<PaymentRow, (typeof CLIENT_PAYMENT_COLUMN_NAMES)[number]> {
+  order_number: number;
+  client_name: string;
+  receipt_ref: string | null;
 }
 
 /** Includes refunds and method corrections. Credit is not money and is left out. */
-export const listClientPayments = defineRangeQuery((database) =>
-  database
+export function listClientPayments(
+  context: TenantContext,
+  range: DateRange,
+): Promise<ClientPayment[]> {
+  return context.database
     .select({
-      ...pick(getTableColumns(payments), [
-        'id',
-        'order_id',
-        'kind',
-        'method',
-        'amount',
-        'created_at',
-      ]),
+      ...pick(payments, CLIENT_PAYMENT_COLUMN_NAMES),
       order_number: workOrders.number,
       client_name: clients.name,
       receipt_ref: fiscalDocuments.receipt_ref,
@@ -57,70 +54,64 @@ export const listClientPayments = defineRangeQuery((database) =>
       fiscalDocuments,
       matchReference(payments, payments.fiscal_document_id, fiscalDocuments),
     )
-    .where(
-      and(
-        eq(payments.org_id, orgId),
-        between(payments.date, startDate, endDate),
-        ne(payments.method, 'instalment'),
-      ),
-    )
-    .orderBy(payments.sequence)
-    .prepare('select_range_payments'),
-);
+    .where(and(matchDateRange(context, payments, range), inArray(payments.method, MONEY_METHODS)))
+    .orderBy(payments.sequence);
+}
 
-export const listExpenses = defineRangeQuery((database) =>
-  database
+export function listExpenses(context: TenantContext, range: DateRange): Promise<ExpenseRow[]> {
+  return context.database
     .select()
     .from(expenses)
-    .where(and(eq(expenses.org_id, orgId), between(expenses.date, startDate, endDate)))
-    .orderBy(expenses.date, expenses.sequence)
-    .prepare('select_range_expenses'),
-);
+    .where(matchDateRange(context, expenses, range))
+    .orderBy(expenses.date, expenses.sequence);
+}
 
-export const listSupplierPayments = defineRangeQuery((database) =>
-  database
+export function listSupplierPayments(
+  context: TenantContext,
+  range: DateRange,
+): Promise<(SupplierEntryRow & { supplier_name: string })[]> {
+  return context.database
     .select({ ...getTableColumns(supplierEntries), supplier_name: suppliers.name })
     .from(supplierEntries)
     .innerJoin(suppliers, matchReference(supplierEntries, supplierEntries.supplier_id, suppliers))
     .where(
       and(
-        eq(supplierEntries.org_id, orgId),
+        matchTenant(context, supplierEntries),
         eq(supplierEntries.type, 'payment'),
-        between(supplierEntries.local_date, startDate, endDate),
+        between(supplierEntries.local_date, range.start_date, range.end_date),
       ),
     )
-    .orderBy(supplierEntries.sequence)
-    .prepare('select_range_supplier_payments'),
-);
+    .orderBy(supplierEntries.sequence);
+}
 
-export const listPayouts = defineRangeQuery((database) =>
-  database
+export function listPayouts(
+  context: TenantContext,
+  range: DateRange,
+): Promise<(PayEntryRow & { employee_name: string })[]> {
+  return context.database
     .select({ ...getTableColumns(payEntries), employee_name: employees.name })
     .from(payEntries)
     .innerJoin(employees, matchReference(payEntries, payEntries.employee_id, employees))
-    .where(
-      and(
-        eq(payEntries.org_id, orgId),
-        between(payEntries.date, startDate, endDate),
-        inArray(payEntries.type, ['advance', 'salary']),
-      ),
-    )
-    .orderBy(payEntries.sequence)
-    .prepare('select_range_payouts'),
-);
+    .where(and(matchDateRange(context, payEntries, range), inArray(payEntries.type, PAYOUT_TYPES)))
+    .orderBy(payEntries.sequence);
+}
 
-export const listShiftsWithCashDifference = defineRangeQuery((database) =>
-  database
+export function listShiftsWithCashDifference(
+  context: TenantContext,
+  range: DateRange,
+): Promise<CashShiftRow[]> {
+  const { start, end } = getRangeInstants(context, range);
+
+  return context.database
     .select()
     .from(cashShifts)
     .where(
       and(
-        eq(cashShifts.org_id, orgId),
-        gte(cashShifts.closed_at, sql.placeholder('start')),
-        lt(cashShifts.closed_at, sql.placeholder('end')),
+        matchTenant(context, cashShifts),
+        gte(cashShifts.closed_at, start),
+        lt(cashShifts.closed_at, end),
         ne(cashShifts.cash_difference, 0),
       ),
     )
-    .orderBy(cashShifts.number)
-    .prepare('select_range_shifts'),
-);
+    .orderBy(cashShifts.number);
+}

@@ -8,7 +8,7 @@ import { payEntries } from '../../database/schema/payroll';
 import { processAllItems } from '../../jobs/processAllItems';
 import type { Services } from '../../services';
 import { runTenantWrite } from '../../writes/runTenantWrite';
-import { getCurrentPeriod, insertPayEntries } from './insertPayEntries';
+import { getCurrentPeriod, recordPayEntries } from './recordPayEntries';
 
 /** A reversed accrual also counts as made, so reversing it does not cause a second one. */
 function matchEmployeesDueBasePay(database: Database, period: string | SQL): SQL | undefined {
@@ -36,7 +36,7 @@ async function accrueOrganisationBasePay(context: TenantWriteContext): Promise<v
       and(matchTenant(context, employees), matchEmployeesDueBasePay(context.database, period)),
     );
 
-  await insertPayEntries(
+  await recordPayEntries(
     context,
     dueAmounts.map((due) => ({ ...due, period, type: 'accrual', accrual_kind: 'base_pay' })),
   );

@@ -24,7 +24,7 @@ export async function confirmPayout(context: WriteContext, entryId: string): Pro
       .update(payEntries)
       .set({ status: 'confirmed', confirmed_at: context.now })
       .where(matchRow(context, payEntries, entry.id));
-    auditPayEntry(context, 'pay_entry.confirmed', entry, context.employee);
+    await auditPayEntry(context, 'pay_entry.confirmed', entry);
   }
 
   return entry.id;

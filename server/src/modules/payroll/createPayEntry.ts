@@ -6,9 +6,8 @@ import type { WriteContext } from '../../context';
 import { getEmployeeRow } from '../employees/queries';
 import { notifyEmployees } from '../notifications/notifyEmployees';
 import { recordCashCollections } from '../shifts/recordCashCollections';
-import { auditPayEntry } from './auditPayEntry';
-import { insertPayEntries } from './insertPayEntries';
 import { getPayBalance } from './queries';
+import { recordPayEntries } from './recordPayEntries';
 
 async function recordPayout(
   context: WriteContext,
@@ -29,7 +28,7 @@ async function recordPayout(
     await recordCashCollections(context, [{ kind: 'payroll', amount, ref_id: id }]);
   }
 
-  await insertPayEntries(context, [{ ...payout, status: 'pending' }]);
+  await recordPayEntries(context, [{ ...payout, status: 'pending' }]);
   await notifyEmployees(context, [employee_id], {
     kind: 'payout_pending',
     title: 'Подтвердите выплату',
@@ -43,15 +42,14 @@ export async function createPayEntry(
   context: WriteContext,
   { id = randomUUID(), ...fields }: CreatePayEntryInput,
 ): Promise<string> {
-  const entry = { ...fields, id };
-  const recipient = await getEmployeeRow(context, entry.employee_id);
+  const recipient = await getEmployeeRow(context, fields.employee_id);
+  const entry = { ...fields, id, employee_id: recipient.id };
 
   if (isPayout(entry.type)) {
     await recordPayout(context, entry);
   } else {
-    await insertPayEntries(context, [{ ...entry, payment_source: null }]);
+    await recordPayEntries(context, [{ ...entry, payment_source: null }]);
   }
-  auditPayEntry(context, 'pay_entry.created', entry, recipient);
 
   return id;
 }

@@ -1,37 +1,16 @@
 import { calculatePercentage } from '@domkrat/core/common/money';
 import { calculateReturnShare } from '@domkrat/core/payments/refunds/lineRefund';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { keyBy } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
 import { matchReference, matchTenant } from '../../database/conditions';
-import { definePreparedQuery } from '../../database/connection';
 import { employees } from '../../database/schema/employees';
 import { orderLines, type OrderLineRow, type WorkOrderRow } from '../../database/schema/orders';
 import { payEntries } from '../../database/schema/payroll';
 import { items } from '../../database/schema/stock';
-import { getCurrentPeriod, insertPayEntries, type NewPayEntry } from './insertPayEntries';
+import { getCurrentPeriod, recordPayEntries, type NewPayEntry } from './recordPayEntries';
 
 type OrderReference = Pick<WorkOrderRow, 'id' | 'number'>;
-
-const prepareLineRateSelect = definePreparedQuery((database) =>
-  database
-    .select({
-      line_id: orderLines.id,
-      employee_id: employees.id,
-      service_rate_pct: employees.service_rate_pct,
-      promo_pct: items.promo_pct,
-    })
-    .from(orderLines)
-    .innerJoin(employees, matchReference(orderLines, orderLines.mechanic_id, employees))
-    .leftJoin(items, matchReference(orderLines, orderLines.item_id, items))
-    .where(
-      and(
-        eq(orderLines.org_id, sql.placeholder('orgId')),
-        eq(orderLines.order_id, sql.placeholder('orderId')),
-      ),
-    )
-    .prepare('select_line_pay_rates'),
-);
 
 function buildLineAccrual(
   context: TenantWriteContext,
@@ -61,10 +40,17 @@ export async function accrueOrderPay(
     return;
   }
 
-  const lineRates = await prepareLineRateSelect(context.database).execute({
-    orgId: context.organisation.id,
-    orderId: order.id,
-  });
+  const lineRates = await context.database
+    .select({
+      line_id: orderLines.id,
+      employee_id: employees.id,
+      service_rate_pct: employees.service_rate_pct,
+      promo_pct: items.promo_pct,
+    })
+    .from(orderLines)
+    .innerJoin(employees, matchReference(orderLines, orderLines.mechanic_id, employees))
+    .leftJoin(items, matchReference(orderLines, orderLines.item_id, items))
+    .where(and(matchTenant(context, orderLines), eq(orderLines.order_id, order.id)));
   const ratesByLineId = keyBy(lineRates, (rates) => rates.line_id);
 
   const accruals = lines.flatMap((line) => {
@@ -79,7 +65,7 @@ export async function accrueOrderPay(
       amount: calculatePercentage(line.total, ratePct),
     });
   });
-  await insertPayEntries(context, accruals);
+  await recordPayEntries(context, accruals);
 }
 
 /**
@@ -113,5 +99,5 @@ export async function reverseOrderPay(
       amount: -calculateReturnShare(accrual.amount, line, qty),
     });
   });
-  await insertPayEntries(context, reversals);
+  await recordPayEntries(context, reversals);
 }

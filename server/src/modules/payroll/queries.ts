@@ -5,59 +5,20 @@ import type {
   Payslip,
   PayslipQuery,
 } from '@domkrat/core/payroll/schemas';
-import { and, desc, eq, getTableColumns, lte, sql } from 'drizzle-orm';
-import { groupBy, omit } from 'es-toolkit';
+import { and, desc, eq, lte, sql } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
 import { assertPermission, type EmployeeContext, type TenantContext } from '../../context';
-import { awaitStatements } from '../../database/awaitStatements';
-import { matchRow, matchTenant } from '../../database/conditions';
-import { definePreparedQuery, runTransaction } from '../../database/connection';
+import { matchTenant } from '../../database/conditions';
+import { runTransaction } from '../../database/connection';
+import { getRowById } from '../../database/rowsById';
 import { employees } from '../../database/schema/employees';
 import { payEntries, payPeriodTotals, type PayEntryRow } from '../../database/schema/payroll';
-import { NotFoundError } from '../../errors';
 import { getEmployeeRow } from '../employees/queries';
 
 export const matchPendingPayouts = sql`${payEntries.status} = 'pending' and ${payEntries.reversed_at} is null`;
 
-const prepareTotalSelect = definePreparedQuery((database) =>
-  database
-    .select()
-    .from(payPeriodTotals)
-    .where(
-      and(
-        eq(payPeriodTotals.org_id, sql.placeholder('orgId')),
-        eq(payPeriodTotals.employee_id, sql.placeholder('employeeId')),
-      ),
-    )
-    .prepare('select_pay_period_totals'),
-);
-
-const prepareEntrySelect = definePreparedQuery((database) =>
-  database
-    .select(omit(getTableColumns(payEntries), ['org_id', 'sequence', 'line_id']))
-    .from(payEntries)
-    .where(
-      and(
-        eq(payEntries.org_id, sql.placeholder('orgId')),
-        eq(payEntries.employee_id, sql.placeholder('employeeId')),
-        eq(payEntries.period, sql.placeholder('period')),
-      ),
-    )
-    .orderBy(desc(payEntries.sequence))
-    // LIMIT NULL returns every row.
-    .limit(sql.placeholder('rowLimit'))
-    .prepare('select_period_pay_entries'),
-);
-
-export async function getPayEntry(context: TenantContext, id: string): Promise<PayEntryRow> {
-  const [entry] = await context.database
-    .select()
-    .from(payEntries)
-    .where(matchRow(context, payEntries, id));
-
-  if (!entry) {
-    throw new NotFoundError('Pay entry', id);
-  }
-  return entry;
+export function getPayEntry(context: TenantContext, id: string): Promise<PayEntryRow> {
+  return getRowById(context, payEntries, id);
 }
 
 export async function getPayBalance(
@@ -65,10 +26,11 @@ export async function getPayBalance(
   employeeId: string,
   period: string,
 ): Promise<PayBalance> {
-  const amounts = await prepareTotalSelect(context.database).execute({
-    orgId: context.organisation.id,
-    employeeId,
-  });
+  const amounts = await context.database
+    .select()
+    .from(payPeriodTotals)
+    .where(and(matchTenant(context, payPeriodTotals), eq(payPeriodTotals.employee_id, employeeId)));
+
   return calculatePayBalance(amounts, period);
 }
 
@@ -85,15 +47,19 @@ export async function getPayslip(
 
   // One snapshot makes the entries sum to the totals during a concurrent write.
   return runTransaction(context.services.pool, 'snapshot', async (database) => {
-    const [balance, rows] = await awaitStatements(
-      getPayBalance({ ...context, database }, employee.id, period),
-      prepareEntrySelect(database).execute({
-        orgId: context.organisation.id,
-        employeeId: employee.id,
-        period,
-        rowLimit: entry_limit ? entry_limit + 1 : null,
-      }),
-    );
+    const balance = await getPayBalance({ ...context, database }, employee.id, period);
+    const entrySelect = database
+      .select()
+      .from(payEntries)
+      .where(
+        and(
+          matchTenant(context, payEntries),
+          eq(payEntries.employee_id, employee.id),
+          eq(payEntries.period, period),
+        ),
+      )
+      .orderBy(desc(payEntries.sequence));
+    const rows = await (entry_limit ? entrySelect.limit(entry_limit + 1) : entrySelect);
     const entries = rows.slice(0, entry_limit);
 
     return {
@@ -111,22 +77,21 @@ export async function listPayrollSummaries(
   period: string,
 ): Promise<PayrollSummary[]> {
   const { database } = context;
-  const [employeeRows, amounts, pendingPayouts] = await Promise.all([
-    database
-      .select({ id: employees.id, active: employees.active })
-      .from(employees)
-      .where(matchTenant(context, employees)),
-    database
-      .select(omit(getTableColumns(payPeriodTotals), ['org_id']))
-      .from(payPeriodTotals)
-      .where(and(matchTenant(context, payPeriodTotals), lte(payPeriodTotals.period, period))),
-    database
-      .select({ employee_id: payEntries.employee_id })
-      .from(payEntries)
-      .where(
-        and(matchTenant(context, payEntries), matchPendingPayouts, eq(payEntries.period, period)),
-      ),
-  ]);
+  const employeeRows = await database
+    .select({ id: employees.id, active: employees.active })
+    .from(employees)
+    .where(matchTenant(context, employees));
+  const amounts = await database
+    .select()
+    .from(payPeriodTotals)
+    .where(and(matchTenant(context, payPeriodTotals), lte(payPeriodTotals.period, period)));
+  const pendingPayouts = await database
+    .select({ employee_id: payEntries.employee_id })
+    .from(payEntries)
+    .where(
+      and(matchTenant(context, payEntries), matchPendingPayouts, eq(payEntries.period, period)),
+    );
+
   const amountsByEmployeeId = groupBy(amounts, (row) => row.employee_id);
   const payoutsByEmployeeId = groupBy(pendingPayouts, (row) => row.employee_id);
 

@@ -4,16 +4,13 @@ import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { payEntries } from '../../database/schema/payroll';
 import { ConflictError } from '../../errors';
-import { getEmployeeRow } from '../employees/queries';
 import { recordCashCollections } from '../shifts/recordCashCollections';
-import { auditPayEntry } from './auditPayEntry';
-import { insertPayEntries } from './insertPayEntries';
 import { getPayEntry } from './queries';
+import { recordPayEntries } from './recordPayEntries';
 
 /** Appends the opposite entry to the same period. Cash of a till payout returns to the open shift. */
 export async function reversePayEntry(context: WriteContext, entryId: string): Promise<string> {
   const entry = await getPayEntry(context, entryId);
-  const recipient = await getEmployeeRow(context, entry.employee_id);
 
   const errorCode = getReversalErrorCode(entry);
   if (errorCode) {
@@ -25,11 +22,7 @@ export async function reversePayEntry(context: WriteContext, entryId: string): P
 
   if (entry.payment_source === 'till') {
     await recordCashCollections(context, [
-      {
-        kind: 'payroll',
-        amount: -entry.amount,
-        ref_id: entry.id,
-      },
+      { kind: 'payroll', amount: -entry.amount, ref_id: entry.id },
     ]);
   }
 
@@ -37,14 +30,13 @@ export async function reversePayEntry(context: WriteContext, entryId: string): P
     .update(payEntries)
     .set({ reversed_at: context.now })
     .where(matchRow(context, payEntries, entry.id));
-  await insertPayEntries(context, [
+  await recordPayEntries(context, [
     {
       ...pick(entry, ['employee_id', 'type', 'period', 'accrual_kind', 'payment_source']),
       amount: -entry.amount,
       reversed_entry_id: entry.id,
     },
   ]);
-  auditPayEntry(context, 'pay_entry.reversed', entry, recipient);
 
   return entry.id;
 }

@@ -1,11 +1,9 @@
 import { sql, type SQL, eq } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
-import { defineRowsByIdQuery } from '../../database/defineRowsByIdQuery';
+import { listRowsByIds } from '../../database/rowsById';
 import { payEntries } from '../../database/schema/payroll';
 import type { SyncSource } from '../../syncSource';
 import { matchPendingPayouts } from './queries';
-
-const listPayEntriesByIds = defineRowsByIdQuery(payEntries);
 
 /** An entry stays cached until its period ends, and a payout for as long as it is pending. */
 function selectPayEntryExpiry({ organisation }: TenantContext): SQL {
@@ -24,7 +22,7 @@ export const payEntrySyncSource: SyncSource = {
   matchCachedRows: (context) => eq(payEntries.employee_id, context.employee.id),
   selectCacheExpiry: selectPayEntryExpiry,
   async loadRows(context, ids) {
-    const entries = await listPayEntriesByIds(context, ids);
+    const entries = await listRowsByIds(context, payEntries, ids);
     return entries.filter((entry) => entry.employee_id === context.employee.id);
   },
 };

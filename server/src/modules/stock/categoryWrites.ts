@@ -25,7 +25,10 @@ async function assertNameAvailable(
 }
 
 /** The batch form of `createCategory`. The caller checks that the names are available. */
-export function createCategories(context: TenantWriteContext, rows: readonly Pick<CategoryRow, 'id' | 'name'>[]): Promise<void> {
+export function createCategories(
+  context: TenantWriteContext,
+  rows: readonly Pick<CategoryRow, 'id' | 'name'>[],
+): Promise<void> {
   return insertRows(context, categories, rows);
 }
 

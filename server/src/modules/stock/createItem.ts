@@ -41,7 +41,9 @@ export async function createItems(
   }));
   const openingMovements = inputs.flatMap(({ id, opening_qty, cost = 0, edited_at }) => {
     const at = resolveEditTime(context, edited_at);
-    return opening_qty ? { ...buildOpeningMovement(id, opening_qty, at), cost, cost_variance: 0 } : [];
+    return opening_qty
+      ? { ...buildOpeningMovement(id, opening_qty, at), cost, cost_variance: 0 }
+      : [];
   });
 
   await insertRows(context, items, rows);

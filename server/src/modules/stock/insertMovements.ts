@@ -6,7 +6,10 @@ import { addStockMovementsToDailyTotals } from '../dailyTotals/ledgerTotals';
 export type NewMovement = Omit<typeof stockMovements.$inferInsert, 'org_id' | 'created_by'>;
 
 /** The only insert into the ledger. Other modules call `recordStockMovements`, which updates the items. */
-export async function insertMovements(context: TenantWriteContext, movements: readonly NewMovement[]): Promise<void> {
+export async function insertMovements(
+  context: TenantWriteContext,
+  movements: readonly NewMovement[],
+): Promise<void> {
   const rows = movements.map((movement) => ({
     ...movement,
     comment: movement.comment ?? '',

@@ -50,6 +50,10 @@ export async function updateItemBalances(
   await context.database
     .update(items)
     .set({ qty: sql`balances.qty`, cost: sql`balances.cost` })
-    .from(sql`json_to_recordset(${JSON.stringify(balances)}) as balances(id uuid, qty numeric, cost bigint)`)
-    .where(and(matchRows(context, items, [...balancesByItemId.keys()]), eq(items.id, sql`balances.id`)));
+    .from(
+      sql`json_to_recordset(${JSON.stringify(balances)}) as balances(id uuid, qty numeric, cost bigint)`,
+    )
+    .where(
+      and(matchRows(context, items, [...balancesByItemId.keys()]), eq(items.id, sql`balances.id`)),
+    );
 }

@@ -2,8 +2,8 @@ import type { GoodsReceiptInput } from '@domkrat/core/suppliers/schemas';
 import { calculateSupplyTotal } from '@domkrat/core/suppliers/supplyTotal';
 import type { WriteContext } from '../../context';
 import { ConflictError, ValidationError } from '../../errors';
-import { recordSupplierEntry } from './recordSupplierEntries';
 import { getSupplierOrder, listSupplierEntries } from './queries';
+import { recordSupplierEntry } from './recordSupplierEntries';
 
 async function assertOrderReceivable(
   context: WriteContext,

@@ -3,7 +3,12 @@ import { buildSearchKey } from '@domkrat/core/common/search';
 import { calculateDebtChange } from '@domkrat/core/suppliers/supplierRules';
 import { getToday, type WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
-import { supplierEntries, suppliers, type SupplierEntryRow, type SupplierRow } from '../../database/schema/suppliers';
+import {
+  supplierEntries,
+  suppliers,
+  type SupplierEntryRow,
+  type SupplierRow,
+} from '../../database/schema/suppliers';
 import { addSupplierEntriesToDailyTotals } from '../dailyTotals/ledgerTotals';
 import { recordCashCollections } from '../shifts/recordCashCollections';
 import { recordStockMovements } from '../stock/recordStockMovements';
@@ -57,7 +62,9 @@ async function applyEntryEffects(context: WriteContext, entry: SupplierEntryRow)
 
   await moveStock(context, supplier, entry);
   if (entry.payment_source === 'till') {
-    await recordCashCollections(context, [{ kind: 'supplier', amount, ref_id: id, comment: supplier.name }]);
+    await recordCashCollections(context, [
+      { kind: 'supplier', amount, ref_id: id, comment: supplier.name },
+    ]);
   }
   if (entry.supplier_order_id) {
     await reconcileDeliveries(context, entry.supplier_order_id);
@@ -71,7 +78,10 @@ async function applyEntryEffects(context: WriteContext, entry: SupplierEntryRow)
 }
 
 /** The only writer of supplier entries. Each changes the debt, the stock, the till and its order. */
-export async function recordSupplierEntries(context: WriteContext, entries: readonly NewSupplierEntry[]): Promise<void> {
+export async function recordSupplierEntries(
+  context: WriteContext,
+  entries: readonly NewSupplierEntry[],
+): Promise<void> {
   if (entries.length === 0) {
     return;
   }

@@ -4,8 +4,8 @@ import type { WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { supplierEntries } from '../../database/schema/suppliers';
 import { ConflictError } from '../../errors';
-import { recordSupplierEntry } from './recordSupplierEntries';
 import { getSupplierEntry } from './queries';
+import { recordSupplierEntry } from './recordSupplierEntries';
 
 /** Appends the opposite entry, dated today. Cash of a till payment returns to the open shift. */
 export async function reverseSupplierEntry(context: WriteContext, id: string): Promise<string> {

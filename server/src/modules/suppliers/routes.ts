@@ -1,9 +1,9 @@
 import { supplierEndpoints } from '@domkrat/core/suppliers/endpoints';
 import { calculateSupplyTotal } from '@domkrat/core/suppliers/supplyTotal';
 import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
-import { recordSupplierEntry } from './recordSupplierEntries';
 import { getSupplier, getSupplierEntry, listSupplierEntries } from './queries';
 import { receiveGoods } from './receiveGoods';
+import { recordSupplierEntry } from './recordSupplierEntries';
 import { reverseSupplierEntry } from './reverseSupplierEntry';
 import { createSupplier, updateSupplier } from './supplierWrites';
 

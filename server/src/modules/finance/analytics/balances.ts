@@ -50,10 +50,9 @@ async function sumStockValue(context: TenantContext): Promise<number> {
 }
 
 export async function getBalances(context: TenantContext): Promise<Balances> {
-  const [client_debt, supplier_debt, stock_value] = await Promise.all([
-    sumClientDebt(context),
-    sumSupplierDebt(context),
-    sumStockValue(context),
-  ]);
-  return { client_debt, supplier_debt, stock_value };
+  return {
+    client_debt: await sumClientDebt(context),
+    supplier_debt: await sumSupplierDebt(context),
+    stock_value: await sumStockValue(context),
+  };
 }

@@ -63,12 +63,13 @@ export async function listMechanicOutputs(
     .select()
     .from(employees)
     .where(matchTenant(context, employees));
-  const [bookedIntervalsByMechanic, workingIntervalsByMechanic, totalsByMechanic] =
-    await Promise.all([
-      listBookedIntervalsByMechanic(context, range),
-      listWorkingIntervalsByMechanic(context, range, employeeRows),
-      sumServicesByMechanic(context, range),
-    ]);
+  const bookedIntervalsByMechanic = await listBookedIntervalsByMechanic(context, range);
+  const workingIntervalsByMechanic = await listWorkingIntervalsByMechanic(
+    context,
+    range,
+    employeeRows,
+  );
+  const totalsByMechanic = await sumServicesByMechanic(context, range);
 
   const outputs = employeeRows.flatMap((employee): MechanicOutput[] => {
     const totals = totalsByMechanic.get(employee.id);

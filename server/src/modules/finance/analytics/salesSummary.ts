@@ -1,6 +1,8 @@
 import type { SalesSummary } from '@domkrat/core/finance/analyticsSchemas';
 import type { DateRange } from '@domkrat/core/finance/dateRanges';
+import { TENDER_METHODS } from '@domkrat/core/payments/schemas';
 import { and, eq, gt, gte, lt, min } from 'drizzle-orm';
+import { zipObject } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
 import { matchTenant, sumValues } from '../../../database/conditions';
 import { financeDailyTotals, saleDailyTotals } from '../../../database/schema/finance';
@@ -62,14 +64,13 @@ function sumRevenueByMethod(
   range: DateRange,
 ): Promise<SalesSummary['revenue_by_method']> {
   const { amount, method } = payments;
+  const methodSums = TENDER_METHODS.map((tenderMethod) =>
+    sumValues(amount, eq(method, tenderMethod)),
+  );
 
   return getAggregateRow(
     context.database
-      .select({
-        cash: sumValues(amount, eq(method, 'cash')),
-        card: sumValues(amount, eq(method, 'card')),
-        fps: sumValues(amount, eq(method, 'fps')),
-      })
+      .select(zipObject(TENDER_METHODS, methodSums))
       .from(payments)
       .where(matchDateRange(context, payments, range)),
   );
@@ -88,13 +89,13 @@ export async function getSalesSummary(
   context: TenantContext,
   range: DateRange,
 ): Promise<SalesSummary> {
-  const [counts, sales_by_kind, revenue_by_method, { sales }] = await Promise.all([
-    countOrdersAndClients(context, range),
-    sumSalesByKind(context, range),
-    sumRevenueByMethod(context, range),
-    sumSales(context, range),
-  ]);
-  const average_order = counts.order_count === 0 ? 0 : Math.round(sales / counts.order_count);
+  const counts = await countOrdersAndClients(context, range);
+  const { sales } = await sumSales(context, range);
 
-  return { ...counts, average_order, sales_by_kind, revenue_by_method };
+  return {
+    ...counts,
+    average_order: counts.order_count === 0 ? 0 : Math.round(sales / counts.order_count),
+    sales_by_kind: await sumSalesByKind(context, range),
+    revenue_by_method: await sumRevenueByMethod(context, range),
+  };
 }

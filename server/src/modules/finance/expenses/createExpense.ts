@@ -3,8 +3,8 @@ import type { CreateExpenseInput } from '@domkrat/core/finance/expenseSchemas';
 import { upperFirst } from 'es-toolkit';
 import { getToday, type WriteContext } from '../../../context';
 import { ValidationError } from '../../../errors';
-import { postExpense } from './postExpense';
 import { listExpenseCategories } from './queries';
+import { recordExpenses } from './recordExpenses';
 
 /** Reuses the spelling of a known category, so that letter case does not split its total. */
 async function normalizeCategory(context: WriteContext, category: string): Promise<string> {
@@ -34,6 +34,6 @@ export async function createExpense(
   }
 
   const category = await normalizeCategory(context, input.category);
-  await postExpense(context, { ...input, id, date, category });
+  await recordExpenses(context, [{ ...input, id, date, category }]);
   return id;
 }

@@ -9,22 +9,14 @@ import {
 import { and, count, desc, gt, isNull, ne } from 'drizzle-orm';
 import { union } from 'es-toolkit';
 import { getToday, type TenantContext } from '../../../context';
-import { matchRow, sumValues } from '../../../database/conditions';
+import { sumValues } from '../../../database/conditions';
 import { createPagination } from '../../../database/pagination';
+import { getRowById } from '../../../database/rowsById';
 import { expenses, type ExpenseRow } from '../../../database/schema/finance';
-import { NotFoundError } from '../../../errors';
 import { matchDateRange } from '../rangeConditions';
 
-export async function getExpense(context: TenantContext, id: string): Promise<ExpenseRow> {
-  const [expense] = await context.database
-    .select()
-    .from(expenses)
-    .where(matchRow(context, expenses, id));
-
-  if (!expense) {
-    throw new NotFoundError('Expense', id);
-  }
-  return expense;
+export function getExpense(context: TenantContext, id: string): Promise<ExpenseRow> {
+  return getRowById(context, expenses, id);
 }
 
 export async function listExpensePage(

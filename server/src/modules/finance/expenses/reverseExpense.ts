@@ -4,8 +4,8 @@ import { getToday, type WriteContext } from '../../../context';
 import { matchRow } from '../../../database/conditions';
 import { expenses } from '../../../database/schema/finance';
 import { ConflictError } from '../../../errors';
-import { postExpense } from './postExpense';
 import { getExpense } from './queries';
+import { recordExpenses } from './recordExpenses';
 
 /**
  * Appends the opposite entry. Till cash returns to the open shift, so that reversal is dated today;
@@ -25,14 +25,16 @@ export async function reverseExpense(context: WriteContext, expenseId: string): 
     .update(expenses)
     .set({ reversed_at: context.now })
     .where(matchRow(context, expenses, expense.id));
-  await postExpense(context, {
-    id: randomUUID(),
-    category: expense.category,
-    amount: -expense.amount,
-    date: expense.payment_source === 'till' ? getToday(context) : expense.date,
-    payment_source: expense.payment_source,
-    reversed_expense_id: expense.id,
-  });
+  await recordExpenses(context, [
+    {
+      id: randomUUID(),
+      category: expense.category,
+      amount: -expense.amount,
+      date: expense.payment_source === 'till' ? getToday(context) : expense.date,
+      payment_source: expense.payment_source,
+      reversed_expense_id: expense.id,
+    },
+  ]);
 
   return expense.id;
 }

@@ -17,8 +17,8 @@ import {
   normalizeKey,
   pickChangedValues,
 } from './recordMatching';
-import { listStoredClients } from './storedRecords';
 import { buildUpdateInputs, type RowPatch } from './rowPatches';
+import { listStoredClients } from './storedRecords';
 
 interface ClientWrite extends Pick<VehiclePlan, 'newVehicle' | 'vehiclePatch'> {
   newClient?: Omit<StoredClient, 'vehicles'>;

@@ -14,8 +14,8 @@ import {
   normalizeKey,
   pickChangedValues,
 } from './recordMatching';
-import { listItemIdsWithMovements, readStoredItemPages, type StoredItem } from './storedRecords';
 import type { RowPatch } from './rowPatches';
+import { listItemIdsWithMovements, readStoredItemPages, type StoredItem } from './storedRecords';
 
 /** `changes.qty` is the opening stock. `newItem` is set when the item does not exist yet. */
 export interface ItemWrite extends RowPatch<Partial<ItemValues>> {

@@ -16,8 +16,8 @@ import {
   normalizeKey,
   pickChangedValues,
 } from './recordMatching';
-import { listStoredServices } from './storedRecords';
 import { buildUpdateInputs, type RowPatch } from './rowPatches';
+import { listStoredServices } from './storedRecords';
 
 type StoredService = ServiceFields & { id: string; archived: boolean };
 

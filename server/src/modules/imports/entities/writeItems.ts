@@ -10,8 +10,8 @@ import { recordStockMovements } from '../../stock/recordStockMovements';
 import { updateItems } from '../../stock/updateItem';
 import type { ItemWrite } from './createItemPlanner';
 import { normalizeKey } from './recordMatching';
-import { listItemIdsWithMovements } from './storedRecords';
 import { buildUpdateInputs } from './rowPatches';
+import { listItemIdsWithMovements } from './storedRecords';
 
 /** Creates the categories that are missing. Returns the ids of all by their normalised names. */
 async function ensureCategories(
@@ -70,5 +70,8 @@ export async function writeItems(context: TenantWriteContext, writes: ItemWrite[
 
   await createItems(context, newItems);
   await updateItems(context, buildUpdateInputs(patches));
-  await postOpeningStock(context, writes.filter(({ newItem }) => !newItem));
+  await postOpeningStock(
+    context,
+    writes.filter(({ newItem }) => !newItem),
+  );
 }

@@ -1,4 +1,3 @@
-import { ROLE_LABELS } from '@domkrat/core/employees/permissions';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import type { ReactNode } from 'react';
 import { MORE_GROUP_TITLES } from '../../../navigation/menuGroups';
@@ -9,6 +8,7 @@ import { useCurrentEmployee } from '../../../sync/useCache';
 import { Button, ChipGroup, ScrollContent, Section, TabScreen, type Option } from '../../../ui';
 import { usePendingProcedures } from '../../knowledge/hooks/usePendingProcedures';
 import { useSignOut } from '../hooks/useSignOut';
+import { getRoleLabel } from '../../../common/enumLabels';
 
 const THEME_OPTIONS: Option<ThemePreference>[] = [
   { value: 'system', label: 'Как в системе' },
@@ -24,7 +24,7 @@ export function MoreScreen(): ReactNode {
   const badgeCounts = { KnowledgeBase: usePendingProcedures().length };
 
   return (
-    <TabScreen title="Ещё" subtitle={`${employee.name} · ${ROLE_LABELS[employee.role]}`}>
+    <TabScreen title="Ещё" subtitle={`${employee.name} · ${getRoleLabel(employee.role)}`}>
       <ScrollContent>
         {menuGroups.map((group) => (
           <MenuSection key={group.title} group={group} badgeCounts={badgeCounts} />

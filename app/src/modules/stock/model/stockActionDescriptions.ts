@@ -1,15 +1,15 @@
 import type { Details } from '@domkrat/core/api/envelope';
 import { formatSignedNumber } from '@domkrat/core/common/numberFormat';
-import { UNIT_LABELS } from '@domkrat/core/common/quantity';
 import type { ActionDescriptions } from '../../../common/actionDescriptions';
-import { describeName, formatKopecks, getLabel } from '../../../common/detailValues';
+import { describeName, formatKopecks } from '../../../common/detailValues';
 import { formatItemCount } from './stockLabels';
+import { getUnitLabel } from '../../../common/enumLabels';
 
 function describeStockChange({ name, qty, unit, comment }: Details): (string | false)[] {
   const signedQty = formatSignedNumber(Number(qty));
 
   return [
-    `${String(name)}: ${signedQty}\u00A0${getLabel(UNIT_LABELS, unit)}`,
+    `${String(name)}: ${signedQty}\u00A0${getUnitLabel(String(unit))}`,
     Boolean(comment) && `Причина: ${String(comment)}`,
   ];
 }

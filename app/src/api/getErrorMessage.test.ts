@@ -1,5 +1,5 @@
-import { ApiError } from './ApiError';
 import type { ResponseCode } from '@domkrat/core/api/codes';
+import { ApiError } from './ApiError';
 import { getErrorMessage } from './getErrorMessage';
 
 describe('getErrorMessage', () => {

@@ -1,14 +1,9 @@
-import { UNIT_LABELS } from '@domkrat/core/common/quantity';
 import { ROLE_LABELS } from '@domkrat/core/employees/permissions';
 import { PAYMENT_SOURCE_LABELS } from '@domkrat/core/shifts/schemas';
 import { getEnumEntry } from './getEnumEntry';
 
 export function getRoleLabel(role: string): string {
   return getEnumEntry(ROLE_LABELS, role, 'Сотрудник');
-}
-
-export function getUnitLabel(unit: string): string {
-  return getEnumEntry(UNIT_LABELS, unit, 'ед.');
 }
 
 export function getPaymentSourceLabel(source: string): string {

@@ -1,5 +1,5 @@
 import { KOPECKS_PER_ROUBLE } from './money';
-import { UNIT_LABELS, type Unit } from './quantity';
+import { getUnitLabel, type Unit } from './quantity';
 
 const NO_BREAK_SPACE = '\u00A0';
 const MINUS_SIGN = '−';
@@ -47,7 +47,7 @@ export function formatSignedMoney(amount: number): string {
 
 /** Formats as `4,3 л`. */
 export function formatQuantity(qty: number, unit: Unit): string {
-  return `${formatNumber(qty)}${NO_BREAK_SPACE}${UNIT_LABELS[unit]}`;
+  return `${formatNumber(qty)}${NO_BREAK_SPACE}${getUnitLabel(unit)}`;
 }
 
 /** Parses `1 234,5` and `1234.5`. Returns null when `text` is not a finite number. */

@@ -20,3 +20,10 @@ export function sumQuantities(quantities: readonly number[]): number {
 export function subtractQuantity(minuend: number, subtrahend: number): number {
   return new Big(minuend).minus(subtrahend).toNumber();
 }
+
+/** The app can receive a unit from a newer server, which gets a generic label. */
+export function getUnitLabel(unit: string): string {
+  const labels: Partial<Record<string, string>> = UNIT_LABELS;
+
+  return labels[unit] ?? 'ед.';
+}

@@ -1,7 +1,13 @@
 import { describe, expect, it } from 'vitest';
-import { resolvePermissions } from './permissions';
+import { resolvePermissions, type Role } from './permissions';
 
 describe('resolvePermissions', () => {
+  it('grants only the overrides to an unknown role', () => {
+    const employee = { role: 'storekeeper' as Role, permissions: { 'stock.edit': true } };
+
+    expect([...resolvePermissions(employee, 'mechanic')]).toEqual(['stock.edit']);
+  });
+
   it('gives a mechanic the till and revenue in mechanic mode', () => {
     const permissions = resolvePermissions({ role: 'mechanic', permissions: {} }, 'mechanic');
 

@@ -62,8 +62,10 @@ export function resolvePermissions(
     return new Set(PERMISSIONS);
   }
 
+  // The app can receive a role from a newer server. Such a role has no defaults here.
+  const roleDefaults = role in ROLE_PERMISSIONS ? ROLE_PERMISSIONS[role] : [];
   const permissions = new Set(
-    PERMISSIONS.filter((name) => overrides[name] ?? ROLE_PERMISSIONS[role].includes(name)),
+    PERMISSIONS.filter((name) => overrides[name] ?? roleDefaults.includes(name)),
   );
 
   if (tillMode === 'cashier' && role !== 'cashier') {

@@ -1,6 +1,6 @@
-import { describeAuditEntry } from './describeAuditEntry';
-import { employeeActionDescriptions } from '../../employees/model/employeeActionDescriptions';
 import { createEmptyTables } from '../../../sync/tables';
+import { employeeActionDescriptions } from '../../employees/model/employeeActionDescriptions';
+import { describeAuditEntry } from './describeAuditEntry';
 
 describe('describeAuditEntry', () => {
   it('returns a generic title without values for an unknown action', () => {

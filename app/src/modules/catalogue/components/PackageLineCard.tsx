@@ -1,8 +1,8 @@
 import type { PackageLine } from '@domkrat/core/catalogue/schemas';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { getUnitLabel } from '@domkrat/core/common/quantity';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactNode } from 'react';
-import { getUnitLabel } from '../../../common/enumLabels';
 import { Card, Column, IconButton, NumberField, Row, Text } from '../../../ui';
 import { useCatalogueTables } from '../hooks/useCatalogueTables';
 import { findLineEntry } from '../model/packageLines';

@@ -1,8 +1,8 @@
 import type { Service } from '@domkrat/core/catalogue/schemas';
 import { formatCount, formatMoney } from '@domkrat/core/common/numberFormat';
+import { getUnitLabel } from '@domkrat/core/common/quantity';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { getUnitLabel } from '../../../common/enumLabels';
 import { ListCard, ListRow } from '../../../ui';
 
 const LABOUR_HOUR_FORMS = ['нормо-час', 'нормо-часа', 'нормо-часов'] as const;

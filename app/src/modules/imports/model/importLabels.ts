@@ -5,6 +5,7 @@ import {
   type PluralForms,
 } from '@domkrat/core/common/numberFormat';
 import { formatPhone } from '@domkrat/core/common/phone';
+import { getUnitLabel } from '@domkrat/core/common/quantity';
 import {
   getFieldLabel,
   listImportFields,
@@ -12,7 +13,6 @@ import {
   type ImportField,
 } from '@domkrat/core/imports/fields';
 import type { FileLayout, RecordChange } from '@domkrat/core/imports/schemas';
-import { getUnitLabel } from '../../../common/enumLabels';
 import { getEnumEntry } from '../../../common/getEnumEntry';
 import { MESSENGER_LABELS } from '../../clients/model/clientLabels';
 

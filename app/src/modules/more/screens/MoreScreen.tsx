@@ -1,5 +1,6 @@
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import type { ReactNode } from 'react';
+import { getRoleLabel } from '../../../common/enumLabels';
 import { MORE_GROUP_TITLES } from '../../../navigation/menuGroups';
 import { MenuSection } from '../../../navigation/MenuSection';
 import { useMenuGroups } from '../../../navigation/useMenuGroups';
@@ -8,7 +9,6 @@ import { useCurrentEmployee } from '../../../sync/useCache';
 import { Button, ChipGroup, ScrollContent, Section, TabScreen, type Option } from '../../../ui';
 import { usePendingProcedures } from '../../knowledge/hooks/usePendingProcedures';
 import { useSignOut } from '../hooks/useSignOut';
-import { getRoleLabel } from '../../../common/enumLabels';
 
 const THEME_OPTIONS: Option<ThemePreference>[] = [
   { value: 'system', label: 'Как в системе' },

@@ -1,8 +1,7 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
-import { UNITS } from '@domkrat/core/common/quantity';
+import { getUnitLabel, UNITS } from '@domkrat/core/common/quantity';
 import type { LineFields } from '@domkrat/core/orders/inputSchemas';
 import type { ReactNode } from 'react';
-import { getUnitLabel } from '../../../common/enumLabels';
 import { useCurrentEmployee, useHasPermission } from '../../../sync/useCache';
 import {
   Button,

@@ -1,10 +1,10 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { getUnitLabel } from '@domkrat/core/common/quantity';
 import type { LineKind } from '@domkrat/core/orders/schemas';
 import type { Offer, RecommendationFields } from '@domkrat/core/recommendations/schemas';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { getUnitLabel } from '../../../common/enumLabels';
 import { useHasPermission } from '../../../sync/useCache';
 import {
   FormChipField,

@@ -1,11 +1,10 @@
 import { formatQuantity } from '@domkrat/core/common/numberFormat';
-import { sumQuantities } from '@domkrat/core/common/quantity';
+import { getUnitLabel, sumQuantities } from '@domkrat/core/common/quantity';
 import { writeOffSchema, type Item } from '@domkrat/core/stock/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { getUnitLabel } from '../../../common/enumLabels';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import {
   Button,

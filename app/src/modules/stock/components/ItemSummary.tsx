@@ -1,8 +1,8 @@
 import { formatMoney, formatNumber, formatQuantity } from '@domkrat/core/common/numberFormat';
+import { getUnitLabel } from '@domkrat/core/common/quantity';
 import type { Item } from '@domkrat/core/stock/schemas';
 import { isLowStock } from '@domkrat/core/stock/stockBalance';
 import type { ReactNode } from 'react';
-import { getUnitLabel } from '../../../common/enumLabels';
 import { useRow, useRows } from '../../../sync/useCache';
 import type { ColorName } from '../../../theme';
 import { Card, Column, FigureTile, Row, Text, ValueRow } from '../../../ui';

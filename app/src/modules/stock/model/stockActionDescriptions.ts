@@ -1,9 +1,9 @@
 import type { Details } from '@domkrat/core/api/envelope';
 import { formatSignedNumber } from '@domkrat/core/common/numberFormat';
+import { getUnitLabel } from '@domkrat/core/common/quantity';
 import type { ActionDescriptions } from '../../../common/actionDescriptions';
 import { describeName, formatKopecks } from '../../../common/detailValues';
 import { formatItemCount } from './stockLabels';
-import { getUnitLabel } from '../../../common/enumLabels';
 
 function describeStockChange({ name, qty, unit, comment }: Details): (string | false)[] {
   const signedQty = formatSignedNumber(Number(qty));

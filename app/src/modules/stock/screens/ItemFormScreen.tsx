@@ -1,8 +1,8 @@
+import { getUnitLabel } from '@domkrat/core/common/quantity';
 import type { Item } from '@domkrat/core/stock/schemas';
 import { without } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
-import { getUnitLabel } from '../../../common/enumLabels';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
 import {

@@ -1,6 +1,6 @@
+import { getUnitLabel } from '@domkrat/core/common/quantity';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactNode } from 'react';
-import { getUnitLabel } from '../../../common/enumLabels';
 import { useRow } from '../../../sync/useCache';
 import { Card, Column, FormMoneyField, FormNumberField, IconButton, Row, Text } from '../../../ui';
 import { formatItemDetails } from '../../stock/model/stockLabels';

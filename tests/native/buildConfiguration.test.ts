@@ -1,3 +1,5 @@
+import { APP_VERSION } from '@domkrat/app/api/appVersion';
+import { listCaptures, readAppFiles } from './appFiles';
 import { describe, expect, it } from 'vitest';
 import { resolveApiUrl } from '../../app/resolveApiUrl';
 import { findDevelopmentContent } from '../../app/scripts/findDevelopmentContent.mjs';
@@ -35,5 +37,15 @@ describe('findDevelopmentContent', () => {
       '@demo.test',
       '+79000000011',
     ]);
+  });
+});
+
+describe('APP_VERSION', () => {
+  it('equals the version of the Android project', () => {
+    expect(listCaptures(readAppFiles('*.gradle'), /versionName = "(.+)"/g)).toEqual([APP_VERSION]);
+  });
+
+  it('equals the version of the Xcode project', () => {
+    expect(listCaptures(readAppFiles('*.pbxproj'), /MARKETING_VERSION = (.+);/g)).toEqual([APP_VERSION]);
   });
 });

@@ -124,3 +124,25 @@ describe('a rendering error', () => {
     );
   });
 });
+
+describe('a server that refuses the app version', () => {
+  let refusedRequest;
+  beforeEach(() => {
+    const response = { status: 426, data: { error: { code: 'app_update_required' } } };
+    refusedRequest = jest.spyOn(axios, 'request').mockRejectedValue(Object.assign(new AxiosError(), { response }));
+    launchApp(admin.tokens);
+  });
+  afterEach(() => refusedRequest.mockRestore());
+
+  it('makes the app ask for an update', async () => {
+    expect(await screen.findByText('Обновите приложение')).toBeOnTheScreen();
+  });
+
+  it('lets the app continue once it accepts the version', async () => {
+    await screen.findByText('Обновите приложение');
+
+    refusedRequest.mockRestore();
+
+    expect(await screen.findByText('Выручка сегодня')).toBeOnTheScreen();
+  });
+});

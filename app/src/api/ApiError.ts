@@ -21,7 +21,12 @@ export class ApiError extends Error {
   }
 }
 
-const RETRYABLE_CLIENT_STATUSES = [401, 408, 429];
+/** A request that got 426 is sent again by the updated app. */
+const RETRYABLE_CLIENT_STATUSES = [401, 408, 426, 429];
+
+export function isUpdateRequiredError(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'app_update_required';
+}
 
 /** True when the server refused the request and would refuse it again. */
 export function isDefiniteRejection(error: unknown): boolean {

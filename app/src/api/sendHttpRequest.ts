@@ -1,3 +1,5 @@
+import { APP_VERSION_HEADER } from '@domkrat/core/api/appVersion';
+import { APP_VERSION } from './appVersion';
 import type { ApiRequest } from '@domkrat/core/api/buildRequest';
 import type { ErrorResponse } from '@domkrat/core/api/envelope';
 import axios, { isAxiosError, type AxiosError, type AxiosRequestConfig } from 'axios';
@@ -48,6 +50,7 @@ export async function sendHttpRequest<Envelope>(
       data: body,
       timeout: REQUEST_TIMEOUT_MS,
       ...options,
+      headers: { ...options.headers, [APP_VERSION_HEADER]: APP_VERSION },
     });
 
     // A captive portal answers any request with status 200 and its own page.

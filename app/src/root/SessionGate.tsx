@@ -1,7 +1,8 @@
+import { UpdateRequiredScreen } from '../modules/auth/screens/UpdateRequiredScreen';
+import { useSyncState } from '../sync/useCache';
 import type { SessionTokens } from '@domkrat/core/auth/schemas';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
-import { useStore } from 'zustand';
 import { useDevice } from '../device/DeviceContext';
 import { SignInFlow } from '../modules/auth/components/SignInFlow';
 import { FirstSyncScreen } from '../modules/auth/screens/FirstSyncScreen';
@@ -12,6 +13,14 @@ import { useSessionLifecycle } from '../session/useSessionLifecycle';
 import { showErrorToast } from '../stores/toastStore';
 import { manifests } from './manifests';
 
+function SyncGate({ children }: { children: ReactNode }): ReactNode {
+  const isUpdateRequired = useSyncState((state) => state.isUpdateRequired);
+  const hasCache = useSyncState((state) => state.cache.cursor !== null);
+
+  if (isUpdateRequired) return <UpdateRequiredScreen />;
+  return hasCache ? children : <FirstSyncScreen />;
+}
+
 function SessionProvider({
   session,
   children,
@@ -20,12 +29,11 @@ function SessionProvider({
   children: ReactNode;
 }): ReactNode {
   useSessionLifecycle(session);
-  const hasCache = useStore(session.sync.store, (state) => state.cache.cursor !== null);
 
   return (
     <SessionContext value={session}>
       <QueryClientProvider client={session.queryClient}>
-        {hasCache ? children : <FirstSyncScreen />}
+        <SyncGate>{children}</SyncGate>
       </QueryClientProvider>
     </SessionContext>
   );

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import { delay, noop } from 'es-toolkit';
-import { ApiError } from '../api/ApiError';
+import { ApiError, isUpdateRequiredError } from '../api/ApiError';
 import { pullChanges } from './pullChanges';
 import { sendPendingOperations } from './sendPendingOperations';
 import type { SyncContext } from './syncState';
@@ -27,9 +27,10 @@ export function createSyncLoop(context: SyncContext): SyncLoop {
 
   function finishCycle(syncError: unknown): void {
     failureCount = syncError ? failureCount + 1 : 0;
-    store.setState(({ completedCycleCount }) => ({
+    store.setState(({ isUpdateRequired, completedCycleCount }) => ({
       syncError,
       isOnline: !(syncError instanceof ApiError && syncError.status === 0),
+      isUpdateRequired: Boolean(syncError) && (isUpdateRequired || isUpdateRequiredError(syncError)),
       completedCycleCount: completedCycleCount + 1,
     }));
   }

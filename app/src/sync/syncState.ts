@@ -39,6 +39,8 @@ export interface SyncState {
   isOnline: boolean;
   /** The failure of the last sync cycle; null after a success. */
   syncError: unknown;
+  /** Set when the server refuses the app's version, and cleared only by a successful cycle. */
+  isUpdateRequired: boolean;
   completedCycleCount: number;
 }
 
@@ -80,6 +82,7 @@ export function createSyncStore(): StoreApi<SyncState> {
     unconfirmedWrites: [],
     isOnline: true,
     syncError: null,
+    isUpdateRequired: false,
     completedCycleCount: 0,
   }));
 }

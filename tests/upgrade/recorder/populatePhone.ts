@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { operationDefinitions } from '@domkrat/app/sync/operationDefinitions';
+import { operationDefinitions } from '../../support/operationDefinitions';
 import { buildExpenseBody } from '../../support/financeFixtures';
 import { waitForFiscalWorker } from '../../support/fiscalFixtures';
 import { getOrder, SERVICE_LINE } from '../../support/orderFixtures';

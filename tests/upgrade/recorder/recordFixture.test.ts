@@ -1,7 +1,7 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { operationDefinitions } from '@domkrat/app/sync/operationDefinitions';
+import { operationDefinitions } from '../../support/operationDefinitions';
 import { expect, it, onTestFinished } from 'vitest';
 import { readFixture } from '../releaseFixtures';
 import { recordFixture } from './recordFixture';

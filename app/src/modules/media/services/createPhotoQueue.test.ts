@@ -77,6 +77,14 @@ describe('createPhotoQueue', () => {
     expect(await readStoredStatuses()).toEqual(['pending']);
   });
 
+  it('keeps a photo pending when the server requires an app update', async () => {
+    uploadPhoto.mockRejectedValue(new ApiError(426, 'app_update_required', 'Unsupported version'));
+
+    await (await loadQueue()).uploadPendingPhotos(signal);
+
+    expect(await readStoredStatuses()).toEqual(['pending']);
+  });
+
   it('keeps a photo that the server rejects', async () => {
     uploadPhoto.mockRejectedValue(new ApiError(422, 'unsupported_photo', 'Not an image'));
 

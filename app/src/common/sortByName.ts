@@ -1,10 +1,8 @@
+import { groupBy } from 'es-toolkit';
 import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
-import { partition } from 'es-toolkit';
 import { mapInSteps, runSteps, type Steps } from './steps';
 
 const KEY_SEPARATOR = '\0';
-/** The built-in sort of this many keys takes a few milliseconds. */
-const MAX_KEYS_PER_SORT = 2000;
 
 interface NamedRow {
   id?: string;
@@ -16,26 +14,20 @@ function getSortKey({ name, id = '' }: NamedRow): string {
   return name.toLowerCase().replaceAll('ё', 'е') + KEY_SEPARATOR + id;
 }
 
-/** A quicksort that leaves short ranges to the built-in sort. It mutates `keys`. */
-function* sortKeysInSteps(keys: string[]): Steps<string[]> {
-  yield;
-  if (keys.length <= MAX_KEYS_PER_SORT) {
-    return keys.sort();
-  }
-
-  const [pivot = ''] = keys.splice(Math.floor(keys.length / 2), 1);
-  const [lowerKeys, higherKeys] = partition(keys, (key) => key < pivot);
-  const sortedLowerKeys = yield* sortKeysInSteps(lowerKeys);
-  return sortedLowerKeys.concat(pivot, yield* sortKeysInSteps(higherKeys));
-}
-
 // Intl.Collator and comparator callbacks are too slow on Hermes for tens of thousands of rows, so
 // the rows are ordered by strings that end with the row's index.
 export function* sortByNameInSteps<Row extends NamedRow>(rows: readonly Row[]): Steps<Row[]> {
   const keys = yield* mapInSteps(rows, (row, index) =>
     [getSortKey(row), index].join(KEY_SEPARATOR),
   );
-  const sortedKeys = yield* sortKeysInSteps(keys);
+
+  // One sort of the large shop's clients exceeds the target for a pause, so each initial is a step.
+  const keysByInitial = groupBy(keys, (key) => key.charAt(0));
+  let sortedKeys: string[] = [];
+  for (const initial of Object.keys(keysByInitial).sort()) {
+    yield;
+    sortedKeys = sortedKeys.concat(keysByInitial[initial]?.sort() ?? []);
+  }
 
   return yield* mapInSteps(
     sortedKeys,

@@ -1,8 +1,8 @@
 import { APP_VERSION } from '@domkrat/app/api/appVersion';
-import { listCaptures, readAppFiles } from './appFiles';
 import { describe, expect, it } from 'vitest';
 import { resolveApiUrl } from '../../app/resolveApiUrl';
 import { findDevelopmentContent } from '../../app/scripts/findDevelopmentContent.mjs';
+import { listCaptures, readAppFiles } from './appFiles';
 
 describe('resolveApiUrl', () => {
   it('removes a trailing slash', () => {

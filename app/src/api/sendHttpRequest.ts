@@ -1,10 +1,10 @@
 import { APP_VERSION_HEADER } from '@domkrat/core/api/appVersion';
-import { APP_VERSION } from './appVersion';
 import type { ApiRequest } from '@domkrat/core/api/buildRequest';
 import type { ErrorResponse } from '@domkrat/core/api/envelope';
 import axios, { isAxiosError, type AxiosError, type AxiosRequestConfig } from 'axios';
 import { isPlainObject } from 'es-toolkit';
 import { ApiError } from './ApiError';
+import { APP_VERSION } from './appVersion';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 

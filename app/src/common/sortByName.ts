@@ -1,5 +1,5 @@
-import { groupBy } from 'es-toolkit';
 import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
+import { groupBy } from 'es-toolkit';
 import { mapInSteps, runSteps, type Steps } from './steps';
 
 const KEY_SEPARATOR = '\0';

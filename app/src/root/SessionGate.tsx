@@ -1,5 +1,3 @@
-import { UpdateRequiredScreen } from '../modules/auth/screens/UpdateRequiredScreen';
-import { useSyncState } from '../sync/useCache';
 import type { SessionTokens } from '@domkrat/core/auth/schemas';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
@@ -7,10 +5,12 @@ import { useDevice } from '../device/DeviceContext';
 import { SignInFlow } from '../modules/auth/components/SignInFlow';
 import { FirstSyncScreen } from '../modules/auth/screens/FirstSyncScreen';
 import { LaunchScreen } from '../modules/auth/screens/LaunchScreen';
+import { UpdateRequiredScreen } from '../modules/auth/screens/UpdateRequiredScreen';
 import { createSession } from '../session/createSession';
 import { SessionContext, type Session } from '../session/SessionContext';
 import { useSessionLifecycle } from '../session/useSessionLifecycle';
 import { showErrorToast } from '../stores/toastStore';
+import { useSyncState } from '../sync/useCache';
 import { manifests } from './manifests';
 
 function SyncGate({ children }: { children: ReactNode }): ReactNode {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { operationDefinitions } from '../../support/operationDefinitions';
 import { buildExpenseBody } from '../../support/financeFixtures';
 import { waitForFiscalWorker } from '../../support/fiscalFixtures';
+import { operationDefinitions } from '../../support/operationDefinitions';
 import { getOrder, SERVICE_LINE } from '../../support/orderFixtures';
 import { buildPaymentBody, buildTenders } from '../../support/paymentFixtures';
 import { listSyncedRows } from '../../support/testClient';

@@ -1,8 +1,8 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { operationDefinitions } from '../../support/operationDefinitions';
 import { expect, it, onTestFinished } from 'vitest';
+import { operationDefinitions } from '../../support/operationDefinitions';
 import { readFixture } from '../releaseFixtures';
 import { recordFixture } from './recordFixture';
 

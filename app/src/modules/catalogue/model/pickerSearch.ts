@@ -3,9 +3,9 @@ import type { Item } from '@domkrat/core/stock/schemas';
 import { isEqual } from 'es-toolkit';
 import {
   diffRows,
-  memoizeIncrementally,
+  createIncrementalSelector,
   type PreviousCall,
-} from '../../../common/memoizeIncrementally';
+} from '../../../common/createIncrementalSelector';
 import { sortByNewest } from '../../../common/sortByNewest';
 import { mapInSteps, runSteps, type Steps } from '../../../common/steps';
 import { listRows, type Tables } from '../../../sync/tables';
@@ -150,7 +150,8 @@ function updateGoodsEntries(
   return entries;
 }
 
-const getGoodsEntriesInSteps = memoizeIncrementally(buildGoodsEntries, updateGoodsEntries);
+/** Incremental: a full build of 60,000 entries takes about 60 ms; an edit's target is 40 ms. */
+const getGoodsEntriesInSteps = createIncrementalSelector(buildGoodsEntries, updateGoodsEntries);
 
 /** Orders the matches: this vehicle's previous entries, the shop's most used, the rest by name. */
 export function searchPickerEntries(

@@ -4,9 +4,9 @@ import { buildSearchKey, createQueryMatcher } from '@domkrat/core/common/search'
 import { once } from 'es-toolkit';
 import {
   diffRows,
-  memoizeIncrementally,
+  createIncrementalSelector,
   type PreviousCall,
-} from '../../../common/memoizeIncrementally';
+} from '../../../common/createIncrementalSelector';
 import { findSortedIndex, sortByNameInSteps } from '../../../common/sortByName';
 import { forEachInSteps, mapInSteps, runSteps, type Steps } from '../../../common/steps';
 import { listRows, type Table, type Tables } from '../../../sync/tables';
@@ -95,7 +95,8 @@ function updateDirectory(
   return entries;
 }
 
-export const getClientDirectoryInSteps = memoizeIncrementally(buildDirectory, updateDirectory);
+/** Incremental: a full build of 80,000 clients takes about 1 s; an edit's target is 40 ms. */
+export const getClientDirectoryInSteps = createIncrementalSelector(buildDirectory, updateDirectory);
 
 /** Returns all clients with their vehicles, sorted by name: the same array until a row changes. */
 export function getClientDirectory(

@@ -3,9 +3,9 @@ import { buildSearchKey, createQueryMatcher } from '@domkrat/core/common/search'
 import type { Item } from '@domkrat/core/stock/schemas';
 import {
   diffRows,
-  memoizeIncrementally,
+  createIncrementalSelector,
   type PreviousCall,
-} from '../../../common/memoizeIncrementally';
+} from '../../../common/createIncrementalSelector';
 import { findSortedIndex, sortByNameInSteps } from '../../../common/sortByName';
 import { mapInSteps, runSteps, type Steps } from '../../../common/steps';
 
@@ -55,7 +55,8 @@ function updateActiveIndex(
   return { sortedItems, searchKeys };
 }
 
-export const getActiveItemIndexInSteps = memoizeIncrementally(buildActiveIndex, updateActiveIndex);
+/** Incremental: a full build of 60,000 items takes about 300 ms; an edit's target is 40 ms. */
+export const getActiveItemIndexInSteps = createIncrementalSelector(buildActiveIndex, updateActiveIndex);
 
 const getArchivedIndex = memoizeByReference((items: readonly Item[]) =>
   runSteps(buildIndex(items.filter((item) => item.archived))),

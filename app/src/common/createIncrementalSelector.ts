@@ -16,9 +16,10 @@ interface RowChanges<Row> {
 
 /**
  * Keeps the last call and derives the next result from it with `updateResult`. `buildResult` runs
- * for the first call and whenever `updateResult` returns null.
+ * for the first call and whenever `updateResult` returns null. Use it only where a full build
+ * after an edit misses a device target of `npm run benchmark`.
  */
-export function memoizeIncrementally<Source extends object, Result>(
+export function createIncrementalSelector<Source extends object, Result>(
   buildResult: (source: Source) => Steps<Result>,
   updateResult: (source: Source, previous: PreviousCall<Source, Result>) => Result | null,
 ): (source: Source) => Steps<Result> {

@@ -1,9 +1,9 @@
-import { memoizeIncrementally } from './memoizeIncrementally';
+import { createIncrementalSelector } from './createIncrementalSelector';
 import { mapInSteps, runSteps } from './steps';
 
-describe('memoizeIncrementally', () => {
+describe('createIncrementalSelector', () => {
   it('keeps the result of a later call when a suspended build finishes', () => {
-    const getLabelsInSteps = memoizeIncrementally(
+    const getLabelsInSteps = createIncrementalSelector(
       (numbers: number[]) => mapInSteps(numbers, String),
       () => null,
     );

@@ -129,6 +129,37 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['app/src/modules/*/{screens,components}/**/*.{ts,tsx}'],
+    ignores: testFiles,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              group: ['**/services/*', '**/api/use*', '**/sync/useEnqueueOperation', '@domkrat/core/*/endpoints', '@tanstack/react-query'],
+              allowTypeImports: true,
+              message: "Screens and components call a module's hooks, and hooks call services.",
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['app/src/**/*.{ts,tsx}'],
+    ignores: testFiles,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Property[key.name="method"][value.value=/^(get|post|put|patch|delete)$/]',
+          message: 'Build the request from its endpoint with buildRequest.',
+        },
+      ],
+    },
+  },
   restrictImports('core', ['app', 'server', 'dev', 'tests']),
   restrictImports('server', ['app', 'dev', 'tests']),
   restrictImports(

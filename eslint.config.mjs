@@ -138,7 +138,13 @@ export default defineConfig(
         {
           patterns: [
             {
-              group: ['**/services/*', '**/api/use*', '**/sync/useEnqueueOperation', '@domkrat/core/*/endpoints', '@tanstack/react-query'],
+              group: [
+                '**/services/*',
+                '**/api/use*',
+                '**/sync/useEnqueueOperation',
+                '@domkrat/core/*/endpoints',
+                '@tanstack/react-query',
+              ],
               allowTypeImports: true,
               message: "Screens and components call a module's hooks, and hooks call services.",
             },

@@ -46,6 +46,8 @@ describe('APP_VERSION', () => {
   });
 
   it('equals the version of the Xcode project', () => {
-    expect(listCaptures(readAppFiles('*.pbxproj'), /MARKETING_VERSION = (.+);/g)).toEqual([APP_VERSION]);
+    expect(listCaptures(readAppFiles('*.pbxproj'), /MARKETING_VERSION = (.+);/g)).toEqual([
+      APP_VERSION,
+    ]);
   });
 });

@@ -129,7 +129,9 @@ describe('a server that refuses the app version', () => {
   let refusedRequest;
   beforeEach(() => {
     const response = { status: 426, data: { error: { code: 'app_update_required' } } };
-    refusedRequest = jest.spyOn(axios, 'request').mockRejectedValue(Object.assign(new AxiosError(), { response }));
+    refusedRequest = jest
+      .spyOn(axios, 'request')
+      .mockRejectedValue(Object.assign(new AxiosError(), { response }));
     launchApp(admin.tokens);
   });
   afterEach(() => refusedRequest.mockRestore());

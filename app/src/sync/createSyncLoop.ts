@@ -30,7 +30,8 @@ export function createSyncLoop(context: SyncContext): SyncLoop {
     store.setState(({ isUpdateRequired, completedCycleCount }) => ({
       syncError,
       isOnline: !(syncError instanceof ApiError && syncError.status === 0),
-      isUpdateRequired: Boolean(syncError) && (isUpdateRequired || isUpdateRequiredError(syncError)),
+      isUpdateRequired:
+        Boolean(syncError) && (isUpdateRequired || isUpdateRequiredError(syncError)),
       completedCycleCount: completedCycleCount + 1,
     }));
   }

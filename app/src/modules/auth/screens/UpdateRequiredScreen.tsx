@@ -29,7 +29,12 @@ export function UpdateRequiredScreen(): ReactNode {
         title="Не удаляйте приложение"
         message="Неотправленные правки, фото и оплаты хранятся на этом телефоне и после обновления останутся на месте."
       />
-      <Button label="Проверить снова" size="large" isLoading={isRunning} onPress={() => runAction(retrySync)} />
+      <Button
+        label="Проверить снова"
+        size="large"
+        isLoading={isRunning}
+        onPress={() => runAction(retrySync)}
+      />
     </SignInLayout>
   );
 }

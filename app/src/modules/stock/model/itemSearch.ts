@@ -56,7 +56,10 @@ function updateActiveIndex(
 }
 
 /** Incremental: a full build of 60,000 items takes about 300 ms; an edit's target is 40 ms. */
-export const getActiveItemIndexInSteps = createIncrementalSelector(buildActiveIndex, updateActiveIndex);
+export const getActiveItemIndexInSteps = createIncrementalSelector(
+  buildActiveIndex,
+  updateActiveIndex,
+);
 
 const getArchivedIndex = memoizeByReference((items: readonly Item[]) =>
   runSteps(buildIndex(items.filter((item) => item.archived))),

@@ -3,11 +3,9 @@ import { unionBy } from 'es-toolkit';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useServerList } from '../../../api/useServerQuery';
 import { useRows, useTable } from '../../../sync/useCache';
-import { buildListOrdersRequest } from '../../orders/services/orderRequests';
 import type { PickerEntry } from '../model/pickerEntry';
 import { countLineUsage, searchPickerEntries, type LineUsage } from '../model/pickerSearch';
-
-const PREVIOUS_ORDER_COUNT = 10;
+import { buildPreviousOrdersRequest } from '../services/pickerRequests';
 
 interface Options {
   kind: LineKind;
@@ -27,14 +25,9 @@ export function usePickerEntries({ kind, query, vehicleId, orderId }: Options): 
 
   // The ranking ignores this order and later syncs, so that rows do not move between taps.
   const [cachedOrders] = useState(useRows('work_orders'));
-  const { rows: vehicleOrders } = useServerList(
-    buildListOrdersRequest({
-      vehicle_id: vehicleId,
-      status: 'closed',
-      limit: PREVIOUS_ORDER_COUNT,
-    }),
-    { enabled: vehicleId !== undefined },
-  );
+  const { rows: vehicleOrders } = useServerList(buildPreviousOrdersRequest(vehicleId), {
+    enabled: vehicleId !== undefined,
+  });
 
   const usage = useMemo(() => {
     const orders = unionBy(cachedOrders, vehicleOrders ?? [], (order) => order.id);

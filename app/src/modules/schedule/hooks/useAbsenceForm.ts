@@ -33,13 +33,13 @@ export function useAbsenceForm(absence: Absence | undefined): AbsenceForm {
   const schedule = useSchedule();
   const now = useNow();
   const today = useToday();
+  const [absenceId] = useState(() => absence?.id ?? randomUUID());
   // Saving and deleting are one write, so that they cannot run concurrently.
   const { sendWrite, isSending } = useOnlineWrite((input: AbsenceFields | 'delete') =>
     input === 'delete'
       ? buildDeleteAbsenceRequest(absenceId)
       : buildSetAbsenceRequest(absenceId, input),
   );
-  const [absenceId] = useState(() => absence?.id ?? randomUUID());
 
   const defaultValues: AbsenceFields = absence ?? {
     employee_id: '',

@@ -53,7 +53,7 @@ describe('entries of GET /audit-log', () => {
   });
 
   it('lists a discount on an existing line with the order number', async () => {
-    await admin.patch(getLinePath(await createTestOrder(admin)), { discount_pct: 10 });
+    await requireData(admin.patch(getLinePath(await createTestOrder(admin)), { discount_pct: 10 }));
 
     expect(await listEntries()).toMatchObject([
       { kind: 'discount', order_number: 1, details: { after: { discount_pct: 10 } } },
@@ -61,13 +61,13 @@ describe('entries of GET /audit-log', () => {
   });
 
   it('omits a line edit that keeps the price', async () => {
-    await admin.patch(getLinePath(await createTestOrder(admin)), { qty: 2 });
+    await requireData(admin.patch(getLinePath(await createTestOrder(admin)), { qty: 2 }));
 
     expect(await listEntries()).toEqual([]);
   });
 
   it('lists a deleted line', async () => {
-    await admin.delete(getLinePath(await createTestOrder(admin)));
+    await requireData(admin.delete(getLinePath(await createTestOrder(admin))));
 
     expect(await listEntries()).toMatchObject([{ kind: 'deletion', details: { total: 200_000 } }]);
   });
@@ -97,7 +97,7 @@ describe('entries of GET /audit-log', () => {
   });
 
   it('lists the permissions that a role change grants and revokes', async () => {
-    await director.patch(`/employees/${mechanic.id}`, { role: 'cashier' });
+    await requireData(director.patch(`/employees/${mechanic.id}`, { role: 'cashier' }));
 
     expect(await listEntryTexts('team')).toEqual([
       [
@@ -111,7 +111,7 @@ describe('entries of GET /audit-log', () => {
   });
 
   it('lists a change of the till mode', async () => {
-    await director.patch('/organisation', { till_mode: 'cashier' });
+    await requireData(director.patch('/organisation', { till_mode: 'cashier' }));
 
     expect(await listEntryTexts('settings')).toEqual([
       ['Изменены настройки', 'Режим кассы: Кассу ведёт механик → Отдельный кассир'],
@@ -134,7 +134,7 @@ describe('entries of GET /audit-log', () => {
 describe('filters of GET /audit-log', () => {
   beforeEach(async () => {
     await openTestShift(admin);
-    await director.patch(`/employees/${mechanic.id}`, { name: 'Сергей' });
+    await requireData(director.patch(`/employees/${mechanic.id}`, { name: 'Сергей' }));
   });
 
   it('filters by the author', async () => {
@@ -166,7 +166,9 @@ describe('access to GET /audit-log', () => {
   it.each([{}, { kind: 'payroll' }])(
     'omits pay entries from query %o without payroll.manage',
     async (query) => {
-      await director.patch(`/employees/${admin.id}`, { permissions: { 'team.manage': true } });
+      await requireData(
+        director.patch(`/employees/${admin.id}`, { permissions: { 'team.manage': true } }),
+      );
       await createTestPayEntry(director, mechanic);
 
       const entries = await listEntries(query, admin);
@@ -176,7 +178,7 @@ describe('access to GET /audit-log', () => {
   );
 
   it('stores no values of pay terms', async () => {
-    await director.patch(`/employees/${mechanic.id}`, { monthly_base_pay: 3_000_000 });
+    await requireData(director.patch(`/employees/${mechanic.id}`, { monthly_base_pay: 3_000_000 }));
 
     expect((await listEntries()).map(({ details }) => Object.keys(details))).toEqual([['name']]);
   });
@@ -184,7 +186,7 @@ describe('access to GET /audit-log', () => {
   it('stores no values of a corrected cost', async () => {
     const item = await createTestItem(admin);
 
-    await admin.patch(`/items/${item.id}`, { cost: 41_000 });
+    await requireData(admin.patch(`/items/${item.id}`, { cost: 41_000 }));
 
     expect((await listEntries()).map(({ details }) => details)).toEqual([
       { name: 'Фильтр масляный' },

@@ -1,5 +1,5 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { createTestClient, signIn } from '../support/testClient';
+import { createTestClient, requireData, signIn } from '../support/testClient';
 import { createTestEmployee, createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -13,7 +13,7 @@ beforeEach(async () => {
 });
 
 async function requestCode(login) {
-  await anonymousClient.post('/auth/request-code', { login });
+  await requireData(anonymousClient.post('/auth/request-code', { login }));
   return server.verificationCodes.get(login);
 }
 
@@ -51,7 +51,7 @@ describe('POST /auth/request-code', () => {
 describe('POST /auth/verify', () => {
   it('rejects a code that was already used', async () => {
     const code = await requestCode(admin.login);
-    await verifyCode(admin.login, code);
+    await requireData(verifyCode(admin.login, code));
 
     expect((await verifyCode(admin.login, code)).error.code).toBe('code_expired');
   });
@@ -71,14 +71,14 @@ describe('POST /auth/verify', () => {
 
 describe('POST /auth/refresh', () => {
   it('accepts a refresh token again while no successor was used', async () => {
-    await refreshTokens(admin.tokens);
+    await requireData(refreshTokens(admin.tokens));
 
     expect((await refreshTokens(admin.tokens)).status).toBe(200);
   });
 
   it('rejects a refresh token after a successor was used', async () => {
     const { data: successor } = await refreshTokens(admin.tokens);
-    await refreshTokens(successor);
+    await requireData(refreshTokens(successor));
 
     expect((await refreshTokens(admin.tokens)).status).toBe(401);
   });
@@ -86,7 +86,7 @@ describe('POST /auth/refresh', () => {
 
 describe('POST /auth/sign-out', () => {
   it('revokes both tokens of the device', async () => {
-    await admin.post('/auth/sign-out');
+    await requireData(admin.post('/auth/sign-out'));
 
     expect((await admin.get('/dashboard')).status).toBe(401);
     expect((await refreshTokens(admin.tokens)).status).toBe(401);
@@ -95,7 +95,7 @@ describe('POST /auth/sign-out', () => {
   it('keeps the other devices of the employee signed in', async () => {
     const secondDevice = await signIn(server, admin.login);
 
-    await admin.post('/auth/sign-out');
+    await requireData(admin.post('/auth/sign-out'));
 
     expect((await secondDevice.get('/dashboard')).status).toBe(200);
   });

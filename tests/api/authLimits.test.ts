@@ -2,6 +2,7 @@ import { DAY_MS, MINUTE_MS } from '@domkrat/core/common/localTime';
 import { DEFAULT_CODE_REQUEST_LIMITS } from '@domkrat/server/modules/auth/codeRequestLimits';
 import { requestCode } from '@domkrat/server/modules/auth/requestCode';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -15,7 +16,7 @@ beforeEach(async () => {
 
 describe('credential expiry', () => {
   it('rejects a code after 10 minutes', async () => {
-    await admin.post('/auth/request-code', { login: admin.login });
+    await requireData(admin.post('/auth/request-code', { login: admin.login }));
     const code = server.verificationCodes.get(admin.login);
 
     server.clock.advanceTime(10 * MINUTE_MS);

@@ -82,10 +82,12 @@ describe('instalment reminders', () => {
   });
 
   it('are not sent automatically while their switch is off', async () => {
-    await director.put('/message-templates', {
-      template: 'instalment_reminder',
-      is_enabled: false,
-    });
+    await requireData(
+      director.put('/message-templates', {
+        template: 'instalment_reminder',
+        is_enabled: false,
+      }),
+    );
 
     await setMoscowTime('2027-01-21T10:00');
 
@@ -94,7 +96,7 @@ describe('instalment reminders', () => {
 
   it('are not sent automatically within 3 days of a manual one', async () => {
     await setMoscowTime('2027-01-20T10:00');
-    await sendReminder();
+    await requireData(sendReminder());
 
     await setMoscowTime('2027-01-22T10:00');
 
@@ -113,7 +115,7 @@ describe('instalment reminders', () => {
 
   it('allow a manual one after a failed one', async () => {
     await removeMessenger();
-    await sendReminder();
+    await requireData(sendReminder());
 
     expect((await sendReminder()).status).toBe(200);
   });

@@ -54,7 +54,7 @@ describe('PATCH /board-columns/:id', () => {
   });
 
   it('moves a column and shifts the others', async () => {
-    await director.patch(`/board-columns/${customColumn.id}`, { position: 1 });
+    await requireData(director.patch(`/board-columns/${customColumn.id}`, { position: 1 }));
 
     expect(await listColumnTitles()).toEqual(['Приёмка', 'Мойка', 'В работе', 'Готов', 'Выдан']);
   });
@@ -79,7 +79,7 @@ describe('DELETE /board-columns/:id', () => {
     const order = await createTestOrder(director);
     await requireData(director.patch(`/orders/${order.id}`, { column_id: customColumn.id }));
 
-    await deleteColumn(customColumn.id, 'ready');
+    await requireData(deleteColumn(customColumn.id, 'ready'));
 
     expect(await getOrder(director, order)).toMatchObject({
       column_id: await getColumnId(director, 'ready'),

@@ -80,21 +80,21 @@ describe('POST /bookings/:id/arrive', () => {
     const draft = await createTestOrder(admin, { status: 'draft' });
     const { id } = await createTestBooking(admin, slot, { order_id: draft.id });
 
-    await admin.post(`/bookings/${id}/arrive`);
+    await requireData(admin.post(`/bookings/${id}/arrive`));
 
     expect((await admin.get('/orders')).data).toMatchObject([{ id: draft.id, status: 'open' }]);
   });
 
   it('rejects a cancelled booking', async () => {
     const { id } = await createTestBooking(admin, slot, { vehicle_id: vehicle.id });
-    await admin.patch(`/bookings/${id}`, { status: 'cancelled' });
+    await requireData(admin.patch(`/bookings/${id}`, { status: 'cancelled' }));
 
     expect((await admin.post(`/bookings/${id}/arrive`)).error.code).toBe('booking_not_active');
   });
 
   it('prevents a later no_show', async () => {
     const { id } = await createTestBooking(admin, slot, { vehicle_id: vehicle.id });
-    await admin.post(`/bookings/${id}/arrive`);
+    await requireData(admin.post(`/bookings/${id}/arrive`));
 
     expect((await admin.patch(`/bookings/${id}`, { status: 'no_show' })).error.code).toBe(
       'booking_already_arrived',
@@ -150,7 +150,7 @@ describe('bookings of an order', () => {
   it("records a move in the order's history", async () => {
     const { id } = await createTestBooking(admin, slot, { order_id: order.id });
 
-    await admin.patch(`/bookings/${id}`, buildSlot(mechanic, '12:00', '13:00'));
+    await requireData(admin.patch(`/bookings/${id}`, buildSlot(mechanic, '12:00', '13:00')));
 
     const { data: entries } = await admin.get(`/orders/${order.id}/history`);
     expect(entries.find(({ action }) => action === 'booking.moved').details).toMatchObject({

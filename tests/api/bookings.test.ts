@@ -178,7 +178,7 @@ describe('PATCH /bookings/:id', () => {
   it('notifies the new mechanic', async () => {
     const colleague = await createTestEmployee(server, orgId);
 
-    await admin.patch(path, { mechanic_id: colleague.id });
+    await requireData(admin.patch(path, { mechanic_id: colleague.id }));
 
     expect(await listSyncedRows(colleague, 'notifications')).toMatchObject([
       { kind: 'booking_assigned' },
@@ -186,20 +186,20 @@ describe('PATCH /bookings/:id', () => {
   });
 
   it.each(['no_show', 'cancelled'])('frees the slot with status %s', async (status) => {
-    await admin.patch(path, { status });
+    await requireData(admin.patch(path, { status }));
 
     expect((await admin.post('/bookings', buildSlot(mechanic, '10:00', '11:00'))).status).toBe(200);
   });
 
   it('rejects a restore after the slot was booked again', async () => {
-    await admin.patch(path, { status: 'cancelled' });
+    await requireData(admin.patch(path, { status: 'cancelled' }));
     await createTestBooking(admin, buildSlot(mechanic, '10:00', '11:00'));
 
     expect((await admin.patch(path, { status: 'booked' })).error.code).toBe('booking_overlap');
   });
 
   it('rejects a move of a cancelled booking', async () => {
-    await admin.patch(path, { status: 'cancelled' });
+    await requireData(admin.patch(path, { status: 'cancelled' }));
 
     expect((await admin.patch(path, buildSlot(mechanic, '12:00', '13:00'))).error.code).toBe(
       'booking_not_active',
@@ -235,7 +235,7 @@ describe('booking reads', () => {
     const { id } = await createTestBooking(admin, buildSlot(mechanic, '10:00', '11:00'), {
       vehicle_id: vehicle.id,
     });
-    await admin.patch(`/bookings/${id}`, { status: 'no_show' });
+    await requireData(admin.patch(`/bookings/${id}`, { status: 'no_show' }));
 
     expect((await admin.get(`/clients/${client.id}/bookings`)).data).toMatchObject([
       { id, status: 'no_show' },
@@ -250,7 +250,7 @@ describe('PATCH /bays/:id', () => {
       bay_id: bay.id,
     });
 
-    await admin.patch(`/bays/${bay.id}`, { archived: true });
+    await requireData(admin.patch(`/bays/${bay.id}`, { archived: true }));
 
     expect((await admin.get(`/bookings/${id}`)).data).toMatchObject({
       bay_id: null,

@@ -117,7 +117,7 @@ it('defers a bulk send made in the evening until 09:00', async () => {
 it('fails a queued message whose client has withdrawn the consent', async () => {
   await server.setTime('2027-01-15T08:00:00+03:00');
   await queueBulkSend(1);
-  await whatsapp.postReply('79161000000', 'СТОП');
+  expect(await whatsapp.postReply('79161000000', 'СТОП')).toBe(200);
 
   await server.setTime('2027-01-15T12:00:00+03:00');
 

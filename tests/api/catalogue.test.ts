@@ -27,7 +27,7 @@ describe('POST /services', () => {
 
 describe('PATCH /services/:id', () => {
   it('lists the replaced prices newest first', async () => {
-    await admin.patch(`/services/${service.id}`, { price: 99_000 });
+    await requireData(admin.patch(`/services/${service.id}`, { price: 99_000 }));
 
     const { data } = await admin.patch(`/services/${service.id}`, { price: 110_000 });
 
@@ -41,7 +41,7 @@ describe('PATCH /services/:id', () => {
   });
 
   it('keeps the later price when an older offline edit arrives', async () => {
-    await admin.patch(`/services/${service.id}`, { price: 99_000 });
+    await requireData(admin.patch(`/services/${service.id}`, { price: 99_000 }));
 
     const { data } = await admin.patch(
       `/services/${service.id}`,
@@ -60,7 +60,7 @@ describe('a catalogue line added without orders.manage', () => {
   }
 
   it('accepts an earlier price of the service', async () => {
-    await admin.patch(`/services/${service.id}`, { price: 99_000 });
+    await requireData(admin.patch(`/services/${service.id}`, { price: 99_000 }));
 
     const { data } = await addLine({ ...SERVICE_LINE, service_id: service.id, price: 90_000 });
 
@@ -88,7 +88,7 @@ describe('service packages', () => {
     const item = await createTestItem(admin);
     const lines = [serviceLine, { kind: 'goods', service_id: null, item_id: item.id, qty: 4.3 }];
 
-    await admin.post('/service-packages', { name: 'ТО-1', lines });
+    await requireData(admin.post('/service-packages', { name: 'ТО-1', lines }));
 
     const { changes } = await requireData(mechanic.get('/sync'));
     expect(changes.service_packages).toMatchObject([{ name: 'ТО-1', lines }]);

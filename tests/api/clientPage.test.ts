@@ -14,7 +14,7 @@ import { buildGoodsLine, createTestOrder, getOrder } from '../support/orderFixtu
 import { buildTenders, payTestOrder } from '../support/paymentFixtures';
 import { openTestShift } from '../support/shiftFixtures';
 import { createTestItem } from '../support/stockFixtures';
-import { requireData } from '../support/testClient';
+import { requireData, requireSuccess } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -66,7 +66,9 @@ describe('GET /o/:token', () => {
   it('responds 404 after the order moves to another client', async () => {
     const { client, vehicle } = await createTestClientWithVehicle(admin);
 
-    await admin.patch(`/orders/${order.id}`, { client_id: client.id, vehicle_id: vehicle.id });
+    await requireData(
+      admin.patch(`/orders/${order.id}`, { client_id: client.id, vehicle_id: vehicle.id }),
+    );
 
     expect((await fetch(url)).status).toBe(404);
   });
@@ -125,22 +127,22 @@ describe('POST /o/:token/answer', () => {
       }),
     );
 
-    await submitPageForm(url, 'answer', form);
+    await requireSuccess(submitPageForm(url, 'answer', form));
 
     expect((await getOrder(admin, order)).lines[1].price).toBe(150_000);
   });
 
   it('does not restore a deleted line when the form is posted again', async () => {
-    await submitPageForm(url, 'answer', form);
+    await requireSuccess(submitPageForm(url, 'answer', form));
     await requireData(admin.delete(`/orders/${order.id}/lines/${recommendation.id}`));
 
-    await submitPageForm(url, 'answer', form);
+    await requireSuccess(submitPageForm(url, 'answer', form));
 
     expect((await getOrder(admin, order)).total).toBe(200_000);
   });
 
   it("records the client in the order's history", async () => {
-    await submitPageForm(url, 'answer', form);
+    await requireSuccess(submitPageForm(url, 'answer', form));
 
     expect((await admin.get(`/orders/${order.id}/history`)).data[0]).toMatchObject({
       action: 'recommendation.approved',
@@ -184,7 +186,7 @@ describe('POST /o/:token/consent', () => {
   }
 
   beforeEach(async () => {
-    await submitPageForm(url, 'consent', { consent: 'given' });
+    await requireSuccess(submitPageForm(url, 'consent', { consent: 'given' }));
   });
 
   it('records the consent', async () => {
@@ -198,7 +200,7 @@ describe('POST /o/:token/consent', () => {
   });
 
   it('clears the consent on opt-out', async () => {
-    await submitPageForm(url, 'consent', { consent: 'withdrawn' });
+    await requireSuccess(submitPageForm(url, 'consent', { consent: 'withdrawn' }));
 
     expect(await getConsentTime()).toBeNull();
   });

@@ -66,13 +66,13 @@ describe('POST /employees', () => {
 
 describe('PATCH /employees/:id', () => {
   it('applies a removed permission to the next request', async () => {
-    await updateEmployee(director, admin, { permissions: { 'stock.edit': false } });
+    await requireData(updateEmployee(director, admin, { permissions: { 'stock.edit': false } }));
 
     expect((await admin.post('/items', { name: 'Фильтр', price: 100 })).status).toBe(403);
   });
 
   it('revokes the tokens when the login changes', async () => {
-    await updateEmployee(director, mechanic, { phone: generatePhone() });
+    await requireData(updateEmployee(director, mechanic, { phone: generatePhone() }));
 
     expect(await getSyncStatus(mechanic)).toBe(401);
   });
@@ -82,7 +82,7 @@ describe('PATCH /employees/:id', () => {
   });
 
   it('keeps the tokens when the same login is sent again', async () => {
-    await updateEmployee(director, mechanic, { phone: mechanic.login });
+    await requireData(updateEmployee(director, mechanic, { phone: mechanic.login }));
 
     expect(await getSyncStatus(mechanic)).toBe(200);
   });
@@ -102,7 +102,7 @@ describe('PATCH /employees/:id', () => {
   });
 
   it('rejects a reactivation when another employee has taken the login', async () => {
-    await updateEmployee(director, mechanic, { active: false });
+    await requireData(updateEmployee(director, mechanic, { active: false }));
     await requireData(addEmployee(director, { phone: mechanic.login }));
 
     const { error } = await updateEmployee(director, mechanic, { active: true });
@@ -118,7 +118,7 @@ describe('PATCH /employees/:id', () => {
   );
 
   it('keeps one director when two demote themselves concurrently', async () => {
-    await updateEmployee(director, admin, { role: 'director' });
+    await requireData(updateEmployee(director, admin, { role: 'director' }));
 
     const responses = await Promise.all(
       [director, admin].map((employee) => updateEmployee(employee, employee, { role: 'admin' })),
@@ -137,7 +137,9 @@ describe('PATCH /employees/:id', () => {
 });
 
 describe('an administrator with team.manage', () => {
-  beforeEach(() => updateEmployee(director, admin, { permissions: { 'team.manage': true } }));
+  beforeEach(() =>
+    requireData(updateEmployee(director, admin, { permissions: { 'team.manage': true } })),
+  );
 
   it('grants a permission that they hold', async () => {
     const { data } = await updateEmployee(admin, mechanic, { permissions: { 'cost.view': true } });
@@ -217,7 +219,7 @@ describe('/employees/:id/devices', () => {
     const [device] = await requireData(director.get(`/employees/${mechanic.id}/devices`));
     const secondDevice = await signIn(server, mechanic.login);
 
-    await director.delete(`/employees/${mechanic.id}/devices/${device.id}`);
+    await requireData(director.delete(`/employees/${mechanic.id}/devices/${device.id}`));
 
     expect([await getSyncStatus(mechanic), await getSyncStatus(secondDevice)]).toEqual([401, 200]);
   });

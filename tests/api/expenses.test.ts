@@ -50,8 +50,8 @@ describe('POST /expenses', () => {
   it('saves one expense for a repeated idempotency key', async () => {
     const headers = { 'Idempotency-Key': randomUUID() };
 
-    await director.post('/expenses', buildExpenseBody(), headers);
-    await director.post('/expenses', buildExpenseBody(), headers);
+    await requireData(director.post('/expenses', buildExpenseBody(), headers));
+    await requireData(director.post('/expenses', buildExpenseBody(), headers));
 
     expect((await getReport(director, 'finance')).expenses).toBe(85_000);
   });
@@ -91,7 +91,7 @@ describe('POST /expenses/:id/reverse', () => {
   it('corrects the date of an expense from outside the till', async () => {
     const expense = await createTestExpense(director, { date: '2027-01-03' });
 
-    await reverseExpense(expense);
+    await requireData(reverseExpense(expense));
 
     expect((await getDayTotals(director, '2027-01-03')).expenses).toBe(0);
   });
@@ -100,7 +100,7 @@ describe('POST /expenses/:id/reverse', () => {
     const shift = await openTestShift(director, 500_000);
     const expense = await createTestExpense(director, { payment_source: 'till' });
 
-    await reverseExpense(expense);
+    await requireData(reverseExpense(expense));
 
     expect(await getExpectedCash(director, shift)).toBe(500_000);
   });
@@ -111,7 +111,7 @@ describe('POST /expenses/:id/reverse', () => {
     server.clock.setTime('2027-01-16T06:00:00Z');
     director = await signIn(server, director.login);
 
-    await reverseExpense(expense);
+    await requireData(reverseExpense(expense));
 
     expect(await listExpenses()).toMatchObject([
       { date: '2027-01-16', amount: -85_000, reversed_expense_id: expense.id },
@@ -128,7 +128,7 @@ describe('POST /expenses/:id/reverse', () => {
   });
 
   it('rejects the reversal of a reversal', async () => {
-    await reverseExpense(await createTestExpense(director));
+    await requireData(reverseExpense(await createTestExpense(director)));
     const [reversal] = await listExpenses();
 
     expect((await reverseExpense(reversal)).error.code).toBe('expense_not_reversible');

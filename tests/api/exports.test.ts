@@ -1,6 +1,7 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createImportClient, readFirstSheet } from '../support/importFixtures';
 import { createTestItem } from '../support/stockFixtures';
+import { requireData } from '../support/testClient';
 import { createTestEmployee, createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -36,12 +37,14 @@ describe('GET /exports', () => {
   });
 
   it('imports services back unchanged', async () => {
-    await admin.post('/services', {
-      name: 'Диагностика',
-      price: 150_050,
-      unit: 'hour',
-      labour_hours: 1.5,
-    });
+    await requireData(
+      admin.post('/services', {
+        name: 'Диагностика',
+        price: 150_050,
+        unit: 'hour',
+        labour_hours: 1.5,
+      }),
+    );
 
     expect((await importFile('services', await exportFile('services'))).data.unchanged_count).toBe(
       1,

@@ -24,7 +24,9 @@ describe('GET /reports/finance', () => {
   it('counts a write-off on its local date', async () => {
     const item = await createTestItem(director);
 
-    await director.post(`/items/${item.id}/write-offs`, { qty: 1, comment: 'Помят корпус' });
+    await requireData(
+      director.post(`/items/${item.id}/write-offs`, { qty: 1, comment: 'Помят корпус' }),
+    );
 
     expect((await getDayTotals(director, '2027-01-15')).stock_losses).toBe(40_000);
   });

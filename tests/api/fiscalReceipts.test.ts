@@ -16,7 +16,7 @@ import {
 } from '../support/fiscalFixtures';
 import { SERVICE_LINE } from '../support/orderFixtures';
 import { closeTestShift } from '../support/shiftFixtures';
-import { createTestClient, listSyncedRows } from '../support/testClient';
+import { createTestClient, listSyncedRows, requireData } from '../support/testClient';
 import { startTestServer, type TestServer } from '../support/testServer';
 
 let server: TestServer;
@@ -80,7 +80,7 @@ describe('a working register', () => {
   });
 
   it('prints an X report', async () => {
-    await till.cashier.post(`/shifts/${till.shift.id}/x-report`);
+    await requireData(till.cashier.post(`/shifts/${till.shift.id}/x-report`));
 
     expect(till.register.executedTasks.at(-1).type).toBe('reportX');
   });
@@ -97,7 +97,7 @@ describe('a working register', () => {
 
 describe('receipt content', () => {
   it('totals exactly 2,900.00 for three lines of 1,000 and 100 points', async () => {
-    await till.director.patch('/organisation', { loyalty_earn_pct: 5 });
+    await requireData(till.director.patch('/organisation', { loyalty_earn_pct: 5 }));
     const { client, vehicle } = await createTestClientWithVehicle(till.director);
     const owner = { client_id: client.id, vehicle_id: vehicle.id };
     await createTestSale(till, owner);
@@ -161,7 +161,9 @@ describe('an unavailable register', () => {
     ['failed', 'tax_settings_rejected'],
     ['queue_blocked', 'queue_blocked'],
   ])('in mode %s keeps the payment as failed with reason %s', async (mode, reason) => {
-    await createTestClient(server.controlUrl).put(`/fiscal-registers/${till.orgId}/mode`, { mode });
+    await requireData(
+      createTestClient(server.controlUrl).put(`/fiscal-registers/${till.orgId}/mode`, { mode }),
+    );
     const payment = await createTestSale(till);
     await waitForReceipt(till, payment);
 

@@ -12,7 +12,7 @@ import {
   type TestTill,
 } from '../support/fiscalFixtures';
 import { closeTestShift } from '../support/shiftFixtures';
-import { listSyncedRows } from '../support/testClient';
+import { listSyncedRows, requireData } from '../support/testClient';
 import { startTestServer, type TestServer } from '../support/testServer';
 
 let server: TestServer;
@@ -58,7 +58,7 @@ describe('POST /fiscal-documents/:id/resolve', () => {
   });
 
   it('stops sending the receipt', async () => {
-    await resolveReceipt((await createReceiptInMode('unreachable')).id);
+    await requireData(resolveReceipt((await createReceiptInMode('unreachable')).id));
 
     await closeShiftAndRestoreRegister();
 
@@ -81,7 +81,7 @@ describe('POST /fiscal-documents/:id/resolve', () => {
   });
 
   it('rejects a QR that another document has recorded', async () => {
-    await resolveReceipt((await createReceiptInMode('unreachable')).id);
+    await requireData(resolveReceipt((await createReceiptInMode('unreachable')).id));
 
     const { error } = await resolveReceipt((await createReceiptInMode('unreachable')).id);
 
@@ -95,9 +95,11 @@ describe('POST /fiscal-documents/:id/resolve', () => {
   });
 
   it('rejects an administrator who has settings.manage', async () => {
-    await till.director.patch(`/employees/${till.admin.id}`, {
-      permissions: { 'settings.manage': true },
-    });
+    await requireData(
+      till.director.patch(`/employees/${till.admin.id}`, {
+        permissions: { 'settings.manage': true },
+      }),
+    );
     const receipt = await createReceiptInMode('unreachable');
 
     const { status } = await resolveReceipt(receipt.id, EXTERNAL_RECEIPT_QR, till.admin);
@@ -108,7 +110,7 @@ describe('POST /fiscal-documents/:id/resolve', () => {
 
 describe('an attempt with an unknown outcome at the time of the resolution', () => {
   it('is reversed before the Z report when it proves to be registered', async () => {
-    await resolveReceipt((await createReceiptInMode('queue_blocked')).id);
+    await requireData(resolveReceipt((await createReceiptInMode('queue_blocked')).id));
 
     await closeShiftAndRestoreRegister();
 
@@ -116,7 +118,7 @@ describe('an attempt with an unknown outcome at the time of the resolution', () 
   });
 
   it('is reported to the director when it proves to be registered', async () => {
-    await resolveReceipt((await createReceiptInMode('queue_blocked')).id);
+    await requireData(resolveReceipt((await createReceiptInMode('queue_blocked')).id));
 
     till.register.setMode('fiscalised');
     await advanceTillTime(till, MINUTE_MS);
@@ -128,7 +130,7 @@ describe('an attempt with an unknown outcome at the time of the resolution', () 
 
   it('is not reversed when the director recorded that very receipt', async () => {
     const receipt = await createReceiptInMode('queue_blocked');
-    await resolveReceipt(receipt.id, till.register.device.storage.getDocument(3).qr);
+    await requireData(resolveReceipt(receipt.id, till.register.device.storage.getDocument(3).qr));
 
     await closeShiftAndRestoreRegister();
 
@@ -141,7 +143,7 @@ describe('an attempt with an unknown outcome at the time of the resolution', () 
     await expect.poll(() => till.register.queueLength).toBe(1);
     till.register.eraseRequests();
     till.register.setMode('unreachable');
-    await resolveReceipt((await waitForReceipt(till, payment)).id);
+    await requireData(resolveReceipt((await waitForReceipt(till, payment)).id));
 
     await closeShiftAndRestoreRegister();
 

@@ -14,6 +14,7 @@ import {
 } from '../support/fiscalFixtures';
 import { createTestOrder, SERVICE_LINE } from '../support/orderFixtures';
 import { payTestOrder } from '../support/paymentFixtures';
+import { requireData } from '../support/testClient';
 import { startTestServer, type TestServer } from '../support/testServer';
 
 let server: TestServer;
@@ -81,10 +82,12 @@ describe('one registered document per event', () => {
 
   it('is found by the cash operation count when it is a deposit', async () => {
     till.register.setMode('pending');
-    await till.cashier.post(`/shifts/${till.shift.id}/collections`, {
-      kind: 'deposit',
-      amount: 50_000,
-    });
+    await requireData(
+      till.cashier.post(`/shifts/${till.shift.id}/collections`, {
+        kind: 'deposit',
+        amount: 50_000,
+      }),
+    );
     await expect.poll(() => till.register.queueLength).toBe(1);
 
     till.register.setMode('fiscalised');
@@ -157,7 +160,7 @@ describe('a register failure', () => {
     till.register.setMode('unreachable');
     const payment = await createTestSale(till);
     await waitForFiscalWorker(till);
-    await till.cashier.post(`/payments/${payment.id}/receipt`);
+    await requireData(till.cashier.post(`/payments/${payment.id}/receipt`));
     await waitForReceipt(till, await createTestSale(till));
 
     const { data } = await till.cashier.get('/sync');
@@ -223,7 +226,7 @@ describe('a content rejection', () => {
     const payment = await createTestSale(till);
     await waitForFiscalWorker(till);
 
-    await till.director.patch('/organisation', { tax_system: 'patent' });
+    await requireData(till.director.patch('/organisation', { tax_system: 'patent' }));
     await restoreRegisterAndRetry(till, payment);
 
     expect(listRegisteredReceipts(till)).toMatchObject([{ taxationType: 'patent', total: 2000 }]);

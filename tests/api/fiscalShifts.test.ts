@@ -11,6 +11,7 @@ import {
   type TestTill,
 } from '../support/fiscalFixtures';
 import { closeTestShift, openTestShift } from '../support/shiftFixtures';
+import { requireData } from '../support/testClient';
 import { startTestServer, type TestServer } from '../support/testServer';
 
 let server: TestServer;
@@ -45,7 +46,9 @@ describe("the register's cash counter", () => {
   it('receives the shortfall after an outflow fails with error 80', async () => {
     const till = await createTestTill(server, 500_000);
     till.register.setMode('pending');
-    await till.cashier.post(`/shifts/${till.shift.id}/collections`, { amount: 400_000 });
+    await requireData(
+      till.cashier.post(`/shifts/${till.shift.id}/collections`, { amount: 400_000 }),
+    );
     await expect.poll(() => till.register.queueLength).toBe(1);
 
     till.register.device.cashAmount = 100_000;
@@ -112,10 +115,12 @@ describe('after 24 hours', () => {
   it('unsent documents of an earlier shift are skipped', async () => {
     const till = await createTestTill(server);
     till.register.setMode('unreachable');
-    await till.cashier.post(`/shifts/${till.shift.id}/collections`, {
-      kind: 'deposit',
-      amount: 50_000,
-    });
+    await requireData(
+      till.cashier.post(`/shifts/${till.shift.id}/collections`, {
+        kind: 'deposit',
+        amount: 50_000,
+      }),
+    );
     await closeTestShift(till.cashier, till.shift, 50_000);
     await advanceTillTime(till, 25 * HOUR_MS);
     await openTestShift(till.cashier, 0);

@@ -1,5 +1,6 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createImportClient, listRowsByName } from '../support/importFixtures';
+import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -39,13 +40,13 @@ describe('client import', () => {
   });
 
   it('reads the VIN «нет» as empty', async () => {
-    await importFile('clients', 'ФИО;Госномер;VIN\nКим;А001АА96;нет');
+    await requireData(importFile('clients', 'ФИО;Госномер;VIN\nКим;А001АА96;нет'));
 
     expect(await listRowsByName(admin, 'vehicles')).toMatchObject([{ vin: '' }]);
   });
 
   it('joins the columns of a name', async () => {
-    await importFile('clients', 'Имя;Отчество;Фамилия\nИгорь;Петрович;Фёдоров');
+    await requireData(importFile('clients', 'Имя;Отчество;Фамилия\nИгорь;Петрович;Фёдоров'));
 
     expect(await listRowsByName(admin, 'clients')).toMatchObject([
       { name: 'Фёдоров Игорь Петрович' },
@@ -87,7 +88,9 @@ describe('client import', () => {
       'Игорь;89001234567;AB-123-CD',
       'Анна',
     );
-    await admin.post('/clients', { name: 'Игорь', phone: '89001234567', notes: 'Звонить\nутром' });
+    await requireData(
+      admin.post('/clients', { name: 'Игорь', phone: '89001234567', notes: 'Звонить\nутром' }),
+    );
 
     const { data } = await importFile('clients', await exportFile('clients'));
 
@@ -117,7 +120,7 @@ describe('marketing consent', () => {
   it('does not restore a withdrawn consent', async () => {
     await importClients('Игорь;89001234567;;;да');
     const [client] = await listRowsByName(admin, 'clients');
-    await admin.patch(`/clients/${client.id}`, { marketing_consent_at: null });
+    await requireData(admin.patch(`/clients/${client.id}`, { marketing_consent_at: null }));
 
     await importClients('Игорь;89001234567;;;да');
 

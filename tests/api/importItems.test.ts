@@ -3,6 +3,7 @@ import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createImportClient, listRowsByName } from '../support/importFixtures';
 import { createTestItem, listItemMovements } from '../support/stockFixtures';
+import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -21,13 +22,16 @@ beforeEach(async () => {
 
 describe('item import', () => {
   it('writes nothing in a dry run', async () => {
-    await importFile('items', OIL_CSV, { dry_run: true });
+    await requireData(importFile('items', OIL_CSV, { dry_run: true }));
 
     expect(await listRowsByName(admin, 'items')).toEqual([]);
   });
 
   it('adds the item and its stock once when a file is imported twice at the same time', async () => {
-    await Promise.all([importFile('items', OIL_CSV), importFile('items', OIL_CSV)]);
+    await Promise.all([
+      requireData(importFile('items', OIL_CSV)),
+      requireData(importFile('items', OIL_CSV)),
+    ]);
 
     expect(await listRowsByName(admin, 'items')).toMatchObject([
       { name: 'Масло моторное', qty: 4 },
@@ -35,7 +39,9 @@ describe('item import', () => {
   });
 
   it('posts the quantity of a new item as its opening stock', async () => {
-    await importFile('items', 'Товар;Остаток;Закупочная цена;Цена\nМасло моторное;4,5;500;850');
+    await requireData(
+      importFile('items', 'Товар;Остаток;Закупочная цена;Цена\nМасло моторное;4,5;500;850'),
+    );
 
     const [item] = await listRowsByName(admin, 'items');
     expect(await listItemMovements(admin, item)).toMatchObject([
@@ -54,9 +60,9 @@ describe('item import', () => {
   });
 
   it('posts the opening stock of an item that was imported without a quantity', async () => {
-    await importFile('items', 'Товар;Цена\nМасло моторное;850');
+    await requireData(importFile('items', 'Товар;Цена\nМасло моторное;850'));
 
-    await importFile('items', OIL_CSV);
+    await requireData(importFile('items', OIL_CSV));
 
     expect(await listRowsByName(admin, 'items')).toMatchObject([{ qty: 4 }]);
   });
@@ -64,7 +70,9 @@ describe('item import', () => {
   it('updates the price by SKU and keeps the stock and the empty fields', async () => {
     await createTestItem(admin);
 
-    await importFile('items', 'Артикул;Товар;Бренд;Остаток;Цена\nw 712/95;Фильтр масляный;;9;700');
+    await requireData(
+      importFile('items', 'Артикул;Товар;Бренд;Остаток;Цена\nw 712/95;Фильтр масляный;;9;700'),
+    );
 
     expect(await listRowsByName(admin, 'items')).toMatchObject([
       { price: 70_000, qty: 5, manufacturer: 'MANN' },
@@ -80,19 +88,23 @@ describe('item import', () => {
   });
 
   it('accepts a unit cost above the price', async () => {
-    await importFile('items', 'Товар;Остаток;Закупочная цена;Цена\nУценённый фильтр;5;500;400');
+    await requireData(
+      importFile('items', 'Товар;Остаток;Закупочная цена;Цена\nУценённый фильтр;5;500;400'),
+    );
 
     expect(await listRowsByName(admin, 'items')).toMatchObject([{ cost: 50_000, price: 40_000 }]);
   });
 
   it('divides total_cost by the quantity', async () => {
-    await importFile('items', TOTAL_COST_CSV, { column_mapping: { total_cost: 'Себестоимость' } });
+    await requireData(
+      importFile('items', TOTAL_COST_CSV, { column_mapping: { total_cost: 'Себестоимость' } }),
+    );
 
     expect(await listRowsByName(admin, 'items')).toMatchObject([{ qty: 41.5, cost: 42_000 }]);
   });
 
   it('reads the 1С unit «л (дм3)» as liter', async () => {
-    await importFile('items', 'Товар;Ед. изм.;Цена\nМасло разливное;л (дм3);650');
+    await requireData(importFile('items', 'Товар;Ед. изм.;Цена\nМасло разливное;л (дм3);650'));
 
     expect(await listRowsByName(admin, 'items')).toMatchObject([{ unit: 'liter' }]);
   });
@@ -100,19 +112,19 @@ describe('item import', () => {
   it('reads the closing quantity of a two-row header whose name column is mapped manually', async () => {
     const rows = ['ТМЦ;Количество;;Цена', ';Начальный остаток;Конечный остаток;', 'Свеча;10;8;390'];
 
-    await importFile('items', rows.join('\n'), { column_mapping: { name: 0 } });
+    await requireData(importFile('items', rows.join('\n'), { column_mapping: { name: 0 } }));
 
     expect(await listRowsByName(admin, 'items')).toMatchObject([{ name: 'Свеча', qty: 8 }]);
   });
 
   it("recognises the titles of a supplier's price list", async () => {
-    await importFile('items', 'Каталожный номер;Описание;РРЦ\n2756;Свеча;390');
+    await requireData(importFile('items', 'Каталожный номер;Описание;РРЦ\n2756;Свеча;390'));
 
     expect(await listRowsByName(admin, 'items')).toMatchObject([{ name: 'Свеча', price: 39_000 }]);
   });
 
   it("does not read a supplier's availability as opening stock", async () => {
-    await importFile('items', 'Товар;Наличие;Цена\nСвеча;40;390');
+    await requireData(importFile('items', 'Товар;Наличие;Цена\nСвеча;40;390'));
 
     expect(await listRowsByName(admin, 'items')).toMatchObject([{ qty: 0 }]);
   });
@@ -120,7 +132,7 @@ describe('item import', () => {
   it('records an imported price in the price history', async () => {
     await createTestItem(admin);
 
-    await importFile('items', 'Товар;Цена\nФильтр масляный;700');
+    await requireData(importFile('items', 'Товар;Цена\nФильтр масляный;700'));
 
     const { rows } = await server.services.pool.query(
       'select price::int from price_changes where org_id = $1 order by sequence',
@@ -131,7 +143,7 @@ describe('item import', () => {
 
   it('takes precedence over an earlier offline edit that arrives later', async () => {
     const item = await createTestItem(admin);
-    await importFile('items', 'Товар;Цена\nФильтр масляный;700');
+    await requireData(importFile('items', 'Товар;Цена\nФильтр масляный;700'));
 
     const { data } = await admin.patch(
       `/items/${item.id}`,
@@ -170,7 +182,9 @@ describe('item import', () => {
   });
 
   it('creates one category for names that differ in case', async () => {
-    await importFile('items', 'Товар;Цена;Группа\nМасло 1 л;850;Масла\nМасло 4 л;3000;МАСЛА');
+    await requireData(
+      importFile('items', 'Товар;Цена;Группа\nМасло 1 л;850;Масла\nМасло 4 л;3000;МАСЛА'),
+    );
 
     expect(await listRowsByName(admin, 'categories')).toMatchObject([{ name: 'Масла' }]);
   });
@@ -186,7 +200,7 @@ describe('import runs', () => {
   });
 
   it('matches stored items beyond the first page of 500', async () => {
-    await importFile('items', LONG_CSV);
+    await requireData(importFile('items', LONG_CSV));
 
     const { data } = await importFile('items', LONG_CSV);
 
@@ -194,7 +208,7 @@ describe('import runs', () => {
   });
 
   it('reports its progress under the idempotency key', async () => {
-    await importFile('items', OIL_CSV, {}, KEY_HEADERS);
+    await requireData(importFile('items', OIL_CSV, {}, KEY_HEADERS));
 
     expect((await admin.get('/imports/first-import/progress')).data).toEqual({
       written_count: 1,
@@ -203,13 +217,13 @@ describe('import runs', () => {
   });
 
   it('answers a repeated idempotency key with the first result', async () => {
-    await importFile('items', OIL_CSV, {}, KEY_HEADERS);
+    await requireData(importFile('items', OIL_CSV, {}, KEY_HEADERS));
 
     expect((await importFile('items', OIL_CSV, {}, KEY_HEADERS)).data.created_count).toBe(1);
   });
 
   it('rejects an idempotency key that was used with another file', async () => {
-    await importFile('items', OIL_CSV, {}, KEY_HEADERS);
+    await requireData(importFile('items', OIL_CSV, {}, KEY_HEADERS));
 
     expect((await importFile('items', LONG_CSV, {}, KEY_HEADERS)).error.code).toBe(
       'idempotency_key_reused',
@@ -225,9 +239,9 @@ describe('import runs', () => {
 
 describe('service import', () => {
   it('updates a service by name and keeps its earlier price', async () => {
-    await importFile('services', 'Услуга;Стоимость;Н/ч\nЗамена масла;900;0,5');
+    await requireData(importFile('services', 'Услуга;Стоимость;Н/ч\nЗамена масла;900;0,5'));
 
-    await importFile('services', 'Работа;Цена\nЗамена масла;990');
+    await requireData(importFile('services', 'Работа;Цена\nЗамена масла;990'));
 
     expect(await listRowsByName(admin, 'services')).toMatchObject([
       { price: 99_000, labour_hours: 0.5, earlier_prices: [{ price: 90_000 }] },

@@ -79,7 +79,7 @@ describe('handover on credit', () => {
   });
 
   it('issues a partial payment receipt when a part is paid', async () => {
-    await sendHandover();
+    await requireData(sendHandover());
 
     expect((await listStoredReceipts(server, order))[1]).toMatchObject({
       payment_method: 'partialPayment',
@@ -183,7 +183,7 @@ describe('a change of amount_due', () => {
   });
 
   it('closes the plan when a return exceeds the credit', async () => {
-    await sendHandover();
+    await requireData(sendHandover());
 
     const { data } = await sendRefund(director, order, {
       lines: [{ line_id: order.lines[0].id, qty: 4 }],
@@ -202,7 +202,7 @@ describe('rescheduling', () => {
   it('covers a risen amount_due', async () => {
     await changeQty(6);
 
-    await sendReschedule();
+    await requireData(sendReschedule());
 
     expect(await getPlan()).toMatchObject({
       total: 1_200_000,

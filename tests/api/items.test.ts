@@ -61,7 +61,7 @@ describe('PATCH /items/:id', () => {
 
   it('merges concurrent changes of different fields', async () => {
     const mergeFields = { base_revision: item.revision };
-    await director.patch(`/items/${item.id}`, { price: 70_000 }, mergeFields);
+    await requireData(director.patch(`/items/${item.id}`, { price: 70_000 }, mergeFields));
 
     const { data } = await admin.patch(`/items/${item.id}`, { min_qty: 3 }, mergeFields);
 
@@ -69,18 +69,16 @@ describe('PATCH /items/:id', () => {
   });
 
   it('adds a changed price to the history', async () => {
-    await admin.patch(`/items/${item.id}`, { price: 70_000 });
+    await requireData(admin.patch(`/items/${item.id}`, { price: 70_000 }));
 
     const { data } = await admin.get(`/items/${item.id}/price-changes`);
     expect(data.map(({ price }) => price)).toEqual([70_000, 64_950]);
   });
 
   it('omits a price that lost the merge from the history', async () => {
-    await director.patch(`/items/${item.id}`, { price: 70_000 });
-    await admin.patch(
-      `/items/${item.id}`,
-      { price: 68_000 },
-      { edited_at: '2020-01-01T00:00:00Z' },
+    await requireData(director.patch(`/items/${item.id}`, { price: 70_000 }));
+    await requireData(
+      admin.patch(`/items/${item.id}`, { price: 68_000 }, { edited_at: '2020-01-01T00:00:00Z' }),
     );
 
     const { data } = await admin.get(`/items/${item.id}/price-changes`);
@@ -88,7 +86,7 @@ describe('PATCH /items/:id', () => {
   });
 
   it('audits a price change with both prices', async () => {
-    await admin.patch(`/items/${item.id}`, { price: 70_000 });
+    await requireData(admin.patch(`/items/${item.id}`, { price: 70_000 }));
 
     expect(await listAuditDetails('item.price_changed')).toEqual([
       { name: 'Фильтр масляный', previous_price: 64_950, price: 70_000 },
@@ -106,7 +104,7 @@ describe('item photos', () => {
   const [firstId, secondId] = [randomUUID(), randomUUID()];
 
   it('keeps the photos that two devices add', async () => {
-    await admin.post(`/items/${item.id}/photos`, { photo_ids: [firstId] });
+    await requireData(admin.post(`/items/${item.id}/photos`, { photo_ids: [firstId] }));
 
     const { data } = await director.post(`/items/${item.id}/photos`, { photo_ids: [secondId] });
 
@@ -114,7 +112,7 @@ describe('item photos', () => {
   });
 
   it('removes one photo', async () => {
-    await admin.post(`/items/${item.id}/photos`, { photo_ids: [firstId, secondId] });
+    await requireData(admin.post(`/items/${item.id}/photos`, { photo_ids: [firstId, secondId] }));
 
     const { data } = await admin.delete(`/items/${item.id}/photos/${firstId}`);
 
@@ -123,7 +121,7 @@ describe('item photos', () => {
 
   it('rejects the 51st photo', async () => {
     const photo_ids = Array.from({ length: 50 }, () => randomUUID());
-    await admin.post(`/items/${item.id}/photos`, { photo_ids });
+    await requireData(admin.post(`/items/${item.id}/photos`, { photo_ids }));
 
     const { error } = await admin.post(`/items/${item.id}/photos`, { photo_ids: [firstId] });
 
@@ -157,8 +155,10 @@ describe('cost redaction', () => {
   });
 
   it('audits a conflict over cost without the values', async () => {
-    await director.patch(`/items/${item.id}`, { cost: 41_000 });
-    await admin.patch(`/items/${item.id}`, { cost: 42_000 }, { base_revision: item.revision });
+    await requireData(director.patch(`/items/${item.id}`, { cost: 41_000 }));
+    await requireData(
+      admin.patch(`/items/${item.id}`, { cost: 42_000 }, { base_revision: item.revision }),
+    );
 
     expect(await listAuditDetails('edit.conflicted')).toEqual([{ table: 'items', field: 'cost' }]);
   });
@@ -183,9 +183,9 @@ describe('categories', () => {
   });
 
   it('leaves the items of a deleted category without a category', async () => {
-    await admin.patch(`/items/${item.id}`, { category_id: category.id });
+    await requireData(admin.patch(`/items/${item.id}`, { category_id: category.id }));
 
-    await admin.delete(`/categories/${category.id}`);
+    await requireData(admin.delete(`/categories/${category.id}`));
 
     expect((await admin.get(`/items/${item.id}`)).data.category_id).toBeNull();
   });
@@ -193,14 +193,14 @@ describe('categories', () => {
   it('syncs a deleted category as a deletion', async () => {
     const { cursor } = await requireData(admin.get('/sync'));
 
-    await admin.delete(`/categories/${category.id}`);
+    await requireData(admin.delete(`/categories/${category.id}`));
 
     const { deletions } = await requireData(admin.get('/sync', { since: cursor }));
     expect(deletions.categories).toEqual([category.id]);
   });
 
   it('saves an item that refers to a deleted category, with a warning', async () => {
-    await admin.delete(`/categories/${category.id}`);
+    await requireData(admin.delete(`/categories/${category.id}`));
 
     const response = await admin.post('/items', {
       name: 'Свеча',

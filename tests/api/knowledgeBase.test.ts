@@ -89,13 +89,13 @@ describe('POST /docs', () => {
 
 describe('/docs/:id/acknowledgements', () => {
   it('ends the pending state', async () => {
-    await sendAcknowledgement();
+    await requireData(sendAcknowledgement());
 
     expect(await countPendingProcedures(mechanic)).toBe(0);
   });
 
   it('keeps the device time of the first acknowledgement', async () => {
-    await sendAcknowledgement({ edited_at: '2026-01-15T09:00:00Z' });
+    await requireData(sendAcknowledgement({ edited_at: '2026-01-15T09:00:00Z' }));
 
     await requireData(sendAcknowledgement());
 
@@ -113,7 +113,7 @@ describe('/docs/:id/acknowledgements', () => {
   });
 
   it('accepts a late acknowledgement of a deleted procedure', async () => {
-    await director.delete(path);
+    await requireData(director.delete(path));
 
     expect((await sendAcknowledgement()).status).toBe(200);
   });
@@ -132,7 +132,7 @@ describe('/docs/:id/acknowledgements', () => {
 });
 
 describe('PATCH /docs/:id', () => {
-  beforeEach(() => sendAcknowledgement());
+  beforeEach(() => requireData(sendAcknowledgement()));
 
   it('keeps the acknowledgements after an ordinary edit', async () => {
     await requireData(director.patch(path, { body: 'Исправлена опечатка' }));
@@ -147,7 +147,7 @@ describe('PATCH /docs/:id', () => {
   });
 
   it('rejects an edit of an outdated base_revision', async () => {
-    await director.patch(path, { body: 'Первая правка' });
+    await requireData(director.patch(path, { body: 'Первая правка' }));
 
     const { error } = await director.patch(
       path,
@@ -169,7 +169,7 @@ describe('DELETE /docs/:id', () => {
   it('removes the doc from the cache of other devices', async () => {
     const { cursor } = await requireData(mechanic.get('/sync'));
 
-    await director.delete(path);
+    await requireData(director.delete(path));
 
     expect((await mechanic.get('/sync', { since: cursor })).data.deletions.docs).toEqual([
       procedure.id,

@@ -9,6 +9,7 @@ import {
   payTestOrder,
 } from '../support/paymentFixtures';
 import { openTestShift } from '../support/shiftFixtures';
+import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -72,14 +73,16 @@ describe('spending points', () => {
   it('discounts three lines of 1,000 by 100 points to exactly 2,900', async () => {
     order = await createOrderWithPrices(100_000, 100_000, 100_000);
 
-    await spendPoints(100, { tenders: buildTenders({ card: 290_000 }), hand_over: true });
+    await requireData(
+      spendPoints(100, { tenders: buildTenders({ card: 290_000 }), hand_over: true }),
+    );
 
     const [{ positions }] = await listStoredReceipts(server, order);
     expect(positions.map(({ amount }) => amount)).toEqual([96_666, 96_667, 96_667]);
   });
 
   it('issues a receipt of 0 for an order paid wholly by points', async () => {
-    await director.patch('/organisation', { loyalty_max_pay_pct: 100 });
+    await requireData(director.patch('/organisation', { loyalty_max_pay_pct: 100 }));
     order = await createOrderWithPrices(50_000);
 
     const { data } = await spendPoints(500, { hand_over: true });
@@ -90,17 +93,19 @@ describe('spending points', () => {
 
 describe('restoring points', () => {
   it('returns the excess when an edit lowers the cap', async () => {
-    await spendPoints(600);
+    await requireData(spendPoints(600));
 
-    await director.patch(`/orders/${order.id}/lines/${order.lines[0].id}`, { price: 100_000 });
+    await requireData(
+      director.patch(`/orders/${order.id}/lines/${order.lines[0].id}`, { price: 100_000 }),
+    );
 
     expect(await getPointsBalance(director, order)).toBe(700);
   });
 
   it('returns all of them when the order is cancelled', async () => {
-    await spendPoints(600);
+    await requireData(spendPoints(600));
 
-    await director.post(`/orders/${order.id}/cancel`, { reason: 'Клиент передумал' });
+    await requireData(director.post(`/orders/${order.id}/cancel`, { reason: 'Клиент передумал' }));
 
     expect(await getPointsBalance(director, order)).toBe(1000);
   });
@@ -108,7 +113,9 @@ describe('restoring points', () => {
 
 describe('GET /clients/:id/loyalty-entries', () => {
   it('pages the ledger from the newest entry', async () => {
-    await spendPoints(600, { tenders: buildTenders({ cash: 140_000 }), hand_over: true });
+    await requireData(
+      spendPoints(600, { tenders: buildTenders({ cash: 140_000 }), hand_over: true }),
+    );
     const path = `/clients/${order.client_id}/loyalty-entries`;
 
     const firstPage = await director.get(path, { limit: 2 });

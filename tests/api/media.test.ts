@@ -57,7 +57,9 @@ describe('PUT /media/photos/:id', () => {
   it('keeps the first file when an id is repeated', async () => {
     const { data } = await mediaClient.uploadPhoto(photoBytes);
 
-    await mediaClient.uploadPhoto(await createTestImage(100, 100).jpeg().toBuffer(), data.id);
+    await requireData(
+      mediaClient.uploadPhoto(await createTestImage(100, 100).jpeg().toBuffer(), data.id),
+    );
 
     expect((await readImageMetadata(`/media/${data.id}`)).width).toBe(800);
   });
@@ -89,7 +91,7 @@ describe('PUT /media/photos/:id', () => {
   });
 
   it('leaves no temporary file after a rejection', async () => {
-    await mediaClient.uploadPhoto(Buffer.from('not an image'));
+    expect((await mediaClient.uploadPhoto(Buffer.from('not an image'))).status).toBe(422);
 
     expect(await readdir(path.join(server.services.settings.mediaDirectory, 'uploads'))).toEqual(
       [],
@@ -164,7 +166,7 @@ describe('media downloads', () => {
   });
 
   it('rejects a playback link after sign-out', async () => {
-    await organisation.director.post('/auth/sign-out');
+    await requireData(organisation.director.post('/auth/sign-out'));
 
     expect((await fetch(server.apiUrl + link.path)).status).toBe(401);
   });

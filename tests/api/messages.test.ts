@@ -177,7 +177,7 @@ describe('WhatsApp webhook', () => {
     [['delivered', 'failed'], { status: 'sent', failure_reason: null }],
   ])('resolves the statuses %o to %o', async (statuses, expectedFields) => {
     for (const status of statuses) {
-      await whatsapp.postStatus(message.id, status);
+      expect(await whatsapp.postStatus(message.id, status)).toBe(200);
     }
 
     expect(await listClientMessages(director, order)).toMatchObject([expectedFields]);
@@ -186,7 +186,7 @@ describe('WhatsApp webhook', () => {
   it('reports a country restriction as the status of the integration', async () => {
     await expect.poll(getWhatsAppIntegration).toMatchObject({ status: 'working' });
 
-    await whatsapp.postStatus(message.id, 'failed', { errorCode: 130497 });
+    expect(await whatsapp.postStatus(message.id, 'failed', { errorCode: 130497 })).toBe(200);
 
     expect((await getWhatsAppIntegration()).failure_reason).toBe('account_restricted');
   });
@@ -199,7 +199,7 @@ describe('WhatsApp webhook', () => {
   it("ignores a status of another organisation's message", async () => {
     const otherOrganisation = await createMessagingOrganisation(server);
 
-    await otherOrganisation.whatsapp.postStatus(message.id, 'failed');
+    expect(await otherOrganisation.whatsapp.postStatus(message.id, 'failed')).toBe(200);
 
     expect(await listClientMessages(director, order)).toMatchObject([{ status: 'sent' }]);
   });
@@ -211,7 +211,7 @@ describe('WhatsApp webhook', () => {
   it('withdraws the marketing consent on an opt-out reply', async () => {
     await updateClient({ marketing_consent_at: '2027-01-10T09:00:00.000Z' });
 
-    await whatsapp.postReply('79001234567', 'Стоп');
+    expect(await whatsapp.postReply('79001234567', 'Стоп')).toBe(200);
 
     expect(await getConsentTime()).toBeNull();
   });
@@ -219,7 +219,9 @@ describe('WhatsApp webhook', () => {
   it('keeps a consent given after a redelivered opt-out reply', async () => {
     await updateClient({ marketing_consent_at: '2027-01-10T09:00:00.000Z' });
 
-    await whatsapp.postReply('79001234567', 'Стоп', new Date('2027-01-09T09:00:00Z'));
+    expect(await whatsapp.postReply('79001234567', 'Стоп', new Date('2027-01-09T09:00:00Z'))).toBe(
+      200,
+    );
 
     expect(await getConsentTime()).toBe('2027-01-10T09:00:00.000Z');
   });
@@ -239,13 +241,13 @@ describe('PUT /message-templates', () => {
   });
 
   it('keeps the text when only the switch changes', async () => {
-    await saveTemplate({ text: 'Заказ {заказ} готов' });
+    await requireData(saveTemplate({ text: 'Заказ {заказ} готов' }));
 
     expect((await saveTemplate({ is_enabled: false })).data.text).toBe('Заказ {заказ} готов');
   });
 
   it("offers the organisation's text for a failed WhatsApp message", async () => {
-    await saveTemplate({ text: 'Заказ {заказ} готов' });
+    await requireData(saveTemplate({ text: 'Заказ {заказ} готов' }));
     whatsapp.account.mode = 'recipient_unavailable';
 
     await notifyReady();
@@ -254,7 +256,7 @@ describe('PUT /message-templates', () => {
   });
 
   it('logs the approved text for a sent WhatsApp message', async () => {
-    await saveTemplate({ text: 'Заказ {заказ} готов' });
+    await requireData(saveTemplate({ text: 'Заказ {заказ} готов' }));
 
     await notifyReady();
 

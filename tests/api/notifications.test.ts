@@ -1,7 +1,7 @@
 import { notifyEmployees } from '@domkrat/server/modules/notifications/notifyEmployees';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { listSyncedRows } from '../support/testClient';
+import { listSyncedRows, requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -42,7 +42,7 @@ describe('notifications', () => {
   it('cannot be marked as read by another employee', async () => {
     const [{ id }] = await listSyncedRows(mechanic, 'notifications');
 
-    await admin.post('/notifications/mark-read', { ids: [id] });
+    await requireData(admin.post('/notifications/mark-read', { ids: [id] }));
 
     expect(await listSyncedRows(mechanic, 'notifications')).toMatchObject([{ is_read: false }]);
   });

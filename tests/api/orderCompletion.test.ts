@@ -39,8 +39,9 @@ describe('POST /orders/:id/cancel', () => {
     const item = await createTestItem(admin, { opening_qty: 5 });
     const order = await createTestOrder(admin, { lines: [buildGoodsLine(item, 2)] });
 
-    await Promise.all([cancelOrder(order), cancelOrder(order)]);
+    const responses = await Promise.all([cancelOrder(order), cancelOrder(order)]);
 
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
     expect(await getItemQty(admin, item)).toBe(5);
   });
 
@@ -134,7 +135,7 @@ describe('the cached set', () => {
       instalment_plan: { instalment_count: 2, first_due_date: futureTime.slice(0, 10) },
       hand_over: true,
     });
-    await cancelOrder(await createTestOrder(director), director);
+    await requireData(cancelOrder(await createTestOrder(director), director));
     const emptyOrder = await createTestOrder(director, { lines: [] });
     await requireData(director.post(`/orders/${emptyOrder.id}/hand-over`));
 

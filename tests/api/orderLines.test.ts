@@ -34,7 +34,7 @@ describe('stock movements of an order', () => {
   });
 
   it('posts nothing when the notes change', async () => {
-    await admin.patch(`/orders/${order.id}`, { notes: 'Позвонить' });
+    await requireData(admin.patch(`/orders/${order.id}`, { notes: 'Позвонить' }));
 
     expect(await getItemQty(admin, item)).toBe(8);
   });
@@ -43,14 +43,14 @@ describe('stock movements of an order', () => {
     [3.5, { type: 'out', qty: -1.5 }],
     [1, { type: 'return', qty: 1 }],
   ])('posts the difference when qty changes to %d', async (qty, expectedMovement) => {
-    await admin.patch(linePath, { qty });
+    await requireData(admin.patch(linePath, { qty }));
 
     expect((await listItemMovements(admin, item))[0]).toMatchObject(expectedMovement);
   });
 
   it('returns the current quantity of a deleted line', async () => {
-    await admin.patch(linePath, { qty: 3.5 });
-    await admin.delete(linePath);
+    await requireData(admin.patch(linePath, { qty: 3.5 }));
+    await requireData(admin.delete(linePath));
 
     expect(await getItemQty(admin, item)).toBe(10);
   });
@@ -58,7 +58,7 @@ describe('stock movements of an order', () => {
   it('dates a movement at edited_at', async () => {
     const edited_at = '2020-03-01T09:00:00.000Z';
 
-    await admin.post(linesPath, { ...buildGoodsLine(item), edited_at });
+    await requireData(admin.post(linesPath, { ...buildGoodsLine(item), edited_at }));
 
     expect((await listItemMovements(admin, item)).at(-1).at).toBe(edited_at);
   });
@@ -74,8 +74,8 @@ describe('stock movements of an order', () => {
     const body = { client_id, vehicle_id, lines: [buildGoodsLine(item, 5)] };
     const headers = { 'Idempotency-Key': randomUUID() };
 
-    await admin.post('/orders', body, headers);
-    await admin.post('/orders', body, headers);
+    await requireData(admin.post('/orders', body, headers));
+    await requireData(admin.post('/orders', body, headers));
 
     expect(await getItemQty(admin, item)).toBe(3);
   });
@@ -99,8 +99,8 @@ describe('a draft', () => {
   it('posts its goods once when two devices open it', async () => {
     const column_id = await getColumnId(admin, 'intake');
 
-    await admin.patch(`/orders/${draft.id}`, { column_id });
-    await mechanic.patch(`/orders/${draft.id}`, { column_id });
+    await requireData(admin.patch(`/orders/${draft.id}`, { column_id }));
+    await requireData(mechanic.patch(`/orders/${draft.id}`, { column_id }));
 
     expect(await getItemQty(admin, item)).toBe(4);
   });
@@ -125,8 +125,9 @@ describe('adding lines', () => {
   it('adds no line of a batch that has an invalid one', async () => {
     const lines = [SERVICE_LINE, { ...SERVICE_LINE, mechanic_id: randomUUID() }];
 
-    await admin.post(`${linesPath}/batch`, { lines });
+    const { status } = await admin.post(`${linesPath}/batch`, { lines });
 
+    expect(status).toBe(404);
     expect((await getOrder(admin, order)).lines).toHaveLength(1);
   });
 
@@ -137,7 +138,9 @@ describe('adding lines', () => {
   });
 
   it('counts 4 equal concurrent increments', async () => {
-    await Promise.all([1, 2, 3, 4].map(() => admin.post(`${linePath}/increment`, { qty: 1 })));
+    await Promise.all(
+      [1, 2, 3, 4].map(() => requireData(admin.post(`${linePath}/increment`, { qty: 1 }))),
+    );
 
     expect((await getOrder(admin, order)).lines[0].qty).toBe(6);
   });
@@ -149,7 +152,7 @@ describe('adding lines', () => {
 
 describe('PATCH /orders/:id/lines', () => {
   it("sets one discount on all lines except the client's parts", async () => {
-    await admin.post(`${linesPath}/batch`, { lines: [SERVICE_LINE, CLIENT_PART] });
+    await requireData(admin.post(`${linesPath}/batch`, { lines: [SERVICE_LINE, CLIENT_PART] }));
 
     const { data } = await admin.patch(linesPath, { discount_pct: 10 });
 
@@ -162,8 +165,8 @@ describe('PATCH /orders/:id/lines', () => {
   it('notifies the assigned mechanic once per order', async () => {
     const assignee = await createTestEmployee(server, orgId);
 
-    await admin.patch(linesPath, { mechanic_id: assignee.id });
-    await admin.post(linesPath, { ...SERVICE_LINE, mechanic_id: assignee.id });
+    await requireData(admin.patch(linesPath, { mechanic_id: assignee.id }));
+    await requireData(admin.post(linesPath, { ...SERVICE_LINE, mechanic_id: assignee.id }));
 
     expect(await listSyncedRows(assignee, 'notifications')).toMatchObject([
       { kind: 'order_assigned', screen_path: `order/${order.id}` },
@@ -212,7 +215,7 @@ describe('an employee without orders.manage and cost.view', () => {
   );
 
   it("changes the quantity of a line that has a manager's price and discount", async () => {
-    await admin.patch(linePath, { price: 50_000, discount_pct: 10 });
+    await requireData(admin.patch(linePath, { price: 50_000, discount_pct: 10 }));
 
     expect((await mechanic.patch(linePath, { qty: 1 })).data.total).toBe(45_000);
   });
@@ -222,7 +225,7 @@ describe('an employee without orders.manage and cost.view', () => {
   });
 
   it("cannot reassign another employee's line", async () => {
-    await admin.patch(linePath, { mechanic_id: colleague.id });
+    await requireData(admin.patch(linePath, { mechanic_id: colleague.id }));
 
     expect((await mechanic.patch(linesPath, { mechanic_id: mechanic.id })).status).toBe(403);
   });

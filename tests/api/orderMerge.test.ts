@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createTestOrder } from '../support/orderFixtures';
+import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -20,7 +21,7 @@ beforeEach(async () => {
 
 describe('concurrent edits of an order', () => {
   it('keeps the edits of different fields', async () => {
-    await admin.patch(orderPath, { notes: 'Позвонить' });
+    await requireData(admin.patch(orderPath, { notes: 'Позвонить' }));
 
     const response = await mechanic.patch(orderPath, { complaint: 'Стук' }, earlierEdit);
 
@@ -31,7 +32,7 @@ describe('concurrent edits of an order', () => {
   });
 
   it('keeps the later edit of one field and reports the conflict', async () => {
-    await admin.patch(orderPath, { notes: 'Позже' });
+    await requireData(admin.patch(orderPath, { notes: 'Позже' }));
 
     const response = await mechanic.patch(orderPath, { notes: 'Раньше' }, earlierEdit);
 
@@ -42,8 +43,8 @@ describe('concurrent edits of an order', () => {
   });
 
   it('keeps the losing value in the history', async () => {
-    await admin.patch(linePath, { qty: 3 });
-    await mechanic.patch(linePath, { qty: 2 }, earlierEdit);
+    await requireData(admin.patch(linePath, { qty: 3 }));
+    await requireData(mechanic.patch(linePath, { qty: 2 }, earlierEdit));
 
     const [entry] = (await admin.get(`${orderPath}/history`)).data;
 
@@ -54,13 +55,13 @@ describe('concurrent edits of an order', () => {
   });
 
   it('calculates the total from the merged fields of a line', async () => {
-    await admin.patch(linePath, { price: 150_000 });
+    await requireData(admin.patch(linePath, { price: 150_000 }));
 
     expect((await mechanic.patch(linePath, { qty: 2 }, earlierEdit)).data.total).toBe(300_000);
   });
 
   it('counts an increment dated before the last edit of qty', async () => {
-    await admin.patch(linePath, { qty: 3 });
+    await requireData(admin.patch(linePath, { qty: 3 }));
 
     const { data } = await mechanic.post(`${linePath}/increment`, {
       qty: 1,
@@ -73,7 +74,7 @@ describe('concurrent edits of an order', () => {
   it('keeps the photos added by two devices', async () => {
     const photoIds = [randomUUID(), randomUUID()];
 
-    await admin.post(`${orderPath}/photos`, { photo_ids: [photoIds[0]] });
+    await requireData(admin.post(`${orderPath}/photos`, { photo_ids: [photoIds[0]] }));
     const { data } = await mechanic.post(`${orderPath}/photos`, { photo_ids: [photoIds[1]] });
 
     expect(data.photos).toEqual(photoIds);
@@ -81,7 +82,7 @@ describe('concurrent edits of an order', () => {
 
   it('removes only the named photo', async () => {
     const photoIds = [randomUUID(), randomUUID()];
-    await admin.post(`${orderPath}/photos`, { photo_ids: photoIds });
+    await requireData(admin.post(`${orderPath}/photos`, { photo_ids: photoIds }));
 
     const { data } = await mechanic.delete(`${orderPath}/photos/${photoIds[0]}`);
 
@@ -91,7 +92,7 @@ describe('concurrent edits of an order', () => {
 
 describe('a deleted line', () => {
   beforeEach(async () => {
-    await admin.delete(linePath, { edited_at: EARLIER_TIME });
+    await requireData(admin.delete(linePath, { edited_at: EARLIER_TIME }));
   });
 
   it('stays deleted after a later edit, with a warning', async () => {

@@ -160,10 +160,12 @@ describe('offline edits of one line', () => {
 
       for (const { minute, qty, isFromMechanic } of edits) {
         const edited_at = addMilliseconds(EDIT_TIME, minute * MINUTE_MS);
-        await (isFromMechanic ? mechanic : admin).patch(
-          `/orders/${order.id}/lines/${order.lines[0].id}`,
-          { qty },
-          { edited_at },
+        await requireData(
+          (isFromMechanic ? mechanic : admin).patch(
+            `/orders/${order.id}/lines/${order.lines[0].id}`,
+            { qty },
+            { edited_at },
+          ),
         );
       }
 

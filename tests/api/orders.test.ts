@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
 import { createTestOrder, getColumnId, SERVICE_LINE } from '../support/orderFixtures';
-import { listSyncedRows } from '../support/testClient';
+import { listSyncedRows, requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -48,8 +48,9 @@ describe('POST /orders', () => {
     const failingBody = { ...owner, lines: [{ ...SERVICE_LINE, mechanic_id: randomUUID() }] };
     const bodies = [owner, failingBody, owner, failingBody, owner, owner];
 
-    await Promise.all(bodies.map((body) => admin.post('/orders', body)));
+    const responses = await Promise.all(bodies.map((body) => admin.post('/orders', body)));
 
+    expect(responses.map(({ status }) => status)).toEqual([200, 404, 200, 404, 200, 200]);
     expect((await admin.get('/orders')).data.map((order) => order.number)).toEqual([4, 3, 2, 1]);
   });
 
@@ -127,11 +128,13 @@ describe('PATCH /orders/:id', () => {
 
   it("copies a new client and vehicle to the order's bookings", async () => {
     const interval = { start: '2099-03-02T07:00:00Z', end: '2099-03-02T08:00:00Z' };
-    await admin.post('/bookings', { ...interval, mechanic_id: mechanic.id, order_id: order.id });
+    await requireData(
+      admin.post('/bookings', { ...interval, mechanic_id: mechanic.id, order_id: order.id }),
+    );
     const { client, vehicle } = await createTestClientWithVehicle(admin);
     const fields = { client_id: client.id, vehicle_id: vehicle.id };
 
-    await admin.patch(`/orders/${order.id}`, fields);
+    await requireData(admin.patch(`/orders/${order.id}`, fields));
 
     expect(await listSyncedRows(admin, 'bookings')).toMatchObject([fields]);
   });
@@ -179,7 +182,7 @@ describe('GET /orders', () => {
   });
 
   it('filters by closed_before', async () => {
-    await admin.post(`/orders/${otherOrder.id}/cancel`, { reason: 'Дорого' });
+    await requireData(admin.post(`/orders/${otherOrder.id}/cancel`, { reason: 'Дорого' }));
 
     expect(await listNumbers({ closed_before: '2199-01-01T00:00:00Z' })).toEqual([3]);
   });
@@ -202,7 +205,7 @@ describe('GET /orders/:id/history', () => {
 
   it('lists each change with its author and values, newest first', async () => {
     const order = await createTestOrder(admin, owner);
-    await mechanic.patch(`/orders/${order.id}/lines/${order.lines[0].id}`, { qty: 2 });
+    await requireData(mechanic.patch(`/orders/${order.id}/lines/${order.lines[0].id}`, { qty: 2 }));
 
     const { data } = await cashier.get(`/orders/${order.id}/history`);
 

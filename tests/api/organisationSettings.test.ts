@@ -1,4 +1,5 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -19,7 +20,7 @@ describe('PATCH /organisation', () => {
 
   it('delivers the change in the next sync of another employee', async () => {
     const { cursor } = (await mechanic.get('/sync')).data;
-    await director.patch('/organisation', { warranty_text: '30 дней' });
+    await requireData(director.patch('/organisation', { warranty_text: '30 дней' }));
 
     const { data } = await mechanic.get('/sync', { since: cursor });
 
@@ -27,7 +28,7 @@ describe('PATCH /organisation', () => {
   });
 
   it('revokes till.operate from a mechanic in cashier mode', async () => {
-    await director.patch('/organisation', { till_mode: 'cashier' });
+    await requireData(director.patch('/organisation', { till_mode: 'cashier' }));
 
     expect((await mechanic.post('/shifts', { float: 0 })).status).toBe(403);
   });

@@ -105,11 +105,12 @@ describe('a pending payout', () => {
   });
 
   it('returns its cash to the till once for two reversal requests', async () => {
-    await Promise.all([
+    const responses = await Promise.all([
       director.post(`${entryPath}/reverse`),
       director.post(`${entryPath}/reverse`),
     ]);
 
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
     expect(await getExpectedCash(director, shift)).toBe(800_000);
   });
 

@@ -7,6 +7,7 @@ import {
   sendRefund,
 } from '../support/paymentFixtures';
 import { closeTestShift, getExpectedCash, openTestShift } from '../support/shiftFixtures';
+import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -17,7 +18,7 @@ afterAll(() => server.stop());
 let director, shift, order, cashPayment, cardPayment;
 beforeEach(async () => {
   ({ director } = await createTestOrganisation(server));
-  await director.patch('/organisation', { loyalty_earn_pct: 5 });
+  await requireData(director.patch('/organisation', { loyalty_earn_pct: 5 }));
   shift = await openTestShift(director);
   order = await payTestOrder(director, await createTestOrder(director), {
     tenders: buildTenders({ cash: 50_000, card: 150_000 }),
@@ -41,7 +42,7 @@ describe('POST /payments/:id/correct', () => {
   });
 
   it('returns the receipt and issues it again with only that tender changed', async () => {
-    await sendCorrection(cashPayment, 'fps');
+    await requireData(sendCorrection(cashPayment, 'fps'));
 
     const [original, ...copies] = await listStoredReceipts(server, order);
     expect(copies).toEqual([
@@ -51,9 +52,9 @@ describe('POST /payments/:id/correct', () => {
   });
 
   it('returns the reissued receipt when a second tender is corrected', async () => {
-    await sendCorrection(cashPayment, 'fps');
+    await requireData(sendCorrection(cashPayment, 'fps'));
 
-    await sendCorrection(cardPayment, 'cash');
+    await requireData(sendCorrection(cardPayment, 'cash'));
 
     expect((await listStoredReceipts(server, order)).slice(3)).toMatchObject([
       { kind: 'return', tenders: { cash: 0, electronically: 200_000 } },
@@ -69,13 +70,13 @@ describe('POST /payments/:id/correct', () => {
   });
 
   it('changes the expected cash', async () => {
-    await sendCorrection(cardPayment, 'cash');
+    await requireData(sendCorrection(cardPayment, 'cash'));
 
     expect(await getExpectedCash(director, shift)).toBe(200_000);
   });
 
   it('rejects a second correction of one payment', async () => {
-    await sendCorrection(cashPayment, 'fps');
+    await requireData(sendCorrection(cashPayment, 'fps'));
 
     expect((await sendCorrection(cashPayment, 'card')).error.code).toBe('payment_not_correctable');
   });
@@ -85,22 +86,24 @@ describe('POST /payments/:id/correct', () => {
   });
 
   it('rejects a payment that is partly refunded', async () => {
-    await sendRefund(director, order, {
-      tenders: buildTenders({ card: 100_000 }),
-      lines: [{ line_id: order.lines[0].id, qty: 0.5 }],
-    });
+    await requireData(
+      sendRefund(director, order, {
+        tenders: buildTenders({ card: 100_000 }),
+        lines: [{ line_id: order.lines[0].id, qty: 0.5 }],
+      }),
+    );
 
     expect((await sendCorrection(cardPayment, 'cash')).error.code).toBe('refund_exceeds_paid');
   });
 
   it('rejects cash that has left the till', async () => {
-    await director.post(`/shifts/${shift.id}/collections`, { amount: 100 });
+    await requireData(director.post(`/shifts/${shift.id}/collections`, { amount: 100 }));
 
     expect((await sendCorrection(cashPayment, 'card')).error.code).toBe('insufficient_cash');
   });
 
   it('rejects a payment of a closed shift', async () => {
-    await director.post(`/payments/${cardPayment.id}/receipt`);
+    await requireData(director.post(`/payments/${cardPayment.id}/receipt`));
     await closeTestShift(director, shift, 50_000);
     await openTestShift(director);
 

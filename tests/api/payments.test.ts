@@ -7,6 +7,7 @@ import {
   payTestOrder,
 } from '../support/paymentFixtures';
 import { getExpectedCash, openTestShift } from '../support/shiftFixtures';
+import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -48,7 +49,7 @@ describe('POST /payments', () => {
   });
 
   it('issues a prepayment receipt for money before handover', async () => {
-    await sendPayment({ tenders: buildTenders({ cash: 50_000 }) });
+    await requireData(sendPayment({ tenders: buildTenders({ cash: 50_000 }) }));
 
     expect(await listStoredReceipts(server, order)).toMatchObject([
       {
@@ -116,13 +117,13 @@ describe('POST /payments', () => {
   });
 
   it('rejects an administrator in cashier mode', async () => {
-    await director.patch('/organisation', { till_mode: 'cashier' });
+    await requireData(director.patch('/organisation', { till_mode: 'cashier' }));
 
     expect((await admin.post('/payments', buildPaymentBody(order))).status).toBe(403);
   });
 
   it('stores the receipt contact in E.164', async () => {
-    await sendPayment({ receipt_contact: '+7 (900) 123-45-67' });
+    await requireData(sendPayment({ receipt_contact: '+7 (900) 123-45-67' }));
 
     expect(await listStoredReceipts(server, order)).toMatchObject([{ contact: '+79001234567' }]);
   });
@@ -132,7 +133,7 @@ describe('POST /payments', () => {
       lines: [{ ...SERVICE_LINE, price: 230, discount_pct: 5 }],
     });
 
-    await sendPayment({ hand_over: true });
+    await requireData(sendPayment({ hand_over: true }));
 
     expect(await listStoredReceipts(server, order)).toMatchObject([
       { amount: 219, positions: [{ price: 219, quantity: 1, amount: 219 }] },
@@ -155,7 +156,7 @@ describe('handover', () => {
   });
 
   it("sets last_visit_at to the date in the organisation's zone", async () => {
-    await sendPayment({ hand_over: true });
+    await requireData(sendPayment({ hand_over: true }));
 
     expect((await admin.get(`/clients/${order.client_id}`)).data.last_visit_at).toBe('2027-01-16');
   });
@@ -163,7 +164,7 @@ describe('handover', () => {
   it('offsets the prepayment in the settlement receipt', async () => {
     order = await payTestOrder(cashier, order, { tenders: buildTenders({ card: 50_000 }) });
 
-    await sendPayment({ hand_over: true });
+    await requireData(sendPayment({ hand_over: true }));
 
     expect((await listStoredReceipts(server, order))[1]).toMatchObject({
       kind: 'settlement',
@@ -174,7 +175,7 @@ describe('handover', () => {
   });
 
   it('issues a receipt without a payment for a prepaid order', async () => {
-    await sendPayment();
+    await requireData(sendPayment());
 
     expect((await sendHandover()).data).toMatchObject({
       payments: [{ amount: 200_000 }],
@@ -183,8 +184,8 @@ describe('handover', () => {
   });
 
   it('needs no till permission when it takes no money', async () => {
-    await sendPayment();
-    await director.patch('/organisation', { till_mode: 'cashier' });
+    await requireData(sendPayment());
+    await requireData(director.patch('/organisation', { till_mode: 'cashier' }));
 
     expect((await sendHandover(mechanic)).status).toBe(200);
   });
@@ -200,8 +201,10 @@ describe('handover', () => {
   });
 
   it('is rejected while the order is overpaid', async () => {
-    await sendPayment();
-    await admin.patch(`/orders/${order.id}/lines/${order.lines[0].id}`, { price: 150_000 });
+    await requireData(sendPayment());
+    await requireData(
+      admin.patch(`/orders/${order.id}/lines/${order.lines[0].id}`, { price: 150_000 }),
+    );
 
     expect((await sendHandover()).error).toMatchObject({
       code: 'order_overpaid',
@@ -210,7 +213,7 @@ describe('handover', () => {
   });
 
   it('is rejected for a closed order', async () => {
-    await sendPayment({ hand_over: true });
+    await requireData(sendPayment({ hand_over: true }));
 
     expect((await sendHandover()).error.code).toBe('order_already_handed_over');
   });

@@ -73,7 +73,9 @@ describe('a pending recommendation', () => {
   it('follows the order to another vehicle', async () => {
     const { client, vehicle } = await createTestClientWithVehicle(admin);
 
-    await admin.patch(`/orders/${order.id}`, { client_id: client.id, vehicle_id: vehicle.id });
+    await requireData(
+      admin.patch(`/orders/${order.id}`, { client_id: client.id, vehicle_id: vehicle.id }),
+    );
 
     expect((await findSyncedRow('recommendations', recommendation.id)).vehicle_id).toBe(vehicle.id);
   });
@@ -81,7 +83,7 @@ describe('a pending recommendation', () => {
 
 describe('an approval', () => {
   it('adds a line assigned to the recommending mechanic', async () => {
-    await sendAnswer('approved');
+    await requireData(sendAnswer('approved'));
 
     expect(await getOrder(admin, order)).toMatchObject({
       total: 350_000,
@@ -92,7 +94,9 @@ describe('an approval', () => {
   it('deducts a part from stock', async () => {
     const offer = await createItemOffer();
 
-    await sendAnswer('approved', await createTestRecommendation(mechanic, order, { offer }));
+    await requireData(
+      sendAnswer('approved', await createTestRecommendation(mechanic, order, { offer })),
+    );
 
     expect((await findSyncedRow('items', offer.item_id)).qty).toBe(3);
   });
@@ -108,7 +112,7 @@ describe('an approval', () => {
   });
 
   it('notifies the recommending mechanic', async () => {
-    await sendAnswer('approved');
+    await requireData(sendAnswer('approved'));
 
     expect(await listSyncedRows(mechanic, 'notifications')).toContainEqual(
       expect.objectContaining({
@@ -131,7 +135,7 @@ describe('an approval', () => {
   });
 
   it('cannot be declined afterwards', async () => {
-    await sendAnswer('approved');
+    await requireData(sendAnswer('approved'));
 
     expect((await sendAnswer('declined')).error.code).toBe('recommendation_closed');
   });
@@ -160,7 +164,7 @@ describe('an approval', () => {
 
 describe('a declined recommendation', () => {
   beforeEach(async () => {
-    await sendAnswer('declined');
+    await requireData(sendAnswer('declined'));
   });
 
   it('becomes pending when its price changes', async () => {

@@ -12,6 +12,7 @@ import {
 } from '../support/paymentFixtures';
 import { openTestShift } from '../support/shiftFixtures';
 import { getItemQty } from '../support/stockFixtures';
+import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -46,7 +47,7 @@ describe('a refund before handover', () => {
   });
 
   it('is rejected with the available amount when the till holds less', async () => {
-    await cashier.post(`/shifts/${shift.id}/collections`, { amount: 150_000 });
+    await requireData(cashier.post(`/shifts/${shift.id}/collections`, { amount: 150_000 }));
 
     expect((await refundAmounts({ cash: 200_000 })).error).toMatchObject({
       code: 'insufficient_cash',
@@ -111,15 +112,15 @@ describe('a refund of the reference order with 500 points', () => {
   });
 
   it('recalculates earned points at the rate of the handover', async () => {
-    await director.patch('/organisation', { loyalty_earn_pct: 0 });
+    await requireData(director.patch('/organisation', { loyalty_earn_pct: 0 }));
 
     expect((await refundLine(filterLine, 55_952)).data.points_earned).toBe(286);
   });
 
   it('restores all 500 points over three refunds', async () => {
-    await refundLine(order.lines[0], 239_053);
-    await refundLine(order.lines[1], 333_344);
-    await refundLine(filterLine, 55_952);
+    await requireData(refundLine(order.lines[0], 239_053));
+    await requireData(refundLine(order.lines[1], 333_344));
+    await requireData(refundLine(filterLine, 55_952));
 
     expect(await getPointsBalance(admin, order)).toBe(1000);
   });
@@ -128,7 +129,7 @@ describe('a refund of the reference order with 500 points', () => {
     [true, 5],
     [false, 4],
   ])('with restock %s leaves %i in stock', async (restock, expectedQty) => {
-    await refundLine(filterLine, 55_952, { restock });
+    await requireData(refundLine(filterLine, 55_952, { restock }));
 
     expect(await getItemQty(admin, { id: filterLine.item_id })).toBe(expectedQty);
   });
@@ -137,7 +138,7 @@ describe('a refund of the reference order with 500 points', () => {
     [true, -40_000],
     [false, 0],
   ])('with restock %s appends a sale entry with cost %i', async (restock, expectedCost) => {
-    await refundLine(filterLine, 55_952, { restock });
+    await requireData(refundLine(filterLine, 55_952, { restock }));
 
     expect(await listSaleEntries(server, order)).toEqual([
       { name: 'Масло моторное 5W-30', qty: 4.3, amount: 333_344, cost: 0 },
@@ -155,7 +156,7 @@ describe('a refund of the reference order with 500 points', () => {
   });
 
   it('rejects a second return of the same unit', async () => {
-    await refundLine(filterLine, 55_952);
+    await requireData(refundLine(filterLine, 55_952));
 
     expect((await refundLine(filterLine, 55_952)).error.code).toBe('refund_qty_exceeds_sold');
   });
@@ -168,7 +169,7 @@ describe('a refund of the reference order with 500 points', () => {
 });
 
 it('makes the balance negative when the revoked points are already spent', async () => {
-  await director.patch('/organisation', { loyalty_earn_pct: 5 });
+  await requireData(director.patch('/organisation', { loyalty_earn_pct: 5 }));
   order = await payTestOrder(cashier, await createTestOrder(admin), { hand_over: true });
   const nextOrder = await createTestOrder(admin, {
     client_id: order.client_id,
@@ -176,10 +177,12 @@ it('makes the balance negative when the revoked points are already spent', async
   });
   await payTestOrder(cashier, nextOrder, { tenders: [], points_spent: 100 });
 
-  await sendRefund(cashier, order, {
-    tenders: buildTenders({ cash: SERVICE_LINE.price }),
-    lines: [{ line_id: order.lines[0].id, qty: 1 }],
-  });
+  await requireData(
+    sendRefund(cashier, order, {
+      tenders: buildTenders({ cash: SERVICE_LINE.price }),
+      lines: [{ line_id: order.lines[0].id, qty: 1 }],
+    }),
+  );
 
   expect(await getPointsBalance(admin, order)).toBe(-100);
 });

@@ -2,7 +2,7 @@ import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createClosedOrder, issueTestLink, submitPageForm } from '../support/marketingFixtures';
 import { createTestOrder, SERVICE_LINE } from '../support/orderFixtures';
 import { openTestShift } from '../support/shiftFixtures';
-import { listSyncedRows, requireData } from '../support/testClient';
+import { listSyncedRows, requireData, requireSuccess } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -29,8 +29,8 @@ function listReviews(query = {}) {
 
 describe('a review from the client page', () => {
   it("replaces the order's earlier review", async () => {
-    await submitReview(4, 'Хорошо');
-    await submitReview(5, 'Отлично');
+    await requireSuccess(submitReview(4, 'Хорошо'));
+    await requireSuccess(submitReview(5, 'Отлично'));
 
     expect(await listReviews()).toMatchObject([
       { rating: 5, text: 'Отлично', source: 'client_page' },
@@ -61,11 +61,13 @@ describe('a review from the client page', () => {
   });
 
   it.each([1, 5])('is followed by the map links with rating %i', async (rating) => {
-    await admin.put('/map-links', {
-      yandex: 'https://maps.example/motor',
-      two_gis: '',
-      google: '',
-    });
+    await requireData(
+      admin.put('/map-links', {
+        yandex: 'https://maps.example/motor',
+        two_gis: '',
+        google: '',
+      }),
+    );
 
     expect(await (await submitReview(rating)).text()).toContain(
       'href="https://maps.example/motor"',
@@ -75,7 +77,7 @@ describe('a review from the client page', () => {
 
 describe('a rating of 3', () => {
   beforeEach(async () => {
-    await submitReview(3, 'Долго');
+    await requireSuccess(submitReview(3, 'Долго'));
   });
 
   async function markHandled(note = 'Позвонили') {
@@ -84,7 +86,7 @@ describe('a rating of 3', () => {
   }
 
   it('notifies once when the form is posted twice', async () => {
-    await submitReview(3, 'Долго');
+    await requireSuccess(submitReview(3, 'Долго'));
 
     expect(await listSyncedRows(admin, 'notifications')).toMatchObject([
       { kind: 'low_rating', body: 'Долго' },
@@ -101,21 +103,21 @@ describe('a rating of 3', () => {
   });
 
   it('stays handled when the same form is posted again', async () => {
-    await markHandled();
-    await submitReview(3, 'Долго');
+    await requireData(markHandled());
+    await requireSuccess(submitReview(3, 'Долго'));
 
     expect(await listSyncedRows(admin, 'reviews')).toEqual([]);
   });
 
   it('becomes unhandled when the client changes the text', async () => {
-    await markHandled();
-    await submitReview(3, 'Снова стучит');
+    await requireData(markHandled());
+    await requireSuccess(submitReview(3, 'Снова стучит'));
 
     expect(await listSyncedRows(admin, 'reviews')).toHaveLength(1);
   });
 
   it('needs no handling after the client raises it to 4', async () => {
-    await submitReview(4);
+    await requireSuccess(submitReview(4));
 
     expect(await listSyncedRows(admin, 'reviews')).toEqual([]);
   });
@@ -123,9 +125,9 @@ describe('a rating of 3', () => {
 
 describe('several reviews', () => {
   beforeEach(async () => {
-    await submitReview(3);
-    await admin.post('/reviews', { rating: 5, source: 'yandex' });
-    await admin.post('/reviews', { rating: 5, source: 'two_gis' });
+    await requireSuccess(submitReview(3));
+    await requireData(admin.post('/reviews', { rating: 5, source: 'yandex' }));
+    await requireData(admin.post('/reviews', { rating: 5, source: 'two_gis' }));
   });
 
   it('have an average and a distribution', async () => {
@@ -136,7 +138,7 @@ describe('several reviews', () => {
   });
 
   it('are counted once after a rating changes', async () => {
-    await submitReview(4);
+    await requireSuccess(submitReview(4));
 
     const { data } = await admin.get('/reviews/summary');
 

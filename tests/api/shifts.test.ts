@@ -104,8 +104,8 @@ describe('POST /shifts/:id/collections', () => {
     const headers = { 'Idempotency-Key': 'collection-1' };
 
     await Promise.all([
-      postCollection({ amount: 10_000 }, headers),
-      postCollection({ amount: 10_000 }, headers),
+      requireData(postCollection({ amount: 10_000 }, headers)),
+      requireData(postCollection({ amount: 10_000 }, headers)),
     ]);
 
     expect(await getExpectedCash(cashier, shift)).toBe(40_000);

@@ -122,7 +122,7 @@ describe('write-offs and adjustments', () => {
   it('stores a write-off with its reason at the average cost', async () => {
     const item = await createTestItem(admin);
 
-    await admin.post(`/items/${item.id}/write-offs`, writeOff);
+    await requireData(admin.post(`/items/${item.id}/write-offs`, writeOff));
 
     expect((await listItemMovements(admin, item))[0]).toMatchObject({
       source: 'write_off',
@@ -136,8 +136,8 @@ describe('write-offs and adjustments', () => {
     const item = await createTestItem(admin);
     const headers = { 'Idempotency-Key': randomUUID() };
 
-    await admin.post(`/items/${item.id}/write-offs`, writeOff, headers);
-    await admin.post(`/items/${item.id}/write-offs`, writeOff, headers);
+    await requireData(admin.post(`/items/${item.id}/write-offs`, writeOff, headers));
+    await requireData(admin.post(`/items/${item.id}/write-offs`, writeOff, headers));
 
     expect(await getItemQty(admin, item)).toBe(3);
   });
@@ -162,7 +162,7 @@ describe('write-offs and adjustments', () => {
 
   it('does not warn when negative stock increases', async () => {
     const item = await createTestItem(admin, { opening_qty: 0 });
-    await admin.post(`/items/${item.id}/write-offs`, writeOff);
+    await requireData(admin.post(`/items/${item.id}/write-offs`, writeOff));
 
     const { warnings } = await admin.post(`/items/${item.id}/adjustments`, {
       qty: 1,

@@ -44,7 +44,7 @@ describe('POST /stocktakes', () => {
   it('adjusts by the count minus the quantity at counted_at, dated then', async () => {
     await addItemToOrder(2, '11:00');
 
-    await postCount(9, '10:00');
+    await requireData(postCount(9, '10:00'));
 
     expect(await listStocktakeMovements()).toMatchObject([
       { type: 'adjust', qty: -1, at: '2027-03-10T10:00:00.000Z' },
@@ -54,7 +54,7 @@ describe('POST /stocktakes', () => {
   it('leaves 7 when 9 of 10 are counted and 2 are used before posting', async () => {
     await addItemToOrder(2, '11:00');
 
-    await postCount(9, '10:00');
+    await requireData(postCount(9, '10:00'));
 
     expect(await getItemQty(admin, item)).toBe(7);
   });
@@ -62,7 +62,7 @@ describe('POST /stocktakes', () => {
   it('leaves uncounted items unchanged', async () => {
     const uncountedItem = await createTestItem(admin);
 
-    await postCount(0, '10:00');
+    await requireData(postCount(0, '10:00'));
 
     expect(await getItemQty(admin, uncountedItem)).toBe(5);
   });
@@ -74,22 +74,22 @@ describe('POST /stocktakes', () => {
   });
 
   it('adjusts once when the same count is posted twice', async () => {
-    await postCount(8, '10:00');
-    await postCount(8, '10:00');
+    await requireData(postCount(8, '10:00'));
+    await requireData(postCount(8, '10:00'));
 
     expect(await getItemQty(admin, item)).toBe(8);
   });
 
   it('skips a count that is older than the last posted count', async () => {
-    await postCount(8, '11:00');
+    await requireData(postCount(8, '11:00'));
 
-    await postCount(3, '10:00');
+    await requireData(postCount(3, '10:00'));
 
     expect(await getItemQty(admin, item)).toBe(8);
   });
 
   it('reports a skipped count', async () => {
-    await postCount(10, '11:00');
+    await requireData(postCount(10, '11:00'));
 
     expect(await postCount(3, '10:00')).toMatchObject({
       data: { lines: [{ is_skipped: true, difference_qty: 0 }] },
@@ -141,7 +141,7 @@ describe('POST /stocktakes', () => {
 
 describe('a movement that arrives after a count', () => {
   it('leaves the counted quantity when it is dated before the count', async () => {
-    await postCount(8, '11:00');
+    await requireData(postCount(8, '11:00'));
 
     await addItemToOrder(2, '10:00');
 
@@ -149,7 +149,7 @@ describe('a movement that arrives after a count', () => {
   });
 
   it('changes the quantity when it is dated after the count', async () => {
-    await postCount(8, '11:00');
+    await requireData(postCount(8, '11:00'));
 
     await addItemToOrder(2, '12:00');
 
@@ -157,10 +157,10 @@ describe('a movement that arrives after a count', () => {
   });
 
   it('is reversed at the first later count that was not skipped', async () => {
-    await postCount(10, '09:00');
-    await postCount(10, '11:00');
-    await postCount(10, '12:00');
-    await postCount(10, '10:30');
+    await requireData(postCount(10, '09:00'));
+    await requireData(postCount(10, '11:00'));
+    await requireData(postCount(10, '12:00'));
+    await requireData(postCount(10, '10:30'));
 
     await addItemToOrder(2, '10:00');
 
@@ -184,12 +184,14 @@ describe('a movement that arrives after a count', () => {
 describe('past stocktakes', () => {
   it('lists the newest first, with its shortage and surplus at cost', async () => {
     const oil = await createTestItem(admin, { cost: 45_550 });
-    await admin.post('/stocktakes', {
-      lines: [
-        { item_id: item.id, counted_qty: 8 },
-        { item_id: oil.id, counted_qty: 5.5 },
-      ],
-    });
+    await requireData(
+      admin.post('/stocktakes', {
+        lines: [
+          { item_id: item.id, counted_qty: 8 },
+          { item_id: oil.id, counted_qty: 5.5 },
+        ],
+      }),
+    );
 
     expect((await admin.get('/stocktakes')).data[0]).toMatchObject({
       line_count: 2,

@@ -47,13 +47,13 @@ function reverseEntry({ data }) {
 
 describe('POST /goods-receipts', () => {
   it('adds the received value to the debt, not the ordered value', async () => {
-    await receiveGoods(6, { supplier_order_id: (await createSupplierOrder()).id });
+    await requireData(receiveGoods(6, { supplier_order_id: (await createSupplierOrder()).id }));
 
     expect(await getSupplierDebt(admin, supplier)).toBe(273_300);
   });
 
   it('adds stock at the moving average cost', async () => {
-    await receiveGoods(6);
+    await requireData(receiveGoods(6));
 
     expect((await admin.get(`/items/${item.id}`)).data).toMatchObject({ qty: 10, cost: 43_330 });
   });
@@ -71,13 +71,16 @@ describe('POST /goods-receipts', () => {
   it('posts once for a repeated idempotency key', async () => {
     const headers = { 'Idempotency-Key': randomUUID() };
 
-    await Promise.all([receiveGoods(6, {}, headers), receiveGoods(6, {}, headers)]);
+    await Promise.all([
+      requireData(receiveGoods(6, {}, headers)),
+      requireData(receiveGoods(6, {}, headers)),
+    ]);
 
     expect(await getSupplierDebt(admin, supplier)).toBe(273_300);
   });
 
   it('warns about a repeated invoice_no in another spelling', async () => {
-    await receiveGoods(1, { invoice_no: 'А-118' });
+    await requireData(receiveGoods(1, { invoice_no: 'А-118' }));
 
     expect((await receiveGoods(1, { invoice_no: 'a 118' })).warnings).toMatchObject([
       { code: 'duplicate_invoice' },
@@ -85,7 +88,7 @@ describe('POST /goods-receipts', () => {
   });
 
   it('does not warn about the invoice_no of a reversed goods receipt', async () => {
-    await reverseEntry(await receiveGoods(1, { invoice_no: '118' }));
+    await requireData(reverseEntry(await receiveGoods(1, { invoice_no: '118' })));
 
     expect((await receiveGoods(1, { invoice_no: '118' })).warnings).toEqual([]);
   });
@@ -108,7 +111,7 @@ describe('supplier orders', () => {
   it('stays sent after a partial delivery', async () => {
     const order = await createSupplierOrder();
 
-    await receiveGoods(6, { supplier_order_id: order.id });
+    await requireData(receiveGoods(6, { supplier_order_id: order.id }));
 
     expect(await getSupplierOrder(order)).toMatchObject({
       status: 'sent',
@@ -119,8 +122,8 @@ describe('supplier orders', () => {
   it('becomes received with its last delivery', async () => {
     const order = await createSupplierOrder();
 
-    await receiveGoods(6, { supplier_order_id: order.id, invoice_no: '118' });
-    await receiveGoods(4, { supplier_order_id: order.id, invoice_no: '131' });
+    await requireData(receiveGoods(6, { supplier_order_id: order.id, invoice_no: '118' }));
+    await requireData(receiveGoods(4, { supplier_order_id: order.id, invoice_no: '131' }));
 
     expect(await getSupplierOrder(order)).toMatchObject({
       status: 'received',
@@ -130,7 +133,7 @@ describe('supplier orders', () => {
 
   it('rejects a delivery for a received order', async () => {
     const fields = { supplier_order_id: (await createSupplierOrder()).id };
-    await receiveGoods(10, fields);
+    await requireData(receiveGoods(10, fields));
 
     expect((await receiveGoods(10, fields)).error.code).toBe('supplier_order_received');
   });
@@ -138,7 +141,7 @@ describe('supplier orders', () => {
   it('returns to sent when its delivery is reversed', async () => {
     const order = await createSupplierOrder();
 
-    await reverseEntry(await receiveGoods(10, { supplier_order_id: order.id }));
+    await requireData(reverseEntry(await receiveGoods(10, { supplier_order_id: order.id })));
 
     expect(await getSupplierOrder(order)).toMatchObject({
       status: 'sent',
@@ -148,7 +151,7 @@ describe('supplier orders', () => {
 
   it('rejects deletion after a delivery', async () => {
     const order = await createSupplierOrder();
-    await receiveGoods(1, { supplier_order_id: order.id });
+    await requireData(receiveGoods(1, { supplier_order_id: order.id }));
 
     expect((await admin.delete(`/supplier-orders/${order.id}`)).error.code).toBe(
       'supplier_order_locked',
@@ -169,14 +172,16 @@ describe('GET /reorder-lines', () => {
   }
 
   it('brings a negative item up to zero', async () => {
-    await admin.post('/supplier-returns', buildDocument(6, 40_000));
+    await requireData(admin.post('/supplier-returns', buildDocument(6, 40_000)));
 
     expect(await findReorderLine()).toMatchObject({ qty: 2, price: 40_000 });
   });
 
   it('subtracts the quantity of sent orders from the shortage', async () => {
-    await admin.patch(`/items/${item.id}`, { min_qty: 15 });
-    await admin.patch(`/supplier-orders/${(await createSupplierOrder()).id}`, { status: 'sent' });
+    await requireData(admin.patch(`/items/${item.id}`, { min_qty: 15 }));
+    await requireData(
+      admin.patch(`/supplier-orders/${(await createSupplierOrder()).id}`, { status: 'sent' }),
+    );
 
     expect((await findReorderLine()).qty).toBe(1);
   });
@@ -184,9 +189,9 @@ describe('GET /reorder-lines', () => {
 
 describe('POST /supplier-returns', () => {
   it('reduces the stock and the debt', async () => {
-    await receiveGoods(6);
+    await requireData(receiveGoods(6));
 
-    await admin.post('/supplier-returns', buildDocument(2, 45_550));
+    await requireData(admin.post('/supplier-returns', buildDocument(2, 45_550)));
 
     expect(await getItemQty(admin, item)).toBe(8);
     expect(await getSupplierDebt(admin, supplier)).toBe(182_200);
@@ -195,9 +200,9 @@ describe('POST /supplier-returns', () => {
 
 describe('POST /supplier-payments', () => {
   it('records the remaining debt in the ledger', async () => {
-    await receiveGoods(6);
+    await requireData(receiveGoods(6));
 
-    await paySupplier(200_000);
+    await requireData(paySupplier(200_000));
 
     expect((await admin.get(`/suppliers/${supplier.id}/entries`)).data).toMatchObject([
       { type: 'payment', amount: 200_000, debt_after: 73_300 },
@@ -211,7 +216,7 @@ describe('POST /supplier-payments', () => {
   ])('with payment_source %s takes %i kopecks from the till', async (source, expectedAmount) => {
     const initialCash = await getExpectedCash(admin, shift);
 
-    await paySupplier(200_000, source);
+    await requireData(paySupplier(200_000, source));
 
     expect(initialCash - (await getExpectedCash(admin, shift))).toBe(expectedAmount);
   });
@@ -226,7 +231,7 @@ describe('POST /supplier-payments', () => {
 
 describe('POST /supplier-entries/:id/reverse', () => {
   it('restores the quantity and the cost of a goods receipt', async () => {
-    await reverseEntry(await receiveGoods(6));
+    await requireData(reverseEntry(await receiveGoods(6)));
 
     expect((await admin.get(`/items/${item.id}`)).data).toMatchObject({ qty: 4, cost: 40_000 });
   });
@@ -234,14 +239,14 @@ describe('POST /supplier-entries/:id/reverse', () => {
   it('returns the cash of a till payment', async () => {
     const initialCash = await getExpectedCash(admin, shift);
 
-    await reverseEntry(await paySupplier(200_000, 'till'));
+    await requireData(reverseEntry(await paySupplier(200_000, 'till')));
 
     expect(await getExpectedCash(admin, shift)).toBe(initialCash);
   });
 
   it('rejects a second reversal', async () => {
     const payment = await paySupplier(200_000);
-    await reverseEntry(payment);
+    await requireData(reverseEntry(payment));
 
     expect((await reverseEntry(payment)).error.code).toBe('supplier_entry_irreversible');
   });
@@ -249,7 +254,7 @@ describe('POST /supplier-entries/:id/reverse', () => {
 
 describe('suppliers', () => {
   it('rejects archiving a supplier with debt', async () => {
-    await receiveGoods(1);
+    await requireData(receiveGoods(1));
 
     expect((await admin.patch(`/suppliers/${supplier.id}`, { archived: true })).error.code).toBe(
       'supplier_has_debt',

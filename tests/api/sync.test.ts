@@ -77,7 +77,7 @@ describe('GET /sync', () => {
     const { cursor } = await readPage(mechanic);
     const longPoll = readPage(mechanic, { since: cursor, timeout_seconds: 10 });
 
-    await admin.post('/clients', { name: 'Орлова' });
+    await requireData(admin.post('/clients', { name: 'Орлова' }));
 
     expect((await longPoll).changes.clients).toMatchObject([{ name: 'Орлова' }]);
   });

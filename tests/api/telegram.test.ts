@@ -73,10 +73,12 @@ describe('a linked chat', () => {
   });
 
   it("receives the organisation's text", async () => {
-    await director.put('/message-templates', {
-      template: 'car_ready',
-      text: '<b>{автомобиль}</b> готов',
-    });
+    await requireData(
+      director.put('/message-templates', {
+        template: 'car_ready',
+        text: '<b>{автомобиль}</b> готов',
+      }),
+    );
 
     await notifyReady();
 

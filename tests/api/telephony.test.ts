@@ -1,7 +1,12 @@
 import { issueCrmToken } from '@domkrat/server/modules/telephony/crmToken';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
-import { createTestClient, listSyncedRows, requireData } from '../support/testClient';
+import {
+  createTestClient,
+  listSyncedRows,
+  requireData,
+  requireSuccess,
+} from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -43,7 +48,7 @@ async function getTelephonyStatus() {
 
 describe('POST /webhooks/telephony/:org_id', () => {
   it('stores a history record', async () => {
-    await pbx.postCommand(buildHistory('Success'));
+    await requireSuccess(pbx.postCommand(buildHistory('Success')));
 
     expect(await listCalls()).toMatchObject([
       {
@@ -59,9 +64,11 @@ describe('POST /webhooks/telephony/:org_id', () => {
   it('accepts a JSON body', async () => {
     const { crm_token } = pbx.connection;
 
-    await createTestClient(server.apiUrl).post(
-      `/webhooks/telephony/${orgId}`,
-      buildEvent('INCOMING', { crm_token }),
+    await requireData(
+      createTestClient(server.apiUrl).post(
+        `/webhooks/telephony/${orgId}`,
+        buildEvent('INCOMING', { crm_token }),
+      ),
     );
 
     expect(await listCalls()).toMatchObject([{ status: 'ringing' }]);
@@ -87,7 +94,7 @@ describe('POST /webhooks/telephony/:org_id', () => {
     ],
   ])('keeps one call with the right status for %s', async (_description, commands, status) => {
     for (const command of commands) {
-      await pbx.postCommand(command);
+      await requireSuccess(pbx.postCommand(command));
     }
 
     expect(await listCalls()).toMatchObject([{ status }]);
@@ -98,7 +105,7 @@ describe('POST /webhooks/telephony/:org_id', () => {
     ['89001234567', '+79001234567'],
     ['375291234567', '+375291234567'],
   ])('stores the number %s as %s', async (phone, expectedPhone) => {
-    await pbx.postCommand(buildEvent('INCOMING', { phone }));
+    await requireSuccess(pbx.postCommand(buildEvent('INCOMING', { phone })));
 
     expect(await listCalls()).toMatchObject([{ phone: expectedPhone }]);
   });
@@ -136,7 +143,7 @@ describe('POST /webhooks/telephony/:org_id', () => {
   });
 
   it('marks the integration as working', async () => {
-    await pbx.postCommand(buildEvent('INCOMING'));
+    await requireSuccess(pbx.postCommand(buildEvent('INCOMING')));
 
     expect(await getTelephonyStatus()).toBe('working');
   });
@@ -155,13 +162,13 @@ describe('calls', () => {
   });
 
   it('can be marked returned when missed', async () => {
-    await pbx.postCommand(buildHistory('Missed'));
+    await requireSuccess(pbx.postCommand(buildHistory('Missed')));
 
     expect((await markLastCallReturned()).data.returned_at).not.toBeNull();
   });
 
   it('cannot be marked returned when answered', async () => {
-    await pbx.postCommand(buildHistory('Success'));
+    await requireSuccess(pbx.postCommand(buildHistory('Success')));
 
     expect((await markLastCallReturned()).error.code).toBe('call_not_missed');
   });

@@ -56,7 +56,7 @@ describe('GET /winback/clients', () => {
   it('follows a changed winback_days', async () => {
     await insertClients({ dayCount: 90 });
 
-    await admin.put('/winback/settings', { winback_days: 90 });
+    await requireData(admin.put('/winback/settings', { winback_days: 90 }));
 
     expect(await listClientNames()).toEqual(['Орлова Анна']);
   });

@@ -48,14 +48,14 @@ describe('working hours', () => {
   });
 
   it('warns about a booking during an absence', async () => {
-    await setAbsence(randomUUID());
+    await requireData(setAbsence(randomUUID()));
 
     expect(await bookAndListWarningCodes()).toEqual(['outside_working_hours']);
   });
 
   it('stops warning after the absence is deleted', async () => {
     const { id } = await requireData(setAbsence(randomUUID()));
-    await admin.delete(`/absences/${id}`);
+    await requireData(admin.delete(`/absences/${id}`));
 
     expect(await bookAndListWarningCodes()).toEqual([]);
   });
@@ -65,7 +65,7 @@ describe('working hours', () => {
   });
 
   it('makes a director bookable', async () => {
-    await admin.put(`/working-hours/${director.id}`, { pattern: rotation });
+    await requireData(admin.put(`/working-hours/${director.id}`, { pattern: rotation }));
 
     expect((await admin.post('/bookings', buildSlot(director, '10:00', '11:00'))).status).toBe(200);
   });

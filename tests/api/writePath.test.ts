@@ -25,7 +25,7 @@ describe('Idempotency-Key', () => {
   });
 
   it('answers 422 for the same key with another body', async () => {
-    await admin.post('/clients', { name: 'Орлова' }, headers);
+    await requireData(admin.post('/clients', { name: 'Орлова' }, headers));
 
     const response = await admin.post('/clients', { name: 'Гусев' }, headers);
 
@@ -33,7 +33,7 @@ describe('Idempotency-Key', () => {
   });
 
   it('is scoped to the employee', async () => {
-    await admin.post('/clients', { name: 'Орлова' }, headers);
+    await requireData(admin.post('/clients', { name: 'Орлова' }, headers));
 
     expect((await director.post('/clients', { name: 'Гусев' }, headers)).data.name).toBe('Гусев');
   });
@@ -53,7 +53,7 @@ describe('last write wins per field', () => {
   }
 
   it('keeps concurrent edits of different fields without a conflict', async () => {
-    await editClient(admin, { name: 'Орлова Мария' }, 1);
+    await requireData(editClient(admin, { name: 'Орлова Мария' }, 1));
 
     const response = await editClient(director, { notes: 'Звонить вечером' }, 2);
 
@@ -64,7 +64,7 @@ describe('last write wins per field', () => {
   });
 
   it('keeps the later edit when the earlier one arrives last', async () => {
-    await editClient(admin, { notes: 'later' }, 1);
+    await requireData(editClient(admin, { notes: 'later' }, 1));
 
     const { data, conflicts } = await editClient(director, { notes: 'earlier' }, 2);
 
@@ -75,7 +75,7 @@ describe('last write wins per field', () => {
   });
 
   it('reports a conflict when the request overwrites an unseen edit', async () => {
-    await editClient(admin, { notes: 'earlier' }, 2);
+    await requireData(editClient(admin, { notes: 'earlier' }, 2));
 
     const { conflicts } = await editClient(director, { notes: 'later' }, 1);
 
@@ -85,13 +85,13 @@ describe('last write wins per field', () => {
   });
 
   it('reports no conflict for consecutive edits of one device', async () => {
-    await editClient(admin, { notes: 'first' }, 2);
+    await requireData(editClient(admin, { notes: 'first' }, 2));
 
     expect((await editClient(admin, { notes: 'second' }, 1)).conflicts).toEqual([]);
   });
 
   it('caps edited_at at the server time', async () => {
-    await editClient(admin, { notes: 'future' }, -600);
+    await requireData(editClient(admin, { notes: 'future' }, -600));
 
     const { data } = await director.patch(`/clients/${client.id}`, { notes: 'present' });
 

@@ -9,7 +9,7 @@ import { createTestOrder, getOrder } from '../support/orderFixtures';
 import { payTestOrder } from '../support/paymentFixtures';
 import { createProductionOrganisation, startProductionServer } from '../support/productionServer';
 import { openTestShift } from '../support/shiftFixtures';
-import { createTestClient } from '../support/testClient';
+import { createTestClient, requireData } from '../support/testClient';
 
 const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
@@ -97,13 +97,15 @@ describe('CLI', () => {
     const { orgId, director } = await createProductionOrganisation(server);
 
     const { webhook_url, crm_token } = await server.runCli('set-telephony', `--org-id=${orgId}`);
-    await anonymousClient.post(new URL(webhook_url).pathname, {
-      cmd: 'event',
-      type: 'INCOMING',
-      callid: 'call-1',
-      phone: '79001234567',
-      crm_token,
-    });
+    await requireData(
+      anonymousClient.post(new URL(webhook_url).pathname, {
+        cmd: 'event',
+        type: 'INCOMING',
+        callid: 'call-1',
+        phone: '79001234567',
+        crm_token,
+      }),
+    );
 
     expect((await director.get('/calls')).data).toMatchObject([{ phone: '+79001234567' }]);
   });

@@ -55,7 +55,7 @@ describe('SIGTERM', () => {
 
 describe('metrics', () => {
   it('count requests by route pattern and status', async () => {
-    await director.get('/vehicles/42');
+    expect((await director.get('/vehicles/42')).status).toBe(404);
 
     expect(await (await fetch(server.metricsUrl)).text()).toContain(
       'domkrat_http_request_duration_seconds_count{method="get",path="/vehicles/:id",status="404"} 1',
@@ -73,8 +73,8 @@ describe('log', () => {
     server.logLines.on('line', (line) => lines.push(line));
 
     const { login, tokens, get, post } = await signIn(server, director.login);
-    await post('/clients', { name: 'Орлова', phone: '+79161234567' });
-    await get('/sync', { since: 'query-parameter' });
+    await requireData(post('/clients', { name: 'Орлова', phone: '+79161234567' }));
+    expect((await get('/sync', { since: 'query-parameter' })).status).toBe(400);
     await expect.poll(() => lines.join()).toContain('"path":"/sync","status":400');
 
     const sensitiveValues = [

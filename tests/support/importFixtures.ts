@@ -1,4 +1,5 @@
 import { read, utils, write, type BookType } from '@e965/xlsx';
+import { readEnvelope } from './readEnvelope';
 import { listSyncedRows, type TestEmployee } from './testClient';
 
 /** `sheets` holds the rows of each sheet by its name. A cell can be a SheetJS cell object. */
@@ -42,7 +43,7 @@ export function createImportClient({ apiUrl }: { apiUrl: string }, employee: Tes
         headers: { ...authorization, ...headers },
         body,
       });
-      return { status: response.status, ...(await response.json()) };
+      return readEnvelope(response);
     },
   };
 }

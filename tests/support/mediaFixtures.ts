@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
+import { readEnvelope } from './readEnvelope';
 import type { TestEmployee } from './testClient';
 import type { TestServer } from './testServer';
 
@@ -26,7 +27,7 @@ export function createMediaClient(server: TestServer, employee: TestEmployee) {
       body,
     });
 
-    return { status: response.status, ...(await response.json()) };
+    return readEnvelope(response);
   }
 
   return {

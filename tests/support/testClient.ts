@@ -1,3 +1,4 @@
+import { readEnvelope } from './readEnvelope';
 import type { TestServer } from './testServer';
 
 /** Each method resolves to the JSON envelope together with the HTTP `status`. */
@@ -13,7 +14,7 @@ export function createTestClient(apiUrl: string, accessToken?: string) {
       body: body === undefined ? undefined : JSON.stringify(body),
     });
 
-    return { status: response.status, ...(await response.json()) };
+    return readEnvelope(response);
   }
 
   return {
@@ -34,9 +35,9 @@ export async function signIn(
   login: string,
 ) {
   const anonymousClient = createTestClient(server.apiUrl);
-  await anonymousClient.post('/auth/request-code', { login });
+  await requireData(anonymousClient.post('/auth/request-code', { login }));
   const code = server.verificationCodes.get(login);
-  const { data: tokens } = await anonymousClient.post('/auth/verify', { login, code });
+  const tokens = await requireData(anonymousClient.post('/auth/verify', { login, code }));
 
   return {
     ...createTestClient(server.apiUrl, tokens.access_token),
@@ -55,6 +56,14 @@ export async function requireData(request: ReturnType<TestEmployee['get']>) {
     throw new Error(`Setup request failed with status ${status}: ${JSON.stringify(error)}`);
   }
   return data;
+}
+
+/** Like `requireData`, for a form or a webhook, whose response has no JSON envelope. */
+export async function requireSuccess(request: Promise<{ status: number }>) {
+  const { status } = await request;
+  if (status !== 200) {
+    throw new Error(`Setup request failed with status ${status}`);
+  }
 }
 
 /** Returns the rows of a table from the first page of a full sync. */

@@ -7,6 +7,7 @@ import {
 import { clearStoredCache } from '@domkrat/app/sync/cacheStorage';
 import { afterAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
+import { requireData } from '../support/testClient';
 import { startTestDevice } from '../support/testDevice';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
@@ -96,7 +97,7 @@ describe('outbox', () => {
       plate: 'В001ОР25',
     });
     await device.setNetworkMode('online');
-    await admin.post('/clients', { id: clientId, name: 'Орлова' });
+    await requireData(admin.post('/clients', { id: clientId, name: 'Орлова' }));
 
     await device.retryOperation(device.getState().operations[0].id);
     await device.runSync();
@@ -138,7 +139,7 @@ describe('cache', () => {
   });
 
   it('persists only the changed chunk, together with the cursor', async () => {
-    await director.patch(`/clients/${client.id}`, { notes: 'Звонить вечером' });
+    await requireData(director.patch(`/clients/${client.id}`, { notes: 'Звонить вечером' }));
     const setMany = vi.spyOn(device.storage, 'setMany');
 
     await device.setNetworkMode('online');

@@ -43,11 +43,17 @@ describe('GET /o/:token', () => {
     expect(await readPage(url)).not.toMatch(/412,37|Внутренняя заметка/);
   });
 
-  it('forbids scripts and does not upgrade requests to HTTPS', async () => {
+  it('forbids scripts', async () => {
     const policy = (await fetch(url)).headers.get('Content-Security-Policy');
 
     expect(policy).toContain("default-src 'none'");
-    expect(policy).not.toMatch(/script-src|unsafe|upgrade-insecure-requests/);
+    expect(policy).not.toMatch(/script-src|unsafe/);
+  });
+
+  it('does not upgrade requests to HTTPS', async () => {
+    const policy = (await fetch(url)).headers.get('Content-Security-Policy');
+
+    expect(policy).not.toContain('upgrade-insecure-requests');
   });
 
   it('shows the expired-link page for an unknown token', async () => {

@@ -47,13 +47,19 @@ describe('file formats', () => {
     expect(await listPreviewValues(content)).toEqual([OIL_VALUES]);
   });
 
-  it('reads decimal commas and keeps the zeros of a SKU', async () => {
-    const content = 'Артикул;Наименование;Цена\n00123;Фильтр;450,50\n00124;Стартер;12 500,00';
+  it('reads decimal commas', async () => {
+    const content = 'Наименование;Цена\nФильтр;450,50\nСтартер;12 500,00';
 
     expect(await listPreviewValues(content)).toEqual([
-      { sku: '00123', name: 'Фильтр', price: 45_050 },
-      { sku: '00124', name: 'Стартер', price: 1_250_000 },
+      { name: 'Фильтр', price: 45_050 },
+      { name: 'Стартер', price: 1_250_000 },
     ]);
+  });
+
+  it('keeps the leading zeros of a SKU', async () => {
+    const content = 'Артикул;Наименование;Цена\n00123;Фильтр;450';
+
+    expect(await listPreviewValues(content)).toMatchObject([{ sku: '00123' }]);
   });
 
   it('reads numeric SKU and barcode cells as they are shown', async () => {

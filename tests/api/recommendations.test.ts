@@ -146,14 +146,24 @@ describe('an approval', () => {
     expect((await sendAnswer('approved')).error.code).toBe('order_cancelled');
   });
 
-  it('adds one line when it is made offline and its response is lost', async () => {
+  async function approveOffline() {
     const device = await startTestDevice(server.apiUrl, mechanic);
     onTestFinished(device.stop);
     const fields = { id: randomUUID(), offer: TEST_OFFER };
     await device.setNetworkMode('offline');
     await device.enqueueOperation(createRecommendationOperation, { ...fields, order_id: order.id });
     await device.enqueueOperation(answerRecommendationOperation, { ...fields, answer: 'approved' });
+    return device;
+  }
+
+  it('adds the line on the device when it is made offline', async () => {
+    const device = await approveOffline();
+
     expect(device.getState().tables.work_orders.get(order.id).total).toBe(350_000);
+  });
+
+  it('adds one line on the server when its response is lost', async () => {
+    const device = await approveOffline();
 
     await device.setNetworkMode('response_lost');
     await device.setNetworkMode('online');

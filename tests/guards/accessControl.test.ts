@@ -3,6 +3,7 @@ import { routes } from '@domkrat/server/moduleRegistry';
 import { memoize } from 'es-toolkit';
 import { afterAll, describe, expect, it } from 'vitest';
 import { createTestEmployee, createTestOrganisation } from '../support/testOrganisation';
+import { EXPECTED_PERMISSIONS } from './expectedPermissions';
 import { startGuardServer } from './guardServer';
 import { formatRoute } from './requestSchema';
 
@@ -17,6 +18,14 @@ const getEmployeeWithout = memoize((permissionList: string) => {
   return createTestEmployee(server, orgId, {
     role: 'admin',
     permissions: Object.fromEntries(overrides),
+  });
+});
+
+describe('the route table', () => {
+  it('declares the expected permission for every route', () => {
+    const entries = routes.map((route) => [formatRoute(route), [route.permission].flat().join(' or ')]);
+
+    expect(Object.fromEntries(entries)).toEqual(EXPECTED_PERMISSIONS);
   });
 });
 

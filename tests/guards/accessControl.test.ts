@@ -23,7 +23,10 @@ const getEmployeeWithout = memoize((permissionList: string) => {
 
 describe('the route table', () => {
   it('declares the expected permission for every route', () => {
-    const entries = routes.map((route) => [formatRoute(route), [route.permission].flat().join(' or ')]);
+    const entries = routes.map((route) => [
+      formatRoute(route),
+      [route.permission].flat().join(' or '),
+    ]);
 
     expect(Object.fromEntries(entries)).toEqual(EXPECTED_PERMISSIONS);
   });

@@ -50,7 +50,8 @@ export async function startFiscalRegisterEmulator(clock: Clock): Promise<FiscalR
     async connectOrganisation(services, orgId) {
       const { time_zone } = await getOrganisation(services.database, orgId);
       const url = addRegister(orgId, time_zone);
-      await setFiscalRegister(services, orgId, { url });
+      // The previous register was in the memory of a stopped process, so nothing can be duplicated.
+      await setFiscalRegister(services, orgId, { url }, { force: true });
       return { fiscal_register_url: url };
     },
 

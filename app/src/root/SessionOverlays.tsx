@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useSubmittedDraftCleanup } from '../drafts/submittedDrafts';
 import { ConfirmationSheet } from '../ui/ConfirmationSheet';
 import { sessionOverlays } from './manifests';
 import { usePreparedSearchIndexes } from './usePreparedSearchIndexes';
@@ -6,6 +7,7 @@ import { usePreparedSearchIndexes } from './usePreparedSearchIndexes';
 /** Components that stay mounted above every screen while an employee is signed in. */
 export function SessionOverlays(): ReactNode {
   usePreparedSearchIndexes();
+  useSubmittedDraftCleanup();
 
   return (
     <>

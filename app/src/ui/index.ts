@@ -5,6 +5,7 @@ export { Button } from './Button';
 export { CallButton } from './CallButton';
 export { Card, ListCard } from './Card';
 export { Chip, ChipGroup, type Option } from './Chip';
+export { DraftNotice } from './DraftNotice';
 export { DateField, TimeField } from './fields/DateField';
 export { ErrorText } from './fields/ErrorText';
 export { FieldFrame } from './fields/FieldFrame';

@@ -3,13 +3,14 @@ import { phoneSchema } from '@domkrat/core/common/fieldSchemas';
 import { formatPhone } from '@domkrat/core/common/phone';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { allowBlank, pickChangedFields } from '../../../common/formValues';
 import type { SchemaControl } from '../../../common/SchemaControl';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
+import type { DraftOffer } from '../../../drafts/useDraft';
+import { useFormDraft } from '../../../drafts/useFormDraft';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { createClientOperation, updateClientOperation } from '../services/clientOperations';
 
@@ -20,6 +21,7 @@ interface ClientForm {
   /** Generated in advance for a new client. */
   id: string;
   typedPhone: string;
+  draftOffer: DraftOffer | undefined;
   submitForm: () => Promise<void>;
 }
 
@@ -30,10 +32,9 @@ export function useClientForm(
 ): ClientForm {
   // The form keeps the row that it opened with, so a background sync changes nothing in it.
   const [client] = useState(latestClient);
-  const [id] = useState(() => client?.id ?? randomUUID());
   const navigation = useNavigation();
   const enqueueOperation = useEnqueueOperation();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, reset } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       name: client?.name ?? '',
@@ -45,7 +46,12 @@ export function useClientForm(
     },
   });
   const typedPhone = useWatch({ control, name: 'phone' });
-  const exitForm = useFormExit(formState.isDirty);
+  const draft = useFormDraft(
+    { control, reset },
+    { formName: 'client', record: client, schema: formSchema },
+  );
+  const id = client?.id ?? draft.id;
+  const exitForm = useFormExit(formState.isDirty, draft.clearDraft);
 
   function saveClient(fields: ClientFields): Promise<boolean> {
     if (!client) {
@@ -57,7 +63,7 @@ export function useClientForm(
     return enqueueOperation(updateClientOperation, {
       id,
       changed_fields: pickChangedFields(fields, client),
-      base_revision: client.revision,
+      base_revision: draft.baseRevision,
     });
   }
 
@@ -69,5 +75,5 @@ export function useClientForm(
     exitForm(client ? undefined : openNewClientCard),
   );
 
-  return { control, id, typedPhone, submitForm };
+  return { control, id, typedPhone, draftOffer: draft.offer, submitForm };
 }

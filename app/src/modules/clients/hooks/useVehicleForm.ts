@@ -2,7 +2,6 @@ import { normalizePlate } from '@domkrat/core/clients/plates';
 import { vehicleFieldsSchema, type Vehicle } from '@domkrat/core/clients/schemas';
 import { shortTextSchema } from '@domkrat/core/common/fieldSchemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -10,6 +9,8 @@ import { pickChangedFields } from '../../../common/formValues';
 import type { SchemaControl } from '../../../common/SchemaControl';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
+import type { DraftOffer } from '../../../drafts/useDraft';
+import { useFormDraft } from '../../../drafts/useFormDraft';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { splitCarName } from '../model/carNames';
 import { createVehicleOperation, updateVehicleOperation } from '../services/clientOperations';
@@ -29,6 +30,7 @@ interface VehicleForm {
   /** Generated in advance for a new vehicle. */
   id: string;
   typedPlate: string;
+  draftOffer: DraftOffer | undefined;
   submitForm: () => Promise<void>;
 }
 
@@ -36,9 +38,8 @@ interface VehicleForm {
 export function useVehicleForm(clientId: string, latestVehicle: Vehicle | undefined): VehicleForm {
   // Changes are measured from the row that the form opened with, not from a later sync.
   const [vehicle] = useState(latestVehicle);
-  const [id] = useState(() => vehicle?.id ?? randomUUID());
   const enqueueOperation = useEnqueueOperation();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, reset } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       plate: vehicle?.plate ?? '',
@@ -50,7 +51,12 @@ export function useVehicleForm(clientId: string, latestVehicle: Vehicle | undefi
     },
   });
   const typedPlate = useWatch({ control, name: 'plate' });
-  const exitForm = useFormExit(formState.isDirty);
+  const draft = useFormDraft(
+    { control, reset },
+    { formName: `vehicle:${clientId}`, record: vehicle, schema: formSchema },
+  );
+  const id = vehicle?.id ?? draft.id;
+  const exitForm = useFormExit(formState.isDirty, draft.clearDraft);
 
   function saveVehicle({
     plate,
@@ -69,11 +75,11 @@ export function useVehicleForm(clientId: string, latestVehicle: Vehicle | undefi
       id,
       // A plate sent without its format has the format detected again.
       changed_fields: changedFields.plate ? { ...changedFields, ...plateFields } : changedFields,
-      base_revision: vehicle.revision,
+      base_revision: draft.baseRevision,
     });
   }
 
   const submitForm = useFormSubmit(handleSubmit, saveVehicle, () => exitForm());
 
-  return { control, id, typedPlate, submitForm };
+  return { control, id, typedPlate, draftOffer: draft.offer, submitForm };
 }

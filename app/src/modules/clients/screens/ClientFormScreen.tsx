@@ -6,6 +6,7 @@ import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
 import {
   Button,
+  DraftNotice,
   FormChipField,
   FormTextField,
   MissingRecordScreen,
@@ -26,7 +27,7 @@ function ClientForm({
   client: Client | undefined;
   phone: string | null | undefined;
 }): ReactNode {
-  const { control, id, typedPhone, submitForm } = useClientForm(client, phone);
+  const { control, id, typedPhone, draftOffer, submitForm } = useClientForm(client, phone);
   const navigation = useNavigation();
 
   return (
@@ -35,6 +36,7 @@ function ClientForm({
       footer={<Button label="Сохранить" size="large" onPress={submitForm} />}
     >
       <ScrollContent isRefreshable={false}>
+        <DraftNotice offer={draftOffer} />
         <FormTextField control={control} name="name" label="Фамилия и имя" autoCapitalize="words" />
         <FormTextField control={control} name="phone" label="Телефон" inputMode="tel" />
         <DuplicatePhoneNotice

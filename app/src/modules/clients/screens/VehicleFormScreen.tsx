@@ -5,6 +5,7 @@ import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
 import {
   Button,
+  DraftNotice,
   FormNumberField,
   FormSwitchField,
   FormTextField,
@@ -25,7 +26,7 @@ function VehicleForm({
   vehicle: Vehicle | undefined;
 }): ReactNode {
   const navigation = useNavigation();
-  const { control, id, typedPlate, submitForm } = useVehicleForm(clientId, vehicle);
+  const { control, id, typedPlate, draftOffer, submitForm } = useVehicleForm(clientId, vehicle);
 
   return (
     <StackScreen
@@ -33,6 +34,7 @@ function VehicleForm({
       footer={<Button label="Сохранить" size="large" onPress={submitForm} />}
     >
       <ScrollContent isRefreshable={false}>
+        <DraftNotice offer={draftOffer} />
         <FormTextField
           control={control}
           name="plate"

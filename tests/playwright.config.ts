@@ -8,6 +8,7 @@ export default defineConfig({
   globalSetup: './e2e/support/servePreview.ts',
   // Each worker runs a server, and PostgreSQL allows 100 connections by default.
   workers: Math.min(3, availableParallelism()),
+  fullyParallel: true,
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: true,
@@ -17,6 +18,8 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     isMobile: true,
+    // Reanimated then opens and closes sheets in one frame.
+    contextOptions: { reducedMotion: 'reduce' },
     locale: 'ru-RU',
     // Differs from the shop's zone, so a time shown in the phone's zone fails a test.
     timezoneId: 'Asia/Vladivostok',

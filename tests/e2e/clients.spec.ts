@@ -31,7 +31,7 @@ test('a form keeps its typed text and sends only that field when another device 
   await fillField(page, 'Заметка', 'Звонить вечером');
 
   const syncResponse = page.waitForResponse(/\/sync/);
-  await admin.patch(`/clients/${client.id}`, { address: 'ул. Репина, 5' });
+  await requireData(admin.patch(`/clients/${client.id}`, { address: 'ул. Репина, 5' }));
   await syncResponse;
   await tapButton(page, 'Сохранить');
 

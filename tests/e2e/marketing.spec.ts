@@ -8,6 +8,7 @@ import { createMessagingOrganisation } from '../support/messageFixtures';
 import { createTestOrder, getOrder } from '../support/orderFixtures';
 import { payTestOrder } from '../support/paymentFixtures';
 import { openTestShift } from '../support/shiftFixtures';
+import { requireData } from '../support/testClient';
 import { fillField, getButton, getSheet, getVisibleText, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -40,7 +41,9 @@ test("a declined recommendation is offered in the vehicle's next order", async (
   await openTestShift(admin);
   const order = await createTestOrder(admin);
   const recommendation = await createTestRecommendation(admin, order);
-  await admin.post(`/recommendations/${recommendation.id}/answer`, { answer: 'declined' });
+  await requireData(
+    admin.post(`/recommendations/${recommendation.id}/answer`, { answer: 'declined' }),
+  );
   await payTestOrder(admin, order, { hand_over: true });
   const nextOrder = await createTestOrder(admin, {
     client_id: order.client_id,
@@ -82,7 +85,7 @@ test('a review from another source changes the average', async ({
   organisation: { admin },
   openApp,
 }) => {
-  await admin.post('/reviews', { rating: 4, source: 'yandex' });
+  await requireData(admin.post('/reviews', { rating: 4, source: 'yandex' }));
   const page = await openApp(admin, '/reviews');
 
   await tapButton(page, 'Добавить отзыв');

@@ -7,6 +7,7 @@ import {
 } from '../support/messageFixtures';
 import { createTestOrder, getOrder } from '../support/orderFixtures';
 import { openTestShift } from '../support/shiftFixtures';
+import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { fillField, getButton, getSheet, getVisibleText, tapButton } from './support/actions';
 import { dragCardRight, getCard } from './support/boardActions';
@@ -78,7 +79,7 @@ test("a failed message opens as an SMS on the employee's phone", async ({
 }) => {
   server.emulators.messengers.getMessengers(orgId).whatsapp.account.mode = 'recipient_unavailable';
   const order = await createReadyOrder(admin);
-  await admin.post(`/orders/${order.id}/notify-ready`);
+  await requireData(admin.post(`/orders/${order.id}/notify-ready`));
   const page = await openApp(admin, `/client/${order.client_id}`);
   await tapButton(page, /Автомобиль готов.*Не отправлено/);
   const openedUrl = page.waitForEvent('console', (entry) => entry.text().startsWith('Opened URL'));

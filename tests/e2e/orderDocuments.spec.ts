@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createTestOrder } from '../support/orderFixtures';
 import { readPdf } from '../support/readPdf';
+import { requireData } from '../support/testClient';
 import { getButton, getVisibleText, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
@@ -15,7 +16,7 @@ test('one tap produces the work order PDF while the API is unreachable', async (
   // Only the API is blocked: the preview's stand-in for the phone's PDF printer is a local server.
   await page.route(`${server.apiUrl}/**`, (route) => route.abort());
   // A write ends the long poll that is already open.
-  await admin.post('/clients', { name: 'Орлова Мария' });
+  await requireData(admin.post('/clients', { name: 'Орлова Мария' }));
   await getVisibleText(page, 'Нет связи').waitFor();
 
   const [download] = await Promise.all([page.waitForEvent('download'), tapButton(page, 'Наряд')]);

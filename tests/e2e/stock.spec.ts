@@ -112,7 +112,7 @@ test('the item form keeps an unsaved price through a sync and sends only that fi
   await tapButton(page, 'Изменить товар');
   await fillField(page, 'Цена', '700');
 
-  await director.patch(`/items/${item.id}`, { storage_location: 'Стеллаж 2' });
+  await requireData(director.patch(`/items/${item.id}`, { storage_location: 'Стеллаж 2' }));
   await page.getByText('Стеллаж 2').waitFor({ state: 'attached' });
   await tapButton(page, 'Сохранить');
 

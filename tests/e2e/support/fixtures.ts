@@ -1,6 +1,9 @@
 import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
-import { signIn } from '../../support/testClient';
-import { createTestOrganisation, type TestOrganisation } from '../../support/testOrganisation';
+import {
+  createTestOrganisation,
+  createTestSession,
+  type TestOrganisation,
+} from '../../support/testOrganisation';
 import { startTestServer, type TestServer } from '../../support/testServer';
 
 interface Fixtures {
@@ -14,11 +17,20 @@ interface Fixtures {
   ) => Promise<Page>;
 }
 
-export const test = baseTest.extend<Fixtures>({
-  async server({}, use) {
-    const server = await startTestServer();
-    await use(server);
-    await server.stop();
+export const test = baseTest.extend<Fixtures, { workerServer: TestServer }>({
+  workerServer: [
+    async ({}, use) => {
+      const server = await startTestServer();
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker' },
+  ],
+
+  // The tests of a worker run one at a time in separate organisations, so they share only the clock.
+  async server({ workerServer }, use) {
+    workerServer.clock.setTime(new Date());
+    await use(workerServer);
   },
 
   async organisation({ server }, use) {
@@ -31,7 +43,7 @@ export const test = baseTest.extend<Fixtures>({
     const uncaughtErrors = [];
 
     await use(async (employee, path = '/', options = {}) => {
-      const tokens = employee && (await signIn(server, employee.login)).tokens;
+      const tokens = employee && (await createTestSession(server, employee.login)).tokens;
       const localStorage = [
         { name: 'apiUrl', value: server.apiUrl },
         { name: 'controlUrl', value: server.controlUrl },

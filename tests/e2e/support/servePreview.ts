@@ -1,8 +1,6 @@
-import { once } from 'node:events';
-import path from 'node:path';
-import { DEV_DIRECTORY, spawnExpoCli } from '@domkrat/dev/expoCli';
 import { startLoopbackServer } from '@domkrat/dev/loopbackServer';
 import express from 'express';
+import { buildPreview } from './buildPreview';
 
 /** Builds and serves the preview, unless PREVIEW_URL names one that is already running. */
 export default async function servePreview() {
@@ -10,15 +8,7 @@ export default async function servePreview() {
     return undefined;
   }
 
-  const [exitCode] = await once(
-    spawnExpoCli(['export', '--platform', 'web', '--no-minify']),
-    'exit',
-  );
-  if (exitCode !== 0) {
-    throw new Error(`expo export failed with exit code ${exitCode}`);
-  }
-
-  const outputDirectory = path.join(DEV_DIRECTORY, 'dist');
+  const outputDirectory = await buildPreview();
   const server = await startLoopbackServer(
     express().use(express.static(outputDirectory), (_request, response) =>
       response.sendFile('index.html', { root: outputDirectory }),

@@ -71,6 +71,8 @@ for (const platform of ['android', 'ios']) {
   runReactNativeCommand('bundle', {
     platform,
     dev: 'false',
+    // Gradle and Xcode also skip minification, because Hermes compiles the bundle.
+    minify: 'false',
     'entry-file': 'index.js',
     'bundle-output': bundlePath,
     'sourcemap-output': `${bundlePath}.map`,

@@ -9,6 +9,7 @@ import globals from 'globals';
 import tseslint from 'typescript-eslint';
 import { appLayers } from './app/layers.mjs';
 import { serverLayers } from './server/layers.mjs';
+import { tableOwners } from './server/tableOwners.mjs';
 
 const sourceFiles = ['{app,core,server}/src/**/*.{ts,tsx}', 'dev/{server,preview}/**/*.{ts,tsx}'];
 const testFiles = ['**/*.test.{ts,tsx}'];
@@ -66,6 +67,29 @@ function enforceLayers(workspace, layerByModule, compositionPaths) {
       },
     },
   ];
+}
+
+/** Lets the server module `moduleName` write only the tables that it owns. */
+function restrictTableWrites(moduleName) {
+  const ownedTables = Object.keys(tableOwners).filter((table) => tableOwners[table] === moduleName);
+  const ownedTablePattern = `/^(${ownedTables.join('|')})$/`;
+  const message = `server/tableOwners.mjs does not assign this table to ${moduleName}.`;
+
+  const drizzleCall =
+    'CallExpression[callee.property.name=/^(insert|update|delete)$/]' +
+    ':matches([callee.object.name=database], [callee.object.property.name=database])';
+  const batchCall = 'CallExpression[callee.name=/^(insert|update|patch)Rows$/]';
+
+  return {
+    files: [`server/src/modules/${moduleName}/**/*.ts`],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        { selector: `${drizzleCall}[arguments.0.name!=${ownedTablePattern}]`, message },
+        { selector: `${batchCall}[arguments.1.name!=${ownedTablePattern}]`, message },
+      ],
+    },
+  };
 }
 
 export default defineConfig(
@@ -181,5 +205,6 @@ export default defineConfig(
     'moduleRegistry.ts',
     'productionDependencies.ts',
   ]),
+  Object.keys(serverLayers).map(restrictTableWrites),
   enforceLayers('app', appLayers, ['App.tsx', 'root']),
 );

@@ -114,7 +114,11 @@ describe('job runner', () => {
     await lockClient.connect();
     onTestFinished(() => lockClient.end());
 
-    await lockClient.query('begin; lock table graphile_worker.jobs in share mode');
+    // The row lock blocks the statement that completes the job.
+    await lockClient.query('begin');
+    await lockClient.query('select from graphile_worker.jobs where queue_name = $1 for update', [
+      jobName,
+    ]);
     runner.finishJobs();
     await expect.poll(terminateBlockedCompletions).toBe(1);
     await lockClient.query('commit');

@@ -19,14 +19,6 @@ export function matchAny(column: AnyPgColumn, values: readonly string[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }
 
-/**
- * `matchAny` for a prepared query, whose placeholder `ids` holds UUIDs. The subquery hides their
- * count from PostgreSQL, which would otherwise plan the statement again for every short list.
- */
-export function matchIdsPlaceholder(column: AnyPgColumn): SQL {
-  return sql`${column} = any(array(select unnest(${sql.placeholder('ids')}::uuid[])))`;
-}
-
 export function matchRows(
   context: TenantScope,
   table: TenantKeyColumns,

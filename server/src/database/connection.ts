@@ -46,8 +46,6 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
     connectionString: databaseUrl,
     application_name: 'domkrat',
     max: 20,
-    // Lets `awaitStatements` send several statements in one round trip.
-    pipeline: true,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 60_000,
     keepAlive: true,
@@ -60,9 +58,9 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
   return openPool(options, logger);
 }
 
-/** Opens a separate pool with the connection settings of `pool`, without pipelining. */
+/** Opens a separate pool with the connection settings of `pool`. */
 export function clonePool(pool: Pool, maxConnectionCount: number, logger: Logger): Pool {
-  return openPool({ ...pool.options, max: maxConnectionCount, pipeline: false }, logger);
+  return openPool({ ...pool.options, max: maxConnectionCount }, logger);
 }
 
 export async function runTransaction<Result>(

@@ -42,8 +42,7 @@ export async function openDedicatedConnection(
   }
 
   async function connectClient(): Promise<void> {
-    // With pipelining, `end` would wait for a statement that hangs.
-    client = new Client({ ...pool.options, pipeline: false });
+    client = new Client(pool.options);
     client.on('error', logFailure);
 
     try {

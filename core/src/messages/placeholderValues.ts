@@ -17,7 +17,7 @@ interface MessageSubject {
   organisation: Pick<Organisation, 'name' | 'phone' | 'address'>;
   client: Pick<Client, 'name'>;
   order?: OrderBalance & { number: number | null };
-  vehicle?: Pick<Vehicle, 'make' | 'model' | 'plate'>;
+  vehicle?: Pick<Vehicle, 'make' | 'model' | 'plate'> | null;
 }
 
 /** `amount` is the order's amount due. */
@@ -32,7 +32,7 @@ export function buildPlaceholderValues({
     shop: organisation.name,
     shop_phone: organisation.phone ? formatPhone(organisation.phone) : undefined,
     shop_address: organisation.address,
-    vehicle: vehicle && compact([vehicle.make, vehicle.model, vehicle.plate]).join(' '),
+    vehicle: vehicle ? compact([vehicle.make, vehicle.model, vehicle.plate]).join(' ') : undefined,
     order_number: order?.number?.toString(),
     amount: order && formatMoney(Math.max(0, calculateAmountDue(order))),
   };

@@ -8,6 +8,7 @@ export const orderContract = {
     'handover_required',
     'order_client_locked',
     'order_has_payments',
+    'order_has_no_client',
     'vehicle_client_mismatch',
     'too_many_lines',
     'too_many_order_photos',

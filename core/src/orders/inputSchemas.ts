@@ -87,7 +87,7 @@ export const orderFieldsSchema = z.object({
 export const createOrderSchema = orderFieldsSchema.partial().extend({
   id: idSchema.optional(),
   client_id: idSchema,
-  vehicle_id: idSchema,
+  vehicle_id: idSchema.nullish(),
   status: z.enum(['draft', 'open']).optional(),
   lines: z.array(newLineSchema).optional(),
   ...editTimeShape,

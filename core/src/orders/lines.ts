@@ -29,6 +29,7 @@ export function buildLine(
     unit: input.unit ?? source?.unit ?? 'piece',
     sku: source?.sku ?? '',
     manufacturer: source?.manufacturer ?? '',
+    discount_amount: 0,
     total: calculateLineTotal(pricedLine),
     mechanic_id: input.mechanic_id ?? null,
     is_client_part: input.is_client_part ?? false,

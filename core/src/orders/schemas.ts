@@ -2,9 +2,14 @@ import { z } from 'zod';
 import { UNITS } from '../common/quantity';
 import { fiscalDocumentSummarySchema } from '../fiscal/schemas';
 import { instalmentPlanSchema, paymentSchema } from '../payments/schemas';
+import { damageMarkSchema } from './damageMarks';
+import { handoverSnapshotSchema } from './handoverSnapshot';
 
 export const ORDER_STATUSES = ['draft', 'open', 'ready', 'closed', 'cancelled'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
+
+export const ORDER_KINDS = ['repair', 'counter_sale', 'warranty', 'imported'] as const;
+export type OrderKind = (typeof ORDER_KINDS)[number];
 
 export const LINE_KINDS = ['service', 'goods'] as const;
 export type LineKind = (typeof LINE_KINDS)[number];
@@ -23,6 +28,8 @@ export const orderLineSchema = z
     qty: z.number(),
     price: z.number(),
     discount_pct: z.number(),
+    /** The line's share of a "round to" discount, subtracted after `discount_pct`. */
+    discount_amount: z.number(),
     total: z.number(),
     /** Unit cost. Omitted without `cost.view`. */
     cost: z.number().optional(),
@@ -38,8 +45,10 @@ export const workOrderSchema = z
     id: z.string(),
     /** Null only in the app, until the server has received the order. */
     number: z.number().nullable(),
-    client_id: z.string(),
-    vehicle_id: z.string(),
+    kind: z.enum(ORDER_KINDS),
+    /** Null only for a counter sale. */
+    client_id: z.string().nullable(),
+    vehicle_id: z.string().nullable(),
     column_id: z.string().nullable(),
     status: z.enum(ORDER_STATUSES),
     total: z.number(),
@@ -49,16 +58,29 @@ export const workOrderSchema = z
     /** The settlement receipt value of the lines returned after handover. */
     returned_amount: z.number(),
     amount_due: z.number(),
+    service_discount_pct: z.number(),
+    goods_discount_pct: z.number(),
     notes: z.string(),
     complaint: z.string(),
     visible_damage: z.string(),
+    damage_marks: z.array(damageMarkSchema),
     mileage: z.number().nullable(),
+    /** The vehicle's mileage before `mileage` replaced it. */
+    previous_mileage: z.number().nullable(),
     promised_at: z.string().nullable(),
     photos: z.array(z.string()),
     cancellation_reason: z.string().nullable(),
+    /** The order whose work a warranty order redoes. */
+    original_order_id: z.string().nullable(),
+    is_mechanic_fault: z.boolean(),
+    /** The employee who took the vehicle in. */
+    advisor_id: z.string().nullable(),
     created_by: z.string(),
     created_at: z.string(),
+    /** When the order became `open`. */
+    accepted_at: z.string().nullable(),
     closed_at: z.string().nullable(),
+    handover_snapshot: handoverSnapshotSchema.nullable(),
     revision: z.number(),
     lines: z.array(orderLineSchema),
     payments: z.array(paymentSchema),
@@ -83,6 +105,7 @@ export const orderSummarySchema = workOrderSchema
   .pick({
     id: true,
     number: true,
+    kind: true,
     client_id: true,
     vehicle_id: true,
     column_id: true,
@@ -92,6 +115,7 @@ export const orderSummarySchema = workOrderSchema
     complaint: true,
     mileage: true,
     created_at: true,
+    accepted_at: true,
   })
   .extend({
     lines: z.array(orderLineSummarySchema),

@@ -6,6 +6,7 @@ export interface PricedLine {
   qty: number;
   price: number;
   discount_pct: number;
+  discount_amount?: number;
 }
 
 export interface OrderBalance {
@@ -15,10 +16,17 @@ export interface OrderBalance {
   returned_amount: number;
 }
 
-/** Returns qty × price less the discount, rounded half up to a kopeck. */
-export function calculateLineTotal({ qty, price, discount_pct }: PricedLine): number {
+/** Returns qty × price less `discount_pct`, rounded half up to a kopeck, less `discount_amount`. */
+export function calculateLineTotal({
+  qty,
+  price,
+  discount_pct,
+  discount_amount = 0,
+}: PricedLine): number {
   const chargedPercent = new Big(100).minus(discount_pct);
-  return roundToKopecks(new Big(price).times(qty).times(chargedPercent).times('0.01'));
+  return (
+    roundToKopecks(new Big(price).times(qty).times(chargedPercent).times('0.01')) - discount_amount
+  );
 }
 
 export function calculateOrderTotal(lines: readonly PricedLine[]): number {

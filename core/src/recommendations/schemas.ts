@@ -39,7 +39,7 @@ export const recommendationSchema = z
   .object({
     id: z.string(),
     order_id: z.string(),
-    vehicle_id: z.string(),
+    vehicle_id: z.string().nullable(),
     offer: offerSchema,
     /** The explanation that the client reads. */
     comment: z.string(),

@@ -1,7 +1,9 @@
 import { UNITS } from '@domkrat/core/common/quantity';
-import { LINE_KINDS, ORDER_STATUSES } from '@domkrat/core/orders/schemas';
+import type { DamageMark } from '@domkrat/core/orders/damageMarks';
+import type { HandoverSnapshot } from '@domkrat/core/orders/handoverSnapshot';
+import { LINE_KINDS, ORDER_KINDS, ORDER_STATUSES } from '@domkrat/core/orders/schemas';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { defineCheck, defineEnumCheck, defineNonNegativeCheck } from '../checks';
 import {
   defineForeignKey,
@@ -28,8 +30,10 @@ export const workOrders = pgTable(
     ...syncColumns,
     ...mergeColumns,
     number: integer().notNull(),
-    client_id: uuid().notNull(),
-    vehicle_id: uuid().notNull(),
+    kind: text({ enum: ORDER_KINDS }).notNull().default('repair'),
+    /** Null only for a counter sale. */
+    client_id: uuid(),
+    vehicle_id: uuid(),
     /** Null for a draft or a cancelled order. */
     column_id: uuid(),
     status: text({ enum: ORDER_STATUSES }).notNull(),
@@ -38,28 +42,44 @@ export const workOrders = pgTable(
     points_spent: integer().notNull().default(0),
     points_earned: integer().notNull().default(0),
     returned_amount: kopecks().notNull().default(0),
+    service_discount_pct: percent().notNull().default(0),
+    goods_discount_pct: percent().notNull().default(0),
     notes: text().notNull().default(''),
     complaint: text().notNull().default(''),
     visible_damage: text().notNull().default(''),
+    damage_marks: jsonb().$type<DamageMark[]>().notNull().default([]),
     mileage: integer(),
+    previous_mileage: integer(),
     promised_at: instant(),
     photos: text().array().notNull().default([]),
     cancellation_reason: text(),
+    original_order_id: uuid(),
+    is_mechanic_fault: boolean().notNull().default(false),
+    advisor_id: uuid(),
     created_by: uuid().notNull(),
     created_at: instant().notNull(),
+    accepted_at: instant(),
     /** The time of the handover or the cancellation. */
     closed_at: instant(),
+    handover_snapshot: jsonb().$type<HandoverSnapshot>(),
   },
   (table) => [
     definePrimaryKey(table),
     defineForeignKey(table, table.client_id, clients),
     defineForeignKey(table, table.vehicle_id, vehicles),
     defineForeignKey(table, table.column_id, boardColumns),
+    defineForeignKey(table, table.advisor_id, employees),
+    defineForeignKey(table, table.original_order_id, table),
     unique().on(table.org_id, table.number),
     index().on(table.org_id, table.status, table.closed_at),
     index().on(table.org_id, table.client_id),
     index().on(table.org_id, table.vehicle_id),
     index().on(table.org_id, table.column_id),
+    index()
+      .on(table.org_id, table.original_order_id)
+      .where(sql`original_order_id is not null`),
+    defineEnumCheck(table.kind, ORDER_KINDS),
+    defineCheck(table.client_id, sql`client_id is not null or kind = 'counter_sale'`),
     defineEnumCheck(table.status, ORDER_STATUSES),
     defineNonNegativeCheck(table.total),
   ],
@@ -83,6 +103,7 @@ export const orderLines = pgTable(
     qty: quantity().notNull(),
     price: kopecks().notNull(),
     discount_pct: percent().notNull(),
+    discount_amount: kopecks().notNull().default(0),
     total: kopecks().notNull(),
     cost: kopecks().notNull(),
     mechanic_id: uuid(),
@@ -99,6 +120,7 @@ export const orderLines = pgTable(
     defineEnumCheck(table.kind, LINE_KINDS),
     defineNonNegativeCheck(table.qty),
     defineNonNegativeCheck(table.price),
+    defineNonNegativeCheck(table.discount_amount),
     defineNonNegativeCheck(table.total),
     defineNonNegativeCheck(table.cost),
     defineCheck(table.returned_qty, sql`returned_qty between 0 and qty`),

@@ -120,7 +120,7 @@ export const saleEntries = pgTable(
     /** The local date of the handover or the refund. */
     date: date().notNull(),
     order_id: uuid().notNull(),
-    client_id: uuid().notNull(),
+    client_id: uuid(),
     line_id: uuid().notNull(),
     kind: text({ enum: LINE_KINDS }).notNull(),
     item_id: uuid(),

@@ -22,7 +22,7 @@ export const recommendations = pgTable(
     ...sequenceColumns,
     order_id: uuid().notNull(),
     /** Always the order's vehicle. Phones need it after the order has left their cache. */
-    vehicle_id: uuid().notNull(),
+    vehicle_id: uuid(),
     /** One value, so that a merge never combines the name of one edit with the price of another. */
     offer: jsonb().$type<Offer>().notNull(),
     comment: text().notNull().default(''),

@@ -2,6 +2,7 @@ import { ratingSchema, reviewTextSchema } from '@domkrat/core/marketing/schemas'
 import { ANSWERS } from '@domkrat/core/recommendations/schemas';
 import { z } from 'zod';
 import type { TenantWriteContext } from '../../context';
+import { requireClientId } from '../../database/requireClientId';
 import type { WorkOrderRow } from '../../database/schema/orders';
 import { NotFoundError } from '../../errors';
 import { updateClient } from '../clients/clientWrites';
@@ -45,7 +46,7 @@ export async function saveClientConsent(
   order: WorkOrderRow,
   { consent }: z.output<typeof consentFormSchema>,
 ): Promise<void> {
-  const client = await getClient(context, order.client_id);
+  const client = await getClient(context, requireClientId(order));
   const isGiven = consent === 'given';
   if (isGiven === (client.marketing_consent_at !== null)) {
     return;

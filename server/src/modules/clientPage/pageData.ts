@@ -2,6 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { intersection } from 'es-toolkit';
 import type { TenantContext } from '../../context';
 import { matchRows } from '../../database/conditions';
+import { requireClientId } from '../../database/requireClientId';
 import type { VehicleRow } from '../../database/schema/clients';
 import type { ReviewRow } from '../../database/schema/marketing';
 import { mediaFiles } from '../../database/schema/media';
@@ -19,7 +20,7 @@ export type PageLine = Omit<OrderLineRow, 'cost' | 'mechanic_id'>;
 export type PageRecommendation = RecommendationRow & { offerToken: string };
 
 export interface PageData extends LinkedOrder {
-  vehicle: VehicleRow;
+  vehicle: VehicleRow | null;
   hasMarketingConsent: boolean;
   lines: PageLine[];
   recommendations: PageRecommendation[];
@@ -46,8 +47,8 @@ export async function listUploadedPhotoIds(
 
 export async function loadPageData(link: LinkedOrder): Promise<PageData> {
   const { context, order } = link;
-  const client = await getClient(context, order.client_id);
-  const vehicle = await getVehicle(context, order.vehicle_id);
+  const client = await getClient(context, requireClientId(order));
+  const vehicle = order.vehicle_id ? await getVehicle(context, order.vehicle_id) : null;
   const lines = await listOrderLineRows(context, order.id);
   const recommendations = await listOrderRecommendations(context, order.id);
   const review = order.status === 'closed' ? await findOrderReview(context, order.id) : undefined;

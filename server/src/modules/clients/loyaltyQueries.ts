@@ -38,6 +38,10 @@ export async function getOrderEarnPercent(
   context: TenantContext,
   order: WorkOrderRow,
 ): Promise<number> {
+  if (order.client_id === null) {
+    return 0;
+  }
+
   const [entry] = await context.database
     .select({ earn_pct: loyaltyEntries.earn_pct })
     .from(loyaltyEntries)

@@ -5,7 +5,7 @@ import { loyaltyEntries } from '../../database/schema/payments';
 import { addLoyaltyPoints } from './clientWrites';
 
 interface NewLoyaltyEntry {
-  client_id: string;
+  client_id: string | null;
   order_id: string;
   kind: LoyaltyEntryKind;
   /** Signed: negative when the balance decreases. */
@@ -13,14 +13,14 @@ interface NewLoyaltyEntry {
   earn_pct?: number;
 }
 
-/** The only writer of `loyalty_entries` and `loyalty_points`. It skips an entry of 0 points. */
+/** The only writer of `loyalty_entries` and `loyalty_points`. It skips an entry without points or a client. */
 export async function recordLoyaltyEntries(
   context: TenantWriteContext,
   entries: readonly NewLoyaltyEntry[],
 ): Promise<void> {
-  const rows = entries
-    .filter((entry) => entry.points !== 0)
-    .map((entry) => ({ ...entry, created_at: context.now }));
+  const rows = entries.flatMap(({ client_id, ...entry }) =>
+    client_id && entry.points !== 0 ? [{ ...entry, client_id, created_at: context.now }] : [],
+  );
 
   await insertRows(context, loyaltyEntries, rows);
   for (const { client_id, points } of rows) {

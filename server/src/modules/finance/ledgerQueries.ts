@@ -3,7 +3,7 @@ import type { DateRange } from '@domkrat/core/finance/dateRanges';
 import { isMoneyMethod } from '@domkrat/core/payments/methods';
 import { PAYMENT_METHODS } from '@domkrat/core/payments/schemas';
 import { PAYOUT_TYPES } from '@domkrat/core/payroll/payEntries';
-import { and, between, eq, getTableColumns, gte, inArray, lt, ne } from 'drizzle-orm';
+import { and, between, eq, getTableColumns, gte, inArray, lt, ne, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { TenantContext } from '../../context';
 import { matchReference, matchTenant } from '../../database/conditions';
@@ -44,12 +44,12 @@ export function listClientPayments(
     .select({
       ...pick(payments, CLIENT_PAYMENT_COLUMN_NAMES),
       order_number: workOrders.number,
-      client_name: clients.name,
+      client_name: sql<string>`coalesce(${clients.name}, 'Без клиента')`,
       receipt_ref: fiscalDocuments.receipt_ref,
     })
     .from(payments)
     .innerJoin(workOrders, matchReference(payments, payments.order_id, workOrders))
-    .innerJoin(clients, matchReference(workOrders, workOrders.client_id, clients))
+    .leftJoin(clients, matchReference(workOrders, workOrders.client_id, clients))
     .innerJoin(
       fiscalDocuments,
       matchReference(payments, payments.fiscal_document_id, fiscalDocuments),

@@ -1,5 +1,6 @@
 import { addMilliseconds, MINUTE_MS } from '@domkrat/core/common/localTime';
 import type { WriteContext } from '../../context';
+import { requireClientId } from '../../database/requireClientId';
 import { getRowById } from '../../database/rowsById';
 import { workOrders } from '../../database/schema/orders';
 import { ConflictError } from '../../errors';
@@ -27,7 +28,7 @@ export async function notifyCarReady(context: WriteContext, orderId: string): Pr
   });
   return queueMessage(context, {
     template: 'car_ready',
-    client_id: order.client_id,
+    client_id: requireClientId(order),
     order_id: orderId,
   });
 }

@@ -9,6 +9,7 @@ import { and, desc, eq, inArray, ne } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchRows, matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
+import { requireClientId } from '../../database/requireClientId';
 import { getRowById } from '../../database/rowsById';
 import { messageLogs, messageTemplates, type MessageLogRow } from '../../database/schema/messages';
 
@@ -74,7 +75,7 @@ export async function listMessages(
 /** Returns the newest `queued` or `sent` message of `template` to the order's current client. */
 export async function findLastOrderMessage(
   context: TenantContext,
-  order: { id: string; client_id: string },
+  order: { id: string; client_id: string | null },
   template: TemplateName,
 ): Promise<Pick<MessageLog, 'id' | 'at'> | undefined> {
   const [message] = await context.database
@@ -84,7 +85,7 @@ export async function findLastOrderMessage(
       and(
         matchTenant(context, messageLogs),
         eq(messageLogs.order_id, order.id),
-        eq(messageLogs.client_id, order.client_id),
+        eq(messageLogs.client_id, requireClientId(order)),
         eq(messageLogs.template, template),
         ne(messageLogs.status, 'failed'),
       ),

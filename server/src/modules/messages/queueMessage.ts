@@ -34,7 +34,7 @@ export interface NewMessage {
 
 interface OrderWithVehicle {
   order: WorkOrderRow;
-  vehicle: VehicleRow;
+  vehicle: VehicleRow | null;
 }
 
 interface MessageSources {
@@ -57,7 +57,7 @@ async function listOrdersWithVehicles(
   return context.database
     .select({ order: workOrders, vehicle: vehicles })
     .from(workOrders)
-    .innerJoin(vehicles, matchReference(workOrders, workOrders.vehicle_id, vehicles))
+    .leftJoin(vehicles, matchReference(workOrders, workOrders.vehicle_id, vehicles))
     .where(matchRows(context, workOrders, orderIds));
 }
 

@@ -1,6 +1,7 @@
 import { buildInstalmentValues } from '@domkrat/core/messages/placeholderValues';
 import { getNextReminderDate } from '@domkrat/core/messages/sendingRules';
 import { getToday, type WriteContext } from '../../context';
+import { requireClientId } from '../../database/requireClientId';
 import { getRowById } from '../../database/rowsById';
 import { workOrders } from '../../database/schema/orders';
 import { ConflictError } from '../../errors';
@@ -41,7 +42,7 @@ export async function remindAboutInstalment(
   });
   return queueMessage(context, {
     template: 'instalment_reminder',
-    client_id: order.client_id,
+    client_id: requireClientId(order),
     order_id: orderId,
     values: buildInstalmentValues(plan, today),
   });

@@ -8,6 +8,7 @@ import {
 import { selectAssigneeId } from '@domkrat/core/recommendations/selectAssigneeId';
 import { compact, isEqual } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
+import { requireClientId } from '../../database/requireClientId';
 import { findRowById } from '../../database/rowsById';
 import { employees } from '../../database/schema/employees';
 import type { OrderLineRow, WorkOrderRow } from '../../database/schema/orders';
@@ -73,7 +74,7 @@ export async function answerRecommendation(
 
   const order = await getOrderRow(context, recommendation.order_id);
   const lines = await listOrderLineRows(context, order.id);
-  const client = await getClient(context, order.client_id);
+  const client = await getClient(context, requireClientId(order));
   const offer = answer === 'approved' ? seenOffer : recommendation.offer;
 
   if (answer === 'approved') {

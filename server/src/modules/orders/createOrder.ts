@@ -4,6 +4,7 @@ import { calculateOrderTotal } from '@domkrat/core/orders/totals';
 import type { WriteContext } from '../../context';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { getSystemColumnId } from '../board/queries';
+import { getClient } from '../clients/queries';
 import { insertLines } from './lineWrites';
 import { buildNewLines } from './newLines';
 import { assertLineCount, assertOrderTotal, assertClientOwnsVehicle } from './orderChecks';
@@ -15,6 +16,7 @@ export async function createOrder(context: WriteContext, input: CreateOrderInput
   const {
     id = randomUUID(),
     status = 'open',
+    vehicle_id = null,
     mileage = null,
     lines: lineInputs = [],
     edited_at: editedAt,
@@ -22,20 +24,25 @@ export async function createOrder(context: WriteContext, input: CreateOrderInput
   } = input;
 
   assertLineCount(lineInputs.length);
-  await assertClientOwnsVehicle(context, fields);
+  const client = await getClient(context, fields.client_id);
+  await assertClientOwnsVehicle(context, client, vehicle_id);
   const lines = await buildNewLines(context, id, lineInputs);
   const total = calculateOrderTotal(lines);
   assertOrderTotal(total);
 
+  const createdAt = resolveEditTime(context, editedAt);
   const order = {
     ...fields,
     id,
     status,
     total,
+    vehicle_id,
     mileage,
     column_id: status === 'open' ? await getSystemColumnId(context, 'intake') : null,
     created_by: context.employee.id,
-    created_at: resolveEditTime(context, editedAt),
+    created_at: createdAt,
+    accepted_at: status === 'open' ? createdAt : null,
+    advisor_id: status === 'open' ? context.employee.id : null,
   };
   const number = await insertOrder(context, order);
   context.auditEvents.push({

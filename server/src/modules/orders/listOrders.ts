@@ -13,6 +13,7 @@ const summaryColumns = {
   ...pick(getTableColumns(workOrders), [
     'id',
     'number',
+    'kind',
     'client_id',
     'vehicle_id',
     'column_id',
@@ -24,6 +25,7 @@ const summaryColumns = {
     'complaint',
     'mileage',
     'created_at',
+    'accepted_at',
   ]),
   lines: sql<OrderSummary['lines']>`(
     select coalesce(json_agg(line order by line.sequence), '[]')

@@ -2,9 +2,10 @@ import { MAX_AMOUNT } from '@domkrat/core/common/money';
 import { MAX_LINE_COUNT } from '@domkrat/core/orders/inputSchemas';
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import type { TenantContext } from '../../context';
+import type { ClientRow } from '../../database/schema/clients';
 import type { WorkOrderRow } from '../../database/schema/orders';
 import { ConflictError, ValidationError } from '../../errors';
-import { getClient, getVehicle } from '../clients/queries';
+import { getVehicle } from '../clients/queries';
 
 export function assertOrderUnfinished(order: WorkOrderRow): void {
   if (isOrderFinished(order)) {
@@ -32,16 +33,15 @@ export function assertOrderTotal(total: number): void {
 
 export async function assertClientOwnsVehicle(
   context: TenantContext,
-  { client_id, vehicle_id }: Pick<WorkOrderRow, 'client_id' | 'vehicle_id'>,
+  client: ClientRow,
+  vehicleId: string | null,
 ): Promise<void> {
-  const vehicle = await getVehicle(context, vehicle_id);
+  const vehicle = vehicleId ? await getVehicle(context, vehicleId) : undefined;
 
-  if (vehicle.client_id !== client_id) {
-    // An unknown client is a 404 rather than a mismatch.
-    const client = await getClient(context, client_id);
+  if (vehicle && vehicle.client_id !== client.id) {
     throw new ValidationError(
       'vehicle_client_mismatch',
-      `Vehicle ${vehicle_id} does not belong to client ${client.id}`,
+      `Vehicle ${vehicle.id} does not belong to client ${client.id}`,
     );
   }
 }

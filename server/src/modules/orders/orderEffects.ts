@@ -60,11 +60,13 @@ async function notifyAssignedMechanics(
     return;
   }
 
-  const { plate, make, model } = await getVehicle(context, order.vehicle_id);
+  const vehicle = order.vehicle_id ? await getVehicle(context, order.vehicle_id) : undefined;
   await notifyEmployees(context, mechanicIds, {
     kind: 'order_assigned',
     title: `Вам назначен заказ № ${order.number}`,
-    body: compact([make, model, plate]).join(' '),
+    body: vehicle
+      ? compact([vehicle.make, vehicle.model, vehicle.plate]).join(' ')
+      : 'Без автомобиля',
     screen_path: `order/${order.id}`,
   });
 }
@@ -102,7 +104,7 @@ export async function copyMileageToVehicle(
   { vehicle_id, mileage }: Pick<WorkOrderRow, 'vehicle_id' | 'mileage'>,
   editedAt: string | undefined,
 ): Promise<void> {
-  if (mileage !== null) {
+  if (vehicle_id && mileage !== null) {
     await updateVehicle(context, vehicle_id, { changed_fields: { mileage }, edited_at: editedAt });
   }
 }

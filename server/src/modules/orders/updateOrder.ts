@@ -4,11 +4,14 @@ import { isOrderActive, isOrderFinished } from '@domkrat/core/orders/orderStatus
 import { and, eq } from 'drizzle-orm';
 import type { WriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
+import { requireClientId } from '../../database/requireClientId';
 import type { BoardColumnRow } from '../../database/schema/board';
 import type { WorkOrderRow } from '../../database/schema/orders';
 import { payments } from '../../database/schema/payments';
 import { ConflictError } from '../../errors';
+import { resolveEditTime } from '../../writes/mergePatch';
 import { getBoardColumn } from '../board/queries';
+import { getClient } from '../clients/queries';
 import { copyVehicleToRecommendations } from '../recommendations/recommendationWrites';
 import { copyOwnerToBookings } from '../schedule/bookingWrites';
 import { auditFieldChanges, mergeOrderPatch } from './orderAudit';
@@ -74,13 +77,18 @@ export async function updateOrder(
     await assertClientChangeable(context, order);
   }
   if (nextOrder.client_id !== order.client_id || nextOrder.vehicle_id !== order.vehicle_id) {
-    await assertClientOwnsVehicle(context, nextOrder);
+    const client = await getClient(context, requireClientId(nextOrder));
+    await assertClientOwnsVehicle(context, client, nextOrder.vehicle_id);
   }
 
   await saveOrderChanges(context, id, { ...changes, status });
 
   const isOpened = order.status === 'draft' && isOrderActive(nextOrder);
   if (isOpened) {
+    await saveOrderChanges(context, id, {
+      accepted_at: resolveEditTime(context, patch.edited_at),
+      advisor_id: nextOrder.advisor_id ?? context.employee.id,
+    });
     const nextLines = await listOrderLineRows(context, id);
     await postLineChange(context, nextOrder, {
       previousLines: [],

@@ -22,6 +22,10 @@ export async function getSpendablePoints(
   context: WriteContext,
   order: WorkOrderRow,
 ): Promise<number> {
+  if (order.client_id === null) {
+    return 0;
+  }
+
   const { loyalty_points } = await getClient(context, order.client_id);
   return calculateSpendablePoints(order, loyalty_points, context.organisation.loyalty_max_pay_pct);
 }

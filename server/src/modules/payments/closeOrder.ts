@@ -7,6 +7,7 @@ import type { OrderLineRow, WorkOrderRow } from '../../database/schema/orders';
 import { getSystemColumnId } from '../board/queries';
 import { recordClientVisit } from '../clients/clientWrites';
 import { recordLoyaltyEntries } from '../clients/recordLoyaltyEntries';
+import { loadHandoverSnapshot } from '../orders/loadHandoverSnapshot';
 import { saveOrderChanges } from '../orders/orderWrites';
 import { accrueOrderPay } from '../payroll/orderPay';
 import { recordSaleEntries } from './recordSaleEntries';
@@ -33,8 +34,11 @@ export async function closeOrder(
     column_id: await getSystemColumnId(context, 'handed_over'),
     points_earned: points,
     closed_at: context.now,
+    handover_snapshot: await loadHandoverSnapshot(context, order),
   });
-  await recordClientVisit(context, order.client_id);
+  if (order.client_id && order.kind !== 'counter_sale') {
+    await recordClientVisit(context, order.client_id);
+  }
   await recordLoyaltyEntries(context, [
     { client_id: order.client_id, order_id: order.id, kind: 'earned', points, earn_pct },
   ]);

@@ -7,7 +7,7 @@ import { saleEntries } from '../../database/schema/payments';
 import { addSaleEntriesToDailyTotals } from '../dailyTotals/ledgerTotals';
 
 /** `qty`, `amount` and `cost` are negative for a return. */
-type NewSaleEntry = LineAmount<OrderLineRow> & { client_id: string; cost: number };
+type NewSaleEntry = LineAmount<OrderLineRow> & { client_id: string | null; cost: number };
 
 /** The only writer of `sale_entries`. */
 export async function recordSaleEntries(

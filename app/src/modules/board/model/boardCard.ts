@@ -4,6 +4,7 @@ import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { isActiveBooking } from '@domkrat/core/schedule/bookings';
 import { compact, groupBy, uniq } from 'es-toolkit';
+import { findRow } from '../../../sync/findRow';
 import { listRows, type Table, type Tables } from '../../../sync/tables';
 import { formatVehicleName } from '../../clients/model/clientLabels';
 import { summarizeOrder } from '../../orders/model/orderLabels';
@@ -27,14 +28,14 @@ function abbreviateClientName(name: string): string {
 }
 
 export function buildBoardCard(order: WorkOrder, tables: BoardTables): BoardCardData {
-  const vehicle = tables.vehicles.get(order.vehicle_id);
-  const client = tables.clients.get(order.client_id);
+  const vehicle = findRow(tables.vehicles, order.vehicle_id);
+  const client = findRow(tables.clients, order.client_id);
   const bookings = groupBookingsByOrderId(tables.bookings)[order.id] ?? [];
   const mechanicIds = uniq(compact([...order.lines, ...bookings].map((row) => row.mechanic_id)));
 
   return {
     vehicle,
-    title: vehicle ? formatVehicleName(vehicle) : 'Автомобиль',
+    title: vehicle ? formatVehicleName(vehicle) : 'Без автомобиля',
     subtitle: joinDetails([client && abbreviateClientName(client.name), summarizeOrder(order)]),
     mechanicNames: compact(mechanicIds.map((id) => tables.employees.get(id)?.name)),
   };

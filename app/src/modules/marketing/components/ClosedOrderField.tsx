@@ -2,6 +2,7 @@ import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { orderBy } from 'es-toolkit';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import { useState, type ReactNode } from 'react';
+import { findRow } from '../../../sync/findRow';
 import { useRow, useRows, useTable } from '../../../sync/useCache';
 import { IconButton, ListCard, ListRow, SearchField, Section, Text } from '../../../ui';
 import { formatOrderTitle } from '../../orders/model/orderLabels';
@@ -49,8 +50,8 @@ export function ClosedOrderField({ orderId, onChange }: Props): ReactNode {
               key={order.id}
               title={formatOrderTitle(order)}
               subtitle={joinDetails([
-                clients.get(order.client_id)?.name,
-                vehicles.get(order.vehicle_id)?.plate,
+                findRow(clients, order.client_id)?.name,
+                findRow(vehicles, order.vehicle_id)?.plate,
               ])}
               trailing={
                 selectedOrder && (

@@ -27,7 +27,7 @@ export function useLinePicker(order: WorkOrder, kind: LineKind): LinePicker {
   const { entries, usage } = usePickerEntries({
     kind,
     query,
-    vehicleId: order.vehicle_id,
+    vehicleId: order.vehicle_id ?? undefined,
     orderId: order.id,
   });
 

@@ -1,4 +1,5 @@
 import { joinDetails } from '@domkrat/core/common/joinDetails';
+import { findRow } from '../../../sync/findRow';
 import type { Tables } from '../../../sync/tables';
 import { formatOrderNumber } from './orderLabels';
 
@@ -11,6 +12,6 @@ export function describeOrder(orderId: string, tables: Tables): string {
 
   return joinDetails([
     order.number === null ? 'Новый заказ' : `Заказ ${formatOrderNumber(order)}`,
-    tables.vehicles.get(order.vehicle_id)?.plate,
+    findRow(tables.vehicles, order.vehicle_id)?.plate,
   ]);
 }

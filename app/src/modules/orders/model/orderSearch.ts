@@ -1,6 +1,7 @@
 import { createQueryMatcher } from '@domkrat/core/common/search';
 import type { OrderSummary, WorkOrder } from '@domkrat/core/orders/schemas';
 import { compact } from 'es-toolkit';
+import { findRow } from '../../../sync/findRow';
 import type { Tables } from '../../../sync/tables';
 import { getClientSearchKey, getVehicleSearchKey } from '../../clients/model/clientDirectory';
 
@@ -24,8 +25,8 @@ export function searchOrders<Order extends OrderSummary>(
 
   const matchesQuery = createQueryMatcher(query);
   return orders.filter((order) => {
-    const client = clients.get(order.client_id);
-    const vehicle = vehicles.get(order.vehicle_id);
+    const client = findRow(clients, order.client_id);
+    const vehicle = findRow(vehicles, order.vehicle_id);
     const clientKey = client ? getClientSearchKey(client) : '';
     const vehicleKey = vehicle ? getVehicleSearchKey(vehicle) : '';
 

@@ -44,6 +44,17 @@ export const createOrderOperation: OperationDefinition<NewOrder> = {
       mileage: null,
       promised_at: null,
       ...fields,
+      kind: 'repair',
+      vehicle_id: fields.vehicle_id ?? null,
+      service_discount_pct: 0,
+      goods_discount_pct: 0,
+      damage_marks: [],
+      previous_mileage: null,
+      original_order_id: null,
+      is_mechanic_fault: false,
+      advisor_id: status === 'open' ? employeeId : null,
+      accepted_at: status === 'open' ? editedAt : null,
+      handover_snapshot: null,
       number: null,
       status,
       column_id: status === 'open' && intakeColumn ? intakeColumn.id : null,
@@ -65,7 +76,7 @@ export const createOrderOperation: OperationDefinition<NewOrder> = {
       receipts: [],
     });
 
-    if (typeof fields.mileage === 'number') {
+    if (fields.vehicle_id && typeof fields.mileage === 'number') {
       draft.updateRow('vehicles', fields.vehicle_id, { mileage: fields.mileage });
     }
   },
@@ -91,7 +102,7 @@ export const updateOrderOperation: OperationDefinition<UpdateOrderInput & { id: 
     const nextOrder = { ...order, ...fields, status };
     storeOrder(draft, nextOrder);
 
-    if (typeof fields.mileage === 'number') {
+    if (nextOrder.vehicle_id && typeof fields.mileage === 'number') {
       draft.updateRow('vehicles', nextOrder.vehicle_id, { mileage: fields.mileage });
     }
   },

@@ -17,7 +17,7 @@ export function DeferredRecommendationsSection({ order }: { order: WorkOrder }):
   const rows = listVehicleRecommendations(useRows('recommendations'), order.vehicle_id).filter(
     (row) => row.order_id !== order.id && isRecommendationDeferred(row, orders),
   );
-  if (!canEdit || rows.length === 0) {
+  if (!canEdit || !order.vehicle_id || rows.length === 0) {
     return null;
   }
 

@@ -5,15 +5,15 @@ import { groupBy, sortBy } from 'es-toolkit';
 import type { Table } from '../../../sync/tables';
 
 const groupByVehicle = memoizeByReference((recommendations: readonly Recommendation[]) =>
-  groupBy(recommendations, (recommendation) => recommendation.vehicle_id),
+  groupBy(recommendations, (recommendation) => recommendation.vehicle_id ?? ''),
 );
 
-/** Returns the oldest first. */
+/** Returns the oldest first. A null `vehicleId` selects those of all orders without a vehicle. */
 export function listVehicleRecommendations(
   recommendations: readonly Recommendation[],
-  vehicleId: string,
+  vehicleId: string | null,
 ): Recommendation[] {
-  return sortBy(groupByVehicle(recommendations)[vehicleId] ?? [], ['created_at', 'id']);
+  return sortBy(groupByVehicle(recommendations)[vehicleId ?? ''] ?? [], ['created_at', 'id']);
 }
 
 /** True if an earlier order left the recommendation undone. An uncached order is finished. */

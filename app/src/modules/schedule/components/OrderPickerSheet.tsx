@@ -1,6 +1,7 @@
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useState, type ReactNode } from 'react';
+import { findRow } from '../../../sync/findRow';
 import { Column, ListRow, NoMatchMessage, SearchField, Sheet, Text } from '../../../ui';
 import { PlateBadge } from '../../clients/components/PlateBadge';
 import { formatVehicleName } from '../../clients/model/clientLabels';
@@ -29,7 +30,7 @@ export function OrderPickerSheet({ title, orders, onSelect, onClose }: Props): R
   }
 
   function renderOrder(order: WorkOrder): ReactNode {
-    const vehicle = tables.vehicles.get(order.vehicle_id);
+    const vehicle = findRow(tables.vehicles, order.vehicle_id);
 
     return (
       <ListRow

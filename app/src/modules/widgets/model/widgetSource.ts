@@ -3,6 +3,7 @@ import { resolvePermissions } from '@domkrat/core/employees/permissions';
 import { isOrderActive } from '@domkrat/core/orders/orderStatus';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import type { CashShift } from '@domkrat/core/shifts/schemas';
+import { findRow } from '../../../sync/findRow';
 import type { SyncState } from '../../../sync/syncState';
 import { listRows } from '../../../sync/tables';
 import { formatVehicleName } from '../../clients/model/clientLabels';
@@ -39,7 +40,9 @@ export function selectWidgetSource(
       number,
       status,
       created_at,
-      vehicleName: formatVehicleName(tables.vehicles.get(vehicle_id) ?? { make: '', model: '' }),
+      vehicleName: formatVehicleName(
+        findRow(tables.vehicles, vehicle_id) ?? { make: '', model: '' },
+      ),
       columnTitle: tables.board_columns.get(column_id ?? '')?.title ?? '',
     }));
 

@@ -16,6 +16,7 @@ function renderLine(line: PageLine): Html {
       ? `${quantity} · ваша запчасть`
       : `${quantity} × ${formatMoney(line.price)}`,
     line.discount_pct > 0 && `скидка ${formatNumber(line.discount_pct)}%`,
+    line.discount_amount > 0 && `скидка ${formatMoney(line.discount_amount)}`,
     line.returned_qty > 0 && `возврат ${formatQuantity(line.returned_qty, line.unit)}`,
   ]);
 

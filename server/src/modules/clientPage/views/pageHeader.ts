@@ -38,6 +38,13 @@ function renderPlate({ plate, plate_format }: VehicleRow): Html {
   return html`<p class="plate">${parts.map((part) => html`<span>${part}</span>`)}</p>`;
 }
 
+function renderVehicle(vehicle: VehicleRow): Html {
+  return html`<div class="row centered">
+    <strong>${`${vehicle.make} ${vehicle.model}`.trim() || 'Автомобиль'}</strong>
+    ${renderPlate(vehicle)}
+  </div>`;
+}
+
 function formatSubtitle({ context, order }: PageData): string {
   const title = `Заказ № ${order.number}`;
   const formatInstant = (instant: string): string =>
@@ -65,10 +72,6 @@ export function renderPageHeader(page: PageData): Html {
       <h1>${STATUS_HEADINGS[order.status]}</h1>
       <p class="detail">${formatSubtitle(page)}</p>
     </div>
-    <div class="row centered">
-      <strong>${`${vehicle.make} ${vehicle.model}`.trim() || 'Автомобиль'}</strong>
-      ${renderPlate(vehicle)}
-    </div>
-    ${renderSteps(order.status)}
+    ${vehicle && renderVehicle(vehicle)} ${renderSteps(order.status)}
   `;
 }

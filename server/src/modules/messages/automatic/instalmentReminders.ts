@@ -4,6 +4,7 @@ import { REMINDER_INTERVAL_DAYS } from '@domkrat/core/messages/sendingRules';
 import { and, eq, gte, lt, notExists, sql } from 'drizzle-orm';
 import { getToday, type TenantContext } from '../../../context';
 import { matchReference, matchTenant } from '../../../database/conditions';
+import { clients } from '../../../database/schema/clients';
 import { messageLogs } from '../../../database/schema/messages';
 import { workOrders } from '../../../database/schema/orders';
 import { instalmentPlans, type InstalmentPlanRow } from '../../../database/schema/payments';
@@ -31,9 +32,10 @@ function listPlansToRemind(
     );
 
   return context.database
-    .select({ plan: instalmentPlans, clientId: workOrders.client_id })
+    .select({ plan: instalmentPlans, clientId: clients.id })
     .from(instalmentPlans)
     .innerJoin(workOrders, matchReference(instalmentPlans, instalmentPlans.order_id, workOrders))
+    .innerJoin(clients, matchReference(workOrders, workOrders.client_id, clients))
     .where(
       and(
         matchTenant(context, instalmentPlans),

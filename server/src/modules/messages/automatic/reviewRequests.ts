@@ -2,6 +2,7 @@ import { addMilliseconds, DAY_MS, SECOND_MS } from '@domkrat/core/common/localTi
 import { and, eq, gt, notExists } from 'drizzle-orm';
 import type { TenantContext } from '../../../context';
 import { matchReference, matchTenant } from '../../../database/conditions';
+import { clients } from '../../../database/schema/clients';
 import { reviews } from '../../../database/schema/marketing';
 import { messageLogs } from '../../../database/schema/messages';
 import { workOrders } from '../../../database/schema/orders';
@@ -27,12 +28,14 @@ function listOrdersToReview(context: TenantContext): Promise<{ id: string; clien
     );
 
   return database
-    .select({ id: workOrders.id, client_id: workOrders.client_id })
+    .select({ id: workOrders.id, client_id: clients.id })
     .from(workOrders)
+    .innerJoin(clients, matchReference(workOrders, workOrders.client_id, clients))
     .where(
       and(
         matchTenant(context, workOrders),
         eq(workOrders.status, 'closed'),
+        eq(workOrders.kind, 'repair'),
         gt(workOrders.closed_at, addMilliseconds(now, -DAY_MS)),
         notExists(request),
         notExists(review),

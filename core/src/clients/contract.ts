@@ -2,7 +2,14 @@ import type { ModuleContract } from '../api/moduleContract';
 import { clientSchema, vehicleSchema } from './schemas';
 
 export const clientContract = {
-  responseCodes: ['duplicate_phone', 'duplicate_plate', 'unusual_vin', 'mileage_decreased'],
+  responseCodes: [
+    'duplicate_phone',
+    'duplicate_plate',
+    'unusual_plate',
+    'unusual_vin',
+    'vehicle_identity_required',
+    'mileage_decreased',
+  ],
   syncedTables: { clients: clientSchema, vehicles: vehicleSchema },
 } as const satisfies ModuleContract;
 

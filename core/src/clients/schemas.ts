@@ -6,10 +6,18 @@ import {
   instantSchema,
   nameSchema,
   notesSchema,
+  percentSchema,
   phoneSchema,
   shortTextSchema,
 } from '../common/fieldSchemas';
-import { compactPlate, PLATE_FORMATS } from './plates';
+import { taxIdSchema } from '../organisations/settingsSchemas';
+import { compactPlate, normalizePlate, PLATE_FORMATS } from './plates';
+
+/** A sole trader is a `company`. */
+export const CLIENT_KINDS = ['person', 'company'] as const;
+export type ClientKind = (typeof CLIENT_KINDS)[number];
+
+export const MAX_EXTRA_PHONE_COUNT = 20;
 
 export const MESSENGERS = ['whatsapp', 'telegram', 'none'] as const;
 export type Messenger = (typeof MESSENGERS)[number];
@@ -21,15 +29,30 @@ export function getDefaultMessenger(phone: string | null | undefined): Messenger
 export const clientSchema = z
   .object({
     id: z.string(),
+    kind: z.enum(CLIENT_KINDS),
     name: z.string(),
+    /** Messages go to this phone. Null without `clients.view_contacts`. */
     phone: z.string().nullable(),
+    /** The last four digits of `phone`, which every employee sees. */
+    phone_suffix: z.string().nullable(),
+    /** Empty without `clients.view_contacts`. */
+    extra_phones: z.array(z.string()),
     messenger: z.enum(MESSENGERS),
+    /** A company's legal address. Empty without `clients.view_contacts`. */
     address: z.string(),
+    tax_id: z.string(),
+    kpp: z.string(),
+    /** Null when the client pays at the handover. */
+    payment_term_days: z.number().nullable(),
+    service_discount_pct: z.number(),
+    goods_discount_pct: z.number(),
     notes: z.string(),
     loyalty_points: z.number(),
     last_visit_at: z.string().nullable(),
     marketing_consent_at: z.string().nullable(),
     archived: z.boolean(),
+    /** The ids of the deleted duplicates that were merged into this client. */
+    merged_ids: z.array(z.string()),
     created_at: z.string(),
     revision: z.number(),
   })
@@ -37,10 +60,25 @@ export const clientSchema = z
 export type Client = z.output<typeof clientSchema>;
 
 export const clientFieldsSchema = z.object({
+  kind: z.enum(CLIENT_KINDS),
   name: nameSchema,
   phone: phoneSchema.nullable(),
+  extra_phones: z
+    .array(phoneSchema)
+    .max(MAX_EXTRA_PHONE_COUNT, `Не больше ${MAX_EXTRA_PHONE_COUNT} дополнительных телефонов`),
   messenger: z.enum(MESSENGERS),
   address: shortTextSchema,
+  tax_id: taxIdSchema,
+  kpp: shortTextSchema
+    .toUpperCase()
+    .regex(/^(\d{4}[\dA-Z]{2}\d{3})?$/, 'В КПП 9 знаков, например 770101001'),
+  payment_term_days: z
+    .int('Введите целое число дней')
+    .min(1, 'Отсрочка от 1 до 365 дней')
+    .max(365, 'Отсрочка от 1 до 365 дней')
+    .nullable(),
+  service_discount_pct: percentSchema,
+  goods_discount_pct: percentSchema,
   notes: notesSchema,
   marketing_consent_at: instantSchema.nullable(),
 });
@@ -69,16 +107,31 @@ export const vehicleSchema = z
     vin: z.string(),
     mileage: z.number().nullable(),
     archived: z.boolean(),
+    /** The ids of the deleted duplicates that were merged into this vehicle. */
+    merged_ids: z.array(z.string()),
     revision: z.number(),
   })
   .meta({ id: 'Vehicle' });
 export type Vehicle = z.output<typeof vehicleSchema>;
 
+function hasValidPlateLength(plate: string): boolean {
+  return normalizePlate(plate).plate_format === 'ru' || (plate.length >= 2 && plate.length <= 12);
+}
+
+/** An empty string stands for no plate. */
 export const plateSchema = shortTextSchema
   .transform(compactPlate)
-  .pipe(
-    z.string().min(2, 'В госномере от 2 до 12 знаков').max(12, 'В госномере от 2 до 12 знаков'),
-  );
+  .pipe(z.string().refine(hasValidPlateLength, 'В госномере от 2 до 12 знаков'));
+
+export function hasVehicleIdentity({
+  plate,
+  vin,
+  make,
+}: Partial<Pick<Vehicle, 'plate' | 'vin' | 'make'>>): boolean {
+  return [plate, vin, make].some(Boolean);
+}
+
+export const MISSING_IDENTITY_ISSUE = { path: ['plate'], error: 'Укажите госномер, марку или VIN' };
 
 export const mileageSchema = z
   .int('Введите пробег в целых километрах')
@@ -103,7 +156,8 @@ export type VehicleFields = z.output<typeof vehicleFieldsSchema>;
 
 export const createVehicleSchema = vehicleFieldsSchema
   .partial()
-  .extend({ id: idSchema.optional(), client_id: idSchema, plate: plateSchema, ...editTimeShape });
+  .extend({ id: idSchema.optional(), client_id: idSchema, ...editTimeShape })
+  .refine(hasVehicleIdentity, MISSING_IDENTITY_ISSUE);
 export type CreateVehicleInput = z.output<typeof createVehicleSchema>;
 
 export const updateVehicleSchema = z.object({

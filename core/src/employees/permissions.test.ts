@@ -25,7 +25,20 @@ describe('resolvePermissions', () => {
 
     const permissions = resolvePermissions({ role: 'cashier', permissions: overrides }, 'cashier');
 
-    expect([...permissions]).toEqual(['till.operate', 'revenue.view', 'finance.view']);
+    expect([...permissions]).toEqual([
+      'clients.view_contacts',
+      'till.operate',
+      'revenue.view',
+      'finance.view',
+    ]);
+  });
+
+  it('grants clients.view_contacts with clients.edit, despite an override', () => {
+    const overrides = { 'clients.edit': true, 'clients.view_contacts': false };
+
+    expect(resolvePermissions({ role: 'mechanic', permissions: overrides }, 'mechanic')).toContain(
+      'clients.view_contacts',
+    );
   });
 
   it('ignores overrides for a director', () => {

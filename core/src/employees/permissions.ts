@@ -14,6 +14,7 @@ export type TillMode = (typeof TILL_MODES)[number];
 export const PERMISSIONS = [
   'orders.edit',
   'orders.manage',
+  'clients.view_contacts',
   'clients.edit',
   'schedule.edit',
   'stock.edit',
@@ -40,6 +41,7 @@ const ROLE_PERMISSIONS: Record<Role, readonly Permission[]> = {
   admin: [
     'orders.edit',
     'orders.manage',
+    'clients.view_contacts',
     'clients.edit',
     'schedule.edit',
     'stock.edit',
@@ -50,7 +52,7 @@ const ROLE_PERMISSIONS: Record<Role, readonly Permission[]> = {
     'revenue.view',
   ],
   mechanic: ['orders.edit', 'till.operate', 'revenue.view'],
-  cashier: ['till.operate', 'revenue.view', 'payments.refund'],
+  cashier: ['clients.view_contacts', 'till.operate', 'revenue.view', 'payments.refund'],
 };
 
 /** Applies the employee's overrides and the till mode to the role's defaults. */
@@ -67,6 +69,10 @@ export function resolvePermissions(
   const permissions = new Set(
     PERMISSIONS.filter((name) => overrides[name] ?? roleDefaults.includes(name)),
   );
+
+  if (permissions.has('clients.edit')) {
+    permissions.add('clients.view_contacts');
+  }
 
   if (tillMode === 'cashier' && role !== 'cashier') {
     permissions.delete('till.operate');

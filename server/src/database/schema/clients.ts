@@ -1,12 +1,14 @@
 import { PLATE_FORMATS } from '@domkrat/core/clients/plates';
-import { MESSENGERS } from '@domkrat/core/clients/schemas';
+import { CLIENT_KINDS, MESSENGERS } from '@domkrat/core/clients/schemas';
 import { sql } from 'drizzle-orm';
-import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { defineEnumCheck } from '../checks';
 import {
   defineForeignKey,
   definePrimaryKey,
   instant,
   mergeColumns,
+  percent,
   syncColumns,
   tenantColumns,
 } from '../columns';
@@ -17,15 +19,23 @@ export const clients = pgTable(
     ...tenantColumns,
     ...syncColumns,
     ...mergeColumns,
+    kind: text({ enum: CLIENT_KINDS }).notNull().default('person'),
     name: text().notNull(),
     phone: text(),
+    extra_phones: jsonb().$type<string[]>().notNull().default([]),
     messenger: text({ enum: MESSENGERS }).notNull(),
     address: text().notNull().default(''),
+    tax_id: text().notNull().default(''),
+    kpp: text().notNull().default(''),
+    payment_term_days: integer(),
+    service_discount_pct: percent().notNull().default(0),
+    goods_discount_pct: percent().notNull().default(0),
     notes: text().notNull().default(''),
     loyalty_points: integer().notNull().default(0),
     last_visit_at: date(),
     marketing_consent_at: instant(),
     archived: boolean().notNull().default(false),
+    merged_ids: jsonb().$type<string[]>().notNull().default([]),
     created_at: instant().notNull(),
   },
   (table) => [
@@ -39,6 +49,13 @@ export const clients = pgTable(
     index()
       .on(table.org_id, table.last_visit_at, table.id)
       .where(sql`last_visit_at is not null`),
+    index()
+      .using('gin', table.extra_phones)
+      .where(sql`extra_phones <> '[]'`),
+    index()
+      .using('gin', table.merged_ids)
+      .where(sql`merged_ids <> '[]'`),
+    defineEnumCheck(table.kind, CLIENT_KINDS),
   ],
 );
 export type ClientRow = typeof clients.$inferSelect;
@@ -50,6 +67,7 @@ export const vehicles = pgTable(
     ...syncColumns,
     ...mergeColumns,
     client_id: uuid().notNull(),
+    /** Empty for a vehicle without a plate. */
     plate: text().notNull(),
     plate_format: text({ enum: PLATE_FORMATS }).notNull(),
     make: text().notNull().default(''),
@@ -58,12 +76,16 @@ export const vehicles = pgTable(
     vin: text().notNull().default(''),
     mileage: integer(),
     archived: boolean().notNull().default(false),
+    merged_ids: jsonb().$type<string[]>().notNull().default([]),
   },
   (table) => [
     definePrimaryKey(table),
     defineForeignKey(table, table.client_id, clients),
     index().on(table.org_id, table.client_id),
     index().on(table.org_id, table.plate),
+    index()
+      .using('gin', table.merged_ids)
+      .where(sql`merged_ids <> '[]'`),
   ],
 );
 export type VehicleRow = typeof vehicles.$inferSelect;

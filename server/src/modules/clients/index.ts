@@ -1,6 +1,7 @@
 import { listRowsByIds } from '../../database/rowsById';
 import { clients, vehicles } from '../../database/schema/clients';
 import type { ServerModule } from '../../serverModule';
+import { redactContacts } from './redactContacts';
 import { clientRoutes } from './routes';
 
 export const clientModule: ServerModule = {
@@ -9,7 +10,8 @@ export const clientModule: ServerModule = {
     {
       name: 'clients',
       keyColumns: clients,
-      loadRows: (context, ids) => listRowsByIds(context, clients, ids),
+      loadRows: async (context, ids) =>
+        (await listRowsByIds(context, clients, ids)).map((row) => redactContacts(context, row)),
     },
     {
       name: 'vehicles',

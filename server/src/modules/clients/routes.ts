@@ -1,7 +1,8 @@
 import { clientEndpoints } from '@domkrat/core/clients/endpoints';
 import { defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
+import { assertTermsPermitted } from './assertTermsPermitted';
 import { createClient, updateClient } from './clientWrites';
-import { getClient, getVehicle } from './queries';
+import { getVehicle, getVisibleClient } from './queries';
 import { createVehicle, updateVehicle } from './vehicleWrites';
 
 export const clientRoutes = [
@@ -9,23 +10,29 @@ export const clientRoutes = [
     ...clientEndpoints.createClient,
     summary: 'Create a client',
     permission: ['clients.edit', 'orders.edit'],
-    write: (context, { body }) => createClient(context, body),
-    read: getClient,
+    async write(context, { body }) {
+      await assertTermsPermitted(context, body);
+      return createClient(context, body);
+    },
+    read: getVisibleClient,
   }),
 
   defineReadRoute({
     ...clientEndpoints.getClient,
     summary: 'Get a client',
     permission: 'authenticated',
-    read: (context, { params }) => getClient(context, params.id),
+    read: (context, { params }) => getVisibleClient(context, params.id),
   }),
 
   defineWriteRoute({
     ...clientEndpoints.updateClient,
     summary: 'Change or archive a client',
     permission: 'clients.edit',
-    write: (context, { params, body }) => updateClient(context, params.id, body),
-    read: getClient,
+    async write(context, { params, body }) {
+      await assertTermsPermitted(context, body.changed_fields, params.id);
+      return updateClient(context, params.id, body);
+    },
+    read: getVisibleClient,
   }),
 
   defineWriteRoute({

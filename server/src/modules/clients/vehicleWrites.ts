@@ -1,14 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { normalizePlate, normalizePlateChange } from '@domkrat/core/clients/plates';
-import type { CreateVehicleInput, UpdateVehicleInput } from '@domkrat/core/clients/schemas';
+import {
+  hasVehicleIdentity,
+  type CreateVehicleInput,
+  type UpdateVehicleInput,
+} from '@domkrat/core/clients/schemas';
 import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { insertRows } from '../../database/insertRows';
 import { vehicles, type VehicleRow } from '../../database/schema/clients';
+import { ValidationError } from '../../errors';
 import { mergePatch } from '../../writes/mergePatch';
 import { patchRows } from '../../writes/patchRows';
 import { getVehicle } from './queries';
-import { warnAboutDuplicatePlate, warnAboutUnusualVin } from './warnings';
+import { warnAboutPlate, warnAboutUnusualVin } from './warnings';
 
 /** The batch form of `createVehicle`. It adds no warnings. */
 export function createVehicles(
@@ -16,7 +21,7 @@ export function createVehicles(
   inputs: readonly (CreateVehicleInput & { id: string })[],
 ): Promise<void> {
   const rows = inputs.map((input) => ({
-    ...normalizePlate(input.plate, input.plate_format),
+    ...normalizePlate(input.plate ?? '', input.plate_format),
     id: input.id,
     client_id: input.client_id,
     make: input.make ?? '',
@@ -32,8 +37,8 @@ export async function createVehicle(
   context: TenantWriteContext,
   { id = randomUUID(), ...fields }: CreateVehicleInput,
 ): Promise<string> {
-  const { plate } = normalizePlate(fields.plate, fields.plate_format);
-  await warnAboutDuplicatePlate(context, id, plate);
+  const { plate } = normalizePlate(fields.plate ?? '', fields.plate_format);
+  await warnAboutPlate(context, id, plate);
   warnAboutUnusualVin(context, fields.vin);
 
   await createVehicles(context, [{ ...fields, id }]);
@@ -50,6 +55,13 @@ function mergeVehiclePatch(
     ...patch,
     changed_fields: normalizePlateChange(vehicle, patch.changed_fields),
   });
+
+  if (!hasVehicleIdentity({ ...vehicle, ...changes })) {
+    throw new ValidationError(
+      'vehicle_identity_required',
+      `plate, vin and make of vehicle ${vehicle.id} cannot all be empty`,
+    );
+  }
 
   if (changes.client_id && changes.client_id !== vehicle.client_id) {
     context.auditEvents.push({
@@ -77,9 +89,7 @@ export async function updateVehicle(
   const vehicle = await getVehicle(context, id);
   const changes = mergeVehiclePatch(context, vehicle, patch);
 
-  if (changes.plate) {
-    await warnAboutDuplicatePlate(context, id, changes.plate);
-  }
+  await warnAboutPlate(context, id, changes.plate);
   warnAboutUnusualVin(context, changes.vin);
   if (typeof changes.mileage === 'number' && changes.mileage < (vehicle.mileage ?? 0)) {
     context.warnings.push({

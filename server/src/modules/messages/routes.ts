@@ -2,7 +2,7 @@ import { messageEndpoints } from '@domkrat/core/messages/endpoints';
 import { getRowById } from '../../database/rowsById';
 import { messageTemplates } from '../../database/schema/messages';
 import { defineListRoute, defineWriteRoute } from '../../http/defineRoute';
-import { getClient } from '../clients/queries';
+import { getClient, getVisibleClient } from '../clients/queries';
 import { notifyCarReady } from './notifyCarReady';
 import { getMessage, listMessages } from './queries';
 import { remindAboutInstalment } from './remindAboutInstalment';
@@ -64,6 +64,6 @@ export const messageRoutes = [
     summary: "Disconnect a client from the organisation's bot",
     permission: 'clients.edit',
     write: (context, { params }) => unlinkTelegramChat(context, params.id),
-    read: getClient,
+    read: getVisibleClient,
   }),
 ];

@@ -1,6 +1,7 @@
 import type { ListResponse, PageQuery } from '@domkrat/core/api/envelope';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
+import { matchClientPhones } from '../../database/clientConditions';
 import { matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
 import { getRowById } from '../../database/rowsById';
@@ -34,7 +35,7 @@ export async function findClientName(
   const [client] = await context.database
     .select({ name: clients.name })
     .from(clients)
-    .where(and(matchTenant(context, clients), eq(clients.phone, phone)))
+    .where(and(matchTenant(context, clients), matchClientPhones([phone])))
     .orderBy(clients.archived, desc(clients.created_at))
     .limit(1);
 

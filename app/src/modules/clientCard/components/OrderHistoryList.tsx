@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation, useRow } from '../../../sync/useCache';
 import { Badge, Card, PagedList, Row, Text } from '../../../ui';
-import { formatMileage } from '../../clients/model/clientLabels';
+import { formatMileage, formatVehicleLabel } from '../../clients/model/clientLabels';
 import { useOrderStatusLabel } from '../../orders/hooks/useOrderStatusLabel';
 import { formatOrderNumber, getOrderStatusTone } from '../../orders/model/orderLabels';
 import { useVisitHistory } from '../hooks/useVisitHistory';
@@ -20,7 +20,7 @@ function VisitCard({ order }: { order: OrderSummary }): ReactNode {
   const statusLabel = useOrderStatusLabel(order);
   const details = joinDetails([
     formatOrderNumber(order),
-    vehicle?.plate,
+    formatVehicleLabel(vehicle),
     order.mileage !== null && formatMileage(order.mileage),
   ]);
 

@@ -3,6 +3,7 @@ import { requestConfirmation } from '../../../stores/confirmationStore';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { useClientDirectory } from '../../clients/hooks/useClientDirectory';
 import { searchClients, type ClientEntry } from '../../clients/model/clientDirectory';
+import { formatVehicleLabel } from '../../clients/model/clientLabels';
 import { updateVehicleOperation } from '../../clients/services/clientOperations';
 
 const MAX_CANDIDATE_COUNT = 5;
@@ -28,7 +29,7 @@ export function useVehicleTransfer(
   async function transferVehicle(owner: Client): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Сменить владельца?',
-      message: `Новый владелец ${vehicle.plate}: ${owner.name}. История обслуживания перейдёт с автомобилем, а долги и баллы останутся у прежнего владельца.`,
+      message: `Новый владелец ${formatVehicleLabel(vehicle)}: ${owner.name}. История обслуживания перейдёт с автомобилем, а долги и баллы останутся у прежнего владельца.`,
       confirmLabel: 'Сменить',
     });
     const patch = {

@@ -59,7 +59,8 @@ export function DuplicatePlateNotice({
   const duplicate = useMemo(
     () =>
       vehicles.find(
-        (vehicle) => vehicle.plate === plate && vehicle.id !== ownId && !vehicle.archived,
+        (vehicle) =>
+          plate !== '' && vehicle.plate === plate && vehicle.id !== ownId && !vehicle.archived,
       ),
     [vehicles, plate, ownId],
   );

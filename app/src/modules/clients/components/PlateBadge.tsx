@@ -2,11 +2,15 @@ import type { Plate } from '@domkrat/core/clients/plates';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createStylesHook } from '../../../theme';
-import { Text } from '../../../ui';
+import { Badge, Text } from '../../../ui';
 
 export function PlateBadge({ vehicle: { plate, plate_format } }: { vehicle: Plate }): ReactNode {
   const styles = useStyles();
   const isRussian = plate_format === 'ru';
+
+  if (plate === '') {
+    return <Badge tone="neutral" label="Без номера" />;
+  }
 
   return (
     <View accessible role="img" aria-label={plate} style={styles.frame}>

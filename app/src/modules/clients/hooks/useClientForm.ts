@@ -14,7 +14,10 @@ import { useFormDraft } from '../../../drafts/useFormDraft';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { createClientOperation, updateClientOperation } from '../services/clientOperations';
 
-const formSchema = clientFieldsSchema.extend({ phone: allowBlank(phoneSchema) });
+const formSchema = clientFieldsSchema
+  .partial()
+  .required({ name: true, messenger: true, address: true, notes: true, marketing_consent_at: true })
+  .extend({ phone: allowBlank(phoneSchema) });
 
 interface ClientForm {
   control: SchemaControl<typeof formSchema>;
@@ -53,7 +56,7 @@ export function useClientForm(
   const id = client?.id ?? draft.id;
   const exitForm = useFormExit(formState.isDirty, draft.clearDraft);
 
-  function saveClient(fields: ClientFields): Promise<boolean> {
+  function saveClient(fields: Partial<ClientFields> & { name: string }): Promise<boolean> {
     if (!client) {
       const messenger =
         !fields.phone && fields.messenger === 'whatsapp' ? 'none' : fields.messenger;

@@ -1,4 +1,9 @@
-import { plateSchema, type Client, type Vehicle } from '@domkrat/core/clients/schemas';
+import {
+  hasVehicleIdentity,
+  plateSchema,
+  type Client,
+  type Vehicle,
+} from '@domkrat/core/clients/schemas';
 import { nameSchema, phoneSchema, shortTextSchema } from '@domkrat/core/common/fieldSchemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
@@ -14,7 +19,13 @@ import { createClientOperation, createVehicleOperation } from '../services/clien
 
 const newClientSchema = z.object({ name: nameSchema, phone: allowBlank(phoneSchema) });
 const newVehicleSchema = z.object({ plate: plateSchema, car_name: shortTextSchema });
-const formSchema = newClientSchema.extend(newVehicleSchema.shape);
+const formSchema = newClientSchema
+  .extend(newVehicleSchema.shape)
+  .refine(({ plate, car_name }) => hasVehicleIdentity({ plate, make: car_name }), {
+    path: ['plate'],
+    error: 'Укажите госномер или марку',
+    when: () => true,
+  });
 
 export type ClientVehicleValues = z.input<typeof formSchema>;
 

@@ -1,5 +1,10 @@
 import { normalizePlate } from '@domkrat/core/clients/plates';
-import { vehicleFieldsSchema, type Vehicle } from '@domkrat/core/clients/schemas';
+import {
+  hasVehicleIdentity,
+  MISSING_IDENTITY_ISSUE,
+  vehicleFieldsSchema,
+  type Vehicle,
+} from '@domkrat/core/clients/schemas';
 import { shortTextSchema } from '@domkrat/core/common/fieldSchemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
@@ -15,15 +20,21 @@ import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { splitCarName } from '../model/carNames';
 import { createVehicleOperation, updateVehicleOperation } from '../services/clientOperations';
 
-const formSchema = vehicleFieldsSchema.pick({ plate: true, vin: true, mileage: true }).extend({
-  is_foreign: z.boolean(),
-  car_name: shortTextSchema,
-  // A number field would show the year as `2 019`.
-  year: z
-    .string()
-    .transform((text) => (text.trim() ? Number(text) : null))
-    .pipe(vehicleFieldsSchema.shape.year),
-});
+const formSchema = vehicleFieldsSchema
+  .pick({ plate: true, vin: true, mileage: true })
+  .extend({
+    is_foreign: z.boolean(),
+    car_name: shortTextSchema,
+    // A number field would show the year as `2 019`.
+    year: z
+      .string()
+      .transform((text) => (text.trim() ? Number(text) : null))
+      .pipe(vehicleFieldsSchema.shape.year),
+  })
+  .refine(
+    ({ car_name, ...fields }) => hasVehicleIdentity({ ...fields, make: car_name }),
+    MISSING_IDENTITY_ISSUE,
+  );
 
 interface VehicleForm {
   control: SchemaControl<typeof formSchema>;

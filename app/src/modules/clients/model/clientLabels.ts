@@ -13,6 +13,16 @@ export function formatVehicleName({ make, model }: Pick<Vehicle, 'make' | 'model
   return `${make} ${model}`.trim() || 'Автомобиль';
 }
 
+/** Names a vehicle in one or two words: by its plate, or else its make and model, or else its VIN. */
+export function formatVehicleLabel(
+  vehicle: Pick<Vehicle, 'plate' | 'make' | 'model' | 'vin'> | null | undefined,
+): string | undefined {
+  if (!vehicle) {
+    return undefined;
+  }
+  return vehicle.plate || (vehicle.make ? formatVehicleName(vehicle) : vehicle.vin);
+}
+
 /** Formats as `Toyota Camry, 2019`. */
 export function formatVehicleWithYear(vehicle: Vehicle): string {
   return vehicle.year
@@ -20,8 +30,17 @@ export function formatVehicleWithYear(vehicle: Vehicle): string {
     : formatVehicleName(vehicle);
 }
 
-export function formatClientPhone({ phone }: Pick<Client, 'phone'>): string {
-  return phone ? formatPhone(phone) : 'Без телефона';
+/** Shows only the last digits of a phone that the employee may not see. */
+export function formatClientPhone({
+  phone,
+  phone_suffix,
+}: Pick<Client, 'phone' | 'phone_suffix'>): string {
+  if (phone) {
+    return formatPhone(phone);
+  }
+  return phone_suffix
+    ? `Телефон •••-${phone_suffix.slice(0, 2)}-${phone_suffix.slice(2)}`
+    : 'Без телефона';
 }
 
 export function formatMileage(mileage: number): string {

@@ -5,6 +5,9 @@ import type { CodeMessages } from '../../../api/codeMessage';
 export const clientCodeMessages: CodeMessages<ClientResponseCode> = {
   duplicate_phone: ({ name }) => `Такой телефон уже записан у клиента ${String(name)}.`,
   duplicate_plate: ({ plate }) => `Автомобиль с номером ${String(plate)} уже есть в базе.`,
+  unusual_plate: ({ plate }) =>
+    `Номер ${String(plate)} не похож на российский и сохранён как иностранный. Проверьте его.`,
+  vehicle_identity_required: 'У автомобиля должен остаться госномер, марка или VIN.',
   unusual_vin: 'VIN сохранён, но выглядит необычно: в стандартном 17 знаков без I, O и Q.',
   mileage_decreased: ({ previous_mileage }) =>
     `Пробег меньше прежнего: было ${formatNumber(Number(previous_mileage))} км.`,

@@ -1,15 +1,20 @@
 import { buildRequest } from '@domkrat/core/api/buildRequest';
+import {
+  addDefaultMessenger,
+  applyClientDefaults,
+  getPhoneSuffix,
+} from '@domkrat/core/clients/clientFields';
 import { clientEndpoints } from '@domkrat/core/clients/endpoints';
 import { normalizePlate, normalizePlateChange } from '@domkrat/core/clients/plates';
-import {
-  getDefaultMessenger,
-  type CreateClientInput,
-  type CreateVehicleInput,
-  type UpdateClientInput,
-  type UpdateVehicleInput,
+import type {
+  CreateClientInput,
+  CreateVehicleInput,
+  UpdateClientInput,
+  UpdateVehicleInput,
 } from '@domkrat/core/clients/schemas';
 import { describeFields } from '../../../sync/describeFields';
 import type { OperationDefinition } from '../../../sync/operation';
+import { formatVehicleLabel } from '../model/clientLabels';
 import { clientFieldFormats } from '../model/fieldFormats';
 
 export const createClientOperation: OperationDefinition<CreateClientInput & { id: string }> = {
@@ -22,12 +27,10 @@ export const createClientOperation: OperationDefinition<CreateClientInput & { id
   }),
   applyEdit: (draft, fields, { editedAt }) =>
     draft.setRow('clients', {
-      phone: null,
-      messenger: getDefaultMessenger(fields.phone),
-      address: '',
-      notes: '',
-      marketing_consent_at: null,
-      ...fields,
+      ...applyClientDefaults(fields),
+      id: fields.id,
+      phone_suffix: getPhoneSuffix(fields.phone ?? null),
+      merged_ids: [],
       loyalty_points: 0,
       last_visit_at: null,
       archived: false,
@@ -44,7 +47,15 @@ export const updateClientOperation: OperationDefinition<UpdateClientInput & { id
     title: `Клиент ${tables.clients.get(id)?.name ?? ''}`,
     values: describeFields(changed_fields, clientFieldFormats, tables),
   }),
-  applyEdit: (draft, { id, changed_fields }) => draft.updateRow('clients', id, changed_fields),
+  applyEdit(draft, { id, changed_fields }) {
+    const client = draft.tables.clients.get(id);
+    if (client) {
+      draft.updateRow('clients', id, addDefaultMessenger(client, changed_fields));
+    }
+    if (changed_fields.phone !== undefined) {
+      draft.updateRow('clients', id, { phone_suffix: getPhoneSuffix(changed_fields.phone) });
+    }
+  },
 };
 
 export const createVehicleOperation: OperationDefinition<CreateVehicleInput & { id: string }> = {
@@ -63,7 +74,8 @@ export const createVehicleOperation: OperationDefinition<CreateVehicleInput & { 
       vin: '',
       mileage: null,
       ...fields,
-      ...normalizePlate(fields.plate, fields.plate_format),
+      ...normalizePlate(fields.plate ?? '', fields.plate_format),
+      merged_ids: [],
       archived: false,
       revision: 0,
     }),
@@ -74,7 +86,7 @@ export const updateVehicleOperation: OperationDefinition<UpdateVehicleInput & { 
   buildRequest: ({ id, ...body }) =>
     buildRequest(clientEndpoints.updateVehicle, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({
-    title: `Автомобиль ${tables.vehicles.get(id)?.plate ?? ''}`,
+    title: `Автомобиль ${formatVehicleLabel(tables.vehicles.get(id)) ?? ''}`,
     values: describeFields(changed_fields, clientFieldFormats, tables),
   }),
   applyEdit(draft, { id, changed_fields }) {

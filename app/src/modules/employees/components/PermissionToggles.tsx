@@ -31,10 +31,14 @@ function PermissionToggle({
   const manager = useCurrentEmployee();
   const { till_mode } = useOrganisation();
   const { role } = access;
-  const isGranted = resolvePermissions(access, till_mode).has(permission);
+  const grantedPermissions = resolvePermissions(access, till_mode);
+  const isGranted = grantedPermissions.has(permission);
   const isRoleDefault = resolvePermissions({ role, permissions: {} }, till_mode).has(permission);
 
   function getDisabledReason(): string | null {
+    if (permission === 'clients.view_contacts' && grantedPermissions.has('clients.edit')) {
+      return 'Входит в право «Клиенты»';
+    }
     if (isGranted) return null;
 
     const after = { role, permissions: setPermissionOverride(access, permission, true, till_mode) };

@@ -9,6 +9,10 @@ export const PERMISSION_LABELS: Record<Permission, { title: string; description:
     title: 'Скидки и отмена',
     description: 'Давать скидки, менять цены, отменять заказы, передавать чужие работы',
   },
+  'clients.view_contacts': {
+    title: 'Контакты клиентов',
+    description: 'Видеть телефоны и адреса всех клиентов. Позвонить по заказу в работе можно и так',
+  },
   'clients.edit': { title: 'Клиенты', description: 'Менять данные клиентов и автомобилей' },
   'schedule.edit': { title: 'Расписание', description: 'Записывать клиентов и переносить записи' },
   'marketing.manage': { title: 'Маркетинг', description: 'Делать рассылки, работать с отзывами' },
@@ -52,6 +56,7 @@ export const PERMISSION_GROUPS: { title: string; permissions: Permission[] }[] =
     permissions: [
       'orders.edit',
       'orders.manage',
+      'clients.view_contacts',
       'clients.edit',
       'schedule.edit',
       'marketing.manage',

@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { findRow } from '../../../sync/findRow';
 import { useRow, useRows, useTable } from '../../../sync/useCache';
 import { IconButton, ListCard, ListRow, SearchField, Section, Text } from '../../../ui';
+import { formatVehicleLabel } from '../../clients/model/clientLabels';
 import { formatOrderTitle } from '../../orders/model/orderLabels';
 import { searchOrders } from '../../orders/model/orderSearch';
 
@@ -51,7 +52,7 @@ export function ClosedOrderField({ orderId, onChange }: Props): ReactNode {
               title={formatOrderTitle(order)}
               subtitle={joinDetails([
                 findRow(clients, order.client_id)?.name,
-                findRow(vehicles, order.vehicle_id)?.plate,
+                formatVehicleLabel(findRow(vehicles, order.vehicle_id)),
               ])}
               trailing={
                 selectedOrder && (

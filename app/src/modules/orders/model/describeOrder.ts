@@ -1,6 +1,7 @@
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { findRow } from '../../../sync/findRow';
 import type { Tables } from '../../../sync/tables';
+import { formatVehicleLabel } from '../../clients/model/clientLabels';
 import { formatOrderNumber } from './orderLabels';
 
 /** Names an order in the «Не отправлено» list, as `Заказ № 1042 · А123ВС77`. */
@@ -12,6 +13,6 @@ export function describeOrder(orderId: string, tables: Tables): string {
 
   return joinDetails([
     order.number === null ? 'Новый заказ' : `Заказ ${formatOrderNumber(order)}`,
-    findRow(tables.vehicles, order.vehicle_id)?.plate,
+    formatVehicleLabel(findRow(tables.vehicles, order.vehicle_id)),
   ]);
 }

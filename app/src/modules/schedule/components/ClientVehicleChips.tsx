@@ -1,4 +1,5 @@
 import type { Vehicle } from '@domkrat/core/clients/schemas';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import type { ReactNode } from 'react';
 import { useRows } from '../../../sync/useCache';
 import { Chip, Row } from '../../../ui';
@@ -22,7 +23,7 @@ export function ClientVehicleChips({ clientId, onSelect }: Props): ReactNode {
       {vehicles.map((vehicle) => (
         <Chip
           key={vehicle.id}
-          label={`${formatVehicleName(vehicle)} · ${vehicle.plate}`}
+          label={joinDetails([formatVehicleName(vehicle), vehicle.plate])}
           onPress={() => onSelect(vehicle)}
         />
       ))}

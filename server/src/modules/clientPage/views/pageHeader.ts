@@ -41,7 +41,7 @@ function renderPlate({ plate, plate_format }: VehicleRow): Html {
 function renderVehicle(vehicle: VehicleRow): Html {
   return html`<div class="row centered">
     <strong>${`${vehicle.make} ${vehicle.model}`.trim() || 'Автомобиль'}</strong>
-    ${renderPlate(vehicle)}
+    ${vehicle.plate && renderPlate(vehicle)}
   </div>`;
 }
 

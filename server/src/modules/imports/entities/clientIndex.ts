@@ -1,11 +1,12 @@
-import type { ClientFields, VehicleFields } from '@domkrat/core/clients/schemas';
+import type { VehicleFields } from '@domkrat/core/clients/schemas';
 import { compact } from 'es-toolkit';
 import type { FieldEdits } from '../../../database/columns';
+import type { ImportedClientFields } from './readClientRow';
 import { createRecordIndex, normalizeKey } from './recordMatching';
 
 export type StoredVehicle = VehicleFields & { id: string; client_id: string; archived: boolean };
 
-export interface StoredClient extends ClientFields {
+export interface StoredClient extends ImportedClientFields {
   id: string;
   archived: boolean;
   field_edits: FieldEdits;

@@ -22,7 +22,11 @@ import { compact } from 'es-toolkit';
 import { getToday, type TenantContext } from '../../../context';
 import { validateValue, type FieldReader } from '../table/rowReader';
 
-export type ClientValues = Partial<ClientFields> & { name: string };
+export type ImportedClientFields = Pick<
+  ClientFields,
+  'name' | 'phone' | 'messenger' | 'address' | 'notes' | 'marketing_consent_at'
+>;
+export type ClientValues = Partial<ImportedClientFields> & { name: string };
 export type VehicleValues = Partial<Omit<VehicleFields, 'plate_format'>>;
 
 const NO_NUMBER_PATTERN = /^(нет|б\/н|без номер(а|ов))$/i;
@@ -100,7 +104,7 @@ export function readVehicleValues(readField: FieldReader): VehicleValues {
   const plate = readField('plate', parseOptionalNumberCell, optionalPlateSchema);
 
   return {
-    plate: plate && normalizePlate(plate.replace(/(\d)RUS$/, '$1')).plate,
+    plate: plate && normalizePlate(plate).plate,
     make: readField('make', parseTextCell, shape.make),
     model: readField('model', parseTextCell, shape.model),
     year: readField('year', parseIntegerCell, shape.year),

@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { TEXT_VARIANTS, TONE_COLORS, useThemeColors } from '../../../../theme';
 import { Text } from '../../../../ui';
+import { formatVehicleLabel } from '../../../clients/model/clientLabels';
 import type { BookingDescription } from '../../model/describeBooking';
 import { clampValue, MINUTE_HEIGHT, type Placement } from '../../model/dragGeometry';
 
@@ -26,7 +27,7 @@ interface CardTextProps {
 function CardText({ description, lineCount }: CardTextProps): ReactNode {
   const { vehicle, vehicleName, clientName, workText, state } = description;
   const { foreground } = TONE_COLORS[state.tone];
-  const title = vehicle?.plate ?? (vehicleName || clientName);
+  const title = formatVehicleLabel(vehicle) ?? (vehicleName || clientName);
   const subtitle = vehicle ? vehicle.model || vehicle.make : vehicleName && clientName;
 
   const remainingLineCount = lineCount - (subtitle ? 2 : 1);

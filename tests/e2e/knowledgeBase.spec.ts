@@ -128,6 +128,7 @@ test('a draft is restored after the app restarts', async ({
   await getVisibleText(page, 'Видео 1').waitFor();
 
   await page.reload();
+  await tapButton(page, 'Восстановить');
 
   await expect(getField(page, 'Текст')).toHaveValue('Совместите метки');
 });

@@ -1,4 +1,5 @@
-import { afterAll, beforeAll, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { readStoredDrafts } from '@domkrat/app/drafts/storedDrafts';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { JANUARY } from '../support/financeFixtures';
 import { getOrder } from '../support/orderFixtures';
 import { getItemQty } from '../support/stockFixtures';
@@ -136,21 +137,10 @@ describe.each(listReleaseFixtures())('the phone storage of release $version', (f
   });
 
   it('loads the doc draft', async () => {
-    // The draft store reads the native storage when its module loads.
-    vi.resetModules();
-    vi.doMock('@react-native-async-storage/async-storage', () => ({
-      createAsyncStorage: () => ({
-        getItem: (key) => fixture.phoneStorage[key],
-        setItem: () => {},
-      }),
-    }));
-    onTestFinished(() => vi.doUnmock('@react-native-async-storage/async-storage'));
+    const drafts = await readStoredDrafts({ getItem: async (key) => fixture.phoneStorage[key] });
 
-    const { findDraft } = await import('@domkrat/app/modules/knowledge/services/draftStore');
-
-    expect(findDraft(`${employeeId}:article`).values).toMatchObject({
-      title: 'Замена ремня',
-      body: 'Снимите кожух.',
-    });
+    expect(drafts).toMatchObject([
+      { employeeId, formName: 'doc:article', values: { title: 'Замена ремня', body: 'Снимите кожух.' } },
+    ]);
   });
 });

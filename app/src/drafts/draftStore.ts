@@ -1,48 +1,31 @@
 import { unionBy } from 'es-toolkit';
-import { z } from 'zod';
 import { create } from 'zustand';
-import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
+import { persist, type PersistStorage } from 'zustand/middleware';
 import { appStorage } from '../common/appStorage';
 import { showToast } from '../stores/toastStore';
-
-const storedDraftSchema = z.object({
-  /** Also the id of the record that the form creates. */
-  id: z.string(),
-  employeeId: z.string(),
-  formName: z.string(),
-  /** The edited row as the form opened it. `values` then holds only the changed fields. */
-  record: z.object({ id: z.string(), revision: z.number() }).optional(),
-  values: z.record(z.string(), z.unknown()),
-  savedAt: z.string().optional(),
-});
-export type StoredDraft = z.output<typeof storedDraftSchema>;
-
-const storedStateSchema = z
-  .object({ drafts: z.array(storedDraftSchema.nullable().catch(null)) })
-  .catch({ drafts: [] });
+import { DRAFTS_KEY, readStoredDrafts, type StoredDraft } from './storedDrafts';
 
 interface DraftState {
   /** Oldest first. `isOpen` marks the draft of a mounted form; loading from storage drops it. */
   drafts: (StoredDraft & { isOpen?: boolean })[];
 }
 
-const storage: StateStorage = {
-  getItem: (key) => appStorage.getItem(key),
+const storage: PersistStorage<DraftState> = {
+  getItem: async () => ({ state: { drafts: await readStoredDrafts(appStorage) } }),
   removeItem: (key) => appStorage.removeItem(key),
   setItem: (key, value) =>
     appStorage
-      .setItem(key, value)
+      .setItem(key, JSON.stringify(value))
       .catch(() => showToast('error', 'Черновик не сохранён', 'Освободите память телефона.')),
 };
 
 export const useDraftStore = create<DraftState>()(
   persist((): DraftState => ({ drafts: [] }), {
-    name: 'form-drafts',
-    storage: createJSONStorage(() => storage),
-    merge(storedState, { drafts }) {
-      const storedDrafts = storedStateSchema.parse(storedState).drafts.filter((draft) => !!draft);
-      return { drafts: unionBy(drafts, storedDrafts, (draft) => draft.id) };
-    },
+    name: DRAFTS_KEY,
+    storage,
+    merge: (storedState, { drafts }) => ({
+      drafts: unionBy(drafts, (storedState as DraftState).drafts, (draft) => draft.id),
+    }),
   }),
 );
 

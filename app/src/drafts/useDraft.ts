@@ -5,14 +5,9 @@ import type { z } from 'zod';
 import { useShallow } from 'zustand/react/shallow';
 import { useSession } from '../session/SessionContext';
 import { useSyncState } from '../sync/useCache';
-import {
-  deleteDraft,
-  releaseDraft,
-  saveDraft,
-  useDraftStore,
-  type StoredDraft,
-} from './draftStore';
+import { deleteDraft, releaseDraft, saveDraft, useDraftStore } from './draftStore';
 import { mergeDraftValues } from './mergeDraftValues';
+import type { StoredDraft } from './storedDrafts';
 import { isRecordSubmitted } from './submittedDrafts';
 
 export interface DraftIdentity {

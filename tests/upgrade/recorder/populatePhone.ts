@@ -82,9 +82,9 @@ function storeDocDraft(storage, employeeId: string) {
     requires_ack: false,
     require_ack_again: false,
   };
-  const drafts = { [`${employeeId}:article`]: { docId: randomUUID(), values } };
+  const drafts = [{ id: randomUUID(), employeeId, formName: 'doc:article', values }];
 
-  return storage.setMany({ 'doc-drafts': JSON.stringify({ state: { drafts }, version: 0 }) });
+  return storage.setMany({ 'form-drafts': JSON.stringify({ state: { drafts }, version: 0 }) });
 }
 
 /** Runs the director's phone until it holds every kind of unsent data. */

@@ -2,20 +2,18 @@ import type { WriteRequest } from '@domkrat/core/api/buildRequest';
 import type { Doc, DocKind } from '@domkrat/core/knowledge/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { isEqual } from 'es-toolkit';
-import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm, useWatch, type Control } from 'react-hook-form';
 import { ApiError } from '../../../api/ApiError';
 import { useOnlineWrite } from '../../../api/useOnlineWrite';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
-import { useSession } from '../../../session/SessionContext';
+import type { DraftOffer } from '../../../drafts/useDraft';
+import { useFormDraft } from '../../../drafts/useFormDraft';
 import { showErrorToast } from '../../../stores/toastStore';
 import { useRow } from '../../../sync/useCache';
 import { docFormSchema, getDocFormValues, type DocFormValues } from '../model/docFormValues';
 import { buildCreateDocRequest, buildUpdateDocRequest } from '../services/docRequests';
-import { deleteDraft, findDraft, saveDraft, type DocDraft } from '../services/draftStore';
 import { useVideoUpload, type VideoUpload } from './useVideoUpload';
 
 export interface DocEditor {
@@ -24,44 +22,33 @@ export interface DocEditor {
   videoUpload: VideoUpload;
   /** True after a save was refused because of another edit. The next save replaces that edit. */
   hasConflict: boolean;
+  draftOffer: DraftOffer | undefined;
   submitForm: () => Promise<void>;
   isSending: boolean;
 }
 
-/** Stores the input as a draft, which the editor restores if the app is closed before a save. */
 export function useDocEditor(doc: Doc | undefined, kind: DocKind): DocEditor {
   const navigation = useNavigation();
-  const draftKey = `${useSession().employeeId}:${doc?.id ?? kind}`;
-  const [savedValues] = useState(() => getDocFormValues(doc, kind));
-  const [initialDraft] = useState(
-    (): DocDraft =>
-      findDraft(draftKey) ?? {
-        docId: doc?.id ?? randomUUID(),
-        baseRevision: doc?.revision,
-        values: savedValues,
-      },
-  );
-  const { docId, baseRevision } = initialDraft;
-  // A new doc also exists when its creation was committed but the response was lost.
-  const isPublished = useRow('docs', docId) !== undefined || doc !== undefined;
   const [hasConflict, setHasConflict] = useState(false);
   const { sendWrite, isSending } = useOnlineWrite(buildSaveRequest, { onError: reportError });
 
-  const { control, handleSubmit, getValues, setValue } = useForm({
+  const form = useForm({
     resolver: zodResolver(docFormSchema),
-    defaultValues: initialDraft.values,
+    defaultValues: getDocFormValues(doc, kind),
   });
+  const { control, formState, handleSubmit, getValues, setValue } = form;
   const values = useWatch({ control, compute: (formValues) => formValues });
-  const videoUpload = useVideoUpload((id) => setValue('videoIds', [...getValues('videoIds'), id]));
-  const isEdited = !isEqual(values, savedValues);
-  const exitForm = useFormExit(isEdited || videoUpload.state.status === 'uploading', () =>
-    deleteDraft(draftKey),
+  const videoUpload = useVideoUpload((id) =>
+    setValue('videoIds', [...getValues('videoIds'), id], { shouldDirty: true }),
   );
 
-  useEffect(() => {
-    if (isEdited) saveDraft(draftKey, { docId, baseRevision, values });
-    else deleteDraft(draftKey);
-  }, [draftKey, docId, baseRevision, values, isEdited]);
+  const formName = doc ? 'doc' : `doc:${kind}`;
+  const draft = useFormDraft(form, { formName, record: doc, schema: docFormSchema });
+  const docId = doc?.id ?? draft.id;
+  // A new doc also exists when its creation was committed but the response was lost.
+  const isPublished = useRow('docs', docId) !== undefined || doc !== undefined;
+  const isUploading = videoUpload.state.status === 'uploading';
+  const exitForm = useFormExit(formState.isDirty || isUploading, draft.clearDraft);
 
   function reportError(error: unknown): void {
     if (error instanceof ApiError && error.code === 'doc_changed') setHasConflict(true);
@@ -75,7 +62,7 @@ export function useDocEditor(doc: Doc | undefined, kind: DocKind): DocEditor {
       return buildCreateDocRequest({ ...fields, id: docId, kind });
     }
 
-    const base_revision = hasConflict ? undefined : baseRevision;
+    const base_revision = hasConflict ? undefined : draft.baseRevision;
     return buildUpdateDocRequest(docId, {
       changed_fields: fields,
       base_revision,
@@ -91,5 +78,5 @@ export function useDocEditor(doc: Doc | undefined, kind: DocKind): DocEditor {
     exitForm(doc ? undefined : openNewDoc),
   );
 
-  return { control, values, videoUpload, hasConflict, submitForm, isSending };
+  return { control, values, videoUpload, hasConflict, draftOffer: draft.offer, submitForm, isSending };
 }

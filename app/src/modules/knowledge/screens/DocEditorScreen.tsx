@@ -6,6 +6,7 @@ import { useRow } from '../../../sync/useCache';
 import {
   Button,
   ChipGroup,
+  DraftNotice,
   MissingRecordScreen,
   Notice,
   ScrollContent,
@@ -64,6 +65,7 @@ function DocForm({ doc, kind }: { doc: Doc | undefined; kind: DocKind }): ReactN
     >
       <ChipGroup options={MODE_OPTIONS} value={mode} onChange={setMode} />
       <ScrollContent key={mode} isRefreshable={false}>
+        <DraftNotice offer={editor.draftOffer} />
         {mode === 'edit' ? (
           <DocFields
             editor={editor}

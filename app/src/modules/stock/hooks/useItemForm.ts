@@ -2,13 +2,14 @@ import { amountSchema, qtySchema } from '@domkrat/core/common/fieldSchemas';
 import { photoIdsSchema } from '@domkrat/core/media/schemas';
 import { itemFieldsSchema, type Item } from '@domkrat/core/stock/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useForm, type Control, type DefaultValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { pickChangedFields } from '../../../common/formValues';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
+import type { DraftOffer } from '../../../drafts/useDraft';
+import { useFormDraft } from '../../../drafts/useFormDraft';
 import { showToast } from '../../../stores/toastStore';
 import { useHasPermission } from '../../../sync/useCache';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
@@ -46,6 +47,7 @@ const EMPTY_VALUES: DefaultValues<FormInput> = {
 interface ItemForm {
   control: Control<FormInput, unknown, FormOutput>;
   canViewCost: boolean;
+  draftOffer: DraftOffer | undefined;
   submitForm: () => Promise<void>;
 }
 
@@ -54,18 +56,19 @@ export function useItemForm(currentItem: Item | undefined): ItemForm {
   const [item] = useState(currentItem);
   const canViewCost = useHasPermission('cost.view');
   const enqueueOperation = useEnqueueOperation();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, reset } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { ...EMPTY_VALUES, ...item },
   });
-  const exitForm = useFormExit(formState.isDirty);
+  const draft = useFormDraft({ control, reset }, { formName: 'item', record: item, schema: formSchema });
+  const exitForm = useFormExit(formState.isDirty, draft.clearDraft);
 
   function saveItem({ opening_qty, photos, cost, ...otherFields }: FormOutput): Promise<boolean> {
     const fields = { ...otherFields, cost: canViewCost ? cost : undefined };
     if (!item) {
       return enqueueOperation(createItemOperation, {
         ...fields,
-        id: randomUUID(),
+        id: draft.id,
         opening_qty,
         photos,
       });
@@ -83,5 +86,5 @@ export function useItemForm(currentItem: Item | undefined): ItemForm {
     exitForm();
   });
 
-  return { control, canViewCost, submitForm };
+  return { control, canViewCost, draftOffer: draft.offer, submitForm };
 }

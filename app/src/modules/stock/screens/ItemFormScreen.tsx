@@ -7,6 +7,7 @@ import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
 import {
   Button,
+  DraftNotice,
   FieldFrame,
   FormChipField,
   FormMoneyField,
@@ -24,7 +25,7 @@ import { useItemForm } from '../hooks/useItemForm';
 import { ITEM_UNIT_OPTIONS } from '../model/stockLabels';
 
 function ItemForm({ item }: { item: Item | undefined }): ReactNode {
-  const { control, canViewCost, submitForm } = useItemForm(item);
+  const { control, canViewCost, draftOffer, submitForm } = useItemForm(item);
   const unitLabel = getUnitLabel(useWatch({ control, name: 'unit' }));
 
   return (
@@ -33,6 +34,7 @@ function ItemForm({ item }: { item: Item | undefined }): ReactNode {
       footer={<Button label="Сохранить" size="large" onPress={submitForm} />}
     >
       <ScrollContent isRefreshable={false}>
+        <DraftNotice offer={draftOffer} />
         <FormTextField control={control} name="name" label="Название" />
         <Row align="flex-start">
           <FormMoneyField fill control={control} name="price" label="Цена" />

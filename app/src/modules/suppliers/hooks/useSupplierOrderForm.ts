@@ -10,6 +10,8 @@ import { useForm } from 'react-hook-form';
 import { useOnlineWrite } from '../../../api/useOnlineWrite';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
+import type { DraftOffer } from '../../../drafts/useDraft';
+import { useFormDraft } from '../../../drafts/useFormDraft';
 import {
   buildCreateSupplierOrderRequest,
   buildUpdateSupplierOrderRequest,
@@ -18,6 +20,7 @@ import type { SupplyForm } from './useSupplyLines';
 
 interface SupplierOrderForm {
   form: SupplyForm;
+  draftOffer: DraftOffer | undefined;
   submitForm: () => Promise<void>;
   isSending: boolean;
 }
@@ -27,12 +30,6 @@ export function useSupplierOrderForm(
   order: SupplierOrder | undefined,
 ): SupplierOrderForm {
   const navigation = useNavigation();
-  const { sendWrite, isSending } = useOnlineWrite(
-    ({ supplier_id, lines, comment }: SupplyDocumentInput) =>
-      order
-        ? buildUpdateSupplierOrderRequest(order.id, { lines, comment })
-        : buildCreateSupplierOrderRequest({ supplier_id, lines, comment }),
-  );
   const form = useForm<GoodsReceiptInput>({
     resolver: zodResolver(supplyDocumentSchema),
     defaultValues: {
@@ -41,7 +38,14 @@ export function useSupplierOrderForm(
       lines: order?.lines ?? [],
     },
   });
-  const exitForm = useFormExit(form.formState.isDirty);
+  const draft = useFormDraft(form, { formName: `supplier-order:${supplierId}`, record: order, schema: supplyDocumentSchema });
+  const exitForm = useFormExit(form.formState.isDirty, draft.clearDraft);
+  const { sendWrite, isSending } = useOnlineWrite(
+    ({ supplier_id, lines, comment }: SupplyDocumentInput) =>
+      order
+        ? buildUpdateSupplierOrderRequest(order.id, { lines, comment })
+        : buildCreateSupplierOrderRequest({ id: draft.id, supplier_id, lines, comment }),
+  );
 
   function openNewOrder(orderId: string): void {
     navigation.dispatch(StackActions.replace('SupplierOrder', { orderId }));
@@ -51,5 +55,5 @@ export function useSupplierOrderForm(
     exitForm(order ? undefined : () => openNewOrder(data.id)),
   );
 
-  return { form, submitForm, isSending };
+  return { form, draftOffer: draft.offer, submitForm, isSending };
 }

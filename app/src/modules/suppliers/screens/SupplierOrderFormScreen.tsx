@@ -2,7 +2,7 @@ import type { SupplierOrder } from '@domkrat/core/suppliers/schemas';
 import type { ReactNode } from 'react';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
-import { FormTextField, ScrollContent, StackScreen } from '../../../ui';
+import { DraftNotice, FormTextField, ScrollContent, StackScreen } from '../../../ui';
 import { SupplierOrderLoader } from '../components/SupplierOrderLoader';
 import { SupplyFormFooter } from '../components/SupplyFormFooter';
 import { SupplyLinesEditor } from '../components/SupplyLinesEditor';
@@ -16,7 +16,7 @@ function SupplierOrderForm({
   order?: SupplierOrder;
 }): ReactNode {
   const supplier = useRow('suppliers', supplierId);
-  const { form, submitForm, isSending } = useSupplierOrderForm(supplierId, order);
+  const { form, draftOffer, submitForm, isSending } = useSupplierOrderForm(supplierId, order);
   const { control } = form;
 
   return (
@@ -33,6 +33,7 @@ function SupplierOrderForm({
       }
     >
       <ScrollContent isRefreshable={false}>
+        <DraftNotice offer={draftOffer} />
         <SupplyLinesEditor form={form} hasReorderButton />
         <FormTextField
           control={control}

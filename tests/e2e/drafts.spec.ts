@@ -1,0 +1,26 @@
+import { fillField, getButton, getField, getVisibleText, tapButton } from './support/actions';
+import { expect, test } from './support/fixtures';
+
+let page;
+test.beforeEach(async ({ organisation: { director }, openApp }) => {
+  page = await openApp(director, '/item-form');
+  await fillField(page, 'Название', 'Фильтр салона');
+  await fillField(page, 'Цена', '750');
+  await page.reload();
+  await tapButton(page, 'Восстановить');
+});
+
+test('a restored draft fills the form', async () => {
+  await expect(getField(page, 'Название')).toHaveValue('Фильтр салона');
+  await expect(getField(page, 'Цена')).toHaveValue('750');
+});
+
+test('a saved draft is not offered again', async () => {
+  await tapButton(page, 'Сохранить');
+  await getVisibleText(page, 'Товар добавлен').waitFor();
+
+  await page.goto('/item-form');
+
+  await expect(getField(page, 'Название')).toHaveValue('');
+  await expect(getButton(page, 'Восстановить')).toBeHidden();
+});

@@ -17,5 +17,7 @@ module.exports = {
     '@react-native-firebase/crashlytics': { platforms: firebasePlatforms },
     // Its pod needs RCT-Folly, which prebuilt React Native omits, and the obsolete AssetsLibrary.
     '@bam.tech/react-native-image-resizer': { platforms: { ios: null } },
+    // Its pod links ML Kit, which has no slice for the Apple Silicon simulator.
+    'react-native-vision-camera-barcode-scanner': { platforms: { ios: null } },
   },
 };

@@ -1,10 +1,13 @@
+import path from 'node:path';
 import { parse } from '@bacons/xcode/json';
+import { APP_VERSION } from '@domkrat/app/api/appVersion';
 import { VOICE_SHORTCUTS } from '@domkrat/app/modules/widgets/model/widgetLabels';
+import { difference, flattenObject, uniq } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { listAppFiles, listCaptures, readAppFile, readAppFiles, readPlist } from './appFiles';
 
-const projectText = readAppFile('ios/Domkrat.xcodeproj/project.pbxproj');
-const { objects, rootObject } = parse(projectText);
+const { objects, rootObject } = parse(readAppFile('ios/Domkrat.xcodeproj/project.pbxproj'));
+const appInfo = readPlist('ios/Domkrat/Info.plist');
 
 function getObject(id: string) {
   return objects[id];
@@ -29,9 +32,33 @@ function listSettingValues(targetName: string, settingName: string) {
   return [...new Set(buildConfigurations.map((id) => getObject(id).buildSettings[settingName]))];
 }
 
+/** Lists the files of a target's directory and of Shared. An asset catalogue counts as one file. */
+function listTargetFiles(targetName: string, extensions: string[]) {
+  const filePaths = listAppFiles(`ios/${targetName}`, 'ios/Shared').map((filePath) =>
+    path.relative('ios', filePath).replace(/(\.xcassets)\/.*/, '$1'),
+  );
+  return uniq(filePaths).filter((filePath) => extensions.includes(path.extname(filePath)));
+}
+
+/** Lists the images, icons and colours of the catalogues that a target bundles. */
+function listAssetNames(targetName: string) {
+  return listPhaseFiles(targetName, 'PBXResourcesBuildPhase')
+    .filter((filePath) => filePath.endsWith('.xcassets'))
+    .flatMap((cataloguePath) => listAppFiles(`ios/${cataloguePath}/*/Contents.json`))
+    .map((filePath) => path.parse(path.dirname(filePath)).name);
+}
+
 describe('Xcode project', () => {
   it('defines every object that it references', () => {
-    expect(listCaptures(projectText, /\b([0-9A-F]{24})\b/g)).toEqual(Object.keys(objects).sort());
+    const referencedIds = Object.values(flattenObject(objects)).filter((value) => /^[0-9A-F]{24}$/.test(value));
+
+    expect(uniq([rootObject, ...referencedIds]).sort()).toEqual(Object.keys(objects).sort());
+  });
+
+  it('has the version of the app package', () => {
+    const versions = Object.values(objects).flatMap(({ buildSettings }) => buildSettings?.MARKETING_VERSION ?? []);
+
+    expect(uniq(versions)).toEqual([APP_VERSION]);
   });
 
   it('builds the widget extension before the app', () => {
@@ -44,12 +71,23 @@ describe('Xcode project', () => {
     expect(listPhaseFiles('Domkrat', 'PBXCopyFilesBuildPhase')).toEqual(['DomkratWidgets.appex']);
   });
 
-  it('defines every colour that Swift code names', () => {
-    const definedNames = listCaptures(listAppFiles('ios/Shared').join('\n'), /(\w+)\.colorset/g);
+  it('bundles the app icon and the assets of the launch screen', () => {
+    const assetNames = [
+      ...listSettingValues('Domkrat', 'ASSETCATALOG_COMPILER_APPICON_NAME'),
+      ...Object.values(appInfo.UILaunchScreen),
+    ];
 
-    expect(listCaptures(readAppFiles('*.swift'), /Color\((?:named: )?"(\w+)"/g)).toEqual(
-      definedNames,
-    );
+    expect(difference(assetNames, listAssetNames('Domkrat'))).toEqual([]);
+  });
+});
+
+describe('Info.plist of the app', () => {
+  it.each(['Camera', 'Microphone', 'PhotoLibrary'])('describes its use of the %s API', (apiName) => {
+    expect(appInfo[`NS${apiName}UsageDescription`]).toMatch(/^[А-Я].+\.$/);
+  });
+
+  it('registers the domkrat scheme', () => {
+    expect(appInfo.CFBundleURLTypes).toMatchObject([{ CFBundleURLSchemes: ['domkrat'] }]);
   });
 });
 
@@ -62,20 +100,19 @@ describe.each([
   });
 
   it('compiles the sources of its directory and of Shared', () => {
-    const expectedPaths = listAppFiles(
-      `ios/${targetName}/*.swift`,
-      `ios/${targetName}/*.mm`,
-      'ios/Shared/*.swift',
-    );
-    const compiledPaths = listPhaseFiles(targetName, 'PBXSourcesBuildPhase');
-
-    expect(compiledPaths.map((filePath) => `ios/${filePath}`)).toEqual(expectedPaths);
+    expect(listPhaseFiles(targetName, 'PBXSourcesBuildPhase')).toEqual(listTargetFiles(targetName, ['.swift', '.m', '.mm']));
   });
 
-  it('bundles the colours and its privacy manifest', () => {
-    expect(listPhaseFiles(targetName, 'PBXResourcesBuildPhase')).toEqual(
-      expect.arrayContaining(['Shared/Colors.xcassets', `${targetName}/PrivacyInfo.xcprivacy`]),
-    );
+  it('bundles the resources of its directory and of Shared', () => {
+    const resourcePaths = listTargetFiles(targetName, ['.xcassets', '.xcprivacy', '.storyboard']);
+
+    expect(difference(resourcePaths, listPhaseFiles(targetName, 'PBXResourcesBuildPhase'))).toEqual([]);
+  });
+
+  it('bundles every colour that its Swift code names', () => {
+    const colorNames = listCaptures(readAppFiles(`ios/${targetName}/*.swift`), /Color\((?:named: )?"(\w+)"/g);
+
+    expect(difference(colorNames, listAssetNames(targetName))).toEqual([]);
   });
 
   it('is entitled to the App Group of the snapshot store', () => {
@@ -88,10 +125,9 @@ describe.each([
 });
 
 describe('voice shortcuts', () => {
-  const strings = readAppFile('ios/Domkrat/ru.lproj/AppShortcuts.strings').replaceAll(
-    '${applicationName}',
-    'Домкрат',
-  );
+  // A strings file is the body of a dictionary in the format of the project file.
+  const stringsText = readAppFile('ios/Domkrat/ru.lproj/AppShortcuts.strings');
+  const translations = parse(`{${stringsText.replaceAll('${applicationName}', 'Домкрат')}}`);
 
   it('bundles the translations in the app', () => {
     expect(listPhaseFiles('Domkrat', 'PBXResourcesBuildPhase')).toContain('AppShortcuts.strings');
@@ -103,7 +139,7 @@ describe('voice shortcuts', () => {
       'Домкрат',
     );
 
-    expect(listCaptures(strings, /^"(.+)" =/gm)).toEqual(
+    expect(Object.keys(translations).sort()).toEqual(
       listCaptures(source, /"([\w ]*Домкрат[\w ]*)"/g),
     );
   });
@@ -111,6 +147,6 @@ describe('voice shortcuts', () => {
   it('registers every phrase that the widgets screen lists', () => {
     const listedPhrases = VOICE_SHORTCUTS.map(({ phrase }) => phrase.replace(',', ''));
 
-    expect(listCaptures(strings, /= "(.+)";/g)).toEqual(expect.arrayContaining(listedPhrases));
+    expect(Object.values(translations)).toEqual(expect.arrayContaining(listedPhrases));
   });
 });

@@ -80,6 +80,7 @@ export interface FileAdapter {
   createPdf(markup: string, name: string): Promise<LocalFile>;
   /** Copies the file to storage that survives a restart and the system's cache cleanup. */
   persistFile(file: LocalFile): Promise<LocalFile>;
+  /** Ignores a file that is missing or outside the app's directories. */
   deleteFile(file: LocalFile): Promise<void>;
   appendToFormData(formData: FormData, fieldName: string, file: LocalFile): Promise<void>;
   downloadFile(download: FileDownload): Promise<LocalFile>;

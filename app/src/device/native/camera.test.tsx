@@ -4,22 +4,31 @@ import {
   Camera,
   getDefaultCameraDevice,
   useCameraDevice,
+  useObjectOutput,
   VisionCamera,
 } from 'react-native-vision-camera';
-import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 import { camera } from './camera';
 
 jest.mock('../DeviceContext', () => ({ useDevice: () => ({ recordError: jest.fn() }) }));
-jest.mock('react-native-vision-camera-barcode-scanner', () => ({
-  useBarcodeScannerOutput: jest.fn(),
-}));
 jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),
   VisionCamera: { cameraPermissionStatus: 'not-determined', requestCameraPermission: jest.fn() },
   getDefaultCameraDevice: jest.fn(),
   useCameraDevice: jest.fn(),
+  useObjectOutput: jest.fn(),
+  isScannedCode: (object) => 'value' in object,
   usePhotoOutput: () => ({ capturePhotoToFile: async () => ({ filePath: '/tmp/1.jpg' }) }),
 }));
+
+/** Returns the barcodes reported on iOS for one frame that holds `objects`. */
+function scanFrame(objects) {
+  const onBarcodesDetected = jest.fn();
+  render(<camera.BarcodeScannerView isActive isTorchOn={false} onBarcodesDetected={onBarcodesDetected} />);
+  const [{ types, onObjectsScanned }] = jest.mocked(useObjectOutput).mock.lastCall;
+
+  onObjectsScanned(objects.filter(({ type }) => types.includes(type)));
+  return onBarcodesDetected.mock.lastCall?.[0];
+}
 
 describe('camera', () => {
   it.each([
@@ -36,21 +45,32 @@ describe('camera', () => {
     },
   );
 
-  it('reports only frames with decoded barcodes', () => {
-    const onBarcodesDetected = jest.fn();
-    render(
-      <camera.BarcodeScannerView
-        isActive
-        isTorchOn={false}
-        onBarcodesDetected={onBarcodesDetected}
-      />,
-    );
-    const [{ onBarcodeScanned }] = jest.mocked(useBarcodeScannerOutput).mock.lastCall;
+  it('does not report a frame without a decoded code', () => {
+    expect(scanFrame([{ type: 'qr', value: undefined }])).toBeUndefined();
+  });
 
-    onBarcodeScanned([{ rawValue: undefined }]);
-    onBarcodeScanned([{ rawValue: '4601234567893' }]);
+  it('reports an EAN-13 code unchanged', () => {
+    expect(scanFrame([{ type: 'ean-13', value: '4601234567893' }])).toEqual(['4601234567893']);
+  });
 
-    expect(onBarcodesDetected.mock.calls).toEqual([[['4601234567893']]]);
+  it('reports a UPC-A code as 12 digits', () => {
+    expect(scanFrame([{ type: 'ean-13', value: '0036000291452' }])).toEqual(['036000291452']);
+  });
+
+  it('keeps the GS separators of a DataMatrix code and drops its leading FNC1', () => {
+    const value = '\u001d0104601234567893215abc\u001d91EE06\u001d92dGVz';
+
+    expect(scanFrame([{ type: 'data-matrix', value }])).toEqual([
+      '0104601234567893215abc\u001d91EE06\u001d92dGVz',
+    ]);
+  });
+
+  it('requests the preview that Android can layer in a sheet', () => {
+    jest.mocked(useCameraDevice).mockReturnValue({ hasTorch: true });
+
+    render(<camera.BarcodeScannerView isActive isTorchOn onBarcodesDetected={jest.fn()} />);
+
+    expect(jest.mocked(Camera).mock.lastCall[0].implementationMode).toBe('compatible');
   });
 
   it('sets no torchMode on a camera without a torch', () => {

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit';
+import { compact, trimStart } from 'es-toolkit';
 import { useImperativeHandle, type ReactNode, type Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -8,26 +8,13 @@ import {
   usePhotoOutput,
   VisionCamera,
 } from 'react-native-vision-camera';
-import {
-  useBarcodeScannerOutput,
-  type TargetBarcodeFormat,
-} from 'react-native-vision-camera-barcode-scanner';
 import type { BarcodeScannerViewProps, CameraAdapter, PhotoCamera } from '../deviceAdapters';
 import { useDevice } from '../DeviceContext';
 import { convertPathToUri } from './filePaths';
+import { useCodeOutput } from './useCodeOutput';
 
-// A new array would recreate the scanner output at each render.
-const BARCODE_FORMATS: TargetBarcodeFormat[] = [
-  'ean-13',
-  'ean-8',
-  'upc-a',
-  'upc-e',
-  'code-128',
-  'code-39',
-  'itf',
-  'data-matrix',
-  'qr-code',
-];
+/** Separates the fields of a marking code. Decoders also report the leading FNC1 symbol as one. */
+const GROUP_SEPARATOR = '\u001d';
 
 function BarcodeScannerView({
   isActive,
@@ -36,13 +23,9 @@ function BarcodeScannerView({
 }: BarcodeScannerViewProps): ReactNode {
   const { recordError } = useDevice();
   const cameraDevice = useCameraDevice('back');
-  const scannerOutput = useBarcodeScannerOutput({
-    barcodeFormats: BARCODE_FORMATS,
-    onBarcodeScanned(barcodes) {
-      const values = compact(barcodes.map((barcode) => barcode.rawValue));
-      if (values.length > 0) onBarcodesDetected(values);
-    },
-    onError: recordError,
+  const scannerOutput = useCodeOutput((values) => {
+    const barcodes = compact(values.map((value) => trimStart(value, GROUP_SEPARATOR)));
+    if (barcodes.length > 0) onBarcodesDetected(barcodes);
   });
 
   if (!cameraDevice) return null;
@@ -53,6 +36,8 @@ function BarcodeScannerView({
       device={cameraDevice}
       isActive={isActive}
       outputs={[scannerOutput]}
+      // Android's default SurfaceView cannot be layered in a sheet or clipped to rounded corners.
+      implementationMode="compatible"
       torchMode={isActive && cameraDevice.hasTorch ? torchMode : undefined}
       enableNativeTapToFocusGesture
       onError={recordError}
@@ -81,6 +66,7 @@ function PhotoCameraView({ ref }: { ref: Ref<PhotoCamera> }): ReactNode {
       device={cameraDevice}
       isActive
       outputs={[photoOutput]}
+      implementationMode="compatible"
       enableNativeTapToFocusGesture
       enableNativeZoomGesture
       onError={recordError}

@@ -50,6 +50,15 @@ describe('startCrashReporting', () => {
     expect({ message, stack }).toEqual({ message: 'TypeError', stack: expectedStack });
   });
 
+  it('records a non-fatal error without calling the handler that ends the app', () => {
+    const { firebase, firebaseHandler } = startWithFirebase();
+
+    ErrorUtils.getGlobalHandler()(errorWithPersonalData, false);
+
+    expect(firebase.recordError).toHaveBeenCalledTimes(1);
+    expect(firebaseHandler).not.toHaveBeenCalled();
+  });
+
   it('reports only the type of a thrown value that is not an Error', () => {
     const { firebaseHandler } = startWithFirebase();
 

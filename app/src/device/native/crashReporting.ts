@@ -32,9 +32,15 @@ export function startCrashReporting(loadModule: () => CrashlyticsModule): (error
     return noop;
   }
 
-  // getCrashlytics has installed a global handler that would upload the original message.
-  const reportUncaughtError = ErrorUtils.getGlobalHandler();
-  ErrorUtils.setGlobalHandler((error, isFatal) => reportUncaughtError(redactError(error), isFatal));
+  function reportError(error: unknown): void {
+    recordError(crashlytics, redactError(error));
+  }
 
-  return (error) => recordError(crashlytics, redactError(error));
+  // The handler that getCrashlytics installs uploads the message and ignores `isFatal`.
+  const reportCrash = ErrorUtils.getGlobalHandler();
+  ErrorUtils.setGlobalHandler((error, isFatal) =>
+    isFatal ? reportCrash(redactError(error), isFatal) : reportError(error),
+  );
+
+  return reportError;
 }

@@ -1,16 +1,20 @@
-import { downloadFile, exists, unlink } from '@dr.pogodin/react-native-fs';
+import { downloadFile, exists, readDir, unlink } from '@dr.pogodin/react-native-fs';
 import { generatePDF } from 'react-native-html-to-pdf';
 import { Images } from 'react-native-nitro-image';
+import Share from 'react-native-share';
 import { files } from './files';
+import { deleteExpiredFiles } from './temporaryFiles';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({
   CachesDirectoryPath: '/cache',
   DocumentDirectoryPath: '/documents',
+  TemporaryDirectoryPath: '/private/tmp/',
   copyFile: jest.fn(),
   downloadFile: jest.fn(),
   exists: jest.fn(async () => true),
   mkdir: jest.fn(),
   moveFile: jest.fn(),
+  readDir: jest.fn(),
   stat: async () => ({ size: 100 }),
   unlink: jest.fn(),
 }));
@@ -52,6 +56,21 @@ describe('createPdf', () => {
     const { uri } = await files.createPdf('<p></p>', 'Act 1/2.pdf');
 
     expect(uri).toBe('file:///cache/shared/uuid/Act%201-2.pdf');
+  });
+
+  it('passes the page margins in points and no shouldPrintBackgrounds', async () => {
+    await files.createPdf('<p></p>', '1.pdf');
+
+    expect(generatePDF).toHaveBeenCalledWith({
+      html: '<p></p>',
+      width: 595,
+      height: 842,
+      paddingTop: expect.closeTo(34, 1),
+      paddingRight: expect.closeTo(34, 1),
+      paddingBottom: expect.closeTo(34, 1),
+      paddingLeft: expect.closeTo(51, 1),
+      bgColor: expect.stringMatching(/^#ffffff$/i),
+    });
   });
 
   it('runs one conversion at a time', async () => {
@@ -110,6 +129,18 @@ describe('persistent files', () => {
     );
   });
 
+  it('deletes a capture in the temporary directory', async () => {
+    await files.deleteFile(photo);
+
+    expect(unlink).toHaveBeenCalledWith('/tmp/1.jpg');
+  });
+
+  it("does not delete the gallery's original", async () => {
+    await files.deleteFile({ ...photo, uri: 'file:///storage/emulated/0/DCIM/1.jpg' });
+
+    expect(unlink).not.toHaveBeenCalled();
+  });
+
   it('ignores the deletion of a missing file', async () => {
     jest.mocked(exists).mockResolvedValueOnce(false);
 
@@ -143,5 +174,39 @@ describe('downloadFile', () => {
       .mockImplementationOnce(() => ({ promise: Promise.reject(new Error('Timeout')) }));
 
     await expect(files.downloadFile(download)).rejects.toMatchObject({ code: 'network_failure' });
+  });
+});
+
+describe('shareFiles', () => {
+  it('shares one file as url and type', async () => {
+    await files.shareFiles([photo]);
+
+    expect(Share.open).toHaveBeenCalledWith({ url: 'file:///tmp/1.jpg', type: 'image/jpeg', failOnCancel: false });
+  });
+
+  it('shares several files as urls', async () => {
+    await files.shareFiles([photo, { ...photo, uri: 'file:///tmp/2.jpg' }]);
+
+    expect(Share.open).toHaveBeenCalledWith({ urls: ['file:///tmp/1.jpg', 'file:///tmp/2.jpg'], failOnCancel: false });
+  });
+});
+
+describe('deleteExpiredFiles', () => {
+  it('deletes only shared and picked files older than a day', async () => {
+    const entriesByDirectory = {
+      '/cache/shared': [
+        { name: 'old', path: '/cache/shared/old', mtime: new Date(0) },
+        { name: 'new', path: '/cache/shared/new', mtime: new Date() },
+      ],
+      '/private/tmp/': [
+        { name: 'rn_image_picker_lib_temp_1.mp4', path: '/tmp/video', mtime: new Date(0) },
+        { name: 'image_cache', path: '/tmp/image_cache', mtime: new Date(0) },
+      ],
+    };
+    jest.mocked(readDir).mockImplementation(async (directory) => entriesByDirectory[directory]);
+
+    await deleteExpiredFiles();
+
+    expect(jest.mocked(unlink).mock.calls).toEqual([['/cache/shared/old'], ['/tmp/video']]);
   });
 });

@@ -1,5 +1,4 @@
 import {
-  CachesDirectoryPath,
   copyFile,
   DocumentDirectoryPath,
   downloadFile,
@@ -16,11 +15,20 @@ import Share from 'react-native-share';
 import { ApiError } from '../../api/ApiError';
 import { lightColors } from '../../theme';
 import type { FileAdapter, FileDownload, LocalFile } from '../deviceAdapters';
+import { LEFT_PAGE_MARGIN_MM, PAGE_MARGIN_MM } from '../pageMargins';
 import { convertPathToUri, convertUriToPath, sanitizeFileName } from './filePaths';
 import { resizeImage } from './resizeImage';
+import { isAppFile, SHARED_DIRECTORY } from './temporaryFiles';
 
 const JPEG_QUALITY = 80;
 const A4_POINTS = { width: 595, height: 842 };
+const POINTS_PER_MM = 72 / 25.4;
+const IOS_PAGE_MARGINS = {
+  paddingTop: PAGE_MARGIN_MM * POINTS_PER_MM,
+  paddingRight: PAGE_MARGIN_MM * POINTS_PER_MM,
+  paddingBottom: PAGE_MARGIN_MM * POINTS_PER_MM,
+  paddingLeft: LEFT_PAGE_MARGIN_MM * POINTS_PER_MM,
+};
 const PERSISTENT_SUBDIRECTORY = '/pending-uploads/';
 const PERSISTENT_DIRECTORY = DocumentDirectoryPath + PERSISTENT_SUBDIRECTORY;
 
@@ -33,7 +41,7 @@ async function describeFile(path: string, name: string, mimeType: string): Promi
 
 /** The share sheet shows the name on disk, and on Android reads only the cache directory. */
 async function createShareablePath(name: string): Promise<string> {
-  const directory = `${CachesDirectoryPath}/shared/${randomUUID()}`;
+  const directory = `${SHARED_DIRECTORY}/${randomUUID()}`;
   await mkdir(directory);
   return `${directory}/${sanitizeFileName(name)}`;
 }
@@ -47,12 +55,13 @@ function resolveUri({ uri }: LocalFile): string {
 async function printMarkup(markup: string): Promise<string> {
   await pdfMutex.acquire();
   try {
+    // `shouldPrintBackgrounds` stays unset: on iOS it calls WebKit off the main thread.
     const { filePath } = await generatePDF({
       html: markup,
       ...A4_POINTS,
+      ...IOS_PAGE_MARGINS,
       // The default page on iOS is grey.
       bgColor: lightColors.surface,
-      shouldPrintBackgrounds: true,
     });
     return filePath;
   } finally {
@@ -94,7 +103,7 @@ export const files: FileAdapter = {
 
   async deleteFile(file) {
     const path = convertUriToPath(resolveUri(file));
-    if (await exists(path)) await unlink(path);
+    if (isAppFile(path) && (await exists(path))) await unlink(path);
   },
 
   async appendToFormData(formData, fieldName, file) {
@@ -120,7 +129,14 @@ export const files: FileAdapter = {
   },
 
   async shareFiles(sharedFiles) {
-    await Share.open({ urls: sharedFiles.map(resolveUri), failOnCancel: false });
+    const [file, ...otherFiles] = sharedFiles;
+    // Android sends `urls` as ACTION_SEND_MULTIPLE, which print services do not accept.
+    const content =
+      file && otherFiles.length === 0
+        ? { url: resolveUri(file), type: file.mimeType }
+        : { urls: sharedFiles.map(resolveUri) };
+
+    await Share.open({ ...content, failOnCancel: false });
   },
 
   async shareText(text) {

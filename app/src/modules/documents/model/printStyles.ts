@@ -1,10 +1,12 @@
 import { html } from '@domkrat/core/common/html';
+import { LEFT_PAGE_MARGIN_MM, PAGE_MARGIN_MM } from '../../../device/pageMargins';
 
 // Documents are black on white in both themes, and stay legible on a monochrome printer.
 export const PRINT_STYLES = html`<style>
   @page {
     size: A4;
-    margin: 12mm 12mm 12mm 18mm;
+    margin: ${PAGE_MARGIN_MM}mm;
+    margin-left: ${LEFT_PAGE_MARGIN_MM}mm;
   }
   * {
     box-sizing: border-box;

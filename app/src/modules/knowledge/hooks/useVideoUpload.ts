@@ -26,7 +26,7 @@ export interface VideoUpload {
 /** Uploads one video at a time. Unmounting cancels the upload. */
 export function useVideoUpload(onUploaded: (id: string) => void): VideoUpload {
   const { api } = useSession();
-  const { files, pickers } = useDevice();
+  const { files, pickers, recordError } = useDevice();
   const [state, setState] = useState<UploadState>({ status: 'idle' });
   const abortController = useRef<AbortController>(null);
 
@@ -52,6 +52,7 @@ export function useVideoUpload(onUploaded: (id: string) => void): VideoUpload {
       });
       onUploaded(video.id);
       setState({ status: 'idle' });
+      files.deleteFile(video.file).catch(recordError);
     } catch (error) {
       if (!signal.aborted) setState({ status: 'failed', video, error });
     }

@@ -47,6 +47,10 @@ describe('createPhotoQueue', () => {
     expect(uploadPhoto.mock.calls).toEqual([[photoId, persistedFile]]);
   });
 
+  it('deletes the capture and its resized copy when the photo is queued', () => {
+    expect(deleteFile.mock.calls.map(([{ uri }]) => uri)).toEqual(['camera', 'camera/resized']);
+  });
+
   it('deletes the local file after the upload', async () => {
     await (await loadQueue()).uploadPendingPhotos(signal);
 

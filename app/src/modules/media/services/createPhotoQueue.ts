@@ -25,7 +25,7 @@ export interface PhotoQueueDependencies {
 export interface PhotoQueue {
   store: StoreApi<{ photos: Record<string, QueuedPhoto> }>;
   loadStoredPhotos: () => Promise<void>;
-  /** Resolves to the photo's id once a resized copy is persisted. */
+  /** Resolves to the photo's id once a resized copy is persisted and `file` is deleted. */
   enqueuePhoto: (file: LocalFile) => Promise<string>;
   /** Tries each pending photo once. A photo that fails does not stop the others. */
   uploadPendingPhotos: (stopSignal: AbortSignal) => Promise<void>;
@@ -83,8 +83,12 @@ export function createPhotoQueue(dependencies: PhotoQueueDependencies): PhotoQue
 
     async enqueuePhoto(sourceFile) {
       const id = dependencies.generateId();
-      const file = await files.persistFile(await files.resizePhoto(sourceFile, MAX_PHOTO_SIDE));
+      const resizedFile = await files.resizePhoto(sourceFile, MAX_PHOTO_SIDE);
+      const file = await files.persistFile(resizedFile);
       await savePhoto({ id, file, status: 'pending' });
+
+      // The photo is queued, so a failed deletion must not be reported as a failure to add it.
+      await Promise.allSettled([files.deleteFile(sourceFile), files.deleteFile(resizedFile)]);
       return id;
     },
 

@@ -12,7 +12,7 @@ import { RootNavigator } from './root/RootNavigator';
 import { SessionGate } from './root/SessionGate';
 import { useLinkSource } from './root/useLinkSource';
 import { ThemeProvider } from './theme/ThemeProvider';
-import { ToastStack } from './ui/ToastStack';
+import { ToastHost } from './ui/ToastHost';
 
 registerCodeMessages(moduleCodeMessages);
 
@@ -39,7 +39,7 @@ export function App({ apiUrl, device }: Props): ReactNode {
                     </AppErrorBoundary>
                   </SessionGate>
                 </AppErrorBoundary>
-                <ToastStack />
+                <ToastHost />
               </ThemeProvider>
             </KeyboardProvider>
           </SafeAreaProvider>

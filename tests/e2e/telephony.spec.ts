@@ -23,6 +23,18 @@ test("an incoming call shows the client and opens the vehicle's active order", a
   await expect(getVisibleText(page, /Заказ-наряд №\s1/)).toBeVisible();
 });
 
+test('an incoming call appears above an open sheet', async ({ server, organisation: { orgId, director }, openApp }) => {
+  const page = await openApp(director, '/finance');
+  await tapButton(page, 'Добавить расход');
+  await getField(page, 'Сумма').fill('850');
+
+  await server.emulators.pbx.getPbx(orgId).startCall('79165550011');
+  await tapButton(getCallCard(page), 'Скрыть звонок');
+
+  await expect(getCallCard(page)).toBeHidden();
+  await expect(getField(page, 'Сумма')).toHaveValue('850');
+});
+
 test('a missed call from an unknown number leads from Home to a new client', async ({
   server,
   organisation: { orgId, admin },

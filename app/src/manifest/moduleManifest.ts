@@ -8,8 +8,8 @@ import type { OperationDefinition } from '../sync/operation';
 /** A component that stays mounted above every screen while an employee is signed in. */
 interface OverlayDefinition {
   component: ComponentType;
-  /** An overlay covers those with a lower value. The default is 0. */
-  zOrder?: number;
+  /** Covers sheets and the other overlays. Such an overlay cannot open a sheet itself. */
+  isAboveSheets?: boolean;
 }
 
 /** What a module adds to the app. Use it with `satisfies`, which keeps the codes as types. */

@@ -1,9 +1,8 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import type { RouteParams } from '../navigation/routeParams';
 import { useThemeColors, useIsDarkTheme } from '../theme';
+import { linking } from './linking';
 import { stackScreens } from './manifests';
 import { PermissionGate } from './PermissionGate';
 import { SessionOverlays } from './SessionOverlays';
@@ -11,26 +10,6 @@ import { TabNavigator } from './TabNavigator';
 import type { LinkSource } from './useLinkSource';
 
 const Stack = createNativeStackNavigator();
-
-const linking: LinkingOptions<RouteParams> = {
-  prefixes: ['domkrat://'],
-  config: {
-    initialRouteName: 'Tabs',
-    screens: {
-      Tabs: {
-        screens: {
-          Home: '',
-          Board: 'board',
-          Orders: 'orders',
-          Stock: 'stock',
-          Clients: 'clients',
-          More: 'more',
-        },
-      },
-      ...Object.fromEntries(stackScreens.map(({ name, path }) => [name, path])),
-    },
-  },
-};
 
 export function RootNavigator({ linkSource }: { linkSource: LinkSource }): ReactNode {
   const colors = useThemeColors();
@@ -46,7 +25,7 @@ export function RootNavigator({ linkSource }: { linkSource: LinkSource }): React
       theme={theme}
       documentTitle={{ enabled: false }}
     >
-      <BottomSheetModalProvider>
+      <SessionOverlays>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {stackScreens.map(({ name, component: Screen, permission }) => (
@@ -59,8 +38,7 @@ export function RootNavigator({ linkSource }: { linkSource: LinkSource }): React
             </Stack.Screen>
           ))}
         </Stack.Navigator>
-        <SessionOverlays />
-      </BottomSheetModalProvider>
+      </SessionOverlays>
     </NavigationContainer>
   );
 }

@@ -1,20 +1,29 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useSubmittedDraftCleanup } from '../drafts/submittedDrafts';
 import { ConfirmationSheet } from '../ui/ConfirmationSheet';
 import { sessionOverlays } from './manifests';
 import { usePreparedSearchIndexes } from './usePreparedSearchIndexes';
 
-/** Components that stay mounted above every screen while an employee is signed in. */
-export function SessionOverlays(): ReactNode {
+function renderOverlays({ isAboveSheets }: { isAboveSheets: boolean }): ReactNode {
+  return sessionOverlays
+    .filter((overlay) => (overlay.isAboveSheets ?? false) === isAboveSheets)
+    .map(({ component: Overlay }, index) => <Overlay key={index} />);
+}
+
+/** Layers the overlays and the sheets above `children`, the screens. */
+export function SessionOverlays({ children }: { children: ReactNode }): ReactNode {
   usePreparedSearchIndexes();
   useSubmittedDraftCleanup();
 
   return (
     <>
-      {sessionOverlays.map(({ component: Overlay }, index) => (
-        <Overlay key={index} />
-      ))}
-      <ConfirmationSheet />
+      <BottomSheetModalProvider>
+        {children}
+        {renderOverlays({ isAboveSheets: false })}
+        <ConfirmationSheet />
+      </BottomSheetModalProvider>
+      {renderOverlays({ isAboveSheets: true })}
     </>
   );
 }

@@ -7,7 +7,7 @@ import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER_RADII, createStylesHook } from '../theme';
-import { Icon, PressableView, Text } from '../ui';
+import { BottomControls, Icon, PressableView, Text } from '../ui';
 
 // Home is a screen of this navigator that has no tab.
 const TABS = [
@@ -22,7 +22,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const styles = useStyles();
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 8) }]}>
+    <BottomControls role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 8) }]}>
       {TABS.map(({ name, label, icon }) => {
         const isSelected = state.routes[state.index]?.name === name;
         const color = isSelected ? 'brandText' : 'secondary';
@@ -49,7 +49,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
           </PressableView>
         );
       })}
-    </View>
+    </BottomControls>
   );
 }
 

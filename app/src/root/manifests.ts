@@ -1,5 +1,4 @@
 import type { UnionKeys } from '@domkrat/core/common/unionKeys';
-import { sortBy } from 'es-toolkit';
 import type { CodeMessages } from '../api/codeMessage';
 import type { ModuleManifest } from '../manifest/moduleManifest';
 import * as manifestsByName from '../modules';
@@ -11,10 +10,7 @@ export const manifests: ModuleManifest[] = Object.values(manifestsByName);
 
 export const stackScreens = manifests.flatMap(({ screens = [] }) => screens);
 
-export const sessionOverlays = sortBy(
-  manifests.flatMap(({ overlays = [] }) => overlays),
-  [({ zOrder = 0 }) => zOrder],
-);
+export const sessionOverlays = manifests.flatMap(({ overlays = [] }) => overlays);
 
 /** Its type has only the declared codes, so a missing one fails at `registerCodeMessages`. */
 export const moduleCodeMessages = Object.fromEntries(

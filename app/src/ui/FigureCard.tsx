@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { CORNER_RADII, createStylesHook, type ColorName } from '../theme';
 import { Card } from './Card';
+import { FigureText } from './FigureText';
 import { Column } from './layout';
 import type { PressHandler } from './PressableView';
 import { Text } from './Text';
@@ -24,9 +25,9 @@ export function FigureCard({
   return (
     <Column gap={2} style={styles.figureCard}>
       <Text color="brandText">{label}</Text>
-      <Text variant="figure" color={valueColor} numberOfLines={1} adjustsFontSizeToFit>
+      <FigureText variant="figure" color={valueColor}>
         {value}
-      </Text>
+      </FigureText>
       {!!caption && (
         <Text variant="detail" color="secondary">
           {caption}
@@ -51,9 +52,9 @@ export function FigureTile({
       <Text variant="detail" color="secondary">
         {label}
       </Text>
-      <Text variant="title" color={valueColor} numberOfLines={1} adjustsFontSizeToFit>
+      <FigureText variant="title" color={valueColor}>
         {value}
-      </Text>
+      </FigureText>
       {!!caption && (
         <Text variant="detail" color="secondary">
           {caption}

@@ -1,6 +1,7 @@
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
 import { CORNER_RADII, createStylesHook, FLOATING_SHADOW, SCREEN_PADDING } from '../theme';
+import { BottomControls } from './BottomControls';
 import { Icon } from './Icon';
 import { PressableView, type PressHandler } from './PressableView';
 import { Text } from './Text';
@@ -20,20 +21,20 @@ export function FloatingButton({ label, accessibilityLabel, onPress }: Props): R
   const styles = useStyles();
 
   return (
+    <BottomControls style={styles.container}>
     <PressableView aria-label={accessibilityLabel} onPress={onPress} style={styles.button}>
       <Icon icon={PlusIcon} size={20} color="onBrand" />
       <Text variant="strong" color="onBrand">
         {label}
       </Text>
     </PressableView>
+</BottomControls>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
+  container: { position: 'absolute', right: SCREEN_PADDING, bottom: SCREEN_PADDING },
   button: {
-    position: 'absolute',
-    right: SCREEN_PADDING,
-    bottom: SCREEN_PADDING,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Column } from './layout';
-import { Text } from './Text';
+import { Text, useIsLargeText } from './Text';
 
 interface Props {
   title: string;
@@ -9,6 +9,8 @@ interface Props {
 }
 
 export function HeaderTitle({ title, subtitle, isOnBand }: Props): ReactNode {
+  const isLargeText = useIsLargeText();
+
   return (
     <Column fill>
       <Text
@@ -22,7 +24,7 @@ export function HeaderTitle({ title, subtitle, isOnBand }: Props): ReactNode {
         {title}
       </Text>
       {!!subtitle && (
-        <Text variant="detail" color={isOnBand ? 'onBandSecondary' : 'secondary'} numberOfLines={1}>
+        <Text variant="detail" color={isOnBand ? 'onBandSecondary' : 'secondary'} numberOfLines={isLargeText ? 2 : 1}>
           {subtitle}
         </Text>
       )}

@@ -5,7 +5,7 @@ import type { ColorName, Tone } from '../theme';
 import { Icon, IconTile, type IconComponent } from './Icon';
 import { Column, Row } from './layout';
 import { PressableView, type PressHandler } from './PressableView';
-import { Text } from './Text';
+import { Text, useIsLargeText } from './Text';
 
 interface ListRowProps {
   title: string;
@@ -34,6 +34,13 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
+  const valueText = value !== undefined && (
+    <Text variant="amount" color={valueColor}>
+      {value}
+    </Text>
+  );
+
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={iconTone} size={32} /> : leading}
@@ -46,13 +53,10 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isLargeText && valueText}
       </Column>
       <Column gap={4} align="flex-end">
-        {value !== undefined && (
-          <Text variant="amount" color={valueColor}>
-            {value}
-          </Text>
-        )}
+        {!isLargeText && valueText}
         {trailing}
         {onPress && value === undefined && trailing === undefined && (
           <Icon icon={CaretRightIcon} size={18} color="secondary" />
@@ -77,18 +81,20 @@ interface ValueRowProps {
   isTotal?: boolean;
 }
 
-/** A line of a statement: a label on the left and its value on the right. */
+/** A line of a statement: a label and its value, which with large text can take its own line. */
 export function ValueRow({ label, value, valueColor, isTotal }: ValueRowProps): ReactNode {
+  const isLargeText = useIsLargeText();
+
   return (
-    <Row gap={12} align="flex-start" accessible aria-label={`${label}: ${value}`}>
-      <Text fill variant={isTotal ? 'strong' : 'body'}>
+    <Row gap={12} align="flex-start" wrap={isLargeText} accessible aria-label={`${label}: ${value}`} style={styles.valueRow}>
+      <Text fill={!isLargeText} variant={isTotal ? 'strong' : 'body'}>
         {label}
       </Text>
       <Text
         variant={isTotal ? 'strong' : 'amount'}
         color={valueColor}
         align="right"
-        style={styles.value}
+        style={isLargeText ? styles.wrappedValue : styles.value}
       >
         {value}
       </Text>
@@ -98,5 +104,7 @@ export function ValueRow({ label, value, valueColor, isTotal }: ValueRowProps): 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52, paddingVertical: 10 },
+  valueRow: { rowGap: 0 },
   value: { maxWidth: '65%' },
+  wrappedValue: { marginLeft: 'auto' },
 });

@@ -1,12 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SCREEN_PADDING } from '../theme';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { FormScrollView } from './FormScrollView';
 import { useRefreshControl } from './useRefreshControl';
-
-/** Keeps the focused field and its error above the footer, which moves with the keyboard. */
-const KEYBOARD_CLEARANCE = 120;
 
 interface Props {
   children: ReactNode;
@@ -23,14 +20,13 @@ export function ScrollContent({
   const refreshControl = useRefreshControl();
 
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+    <FormScrollView
       keyboardShouldPersistTaps="handled"
       refreshControl={isRefreshable ? refreshControl : undefined}
       contentContainerStyle={[styles.content, hasFloatingButton && styles.aboveFloatingButton]}
     >
       {children}
-    </KeyboardAwareScrollView>
+    </FormScrollView>
   );
 }
 

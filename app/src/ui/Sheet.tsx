@@ -5,24 +5,24 @@ import {
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { createContext, useCallback, useContext, useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useContext, useEffect, useRef, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import { ScrollView } from 'react-native-gesture-handler';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { confirmDiscard } from '../stores/confirmationStore';
 import { useInterruptionLock } from '../stores/interruptionStore';
+import { reserveBottomArea } from '../stores/toastPlacementStore';
 import { CORNER_RADII, createStylesHook, SCREEN_PADDING } from '../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
 const ANIMATION = { duration: 220 };
-const TOP_CLEARANCE = 44;
-
-/** Text inputs inside a sheet must report their focus to it. */
-export const IsInsideSheetContext = createContext(false);
+const HANDLE_HEIGHT = 20;
+/** The part of the backdrop that stays visible above a tall sheet while the keyboard is closed. */
+const TOP_CLEARANCE = 24;
 
 interface Props {
   title: string;
@@ -61,13 +61,14 @@ export function Sheet({
 }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => state.height);
-  const maxHeight = useSafeAreaFrame().height - insets.top - keyboardHeight - TOP_CLEARANCE;
+  const keyboardHeight = useKeyboardHeight();
+  const maxHeight = useSafeAreaFrame().height - insets.top - HANDLE_HEIGHT - (keyboardHeight || TOP_CLEARANCE);
   // Undefined for a sheet that belongs to no screen.
   const screenNavigation = useContext(NavigationContext);
   const modal = useRef<BottomSheetModal>(null);
   const closeHandler = useRef<() => Promise<void>>(null);
   useInterruptionLock();
+  useEffect(() => reserveBottomArea('sheet'), []);
 
   useEffect(() => {
     closeHandler.current = async () => {
@@ -128,7 +129,6 @@ export function Sheet({
       onDismiss={requestClose}
     >
       <BottomSheetView>
-        <IsInsideSheetContext value>
           <View
             role="dialog"
             aria-modal
@@ -141,16 +141,13 @@ export function Sheet({
               </Text>
               <IconButton icon={XIcon} label="Закрыть" onPress={requestClose} />
             </Row>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <SheetScrollView>{children}</SheetScrollView>
             {!!footer && (
               <Column gap={8} style={styles.footer}>
                 {footer}
               </Column>
             )}
           </View>
-        </IsInsideSheetContext>
       </BottomSheetView>
     </BottomSheetModal>
   );
@@ -173,10 +170,9 @@ const useStyles = createStylesHook((colors) => ({
     borderTopRightRadius: CORNER_RADII.sheet,
     backgroundColor: colors.surface,
   },
-  handleArea: { alignItems: 'center', paddingVertical: 8 },
+  handleArea: { height: HANDLE_HEIGHT, alignItems: 'center', justifyContent: 'center' },
   handle: { width: 40, height: 4, borderRadius: 2, backgroundColor: colors.border },
   header: { paddingHorizontal: SCREEN_PADDING },
-  content: { gap: 14, paddingHorizontal: SCREEN_PADDING, paddingTop: 8, paddingBottom: 16 },
   footer: {
     paddingHorizontal: SCREEN_PADDING,
     paddingVertical: 12,

@@ -1,23 +1,27 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { ArrowLeftIcon } from 'phosphor-react-native/src/icons/ArrowLeft';
 import { QuestionIcon } from 'phosphor-react-native/src/icons/Question';
-import type { ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StatusBar, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, SCREEN_PADDING, useIsDarkTheme } from '../theme';
+import { BottomControls } from './BottomControls';
 import { HeaderTitle } from './HeaderTitle';
 import { IconButton } from './IconButton';
 import { Column, Row } from './layout';
+import { ScreenFooterContext } from './ScreenFooterContext';
 import { StateMessage } from './StateMessage';
 import { SyncStatusStrip } from './SyncStatusStrip';
+
+const FOOTER_PADDING = 12;
 
 interface Props {
   title: string;
   subtitle?: string;
   /** Icon buttons on the right of the title. */
   actions?: ReactNode;
-  /** The main action. It stays above the keyboard. */
+  /** The main action. It stays above the keyboard, except during a search. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -29,6 +33,9 @@ export function StackScreen({ title, subtitle, actions, footer, children }: Prop
   const isDarkTheme = useIsDarkTheme();
   const insets = useSafeAreaInsets();
   const styles = useStyles();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const [isSearching, setIsSearching] = useState(false);
+  const screenFooter = useMemo(() => ({ footerHeight, setIsSearching }), [footerHeight]);
 
   return (
     <View
@@ -41,12 +48,19 @@ export function StackScreen({ title, subtitle, actions, footer, children }: Prop
         {actions}
       </Row>
       <SyncStatusStrip />
-      <Column fill>{children}</Column>
+      <Column fill>
+        <ScreenFooterContext value={screenFooter}>{children}</ScreenFooterContext>
+      </Column>
       {!!footer && (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
-          <Column gap={8} style={[styles.footer, { paddingBottom: insets.bottom + 12 }]}>
-            {footer}
-          </Column>
+        <KeyboardStickyView enabled={!isSearching} offset={{ opened: insets.bottom }}>
+          <BottomControls style={[styles.footer, { paddingBottom: insets.bottom + FOOTER_PADDING }]}>
+            <Column
+              gap={8}
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height + 2 * FOOTER_PADDING)}
+            >
+              {footer}
+            </Column>
+          </BottomControls>
         </KeyboardStickyView>
       )}
     </View>
@@ -72,7 +86,7 @@ const useStyles = createStylesHook((colors) => ({
   header: { paddingHorizontal: SCREEN_PADDING, paddingTop: 12, paddingBottom: 6 },
   footer: {
     paddingHorizontal: SCREEN_PADDING,
-    paddingTop: 12,
+    paddingTop: FOOTER_PADDING,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.border,
     backgroundColor: colors.surface,

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ServerList } from '../api/useServerQuery';
 import { LIST_GAP, SCREEN_PADDING } from '../theme';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
+import { KeyboardSpacer } from './KeyboardSpacer';
 import { QueryContent } from './QueryContent';
 import { SkeletonList } from './SkeletonList';
 import { ErrorMessage } from './StateMessage';
@@ -38,7 +39,7 @@ export function VirtualList<Row extends { id: string }>({
       renderItem={({ item, index }) => <View style={styles.row}>{renderRow(item, index)}</View>}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={<View>{emptyState}</View>}
-      ListFooterComponent={<View>{footer}</View>}
+      ListFooterComponent={<View>{footer}<KeyboardSpacer /></View>}
       onEndReached={onEndReached}
       refreshControl={refreshControl}
       // By default a row inserted at the top stays above the viewport.

@@ -33,7 +33,7 @@ export const knowledgeManifest = {
       permission: 'knowledge.edit',
     },
   ],
-  overlays: [{ component: ProcedureBanner, zOrder: 1 }],
+  overlays: [{ component: ProcedureBanner }],
   operations: [acknowledgeDocOperation],
   codeMessages: knowledgeCodeMessages,
   actionDescriptions: knowledgeActionDescriptions,

@@ -36,6 +36,6 @@ export const telephonyManifest = {
       },
     },
   ],
-  overlays: [{ component: IncomingCallOverlay }],
+  overlays: [{ component: IncomingCallOverlay, isAboveSheets: true }],
   codeMessages: telephonyCodeMessages,
 } satisfies ModuleManifest;

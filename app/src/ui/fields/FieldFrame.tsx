@@ -4,6 +4,9 @@ import { Column } from '../layout';
 import { Text } from '../Text';
 import { ErrorText } from './ErrorText';
 
+/** The space around a focused input that keeps its label and its error visible. */
+export const FIELD_CLEARANCE = 40;
+
 export interface FieldProps {
   label: string;
   error?: string;

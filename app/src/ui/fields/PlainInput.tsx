@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { startTransition, useContext, useState, type ComponentProps, type ReactNode } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { useThemeColors, useIsDarkTheme } from '../../theme';
-import { IsInsideSheetContext } from '../Sheet';
+import { SheetFocusContext } from '../SheetScrollView';
 import { MAX_FONT_SCALE } from '../Text';
 import { useFieldStyles } from './FieldFrame';
 
@@ -17,8 +17,11 @@ export interface PlainInputProps extends TextInputProps {
 function SheetInput({
   value,
   onChangeText,
+  onFocus,
+  onBlur,
   ...props
 }: ComponentProps<typeof BottomSheetTextInput>): ReactNode {
+  const setFocusedInput = useContext(SheetFocusContext);
   const [typedText, setTypedText] = useState<string | null>(null);
 
   function changeText(text: string): void {
@@ -27,7 +30,9 @@ function SheetInput({
     startTransition(() => setTypedText(null));
   }
 
-  return <BottomSheetTextInput {...props} value={typedText ?? value} onChangeText={changeText} />;
+  return <BottomSheetTextInput {...props} value={typedText ?? value} onChangeText={changeText}
+ onFocus={(event) => { setFocusedInput?.(event.currentTarget); onFocus?.(event); }}
+ onBlur={(event) => { setFocusedInput?.(null); onBlur?.(event); }} />;
 }
 
 /** A themed text input without a box or a label. */
@@ -35,7 +40,7 @@ export function PlainInput({ inputRef, style, ...props }: PlainInputProps): Reac
   const styles = useFieldStyles();
   const colors = useThemeColors();
   const isDarkTheme = useIsDarkTheme();
-  const Input = useContext(IsInsideSheetContext) ? SheetInput : TextInput;
+  const Input = useContext(SheetFocusContext) ? SheetInput : TextInput;
 
   return (
     <Input

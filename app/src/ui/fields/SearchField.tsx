@@ -1,10 +1,11 @@
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
-import { useContext, type ReactNode } from 'react';
+import { useContext, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../Icon';
 import { IsOnBandContext } from '../IconButton';
 import { PressableView } from '../PressableView';
+import { ScreenFooterContext } from '../ScreenFooterContext';
 import { useFieldStyles } from './FieldFrame';
 import { PlainInput } from './PlainInput';
 
@@ -18,6 +19,16 @@ interface Props {
 export function SearchField({ placeholder, value, onChange, autoFocus }: Props): ReactNode {
   const fieldStyles = useFieldStyles();
   const isOnBand = useContext(IsOnBandContext);
+  const { setIsSearching } = useContext(ScreenFooterContext);
+  const [isFocused, setIsFocused] = useState(false);
+
+  // A field that unmounts while it is focused reports no blur.
+  useEffect(() => {
+    if (!isFocused) return undefined;
+
+    setIsSearching(true);
+    return () => setIsSearching(false);
+  }, [isFocused, setIsSearching]);
 
   return (
     <View style={[fieldStyles.box, isOnBand && styles.onBand]}>
@@ -28,6 +39,8 @@ export function SearchField({ placeholder, value, onChange, autoFocus }: Props):
         placeholder={placeholder}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
         autoFocus={autoFocus}
         autoCorrect={false}
         autoCapitalize="none"

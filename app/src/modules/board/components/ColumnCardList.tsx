@@ -9,7 +9,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { getEnumEntry } from '../../../common/getEnumEntry';
 import { CORNER_RADII, createStylesHook } from '../../../theme';
-import { NoMatchMessage, StateMessage, type IconComponent } from '../../../ui';
+import { KeyboardSpacer, NoMatchMessage, StateMessage, type IconComponent } from '../../../ui';
 import { useRefreshControl } from '../../../ui/useRefreshControl';
 import type { ColumnOrders } from '../model/boardColumns';
 import { DraggableCard, type CardControls } from './DraggableCard';
@@ -75,6 +75,7 @@ export function ColumnCardList({
             )}
           </View>
         }
+        ListFooterComponent={KeyboardSpacer}
         refreshControl={refreshControl}
         // By default a card inserted at the top stays above the viewport.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -8,12 +8,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { CORNER_RADII, createStylesHook, useThemeColors } from '../../../theme';
-import { Column, Icon, PressableView, Row, Text } from '../../../ui';
+import { Column, FigureText, Icon, PressableView, Row, Text } from '../../../ui';
 import { useOpenTodayRevenue } from '../../finance/hooks/useOpenTodayRevenue';
 
 const MIN_BAR_HEIGHT = 4;
 const MAX_BAR_HEIGHT = 62;
-const MAX_FIGURE_LENGTH = 9;
 
 export function RevenueCard({
   revenueByDate,
@@ -52,14 +51,11 @@ export function RevenueCard({
       <Row style={styles.content}>
         <Column fill gap={2} align="flex-start">
           <Text color="onBandSecondary">Выручка сегодня</Text>
-          <Text
-            variant={amountText.length > MAX_FIGURE_LENGTH ? 'display' : 'figure'}
-            color="onBand"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+          <FigureText
+            variant="figure"
+            color="onBand">
             {amountText}
-          </Text>
+          </FigureText>
           <Row gap={4} style={styles.trend}>
             {changePercent !== null && (
               <Icon

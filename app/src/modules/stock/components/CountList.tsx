@@ -1,17 +1,10 @@
 import type { Item } from '@domkrat/core/stock/schemas';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type ScrollViewProps } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { StyleSheet, View } from 'react-native';
 import { LIST_GAP, SCREEN_PADDING } from '../../../theme';
+import { FormScrollView } from '../../../ui';
 import { CountRow } from './CountRow';
-
-/** Keeps the focused row above the footer, which moves with the keyboard. */
-const KEYBOARD_CLEARANCE = 140;
-
-function CountScrollView(props: ScrollViewProps): ReactNode {
-  return <KeyboardAwareScrollView bottomOffset={KEYBOARD_CLEARANCE} {...props} />;
-}
 
 function renderItem({ item }: { item: Item }): ReactElement {
   return (
@@ -33,7 +26,7 @@ export function CountList({ items, emptyState }: Props): ReactNode {
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderItem}
-      renderScrollComponent={CountScrollView}
+      renderScrollComponent={FormScrollView}
       ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -4,7 +4,7 @@ import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import type { ReactNode } from 'react';
 import type { WidgetEntry, WidgetKind } from '../../../device/widgetAdapter';
 import { CORNER_RADII, createStylesHook } from '../../../theme';
-import { Column, Icon, Row, Text, type IconComponent } from '../../../ui';
+import { Column, FigureText, Icon, Row, Text, type IconComponent } from '../../../ui';
 import { WIDGET_TITLES } from '../model/widgetLabels';
 
 const WIDGET_ICONS: Record<WidgetKind, IconComponent> = {
@@ -40,9 +40,9 @@ export function WidgetPreview({
         </Text>
       </Row>
       <Column>
-        <Text variant="display" color="onBand" numberOfLines={1} adjustsFontSizeToFit>
+        <FigureText variant="display" color="onBand">
           {value}
-        </Text>
+        </FigureText>
         <Text variant="detail" color="onBand">
           {detail}
         </Text>

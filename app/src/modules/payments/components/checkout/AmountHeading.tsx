@@ -1,6 +1,6 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { ReactNode } from 'react';
-import { Column, Text } from '../../../../ui';
+import { Column, FigureText, Text } from '../../../../ui';
 
 export function AmountHeading({ label, amount }: { label: string; amount: number }): ReactNode {
   return (
@@ -8,9 +8,9 @@ export function AmountHeading({ label, amount }: { label: string; amount: number
       <Text variant="detail" color="secondary">
         {label}
       </Text>
-      <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+      <FigureText variant="figure" align="center">
         {formatMoney(amount)}
-      </Text>
+      </FigureText>
     </Column>
   );
 }

@@ -4,8 +4,9 @@ import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import { useEffect, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useReservedBottomArea } from '../stores/toastPlacementStore';
 import { dismissToast, useToastStore, type Toast } from '../stores/toastStore';
 import {
   CORNER_RADII,
@@ -17,9 +18,9 @@ import {
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useKeyboardHeight } from './useKeyboardHeight';
 
-/** Toasts start below the header, so that they do not cover its buttons. */
-const HEADER_HEIGHT = 64;
+const EDGE_MARGIN = 8;
 
 const TOAST_APPEARANCES = {
   success: { tone: 'success', icon: CheckCircleIcon, durationMs: 2600 },
@@ -50,7 +51,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactNode {
 
   return (
     <Animated.View
-      entering={FadeInUp.duration(220)}
+      entering={FadeIn.duration(220)}
       style={[
         styles.toast,
         { backgroundColor: colors[background], borderColor: colors[foreground] },
@@ -68,25 +69,27 @@ function ToastCard({ toast }: { toast: Toast }): ReactNode {
   );
 }
 
-export function ToastStack(): ReactNode {
-  const toasts = useToastStore((state) => state.toasts);
+/** Shows one toast above the bottom controls, or at the top while a sheet or the keyboard is open. */
+export function ToastHost(): ReactNode {
+  const toast = useToastStore((state) => state.toasts[0]);
   const insets = useSafeAreaInsets();
+  const isKeyboardOpen = useKeyboardHeight() > 0;
+  const reservedArea = useReservedBottomArea();
+  const position =
+    reservedArea === 'sheet' || isKeyboardOpen
+      ? { top: insets.top + EDGE_MARGIN }
+      : { bottom: Math.max(insets.bottom, reservedArea) + EDGE_MARGIN };
 
   return (
-    <View style={[styles.stack, { top: insets.top + HEADER_HEIGHT }]}>
-      {toasts.map((toast) => (
-        <ToastCard key={toast.key} toast={toast} />
-      ))}
-    </View>
+    <View style={[styles.host, position]}>{toast && <ToastCard key={toast.key} toast={toast} />}</View>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: {
+  host: {
     position: 'absolute',
     left: SCREEN_PADDING,
     right: SCREEN_PADDING,
-    gap: 8,
     pointerEvents: 'box-none',
   },
   toast: {

@@ -1,12 +1,22 @@
 import { createTestExpense } from '../support/financeFixtures';
 import { createTestOrder } from '../support/orderFixtures';
-import { fillField, getButton, getField, getSheet, getVisibleText, tapButton } from './support/actions';
+import {
+  fillField,
+  getButton,
+  getField,
+  getSheet,
+  getVisibleText,
+  tapButton,
+} from './support/actions';
 import { expect, test } from './support/fixtures';
 
 const viewport = { width: 360, height: 640 };
 const KEYBOARD_HEIGHT = 290;
 
-test('a focused field stays visible when its sheet shrinks', async ({ organisation: { admin }, openApp }) => {
+test('a focused field stays visible when its sheet shrinks', async ({
+  organisation: { admin },
+  openApp,
+}) => {
   const order = await createTestOrder(admin);
   const page = await openApp(admin, `/order/${order.id}/add?kind=goods`, { viewport });
   await tapButton(page, 'Не со склада');
@@ -18,7 +28,10 @@ test('a focused field stays visible when its sheet shrinks', async ({ organisati
   await expect(getField(page, 'Цена')).toBeInViewport({ ratio: 1 });
 });
 
-test('a toast appears above the floating button', async ({ organisation: { director }, openApp }) => {
+test('a toast appears above the floating button', async ({
+  organisation: { director },
+  openApp,
+}) => {
   const page = await openApp(director, '/stock', { viewport });
   await getButton(page, 'Добавить товар').last().tap();
   await fillField(page, 'Название', 'Фильтр');
@@ -32,7 +45,10 @@ test('a toast appears above the floating button', async ({ organisation: { direc
   expect(toast.y + toast.height).toBeLessThan(button.y);
 });
 
-test('Finance shows a seven-digit amount whole', async ({ organisation: { director }, openApp }) => {
+test('Finance shows a seven-digit amount whole', async ({
+  organisation: { director },
+  openApp,
+}) => {
   await createTestExpense(director, { amount: 142_029_395 });
   const page = await openApp(director, '/finance', { viewport });
 

@@ -23,7 +23,11 @@ test("an incoming call shows the client and opens the vehicle's active order", a
   await expect(getVisibleText(page, /Заказ-наряд №\s1/)).toBeVisible();
 });
 
-test('an incoming call appears above an open sheet', async ({ server, organisation: { orgId, director }, openApp }) => {
+test('an incoming call appears above an open sheet', async ({
+  server,
+  organisation: { orgId, director },
+  openApp,
+}) => {
   const page = await openApp(director, '/finance');
   await tapButton(page, 'Добавить расход');
   await getField(page, 'Сумма').fill('850');

@@ -10,7 +10,9 @@ const xmlParser = new XMLParser({
   attributeNamePrefix: '',
 });
 
-function flattenElements(nodes): { tag: string; attributes: Record<string, string>; text?: string }[] {
+function flattenElements(
+  nodes,
+): { tag: string; attributes: Record<string, string>; text?: string }[] {
   return nodes.flatMap(({ ':@': attributes = {}, ...content }) => {
     const [[tag, children]] = Object.entries(content);
     return Array.isArray(children)
@@ -26,7 +28,10 @@ function readElements(filePath: string) {
 
 const manifestElements = readElements('android/app/src/main/AndroidManifest.xml');
 const elements = listAppFiles('android/*.xml').flatMap(readElements);
-const values = elements.flatMap(({ attributes, text }) => [...Object.values(attributes), String(text)]);
+const values = elements.flatMap(({ attributes, text }) => [
+  ...Object.values(attributes),
+  String(text),
+]);
 
 /** Resources as `type/name`. */
 const definedResources = [

@@ -49,7 +49,8 @@ describe('JSON keys', () => {
 
 describe('TurboModule spec', () => {
   const specPath = path.join(APP_DIRECTORY, 'src/device/native/specs/NativeWidgetBridge.ts');
-  const { moduleName, spec } = new TypeScriptParser().parseFile(specPath).modules.NativeWidgetBridge;
+  const { moduleName, spec } = new TypeScriptParser().parseFile(specPath).modules
+    .NativeWidgetBridge;
   const methodNames = spec.methods.map(({ name }) => name).sort();
   const objectiveCText = readAppFile('ios/Domkrat/RCTWidgetBridge.mm');
 

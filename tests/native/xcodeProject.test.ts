@@ -50,13 +50,17 @@ function listAssetNames(targetName: string) {
 
 describe('Xcode project', () => {
   it('defines every object that it references', () => {
-    const referencedIds = Object.values(flattenObject(objects)).filter((value) => /^[0-9A-F]{24}$/.test(value));
+    const referencedIds = Object.values(flattenObject(objects)).filter((value) =>
+      /^[0-9A-F]{24}$/.test(value),
+    );
 
     expect(uniq([rootObject, ...referencedIds]).sort()).toEqual(Object.keys(objects).sort());
   });
 
   it('has the version of the app package', () => {
-    const versions = Object.values(objects).flatMap(({ buildSettings }) => buildSettings?.MARKETING_VERSION ?? []);
+    const versions = Object.values(objects).flatMap(
+      ({ buildSettings }) => buildSettings?.MARKETING_VERSION ?? [],
+    );
 
     expect(uniq(versions)).toEqual([APP_VERSION]);
   });
@@ -82,9 +86,12 @@ describe('Xcode project', () => {
 });
 
 describe('Info.plist of the app', () => {
-  it.each(['Camera', 'Microphone', 'PhotoLibrary'])('describes its use of the %s API', (apiName) => {
-    expect(appInfo[`NS${apiName}UsageDescription`]).toMatch(/^[А-Я].+\.$/);
-  });
+  it.each(['Camera', 'Microphone', 'PhotoLibrary'])(
+    'describes its use of the %s API',
+    (apiName) => {
+      expect(appInfo[`NS${apiName}UsageDescription`]).toMatch(/^[А-Я].+\.$/);
+    },
+  );
 
   it('registers the domkrat scheme', () => {
     expect(appInfo.CFBundleURLTypes).toMatchObject([{ CFBundleURLSchemes: ['domkrat'] }]);
@@ -100,17 +107,24 @@ describe.each([
   });
 
   it('compiles the sources of its directory and of Shared', () => {
-    expect(listPhaseFiles(targetName, 'PBXSourcesBuildPhase')).toEqual(listTargetFiles(targetName, ['.swift', '.m', '.mm']));
+    expect(listPhaseFiles(targetName, 'PBXSourcesBuildPhase')).toEqual(
+      listTargetFiles(targetName, ['.swift', '.m', '.mm']),
+    );
   });
 
   it('bundles the resources of its directory and of Shared', () => {
     const resourcePaths = listTargetFiles(targetName, ['.xcassets', '.xcprivacy', '.storyboard']);
 
-    expect(difference(resourcePaths, listPhaseFiles(targetName, 'PBXResourcesBuildPhase'))).toEqual([]);
+    expect(difference(resourcePaths, listPhaseFiles(targetName, 'PBXResourcesBuildPhase'))).toEqual(
+      [],
+    );
   });
 
   it('bundles every colour that its Swift code names', () => {
-    const colorNames = listCaptures(readAppFiles(`ios/${targetName}/*.swift`), /Color\((?:named: )?"(\w+)"/g);
+    const colorNames = listCaptures(
+      readAppFiles(`ios/${targetName}/*.swift`),
+      /Color\((?:named: )?"(\w+)"/g,
+    );
 
     expect(difference(colorNames, listAssetNames(targetName))).toEqual([]);
   });

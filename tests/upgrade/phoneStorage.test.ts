@@ -140,7 +140,11 @@ describe.each(listReleaseFixtures())('the phone storage of release $version', (f
     const drafts = await readStoredDrafts({ getItem: async (key) => fixture.phoneStorage[key] });
 
     expect(drafts).toMatchObject([
-      { employeeId, formName: 'doc:article', values: { title: 'Замена ремня', body: 'Снимите кожух.' } },
+      {
+        employeeId,
+        formName: 'doc:article',
+        values: { title: 'Замена ремня', body: 'Снимите кожух.' },
+      },
     ]);
   });
 });

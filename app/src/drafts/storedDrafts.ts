@@ -35,7 +35,13 @@ function parseDocDrafts(text: string): StoredDraft[] {
   return Object.entries(drafts).map(([key, { docId, baseRevision, values }]) => {
     const [employeeId = '', kindOrDocId] = key.split(':');
     return kindOrDocId === docId
-      ? { id: key, employeeId, formName: 'doc', record: { id: docId, revision: baseRevision }, values }
+      ? {
+          id: key,
+          employeeId,
+          formName: 'doc',
+          record: { id: docId, revision: baseRevision },
+          values,
+        }
       : { id: docId, employeeId, formName: `doc:${kindOrDocId}`, values };
   });
 }

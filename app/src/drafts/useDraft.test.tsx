@@ -18,7 +18,11 @@ beforeEach(() => {
   useDraftStore.setState({ drafts: [] });
 });
 
-function openForm({ employeeId = 'admin', defaultValues = { name: '', price: 0 }, ...identity } = {}) {
+function openForm({
+  employeeId = 'admin',
+  defaultValues = { name: '', price: 0 },
+  ...identity
+} = {}) {
   const session = { employeeId, sync: { store: syncStore } };
 
   const { result, unmount } = renderHook(

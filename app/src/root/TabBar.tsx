@@ -22,7 +22,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const styles = useStyles();
 
   return (
-    <BottomControls role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 8) }]}>
+    <BottomControls
+      role="tablist"
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 8) }]}
+    >
       {TABS.map(({ name, label, icon }) => {
         const isSelected = state.routes[state.index]?.name === name;
         const color = isSelected ? 'brandText' : 'secondary';

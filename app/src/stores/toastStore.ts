@@ -44,7 +44,9 @@ export function showToast(
 
   useToastStore.setState(({ toasts }) => {
     const queue = [...toasts.filter(isRetained), { key, kind, message, detail, action }];
-    return { toasts: sortBy(queue.slice(-MAX_QUEUE_LENGTH), [(toast) => DISPLAY_ORDER[toast.kind]]) };
+    return {
+      toasts: sortBy(queue.slice(-MAX_QUEUE_LENGTH), [(toast) => DISPLAY_ORDER[toast.kind]]),
+    };
   });
   AccessibilityInfo.announceForAccessibility(key);
 }

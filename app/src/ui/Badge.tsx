@@ -18,7 +18,12 @@ export function Badge({ label, tone = 'brand', icon }: Props): ReactNode {
   return (
     <Row gap={4} style={[styles.badge, { backgroundColor: useThemeColors()[background] }]}>
       {icon && <Icon icon={icon} size={14} color={foreground} />}
-      <Text variant="caption" color={foreground} numberOfLines={isLargeText ? undefined : 1} style={styles.label}>
+      <Text
+        variant="caption"
+        color={foreground}
+        numberOfLines={isLargeText ? undefined : 1}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Row>

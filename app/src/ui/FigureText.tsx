@@ -23,7 +23,10 @@ export function FigureText({ variant, children, ...props }: Props): ReactNode {
   const fontSize = Math.min(TEXT_VARIANTS[variant].fontSize, fittingSize);
 
   return (
-    <View style={styles.container} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+    <View
+      style={styles.container}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
       <Text {...props} variant={variant} style={width > 0 && { fontSize }}>
         {children}
       </Text>

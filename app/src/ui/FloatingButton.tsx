@@ -22,13 +22,13 @@ export function FloatingButton({ label, accessibilityLabel, onPress }: Props): R
 
   return (
     <BottomControls style={styles.container}>
-    <PressableView aria-label={accessibilityLabel} onPress={onPress} style={styles.button}>
-      <Icon icon={PlusIcon} size={20} color="onBrand" />
-      <Text variant="strong" color="onBrand">
-        {label}
-      </Text>
-    </PressableView>
-</BottomControls>
+      <PressableView aria-label={accessibilityLabel} onPress={onPress} style={styles.button}>
+        <Icon icon={PlusIcon} size={20} color="onBrand" />
+        <Text variant="strong" color="onBrand">
+          {label}
+        </Text>
+      </PressableView>
+    </BottomControls>
   );
 }
 

@@ -24,7 +24,11 @@ export function HeaderTitle({ title, subtitle, isOnBand }: Props): ReactNode {
         {title}
       </Text>
       {!!subtitle && (
-        <Text variant="detail" color={isOnBand ? 'onBandSecondary' : 'secondary'} numberOfLines={isLargeText ? 2 : 1}>
+        <Text
+          variant="detail"
+          color={isOnBand ? 'onBandSecondary' : 'secondary'}
+          numberOfLines={isLargeText ? 2 : 1}
+        >
           {subtitle}
         </Text>
       )}

@@ -86,7 +86,14 @@ export function ValueRow({ label, value, valueColor, isTotal }: ValueRowProps): 
   const isLargeText = useIsLargeText();
 
   return (
-    <Row gap={12} align="flex-start" wrap={isLargeText} accessible aria-label={`${label}: ${value}`} style={styles.valueRow}>
+    <Row
+      gap={12}
+      align="flex-start"
+      wrap={isLargeText}
+      accessible
+      aria-label={`${label}: ${value}`}
+      style={styles.valueRow}
+    >
       <Text fill={!isLargeText} variant={isTotal ? 'strong' : 'body'}>
         {label}
       </Text>

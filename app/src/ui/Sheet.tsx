@@ -62,7 +62,8 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
-  const maxHeight = useSafeAreaFrame().height - insets.top - HANDLE_HEIGHT - (keyboardHeight || TOP_CLEARANCE);
+  const maxHeight =
+    useSafeAreaFrame().height - insets.top - HANDLE_HEIGHT - (keyboardHeight || TOP_CLEARANCE);
   // Undefined for a sheet that belongs to no screen.
   const screenNavigation = useContext(NavigationContext);
   const modal = useRef<BottomSheetModal>(null);
@@ -129,25 +130,25 @@ export function Sheet({
       onDismiss={requestClose}
     >
       <BottomSheetView>
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={title}
-            style={{ maxHeight, paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom }}
-          >
-            <Row style={styles.header}>
-              <Text fill variant="heading" role="heading">
-                {title}
-              </Text>
-              <IconButton icon={XIcon} label="Закрыть" onPress={requestClose} />
-            </Row>
-            <SheetScrollView>{children}</SheetScrollView>
-            {!!footer && (
-              <Column gap={8} style={styles.footer}>
-                {footer}
-              </Column>
-            )}
-          </View>
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={{ maxHeight, paddingBottom: keyboardHeight > 0 ? 0 : insets.bottom }}
+        >
+          <Row style={styles.header}>
+            <Text fill variant="heading" role="heading">
+              {title}
+            </Text>
+            <IconButton icon={XIcon} label="Закрыть" onPress={requestClose} />
+          </Row>
+          <SheetScrollView>{children}</SheetScrollView>
+          {!!footer && (
+            <Column gap={8} style={styles.footer}>
+              {footer}
+            </Column>
+          )}
+        </View>
       </BottomSheetView>
     </BottomSheetModal>
   );

@@ -53,10 +53,14 @@ export function StackScreen({ title, subtitle, actions, footer, children }: Prop
       </Column>
       {!!footer && (
         <KeyboardStickyView enabled={!isSearching} offset={{ opened: insets.bottom }}>
-          <BottomControls style={[styles.footer, { paddingBottom: insets.bottom + FOOTER_PADDING }]}>
+          <BottomControls
+            style={[styles.footer, { paddingBottom: insets.bottom + FOOTER_PADDING }]}
+          >
             <Column
               gap={8}
-              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height + 2 * FOOTER_PADDING)}
+              onLayout={({ nativeEvent }) =>
+                setFooterHeight(nativeEvent.layout.height + 2 * FOOTER_PADDING)
+              }
             >
               {footer}
             </Column>

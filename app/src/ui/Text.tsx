@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, useWindowDimensions, type TextProps, type TextStyle } from 'react-native';
+import {
+  Text as NativeText,
+  StyleSheet,
+  useWindowDimensions,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 import { TEXT_VARIANTS, useThemeColors, type ColorName, type TextVariant } from '../theme';
 
 export const MAX_FONT_SCALE = 1.6;

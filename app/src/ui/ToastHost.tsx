@@ -81,7 +81,9 @@ export function ToastHost(): ReactNode {
       : { bottom: Math.max(insets.bottom, reservedArea) + EDGE_MARGIN };
 
   return (
-    <View style={[styles.host, position]}>{toast && <ToastCard key={toast.key} toast={toast} />}</View>
+    <View style={[styles.host, position]}>
+      {toast && <ToastCard key={toast.key} toast={toast} />}
+    </View>
   );
 }
 

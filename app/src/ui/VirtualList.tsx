@@ -39,7 +39,12 @@ export function VirtualList<Row extends { id: string }>({
       renderItem={({ item, index }) => <View style={styles.row}>{renderRow(item, index)}</View>}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
       ListEmptyComponent={<View>{emptyState}</View>}
-      ListFooterComponent={<View>{footer}<KeyboardSpacer /></View>}
+      ListFooterComponent={
+        <View>
+          {footer}
+          <KeyboardSpacer />
+        </View>
+      }
       onEndReached={onEndReached}
       refreshControl={refreshControl}
       // By default a row inserted at the top stays above the viewport.

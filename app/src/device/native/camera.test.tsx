@@ -23,7 +23,13 @@ jest.mock('react-native-vision-camera', () => ({
 /** Returns the barcodes reported on iOS for one frame that holds `objects`. */
 function scanFrame(objects) {
   const onBarcodesDetected = jest.fn();
-  render(<camera.BarcodeScannerView isActive isTorchOn={false} onBarcodesDetected={onBarcodesDetected} />);
+  render(
+    <camera.BarcodeScannerView
+      isActive
+      isTorchOn={false}
+      onBarcodesDetected={onBarcodesDetected}
+    />,
+  );
   const [{ types, onObjectsScanned }] = jest.mocked(useObjectOutput).mock.lastCall;
 
   onObjectsScanned(objects.filter(({ type }) => types.includes(type)));

@@ -181,13 +181,20 @@ describe('shareFiles', () => {
   it('shares one file as url and type', async () => {
     await files.shareFiles([photo]);
 
-    expect(Share.open).toHaveBeenCalledWith({ url: 'file:///tmp/1.jpg', type: 'image/jpeg', failOnCancel: false });
+    expect(Share.open).toHaveBeenCalledWith({
+      url: 'file:///tmp/1.jpg',
+      type: 'image/jpeg',
+      failOnCancel: false,
+    });
   });
 
   it('shares several files as urls', async () => {
     await files.shareFiles([photo, { ...photo, uri: 'file:///tmp/2.jpg' }]);
 
-    expect(Share.open).toHaveBeenCalledWith({ urls: ['file:///tmp/1.jpg', 'file:///tmp/2.jpg'], failOnCancel: false });
+    expect(Share.open).toHaveBeenCalledWith({
+      urls: ['file:///tmp/1.jpg', 'file:///tmp/2.jpg'],
+      failOnCancel: false,
+    });
   });
 });
 

@@ -30,9 +30,21 @@ function SheetInput({
     startTransition(() => setTypedText(null));
   }
 
-  return <BottomSheetTextInput {...props} value={typedText ?? value} onChangeText={changeText}
- onFocus={(event) => { setFocusedInput?.(event.currentTarget); onFocus?.(event); }}
- onBlur={(event) => { setFocusedInput?.(null); onBlur?.(event); }} />;
+  return (
+    <BottomSheetTextInput
+      {...props}
+      value={typedText ?? value}
+      onChangeText={changeText}
+      onFocus={(event) => {
+        setFocusedInput?.(event.currentTarget);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setFocusedInput?.(null);
+        onBlur?.(event);
+      }}
+    />
+  );
 }
 
 /** A themed text input without a box or a label. */

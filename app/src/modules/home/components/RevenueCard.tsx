@@ -51,9 +51,7 @@ export function RevenueCard({
       <Row style={styles.content}>
         <Column fill gap={2} align="flex-start">
           <Text color="onBandSecondary">Выручка сегодня</Text>
-          <FigureText
-            variant="figure"
-            color="onBand">
+          <FigureText variant="figure" color="onBand">
             {amountText}
           </FigureText>
           <Row gap={4} style={styles.trend}>

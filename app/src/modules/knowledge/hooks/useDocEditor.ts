@@ -78,5 +78,13 @@ export function useDocEditor(doc: Doc | undefined, kind: DocKind): DocEditor {
     exitForm(doc ? undefined : openNewDoc),
   );
 
-  return { control, values, videoUpload, hasConflict, draftOffer: draft.offer, submitForm, isSending };
+  return {
+    control,
+    values,
+    videoUpload,
+    hasConflict,
+    draftOffer: draft.offer,
+    submitForm,
+    isSending,
+  };
 }

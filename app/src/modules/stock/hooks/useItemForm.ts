@@ -60,7 +60,10 @@ export function useItemForm(currentItem: Item | undefined): ItemForm {
     resolver: zodResolver(formSchema),
     defaultValues: { ...EMPTY_VALUES, ...item },
   });
-  const draft = useFormDraft({ control, reset }, { formName: 'item', record: item, schema: formSchema });
+  const draft = useFormDraft(
+    { control, reset },
+    { formName: 'item', record: item, schema: formSchema },
+  );
   const exitForm = useFormExit(formState.isDirty, draft.clearDraft);
 
   function saveItem({ opening_qty, photos, cost, ...otherFields }: FormOutput): Promise<boolean> {

@@ -38,7 +38,11 @@ export function useSupplierOrderForm(
       lines: order?.lines ?? [],
     },
   });
-  const draft = useFormDraft(form, { formName: `supplier-order:${supplierId}`, record: order, schema: supplyDocumentSchema });
+  const draft = useFormDraft(form, {
+    formName: `supplier-order:${supplierId}`,
+    record: order,
+    schema: supplyDocumentSchema,
+  });
   const exitForm = useFormExit(form.formState.isDirty, draft.clearDraft);
   const { sendWrite, isSending } = useOnlineWrite(
     ({ supplier_id, lines, comment }: SupplyDocumentInput) =>

@@ -45,6 +45,8 @@ export interface Draft {
   restartDraft: () => void;
 }
 
+type DraftTarget = Pick<StoredDraft, 'id' | 'record'> & { isCleared: boolean };
+
 function omitEqualFields(values: object, baseValues: object): Record<string, unknown> {
   const baseFields = new Map(Object.entries(baseValues));
   return Object.fromEntries(
@@ -57,7 +59,7 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
   const { formName, schema, values, hasInput, onRestore } = options;
   const { employeeId, sync } = useSession();
   const [initialValues] = useState(values);
-  const [{ id, record, isCleared }, setState] = useState(() => ({
+  const [{ id, record, isCleared }, setState] = useState<DraftTarget>(() => ({
     id: randomUUID(),
     record: options.record && { id: options.record.id, revision: options.record.revision },
     isCleared: false,

@@ -78,7 +78,7 @@ function restrictTableWrites(moduleName) {
   const drizzleCall =
     'CallExpression[callee.property.name=/^(insert|update|delete)$/]' +
     ':matches([callee.object.name=database], [callee.object.property.name=database])';
-  const batchCall = 'CallExpression[callee.name=/^(insert|update|patch)Rows$/]';
+  const batchCall = 'CallExpression[callee.name=/^(insert|update|patch|delete)Rows$/]';
 
   return {
     files: [`server/src/modules/${moduleName}/**/*.ts`],

@@ -1,8 +1,9 @@
 const FOUNDATION = 1;
-const RECORDS = 2;
-const OPERATIONS = 3;
-const ACCOUNTS = 4;
-const WORKFLOWS = 5;
+const LINES = 2;
+const RECORDS = 3;
+const OPERATIONS = 4;
+const ACCOUNTS = 5;
+const WORKFLOWS = 6;
 
 /** The layer of each directory in src/modules. A module imports only lower layers. */
 export const serverLayers = {
@@ -11,6 +12,9 @@ export const serverLayers = {
   dailyTotals: FOUNDATION,
   notifications: FOUNDATION,
   organisations: FOUNDATION,
+
+  // Both orders and stock change order lines and their sale entries.
+  orderLines: LINES,
 
   board: RECORDS,
   catalogue: RECORDS,

@@ -140,7 +140,7 @@ describe('cost redaction', () => {
     expect(changes.items.find(({ id }) => id === item.id)).not.toHaveProperty('cost');
   });
 
-  it.each(['cost', 'cost_variance'])('omits %s from a movement', async (field) => {
+  it.each(['cost', 'value'])('omits %s from a movement', async (field) => {
     const [movement] = await listItemMovements(mechanic, item);
 
     expect(movement).not.toHaveProperty(field);

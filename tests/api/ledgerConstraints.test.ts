@@ -16,7 +16,8 @@ afterAll(() => server.stop());
 const IMMUTABLE_COLUMNS = {
   payments: ['amount', 'date'],
   sale_entries: ['amount', 'cost', 'qty', 'date'],
-  stock_movements: ['qty', 'cost', 'at'],
+  stock_movements: ['qty', 'cost', 'value', 'at'],
+  cost_corrections: ['stock_losses', 'cost_of_goods', 'date'],
   loyalty_entries: ['points', 'created_at'],
   pay_entries: ['amount', 'date', 'period'],
   supplier_entries: ['amount', 'lines', 'local_date'],

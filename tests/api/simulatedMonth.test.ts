@@ -19,10 +19,10 @@ const accountant = await createTestEmployee(server, orgId, {
 const EXPECTED_DAYS = [
   { date: '2026-12-20', revenue: 200_000, profit: 120_000, cash_flow: 200_000 },
   { date: '2027-01-05', revenue: 200_000, profit: -300_000, cash_flow: -100_000 },
-  { date: '2027-01-06', revenue: 744_000, profit: 988_470, cash_flow: 644_000 },
-  { date: '2027-01-12', revenue: -100_000, profit: -201_670, cash_flow: -450_000 },
+  { date: '2027-01-06', revenue: 744_000, profit: 991_800, cash_flow: 644_000 },
+  { date: '2027-01-12', revenue: -100_000, profit: -205_000, cash_flow: -450_000 },
   { date: '2027-01-20', revenue: 580_000, profit: 30_000, cash_flow: 580_000 },
-  { date: '2027-01-31', revenue: 150_000, profit: -43_330, cash_flow: -150_000 },
+  { date: '2027-01-31', revenue: 150_000, profit: -40_000, cash_flow: -150_000 },
 ];
 const EXPECTED_REVENUES = EXPECTED_DAYS.map(({ revenue }) => revenue);
 
@@ -31,13 +31,13 @@ const EXPECTED_TOTALS = {
   sales: 644_000 + 1_200_000 + 180_000,
   returns: 100_000,
   cost_of_goods: 215_000 + 120_000,
-  stock_losses: 25_000 + 43_330,
+  stock_losses: 25_000 + 40_000,
   pay: 80_000 + 17_200 + 400_000 + 80_000 + 100_000 - 30_000,
   expenses: 300_000 + 85_000,
   cash_difference: -15_000,
   supplier_payments: 200_000,
   payouts: 150_000 + 300_000,
-  profit: 473_470,
+  profit: 476_800,
   cash_flow: 524_000,
 };
 
@@ -167,8 +167,8 @@ describe('analytics', () => {
 
   it('ranks goods by margin and omits a fully returned item', async () => {
     expect(await getReport(director, 'top-sales', { kind: 'goods' })).toMatchObject([
-      { name: 'Ремень ГРМ', qty: 1, amount: 200_000, margin: 200_000 },
       { name: 'Масло', qty: 4.3, amount: 344_000, margin: 129_000 },
+      { name: 'Ремень ГРМ', qty: 1, amount: 200_000, margin: 80_000 },
     ]);
   });
 
@@ -192,7 +192,7 @@ describe('analytics', () => {
     expect(await getReport(director, 'balances')).toEqual({
       client_debt: 500_000,
       supplier_debt: 273_300 + 120_000 - 200_000,
-      stock_value: 9 * 43_330 + 760_000,
+      stock_value: 3 * 40_000 + 6 * 45_550 + 760_000,
     });
   });
 });
@@ -206,7 +206,7 @@ describe('GET /reports/export', () => {
 
   it('lists the summary, expenses, supplier payments and payroll in roubles', async () => {
     expect(await downloadSheets(director)).toMatchObject({
-      Сводка: expect.arrayContaining([['Итого прибыль', 4734.7]]),
+      Сводка: expect.arrayContaining([['Итого прибыль', 4768]]),
       Расходы: [
         [new Date('2027-01-05'), 'Аренда', 3000, 'Не из кассы'],
         [new Date('2027-01-06'), 'Расходники', 850, 'Из кассы'],

@@ -52,7 +52,7 @@ describe('POST /goods-receipts', () => {
     expect(await getSupplierDebt(admin, supplier)).toBe(273_300);
   });
 
-  it('adds stock at the moving average cost', async () => {
+  it('adds its lots to the quantity and the cost of the item', async () => {
     await requireData(receiveGoods(6));
 
     expect((await admin.get(`/items/${item.id}`)).data).toMatchObject({ qty: 10, cost: 43_330 });

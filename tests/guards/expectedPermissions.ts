@@ -120,6 +120,7 @@ export const EXPECTED_PERMISSIONS = {
   'POST /orders/:id/lines/batch': 'orders.edit',
   'PATCH /orders/:id/lines/:line_id': 'orders.edit',
   'DELETE /orders/:id/lines/:line_id': 'orders.edit',
+  'POST /orders/:id/lines/:line_id/cost': 'cost.view',
   'POST /orders/:id/lines/:line_id/increment': 'orders.edit',
   // organisations
   'PATCH /organisation': 'settings.manage',
@@ -169,6 +170,7 @@ export const EXPECTED_PERMISSIONS = {
   'DELETE /items/:id/photos/:photo_id': 'stock.edit',
   'POST /items/:id/write-offs': 'stock.edit',
   'POST /items/:id/adjustments': 'stock.edit',
+  'GET /items/:id/lots': 'cost.view',
   'GET /items/:id/movements': 'authenticated',
   'GET /items/:id/price-changes': 'authenticated',
   'POST /categories': 'stock.edit',

@@ -203,6 +203,10 @@ export async function createPopulatedOrganisation(server: GuardServer) {
     groupBy(rows, (row) => row.table_name),
     (tableRows) => tableRows.map(({ record }) => record.id),
   );
+  // These lines are stored in the JSON of their entry.
+  idsByTable.goods_receipt_lines = rows
+    .filter(({ record }) => record.type === 'goods_receipt')
+    .flatMap(({ record }) => record.lines.map((line) => line.id));
 
   return { ...organisation, idsByTable, orderLinkToken: orderLink.split('/').at(-1) };
 }

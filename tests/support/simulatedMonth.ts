@@ -45,7 +45,7 @@ async function recordFirstVisit(director, shop) {
   shop.regularClient = { client_id: order.client_id, vehicle_id: order.vehicle_id };
 }
 
-/** 6 filters at 455.50 make the cost 433.30; rent 3,000; a prepayment of 2,000 in cash. */
+/** 6 filters at 455.50; rent 3,000; a prepayment of 2,000 in cash. */
 async function recordPrepayment(director, shop) {
   await receiveGoods(director, shop, { item_id: shop.filter.id, qty: 6, price: 45_550 });
   await createTestExpense(director, { category: 'Аренда', amount: 300_000 });
@@ -59,7 +59,7 @@ async function recordPrepayment(director, shop) {
 }
 
 /**
- * The prepaid order: sales 6,440, cost 2,150 + 433.30, pay 800 + 172, 4,440 by card.
+ * The prepaid order: sales 6,440, cost 2,150 + 400, pay 800 + 172, 4,440 by card.
  * An order on credit: sales 12,000, pay 4,000, 3,000 in cash. A till expense of 850.
  */
 async function recordHandovers(director, shop) {

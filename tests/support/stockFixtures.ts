@@ -15,8 +15,12 @@ export function createTestItem(employee: TestEmployee, fields = {}) {
   );
 }
 
+export function getItem(employee: TestEmployee, item: { id: string }) {
+  return requireData(employee.get(`/items/${item.id}`));
+}
+
 export async function getItemQty(employee: TestEmployee, item: { id: string }) {
-  return (await requireData(employee.get(`/items/${item.id}`))).qty;
+  return (await getItem(employee, item)).qty;
 }
 
 /** Returns up to 200 movements, newest first. */

@@ -1,7 +1,7 @@
 import { difference } from 'es-toolkit';
 import { describe, expect, it } from 'vitest';
 import { getApiContract } from './apiContract';
-import { listReleaseFixtures } from './releaseFixtures';
+import { listReleaseFixtures, REMOVED_RESPONSE_FIELDS } from './releaseFixtures';
 
 const currentContract = getApiContract();
 
@@ -29,7 +29,9 @@ describe.each(listReleaseFixtures())('the API of release $version', ({ apiContra
 
   it.each(['requestFields', 'responseFields'])('keeps all %s', (listName) => {
     const removedFields = compareRoutes((released, current) =>
-      difference(released[listName], current[listName]),
+      difference(released[listName], current[listName]).filter(
+        (path) => !REMOVED_RESPONSE_FIELDS.includes(path.split('.').at(-1)),
+      ),
     );
 
     expect(removedFields).toEqual([]);

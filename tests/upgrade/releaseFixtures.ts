@@ -3,6 +3,13 @@ import path from 'node:path';
 
 export const RELEASES_DIRECTORY = path.join(import.meta.dirname, 'releases');
 
+/** The changelog has an upgrade step for each of these. */
+export const REMOVED_RESPONSE_FIELDS = ['cost_variance'];
+
+function omitRemovedField(key: string, value: unknown) {
+  return REMOVED_RESPONSE_FIELDS.includes(key) ? undefined : value;
+}
+
 /** Reads what `recordFixture` has stored in `directory`. */
 export function readFixture(directory: string) {
   const readText = (fileName: string) => readFileSync(path.join(directory, fileName), 'utf8');
@@ -15,7 +22,7 @@ export function readFixture(directory: string) {
     databaseDump: readText('database.sql'),
     apiContract: readJson('apiContract.json'),
     phoneStorage: readJson('phoneStorage.json'),
-    responses: readJson('responses.json'),
+    responses: JSON.parse(readText('responses.json'), omitRemovedField),
     syncedRows: readJson('syncedRows.json'),
   };
 }

@@ -21,7 +21,13 @@ export const AUDIT_KIND_ACTIONS: Record<AuditKind, readonly string[]> = {
   discount: ['order.lines_discounted', 'order.lines_updated', 'order_line.updated'],
   deletion: ['order_line.deleted', 'order.cancelled', 'supplier_order.deleted', 'doc.deleted'],
   refund: ['payment.refunded', 'payment.corrected'],
-  stock: ['stock.adjusted', 'stock.written_off', 'stocktake.posted', 'item.cost_corrected'],
+  stock: [
+    'stock.adjusted',
+    'stock.written_off',
+    'stocktake.posted',
+    'item.cost_corrected',
+    'order_line.cost_changed',
+  ],
   team: [
     'employee.created',
     'employee.renamed',

@@ -20,6 +20,11 @@ export function divideAmount(amount: number, divisor: number): number {
   return roundToKopecks(new Big(amount).div(divisor));
 }
 
+/** The part of `amount` that belongs to `qty` of `totalQty` units. */
+export function prorateAmount(amount: number, qty: number, totalQty: number): number {
+  return roundToKopecks(new Big(amount).times(qty).div(totalQty));
+}
+
 export function calculatePercentage(amount: number, percent: number): number {
   return roundToKopecks(new Big(amount).times(percent).div(100));
 }

@@ -9,6 +9,7 @@ import {
   createOrderSchema,
   deletionSchema,
   incrementLineSchema,
+  lineCostSchema,
   orderListQuerySchema,
   updateAllLinesSchema,
   updateLineSchema,
@@ -50,6 +51,13 @@ export const orderEndpoints = {
     path: '/orders/:id/lines/:line_id/increment',
     envelope: 'write',
     body: incrementLineSchema,
+    response: workOrderSchema,
+  },
+  setLineCost: {
+    method: 'post',
+    path: '/orders/:id/lines/:line_id/cost',
+    envelope: 'write',
+    body: lineCostSchema,
     response: workOrderSchema,
   },
   deleteLine: {

@@ -27,6 +27,9 @@ export const lineFieldsSchema = z.object({
 });
 export type LineFields = z.output<typeof lineFieldsSchema>;
 
+/** Setting it needs `cost.view`. */
+const expectedCostSchema = amountSchema.nullable();
+
 export const newLineSchema = lineFieldsSchema
   .partial({ unit: true, discount_pct: true, mechanic_id: true })
   .extend({
@@ -35,6 +38,7 @@ export const newLineSchema = lineFieldsSchema
     item_id: idSchema.nullish(),
     service_id: idSchema.nullish(),
     is_client_part: z.boolean().optional(),
+    expected_cost: expectedCostSchema.optional(),
   })
   .refine((line) => line.kind === 'goods' || (!line.item_id && !line.is_client_part), {
     path: ['kind'],
@@ -56,7 +60,7 @@ export const addLinesSchema = z.object({ lines: z.array(newLineSchema).min(1), .
 export type AddLinesInput = z.output<typeof addLinesSchema>;
 
 export const updateLineSchema = z.object({
-  changed_fields: lineFieldsSchema.partial().strict(),
+  changed_fields: lineFieldsSchema.extend({ expected_cost: expectedCostSchema }).partial().strict(),
   ...patchShape,
 });
 export type UpdateLineInput = z.output<typeof updateLineSchema>;
@@ -72,6 +76,8 @@ export type UpdateAllLinesInput = z.output<typeof updateAllLinesSchema>;
 
 export const incrementLineSchema = z.object({ qty: positiveQtySchema, ...editTimeShape });
 export type IncrementLineInput = z.output<typeof incrementLineSchema>;
+
+export const lineCostSchema = z.object({ cost: amountSchema });
 
 export const deletionSchema = z.object(editTimeShape);
 export type DeletionInput = z.output<typeof deletionSchema>;

@@ -31,8 +31,13 @@ export const orderLineSchema = z
     /** The line's share of a "round to" discount, subtracted after `discount_pct`. */
     discount_amount: z.number(),
     total: z.number(),
-    /** Unit cost. Omitted without `cost.view`. */
+    /** The cost of one unit. Omitted without `cost.view`, as are the next three fields. */
     cost: z.number().optional(),
+    /** The cost of the quantity that was not restocked. */
+    total_cost: z.number().optional(),
+    /** The purchase price of one unit that no lot covers. */
+    expected_cost: z.number().nullable().optional(),
+    is_cost_unknown: z.boolean().optional(),
     mechanic_id: z.string().nullable(),
     is_client_part: z.boolean(),
     returned_qty: z.number(),

@@ -5,6 +5,7 @@ export const stockContract = {
   responseCodes: [
     'negative_stock',
     'duplicate_barcode',
+    'duplicate_sku',
     'duplicate_category',
     'category_deleted',
     'counts_skipped',

@@ -1,5 +1,6 @@
 import type { Endpoints } from '../api/endpoint';
 import { pageQuerySchema } from '../api/envelope';
+import { stockLotSchema } from './lots/schemas';
 import {
   addItemPhotosSchema,
   adjustmentSchema,
@@ -69,6 +70,12 @@ export const stockEndpoints = {
     envelope: 'list',
     query: pageQuerySchema,
     response: stockMovementSchema,
+  },
+  listLots: {
+    method: 'get',
+    path: '/items/:id/lots',
+    envelope: 'data',
+    response: stockLotSchema.array(),
   },
   listPriceChanges: {
     method: 'get',

@@ -56,8 +56,9 @@ export const itemSchema = z
     qty: z.number(),
     min_qty: z.number(),
     price: z.number(),
-    /** The moving average. Omitted without `cost.view`. */
+    /** The value of the lots on hand per unit. Omitted without `cost.view`, as is the next field. */
     cost: z.number().optional(),
+    is_cost_unknown: z.boolean().optional(),
     promo_pct: z.number().nullable(),
     photos: z.array(z.string()),
     archived: z.boolean(),
@@ -123,9 +124,8 @@ export const stockMovementSchema = z
     /** The number of the order or the stocktake that `ref_id` refers to. */
     document_number: z.number().nullable(),
     qty: z.number(),
-    /** The cost of one unit. Omitted without `cost.view`, as is `cost_variance`. */
+    /** The cost of one unit. Omitted without `cost.view`. */
     cost: z.number().optional(),
-    cost_variance: z.number().optional(),
     comment: z.string(),
     created_by: z.string().nullable(),
     at: z.string(),

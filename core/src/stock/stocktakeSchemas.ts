@@ -30,7 +30,9 @@ export const stocktakeLineSchema = z
     counted_at: z.string(),
     /** Counted minus the quantity at `counted_at`, with the movements that arrived later. */
     difference_qty: z.number(),
-    /** The cost of one unit. Omitted without `cost.view`. */
+    /** The signed value of `difference_qty`. Omitted without `cost.view`, as is `cost`. */
+    difference_amount: z.number().optional(),
+    /** The item's cost when the stocktake was posted. */
     cost: z.number().optional(),
     is_skipped: z.boolean(),
   })

@@ -1,13 +1,24 @@
 import { sumBy } from 'es-toolkit';
 import { multiplyAmount } from '../common/money';
+import { sumQuantities } from '../common/quantity';
 import type { StocktakeLine, StocktakeTotals } from './stocktakeSchemas';
 
-export type CountDifference = Pick<StocktakeLine, 'difference_qty' | 'cost'>;
+export type CountDifference = Pick<StocktakeLine, 'difference_qty' | 'difference_amount' | 'cost'>;
+
+/** The quantity that a count should find: `recordedQty` without the shortfall of awaited parts. */
+export function calculateExpectedQty(recordedQty: number, awaitedQty: number): number {
+  return recordedQty < 0 ? Math.min(sumQuantities([recordedQty, awaitedQty]), 0) : recordedQty;
+}
+
+/** Signed. A count that is not posted yet is estimated at the item's cost. */
+export function calculateDifferenceAmount(difference: CountDifference): number {
+  return (
+    difference.difference_amount ?? multiplyAmount(difference.cost ?? 0, difference.difference_qty)
+  );
+}
 
 function sumAmounts(differences: readonly CountDifference[]): number {
-  return sumBy(differences, ({ cost = 0, difference_qty }) =>
-    multiplyAmount(cost, Math.abs(difference_qty)),
-  );
+  return Math.abs(sumBy(differences, calculateDifferenceAmount));
 }
 
 export function calculateStocktakeTotals(

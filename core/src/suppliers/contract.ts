@@ -4,6 +4,7 @@ import { supplierSchema } from './schemas';
 export const supplierContract = {
   responseCodes: [
     'duplicate_invoice',
+    'item_not_delivered',
     'supplier_order_locked',
     'supplier_order_received',
     'supplier_entry_irreversible',

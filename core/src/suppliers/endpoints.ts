@@ -3,11 +3,13 @@ import { resourceIdSchema } from '../api/envelope';
 import {
   createSupplierSchema,
   goodsReceiptSchema,
+  storedLineSchema,
   supplierEntryQuerySchema,
   supplierEntrySchema,
   supplierOrderQuerySchema,
   supplierOrderSchema,
   supplierPaymentSchema,
+  supplierReturnSchema,
   supplierSchema,
   supplyDocumentSchema,
   updateSupplierOrderSchema,
@@ -52,7 +54,7 @@ export const supplierEndpoints = {
     method: 'get',
     path: '/reorder-lines',
     envelope: 'data',
-    response: supplierEntrySchema.shape.lines,
+    response: storedLineSchema.array(),
   },
   createSupplier: {
     method: 'post',
@@ -92,7 +94,7 @@ export const supplierEndpoints = {
     method: 'post',
     path: '/supplier-returns',
     envelope: 'write',
-    body: supplyDocumentSchema,
+    body: supplierReturnSchema,
     response: supplierEntrySchema,
   },
   paySupplier: {

@@ -3,6 +3,7 @@ import { pageQuerySchema, patchShape } from '../api/envelope';
 import {
   amountSchema,
   idSchema,
+  localDateSchema,
   nameSchema,
   notesSchema,
   phoneSchema,
@@ -65,17 +66,30 @@ export const supplyLineSchema = z.object({
 });
 export type SupplyLine = z.output<typeof supplyLineSchema>;
 
-const supplyLinesSchema = z
-  .array(supplyLineSchema)
-  .min(1, 'Добавьте хотя бы один товар')
-  .max(MAX_SUPPLY_LINE_COUNT, `Не больше ${MAX_SUPPLY_LINE_COUNT} позиций`)
-  .refine(
-    (lines) => new Set(lines.map((line) => line.item_id)).size === lines.length,
-    'Товар указан дважды',
-  )
-  .refine((lines) => calculateSupplyTotal(lines) <= MAX_AMOUNT, 'Итог больше 99 999 999,99 ₽');
+const TOTAL_LIMIT_MESSAGE = 'Итог больше 99 999 999,99 ₽';
 
-const storedLineSchema = z.object({ item_id: z.string(), qty: z.number(), price: z.number() });
+export const supplyTotalSchema = z.number().max(MAX_AMOUNT, TOTAL_LIMIT_MESSAGE);
+
+function createLinesSchema<Line extends z.ZodType<{ qty: number; price?: number }>>(
+  lineSchema: Line,
+): z.ZodArray<Line> {
+  return z
+    .array(lineSchema)
+    .min(1, 'Добавьте хотя бы один товар')
+    .max(MAX_SUPPLY_LINE_COUNT, `Не больше ${MAX_SUPPLY_LINE_COUNT} позиций`)
+    .refine((lines) => calculateSupplyTotal(lines) <= MAX_AMOUNT, TOTAL_LIMIT_MESSAGE);
+}
+
+const supplyLinesSchema = createLinesSchema(supplyLineSchema).refine(
+  (lines) => new Set(lines.map((line) => line.item_id)).size === lines.length,
+  'Товар указан дважды',
+);
+
+export const storedLineSchema = z.object({
+  item_id: z.string(),
+  qty: z.number(),
+  price: z.number(),
+});
 
 const supplierOrderLineSchema = storedLineSchema.extend({ received_qty: z.number() });
 export type SupplierOrderLine = z.output<typeof supplierOrderLineSchema>;
@@ -95,7 +109,7 @@ export const supplierOrderSchema = z
   .meta({ id: 'SupplierOrder' });
 export type SupplierOrder = z.output<typeof supplierOrderSchema>;
 
-/** The body of a new order and of a return. */
+/** The body of a new order. */
 export const supplyDocumentSchema = z.object({
   id: idSchema.optional(),
   supplier_id: idSchema,
@@ -122,11 +136,42 @@ export const supplierOrderQuerySchema = pageQuerySchema.extend({
 });
 export type SupplierOrderQuery = z.output<typeof supplierOrderQuerySchema>;
 
+const MISSING_PRICE_ISSUE = { path: ['price'], error: 'Укажите закупочную цену' };
+
+const receivedLineSchema = z
+  .object({
+    item_id: idSchema,
+    qty: positiveQtySchema,
+    price: amountSchema.optional(),
+    /** With VAT. It takes precedence over `price`. */
+    total: amountSchema.optional(),
+    /** The order line for which the part was bought. */
+    order_line_id: idSchema.nullish(),
+  })
+  .refine((line) => line.price !== undefined || line.total !== undefined, MISSING_PRICE_ISSUE);
+
 export const goodsReceiptSchema = supplyDocumentSchema.extend({
   supplier_order_id: idSchema.optional(),
   invoice_no: shortTextSchema.optional(),
+  invoice_date: localDateSchema.nullish(),
+  lines: createLinesSchema(receivedLineSchema),
 });
 export type GoodsReceiptInput = z.output<typeof goodsReceiptSchema>;
+
+const returnedLineSchema = z
+  .object({
+    item_id: idSchema,
+    qty: positiveQtySchema,
+    price: amountSchema.optional(),
+    /** The received line whose price and lot the return takes. */
+    goods_receipt_line_id: idSchema.nullish(),
+  })
+  .refine((line) => line.price !== undefined || line.goods_receipt_line_id, MISSING_PRICE_ISSUE);
+
+export const supplierReturnSchema = supplyDocumentSchema.extend({
+  lines: createLinesSchema(returnedLineSchema),
+});
+export type SupplierReturnInput = z.output<typeof supplierReturnSchema>;
 
 export const supplierPaymentSchema = z.object({
   id: idSchema.optional(),
@@ -137,6 +182,15 @@ export const supplierPaymentSchema = z.object({
 });
 export type SupplierPaymentInput = z.output<typeof supplierPaymentSchema>;
 
+const supplierEntryLineSchema = storedLineSchema.extend({
+  /** A reversal repeats the line ids of its entry. */
+  id: z.string(),
+  total: z.number(),
+  order_line_id: z.string().nullish(),
+  goods_receipt_line_id: z.string().nullish(),
+});
+export type SupplierEntryLine = z.output<typeof supplierEntryLineSchema>;
+
 export const supplierEntrySchema = z
   .object({
     id: z.string(),
@@ -146,8 +200,10 @@ export const supplierEntrySchema = z
     /** Negative in a reversal. */
     amount: z.number(),
     debt_after: z.number(),
-    lines: z.array(storedLineSchema),
+    lines: z.array(supplierEntryLineSchema),
     invoice_no: z.string(),
+    /** The date printed on the delivery note. The entry itself is dated `at`. */
+    invoice_date: z.string().nullable(),
     payment_source: z.enum(PAYMENT_SOURCES).nullable(),
     comment: z.string(),
     reversed_entry_id: z.string().nullable(),

@@ -8,7 +8,7 @@ import { listRowsByIds } from '../database/rowsById';
 import { NotFoundError } from '../errors';
 
 /** Updates all rows in one statement. A column that a row's changes omit keeps its value. */
-async function saveRowChanges(
+export async function updateRows(
   context: TenantWriteContext,
   table: PgTable & TenantKeyColumns,
   changesById: Record<string, object>,
@@ -55,5 +55,5 @@ export async function patchRows<Row extends { id: string }, Patch extends { id: 
     changesById[patch.id] = { ...earlierChanges, ...changes };
   }
 
-  await saveRowChanges(context, table, changesById);
+  await updateRows(context, table, changesById);
 }

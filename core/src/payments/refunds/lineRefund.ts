@@ -1,6 +1,5 @@
-import Big from 'big.js';
 import { sumBy } from 'es-toolkit';
-import { KOPECKS_PER_ROUBLE, roundToKopecks } from '../../common/money';
+import { KOPECKS_PER_ROUBLE, prorateAmount } from '../../common/money';
 import { subtractQuantity, sumQuantities } from '../../common/quantity';
 import { calculateAmountDue, type OrderBalance } from '../../orders/totals';
 import { distributePoints } from '../loyalty/points';
@@ -34,12 +33,9 @@ export function getReturnableQty(line: ReceiptLine): number {
 export function calculateReturnShare(amount: number, line: LineQuantities, qty: number): number {
   const cumulativeQty = sumQuantities([line.returned_qty, qty]);
   return (
-    prorateAmount(amount, line, cumulativeQty) - prorateAmount(amount, line, line.returned_qty)
+    prorateAmount(amount, cumulativeQty, line.qty) -
+    prorateAmount(amount, line.returned_qty, line.qty)
   );
-}
-
-function prorateAmount(amount: number, line: LineQuantities, qty: number): number {
-  return roundToKopecks(new Big(amount).times(qty).div(line.qty));
 }
 
 /** Values a return after handover. `lines` are all lines of the order, before this return. */
@@ -53,7 +49,7 @@ export function calculateLineRefund<Line extends ReceiptLine>(
   let addedPointsAmount = 0;
 
   for (const { line, amount, pointsAmount } of distributePoints(lines, order.points_spent)) {
-    earlierPointsAmount += prorateAmount(pointsAmount, line, line.returned_qty);
+    earlierPointsAmount += prorateAmount(pointsAmount, line.returned_qty, line.qty);
 
     const returnedLine = returnedLines.find(({ line_id }) => line_id === line.id);
     if (returnedLine) {

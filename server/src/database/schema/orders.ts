@@ -105,7 +105,15 @@ export const orderLines = pgTable(
     discount_pct: percent().notNull(),
     discount_amount: kopecks().notNull().default(0),
     total: kopecks().notNull(),
+    expected_cost: kopecks(),
+    // `refreshLineCosts` derives the next five columns.
     cost: kopecks().notNull(),
+    total_cost: kopecks().notNull().default(0),
+    is_cost_unknown: boolean().notNull().default(false),
+    /** The quantity that no lot covers. */
+    shortfall_qty: quantity().notNull().default(0),
+    /** The quantity from goods receipts that name the line or came after it. */
+    received_qty: quantity().notNull().default(0),
     mechanic_id: uuid(),
     is_client_part: boolean().notNull().default(false),
     returned_qty: quantity().notNull().default(0),
@@ -117,12 +125,16 @@ export const orderLines = pgTable(
     defineForeignKey(table, table.service_id, catalogueServices),
     defineForeignKey(table, table.mechanic_id, employees),
     index().on(table.org_id, table.order_id),
+    index('order_lines_unknown_cost_index')
+      .on(table.org_id, table.sequence)
+      .where(sql`is_cost_unknown`),
     defineEnumCheck(table.kind, LINE_KINDS),
     defineNonNegativeCheck(table.qty),
     defineNonNegativeCheck(table.price),
     defineNonNegativeCheck(table.discount_amount),
     defineNonNegativeCheck(table.total),
     defineNonNegativeCheck(table.cost),
+    defineNonNegativeCheck(table.total_cost),
     defineCheck(table.returned_qty, sql`returned_qty between 0 and qty`),
   ],
 );

@@ -1,6 +1,6 @@
 import { UNITS } from '@domkrat/core/common/quantity';
 import { MOVEMENT_SOURCES, MOVEMENT_TYPES } from '@domkrat/core/stock/schemas';
-import { sql } from 'drizzle-orm';
+import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { defineCheck, defineEnumCheck, defineNonNegativeCheck } from '../checks';
 import {
@@ -29,6 +29,11 @@ export const categories = pgTable(
 );
 export type CategoryRow = typeof categories.$inferSelect;
 
+/** An article without its letter case and separators. */
+export function selectSkuKey(sku: SQLWrapper | string): SQL {
+  return sql`upper(translate(${sku}, ' -./_', ''))`;
+}
+
 export const items = pgTable(
   'items',
   {
@@ -46,6 +51,12 @@ export const items = pgTable(
     min_qty: quantity().notNull().default(0),
     price: kopecks().notNull(),
     cost: kopecks().notNull().default(0),
+    is_cost_unknown: boolean().notNull().default(false),
+    // See `LotState` in core/src/stock/lots/itemStock.ts for the next four columns.
+    last_lot_number: integer().notNull().default(0),
+    last_cost: kopecks(),
+    entered_cost: kopecks(),
+    entered_cost_lot_number: integer().notNull().default(0),
     promo_pct: percent(),
     photos: text().array().notNull().default([]),
     archived: boolean().notNull().default(false),
@@ -59,6 +70,9 @@ export const items = pgTable(
     index()
       .on(table.org_id, table.category_id)
       .where(sql`category_id is not null`),
+    index('items_sku_key_index')
+      .on(table.org_id, selectSkuKey(table.sku))
+      .where(sql`sku <> ''`),
     index('items_low_stock_index')
       .on(table.org_id, table.name)
       .where(sql`qty < min_qty`),
@@ -82,8 +96,8 @@ export const stockMovements = pgTable(
     qty: quantity().notNull(),
     /** The cost of one unit. */
     cost: kopecks().notNull(),
-    /** Stock value before, plus the movement's signed value, minus stock value after. */
-    cost_variance: kopecks().notNull(),
+    /** The signed value of `qty` when the movement was recorded. */
+    value: kopecks().notNull(),
     comment: text().notNull().default(''),
     created_by: uuid(),
     at: instant().notNull(),

@@ -2,8 +2,8 @@ import { PAYMENT_SOURCES } from '@domkrat/core/shifts/schemas';
 import {
   SUPPLIER_ENTRY_TYPES,
   SUPPLIER_ORDER_STATUSES,
+  type SupplierEntryLine,
   type SupplierOrderLine,
-  type SupplyLine,
 } from '@domkrat/core/suppliers/schemas';
 import { sql } from 'drizzle-orm';
 import {
@@ -83,10 +83,11 @@ export const supplierEntries = pgTable(
     /** Negative in a reversal, so the sum over type `payment` is the money paid to suppliers. */
     amount: kopecks().notNull(),
     debt_after: kopecks().notNull(),
-    lines: jsonb().$type<SupplyLine[]>().notNull().default([]),
+    lines: jsonb().$type<SupplierEntryLine[]>().notNull().default([]),
     invoice_no: text().notNull().default(''),
     /** `invoice_no` without case, punctuation and the alphabet of lookalike letters. */
     invoice_key: text().notNull().default(''),
+    invoice_date: date(),
     payment_source: text({ enum: PAYMENT_SOURCES }),
     comment: text().notNull().default(''),
     reversed_entry_id: uuid(),
@@ -106,6 +107,7 @@ export const supplierEntries = pgTable(
       .on(table.org_id, table.supplier_order_id)
       .where(sql`supplier_order_id is not null`),
     index().on(table.org_id, table.type, table.local_date),
+    index().using('gin', table.lines.op('jsonb_path_ops')),
     defineEnumCheck(table.type, SUPPLIER_ENTRY_TYPES),
     defineEnumCheck(table.payment_source, PAYMENT_SOURCES),
     defineCheck(

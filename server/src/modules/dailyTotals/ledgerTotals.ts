@@ -7,7 +7,7 @@ import {
   calculatePayouts,
   sumPayByType,
 } from '@domkrat/core/payroll/payBalance';
-import { calculateStockLoss } from '@domkrat/core/stock/stockBalance';
+import { calculateMovementLoss } from '@domkrat/core/stock/lots/valueChanges';
 import type { ExpenseRow } from '../../database/schema/finance';
 import type { PaymentRow } from '../../database/schema/payments';
 import type { PayEntryRow } from '../../database/schema/payroll';
@@ -43,17 +43,23 @@ export async function addSaleEntriesToDailyTotals(
 
 export function addStockMovementsToDailyTotals(
   context: TotalsContext,
-  movements: readonly Pick<StockMovementRow, 'at' | 'source' | 'qty' | 'cost' | 'cost_variance'>[],
+  movements: readonly Pick<StockMovementRow, 'at' | 'source' | 'value'>[],
 ): Promise<void> {
   const changes = movements
-    .filter((movement) => movement.cost_variance !== 0 || calculateStockLoss(movement) !== 0)
+    .filter((movement) => calculateMovementLoss(movement) !== 0)
     .map((movement) => ({
       date: getLocalDate(movement.at, context.organisation.time_zone),
-      cost_of_goods: movement.cost_variance,
-      stock_losses: calculateStockLoss(movement),
+      stock_losses: calculateMovementLoss(movement),
     }));
 
   return addToFinanceDailyTotals(context, changes);
+}
+
+export function addCostCorrectionsToDailyTotals(
+  context: TotalsContext,
+  corrections: readonly { date: LocalDate; stock_losses: number; cost_of_goods: number }[],
+): Promise<void> {
+  return addToFinanceDailyTotals(context, corrections);
 }
 
 export function addPayEntriesToDailyTotals(

@@ -16,7 +16,7 @@ import type { RecommendationRow } from '../../database/schema/recommendations';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { getClient } from '../clients/queries';
 import { notifyEmployees } from '../notifications/notifyEmployees';
-import { insertLines } from '../orders/lineWrites';
+import { insertLines } from '../orderLines/lineWrites';
 import { buildCostedLines } from '../orders/newLines';
 import { assertLineCount, assertOrderUnfinished } from '../orders/orderChecks';
 import { propagateLineChange } from '../orders/orderEffects';

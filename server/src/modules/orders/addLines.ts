@@ -1,7 +1,7 @@
 import type { AddLinesInput } from '@domkrat/core/orders/inputSchemas';
 import { pick } from 'es-toolkit';
 import type { WriteContext } from '../../context';
-import { insertLines } from './lineWrites';
+import { insertLines } from '../orderLines/lineWrites';
 import { buildNewLines } from './newLines';
 import { assertLineCount, assertOrderUnfinished } from './orderChecks';
 import { propagateLineChange } from './orderEffects';

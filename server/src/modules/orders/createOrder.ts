@@ -5,7 +5,7 @@ import type { WriteContext } from '../../context';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { getSystemColumnId } from '../board/queries';
 import { getClient } from '../clients/queries';
-import { insertLines } from './lineWrites';
+import { insertLines } from '../orderLines/lineWrites';
 import { buildNewLines } from './newLines';
 import { assertLineCount, assertOrderTotal, assertClientOwnsVehicle } from './orderChecks';
 import { copyMileageToVehicle, postLineChange } from './orderEffects';

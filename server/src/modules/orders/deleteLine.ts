@@ -5,7 +5,7 @@ import type { WriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { auditEntries } from '../../database/schema/audit';
 import { NotFoundError } from '../../errors';
-import { deleteLineRow } from './lineWrites';
+import { deleteLineRow } from '../orderLines/lineWrites';
 import { assertOrderUnfinished } from './orderChecks';
 import { propagateLineChange } from './orderEffects';
 import { getOrderRow, listOrderLineRows } from './queries';
@@ -15,14 +15,14 @@ const DELETION_ACTION = 'order_line.deleted';
 /** Throws a 404 for a line that never existed. The audit entry is a deleted line's tombstone. */
 export async function assertLineDeleted(
   context: WriteContext,
-  orderId: string,
+  orderId: string | null,
   lineId: string,
 ): Promise<void> {
   const tombstoneCount = await context.database.$count(
     auditEntries,
     and(
       matchTenant(context, auditEntries),
-      eq(auditEntries.order_id, orderId),
+      orderId ? eq(auditEntries.order_id, orderId) : eq(auditEntries.kind, 'deletion'),
       eq(auditEntries.entity_id, lineId),
       eq(auditEntries.action, DELETION_ACTION),
     ),

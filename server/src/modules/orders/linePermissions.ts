@@ -21,6 +21,9 @@ export async function assertLinePermitted(
   line: CostedLine,
   previousLine?: CostedLine,
 ): Promise<void> {
+  if (line.expected_cost !== (previousLine?.expected_cost ?? null)) {
+    assertPermission(context, 'cost.view');
+  }
   if (context.permissions.has('orders.manage')) {
     return;
   }

@@ -3,6 +3,7 @@ import { defineWriteRoute } from '../../http/defineRoute';
 import { addLines } from './addLines';
 import { deleteLine } from './deleteLine';
 import { getOrderDetail } from './orderDetails';
+import { setLineCost } from './setLineCost';
 import { incrementLine, updateAllLines, updateLine } from './updateLines';
 
 export const lineRoutes = [
@@ -44,6 +45,16 @@ export const lineRoutes = [
     summary: 'Add to the quantity of a line',
     permission: 'orders.edit',
     write: (context, { params, body }) => incrementLine(context, params.id, params.line_id, body),
+    read: getOrderDetail,
+  }),
+
+  defineWriteRoute({
+    ...orderEndpoints.setLineCost,
+    summary:
+      'Enter the purchase price of a part that has no goods receipt, also after the handover',
+    permission: 'cost.view',
+    write: (context, { params, body }) =>
+      setLineCost(context, params.id, params.line_id, body.cost),
     read: getOrderDetail,
   }),
 

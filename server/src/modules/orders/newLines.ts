@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { NewLine } from '@domkrat/core/orders/inputSchemas';
+import { estimateLineCost, type LineCost } from '@domkrat/core/orders/lineCosts';
 import { buildLine, type LineSource } from '@domkrat/core/orders/lines';
 import { compact } from 'es-toolkit';
 import type { TenantContext, WriteContext } from '../../context';
@@ -13,7 +14,7 @@ import { assertLinePermitted } from './linePermissions';
 async function loadLineSources(
   context: TenantContext,
   inputs: NewLine[],
-): Promise<Map<string, LineSource & { cost?: number }>> {
+): Promise<Map<string, LineSource & Partial<LineCost>>> {
   const itemIds = compact(inputs.map((input) => input.item_id));
   const serviceIds = compact(inputs.map((input) => input.service_id));
   const itemRows = await listRowsByIds(context, items, itemIds);
@@ -38,7 +39,9 @@ export async function buildCostedLines(
     }
 
     const line = buildLine(orderId, { ...input, id: input.id ?? randomUUID() }, source);
-    return { ...line, cost: source?.cost ?? 0 };
+    const expected_cost = input.expected_cost ?? null;
+    const cost = estimateLineCost({ ...line, expected_cost }, source);
+    return { ...line, ...cost, expected_cost, shortfall_qty: 0, received_qty: 0 };
   });
 }
 

@@ -1,3 +1,4 @@
+import { LINE_COST_FIELDS } from '@domkrat/core/orders/lineCosts';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { calculateAmountDue } from '@domkrat/core/orders/totals';
 import { desc, getTableColumns, sql } from 'drizzle-orm';
@@ -54,7 +55,7 @@ function buildDetail(context: EmployeeContext, row: Omit<WorkOrder, 'amount_due'
   return {
     ...row,
     amount_due: calculateAmountDue(row),
-    lines: canViewCost ? row.lines : row.lines.map((line) => omit(line, ['cost'])),
+    lines: canViewCost ? row.lines : row.lines.map((line) => omit(line, LINE_COST_FIELDS)),
     payments: row.payments.map((payment) => ({
       ...payment,
       created_at: normalizeInstant(payment.created_at),

@@ -8,6 +8,8 @@ import { resolveEditTime } from '../../writes/mergePatch';
 import { getVehicle } from '../clients/queries';
 import { updateVehicle } from '../clients/vehicleWrites';
 import { notifyEmployees } from '../notifications/notifyEmployees';
+import { refreshLineCosts } from '../orderLines/refreshLineCosts';
+import { revalueShortfalls } from '../stock/lots/changeCosts';
 import { recordStockMovements } from '../stock/recordStockMovements';
 import { reconcileOrderBalance } from './orderBalance';
 import { assertOrderTotal } from './orderChecks';
@@ -38,12 +40,31 @@ async function postStockChanges(
       item_id,
       type: qty < 0 ? 'out' : 'return',
       source: 'order',
+      origin_id: line.id,
       ref_id: orderId,
       qty,
-      cost: line.cost,
+      expected_cost: line.expected_cost,
       at: resolveEditTime(context, editedAt),
     })),
   );
+}
+
+/** Updates the costs that an edit changes without moving stock. */
+async function refreshEditedCosts(
+  context: TenantWriteContext,
+  order: WorkOrderRow,
+  { previousLines, nextLines }: LineChange,
+): Promise<void> {
+  for (const line of nextLines) {
+    const previousLine = previousLines.find(({ id }) => id === line.id) ?? line;
+    const isRepriced = line.expected_cost !== previousLine.expected_cost;
+
+    if (line.item_id && isOrderActive(order)) {
+      if (isRepriced) await revalueShortfalls(context, [line.item_id]);
+    } else if (isRepriced || line.qty !== previousLine.qty) {
+      await refreshLineCosts(context, [line.id]);
+    }
+  }
 }
 
 /** A mechanic is notified about their first line in the order, unless they assigned it. */
@@ -97,6 +118,7 @@ export async function propagateLineChange(
   if (isOrderActive(order)) {
     await postLineChange(context, order, change);
   }
+  await refreshEditedCosts(context, order, change);
 }
 
 export async function copyMileageToVehicle(

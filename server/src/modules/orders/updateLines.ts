@@ -7,13 +7,14 @@ import {
   type UpdateLineInput,
 } from '@domkrat/core/orders/inputSchemas';
 import { applyLineChanges } from '@domkrat/core/orders/lines';
-import type { WriteContext } from '../../context';
+import { assertPermission, type WriteContext } from '../../context';
 import type { OrderLineRow } from '../../database/schema/orders';
 import { parseValue } from '../../http/requestInput';
 import { resolveEditTime } from '../../writes/mergePatch';
+import { saveLineChanges } from '../orderLines/lineWrites';
+import { redactCostConflicts } from '../stock/redactCost';
 import { assertLineDeleted } from './deleteLine';
 import { assertLinePermitted } from './linePermissions';
-import { saveLineChanges } from './lineWrites';
 import { auditFieldChanges, mergeOrderPatch } from './orderAudit';
 import { assertOrderUnfinished } from './orderChecks';
 import { propagateLineChange } from './orderEffects';
@@ -28,6 +29,7 @@ async function saveLinePatch(
   patch: UpdateLineInput,
 ): Promise<OrderLineRow> {
   const changes = mergeOrderPatch(context, 'order_lines', line, patch);
+  redactCostConflicts(context);
   const nextLine = applyLineChanges(line, changes);
   await assertLinePermitted(context, nextLine, line);
 
@@ -46,6 +48,11 @@ export async function updateLine(
   lineId: string,
   patch: UpdateLineInput,
 ): Promise<string> {
+  // Checked before the merge, because a conflict would return the stored value.
+  if (patch.changed_fields.expected_cost !== undefined) {
+    assertPermission(context, 'cost.view');
+  }
+
   const order = await getOrderRow(context, orderId);
   const previousLines = await listOrderLineRows(context, orderId);
   assertOrderUnfinished(order);
@@ -65,6 +72,9 @@ export async function updateLine(
     details: { name: after.name },
   };
   auditFieldChanges(context, event, AUDITED_FIELDS, { before, after });
+  if (after.expected_cost !== before.expected_cost) {
+    context.auditEvents.push({ ...event, action: 'order_line.cost_changed' });
+  }
 
   const nextLines = previousLines.map((line) => (line === before ? after : line));
   await propagateLineChange(context, order, {

@@ -1,4 +1,3 @@
-import { multiplyAmount } from '@domkrat/core/common/money';
 import { calculateAmountDue } from '@domkrat/core/orders/totals';
 import { calculatePoints } from '@domkrat/core/payments/loyalty/points';
 import { listSoldAmounts } from '@domkrat/core/payments/receipts/positions';
@@ -7,10 +6,10 @@ import type { OrderLineRow, WorkOrderRow } from '../../database/schema/orders';
 import { getSystemColumnId } from '../board/queries';
 import { recordClientVisit } from '../clients/clientWrites';
 import { recordLoyaltyEntries } from '../clients/recordLoyaltyEntries';
+import { recordSaleEntries } from '../orderLines/recordSaleEntries';
 import { loadHandoverSnapshot } from '../orders/loadHandoverSnapshot';
 import { saveOrderChanges } from '../orders/orderWrites';
 import { accrueOrderPay } from '../payroll/orderPay';
-import { recordSaleEntries } from './recordSaleEntries';
 
 /**
  * Writes every effect of a handover except its receipt. `order` includes the points and the money
@@ -26,7 +25,7 @@ export async function closeOrder(
   const sales = listSoldAmounts(lines, order.points_spent).map((sale) => ({
     ...sale,
     client_id: order.client_id,
-    cost: multiplyAmount(sale.line.cost, sale.qty),
+    cost: sale.line.total_cost,
   }));
 
   await saveOrderChanges(context, order.id, {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { AdjustmentInput } from '@domkrat/core/stock/schemas';
 import type { TenantWriteContext } from '../../context';
 import { resolveEditTime } from '../../writes/mergePatch';
@@ -16,7 +17,7 @@ export async function adjustStock(
   const at = resolveEditTime(context, edited_at);
 
   await recordStockMovements(context, [
-    { item_id: itemId, type, source, ref_id: null, qty, comment, at },
+    { item_id: itemId, type, source, origin_id: randomUUID(), ref_id: null, qty, comment, at },
   ]);
   return itemId;
 }

@@ -1,19 +1,29 @@
 import { randomUUID } from 'node:crypto';
+import { multiplyAmount } from '@domkrat/core/common/money';
+import { buildLot } from '@domkrat/core/stock/lots/itemStock';
 import type { CreateItemInput } from '@domkrat/core/stock/schemas';
 import { assertPermission, type TenantWriteContext, type WriteContext } from '../../context';
 import { insertRows } from '../../database/insertRows';
 import { items } from '../../database/schema/stock';
+import { stockLots } from '../../database/schema/stockLots';
 import { resolveEditTime } from '../../writes/mergePatch';
-import { insertMovements } from './insertMovements';
-import { resolveCategoryId, warnAboutDuplicateBarcode } from './itemChecks';
+import { insertMovements, type StockMovementInput } from './insertMovements';
+import { resolveCategoryId, warnAboutDuplicateCodes } from './itemChecks';
 import { recordPriceChanges } from './priceHistory';
-import type { StockMovementInput } from './recordStockMovements';
 
 export function buildOpeningMovement(itemId: string, qty: number, at: string): StockMovementInput {
-  return { item_id: itemId, type: 'adjust', source: 'opening_stock', ref_id: null, qty, at };
+  return {
+    item_id: itemId,
+    type: 'adjust',
+    source: 'opening_stock',
+    origin_id: randomUUID(),
+    ref_id: null,
+    qty,
+    at,
+  };
 }
 
-/** The batch form of `createItem`. It checks no permission and adds no warnings. */
+/** The batch form of `createItem`, without permission checks and warnings. A cost of 0 is unknown. */
 export async function createItems(
   context: TenantWriteContext,
   inputs: readonly (CreateItemInput & { id: string })[],
@@ -31,6 +41,10 @@ export async function createItems(
     min_qty: input.min_qty ?? 0,
     price: input.price,
     cost: input.cost ?? 0,
+    is_cost_unknown: !input.cost,
+    last_cost: input.cost || null,
+    entered_cost: input.cost || null,
+    last_lot_number: input.opening_qty ? 1 : 0,
     promo_pct: input.promo_pct,
     photos: input.photos ?? [],
   }));
@@ -39,17 +53,22 @@ export async function createItems(
     price,
     at: resolveEditTime(context, edited_at),
   }));
-  const openingMovements = inputs.flatMap(({ id, opening_qty, cost = 0, edited_at }) => {
-    const at = resolveEditTime(context, edited_at);
-    return opening_qty
-      ? { ...buildOpeningMovement(id, opening_qty, at), cost, cost_variance: 0 }
-      : [];
+  const openingMovements = inputs.flatMap(({ id, opening_qty: qty, cost = 0, edited_at }) => {
+    if (!qty) return [];
+
+    const movement = buildOpeningMovement(id, qty, resolveEditTime(context, edited_at));
+    return { ...movement, value: multiplyAmount(cost, qty), is_cost_unknown: cost === 0 };
   });
+  const openingLots = openingMovements.map((movement) => ({
+    ...buildLot(1, { ...movement, order_line_id: null }),
+    item_id: movement.item_id,
+  }));
 
   await insertRows(context, items, rows);
   await recordPriceChanges(context, firstPrices);
   // The rows already hold their `qty`; `recordStockMovements` would write each a second time.
   await insertMovements(context, openingMovements);
+  await insertRows(context, stockLots, openingLots);
 }
 
 export async function createItem(
@@ -59,9 +78,7 @@ export async function createItem(
   if (fields.cost !== undefined) {
     assertPermission(context, 'cost.view');
   }
-  if (fields.barcode) {
-    await warnAboutDuplicateBarcode(context, id, fields.barcode);
-  }
+  await warnAboutDuplicateCodes(context, id, fields);
   const category_id = fields.category_id && (await resolveCategoryId(context, fields.category_id));
 
   await createItems(context, [{ ...fields, id, category_id }]);

@@ -1,29 +1,38 @@
-import { and, eq, ne, not } from 'drizzle-orm';
+import { and, eq, ne, not, sql, type SQL } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import { items } from '../../database/schema/stock';
+import { items, selectSkuKey } from '../../database/schema/stock';
 import { getCategory } from './queries';
 
-export async function warnAboutDuplicateBarcode(
+async function warnAboutDuplicate(
   context: TenantWriteContext,
   itemId: string,
-  barcode: string,
+  code: 'duplicate_barcode' | 'duplicate_sku',
+  condition: SQL,
 ): Promise<void> {
   const [duplicate] = await context.database
     .select({ item_id: items.id, name: items.name })
     .from(items)
-    .where(
-      and(
-        matchTenant(context, items),
-        eq(items.barcode, barcode),
-        ne(items.id, itemId),
-        not(items.archived),
-      ),
-    )
+    .where(and(matchTenant(context, items), condition, ne(items.id, itemId), not(items.archived)))
     .limit(1);
 
   if (duplicate) {
-    context.warnings.push({ code: 'duplicate_barcode', details: duplicate });
+    context.warnings.push({ code, details: duplicate });
+  }
+}
+
+/** Warns when another item has the same `barcode`, or the same `sku` in any case and punctuation. */
+export async function warnAboutDuplicateCodes(
+  context: TenantWriteContext,
+  itemId: string,
+  { barcode, sku }: { barcode?: string; sku?: string },
+): Promise<void> {
+  if (barcode) {
+    await warnAboutDuplicate(context, itemId, 'duplicate_barcode', eq(items.barcode, barcode));
+  }
+  if (sku) {
+    const hasSameSku = sql`${items.sku} <> '' and ${selectSkuKey(items.sku)} = ${selectSkuKey(sku)}`;
+    await warnAboutDuplicate(context, itemId, 'duplicate_sku', hasSameSku);
   }
 }
 

@@ -1,14 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { subtractQuantity } from '@domkrat/core/common/quantity';
 import type { CountInput, PostStocktakeInput } from '@domkrat/core/stock/stocktakeSchemas';
+import { calculateExpectedQty } from '@domkrat/core/stock/stocktakeTotals';
 import { max, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import type { TenantContext, WriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { stockMovements, stocktakeLines, stocktakes } from '../../database/schema/stock';
 import { resolveEditTime } from '../../writes/mergePatch';
+import { sumAwaitedQuantities } from './awaitedQuantities';
+import type { StockMovementInput } from './insertMovements';
 import { getItemBalance, loadItemBalances } from './itemBalances';
-import { recordStockMovements, type StockMovementInput } from './recordStockMovements';
+import { recordStockMovements } from './recordStockMovements';
 
 const BATCH_SIZE = 500;
 
@@ -56,13 +59,16 @@ async function postCounts(
   const postedLines = lines.filter((line) => !line.is_skipped);
 
   const laterQuantities = await sumLaterMovements(context, postedLines);
+  const awaitedQuantities = await sumAwaitedQuantities(context, postedLines);
   const adjustments = postedLines.map((line): StockMovementInput => {
     const currentQty = getItemBalance(balances, line.item_id).qty;
-    const expectedQty = subtractQuantity(currentQty, laterQuantities.get(line.item_id) ?? 0);
+    const recordedQty = subtractQuantity(currentQty, laterQuantities.get(line.item_id) ?? 0);
+    const expectedQty = calculateExpectedQty(recordedQty, awaitedQuantities.get(line.item_id) ?? 0);
     return {
       item_id: line.item_id,
       type: 'adjust',
       source: 'stocktake',
+      origin_id: stocktakeId,
       ref_id: stocktakeId,
       qty: subtractQuantity(line.counted_qty, expectedQty),
       at: line.counted_at,

@@ -1,29 +1,18 @@
-import type { MovementSource, MovementType } from '@domkrat/core/stock/schemas';
-import { applyMovement, type StockBalance } from '@domkrat/core/stock/stockBalance';
-import { and, eq, gt, not } from 'drizzle-orm';
-import type { TenantContext, TenantWriteContext } from '../../context';
-import { matchTenant } from '../../database/conditions';
-import { stocktakeLines } from '../../database/schema/stock';
-import { insertMovements, type NewMovement } from './insertMovements';
-import {
-  getItemBalance,
-  loadItemBalances,
-  updateItemBalances,
-  type ItemBalance,
-} from './itemBalances';
-
-export interface StockMovementInput {
-  item_id: string;
-  type: MovementType;
-  source: MovementSource;
-  ref_id: string | null;
-  /** Signed: negative when stock decreases. A movement of 0 is ignored. */
-  qty: number;
-  /** The cost of one unit. The default is the item's moving average. */
-  cost?: number;
-  at: string;
-  comment?: string;
-}
+import { applyMovement } from '@domkrat/core/stock/lots/applyMovement';
+import { calculateItemQty, type ItemStock } from '@domkrat/core/stock/lots/itemStock';
+import { calculateMovementValue } from '@domkrat/core/stock/lots/valueChanges';
+import type { MovementSource } from '@domkrat/core/stock/schemas';
+import { eq, or, sql } from 'drizzle-orm';
+import { groupBy, uniq } from 'es-toolkit';
+import type { TenantWriteContext } from '../../context';
+import { matchAny } from '../../database/conditions';
+import { stockLots } from '../../database/schema/stockLots';
+import { addCountAdjustment } from './addCountAdjustment';
+import type { StockMovementInput, ValuedMovement } from './insertMovements';
+import { getItemBalance, loadItemBalances, type ItemBalance } from './itemBalances';
+import { loadItemStocks, type StockScope, type StoredItemStock } from './lots/loadItemStocks';
+import type { StockChange } from './lots/recordCostCorrections';
+import { saveItemStocks, type StockResult } from './lots/saveItemStocks';
 
 /** A movement of any other source is audited with its document. */
 const AUDIT_ACTIONS: Partial<Record<MovementSource, string>> = {
@@ -31,38 +20,42 @@ const AUDIT_ACTIONS: Partial<Record<MovementSource, string>> = {
   adjustment: 'stock.adjusted',
 };
 
-/**
- * A posted count already reflects every movement dated before it. For such a movement this returns
- * the opposite adjustment, dated at the first count that follows the movement.
- */
-async function findOppositeAdjustment(
-  context: TenantContext,
-  { last_counted_at }: ItemBalance,
-  { item_id, qty, at }: StockMovementInput,
-): Promise<StockMovementInput | undefined> {
-  if (last_counted_at === null || at >= last_counted_at) {
-    return undefined;
-  }
+/** A receipt prices the lots of an unknown cost. Its reversal also needs the other received costs. */
+function buildScope(movements: readonly StockMovementInput[]): StockScope {
+  const originIds = uniq(movements.map(({ origin_id }) => origin_id));
+  const receipts = movements.filter(({ source }) => source === 'goods_receipt');
+  const isUnknown = sql`${stockLots.is_cost_unknown}`;
 
-  const [count] = await context.database
-    .select({
-      ref_id: stocktakeLines.stocktake_id,
-      cost: stocktakeLines.cost,
-      at: stocktakeLines.counted_at,
-    })
-    .from(stocktakeLines)
-    .where(
-      and(
-        matchTenant(context, stocktakeLines),
-        eq(stocktakeLines.item_id, item_id),
-        gt(stocktakeLines.counted_at, at),
-        not(stocktakeLines.is_skipped),
+  if (receipts.some(({ qty }) => qty < 0)) {
+    const { origin_id, cost_origin_id, source } = stockLots;
+    return {
+      originIds,
+      changedLots: or(
+        isUnknown,
+        matchAny(origin_id, originIds),
+        matchAny(cost_origin_id, originIds),
       ),
-    )
-    .orderBy(stocktakeLines.counted_at, stocktakeLines.sequence)
-    .limit(1);
+      readLots: eq(source, 'goods_receipt'),
+    };
+  }
+  return { originIds, changedLots: receipts.length > 0 ? isUnknown : undefined };
+}
 
-  return count && { ...count, item_id, type: 'adjust', source: 'stocktake', qty: -qty };
+function applyMovements(
+  before: StoredItemStock,
+  inputs: readonly StockMovementInput[],
+): StockChange {
+  let stock: ItemStock = before;
+  const movements: ValuedMovement[] = [];
+
+  for (const input of inputs) {
+    const nextStock = applyMovement(stock, input);
+    const value = calculateMovementValue({ before: stock, after: nextStock }, input.origin_id);
+
+    movements.push({ ...input, value });
+    stock = nextStock;
+  }
+  return { before, after: stock, movements };
 }
 
 function auditMovement(
@@ -86,47 +79,37 @@ function warnAboutNegativeStock(context: TenantWriteContext, item: ItemBalance, 
 }
 
 /**
- * Appends movements in the given order and updates `qty` and the moving average `cost` of their
- * items. Nothing else changes the `qty` of a stored item.
+ * Appends the movements of each item in the given order and allocates them to lots. A movement of 0
+ * is ignored. Nothing else changes the `qty` of a stored item.
  */
 export async function recordStockMovements(
   context: TenantWriteContext,
   inputs: readonly StockMovementInput[],
-): Promise<void> {
+): Promise<StockResult> {
   const nonZeroInputs = inputs.filter(({ qty }) => qty !== 0);
   if (nonZeroInputs.length === 0) {
-    return;
+    return { movements: [], changedLines: [] };
   }
 
   const itemIds = nonZeroInputs.map(({ item_id }) => item_id);
-  const initialBalances = await loadItemBalances(context, itemIds);
+  const balances = await loadItemBalances(context, itemIds);
 
   const movements: StockMovementInput[] = [];
   for (const input of nonZeroInputs) {
-    const item = getItemBalance(initialBalances, input.item_id);
-    const oppositeAdjustment = await findOppositeAdjustment(context, item, input);
+    const item = getItemBalance(balances, input.item_id);
 
-    movements.push(input);
-    if (oppositeAdjustment) movements.push(oppositeAdjustment);
+    movements.push(...(await addCountAdjustment(context, item, input)));
     auditMovement(context, item, input);
   }
 
-  const balances = new Map<string, StockBalance>();
-  const rows: NewMovement[] = [];
-  for (const movement of movements) {
-    const { item_id } = movement;
-    const previousBalance = balances.get(item_id) ?? getItemBalance(initialBalances, item_id);
-    const valuedMovement = { ...movement, cost: movement.cost ?? previousBalance.cost };
-    const { balance, costVariance } = applyMovement(previousBalance, valuedMovement);
+  const stocks = await loadItemStocks(context, [...balances.values()], buildScope(movements));
+  const movementsByItemId = groupBy(movements, ({ item_id }) => item_id);
+  const changes = stocks.map((stock) =>
+    applyMovements(stock, movementsByItemId[stock.item.id] ?? []),
+  );
 
-    balances.set(item_id, balance);
-    rows.push({ ...valuedMovement, cost_variance: costVariance });
+  for (const { before, after } of changes) {
+    warnAboutNegativeStock(context, before.item, calculateItemQty(after));
   }
-
-  await insertMovements(context, rows);
-  await updateItemBalances(context, balances);
-
-  for (const [itemId, { qty }] of balances) {
-    warnAboutNegativeStock(context, getItemBalance(initialBalances, itemId), qty);
-  }
+  return saveItemStocks(context, changes);
 }

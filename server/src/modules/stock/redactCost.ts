@@ -1,6 +1,6 @@
-import type { EmployeeContext } from '../../context';
+import type { EmployeeContext, TenantWriteContext } from '../../context';
 
-type CostFields = Partial<Record<'cost' | 'cost_variance', number>>;
+type CostFields = { cost?: number; is_cost_unknown?: boolean; difference_amount?: number };
 
 /** Removes the cost fields of `row` unless the employee has `cost.view`. */
 export function redactCost<Row extends CostFields>(
@@ -9,5 +9,15 @@ export function redactCost<Row extends CostFields>(
 ): Omit<Row, keyof CostFields> & CostFields {
   return context.permissions.has('cost.view')
     ? row
-    : { ...row, cost: undefined, cost_variance: undefined };
+    : { ...row, cost: undefined, is_cost_unknown: undefined, difference_amount: undefined };
+}
+
+/** The audit log can be read without `cost.view`, so a conflict over a cost keeps no values. */
+export function redactCostConflicts(context: TenantWriteContext): void {
+  for (const { details } of context.auditEvents) {
+    if (details?.field === 'cost' || details?.field === 'expected_cost') {
+      delete details.winning_value;
+      delete details.losing_value;
+    }
+  }
 }

@@ -5,6 +5,7 @@ import { createCategory, deleteCategory, renameCategory } from './categoryWrites
 import { createItem } from './createItem';
 import { addItemPhotos, removeItemPhoto } from './itemPhotos';
 import { listMovements } from './listMovements';
+import { listLots } from './lots/listLots';
 import { postStocktake } from './postStocktake';
 import { listPriceChanges } from './priceHistory';
 import { getCategory, getItem } from './queries';
@@ -73,6 +74,13 @@ export const stockRoutes = [
     summary: 'List the movements of an item, newest first',
     permission: 'authenticated',
     list: (context, { params, query }) => listMovements(context, params.id, query),
+  }),
+
+  defineReadRoute({
+    ...stockEndpoints.listLots,
+    summary: 'List the lots of an item that are on hand, oldest first',
+    permission: 'cost.view',
+    read: (context, { params }) => listLots(context, params.id),
   }),
 
   defineListRoute({

@@ -23,16 +23,20 @@ interface LineDifference extends CountDifference {
 }
 
 function listDifferences(context: TenantContext, ids: string[]): Promise<LineDifference[]> {
-  const { ref_id, item_id, cost, qty, source } = stockMovements;
+  const { ref_id, item_id, value, qty, source } = stockMovements;
 
-  // Every movement of a line has that line's cost, so each line is one group.
   return context.database
-    .select({ stocktake_id: ref_id, item_id, cost, difference_qty: sumValues(qty) })
+    .select({
+      stocktake_id: ref_id,
+      item_id,
+      difference_qty: sumValues(qty),
+      difference_amount: sumValues(value),
+    })
     .from(stockMovements)
     .where(
       and(matchTenant(context, stockMovements), eq(source, 'stocktake'), matchAny(ref_id, ids)),
     )
-    .groupBy(ref_id, item_id, cost);
+    .groupBy(ref_id, item_id);
 }
 
 function buildSummary(
@@ -72,13 +76,14 @@ export async function getStocktake(context: EmployeeContext, id: string): Promis
     .where(and(matchTenant(context, stocktakeLines), eq(stocktakeLines.stocktake_id, id)))
     .orderBy(stocktakeLines.sequence);
   const differences = await listDifferences(context, [id]);
-  const quantitiesByItemId = new Map(differences.map((row) => [row.item_id, row.difference_qty]));
+  const differencesByItemId = new Map(differences.map((row) => [row.item_id, row]));
 
   return {
     ...buildSummary(context, stocktake, differences),
-    lines: lines.map((line) => ({
-      ...redactCost(context, line),
-      difference_qty: quantitiesByItemId.get(line.item_id) ?? 0,
-    })),
+    lines: lines.map((line) => {
+      const { difference_qty = 0, difference_amount = 0 } =
+        differencesByItemId.get(line.item_id) ?? {};
+      return redactCost(context, { ...line, difference_qty, difference_amount });
+    }),
   };
 }

@@ -4,9 +4,11 @@ import { matchRow } from '../../database/conditions';
 import { items, type ItemRow } from '../../database/schema/stock';
 import { mergePatch, resolveEditTime } from '../../writes/mergePatch';
 import { patchRows } from '../../writes/patchRows';
-import { resolveCategoryId, warnAboutDuplicateBarcode } from './itemChecks';
+import { resolveCategoryId, warnAboutDuplicateCodes } from './itemChecks';
+import { editItemCost, importItemCosts } from './lots/changeCosts';
 import { recordPriceChanges, type NewPriceChange } from './priceHistory';
 import { getItemRow } from './queries';
+import { redactCostConflicts } from './redactCost';
 
 function auditItemChanges(context: TenantWriteContext, previousItem: ItemRow, item: ItemRow): void {
   function addEvent(action: string, details = {}): void {
@@ -20,49 +22,64 @@ function auditItemChanges(context: TenantWriteContext, previousItem: ItemRow, it
   if (item.price !== previousItem.price) {
     addEvent('item.price_changed', { previous_price: previousItem.price, price: item.price });
   }
-  if (item.cost !== previousItem.cost) addEvent('item.cost_corrected');
+  if (item.cost !== previousItem.cost || item.is_cost_unknown !== previousItem.is_cost_unknown) {
+    addEvent('item.cost_corrected');
+  }
   if (item.promo_pct !== previousItem.promo_pct) addEvent('item.promo_changed');
   if (item.archived !== previousItem.archived) {
     addEvent(item.archived ? 'item.archived' : 'item.restored');
   }
 }
 
-/** The audit log can be read without `cost.view`, so a conflict over the cost keeps no values. */
-function redactCostConflicts(context: TenantWriteContext): void {
-  for (const event of context.auditEvents) {
-    if (event.details?.field === 'cost') event.details = { table: 'items', field: 'cost' };
-  }
+interface MergedPatch {
+  /** Without the cost, which only the lots may change. */
+  changes: Partial<ItemRow>;
+  /** Holds the new price, if there is one. */
+  priceChanges: NewPriceChange[];
+  newCost?: number;
 }
 
-/** Merges and audits `patch`. `priceChanges` holds the new price, if there is one. */
+/** Merges and audits `patch`. */
 function mergeItemPatch(
   context: TenantWriteContext,
   item: ItemRow,
   patch: UpdateItemInput,
-): { changes: Partial<ItemRow>; priceChanges: NewPriceChange[] } {
-  const changes = mergePatch(context, 'items', item, patch);
-  const changedItem = { ...item, ...changes };
+): MergedPatch {
+  const { cost, ...changes } = mergePatch(context, 'items', item, patch);
+  const isCostChanged = cost !== undefined && (cost !== item.cost || item.is_cost_unknown);
+  const changedItem = {
+    ...item,
+    ...changes,
+    ...(isCostChanged && { cost, is_cost_unknown: false }),
+  };
   auditItemChanges(context, item, changedItem);
 
   const { price } = changedItem;
   const at = resolveEditTime(context, patch.edited_at);
-  return { changes, priceChanges: price === item.price ? [] : [{ item_id: item.id, price, at }] };
+  return {
+    changes,
+    newCost: isCostChanged ? cost : undefined,
+    priceChanges: price === item.price ? [] : [{ item_id: item.id, price, at }],
+  };
 }
 
-/** The batch form of `updateItem`. It checks no permission and adds no warnings. */
+/** The batch form of `updateItem`: no permission checks, warnings or revaluation of received lots. */
 export async function updateItems(
   context: TenantWriteContext,
   patches: readonly (UpdateItemInput & { id: string })[],
 ): Promise<void> {
   const allPriceChanges: NewPriceChange[] = [];
+  const costsByItemId = new Map<string, number>();
 
   await patchRows(context, items, patches, (_context, item, patch) => {
-    const { changes, priceChanges } = mergeItemPatch(context, item, patch);
+    const { changes, priceChanges, newCost } = mergeItemPatch(context, item, patch);
     allPriceChanges.push(...priceChanges);
+    if (newCost !== undefined) costsByItemId.set(item.id, newCost);
     return changes;
   });
   redactCostConflicts(context);
   await recordPriceChanges(context, allPriceChanges);
+  await importItemCosts(context, costsByItemId);
 }
 
 /** A new `cost` corrects the valuation of the stock on hand. It posts no movement. */
@@ -76,12 +93,10 @@ export async function updateItem(
   }
 
   const item = await getItemRow(context, id);
-  const { changes, priceChanges } = mergeItemPatch(context, item, patch);
+  const { changes, priceChanges, newCost } = mergeItemPatch(context, item, patch);
   redactCostConflicts(context);
 
-  if (changes.barcode) {
-    await warnAboutDuplicateBarcode(context, id, changes.barcode);
-  }
+  await warnAboutDuplicateCodes(context, id, changes);
   if (changes.category_id) {
     changes.category_id = await resolveCategoryId(context, changes.category_id);
   }
@@ -91,5 +106,8 @@ export async function updateItem(
     .set(changes)
     .where(matchRow(context, items, id));
   await recordPriceChanges(context, priceChanges);
+  if (newCost !== undefined) {
+    await editItemCost(context, id, newCost);
+  }
   return id;
 }

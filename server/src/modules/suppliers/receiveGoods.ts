@@ -1,7 +1,16 @@
-import type { GoodsReceiptInput } from '@domkrat/core/suppliers/schemas';
-import { calculateSupplyTotal } from '@domkrat/core/suppliers/supplyTotal';
+import { randomUUID } from 'node:crypto';
+import { divideAmount } from '@domkrat/core/common/money';
+import type { GoodsReceiptInput, SupplierEntryLine } from '@domkrat/core/suppliers/schemas';
+import {
+  calculateSupplyLineTotal,
+  calculateSupplyTotal,
+} from '@domkrat/core/suppliers/supplyTotal';
+import { compact } from 'es-toolkit';
 import type { WriteContext } from '../../context';
+import { listRowsByIds } from '../../database/rowsById';
+import { orderLines } from '../../database/schema/orders';
 import { ConflictError, ValidationError } from '../../errors';
+import { assertLineDeleted } from '../orders/deleteLine';
 import { getSupplierOrder, listSupplierEntries } from './queries';
 import { recordSupplierEntry } from './recordSupplierEntries';
 
@@ -26,12 +35,50 @@ async function assertOrderReceivable(
   }
 }
 
+/** A part can arrive after its order line was deleted. It then stays in stock. */
+async function assertOrderLinesMatch(
+  context: WriteContext,
+  lines: readonly SupplierEntryLine[],
+): Promise<void> {
+  const orderLineIds = compact(lines.map((line) => line.order_line_id));
+  const orderLineRows = await listRowsByIds(context, orderLines, orderLineIds);
+
+  for (const { item_id, order_line_id } of lines) {
+    if (!order_line_id) continue;
+
+    const orderLine = orderLineRows.find(({ id }) => id === order_line_id);
+    if (!orderLine) {
+      await assertLineDeleted(context, null, order_line_id);
+    } else if (orderLine.item_id !== item_id) {
+      throw new ValidationError(
+        'invalid_value',
+        `Order line ${order_line_id} has item_id ${orderLine.item_id}, expected ${item_id}`,
+      );
+    }
+  }
+}
+
+function buildReceivedLine(line: GoodsReceiptInput['lines'][number]): SupplierEntryLine {
+  const { item_id, qty, price = 0, order_line_id = null } = line;
+
+  return {
+    id: randomUUID(),
+    item_id,
+    qty,
+    price: line.total === undefined ? price : divideAmount(line.total, qty),
+    total: calculateSupplyLineTotal(line),
+    order_line_id,
+  };
+}
+
 export async function receiveGoods(
   context: WriteContext,
   input: GoodsReceiptInput,
 ): Promise<string> {
-  const { supplier_id, supplier_order_id, invoice_no, lines } = input;
+  const { supplier_id, supplier_order_id, invoice_no } = input;
+  const lines = input.lines.map(buildReceivedLine);
 
+  await assertOrderLinesMatch(context, lines);
   if (supplier_order_id) {
     await assertOrderReceivable(context, supplier_order_id, supplier_id);
   }
@@ -45,6 +92,7 @@ export async function receiveGoods(
   return recordSupplierEntry(context, {
     ...input,
     type: 'goods_receipt',
+    lines,
     amount: calculateSupplyTotal(lines),
   });
 }

@@ -39,11 +39,14 @@ export async function reconcileDeliveries(
     received_qty: sumQuantities((deliveredLines[line.item_id] ?? []).map(({ qty }) => qty)),
   }));
 
+  const isClosedByHand = order.status === 'received' && listOutstandingLines(order).length > 0;
+  const isComplete = listOutstandingLines({ lines }).length === 0;
+
   await context.database
     .update(supplierOrders)
     .set({
       lines,
-      status: listOutstandingLines({ lines }).length > 0 ? 'sent' : 'received',
+      status: isClosedByHand || isComplete ? 'received' : 'sent',
       invoice_no: uniq(compact(deliveries.map((delivery) => delivery.invoice_no))).join(', '),
     })
     .where(orderCondition);

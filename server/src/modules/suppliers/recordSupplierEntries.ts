@@ -11,6 +11,7 @@ import {
 } from '../../database/schema/suppliers';
 import { addSupplierEntriesToDailyTotals } from '../dailyTotals/ledgerTotals';
 import { recordCashCollections } from '../shifts/recordCashCollections';
+import type { StockResult } from '../stock/lots/saveItemStocks';
 import { recordStockMovements } from '../stock/recordStockMovements';
 import { getSupplier } from './queries';
 import { reconcileDeliveries } from './reconcileDeliveries';
@@ -24,7 +25,7 @@ function moveStock(
   context: WriteContext,
   supplier: SupplierRow,
   { id, type, lines, invoice_no, reversed_entry_id }: SupplierEntryRow,
-): Promise<void> {
+): Promise<StockResult> {
   const isGoodsReceipt = type === 'goods_receipt';
   const isIncoming = reversed_entry_id ? !isGoodsReceipt : isGoodsReceipt;
   const description = invoice_no ? `${supplier.name}, накладная № ${invoice_no}` : supplier.name;
@@ -35,9 +36,12 @@ function moveStock(
       item_id: line.item_id,
       type: isIncoming ? 'in' : 'out',
       source: isGoodsReceipt ? 'goods_receipt' : 'supplier_return',
+      origin_id: line.id,
       ref_id: id,
       qty: isIncoming ? line.qty : -line.qty,
-      cost: line.price,
+      supplier_amount: isIncoming ? line.total : -line.total,
+      order_line_id: line.order_line_id,
+      goods_receipt_line_id: line.goods_receipt_line_id,
       at: context.now,
       comment: reversed_entry_id ? `Отмена: ${description}` : description,
     })),

@@ -28,6 +28,7 @@ export async function reverseSupplierEntry(context: WriteContext, id: string): P
       'type',
       'lines',
       'invoice_no',
+      'invoice_date',
       'payment_source',
     ]),
     amount: -entry.amount,

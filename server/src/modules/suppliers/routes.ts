@@ -1,9 +1,9 @@
 import { supplierEndpoints } from '@domkrat/core/suppliers/endpoints';
-import { calculateSupplyTotal } from '@domkrat/core/suppliers/supplyTotal';
 import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
 import { getSupplier, getSupplierEntry, listSupplierEntries } from './queries';
 import { receiveGoods } from './receiveGoods';
 import { recordSupplierEntry } from './recordSupplierEntries';
+import { returnGoods } from './returnGoods';
 import { reverseSupplierEntry } from './reverseSupplierEntry';
 import { createSupplier, updateSupplier } from './supplierWrites';
 
@@ -45,12 +45,7 @@ export const supplierRoutes = [
     ...supplierEndpoints.returnGoods,
     summary: 'Return goods to a supplier',
     permission: 'suppliers.manage',
-    write: (context, { body }) =>
-      recordSupplierEntry(context, {
-        ...body,
-        type: 'return',
-        amount: calculateSupplyTotal(body.lines),
-      }),
+    write: (context, { body }) => returnGoods(context, body),
     read: getSupplierEntry,
   }),
   defineWriteRoute({

@@ -9,6 +9,7 @@ export const stockCodeMessages: CodeMessages<StockResponseCode> = {
     return `«${String(name)}»: остаток ${quantityText}. Оформите приход или пересчитайте товар.`;
   },
   duplicate_barcode: ({ name }) => `Такой штрихкод уже есть у товара «${String(name)}».`,
+  duplicate_sku: ({ name }) => `Такой артикул уже есть у товара «${String(name)}».`,
   duplicate_category: 'Такая категория уже есть. Введите другое название.',
   category_deleted: ({ name }) =>
     `Категорию «${String(name)}» удалили. Товар сохранён без категории.`,

@@ -16,5 +16,6 @@ export const stockFieldFormats: FieldFormats = {
   opening_qty: ['Начальный остаток', formatDecimal],
   min_qty: ['Минимальный остаток', formatDecimal],
   cost: ['Себестоимость', formatKopecks],
+  expected_cost: ['Закупочная цена', formatKopecks],
   promo_pct: ['Процент механику', formatDecimal],
 };

@@ -25,6 +25,7 @@ export const stockActionDescriptions: ActionDescriptions = {
     'Проведена инвентаризация',
     ({ number, line_count }) => [`№ ${String(number)}: ${formatItemCount(Number(line_count))}`],
   ],
+  'order_line.cost_changed': ['Изменена закупочная цена запчасти', describeName],
   'item.cost_corrected': ['Исправлена себестоимость', describeName],
   'item.promo_changed': ['Изменён процент за товар', describeName],
   'item.price_changed': ['Изменена цена товара', describePriceChange],

@@ -1,10 +1,5 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
-import {
-  goodsReceiptSchema,
-  type GoodsReceiptInput,
-  type SupplierOrder,
-  type SupplyLine,
-} from '@domkrat/core/suppliers/schemas';
+import { type SupplierOrder, type SupplyLine } from '@domkrat/core/suppliers/schemas';
 import { listOutstandingLines } from '@domkrat/core/suppliers/supplierRules';
 import { calculateSupplyTotal } from '@domkrat/core/suppliers/supplyTotal';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -16,7 +11,7 @@ import { useFormSubmit } from '../../../common/useFormSubmit';
 import { STOCK_ENTRY_LABELS } from '../model/supplierLabels';
 import { buildGoodsReceiptRequest, buildSupplierReturnRequest } from '../services/supplierRequests';
 import { useInvoiceCheck } from './useInvoiceCheck';
-import type { SupplyForm } from './useSupplyLines';
+import { supplyFormSchema, type SupplyForm, type SupplyFormValues } from './useSupplyLines';
 
 export interface StockEntryFormOptions {
   type: keyof typeof STOCK_ENTRY_LABELS;
@@ -39,14 +34,14 @@ export function useStockEntryForm({
 }: StockEntryFormOptions): StockEntryForm {
   const [expectedLines] = useState(() => (order ? listOutstandingLines(order) : []));
   const { confirmInvoice, isChecking } = useInvoiceCheck();
-  const { sendWrite, isSending, unconfirmedWrite } = useMoneyWrite<GoodsReceiptInput>({
+  const { sendWrite, isSending, unconfirmedWrite } = useMoneyWrite<SupplyFormValues>({
     scope: `supplier-${type}:${supplierId}`,
     buildRequest: type === 'return' ? buildSupplierReturnRequest : buildGoodsReceiptRequest,
     describeWrite: ({ lines }) =>
       `${STOCK_ENTRY_LABELS[type].title} на ${formatMoney(calculateSupplyTotal(lines))}`,
   });
-  const form = useForm<GoodsReceiptInput>({
-    resolver: zodResolver(goodsReceiptSchema),
+  const form = useForm<SupplyFormValues>({
+    resolver: zodResolver(supplyFormSchema),
     defaultValues: {
       supplier_id: supplierId,
       supplier_order_id: order?.id,
@@ -57,7 +52,7 @@ export function useStockEntryForm({
   });
   const exitForm = useFormExit(form.formState.isDirty && !unconfirmedWrite);
 
-  async function postEntry(input: GoodsReceiptInput): Promise<unknown> {
+  async function postEntry(input: SupplyFormValues): Promise<unknown> {
     return (await confirmInvoice(input)) && sendWrite(input);
   }
 

@@ -1,6 +1,5 @@
 import {
   supplyDocumentSchema,
-  type GoodsReceiptInput,
   type SupplierOrder,
   type SupplyDocumentInput,
 } from '@domkrat/core/suppliers/schemas';
@@ -16,7 +15,7 @@ import {
   buildCreateSupplierOrderRequest,
   buildUpdateSupplierOrderRequest,
 } from '../services/supplierOrderRequests';
-import type { SupplyForm } from './useSupplyLines';
+import type { SupplyForm, SupplyFormValues } from './useSupplyLines';
 
 interface SupplierOrderForm {
   form: SupplyForm;
@@ -30,7 +29,7 @@ export function useSupplierOrderForm(
   order: SupplierOrder | undefined,
 ): SupplierOrderForm {
   const navigation = useNavigation();
-  const form = useForm<GoodsReceiptInput>({
+  const form = useForm<SupplyFormValues>({
     resolver: zodResolver(supplyDocumentSchema),
     defaultValues: {
       supplier_id: supplierId,

@@ -1,12 +1,20 @@
 import { sumQuantities } from '@domkrat/core/common/quantity';
 import type { Item } from '@domkrat/core/stock/schemas';
-import type { GoodsReceiptInput, SupplyLine } from '@domkrat/core/suppliers/schemas';
+import {
+  goodsReceiptSchema,
+  supplyDocumentSchema,
+  type SupplyLine,
+} from '@domkrat/core/suppliers/schemas';
 import { differenceBy } from 'es-toolkit';
 import { useRef } from 'react';
 import { useFieldArray, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+
+export const supplyFormSchema = goodsReceiptSchema.extend(supplyDocumentSchema.shape);
+export type SupplyFormValues = z.output<typeof supplyFormSchema>;
 
 /** The form of an order, a goods receipt or a return. */
-export type SupplyForm = UseFormReturn<GoodsReceiptInput>;
+export type SupplyForm = UseFormReturn<SupplyFormValues>;
 
 interface SupplyLines {
   fields: (SupplyLine & { id: string })[];

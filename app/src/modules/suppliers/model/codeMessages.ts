@@ -4,6 +4,8 @@ import type { CodeMessages } from '../../../api/codeMessage';
 export const supplierCodeMessages: CodeMessages<SupplierResponseCode> = {
   duplicate_invoice: ({ invoice_no }) =>
     `Накладную № ${String(invoice_no)} уже принимали. Если это повтор, отмените лишний приход.`,
+  item_not_delivered: ({ name }) =>
+    `Товар «${String(name)}» у этого поставщика не покупали. Если это ошибка, отмените возврат.`,
   supplier_order_locked:
     'Заказ уже отправлен или по нему был приход. Обновите экран и проверьте его.',
   supplier_order_received: 'Этот заказ уже получен. Проверьте приходы по нему.',

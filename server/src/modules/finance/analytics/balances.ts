@@ -6,7 +6,7 @@ import type { TenantContext } from '../../../context';
 import { matchReference, matchTenant, sumValues } from '../../../database/conditions';
 import { workOrders } from '../../../database/schema/orders';
 import { instalmentPlans } from '../../../database/schema/payments';
-import { items } from '../../../database/schema/stock';
+import { stockLots } from '../../../database/schema/stockLots';
 import { suppliers } from '../../../database/schema/suppliers';
 import { getAggregateRow } from './aggregates';
 
@@ -42,9 +42,9 @@ async function sumSupplierDebt(context: TenantContext): Promise<number> {
 async function sumStockValue(context: TenantContext): Promise<number> {
   const { value } = await getAggregateRow(
     context.database
-      .select({ value: sumValues(sql`round(${items.qty} * ${items.cost})`) })
-      .from(items)
-      .where(and(matchTenant(context, items), gt(items.qty, 0))),
+      .select({ value: sumValues(stockLots.remaining_value) })
+      .from(stockLots)
+      .where(and(matchTenant(context, stockLots), sql`${stockLots.remaining_qty} > 0`)),
   );
   return value;
 }

@@ -1,41 +1,33 @@
-import { multiplyAmount } from '@domkrat/core/common/money';
 import { sumQuantities } from '@domkrat/core/common/quantity';
 import { calculateAmountDue } from '@domkrat/core/orders/totals';
 import { calculatePoints } from '@domkrat/core/payments/loyalty/points';
-import {
-  calculateReturnShare,
-  type LineRefund,
-  type ReturnedAmount,
-} from '@domkrat/core/payments/refunds/lineRefund';
+import { type LineRefund, type ReturnedAmount } from '@domkrat/core/payments/refunds/lineRefund';
 import type { WriteContext } from '../../../context';
 import type { OrderLineRow, WorkOrderRow } from '../../../database/schema/orders';
 import { getOrderEarnPercent } from '../../clients/loyaltyQueries';
 import { recordLoyaltyEntries } from '../../clients/recordLoyaltyEntries';
 import { shrinkOpenPlan } from '../../instalments/shrinkOpenPlan';
-import { saveLineChanges } from '../../orders/lineWrites';
+import { saveLineChanges } from '../../orderLines/lineWrites';
+import { recordSaleEntries } from '../../orderLines/recordSaleEntries';
 import { saveOrderChanges } from '../../orders/orderWrites';
 import { reverseOrderPay } from '../../payroll/orderPay';
+import { getRestockedCosts } from '../../stock/insertMovements';
 import { recordStockMovements } from '../../stock/recordStockMovements';
-import { recordSaleEntries } from '../recordSaleEntries';
 
-function calculateRestockedCost({ line, qty, restock }: ReturnedAmount<OrderLineRow>): number {
-  return restock && line.item_id
-    ? calculateReturnShare(multiplyAmount(line.cost, line.qty), line, qty)
-    : 0;
-}
-
+/** Returns the cost of the restocked units by line id. */
 async function restockLines(
   context: WriteContext,
   returnedAmounts: ReturnedAmount<OrderLineRow>[],
-): Promise<void> {
+): Promise<Map<string, number>> {
   const movement = { type: 'return', source: 'refund', at: context.now } as const;
 
-  await recordStockMovements(
+  const { movements } = await recordStockMovements(
     context,
-    returnedAmounts.flatMap(({ line: { item_id, order_id, cost }, qty, restock }) =>
-      restock && item_id ? [{ ...movement, item_id, ref_id: order_id, qty, cost }] : [],
+    returnedAmounts.flatMap(({ line: { id, item_id, order_id }, qty, restock }) =>
+      restock && item_id ? [{ ...movement, item_id, origin_id: id, ref_id: order_id, qty }] : [],
     ),
   );
+  return getRestockedCosts(movements);
 }
 
 /** Restores spent points and revokes earned ones. Returns the order's new `points_earned`. */
@@ -78,7 +70,7 @@ export async function returnLines(
   }
 
   await shrinkOpenPlan(context, order.id, calculateAmountDue(order) - refund.creditAmount);
-  await restockLines(context, returnedAmounts);
+  const restockedCosts = await restockLines(context, returnedAmounts);
   await reverseOrderPay(context, order, returnedAmounts);
   await recordSaleEntries(
     context,
@@ -87,7 +79,7 @@ export async function returnLines(
       line: returned.line,
       qty: -returned.qty,
       amount: -returned.amount,
-      cost: -calculateRestockedCost(returned),
+      cost: -(restockedCosts.get(returned.line.id) ?? 0),
     })),
   );
 }

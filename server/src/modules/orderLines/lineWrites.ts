@@ -3,7 +3,10 @@ import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { insertRows } from '../../database/insertRows';
 import { orderLines, type CostedLine, type OrderLineRow } from '../../database/schema/orders';
+import { updateRows } from '../../writes/patchRows';
 import { auditLineDiscounts } from '../audit/auditLineDiscounts';
+
+type LineChanges = Partial<Omit<OrderLineRow, 'org_id' | 'id' | 'order_id' | 'sequence'>>;
 
 export async function insertLines(context: TenantWriteContext, lines: CostedLine[]): Promise<void> {
   await insertRows(context, orderLines, lines);
@@ -13,12 +16,19 @@ export async function insertLines(context: TenantWriteContext, lines: CostedLine
 export async function saveLineChanges(
   context: TenantWriteContext,
   id: string,
-  changes: Partial<Omit<OrderLineRow, 'org_id' | 'id' | 'order_id' | 'sequence'>>,
+  changes: LineChanges,
 ): Promise<void> {
   await context.database
     .update(orderLines)
     .set(changes)
     .where(matchRow(context, orderLines, id));
+}
+
+export function saveManyLineChanges(
+  context: TenantWriteContext,
+  changesById: Record<string, LineChanges>,
+): Promise<void> {
+  return updateRows(context, orderLines, changesById);
 }
 
 export async function deleteLineRow(context: TenantWriteContext, id: string): Promise<void> {

@@ -6,12 +6,8 @@ const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
 await rm(outputDirectory, { recursive: true, force: true });
 await build({
-  entryPoints: {
-    main: 'src/main.ts',
-    cli: 'src/cli/main.ts',
-    readWorker: 'src/spreadsheets/readWorker.js',
-    writeWorker: 'src/spreadsheets/writeWorker.js',
-  },
+  entryPoints: ['src/main.ts', { in: 'src/cli/main.ts', out: 'cli' }, 'src/**/*.child.js'],
+  entryNames: '[name]',
   outdir: outputDirectory,
   bundle: true,
   platform: 'node',

@@ -1,6 +1,7 @@
 import { createServer } from '@domkrat/server/createServer';
 import { createPool } from '@domkrat/server/database/connection';
 import { createSmtpMailGateway } from '@domkrat/server/integrations/mail/mailGateway';
+import { DEFAULT_LIMITS } from '@domkrat/server/limits/limits';
 import { createLogger } from '@domkrat/server/logger';
 import type { Services } from '@domkrat/server/services';
 import cors from 'cors';
@@ -73,6 +74,7 @@ async function createDevServer(
     settings: {
       publicUrl: apiUrl,
       mediaDirectory: options.mediaDirectory,
+      limits: { ...DEFAULT_LIMITS, session_requests_per_second: 100_000 },
       secretKey: DEV_SECRET_KEY,
       trustedProxyCount: 0,
       codeRequestLimits: {

@@ -1,8 +1,18 @@
 import { omitBy } from 'es-toolkit';
 import { z } from 'zod';
+import { limitsSchema } from './limits/limits';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const portSchema = z.coerce.number().int().min(0).max(65_535);
+
+/** Parses `name=1,other_name=2`. */
+function parseLimitOverrides(text: string): unknown {
+  const pairs = text
+    .split(',')
+    .filter(Boolean)
+    .map((pair) => pair.trim().split('='));
+  return Object.fromEntries(pairs.map(([name = '', value]) => [name, Number(value)]));
+}
 
 const configurationSchema = z
   .object({
@@ -18,6 +28,7 @@ const configurationSchema = z
     TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
     PUSH_WEBHOOK_URL: httpUrlSchema.optional(),
     PUSH_WEBHOOK_SECRET: z.string().min(32).optional(),
+    LIMITS: z.string().default('').transform(parseLimitOverrides).pipe(limitsSchema),
     LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
   })
   .refine((values) => !values.PUSH_WEBHOOK_URL || values.PUSH_WEBHOOK_SECRET, {

@@ -1,15 +1,20 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { createRevisionListener } from './database/revisionListener';
+import { createFairQueue } from './limits/fairQueue';
 import type { ServerDependencies, Services } from './services';
 import { createWriteQueue } from './writes/writeQueue';
 
 export function createServices(dependencies: ServerDependencies): Services {
   const { pool, logger } = dependencies;
+  const { limits } = dependencies.settings;
 
   return {
     ...dependencies,
     database: drizzle(pool),
     revisionListener: createRevisionListener(pool, logger),
     writeQueue: createWriteQueue(),
+    importExportQueue: createFairQueue(limits, 'organisation_file_tasks'),
+    childProcessQueue: createFairQueue(limits, 'organisation_file_tasks'),
+    imageQueue: createFairQueue(limits, 'organisation_uploads'),
   };
 }

@@ -20,6 +20,7 @@ export function createProductionDependencies(configuration: Configuration): Serv
     settings: {
       publicUrl: configuration.PUBLIC_URL,
       mediaDirectory: path.resolve(configuration.MEDIA_DIRECTORY),
+      limits: configuration.LIMITS,
       secretKey: Buffer.from(configuration.SECRET_KEY, 'hex'),
       trustedProxyCount: configuration.TRUSTED_PROXY_COUNT,
       codeRequestLimits: DEFAULT_CODE_REQUEST_LIMITS,

@@ -4,6 +4,8 @@ import type { Database } from './database/connection';
 import type { RevisionListener } from './database/revisionListener';
 import type { MailGateway } from './integrations/mail/mailGateway';
 import type { PushGateway } from './integrations/push/pushGateway';
+import type { FairQueue } from './limits/fairQueue';
+import type { Limits } from './limits/limits';
 import type { WriteQueue } from './writes/writeQueue';
 
 export interface Clock {
@@ -20,6 +22,7 @@ export interface ServerSettings {
   /** The origin at which clients reach this server, without a trailing slash. */
   publicUrl: string;
   mediaDirectory: string;
+  limits: Limits;
   /** 32 bytes that encrypt integration secrets and key the hashes of verification codes. */
   secretKey: Buffer;
   /** The number of reverse proxies in front of the server. */
@@ -42,4 +45,7 @@ export interface Services extends ServerDependencies {
   database: Database;
   revisionListener: RevisionListener;
   writeQueue: WriteQueue;
+  importExportQueue: FairQueue;
+  childProcessQueue: FairQueue;
+  imageQueue: FairQueue;
 }

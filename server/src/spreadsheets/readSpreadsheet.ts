@@ -1,6 +1,15 @@
-import type { ErrorResponse } from '@domkrat/core/api/envelope';
-import { RequestError, ValidationError } from '../errors';
-import { isWorkerLimitError, runWorker } from './runWorker';
+import { runChildProcess } from '../childProcesses/runChildProcess';
+import type { TenantContext } from '../context';
+
+const SCRIPT_URL = new URL('readSpreadsheet.child.js', import.meta.url);
+
+/** The indexes are inclusive. The value is in the first cell of the range. */
+export interface MergedRange {
+  firstRowIndex: number;
+  lastRowIndex: number;
+  firstColumnIndex: number;
+  lastColumnIndex: number;
+}
 
 export interface SpreadsheetSheet {
   /** Empty for delimited text. */
@@ -8,30 +17,25 @@ export interface SpreadsheetSheet {
   isDelimitedText: boolean;
   /** Includes empty rows, so an index is the row number minus 1. A date cell is `YYYY-MM-DD`. */
   rows: (string | number)[][];
+  mergedRanges: MergedRange[];
 }
 
-type WorkerMessage = { sheets: SpreadsheetSheet[] } | { failure: ErrorResponse['error'] };
+/** The next rows or merged ranges of a sheet. */
+type SheetChunk = SpreadsheetSheet & { sheetIndex: number };
 
-/** Parses XLSX, XLS or CSV in a worker thread. Returns up to `rowLimit` rows of each visible sheet. */
+/** Parses XLSX, XLS or CSV in a child process. Returns up to `rowLimit` rows of each visible sheet. */
 export async function readSpreadsheet(
+  context: TenantContext,
   bytes: Uint8Array,
   rowLimit: number,
 ): Promise<SpreadsheetSheet[]> {
-  const result = await runWorker<WorkerMessage>('readWorker.js', { bytes, rowLimit }).catch(
-    (error: unknown) => {
-      throw isWorkerLimitError(error)
-        ? new RequestError(
-            413,
-            'spreadsheet_too_large',
-            'Parsing exceeded its memory or time limit',
-          )
-        : error;
-    },
-  );
+  const chunks = await runChildProcess<SheetChunk>(context, SCRIPT_URL, { bytes, rowLimit });
 
-  if ('failure' in result) {
-    const { code, message, details } = result.failure;
-    throw new ValidationError(code, `The file cannot be parsed: ${message}`, details);
+  const sheets: SpreadsheetSheet[] = [];
+  for (const { sheetIndex, rows, mergedRanges, ...properties } of chunks) {
+    const sheet = (sheets[sheetIndex] ??= { ...properties, rows: [], mergedRanges: [] });
+    sheet.rows.push(...rows);
+    sheet.mergedRanges.push(...mergedRanges);
   }
-  return result.sheets;
+  return sheets;
 }

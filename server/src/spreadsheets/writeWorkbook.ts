@@ -1,5 +1,8 @@
 import type { Response } from 'express';
-import { runWorker } from './runWorker';
+import { runChildProcess } from '../childProcesses/runChildProcess';
+import type { TenantContext } from '../context';
+
+const SCRIPT_URL = new URL('writeWorkbook.child.js', import.meta.url);
 
 export interface WorkbookColumn {
   title: string;
@@ -20,17 +23,20 @@ export interface WorkbookSheet {
   rows: WorkbookValue[][];
 }
 
-/** Builds an XLSX file in a worker thread. A string never becomes a formula. */
-export async function writeWorkbook(sheets: WorkbookSheet[]): Promise<Buffer> {
-  return Buffer.from(await runWorker<Uint8Array>('writeWorker.js', sheets));
-}
-
-/** `fileName` includes the `.xlsx` extension, which sets the content type. */
-export async function sendWorkbook(
+/**
+ * Calls `loadSheets` in the organisation's turn and builds an XLSX file in a child process. A string
+ * never becomes a formula. `fileName` includes the `.xlsx` extension, which sets the content type.
+ */
+export function sendWorkbook(
+  context: TenantContext,
   response: Response,
   fileName: string,
-  sheets: WorkbookSheet[],
+  loadSheets: () => Promise<WorkbookSheet[]>,
 ): Promise<void> {
-  const bytes = await writeWorkbook(sheets);
-  response.attachment(fileName).send(bytes);
+  return context.services.importExportQueue.runTask(context.organisation.id, async () => {
+    if (response.closed) return;
+
+    const chunks = await runChildProcess<Uint8Array>(context, SCRIPT_URL, await loadSheets());
+    response.attachment(fileName).send(Buffer.concat(chunks));
+  });
 }

@@ -65,8 +65,8 @@ export const reportRoutes = [
     summary: "Download a period's payments, expenses and payroll as XLSX",
     permission: 'finance.view',
     async respond(context, { query, response }) {
-      const sheets = await buildAccountantSheets(context, query);
-      await sendWorkbook(response, `finance-${query.start_date}-${query.end_date}.xlsx`, sheets);
+      const fileName = `finance-${query.start_date}-${query.end_date}.xlsx`;
+      await sendWorkbook(context, response, fileName, () => buildAccountantSheets(context, query));
     },
   }),
 ];

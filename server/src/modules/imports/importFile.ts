@@ -1,5 +1,5 @@
 import type { ImportOptions, ImportProgress, ImportResult } from '@domkrat/core/imports/schemas';
-import { chunk, pick, Semaphore } from 'es-toolkit';
+import { chunk, pick } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { runTenantWrite } from '../../writes/runTenantWrite';
 import { clientImporter } from './entities/clientImporter';
@@ -22,9 +22,6 @@ export interface ImportRequest {
 }
 
 const WRITE_BATCH_SIZE = 500;
-
-// Bounds the memory and the database connections that imports take in one process.
-const importSemaphore = new Semaphore(2);
 
 async function runImporter<Write>(
   context: TenantContext,
@@ -85,19 +82,14 @@ function importTable(
  * Imports a file for the API and the CLI. Each batch is a transaction, so other writes run between
  * batches, and importing the file again completes an interrupted import.
  */
-export async function importFile(
-  context: TenantContext,
-  request: ImportRequest,
-): Promise<ImportResult> {
+export function importFile(context: TenantContext, request: ImportRequest): Promise<ImportResult> {
   const { bytes, options, canViewCost } = request;
 
-  await importSemaphore.acquire();
-  try {
-    const table = await readTable(bytes, { entityType: options.entity_type, canViewCost }, options);
+  return context.services.importExportQueue.runTask(context.organisation.id, async () => {
+    const scope = { entityType: options.entity_type, canViewCost };
+    const table = await readTable(context, bytes, scope, options);
     return options.dry_run
-      ? await importTable(context, request, table)
-      : await runWithImportLock(context, () => importTable(context, request, table));
-  } finally {
-    importSemaphore.release();
-  }
+      ? importTable(context, request, table)
+      : runWithImportLock(context, () => importTable(context, request, table));
+  });
 }

@@ -46,8 +46,9 @@ export const importRoutes = [
       assertPermission(context, IMPORT_PERMISSIONS[entity_type]);
 
       const canViewCost = context.permissions.has('cost.view');
-      const sheet = await buildExportSheet(context, { entityType: entity_type, canViewCost });
-      await sendWorkbook(response, `${entity_type}.xlsx`, [sheet]);
+      await sendWorkbook(context, response, `${entity_type}.xlsx`, async () => [
+        await buildExportSheet(context, { entityType: entity_type, canViewCost }),
+      ]);
     },
   }),
 ];

@@ -34,6 +34,7 @@ export const HEADER_PATTERNS: Record<ImportEntityType, HeaderPatterns> = {
       '(конечный |текущий )?остат(ок|ки)( на складе| на конец| количество| кол во)?',
       // «Наличие» is omitted: in a price list it is the supplier's stock.
       'количество|кол ?во|кол|в наличии|на складе|qty|quantity|opening qty',
+      '(свободный|доступный) остаток',
     ],
     min_qty: [
       '(мин|минимальн(ый|ое)|неснижаемый) (остаток|запас|количество|кол во)|минимум|min qty',

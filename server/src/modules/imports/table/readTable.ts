@@ -7,6 +7,7 @@ import {
   type ImportOptions,
 } from '@domkrat/core/imports/schemas';
 import { maxBy } from 'es-toolkit';
+import type { TenantContext } from '../../../context';
 import { RequestError, ValidationError } from '../../../errors';
 import { readSpreadsheet } from '../../../spreadsheets/readSpreadsheet';
 import {
@@ -71,6 +72,7 @@ function describeColumns({ titles }: Header, rows: TableRow[]): FileLayout['colu
 
 /** Selects the sheet, finds its header and maps its columns to fields. */
 export async function readTable(
+  context: TenantContext,
   bytes: Uint8Array,
   scope: ImportScope,
   options: ImportOptions,
@@ -79,7 +81,7 @@ export async function readTable(
     throw createFileSizeError();
   }
 
-  const allSheets = await readSpreadsheet(bytes, READ_ROW_LIMIT);
+  const allSheets = await readSpreadsheet(context, bytes, READ_ROW_LIMIT);
   const sheets = allSheets.filter(({ rows }) => rows.some((cells) => cells.some(isFilledCell)));
   const candidates = sheets
     .filter(({ name }) => !options.sheet_name || name === options.sheet_name)

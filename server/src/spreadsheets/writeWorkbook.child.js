@@ -1,6 +1,6 @@
-// The worker thread of writeWorkbook.ts, which declares the type of `workerData`.
-import { parentPort, workerData } from 'node:worker_threads';
+// The child process of writeWorkbook.ts, which declares the type of `sheets`.
 import { utils, write } from '@e965/xlsx';
+import { serveTask } from '../childProcesses/serveTask.js';
 
 const MONEY_FORMAT = '#,##0.00';
 const DATE_FORMAT = 'dd\\.mm\\.yyyy';
@@ -26,10 +26,10 @@ function buildWorksheet({ columns, rows }) {
   return worksheet;
 }
 
-const workbook = utils.book_new();
-for (const sheet of workerData) {
-  utils.book_append_sheet(workbook, buildWorksheet(sheet), sheet.name);
-}
-parentPort.postMessage(
-  write(workbook, { type: 'buffer', bookType: 'xlsx', bookSST: true, compression: true }),
-);
+serveTask(function* writeSheets(sheets) {
+  const workbook = utils.book_new();
+  for (const sheet of sheets) {
+    utils.book_append_sheet(workbook, buildWorksheet(sheet), sheet.name);
+  }
+  yield write(workbook, { type: 'buffer', bookType: 'xlsx', bookSST: true, compression: true });
+});

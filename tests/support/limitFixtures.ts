@@ -1,0 +1,14 @@
+import type { Limits } from '@domkrat/server/limits/limits';
+import { onTestFinished } from 'vitest';
+import type { TestServer } from './testServer';
+
+/** Replaces limits of the server until the current test ends. */
+export function overrideLimits(server: TestServer, overrides: Partial<Limits>) {
+  const { limits } = server.services.settings;
+  const originalLimits = { ...limits };
+
+  Object.assign(limits, overrides);
+  onTestFinished(() => {
+    Object.assign(limits, originalLimits);
+  });
+}

@@ -19,6 +19,8 @@ export const tableOwners = {
   expenses: 'finance',
   fiscalDocuments: 'fiscal',
   fiscalAttempts: 'fiscalRegister',
+  registerCursors: 'fiscalRegister',
+  unmatchedReceipts: 'fiscalRegister',
   importRuns: 'imports',
   telegramOffsets: 'inboundMessages',
   instalmentPlans: 'instalments',

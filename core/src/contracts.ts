@@ -9,6 +9,7 @@ export { fiscalContract } from './fiscal/contract';
 export { importContract } from './imports/contract';
 export { knowledgeContract } from './knowledge/contract';
 export { marketingContract } from './marketing/contract';
+export { markingContract } from './marking/contract';
 export { mediaContract } from './media/contract';
 export { messageContract } from './messages/contract';
 export { notificationContract } from './notifications/contract';

@@ -122,6 +122,10 @@ export const EXPECTED_PERMISSIONS = {
   'DELETE /orders/:id/lines/:line_id': 'orders.edit',
   'POST /orders/:id/lines/:line_id/cost': 'cost.view',
   'POST /orders/:id/lines/:line_id/increment': 'orders.edit',
+  'POST /orders/:id/lines/:line_id/marking-codes': 'orders.edit or till.operate',
+  'DELETE /orders/:id/lines/:line_id/marking-codes': 'orders.edit or till.operate',
+  'POST /orders/:id/lines/:line_id/marking-exemption': 'orders.manage',
+  'POST /items/:id/open-container': 'stock.edit or orders.edit or till.operate',
   // organisations
   'PATCH /organisation': 'settings.manage',
   // payments

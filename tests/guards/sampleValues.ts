@@ -1,4 +1,5 @@
 import type { Route } from '@domkrat/server/http/route';
+import { buildMarkingCode } from '../support/markingFixtures';
 import { getMoscowInstant, SCHEDULE_DATE } from '../support/scheduleFixtures';
 import { IMPORT_KEY, type PopulatedOrganisation } from './populatedOrganisation';
 import { formatRoute, type JsonSchema } from './requestSchema';
@@ -30,6 +31,9 @@ const VALUES_BY_FIELD_NAME = {
   first_due_date: ['2027-01-25'],
   key: [IMPORT_KEY],
   login: ['unknown@domkrat.test'],
+  marking_code: [buildMarkingCode(1)],
+  marking_codes: [buildMarkingCode(2)],
+  new_marking_code: [buildMarkingCode(3)],
   period: ['2027-01'],
   phone: ['+79990001122'],
   plate: ['В456ОР96'],

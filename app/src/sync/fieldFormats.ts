@@ -12,7 +12,7 @@ export type FieldFormats = Partial<Record<string, [label: string, formatValue: V
 export const formatText: ValueFormatter = (value) => String(value);
 export const formatDecimal: ValueFormatter = (value) => formatNumber(Number(value));
 export const formatKopecks: ValueFormatter = (value) => formatMoney(Number(value));
-const formatFlag: ValueFormatter = (value) => (value ? 'да' : 'нет');
+export const formatFlag: ValueFormatter = (value) => (value ? 'да' : 'нет');
 
 export const formatInstant: ValueFormatter = (value, tables) => {
   const [organisation] = listRows(tables.organisations);

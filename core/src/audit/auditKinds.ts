@@ -45,6 +45,13 @@ export const AUDIT_KIND_ACTIONS: Record<AuditKind, readonly string[]> = {
     'cash.collected',
     'receipt.resolved',
     'receipt.duplicate_reversed',
+    'receipt.confirmed_new',
+    'unmatched_receipt.attached',
+    'unmatched_receipt.dismissed',
+    'unmatched_receipt.reopened',
+    'marking_code.replaced',
+    'marking_exemption.granted',
+    'item.unmarked',
   ],
   expense: [
     'expense.created',

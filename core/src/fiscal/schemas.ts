@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { shortTextSchema } from '../common/fieldSchemas';
 import { UNITS } from '../common/quantity';
+import { TAX_SYSTEMS, VAT_RATES } from '../organisations/schemas';
 import { paymentSchema } from '../payments/schemas';
 import { FAILURE_REASONS } from './failureReasons';
 import { parseReceiptQr, receiptQrFieldsSchema } from './receiptQr';
@@ -55,11 +56,20 @@ export const receiptPositionSchema = z.object({
   quantity: z.number(),
   amount: z.number(),
   /** FFD tag 1212. */
-  payment_object: z.enum(['commodity', 'service', 'payment']),
+  payment_object: z.enum([
+    'commodity',
+    'service',
+    'payment',
+    'commodityWithMarking',
+    'commodityWithoutMarking',
+    'exciseWithMarking',
+    'exciseWithoutMarking',
+  ]),
+  marking_code: z.string().optional(),
 });
 export type ReceiptPosition = z.output<typeof receiptPositionSchema>;
 
-/** The amounts of a receipt in kopecks. Tax settings are applied when it is sent. */
+/** The amounts of a receipt in kopecks. */
 export const receiptContentSchema = z.object({
   /** FFD tag 1214. */
   payment_method: z.enum([
@@ -80,8 +90,16 @@ export const receiptContentSchema = z.object({
   }),
   /** The phone or email for the electronic receipt. */
   contact: z.string().nullable(),
+  /** A company or a sole trader: FFD tags 1227 and 1228. */
+  buyer: z.object({ name: z.string(), tax_id: z.string() }).optional(),
 });
 export type ReceiptContent = z.output<typeof receiptContentSchema>;
+
+export const taxSettingsSchema = z.object({
+  tax_system: z.enum(TAX_SYSTEMS),
+  vat_rate: z.enum(VAT_RATES),
+});
+export type TaxSettings = z.output<typeof taxSettingsSchema>;
 
 export const fiscalDocumentSummarySchema = z
   .object({
@@ -115,7 +133,12 @@ export const fiscalDocumentSchema = fiscalDocumentSummarySchema
     fiscal_details: fiscalDetailsSchema.nullable(),
     /** The register's own description of the last error. */
     failure_detail: z.string().nullable(),
+    /** The codes that the register refused at the last attempt. */
+    rejected_marking_codes: z.array(z.string()),
+    tax_settings: taxSettingsSchema.nullable(),
     is_correction: z.boolean(),
+    /** Set on the two receipts that cancel and reissue a receipt with a wrong payment method. */
+    corrected_document_id: z.string().nullable(),
     /** The director who recorded a receipt issued elsewhere. */
     resolved_by: z.string().nullable(),
   })

@@ -12,6 +12,7 @@ import {
   shortTextSchema,
   unitSchema,
 } from '../common/fieldSchemas';
+import { exemptionReasonSchema, markingCodesSchema } from '../marking/schemas';
 import { LINE_KINDS, ORDER_STATUSES } from './schemas';
 
 export const MAX_LINE_COUNT = 200;
@@ -39,6 +40,9 @@ export const newLineSchema = lineFieldsSchema
     service_id: idSchema.nullish(),
     is_client_part: z.boolean().optional(),
     expected_cost: expectedCostSchema.optional(),
+    marking_codes: markingCodesSchema.optional(),
+    /** Allows the sale of the units that have no code. Needs `orders.manage`. */
+    marking_exemption_reason: exemptionReasonSchema.optional(),
   })
   .refine((line) => line.kind === 'goods' || (!line.item_id && !line.is_client_part), {
     path: ['kind'],

@@ -1,5 +1,6 @@
 // The server and the app's prediction of an offline edit both use these rules.
 import { sumQuantities, type Unit } from '../common/quantity';
+import { calculateUncodedQty } from '../marking/lineMarking';
 import type { LineFields, NewLine } from './inputSchemas';
 import type { OrderLine } from './schemas';
 import { calculateLineTotal } from './totals';
@@ -17,6 +18,8 @@ export function buildLine(
   source: LineSource | undefined,
 ): OrderLine {
   const pricedLine = { qty: input.qty, price: input.price, discount_pct: input.discount_pct ?? 0 };
+  const unit = input.unit ?? source?.unit ?? 'piece';
+  const { qty, marking_codes = [], marking_exemption_reason } = input;
 
   return {
     ...pricedLine,
@@ -26,7 +29,7 @@ export function buildLine(
     item_id: input.item_id ?? null,
     service_id: input.service_id ?? null,
     name: input.name,
-    unit: input.unit ?? source?.unit ?? 'piece',
+    unit,
     sku: source?.sku ?? '',
     manufacturer: source?.manufacturer ?? '',
     discount_amount: 0,
@@ -34,6 +37,12 @@ export function buildLine(
     mechanic_id: input.mechanic_id ?? null,
     is_client_part: input.is_client_part ?? false,
     returned_qty: 0,
+    marking_codes,
+    returned_marking_codes: [],
+    marking_exempt_qty: marking_exemption_reason
+      ? calculateUncodedQty({ unit, qty, marking_codes })
+      : 0,
+    is_excisable: false,
   };
 }
 

@@ -41,6 +41,13 @@ export const orderLineSchema = z
     mechanic_id: z.string().nullable(),
     is_client_part: z.boolean(),
     returned_qty: z.number(),
+    /** One for each unit, or the code of the container of measured goods. */
+    marking_codes: z.array(z.string()),
+    returned_marking_codes: z.array(z.string()),
+    /** The quantity that may be sold without a marking code. */
+    marking_exempt_qty: z.number(),
+    /** Copied from a marked item at the handover. */
+    is_excisable: z.boolean(),
   })
   .meta({ id: 'OrderLine' });
 export type OrderLine = z.output<typeof orderLineSchema>;

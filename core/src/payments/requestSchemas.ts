@@ -10,6 +10,7 @@ import {
   shortTextSchema,
 } from '../common/fieldSchemas';
 import { normalizePhone } from '../common/phone';
+import { markingCodesSchema } from '../marking/schemas';
 import { TENDER_METHODS } from './schemas';
 
 export const MAX_TENDER_COUNT = 5;
@@ -72,6 +73,8 @@ export const returnedLineSchema = z.object({
   line_id: idSchema,
   qty: positiveQtySchema,
   restock: z.boolean().default(false),
+  /** The returned units of marked goods. */
+  marking_codes: markingCodesSchema.optional(),
 });
 export type ReturnedLine = z.output<typeof returnedLineSchema>;
 

@@ -5,6 +5,7 @@ import {
   positiveAmountSchema,
   shortTextSchema,
 } from '../common/fieldSchemas';
+import { fiscalDocumentSummarySchema } from '../fiscal/schemas';
 import { TENDER_METHODS } from '../payments/schemas';
 
 export const SHIFT_STATUSES = ['open', 'closed'] as const;
@@ -84,7 +85,14 @@ export const cashShiftSchema = z
     opened_at: z.string(),
     closed_by: z.string().nullable(),
     closed_at: z.string().nullable(),
+    /** The numbers of all Z reports of the shift. See `getZReportNumbers`. */
     z_ref: z.string().nullable(),
+    /** The closing report. Null while the shift is open. */
+    z_report: fiscalDocumentSummarySchema
+      .pick({ id: true, status: true, receipt_ref: true, failure_reason: true })
+      .nullable(),
+    /** Why the register has not finished printing a document that it registered. */
+    print_failure_reason: z.string().nullable(),
     revision: z.number(),
     // The remaining fields are omitted unless `canViewShiftAmounts` is true for the caller.
     float: z.number().optional(),

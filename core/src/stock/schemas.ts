@@ -60,6 +60,12 @@ export const itemSchema = z
     cost: z.number().optional(),
     is_cost_unknown: z.boolean().optional(),
     promo_pct: z.number().nullable(),
+    /** Each unit needs its «Честный знак» code before the sale. */
+    is_marked: z.boolean(),
+    /** Changes FFD tag 1212 of a marked item, such as motor oil. */
+    is_excisable: z.boolean(),
+    /** The marking code of the container from which the item is sold by measure. */
+    open_container_code: z.string().nullable(),
     photos: z.array(z.string()),
     archived: z.boolean(),
     revision: z.number(),
@@ -80,6 +86,8 @@ export const itemFieldsSchema = z.object({
   /** Needs `cost.view`. */
   cost: amountSchema,
   promo_pct: percentSchema.nullable(),
+  is_marked: z.boolean().optional(),
+  is_excisable: z.boolean().optional(),
 });
 
 export const createItemSchema = itemFieldsSchema.partial().extend({

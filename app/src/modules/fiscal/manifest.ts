@@ -3,6 +3,7 @@ import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
 import type { ModuleManifest } from '../../manifest/moduleManifest';
 import { fiscalCodeMessages } from './model/codeMessages';
 import { fiscalActionDescriptions } from './model/fiscalActionDescriptions';
+import { markingCodeMessages } from './model/markingCodeMessages';
 import { ReceiptScreen } from './screens/ReceiptScreen';
 import { RegisterStatusScreen } from './screens/RegisterStatusScreen';
 import { ResolveReceiptScreen } from './screens/ResolveReceiptScreen';
@@ -45,6 +46,6 @@ export const fiscalManifest = {
       },
     },
   ],
-  codeMessages: fiscalCodeMessages,
+  codeMessages: { ...fiscalCodeMessages, ...markingCodeMessages },
   actionDescriptions: fiscalActionDescriptions,
 } satisfies ModuleManifest;

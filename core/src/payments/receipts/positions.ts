@@ -2,19 +2,27 @@ import Big from 'big.js';
 import { multiplyAmount, roundToKopecks } from '../../common/money';
 import { subtractQuantity } from '../../common/quantity';
 import type { ReceiptPosition } from '../../fiscal/schemas';
+import { isMeasuredUnit } from '../../marking/lineMarking';
 import type { OrderLine } from '../../orders/schemas';
 import { distributePoints } from '../loyalty/points';
 
 export type ReceiptLine = Pick<
   OrderLine,
   'id' | 'kind' | 'name' | 'unit' | 'qty' | 'price' | 'total' | 'is_client_part' | 'returned_qty'
->;
+> &
+  Partial<
+    Pick<
+      OrderLine,
+      'marking_codes' | 'returned_marking_codes' | 'marking_exempt_qty' | 'is_excisable'
+    >
+  >;
 
 /** A sold or returned quantity of a line, with its settlement receipt value. */
 export interface LineAmount<Line = ReceiptLine> {
   line: Line;
   qty: number;
   amount: number;
+  markingCodes?: readonly string[];
 }
 
 export function listSoldAmounts<Line extends ReceiptLine>(
@@ -25,14 +33,26 @@ export function listSoldAmounts<Line extends ReceiptLine>(
     line,
     qty: line.qty,
     amount,
+    markingCodes: line.marking_codes,
   }));
+}
+
+function getPaymentObject(line: ReceiptLine, hasCode: boolean): ReceiptPosition['payment_object'] {
+  const goodsType = line.is_excisable ? 'excise' : 'commodity';
+
+  if (line.kind === 'service') return 'service';
+  if (hasCode) return `${goodsType}WithMarking`;
+  return line.marking_exempt_qty ? `${goodsType}WithoutMarking` : 'commodity';
 }
 
 /**
  * Returns positions that sum to `amount` and each satisfy round(price × quantity) = amount.
  * When no unit price does, the price is rounded down and one unit carries the remainder.
  */
-export function buildLinePositions({ line, qty, amount }: LineAmount): ReceiptPosition[] {
+function buildPricedPositions(
+  { line, qty, amount }: LineAmount,
+  marking_code?: string,
+): ReceiptPosition[] {
   function buildPosition(price: number, quantity: number): ReceiptPosition {
     return {
       line_id: line.id,
@@ -41,7 +61,8 @@ export function buildLinePositions({ line, qty, amount }: LineAmount): ReceiptPo
       price,
       quantity,
       amount: multiplyAmount(price, quantity),
-      payment_object: line.kind === 'service' ? 'service' : 'commodity',
+      payment_object: getPaymentObject(line, !!marking_code),
+      marking_code,
     };
   }
 
@@ -57,6 +78,30 @@ export function buildLinePositions({ line, qty, amount }: LineAmount): ReceiptPo
   const roundedDownPrice = averagePrice.round(0, Big.roundDown).toNumber();
   const mainPosition = buildPosition(roundedDownPrice, subtractQuantity(qty, 1));
   return [mainPosition, buildPosition(amount - mainPosition.amount, 1)];
+}
+
+/** Returns the positions of a line. Each unit with a marking code is a position of its own. */
+export function buildLinePositions(lineAmount: LineAmount): ReceiptPosition[] {
+  const { line, qty, amount, markingCodes = [] } = lineAmount;
+  if (markingCodes.length === 0 || isMeasuredUnit(line.unit)) {
+    return buildPricedPositions(lineAmount, markingCodes[0]);
+  }
+
+  // A unit's amount is a difference of cumulative amounts, so the units sum exactly to `amount`.
+  function sumFirstUnits(unitCount: number): number {
+    return roundToKopecks(new Big(amount).times(unitCount).div(qty));
+  }
+
+  const positions = markingCodes.flatMap((code, index) => {
+    const unitAmount = sumFirstUnits(index + 1) - sumFirstUnits(index);
+    return buildPricedPositions({ line, qty: 1, amount: unitAmount }, code);
+  });
+  const uncodedPart = {
+    line,
+    qty: subtractQuantity(qty, markingCodes.length),
+    amount: amount - sumFirstUnits(markingCodes.length),
+  };
+  return uncodedPart.qty > 0 ? [...positions, ...buildPricedPositions(uncodedPart)] : positions;
 }
 
 /** The only position of a receipt that itemises no lines. */

@@ -5,6 +5,7 @@ import { calculateAmountDue, type OrderBalance } from '../../orders/totals';
 import { distributePoints } from '../loyalty/points';
 import type { LineAmount, ReceiptLine } from '../receipts/positions';
 import type { ReturnedLine } from '../requestSchemas';
+import { selectReturnedCodes } from './returnedCodes';
 
 type LineQuantities = Pick<ReceiptLine, 'qty' | 'returned_qty'>;
 
@@ -55,7 +56,13 @@ export function calculateLineRefund<Line extends ReceiptLine>(
     if (returnedLine) {
       const { qty, restock } = returnedLine;
       addedPointsAmount += calculateReturnShare(pointsAmount, line, qty);
-      returnedAmounts.push({ line, qty, restock, amount: calculateReturnShare(amount, line, qty) });
+      returnedAmounts.push({
+        line,
+        qty,
+        restock,
+        amount: calculateReturnShare(amount, line, qty),
+        markingCodes: selectReturnedCodes(line, returnedLine),
+      });
     }
   }
 

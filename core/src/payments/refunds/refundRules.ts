@@ -6,6 +6,7 @@ import { TENDER_METHODS } from '../schemas';
 import { sumMethodAmounts, sumMoney, type MethodAmount } from '../tenders';
 import type { Violation } from '../violation';
 import { calculateLineRefund, getReturnableQty } from './lineRefund';
+import { findReturnedCodesViolation } from './returnedCodes';
 
 export interface RefundableOrder extends PayableOrder {
   lines: readonly ReceiptLine[];
@@ -75,7 +76,8 @@ function findLineRefundViolation(order: RefundableOrder, terms: RefundTerms): Vi
     };
   }
 
-  for (const { line_id, qty } of terms.lines) {
+  for (const returnedLine of terms.lines) {
+    const { line_id, qty } = returnedLine;
     const line = order.lines.find(({ id }) => id === line_id);
     const maxQty = line ? getReturnableQty(line) : 0;
 
@@ -86,6 +88,11 @@ function findLineRefundViolation(order: RefundableOrder, terms: RefundTerms): Vi
         message: `qty ${qty} exceeds the returnable quantity ${maxQty} of line ${line_id}`,
         details: { line_id, max_qty: maxQty },
       };
+    }
+
+    const codesViolation = line && findReturnedCodesViolation(line, returnedLine);
+    if (codesViolation) {
+      return codesViolation;
     }
   }
 

@@ -4,7 +4,9 @@ import {
   FISCAL_DOCUMENT_STATUSES,
   type FiscalDetails,
   type ReceiptContent,
+  type TaxSettings,
 } from '@domkrat/core/fiscal/schemas';
+import { UNMATCHED_RECEIPT_STATUSES } from '@domkrat/core/fiscal/unmatchedReceipts';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import type { DocumentTask, ReceiptTaskType } from '../../integrations/fiscalRegister/tasks';
@@ -32,16 +34,25 @@ export const fiscalDocuments = pgTable(
     amount: kopecks().notNull(),
     /** Null for a document that is not a receipt. */
     content: jsonb().$type<ReceiptContent>(),
+    /** Null for a document that is not a receipt. */
+    tax_settings: jsonb().$type<TaxSettings>(),
+    /** The register rejected `tax_settings`, so the organisation's corrected ones replace them. */
+    is_tax_rejected: boolean().notNull().default(false),
     /** The fiscal document number that the register assigned. */
     receipt_ref: text(),
     fiscal_details: jsonb().$type<FiscalDetails>(),
     is_correction: boolean().notNull().default(false),
+    /** The receipt with a wrong payment method that this one cancels or reissues. */
+    corrected_document_id: uuid(),
+    /** The director has confirmed that no unmatched receipt of the register is this one. */
+    is_confirmed_new: boolean().notNull().default(false),
     /** For a reversal, the type of the duplicate that it cancels. */
     reversed_task_type: text().$type<ReceiptTaskType>(),
     /** The director who recorded a receipt issued elsewhere. */
     resolved_by: uuid(),
     failure_reason: text({ enum: FAILURE_REASONS }),
     failure_detail: text(),
+    rejected_marking_codes: jsonb().$type<string[]>().notNull().default([]),
     failure_count: integer().notNull().default(0),
     /** Set exactly while `status` is pending or failed. */
     next_attempt_at: instant(),
@@ -52,11 +63,15 @@ export const fiscalDocuments = pgTable(
     definePrimaryKey(table),
     defineForeignKey(table, table.order_id, workOrders),
     defineForeignKey(table, table.shift_id, cashShifts),
+    defineForeignKey(table, table.corrected_document_id, table),
     index().on(table.org_id, table.order_id),
     index().on(table.org_id, table.shift_id),
     index()
       .on(table.org_id, table.receipt_ref)
       .where(sql`receipt_ref is not null`),
+    index('fiscal_documents_z_report_index')
+      .on(table.org_id, table.shift_id)
+      .where(sql`kind = 'z_report'`),
     index('fiscal_documents_queue_index')
       .on(table.org_id, table.sequence)
       .where(sql`status in ('pending', 'failed')`),
@@ -100,3 +115,32 @@ export const fiscalAttempts = pgTable(
   ],
 );
 export type FiscalAttemptRow = typeof fiscalAttempts.$inferSelect;
+
+/** Every document of the fiscal storage up to `last_document_number` is accounted for. */
+export const registerCursors = pgTable('register_cursors', {
+  org_id: uuid().primaryKey(),
+  fn_number: text().notNull(),
+  last_document_number: integer().notNull(),
+});
+
+/** A receipt that the register holds and that no fiscal document accounted for when it was found. */
+export const unmatchedReceipts = pgTable(
+  'unmatched_receipts',
+  {
+    ...tenantColumns,
+    ...sequenceColumns,
+    status: text({ enum: UNMATCHED_RECEIPT_STATUSES }).notNull().default('open'),
+    fn_number: text().notNull(),
+    document_number: text().notNull(),
+    fiscal_details: jsonb().$type<FiscalDetails>(),
+    dismissal_reason: text(),
+    created_at: instant().notNull(),
+  },
+  (table) => [
+    definePrimaryKey(table),
+    unique().on(table.org_id, table.fn_number, table.document_number),
+    index().on(table.org_id, table.status, table.sequence),
+    defineEnumCheck(table.status, UNMATCHED_RECEIPT_STATUSES),
+  ],
+);
+export type UnmatchedReceiptRow = typeof unmatchedReceipts.$inferSelect;

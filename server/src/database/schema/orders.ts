@@ -117,6 +117,10 @@ export const orderLines = pgTable(
     mechanic_id: uuid(),
     is_client_part: boolean().notNull().default(false),
     returned_qty: quantity().notNull().default(0),
+    marking_codes: jsonb().$type<string[]>().notNull().default([]),
+    returned_marking_codes: jsonb().$type<string[]>().notNull().default([]),
+    marking_exempt_qty: quantity().notNull().default(0),
+    is_excisable: boolean().notNull().default(false),
   },
   (table) => [
     definePrimaryKey(table),
@@ -128,6 +132,9 @@ export const orderLines = pgTable(
     index('order_lines_unknown_cost_index')
       .on(table.org_id, table.sequence)
       .where(sql`is_cost_unknown`),
+    index()
+      .using('gin', table.marking_codes)
+      .where(sql`marking_codes <> '[]'`),
     defineEnumCheck(table.kind, LINE_KINDS),
     defineNonNegativeCheck(table.qty),
     defineNonNegativeCheck(table.price),

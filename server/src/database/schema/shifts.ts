@@ -43,6 +43,7 @@ export const cashShifts = pgTable(
     /** Counted minus expected cash at the close. */
     cash_difference: kopecks(),
     z_ref: text(),
+    print_failure_reason: text(),
   },
   (table) => [
     definePrimaryKey(table),

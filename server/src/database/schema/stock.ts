@@ -58,6 +58,9 @@ export const items = pgTable(
     entered_cost: kopecks(),
     entered_cost_lot_number: integer().notNull().default(0),
     promo_pct: percent(),
+    is_marked: boolean().notNull().default(false),
+    is_excisable: boolean().notNull().default(false),
+    open_container_code: text(),
     photos: text().array().notNull().default([]),
     archived: boolean().notNull().default(false),
   },
@@ -73,6 +76,9 @@ export const items = pgTable(
     index('items_sku_key_index')
       .on(table.org_id, selectSkuKey(table.sku))
       .where(sql`sku <> ''`),
+    index()
+      .on(table.org_id, table.open_container_code)
+      .where(sql`open_container_code is not null`),
     index('items_low_stock_index')
       .on(table.org_id, table.name)
       .where(sql`qty < min_qty`),

@@ -68,3 +68,19 @@ export function listUnresolvedReceipts(
     )
     .orderBy(fiscalDocuments.sequence);
 }
+
+export function listZReports(
+  context: TenantContext,
+  shiftIds: readonly string[],
+): Promise<FiscalDocumentSummary[]> {
+  return context.database
+    .select(summaryColumns)
+    .from(fiscalDocuments)
+    .where(
+      and(
+        matchTenant(context, fiscalDocuments),
+        sql`${fiscalDocuments.kind} = 'z_report'`,
+        matchAny(fiscalDocuments.shift_id, shiftIds),
+      ),
+    );
+}

@@ -10,6 +10,7 @@ import type { CostedLine } from '../../database/schema/orders';
 import { items } from '../../database/schema/stock';
 import { NotFoundError } from '../../errors';
 import { assertLinePermitted } from './linePermissions';
+import { acceptNewLineMarking } from './marking/acceptNewLineMarking';
 
 async function loadLineSources(
   context: TenantContext,
@@ -56,5 +57,6 @@ export async function buildNewLines(
   for (const line of lines) {
     await assertLinePermitted(context, line);
   }
+  await acceptNewLineMarking(context, lines, inputs);
   return lines;
 }

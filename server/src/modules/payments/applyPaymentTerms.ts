@@ -11,6 +11,7 @@ import type { WorkOrderRow } from '../../database/schema/orders';
 import { getClient } from '../clients/queries';
 import { insertPlan, updatePlan } from '../instalments/planWrites';
 import { findOpenPlan } from '../instalments/queries';
+import { finaliseLineMarking } from '../orders/marking/finaliseLineMarking';
 import { setPointsSpent } from '../orders/orderBalance';
 import { listOrderLineRows } from '../orders/queries';
 import { getOpenShift } from '../shifts/queries';
@@ -38,10 +39,12 @@ export async function applyPaymentTerms(
 ): Promise<void> {
   const openPlan = await findOpenPlan(context, order.id);
   const spendablePoints = terms.points_spent > 0 ? await getSpendablePoints(context, order) : 0;
-  const lines = terms.hand_over ? await listOrderLineRows(context, order.id) : [];
 
   const today = getToday(context);
   assertNoViolation(findPaymentViolation({ order, openPlan, spendablePoints, today }, terms));
+  const lines = terms.hand_over
+    ? await finaliseLineMarking(context, await listOrderLineRows(context, order.id))
+    : [];
 
   await setPointsSpent(context, order, order.points_spent + terms.points_spent);
 

@@ -8,15 +8,18 @@ import {
 import { canViewShiftAmounts } from '@domkrat/core/shifts/shiftAccess';
 import { calculateExpectedCash, calculateShiftTotals } from '@domkrat/core/shifts/shiftTotals';
 import { and } from 'drizzle-orm';
-import { groupBy, omit } from 'es-toolkit';
+import { groupBy, keyBy, omit } from 'es-toolkit';
 import { getToday, type EmployeeContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
 import { listRowsByIds } from '../../database/rowsById';
 import { cashShifts, type CashShiftRow } from '../../database/schema/shifts';
 import { NotFoundError } from '../../errors';
+import { listZReports } from '../fiscal/queries';
 import { listCashCollections, listPaymentGroups } from './cashBalance';
 import { getLastShiftNumber } from './queries';
+
+type ReportedShift = CashShiftRow & Pick<CashShift, 'z_report'>;
 
 function canViewAmounts(context: EmployeeContext, { closed_at }: CashShiftRow): boolean {
   const closingDate = closed_at && getLocalDate(closed_at, context.organisation.time_zone);
@@ -24,7 +27,7 @@ function canViewAmounts(context: EmployeeContext, { closed_at }: CashShiftRow): 
 }
 
 /** A till operator keeps `counted_cash` of the last shift, which is the default of the next float. */
-async function omitAmounts(context: EmployeeContext, shift: CashShiftRow): Promise<CashShift> {
+async function omitAmounts(context: EmployeeContext, shift: ReportedShift): Promise<CashShift> {
   const redactedShift = omit(shift, ['float', 'totals', 'counted_cash', 'cash_difference']);
   const isDefaultFloat =
     shift.status === 'closed' &&
@@ -36,7 +39,7 @@ async function omitAmounts(context: EmployeeContext, shift: CashShiftRow): Promi
 
 async function addAmounts(
   context: EmployeeContext,
-  shift: CashShiftRow,
+  shift: ReportedShift,
   collections: CashCollection[],
 ): Promise<CashShift> {
   const totals = shift.totals
@@ -60,9 +63,14 @@ async function buildShiftDetails(
     await listCashCollections(context, shiftIds),
     (collection) => collection.shift_id,
   );
+  const reportsByShiftId = keyBy(
+    await listZReports(context, shiftIds),
+    (report) => report.shift_id,
+  );
 
   const shifts: CashShift[] = [];
-  for (const shift of rows) {
+  for (const row of rows) {
+    const shift = { ...row, z_report: reportsByShiftId[row.id] ?? null };
     shifts.push(
       canViewAmounts(context, shift)
         ? await addAmounts(context, shift, collectionsByShiftId[shift.id] ?? [])

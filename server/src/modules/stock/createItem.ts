@@ -46,6 +46,8 @@ export async function createItems(
     entered_cost: input.cost || null,
     last_lot_number: input.opening_qty ? 1 : 0,
     promo_pct: input.promo_pct,
+    is_marked: input.is_marked ?? false,
+    is_excisable: input.is_excisable ?? false,
     photos: input.photos ?? [],
   }));
   const firstPrices = inputs.map(({ id, price, edited_at }) => ({

@@ -26,6 +26,7 @@ function auditItemChanges(context: TenantWriteContext, previousItem: ItemRow, it
     addEvent('item.cost_corrected');
   }
   if (item.promo_pct !== previousItem.promo_pct) addEvent('item.promo_changed');
+  if (previousItem.is_marked && !item.is_marked) addEvent('item.unmarked');
   if (item.archived !== previousItem.archived) {
     addEvent(item.archived ? 'item.archived' : 'item.restored');
   }

@@ -1,5 +1,6 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { CashShift } from '@domkrat/core/shifts/schemas';
+import { getZReportNumbers } from '@domkrat/core/shifts/zReport';
 import type { ReactNode } from 'react';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { Card, ValueRow } from '../../../ui';
@@ -7,7 +8,8 @@ import { CashDifferenceNotice } from './CashDifferenceNotice';
 
 export function ClosingSummary({ shift }: { shift: CashShift }): ReactNode {
   const formatInstant = useDateTimeFormatter();
-  const { opened_at, closed_at, counted_cash, cash_difference, z_ref } = shift;
+  const { opened_at, closed_at, counted_cash, cash_difference } = shift;
+  const { closingNumber, interimNumbers } = getZReportNumbers(shift);
 
   return (
     <>
@@ -20,9 +22,12 @@ export function ClosingSummary({ shift }: { shift: CashShift }): ReactNode {
         {!!closed_at && <ValueRow label="Закрыта" value={formatInstant(closed_at)} />}
         <ValueRow
           label="Z-отчёт на кассе"
-          value={z_ref ? `ФД № ${z_ref}` : 'Не снят'}
-          valueColor={z_ref ? 'success' : 'warning'}
+          value={closingNumber ? `ФД № ${closingNumber}` : 'Не снят'}
+          valueColor={closingNumber ? 'success' : 'warning'}
         />
+        {interimNumbers.length > 0 && (
+          <ValueRow label="Промежуточные отчёты" value={`ФД № ${interimNumbers.join(', ')}`} />
+        )}
       </Card>
     </>
   );

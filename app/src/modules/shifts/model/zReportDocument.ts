@@ -11,6 +11,7 @@ import {
 } from '@domkrat/core/shifts/schemas';
 import type { ShiftWithAmounts } from '@domkrat/core/shifts/shiftAccess';
 import { calculateShiftRefunds, calculateShiftRevenue } from '@domkrat/core/shifts/shiftTotals';
+import { getZReportNumbers } from '@domkrat/core/shifts/zReport';
 import type { Table } from '../../../sync/tables';
 import {
   renderFields,
@@ -114,6 +115,7 @@ export function buildZReportDocument(
   const { time_zone } = organisation;
   const title = `Z-отчёт по смене № ${shift.number}`;
   const closerName = employees.get(shift.closed_by ?? '')?.name ?? '';
+  const { closingNumber, interimNumbers } = getZReportNumbers(shift);
 
   const body = html`
     ${renderLetterhead(organisation)}
@@ -123,7 +125,8 @@ export function buildZReportDocument(
       ['Открыл(а)', employees.get(shift.opened_by)?.name],
       ['Закрыта', shift.closed_at && formatNumericDateTime(shift.closed_at, time_zone)],
       ['Закрыл(а)', closerName],
-      ['Отчёт кассы', shift.z_ref ? `Фискальный документ № ${shift.z_ref}` : 'Не снят'],
+      ['Отчёт кассы', closingNumber ? `Фискальный документ № ${closingNumber}` : 'Не снят'],
+      ...interimNumbers.map((number): [string, string] => ['Промежуточный отчёт', `№ ${number}`]),
     ])}
     ${renderTakings(shift.totals)} ${renderCashStatement(shift)}
     ${shift.collections.length > 0 && renderCollections(shift.collections, employees, time_zone)}

@@ -1,6 +1,8 @@
+import { getMarkingSerial } from '@domkrat/core/marking/markingCode';
 import {
   commonFieldFormats,
   formatDecimal,
+  formatFlag,
   formatKopecks,
   formatText,
   type FieldFormats,
@@ -17,5 +19,8 @@ export const stockFieldFormats: FieldFormats = {
   min_qty: ['Минимальный остаток', formatDecimal],
   cost: ['Себестоимость', formatKopecks],
   expected_cost: ['Закупочная цена', formatKopecks],
+  is_marked: ['Маркированный товар', formatFlag],
+  is_excisable: ['Подакцизный товар', formatFlag],
+  open_container_code: ['Открытая тара', (code) => getMarkingSerial(String(code))],
   promo_pct: ['Процент механику', formatDecimal],
 };

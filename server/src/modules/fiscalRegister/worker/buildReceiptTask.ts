@@ -37,8 +37,7 @@ const CALCULATED_VAT_RATES: Record<VatRate, string> = {
 };
 
 /** For a position whose name has no printable character. */
-const FALLBACK_NAMES: Record<ReceiptPosition['payment_object'], string> = {
-  commodity: 'Товар',
+const FALLBACK_NAMES: Partial<Record<ReceiptPosition['payment_object'], string>> = {
   service: 'Услуга',
   payment: 'Платёж',
 };
@@ -94,7 +93,7 @@ function buildPositions(content: ReceiptContent, vatRate: VatRate): PositionItem
     type: 'position',
     name:
       sanitizeText(position.name, MAX_POSITION_NAME_LENGTH) ||
-      FALLBACK_NAMES[position.payment_object],
+      (FALLBACK_NAMES[position.payment_object] ?? 'Товар'),
     price: convertToRoubles(position.price),
     quantity: position.quantity,
     amount: convertToRoubles(position.amount),

@@ -1,4 +1,5 @@
 import { sumQuantities } from '@domkrat/core/common/quantity';
+import { isMeasuredUnit } from '@domkrat/core/marking/lineMarking';
 import { calculateAmountDue } from '@domkrat/core/orders/totals';
 import { calculatePoints } from '@domkrat/core/payments/loyalty/points';
 import { type LineRefund, type ReturnedAmount } from '@domkrat/core/payments/refunds/lineRefund';
@@ -63,9 +64,12 @@ export async function returnLines(
     points_earned,
   });
 
-  for (const { line, qty } of returnedAmounts) {
+  for (const { line, qty, markingCodes = [] } of returnedAmounts) {
+    // A container stays open, so its code never becomes that of a whole unit again.
+    const returnedCodes = isMeasuredUnit(line.unit) ? [] : markingCodes;
     await saveLineChanges(context, line.id, {
       returned_qty: sumQuantities([line.returned_qty, qty]),
+      returned_marking_codes: [...line.returned_marking_codes, ...returnedCodes],
     });
   }
 

@@ -87,7 +87,7 @@ export function ValueRow({ label, value, valueColor, isTotal }: ValueRowProps): 
 
   return (
     <Row
-      gap={12}
+      gap={0}
       align="flex-start"
       wrap={isLargeText}
       accessible
@@ -111,7 +111,7 @@ export function ValueRow({ label, value, valueColor, isTotal }: ValueRowProps): 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 52, paddingVertical: 10 },
-  valueRow: { rowGap: 0 },
+  valueRow: { columnGap: 12 },
   value: { maxWidth: '65%' },
   wrappedValue: { marginLeft: 'auto' },
 });

@@ -3,7 +3,7 @@ import { CORNER_RADII, createStylesHook, type ColorName } from '../theme';
 import type { Option } from './Chip';
 import { Row } from './layout';
 import { PressableView } from './PressableView';
-import { Text } from './Text';
+import { Text, useIsLargeText } from './Text';
 
 const TRACK_PADDING = 3;
 const SEGMENT_HEIGHT = 38;
@@ -16,7 +16,7 @@ interface Props<Value> {
   variant: 'chips' | 'track';
 }
 
-/** Unlike `ChipGroup`, fits all of its options into the available width. */
+/** Unlike `ChipGroup`, fits all of its options into the available width. Large text wraps. */
 export function SegmentedControl<Value extends string>({
   options,
   value,
@@ -24,6 +24,7 @@ export function SegmentedControl<Value extends string>({
   variant,
 }: Props<Value>): ReactNode {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const isTrack = variant === 'track';
   const variantStyle = isTrack ? styles.trackSegment : styles.chip;
   const selectedStyle = isTrack ? styles.selectedTrackSegment : styles.selectedChip;
@@ -31,7 +32,7 @@ export function SegmentedControl<Value extends string>({
   const defaultColor: ColorName = isTrack ? 'secondary' : 'text';
 
   return (
-    <Row gap={isTrack ? 0 : 6} role="radiogroup" style={isTrack && styles.track}>
+    <Row gap={isTrack ? 0 : 6} wrap={isLargeText} role="radiogroup" style={isTrack && styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
 
@@ -42,7 +43,7 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             hitSlop={TRACK_PADDING}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, variantStyle, isSelected && selectedStyle]}
+            style={[styles.segment, isLargeText && styles.wrappedSegment, variantStyle, isSelected && selectedStyle]}
           >
             <Text
               variant="chip"
@@ -68,6 +69,7 @@ const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     backgroundColor: colors.inset,
   },
+  wrappedSegment: { paddingHorizontal: 12 },
   track: { padding: TRACK_PADDING, borderRadius: CORNER_RADII.tile, backgroundColor: colors.inset },
   trackSegment: { borderRadius: CORNER_RADII.tile - TRACK_PADDING, borderColor: colors.inset },
   selectedTrackSegment: { borderColor: colors.border, backgroundColor: colors.surface },

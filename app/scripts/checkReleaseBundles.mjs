@@ -1,9 +1,9 @@
 // Runs the steps of a release build that need no platform SDK: codegen, Metro and hermesc.
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, rmSync, statSync } from 'node:fs';
+import { mkdirSync, rmSync, statSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { findDevelopmentContent } from './findDevelopmentContent.mjs';
+import { checkBundle } from './checkBundle.mjs';
 
 const HERMESC_PATHS = {
   'darwin-arm64': 'osx-bin/hermesc',
@@ -35,16 +35,6 @@ function runReactNativeCommand(command, options) {
 function reportFileSize(filePath) {
   const megabytes = (statSync(filePath).size / 1e6).toFixed(1);
   console.log(`${path.relative(appDirectory, filePath)}: ${megabytes} MB`);
-}
-
-function assertNoDevelopmentContent(bundlePath) {
-  const { sources } = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8'));
-  const modulePaths = sources.map((source) => path.relative(path.dirname(appDirectory), source));
-
-  const matches = findDevelopmentContent(modulePaths, readFileSync(bundlePath, 'utf8'));
-  if (matches.length > 0) {
-    throw new Error(`${bundlePath} contains development content: ${matches.join(', ')}`);
-  }
 }
 
 function compileBytecode(bundlePath) {
@@ -79,6 +69,6 @@ for (const platform of ['android', 'ios']) {
   });
   reportFileSize(bundlePath);
 
-  assertNoDevelopmentContent(bundlePath);
+  checkBundle(bundlePath, platform);
   compileBytecode(bundlePath);
 }

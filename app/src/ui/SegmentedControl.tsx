@@ -43,7 +43,12 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             hitSlop={TRACK_PADDING}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isLargeText && styles.wrappedSegment, variantStyle, isSelected && selectedStyle]}
+            style={[
+              styles.segment,
+              isLargeText && styles.wrappedSegment,
+              variantStyle,
+              isSelected && selectedStyle,
+            ]}
           >
             <Text
               variant="chip"

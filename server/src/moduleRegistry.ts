@@ -6,6 +6,7 @@ import { boardModule } from './modules/board';
 import { catalogueModule } from './modules/catalogue';
 import { clientPageModule } from './modules/clientPage';
 import { clientModule } from './modules/clients';
+import { createMergeRoutes } from './modules/clients/mergeRoutes';
 import { dashboardModule } from './modules/dashboard';
 import { employeeModule } from './modules/employees';
 import { financeModule } from './modules/finance';
@@ -21,6 +22,8 @@ import { messageModule } from './modules/messages';
 import { notificationModule } from './modules/notifications';
 import { offerModule } from './modules/offers';
 import { onboardingModule } from './modules/onboarding';
+import { orderLineModule } from './modules/orderLines';
+import { orderLinkModule } from './modules/orderLinks';
 import { orderModule } from './modules/orders';
 import { organisationModule } from './modules/organisations';
 import { paymentModule } from './modules/payments';
@@ -58,6 +61,8 @@ const modules: ServerModule[] = [
   notificationModule,
   offerModule,
   onboardingModule,
+  orderLineModule,
+  orderLinkModule,
   orderModule,
   organisationModule,
   paymentModule,
@@ -72,8 +77,10 @@ const modules: ServerModule[] = [
 ];
 
 export const syncSources = modules.flatMap((module) => module.syncSources ?? []);
+export const mergeReferences = modules.flatMap((module) => module.mergeReferences ?? []);
 export const routes = [
   ...modules.flatMap((module) => module.routes ?? []),
+  ...createMergeRoutes(mergeReferences),
   createSyncRoute(syncSources),
   healthRoute,
 ];

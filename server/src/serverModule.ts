@@ -2,6 +2,7 @@ import type { CliCommand } from './cliCommand';
 import type { Route } from './http/route';
 import type { JobHandler } from './jobs/job';
 import type { PeriodicTask, RunningProcess } from './jobs/periodicTasks';
+import type { MergeReference } from './mergeReference';
 import type { Services } from './services';
 import type { SyncSource } from './syncSource';
 
@@ -9,6 +10,7 @@ import type { SyncSource } from './syncSource';
 export interface ServerModule {
   routes?: Route[];
   syncSources?: SyncSource[];
+  mergeReferences?: MergeReference[];
   jobHandlers?: JobHandler[];
   periodicTasks?: PeriodicTask[];
   backgroundProcesses?: ((services: Services) => Promise<RunningProcess>)[];

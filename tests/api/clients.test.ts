@@ -1,5 +1,6 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
+import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -77,5 +78,59 @@ describe('PATCH /vehicles/:id', () => {
       data: { mileage: 8450 },
       warnings: [{ code: 'mileage_decreased' }],
     });
+  });
+});
+
+describe("a client's first phone", () => {
+  let path;
+  beforeEach(async () => {
+    path = `/clients/${(await requireData(admin.post('/clients', { name: 'Орлова' }))).id}`;
+  });
+
+  it('sets the messenger to whatsapp', async () => {
+    expect((await admin.patch(path, { phone: '+79005550011' })).data.messenger).toBe('whatsapp');
+  });
+
+  it('keeps a messenger that the same request names', async () => {
+    const { data } = await admin.patch(path, { phone: '+79005550011', messenger: 'none' });
+
+    expect(data.messenger).toBe('none');
+  });
+});
+
+describe('a vehicle without a plate', () => {
+  it.each([{ make: 'Lada' }, { vin: 'XW7BF4FK30S012345' }])(
+    'is saved with only %o',
+    async (fields) => {
+      const { data } = await admin.post('/vehicles', { client_id: client.id, ...fields });
+
+      expect(data).toMatchObject({ plate: '', ...fields });
+    },
+  );
+
+  it('is rejected without a VIN and a make', async () => {
+    expect((await admin.post('/vehicles', { client_id: client.id })).status).toBe(422);
+  });
+
+  it('cannot lose its make', async () => {
+    const { error } = await admin.patch(`/vehicles/${vehicle.id}`, { plate: '', make: '' });
+
+    expect(error.code).toBe('vehicle_identity_required');
+  });
+});
+
+describe.each(['О777О99', '852'])('the mistyped plate %s', (plate) => {
+  it('is saved with a warning', async () => {
+    const { warnings } = await admin.post('/vehicles', { client_id: client.id, plate });
+
+    expect(warnings).toMatchObject([{ code: 'unusual_plate' }]);
+  });
+
+  it('becomes ru when it is corrected', async () => {
+    const { id } = await requireData(admin.post('/vehicles', { client_id: client.id, plate }));
+
+    expect((await admin.patch(`/vehicles/${id}`, { plate: 'О777ОО99' })).data.plate_format).toBe(
+      'ru',
+    );
   });
 });

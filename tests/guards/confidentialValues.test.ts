@@ -1,15 +1,18 @@
 import { PERMISSIONS } from '@domkrat/core/employees/permissions';
 import { routes } from '@domkrat/server/moduleRegistry';
-import { pick } from 'es-toolkit';
+import { pick, sortBy, uniq } from 'es-toolkit';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { requireData, type TestEmployee } from '../support/testClient';
 import { createTestEmployee } from '../support/testOrganisation';
 import { startGuardServer } from './guardServer';
-import { createPopulatedOrganisation, SENTINELS } from './populatedOrganisation';
+import { CONTACT_SENTINELS, createPopulatedOrganisation, SENTINELS } from './populatedOrganisation';
+import { formatRoute } from './requestSchema';
 import { requireSampleRequests } from './sampleRequests';
 
 const REQUESTS_PER_ROUTE = 8;
 const PAY_SENTINELS = Object.keys(SENTINELS).filter((name) => name.startsWith('colleague'));
+const CONTACT_PERMISSIONS = ['clients.view_contacts', 'clients.edit'];
+const WRITE_SCAN_TIMEOUT_MS = 180_000;
 
 const server = await startGuardServer();
 afterAll(() => server.stop());
@@ -53,12 +56,13 @@ async function findSentinels(employee: TestEmployee | null) {
   return pathsBySentinel;
 }
 
-function createAdminWithAllPermissionsExcept(...deniedPermissions: string[]) {
+function buildAdminFields(deniedPermissions: string[]) {
   const overrides = PERMISSIONS.map((name) => [name, !deniedPermissions.includes(name)]);
-  return createTestEmployee(server, orgId, {
-    role: 'admin',
-    permissions: Object.fromEntries(overrides),
-  });
+  return { role: 'admin', permissions: Object.fromEntries(overrides) };
+}
+
+function createAdminWithAllPermissionsExcept(...deniedPermissions: string[]) {
+  return createTestEmployee(server, orgId, buildAdminFields(deniedPermissions));
 }
 
 describe('the responses of all GET routes', () => {
@@ -110,5 +114,104 @@ describe('the responses of all GET routes', () => {
     const employee = await createAdminWithAllPermissionsExcept('payroll.manage', 'finance.view');
 
     expect(pick(await findSentinels(employee), PAY_SENTINELS)).toEqual({});
+  });
+});
+
+/** Returns the names of the `sentinels` that `text` holds, also as «+7 921 735-04-81». */
+function listContainedNames(text: string, sentinels: Record<string, string>) {
+  const compactText = text.replace(/[\s()-]/g, '');
+  return Object.keys(sentinels).filter((name) => compactText.includes(sentinels[name]));
+}
+
+/** Sends each request, and returns for each sentinel the routes whose response holds it. */
+async function findTextSentinels(employee: TestEmployee | null, requests, sentinels) {
+  const routesBySentinel: Record<string, string[]> = {};
+
+  for await (const { route, request } of requests) {
+    const { text } = await server.sendRequest(employee, route, request);
+    for (const name of listContainedNames(text, sentinels)) {
+      (routesBySentinel[name] ??= []).push(formatRoute(route));
+    }
+  }
+  return routesBySentinel;
+}
+
+/** These remove a record that another route's request needs. */
+function isDestructive({ method, path }) {
+  return method === 'delete' || /\/(merge|cancel)$/.test(path);
+}
+
+/** Yields a request for each protected write route that is valid after the preceding ones. */
+async function* generateWriteRequests(targetOrganisation, employee: TestEmployee) {
+  const writeRoutes = routes.filter(
+    ({ method, permission }) => method !== 'get' && permission !== 'public',
+  );
+
+  // A route under /auth can end the employee's session, so those go last.
+  for (const route of sortBy(writeRoutes, [
+    ({ path }) => path.startsWith('/auth/'),
+    isDestructive,
+  ])) {
+    const samples = requireSampleRequests(targetOrganisation, route);
+    const [request = samples[0]] = await server.findValidRequests(employee, route, samples);
+    yield { route, request };
+  }
+}
+
+describe('client contacts', () => {
+  it('are all in the GET responses of the director', async () => {
+    const routesBySentinel = await findTextSentinels(director, readRequests, CONTACT_SENTINELS);
+
+    expect(Object.keys(routesBySentinel).sort()).toEqual(Object.keys(CONTACT_SENTINELS).sort());
+  });
+
+  it('are in no GET response of a mechanic', async () => {
+    expect(await findTextSentinels(mechanic, readRequests, CONTACT_SENTINELS)).toEqual({});
+  });
+
+  it('are in no GET response of a visitor with an order link', async () => {
+    expect(await findTextSentinels(null, readRequests, CONTACT_SENTINELS)).toEqual({});
+  });
+
+  it('are in no GET response without clients.view_contacts', async () => {
+    const employee = await createAdminWithAllPermissionsExcept(...CONTACT_PERMISSIONS);
+
+    expect(await findTextSentinels(employee, readRequests, CONTACT_SENTINELS)).toEqual({});
+  });
+
+  it(
+    'are in no write response without clients.view_contacts, except the audited request',
+    async () => {
+      const writtenOrganisation = await createPopulatedOrganisation(server);
+      const employee = await createTestEmployee(
+        server,
+        writtenOrganisation.orgId,
+        buildAdminFields(CONTACT_PERMISSIONS),
+      );
+      const requests = generateWriteRequests(writtenOrganisation, employee);
+
+      const routesBySentinel = await findTextSentinels(employee, requests, CONTACT_SENTINELS);
+
+      expect(uniq(Object.values(routesBySentinel).flat())).toEqual([
+        'POST /orders/:id/client-contacts',
+      ]);
+    },
+    WRITE_SCAN_TIMEOUT_MS,
+  );
+});
+
+describe("a colleague's login", () => {
+  const sentinels = { login: admin.login.slice(2) };
+
+  it('is in a GET response of the director', async () => {
+    expect((await findTextSentinels(director, readRequests, sentinels)).login).toContain(
+      'GET /sync',
+    );
+  });
+
+  it('is in no GET response without team.manage', async () => {
+    const employee = await createAdminWithAllPermissionsExcept('team.manage');
+
+    expect(await findTextSentinels(employee, readRequests, sentinels)).toEqual({});
   });
 });

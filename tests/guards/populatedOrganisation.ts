@@ -12,6 +12,7 @@ import {
   createTestRecommendation,
   insertLapsedClients,
   issueTestLink,
+  submitPageForm,
 } from '../support/marketingFixtures';
 import { createMediaClient, createTestImage, createTestVideo } from '../support/mediaFixtures';
 import { createOrderWithPlan } from '../support/messageFixtures';
@@ -22,7 +23,7 @@ import { buildSlot, createTestBooking } from '../support/scheduleFixtures';
 import { openTestShift } from '../support/shiftFixtures';
 import { createTestItem } from '../support/stockFixtures';
 import { createTestSupplier } from '../support/supplierFixtures';
-import { requireData, type TestEmployee } from '../support/testClient';
+import { requireData, requireSuccess, type TestEmployee } from '../support/testClient';
 import {
   createTestEmployee,
   createTestOrganisation,
@@ -40,6 +41,15 @@ export const SENTINELS = {
   colleagueBasePay: 5_173_147,
   colleagueBonus: 918_273,
   colleaguePayout: 1_234_571,
+};
+
+/** Each phone is stored with the prefix +7. */
+export const CONTACT_SENTINELS = {
+  clientPhone: '9217350481',
+  extraPhone: '9217350592',
+  callerPhone: '9217350613',
+  receiptPhone: '9217350724',
+  address: 'Заповедная',
 };
 
 export const IMPORT_KEY = 'import-1';
@@ -97,14 +107,22 @@ async function openShiftWithTransfers(director: TestEmployee) {
 
 /** Creates a closed order, one with an instalment plan and an open one, which it returns. */
 async function createOrders(director: TestEmployee, item, colleague: TestEmployee) {
-  const { client, vehicle } = await createTestClientWithVehicle(director);
+  const { client, vehicle } = await createTestClientWithVehicle(director, {
+    phone: CONTACT_SENTINELS.clientPhone,
+    extra_phones: [CONTACT_SENTINELS.extraPhone],
+    address: CONTACT_SENTINELS.address,
+  });
+  await requireData(director.post('/vehicles', { client_id: client.id, make: 'Lada' }));
   const owner = { client_id: client.id, vehicle_id: vehicle.id };
   const fields = {
     ...owner,
     lines: [{ ...SERVICE_LINE, mechanic_id: colleague.id }, buildGoodsLine(item)],
   };
 
-  await payTestOrder(director, await createTestOrder(director, fields), { hand_over: true });
+  await payTestOrder(director, await createTestOrder(director, fields), {
+    hand_over: true,
+    receipt_contact: CONTACT_SENTINELS.receiptPhone,
+  });
   await createOrderWithPlan(director, owner);
 
   const order = await createTestOrder(director, fields);
@@ -126,6 +144,8 @@ async function createScheduleRecords({ director, mechanic }: TestOrganisation, o
   await requireData(director.put(`/absences/${randomUUID()}`, absence));
   await createTestBooking(director, buildSlot(mechanic, '13:00', '14:00'), {
     client_id: order.client_id,
+    vehicle_id: order.vehicle_id,
+    contact_phone: CONTACT_SENTINELS.callerPhone,
   });
 }
 
@@ -133,7 +153,9 @@ async function createClientContactRecords(
   server: GuardServer,
   { orgId, director }: TestOrganisation,
 ) {
-  const [lapsedClient] = await insertLapsedClients(server, orgId, [{}]);
+  const [lapsedClient] = await insertLapsedClients(server, orgId, [
+    { phone: `+7${CONTACT_SENTINELS.callerPhone}` },
+  ]);
   await requireData(director.post('/winback/campaigns', { client_ids: [lapsedClient.id] }));
   await requireData(director.post('/reviews', { rating: 2, source: 'yandex' }));
 
@@ -187,6 +209,7 @@ export async function createPopulatedOrganisation(server: GuardServer) {
   await openShiftWithTransfers(director);
   const order = await createOrders(director, await createStockRecords(director), colleague);
   const orderLink = await issueTestLink(director, order);
+  await requireSuccess(submitPageForm(orderLink, 'consent', { consent: 'given' }));
   await createSupplierRecords(director);
   await createScheduleRecords(organisation, order);
   await createClientContactRecords(server, organisation);

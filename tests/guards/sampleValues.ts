@@ -17,6 +17,8 @@ const TABLE_NAMES = {
   order: 'work_orders',
   photo: 'media_files',
   previous: 'recommendations',
+  source_client: 'clients',
+  source_vehicle: 'vehicles',
   target_column: 'board_columns',
   video: 'media_files',
 };
@@ -28,6 +30,7 @@ const VALUES_BY_FIELD_NAME = {
   email: ['new-employee@domkrat.test'],
   end: [getMoscowInstant('16:00')],
   end_date: ['2027-01-31'],
+  extra_phones: ['+79990001133'],
   first_due_date: ['2027-01-25'],
   key: [IMPORT_KEY],
   login: ['unknown@domkrat.test'],

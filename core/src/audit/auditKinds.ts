@@ -9,6 +9,7 @@ export const AUDIT_KINDS = [
   'stock',
   'team',
   'price',
+  'client',
   'till',
   'expense',
   'payroll',
@@ -38,6 +39,7 @@ export const AUDIT_KIND_ACTIONS: Record<AuditKind, readonly string[]> = {
     'device.signed_out',
   ],
   price: ['item.price_changed', 'service.repriced'],
+  client: ['client.terms_changed', 'client.merged', 'vehicle.merged', 'client.contacts_viewed'],
   till: [
     'shift.opened',
     'shift.closed',

@@ -9,6 +9,9 @@ export const clientContract = {
     'unusual_vin',
     'vehicle_identity_required',
     'mileage_decreased',
+    'merge_same_record',
+    'contact_limit_reached',
+    'link_feedback_denied',
   ],
   syncedTables: { clients: clientSchema, vehicles: vehicleSchema },
 } as const satisfies ModuleContract;

@@ -1,8 +1,13 @@
 import type { Endpoints } from '../api/endpoint';
 import {
+  clientContactsSchema,
   clientSchema,
   createClientSchema,
   createVehicleSchema,
+  mergeClientsSchema,
+  mergePreviewSchema,
+  mergeVehiclesSchema,
+  requestContactsSchema,
   updateClientSchema,
   updateVehicleSchema,
   vehicleSchema,
@@ -29,6 +34,26 @@ export const clientEndpoints = {
     body: updateClientSchema,
     response: clientSchema,
   },
+  previewClientMerge: {
+    method: 'get',
+    path: '/clients/:id/merge-preview',
+    envelope: 'data',
+    response: mergePreviewSchema,
+  },
+  mergeClients: {
+    method: 'post',
+    path: '/clients/:id/merge',
+    envelope: 'write',
+    body: mergeClientsSchema,
+    response: clientSchema,
+  },
+  requestContacts: {
+    method: 'post',
+    path: '/orders/:id/client-contacts',
+    envelope: 'write',
+    body: requestContactsSchema,
+    response: clientContactsSchema,
+  },
   createVehicle: {
     method: 'post',
     path: '/vehicles',
@@ -47,6 +72,19 @@ export const clientEndpoints = {
     path: '/vehicles/:id',
     envelope: 'write',
     body: updateVehicleSchema,
+    response: vehicleSchema,
+  },
+  previewVehicleMerge: {
+    method: 'get',
+    path: '/vehicles/:id/merge-preview',
+    envelope: 'data',
+    response: mergePreviewSchema,
+  },
+  mergeVehicles: {
+    method: 'post',
+    path: '/vehicles/:id/merge',
+    envelope: 'write',
+    body: mergeVehiclesSchema,
     response: vehicleSchema,
   },
 } as const satisfies Endpoints;

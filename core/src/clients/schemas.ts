@@ -168,3 +168,25 @@ export const updateVehicleSchema = z.object({
   ...patchShape,
 });
 export type UpdateVehicleInput = z.output<typeof updateVehicleSchema>;
+
+export const mergeClientsSchema = z.object({ source_client_id: idSchema });
+export const mergeVehiclesSchema = z.object({ source_vehicle_id: idSchema });
+
+export const mergePreviewSchema = z
+  .object({
+    /** The number of rows that a merge moves from this record, by table name. */
+    row_counts: z.record(z.string(), z.number()),
+  })
+  .meta({ id: 'MergePreview' });
+export type MergePreview = z.output<typeof mergePreviewSchema>;
+
+/** The number of clients whose contacts an employee without `clients.view_contacts` gets in a day. */
+export const DAILY_CONTACT_LIMIT = 20;
+
+export const requestContactsSchema = z.object({ purpose: z.enum(['call', 'document']) });
+export type ContactPurpose = z.output<typeof requestContactsSchema>['purpose'];
+
+export const clientContactsSchema = clientSchema
+  .pick({ phone: true, extra_phones: true, address: true })
+  .meta({ id: 'ClientContacts' });
+export type ClientContacts = z.output<typeof clientContactsSchema>;

@@ -17,6 +17,7 @@ export const employeeSchema = z
     id: z.string(),
     auth_user_id: z.string(),
     name: z.string(),
+    /** A colleague's logins are null unless the caller has `team.manage`. */
     phone: z.string().nullable(),
     email: z.string().nullable(),
     role: z.enum(ROLES),

@@ -39,6 +39,9 @@ export const MESSAGE_FAILURE_REASONS = [
 ] as const;
 export type MessageFailureReason = (typeof MESSAGE_FAILURE_REASONS)[number];
 
+/** Stands in a message's `text` for a link that the employee may not see. */
+export const HIDDEN_LINK_TEXT = '[ссылка скрыта]';
+
 export const messageLogSchema = z
   .object({
     id: z.string(),

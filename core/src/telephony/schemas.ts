@@ -23,8 +23,11 @@ export const callSchema = z
   .object({
     id: z.string(),
     direction: z.enum(CALL_DIRECTIONS),
-    /** Null for a hidden or invalid number. */
+    /** Null for a hidden or invalid number, and without `clients.view_contacts`. */
     phone: z.string().nullable(),
+    /** These two identify the caller for an employee who may not see `phone`. */
+    phone_suffix: z.string().nullish(),
+    client_id: z.string().optional(),
     status: z.enum(CALL_STATUSES),
     started_at: z.string(),
     duration_seconds: z.number(),

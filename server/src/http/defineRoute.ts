@@ -13,6 +13,7 @@ import {
   type InputDeclaration,
   type RequestInput,
 } from './requestInput';
+import { resolveMergedIds } from './resolveMergedIds';
 import type { Route } from './route';
 
 interface HttpExchange {
@@ -92,7 +93,8 @@ export function defineReadRoute<Path extends string, Data, Query = undefined>(
   return defineProtectedRoute({
     ...declaration,
     async respond(context, input) {
-      const data = await declaration.read(context, input);
+      const resolvedInput = await resolveMergedIds(context, declaration.path, input);
+      const data = await declaration.read(context, resolvedInput);
       input.response.json({ data: dataSchema.parse(data) });
     },
   });
@@ -114,7 +116,8 @@ export function defineListRoute<Path extends string, Row, Query = undefined>(
   return defineProtectedRoute({
     ...declaration,
     async respond(context, input) {
-      const { data, next_cursor } = await declaration.list(context, input);
+      const resolvedInput = await resolveMergedIds(context, declaration.path, input);
+      const { data, next_cursor } = await declaration.list(context, resolvedInput);
       input.response.json({
         data: data.map((row) => rowSchema.parse(row)),
         next_cursor,
@@ -145,7 +148,10 @@ export function defineWriteRoute<Path extends string, Data, Body = undefined>(
       const { resourceId, ...outcome } = await runIdempotentWrite(
         context,
         readIdempotentRequest(input.request),
-        (writeContext) => declaration.write(writeContext, input),
+        async (writeContext) => {
+          const resolvedInput = await resolveMergedIds(writeContext, declaration.path, input);
+          return declaration.write(writeContext, resolvedInput);
+        },
       );
 
       const data = await declaration.read(context, resourceId);

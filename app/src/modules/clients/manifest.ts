@@ -1,4 +1,5 @@
 import type { ModuleManifest } from '../../manifest/moduleManifest';
+import { clientActionDescriptions } from './model/clientActionDescriptions';
 import { clientCodeMessages } from './model/codeMessages';
 import { clientFieldFormats } from './model/fieldFormats';
 import { ClientFormScreen } from './screens/ClientFormScreen';
@@ -27,5 +28,6 @@ export const clientManifest = {
   ],
   operations: clientOperations,
   fieldFormats: { clients: clientFieldFormats, vehicles: clientFieldFormats },
+  actionDescriptions: clientActionDescriptions,
   codeMessages: clientCodeMessages,
 } satisfies ModuleManifest;

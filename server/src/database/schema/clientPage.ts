@@ -1,4 +1,4 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineForeignKey, definePrimaryKey, instant, tenantColumns } from '../columns';
 import { clients } from './clients';
 import { workOrders } from './orders';
@@ -11,6 +11,8 @@ export const orderLinks = pgTable(
     order_id: uuid().notNull(),
     /** The recipient. The link stops working when the order moves to another client. */
     client_id: uuid().notNull(),
+    /** True for a link that takes a review and a consent as the client's own. */
+    accepts_feedback: boolean().notNull().default(false),
     expires_at: instant().notNull(),
   },
   (table) => [
@@ -18,5 +20,6 @@ export const orderLinks = pgTable(
     defineForeignKey(table, table.order_id, workOrders),
     defineForeignKey(table, table.client_id, clients),
     index().on(table.org_id, table.order_id),
+    index().on(table.org_id, table.client_id),
   ],
 );

@@ -1,5 +1,6 @@
 import { REVIEW_SOURCES } from '@domkrat/core/marketing/schemas';
 import { SKIP_REASONS } from '@domkrat/core/marketing/winbackSchemas';
+import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import {
   defineForeignKey,
@@ -39,6 +40,9 @@ export const reviews = pgTable(
     unique().on(table.org_id, table.order_id),
     index().on(table.org_id, table.created_at, table.sequence),
     index().on(table.org_id, table.rating),
+    index()
+      .on(table.org_id, table.client_id)
+      .where(sql`client_id is not null`),
   ],
 );
 export type ReviewRow = typeof reviews.$inferSelect;
@@ -89,5 +93,6 @@ export const winbackSkips = pgTable(
     defineForeignKey(table, table.campaign_id, winbackCampaigns),
     defineForeignKey(table, table.client_id, clients),
     index().on(table.org_id, table.campaign_id),
+    index().on(table.org_id, table.client_id),
   ],
 );

@@ -137,6 +137,7 @@ export const saleEntries = pgTable(
     definePrimaryKey(table),
     defineForeignKey(table, table.order_id, workOrders),
     index().on(table.org_id, table.date),
+    index().on(table.org_id, table.client_id),
     defineEnumCheck(table.kind, LINE_KINDS),
     defineCheck(table.amount, sql`amount * qty >= 0`),
     defineCheck(table.cost, sql`cost * qty >= 0`),

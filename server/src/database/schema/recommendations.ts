@@ -1,4 +1,5 @@
 import { RECOMMENDATION_STATUSES, type Offer } from '@domkrat/core/recommendations/schemas';
+import { sql } from 'drizzle-orm';
 import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineEnumCheck } from '../checks';
 import {
@@ -40,6 +41,12 @@ export const recommendations = pgTable(
     defineForeignKey(table, table.vehicle_id, vehicles),
     defineForeignKey(table, table.answered_by_client_id, clients),
     index().on(table.org_id, table.order_id),
+    index()
+      .on(table.org_id, table.answered_by_client_id)
+      .where(sql`answered_by_client_id is not null`),
+    index()
+      .on(table.org_id, table.vehicle_id)
+      .where(sql`vehicle_id is not null`),
     defineEnumCheck(table.status, RECOMMENDATION_STATUSES),
   ],
 );

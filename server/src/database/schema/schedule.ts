@@ -3,6 +3,7 @@ import {
   BOOKING_STATUSES,
   type WorkingPattern,
 } from '@domkrat/core/schedule/schemas';
+import { sql } from 'drizzle-orm';
 import { boolean, date, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineEnumCheck } from '../checks';
 import {
@@ -57,6 +58,9 @@ export const bookings = pgTable(
     index().on(table.org_id, table.start),
     index().on(table.org_id, table.order_id),
     index().on(table.org_id, table.client_id, table.start),
+    index()
+      .on(table.org_id, table.vehicle_id)
+      .where(sql`vehicle_id is not null`),
     defineEnumCheck(table.status, BOOKING_STATUSES),
   ],
 );

@@ -17,6 +17,7 @@ import { auditBooking } from '../schedule/bookingEvents';
 import type { BookingSubject } from '../schedule/bookingReferences';
 import { saveBookingChanges } from '../schedule/bookingWrites';
 import { getBooking } from '../schedule/queries';
+import { copyHiddenCallerPhone } from './copyHiddenCallerPhone';
 
 async function buildServiceLines(context: WriteContext, booking: BookingRow): Promise<NewLine[]> {
   const services = await listRowsByIds(context, catalogueServices, booking.service_ids);
@@ -83,6 +84,7 @@ export async function recordArrival(
     ? await openLinkedOrder(context, booking.order_id)
     : await createBookedOrder(context, booking, input.vehicle_id ?? booking.vehicle_id);
 
+  await copyHiddenCallerPhone(context, booking, subject.client_id);
   await saveBookingChanges(context, id, { ...subject, status: 'arrived' });
   await auditBooking(context, 'booking.arrived', { ...booking, ...subject });
   return id;

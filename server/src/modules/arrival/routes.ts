@@ -1,6 +1,6 @@
 import { scheduleEndpoints } from '@domkrat/core/schedule/endpoints';
 import { defineWriteRoute } from '../../http/defineRoute';
-import { getBooking } from '../schedule/queries';
+import { getVisibleBooking } from '../schedule/redactCallerPhone';
 import { recordArrival } from './recordArrival';
 
 export const arrivalRoutes = [
@@ -9,6 +9,6 @@ export const arrivalRoutes = [
     summary: 'Record the arrival and open the order',
     permission: 'orders.edit',
     write: (context, { params, body }) => recordArrival(context, params.id, body),
-    read: getBooking,
+    read: getVisibleBooking,
   }),
 ];

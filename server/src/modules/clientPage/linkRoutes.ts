@@ -12,7 +12,10 @@ export const linkRoutes = [
     ...clientPageEndpoints.issueOrderLink,
     summary: "Issue a link to the order's client page",
     permission: 'orders.edit',
-    write: (context, { params }) => issueOrderLink(context, params.id),
+    write: (context, { params }) =>
+      issueOrderLink(context, params.id, {
+        acceptsFeedback: context.permissions.has('marketing.manage'),
+      }),
     read: (_context, url) => ({ url }),
   }),
 
@@ -22,7 +25,7 @@ export const linkRoutes = [
     permission: 'orders.edit',
     async write(context, { params }) {
       const order = await getRowById(context, workOrders, params.id);
-      const link = await issueOrderLink(context, order.id);
+      const link = await issueOrderLink(context, order.id, { acceptsFeedback: true });
 
       return queueMessage(context, {
         template: 'order_link',

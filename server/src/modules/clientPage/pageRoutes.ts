@@ -3,7 +3,7 @@ import express, { type Response } from 'express';
 import { z } from 'zod';
 import type { TenantWriteContext } from '../../context';
 import type { WorkOrderRow } from '../../database/schema/orders';
-import { NotFoundError, RequestError } from '../../errors';
+import { ForbiddenError, NotFoundError, RequestError } from '../../errors';
 import { definePublicRoute } from '../../http/defineRoute';
 import { parseValue } from '../../http/requestInput';
 import type { Route } from '../../http/route';
@@ -31,6 +31,8 @@ interface FormDeclaration<Form> {
   name: string;
   summary: string;
   schema: z.ZodType<Form>;
+  /** True for a submission that needs a link with `acceptsFeedback`. */
+  isFeedback?: (form: Form) => boolean;
   write: (context: TenantWriteContext, order: WorkOrderRow, form: Form) => Promise<unknown>;
 }
 
@@ -42,7 +44,13 @@ function sendPage(response: Response, status: number, page: Html): void {
 }
 
 /** A saved form redirects to the page. A refused one renders the page with the reason. */
-function defineFormRoute<Form>({ name, summary, schema, write }: FormDeclaration<Form>): Route {
+function defineFormRoute<Form>({
+  name,
+  summary,
+  schema,
+  isFeedback,
+  write,
+}: FormDeclaration<Form>): Route {
   return definePublicRoute({
     method: 'post',
     path: `/o/:token/${name}` as const,
@@ -58,6 +66,10 @@ function defineFormRoute<Form>({ name, summary, schema, write }: FormDeclaration
 
       try {
         const form = parseValue(schema, request.body, 'body');
+        if (isFeedback?.(form) && !link.acceptsFeedback) {
+          throw new ForbiddenError('link_feedback_denied', `The link does not accept form ${name}`);
+        }
+
         await runTenantWrite(services, link.order.org_id, (context) =>
           write(context, link.order, form),
         );
@@ -125,6 +137,7 @@ export const pageRoutes = [
     name: 'review',
     summary: 'Rate the order on the client page',
     schema: reviewFormSchema,
+    isFeedback: () => true,
     write: (context, order, form) =>
       saveReview(context, { ...form, order_id: order.id, source: 'client_page' }),
   }),
@@ -133,6 +146,8 @@ export const pageRoutes = [
     name: 'consent',
     summary: 'Give or withdraw the marketing consent on the client page',
     schema: consentFormSchema,
+    // Advertising must stop on request, so any link accepts a withdrawal.
+    isFeedback: ({ consent }) => consent === 'given',
     write: saveClientConsent,
   }),
 ];

@@ -12,6 +12,7 @@ import { insertRows } from '../../database/insertRows';
 import { clients, type ClientRow } from '../../database/schema/clients';
 import { mergePatch, resolveEditTime } from '../../writes/mergePatch';
 import { patchRows } from '../../writes/patchRows';
+import { auditTerms } from './auditTerms';
 import { getClient } from './queries';
 import { warnAboutDuplicatePhone } from './warnings';
 
@@ -25,6 +26,10 @@ export function createClients(
     id: input.id,
     created_at: resolveEditTime(context, input.edited_at),
   }));
+
+  for (const row of rows) {
+    auditTerms(context, row.id, applyClientDefaults({ name: row.name }), row);
+  }
   return insertRows(context, clients, rows);
 }
 
@@ -43,10 +48,13 @@ function mergeClientPatch(
   client: ClientRow,
   patch: UpdateClientInput,
 ): Partial<ClientRow> {
-  return mergePatch(context, 'clients', client, {
+  const changes = mergePatch(context, 'clients', client, {
     ...patch,
     changed_fields: addDefaultMessenger(client, patch.changed_fields),
   });
+
+  auditTerms(context, client.id, client, { ...client, ...changes });
+  return changes;
 }
 
 /** The batch form of `updateClient`, with the same audit entries. It adds no warnings. */

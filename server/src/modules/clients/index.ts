@@ -1,5 +1,6 @@
 import { listRowsByIds } from '../../database/rowsById';
 import { clients, vehicles } from '../../database/schema/clients';
+import { loyaltyEntries } from '../../database/schema/payments';
 import type { ServerModule } from '../../serverModule';
 import { redactContacts } from './redactContacts';
 import { clientRoutes } from './routes';
@@ -18,5 +19,9 @@ export const clientModule: ServerModule = {
       keyColumns: vehicles,
       loadRows: (context, ids) => listRowsByIds(context, vehicles, ids),
     },
+  ],
+  mergeReferences: [
+    { entity: 'client', table: vehicles, column: vehicles.client_id },
+    { entity: 'client', table: loyaltyEntries, column: loyaltyEntries.client_id },
   ],
 };

@@ -56,3 +56,12 @@ export async function getOrderEarnPercent(
 
   return entry?.earn_pct ?? 0;
 }
+
+/** Returns the rate at which a handover earns points. Only a person earns them. */
+export async function getClientEarnPercent(
+  context: TenantContext,
+  clientId: string | null,
+): Promise<number> {
+  const client = clientId ? await getClient(context, clientId) : undefined;
+  return client?.kind === 'person' ? context.organisation.loyalty_earn_pct : 0;
+}

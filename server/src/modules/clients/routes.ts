@@ -2,7 +2,8 @@ import { clientEndpoints } from '@domkrat/core/clients/endpoints';
 import { defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
 import { assertTermsPermitted } from './assertTermsPermitted';
 import { createClient, updateClient } from './clientWrites';
-import { getVehicle, getVisibleClient } from './queries';
+import { grantContactAccess } from './grantContactAccess';
+import { getRemainingClient, getRemainingVehicle, getVehicle, getVisibleClient } from './queries';
 import { createVehicle, updateVehicle } from './vehicleWrites';
 
 export const clientRoutes = [
@@ -36,11 +37,19 @@ export const clientRoutes = [
   }),
 
   defineWriteRoute({
+    ...clientEndpoints.requestContacts,
+    summary: "Get the contacts of an unfinished order's client, for a call or a document",
+    permission: 'authenticated',
+    write: (context, { params, body }) => grantContactAccess(context, params.id, body.purpose),
+    read: getRemainingClient,
+  }),
+
+  defineWriteRoute({
     ...clientEndpoints.createVehicle,
     summary: 'Create a vehicle',
     permission: ['clients.edit', 'orders.edit'],
     write: (context, { body }) => createVehicle(context, body),
-    read: getVehicle,
+    read: getRemainingVehicle,
   }),
 
   defineReadRoute({
@@ -55,6 +64,6 @@ export const clientRoutes = [
     summary: 'Change, transfer or archive a vehicle',
     permission: 'clients.edit',
     write: (context, { params, body }) => updateVehicle(context, params.id, body),
-    read: getVehicle,
+    read: getRemainingVehicle,
   }),
 ];

@@ -8,11 +8,18 @@ export function getEmployeeRow(context: TenantContext, id: string): Promise<Empl
   return getRowById(context, employees, id);
 }
 
-/** Omits the pay terms that the caller may not see. */
+/** Omits the logins and the pay terms that the caller may not see. */
 export function redactEmployee(context: EmployeeContext, employee: EmployeeRow): Employee {
-  const canViewPay =
-    employee.id === context.employee.id || context.permissions.has('payroll.manage');
-  return canViewPay ? employee : omit(employee, ['service_rate_pct', 'monthly_base_pay']);
+  if (employee.id === context.employee.id) {
+    return employee;
+  }
+
+  const colleague = context.permissions.has('team.manage')
+    ? employee
+    : { ...employee, phone: null, email: null };
+  return context.permissions.has('payroll.manage')
+    ? colleague
+    : omit(colleague, ['service_rate_pct', 'monthly_base_pay']);
 }
 
 export async function getEmployee(context: EmployeeContext, id: string): Promise<Employee> {

@@ -1,7 +1,7 @@
 import { fiscalEndpoints } from '@domkrat/core/fiscal/endpoints';
 import { RECEIPT_RETRY_PERMISSIONS } from '@domkrat/core/fiscal/schemas';
 import { defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
-import { getFiscalDocument } from './queries';
+import { getVisibleDocument, redactReceiptContact } from './redactReceiptContact';
 import {
   retryFiscalDocument,
   retryPaymentReceipt,
@@ -14,7 +14,7 @@ export const fiscalRoutes = [
     ...fiscalEndpoints.getFiscalDocument,
     summary: 'Get a fiscal document with its positions and fiscal details',
     permission: 'authenticated',
-    read: (context, { params }) => getFiscalDocument(context, params.id),
+    read: (context, { params }) => getVisibleDocument(context, params.id),
   }),
 
   defineWriteRoute({
@@ -22,7 +22,8 @@ export const fiscalRoutes = [
     summary: 'Retry a fiscal document if needed, and wait up to 5 s for the outcome',
     permission: RECEIPT_RETRY_PERMISSIONS,
     write: (context, { params }) => retryFiscalDocument(context, params.id),
-    read: waitForDocumentOutcome,
+    read: async (context, id) =>
+      redactReceiptContact(context, await waitForDocumentOutcome(context, id)),
   }),
 
   defineWriteRoute({

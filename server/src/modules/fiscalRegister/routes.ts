@@ -2,7 +2,7 @@ import type { WriteResponse } from '@domkrat/core/api/envelope';
 import { fiscalEndpoints } from '@domkrat/core/fiscal/endpoints';
 import { REGISTER_STATUS_PERMISSIONS } from '@domkrat/core/fiscal/schemas';
 import { defineProtectedRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
-import { getFiscalDocument } from '../fiscal/queries';
+import { getVisibleDocument } from '../fiscal/redactReceiptContact';
 import { getRegisterStatus } from './getRegisterStatus';
 import { printXReport } from './printXReport';
 import { resolveReceipt } from './resolveReceipt';
@@ -13,7 +13,7 @@ export const fiscalRegisterRoutes = [
     summary: 'Record a receipt issued elsewhere by its QR data (directors only)',
     permission: 'settings.manage',
     write: (context, { params, body }) => resolveReceipt(context, params.id, body.qr),
-    read: getFiscalDocument,
+    read: getVisibleDocument,
   }),
 
   defineProtectedRoute({

@@ -3,6 +3,7 @@ import type { ServerModule } from '../../serverModule';
 import { bookingReminderTask } from './automatic/bookingReminders';
 import { instalmentReminderTask } from './automatic/instalmentReminders';
 import { reviewRequestTask } from './automatic/reviewRequests';
+import { messageMergeReferences } from './mergeReferences';
 import { setTelegramCommand, setWhatsAppCommand } from './messengerSettings';
 import { messageBatchJob } from './queueJob';
 import { messageRoutes } from './routes';
@@ -21,4 +22,5 @@ export const messageModule: ServerModule = {
     { name: 'enqueue_due_message_batches', intervalMs: 500, run: enqueueDueBatches },
   ],
   cliCommands: [setTelegramCommand, setWhatsAppCommand],
+  mergeReferences: messageMergeReferences,
 };

@@ -1,12 +1,17 @@
 import type { ListResponse } from '@domkrat/core/api/envelope';
-import type { MessageListQuery, MessageLog, MessageTemplate } from '@domkrat/core/messages/schemas';
+import {
+  HIDDEN_LINK_TEXT,
+  type MessageListQuery,
+  type MessageLog,
+  type MessageTemplate,
+} from '@domkrat/core/messages/schemas';
 import {
   DEFAULT_TEMPLATE_TEXTS,
   renderTemplate,
   type TemplateName,
 } from '@domkrat/core/messages/templates';
 import { and, desc, eq, inArray, ne } from 'drizzle-orm';
-import type { TenantContext } from '../../context';
+import type { EmployeeContext, TenantContext } from '../../context';
 import { matchRows, matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
 import { requireClientId } from '../../database/requireClientId';
@@ -32,12 +37,22 @@ function buildMessageLog(row: MessageLogRow): MessageLog {
     : row;
 }
 
-export async function getMessage(context: TenantContext, id: string): Promise<MessageLog> {
-  return buildMessageLog(await getRowById(context, messageLogs, id));
+/** A link that the system sent takes a review as the client's, so it needs `marketing.manage`. */
+function buildVisibleMessage(context: EmployeeContext, row: MessageLogRow): MessageLog {
+  const message = buildMessageLog(row);
+  const { link } = row.placeholder_values;
+
+  return link && !context.permissions.has('marketing.manage')
+    ? { ...message, text: message.text.replaceAll(link, HIDDEN_LINK_TEXT) }
+    : message;
+}
+
+export async function getMessage(context: EmployeeContext, id: string): Promise<MessageLog> {
+  return buildVisibleMessage(context, await getRowById(context, messageLogs, id));
 }
 
 export async function listCachedMessagesByIds(
-  context: TenantContext,
+  context: EmployeeContext,
   ids: string[],
 ): Promise<MessageLog[]> {
   const rows = await context.database
@@ -45,12 +60,12 @@ export async function listCachedMessagesByIds(
     .from(messageLogs)
     .where(and(matchRows(context, messageLogs, ids), IS_CACHED_MESSAGE));
 
-  return rows.map(buildMessageLog);
+  return rows.map((row) => buildVisibleMessage(context, row));
 }
 
 /** Returns the newest messages first. */
 export async function listMessages(
-  context: TenantContext,
+  context: EmployeeContext,
   query: MessageListQuery & { client_id?: string },
 ): Promise<ListResponse<MessageLog>> {
   const pagination = createPagination(query, messageLogs.at, messageLogs.sequence);
@@ -69,7 +84,7 @@ export async function listMessages(
     .limit(pagination.rowLimit);
 
   const { data, next_cursor } = pagination.buildPage(rows);
-  return { data: data.map(buildMessageLog), next_cursor };
+  return { data: data.map((row) => buildVisibleMessage(context, row)), next_cursor };
 }
 
 /** Returns the newest `queued` or `sent` message of `template` to the order's current client. */

@@ -1,14 +1,15 @@
 import type { ListResponse, PageQuery } from '@domkrat/core/api/envelope';
 import type { AuditEntry } from '@domkrat/core/audit/schemas';
 import { and, eq } from 'drizzle-orm';
-import type { TenantContext } from '../../context';
+import type { EmployeeContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
 import { auditEntries } from '../../database/schema/audit';
+import { redactAuditContacts } from '../audit/redactAuditContacts';
 import { getOrderRow } from './queries';
 
 export async function listOrderHistory(
-  context: TenantContext,
+  context: EmployeeContext,
   orderId: string,
   query: PageQuery,
 ): Promise<ListResponse<AuditEntry>> {
@@ -28,5 +29,6 @@ export async function listOrderHistory(
     .orderBy(...pagination.order)
     .limit(pagination.rowLimit);
 
-  return pagination.buildPage(entries);
+  const page = pagination.buildPage(entries);
+  return { ...page, data: page.data.map((entry) => redactAuditContacts(context, entry)) };
 }

@@ -5,6 +5,7 @@ import type { WriteContext } from '../../context';
 import type { OrderLineRow, WorkOrderRow } from '../../database/schema/orders';
 import { getSystemColumnId } from '../board/queries';
 import { recordClientVisit } from '../clients/clientWrites';
+import { getClientEarnPercent } from '../clients/loyaltyQueries';
 import { recordLoyaltyEntries } from '../clients/recordLoyaltyEntries';
 import { recordSaleEntries } from '../orderLines/recordSaleEntries';
 import { loadHandoverSnapshot } from '../orders/loadHandoverSnapshot';
@@ -20,7 +21,7 @@ export async function closeOrder(
   order: WorkOrderRow,
   lines: OrderLineRow[],
 ): Promise<void> {
-  const earn_pct = context.organisation.loyalty_earn_pct;
+  const earn_pct = await getClientEarnPercent(context, order.client_id);
   const points = calculatePoints(order.paid, earn_pct);
   const sales = listSoldAmounts(lines, order.points_spent).map((sale) => ({
     ...sale,

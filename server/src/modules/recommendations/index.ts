@@ -18,4 +18,8 @@ export const recommendationModule: ServerModule = {
       loadRows: listVisibleRecommendationsByIds,
     },
   ],
+  mergeReferences: [
+    { entity: 'client', table: recommendations, column: recommendations.answered_by_client_id },
+    { entity: 'vehicle', table: recommendations, column: recommendations.vehicle_id },
+  ],
 };

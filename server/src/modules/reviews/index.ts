@@ -14,4 +14,5 @@ export const reviewModule: ServerModule = {
       loadRows: listUnhandledReviewsByIds,
     },
   ],
+  mergeReferences: [{ entity: 'client', table: reviews, column: reviews.client_id }],
 };

@@ -2,6 +2,7 @@ import { listRowsByIds } from '../../database/rowsById';
 import { absences, bays, bookings, workingHours } from '../../database/schema/schedule';
 import type { ServerModule } from '../../serverModule';
 import { addRetentionPeriod } from '../../syncSource';
+import { redactCallerPhone } from './redactCallerPhone';
 import { scheduleRoutes } from './routes';
 
 export const scheduleModule: ServerModule = {
@@ -26,7 +27,12 @@ export const scheduleModule: ServerModule = {
       name: 'bookings',
       keyColumns: bookings,
       selectCacheExpiry: () => addRetentionPeriod(bookings.end),
-      loadRows: (context, ids) => listRowsByIds(context, bookings, ids),
+      loadRows: async (context, ids) =>
+        (await listRowsByIds(context, bookings, ids)).map((row) => redactCallerPhone(context, row)),
     },
+  ],
+  mergeReferences: [
+    { entity: 'client', table: bookings, column: bookings.client_id },
+    { entity: 'vehicle', table: bookings, column: bookings.vehicle_id },
   ],
 };

@@ -2,7 +2,8 @@ import { scheduleEndpoints } from '@domkrat/core/schedule/endpoints';
 import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
 import { createBay, updateBay } from './bayWrites';
 import { createBooking } from './createBooking';
-import { getBay, getBooking, listBookingsByDates, listClientBookings } from './queries';
+import { getBay, listBookingsByDates, listClientBookings } from './queries';
+import { getVisibleBooking, keepHiddenPhone, redactCallerPhone } from './redactCallerPhone';
 import { updateBooking } from './updateBooking';
 import {
   deleteAbsence,
@@ -16,7 +17,10 @@ export const scheduleRoutes = [
     ...scheduleEndpoints.listBookings,
     summary: 'List the bookings of up to 31 days',
     permission: 'authenticated',
-    read: (context, { query }) => listBookingsByDates(context, query.start_date, query.end_date),
+    async read(context, { query }) {
+      const rows = await listBookingsByDates(context, query.start_date, query.end_date);
+      return rows.map((row) => redactCallerPhone(context, row));
+    },
   }),
 
   defineWriteRoute({
@@ -24,29 +28,33 @@ export const scheduleRoutes = [
     summary: 'Create a booking',
     permission: 'schedule.edit',
     write: (context, { body }) => createBooking(context, body),
-    read: getBooking,
+    read: getVisibleBooking,
   }),
 
   defineReadRoute({
     ...scheduleEndpoints.getBooking,
     summary: 'Get a booking',
     permission: 'authenticated',
-    read: (context, { params }) => getBooking(context, params.id),
+    read: (context, { params }) => getVisibleBooking(context, params.id),
   }),
 
   defineWriteRoute({
     ...scheduleEndpoints.updateBooking,
     summary: 'Move, change, cancel or restore a booking, or mark a no-show',
     permission: 'schedule.edit',
-    write: (context, { params, body }) => updateBooking(context, params.id, body.changed_fields),
-    read: getBooking,
+    write: (context, { params, body }) =>
+      updateBooking(context, params.id, keepHiddenPhone(context, body.changed_fields)),
+    read: getVisibleBooking,
   }),
 
   defineListRoute({
     ...scheduleEndpoints.listClientBookings,
     summary: "List a client's bookings, latest first",
     permission: 'authenticated',
-    list: (context, { params, query }) => listClientBookings(context, params.id, query),
+    async list(context, { params, query }) {
+      const page = await listClientBookings(context, params.id, query);
+      return { ...page, data: page.data.map((row) => redactCallerPhone(context, row)) };
+    },
   }),
 
   defineWriteRoute({

@@ -4,6 +4,7 @@ import { calls } from '../../database/schema/telephony';
 import type { ServerModule } from '../../serverModule';
 import { addRetentionPeriod } from '../../syncSource';
 import { setTelephonyCommand } from './crmToken';
+import { redactCalls } from './redactCalls';
 import { telephonyRoutes } from './routes';
 
 export const telephonyModule: ServerModule = {
@@ -14,7 +15,8 @@ export const telephonyModule: ServerModule = {
       keyColumns: calls,
       permission: CALL_PERMISSIONS,
       selectCacheExpiry: () => addRetentionPeriod(calls.started_at),
-      loadRows: (context, ids) => listRowsByIds(context, calls, ids),
+      loadRows: async (context, ids) =>
+        redactCalls(context, await listRowsByIds(context, calls, ids)),
     },
   ],
   cliCommands: [setTelephonyCommand],

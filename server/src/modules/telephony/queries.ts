@@ -5,7 +5,7 @@ import { matchClientPhones } from '../../database/clientConditions';
 import { matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
 import { getRowById } from '../../database/rowsById';
-import { clients } from '../../database/schema/clients';
+import { clients, type ClientRow } from '../../database/schema/clients';
 import { calls, type CallRow } from '../../database/schema/telephony';
 
 export function getCall(context: TenantContext, id: string): Promise<CallRow> {
@@ -27,17 +27,19 @@ export async function listCalls(
   return pagination.buildPage(rows);
 }
 
-/** Among the clients who share `phone`, prefers the newest one that is not archived. */
+/** Among the clients who share a phone, the newest one that is not archived comes first. */
+export function listCallers(context: TenantContext, phones: string[]): Promise<ClientRow[]> {
+  return context.database
+    .select()
+    .from(clients)
+    .where(and(matchTenant(context, clients), matchClientPhones(phones)))
+    .orderBy(clients.archived, desc(clients.created_at));
+}
+
 export async function findClientName(
   context: TenantContext,
   phone: string,
 ): Promise<string | undefined> {
-  const [client] = await context.database
-    .select({ name: clients.name })
-    .from(clients)
-    .where(and(matchTenant(context, clients), matchClientPhones([phone])))
-    .orderBy(clients.archived, desc(clients.created_at))
-    .limit(1);
-
+  const [client] = await listCallers(context, [phone]);
   return client?.name;
 }

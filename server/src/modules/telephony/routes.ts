@@ -6,7 +6,8 @@ import { defineListRoute, definePublicRoute, defineWriteRoute } from '../../http
 import { reportIntegrationStatus } from '../organisations/integrations';
 import { assertCrmToken } from './crmToken';
 import { pbxRequestSchema } from './pbxRequests';
-import { getCall, listCalls } from './queries';
+import { listCalls } from './queries';
+import { getVisibleCall, redactCalls } from './redactCalls';
 import { runPbxCommand } from './runPbxCommand';
 import { setCallReturned } from './setCallReturned';
 
@@ -32,7 +33,10 @@ export const telephonyRoutes = [
     ...telephonyEndpoints.listCalls,
     summary: 'List calls, newest first',
     permission: CALL_PERMISSIONS,
-    list: (context, { query }) => listCalls(context, query),
+    async list(context, { query }) {
+      const page = await listCalls(context, query);
+      return { ...page, data: await redactCalls(context, page.data) };
+    },
   }),
 
   defineWriteRoute({
@@ -40,6 +44,6 @@ export const telephonyRoutes = [
     summary: 'Mark a missed call as returned, or remove the mark',
     permission: CALL_PERMISSIONS,
     write: (context, { params, body }) => setCallReturned(context, params.id, body.is_returned),
-    read: getCall,
+    read: getVisibleCall,
   }),
 ];

@@ -9,6 +9,7 @@ import { PercentIcon } from 'phosphor-react-native/src/icons/Percent';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { TagIcon } from 'phosphor-react-native/src/icons/Tag';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
+import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import type { Tone } from '../../../theme';
 import type { IconComponent } from '../../../ui';
 
@@ -25,6 +26,7 @@ export const AUDIT_KIND_APPEARANCE: Record<AuditKind, KindAppearance> = {
   stock: { label: 'Склад', icon: PackageIcon, tone: 'warning' },
   team: { label: 'Права', icon: KeyIcon, tone: 'brand' },
   price: { label: 'Цены', icon: TagIcon, tone: 'brand' },
+  client: { label: 'Клиенты', icon: UsersIcon, tone: 'brand' },
   till: { label: 'Касса', icon: CashRegisterIcon, tone: 'brand' },
   expense: { label: 'Расходы', icon: ReceiptIcon, tone: 'brand' },
   payroll: { label: 'Зарплата', icon: HandCoinsIcon, tone: 'brand' },

@@ -50,3 +50,7 @@ export function formatMileage(mileage: number): string {
 export function formatPoints(pointCount: number): string {
   return formatCount(pointCount, ['балл', 'балла', 'баллов']);
 }
+
+export function formatPaymentTerm(dayCount: number): string {
+  return `Отсрочка ${formatCount(dayCount, ['день', 'дня', 'дней'])}`;
+}

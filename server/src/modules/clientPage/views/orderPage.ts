@@ -13,6 +13,8 @@ import { renderReviewSection } from './reviewSection';
 
 const FAILURE_MESSAGES: Partial<Record<ResponseCode, string>> = {
   invalid_value: 'Не удалось сохранить. Проверьте форму и отправьте её ещё раз.',
+  link_feedback_denied:
+    'По этой ссылке нельзя оставить отзыв или согласие. Позвоните нам, и мы пришлём другую.',
   order_closed: 'Автомобиль уже выдан, поэтому дополнить заказ нельзя.',
   order_cancelled: 'Заказ отменён, поэтому дополнить его нельзя.',
   recommendation_closed:
@@ -45,9 +47,11 @@ export function renderOrderPage(page: PageData, failure?: FormFailure): Html {
 
   const sections = [
     failure && renderFailure(failure),
-    order.status === 'closed' && renderReviewSection(page, failure?.reviewText),
+    order.status === 'closed' &&
+      page.acceptsFeedback &&
+      renderReviewSection(page, failure?.reviewText),
     isOrderFinished(order) ? [lines, recommendations] : [recommendations, lines],
-    renderConsentSection(page),
+    (page.acceptsFeedback || page.hasMarketingConsent) && renderConsentSection(page),
     renderFooter(context.organisation),
   ];
 

@@ -1,9 +1,8 @@
 import { addMilliseconds, SECOND_MS } from '@domkrat/core/common/localTime';
 import { type MessageFailureReason } from '@domkrat/core/messages/schemas';
 import { isOptOutText } from '@domkrat/core/messages/sendingRules';
-import { eq } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../../context';
-import { clients } from '../../../database/schema/clients';
+import { matchClientPhones } from '../../../database/clientConditions';
 import { ACCOUNT_FAILURE_REASONS } from '../../../integrations/messageSender';
 import type { WhatsAppEvents, WhatsAppReply } from '../../../integrations/whatsapp/webhookPayload';
 import { applyDeliveryStatus } from '../../messages/applyDeliveryStatus';
@@ -15,7 +14,7 @@ async function applyReply(
 ): Promise<void> {
   if (from && text && isOptOutText(text.body)) {
     const endOfSecond = addMilliseconds(timestamp * SECOND_MS, SECOND_MS);
-    await withdrawConsent(context, eq(clients.phone, `+${from}`), endOfSecond);
+    await withdrawConsent(context, matchClientPhones([`+${from}`]), endOfSecond);
   }
 }
 

@@ -36,6 +36,7 @@ function listOrdersToReview(context: TenantContext): Promise<{ id: string; clien
         matchTenant(context, workOrders),
         eq(workOrders.status, 'closed'),
         eq(workOrders.kind, 'repair'),
+        eq(clients.kind, 'person'),
         gt(workOrders.closed_at, addMilliseconds(now, -DAY_MS)),
         notExists(request),
         notExists(review),
@@ -51,7 +52,7 @@ export const reviewRequestTask = defineAutomaticMessageTask({
   async queueSubjectMessages(context, orders) {
     const messages: NewMessage[] = [];
     for (const { id, client_id } of orders) {
-      const values = { link: await issueOrderLink(context, id) };
+      const values = { link: await issueOrderLink(context, id, { acceptsFeedback: true }) };
       messages.push({
         template: 'review_request',
         origin: 'automatic',

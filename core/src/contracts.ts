@@ -22,4 +22,5 @@ export { scheduleContract } from './schedule/contract';
 export { shiftContract } from './shifts/contract';
 export { stockContract } from './stock/contract';
 export { supplierContract } from './suppliers/contract';
+export { syncContract } from './sync/contract';
 export { telephonyContract } from './telephony/contract';

@@ -9,6 +9,7 @@ import type { Database } from './database/connection';
 import type { AuditEvent } from './database/schema/audit';
 import type { EmployeeRow } from './database/schema/employees';
 import type { OrganisationRow } from './database/schema/organisations';
+import type { NewEditConflict } from './database/schema/sync';
 import { ForbiddenError } from './errors';
 import type { Services } from './services';
 
@@ -36,6 +37,8 @@ export interface TenantWriteContext extends TenantContext {
   sessionId: string | null;
   warnings: Warning[];
   conflicts: Conflict[];
+  /** The stored form of `conflicts`, inserted before the commit. */
+  editConflicts: NewEditConflict[];
   /** Inserted into the audit log before the commit. */
   auditEvents: AuditEvent[];
 }

@@ -34,6 +34,7 @@ import { scheduleModule } from './modules/schedule';
 import { shiftModule } from './modules/shifts';
 import { stockModule } from './modules/stock';
 import { supplierModule } from './modules/suppliers';
+import { syncModule } from './modules/sync';
 import { createSyncRoute } from './modules/sync/routes';
 import { telephonyModule } from './modules/telephony';
 import type { ServerModule } from './serverModule';
@@ -73,6 +74,7 @@ const modules: ServerModule[] = [
   shiftModule,
   stockModule,
   supplierModule,
+  syncModule,
   telephonyModule,
 ];
 

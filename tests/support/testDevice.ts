@@ -16,14 +16,27 @@ function limitKeyCount(keys: string[]) {
   return keys;
 }
 
+function limitByteCount(values: Record<string, string | null>) {
+  const byteCount = Buffer.byteLength(Object.entries(values).flat().join(''));
+  if (byteCount > 1_000_000) {
+    throw new Error(`A storage call of ${byteCount} bytes exceeds 1 MB`);
+  }
+  return values;
+}
+
+/** Rejects the calls that are too large for a phone. */
 export function createMemoryStorage(entries = new Map<string, string>()) {
   return {
     entries,
     getAllKeys: async () => [...entries.keys()],
     getMany: async (keys: string[]) =>
-      Object.fromEntries(limitKeyCount(keys).map((key) => [key, entries.get(key) ?? null])),
+      limitByteCount(
+        Object.fromEntries(limitKeyCount(keys).map((key) => [key, entries.get(key) ?? null])),
+      ),
     setMany: async (values: Record<string, string>) =>
-      Object.entries(values).forEach(([key, value]) => entries.set(key, value)),
+      Object.entries(limitByteCount(values)).forEach(([key, value]) =>
+        entries.set(key, value.toWellFormed()),
+      ),
     removeMany: async (keys: string[]) => limitKeyCount(keys).forEach((key) => entries.delete(key)),
   };
 }
@@ -41,10 +54,11 @@ export async function startTestDevice(
     onSessionRevoked: () => {},
   });
   const writeResponses = [];
+  const network = { mode: networkMode };
 
   function applyNetworkMode(sendRequest, failingModes: NetworkMode[]) {
     return async (...requestArguments) => {
-      const mode = networkMode;
+      const { mode } = network;
       const response = mode === 'offline' ? undefined : await sendRequest(...requestArguments);
       if (failingModes.includes(mode)) {
         throw new ApiError(0, 'network_failure', `networkMode is ${mode}`);
@@ -66,6 +80,7 @@ export async function startTestDevice(
     onWriteResponse: (response) => writeResponses.push(response),
     onOperationRejected: () => {},
     onCacheReset: () => {},
+    onChangesPulled: () => {},
   });
   await engine.loadStoredState();
   const loop = engine.runLoop();
@@ -80,11 +95,12 @@ export async function startTestDevice(
   return {
     ...engine,
     storage,
+    network,
     writeResponses,
     runSync,
     getState: engine.store.getState,
     setNetworkMode(mode: NetworkMode) {
-      networkMode = mode;
+      network.mode = mode;
       return runSync();
     },
     async stop() {

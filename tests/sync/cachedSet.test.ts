@@ -61,6 +61,15 @@ describe('retention', () => {
     expect(hasCachedOrder(openOrder)).toBe(true);
   });
 
+  it('keeps an expired order that is edited', async () => {
+    await restartAfterDays(31);
+    await requireData(director.patch(`/orders/${cancelledOrder.id}`, { notes: 'Перезвонить' }));
+
+    await restartAfterDays(1);
+
+    expect(hasCachedOrder(cancelledOrder)).toBe(true);
+  });
+
   it('omits an expired order from the first sync', async () => {
     await restartAfterDays(31);
 
@@ -74,9 +83,12 @@ describe('a cache stored by an app that lacked the table clients', () => {
   beforeEach(async () => {
     await device.stop();
     const { entries, getAllKeys, removeMany } = device.storage;
-    const header = JSON.parse(entries.get('cache:header'));
-    entries.set('cache:header', JSON.stringify({ ...header, schemaHash: 'previous' }));
-    await removeMany((await getAllKeys()).filter((key) => key.startsWith('cache:rows:clients:')));
+    const header = JSON.parse(entries.get(`cached:${director.id}:header`));
+    entries.set(
+      `cached:${director.id}:header`,
+      JSON.stringify({ ...header, schemaHash: 'previous' }),
+    );
+    await removeMany((await getAllKeys()).filter((key) => key.includes(':rows:clients:')));
   });
 
   it('receives all rows of that table', async () => {

@@ -4,7 +4,7 @@ import {
   createVehicleOperation,
   updateClientOperation,
 } from '@domkrat/app/modules/clients/services/clientOperations';
-import { clearStoredCache } from '@domkrat/app/sync/cacheStorage';
+import { clearStoredCaches } from '@domkrat/app/sync/cacheStorage';
 import { afterAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
 import { requireData } from '../support/testClient';
@@ -115,11 +115,31 @@ describe('outbox', () => {
 
   it('sends the edits that were queued before a sign-out when the employee returns', async () => {
     await editClient({ notes: 'Звонить вечером' });
-    await clearStoredCache(device.storage);
+    await clearStoredCaches(device.storage);
 
     await restartDevice(admin, 'online');
 
     expect((await getServerClient()).notes).toBe('Звонить вечером');
+  });
+
+  it('sends a queued edit when the app goes to the background', async () => {
+    await editClient({ notes: 'Звонить вечером' });
+    await device.runSync();
+    device.network.mode = 'online';
+
+    device.setForeground(false);
+
+    await vi.waitUntil(() => device.getState().operations.length === 0, { timeout: 7000 });
+    expect((await getServerClient()).notes).toBe('Звонить вечером');
+  });
+
+  it('dates an edit at the last server time when the clock is set back', async () => {
+    const readClock = vi.spyOn(Date, 'now').mockReturnValue(Date.parse('2001-01-01'));
+    await editClient({ notes: 'Звонить вечером' });
+    readClock.mockRestore();
+
+    const { operations, lastServerTime } = device.getState();
+    expect(operations[0].editedAt).toBe(lastServerTime);
   });
 
   it('does not show an edit that could not be persisted', async () => {
@@ -138,19 +158,29 @@ describe('cache', () => {
     expect(device.getState().tables.clients.size).toBe(0);
   });
 
-  it('persists only the changed chunk, together with the cursor', async () => {
+  it("is kept while another employee's cache is in use", async () => {
+    await restartDevice(director, 'online');
+
+    await restartDevice(admin, 'offline');
+
+    expect(device.getState().tables.clients.size).toBe(1);
+  });
+
+  it('persists the page, then only the changed chunk, then the cursor', async () => {
     await requireData(director.patch(`/clients/${client.id}`, { notes: 'Звонить вечером' }));
     const setMany = vi.spyOn(device.storage, 'setMany');
 
     await device.setNetworkMode('online');
 
     expect(setMany.mock.calls.map(([entries]) => Object.keys(entries))).toEqual([
-      [`cache:rows:clients:${client.id.slice(-2)}`, 'cache:header'],
+      [expect.stringContaining(':page:')],
+      [`cached:${admin.id}:rows:clients:${client.id.slice(-2)}`],
+      [`cached:${admin.id}:header`],
     ]);
   });
 
   it('is replaced by a full sync when a stored chunk is corrupt', async () => {
-    device.storage.entries.set(`cache:rows:clients:${client.id.slice(-2)}`, '[{');
+    device.storage.entries.set(`cached:${admin.id}:rows:clients:${client.id.slice(-2)}`, '[{');
 
     await restartDevice(admin, 'online');
 

@@ -5,7 +5,7 @@ import { useSession } from '../session/SessionContext';
 
 /**
  * Reads data outside the cached set. The last result is persisted for offline use, and it is
- * fetched again whenever the organisation's data changes.
+ * fetched again after a change of its tables in `queryDependencies.ts`.
  */
 export function useServerQuery<Data>(
   request: ReadRequest<Data>,

@@ -1,27 +1,24 @@
 import { DAY_MS } from '@domkrat/core/common/localTime';
+import { QUERY_RETENTION_DAYS } from '@domkrat/core/sync/schemas';
 import { QueryClient } from '@tanstack/react-query';
 import { experimental_createQueryPersister } from '@tanstack/react-query-persist-client';
 import { ApiError } from '../api/ApiError';
 import { appStorage } from '../common/appStorage';
-import { CACHE_KEY_PREFIX } from '../sync/cacheStorage';
-import { listKeys, readEntries } from '../sync/keyValueStorage';
+import { getCacheKey } from '../sync/cacheStorage';
+import { listKeys, readEntries, removeKeys, writeEntries } from '../sync/keyValueStorage';
 
-const QUERY_KEY_PREFIX = `${CACHE_KEY_PREFIX}query`;
 const MAX_RETRY_COUNT = 2;
 
-async function listStoredQueries(): Promise<[string, string][]> {
-  return readEntries(appStorage, await listKeys(appStorage, QUERY_KEY_PREFIX));
-}
-
-export function createQueryClient(): QueryClient {
+export function createQueryClient(employeeId: string): QueryClient {
+  const prefix = getCacheKey(employeeId, 'query');
   const persister = experimental_createQueryPersister({
-    prefix: QUERY_KEY_PREFIX,
-    maxAge: 7 * DAY_MS,
+    prefix,
+    maxAge: QUERY_RETENTION_DAYS * DAY_MS,
     storage: {
-      getItem: (key) => appStorage.getItem(key),
-      setItem: (key, value: string) => appStorage.setItem(key, value),
-      removeItem: (key) => appStorage.removeItem(key),
-      entries: listStoredQueries,
+      getItem: async (key) => new Map(await readEntries(appStorage, [key])).get(key),
+      setItem: (key, value: string) => writeEntries(appStorage, [[key, value]]),
+      removeItem: (key) => removeKeys(appStorage, [key]),
+      entries: async () => readEntries(appStorage, await listKeys(appStorage, prefix)),
     },
   });
   void persister.persisterGc();

@@ -9,9 +9,10 @@ import { appStorage } from '../common/appStorage';
 import type { TokenStorage } from '../device/deviceAdapters';
 import type { ModuleManifest } from '../manifest/moduleManifest';
 import { showErrorToast, showToast } from '../stores/toastStore';
-import { clearStoredCache } from '../sync/cacheStorage';
+import { clearStoredCaches } from '../sync/cacheStorage';
 import { createSyncEngine } from '../sync/createSyncEngine';
 import { createQueryClient } from './createQueryClient';
+import { createQueryInvalidator } from './createQueryInvalidator';
 import { reportWriteResponse } from './reportWriteResponse';
 import type { Session } from './SessionContext';
 
@@ -30,7 +31,8 @@ export function createSession({
   manifests,
   onEnded,
 }: SessionOptions): Session {
-  const queryClient = createQueryClient();
+  const queryClient = createQueryClient(tokens.employee_id);
+  const invalidateQueries = createQueryInvalidator(queryClient);
   let isEnded = false;
 
   const api = createApiClient({
@@ -57,15 +59,16 @@ export function createSession({
     onOperationRejected: ({ description }, error) =>
       showToast('error', `Не отправлено: ${description.title}`, getErrorMessage(error)),
     onCacheReset: () => void queryClient.resetQueries(),
+    onChangesPulled: (pages) => invalidateQueries(pages.flatMap((page) => page.changed_tables)),
   });
 
   async function endSession(): Promise<void> {
     isEnded = true;
-    sync.stopLoop();
+    await sync.closeCache();
     await queryClient.cancelQueries();
     // The loop has stopped, so the session must end even when the storage fails.
     await tokenStorage.clearTokens().catch(showErrorToast);
-    await clearStoredCache(appStorage).catch(showErrorToast);
+    await clearStoredCaches(appStorage).catch(showErrorToast);
     onEnded();
   }
 

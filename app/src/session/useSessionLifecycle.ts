@@ -1,11 +1,7 @@
-import { SECOND_MS } from '@domkrat/core/common/localTime';
 import NetInfo from '@react-native-community/netinfo';
-import { throttle } from 'es-toolkit';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import type { Session } from './SessionContext';
-
-const QUERY_INVALIDATION_INTERVAL_MS = SECOND_MS;
 
 /** Connects the session's sync loop to the app state, the network state and the server queries. */
 export function useSessionLifecycle({ sync, queryClient }: Session): void {
@@ -22,22 +18,11 @@ export function useSessionLifecycle({ sync, queryClient }: Session): void {
     [sync],
   );
 
-  useEffect(() => {
-    const invalidateQueries = throttle(
-      () => void queryClient.invalidateQueries(),
-      QUERY_INVALIDATION_INTERVAL_MS,
-    );
-
-    const unsubscribe = sync.store.subscribe((state, previousState) => {
-      const hasReconnected = state.isOnline && !previousState.isOnline;
-      if (hasReconnected || state.cache.revision !== previousState.cache.revision) {
-        invalidateQueries();
-      }
-    });
-
-    return () => {
-      unsubscribe();
-      invalidateQueries.cancel();
-    };
-  }, [sync, queryClient]);
+  useEffect(
+    () =>
+      sync.store.subscribe((state, previousState) => {
+        if (state.isOnline && !previousState.isOnline) void queryClient.invalidateQueries();
+      }),
+    [sync, queryClient],
+  );
 }

@@ -1,32 +1,46 @@
+const MAX_RECENT_INDEX_SIZE = 2000;
+
+function indexRows(rows: readonly { id: string }[]): Map<string, number> {
+  const indexById = new Map<string, number>();
+  rows.forEach((row, index) => indexById.set(row.id, index));
+  return indexById;
+}
+
 /**
  * A map of rows by id whose copy costs one array copy. `new Map(table)` hashes every id again,
- * which takes tens of milliseconds for a large table.
+ * which alone exceeds the large shop's targets for an edit and an insert.
  */
 export class RowTable<Row extends { id: string }> implements ReadonlyMap<string, Row> {
-  private rows: Row[] = [];
-  private indexById = new Map<string, number>();
-  /** A table and its copy share `indexById` until one of them adds or deletes a row. */
-  private isIndexShared = false;
+  constructor(
+    private readonly rows: Row[] = [],
+    /** Shared by a table and its copies. An entry is valid only if its row still has that id. */
+    private baseIndex: ReadonlyMap<string, number> = indexRows(rows),
+    /** The rows added or moved since `baseIndex` was built. */
+    private recentIndex = new Map<string, number>(),
+  ) {}
 
   static copyTable<Row extends { id: string }>(source: ReadonlyMap<string, Row>): RowTable<Row> {
-    const copy = new RowTable<Row>();
-
-    if (source instanceof RowTable) {
-      copy.rows = source.rows.slice() as Row[];
-      copy.indexById = source.indexById;
-      copy.isIndexShared = true;
-      source.isIndexShared = true;
-    } else {
-      source.forEach((row) => copy.setRow(row));
+    if (!(source instanceof RowTable)) {
+      return new RowTable([...source.values()]);
     }
-    return copy;
+
+    if (source.recentIndex.size > MAX_RECENT_INDEX_SIZE) {
+      source.baseIndex =
+        source.baseIndex.size > 0 ? indexRows(source.rows as Row[]) : source.recentIndex;
+      source.recentIndex = new Map();
+    }
+    return new RowTable(
+      source.rows.slice() as Row[],
+      source.baseIndex,
+      new Map(source.recentIndex),
+    );
   }
 
   setRow(row: Row): void {
-    const index = this.indexById.get(row.id);
+    const index = this.findIndex(row.id);
 
     if (index === undefined) {
-      this.getWritableIndex().set(row.id, this.rows.length);
+      this.recentIndex.set(row.id, this.rows.length);
       this.rows.push(row);
     } else {
       this.rows[index] = row;
@@ -35,15 +49,13 @@ export class RowTable<Row extends { id: string }> implements ReadonlyMap<string,
 
   /** The last row takes the index of the deleted one. */
   deleteRow(id: string): void {
-    const index = this.indexById.get(id);
+    const index = this.findIndex(id);
     const lastRow = this.rows.at(-1);
     if (index === undefined || !lastRow) {
       return;
     }
 
-    const indexById = this.getWritableIndex();
-    indexById.set(lastRow.id, index);
-    indexById.delete(id);
+    this.recentIndex.set(lastRow.id, index);
     this.rows[index] = lastRow;
     this.rows.pop();
   }
@@ -57,12 +69,12 @@ export class RowTable<Row extends { id: string }> implements ReadonlyMap<string,
   }
 
   get(id: string): Row | undefined {
-    const index = this.indexById.get(id);
+    const index = this.findIndex(id);
     return index === undefined ? undefined : this.rows[index];
   }
 
   has(id: string): boolean {
-    return this.indexById.has(id);
+    return this.findIndex(id) !== undefined;
   }
 
   forEach(visitRow: (row: Row, id: string, table: ReadonlyMap<string, Row>) => void): void {
@@ -85,11 +97,8 @@ export class RowTable<Row extends { id: string }> implements ReadonlyMap<string,
     return this.entries();
   }
 
-  private getWritableIndex(): Map<string, number> {
-    if (this.isIndexShared) {
-      this.indexById = new Map(this.indexById);
-      this.isIndexShared = false;
-    }
-    return this.indexById;
+  private findIndex(id: string): number | undefined {
+    const index = this.recentIndex.get(id) ?? this.baseIndex.get(id);
+    return index !== undefined && this.rows[index]?.id === id ? index : undefined;
   }
 }

@@ -4,7 +4,7 @@ import { SYNCED_TABLE_NAMES, type SyncedTableName } from '@domkrat/core/sync/syn
 import type { ChangedIds } from './cacheStorage';
 import { mentionsId, type Operation } from './operation';
 import type { Cache } from './syncState';
-import { TablesDraft } from './tables';
+import { listRows, TablesDraft } from './tables';
 
 export interface CacheUpdate {
   cache: Cache;
@@ -26,7 +26,7 @@ function applyTableChanges<Name extends SyncedTableName>(
 }
 
 /** Applies all pages of one pull together, because one revision can span pages. */
-export function applySyncPages(baseCache: Cache, pages: SyncPage[]): CacheUpdate {
+export function applySyncPages(baseCache: Cache, pages: readonly SyncPage[]): CacheUpdate {
   const draft = new TablesDraft(baseCache.tables);
   const changedIds: ChangedIds = {};
   for (const name of SYNCED_TABLE_NAMES) {
@@ -37,6 +37,7 @@ export function applySyncPages(baseCache: Cache, pages: SyncPage[]): CacheUpdate
   for (const page of pages) {
     cache.cursor = page.cursor;
     cache.revision = page.revision;
+    cache.serverTime = page.server_time;
     cache.revenueByDate = page.revenue_by_date ?? cache.revenueByDate;
   }
 
@@ -44,8 +45,8 @@ export function applySyncPages(baseCache: Cache, pages: SyncPage[]): CacheUpdate
 }
 
 function listExpiredIds(table: ReadonlyMap<string, CachedRow>, serverTime: string): string[] {
-  return [...table.values()]
-    .filter(({ cached_until }) => cached_until !== undefined && cached_until < serverTime)
+  return listRows(table)
+    .filter((row) => row.cached_until !== undefined && row.cached_until < serverTime)
     .map((row) => row.id);
 }
 

@@ -1,27 +1,37 @@
 import { SYNCED_TABLE_NAMES, type SyncedTableName } from '@domkrat/core/sync/syncedTables';
-import { groupBy, union } from 'es-toolkit';
+import { chunk, groupBy, union } from 'es-toolkit';
 import {
   listKeys,
   readEntries,
   readJsonValues,
   removeKeys,
+  removeKeysByPrefix,
+  writeEntries,
   type KeyValueStorage,
 } from './keyValueStorage';
 import { RowTable } from './RowTable';
 import { createEmptyCache, type Cache } from './syncState';
 import { createEmptyTables, type Tables } from './tables';
 
-/** Everything under this prefix is deleted at sign-out and when permissions change. */
-export const CACHE_KEY_PREFIX = 'cache:';
-const HEADER_KEY = `${CACHE_KEY_PREFIX}header`;
+const CACHE_KEY_PREFIX = 'cached:';
+/** Release 1.0.0 kept one cache for the whole phone under this prefix. */
+const OBSOLETE_CACHE_KEY_PREFIX = 'cache:';
+/** Limits the text that is held in memory, and the pause that serialising it takes. */
+const CHUNKS_PER_WRITE = 10;
 
-type StoredHeader = Omit<Cache, 'tables'> & { employeeId: string };
+type StoredHeader = Omit<Cache, 'tables'>;
 type StoredRow = { id: string };
 
 export type ChangedIds = Partial<Record<SyncedTableName, string[]>>;
 
-function getTablePrefix(name: SyncedTableName): string {
-  return `${CACHE_KEY_PREFIX}rows:${name}:`;
+/** Identifies the stored cache of one employee. */
+export interface CacheLocation {
+  storage: KeyValueStorage;
+  employeeId: string;
+}
+
+export function getCacheKey(employeeId: string, name: string): string {
+  return `${CACHE_KEY_PREFIX}${employeeId}:${name}`;
 }
 
 /** The last two hex digits of a UUID spread a table over 256 chunks. */
@@ -30,80 +40,91 @@ function getChunkName(id: string): string {
 }
 
 /** The stored chunks list their rows, which saves a scan of the whole table at each change. */
-async function serializeChunks(
-  storage: KeyValueStorage,
+async function writeChunks(
+  { storage, employeeId }: CacheLocation,
   tables: Tables,
   name: SyncedTableName,
   changedIds: string[],
-): Promise<[string, string][]> {
+): Promise<void> {
   const table: ReadonlyMap<string, StoredRow> = tables[name];
   const changedChunks = Object.entries(groupBy(changedIds, getChunkName)).map(
-    ([chunkName, ids]) => ({ key: getTablePrefix(name) + chunkName, ids }),
+    ([chunkName, ids]) => ({ key: getCacheKey(employeeId, `rows:${name}:${chunkName}`), ids }),
   );
-  const chunkKeys = changedChunks.map(({ key }) => key);
-  const storedChunks = new Map(await readEntries(storage, chunkKeys));
 
-  return changedChunks.map(({ key, ids }) => {
-    const storedRows = JSON.parse(storedChunks.get(key) ?? '[]') as StoredRow[];
-    const storedIds = storedRows.map(({ id }) => id);
-    const rows = union(storedIds, ids).map((id) => table.get(id));
-    return [key, JSON.stringify(rows.filter(Boolean))];
-  });
+  for (const batch of chunk(changedChunks, CHUNKS_PER_WRITE)) {
+    const chunkKeys = batch.map(({ key }) => key);
+    const storedChunks = new Map(await readEntries(storage, chunkKeys));
+
+    const entries = batch.map(({ key, ids }): [string, string] => {
+      const storedRows = JSON.parse(storedChunks.get(key) ?? '[]') as StoredRow[];
+      const storedIds = storedRows.map(({ id }) => id);
+      const rows = union(storedIds, ids).map((id) => table.get(id));
+      return [key, JSON.stringify(rows.filter(Boolean))];
+    });
+    await writeEntries(storage, entries);
+  }
 }
 
 async function readTable(
   storage: KeyValueStorage,
   chunkKeys: string[],
 ): Promise<RowTable<StoredRow>> {
-  const table = new RowTable<StoredRow>();
-  for (const rows of await readJsonValues<StoredRow[]>(storage, chunkKeys)) {
-    rows.forEach((row) => table.setRow(row));
-  }
-  return table;
+  const chunks = await readJsonValues<StoredRow[]>(storage, chunkKeys);
+  return new RowTable(chunks.flat());
 }
 
-export async function clearStoredCache(storage: KeyValueStorage): Promise<void> {
-  // Without its header a partly deleted cache is never read.
-  await storage.removeMany([HEADER_KEY]);
-  await removeKeys(storage, await listKeys(storage, CACHE_KEY_PREFIX));
-}
-
-/** Writes the chunks that hold `changedIds` and the cursor in one atomic call. */
+/** Writes the chunks that hold `changedIds`, and then the header with the cursor. */
 export async function writeCache(
-  storage: KeyValueStorage,
-  employeeId: string,
-  { tables, ...headerFields }: Cache,
+  location: CacheLocation,
+  { tables, ...header }: Cache,
   changedIds: ChangedIds,
 ): Promise<void> {
-  const header: StoredHeader = { ...headerFields, employeeId };
-  const chunkEntries = await Promise.all(
-    SYNCED_TABLE_NAMES.map((name) =>
-      serializeChunks(storage, tables, name, changedIds[name] ?? []),
-    ),
-  );
+  for (const name of SYNCED_TABLE_NAMES) {
+    const ids = changedIds[name];
+    if (ids?.length) await writeChunks(location, tables, name, ids);
+  }
 
-  await storage.setMany({
-    ...Object.fromEntries(chunkEntries.flat()),
-    [HEADER_KEY]: JSON.stringify(header),
-  });
+  const headerKey = getCacheKey(location.employeeId, 'header');
+  await writeEntries(location.storage, [[headerKey, JSON.stringify(header)]]);
 }
 
-/** Returns an empty cache when the stored one is missing or belongs to another employee. */
-export async function readCache(storage: KeyValueStorage, employeeId: string): Promise<Cache> {
-  const [header] = await readJsonValues<StoredHeader>(storage, [HEADER_KEY]);
-  if (header?.employeeId !== employeeId) {
+/** Returns an empty cache when the employee has no stored header. */
+export async function readCache({ storage, employeeId }: CacheLocation): Promise<Cache> {
+  const [header] = await readJsonValues<StoredHeader>(storage, [getCacheKey(employeeId, 'header')]);
+  if (!header) {
     return createEmptyCache();
   }
 
-  const keys = await storage.getAllKeys();
+  const prefix = getCacheKey(employeeId, 'rows:');
+  const keysByTable = groupBy(await listKeys(storage, prefix), (key) =>
+    key.slice(prefix.length, key.lastIndexOf(':')),
+  );
   const tables = createEmptyTables();
   await Promise.all(
     SYNCED_TABLE_NAMES.map(async (name) => {
-      const prefix = getTablePrefix(name);
-      const chunkKeys = keys.filter((key) => key.startsWith(prefix));
-      Object.assign(tables, { [name]: await readTable(storage, chunkKeys) });
+      Object.assign(tables, { [name]: await readTable(storage, keysByTable[name] ?? []) });
     }),
   );
 
   return { ...header, tables };
+}
+
+/** The header goes first: without it, partly deleted rows are never read. */
+export async function removeCachedRows({ storage, employeeId }: CacheLocation): Promise<void> {
+  await removeKeys(storage, [getCacheKey(employeeId, 'header')]);
+  await removeKeysByPrefix(storage, getCacheKey(employeeId, 'rows:'));
+  await removeKeysByPrefix(storage, getCacheKey(employeeId, 'query'));
+}
+
+/** Deletes the rows, the received pages and the query results of every employee. */
+export async function clearStoredCaches(storage: KeyValueStorage): Promise<void> {
+  const keys = await listKeys(storage, CACHE_KEY_PREFIX);
+  const headerKeys = keys.filter((key) => key.endsWith(':header'));
+
+  await removeKeys(storage, headerKeys);
+  await removeKeysByPrefix(storage, CACHE_KEY_PREFIX);
+}
+
+export function removeObsoleteCache(storage: KeyValueStorage): Promise<void> {
+  return removeKeysByPrefix(storage, OBSOLETE_CACHE_KEY_PREFIX);
 }

@@ -25,13 +25,17 @@ export function createOutbox(context: SyncContext, onOperationQueued: () => void
     definition: OperationDefinition<Payload>,
     payload: Payload,
   ): Operation {
-    const { cache, operations, tables } = store.getState();
+    const { cache, operations, tables, lastServerTime } = store.getState();
     const previousOperation = operations.at(-1);
 
     // A clock correction must not date an edit before an earlier one, which would then win.
     const previousEditTime = previousOperation ? Date.parse(previousOperation.editedAt) : 0;
     const editedAt = new Date(
-      Math.max(Date.now() + cache.clockOffsetMs, previousEditTime),
+      Math.max(
+        Date.now() + cache.clockOffsetMs,
+        previousEditTime,
+        lastServerTime ? Date.parse(lastServerTime) : 0,
+      ),
     ).toISOString();
     const request = definition.buildRequest(payload);
 

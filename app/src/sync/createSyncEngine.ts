@@ -1,19 +1,11 @@
 import { SECOND_MS } from '@domkrat/core/common/localTime';
+import { noop } from 'es-toolkit';
 import type { StoreApi } from 'zustand/vanilla';
-import { publishState } from './applyOperations';
-import { evictExpiredRows } from './applySyncPages';
-import { readCache, writeCache } from './cacheStorage';
 import { createOutbox, type Outbox } from './createOutbox';
 import { createSyncLoop } from './createSyncLoop';
-import { createOnlineWrites, readUnconfirmedWrites, type OnlineWrites } from './onlineWrites';
-import { readOperations } from './outboxStorage';
-import {
-  createEmptyCache,
-  createSyncStore,
-  waitForState,
-  type SyncDependencies,
-  type SyncState,
-} from './syncState';
+import { loadStoredState } from './loadStoredState';
+import { createOnlineWrites, type OnlineWrites } from './onlineWrites';
+import { createSyncStore, waitForState, type SyncDependencies, type SyncState } from './syncState';
 
 const REFRESH_TIMEOUT_MS = 15 * SECOND_MS;
 
@@ -24,6 +16,8 @@ export interface SyncEngine extends Outbox, OnlineWrites {
   /** Resolves after `stopLoop`, when the last request has finished. */
   runLoop: () => Promise<void>;
   stopLoop: () => void;
+  /** Stops the loop, and resolves when the stored cache can be deleted or opened again. */
+  closeCache: () => Promise<void>;
   /** Starts a cycle at once and resolves when a cycle ends. */
   refreshCache: () => Promise<unknown>;
   setForeground: (isForeground: boolean) => void;
@@ -31,9 +25,18 @@ export interface SyncEngine extends Outbox, OnlineWrites {
 }
 
 export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
-  const { storage, employeeId } = dependencies;
   const store = createSyncStore();
-  const context = { ...dependencies, store };
+  let isCacheClosed = false;
+  let lastCacheWrite = Promise.resolve();
+
+  async function runCacheWrite(write: () => Promise<void>): Promise<void> {
+    if (!isCacheClosed) {
+      lastCacheWrite = write();
+      await lastCacheWrite;
+    }
+  }
+
+  const context = { ...dependencies, store, runCacheWrite };
   const { wakeLoop, ...loop } = createSyncLoop(context);
 
   return {
@@ -41,19 +44,12 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     ...createOutbox(context, wakeLoop),
     ...createOnlineWrites(context, wakeLoop),
     store,
+    loadStoredState: () => loadStoredState(context),
 
-    async loadStoredState() {
-      const [storedCache, operations, unconfirmedWrites] = await Promise.all([
-        // The server has every cached row, so an unreadable cache is replaced by a full sync.
-        readCache(storage, employeeId).catch(createEmptyCache),
-        readOperations(context),
-        readUnconfirmedWrites(context),
-      ]);
-
-      const { cache, changedIds } = evictExpiredRows(storedCache, operations);
-      store.setState({ unconfirmedWrites });
-      publishState(context, cache, operations);
-      await writeCache(storage, employeeId, cache, changedIds);
+    async closeCache() {
+      isCacheClosed = true;
+      loop.stopLoop();
+      await lastCacheWrite.catch(noop);
     },
 
     refreshCache() {

@@ -38,12 +38,17 @@ export function createSyncLoop(context: SyncContext): SyncLoop {
 
   async function runCycle(longPollSignal: AbortSignal | undefined): Promise<void> {
     const stopSignal = stopController.signal;
+    const { receivedPages } = store.getState();
 
     try {
       await sendPendingOperations(context, stopSignal);
       await pullChanges(context, { stopSignal, longPollSignal });
       finishCycle(null);
     } catch (error) {
+      // A pull that advances is resumed without a growing delay.
+      if (store.getState().receivedPages !== receivedPages) {
+        failureCount = 0;
+      }
       if (!longPollSignal?.aborted && !stopSignal.aborted) {
         finishCycle(error);
       }

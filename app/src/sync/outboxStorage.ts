@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { publishState } from './applyOperations';
-import { listKeys, readJsonValues, removeKeys } from './keyValueStorage';
+import { listKeys, readJsonValues, removeKeys, writeEntries } from './keyValueStorage';
 import type { Operation } from './operation';
 import type { SyncContext } from './syncState';
 
@@ -14,10 +14,13 @@ export async function readOperations(context: SyncContext): Promise<Operation[]>
 }
 
 export function writeOperations(context: SyncContext, operations: Operation[]): Promise<void> {
-  const entries = operations.map(
-    (operation) => [getKeyPrefix(context) + operation.id, JSON.stringify(operation)] as const,
+  return writeEntries(
+    context.storage,
+    operations.map((operation) => [
+      getKeyPrefix(context) + operation.id,
+      JSON.stringify(operation),
+    ]),
   );
-  return context.storage.setMany(Object.fromEntries(entries));
 }
 
 /** Persists new versions of existing operations, then publishes them. */

@@ -2,12 +2,10 @@ import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import { syncEndpoints } from '@domkrat/core/sync/endpoints';
 import { MAX_LONG_POLL_SECONDS, type SyncPage } from '@domkrat/core/sync/schemas';
-import { isIncludedInCache, publishState } from './applyOperations';
-import { applySyncPages } from './applySyncPages';
 import { CACHE_SCHEMA_HASH } from './cacheSchemaHash';
-import { clearStoredCache, writeCache } from './cacheStorage';
-import { removeOperations } from './outboxStorage';
-import { createEmptyCache, type SyncContext } from './syncState';
+import { commitPages } from './commitPages';
+import { writePage } from './pageStorage';
+import type { SyncContext, SyncState } from './syncState';
 
 // Latency makes each measurement differ, so a smaller change of the offset is ignored.
 const CLOCK_OFFSET_TOLERANCE_MS = 2 * SECOND_MS;
@@ -18,30 +16,28 @@ export interface PullSignals {
   longPollSignal?: AbortSignal;
 }
 
-async function fetchPages(
+function getNextCursor({ cache, receivedPages }: SyncState): string | null {
+  // The cache of another app version can lack a table. It stays readable until it is replaced.
+  const cacheCursor = cache.schemaHash === CACHE_SCHEMA_HASH ? cache.cursor : null;
+  return receivedPages.at(-1)?.cursor ?? cacheCursor;
+}
+
+/** In the returned page, `reset_required` marks the start of any full sync. */
+async function fetchPage(
   { api }: SyncContext,
   cursor: string | null,
   { stopSignal, longPollSignal }: PullSignals,
-): Promise<{ pages: SyncPage[]; lastPage: SyncPage }> {
+): Promise<SyncPage> {
   const query = {
     since: cursor ?? undefined,
     timeout_seconds: longPollSignal ? MAX_LONG_POLL_SECONDS : 0,
   };
-  let lastPage = await api.readData(
+  const page = await api.readData(
     buildRequest(syncEndpoints.getSyncPage, { query }),
     longPollSignal ?? stopSignal,
   );
-  let pages = [lastPage];
 
-  while (lastPage.has_more) {
-    lastPage = await api.readData(
-      buildRequest(syncEndpoints.getSyncPage, { query: { since: lastPage.cursor } }),
-      stopSignal,
-    );
-    pages = lastPage.reset_required ? [lastPage] : [...pages, lastPage];
-  }
-
-  return { pages, lastPage };
+  return { ...page, reset_required: page.reset_required || cursor === null };
 }
 
 function measureClockOffset(page: SyncPage, previousOffsetMs: number): number {
@@ -51,35 +47,31 @@ function measureClockOffset(page: SyncPage, previousOffsetMs: number): number {
     : previousOffsetMs;
 }
 
+/** Continues after `receivedPages`, so a failure costs only the page that was in transit. */
 export async function pullChanges(context: SyncContext, signals: PullSignals): Promise<void> {
-  const { store, storage, employeeId } = context;
-  const previousCache = store.getState().cache;
-  // The cache of another app version can lack a table. It stays readable until it is replaced.
-  const cursor = previousCache.schemaHash === CACHE_SCHEMA_HASH ? previousCache.cursor : null;
+  const { store } = context;
+  const { stopSignal } = signals;
+  const { cache } = store.getState();
+  let { receivedPages } = store.getState();
+  let { clockOffsetMs } = cache;
 
-  const { pages, lastPage } = await fetchPages(context, cursor, signals);
-  const clockOffsetMs = measureClockOffset(lastPage, previousCache.clockOffsetMs);
-  const isUnchanged = lastPage.cursor === cursor && clockOffsetMs === previousCache.clockOffsetMs;
-  if (isUnchanged || signals.stopSignal.aborted) {
-    return;
+  while (receivedPages.at(-1)?.has_more ?? true) {
+    const cursor = getNextCursor(store.getState());
+    const isFirstPage = receivedPages.length === 0;
+    const page = await fetchPage(context, cursor, isFirstPage ? signals : { stopSignal });
+    store.setState({ lastServerTime: page.server_time });
+
+    clockOffsetMs = measureClockOffset(page, cache.clockOffsetMs);
+    const isUnchanged =
+      isFirstPage && page.cursor === cursor && clockOffsetMs === cache.clockOffsetMs;
+    if (isUnchanged || stopSignal.aborted) {
+      return;
+    }
+
+    await context.runCacheWrite(() => writePage(context, cursor, page));
+    receivedPages = [...(page.reset_required ? [] : receivedPages), page];
+    store.setState({ receivedPages, syncError: null, isOnline: true });
   }
 
-  const isFullSync = cursor === null || pages.some((page) => page.reset_required);
-  const baseCache = isFullSync ? createEmptyCache() : previousCache;
-  const { cache, changedIds } = applySyncPages({ ...baseCache, clockOffsetMs }, pages);
-
-  // The cache is published only after it is stored, so a failed write is pulled again.
-  if (isFullSync) {
-    await clearStoredCache(storage);
-  }
-  await writeCache(storage, employeeId, cache, changedIds);
-  publishState(context, cache, store.getState().operations);
-  if (isFullSync) {
-    context.onCacheReset();
-  }
-
-  // A restore from backup can lower the revision, so a full sync supersedes all accepted edits.
-  await removeOperations(context, (operation) =>
-    isFullSync ? operation.status === 'accepted' : isIncludedInCache(operation, cache),
-  );
+  await commitPages(context, { ...cache, clockOffsetMs }, receivedPages);
 }

@@ -1,6 +1,7 @@
 import type { WriteRequest } from '@domkrat/core/api/buildRequest';
 import type { WriteResponse } from '@domkrat/core/api/envelope';
 import type { RevenueByDate } from '@domkrat/core/dashboard/schemas';
+import type { SyncPage } from '@domkrat/core/sync/schemas';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiClient } from '../api/createApiClient';
 import { CACHE_SCHEMA_HASH } from './cacheSchemaHash';
@@ -20,6 +21,8 @@ export interface Cache {
   revenueByDate: RevenueByDate | null;
   /** The server's time minus the device's. */
   clockOffsetMs: number;
+  /** The server's time of the last page. Null before the first sync. */
+  serverTime: string | null;
 }
 
 /** A write that moves money and has no definite answer yet. */
@@ -36,6 +39,10 @@ export interface SyncState {
   /** What screens show: `cache.tables` with the outbox applied. */
   tables: Tables;
   unconfirmedWrites: readonly UnconfirmedWrite[];
+  /** The pages of the pull in progress. They reach `cache` together, after the last one. */
+  receivedPages: readonly SyncPage[];
+  /** No edit is dated before it, whatever the device's clock shows. */
+  lastServerTime: string | null;
   isOnline: boolean;
   /** The failure of the last sync cycle; null after a success. */
   syncError: unknown;
@@ -55,10 +62,14 @@ export interface SyncDependencies {
   onOperationRejected: (operation: Operation, error: unknown) => void;
   /** Called after a full sync, when data read under the previous permissions must be dropped. */
   onCacheReset: () => void;
+  /** Called after any other pull, when the cache holds its pages. */
+  onChangesPulled: (pages: readonly SyncPage[]) => void;
 }
 
 export interface SyncContext extends SyncDependencies {
   store: StoreApi<SyncState>;
+  /** Runs a write of the stored cache, unless the engine has closed it. */
+  runCacheWrite: (write: () => Promise<void>) => Promise<void>;
 }
 
 export function createEmptyCache(): Cache {
@@ -69,6 +80,7 @@ export function createEmptyCache(): Cache {
     revision: 0,
     revenueByDate: null,
     clockOffsetMs: 0,
+    serverTime: null,
   };
 }
 
@@ -80,6 +92,8 @@ export function createSyncStore(): StoreApi<SyncState> {
     operations: [],
     tables: cache.tables,
     unconfirmedWrites: [],
+    receivedPages: [],
+    lastServerTime: null,
     isOnline: true,
     syncError: null,
     isUpdateRequired: false,

@@ -6,6 +6,9 @@ import { syncedTableSchemas, type SyncedRow, type SyncedTableName } from './sync
 /** Finished records stay in the phone's cache for this many days. */
 export const CACHE_RETENTION_DAYS = 30;
 
+/** The phone keeps the last result of a query for this many days. */
+export const QUERY_RETENTION_DAYS = 7;
+
 export const MAX_LONG_POLL_SECONDS = 10;
 
 export const syncQuerySchema = z.object({
@@ -27,6 +30,10 @@ export interface SyncPage {
   deletions: Partial<Record<SyncedTableName, string[]>>;
   /** Present with `revenue.view` when it may have changed. */
   revenue_by_date?: RevenueByDate;
+  /** The changed database tables, including those that are not synced. */
+  changed_tables: string[];
+  /** The size of the cached set, on the first of several pages of a full sync. */
+  total_row_count?: number;
   revision: number;
   cursor: string;
   has_more: boolean;
@@ -45,6 +52,8 @@ export const syncPageSchema = z.object({
   changes: syncChangesSchema,
   deletions: z.record(z.string(), z.array(z.string())),
   revenue_by_date: revenueByDateSchema.optional(),
+  changed_tables: z.array(z.string()),
+  total_row_count: z.number().optional(),
   revision: z.number(),
   cursor: z.string(),
   has_more: z.boolean(),

@@ -56,6 +56,8 @@ export interface FieldEdit {
   edited_at: string;
   revision: number;
   session_id: string | null;
+  /** Absent when no employee made the edit, and in edits stored by release 1.0.0. */
+  employee_id?: string;
 }
 export type FieldEdits = Partial<Record<string, FieldEdit>>;
 

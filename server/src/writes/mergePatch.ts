@@ -2,8 +2,9 @@ import type { Patch } from '@domkrat/core/api/envelope';
 import { isEqual } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../context';
 import type { FieldEdits } from '../database/columns';
+import { recordEditConflict, type ConflictingRow } from './editConflicts';
 
-interface MergeableRow {
+interface MergeableRow extends ConflictingRow {
   id: string;
   field_edits: FieldEdits;
 }
@@ -24,7 +25,12 @@ export function mergePatch<Fields extends object>(
   patch: Patch<Fields>,
 ): Partial<Fields> & { field_edits: FieldEdits } {
   const editedAt = resolveEditTime(context, patch.edited_at);
-  const edit = { edited_at: editedAt, revision: context.revision, session_id: context.sessionId };
+  const edit = {
+    edited_at: editedAt,
+    revision: context.revision,
+    session_id: context.sessionId,
+    employee_id: context.employee?.id,
+  };
   const winningFields: Partial<Fields> = {};
   const fieldEdits = { ...row.field_edits };
 
@@ -47,13 +53,15 @@ export function mergePatch<Fields extends object>(
         winning_value: isApplied ? value : row[field],
         losing_value: isApplied ? row[field] : value,
       };
-      context.conflicts.push({
+      const conflict = {
         table: tableName,
         id: row.id,
         field,
         is_applied: isApplied,
         ...values,
-      });
+      };
+      context.conflicts.push(conflict);
+      recordEditConflict(context, row, conflict, lastEdit?.employee_id ?? null);
       context.auditEvents.push({
         action: 'edit.conflicted',
         entity_id: row.id,

@@ -1,8 +1,10 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import type { TenantWriteContext } from '../context';
 import { definePreparedQuery, runTransaction, type Database } from '../database/connection';
+import { insertRows } from '../database/insertRows';
 import { REVISION_CHANNEL } from '../database/revisionListener';
 import { organisations } from '../database/schema/organisations';
+import { editConflicts } from '../database/schema/sync';
 import { NotFoundError } from '../errors';
 import type { Services } from '../services';
 import { insertAuditEvents } from './insertAuditEvents';
@@ -18,8 +20,9 @@ const prepareRevisionIncrement = definePreparedQuery((database) =>
     .where(eq(organisations.id, sql.placeholder('orgId')))
     .returning({
       organisation: getTableColumns(organisations),
-      // The triggers that stamp changed rows read this transaction-local setting.
-      setting: sql`set_config('domkrat.revision', current_revision::text, true)`,
+      // The triggers that stamp changed rows read these transaction-local settings.
+      revisionSetting: sql`set_config('domkrat.revision', current_revision::text, true)`,
+      orgIdSetting: sql`set_config('domkrat.org_id', id::text, true)`,
       notification: sql`pg_notify(${REVISION_CHANNEL}, id || ':' || current_revision)`,
     })
     .prepare('increment_revision'),
@@ -52,11 +55,13 @@ export function runTenantWrite<Result>(
       sessionId: author.sessionId,
       warnings: [],
       conflicts: [],
+      editConflicts: [],
       auditEvents: [],
     };
 
     const result = await write(context);
     await insertAuditEvents(context);
+    await insertRows(context, editConflicts, context.editConflicts);
     return result;
   }
 

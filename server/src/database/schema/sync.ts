@@ -1,6 +1,10 @@
-import { bigint, index, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, index, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import { definePrimaryKey, instant, syncColumns, tenantColumns } from '../columns';
 
-/** The last insert, update or deletion of each synced row. Only triggers write to this table. */
+/**
+ * The last change of each synced row. A table that is not synced has one entry, whose `row_id` is
+ * the organisation's id. Only triggers write to this table.
+ */
 export const rowChanges = pgTable(
   'row_changes',
   {
@@ -19,3 +23,22 @@ export const rowChanges = pgTable(
     ),
   ],
 );
+
+export const editConflicts = pgTable(
+  'edit_conflicts',
+  {
+    ...tenantColumns,
+    ...syncColumns,
+    table_name: text().notNull(),
+    row_id: uuid().notNull(),
+    row_name: text(),
+    order_id: uuid(),
+    winner_id: uuid(),
+    loser_id: uuid(),
+    winning_values: jsonb().$type<Record<string, unknown>>().notNull(),
+    losing_values: jsonb().$type<Record<string, unknown>>().notNull(),
+    created_at: instant().notNull(),
+  },
+  (table) => [definePrimaryKey(table)],
+);
+export type NewEditConflict = Omit<typeof editConflicts.$inferInsert, 'org_id'>;

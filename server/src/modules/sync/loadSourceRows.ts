@@ -1,4 +1,5 @@
-import type { CachedRow } from '@domkrat/core/sync/schemas';
+import { addMilliseconds, DAY_MS } from '@domkrat/core/common/localTime';
+import { QUERY_RETENTION_DAYS, type CachedRow } from '@domkrat/core/sync/schemas';
 import { sql } from 'drizzle-orm';
 import type { EmployeeContext } from '../../context';
 import { convertToIsoText } from '../../database/columns';
@@ -25,5 +26,11 @@ export async function loadSourceRows(
     .where(matchRows(context, keyColumns, ids));
   const expiriesById = new Map(expiries.map(({ id, expiresAt }) => [id, expiresAt]));
 
-  return rows.map((row) => ({ ...row, cached_until: expiriesById.get(row.id) ?? undefined }));
+  // An old row that changed outlasts the phone's query results, which hold its previous version.
+  const minExpiry = addMilliseconds(context.now, QUERY_RETENTION_DAYS * DAY_MS);
+
+  return rows.map((row) => {
+    const expiry = expiriesById.get(row.id) ?? undefined;
+    return { ...row, cached_until: expiry && expiry < context.now ? minExpiry : expiry };
+  });
 }

@@ -1,17 +1,16 @@
 import { hasPermission } from '@domkrat/core/employees/permissions';
 import type { SyncPage } from '@domkrat/core/sync/schemas';
 import { eq, sql } from 'drizzle-orm';
-import { difference } from 'es-toolkit';
 import type { EmployeeContext } from '../../context';
 import { definePreparedQuery } from '../../database/connection';
 import { encodeCursor } from '../../database/pagination';
 import { organisations } from '../../database/schema/organisations';
 import type { SyncSource } from '../../syncSource';
 import { getRecentRevenue } from '../dashboard/queries';
-import { loadSourceRows } from './loadSourceRows';
+import { fillPage } from './fillPage';
 import { selectChangedRows } from './selectChangedRows';
-import { selectSnapshotRows } from './selectSnapshotRows';
-import { calculateCursorScope, type RowSelection, type SyncCursor } from './syncCursor';
+import { countCachedRows, selectSnapshotRows } from './selectSnapshotRows';
+import { calculateCursorScope, type SyncCursor } from './syncCursor';
 
 const prepareRevisionSelect = definePreparedQuery((database) =>
   database
@@ -20,30 +19,6 @@ const prepareRevisionSelect = definePreparedQuery((database) =>
     .where(eq(organisations.id, sql.placeholder('orgId')))
     .prepare('select_current_revision'),
 );
-
-async function loadSelectedRows(
-  context: EmployeeContext,
-  sources: SyncSource[],
-  { idsByTable }: RowSelection,
-): Promise<Pick<SyncPage, 'changes' | 'deletions'>> {
-  const changes: Record<string, unknown[]> = {};
-  const deletions: SyncPage['deletions'] = {};
-
-  for (const source of sources) {
-    const ids = idsByTable[source.name];
-    if (!ids?.length) continue;
-
-    const rows = await loadSourceRows(context, source, ids);
-    const missingIds = difference(
-      ids,
-      rows.map((row) => row.id),
-    );
-    if (rows.length > 0) changes[source.name] = rows;
-    if (missingIds.length > 0) deletions[source.name] = missingIds;
-  }
-
-  return { changes, deletions };
-}
 
 /** `context.database` must be a snapshot transaction, so that the rows match the revision. */
 export async function readSyncPage(
@@ -63,22 +38,29 @@ export async function readSyncPage(
   const canResume = requestedCursor?.scope === scope && requestedCursor.revision <= currentRevision;
   const cursor = canResume ? requestedCursor : { scope, revision: currentRevision };
 
-  const selection =
-    canResume && !cursor.snapshotKey
-      ? await selectChangedRows(context, cursor, currentRevision)
-      : await selectSnapshotRows(context, sources, cursor, currentRevision);
-  const rows = await loadSelectedRows(context, sources, selection);
+  const isIncremental = canResume && !cursor.snapshotKey;
+  const { tableNames, nextCursor, hasMore, ...rows } = await fillPage(
+    context,
+    sources,
+    cursor,
+    (batchCursor, limit) =>
+      isIncremental
+        ? selectChangedRows(context, batchCursor, currentRevision, limit)
+        : selectSnapshotRows(context, sources, batchCursor, currentRevision, limit),
+  );
 
   // Each payment stamps its shift, so revenue can change only together with cash_shifts.
-  const isRevenueOutdated = !canResume || 'cash_shifts' in selection.idsByTable;
+  const isRevenueOutdated = !canResume || tableNames.includes('cash_shifts');
   const revenue_by_date = isRevenueOutdated ? await getRecentRevenue(context) : undefined;
 
   return {
     ...rows,
     revenue_by_date,
-    revision: selection.nextCursor.revision,
-    cursor: encodeCursor(selection.nextCursor),
-    has_more: selection.hasMore,
+    changed_tables: isIncremental ? tableNames : [],
+    total_row_count: !canResume && hasMore ? await countCachedRows(context, sources) : undefined,
+    revision: nextCursor.revision,
+    cursor: encodeCursor(nextCursor),
+    has_more: hasMore,
     reset_required: requestedCursor !== undefined && !canResume,
     server_time: context.services.clock.now().toISOString(),
   };

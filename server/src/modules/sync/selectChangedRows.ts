@@ -3,7 +3,7 @@ import { groupBy, mapValues } from 'es-toolkit';
 import type { EmployeeContext } from '../../context';
 import { definePreparedQuery } from '../../database/connection';
 import { rowChanges } from '../../database/schema/sync';
-import { SYNC_PAGE_SIZE, type RowSelection, type SyncCursor } from './syncCursor';
+import type { RowSelection, SyncCursor } from './syncCursor';
 
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 
@@ -23,23 +23,25 @@ const prepareChangeSelect = definePreparedQuery((database) =>
       ),
     )
     .orderBy(rowChanges.change_revision, rowChanges.row_id, rowChanges.table_name)
-    .limit(SYNC_PAGE_SIZE)
+    .limit(sql.placeholder('limit'))
     .prepare('select_row_changes'),
 );
 
-/** Selects the next page of rows that changed after `cursor`, in commit order. */
+/** Selects up to `limit` rows that changed after `cursor`, in commit order. */
 export async function selectChangedRows(
   context: EmployeeContext,
   cursor: SyncCursor,
   currentRevision: number,
+  limit: number,
 ): Promise<RowSelection> {
   const lastKey = cursor.changeKey ?? { revision: cursor.revision + 1, id: NIL_UUID, table: '' };
   const changes = await prepareChangeSelect(context.database).execute({
     orgId: context.organisation.id,
     ...lastKey,
+    limit,
   });
 
-  const hasMore = changes.length === SYNC_PAGE_SIZE;
+  const hasMore = changes.length === limit;
   const changesByTable = groupBy(changes, (change) => change.table);
 
   return {

@@ -1,34 +1,51 @@
-import { and, gt, sql } from 'drizzle-orm';
+import { and, gt, sql, type SQL } from 'drizzle-orm';
 import type { EmployeeContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import type { SyncSource } from '../../syncSource';
-import { SYNC_PAGE_SIZE, type RowSelection, type SyncCursor } from './syncCursor';
+import type { RowSelection, SyncCursor } from './syncCursor';
+
+function matchCachedSet(
+  context: EmployeeContext,
+  { keyColumns, matchCachedRows, selectCacheExpiry }: SyncSource,
+): SQL | undefined {
+  return and(
+    matchTenant(context, keyColumns),
+    matchCachedRows?.(context),
+    selectCacheExpiry && sql`(${selectCacheExpiry(context)} < ${context.now}) is not true`,
+  );
+}
+
+export async function countCachedRows(
+  context: EmployeeContext,
+  sources: SyncSource[],
+): Promise<number> {
+  let rowCount = 0;
+  for (const source of sources) {
+    const { table } = source.keyColumns.id;
+    rowCount += await context.database.$count(table, matchCachedSet(context, source));
+  }
+  return rowCount;
+}
 
 async function listCachedRowIds(
   context: EmployeeContext,
-  { keyColumns, matchCachedRows, selectCacheExpiry }: SyncSource,
+  source: SyncSource,
   lastId: string | undefined,
   limit: number,
 ): Promise<string[]> {
+  const { id } = source.keyColumns;
   const rows = await context.database
-    .select({ id: sql<string>`${keyColumns.id}` })
-    .from(keyColumns.id.table)
-    .where(
-      and(
-        matchTenant(context, keyColumns),
-        lastId === undefined ? undefined : gt(keyColumns.id, lastId),
-        matchCachedRows?.(context),
-        selectCacheExpiry && sql`(${selectCacheExpiry(context)} < ${context.now}) is not true`,
-      ),
-    )
-    .orderBy(keyColumns.id)
+    .select({ id: sql<string>`${id}` })
+    .from(id.table)
+    .where(and(matchCachedSet(context, source), lastId === undefined ? undefined : gt(id, lastId)))
+    .orderBy(id)
     .limit(limit);
 
   return rows.map((row) => row.id);
 }
 
 /**
- * Selects the next page of the cached set, table by table. `cursor.revision` stays at the revision
+ * Selects the next rows of the cached set, table by table. `cursor.revision` stays at the revision
  * of the first page, so the changes made during the snapshot follow it.
  */
 export async function selectSnapshotRows(
@@ -36,10 +53,11 @@ export async function selectSnapshotRows(
   sources: SyncSource[],
   { snapshotKey, ...cursor }: SyncCursor,
   currentRevision: number,
+  limit: number,
 ): Promise<RowSelection> {
   const idsByTable: RowSelection['idsByTable'] = {};
   const startIndex = snapshotKey ? sources.findIndex(({ name }) => name === snapshotKey.table) : 0;
-  let remainingCount = SYNC_PAGE_SIZE;
+  let remainingCount = limit;
 
   for (const source of sources.slice(startIndex)) {
     const previousId = source.name === snapshotKey?.table ? snapshotKey.id : undefined;

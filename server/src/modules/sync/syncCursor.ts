@@ -3,8 +3,6 @@ import { z } from 'zod';
 import type { EmployeeContext } from '../../context';
 import { hashText } from '../../encryption';
 
-export const SYNC_PAGE_SIZE = 2000;
-
 const rowFormatHash = hashText(JSON.stringify(z.toJSONSchema(z.object(syncedTableSchemas))));
 
 export const syncCursorSchema = z.object({
@@ -18,7 +16,7 @@ export const syncCursorSchema = z.object({
 });
 export type SyncCursor = z.output<typeof syncCursorSchema>;
 
-/** The rows that one page of `GET /sync` covers. */
+/** The rows that one batch of `GET /sync` covers. */
 export interface RowSelection {
   idsByTable: Partial<Record<string, string[]>>;
   nextCursor: SyncCursor;

@@ -1,0 +1,42 @@
+import type { SyncPage } from '@domkrat/core/sync/schemas';
+import { publishState } from './applyOperations';
+import { evictExpiredRows } from './applySyncPages';
+import { readCache, writeCache } from './cacheStorage';
+import { commitPages } from './commitPages';
+import { readUnconfirmedWrites } from './onlineWrites';
+import { readOperations } from './outboxStorage';
+import { readPages } from './pageStorage';
+import { createEmptyCache, type Cache, type SyncContext } from './syncState';
+
+async function readCacheAndPages(context: SyncContext): Promise<[Cache, SyncPage[]]> {
+  try {
+    const cache = await readCache(context);
+    return [cache, await readPages(context, cache.cursor)];
+  } catch {
+    // The server has every cached row, so an unreadable cache is replaced by a full sync.
+    return [createEmptyCache(), []];
+  }
+}
+
+export async function loadStoredState(context: SyncContext): Promise<void> {
+  const [[storedCache, receivedPages], operations, unconfirmedWrites] = await Promise.all([
+    readCacheAndPages(context),
+    readOperations(context),
+    readUnconfirmedWrites(context),
+  ]);
+  const lastServerTime = receivedPages.at(-1)?.server_time ?? storedCache.serverTime;
+  context.store.setState({ operations, unconfirmedWrites, lastServerTime });
+
+  // The pages of a complete pull remain only when the app ended while it was writing them.
+  if (receivedPages.at(-1)?.has_more === false) {
+    await commitPages(context, storedCache, receivedPages);
+    return;
+  }
+
+  const { cache, changedIds } = evictExpiredRows(storedCache, operations);
+  context.store.setState({ receivedPages });
+  publishState(context, cache, operations);
+  if (Object.values(changedIds).some((ids) => ids.length > 0)) {
+    await context.runCacheWrite(() => writeCache(context, cache, changedIds));
+  }
+}

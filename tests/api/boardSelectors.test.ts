@@ -2,6 +2,7 @@ import {
   filterBoardOrders,
   groupOrdersByColumn,
 } from '@domkrat/app/modules/board/model/boardColumns';
+import { findDefaultTargetColumn } from '@domkrat/app/modules/board/model/findDefaultTargetColumn';
 import { afterAll, describe, expect, it } from 'vitest';
 import { createTestOrder } from '../support/orderFixtures';
 import { requireData } from '../support/testClient';
@@ -41,5 +42,13 @@ describe('groupOrdersByColumn', () => {
     const [intake] = groupOrdersByColumn(orders, columns);
 
     expect(intake.orders.map(({ number }) => number)).toEqual([4, 2, 3, 1]);
+  });
+});
+
+describe('findDefaultTargetColumn', () => {
+  it('skips the ready column that precedes the deleted one', () => {
+    const deletedColumn = { ...columns[0], id: 'washing', system_status: 'custom', position: 3 };
+
+    expect(findDefaultTargetColumn(columns, deletedColumn).system_status).toBe('in_progress');
   });
 });

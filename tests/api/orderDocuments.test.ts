@@ -160,6 +160,24 @@ describe('a work order PDF with 60 long lines', () => {
   });
 });
 
+describe('a work order PDF with marked damage, accepted after its estimate', () => {
+  let pdf;
+  beforeAll(async () => {
+    pdf = await printDocument(buildWorkOrderDocument, {
+      ...referenceOrder,
+      created_at: '2027-01-08T09:00:00Z',
+      damage_marks: [{ body_part: 'front_left_door', kind: 'dent' }],
+    });
+  });
+
+  it.each(['№ 1 от 15 января 2027 г.', 'Принят 15.01.2027', 'Передняя левая дверь: вмятина'])(
+    'prints %s',
+    (expectedText) => {
+      expect(pdf.text).toContain(expectedText);
+    },
+  );
+});
+
 describe('the completion act PDF', () => {
   let pdf;
   beforeAll(async () => {

@@ -3,6 +3,7 @@ import {
   addLinesOperation,
   deleteLineOperation,
   incrementLineOperation,
+  roundTotalOperation,
   updateAllLinesOperation,
   updateLineOperation,
 } from '@domkrat/app/modules/orders/services/lineOperations';
@@ -16,6 +17,7 @@ import { addMilliseconds, MINUTE_MS } from '@domkrat/core/common/localTime';
 import { maxBy, omit } from 'es-toolkit';
 import fc from 'fast-check';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { createTestClientWithVehicle } from '../support/clientFixtures';
 import {
   buildGoodsLine,
   createTestOrder,
@@ -44,6 +46,7 @@ async function pullTables() {
   for (const name of [
     'organisations',
     'board_columns',
+    'clients',
     'vehicles',
     'items',
     'work_orders',
@@ -132,6 +135,53 @@ describe('the predicted result of an operation', () => {
       orderId: order.id,
       changed_fields: { discount_pct: 7 },
     });
+  });
+
+  it("equals the server's for a rounded total", async () => {
+    await expectServerResult(roundTotalOperation, {
+      orderId: order.id,
+      target_total: 550_000,
+      expected_total: 586_957,
+    });
+  });
+
+  it("equals the server's for a changed line of a rounded order", async () => {
+    await requireData(admin.post(`/orders/${order.id}/discount`, { target_total: 550_000 }));
+
+    await expectServerResult(incrementLineOperation, { ...lineKey, qty: 1 });
+  });
+
+  it.each([
+    { goods_discount_pct: 7.5 },
+    { advisor_id: mechanic.id },
+    { vehicle_id: null },
+    { damage_marks: [{ body_part: 'hood', kind: 'chip' }] },
+  ])("equals the server's for changed fields %#", async (changed_fields) => {
+    await expectServerResult(updateOrderOperation, { id: order.id, changed_fields });
+  });
+
+  it("equals the server's for a client with a standing discount", async () => {
+    const { client, vehicle } = await createTestClientWithVehicle(admin, { goods_discount_pct: 7 });
+
+    await expectServerResult(updateOrderOperation, {
+      id: order.id,
+      changed_fields: { client_id: client.id, vehicle_id: vehicle.id },
+    });
+  });
+
+  it("equals the server's for a new order with every intake field", async () => {
+    const { client } = await createTestClientWithVehicle(admin, { goods_discount_pct: 7 });
+    const id = randomUUID();
+    const fields = {
+      id,
+      client_id: client.id,
+      mechanic_id: mechanic.id,
+      promised_at: '2020-03-01T15:00:00.000Z',
+      photo_ids: [randomUUID()],
+      lines: [{ ...buildGoodsLine(item, 4.3), id: randomUUID() }],
+    };
+
+    await expectServerResult(createOrderOperation, fields, id);
   });
 
   it("equals the server's for a deleted line", async () => {

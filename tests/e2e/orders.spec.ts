@@ -13,6 +13,7 @@ import {
   tapButton,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { startTapCounter } from './support/tapCounter';
 
 test('acceptance check 1: a new client, vehicle and order give a card in intake', async ({
   organisation: { admin },
@@ -55,6 +56,7 @@ test('creates an order for a returning vehicle in 4 taps', async ({
   await requireData(admin.post('/service-packages', { name: 'ТО-1', lines }));
   const page = await openApp(admin);
   await openTab(page, 'Заказы');
+  const countTaps = await startTapCounter(page);
 
   await tapButton(page, 'Новый заказ');
   await page.locator('input:focus').fill('123');
@@ -65,6 +67,7 @@ test('creates an order for a returning vehicle in 4 taps', async ({
   await expect
     .poll(() => requireData(admin.get('/orders')))
     .toMatchObject([{ vehicle_id: vehicle.id, total: 249_950 }]);
+  expect(await countTaps()).toBe(4);
 });
 
 test('creates an order for a new client in 6 taps', async ({
@@ -76,6 +79,7 @@ test('creates an order for a new client in 6 taps', async ({
   await openTab(page, 'Заказы');
   const fillFocusedField = (label: string, text: string) =>
     getField(page, label).and(page.locator(':focus')).fill(text);
+  const countTaps = await startTapCounter(page);
 
   await tapButton(page, 'Новый заказ');
   await fillFocusedField('Госномер', 'А123ВС77');
@@ -95,6 +99,7 @@ test('creates an order for a new client in 6 taps', async ({
       vehicles: [{ plate: 'А123ВС77', make: 'Kia', model: 'Rio' }],
       work_orders: [{ total: 185_000 }],
     });
+  expect(await countTaps()).toBe(6);
 });
 
 test('acceptance check 3: adding 2 of 5 to an order leaves 3 and posts an out movement', async ({

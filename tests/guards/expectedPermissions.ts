@@ -117,6 +117,7 @@ export const EXPECTED_PERMISSIONS = {
   'GET /orders/:id': 'authenticated',
   'PATCH /orders/:id': 'orders.edit',
   'POST /orders/:id/cancel': 'orders.manage',
+  'POST /orders/:id/discount': 'orders.manage',
   'POST /orders/:id/photos': 'orders.edit',
   'DELETE /orders/:id/photos/:photo_id': 'orders.edit',
   'GET /orders/:id/history': 'authenticated',

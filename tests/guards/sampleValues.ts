@@ -8,6 +8,7 @@ const NEW_RECORD_ID = '00000000-0000-4000-8000-000000000001';
 
 /** Resources whose table is not named after them. */
 const TABLE_NAMES = {
+  advisor: 'employees',
   column: 'board_columns',
   device: 'device_sessions',
   ids: 'notifications',
@@ -15,6 +16,7 @@ const TABLE_NAMES = {
   mechanic: 'employees',
   media: 'media_files',
   order: 'work_orders',
+  original_order: 'work_orders',
   photo: 'media_files',
   previous: 'recommendations',
   source_client: 'clients',

@@ -19,7 +19,13 @@ export type AuditKind = (typeof AUDIT_KINDS)[number];
 
 /** The actions that the audit log lists. Routine actions appear only in an order's history. */
 export const AUDIT_KIND_ACTIONS: Record<AuditKind, readonly string[]> = {
-  discount: ['order.lines_discounted', 'order.lines_updated', 'order_line.updated'],
+  discount: [
+    'order.discount_changed',
+    'order.total_rounded',
+    'order.lines_discounted',
+    'order.lines_updated',
+    'order_line.updated',
+  ],
   deletion: ['order_line.deleted', 'order.cancelled', 'supplier_order.deleted', 'doc.deleted'],
   refund: ['payment.refunded', 'payment.corrected'],
   stock: [

@@ -20,6 +20,17 @@ interface MessageSubject {
   vehicle?: Pick<Vehicle, 'make' | 'model' | 'plate'> | null;
 }
 
+/** WhatsApp rejects an empty parameter, so a job without a vehicle is named by its number. */
+function formatVehicleValue({
+  order,
+  vehicle,
+}: Pick<MessageSubject, 'order' | 'vehicle'>): string | undefined {
+  if (vehicle) {
+    return compact([vehicle.make, vehicle.model, vehicle.plate]).join(' ');
+  }
+  return order?.number ? `(заказ № ${order.number})` : undefined;
+}
+
 /** `amount` is the order's amount due. */
 export function buildPlaceholderValues({
   organisation,
@@ -32,7 +43,7 @@ export function buildPlaceholderValues({
     shop: organisation.name,
     shop_phone: organisation.phone ? formatPhone(organisation.phone) : undefined,
     shop_address: organisation.address,
-    vehicle: vehicle ? compact([vehicle.make, vehicle.model, vehicle.plate]).join(' ') : undefined,
+    vehicle: formatVehicleValue({ order, vehicle }),
     order_number: order?.number?.toString(),
     amount: order && formatMoney(Math.max(0, calculateAmountDue(order))),
   };

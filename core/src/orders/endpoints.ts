@@ -11,6 +11,7 @@ import {
   incrementLineSchema,
   lineCostSchema,
   orderListQuerySchema,
+  roundTotalSchema,
   updateAllLinesSchema,
   updateLineSchema,
   updateOrderSchema,
@@ -92,6 +93,13 @@ export const orderEndpoints = {
     path: '/orders/:id',
     envelope: 'write',
     body: updateOrderSchema,
+    response: workOrderSchema,
+  },
+  roundTotal: {
+    method: 'post',
+    path: '/orders/:id/discount',
+    envelope: 'write',
+    body: roundTotalSchema,
     response: workOrderSchema,
   },
   cancelOrder: {

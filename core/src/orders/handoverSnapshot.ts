@@ -1,10 +1,34 @@
 import { z } from 'zod';
-import { vehicleSchema } from '../clients/schemas';
+import { clientSchema, vehicleSchema } from '../clients/schemas';
+import { ROLES } from '../employees/permissions';
 import { organisationSchema } from '../organisations/schemas';
+import { damageMarkSchema } from './damageMarks';
+
+const signerSchema = z.object({ name: z.string(), role: z.enum(ROLES) });
+export type Signer = z.output<typeof signerSchema>;
+
+/** The printed values of the order itself that can still change after its handover. */
+const printedTermsSchema = z.object({
+  complaint: z.string(),
+  visible_damage: z.string(),
+  damage_marks: z.array(damageMarkSchema),
+  mileage: z.number().nullable(),
+  promised_at: z.string().nullable(),
+  photo_count: z.number(),
+  paid: z.number(),
+  returned_amount: z.number(),
+  amount_due: z.number(),
+  instalments: z.array(z.object({ amount: z.number(), due_date: z.string() })),
+  /** By the id of a service line. */
+  mechanic_names: z.record(z.string(), z.string()),
+  advisor: signerSchema.nullable(),
+  signer: signerSchema.nullable(),
+});
+export type PrintedTerms = z.output<typeof printedTermsSchema>;
 
 /**
- * The values that the documents of a closed order print. A person's phone and address are omitted,
- * because every employee receives the snapshot. Parsing whole rows with it drops their other fields.
+ * The values that the documents of a closed order print. Parsing whole rows with it drops their
+ * other fields. The client's phone and address are omitted without `clients.view_contacts`.
  */
 export const handoverSnapshotSchema = z
   .object({
@@ -19,12 +43,18 @@ export const handoverSnapshotSchema = z
       vat_rate: true,
       warranty_text: true,
     }),
-    client: z.object({ name: z.string() }).nullable(),
+    client: clientSchema
+      .pick({ kind: true, tax_id: true, kpp: true, phone: true, address: true })
+      .partial()
+      .extend({ name: z.string() })
+      .nullable(),
     vehicle: vehicleSchema
       .pick({ plate: true, plate_format: true, make: true, model: true, year: true, vin: true })
       .nullable(),
     /** The employee who signs the completion act. */
     handed_over_by: z.string(),
+    /** Omitted for an order that release 1.0.0 closed. */
+    terms: printedTermsSchema.optional(),
   })
   .meta({ id: 'HandoverSnapshot' });
 export type HandoverSnapshot = z.output<typeof handoverSnapshotSchema>;

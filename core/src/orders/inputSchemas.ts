@@ -13,6 +13,7 @@ import {
   unitSchema,
 } from '../common/fieldSchemas';
 import { exemptionReasonSchema, markingCodesSchema } from '../marking/schemas';
+import { BODY_PARTS, DAMAGE_KINDS, damageMarkSchema } from './damageMarks';
 import { LINE_KINDS, ORDER_STATUSES } from './schemas';
 
 export const MAX_LINE_COUNT = 200;
@@ -90,6 +91,7 @@ export const orderFieldsSchema = z.object({
   notes: notesSchema,
   complaint: notesSchema,
   visible_damage: notesSchema,
+  damage_marks: z.array(damageMarkSchema).max(BODY_PARTS.length * DAMAGE_KINDS.length),
   mileage: mileageSchema.nullable(),
   promised_at: instantSchema.nullable(),
 });
@@ -99,6 +101,11 @@ export const createOrderSchema = orderFieldsSchema.partial().extend({
   client_id: idSchema,
   vehicle_id: idSchema.nullish(),
   status: z.enum(['draft', 'open']).optional(),
+  mechanic_id: idSchema.nullish(),
+  /** Makes it a warranty order. */
+  original_order_id: idSchema.nullish(),
+  is_mechanic_fault: z.boolean().optional(),
+  photo_ids: z.array(idSchema).optional(),
   lines: z.array(newLineSchema).optional(),
   ...editTimeShape,
 });
@@ -106,12 +113,44 @@ export type CreateOrderInput = z.output<typeof createOrderSchema>;
 
 export const updateOrderSchema = z.object({
   changed_fields: orderFieldsSchema
-    .extend({ column_id: idSchema, client_id: idSchema, vehicle_id: idSchema })
+    .extend({
+      column_id: idSchema,
+      client_id: idSchema,
+      vehicle_id: idSchema.nullable(),
+      advisor_id: idSchema,
+      is_mechanic_fault: z.boolean(),
+      service_discount_pct: percentSchema,
+      goods_discount_pct: percentSchema,
+    })
     .partial()
     .strict(),
   ...patchShape,
 });
 export type UpdateOrderInput = z.output<typeof updateOrderSchema>;
+
+/** Changing one of these needs `orders.manage`. */
+export const MANAGED_ORDER_FIELDS = [
+  'advisor_id',
+  'is_mechanic_fault',
+  'service_discount_pct',
+  'goods_discount_pct',
+] as const;
+
+/** These cannot change after the handover or the cancellation. */
+export const LOCKED_ORDER_FIELDS = [
+  'column_id',
+  'client_id',
+  'vehicle_id',
+  ...MANAGED_ORDER_FIELDS,
+] as const;
+
+export const roundTotalSchema = z.object({
+  target_total: amountSchema,
+  /** The unrounded total that the employee saw. The request is refused if it has changed. */
+  expected_total: amountSchema.optional(),
+  ...editTimeShape,
+});
+export type RoundTotalInput = z.output<typeof roundTotalSchema>;
 
 export const addOrderPhotosSchema = z.object({
   photo_ids: z.array(idSchema).min(1),

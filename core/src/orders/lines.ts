@@ -3,7 +3,7 @@ import { sumQuantities, type Unit } from '../common/quantity';
 import { calculateUncodedQty } from '../marking/lineMarking';
 import type { LineFields, NewLine } from './inputSchemas';
 import type { OrderLine } from './schemas';
-import { calculateLineTotal } from './totals';
+import { calculateLineTotal, type PricedLine } from './totals';
 
 /** The item or the service from which a line is added. */
 export interface LineSource {
@@ -46,7 +46,18 @@ export function buildLine(
   };
 }
 
-/** Recalculates the total. The price of a client's own part stays 0. */
+export function hasSamePricing(first: Partial<PricedLine>, second: PricedLine): boolean {
+  return (
+    first.qty === second.qty &&
+    first.price === second.price &&
+    first.discount_pct === second.discount_pct
+  );
+}
+
+/**
+ * Recalculates the total. A new quantity, price or percentage clears `discount_amount`. The price
+ * of a client's own part stays 0.
+ */
 export function applyLineChanges<Line extends OrderLine>(
   line: Line,
   changes: Partial<LineFields>,
@@ -54,6 +65,9 @@ export function applyLineChanges<Line extends OrderLine>(
   const price = line.is_client_part ? 0 : (changes.price ?? line.price);
   const changedLine = { ...line, ...changes, price };
 
+  if (!hasSamePricing(line, changedLine)) {
+    changedLine.discount_amount = 0;
+  }
   return { ...changedLine, total: calculateLineTotal(changedLine) };
 }
 

@@ -87,6 +87,8 @@ export const workOrderSchema = z
     is_mechanic_fault: z.boolean(),
     /** The employee who took the vehicle in. */
     advisor_id: z.string().nullable(),
+    /** The default mechanic of the lines that the app adds. Pay follows the lines. */
+    mechanic_id: z.string().nullable(),
     created_by: z.string(),
     created_at: z.string(),
     /** When the order became `open`. */
@@ -108,6 +110,7 @@ const orderLineSummarySchema = orderLineSchema.pick({
   service_id: true,
   name: true,
   unit: true,
+  qty: true,
   price: true,
 });
 export type OrderLineSummary = z.output<typeof orderLineSummarySchema>;

@@ -21,6 +21,7 @@ import { scheduleExpenses } from './expenses';
 import { scheduleDailyOrders, scheduleSpecialOrders } from './history';
 import { scheduleDocs } from './knowledge';
 import { scheduleAutomaticMessages, setAutomaticMessages } from './messages';
+import { scheduleOrderVariants } from './orderVariants';
 import { schedulePayroll, setServiceRates } from './payroll';
 import { scheduleReviews } from './reviews';
 import { scheduleClosedShifts } from './shifts';
@@ -90,6 +91,7 @@ function scheduleEvents(shop: DemoShop, createdAt: Date): void {
   scheduleAutomaticMessages(shop);
   scheduleCalls(shop, todayOrders);
   scheduleDocs(shop);
+  scheduleOrderVariants(shop, dailyOrders, todayOrders);
   scheduleClosedShifts(shop);
   scheduleWrite(shop, shop.now, 'director', (context) =>
     markNotificationsRead(context, addWorkingHours(shop.now, -6)),

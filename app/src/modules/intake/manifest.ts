@@ -1,11 +1,13 @@
 import type { ModuleManifest } from '../../manifest/moduleManifest';
 import { NewOrderScreen } from './screens/NewOrderScreen';
+import { NewWarrantyOrderScreen } from './screens/NewWarrantyOrderScreen';
 import { OrderIntakeScreen } from './screens/OrderIntakeScreen';
 import { OrderVehicleScreen } from './screens/OrderVehicleScreen';
 
 declare module '../../navigation/routeParams' {
   interface RouteParams {
     NewOrder: { clientId?: string; vehicleId?: string } | undefined;
+    NewWarrantyOrder: { orderId: string };
     OrderIntake: { orderId: string };
     OrderVehicle: { orderId: string };
   }
@@ -14,6 +16,12 @@ declare module '../../navigation/routeParams' {
 export const intakeManifest = {
   screens: [
     { name: 'NewOrder', component: NewOrderScreen, path: 'new-order', permission: 'orders.edit' },
+    {
+      name: 'NewWarrantyOrder',
+      component: NewWarrantyOrderScreen,
+      path: 'order/:orderId/warranty',
+      permission: 'orders.manage',
+    },
     {
       name: 'OrderIntake',
       component: OrderIntakeScreen,

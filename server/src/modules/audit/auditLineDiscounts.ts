@@ -1,10 +1,17 @@
+import { hasOwnDiscount, type Discounts } from '@domkrat/core/orders/discounts';
 import type { OrderLine } from '@domkrat/core/orders/schemas';
 import { pick } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
 
-/** Audits the discounts that new lines already have. All of `lines` belong to one order. */
-export function auditLineDiscounts(context: TenantWriteContext, lines: readonly OrderLine[]): void {
-  const discountedLines = lines.filter((line) => line.discount_pct > 0);
+/** Audits the discounts of an order's new `lines`, except those that come from the order. */
+export function auditLineDiscounts(
+  context: TenantWriteContext,
+  order: Discounts,
+  lines: readonly OrderLine[],
+): void {
+  const discountedLines = lines.filter(
+    (line) => line.discount_pct > 0 && hasOwnDiscount(line, order),
+  );
   const orderId = discountedLines[0]?.order_id;
 
   if (orderId) {

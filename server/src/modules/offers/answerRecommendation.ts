@@ -1,4 +1,5 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { fillLineDiscount } from '@domkrat/core/orders/discounts';
 import {
   calculateOfferTotal,
   type Answer,
@@ -43,7 +44,9 @@ async function addApprovedLine(
   const author = await findRowById(context, employees, created_by);
   const mechanic_id = selectAssigneeId(author, previousLines);
 
-  const lines = await buildCostedLines(context, order.id, [{ ...offer, id, mechanic_id }]);
+  const lines = await buildCostedLines(context, order.id, [
+    fillLineDiscount({ ...offer, id, mechanic_id }, order),
+  ]);
   await insertLines(context, lines);
   await propagateLineChange(context, order, {
     previousLines,
@@ -92,10 +95,14 @@ export async function answerRecommendation(
   auditRecommendation(context, answer, { ...recommendation, offer }, details);
 
   const mechanicIds = compact(lines.map((line) => line.mechanic_id));
-  await notifyEmployees(context, [recommendation.created_by, order.created_by, ...mechanicIds], {
-    kind: 'recommendation_answered',
-    title: `${NOTIFICATION_TITLES[answer]}: заказ № ${order.number}`,
-    body: formatNotificationBody(offer, recommendation.offer),
-    screen_path: `order/${order.id}`,
-  });
+  await notifyEmployees(
+    context,
+    [recommendation.created_by, order.advisor_id ?? order.created_by, ...mechanicIds],
+    {
+      kind: 'recommendation_answered',
+      title: `${NOTIFICATION_TITLES[answer]}: заказ № ${order.number}`,
+      body: formatNotificationBody(offer, recommendation.offer),
+      screen_path: `order/${order.id}`,
+    },
+  );
 }

@@ -2,6 +2,7 @@ import type { Offer } from '@domkrat/core/recommendations/schemas';
 import { isEqual, pick } from 'es-toolkit';
 import type { WriteContext } from '../../context';
 import { buildNewLines } from '../orders/newLines';
+import { getOrderRow } from '../orders/queries';
 
 const PRICING_FIELDS = ['price', 'item_id', 'service_id'] as const;
 
@@ -16,6 +17,6 @@ export async function assertOfferPermitted(
     previousOffer && isEqual(pick(offer, PRICING_FIELDS), pick(previousOffer, PRICING_FIELDS));
 
   if (!isPricingUnchanged) {
-    await buildNewLines(context, orderId, [offer]);
+    await buildNewLines(context, await getOrderRow(context, orderId), [offer]);
   }
 }

@@ -4,13 +4,11 @@ import { matchRow } from '../../database/conditions';
 import { insertRows } from '../../database/insertRows';
 import { orderLines, type CostedLine, type OrderLineRow } from '../../database/schema/orders';
 import { updateRows } from '../../writes/patchRows';
-import { auditLineDiscounts } from '../audit/auditLineDiscounts';
 
 type LineChanges = Partial<Omit<OrderLineRow, 'org_id' | 'id' | 'order_id' | 'sequence'>>;
 
 export async function insertLines(context: TenantWriteContext, lines: CostedLine[]): Promise<void> {
   await insertRows(context, orderLines, lines);
-  auditLineDiscounts(context, lines);
 }
 
 export async function saveLineChanges(

@@ -1,6 +1,7 @@
 import type { AddLinesInput } from '@domkrat/core/orders/inputSchemas';
 import { pick } from 'es-toolkit';
 import type { WriteContext } from '../../context';
+import { auditLineDiscounts } from '../audit/auditLineDiscounts';
 import { insertLines } from '../orderLines/lineWrites';
 import { buildNewLines } from './newLines';
 import { assertLineCount, assertOrderUnfinished } from './orderChecks';
@@ -17,13 +18,14 @@ export async function addLines(
   assertOrderUnfinished(order);
   assertLineCount(previousLines.length + input.lines.length);
 
-  const lines = await buildNewLines(context, orderId, input.lines);
+  const lines = await buildNewLines(context, order, input.lines);
   context.auditEvents.push({
     action: 'order.lines_added',
     entity_id: orderId,
     order_id: orderId,
     details: { lines: lines.map((line) => pick(line, ['name', 'qty', 'unit', 'total'])) },
   });
+  auditLineDiscounts(context, order, lines);
   await insertLines(context, lines);
 
   const nextLines = [...previousLines, ...lines];

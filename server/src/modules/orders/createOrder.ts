@@ -1,15 +1,41 @@
 import { randomUUID } from 'node:crypto';
+import { buildAcceptance } from '@domkrat/core/orders/acceptance';
+import { getNewOrderPricing } from '@domkrat/core/orders/discounts';
 import type { CreateOrderInput } from '@domkrat/core/orders/inputSchemas';
 import { calculateOrderTotal } from '@domkrat/core/orders/totals';
-import type { WriteContext } from '../../context';
+import { assertPermission, type WriteContext } from '../../context';
+import { ConflictError } from '../../errors';
 import { resolveEditTime } from '../../writes/mergePatch';
+import { auditLineDiscounts } from '../audit/auditLineDiscounts';
 import { getSystemColumnId } from '../board/queries';
 import { getClient } from '../clients/queries';
 import { insertLines } from '../orderLines/lineWrites';
 import { buildNewLines } from './newLines';
-import { assertLineCount, assertOrderTotal, assertClientOwnsVehicle } from './orderChecks';
-import { copyMileageToVehicle, postLineChange } from './orderEffects';
+import {
+  assertClientOwnsVehicle,
+  assertLineCount,
+  assertOrderTotal,
+  assertPromisedAfter,
+} from './orderChecks';
+import { postLineChange } from './orderEffects';
+import { addOrderPhotos } from './orderPhotos';
 import { insertOrder } from './orderWrites';
+import { propagateMileage } from './propagateMileage';
+import { getOrderRow } from './queries';
+
+/** Checks that the work of `originalOrderId` can be redone, and notes it in that order's history. */
+async function recordWarrantyClaim(context: WriteContext, originalOrderId: string): Promise<void> {
+  assertPermission(context, 'orders.manage');
+
+  const { id, status } = await getOrderRow(context, originalOrderId);
+  if (status !== 'closed') {
+    throw new ConflictError(
+      'original_order_not_closed',
+      `original_order_id ${id} has status ${status}, expected closed`,
+    );
+  }
+  context.auditEvents.push({ action: 'order.warranty_claimed', entity_id: id, order_id: id });
+}
 
 /** Creates an order in the intake column, or a draft that is off the board and moves no stock. */
 export async function createOrder(context: WriteContext, input: CreateOrderInput): Promise<string> {
@@ -19,30 +45,40 @@ export async function createOrder(context: WriteContext, input: CreateOrderInput
     vehicle_id = null,
     mileage = null,
     lines: lineInputs = [],
+    photo_ids: photoIds = [],
     edited_at: editedAt,
     ...fields
   } = input;
+  const createdAt = resolveEditTime(context, editedAt);
 
   assertLineCount(lineInputs.length);
+  assertPromisedAfter(fields.promised_at, createdAt);
   const client = await getClient(context, fields.client_id);
   await assertClientOwnsVehicle(context, client, vehicle_id);
-  const lines = await buildNewLines(context, id, lineInputs);
+  if (fields.original_order_id) {
+    await recordWarrantyClaim(context, fields.original_order_id);
+  }
+
+  const pricing = getNewOrderPricing(client, fields.original_order_id);
+  const lines = await buildNewLines(context, { id, ...pricing }, lineInputs);
   const total = calculateOrderTotal(lines);
   assertOrderTotal(total);
 
-  const createdAt = resolveEditTime(context, editedAt);
+  const reading = { vehicle_id, mileage, previous_mileage: null };
   const order = {
     ...fields,
+    ...pricing,
+    ...(status === 'open' && buildAcceptance(fields, context.employee.id, createdAt)),
     id,
     status,
     total,
     vehicle_id,
     mileage,
+    previous_mileage: await propagateMileage(context, { before: null, after: reading }, editedAt),
+    is_mechanic_fault: pricing.kind === 'warranty' && fields.is_mechanic_fault === true,
     column_id: status === 'open' ? await getSystemColumnId(context, 'intake') : null,
     created_by: context.employee.id,
     created_at: createdAt,
-    accepted_at: status === 'open' ? createdAt : null,
-    advisor_id: status === 'open' ? context.employee.id : null,
   };
   const number = await insertOrder(context, order);
   context.auditEvents.push({
@@ -51,12 +87,20 @@ export async function createOrder(context: WriteContext, input: CreateOrderInput
     order_id: id,
     details: { number, status, total, line_names: lines.map((line) => line.name) },
   });
+  auditLineDiscounts(context, order, lines);
   await insertLines(context, lines);
 
   if (status === 'open') {
-    const change = { previousLines: [], nextLines: lines, editedAt };
+    const change = {
+      previousLines: [],
+      nextLines: lines,
+      editedAt,
+      assigneeId: fields.mechanic_id,
+    };
     await postLineChange(context, { ...order, number }, change);
   }
-  await copyMileageToVehicle(context, order, editedAt);
+  if (photoIds.length > 0) {
+    await addOrderPhotos(context, id, photoIds);
+  }
   return id;
 }

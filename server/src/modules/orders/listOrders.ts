@@ -30,7 +30,7 @@ const summaryColumns = {
   lines: sql<OrderSummary['lines']>`(
     select coalesce(json_agg(line order by line.sequence), '[]')
     from (
-      select sequence, kind, item_id, service_id, name, unit, price
+      select sequence, kind, item_id, service_id, name, unit, qty, price
       from order_lines
       where order_lines.org_id = work_orders.org_id and order_id = work_orders.id
     ) line

@@ -1,4 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import {
+  fillLineDiscount,
+  hasOwnDiscount,
+  type OrderPricing,
+} from '@domkrat/core/orders/discounts';
 import type { NewLine } from '@domkrat/core/orders/inputSchemas';
 import { estimateLineCost, type LineCost } from '@domkrat/core/orders/lineCosts';
 import { buildLine, type LineSource } from '@domkrat/core/orders/lines';
@@ -46,16 +51,19 @@ export async function buildCostedLines(
   });
 }
 
-/** `buildCostedLines` with a check of the employee's permissions. */
+/** `buildCostedLines` with the order's discount and a check of the employee's permissions. */
 export async function buildNewLines(
   context: WriteContext,
-  orderId: string,
+  order: OrderPricing & { id: string },
   inputs: NewLine[],
 ): Promise<CostedLine[]> {
-  const lines = await buildCostedLines(context, orderId, inputs);
+  const discountedInputs = inputs.map((input) => fillLineDiscount(input, order));
+  const lines = await buildCostedLines(context, order.id, discountedInputs);
 
   for (const line of lines) {
-    await assertLinePermitted(context, line);
+    // The order's own percentage needs no permission.
+    const discount_pct = hasOwnDiscount(line, order) ? line.discount_pct : 0;
+    await assertLinePermitted(context, { ...line, discount_pct });
   }
   await acceptNewLineMarking(context, lines, inputs);
   return lines;

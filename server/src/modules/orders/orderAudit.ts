@@ -1,5 +1,5 @@
 import type { Patch } from '@domkrat/core/api/envelope';
-import { pick } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
 import type { FieldEdits } from '../../database/columns';
 import type { AuditEvent } from '../../database/schema/audit';
@@ -35,7 +35,7 @@ export function auditFieldChanges<Row extends Record<string, unknown>>(
   fields: readonly (keyof Row)[],
   { before, after }: { before: Row; after: Row },
 ): void {
-  const changedFields = fields.filter((field) => before[field] !== after[field]);
+  const changedFields = fields.filter((field) => !isEqual(before[field], after[field]));
 
   if (changedFields.length > 0) {
     const values = { before: pick(before, changedFields), after: pick(after, changedFields) };

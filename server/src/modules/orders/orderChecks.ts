@@ -1,4 +1,5 @@
 import { MAX_AMOUNT } from '@domkrat/core/common/money';
+import { isPromisedBefore } from '@domkrat/core/orders/acceptance';
 import { MAX_LINE_COUNT } from '@domkrat/core/orders/inputSchemas';
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import type { TenantContext } from '../../context';
@@ -12,6 +13,18 @@ export function assertOrderUnfinished(order: WorkOrderRow): void {
     throw new ConflictError(
       order.status === 'closed' ? 'order_closed' : 'order_cancelled',
       `Order ${order.id} has status ${order.status}`,
+    );
+  }
+}
+
+export function assertPromisedAfter(
+  promisedAt: string | null | undefined,
+  intakeTime: string,
+): void {
+  if (isPromisedBefore(promisedAt, intakeTime)) {
+    throw new ValidationError(
+      'promised_before_intake',
+      `promised_at ${String(promisedAt)} is before the intake time ${intakeTime}`,
     );
   }
 }

@@ -1,3 +1,4 @@
+import type { HandoverSnapshot } from '@domkrat/core/orders/handoverSnapshot';
 import { LINE_COST_FIELDS } from '@domkrat/core/orders/lineCosts';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { calculateAmountDue } from '@domkrat/core/orders/totals';
@@ -49,12 +50,22 @@ function normalizeInstant(text: string): string {
   return new Date(text).toISOString();
 }
 
+function getVisibleSnapshot(
+  context: EmployeeContext,
+  snapshot: HandoverSnapshot | null,
+): HandoverSnapshot | null {
+  return snapshot?.client && !context.permissions.has('clients.view_contacts')
+    ? { ...snapshot, client: omit(snapshot.client, ['phone', 'address']) }
+    : snapshot;
+}
+
 function buildDetail(context: EmployeeContext, row: Omit<WorkOrder, 'amount_due'>): WorkOrder {
   const canViewCost = context.permissions.has('cost.view');
 
   return {
     ...row,
     amount_due: calculateAmountDue(row),
+    handover_snapshot: getVisibleSnapshot(context, row.handover_snapshot),
     lines: canViewCost ? row.lines : row.lines.map((line) => omit(line, LINE_COST_FIELDS)),
     payments: row.payments.map((payment) => ({
       ...payment,

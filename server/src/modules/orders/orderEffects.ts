@@ -1,16 +1,14 @@
 import { calculateStockChanges } from '@domkrat/core/orders/lines';
+import { listOrderMechanicIds } from '@domkrat/core/orders/listOrderMechanicIds';
 import { isOrderActive } from '@domkrat/core/orders/orderStatus';
 import { calculateOrderTotal } from '@domkrat/core/orders/totals';
-import { compact, difference } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
 import type { CostedLine, WorkOrderRow } from '../../database/schema/orders';
 import { resolveEditTime } from '../../writes/mergePatch';
-import { getVehicle } from '../clients/queries';
-import { updateVehicle } from '../clients/vehicleWrites';
-import { notifyEmployees } from '../notifications/notifyEmployees';
 import { refreshLineCosts } from '../orderLines/refreshLineCosts';
 import { revalueShortfalls } from '../stock/lots/changeCosts';
 import { recordStockMovements } from '../stock/recordStockMovements';
+import { notifyAssignedMechanics } from './notifyAssignedMechanics';
 import { reconcileOrderBalance } from './orderBalance';
 import { assertOrderTotal } from './orderChecks';
 import { saveOrderChanges } from './orderWrites';
@@ -20,6 +18,8 @@ interface LineChange {
   previousLines: CostedLine[];
   nextLines: CostedLine[];
   editedAt?: string;
+  /** The mechanic whom the edit assigns to the whole order. */
+  assigneeId?: string | null;
 }
 
 type OrderKey = Pick<WorkOrderRow, 'id' | 'number' | 'vehicle_id'>;
@@ -67,31 +67,6 @@ async function refreshEditedCosts(
   }
 }
 
-/** A mechanic is notified about their first line in the order, unless they assigned it. */
-async function notifyAssignedMechanics(
-  context: TenantWriteContext,
-  order: OrderKey,
-  { previousLines, nextLines }: LineChange,
-): Promise<void> {
-  const mechanicIds = difference(
-    compact(nextLines.map((line) => line.mechanic_id)),
-    compact([...previousLines.map((line) => line.mechanic_id), context.employee?.id]),
-  );
-  if (mechanicIds.length === 0) {
-    return;
-  }
-
-  const vehicle = order.vehicle_id ? await getVehicle(context, order.vehicle_id) : undefined;
-  await notifyEmployees(context, mechanicIds, {
-    kind: 'order_assigned',
-    title: `Вам назначен заказ № ${order.number}`,
-    body: vehicle
-      ? compact([vehicle.make, vehicle.model, vehicle.plate]).join(' ')
-      : 'Без автомобиля',
-    screen_path: `order/${order.id}`,
-  });
-}
-
 /** Moves stock and notifies mechanics, for lines that enter or leave an active order. */
 export async function postLineChange(
   context: TenantWriteContext,
@@ -99,7 +74,10 @@ export async function postLineChange(
   change: LineChange,
 ): Promise<void> {
   await postStockChanges(context, order.id, change);
-  await notifyAssignedMechanics(context, order, change);
+  await notifyAssignedMechanics(context, order, {
+    previousIds: listOrderMechanicIds({ lines: change.previousLines }),
+    nextIds: listOrderMechanicIds({ lines: change.nextLines, mechanic_id: change.assigneeId }),
+  });
 }
 
 /** Updates all that depends on an order's lines: the total, points, plan, stock and mechanics. */
@@ -119,14 +97,4 @@ export async function propagateLineChange(
     await postLineChange(context, order, change);
   }
   await refreshEditedCosts(context, order, change);
-}
-
-export async function copyMileageToVehicle(
-  context: TenantWriteContext,
-  { vehicle_id, mileage }: Pick<WorkOrderRow, 'vehicle_id' | 'mileage'>,
-  editedAt: string | undefined,
-): Promise<void> {
-  if (vehicle_id && mileage !== null) {
-    await updateVehicle(context, vehicle_id, { changed_fields: { mileage }, edited_at: editedAt });
-  }
 }

@@ -9,6 +9,7 @@ import { listOrders } from './listOrders';
 import { moveOrdersAndDeleteColumn } from './moveOrdersAndDeleteColumn';
 import { getOrderDetail } from './orderDetails';
 import { addOrderPhotos, removeOrderPhoto } from './orderPhotos';
+import { roundOrderTotal } from './roundOrderTotal';
 import { updateOrder } from './updateOrder';
 
 export const orderRoutes = [
@@ -39,6 +40,14 @@ export const orderRoutes = [
     summary: 'Change an order, move it to a column or open an estimate',
     permission: 'orders.edit',
     write: (context, { params, body }) => updateOrder(context, params.id, body),
+    read: getOrderDetail,
+  }),
+
+  defineWriteRoute({
+    ...orderEndpoints.roundTotal,
+    summary: 'Lower the total of an order to a target by a discount on its lines',
+    permission: 'orders.manage',
+    write: (context, { params, body }) => roundOrderTotal(context, params.id, body),
     read: getOrderDetail,
   }),
 

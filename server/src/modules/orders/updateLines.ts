@@ -1,5 +1,6 @@
 import { positiveQtySchema } from '@domkrat/core/common/fieldSchemas';
 import { sumQuantities } from '@domkrat/core/common/quantity';
+import { buildEqualDiscounts } from '@domkrat/core/orders/discounts';
 import {
   lineFieldsSchema,
   type IncrementLineInput,
@@ -17,7 +18,9 @@ import { assertLineDeleted } from './deleteLine';
 import { assertLinePermitted } from './linePermissions';
 import { auditFieldChanges, mergeOrderPatch } from './orderAudit';
 import { assertOrderUnfinished } from './orderChecks';
+import { assertDiscountChangeable, warnAboutClearedRounding } from './orderDiscounts';
 import { propagateLineChange } from './orderEffects';
+import { saveOrderChanges } from './orderWrites';
 import { getOrderRow, listOrderLineRows } from './queries';
 
 const AUDITED_FIELDS = lineFieldsSchema.keyof().options;
@@ -37,6 +40,7 @@ async function saveLinePatch(
     ...changes,
     price: nextLine.price,
     total: nextLine.total,
+    discount_amount: nextLine.discount_amount,
   });
   return nextLine;
 }
@@ -64,6 +68,7 @@ export async function updateLine(
     return orderId;
   }
 
+  assertDiscountChangeable(order, patch.changed_fields.discount_pct);
   const after = await saveLinePatch(context, before, patch);
   const event = {
     action: 'order_line.updated',
@@ -77,6 +82,7 @@ export async function updateLine(
   }
 
   const nextLines = previousLines.map((line) => (line === before ? after : line));
+  warnAboutClearedRounding(context, previousLines, nextLines);
   await propagateLineChange(context, order, {
     previousLines,
     nextLines,
@@ -103,7 +109,7 @@ export async function incrementLine(
   return updateLine(context, orderId, lineId, { changed_fields: { qty }, edited_at: editedAt });
 }
 
-/** Sets one discount or mechanic on every line except the client's own parts. */
+/** Sets one discount or mechanic on the order and on every line except the client's own parts. */
 export async function updateAllLines(
   context: WriteContext,
   orderId: string,
@@ -112,6 +118,19 @@ export async function updateAllLines(
   const order = await getOrderRow(context, orderId);
   const previousLines = await listOrderLineRows(context, orderId);
   assertOrderUnfinished(order);
+
+  const { discount_pct, ...assignment } = patch.changed_fields;
+  assertDiscountChangeable(order, discount_pct);
+  if (discount_pct !== undefined) {
+    assertPermission(context, 'orders.manage');
+  }
+
+  const changed_fields = {
+    ...assignment,
+    ...(discount_pct !== undefined && buildEqualDiscounts(discount_pct)),
+  };
+  const orderChanges = mergeOrderPatch(context, 'work_orders', order, { ...patch, changed_fields });
+  await saveOrderChanges(context, orderId, orderChanges);
 
   const nextLines: OrderLineRow[] = [];
   for (const line of previousLines) {
@@ -124,9 +143,11 @@ export async function updateAllLines(
     details: patch.changed_fields,
   });
 
+  warnAboutClearedRounding(context, previousLines, nextLines);
   await propagateLineChange(context, order, {
     previousLines,
     nextLines,
+    assigneeId: orderChanges.mechanic_id,
     editedAt: patch.edited_at,
   });
   return orderId;

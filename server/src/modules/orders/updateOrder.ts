@@ -1,8 +1,18 @@
 import { getOrderStatusForColumn } from '@domkrat/core/board/columnStatus';
-import type { UpdateOrderInput } from '@domkrat/core/orders/inputSchemas';
-import { isOrderActive, isOrderFinished } from '@domkrat/core/orders/orderStatus';
+import { buildAcceptance, getIntakeTime } from '@domkrat/core/orders/acceptance';
+import {
+  DISCOUNT_FIELDS,
+  getDiscountsForClient,
+  type Discounts,
+} from '@domkrat/core/orders/discounts';
+import {
+  LOCKED_ORDER_FIELDS,
+  MANAGED_ORDER_FIELDS,
+  type UpdateOrderInput,
+} from '@domkrat/core/orders/inputSchemas';
+import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import { and, eq } from 'drizzle-orm';
-import type { WriteContext } from '../../context';
+import { assertPermission, type WriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { requireClientId } from '../../database/requireClientId';
 import type { BoardColumnRow } from '../../database/schema/board';
@@ -15,9 +25,11 @@ import { getClient } from '../clients/queries';
 import { copyVehicleToRecommendations } from '../recommendations/recommendationWrites';
 import { copyOwnerToBookings } from '../schedule/bookingWrites';
 import { auditFieldChanges, mergeOrderPatch } from './orderAudit';
-import { assertOrderUnfinished, assertClientOwnsVehicle } from './orderChecks';
-import { copyMileageToVehicle, postLineChange } from './orderEffects';
+import { assertClientOwnsVehicle, assertOrderUnfinished, assertPromisedAfter } from './orderChecks';
+import { assertDiscountChangeable, propagateOrderDiscounts } from './orderDiscounts';
+import { postLineChange } from './orderEffects';
 import { saveOrderChanges } from './orderWrites';
+import { propagateMileage } from './propagateMileage';
 import { getOrderRow, listOrderLineRows } from './queries';
 
 const AUDITED_FIELDS = [
@@ -27,7 +39,10 @@ const AUDITED_FIELDS = [
   'mileage',
   'promised_at',
   'visible_damage',
+  'damage_marks',
   'notes',
+  'advisor_id',
+  'is_mechanic_fault',
 ] as const;
 
 async function getTargetColumn(context: WriteContext, columnId: string): Promise<BoardColumnRow> {
@@ -56,62 +71,106 @@ async function assertClientChangeable(context: WriteContext, order: WorkOrderRow
   }
 }
 
+function assertPatchAllowed(
+  context: WriteContext,
+  order: WorkOrderRow,
+  fields: UpdateOrderInput['changed_fields'],
+): void {
+  if (MANAGED_ORDER_FIELDS.some((field) => fields[field] !== undefined)) {
+    assertPermission(context, 'orders.manage');
+  }
+  if (LOCKED_ORDER_FIELDS.some((field) => fields[field] !== undefined)) {
+    assertOrderUnfinished(order);
+  }
+  DISCOUNT_FIELDS.forEach((field) => assertDiscountChangeable(order, fields[field]));
+  assertPromisedAfter(fields.promised_at, getIntakeTime(order));
+}
+
+/** Checks a new client or vehicle, and returns the discounts that the order has with them. */
+async function resolveOwnerChange(
+  context: WriteContext,
+  order: WorkOrderRow,
+  nextOrder: WorkOrderRow,
+): Promise<Discounts> {
+  if (nextOrder.client_id !== order.client_id) {
+    await assertClientChangeable(context, order);
+  }
+
+  const previousClient = await getClient(context, requireClientId(order));
+  const client = await getClient(context, requireClientId(nextOrder));
+  await assertClientOwnsVehicle(context, client, nextOrder.vehicle_id);
+
+  return getDiscountsForClient(nextOrder, previousClient, client);
+}
+
+function auditOrderUpdate(
+  context: WriteContext,
+  rows: { before: WorkOrderRow; after: WorkOrderRow },
+  column: BoardColumnRow | undefined,
+): void {
+  const { id, status, column_id } = rows.before;
+  const event = { entity_id: id, order_id: id };
+
+  auditFieldChanges(context, { ...event, action: 'order.updated' }, AUDITED_FIELDS, rows);
+  auditFieldChanges(context, { ...event, action: 'order.discount_changed' }, DISCOUNT_FIELDS, rows);
+  if (column && column.id !== column_id) {
+    const action = status === 'draft' ? 'order.opened' : 'order.moved';
+    context.auditEvents.push({ ...event, action, details: { column_title: column.title } });
+  }
+}
+
 /** Merges `patch` per field. A `column_id` moves the order, and opens it if it is a draft. */
 export async function updateOrder(
   context: WriteContext,
   id: string,
   patch: UpdateOrderInput,
 ): Promise<string> {
-  const order = await getOrderRow(context, id);
-  const { column_id, client_id, vehicle_id } = patch.changed_fields;
-  if (column_id || client_id || vehicle_id) {
-    assertOrderUnfinished(order);
-  }
+  const before = await getOrderRow(context, id);
+  assertPatchAllowed(context, before, patch.changed_fields);
 
-  const changes = mergeOrderPatch(context, 'work_orders', order, patch);
+  const changes: Partial<WorkOrderRow> = mergeOrderPatch(context, 'work_orders', before, patch);
   const column = changes.column_id ? await getTargetColumn(context, changes.column_id) : undefined;
-  const status = column ? getOrderStatusForColumn(column.system_status) : order.status;
-  const nextOrder = { ...order, ...changes, status };
+  const isOpened = before.status === 'draft' && column !== undefined;
+  const merged = { ...before, ...changes };
+  const isOwnerChanged =
+    merged.client_id !== before.client_id || merged.vehicle_id !== before.vehicle_id;
 
-  if (nextOrder.client_id !== order.client_id) {
-    await assertClientChangeable(context, order);
+  if (column) {
+    changes.status = getOrderStatusForColumn(column.system_status);
   }
-  if (nextOrder.client_id !== order.client_id || nextOrder.vehicle_id !== order.vehicle_id) {
-    const client = await getClient(context, requireClientId(nextOrder));
-    await assertClientOwnsVehicle(context, client, nextOrder.vehicle_id);
-  }
-
-  await saveOrderChanges(context, id, { ...changes, status });
-
-  const isOpened = order.status === 'draft' && isOrderActive(nextOrder);
   if (isOpened) {
-    await saveOrderChanges(context, id, {
-      accepted_at: resolveEditTime(context, patch.edited_at),
-      advisor_id: nextOrder.advisor_id ?? context.employee.id,
-    });
-    const nextLines = await listOrderLineRows(context, id);
-    await postLineChange(context, nextOrder, {
+    const acceptedAt = resolveEditTime(context, patch.edited_at);
+    Object.assign(changes, buildAcceptance(merged, context.employee.id, acceptedAt));
+  }
+  if (isOwnerChanged) {
+    Object.assign(changes, await resolveOwnerChange(context, before, merged));
+  }
+  if ((isOwnerChanged || merged.mileage !== before.mileage) && !isOrderFinished(before)) {
+    changes.previous_mileage = await propagateMileage(
+      context,
+      { before, after: merged },
+      patch.edited_at,
+    );
+  }
+  await saveOrderChanges(context, id, changes);
+
+  const after = { ...before, ...changes };
+  if (isOpened) {
+    await postLineChange(context, after, {
       previousLines: [],
-      nextLines,
+      nextLines: await listOrderLineRows(context, id),
       editedAt: patch.edited_at,
+      assigneeId: after.mechanic_id,
     });
   }
-  if (changes.client_id || changes.vehicle_id) {
-    await copyOwnerToBookings(context, nextOrder);
-    await copyVehicleToRecommendations(context, nextOrder);
+  if (isOwnerChanged) {
+    await copyOwnerToBookings(context, after);
+    await copyVehicleToRecommendations(context, after);
   }
-  if (changes.mileage !== undefined && !isOrderFinished(order)) {
-    await copyMileageToVehicle(context, nextOrder, patch.edited_at);
+  if (DISCOUNT_FIELDS.some((field) => after[field] !== before[field])) {
+    await propagateOrderDiscounts(context, after, before);
   }
 
-  const event = { entity_id: id, order_id: id };
-  auditFieldChanges(context, { ...event, action: 'order.updated' }, AUDITED_FIELDS, {
-    before: order,
-    after: nextOrder,
-  });
-  if (column && column.id !== order.column_id) {
-    const action = isOpened ? 'order.opened' : 'order.moved';
-    context.auditEvents.push({ ...event, action, details: { column_title: column.title } });
-  }
+  auditOrderUpdate(context, { before, after }, column);
   return id;
 }

@@ -34,7 +34,7 @@ export async function closeOrder(
     column_id: await getSystemColumnId(context, 'handed_over'),
     points_earned: points,
     closed_at: context.now,
-    handover_snapshot: await loadHandoverSnapshot(context, order),
+    handover_snapshot: await loadHandoverSnapshot(context, order, lines),
   });
   if (order.client_id && order.kind !== 'counter_sale') {
     await recordClientVisit(context, order.client_id);

@@ -6,6 +6,7 @@ import type { SchemaControl } from '../../../common/SchemaControl';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useRows } from '../../../sync/useCache';
 import type { Option } from '../../../ui';
+import { findDefaultTargetColumn } from '../model/findDefaultTargetColumn';
 import { buildDeleteColumnRequest } from '../services/columnRequests';
 import { useBoardColumns } from './useBoardColumns';
 
@@ -26,7 +27,7 @@ export function useDeleteColumnForm(column: BoardColumn, onDeleted: () => void):
   );
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(deleteColumnSchema),
-    defaultValues: { target_column_id: columns[column.position - 1]?.id ?? '' },
+    defaultValues: { target_column_id: findDefaultTargetColumn(columns, column)?.id ?? '' },
   });
 
   const targetOptions = columns

@@ -4,6 +4,7 @@ import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useCallback, useState, type ReactNode } from 'react';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { CarReadySheet } from '../../messages/components/CarReadySheet';
+import { useDebtConfirmation } from '../../orders/hooks/useClientDebt';
 import { updateOrderOperation } from '../../orders/services/orderOperations';
 import { PaymentSheet } from '../../payments/components/PaymentSheet';
 
@@ -22,6 +23,7 @@ interface OrderMove {
 /** The only way in which a screen changes the column of an order. */
 export function useMoveOrder(): OrderMove {
   const enqueueOperation = useEnqueueOperation();
+  const confirmDebt = useDebtConfirmation('intake');
   const [handoverOrderId, setHandoverOrderId] = useState<string | null>(null);
   const [readyOrderId, setReadyOrderId] = useState<string | null>(null);
 
@@ -34,6 +36,9 @@ export function useMoveOrder(): OrderMove {
         setHandoverOrderId(order.id);
         return;
       }
+      if (order.status === 'draft' && !(await confirmDebt(order.client_id))) {
+        return;
+      }
 
       const isMoved = await enqueueOperation(updateOrderOperation, {
         id: order.id,
@@ -44,7 +49,7 @@ export function useMoveOrder(): OrderMove {
         setReadyOrderId(order.id);
       }
     },
-    [enqueueOperation],
+    [enqueueOperation, confirmDebt],
   );
 
   const moveSheets = (

@@ -1,6 +1,7 @@
 import type { Vehicle } from '@domkrat/core/clients/schemas';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
+import { listOrderMechanicIds } from '@domkrat/core/orders/listOrderMechanicIds';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { isActiveBooking } from '@domkrat/core/schedule/bookings';
 import { compact, groupBy, uniq } from 'es-toolkit';
@@ -31,7 +32,10 @@ export function buildBoardCard(order: WorkOrder, tables: BoardTables): BoardCard
   const vehicle = findRow(tables.vehicles, order.vehicle_id);
   const client = findRow(tables.clients, order.client_id);
   const bookings = groupBookingsByOrderId(tables.bookings)[order.id] ?? [];
-  const mechanicIds = uniq(compact([...order.lines, ...bookings].map((row) => row.mechanic_id)));
+  const mechanicIds = uniq([
+    ...listOrderMechanicIds(order),
+    ...bookings.map((row) => row.mechanic_id),
+  ]);
 
   return {
     vehicle,

@@ -34,6 +34,7 @@ export function usePickerEntries({ kind, query, vehicleId, orderId }: Options): 
     return countLineUsage(
       orders.filter((order) => order.id !== orderId),
       vehicleId,
+      orders.find((order) => order.id === orderId)?.lines,
     );
   }, [cachedOrders, vehicleOrders, orderId, vehicleId]);
 

@@ -7,7 +7,7 @@ import type { NewLine } from '@domkrat/core/orders/inputSchemas';
 import type { OrderLineSummary } from '@domkrat/core/orders/schemas';
 import { calculateOrderTotal } from '@domkrat/core/orders/totals';
 import type { Item } from '@domkrat/core/stock/schemas';
-import type { CatalogueTables } from './packageLines';
+import { findLineEntry, type CatalogueTables } from './packageLines';
 
 /** A row of the picker. One tap on it adds its `lines` to the order. */
 export interface PickerEntry {
@@ -16,6 +16,8 @@ export interface PickerEntry {
   detail: string;
   lines: NewLine[];
   item?: Item;
+  /** The archived services and items of a package, which `lines` omits. */
+  skippedNames?: string[];
 }
 
 /** Identifies what a line sells: its item, its service or, for free text, its name. */
@@ -65,13 +67,14 @@ export function buildPackageEntry(
   servicePackage: ServicePackage,
   tables: CatalogueTables,
 ): PickerEntry {
+  const sources = servicePackage.lines.map((line) => findLineEntry(line, tables));
   const lines = servicePackage.lines.flatMap((line) => {
     if (line.kind === 'service') {
       const service = tables.services.get(line.service_id);
-      return service ? buildServiceLine(service, line.qty) : [];
+      return service && !service.archived ? buildServiceLine(service, line.qty) : [];
     }
     const item = tables.items.get(line.item_id);
-    return item ? buildItemLine(item, line.qty) : [];
+    return item && !item.archived ? buildItemLine(item, line.qty) : [];
   });
 
   return {
@@ -79,7 +82,13 @@ export function buildPackageEntry(
     name: servicePackage.name,
     detail: `Комплекс: ${lines.map((line) => line.name).join(', ')}`,
     lines,
+    skippedNames: sources.flatMap((source) => (source?.archived ? source.name : [])),
   };
+}
+
+/** Offers `qty` of an item, at its current price. */
+export function buildRepeatedItemEntry(item: Item, qty: number): PickerEntry {
+  return { ...getItemEntry(item), lines: [buildItemLine(item, qty)] };
 }
 
 /** Offers a free-text service of an earlier order again. */

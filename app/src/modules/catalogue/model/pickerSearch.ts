@@ -1,6 +1,7 @@
+import type { NewLine } from '@domkrat/core/orders/inputSchemas';
 import type { LineKind, OrderLineSummary, OrderSummary } from '@domkrat/core/orders/schemas';
 import type { Item } from '@domkrat/core/stock/schemas';
-import { isEqual } from 'es-toolkit';
+import { compact, isEqual, uniqBy } from 'es-toolkit';
 import {
   diffRows,
   createIncrementalSelector,
@@ -25,10 +26,17 @@ const VEHICLE_RANK_OFFSET = 1_000_000;
 
 export type PickerTables = Pick<Tables, 'services' | 'service_packages' | 'items'>;
 
-interface Usage {
+interface Ranking {
   lineCount: number;
   isUsedOnVehicle: boolean;
+  /** True for a part that the vehicle had with a service of the current order. */
+  isUsedWithService?: boolean;
+}
+
+interface Usage extends Ranking {
   latestLine: OrderLineSummary;
+  /** For a service: the stock parts of the vehicle's latest order that had both. */
+  partLines?: OrderLineSummary[];
 }
 
 /** Keyed by `getLineKey`. */
@@ -40,9 +48,11 @@ interface GoodsSearch {
   query: string;
 }
 
+/** `currentLines` are those of the order for which the picker is open. */
 export function countLineUsage(
   orders: readonly OrderSummary[],
   vehicleId: string | undefined,
+  currentLines: readonly OrderLineSummary[] = [],
 ): LineUsage {
   const usageByKey = new Map<string, Usage>();
   const countedOrders = orders.filter((order) => order.status !== 'cancelled');
@@ -50,17 +60,36 @@ export function countLineUsage(
   for (const order of sortByNewest(countedOrders)) {
     for (const line of order.lines) {
       const key = getLineKey(line);
-      const usage = usageByKey.get(key) ?? {
+      const usage: Usage = usageByKey.get(key) ?? {
         lineCount: 0,
         isUsedOnVehicle: false,
         latestLine: line,
       };
       usage.lineCount += 1;
       usage.isUsedOnVehicle ||= order.vehicle_id === vehicleId;
+      if (line.kind === 'service' && order.vehicle_id === vehicleId && !usage.partLines?.length) {
+        usage.partLines = order.lines.filter(({ item_id }) => item_id);
+      }
       usageByKey.set(key, usage);
     }
   }
+
+  for (const partLine of listPreviousParts(currentLines, usageByKey)) {
+    const usage = usageByKey.get(getLineKey(partLine));
+    if (usage) usage.isUsedWithService = true;
+  }
   return usageByKey;
+}
+
+/** Returns the parts that the vehicle had with the services among `lines`. */
+export function listPreviousParts(
+  lines: readonly (NewLine | OrderLineSummary)[],
+  usage: LineUsage,
+): OrderLineSummary[] {
+  return uniqBy(
+    lines.flatMap((line) => usage.get(getLineKey(line))?.partLines ?? []),
+    getLineKey,
+  );
 }
 
 export function isUsedOnVehicle(entry: PickerEntry, usage: LineUsage): boolean {
@@ -68,23 +97,24 @@ export function isUsedOnVehicle(entry: PickerEntry, usage: LineUsage): boolean {
 }
 
 /** Lines do not record their package, so a package counts as often as its least used line. */
-function getEntryUsage(entry: PickerEntry, usage: LineUsage): Omit<Usage, 'latestLine'> {
+function getEntryUsage(entry: PickerEntry, usage: LineUsage): Ranking {
   return {
     lineCount: Math.min(...entry.lines.map((line) => usage.get(getLineKey(line))?.lineCount ?? 0)),
     isUsedOnVehicle: isUsedOnVehicle(entry, usage),
   };
 }
 
+function calculateRank({ lineCount, isUsedOnVehicle, isUsedWithService }: Ranking): number {
+  return lineCount + compact([isUsedOnVehicle, isUsedWithService]).length * VEHICLE_RANK_OFFSET;
+}
+
 /** There are few distinct ranks, so grouping the rows is faster than sorting them. */
-function sortByUsage<Row>(
-  rows: Row[],
-  getUsage: (row: Row) => Omit<Usage, 'latestLine'> | undefined,
-): Row[] {
+function sortByUsage<Row>(rows: Row[], getUsage: (row: Row) => Ranking | undefined): Row[] {
   const rowsByRank = new Map<number, Row[]>();
 
   rows.forEach((row) => {
     const usage = getUsage(row);
-    const rank = usage ? usage.lineCount + (usage.isUsedOnVehicle ? VEHICLE_RANK_OFFSET : 0) : 0;
+    const rank = usage ? calculateRank(usage) : 0;
     const rankRows = rowsByRank.get(rank);
     if (rankRows) {
       rankRows.push(row);
@@ -109,7 +139,9 @@ function listServiceEntries(tables: PickerTables, usage: LineUsage): PickerEntry
   );
 
   return [
-    ...packages.map((servicePackage) => buildPackageEntry(servicePackage, tables)),
+    ...packages
+      .map((servicePackage) => buildPackageEntry(servicePackage, tables))
+      .filter((entry) => entry.lines.length > 0),
     ...services.map(getServiceEntry),
     ...freeTextLines.map(buildFreeTextEntry),
   ];

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
 import { Button, Card, Column, FormTextField, ListCard, ListRow, Row, Text } from '../../../ui';
 import type { ClientVehicleForm } from '../hooks/useClientVehicleForm';
 import { formatClientPhone, formatVehicleName } from '../model/clientLabels';
@@ -13,12 +12,44 @@ interface Props {
   renderSuggestions?: (plateText: string) => ReactNode;
 }
 
+function ChangeButton({ form }: Pick<Props, 'form'>): ReactNode {
+  return (
+    <Button label="Изменить" variant="text" size="small" onPress={() => form.selectRecords({})} />
+  );
+}
+
+/** The selected client, or the fields of a new one. */
+export function ClientFields({ form }: Pick<Props, 'form'>): ReactNode {
+  const { control, client, values, selectRecords } = form;
+
+  if (client) {
+    return (
+      <ListCard>
+        <ListRow
+          title={client.name}
+          subtitle={formatClientPhone(client)}
+          trailing={<ChangeButton form={form} />}
+        />
+      </ListCard>
+    );
+  }
+
+  return (
+    <>
+      <FormTextField control={control} name="phone" label="Телефон" inputMode="tel" />
+      <DuplicatePhoneNotice
+        text={values.phone}
+        actionLabel="Выбрать этого клиента"
+        onSelect={({ id }) => selectRecords({ client_id: id })}
+      />
+      <FormTextField control={control} name="name" label="Фамилия и имя" autoCapitalize="words" />
+    </>
+  );
+}
+
 export function ClientVehicleFields({ form, renderSuggestions }: Props): ReactNode {
   const { control, client, vehicle, selectRecords, focusField } = form;
-  const [plate, phone] = useWatch({ control, name: ['plate', 'phone'] });
-  const changeButton = (
-    <Button label="Изменить" variant="text" size="small" onPress={() => selectRecords({})} />
-  );
+  const { plate } = form.values;
 
   if (vehicle) {
     return (
@@ -31,7 +62,7 @@ export function ClientVehicleFields({ form, renderSuggestions }: Props): ReactNo
               {client?.name}
             </Text>
           </Column>
-          {changeButton}
+          <ChangeButton form={form} />
         </Row>
       </Card>
     );
@@ -61,30 +92,7 @@ export function ClientVehicleFields({ form, renderSuggestions }: Props): ReactNo
         name="car_name"
         onSuggestionSelect={client ? undefined : () => focusField('phone')}
       />
-      {client ? (
-        <ListCard>
-          <ListRow
-            title={client.name}
-            subtitle={formatClientPhone(client)}
-            trailing={changeButton}
-          />
-        </ListCard>
-      ) : (
-        <>
-          <FormTextField control={control} name="phone" label="Телефон" inputMode="tel" />
-          <DuplicatePhoneNotice
-            text={phone}
-            actionLabel="Выбрать этого клиента"
-            onSelect={({ id }) => selectRecords({ client_id: id })}
-          />
-          <FormTextField
-            control={control}
-            name="name"
-            label="Фамилия и имя"
-            autoCapitalize="words"
-          />
-        </>
-      )}
+      <ClientFields form={form} />
     </>
   );
 }

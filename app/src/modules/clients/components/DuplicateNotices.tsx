@@ -1,6 +1,8 @@
+import { listClientPhones } from '@domkrat/core/clients/clientFields';
 import { normalizePlate } from '@domkrat/core/clients/plates';
 import type { Client, Vehicle } from '@domkrat/core/clients/schemas';
 import { normalizePhone } from '@domkrat/core/common/phone';
+import { sortBy } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
 import { useRow, useRows } from '../../../sync/useCache';
 import { Button, Notice } from '../../../ui';
@@ -27,7 +29,10 @@ export function DuplicatePhoneNotice({
   const duplicate = useMemo(
     () =>
       phone &&
-      clients.find((client) => client.phone === phone && client.id !== ownId && !client.archived),
+      sortBy(
+        clients.filter((client) => listClientPhones(client).includes(phone) && client.id !== ownId),
+        ['archived'],
+      )[0],
     [clients, phone, ownId],
   );
 
@@ -36,7 +41,10 @@ export function DuplicatePhoneNotice({
   }
 
   return (
-    <Notice tone="warning" message={`С этим телефоном уже есть клиент: ${duplicate.name}.`}>
+    <Notice
+      tone="warning"
+      message={`С этим телефоном уже есть клиент${duplicate.archived ? ' в архиве' : ''}: ${duplicate.name}.`}
+    >
       <Button
         label={actionLabel}
         variant="outlined"

@@ -1,8 +1,14 @@
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
-import { ListCard, ListRow } from '../../../ui';
+import { useTable } from '../../../sync/useCache';
+import { Badge, ListCard, ListRow } from '../../../ui';
 import { useClientDirectory } from '../hooks/useClientDirectory';
 import { formatClientPhone, formatVehicleName } from '../model/clientLabels';
-import { searchVehicles, type VehicleMatch } from '../model/vehicleSearch';
+import {
+  filterMatches,
+  listArchivedMatches,
+  searchVehicles,
+  type VehicleMatch,
+} from '../model/vehicleSearch';
 import { PlateBadge } from './PlateBadge';
 
 const MIN_QUERY_LENGTH = 2;
@@ -10,20 +16,31 @@ const MAX_SUGGESTION_COUNT = 8;
 
 interface Props {
   query: string;
+  includesArchived?: boolean;
   onSelect: (match: VehicleMatch) => void;
 }
 
 /** Lists the known vehicles and clients that match `query`; renders nothing when there are none. */
-export function VehicleSuggestions({ query, onSelect }: Props): ReactNode {
+export function VehicleSuggestions({ query, includesArchived, onSelect }: Props): ReactNode {
   const directory = useClientDirectory();
+  const clients = useTable('clients');
+  const vehicles = useTable('vehicles');
   const deferredQuery = useDeferredValue(query.trim());
-  const matches = useMemo(
-    () =>
-      deferredQuery.length < MIN_QUERY_LENGTH
-        ? []
-        : searchVehicles(directory, deferredQuery, MAX_SUGGESTION_COUNT),
-    [directory, deferredQuery],
+  const isSearching = deferredQuery.length >= MIN_QUERY_LENGTH;
+
+  const archivedMatches = useMemo(
+    () => (includesArchived && isSearching ? listArchivedMatches(clients, vehicles) : []),
+    [includesArchived, isSearching, clients, vehicles],
   );
+  const matches = useMemo(() => {
+    const activeMatches = isSearching
+      ? searchVehicles(directory, deferredQuery, MAX_SUGGESTION_COUNT)
+      : [];
+    return [...activeMatches, ...filterMatches(archivedMatches, deferredQuery)].slice(
+      0,
+      MAX_SUGGESTION_COUNT,
+    );
+  }, [directory, archivedMatches, isSearching, deferredQuery]);
 
   if (matches.length === 0) {
     return null;
@@ -38,7 +55,12 @@ export function VehicleSuggestions({ query, onSelect }: Props): ReactNode {
           subtitle={
             vehicle ? `${client.name}\n${formatClientPhone(client)}` : formatClientPhone(client)
           }
-          trailing={vehicle && <PlateBadge vehicle={vehicle} />}
+          trailing={
+            <>
+              {vehicle && <PlateBadge vehicle={vehicle} />}
+              {(client.archived || vehicle?.archived) && <Badge label="В архиве" tone="neutral" />}
+            </>
+          }
           onPress={() => onSelect({ client, vehicle })}
         />
       ))}

@@ -8,18 +8,26 @@ import { nameSchema, phoneSchema, shortTextSchema } from '@domkrat/core/common/f
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { useForm, type Control } from 'react-hook-form';
+import { useForm, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import { allowBlank } from '../../../common/formValues';
 import { useSession } from '../../../session/SessionContext';
-import { useRow } from '../../../sync/useCache';
+import { requestConfirmation } from '../../../stores/confirmationStore';
+import { useRow, useRows } from '../../../sync/useCache';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { splitCarName } from '../model/carNames';
-import { createClientOperation, createVehicleOperation } from '../services/clientOperations';
+import { formatVehicleName } from '../model/clientLabels';
+import { findVehicleByPlate } from '../model/vehicleSearch';
+import {
+  createClientOperation,
+  createVehicleOperation,
+  updateClientOperation,
+  updateVehicleOperation,
+} from '../services/clientOperations';
 
 const newClientSchema = z.object({ name: nameSchema, phone: allowBlank(phoneSchema) });
 const newVehicleSchema = z.object({ plate: plateSchema, car_name: shortTextSchema });
-const formSchema = newClientSchema
+export const clientVehicleSchema = newClientSchema
   .extend(newVehicleSchema.shape)
   .refine(({ plate, car_name }) => hasVehicleIdentity({ plate, make: car_name }), {
     path: ['plate'],
@@ -27,8 +35,9 @@ const formSchema = newClientSchema
     when: () => true,
   });
 
-export type ClientVehicleValues = z.input<typeof formSchema>;
+export type ClientVehicleValues = z.input<typeof clientVehicleSchema>;
 
+const CLIENT_FIELDS = newClientSchema.keyof().options;
 const BLANK_VALUES: ClientVehicleValues = { plate: '', car_name: '', phone: '', name: '' };
 
 export interface ClientVehicleIds {
@@ -37,11 +46,14 @@ export interface ClientVehicleIds {
 }
 
 export interface ClientVehicleForm {
-  control: Control<ClientVehicleValues, unknown, z.output<typeof formSchema>>;
+  control: Control<ClientVehicleValues, unknown, z.output<typeof clientVehicleSchema>>;
+  values: ClientVehicleValues;
   isDirty: boolean;
   /** The existing records in use. The form creates those that are undefined. */
   client: Client | undefined;
   vehicle: Vehicle | undefined;
+  /** The client's own vehicle whose plate is typed. Saving uses it instead of a new one. */
+  retypedVehicle: Vehicle | undefined;
   /** An omitted id stands for a new record. */
   selectRecords: (ids: Partial<ClientVehicleIds>) => void;
   /** Replaces the typed values, for example with the text of a search that found nothing. */
@@ -49,6 +61,8 @@ export interface ClientVehicleForm {
   focusField: (name: keyof ClientVehicleValues) => void;
   /** Resolves to null when a field is invalid or the outbox cannot be written. */
   saveClientAndVehicle: () => Promise<ClientVehicleIds | null>;
+  /** `saveClientAndVehicle` for a job without a vehicle. Resolves to the client's id. */
+  saveClient: () => Promise<string | null>;
 }
 
 interface Options {
@@ -71,12 +85,19 @@ export function useClientVehicleForm({
   const [newIds, setNewIds] = useState(generateIds);
   const [selectedIds, setSelectedIds] = useState(initialIds);
   const { control, formState, getValues, reset, handleSubmit, setFocus, trigger } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(clientVehicleSchema),
     defaultValues: { ...BLANK_VALUES, ...initialValues },
   });
 
   const client_id = (selectedIds ? selectedIds.client_id : clientId) ?? newIds.client_id;
   const vehicle_id = selectedIds?.vehicle_id ?? newIds.vehicle_id;
+
+  const values = { ...BLANK_VALUES, ...useWatch({ control }) };
+  const samePlateVehicle = findVehicleByPlate(useRows('vehicles'), values.plate, client_id);
+  const retypedVehicle =
+    samePlateVehicle?.client_id === client_id && matchesCarName(samePlateVehicle, values.car_name)
+      ? samePlateVehicle
+      : undefined;
 
   function createClient(): Promise<boolean> {
     return enqueueOperation(createClientOperation, {
@@ -95,23 +116,50 @@ export function useClientVehicleForm({
     });
   }
 
-  async function saveClientAndVehicle(): Promise<ClientVehicleIds | null> {
-    const { clients, vehicles } = sync.store.getState().tables;
-    if (vehicles.has(vehicle_id)) {
-      return { client_id, vehicle_id };
+  /** Creates the client, or restores an archived one. */
+  async function storeClient(): Promise<boolean> {
+    const client = sync.store.getState().tables.clients.get(client_id);
+    if (!client) {
+      return createClient();
     }
+    return !client.archived || enqueueOperation(updateClientOperation, buildRestorePatch(client));
+  }
+
+  async function validateFields(vehicleFields: (keyof ClientVehicleValues)[]): Promise<boolean> {
+    const isClientStored = sync.store.getState().tables.clients.has(client_id);
+    const fields = isClientStored ? vehicleFields : [...vehicleFields, ...CLIENT_FIELDS];
 
     // Submitting makes the form clear each error as its field is corrected.
     await handleSubmit(() => undefined)();
-    const isSaved = clients.has(client_id)
-      ? (await trigger(['plate', 'car_name'])) && (await createVehicle())
-      : (await trigger()) && (await createClient()) && (await createVehicle());
+    return trigger(fields);
+  }
 
+  async function saveClientAndVehicle(): Promise<ClientVehicleIds | null> {
+    const vehicle = sync.store.getState().tables.vehicles.get(vehicle_id) ?? retypedVehicle;
+    if (vehicle) {
+      const isRestored =
+        (await storeClient()) &&
+        (!vehicle.archived ||
+          (await enqueueOperation(updateVehicleOperation, buildRestorePatch(vehicle))));
+      return isRestored ? { client_id, vehicle_id: vehicle.id } : null;
+    }
+
+    const isSaved =
+      (await validateFields(['plate', 'car_name'])) &&
+      (!samePlateVehicle || (await confirmDuplicatePlate(samePlateVehicle))) &&
+      (await storeClient()) &&
+      (await createVehicle());
     return isSaved ? { client_id, vehicle_id } : null;
+  }
+
+  async function saveClient(): Promise<string | null> {
+    return (await validateFields([])) && (await storeClient()) ? client_id : null;
   }
 
   return {
     control,
+    values,
+    retypedVehicle,
     isDirty: formState.isDirty,
     client: useRow('clients', client_id),
     vehicle: useRow('vehicles', vehicle_id),
@@ -122,9 +170,33 @@ export function useClientVehicleForm({
     fillValues: (values) => reset({ ...BLANK_VALUES, ...values }, { keepDefaultValues: true }),
     focusField: setFocus,
     saveClientAndVehicle,
+    saveClient,
   };
+}
+
+/** An owner can move a plate to their next car, which a different make reveals. */
+function matchesCarName({ make }: Vehicle, carName: string): boolean {
+  const typedMake = splitCarName(carName).make;
+  return typedMake === '' || make === '' || typedMake.toLowerCase() === make.toLowerCase();
+}
+
+function confirmDuplicatePlate(vehicle: Vehicle): Promise<boolean> {
+  return requestConfirmation({
+    title: 'Такой номер уже есть',
+    message: `${formatVehicleName(vehicle)}, ${vehicle.plate}. Если это тот же автомобиль, выберите его под полем «Госномер», чтобы история осталась в одной карточке.`,
+    confirmLabel: 'Создать ещё один',
+    cancelLabel: 'Вернуться',
+  });
 }
 
 function generateIds(): ClientVehicleIds {
   return { client_id: randomUUID(), vehicle_id: randomUUID() };
+}
+
+function buildRestorePatch({ id, revision }: Client | Vehicle): {
+  id: string;
+  changed_fields: { archived: boolean };
+  base_revision: number;
+} {
+  return { id, changed_fields: { archived: false }, base_revision: revision };
 }

@@ -24,7 +24,7 @@ export function formatVehicleLabel(
 }
 
 /** Formats as `Toyota Camry, 2019`. */
-export function formatVehicleWithYear(vehicle: Vehicle): string {
+export function formatVehicleWithYear(vehicle: Pick<Vehicle, 'make' | 'model' | 'year'>): string {
   return vehicle.year
     ? `${formatVehicleName(vehicle)}, ${vehicle.year}`
     : formatVehicleName(vehicle);

@@ -1,6 +1,10 @@
+import { normalizePlate } from '@domkrat/core/clients/plates';
 import type { Client, Vehicle } from '@domkrat/core/clients/schemas';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { buildSearchKey, createQueryMatcher } from '@domkrat/core/common/search';
-import { getVehicleSearchKey, type ClientEntry } from './clientDirectory';
+import { difference, sortBy } from 'es-toolkit';
+import { listRows, type Table } from '../../../sync/tables';
+import { getClientSearchKey, getVehicleSearchKey, type ClientEntry } from './clientDirectory';
 
 export interface VehicleMatch {
   client: Client;
@@ -38,4 +42,50 @@ export function searchVehicles(
   }
 
   return [...plateMatches, ...otherMatches].slice(0, limit);
+}
+
+const listArchivedClients = memoizeByReference((clients: Table<'clients'>) =>
+  listRows(clients).filter((client) => client.archived),
+);
+
+/** Lists what `searchVehicles` omits: archived vehicles, and archived clients with theirs. */
+export function listArchivedMatches(
+  clients: Table<'clients'>,
+  vehicles: Table<'vehicles'>,
+): VehicleMatch[] {
+  const archivedClients = listArchivedClients(clients);
+  const archivedClientIds = new Set(archivedClients.map((client) => client.id));
+
+  const vehicleMatches = listRows(vehicles)
+    .filter((vehicle) => vehicle.archived || archivedClientIds.has(vehicle.client_id))
+    .flatMap((vehicle) => {
+      const client = clients.get(vehicle.client_id);
+      return client ? [{ client, vehicle }] : [];
+    });
+  const clientsWithoutVehicle = difference(
+    archivedClients,
+    vehicleMatches.map((match) => match.client),
+  );
+
+  return [...vehicleMatches, ...clientsWithoutVehicle.map((client) => ({ client, vehicle: null }))];
+}
+
+export function filterMatches(matches: VehicleMatch[], query: string): VehicleMatch[] {
+  const matchesQuery = createQueryMatcher(query);
+
+  return matches.filter(({ client, vehicle }) =>
+    matchesQuery(`${getClientSearchKey(client)}\n${vehicle ? getVehicleSearchKey(vehicle) : ''}`),
+  );
+}
+
+/** Returns a stored vehicle with the typed plate, archived or not. It prefers the client's own. */
+export function findVehicleByPlate(
+  vehicles: readonly Vehicle[],
+  plateText: string,
+  clientId: string,
+): Vehicle | undefined {
+  const { plate } = normalizePlate(plateText);
+  const matches = plate === '' ? [] : vehicles.filter((vehicle) => vehicle.plate === plate);
+
+  return sortBy(matches, [(vehicle) => vehicle.client_id !== clientId, 'archived'])[0];
 }

@@ -27,7 +27,12 @@ export function renderPrintPage(title: string, body: Html): string {
     </html>`.markup;
 }
 
-export function renderLetterhead(organisation: Organisation): Html {
+export function renderLetterhead(
+  organisation: Pick<
+    Organisation,
+    'name' | 'legal_name' | 'tax_id' | 'registration_number' | 'address' | 'phone'
+  >,
+): Html {
   const { name, legal_name, tax_id, registration_number, address, phone } = organisation;
   const registrationLabel = registration_number.length === 15 ? 'ОГРНИП' : 'ОГРН';
   const identifiers = compact([

@@ -111,6 +111,22 @@ export const PRINT_STYLES = html`<style>
     flex: 1;
     min-width: 0;
   }
+  .diagram {
+    display: flex;
+    align-items: center;
+    gap: 18pt;
+    margin-top: 6pt;
+  }
+  .diagram svg {
+    flex: none;
+    width: 170pt;
+  }
+  .diagram text {
+    font-size: 20px;
+    font-weight: 700;
+    text-anchor: middle;
+    dominant-baseline: central;
+  }
   .fields th,
   .fields td {
     padding: 2pt 0;

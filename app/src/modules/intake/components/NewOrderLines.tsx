@@ -1,29 +1,24 @@
-import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
+import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { fillLineDiscount } from '@domkrat/core/orders/discounts';
 import type { LineFields } from '@domkrat/core/orders/inputSchemas';
-import { without } from 'es-toolkit';
-import { useState, type Dispatch, type ReactNode, type SetStateAction } from 'react';
+import { buildLine } from '@domkrat/core/orders/lines';
+import { useState, type ReactNode } from 'react';
 import { Button, ListCard, ListRow, SearchField, Section, Text } from '../../../ui';
 import { calculateNewLinesTotal } from '../../catalogue/model/pickerEntry';
 import { LineSheet } from '../../orderLines/components/LineSheet';
 import { PickerRow } from '../../orderLines/components/PickerRow';
+import { formatLinePricing } from '../../orders/model/orderLabels';
 import type { IdentifiedLine } from '../../orders/model/orderPrediction';
+import type { NewOrderForm } from '../hooks/useNewOrderForm';
 import { useNewOrderPicker } from '../hooks/useNewOrderPicker';
+import { omitOrderDiscount } from '../model/newOrderValues';
 
 const SUGGESTION_COUNT = 5;
 
-interface Props {
-  vehicleId: string | undefined;
-  lines: IdentifiedLine[];
-  setLines: Dispatch<SetStateAction<IdentifiedLine[]>>;
-}
-
 /** Suggests services and packages for an order that is not saved yet. */
-export function ServiceSuggestions({ vehicleId, lines, setLines }: Props): ReactNode {
-  const { query, setQuery, entries, usage, picks, mechanicId, addFreeTextLine } = useNewOrderPicker(
-    vehicleId,
-    lines,
-    setLines,
-  );
+export function ServiceSuggestions({ form }: { form: NewOrderForm }): ReactNode {
+  const { query, setQuery, entries, usage, picks, mechanicId, addFreeTextLine } =
+    useNewOrderPicker(form);
   const [isAddingFreeText, setIsAddingFreeText] = useState(false);
 
   return (
@@ -41,7 +36,13 @@ export function ServiceSuggestions({ vehicleId, lines, setLines }: Props): React
     >
       <SearchField placeholder="Работа или комплекс" value={query} onChange={setQuery} />
       {entries.slice(0, SUGGESTION_COUNT).map((entry) => (
-        <PickerRow key={entry.id} entry={entry} usage={usage} orderLines={lines} picks={picks} />
+        <PickerRow
+          key={entry.id}
+          entry={entry}
+          usage={usage}
+          orderLines={form.values.lines}
+          picks={picks}
+        />
       ))}
       {entries.length === 0 && (
         <Text variant="detail" color="secondary">
@@ -51,7 +52,12 @@ export function ServiceSuggestions({ vehicleId, lines, setLines }: Props): React
       )}
       {isAddingFreeText && (
         <LineSheet
-          line={{ kind: 'service', name: query, mechanic_id: mechanicId }}
+          line={{
+            kind: 'service',
+            name: query,
+            mechanic_id: mechanicId,
+            discount_pct: form.pricing.service_discount_pct,
+          }}
           onSave={addFreeTextLine}
           onClose={() => setIsAddingFreeText(false)}
         />
@@ -61,19 +67,25 @@ export function ServiceSuggestions({ vehicleId, lines, setLines }: Props): React
 }
 
 /** Lists and edits the lines of an order that is not saved yet. */
-export function NewOrderLines({ lines, setLines }: Omit<Props, 'vehicleId'>): ReactNode {
+export function NewOrderLines({ form }: { form: NewOrderForm }): ReactNode {
+  const { values, pricing, changeLines } = form;
+  const lines = values.lines.map((line) => fillLineDiscount(line, pricing));
   const [editedLine, setEditedLine] = useState<IdentifiedLine | null>(null);
   if (lines.length === 0) {
     return null;
   }
 
   function saveLine(fields: LineFields): Promise<boolean> {
-    setLines(lines.map((line) => (line === editedLine ? { ...line, ...fields } : line)));
+    changeLines((currentLines) =>
+      currentLines.map((line) =>
+        line.id === editedLine?.id ? omitOrderDiscount({ ...line, ...fields }, pricing) : line,
+      ),
+    );
     return Promise.resolve(true);
   }
 
   function deleteLine(line: IdentifiedLine): void {
-    setLines(without(lines, line));
+    changeLines((currentLines) => currentLines.filter(({ id }) => id !== line.id));
     setEditedLine(null);
   }
 
@@ -84,7 +96,7 @@ export function NewOrderLines({ lines, setLines }: Omit<Props, 'vehicleId'>): Re
           <ListRow
             key={line.id}
             title={line.name}
-            subtitle={formatQuantity(line.qty, line.unit ?? 'piece')}
+            subtitle={formatLinePricing(buildLine(form.draft.id, line, undefined))}
             value={formatMoney(calculateNewLinesTotal([line]))}
             onPress={() => setEditedLine(line)}
           />

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useRows } from '../../../sync/useCache';
-import { ListCard, ListRow } from '../../../ui';
-import { ClientVehicleFields } from '../../clients/components/ClientVehicleFields';
+import { Button, ListCard, ListRow, Section } from '../../../ui';
+import { ClientFields, ClientVehicleFields } from '../../clients/components/ClientVehicleFields';
 import { PlateBadge } from '../../clients/components/PlateBadge';
 import { VehicleSuggestions } from '../../clients/components/VehicleSuggestions';
 import type { ClientVehicleForm } from '../../clients/hooks/useClientVehicleForm';
 import { formatVehicleWithYear } from '../../clients/model/clientLabels';
 import type { VehicleMatch } from '../../clients/model/vehicleSearch';
+import type { OrderOwnerForm } from '../hooks/useOrderOwnerForm';
 
 function PlateSuggestions({ form, query }: { form: ClientVehicleForm; query: string }): ReactNode {
   const vehicles = useRows('vehicles');
@@ -19,7 +20,7 @@ function PlateSuggestions({ form, query }: { form: ClientVehicleForm; query: str
   }
 
   if (!client || query !== '') {
-    return <VehicleSuggestions query={query} onSelect={selectMatch} />;
+    return <VehicleSuggestions query={query} includesArchived onSelect={selectMatch} />;
   }
 
   const ownedVehicles = vehicles.filter(
@@ -41,12 +42,47 @@ function PlateSuggestions({ form, query }: { form: ClientVehicleForm; query: str
   );
 }
 
-/** The plate field both finds a known vehicle and starts a new one, so nothing is typed twice. */
-export function OrderVehicleFields({ form }: { form: ClientVehicleForm }): ReactNode {
+function ClientOnlyFields({ form }: { form: OrderOwnerForm }): ReactNode {
+  const { client, values, selectRecords } = form;
+
   return (
-    <ClientVehicleFields
-      form={form}
-      renderSuggestions={(plateText) => <PlateSuggestions form={form} query={plateText} />}
-    />
+    <>
+      <ClientFields form={form} />
+      {!client && (
+        <VehicleSuggestions
+          query={values.name || values.phone}
+          includesArchived
+          onSelect={(match) => selectRecords({ client_id: match.client.id })}
+        />
+      )}
+    </>
+  );
+}
+
+/** The plate field both finds a known vehicle and starts a new one, so nothing is typed twice. */
+export function OrderVehicleFields({ form }: { form: OrderOwnerForm }): ReactNode {
+  const { hasVehicle, setHasVehicle } = form;
+
+  return (
+    <Section
+      title={hasVehicle ? 'Автомобиль и клиент' : 'Клиент'}
+      action={
+        <Button
+          label={hasVehicle ? 'Без автомобиля' : '+ Автомобиль'}
+          variant="text"
+          size="small"
+          onPress={() => setHasVehicle(!hasVehicle)}
+        />
+      }
+    >
+      {hasVehicle ? (
+        <ClientVehicleFields
+          form={form}
+          renderSuggestions={(plateText) => <PlateSuggestions form={form} query={plateText} />}
+        />
+      ) : (
+        <ClientOnlyFields form={form} />
+      )}
+    </Section>
   );
 }

@@ -7,16 +7,16 @@ import {
 import type { ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation } from '../../../sync/useCache';
-import { Button, Column, DateField, Row, TimeField } from '../../../ui';
-
-const DEFAULT_MINUTES = 18 * 60;
+import { Button, Column, DateField, ErrorText, Row, TimeField } from '../../../ui';
+import { EVENING_MINUTES } from '../model/deadlines';
 
 interface Props {
   value: string | null;
+  error: string | undefined;
   onChange: (instant: string | null) => void;
 }
 
-export function PromisedTimeField({ value, onChange }: Props): ReactNode {
+export function PromisedTimeField({ value, error, onChange }: Props): ReactNode {
   const { time_zone } = useOrganisation();
   const today = useToday();
   const date = value ? getLocalDate(value, time_zone) : null;
@@ -24,7 +24,7 @@ export function PromisedTimeField({ value, onChange }: Props): ReactNode {
 
   function changeInstant(nextDate: LocalDate | null, nextMinutes: number | null): void {
     onChange(
-      getInstant(nextDate ?? today, nextMinutes ?? DEFAULT_MINUTES, time_zone).toISOString(),
+      getInstant(nextDate ?? today, nextMinutes ?? EVENING_MINUTES, time_zone).toISOString(),
     );
   }
 
@@ -45,6 +45,7 @@ export function PromisedTimeField({ value, onChange }: Props): ReactNode {
           onChange={(nextMinutes) => changeInstant(date, nextMinutes)}
         />
       </Row>
+      <ErrorText message={error} />
       {value !== null && (
         <Row>
           <Button label="Убрать срок" variant="text" size="small" onPress={() => onChange(null)} />

@@ -1,3 +1,4 @@
+import { getIntakeTime } from '@domkrat/core/orders/acceptance';
 import { orderFieldsSchema } from '@domkrat/core/orders/inputSchemas';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -7,18 +8,21 @@ import type { SchemaControl } from '../../../common/SchemaControl';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useOrderPatch } from '../../orders/hooks/useOrderPatch';
+import { createPromisedTimeSchema } from '../model/deadlines';
 
-const formSchema = orderFieldsSchema.omit({ notes: true });
+const fieldsSchema = orderFieldsSchema.omit({ notes: true });
 
 interface IntakeForm {
-  control: SchemaControl<typeof formSchema>;
+  control: SchemaControl<typeof fieldsSchema>;
   submitForm: () => Promise<void>;
 }
 
 export function useIntakeForm(order: WorkOrder): IntakeForm {
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
-    defaultValues: pick(order, formSchema.keyof().options),
+    resolver: zodResolver(
+      fieldsSchema.extend({ promised_at: createPromisedTimeSchema(getIntakeTime(order)) }),
+    ),
+    defaultValues: pick(order, fieldsSchema.keyof().options),
   });
   const saveFields = useOrderPatch(order);
   const exitForm = useFormExit(formState.isDirty);

@@ -1,13 +1,15 @@
 import type { LineFields } from '@domkrat/core/orders/inputSchemas';
 import { randomUUID } from 'expo-crypto';
-import { useState, type Dispatch, type SetStateAction } from 'react';
+import { useState } from 'react';
 import { useCurrentEmployee } from '../../../sync/useCache';
 import { usePickerEntries } from '../../catalogue/hooks/usePickerEntries';
 import type { PickerEntry } from '../../catalogue/model/pickerEntry';
 import type { LineUsage } from '../../catalogue/model/pickerSearch';
 import type { LinePicks } from '../../orderLines/hooks/useLinePicks';
 import { addPick, getDefaultMechanicId, removePick } from '../../orderLines/model/linePicks';
-import type { IdentifiedLine } from '../../orders/model/orderPrediction';
+import { showSkippedEntries } from '../../orderLines/services/showSkippedEntries';
+import { omitOrderDiscount } from '../model/newOrderValues';
+import type { NewOrderForm } from './useNewOrderForm';
 
 interface NewOrderPicker {
   query: string;
@@ -20,24 +22,33 @@ interface NewOrderPicker {
   addFreeTextLine: (fields: LineFields) => Promise<boolean>;
 }
 
-/** Picks services into the `lines` of an order that is not saved yet. */
-export function useNewOrderPicker(
-  vehicleId: string | undefined,
-  lines: IdentifiedLine[],
-  setLines: Dispatch<SetStateAction<IdentifiedLine[]>>,
-): NewOrderPicker {
-  const mechanicId = getDefaultMechanicId(useCurrentEmployee(), lines);
+/** Picks services into the lines of an order that is not saved yet. */
+export function useNewOrderPicker({
+  values,
+  ownerForm,
+  pricing,
+  changeLines,
+}: NewOrderForm): NewOrderPicker {
+  const defaultMechanicId = getDefaultMechanicId(useCurrentEmployee(), values);
+  const mechanicId = values.mechanic_id ?? defaultMechanicId;
   const [query, setQuery] = useState('');
-  const { entries, usage } = usePickerEntries({ kind: 'service', query, vehicleId });
+  const { entries, usage } = usePickerEntries({
+    kind: 'service',
+    query,
+    vehicleId: ownerForm.vehicleId,
+  });
 
   const picks: LinePicks = {
-    addEntry: (entry) =>
-      setLines((currentLines) => addPick(currentLines, entry, mechanicId, randomUUID)),
-    removeEntry: (entry) => setLines((currentLines) => removePick(currentLines, entry)),
+    addEntry(entry) {
+      showSkippedEntries(entry);
+      changeLines((lines) => addPick(lines, entry, mechanicId, randomUUID));
+    },
+    removeEntry: (entry) => changeLines((lines) => removePick(lines, entry, null)),
   };
 
   function addFreeTextLine(fields: LineFields): Promise<boolean> {
-    setLines([...lines, { ...fields, id: randomUUID(), kind: 'service' }]);
+    const line = omitOrderDiscount({ ...fields, id: randomUUID(), kind: 'service' }, pricing);
+    changeLines((lines) => [...lines, line]);
     setQuery('');
     return Promise.resolve(true);
   }

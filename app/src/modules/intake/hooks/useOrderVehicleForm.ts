@@ -1,14 +1,11 @@
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useAsyncAction } from '../../../common/useAsyncAction';
 import { useFormExit } from '../../../common/useFormExit';
-import {
-  useClientVehicleForm,
-  type ClientVehicleForm,
-} from '../../clients/hooks/useClientVehicleForm';
 import { useOrderPatch } from '../../orders/hooks/useOrderPatch';
+import { useOrderOwnerForm, type OrderOwnerForm } from './useOrderOwnerForm';
 
 interface OrderVehicleForm {
-  form: ClientVehicleForm;
+  form: OrderOwnerForm;
   /** True when another client is selected for an order with payments or spent points. */
   isRefused: boolean;
   submitForm: () => Promise<unknown>;
@@ -16,7 +13,7 @@ interface OrderVehicleForm {
 
 export function useOrderVehicleForm(order: WorkOrder): OrderVehicleForm {
   const isClientLocked = order.payments.length > 0 || order.points_spent > 0;
-  const form = useClientVehicleForm({ clientId: isClientLocked ? order.client_id : null });
+  const form = useOrderOwnerForm({ clientId: isClientLocked ? order.client_id : null });
   const saveFields = useOrderPatch(order);
   const exitForm = useFormExit(form.isDirty);
   const { runAction } = useAsyncAction();
@@ -24,7 +21,7 @@ export function useOrderVehicleForm(order: WorkOrder): OrderVehicleForm {
   const isRefused = isClientLocked && form.client?.id !== order.client_id;
 
   async function saveVehicle(): Promise<void> {
-    const ownerIds = await form.saveClientAndVehicle();
+    const ownerIds = await form.saveOwner();
     if (ownerIds && (await saveFields(ownerIds))) {
       exitForm();
     }

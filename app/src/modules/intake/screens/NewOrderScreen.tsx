@@ -1,9 +1,11 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { fillLineDiscount } from '@domkrat/core/orders/discounts';
 import type { ReactNode } from 'react';
 import { useRouteParams } from '../../../navigation/routeParams';
 import {
   Button,
-  FormNumberField,
+  DraftNotice,
   FormSwitchField,
   FormTextField,
   ScrollContent,
@@ -11,48 +13,62 @@ import {
   ValueRow,
 } from '../../../ui';
 import { calculateNewLinesTotal } from '../../catalogue/model/pickerEntry';
-import { formatMileage } from '../../clients/model/clientLabels';
+import { formatDiscounts } from '../../orders/model/orderLabels';
+import { IntakeDetails } from '../components/IntakeDetails';
 import { NewOrderLines, ServiceSuggestions } from '../components/NewOrderLines';
 import { OrderVehicleFields } from '../components/OrderVehicleFields';
+import { OwnerNotices } from '../components/OwnerNotices';
 import { useNewOrderForm } from '../hooks/useNewOrderForm';
 
 export function NewOrderScreen(): ReactNode {
-  const { control, vehicleForm, lines, setLines, isDraft, submitForm } = useNewOrderForm(
-    useRouteParams('NewOrder'),
-  );
+  const form = useNewOrderForm(useRouteParams('NewOrder'));
+  const { control, values, ownerForm, pricing, draft, submitForm } = form;
+  const { lines, is_estimate } = values;
 
-  const lastMileage = vehicleForm.vehicle?.mileage;
+  const total = calculateNewLinesTotal(lines.map((line) => fillLineDiscount(line, pricing)));
   const footer = (
     <>
       {lines.length > 0 && (
-        <ValueRow isTotal label="Итого" value={formatMoney(calculateNewLinesTotal(lines))} />
+        <ValueRow
+          isTotal
+          label={joinDetails(['Итого', formatDiscounts(pricing)?.toLowerCase()])}
+          value={formatMoney(total)}
+        />
       )}
-      <Button label={isDraft ? 'Сохранить расчёт' : 'Принять'} size="large" onPress={submitForm} />
+      <Button
+        label={is_estimate ? 'Сохранить расчёт' : 'Принять'}
+        size="large"
+        onPress={submitForm}
+      />
     </>
   );
 
   return (
     <StackScreen
-      title={isDraft ? 'Новый расчёт' : 'Новый заказ'}
-      subtitle={vehicleForm.vehicle ? undefined : 'Для поиска хватит трёх цифр номера'}
+      title={is_estimate ? 'Новый расчёт' : 'Новый заказ'}
+      subtitle={
+        ownerForm.hasVehicle && !ownerForm.vehicle
+          ? 'Для поиска хватит трёх цифр номера'
+          : undefined
+      }
       footer={footer}
     >
       <ScrollContent isRefreshable={false}>
-        <OrderVehicleFields form={vehicleForm} />
-        <FormTextField control={control} name="complaint" label="Причина обращения" />
-        <ServiceSuggestions vehicleId={vehicleForm.vehicle?.id} lines={lines} setLines={setLines} />
-        <NewOrderLines lines={lines} setLines={setLines} />
-        <FormNumberField
+        <DraftNotice offer={draft.offer} />
+        <OrderVehicleFields form={ownerForm} />
+        <OwnerNotices form={ownerForm} ownOrderId={draft.id} />
+        <FormTextField
           control={control}
-          name="mileage"
-          label="Пробег"
-          suffix="км"
-          inputMode="numeric"
-          hint={lastMileage ? `В прошлый раз ${formatMileage(lastMileage)}` : undefined}
+          name="complaint"
+          label="Причина обращения"
+          hint={ownerForm.hasVehicle ? undefined : 'Что принесли и что нужно сделать'}
         />
+        <ServiceSuggestions form={form} />
+        <NewOrderLines form={form} />
+        <IntakeDetails form={form} />
         <FormSwitchField
           control={control}
-          name="isDraft"
+          name="is_estimate"
           label="Предварительный расчёт"
           hint="Не попадёт на доску и не спишет запчасти"
         />

@@ -5,6 +5,7 @@ import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
 import {
   Button,
+  Card,
   FormNumberField,
   FormTextField,
   MissingRecordScreen,
@@ -12,6 +13,7 @@ import {
   StackScreen,
 } from '../../../ui';
 import { formatOrderTitle } from '../../orders/model/orderLabels';
+import { DamageField } from '../components/DamageField';
 import { PromisedTimeField } from '../components/PromisedTimeField';
 import { useIntakeForm } from '../hooks/useIntakeForm';
 
@@ -26,25 +28,40 @@ function IntakeForm({ order }: { order: WorkOrder }): ReactNode {
     >
       <ScrollContent isRefreshable={false}>
         <FormTextField control={control} name="complaint" label="Причина обращения" multiline />
-        <FormNumberField
-          control={control}
-          name="mileage"
-          label="Пробег"
-          suffix="км"
-          inputMode="numeric"
-        />
+        {order.vehicle_id !== null && (
+          <FormNumberField
+            control={control}
+            name="mileage"
+            label="Пробег"
+            suffix="км"
+            inputMode="numeric"
+          />
+        )}
         <Controller
           control={control}
           name="promised_at"
-          render={({ field }) => (
-            <PromisedTimeField value={field.value} onChange={field.onChange} />
+          render={({ field, fieldState }) => (
+            <PromisedTimeField
+              value={field.value}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
           )}
         />
+        {order.vehicle_id !== null && (
+          <Card>
+            <Controller
+              control={control}
+              name="damage_marks"
+              render={({ field }) => <DamageField value={field.value} onChange={field.onChange} />}
+            />
+          </Card>
+        )}
         <FormTextField
           control={control}
           name="visible_damage"
           label="Повреждения"
-          hint="Царапины, вмятины, сколы. Печатаются в заказ-наряде"
+          hint="Всё, чего нет на схеме. Печатается в заказ-наряде"
           multiline
         />
       </ScrollContent>

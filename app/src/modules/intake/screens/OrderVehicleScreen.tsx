@@ -6,6 +6,7 @@ import { Button, MissingRecordScreen, Notice, ScrollContent, StackScreen } from 
 import { orderCodeMessages } from '../../orders/model/codeMessages';
 import { formatOrderTitle } from '../../orders/model/orderLabels';
 import { OrderVehicleFields } from '../components/OrderVehicleFields';
+import { OwnerNotices } from '../components/OwnerNotices';
 import { useOrderVehicleForm } from '../hooks/useOrderVehicleForm';
 
 function OrderVehicleForm({ order }: { order: WorkOrder }): ReactNode {
@@ -20,6 +21,7 @@ function OrderVehicleForm({ order }: { order: WorkOrder }): ReactNode {
       <ScrollContent isRefreshable={false}>
         {isRefused && <Notice tone="warning" message={orderCodeMessages.order_client_locked} />}
         <OrderVehicleFields form={form} />
+        <OwnerNotices form={form} ownOrderId={order.id} />
       </ScrollContent>
     </StackScreen>
   );

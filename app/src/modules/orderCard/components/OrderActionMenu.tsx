@@ -3,45 +3,33 @@ import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { CarProfileIcon } from 'phosphor-react-native/src/icons/CarProfile';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
-import { PercentIcon } from 'phosphor-react-native/src/icons/Percent';
-import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
+import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 import { useState, type ReactNode } from 'react';
 import { useHasPermission } from '../../../sync/useCache';
-import { ActionMenu, OptionSheet } from '../../../ui';
+import { ActionMenu } from '../../../ui';
 import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
-import { useMechanicOptions } from '../../orders/hooks/useMechanicOptions';
-import { useAllLinesEditor } from '../hooks/useAllLinesEditor';
 import { CancelOrderSheet } from './CancelOrderSheet';
-import { DiscountSheet } from './DiscountSheet';
 
 export function OrderActionMenu({ order }: { order: WorkOrder }): ReactNode {
   const navigation = useNavigation();
   const canEdit = useCanEditLines(order);
+  const canCreate = useHasPermission('orders.edit');
   const canManage = useHasPermission('orders.manage');
-  const mechanicOptions = useMechanicOptions();
-  const [openSheet, setOpenSheet] = useState<'mechanic' | 'discount' | 'cancel' | null>(null);
+  const [isCancelling, setIsCancelling] = useState(false);
 
-  const { id: orderId, lines } = order;
-  const { canAssignMechanic, canSetDiscount, updateAllLines } = useAllLinesEditor(order);
-
-  function closeSheet(): void {
-    setOpenSheet(null);
-  }
+  const orderId = order.id;
+  const canClaimWarranty =
+    canCreate && canManage && order.status === 'closed' && order.kind !== 'counter_sale';
 
   return (
     <>
       <ActionMenu
         actions={[
-          canAssignMechanic && {
-            label: 'Механик на весь заказ',
-            icon: WrenchIcon,
-            onPress: () => setOpenSheet('mechanic'),
-          },
-          canSetDiscount && {
-            label: 'Скидка на весь заказ',
-            icon: PercentIcon,
-            onPress: () => setOpenSheet('discount'),
+          canClaimWarranty && {
+            label: 'Гарантийный ремонт',
+            icon: ShieldCheckIcon,
+            onPress: () => navigation.navigate('NewWarrantyOrder', { orderId }),
           },
           canEdit && {
             label: 'Сменить автомобиль или клиента',
@@ -58,22 +46,11 @@ export function OrderActionMenu({ order }: { order: WorkOrder }): ReactNode {
               label: 'Отменить заказ',
               icon: XCircleIcon,
               isDestructive: true,
-              onPress: () => setOpenSheet('cancel'),
+              onPress: () => setIsCancelling(true),
             },
         ]}
       />
-      {openSheet === 'mechanic' && (
-        <OptionSheet
-          title="Механик на весь заказ"
-          options={mechanicOptions}
-          onSelect={(mechanic_id) => updateAllLines({ mechanic_id })}
-          onClose={closeSheet}
-        />
-      )}
-      {openSheet === 'discount' && (
-        <DiscountSheet lines={lines} onSave={updateAllLines} onClose={closeSheet} />
-      )}
-      {openSheet === 'cancel' && <CancelOrderSheet order={order} onClose={closeSheet} />}
+      {isCancelling && <CancelOrderSheet order={order} onClose={() => setIsCancelling(false)} />}
     </>
   );
 }

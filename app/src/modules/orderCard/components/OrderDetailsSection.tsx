@@ -1,12 +1,14 @@
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import { CarProfileIcon } from 'phosphor-react-native/src/icons/CarProfile';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { NotePencilIcon } from 'phosphor-react-native/src/icons/NotePencil';
+import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDateTimeFormatter } from '../../../common/useNow';
-import { useHasPermission } from '../../../sync/useCache';
+import { useHasPermission, useRow } from '../../../sync/useCache';
 import {
   Button,
   Column,
@@ -21,7 +23,9 @@ import {
 } from '../../../ui';
 import { PhotoStrip } from '../../media/components/PhotoStrip';
 import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
+import { describeDamage } from '../../orders/model/damageLabels';
 import { useOrderPhotoActions } from '../hooks/useOrderPhotoActions';
+import { AdvisorSheet } from './AdvisorSheet';
 import { OrderNotesSheet } from './OrderNotesSheet';
 
 interface DetailRowProps {
@@ -58,7 +62,14 @@ export function OrderDetailsSection({ order }: { order: WorkOrder }): ReactNode 
   const formatDateTime = useDateTimeFormatter();
   const { addPhotos, removePhoto } = useOrderPhotoActions(order.id);
   const [isEditingNotes, setIsEditingNotes] = useState(false);
-  const { id, promised_at, visible_damage, notes, photos } = order;
+  const [isSelectingAdvisor, setIsSelectingAdvisor] = useState(false);
+  const canChangeAdvisor = useHasPermission('orders.manage') && canEditIntake;
+  const advisor = useRow('employees', order.advisor_id);
+
+  const { id, promised_at, notes, photos } = order;
+  const damageText = compact([...describeDamage(order.damage_marks), order.visible_damage]).join(
+    '; ',
+  );
 
   function openIntakeForm(): void {
     navigation.navigate('OrderIntake', { orderId: id });
@@ -80,6 +91,14 @@ export function OrderDetailsSection({ order }: { order: WorkOrder }): ReactNode 
       }
     >
       <ListCard>
+        {advisor && (
+          <DetailRow
+            icon={UserIcon}
+            title="Приёмщик"
+            text={advisor.name}
+            onPress={canChangeAdvisor ? () => setIsSelectingAdvisor(true) : undefined}
+          />
+        )}
         {(canEditIntake || promised_at !== null) && (
           <DetailRow
             icon={ClockIcon}
@@ -88,11 +107,11 @@ export function OrderDetailsSection({ order }: { order: WorkOrder }): ReactNode 
             onPress={canEditIntake ? openIntakeForm : undefined}
           />
         )}
-        {(canEditIntake || visible_damage !== '') && (
+        {(canEditIntake || damageText !== '') && (
           <DetailRow
             icon={CarProfileIcon}
             title="Повреждения"
-            text={visible_damage || 'Не отмечены'}
+            text={damageText || 'Не отмечены'}
             onPress={canEditIntake ? openIntakeForm : undefined}
           />
         )}
@@ -109,6 +128,9 @@ export function OrderDetailsSection({ order }: { order: WorkOrder }): ReactNode 
         photos.length > 0 && <PhotoStrip photoIds={photos} />
       )}
       {isEditingNotes && <OrderNotesSheet order={order} onClose={() => setIsEditingNotes(false)} />}
+      {isSelectingAdvisor && (
+        <AdvisorSheet order={order} onClose={() => setIsSelectingAdvisor(false)} />
+      )}
     </Section>
   );
 }

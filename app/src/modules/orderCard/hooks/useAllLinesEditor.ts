@@ -13,7 +13,7 @@ interface AllLinesEditor {
 
 export function useAllLinesEditor(order: WorkOrder): AllLinesEditor {
   const employee = useCurrentEmployee();
-  const canEdit = useCanEditLines(order) && order.lines.length > 0;
+  const canEdit = useCanEditLines(order);
   const canManage = useHasPermission('orders.manage');
   const enqueueOperation = useEnqueueOperation();
 
@@ -31,7 +31,7 @@ export function useAllLinesEditor(order: WorkOrder): AllLinesEditor {
 
   return {
     canAssignMechanic: canEdit && canAssignAll,
-    canSetDiscount: canEdit && canManage,
+    canSetDiscount: canEdit && canManage && order.kind !== 'warranty',
     updateAllLines,
   };
 }

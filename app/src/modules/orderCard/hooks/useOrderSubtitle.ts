@@ -1,5 +1,7 @@
 import { formatRelativeDate, formatTime } from '@domkrat/core/common/dateFormat';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { getLocalDate } from '@domkrat/core/common/localTime';
+import { getIntakeTime } from '@domkrat/core/orders/acceptance';
 import type { OrderStatus, WorkOrder } from '@domkrat/core/orders/schemas';
 import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useToday } from '../../../common/useNow';
@@ -13,11 +15,25 @@ const LAST_EVENT_LABELS: Record<OrderStatus, string> = {
   cancelled: 'Отменён',
 };
 
-/** Returns `Принят сегодня в 11:20`. */
+/** Returns `Принят сегодня в 11:20 · до 17:00`. */
 export function useOrderSubtitle(order: WorkOrder): string {
   const { time_zone } = useOrganisation();
-  const instant = order.closed_at ?? order.created_at;
-  const date = formatRelativeDate(getLocalDate(instant, time_zone), useToday());
+  const today = useToday();
 
-  return `${getEnumEntry(LAST_EVENT_LABELS, order.status, 'Оформлен')} ${date} в ${formatTime(instant, time_zone)}`;
+  function formatDeadline(instant: string): string {
+    const date = getLocalDate(instant, time_zone);
+    const time = formatTime(instant, time_zone);
+    return date === today
+      ? `до\u00A0${time}`
+      : `срок ${formatRelativeDate(date, today)} в\u00A0${time}`;
+  }
+
+  const eventLabel = getEnumEntry(LAST_EVENT_LABELS, order.status, 'Оформлен');
+  const eventTime = order.closed_at ?? getIntakeTime(order);
+  const eventDate = formatRelativeDate(getLocalDate(eventTime, time_zone), today);
+
+  return joinDetails([
+    `${eventLabel} ${eventDate} в ${formatTime(eventTime, time_zone)}`,
+    order.status === 'open' && order.promised_at && formatDeadline(order.promised_at),
+  ]);
 }

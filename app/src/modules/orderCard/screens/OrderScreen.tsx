@@ -7,15 +7,16 @@ import { OrderDocumentButtons } from '../../orderDocuments/components/OrderDocum
 import { OrderLinesSection } from '../../orderLines/components/OrderLinesSection';
 import { useOrder } from '../../orders/hooks/useOrder';
 import { formatOrderTitle } from '../../orders/model/orderLabels';
-import { OrderPaymentButton } from '../../payments/components/OrderPaymentButton';
 import { OrderPaymentsSection } from '../../payments/components/OrderPaymentsSection';
 import { DeferredRecommendationsSection } from '../../recommendations/components/DeferredRecommendationsSection';
 import { OrderRecommendationsSection } from '../../recommendations/components/OrderRecommendationsSection';
 import { OrderBookingsSection } from '../../schedule/components/OrderBookingsSection';
-import { OpenDraftButton } from '../components/OpenDraftButton';
+import { NextStepButtons } from '../components/NextStepButtons';
 import { OrderActionMenu } from '../components/OrderActionMenu';
 import { OrderDetailsSection } from '../components/OrderDetailsSection';
 import { OrderSummaryCard } from '../components/OrderSummaryCard';
+import { TotalControls } from '../components/TotalControls';
+import { WarrantySection } from '../components/WarrantySection';
 import { useOrderSubtitle } from '../hooks/useOrderSubtitle';
 
 function OrderContent({ order }: { order: WorkOrder }): ReactNode {
@@ -24,11 +25,7 @@ function OrderContent({ order }: { order: WorkOrder }): ReactNode {
   const footer = order.status !== 'cancelled' && (
     <>
       <OrderDocumentButtons order={order} />
-      {order.status === 'draft' ? (
-        <OpenDraftButton order={order} />
-      ) : (
-        <OrderPaymentButton order={order} />
-      )}
+      <NextStepButtons order={order} />
     </>
   );
 
@@ -44,11 +41,12 @@ function OrderContent({ order }: { order: WorkOrder }): ReactNode {
           <Notice tone="error" title="Заказ отменён" message={order.cancellation_reason} />
         )}
         <OrderSummaryCard order={order} />
+        <WarrantySection order={order} />
         <CarReadySection order={order} />
         <DeferredRecommendationsSection order={order} />
         <OrderLinesSection order={order} kind="service" />
         <OrderLinesSection order={order} kind="goods" />
-        <OrderPaymentsSection order={order} />
+        <OrderPaymentsSection order={order} totalControls={<TotalControls order={order} />} />
         <OrderRecommendationsSection order={order} />
         <OrderBookingsSection order={order} />
         <OrderDetailsSection order={order} />

@@ -12,7 +12,8 @@ export function useOrderDocumentData(order: WorkOrder): OrderDocumentData | null
   const printedBy = useCurrentEmployee();
   const printedAt = useNow();
 
-  return client && vehicle
+  const isComplete = (!order.client_id || client) && (!order.vehicle_id || vehicle);
+  return isComplete
     ? { order, client, vehicle, organisation, employees, printedBy, printedAt }
     : null;
 }

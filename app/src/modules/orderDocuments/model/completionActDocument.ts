@@ -1,5 +1,6 @@
 import { formatNumericDateTime } from '@domkrat/core/common/dateFormat';
 import { html } from '@domkrat/core/common/html';
+import { getIntakeTime } from '@domkrat/core/orders/acceptance';
 import {
   renderFields,
   renderLetterhead,
@@ -7,7 +8,7 @@ import {
   type PdfDocument,
 } from '../../documents/model/printLayout';
 import { renderLineTables } from './lineTables';
-import type { OrderDocumentData } from './orderDocumentData';
+import { resolvePrintedValues, type OrderDocumentData } from './orderDocumentData';
 import {
   buildFileName,
   formatNumberAndDate,
@@ -17,32 +18,44 @@ import {
 } from './partySections';
 import { renderPaymentTerms, renderTotals } from './totalsSection';
 
+const VEHICLE_TEXTS = {
+  heading: 'Выдача автомобиля',
+  acceptanceText:
+    'Заказчик проверил комплектность и состояние автомобиля, объём и качество работ и принял автомобиль.',
+};
+
+const TEXTS_WITHOUT_VEHICLE = {
+  heading: 'Выдача заказа',
+  acceptanceText: 'Заказчик проверил объём и качество работ и принял их результат.',
+};
+
 /** The act is dated at the handover, or at the time of printing while the order is not closed. */
 export function buildCompletionActDocument(data: OrderDocumentData): PdfDocument {
-  const { order, organisation, printedBy, printedAt } = data;
-  const title = `Акт выполненных работ ${formatNumberAndDate(data, order.closed_at ?? printedAt)}`;
+  const values = resolvePrintedValues(data);
+  const { order, organisation, vehicle } = values;
+  const { heading, acceptanceText } = vehicle ? VEHICLE_TEXTS : TEXTS_WITHOUT_VEHICLE;
+  const title = `Акт выполненных работ ${formatNumberAndDate(values, order.closed_at ?? data.printedAt)}`;
   const handoverTime =
     order.closed_at && formatNumericDateTime(order.closed_at, organisation.time_zone);
 
   const body = html`${renderLetterhead(organisation)}
     <h1>${title}</h1>
-    <p>К заказ-наряду ${formatNumberAndDate(data, order.created_at)}</p>
-    ${renderClientAndVehicle(data)} ${renderLineTables(data)}
+    <p>К заказ-наряду ${formatNumberAndDate(values, getIntakeTime(order))}</p>
+    ${renderClientAndVehicle(values)} ${renderLineTables(values)}
     <section class="unbroken">
-      ${renderTotals(data)} ${order.amount_due > 0 && renderPaymentTerms(order)}
-      ${renderWarranty(data)}
-      <h2>Выдача автомобиля</h2>
+      ${renderTotals(values)} ${order.amount_due > 0 && renderPaymentTerms(values)}
+      ${renderWarranty(values)}
+      <h2>${heading}</h2>
       <p>
-        Работы выполнены полностью. Заказчик проверил комплектность и состояние автомобиля, объём и
-        качество работ и принял автомобиль. Претензий, кроме указанных ниже, не имеет.
+        Работы выполнены полностью. ${acceptanceText} Претензий, кроме указанных ниже, не имеет.
       </p>
       ${renderFields([
         ['Выдан', handoverTime],
         ['Замечания', null],
         ['Неисправности, угрожающие безопасности', null],
       ])}
-      ${renderPartySignatures(data, printedBy)}
+      ${renderPartySignatures(values, order.signer)}
     </section>`;
 
-  return { markup: renderPrintPage(title, body), fileName: buildFileName('Акт', data) };
+  return { markup: renderPrintPage(title, body), fileName: buildFileName('Акт', values) };
 }

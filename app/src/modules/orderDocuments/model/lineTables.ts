@@ -1,8 +1,9 @@
 import { html, type Html, type HtmlValue } from '@domkrat/core/common/html';
 import { formatFixedAmount, formatNumber, formatQuantity } from '@domkrat/core/common/numberFormat';
+import { formatMarkingCode } from '@domkrat/core/marking/markingCode';
 import type { OrderLine } from '@domkrat/core/orders/schemas';
 import { compact, partition, sumBy } from 'es-toolkit';
-import type { OrderDocumentData } from './orderDocumentData';
+import type { PrintedValues } from './orderDocumentData';
 
 interface TableColumn {
   heading: string;
@@ -10,10 +11,22 @@ interface TableColumn {
   renderCell: (line: OrderLine) => HtmlValue;
 }
 
+function formatDiscount({ discount_pct, discount_amount }: OrderLine): string {
+  return compact([
+    discount_pct > 0 && `${formatNumber(discount_pct)}%`,
+    discount_amount > 0 && `${formatFixedAmount(discount_amount)} ₽`,
+  ]).join(' + ');
+}
+
 const NAME_COLUMN: TableColumn = {
   heading: 'Наименование',
   className: '',
-  renderCell: (line) => line.name,
+  renderCell: (line) => [
+    line.name,
+    line.marking_codes.map(
+      (code) => html`<br /><small>Код маркировки ${formatMarkingCode(code)}</small>`,
+    ),
+  ],
 };
 const PART_COLUMN: TableColumn = {
   heading: 'Артикул, изготовитель',
@@ -33,7 +46,7 @@ const PRICE_COLUMN: TableColumn = {
 const DISCOUNT_COLUMN: TableColumn = {
   heading: 'Скидка',
   className: 'number narrow',
-  renderCell: (line) => (line.discount_pct > 0 ? `${formatNumber(line.discount_pct)}%` : '—'),
+  renderCell: (line) => formatDiscount(line) || '—',
 };
 const TOTAL_COLUMN: TableColumn = {
   heading: 'Сумма, ₽',
@@ -82,11 +95,11 @@ function renderTable(title: string, lines: OrderLine[], columns: TableColumn[]):
 }
 
 /** Renders the services, the shop's goods and the client's own parts, omitting an empty table. */
-export function renderLineTables({ order, employees }: OrderDocumentData): HtmlValue {
+export function renderLineTables({ order }: PrintedValues): HtmlValue {
   const [serviceLines, goodsLines] = partition(order.lines, (line) => line.kind === 'service');
   const [clientPartLines, shopPartLines] = partition(goodsLines, (line) => line.is_client_part);
 
-  const hasDiscount = order.lines.some((line) => line.discount_pct > 0);
+  const hasDiscount = order.lines.some((line) => formatDiscount(line) !== '');
   const pricingColumns = compact([
     QTY_COLUMN,
     PRICE_COLUMN,
@@ -96,7 +109,7 @@ export function renderLineTables({ order, employees }: OrderDocumentData): HtmlV
   const mechanicColumn: TableColumn = {
     heading: 'Механик',
     className: 'detail',
-    renderCell: (line) => line.mechanic_id && employees.get(line.mechanic_id)?.name,
+    renderCell: (line) => order.mechanic_names[line.id],
   };
 
   return [

@@ -2,10 +2,9 @@ import { formatNumericDate } from '@domkrat/core/common/dateFormat';
 import { html, type Html } from '@domkrat/core/common/html';
 import { KOPECKS_PER_ROUBLE } from '@domkrat/core/common/money';
 import { formatFixedAmount, formatMoney } from '@domkrat/core/common/numberFormat';
-import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { calculateIncludedVat, formatVatRate } from '@domkrat/core/organisations/taxes';
 import { formatAmountInWords } from '../../documents/model/amountInWords';
-import type { OrderDocumentData } from './orderDocumentData';
+import type { PrintedValues } from './orderDocumentData';
 
 function renderAmountRow(label: string, amount: number | null, className = ''): Html {
   return html`<tr class="${className}">
@@ -15,7 +14,7 @@ function renderAmountRow(label: string, amount: number | null, className = ''): 
 }
 
 /** Points are a discount, so the printed total and its VAT are net of them, as on the receipt. */
-export function renderTotals({ order, organisation: { vat_rate } }: OrderDocumentData): Html {
+export function renderTotals({ order, organisation: { vat_rate } }: PrintedValues): Html {
   const pointsDiscount = order.points_spent * KOPECKS_PER_ROUBLE;
   const netTotal = order.total - pointsDiscount;
   const balanceLabel = order.amount_due < 0 ? 'К возврату' : 'К оплате';
@@ -43,14 +42,18 @@ export function renderTotals({ order, organisation: { vat_rate } }: OrderDocumen
     <p><b>Итого прописью:</b> ${formatAmountInWords(netTotal)}.</p>`;
 }
 
-export function renderPaymentTerms({ instalment_plan: plan }: WorkOrder): Html {
-  if (!plan || plan.status === 'closed') {
+export function renderPaymentTerms({ order }: PrintedValues): Html {
+  if (order.kind === 'warranty') {
+    return html`<p><b>Порядок оплаты:</b> гарантийный ремонт выполняется за счёт исполнителя.</p>`;
+  }
+  if (order.instalments.length === 0) {
     return html`<p>
-      <b>Порядок оплаты:</b> наличными, картой или через СБП не позднее выдачи автомобиля.
+      <b>Порядок оплаты:</b> наличными, картой или через СБП не позднее выдачи
+      ${order.vehicle_id ? 'автомобиля' : 'заказа'}.
     </p>`;
   }
 
-  const instalments = plan.instalments.map(
+  const instalments = order.instalments.map(
     ({ amount, due_date }) => `${formatMoney(amount)} до ${formatNumericDate(due_date)}`,
   );
   return html`<p><b>Порядок оплаты:</b> в рассрочку: ${instalments.join('; ')}.</p>`;

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useRow } from '../../../sync/useCache';
 import { useLineEditor, type LineSnapshot } from '../hooks/useLineEditor';
 import { LineSheet } from './LineSheet';
 
@@ -8,6 +9,15 @@ export function EditLineSheet({
   onClose,
 }: LineSnapshot & { onClose: () => void }): ReactNode {
   const { saveLine, deleteLine } = useLineEditor({ line, revision }, onClose);
+  const isWarranty = useRow('work_orders', line.order_id)?.kind === 'warranty';
 
-  return <LineSheet line={line} onSave={saveLine} onDelete={deleteLine} onClose={onClose} />;
+  return (
+    <LineSheet
+      line={line}
+      isWarranty={isWarranty}
+      onSave={saveLine}
+      onDelete={deleteLine}
+      onClose={onClose}
+    />
+  );
 }

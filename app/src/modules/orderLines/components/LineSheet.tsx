@@ -11,6 +11,7 @@ import {
   FormTextField,
   Row,
   Sheet,
+  Text,
   ValueRow,
   type PressHandler,
 } from '../../../ui';
@@ -21,6 +22,8 @@ const UNIT_OPTIONS = UNITS.map((value) => ({ value, label: getUnitLabel(value) }
 
 interface Props {
   line: LineDraft;
+  /** The discount of a warranty line cannot change. */
+  isWarranty?: boolean;
   onSave: (fields: LineFields) => Promise<boolean>;
   /** Omitted for a new line. */
   onDelete?: PressHandler;
@@ -33,7 +36,7 @@ function getSheetTitle({ kind, is_client_part }: LineDraft): string {
 }
 
 /** Offers only the fields that the employee may change. */
-export function LineSheet({ line, onSave, onDelete, onClose }: Props): ReactNode {
+export function LineSheet({ line, isWarranty, onSave, onDelete, onClose }: Props): ReactNode {
   const employee = useCurrentEmployee();
   const canManage = useHasPermission('orders.manage');
   const mechanicOptions = useMechanicOptions(line.mechanic_id);
@@ -83,10 +86,16 @@ export function LineSheet({ line, onSave, onDelete, onClose }: Props): ReactNode
       {isPriced && (canManage || isFreeText) && (
         <Row align="flex-start">
           <FormMoneyField fill control={control} name="price" label="Цена" />
-          {canManage && (
+          {canManage && !isWarranty && (
             <FormNumberField fill control={control} name="discount_pct" label="Скидка" suffix="%" />
           )}
         </Row>
+      )}
+      {!!line.discount_amount && (
+        <Text variant="detail" color="secondary">
+          В сумме учтено округление заказа: {formatMoney(-line.discount_amount)}. Оно снимется, если
+          изменить количество, цену или скидку.
+        </Text>
       )}
       {isPriced && canAssign && (
         <FormSelectField

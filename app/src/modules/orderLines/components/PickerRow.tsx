@@ -6,17 +6,27 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, IconButton, ListCard, ListRow, Row, Text } from '../../../ui';
 import { calculateNewLinesTotal, type PickerEntry } from '../../catalogue/model/pickerEntry';
-import { isUsedOnVehicle, type LineUsage } from '../../catalogue/model/pickerSearch';
+import {
+  isUsedOnVehicle,
+  listPreviousParts,
+  type LineUsage,
+} from '../../catalogue/model/pickerSearch';
 import type { IdentifiedLine } from '../../orders/model/orderPrediction';
 import { StockBadge } from '../../stock/components/StockBadge';
 import type { LinePicks } from '../hooks/useLinePicks';
 import { calculatePickedQty } from '../model/linePicks';
+import { PreviousParts } from './PreviousParts';
 
 interface Props {
   entry: PickerEntry;
   usage: LineUsage;
   orderLines: readonly IdentifiedLine[];
   picks: LinePicks;
+}
+
+function getHistoryLabel(entry: PickerEntry, usage: LineUsage): string | false {
+  if (usage.get(entry.id)?.isUsedWithService) return 'Было с этой работой';
+  return isUsedOnVehicle(entry, usage) && 'Было у этого авто';
 }
 
 export function PickerRow({ entry, usage, orderLines, picks }: Props): ReactNode {
@@ -27,35 +37,42 @@ export function PickerRow({ entry, usage, orderLines, picks }: Props): ReactNode
     <ListCard>
       <ListRow
         title={entry.name}
-        subtitle={joinDetails([isUsedOnVehicle(entry, usage) && 'Было у этого авто', entry.detail])}
+        subtitle={joinDetails([getHistoryLabel(entry, usage), entry.detail])}
         value={formatMoney(calculateNewLinesTotal(entry.lines))}
         trailing={entry.item && <StockBadge item={entry.item} />}
         onPress={() => picks.addEntry(entry)}
       />
       {pickedQty > 0 && (
-        <Row style={styles.stepper}>
-          <Column fill>
-            <Text variant="smallStrong" color="brandText" aria-live="polite">
-              В заказе {formatQuantity(pickedQty, lineUnit ?? 'set')}
-            </Text>
-            {entry.item && entry.item.qty < 0 && (
-              <Text variant="detail" color="error">
-                На складе не хватает {formatQuantity(-entry.item.qty, entry.item.unit)}
+        <Column gap={8} style={styles.stepper}>
+          <Row>
+            <Column fill>
+              <Text variant="smallStrong" color="brandText" aria-live="polite">
+                В заказе {formatQuantity(pickedQty, lineUnit ?? 'set')}
               </Text>
-            )}
-          </Column>
-          <IconButton
-            icon={MinusIcon}
-            label={`Убавить: ${entry.name}`}
-            onPress={() => picks.removeEntry(entry)}
+              {entry.item && entry.item.qty < 0 && (
+                <Text variant="detail" color="error">
+                  На складе не хватает {formatQuantity(-entry.item.qty, entry.item.unit)}
+                </Text>
+              )}
+            </Column>
+            <IconButton
+              icon={MinusIcon}
+              label={`Убавить: ${entry.name}`}
+              onPress={() => picks.removeEntry(entry)}
+            />
+            <IconButton
+              icon={PlusIcon}
+              tone="brand"
+              label={`Прибавить: ${entry.name}`}
+              onPress={() => picks.addEntry(entry)}
+            />
+          </Row>
+          <PreviousParts
+            partLines={listPreviousParts(entry.lines, usage)}
+            orderLines={orderLines}
+            picks={picks}
           />
-          <IconButton
-            icon={PlusIcon}
-            tone="brand"
-            label={`Прибавить: ${entry.name}`}
-            onPress={() => picks.addEntry(entry)}
-          />
-        </Row>
+        </Column>
       )}
     </ListCard>
   );

@@ -1,6 +1,7 @@
 import { MAX_AMOUNT } from '@domkrat/core/common/money';
 import type { Unit } from '@domkrat/core/common/quantity';
 import { lineFieldsSchema, type LineFields, type NewLine } from '@domkrat/core/orders/inputSchemas';
+import { hasSamePricing } from '@domkrat/core/orders/lines';
 import { calculateLineTotal } from '@domkrat/core/orders/totals';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch, type Control } from 'react-hook-form';
@@ -19,7 +20,7 @@ const formSchema = lineFieldsSchema
   });
 
 /** An existing line, or what is already known about a new one. */
-export type LineDraft = Partial<NewLine> & Pick<NewLine, 'kind'>;
+export type LineDraft = Partial<NewLine> & Pick<NewLine, 'kind'> & { discount_amount?: number };
 
 interface LineForm {
   control: Control<z.input<typeof formSchema>, unknown, LineFields>;
@@ -59,7 +60,12 @@ export function useLineForm(
     control,
     isDirty: formState.isDirty,
     unit: values.unit,
-    total: pricing ? calculateLineTotal(pricing) : null,
+    total: pricing
+      ? calculateLineTotal({
+          ...pricing,
+          discount_amount: hasSamePricing(line, pricing) ? line.discount_amount : 0,
+        })
+      : null,
     submitForm,
   };
 }

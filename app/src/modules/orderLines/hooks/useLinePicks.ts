@@ -1,12 +1,14 @@
 import { subtractQuantity } from '@domkrat/core/common/quantity';
 import type { OrderLine, WorkOrder } from '@domkrat/core/orders/schemas';
-import { differenceBy, Mutex } from 'es-toolkit';
+import { differenceBy, isEqual, Mutex } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useSession } from '../../../session/SessionContext';
+import { showToast } from '../../../stores/toastStore';
 import { useCurrentEmployee } from '../../../sync/useCache';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import type { PickerEntry } from '../../catalogue/model/pickerEntry';
+import { orderCodeMessages } from '../../orders/model/codeMessages';
 import type { IdentifiedLine } from '../../orders/model/orderPrediction';
 import {
   addLinesOperation,
@@ -14,7 +16,8 @@ import {
   incrementLineOperation,
   updateLineOperation,
 } from '../../orders/services/lineOperations';
-import { addPick, getDefaultMechanicId, removePick } from '../model/linePicks';
+import { addPick, calculatePickedQty, getDefaultMechanicId, removePick } from '../model/linePicks';
+import { showSkippedEntries } from '../services/showSkippedEntries';
 
 export interface LinePicks {
   addEntry: (entry: PickerEntry) => unknown;
@@ -31,6 +34,9 @@ export function useLinePicks(orderId: string): LinePicks {
 
   async function enqueueQtyChange(order: WorkOrder, line: OrderLine, qty: number): Promise<void> {
     const lineKey = { orderId, lineId: line.id };
+    if (line.discount_amount > 0 && qty !== line.qty) {
+      showToast('warning', orderCodeMessages.rounding_cleared);
+    }
 
     if (qty === 0) {
       await enqueueOperation(deleteLineOperation, lineKey);
@@ -60,24 +66,34 @@ export function useLinePicks(orderId: string): LinePicks {
   }
 
   async function changeLines(
-    buildNextLines: (lines: OrderLine[]) => IdentifiedLine[],
+    buildNextLines: (order: WorkOrder) => IdentifiedLine[],
   ): Promise<void> {
     await mutex.acquire();
     try {
       const order = sync.store.getState().tables.work_orders.get(orderId);
       if (order) {
-        await enqueueDifference(order, buildNextLines(order.lines));
+        await enqueueDifference(order, buildNextLines(order));
       }
     } finally {
       mutex.release();
     }
   }
 
+  function addEntry(order: WorkOrder, entry: PickerEntry): IdentifiedLine[] {
+    showSkippedEntries(entry);
+    return addPick(order.lines, entry, getDefaultMechanicId(employee, order), randomUUID);
+  }
+
+  function removeEntry(order: WorkOrder, entry: PickerEntry): IdentifiedLine[] {
+    const lines = removePick(order.lines, entry, getDefaultMechanicId(employee, order));
+    if (calculatePickedQty(lines, entry) > 0 && isEqual(lines, order.lines)) {
+      showToast('warning', 'Это работа другого механика', 'Изменить её можно в самом заказе.');
+    }
+    return lines;
+  }
+
   return {
-    addEntry: (entry) =>
-      changeLines((lines) =>
-        addPick(lines, entry, getDefaultMechanicId(employee, lines), randomUUID),
-      ),
-    removeEntry: (entry) => changeLines((lines) => removePick(lines, entry)),
+    addEntry: (entry) => changeLines((order) => addEntry(order, entry)),
+    removeEntry: (entry) => changeLines((order) => removeEntry(order, entry)),
   };
 }

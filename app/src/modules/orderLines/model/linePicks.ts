@@ -1,7 +1,10 @@
 import { subtractQuantity, sumQuantities } from '@domkrat/core/common/quantity';
 import type { Employee } from '@domkrat/core/employees/schemas';
 import type { NewLine } from '@domkrat/core/orders/inputSchemas';
-import { compact, uniq } from 'es-toolkit';
+import {
+  listOrderMechanicIds,
+  type AssignedOrder,
+} from '@domkrat/core/orders/listOrderMechanicIds';
 import { getLineKey, type PickerEntry } from '../../catalogue/model/pickerEntry';
 import type { IdentifiedLine } from '../../orders/model/orderPrediction';
 
@@ -13,13 +16,13 @@ function listMatchingLines(lines: readonly IdentifiedLine[], template: NewLine):
 /** A mechanic's new line is their own. Another employee's goes to the order's only mechanic. */
 export function getDefaultMechanicId(
   employee: Pick<Employee, 'id' | 'role'>,
-  lines: readonly NewLine[],
+  order: AssignedOrder,
 ): string | null {
   if (employee.role === 'mechanic') {
     return employee.id;
   }
 
-  const [mechanicId = null, ...otherIds] = uniq(compact(lines.map((line) => line.mechanic_id)));
+  const [mechanicId = null, ...otherIds] = listOrderMechanicIds(order);
   return otherIds.length === 0 ? mechanicId : null;
 }
 
@@ -50,12 +53,29 @@ export function addPick(
   return nextLines;
 }
 
+/** Prefers the mechanic's own line, and never returns a colleague's service. */
+function findRemovableLine(
+  lines: IdentifiedLine[],
+  mechanicId: string | null,
+): IdentifiedLine | undefined {
+  const ownLines = lines.filter((line) => line.mechanic_id === mechanicId);
+  const sharedLines = lines.filter(
+    (line) => !mechanicId || !line.mechanic_id || line.kind === 'goods',
+  );
+
+  return ownLines.at(-1) ?? sharedLines.at(-1);
+}
+
 /** Reverses one `addPick`. A line with no quantity left is removed. */
-export function removePick(lines: readonly IdentifiedLine[], entry: PickerEntry): IdentifiedLine[] {
+export function removePick(
+  lines: readonly IdentifiedLine[],
+  entry: PickerEntry,
+  mechanicId: string | null,
+): IdentifiedLine[] {
   const nextLines = [...lines];
 
   for (const template of entry.lines) {
-    const line = listMatchingLines(nextLines, template).at(-1);
+    const line = findRemovableLine(listMatchingLines(nextLines, template), mechanicId);
     if (line) {
       nextLines[nextLines.indexOf(line)] = {
         ...line,

@@ -1,6 +1,14 @@
 import { createEmptyTables } from '../../../sync/tables';
-import { getItemEntry, getServiceEntry } from '../../catalogue/model/pickerEntry';
-import { countLineUsage, searchPickerEntries } from '../../catalogue/model/pickerSearch';
+import {
+  buildPackageEntry,
+  getItemEntry,
+  getServiceEntry,
+} from '../../catalogue/model/pickerEntry';
+import {
+  countLineUsage,
+  listPreviousParts,
+  searchPickerEntries,
+} from '../../catalogue/model/pickerSearch';
 import { addPick, getDefaultMechanicId, removePick } from './linePicks';
 
 const filterEntry = getItemEntry({ id: 'filter', name: 'Фильтр', unit: 'piece', price: 64_950 });
@@ -41,7 +49,53 @@ describe('addPick', () => {
 
 describe('removePick', () => {
   it('removes a line with no quantity left', () => {
-    expect(removePick([filterLine], filterEntry)).toEqual([]);
+    expect(removePick([filterLine], filterEntry, null)).toEqual([]);
+  });
+
+  const serviceEntry = getServiceEntry(buildService('oil', 'Замена масла'));
+  const ownLine = { ...serviceEntry.lines[0], id: 'own', mechanic_id: 'self' };
+  const colleagueLine = { ...ownLine, id: 'colleague', mechanic_id: 'colleague' };
+
+  it("removes the mechanic's own line of a service that two mechanics have", () => {
+    expect(removePick([ownLine, colleagueLine], serviceEntry, 'self')).toEqual([colleagueLine]);
+  });
+
+  it("keeps a colleague's service when the mechanic has none", () => {
+    expect(removePick([colleagueLine], serviceEntry, 'self')).toEqual([colleagueLine]);
+  });
+});
+
+describe('buildPackageEntry', () => {
+  it('skips and names an archived entry', () => {
+    const services = [
+      buildService('oil', 'Замена масла'),
+      buildService('washing', 'Мойка', { archived: true }),
+    ];
+    const lines = services.map(({ id }) => ({ kind: 'service', service_id: id, qty: 1 }));
+    const tables = { services: new Map(services.map((service) => [service.id, service])) };
+
+    expect(buildPackageEntry({ lines }, tables)).toMatchObject({
+      lines: [{ service_id: 'oil' }],
+      skippedNames: ['Мойка'],
+    });
+  });
+});
+
+describe('listPreviousParts', () => {
+  it('returns only the parts that this vehicle had with the service', () => {
+    const oilChange = { kind: 'service', service_id: 'oil-change' };
+    const orders = [
+      { vehicle_id: 'rio', lines: [oilChange, { item_id: 'rio-filter' }] },
+      {
+        vehicle_id: 'camry',
+        lines: [{ kind: 'service', service_id: 'brakes' }, { item_id: 'pads' }],
+      },
+      { vehicle_id: 'camry', lines: [oilChange, { item_id: 'oil', qty: 4.3 }] },
+    ];
+
+    expect(listPreviousParts([oilChange], countLineUsage(orders, 'camry'))).toEqual([
+      { item_id: 'oil', qty: 4.3 },
+    ]);
   });
 });
 
@@ -53,7 +107,7 @@ describe('getDefaultMechanicId', () => {
   ])('for role %s and line mechanics %j returns %s', (role, mechanicIds, expected) => {
     const lines = mechanicIds.map((mechanic_id) => ({ ...filterLine, mechanic_id }));
 
-    expect(getDefaultMechanicId({ id: 'self', role }, lines)).toBe(expected);
+    expect(getDefaultMechanicId({ id: 'self', role }, { lines })).toBe(expected);
   });
 });
 

@@ -1,4 +1,5 @@
 import { formatCount, formatMoney } from '@domkrat/core/common/numberFormat';
+import { getDiscountPercent } from '@domkrat/core/orders/discounts';
 import type { LineKind, WorkOrder } from '@domkrat/core/orders/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
@@ -54,7 +55,7 @@ function LinePicker({
   initialKind: LineKind;
 }): ReactNode {
   const navigation = useNavigation();
-  const mechanic_id = getDefaultMechanicId(useCurrentEmployee(), order.lines);
+  const mechanic_id = getDefaultMechanicId(useCurrentEmployee(), order);
   const [kind, setKind] = useState(initialKind);
   const [lineDraft, setLineDraft] = useState<LineDraft | null>(null);
   const { placeholder, freeTextLabel, emptyTitle, icon } = KIND_APPEARANCES[kind];
@@ -68,7 +69,14 @@ function LinePicker({
           label={freeTextLabel}
           variant="outlined"
           size="small"
-          onPress={() => setLineDraft({ kind, name: query, mechanic_id })}
+          onPress={() =>
+            setLineDraft({
+              kind,
+              name: query,
+              mechanic_id,
+              discount_pct: getDiscountPercent(order, kind),
+            })
+          }
         />
         {kind === 'goods' && (
           <Button
@@ -113,6 +121,7 @@ function LinePicker({
       {lineDraft && (
         <LineSheet
           line={lineDraft}
+          isWarranty={order.kind === 'warranty'}
           onSave={(fields) => addFreeTextLine(lineDraft, fields)}
           onClose={() => setLineDraft(null)}
         />

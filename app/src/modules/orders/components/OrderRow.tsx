@@ -1,5 +1,6 @@
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { getIntakeTime } from '@domkrat/core/orders/acceptance';
 import type { OrderSummary } from '@domkrat/core/orders/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -9,7 +10,12 @@ import { Badge, Card, Column, Row, Text } from '../../../ui';
 import { PlateBadge } from '../../clients/components/PlateBadge';
 import { formatVehicleName } from '../../clients/model/clientLabels';
 import { useOrderStatusLabel } from '../hooks/useOrderStatusLabel';
-import { formatOrderNumber, getOrderStatusTone, summarizeOrder } from '../model/orderLabels';
+import {
+  formatOrderNumber,
+  getOrderKindLabel,
+  getOrderStatusTone,
+  summarizeOrder,
+} from '../model/orderLabels';
 
 /** A card that opens the order. */
 export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
@@ -19,6 +25,7 @@ export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
   const statusLabel = useOrderStatusLabel(order);
   const formatDateTime = useDateTimeFormatter();
 
+  const kindLabel = getOrderKindLabel(order);
   const hasDebt = order.status === 'closed' && order.amount_due > 0;
   const hasFailedReceipt = order.receipts.some((receipt) => receipt.status === 'failed');
 
@@ -26,6 +33,7 @@ export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
     <Card onPress={() => navigation.navigate('Order', { orderId: order.id })}>
       <Row>
         {vehicle && <PlateBadge vehicle={vehicle} />}
+        {kindLabel !== null && <Badge label={kindLabel} tone="neutral" />}
         <Text fill variant="amount" align="right">
           {formatMoney(order.total)}
         </Text>
@@ -42,7 +50,7 @@ export function OrderRow({ order }: { order: OrderSummary }): ReactNode {
       </Column>
       <Row wrap justify="space-between">
         <Text variant="detail" color="secondary">
-          {joinDetails([formatOrderNumber(order), formatDateTime(order.created_at)])}
+          {joinDetails([formatOrderNumber(order), formatDateTime(getIntakeTime(order))])}
         </Text>
         <Badge label={statusLabel} tone={getOrderStatusTone(order.status)} />
       </Row>

@@ -3,7 +3,12 @@ import { useDeferredValue, useMemo } from 'react';
 import { listRows } from '../../../sync/tables';
 import { useCurrentEmployee, useRows, useTable } from '../../../sync/useCache';
 import { matchesStatusFilter, sortOrders, type StatusFilter } from '../model/orderList';
-import { filterMechanicOrders, searchOrders } from '../model/orderSearch';
+import {
+  filterMechanicOrders,
+  parseOrderNumber,
+  searchOrders,
+  sortNumberMatchFirst,
+} from '../model/orderSearch';
 import { useOlderOrders, type OlderOrders } from './useOlderOrders';
 
 /** A list with fewer rows requests older orders without waiting to be scrolled. */
@@ -35,14 +40,18 @@ export function useOrderList(
     [filteredOrders, deferredQuery, clients, vehicles],
   );
 
-  const olderOrders = useOlderOrders(filter, query, cachedMatches.length < SHORT_LIST_LENGTH);
+  const number = parseOrderNumber(query);
+  const isNumberUncached = number !== undefined && cachedMatches[0]?.number !== number;
+  const olderOrders = useOlderOrders(
+    filter,
+    query,
+    isNumberUncached || cachedMatches.length < SHORT_LIST_LENGTH,
+  );
   const orders = useMemo(() => {
     const uncachedOrders = (olderOrders.rows ?? []).filter(({ id }) => !orderTable.has(id));
     // The request is debounced, so its rows can belong to an earlier query.
-    return [
-      ...cachedMatches,
-      ...searchOrders(uncachedOrders, deferredQuery, { clients, vehicles }),
-    ];
+    const olderMatches = searchOrders(uncachedOrders, deferredQuery, { clients, vehicles });
+    return sortNumberMatchFirst([...cachedMatches, ...olderMatches], deferredQuery);
   }, [cachedMatches, olderOrders.rows, orderTable, deferredQuery, clients, vehicles]);
 
   return { orders, olderOrders };

@@ -1,3 +1,4 @@
+import { damageMarkSchema } from '@domkrat/core/orders/damageMarks';
 import {
   commonFieldFormats,
   formatDecimal,
@@ -6,6 +7,7 @@ import {
   type FieldFormats,
 } from '../../../sync/fieldFormats';
 import { formatVehicleLabel } from '../../clients/model/clientLabels';
+import { describeDamage } from './damageLabels';
 
 export const orderFieldFormats: FieldFormats = {
   ...commonFieldFormats,
@@ -15,6 +17,16 @@ export const orderFieldFormats: FieldFormats = {
   mechanic_id: ['Механик', (id, tables) => tables.employees.get(String(id))?.name],
   complaint: ['Причина обращения', formatText],
   visible_damage: ['Повреждения', formatText],
+  damage_marks: [
+    'Схема повреждений',
+    (marks) =>
+      describeDamage(damageMarkSchema.array().safeParse(marks).data ?? []).join('; ') ||
+      'нет отметок',
+  ],
+  advisor_id: ['Приёмщик', (id, tables) => tables.employees.get(String(id))?.name],
+  is_mechanic_fault: ['По вине механика', (isFault) => (isFault ? 'да' : 'нет')],
+  service_discount_pct: ['Скидка на работы, %', formatDecimal],
+  goods_discount_pct: ['Скидка на запчасти, %', formatDecimal],
   mileage: ['Пробег', formatDecimal],
   promised_at: ['Срок готовности', formatInstant],
   discount_pct: ['Скидка, %', formatDecimal],

@@ -33,6 +33,12 @@ export const orderActionDescriptions: ActionDescriptions = {
   'order.opened': ['Расчёт принят в работу'],
   'order.moved': ['Изменён этап', ({ column_title }) => [String(column_title)]],
   'order.updated': ['Изменены данные заказа', describeChanges],
+  'order.discount_changed': ['Изменена скидка заказа', describeChanges],
+  'order.total_rounded': [
+    'Округление итога',
+    ({ previous_total, total }) => [`${formatKopecks(previous_total)} → ${formatKopecks(total)}`],
+  ],
+  'order.warranty_claimed': ['Оформлен гарантийный ремонт'],
   'order.lines_added': [
     'Добавлено в заказ',
     ({ lines }, tables) => readArray(lines).map((line) => describeLine(readObject(line), tables)),

@@ -5,7 +5,15 @@ import {
   formatNumber,
   formatQuantity,
 } from '@domkrat/core/common/numberFormat';
-import type { OrderLine, OrderStatus, OrderSummary, WorkOrder } from '@domkrat/core/orders/schemas';
+import type { Discounts } from '@domkrat/core/orders/discounts';
+import type {
+  OrderKind,
+  OrderLine,
+  OrderStatus,
+  OrderSummary,
+  WorkOrder,
+} from '@domkrat/core/orders/schemas';
+import { compact } from 'es-toolkit';
 import { getEnumEntry } from '../../../common/getEnumEntry';
 import type { Tone } from '../../../theme/colors';
 
@@ -25,12 +33,44 @@ const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
   cancelled: 'error',
 };
 
+export const MECHANIC_FAULT_TEXTS = {
+  label: 'По вине механика',
+  hint: 'Механики исходного заказа переделывают работу без оплаты',
+};
+
 export function getOrderStatusLabel(status: OrderStatus): string {
   return getEnumEntry(ORDER_STATUS_LABELS, status, 'Другой статус');
 }
 
 export function getOrderStatusTone(status: OrderStatus): Tone {
   return getEnumEntry(ORDER_STATUS_TONES, status, 'neutral');
+}
+
+const ORDER_KIND_LABELS: Partial<Record<OrderKind, string>> = {
+  counter_sale: 'Продажа',
+  warranty: 'Гарантия',
+  imported: 'Из импорта',
+};
+
+/** Returns null for the usual order: a repair of a vehicle. */
+export function getOrderKindLabel({ kind, vehicle_id }: OrderSummary): string | null {
+  return ORDER_KIND_LABELS[kind] ?? (vehicle_id ? null : 'Без автомобиля');
+}
+
+/** Formats as `Скидка 5% на работы`. Returns null when there is no discount. */
+export function formatDiscounts({
+  service_discount_pct,
+  goods_discount_pct,
+}: Discounts): string | null {
+  if (service_discount_pct === goods_discount_pct) {
+    return service_discount_pct > 0 ? `Скидка ${formatNumber(service_discount_pct)}%` : null;
+  }
+
+  const parts = compact([
+    service_discount_pct > 0 && `${formatNumber(service_discount_pct)}% на работы`,
+    goods_discount_pct > 0 && `${formatNumber(goods_discount_pct)}% на запчасти`,
+  ]);
+  return `Скидка ${parts.join(', ')}`;
 }
 
 /** Formats as `№ 1042`, or `Новый` until the server has assigned the number. */
@@ -69,5 +109,6 @@ export function formatLinePricing(line: OrderLine): string {
   return joinDetails([
     `${quantity} × ${formatMoney(line.price)}`,
     line.discount_pct > 0 && `−${formatNumber(line.discount_pct)}%`,
+    line.discount_amount > 0 && formatMoney(-line.discount_amount),
   ]);
 }

@@ -13,7 +13,7 @@ import {
   getVehicleSearchKey,
   searchClients,
 } from '../../clients/model/clientDirectory';
-import type { OrderSearchTables } from './orderSearch';
+import { parseOrderNumber, type OrderSearchTables } from './orderSearch';
 
 export type StatusFilter = 'all' | 'active' | 'draft' | 'debt' | 'closed' | 'cancelled';
 
@@ -71,7 +71,7 @@ export function buildSearchParameters(
 
   const { clientIds, vehicleIds } = findMatchingIds(query, tables);
   const idCount = clientIds.length + vehicleIds.length;
-  const search_number = /^[№\s]*(\d{1,9})\s*$/.exec(query)?.[1];
+  const search_number = parseOrderNumber(query)?.toString();
 
   if (idCount === 0) return search_number ? { search_number } : 'no_match';
   if (idCount > MAX_SEARCH_ID_COUNT) return search_number ? { search_number } : 'too_broad';

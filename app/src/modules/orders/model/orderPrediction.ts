@@ -1,7 +1,9 @@
 // Computes on the device what the server will store once it receives an order's operation.
 import { sumQuantities } from '@domkrat/core/common/quantity';
+import { fillLineDiscount, type OrderPricing } from '@domkrat/core/orders/discounts';
 import type { NewLine } from '@domkrat/core/orders/inputSchemas';
 import { buildLine, calculateStockChanges } from '@domkrat/core/orders/lines';
+import { calculateMileageChange } from '@domkrat/core/orders/mileage';
 import { isOrderActive, isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import type { OrderLine, WorkOrder } from '@domkrat/core/orders/schemas';
 import { calculateAmountDue } from '@domkrat/core/orders/totals';
@@ -13,13 +15,13 @@ export type IdentifiedLine = NewLine & { id: string };
 
 export function buildPredictedLine(
   tables: Tables,
-  orderId: string,
+  order: OrderPricing & { id: string },
   input: IdentifiedLine,
 ): OrderLine {
   const item = input.item_id ? tables.items.get(input.item_id) : undefined;
   const service = input.service_id ? tables.services.get(input.service_id) : undefined;
 
-  return buildLine(orderId, input, item ?? service);
+  return buildLine(order.id, fillLineDiscount(input, order), item ?? service);
 }
 
 function listPostedLines(order: WorkOrder | undefined): OrderLine[] {
@@ -40,10 +42,16 @@ function recalculateBalance(order: WorkOrder, tables: Tables): WorkOrder {
   return { ...nextOrder, amount_due: calculateAmountDue(nextOrder) };
 }
 
-/** Stores `order` with recalculated totals, and changes the quantities of its items. */
+/** Stores `order` with recalculated totals, and updates its items' quantities and vehicle's mileage. */
 export function storeOrder(draft: TablesDraft, order: WorkOrder): void {
   const previousOrder = draft.tables.work_orders.get(order.id);
-  draft.setRow('work_orders', recalculateBalance(order, draft.tables));
+  const { previous_mileage, vehicleUpdates } = calculateMileageChange(
+    previousOrder ?? null,
+    order,
+    (vehicleId) => draft.tables.vehicles.get(vehicleId)?.mileage,
+  );
+  draft.setRow('work_orders', recalculateBalance({ ...order, previous_mileage }, draft.tables));
+  vehicleUpdates.forEach(({ id, mileage }) => draft.updateRow('vehicles', id, { mileage }));
 
   const stockChanges = calculateStockChanges(
     listPostedLines(previousOrder),
@@ -61,10 +69,10 @@ export function storeOrder(draft: TablesDraft, order: WorkOrder): void {
 export function replaceLines(
   draft: TablesDraft,
   orderId: string,
-  changeLines: (lines: OrderLine[]) => OrderLine[],
+  changeLines: (lines: OrderLine[], order: WorkOrder) => OrderLine[],
 ): void {
   const order = draft.tables.work_orders.get(orderId);
   if (order && !isOrderFinished(order)) {
-    storeOrder(draft, { ...order, lines: changeLines(order.lines) });
+    storeOrder(draft, { ...order, lines: changeLines(order.lines, order) });
   }
 }

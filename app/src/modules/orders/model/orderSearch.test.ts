@@ -11,6 +11,15 @@ describe('searchOrders', () => {
   it.each(['№ 1042', 'H845BC77', 'федоров', '89001234567'])('finds the order by %s', (query) => {
     expect(searchOrders([order], query, tables)).toEqual([order]);
   });
+
+  it('puts the order with the exact number first', () => {
+    const orders = [
+      { ...order, number: 1250 },
+      { ...order, number: 25 },
+    ];
+
+    expect(searchOrders(orders, '№ 25', tables)).toMatchObject([{ number: 25 }, { number: 1250 }]);
+  });
 });
 
 describe('buildSearchParameters', () => {

@@ -1,6 +1,7 @@
 import { createQueryMatcher } from '@domkrat/core/common/search';
+import { listOrderMechanicIds } from '@domkrat/core/orders/listOrderMechanicIds';
 import type { OrderSummary, WorkOrder } from '@domkrat/core/orders/schemas';
-import { compact } from 'es-toolkit';
+import { partition } from 'es-toolkit';
 import { findRow } from '../../../sync/findRow';
 import type { Tables } from '../../../sync/tables';
 import { getClientSearchKey, getVehicleSearchKey } from '../../clients/model/clientDirectory';
@@ -11,6 +12,21 @@ interface BookingAssignment {
   order_id: string | null;
   mechanic_id: string;
   status: string;
+}
+
+/** Reads `25` and `№ 25`. */
+export function parseOrderNumber(query: string): number | undefined {
+  const digits = /^[№#\s]*(\d{1,9})\s*$/.exec(query)?.[1];
+  return digits === undefined ? undefined : Number(digits);
+}
+
+/** Moves the order whose number is `query` to the start. */
+export function sortNumberMatchFirst<Order extends OrderSummary>(
+  orders: readonly Order[],
+  query: string,
+): Order[] {
+  const number = parseOrderNumber(query);
+  return partition(orders, (order) => order.number === number).flat();
 }
 
 /** Matches any part of the order number, the client's name or phone, the plate, VIN or model. */
@@ -24,7 +40,7 @@ export function searchOrders<Order extends OrderSummary>(
   }
 
   const matchesQuery = createQueryMatcher(query);
-  return orders.filter((order) => {
+  const matches = orders.filter((order) => {
     const client = findRow(clients, order.client_id);
     const vehicle = findRow(vehicles, order.vehicle_id);
     const clientKey = client ? getClientSearchKey(client) : '';
@@ -32,6 +48,8 @@ export function searchOrders<Order extends OrderSummary>(
 
     return matchesQuery(`${order.number ?? ''}\n${clientKey}\n${vehicleKey}`);
   });
+
+  return sortNumberMatchFirst(matches, query);
 }
 
 /** The «Мои» filter: keeps the orders whose lines or bookings name the mechanic or nobody. */
@@ -50,9 +68,9 @@ export function filterMechanicOrders(
   }
 
   return orders.filter((order) => {
-    const lineMechanicIds = compact(order.lines.map((line) => line.mechanic_id));
-    const isUnassigned = lineMechanicIds.length === 0 && !bookedOrderIds.has(order.id);
+    const mechanicIds = listOrderMechanicIds(order);
+    const isUnassigned = mechanicIds.length === 0 && !bookedOrderIds.has(order.id);
 
-    return isUnassigned || lineMechanicIds.includes(mechanicId) || ownOrderIds.has(order.id);
+    return isUnassigned || mechanicIds.includes(mechanicId) || ownOrderIds.has(order.id);
   });
 }

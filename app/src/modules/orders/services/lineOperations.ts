@@ -1,9 +1,15 @@
 import { buildRequest } from '@domkrat/core/api/buildRequest';
-import { formatNumber } from '@domkrat/core/common/numberFormat';
+import { formatMoney, formatNumber } from '@domkrat/core/common/numberFormat';
 import { sumQuantities } from '@domkrat/core/common/quantity';
+import {
+  buildEqualDiscounts,
+  calculateUnroundedTotal,
+  roundLinesToTotal,
+} from '@domkrat/core/orders/discounts';
 import { orderEndpoints } from '@domkrat/core/orders/endpoints';
 import type { UpdateAllLinesInput, UpdateLineInput } from '@domkrat/core/orders/inputSchemas';
-import { applyLineChanges } from '@domkrat/core/orders/lines';
+import { applyLineChanges, buildLine } from '@domkrat/core/orders/lines';
+import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import { unionBy } from 'es-toolkit';
 import { describeFields } from '../../../sync/describeFields';
 import type { OperationDefinition } from '../../../sync/operation';
@@ -11,7 +17,12 @@ import type { Tables } from '../../../sync/tables';
 import { describeOrder } from '../model/describeOrder';
 import { orderFieldFormats } from '../model/fieldFormats';
 import { formatLinePricing } from '../model/orderLabels';
-import { buildPredictedLine, replaceLines, type IdentifiedLine } from '../model/orderPrediction';
+import {
+  buildPredictedLine,
+  replaceLines,
+  storeOrder,
+  type IdentifiedLine,
+} from '../model/orderPrediction';
 
 interface LineKey {
   orderId: string;
@@ -22,13 +33,9 @@ function getLineName({ orderId, lineId }: LineKey, tables: Tables): string {
   return tables.work_orders.get(orderId)?.lines.find(({ id }) => id === lineId)?.name ?? 'Позиция';
 }
 
-export function describeNewLines(
-  orderId: string,
-  lines: IdentifiedLine[],
-  tables: Tables,
-): string[] {
+export function describeNewLines(orderId: string, lines: IdentifiedLine[]): string[] {
   return lines.map(
-    (line) => `${line.name}: ${formatLinePricing(buildPredictedLine(tables, orderId, line))}`,
+    (line) => `${line.name}: ${formatLinePricing(buildLine(orderId, line, undefined))}`,
   );
 }
 
@@ -40,11 +47,13 @@ export const addLinesOperation: OperationDefinition<{ orderId: string; lines: Id
     listCreatedIds: ({ lines }) => lines.map((line) => line.id),
     describeEdit: ({ orderId, lines }, tables) => ({
       title: describeOrder(orderId, tables),
-      values: describeNewLines(orderId, lines, tables),
+      values: describeNewLines(orderId, lines),
     }),
     applyEdit(draft, { orderId, lines: inputs }) {
-      const newLines = inputs.map((input) => buildPredictedLine(draft.tables, orderId, input));
-      replaceLines(draft, orderId, (lines) => unionBy(lines, newLines, (line) => line.id));
+      replaceLines(draft, orderId, (lines, order) => {
+        const newLines = inputs.map((input) => buildPredictedLine(draft.tables, order, input));
+        return unionBy(lines, newLines, (line) => line.id);
+      });
     },
   };
 
@@ -94,9 +103,41 @@ export const updateAllLinesOperation: OperationDefinition<
     title: describeOrder(orderId, tables),
     values: ['Все позиции', ...describeFields(changed_fields, orderFieldFormats, tables)],
   }),
-  applyEdit: (draft, { orderId, changed_fields }) =>
+  applyEdit(draft, { orderId, changed_fields }) {
+    const order = draft.tables.work_orders.get(orderId);
+    if (!order || isOrderFinished(order)) {
+      return;
+    }
+
+    const { discount_pct, ...assignment } = changed_fields;
+    storeOrder(draft, {
+      ...order,
+      ...assignment,
+      ...(discount_pct !== undefined && buildEqualDiscounts(discount_pct)),
+      lines: order.lines.map((line) =>
+        line.is_client_part ? line : applyLineChanges(line, changed_fields),
+      ),
+    });
+  },
+};
+
+export const roundTotalOperation: OperationDefinition<{
+  orderId: string;
+  target_total: number;
+  expected_total: number;
+}> = {
+  type: 'order.roundTotal',
+  buildRequest: ({ orderId, ...body }) =>
+    buildRequest(orderEndpoints.roundTotal, { params: { id: orderId }, body }),
+  describeEdit: ({ orderId, target_total }, tables) => ({
+    title: describeOrder(orderId, tables),
+    values: [`Округлить до ${formatMoney(target_total)}`],
+  }),
+  applyEdit: (draft, { orderId, target_total, expected_total }) =>
     replaceLines(draft, orderId, (lines) =>
-      lines.map((line) => (line.is_client_part ? line : applyLineChanges(line, changed_fields))),
+      calculateUnroundedTotal(lines) === expected_total
+        ? roundLinesToTotal(lines, target_total)
+        : lines,
     ),
 };
 
@@ -117,5 +158,6 @@ export const lineOperations = [
   updateLineOperation,
   incrementLineOperation,
   updateAllLinesOperation,
+  roundTotalOperation,
   deleteLineOperation,
 ];

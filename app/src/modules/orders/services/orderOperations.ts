@@ -1,10 +1,21 @@
 import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { getOrderStatusForColumn } from '@domkrat/core/board/columnStatus';
+import { buildAcceptance } from '@domkrat/core/orders/acceptance';
+import {
+  applyDiscountChange,
+  getDiscountsForClient,
+  getNewOrderPricing,
+} from '@domkrat/core/orders/discounts';
 import { orderEndpoints } from '@domkrat/core/orders/endpoints';
-import type { CreateOrderInput, UpdateOrderInput } from '@domkrat/core/orders/inputSchemas';
+import {
+  LOCKED_ORDER_FIELDS,
+  type CreateOrderInput,
+  type UpdateOrderInput,
+} from '@domkrat/core/orders/inputSchemas';
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import { omit, union, without } from 'es-toolkit';
 import { describeFields } from '../../../sync/describeFields';
+import { findRow } from '../../../sync/findRow';
 import type { OperationDefinition } from '../../../sync/operation';
 import { listRows } from '../../../sync/tables';
 import { describeOrder } from '../model/describeOrder';
@@ -25,10 +36,14 @@ export const createOrderOperation: OperationDefinition<NewOrder> = {
     title: 'Новый заказ',
     values: [
       ...describeFields(fields, orderFieldFormats, tables),
-      ...describeNewLines(fields.id, lines, tables),
+      ...describeNewLines(fields.id, lines),
     ],
   }),
-  applyEdit(draft, { status = 'open', lines, ...fields }, { editedAt, employeeId }) {
+  applyEdit(
+    draft,
+    { status = 'open', lines, photo_ids = [], ...fields },
+    { editedAt, employeeId },
+  ) {
     // After a lost response, the order can be pulled while its operation is still pending.
     if (draft.tables.work_orders.has(fields.id)) {
       return;
@@ -37,23 +52,26 @@ export const createOrderOperation: OperationDefinition<NewOrder> = {
     const intakeColumn = listRows(draft.tables.board_columns).find(
       (column) => column.system_status === 'intake',
     );
+    const client = draft.tables.clients.get(fields.client_id);
+    const pricing = getNewOrderPricing(client, fields.original_order_id);
+
     storeOrder(draft, {
       notes: '',
       complaint: '',
       visible_damage: '',
       mileage: null,
       promised_at: null,
-      ...fields,
-      kind: 'repair',
-      vehicle_id: fields.vehicle_id ?? null,
-      service_discount_pct: 0,
-      goods_discount_pct: 0,
       damage_marks: [],
+      advisor_id: null,
+      accepted_at: null,
+      ...fields,
+      ...pricing,
+      ...(status === 'open' && buildAcceptance(fields, employeeId, editedAt)),
+      vehicle_id: fields.vehicle_id ?? null,
+      mechanic_id: fields.mechanic_id ?? null,
+      original_order_id: fields.original_order_id ?? null,
+      is_mechanic_fault: fields.is_mechanic_fault ?? false,
       previous_mileage: null,
-      original_order_id: null,
-      is_mechanic_fault: false,
-      advisor_id: status === 'open' ? employeeId : null,
-      accepted_at: status === 'open' ? editedAt : null,
       handover_snapshot: null,
       number: null,
       status,
@@ -64,21 +82,19 @@ export const createOrderOperation: OperationDefinition<NewOrder> = {
       points_earned: 0,
       returned_amount: 0,
       amount_due: 0,
-      photos: [],
+      photos: photo_ids,
       cancellation_reason: null,
       created_by: employeeId,
       created_at: editedAt,
       closed_at: null,
       revision: 0,
-      lines: lines.map((line) => buildPredictedLine(draft.tables, fields.id, line)),
+      lines: lines.map((line) =>
+        buildPredictedLine(draft.tables, { id: fields.id, ...pricing }, line),
+      ),
       payments: [],
       instalment_plan: null,
       receipts: [],
     });
-
-    if (fields.vehicle_id && typeof fields.mileage === 'number') {
-      draft.updateRow('vehicles', fields.vehicle_id, { mileage: fields.mileage });
-    }
   },
 };
 
@@ -90,21 +106,28 @@ export const updateOrderOperation: OperationDefinition<UpdateOrderInput & { id: 
     title: describeOrder(id, tables),
     values: describeFields(changed_fields, orderFieldFormats, tables),
   }),
-  applyEdit(draft, { id, changed_fields: fields }) {
+  applyEdit(draft, { id, changed_fields: fields }, { editedAt, employeeId }) {
     const order = draft.tables.work_orders.get(id);
     if (!order || isOrderFinished(order)) {
-      draft.updateRow('work_orders', id, omit(fields, ['column_id', 'client_id', 'vehicle_id']));
+      draft.updateRow('work_orders', id, omit(fields, LOCKED_ORDER_FIELDS));
       return;
     }
 
     const column = fields.column_id ? draft.tables.board_columns.get(fields.column_id) : undefined;
     const status = column ? getOrderStatusForColumn(column.system_status) : order.status;
     const nextOrder = { ...order, ...fields, status };
-    storeOrder(draft, nextOrder);
-
-    if (nextOrder.vehicle_id && typeof fields.mileage === 'number') {
-      draft.updateRow('vehicles', nextOrder.vehicle_id, { mileage: fields.mileage });
+    if (order.status === 'draft' && column) {
+      Object.assign(nextOrder, buildAcceptance(nextOrder, employeeId, editedAt));
     }
+
+    const previousClient = findRow(draft.tables.clients, order.client_id);
+    const client = findRow(draft.tables.clients, fields.client_id);
+    if (previousClient && client) {
+      Object.assign(nextOrder, getDiscountsForClient(nextOrder, previousClient, client));
+    }
+
+    const lines = order.lines.map((line) => applyDiscountChange(line, order, nextOrder));
+    storeOrder(draft, { ...nextOrder, lines });
   },
 };
 

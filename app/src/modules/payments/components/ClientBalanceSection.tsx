@@ -7,7 +7,7 @@ import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
 import type { ReactNode } from 'react';
 import { useRows } from '../../../sync/useCache';
 import { ListCard, ListRow } from '../../../ui';
-import { listDebtOrders } from '../model/openPlans';
+import { listDebtOrders } from '../../orders/model/clientDebt';
 
 /** The client's points and debt. The rows open the points ledger and the client's plans. */
 export function ClientBalanceSection({ client }: { client: Client }): ReactNode {

@@ -14,15 +14,32 @@ function getButtonLabel({ status, amount_due, lines }: WorkOrder): string | null
   return isFinishable ? 'Выдать автомобиль' : null;
 }
 
+interface Props {
+  order: WorkOrder;
+  /** Makes it a short outlined button beside the main one. */
+  isSecondary: boolean;
+}
+
 /** Keep it mounted for an order of any status: its sheet shows the receipt after the handover. */
-export function OrderPaymentButton({ order }: { order: WorkOrder }): ReactNode {
+export function OrderPaymentButton({ order, isSecondary }: Props): ReactNode {
   const { unconfirmedWrite } = usePaymentWrite(order.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const label = unconfirmedWrite ? 'Проверить оплату' : getButtonLabel(order);
+  const isShortened = isSecondary && !unconfirmedWrite && order.amount_due >= 0;
+  const shortLabel = order.amount_due > 0 ? 'К оплате' : 'Выдать';
 
   return (
     <>
-      {label !== null && <Button label={label} size="large" onPress={() => setIsSheetOpen(true)} />}
+      {label !== null && (
+        <Button
+          fill
+          label={isShortened ? shortLabel : label}
+          accessibilityLabel={label}
+          variant={isSecondary ? 'outlined' : 'filled'}
+          size="large"
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
       {isSheetOpen && <PaymentSheet orderId={order.id} onClose={() => setIsSheetOpen(false)} />}
     </>
   );

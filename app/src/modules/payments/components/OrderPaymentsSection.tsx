@@ -10,14 +10,20 @@ import { ScheduleList } from './instalments/ScheduleList';
 import { OrderTotalsCard } from './OrderTotalsCard';
 import { RefundActions } from './refunds/RefundActions';
 
+interface Props {
+  order: WorkOrder;
+  /** Shown directly below the total. */
+  totalControls: ReactNode;
+}
+
 /** The totals of an order with its payments, failed receipts, refund actions and plan. */
-export function OrderPaymentsSection({ order }: { order: WorkOrder }): ReactNode {
+export function OrderPaymentsSection({ order, totalControls }: Props): ReactNode {
   const canRefund = useHasPermission('payments.refund');
   const firstFailedReceipt = order.receipts.find(({ status }) => status === 'failed');
 
   return (
     <>
-      <OrderTotalsCard order={order} />
+      <OrderTotalsCard order={order}>{totalControls}</OrderTotalsCard>
       {firstFailedReceipt && <UnresolvedReceiptCard receipt={firstFailedReceipt} />}
       {canRefund && <RefundActions order={order} />}
       {hasOpenPlan(order) && (

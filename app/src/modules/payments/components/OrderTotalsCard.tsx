@@ -54,7 +54,13 @@ function BalanceRow({ order: { status, amount_due, paid } }: { order: WorkOrder 
   );
 }
 
-export function OrderTotalsCard({ order }: { order: WorkOrder }): ReactNode {
+export function OrderTotalsCard({
+  order,
+  children,
+}: {
+  order: WorkOrder;
+  children: ReactNode;
+}): ReactNode {
   const entries = listStatementEntries(order);
   const hasBalanceRow =
     order.status !== 'cancelled' && (entries.length > 0 || order.points_spent > 0);
@@ -62,6 +68,7 @@ export function OrderTotalsCard({ order }: { order: WorkOrder }): ReactNode {
   return (
     <Card>
       <ValueRow label="Итого" value={formatMoney(order.total)} isTotal={!hasBalanceRow} />
+      {children}
       {order.points_spent > 0 && (
         <ValueRow label="Баллами" value={formatMoney(-order.points_spent * KOPECKS_PER_ROUBLE)} />
       )}

@@ -2,6 +2,7 @@ import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import type { PaymentTerms } from '@domkrat/core/payments/requestSchemas';
 import { useState } from 'react';
 import { useFormSubmit } from '../../../common/useFormSubmit';
+import { useDebtConfirmation } from '../../orders/hooks/useClientDebt';
 import type { PaymentFormOutput } from '../model/paymentFormSchema';
 import { usePaymentForm, type PaymentForm } from './usePaymentForm';
 import type { PaymentWrite } from './usePaymentWrites';
@@ -44,12 +45,17 @@ export function useCheckout({ latestOrder, isHandover, moneyWrite, onSaved }: Op
   const order = isAmountOutdated ? initialOrder : latestOrder;
 
   const form = usePaymentForm(order, isHandover);
+  const confirmDebt = useDebtConfirmation('handover');
 
   async function savePayment({
     payment: { cash_received, is_first_amount_typed, ...terms },
   }: {
     payment: PaymentFormOutput;
   }): Promise<PaymentResult | null> {
+    if (terms.hand_over && !(await confirmDebt(order.client_id))) {
+      return null;
+    }
+
     const response = await moneyWrite.sendWrite({ order, terms });
 
     return (

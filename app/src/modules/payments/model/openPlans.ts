@@ -20,13 +20,6 @@ export const listOrdersWithOpenPlan = memoizeByReference((orders: readonly WorkO
   sortBy(orders.filter(hasOpenPlan), [(order) => order.instalment_plan.next_due, 'number']),
 );
 
-/** A client's debt is the `amount_due` of their closed orders. */
-export function listDebtOrders(orders: readonly WorkOrder[], clientId: string): WorkOrder[] {
-  return orders.filter(
-    (order) => order.client_id === clientId && order.status === 'closed' && order.amount_due > 0,
-  );
-}
-
 export function getDefaultPlanTerms(today: LocalDate): PlanTerms {
   return { instalment_count: 3, first_due_date: addMonths(today, 1) };
 }

@@ -115,12 +115,9 @@ export const answerRecommendationOperation: OperationDefinition<{
     });
 
     if (answer === 'approved') {
-      replaceLines(draft, order_id, (lines) => {
+      replaceLines(draft, order_id, (lines, order) => {
         const mechanic_id = selectAssigneeId(draft.tables.employees.get(created_by), lines);
-        return [
-          ...lines,
-          buildPredictedLine(draft.tables, order_id, { ...offer, id, mechanic_id }),
-        ];
+        return [...lines, buildPredictedLine(draft.tables, order, { ...offer, id, mechanic_id })];
       });
     }
   },

@@ -1,5 +1,6 @@
 import type { ArrivalInput, Booking } from '@domkrat/core/schedule/schemas';
 import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useDebtConfirmation } from '../../orders/hooks/useClientDebt';
 import { buildArrivalRequest } from '../services/scheduleRequests';
 
 interface Arrival {
@@ -13,7 +14,13 @@ export function useArrival(booking: Booking, onRecorded: (orderId: string) => vo
     buildArrivalRequest(booking, input),
   );
 
+  const confirmDebt = useDebtConfirmation('intake');
+
   async function recordArrival(vehicleId?: string): Promise<void> {
+    if (!(await confirmDebt(booking.client_id))) {
+      return;
+    }
+
     const response = await sendWrite({ vehicle_id: vehicleId });
 
     if (response?.data.order_id) {

@@ -13,6 +13,13 @@ const STATUS_HEADINGS: Record<OrderStatus, string> = {
   cancelled: 'Заказ отменён',
 };
 
+const HEADINGS_WITHOUT_VEHICLE: Record<OrderStatus, string> = {
+  ...STATUS_HEADINGS,
+  open: 'Заказ в работе',
+  ready: 'Заказ готов',
+  closed: 'Заказ выдан',
+};
+
 const STEP_LABELS = ['Принят', 'В работе', 'Готов', 'Выдан'];
 const STEP_INDEXES: Partial<Record<OrderStatus, number>> = { open: 1, ready: 2, closed: 3 };
 
@@ -69,7 +76,7 @@ export function renderPageHeader(page: PageData): Html {
       ${phone && html`<a class="button" href="tel:${phone}">Позвонить</a>`}
     </div>
     <div>
-      <h1>${STATUS_HEADINGS[order.status]}</h1>
+      <h1>${(vehicle ? STATUS_HEADINGS : HEADINGS_WITHOUT_VEHICLE)[order.status]}</h1>
       <p class="detail">${formatSubtitle(page)}</p>
     </div>
     ${vehicle && renderVehicle(vehicle)} ${renderSteps(order.status)}

@@ -3,6 +3,7 @@ import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import type { ReactNode } from 'react';
 import { Button, Notice } from '../../../../ui';
 import { MoneyFormSheet } from '../../../../ui/MoneyFormSheet';
+import { ClientDebtNotice } from '../../../orders/components/ClientDebtNotice';
 import { useCheckout, type PaymentResult } from '../../hooks/useCheckout';
 import type { PaymentWrite } from '../../hooks/usePaymentWrites';
 import { getSubmitLabel, hasEnteredValues } from '../../model/paymentFormValues';
@@ -54,6 +55,7 @@ export function PaymentFormSheet({
           <Button label="Обновить сумму" variant="outlined" size="small" onPress={onReset} />
         </Notice>
       )}
+      {order.status !== 'closed' && <ClientDebtNotice clientId={order.client_id} />}
       {order.amount_due > 0 ? (
         <AmountHeading
           label={state.openPlan ? 'Остаток по рассрочке' : 'К оплате'}

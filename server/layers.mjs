@@ -21,6 +21,7 @@ export const serverLayers = {
   clients: RECORDS,
   employees: RECORDS,
   fiscal: RECORDS,
+  installation: RECORDS,
   instalments: RECORDS,
   knowledge: RECORDS,
   media: RECORDS,

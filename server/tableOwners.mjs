@@ -4,8 +4,10 @@
  */
 export const tableOwners = {
   deviceSessions: 'auth',
+  lastUsedOrganisations: 'auth',
   rateLimits: 'auth',
   sessionTokens: 'auth',
+  signIns: 'auth',
   verificationCodes: 'auth',
   boardColumns: 'board',
   catalogueServices: 'catalogue',
@@ -23,6 +25,7 @@ export const tableOwners = {
   unmatchedReceipts: 'fiscalRegister',
   importRuns: 'imports',
   telegramOffsets: 'inboundMessages',
+  installationFingerprints: 'installation',
   instalmentPlans: 'instalments',
   acknowledgements: 'knowledge',
   docs: 'knowledge',
@@ -67,5 +70,6 @@ export const tableOwners = {
   supplierEntries: 'suppliers',
   supplierOrders: 'suppliers',
   suppliers: 'suppliers',
+  syncCheckpoints: 'sync',
   calls: 'telephony',
 };

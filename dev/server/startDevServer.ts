@@ -3,6 +3,7 @@ import { createPool } from '@domkrat/server/database/connection';
 import { createSmtpMailGateway } from '@domkrat/server/integrations/mail/mailGateway';
 import { DEFAULT_LIMITS } from '@domkrat/server/limits/limits';
 import { createLogger } from '@domkrat/server/logger';
+import { DEFAULT_SIGN_IN_LIMITS } from '@domkrat/server/modules/auth/signInLimits';
 import type { Services } from '@domkrat/server/services';
 import cors from 'cors';
 import express, { type Express } from 'express';
@@ -76,11 +77,11 @@ async function createDevServer(
       mediaDirectory: options.mediaDirectory,
       limits: { ...DEFAULT_LIMITS, session_requests_per_second: 100_000 },
       secretKey: DEV_SECRET_KEY,
-      trustedProxyCount: 0,
-      codeRequestLimits: {
-        perLoginIn10Minutes: 1000,
-        perLoginInDay: 10_000,
-        perAddressIn10Minutes: 100_000,
+      signInLimits: {
+        ...DEFAULT_SIGN_IN_LIMITS,
+        requestsIn10Minutes: 100_000,
+        codesIn10Minutes: 1000,
+        codesInDay: 10_000,
       },
     },
   });

@@ -6,6 +6,8 @@ export interface CliCommand {
   description: string;
   /** Commander flags with their descriptions. */
   flags: Record<string, string>;
+  /** Skips the check that SECRET_KEY is the key of the database. */
+  acceptsNewSecretKey?: boolean;
   /** Returns the result, which the CLI prints as JSON. */
   run(services: Services, options: unknown): Promise<unknown>;
 }

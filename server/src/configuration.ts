@@ -25,7 +25,7 @@ const configurationSchema = z
     HOST: z.string().default('127.0.0.1'),
     PORT: portSchema.default(4000),
     METRICS_PORT: portSchema.optional(),
-    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+    TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).optional(),
     PUSH_WEBHOOK_URL: httpUrlSchema.optional(),
     PUSH_WEBHOOK_SECRET: z.string().min(32).optional(),
     LIMITS: z.string().default('').transform(parseLimitOverrides).pipe(limitsSchema),

@@ -6,6 +6,8 @@ import { startJobRunner } from './jobs/jobRunner';
 import { startPeriodicTasks } from './jobs/periodicTasks';
 import { createMetrics, type Metrics } from './metrics';
 import { backgroundProcesses, jobHandlers, periodicTasks, routes } from './moduleRegistry';
+import { detectRestore } from './modules/installation/detectRestore';
+import { verifySecretKey } from './modules/installation/secretKey';
 import type { ServerDependencies, Services } from './services';
 
 export interface Server {
@@ -24,6 +26,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   const metrics = createMetrics(services);
 
   await migrateDatabase(services.pool, services.logger);
+  await verifySecretKey(services);
+  await detectRestore(services);
   await services.revisionListener.start();
 
   const runningProcesses = [

@@ -2,6 +2,7 @@ import {
   createCipheriv,
   createDecipheriv,
   createHash,
+  createHmac,
   randomBytes,
   timingSafeEqual,
 } from 'node:crypto';
@@ -17,6 +18,10 @@ export function generateToken(): string {
 
 export function hashText(text: string): string {
   return createHash('sha256').update(text).digest('base64url');
+}
+
+export function signText(text: string, key: Buffer): string {
+  return createHmac('sha256', key).update(text).digest('base64url');
 }
 
 /** Compares in constant time. Hashing gives both inputs the same length. */

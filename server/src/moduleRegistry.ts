@@ -14,6 +14,7 @@ import { fiscalModule } from './modules/fiscal';
 import { fiscalRegisterModule } from './modules/fiscalRegister';
 import { importModule } from './modules/imports';
 import { inboundMessageModule } from './modules/inboundMessages';
+import { installationModule } from './modules/installation';
 import { instalmentModule } from './modules/instalments';
 import { knowledgeModule } from './modules/knowledge';
 import { marketingModule } from './modules/marketing';
@@ -54,6 +55,7 @@ const modules: ServerModule[] = [
   fiscalRegisterModule,
   importModule,
   inboundMessageModule,
+  installationModule,
   instalmentModule,
   knowledgeModule,
   marketingModule,

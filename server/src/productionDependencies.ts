@@ -4,7 +4,7 @@ import { createPool } from './database/connection';
 import { createSmtpMailGateway } from './integrations/mail/mailGateway';
 import { createWebhookPushGateway } from './integrations/push/webhookPushGateway';
 import { createLogger } from './logger';
-import { DEFAULT_CODE_REQUEST_LIMITS } from './modules/auth/codeRequestLimits';
+import { DEFAULT_SIGN_IN_LIMITS } from './modules/auth/signInLimits';
 import type { ServerDependencies } from './services';
 
 export function createProductionDependencies(configuration: Configuration): ServerDependencies {
@@ -23,7 +23,7 @@ export function createProductionDependencies(configuration: Configuration): Serv
       limits: configuration.LIMITS,
       secretKey: Buffer.from(configuration.SECRET_KEY, 'hex'),
       trustedProxyCount: configuration.TRUSTED_PROXY_COUNT,
-      codeRequestLimits: DEFAULT_CODE_REQUEST_LIMITS,
+      signInLimits: DEFAULT_SIGN_IN_LIMITS,
     },
   };
 }

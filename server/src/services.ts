@@ -12,10 +12,14 @@ export interface Clock {
   now(): Date;
 }
 
-export interface CodeRequestLimits {
-  perLoginIn10Minutes: number;
-  perLoginInDay: number;
-  perAddressIn10Minutes: number;
+export interface SignInLimits {
+  /** For each auth route and requester. */
+  requestsIn10Minutes: number;
+  /** For each login and requester. */
+  codesIn10Minutes: number;
+  codesInDay: number;
+  /** For each login, shared by the requesters without a device token. */
+  incorrectCodesInDay: number;
 }
 
 export interface ServerSettings {
@@ -23,11 +27,11 @@ export interface ServerSettings {
   publicUrl: string;
   mediaDirectory: string;
   limits: Limits;
-  /** 32 bytes that encrypt integration secrets and key the hashes of verification codes. */
+  /** 32 bytes that encrypt integration secrets and sign codes, device tokens and cursors. */
   secretKey: Buffer;
-  /** The number of reverse proxies in front of the server. */
-  trustedProxyCount: number;
-  codeRequestLimits: CodeRequestLimits;
+  /** The number of reverse proxies in front of the server. The default trusts those on loopback. */
+  trustedProxyCount?: number;
+  signInLimits: SignInLimits;
 }
 
 /** What an entry point passes to `createServer`. */

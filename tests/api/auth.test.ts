@@ -82,6 +82,15 @@ describe('POST /auth/refresh', () => {
 
     expect((await refreshTokens(admin.tokens)).status).toBe(401);
   });
+
+  it('revokes the session when a superseded token is used', async () => {
+    const ownTokens = await requireData(refreshTokens(admin.tokens));
+    const copiedTokens = await requireData(refreshTokens(admin.tokens));
+    const latestTokens = await requireData(refreshTokens(copiedTokens));
+
+    expect((await refreshTokens(ownTokens)).status).toBe(401);
+    expect((await refreshTokens(latestTokens)).status).toBe(401);
+  });
 });
 
 describe('POST /auth/sign-out', () => {

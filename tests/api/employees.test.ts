@@ -51,10 +51,8 @@ describe('POST /employees', () => {
     expect((await addEmployee(director, fields)).status).toBe(422);
   });
 
-  it('rejects the login of an active employee of another organisation', async () => {
-    const otherOrganisation = await createTestOrganisation(server);
-
-    const { error } = await addEmployee(director, { phone: otherOrganisation.admin.login });
+  it('rejects the login of an active colleague', async () => {
+    const { error } = await addEmployee(director, { phone: mechanic.login });
 
     expect(error).toMatchObject({ code: 'login_in_use', details: { field: 'phone' } });
   });

@@ -156,6 +156,14 @@ describe('overdue status', () => {
     expect((await getPlan()).status).toBe(expectedStatus);
   });
 
+  it("ends when the server's clock is set back before next_due", async () => {
+    await setTimeAndSignIn('2028-03-01T09:00:00Z');
+
+    await setTimeAndSignIn('2027-03-01T09:00:00Z');
+
+    expect((await getPlan()).status).toBe('active');
+  });
+
   it('ends when the overdue instalment is paid', async () => {
     await setTimeAndSignIn('2027-03-11T09:00:00Z');
 

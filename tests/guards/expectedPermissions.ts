@@ -9,6 +9,8 @@ export const EXPECTED_PERMISSIONS = {
   'POST /auth/request-code': 'public',
   'POST /auth/verify': 'public',
   'POST /auth/refresh': 'public',
+  'GET /auth/organisations': 'authenticated',
+  'POST /auth/switch-organisation': 'authenticated',
   'POST /auth/sign-out': 'authenticated',
   // board
   'GET /board-columns': 'authenticated',

@@ -92,6 +92,7 @@ export function listSampleValues(
   if ('const' in schema) return [schema.const];
 
   if (fieldName === 'org_id') return [organisation.orgId];
+  if (fieldName === 'request_id' && route.path === '/auth/verify') return [NEW_RECORD_ID];
   if (fieldName === 'token') return [organisation.orderLinkToken];
   if (fieldName === 'id' && keys[0] === 'body') return [NEW_RECORD_ID];
   if (schema.format === 'uuid') return listRecordIds(organisation, route, fieldName);

@@ -7,7 +7,7 @@ import { readMetric } from '../support/readMetric';
 import { createTestClient, requireData, signIn } from '../support/testClient';
 import { generateTestDatabaseUrl } from '../support/testServer';
 
-const server = await startProductionServer({ METRICS_PORT: '0', TRUSTED_PROXY_COUNT: '1' });
+const server = await startProductionServer({ METRICS_PORT: '0' });
 afterAll(() => server.stop());
 
 const { director } = await createProductionOrganisation(server);
@@ -89,7 +89,7 @@ describe('log', () => {
   });
 });
 
-describe('code request limit behind one proxy', async () => {
+describe('code request limit behind a loopback proxy', async () => {
   async function requestCode(login: string, forwardedFor: string) {
     const headers = { 'X-Forwarded-For': forwardedFor };
     return (await createTestClient(server.apiUrl).post('/auth/request-code', { login }, headers))

@@ -14,6 +14,7 @@ import type { TestServer } from './testServer';
 export async function createTestSession({ services, apiUrl }: TestServer, login: string) {
   const employee = await getEmployeeForSignIn(services.database, login);
   const tokens = await createDeviceSession(services, employee, {
+    login,
     device_name: '',
     app_version: '',
   });

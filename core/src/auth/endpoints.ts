@@ -4,6 +4,8 @@ import {
   refreshTokensSchema,
   requestCodeSchema,
   sessionTokensSchema,
+  signInTokensSchema,
+  switchOrganisationSchema,
   verifyCodeSchema,
 } from './schemas';
 
@@ -13,20 +15,27 @@ export const authEndpoints = {
     path: '/auth/request-code',
     envelope: 'data',
     body: requestCodeSchema,
-    response: z.null(),
+    response: z.object({ request_id: z.string() }),
   },
   verifyCode: {
     method: 'post',
     path: '/auth/verify',
     envelope: 'data',
     body: verifyCodeSchema,
-    response: sessionTokensSchema,
+    response: signInTokensSchema,
   },
   refreshTokens: {
     method: 'post',
     path: '/auth/refresh',
     envelope: 'data',
     body: refreshTokensSchema,
+    response: sessionTokensSchema,
+  },
+  switchOrganisation: {
+    method: 'post',
+    path: '/auth/switch-organisation',
+    envelope: 'data',
+    body: switchOrganisationSchema,
     response: sessionTokensSchema,
   },
   signOut: {

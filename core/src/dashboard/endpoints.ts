@@ -1,5 +1,5 @@
 import type { Endpoints } from '../api/endpoint';
-import { dashboardSchema } from './schemas';
+import { dashboardSchema, organisationSummarySchema } from './schemas';
 
 export const dashboardEndpoints = {
   getDashboard: {
@@ -7,5 +7,11 @@ export const dashboardEndpoints = {
     path: '/dashboard',
     envelope: 'data',
     response: dashboardSchema,
+  },
+  listOrganisationSummaries: {
+    method: 'get',
+    path: '/auth/organisations',
+    envelope: 'data',
+    response: organisationSummarySchema.array(),
   },
 } as const satisfies Endpoints;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ROLES } from '../employees/permissions';
 import { SHIFT_STATUSES } from '../shifts/schemas';
 
 /** The number of days, today included, whose revenue `revenue.view` discloses. */
@@ -13,6 +14,20 @@ export const dashboardSchema = z
   })
   .meta({ id: 'Dashboard' });
 export type Dashboard = z.output<typeof dashboardSchema>;
+
+/** An organisation of the caller's login, as its employee there may see it. */
+export const organisationSummarySchema = z
+  .object({
+    ...dashboardSchema.shape,
+    org_id: z.string(),
+    name: z.string(),
+    employee_id: z.string(),
+    role: z.enum(ROLES),
+    /** Omitted without an open shift or the permission to see its amounts. */
+    expected_cash: z.number().optional(),
+  })
+  .meta({ id: 'OrganisationSummary' });
+export type OrganisationSummary = z.output<typeof organisationSummarySchema>;
 
 /** Revenue in kopecks by local date. Days without payments are absent. */
 export const revenueByDateSchema = z.record(z.string(), z.number());

@@ -1,7 +1,7 @@
 import { matchTenant } from '@domkrat/server/database/conditions';
 import { employees } from '@domkrat/server/database/schema/employees';
 import { organisations } from '@domkrat/server/database/schema/organisations';
-import { findActiveEmployeeByLogin } from '@domkrat/server/modules/auth/findActiveEmployeeByLogin';
+import { listMemberships } from '@domkrat/server/modules/auth/memberships';
 import type { Services } from '@domkrat/server/services';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { eq } from 'drizzle-orm';
@@ -23,12 +23,9 @@ async function isSeedInterrupted({ pool }: Services): Promise<boolean> {
 /** Releases the test logins that an interrupted seed holds, without deleting any row. */
 async function suspendIncompleteShops(services: Services): Promise<void> {
   for (const getLogins of [getDemoShopLogins, getEmptyShopLogins]) {
-    const director = await findActiveEmployeeByLogin(
-      services.database,
-      getLogins('director').phone,
-    );
+    const memberships = await listMemberships(services.database, getLogins('director').phone);
 
-    if (director) {
+    for (const { employee: director } of memberships) {
       await runTenantWrite(services, director.org_id, async (context) => {
         const { database } = context;
         await database

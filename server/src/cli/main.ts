@@ -5,6 +5,7 @@ import { createServices } from '../createServices';
 import { migrateDatabase } from '../database/migrateDatabase';
 import { exitWithError } from '../logger';
 import { cliCommands } from '../moduleRegistry';
+import { verifySecretKey } from '../modules/installation/secretKey';
 import { createProductionDependencies } from '../productionDependencies';
 import { assertDatabaseReachable } from '../startupChecks';
 
@@ -14,6 +15,9 @@ async function runCommand(cliCommand: CliCommand, options: unknown): Promise<voi
   try {
     await assertDatabaseReachable(services.pool);
     await migrateDatabase(services.pool, services.logger);
+    if (!cliCommand.acceptsNewSecretKey) {
+      await verifySecretKey(services);
+    }
     console.log(JSON.stringify(await cliCommand.run(services, options), null, 2));
   } finally {
     services.mailGateway.close();

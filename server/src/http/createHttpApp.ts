@@ -34,7 +34,7 @@ export function createHttpApp(services: Services, routes: Route[], metrics: Metr
   const app = express();
   const jsonParser = express.json({ limit: '1mb' });
 
-  app.set('trust proxy', services.settings.trustedProxyCount);
+  app.set('trust proxy', services.settings.trustedProxyCount ?? 'loopback');
   app.set('etag', false);
   app.use(helmet(), compression(COMPRESSION_OPTIONS), (_request, response, next) => {
     response.set('Cache-Control', 'no-store');

@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as delay } from 'node:timers/promises';
 import { noop } from 'es-toolkit';
 import type { Services } from '../services';
@@ -16,6 +17,8 @@ export interface PeriodicTask {
 export function startPeriodicTasks(services: Services, tasks: PeriodicTask[]): RunningProcess {
   const abortController = new AbortController();
   const { signal } = abortController;
+  // Each task waits on the signal, and Node warns above 10 listeners.
+  setMaxListeners(tasks.length, signal);
 
   async function repeatTask(task: PeriodicTask): Promise<void> {
     while (!signal.aborted) {

@@ -38,7 +38,9 @@ export function mergePatch<Fields extends object>(
     const value = patch.changed_fields[field];
     const lastEdit = row.field_edits[field];
 
-    const isApplied = !lastEdit || editedAt >= lastEdit.edited_at;
+    // A stored time later than now was written while the server's clock was ahead.
+    const isApplied =
+      !lastEdit || editedAt >= lastEdit.edited_at || lastEdit.edited_at > context.now;
     if (isApplied) {
       winningFields[field] = value;
       fieldEdits[field] = edit;

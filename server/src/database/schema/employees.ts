@@ -33,12 +33,12 @@ export const employees = pgTable(
   (table) => [
     definePrimaryKey(table),
     foreignKey({ columns: [table.org_id], foreignColumns: [organisations.id] }),
-    // A login identifies one active employee across all organisations.
+    // A login identifies one active employee in each organisation.
     uniqueIndex()
-      .on(table.phone)
+      .on(table.phone, table.org_id)
       .where(sql`active`),
     uniqueIndex()
-      .on(table.email)
+      .on(table.email, table.org_id)
       .where(sql`active`),
   ],
 );

@@ -3,7 +3,7 @@ import { definePrimaryKey, instant, syncColumns, tenantColumns } from '../column
 
 /**
  * The last change of each synced row. A table that is not synced has one entry, whose `row_id` is
- * the organisation's id. Only triggers write to this table.
+ * the organisation's id. Only triggers add to this table.
  */
 export const rowChanges = pgTable(
   'row_changes',
@@ -42,3 +42,13 @@ export const editConflicts = pgTable(
   (table) => [definePrimaryKey(table)],
 );
 export type NewEditConflict = Omit<typeof editConflicts.$inferInsert, 'org_id'>;
+
+/** Dates the revisions of an organisation for the pruning of `row_changes`. */
+export const syncCheckpoints = pgTable('sync_checkpoints', {
+  org_id: uuid().primaryKey(),
+  /** The organisation's revision at `recorded_at`. */
+  checkpoint_revision: bigint({ mode: 'number' }).notNull(),
+  recorded_at: instant().notNull(),
+  /** `row_changes` is complete only after this revision. */
+  pruned_revision: bigint({ mode: 'number' }).notNull(),
+});

@@ -1,34 +1,27 @@
 import { randomUUID } from 'node:crypto';
 import type { SessionTokens, VerifyCodeInput } from '@domkrat/core/auth/schemas';
 import { runTransaction } from '../../database/connection';
-import { deviceSessions } from '../../database/schema/auth';
+import { signIns } from '../../database/schema/auth';
 import type { EmployeeRow } from '../../database/schema/employees';
 import type { Services } from '../../services';
 import { issueTokenPair } from './credentials';
+import { ensureDeviceSession } from './deviceSessions';
+import { saveLastUsedOrganisation } from './memberships';
 
+/** Starts a sign-in for the verified `login`, with a session of `employee`. */
 export function createDeviceSession(
   services: Services,
   employee: Pick<EmployeeRow, 'org_id' | 'id'>,
-  device: Pick<VerifyCodeInput, 'device_name' | 'app_version'>,
+  { login, ...device }: Pick<VerifyCodeInput, 'login' | 'device_name' | 'app_version'>,
 ): Promise<SessionTokens> {
   return runTransaction(services.pool, 'write', async (database) => {
-    const sessionId = randomUUID();
+    const sign_in_id = randomUUID();
     const now = services.clock.now().toISOString();
 
-    await database.insert(deviceSessions).values({
-      ...device,
-      org_id: employee.org_id,
-      id: sessionId,
-      employee_id: employee.id,
-      created_at: now,
-      refreshed_at: now,
-    });
-    const tokens = await issueTokenPair(database, {
-      org_id: employee.org_id,
-      session_id: sessionId,
-      issued_at: now,
-    });
+    await database.insert(signIns).values({ id: sign_in_id, login });
+    await saveLastUsedOrganisation(database, login, employee.org_id);
+    const session = await ensureDeviceSession(database, employee, { ...device, sign_in_id }, now);
 
-    return { ...tokens, employee_id: employee.id };
+    return issueTokenPair(database, session, { issued_at: now });
   });
 }

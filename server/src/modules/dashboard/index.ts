@@ -1,6 +1,7 @@
 import { dashboardEndpoints } from '@domkrat/core/dashboard/endpoints';
 import { defineReadRoute } from '../../http/defineRoute';
 import type { ServerModule } from '../../serverModule';
+import { listOrganisationSummaries } from './listOrganisationSummaries';
 import { getDashboard } from './queries';
 
 export const dashboardModule: ServerModule = {
@@ -10,6 +11,12 @@ export const dashboardModule: ServerModule = {
       summary: "Get today's revenue, the open order count and the shift status",
       permission: 'authenticated',
       read: getDashboard,
+    }),
+    defineReadRoute({
+      ...dashboardEndpoints.listOrganisationSummaries,
+      summary: 'List the organisations that this session can switch to, with their dashboards',
+      permission: 'authenticated',
+      read: listOrganisationSummaries,
     }),
   ],
 };

@@ -1,6 +1,8 @@
+import { DAY_MS } from '@domkrat/core/common/localTime';
 import { defineJobHandler } from '../../jobs/job';
 import type { ServerModule } from '../../serverModule';
 import { fiscalQueueJob } from '../fiscal/queueJob';
+import { deleteOldAttempts } from './deleteOldAttempts';
 import { fiscalRegisterRoutes } from './routes';
 import { setFiscalRegisterCommand } from './setFiscalRegister';
 import { enqueueDueQueues } from './worker/enqueueDueQueues';
@@ -14,6 +16,9 @@ export const fiscalRegisterModule: ServerModule = {
       processFiscalQueue(services, organisation.id),
     ),
   ],
-  periodicTasks: [{ name: 'enqueue_due_fiscal_queues', intervalMs: 500, run: enqueueDueQueues }],
+  periodicTasks: [
+    { name: 'enqueue_due_fiscal_queues', intervalMs: 500, run: enqueueDueQueues },
+    { name: 'delete_old_fiscal_attempts', intervalMs: DAY_MS, run: deleteOldAttempts },
+  ],
   cliCommands: [setFiscalRegisterCommand],
 };

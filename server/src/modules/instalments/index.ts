@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@domkrat/core/common/localTime';
 import type { ServerModule } from '../../serverModule';
-import { markOverduePlans } from './markOverduePlans';
+import { updatePlanStatuses } from './updatePlanStatuses';
 
 export const instalmentModule: ServerModule = {
-  periodicTasks: [{ name: 'mark_overdue_plans', intervalMs: MINUTE_MS, run: markOverduePlans }],
+  periodicTasks: [{ name: 'update_plan_statuses', intervalMs: MINUTE_MS, run: updatePlanStatuses }],
 };

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@domkrat/core/common/localTime';
 import { defineJobHandler } from '../../jobs/job';
 import type { ServerModule } from '../../serverModule';
 import { bookingReminderTask } from './automatic/bookingReminders';
@@ -8,6 +9,7 @@ import { setTelegramCommand, setWhatsAppCommand } from './messengerSettings';
 import { messageBatchJob } from './queueJob';
 import { messageRoutes } from './routes';
 import { messageSyncSources } from './syncSources';
+import { deleteExpiredTelegramLinks } from './telegramLinks';
 import { enqueueDueBatches } from './worker/enqueueDueBatches';
 import { sendMessageBatch } from './worker/sendMessageBatch';
 
@@ -16,6 +18,7 @@ export const messageModule: ServerModule = {
   syncSources: messageSyncSources,
   jobHandlers: [defineJobHandler(messageBatchJob, sendMessageBatch)],
   periodicTasks: [
+    { name: 'delete_expired_telegram_links', intervalMs: DAY_MS, run: deleteExpiredTelegramLinks },
     instalmentReminderTask,
     bookingReminderTask,
     reviewRequestTask,

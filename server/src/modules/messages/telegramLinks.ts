@@ -1,12 +1,14 @@
 import { getDefaultMessenger } from '@domkrat/core/clients/schemas';
 import { addMilliseconds, DAY_MS } from '@domkrat/core/common/localTime';
 import type { TelegramLink } from '@domkrat/core/messages/schemas';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, lte } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
+import { deleteInBatches } from '../../database/deleteInBatches';
 import { telegramChats, telegramLinkTokens } from '../../database/schema/messages';
 import { generateToken } from '../../encryption';
 import { ConflictError, NotFoundError } from '../../errors';
+import type { Services } from '../../services';
 import { updateClient } from '../clients/clientWrites';
 import { getClient } from '../clients/queries';
 import { findTelegramSettings } from './messengerSettings';
@@ -114,4 +116,9 @@ export async function unlinkTelegramChat(
     });
   }
   return clientId;
+}
+
+export function deleteExpiredTelegramLinks({ database, clock }: Services): Promise<void> {
+  const isExpired = lte(telegramLinkTokens.expires_at, clock.now().toISOString());
+  return deleteInBatches(database, telegramLinkTokens, isExpired);
 }

@@ -1,7 +1,9 @@
+import { DAY_MS } from '@domkrat/core/common/localTime';
 import { eq } from 'drizzle-orm';
 import { notifications } from '../../database/schema/notifications';
 import type { ServerModule } from '../../serverModule';
 import { addRetentionPeriod } from '../../syncSource';
+import { deleteOldNotifications } from './deleteOldNotifications';
 import { listOwnNotificationsByIds } from './queries';
 import { notificationRoutes } from './routes';
 import { sendPushHandler } from './sendPush';
@@ -9,6 +11,9 @@ import { sendPushHandler } from './sendPush';
 export const notificationModule: ServerModule = {
   routes: notificationRoutes,
   jobHandlers: [sendPushHandler],
+  periodicTasks: [
+    { name: 'delete_old_notifications', intervalMs: DAY_MS, run: deleteOldNotifications },
+  ],
   syncSources: [
     {
       name: 'notifications',

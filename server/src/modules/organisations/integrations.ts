@@ -37,13 +37,20 @@ export async function findIntegrationSettings<Settings>(
   return settingsSchema.parse(JSON.parse(json));
 }
 
+export async function deleteIntegration(
+  context: TenantWriteContext,
+  kind: IntegrationKind,
+): Promise<void> {
+  await context.database.delete(integrations).where(matchIntegration(context, kind));
+}
+
 /** Replaces the settings of `kind` and resets its status. */
 export async function saveIntegrationSettings(
   context: TenantWriteContext,
   kind: IntegrationKind,
   settings: object,
 ): Promise<void> {
-  await context.database.delete(integrations).where(matchIntegration(context, kind));
+  await deleteIntegration(context, kind);
   await context.database.insert(integrations).values({
     org_id: context.organisation.id,
     kind,

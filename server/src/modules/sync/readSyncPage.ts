@@ -5,17 +5,22 @@ import type { EmployeeContext } from '../../context';
 import { definePreparedQuery } from '../../database/connection';
 import { encodeCursor } from '../../database/pagination';
 import { organisations } from '../../database/schema/organisations';
+import { syncCheckpoints } from '../../database/schema/sync';
 import type { SyncSource } from '../../syncSource';
 import { getRecentRevenue } from '../dashboard/queries';
 import { fillPage } from './fillPage';
 import { selectChangedRows } from './selectChangedRows';
 import { countCachedRows, selectSnapshotRows } from './selectSnapshotRows';
-import { calculateCursorScope, type SyncCursor } from './syncCursor';
+import { calculateCursorScope, signCursor, type SyncCursor } from './syncCursor';
 
 const prepareRevisionSelect = definePreparedQuery((database) =>
   database
-    .select({ revision: organisations.current_revision })
+    .select({
+      revision: organisations.current_revision,
+      prunedRevision: syncCheckpoints.pruned_revision,
+    })
     .from(organisations)
+    .leftJoin(syncCheckpoints, eq(syncCheckpoints.org_id, organisations.id))
     .where(eq(organisations.id, sql.placeholder('orgId')))
     .prepare('select_current_revision'),
 );
@@ -35,7 +40,10 @@ export async function readSyncPage(
   const currentRevision = organisation?.revision ?? 0;
 
   const scope = calculateCursorScope(context);
-  const canResume = requestedCursor?.scope === scope && requestedCursor.revision <= currentRevision;
+  const canResume =
+    requestedCursor?.scope === scope &&
+    requestedCursor.revision >= (organisation?.prunedRevision ?? 0) &&
+    requestedCursor.revision <= currentRevision;
   const cursor = canResume ? requestedCursor : { scope, revision: currentRevision };
 
   const isIncremental = canResume && !cursor.snapshotKey;
@@ -59,7 +67,7 @@ export async function readSyncPage(
     changed_tables: isIncremental ? tableNames : [],
     total_row_count: !canResume && hasMore ? await countCachedRows(context, sources) : undefined,
     revision: nextCursor.revision,
-    cursor: encodeCursor(nextCursor),
+    cursor: encodeCursor({ ...nextCursor, signature: signCursor(context, nextCursor) }),
     has_more: hasMore,
     reset_required: requestedCursor !== undefined && !canResume,
     server_time: context.services.clock.now().toISOString(),

@@ -9,8 +9,14 @@ import { authenticateRequest } from '../../http/authenticateRequest';
 import { defineProtectedRoute } from '../../http/defineRoute';
 import type { Route } from '../../http/route';
 import type { SyncSource } from '../../syncSource';
+import { rotateSyncEpoch } from '../organisations/rotateSyncEpoch';
 import { readSyncPage } from './readSyncPage';
-import { calculateCursorScope, syncCursorSchema, type SyncCursor } from './syncCursor';
+import {
+  calculateCursorScope,
+  isCursorAhead,
+  syncCursorSchema,
+  type SyncCursor,
+} from './syncCursor';
 
 function isCursorCurrent(context: EmployeeContext, cursor: SyncCursor): boolean {
   return (
@@ -32,6 +38,12 @@ export function createSyncRoute(sources: SyncSource[]): Route {
       const { services, organisation } = initialContext;
       const cursor = query.since ? decodeCursor(query.since, syncCursorSchema) : undefined;
       let context = initialContext;
+
+      // A restored disk snapshot has an unchanged fingerprint, so only a cursor reveals it.
+      if (cursor && isCursorAhead(context, cursor)) {
+        await rotateSyncEpoch(services, organisation.id);
+        context = await authenticateRequest(services, request);
+      }
 
       if (cursor && query.timeout_seconds > 0 && isCursorCurrent(context, cursor)) {
         const timeoutMs = query.timeout_seconds * SECOND_MS;

@@ -1,7 +1,7 @@
 import { SYNCED_TABLE_NAMES, syncedTableSchemas } from '@domkrat/core/sync/syncedTables';
 import { z } from 'zod';
 import type { EmployeeContext } from '../../context';
-import { hashText } from '../../encryption';
+import { areSecretsEqual, hashText, signText } from '../../encryption';
 
 const rowFormatHash = hashText(JSON.stringify(z.toJSONSchema(z.object(syncedTableSchemas))));
 
@@ -9,6 +9,8 @@ export const syncCursorSchema = z.object({
   scope: z.string(),
   /** The phone has every change up to this revision. */
   revision: z.int().min(0),
+  /** Proves that the server issued `revision` within `scope`. */
+  signature: z.string().optional(),
   /** During the first sync: the last row sent. */
   snapshotKey: z.object({ table: z.enum(SYNCED_TABLE_NAMES), id: z.uuid() }).optional(),
   /** When a page of changes was full: the last change sent. */
@@ -34,4 +36,17 @@ export function calculateCursorScope({
 }: EmployeeContext): string {
   const parts = [organisation.sync_epoch, rowFormatHash, employee.id, ...permissions];
   return hashText(parts.join()).slice(0, 16);
+}
+
+export function signCursor({ services }: EmployeeContext, { scope, revision }: SyncCursor): string {
+  return signText(`cursor ${scope} ${revision}`, services.settings.secretKey);
+}
+
+/** True when the server issued a revision that its database lacks, so the database was restored. */
+export function isCursorAhead(context: EmployeeContext, cursor: SyncCursor): boolean {
+  return (
+    cursor.revision > context.organisation.current_revision &&
+    cursor.scope === calculateCursorScope(context) &&
+    areSecretsEqual(cursor.signature ?? '', signCursor(context, cursor))
+  );
 }

@@ -13,6 +13,10 @@ export function parseInterval({ start, end }: { start: string; end: string }): I
   return { start: Date.parse(start), end: Date.parse(end) };
 }
 
+export function formatInterval({ start, end }: Interval): { start: string; end: string } {
+  return { start: new Date(start).toISOString(), end: new Date(end).toISOString() };
+}
+
 export function getDateInterval(date: LocalDate, range: TimeRange, timeZone: string): Interval {
   return {
     start: getInstant(date, range.start, timeZone).getTime(),

@@ -15,11 +15,11 @@ export const GRID_STEP_MINUTES = 15;
 export const MAX_BOOKING_MINUTES = DAY_MINUTES;
 const MAX_QUERY_DAY_COUNT = 31;
 
-export const BOOKING_STATUSES = ['booked', 'arrived', 'no_show', 'cancelled'] as const;
+export const BOOKING_STATUSES = ['requested', 'booked', 'arrived', 'no_show', 'cancelled'] as const;
 export type BookingStatus = (typeof BOOKING_STATUSES)[number];
 
 /** A booking with one of these statuses occupies its mechanic and its bay. */
-export const ACTIVE_BOOKING_STATUSES: readonly BookingStatus[] = ['booked', 'arrived'];
+export const ACTIVE_BOOKING_STATUSES: readonly BookingStatus[] = ['requested', 'booked', 'arrived'];
 
 export const bookingSchema = z
   .object({
@@ -30,6 +30,8 @@ export const bookingSchema = z
     /** Exclusive. */
     end: z.string(),
     status: z.enum(BOOKING_STATUSES),
+    /** Shared by the parts of a job that is spread over several intervals. */
+    booking_group_id: z.string().nullable(),
     order_id: z.string().nullable(),
     client_id: z.string().nullable(),
     vehicle_id: z.string().nullable(),
@@ -76,7 +78,7 @@ export type CreateBookingInput = z.output<typeof createBookingSchema>;
 
 export const updateBookingSchema = z.object({
   changed_fields: bookingFieldsSchema
-    .extend({ status: z.enum(BOOKING_STATUSES).exclude(['arrived']) })
+    .extend({ status: z.enum(BOOKING_STATUSES).exclude(['requested', 'arrived']) })
     .partial()
     .strict(),
 });
@@ -154,17 +156,32 @@ export const workingPatternSchema = z.discriminatedUnion('kind', [
 ]);
 export type WorkingPattern = z.output<typeof workingPatternSchema>;
 
-export const workingHoursSchema = z
-  .object({
+const workingPeriodSchema = z.object({
+  pattern: workingPatternSchema,
+  /** Both dates are inclusive, and null is unbounded. */
+  start_date: z.string().nullable(),
+  end_date: z.string().nullable(),
+});
+export type WorkingPeriod = z.output<typeof workingPeriodSchema>;
+
+/** An employee's latest period, whose `end_date` is set once the hours are deleted. */
+export const workingHoursSchema = workingPeriodSchema
+  .extend({
     /** The employee's id. */
     id: z.string(),
-    pattern: workingPatternSchema,
+    /** Oldest first. */
+    previous_periods: z.array(workingPeriodSchema),
     revision: z.number(),
   })
   .meta({ id: 'WorkingHours' });
 export type WorkingHours = z.output<typeof workingHoursSchema>;
 
-export const setWorkingHoursSchema = z.object({ pattern: workingPatternSchema });
+export const setWorkingHoursSchema = z.object({
+  pattern: workingPatternSchema,
+  /** The first date of `pattern`. The default is today. */
+  start_date: localDateSchema.optional(),
+});
+export type WorkingHoursInput = z.output<typeof setWorkingHoursSchema>;
 
 export const ABSENCE_REASONS = ['vacation', 'sick_leave', 'day_off'] as const;
 export type AbsenceReason = (typeof ABSENCE_REASONS)[number];

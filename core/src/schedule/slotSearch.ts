@@ -32,7 +32,7 @@ interface BayGap extends Interval {
   bayId: string | null;
 }
 
-interface DayGaps {
+export interface DayGaps {
   mechanicGaps: MechanicGap[];
   bayGaps: BayGap[];
 }

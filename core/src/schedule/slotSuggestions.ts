@@ -1,8 +1,14 @@
 import { getLocalDate, HOUR_MS, MINUTE_MS, type LocalDate } from '../common/localTime';
 import { listDayBookings } from './bookings';
-import type { Interval } from './intervals';
+import { formatInterval, type Interval } from './intervals';
 import type { Slot } from './schemas';
-import { findFreeSlots, GRID_STEP_MS, listDayGaps, type SlotQuery } from './slotSearch';
+import {
+  findFreeSlots,
+  GRID_STEP_MS,
+  listDayGaps,
+  type DayGaps,
+  type SlotQuery,
+} from './slotSearch';
 import type { Schedule } from './workingHours';
 import { calculateWorkload, getWorkloadPercent } from './workload';
 
@@ -29,6 +35,20 @@ function findEnclosingGap<Gap extends Interval>(
   return gaps.find((gap) => gap.start <= start && end <= gap.end);
 }
 
+function buildSlot({ mechanicGaps, bayGaps }: DayGaps, interval: Interval): Slot | undefined {
+  const mechanicGap = findEnclosingGap(mechanicGaps, interval);
+  const bayGap = findEnclosingGap(bayGaps, interval);
+
+  return (
+    mechanicGap &&
+    bayGap && {
+      mechanic_id: mechanicGap.mechanicId,
+      bay_id: bayGap.bayId,
+      ...formatInterval(interval),
+    }
+  );
+}
+
 /**
  * Returns the earliest free slot of each hour, on the first date that has a free slot. Of the
  * mechanics who are free at one time, the one with the lowest workload on that date is chosen.
@@ -42,27 +62,33 @@ export function suggestHourlySlots(schedule: Schedule, query: Omit<SlotQuery, 'l
 
   const date = getLocalDate(firstSlot.start, schedule.timeZone);
   const mechanicIds = sortByWorkload(schedule, query.mechanicIds, date);
-  const { mechanicGaps, bayGaps } = listDayGaps(schedule, date, { ...firstSlotQuery, mechanicIds });
-  const lastEnd = Math.max(...mechanicGaps.map(({ end }) => end));
+  const gaps = listDayGaps(schedule, date, { ...firstSlotQuery, mechanicIds });
+  const lastEnd = Math.max(...gaps.mechanicGaps.map(({ end }) => end));
 
   const slots: Slot[] = [];
   let start = Date.parse(firstSlot.start);
   while (start < lastEnd) {
-    const end = start + query.durationMinutes * MINUTE_MS;
-    const mechanicGap = findEnclosingGap(mechanicGaps, { start, end });
-    const bayGap = findEnclosingGap(bayGaps, { start, end });
+    const slot = buildSlot(gaps, { start, end: start + query.durationMinutes * MINUTE_MS });
 
-    if (mechanicGap && bayGap) {
-      slots.push({
-        mechanic_id: mechanicGap.mechanicId,
-        bay_id: bayGap.bayId,
-        start: new Date(start).toISOString(),
-        end: new Date(end).toISOString(),
-      });
+    if (slot) {
+      slots.push(slot);
       start += HOUR_MS - (start % HOUR_MS);
     } else {
       start += GRID_STEP_MS;
     }
   }
   return slots;
+}
+
+/** Returns a slot that starts at `earliestStart`, with the free mechanic whose workload is lowest. */
+export function findExactSlot(
+  schedule: Schedule,
+  query: Omit<SlotQuery, 'limit'>,
+): Slot | undefined {
+  const date = getLocalDate(query.earliestStart, schedule.timeZone);
+  const mechanicIds = sortByWorkload(schedule, query.mechanicIds, date);
+  const gaps = listDayGaps(schedule, date, { ...query, limit: 1, mechanicIds });
+  const start = query.earliestStart;
+
+  return buildSlot(gaps, { start, end: start + query.durationMinutes * MINUTE_MS });
 }

@@ -7,14 +7,8 @@ import {
 import type { Employee } from '../employees/schemas';
 import type { BookedSlot } from './bookings';
 import { getDateInterval, parseInterval, type Interval } from './intervals';
-import type {
-  AbsenceFields,
-  Slot,
-  TimeRange,
-  WeeklyPattern,
-  WorkingHours,
-  WorkingPattern,
-} from './schemas';
+import type { AbsenceFields, Slot, TimeRange, WeeklyPattern, WorkingPattern } from './schemas';
+import { findPeriodPattern, type StoredHours } from './workingPeriods';
 
 export const DEFAULT_HOURS: TimeRange = { start: 9 * 60, end: 19 * 60 };
 
@@ -27,7 +21,7 @@ export const DEFAULT_PATTERN: WeeklyPattern = {
 /** When the employees of one organisation work. */
 export interface WorkCalendar {
   timeZone: string;
-  workingHours: readonly Pick<WorkingHours, 'id' | 'pattern'>[];
+  workingHours: readonly StoredHours[];
   absences: readonly AbsenceFields[];
 }
 
@@ -35,16 +29,36 @@ export interface Schedule<Row extends BookedSlot = BookedSlot> extends WorkCalen
   bookings: readonly Row[];
 }
 
+/** A schedule with the employees and the bays that can take a new booking. */
+export interface BookableSchedule<Row extends BookedSlot = BookedSlot> extends Schedule<Row> {
+  mechanicIds: readonly string[];
+  bayIds: readonly string[];
+}
+
 /** An employee of another role, such as a director who repairs cars, needs stored hours. */
 export function isBookableEmployee(
   calendar: WorkCalendar,
   { id, role, active }: Pick<Employee, 'id' | 'role' | 'active'>,
 ): boolean {
-  return active && (role === 'mechanic' || calendar.workingHours.some((row) => row.id === id));
+  const hasHours = calendar.workingHours.some((row) => row.id === id && !row.end_date);
+  return active && (role === 'mechanic' || hasHours);
 }
 
-export function getWorkingPattern(calendar: WorkCalendar, employeeId: string): WorkingPattern {
-  return calendar.workingHours.find(({ id }) => id === employeeId)?.pattern ?? DEFAULT_PATTERN;
+export function findStoredPattern(
+  calendar: WorkCalendar,
+  employeeId: string,
+  date: LocalDate,
+): WorkingPattern | undefined {
+  const hours = calendar.workingHours.find(({ id }) => id === employeeId);
+  return findPeriodPattern(hours, date);
+}
+
+export function getWorkingPattern(
+  calendar: WorkCalendar,
+  employeeId: string,
+  date: LocalDate,
+): WorkingPattern {
+  return findStoredPattern(calendar, employeeId, date) ?? DEFAULT_PATTERN;
 }
 
 /** Returns null for a day off. A rotation also extends backwards from its `start_date`. */
@@ -79,7 +93,7 @@ export function getWorkingRange(
 ): TimeRange | null {
   return findAbsence(calendar, employeeId, date)
     ? null
-    : getPatternHours(getWorkingPattern(calendar, employeeId), date);
+    : getPatternHours(getWorkingPattern(calendar, employeeId, date), date);
 }
 
 export function getWorkingInterval(

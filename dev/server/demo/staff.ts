@@ -71,7 +71,9 @@ export async function createWorkCalendar(
 ): Promise<void> {
   for (const mechanic of MECHANIC_KEYS) {
     await createBay(context, BAYS[mechanic]);
-    await setWorkingHours(context, staff[mechanic].id, getWorkingPatterns(today)[mechanic]);
+    await setWorkingHours(context, staff[mechanic].id, {
+      pattern: getWorkingPatterns(today)[mechanic],
+    });
   }
 
   await setAbsence(context, randomUUID(), {

@@ -2,6 +2,7 @@ import {
   ABSENCE_REASONS,
   BOOKING_STATUSES,
   type WorkingPattern,
+  type WorkingPeriod,
 } from '@domkrat/core/schedule/schemas';
 import { sql } from 'drizzle-orm';
 import { boolean, date, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
@@ -39,6 +40,7 @@ export const bookings = pgTable(
     start: instant().notNull(),
     end: instant().notNull(),
     status: text({ enum: BOOKING_STATUSES }).notNull(),
+    booking_group_id: uuid(),
     order_id: uuid(),
     client_id: uuid(),
     vehicle_id: uuid(),
@@ -57,6 +59,7 @@ export const bookings = pgTable(
     defineForeignKey(table, table.vehicle_id, vehicles),
     index().on(table.org_id, table.start),
     index().on(table.org_id, table.order_id),
+    index().on(table.org_id, table.booking_group_id),
     index().on(table.org_id, table.client_id, table.start),
     index()
       .on(table.org_id, table.vehicle_id)
@@ -69,7 +72,14 @@ export type BookingRow = typeof bookings.$inferSelect;
 /** `id` is the employee's id. */
 export const workingHours = pgTable(
   'working_hours',
-  { ...tenantColumns, ...syncColumns, pattern: jsonb().$type<WorkingPattern>().notNull() },
+  {
+    ...tenantColumns,
+    ...syncColumns,
+    pattern: jsonb().$type<WorkingPattern>().notNull(),
+    start_date: date(),
+    end_date: date(),
+    previous_periods: jsonb().$type<WorkingPeriod[]>().notNull().default([]),
+  },
   (table) => [definePrimaryKey(table), defineForeignKey(table, table.id, employees)],
 );
 

@@ -10,6 +10,7 @@ import { checkSlot } from './checkSlot';
 export async function createBooking(
   context: TenantWriteContext,
   { id = randomUUID(), ...fields }: CreateBookingInput,
+  status: 'booked' | 'requested' = 'booked',
 ): Promise<string> {
   const booking: BookingRow = {
     bay_id: null,
@@ -22,7 +23,8 @@ export async function createBooking(
     ...(await resolveSubject(context, fields)),
     org_id: context.organisation.id,
     id,
-    status: 'booked',
+    status,
+    booking_group_id: null,
     revision: context.revision,
   };
 
@@ -31,6 +33,8 @@ export async function createBooking(
 
   await insertBooking(context, booking);
   await auditBooking(context, 'booking.created', booking);
-  await notifyAssignedMechanic(context, booking);
+  if (status === 'booked') {
+    await notifyAssignedMechanic(context, booking);
+  }
   return id;
 }

@@ -77,8 +77,7 @@ export const scheduleRoutes = [
     ...scheduleEndpoints.setWorkingHours,
     summary: "Set an employee's working hours",
     permission: 'schedule.edit',
-    write: (context, { params, body }) =>
-      setWorkingHours(context, params.employee_id, body.pattern),
+    write: (context, { params, body }) => setWorkingHours(context, params.employee_id, body),
     read: (_context, id) => ({ id }),
   }),
 

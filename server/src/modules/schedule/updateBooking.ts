@@ -10,6 +10,7 @@ import { checkSlot } from './checkSlot';
 import { getBooking } from './queries';
 
 const STATUS_ACTIONS: Record<BookingStatus, BookingAction> = {
+  requested: 'booking.created',
   booked: 'booking.restored',
   arrived: 'booking.arrived',
   no_show: 'booking.missed',

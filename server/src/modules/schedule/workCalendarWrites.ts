@@ -1,25 +1,39 @@
-import type { AbsenceFields, WorkingPattern } from '@domkrat/core/schedule/schemas';
-import type { TenantWriteContext } from '../../context';
+import type { AbsenceFields, WorkingHoursInput } from '@domkrat/core/schedule/schemas';
+import { endPeriods, startPeriod } from '@domkrat/core/schedule/workingPeriods';
+import { getToday, type TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { findRowById } from '../../database/rowsById';
 import { absences, workingHours } from '../../database/schema/schedule';
 
 export async function setWorkingHours(
   context: TenantWriteContext,
   employeeId: string,
-  pattern: WorkingPattern,
+  { pattern, start_date = getToday(context) }: WorkingHoursInput,
 ): Promise<string> {
+  const storedHours = await findRowById(context, workingHours, employeeId);
+  const history = startPeriod(storedHours, pattern, start_date);
+
   await context.database
     .insert(workingHours)
-    .values({ org_id: context.organisation.id, id: employeeId, pattern })
-    .onConflictDoUpdate({ target: [workingHours.org_id, workingHours.id], set: { pattern } });
+    .values({ ...history, org_id: context.organisation.id, id: employeeId })
+    .onConflictDoUpdate({ target: [workingHours.org_id, workingHours.id], set: history });
   return employeeId;
 }
 
+/** Keeps the hours of past dates. */
 export async function deleteWorkingHours(
   context: TenantWriteContext,
   employeeId: string,
 ): Promise<string> {
-  await context.database.delete(workingHours).where(matchRow(context, workingHours, employeeId));
+  const storedHours = await findRowById(context, workingHours, employeeId);
+  const history = endPeriods(storedHours, getToday(context));
+  const condition = matchRow(context, workingHours, employeeId);
+
+  if (history) {
+    await context.database.update(workingHours).set(history).where(condition);
+  } else {
+    await context.database.delete(workingHours).where(condition);
+  }
   return employeeId;
 }
 

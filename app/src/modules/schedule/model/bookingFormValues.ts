@@ -120,7 +120,7 @@ export function pickBookingChanges(fields: BookingFields, booking: Booking): Boo
 
 export function convertBookingToValues(booking: Booking, timeZone: string): BookingFormValues {
   return {
-    ...omit(booking, ['id', 'status', 'start', 'end', 'revision']),
+    ...omit(booking, ['id', 'status', 'booking_group_id', 'start', 'end', 'revision']),
     ...convertSlotToValues(booking, timeZone),
     contact_phone: booking.contact_phone ? formatPhone(booking.contact_phone) : '',
   };

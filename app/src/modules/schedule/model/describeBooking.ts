@@ -19,6 +19,7 @@ interface BookingState {
 }
 
 const BOOKING_STATES: Record<BookingStatus, BookingState> = {
+  requested: { label: 'Заявка', tone: 'brand' },
   booked: { label: 'Записан', tone: 'warning' },
   arrived: { label: 'Приехал', tone: 'neutral' },
   no_show: { label: 'Не приехал', tone: 'error' },

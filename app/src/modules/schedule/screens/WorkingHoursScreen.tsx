@@ -32,6 +32,7 @@ const PAST_ABSENCE_COUNT = 10;
 function PatternsSection(): ReactNode {
   const navigation = useNavigation();
   const schedule = useSchedule();
+  const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const otherEmployeeOptions = sortByName(useRows('employees'))
     .filter(({ id, active }) => active && !schedule.mechanicIds.includes(id))
@@ -62,7 +63,7 @@ function PatternsSection(): ReactNode {
               key={id}
               leading={<Avatar name={name} />}
               title={name}
-              subtitle={formatPattern(getWorkingPattern(schedule, id))}
+              subtitle={formatPattern(getWorkingPattern(schedule, id, today))}
               onPress={() => openForm(id)}
             />
           ))}

@@ -1,0 +1,85 @@
+import { addDays, getDayStart, getLocalDate, type LocalDate } from '@domkrat/core/common/localTime';
+import type { Slot } from '@domkrat/core/schedule/schemas';
+import { findExactSlot, suggestHourlySlots } from '@domkrat/core/schedule/slotSuggestions';
+import { isBookableEmployee, type BookableSchedule } from '@domkrat/core/schedule/workingHours';
+import { and, not } from 'drizzle-orm';
+import { range } from 'es-toolkit';
+import type { TenantContext } from '../../context';
+import { matchTenant } from '../../database/conditions';
+import { employees } from '../../database/schema/employees';
+import { bays } from '../../database/schema/schedule';
+import { loadSchedule } from './queries';
+
+async function loadBookableSchedule(
+  context: TenantContext,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<BookableSchedule> {
+  const schedule = await loadSchedule(context, startDate, endDate);
+  const employeeRows = await context.database
+    .select({ id: employees.id, role: employees.role, active: employees.active })
+    .from(employees)
+    .where(matchTenant(context, employees))
+    .orderBy(employees.name);
+  const bayRows = await context.database
+    .select({ id: bays.id })
+    .from(bays)
+    .where(and(matchTenant(context, bays), not(bays.archived)))
+    .orderBy(bays.name);
+
+  return {
+    ...schedule,
+    mechanicIds: employeeRows
+      .filter((row) => isBookableEmployee(schedule, row))
+      .map(({ id }) => id),
+    bayIds: bayRows.map(({ id }) => id),
+  };
+}
+
+interface FreeSlotQuery {
+  earliestStart: string;
+  durationMinutes: number;
+  dayCount: number;
+}
+
+/** Returns the earliest free slot of each hour, with a free bay when the organisation has bays. */
+export async function listFreeSlots(
+  context: TenantContext,
+  { earliestStart, durationMinutes, dayCount }: FreeSlotQuery,
+): Promise<Slot[]> {
+  const timeZone = context.organisation.time_zone;
+  const firstDate = getLocalDate(earliestStart, timeZone);
+  const schedule = await loadBookableSchedule(context, firstDate, addDays(firstDate, dayCount - 1));
+
+  return range(dayCount).flatMap((dayIndex) => {
+    const dayStart = getDayStart(addDays(firstDate, dayIndex), timeZone).getTime();
+
+    return suggestHourlySlots(schedule, {
+      durationMinutes,
+      earliestStart: Math.max(dayStart, Date.parse(earliestStart)),
+      mechanicIds: schedule.mechanicIds,
+      bayIds: schedule.bayIds,
+      dayCount: 1,
+    });
+  });
+}
+
+/**
+ * Returns a working mechanic and a bay that are free from `start`, if there are any. Inside a write
+ * the result stays valid until the commit.
+ */
+export async function findFreeSlotAt(
+  context: TenantContext,
+  start: string,
+  durationMinutes: number,
+): Promise<Slot | undefined> {
+  const date = getLocalDate(start, context.organisation.time_zone);
+  const schedule = await loadBookableSchedule(context, date, date);
+
+  return findExactSlot(schedule, {
+    durationMinutes,
+    earliestStart: Date.parse(start),
+    mechanicIds: schedule.mechanicIds,
+    bayIds: schedule.bayIds,
+  });
+}

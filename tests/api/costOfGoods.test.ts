@@ -85,6 +85,15 @@ describe('a part that is added before its delivery', () => {
     ]);
   });
 
+  it('takes more of a lot that it already uses when another line returns its units', async () => {
+    await receiveTestGoods(director, supplier, item, { qty: 3, price: 380_000 });
+    const laterOrder = await createOrder({ ...buildGoodsLine(item, 2), expected_cost: 450_000 });
+
+    await requireData(director.delete(getLinePath(order)));
+
+    expect((await getLine(laterOrder)).total_cost).toBe(760_000);
+  });
+
   it('leaves the received cost to the item when it is removed', async () => {
     await receiveTestGoods(director, supplier, item, { qty: 2, price: 500_000 });
 

@@ -129,6 +129,16 @@ describe('item photos', () => {
   });
 });
 
+describe('a repeated sku', () => {
+  it('is saved with a warning, whatever its case and separators', async () => {
+    const firstItem = await createTestItem(admin, { sku: 'GDB 1550' });
+
+    const { warnings } = await admin.patch(`/items/${item.id}`, { sku: 'gdb-1550' });
+
+    expect(warnings).toMatchObject([{ code: 'duplicate_sku', details: { item_id: firstItem.id } }]);
+  });
+});
+
 describe('cost redaction', () => {
   it('omits cost from an item', async () => {
     expect(await requireData(mechanic.get(`/items/${item.id}`))).not.toHaveProperty('cost');

@@ -1,6 +1,6 @@
 import { createMediaClient, createTestImage } from '../support/mediaFixtures';
 import { createTestOrder } from '../support/orderFixtures';
-import { createTestItem, getItemQty, listItemMovements } from '../support/stockFixtures';
+import { createTestItem, getItem, getItemQty, listItemMovements } from '../support/stockFixtures';
 import { listSyncedRows, requireData } from '../support/testClient';
 import {
   fillField,
@@ -8,6 +8,7 @@ import {
   getField,
   getSheet,
   getVisibleText,
+  selectOption,
   tapButton,
 } from './support/actions';
 import { expect, test } from './support/fixtures';
@@ -206,4 +207,34 @@ test('adding 5 by editor, by scanner and offline leaves 15, 10 and 5 of 20', asy
   await pickItem(page, 5);
   await page.context().setOffline(false);
   await expect.poll(() => getItemQty(admin, item)).toBe(5);
+});
+
+test('the scanner offers to restore an archived item', async ({
+  organisation: { admin },
+  openApp,
+}) => {
+  const item = await createTestItem(admin, { barcode: BARCODE });
+  await requireData(admin.patch(`/items/${item.id}`, { archived: true }));
+  const page = await openApp(admin, '/scanner');
+
+  await enterBarcode(page);
+  await tapButton(page, 'Вернуть из архива');
+
+  await expect.poll(async () => (await getItem(admin, item)).archived).toBe(false);
+});
+
+test('a new unit of an item with movements is saved after a confirmation', async ({
+  organisation: { admin },
+  openApp,
+}) => {
+  const item = await createTestItem(admin, { unit: 'liter', opening_qty: 12.5 });
+  const page = await openApp(admin, `/item/${item.id}`);
+
+  await tapButton(page, 'Изменить товар');
+  await selectOption(page, 'шт');
+  await tapButton(page, 'Сохранить');
+  await expect(getVisibleText(page, /12,5\sл станет 12,5\sшт/)).toBeVisible();
+  await tapButton(page, 'Изменить единицу');
+
+  await expect.poll(async () => (await getItem(admin, item)).unit).toBe('piece');
 });

@@ -104,8 +104,12 @@ describe('the responses of all GET routes', () => {
   });
 
   // The profit statement, which finance.view opens, includes the cost of goods and pay.
-  it('show no cost to an employee who lacks only cost.view and finance.view', async () => {
-    const employee = await createAdminWithAllPermissionsExcept('cost.view', 'finance.view');
+  it('show no cost to an employee who lacks only cost.view, suppliers.manage and finance.view', async () => {
+    const employee = await createAdminWithAllPermissionsExcept(
+      'cost.view',
+      'suppliers.manage',
+      'finance.view',
+    );
 
     expect((await findSentinels(employee)).itemCost).toBeUndefined();
   });

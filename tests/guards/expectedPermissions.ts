@@ -61,6 +61,9 @@ export const EXPECTED_PERMISSIONS = {
   'GET /reports/sales': 'finance.view',
   'GET /reports/top-sales': 'finance.view',
   'GET /reports/mechanics': 'finance.view',
+  'GET /reports/unknown-costs': 'finance.view',
+  'GET /reports/unknown-costs/items': 'finance.view',
+  'GET /reports/unknown-costs/lines': 'finance.view',
   'GET /reports/balances': 'finance.view',
   'GET /reports/export': 'finance.view',
   // fiscal

@@ -33,6 +33,12 @@ describe('resolvePermissions', () => {
     ]);
   });
 
+  it('grants cost.view with suppliers.manage, despite an override', () => {
+    const admin = { role: 'admin', permissions: { 'cost.view': false } } as const;
+
+    expect(resolvePermissions(admin, 'mechanic').has('cost.view')).toBe(true);
+  });
+
   it('grants clients.view_contacts with clients.edit, despite an override', () => {
     const overrides = { 'clients.edit': true, 'clients.view_contacts': false };
 

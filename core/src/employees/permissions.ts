@@ -55,6 +55,12 @@ const ROLE_PERMISSIONS: Record<Role, readonly Permission[]> = {
   cashier: ['clients.view_contacts', 'till.operate', 'revenue.view', 'payments.refund'],
 };
 
+/** The screens of `impliedBy` show what `permission` protects, so no override can deny it. */
+export const IMPLIED_PERMISSIONS: readonly { permission: Permission; impliedBy: Permission }[] = [
+  { permission: 'clients.view_contacts', impliedBy: 'clients.edit' },
+  { permission: 'cost.view', impliedBy: 'suppliers.manage' },
+];
+
 /** Applies the employee's overrides and the till mode to the role's defaults. */
 export function resolvePermissions(
   { role, permissions: overrides }: { role: Role; permissions: PermissionOverrides },
@@ -70,8 +76,8 @@ export function resolvePermissions(
     PERMISSIONS.filter((name) => overrides[name] ?? roleDefaults.includes(name)),
   );
 
-  if (permissions.has('clients.edit')) {
-    permissions.add('clients.view_contacts');
+  for (const { permission, impliedBy } of IMPLIED_PERMISSIONS) {
+    if (permissions.has(impliedBy)) permissions.add(permission);
   }
 
   if (tillMode === 'cashier' && role !== 'cashier') {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint';
+import { pageQuerySchema } from '../api/envelope';
 import { localDateSchema } from '../common/fieldSchemas';
 import {
   balancesSchema,
@@ -20,6 +21,12 @@ import {
   financeReportQuerySchema,
   financeReportSchema,
 } from './reportSchemas';
+import {
+  unknownCostCountsSchema,
+  unknownCostItemSchema,
+  unknownCostLineQuerySchema,
+  unknownCostLineSchema,
+} from './unknownCostSchemas';
 
 export const financeEndpoints = {
   getFinanceReport: {
@@ -69,6 +76,27 @@ export const financeEndpoints = {
     path: '/reports/balances',
     envelope: 'data',
     response: balancesSchema,
+  },
+  countUnknownCosts: {
+    method: 'get',
+    path: '/reports/unknown-costs',
+    envelope: 'data',
+    query: dateRangeSchema,
+    response: unknownCostCountsSchema,
+  },
+  listUnknownCostLines: {
+    method: 'get',
+    path: '/reports/unknown-costs/lines',
+    envelope: 'list',
+    query: unknownCostLineQuerySchema,
+    response: unknownCostLineSchema,
+  },
+  listUnknownCostItems: {
+    method: 'get',
+    path: '/reports/unknown-costs/items',
+    envelope: 'list',
+    query: pageQuerySchema,
+    response: unknownCostItemSchema,
   },
   exportReport: {
     method: 'get',

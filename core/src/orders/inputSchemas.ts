@@ -27,10 +27,13 @@ export const lineFieldsSchema = z.object({
   discount_pct: percentSchema,
   mechanic_id: idSchema.nullable(),
 });
-export type LineFields = z.output<typeof lineFieldsSchema>;
 
 /** Setting it needs `cost.view`. */
-const expectedCostSchema = amountSchema.nullable();
+const expectedCostSchema = amountSchema.nullish();
+
+/** `lineFieldsSchema` omits the cost, because the audit log stores the values of its fields. */
+export const editableLineSchema = lineFieldsSchema.extend({ expected_cost: expectedCostSchema });
+export type LineFields = z.output<typeof editableLineSchema>;
 
 export const newLineSchema = lineFieldsSchema
   .partial({ unit: true, discount_pct: true, mechanic_id: true })
@@ -40,7 +43,7 @@ export const newLineSchema = lineFieldsSchema
     item_id: idSchema.nullish(),
     service_id: idSchema.nullish(),
     is_client_part: z.boolean().optional(),
-    expected_cost: expectedCostSchema.optional(),
+    expected_cost: expectedCostSchema,
     marking_codes: markingCodesSchema.optional(),
     /** Allows the sale of the units that have no code. Needs `orders.manage`. */
     marking_exemption_reason: exemptionReasonSchema.optional(),
@@ -65,7 +68,7 @@ export const addLinesSchema = z.object({ lines: z.array(newLineSchema).min(1), .
 export type AddLinesInput = z.output<typeof addLinesSchema>;
 
 export const updateLineSchema = z.object({
-  changed_fields: lineFieldsSchema.extend({ expected_cost: expectedCostSchema }).partial().strict(),
+  changed_fields: editableLineSchema.partial().strict(),
   ...patchShape,
 });
 export type UpdateLineInput = z.output<typeof updateLineSchema>;

@@ -21,9 +21,15 @@ export interface LineCost {
 type EstimatedLine = Pick<OrderLine, 'kind' | 'qty' | 'is_client_part' | 'expected_cost'>;
 type CostSource = Partial<Pick<LineCost, 'cost' | 'is_cost_unknown'>>;
 
+export function isPurchasedPart(
+  line: Pick<OrderLine, 'kind'> & { is_client_part?: boolean },
+): boolean {
+  return line.kind === 'goods' && !line.is_client_part;
+}
+
 /** The cost of a line that holds no stock: a line of a draft, or one without an item. */
 export function estimateLineCost(line: EstimatedLine, item?: CostSource | null): LineCost {
-  if (line.kind === 'service' || line.is_client_part) {
+  if (!isPurchasedPart(line)) {
     return { cost: 0, total_cost: 0, is_cost_unknown: false };
   }
 
@@ -38,10 +44,10 @@ export function estimateLineCost(line: EstimatedLine, item?: CostSource | null):
 /** The total net of points and returns, minus the cost of the parts. It leaves out pay. */
 export function calculateOrderMargin(
   order: Pick<WorkOrder, 'total' | 'points_spent' | 'returned_amount'> & {
-    lines: readonly Pick<OrderLine, 'total_cost'>[];
+    lines: readonly LineCost[];
   },
 ): number {
   const sales = order.total - order.points_spent * KOPECKS_PER_ROUBLE - order.returned_amount;
 
-  return sales - sumBy(order.lines, (line) => line.total_cost ?? 0);
+  return sales - sumBy(order.lines, (line) => line.total_cost);
 }

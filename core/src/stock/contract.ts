@@ -9,6 +9,7 @@ export const stockContract = {
     'duplicate_category',
     'category_deleted',
     'counts_skipped',
+    'cost_from_lots',
   ],
   syncedTables: { categories: categorySchema, items: itemSchema },
 } as const satisfies ModuleContract;

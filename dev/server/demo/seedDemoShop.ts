@@ -30,6 +30,7 @@ import { createSuppliers, scheduleDeliveries, scheduleStocktake } from './suppli
 import { planSupplies } from './supplyPlan';
 import { Timeline } from './Timeline';
 import { scheduleToday } from './today';
+import { scheduleUnknownCost } from './unknownCosts';
 
 const RANDOM_SEED = 34;
 const SHOP_AGE_DAYS = 270;
@@ -85,6 +86,7 @@ function scheduleEvents(shop: DemoShop, createdAt: Date): void {
   schedulePriceChange(shop);
   scheduleDeliveries(shop, supplyPlan.deliveries);
   scheduleStocktake(shop);
+  scheduleUnknownCost(shop);
   schedulePayroll(shop, [...listPrecedingDates(shop.today, SHOP_AGE_DAYS), shop.today]);
   scheduleExpenses(shop);
   scheduleReviews(shop, dailyOrders);

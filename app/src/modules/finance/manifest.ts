@@ -7,6 +7,7 @@ import { CashFlowDayScreen } from './screens/CashFlowDayScreen';
 import { CashFlowScreen } from './screens/CashFlowScreen';
 import { ExpensesScreen } from './screens/ExpensesScreen';
 import { FinanceScreen } from './screens/FinanceScreen';
+import { UnknownCostsScreen } from './screens/UnknownCostsScreen';
 
 declare module '../../navigation/routeParams' {
   interface RouteParams {
@@ -15,6 +16,7 @@ declare module '../../navigation/routeParams' {
     CashFlowDay: { date: string };
     Expenses: undefined;
     Analytics: undefined;
+    UnknownCosts: { list?: 'lines' | 'items' } | undefined;
   }
 }
 
@@ -33,6 +35,7 @@ export const financeManifest = {
     { name: 'CashFlowDay', component: CashFlowDayScreen, path: 'cash-flow/:date', permission },
     { name: 'Expenses', component: ExpensesScreen, path: 'expenses', permission },
     { name: 'Analytics', component: AnalyticsScreen, path: 'analytics', permission },
+    { name: 'UnknownCosts', component: UnknownCostsScreen, path: 'unknown-costs', permission },
   ],
   codeMessages: financeCodeMessages,
   actionDescriptions: financeActionDescriptions,

@@ -79,6 +79,9 @@ export const items = pgTable(
     index()
       .on(table.org_id, table.open_container_code)
       .where(sql`open_container_code is not null`),
+    index('items_unknown_cost_index')
+      .on(table.org_id, table.price)
+      .where(sql`is_cost_unknown`),
     index('items_low_stock_index')
       .on(table.org_id, table.name)
       .where(sql`qty < min_qty`),

@@ -76,6 +76,9 @@ export const stockAllocations = pgTable(
       foreignColumns: [stockLots.org_id, stockLots.item_id, stockLots.number],
     }),
     index().on(table.org_id, table.item_id, table.lot_number),
+    index('stock_allocations_unknown_cost_index')
+      .on(table.org_id, table.item_id)
+      .where(sql`is_cost_unknown`),
     unique('stock_allocations_origin_lot_unique')
       .on(table.org_id, table.origin_id, table.item_id, table.lot_number)
       .nullsNotDistinct(),

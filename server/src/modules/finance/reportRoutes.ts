@@ -1,5 +1,5 @@
 import { financeEndpoints } from '@domkrat/core/finance/endpoints';
-import { defineProtectedRoute, defineReadRoute } from '../../http/defineRoute';
+import { defineListRoute, defineProtectedRoute, defineReadRoute } from '../../http/defineRoute';
 import { sendWorkbook } from '../../spreadsheets/writeWorkbook';
 import { getBalances } from './analytics/balances';
 import { listMechanicOutputs } from './analytics/mechanicOutputs';
@@ -9,6 +9,7 @@ import { listCashFlowEntries } from './cashFlowEntries';
 import { listCategoryTotals } from './expenses/queries';
 import { buildAccountantSheets } from './export/accountantSheets';
 import { getFinanceReport } from './financeReport';
+import { countUnknownCosts, listUnknownCostItems, listUnknownCostLines } from './unknownCosts';
 
 export const reportRoutes = [
   defineReadRoute({
@@ -58,6 +59,27 @@ export const reportRoutes = [
     summary: 'Get the current client debt, supplier debt and stock value',
     permission: 'finance.view',
     read: getBalances,
+  }),
+
+  defineReadRoute({
+    ...financeEndpoints.countUnknownCosts,
+    summary: 'Count the sold lines and the items whose cost is unknown',
+    permission: 'finance.view',
+    read: (context, { query }) => countUnknownCosts(context, query),
+  }),
+
+  defineListRoute({
+    ...financeEndpoints.listUnknownCostLines,
+    summary: 'List the lines handed over in a period whose cost is unknown, newest first',
+    permission: 'finance.view',
+    list: (context, { query }) => listUnknownCostLines(context, query),
+  }),
+
+  defineListRoute({
+    ...financeEndpoints.listUnknownCostItems,
+    summary: 'List the items in stock or written off whose cost is unknown, by descending price',
+    permission: 'finance.view',
+    list: (context, { query }) => listUnknownCostItems(context, query),
   }),
 
   defineProtectedRoute({

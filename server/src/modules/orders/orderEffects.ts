@@ -6,8 +6,8 @@ import type { TenantWriteContext } from '../../context';
 import type { CostedLine, WorkOrderRow } from '../../database/schema/orders';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { refreshLineCosts } from '../orderLines/refreshLineCosts';
-import { revalueShortfalls } from '../stock/lots/changeCosts';
 import { recordStockMovements } from '../stock/recordStockMovements';
+import { applyExpectedCost } from './applyExpectedCost';
 import { notifyAssignedMechanics } from './notifyAssignedMechanics';
 import { reconcileOrderBalance } from './orderBalance';
 import { assertOrderTotal } from './orderChecks';
@@ -57,11 +57,11 @@ async function refreshEditedCosts(
 ): Promise<void> {
   for (const line of nextLines) {
     const previousLine = previousLines.find(({ id }) => id === line.id) ?? line;
-    const isRepriced = line.expected_cost !== previousLine.expected_cost;
+    const hasAllocations = line.item_id !== null && isOrderActive(order);
 
-    if (line.item_id && isOrderActive(order)) {
-      if (isRepriced) await revalueShortfalls(context, [line.item_id]);
-    } else if (isRepriced || line.qty !== previousLine.qty) {
+    if (line.expected_cost !== previousLine.expected_cost) {
+      await applyExpectedCost(context, line);
+    } else if (line.qty !== previousLine.qty && !hasAllocations) {
       await refreshLineCosts(context, [line.id]);
     }
   }

@@ -1,16 +1,12 @@
-import { COST_ENTRY_PERMISSIONS } from '@domkrat/core/orders/lineCosts';
+import { COST_ENTRY_PERMISSIONS, isPurchasedPart } from '@domkrat/core/orders/lineCosts';
 import { assertPermission, type WriteContext } from '../../context';
 import { getRowById } from '../../database/rowsById';
 import { orderLines } from '../../database/schema/orders';
 import { NotFoundError, ValidationError } from '../../errors';
 import { saveLineChanges } from '../orderLines/lineWrites';
-import { refreshLineCosts } from '../orderLines/refreshLineCosts';
-import { completeItemCost } from '../stock/lots/changeCosts';
+import { applyExpectedCost } from './applyExpectedCost';
 
-/**
- * Sets the line's `expected_cost`, which an item without a known cost also takes. Units that came
- * from a lot of a known cost keep it.
- */
+/** Sets the line's `expected_cost`. Unlike `updateLine`, it accepts a closed order. */
 export async function setLineCost(
   context: WriteContext,
   orderId: string,
@@ -22,15 +18,12 @@ export async function setLineCost(
     throw new NotFoundError('OrderLine', lineId);
   }
   assertPermission(context, COST_ENTRY_PERMISSIONS);
-  if (line.kind !== 'goods' || line.is_client_part) {
+  if (!isPurchasedPart(line)) {
     throw new ValidationError('invalid_value', `Line ${lineId} is a service or a client's part`);
   }
 
   await saveLineChanges(context, lineId, { expected_cost: cost });
-  if (line.item_id) {
-    await completeItemCost(context, line.item_id, cost);
-  }
-  await refreshLineCosts(context, [lineId]);
+  await applyExpectedCost(context, { ...line, expected_cost: cost });
 
   context.auditEvents.push({
     action: 'order_line.cost_changed',

@@ -5,7 +5,7 @@ import { items, type ItemRow } from '../../database/schema/stock';
 import { mergePatch, resolveEditTime } from '../../writes/mergePatch';
 import { patchRows } from '../../writes/patchRows';
 import { resolveCategoryId, warnAboutDuplicateCodes } from './itemChecks';
-import { editItemCost, importItemCosts } from './lots/changeCosts';
+import { editItemCost, enterItemCosts } from './lots/changeCosts';
 import { recordPriceChanges, type NewPriceChange } from './priceHistory';
 import { getItemRow } from './queries';
 import { redactCostConflicts } from './redactCost';
@@ -80,7 +80,7 @@ export async function updateItems(
   });
   redactCostConflicts(context);
   await recordPriceChanges(context, allPriceChanges);
-  await importItemCosts(context, costsByItemId);
+  await enterItemCosts(context, costsByItemId);
 }
 
 /** A new `cost` corrects the valuation of the stock on hand. It posts no movement. */

@@ -39,7 +39,7 @@ export async function listReorderLines(context: EmployeeContext): Promise<Supply
     return {
       item_id: item.id,
       qty: subtractQuantity(item.min_qty, sumQuantities([item.qty, ...outstandingQuantities])),
-      price: context.permissions.has('cost.view') ? item.cost : 0,
+      price: item.cost,
     };
   });
   return lines.filter(({ qty }) => qty > 0).slice(0, MAX_SUPPLY_LINE_COUNT);

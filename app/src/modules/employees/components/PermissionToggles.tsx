@@ -4,6 +4,7 @@ import {
   type EmployeeAccess,
 } from '@domkrat/core/employees/permissionGrants';
 import {
+  IMPLIED_PERMISSIONS,
   resolvePermissions,
   type Permission,
   type PermissionOverrides,
@@ -36,8 +37,9 @@ function PermissionToggle({
   const isRoleDefault = resolvePermissions({ role, permissions: {} }, till_mode).has(permission);
 
   function getDisabledReason(): string | null {
-    if (permission === 'clients.view_contacts' && grantedPermissions.has('clients.edit')) {
-      return 'Входит в право «Клиенты»';
+    const impliedBy = IMPLIED_PERMISSIONS.find((rule) => rule.permission === permission)?.impliedBy;
+    if (impliedBy && grantedPermissions.has(impliedBy)) {
+      return `Входит в право «${PERMISSION_LABELS[impliedBy].title}»`;
     }
     if (isGranted) return null;
 

@@ -5,6 +5,7 @@ import { MechanicsSection } from '../components/analytics/MechanicsSection';
 import { SalesSections } from '../components/analytics/SalesSections';
 import { TopSalesSection } from '../components/analytics/TopSalesSection';
 import { ReportPeriodPicker } from '../components/ReportPeriodPicker';
+import { UnknownCostsNotice } from '../components/unknownCosts/UnknownCostsNotice';
 import { useReportPeriod } from '../hooks/useReportPeriod';
 import { useSalesSummaryQuery } from '../hooks/useReportQueries';
 
@@ -28,6 +29,7 @@ export function AnalyticsScreen(): ReactNode {
                 kind="goods"
                 range={range}
               />
+              {canViewCost && <UnknownCostsNotice range={range} />}
             </>
           )}
         </QueryContent>

@@ -21,6 +21,7 @@ import { ReportPeriodPicker } from '../components/ReportPeriodPicker';
 import { ResultCard } from '../components/ResultCard';
 import { StatementCard } from '../components/StatementCard';
 import { TrendCard } from '../components/TrendCard';
+import { UnknownCostsNotice } from '../components/unknownCosts/UnknownCostsNotice';
 import { useReportPeriod } from '../hooks/useReportPeriod';
 import { useFinanceReport } from '../hooks/useReportQueries';
 
@@ -56,6 +57,7 @@ export function FinanceScreen(): ReactNode {
           {(report) => (
             <>
               <ResultCard label="Прибыль" report={report} field="profit" />
+              <UnknownCostsNotice range={range} />
               <TrendCard report={report} initialMetric={routeParams?.metric} />
               <StatementCard totals={report} lines={PROFIT_LINES} resultLabel="Прибыль" />
             </>

@@ -8,6 +8,7 @@ import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import { useState, type ReactNode } from 'react';
 import { useRow } from '../../../sync/useCache';
 import { Button, OptionSheet, Row, Text } from '../../../ui';
+import { OrderMarginText } from '../../orders/components/OrderMarginText';
 import { useMechanicOptions } from '../../orders/hooks/useMechanicOptions';
 import { useAllLinesEditor } from '../hooks/useAllLinesEditor';
 import { DiscountSheet } from './DiscountSheet';
@@ -31,6 +32,7 @@ export function TotalControls({ order }: { order: WorkOrder }): ReactNode {
           {formatMoney(discountAmount)}
         </Text>
       )}
+      <OrderMarginText order={order} />
       {(canAssignMechanic || canSetDiscount) && (
         <Row>
           {canAssignMechanic && (

@@ -16,6 +16,7 @@ import {
   type PressHandler,
 } from '../../../ui';
 import { useMechanicOptions } from '../../orders/hooks/useMechanicOptions';
+import { isLineCostEditable } from '../../orders/model/lineCosts';
 import { useLineForm, type LineDraft } from '../hooks/useLineForm';
 
 const UNIT_OPTIONS = UNITS.map((value) => ({ value, label: getUnitLabel(value) }));
@@ -39,6 +40,7 @@ function getSheetTitle({ kind, is_client_part }: LineDraft): string {
 export function LineSheet({ line, isWarranty, onSave, onDelete, onClose }: Props): ReactNode {
   const employee = useCurrentEmployee();
   const canManage = useHasPermission('orders.manage');
+  const canViewCost = useHasPermission('cost.view');
   const mechanicOptions = useMechanicOptions(line.mechanic_id);
   const { control, isDirty, unit, total, submitForm } = useLineForm(line, onSave, onClose);
   const isFreeText = !line.item_id && !line.service_id;
@@ -83,6 +85,9 @@ export function LineSheet({ line, isWarranty, onSave, onDelete, onClose }: Props
           />
         )}
       </Row>
+      {canViewCost && isLineCostEditable(line) && (
+        <FormMoneyField control={control} name="expected_cost" label="Закупочная цена" />
+      )}
       {isPriced && (canManage || isFreeText) && (
         <Row align="flex-start">
           <FormMoneyField fill control={control} name="price" label="Цена" />

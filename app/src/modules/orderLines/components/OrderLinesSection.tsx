@@ -5,7 +5,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useRow } from '../../../sync/useCache';
 import { Button, Card, ListCard, ListRow, Section, Text, type PressHandler } from '../../../ui';
+import { LineCostSheet } from '../../orders/components/LineCostSheet';
 import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
+import { useCanSetLineCost, useLineCostText } from '../../orders/hooks/useLineCosts';
+import { isLineCostEditable } from '../../orders/model/lineCosts';
 import { formatLinePricing } from '../../orders/model/orderLabels';
 import type { LineSnapshot } from '../hooks/useLineEditor';
 import { EditLineSheet } from './EditLineSheet';
@@ -18,12 +21,14 @@ const SECTION_TEXTS = {
 
 function LineRow({ line, onPress }: { line: OrderLine; onPress?: PressHandler }): ReactNode {
   const mechanic = useRow('employees', line.mechanic_id);
+  const costText = useLineCostText(line);
 
   return (
     <ListRow
       title={line.name}
       subtitle={joinDetails([
         formatLinePricing(line),
+        costText,
         line.kind === 'service' && mechanic?.name,
         line.returned_qty > 0 && `возврат ${formatQuantity(line.returned_qty, line.unit)}`,
       ])}
@@ -43,12 +48,19 @@ export function OrderLinesSection({
 }): ReactNode {
   const navigation = useNavigation();
   const canEdit = useCanEditLines(order);
+  const canSetCost = useCanSetLineCost() && order.status === 'closed';
+  const [costedLine, setCostedLine] = useState<OrderLine | null>(null);
   const [editedLine, setEditedLine] = useState<LineSnapshot | null>(null);
 
   const { title, addLabel, emptyText } = SECTION_TEXTS[kind];
   const lines = order.lines.filter((line) => line.kind === kind);
   if (lines.length === 0 && !canEdit) {
     return null;
+  }
+
+  function getPressHandler(line: OrderLine): PressHandler | undefined {
+    if (canEdit) return () => setEditedLine({ line, revision: order.revision });
+    return canSetCost && isLineCostEditable(line) ? () => setCostedLine(line) : undefined;
   }
 
   const action = canEdit && (
@@ -73,17 +85,12 @@ export function OrderLinesSection({
       ) : (
         <ListCard>
           {lines.map((line) => (
-            <LineRow
-              key={line.id}
-              line={line}
-              onPress={
-                canEdit ? () => setEditedLine({ line, revision: order.revision }) : undefined
-              }
-            />
+            <LineRow key={line.id} line={line} onPress={getPressHandler(line)} />
           ))}
         </ListCard>
       )}
       {editedLine && <EditLineSheet {...editedLine} onClose={() => setEditedLine(null)} />}
+      {costedLine && <LineCostSheet line={costedLine} onClose={() => setCostedLine(null)} />}
     </Section>
   );
 }

@@ -1,6 +1,11 @@
 import { MAX_AMOUNT } from '@domkrat/core/common/money';
 import type { Unit } from '@domkrat/core/common/quantity';
-import { lineFieldsSchema, type LineFields, type NewLine } from '@domkrat/core/orders/inputSchemas';
+import {
+  editableLineSchema,
+  lineFieldsSchema,
+  type LineFields,
+  type NewLine,
+} from '@domkrat/core/orders/inputSchemas';
 import { hasSamePricing } from '@domkrat/core/orders/lines';
 import { calculateLineTotal } from '@domkrat/core/orders/totals';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -12,7 +17,7 @@ const pricingSchema = lineFieldsSchema.pick({ qty: true, price: true }).extend({
   discount_pct: lineFieldsSchema.shape.discount_pct.nullable().transform((percent) => percent ?? 0),
 });
 
-const formSchema = lineFieldsSchema
+const formSchema = editableLineSchema
   .extend(pricingSchema.shape)
   .refine(({ qty, price }) => qty * price <= MAX_AMOUNT, {
     path: ['qty'],
@@ -49,6 +54,7 @@ export function useLineForm(
       price: line.is_client_part ? 0 : line.price,
       discount_pct: line.discount_pct || null,
       mechanic_id: line.mechanic_id ?? null,
+      expected_cost: line.expected_cost,
     },
   });
   const values = useWatch({ control });

@@ -10,6 +10,7 @@ import { calculateAmountDue } from '@domkrat/core/orders/totals';
 import { calculatePoints } from '@domkrat/core/payments/loyalty/points';
 import { sumBy } from 'es-toolkit';
 import { listRows, type Tables, type TablesDraft } from '../../../sync/tables';
+import { clearOutdatedCosts } from './lineCosts';
 
 export type IdentifiedLine = NewLine & { id: string };
 
@@ -73,6 +74,7 @@ export function replaceLines(
 ): void {
   const order = draft.tables.work_orders.get(orderId);
   if (order && !isOrderFinished(order)) {
-    storeOrder(draft, { ...order, lines: changeLines(order.lines, order) });
+    const lines = clearOutdatedCosts(order.lines, changeLines(order.lines, order));
+    storeOrder(draft, { ...order, lines });
   }
 }

@@ -6,13 +6,14 @@ import { useRow, useRows } from '../../../sync/useCache';
 import { Card, Column, ErrorText, NumberField, Row, Text } from '../../../ui';
 import { useDraftCount, useStocktakeDraft } from '../hooks/useStocktakeDraft';
 import { convertToPostedCount, getCountError } from '../model/draftCounts';
-import { sumOpenOrderQuantities } from '../model/stockSelectors';
+import { excludeAwaitedQty, sumOpenOrderQuantities } from '../model/stockSelectors';
 import { DifferenceBadge } from './DifferenceBadge';
 
 /** An item with the field for its count. Each keystroke is saved to the draft. */
 export function CountRow({ itemId }: { itemId: string }): ReactNode {
   const item = useRow('items', itemId);
-  const openOrderQty = sumOpenOrderQuantities(useRows('work_orders')).get(itemId);
+  const orders = useRows('work_orders');
+  const openOrderQty = sumOpenOrderQuantities(orders).get(itemId);
   const { setCount } = useStocktakeDraft();
   const count = useDraftCount(itemId);
   if (!item) {
@@ -21,7 +22,8 @@ export function CountRow({ itemId }: { itemId: string }): ReactNode {
 
   const error = count && getCountError(count);
   const postedCount = count && convertToPostedCount(count);
-  const expectedQty = postedCount ? count.expected_qty : item.qty;
+  const countedItem = excludeAwaitedQty(item, orders);
+  const expectedQty = postedCount ? count.expected_qty : countedItem.qty;
   const identification = joinDetails([item.sku, item.storage_location]);
 
   return (
@@ -50,11 +52,22 @@ export function CountRow({ itemId }: { itemId: string }): ReactNode {
             label="Факт"
             aria-label={`Факт: ${item.name}`}
             value={count?.counted_qty ?? null}
-            onChange={(countedQty) => void setCount(item, countedQty)}
+            onChange={(countedQty) => void setCount(countedItem, countedQty)}
           />
         </View>
       </Row>
       <ErrorText message={error} align="right" />
+      {expectedQty !== countedItem.qty && (
+        <Text variant="detail" color="secondary">
+          После подсчёта остаток изменился, это учтётся само. Если меняете число, пересчитайте всё
+          заново.
+        </Text>
+      )}
+      {count?.is_recount_advised && (
+        <Text variant="detail" color="warning">
+          Пока вы считали, остаток изменился. Пересчитайте этот товар.
+        </Text>
+      )}
       {!!openOrderQty && (
         <Text variant="detail" color="warning">
           В открытых заказах {formatQuantity(openOrderQty, item.unit)} — не считайте

@@ -1,7 +1,9 @@
-import { multiplyAmount } from '@domkrat/core/common/money';
 import { formatSignedMoney } from '@domkrat/core/common/numberFormat';
 import type { Unit } from '@domkrat/core/common/quantity';
-import type { CountDifference } from '@domkrat/core/stock/stocktakeTotals';
+import {
+  calculateDifferenceAmount,
+  type CountDifference,
+} from '@domkrat/core/stock/stocktakeTotals';
 import type { ReactNode } from 'react';
 import { Badge } from '../../../ui';
 import { formatQuantityChange } from '../model/stockLabels';
@@ -11,12 +13,14 @@ interface Props {
   unit: Unit;
 }
 
-export function DifferenceBadge({ difference: { difference_qty, cost }, unit }: Props): ReactNode {
+export function DifferenceBadge({ difference, unit }: Props): ReactNode {
+  const { difference_qty } = difference;
   if (difference_qty === 0) {
     return <Badge label="Сходится" tone="success" />;
   }
 
-  const amountText = cost ? ` · ${formatSignedMoney(multiplyAmount(cost, difference_qty))}` : '';
+  const amount = calculateDifferenceAmount(difference);
+  const amountText = amount ? ` · ${formatSignedMoney(amount)}` : '';
   return (
     <Badge
       label={formatQuantityChange(difference_qty, unit) + amountText}

@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { AccessibilityInfo, Vibration } from 'react-native';
 import { useRows } from '../../../sync/useCache';
 import { findItemByBarcode } from '../model/barcodes';
+import { ArchivedItemNotice } from './ArchivedItemNotice';
 import { BarcodeScanner } from './BarcodeScanner';
 import { UnknownBarcodeNotice, type BarcodeSheetName } from './UnknownBarcodeNotice';
 
@@ -13,11 +14,12 @@ interface Props {
   isActive?: boolean;
 }
 
-/** Turns scanned codes into items, and offers to create or choose an item for an unknown code. */
+/** Turns scanned codes into items, and offers to restore, create or choose one for an unknown code. */
 export function ItemScanner({ onItemScanned, isActive }: Props): ReactNode {
   const items = useRows('items');
   const [unknownBarcode, setUnknownBarcode] = useState<string | null>(null);
   const [openSheet, setOpenSheet] = useState<BarcodeSheetName | null>(null);
+  const archivedItem = findItemByBarcode(items, unknownBarcode ?? '', { archived: true });
 
   function acceptItem(item: Item): void {
     setUnknownBarcode(null);
@@ -42,7 +44,8 @@ export function ItemScanner({ onItemScanned, isActive }: Props): ReactNode {
   return (
     <>
       <BarcodeScanner isActive={isActive} onBarcode={handleBarcode} />
-      {unknownBarcode !== null && (
+      {archivedItem && <ArchivedItemNotice item={archivedItem} onRestored={acceptItem} />}
+      {unknownBarcode !== null && !archivedItem && (
         <UnknownBarcodeNotice
           barcode={unknownBarcode}
           openSheet={openSheet}

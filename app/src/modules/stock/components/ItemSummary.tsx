@@ -55,7 +55,11 @@ export function ItemSummary({ item }: { item: Item }): ReactNode {
         )}
         {!!item.barcode && <ValueRow label="Штрихкод" value={item.barcode} />}
         {item.cost !== undefined && (
-          <ValueRow label="Себестоимость" value={formatMoney(item.cost)} />
+          <ValueRow
+            label="Себестоимость"
+            value={item.is_cost_unknown ? 'Не указана' : formatMoney(item.cost)}
+            valueColor={item.is_cost_unknown ? 'warning' : undefined}
+          />
         )}
         {!!item.promo_pct && (
           <ValueRow label="Механику с продажи" value={`${formatNumber(item.promo_pct)}%`} />

@@ -1,4 +1,6 @@
 import { amountSchema, qtySchema } from '@domkrat/core/common/fieldSchemas';
+import { formatQuantity } from '@domkrat/core/common/numberFormat';
+import type { Unit } from '@domkrat/core/common/quantity';
 import { photoIdsSchema } from '@domkrat/core/media/schemas';
 import { itemFieldsSchema, type Item } from '@domkrat/core/stock/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -10,17 +12,19 @@ import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import type { DraftOffer } from '../../../drafts/useDraft';
 import { useFormDraft } from '../../../drafts/useFormDraft';
+import { requestConfirmation } from '../../../stores/confirmationStore';
 import { showToast } from '../../../stores/toastStore';
 import { useHasPermission } from '../../../sync/useCache';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { createItemOperation, updateItemOperation } from '../services/stockOperations';
+import { useMovementList } from './useStockQueries';
 
 function treatBlankAsZero(schema: z.ZodNumber): z.ZodType<number, number | null> {
   return schema.nullable().transform((value) => value ?? 0);
 }
 
 const formSchema = itemFieldsSchema.extend({
-  cost: treatBlankAsZero(amountSchema),
+  cost: amountSchema.nullable(),
   min_qty: treatBlankAsZero(qtySchema),
   opening_qty: treatBlankAsZero(qtySchema),
   photos: photoIdsSchema,
@@ -51,14 +55,24 @@ interface ItemForm {
   submitForm: () => Promise<void>;
 }
 
+function confirmUnitChange({ qty, unit }: Item, newUnit: Unit): Promise<boolean> {
+  return requestConfirmation({
+    title: 'Изменить единицу?',
+    message: `Количество не пересчитается: остаток ${formatQuantity(qty, unit)} станет ${formatQuantity(qty, newUnit)}. Так же изменится вся история товара.`,
+    confirmLabel: 'Изменить единицу',
+  });
+}
+
 export function useItemForm(currentItem: Item | undefined): ItemForm {
   // The form keeps the row that it opened with, so a background sync changes nothing in it.
   const [item] = useState(currentItem);
+  const savedValues = { ...item, ...(item?.is_cost_unknown && { cost: null }) };
   const canViewCost = useHasPermission('cost.view');
+  const movements = useMovementList(item?.id ?? '', 1).rows;
   const enqueueOperation = useEnqueueOperation();
   const { control, handleSubmit, formState, reset } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { ...EMPTY_VALUES, ...item },
+    defaultValues: { ...EMPTY_VALUES, ...savedValues },
   });
   const draft = useFormDraft(
     { control, reset },
@@ -66,8 +80,14 @@ export function useItemForm(currentItem: Item | undefined): ItemForm {
   );
   const exitForm = useFormExit(formState.isDirty, draft.clearDraft);
 
-  function saveItem({ opening_qty, photos, cost, ...otherFields }: FormOutput): Promise<boolean> {
-    const fields = { ...otherFields, cost: canViewCost ? cost : undefined };
+  async function saveItem({
+    opening_qty,
+    photos,
+    cost,
+    ...otherFields
+  }: FormOutput): Promise<boolean> {
+    // A blank cost is unknown in a new item and unchanged in an existing one.
+    const fields = { ...otherFields, ...(canViewCost && cost !== null && { cost }) };
     if (!item) {
       return enqueueOperation(createItemOperation, {
         ...fields,
@@ -77,9 +97,18 @@ export function useItemForm(currentItem: Item | undefined): ItemForm {
       });
     }
 
+    const canHaveMovements = item.qty !== 0 || movements?.length !== 0;
+    if (
+      fields.unit !== item.unit &&
+      canHaveMovements &&
+      !(await confirmUnitChange(item, fields.unit))
+    ) {
+      return false;
+    }
+
     return enqueueOperation(updateItemOperation, {
       id: item.id,
-      changed_fields: pickChangedFields(fields, item),
+      changed_fields: pickChangedFields(fields, savedValues),
       base_revision: item.revision,
     });
   }

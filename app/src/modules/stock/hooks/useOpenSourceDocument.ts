@@ -3,8 +3,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useHasPermission } from '../../../sync/useCache';
 import type { PressHandler } from '../../../ui';
 
-/** Returns undefined when the movement has no document that the employee may open. */
-export function useOpenSourceDocument({ source, ref_id }: StockMovement): PressHandler | undefined {
+/** Returns undefined when a movement or a lot has no document that the employee may open. */
+export function useOpenSourceDocument({
+  source,
+  ref_id,
+}: Pick<StockMovement, 'source' | 'ref_id'>): PressHandler | undefined {
   const navigation = useNavigation();
   const canOpenStocktakes = useHasPermission('stock.edit');
   const canOpenSuppliers = useHasPermission('suppliers.manage');

@@ -1,3 +1,4 @@
+import type { StockLot } from '@domkrat/core/stock/lots/schemas';
 import type { PriceChange, StockMovement } from '@domkrat/core/stock/schemas';
 import type { Stocktake, StocktakeSummary } from '@domkrat/core/stock/stocktakeSchemas';
 import type { UseQueryResult } from '@tanstack/react-query';
@@ -5,6 +6,7 @@ import { type ServerList, useServerList, useServerQuery } from '../../../api/use
 import { useRow } from '../../../sync/useCache';
 import {
   buildGetStocktakeRequest,
+  buildListLotsRequest,
   buildListMovementsRequest,
   buildListPriceChangesRequest,
   buildListStocktakesRequest,
@@ -15,6 +17,10 @@ export function useMovementList(itemId: string, pageSize?: number): ServerList<S
   const isCached = useRow('items', itemId) !== undefined;
 
   return useServerList(buildListMovementsRequest(itemId, pageSize), { enabled: isCached });
+}
+
+export function useLotsQuery(itemId: string): UseQueryResult<StockLot[]> {
+  return useServerQuery(buildListLotsRequest(itemId));
 }
 
 /** Reads only the first page, which holds the newest changes. */

@@ -28,16 +28,20 @@ const getItemKeys = memoizeByReference(({ barcode, sku }: Item) => ({
   sku: getLookupKey(sku),
 }));
 
-/** Ignores archived items. Labels of parts often encode the SKU, which is the second choice. */
-export function findItemByBarcode(items: readonly Item[], barcode: string): Item | undefined {
+/** Searches the active or the archived items. Labels often encode the SKU, the second choice. */
+export function findItemByBarcode(
+  items: readonly Item[],
+  barcode: string,
+  { archived = false } = {},
+): Item | undefined {
   const key = getLookupKey(barcode);
   if (key === '') {
     return undefined;
   }
 
   return (
-    items.find((item) => !item.archived && getItemKeys(item).barcode === key) ??
-    items.find((item) => !item.archived && getItemKeys(item).sku === key)
+    items.find((item) => item.archived === archived && getItemKeys(item).barcode === key) ??
+    items.find((item) => item.archived === archived && getItemKeys(item).sku === key)
   );
 }
 

@@ -9,6 +9,8 @@ export const stockCodeMessages: CodeMessages<StockResponseCode> = {
     return `«${String(name)}»: остаток ${quantityText}. Оформите приход или пересчитайте товар.`;
   },
   duplicate_barcode: ({ name }) => `Такой штрихкод уже есть у товара «${String(name)}».`,
+  cost_from_lots: ({ name }) =>
+    `Закупка «${String(name)}» не изменилась: она взята со склада. Исправьте приход или себестоимость товара.`,
   duplicate_sku: ({ name }) => `Такой артикул уже есть у товара «${String(name)}».`,
   duplicate_category: 'Такая категория уже есть. Введите другое название.',
   category_deleted: ({ name }) =>

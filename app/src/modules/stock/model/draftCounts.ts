@@ -10,6 +10,8 @@ export interface DraftCount {
   counted_at: string;
   /** The quantity that the phone showed at `counted_at`. */
   expected_qty: number;
+  /** True when stock moved between two scans, so that the count rests on an assumption. */
+  is_recount_advised?: boolean;
 }
 
 /** `difference_qty` is the phone's estimate, which the server does not receive. */

@@ -1,6 +1,7 @@
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatCount, formatQuantity } from '@domkrat/core/common/numberFormat';
 import { UNIT_LABELS, UNITS, type Unit } from '@domkrat/core/common/quantity';
+import type { StockLot } from '@domkrat/core/stock/lots/schemas';
 import type { Item, MovementSource, StockMovement } from '@domkrat/core/stock/schemas';
 import { getEnumEntry } from '../../../common/getEnumEntry';
 
@@ -43,6 +44,11 @@ export function formatMovementTitle({
 }: Pick<StockMovement, 'source' | 'document_number'>): string {
   const label = getEnumEntry(MOVEMENT_SOURCE_LABELS, source, 'Движение товара');
   return document_number === null ? label : `${label} №\u00A0${document_number}`;
+}
+
+export function formatLotTitle({ source, supplier_name }: StockLot): string {
+  const labels = { ...MOVEMENT_SOURCE_LABELS, order: 'Возврат из заказа', stocktake: 'Излишек' };
+  return supplier_name ?? getEnumEntry(labels, source, 'Партия');
 }
 
 /** Formats as `+2 шт` or `−1 шт`. */

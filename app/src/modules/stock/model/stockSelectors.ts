@@ -1,9 +1,10 @@
 import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { sumQuantities } from '@domkrat/core/common/quantity';
 import { isOrderActive } from '@domkrat/core/orders/orderStatus';
-import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import type { OrderLine, WorkOrder } from '@domkrat/core/orders/schemas';
 import type { Item } from '@domkrat/core/stock/schemas';
 import { isLowStock } from '@domkrat/core/stock/stockBalance';
+import { calculateExpectedQty } from '@domkrat/core/stock/stocktakeTotals';
 import { searchArchivedItems, searchItems } from './itemSearch';
 
 export type StockFilter = 'all' | 'low' | 'archived' | `category:${string}`;
@@ -28,17 +29,37 @@ export function filterItems(items: readonly Item[], filter: StockFilter, query: 
   return matchingItems.filter((item) => item.category_id === categoryId);
 }
 
-/** Returns, by item id, the quantity that unfinished orders have already taken from stock. */
-export const sumOpenOrderQuantities = memoizeByReference(
-  (orders: readonly WorkOrder[]): ReadonlyMap<string, number> => {
-    const openLines = orders.filter(isOrderActive).flatMap(({ lines }) => lines);
+function sumQuantitiesByItemId(lines: readonly OrderLine[]): ReadonlyMap<string, number> {
+  const quantities = new Map<string, number>();
 
-    const quantities = new Map<string, number>();
-    for (const { item_id, qty, is_client_part } of openLines) {
-      if (item_id && !is_client_part) {
-        quantities.set(item_id, sumQuantities([quantities.get(item_id) ?? 0, qty]));
-      }
+  for (const { item_id, qty, is_client_part } of lines) {
+    if (item_id && !is_client_part) {
+      quantities.set(item_id, sumQuantities([quantities.get(item_id) ?? 0, qty]));
     }
-    return quantities;
-  },
+  }
+  return quantities;
+}
+
+function listOpenLines(orders: readonly WorkOrder[]): OrderLine[] {
+  return orders.filter(isOrderActive).flatMap(({ lines }) => lines);
+}
+
+/** Returns, by item id, the quantity that unfinished orders have already taken from stock. */
+export const sumOpenOrderQuantities = memoizeByReference((orders: readonly WorkOrder[]) =>
+  sumQuantitiesByItemId(listOpenLines(orders)),
 );
+
+function isLineAwaited(line: OrderLine): boolean {
+  return typeof line.expected_cost === 'number';
+}
+
+const sumAwaitedQuantities = memoizeByReference((orders: readonly WorkOrder[]) =>
+  sumQuantitiesByItemId(listOpenLines(orders).filter(isLineAwaited)),
+);
+
+/** Returns `item` with the quantity that a count should find, as far as the phone can tell. */
+export function excludeAwaitedQty(item: Item, orders: readonly WorkOrder[]): Item {
+  const awaitedQty = sumAwaitedQuantities(orders).get(item.id) ?? 0;
+
+  return { ...item, qty: calculateExpectedQty(item.qty, awaitedQty) };
+}

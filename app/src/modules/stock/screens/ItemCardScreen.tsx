@@ -19,6 +19,7 @@ import {
 import { PhotoStrip } from '../../media/components/PhotoStrip';
 import { AdjustmentSheet, type AdjustmentKind } from '../components/AdjustmentSheet';
 import { ItemSummary } from '../components/ItemSummary';
+import { LotsSection } from '../components/LotsSection';
 import { PriceHistorySection } from '../components/PriceHistorySection';
 import { RecentMovementsSection } from '../components/RecentMovementsSection';
 import { useItemArchiveAction } from '../hooks/useItemArchiveAction';
@@ -66,6 +67,7 @@ function PhotoSection({
 export function ItemCardScreen(): ReactNode {
   const item = useRow('items', useRouteParams('ItemCard').itemId);
   const canEdit = useHasPermission('stock.edit');
+  const canViewCost = useHasPermission('cost.view');
   const [adjustmentKind, setAdjustmentKind] = useState<AdjustmentKind | null>(null);
   if (!item) {
     return <MissingRecordScreen title="Товар" />;
@@ -99,6 +101,7 @@ export function ItemCardScreen(): ReactNode {
       <ScrollContent>
         {item.archived && <Notice tone="neutral" icon={ArchiveIcon} title="Товар в архиве" />}
         <ItemSummary item={item} />
+        {isOnServer && canViewCost && item.qty > 0 && <LotsSection item={item} />}
         <PhotoSection item={item} canEdit={canEdit} />
         {isOnServer ? (
           <>

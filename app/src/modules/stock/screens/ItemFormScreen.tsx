@@ -17,6 +17,7 @@ import {
   Row,
   ScrollContent,
   StackScreen,
+  Text,
 } from '../../../ui';
 import { PhotoStrip } from '../../media/components/PhotoStrip';
 import { BarcodeField } from '../components/BarcodeField';
@@ -27,6 +28,8 @@ import { ITEM_UNIT_OPTIONS } from '../model/stockLabels';
 function ItemForm({ item }: { item: Item | undefined }): ReactNode {
   const { control, canViewCost, draftOffer, submitForm } = useItemForm(item);
   const unitLabel = getUnitLabel(useWatch({ control, name: 'unit' }));
+  const cost = useWatch({ control, name: 'cost' });
+  const isRevalued = !!item && !item.is_cost_unknown && cost !== null && cost !== item.cost;
 
   return (
     <StackScreen
@@ -42,6 +45,12 @@ function ItemForm({ item }: { item: Item | undefined }): ReactNode {
             <FormMoneyField fill control={control} name="cost" label="Себестоимость" />
           )}
         </Row>
+        {isRevalued && (
+          <Text variant="detail" color="warning">
+            Остаток будет переоценён, и прибыль может измениться. Ошибку в накладной лучше исправить
+            в самом приходе.
+          </Text>
+        )}
         <FormChipField control={control} name="unit" label="Единица" options={ITEM_UNIT_OPTIONS} />
         <Row align="flex-start">
           {!item && (

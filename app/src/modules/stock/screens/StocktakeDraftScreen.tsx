@@ -3,6 +3,7 @@ import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useRows } from '../../../sync/useCache';
 import { SCREEN_PADDING } from '../../../theme';
 import {
   Button,
@@ -21,9 +22,11 @@ import { StocktakeReviewSheet } from '../components/StocktakeReviewSheet';
 import { useCountSearch } from '../hooks/useCountSearch';
 import { useStocktakeActions } from '../hooks/useStocktakeActions';
 import { useEnteredCounts, useStocktakeDraft } from '../hooks/useStocktakeDraft';
+import { excludeAwaitedQty } from '../model/stockSelectors';
 
 export function StocktakeDraftScreen(): ReactNode {
   const { incrementCount } = useStocktakeDraft();
+  const orders = useRows('work_orders');
   const enteredCounts = useEnteredCounts();
   const { visibleItems, isSearching, filter, setFilter, query, setQuery } = useCountSearch();
   const { reviewedLines, openReview, closeReview, leaveAfterPosting, confirmDraftDeletion } =
@@ -82,7 +85,7 @@ export function StocktakeDraftScreen(): ReactNode {
       />
       {isScanning && (
         <BarcodeScannerSheet
-          onItemScanned={incrementCount}
+          onItemScanned={(item) => incrementCount(excludeAwaitedQty(item, orders))}
           renderLastScan={(itemId) => <CountRow itemId={itemId} />}
           onClose={() => setIsScanning(false)}
         />

@@ -48,6 +48,19 @@ describe('createStocktakeDraft', () => {
     expect((await readStoredCounts()).filter?.counted_qty).toBe(2);
   });
 
+  it('subtracts a unit that was sold between two scans and advises a recount', async () => {
+    const draft = await loadDraft();
+    await draft.setCount({ ...item, qty: 4 }, 3);
+
+    await draft.incrementCount({ ...item, qty: 3 });
+
+    expect((await readStoredCounts()).filter).toMatchObject({
+      counted_qty: 3,
+      expected_qty: 3,
+      is_recount_advised: true,
+    });
+  });
+
   it('clears a count that is still being stored', async () => {
     const draft = await loadDraft();
 

@@ -1,4 +1,4 @@
-import { sumQuantities } from '@domkrat/core/common/quantity';
+import { subtractQuantity, sumQuantities } from '@domkrat/core/common/quantity';
 import type { Item } from '@domkrat/core/stock/schemas';
 import { keyBy } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -10,6 +10,7 @@ import {
 } from '../../../sync/keyValueStorage';
 import type { DraftCount } from '../model/draftCounts';
 
+/** `qty` is the quantity that the count should find. */
 type CountedItem = Pick<Item, 'id' | 'qty'>;
 
 interface Dependencies {
@@ -41,12 +42,17 @@ export function createStocktakeDraft(dependencies: Dependencies): StocktakeDraft
     return lastStorageTask;
   }
 
-  function setCount({ id, qty }: CountedItem, countedQty: number | null): Promise<void> {
+  function setCount(
+    { id, qty }: CountedItem,
+    countedQty: number | null,
+    isRecountAdvised?: boolean,
+  ): Promise<void> {
     const count: DraftCount = {
       item_id: id,
       counted_qty: countedQty,
       counted_at: dependencies.getServerTime(),
       expected_qty: qty,
+      is_recount_advised: isRecountAdvised,
     };
 
     store.setState((state) => ({ countsByItemId: { ...state.countsByItemId, [id]: count } }));
@@ -70,8 +76,15 @@ export function createStocktakeDraft(dependencies: Dependencies): StocktakeDraft
       }),
 
     incrementCount(item) {
-      const previousQty = store.getState().countsByItemId[item.id]?.counted_qty || 0;
-      return setCount(item, sumQuantities([previousQty, 1]));
+      const previous = store.getState().countsByItemId[item.id];
+      if (!previous?.counted_qty) {
+        return setCount(item, 1);
+      }
+
+      // A movement since the last scan is assumed to have changed the units already counted.
+      const movedQty = subtractQuantity(item.qty, previous.expected_qty);
+      const countedQty = Math.max(sumQuantities([previous.counted_qty, movedQty, 1]), 1);
+      return setCount(item, countedQty, previous.is_recount_advised || movedQty !== 0);
     },
 
     clearCounts() {

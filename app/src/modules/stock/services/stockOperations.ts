@@ -62,7 +62,11 @@ export const updateItemOperation: OperationDefinition<UpdateItemInput & { id: st
     title: formatTitle('Товар', id, tables),
     values: describeFields(changed_fields, stockFieldFormats, tables),
   }),
-  applyEdit: (draft, { id, changed_fields }) => draft.updateRow('items', id, changed_fields),
+  applyEdit: (draft, { id, changed_fields }) =>
+    draft.updateRow('items', id, {
+      ...changed_fields,
+      ...(changed_fields.cost !== undefined && { is_cost_unknown: false }),
+    }),
 };
 
 export const addItemPhotosOperation: OperationDefinition<{ id: string; photo_ids: string[] }> = {

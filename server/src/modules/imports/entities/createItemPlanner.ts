@@ -71,6 +71,10 @@ function planItemUpdate(
   if (isQtyIgnored) {
     delete changes.qty;
   }
+  // An export writes an unknown cost as 0.
+  if (changes.cost === 0) {
+    delete changes.cost;
+  }
   if (changes.category && normalizeKey(changes.category) === normalizeKey(item.category ?? '')) {
     delete changes.category;
   }
@@ -84,6 +88,9 @@ function planItemUpdate(
       item.archived && ARCHIVED_RECORD_NOTICE,
       isQtyIgnored &&
         `Остаток останется ${formatQuantity(item.qty, item.unit)}: по товару уже были движения. Исправить его можно инвентаризацией`,
+      hasMovements &&
+        changes.cost !== undefined &&
+        'Себестоимость изменится только у начального остатка: товар из приходов сохранит цену накладной',
     ],
     write: { id: item.id, changes },
   };

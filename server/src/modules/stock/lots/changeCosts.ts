@@ -44,7 +44,8 @@ export function editItemCost(
   );
 }
 
-export function importItemCosts(
+/** Unlike `editItemCost`, revalues no received lot. */
+export function enterItemCosts(
   context: TenantWriteContext,
   costsByItemId: ReadonlyMap<string, number>,
 ): Promise<void> {
@@ -52,20 +53,6 @@ export function importItemCosts(
     context,
     [...costsByItemId.keys()],
     (stock) => applyEnteredCost(stock, costsByItemId.get(stock.item.id) ?? stock.item.cost),
-    ENTERED_COST_SCOPE,
-  );
-}
-
-/** Sets the cost of an item that has never had one, and revalues the shortfalls of any other. */
-export function completeItemCost(
-  context: TenantWriteContext,
-  itemId: string,
-  cost: number,
-): Promise<void> {
-  return changeItemStocks(
-    context,
-    [itemId],
-    (stock) => (stock.last_cost === null ? applyEnteredCost(stock, cost) : valueShortfalls(stock)),
     ENTERED_COST_SCOPE,
   );
 }

@@ -32,6 +32,7 @@ export const tableOwners = {
   winbackCampaigns: 'marketing',
   winbackSkips: 'marketing',
   mediaFiles: 'media',
+  mediaQuotas: 'media',
   messageLogs: 'messages',
   messageQueueLeases: 'messages',
   messageTemplates: 'messages',

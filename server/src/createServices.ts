@@ -1,6 +1,8 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
+import { createCounters } from './counters';
 import { createRevisionListener } from './database/revisionListener';
 import { createFairQueue } from './limits/fairQueue';
+import { createRequestLimiter } from './limits/requestLimiter';
 import type { ServerDependencies, Services } from './services';
 import { createWriteQueue } from './writes/writeQueue';
 
@@ -16,5 +18,7 @@ export function createServices(dependencies: ServerDependencies): Services {
     importExportQueue: createFairQueue(limits, 'organisation_file_tasks'),
     childProcessQueue: createFairQueue(limits, 'organisation_file_tasks'),
     imageQueue: createFairQueue(limits, 'organisation_uploads'),
+    requestLimiter: createRequestLimiter(limits),
+    counters: createCounters(),
   };
 }

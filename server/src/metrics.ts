@@ -1,6 +1,7 @@
 import type { RequestListener } from 'node:http';
 import express from 'express';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
+import { readFreeByteCount } from './limits/mediaVolume';
 import type { Services } from './services';
 
 export interface Metrics {
@@ -15,8 +16,10 @@ async function selectNumber({ pool }: Services, query: string): Promise<number> 
 }
 
 export function createMetrics(services: Services): Metrics {
-  const { pool, revisionListener } = services;
+  const { pool, revisionListener, counters, settings } = services;
   const registry = new Registry();
+  registry.registerMetric(counters.taskFailures);
+  registry.registerMetric(counters.limitRefusals);
 
   function registerGauge(
     name: string,
@@ -61,6 +64,9 @@ export function createMetrics(services: Services): Metrics {
       services,
       `select count(*) as value from fiscal_documents where status = 'failed'`,
     ),
+  );
+  registerGauge('domkrat_media_free_bytes', 'Free space on the media volume', () =>
+    readFreeByteCount(settings).catch(() => NaN),
   );
 
   const requestDuration = new Histogram({

@@ -1,11 +1,13 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type { Counters } from './counters';
 import type { Database } from './database/connection';
 import type { RevisionListener } from './database/revisionListener';
 import type { MailGateway } from './integrations/mail/mailGateway';
 import type { PushGateway } from './integrations/push/pushGateway';
 import type { FairQueue } from './limits/fairQueue';
 import type { Limits } from './limits/limits';
+import type { RequestLimiter } from './limits/requestLimiter';
 import type { WriteQueue } from './writes/writeQueue';
 
 export interface Clock {
@@ -52,4 +54,6 @@ export interface Services extends ServerDependencies {
   importExportQueue: FairQueue;
   childProcessQueue: FairQueue;
   imageQueue: FairQueue;
+  requestLimiter: RequestLimiter;
+  counters: Counters;
 }

@@ -93,6 +93,14 @@ describe('a rating of 3', () => {
     ]);
   });
 
+  it('notifies once when the rating changes repeatedly', async () => {
+    for (const rating of [1, 2, 5, 1]) {
+      await requireSuccess(submitReview(rating, 'Долго'));
+    }
+
+    expect(await listSyncedRows(admin, 'notifications')).toHaveLength(1);
+  });
+
   it('is synced only to employees with marketing.manage', async () => {
     expect(await listSyncedRows(admin, 'reviews')).toHaveLength(1);
     expect(await listSyncedRows(mechanic, 'reviews')).toEqual([]);

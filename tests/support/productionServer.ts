@@ -90,6 +90,7 @@ export async function startProductionServer(environmentOverrides = {}) {
     MEDIA_DIRECTORY: path.join(runDirectory, 'media'),
     SMTP_URL: smtpServer.url,
     MAIL_FROM: 'no-reply@domkrat.test',
+    LIMITS: 'session_requests_per_second=100000',
     ...environmentOverrides,
   };
 

@@ -1,10 +1,25 @@
 import type { GeneralErrorCode } from '@domkrat/core/api/codes';
+import type { Details } from '@domkrat/core/api/envelope';
 import { formatDuration } from '@domkrat/core/common/dateFormat';
 import { z } from 'zod';
 import type { LocalErrorCode } from './ApiError';
 import type { CodeMessages } from './codeMessage';
 
 const issuesSchema = z.array(z.object({ message: z.string() })).catch([]);
+
+function describeRateLimit({ limit, retry_after_seconds = 60 }: Details): string {
+  if (limit === 'organisation_file_tasks') {
+    return 'Сервер ещё обрабатывает ваши прошлые файлы. Дождитесь результата и повторите.';
+  }
+  if (limit === 'session_uploads' || limit === 'organisation_uploads') {
+    return 'Отправляется слишком много файлов сразу. Дождитесь конца отправки и повторите.';
+  }
+
+  const seconds = Number(retry_after_seconds);
+  return seconds <= 1
+    ? 'Слишком много запросов подряд. Повторите через пару секунд.'
+    : `Слишком много попыток. Повторите через ${formatDuration(Math.ceil(seconds / 60))}.`;
+}
 
 export const generalCodeMessages: CodeMessages<GeneralErrorCode | LocalErrorCode> = {
   network_failure: 'Сервер не ответил. Проверьте интернет и повторите.',
@@ -27,8 +42,8 @@ export const generalCodeMessages: CodeMessages<GeneralErrorCode | LocalErrorCode
       : 'Проверьте введённые данные.';
   },
   idempotency_key_reused: 'Этот запрос уже был отправлен с другими данными. Откройте форму заново.',
-  rate_limited: ({ retry_after_seconds = 60 }) =>
-    `Слишком много попыток. Повторите через ${formatDuration(Math.ceil(Number(retry_after_seconds) / 60))}.`,
+  rate_limited: describeRateLimit,
+  request_timeout: 'Данные отправлялись слишком долго. Проверьте интернет и повторите.',
   internal_error: 'На сервере произошла ошибка. Повторите чуть позже.',
   app_update_required: 'Эта версия приложения устарела. Обновите его: ваши правки сохранятся.',
   service_unavailable: 'Сервер временно занят. Повторите через минуту.',

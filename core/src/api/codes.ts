@@ -12,6 +12,7 @@ export type GeneralErrorCode =
   | 'idempotency_key_reused'
   | 'app_update_required'
   | 'rate_limited'
+  | 'request_timeout'
   | 'internal_error'
   | 'service_unavailable';
 

@@ -5,6 +5,8 @@ export const mediaContract = {
     'unsupported_photo',
     'unsupported_video',
     'media_too_large',
+    'media_quota_exceeded',
+    'media_storage_full',
     'photo_limit_exceeded',
   ],
   syncedTables: {},

@@ -9,9 +9,9 @@ export interface RevisionListener {
   start(): Promise<void>;
   /**
    * Resolves when the organisation commits a revision above `knownRevision` or `timeoutMs` passes.
-   * It also resolves early on shutdown and after a reconnection, so the caller must read again.
+   * It also resolves early on `signal`, shutdown or a reconnection, so the caller must read again.
    */
-  waitForCommit(orgId: string, knownRevision: number, timeoutMs: number): Promise<void>;
+  waitForCommit(orgId: string, knownRevision: number, timeoutMs: number, signal?: AbortSignal): Promise<void>;
   getSubscriberCount(): number;
   isStopped(): boolean;
   stop(): Promise<void>;
@@ -56,7 +56,7 @@ export function createRevisionListener(pool: Pool, logger: Logger): RevisionList
       });
     },
 
-    waitForCommit(orgId, knownRevision, timeoutMs) {
+    waitForCommit(orgId, knownRevision, timeoutMs, signal) {
       if (isStopped || (latestRevisions.get(orgId) ?? 0) > knownRevision) {
         return Promise.resolve();
       }
@@ -65,6 +65,7 @@ export function createRevisionListener(pool: Pool, logger: Logger): RevisionList
         const subscriber = { orgId, knownRevision, notify: finishWait };
         const timer = setTimeout(finishWait, timeoutMs);
         subscribers.add(subscriber);
+        signal?.addEventListener('abort', finishWait);
 
         function finishWait(): void {
           clearTimeout(timer);

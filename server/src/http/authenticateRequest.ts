@@ -43,11 +43,7 @@ export function assertOrganisationActive(organisation: OrganisationRow): void {
   }
 }
 
-/** Loads the employee on each request, so that deactivation and permission changes apply at once. */
-export async function authenticateRequest(
-  services: Services,
-  request: Request,
-): Promise<EmployeeContext> {
+function readTokenHash(request: Request): string {
   const accessToken = request.get('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
   if (!accessToken) {
     throw new AuthenticationError(
@@ -55,11 +51,24 @@ export async function authenticateRequest(
       'The Authorization header has no bearer token',
     );
   }
+  return hashText(accessToken);
+}
 
+/** Counts by the access token, so that a refused request takes no database connection. */
+export function enforceSessionRate(services: Services, request: Request): Promise<void> {
+  const tokenHash = readTokenHash(request);
+  return services.requestLimiter.countRequest('session_requests_per_second', tokenHash);
+}
+
+/** Loads the employee on each request, so that deactivation and permission changes apply at once. */
+export async function authenticateRequest(
+  services: Services,
+  request: Request,
+): Promise<EmployeeContext> {
   const { database, clock } = services;
   const now = clock.now().toISOString();
   const [session] = await prepareSessionSelect(database).execute({
-    tokenHash: hashText(accessToken),
+    tokenHash: readTokenHash(request),
     minIssueTime: addMilliseconds(now, -ACCESS_TOKEN_LIFETIME_MS),
   });
   if (!session) {

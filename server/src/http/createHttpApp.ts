@@ -32,7 +32,6 @@ function createRequestRecorder(
 
 export function createHttpApp(services: Services, routes: Route[], metrics: Metrics): Express {
   const app = express();
-  const jsonParser = express.json({ limit: '1mb' });
 
   app.set('trust proxy', services.settings.trustedProxyCount ?? 'loopback');
   app.set('etag', false);
@@ -46,7 +45,6 @@ export function createHttpApp(services: Services, routes: Route[], metrics: Metr
       route.path,
       createRequestRecorder(services, metrics, route),
       requireSupportedAppVersion,
-      ...(route.bodyParsers ?? [jsonParser]),
       (request, response) => route.handle(services, request, response),
     );
   }
@@ -54,7 +52,7 @@ export function createHttpApp(services: Services, routes: Route[], metrics: Metr
   app.use((request) => {
     throw new NotFoundError('Route', `${request.method} ${request.path}`);
   });
-  app.use(createErrorHandler(services.logger));
+  app.use(createErrorHandler(services));
 
   return app;
 }

@@ -1,12 +1,12 @@
 // Responses are parsed with their schema, which removes every column that it does not declare.
 import type { ListResponse } from '@domkrat/core/api/envelope';
 import type { PermissionRequirement } from '@domkrat/core/employees/permissions';
-import type { Request, Response } from 'express';
 import { z } from 'zod';
 import { assertPermission, type EmployeeContext, type WriteContext } from '../context';
 import type { Services } from '../services';
 import { runIdempotentWrite } from '../writes/runEmployeeWrite';
-import { authenticateRequest } from './authenticateRequest';
+import { authenticateRequest, enforceSessionRate } from './authenticateRequest';
+import { readRequestBody } from './readRequestBody';
 import {
   parseRequestInput,
   readIdempotentRequest,
@@ -14,12 +14,7 @@ import {
   type RequestInput,
 } from './requestInput';
 import { resolveMergedIds } from './resolveMergedIds';
-import type { Route } from './route';
-
-interface HttpExchange {
-  request: Request;
-  response: Response;
-}
+import type { HttpExchange, Route } from './route';
 
 interface ProtectedDeclaration<Path extends string, Query, Body> extends InputDeclaration<
   Path,
@@ -32,8 +27,18 @@ interface ProtectedDeclaration<Path extends string, Query, Body> extends InputDe
 
 type CustomDeclaration = Pick<
   Route,
-  'method' | 'summary' | 'response' | 'envelope' | 'bodyParsers' | 'bodyContentType'
+  'method' | 'summary' | 'response' | 'envelope' | 'bodyFormats' | 'bodyContentType'
 >;
+
+function runUpload(context: EmployeeContext, upload: () => Promise<void>): Promise<void> {
+  const { requestLimiter } = context.services;
+  const sessionUpload = { limit: 'session_uploads', key: context.sessionId } as const;
+  const organisationUpload = { limit: 'organisation_uploads', key: context.organisation.id } as const;
+
+  return requestLimiter.runWithReservation(sessionUpload, () =>
+    requestLimiter.runWithReservation(organisationUpload, upload),
+  );
+}
 
 /** A route without authentication that writes its own response. */
 export function definePublicRoute<Path extends string, Query = undefined, Body = undefined>(
@@ -49,8 +54,12 @@ export function definePublicRoute<Path extends string, Query = undefined, Body =
     ...declaration,
     permission: 'public',
     async handle(services, request, response) {
+      const exchange = { request, response };
+      const address = request.ip ?? '';
+      await readRequestBody(services, { ...declaration, permission: 'public' }, exchange, address);
+
       const input = parseRequestInput(declaration, request);
-      await declaration.respond(services, { ...input, request, response });
+      await declaration.respond(services, { ...input, ...exchange });
     },
   };
 }
@@ -65,14 +74,25 @@ export function defineProtectedRoute<Path extends string, Query = undefined, Bod
       ): Promise<void>;
     },
 ): Route {
+  function respond(context: EmployeeContext, exchange: HttpExchange): Promise<void> {
+    const input = parseRequestInput(declaration, exchange.request);
+    return declaration.respond(context, { ...input, ...exchange });
+  }
+
   return {
     ...declaration,
     async handle(services, request, response) {
+      await enforceSessionRate(services, request);
       const context = await authenticateRequest(services, request);
       assertPermission(context, declaration.permission);
 
-      const input = parseRequestInput(declaration, request);
-      await declaration.respond(context, { ...input, request, response });
+      const exchange = { request, response };
+      if (declaration.bodyContentType === 'multipart/form-data') {
+        await runUpload(context, () => respond(context, exchange));
+      } else {
+        await readRequestBody(services, declaration, exchange, context.organisation.id);
+        await respond(context, exchange);
+      }
     },
   };
 }

@@ -1,8 +1,9 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import type { ErrorRequestHandler } from 'express';
 import { DatabaseError } from 'pg';
-import type { Logger } from 'pino';
 import { RequestError } from '../errors';
+import { LimitError } from '../limits/LimitError';
+import type { Services } from '../services';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 const UNIQUE_VIOLATION = '23505';
@@ -51,7 +52,7 @@ function convertError(error: unknown): RequestError | undefined {
   return undefined;
 }
 
-export function createErrorHandler(logger: Logger): ErrorRequestHandler {
+export function createErrorHandler({ logger, counters }: Services): ErrorRequestHandler {
   return (error: unknown, _request, response, next) => {
     const { status, code, message, details } =
       convertError(error) ?? new RequestError(500, 'internal_error', 'Internal server error');
@@ -59,10 +60,16 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     if (status >= 500) {
       logger.error({ error }, 'Request failed');
     }
+    if (error instanceof LimitError) {
+      counters.limitRefusals.inc({ limit: error.limit });
+    }
 
     if (response.headersSent) {
       next(new Error(message));
       return;
+    }
+    if (typeof details?.retry_after_seconds === 'number') {
+      response.set('Retry-After', String(details.retry_after_seconds));
     }
     response.status(status).json({ error: { code, message, details } });
   };

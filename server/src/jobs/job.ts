@@ -5,9 +5,14 @@ import type { Database } from '../database/connection';
 import { loadTenantContext } from '../database/organisationQueries';
 import type { Services } from '../services';
 
+/** Each pool has its own workers, so a messenger or a register that hangs delays no other job. */
+export type WorkerPoolName = 'receipts' | 'messages' | 'general';
+
 export interface JobDefinition<Payload> {
   name: string;
   payloadSchema: z.ZodType<Payload>;
+  /** The default is `general`. */
+  workerPool?: WorkerPoolName;
 }
 
 export interface JobOptions {
@@ -16,16 +21,15 @@ export interface JobOptions {
    * after a crash, so a periodic task must enqueue it for as long as its work is due.
    */
   queueName?: string;
-  /** Replaces a queued job that has the same key. */
+  /** Replaces a queued job that has the same key, and keeps its position: the oldest runs first. */
   jobKey?: string;
-  /** A lower value runs first. The default is 0. */
-  priority?: number;
   /** Measured by PostgreSQL's clock. A business deadline belongs in a column instead. */
   delayMs?: number;
 }
 
 export interface JobHandler {
   name: string;
+  workerPool?: WorkerPoolName;
   run(services: Services, envelope: unknown): Promise<void>;
 }
 
@@ -34,7 +38,7 @@ export async function enqueueJob<Payload>(
   context: { database: Database; organisation: { id: string } },
   job: JobDefinition<Payload>,
   payload: Payload,
-  { queueName, jobKey, priority = 0, delayMs = 0 }: JobOptions = {},
+  { queueName, jobKey, delayMs = 0 }: JobOptions = {},
 ): Promise<void> {
   const envelope = JSON.stringify({ org_id: context.organisation.id, payload });
 
@@ -44,7 +48,7 @@ export async function enqueueJob<Payload>(
       payload => ${envelope},
       queue_name => ${queueName ?? null},
       job_key => ${jobKey ?? null},
-      priority => ${priority},
+      job_key_mode => 'preserve_run_at',
       run_at => now() + ${delayMs} * interval '1 millisecond'
     )
   `);
@@ -59,6 +63,7 @@ export function defineJobHandler<Payload>(
 
   return {
     name: job.name,
+    workerPool: job.workerPool,
     async run(services, envelope) {
       const { org_id, payload } = envelopeSchema.parse(envelope);
       await handleJob(await loadTenantContext(services, org_id), payload);

@@ -25,6 +25,7 @@ export function startPeriodicTasks(services: Services, tasks: PeriodicTask[]): R
       try {
         await task.run(services);
       } catch (error) {
+        services.counters.taskFailures.inc({ task: task.name });
         services.logger.error({ error, task: task.name }, 'Periodic task failed');
       }
 

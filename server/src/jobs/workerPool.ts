@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { noop, once } from 'es-toolkit';
-import { run, type Task, type WorkerEvents } from 'graphile-worker';
+import { run, type RunnerOptions, type Task, type WorkerEvents } from 'graphile-worker';
 import type { Pool } from 'pg';
 import { openDedicatedConnection } from '../database/dedicatedConnection';
 import type { Services } from '../services';
@@ -8,7 +8,7 @@ import type { JobHandler } from './job';
 import type { RunningProcess } from './periodicTasks';
 import { createQueueLogger } from './queueLogger';
 
-const JOB_CONCURRENCY = 24;
+export type WorkerPoolOptions = Pick<RunnerOptions, 'concurrency' | 'pollInterval'>;
 
 export interface WorkerPool extends RunningProcess {
   /** True after a queue statement failed, which can leave a job locked with no worker running it. */
@@ -20,6 +20,7 @@ function createTask(services: Services, handler: JobHandler): Task {
     try {
       await handler.run(services, envelope);
     } catch (error) {
+      services.counters.taskFailures.inc({ task: handler.name });
       services.logger.error({ error, job: handler.name }, 'Job failed');
       // The queue stores and logs the message, and the original one can hold query parameters.
       throw new Error(`Job ${handler.name} failed`, { cause: error });
@@ -32,6 +33,7 @@ export async function startWorkerPool(
   services: Services,
   queuePool: Pool,
   handlers: JobHandler[],
+  options: WorkerPoolOptions,
 ): Promise<WorkerPool> {
   let hasFailed = false;
   function markFailed(): void {
@@ -46,9 +48,9 @@ export async function startWorkerPool(
   });
 
   const runner = await run({
+    ...options,
     pgPool: queuePool,
     events,
-    concurrency: JOB_CONCURRENCY,
     noHandleSignals: true,
     parsedCronItems: [],
     logger: createQueueLogger(services.logger),

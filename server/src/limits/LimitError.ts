@@ -11,12 +11,15 @@ interface Refusal {
 
 /** A refusal whose message and details name the exceeded limit and its value. */
 export class LimitError extends RequestError {
+  readonly limit: LimitName;
+
   constructor(limits: Limits, { status, code, limit, retryAfterSeconds }: Refusal) {
     super(status, code, `Limit ${limit} of ${limits[limit]} is exceeded`, {
       limit,
       max_value: limits[limit],
       retry_after_seconds: retryAfterSeconds,
     });
+    this.limit = limit;
   }
 }
 

@@ -1,7 +1,7 @@
 import { REVIEW_SOURCES } from '@domkrat/core/marketing/schemas';
 import { SKIP_REASONS } from '@domkrat/core/marketing/winbackSchemas';
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import {
   defineForeignKey,
   definePrimaryKey,
@@ -32,6 +32,8 @@ export const reviews = pgTable(
     handled_at: instant(),
     handled_by: uuid(),
     handling_note: text().notNull().default(''),
+    /** Staff were notified of a low rating since the review was last handled. */
+    is_notified: boolean().notNull().default(false),
   },
   (table) => [
     definePrimaryKey(table),

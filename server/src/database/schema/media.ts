@@ -1,6 +1,7 @@
 import { MEDIA_KINDS } from '@domkrat/core/media/schemas';
-import { integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { definePrimaryKey, instant, tenantColumns } from '../columns';
+import { organisations } from './organisations';
 
 /** A row exists only for a complete file, whose content never changes. */
 export const mediaFiles = pgTable(
@@ -18,3 +19,12 @@ export const mediaFiles = pgTable(
   (table) => [definePrimaryKey(table)],
 );
 export type MediaFileRow = typeof mediaFiles.$inferSelect;
+
+export const mediaQuotas = pgTable('media_quotas', {
+  org_id: uuid()
+    .primaryKey()
+    .references(() => organisations.id),
+  /** Null selects the server's default. */
+  quota_megabytes: integer(),
+  used_byte_count: bigint({ mode: 'number' }).notNull().default(0),
+});

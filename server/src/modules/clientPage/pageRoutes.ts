@@ -1,5 +1,5 @@
 import type { Html } from '@domkrat/core/common/html';
-import express, { type Response } from 'express';
+import type { Response } from 'express';
 import { z } from 'zod';
 import type { TenantWriteContext } from '../../context';
 import type { WorkOrderRow } from '../../database/schema/orders';
@@ -7,6 +7,7 @@ import { ForbiddenError, NotFoundError, RequestError } from '../../errors';
 import { definePublicRoute } from '../../http/defineRoute';
 import { parseValue } from '../../http/requestInput';
 import type { Route } from '../../http/route';
+import { enforceLinkPostRate } from '../../limits/enforceLinkPostRate';
 import { runTenantWrite } from '../../writes/runTenantWrite';
 import { sendMediaFile } from '../media/mediaStorage';
 import { findLinkedOrder } from '../orderLinks/orderLinks';
@@ -23,7 +24,6 @@ import { listUploadedPhotoIds, loadPageData } from './pageData';
 import { CONTENT_SECURITY_POLICY, EXPIRED_LINK_PAGE } from './views/document';
 import { renderOrderPage } from './views/orderPage';
 
-const formParser = express.urlencoded();
 const reviewDraftSchema = z.object({ text: z.string() });
 
 interface FormDeclaration<Form> {
@@ -56,7 +56,7 @@ function defineFormRoute<Form>({
     path: `/o/:token/${name}` as const,
     summary,
     envelope: 'none',
-    bodyParsers: [formParser],
+    bodyFormats: ['form'],
     async respond(services, { params, request, response }) {
       const link = await findLinkedOrder(services, params.token);
       if (!link) {
@@ -65,6 +65,7 @@ function defineFormRoute<Form>({
       }
 
       try {
+        await enforceLinkPostRate(services, params.token);
         const form = parseValue(schema, request.body, 'body');
         if (isFeedback?.(form) && !link.acceptsFeedback) {
           throw new ForbiddenError('link_feedback_denied', `The link does not accept form ${name}`);

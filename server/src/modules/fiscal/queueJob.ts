@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Database } from '../../database/connection';
 import { enqueueJob } from '../../jobs/job';
 
-export const fiscalQueueJob = { name: 'process_fiscal_queue', payloadSchema: z.null() };
+export const fiscalQueueJob = { name: 'process_fiscal_queue', payloadSchema: z.null(), workerPool: 'receipts' } as const;
 
 /** Queues one run of the organisation's worker. */
 export function enqueueFiscalQueueJob(database: Database, orgId: string): Promise<void> {
@@ -11,6 +11,5 @@ export function enqueueFiscalQueueJob(database: Database, orgId: string): Promis
   return enqueueJob({ database, organisation: { id: orgId } }, fiscalQueueJob, null, {
     queueName: key,
     jobKey: key,
-    priority: -1,
   });
 }

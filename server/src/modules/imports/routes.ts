@@ -16,7 +16,6 @@ export const importRoutes = [
     summary:
       'Import a spreadsheet sent as the multipart fields file, entity_type, column_mapping, dry_run, sheet_name and decimal_separator',
     permission: ANY_IMPORT_PERMISSION,
-    bodyParsers: [],
     bodyContentType: 'multipart/form-data',
     async respond(context, { request, response }) {
       const upload = await receiveUpload(request, response);

@@ -3,11 +3,12 @@ import { addMilliseconds, DAY_MS } from '@domkrat/core/common/localTime';
 import { and, isNotNull, isNull, lt, not, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchAny, matchRow, matchRows, matchTenant } from '../../database/conditions';
-import type { Database } from '../../database/connection';
+import { runTransaction, type Database } from '../../database/connection';
 import { loadTenantContext } from '../../database/organisationQueries';
 import { mediaFiles } from '../../database/schema/media';
 import { processAllItems } from '../../jobs/processAllItems';
 import type { Services } from '../../services';
+import { addMediaUsage, FILE_OVERHEAD_BYTE_COUNT } from './mediaQuota';
 import { getMediaFileDirectory } from './mediaStorage';
 
 // The edit that refers to an uploaded file can still be in the outbox of an offline phone.
@@ -62,6 +63,19 @@ async function markUnreferencedFiles(context: TenantContext, ids: string[]): Pro
     );
 }
 
+function deleteFileRow(context: TenantContext, id: string): Promise<void> {
+  return runTransaction(context.services.pool, 'write', async (database) => {
+    const [file] = await database
+      .delete(mediaFiles)
+      .where(matchRow(context, mediaFiles, id))
+      .returning();
+
+    if (file) {
+      await addMediaUsage({ ...context, database }, -(file.byte_count + FILE_OVERHEAD_BYTE_COUNT));
+    }
+  });
+}
+
 async function deleteExpiredFiles(context: TenantContext): Promise<void> {
   const cutoffTime = addMilliseconds(context.now, -GRACE_PERIOD_MS);
   const expiredFiles = await context.database
@@ -72,7 +86,7 @@ async function deleteExpiredFiles(context: TenantContext): Promise<void> {
   // The row is deleted last, so the next run completes an interrupted deletion.
   for (const { id } of expiredFiles) {
     await rm(getMediaFileDirectory(context, id), { recursive: true, force: true });
-    await context.database.delete(mediaFiles).where(matchRow(context, mediaFiles, id));
+    await deleteFileRow(context, id);
   }
 }
 

@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from '@domkrat/core/common/localTime';
 import type { ServerModule } from '../../serverModule';
 import { deleteAbandonedUploads } from './deleteAbandonedUploads';
 import { deleteUnreferencedMedia } from './deleteUnreferencedMedia';
+import { setMediaQuotaCommand } from './mediaQuota';
 import { mediaRoutes } from './routes';
 
 export const mediaModule: ServerModule = {
@@ -10,4 +11,5 @@ export const mediaModule: ServerModule = {
     { name: 'delete_abandoned_uploads', intervalMs: HOUR_MS, run: deleteAbandonedUploads },
     { name: 'delete_unreferenced_media', intervalMs: DAY_MS, run: deleteUnreferencedMedia },
   ],
+  cliCommands: [setMediaQuotaCommand],
 };

@@ -10,7 +10,6 @@ export const mediaRoutes = [
     ...mediaEndpoints.uploadPhoto,
     summary: 'Upload a photo of up to 10 MB as the multipart field file',
     permission: ['stock.edit', 'orders.edit', 'clients.edit', 'knowledge.edit'],
-    bodyParsers: [],
     bodyContentType: 'multipart/form-data',
     async respond(context, input) {
       const file = await uploadMedia(context, input, input.params.id, 'photo');
@@ -22,7 +21,6 @@ export const mediaRoutes = [
     ...mediaEndpoints.uploadVideo,
     summary: 'Upload a video of up to 200 MB as the multipart field file',
     permission: 'knowledge.edit',
-    bodyParsers: [],
     bodyContentType: 'multipart/form-data',
     async respond(context, input) {
       const file = await uploadMedia(context, input, input.params.id, 'video');

@@ -1,17 +1,35 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { MAX_MEDIA_MEGABYTES, type MediaFile, type MediaKind } from '@domkrat/core/media/schemas';
+import { BYTES_PER_MEGABYTE, MAX_MEDIA_MEGABYTES, type MediaFile, type MediaKind } from '@domkrat/core/media/schemas';
 import type { EmployeeContext, WriteContext } from '../../context';
 import { findRowById } from '../../database/rowsById';
 import { mediaFiles } from '../../database/schema/media';
-import { ConflictError } from '../../errors';
+import { ConflictError, RequestError } from '../../errors';
+import { receiveFile } from '../../http/receiveFile';
+import type { HttpExchange } from '../../http/route';
+import { assertFreeSpace, convertNoSpaceError } from '../../limits/mediaVolume';
 import { runEmployeeWrite } from '../../writes/runEmployeeWrite';
+import { addMediaUsage, assertWithinQuota, FILE_OVERHEAD_BYTE_COUNT } from './mediaQuota';
 import { getMediaFileDirectory, getUploadRootDirectory } from './mediaStorage';
 import { preparePhoto, prepareVideo } from './prepareMedia';
-import { receiveFile, type UploadExchange } from './receiveFile';
 
-const PREPARE_FUNCTIONS = { photo: preparePhoto, video: prepareVideo };
+/** Streams the request's file into `outputDirectory` and returns its path. */
+async function receiveMediaFile(
+  exchange: HttpExchange,
+  kind: MediaKind,
+  outputDirectory: string,
+): Promise<string> {
+  const max_megabytes = MAX_MEDIA_MEGABYTES[kind];
+  const message = `The file exceeds ${max_megabytes} MB`;
+
+  const file = await receiveFile(exchange, {
+    outputDirectory,
+    maxByteCount: max_megabytes * BYTES_PER_MEGABYTE,
+    sizeError: new RequestError(413, 'media_too_large', message, { max_megabytes }),
+  });
+  return file.path;
+}
 
 async function commitMediaFile(
   context: WriteContext,
@@ -25,6 +43,10 @@ async function commitMediaFile(
   if (existingFile) {
     return existingFile;
   }
+
+  const storedByteCount = file.byte_count + FILE_OVERHEAD_BYTE_COUNT;
+  await assertWithinQuota(context, storedByteCount);
+  await addMediaUsage(context, storedByteCount);
 
   // The directory exists without a row when an earlier attempt failed before its commit.
   const fileDirectory = getMediaFileDirectory(context, file.id);
@@ -47,23 +69,35 @@ async function commitMediaFile(
  */
 export async function uploadMedia(
   context: EmployeeContext,
-  exchange: UploadExchange,
+  exchange: HttpExchange,
   id: string,
   kind: MediaKind,
 ): Promise<MediaFile> {
+  const { settings } = context.services;
+  if (!(await findRowById(context, mediaFiles, id))) {
+    await assertWithinQuota(context, FILE_OVERHEAD_BYTE_COUNT);
+  }
+
   const uploadDirectory = path.join(getUploadRootDirectory(context.services), randomUUID());
   const preparedDirectory = path.join(uploadDirectory, 'prepared');
-  await mkdir(preparedDirectory, { recursive: true });
 
   try {
-    const inputPath = await receiveFile(exchange, uploadDirectory, MAX_MEDIA_MEGABYTES[kind]);
-    const content_type = await PREPARE_FUNCTIONS[kind](inputPath, preparedDirectory);
+    await mkdir(preparedDirectory, { recursive: true });
+    await assertFreeSpace(settings);
+
+    const inputPath = await receiveMediaFile(exchange, kind, uploadDirectory);
+    const content_type =
+      kind === 'photo'
+        ? await preparePhoto(context, inputPath, preparedDirectory)
+        : await prepareVideo(inputPath, preparedDirectory);
     const { size } = await stat(path.join(preparedDirectory, 'content'));
     const file = { id, kind, content_type, byte_count: size };
 
     return await runEmployeeWrite(context, (writeContext) =>
       commitMediaFile(writeContext, file, preparedDirectory),
     );
+  } catch (error) {
+    throw convertNoSpaceError(settings, error);
   } finally {
     await rm(uploadDirectory, { recursive: true, force: true });
   }

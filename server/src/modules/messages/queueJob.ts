@@ -3,9 +3,6 @@ import { z } from 'zod';
 import type { Database } from '../../database/connection';
 import { enqueueJob } from '../../jobs/job';
 
-/** With 6 message queues, at most 12 workers wait for a messenger; the rest stay free for receipts. */
-const JOB_QUEUE_SHARD_COUNT = 2;
-
 const messageQueueSchema = z.object({
   channel: z.enum(MESSAGE_CHANNELS),
   origin: z.enum(MESSAGE_ORIGINS),
@@ -14,23 +11,18 @@ const messageQueueSchema = z.object({
 /** An organisation has one independent queue for each pair of channel and origin. */
 export type MessageQueue = z.output<typeof messageQueueSchema>;
 
-export const messageBatchJob = { name: 'send_message_batch', payloadSchema: messageQueueSchema };
+export const messageBatchJob = { name: 'send_message_batch', payloadSchema: messageQueueSchema, workerPool: 'messages' } as const;
 
+/** The job needs no queue name, because the lease admits one batch of a queue at a time. */
 export function enqueueMessageBatchJob(
   database: Database,
   orgId: string,
   { channel, origin }: MessageQueue,
 ): Promise<void> {
-  const keyPrefix = `messages:${channel}:${origin}`;
-  const shardIndex = Number.parseInt(orgId.slice(0, 2), 16) % JOB_QUEUE_SHARD_COUNT;
-
   return enqueueJob(
     { database, organisation: { id: orgId } },
     messageBatchJob,
     { channel, origin },
-    {
-      queueName: `${keyPrefix}:${shardIndex}`,
-      jobKey: `${keyPrefix}:${orgId}`,
-    },
+    { jobKey: `messages:${channel}:${origin}:${orgId}` },
   );
 }

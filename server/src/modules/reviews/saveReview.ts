@@ -69,7 +69,10 @@ export async function saveReview(context: TenantWriteContext, input: ReviewInput
     return id;
   }
 
-  const values = { rating, text, source, handled_at: null, handled_by: null };
+  const wasNotified = !!previousReview?.is_notified && !previousReview.handled_at;
+  const shouldNotify = !wasNotified && rating <= MAX_LOW_RATING && rating !== previousReview?.rating;
+  const is_notified = wasNotified || shouldNotify;
+  const values = { rating, text, source, is_notified, handled_at: null, handled_by: null };
   await context.database
     .insert(reviews)
     .values({
@@ -94,7 +97,7 @@ export async function saveReview(context: TenantWriteContext, input: ReviewInput
     details: { rating, text },
   });
 
-  if (rating <= MAX_LOW_RATING && rating !== previousReview?.rating) {
+  if (shouldNotify) {
     const subject = orderFields
       ? `заказ № ${orderFields.order_number}`
       : REVIEW_SOURCE_LABELS[source];

@@ -7,6 +7,7 @@ import { runTransaction } from '../../database/connection';
 import { decodeCursor } from '../../database/pagination';
 import { authenticateRequest } from '../../http/authenticateRequest';
 import { defineProtectedRoute } from '../../http/defineRoute';
+import { holdLongPoll } from '../../http/holdLongPoll';
 import type { Route } from '../../http/route';
 import type { SyncSource } from '../../syncSource';
 import { rotateSyncEpoch } from '../organisations/rotateSyncEpoch';
@@ -35,7 +36,7 @@ export function createSyncRoute(sources: SyncSource[]): Route {
     permission: 'authenticated',
 
     async respond(initialContext, { query, request, response }) {
-      const { services, organisation } = initialContext;
+      const { services } = initialContext;
       const cursor = query.since ? decodeCursor(query.since, syncCursorSchema) : undefined;
       let context = initialContext;
 
@@ -47,7 +48,7 @@ export function createSyncRoute(sources: SyncSource[]): Route {
 
       if (cursor && query.timeout_seconds > 0 && isCursorCurrent(context, cursor)) {
         const timeoutMs = query.timeout_seconds * SECOND_MS;
-        await services.revisionListener.waitForCommit(organisation.id, cursor.revision, timeoutMs);
+        await holdLongPoll(context, response, cursor.revision, timeoutMs);
         if (response.closed) return;
 
         // The commit that ended the wait may have changed the employee's access.

@@ -1,6 +1,5 @@
 import { telephonyEndpoints } from '@domkrat/core/telephony/endpoints';
 import { CALL_PERMISSIONS } from '@domkrat/core/telephony/schemas';
-import express from 'express';
 import { loadTenantContext } from '../../database/organisationQueries';
 import { defineListRoute, definePublicRoute, defineWriteRoute } from '../../http/defineRoute';
 import { reportIntegrationStatus } from '../organisations/integrations';
@@ -18,7 +17,7 @@ export const telephonyRoutes = [
     summary: 'Receive a PBX command, as a form or as JSON, authenticated by crm_token',
     body: pbxRequestSchema,
     envelope: 'none',
-    bodyParsers: [express.urlencoded(), express.json()],
+    bodyFormats: ['form', 'json'],
     async respond(services, { params, body, response }) {
       const context = await loadTenantContext(services, params.org_id);
       await assertCrmToken(context, body.crm_token);

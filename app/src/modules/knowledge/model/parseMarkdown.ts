@@ -1,15 +1,48 @@
-import { Lexer, type MarkedToken, type Token } from 'marked';
+import { Lexer, type MarkedToken, type Token, type TokensList } from 'marked';
 
 const LINK_SCHEME_PATTERN = /^(https?|tel|mailto):/i;
+const MAX_NESTING_DEPTH = 16;
+
+/** The lexer and the views recurse into nested quotes, lists and emphasis. */
+class DepthLimitedLexer extends Lexer {
+  private depth = 0;
+
+  private runNested(readTokens: () => Token[]): Token[] {
+    this.depth += 1;
+    if (this.depth > MAX_NESTING_DEPTH) {
+      throw new RangeError(`Nesting depth exceeds ${MAX_NESTING_DEPTH}`);
+    }
+
+    const tokens = readTokens();
+    this.depth -= 1;
+    return tokens;
+  }
+
+  override blockTokens(source: string, tokens?: Token[], isClipped?: boolean): TokensList {
+    return this.runNested(() => super.blockTokens(source, tokens, isClipped)) as TokensList;
+  }
+
+  override inlineTokens(source: string, tokens?: Token[]): Token[] {
+    return this.runNested(() => super.inlineTokens(source, tokens));
+  }
+}
 
 /** No extension is registered, so the lexer produces only its built-in tokens. */
 export function narrowTokens(tokens: Token[] = []): MarkedToken[] {
   return tokens as MarkedToken[];
 }
 
-/** Every line break is kept, as an author who does not know Markdown expects. */
+/**
+ * Every line break is kept, as an author who does not know Markdown expects. Text that is nested
+ * too deeply becomes one plain paragraph.
+ */
 export function parseMarkdown(markdown: string): MarkedToken[] {
-  return narrowTokens(Lexer.lex(markdown, { gfm: true, breaks: true }));
+  try {
+    return narrowTokens(new DepthLimitedLexer({ gfm: true, breaks: true }).lex(markdown));
+  } catch {
+    const content = { raw: markdown, text: markdown };
+    return [{ type: 'paragraph', ...content, tokens: [{ type: 'text', ...content }] }];
+  }
 }
 
 export function isOpenableLink(href: string): boolean {

@@ -1,4 +1,3 @@
-import express from 'express';
 import { z } from 'zod';
 import { loadTenantContext } from '../../../database/organisationQueries';
 import { areSecretsEqual } from '../../../encryption';
@@ -41,7 +40,7 @@ export const whatsappWebhookRoutes = [
     path: '/webhooks/whatsapp/:org_id',
     summary: 'Receive WhatsApp statuses and replies, signed in X-Hub-Signature-256',
     envelope: 'none',
-    bodyParsers: [express.raw({ type: '*/*', limit: '1mb' })],
+    bodyFormats: ['raw'],
     async respond(services, { params, request, response }) {
       const rawBody = Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
       const signature = request.get('X-Hub-Signature-256') ?? '';

@@ -31,6 +31,16 @@ describe('MarkdownView', () => {
     expect(screen.getByText('Зазор < 2 мм & <b>"люфт"</b>')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['quotes', '>'.repeat(10_000)],
+    ['lists', `${'1. '.repeat(3000)}ключ`],
+    ['emphasis', `${'*'.repeat(200)}ключ${'*'.repeat(200)}`],
+  ])('shows deeply nested %s as typed', (_description, markdown) => {
+    renderMarkdown(markdown);
+
+    expect(screen.getByText(markdown)).toBeOnTheScreen();
+  });
+
   it('opens a web link', async () => {
     const { openUrl } = renderMarkdown('[Каталог](https://example.ru)');
 

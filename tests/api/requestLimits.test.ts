@@ -40,7 +40,7 @@ function getFirstResponse(requests: ReturnType<typeof openRequest>[]) {
 
 async function openLongPolls(count: number) {
   const { cursor } = await requireData(director.get('/sync'));
-  const url = `${apiUrl}/sync?since=${cursor}&timeout_seconds=20`;
+  const url = `${apiUrl}/sync?since=${cursor}&timeout_seconds=10`;
   return range(count).map(() => openRequest(url, { accessToken }));
 }
 
@@ -146,7 +146,7 @@ describe('session limits', () => {
 
     longPoll.abort();
 
-    await expect.poll(getSubscriberCount, { timeout: 10_000 }).toBe(0);
+    await expect.poll(getSubscriberCount, { timeout: 5000 }).toBe(0);
   });
 
   it('refuse a fifth upload', async () => {

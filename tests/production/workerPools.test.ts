@@ -103,6 +103,8 @@ describe('domkrat_task_failures_total', () => {
 
     await startPeriodicTasks(services, [task]).stop();
 
-    expect(await registry.metrics()).toContain('domkrat_task_failures_total{task="failing_task"} 1');
+    expect(await registry.metrics()).toContain(
+      'domkrat_task_failures_total{task="failing_task"} 1',
+    );
   });
 });

@@ -35,7 +35,11 @@ export function openRequest(
   return { response, abort: () => void request.destroy() };
 }
 
-export function stallJsonBody(url: string, accessToken?: string, bodyPrefix: string | Buffer = '{') {
+export function stallJsonBody(
+  url: string,
+  accessToken?: string,
+  bodyPrefix: string | Buffer = '{',
+) {
   const headers = { 'Content-Type': 'application/json', 'Content-Length': 1_000_000 };
   return openRequest(url, { method: 'POST', accessToken, headers, bodyPrefix });
 }

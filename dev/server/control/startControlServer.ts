@@ -71,7 +71,7 @@ export function startControlServer(server: DevServer, port?: number): Promise<Lo
   for (const emulator of Object.values<Emulator>(server.emulators)) {
     app.use(emulator.controlRouter);
   }
-  app.use(createErrorHandler(server.services.logger));
+  app.use(createErrorHandler(server.services));
 
   return startLoopbackServer(app, port);
 }

@@ -11,7 +11,12 @@ export interface RevisionListener {
    * Resolves when the organisation commits a revision above `knownRevision` or `timeoutMs` passes.
    * It also resolves early on `signal`, shutdown or a reconnection, so the caller must read again.
    */
-  waitForCommit(orgId: string, knownRevision: number, timeoutMs: number, signal?: AbortSignal): Promise<void>;
+  waitForCommit(
+    orgId: string,
+    knownRevision: number,
+    timeoutMs: number,
+    signal?: AbortSignal,
+  ): Promise<void>;
   getSubscriberCount(): number;
   isStopped(): boolean;
   stop(): Promise<void>;

@@ -33,7 +33,10 @@ type CustomDeclaration = Pick<
 function runUpload(context: EmployeeContext, upload: () => Promise<void>): Promise<void> {
   const { requestLimiter } = context.services;
   const sessionUpload = { limit: 'session_uploads', key: context.sessionId } as const;
-  const organisationUpload = { limit: 'organisation_uploads', key: context.organisation.id } as const;
+  const organisationUpload = {
+    limit: 'organisation_uploads',
+    key: context.organisation.id,
+  } as const;
 
   return requestLimiter.runWithReservation(sessionUpload, () =>
     requestLimiter.runWithReservation(organisationUpload, upload),

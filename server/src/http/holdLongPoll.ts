@@ -16,6 +16,7 @@ export async function holdLongPoll(
 
   await services.requestLimiter.runWithReservation(
     { limit: 'session_long_polls', key: sessionId },
-    () => services.revisionListener.waitForCommit(organisation.id, knownRevision, timeoutMs, signal),
+    () =>
+      services.revisionListener.waitForCommit(organisation.id, knownRevision, timeoutMs, signal),
   );
 }

@@ -64,9 +64,12 @@ export async function readRequestBody(
     await requestLimiter.runWithReservation(
       { limit: 'pending_body_kilobytes', key: senderKey, amount: kilobytes },
       () =>
-        pTimeout(parseBody(declaration, request, response, limits[sizeLimit] * BYTES_PER_KILOBYTE), {
-          milliseconds: limits.body_seconds * SECOND_MS,
-        }),
+        pTimeout(
+          parseBody(declaration, request, response, limits[sizeLimit] * BYTES_PER_KILOBYTE),
+          {
+            milliseconds: limits.body_seconds * SECOND_MS,
+          },
+        ),
     );
   } catch (error) {
     if (error instanceof TimeoutError) {

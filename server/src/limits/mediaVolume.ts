@@ -27,6 +27,7 @@ export async function assertFreeSpace(settings: ServerSettings): Promise<void> {
 
 /** Concurrent uploads can fill the volume after each has passed `assertFreeSpace`. */
 export function convertNoSpaceError(settings: ServerSettings, error: unknown): unknown {
-  const isNoSpace = error instanceof Error && 'code' in error && NO_SPACE_CODES.includes(error.code);
+  const isNoSpace =
+    error instanceof Error && 'code' in error && NO_SPACE_CODES.includes(error.code);
   return isNoSpace ? createVolumeFullError(settings) : error;
 }

@@ -2,7 +2,11 @@ import { z } from 'zod';
 import type { Database } from '../../database/connection';
 import { enqueueJob } from '../../jobs/job';
 
-export const fiscalQueueJob = { name: 'process_fiscal_queue', payloadSchema: z.null(), workerPool: 'receipts' } as const;
+export const fiscalQueueJob = {
+  name: 'process_fiscal_queue',
+  payloadSchema: z.null(),
+  workerPool: 'receipts',
+} as const;
 
 /** Queues one run of the organisation's worker. */
 export function enqueueFiscalQueueJob(database: Database, orgId: string): Promise<void> {

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, rename, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
-import { BYTES_PER_MEGABYTE, MAX_MEDIA_MEGABYTES, type MediaFile, type MediaKind } from '@domkrat/core/media/schemas';
+import {
+  BYTES_PER_MEGABYTE,
+  MAX_MEDIA_MEGABYTES,
+  type MediaFile,
+  type MediaKind,
+} from '@domkrat/core/media/schemas';
 import type { EmployeeContext, WriteContext } from '../../context';
 import { findRowById } from '../../database/rowsById';
 import { mediaFiles } from '../../database/schema/media';

@@ -11,7 +11,11 @@ const messageQueueSchema = z.object({
 /** An organisation has one independent queue for each pair of channel and origin. */
 export type MessageQueue = z.output<typeof messageQueueSchema>;
 
-export const messageBatchJob = { name: 'send_message_batch', payloadSchema: messageQueueSchema, workerPool: 'messages' } as const;
+export const messageBatchJob = {
+  name: 'send_message_batch',
+  payloadSchema: messageQueueSchema,
+  workerPool: 'messages',
+} as const;
 
 /** The job needs no queue name, because the lease admits one batch of a queue at a time. */
 export function enqueueMessageBatchJob(

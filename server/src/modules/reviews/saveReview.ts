@@ -70,7 +70,8 @@ export async function saveReview(context: TenantWriteContext, input: ReviewInput
   }
 
   const wasNotified = !!previousReview?.is_notified && !previousReview.handled_at;
-  const shouldNotify = !wasNotified && rating <= MAX_LOW_RATING && rating !== previousReview?.rating;
+  const shouldNotify =
+    !wasNotified && rating <= MAX_LOW_RATING && rating !== previousReview?.rating;
   const is_notified = wasNotified || shouldNotify;
   const values = { rating, text, source, is_notified, handled_at: null, handled_by: null };
   await context.database

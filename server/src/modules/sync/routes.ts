@@ -36,7 +36,7 @@ export function createSyncRoute(sources: SyncSource[]): Route {
     permission: 'authenticated',
 
     async respond(initialContext, { query, request, response }) {
-      const { services } = initialContext;
+      const { services, organisation } = initialContext;
       const cursor = query.since ? decodeCursor(query.since, syncCursorSchema) : undefined;
       let context = initialContext;
 

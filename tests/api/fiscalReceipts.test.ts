@@ -38,7 +38,7 @@ describe('a working register', () => {
       {
         type: 'sell',
         taxationType: 'usnIncome',
-        operator: { name: 'Ольга Миронова' },
+        operator: { name: 'Кассир Ольга Миронова' },
         items: [
           {
             type: 'position',

@@ -71,6 +71,13 @@ export const EXPECTED_PERMISSIONS = {
   'POST /fiscal-documents/:id/retry': 'till.operate or payments.refund',
   'POST /payments/:id/receipt': 'till.operate or payments.refund',
   'POST /fiscal-documents/:id/resolve': 'settings.manage',
+  'POST /fiscal-documents/:id/replace-marking-code': 'till.operate or orders.manage',
+  'POST /fiscal-documents/:id/confirm-new': 'settings.manage',
+  'GET /unmatched-receipts': 'settings.manage',
+  'POST /unmatched-receipts/:id/attach': 'settings.manage',
+  'POST /unmatched-receipts/:id/dismiss': 'settings.manage',
+  'POST /unmatched-receipts/:id/reopen': 'settings.manage',
+  'POST /shifts/:id/retry-printing': 'till.operate',
   'POST /shifts/:id/x-report': 'till.operate',
   'GET /fiscal-register': 'till.operate or settings.manage',
   // imports

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { unmatchedReceipts } from '@domkrat/server/database/schema/fiscal';
 import { calls } from '@domkrat/server/database/schema/telephony';
 import { notifyEmployees } from '@domkrat/server/modules/notifications/notifyEmployees';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
@@ -217,6 +218,11 @@ export async function createPopulatedOrganisation(server: GuardServer) {
   await createTestExpense(director);
   await createTestProcedure(director);
   await finishBackgroundWork(server);
+  await runTenantWrite(server.services, orgId, ({ database, now }) =>
+    database
+      .insert(unmatchedReceipts)
+      .values({ org_id: orgId, fn_number: '7281440500123456', document_number: '9', created_at: now }),
+  );
 
   // Ids are random, so the seeded samples repeat only if the order does not depend on them.
   const rows = sortBy(await server.listTenantRows(orgId), [

@@ -5,8 +5,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { updateClientOperation } from '@domkrat/app/modules/clients/services/clientOperations';
+import { AdjustableClock } from '@domkrat/dev/AdjustableClock';
 import { createDatabaseIfMissing, dropDatabase } from '@domkrat/dev/databaseAdministration';
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { startFiscalRegisterEmulator } from '@domkrat/dev/emulators/fiscalRegister/startFiscalRegisterEmulator';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { createMediaClient, createTestImage } from '../support/mediaFixtures';
 import { createTestOrder } from '../support/orderFixtures';
 import { payTestOrder } from '../support/paymentFixtures';
@@ -18,7 +20,10 @@ import { startTestDevice } from '../support/testDevice';
 const runProgram = promisify(execFile);
 
 const server = await startProductionServer();
-const { director } = await createProductionOrganisation(server);
+const { orgId, director } = await createProductionOrganisation(server);
+const emulator = await startFiscalRegisterEmulator(new AdjustableClock());
+const registerUrl = emulator.addRegister(orgId, 'Europe/Moscow');
+const register = emulator.getRegister(orgId);
 const { DATABASE_URL, MEDIA_DIRECTORY } = server.environment;
 const backupDirectory = await mkdtemp(path.join(tmpdir(), 'domkrat-backup-'));
 const dumpPath = path.join(backupDirectory, 'database.dump');
@@ -55,15 +60,38 @@ async function advanceRevisionPast(employee, previousRevision: number) {
   }
 }
 
-let order, photo, restoredServer, restoredDirector, device;
+/** Pays 2,000 roubles for a new order of the client of `order`, and returns the payment. */
+async function payAnotherOrder({ client_id, vehicle_id }) {
+  const newOrder = await createTestOrder(director, { client_id, vehicle_id });
+  return (await payTestOrder(director, newOrder)).payments[0];
+}
+
+/** Retries each payment's receipt until it is registered, and returns the `receipt_ref` values. */
+function registerReceipts(employee, payments) {
+  return Promise.all(
+    payments.map(({ id }) =>
+      vi.waitUntil(
+        async () => (await requireData(employee.post(`/payments/${id}/receipt`))).receipt_ref,
+        { timeout: 30_000 },
+      ),
+    ),
+  );
+}
+
+let order, unresolvedPayments, photo, restoredServer, restoredDirector, device;
 
 beforeAll(async () => {
+  register.setMode('unreachable');
+  await server.runCli('set-fiscal-register', `--org-id=${orgId}`, `--url=${registerUrl}`);
   await openTestShift(director);
   order = await payTestOrder(director, await createTestOrder(director));
+  unresolvedPayments = [order.payments[0], await payAnotherOrder(order), await payAnotherOrder(order)];
   const image = await createTestImage().jpeg().toBuffer();
   photo = await requireData(createMediaClient(server, director).uploadPhoto(image));
   await createBackup();
 
+  register.setMode('fiscalised');
+  await registerReceipts(director, [...unresolvedPayments, await payAnotherOrder(order)]);
   const lostClient = await director.post('/clients', { name: 'После копии' });
   const previousDevice = await startTestDevice(server.apiUrl, director);
   await previousDevice.setNetworkMode('offline');
@@ -90,6 +118,7 @@ beforeAll(async () => {
 afterAll(async () => {
   await device?.stop();
   await server.stop();
+  await emulator.stop();
   await rm(backupDirectory, { recursive: true });
 });
 
@@ -111,7 +140,22 @@ describe('a restored server', () => {
   it('continues the order numbers', async () => {
     const { client_id, vehicle_id } = order;
 
-    expect((await createTestOrder(restoredDirector, { client_id, vehicle_id })).number).toBe(2);
+    expect((await createTestOrder(restoredDirector, { client_id, vehicle_id })).number).toBe(4);
+  });
+
+  it('adopts the 3 receipts that were unresolved in the backup and registers none again', async () => {
+    const receiptRefs = await registerReceipts(restoredDirector, unresolvedPayments);
+
+    expect(receiptRefs).toEqual(['3', '4', '5']);
+    expect(register.device.storage.lastDocumentNumber).toBe(6);
+  });
+
+  it('lists the receipt of the payment that was made after the backup', async () => {
+    await registerReceipts(restoredDirector, unresolvedPayments);
+
+    const { data } = await restoredDirector.get('/unmatched-receipts');
+
+    expect(data).toMatchObject([{ document_number: '6', fiscal_details: { amount: 200_000 } }]);
   });
 });
 

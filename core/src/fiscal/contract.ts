@@ -7,6 +7,10 @@ export const fiscalContract = {
     'receipt_already_recorded',
     'receipt_amount_mismatch',
     'receipt_operation_mismatch',
+    'unmatched_receipt_changed',
+    'marking_code_not_replaceable',
+    'marking_code_registered',
+    'patent_with_vat',
   ],
   syncedTables: {},
 } as const satisfies ModuleContract;

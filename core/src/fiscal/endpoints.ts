@@ -1,11 +1,15 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint';
+import { replaceCodeSchema } from '../marking/schemas';
+import { cashShiftSchema } from '../shifts/schemas';
 import {
   fiscalDocumentSchema,
+  fiscalDocumentSummarySchema,
   paymentReceiptSchema,
   registerStatusSchema,
   resolveReceiptSchema,
 } from './schemas';
+import { attachReceiptSchema, dismissReceiptSchema, unmatchedReceiptQuerySchema, unmatchedReceiptSchema } from './unmatchedReceipts';
 
 export const fiscalEndpoints = {
   getFiscalDocument: {
@@ -32,6 +36,52 @@ export const fiscalEndpoints = {
     envelope: 'write',
     body: resolveReceiptSchema,
     response: fiscalDocumentSchema,
+  },
+  replaceMarkingCode: {
+    method: 'post',
+    path: '/fiscal-documents/:id/replace-marking-code',
+    envelope: 'write',
+    body: replaceCodeSchema,
+    response: fiscalDocumentSummarySchema,
+  },
+  confirmNewReceipt: {
+    method: 'post',
+    path: '/fiscal-documents/:id/confirm-new',
+    envelope: 'write',
+    response: fiscalDocumentSummarySchema,
+  },
+  listUnmatchedReceipts: {
+    method: 'get',
+    path: '/unmatched-receipts',
+    envelope: 'list',
+    query: unmatchedReceiptQuerySchema,
+    response: unmatchedReceiptSchema,
+  },
+  attachUnmatchedReceipt: {
+    method: 'post',
+    path: '/unmatched-receipts/:id/attach',
+    envelope: 'write',
+    body: attachReceiptSchema,
+    response: unmatchedReceiptSchema,
+  },
+  dismissUnmatchedReceipt: {
+    method: 'post',
+    path: '/unmatched-receipts/:id/dismiss',
+    envelope: 'write',
+    body: dismissReceiptSchema,
+    response: unmatchedReceiptSchema,
+  },
+  reopenUnmatchedReceipt: {
+    method: 'post',
+    path: '/unmatched-receipts/:id/reopen',
+    envelope: 'write',
+    response: unmatchedReceiptSchema,
+  },
+  retryShiftPrinting: {
+    method: 'post',
+    path: '/shifts/:id/retry-printing',
+    envelope: 'write',
+    response: cashShiftSchema,
   },
   printXReport: {
     method: 'post',

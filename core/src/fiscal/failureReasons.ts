@@ -15,10 +15,19 @@ const REGISTER_FAILURE_REASONS = [
   'register_error',
 ] as const;
 
+/** A receipt that fails for one of these can have its marking codes replaced or removed. */
+const MARKING_FAILURE_REASONS = [
+  'marking_code_rejected',
+  'marking_unavailable',
+  'ffd_outdated',
+  'content_rejected',
+] as const;
+
 /** These stop only the documents of one order. */
 export const CONTENT_FAILURE_REASONS = [
+  ...MARKING_FAILURE_REASONS,
   'tax_settings_rejected',
-  'content_rejected',
+  'possible_duplicate',
   'earlier_receipt_rejected',
 ] as const;
 
@@ -27,6 +36,10 @@ export type FailureReason = (typeof FAILURE_REASONS)[number];
 
 export function isContentFailure(reason: string | null): boolean {
   return CONTENT_FAILURE_REASONS.some((contentReason) => contentReason === reason);
+}
+
+export function isMarkingFailure(reason: string | null): boolean {
+  return MARKING_FAILURE_REASONS.some((markingReason) => markingReason === reason);
 }
 
 export interface FailureText {
@@ -88,6 +101,22 @@ const FAILURE_TEXTS: Record<FailureReason, FailureText> = {
   content_rejected: {
     cause: 'Касса отклонила чек',
     remedy: 'Покажите директору ответ кассы: он есть на экране чека.',
+  },
+  marking_code_rejected: {
+    cause: 'Касса не приняла код маркировки',
+    remedy: 'Отсканируйте его заново или замените.',
+  },
+  marking_unavailable: {
+    cause: 'Касса не может проверить коды маркировки',
+    remedy: 'Проверьте интернет на кассе и её регистрацию для маркированных товаров.',
+  },
+  ffd_outdated: {
+    cause: 'На кассе устаревший формат чеков',
+    remedy: 'Для маркировки и чеков коррекции перейдите на ФФД 1.2 в сервисном центре.',
+  },
+  possible_duplicate: {
+    cause: 'На кассе уже есть чек на эту сумму',
+    remedy: 'Директору нужно проверить, не та ли это оплата.',
   },
   earlier_receipt_rejected: {
     cause: 'Не пробит предыдущий чек этого заказа',

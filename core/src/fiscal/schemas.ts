@@ -41,6 +41,7 @@ export const FISCAL_DOCUMENT_KIND_LABELS: Record<FiscalDocumentKind, string> = {
 };
 
 export const RECEIPT_RETRY_PERMISSIONS = ['till.operate', 'payments.refund'] as const;
+export const CODE_REPLACEMENT_PERMISSIONS = ['till.operate', 'orders.manage'] as const;
 export const REGISTER_STATUS_PERMISSIONS = ['till.operate', 'settings.manage'] as const;
 
 export function isDocumentUnresolved({ status }: { status: FiscalDocumentStatus }): boolean {
@@ -165,6 +166,7 @@ export const registerDiagnosticsSchema = z.object({
   is_cover_open: z.boolean(),
   fn_number: z.string(),
   fn_valid_until: z.string(),
+  ffd_version: z.string(),
   /** Documents that the fiscal data operator has not received yet. */
   ofd_unsent_count: z.number(),
 });

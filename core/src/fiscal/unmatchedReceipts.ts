@@ -21,7 +21,7 @@ export const unmatchedReceiptSchema = z
     candidates: z.array(
       z.object({
         fiscal_document_id: z.string(),
-        order_number: z.number().nullable(),
+        order_number: z.number(),
         amount: z.number(),
         created_at: z.string(),
       }),
@@ -29,6 +29,7 @@ export const unmatchedReceiptSchema = z
   })
   .meta({ id: 'UnmatchedReceipt' });
 export type UnmatchedReceipt = z.output<typeof unmatchedReceiptSchema>;
+export type ReceiptCandidate = UnmatchedReceipt['candidates'][number];
 
 export const unmatchedReceiptQuerySchema = pageQuerySchema.extend({
   status: z.enum(UNMATCHED_RECEIPT_STATUSES).default('open'),

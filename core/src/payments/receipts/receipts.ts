@@ -9,6 +9,8 @@ export interface Receipt {
   kind: ReceiptKind;
   amount: number;
   content: ReceiptContent;
+  /** The receipt that this one cancels or reissues. */
+  corrected_document_id?: string;
 }
 
 interface ReceiptPayment {

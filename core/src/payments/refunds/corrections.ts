@@ -1,4 +1,5 @@
 import { isTenderMethod, type Payment, type TenderMethod } from '../schemas';
+import { sumMethodAmounts } from '../tenders';
 
 type LedgerPayment = Pick<
   Payment,
@@ -9,12 +10,20 @@ export function isCorrected(payments: readonly LedgerPayment[], payment: LedgerP
   return payments.some(({ corrected_payment_id }) => corrected_payment_id === payment.id);
 }
 
-/** True for received money that no correction has replaced. */
+/** Returns the part of `payment` that has not been refunded. */
+export function getCorrectableAmount(
+  payments: readonly LedgerPayment[],
+  payment: LedgerPayment,
+): number {
+  return Math.min(payment.amount, sumMethodAmounts(payments, payment.method));
+}
+
+/** True for received money that no correction has replaced and no refund has returned. */
 export function isCorrectable<Entry extends LedgerPayment>(
   payments: readonly LedgerPayment[],
   payment: Entry,
 ): payment is Entry & { method: TenderMethod } {
-  return isTenderMethod(payment.method) && payment.amount > 0 && !isCorrected(payments, payment);
+  return isTenderMethod(payment.method) && getCorrectableAmount(payments, payment) > 0 && !isCorrected(payments, payment);
 }
 
 function getOriginalReceiptId(payments: readonly LedgerPayment[], payment: LedgerPayment): string {

@@ -1,7 +1,7 @@
 import { executeTask } from './deviceCommands';
 import { DeviceError } from './DeviceError';
 import type { RegisterDevice } from './RegisterDevice';
-import { parseTask } from './taskSchemas';
+import { parseTask, type Task } from './taskSchemas';
 
 export const REGISTER_MODES = [
   'fiscalised',
@@ -13,6 +13,12 @@ export const REGISTER_MODES = [
   'paper_ends',
   'queue_blocked',
   'device_disconnects',
+  'content_rejected',
+  'unknown_error',
+  'short_documents',
+  'number_only',
+  'marking_rejected',
+  'marking_unavailable',
 ] as const;
 export type RegisterMode = (typeof REGISTER_MODES)[number];
 
@@ -26,6 +32,12 @@ export const MODE_DESCRIPTIONS: Record<RegisterMode, string> = {
   paper_ends: 'registers the next receipt unprinted, then switches to no_paper',
   queue_blocked: 'registers the next receipt and reports it as blocked',
   device_disconnects: 'registers each receipt and reports error 2',
+  content_rejected: 'rejects the next receipt and its retries with error 190',
+  unknown_error: 'rejects the next receipt and its retries with error 999',
+  short_documents: 'registers each receipt, reports error 2 and reads it back without tags',
+  number_only: 'reports only the document number of each receipt',
+  marking_rejected: 'rejects the next marking code for good, then switches to fiscalised',
+  marking_unavailable: 'rejects each check of marking codes with error 414',
 };
 
 export interface TaskJson {
@@ -66,6 +78,8 @@ export class EmulatedRegister {
   private queue: QueuedRequest[] = [];
   private currentMode: RegisterMode = 'fiscalised';
   private blockedRequest: QueuedRequest | undefined;
+  /** Tag 1084 of the receipt that the current mode rejects. */
+  private rejectedReceiptId: string | undefined;
 
   constructor(readonly device: RegisterDevice) {}
 
@@ -89,6 +103,9 @@ export class EmulatedRegister {
   setMode(mode: RegisterMode): void {
     this.currentMode = mode;
     this.device.hasPaper = mode !== 'no_paper';
+    this.device.readsShortDocuments = mode === 'short_documents';
+    this.device.isMarkingRegistered = mode !== 'marking_unavailable';
+    this.rejectedReceiptId = undefined;
     if (mode !== 'queue_blocked') {
       this.blockedRequest = undefined;
     }
@@ -158,15 +175,16 @@ export class EmulatedRegister {
   private runTask(request: QueuedRequest, taskJson: TaskJson): TaskResult {
     try {
       const task = parseTask(taskJson);
-      if ('items' in task && this.mode === 'failed') {
-        throw new DeviceError(143);
-      }
+      this.applyRejection(task);
 
       const result = executeTask(this.device, task);
       this.executedTasks.push(taskJson);
 
-      const warnings = 'items' in task ? this.applyReceiptFault(request) : null;
-      return { status: 'ready', error: NO_ERROR, result: result && { ...result, warnings } };
+      return {
+        status: 'ready',
+        error: NO_ERROR,
+        result: 'items' in task ? { ...result, ...this.applyReceiptFault(request) } : result,
+      };
     } catch (error) {
       if (error instanceof DeviceError) {
         return { status: 'error', error: error.body, result: null };
@@ -175,21 +193,49 @@ export class EmulatedRegister {
     }
   }
 
-  /** Applies a fault that follows the registration of a receipt. Returns the result's warnings. */
+  /** Applies a fault that precedes the execution of a task. */
+  private applyRejection(task: Task): void {
+    if (task.type === 'validateMarks' && task.params[0] && this.mode === 'marking_rejected') {
+      this.device.markingTable.rejectedCodes.add(task.params[0].imc);
+      this.currentMode = 'fiscalised';
+    }
+    if (!('items' in task)) {
+      return;
+    }
+    if (this.mode === 'failed') {
+      throw new DeviceError(143);
+    }
+
+    if (this.mode === 'content_rejected' || this.mode === 'unknown_error') {
+      const receiptId = task.items.find((item) => item.type === 'userAttribute')?.value;
+      this.rejectedReceiptId ??= receiptId;
+      if (receiptId === this.rejectedReceiptId) {
+        throw new DeviceError(this.mode === 'content_rejected' ? 190 : 999);
+      }
+    }
+  }
+
+  /** Applies a fault that follows the registration of a receipt. Returns fields of its result. */
   private applyReceiptFault(request: QueuedRequest): object {
     switch (this.mode) {
       case 'device_disconnects':
+      case 'short_documents':
         throw new DeviceError(2);
       case 'queue_blocked':
         this.blockedRequest = request;
-        return { notPrinted: false, recovered: true };
+        return { warnings: { notPrinted: false, recovered: true } };
+      case 'number_only':
+        return {
+          fiscalParams: { fiscalDocumentNumber: this.device.storage.lastDocumentNumber },
+          warnings: { recovered: true },
+        };
       case 'paper_ends':
         this.currentMode = 'no_paper';
         this.device.hasPaper = false;
         this.device.hasUnprintedDocument = true;
-        return { notPrinted: true };
+        return { warnings: { notPrinted: true } };
       default:
-        return { notPrinted: false };
+        return { warnings: { notPrinted: false } };
     }
   }
 }

@@ -4,6 +4,7 @@ import type { RegisterShiftState } from '@domkrat/core/fiscal/schemas';
 import type { Clock } from '@domkrat/server/services';
 import { DeviceError } from './DeviceError';
 import { FiscalStorage } from './FiscalStorage';
+import { MarkingTable } from './MarkingTable';
 import { calculatePaidAmount, TAXATION_TYPES, validateReceipt, type Receipt } from './taskSchemas';
 
 export interface DeviceShift {
@@ -18,6 +19,12 @@ export interface DeviceShift {
 export class RegisterDevice {
   readonly storage: FiscalStorage;
   readonly shifts: DeviceShift[] = [];
+  readonly markingTable = new MarkingTable();
+  ffdVersion: '1.05' | '1.2' = '1.2';
+  isMarkingRegistered = true;
+  /** `getFnDocument` then answers `short: true`, without tags. */
+  readsShortDocuments = false;
+  isBlocked = false;
   /** The tax systems that the device is registered for. */
   taxationTypes = TAXATION_TYPES;
   /** Kopecks. Closing a shift does not reset it. */
@@ -59,13 +66,20 @@ export class RegisterDevice {
     return this.buildFiscalResult({ ...params, receiptsCount: shift.receipts.length });
   }
 
+  assertMarkingSupported(): void {
+    if (this.ffdVersion !== '1.2') throw new DeviceError(413);
+    if (!this.isMarkingRegistered) throw new DeviceError(414);
+  }
+
   registerReceipt(receipt: Receipt): object {
     validateReceipt(receipt, this.taxationTypes);
+    this.validateFormat(receipt);
     const shift = this.ensureOpenShift();
 
     const cashAmount = calculatePaidAmount(receipt, 'cash');
     this.changeCashCounter(receipt.type.startsWith('sellReturn') ? -cashAmount : cashAmount);
     shift.receipts.push(receipt);
+    this.markingTable.clearChecks();
 
     const params = this.storage.storeReceipt(receipt);
     return this.buildFiscalResult({ ...params, fiscalReceiptNumber: shift.receipts.length });
@@ -77,6 +91,17 @@ export class RegisterDevice {
     this.changeCashCounter(signedAmount);
     shift.cashMovements.push(signedAmount);
     return { counters: { cashSum: convertToRoubles(this.cashAmount) } };
+  }
+
+  private validateFormat(receipt: Receipt): void {
+    const isOldFormat = this.ffdVersion === '1.05';
+    if (isOldFormat && receipt.type.endsWith('Correction')) throw new DeviceError(190);
+
+    for (const position of receipt.items.filter((item) => item.type === 'position')) {
+      if (isOldFormat && position.paymentObject?.endsWith('Marking')) throw new DeviceError(413);
+      if (position.imcParams) this.assertMarkingSupported();
+      this.markingTable.validatePosition(position, receipt);
+    }
   }
 
   private findOpenShift(): DeviceShift | undefined {

@@ -1,6 +1,6 @@
 import { addMilliseconds, DAY_MS } from '@domkrat/core/common/localTime';
 import { convertToRoubles } from '@domkrat/core/common/money';
-import { partition, sum, sumBy } from 'es-toolkit';
+import { partition, pick, sum, sumBy } from 'es-toolkit';
 import { DeviceError } from './DeviceError';
 import type { RegisterDevice } from './RegisterDevice';
 import {
@@ -60,8 +60,16 @@ function getFnStatus({ storage }: RegisterDevice): object {
   return { fnStatus: { fiscalDocumentNumber: storage.lastDocumentNumber } };
 }
 
-function getDeviceStatus({ shiftState, hasPaper }: RegisterDevice): object {
-  return { deviceStatus: { shift: shiftState, paperPresent: hasPaper, coverOpened: false } };
+function getDeviceStatus({ shiftState, hasPaper, isBlocked }: RegisterDevice): object {
+  return { deviceStatus: { shift: shiftState, paperPresent: hasPaper, coverOpened: false, blocked: isBlocked } };
+}
+
+function readDocument(device: RegisterDevice, documentNumber: number): object {
+  const document = device.storage.getDocument(documentNumber);
+
+  return device.readsShortDocuments
+    ? { ...pick(document, ['fiscalDocumentType', 'qr']), short: true }
+    : { ...document, short: false };
 }
 
 /** Answers `POST /operations/<name>`. Returns undefined for an unknown name. */
@@ -77,7 +85,7 @@ export function runOperation(device: RegisterDevice, name: string): object | und
       return { ofdExchangeStatus: { notSentCount: 0 } };
     case 'queryFnInfo': {
       const validityDate = addMilliseconds(device.clock.now(), STORAGE_VALIDITY_MS);
-      return { fnInfo: { serial: device.storage.serial, validity: { validityDate } } };
+      return { fnInfo: { serial: device.storage.serial, ffdVersion: device.ffdVersion, validity: { validityDate } } };
     }
     case 'queryShiftTotals': {
       const { cashDrawer, income, outcome, receipts } = getShiftTotals(device);
@@ -97,7 +105,7 @@ export function runOperation(device: RegisterDevice, name: string): object | und
 
 /** Returns the task's `result`, or throws a `DeviceError`. */
 export function executeTask(device: RegisterDevice, task: Task): object | null {
-  const isPrinting = !task.type.startsWith('get');
+  const isPrinting = !/^(get|validateMarks|clearMarking)/.test(task.type);
   if (isPrinting && !device.hasPaper) {
     throw new DeviceError(44);
   }
@@ -125,7 +133,14 @@ export function executeTask(device: RegisterDevice, task: Task): object | null {
     case 'getDeviceStatus':
       return getDeviceStatus(device);
     case 'getFnDocument':
-      return { documentTLV: device.storage.getDocument(task.fiscalDocumentNumber) };
+      return { documentTLV: readDocument(device, task.fiscalDocumentNumber) };
+    case 'clearMarkingCodeValidationResult':
+      device.assertMarkingSupported();
+      device.markingTable.clearChecks();
+      return null;
+    case 'validateMarks':
+      device.assertMarkingSupported();
+      return task.params.map((params) => device.markingTable.checkCode(params));
     default:
       return device.registerReceipt(task);
   }

@@ -18,6 +18,23 @@ function createEnumSchema(values: string): z.ZodType<string> {
 const sumSchema = z.number().transform(convertToKopecks).pipe(z.int().min(0).max(MAX_AMOUNT));
 const operatorSchema = z.object({ name: z.string().min(1).max(64).regex(CP866_TEXT) }).optional();
 
+const markingParamsSchema = z.object({
+  imcType: z.string(),
+  imc: z.base64(),
+  itemEstimatedStatus: createEnumSchema(
+    'itemPieceSold itemDryForSale itemPieceReturn itemDryReturn itemStatusUnchanged',
+  ),
+  imcModeProcessing: z.int(),
+  itemInfoCheckResult: z.record(z.string(), z.boolean()).optional(),
+});
+
+const validationParamsSchema = markingParamsSchema
+  .extend({ itemQuantity: z.number().optional(), itemUnits: z.string().optional() })
+  .refine(
+    ({ itemEstimatedStatus, itemQuantity, itemUnits }) =>
+      !itemEstimatedStatus.startsWith('itemDry') || (itemQuantity && itemUnits),
+  );
+
 const positionSchema = z.object({
   type: z.literal('position'),
   name: z.string().min(1).max(128),
@@ -30,12 +47,19 @@ const positionSchema = z.object({
   paymentMethod: createEnumSchema(
     'fullPrepayment prepayment advance fullPayment partialPayment credit creditPayment',
   ).optional(),
-  paymentObject: createEnumSchema('commodity excise job service payment another').optional(),
+  paymentObject: createEnumSchema('commodity excise job service payment another commodityWithMarking commodityWithoutMarking exciseWithMarking exciseWithoutMarking').optional(),
+  imcParams: markingParamsSchema.optional(),
   tax: z.object({
     type: createEnumSchema(
       'none vat0 vat5 vat7 vat10 vat20 vat22 vat105 vat107 vat110 vat120 vat122',
     ),
   }),
+});
+export type Position = z.output<typeof positionSchema>;
+
+const additionalAttributeSchema = z.object({
+  type: z.literal('additionalAttribute'),
+  value: z.string().min(1).max(16),
 });
 
 const userAttributeSchema = z.object({
@@ -53,10 +77,12 @@ const receiptSchema = z.object({
       emailOrPhone: z
         .string()
         .max(64)
-        .regex(/^(\+\d+|\S+@\S+)$/),
+        .regex(/^(\+\d+|\S+@\S+)$/).optional(),
+      name: z.string().max(256).regex(CP866_TEXT).optional(),
+      vatin: z.string().regex(/^(\d{10}|\d{12})$/).optional(),
     })
     .optional(),
-  items: z.array(z.discriminatedUnion('type', [positionSchema, userAttributeSchema])),
+  items: z.array(z.discriminatedUnion('type', [positionSchema, userAttributeSchema, additionalAttributeSchema])),
   payments: z.array(z.object({ type: z.enum(PAYMENT_TYPES), sum: sumSchema })).min(1),
   total: sumSchema.optional(),
 });
@@ -78,9 +104,11 @@ const taskSchema = z.discriminatedUnion('type', [
     operator: operatorSchema,
     cashSum: sumSchema.refine((amount) => amount > 0),
   }),
+  z.object({ type: z.literal('validateMarks'), params: z.array(validationParamsSchema).min(1) }),
   z.object({ type: z.literal('getFnDocument'), fiscalDocumentNumber: z.int() }),
   z.object({
     type: z.enum([
+      'clearMarkingCodeValidationResult',
       'continuePrint',
       'getShiftStatus',
       'getShiftTotals',

@@ -1,10 +1,10 @@
-import { OPERATION_TYPES, parseReceiptQr } from '@domkrat/core/fiscal/receiptQr';
+import { convertToKopecks } from '@domkrat/core/common/money';
+import { OPERATION_TYPES } from '@domkrat/core/fiscal/receiptQr';
 import { fiscalDetailsSchema, type FiscalDetails } from '@domkrat/core/fiscal/schemas';
 import { z } from 'zod';
 import type { RegisterClient } from './registerClient';
-import { RegisterError } from './registerErrors';
 import { readRegisterState, registerSumSchema, type RegisterState } from './registerState';
-import { runRepeatableTask } from './taskPolling';
+import { mayBeReceipt, readStoredDocument, type StoredDocument } from './storedDocuments';
 import type { DocumentTask, ReceiptTask, ReceiptTaskType, ShiftTask } from './tasks';
 
 /** What the register produced for a task. */
@@ -16,12 +16,13 @@ export interface TaskExecution {
   isPrinted: boolean;
 }
 
+/** After a blocked queue, a result can hold only the document number. */
 const fiscalResultSchema = z.object({
   fiscalParams: z.object({
     fiscalDocumentNumber: z.number().transform(String),
-    fiscalDocumentSign: z.string(),
-    fiscalDocumentDateTime: z.string(),
-    fnNumber: z.string(),
+    fiscalDocumentSign: z.string().optional(),
+    fiscalDocumentDateTime: z.string().optional(),
+    fnNumber: z.string().optional(),
     registrationNumber: z.string().optional(),
     shiftNumber: z.number().optional(),
     fiscalReceiptNumber: z.number().optional(),
@@ -30,11 +31,6 @@ const fiscalResultSchema = z.object({
   warnings: z.object({ notPrinted: z.boolean().optional() }).nullish(),
 });
 type FiscalParams = z.output<typeof fiscalResultSchema>['fiscalParams'];
-
-const storedDocumentSchema = z.object({
-  documentTLV: z.looseObject({ fiscalDocumentType: z.string(), qr: z.string().default('') }),
-});
-type StoredDocument = z.output<typeof storedDocumentSchema>['documentTLV'];
 
 const NON_FISCAL_EXECUTION: TaskExecution = {
   documentNumber: null,
@@ -48,7 +44,7 @@ export function getOperationType(taskType: ReceiptTaskType): number {
 
 function buildFiscalDetails(task: ReceiptTask, params: FiscalParams): FiscalDetails | null {
   const result = fiscalDetailsSchema.safeParse({
-    issued_at: params.fiscalDocumentDateTime.slice(0, 'YYYY-MM-DDTHH:mm'.length),
+    issued_at: params.fiscalDocumentDateTime?.slice(0, 'YYYY-MM-DDTHH:mm'.length),
     amount: params.total,
     fn_number: params.fnNumber,
     document_number: params.fiscalDocumentNumber,
@@ -75,32 +71,30 @@ export function parseTaskExecution(task: DocumentTask, result: unknown): TaskExe
   };
 }
 
-async function readStoredDocument(
-  register: RegisterClient,
-  fiscalDocumentNumber: number,
-): Promise<StoredDocument> {
-  const result = await runRepeatableTask(register, { type: 'getFnDocument', fiscalDocumentNumber });
-
-  const { data } = storedDocumentSchema.safeParse(result);
-  if (!data) {
-    throw new RegisterError(
-      'register_error',
-      `Cannot parse stored document ${fiscalDocumentNumber}`,
-    );
-  }
-  return data.documentTLV;
-}
-
 function isDocumentOfTask(document: StoredDocument, task: ReceiptTask | ShiftTask): boolean {
   if (!('items' in task)) {
-    return document.fiscalDocumentType === task.type;
+    return document.type === task.type;
   }
-
-  // The protocol does not document how tag 1084 is nested, so its value is searched as text.
-  const documentText = JSON.stringify(document);
   return task.items.some(
-    (item) => item.type === 'userAttribute' && documentText.includes(item.value),
+    (item) => item.type === 'userAttribute' && item.value === document.documentId,
   );
+}
+
+/** True for an incompletely read document in which nothing contradicts `task`. */
+function mayBeDocumentOfTask(document: StoredDocument, task: ReceiptTask): boolean {
+  const { isComplete, documentId, fiscalDetails } = document;
+  if (isComplete || documentId || !mayBeReceipt(document)) {
+    return false;
+  }
+  return (
+    !fiscalDetails ||
+    (fiscalDetails.amount === convertToKopecks(task.total) &&
+      fiscalDetails.operation_type === getOperationType(task.type))
+  );
+}
+
+function buildStoredExecution({ number, fiscalDetails }: StoredDocument): TaskExecution {
+  return { documentNumber: String(number), fiscalDetails, isPrinted: true };
 }
 
 /**
@@ -117,13 +111,17 @@ export async function findTaskExecution(
     return cashOperationCount > countersBefore.cashOperationCount ? NON_FISCAL_EXECUTION : null;
   }
 
+  let likelyDocument: StoredDocument | undefined;
   for (let number = countersBefore.lastDocumentNumber + 1; number <= lastDocumentNumber; number++) {
     const document = await readStoredDocument(register, number);
     if (isDocumentOfTask(document, task)) {
-      const fiscalDetails = parseReceiptQr(document.qr);
-      return { documentNumber: String(number), fiscalDetails, isPrinted: true };
+      return buildStoredExecution(document);
+    }
+    if ('items' in task && mayBeDocumentOfTask(document, task)) {
+      likelyDocument ??= document;
     }
   }
 
-  return null;
+  // No other task is sent while this one is unresolved, so a receipt like it is taken as its own.
+  return likelyDocument ? buildStoredExecution(likelyDocument) : null;
 }

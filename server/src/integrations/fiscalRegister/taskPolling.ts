@@ -37,12 +37,14 @@ export async function waitForTaskResult(
 export async function runRepeatableTask(
   register: RegisterClient,
   task: RepeatableTask,
+  extraTimeoutMs = 0,
 ): Promise<unknown> {
   const requestId = randomUUID();
   // A failed POST may have been delivered, so only the poll decides the outcome.
   await register.submitTask(requestId, task).catch(noop);
 
-  const taskResult = await waitForTaskResult(register, requestId, REPEATABLE_TASK_TIMEOUT_MS);
+  const timeoutMs = REPEATABLE_TASK_TIMEOUT_MS + extraTimeoutMs;
+  const taskResult = await waitForTaskResult(register, requestId, timeoutMs);
   if (!taskResult || isTaskRunning(taskResult)) {
     await register.cancelTask(requestId);
     throw new RegisterError('register_busy', `Task ${task.type} did not finish`);

@@ -6,6 +6,22 @@ export interface Operator {
   name: string;
 }
 
+export interface MarkingParams {
+  imcType: 'auto';
+  /** The whole code in base64, with its group separators. */
+  imc: string;
+  /** FFD tag 2003. */
+  itemEstimatedStatus: 'itemPieceSold' | 'itemPieceReturn' | 'itemDryForSale' | 'itemDryReturn';
+  imcModeProcessing: 0;
+  /** FFD tag 2106, as `validateMarks` returned it. */
+  itemInfoCheckResult?: Record<string, boolean>;
+}
+
+export interface ValidationParams extends MarkingParams {
+  itemQuantity?: number;
+  itemUnits?: string;
+}
+
 export interface PositionItem {
   type: 'position';
   name: string;
@@ -16,6 +32,7 @@ export interface PositionItem {
   paymentMethod: string;
   paymentObject: string;
   tax: { type: string };
+  imcParams?: MarkingParams;
 }
 
 /** FFD tag 1084. The fiscal storage keeps it, so it identifies a receipt whose result was lost. */
@@ -26,12 +43,18 @@ export interface UserAttributeItem {
   print: boolean;
 }
 
+/** FFD tag 1192: the fiscal sign of the receipt that is corrected. */
+export interface AdditionalAttributeItem {
+  type: 'additionalAttribute';
+  value: string;
+}
+
 export interface ReceiptTask {
   type: ReceiptTaskType;
   taxationType: string;
   operator: Operator;
-  clientInfo?: { emailOrPhone: string };
-  items: (PositionItem | UserAttributeItem)[];
+  clientInfo?: { emailOrPhone?: string; name?: string; vatin?: string };
+  items: (PositionItem | UserAttributeItem | AdditionalAttributeItem)[];
   payments: { type: string; sum: number }[];
   total: number;
   correctionType?: 'self';
@@ -57,4 +80,5 @@ export type DocumentTask = ReceiptTask | ShiftTask | CashTask;
 export type RepeatableTask =
   | { type: 'reportX'; operator: Operator }
   | { type: 'getFnDocument'; fiscalDocumentNumber: number }
-  | { type: 'continuePrint' | 'getShiftStatus' };
+  | { type: 'validateMarks'; timeout: number; params: ValidationParams[] }
+  | { type: 'continuePrint' | 'getShiftStatus' | 'clearMarkingCodeValidationResult' };

@@ -5,6 +5,7 @@ import type { TenantWriteContext, WriteContext } from '../../context';
 import { fiscalDocuments, type FiscalDocumentRow } from '../../database/schema/fiscal';
 import type { ReceiptTaskType } from '../../integrations/fiscalRegister/tasks';
 import { enqueueFiscalQueueJob } from './queueJob';
+import { loadReceiptAttributes } from './receiptAttributes';
 
 export interface NewFiscalDocument {
   kind: FiscalDocumentKind;
@@ -14,6 +15,7 @@ export interface NewFiscalDocument {
   amount: number;
   /** Required for a receipt. */
   content?: ReceiptContent;
+  corrected_document_id?: string;
 }
 
 /** Stores a pending document and returns its id. The worker sends it after the commit. */
@@ -22,9 +24,13 @@ export async function createFiscalDocument(
   document: NewFiscalDocument,
 ): Promise<string> {
   const id = randomUUID();
+  const { order_id, content } = document;
+  const receiptAttributes =
+    order_id && content ? await loadReceiptAttributes(context, { ...document, order_id, content }) : {};
 
   await context.database.insert(fiscalDocuments).values({
     ...document,
+    ...receiptAttributes,
     org_id: context.organisation.id,
     id,
     status: 'pending',
@@ -48,6 +54,7 @@ export async function createReversalDocument(
     ...pick(document, ['org_id', 'order_id', 'shift_id', 'amount', 'content', 'created_by']),
     id,
     kind: 'reversal',
+    tax_settings: document.tax_settings,
     status: 'pending',
     reversed_task_type: duplicateTaskType,
     next_attempt_at: context.now,

@@ -28,6 +28,7 @@ const RETRY_DELAYS_SECONDS = [5, 15, 30, 60];
 const DEQUEUED_FIELDS = {
   failure_reason: null,
   failure_detail: null,
+  rejected_marking_codes: [],
   next_attempt_at: null,
 };
 
@@ -130,13 +131,14 @@ export async function markFiscalised(
 export interface Failure {
   reason: FailureReason;
   detail: string | null;
+  rejectedCodes?: string[];
 }
 
 /** Schedules the next attempt of the queued documents that satisfy `condition`. */
 export async function failDocuments(
   context: TenantWriteContext,
   condition: SQL | undefined,
-  { reason, detail }: Failure,
+  { reason, detail, rejectedCodes = [] }: Failure,
 ): Promise<void> {
   const failureCount = sql`${fiscalDocuments.failure_count} + 1`;
   const delayIndex = sql`least(${failureCount}, ${RETRY_DELAYS_SECONDS.length})`;
@@ -148,6 +150,8 @@ export async function failDocuments(
       status: 'failed',
       failure_reason: reason,
       failure_detail: detail,
+      rejected_marking_codes: rejectedCodes,
+      is_tax_rejected: reason === 'tax_settings_rejected' ? true : undefined,
       failure_count: failureCount,
       next_attempt_at: sql`${context.now}::timestamptz + ${delaySeconds} * interval '1 second'`,
     })

@@ -1,15 +1,20 @@
-import { RECEIPT_KINDS, type FiscalDocumentSummary } from '@domkrat/core/fiscal/schemas';
+import type { Role } from '@domkrat/core/employees/permissions';
+import { isDocumentUnresolved, RECEIPT_KINDS, type FiscalDocumentSummary, type ReceiptContent } from '@domkrat/core/fiscal/schemas';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { pick } from 'es-toolkit';
 import type { TenantContext } from '../../context';
 import { matchAny, matchReference, matchRow, matchTenant } from '../../database/conditions';
+import { getRowById } from '../../database/rowsById';
 import { employees } from '../../database/schema/employees';
 import { fiscalDocuments, type FiscalDocumentRow } from '../../database/schema/fiscal';
 import { workOrders } from '../../database/schema/orders';
-import { NotFoundError } from '../../errors';
+import { ConflictError, NotFoundError } from '../../errors';
 
 /** Written with literals, so that PostgreSQL can use the partial index with the same condition. */
 export const IS_UNRESOLVED = sql`${fiscalDocuments.status} in ('pending', 'failed')`;
+
+const correctedDocuments = alias(fiscalDocuments, 'corrected_documents');
 
 const summaryColumns = pick(getTableColumns(fiscalDocuments), [
   'id',
@@ -26,6 +31,8 @@ const summaryColumns = pick(getTableColumns(fiscalDocuments), [
 
 export interface FiscalDocumentDetail extends FiscalDocumentRow {
   operator_name: string;
+  operator_role: Role;
+  corrected_document: Pick<FiscalDocumentRow, 'created_at' | 'fiscal_details'> | null;
   order_number: number | null;
 }
 
@@ -37,17 +44,62 @@ export async function getFiscalDocument(
     .select({
       ...getTableColumns(fiscalDocuments),
       operator_name: employees.name,
+      operator_role: employees.role,
+      corrected_document: {
+        created_at: correctedDocuments.created_at,
+        fiscal_details: correctedDocuments.fiscal_details,
+      },
       order_number: workOrders.number,
     })
     .from(fiscalDocuments)
     .innerJoin(employees, matchReference(fiscalDocuments, fiscalDocuments.created_by, employees))
     .leftJoin(workOrders, matchReference(fiscalDocuments, fiscalDocuments.order_id, workOrders))
+    .leftJoin(correctedDocuments, matchReference(fiscalDocuments, fiscalDocuments.corrected_document_id, correctedDocuments))
     .where(matchRow(context, fiscalDocuments, documentId));
 
   if (!document) {
     throw new NotFoundError('Fiscal document', documentId);
   }
   return document;
+}
+
+/** Throws for a document that is not a pending or failed receipt. */
+export async function getUnresolvedReceipt(
+  context: TenantContext,
+  documentId: string,
+): Promise<FiscalDocumentRow & { content: ReceiptContent }> {
+  const { content, ...document } = await getRowById(context, fiscalDocuments, documentId);
+
+  if (!content) {
+    throw new NotFoundError('Receipt', documentId);
+  }
+  if (!isDocumentUnresolved(document)) {
+    throw new ConflictError(
+      'receipt_already_resolved',
+      `Receipt ${document.id} has status ${document.status}`,
+    );
+  }
+  return { ...document, content };
+}
+
+/** A receipt that is known only by its number counts as one of any fiscal storage. */
+export async function isReceiptRecorded(
+  context: TenantContext,
+  fnNumber: string,
+  documentNumber: string,
+): Promise<boolean> {
+  const receipts = await context.database
+    .select({ details: fiscalDocuments.fiscal_details })
+    .from(fiscalDocuments)
+    .where(
+      and(
+        matchTenant(context, fiscalDocuments),
+        eq(fiscalDocuments.receipt_ref, documentNumber),
+        matchAny(fiscalDocuments.kind, RECEIPT_KINDS),
+      ),
+    );
+
+  return receipts.some(({ details }) => !details || details.fn_number === fnNumber);
 }
 
 /** Returns the shift's pending and failed receipts, oldest first. */

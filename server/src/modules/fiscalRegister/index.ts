@@ -3,6 +3,7 @@ import { defineJobHandler } from '../../jobs/job';
 import type { ServerModule } from '../../serverModule';
 import { fiscalQueueJob } from '../fiscal/queueJob';
 import { deleteOldAttempts } from './deleteOldAttempts';
+import { recoveryRoutes } from './recovery/routes';
 import { fiscalRegisterRoutes } from './routes';
 import { setFiscalRegisterCommand } from './setFiscalRegister';
 import { enqueueDueQueues } from './worker/enqueueDueQueues';
@@ -10,7 +11,7 @@ import { processFiscalQueue } from './worker/processFiscalQueue';
 
 /** Sends the documents that `fiscal` queues to the register, and records the outcomes. */
 export const fiscalRegisterModule: ServerModule = {
-  routes: fiscalRegisterRoutes,
+  routes: [...fiscalRegisterRoutes, ...recoveryRoutes],
   jobHandlers: [
     defineJobHandler(fiscalQueueJob, ({ services, organisation }) =>
       processFiscalQueue(services, organisation.id),

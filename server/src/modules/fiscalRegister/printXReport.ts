@@ -14,7 +14,7 @@ export async function printXReport(context: EmployeeContext, shiftId: string): P
     const register = requireRegister(await findRegister(context));
     await runRepeatableTask(register, {
       type: 'reportX',
-      operator: buildOperator(context.employee.name),
+      operator: buildOperator(context.employee.role, context.employee.name),
     });
   } catch (error) {
     if (error instanceof RegisterError) {

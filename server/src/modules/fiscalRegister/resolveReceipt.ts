@@ -1,18 +1,20 @@
-import { isSameReceipt, type ReceiptQrFields } from '@domkrat/core/fiscal/receiptQr';
-import { isDocumentUnresolved } from '@domkrat/core/fiscal/schemas';
-import { and, eq } from 'drizzle-orm';
+import type { ReceiptQrFields } from '@domkrat/core/fiscal/receiptQr';
+import { eq } from 'drizzle-orm';
 import type { WriteContext } from '../../context';
-import { matchTenant } from '../../database/conditions';
-import { fiscalDocuments } from '../../database/schema/fiscal';
-import { ConflictError, ForbiddenError, NotFoundError, ValidationError } from '../../errors';
-import { getOperationType } from '../../integrations/fiscalRegister/taskExecution';
-import { markFiscalised } from '../fiscal/documentQueue';
-import { getFiscalDocument, type FiscalDocumentDetail } from '../fiscal/queries';
+import {
+  fiscalDocuments,
+  type FiscalDocumentRow,
+  type UnmatchedReceiptRow,
+} from '../../database/schema/fiscal';
+import { ConflictError, ForbiddenError, ValidationError } from '../../errors';
+import { markFiscalised, requeueFailedDocuments } from '../fiscal/documentQueue';
+import { getUnresolvedReceipt, isReceiptRecorded } from '../fiscal/queries';
 import { enqueueFiscalQueueJob } from '../fiscal/queueJob';
+import { saveUnmatchedStatus } from './recovery/unmatchedReceiptWrites';
 import { scheduleFollowUp } from './worker/attempts';
-import { getReceiptTaskType } from './worker/buildReceiptTask';
+import { getDocumentOperationType } from './worker/receiptTaskType';
 
-function assertQrMatches(document: FiscalDocumentDetail, qr: ReceiptQrFields, now: string): void {
+function assertQrMatches(document: FiscalDocumentRow, qr: ReceiptQrFields): void {
   if (qr.amount !== document.amount) {
     throw new ValidationError(
       'receipt_amount_mismatch',
@@ -21,7 +23,7 @@ function assertQrMatches(document: FiscalDocumentDetail, qr: ReceiptQrFields, no
     );
   }
 
-  const expectedOperationType = getOperationType(getReceiptTaskType(document, now));
+  const expectedOperationType = getDocumentOperationType(document);
   if (qr.operation_type !== expectedOperationType) {
     throw new ValidationError(
       'receipt_operation_mismatch',
@@ -31,26 +33,37 @@ function assertQrMatches(document: FiscalDocumentDetail, qr: ReceiptQrFields, no
   }
 }
 
-async function assertNotRecorded(context: WriteContext, qr: ReceiptQrFields): Promise<void> {
-  const documents = await context.database
-    .select({ details: fiscalDocuments.fiscal_details })
-    .from(fiscalDocuments)
-    .where(
-      and(
-        matchTenant(context, fiscalDocuments),
-        eq(fiscalDocuments.receipt_ref, qr.document_number),
-      ),
-    );
-
-  if (documents.some(({ details }) => details && isSameReceipt(details, qr))) {
+/** Makes an already issued receipt that of `document`, which stops its sending. */
+export async function recordIssuedReceipt(
+  context: WriteContext,
+  document: FiscalDocumentRow,
+  receipt: Pick<UnmatchedReceiptRow, 'fn_number' | 'document_number' | 'fiscal_details'>,
+): Promise<void> {
+  const { fn_number, document_number, fiscal_details } = receipt;
+  if (fiscal_details) {
+    assertQrMatches(document, fiscal_details);
+  }
+  if (await isReceiptRecorded(context, fn_number, document_number)) {
     throw new ConflictError(
       'receipt_already_recorded',
-      `Document ${qr.document_number} of fiscal storage ${qr.fn_number} is already recorded`,
+      `Document ${document_number} of fiscal storage ${fn_number} is already recorded`,
     );
   }
+
+  await markFiscalised(context, document, {
+    receipt_ref: document_number,
+    fiscal_details,
+    resolved_by: context.employee.id,
+  });
+  await saveUnmatchedStatus(context, receipt, 'attached');
+  await requeueFailedDocuments(context, eq(fiscalDocuments.failure_reason, 'possible_duplicate'));
+
+  // The register may still issue its own receipt, so an attempt in flight stays polled.
+  await scheduleFollowUp(context);
+  await enqueueFiscalQueueJob(context.database, context.organisation.id);
 }
 
-/** Records a receipt issued elsewhere as the document's receipt, which stops its sending. */
+/** Records a receipt issued elsewhere, by its QR data. */
 export async function resolveReceipt(
   context: WriteContext,
   documentId: string,
@@ -61,28 +74,8 @@ export async function resolveReceipt(
     throw new ForbiddenError('permission_denied', `Employee ${employee.id} is not a director`);
   }
 
-  const document = await getFiscalDocument(context, documentId);
-  if (!document.content) {
-    throw new NotFoundError('Receipt', documentId);
-  }
-  if (!isDocumentUnresolved(document)) {
-    throw new ConflictError(
-      'receipt_already_resolved',
-      `Receipt ${document.id} has status ${document.status}`,
-    );
-  }
-  assertQrMatches(document, qr, context.now);
-  await assertNotRecorded(context, qr);
-
-  await markFiscalised(context, document, {
-    receipt_ref: qr.document_number,
-    fiscal_details: qr,
-    resolved_by: employee.id,
-  });
-
-  // The register may still issue its own receipt, so an attempt in flight stays polled.
-  await scheduleFollowUp(context);
-  await enqueueFiscalQueueJob(context.database, context.organisation.id);
+  const document = await getUnresolvedReceipt(context, documentId);
+  await recordIssuedReceipt(context, document, { ...qr, fiscal_details: qr });
 
   context.auditEvents.push({
     action: 'receipt.resolved',

@@ -1,8 +1,10 @@
 import type { OrganisationSettings } from '@domkrat/core/organisations/settingsSchemas';
+import { isVatRateAllowed } from '@domkrat/core/organisations/taxes';
 import { eq } from 'drizzle-orm';
 import { pickBy } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
 import { organisations } from '../../database/schema/organisations';
+import { ValidationError } from '../../errors';
 
 export async function updateOrganisation(
   context: TenantWriteContext,
@@ -12,6 +14,14 @@ export async function updateOrganisation(
   const changes = pickBy(settings, (value, field) => value !== organisation[field]);
   if (Object.keys(changes).length === 0) {
     return organisation.id;
+  }
+
+  const { tax_system, vat_rate } = { ...organisation, ...changes };
+  if ((changes.tax_system || changes.vat_rate) && !isVatRateAllowed({ tax_system, vat_rate })) {
+    throw new ValidationError(
+      'patent_with_vat',
+      `tax_system ${tax_system} does not allow vat_rate ${vat_rate}`,
+    );
   }
 
   await context.database

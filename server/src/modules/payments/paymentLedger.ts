@@ -113,7 +113,7 @@ export async function recordRefund(context: WriteContext, refund: NewRefund): Pr
   });
 }
 
-/** Returns the whole `receipt` and issues it again, with `payment` made by `method`. */
+/** Cancels the whole `receipt` and issues it again, with `payment` made by `method`. */
 export async function recordCorrection(
   context: WriteContext,
   payment: PaymentRow & Tender,

@@ -50,3 +50,14 @@ export async function appendZReference(
     .set({ z_ref: sql`concat_ws(', ', ${cashShifts.z_ref}, ${documentNumber}::text)` })
     .where(and(matchTenant(context, cashShifts), eq(cashShifts.number, shiftNumber)));
 }
+
+export async function savePrintFailure(
+  context: TenantWriteContext,
+  id: string,
+  print_failure_reason: string | null,
+): Promise<void> {
+  await context.database
+    .update(cashShifts)
+    .set({ print_failure_reason })
+    .where(matchRow(context, cashShifts, id));
+}

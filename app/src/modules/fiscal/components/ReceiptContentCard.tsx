@@ -1,5 +1,6 @@
 import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
 import type { ReceiptContent } from '@domkrat/core/fiscal/schemas';
+import { getMarkingSerial } from '@domkrat/core/marking/markingCode';
 import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Card, Column, Divider, Text, ValueRow } from '../../../ui';
@@ -16,11 +17,12 @@ export function ReceiptContentCard({ content }: { content: ReceiptContent }): Re
 
   return (
     <Card gap={10}>
-      {positions.map(({ name, quantity, unit, price, amount }, index) => (
+      {positions.map(({ name, quantity, unit, price, amount, marking_code }, index) => (
         <Column key={index}>
           <ValueRow label={name} value={formatMoney(amount)} />
           <Text variant="detail" color="secondary">
             {`${formatQuantity(quantity, unit)} × ${formatMoney(price)}`}
+            {!!marking_code && ` · код ${getMarkingSerial(marking_code)}`}
           </Text>
         </Column>
       ))}

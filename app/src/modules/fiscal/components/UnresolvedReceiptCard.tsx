@@ -19,9 +19,12 @@ import {
   getReceiptStatusLabel,
   getReceiptStatusTone,
 } from '../model/receiptLabels';
+import { ReceiptRemedyButton } from './ReceiptRemedyButton';
 
 interface Props {
   receipt: FiscalDocumentSummary;
+  /** False on the screen that the button would open. */
+  hasRemedyButton?: boolean;
   /** Further actions, below the retry button. */
   children?: ReactNode;
 }
@@ -40,7 +43,7 @@ function ReceiptCaption({ receipt }: Props): ReactNode {
   );
 }
 
-export function UnresolvedReceiptCard({ receipt, children }: Props): ReactNode {
+export function UnresolvedReceiptCard({ receipt, hasRemedyButton = true, children }: Props): ReactNode {
   const { retryReceipt, isRetrying } = useReceiptRetry(receipt);
   const canRetry = useHasPermission(RECEIPT_RETRY_PERMISSIONS);
   const isFailed = receipt.status === 'failed';
@@ -54,6 +57,7 @@ export function UnresolvedReceiptCard({ receipt, children }: Props): ReactNode {
       message={describeUnresolvedReceipt(receipt)}
     >
       <ReceiptCaption receipt={receipt} />
+      {hasRemedyButton && <ReceiptRemedyButton receipt={receipt} />}
       {canRetry && (isFailed || isRetrying) && (
         <Button
           label="Повторить сейчас"

@@ -15,6 +15,14 @@ interface ReceiptRetry {
 
 type RetryOutcome = Pick<FiscalDocumentSummary, 'status' | 'failure_reason'>;
 
+export function showRetryOutcome({ status, failure_reason }: RetryOutcome): void {
+  if (status === 'fiscalised') {
+    showToast('success', 'Чек пробит');
+  } else if (status === 'failed') {
+    showToast('error', 'Снова не получилось', getFailureText(failure_reason).cause);
+  }
+}
+
 /** Retries `receipt` through its payment, or by its own id when the cache holds no such payment. */
 export function useReceiptRetry(receipt: FiscalDocumentSummary): ReceiptRetry {
   const paymentRetry = useOnlineWrite(buildRetryPaymentReceiptRequest);
@@ -41,10 +49,8 @@ export function useReceiptRetry(receipt: FiscalDocumentSummary): ReceiptRetry {
   async function retryReceipt(): Promise<void> {
     const outcome = await sendRetry();
 
-    if (outcome?.status === 'fiscalised') {
-      showToast('success', 'Чек пробит');
-    } else if (outcome?.status === 'failed') {
-      showToast('error', 'Снова не получилось', getFailureText(outcome.failure_reason).cause);
+    if (outcome) {
+      showRetryOutcome(outcome);
     }
   }
 

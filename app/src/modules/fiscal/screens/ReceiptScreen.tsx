@@ -1,6 +1,7 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { formatPhone } from '@domkrat/core/common/phone';
 import { isDocumentUnresolved, type FiscalDocument } from '@domkrat/core/fiscal/schemas';
+import { formatVatRate } from '@domkrat/core/organisations/taxes';
 import { useNavigation } from '@react-navigation/native';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { ClipboardTextIcon } from 'phosphor-react-native/src/icons/ClipboardText';
@@ -30,9 +31,18 @@ import {
   getReceiptStatusTone,
 } from '../model/receiptLabels';
 
+function getDocumentTitle({ kind, is_correction }: FiscalDocument): string {
+  return is_correction ? 'Чек коррекции' : getDocumentKindLabel(kind);
+}
+
 function describeSpecialCase(document: FiscalDocument): string | undefined {
-  if (document.resolved_by) return 'Пробит вручную и записан по данным с бумажного чека.';
+  if (document.resolved_by) return 'Пробит раньше и привязан к оплате вручную.';
   if (document.kind === 'reversal') return 'Отменяет лишний чек. Деньги не двигались.';
+  if (document.corrected_document_id) {
+    return document.kind === 'return'
+      ? 'Отменяет чек с неверным способом оплаты. Деньги не двигались.'
+      : 'Заменяет чек с неверным способом оплаты.';
+  }
   if (document.is_correction) return 'Это чек коррекции: с момента расчёта прошло больше суток.';
   return undefined;
 }
@@ -40,6 +50,7 @@ function describeSpecialCase(document: FiscalDocument): string | undefined {
 function ReceiptSections({ document }: { document: FiscalDocument }): ReactNode {
   const director = useRow('employees', document.resolved_by);
   const contact = document.content?.contact;
+  const buyer = document.content?.buyer;
 
   return (
     <ScrollContent>
@@ -75,6 +86,11 @@ function ReceiptSections({ document }: { document: FiscalDocument }): ReactNode 
       )}
       <Card gap={6}>
         <ValueRow label="Кассир" value={document.operator_name} />
+        {buyer && <ValueRow label="Покупатель" value={buyer.name} />}
+        {buyer && <ValueRow label="ИНН покупателя" value={buyer.tax_id} />}
+        {document.tax_settings && document.kind !== 'credit_payment' && (
+          <ValueRow label="Налог" value={formatVatRate(document.tax_settings.vat_rate)} />
+        )}
         {director && <ValueRow label="Записал" value={director.name} />}
         {!!contact && (
           <ValueRow
@@ -96,7 +112,7 @@ export function ReceiptScreen(): ReactNode {
 
   return (
     <StackScreen
-      title={document ? getDocumentKindLabel(document.kind) : 'Чек'}
+      title={document ? getDocumentTitle(document) : 'Чек'}
       subtitle={
         document?.order_number
           ? `Заказ № ${document.order_number} · ${formatDateTime(document.created_at)}`

@@ -2,9 +2,12 @@ import { formatFullDate } from '@domkrat/core/common/dateFormat';
 import { countDaysBetween } from '@domkrat/core/common/localTime';
 import { formatCount } from '@domkrat/core/common/numberFormat';
 import { getFailureText } from '@domkrat/core/fiscal/failureReasons';
+import { supportsMarking } from '@domkrat/core/fiscal/ffdVersions';
 import type { RegisterDiagnostics, RegisterShiftState } from '@domkrat/core/fiscal/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { InfoIcon } from 'phosphor-react-native/src/icons/Info';
+import { LinkBreakIcon } from 'phosphor-react-native/src/icons/LinkBreak';
 import { ReceiptIcon } from 'phosphor-react-native/src/icons/Receipt';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactNode } from 'react';
@@ -24,6 +27,7 @@ import {
   ValueRow,
 } from '../../../ui';
 import { useRegisterStatus } from '../hooks/useRegisterStatus';
+import { useUnmatchedReceipts } from '../hooks/useUnmatchedReceipts';
 import { useUnresolvedReceipts } from '../hooks/useUnresolvedReceipts';
 import { RECEIPT_FORMS } from '../model/receiptLabels';
 
@@ -52,7 +56,7 @@ function StatusNotice({ reason }: { reason: string | null }): ReactNode {
 }
 
 function DiagnosticsSections({ diagnostics }: { diagnostics: RegisterDiagnostics }): ReactNode {
-  const { shift_state, has_paper, fn_number, fn_valid_until, ofd_unsent_count } = diagnostics;
+  const { shift_state, has_paper, fn_number, fn_valid_until, ffd_version, ofd_unsent_count } = diagnostics;
   const isStorageExpiring =
     countDaysBetween(useToday(), fn_valid_until) <= STORAGE_WARNING_DAY_COUNT;
 
@@ -64,6 +68,11 @@ function DiagnosticsSections({ diagnostics }: { diagnostics: RegisterDiagnostics
             label="Бумага"
             value={has_paper ? 'Есть' : 'Закончилась'}
             valueColor={has_paper ? 'text' : 'error'}
+          />
+          <ValueRow
+            label="Формат чеков"
+            value={ffd_version === 'unknown' ? 'Нет данных' : `ФФД ${ffd_version}`}
+            valueColor={supportsMarking(ffd_version) ? 'text' : 'error'}
           />
           <ValueRow
             label="Смена на кассе"
@@ -105,6 +114,8 @@ export function RegisterStatusScreen(): ReactNode {
   const formatDateTime = useDateTimeFormatter();
   const { query, checkRegister, isChecking } = useRegisterStatus();
   const receiptCount = useUnresolvedReceipts().length;
+  const unmatchedReceipts = useUnmatchedReceipts('open').rows;
+  const hasUnmatchedReceipts = !!unmatchedReceipts?.length;
 
   return (
     <StackScreen
@@ -131,8 +142,23 @@ export function RegisterStatusScreen(): ReactNode {
                 subtitle={receiptCount > 0 ? formatCount(receiptCount, RECEIPT_FORMS) : 'Таких нет'}
                 onPress={() => navigation.navigate('UnresolvedReceipts', undefined, { pop: true })}
               />
+{unmatchedReceipts && (              <ListRow
+                icon={LinkBreakIcon}
+                iconTone={hasUnmatchedReceipts ? 'warning' : 'success'}
+                title="Чеки без оплаты"
+                subtitle={hasUnmatchedReceipts ? 'Ждут решения' : 'Таких нет'}
+                onPress={() => navigation.navigate('UnmatchedReceipts')}
+              />)}
             </ListCard>
             {diagnostics && <DiagnosticsSections diagnostics={diagnostics} />}
+            <Section title="Маркировка">
+              <Notice
+                tone="neutral"
+                icon={InfoIcon}
+                title="Разрешительный режим не проверяется"
+                message="Коды «Честного знака» проверяет касса, и они попадают в чек. Отдельное разрешение на продажу «Домкрат» не запрашивает, а для шин оно обязательно."
+              />
+            </Section>
           </ScrollContent>
         )}
       </QueryContent>

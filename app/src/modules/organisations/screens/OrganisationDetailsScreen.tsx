@@ -2,7 +2,7 @@ import { phoneSchema } from '@domkrat/core/common/fieldSchemas';
 import { formatPhone } from '@domkrat/core/common/phone';
 import { TAX_SYSTEMS, VAT_RATES } from '@domkrat/core/organisations/schemas';
 import { organisationSettingsSchema } from '@domkrat/core/organisations/settingsSchemas';
-import { formatVatRate } from '@domkrat/core/organisations/taxes';
+import { formatVatRate, isVatRateAllowed, PATENT_VAT_MESSAGE } from '@domkrat/core/organisations/taxes';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -22,7 +22,8 @@ const formSchema = organisationSettingsSchema
     tax_system: true,
     vat_rate: true,
   })
-  .extend({ phone: allowBlank(phoneSchema) });
+  .extend({ phone: allowBlank(phoneSchema) })
+  .refine(isVatRateAllowed, { path: ['vat_rate'], error: PATENT_VAT_MESSAGE });
 
 const TAX_SYSTEM_OPTIONS = TAX_SYSTEMS.map((value) => ({ value, label: TAX_SYSTEM_LABELS[value] }));
 const VAT_OPTIONS = VAT_RATES.map((value) => ({ value, label: formatVatRate(value) }));

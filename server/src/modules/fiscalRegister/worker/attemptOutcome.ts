@@ -5,9 +5,12 @@ import type { FiscalAttemptRow } from '../../../database/schema/fiscal';
 import type { RegisterClient } from '../../../integrations/fiscalRegister/registerClient';
 import {
   CONNECTION_ERROR_CODES,
+  convertDriverError,
   RegisterError,
+  UnknownDriverError,
   type DriverError,
 } from '../../../integrations/fiscalRegister/registerErrors';
+import { classifyError } from '../../../integrations/fiscalRegister/registerState';
 import {
   findTaskExecution,
   parseTaskExecution,
@@ -24,22 +27,63 @@ const TOMBSTONE_TASK = { type: 'getShiftStatus' } as const;
 export type AttemptOutcome =
   | { type: 'running' }
   | { type: 'executed'; execution: TaskExecution }
-  | { type: 'rejected'; error: DriverError }
+  | { type: 'rejected'; errorCode: number; error: RegisterError }
   | { type: 'cancelled' };
 
 function isTombstoneResult(result: unknown): boolean {
   return isPlainObject(result) && 'shiftStatus' in result;
 }
 
+function findAttemptExecution(
+  register: RegisterClient,
+  attempt: FiscalAttemptRow,
+): Promise<TaskExecution | null> {
+  return findTaskExecution(register, attempt.task, {
+    lastDocumentNumber: attempt.last_document_number,
+    cashOperationCount: attempt.cash_operation_count,
+  });
+}
+
 async function findUnreportedExecution(
   register: RegisterClient,
   attempt: FiscalAttemptRow,
 ): Promise<AttemptOutcome | null> {
-  const execution = await findTaskExecution(register, attempt.task, {
-    lastDocumentNumber: attempt.last_document_number,
-    cashOperationCount: attempt.cash_operation_count,
-  });
+  const execution = await findAttemptExecution(register, attempt);
   return execution && { type: 'executed', execution };
+}
+
+/** Completes a result that lacks its fiscal details from the fiscal storage, if that can be read. */
+async function readExecution(
+  register: RegisterClient,
+  attempt: FiscalAttemptRow,
+  result: unknown,
+): Promise<AttemptOutcome> {
+  const execution = parseTaskExecution(attempt.task, result);
+  const isComplete = 'items' in attempt.task ? execution.fiscalDetails : execution.documentNumber;
+  if (isComplete || 'cashSum' in attempt.task) {
+    return { type: 'executed', execution };
+  }
+
+  const storedExecution = await findAttemptExecution(register, attempt).catch(() => null);
+  return {
+    type: 'executed',
+    execution: { ...execution, ...storedExecution, isPrinted: execution.isPrinted },
+  };
+}
+
+/** Neither a lost connection nor an unknown error proves that the task was not executed. */
+async function readRejection(
+  register: RegisterClient,
+  attempt: FiscalAttemptRow,
+  driverError: DriverError,
+): Promise<AttemptOutcome> {
+  const errorCode = driverError.code;
+  const error = convertDriverError(driverError);
+  const mayBeExecuted =
+    CONNECTION_ERROR_CODES.includes(errorCode) || error instanceof UnknownDriverError;
+  const outcome = mayBeExecuted ? await findUnreportedExecution(register, attempt) : null;
+
+  return outcome ?? { type: 'rejected', errorCode, error: await classifyError(register, error) };
 }
 
 async function pollOutcome(
@@ -63,13 +107,10 @@ async function pollOutcome(
     case 'ready':
       return isTombstoneResult(result)
         ? { type: 'cancelled' }
-        : { type: 'executed', execution: parseTaskExecution(attempt.task, result) };
+        : readExecution(register, attempt, result);
     case 'error':
-    case 'interrupted': {
-      const mayBeExecuted = CONNECTION_ERROR_CODES.includes(error.code);
-      const outcome = mayBeExecuted ? await findUnreportedExecution(register, attempt) : null;
-      return outcome ?? { type: 'rejected', error };
-    }
+    case 'interrupted':
+      return readRejection(register, attempt, error);
   }
 }
 

@@ -1,12 +1,12 @@
 import { addMilliseconds, SECOND_MS } from '@domkrat/core/common/localTime';
-import { and, desc, eq, isNotNull, type SQL } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, or, type SQL } from 'drizzle-orm';
 import type { TenantContext } from '../../../context';
 import { matchRow, matchTenant } from '../../../database/conditions';
 import { fiscalAttempts, type FiscalAttemptRow } from '../../../database/schema/fiscal';
 
 const FOLLOW_UP_DELAY_MS = 5 * SECOND_MS;
 
-type NewAttempt = Pick<
+export type NewAttempt = Pick<
   FiscalAttemptRow,
   'document_id' | 'task' | 'completes_document' | 'last_document_number' | 'cash_operation_count'
 >;
@@ -86,15 +86,16 @@ export async function markAttemptPrinted(context: TenantContext, attemptId: stri
     .where(matchRow(context, fiscalAttempts, attemptId));
 }
 
-/** Keeps the last attempt polled, if its outcome is unknown, when no document is left to send. */
+/** Makes the last attempt due if it must be polled or printed, even with no document to send. */
 export async function scheduleFollowUp(context: TenantContext): Promise<void> {
   const lastAttempt = await findLastAttempt(context);
 
   if (lastAttempt) {
+    const isUnfinished = or(eq(fiscalAttempts.status, 'unknown'), fiscalAttempts.is_print_pending);
     await context.database
       .update(fiscalAttempts)
       .set({ follow_up_at: context.now })
-      .where(matchUnknownAttempt(context, lastAttempt.id));
+      .where(and(matchRow(context, fiscalAttempts, lastAttempt.id), isUnfinished));
   }
 }
 

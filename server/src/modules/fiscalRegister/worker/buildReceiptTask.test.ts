@@ -2,14 +2,15 @@ import type { ReceiptContent } from '@domkrat/core/fiscal/schemas';
 import { describe, expect, it } from 'vitest';
 import {
   buildReceiptTask,
-  getReceiptTaskType,
   type TaskContext,
   type TaskSource,
 } from './buildReceiptTask';
+import { getReceiptTaskType } from './receiptTaskType';
 
 const CONTEXT: TaskContext = {
   organisation: { tax_system: 'osn', vat_rate: 'vat22', time_zone: 'Europe/Moscow' },
   now: '2027-01-15T10:00:00.000Z',
+  ffdVersion: '1.2',
 };
 const CONTENT: ReceiptContent = {
   payment_method: 'fullPayment',
@@ -34,6 +35,10 @@ const DOCUMENT: TaskSource = {
   content: CONTENT,
   reversed_task_type: null,
   operator_name: 'Ольга Миронова',
+  operator_role: 'cashier',
+  tax_settings: { tax_system: 'osn', vat_rate: 'vat22' },
+  corrected_document_id: null,
+  corrected_document: null,
   created_at: CONTEXT.now,
 };
 
@@ -68,7 +73,7 @@ describe('getReceiptTaskType', () => {
     ['2027-01-16T10:00:00.000Z', 'sellReturn'],
     ['2027-01-16T10:00:00.001Z', 'sellReturnCorrection'],
   ])('at %s sends a return of the previous day as %s', (now, type) => {
-    expect(getReceiptTaskType({ ...DOCUMENT, kind: 'return' }, now)).toBe(type);
+    expect(getReceiptTaskType({ ...DOCUMENT, kind: 'return' }, { ...CONTEXT, now })).toBe(type);
   });
 
   it('reverses a duplicate return with a sale', () => {
@@ -78,6 +83,6 @@ describe('getReceiptTaskType', () => {
       reversed_task_type: 'sellReturn',
     };
 
-    expect(getReceiptTaskType(reversal, CONTEXT.now)).toBe('sell');
+    expect(getReceiptTaskType(reversal, CONTEXT)).toBe('sell');
   });
 });

@@ -36,12 +36,12 @@ function planCashOutflow(task: DocumentTask, outflow: number, state: RegisterSta
  * for an opening report when the register's shift is already open with the float.
  */
 export function planNextTask(
-  context: TaskContext,
+  context: Omit<TaskContext, 'ffdVersion'>,
   document: TaskSource,
   state: RegisterState,
 ): PlannedTask | null {
   const { kind, amount, content } = document;
-  const operator = buildOperator(document.operator_name);
+  const operator = buildOperator(document.operator_role, document.operator_name);
   const isFloatSet = kind === 'opening_report' && state.cashAmount === amount;
 
   if (state.shiftState === 'closed') {
@@ -66,7 +66,7 @@ export function planNextTask(
   if (!content) {
     throw new Error(`Fiscal document ${document.id} of kind ${kind} has no content`);
   }
-  const task = buildReceiptTask(context, document, content);
+  const task = buildReceiptTask({ ...context, ffdVersion: state.ffdVersion }, document, content);
   return task.type.startsWith('sellReturn')
     ? planCashOutflow(task, content.tenders.cash, state)
     : { task, completesDocument: true };

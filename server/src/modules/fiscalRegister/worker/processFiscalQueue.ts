@@ -1,25 +1,21 @@
-import { isDocumentUnresolved } from '@domkrat/core/fiscal/schemas';
 import type { TenantContext } from '../../../context';
 import { loadTenantContext } from '../../../database/organisationQueries';
 import type { FiscalAttemptRow } from '../../../database/schema/fiscal';
 import type { RegisterClient } from '../../../integrations/fiscalRegister/registerClient';
 import { RegisterError } from '../../../integrations/fiscalRegister/registerErrors';
-import { readRegisterState } from '../../../integrations/fiscalRegister/registerState';
-import { runRepeatableTask } from '../../../integrations/fiscalRegister/taskPolling';
 import type { Services } from '../../../services';
-import { runTenantWrite } from '../../../writes/runTenantWrite';
 import {
   isDue,
   listQueuedDocuments,
-  markFiscalised,
   selectNextDocument,
 } from '../../fiscal/documentQueue';
 import { getFiscalDocument } from '../../fiscal/queries';
 import { reportIntegrationStatus } from '../../organisations/integrations';
 import { findRegister, requireRegister } from '../registerConnection';
 import { abandonAttempt, resumeAttempt, sendAttempt, type AttemptOutcome } from './attemptOutcome';
-import { findLastAttempt, insertNextAttempt, markAttemptPrinted } from './attempts';
-import { planNextTask } from './planNextTask';
+import { findLastAttempt } from './attempts';
+import { continuePrinting } from './continuePrinting';
+import { prepareAttempt } from './prepareAttempt';
 import { recordRegisterFailure } from './recordFailure';
 import { recordOutcome } from './recordOutcome';
 import { skipObsoleteDocuments } from './skipObsoleteDocuments';
@@ -52,55 +48,19 @@ async function resolveUnknownAttempt(
   return applyOutcome(context, attempt, outcome);
 }
 
-async function continuePrinting(
-  context: TenantContext,
-  register: RegisterClient,
-  attempt: FiscalAttemptRow,
-): Promise<StepResult> {
-  try {
-    await runRepeatableTask(register, { type: 'continuePrint' });
-  } catch (error) {
-    // An unclassified error can mean that nothing is left to print, and must not stop the queue.
-    if (!(error instanceof RegisterError && error.reason === 'register_error')) {
-      throw error;
-    }
-  }
-
-  await markAttemptPrinted(context, attempt.id);
-  await reportIntegrationStatus(context, 'fiscal_register', null);
-  return 'continue';
-}
-
 async function sendDocument(
   context: TenantContext,
   register: RegisterClient,
   documentId: string,
   lastAttempt: FiscalAttemptRow | undefined,
 ): Promise<StepResult> {
-  const state = await readRegisterState(register);
-  const document = await getFiscalDocument(context, documentId);
-  if (!isDocumentUnresolved(document)) {
-    return 'continue';
+  const attempt = await prepareAttempt(context, register, documentId, lastAttempt);
+  if (attempt) {
+    return applyOutcome(context, attempt, await sendAttempt(register, attempt));
   }
 
-  const plan = planNextTask(context, document, state);
-  if (!plan) {
-    await runTenantWrite(context.services, context.organisation.id, (writeContext) =>
-      markFiscalised(writeContext, document),
-    );
-    return 'continue';
-  }
-
-  const attempt = await insertNextAttempt(context, lastAttempt, {
-    document_id: document.id,
-    task: plan.task,
-    completes_document: plan.completesDocument,
-    last_document_number: state.lastDocumentNumber,
-    cash_operation_count: state.cashOperationCount,
-  });
-  return attempt
-    ? applyOutcome(context, attempt, await sendAttempt(register, attempt))
-    : 'continue';
+  await reportIntegrationStatus(context, 'fiscal_register', null);
+  return 'continue';
 }
 
 async function runQueueStep(context: TenantContext): Promise<StepResult> {
@@ -124,7 +84,9 @@ async function runQueueStep(context: TenantContext): Promise<StepResult> {
     return resolveUnknownAttempt(context, register, unknownAttempt);
   }
   if (lastAttempt?.is_print_pending) {
-    return continuePrinting(context, register, lastAttempt);
+    await continuePrinting(context, register, lastAttempt);
+    await reportIntegrationStatus(context, 'fiscal_register', null);
+    return 'continue';
   }
   return nextDocument ? sendDocument(context, register, nextDocument.id, lastAttempt) : 'stop';
 }

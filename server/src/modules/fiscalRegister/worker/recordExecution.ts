@@ -8,6 +8,7 @@ import { runTenantWrite } from '../../../writes/runTenantWrite';
 import { markFiscalised } from '../../fiscal/documentQueue';
 import { getFiscalDocument } from '../../fiscal/queries';
 import { appendZReference } from '../../shifts/shiftWrites';
+import { advanceCursor } from '../recovery/registerCursor';
 import { finishAttempt } from './attempts';
 import { reverseDuplicate } from './reverseDuplicate';
 
@@ -49,6 +50,10 @@ export function recordExecution(
     });
     if (!isFirstOutcome) {
       return;
+    }
+
+    if (documentNumber) {
+      await advanceCursor(context, Number(documentNumber));
     }
 
     const document = await getFiscalDocument(context, attempt.document_id);

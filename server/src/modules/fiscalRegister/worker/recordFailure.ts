@@ -1,6 +1,7 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { describeFailure, type FailureReason } from '@domkrat/core/fiscal/failureReasons';
 import { RECEIPT_KINDS } from '@domkrat/core/fiscal/schemas';
+import type { Notification } from '@domkrat/core/notifications/schemas';
 import { and, eq, lte, ne, or, sql, type SQL } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../../context';
 import { matchAny } from '../../../database/conditions';
@@ -19,44 +20,53 @@ import {
 import { reportIntegrationStatus } from '../../organisations/integrations';
 import { postponeFollowUps } from './attempts';
 
-/** Notifies about a receipt's first failure, unless another receipt already waits for `reason`. */
+/** Notifies the author of `document` and everyone who may operate the till. */
+export async function notifyCashiers(
+  context: TenantWriteContext,
+  document: FiscalDocumentRow,
+  content: Pick<Notification, 'title' | 'body' | 'screen_path'>,
+): Promise<void> {
+  await notifyEmployees(
+    context,
+    [document.created_by, ...(await listEmployeeIdsWithPermission(context, 'till.operate'))],
+    { ...content, kind: 'receipt_failed' },
+  );
+}
+
+/** Notifies about the first failure of a receipt or a Z report, unless another waits for `reason`. */
 async function notifyAboutFirstFailure(
   context: TenantWriteContext,
   condition: SQL | undefined,
   reason: FailureReason,
 ): Promise<void> {
-  const matchReceipts = matchQueuedDocuments(
+  const matchReportedKinds = matchQueuedDocuments(
     context,
-    matchAny(fiscalDocuments.kind, RECEIPT_KINDS),
+    matchAny(fiscalDocuments.kind, [...RECEIPT_KINDS, 'z_report']),
   );
-  const [receipt] = await context.database
+  const [document] = await context.database
     .select()
     .from(fiscalDocuments)
-    .where(and(matchReceipts, condition, eq(fiscalDocuments.failure_count, 0)))
+    .where(and(matchReportedKinds, condition, eq(fiscalDocuments.failure_count, 0)))
     .orderBy(fiscalDocuments.sequence)
     .limit(1);
-  if (!receipt) {
+  if (!document) {
     return;
   }
 
   const reportedCount = await context.database.$count(
     fiscalDocuments,
-    and(matchReceipts, eq(fiscalDocuments.failure_reason, reason)),
+    and(matchReportedKinds, eq(fiscalDocuments.failure_reason, reason)),
   );
   if (reportedCount > 0) {
     return;
   }
 
-  await notifyEmployees(
-    context,
-    [receipt.created_by, ...(await listEmployeeIdsWithPermission(context, 'till.operate'))],
-    {
-      kind: 'receipt_failed',
-      title: `Чек на ${formatMoney(receipt.amount)} не пробит`,
-      body: describeFailure(reason),
-      screen_path: 'unresolved-receipts',
-    },
-  );
+  const isReport = document.kind === 'z_report';
+  await notifyCashiers(context, document, {
+    title: isReport ? 'Z-отчёт не снят' : `Чек на ${formatMoney(document.amount)} не пробит`,
+    body: describeFailure(reason),
+    screen_path: isReport ? 'shift' : 'unresolved-receipts',
+  });
 }
 
 /** Fails the whole queue. A document that is not due and has this reason keeps its schedule. */

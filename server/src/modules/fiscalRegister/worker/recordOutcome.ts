@@ -3,11 +3,9 @@ import { isContentFailure } from '@domkrat/core/fiscal/failureReasons';
 import type { TenantContext } from '../../../context';
 import type { FiscalAttemptRow } from '../../../database/schema/fiscal';
 import {
-  convertDriverError,
   isPrinterFailure,
   RegisterError,
   STATE_ERROR_CODES,
-  type DriverError,
 } from '../../../integrations/fiscalRegister/registerErrors';
 import { getFiscalDocument } from '../../fiscal/queries';
 import type { AttemptOutcome } from './attemptOutcome';
@@ -21,12 +19,11 @@ const MAX_RUNNING_TIME_MS = 2 * MINUTE_MS;
 async function recordRejection(
   context: TenantContext,
   attempt: FiscalAttemptRow,
-  driverError: DriverError,
+  { errorCode, error }: { errorCode: number; error: RegisterError },
 ): Promise<void> {
-  const error = convertDriverError(driverError);
   const isFirstOutcome = await finishAttempt(context, attempt.id, {
     status: 'not_executed',
-    error_code: driverError.code,
+    error_code: errorCode,
     is_print_pending: isPrinterFailure(error),
   });
   if (!isFirstOutcome) {
@@ -35,7 +32,7 @@ async function recordRejection(
 
   // The state changed after planning. The document stays due, and the next plan removes the cause.
   if (
-    STATE_ERROR_CODES.includes(driverError.code) &&
+    STATE_ERROR_CODES.includes(errorCode) &&
     (await findPreviousErrorCode(context, attempt)) === null
   ) {
     return;
@@ -63,7 +60,7 @@ export async function recordOutcome(
     case 'executed':
       return recordExecution(context, attempt, outcome.execution);
     case 'rejected':
-      return recordRejection(context, attempt, outcome.error);
+      return recordRejection(context, attempt, outcome);
     case 'cancelled':
       await finishAttempt(context, attempt.id, { status: 'not_executed' });
       return;

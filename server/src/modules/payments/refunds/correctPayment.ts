@@ -1,6 +1,6 @@
+import { removePositionCodes } from '@domkrat/core/fiscal/markedPositions';
 import { RECEIPT_KINDS, receiptContentSchema } from '@domkrat/core/fiscal/schemas';
-import { getCurrentReceiptId, isCorrectable } from '@domkrat/core/payments/refunds/corrections';
-import { findMethodLimitViolation } from '@domkrat/core/payments/refunds/refundRules';
+import { getCorrectableAmount, getCurrentReceiptId, isCorrectable } from '@domkrat/core/payments/refunds/corrections';
 import type { CorrectPaymentInput } from '@domkrat/core/payments/requestSchemas';
 import { z } from 'zod';
 import type { WriteContext } from '../../../context';
@@ -8,9 +8,9 @@ import { getRowById } from '../../../database/rowsById';
 import { fiscalDocuments } from '../../../database/schema/fiscal';
 import { payments } from '../../../database/schema/payments';
 import { ConflictError, ValidationError } from '../../../errors';
+import { listOrderLineRows } from '../../orders/queries';
 import { assertCashAvailable } from '../../shifts/cashBalance';
 import { getOpenShift } from '../../shifts/queries';
-import { assertNoViolation } from '../assertNoViolation';
 import { recordCorrection } from '../paymentLedger';
 import { listOrderPaymentRows } from '../queries';
 
@@ -20,21 +20,21 @@ const receiptRowSchema = z.object({
   content: receiptContentSchema,
 });
 
-/** Replaces a payment's method with a reversing and a new payment. Returns the id of the order. */
+/** Moves the unrefunded part of a payment to another method. Returns the id of the order. */
 export async function correctPayment(
   context: WriteContext,
   paymentId: string,
   { method }: CorrectPaymentInput,
 ): Promise<string> {
   const payment = await getRowById(context, payments, paymentId);
-  const { order_id: orderId, amount } = payment;
+  const orderId = payment.order_id;
   const orderPayments = await listOrderPaymentRows(context, orderId);
   const shift = await getOpenShift(context);
 
   if (!isCorrectable(orderPayments, payment)) {
     throw new ConflictError(
       'payment_not_correctable',
-      `Payment ${paymentId} is a refund, a credit entry or already corrected`,
+      `Payment ${paymentId} is a refund, a credit entry, refunded or already corrected`,
     );
   }
   if (payment.shift_id !== shift.id) {
@@ -49,13 +49,24 @@ export async function correctPayment(
       `Payment ${paymentId} already has method ${method}`,
     );
   }
-  assertNoViolation(findMethodLimitViolation(orderPayments, [payment]));
+
+  const amount = getCorrectableAmount(orderPayments, payment);
   if (payment.method === 'cash') {
     await assertCashAvailable(context, shift, amount);
   }
 
   const receiptId = getCurrentReceiptId(orderPayments, payment);
   const receipt = receiptRowSchema.parse(await getRowById(context, fiscalDocuments, receiptId));
-  await recordCorrection(context, payment, receipt, method);
+  // Reissuing the code of a refunded unit would report that unit as sold again.
+  const lines = await listOrderLineRows(context, orderId);
+  const returnedCodes = lines.flatMap((line) => line.returned_marking_codes);
+  const content = removePositionCodes(receipt.content, returnedCodes);
+
+  await recordCorrection(
+    context,
+    { ...payment, amount },
+    { ...receipt, content, corrected_document_id: receiptId },
+    method,
+  );
   return orderId;
 }

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@domkrat/core/common/localTime';
 import { beforeAll, describe, expect, it } from 'vitest';
+import { FAULTS } from './generateRounds';
 import { runFaultInjection } from './runFaultInjection';
 
 describe('a shift with every register fault and SIGKILL', () => {
@@ -8,16 +9,16 @@ describe('a shift with every register fault and SIGKILL', () => {
   beforeAll(async () => {
     report = await runFaultInjection({
       seed: 54,
-      roundCount: 9,
-      paymentsPerRound: 4,
-      killInterval: 4,
+      roundCount: FAULTS.length,
+      repeatCount: 1,
+      killInterval: 5,
     });
   }, 5 * MINUTE_MS);
 
   it('registers exactly one receipt per payment', () => {
     expect(report).toMatchObject({
       killCount: 3,
-      paymentCount: 36,
+      paymentCount: 169,
       lostCount: 0,
       duplicateCount: 0,
     });

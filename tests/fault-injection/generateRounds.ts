@@ -1,4 +1,6 @@
+import { range } from 'es-toolkit';
 import fc from 'fast-check';
+import { SCENARIOS } from './scenarios';
 
 /** Modes of the register emulator, and two faults that are not modes. */
 export const FAULTS = [
@@ -11,10 +13,13 @@ export const FAULTS = [
   'request_records_lost',
   'no_paper',
   'pending',
+  'number_only',
+  'short_documents',
+  'unknown_error',
+  'marking_unavailable',
 ] as const;
 
-/** An order with a prepayment gets two payments and two receipts. */
-function createSaleArbitrary(hasPrepayment: boolean) {
+function createSaleArbitrary(runScenario: (typeof SCENARIOS)[number]) {
   const lineArbitrary = fc.record({
     kind: fc.constantFrom('service', 'goods'),
     name: fc.constantFrom('Замена масла', 'Фильтр «MANN» — W712/95', 'Диагностика 🔧'),
@@ -26,14 +31,15 @@ function createSaleArbitrary(hasPrepayment: boolean) {
   return fc.record({
     lines: fc.array(lineArbitrary, { minLength: 1, maxLength: 4 }),
     method: fc.constantFrom('cash', 'card', 'fps'),
-    hasPrepayment: fc.constant(hasPrepayment),
+    runScenario: fc.constant(runScenario),
   });
 }
 
 export interface RunOptions {
   seed: number;
   roundCount: number;
-  paymentsPerRound: number;
+  /** How often a round runs each scenario. */
+  repeatCount: number;
   /** The server is killed in every nth round. */
   killInterval: number;
 }
@@ -43,11 +49,8 @@ function getKillPhase(roundIndex: number, killInterval: number) {
   return (roundIndex / killInterval) % 2 === 0 ? 'registration' : 'payment';
 }
 
-export function generateRounds({ seed, roundCount, paymentsPerRound, killInterval }: RunOptions) {
-  const prepaymentCount = Math.floor(paymentsPerRound / 4);
-  const saleArbitraries = Array.from({ length: paymentsPerRound - prepaymentCount }, (_, index) =>
-    createSaleArbitrary(index < prepaymentCount),
-  );
+export function generateRounds({ seed, roundCount, repeatCount, killInterval }: RunOptions) {
+  const saleArbitraries = range(repeatCount).flatMap(() => SCENARIOS.map(createSaleArbitrary));
 
   return fc
     .sample(fc.tuple(...saleArbitraries), { seed, numRuns: roundCount, unbiased: true })
@@ -59,4 +62,3 @@ export function generateRounds({ seed, roundCount, paymentsPerRound, killInterva
 }
 
 export type Round = ReturnType<typeof generateRounds>[number];
-export type Sale = Round['sales'][number];

@@ -3,12 +3,12 @@ import { runFaultInjection } from './runFaultInjection';
 
 const seed = Number(process.env.SEED ?? 54);
 const { serverTotals, registerTotals, ...counts } = await runFaultInjection(
-  { seed, roundCount: 50, paymentsPerRound: 20, killInterval: 2 },
+  { seed, roundCount: 50, repeatCount: 2, killInterval: 2 },
   console.log,
 );
 
 console.table({ seed, ...counts });
 console.table({ server: serverTotals, register: registerTotals });
 
-assert.deepEqual(counts, { killCount: 25, paymentCount: 1000, lostCount: 0, duplicateCount: 0 });
+assert.deepEqual(counts, { killCount: 25, paymentCount: 1300, lostCount: 0, duplicateCount: 0 });
 assert.deepEqual(serverTotals, registerTotals);

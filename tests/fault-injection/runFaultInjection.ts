@@ -1,16 +1,33 @@
+import { listReturnableCodes } from '@domkrat/core/marking/lineMarking';
 import { AdjustableClock } from '@domkrat/dev/AdjustableClock';
 import type { EmulatedRegister } from '@domkrat/dev/emulators/fiscalRegister/EmulatedRegister';
 import { startFiscalRegisterEmulator } from '@domkrat/dev/emulators/fiscalRegister/startFiscalRegisterEmulator';
-import { calculatePaidAmount } from '@domkrat/dev/emulators/fiscalRegister/taskSchemas';
+import {
+  calculatePaidAmount,
+  type Receipt,
+} from '@domkrat/dev/emulators/fiscalRegister/taskSchemas';
 import { difference, sumBy } from 'es-toolkit';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
+import {
+  buildMarkingCode,
+  createTestBulkOil,
+  createTestTyre,
+  OIL_GTIN,
+} from '../support/markingFixtures';
 import { createProductionOrganisation, startProductionServer } from '../support/productionServer';
 import { openTestShift } from '../support/shiftFixtures';
+import { requireData, type TestEmployee } from '../support/testClient';
 import { generateRounds, type RunOptions } from './generateRounds';
 import { runRound } from './runRound';
 import { startServerCluster, waitUntil, type ServerCluster } from './serverCluster';
 
 const FLOAT = 500_000;
+
+async function createOpenBarrel(director: TestEmployee) {
+  const { id } = await createTestBulkOil(director);
+  const marking_code = buildMarkingCode(1, OIL_GTIN);
+  return requireData(director.post(`/items/${id}/open-container`, { marking_code }));
+}
 
 async function closeShift(cluster: ServerCluster, shiftId: string) {
   const path = `/shifts/${shiftId}`;
@@ -23,8 +40,21 @@ async function closeShift(cluster: ServerCluster, shiftId: string) {
   });
 }
 
-/** Compares the payments that the API confirmed with the receipts that the device stored. */
-function compareRecords(payments, shift, { device }: EmulatedRegister) {
+function sumNetValues(receipts: Receipt[], getValue: (receipt: Receipt) => number) {
+  return sumBy(
+    receipts,
+    (receipt) => getValue(receipt) * (receipt.type.includes('Return') ? -1 : 1),
+  );
+}
+
+function countMarkedUnits({ items }: Receipt) {
+  return items.filter((item) => item.imcParams && item.measurementUnit === 'piece').length;
+}
+
+/** Compares the orders that the API confirmed with the receipts that the device stored. */
+function compareRecords(orders, shift, { device }: EmulatedRegister) {
+  const payments = orders.flatMap((order) => order.payments);
+  const pieceLines = orders.flatMap((order) => order.lines).filter(({ unit }) => unit === 'piece');
   const receipts = device.shifts.flatMap((deviceShift) => deviceShift.receipts);
   const registeredIds = receipts.map(
     ({ items }) => items.find((item) => item.type === 'userAttribute').value,
@@ -40,12 +70,16 @@ function compareRecords(payments, shift, { device }: EmulatedRegister) {
       cash: shift.totals.takings.cash,
       electronically: shift.totals.takings.card + shift.totals.takings.fps,
       cashInTill: shift.expected_cash,
+      markedUnitCount: pieceLines.flatMap(listReturnableCodes).length,
       zReportCount: shift.z_ref.split(', ').length,
     },
     registerTotals: {
-      cash: sumBy(receipts, (receipt) => calculatePaidAmount(receipt, 'cash')),
-      electronically: sumBy(receipts, (receipt) => calculatePaidAmount(receipt, 'electronically')),
+      cash: sumNetValues(receipts, (receipt) => calculatePaidAmount(receipt, 'cash')),
+      electronically: sumNetValues(receipts, (receipt) =>
+        calculatePaidAmount(receipt, 'electronically'),
+      ),
       cashInTill: device.cashAmount,
+      markedUnitCount: sumNetValues(receipts, countMarkedUnits),
       zReportCount: device.shifts.filter((deviceShift) => deviceShift.isClosed).length,
     },
   };
@@ -64,25 +98,29 @@ export async function runFaultInjection(options: RunOptions, logProgress?: (line
 
     const { client, vehicle } = await createTestClientWithVehicle(director);
     const shift = await openTestShift(director, FLOAT);
+    let lastSerialNumber = 0;
     const context = {
       cluster: await startServerCluster(server, director.tokens.access_token),
       register: emulator.getRegister(orgId),
       registerClock,
       orderOwner: { client_id: client.id, vehicle_id: vehicle.id },
+      tyre: await createTestTyre(director),
+      bulkOil: await createOpenBarrel(director),
+      generateSerialNumber: () => ++lastSerialNumber,
     };
 
     const rounds = generateRounds(options);
-    const payments = [];
+    const orders = [];
     for (const round of rounds) {
-      payments.push(...(await runRound(context, round)));
+      orders.push(...(await runRound(context, round)));
       logProgress?.(
-        `${payments.length} payments; fault: ${round.fault}; SIGKILL: ${round.killPhase ?? 'none'}`,
+        `${orders.length} orders; fault: ${round.fault}; SIGKILL: ${round.killPhase ?? 'none'}`,
       );
     }
 
     return {
       killCount: rounds.filter((round) => round.killPhase).length,
-      ...compareRecords(payments, await closeShift(context.cluster, shift.id), context.register),
+      ...compareRecords(orders, await closeShift(context.cluster, shift.id), context.register),
     };
   } finally {
     await server.stop();

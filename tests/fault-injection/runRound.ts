@@ -1,27 +1,13 @@
 import { HOUR_MS } from '@domkrat/core/common/localTime';
 import type { AdjustableClock } from '@domkrat/dev/AdjustableClock';
 import type { EmulatedRegister } from '@domkrat/dev/emulators/fiscalRegister/EmulatedRegister';
-import { buildPaymentBody } from '../support/paymentFixtures';
-import type { Round, Sale } from './generateRounds';
-import { waitUntil, type ServerCluster } from './serverCluster';
+import type { Round } from './generateRounds';
+import type { ScenarioContext } from './scenarios';
+import { waitUntil } from './serverCluster';
 
-export interface RunContext {
-  cluster: ServerCluster;
+export interface RunContext extends ScenarioContext {
   register: EmulatedRegister;
   registerClock: AdjustableClock;
-  orderOwner: { client_id: string; vehicle_id: string };
-}
-
-async function paySale({ cluster }: RunContext, newOrder, { method, hasPrepayment }: Sale) {
-  function sendPayment(order, amount: number, hand_over: boolean) {
-    const body = buildPaymentBody(order, { tenders: [{ method, amount }], hand_over });
-    return cluster.sendRequest('POST', '/payments', body);
-  }
-
-  const order = hasPrepayment
-    ? await sendPayment(newOrder, Math.floor(newOrder.amount_due / 3), false)
-    : newOrder;
-  return sendPayment(order, order.amount_due, true);
 }
 
 function startFault({ register, registerClock }: RunContext, fault: Round['fault']) {
@@ -64,25 +50,21 @@ function retryUntilFiscalised({ cluster }: RunContext, paymentId: string) {
   });
 }
 
-/** Pays concurrently during the fault, then retries every receipt at once. Returns the payments. */
+/** Sells concurrently during the fault, then retries every receipt at once. Returns the orders. */
 export async function runRound(context: RunContext, { sales, fault, killPhase }: Round) {
-  const { cluster, orderOwner } = context;
-  const newOrders = await Promise.all(
-    sales.map(({ lines }) => cluster.sendRequest('POST', '/orders', { ...orderOwner, lines })),
-  );
-
   startFault(context, fault);
   const restart = killPhase === 'registration' ? killAtNextRegistration(context) : undefined;
-  const paidOrders = sales.map((sale, index) => paySale(context, newOrders[index], sale));
+  const orderPromises = sales.map(({ runScenario, ...sale }) => runScenario(context, sale));
   if (killPhase === 'payment') {
-    await Promise.race(paidOrders);
-    await cluster.killAndRestart();
+    await Promise.race(orderPromises);
+    await context.cluster.killAndRestart();
   }
 
-  const payments = (await Promise.all(paidOrders)).flatMap((order) => order.payments);
+  const orders = await Promise.all(orderPromises);
+  const payments = orders.flatMap((order) => order.payments);
   await waitForWorker(context, payments.at(-1).fiscal_document_id);
   endFault(context, fault);
 
   await Promise.all([restart, ...payments.map(({ id }) => retryUntilFiscalised(context, id))]);
-  return payments;
+  return orders;
 }

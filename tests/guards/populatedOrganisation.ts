@@ -221,7 +221,12 @@ export async function createPopulatedOrganisation(server: GuardServer) {
   await runTenantWrite(server.services, orgId, ({ database, now }) =>
     database
       .insert(unmatchedReceipts)
-      .values({ org_id: orgId, fn_number: '7281440500123456', document_number: '9', created_at: now }),
+      .values({
+        org_id: orgId,
+        fn_number: '7281440500123456',
+        document_number: '9',
+        created_at: now,
+      }),
   );
 
   // Ids are random, so the seeded samples repeat only if the order does not depend on them.

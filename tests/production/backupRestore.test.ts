@@ -85,7 +85,11 @@ beforeAll(async () => {
   await server.runCli('set-fiscal-register', `--org-id=${orgId}`, `--url=${registerUrl}`);
   await openTestShift(director);
   order = await payTestOrder(director, await createTestOrder(director));
-  unresolvedPayments = [order.payments[0], await payAnotherOrder(order), await payAnotherOrder(order)];
+  unresolvedPayments = [
+    order.payments[0],
+    await payAnotherOrder(order),
+    await payAnotherOrder(order),
+  ];
   const image = await createTestImage().jpeg().toBuffer();
   photo = await requireData(createMediaClient(server, director).uploadPhoto(image));
   await createBackup();

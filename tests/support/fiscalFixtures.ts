@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { convertToRoubles } from '@domkrat/core/common/money';
+import type { EmulatedRegister } from '@domkrat/dev/emulators/fiscalRegister/EmulatedRegister';
 import { loadTenantContext } from '@domkrat/server/database/organisationQueries';
 import { listQueuedDocuments } from '@domkrat/server/modules/fiscal/documentQueue';
 import { waitUntil } from '@domkrat/server/writes/waitUntil';
@@ -85,4 +88,26 @@ export async function advanceTillTime(till: TestTill, durationMs: number) {
   await server.advanceTime(durationMs);
   till.director = await signIn(server, till.director.login);
   till.cashier = await signIn(server, till.cashier.login);
+}
+
+/** Registers a sale by card of which the database knows nothing, as after a restore. */
+export function registerLostReceipt(
+  register: EmulatedRegister,
+  amount: number,
+  documentId: string = randomUUID(),
+) {
+  const sum = convertToRoubles(amount);
+  const position = { name: 'Ремонт', price: sum, quantity: 1, amount: sum, tax: { type: 'none' } };
+
+  register.addRequest(randomUUID(), [
+    {
+      type: 'sell',
+      taxationType: 'usnIncome',
+      items: [
+        { ...position, type: 'position', measurementUnit: 'piece' },
+        { type: 'userAttribute', name: 'documentId', value: documentId },
+      ],
+      payments: [{ type: 'electronically', sum }],
+    },
+  ]);
 }

@@ -9,7 +9,12 @@ import {
   registerStatusSchema,
   resolveReceiptSchema,
 } from './schemas';
-import { attachReceiptSchema, dismissReceiptSchema, unmatchedReceiptQuerySchema, unmatchedReceiptSchema } from './unmatchedReceipts';
+import {
+  attachReceiptSchema,
+  dismissReceiptSchema,
+  unmatchedReceiptQuerySchema,
+  unmatchedReceiptSchema,
+} from './unmatchedReceipts';
 
 export const fiscalEndpoints = {
   getFiscalDocument: {

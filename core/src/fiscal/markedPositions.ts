@@ -23,7 +23,9 @@ export function removePositionCodes(
   codes: readonly string[],
 ): ReceiptContent {
   const positions = content.positions.map((position) =>
-    position.marking_code && codes.includes(position.marking_code) ? removeCode(position) : position,
+    position.marking_code && codes.includes(position.marking_code)
+      ? removeCode(position)
+      : position,
   );
   return { ...content, positions };
 }

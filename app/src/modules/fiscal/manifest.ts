@@ -1,4 +1,7 @@
-import { CODE_REPLACEMENT_PERMISSIONS, REGISTER_STATUS_PERMISSIONS } from '@domkrat/core/fiscal/schemas';
+import {
+  CODE_REPLACEMENT_PERMISSIONS,
+  REGISTER_STATUS_PERMISSIONS,
+} from '@domkrat/core/fiscal/schemas';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
 import type { ModuleManifest } from '../../manifest/moduleManifest';
 import { fiscalCodeMessages } from './model/codeMessages';

@@ -23,7 +23,11 @@ export function isCorrectable<Entry extends LedgerPayment>(
   payments: readonly LedgerPayment[],
   payment: Entry,
 ): payment is Entry & { method: TenderMethod } {
-  return isTenderMethod(payment.method) && getCorrectableAmount(payments, payment) > 0 && !isCorrected(payments, payment);
+  return (
+    isTenderMethod(payment.method) &&
+    getCorrectableAmount(payments, payment) > 0 &&
+    !isCorrected(payments, payment)
+  );
 }
 
 function getOriginalReceiptId(payments: readonly LedgerPayment[], payment: LedgerPayment): string {

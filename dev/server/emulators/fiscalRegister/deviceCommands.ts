@@ -61,7 +61,14 @@ function getFnStatus({ storage }: RegisterDevice): object {
 }
 
 function getDeviceStatus({ shiftState, hasPaper, isBlocked }: RegisterDevice): object {
-  return { deviceStatus: { shift: shiftState, paperPresent: hasPaper, coverOpened: false, blocked: isBlocked } };
+  return {
+    deviceStatus: {
+      shift: shiftState,
+      paperPresent: hasPaper,
+      coverOpened: false,
+      blocked: isBlocked,
+    },
+  };
 }
 
 function readDocument(device: RegisterDevice, documentNumber: number): object {
@@ -85,7 +92,13 @@ export function runOperation(device: RegisterDevice, name: string): object | und
       return { ofdExchangeStatus: { notSentCount: 0 } };
     case 'queryFnInfo': {
       const validityDate = addMilliseconds(device.clock.now(), STORAGE_VALIDITY_MS);
-      return { fnInfo: { serial: device.storage.serial, ffdVersion: device.ffdVersion, validity: { validityDate } } };
+      return {
+        fnInfo: {
+          serial: device.storage.serial,
+          ffdVersion: device.ffdVersion,
+          validity: { validityDate },
+        },
+      };
     }
     case 'queryShiftTotals': {
       const { cashDrawer, income, outcome, receipts } = getShiftTotals(device);

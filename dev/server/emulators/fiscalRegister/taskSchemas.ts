@@ -47,7 +47,9 @@ const positionSchema = z.object({
   paymentMethod: createEnumSchema(
     'fullPrepayment prepayment advance fullPayment partialPayment credit creditPayment',
   ).optional(),
-  paymentObject: createEnumSchema('commodity excise job service payment another commodityWithMarking commodityWithoutMarking exciseWithMarking exciseWithoutMarking').optional(),
+  paymentObject: createEnumSchema(
+    'commodity excise job service payment another commodityWithMarking commodityWithoutMarking exciseWithMarking exciseWithoutMarking',
+  ).optional(),
   imcParams: markingParamsSchema.optional(),
   tax: z.object({
     type: createEnumSchema(
@@ -77,12 +79,18 @@ const receiptSchema = z.object({
       emailOrPhone: z
         .string()
         .max(64)
-        .regex(/^(\+\d+|\S+@\S+)$/).optional(),
+        .regex(/^(\+\d+|\S+@\S+)$/)
+        .optional(),
       name: z.string().max(256).regex(CP866_TEXT).optional(),
-      vatin: z.string().regex(/^(\d{10}|\d{12})$/).optional(),
+      vatin: z
+        .string()
+        .regex(/^(\d{10}|\d{12})$/)
+        .optional(),
     })
     .optional(),
-  items: z.array(z.discriminatedUnion('type', [positionSchema, userAttributeSchema, additionalAttributeSchema])),
+  items: z.array(
+    z.discriminatedUnion('type', [positionSchema, userAttributeSchema, additionalAttributeSchema]),
+  ),
   payments: z.array(z.object({ type: z.enum(PAYMENT_TYPES), sum: sumSchema })).min(1),
   total: sumSchema.optional(),
 });

@@ -17,7 +17,10 @@ export const registerSettingsSchema = z.object({
 });
 export type RegisterSettings = z.output<typeof registerSettingsSchema>;
 
-export const driverErrorSchema = z.object({ code: z.number(), description: z.string().default('') });
+export const driverErrorSchema = z.object({
+  code: z.number(),
+  description: z.string().default(''),
+});
 
 const taskResultSchema = z.object({
   status: z.enum(['wait', 'inProgress', 'blocked', 'ready', 'error', 'interrupted', 'canceled']),

@@ -17,8 +17,12 @@ export const registerSumSchema = z
 const shiftStatusSchema = z.object({
   shiftStatus: z.object({ state: z.enum(REGISTER_SHIFT_STATES) }),
 });
-const fnStatusSchema = z.object({ fnStatus: z.object({
- fiscalDocumentNumber: z.number(), warnings: z.object({ criticalError: z.boolean().optional() }).nullish() }) });
+const fnStatusSchema = z.object({
+  fnStatus: z.object({
+    fiscalDocumentNumber: z.number(),
+    warnings: z.object({ criticalError: z.boolean().optional() }).nullish(),
+  }),
+});
 const shiftTotalsSchema = z.object({
   shiftTotals: z.object({
     cashDrawerTotals: z.object({ sum: registerSumSchema }),
@@ -27,11 +31,18 @@ const shiftTotalsSchema = z.object({
   }),
 });
 const deviceStatusSchema = z.object({
-  deviceStatus: z.object({ paperPresent: z.boolean(), coverOpened: z.boolean(), blocked: z.boolean().optional() }),
+  deviceStatus: z.object({
+    paperPresent: z.boolean(),
+    coverOpened: z.boolean(),
+    blocked: z.boolean().optional(),
+  }),
 });
 const fnInfoSchema = z.object({
   fnInfo: z.object({
- serial: z.string(), ffdVersion: z.coerce.string().default('unknown'), validity: z.object({ validityDate: z.string() }) }),
+    serial: z.string(),
+    ffdVersion: z.coerce.string().default('unknown'),
+    validity: z.object({ validityDate: z.string() }),
+  }),
 });
 const ofdStatusSchema = z.object({ ofdExchangeStatus: z.object({ notSentCount: z.number() }) });
 

@@ -26,7 +26,9 @@ export async function createFiscalDocument(
   const id = randomUUID();
   const { order_id, content } = document;
   const receiptAttributes =
-    order_id && content ? await loadReceiptAttributes(context, { ...document, order_id, content }) : {};
+    order_id && content
+      ? await loadReceiptAttributes(context, { ...document, order_id, content })
+      : {};
 
   await context.database.insert(fiscalDocuments).values({
     ...document,

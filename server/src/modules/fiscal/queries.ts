@@ -1,5 +1,10 @@
 import type { Role } from '@domkrat/core/employees/permissions';
-import { isDocumentUnresolved, RECEIPT_KINDS, type FiscalDocumentSummary, type ReceiptContent } from '@domkrat/core/fiscal/schemas';
+import {
+  isDocumentUnresolved,
+  RECEIPT_KINDS,
+  type FiscalDocumentSummary,
+  type ReceiptContent,
+} from '@domkrat/core/fiscal/schemas';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { pick } from 'es-toolkit';
@@ -54,7 +59,10 @@ export async function getFiscalDocument(
     .from(fiscalDocuments)
     .innerJoin(employees, matchReference(fiscalDocuments, fiscalDocuments.created_by, employees))
     .leftJoin(workOrders, matchReference(fiscalDocuments, fiscalDocuments.order_id, workOrders))
-    .leftJoin(correctedDocuments, matchReference(fiscalDocuments, fiscalDocuments.corrected_document_id, correctedDocuments))
+    .leftJoin(
+      correctedDocuments,
+      matchReference(fiscalDocuments, fiscalDocuments.corrected_document_id, correctedDocuments),
+    )
     .where(matchRow(context, fiscalDocuments, documentId));
 
   if (!document) {

@@ -30,7 +30,10 @@ async function getReturnedTaxSettings(
       and(
         matchTenant(context, fiscalDocuments),
         eq(fiscalDocuments.order_id, order_id),
-        eq(fiscalDocuments.kind, content.payment_method === 'advance' ? 'prepayment' : 'settlement'),
+        eq(
+          fiscalDocuments.kind,
+          content.payment_method === 'advance' ? 'prepayment' : 'settlement',
+        ),
       ),
     )
     .orderBy(desc(fiscalDocuments.sequence))
@@ -45,13 +48,20 @@ async function getReturnedTaxSettings(
   return { ...getCurrentTaxSettings(context), vat_rate };
 }
 
-async function findBuyer(context: TenantContext, orderId: string): Promise<ReceiptContent['buyer']> {
+async function findBuyer(
+  context: TenantContext,
+  orderId: string,
+): Promise<ReceiptContent['buyer']> {
   const [buyer] = await context.database
     .select({ name: clients.name, tax_id: clients.tax_id })
     .from(workOrders)
     .innerJoin(clients, matchReference(workOrders, workOrders.client_id, clients))
     .where(
-      and(matchRow(context, workOrders, orderId), eq(clients.kind, 'company'), ne(clients.tax_id, '')),
+      and(
+        matchRow(context, workOrders, orderId),
+        eq(clients.kind, 'company'),
+        ne(clients.tax_id, ''),
+      ),
     );
   return buyer;
 }

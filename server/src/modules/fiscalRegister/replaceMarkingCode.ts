@@ -1,9 +1,9 @@
+import { sumQuantities } from '@domkrat/core/common/quantity';
 import { isMarkingFailure } from '@domkrat/core/fiscal/failureReasons';
 import { isOriginalSale } from '@domkrat/core/fiscal/markedPositions';
 import { calculateUncodedQty } from '@domkrat/core/marking/lineMarking';
 import { getMarkingSerial } from '@domkrat/core/marking/markingCode';
 import type { ReplaceCodeInput } from '@domkrat/core/marking/schemas';
-import { sumQuantities } from '@domkrat/core/common/quantity';
 import { compact } from 'es-toolkit';
 import type { WriteContext } from '../../context';
 import { getRowById } from '../../database/rowsById';

@@ -1,6 +1,9 @@
 import type { WriteResponse } from '@domkrat/core/api/envelope';
 import { fiscalEndpoints } from '@domkrat/core/fiscal/endpoints';
-import { CODE_REPLACEMENT_PERMISSIONS, REGISTER_STATUS_PERMISSIONS } from '@domkrat/core/fiscal/schemas';
+import {
+  CODE_REPLACEMENT_PERMISSIONS,
+  REGISTER_STATUS_PERMISSIONS,
+} from '@domkrat/core/fiscal/schemas';
 import { defineProtectedRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
 import { getVisibleDocument } from '../fiscal/redactReceiptContact';
 import { waitForDocumentOutcome } from '../fiscal/retryFiscalDocument';

@@ -42,7 +42,12 @@ export function MarkedPositionCard({ document, position, code, isEditable }: Pro
       {isEditable && (
         <Row>
           {canReplace && (
-            <Button fill label="Заменить код" size="small" onPress={() => setOpenSheet('replace')} />
+            <Button
+              fill
+              label="Заменить код"
+              size="small"
+              onPress={() => setOpenSheet('replace')}
+            />
           )}
           {canRemove && (
             <Button

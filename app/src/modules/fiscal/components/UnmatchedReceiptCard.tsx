@@ -23,7 +23,11 @@ function ReceiptHeading({ receipt }: { receipt: UnmatchedReceipt }): ReactNode {
 
   return (
     <Row gap={12}>
-      <IconTile icon={ReceiptIcon} tone={receipt.status === 'open' ? 'warning' : 'neutral'} size={40} />
+      <IconTile
+        icon={ReceiptIcon}
+        tone={receipt.status === 'open' ? 'warning' : 'neutral'}
+        size={40}
+      />
       <Column fill gap={2}>
         <Row>
           <Text fill variant="rowTitle">

@@ -43,7 +43,11 @@ function ReceiptCaption({ receipt }: Props): ReactNode {
   );
 }
 
-export function UnresolvedReceiptCard({ receipt, hasRemedyButton = true, children }: Props): ReactNode {
+export function UnresolvedReceiptCard({
+  receipt,
+  hasRemedyButton = true,
+  children,
+}: Props): ReactNode {
   const { retryReceipt, isRetrying } = useReceiptRetry(receipt);
   const canRetry = useHasPermission(RECEIPT_RETRY_PERMISSIONS);
   const isFailed = receipt.status === 'failed';

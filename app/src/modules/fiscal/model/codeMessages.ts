@@ -10,7 +10,8 @@ export const fiscalCodeMessages: CodeMessages<FiscalResponseCode> = {
   receipt_already_resolved: 'Этот чек уже пробит. Больше ничего делать не нужно.',
   receipt_already_recorded: 'Чек с такими ФН и ФД уже записан для другой оплаты.',
   unmatched_receipt_changed: 'С этим чеком уже разобрался коллега. Обновите список.',
-  marking_code_not_replaceable: 'Чек сейчас на кассе или код уже заменён. Проверьте чек и повторите.',
+  marking_code_not_replaceable:
+    'Чек сейчас на кассе или код уже заменён. Проверьте чек и повторите.',
   marking_code_registered: 'Этот код уже пробит при продаже. Чек можно пробить только без кода.',
   patent_with_vat: `${PATENT_VAT_MESSAGE}.`,
   receipt_amount_mismatch: ({ amount, expected_amount }) =>

@@ -56,7 +56,8 @@ function StatusNotice({ reason }: { reason: string | null }): ReactNode {
 }
 
 function DiagnosticsSections({ diagnostics }: { diagnostics: RegisterDiagnostics }): ReactNode {
-  const { shift_state, has_paper, fn_number, fn_valid_until, ffd_version, ofd_unsent_count } = diagnostics;
+  const { shift_state, has_paper, fn_number, fn_valid_until, ffd_version, ofd_unsent_count } =
+    diagnostics;
   const isStorageExpiring =
     countDaysBetween(useToday(), fn_valid_until) <= STORAGE_WARNING_DAY_COUNT;
 
@@ -142,13 +143,15 @@ export function RegisterStatusScreen(): ReactNode {
                 subtitle={receiptCount > 0 ? formatCount(receiptCount, RECEIPT_FORMS) : 'Таких нет'}
                 onPress={() => navigation.navigate('UnresolvedReceipts', undefined, { pop: true })}
               />
-{unmatchedReceipts && (              <ListRow
-                icon={LinkBreakIcon}
-                iconTone={hasUnmatchedReceipts ? 'warning' : 'success'}
-                title="Чеки без оплаты"
-                subtitle={hasUnmatchedReceipts ? 'Ждут решения' : 'Таких нет'}
-                onPress={() => navigation.navigate('UnmatchedReceipts')}
-              />)}
+              {unmatchedReceipts && (
+                <ListRow
+                  icon={LinkBreakIcon}
+                  iconTone={hasUnmatchedReceipts ? 'warning' : 'success'}
+                  title="Чеки без оплаты"
+                  subtitle={hasUnmatchedReceipts ? 'Ждут решения' : 'Таких нет'}
+                  onPress={() => navigation.navigate('UnmatchedReceipts')}
+                />
+              )}
             </ListCard>
             {diagnostics && <DiagnosticsSections diagnostics={diagnostics} />}
             <Section title="Маркировка">

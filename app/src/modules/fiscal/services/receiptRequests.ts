@@ -1,6 +1,11 @@
 import { buildRequest, type ReadRequest, type WriteRequest } from '@domkrat/core/api/buildRequest';
 import { fiscalEndpoints } from '@domkrat/core/fiscal/endpoints';
-import type { FiscalDocument, FiscalDocumentSummary, PaymentReceipt, RegisterStatus } from '@domkrat/core/fiscal/schemas';
+import type {
+  FiscalDocument,
+  FiscalDocumentSummary,
+  PaymentReceipt,
+  RegisterStatus,
+} from '@domkrat/core/fiscal/schemas';
 import type { ReplaceCodeInput } from '@domkrat/core/marking/schemas';
 
 export function buildGetFiscalDocumentRequest(id: string): ReadRequest<FiscalDocument> {
@@ -23,6 +28,9 @@ export function buildResolveRequest(id: string, qr: string): WriteRequest {
   return buildRequest(fiscalEndpoints.resolveReceipt, { params: { id }, body: { qr } });
 }
 
-export function buildReplaceCodeRequest(id: string, body: ReplaceCodeInput): WriteRequest<FiscalDocumentSummary> {
+export function buildReplaceCodeRequest(
+  id: string,
+  body: ReplaceCodeInput,
+): WriteRequest<FiscalDocumentSummary> {
   return buildRequest(fiscalEndpoints.replaceMarkingCode, { params: { id }, body });
 }

@@ -20,7 +20,10 @@ export function buildAttachRequest(id: string, fiscal_document_id: string): Writ
 }
 
 export function buildDismissRequest(id: string, reason: string): WriteRequest {
-  return buildRequest(fiscalEndpoints.dismissUnmatchedReceipt, { params: { id }, body: { reason } });
+  return buildRequest(fiscalEndpoints.dismissUnmatchedReceipt, {
+    params: { id },
+    body: { reason },
+  });
 }
 
 export function buildReopenRequest(id: string): WriteRequest {

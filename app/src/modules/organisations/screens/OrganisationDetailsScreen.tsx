@@ -2,7 +2,11 @@ import { phoneSchema } from '@domkrat/core/common/fieldSchemas';
 import { formatPhone } from '@domkrat/core/common/phone';
 import { TAX_SYSTEMS, VAT_RATES } from '@domkrat/core/organisations/schemas';
 import { organisationSettingsSchema } from '@domkrat/core/organisations/settingsSchemas';
-import { formatVatRate, isVatRateAllowed, PATENT_VAT_MESSAGE } from '@domkrat/core/organisations/taxes';
+import {
+  formatVatRate,
+  isVatRateAllowed,
+  PATENT_VAT_MESSAGE,
+} from '@domkrat/core/organisations/taxes';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';

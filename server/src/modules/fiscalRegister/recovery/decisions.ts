@@ -85,7 +85,10 @@ export async function reopenUnmatchedReceipt(context: WriteContext, id: string):
 }
 
 /** Sends a held receipt: its payment only has the same amount as an unmatched receipt. */
-export async function confirmNewReceipt(context: WriteContext, documentId: string): Promise<string> {
+export async function confirmNewReceipt(
+  context: WriteContext,
+  documentId: string,
+): Promise<string> {
   const { id, order_id, amount } = await getUnresolvedReceipt(context, documentId);
 
   await markConfirmedNew(context, id);

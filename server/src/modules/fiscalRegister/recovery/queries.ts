@@ -4,7 +4,7 @@ import type {
   UnmatchedReceiptQuery,
   UnmatchedReceiptStatus,
 } from '@domkrat/core/fiscal/unmatchedReceipts';
-import { and, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import type { TenantContext } from '../../../context';
 import { matchReference, matchTenant } from '../../../database/conditions';
 import { createPagination } from '../../../database/pagination';
@@ -32,7 +32,10 @@ export function matchReceiptStatus(
 }
 
 /** A receipt whose content is unknown may be that of any document that was queued when it was found. */
-export function isPossibleMatch(receipt: UnmatchedReceiptRow, document: FiscalDocumentRow): boolean {
+export function isPossibleMatch(
+  receipt: UnmatchedReceiptRow,
+  document: FiscalDocumentRow,
+): boolean {
   const details = receipt.fiscal_details;
   if (!details) {
     return document.created_at <= receipt.created_at;

@@ -23,12 +23,16 @@ export async function insertUnmatchedReceipt(
     .onConflictDoNothing();
 
   if (rowCount === 1 && openCount === 0) {
-    await notifyEmployees(context, await listEmployeeIdsWithPermission(context, 'settings.manage'), {
-      kind: 'receipt_failed',
-      title: 'На кассе есть чеки без оплаты',
-      body: 'Касса их пробила, а в «Домкрате» таких оплат нет. Проверьте список.',
-      screen_path: 'unmatched-receipts',
-    });
+    await notifyEmployees(
+      context,
+      await listEmployeeIdsWithPermission(context, 'settings.manage'),
+      {
+        kind: 'receipt_failed',
+        title: 'На кассе есть чеки без оплаты',
+        body: 'Касса их пробила, а в «Домкрате» таких оплат нет. Проверьте список.',
+        screen_path: 'unmatched-receipts',
+      },
+    );
   }
 }
 

@@ -1,10 +1,6 @@
 import type { ReceiptContent } from '@domkrat/core/fiscal/schemas';
 import { describe, expect, it } from 'vitest';
-import {
-  buildReceiptTask,
-  type TaskContext,
-  type TaskSource,
-} from './buildReceiptTask';
+import { buildReceiptTask, type TaskContext, type TaskSource } from './buildReceiptTask';
 import { getReceiptTaskType } from './receiptTaskType';
 
 const CONTEXT: TaskContext = {

@@ -50,7 +50,17 @@ const FALLBACK_NAMES: Partial<Record<ReceiptPosition['payment_object'], string>>
 
 export type TaskSource = Pick<
   FiscalDocumentDetail,
-  'id' | 'kind' | 'amount' | 'content' | 'reversed_task_type' | 'operator_name' | 'operator_role' | 'tax_settings' | 'corrected_document_id' | 'corrected_document' | 'created_at'
+  | 'id'
+  | 'kind'
+  | 'amount'
+  | 'content'
+  | 'reversed_task_type'
+  | 'operator_name'
+  | 'operator_role'
+  | 'tax_settings'
+  | 'corrected_document_id'
+  | 'corrected_document'
+  | 'created_at'
 >;
 
 export interface TaskContext {

@@ -29,7 +29,9 @@ import { recordContentRejection } from './recordFailure';
 
 function hasCorrectedTaxSettings(context: TenantContext, document: FiscalDocumentRow): boolean {
   const { is_tax_rejected, tax_settings } = document;
-  return is_tax_rejected && !!tax_settings && !isEqual(tax_settings, getCurrentTaxSettings(context));
+  return (
+    is_tax_rejected && !!tax_settings && !isEqual(tax_settings, getCurrentTaxSettings(context))
+  );
 }
 
 /** Returns the task with its marking codes checked, or the error that fails only its receipt. */
@@ -99,7 +101,11 @@ export async function prepareAttempt(
   if (!isDocumentUnresolved(document)) {
     return undefined;
   }
-  if (document.content && !document.is_confirmed_new && (await hasPossibleMatch(context, document))) {
+  if (
+    document.content &&
+    !document.is_confirmed_new &&
+    (await hasPossibleMatch(context, document))
+  ) {
     await recordContentRejection(context, document, { reason: 'possible_duplicate', detail: null });
     return undefined;
   }

@@ -4,11 +4,7 @@ import type { FiscalAttemptRow } from '../../../database/schema/fiscal';
 import type { RegisterClient } from '../../../integrations/fiscalRegister/registerClient';
 import { RegisterError } from '../../../integrations/fiscalRegister/registerErrors';
 import type { Services } from '../../../services';
-import {
-  isDue,
-  listQueuedDocuments,
-  selectNextDocument,
-} from '../../fiscal/documentQueue';
+import { isDue, listQueuedDocuments, selectNextDocument } from '../../fiscal/documentQueue';
 import { getFiscalDocument } from '../../fiscal/queries';
 import { reportIntegrationStatus } from '../../organisations/integrations';
 import { findRegister, requireRegister } from '../registerConnection';

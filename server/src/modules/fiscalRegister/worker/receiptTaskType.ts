@@ -36,7 +36,8 @@ export function getReceiptTaskType(
 ): ReceiptTaskType {
   const type = getBaseTaskType(document);
   const isLate = now > addMilliseconds(document.created_at, DAY_MS);
-  const isCorrection = isLate || (document.corrected_document_id && supportsCorrections(ffdVersion));
+  const isCorrection =
+    isLate || (document.corrected_document_id && supportsCorrections(ffdVersion));
 
   return isCorrection && (type === 'sell' || type === 'sellReturn') ? `${type}Correction` : type;
 }

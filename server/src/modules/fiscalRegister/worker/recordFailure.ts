@@ -3,8 +3,10 @@ import { describeFailure, type FailureReason } from '@domkrat/core/fiscal/failur
 import { RECEIPT_KINDS } from '@domkrat/core/fiscal/schemas';
 import type { Notification } from '@domkrat/core/notifications/schemas';
 import { and, eq, lte, ne, or, sql, type SQL } from 'drizzle-orm';
+import { isEqual } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../../context';
 import { matchAny } from '../../../database/conditions';
+import { getRowById } from '../../../database/rowsById';
 import { fiscalDocuments, type FiscalDocumentRow } from '../../../database/schema/fiscal';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
 import {
@@ -94,6 +96,12 @@ export function recordContentRejection(
   failure: Failure,
 ): Promise<void> {
   return runTenantWrite(services, organisation.id, async (context) => {
+    // An employee has removed the cause since the worker read the document.
+    const { content, is_confirmed_new } = await getRowById(context, fiscalDocuments, document.id);
+    if (!isEqual(content, document.content) || is_confirmed_new !== document.is_confirmed_new) {
+      return;
+    }
+
     const matchDocument = eq(fiscalDocuments.id, document.id);
     await notifyAboutFirstFailure(context, matchDocument, failure.reason);
     await failDocuments(context, matchDocument, failure);

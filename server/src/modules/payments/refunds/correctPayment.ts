@@ -1,6 +1,10 @@
 import { removePositionCodes } from '@domkrat/core/fiscal/markedPositions';
 import { RECEIPT_KINDS, receiptContentSchema } from '@domkrat/core/fiscal/schemas';
-import { getCorrectableAmount, getCurrentReceiptId, isCorrectable } from '@domkrat/core/payments/refunds/corrections';
+import {
+  getCorrectableAmount,
+  getCurrentReceiptId,
+  isCorrectable,
+} from '@domkrat/core/payments/refunds/corrections';
 import type { CorrectPaymentInput } from '@domkrat/core/payments/requestSchemas';
 import { z } from 'zod';
 import type { WriteContext } from '../../../context';

@@ -40,6 +40,14 @@ function requestContacts({ id }, employee = mechanic) {
   return employee.post(`/orders/${id}/client-contacts`, { purpose: 'call' });
 }
 
+/** Posts a review to the link that `employee` sees in the text of a message. */
+async function submitReviewFromMessage(employee, messageId: string) {
+  const messages = await listClientMessages(employee, order);
+  const [url] = /http\S+\/o\/\w+/.exec(messages.find(({ id }) => id === messageId).text);
+
+  return submitPageForm(url, 'review', { rating: '5' });
+}
+
 describe('GET /sync of a mechanic without any permission', () => {
   let employee;
   beforeEach(async () => {
@@ -151,6 +159,22 @@ describe('a link of a closed order', () => {
     order = await createClosedOrder(admin);
   });
 
+  it("is hidden in the mechanic's copy of a review request", async () => {
+    await server.setTime(getMoscowInstant('12:30'));
+
+    const [{ text }] = await listClientMessages(mechanic, order);
+
+    expect(text).toContain('[ссылка скрыта]');
+    expect(text).not.toContain('/o/');
+  });
+
+  it('rejects a review after a mechanic sent it through Telegram', async () => {
+    await requireData(admin.patch(`/clients/${order.client_id}`, { messenger: 'telegram' }));
+    const { id } = await requireData(mechanic.post(`/orders/${order.id}/send-link`));
+
+    expect((await submitReviewFromMessage(admin, id)).status).toBe(403);
+  });
+
   describe('that a mechanic issued', () => {
     let url;
     beforeEach(async () => {
@@ -176,22 +200,17 @@ describe('a link of a closed order', () => {
   });
 
   describe('that the system sent for a mechanic', () => {
+    let message;
     beforeEach(async () => {
-      await requireData(mechanic.post(`/orders/${order.id}/send-link`));
-    });
-
-    it("is hidden in the mechanic's copy of the message", async () => {
-      const [{ text }] = await listClientMessages(mechanic, order);
-
-      expect(text).toContain('[ссылка скрыта]');
-      expect(text).not.toContain('/o/');
+      message = await requireData(mechanic.post(`/orders/${order.id}/send-link`));
     });
 
     it('accepts a review', async () => {
-      const [{ text }] = await listClientMessages(admin, order);
-      const [url] = /http\S+\/o\/\w+/.exec(text);
+      expect((await submitReviewFromMessage(admin, message.id)).status).toBe(200);
+    });
 
-      expect((await submitPageForm(url, 'review', { rating: '5' })).status).toBe(200);
+    it("rejects a review from the mechanic's copy of the message", async () => {
+      expect((await submitReviewFromMessage(mechanic, message.id)).status).toBe(403);
     });
   });
 });

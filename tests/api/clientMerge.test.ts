@@ -75,6 +75,7 @@ describe('POST /clients/:id/merge', () => {
   it('moves a debt', async () => {
     await openTestShift(director);
     const order = await createOrderWithPlan(director, sourceOwner);
+    await requireData(director.post(`/orders/${order.id}/hand-over`));
 
     await mergeClients();
 

@@ -134,3 +134,18 @@ describe.each(['О777О99', '852'])('the mistyped plate %s', (plate) => {
     );
   });
 });
+
+describe('the transfer of a vehicle with an estimate', () => {
+  it('warns that the estimate keeps the previous owner', async () => {
+    const order = await requireData(
+      admin.post('/orders', { client_id: client.id, vehicle_id: vehicle.id, status: 'draft' }),
+    );
+    const owner = await requireData(admin.post('/clients', { name: 'Орлова' }));
+
+    const { warnings } = await admin.patch(`/vehicles/${vehicle.id}`, { client_id: owner.id });
+
+    expect(warnings).toMatchObject([
+      { code: 'order_keeps_previous_owner', details: { order_id: order.id } },
+    ]);
+  });
+});

@@ -145,7 +145,6 @@ async function createScheduleRecords({ director, mechanic }: TestOrganisation, o
   await requireData(director.put(`/absences/${randomUUID()}`, absence));
   await createTestBooking(director, buildSlot(mechanic, '13:00', '14:00'), {
     client_id: order.client_id,
-    vehicle_id: order.vehicle_id,
     contact_phone: CONTACT_SENTINELS.callerPhone,
   });
 }
@@ -219,14 +218,12 @@ export async function createPopulatedOrganisation(server: GuardServer) {
   await createTestProcedure(director);
   await finishBackgroundWork(server);
   await runTenantWrite(server.services, orgId, ({ database, now }) =>
-    database
-      .insert(unmatchedReceipts)
-      .values({
-        org_id: orgId,
-        fn_number: '7281440500123456',
-        document_number: '9',
-        created_at: now,
-      }),
+    database.insert(unmatchedReceipts).values({
+      org_id: orgId,
+      fn_number: '7281440500123456',
+      document_number: '9',
+      created_at: now,
+    }),
   );
 
   // Ids are random, so the seeded samples repeat only if the order does not depend on them.

@@ -1,3 +1,4 @@
+import { replaceMergedIds } from './mergedIds';
 import type { Operation } from './operation';
 import type { Cache, SyncContext } from './syncState';
 import { TablesDraft, type Tables } from './tables';
@@ -11,7 +12,7 @@ export function applyOperations(
   for (const { type, payload, editedAt } of operations) {
     operationDefinitions
       .find((definition) => definition.type === type)
-      ?.applyEdit(draft, payload, { editedAt, employeeId });
+      ?.applyEdit(draft, replaceMergedIds(tables, payload), { editedAt, employeeId });
   }
   return draft.tables;
 }

@@ -1,3 +1,4 @@
+import { isString } from 'es-toolkit';
 import { formatText, type FieldFormats } from './fieldFormats';
 import type { Tables } from './tables';
 
@@ -7,6 +8,10 @@ export function formatFieldValue(
   formats: FieldFormats,
   tables: Tables,
 ): string {
+  if (Array.isArray(value) && value.length > 0 && value.every(isString)) {
+    return value.map((element) => formatFieldValue(field, element, formats, tables)).join(', ');
+  }
+
   const [, formatValue = formatText] = formats[field] ?? [];
   const isScalar =
     typeof value === 'string' || typeof value === 'number' || typeof value === 'boolean';

@@ -10,6 +10,7 @@ import type { SyncedRow, SyncedTableName } from '@domkrat/core/sync/syncedTables
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '../session/SessionContext';
+import { findRemainingRow } from './mergedIds';
 import type { SyncState } from './syncState';
 import { listRows, type Table } from './tables';
 
@@ -31,7 +32,7 @@ export function useRow<Name extends SyncedTableName>(
   name: Name,
   id: string | null | undefined,
 ): SyncedRow<Name> | undefined {
-  return useSyncState((state) => (id ? state.tables[name].get(id) : undefined));
+  return useSyncState((state) => (id ? findRemainingRow(state.tables, name, id) : undefined));
 }
 
 export function useIsOnline(): boolean {

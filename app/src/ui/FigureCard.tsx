@@ -19,7 +19,8 @@ export function FigureCard({
   value,
   valueColor = 'brandText',
   caption,
-}: FigureProps): ReactNode {
+  captionColor = 'secondary',
+}: FigureProps & { captionColor?: ColorName }): ReactNode {
   const styles = useStyles();
 
   return (
@@ -29,7 +30,7 @@ export function FigureCard({
         {value}
       </FigureText>
       {!!caption && (
-        <Text variant="detail" color="secondary">
+        <Text variant="detail" color={captionColor}>
           {caption}
         </Text>
       )}

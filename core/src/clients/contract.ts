@@ -9,6 +9,7 @@ export const clientContract = {
     'unusual_vin',
     'vehicle_identity_required',
     'mileage_decreased',
+    'order_keeps_previous_owner',
     'merge_same_record',
     'contact_limit_reached',
     'link_feedback_denied',

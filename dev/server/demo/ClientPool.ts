@@ -23,6 +23,7 @@ export interface DemoClient {
   id: string;
   name: string;
   phone: string;
+  taxId: string | undefined;
   notes: string;
   hasConsent: boolean;
   vehicle: { id: string; plate: string; make: string; model: string; year: number; vin: string };
@@ -57,6 +58,7 @@ export function generateClient(faker: Faker, profile: ClientProfile = {}): DemoC
       profile.name ??
       `${faker.person.lastName(sex)} ${faker.helpers.arrayElement(FIRST_NAMES[sex])}`,
     phone: generateClientPhone(faker),
+    taxId: profile.taxId,
     notes:
       profile.notes ??
       (faker.datatype.boolean(0.15) ? faker.helpers.arrayElement(CLIENT_NOTES) : ''),
@@ -85,10 +87,12 @@ export async function ensureClientSaved(context: WriteContext, client: DemoClien
     return;
   }
 
-  const { id, name, phone, notes, hasConsent, vehicle } = client;
+  const { id, name, phone, taxId, notes, hasConsent, vehicle } = client;
   await createClient(context, {
     id,
     name,
+    kind: taxId ? 'company' : 'person',
+    tax_id: taxId,
     phone,
     notes,
     marketing_consent_at: hasConsent ? context.now : null,

@@ -18,6 +18,7 @@ import { SHOP_NAME, SHOP_SETTINGS } from './data/settings';
 import { scheduleWrite, type DemoShop } from './demoShop';
 import { addWorkingHours, getDayOfMonth, getPastTime, OPENING_HOUR, TIME_ZONE } from './demoTime';
 import { scheduleExpenses } from './expenses';
+import { createFleet } from './fleet';
 import { scheduleDailyOrders, scheduleSpecialOrders } from './history';
 import { scheduleDocs } from './knowledge';
 import { scheduleAutomaticMessages, setAutomaticMessages } from './messages';
@@ -79,6 +80,7 @@ function scheduleEvents(shop: DemoShop, createdAt: Date): void {
     await createWorkCalendar(context, shop);
     await createCatalogue(context, shop, supplyPlan.openingStock);
     await createSuppliers(context);
+    await createFleet(context);
     await setAutomaticMessages(context, false);
   });
 

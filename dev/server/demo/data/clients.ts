@@ -70,18 +70,26 @@ export interface ClientProfile {
   plate?: string;
   model?: string;
   notes?: string;
+  /** Makes the client a company. */
+  taxId?: string;
 }
 
 /** Companies and owners of foreign plates. */
 export const SPECIAL_PROFILES: ClientProfile[] = [
   {
     name: 'ООО «Химки-Курьер»',
+    taxId: '5047001016',
     model: 'Largus',
     notes: 'Акт отдавать водителю в двух экземплярах',
   },
   { name: 'Ковалевич Андрей', plate: '4821AB7', model: 'Coolray', notes: 'Номера Беларуси' },
-  { name: 'ООО «Такси Левобережье»', model: 'Rapid', notes: 'Машина на линии, брать без очереди' },
+  {
+    name: 'ООО «Такси Левобережье»',
+    taxId: '5047002027',
+    model: 'Rapid',
+    notes: 'Машина на линии, брать без очереди',
+  },
   { name: 'Саркисян Арам', plate: '35OS777', model: 'Camry', notes: 'Номера Армении' },
-  { name: 'ИП Ветрова Н. С.', model: 'Largus', notes: 'Доставка цветов' },
+  { name: 'ИП Ветрова Н. С.', taxId: '504700303019', model: 'Largus', notes: 'Доставка цветов' },
   { name: 'Ахметов Ерлан', plate: '512KZA02', model: 'RAV4', notes: 'Номера Казахстана' },
 ];

@@ -31,6 +31,11 @@ import {
 import { clients } from './clients';
 import { workOrders } from './orders';
 
+export interface MessageValues extends PlaceholderValues {
+  /** A link that accepts no feedback. Employees without `marketing.manage` see it in place of `link`. */
+  restricted_link?: string;
+}
+
 export const messageLogs = pgTable(
   'message_logs',
   {
@@ -51,7 +56,7 @@ export const messageLogs = pgTable(
     failure_reason: text({ enum: MESSAGE_FAILURE_REASONS }),
     /** The organisation's text with `placeholder_values` filled in. */
     text: text().notNull(),
-    placeholder_values: jsonb().$type<PlaceholderValues>().notNull(),
+    placeholder_values: jsonb().$type<MessageValues>().notNull(),
     at: instant().notNull(),
     sent_at: instant(),
   },

@@ -13,7 +13,7 @@ import { ValidationError } from '../../errors';
 import { mergePatch } from '../../writes/mergePatch';
 import { patchRows } from '../../writes/patchRows';
 import { getVehicle } from './queries';
-import { warnAboutPlate, warnAboutUnusualVin } from './warnings';
+import { warnAboutPlate, warnAboutUnfinishedOrder, warnAboutUnusualVin } from './warnings';
 
 /** The batch form of `createVehicle`. It adds no warnings. */
 export function createVehicles(
@@ -91,6 +91,9 @@ export async function updateVehicle(
 
   await warnAboutPlate(context, id, changes.plate);
   warnAboutUnusualVin(context, changes.vin);
+  if (changes.client_id && changes.client_id !== vehicle.client_id) {
+    await warnAboutUnfinishedOrder(context, vehicle);
+  }
   if (typeof changes.mileage === 'number' && changes.mileage < (vehicle.mileage ?? 0)) {
     context.warnings.push({
       code: 'mileage_decreased',

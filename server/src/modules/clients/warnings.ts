@@ -1,9 +1,11 @@
 import { isStandardVin, isUnusualPlate, suggestRussianPlate } from '@domkrat/core/clients/plates';
+import { ACTIVE_ORDER_STATUSES } from '@domkrat/core/orders/orderStatus';
 import { and, eq, ne, not } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import { matchClientPhones } from '../../database/clientConditions';
-import { matchTenant } from '../../database/conditions';
-import { clients, vehicles } from '../../database/schema/clients';
+import { matchAny, matchTenant } from '../../database/conditions';
+import { clients, vehicles, type VehicleRow } from '../../database/schema/clients';
+import { workOrders } from '../../database/schema/orders';
 
 export async function warnAboutDuplicatePhone(
   context: TenantWriteContext,
@@ -66,5 +68,28 @@ export async function warnAboutPlate(
 export function warnAboutUnusualVin(context: TenantWriteContext, vin: string | undefined): void {
   if (vin && !isStandardVin(vin)) {
     context.warnings.push({ code: 'unusual_vin', details: { vin } });
+  }
+}
+
+/** Warns about an estimate or an open order that stays with the vehicle's previous owner. */
+export async function warnAboutUnfinishedOrder(
+  context: TenantWriteContext,
+  vehicle: VehicleRow,
+): Promise<void> {
+  const [order] = await context.database
+    .select({ order_id: workOrders.id, number: workOrders.number })
+    .from(workOrders)
+    .where(
+      and(
+        matchTenant(context, workOrders),
+        eq(workOrders.vehicle_id, vehicle.id),
+        eq(workOrders.client_id, vehicle.client_id),
+        matchAny(workOrders.status, ['draft', ...ACTIVE_ORDER_STATUSES]),
+      ),
+    )
+    .limit(1);
+
+  if (order) {
+    context.warnings.push({ code: 'order_keeps_previous_owner', details: order });
   }
 }

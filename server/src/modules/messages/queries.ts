@@ -40,10 +40,10 @@ function buildMessageLog(row: MessageLogRow): MessageLog {
 /** A link that the system sent takes a review as the client's, so it needs `marketing.manage`. */
 function buildVisibleMessage(context: EmployeeContext, row: MessageLogRow): MessageLog {
   const message = buildMessageLog(row);
-  const { link } = row.placeholder_values;
+  const { link, restricted_link = HIDDEN_LINK_TEXT } = row.placeholder_values;
 
   return link && !context.permissions.has('marketing.manage')
-    ? { ...message, text: message.text.replaceAll(link, HIDDEN_LINK_TEXT) }
+    ? { ...message, text: message.text.replaceAll(link, restricted_link) }
     : message;
 }
 

@@ -4,14 +4,13 @@ import type { MessageOrigin, MessageTemplate } from '@domkrat/core/messages/sche
 import {
   getTemplateSettings,
   renderTemplate,
-  type PlaceholderValues,
   type TemplateName,
 } from '@domkrat/core/messages/templates';
 import { compact, uniqBy } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchReference, matchRows, matchTenant } from '../../database/conditions';
 import { vehicles, type VehicleRow } from '../../database/schema/clients';
-import { messageLogs, queuedMessages } from '../../database/schema/messages';
+import { messageLogs, queuedMessages, type MessageValues } from '../../database/schema/messages';
 import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
 import { integrations } from '../../database/schema/organisations';
 import { NotFoundError } from '../../errors';
@@ -27,7 +26,7 @@ export interface NewMessage {
   /** The default is `manual`. */
   origin?: MessageOrigin;
   /** Added to the values read from the organisation, the client and the order, such as `link`. */
-  values?: PlaceholderValues;
+  values?: MessageValues;
   campaign_id?: string;
   booking_start?: string;
 }

@@ -10,6 +10,7 @@ import { addRetentionPeriod, type SyncSource } from '../../syncSource';
 /** The merged fields that not every employee may read, as `table.field`. */
 const FIELD_PERMISSIONS: Partial<Record<string, Permission>> = {
   'clients.address': 'clients.view_contacts',
+  'clients.extra_phones': 'clients.view_contacts',
   'clients.phone': 'clients.view_contacts',
   'items.cost': 'cost.view',
   'order_lines.expected_cost': 'cost.view',

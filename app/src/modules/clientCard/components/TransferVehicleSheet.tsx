@@ -1,9 +1,13 @@
 import type { Vehicle } from '@domkrat/core/clients/schemas';
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Button, Column, ListRow, SearchField, Sheet, Text } from '../../../ui';
+import { useClientDirectory } from '../../clients/hooks/useClientDirectory';
+import { searchClients } from '../../clients/model/clientDirectory';
 import { formatClientPhone } from '../../clients/model/clientLabels';
 import { useVehicleTransfer } from '../hooks/useVehicleTransfer';
+import { NewOwnerSheet } from './NewOwnerSheet';
+
+const MAX_CANDIDATE_COUNT = 5;
 
 export function TransferVehicleSheet({
   vehicle,
@@ -12,13 +16,21 @@ export function TransferVehicleSheet({
   vehicle: Vehicle;
   onClose: () => void;
 }): ReactNode {
-  const navigation = useNavigation();
   const [query, setQuery] = useState('');
-  const { candidates, transferVehicle } = useVehicleTransfer(vehicle, query, onClose);
+  const [isAddingOwner, setIsAddingOwner] = useState(false);
+  const transferVehicle = useVehicleTransfer(vehicle, onClose);
+  const candidates = searchClients(useClientDirectory(), query)
+    .filter(({ client }) => client.id !== vehicle.client_id && !client.archived)
+    .slice(0, MAX_CANDIDATE_COUNT);
 
-  function openClientForm(): void {
-    onClose();
-    navigation.navigate('ClientForm');
+  if (isAddingOwner) {
+    return (
+      <NewOwnerSheet
+        query={query}
+        onSubmit={transferVehicle}
+        onClose={() => setIsAddingOwner(false)}
+      />
+    );
   }
 
   return (
@@ -34,10 +46,10 @@ export function TransferVehicleSheet({
           />
         ))}
         {candidates.length === 0 && (
-          <Text color="secondary">Такого клиента нет. Добавьте его и вернитесь сюда.</Text>
+          <Text color="secondary">Такого клиента нет. Добавьте его.</Text>
         )}
       </Column>
-      <Button label="Добавить клиента" variant="outlined" onPress={openClientForm} />
+      <Button label="Добавить клиента" variant="outlined" onPress={() => setIsAddingOwner(true)} />
     </Sheet>
   );
 }

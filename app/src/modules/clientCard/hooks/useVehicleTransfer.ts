@@ -1,47 +1,65 @@
-import type { Client, Vehicle } from '@domkrat/core/clients/schemas';
+import type { Vehicle } from '@domkrat/core/clients/schemas';
+import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { requestConfirmation } from '../../../stores/confirmationStore';
+import { useRows, useTable } from '../../../sync/useCache';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
-import { useClientDirectory } from '../../clients/hooks/useClientDirectory';
-import { searchClients, type ClientEntry } from '../../clients/model/clientDirectory';
 import { formatVehicleLabel } from '../../clients/model/clientLabels';
-import { updateVehicleOperation } from '../../clients/services/clientOperations';
+import {
+  createClientOperation,
+  updateVehicleOperation,
+} from '../../clients/services/clientOperations';
+import { formatOrderNumber } from '../../orders/model/orderLabels';
 
-const MAX_CANDIDATE_COUNT = 5;
-
-interface VehicleTransfer {
-  /** The clients who match `query` and can become the owner. */
-  candidates: ClientEntry[];
-  /** Asks for confirmation first. */
-  transferVehicle: (owner: Client) => Promise<void>;
+export interface NewOwner {
+  id: string;
+  name: string;
+  phone: string | null;
 }
 
+function describeUnfinishedOrder(order: WorkOrder): string {
+  const title = order.status === 'draft' ? 'Расчёт' : 'Открытый заказ';
+  return `${title} ${formatOrderNumber(order)} останется оформлен на прежнего владельца.`;
+}
+
+/** The returned function asks for confirmation, creates an unknown `owner` and transfers `vehicle`. */
 export function useVehicleTransfer(
   vehicle: Vehicle,
-  query: string,
   onTransferred: () => void,
-): VehicleTransfer {
-  const directory = useClientDirectory();
+): (owner: NewOwner) => Promise<void> {
+  const clients = useTable('clients');
+  const orders = useRows('work_orders');
   const enqueueOperation = useEnqueueOperation();
-  const candidates = searchClients(directory, query)
-    .filter(({ client }) => client.id !== vehicle.client_id && !client.archived)
-    .slice(0, MAX_CANDIDATE_COUNT);
 
-  async function transferVehicle(owner: Client): Promise<void> {
-    const isConfirmed = await requestConfirmation({
+  function confirmTransfer(owner: NewOwner): Promise<boolean> {
+    const unfinishedOrders = orders.filter(
+      (order) => order.vehicle_id === vehicle.id && !isOrderFinished(order),
+    );
+
+    return requestConfirmation({
       title: 'Сменить владельца?',
-      message: `Новый владелец ${formatVehicleLabel(vehicle)}: ${owner.name}. История обслуживания перейдёт с автомобилем, а долги и баллы останутся у прежнего владельца.`,
+      message: [
+        `Новый владелец ${formatVehicleLabel(vehicle)}: ${owner.name}. История обслуживания перейдёт с автомобилем, а долги и баллы останутся у прежнего владельца.`,
+        ...unfinishedOrders.map(describeUnfinishedOrder),
+      ].join('\n\n'),
       confirmLabel: 'Сменить',
     });
+  }
+
+  return async (owner) => {
+    if (!(await confirmTransfer(owner))) {
+      return;
+    }
+
     const patch = {
       id: vehicle.id,
       changed_fields: { client_id: owner.id },
       base_revision: vehicle.revision,
     };
-
-    if (isConfirmed && (await enqueueOperation(updateVehicleOperation, patch))) {
+    const isOwnerSaved =
+      clients.has(owner.id) || (await enqueueOperation(createClientOperation, owner));
+    if (isOwnerSaved && (await enqueueOperation(updateVehicleOperation, patch))) {
       onTransferred();
     }
-  }
-
-  return { candidates, transferVehicle };
+  };
 }

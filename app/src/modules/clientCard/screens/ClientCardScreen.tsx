@@ -1,88 +1,45 @@
-import type { Client } from '@domkrat/core/clients/schemas';
+import type { Client, Vehicle } from '@domkrat/core/clients/schemas';
 import { formatRelativeDate } from '@domkrat/core/common/dateFormat';
+import { joinDetails } from '@domkrat/core/common/joinDetails';
+import type { LocalDate } from '@domkrat/core/common/localTime';
 import { useNavigation } from '@react-navigation/native';
-import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import type { ReactNode } from 'react';
-import { buildArchiveAction } from '../../../common/buildArchiveAction';
 import { useToday } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useHasPermission, useRow } from '../../../sync/useCache';
-import {
-  ActionMenu,
-  Avatar,
-  Button,
-  CallButton,
-  Card,
-  Column,
-  Divider,
-  MissingRecordScreen,
-  Notice,
-  Row,
-  StackScreen,
-  Text,
-} from '../../../ui';
-import { useUpdateClientWrite } from '../../clients/hooks/useClientWrites';
-import { formatClientPhone } from '../../clients/model/clientLabels';
-import { ClientMessagesSection } from '../../messages/components/ClientMessagesSection';
-import { ClientBalanceSection } from '../../payments/components/ClientBalanceSection';
-import { ClientBookingsSection } from '../../schedule/components/ClientBookingsSection';
-import { ClientVehiclesSection } from '../components/ClientVehiclesSection';
-import { OrderHistoryList } from '../components/OrderHistoryList';
+import { ActionMenu, Button, MissingRecordScreen, StackScreen } from '../../../ui';
+import { formatPaymentTerm } from '../../clients/model/clientLabels';
+import { CompanyCard } from '../components/company/CompanyCard';
+import { PersonCard } from '../components/PersonCard';
+import { useClientActions } from '../hooks/useClientActions';
+import { useClientVehicles } from '../hooks/useClientVehicles';
 
-function ContactCard({ client }: { client: Client }): ReactNode {
-  return (
-    <Card gap={10}>
-      <Row gap={12}>
-        <Avatar name={client.name} size={48} />
-        <Column fill>
-          <Text variant="heading">{client.name}</Text>
-          <Text color="secondary" selectable>
-            {formatClientPhone(client)}
-          </Text>
-        </Column>
-        {client.phone !== null && <CallButton phone={client.phone} />}
-      </Row>
-      {!!(client.address || client.notes) && <Divider />}
-      {!!client.address && (
-        <Text variant="detail" color="secondary">
-          {client.address}
-        </Text>
-      )}
-      {!!client.notes && <Text>{client.notes}</Text>}
-    </Card>
-  );
+function formatSubtitle(
+  { kind, payment_term_days, last_visit_at }: Client,
+  vehicles: Vehicle[],
+  today: LocalDate,
+): string {
+  return joinDetails([
+    payment_term_days !== null && formatPaymentTerm(payment_term_days),
+    kind === 'company'
+      ? `${vehicles.filter((vehicle) => !vehicle.archived).length} авто`
+      : last_visit_at && `Последний визит ${formatRelativeDate(last_visit_at, today)}`,
+  ]);
 }
 
-export function ClientCardScreen(): ReactNode {
-  const { clientId } = useRouteParams('ClientCard');
+function ClientCard({ client }: { client: Client }): ReactNode {
   const navigation = useNavigation();
-  const client = useRow('clients', clientId);
   const today = useToday();
   const canEdit = useHasPermission('clients.edit');
   const canCreateOrder = useHasPermission('orders.edit');
-  const updateClient = useUpdateClientWrite();
-
-  if (!client) {
-    return <MissingRecordScreen title="Клиент" />;
-  }
-
-  const actions = [
-    {
-      label: 'Изменить данные',
-      icon: PencilSimpleIcon,
-      onPress: () => navigation.navigate('ClientForm', { clientId }),
-    },
-    buildArchiveAction(client, updateClient),
-  ];
+  const vehicles = useClientVehicles(client.id);
+  const actions = useClientActions(client);
+  const isCompany = client.kind === 'company';
 
   return (
     <StackScreen
-      title="Клиент"
-      subtitle={
-        client.last_visit_at
-          ? `Последний визит ${formatRelativeDate(client.last_visit_at, today)}`
-          : undefined
-      }
+      title={isCompany ? client.name : 'Клиент'}
+      subtitle={formatSubtitle(client, vehicles, today)}
       actions={canEdit && <ActionMenu actions={actions} />}
       footer={
         canCreateOrder &&
@@ -90,30 +47,22 @@ export function ClientCardScreen(): ReactNode {
           <Button
             label="Новый заказ"
             size="large"
-            onPress={() => navigation.navigate('NewOrder', { clientId })}
+            onPress={() => navigation.navigate('NewOrder', { clientId: client.id })}
           />
         )
       }
     >
-      <OrderHistoryList
-        field="client_id"
-        id={clientId}
-        header={
-          <>
-            {client.archived && (
-              <Notice tone="neutral" message="Клиент в архиве и не появляется в поиске." />
-            )}
-            <ContactCard client={client} />
-            <ClientBalanceSection client={client} />
-            <ClientVehiclesSection clientId={clientId} />
-            <ClientBookingsSection clientId={clientId} />
-            <ClientMessagesSection client={client} />
-            <Text variant="label" color="secondary" role="heading">
-              Визиты
-            </Text>
-          </>
-        }
-      />
+      {isCompany ? (
+        <CompanyCard client={client} vehicles={vehicles} />
+      ) : (
+        <PersonCard client={client} vehicles={vehicles} />
+      )}
     </StackScreen>
   );
+}
+
+export function ClientCardScreen(): ReactNode {
+  const client = useRow('clients', useRouteParams('ClientCard').clientId);
+
+  return client ? <ClientCard client={client} /> : <MissingRecordScreen title="Клиент" />;
 }

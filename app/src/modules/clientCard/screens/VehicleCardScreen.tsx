@@ -1,11 +1,12 @@
 import type { Client, Vehicle } from '@domkrat/core/clients/schemas';
 import { useNavigation } from '@react-navigation/native';
+import { ArrowsMergeIcon } from 'phosphor-react-native/src/icons/ArrowsMerge';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { UserSwitchIcon } from 'phosphor-react-native/src/icons/UserSwitch';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { buildArchiveAction } from '../../../common/buildArchiveAction';
 import { useRouteParams } from '../../../navigation/routeParams';
-import { useHasPermission, useRow } from '../../../sync/useCache';
+import { useHasPermission, useRow, useRows } from '../../../sync/useCache';
 import {
   ActionMenu,
   Avatar,
@@ -28,9 +29,31 @@ import {
   formatMileage,
   formatVehicleWithYear,
 } from '../../clients/model/clientLabels';
+import { findDuplicateVehicle } from '../../clients/model/duplicates';
 import { VehicleRecommendationsSection } from '../../recommendations/components/VehicleRecommendationsSection';
+import { DuplicateRow } from '../components/DuplicateRow';
 import { OrderHistoryList } from '../components/OrderHistoryList';
 import { TransferVehicleSheet } from '../components/TransferVehicleSheet';
+
+function DuplicateVehicleRow({ vehicle }: { vehicle: Vehicle }): ReactNode {
+  const navigation = useNavigation();
+  const vehicles = useRows('vehicles');
+  const duplicate = useMemo(() => findDuplicateVehicle(vehicles, vehicle), [vehicles, vehicle]);
+  const owner = useRow('clients', duplicate?.client_id);
+
+  if (!duplicate || !owner) {
+    return null;
+  }
+
+  return (
+    <DuplicateRow
+      description={`Тот же ${vehicle.vin && duplicate.vin ? 'VIN' : 'госномер'}, владелец ${owner.name}`}
+      onPress={() =>
+        navigation.navigate('VehicleMerge', { vehicleId: vehicle.id, duplicateId: duplicate.id })
+      }
+    />
+  );
+}
 
 function VehicleDetails({ vehicle, owner }: { vehicle: Vehicle; owner: Client }): ReactNode {
   const navigation = useNavigation();
@@ -64,9 +87,8 @@ function VehicleDetails({ vehicle, owner }: { vehicle: Vehicle; owner: Client })
 }
 
 export function VehicleCardScreen(): ReactNode {
-  const { vehicleId } = useRouteParams('VehicleCard');
   const navigation = useNavigation();
-  const vehicle = useRow('vehicles', vehicleId);
+  const vehicle = useRow('vehicles', useRouteParams('VehicleCard').vehicleId);
   const owner = useRow('clients', vehicle?.client_id);
   const canEdit = useHasPermission('clients.edit');
   const canCreateOrder = useHasPermission('orders.edit');
@@ -77,6 +99,7 @@ export function VehicleCardScreen(): ReactNode {
     return <MissingRecordScreen title="Автомобиль" />;
   }
 
+  const vehicleId = vehicle.id;
   const ids = { clientId: owner.id, vehicleId };
   const actions = [
     {
@@ -85,6 +108,11 @@ export function VehicleCardScreen(): ReactNode {
       onPress: () => navigation.navigate('VehicleForm', ids),
     },
     { label: 'Сменить владельца', icon: UserSwitchIcon, onPress: () => setIsTransferOpen(true) },
+    {
+      label: 'Объединить с дублем',
+      icon: ArrowsMergeIcon,
+      onPress: () => navigation.navigate('VehicleMerge', { vehicleId }),
+    },
     buildArchiveAction(vehicle, updateVehicle),
   ];
 
@@ -108,6 +136,7 @@ export function VehicleCardScreen(): ReactNode {
         id={vehicleId}
         header={
           <>
+            {canEdit && <DuplicateVehicleRow vehicle={vehicle} />}
             <VehicleDetails vehicle={vehicle} owner={owner} />
             <VehicleRecommendationsSection vehicleId={vehicleId} />
             <Text variant="label" color="secondary" role="heading">

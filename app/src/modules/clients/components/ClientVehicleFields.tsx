@@ -5,6 +5,7 @@ import { formatClientPhone, formatVehicleName } from '../model/clientLabels';
 import { DuplicatePhoneNotice, DuplicatePlateNotice } from './DuplicateNotices';
 import { FormCarNameField } from './FormCarNameField';
 import { PlateBadge } from './PlateBadge';
+import { PlateNotice } from './PlateNotice';
 
 interface Props {
   form: ClientVehicleForm;
@@ -49,7 +50,9 @@ export function ClientFields({ form }: Pick<Props, 'form'>): ReactNode {
 
 export function ClientVehicleFields({ form, renderSuggestions }: Props): ReactNode {
   const { control, client, vehicle, selectRecords, focusField } = form;
-  const { plate } = form.values;
+  const { plate, car_name, phone, name } = form.values;
+  // Until another field is filled, the plate can be a search query.
+  const isNewVehicle = [car_name, phone, name].some(Boolean);
 
   if (vehicle) {
     return (
@@ -78,6 +81,7 @@ export function ClientVehicleFields({ form, renderSuggestions }: Props): ReactNo
         autoCorrect={false}
         autoFocus={!!renderSuggestions}
       />
+      <PlateNotice control={control} name="plate" warnsIfUnusual={isNewVehicle} />
       {renderSuggestions ? (
         renderSuggestions(plate)
       ) : (

@@ -54,7 +54,9 @@ export function useVehicleForm(clientId: string, latestVehicle: Vehicle | undefi
     resolver: zodResolver(formSchema),
     defaultValues: {
       plate: vehicle?.plate ?? '',
-      is_foreign: vehicle?.plate_format === 'foreign',
+      // The switch only overrides detection, so a corrected plate becomes Russian by itself.
+      is_foreign:
+        vehicle?.plate_format === 'foreign' && normalizePlate(vehicle.plate).plate_format === 'ru',
       car_name: vehicle ? `${vehicle.make} ${vehicle.model}`.trim() : '',
       year: String(vehicle?.year ?? ''),
       vin: vehicle?.vin ?? '',
@@ -85,7 +87,8 @@ export function useVehicleForm(clientId: string, latestVehicle: Vehicle | undefi
     return enqueueOperation(updateVehicleOperation, {
       id,
       // A plate sent without its format has the format detected again.
-      changed_fields: changedFields.plate ? { ...changedFields, ...plateFields } : changedFields,
+      changed_fields:
+        'plate' in changedFields ? { ...changedFields, ...plateFields } : changedFields,
       base_revision: draft.baseRevision,
     });
   }

@@ -1,6 +1,6 @@
 import type { Vehicle } from '@domkrat/core/clients/schemas';
 import { buildSearchKey, createQueryMatcher } from '@domkrat/core/common/search';
-import { once } from 'es-toolkit';
+import { memoize, once } from 'es-toolkit';
 import carModels from './carModels.json';
 
 const MAX_SUGGESTION_COUNT = 6;
@@ -38,3 +38,20 @@ export function splitCarName(carName: string): Pick<Vehicle, 'make' | 'model'> {
 
   return { make, model: carName.slice(make.length).trim() };
 }
+
+/** Each known make and model in lower case, with its Russian spellings. */
+const listSpelledNames = once(() =>
+  Object.entries(carModels)
+    .flatMap(([make, { spellings, models }]) => Object.entries({ ...models, [make]: spellings }))
+    .map(([name, spellings]) => ({ name: name.toLowerCase(), spellings })),
+);
+
+/** Builds the search key of `carName` in both alphabets, so that «камри» finds a Camry. */
+export const getCarSearchKey = memoize((carName: string) => {
+  const paddedName = ` ${carName.toLowerCase()} `;
+  const spellings = listSpelledNames()
+    .filter(({ name }) => paddedName.includes(` ${name} `))
+    .flatMap((entry) => entry.spellings.split(' '));
+
+  return buildSearchKey([carName, ...spellings]);
+});

@@ -65,3 +65,19 @@ describe('getClientDirectory', () => {
     expect(updateDirectory([belov, orlov], [camry])).toBe(directory);
   });
 });
+
+describe('searchClients', () => {
+  const company = { ...belov, tax_id: '1234567894', extra_phones: ['+79005550011'] };
+  const clients = [company, { ...orlov, phone: null, phone_suffix: '7702' }];
+  const vehicles = [{ ...camry, make: 'Toyota', model: 'Camry XV70' }];
+
+  it.each([
+    ['the Russian spelling of a model', 'камри', 'belov'],
+    ['the Russian spelling of a make and a model', 'тойота камри', 'belov'],
+    ['tax_id', '1234567894', 'belov'],
+    ['an extra phone', '8 900 555-00-11', 'belov'],
+    ['phone_suffix', '77-02', 'orlov'],
+  ])('matches %s', (_title, query, expectedId) => {
+    expect(listIds(searchClients(updateDirectory(clients, vehicles), query))).toEqual([expectedId]);
+  });
+});

@@ -1,3 +1,4 @@
+import { listClientPhones } from '@domkrat/core/clients/clientFields';
 import type { Client, Vehicle } from '@domkrat/core/clients/schemas';
 import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { buildSearchKey, createQueryMatcher } from '@domkrat/core/common/search';
@@ -10,6 +11,7 @@ import {
 import { findSortedIndex, sortByNameInSteps } from '../../../common/sortByName';
 import { forEachInSteps, mapInSteps, runSteps, type Steps } from '../../../common/steps';
 import { listRows, type Table, type Tables } from '../../../sync/tables';
+import { getCarSearchKey } from './carNames';
 
 export interface ClientEntry {
   id: string;
@@ -22,12 +24,13 @@ export interface ClientEntry {
 
 type DirectoryTables = Pick<Tables, 'clients' | 'vehicles'>;
 
-export const getClientSearchKey = memoizeByReference(({ name, phone }: Client) =>
-  buildSearchKey([name, phone]),
+export const getClientSearchKey = memoizeByReference((client: Client) =>
+  buildSearchKey([client.name, client.tax_id, client.phone_suffix, ...listClientPhones(client)]),
 );
 
-export const getVehicleSearchKey = memoizeByReference(({ plate, vin, make, model }: Vehicle) =>
-  buildSearchKey([plate, vin, make, model]),
+export const getVehicleSearchKey = memoizeByReference(
+  ({ plate, vin, make, model }: Vehicle) =>
+    `${buildSearchKey([plate, vin])}\n${getCarSearchKey([make, model].join(' '))}`,
 );
 
 function buildEntry(client: Client, vehicles: Vehicle[]): ClientEntry {
@@ -106,7 +109,7 @@ export function getClientDirectory(
   return runSteps(getClientDirectoryInSteps({ clients, vehicles }));
 }
 
-/** Matches any part of a name, phone, plate, VIN, make or model. */
+/** Matches any part of a name, INN, phone, plate, VIN, make or model. */
 export function searchClients(directory: ClientEntry[], query: string): ClientEntry[] {
   if (query === '') {
     return directory;

@@ -1,6 +1,11 @@
-import type { Client, Messenger, Vehicle } from '@domkrat/core/clients/schemas';
+import type { Client, ClientKind, Messenger, Vehicle } from '@domkrat/core/clients/schemas';
 import { formatCount, formatNumber } from '@domkrat/core/common/numberFormat';
 import { formatPhone } from '@domkrat/core/common/phone';
+
+export const CLIENT_KIND_LABELS: Record<ClientKind, string> = {
+  person: 'Частное лицо',
+  company: 'Компания или ИП',
+};
 
 export const MESSENGER_LABELS: Record<Messenger, string> = {
   whatsapp: 'WhatsApp',

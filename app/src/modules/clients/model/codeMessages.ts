@@ -9,6 +9,8 @@ export const clientCodeMessages: CodeMessages<ClientResponseCode> = {
     `Номер ${String(plate)} не похож на российский и сохранён как иностранный. Проверьте его.`,
   vehicle_identity_required: 'У автомобиля должен остаться госномер, марка или VIN.',
   unusual_vin: 'VIN сохранён, но выглядит необычно: в стандартном 17 знаков без I, O и Q.',
+  order_keeps_previous_owner: ({ number }) =>
+    `Заказ № ${String(number)} остался оформлен на прежнего владельца.`,
   merge_same_record: 'Эти карточки уже объединены.',
   contact_limit_reached: ({ limit }) =>
     `За день можно открыть контакты не больше ${String(limit)} клиентов. Попросите позвонить администратора.`,

@@ -1,3 +1,4 @@
+import { formatPhone } from '@domkrat/core/common/phone';
 import {
   commonFieldFormats,
   createLabelFormatter,
@@ -6,10 +7,18 @@ import {
   formatText,
   type FieldFormats,
 } from '../../../sync/fieldFormats';
-import { MESSENGER_LABELS } from './clientLabels';
+import { CLIENT_KIND_LABELS, formatMileage, MESSENGER_LABELS } from './clientLabels';
 
 export const clientFieldFormats: FieldFormats = {
   ...commonFieldFormats,
+  name: ['Клиент', formatText],
+  kind: ['Тип клиента', createLabelFormatter(CLIENT_KIND_LABELS)],
+  extra_phones: ['Другие телефоны', (phone) => formatPhone(String(phone))],
+  tax_id: ['ИНН', formatText],
+  kpp: ['КПП', formatText],
+  payment_term_days: ['Отсрочка, дней', formatDecimal],
+  service_discount_pct: ['Скидка на работы, %', formatDecimal],
+  goods_discount_pct: ['Скидка на запчасти, %', formatDecimal],
   messenger: ['Мессенджер', createLabelFormatter(MESSENGER_LABELS)],
   marketing_consent_at: ['Согласие на рассылку', formatInstant],
   plate: ['Госномер', formatText],
@@ -17,6 +26,6 @@ export const clientFieldFormats: FieldFormats = {
   model: ['Модель', formatText],
   year: ['Год выпуска', formatText],
   vin: ['VIN', formatText],
-  mileage: ['Пробег', formatDecimal],
-  client_id: ['Клиент', (id, tables) => tables.clients.get(String(id))?.name],
+  mileage: ['Пробег', (mileage) => formatMileage(Number(mileage))],
+  client_id: ['Владелец', (id, tables) => tables.clients.get(String(id))?.name],
 };

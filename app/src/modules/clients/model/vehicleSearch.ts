@@ -17,6 +17,19 @@ function hasMatchingPlate(vehicle: Vehicle, queryKey: string): boolean {
   return getVehicleSearchKey(vehicle).slice(0, vehicle.plate.length).includes(queryKey);
 }
 
+/** Returns the matching vehicles, or all of them when only their owner matches. */
+function selectListedVehicles(
+  vehicles: Vehicle[],
+  matchesQuery: (searchKey: string) => boolean,
+): (Vehicle | null)[] {
+  if (vehicles.length === 0) {
+    return [null];
+  }
+
+  const matchingVehicles = vehicles.filter((vehicle) => matchesQuery(getVehicleSearchKey(vehicle)));
+  return matchingVehicles.length > 0 ? matchingVehicles : vehicles;
+}
+
 /** Finds vehicles by their own or their owner's fields. Matches by plate come first. */
 export function searchVehicles(
   directory: ClientEntry[],
@@ -36,7 +49,7 @@ export function searchVehicles(
     if (vehiclesByPlate.length > 0) {
       plateMatches.push(...vehiclesByPlate.map((vehicle) => ({ client, vehicle })));
     } else if (otherMatches.length < limit) {
-      const listedVehicles = vehicles.length > 0 ? vehicles : [null];
+      const listedVehicles = selectListedVehicles(vehicles, matchesQuery);
       otherMatches.push(...listedVehicles.map((vehicle) => ({ client, vehicle })));
     }
   }

@@ -1,23 +1,26 @@
-import { MESSENGERS, type Client } from '@domkrat/core/clients/schemas';
-import { useNavigation } from '@react-navigation/native';
+import { CLIENT_KINDS, MESSENGERS, type Client } from '@domkrat/core/clients/schemas';
 import type { ReactNode } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 import { useRouteParams } from '../../../navigation/routeParams';
-import { useRow } from '../../../sync/useCache';
+import { useHasPermission, useRow } from '../../../sync/useCache';
 import {
   Button,
   DraftNotice,
   FormChipField,
+  FormNumberField,
   FormTextField,
   MissingRecordScreen,
+  Row,
   ScrollContent,
   StackScreen,
   SwitchField,
 } from '../../../ui';
-import { DuplicatePhoneNotice } from '../components/DuplicateNotices';
+import { ClientPhoneFields } from '../components/ClientPhoneFields';
+import { CompanyFields } from '../components/CompanyFields';
 import { useClientForm } from '../hooks/useClientForm';
-import { MESSENGER_LABELS } from '../model/clientLabels';
+import { CLIENT_KIND_LABELS, MESSENGER_LABELS } from '../model/clientLabels';
 
+const KIND_OPTIONS = CLIENT_KINDS.map((value) => ({ value, label: CLIENT_KIND_LABELS[value] }));
 const MESSENGER_OPTIONS = MESSENGERS.map((value) => ({ value, label: MESSENGER_LABELS[value] }));
 
 function ClientForm({
@@ -25,10 +28,11 @@ function ClientForm({
   phone,
 }: {
   client: Client | undefined;
-  phone: string | null | undefined;
+  phone: string | undefined;
 }): ReactNode {
-  const { control, id, typedPhone, draftOffer, submitForm } = useClientForm(client, phone);
-  const navigation = useNavigation();
+  const { control, id, draftOffer, submitForm } = useClientForm(client, phone);
+  const isCompany = useWatch({ control, name: 'kind' }) === 'company';
+  const canSetDiscount = useHasPermission('orders.manage');
 
   return (
     <StackScreen
@@ -37,14 +41,16 @@ function ClientForm({
     >
       <ScrollContent isRefreshable={false}>
         <DraftNotice offer={draftOffer} />
-        <FormTextField control={control} name="name" label="Фамилия и имя" autoCapitalize="words" />
-        <FormTextField control={control} name="phone" label="Телефон" inputMode="tel" />
-        <DuplicatePhoneNotice
-          text={typedPhone}
-          ownId={id}
-          actionLabel="Открыть карточку"
-          onSelect={(duplicate) => navigation.navigate('ClientCard', { clientId: duplicate.id })}
+        <FormChipField control={control} name="kind" label="Тип клиента" options={KIND_OPTIONS} />
+        <FormTextField
+          control={control}
+          name="name"
+          label={isCompany ? 'Название' : 'Фамилия и имя'}
+          hint={isCompany ? 'Как в документах, например ООО «Такси Плюс»' : undefined}
+          autoCapitalize="words"
         />
+        {isCompany && <CompanyFields control={control} clientId={id} />}
+        <ClientPhoneFields control={control} clientId={id} />
         <FormChipField
           control={control}
           name="messenger"
@@ -65,12 +71,32 @@ function ClientForm({
             />
           )}
         />
-        <FormTextField
-          control={control}
-          name="address"
-          label="Адрес"
-          hint="Печатается в заказ-наряде"
-        />
+        {!isCompany && (
+          <FormTextField
+            control={control}
+            name="address"
+            label="Адрес"
+            hint="Печатается в заказ-наряде"
+          />
+        )}
+        {canSetDiscount && (
+          <Row align="flex-start" gap={10}>
+            <FormNumberField
+              fill
+              control={control}
+              name="service_discount_pct"
+              label="Скидка на работы"
+              suffix="%"
+            />
+            <FormNumberField
+              fill
+              control={control}
+              name="goods_discount_pct"
+              label="Скидка на запчасти"
+              suffix="%"
+            />
+          </Row>
+        )}
         <FormTextField control={control} name="notes" label="Заметка" multiline />
       </ScrollContent>
     </StackScreen>
@@ -84,6 +110,6 @@ export function ClientFormScreen(): ReactNode {
   return clientId && !client ? (
     <MissingRecordScreen title="Клиент" />
   ) : (
-    <ClientForm client={client} phone={client ? client.phone : phone} />
+    <ClientForm client={client} phone={phone} />
   );
 }

@@ -25,6 +25,7 @@ const FILTER_OPTIONS = [
 export function ClientListScreen(): ReactNode {
   const navigation = useNavigation();
   const canCreate = useHasPermission(['clients.edit', 'orders.edit']);
+  const canViewContacts = useHasPermission('clients.view_contacts');
   const importAction = useImportAction('clients');
   const [filter, setFilter] = useState<ClientFilter>('active');
   const [query, setQuery] = useState('');
@@ -51,7 +52,13 @@ export function ClientListScreen(): ReactNode {
       title="Клиенты"
       subtitle={formatCount(activeCount, ['клиент', 'клиента', 'клиентов'])}
       searchField={
-        <SearchField placeholder="Имя, телефон или госномер" value={query} onChange={setQuery} />
+        <SearchField
+          placeholder={
+            canViewContacts ? 'Имя, телефон или госномер' : 'Имя, госномер, 4 цифры телефона'
+          }
+          value={query}
+          onChange={setQuery}
+        />
       }
     >
       {hasClients && <ChipGroup options={FILTER_OPTIONS} value={filter} onChange={setFilter} />}

@@ -1,6 +1,6 @@
 import type { Vehicle } from '@domkrat/core/clients/schemas';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
 import {
@@ -16,6 +16,7 @@ import {
 } from '../../../ui';
 import { DuplicatePlateNotice } from '../components/DuplicateNotices';
 import { FormCarNameField } from '../components/FormCarNameField';
+import { PlateNotice } from '../components/PlateNotice';
 import { useVehicleForm } from '../hooks/useVehicleForm';
 
 function VehicleForm({
@@ -27,6 +28,7 @@ function VehicleForm({
 }): ReactNode {
   const navigation = useNavigation();
   const { control, id, typedPlate, draftOffer, submitForm } = useVehicleForm(clientId, vehicle);
+  const [enteredPlate, setEnteredPlate] = useState(typedPlate);
 
   return (
     <StackScreen
@@ -39,9 +41,12 @@ function VehicleForm({
           control={control}
           name="plate"
           label="Госномер"
+          hint="Если номера нет, достаточно марки или VIN"
           autoCapitalize="characters"
           autoCorrect={false}
+          onBlur={() => setEnteredPlate(typedPlate)}
         />
+        <PlateNotice control={control} name="plate" warnsIfUnusual={typedPlate === enteredPlate} />
         <DuplicatePlateNotice
           text={typedPlate}
           ownId={id}

@@ -25,7 +25,12 @@ export const createClientOperation: OperationDefinition<CreateClientInput & { id
     title: 'Новый клиент',
     values: describeFields(fields, clientFieldFormats, tables),
   }),
-  applyEdit: (draft, fields, { editedAt }) =>
+  applyEdit(draft, fields, { editedAt }) {
+    // After a lost response the row is already cached, or has been merged into a cached one.
+    if (draft.tables.clients.has(fields.id)) {
+      return;
+    }
+
     draft.setRow('clients', {
       ...applyClientDefaults(fields),
       id: fields.id,
@@ -36,7 +41,8 @@ export const createClientOperation: OperationDefinition<CreateClientInput & { id
       archived: false,
       created_at: editedAt,
       revision: 0,
-    }),
+    });
+  },
 };
 
 export const updateClientOperation: OperationDefinition<UpdateClientInput & { id: string }> = {
@@ -66,7 +72,12 @@ export const createVehicleOperation: OperationDefinition<CreateVehicleInput & { 
     title: 'Новый автомобиль',
     values: describeFields(fields, clientFieldFormats, tables),
   }),
-  applyEdit: (draft, fields) =>
+  applyEdit(draft, fields) {
+    // After a lost response the row is already cached, or has been merged into a cached one.
+    if (draft.tables.vehicles.has(fields.id)) {
+      return;
+    }
+
     draft.setRow('vehicles', {
       make: '',
       model: '',
@@ -78,7 +89,8 @@ export const createVehicleOperation: OperationDefinition<CreateVehicleInput & { 
       merged_ids: [],
       archived: false,
       revision: 0,
-    }),
+    });
+  },
 };
 
 export const updateVehicleOperation: OperationDefinition<UpdateVehicleInput & { id: string }> = {

@@ -1,5 +1,5 @@
 import { joinDetails } from '@domkrat/core/common/joinDetails';
-import type { MessageLog } from '@domkrat/core/messages/schemas';
+import { HIDDEN_LINK_TEXT, type MessageLog } from '@domkrat/core/messages/schemas';
 import type { ReactNode } from 'react';
 import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useDateTimeFormatter } from '../../../common/useNow';
@@ -21,6 +21,7 @@ export function MessageCard({ message, showsClient }: Props): ReactNode {
   const formatDateTime = useDateTimeFormatter();
 
   const isOutdated = failure_reason === 'outdated';
+  const hasHiddenLink = text.includes(HIDDEN_LINK_TEXT);
   const failureColor = status === 'failed' ? 'error' : 'warning';
   const isAdvertisingWithoutConsent =
     failure_reason === 'opted_out' || (template === 'winback' && !client?.marketing_consent_at);
@@ -49,7 +50,7 @@ export function MessageCard({ message, showsClient }: Props): ReactNode {
           {status === 'queued' && ' Попробуем ещё раз.'}
         </Text>
       )}
-      {status === 'failed' && !isOutdated && !isAdvertisingWithoutConsent && (
+      {status === 'failed' && !isOutdated && !isAdvertisingWithoutConsent && !hasHiddenLink && (
         <ManualSendButtons phone={client?.phone ?? null} text={text} />
       )}
     </Card>

@@ -15,6 +15,7 @@ import type { ReactNode } from 'react';
 import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useIsOnline, useOrganisation, useRow, useRows } from '../../../sync/useCache';
 import { Avatar, Button, Column, Notice, Row, Sheet, Text } from '../../../ui';
+import { OrderCallButton } from '../../clients/components/OrderCallButton';
 import { formatClientPhone, MESSENGER_LABELS } from '../../clients/model/clientLabels';
 import { useOrderMessage } from '../hooks/useOrderMessage';
 import { getFailureText } from '../model/messageLabels';
@@ -116,6 +117,7 @@ export function OrderMessageSheet({
             ])}
           </Text>
         </Column>
+        {client.phone === null && <OrderCallButton order={order} />}
       </Row>
       <MessageBubble text={text} />
       {message && <ProgressNotice message={message} />}
@@ -124,7 +126,11 @@ export function OrderMessageSheet({
           tone="warning"
           icon={CloudSlashIcon}
           title="Нет связи с сервером"
-          message="Отправьте SMS со своего телефона или вернитесь к сообщению, когда появится связь."
+          message={
+            client.phone
+              ? 'Отправьте SMS со своего телефона или вернитесь к сообщению, когда появится связь.'
+              : 'Вернитесь к сообщению, когда появится связь.'
+          }
         />
       )}
       {(needsManualSend || offersManualSend) && (

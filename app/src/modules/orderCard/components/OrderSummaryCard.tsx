@@ -7,7 +7,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../../../common/useNow';
 import { useRow } from '../../../sync/useCache';
-import { Badge, CallButton, Card, Divider, PressableView, Row, Text } from '../../../ui';
+import { Badge, Card, Divider, PressableView, Row, Text } from '../../../ui';
+import { OrderCallButton } from '../../clients/components/OrderCallButton';
 import { PlateBadge } from '../../clients/components/PlateBadge';
 import {
   formatClientPhone,
@@ -44,7 +45,7 @@ function VehicleLink({
   );
 }
 
-function ClientLink({ client }: { client: Client }): ReactNode {
+function ClientLink({ client, order }: { client: Client; order: WorkOrder }): ReactNode {
   const navigation = useNavigation();
   const { amount, overdueAmount } = useClientDebt(client.id);
 
@@ -72,7 +73,7 @@ function ClientLink({ client }: { client: Client }): ReactNode {
           ])}
         </Text>
       </PressableView>
-      {client.phone !== null && <CallButton phone={client.phone} />}
+      <OrderCallButton order={order} />
     </Row>
   );
 }
@@ -104,7 +105,7 @@ export function OrderSummaryCard({ order }: { order: WorkOrder }): ReactNode {
       {client && (
         <>
           <Divider />
-          <ClientLink client={client} />
+          <ClientLink client={client} order={order} />
         </>
       )}
     </Card>

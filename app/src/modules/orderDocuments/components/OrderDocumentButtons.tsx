@@ -1,9 +1,12 @@
+import type { Client } from '@domkrat/core/clients/schemas';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { FilePdfIcon } from 'phosphor-react-native/src/icons/FilePdf';
 import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import { useState, type ReactNode } from 'react';
+import { useIsOnline } from '../../../sync/useCache';
 import { Button, Row, type IconComponent } from '../../../ui';
+import { useOrderContacts } from '../../clients/hooks/useOrderContacts';
 import { useSharePdf } from '../../documents/hooks/useSharePdf';
 import type { PdfDocument } from '../../documents/model/printLayout';
 import { useOrderDocumentData } from '../hooks/useOrderDocumentData';
@@ -39,11 +42,24 @@ export function OrderDocumentButtons({ order }: { order: WorkOrder }): ReactNode
   const data = useOrderDocumentData(order);
   const { sharePdf, isSharing } = useSharePdf();
   const [pressedLabel, setPressedLabel] = useState('');
+  const { canRequestContacts, requestContacts, isRequesting } = useOrderContacts(order);
+  const isOnline = useIsOnline();
+  const isBusy = isSharing || isRequesting;
+
+  /** Without a connection the document omits the contacts that the employee may not see. */
+  async function addHiddenContacts(client: Client): Promise<Client> {
+    return canRequestContacts && isOnline
+      ? { ...client, ...(await requestContacts('document')) }
+      : client;
+  }
 
   async function shareDocuments({ label, documentBuilders }: DocumentAction): Promise<void> {
-    if (data && !isSharing) {
+    if (data && !isBusy) {
       setPressedLabel(label);
-      await sharePdf(...documentBuilders.map((buildDocument) => buildDocument(data)));
+      const client = data.client && (await addHiddenContacts(data.client));
+      await sharePdf(
+        ...documentBuilders.map((buildDocument) => buildDocument({ ...data, client })),
+      );
     }
   }
 
@@ -58,7 +74,7 @@ export function OrderDocumentButtons({ order }: { order: WorkOrder }): ReactNode
           variant="outlined"
           size="small"
           isDisabled={!data}
-          isLoading={isSharing && action.label === pressedLabel}
+          isLoading={isBusy && action.label === pressedLabel}
           onPress={() => shareDocuments(action)}
         />
       ))}

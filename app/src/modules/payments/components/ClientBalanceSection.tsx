@@ -13,16 +13,23 @@ import { listDebtOrders } from '../../orders/model/clientDebt';
 export function ClientBalanceSection({ client }: { client: Client }): ReactNode {
   const navigation = useNavigation();
   const debtOrders = listDebtOrders(useRows('work_orders'), client.id);
+  const showsPoints = client.kind !== 'company' || client.loyalty_points !== 0;
+
+  if (!showsPoints && debtOrders.length === 0) {
+    return null;
+  }
 
   return (
     <ListCard>
-      <ListRow
-        icon={GiftIcon}
-        title="Баллы"
-        subtitle="Начисления и списания"
-        value={formatNumber(client.loyalty_points)}
-        onPress={() => navigation.navigate('LoyaltyLedger', { clientId: client.id })}
-      />
+      {showsPoints && (
+        <ListRow
+          icon={GiftIcon}
+          title="Баллы"
+          subtitle="Начисления и списания"
+          value={formatNumber(client.loyalty_points)}
+          onPress={() => navigation.navigate('LoyaltyLedger', { clientId: client.id })}
+        />
+      )}
       {debtOrders.length > 0 && (
         <ListRow
           icon={CalendarDotsIcon}

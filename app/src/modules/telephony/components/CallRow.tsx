@@ -49,7 +49,7 @@ function formatCallDuration(seconds: number): string {
 
 export function CallRow({ call, needsReturn, onPress }: Props): ReactNode {
   const formatDateTime = useDateTimeFormatter();
-  const client = findCaller(useRows('clients'), call.phone);
+  const client = findCaller(useRows('clients'), call);
   const { markReturned, isSending } = useCallReturn(call.id);
   const { label, icon, tone } = getCallAppearance(call);
   const subtitle = joinDetails([
@@ -65,7 +65,7 @@ export function CallRow({ call, needsReturn, onPress }: Props): ReactNode {
           <ListRow
             icon={icon}
             iconTone={tone}
-            title={client?.name ?? formatCallerPhone(call.phone)}
+            title={client?.name ?? formatCallerPhone(call)}
             subtitle={subtitle}
             trailing={null}
             onPress={onPress}

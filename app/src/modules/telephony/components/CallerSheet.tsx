@@ -1,3 +1,4 @@
+import type { Call } from '@domkrat/core/telephony/schemas';
 import type { ReactNode } from 'react';
 import { useRows } from '../../../sync/useCache';
 import { Sheet, Text } from '../../../ui';
@@ -6,21 +7,21 @@ import { CallerActions } from './CallerActions';
 import { CallerVehicles } from './CallerVehicles';
 
 interface Props {
-  phone: string | null;
+  call: Call;
   onClose: () => void;
 }
 
-export function CallerSheet({ phone, onClose }: Props): ReactNode {
-  const client = findCaller(useRows('clients'), phone);
+export function CallerSheet({ call, onClose }: Props): ReactNode {
+  const client = findCaller(useRows('clients'), call);
 
   return (
     <Sheet
-      title={client?.name ?? formatCallerPhone(phone)}
-      footer={<CallerActions phone={phone} client={client} onNavigate={onClose} />}
+      title={client?.name ?? formatCallerPhone(call)}
+      footer={<CallerActions phone={call.phone} client={client} onNavigate={onClose} />}
       onClose={onClose}
     >
       <Text color="secondary">
-        {client ? formatCallerPhone(phone) : 'Такого клиента нет в базе.'}
+        {client ? formatCallerPhone(call) : 'Такого клиента нет в базе.'}
       </Text>
       {client && <CallerVehicles clientId={client.id} onNavigate={onClose} />}
     </Sheet>

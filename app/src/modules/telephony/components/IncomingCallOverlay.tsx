@@ -18,7 +18,7 @@ const EDGE_MARGIN = 8;
 function IncomingCallCard({ call, onDismiss }: { call: Call; onDismiss: () => void }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const client = findCaller(useRows('clients'), call.phone);
+  const client = findCaller(useRows('clients'), call);
 
   return (
     <Animated.View
@@ -35,11 +35,11 @@ function IncomingCallCard({ call, onDismiss }: { call: Call; onDismiss: () => vo
             {call.status === 'ringing' ? 'Входящий звонок' : 'Идёт разговор'}
           </Text>
           <Text variant="heading" numberOfLines={2}>
-            {client?.name ?? formatCallerPhone(call.phone)}
+            {client?.name ?? formatCallerPhone(call)}
           </Text>
-          {call.phone !== null && (
+          {!!(call.phone ?? call.phone_suffix) && (
             <Text variant="detail" color="secondary">
-              {client ? formatCallerPhone(call.phone) : 'Номера нет в базе'}
+              {client ? formatCallerPhone(call) : 'Номера нет в базе'}
             </Text>
           )}
         </Column>

@@ -64,9 +64,7 @@ export function CallLogScreen(): ReactNode {
           )
         }
       />
-      {selectedCall && (
-        <CallerSheet phone={selectedCall.phone} onClose={() => setSelectedCall(null)} />
-      )}
+      {selectedCall && <CallerSheet call={selectedCall} onClose={() => setSelectedCall(null)} />}
     </StackScreen>
   );
 }

@@ -2,7 +2,6 @@ import type { ComponentType } from 'react';
 import type { CodeMessages } from '../api/codeMessage';
 import type { ActionDescriptions } from '../common/actionDescriptions';
 import type { ScreenDefinition } from '../navigation/screenDefinition';
-import type { FieldFormats } from '../sync/fieldFormats';
 import type { OperationDefinition } from '../sync/operation';
 
 /** A component that stays mounted above every screen while an employee is signed in. */
@@ -18,8 +17,6 @@ export interface ModuleManifest {
   screens?: ScreenDefinition[];
   overlays?: OverlayDefinition[];
   operations?: OperationDefinition<unknown>[];
-  /** By table name, for the text of an edit conflict. The default is `commonFieldFormats`. */
-  fieldFormats?: Record<string, FieldFormats>;
   codeMessages?: CodeMessages<string>;
   /** For the audit log and an order's history. */
   actionDescriptions?: ActionDescriptions;

@@ -4,7 +4,7 @@ import type { SessionTokens } from '@domkrat/core/auth/schemas';
 import { noop } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { createApiClient } from '../api/createApiClient';
-import { getErrorMessage } from '../api/getErrorMessage';
+import { getCodeMessage, getErrorMessage } from '../api/getErrorMessage';
 import { appStorage } from '../common/appStorage';
 import type { TokenStorage } from '../device/deviceAdapters';
 import type { ModuleManifest } from '../manifest/moduleManifest';
@@ -13,7 +13,6 @@ import { clearStoredCaches } from '../sync/cacheStorage';
 import { createSyncEngine } from '../sync/createSyncEngine';
 import { createQueryClient } from './createQueryClient';
 import { createQueryInvalidator } from './createQueryInvalidator';
-import { reportWriteResponse } from './reportWriteResponse';
 import type { Session } from './SessionContext';
 
 interface SessionOptions {
@@ -54,8 +53,8 @@ export function createSession({
     storage: appStorage,
     operationDefinitions: manifests.flatMap(({ operations = [] }) => operations),
     generateId: randomUUID,
-    onWriteResponse: (response) =>
-      reportWriteResponse(response, manifests, sync.store.getState().tables),
+    onWriteResponse: ({ warnings }) =>
+      warnings.forEach((warning) => showToast('warning', getCodeMessage(warning))),
     onOperationRejected: ({ description }, error) =>
       showToast('error', `Не отправлено: ${description.title}`, getErrorMessage(error)),
     onCacheReset: () => void queryClient.resetQueries(),

@@ -1,5 +1,5 @@
 import { replaceMergedIds } from './mergedIds';
-import type { Operation } from './operation';
+import { findDefinition, type Operation } from './operation';
 import type { Cache, SyncContext } from './syncState';
 import { TablesDraft, type Tables } from './tables';
 
@@ -17,8 +17,21 @@ export function applyOperations(
   return draft.tables;
 }
 
-export function isIncludedInCache(operation: Operation, cache: Cache): boolean {
-  return operation.acceptedRevision !== undefined && operation.acceptedRevision <= cache.revision;
+export function isIncludedInCache(operation: Operation, { revision }: { revision: number }): boolean {
+  return operation.acceptedRevision !== undefined && operation.acceptedRevision <= revision;
+}
+
+/** Returns the operations to apply on top of `data`, the cache or a row read from the server. */
+export function listVisibleOperations(
+  operations: readonly Operation[],
+  data: { revision: number },
+  repairedId?: string,
+): Operation[] {
+  return operations.filter((operation) =>
+    operation.rejection
+      ? operation.rejection.causeId === repairedId
+      : !isIncludedInCache(operation, data),
+  );
 }
 
 /** Stores `cache` and `operations` together with the tables that follow from them. */
@@ -27,9 +40,12 @@ export function publishState(
   cache: Cache,
   operations: readonly Operation[],
 ): void {
-  const visibleOperations = operations.filter(
-    (operation) => operation.status !== 'rejected' && !isIncludedInCache(operation, cache),
-  );
+  const { repairedOperation } = context.store.getState();
+  const isRepairVisible =
+    repairedOperation &&
+    !findDefinition(context.operationDefinitions, repairedOperation)?.form?.readsPayload;
+  const repairedId = isRepairVisible ? repairedOperation.id : undefined;
+  const visibleOperations = listVisibleOperations(operations, cache, repairedId);
 
   context.store.setState({
     cache,

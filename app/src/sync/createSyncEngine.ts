@@ -1,3 +1,6 @@
+import { applyOperations } from './applyOperations';
+import type { Operation } from './operation';
+import type { Tables } from './tables';
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import { noop } from 'es-toolkit';
 import type { StoreApi } from 'zustand/vanilla';
@@ -12,6 +15,7 @@ const REFRESH_TIMEOUT_MS = 15 * SECOND_MS;
 /** The cache, the outbox and the loop that synchronises them, for one employee. */
 export interface SyncEngine extends Outbox, OnlineWrites {
   store: StoreApi<SyncState>;
+  applyOperations: (tables: Tables, operations: readonly Operation[]) => Tables;
   loadStoredState: () => Promise<void>;
   /** Resolves after `stopLoop`, when the last request has finished. */
   runLoop: () => Promise<void>;
@@ -44,6 +48,7 @@ export function createSyncEngine(dependencies: SyncDependencies): SyncEngine {
     ...createOutbox(context, wakeLoop),
     ...createOnlineWrites(context, wakeLoop),
     store,
+    applyOperations: (tables, operations) => applyOperations(tables, operations, context),
     loadStoredState: () => loadStoredState(context),
 
     async closeCache() {

@@ -28,14 +28,15 @@ export async function replaceOperations(
   context: SyncContext,
   replacements: Operation[],
 ): Promise<void> {
-  await writeOperations(context, replacements);
+  // Dependants are written first: after an interruption they are rejected with their cause again.
+  await writeOperations(context, [...replacements].reverse());
 
   const { cache, operations } = context.store.getState();
   const replacementsById = new Map(replacements.map((operation) => [operation.id, operation]));
   publishState(
     context,
     cache,
-    operations.map((operation) => replacementsById.get(operation.id) ?? operation),
+    sortBy(operations.map((operation) => replacementsById.get(operation.id) ?? operation), ['sequence']),
   );
 }
 

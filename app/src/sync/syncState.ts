@@ -36,6 +36,8 @@ export interface UnconfirmedWrite<Data = unknown> {
 export interface SyncState {
   cache: Cache;
   operations: readonly Operation[];
+  /** The rejected operation whose form is open. */
+  repairedOperation: Operation | null;
   /** What screens show: `cache.tables` with the outbox applied. */
   tables: Tables;
   unconfirmedWrites: readonly UnconfirmedWrite[];
@@ -90,6 +92,7 @@ export function createSyncStore(): StoreApi<SyncState> {
   return createStore<SyncState>(() => ({
     cache,
     operations: [],
+    repairedOperation: null,
     tables: cache.tables,
     unconfirmedWrites: [],
     receivedPages: [],

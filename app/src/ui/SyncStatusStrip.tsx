@@ -2,7 +2,7 @@ import { formatCount } from '@domkrat/core/common/numberFormat';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '../api/getErrorMessage';
+import { getCodeMessage, getErrorMessage } from '../api/getErrorMessage';
 import type { SyncState } from '../sync/syncState';
 import { useSyncState } from '../sync/useCache';
 import { CORNER_RADII, SCREEN_PADDING, useThemeColors } from '../theme';
@@ -13,6 +13,7 @@ const EDIT_FORMS = ['правка', 'правки', 'правок'] as const;
 
 function describeSyncProblem({
   operations,
+  repairedOperation,
   unconfirmedWrites,
   isOnline,
   syncError,
@@ -20,6 +21,9 @@ function describeSyncProblem({
   const rejectedCount = operations.filter(({ status }) => status === 'rejected').length;
   const pendingCount = operations.filter(({ status }) => status === 'pending').length;
 
+  if (repairedOperation?.rejection) {
+    return `Не отправлено. ${getCodeMessage(repairedOperation.rejection)}`;
+  }
   if (unconfirmedWrites.length > 0) return 'Денежная операция не подтверждена. Проверьте её';
   if (rejectedCount > 0) return `Не отправлено: ${formatCount(rejectedCount, EDIT_FORMS)}`;
   if (!isOnline && pendingCount > 0)
@@ -33,6 +37,7 @@ export function SyncStatusStrip(): ReactNode {
   const navigation = useNavigation();
   const colors = useThemeColors();
   const problem = useSyncState(describeSyncProblem);
+  const isRepairing = useSyncState((state) => state.repairedOperation !== null);
 
   if (!problem) {
     return null;
@@ -41,7 +46,7 @@ export function SyncStatusStrip(): ReactNode {
   return (
     <PressableView
       hitSlop={8}
-      onPress={() => navigation.navigate('Outbox')}
+      onPress={() => navigation.navigate('Outbox', undefined, { pop: isRepairing })}
       style={[styles.strip, { backgroundColor: colors.warningTint, borderColor: colors.warning }]}
     >
       <Text variant="caption" color="warning" align="center" aria-live="polite">

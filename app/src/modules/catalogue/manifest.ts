@@ -1,7 +1,6 @@
 import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import type { ModuleManifest } from '../../manifest/moduleManifest';
 import { catalogueActionDescriptions } from './model/catalogueActionDescriptions';
-import { catalogueFieldFormats } from './model/fieldFormats';
 import { CatalogueScreen } from './screens/CatalogueScreen';
 import { PackageFormScreen } from './screens/PackageFormScreen';
 import { ServiceFormScreen } from './screens/ServiceFormScreen';
@@ -37,6 +36,5 @@ export const catalogueManifest = {
     },
   ],
   operations: catalogueOperations,
-  fieldFormats: { services: catalogueFieldFormats },
   actionDescriptions: catalogueActionDescriptions,
 } satisfies ModuleManifest;

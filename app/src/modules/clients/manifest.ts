@@ -1,7 +1,6 @@
 import type { ModuleManifest } from '../../manifest/moduleManifest';
 import { clientActionDescriptions } from './model/clientActionDescriptions';
 import { clientCodeMessages } from './model/codeMessages';
-import { clientFieldFormats } from './model/fieldFormats';
 import { ClientFormScreen } from './screens/ClientFormScreen';
 import { VehicleFormScreen } from './screens/VehicleFormScreen';
 import { clientOperations } from './services/clientOperations';
@@ -27,7 +26,6 @@ export const clientManifest = {
     },
   ],
   operations: clientOperations,
-  fieldFormats: { clients: clientFieldFormats, vehicles: clientFieldFormats },
   actionDescriptions: clientActionDescriptions,
   codeMessages: clientCodeMessages,
 } satisfies ModuleManifest;

@@ -1,3 +1,4 @@
+import { ConflictAnnouncer } from './components/ConflictAnnouncer';
 import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
 import type { ModuleManifest } from '../../manifest/moduleManifest';
 import { OutboxScreen } from './screens/OutboxScreen';
@@ -17,4 +18,5 @@ export const moreManifest = {
       menuEntry: { group: 'app', position: 20, title: 'Не отправлено', icon: CloudArrowUpIcon },
     },
   ],
+  overlays: [{ component: ConflictAnnouncer }],
 } satisfies ModuleManifest;

@@ -2,7 +2,6 @@ import { ListNumbersIcon } from 'phosphor-react-native/src/icons/ListNumbers';
 import { TagIcon } from 'phosphor-react-native/src/icons/Tag';
 import type { ModuleManifest } from '../../manifest/moduleManifest';
 import { stockCodeMessages } from './model/codeMessages';
-import { stockFieldFormats } from './model/fieldFormats';
 import { stockActionDescriptions } from './model/stockActionDescriptions';
 import { CategoryListScreen } from './screens/CategoryListScreen';
 import { ItemCardScreen } from './screens/ItemCardScreen';
@@ -61,7 +60,6 @@ export const stockManifest = {
     },
   ],
   operations: stockOperations,
-  fieldFormats: { items: stockFieldFormats },
   codeMessages: stockCodeMessages,
   actionDescriptions: stockActionDescriptions,
 } satisfies ModuleManifest;

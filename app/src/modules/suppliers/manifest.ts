@@ -1,3 +1,4 @@
+import { updateSupplierOperation } from './services/supplierOperations';
 import { TruckIcon } from 'phosphor-react-native/src/icons/Truck';
 import type { ModuleManifest } from '../../manifest/moduleManifest';
 import { supplierCodeMessages } from './model/codeMessages';
@@ -70,6 +71,7 @@ export const supplierManifest = {
       permission,
     },
   ],
+  operations: [updateSupplierOperation],
   codeMessages: supplierCodeMessages,
   actionDescriptions: supplierActionDescriptions,
 } satisfies ModuleManifest;

@@ -9,7 +9,7 @@ import type {
 } from '@domkrat/core/catalogue/schemas';
 import { formatNumber } from '@domkrat/core/common/numberFormat';
 import { describeFields } from '../../../sync/describeFields';
-import type { OperationDefinition } from '../../../sync/operation';
+import { definePatchTarget, type OperationDefinition } from '../../../sync/operation';
 import type { Tables } from '../../../sync/tables';
 import { catalogueFieldFormats } from '../model/fieldFormats';
 import { findLineEntry } from '../model/packageLines';
@@ -23,6 +23,7 @@ function describePackageFields(fields: { lines?: PackageLine[] }, tables: Tables
 
 export const createServiceOperation: OperationDefinition<ServiceFields & { id: string }> = {
   type: 'service.create',
+form: { getRoute: ({ id }) => ['ServiceForm', { serviceId: id }] },
   buildRequest: (body) => buildRequest(catalogueEndpoints.createService, { body }),
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields, tables) => ({
@@ -35,6 +36,8 @@ export const createServiceOperation: OperationDefinition<ServiceFields & { id: s
 
 export const updateServiceOperation: OperationDefinition<UpdateServiceInput & { id: string }> = {
   type: 'service.update',
+form: { getRoute: ({ id }) => ['ServiceForm', { serviceId: id }] },
+patchTarget: definePatchTarget('services'),
   buildRequest: ({ id, ...body }) =>
     buildRequest(catalogueEndpoints.updateService, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({
@@ -46,6 +49,7 @@ export const updateServiceOperation: OperationDefinition<UpdateServiceInput & { 
 
 export const createPackageOperation: OperationDefinition<CreatePackageInput & { id: string }> = {
   type: 'service_package.create',
+form: { getRoute: ({ id }) => ['PackageForm', { packageId: id }] },
   buildRequest: (body) => buildRequest(catalogueEndpoints.createPackage, { body }),
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields, tables) => ({
@@ -58,6 +62,8 @@ export const createPackageOperation: OperationDefinition<CreatePackageInput & { 
 
 export const updatePackageOperation: OperationDefinition<UpdatePackageInput & { id: string }> = {
   type: 'service_package.update',
+form: { getRoute: ({ id }) => ['PackageForm', { packageId: id }] },
+patchTarget: definePatchTarget('service_packages'),
   buildRequest: ({ id, ...body }) =>
     buildRequest(catalogueEndpoints.updatePackage, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({

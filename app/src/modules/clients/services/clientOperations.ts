@@ -13,12 +13,13 @@ import type {
   UpdateVehicleInput,
 } from '@domkrat/core/clients/schemas';
 import { describeFields } from '../../../sync/describeFields';
-import type { OperationDefinition } from '../../../sync/operation';
+import { definePatchTarget, type OperationDefinition } from '../../../sync/operation';
 import { formatVehicleLabel } from '../model/clientLabels';
 import { clientFieldFormats } from '../model/fieldFormats';
 
 export const createClientOperation: OperationDefinition<CreateClientInput & { id: string }> = {
   type: 'client.create',
+form: { getRoute: ({ id }) => ['ClientForm', { clientId: id }] },
   buildRequest: (body) => buildRequest(clientEndpoints.createClient, { body }),
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields, tables) => ({
@@ -47,6 +48,8 @@ export const createClientOperation: OperationDefinition<CreateClientInput & { id
 
 export const updateClientOperation: OperationDefinition<UpdateClientInput & { id: string }> = {
   type: 'client.update',
+form: { getRoute: ({ id }) => ['ClientForm', { clientId: id }] },
+patchTarget: definePatchTarget('clients'),
   buildRequest: ({ id, ...body }) =>
     buildRequest(clientEndpoints.updateClient, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({
@@ -66,6 +69,7 @@ export const updateClientOperation: OperationDefinition<UpdateClientInput & { id
 
 export const createVehicleOperation: OperationDefinition<CreateVehicleInput & { id: string }> = {
   type: 'vehicle.create',
+form: { getRoute: ({ id, client_id }) => ['VehicleForm', { clientId: client_id, vehicleId: id }] },
   buildRequest: (body) => buildRequest(clientEndpoints.createVehicle, { body }),
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields, tables) => ({
@@ -95,6 +99,13 @@ export const createVehicleOperation: OperationDefinition<CreateVehicleInput & { 
 
 export const updateVehicleOperation: OperationDefinition<UpdateVehicleInput & { id: string }> = {
   type: 'vehicle.update',
+form: {
+getRoute({ id, changed_fields }, tables) {
+  const vehicle = tables.vehicles.get(id);
+  return vehicle && !changed_fields.client_id ? ['VehicleForm', { clientId: vehicle.client_id, vehicleId: id }] : ['VehicleCard', { vehicleId: id }];
+},
+},
+patchTarget: definePatchTarget('vehicles'),
   buildRequest: ({ id, ...body }) =>
     buildRequest(clientEndpoints.updateVehicle, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({

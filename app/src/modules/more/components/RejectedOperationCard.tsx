@@ -28,7 +28,7 @@ export function RejectedOperationCard({
   operation: Operation;
   dependants: Operation[];
 }): ReactNode {
-  const { retryOperation, discardOperation } = useRejectedOperation(operation.id);
+  const { openForm, retryOperation, discardOperation } = useRejectedOperation(operation);
 
   return (
     <Card gap={10}>
@@ -45,6 +45,7 @@ export function RejectedOperationCard({
           ))}
         </>
       )}
+      {openForm && <Button label="Исправить" size="small" onPress={openForm} />}
       <Row>
         <Button fill label="Повторить" variant="outlined" size="small" onPress={retryOperation} />
         <Button

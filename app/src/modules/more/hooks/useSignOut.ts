@@ -1,21 +1,28 @@
+import { compact } from 'es-toolkit';
+import { useUnsentPhotos } from '../../media/hooks/useUnsentPhotos';
 import { useSession } from '../../../session/SessionContext';
 import { requestConfirmation } from '../../../stores/confirmationStore';
 import { showErrorToast } from '../../../stores/toastStore';
 
-/** Returns a handler that asks for confirmation, with a warning about unsent edits. */
+/** Returns a handler that asks for confirmation, with a warning about unsent edits and photos. */
 export function useSignOut(): () => Promise<void> {
   const { sync, signOut } = useSession();
+  const photoCount = useUnsentPhotos().length;
 
   return async () => {
     const { operations, unconfirmedWrites } = sync.store.getState();
     const unsentCount =
       operations.filter(({ status }) => status !== 'accepted').length + unconfirmedWrites.length;
+    const unsentText = compact([
+      unsentCount > 0 && `правок: ${unsentCount}`,
+      photoCount > 0 && `фото: ${photoCount}`,
+    ]).join(', ');
 
     const isConfirmed = await requestConfirmation({
       title: 'Выйти из приложения?',
       message:
-        unsentCount > 0
-          ? `Не отправлено правок: ${unsentCount}. Они останутся на этом телефоне и уйдут на сервер, только когда вы снова войдёте.`
+        unsentText
+          ? `Не отправлено ${unsentText}. Они останутся на этом телефоне и уйдут на сервер, только когда вы снова войдёте.`
           : 'Для входа понадобится новый код.',
       confirmLabel: 'Выйти',
       isDestructive: true,

@@ -1,3 +1,4 @@
+import { useOutboxEntries } from '../hooks/useOutbox';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import type { ReactNode } from 'react';
 import { getRoleLabel } from '../../../common/enumLabels';
@@ -21,7 +22,7 @@ export function MoreScreen(): ReactNode {
   const themePreference = useThemeStore((state) => state.preference);
   const signOut = useSignOut();
   const menuGroups = useMenuGroups(MORE_GROUP_TITLES);
-  const badgeCounts = { KnowledgeBase: usePendingProcedures().length };
+  const badgeCounts = { KnowledgeBase: usePendingProcedures().length, Outbox: useOutboxEntries().length };
 
   return (
     <TabScreen title="Ещё" subtitle={`${employee.name} · ${getRoleLabel(employee.role)}`}>

@@ -1,44 +1,46 @@
 import { CloudCheckIcon } from 'phosphor-react-native/src/icons/CloudCheck';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Badge, Card, Row, StackScreen, StateMessage, VirtualList } from '../../../ui';
 import { UnconfirmedWriteNotice } from '../../../ui/UnconfirmedWriteNotice';
 import { OperationSummary, RejectedOperationCard } from '../components/RejectedOperationCard';
-import { useOutbox } from '../hooks/useOutbox';
+import { ConflictCard } from '../components/ConflictCard';
+import { UnsentPhotoCard } from '../components/UnsentPhotoCard';
+import { useOutboxEntries, useRepairCleanup, type OutboxEntry } from '../hooks/useOutbox';
+
+function renderEntry(entry: OutboxEntry): ReactElement {
+  if ('write' in entry) return <UnconfirmedWriteNotice key={entry.id} write={entry.write} />;
+  if ('conflict' in entry) return <ConflictCard conflict={entry.conflict} />;
+  if ('photo' in entry) return <UnsentPhotoCard photo={entry.photo} />;
+
+  const { operation, dependants } = entry;
+  return operation.status === 'rejected' ? (
+    <RejectedOperationCard operation={operation} dependants={dependants} />
+  ) : (
+    <Card>
+      <OperationSummary operation={operation} />
+      <Row>
+        <Badge label="Отправится, когда появится связь" />
+      </Row>
+    </Card>
+  );
+}
 
 export function OutboxScreen(): ReactNode {
-  const { unsentOperations, unconfirmedWrites, listDependants } = useOutbox();
+  const entries = useOutboxEntries();
+  useRepairCleanup();
 
   return (
     <StackScreen title="Не отправлено" subtitle="Правки хранятся на этом телефоне">
       <VirtualList
-        header={
-          unconfirmedWrites.length > 0 &&
-          unconfirmedWrites.map((write) => (
-            <UnconfirmedWriteNotice key={write.idempotencyKey} write={write} />
-          ))
-        }
-        rows={unsentOperations}
-        renderRow={(operation) =>
-          operation.status === 'rejected' ? (
-            <RejectedOperationCard operation={operation} dependants={listDependants(operation)} />
-          ) : (
-            <Card>
-              <OperationSummary operation={operation} />
-              <Row>
-                <Badge label="Отправится, когда появится связь" />
-              </Row>
-            </Card>
-          )
-        }
+        rows={entries}
+        renderRow={renderEntry}
         emptyState={
-          unconfirmedWrites.length === 0 && (
-            <StateMessage
-              icon={CloudCheckIcon}
-              tone="success"
-              title="Всё отправлено"
-              hint="Все ваши правки уже на сервере."
-            />
-          )
+          <StateMessage
+            icon={CloudCheckIcon}
+            tone="success"
+            title="Всё отправлено"
+            hint="Все ваши правки и фото уже на сервере."
+          />
         }
       />
     </StackScreen>

@@ -1,3 +1,4 @@
+import { useOrderRepair } from '../../orders/hooks/useOrderRepair';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
@@ -61,7 +62,7 @@ export function OrderDetailsSection({ order }: { order: WorkOrder }): ReactNode 
   const canEditNotes = useHasPermission('orders.edit');
   const formatDateTime = useDateTimeFormatter();
   const { addPhotos, removePhoto } = useOrderPhotoActions(order.id);
-  const [isEditingNotes, setIsEditingNotes] = useState(false);
+  const [isEditingNotes, setIsEditingNotes] = useState(useOrderRepair().hasNotes);
   const [isSelectingAdvisor, setIsSelectingAdvisor] = useState(false);
   const canChangeAdvisor = useHasPermission('orders.manage') && canEditIntake;
   const advisor = useRow('employees', order.advisor_id);

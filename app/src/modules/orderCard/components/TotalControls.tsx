@@ -1,3 +1,4 @@
+import { useOrderRepair } from '../../orders/hooks/useOrderRepair';
 import { multiplyAmount } from '@domkrat/core/common/money';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { listOrderMechanicIds } from '@domkrat/core/orders/listOrderMechanicIds';
@@ -19,7 +20,7 @@ export function TotalControls({ order }: { order: WorkOrder }): ReactNode {
   const mechanicOptions = useMechanicOptions();
   const mechanicIds = listOrderMechanicIds(order);
   const onlyMechanic = useRow('employees', mechanicIds.length === 1 ? mechanicIds[0] : null);
-  const [openSheet, setOpenSheet] = useState<'mechanic' | 'discount' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'mechanic' | 'discount' | null>(useOrderRepair().discountValues ? 'discount' : null);
 
   const discountAmount =
     sumBy(order.lines, (line) => multiplyAmount(line.price, line.qty)) - order.total;

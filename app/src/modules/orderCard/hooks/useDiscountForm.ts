@@ -1,3 +1,4 @@
+import { useOrderRepair } from '../../orders/hooks/useOrderRepair';
 import { calculateUnroundedTotal, DISCOUNT_FIELDS } from '@domkrat/core/orders/discounts';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -34,7 +35,7 @@ export function useDiscountForm(order: WorkOrder, onSaved: () => void): Discount
   const schema = createDiscountSchema(order);
   const { control, handleSubmit, setValue } = useForm<DiscountValues, unknown, Discount>({
     resolver: zodResolver(schema),
-    defaultValues: getDefaultDiscountValues(order),
+    defaultValues: { ...getDefaultDiscountValues(order), ...useOrderRepair().discountValues },
   });
   const values = useWatch({ control });
   const enteredDiscount = schema.safeParse(values).data;

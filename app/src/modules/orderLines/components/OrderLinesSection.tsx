@@ -1,3 +1,4 @@
+import { useOrderRepair } from '../../orders/hooks/useOrderRepair';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
 import type { LineKind, OrderLine, WorkOrder } from '@domkrat/core/orders/schemas';
@@ -50,7 +51,11 @@ export function OrderLinesSection({
   const canEdit = useCanEditLines(order);
   const canSetCost = useCanSetLineCost() && order.status === 'closed';
   const [costedLine, setCostedLine] = useState<OrderLine | null>(null);
-  const [editedLine, setEditedLine] = useState<LineSnapshot | null>(null);
+  const { lineId } = useOrderRepair();
+  const [editedLine, setEditedLine] = useState((): LineSnapshot | null => {
+ const line = order.lines.find(({ id }) => id === lineId);
+ return line?.kind === kind ? { line, revision: order.revision } : null;
+});
 
   const { title, addLabel, emptyText } = SECTION_TEXTS[kind];
   const lines = order.lines.filter((line) => line.kind === kind);

@@ -1,3 +1,4 @@
+import { useRowWithEdits } from '../../../sync/useRowWithEdits';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useServerQuery } from '../../../api/useServerQuery';
@@ -14,6 +15,7 @@ interface OrderLookup {
 export function useOrder(orderId: string): OrderLookup {
   const cachedOrder = useRow('work_orders', orderId);
   const query = useServerQuery(buildGetOrderRequest(orderId), { enabled: !cachedOrder });
+  const fetchedOrder = useRowWithEdits('work_orders', cachedOrder ? undefined : query.data);
 
-  return { order: cachedOrder ?? query.data, query };
+  return { order: cachedOrder ?? fetchedOrder, query };
 }

@@ -1,3 +1,5 @@
+import type { OrderLine } from '@domkrat/core/orders/schemas';
+import { getLinesRoute } from '../model/orderFormRoutes';
 import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { formatMoney, formatNumber } from '@domkrat/core/common/numberFormat';
 import { sumQuantities } from '@domkrat/core/common/quantity';
@@ -12,7 +14,7 @@ import { applyLineChanges, buildLine } from '@domkrat/core/orders/lines';
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import { unionBy } from 'es-toolkit';
 import { describeFields } from '../../../sync/describeFields';
-import type { OperationDefinition } from '../../../sync/operation';
+import { readPayload, type Operation, type OperationDefinition } from '../../../sync/operation';
 import type { Tables } from '../../../sync/tables';
 import { describeOrder } from '../model/describeOrder';
 import { orderFieldFormats } from '../model/fieldFormats';
@@ -29,8 +31,12 @@ interface LineKey {
   lineId: string;
 }
 
-function getLineName({ orderId, lineId }: LineKey, tables: Tables): string {
-  return tables.work_orders.get(orderId)?.lines.find(({ id }) => id === lineId)?.name ?? 'Позиция';
+function findLine({ orderId, lineId }: LineKey, tables: Tables): OrderLine | undefined {
+  return tables.work_orders.get(orderId)?.lines.find(({ id }) => id === lineId);
+}
+
+function getLineName(key: LineKey, tables: Tables): string {
+  return findLine(key, tables)?.name ?? 'Позиция';
 }
 
 export function describeNewLines(orderId: string, lines: IdentifiedLine[]): string[] {
@@ -39,9 +45,28 @@ export function describeNewLines(orderId: string, lines: IdentifiedLine[]): stri
   );
 }
 
+/** Applies an edit or a deletion of one of the new lines of a rejected `payload`. */
+export function mergeLineEdit<Payload extends { lines: IdentifiedLine[] }>(
+  payload: Payload,
+  edit: Operation,
+): Payload | undefined {
+  const patch = readPayload(updateLineOperation, edit);
+  const lineId = (patch ?? readPayload(deleteLineOperation, edit))?.lineId;
+  if (!payload.lines.some(({ id }) => id === lineId)) {
+    return undefined;
+  }
+
+  const lines = payload.lines.flatMap((line) => {
+    if (line.id !== lineId) return line;
+    return patch ? { ...line, ...patch.changed_fields } : [];
+  });
+  return { ...payload, lines };
+}
+
 export const addLinesOperation: OperationDefinition<{ orderId: string; lines: IdentifiedLine[] }> =
   {
     type: 'order.addLines',
+form: { getRoute: getLinesRoute, mergeEdit: mergeLineEdit },
     buildRequest: ({ orderId, lines }) =>
       buildRequest(orderEndpoints.addLines, { params: { id: orderId }, body: { lines } }),
     listCreatedIds: ({ lines }) => lines.map((line) => line.id),
@@ -59,6 +84,12 @@ export const addLinesOperation: OperationDefinition<{ orderId: string; lines: Id
 
 export const updateLineOperation: OperationDefinition<LineKey & UpdateLineInput> = {
   type: 'order.updateLine',
+form: { getRoute: (key, tables) => findLine(key, tables) && getLinesRoute(key, tables) },
+patchTarget: {
+tableName: 'order_lines',
+getRowKey: ({ order_id, row_id }) => ({ orderId: order_id, lineId: row_id }),
+findRow: findLine,
+},
   buildRequest: ({ orderId, lineId, ...body }) =>
     buildRequest(orderEndpoints.updateLine, { params: { id: orderId, line_id: lineId }, body }),
   describeEdit: (payload, tables) => ({
@@ -97,6 +128,7 @@ export const updateAllLinesOperation: OperationDefinition<
   UpdateAllLinesInput & { orderId: string }
 > = {
   type: 'order.updateAllLines',
+form: { getRoute: getLinesRoute, readsPayload: true },
   buildRequest: ({ orderId, ...body }) =>
     buildRequest(orderEndpoints.updateAllLines, { params: { id: orderId }, body }),
   describeEdit: ({ orderId, changed_fields }, tables) => ({
@@ -127,6 +159,7 @@ export const roundTotalOperation: OperationDefinition<{
   expected_total: number;
 }> = {
   type: 'order.roundTotal',
+  form: { getRoute: getLinesRoute, readsPayload: true },
   buildRequest: ({ orderId, ...body }) =>
     buildRequest(orderEndpoints.roundTotal, { params: { id: orderId }, body }),
   describeEdit: ({ orderId, target_total }, tables) => ({

@@ -1,3 +1,4 @@
+import { getLinesRoute } from '../../orders/model/orderFormRoutes';
 import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { recommendationEndpoints } from '@domkrat/core/recommendations/endpoints';
@@ -13,7 +14,7 @@ import {
 } from '@domkrat/core/recommendations/schemas';
 import { selectAssigneeId } from '@domkrat/core/recommendations/selectAssigneeId';
 import { compact } from 'es-toolkit';
-import type { OperationDefinition } from '../../../sync/operation';
+import { definePatchTarget, type OperationDefinition } from '../../../sync/operation';
 import type { Tables } from '../../../sync/tables';
 import { buildPredictedLine, replaceLines } from '../../orders/model/orderPrediction';
 
@@ -30,6 +31,9 @@ export const createRecommendationOperation: OperationDefinition<
   CreateRecommendationInput & { id: string }
 > = {
   type: 'recommendation.create',
+form: {
+getRoute: ({ id, order_id: orderId }, tables) => getLinesRoute({ orderId }, tables) && ['RecommendationForm', { orderId, recommendationId: id }],
+},
   buildRequest: (body) => buildRequest(recommendationEndpoints.createRecommendation, { body }),
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields) => ({ title: 'Новая рекомендация', values: describeValues(fields) }),
@@ -62,6 +66,13 @@ export const updateRecommendationOperation: OperationDefinition<
   UpdateRecommendationInput & { id: string }
 > = {
   type: 'recommendation.update',
+form: {
+getRoute({ id }, tables) {
+  const orderId = findOpenRecommendation(tables, id)?.order_id;
+  return orderId ? ['RecommendationForm', { orderId, recommendationId: id }] : undefined;
+},
+},
+patchTarget: definePatchTarget('recommendations'),
   buildRequest: ({ id, ...body }) =>
     buildRequest(recommendationEndpoints.updateRecommendation, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({

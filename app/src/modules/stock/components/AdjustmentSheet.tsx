@@ -1,3 +1,4 @@
+import { useRepairedAdjustment } from '../hooks/useStockRepair';
 import { formatQuantity } from '@domkrat/core/common/numberFormat';
 import { getUnitLabel, sumQuantities } from '@domkrat/core/common/quantity';
 import { writeOffSchema, type Item } from '@domkrat/core/stock/schemas';
@@ -58,7 +59,7 @@ export function AdjustmentSheet({ item, kind, onClose }: Props): ReactNode {
   const adjustStock = useAdjustStock();
   const { control, handleSubmit, formState, setValue } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { sign: kind === 'write_off' ? -1 : 1, qty: undefined, comment: '' },
+    defaultValues: useRepairedAdjustment()?.values ?? { sign: kind === 'write_off' ? -1 : 1, qty: undefined, comment: '' },
   });
   const [enteredSign, enteredQty] = useWatch({ control, name: ['sign', 'qty'] });
 

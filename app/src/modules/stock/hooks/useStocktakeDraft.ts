@@ -1,4 +1,4 @@
-import { addMilliseconds } from '@domkrat/core/common/localTime';
+import { estimateServerTime } from '../../../sync/serverTime';
 import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { useStore } from 'zustand';
 import { appStorage } from '../../../common/appStorage';
@@ -11,7 +11,7 @@ const getSessionDraft = memoizeByReference(({ employeeId, sync }: Session) => {
   const draft = createStocktakeDraft({
     employeeId,
     storage: appStorage,
-    getServerTime: () => addMilliseconds(Date.now(), sync.store.getState().cache.clockOffsetMs),
+    getServerTime: () => estimateServerTime(sync.store.getState()),
     onStorageError: () =>
       showToast(
         'error',

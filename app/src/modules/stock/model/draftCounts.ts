@@ -34,3 +34,7 @@ export function convertToPostedCount(count: DraftCount): PostedCount | undefined
   const difference_qty = subtractQuantity(counted_qty, expected_qty);
   return { item_id, counted_qty, counted_at, difference_qty };
 }
+
+export function convertToDraftCount({ difference_qty, ...count }: PostedCount): DraftCount {
+  return { ...count, expected_qty: subtractQuantity(count.counted_qty, difference_qty) };
+}

@@ -1,3 +1,4 @@
+import { useRepairedAdjustment } from '../hooks/useStockRepair';
 import type { Item } from '@domkrat/core/stock/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
@@ -68,7 +69,7 @@ export function ItemCardScreen(): ReactNode {
   const item = useRow('items', useRouteParams('ItemCard').itemId);
   const canEdit = useHasPermission('stock.edit');
   const canViewCost = useHasPermission('cost.view');
-  const [adjustmentKind, setAdjustmentKind] = useState<AdjustmentKind | null>(null);
+  const [adjustmentKind, setAdjustmentKind] = useState<AdjustmentKind | null>(useRepairedAdjustment()?.kind ?? null);
   if (!item) {
     return <MissingRecordScreen title="Товар" />;
   }

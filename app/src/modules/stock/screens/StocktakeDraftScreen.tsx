@@ -1,3 +1,4 @@
+import { useRepairedStocktake } from '../hooks/useStockRepair';
 import { BarcodeIcon } from 'phosphor-react-native/src/icons/Barcode';
 import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
@@ -32,6 +33,7 @@ export function StocktakeDraftScreen(): ReactNode {
   const { reviewedLines, openReview, closeReview, leaveAfterPosting, confirmDraftDeletion } =
     useStocktakeActions();
   const [isScanning, setIsScanning] = useState(false);
+  useRepairedStocktake();
   const isEmpty = enteredCounts.length === 0;
 
   return (

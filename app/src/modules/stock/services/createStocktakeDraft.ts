@@ -6,6 +6,7 @@ import {
   listKeys,
   readJsonValues,
   removeKeys,
+  writeEntries,
   type KeyValueStorage,
 } from '../../../sync/keyValueStorage';
 import type { DraftCount } from '../model/draftCounts';
@@ -27,6 +28,8 @@ export interface StocktakeDraft {
   loadStoredCounts: () => Promise<void>;
   setCount: (item: CountedItem, countedQty: number | null) => Promise<void>;
   incrementCount: (item: CountedItem) => Promise<void>;
+  /** Adds the counts of a rejected stocktake, except for items that were counted again. */
+  restoreCounts: (counts: DraftCount[]) => Promise<void>;
   clearCounts: () => Promise<void>;
 }
 
@@ -86,6 +89,20 @@ export function createStocktakeDraft(dependencies: Dependencies): StocktakeDraft
       const countedQty = Math.max(sumQuantities([previous.counted_qty, movedQty, 1]), 1);
       return setCount(item, countedQty, previous.is_recount_advised || movedQty !== 0);
     },
+
+    restoreCounts: (counts) =>
+      enqueueStorageTask(async () => {
+        const { countsByItemId } = store.getState();
+        const missingCounts = counts.filter((count) => !countsByItemId[count.item_id]);
+
+        store.setState({
+          countsByItemId: { ...keyBy(missingCounts, (count) => count.item_id), ...countsByItemId },
+        });
+        await writeEntries(
+          storage,
+          missingCounts.map((count) => [keyPrefix + count.item_id, JSON.stringify(count)]),
+        );
+      }),
 
     clearCounts() {
       store.setState({ countsByItemId: {} });

@@ -9,7 +9,7 @@ import type {
 } from '@domkrat/core/stock/schemas';
 import { omit, union, without } from 'es-toolkit';
 import { describeFields } from '../../../sync/describeFields';
-import type { OperationDefinition } from '../../../sync/operation';
+import { definePatchTarget, type OperationDefinition } from '../../../sync/operation';
 import type { Tables, TablesDraft } from '../../../sync/tables';
 import type { PostedCount } from '../model/draftCounts';
 import { stockFieldFormats } from '../model/fieldFormats';
@@ -27,6 +27,7 @@ function addToQuantity(draft: TablesDraft, itemId: string, change: number): void
 
 export const createItemOperation: OperationDefinition<CreateItemInput & { id: string }> = {
   type: 'item.create',
+form: { getRoute: ({ id }) => ['ItemForm', { itemId: id }] },
   buildRequest: (body) => buildRequest(stockEndpoints.createItem, { body }),
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields, tables) => ({
@@ -56,6 +57,8 @@ export const createItemOperation: OperationDefinition<CreateItemInput & { id: st
 
 export const updateItemOperation: OperationDefinition<UpdateItemInput & { id: string }> = {
   type: 'item.update',
+form: { getRoute: ({ id }) => ['ItemForm', { itemId: id }] },
+patchTarget: definePatchTarget('items'),
   buildRequest: ({ id, ...body }) =>
     buildRequest(stockEndpoints.updateItem, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({
@@ -96,6 +99,7 @@ export const removeItemPhotoOperation: OperationDefinition<{ id: string; photo_i
 
 export const writeOffOperation: OperationDefinition<AdjustmentInput & { id: string }> = {
   type: 'item.write_off',
+form: { getRoute: ({ id }) => ['ItemCard', { itemId: id }], readsPayload: true },
   buildRequest: ({ id, ...body }) =>
     buildRequest(stockEndpoints.writeOffStock, { params: { id }, body }),
   describeEdit: (fields, tables) => ({
@@ -107,6 +111,7 @@ export const writeOffOperation: OperationDefinition<AdjustmentInput & { id: stri
 
 export const adjustmentOperation: OperationDefinition<AdjustmentInput & { id: string }> = {
   type: 'item.adjust',
+form: { getRoute: ({ id }) => ['ItemCard', { itemId: id }], readsPayload: true },
   buildRequest: ({ id, ...body }) =>
     buildRequest(stockEndpoints.adjustStock, { params: { id }, body }),
   describeEdit: (fields, tables) => ({
@@ -118,6 +123,7 @@ export const adjustmentOperation: OperationDefinition<AdjustmentInput & { id: st
 
 export const postStocktakeOperation: OperationDefinition<{ id: string; lines: PostedCount[] }> = {
   type: 'stocktake.post',
+form: { getRoute: () => ['StocktakeDraft', undefined], readsPayload: true },
   buildRequest: ({ id, lines }) =>
     buildRequest(stockEndpoints.postStocktake, {
       body: { id, lines: lines.map((line) => omit(line, ['difference_qty'])) },

@@ -1,0 +1,164 @@
+import { randomUUID } from 'node:crypto';
+import {
+  createClientOperation,
+  createVehicleOperation,
+  updateClientOperation,
+} from '@domkrat/app/modules/clients/services/clientOperations';
+import {
+  addLinesOperation,
+  deleteLineOperation,
+  updateLineOperation,
+} from '@domkrat/app/modules/orders/services/lineOperations';
+import {
+  addOrderPhotosOperation,
+  createOrderOperation,
+  updateOrderOperation,
+} from '@domkrat/app/modules/orders/services/orderOperations';
+import { writeOffOperation } from '@domkrat/app/modules/stock/services/stockOperations';
+import { afterAll, afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { createTestClientWithVehicle } from '../support/clientFixtures';
+import { createTestOrder, getOrder, SERVICE_LINE } from '../support/orderFixtures';
+import { createTestItem, getItemQty } from '../support/stockFixtures';
+import { requireData } from '../support/testClient';
+import { startTestDevice } from '../support/testDevice';
+import { createTestOrganisation } from '../support/testOrganisation';
+import { startTestServer } from '../support/testServer';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+let admin, client, vehicle, device, id;
+beforeEach(async () => {
+  id = randomUUID();
+  ({ admin } = await createTestOrganisation(server));
+  ({ client, vehicle } = await createTestClientWithVehicle(admin));
+  device = await startTestDevice(server.apiUrl, admin);
+});
+afterEach(() => device.stop());
+
+async function sendEdit(definition, payload) {
+  await device.enqueueOperation(definition, payload);
+  await device.runSync();
+}
+
+function startRepair() {
+  device.setRepairedOperation(device.getState().operations[0]);
+}
+
+describe('an order created offline while its car got another owner', () => {
+  const photoId = randomUUID();
+  let newOwner;
+
+  beforeEach(async () => {
+    await device.setNetworkMode('offline');
+    await sendEdit(createOrderOperation, { id, client_id: client.id, vehicle_id: vehicle.id, lines: [] });
+    await sendEdit(updateOrderOperation, { id, changed_fields: { notes: 'Стук справа' } });
+    await sendEdit(addOrderPhotosOperation, { id, photo_ids: [photoId] });
+    newOwner = await requireData(admin.post('/clients', { name: 'Орлова' }));
+    await requireData(admin.patch(`/vehicles/${vehicle.id}`, { client_id: newOwner.id }));
+    await device.setNetworkMode('online');
+    startRepair();
+  });
+
+  it('is visible with its dependent edits during the repair', () => {
+    expect(device.getState().tables.work_orders.get(id).notes).toBe('Стук справа');
+  });
+
+  it('is hidden again when the repair is abandoned', () => {
+    device.setRepairedOperation(null);
+
+    expect(device.getState().tables.work_orders.has(id)).toBe(false);
+  });
+
+  it('is sent with its note and photo after its client is corrected', async () => {
+    await sendEdit(updateOrderOperation, { id, changed_fields: { client_id: newOwner.id } });
+
+    expect(await getOrder(admin, { id })).toMatchObject({
+      client_id: newOwner.id,
+      notes: 'Стук справа',
+      photos: [photoId],
+    });
+    expect(device.getState().operations).toEqual([]);
+  });
+
+  it('is sent after a vehicle that its correction creates', async () => {
+    const vehicle_id = randomUUID();
+    await device.setNetworkMode('offline');
+    await sendEdit(createVehicleOperation, { id: vehicle_id, client_id: client.id, plate: 'В001ОР25' });
+    await sendEdit(updateOrderOperation, { id, changed_fields: { vehicle_id } });
+
+    await device.setNetworkMode('online');
+
+    expect(await getOrder(admin, { id })).toMatchObject({ vehicle_id, notes: 'Стук справа' });
+  });
+});
+
+describe('a rejected new client', () => {
+  beforeEach(async () => {
+    await sendEdit(createClientOperation, { id, name: '', notes: 'Звонить вечером' });
+    startRepair();
+  });
+
+  it('is created with the entered and the corrected fields', async () => {
+    await sendEdit(updateClientOperation, { id, changed_fields: { name: 'Орлова' } });
+
+    expect(await requireData(admin.get(`/clients/${id}`))).toMatchObject({
+      name: 'Орлова',
+      notes: 'Звонить вечером',
+    });
+  });
+
+  it('is not changed by an edit of another client', async () => {
+    await sendEdit(updateClientOperation, { id: client.id, changed_fields: { name: 'Орлова' } });
+
+    expect(device.getState().operations).toMatchObject([{ status: 'rejected', payload: { name: '' } }]);
+  });
+});
+
+describe('a rejected patch', () => {
+  it('loses a field that is set back to its stored value', async () => {
+    await sendEdit(updateClientOperation, { id: client.id, changed_fields: { name: '', notes: 'VIP' } });
+    await device.setNetworkMode('offline');
+    startRepair();
+
+    await sendEdit(updateClientOperation, { id: client.id, changed_fields: { name: client.name } });
+
+    expect(device.getState().operations[0].payload.changed_fields).toEqual({ notes: 'VIP' });
+  });
+});
+
+describe('a rejected new line', () => {
+  let lineKey;
+
+  beforeEach(async () => {
+    const { id: orderId } = await createTestOrder(admin, { lines: [] });
+    lineKey = { orderId, lineId: id };
+    await sendEdit(addLinesOperation, { orderId, lines: [{ ...SERVICE_LINE, id, qty: 0 }] });
+    startRepair();
+  });
+
+  it('is added with its corrected quantity', async () => {
+    await sendEdit(updateLineOperation, { ...lineKey, changed_fields: { qty: 2 } });
+
+    expect((await getOrder(admin, { id: lineKey.orderId })).lines).toMatchObject([{ id, qty: 2 }]);
+  });
+
+  it('leaves the outbox when it is deleted', async () => {
+    await sendEdit(deleteLineOperation, lineKey);
+
+    expect(device.getState().operations).toEqual([]);
+  });
+});
+
+describe('a rejected write-off', () => {
+  it('is replaced by the corrected one', async () => {
+    const item = await createTestItem(admin, { opening_qty: 5 });
+    await sendEdit(writeOffOperation, { id: item.id, qty: 3, comment: '' });
+    startRepair();
+
+    await sendEdit(writeOffOperation, { id: item.id, qty: 2, comment: 'Брак поставки' });
+
+    expect(await getItemQty(admin, item)).toBe(3);
+    expect(device.getState().operations).toEqual([]);
+  });
+});

@@ -1,6 +1,5 @@
 // `expo` installs the standard URL, TextDecoder and structuredClone, which Hermes lacks.
 import 'expo';
-import './src/device/native/timeZonePolyfill';
 import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { App } from './src/App';

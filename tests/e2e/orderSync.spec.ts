@@ -1,8 +1,8 @@
 import { matchRow } from '@domkrat/server/database/conditions';
 import { workOrders } from '@domkrat/server/database/schema/orders';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
-import { createTestClientWithVehicle } from '../support/clientFixtures';
 import type { Page } from '@playwright/test';
+import { createTestClientWithVehicle } from '../support/clientFixtures';
 import { createTestOrder, getOrder } from '../support/orderFixtures';
 import { payTestOrder } from '../support/paymentFixtures';
 import { openTestShift } from '../support/shiftFixtures';
@@ -97,7 +97,10 @@ test('corrects and sends an offline order whose car got another owner', async ({
 
   await expect(getVisibleText(page, 'Всё отправлено')).toBeVisible();
   const [order] = await requireData(admin.get('/orders'));
-  expect(await getOrder(admin, order)).toMatchObject({ client_id: newOwner.id, notes: 'Стук справа' });
+  expect(await getOrder(admin, order)).toMatchObject({
+    client_id: newOwner.id,
+    notes: 'Стук справа',
+  });
 });
 
 test('lists a line that arrives after the handover as rejected, with its reason', async ({

@@ -51,7 +51,12 @@ describe('an order created offline while its car got another owner', () => {
 
   beforeEach(async () => {
     await device.setNetworkMode('offline');
-    await sendEdit(createOrderOperation, { id, client_id: client.id, vehicle_id: vehicle.id, lines: [] });
+    await sendEdit(createOrderOperation, {
+      id,
+      client_id: client.id,
+      vehicle_id: vehicle.id,
+      lines: [],
+    });
     await sendEdit(updateOrderOperation, { id, changed_fields: { notes: 'Стук справа' } });
     await sendEdit(addOrderPhotosOperation, { id, photo_ids: [photoId] });
     newOwner = await requireData(admin.post('/clients', { name: 'Орлова' }));
@@ -84,7 +89,11 @@ describe('an order created offline while its car got another owner', () => {
   it('is sent after a vehicle that its correction creates', async () => {
     const vehicle_id = randomUUID();
     await device.setNetworkMode('offline');
-    await sendEdit(createVehicleOperation, { id: vehicle_id, client_id: client.id, plate: 'В001ОР25' });
+    await sendEdit(createVehicleOperation, {
+      id: vehicle_id,
+      client_id: client.id,
+      plate: 'В001ОР25',
+    });
     await sendEdit(updateOrderOperation, { id, changed_fields: { vehicle_id } });
 
     await device.setNetworkMode('online');
@@ -111,13 +120,18 @@ describe('a rejected new client', () => {
   it('is not changed by an edit of another client', async () => {
     await sendEdit(updateClientOperation, { id: client.id, changed_fields: { name: 'Орлова' } });
 
-    expect(device.getState().operations).toMatchObject([{ status: 'rejected', payload: { name: '' } }]);
+    expect(device.getState().operations).toMatchObject([
+      { status: 'rejected', payload: { name: '' } },
+    ]);
   });
 });
 
 describe('a rejected patch', () => {
   it('loses a field that is set back to its stored value', async () => {
-    await sendEdit(updateClientOperation, { id: client.id, changed_fields: { name: '', notes: 'VIP' } });
+    await sendEdit(updateClientOperation, {
+      id: client.id,
+      changed_fields: { name: '', notes: 'VIP' },
+    });
     await device.setNetworkMode('offline');
     startRepair();
 

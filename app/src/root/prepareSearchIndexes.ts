@@ -10,7 +10,9 @@ import { listRows, type Tables } from '../sync/tables';
 export async function prepareSearchIndexes(
   getTables: () => Tables,
   signal: AbortSignal,
+  onDirectoryPrepared?: () => void,
 ): Promise<void> {
   await runStepsInBackground(getClientDirectoryInSteps(getTables()), signal);
+  onDirectoryPrepared?.();
   await runStepsInBackground(getActiveItemIndexInSteps(listRows(getTables().items)), signal);
 }

@@ -17,7 +17,10 @@ export function applyOperations(
   return draft.tables;
 }
 
-export function isIncludedInCache(operation: Operation, { revision }: { revision: number }): boolean {
+export function isIncludedInCache(
+  operation: Operation,
+  { revision }: { revision: number },
+): boolean {
   return operation.acceptedRevision !== undefined && operation.acceptedRevision <= revision;
 }
 

@@ -1,14 +1,14 @@
-import { applyOperations } from './applyOperations';
-import type { Operation } from './operation';
-import type { Tables } from './tables';
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import { noop } from 'es-toolkit';
 import type { StoreApi } from 'zustand/vanilla';
+import { applyOperations } from './applyOperations';
 import { createOutbox, type Outbox } from './createOutbox';
 import { createSyncLoop } from './createSyncLoop';
 import { loadStoredState } from './loadStoredState';
 import { createOnlineWrites, type OnlineWrites } from './onlineWrites';
+import type { Operation } from './operation';
 import { createSyncStore, waitForState, type SyncDependencies, type SyncState } from './syncState';
+import type { Tables } from './tables';
 
 const REFRESH_TIMEOUT_MS = 15 * SECOND_MS;
 

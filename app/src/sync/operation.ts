@@ -1,8 +1,8 @@
+import type { WriteRequest } from '@domkrat/core/api/buildRequest';
+import type { Details } from '@domkrat/core/api/envelope';
 import type { EditConflict } from '@domkrat/core/sync/conflicts';
 import type { SyncedTableName } from '@domkrat/core/sync/syncedTables';
 import type { RouteParams } from '../navigation/routeParams';
-import type { WriteRequest } from '@domkrat/core/api/buildRequest';
-import type { Details } from '@domkrat/core/api/envelope';
 import type { Tables, TablesDraft } from './tables';
 
 export interface OperationDescription {
@@ -16,7 +16,9 @@ export interface OperationContext {
   employeeId: string;
 }
 
-export type FormRoute = { [Name in keyof RouteParams]: [Name, RouteParams[Name]] }[keyof RouteParams];
+export type FormRoute = {
+  [Name in keyof RouteParams]: [Name, RouteParams[Name]];
+}[keyof RouteParams];
 
 /** Lets the user correct a rejected operation. See `Outbox.setRepairedOperation`. */
 interface OperationForm<Payload> {

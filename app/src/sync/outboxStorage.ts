@@ -36,7 +36,10 @@ export async function replaceOperations(
   publishState(
     context,
     cache,
-    sortBy(operations.map((operation) => replacementsById.get(operation.id) ?? operation), ['sequence']),
+    sortBy(
+      operations.map((operation) => replacementsById.get(operation.id) ?? operation),
+      ['sequence'],
+    ),
   );
 }
 

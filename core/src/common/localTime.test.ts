@@ -9,6 +9,15 @@ describe('getLocalDate', () => {
 });
 
 describe('getLocalMinutes', () => {
+  it.each([
+    ['Europe/Kaliningrad', 120],
+    ['Europe/Saratov', 240],
+    ['Asia/Barnaul', 420],
+    ['Asia/Kamchatka', 720],
+  ])('applies the offset of %s', (timeZone, expectedMinutes) => {
+    expect(getLocalMinutes('2040-01-15T00:00:00Z', timeZone)).toBe(expectedMinutes);
+  });
+
   it('applies a daylight saving transition within the day', () => {
     expect(getLocalMinutes('2027-03-28T00:30:00Z', 'Europe/Berlin')).toBe(90);
     expect(getLocalMinutes('2027-03-28T01:30:00Z', 'Europe/Berlin')).toBe(210);

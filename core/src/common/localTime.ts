@@ -1,5 +1,5 @@
-import { tzOffset } from '@date-fns/tz';
 import { memoize } from 'es-toolkit';
+import moment from 'moment-timezone';
 
 /** A point in time: a Date, an ISO 8601 string or epoch milliseconds. */
 export type Instant = Date | string | number;
@@ -12,18 +12,18 @@ export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-// tzOffset calls Intl.DateTimeFormat, a slow polyfill on Hermes, so offsets are cached per UTC day.
-const getDayOffsetReader = memoize((timeZone: string) =>
-  memoize((dayIndex: number) => tzOffset(timeZone, new Date(dayIndex * DAY_MS))),
-);
+// Hermes has no complete zone data, and a polyfill of Intl unpacks every zone at the app's start.
+// moment-timezone unpacks a zone at its first use, and gives the server and the app the same data.
+const findZone = memoize((timeZone: string) => moment.tz.zone(timeZone));
 
 function getOffsetMs(epochMs: number, timeZone: string): number {
-  const readDayOffset = getDayOffsetReader(timeZone);
-  const dayIndex = Math.floor(epochMs / DAY_MS);
-  const dayStartOffset = readDayOffset(dayIndex);
-  const hasTransition = dayStartOffset !== readDayOffset(dayIndex + 1);
+  const zone = findZone(timeZone);
+  if (!zone) {
+    throw new RangeError(`timeZone ${timeZone} is unknown`);
+  }
 
-  return (hasTransition ? tzOffset(timeZone, new Date(epochMs)) : dayStartOffset) * MINUTE_MS;
+  // `utcOffset` is in minutes west of UTC.
+  return -zone.utcOffset(epochMs) * MINUTE_MS;
 }
 
 /** Returns a Date whose UTC fields are the wall-clock time of `instant` in `timeZone`. */
@@ -37,7 +37,7 @@ function getUtcDate(date: Date): LocalDate {
 }
 
 export function isValidTimeZone(timeZone: string): boolean {
-  return /^[A-Za-z][\w/+-]*$/.test(timeZone) && !Number.isNaN(tzOffset(timeZone, new Date(0)));
+  return findZone(timeZone)?.name.toLowerCase() === timeZone.toLowerCase();
 }
 
 export function getLocalDate(instant: Instant, timeZone: string): LocalDate {

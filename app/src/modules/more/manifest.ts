@@ -1,6 +1,6 @@
-import { ConflictAnnouncer } from './components/ConflictAnnouncer';
 import { CloudArrowUpIcon } from 'phosphor-react-native/src/icons/CloudArrowUp';
 import type { ModuleManifest } from '../../manifest/moduleManifest';
+import { ConflictAnnouncer } from './components/ConflictAnnouncer';
 import { OutboxScreen } from './screens/OutboxScreen';
 
 declare module '../../navigation/routeParams' {

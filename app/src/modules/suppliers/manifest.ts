@@ -1,4 +1,3 @@
-import { updateSupplierOperation } from './services/supplierOperations';
 import { TruckIcon } from 'phosphor-react-native/src/icons/Truck';
 import type { ModuleManifest } from '../../manifest/moduleManifest';
 import { supplierCodeMessages } from './model/codeMessages';
@@ -10,6 +9,7 @@ import { SupplierListScreen } from './screens/SupplierListScreen';
 import { SupplierOrderFormScreen } from './screens/SupplierOrderFormScreen';
 import { SupplierOrderScreen } from './screens/SupplierOrderScreen';
 import { SupplierReturnScreen } from './screens/SupplierReturnScreen';
+import { updateSupplierOperation } from './services/supplierOperations';
 
 declare module '../../navigation/routeParams' {
   interface RouteParams {

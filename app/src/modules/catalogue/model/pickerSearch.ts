@@ -24,6 +24,9 @@ import {
 /** Larger than any line count, so that a vehicle's previous entries come first. */
 const VEHICLE_RANK_OFFSET = 1_000_000;
 
+/** The newest orders that rank the entries. All of a large shop's exceed the target for a pause. */
+const RANKED_ORDER_COUNT = 1000;
+
 export type PickerTables = Pick<Tables, 'services' | 'service_packages' | 'items'>;
 
 interface Ranking {
@@ -55,7 +58,13 @@ export function countLineUsage(
   currentLines: readonly OrderLineSummary[] = [],
 ): LineUsage {
   const usageByKey = new Map<string, Usage>();
-  const countedOrders = orders.filter((order) => order.status !== 'cancelled');
+  const creationTimes = orders.map((order) => order.created_at).sort();
+  const earliestTime = creationTimes.at(-RANKED_ORDER_COUNT) ?? '';
+  const countedOrders = orders.filter(
+    (order) =>
+      (order.created_at >= earliestTime || order.vehicle_id === vehicleId) &&
+      order.status !== 'cancelled',
+  );
 
   for (const order of sortByNewest(countedOrders)) {
     for (const line of order.lines) {

@@ -23,7 +23,7 @@ function describePackageFields(fields: { lines?: PackageLine[] }, tables: Tables
 
 export const createServiceOperation: OperationDefinition<ServiceFields & { id: string }> = {
   type: 'service.create',
-form: { getRoute: ({ id }) => ['ServiceForm', { serviceId: id }] },
+  form: { getRoute: ({ id }) => ['ServiceForm', { serviceId: id }] },
   buildRequest: (body) => buildRequest(catalogueEndpoints.createService, { body }),
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields, tables) => ({
@@ -36,8 +36,8 @@ form: { getRoute: ({ id }) => ['ServiceForm', { serviceId: id }] },
 
 export const updateServiceOperation: OperationDefinition<UpdateServiceInput & { id: string }> = {
   type: 'service.update',
-form: { getRoute: ({ id }) => ['ServiceForm', { serviceId: id }] },
-patchTarget: definePatchTarget('services'),
+  form: { getRoute: ({ id }) => ['ServiceForm', { serviceId: id }] },
+  patchTarget: definePatchTarget('services'),
   buildRequest: ({ id, ...body }) =>
     buildRequest(catalogueEndpoints.updateService, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({
@@ -49,7 +49,7 @@ patchTarget: definePatchTarget('services'),
 
 export const createPackageOperation: OperationDefinition<CreatePackageInput & { id: string }> = {
   type: 'service_package.create',
-form: { getRoute: ({ id }) => ['PackageForm', { packageId: id }] },
+  form: { getRoute: ({ id }) => ['PackageForm', { packageId: id }] },
   buildRequest: (body) => buildRequest(catalogueEndpoints.createPackage, { body }),
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields, tables) => ({
@@ -62,8 +62,8 @@ form: { getRoute: ({ id }) => ['PackageForm', { packageId: id }] },
 
 export const updatePackageOperation: OperationDefinition<UpdatePackageInput & { id: string }> = {
   type: 'service_package.update',
-form: { getRoute: ({ id }) => ['PackageForm', { packageId: id }] },
-patchTarget: definePatchTarget('service_packages'),
+  form: { getRoute: ({ id }) => ['PackageForm', { packageId: id }] },
+  patchTarget: definePatchTarget('service_packages'),
   buildRequest: ({ id, ...body }) =>
     buildRequest(catalogueEndpoints.updatePackage, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({

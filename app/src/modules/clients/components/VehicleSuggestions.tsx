@@ -1,7 +1,7 @@
 import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { useTable } from '../../../sync/useCache';
-import { Badge, ListCard, ListRow } from '../../../ui';
-import { useClientDirectory } from '../hooks/useClientDirectory';
+import { Badge, ListCard, ListRow, Text } from '../../../ui';
+import { usePreparedClientDirectory } from '../hooks/useClientDirectory';
 import { formatClientPhone, formatVehicleName } from '../model/clientLabels';
 import {
   filterMatches,
@@ -22,7 +22,7 @@ interface Props {
 
 /** Lists the known vehicles and clients that match `query`; renders nothing when there are none. */
 export function VehicleSuggestions({ query, includesArchived, onSelect }: Props): ReactNode {
-  const directory = useClientDirectory();
+  const directory = usePreparedClientDirectory();
   const clients = useTable('clients');
   const vehicles = useTable('vehicles');
   const deferredQuery = useDeferredValue(query.trim());
@@ -33,15 +33,19 @@ export function VehicleSuggestions({ query, includesArchived, onSelect }: Props)
     [includesArchived, isSearching, clients, vehicles],
   );
   const matches = useMemo(() => {
-    const activeMatches = isSearching
-      ? searchVehicles(directory, deferredQuery, MAX_SUGGESTION_COUNT)
-      : [];
+    const activeMatches =
+      isSearching && directory
+        ? searchVehicles(directory, deferredQuery, MAX_SUGGESTION_COUNT)
+        : [];
     return [...activeMatches, ...filterMatches(archivedMatches, deferredQuery)].slice(
       0,
       MAX_SUGGESTION_COUNT,
     );
   }, [directory, archivedMatches, isSearching, deferredQuery]);
 
+  if (isSearching && !directory) {
+    return <Text color="secondary">Ищем среди клиентов…</Text>;
+  }
   if (matches.length === 0) {
     return null;
   }

@@ -19,7 +19,7 @@ import { clientFieldFormats } from '../model/fieldFormats';
 
 export const createClientOperation: OperationDefinition<CreateClientInput & { id: string }> = {
   type: 'client.create',
-form: { getRoute: ({ id }) => ['ClientForm', { clientId: id }] },
+  form: { getRoute: ({ id }) => ['ClientForm', { clientId: id }] },
   buildRequest: (body) => buildRequest(clientEndpoints.createClient, { body }),
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields, tables) => ({
@@ -48,8 +48,8 @@ form: { getRoute: ({ id }) => ['ClientForm', { clientId: id }] },
 
 export const updateClientOperation: OperationDefinition<UpdateClientInput & { id: string }> = {
   type: 'client.update',
-form: { getRoute: ({ id }) => ['ClientForm', { clientId: id }] },
-patchTarget: definePatchTarget('clients'),
+  form: { getRoute: ({ id }) => ['ClientForm', { clientId: id }] },
+  patchTarget: definePatchTarget('clients'),
   buildRequest: ({ id, ...body }) =>
     buildRequest(clientEndpoints.updateClient, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({
@@ -69,7 +69,9 @@ patchTarget: definePatchTarget('clients'),
 
 export const createVehicleOperation: OperationDefinition<CreateVehicleInput & { id: string }> = {
   type: 'vehicle.create',
-form: { getRoute: ({ id, client_id }) => ['VehicleForm', { clientId: client_id, vehicleId: id }] },
+  form: {
+    getRoute: ({ id, client_id }) => ['VehicleForm', { clientId: client_id, vehicleId: id }],
+  },
   buildRequest: (body) => buildRequest(clientEndpoints.createVehicle, { body }),
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields, tables) => ({
@@ -99,13 +101,15 @@ form: { getRoute: ({ id, client_id }) => ['VehicleForm', { clientId: client_id, 
 
 export const updateVehicleOperation: OperationDefinition<UpdateVehicleInput & { id: string }> = {
   type: 'vehicle.update',
-form: {
-getRoute({ id, changed_fields }, tables) {
-  const vehicle = tables.vehicles.get(id);
-  return vehicle && !changed_fields.client_id ? ['VehicleForm', { clientId: vehicle.client_id, vehicleId: id }] : ['VehicleCard', { vehicleId: id }];
-},
-},
-patchTarget: definePatchTarget('vehicles'),
+  form: {
+    getRoute({ id, changed_fields }, tables) {
+      const vehicle = tables.vehicles.get(id);
+      return vehicle && !changed_fields.client_id
+        ? ['VehicleForm', { clientId: vehicle.client_id, vehicleId: id }]
+        : ['VehicleCard', { vehicleId: id }];
+    },
+  },
+  patchTarget: definePatchTarget('vehicles'),
   buildRequest: ({ id, ...body }) =>
     buildRequest(clientEndpoints.updateVehicle, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({

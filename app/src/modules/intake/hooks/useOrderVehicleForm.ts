@@ -1,7 +1,7 @@
-import { useRow, useSyncState } from '../../../sync/useCache';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useAsyncAction } from '../../../common/useAsyncAction';
 import { useFormExit } from '../../../common/useFormExit';
+import { useRow, useSyncState } from '../../../sync/useCache';
 import { useOrderPatch } from '../../orders/hooks/useOrderPatch';
 import { useOrderOwnerForm, type OrderOwnerForm } from './useOrderOwnerForm';
 
@@ -16,8 +16,13 @@ export function useOrderVehicleForm(order: WorkOrder): OrderVehicleForm {
   const isClientLocked = order.payments.length > 0 || order.points_spent > 0;
   const isRepairing = useSyncState((state) => state.repairedOperation !== null);
   const enteredVehicle = useRow('vehicles', isRepairing ? order.vehicle_id : null);
-  const form = useOrderOwnerForm({ clientId: isClientLocked ? order.client_id : null,
-   initialIds: enteredVehicle && { client_id: enteredVehicle.client_id, vehicle_id: enteredVehicle.id } });
+  const form = useOrderOwnerForm({
+    clientId: isClientLocked ? order.client_id : null,
+    initialIds: enteredVehicle && {
+      client_id: enteredVehicle.client_id,
+      vehicle_id: enteredVehicle.id,
+    },
+  });
   const saveFields = useOrderPatch(order);
   const exitForm = useFormExit(form.isDirty);
   const { runAction } = useAsyncAction();

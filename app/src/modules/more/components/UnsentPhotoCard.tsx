@@ -23,7 +23,13 @@ export function UnsentPhotoCard({ photo }: { photo: QueuedPhoto }): ReactNode {
       </Row>
       <Row wrap>
         <Button fill label="Повторить" variant="outlined" size="small" onPress={retryPhoto} />
-        <Button fill label="Удалить" variant="destructiveText" size="small" onPress={discardPhoto} />
+        <Button
+          fill
+          label="Удалить"
+          variant="destructiveText"
+          size="small"
+          onPress={discardPhoto}
+        />
       </Row>
     </Card>
   );

@@ -1,10 +1,10 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useManifests } from '../../../manifest/ManifestsContext';
-import { findDefinition, type FormRoute, type Operation } from '../../../sync/operation';
-import { useSyncState } from '../../../sync/useCache';
 import { useSession } from '../../../session/SessionContext';
 import { requestConfirmation } from '../../../stores/confirmationStore';
 import { showErrorToast } from '../../../stores/toastStore';
+import { findDefinition, type FormRoute, type Operation } from '../../../sync/operation';
+import { useSyncState } from '../../../sync/useCache';
 
 interface RejectedOperationActions {
   /** Undefined when the edit has no form, or its record can no longer be edited. */

@@ -1,8 +1,8 @@
 import { compact } from 'es-toolkit';
-import { useUnsentPhotos } from '../../media/hooks/useUnsentPhotos';
 import { useSession } from '../../../session/SessionContext';
 import { requestConfirmation } from '../../../stores/confirmationStore';
 import { showErrorToast } from '../../../stores/toastStore';
+import { useUnsentPhotos } from '../../media/hooks/useUnsentPhotos';
 
 /** Returns a handler that asks for confirmation, with a warning about unsent edits and photos. */
 export function useSignOut(): () => Promise<void> {
@@ -20,10 +20,9 @@ export function useSignOut(): () => Promise<void> {
 
     const isConfirmed = await requestConfirmation({
       title: 'Выйти из приложения?',
-      message:
-        unsentText
-          ? `Не отправлено ${unsentText}. Они останутся на этом телефоне и уйдут на сервер, только когда вы снова войдёте.`
-          : 'Для входа понадобится новый код.',
+      message: unsentText
+        ? `Не отправлено ${unsentText}. Они останутся на этом телефоне и уйдут на сервер, только когда вы снова войдёте.`
+        : 'Для входа понадобится новый код.',
       confirmLabel: 'Выйти',
       isDestructive: true,
     });

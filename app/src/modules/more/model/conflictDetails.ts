@@ -41,7 +41,10 @@ function describeOutcome(
     : `Ваша правка заменила правку ${source}`;
 }
 
-export function describeConflict(conflict: EditConflict, context: ConflictContext): ConflictDetails {
+export function describeConflict(
+  conflict: EditConflict,
+  context: ConflictContext,
+): ConflictDetails {
   const { employeeId, tables, operationDefinitions } = context;
   const definition = operationDefinitions.find(
     ({ patchTarget }) => patchTarget?.tableName === conflict.table_name,

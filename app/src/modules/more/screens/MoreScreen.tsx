@@ -1,4 +1,3 @@
-import { useOutboxEntries } from '../hooks/useOutbox';
 import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import type { ReactNode } from 'react';
 import { getRoleLabel } from '../../../common/enumLabels';
@@ -9,6 +8,7 @@ import { useThemeStore, type ThemePreference } from '../../../stores/themeStore'
 import { useCurrentEmployee } from '../../../sync/useCache';
 import { Button, ChipGroup, ScrollContent, Section, TabScreen, type Option } from '../../../ui';
 import { usePendingProcedures } from '../../knowledge/hooks/usePendingProcedures';
+import { useOutboxEntries } from '../hooks/useOutbox';
 import { useSignOut } from '../hooks/useSignOut';
 
 const THEME_OPTIONS: Option<ThemePreference>[] = [
@@ -22,7 +22,10 @@ export function MoreScreen(): ReactNode {
   const themePreference = useThemeStore((state) => state.preference);
   const signOut = useSignOut();
   const menuGroups = useMenuGroups(MORE_GROUP_TITLES);
-  const badgeCounts = { KnowledgeBase: usePendingProcedures().length, Outbox: useOutboxEntries().length };
+  const badgeCounts = {
+    KnowledgeBase: usePendingProcedures().length,
+    Outbox: useOutboxEntries().length,
+  };
 
   return (
     <TabScreen title="Ещё" subtitle={`${employee.name} · ${getRoleLabel(employee.role)}`}>

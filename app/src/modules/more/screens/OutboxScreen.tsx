@@ -2,8 +2,8 @@ import { CloudCheckIcon } from 'phosphor-react-native/src/icons/CloudCheck';
 import type { ReactElement, ReactNode } from 'react';
 import { Badge, Card, Row, StackScreen, StateMessage, VirtualList } from '../../../ui';
 import { UnconfirmedWriteNotice } from '../../../ui/UnconfirmedWriteNotice';
-import { OperationSummary, RejectedOperationCard } from '../components/RejectedOperationCard';
 import { ConflictCard } from '../components/ConflictCard';
+import { OperationSummary, RejectedOperationCard } from '../components/RejectedOperationCard';
 import { UnsentPhotoCard } from '../components/UnsentPhotoCard';
 import { useOutboxEntries, useRepairCleanup, type OutboxEntry } from '../hooks/useOutbox';
 

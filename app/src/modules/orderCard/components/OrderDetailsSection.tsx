@@ -1,4 +1,3 @@
-import { useOrderRepair } from '../../orders/hooks/useOrderRepair';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
@@ -24,6 +23,7 @@ import {
 } from '../../../ui';
 import { PhotoStrip } from '../../media/components/PhotoStrip';
 import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
+import { useOrderRepair } from '../../orders/hooks/useOrderRepair';
 import { describeDamage } from '../../orders/model/damageLabels';
 import { useOrderPhotoActions } from '../hooks/useOrderPhotoActions';
 import { AdvisorSheet } from './AdvisorSheet';

@@ -1,4 +1,3 @@
-import { useOrderRepair } from '../../orders/hooks/useOrderRepair';
 import { multiplyAmount } from '@domkrat/core/common/money';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { listOrderMechanicIds } from '@domkrat/core/orders/listOrderMechanicIds';
@@ -11,6 +10,7 @@ import { useRow } from '../../../sync/useCache';
 import { Button, OptionSheet, Row, Text } from '../../../ui';
 import { OrderMarginText } from '../../orders/components/OrderMarginText';
 import { useMechanicOptions } from '../../orders/hooks/useMechanicOptions';
+import { useOrderRepair } from '../../orders/hooks/useOrderRepair';
 import { useAllLinesEditor } from '../hooks/useAllLinesEditor';
 import { DiscountSheet } from './DiscountSheet';
 
@@ -20,7 +20,9 @@ export function TotalControls({ order }: { order: WorkOrder }): ReactNode {
   const mechanicOptions = useMechanicOptions();
   const mechanicIds = listOrderMechanicIds(order);
   const onlyMechanic = useRow('employees', mechanicIds.length === 1 ? mechanicIds[0] : null);
-  const [openSheet, setOpenSheet] = useState<'mechanic' | 'discount' | null>(useOrderRepair().discountValues ? 'discount' : null);
+  const [openSheet, setOpenSheet] = useState<'mechanic' | 'discount' | null>(
+    useOrderRepair().discountValues ? 'discount' : null,
+  );
 
   const discountAmount =
     sumBy(order.lines, (line) => multiplyAmount(line.price, line.qty)) - order.total;

@@ -1,4 +1,3 @@
-import { useOrderRepair } from '../../orders/hooks/useOrderRepair';
 import { calculateUnroundedTotal, DISCOUNT_FIELDS } from '@domkrat/core/orders/discounts';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -7,6 +6,7 @@ import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { useOrderPatch } from '../../orders/hooks/useOrderPatch';
+import { useOrderRepair } from '../../orders/hooks/useOrderRepair';
 import { roundTotalOperation } from '../../orders/services/lineOperations';
 import {
   calculateDiscountedTotal,

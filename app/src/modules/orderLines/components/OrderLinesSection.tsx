@@ -1,4 +1,3 @@
-import { useOrderRepair } from '../../orders/hooks/useOrderRepair';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
 import type { LineKind, OrderLine, WorkOrder } from '@domkrat/core/orders/schemas';
@@ -9,6 +8,7 @@ import { Button, Card, ListCard, ListRow, Section, Text, type PressHandler } fro
 import { LineCostSheet } from '../../orders/components/LineCostSheet';
 import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
 import { useCanSetLineCost, useLineCostText } from '../../orders/hooks/useLineCosts';
+import { useOrderRepair } from '../../orders/hooks/useOrderRepair';
 import { isLineCostEditable } from '../../orders/model/lineCosts';
 import { formatLinePricing } from '../../orders/model/orderLabels';
 import type { LineSnapshot } from '../hooks/useLineEditor';
@@ -53,9 +53,9 @@ export function OrderLinesSection({
   const [costedLine, setCostedLine] = useState<OrderLine | null>(null);
   const { lineId } = useOrderRepair();
   const [editedLine, setEditedLine] = useState((): LineSnapshot | null => {
- const line = order.lines.find(({ id }) => id === lineId);
- return line?.kind === kind ? { line, revision: order.revision } : null;
-});
+    const line = order.lines.find(({ id }) => id === lineId);
+    return line?.kind === kind ? { line, revision: order.revision } : null;
+  });
 
   const { title, addLabel, emptyText } = SECTION_TEXTS[kind];
   const lines = order.lines.filter((line) => line.kind === kind);

@@ -1,8 +1,8 @@
-import { useRowWithEdits } from '../../../sync/useRowWithEdits';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useServerQuery } from '../../../api/useServerQuery';
 import { useRow } from '../../../sync/useCache';
+import { useRowWithEdits } from '../../../sync/useRowWithEdits';
 import { buildGetOrderRequest } from '../services/orderRequests';
 
 interface OrderLookup {

@@ -8,7 +8,10 @@ import {
 } from '../services/lineOperations';
 import { updateOrderOperation } from '../services/orderOperations';
 
-type DiscountValues = { mode: 'percent'; discount_pct: number } | { mode: 'round'; target_total: number } | { mode: 'split' };
+type DiscountValues =
+  | { mode: 'percent'; discount_pct: number }
+  | { mode: 'round'; target_total: number }
+  | { mode: 'split' };
 
 interface OrderRepair {
   lineId: string | undefined;

@@ -5,7 +5,10 @@ import type { Tables } from '../../../sync/tables';
 const INTAKE_FIELDS = ['complaint', 'mileage', 'promised_at', 'visible_damage', 'damage_marks'];
 
 /** Returns undefined when the order's lines can no longer be edited. */
-export function getLinesRoute({ orderId }: { orderId: string }, tables: Tables): FormRoute | undefined {
+export function getLinesRoute(
+  { orderId }: { orderId: string },
+  tables: Tables,
+): FormRoute | undefined {
   const order = tables.work_orders.get(orderId);
   return order && !isOrderFinished(order) ? ['Order', { orderId }] : undefined;
 }
@@ -26,5 +29,8 @@ export function getOrderFieldsRoute(
   if (fields.includes('vehicle_id') || fields.includes('client_id')) {
     return ['OrderVehicle', { orderId }];
   }
-  return [fields.some((field) => INTAKE_FIELDS.includes(field)) ? 'OrderIntake' : 'Order', { orderId }];
+  return [
+    fields.some((field) => INTAKE_FIELDS.includes(field)) ? 'OrderIntake' : 'Order',
+    { orderId },
+  ];
 }

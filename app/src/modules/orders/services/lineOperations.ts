@@ -1,5 +1,3 @@
-import type { OrderLine } from '@domkrat/core/orders/schemas';
-import { getLinesRoute } from '../model/orderFormRoutes';
 import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { formatMoney, formatNumber } from '@domkrat/core/common/numberFormat';
 import { sumQuantities } from '@domkrat/core/common/quantity';
@@ -12,12 +10,14 @@ import { orderEndpoints } from '@domkrat/core/orders/endpoints';
 import type { UpdateAllLinesInput, UpdateLineInput } from '@domkrat/core/orders/inputSchemas';
 import { applyLineChanges, buildLine } from '@domkrat/core/orders/lines';
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
+import type { OrderLine } from '@domkrat/core/orders/schemas';
 import { unionBy } from 'es-toolkit';
 import { describeFields } from '../../../sync/describeFields';
 import { readPayload, type Operation, type OperationDefinition } from '../../../sync/operation';
 import type { Tables } from '../../../sync/tables';
 import { describeOrder } from '../model/describeOrder';
 import { orderFieldFormats } from '../model/fieldFormats';
+import { getLinesRoute } from '../model/orderFormRoutes';
 import { formatLinePricing } from '../model/orderLabels';
 import {
   buildPredictedLine,
@@ -66,7 +66,7 @@ export function mergeLineEdit<Payload extends { lines: IdentifiedLine[] }>(
 export const addLinesOperation: OperationDefinition<{ orderId: string; lines: IdentifiedLine[] }> =
   {
     type: 'order.addLines',
-form: { getRoute: getLinesRoute, mergeEdit: mergeLineEdit },
+    form: { getRoute: getLinesRoute, mergeEdit: mergeLineEdit },
     buildRequest: ({ orderId, lines }) =>
       buildRequest(orderEndpoints.addLines, { params: { id: orderId }, body: { lines } }),
     listCreatedIds: ({ lines }) => lines.map((line) => line.id),
@@ -84,12 +84,12 @@ form: { getRoute: getLinesRoute, mergeEdit: mergeLineEdit },
 
 export const updateLineOperation: OperationDefinition<LineKey & UpdateLineInput> = {
   type: 'order.updateLine',
-form: { getRoute: (key, tables) => findLine(key, tables) && getLinesRoute(key, tables) },
-patchTarget: {
-tableName: 'order_lines',
-getRowKey: ({ order_id, row_id }) => ({ orderId: order_id, lineId: row_id }),
-findRow: findLine,
-},
+  form: { getRoute: (key, tables) => findLine(key, tables) && getLinesRoute(key, tables) },
+  patchTarget: {
+    tableName: 'order_lines',
+    getRowKey: ({ order_id, row_id }) => ({ orderId: order_id, lineId: row_id }),
+    findRow: findLine,
+  },
   buildRequest: ({ orderId, lineId, ...body }) =>
     buildRequest(orderEndpoints.updateLine, { params: { id: orderId, line_id: lineId }, body }),
   describeEdit: (payload, tables) => ({
@@ -128,7 +128,7 @@ export const updateAllLinesOperation: OperationDefinition<
   UpdateAllLinesInput & { orderId: string }
 > = {
   type: 'order.updateAllLines',
-form: { getRoute: getLinesRoute, readsPayload: true },
+  form: { getRoute: getLinesRoute, readsPayload: true },
   buildRequest: ({ orderId, ...body }) =>
     buildRequest(orderEndpoints.updateAllLines, { params: { id: orderId }, body }),
   describeEdit: ({ orderId, changed_fields }, tables) => ({

@@ -1,4 +1,3 @@
-import { getOrderFieldsRoute } from '../model/orderFormRoutes';
 import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { getOrderStatusForColumn } from '@domkrat/core/board/columnStatus';
 import { buildAcceptance } from '@domkrat/core/orders/acceptance';
@@ -21,6 +20,7 @@ import { definePatchTarget, readPayload, type OperationDefinition } from '../../
 import { listRows } from '../../../sync/tables';
 import { describeOrder } from '../model/describeOrder';
 import { orderFieldFormats } from '../model/fieldFormats';
+import { getOrderFieldsRoute } from '../model/orderFormRoutes';
 import { buildPredictedLine, storeOrder, type IdentifiedLine } from '../model/orderPrediction';
 import { describeNewLines, lineOperations, mergeLineEdit } from './lineOperations';
 
@@ -31,15 +31,22 @@ interface NewOrder extends CreateOrderInput {
 
 export const createOrderOperation: OperationDefinition<NewOrder> = {
   type: 'order.create',
-form: {
-getRoute: ({ id }, _tables, rejectionCode) => [rejectionCode === 'vehicle_client_mismatch' ? 'OrderVehicle' : 'Order', { orderId: id }],
-mergeEdit(order, edit) {
-  const patch = readPayload(updateOrderOperation, edit);
-  // A field that a new order cannot have, such as its column, follows as a dependant.
-  const isFieldEdit = patch?.id === order.id && Object.keys(patch.changed_fields).every((field) => field in orderEndpoints.createOrder.body.shape);
-  return isFieldEdit ? { ...order, ...patch.changed_fields } : mergeLineEdit(order, edit);
-},
-},
+  form: {
+    getRoute: ({ id }, _tables, rejectionCode) => [
+      rejectionCode === 'vehicle_client_mismatch' ? 'OrderVehicle' : 'Order',
+      { orderId: id },
+    ],
+    mergeEdit(order, edit) {
+      const patch = readPayload(updateOrderOperation, edit);
+      // A field that a new order cannot have, such as its column, follows as a dependant.
+      const isFieldEdit =
+        patch?.id === order.id &&
+        Object.keys(patch.changed_fields).every(
+          (field) => field in orderEndpoints.createOrder.body.shape,
+        );
+      return isFieldEdit ? { ...order, ...patch.changed_fields } : mergeLineEdit(order, edit);
+    },
+  },
   buildRequest: (body) => buildRequest(orderEndpoints.createOrder, { body }),
   listCreatedIds: ({ id, lines }) => [id, ...lines.map((line) => line.id)],
   describeEdit: ({ lines, ...fields }, tables) => ({
@@ -110,8 +117,8 @@ mergeEdit(order, edit) {
 
 export const updateOrderOperation: OperationDefinition<UpdateOrderInput & { id: string }> = {
   type: 'order.update',
-form: { getRoute: getOrderFieldsRoute },
-patchTarget: definePatchTarget('work_orders'),
+  form: { getRoute: getOrderFieldsRoute },
+  patchTarget: definePatchTarget('work_orders'),
   buildRequest: ({ id, ...body }) =>
     buildRequest(orderEndpoints.updateOrder, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({

@@ -1,4 +1,3 @@
-import { getLinesRoute } from '../../orders/model/orderFormRoutes';
 import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { recommendationEndpoints } from '@domkrat/core/recommendations/endpoints';
@@ -16,6 +15,7 @@ import { selectAssigneeId } from '@domkrat/core/recommendations/selectAssigneeId
 import { compact } from 'es-toolkit';
 import { definePatchTarget, type OperationDefinition } from '../../../sync/operation';
 import type { Tables } from '../../../sync/tables';
+import { getLinesRoute } from '../../orders/model/orderFormRoutes';
 import { buildPredictedLine, replaceLines } from '../../orders/model/orderPrediction';
 
 function describeValues({ offer, comment }: Partial<RecommendationFields> = {}): string[] {
@@ -31,9 +31,13 @@ export const createRecommendationOperation: OperationDefinition<
   CreateRecommendationInput & { id: string }
 > = {
   type: 'recommendation.create',
-form: {
-getRoute: ({ id, order_id: orderId }, tables) => getLinesRoute({ orderId }, tables) && ['RecommendationForm', { orderId, recommendationId: id }],
-},
+  form: {
+    getRoute: ({ id, order_id: orderId }, tables) =>
+      getLinesRoute({ orderId }, tables) && [
+        'RecommendationForm',
+        { orderId, recommendationId: id },
+      ],
+  },
   buildRequest: (body) => buildRequest(recommendationEndpoints.createRecommendation, { body }),
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields) => ({ title: 'Новая рекомендация', values: describeValues(fields) }),
@@ -66,13 +70,13 @@ export const updateRecommendationOperation: OperationDefinition<
   UpdateRecommendationInput & { id: string }
 > = {
   type: 'recommendation.update',
-form: {
-getRoute({ id }, tables) {
-  const orderId = findOpenRecommendation(tables, id)?.order_id;
-  return orderId ? ['RecommendationForm', { orderId, recommendationId: id }] : undefined;
-},
-},
-patchTarget: definePatchTarget('recommendations'),
+  form: {
+    getRoute({ id }, tables) {
+      const orderId = findOpenRecommendation(tables, id)?.order_id;
+      return orderId ? ['RecommendationForm', { orderId, recommendationId: id }] : undefined;
+    },
+  },
+  patchTarget: definePatchTarget('recommendations'),
   buildRequest: ({ id, ...body }) =>
     buildRequest(recommendationEndpoints.updateRecommendation, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({

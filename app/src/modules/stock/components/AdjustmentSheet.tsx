@@ -1,4 +1,3 @@
-import { useRepairedAdjustment } from '../hooks/useStockRepair';
 import { formatQuantity } from '@domkrat/core/common/numberFormat';
 import { getUnitLabel, sumQuantities } from '@domkrat/core/common/quantity';
 import { writeOffSchema, type Item } from '@domkrat/core/stock/schemas';
@@ -17,6 +16,7 @@ import {
   Sheet,
 } from '../../../ui';
 import { useAdjustStock, useWriteOffStock } from '../hooks/useItemWrites';
+import { useRepairedAdjustment } from '../hooks/useStockRepair';
 
 const SHEET_TEXTS = {
   write_off: {
@@ -59,7 +59,11 @@ export function AdjustmentSheet({ item, kind, onClose }: Props): ReactNode {
   const adjustStock = useAdjustStock();
   const { control, handleSubmit, formState, setValue } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: useRepairedAdjustment()?.values ?? { sign: kind === 'write_off' ? -1 : 1, qty: undefined, comment: '' },
+    defaultValues: useRepairedAdjustment()?.values ?? {
+      sign: kind === 'write_off' ? -1 : 1,
+      qty: undefined,
+      comment: '',
+    },
   });
   const [enteredSign, enteredQty] = useWatch({ control, name: ['sign', 'qty'] });
 

@@ -1,9 +1,9 @@
-import { estimateServerTime } from '../../../sync/serverTime';
 import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { useStore } from 'zustand';
 import { appStorage } from '../../../common/appStorage';
 import { useSession, type Session } from '../../../session/SessionContext';
 import { showToast } from '../../../stores/toastStore';
+import { estimateServerTime } from '../../../sync/serverTime';
 import type { DraftCount } from '../model/draftCounts';
 import { createStocktakeDraft, type StocktakeDraft } from '../services/createStocktakeDraft';
 

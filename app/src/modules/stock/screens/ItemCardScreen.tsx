@@ -1,4 +1,3 @@
-import { useRepairedAdjustment } from '../hooks/useStockRepair';
 import type { Item } from '@domkrat/core/stock/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
@@ -25,6 +24,7 @@ import { PriceHistorySection } from '../components/PriceHistorySection';
 import { RecentMovementsSection } from '../components/RecentMovementsSection';
 import { useItemArchiveAction } from '../hooks/useItemArchiveAction';
 import { useItemPhotoWrites } from '../hooks/useItemWrites';
+import { useRepairedAdjustment } from '../hooks/useStockRepair';
 
 function ItemActions({ item }: { item: Item }): ReactNode {
   const navigation = useNavigation();
@@ -69,7 +69,9 @@ export function ItemCardScreen(): ReactNode {
   const item = useRow('items', useRouteParams('ItemCard').itemId);
   const canEdit = useHasPermission('stock.edit');
   const canViewCost = useHasPermission('cost.view');
-  const [adjustmentKind, setAdjustmentKind] = useState<AdjustmentKind | null>(useRepairedAdjustment()?.kind ?? null);
+  const [adjustmentKind, setAdjustmentKind] = useState<AdjustmentKind | null>(
+    useRepairedAdjustment()?.kind ?? null,
+  );
   if (!item) {
     return <MissingRecordScreen title="Товар" />;
   }

@@ -1,4 +1,3 @@
-import { useRepairedStocktake } from '../hooks/useStockRepair';
 import { BarcodeIcon } from 'phosphor-react-native/src/icons/Barcode';
 import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
@@ -21,6 +20,7 @@ import { CountList } from '../components/CountList';
 import { CountRow } from '../components/CountRow';
 import { StocktakeReviewSheet } from '../components/StocktakeReviewSheet';
 import { useCountSearch } from '../hooks/useCountSearch';
+import { useRepairedStocktake } from '../hooks/useStockRepair';
 import { useStocktakeActions } from '../hooks/useStocktakeActions';
 import { useEnteredCounts, useStocktakeDraft } from '../hooks/useStocktakeDraft';
 import { excludeAwaitedQty } from '../model/stockSelectors';

@@ -27,7 +27,7 @@ function addToQuantity(draft: TablesDraft, itemId: string, change: number): void
 
 export const createItemOperation: OperationDefinition<CreateItemInput & { id: string }> = {
   type: 'item.create',
-form: { getRoute: ({ id }) => ['ItemForm', { itemId: id }] },
+  form: { getRoute: ({ id }) => ['ItemForm', { itemId: id }] },
   buildRequest: (body) => buildRequest(stockEndpoints.createItem, { body }),
   listCreatedIds: ({ id }) => [id],
   describeEdit: (fields, tables) => ({
@@ -57,8 +57,8 @@ form: { getRoute: ({ id }) => ['ItemForm', { itemId: id }] },
 
 export const updateItemOperation: OperationDefinition<UpdateItemInput & { id: string }> = {
   type: 'item.update',
-form: { getRoute: ({ id }) => ['ItemForm', { itemId: id }] },
-patchTarget: definePatchTarget('items'),
+  form: { getRoute: ({ id }) => ['ItemForm', { itemId: id }] },
+  patchTarget: definePatchTarget('items'),
   buildRequest: ({ id, ...body }) =>
     buildRequest(stockEndpoints.updateItem, { params: { id }, body }),
   describeEdit: ({ id, changed_fields }, tables) => ({
@@ -99,7 +99,7 @@ export const removeItemPhotoOperation: OperationDefinition<{ id: string; photo_i
 
 export const writeOffOperation: OperationDefinition<AdjustmentInput & { id: string }> = {
   type: 'item.write_off',
-form: { getRoute: ({ id }) => ['ItemCard', { itemId: id }], readsPayload: true },
+  form: { getRoute: ({ id }) => ['ItemCard', { itemId: id }], readsPayload: true },
   buildRequest: ({ id, ...body }) =>
     buildRequest(stockEndpoints.writeOffStock, { params: { id }, body }),
   describeEdit: (fields, tables) => ({
@@ -111,7 +111,7 @@ form: { getRoute: ({ id }) => ['ItemCard', { itemId: id }], readsPayload: true }
 
 export const adjustmentOperation: OperationDefinition<AdjustmentInput & { id: string }> = {
   type: 'item.adjust',
-form: { getRoute: ({ id }) => ['ItemCard', { itemId: id }], readsPayload: true },
+  form: { getRoute: ({ id }) => ['ItemCard', { itemId: id }], readsPayload: true },
   buildRequest: ({ id, ...body }) =>
     buildRequest(stockEndpoints.adjustStock, { params: { id }, body }),
   describeEdit: (fields, tables) => ({
@@ -123,7 +123,7 @@ form: { getRoute: ({ id }) => ['ItemCard', { itemId: id }], readsPayload: true }
 
 export const postStocktakeOperation: OperationDefinition<{ id: string; lines: PostedCount[] }> = {
   type: 'stocktake.post',
-form: { getRoute: () => ['StocktakeDraft', undefined], readsPayload: true },
+  form: { getRoute: () => ['StocktakeDraft', undefined], readsPayload: true },
   buildRequest: ({ id, lines }) =>
     buildRequest(stockEndpoints.postStocktake, {
       body: { id, lines: lines.map((line) => omit(line, ['difference_qty'])) },

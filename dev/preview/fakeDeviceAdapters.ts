@@ -6,6 +6,7 @@ import { fakeFiles, fakePickers } from './fakeFiles';
 import { fakeWidgets } from './fakeWidgets';
 
 const TOKENS_KEY = 'tokens';
+const DEVICE_TOKEN_KEY_PREFIX = 'device-token:';
 
 export const fakeDeviceAdapters: DeviceAdapters = {
   tokenStorage: {
@@ -18,6 +19,8 @@ export const fakeDeviceAdapters: DeviceAdapters = {
     writeTokens: (tokens) =>
       Promise.resolve(localStorage.setItem(TOKENS_KEY, JSON.stringify(tokens))),
     clearTokens: () => Promise.resolve(localStorage.removeItem(TOKENS_KEY)),
+    readDeviceToken: (login) => Promise.resolve(localStorage.getItem(DEVICE_TOKEN_KEY_PREFIX + login) ?? undefined),
+    writeDeviceToken: (login, deviceToken) => Promise.resolve(localStorage.setItem(DEVICE_TOKEN_KEY_PREFIX + login, deviceToken)),
   },
   camera: fakeCamera,
   pickers: fakePickers,

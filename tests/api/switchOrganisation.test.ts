@@ -168,6 +168,12 @@ describe('GET /auth/organisations', () => {
     });
   });
 
+  it('omits a suspended organisation', async () => {
+    await setSuspension(server.services, secondSite.orgId, true);
+
+    expect((await owner.get('/auth/organisations')).data).toMatchObject([{ name: 'Первый' }]);
+  });
+
   it('shows nothing more to the director who entered the login', async () => {
     expect((await secondSite.director.get('/auth/organisations')).data).toMatchObject([
       { name: 'Второй' },

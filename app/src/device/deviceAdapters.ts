@@ -14,7 +14,10 @@ export interface LocalFile {
 export interface TokenStorage {
   readTokens(): Promise<SessionTokens | null>;
   writeTokens(tokens: SessionTokens): Promise<void>;
+  /** Keeps the device tokens, which the next sign-in sends. */
   clearTokens(): Promise<void>;
+  readDeviceToken(login: string): Promise<string | undefined>;
+  writeDeviceToken(login: string, deviceToken: string): Promise<void>;
 }
 
 export interface DeviceDetails {

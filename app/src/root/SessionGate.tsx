@@ -52,19 +52,24 @@ export function SessionGate({
   const runningSession = useRef<Session>(null);
 
   const startSession = useCallback(
-    (tokens: SessionTokens) => {
+    function openSession(tokens: SessionTokens): void {
       const newSession = createSession({
         apiUrl,
         tokens,
         tokenStorage,
         manifests,
+        onSwitched(newTokens) {
+          widgets.clearContent();
+          tokenStorage.writeTokens(newTokens).catch(showErrorToast);
+          openSession(newTokens);
+        },
         onEnded: () => setSession('signed_out'),
       });
       runningSession.current = newSession;
       setSession(newSession);
       void newSession.sync.loadStoredState().catch(showErrorToast).then(newSession.sync.runLoop);
     },
-    [apiUrl, tokenStorage],
+    [apiUrl, tokenStorage, widgets],
   );
 
   useEffect(() => {
@@ -90,5 +95,5 @@ export function SessionGate({
 
   if (session === 'restoring') return <LaunchScreen />;
   if (session === 'signed_out') return <SignInFlow apiUrl={apiUrl} onSignedIn={completeSignIn} />;
-  return <SessionProvider session={session}>{children}</SessionProvider>;
+  return <SessionProvider key={session.employeeId} session={session}>{children}</SessionProvider>;
 }

@@ -20,6 +20,7 @@ interface SessionOptions {
   tokens: SessionTokens;
   tokenStorage: TokenStorage;
   manifests: ModuleManifest[];
+  onSwitched: (tokens: SessionTokens) => void;
   onEnded: () => void;
 }
 
@@ -28,6 +29,7 @@ export function createSession({
   tokens,
   tokenStorage,
   manifests,
+  onSwitched,
   onEnded,
 }: SessionOptions): Session {
   const queryClient = createQueryClient(tokens.employee_id);
@@ -61,10 +63,14 @@ export function createSession({
     onChangesPulled: (pages) => invalidateQueries(pages.flatMap((page) => page.changed_tables)),
   });
 
-  async function endSession(): Promise<void> {
+  async function stopSession(): Promise<void> {
     isEnded = true;
     await sync.closeCache();
     await queryClient.cancelQueries();
+  }
+
+  async function endSession(): Promise<void> {
+    await stopSession();
     // The loop has stopped, so the session must end even when the storage fails.
     await tokenStorage.clearTokens().catch(showErrorToast);
     await clearStoredCaches(appStorage).catch(showErrorToast);
@@ -76,6 +82,14 @@ export function createSession({
     api,
     sync,
     queryClient,
+    async switchOrganisation(orgId) {
+      const request = buildRequest(authEndpoints.switchOrganisation, { body: { org_id: orgId } });
+      const response = await api.sendRequest(request);
+      if (isEnded) return;
+
+      await stopSession();
+      onSwitched(response.data);
+    },
     signOut() {
       // Offline the request fails, and the server's session expires with its refresh token.
       api.sendWrite(buildRequest(authEndpoints.signOut, {}), randomUUID()).catch(noop);

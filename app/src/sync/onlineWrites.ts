@@ -2,6 +2,7 @@ import type { WriteRequest } from '@domkrat/core/api/buildRequest';
 import type { WriteResponse } from '@domkrat/core/api/envelope';
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import { ApiError, isDefiniteRejection } from '../api/ApiError';
+import type { CacheLocation } from './cacheStorage';
 import { listKeys, readJsonValues } from './keyValueStorage';
 import { mentionsId } from './operation';
 import { findPendingOperation } from './sendPendingOperations';
@@ -29,11 +30,11 @@ export interface OnlineWrites {
   resendMoneyWrite: <Data>(write: UnconfirmedWrite<Data>) => Promise<WriteResponse<Data>>;
 }
 
-function getKeyPrefix({ employeeId }: SyncContext): string {
+function getKeyPrefix({ employeeId }: CacheLocation): string {
   return `unconfirmed:${employeeId}:`;
 }
 
-export async function readUnconfirmedWrites(context: SyncContext): Promise<UnconfirmedWrite[]> {
+export async function readUnconfirmedWrites(context: CacheLocation): Promise<UnconfirmedWrite[]> {
   return readJsonValues(context.storage, await listKeys(context.storage, getKeyPrefix(context)));
 }
 

@@ -1,14 +1,15 @@
 import { sortBy } from 'es-toolkit';
 import { publishState } from './applyOperations';
+import type { CacheLocation } from './cacheStorage';
 import { listKeys, readJsonValues, removeKeys, writeEntries } from './keyValueStorage';
 import type { Operation } from './operation';
 import type { SyncContext } from './syncState';
 
-function getKeyPrefix({ employeeId }: SyncContext): string {
+function getKeyPrefix({ employeeId }: CacheLocation): string {
   return `outbox:${employeeId}:`;
 }
 
-export async function readOperations(context: SyncContext): Promise<Operation[]> {
+export async function readOperations(context: CacheLocation): Promise<Operation[]> {
   const keys = await listKeys(context.storage, getKeyPrefix(context));
   return sortBy(await readJsonValues<Operation>(context.storage, keys), ['sequence']);
 }

@@ -25,6 +25,7 @@ import { scheduleAutomaticMessages, setAutomaticMessages } from './messages';
 import { scheduleOrderVariants } from './orderVariants';
 import { schedulePayroll, setServiceRates } from './payroll';
 import { scheduleReviews } from './reviews';
+import { seedSecondSite } from './secondSite';
 import { scheduleClosedShifts } from './shifts';
 import { createStaff, createWorkCalendar } from './staff';
 import { createSuppliers, scheduleDeliveries, scheduleStocktake } from './supplies';
@@ -138,6 +139,7 @@ export async function seedDemoShop(
 
     scheduleEvents(shop, createdAt);
     await shop.timeline.runEvents();
+    await seedSecondSite(shop);
     return organisation;
   } finally {
     await server.setTime(new Date(Date.now() + clockOffsetMs));

@@ -8,6 +8,8 @@ function createFakeDevice(tokens: object | null) {
     tokenStorage: {
       readTokens: async () => tokens,
       writeTokens: jest.fn().mockResolvedValue(undefined),
+      readDeviceToken: jest.fn().mockResolvedValue(undefined),
+      writeDeviceToken: jest.fn().mockResolvedValue(undefined),
       clearTokens: jest.fn().mockResolvedValue(undefined),
     },
     camera: { requestPermission: async () => true, BarcodeScannerView: View },

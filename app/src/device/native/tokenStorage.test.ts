@@ -28,6 +28,14 @@ describe('tokenStorage', () => {
     expect(await tokenStorage.readTokens()).toBeNull();
   });
 
+  it("keeps each login's device token after clearTokens", async () => {
+    await tokenStorage.writeDeviceToken('+79000000001', 'first');
+    await tokenStorage.writeDeviceToken('+79000000002', 'second');
+    await tokenStorage.clearTokens();
+
+    expect(await tokenStorage.readDeviceToken('+79000000001')).toBe('first');
+  });
+
   it('rejects when the keychain does not store the item', async () => {
     jest.mocked(setGenericPassword).mockResolvedValueOnce(false);
 

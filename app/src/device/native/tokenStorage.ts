@@ -7,26 +7,38 @@ import {
 } from 'react-native-keychain';
 import type { TokenStorage } from '../deviceAdapters';
 
-const KEYCHAIN_SERVICE = 'ru.domkrat.app.session';
+const SESSION_SERVICE = 'ru.domkrat.app.session';
+const DEVICE_SERVICE_PREFIX = 'ru.domkrat.app.device.';
+
+async function readSecret(service: string): Promise<string | undefined> {
+  const credentials = await getGenericPassword({ service });
+  return credentials ? credentials.password : undefined;
+}
+
+async function writeSecret(service: string, username: string, secret: string): Promise<void> {
+  const result = await setGenericPassword(username, secret, {
+    service,
+    // A refresh can finish after the phone locks, and a backup must not copy the session.
+    accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  });
+  if (!result) {
+    throw new Error(`The keychain did not store the item of service ${service}`);
+  }
+}
 
 export const tokenStorage: TokenStorage = {
   async readTokens() {
-    const credentials = await getGenericPassword({ service: KEYCHAIN_SERVICE });
-    return credentials ? sessionTokensSchema.parse(JSON.parse(credentials.password)) : null;
+    const json = await readSecret(SESSION_SERVICE);
+    return json ? sessionTokensSchema.parse(JSON.parse(json)) : null;
   },
 
-  async writeTokens(tokens) {
-    const result = await setGenericPassword(tokens.employee_id, JSON.stringify(tokens), {
-      service: KEYCHAIN_SERVICE,
-      // A refresh can finish after the phone locks, and a backup must not copy the session.
-      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-    });
-    if (!result) {
-      throw new Error(`The keychain did not store the item of service ${KEYCHAIN_SERVICE}`);
-    }
-  },
+  writeTokens: (tokens) => writeSecret(SESSION_SERVICE, tokens.employee_id, JSON.stringify(tokens)),
 
   async clearTokens() {
-    await resetGenericPassword({ service: KEYCHAIN_SERVICE });
+    await resetGenericPassword({ service: SESSION_SERVICE });
   },
+
+  readDeviceToken: (login) => readSecret(DEVICE_SERVICE_PREFIX + login),
+
+  writeDeviceToken: (login, deviceToken) => writeSecret(DEVICE_SERVICE_PREFIX + login, login, deviceToken),
 };

@@ -8,6 +8,7 @@ import type { ModuleManifest } from '../../manifest/moduleManifest';
 import { organisationActionDescriptions } from './model/organisationActionDescriptions';
 import { LoyaltySettingsScreen } from './screens/LoyaltySettingsScreen';
 import { OrganisationDetailsScreen } from './screens/OrganisationDetailsScreen';
+import { OrganisationListScreen } from './screens/OrganisationListScreen';
 import { SbpSettingsScreen } from './screens/SbpSettingsScreen';
 import { SettingsScreen } from './screens/SettingsScreen';
 import { TillModeScreen } from './screens/TillModeScreen';
@@ -15,6 +16,7 @@ import { WarrantySettingsScreen } from './screens/WarrantySettingsScreen';
 
 declare module '../../navigation/routeParams' {
   interface RouteParams {
+    OrganisationList: undefined;
     Settings: undefined;
     OrganisationDetails: undefined;
     WarrantySettings: undefined;
@@ -28,6 +30,7 @@ const permission = 'settings.manage';
 
 export const organisationManifest = {
   screens: [
+    { name: 'OrganisationList', component: OrganisationListScreen, path: 'organisations' },
     {
       name: 'Settings',
       component: SettingsScreen,

@@ -39,7 +39,7 @@ export async function listOrganisationSummaries(
   const summaries = [await getOrganisationSummary(context)];
 
   for (const { organisation, employee } of memberships) {
-    if (organisation.id === context.organisation.id) continue;
+    if (organisation.id === context.organisation.id || organisation.suspended) continue;
 
     const permissions = resolvePermissions(employee, organisation.till_mode);
     summaries.push(

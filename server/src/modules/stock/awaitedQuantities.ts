@@ -12,6 +12,7 @@ import {
   stockLots,
 } from '../../database/schema/stockLots';
 import { supplierEntries, supplierOrders } from '../../database/schema/suppliers';
+import { isAfterCount } from './stockTime';
 
 /** True while a sent supplier order lists the item. */
 export function matchOrderedItem(context: TenantContext, itemId: SQLWrapper): SQL<boolean> {
@@ -69,8 +70,8 @@ export async function sumAwaitedQuantities(
   return new Map(
     counts.map(({ item_id, counted_at }) => {
       const awaitedQuantities = (allocationsByItemId[item_id] ?? [])
-        .filter(({ covered_at }) => covered_at === null || covered_at > counted_at)
-        .filter(({ closed_at }) => closed_at === null || closed_at > counted_at)
+        .filter(({ covered_at }) => covered_at === null || isAfterCount(context, covered_at, counted_at))
+        .filter(({ closed_at }) => closed_at === null || isAfterCount(context, closed_at, counted_at))
         .map(({ qty }) => qty);
       return [item_id, sumQuantities(awaitedQuantities)];
     }),

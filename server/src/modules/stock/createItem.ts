@@ -6,10 +6,10 @@ import { assertPermission, type TenantWriteContext, type WriteContext } from '..
 import { insertRows } from '../../database/insertRows';
 import { items } from '../../database/schema/stock';
 import { stockLots } from '../../database/schema/stockLots';
-import { resolveEditTime } from '../../writes/mergePatch';
 import { insertMovements, type StockMovementInput } from './insertMovements';
 import { resolveCategoryId, warnAboutDuplicateCodes } from './itemChecks';
 import { recordPriceChanges } from './priceHistory';
+import { resolveStockTime } from './stockTime';
 
 export function buildOpeningMovement(itemId: string, qty: number, at: string): StockMovementInput {
   return {
@@ -53,12 +53,12 @@ export async function createItems(
   const firstPrices = inputs.map(({ id, price, edited_at }) => ({
     item_id: id,
     price,
-    at: resolveEditTime(context, edited_at),
+    at: resolveStockTime(context, edited_at),
   }));
   const openingMovements = inputs.flatMap(({ id, opening_qty: qty, cost = 0, edited_at }) => {
     if (!qty) return [];
 
-    const movement = buildOpeningMovement(id, qty, resolveEditTime(context, edited_at));
+    const movement = buildOpeningMovement(id, qty, resolveStockTime(context, edited_at));
     return { ...movement, value: multiplyAmount(cost, qty), is_cost_unknown: cost === 0 };
   });
   const openingLots = openingMovements.map((movement) => ({

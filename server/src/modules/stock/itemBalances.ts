@@ -1,14 +1,16 @@
 import { LOT_STATE_FIELDS, type LotState } from '@domkrat/core/stock/lots/itemStock';
-import { max } from 'drizzle-orm';
+import { and, lte, max, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { TenantContext } from '../../context';
 import { matchReference, matchRows } from '../../database/conditions';
-import { items, stocktakeLines, type ItemRow } from '../../database/schema/stock';
+import { items, priceChanges, stocktakeLines, type ItemRow } from '../../database/schema/stock';
 import { NotFoundError } from '../../errors';
 
 export interface ItemBalance extends Pick<ItemRow, 'id' | 'name' | 'unit' | 'qty' | 'cost'> {
   lotState: LotState;
-  /** The time of the item's last posted count. */
+  /** The time of the item's first price. */
+  created_at: string | null;
+  /** The time of the item's last posted count that is not dated after now. */
   last_counted_at: string | null;
 }
 
@@ -21,15 +23,23 @@ export async function loadItemBalances(
   const lastCount = context.database
     .select({ counted_at: max(stocktakeLines.counted_at).as('last_counted_at') })
     .from(stocktakeLines)
-    .where(matchReference(stocktakeLines, stocktakeLines.item_id, items))
+    .where(and(matchReference(stocktakeLines, stocktakeLines.item_id, items), lte(stocktakeLines.counted_at, context.now)))
     .as('last_count');
+  const firstPrice = context.database
+    .select({ at: priceChanges.at })
+    .from(priceChanges)
+    .where(matchReference(priceChanges, priceChanges.item_id, items))
+    .orderBy(priceChanges.sequence)
+    .limit(1)
+    .as('first_price');
   const { id, name, unit, qty, cost } = items;
   const lotState = pick(items, LOT_STATE_FIELDS);
 
   const rows = await context.database
-    .select({ id, name, unit, qty, cost, lotState, last_counted_at: lastCount.counted_at })
+    .select({ id, name, unit, qty, cost, lotState, created_at: firstPrice.at, last_counted_at: lastCount.counted_at })
     .from(items)
     .crossJoinLateral(lastCount)
+    .leftJoinLateral(firstPrice, sql`true`)
     .where(matchRows(context, items, ids));
   return new Map(rows.map((row) => [row.id, row]));
 }

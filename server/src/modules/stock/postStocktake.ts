@@ -7,11 +7,11 @@ import { chunk } from 'es-toolkit';
 import type { TenantContext, WriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { stockMovements, stocktakeLines, stocktakes } from '../../database/schema/stock';
-import { resolveEditTime } from '../../writes/mergePatch';
 import { sumAwaitedQuantities } from './awaitedQuantities';
 import type { StockMovementInput } from './insertMovements';
 import { getItemBalance, loadItemBalances } from './itemBalances';
 import { recordStockMovements } from './recordStockMovements';
+import { resolveStockTime } from './stockTime';
 
 const BATCH_SIZE = 500;
 
@@ -24,7 +24,7 @@ async function getNextNumber(context: WriteContext): Promise<number> {
   return (row?.lastNumber ?? 0) + 1;
 }
 
-/** Returns, by item id, the sum of the movements that are dated after the item's count. */
+/** Returns, by item id, the sum of the movements that are dated between the item's count and now. */
 async function sumLaterMovements(
   context: TenantContext,
   counts: readonly Required<CountInput>[],
@@ -35,6 +35,7 @@ async function sumLaterMovements(
       where ${matchTenant(context, stockMovements)}
         and ${stockMovements.item_id} = counts.item_id
         and ${stockMovements.at} > counts.counted_at
+        and ${stockMovements.at} <= ${context.now}
     ) as qty
     from json_to_recordset(${JSON.stringify(counts)}) as counts(item_id uuid, counted_at timestamptz)
   `);
@@ -51,8 +52,8 @@ async function postCounts(
   const balances = await loadItemBalances(context, itemIds);
 
   const lines = counts.map((count) => {
-    const { cost, last_counted_at } = getItemBalance(balances, count.item_id);
-    const counted_at = resolveEditTime(context, count.counted_at);
+    const { cost, created_at, last_counted_at } = getItemBalance(balances, count.item_id);
+    const counted_at = resolveStockTime(context, count.counted_at, created_at);
     const is_skipped = last_counted_at !== null && counted_at < last_counted_at;
     return { ...count, counted_at, cost, is_skipped };
   });
@@ -95,7 +96,7 @@ export async function postStocktake(
     org_id: context.organisation.id,
     id,
     created_by: context.employee.id,
-    created_at: resolveEditTime(context, edited_at),
+    created_at: resolveStockTime(context, edited_at),
   });
 
   let skippedCount = 0;

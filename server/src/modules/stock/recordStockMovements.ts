@@ -13,6 +13,7 @@ import { getItemBalance, loadItemBalances, type ItemBalance } from './itemBalanc
 import { loadItemStocks, type StockScope, type StoredItemStock } from './lots/loadItemStocks';
 import type { StockChange } from './lots/recordCostCorrections';
 import { saveItemStocks, type StockResult } from './lots/saveItemStocks';
+import { resolveStockTime } from './stockTime';
 
 /** A movement of any other source is audited with its document. */
 const AUDIT_ACTIONS: Partial<Record<MovementSource, string>> = {
@@ -97,8 +98,9 @@ export async function recordStockMovements(
   const movements: StockMovementInput[] = [];
   for (const input of nonZeroInputs) {
     const item = getItemBalance(balances, input.item_id);
+    const at = resolveStockTime(context, input.at, item.created_at);
 
-    movements.push(...(await addCountAdjustment(context, item, input)));
+    movements.push(...(await addCountAdjustment(context, item, { ...input, at })));
     auditMovement(context, item, input);
   }
 

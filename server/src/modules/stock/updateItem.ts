@@ -2,13 +2,14 @@ import type { UpdateItemInput } from '@domkrat/core/stock/schemas';
 import { assertPermission, type TenantWriteContext, type WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { items, type ItemRow } from '../../database/schema/stock';
-import { mergePatch, resolveEditTime } from '../../writes/mergePatch';
+import { mergePatch } from '../../writes/mergePatch';
 import { patchRows } from '../../writes/patchRows';
 import { resolveCategoryId, warnAboutDuplicateCodes } from './itemChecks';
 import { editItemCost, enterItemCosts } from './lots/changeCosts';
 import { recordPriceChanges, type NewPriceChange } from './priceHistory';
 import { getItemRow } from './queries';
 import { redactCostConflicts } from './redactCost';
+import { resolveStockTime } from './stockTime';
 
 function auditItemChanges(context: TenantWriteContext, previousItem: ItemRow, item: ItemRow): void {
   function addEvent(action: string, details = {}): void {
@@ -56,7 +57,7 @@ function mergeItemPatch(
   auditItemChanges(context, item, changedItem);
 
   const { price } = changedItem;
-  const at = resolveEditTime(context, patch.edited_at);
+  const at = resolveStockTime(context, patch.edited_at);
   return {
     changes,
     newCost: isCostChanged ? cost : undefined,

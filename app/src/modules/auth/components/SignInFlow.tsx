@@ -2,6 +2,7 @@ import type { SessionTokens } from '@domkrat/core/auth/schemas';
 import { useState, type ReactNode } from 'react';
 import { CodeEntryScreen } from '../screens/CodeEntryScreen';
 import { LoginEntryScreen } from '../screens/LoginEntryScreen';
+import type { CodeRequest } from '../services/signInRequests';
 
 interface Props {
   apiUrl: string;
@@ -9,20 +10,22 @@ interface Props {
 }
 
 export function SignInFlow({ apiUrl, onSignedIn }: Props): ReactNode {
-  const [{ login, isCodeSent }, setProgress] = useState({ login: '', isCodeSent: false });
+  const [codeRequest, setCodeRequest] = useState<CodeRequest>({ login: '' });
+  const { login, request_id } = codeRequest;
 
-  return isCodeSent ? (
+  return request_id ? (
     <CodeEntryScreen
       apiUrl={apiUrl}
-      login={login}
+      codeRequest={codeRequest}
+      onCodeSent={setCodeRequest}
       onSignedIn={onSignedIn}
-      onBack={() => setProgress({ login, isCodeSent: false })}
+      onBack={() => setCodeRequest({ login })}
     />
   ) : (
     <LoginEntryScreen
       apiUrl={apiUrl}
       initialLogin={login}
-      onCodeSent={(newLogin) => setProgress({ login: newLogin, isCodeSent: true })}
+      onCodeSent={setCodeRequest}
     />
   );
 }

@@ -3,7 +3,7 @@ import { useRef, useState, type RefObject } from 'react';
 import type { OtpInputRef } from 'react-native-otp-entry';
 import { useAsyncAction } from '../../../common/useAsyncAction';
 import { useDevice } from '../../../device/DeviceContext';
-import { requestCode, verifyCode } from '../services/signInRequests';
+import { requestCode, verifyCode, type CodeRequest } from '../services/signInRequests';
 import { useCountdown } from './useCountdown';
 
 const RESEND_DELAY_SECONDS = 30;
@@ -20,12 +20,15 @@ interface CodeEntry {
   resendCode: () => Promise<unknown>;
 }
 
-export function useCodeEntry(
-  apiUrl: string,
-  login: string,
-  onSignedIn: (tokens: SessionTokens) => void,
-): CodeEntry {
-  const { getDeviceDetails } = useDevice();
+export interface CodeEntryOptions {
+  apiUrl: string;
+  codeRequest: CodeRequest;
+  onCodeSent: (codeRequest: CodeRequest) => void;
+  onSignedIn: (tokens: SessionTokens) => void;
+}
+
+export function useCodeEntry({ apiUrl, codeRequest, onCodeSent, onSignedIn }: CodeEntryOptions): CodeEntry {
+  const { getDeviceDetails, tokenStorage } = useDevice();
   const codeInputRef = useRef<OtpInputRef>(null);
   const [code, setCode] = useState('');
   const [error, setError] = useState<unknown>(null);
@@ -35,8 +38,8 @@ export function useCodeEntry(
   async function submitCode(enteredCode: string): Promise<void> {
     const { name, appVersion } = await getDeviceDetails();
     onSignedIn(
-      await verifyCode(apiUrl, {
-        login,
+      await verifyCode(apiUrl, tokenStorage, {
+        ...codeRequest,
         code: enteredCode,
         device_name: name,
         app_version: appVersion,
@@ -45,7 +48,7 @@ export function useCodeEntry(
   }
 
   async function resendCode(): Promise<void> {
-    await requestCode(apiUrl, login);
+    onCodeSent(await requestCode(apiUrl, tokenStorage, codeRequest.login));
     codeInputRef.current?.clear();
     changeCode('');
     restartCountdown();

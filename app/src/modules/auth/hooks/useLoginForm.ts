@@ -4,22 +4,23 @@ import { useForm } from 'react-hook-form';
 import { getErrorMessage } from '../../../api/getErrorMessage';
 import type { SubmittableForm } from '../../../common/submittableForm';
 import { useFormSubmit } from '../../../common/useFormSubmit';
-import { requestCode } from '../services/signInRequests';
+import { useDevice } from '../../../device/DeviceContext';
+import { requestCode, type CodeRequest } from '../services/signInRequests';
 
 export function useLoginForm(
   apiUrl: string,
   initialLogin: string,
-  onCodeSent: (login: string) => void,
+  onCodeSent: (codeRequest: CodeRequest) => void,
 ): SubmittableForm<{ login: string }> {
+  const { tokenStorage } = useDevice();
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(requestCodeSchema),
     defaultValues: { login: initialLogin },
   });
 
-  async function sendCode({ login }: { login: string }): Promise<string | null> {
+  async function sendCode({ login }: { login: string }): Promise<CodeRequest | null> {
     try {
-      await requestCode(apiUrl, login);
-      return login;
+      return await requestCode(apiUrl, tokenStorage, login);
     } catch (error) {
       setError('login', { message: getErrorMessage(error) });
       return null;

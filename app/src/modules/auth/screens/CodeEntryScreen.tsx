@@ -1,7 +1,6 @@
 import {
   isEmailLogin,
   VERIFICATION_CODE_LENGTH,
-  type SessionTokens,
 } from '@domkrat/core/auth/schemas';
 import { formatPhone } from '@domkrat/core/common/phone';
 import { useEffect, type ReactNode } from 'react';
@@ -11,16 +10,14 @@ import { getErrorMessage } from '../../../api/getErrorMessage';
 import { CORNER_RADII, createStylesHook, TEXT_VARIANTS, useThemeColors } from '../../../theme';
 import { Button, Column, Text } from '../../../ui';
 import { SignInLayout } from '../components/SignInLayout';
-import { useCodeEntry } from '../hooks/useCodeEntry';
+import { useCodeEntry, type CodeEntryOptions } from '../hooks/useCodeEntry';
 
-interface Props {
-  apiUrl: string;
-  login: string;
-  onSignedIn: (tokens: SessionTokens) => void;
+interface Props extends CodeEntryOptions {
   onBack: () => void;
 }
 
-export function CodeEntryScreen({ apiUrl, login, onSignedIn, onBack }: Props): ReactNode {
+export function CodeEntryScreen({ onBack, ...options }: Props): ReactNode {
+  const { login } = options.codeRequest;
   const styles = useStyles();
   const colors = useThemeColors();
   const {
@@ -32,7 +29,7 @@ export function CodeEntryScreen({ apiUrl, login, onSignedIn, onBack }: Props): R
     changeCode,
     submitCode,
     resendCode,
-  } = useCodeEntry(apiUrl, login, onSignedIn);
+  } = useCodeEntry(options);
 
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { Button, FormTextField, Text } from '../../../ui';
 import { SignInLayout } from '../components/SignInLayout';
 import { useLoginForm } from '../hooks/useLoginForm';
+import type { CodeRequest } from '../services/signInRequests';
 
 interface Props {
   apiUrl: string;
   initialLogin: string;
-  onCodeSent: (login: string) => void;
+  onCodeSent: (codeRequest: CodeRequest) => void;
 }
 
 export function LoginEntryScreen({ apiUrl, initialLogin, onCodeSent }: Props): ReactNode {

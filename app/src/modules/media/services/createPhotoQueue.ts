@@ -35,7 +35,7 @@ export interface PhotoQueue {
 
 export function createPhotoQueue(dependencies: PhotoQueueDependencies): PhotoQueue {
   const { storage, files } = dependencies;
-  const keyPrefix = `photo-queue:${dependencies.employeeId}:`;
+  const keyPrefix = getPhotoKeyPrefix(dependencies.employeeId);
   const store: PhotoQueue['store'] = createStore(() => ({ photos: {} }));
   let isUploading = false;
 
@@ -109,4 +109,8 @@ export function createPhotoQueue(dependencies: PhotoQueueDependencies): PhotoQue
       }
     },
   };
+}
+
+export function getPhotoKeyPrefix(employeeId: string): string {
+  return `photo-queue:${employeeId}:`;
 }

@@ -9,6 +9,7 @@ import { useCurrentEmployee } from '../../../sync/useCache';
 import { Button, ChipGroup, ScrollContent, Section, TabScreen, type Option } from '../../../ui';
 import { usePendingProcedures } from '../../knowledge/hooks/usePendingProcedures';
 import { useOutboxEntries } from '../hooks/useOutbox';
+import { OrganisationSwitchRow } from '../../organisations/components/OrganisationSwitchRow';
 import { useSignOut } from '../hooks/useSignOut';
 
 const THEME_OPTIONS: Option<ThemePreference>[] = [
@@ -30,6 +31,7 @@ export function MoreScreen(): ReactNode {
   return (
     <TabScreen title="Ещё" subtitle={`${employee.name} · ${getRoleLabel(employee.role)}`}>
       <ScrollContent>
+        <OrganisationSwitchRow />
         {menuGroups.map((group) => (
           <MenuSection key={group.title} group={group} badgeCounts={badgeCounts} />
         ))}

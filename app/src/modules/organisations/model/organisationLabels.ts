@@ -12,3 +12,11 @@ export const TILL_MODE_LABELS: Record<TillMode, string> = {
   mechanic: 'Кассу ведёт механик',
   cashier: 'Отдельный кассир',
 };
+
+/** Returns one sentence for each organisation that has unsent edits, or an empty string. */
+export function describeUnsentEdits(organisations: { name: string; unsentCount: number }[]): string {
+  return organisations
+    .filter(({ unsentCount }) => unsentCount > 0)
+    .map(({ name, unsentCount }) => `${name}: не отправлено правок — ${unsentCount}.`)
+    .join(' ');
+}

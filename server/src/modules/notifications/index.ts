@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { notifications } from '../../database/schema/notifications';
 import type { ServerModule } from '../../serverModule';
 import { addRetentionPeriod } from '../../syncSource';
-import { deleteOldNotifications } from './deleteOldNotifications';
+import { deleteUncachedRows } from '../../writes/deleteUncachedRows';
 import { listOwnNotificationsByIds } from './queries';
 import { notificationRoutes } from './routes';
 import { sendPushHandler } from './sendPush';
@@ -12,7 +12,7 @@ export const notificationModule: ServerModule = {
   routes: notificationRoutes,
   jobHandlers: [sendPushHandler],
   periodicTasks: [
-    { name: 'delete_old_notifications', intervalMs: DAY_MS, run: deleteOldNotifications },
+    { name: 'delete_old_notifications', intervalMs: DAY_MS, run: (services) => deleteUncachedRows(services, notifications) },
   ],
   syncSources: [
     {

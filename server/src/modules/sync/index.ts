@@ -1,10 +1,12 @@
 import { DAY_MS } from '@domkrat/core/common/localTime';
+import { editConflicts } from '../../database/schema/sync';
 import type { ServerModule } from '../../serverModule';
+import { deleteUncachedRows } from '../../writes/deleteUncachedRows';
 import { conflictSyncSource } from './conflictSyncSource';
 import { pruneRowChanges } from './pruneRowChanges';
 
 /** The registry adds the route, which needs the sync sources of all modules. */
 export const syncModule: ServerModule = {
   syncSources: [conflictSyncSource],
-  periodicTasks: [{ name: 'prune_row_changes', intervalMs: DAY_MS, run: pruneRowChanges }],
+  periodicTasks: [{ name: 'delete_old_edit_conflicts', intervalMs: DAY_MS, run: (services) => deleteUncachedRows(services, editConflicts) }, { name: 'prune_row_changes', intervalMs: DAY_MS, run: pruneRowChanges }],
 };

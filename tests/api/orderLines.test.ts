@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addMilliseconds, HOUR_MS } from '@domkrat/core/common/localTime';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import {
   buildGoodsLine,
@@ -56,11 +57,12 @@ describe('stock movements of an order', () => {
   });
 
   it('dates a movement at edited_at', async () => {
-    const edited_at = '2020-03-01T09:00:00.000Z';
+    const edited_at = addMilliseconds(server.clock.now(), -HOUR_MS);
+    item = await createTestItem(admin, { edited_at: addMilliseconds(edited_at, -HOUR_MS) });
 
     await requireData(admin.post(linesPath, { ...buildGoodsLine(item), edited_at }));
 
-    expect((await listItemMovements(admin, item)).at(-1).at).toBe(edited_at);
+    expect((await listItemMovements(admin, item))[0]).toMatchObject({ source: 'order', at: edited_at });
   });
 
   it('saves negative stock with a warning', async () => {

@@ -6,6 +6,7 @@ import { promisify } from 'node:util';
 import { createDatabaseIfMissing, dropDatabase } from '@domkrat/dev/databaseAdministration';
 import { startDevServer } from '@domkrat/dev/startDevServer';
 import { decodeCursor, encodeCursor } from '@domkrat/server/database/pagination';
+import { rotateSyncEpochCommand } from '@domkrat/server/modules/organisations/rotateSyncEpoch';
 import { syncCursorSchema } from '@domkrat/server/modules/sync/syncCursor';
 import { afterAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { createTestClient, requireData } from '../support/testClient';
@@ -56,6 +57,12 @@ describe('a full sync', () => {
     const { apiUrl } = await startSecondServer(server.databaseUrl);
 
     expect(await isResetRequired(apiUrl)).toBe(false);
+  });
+
+  it('follows rotate-sync-epoch', async () => {
+    await rotateSyncEpochCommand.run(server.services, {});
+
+    expect(await isResetRequired()).toBe(true);
   });
 
   it("follows another phone's cursor that is ahead of the server", async () => {

@@ -41,6 +41,21 @@ test('the session persists across a restart of the app', async ({
   await expect(getVisibleText(page, 'Выручка сегодня')).toBeVisible();
 });
 
+test('a code request after sign-out carries the device token', async ({ server, organisation: { admin }, openApp }) => {
+  const page = await openApp(null);
+  const verifyResponse = page.waitForResponse(/auth\/verify/);
+  await signInByCode(page, server, admin.login);
+  const { device_token } = (await (await verifyResponse).json()).data;
+  await openTab(page, 'Ещё');
+  await tapButton(page, 'Выйти из приложения');
+  await tapButton(getSheet(page, 'Выйти из приложения?'), 'Выйти');
+
+  const codeRequest = page.waitForRequest(/auth\/request-code/);
+  await requestCode(page, admin.login);
+
+  expect((await codeRequest).postDataJSON()).toStrictEqual({ login: admin.login, device_token });
+});
+
 test('an unknown login shows a message to contact the director', async ({ openApp }) => {
   const page = await openApp(null);
 

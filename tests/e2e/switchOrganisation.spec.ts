@@ -25,8 +25,8 @@ async function restartAfterSwitch(page) {
 
 test('an unsent edit waits for the return to its organisation', async ({ organisation: { director }, secondSite, openApp }) => {
   const page = await openApp(director, '/client-form');
-  await page.route('**/clients', (route) => route.abort());
-  await fillField(page, 'Имя', 'Иван Петров');
+  await page.route('**/clients', (route) => route.fulfill({ status: 503, json: { error: { code: 'service_unavailable', message: '' } } }));
+  await fillField(page, 'Фамилия и имя', 'Иван Петров');
   await tapButton(page, 'Сохранить');
   await getVisibleText(page, 'Иван Петров').waitFor();
   await page.goto('/');

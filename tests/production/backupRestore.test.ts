@@ -49,7 +49,6 @@ async function restoreBackup() {
     dumpPath,
   ]);
   await cp(mediaBackupDirectory, MEDIA_DIRECTORY, { recursive: true });
-  await server.runCli('rotate-sync-epoch');
 }
 
 /** The counter passes the phone's cursor again, so only `sync_epoch` shows that it is outdated. */

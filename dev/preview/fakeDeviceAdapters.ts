@@ -19,8 +19,10 @@ export const fakeDeviceAdapters: DeviceAdapters = {
     writeTokens: (tokens) =>
       Promise.resolve(localStorage.setItem(TOKENS_KEY, JSON.stringify(tokens))),
     clearTokens: () => Promise.resolve(localStorage.removeItem(TOKENS_KEY)),
-    readDeviceToken: (login) => Promise.resolve(localStorage.getItem(DEVICE_TOKEN_KEY_PREFIX + login) ?? undefined),
-    writeDeviceToken: (login, deviceToken) => Promise.resolve(localStorage.setItem(DEVICE_TOKEN_KEY_PREFIX + login, deviceToken)),
+    readDeviceToken: (login) =>
+      Promise.resolve(localStorage.getItem(DEVICE_TOKEN_KEY_PREFIX + login) ?? undefined),
+    writeDeviceToken: (login, deviceToken) =>
+      Promise.resolve(localStorage.setItem(DEVICE_TOKEN_KEY_PREFIX + login, deviceToken)),
   },
   camera: fakeCamera,
   pickers: fakePickers,

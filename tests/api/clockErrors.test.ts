@@ -24,11 +24,15 @@ beforeEach(async () => {
 });
 
 function postCount(counted_qty: number, counted_at?: string) {
-  return requireData(admin.post('/stocktakes', { lines: [{ item_id: item.id, counted_qty, counted_at }] }));
+  return requireData(
+    admin.post('/stocktakes', { lines: [{ item_id: item.id, counted_qty, counted_at }] }),
+  );
 }
 
 function writeOffUnit(edited_at?: string) {
-  return requireData(admin.post(`/items/${item.id}/write-offs`, { qty: 1, comment: 'Брак', edited_at }));
+  return requireData(
+    admin.post(`/items/${item.id}/write-offs`, { qty: 1, comment: 'Брак', edited_at }),
+  );
 }
 
 function updatePrice(price: number, edited_at?: string) {

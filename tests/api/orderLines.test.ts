@@ -62,7 +62,10 @@ describe('stock movements of an order', () => {
 
     await requireData(admin.post(linesPath, { ...buildGoodsLine(item), edited_at }));
 
-    expect((await listItemMovements(admin, item))[0]).toMatchObject({ source: 'order', at: edited_at });
+    expect((await listItemMovements(admin, item))[0]).toMatchObject({
+      source: 'order',
+      at: edited_at,
+    });
   });
 
   it('saves negative stock with a warning', async () => {

@@ -41,7 +41,11 @@ test('the session persists across a restart of the app', async ({
   await expect(getVisibleText(page, 'Выручка сегодня')).toBeVisible();
 });
 
-test('a code request after sign-out carries the device token', async ({ server, organisation: { admin }, openApp }) => {
+test('a code request after sign-out carries the device token', async ({
+  server,
+  organisation: { admin },
+  openApp,
+}) => {
   const page = await openApp(null);
   const verifyResponse = page.waitForResponse(/auth\/verify/);
   await signInByCode(page, server, admin.login);

@@ -23,9 +23,15 @@ async function restartAfterSwitch(page) {
   await page.goto('/');
 }
 
-test('an unsent edit waits for the return to its organisation', async ({ organisation: { director }, secondSite, openApp }) => {
+test('an unsent edit waits for the return to its organisation', async ({
+  organisation: { director },
+  secondSite,
+  openApp,
+}) => {
   const page = await openApp(director, '/client-form');
-  await page.route('**/clients', (route) => route.fulfill({ status: 503, json: { error: { code: 'service_unavailable', message: '' } } }));
+  await page.route('**/clients', (route) =>
+    route.fulfill({ status: 503, json: { error: { code: 'service_unavailable', message: '' } } }),
+  );
   await fillField(page, 'Фамилия и имя', 'Иван Петров');
   await tapButton(page, 'Сохранить');
   await getVisibleText(page, 'Иван Петров').waitFor();
@@ -36,14 +42,24 @@ test('an unsent edit waits for the return to its organisation', async ({ organis
   await page.unrouteAll();
   await switchOrganisation(page, /Новый автосервис: не отправлено правок — 1/);
 
-  await expect.poll(() => listSyncedRows(director, 'clients')).toMatchObject([{ name: 'Иван Петров' }]);
+  await expect
+    .poll(() => listSyncedRows(director, 'clients'))
+    .toMatchObject([{ name: 'Иван Петров' }]);
   expect(await listSyncedRows(secondSite.director, 'clients')).toEqual([]);
 });
 
-test('a switch can be repeated after its response is lost', async ({ organisation, secondSite, openApp }) => {
+test('a switch can be repeated after its response is lost', async ({
+  organisation,
+  secondSite,
+  openApp,
+}) => {
   await requireData(secondSite.director.post('/clients', { name: 'Иван Петров' }));
   const page = await openApp(organisation.director);
-  await page.route('**/auth/switch-organisation', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route(
+    '**/auth/switch-organisation',
+    (route) => route.fetch().then(() => route.abort()),
+    { times: 1 },
+  );
   await switchOrganisation(page, /Сменить организацию/);
   await getVisibleText(page, 'Сервер не ответил').waitFor();
 

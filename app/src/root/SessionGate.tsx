@@ -95,5 +95,9 @@ export function SessionGate({
 
   if (session === 'restoring') return <LaunchScreen />;
   if (session === 'signed_out') return <SignInFlow apiUrl={apiUrl} onSignedIn={completeSignIn} />;
-  return <SessionProvider key={session.employeeId} session={session}>{children}</SessionProvider>;
+  return (
+    <SessionProvider key={session.employeeId} session={session}>
+      {children}
+    </SessionProvider>
+  );
 }

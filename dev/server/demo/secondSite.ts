@@ -1,8 +1,8 @@
 import { createOrderSchema } from '@domkrat/core/orders/inputSchemas';
 import { createPaymentSchema } from '@domkrat/core/payments/requestSchemas';
+import { loadTenantContext } from '@domkrat/server/database/organisationQueries';
 import { createClient } from '@domkrat/server/modules/clients/clientWrites';
 import { createVehicle } from '@domkrat/server/modules/clients/vehicleWrites';
-import { loadTenantContext } from '@domkrat/server/database/organisationQueries';
 import { getEmployeeRow } from '@domkrat/server/modules/employees/queries';
 import { createOrder } from '@domkrat/server/modules/orders/createOrder';
 import { createPayment } from '@domkrat/server/modules/payments/createPayment';
@@ -32,7 +32,8 @@ export async function seedSecondSite(shop: DemoShop): Promise<void> {
   const { org_id, employees } = await createDevOrganisation(shop.server, {
     name: 'Шиномонтаж на Щорса',
     time_zone: TIME_ZONE,
-    getLogins: (role) => (role === 'director' ? getDemoShopLogins(role) : { phone: generatePhone() }),
+    getLogins: (role) =>
+      role === 'director' ? getDemoShopLogins(role) : { phone: generatePhone() },
   });
   const tenantContext = await loadTenantContext(shop.server.services, org_id);
   const director = await getEmployeeRow(tenantContext, employees.director.id);
@@ -45,7 +46,10 @@ export async function seedSecondSite(shop: DemoShop): Promise<void> {
       const client_id = await createClient(context, client);
       const vehicle_id = await createVehicle(context, { ...vehicle, client_id });
       const lines = [{ ...line, kind: 'service', qty: 1 }];
-      const order_id = await createOrder(context, createOrderSchema.parse({ client_id, vehicle_id, lines }));
+      const order_id = await createOrder(
+        context,
+        createOrderSchema.parse({ client_id, vehicle_id, lines }),
+      );
 
       if (isPaid) {
         const tenders = [{ method: 'cash', amount: line.price }];

@@ -40,5 +40,6 @@ export const tokenStorage: TokenStorage = {
 
   readDeviceToken: (login) => readSecret(DEVICE_SERVICE_PREFIX + login),
 
-  writeDeviceToken: (login, deviceToken) => writeSecret(DEVICE_SERVICE_PREFIX + login, login, deviceToken),
+  writeDeviceToken: (login, deviceToken) =>
+    writeSecret(DEVICE_SERVICE_PREFIX + login, login, deviceToken),
 };

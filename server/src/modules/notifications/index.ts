@@ -12,7 +12,11 @@ export const notificationModule: ServerModule = {
   routes: notificationRoutes,
   jobHandlers: [sendPushHandler],
   periodicTasks: [
-    { name: 'delete_old_notifications', intervalMs: DAY_MS, run: (services) => deleteUncachedRows(services, notifications) },
+    {
+      name: 'delete_old_notifications',
+      intervalMs: DAY_MS,
+      run: (services) => deleteUncachedRows(services, notifications),
+    },
   ],
   syncSources: [
     {

@@ -70,8 +70,12 @@ export async function sumAwaitedQuantities(
   return new Map(
     counts.map(({ item_id, counted_at }) => {
       const awaitedQuantities = (allocationsByItemId[item_id] ?? [])
-        .filter(({ covered_at }) => covered_at === null || isAfterCount(context, covered_at, counted_at))
-        .filter(({ closed_at }) => closed_at === null || isAfterCount(context, closed_at, counted_at))
+        .filter(
+          ({ covered_at }) => covered_at === null || isAfterCount(context, covered_at, counted_at),
+        )
+        .filter(
+          ({ closed_at }) => closed_at === null || isAfterCount(context, closed_at, counted_at),
+        )
         .map(({ qty }) => qty);
       return [item_id, sumQuantities(awaitedQuantities)];
     }),

@@ -23,7 +23,12 @@ export async function loadItemBalances(
   const lastCount = context.database
     .select({ counted_at: max(stocktakeLines.counted_at).as('last_counted_at') })
     .from(stocktakeLines)
-    .where(and(matchReference(stocktakeLines, stocktakeLines.item_id, items), lte(stocktakeLines.counted_at, context.now)))
+    .where(
+      and(
+        matchReference(stocktakeLines, stocktakeLines.item_id, items),
+        lte(stocktakeLines.counted_at, context.now),
+      ),
+    )
     .as('last_count');
   const firstPrice = context.database
     .select({ at: priceChanges.at })
@@ -36,7 +41,16 @@ export async function loadItemBalances(
   const lotState = pick(items, LOT_STATE_FIELDS);
 
   const rows = await context.database
-    .select({ id, name, unit, qty, cost, lotState, created_at: firstPrice.at, last_counted_at: lastCount.counted_at })
+    .select({
+      id,
+      name,
+      unit,
+      qty,
+      cost,
+      lotState,
+      created_at: firstPrice.at,
+      last_counted_at: lastCount.counted_at,
+    })
     .from(items)
     .crossJoinLateral(lastCount)
     .leftJoinLateral(firstPrice, sql`true`)

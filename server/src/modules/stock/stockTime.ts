@@ -21,6 +21,10 @@ export function resolveStockTime(
 }
 
 /** A `storedTime` later than now was written earlier, while the server's clock was ahead. */
-export function isAfterCount(context: TenantContext, storedTime: string, countedAt: string): boolean {
+export function isAfterCount(
+  context: TenantContext,
+  storedTime: string,
+  countedAt: string,
+): boolean {
   return storedTime > countedAt && storedTime <= context.now;
 }

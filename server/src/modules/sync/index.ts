@@ -8,5 +8,12 @@ import { pruneRowChanges } from './pruneRowChanges';
 /** The registry adds the route, which needs the sync sources of all modules. */
 export const syncModule: ServerModule = {
   syncSources: [conflictSyncSource],
-  periodicTasks: [{ name: 'delete_old_edit_conflicts', intervalMs: DAY_MS, run: (services) => deleteUncachedRows(services, editConflicts) }, { name: 'prune_row_changes', intervalMs: DAY_MS, run: pruneRowChanges }],
+  periodicTasks: [
+    {
+      name: 'delete_old_edit_conflicts',
+      intervalMs: DAY_MS,
+      run: (services) => deleteUncachedRows(services, editConflicts),
+    },
+    { name: 'prune_row_changes', intervalMs: DAY_MS, run: pruneRowChanges },
+  ],
 };

@@ -22,10 +22,6 @@ export function SignInFlow({ apiUrl, onSignedIn }: Props): ReactNode {
       onBack={() => setCodeRequest({ login })}
     />
   ) : (
-    <LoginEntryScreen
-      apiUrl={apiUrl}
-      initialLogin={login}
-      onCodeSent={setCodeRequest}
-    />
+    <LoginEntryScreen apiUrl={apiUrl} initialLogin={login} onCodeSent={setCodeRequest} />
   );
 }

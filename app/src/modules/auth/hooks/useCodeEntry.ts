@@ -27,7 +27,12 @@ export interface CodeEntryOptions {
   onSignedIn: (tokens: SessionTokens) => void;
 }
 
-export function useCodeEntry({ apiUrl, codeRequest, onCodeSent, onSignedIn }: CodeEntryOptions): CodeEntry {
+export function useCodeEntry({
+  apiUrl,
+  codeRequest,
+  onCodeSent,
+  onSignedIn,
+}: CodeEntryOptions): CodeEntry {
   const { getDeviceDetails, tokenStorage } = useDevice();
   const codeInputRef = useRef<OtpInputRef>(null);
   const [code, setCode] = useState('');

@@ -1,7 +1,4 @@
-import {
-  isEmailLogin,
-  VERIFICATION_CODE_LENGTH,
-} from '@domkrat/core/auth/schemas';
+import { isEmailLogin, VERIFICATION_CODE_LENGTH } from '@domkrat/core/auth/schemas';
 import { formatPhone } from '@domkrat/core/common/phone';
 import { useEffect, type ReactNode } from 'react';
 import { BackHandler } from 'react-native';

@@ -8,8 +8,8 @@ import { useThemeStore, type ThemePreference } from '../../../stores/themeStore'
 import { useCurrentEmployee } from '../../../sync/useCache';
 import { Button, ChipGroup, ScrollContent, Section, TabScreen, type Option } from '../../../ui';
 import { usePendingProcedures } from '../../knowledge/hooks/usePendingProcedures';
-import { useOutboxEntries } from '../hooks/useOutbox';
 import { OrganisationSwitchRow } from '../../organisations/components/OrganisationSwitchRow';
+import { useOutboxEntries } from '../hooks/useOutbox';
 import { useSignOut } from '../hooks/useSignOut';
 
 const THEME_OPTIONS: Option<ThemePreference>[] = [

@@ -17,8 +17,12 @@ export function OrganisationCard({ organisation, children }: Props): ReactNode {
     <Card gap={10}>
       <Row align="flex-start">
         <Column fill gap={2}>
-          <Text variant="strong" role="heading">{organisation.name}</Text>
-          <Text variant="detail" color="secondary">{getRoleLabel(organisation.role)}</Text>
+          <Text variant="strong" role="heading">
+            {organisation.name}
+          </Text>
+          <Text variant="detail" color="secondary">
+            {getRoleLabel(organisation.role)}
+          </Text>
         </Column>
         {organisation.isCurrent && <Badge label="Вы здесь" />}
       </Row>
@@ -28,7 +32,10 @@ export function OrganisationCard({ organisation, children }: Props): ReactNode {
       )}
       <ValueRow label="Открытые заказы" value={String(organisation.open_order_count)} />
       {expected_cash === undefined ? (
-        <ValueRow label="Касса" value={shift_status === 'open' ? 'Смена открыта' : 'Смена закрыта'} />
+        <ValueRow
+          label="Касса"
+          value={shift_status === 'open' ? 'Смена открыта' : 'Смена закрыта'}
+        />
       ) : (
         <ValueRow label="Наличные в кассе" value={formatMoney(expected_cash)} />
       )}

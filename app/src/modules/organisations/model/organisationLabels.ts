@@ -14,7 +14,9 @@ export const TILL_MODE_LABELS: Record<TillMode, string> = {
 };
 
 /** Returns one sentence for each organisation that has unsent edits, or an empty string. */
-export function describeUnsentEdits(organisations: { name: string; unsentCount: number }[]): string {
+export function describeUnsentEdits(
+  organisations: { name: string; unsentCount: number }[],
+): string {
   return organisations
     .filter(({ unsentCount }) => unsentCount > 0)
     .map(({ name, unsentCount }) => `${name}: не отправлено правок — ${unsentCount}.`)

@@ -178,6 +178,22 @@ describe('a work order PDF with marked damage, accepted after its estimate', () 
   );
 });
 
+describe('an order of 44 lines with a warranty text of a whole page', () => {
+  it.each([
+    ['work order', buildWorkOrderDocument],
+    ['act', buildCompletionActDocument],
+  ])('keeps the totals on the page of the signatures in its %s', async (_name, buildDocument) => {
+    const data = buildDocumentData(await createOrder({ lines: Array(44).fill(SERVICE_LINE) }));
+    const warranty_text = 'На работы 30 дней.\n'.repeat(60);
+
+    const { markup } = buildDocument({ ...data, organisation: { ...organisation, warranty_text } });
+
+    expect((await readPdf(await printPdf(markup))).pages.at(-1)).toMatch(
+      /Итого 88 000,00 ₽.*подпись/,
+    );
+  });
+});
+
 describe('the completion act PDF', () => {
   let pdf;
   beforeAll(async () => {

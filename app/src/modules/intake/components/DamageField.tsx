@@ -31,8 +31,7 @@ export function DamageField({ value, onChange }: Props): ReactNode {
       <ChipGroup layout="wrap" options={KIND_OPTIONS} value={kind} onChange={setKind} />
       <CarDiagram marks={value} onPartPress={toggleMark} />
       <Text variant="detail" color="secondary">
-        Выберите повреждение и нажмите на деталь. Повторное нажатие снимает отметку. Правый борт
-        сверху, левый снизу.
+        Нажмите на деталь, чтобы поставить или снять отметку. Капот слева, правый борт сверху.
       </Text>
     </Column>
   );

@@ -1,3 +1,5 @@
+import { formatQuantity } from '@domkrat/core/common/numberFormat';
+import { subtractQuantity } from '@domkrat/core/common/quantity';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
@@ -20,11 +22,7 @@ import {
 } from '../../../ui';
 import { formatMileage } from '../../clients/model/clientLabels';
 import { useOrder } from '../../orders/hooks/useOrder';
-import {
-  formatLinePricing,
-  formatOrderNumber,
-  MECHANIC_FAULT_TEXTS,
-} from '../../orders/model/orderLabels';
+import { formatOrderNumber, MECHANIC_FAULT_TEXTS } from '../../orders/model/orderLabels';
 import { MechanicChips } from '../components/MechanicChips';
 import { useWarrantyOrderForm } from '../hooks/useWarrantyOrderForm';
 
@@ -58,7 +56,7 @@ function WarrantyOrderForm({ order, clientId }: { order: WorkOrder; clientId: st
                 <SwitchField
                   key={line.id}
                   label={line.name}
-                  hint={formatLinePricing(line)}
+                  hint={formatQuantity(subtractQuantity(line.qty, line.returned_qty), line.unit)}
                   value={lineField.value.includes(line.id)}
                   onChange={() => lineField.onChange(xor(lineField.value, [line.id]))}
                 />

@@ -69,7 +69,7 @@ export function OrderDetailsSection({ order }: { order: WorkOrder }): ReactNode 
 
   const { id, promised_at, notes, photos } = order;
   const damageText = compact([...describeDamage(order.damage_marks), order.visible_damage]).join(
-    '; ',
+    '. ',
   );
 
   function openIntakeForm(): void {

@@ -12,6 +12,7 @@ import { resolvePrintedValues, type OrderDocumentData } from './orderDocumentDat
 import {
   buildFileName,
   formatNumberAndDate,
+  hasLongWarranty,
   renderClientAndVehicle,
   renderPartySignatures,
   renderWarranty,
@@ -42,9 +43,10 @@ export function buildCompletionActDocument(data: OrderDocumentData): PdfDocument
     <h1>${title}</h1>
     <p>К заказ-наряду ${formatNumberAndDate(values, getIntakeTime(order))}</p>
     ${renderClientAndVehicle(values)} ${renderLineTables(values)}
+    ${hasLongWarranty(values) && renderWarranty(values)}
     <section class="unbroken">
       ${renderTotals(values)} ${order.amount_due > 0 && renderPaymentTerms(values)}
-      ${renderWarranty(values)}
+      ${!hasLongWarranty(values) && renderWarranty(values)}
       <h2>${heading}</h2>
       <p>
         Работы выполнены полностью. ${acceptanceText} Претензий, кроме указанных ниже, не имеет.

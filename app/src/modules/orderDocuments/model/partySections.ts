@@ -57,6 +57,20 @@ export function renderClientAndVehicle({ order, client, vehicle }: PrintedValues
   return html`<div class="columns">${client && renderClient(client)} ${vehicleSection}</div>`;
 }
 
+const MAX_SHORT_WARRANTY_LENGTH = 800;
+const MAX_SHORT_WARRANTY_LINE_COUNT = 8;
+
+/**
+ * A long warranty text prints before the totals. Between the totals and the signatures it would
+ * make their block taller than a page and split it.
+ */
+export function hasLongWarranty({ organisation: { warranty_text } }: PrintedValues): boolean {
+  return (
+    warranty_text.length > MAX_SHORT_WARRANTY_LENGTH ||
+    warranty_text.split('\n').length > MAX_SHORT_WARRANTY_LINE_COUNT
+  );
+}
+
 export function renderWarranty({ organisation }: PrintedValues): Html {
   const warrantyText =
     organisation.warranty_text || 'в соответствии с Законом РФ «О защите прав потребителей».';

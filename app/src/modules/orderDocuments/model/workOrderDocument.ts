@@ -19,6 +19,7 @@ import {
 import {
   buildFileName,
   formatNumberAndDate,
+  hasLongWarranty,
   renderClientAndVehicle,
   renderPartySignatures,
   renderWarranty,
@@ -99,9 +100,10 @@ export function buildWorkOrderDocument(data: OrderDocumentData): PdfDocument {
     <p>${subtitle}</p>
     ${order.status === 'cancelled' && html`<p><b>Заказ отменён:</b> ${order.cancellation_reason}</p>`}
     ${renderClientAndVehicle(values)} ${order.status !== 'draft' && renderIntake(values)}
-    ${renderLineTables(values)}
+    ${renderLineTables(values)} ${hasLongWarranty(values) && renderWarranty(values)}
     <section class="unbroken">
-      ${renderTotals(values)} ${renderPaymentTerms(values)} ${renderWarranty(values)}
+      ${renderTotals(values)} ${renderPaymentTerms(values)}
+      ${!hasLongWarranty(values) && renderWarranty(values)}
       <p>${terms}</p>
       ${renderPartySignatures(values, order.advisor)}
     </section>`;

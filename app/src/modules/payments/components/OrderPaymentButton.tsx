@@ -5,13 +5,14 @@ import { Button } from '../../../ui';
 import { usePaymentWrite } from '../hooks/usePaymentWrites';
 import { PaymentSheet } from './PaymentSheet';
 
-function getButtonLabel({ status, amount_due, lines }: WorkOrder): string | null {
+function getButtonLabel({ status, amount_due, lines, vehicle_id }: WorkOrder): string | null {
   if (status === 'draft' || status === 'cancelled') return null;
   if (amount_due > 0) return `К оплате ${formatMoney(amount_due)}`;
   if (amount_due < 0) return `Переплата ${formatMoney(-amount_due)}`;
 
   const isFinishable = status === 'ready' || (status === 'open' && lines.length > 0);
-  return isFinishable ? 'Выдать автомобиль' : null;
+  const handoverLabel = vehicle_id ? 'Выдать автомобиль' : 'Выдать заказ';
+  return isFinishable ? handoverLabel : null;
 }
 
 interface Props {

@@ -7,8 +7,8 @@ import type { PaymentFormOutput } from '../model/paymentFormSchema';
 import { usePaymentForm, type PaymentForm } from './usePaymentForm';
 import type { PaymentWrite } from './usePaymentWrites';
 
-function getResultTitle(terms: PaymentTerms): string {
-  if (terms.hand_over) return 'Автомобиль выдан';
+function getResultTitle(order: WorkOrder, terms: PaymentTerms): string {
+  if (terms.hand_over) return order.vehicle_id ? 'Автомобиль выдан' : 'Заказ выдан';
   if (terms.instalment_plan) return 'Рассрочка оформлена';
   return terms.tenders.length > 0 ? 'Оплата принята' : 'Баллы списаны';
 }
@@ -60,7 +60,7 @@ export function useCheckout({ latestOrder, isHandover, moneyWrite, onSaved }: Op
 
     return (
       response && {
-        title: getResultTitle(terms),
+        title: getResultTitle(order, terms),
         savedOrder: response.data,
         firstReceiptIndex: order.receipts.length,
         moneyAmount: form.preview.moneyAmount,

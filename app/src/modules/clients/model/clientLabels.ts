@@ -18,7 +18,7 @@ export function formatVehicleName({ make, model }: Pick<Vehicle, 'make' | 'model
   return `${make} ${model}`.trim() || 'Автомобиль';
 }
 
-/** Names a vehicle in one or two words: by its plate, or else its make and model, or else its VIN. */
+/** Names a vehicle by its plate, or else its make and model, or else its VIN. */
 export function formatVehicleLabel(
   vehicle: Pick<Vehicle, 'plate' | 'make' | 'model' | 'vin'> | null | undefined,
 ): string | undefined {

@@ -9,6 +9,8 @@ import { formatVehicleWithYear } from '../../clients/model/clientLabels';
 import type { VehicleMatch } from '../../clients/model/vehicleSearch';
 import type { OrderOwnerForm } from '../hooks/useOrderOwnerForm';
 
+const MAX_OWNED_VEHICLE_COUNT = 10;
+
 function PlateSuggestions({ form, query }: { form: ClientVehicleForm; query: string }): ReactNode {
   const vehicles = useRows('vehicles');
   const { client } = form;
@@ -26,10 +28,12 @@ function PlateSuggestions({ form, query }: { form: ClientVehicleForm; query: str
   const ownedVehicles = vehicles.filter(
     ({ client_id, archived }) => client_id === client.id && !archived,
   );
+  const hiddenCount = ownedVehicles.length - MAX_OWNED_VEHICLE_COUNT;
+
   return (
     ownedVehicles.length > 0 && (
       <ListCard>
-        {ownedVehicles.map((vehicle) => (
+        {ownedVehicles.slice(0, MAX_OWNED_VEHICLE_COUNT).map((vehicle) => (
           <ListRow
             key={vehicle.id}
             title={formatVehicleWithYear(vehicle)}
@@ -37,6 +41,13 @@ function PlateSuggestions({ form, query }: { form: ClientVehicleForm; query: str
             onPress={() => selectMatch({ client, vehicle })}
           />
         ))}
+        {hiddenCount > 0 && (
+          <ListRow
+            title={`Ещё ${hiddenCount} авто`}
+            titleColor="secondary"
+            subtitle="Введите цифры госномера"
+          />
+        )}
       </ListCard>
     )
   );

@@ -142,13 +142,13 @@ describe('POST /bookings', () => {
       end: '2027-01-16T00:00:00Z',
     };
 
-    await createTestBooking(shop.admin, slot, { vehicle_name: 'Haval Jolion' });
+    const { id } = await createTestBooking(shop.admin, slot, { vehicle_name: 'Haval Jolion' });
 
     expect(await listSyncedRows(shop.mechanic, 'notifications')).toMatchObject([
       {
         kind: 'booking_assigned',
         body: '16 января, 09:00 · Haval Jolion',
-        screen_path: 'schedule?date=2027-01-16',
+        screen_path: `booking/${id}`,
       },
     ]);
   });
@@ -256,5 +256,23 @@ describe('PATCH /bays/:id', () => {
       bay_id: null,
       status: 'booked',
     });
+  });
+});
+
+describe('bay names', () => {
+  it('rejects a second bay with the same name in another case', async () => {
+    await requireData(admin.post('/bays', { name: 'Пост 1' }));
+
+    expect((await admin.post('/bays', { name: 'пост 1' })).error.code).toBe('bay_name_taken');
+  });
+
+  it('rejects restoring a bay whose name was reused', async () => {
+    const { id } = await requireData(admin.post('/bays', { name: 'Пост 1' }));
+    await requireData(admin.patch(`/bays/${id}`, { archived: true }));
+    await requireData(admin.post('/bays', { name: 'Пост 1' }));
+
+    expect((await admin.patch(`/bays/${id}`, { archived: false })).error.code).toBe(
+      'bay_name_taken',
+    );
   });
 });

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { buildSlot, SCHEDULE_DATE } from '../support/scheduleFixtures';
-import { requireData } from '../support/testClient';
+import { buildSlot, getMoscowInstant, SCHEDULE_DATE } from '../support/scheduleFixtures';
+import { listSyncedRows, requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
+server.clock.setTime(getMoscowInstant('08:00'));
 afterAll(() => server.stop());
 
 let director, admin, mechanic;
@@ -62,6 +63,49 @@ describe('working hours', () => {
 
   it('rejects an absence that ends before it starts', async () => {
     expect((await setAbsence(randomUUID(), { end_date: '2027-01-14' })).status).toBe(422);
+  });
+
+  it('merges overlapping absences into one', async () => {
+    await requireData(setAbsence(randomUUID(), { end_date: '2027-01-18' }));
+
+    await requireData(
+      setAbsence(randomUUID(), { start_date: '2027-01-17', end_date: '2027-01-20' }),
+    );
+
+    expect(await listSyncedRows(admin, 'absences')).toMatchObject([
+      { start_date: '2027-01-15', end_date: '2027-01-20' },
+    ]);
+  });
+
+  it('stores a shift that ends at 00:00 as ending at the next midnight', async () => {
+    const pattern = { ...rotation, hours: { start: 720, end: 0 } };
+
+    await requireData(admin.put(`/working-hours/${mechanic.id}`, { pattern }));
+
+    expect(await listSyncedRows(admin, 'working_hours')).toMatchObject([
+      { pattern: { hours: { start: 720, end: 1440 } } },
+    ]);
+  });
+
+  it('starts new hours today by default', async () => {
+    await requireData(admin.put(`/working-hours/${mechanic.id}`, { pattern: rotation }));
+
+    expect(await listSyncedRows(admin, 'working_hours')).toMatchObject([
+      { start_date: '2027-01-15' },
+    ]);
+  });
+
+  it('keeps the reported working time of the dates before start_date', async () => {
+    await requireData(
+      admin.put(`/working-hours/${mechanic.id}`, { pattern: rotation, start_date: '2027-01-17' }),
+    );
+
+    const { data } = await director.get('/reports/mechanics', {
+      start_date: '2027-01-15',
+      end_date: '2027-01-17',
+    });
+
+    expect(data).toMatchObject([{ working_minutes: 600 + 600 + 720 }]);
   });
 
   it('makes a director bookable', async () => {

@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 
 const NOTIFICATIONS = [
   { title: /^Вам назначен заказ №\s1/, expectedText: /Заказ-наряд №\s1/ },
-  { title: /^Новая запись к вам/, expectedText: /^Февраль/ },
+  { title: /^Новая запись к вам/, expectedText: '1 февраля, 15:00–16:00' },
   { title: /^Подтвердите выплату/, expectedText: 'Подтвердить получение' },
   { title: /^Чек на 2\s000\s₽ не пробит/, expectedText: 'Повторить сейчас' },
   { title: /^Новый регламент/, expectedText: 'Осмотрите кузов' },

@@ -169,6 +169,8 @@ export const EXPECTED_PERMISSIONS = {
   'POST /bookings': 'schedule.edit',
   'GET /bookings/:id': 'authenticated',
   'PATCH /bookings/:id': 'schedule.edit',
+  'POST /bookings/reschedule': 'schedule.edit',
+  'GET /booking-search': 'authenticated',
   'POST /bookings/:id/arrive': 'orders.edit',
   'GET /clients/:id/bookings': 'authenticated',
   'POST /bays': 'schedule.edit or settings.manage',

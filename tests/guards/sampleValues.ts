@@ -96,6 +96,9 @@ export function listSampleValues(
   if (fieldName === 'token') return [organisation.orderLinkToken];
   if (fieldName === 'id' && keys[0] === 'body') return [NEW_RECORD_ID];
   if (schema.format === 'uuid') return listRecordIds(organisation, route, fieldName);
+  // A further part must not overlap the first one.
+  if (keys.includes('additional_slots') && schema.format === 'date-time')
+    return [getMoscowInstant(fieldName === 'start' ? '17:00' : '18:00')];
   if (schema.type === 'string' && fieldName in VALUES_BY_FIELD_NAME)
     return VALUES_BY_FIELD_NAME[fieldName];
   if (schema.enum) return schema.enum;

@@ -16,6 +16,8 @@ const UNCHECKED_FIELD_PATTERNS = [
   / query\./,
   // A file has its own upload queue and can arrive after the record that refers to it.
   /\.(media|photos|photo_ids)\.0$/,
+  // A precondition is only compared with the caller's own record.
+  /\.expected_slots\./,
   // These succeed for a record that is already deleted.
   /^DELETE \S+ params\.photo_id$/,
   /^DELETE \/(absences|working-hours)\//,

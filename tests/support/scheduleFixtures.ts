@@ -24,3 +24,14 @@ export function buildSlot(
 export function createTestBooking(employee: TestEmployee, slot: object, fields = {}) {
   return requireData(employee.post('/bookings', { ...slot, ...fields }));
 }
+
+/** A slot as a plan takes it, with its `bay_id`. */
+export function buildPlanSlot(...parameters: Parameters<typeof buildSlot>) {
+  return { ...buildSlot(...parameters), bay_id: null };
+}
+
+export function listJanuaryBookings(employee: TestEmployee) {
+  return requireData(
+    employee.get('/bookings', { start_date: '2027-01-01', end_date: '2027-01-31' }),
+  );
+}

@@ -1,5 +1,5 @@
 export const CYRILLIC_LOOKALIKES = 'АВЕКМНОРСТУХ';
-const LATIN_LOOKALIKES = 'ABEKMHOPCTYX';
+export const LATIN_LOOKALIKES = 'ABEKMHOPCTYX';
 const LATIN_LOOKALIKE_PATTERN = new RegExp(`[${LATIN_LOOKALIKES}]`, 'g');
 
 /** Replaces each upper-case Latin letter that has a Cyrillic lookalike with that lookalike. */

@@ -1,4 +1,4 @@
-import { convertLookalikesToCyrillic } from './lookalikeLetters';
+import { convertLookalikesToCyrillic, LATIN_LOOKALIKES } from './lookalikeLetters';
 
 const FIELD_SEPARATOR = '\n';
 const IGNORED_CHARACTERS = /[^0-9A-ZÀ-ÖØ-ɏЀ-ӿ\n]/g;
@@ -7,6 +7,10 @@ function normalizeSearchText(text: string): string {
   return convertLookalikesToCyrillic(
     text.toUpperCase().replaceAll('Ё', 'Е').replace(IGNORED_CHARACTERS, ''),
   );
+}
+
+function splitQueryWords(query: string): string[] {
+  return query.split(/\s+/).map(normalizeSearchText).filter(Boolean);
 }
 
 /** Joins a record's searchable fields into the text that a query matcher tests. */
@@ -19,7 +23,7 @@ export function buildSearchKey(fields: readonly (string | null | undefined)[]): 
  * It ignores case, ё/е, punctuation and the alphabet of lookalike letters.
  */
 export function createQueryMatcher(query: string): (searchKey: string) => boolean {
-  const words = query.split(/\s+/).map(normalizeSearchText).filter(Boolean);
+  const words = splitQueryWords(query);
   const joinedWords = words.join('');
 
   // Phones are stored with the country code 7 but often typed with the trunk prefix 8.
@@ -38,4 +42,26 @@ export function createQueryMatcher(query: string): (searchKey: string) => boolea
   const [firstWord = '', ...otherWords] = words;
   return (searchKey) =>
     searchKey.includes(firstWord) && otherWords.every((word) => searchKey.includes(word));
+}
+
+function buildWordPattern(word: string): string {
+  const characterClasses = word.split('').map((character) => {
+    const variants = `${LATIN_LOOKALIKES}Ё`
+      .split('')
+      .filter((variant) => normalizeSearchText(variant) === character);
+    const upperCase = character + variants.join('');
+    return `[${upperCase}${upperCase.toLowerCase()}]`;
+  });
+  return characterClasses.join("[ .'-]*");
+}
+
+/** `createQueryMatcher` as regular expressions, all of which must match the text in a database. */
+export function buildQueryPatterns(query: string): string[] {
+  const words = splitQueryWords(query);
+  const joinedWords = words.join('');
+
+  if (/^8\d{3,}$/.test(joinedWords)) {
+    return [`[78]${buildWordPattern(joinedWords.slice(1))}`];
+  }
+  return (/^\d+$/.test(joinedWords) ? [joinedWords] : words).map(buildWordPattern);
 }

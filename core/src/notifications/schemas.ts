@@ -4,6 +4,7 @@ import { idSchema, nameSchema } from '../common/fieldSchemas';
 export const NOTIFICATION_KINDS = [
   'order_assigned',
   'booking_assigned',
+  'booking_changed',
   'payout_pending',
   'receipt_failed',
   'procedure_published',

@@ -162,7 +162,7 @@ export const addOrderPhotosSchema = z.object({
 
 export const cancelOrderSchema = z.object({ reason: shortTextSchema.min(1, 'Укажите причину') });
 
-const idListSchema = z
+export const idListSchema = z
   .string()
   .transform((text) => text.split(','))
   .pipe(z.array(idSchema).max(MAX_SEARCH_ID_COUNT));

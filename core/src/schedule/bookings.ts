@@ -2,7 +2,13 @@ import { groupBy } from 'es-toolkit';
 import { addDays, addMilliseconds, MINUTE_MS, type LocalDate } from '../common/localTime';
 import { memoizeByReference } from '../common/memoizeByReference';
 import { sumQuantities } from '../common/quantity';
-import { FULL_DAY, getDateInterval, parseInterval, type Interval } from './intervals';
+import {
+  FULL_DAY,
+  getDateInterval,
+  getOverlapLength,
+  parseInterval,
+  type Interval,
+} from './intervals';
 import {
   ACTIVE_BOOKING_STATUSES,
   GRID_STEP_MINUTES,
@@ -64,6 +70,15 @@ export function listDayBookings<Row extends BookedSlot>(
   return listActiveBookings(bookings, getDateInterval(date, FULL_DAY, timeZone));
 }
 
+/** True when the slots overlap in time and share a mechanic or a bay. */
+export function areSlotsConflicting(first: Slot, second: Slot): boolean {
+  const hasSharedResource =
+    first.mechanic_id === second.mechanic_id ||
+    (first.bay_id !== null && first.bay_id === second.bay_id);
+
+  return hasSharedResource && getOverlapLength(parseInterval(first), parseInterval(second)) > 0;
+}
+
 /** Finds a booking, other than `ignoredBookingId`, that occupies the mechanic or bay of `slot`. */
 export function findConflictingBooking<Row extends BookedSlot>(
   bookings: readonly Row[],
@@ -71,9 +86,7 @@ export function findConflictingBooking<Row extends BookedSlot>(
   ignoredBookingId?: string,
 ): Row | undefined {
   return listActiveBookings(bookings, parseInterval(slot)).find(
-    ({ id, mechanic_id, bay_id }) =>
-      id !== ignoredBookingId &&
-      (mechanic_id === slot.mechanic_id || (bay_id !== null && bay_id === slot.bay_id)),
+    (booking) => booking.id !== ignoredBookingId && areSlotsConflicting(booking, slot),
   );
 }
 

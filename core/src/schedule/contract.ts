@@ -13,6 +13,9 @@ export const scheduleContract = {
     'booking_vehicle_required',
     'booking_already_arrived',
     'booking_not_active',
+    'booking_plan_outdated',
+    'booking_no_free_time',
+    'bay_name_taken',
     'outside_working_hours',
   ],
   syncedTables: {

@@ -1,4 +1,6 @@
+import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
+import { pageQuerySchema } from '../api/envelope';
 import {
   idSchema,
   instantSchema,
@@ -9,10 +11,14 @@ import {
   shortTextSchema,
 } from '../common/fieldSchemas';
 import { countDaysBetween } from '../common/localTime';
+import { idListSchema } from '../orders/inputSchemas';
 
 export const DAY_MINUTES = 24 * 60;
 export const GRID_STEP_MINUTES = 15;
 export const MAX_BOOKING_MINUTES = DAY_MINUTES;
+export const MAX_JOB_SLOT_COUNT = 60;
+export const MAX_JOB_CHANGE_COUNT = 100;
+const MAX_RESCHEDULED_SLOT_COUNT = 300;
 const MAX_QUERY_DAY_COUNT = 31;
 
 export const BOOKING_STATUSES = ['requested', 'booked', 'arrived', 'no_show', 'cancelled'] as const;
@@ -54,11 +60,15 @@ export const slotSchema = bookingSchema.pick({
 });
 export type Slot = z.output<typeof slotSchema>;
 
-export const bookingFieldsSchema = z.object({
+const slotFieldsSchema = z.object({
   mechanic_id: idSchema,
   bay_id: idSchema.nullable(),
   start: instantSchema,
   end: instantSchema,
+});
+const slotListSchema = z.array(slotFieldsSchema).max(MAX_JOB_SLOT_COUNT);
+
+export const bookingFieldsSchema = slotFieldsSchema.extend({
   order_id: idSchema.nullable(),
   client_id: idSchema.nullable(),
   vehicle_id: idSchema.nullable(),
@@ -73,19 +83,50 @@ export type BookingFields = z.output<typeof bookingFieldsSchema>;
 export const createBookingSchema = bookingFieldsSchema
   .partial()
   .required({ mechanic_id: true, start: true, end: true })
-  .extend({ id: idSchema.optional() });
+  .extend({
+    id: idSchema.optional(),
+    /** The further parts of a long job, which form one group with this booking. */
+    additional_slots: slotListSchema.optional(),
+  });
 export type CreateBookingInput = z.output<typeof createBookingSchema>;
+
+/** Replaces the slots of a job: a single booking, or the active parts of a group. */
+const jobPlanSchema = z.object({
+  /** The slots that the caller saw. The request is refused when the job now has others. */
+  expected_slots: slotListSchema.optional(),
+  slots: slotListSchema.min(1),
+});
+export type JobPlan = z.output<typeof jobPlanSchema>;
+
+export const rescheduleSchema = z.object({
+  changes: z
+    .array(jobPlanSchema.extend({ booking_id: idSchema }))
+    .min(1)
+    .max(MAX_JOB_CHANGE_COUNT)
+    .refine(
+      (changes) => sumBy(changes, ({ slots }) => slots.length) <= MAX_RESCHEDULED_SLOT_COUNT,
+      'Слишком много записей за один раз',
+    ),
+  /** Refuses a new slot outside working hours instead of saving it with a warning. */
+  requires_working_hours: z.boolean().optional(),
+});
+export type RescheduleInput = z.output<typeof rescheduleSchema>;
 
 export const updateBookingSchema = z.object({
   changed_fields: bookingFieldsSchema
     .extend({ status: z.enum(BOOKING_STATUSES).exclude(['requested', 'arrived']) })
     .partial()
     .strict(),
+  /** Takes precedence over the slot fields of `changed_fields`. */
+  plan: jobPlanSchema.optional(),
 });
 export type BookingChanges = z.output<typeof updateBookingSchema>['changed_fields'];
 
 /** `vehicle_id` is required when the booking has neither a vehicle nor an order. */
-export const arrivalSchema = z.object({ vehicle_id: idSchema.optional() });
+export const arrivalSchema = z.object({
+  vehicle_id: idSchema.optional(),
+  plan: jobPlanSchema.optional(),
+});
 export type ArrivalInput = z.output<typeof arrivalSchema>;
 
 export const bookingRangeQuerySchema = z
@@ -95,6 +136,14 @@ export const bookingRangeQuerySchema = z
       start_date <= end_date && countDaysBetween(start_date, end_date) < MAX_QUERY_DAY_COUNT,
     { path: ['end_date'], error: `Выберите период от 1 до ${MAX_QUERY_DAY_COUNT} дня` },
   );
+
+/** The app resolves the text to cached clients and vehicles; `search_text` matches callers. */
+export const bookingSearchQuerySchema = pageQuerySchema.extend({
+  search_text: shortTextSchema,
+  search_client_ids: idListSchema.optional(),
+  search_vehicle_ids: idListSchema.optional(),
+});
+export type BookingSearchQuery = z.output<typeof bookingSearchQuerySchema>;
 
 /** The `details` of a `booking_overlap` error. */
 export const overlapDetailsSchema = z.object({
@@ -122,9 +171,9 @@ export type BayChanges = z.output<typeof updateBaySchema>['changed_fields'];
 
 const timeOfDaySchema = z.int('Укажите время').min(0).max(DAY_MINUTES);
 
-/** Minutes after midnight in the organisation's time zone. */
+/** Minutes after midnight in the organisation's time zone. An `end` of 0 is the next midnight. */
 export const timeRangeSchema = z
-  .object({ start: timeOfDaySchema, end: timeOfDaySchema })
+  .object({ start: timeOfDaySchema, end: timeOfDaySchema.overwrite((end) => end || DAY_MINUTES) })
   .refine(({ start, end }) => start < end, {
     path: ['end'],
     error: 'Конец должен быть позже начала',

@@ -102,7 +102,7 @@ function isFree(
     start >= Math.max(midnight + hours.start, convertToMinutes(query.earliestStart)) &&
     end <= midnight + hours.end &&
     schedule.bookings
-      .filter(({ status }) => status === 'booked' || status === 'arrived')
+      .filter(({ status }) => status !== 'cancelled' && status !== 'no_show')
       .filter(
         ({ mechanic_id, bay_id }) => mechanic_id === mechanicId || (bayId && bay_id === bayId),
       )

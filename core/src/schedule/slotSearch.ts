@@ -28,7 +28,7 @@ interface MechanicGap extends Interval {
   mechanicId: string;
 }
 
-interface BayGap extends Interval {
+export interface BayGap extends Interval {
   bayId: string | null;
 }
 
@@ -39,6 +39,10 @@ export interface DayGaps {
 
 export function roundUpToGrid(epochMs: number): number {
   return Math.ceil(epochMs / GRID_STEP_MS) * GRID_STEP_MS;
+}
+
+export function roundDownToGrid(epochMs: number): number {
+  return Math.floor(epochMs / GRID_STEP_MS) * GRID_STEP_MS;
 }
 
 function listSufficientGaps(

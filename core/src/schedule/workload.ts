@@ -1,9 +1,9 @@
 import { sumBy } from 'es-toolkit';
 import { addDays, MINUTE_MS, type LocalDate } from '../common/localTime';
-import { listActiveBookings } from './bookings';
+import { listActiveBookings, listDayBookings } from './bookings';
 import { getOverlapLength, parseInterval, type Interval } from './intervals';
 import type { Slot } from './schemas';
-import { getWorkingInterval, type Schedule } from './workingHours';
+import { getWorkingInterval, type BookableSchedule, type Schedule } from './workingHours';
 
 export interface Workload {
   /** Excludes booked time outside working hours. */
@@ -53,6 +53,14 @@ export function calculateWorkload(
     }
   }
   return sumWorkloads(dayWorkloads);
+}
+
+/** Returns the workload of all bookable mechanics on `date`. */
+export function calculateShopWorkload(schedule: BookableSchedule, date: LocalDate): Workload {
+  const bookings = listDayBookings(schedule.bookings, date, schedule.timeZone);
+  return sumWorkloads(
+    schedule.mechanicIds.map((id) => calculateWorkload({ ...schedule, bookings }, id, date, date)),
+  );
 }
 
 /** Returns a whole percentage; 0 without working time. */

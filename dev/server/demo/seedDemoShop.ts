@@ -33,6 +33,7 @@ import { planSupplies } from './supplyPlan';
 import { Timeline } from './Timeline';
 import { scheduleToday } from './today';
 import { scheduleUnknownCost } from './unknownCosts';
+import { scheduleWorkshopDay } from './workshopDay';
 
 const RANDOM_SEED = 34;
 const SHOP_AGE_DAYS = 270;
@@ -98,6 +99,7 @@ function scheduleEvents(shop: DemoShop, createdAt: Date): void {
   scheduleDocs(shop);
   scheduleOrderVariants(shop, dailyOrders, todayOrders);
   scheduleClosedShifts(shop);
+  scheduleWorkshopDay(shop);
   scheduleWrite(shop, shop.now, 'director', (context) =>
     markNotificationsRead(context, addWorkingHours(shop.now, -6)),
   );

@@ -11,6 +11,7 @@ const LINK_PARAMETERS_QUERY = `
     (select id from vehicles limit 1) as "vehicleId",
     (select id from employees where role = 'mechanic' limit 1) as "employeeId",
     (select id from fiscal_documents where order_id is not null limit 1) as "documentId",
+    (select id from bookings order by start desc limit 1) as "bookingId",
     (select id from docs limit 1) as "docId",
     (select id from items limit 1) as "itemId",
     (select id from stocktakes limit 1) as "stocktakeId",

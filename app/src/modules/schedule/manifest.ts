@@ -2,12 +2,14 @@ import type { LocalDate } from '@domkrat/core/common/localTime';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { GarageIcon } from 'phosphor-react-native/src/icons/Garage';
 import type { ModuleManifest } from '../../manifest/moduleManifest';
-import type { BookingFormParams } from './model/bookingFormValues';
 import { scheduleCodeMessages } from './model/codeMessages';
+import type { BookingFormParams } from './model/newBookingValues';
 import { scheduleActionDescriptions } from './model/scheduleActionDescriptions';
 import { AbsenceFormScreen } from './screens/AbsenceFormScreen';
 import { BaysScreen } from './screens/BaysScreen';
 import { BookingFormScreen } from './screens/BookingFormScreen';
+import { BookingScreen } from './screens/BookingScreen';
+import { BookingSearchScreen } from './screens/BookingSearchScreen';
 import { ScheduleScreen } from './screens/ScheduleScreen';
 import { UnstaffedBookingsScreen } from './screens/UnstaffedBookingsScreen';
 import { WorkingHoursFormScreen } from './screens/WorkingHoursFormScreen';
@@ -15,7 +17,10 @@ import { WorkingHoursScreen } from './screens/WorkingHoursScreen';
 
 declare module '../../navigation/routeParams' {
   interface RouteParams {
-    Schedule: { date?: LocalDate } | undefined;
+    /** The day opens scrolled to the instant `start` and to `mechanicId`. */
+    Schedule: { date?: LocalDate; start?: string; mechanicId?: string } | undefined;
+    Booking: { bookingId: string };
+    BookingSearch: undefined;
     BookingForm: BookingFormParams | undefined;
     Bays: undefined;
     WorkingHours: undefined;
@@ -33,6 +38,8 @@ export const scheduleManifest = {
       path: 'schedule',
       menuEntry: { group: 'work', position: 10, title: 'Расписание', icon: CalendarBlankIcon },
     },
+    { name: 'Booking', component: BookingScreen, path: 'booking/:bookingId' },
+    { name: 'BookingSearch', component: BookingSearchScreen, path: 'booking-search' },
     {
       name: 'BookingForm',
       component: BookingFormScreen,

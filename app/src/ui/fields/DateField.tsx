@@ -79,7 +79,7 @@ export function TimeField({ value, onChange, ...props }: TimeFieldProps): ReactN
       />
       {isOpen && (
         <TimePicker
-          value={value ?? NOON_MINUTES}
+          value={(value ?? NOON_MINUTES) % (24 * 60)}
           onConfirm={confirmTime}
           onCancel={() => setIsOpen(false)}
         />

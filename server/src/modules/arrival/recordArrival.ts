@@ -1,5 +1,6 @@
 import { getDefaultServiceQty } from '@domkrat/core/catalogue/serviceQuantity';
 import type { NewLine } from '@domkrat/core/orders/inputSchemas';
+import { getJobId } from '@domkrat/core/schedule/jobs';
 import type { ArrivalInput } from '@domkrat/core/schedule/schemas';
 import { sortBy } from 'es-toolkit';
 import type { WriteContext } from '../../context';
@@ -13,10 +14,9 @@ import { createOrder } from '../orders/createOrder';
 import { assertOrderUnfinished } from '../orders/orderChecks';
 import { getOrderRow } from '../orders/queries';
 import { updateOrder } from '../orders/updateOrder';
-import { auditBooking } from '../schedule/bookingEvents';
 import type { BookingSubject } from '../schedule/bookingReferences';
-import { saveBookingChanges } from '../schedule/bookingWrites';
-import { getBooking } from '../schedule/queries';
+import { assertPlanCurrent, assignSlots, saveJobEdits } from '../schedule/jobEdits';
+import { getBooking, loadJobParts } from '../schedule/queries';
 import { copyHiddenCallerPhone } from './copyHiddenCallerPhone';
 
 async function buildServiceLines(context: WriteContext, booking: BookingRow): Promise<NewLine[]> {
@@ -64,8 +64,8 @@ async function openLinkedOrder(context: WriteContext, orderId: string): Promise<
 }
 
 /**
- * Creates the booking's order, or opens its draft. A repeated call, such as one from a second
- * device, changes nothing.
+ * Creates the one order of the booking's group, or opens its draft, and moves the job to `plan`.
+ * A repeated call, such as one from a second device or for another part, changes nothing.
  */
 export async function recordArrival(
   context: WriteContext,
@@ -80,12 +80,25 @@ export async function recordArrival(
     throw new ConflictError('booking_not_active', `Booking ${id} has status ${booking.status}`);
   }
 
+  const previousParts = await loadJobParts(context, booking);
+  if (input.plan) {
+    assertPlanCurrent(previousParts, input.plan);
+  }
+  const plannedParts = input.plan
+    ? assignSlots(booking, previousParts, input.plan.slots)
+    : previousParts;
+  const [firstPart = booking] = plannedParts;
+
   const subject = booking.order_id
     ? await openLinkedOrder(context, booking.order_id)
-    : await createBookedOrder(context, booking, input.vehicle_id ?? booking.vehicle_id);
+    : await createBookedOrder(context, firstPart, input.vehicle_id ?? booking.vehicle_id);
 
   await copyHiddenCallerPhone(context, booking, subject.client_id);
-  await saveBookingChanges(context, id, { ...subject, status: 'arrived' });
-  await auditBooking(context, 'booking.arrived', { ...booking, ...subject });
-  return id;
+  const parts = plannedParts.map((part): BookingRow => ({
+    ...part,
+    ...subject,
+    status: 'arrived',
+  }));
+  await saveJobEdits(context, [{ previousParts, parts }]);
+  return input.plan ? getJobId(booking) : id;
 }

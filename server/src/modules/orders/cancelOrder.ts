@@ -1,6 +1,6 @@
 import type { WriteContext } from '../../context';
 import { ConflictError } from '../../errors';
-import { cancelFutureBookings } from '../schedule/bookingWrites';
+import { cancelFutureBookings } from '../schedule/releaseOrderBookings';
 import { releaseOrderBalance } from './orderBalance';
 import { assertOrderUnfinished } from './orderChecks';
 import { postLineChange } from './orderEffects';

@@ -11,6 +11,7 @@ import { recordSaleEntries } from '../orderLines/recordSaleEntries';
 import { loadHandoverSnapshot } from '../orders/loadHandoverSnapshot';
 import { saveOrderChanges } from '../orders/orderWrites';
 import { accrueOrderPay } from '../payroll/orderPay';
+import { releaseRemainingTime } from '../schedule/releaseOrderBookings';
 
 /**
  * Writes every effect of a handover except its receipt. `order` includes the points and the money
@@ -44,6 +45,7 @@ export async function closeOrder(
   ]);
   await recordSaleEntries(context, sales);
   await accrueOrderPay(context, order, lines);
+  await releaseRemainingTime(context, order.id);
 
   context.auditEvents.push({
     action: 'order.handed_over',

@@ -2,7 +2,7 @@ import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import type { TenantContext } from '../../context';
 import { getRowById, listRowsByIds } from '../../database/rowsById';
 import { catalogueServices } from '../../database/schema/catalogue';
-import { vehicles } from '../../database/schema/clients';
+import { clients, vehicles } from '../../database/schema/clients';
 import { workOrders } from '../../database/schema/orders';
 import type { BookingRow } from '../../database/schema/schedule';
 import { ConflictError, NotFoundError, ValidationError } from '../../errors';
@@ -25,6 +25,9 @@ export async function resolveSubject(
     return { order_id, client_id: order.client_id, vehicle_id: order.vehicle_id };
   }
 
+  if (client_id) {
+    await getRowById(context, clients, client_id);
+  }
   if (vehicle_id) {
     const vehicle = await getRowById(context, vehicles, vehicle_id);
     if (client_id && client_id !== vehicle.client_id) {

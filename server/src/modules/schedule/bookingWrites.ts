@@ -1,8 +1,7 @@
 // Every statement that changes `bookings` is in this file.
-import { ACTIVE_BOOKING_STATUSES } from '@domkrat/core/schedule/schemas';
 import { and, eq, gt } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
-import { matchAny, matchRow, matchTenant } from '../../database/conditions';
+import { matchRow, matchTenant } from '../../database/conditions';
 import type { WorkOrderRow } from '../../database/schema/orders';
 import { bookings, type BookingRow } from '../../database/schema/schedule';
 
@@ -51,30 +50,6 @@ export async function clearBayOfFutureBookings(
     );
 }
 
-/** Frees the slots of a cancelled order: cancels each of its bookings that has not ended. */
-export async function cancelFutureBookings(
-  context: TenantWriteContext,
-  orderId: string,
-): Promise<void> {
-  const cancelledBookings = await context.database
-    .update(bookings)
-    .set({ status: 'cancelled' })
-    .where(
-      and(
-        matchTenant(context, bookings),
-        eq(bookings.order_id, orderId),
-        matchAny(bookings.status, ACTIVE_BOOKING_STATUSES),
-        gt(bookings.end, context.now),
-      ),
-    )
-    .returning({ id: bookings.id, start: bookings.start, end: bookings.end });
-
-  for (const { id, ...details } of cancelledBookings) {
-    context.auditEvents.push({
-      action: 'booking.cancelled',
-      entity_id: id,
-      order_id: orderId,
-      details,
-    });
-  }
+export async function deleteBooking(context: TenantWriteContext, id: string): Promise<void> {
+  await context.database.delete(bookings).where(matchRow(context, bookings, id));
 }

@@ -1,5 +1,6 @@
 import { addDays, getLocalDate } from '@domkrat/core/common/localTime';
 import { findConflictingBooking, getDurationMinutes } from '@domkrat/core/schedule/bookings';
+import { hasSameResources } from '@domkrat/core/schedule/jobs';
 import {
   MAX_BOOKING_MINUTES,
   slotSchema,
@@ -8,6 +9,7 @@ import {
 } from '@domkrat/core/schedule/schemas';
 import { findFreeSlots } from '@domkrat/core/schedule/slotSearch';
 import { isBookableEmployee, isWithinWorkingHours } from '@domkrat/core/schedule/workingHours';
+import { isEqual } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { getRowById } from '../../database/rowsById';
 import { clients } from '../../database/schema/clients';
@@ -19,7 +21,7 @@ import { getBay, listOverlappingBookings, loadSchedule, loadWorkCalendar } from 
 const ALTERNATIVE_SLOT_COUNT = 3;
 const ALTERNATIVE_DAY_COUNT = 7;
 
-function assertValidInterval(slot: Slot): void {
+export function assertValidInterval(slot: Slot): void {
   const durationMinutes = getDurationMinutes(slot);
 
   if (durationMinutes <= 0) {
@@ -74,13 +76,7 @@ async function describeOverlap(
   };
 }
 
-/**
- * Throws unless `booking` may occupy its interval, mechanic and bay, and warns when it is outside
- * working hours. The organisation's write lock keeps the result valid until the commit.
- */
-export async function checkSlot(context: TenantWriteContext, booking: BookingRow): Promise<void> {
-  assertValidInterval(booking);
-
+async function checkResources(context: TenantWriteContext, booking: BookingRow): Promise<void> {
   const date = getLocalDate(booking.start, context.organisation.time_zone);
   const calendar = await loadWorkCalendar(context, date, date);
   const mechanic = await getRowById(context, employees, booking.mechanic_id);
@@ -96,6 +92,33 @@ export async function checkSlot(context: TenantWriteContext, booking: BookingRow
     throw new ValidationError('booking_bay_archived', `Bay ${booking.bay_id} is archived`);
   }
 
+  const warning = { code: 'outside_working_hours', details: { name: mechanic.name } } as const;
+  const isReported = context.warnings.some((other) => isEqual(other, warning));
+  if (!isReported && !isWithinWorkingHours(calendar, booking)) {
+    context.warnings.push(warning);
+  }
+}
+
+/**
+ * Throws unless `booking` may occupy its interval, mechanic and bay, and warns when it is outside
+ * working hours. Time within `heldSlots`, which its job already had, is checked only for overlaps.
+ * The organisation's write lock keeps the result valid until the commit.
+ */
+export async function checkSlot(
+  context: TenantWriteContext,
+  booking: BookingRow,
+  heldSlots: readonly Slot[],
+): Promise<void> {
+  assertValidInterval(booking);
+
+  const isHeld = heldSlots.some(
+    (slot) =>
+      hasSameResources(slot, booking) && slot.start <= booking.start && booking.end <= slot.end,
+  );
+  if (!isHeld) {
+    await checkResources(context, booking);
+  }
+
   const overlappingBookings = await listOverlappingBookings(context, booking);
   const conflictingBooking = findConflictingBooking(overlappingBookings, booking, booking.id);
   if (conflictingBooking) {
@@ -104,9 +127,5 @@ export async function checkSlot(context: TenantWriteContext, booking: BookingRow
       `The interval from ${booking.start} to ${booking.end} overlaps booking ${conflictingBooking.id}`,
       await describeOverlap(context, booking, conflictingBooking),
     );
-  }
-
-  if (!isWithinWorkingHours(calendar, booking)) {
-    context.warnings.push({ code: 'outside_working_hours', details: { name: mechanic.name } });
   }
 }

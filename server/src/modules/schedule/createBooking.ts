@@ -2,14 +2,12 @@ import { randomUUID } from 'node:crypto';
 import type { CreateBookingInput } from '@domkrat/core/schedule/schemas';
 import type { TenantWriteContext } from '../../context';
 import type { BookingRow } from '../../database/schema/schedule';
-import { auditBooking, notifyAssignedMechanic } from './bookingEvents';
 import { assertServicesExist, resolveSubject } from './bookingReferences';
-import { insertBooking } from './bookingWrites';
-import { checkSlot } from './checkSlot';
+import { assignSlots, saveJobEdits } from './jobEdits';
 
 export async function createBooking(
   context: TenantWriteContext,
-  { id = randomUUID(), ...fields }: CreateBookingInput,
+  { id = randomUUID(), additional_slots = [], ...fields }: CreateBookingInput,
   status: 'booked' | 'requested' = 'booked',
 ): Promise<string> {
   const booking: BookingRow = {
@@ -29,12 +27,8 @@ export async function createBooking(
   };
 
   await assertServicesExist(context, booking.service_ids);
-  await checkSlot(context, booking);
 
-  await insertBooking(context, booking);
-  await auditBooking(context, 'booking.created', booking);
-  if (status === 'booked') {
-    await notifyAssignedMechanic(context, booking);
-  }
+  const parts = assignSlots(booking, [booking], [booking, ...additional_slots]);
+  await saveJobEdits(context, [{ previousParts: [], parts }]);
   return id;
 }

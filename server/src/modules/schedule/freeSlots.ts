@@ -10,7 +10,7 @@ import { employees } from '../../database/schema/employees';
 import { bays } from '../../database/schema/schedule';
 import { loadSchedule } from './queries';
 
-async function loadBookableSchedule(
+export async function loadBookableSchedule(
   context: TenantContext,
   startDate: LocalDate,
   endDate: LocalDate,

@@ -1,6 +1,7 @@
 import type { ListResponse, PageQuery } from '@domkrat/core/api/envelope';
 import { addDays, getDayStart, type LocalDate } from '@domkrat/core/common/localTime';
 import { getMinOverlappingStart } from '@domkrat/core/schedule/bookings';
+import { listJobParts } from '@domkrat/core/schedule/jobs';
 import type { Schedule, WorkCalendar } from '@domkrat/core/schedule/workingHours';
 import { and, eq, gt, gte, lt, lte } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
@@ -73,6 +74,23 @@ export async function listClientBookings(
 
 export function getBooking(context: TenantContext, id: string): Promise<BookingRow> {
   return getRowById(context, bookings, id);
+}
+
+export async function loadJobParts(
+  context: TenantContext,
+  booking: BookingRow,
+): Promise<BookingRow[]> {
+  if (booking.booking_group_id === null) {
+    return [booking];
+  }
+
+  const rows = await context.database
+    .select()
+    .from(bookings)
+    .where(
+      and(matchTenant(context, bookings), eq(bookings.booking_group_id, booking.booking_group_id)),
+    );
+  return listJobParts(rows, booking);
 }
 
 export function getBay(context: TenantContext, id: string): Promise<BayRow> {

@@ -4,6 +4,8 @@ import { createBay, updateBay } from './bayWrites';
 import { createBooking } from './createBooking';
 import { getBay, listBookingsByDates, listClientBookings } from './queries';
 import { getVisibleBooking, keepHiddenPhone, redactCallerPhone } from './redactCallerPhone';
+import { rescheduleBookings } from './rescheduleBookings';
+import { searchBookings } from './searchBookings';
 import { updateBooking } from './updateBooking';
 import {
   deleteAbsence,
@@ -43,8 +45,23 @@ export const scheduleRoutes = [
     summary: 'Move, change, cancel or restore a booking, or mark a no-show',
     permission: 'schedule.edit',
     write: (context, { params, body }) =>
-      updateBooking(context, params.id, keepHiddenPhone(context, body.changed_fields)),
+      updateBooking(context, params.id, keepHiddenPhone(context, body.changed_fields), body.plan),
     read: getVisibleBooking,
+  }),
+
+  defineWriteRoute({
+    ...scheduleEndpoints.rescheduleBookings,
+    summary: 'Replace the slots of several bookings or groups in one transaction',
+    permission: 'schedule.edit',
+    write: (context, { body }) => rescheduleBookings(context, body),
+    read: (_context, id) => ({ id }),
+  }),
+
+  defineListRoute({
+    ...scheduleEndpoints.searchBookings,
+    summary: 'Search the bookings of every status, latest first',
+    permission: 'authenticated',
+    list: (context, { query }) => searchBookings(context, query),
   }),
 
   defineListRoute({

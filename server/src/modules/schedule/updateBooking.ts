@@ -1,63 +1,86 @@
+import { addDays, getLocalDate } from '@domkrat/core/common/localTime';
 import { isActiveBooking } from '@domkrat/core/schedule/bookings';
-import type { BookingChanges, BookingStatus } from '@domkrat/core/schedule/schemas';
-import type { TenantWriteContext } from '../../context';
+import { areSlotListsEqual, getJobId } from '@domkrat/core/schedule/jobs';
+import type { BookingChanges, JobPlan, Slot } from '@domkrat/core/schedule/schemas';
+import { SEARCH_DAY_COUNT } from '@domkrat/core/schedule/slotSearch';
+import { planMove } from '@domkrat/core/schedule/spreadJob';
+import { omit } from 'es-toolkit';
+import type { TenantContext, TenantWriteContext } from '../../context';
 import type { BookingRow } from '../../database/schema/schedule';
 import { ConflictError } from '../../errors';
-import { auditBooking, notifyAssignedMechanic, type BookingAction } from './bookingEvents';
 import { assertServicesExist, resolveSubject } from './bookingReferences';
-import { saveBookingChanges } from './bookingWrites';
-import { checkSlot } from './checkSlot';
-import { getBooking } from './queries';
+import { assertValidInterval } from './checkSlot';
+import { loadBookableSchedule } from './freeSlots';
+import { assertPlanCurrent, assignSlots, saveJobEdits } from './jobEdits';
+import { getBooking, loadJobParts } from './queries';
 
-const STATUS_ACTIONS: Record<BookingStatus, BookingAction> = {
-  requested: 'booking.created',
-  booked: 'booking.restored',
-  arrived: 'booking.arrived',
-  no_show: 'booking.missed',
-  cancelled: 'booking.cancelled',
-};
+async function planPartMove(
+  context: TenantContext,
+  parts: BookingRow[],
+  part: BookingRow,
+  slot: Slot,
+): Promise<Slot[]> {
+  assertValidInterval(slot);
+  if (parts.length === 1) {
+    return [slot];
+  }
 
-/** Moves or edits a booking, or changes its status. A restored booking needs its slot to be free. */
+  const date = getLocalDate(slot.start, context.organisation.time_zone);
+  const schedule = await loadBookableSchedule(context, date, addDays(date, SEARCH_DAY_COUNT));
+  const slots = planMove(schedule, parts, part, slot);
+  if (!slots) {
+    throw new ConflictError(
+      'booking_no_free_time',
+      `Employee ${slot.mechanic_id} has too little free time within ${SEARCH_DAY_COUNT} days of ${date}`,
+    );
+  }
+  return slots;
+}
+
+/**
+ * Moves or edits a booking, or changes its status. Every field but those of the slot applies to its
+ * whole group. A restored booking needs its slot to be free.
+ */
 export async function updateBooking(
   context: TenantWriteContext,
   id: string,
   changes: BookingChanges,
+  plan?: JobPlan,
 ): Promise<string> {
   const previousBooking = await getBooking(context, id);
+  const previousParts = await loadJobParts(context, previousBooking);
   const booking = { ...previousBooking, ...changes };
-  const hasChanged = (...fields: (keyof BookingRow)[]): boolean =>
-    fields.some((field) => booking[field] !== previousBooking[field]);
 
-  const isMoved = hasChanged('mechanic_id', 'bay_id', 'start', 'end');
+  const isMoved = !areSlotListsEqual([booking], [previousBooking]);
   const isRestored = isActiveBooking(booking) && !isActiveBooking(previousBooking);
-  const hasNewSubject = hasChanged('order_id', 'client_id', 'vehicle_id');
+  const hasNewSubject = (['order_id', 'client_id', 'vehicle_id'] as const).some(
+    (field) => booking[field] !== previousBooking[field],
+  );
 
   if (previousBooking.status === 'arrived' && (hasNewSubject || booking.status === 'no_show')) {
     throw new ConflictError('booking_already_arrived', `Booking ${id} has status arrived`);
   }
-  if (isMoved && !isActiveBooking(booking)) {
+  if ((isMoved || plan) && !isActiveBooking(booking)) {
     throw new ConflictError('booking_not_active', `Booking ${id} has status ${booking.status}`);
-  }
-  if (hasNewSubject || (isRestored && booking.order_id)) {
-    Object.assign(booking, await resolveSubject(context, booking));
-  }
-  if (isMoved || isRestored) {
-    await checkSlot(context, booking);
   }
   await assertServicesExist(context, changes.service_ids);
 
-  await saveBookingChanges(context, id, booking);
+  const sharedChanges = omit(changes, ['mechanic_id', 'bay_id', 'start', 'end']);
+  if (hasNewSubject || (isRestored && booking.order_id)) {
+    Object.assign(sharedChanges, await resolveSubject(context, booking));
+  }
 
-  if (hasChanged('order_id')) {
-    await auditBooking(context, 'booking.cancelled', previousBooking);
-    await auditBooking(context, 'booking.created', booking);
-  } else if (hasChanged('status')) {
-    await auditBooking(context, STATUS_ACTIONS[booking.status], booking);
-  } else if (isMoved) {
-    await auditBooking(context, 'booking.moved', booking, previousBooking);
+  let parts = previousParts.map((part) => ({ ...part, ...sharedChanges }));
+  if (plan) {
+    assertPlanCurrent(previousParts, plan);
   }
-  if (hasChanged('mechanic_id')) {
-    await notifyAssignedMechanic(context, booking);
+  if (plan || isMoved) {
+    const slots =
+      plan?.slots ?? (await planPartMove(context, previousParts, previousBooking, booking));
+    parts = assignSlots({ ...booking, ...sharedChanges }, parts, slots);
   }
-  return id;
+
+  await saveJobEdits(context, [{ previousParts, parts }]);
+  // A plan with fewer slots can delete the addressed part.
+  return parts.some((part) => part.id === id) ? id : getJobId(booking);
 }

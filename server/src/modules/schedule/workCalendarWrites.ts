@@ -1,7 +1,8 @@
 import type { AbsenceFields, WorkingHoursInput } from '@domkrat/core/schedule/schemas';
 import { endPeriods, startPeriod } from '@domkrat/core/schedule/workingPeriods';
+import { and, eq, gte, lte, ne } from 'drizzle-orm';
 import { getToday, type TenantWriteContext } from '../../context';
-import { matchRow } from '../../database/conditions';
+import { matchRow, matchTenant } from '../../database/conditions';
 import { findRowById } from '../../database/rowsById';
 import { absences, workingHours } from '../../database/schema/schedule';
 
@@ -37,12 +38,31 @@ export async function deleteWorkingHours(
   return employeeId;
 }
 
-/** Leaves the bookings of the absent employee unchanged. */
+/** Absorbs the employee's absences that overlap it, and leaves their bookings unchanged. */
 export async function setAbsence(
   context: TenantWriteContext,
   id: string,
-  fields: AbsenceFields,
+  input: AbsenceFields,
 ): Promise<string> {
+  const absorbedAbsences = await context.database
+    .delete(absences)
+    .where(
+      and(
+        matchTenant(context, absences),
+        eq(absences.employee_id, input.employee_id),
+        ne(absences.id, id),
+        gte(absences.end_date, input.start_date),
+        lte(absences.start_date, input.end_date),
+      ),
+    )
+    .returning();
+
+  const fields = { ...input };
+  for (const { start_date, end_date } of absorbedAbsences) {
+    if (start_date < fields.start_date) fields.start_date = start_date;
+    if (end_date > fields.end_date) fields.end_date = end_date;
+  }
+
   await context.database
     .insert(absences)
     .values({ ...fields, org_id: context.organisation.id, id })

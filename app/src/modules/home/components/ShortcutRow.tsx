@@ -1,7 +1,7 @@
 import { hasPermission } from '@domkrat/core/employees/permissions';
 import { useNavigation } from '@react-navigation/native';
 import { BarcodeIcon } from 'phosphor-react-native/src/icons/Barcode';
-import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
+import { CalendarPlusIcon } from 'phosphor-react-native/src/icons/CalendarPlus';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
@@ -11,7 +11,7 @@ import { Card, IconTile, Row, Text } from '../../../ui';
 
 const SHORTCUTS = [
   { screen: 'NewOrder', label: 'Заказ', icon: PlusIcon, permission: 'orders.edit' },
-  { screen: 'Schedule', label: 'Запись', icon: CalendarBlankIcon, permission: 'authenticated' },
+  { screen: 'BookingForm', label: 'Запись', icon: CalendarPlusIcon, permission: 'schedule.edit' },
   { screen: 'Scanner', label: 'Сканер', icon: BarcodeIcon, permission: 'authenticated' },
   { screen: 'Shift', label: 'Смена', icon: CashRegisterIcon, permission: 'till.operate' },
 ] as const;

@@ -4,6 +4,7 @@ import { calculateOverdueAmount } from '@domkrat/core/payments/instalments/sched
 import { listCallsToReturn } from '@domkrat/core/telephony/calls';
 import { CALL_PERMISSIONS } from '@domkrat/core/telephony/schemas';
 import { compact } from 'es-toolkit';
+import { CalendarXIcon } from 'phosphor-react-native/src/icons/CalendarX';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
 import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdown';
 import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
@@ -15,6 +16,8 @@ import type { MenuEntry } from '../../../navigation/MenuSection';
 import { useOrganisation, useRows } from '../../../sync/useCache';
 import { useUnresolvedReceipts } from '../../fiscal/hooks/useUnresolvedReceipts';
 import { listOrdersWithOpenPlan } from '../../payments/model/openPlans';
+import { useUnstaffedBookings } from '../../schedule/hooks/useUnstaffedBookings';
+import { formatUnstaffedCount } from '../../schedule/model/scheduleLabels';
 import { useOpenShift } from '../../shifts/hooks/useOpenShift';
 import { countLowStockItems } from '../../stock/model/stockSelectors';
 
@@ -29,6 +32,7 @@ export function useAttentionEntries(): MenuEntry[] {
   const overduePlanCount = listOrdersWithOpenPlan(useRows('work_orders')).filter(
     (order) => calculateOverdueAmount(order.instalment_plan, today) > 0,
   ).length;
+  const unstaffedCount = useUnstaffedBookings().length;
   const missedCallCount = listCallsToReturn(useRows('calls')).length;
   const lowRatingCount = useRows('reviews').length;
   const lowStockCount = countLowStockItems(useRows('items'));
@@ -53,6 +57,13 @@ export function useAttentionEntries(): MenuEntry[] {
         iconTone: 'warning',
         permission: 'till.operate',
       },
+    unstaffedCount > 0 && {
+      screen: 'UnstaffedBookings',
+      title: formatUnstaffedCount(unstaffedCount),
+      icon: CalendarXIcon,
+      iconTone: 'error',
+      permission: 'schedule.edit',
+    },
     missedCallCount > 0 && {
       screen: 'CallLog',
       title: formatCount(missedCallCount, [

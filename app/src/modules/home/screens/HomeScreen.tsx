@@ -1,10 +1,12 @@
 import { formatDayAndMonth, WEEKDAY_NAMES } from '@domkrat/core/common/dateFormat';
 import { getWeekdayIndex } from '@domkrat/core/common/localTime';
+import { useNavigation } from '@react-navigation/native';
+import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import type { ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
 import { MenuSection } from '../../../navigation/MenuSection';
 import { useCurrentEmployee, useOrganisation, useSyncState } from '../../../sync/useCache';
-import { ScrollContent, TabScreen } from '../../../ui';
+import { IconButton, ScrollContent, TabScreen } from '../../../ui';
 import { NotificationBell } from '../../notifications/components/NotificationBell';
 import { EarningsTiles } from '../../payroll/components/EarningsTiles';
 import { PendingPayoutsSection } from '../../payroll/components/PendingPayoutsSection';
@@ -16,6 +18,7 @@ import { useAttentionEntries } from '../hooks/useAttentionEntries';
 import { useFirstStepEntries } from '../hooks/useFirstStepEntries';
 
 export function HomeScreen(): ReactNode {
+  const navigation = useNavigation();
   const organisation = useOrganisation();
   const employee = useCurrentEmployee();
   const today = useToday();
@@ -27,7 +30,16 @@ export function HomeScreen(): ReactNode {
     <TabScreen
       title={organisation.name}
       subtitle={`${WEEKDAY_NAMES[getWeekdayIndex(today)]}, ${formatDayAndMonth(today)}`}
-      actions={<NotificationBell />}
+      actions={
+        <>
+          <IconButton
+            icon={CalendarBlankIcon}
+            label="Расписание"
+            onPress={() => navigation.navigate('Schedule')}
+          />
+          <NotificationBell />
+        </>
+      }
     >
       <ScrollContent>
         <PendingPayoutsSection />

@@ -16,6 +16,7 @@ import { Badge, Card, Column, IconTile, Row, Text, type IconComponent } from '..
 const KIND_ICONS: Record<NotificationKind, { icon: IconComponent; tone: Tone }> = {
   order_assigned: { icon: WrenchIcon, tone: 'brand' },
   booking_assigned: { icon: CalendarBlankIcon, tone: 'brand' },
+  booking_changed: { icon: CalendarBlankIcon, tone: 'warning' },
   payout_pending: { icon: WalletIcon, tone: 'success' },
   receipt_failed: { icon: ReceiptXIcon, tone: 'error' },
   procedure_published: { icon: BookOpenIcon, tone: 'brand' },

@@ -1,31 +1,19 @@
 import { addDays, getDayStart } from '@domkrat/core/common/localTime';
 import type { OrderSummary } from '@domkrat/core/orders/schemas';
 import { CACHE_RETENTION_DAYS } from '@domkrat/core/sync/schemas';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useServerList } from '../../../api/useServerQuery';
+import { useDebouncedText } from '../../../common/useDebouncedText';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation, useTable } from '../../../sync/useCache';
 import { buildSearchParameters, type StatusFilter } from '../model/orderList';
 import { buildListOrdersRequest } from '../services/orderRequests';
-
-const SEARCH_DEBOUNCE_MS = 300;
 
 export interface OlderOrders {
   rows: OrderSummary[] | undefined;
   state: 'complete' | 'loading' | 'failed' | 'too_broad';
   /** Requests the first page, the next page or the page that failed. */
   loadMore: () => void;
-}
-
-function useDebouncedText(text: string): string {
-  const [debouncedText, setDebouncedText] = useState(text);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), SEARCH_DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-
-  return debouncedText;
 }
 
 /**

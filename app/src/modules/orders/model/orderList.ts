@@ -36,7 +36,7 @@ const listArchivedVehicles = memoizeByReference((vehicles: Table<'vehicles'>) =>
 );
 
 /** The lists are incomplete when they hold more than `MAX_SEARCH_ID_COUNT` ids together. */
-function findMatchingIds(
+export function findMatchingIds(
   query: string,
   tables: OrderSearchTables,
 ): { clientIds: string[]; vehicleIds: string[] } {

@@ -1,4 +1,4 @@
-import type { Booking } from '@domkrat/core/schedule/schemas';
+import type { Booking, Slot } from '@domkrat/core/schedule/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useHasPermission } from '../../../sync/useCache';
@@ -6,6 +6,7 @@ import { Button, Sheet } from '../../../ui';
 import { ClientVehicleFields } from '../../clients/components/ClientVehicleFields';
 import { useArrival } from '../hooks/useArrival';
 import { useArrivalVehicleForm } from '../hooks/useArrivalVehicleForm';
+import { ArrivalPlanSheet } from './ArrivalPlanSheet';
 import { ClientVehicleChips } from './ClientVehicleChips';
 
 interface ArrivalSheetProps {
@@ -43,18 +44,33 @@ interface Props {
   onArrived?: () => void;
 }
 
-/** Turns the booking into an order and opens it. Asks for the vehicle only when it is unknown. */
+/**
+ * Turns the booking into an order and opens it. Asks for a new time only when the booked one cannot
+ * be kept, and for the vehicle only when it is unknown.
+ */
 export function ArrivalButton({ booking, size, onArrived }: Props): ReactNode {
   const navigation = useNavigation();
   const canEditOrders = useHasPermission('orders.edit');
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { recordArrival, isSending } = useArrival(booking, (orderId) => {
-    setIsSheetOpen(false);
+  const [step, setStep] = useState<'plan' | 'vehicle' | null>(null);
+  const [selectedSlots, setSelectedSlots] = useState<Slot[]>();
+  const { problem, recordArrival, isSending } = useArrival(booking, (orderId) => {
+    setStep(null);
     onArrived?.();
     navigation.navigate('Order', { orderId });
   });
   if (!canEditOrders) {
     return null;
+  }
+
+  async function submitSlots(slots?: Slot[]): Promise<void> {
+    setSelectedSlots(slots);
+
+    if (booking.vehicle_id || booking.order_id) {
+      setStep(null);
+      await recordArrival(undefined, slots);
+    } else {
+      setStep('vehicle');
+    }
   }
 
   return (
@@ -64,13 +80,21 @@ export function ArrivalButton({ booking, size, onArrived }: Props): ReactNode {
         size={size}
         variant={size === 'small' ? 'outlined' : 'filled'}
         isLoading={isSending}
-        onPress={() => (booking.vehicle_id ? recordArrival() : setIsSheetOpen(true))}
+        onPress={() => (problem ? setStep('plan') : submitSlots())}
       />
-      {isSheetOpen && (
+      {step === 'plan' && problem && (
+        <ArrivalPlanSheet
+          booking={booking}
+          problem={problem}
+          onSelect={submitSlots}
+          onClose={() => setStep(null)}
+        />
+      )}
+      {step === 'vehicle' && (
         <ArrivalSheet
           booking={booking}
-          onSubmit={recordArrival}
-          onClose={() => setIsSheetOpen(false)}
+          onSubmit={(vehicleId) => recordArrival(vehicleId, selectedSlots)}
+          onClose={() => setStep(null)}
         />
       )}
     </>

@@ -2,9 +2,8 @@ import type { Booking } from '@domkrat/core/schedule/schemas';
 import { useState, type ReactNode } from 'react';
 import { useHasPermission } from '../../../sync/useCache';
 import { Badge, Button, Card, ListCard, ListRow, Section, Text } from '../../../ui';
-import { useBookingTables } from '../hooks/useBookingTables';
+import { useBookingDescriber } from '../hooks/useBookingDescriber';
 import { useSlotFormatter } from '../hooks/useSlotFormatter';
-import { describeBooking } from '../model/describeBooking';
 import { BookingSheet } from './BookingSheet';
 
 interface Props {
@@ -17,7 +16,7 @@ interface Props {
 
 /** Renders nothing when there are no bookings and the employee cannot add one. */
 export function BookingListSection({ bookings, emptyText, onAdd, children }: Props): ReactNode {
-  const tables = useBookingTables();
+  const describeBooking = useBookingDescriber();
   const formatSlot = useSlotFormatter();
   const [openedBooking, setOpenedBooking] = useState<Booking | null>(null);
   const addButton = useHasPermission('schedule.edit') && onAdd && (
@@ -41,7 +40,7 @@ export function BookingListSection({ bookings, emptyText, onAdd, children }: Pro
         key={booking.id}
         title={timeText}
         subtitle={resourceText}
-        trailing={<Badge {...describeBooking(booking, tables).state} />}
+        trailing={<Badge {...describeBooking(booking).state} />}
         onPress={() => setOpenedBooking(booking)}
       />
     );

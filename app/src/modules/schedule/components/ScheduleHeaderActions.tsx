@@ -4,6 +4,8 @@ import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank
 import { CalendarDotIcon } from 'phosphor-react-native/src/icons/CalendarDot';
 import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { GarageIcon } from 'phosphor-react-native/src/icons/Garage';
+import { MagnifyingGlassIcon } from 'phosphor-react-native/src/icons/MagnifyingGlass';
+import { UserMinusIcon } from 'phosphor-react-native/src/icons/UserMinus';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
 import { useDevice } from '../../../device/DeviceContext';
@@ -30,16 +32,22 @@ export function ScheduleHeaderActions({ date, onChangeDate }: Props): ReactNode 
   return (
     <>
       <IconButton
-        icon={CalendarBlankIcon}
-        label="Выбрать дату"
-        onPress={() => setIsPickerOpen(true)}
+        icon={MagnifyingGlassIcon}
+        label="Найти запись"
+        onPress={() => navigation.navigate('BookingSearch')}
       />
       <ActionMenu
         actions={[
+          { label: 'Выбрать дату', icon: CalendarBlankIcon, onPress: () => setIsPickerOpen(true) },
           date !== today && {
             label: 'Перейти на сегодня',
             icon: CalendarDotIcon,
             onPress: () => onChangeDate(today),
+          },
+          canEdit && {
+            label: 'Отметить отсутствие',
+            icon: UserMinusIcon,
+            onPress: () => navigation.navigate('AbsenceForm'),
           },
           canEdit && {
             label: 'Графики и отпуска',

@@ -1,7 +1,8 @@
 import { formatDuration, formatTime } from '@domkrat/core/common/dateFormat';
-import type { LocalDate } from '@domkrat/core/common/localTime';
+import { addMilliseconds, MINUTE_MS } from '@domkrat/core/common/localTime';
 import type { Slot } from '@domkrat/core/schedule/schemas';
 import { SEARCH_DAY_COUNT } from '@domkrat/core/schedule/slotSearch';
+import type { BookableSchedule } from '@domkrat/core/schedule/workingHours';
 import { union } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -19,28 +20,22 @@ import {
 } from '../../../ui';
 import { useSchedule } from '../hooks/useSchedule';
 import { useSlotFormatter } from '../hooks/useSlotFormatter';
-import { ANY_RESOURCE, useSlotSearch } from '../hooks/useSlotSearch';
+import { ANY_RESOURCE, useSlotSearch, type SlotFilter } from '../hooks/useSlotSearch';
 import { formatDayTitle, formatShortName } from '../model/scheduleLabels';
+import { JobPlanList } from './JobPlanList';
 import { WeekStrip } from './WeekStrip';
 
-const DURATION_PRESETS = [30, 60, 90, 120, 180, 240, 360, 480];
+const DURATION_PRESETS = [30, 60, 90, 120, 180, 240, 360, 480, 960];
 
 interface Props {
-  initialDurationMinutes: number;
-  /** A past date is replaced by today. */
-  initialDate: LocalDate;
-  ignoredBookingId?: string;
+  schedule: BookableSchedule;
+  initialFilter: SlotFilter;
+  /** A job of several parts is passed as its first slot with the whole duration. */
   onSelect: (slot: Slot) => void;
   onClose: () => void;
 }
 
-export function SlotSearchSheet({
-  initialDurationMinutes,
-  initialDate,
-  ignoredBookingId,
-  onSelect,
-  onClose,
-}: Props): ReactNode {
+export function SlotSearchSheet({ schedule, initialFilter, onSelect, onClose }: Props): ReactNode {
   const styles = useStyles();
   const today = useToday();
   const formatSlot = useSlotFormatter();
@@ -56,9 +51,10 @@ export function SlotSearchSheet({
     setBayFilter,
     slots,
     slotDate,
-  } = useSlotSearch(initialDurationMinutes, initialDate, ignoredBookingId);
+    spreadPlans,
+  } = useSlotSearch(schedule, initialFilter);
 
-  const durationOptions = union(DURATION_PRESETS, [initialDurationMinutes])
+  const durationOptions = union(DURATION_PRESETS, [initialFilter.durationMinutes])
     .sort((first, second) => first - second)
     .map((value) => ({ value, label: formatDuration(value) }));
   const anyOption = { value: ANY_RESOURCE, label: 'Любой' };
@@ -69,6 +65,15 @@ export function SlotSearchSheet({
   function selectSlot(slot: Slot): void {
     onClose();
     onSelect(slot);
+  }
+
+  function selectPlan([firstSlot]: Slot[]): void {
+    if (firstSlot) {
+      selectSlot({
+        ...firstSlot,
+        end: addMilliseconds(firstSlot.start, durationMinutes * MINUTE_MS),
+      });
+    }
   }
 
   function renderSlot(slot: Slot): ReactNode {
@@ -138,17 +143,23 @@ export function SlotSearchSheet({
             В этот день такого окна нет. Ближайшее время:
           </Text>
         )}
-        {slotDate ? (
+        {slotDate && (
           <Section title={formatDayTitle(slotDate, today)}>
             <Row wrap align="stretch">
               {slots.map(renderSlot)}
             </Row>
           </Section>
-        ) : (
+        )}
+        {spreadPlans.length > 0 && (
+          <Section title="В несколько частей">
+            <JobPlanList plans={spreadPlans} onSelect={selectPlan} />
+          </Section>
+        )}
+        {!slotDate && spreadPlans.length === 0 && (
           <Notice
             tone="neutral"
             title={`Нет такого окна на ${SEARCH_DAY_COUNT} дней вперёд`}
-            message="Выберите другого механика или разбейте работу на несколько записей."
+            message="Выберите другого механика, пост или более позднюю дату."
           />
         )}
       </View>

@@ -7,9 +7,15 @@ import { createStylesHook, FLOATING_SHADOW, MIN_TOUCH_SIZE, SCREEN_PADDING } fro
 import { Icon, PressableView, Text } from '../../../ui';
 import { listUnscheduledOrders } from '../model/bookingSelectors';
 import { OrderPickerSheet } from './OrderPickerSheet';
+import { ScheduleStrip } from './ScheduleStrip';
 
-/** Floats over the schedule while an open order has no booking. */
-export function UnscheduledOrdersButton({ date }: { date: LocalDate }): ReactNode {
+interface Props {
+  date: LocalDate;
+  variant: 'floating' | 'strip';
+}
+
+/** Shown while an open order has no booking. */
+export function UnscheduledOrdersButton({ date, variant }: Props): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   const allOrders = useRows('work_orders');
@@ -22,16 +28,26 @@ export function UnscheduledOrdersButton({ date }: { date: LocalDate }): ReactNod
 
   return (
     <>
-      <PressableView
-        aria-label={`Заказы без записи: ${orders.length}`}
-        onPress={() => setIsOpen(true)}
-        style={styles.button}
-      >
-        <Icon icon={ClipboardTextIcon} size={18} color="brandText" />
-        <Text variant="smallStrong" color="brandText" maxFontSizeMultiplier={1.2}>
-          Без записи: {orders.length}
-        </Text>
-      </PressableView>
+      {variant === 'strip' ? (
+        <ScheduleStrip
+          tone="neutral"
+          icon={ClipboardTextIcon}
+          text={`Заказы без записи: ${orders.length}`}
+          actionLabel="Выбрать"
+          onPress={() => setIsOpen(true)}
+        />
+      ) : (
+        <PressableView
+          aria-label={`Заказы без записи: ${orders.length}`}
+          onPress={() => setIsOpen(true)}
+          style={styles.button}
+        >
+          <Icon icon={ClipboardTextIcon} size={18} color="brandText" />
+          <Text variant="smallStrong" color="brandText" maxFontSizeMultiplier={1.2}>
+            Без записи: {orders.length}
+          </Text>
+        </PressableView>
+      )}
       {isOpen && (
         <OrderPickerSheet
           title="Заказы без записи"

@@ -6,10 +6,9 @@ import { useState, type ReactNode } from 'react';
 import { useNow } from '../../../common/useNow';
 import { useTable } from '../../../sync/useCache';
 import { Badge, Button, Card, Column, ListCard, ListRow, Row, Section, Text } from '../../../ui';
-import { useBookingTables } from '../hooks/useBookingTables';
+import { useBookingDescriber } from '../hooks/useBookingDescriber';
 import { useSchedule } from '../hooks/useSchedule';
 import { useUpcomingBookings } from '../hooks/useUpcomingBookings';
-import { describeBooking } from '../model/describeBooking';
 import { formatShortName } from '../model/scheduleLabels';
 import { ArrivalButton } from './ArrivalButton';
 import { BookingSheet } from './BookingSheet';
@@ -21,7 +20,7 @@ export function UpcomingBookingsSection(): ReactNode {
   const employees = useTable('employees');
   const schedule = useSchedule();
   const { timeZone } = schedule;
-  const tables = useBookingTables();
+  const describeBooking = useBookingDescriber();
   const now = useNow();
   const [openedBooking, setOpenedBooking] = useState<Booking | null>(null);
 
@@ -29,10 +28,8 @@ export function UpcomingBookingsSection(): ReactNode {
   const bookings = useUpcomingBookings(now).slice(0, MAX_ROW_COUNT);
 
   function renderBooking(booking: Booking): ReactNode {
-    const { vehicleName, clientName, workText, state, isAwaitingArrival } = describeBooking(
-      booking,
-      tables,
-    );
+    const { vehicleName, clientName, workText, state, isAwaitingArrival, isUnstaffed } =
+      describeBooking(booking);
     const mechanicName = employees.get(booking.mechanic_id)?.name ?? '';
     const isLate = Date.parse(booking.start) <= now;
 
@@ -48,7 +45,7 @@ export function UpcomingBookingsSection(): ReactNode {
             title={vehicleName || clientName}
             subtitle={joinDetails([
               isLate && 'Опаздывает',
-              formatShortName(mechanicName, mechanicNames),
+              isUnstaffed ? state.label : formatShortName(mechanicName, mechanicNames),
               workText,
             ])}
             trailing={!isAwaitingArrival && <Badge {...state} />}

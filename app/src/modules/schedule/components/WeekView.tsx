@@ -3,7 +3,6 @@ import type { LocalDate } from '@domkrat/core/common/localTime';
 import { getOverlapLength, parseInterval, type Interval } from '@domkrat/core/schedule/intervals';
 import type { Booking } from '@domkrat/core/schedule/schemas';
 import { getWorkloadPercent } from '@domkrat/core/schedule/workload';
-import { sumBy } from 'es-toolkit';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { CORNER_RADII, createStylesHook, useThemeColors } from '../../../theme';
@@ -78,9 +77,7 @@ interface Props {
 export function WeekView({ schedule, date, onOpenDay }: Props): ReactNode {
   const rows = useMemo(() => buildWeekRows(schedule, schedule.mechanics, date), [schedule, date]);
 
-  function renderRow({ id, name, cells, workload }: WeekRow): ReactElement {
-    const bookingCount = sumBy(cells, (cell) => cell.bookings.length);
-
+  function renderRow({ id, name, cells, jobCount, workload }: WeekRow): ReactElement {
     return (
       <Card gap={10}>
         <Row>
@@ -88,8 +85,8 @@ export function WeekView({ schedule, date, onOpenDay }: Props): ReactNode {
             {name}
           </Text>
           <Text variant="detail" color="secondary">
-            {bookingCount > 0
-              ? `${formatBookingCount(bookingCount)} · ${getWorkloadPercent(workload)}%`
+            {jobCount > 0
+              ? `${formatBookingCount(jobCount)} · ${getWorkloadPercent(workload)}%`
               : 'Нет записей'}
           </Text>
         </Row>

@@ -1,10 +1,8 @@
-import { getLocalDate } from '@domkrat/core/common/localTime';
 import {
   absenceFieldsSchema,
   type Absence,
   type AbsenceFields,
 } from '@domkrat/core/schedule/schemas';
-import { findAbsence } from '@domkrat/core/schedule/workingHours';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
@@ -14,15 +12,17 @@ import { useOnlineWrite } from '../../../api/useOnlineWrite';
 import type { SchemaControl } from '../../../common/SchemaControl';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
-import { useNow, useToday } from '../../../common/useNow';
-import { listUnstaffedBookings } from '../model/bookingSelectors';
+import { useToday } from '../../../common/useNow';
+import { useRows } from '../../../sync/useCache';
 import { buildDeleteAbsenceRequest, buildSetAbsenceRequest } from '../services/scheduleRequests';
-import { useSchedule } from './useSchedule';
+import { useAffectedJobCount } from './useUnstaffedBookings';
 
 interface AbsenceForm {
   control: SchemaControl<typeof absenceFieldsSchema>;
   /** The number of bookings that the entered absence leaves without a mechanic. */
   affectedCount: number;
+  /** True when saving merges it with another absence. */
+  hasOverlap: boolean;
   isSending: boolean;
   submitForm: () => Promise<void>;
   deleteAbsence: () => Promise<void>;
@@ -30,8 +30,7 @@ interface AbsenceForm {
 
 export function useAbsenceForm(absence: Absence | undefined): AbsenceForm {
   const navigation = useNavigation();
-  const schedule = useSchedule();
-  const now = useNow();
+  const absences = useRows('absences');
   const today = useToday();
   const [absenceId] = useState(() => absence?.id ?? randomUUID());
   // Saving and deleting are one write, so that they cannot run concurrently.
@@ -53,11 +52,14 @@ export function useAbsenceForm(absence: Absence | undefined): AbsenceForm {
   });
   const exitForm = useFormExit(formState.isDirty);
 
-  const draftSchedule = { ...schedule, absences: [{ ...defaultValues, ...useWatch({ control }) }] };
-  const affectedCount = listUnstaffedBookings(draftSchedule, schedule.mechanicIds, now).filter(
-    ({ mechanic_id, start }) =>
-      findAbsence(draftSchedule, mechanic_id, getLocalDate(start, schedule.timeZone)),
-  ).length;
+  const values = { ...defaultValues, ...useWatch({ control }) };
+  const otherAbsences = absences.filter(
+    ({ id, employee_id }) => id !== absenceId && employee_id === values.employee_id,
+  );
+  const affectedCount = useAffectedJobCount(values.employee_id, { absences: [values] });
+  const hasOverlap = otherAbsences.some(
+    ({ start_date, end_date }) => start_date <= values.end_date && values.start_date <= end_date,
+  );
 
   function openAffectedBookings(): void {
     navigation.dispatch(StackActions.replace('UnstaffedBookings'));
@@ -73,5 +75,5 @@ export function useAbsenceForm(absence: Absence | undefined): AbsenceForm {
     }
   }
 
-  return { control, affectedCount, isSending, submitForm, deleteAbsence };
+  return { control, affectedCount, hasOverlap, isSending, submitForm, deleteAbsence };
 }

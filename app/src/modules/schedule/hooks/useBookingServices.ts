@@ -6,7 +6,6 @@ import { useMemo, useState } from 'react';
 import { sortByName } from '../../../common/sortByName';
 import { listRows } from '../../../sync/tables';
 import { useRows, useTable } from '../../../sync/useCache';
-import { getSuggestedDuration } from '../model/bookingFormValues';
 import type { BookingForm } from './useBookingForm';
 
 const SUGGESTION_COUNT = 5;
@@ -20,7 +19,6 @@ interface BookingServices {
   hasNoMatch: boolean;
   /** The suggested services, followed by the other selected ones. */
   listedServices: Service[];
-  labourMinutes: number;
   toggleService: (serviceId: string) => void;
 }
 
@@ -49,9 +47,8 @@ export function useBookingServices(form: BookingForm): BookingServices {
 
   function toggleService(id: string): void {
     const service_ids = xor(selectedIds, [id]);
-    const duration_minutes = getSuggestedDuration(calculateLabourMinutes(service_ids));
 
-    form.changeValues({ service_ids, duration_minutes });
+    form.changeWork({ service_ids }, calculateLabourMinutes(service_ids));
     setQuery(null);
   }
 
@@ -61,7 +58,6 @@ export function useBookingServices(form: BookingForm): BookingServices {
     .slice(0, SUGGESTION_COUNT)
     .map(({ id }) => id);
   const listedServices = compact(union(suggestedIds, selectedIds).map((id) => services.get(id)));
-  const labourMinutes = calculateLabourMinutes(selectedIds);
 
   return {
     query,
@@ -70,7 +66,6 @@ export function useBookingServices(form: BookingForm): BookingServices {
     hasUnlistedServices: rankedEntries.length > SUGGESTION_COUNT,
     hasNoMatch: suggestedIds.length === 0,
     listedServices,
-    labourMinutes,
     toggleService,
   };
 }

@@ -14,7 +14,7 @@ interface BookingStatusActions {
 
 export function useBookingStatusActions(
   bookingId: string,
-  onReleased: () => void,
+  onReleased?: () => void,
 ): BookingStatusActions {
   const { sendWrite, isSending } = useOnlineWrite((changes: BookingChanges) =>
     buildUpdateBookingRequest(bookingId, changes),
@@ -28,7 +28,7 @@ export function useBookingStatusActions(
 
   async function releaseSlot(status: keyof typeof RELEASE_MESSAGES): Promise<void> {
     if (await sendWrite({ status })) {
-      onReleased();
+      onReleased?.();
       showToast('success', RELEASE_MESSAGES[status], 'Время снова свободно', {
         label: 'Вернуть',
         onPress: restoreBooking,

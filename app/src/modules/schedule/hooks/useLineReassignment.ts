@@ -1,16 +1,22 @@
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import type { OrderLine } from '@domkrat/core/orders/schemas';
-import type { Booking } from '@domkrat/core/schedule/schemas';
+import type { JobChange } from '@domkrat/core/schedule/jobs';
+import { groupBy } from 'es-toolkit';
 import { useSession } from '../../../session/SessionContext';
 import { requestConfirmation } from '../../../stores/confirmationStore';
 import { usePermissions } from '../../../sync/useCache';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { updateLineOperation } from '../../orders/services/lineOperations';
 
+interface LineTransfer {
+  /** Holds the previous mechanic. */
+  line: OrderLine;
+  mechanicId: string | null;
+}
+
 interface LineReassignment {
-  /** `booking` holds the previous mechanic. Resolves to the lines that were reassigned. */
-  offerReassignment: (booking: Booking, mechanicId: string) => Promise<OrderLine[]>;
-  assignLines: (lines: OrderLine[], mechanicId: string) => Promise<void>;
+  /** Offers to pass the order lines to each job's new mechanic. Resolves to a function that undoes it. */
+  offerReassignment: (changes: JobChange[]) => Promise<() => Promise<void>>;
 }
 
 export function useLineReassignment(): LineReassignment {
@@ -19,41 +25,58 @@ export function useLineReassignment(): LineReassignment {
   const permissions = usePermissions();
   const canReassign = permissions.has('orders.edit') && permissions.has('orders.manage');
 
-  async function assignLines(lines: OrderLine[], mechanicId: string): Promise<void> {
-    for (const { id, order_id } of lines) {
+  async function assignLines(transfers: LineTransfer[]): Promise<void> {
+    for (const { line, mechanicId } of transfers) {
       await enqueueOperation(updateLineOperation, {
-        orderId: order_id,
-        lineId: id,
+        orderId: line.order_id,
+        lineId: line.id,
         changed_fields: { mechanic_id: mechanicId },
-        base_revision: store.getState().tables.work_orders.get(order_id)?.revision,
+        base_revision: store.getState().tables.work_orders.get(line.order_id)?.revision,
       });
     }
   }
 
-  async function offerReassignment(booking: Booking, mechanicId: string): Promise<OrderLine[]> {
-    const { work_orders, employees } = store.getState().tables;
-    const order = work_orders.get(booking.order_id ?? '');
-    if (!canReassign || !order || isOrderFinished(order) || mechanicId === booking.mechanic_id) {
+  function listTransfers({ booking_id, expected_slots, slots }: JobChange): LineTransfer[] {
+    const { bookings, work_orders } = store.getState().tables;
+    const order = work_orders.get(bookings.get(booking_id)?.order_id ?? '');
+    const previousId = expected_slots.at(-1)?.mechanic_id;
+    const mechanicId = slots.at(-1)?.mechanic_id;
+    if (!order || isOrderFinished(order) || !mechanicId || mechanicId === previousId) {
       return [];
     }
 
-    const lines = order.lines.filter((line) => line.mechanic_id === booking.mechanic_id);
-    const lineNames = lines.map((line) => line.name).join(', ');
+    return order.lines
+      .filter((line) => line.mechanic_id === previousId)
+      .map((line) => ({ line, mechanicId }));
+  }
+
+  function describeTransfers(transfers: LineTransfer[]): string {
+    const { employees } = store.getState().tables;
+
+    return Object.entries(groupBy(transfers, ({ mechanicId }) => mechanicId ?? ''))
+      .map(
+        ([id, rows]) =>
+          `${rows.map(({ line }) => line.name).join(', ')}. Исполнителем станет ${employees.get(id)?.name}.`,
+      )
+      .join('\n');
+  }
+
+  async function offerReassignment(changes: JobChange[]): Promise<() => Promise<void>> {
+    const transfers = canReassign ? changes.flatMap(listTransfers) : [];
     const isConfirmed =
-      lines.length > 0 &&
+      transfers.length > 0 &&
       (await requestConfirmation({
         title: 'Передать и работы в заказе?',
-        message: `${lineNames}. Исполнителем станет ${employees.get(mechanicId)?.name}.`,
+        message: describeTransfers(transfers),
         confirmLabel: 'Передать',
         cancelLabel: 'Оставить как есть',
       }));
-    if (!isConfirmed) {
-      return [];
-    }
 
-    await assignLines(lines, mechanicId);
-    return lines;
+    const confirmedTransfers = isConfirmed ? transfers : [];
+    await assignLines(confirmedTransfers);
+    return () =>
+      assignLines(confirmedTransfers.map(({ line }) => ({ line, mechanicId: line.mechanic_id })));
   }
 
-  return { offerReassignment, assignLines };
+  return { offerReassignment };
 }

@@ -1,14 +1,13 @@
 import type { Employee } from '@domkrat/core/employees/schemas';
 import type { Bay, Booking } from '@domkrat/core/schedule/schemas';
-import { isBookableEmployee, type Schedule } from '@domkrat/core/schedule/workingHours';
+import { isBookableEmployee, type BookableSchedule } from '@domkrat/core/schedule/workingHours';
 import { useMemo } from 'react';
 import { sortByName } from '../../../common/sortByName';
 import { useOrganisation, useRows } from '../../../sync/useCache';
 
-export interface CachedSchedule extends Schedule<Booking> {
+export interface CachedSchedule extends BookableSchedule<Booking> {
   /** The employees who can be booked, sorted by name. */
   mechanics: Employee[];
-  mechanicIds: string[];
   /** Without the archived ones, sorted by name. */
   bays: Bay[];
 }
@@ -24,13 +23,15 @@ export function useSchedule(): CachedSchedule {
   return useMemo(() => {
     const calendar = { timeZone, workingHours, absences };
     const mechanics = sortByName(employees).filter((row) => isBookableEmployee(calendar, row));
+    const activeBays = sortByName(bays).filter((bay) => !bay.archived);
 
     return {
       ...calendar,
       bookings,
       mechanics,
       mechanicIds: mechanics.map(({ id }) => id),
-      bays: sortByName(bays).filter((bay) => !bay.archived),
+      bays: activeBays,
+      bayIds: activeBays.map(({ id }) => id),
     };
   }, [timeZone, workingHours, absences, bookings, employees, bays]);
 }

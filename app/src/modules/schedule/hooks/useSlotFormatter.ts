@@ -3,7 +3,7 @@ import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { getLocalDate } from '@domkrat/core/common/localTime';
 import type { Slot } from '@domkrat/core/schedule/schemas';
 import { upperFirst } from 'es-toolkit';
-import { useToday } from '../../../common/useNow';
+import { useDateTimeFormatter, useToday } from '../../../common/useNow';
 import { useOrganisation, useTable } from '../../../sync/useCache';
 import { formatSlotTimes } from '../model/scheduleLabels';
 
@@ -30,5 +30,24 @@ export function useSlotFormatter(): (slot: Slot) => SlotTexts {
         slot.bay_id && bays.get(slot.bay_id)?.name,
       ]),
     };
+  };
+}
+
+/** Formats several slots by their first start and last end: `Сегодня, 14:30 – завтра, 13:00`. */
+export function useJobFormatter(): (slots: readonly Slot[]) => SlotTexts {
+  const formatSlot = useSlotFormatter();
+  const formatDateTime = useDateTimeFormatter();
+
+  return (slots) => {
+    const [firstSlot] = slots;
+    const lastSlot = slots.at(-1);
+    if (!firstSlot || !lastSlot) {
+      return { timeText: '', resourceText: '' };
+    }
+
+    const rangeText = `${upperFirst(formatDateTime(firstSlot.start))} – ${formatDateTime(lastSlot.end)}`;
+    return slots.length === 1
+      ? formatSlot(lastSlot)
+      : { ...formatSlot(lastSlot), timeText: rangeText };
   };
 }

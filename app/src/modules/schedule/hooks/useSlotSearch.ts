@@ -1,9 +1,11 @@
 import { getDayStart, getLocalDate, type LocalDate } from '@domkrat/core/common/localTime';
 import type { Slot } from '@domkrat/core/schedule/schemas';
+import { roundUpToGrid } from '@domkrat/core/schedule/slotSearch';
 import { suggestHourlySlots } from '@domkrat/core/schedule/slotSuggestions';
+import { listSpreadPlans } from '@domkrat/core/schedule/spreadJob';
+import type { BookableSchedule } from '@domkrat/core/schedule/workingHours';
 import { useState } from 'react';
 import { useNow, useToday } from '../../../common/useNow';
-import { useSchedule } from './useSchedule';
 
 export const ANY_RESOURCE = 'any';
 
@@ -21,32 +23,38 @@ interface SlotSearch {
   slots: Slot[];
   /** The date of `slots`, which is later than `date` when that day has none. */
   slotDate: LocalDate | undefined;
+  /** For a job that fits no single slot: its parts for each mechanic. */
+  spreadPlans: Slot[][];
 }
 
-/** A past `initialDate` is replaced by today. */
-export function useSlotSearch(
-  initialDurationMinutes: number,
-  initialDate: LocalDate,
-  ignoredBookingId: string | undefined,
-): SlotSearch {
-  const schedule = useSchedule();
+export interface SlotFilter {
+  durationMinutes: number;
+  /** A past date is replaced by today. */
+  date: LocalDate;
+  mechanicId?: string;
+}
+
+export function useSlotSearch(schedule: BookableSchedule, initialFilter: SlotFilter): SlotSearch {
+  const { timeZone } = schedule;
   const now = useNow();
   const today = useToday();
-  const [durationMinutes, setDurationMinutes] = useState(initialDurationMinutes);
-  const [selectedDate, setSelectedDate] = useState(initialDate);
-  const [mechanicFilter, setMechanicFilter] = useState(ANY_RESOURCE);
+  const [durationMinutes, setDurationMinutes] = useState(initialFilter.durationMinutes);
+  const [selectedDate, setSelectedDate] = useState(initialFilter.date);
+  const [mechanicFilter, setMechanicFilter] = useState(
+    schedule.mechanicIds.find((id) => id === initialFilter.mechanicId) ?? ANY_RESOURCE,
+  );
   const [bayFilter, setBayFilter] = useState<string | null>(ANY_RESOURCE);
-  const { mechanicIds, bays, timeZone } = schedule;
 
   const date = selectedDate > today ? selectedDate : today;
-  const slots = suggestHourlySlots(schedule, {
+  const mechanicIds = mechanicFilter === ANY_RESOURCE ? schedule.mechanicIds : [mechanicFilter];
+  const query = {
     durationMinutes,
-    earliestStart: Math.max(now, getDayStart(date, timeZone).getTime()),
-    mechanicIds: mechanicFilter === ANY_RESOURCE ? mechanicIds : [mechanicFilter],
-    bayIds: bays.map(({ id }) => id).filter((id) => bayFilter === ANY_RESOURCE || id === bayFilter),
-    ignoredBookingId,
-  });
+    earliestStart: roundUpToGrid(Math.max(now, getDayStart(date, timeZone).getTime())),
+    bayIds: schedule.bayIds.filter((id) => bayFilter === ANY_RESOURCE || id === bayFilter),
+  };
+  const slots = suggestHourlySlots(schedule, { ...query, mechanicIds });
   const slotDate = slots[0] && getLocalDate(slots[0].start, timeZone);
+  const spreadPlans = slots.length > 0 ? [] : listSpreadPlans(schedule, mechanicIds, query);
 
   return {
     durationMinutes,
@@ -59,5 +67,6 @@ export function useSlotSearch(
     setBayFilter,
     slots,
     slotDate,
+    spreadPlans,
   };
 }

@@ -1,7 +1,7 @@
 import { addDays, getDayStart, getWeekStart, type LocalDate } from '@domkrat/core/common/localTime';
 import { listActiveBookings } from '@domkrat/core/schedule/bookings';
 import { CACHE_RETENTION_DAYS } from '@domkrat/core/sync/schemas';
-import { unionBy } from 'es-toolkit';
+import { difference, uniq } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useServerQuery } from '../../../api/useServerQuery';
 import { useToday } from '../../../common/useNow';
@@ -43,7 +43,10 @@ export function useWeekSchedule(date: LocalDate): WeekScheduleQuery {
       start: getDayStart(weekStart, schedule.timeZone).getTime(),
       end: getDayStart(addDays(weekStart, 7), schedule.timeZone).getTime(),
     }).flatMap((booking) => employees.get(booking.mechanic_id) ?? []);
-    const mechanics = unionBy(schedule.mechanics, bookedEmployees, ({ id }) => id);
+    const formerMechanics = difference(uniq(bookedEmployees), schedule.mechanics).map(
+      (employee) => ({ ...employee, active: false }),
+    );
+    const mechanics = [...schedule.mechanics, ...formerMechanics];
 
     return { ...schedule, bookings, mechanics };
   }, [schedule, bookings, employees, weekStart]);

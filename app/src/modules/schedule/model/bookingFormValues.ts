@@ -1,16 +1,15 @@
 import { formatDuration } from '@domkrat/core/common/dateFormat';
-import { instantSchema, localDateSchema, phoneSchema } from '@domkrat/core/common/fieldSchemas';
+import { localDateSchema, phoneSchema } from '@domkrat/core/common/fieldSchemas';
 import {
   addMilliseconds,
-  getDayStart,
   getInstant,
   getLocalDate,
   getLocalMinutes,
   MINUTE_MS,
-  type LocalDate,
 } from '@domkrat/core/common/localTime';
 import { formatPhone } from '@domkrat/core/common/phone';
 import { getDurationMinutes } from '@domkrat/core/schedule/bookings';
+import { sumDurationMinutes } from '@domkrat/core/schedule/jobs';
 import {
   bookingFieldsSchema,
   GRID_STEP_MINUTES,
@@ -19,39 +18,12 @@ import {
   type BookingFields,
   type Slot,
 } from '@domkrat/core/schedule/schemas';
-import { findFreeSlots, roundUpToGrid } from '@domkrat/core/schedule/slotSearch';
+import { isWithinWorkingHours, type WorkCalendar } from '@domkrat/core/schedule/workingHours';
 import { omit, range, union } from 'es-toolkit';
 import { z } from 'zod';
 import { allowBlank, pickChangedFields } from '../../../common/formValues';
-import { listRows, type Tables } from '../../../sync/tables';
-import type { CachedSchedule } from '../hooks/useSchedule';
-import { calculateUnscheduledMinutes } from './bookingSelectors';
 
 export const DEFAULT_DURATION_MINUTES = 60;
-
-/** Longer work is split into several bookings. */
-export const MAX_SUGGESTED_MINUTES = 8 * 60;
-
-/** Every value is a string, since it can come from a link. */
-export interface BookingFormParams {
-  bookingId?: string;
-  orderId?: string;
-  clientId?: string;
-  vehicleId?: string;
-  /** The caller's number in E.164. */
-  phone?: string;
-  mechanicId?: string;
-  bayId?: string;
-  start?: string;
-  end?: string;
-  /** Without `start`, the form opens on the first free slot from this date or from now. */
-  date?: LocalDate;
-}
-
-const timeParamsSchema = z
-  .object({ start: instantSchema, end: instantSchema, date: localDateSchema })
-  .partial()
-  .catch({});
 
 export const bookingFormSchema = bookingFieldsSchema
   .omit({ start: true, end: true })
@@ -60,6 +32,13 @@ export const bookingFormSchema = bookingFieldsSchema
     date: localDateSchema,
     start_minutes: z.number(),
     duration_minutes: z.number().positive('Выберите длительность'),
+    /** The duration that the user chose or saved, which services never shorten; otherwise 0. */
+    chosen_minutes: z.number(),
+    /** While these are false, the form keeps the time and the bay free by itself. */
+    is_time_chosen: z.boolean(),
+    is_bay_chosen: z.boolean(),
+    /** Null spreads the job only when it passes the end of the working day. */
+    is_spread: z.boolean().nullable(),
   })
   .refine(({ client_id, contact_name }) => client_id !== null || contact_name !== '', {
     path: ['contact_name'],
@@ -68,18 +47,19 @@ export const bookingFormSchema = bookingFieldsSchema
 export type BookingFormValues = z.input<typeof bookingFormSchema>;
 export type BookingFormOutput = z.output<typeof bookingFormSchema>;
 
-type SlotValues = Pick<
+export type SlotValues = Pick<
   BookingFormValues,
   'mechanic_id' | 'bay_id' | 'date' | 'start_minutes' | 'duration_minutes'
 >;
 
-export function getSuggestedDuration(labourMinutes: number): number {
-  return Math.min(labourMinutes || DEFAULT_DURATION_MINUTES, MAX_SUGGESTED_MINUTES);
-}
-
-/** Returns quarter hours up to two hours, half hours up to twelve, and `currentMinutes`. */
+/** Returns durations in steps that grow from a quarter of an hour, and `currentMinutes`. */
 export function listDurationOptions(currentMinutes: number): { value: number; label: string }[] {
-  const presets = [...range(GRID_STEP_MINUTES, 120, GRID_STEP_MINUTES), ...range(120, 750, 30)];
+  const presets = [
+    ...range(GRID_STEP_MINUTES, 2 * 60, GRID_STEP_MINUTES),
+    ...range(2 * 60, 12 * 60, 30),
+    ...range(12 * 60, 20 * 60, 60),
+    ...range(20 * 60, 61 * 60, 4 * 60),
+  ];
 
   return union(presets, [currentMinutes])
     .sort((first, second) => first - second)
@@ -105,7 +85,15 @@ export function convertValuesToSlot(values: SlotValues, timeZone: string): Slot 
 
 export function convertValuesToFields(values: BookingFormOutput, timeZone: string): BookingFields {
   return {
-    ...omit(values, ['date', 'start_minutes', 'duration_minutes']),
+    ...omit(values, [
+      'date',
+      'start_minutes',
+      'duration_minutes',
+      'chosen_minutes',
+      'is_time_chosen',
+      'is_bay_chosen',
+      'is_spread',
+    ]),
     ...convertValuesToSlot(values, timeZone),
   };
 }
@@ -118,102 +106,24 @@ export function pickBookingChanges(fields: BookingFields, booking: Booking): Boo
     : changes;
 }
 
-export function convertBookingToValues(booking: Booking, timeZone: string): BookingFormValues {
+/** The form shows a group as one job that starts with `booking` and includes `laterParts`. */
+export function convertJobToValues(
+  booking: Booking,
+  laterParts: Booking[],
+  calendar: WorkCalendar,
+): BookingFormValues {
+  const durationMinutes = sumDurationMinutes([booking, ...laterParts]);
+  const isGroup = laterParts.length > 0;
+
   return {
     ...omit(booking, ['id', 'status', 'booking_group_id', 'start', 'end', 'revision']),
-    ...convertSlotToValues(booking, timeZone),
+    ...convertSlotToValues(booking, calendar.timeZone),
     contact_phone: booking.contact_phone ? formatPhone(booking.contact_phone) : '',
-  };
-}
-
-/** Finds the client by the caller's phone, and selects a client's only vehicle. */
-function getInitialSubject(
-  params: BookingFormParams,
-  tables: Tables,
-): Pick<BookingFields, 'order_id' | 'client_id' | 'vehicle_id'> {
-  const order = tables.work_orders.get(params.orderId ?? '');
-  if (order) {
-    return { order_id: order.id, client_id: order.client_id, vehicle_id: order.vehicle_id };
-  }
-
-  const vehicle = tables.vehicles.get(params.vehicleId ?? '');
-  if (vehicle) {
-    return { order_id: null, client_id: vehicle.client_id, vehicle_id: vehicle.id };
-  }
-
-  const client =
-    tables.clients.get(params.clientId ?? '') ??
-    listRows(tables.clients).find(({ phone, archived }) => phone === params.phone && !archived);
-  const [firstVehicle, secondVehicle] = listRows(tables.vehicles).filter(
-    ({ client_id, archived }) => client_id === client?.id && !archived,
-  );
-
-  return {
-    order_id: null,
-    client_id: client?.id ?? null,
-    vehicle_id: firstVehicle && !secondVehicle ? firstVehicle.id : null,
-  };
-}
-
-/** Keeps a requested `start` even when it is occupied; the form then shows the conflict. */
-function getInitialSlot(
-  params: BookingFormParams,
-  schedule: CachedSchedule,
-  tables: Tables,
-  now: number,
-): Slot {
-  const { start, end, date } = timeParamsSchema.parse(params);
-  const order = tables.work_orders.get(params.orderId ?? '');
-  const labourMinutes = order
-    ? calculateUnscheduledMinutes(order, tables.services, schedule.bookings)
-    : 0;
-  const durationMinutes =
-    start && end ? getDurationMinutes({ start, end }) : getSuggestedDuration(labourMinutes);
-
-  const preferredIds = schedule.mechanicIds.filter((id) =>
-    params.mechanicId
-      ? id === params.mechanicId
-      : order?.lines.some((line) => line.mechanic_id === id),
-  );
-  const mechanicIds = preferredIds.length > 0 ? preferredIds : schedule.mechanicIds;
-
-  const dayStart = date ? getDayStart(date, schedule.timeZone).getTime() : now;
-  const earliestStart = start ? Date.parse(start) : roundUpToGrid(Math.max(now, dayStart));
-  const bayIds = params.bayId ? [params.bayId] : [];
-  const [freeSlot] = findFreeSlots(schedule, {
-    durationMinutes,
-    earliestStart,
-    mechanicIds,
-    bayIds,
-    limit: 1,
-  });
-  if (freeSlot && (!start || freeSlot.start === start)) {
-    return freeSlot;
-  }
-
-  return {
-    mechanic_id: mechanicIds[0] ?? '',
-    bay_id: params.bayId ?? null,
-    start: new Date(earliestStart).toISOString(),
-    end: addMilliseconds(earliestStart, durationMinutes * MINUTE_MS),
-  };
-}
-
-export function getNewBookingValues(
-  params: BookingFormParams,
-  schedule: CachedSchedule,
-  tables: Tables,
-  now: number,
-): BookingFormValues {
-  const subject = getInitialSubject(params, tables);
-
-  return {
-    ...subject,
-    ...convertSlotToValues(getInitialSlot(params, schedule, tables, now), schedule.timeZone),
-    contact_name: '',
-    contact_phone: params.phone && !subject.client_id ? formatPhone(params.phone) : '',
-    vehicle_name: '',
-    service_ids: [],
-    notes: '',
+    duration_minutes: durationMinutes,
+    chosen_minutes: durationMinutes,
+    is_time_chosen: true,
+    is_bay_chosen: booking.bay_id === null,
+    // A booking that was saved with overtime stays whole.
+    is_spread: !isGroup && isWithinWorkingHours(calendar, booking) ? null : isGroup,
   };
 }

@@ -1,13 +1,10 @@
-import { getLocalDate } from '@domkrat/core/common/localTime';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import {
   calculateDurationMinutes,
-  compareByStart,
   getDurationMinutes,
   isActiveBooking,
 } from '@domkrat/core/schedule/bookings';
 import type { Booking } from '@domkrat/core/schedule/schemas';
-import { getWorkingRange, type Schedule } from '@domkrat/core/schedule/workingHours';
 import { sumBy } from 'es-toolkit';
 import type { Table } from '../../../sync/tables';
 
@@ -42,20 +39,4 @@ export function calculateUnscheduledMinutes(
     0,
     calculateDurationMinutes(labourHours) - sumBy(orderBookings, getDurationMinutes),
   );
-}
-
-/** Returns the unfinished bookings whose mechanic is not in `mechanicIds` or is off that day. */
-export function listUnstaffedBookings(
-  schedule: Schedule<Booking>,
-  mechanicIds: readonly string[],
-  now: number,
-): Booking[] {
-  const nowText = new Date(now).toISOString();
-  const isStaffed = ({ mechanic_id, start }: Booking): boolean =>
-    mechanicIds.includes(mechanic_id) &&
-    getWorkingRange(schedule, mechanic_id, getLocalDate(start, schedule.timeZone)) !== null;
-
-  return schedule.bookings
-    .filter((booking) => booking.end > nowText && isActiveBooking(booking) && !isStaffed(booking))
-    .sort(compareByStart);
 }

@@ -4,7 +4,7 @@ import type { ScheduleResponseCode } from '@domkrat/core/schedule/contract';
 import { overlapDetailsSchema, type OverlapDetails } from '@domkrat/core/schedule/schemas';
 import { compact } from 'es-toolkit';
 import type { CodeMessages } from '../../../api/codeMessage';
-import { formatSlotTimes } from './scheduleLabels';
+import { formatSlotTimes, NO_FREE_TIME_MESSAGE } from './scheduleLabels';
 
 function formatOverlap(details: OverlapDetails): string {
   const { conflicting_booking: booking, resource_name, free_slots, time_zone } = details;
@@ -20,7 +20,7 @@ function formatOverlap(details: OverlapDetails): string {
 export const scheduleCodeMessages: CodeMessages<ScheduleResponseCode> = {
   booking_overlap: (details) => formatOverlap(overlapDetailsSchema.parse(details)),
   booking_interval_invalid: 'Конец записи должен быть позже начала.',
-  booking_too_long: 'Запись не может быть длиннее суток. Разбейте работу на несколько записей.',
+  booking_too_long: 'Запись не может быть длиннее суток. Разбейте работу на части.',
   booking_mechanic_inactive: ({ name }) =>
     `${String(name)} сейчас не принимает записи. Выберите другого механика.`,
   booking_bay_archived: 'Этот пост в архиве. Выберите другой.',
@@ -29,6 +29,9 @@ export const scheduleCodeMessages: CodeMessages<ScheduleResponseCode> = {
   booking_vehicle_required: 'Укажите автомобиль, чтобы открыть заказ.',
   booking_already_arrived: 'Клиент уже приехал, по записи открыт заказ.',
   booking_not_active: 'Запись отменена или отмечена «Не приехал». Сначала восстановите её.',
+  booking_plan_outdated: 'Расписание только что изменилось. Проверьте время и повторите.',
+  booking_no_free_time: NO_FREE_TIME_MESSAGE,
+  bay_name_taken: ({ name }) => `Пост «${String(name)}» уже есть. Выберите другое название.`,
   outside_working_hours: ({ name }) =>
     `Запись сохранена, но ${String(name)} в это время не работает.`,
 };

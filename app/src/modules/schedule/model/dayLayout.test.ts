@@ -17,6 +17,7 @@ const booking: Booking = {
   start: '2027-01-15T07:00:00.000Z',
   end: '2027-01-15T15:15:00.000Z',
   status: 'booked',
+  booking_group_id: null,
   order_id: null,
   client_id: null,
   vehicle_id: null,

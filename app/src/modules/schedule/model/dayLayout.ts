@@ -29,6 +29,8 @@ const EDGE_MARGIN_MINUTES = 15;
 export interface Resource {
   id: string;
   name: string;
+  /** False for an employee who can no longer be booked. */
+  active?: boolean;
 }
 
 export interface DayBlock extends TimeRange {
@@ -49,9 +51,21 @@ export interface DayColumn {
   blocks: DayBlock[];
 }
 
-export function getDayOffLabel(schedule: Schedule, mechanicId: string, date: LocalDate): string {
-  const absence = findAbsence(schedule, mechanicId, date);
-  return absence ? getAbsenceReasonLabel(absence.reason) : 'Выходной';
+/** A former employee is listed only for their remaining bookings, and has no working time. */
+export function getMechanicDay(
+  schedule: Schedule,
+  { id, active = true }: Resource,
+  date: LocalDate,
+): Pick<DayColumn, 'workingRange' | 'dayOffLabel'> {
+  if (!active) {
+    return { workingRange: null, dayOffLabel: 'Не работает' };
+  }
+
+  const absence = findAbsence(schedule, id, date);
+  return {
+    workingRange: getWorkingRange(schedule, id, date),
+    dayOffLabel: absence ? getAbsenceReasonLabel(absence.reason) : 'Выходной',
+  };
 }
 
 function getEnclosingRange(ranges: TimeRange[]): TimeRange | null {
@@ -97,18 +111,18 @@ export function buildMechanicColumns(
   const dayBookings = listDayBookings(schedule.bookings, date, schedule.timeZone);
   const names = mechanics.map(({ name }) => name);
 
-  const columns = mechanics.map(({ id, name }) => ({
-    key: id,
-    title: formatShortName(name, names),
-    assignment: { mechanic_id: id },
-    dayOffLabel: getDayOffLabel(schedule, id, date),
-    ...buildColumnContent(
-      dayBookings.filter((booking) => booking.mechanic_id === id),
-      getWorkingRange(schedule, id, date),
-      date,
-      schedule.timeZone,
-    ),
-  }));
+  const columns = mechanics.map((mechanic) => {
+    const { workingRange, dayOffLabel } = getMechanicDay(schedule, mechanic, date);
+    const bookings = dayBookings.filter((booking) => booking.mechanic_id === mechanic.id);
+
+    return {
+      key: mechanic.id,
+      title: formatShortName(mechanic.name, names),
+      assignment: { mechanic_id: mechanic.id },
+      dayOffLabel,
+      ...buildColumnContent(bookings, workingRange, date, schedule.timeZone),
+    };
+  });
 
   return partition(columns, (column) => !!column.workingRange || column.blocks.length > 0).flat();
 }
@@ -162,6 +176,12 @@ export function buildBayColumns(
   return [...bayColumns, ...unassignedColumns];
 }
 
+/** Returns the range that encloses all working hours and bookings. */
+export function getUsedRange(columns: DayColumn[]): TimeRange {
+  const ranges = compact(columns.flatMap(({ workingRange, blocks }) => [workingRange, ...blocks]));
+  return getEnclosingRange(ranges) ?? DEFAULT_HOURS;
+}
+
 /**
  * Returns the time at the top of a newly opened day: the start of the working day, or for today the
  * time that shows `nowMinutes` together with as much of the working day as fits.
@@ -171,10 +191,7 @@ export function getFirstVisibleMinutes(
   nowMinutes: number | null,
   visibleMinutes: number,
 ): number {
-  const usedRanges = compact(
-    columns.flatMap(({ workingRange, blocks }) => [workingRange, ...blocks]),
-  );
-  const { start, end } = getEnclosingRange(usedRanges) ?? DEFAULT_HOURS;
+  const { start, end } = getUsedRange(columns);
   const minMinutes = start - EDGE_MARGIN_MINUTES;
   if (nowMinutes === null) {
     return Math.max(0, minMinutes);
@@ -188,14 +205,17 @@ export function getFirstVisibleMinutes(
   );
 }
 
-/** Splits the free working time of `column` at each half hour. */
-export function listFreeCells({ workingRange, blocks }: DayColumn): TimeRange[] {
+/** Splits the free working time of a column at each multiple of `cellMinutes`. */
+export function listFreeCells(
+  { workingRange, blocks }: DayColumn,
+  cellMinutes = FREE_CELL_MINUTES,
+): TimeRange[] {
   const cells: TimeRange[] = [];
 
   for (const gap of workingRange ? subtractIntervals(workingRange, blocks) : []) {
     let start = Math.ceil(gap.start / GRID_STEP_MINUTES) * GRID_STEP_MINUTES;
     while (start < gap.end) {
-      const end = Math.min(gap.end, start - (start % FREE_CELL_MINUTES) + FREE_CELL_MINUTES);
+      const end = Math.min(gap.end, start - (start % cellMinutes) + cellMinutes);
       cells.push({ start, end });
       start = end;
     }

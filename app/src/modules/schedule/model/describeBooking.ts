@@ -1,7 +1,9 @@
 import type { Vehicle } from '@domkrat/core/clients/schemas';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { isActiveBooking } from '@domkrat/core/schedule/bookings';
+import { listJobParts } from '@domkrat/core/schedule/jobs';
 import type { Booking, BookingStatus } from '@domkrat/core/schedule/schemas';
+import type { BookableSchedule } from '@domkrat/core/schedule/workingHours';
 import { compact } from 'es-toolkit';
 import { getEnumEntry } from '../../../common/getEnumEntry';
 import type { Tables } from '../../../sync/tables';
@@ -12,6 +14,7 @@ import {
   getOrderStatusTone,
   summarizeOrder,
 } from '../../orders/model/orderLabels';
+import { isUnstaffed } from './bookingFlags';
 
 interface BookingState {
   label: string;
@@ -26,6 +29,8 @@ const BOOKING_STATES: Record<BookingStatus, BookingState> = {
   cancelled: { label: 'Отменена', tone: 'neutral' },
 };
 
+const UNSTAFFED_STATE: BookingState = { label: 'Без механика', tone: 'error' };
+
 export interface BookingDescription {
   order: WorkOrder | undefined;
   vehicle: Vehicle | undefined;
@@ -37,6 +42,10 @@ export interface BookingDescription {
   /** The state of the order once the car is in the shop, and otherwise that of the booking. */
   state: BookingState;
   isAwaitingArrival: boolean;
+  isRequest: boolean;
+  isUnstaffed: boolean;
+  /** `1 из 2` for a part of a group, and otherwise empty. */
+  partText: string;
 }
 
 export type BookingTables = Pick<Tables, 'clients' | 'vehicles' | 'work_orders' | 'services'>;
@@ -47,11 +56,18 @@ function getBookingState(booking: Booking, order: WorkOrder | undefined): Bookin
     : getEnumEntry(BOOKING_STATES, booking.status, { label: 'Другой статус', tone: 'neutral' });
 }
 
-export function describeBooking(booking: Booking, tables: BookingTables): BookingDescription {
+export function describeBooking(
+  booking: Booking,
+  tables: BookingTables,
+  schedule: BookableSchedule<Booking>,
+  now: number,
+): BookingDescription {
   const order = tables.work_orders.get(booking.order_id ?? '');
   const client = tables.clients.get((order ?? booking).client_id ?? '');
   const vehicle = tables.vehicles.get((order ?? booking).vehicle_id ?? '');
   const serviceNames = compact(booking.service_ids.map((id) => tables.services.get(id)?.name));
+  const parts = listJobParts(schedule.bookings, booking);
+  const isFlagged = isUnstaffed(schedule, tables.work_orders, booking, now);
 
   return {
     order,
@@ -60,7 +76,10 @@ export function describeBooking(booking: Booking, tables: BookingTables): Bookin
     clientName: client?.name ?? (booking.contact_name || 'Без имени'),
     phone: client?.phone ?? booking.contact_phone,
     workText: serviceNames.join(', ') || (order ? summarizeOrder(order) : ''),
-    state: getBookingState(booking, order),
+    state: isFlagged ? UNSTAFFED_STATE : getBookingState(booking, order),
+    isRequest: booking.status === 'requested',
+    isUnstaffed: isFlagged,
+    partText: parts.length > 1 ? `${parts.indexOf(booking) + 1} из ${parts.length}` : '',
     isAwaitingArrival:
       booking.status === 'booked' && (booking.order_id === null || order?.status === 'draft'),
   };

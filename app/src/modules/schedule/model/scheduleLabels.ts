@@ -1,4 +1,5 @@
 import {
+  formatDayAndMonth,
   formatRelativeDate,
   formatTime,
   formatTimeOfDay,
@@ -14,11 +15,15 @@ import type {
   WeeklyPattern,
   WorkingPattern,
 } from '@domkrat/core/schedule/schemas';
+import { getWorkingPattern, type WorkCalendar } from '@domkrat/core/schedule/workingHours';
 import { upperFirst, without } from 'es-toolkit';
 import { getEnumEntry } from '../../../common/getEnumEntry';
 
 /** A workload from this value is drawn in the warning colour. */
 export const HIGH_WORKLOAD_PERCENT = 85;
+
+export const NO_FREE_TIME_MESSAGE =
+  'У этого механика нет столько свободного времени в ближайший месяц.';
 
 export const ABSENCE_REASON_LABELS: Record<AbsenceReason, string> = {
   vacation: 'Отпуск',
@@ -32,6 +37,10 @@ export function getAbsenceReasonLabel(reason: AbsenceReason): string {
 
 export function formatBookingCount(count: number): string {
   return formatCount(count, ['запись', 'записи', 'записей']);
+}
+
+export function formatUnstaffedCount(count: number): string {
+  return `${formatBookingCount(count)} без механика`;
 }
 
 /** Formats as `09:00–18:00`. */
@@ -80,4 +89,18 @@ export function formatPattern(pattern: WorkingPattern): string {
   return pattern.kind === 'weekly'
     ? formatWeeklyPattern(pattern)
     : `${pattern.work_day_count} через ${pattern.rest_day_count}, ${formatTimeRange(pattern.hours)}`;
+}
+
+/** Formats today's pattern, followed by one that starts later. */
+export function formatWorkingHours(
+  calendar: WorkCalendar,
+  employeeId: string,
+  today: LocalDate,
+): string {
+  const currentText = formatPattern(getWorkingPattern(calendar, employeeId, today));
+  const hours = calendar.workingHours.find(({ id }) => id === employeeId);
+
+  return hours?.start_date && hours.start_date > today
+    ? `${currentText}\nС ${formatDayAndMonth(hours.start_date)}: ${formatPattern(hours.pattern)}`
+    : currentText;
 }

@@ -1,11 +1,12 @@
 import { addDays, getWeekStart, type LocalDate } from '@domkrat/core/common/localTime';
 import { listDayBookings } from '@domkrat/core/schedule/bookings';
 import { FULL_DAY, getDateInterval, type Interval } from '@domkrat/core/schedule/intervals';
+import { getJobId } from '@domkrat/core/schedule/jobs';
 import type { Booking } from '@domkrat/core/schedule/schemas';
-import { getWorkingInterval, type Schedule } from '@domkrat/core/schedule/workingHours';
+import type { Schedule } from '@domkrat/core/schedule/workingHours';
 import { calculateDayWorkload, sumWorkloads, type Workload } from '@domkrat/core/schedule/workload';
 import { groupBy, range } from 'es-toolkit';
-import { getDayOffLabel, type Resource } from './dayLayout';
+import { getMechanicDay, type Resource } from './dayLayout';
 
 export interface WeekCell {
   date: LocalDate;
@@ -19,6 +20,8 @@ export interface WeekCell {
 
 export interface WeekRow extends Resource {
   cells: WeekCell[];
+  /** A job that covers several days counts once. */
+  jobCount: number;
   workload: Workload;
 }
 
@@ -42,20 +45,31 @@ export function buildWeekRows(
     ),
   }));
 
-  return mechanics.map(({ id, name }) => {
+  return mechanics.map((mechanic) => {
+    const { id, name } = mechanic;
     const cells = days.map(({ date, dayInterval, bookingsByMechanicId }) => {
       const bookings = bookingsByMechanicId[id] ?? [];
-      const workingInterval = getWorkingInterval(schedule, id, date);
+      const { workingRange, dayOffLabel } = getMechanicDay(schedule, mechanic, date);
+      const workingInterval =
+        workingRange && getDateInterval(date, workingRange, schedule.timeZone);
 
       return {
         date,
         bookings,
         interval: workingInterval ?? dayInterval,
         workload: calculateDayWorkload(workingInterval, bookings),
-        dayOffLabel: workingInterval ? null : getDayOffLabel(schedule, id, date),
+        dayOffLabel: workingInterval ? null : dayOffLabel,
       };
     });
 
-    return { id, name, cells, workload: sumWorkloads(cells.map((cell) => cell.workload)) };
+    const jobCount = new Set(cells.flatMap((cell) => cell.bookings.map(getJobId))).size;
+
+    return {
+      id,
+      name,
+      cells,
+      jobCount,
+      workload: sumWorkloads(cells.map((cell) => cell.workload)),
+    };
   });
 }

@@ -24,7 +24,8 @@ const REASON_OPTIONS = ABSENCE_REASONS.map((value) => ({
 }));
 
 function AbsenceForm({ absence }: { absence: Absence | undefined }): ReactNode {
-  const { control, affectedCount, isSending, submitForm, deleteAbsence } = useAbsenceForm(absence);
+  const { control, affectedCount, hasOverlap, isSending, submitForm, deleteAbsence } =
+    useAbsenceForm(absence);
   const schedule = useSchedule();
 
   return (
@@ -44,6 +45,12 @@ function AbsenceForm({ absence }: { absence: Absence | undefined }): ReactNode {
           <FormDateField fill control={control} name="start_date" label="Первый день" />
           <FormDateField fill control={control} name="end_date" label="Последний день" />
         </Row>
+        {hasOverlap && (
+          <Notice
+            tone="neutral"
+            message="На эти дни уже отмечено отсутствие. Объединим их в одно, с выбранной здесь причиной."
+          />
+        )}
         {affectedCount > 0 && (
           <Notice
             tone="warning"

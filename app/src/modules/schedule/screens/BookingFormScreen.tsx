@@ -1,14 +1,21 @@
 import type { Booking } from '@domkrat/core/schedule/schemas';
 import type { ReactNode } from 'react';
 import { useRouteParams } from '../../../navigation/routeParams';
-import { Button, FormTextField, QueryContent, ScrollContent, StackScreen } from '../../../ui';
+import {
+  Button,
+  DraftNotice,
+  FormTextField,
+  QueryContent,
+  ScrollContent,
+  StackScreen,
+} from '../../../ui';
 import { ServicesField } from '../components/form/ServicesField';
 import { SlotAvailability } from '../components/form/SlotAvailability';
 import { SlotFields } from '../components/form/SlotFields';
 import { SubjectFields } from '../components/form/SubjectFields';
 import { useBooking } from '../hooks/useBooking';
 import { useBookingEditor } from '../hooks/useBookingEditor';
-import type { BookingFormParams } from '../model/bookingFormValues';
+import type { BookingFormParams } from '../model/newBookingValues';
 
 function BookingEditor({
   params,
@@ -17,12 +24,14 @@ function BookingEditor({
   params: BookingFormParams;
   booking?: Booking;
 }): ReactNode {
-  const { form, bookingId, initialBooking, slot, selectSlot, isSending, submitForm } =
-    useBookingEditor(params, booking);
+  const { form, initialBooking, slots, draftOffer, isSending, submitForm } = useBookingEditor(
+    params,
+    booking,
+  );
 
   const footer = (
     <>
-      <SlotAvailability slot={slot} bookingId={bookingId} onSelectAlternative={selectSlot} />
+      <SlotAvailability form={form} slots={slots} />
       <Button
         label={initialBooking ? 'Сохранить' : 'Записать'}
         size="large"
@@ -35,9 +44,10 @@ function BookingEditor({
   return (
     <StackScreen title={initialBooking ? 'Запись' : 'Новая запись'} footer={footer}>
       <ScrollContent isRefreshable={false}>
+        <DraftNotice offer={draftOffer} />
         <SubjectFields form={form} isLocked={initialBooking?.status === 'arrived'} />
         {form.values.order_id === null && <ServicesField form={form} />}
-        <SlotFields form={form} bookingId={bookingId} />
+        <SlotFields form={form} slots={slots} />
         <FormTextField
           control={form.control}
           name="notes"

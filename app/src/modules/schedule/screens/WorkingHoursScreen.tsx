@@ -1,13 +1,11 @@
 import { formatDateRange } from '@domkrat/core/finance/dateRanges';
 import type { Absence } from '@domkrat/core/schedule/schemas';
-import { getWorkingPattern } from '@domkrat/core/schedule/workingHours';
 import { useNavigation } from '@react-navigation/native';
 import { partition, sortBy } from 'es-toolkit';
-import { WarningIcon } from 'phosphor-react-native/src/icons/Warning';
 import { useState, type ReactNode } from 'react';
 import { getRoleLabel } from '../../../common/enumLabels';
 import { sortByName } from '../../../common/sortByName';
-import { useNow, useToday } from '../../../common/useNow';
+import { useToday } from '../../../common/useNow';
 import { useRows, useTable } from '../../../sync/useCache';
 import {
   Avatar,
@@ -16,16 +14,15 @@ import {
   Card,
   ListCard,
   ListRow,
-  Notice,
   OptionSheet,
   ScrollContent,
   Section,
   StackScreen,
   Text,
 } from '../../../ui';
+import { UnstaffedStrip } from '../components/UnstaffedStrip';
 import { useSchedule } from '../hooks/useSchedule';
-import { listUnstaffedBookings } from '../model/bookingSelectors';
-import { formatBookingCount, formatPattern, getAbsenceReasonLabel } from '../model/scheduleLabels';
+import { formatWorkingHours, getAbsenceReasonLabel } from '../model/scheduleLabels';
 
 const PAST_ABSENCE_COUNT = 10;
 
@@ -63,7 +60,7 @@ function PatternsSection(): ReactNode {
               key={id}
               leading={<Avatar name={name} />}
               title={name}
-              subtitle={formatPattern(getWorkingPattern(schedule, id, today))}
+              subtitle={formatWorkingHours(schedule, id, today)}
               onPress={() => openForm(id)}
             />
           ))}
@@ -129,7 +126,6 @@ function AbsenceSections(): ReactNode {
 export function WorkingHoursScreen(): ReactNode {
   const navigation = useNavigation();
   const schedule = useSchedule();
-  const unstaffedCount = listUnstaffedBookings(schedule, schedule.mechanicIds, useNow()).length;
 
   return (
     <StackScreen
@@ -144,22 +140,8 @@ export function WorkingHoursScreen(): ReactNode {
         )
       }
     >
+      <UnstaffedStrip />
       <ScrollContent>
-        {unstaffedCount > 0 && (
-          <Notice
-            tone="warning"
-            icon={WarningIcon}
-            title={`${formatBookingCount(unstaffedCount)} без механика`}
-            message="Механик в этот день не работает."
-          >
-            <Button
-              label="Перенести"
-              variant="outlined"
-              size="small"
-              onPress={() => navigation.navigate('UnstaffedBookings')}
-            />
-          </Notice>
-        )}
         <PatternsSection />
         <AbsenceSections />
       </ScrollContent>

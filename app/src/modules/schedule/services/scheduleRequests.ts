@@ -6,6 +6,7 @@ import {
 } from '@domkrat/core/api/buildRequest';
 import type { LocalDate } from '@domkrat/core/common/localTime';
 import { scheduleEndpoints } from '@domkrat/core/schedule/endpoints';
+import { areSlotListsEqual, sortSlots } from '@domkrat/core/schedule/jobs';
 import type {
   AbsenceFields,
   ArrivalInput,
@@ -15,8 +16,12 @@ import type {
   BookingFields,
   CreateBayInput,
   CreateBookingInput,
-  WorkingPattern,
+  JobPlan,
+  RescheduleInput,
+  Slot,
+  WorkingHoursInput,
 } from '@domkrat/core/schedule/schemas';
+import { omit } from 'es-toolkit';
 import type { OnlineWriteRequest } from '../../../sync/onlineWrites';
 import { pickBookingChanges } from '../model/bookingFormValues';
 
@@ -34,6 +39,24 @@ export function buildListClientBookingsRequest(clientId: string): ListRequest<Bo
   });
 }
 
+export function buildSearchBookingsRequest(
+  text: string,
+  clientIds: string[],
+  vehicleIds: string[],
+): ListRequest<Booking> {
+  return buildRequest(scheduleEndpoints.searchBookings, {
+    query: {
+      search_text: text,
+      search_client_ids: clientIds.join(',') || undefined,
+      search_vehicle_ids: vehicleIds.join(',') || undefined,
+    },
+  });
+}
+
+export function buildRescheduleRequest(body: RescheduleInput): WriteRequest {
+  return buildRequest(scheduleEndpoints.rescheduleBookings, { body });
+}
+
 export function buildGetBookingRequest(id: string): ReadRequest<Booking> {
   return buildRequest(scheduleEndpoints.getBooking, { params: { id } });
 }
@@ -48,10 +71,11 @@ function buildCreateBookingRequest(body: CreateBookingInput): OnlineWriteRequest
 export function buildUpdateBookingRequest(
   id: string,
   changes: BookingChanges,
+  plan?: JobPlan,
 ): WriteRequest<Booking> {
   return buildRequest(scheduleEndpoints.updateBooking, {
     params: { id },
-    body: { changed_fields: changes },
+    body: { changed_fields: changes, plan },
   });
 }
 
@@ -78,11 +102,11 @@ export function buildUpdateBayRequest(id: string, changes: BayChanges): WriteReq
 
 export function buildSetWorkingHoursRequest(
   employeeId: string,
-  pattern: WorkingPattern,
+  body: WorkingHoursInput,
 ): WriteRequest {
   return buildRequest(scheduleEndpoints.setWorkingHours, {
     params: { employee_id: employeeId },
-    body: { pattern },
+    body,
   });
 }
 
@@ -103,16 +127,35 @@ export function buildDeleteAbsenceRequest(id: string): WriteRequest {
 interface BookingSave {
   id: string;
   fields: BookingFields;
-  savedBooking: Booking | undefined;
+  /** Every slot of the job. They replace the slot of `fields`. */
+  slots: Slot[];
+  /** Empty for a new job. */
+  savedParts: Booking[];
 }
 
-/** Creates the booking, or sends the fields that differ from `savedBooking`. */
+/** Creates the job, or sends what differs from `savedParts`. */
 export function buildSaveBookingRequest({
   id,
   fields,
-  savedBooking,
+  slots,
+  savedParts,
 }: BookingSave): OnlineWriteRequest<Booking> {
-  return savedBooking
-    ? buildUpdateBookingRequest(id, pickBookingChanges(fields, savedBooking))
-    : buildCreateBookingRequest({ ...fields, id });
+  const [firstSlot, ...additional_slots] = slots;
+  const [savedBooking] = savedParts;
+  if (!savedBooking) {
+    return buildCreateBookingRequest({ ...fields, ...firstSlot, additional_slots, id });
+  }
+
+  const changes = pickBookingChanges({ ...fields, ...firstSlot }, savedBooking);
+  if (slots.length === 1 && savedParts.length === 1) {
+    return buildUpdateBookingRequest(savedBooking.id, changes);
+  }
+
+  return buildUpdateBookingRequest(
+    savedBooking.id,
+    omit(changes, ['mechanic_id', 'bay_id', 'start', 'end']),
+    areSlotListsEqual(slots, savedParts)
+      ? undefined
+      : { expected_slots: sortSlots(savedParts), slots },
+  );
 }

@@ -3,7 +3,7 @@ import type { MechanicOutput } from '@domkrat/core/finance/analyticsSchemas';
 import { listRangeDates, type DateRange } from '@domkrat/core/finance/dateRanges';
 import { calculateRangeWorkload, listWorkingIntervals } from '@domkrat/core/finance/rangeWorkload';
 import type { Interval } from '@domkrat/core/schedule/intervals';
-import { isBookableEmployee } from '@domkrat/core/schedule/workingHours';
+import { findStoredPattern } from '@domkrat/core/schedule/workingHours';
 import { and, eq } from 'drizzle-orm';
 import { orderBy } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
@@ -42,13 +42,19 @@ async function listWorkingIntervalsByMechanic(
   employeeRows: EmployeeRow[],
 ): Promise<Map<string, Interval[]>> {
   const calendar = await loadWorkCalendar(context, range.start_date, range.end_date);
-  const mechanics = employeeRows.filter((employee) => isBookableEmployee(calendar, employee));
+  const mechanics = employeeRows.filter(
+    ({ id, role, active }) =>
+      active && (role === 'mechanic' || calendar.workingHours.some((hours) => hours.id === id)),
+  );
   const dates = listRangeDates(range);
 
   return new Map(
-    mechanics.map(({ id, created_at }) => {
+    mechanics.map(({ id, role, created_at }) => {
       const hireDate = getLocalDate(created_at, calendar.timeZone);
-      const employedDates = dates.filter((date) => date >= hireDate);
+      const employedDates = dates.filter(
+        (date) =>
+          date >= hireDate && (role === 'mechanic' || findStoredPattern(calendar, id, date)),
+      );
       return [id, listWorkingIntervals(calendar, id, employedDates)];
     }),
   );

@@ -29,6 +29,8 @@ function listVisitsToRemind(
         eq(bookings.status, 'booked'),
         gte(bookings.start, getDayStartAfter(1)),
         lt(bookings.start, getDayStartAfter(2)),
+        // Only the first part of a group is a visit.
+        or(isNull(bookings.booking_group_id), eq(bookings.booking_group_id, bookings.id)),
         or(isNull(bookings.order_id), eq(workOrders.status, 'draft')),
       ),
     )

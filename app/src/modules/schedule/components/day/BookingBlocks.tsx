@@ -1,16 +1,16 @@
 import type { Booking } from '@domkrat/core/schedule/schemas';
-import { compact, noop } from 'es-toolkit';
+import { noop } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { PressableView } from '../../../../ui';
 import { LONG_PRESS_MS, useBlockGesture } from '../../hooks/useBlockGesture';
-import { useBookingTables } from '../../hooks/useBookingTables';
+import { useBookingDescriber } from '../../hooks/useBookingDescriber';
 import type { GridSurface } from '../../hooks/useGridSurface';
+import { formatBlockDescription } from '../../model/blockLabels';
 import type { DayBlock, DayColumn } from '../../model/dayLayout';
-import { describeBooking, type BookingDescription } from '../../model/describeBooking';
+import type { BookingDescription } from '../../model/describeBooking';
 import { getPlacementFrame, isSamePlacement, type Placement } from '../../model/dragGeometry';
-import { formatTimeRange } from '../../model/scheduleLabels';
 import { BookingCard } from './BookingCard';
 import { DragPreview } from './DragPreview';
 
@@ -72,7 +72,7 @@ export function BookingBlocks({
   onPress,
   onDrop,
 }: Props): ReactNode {
-  const tables = useBookingTables();
+  const describeBooking = useBookingDescriber();
 
   function renderBlock(
     { booking, start, end, isClipped }: DayBlock,
@@ -80,21 +80,12 @@ export function BookingBlocks({
     columnIndex: number,
   ): ReactNode {
     const origin = { columnIndex, start, end };
-    const description = describeBooking(booking, tables);
-    const { vehicle, vehicleName, clientName, workText, state } = description;
-    const labelParts = [
-      column.title,
-      formatTimeRange(origin),
-      vehicle?.plate,
-      vehicleName || clientName,
-      workText,
-      state.label,
-    ];
+    const description = describeBooking(booking);
 
     // With `onLongPress`, releasing a drag does not count as a press.
     const card = (
       <PressableView
-        aria-label={compact(labelParts).join(', ')}
+        aria-label={formatBlockDescription(column.title, origin, description)}
         aria-busy={booking.id === pendingBookingId}
         delayLongPress={LONG_PRESS_MS}
         onLongPress={onDrop && noop}

@@ -11,6 +11,7 @@ import { Text } from '../../../../ui';
 import { formatVehicleLabel } from '../../../clients/model/clientLabels';
 import type { BookingDescription } from '../../model/describeBooking';
 import { clampValue, MINUTE_HEIGHT, type Placement } from '../../model/dragGeometry';
+import { getBlockStyle } from '../blockStyle';
 
 export const CARD_RADIUS = 10;
 
@@ -25,10 +26,16 @@ interface CardTextProps {
 
 /** With fewer lines the state is dropped first, then the work joins the line of the car. */
 function CardText({ description, lineCount }: CardTextProps): ReactNode {
-  const { vehicle, vehicleName, clientName, workText, state } = description;
+  const { vehicle, vehicleName, clientName, workText, partText, state, isRequest } = description;
   const { foreground } = TONE_COLORS[state.tone];
-  const title = formatVehicleLabel(vehicle) ?? (vehicleName || clientName);
-  const subtitle = vehicle ? vehicle.model || vehicle.make : vehicleName && clientName;
+  const title = joinDetails([
+    isRequest && 'Заявка',
+    formatVehicleLabel(vehicle) ?? (vehicleName || clientName),
+  ]);
+  const subtitle = joinDetails([
+    partText,
+    vehicle ? vehicle.model || vehicle.make : vehicleName && clientName,
+  ]);
 
   const remainingLineCount = lineCount - (subtitle ? 2 : 1);
   const hasStateLine = remainingLineCount >= (workText ? 2 : 1);
@@ -71,7 +78,7 @@ interface Props {
 /** Fills its parent. The text stays visible while the top of the card is scrolled out of view. */
 export function BookingCard({ description, placement, scrollY, hasHandle }: Props): ReactNode {
   const colors = useThemeColors();
-  const { foreground, background } = TONE_COLORS[description.state.tone];
+  const { foreground } = TONE_COLORS[description.state.tone];
   const top = placement.start * MINUTE_HEIGHT;
   const contentHeight = (placement.end - placement.start) * MINUTE_HEIGHT - VERTICAL_INSETS;
   const lineCount = Math.floor(contentHeight / LINE_HEIGHT);
@@ -87,7 +94,7 @@ export function BookingCard({ description, placement, scrollY, hasHandle }: Prop
       style={[
         styles.card,
         lineCount < 2 && styles.singleLineCard,
-        { backgroundColor: colors[background], borderLeftColor: colors[foreground] },
+        getBlockStyle(description, colors),
       ]}
     >
       <Animated.View
@@ -111,7 +118,6 @@ const styles = StyleSheet.create({
     paddingLeft: 6,
     paddingRight: 2,
     borderRadius: CARD_RADIUS,
-    borderLeftWidth: 3.5,
   },
   singleLineCard: { justifyContent: 'center', paddingTop: 0, borderRadius: 6 },
   title: { fontWeight: '700' },

@@ -55,6 +55,14 @@ export function ColumnBackground({ column, width, onPressCell }: Props): ReactNo
           </Text>
         </View>
       ))}
+      {onPressCell && !column.workingRange && (
+        <Pressable
+          role="button"
+          aria-label={`${column.title}: ${column.dayOffLabel}`}
+          onPress={() => onPressCell(column, 0)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
       {onPressCell &&
         listFreeCells(column).map((cell) => (
           <Pressable

@@ -18,10 +18,16 @@ import { COLUMN_HEADER_HEIGHT, ColumnHeaders } from './ColumnHeaders';
 import { EmptyDayHint } from './EmptyDayHint';
 import { HourLines, NowLine, TimeAxis } from './TimeAxis';
 
+/** The column and the time, in minutes after midnight, that the grid scrolls to. */
+export interface GridFocus {
+  mechanicId?: string;
+  minutes?: number;
+}
+
 interface Props {
   date: LocalDate;
   columns: DayColumn[];
-  focusedColumnKey: string | undefined;
+  focus: GridFocus;
   /** Null on any day but today. */
   nowMinutes: number | null;
   pendingBookingId: string | undefined;
@@ -34,7 +40,7 @@ function MeasuredGrid({
   size,
   date,
   columns,
-  focusedColumnKey,
+  focus,
   nowMinutes,
   pendingBookingId,
   onPressBooking,
@@ -51,18 +57,22 @@ function MeasuredGrid({
     columns.every(({ blocks }) => blocks.length === 0);
 
   const scrollToOpeningTime = useEffectEvent(() => {
-    const minutes = getFirstVisibleMinutes(columns, nowMinutes, viewportHeight / MINUTE_HEIGHT);
+    const minutes = getFirstVisibleMinutes(
+      columns,
+      focus.minutes ?? nowMinutes,
+      viewportHeight / MINUTE_HEIGHT,
+    );
     verticalRef.current?.scrollTo({ y: minutes * MINUTE_HEIGHT, animated: false });
   });
-  useEffect(() => scrollToOpeningTime(), [date, hasContentSize]);
+  useEffect(() => scrollToOpeningTime(), [date, focus.minutes, hasContentSize]);
 
   const scrollToFocusedColumn = useEffectEvent(() => {
-    const columnIndex = columns.findIndex(({ key }) => key === focusedColumnKey);
+    const columnIndex = columns.findIndex(({ key }) => key === focus.mechanicId);
     if (columnIndex >= 0) {
       horizontalRef.current?.scrollTo({ x: columnIndex * metrics.columnWidth, animated: false });
     }
   });
-  useEffect(() => scrollToFocusedColumn(), [focusedColumnKey, hasContentSize]);
+  useEffect(() => scrollToFocusedColumn(), [focus.mechanicId, hasContentSize]);
 
   return (
     <>

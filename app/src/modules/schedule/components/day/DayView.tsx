@@ -1,58 +1,40 @@
-import { getLocalDate, getLocalMinutes, type LocalDate } from '@domkrat/core/common/localTime';
+import type { LocalDate } from '@domkrat/core/common/localTime';
 import type { Booking } from '@domkrat/core/schedule/schemas';
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactNode } from 'react';
-import { useNow } from '../../../../common/useNow';
+import type { ReactNode } from 'react';
 import { useHasPermission } from '../../../../sync/useCache';
 import { useDayColumns, type DayViewKind } from '../../hooks/useDayColumns';
+import { useNowMinutes } from '../../hooks/useNowMinutes';
 import type { CachedSchedule } from '../../hooks/useSchedule';
-import { BookingSheet } from '../BookingSheet';
-import { DayGrid } from './DayGrid';
+import { DayGrid, type GridFocus } from './DayGrid';
 
 interface Props {
   kind: DayViewKind;
   schedule: CachedSchedule;
   date: LocalDate;
-  /** The grid scrolls to this mechanic's column. */
-  focusedMechanicId: string | undefined;
+  focus: GridFocus;
+  onPressBooking: (booking: Booking) => void;
 }
 
-export function DayView({ kind, schedule, date, focusedMechanicId }: Props): ReactNode {
-  const navigation = useNavigation();
+export function DayView({ kind, schedule, date, focus, onPressBooking }: Props): ReactNode {
   const { columns, pendingBookingId, createBooking, dropBooking } = useDayColumns(
     kind,
     schedule,
     date,
   );
   const canEdit = useHasPermission('schedule.edit');
-  const now = useNow();
-  const [openedBooking, setOpenedBooking] = useState<Booking | null>(null);
-  const { timeZone } = schedule;
-
-  function openBooking(booking: Booking): void {
-    if (booking.order_id && !canEdit) {
-      navigation.navigate('Order', { orderId: booking.order_id });
-    } else {
-      setOpenedBooking(booking);
-    }
-  }
+  const nowMinutes = useNowMinutes(date);
 
   return (
-    <>
-      <DayGrid
-        key={kind}
-        date={date}
-        columns={columns}
-        focusedColumnKey={focusedMechanicId}
-        nowMinutes={getLocalDate(now, timeZone) === date ? getLocalMinutes(now, timeZone) : null}
-        pendingBookingId={pendingBookingId}
-        onPressBooking={openBooking}
-        onPressCell={canEdit ? createBooking : undefined}
-        onDropBooking={canEdit ? dropBooking : undefined}
-      />
-      {openedBooking && (
-        <BookingSheet booking={openedBooking} onClose={() => setOpenedBooking(null)} />
-      )}
-    </>
+    <DayGrid
+      key={kind}
+      date={date}
+      columns={columns}
+      focus={focus}
+      nowMinutes={nowMinutes}
+      pendingBookingId={pendingBookingId}
+      onPressBooking={onPressBooking}
+      onPressCell={canEdit ? createBooking : undefined}
+      onDropBooking={canEdit ? dropBooking : undefined}
+    />
   );
 }

@@ -1,9 +1,7 @@
-import { formatDuration } from '@domkrat/core/common/dateFormat';
 import type { ReactNode } from 'react';
 import { Chip, FieldFrame, Row, SearchField, Text } from '../../../../ui';
 import type { BookingForm } from '../../hooks/useBookingForm';
 import { useBookingServices } from '../../hooks/useBookingServices';
-import { MAX_SUGGESTED_MINUTES } from '../../model/bookingFormValues';
 
 export function ServicesField({ form }: { form: BookingForm }): ReactNode {
   const {
@@ -13,7 +11,6 @@ export function ServicesField({ form }: { form: BookingForm }): ReactNode {
     hasUnlistedServices,
     hasNoMatch,
     listedServices,
-    labourMinutes,
     toggleService,
   } = useBookingServices(form);
 
@@ -21,13 +18,8 @@ export function ServicesField({ form }: { form: BookingForm }): ReactNode {
     return null;
   }
 
-  const overflowHint = `Работ на ${formatDuration(labourMinutes)}: остаток запишите на другой день`;
-
   return (
-    <FieldFrame
-      label="Работы"
-      hint={labourMinutes > MAX_SUGGESTED_MINUTES ? overflowHint : undefined}
-    >
+    <FieldFrame label="Работы">
       {query !== null && (
         <SearchField placeholder="Название работы" value={query} onChange={setQuery} autoFocus />
       )}

@@ -1,27 +1,17 @@
+import type { Slot } from '@domkrat/core/schedule/schemas';
 import { useState, type ReactNode } from 'react';
-import {
-  Button,
-  FormDateField,
-  FormSelectField,
-  FormTimeField,
-  Row,
-  Section,
-} from '../../../../ui';
+import { useFormState } from 'react-hook-form';
+import { Button, Card, DateField, Row, Section, SelectField, TimeField } from '../../../../ui';
 import type { BookingForm } from '../../hooks/useBookingForm';
 import { useSchedule } from '../../hooks/useSchedule';
-import { convertSlotToValues, listDurationOptions } from '../../model/bookingFormValues';
+import { listDurationOptions } from '../../model/bookingFormValues';
+import { JobPartRows } from '../JobPartRows';
 import { SlotSearchSheet } from '../SlotSearchSheet';
 
-interface Props {
-  form: BookingForm;
-  bookingId: string;
-}
-
-export function SlotFields({
-  form: { control, values, changeValues },
-  bookingId,
-}: Props): ReactNode {
-  const { mechanics, bays, timeZone } = useSchedule();
+export function SlotFields({ form, slots }: { form: BookingForm; slots: Slot[] }): ReactNode {
+  const { control, values, changeTime } = form;
+  const { errors } = useFormState({ control, name: 'mechanic_id' });
+  const { mechanics, bays } = useSchedule();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
 
   const mechanicOptions = mechanics.map(({ id, name }) => ({ value: id, label: name }));
@@ -40,39 +30,58 @@ export function SlotFields({
       }
     >
       <Row align="flex-start">
-        <FormDateField fill control={control} name="date" label="Дата" />
-        <FormTimeField fill control={control} name="start_minutes" label="Начало" />
+        <DateField
+          fill
+          label="Дата"
+          value={values.date}
+          onChange={(date) => changeTime({ date })}
+        />
+        <TimeField
+          fill
+          label="Начало"
+          value={values.start_minutes}
+          onChange={(start_minutes) => changeTime({ start_minutes })}
+        />
       </Row>
       <Row align="flex-start">
-        <FormSelectField
+        <SelectField
           fill
-          control={control}
-          name="duration_minutes"
           label="Длительность"
           options={listDurationOptions(values.duration_minutes)}
+          value={values.duration_minutes}
+          onChange={form.changeDuration}
         />
         {(bays.length > 0 || values.bay_id !== null) && (
-          <FormSelectField
+          <SelectField
             fill
-            control={control}
-            name="bay_id"
             label="Пост"
             options={[{ value: null, label: 'Без поста' }, ...bayOptions]}
+            value={values.bay_id}
+            onChange={(bay_id) => form.changeValues({ bay_id, is_bay_chosen: true })}
           />
         )}
       </Row>
-      <FormSelectField
-        control={control}
-        name="mechanic_id"
+      <SelectField
         label="Механик"
         options={mechanicOptions}
+        value={values.mechanic_id}
+        error={errors.mechanic_id?.message}
+        onChange={(mechanic_id) => changeTime({ mechanic_id })}
       />
+      {slots.length > 1 && (
+        <Card gap={0}>
+          <JobPartRows slots={slots} />
+        </Card>
+      )}
       {isSearchOpen && (
         <SlotSearchSheet
-          initialDurationMinutes={values.duration_minutes}
-          initialDate={values.date}
-          ignoredBookingId={bookingId}
-          onSelect={(slot) => changeValues(convertSlotToValues(slot, timeZone))}
+          schedule={form.schedule}
+          initialFilter={{
+            durationMinutes: values.duration_minutes,
+            date: values.date,
+            mechanicId: values.mechanic_id,
+          }}
+          onSelect={form.selectSlot}
           onClose={() => setIsSearchOpen(false)}
         />
       )}

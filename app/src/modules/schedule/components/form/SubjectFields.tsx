@@ -103,9 +103,16 @@ export function SubjectFields({ form, isLocked }: Props): ReactNode {
   const { control, values, changeValues } = form;
   const { errors } = useFormState({ control, name: 'contact_name' });
   const [query, setQuery] = useState('');
-  const [isNewContact, setIsNewContact] = useState(
-    values.contact_name !== '' || values.contact_phone !== '',
-  );
+  const [isNewContact, setIsNewContact] = useState(false);
+
+  // The fields of an edited booking or a restored draft stay open while they are retyped.
+  if (
+    !isNewContact &&
+    !values.client_id &&
+    (values.contact_name !== '' || values.contact_phone !== '')
+  ) {
+    setIsNewContact(true);
+  }
 
   function startNewContact(): void {
     const text = query.trim();

@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import { addDays } from '@domkrat/core/common/localTime';
+import type { WriteContext } from '@domkrat/server/context';
+import { recordArrival } from '@domkrat/server/modules/arrival/recordArrival';
+import { getSystemColumnId } from '@domkrat/server/modules/board/queries';
+import { insertEmployee } from '@domkrat/server/modules/employees/insertEmployee';
+import { updateOrder } from '@domkrat/server/modules/orders/updateOrder';
+import { createBay } from '@domkrat/server/modules/schedule/bayWrites';
+import { createBooking } from '@domkrat/server/modules/schedule/createBooking';
+import { getBooking } from '@domkrat/server/modules/schedule/queries';
+import { setAbsence } from '@domkrat/server/modules/schedule/workCalendarWrites';
+import { ensureClientSaved, generateClient } from './ClientPool';
+import { REPAIRS, type Repair } from './data/repairs';
+import { scheduleWrite, type DemoShop } from './demoShop';
+import { getPastTime, getTime } from './demoTime';
+
+/** The start and end hours of each part, for today and the following days. */
+type Job = [Repair, ...[number, number][]];
+
+interface NewMechanic {
+  name: string;
+  bayName: string;
+  isSick?: boolean;
+  jobs: Job[];
+}
+
+const NEW_MECHANICS: NewMechanic[] = [
+  {
+    name: 'Иван Лебедев',
+    bayName: 'Подъёмник 3',
+    jobs: [
+      [REPAIRS.thermostat, [10, 12]],
+      [REPAIRS.frontPads, [17.5, 19]],
+    ],
+  },
+  {
+    name: 'Никита Егоров',
+    bayName: 'Подъёмник 4',
+    jobs: [
+      [REPAIRS.timingBelt, [9.5, 13.5]],
+      [REPAIRS.brakeDiscs, [16, 18.5]],
+    ],
+  },
+  {
+    name: 'Олег Тарасов',
+    bayName: 'Диагностика',
+    isSick: true,
+    jobs: [
+      [REPAIRS.diagnostics, [14, 15.5]],
+      [REPAIRS.starter, [17, 18.5]],
+    ],
+  },
+  { name: 'Павел Крылов', bayName: 'Шиномонтаж', jobs: [[REPAIRS.tyres, [14.5, 16]]] },
+  { name: 'Руслан Сафин', bayName: 'Агрегатный', jobs: [[REPAIRS.clutch, [11, 19], [9, 13]]] },
+];
+
+interface Resources {
+  mechanic_id: string;
+  bay_id: string;
+}
+
+async function markReady(context: WriteContext, bookingId: string): Promise<void> {
+  const { order_id } = await getBooking(context, bookingId);
+  const column_id = await getSystemColumnId(context, 'ready');
+
+  await updateOrder(context, order_id ?? '', { changed_fields: { column_id } });
+}
+
+function scheduleJob(
+  shop: DemoShop,
+  resources: Resources,
+  [repair, ...parts]: Job,
+  isSick: boolean,
+): void {
+  const id = randomUUID();
+  const client = generateClient(shop.faker);
+  const [slot, ...additional_slots] = parts.map(([startHour, endHour], dayIndex) => ({
+    ...resources,
+    start: getTime(addDays(shop.today, dayIndex), startHour).toISOString(),
+    end: getTime(addDays(shop.today, dayIndex), endHour).toISOString(),
+  }));
+  if (!slot) return;
+
+  scheduleWrite(shop, getPastTime(shop, 1, 12), 'admin', async (context) => {
+    await ensureClientSaved(context, client);
+    await createBooking(context, {
+      ...slot,
+      additional_slots,
+      id,
+      vehicle_id: client.vehicle.id,
+      service_ids: repair.services.map((service) => service.id),
+      notes: repair.complaint,
+    });
+  });
+
+  const start = new Date(slot.start);
+  const end = new Date((additional_slots.at(-1) ?? slot).end);
+  if (!isSick && start <= shop.now) {
+    scheduleWrite(shop, start, 'admin', (context) => recordArrival(context, id, {}));
+  }
+  if (!isSick && end <= shop.now) {
+    scheduleWrite(shop, end, 'admin', (context) => markReady(context, id));
+  }
+}
+
+/** Fills the overview with five mechanics hired yesterday, a two-day job and a sick leave. */
+export function scheduleWorkshopDay(shop: DemoShop): void {
+  for (const [index, { name, bayName, isSick = false, jobs }] of NEW_MECHANICS.entries()) {
+    const resources = { mechanic_id: randomUUID(), bay_id: randomUUID() };
+
+    scheduleWrite(shop, getPastTime(shop, 1, 10), 'director', async (context) => {
+      await insertEmployee(context, {
+        id: resources.mechanic_id,
+        role: 'mechanic',
+        name,
+        phone: `+7900000002${index}`,
+        service_rate_pct: 35,
+      });
+      await createBay(context, { id: resources.bay_id, name: bayName });
+      if (isSick) {
+        await setAbsence(context, randomUUID(), {
+          employee_id: resources.mechanic_id,
+          start_date: shop.today,
+          end_date: addDays(shop.today, 2),
+          reason: 'sick_leave',
+        });
+      }
+    });
+    for (const job of jobs) {
+      scheduleJob(shop, resources, job, isSick);
+    }
+  }
+}

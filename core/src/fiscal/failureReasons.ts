@@ -104,7 +104,7 @@ const FAILURE_TEXTS: Record<FailureReason, FailureText> = {
   },
   marking_code_rejected: {
     cause: 'Касса не приняла код маркировки',
-    remedy: 'Отсканируйте его заново или замените.',
+    remedy: 'Возьмите другую штуку и отсканируйте её код.',
   },
   marking_unavailable: {
     cause: 'Касса не может проверить коды маркировки',

@@ -21,6 +21,7 @@ import { scheduleExpenses } from './expenses';
 import { createFleet } from './fleet';
 import { scheduleDailyOrders, scheduleSpecialOrders } from './history';
 import { scheduleDocs } from './knowledge';
+import { scheduleMarkedSale } from './markedGoods';
 import { scheduleAutomaticMessages, setAutomaticMessages } from './messages';
 import { scheduleOrderVariants } from './orderVariants';
 import { schedulePayroll, setServiceRates } from './payroll';
@@ -98,6 +99,7 @@ function scheduleEvents(shop: DemoShop, createdAt: Date): void {
   scheduleCalls(shop, todayOrders);
   scheduleDocs(shop);
   scheduleOrderVariants(shop, dailyOrders, todayOrders);
+  scheduleMarkedSale(shop, clientPool);
   scheduleClosedShifts(shop);
   scheduleWorkshopDay(shop);
   scheduleWrite(shop, shop.now, 'director', (context) =>

@@ -6,7 +6,7 @@ import { getMarkingSerial } from '@domkrat/core/marking/markingCode';
 import type { ReplaceCodeInput } from '@domkrat/core/marking/schemas';
 import { compact } from 'es-toolkit';
 import type { WriteContext } from '../../context';
-import { getRowById } from '../../database/rowsById';
+import { listRowsByIds } from '../../database/rowsById';
 import type { FiscalDocumentRow } from '../../database/schema/fiscal';
 import { orderLines, type OrderLineRow } from '../../database/schema/orders';
 import { ConflictError } from '../../errors';
@@ -78,9 +78,8 @@ export async function replaceMarkingCode(
   const positions = receipt.content.positions.filter(
     (position) => position.marking_code === marking_code,
   );
-  const lineId = positions[0]?.line_id;
 
-  if (!lineId || !(await isReplaceable(context, receipt))) {
+  if (!receipt.order_id || positions.length === 0 || !(await isReplaceable(context, receipt))) {
     throw new ConflictError(
       'marking_code_not_replaceable',
       `Receipt ${receipt.id} lacks marking_code, is being sent or did not fail because of marking`,
@@ -93,17 +92,22 @@ export async function replaceMarkingCode(
     );
   }
 
-  const line = await getRowById(context, orderLines, lineId);
-  if (new_marking_code === null) {
-    const qty = sumQuantities(positions.map((position) => position.quantity));
-    authoriseExemption(context, line, { qty, reason });
-  } else {
-    await acceptNewCode(context, line, marking_code, new_marking_code);
+  // Several lines can be measured from one container.
+  const lineIds = compact(positions.map((position) => position.line_id));
+  for (const line of await listRowsByIds(context, orderLines, lineIds)) {
+    if (new_marking_code === null) {
+      const linePositions = positions.filter((position) => position.line_id === line.id);
+      const qty = sumQuantities(linePositions.map((position) => position.quantity));
+      authoriseExemption(context, line, { qty, reason });
+    } else {
+      await acceptNewCode(context, line, marking_code, new_marking_code);
+    }
+
+    if (isOriginalSale(receipt)) {
+      await replaceLineCode(context, line, input);
+    }
   }
 
-  if (isOriginalSale(receipt)) {
-    await replaceLineCode(context, line, input);
-  }
-  await replaceQueuedCode(context, line.order_id, marking_code, new_marking_code);
+  await replaceQueuedCode(context, receipt.order_id, marking_code, new_marking_code);
   return retryFiscalDocument(context, receipt.id);
 }

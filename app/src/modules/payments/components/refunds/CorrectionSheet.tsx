@@ -1,4 +1,5 @@
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { getCorrectableAmount } from '@domkrat/core/payments/refunds/corrections';
 import type { Payment } from '@domkrat/core/payments/schemas';
 import type { ReactNode } from 'react';
 import { FieldFrame, FormChipField } from '../../../../ui';
@@ -33,11 +34,17 @@ export function CorrectionSheet({ order, payments, moneyWrite, onClose }: Props)
         control={control}
         name="payment_id"
         label="Проведено по ошибке"
-        options={payments.map((payment) => ({ value: payment.id, label: formatTender(payment) }))}
+        options={payments.map((payment) => ({
+          value: payment.id,
+          label: formatTender({
+            ...payment,
+            amount: getCorrectableAmount(order.payments, payment),
+          }),
+        }))}
       />
       <FieldFrame
         label="Как клиент заплатил на самом деле"
-        hint="Касса пробьёт чек возврата и новый чек. Выручка и баллы не изменятся."
+        hint="Касса отменит неверный чек и пробьёт исправленный. Выручка и баллы не изменятся."
         error={methodError}
       >
         <MethodTiles methods={methods} value={selectedMethod} onChange={selectMethod} />

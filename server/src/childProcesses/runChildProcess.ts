@@ -9,7 +9,7 @@ import { LimitError } from '../limits/LimitError';
 import type { LimitName, Limits } from '../limits/limits';
 
 // V8 collects garbage harder near its heap limit, so that limit is below the one on the process.
-const HEAP_SHARE = 0.7;
+const HEAP_SHARE = 0.75;
 
 type TaskFailure = { limit: LimitName } | ErrorResponse['error'];
 

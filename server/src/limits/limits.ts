@@ -19,7 +19,7 @@ export const limitsSchema = z.strictObject({
   organisation_uploads: defineLimit(10),
   link_posts_per_hour: defineLimit(60),
 
-  parser_memory_megabytes: defineLimit(600),
+  parser_memory_megabytes: defineLimit(650),
   parser_seconds: defineLimit(60),
   inflated_megabytes: defineLimit(200),
   sheet_columns: defineLimit(256),

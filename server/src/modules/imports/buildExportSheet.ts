@@ -15,6 +15,7 @@ import { without } from 'es-toolkit';
 import type { TenantContext } from '../../context';
 import type { WorkbookSheet, WorkbookValue } from '../../spreadsheets/writeWorkbook';
 import { listStoredClients, listStoredItems, listStoredServices } from './entities/storedRecords';
+import { mapInBatches } from './processInBatches';
 
 type ExportRow = Partial<Record<ImportField, WorkbookValue>>;
 
@@ -40,7 +41,7 @@ function isActive({ archived }: { archived: boolean }): boolean {
 }
 
 async function listItemRows(context: TenantContext): Promise<ExportRow[]> {
-  return (await listStoredItems(context)).filter(isActive).map((item) => ({
+  return mapInBatches((await listStoredItems(context)).filter(isActive), (item) => ({
     ...item,
     unit: UNIT_LABELS[item.unit],
     price: convertToRoubles(item.price),
@@ -49,7 +50,7 @@ async function listItemRows(context: TenantContext): Promise<ExportRow[]> {
 }
 
 async function listServiceRows(context: TenantContext): Promise<ExportRow[]> {
-  return (await listStoredServices(context)).filter(isActive).map((service) => ({
+  return mapInBatches((await listStoredServices(context)).filter(isActive), (service) => ({
     ...service,
     unit: UNIT_LABELS[service.unit],
     price: convertToRoubles(service.price),
@@ -60,7 +61,8 @@ async function listServiceRows(context: TenantContext): Promise<ExportRow[]> {
 async function listClientRows(context: TenantContext): Promise<ExportRow[]> {
   const { time_zone } = context.organisation;
 
-  return (await listStoredClients(context)).filter(isActive).flatMap((client) => {
+  const activeClients = (await listStoredClients(context)).filter(isActive);
+  const rowGroups = await mapInBatches(activeClients, (client) => {
     const consentAt = client.marketing_consent_at;
     const clientRow = {
       ...client,
@@ -72,6 +74,7 @@ async function listClientRows(context: TenantContext): Promise<ExportRow[]> {
       .map((vehicle) => ({ ...vehicle, ...clientRow }));
     return vehicleRows.length > 0 ? vehicleRows : [clientRow];
   });
+  return rowGroups.flat();
 }
 
 const ROW_LOADERS: Record<ImportEntityType, (context: TenantContext) => Promise<ExportRow[]>> = {
@@ -94,6 +97,6 @@ export async function buildExportSheet(
       width: COLUMN_WIDTHS[field],
       isMoney: field === 'price' || field === 'cost',
     })),
-    rows: rows.map((row) => fields.map((field) => row[field] ?? null)),
+    rows: await mapInBatches(rows, (row) => fields.map((field) => row[field] ?? null)),
   };
 }

@@ -1,7 +1,8 @@
-import { and, gt } from 'drizzle-orm';
-import { groupBy, pick } from 'es-toolkit';
+import { and, gt, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import { chunk, groupBy, pick } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
-import { matchAny, matchReference, matchTenant } from '../../../database/conditions';
+import { matchAny, matchReference, matchRows, matchTenant } from '../../../database/conditions';
 import { catalogueServices, type ServiceRow } from '../../../database/schema/catalogue';
 import {
   clients,
@@ -26,23 +27,45 @@ const ITEM_COLUMN_NAMES = [
   'archived',
 ] as const;
 const STORED_ITEM_COLUMNS = { ...pick(items, ITEM_COLUMN_NAMES), category: categories.name };
-const ITEM_PAGE_SIZE = 500;
+const PAGE_SIZE = 500;
 
 export interface StoredItem extends Pick<ItemRow, (typeof ITEM_COLUMN_NAMES)[number]> {
   /** The category's name. */
   category: string | null;
 }
 
-export function listStoredItems(context: TenantContext): Promise<StoredItem[]> {
-  return context.database
-    .select(STORED_ITEM_COLUMNS)
-    .from(items)
-    .leftJoin(categories, matchReference(items, items.category_id, categories))
-    .where(matchTenant(context, items))
-    .orderBy(items.name);
+/** Reads pages, because mapping one result of 60,000 rows blocks the event loop. */
+async function listInPages<Row>(
+  context: TenantContext,
+  table: typeof items | typeof catalogueServices | typeof clients | typeof vehicles,
+  sortColumns: PgColumn[],
+  selectPage: (condition: SQL | undefined) => { orderBy(...columns: PgColumn[]): Promise<Row[]> },
+): Promise<Row[]> {
+  const idRows = await context.database
+    .select({ id: table.id })
+    .from(table)
+    .where(matchTenant(context, table))
+    .orderBy(...sortColumns);
+
+  const rows: Row[] = [];
+  for (const page of chunk(idRows, PAGE_SIZE)) {
+    const ids = page.map(({ id }) => id);
+    rows.push(...(await selectPage(matchRows(context, table, ids)).orderBy(...sortColumns)));
+  }
+  return rows;
 }
 
-/** Pages by id, because mapping one result of 60,000 rows blocks the event loop. */
+export function listStoredItems(context: TenantContext): Promise<StoredItem[]> {
+  return listInPages<StoredItem>(context, items, [items.name], (condition) =>
+    context.database
+      .select(STORED_ITEM_COLUMNS)
+      .from(items)
+      .leftJoin(categories, matchReference(items, items.category_id, categories))
+      .where(condition),
+  );
+}
+
+/** Holds one page in memory at a time. */
 export async function* readStoredItemPages(context: TenantContext): AsyncGenerator<StoredItem[]> {
   let lastId: string | undefined;
 
@@ -53,7 +76,7 @@ export async function* readStoredItemPages(context: TenantContext): AsyncGenerat
       .leftJoin(categories, matchReference(items, items.category_id, categories))
       .where(and(matchTenant(context, items), lastId ? gt(items.id, lastId) : undefined))
       .orderBy(items.id)
-      .limit(ITEM_PAGE_SIZE);
+      .limit(PAGE_SIZE);
 
     yield page;
     lastId = page.at(-1)?.id;
@@ -78,27 +101,27 @@ export async function listItemIdsWithMovements(
 }
 
 export function listStoredServices(context: TenantContext): Promise<ServiceRow[]> {
-  return context.database
-    .select()
-    .from(catalogueServices)
-    .where(matchTenant(context, catalogueServices))
-    .orderBy(catalogueServices.name);
+  return listInPages<ServiceRow>(
+    context,
+    catalogueServices,
+    [catalogueServices.name],
+    (condition) => context.database.select().from(catalogueServices).where(condition),
+  );
 }
 
 export async function listStoredClients(
   context: TenantContext,
 ): Promise<(ClientRow & { vehicles: VehicleRow[] })[]> {
   const { database } = context;
-  const clientRows = await database
-    .select()
-    .from(clients)
-    .where(matchTenant(context, clients))
-    .orderBy(clients.name);
-  const vehicleRows = await database
-    .select()
-    .from(vehicles)
-    .where(matchTenant(context, vehicles))
-    .orderBy(vehicles.archived, vehicles.plate);
+  const clientRows = await listInPages<ClientRow>(context, clients, [clients.name], (condition) =>
+    database.select().from(clients).where(condition),
+  );
+  const vehicleRows = await listInPages<VehicleRow>(
+    context,
+    vehicles,
+    [vehicles.archived, vehicles.plate],
+    (condition) => database.select().from(vehicles).where(condition),
+  );
 
   const vehiclesByClientId = groupBy(vehicleRows, (vehicle) => vehicle.client_id);
   return clientRows.map((client) => ({ ...client, vehicles: vehiclesByClientId[client.id] ?? [] }));

@@ -70,7 +70,7 @@ async function readTable(
   chunkKeys: string[],
 ): Promise<RowTable<StoredRow>> {
   const chunks = await readJsonValues<StoredRow[]>(storage, chunkKeys);
-  return new RowTable(chunks.flat());
+  return new RowTable(Array<StoredRow>().concat(...chunks));
 }
 
 /** Writes the chunks that hold `changedIds`, and then the header with the cursor. */

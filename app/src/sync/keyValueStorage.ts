@@ -3,10 +3,11 @@ import { chunk } from 'es-toolkit';
 // A character takes at most 3 bytes, so no call exceeds 1 MB.
 const MAX_VALUE_LENGTH = 32_000;
 const MAX_VALUES_PER_CALL = 10;
+const MAX_PART_LENGTH = MAX_VALUE_LENGTH * MAX_VALUES_PER_CALL;
 /** Each key is a parameter of one statement, and SQLite before Android 12 allows 999 of them. */
 const MAX_KEYS_PER_CALL = 999;
 
-/** A longer value is stored in parts. Its own key then holds `parts:<version>:<count>`. */
+/** A longer value is stored in parts of one call each. Its own key holds `parts:<version>:<count>`. */
 const PART_LIST_PATTERN = /^parts:(\w+):(\d+)$/;
 const PART_KEY_SEPARATOR = '\t';
 
@@ -20,9 +21,9 @@ export interface KeyValueStorage {
   removeMany(keys: string[]): Promise<void>;
 }
 
-async function getInBatches(storage: KeyValueStorage, keys: string[]): Promise<Entry[]> {
+async function getInBatches(storage: KeyValueStorage, keys: string[], batchSize = MAX_VALUES_PER_CALL): Promise<Entry[]> {
   const batches = await Promise.all(
-    chunk(keys, MAX_VALUES_PER_CALL).map(async (batch) => {
+    chunk(keys, batchSize).map(async (batch) => {
       const values = await storage.getMany(batch);
       return batch.map((key) => [key, values[key]]);
     }),
@@ -30,8 +31,8 @@ async function getInBatches(storage: KeyValueStorage, keys: string[]): Promise<E
   return batches.flat().filter((entry): entry is Entry => typeof entry[1] === 'string');
 }
 
-async function setInBatches(storage: KeyValueStorage, entries: Entry[]): Promise<void> {
-  for (const batch of chunk(entries, MAX_VALUES_PER_CALL)) {
+async function setInBatches(storage: KeyValueStorage, entries: Entry[], batchSize = MAX_VALUES_PER_CALL): Promise<void> {
+  for (const batch of chunk(entries, batchSize)) {
     await storage.setMany(Object.fromEntries(batch));
   }
 }
@@ -62,18 +63,17 @@ function splitValue(value: string): string[] {
   let start = 0;
 
   while (start < value.length) {
-    const endsInsidePair = (value.codePointAt(start + MAX_VALUE_LENGTH - 1) ?? 0) > 0xffff;
-    const end = start + MAX_VALUE_LENGTH - (endsInsidePair ? 1 : 0);
+    const endsInsidePair = (value.codePointAt(start + MAX_PART_LENGTH - 1) ?? 0) > 0xffff;
+    const end = start + MAX_PART_LENGTH - (endsInsidePair ? 1 : 0);
     parts.push(value.slice(start, end));
     start = end;
   }
   return parts;
 }
 
-/** The parts get new keys and precede their list, so an interrupted write keeps the old value. */
-function splitEntry([key, value]: Entry): Entry[] {
+function splitEntry([key, value]: Entry): { storedEntry: Entry; parts: Entry[] } {
   if (value.length <= MAX_VALUE_LENGTH) {
-    return [[key, value]];
+    return { storedEntry: [key, value], parts: [] };
   }
 
   const version = Math.random().toString(36).slice(2, 8);
@@ -81,7 +81,7 @@ function splitEntry([key, value]: Entry): Entry[] {
     getPartKey(key, version, index),
     part,
   ]);
-  return [...parts, [key, `parts:${version}:${parts.length}`]];
+  return { storedEntry: [key, `parts:${version}:${parts.length}`], parts };
 }
 
 export async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
@@ -92,7 +92,7 @@ export async function listKeys(storage: KeyValueStorage, prefix: string): Promis
 /** Returns the key and the value of each of `keys` that exists. */
 export async function readEntries(storage: KeyValueStorage, keys: string[]): Promise<Entry[]> {
   const storedEntries = await getInBatches(storage, keys);
-  const parts = new Map(await getInBatches(storage, storedEntries.flatMap(listPartKeys)));
+  const parts = new Map(await getInBatches(storage, storedEntries.flatMap(listPartKeys), 1));
 
   return storedEntries.map((entry) => {
     const partKeys = listPartKeys(entry);
@@ -124,7 +124,13 @@ export async function writeEntries(storage: KeyValueStorage, entries: Entry[]): 
     entries.map(([key]) => key),
   );
 
-  await setInBatches(storage, entries.flatMap(splitEntry));
+  const splitEntries = entries.map(splitEntry);
+  const parts = splitEntries.flatMap((entry) => entry.parts);
+  const storedEntries = splitEntries.map((entry) => entry.storedEntry);
+
+  // The parts get new keys and precede their lists, so an interrupted write keeps the old value.
+  await setInBatches(storage, parts, 1);
+  await setInBatches(storage, storedEntries);
   await removeInBatches(storage, previousEntries.flatMap(listPartKeys));
 }
 

@@ -6,7 +6,7 @@ import { addConflictId, useConflictStore } from '../services/conflictStore';
 import { useConflictActions, useConflicts } from './useConflicts';
 
 function shortenValues(values: string[]): string {
-  return truncate(values.join(', '), { length: 70, omission: '…' });
+  return truncate(values.join(', '), { length: 40, omission: '…' });
 }
 
 /** Shows each new conflict once. «Не отправлено» keeps it, with the whole values. */
@@ -15,7 +15,7 @@ export function useConflictToasts(): void {
   const { restoreValues } = useConflictActions();
 
   const announceConflict = useEffectEvent((conflict: ConflictDetails) => {
-    const { id, subject, outcome, savedValues, replacedValues, isLoser, restoration } = conflict;
+    const { id, subject, savedValues, replacedValues, isLoser, restoration } = conflict;
     const valueLines = [
       `Сохранено — ${shortenValues(savedValues)}`,
       `${isLoser ? 'У вас было' : 'Было'} — ${shortenValues(replacedValues)}`,
@@ -24,7 +24,7 @@ export function useConflictToasts(): void {
     addConflictId('announcedIds', id);
     showToast(
       'warning',
-      outcome,
+      isLoser ? 'Вашу правку заменили' : 'Вы заменили другую правку',
       [subject, ...(savedValues.length > 0 ? valueLines : [])].join('\n'),
       restoration && { label: 'Вернуть моё', onPress: () => restoreValues(conflict) },
     );

@@ -1,9 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createOrderOperation } from '@domkrat/app/modules/orders/services/orderOperations';
-import {
-  buildPaymentRequest,
-  getPaymentScope,
-} from '@domkrat/app/modules/payments/services/paymentRequests';
+import { buildPaymentRequest } from '@domkrat/app/modules/payments/services/paymentRequests';
 import { afterAll, afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
 import { buildGoodsLine, createTestOrder, getOrder } from '../support/orderFixtures';
@@ -33,7 +30,7 @@ function sendPayment(order) {
   const terms = { tenders: buildTenders({ cash: 50_000 }), points_spent: 0, hand_over: false };
 
   return device.sendMoneyWrite({
-    scope: getPaymentScope(order.id),
+    scope: `payment:${order.id}`,
     request: buildPaymentRequest(order, terms),
     description: 'Оплата 500 ₽',
   });

@@ -21,7 +21,11 @@ export interface KeyValueStorage {
   removeMany(keys: string[]): Promise<void>;
 }
 
-async function getInBatches(storage: KeyValueStorage, keys: string[], batchSize = MAX_VALUES_PER_CALL): Promise<Entry[]> {
+async function getInBatches(
+  storage: KeyValueStorage,
+  keys: string[],
+  batchSize = MAX_VALUES_PER_CALL,
+): Promise<Entry[]> {
   const batches = await Promise.all(
     chunk(keys, batchSize).map(async (batch) => {
       const values = await storage.getMany(batch);
@@ -31,7 +35,11 @@ async function getInBatches(storage: KeyValueStorage, keys: string[], batchSize 
   return batches.flat().filter((entry): entry is Entry => typeof entry[1] === 'string');
 }
 
-async function setInBatches(storage: KeyValueStorage, entries: Entry[], batchSize = MAX_VALUES_PER_CALL): Promise<void> {
+async function setInBatches(
+  storage: KeyValueStorage,
+  entries: Entry[],
+  batchSize = MAX_VALUES_PER_CALL,
+): Promise<void> {
   for (const batch of chunk(entries, batchSize)) {
     await storage.setMany(Object.fromEntries(batch));
   }

@@ -3,6 +3,8 @@ import { idSchema, nameSchema } from '../common/fieldSchemas';
 
 export const NOTIFICATION_KINDS = [
   'order_assigned',
+  'parts_arrived',
+  'part_requested',
   'booking_assigned',
   'booking_changed',
   'payout_pending',

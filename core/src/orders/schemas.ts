@@ -14,6 +14,9 @@ export type OrderKind = (typeof ORDER_KINDS)[number];
 export const LINE_KINDS = ['service', 'goods'] as const;
 export type LineKind = (typeof LINE_KINDS)[number];
 
+export const SUPPLY_STATUSES = ['in_stock', 'to_order', 'ordered', 'received'] as const;
+export type SupplyStatus = (typeof SUPPLY_STATUSES)[number];
+
 export const orderLineSchema = z
   .object({
     id: z.string(),
@@ -38,6 +41,18 @@ export const orderLineSchema = z
     /** The purchase price of one unit that no lot covers. */
     expected_cost: z.number().nullable().optional(),
     is_cost_unknown: z.boolean().optional(),
+    /** Derived from the next three fields. Null for a line that takes nothing from stock. */
+    supply_status: z.enum(SUPPLY_STATUSES).nullish(),
+    /** The quantity that stock does not cover. */
+    shortfall_qty: z.number(),
+    /** The part of `shortfall_qty` that sent supplier orders cover. */
+    ordered_qty: z.number(),
+    /** The quantity that was delivered for the line, or after it was added. */
+    received_qty: z.number(),
+    /** When all of `ordered_qty` should arrive. */
+    expected_at: z.string().nullable(),
+    /** The supplier order that delivers the last of `ordered_qty`. */
+    supplier_order_id: z.string().nullable(),
     mechanic_id: z.string().nullable(),
     is_client_part: z.boolean(),
     returned_qty: z.number(),

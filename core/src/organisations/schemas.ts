@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { TILL_MODES } from '../employees/permissions';
+import { markupTierSchema } from '../stock/markup';
 
 export const TAX_SYSTEMS = ['osn', 'usn_income', 'usn_income_outcome', 'patent'] as const;
 export type TaxSystem = (typeof TAX_SYSTEMS)[number];
@@ -25,6 +26,7 @@ export const organisationSchema = z
     loyalty_max_pay_pct: z.number(),
     winback_days: z.number(),
     warranty_text: z.string(),
+    markup_tiers: z.array(markupTierSchema),
     sbp_link: z.string().nullable(),
     revision: z.number(),
   })

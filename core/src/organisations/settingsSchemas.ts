@@ -9,6 +9,7 @@ import {
   shortTextSchema,
 } from '../common/fieldSchemas';
 import { TILL_MODES } from '../employees/permissions';
+import { markupTiersSchema } from '../stock/markup';
 import { isReusableSbpLink, isSbpLink, isValidInn, isValidOgrn } from './identifiers';
 import { TAX_SYSTEMS, VAT_RATES } from './schemas';
 
@@ -44,6 +45,7 @@ export const organisationSettingsSchema = z.object({
     .int('Введите число дней')
     .min(1, 'От 1 до 3650 дней')
     .max(3650, 'От 1 до 3650 дней'),
+  markup_tiers: markupTiersSchema,
   warranty_text: notesSchema,
   sbp_link: sbpLinkSchema.nullable(),
 });

@@ -49,6 +49,8 @@ export const itemSchema = z
     category_id: z.string().nullable(),
     name: z.string(),
     sku: z.string(),
+    /** Other articles of the same part, which search and delivery notes also match. */
+    alternative_skus: z.array(z.string()),
     barcode: z.string(),
     manufacturer: z.string(),
     storage_location: z.string(),
@@ -60,6 +62,10 @@ export const itemSchema = z
     cost: z.number().optional(),
     is_cost_unknown: z.boolean().optional(),
     promo_pct: z.number().nullable(),
+    /** True for a part that was created for one order. */
+    is_made_to_order: z.boolean(),
+    /** The supplier from which the item is ordered by default. */
+    supplier_id: z.string().nullable(),
     /** Each unit needs its «Честный знак» code before the sale. */
     is_marked: z.boolean(),
     /** Changes FFD tag 1212 of a marked item, such as motor oil. */
@@ -77,6 +83,7 @@ export const itemFieldsSchema = z.object({
   name: nameSchema,
   category_id: idSchema.nullable(),
   sku: shortTextSchema,
+  alternative_skus: z.array(nameSchema).max(20, 'Не больше 20 артикулов').optional(),
   barcode: shortTextSchema,
   manufacturer: shortTextSchema,
   storage_location: shortTextSchema,
@@ -86,6 +93,8 @@ export const itemFieldsSchema = z.object({
   /** Needs `cost.view`. */
   cost: amountSchema,
   promo_pct: percentSchema.nullable(),
+  is_made_to_order: z.boolean().optional(),
+  supplier_id: idSchema.nullish(),
   is_marked: z.boolean().optional(),
   is_excisable: z.boolean().optional(),
 });

@@ -5,6 +5,7 @@ export const supplierContract = {
   responseCodes: [
     'duplicate_invoice',
     'item_not_delivered',
+    'part_not_awaited',
     'supplier_order_locked',
     'supplier_order_received',
     'supplier_entry_irreversible',

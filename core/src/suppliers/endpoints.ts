@@ -1,6 +1,7 @@
 import type { Endpoints } from '../api/endpoint';
 import { resourceIdSchema } from '../api/envelope';
 import {
+  createSupplierOrderSchema,
   createSupplierSchema,
   goodsReceiptSchema,
   storedLineSchema,
@@ -11,7 +12,6 @@ import {
   supplierPaymentSchema,
   supplierReturnSchema,
   supplierSchema,
-  supplyDocumentSchema,
   updateSupplierOrderSchema,
   updateSupplierSchema,
 } from './schemas';
@@ -21,7 +21,7 @@ export const supplierEndpoints = {
     method: 'post',
     path: '/supplier-orders',
     envelope: 'write',
-    body: supplyDocumentSchema,
+    body: createSupplierOrderSchema,
     response: supplierOrderSchema,
   },
   listSupplierOrders: {

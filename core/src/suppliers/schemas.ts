@@ -3,6 +3,7 @@ import { pageQuerySchema, patchShape } from '../api/envelope';
 import {
   amountSchema,
   idSchema,
+  instantSchema,
   localDateSchema,
   nameSchema,
   notesSchema,
@@ -63,6 +64,8 @@ export const supplyLineSchema = z.object({
   item_id: idSchema,
   qty: positiveQtySchema,
   price: amountSchema,
+  /** The order line for which the part is bought. */
+  order_line_id: idSchema.nullish(),
 });
 export type SupplyLine = z.output<typeof supplyLineSchema>;
 
@@ -81,7 +84,7 @@ function createLinesSchema<Line extends z.ZodType<{ qty: number; price?: number 
 }
 
 const supplyLinesSchema = createLinesSchema(supplyLineSchema).refine(
-  (lines) => new Set(lines.map((line) => line.item_id)).size === lines.length,
+  (lines) => new Set(lines.map((line) => line.order_line_id ?? line.item_id)).size === lines.length,
   'Товар указан дважды',
 );
 
@@ -91,7 +94,10 @@ export const storedLineSchema = z.object({
   price: z.number(),
 });
 
-const supplierOrderLineSchema = storedLineSchema.extend({ received_qty: z.number() });
+const supplierOrderLineSchema = storedLineSchema.extend({
+  received_qty: z.number(),
+  order_line_id: z.string().nullish(),
+});
 export type SupplierOrderLine = z.output<typeof supplierOrderLineSchema>;
 
 export const supplierOrderSchema = z
@@ -101,6 +107,7 @@ export const supplierOrderSchema = z
     supplier_id: z.string(),
     status: z.enum(SUPPLIER_ORDER_STATUSES),
     lines: z.array(supplierOrderLineSchema),
+    expected_at: z.string().nullable(),
     /** The delivery note numbers of the order's goods receipts, separated by commas. */
     invoice_no: z.string(),
     comment: z.string(),
@@ -109,7 +116,6 @@ export const supplierOrderSchema = z
   .meta({ id: 'SupplierOrder' });
 export type SupplierOrder = z.output<typeof supplierOrderSchema>;
 
-/** The body of a new order. */
 export const supplyDocumentSchema = z.object({
   id: idSchema.optional(),
   supplier_id: idSchema,
@@ -118,11 +124,18 @@ export const supplyDocumentSchema = z.object({
 });
 export type SupplyDocumentInput = z.output<typeof supplyDocumentSchema>;
 
+export const createSupplierOrderSchema = supplyDocumentSchema.extend({
+  status: z.enum(['draft', 'sent']).optional(),
+  expected_at: instantSchema.nullish(),
+});
+export type CreateSupplierOrderInput = z.output<typeof createSupplierOrderSchema>;
+
 export const updateSupplierOrderSchema = z.object({
   changed_fields: z
     .object({
       lines: supplyLinesSchema,
       comment: shortTextSchema,
+      expected_at: instantSchema.nullable(),
       status: z.enum(SUPPLIER_ORDER_STATUSES),
     })
     .partial()

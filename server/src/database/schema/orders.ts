@@ -116,6 +116,10 @@ export const orderLines = pgTable(
     shortfall_qty: quantity().notNull().default(0),
     /** The quantity from goods receipts that name the line or came after it. */
     received_qty: quantity().notNull().default(0),
+    // `refreshLineSupply` derives the next three columns.
+    ordered_qty: quantity().notNull().default(0),
+    expected_at: instant(),
+    supplier_order_id: uuid(),
     mechanic_id: uuid(),
     is_client_part: boolean().notNull().default(false),
     returned_qty: quantity().notNull().default(0),
@@ -131,6 +135,9 @@ export const orderLines = pgTable(
     defineForeignKey(table, table.service_id, catalogueServices),
     defineForeignKey(table, table.mechanic_id, employees),
     index().on(table.org_id, table.order_id),
+    index('order_lines_awaited_index')
+      .on(table.org_id, table.item_id)
+      .where(sql`shortfall_qty > 0 or ordered_qty > 0`),
     index('order_lines_unknown_cost_index')
       .on(table.org_id, table.sequence)
       .where(sql`is_cost_unknown`),

@@ -5,7 +5,8 @@ import {
   TAX_SYSTEMS,
   VAT_RATES,
 } from '@domkrat/core/organisations/schemas';
-import { bigint, boolean, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { DEFAULT_MARKUP_TIERS, type MarkupTier } from '@domkrat/core/stock/markup';
+import { bigint, boolean, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { defineEnumCheck } from '../checks';
 import { definePrimaryKey, instant, percent, syncColumns, tenantColumns } from '../columns';
 
@@ -30,6 +31,7 @@ export const organisations = pgTable('organisations', {
   loyalty_earn_pct: percent().notNull().default(0),
   loyalty_max_pay_pct: percent().notNull().default(30),
   winback_days: integer().notNull().default(180),
+  markup_tiers: jsonb().$type<MarkupTier[]>().notNull().default(DEFAULT_MARKUP_TIERS),
   warranty_text: text().notNull().default(''),
   sbp_link: text(),
   created_at: instant().notNull(),

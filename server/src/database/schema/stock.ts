@@ -1,7 +1,7 @@
 import { UNITS } from '@domkrat/core/common/quantity';
 import { MOVEMENT_SOURCES, MOVEMENT_TYPES } from '@domkrat/core/stock/schemas';
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { defineCheck, defineEnumCheck, defineNonNegativeCheck } from '../checks';
 import {
   defineForeignKey,
@@ -15,6 +15,7 @@ import {
   syncColumns,
   tenantColumns,
 } from '../columns';
+import { suppliers } from './suppliers';
 
 export const categories = pgTable(
   'categories',
@@ -43,6 +44,7 @@ export const items = pgTable(
     category_id: uuid(),
     name: text().notNull(),
     sku: text().notNull().default(''),
+    alternative_skus: jsonb().$type<string[]>().notNull().default([]),
     barcode: text().notNull().default(''),
     manufacturer: text().notNull().default(''),
     storage_location: text().notNull().default(''),
@@ -58,6 +60,8 @@ export const items = pgTable(
     entered_cost: kopecks(),
     entered_cost_lot_number: integer().notNull().default(0),
     promo_pct: percent(),
+    is_made_to_order: boolean().notNull().default(false),
+    supplier_id: uuid(),
     is_marked: boolean().notNull().default(false),
     is_excisable: boolean().notNull().default(false),
     open_container_code: text(),
@@ -67,6 +71,7 @@ export const items = pgTable(
   (table) => [
     definePrimaryKey(table),
     defineForeignKey(table, table.category_id, categories),
+    defineForeignKey(table, table.supplier_id, suppliers),
     index()
       .on(table.org_id, table.barcode)
       .where(sql`barcode <> ''`),

@@ -54,6 +54,9 @@ export const stockLots = pgTable(
     index('stock_lots_on_hand_index')
       .on(table.org_id, table.item_id)
       .where(sql`remaining_qty > 0`),
+    index('stock_lots_unfitted_index')
+      .on(table.org_id, table.at)
+      .where(sql`remaining_qty > 0 and order_line_id is not null`),
     index('stock_lots_unknown_cost_index')
       .on(table.org_id, table.item_id)
       .where(sql`is_cost_unknown`),

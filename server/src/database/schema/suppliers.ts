@@ -54,6 +54,7 @@ export const supplierOrders = pgTable(
     supplier_id: uuid().notNull(),
     status: text({ enum: SUPPLIER_ORDER_STATUSES }).notNull().default('draft'),
     lines: jsonb().$type<SupplierOrderLine[]>().notNull(),
+    expected_at: instant(),
     invoice_no: text().notNull().default(''),
     comment: text().notNull().default(''),
     /** A deleted order keeps its row, so that its number is never issued again. */

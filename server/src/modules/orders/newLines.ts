@@ -47,7 +47,7 @@ export async function buildCostedLines(
     const line = buildLine(orderId, { ...input, id: input.id ?? randomUUID() }, source);
     const expected_cost = input.expected_cost ?? null;
     const cost = estimateLineCost({ ...line, expected_cost }, source);
-    return { ...line, ...cost, expected_cost, shortfall_qty: 0, received_qty: 0 };
+    return { ...line, ...cost, expected_cost };
   });
 }
 

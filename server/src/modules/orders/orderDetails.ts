@@ -1,6 +1,7 @@
 import type { HandoverSnapshot } from '@domkrat/core/orders/handoverSnapshot';
 import { LINE_COST_FIELDS } from '@domkrat/core/orders/lineCosts';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { getSupplyStatus } from '@domkrat/core/orders/supplyStatus';
 import { calculateAmountDue } from '@domkrat/core/orders/totals';
 import { desc, getTableColumns, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
@@ -61,12 +62,16 @@ function getVisibleSnapshot(
 
 function buildDetail(context: EmployeeContext, row: Omit<WorkOrder, 'amount_due'>): WorkOrder {
   const canViewCost = context.permissions.has('cost.view');
+  const lines = row.lines.map((line) => ({
+    ...line,
+    supply_status: getSupplyStatus(line, row.status),
+  }));
 
   return {
     ...row,
     amount_due: calculateAmountDue(row),
     handover_snapshot: getVisibleSnapshot(context, row.handover_snapshot),
-    lines: canViewCost ? row.lines : row.lines.map((line) => omit(line, LINE_COST_FIELDS)),
+    lines: canViewCost ? lines : lines.map((line) => omit(line, LINE_COST_FIELDS)),
     payments: row.payments.map((payment) => ({
       ...payment,
       created_at: normalizeInstant(payment.created_at),

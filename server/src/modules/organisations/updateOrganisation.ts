@@ -1,7 +1,7 @@
 import type { OrganisationSettings } from '@domkrat/core/organisations/settingsSchemas';
 import { isVatRateAllowed } from '@domkrat/core/organisations/taxes';
 import { eq } from 'drizzle-orm';
-import { pickBy } from 'es-toolkit';
+import { isEqual, pickBy } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
 import { organisations } from '../../database/schema/organisations';
 import { ValidationError } from '../../errors';
@@ -11,7 +11,7 @@ export async function updateOrganisation(
   settings: Partial<OrganisationSettings>,
 ): Promise<string> {
   const { organisation } = context;
-  const changes = pickBy(settings, (value, field) => value !== organisation[field]);
+  const changes = pickBy(settings, (value, field) => !isEqual(value, organisation[field]));
   if (Object.keys(changes).length === 0) {
     return organisation.id;
   }

@@ -7,7 +7,7 @@ import { insertRows } from '../../database/insertRows';
 import { items } from '../../database/schema/stock';
 import { stockLots } from '../../database/schema/stockLots';
 import { insertMovements, type StockMovementInput } from './insertMovements';
-import { resolveCategoryId, warnAboutDuplicateCodes } from './itemChecks';
+import { assertSupplierExists, resolveCategoryId, warnAboutDuplicateCodes } from './itemChecks';
 import { recordPriceChanges } from './priceHistory';
 import { resolveStockTime } from './stockTime';
 
@@ -33,6 +33,7 @@ export async function createItems(
     category_id: input.category_id,
     name: input.name,
     sku: input.sku ?? '',
+    alternative_skus: input.alternative_skus ?? [],
     barcode: input.barcode ?? '',
     manufacturer: input.manufacturer ?? '',
     storage_location: input.storage_location ?? '',
@@ -46,6 +47,8 @@ export async function createItems(
     entered_cost: input.cost || null,
     last_lot_number: input.opening_qty ? 1 : 0,
     promo_pct: input.promo_pct,
+    is_made_to_order: input.is_made_to_order ?? false,
+    supplier_id: input.supplier_id ?? null,
     is_marked: input.is_marked ?? false,
     is_excisable: input.is_excisable ?? false,
     photos: input.photos ?? [],
@@ -80,6 +83,7 @@ export async function createItem(
   if (fields.cost !== undefined) {
     assertPermission(context, 'cost.view');
   }
+  await assertSupplierExists(context, fields.supplier_id);
   await warnAboutDuplicateCodes(context, id, fields);
   const category_id = fields.category_id && (await resolveCategoryId(context, fields.category_id));
 

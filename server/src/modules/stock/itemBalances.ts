@@ -6,7 +6,10 @@ import { matchReference, matchRows } from '../../database/conditions';
 import { items, priceChanges, stocktakeLines, type ItemRow } from '../../database/schema/stock';
 import { NotFoundError } from '../../errors';
 
-export interface ItemBalance extends Pick<ItemRow, 'id' | 'name' | 'unit' | 'qty' | 'cost'> {
+export interface ItemBalance extends Pick<
+  ItemRow,
+  'id' | 'name' | 'unit' | 'qty' | 'cost' | 'is_made_to_order'
+> {
   lotState: LotState;
   /** The time of the item's first price. */
   created_at: string | null;
@@ -37,7 +40,7 @@ export async function loadItemBalances(
     .orderBy(priceChanges.sequence)
     .limit(1)
     .as('first_price');
-  const { id, name, unit, qty, cost } = items;
+  const { id, name, unit, qty, cost, is_made_to_order } = items;
   const lotState = pick(items, LOT_STATE_FIELDS);
 
   const rows = await context.database
@@ -47,6 +50,7 @@ export async function loadItemBalances(
       unit,
       qty,
       cost,
+      is_made_to_order,
       lotState,
       created_at: firstPrice.at,
       last_counted_at: lastCount.counted_at,

@@ -1,7 +1,9 @@
 import { and, eq, ne, not, sql, type SQL } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
+import { getRowById } from '../../database/rowsById';
 import { items, selectSkuKey } from '../../database/schema/stock';
+import { suppliers } from '../../database/schema/suppliers';
 import { getCategory } from './queries';
 
 async function warnAboutDuplicate(
@@ -48,4 +50,13 @@ export async function resolveCategoryId(
     return null;
   }
   return categoryId;
+}
+
+export async function assertSupplierExists(
+  context: TenantWriteContext,
+  supplierId: string | null | undefined,
+): Promise<void> {
+  if (supplierId) {
+    await getRowById(context, suppliers, supplierId);
+  }
 }

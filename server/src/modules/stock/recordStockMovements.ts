@@ -70,8 +70,22 @@ function auditMovement(
   }
 }
 
-function warnAboutNegativeStock(context: TenantWriteContext, item: ItemBalance, qty: number): void {
-  if (qty < 0 && qty < item.qty) {
+/** True when an order takes a part that is known to be bought for it. */
+function isPlannedPurchase(item: ItemBalance, movement: StockMovementInput): boolean {
+  return (
+    movement.source === 'order' &&
+    (item.is_made_to_order || typeof movement.expected_cost === 'number')
+  );
+}
+
+function warnAboutNegativeStock(
+  context: TenantWriteContext,
+  { before: { item }, after, movements }: StockChange,
+): void {
+  const qty = calculateItemQty(after);
+  const isAwaited = movements.every((movement) => isPlannedPurchase(item, movement));
+
+  if (qty < 0 && qty < item.qty && !isAwaited) {
     context.warnings.push({
       code: 'negative_stock',
       details: { item_id: item.id, name: item.name, unit: item.unit, qty },
@@ -110,8 +124,8 @@ export async function recordStockMovements(
     applyMovements(stock, movementsByItemId[stock.item.id] ?? []),
   );
 
-  for (const { before, after } of changes) {
-    warnAboutNegativeStock(context, before.item, calculateItemQty(after));
+  for (const change of changes) {
+    warnAboutNegativeStock(context, change);
   }
   return saveItemStocks(context, changes);
 }

@@ -4,7 +4,7 @@ import { matchRow } from '../../database/conditions';
 import { items, type ItemRow } from '../../database/schema/stock';
 import { mergePatch } from '../../writes/mergePatch';
 import { patchRows } from '../../writes/patchRows';
-import { resolveCategoryId, warnAboutDuplicateCodes } from './itemChecks';
+import { assertSupplierExists, resolveCategoryId, warnAboutDuplicateCodes } from './itemChecks';
 import { editItemCost, enterItemCosts } from './lots/changeCosts';
 import { recordPriceChanges, type NewPriceChange } from './priceHistory';
 import { getItemRow } from './queries';
@@ -98,6 +98,7 @@ export async function updateItem(
   const { changes, priceChanges, newCost } = mergeItemPatch(context, item, patch);
   redactCostConflicts(context);
 
+  await assertSupplierExists(context, changes.supplier_id);
   await warnAboutDuplicateCodes(context, id, changes);
   if (changes.category_id) {
     changes.category_id = await resolveCategoryId(context, changes.category_id);

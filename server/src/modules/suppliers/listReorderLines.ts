@@ -1,7 +1,7 @@
 import { subtractQuantity, sumQuantities } from '@domkrat/core/common/quantity';
 import { MAX_SUPPLY_LINE_COUNT, type SupplyLine } from '@domkrat/core/suppliers/schemas';
 import { listOutstandingLines } from '@domkrat/core/suppliers/supplierRules';
-import { and, eq, lt, not } from 'drizzle-orm';
+import { and, eq, gt, lt, not, or } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import type { EmployeeContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
@@ -28,7 +28,15 @@ export async function listReorderLines(context: EmployeeContext): Promise<Supply
   const lowStockItems = await context.database
     .select({ id: items.id, qty: items.qty, min_qty: items.min_qty, cost: items.cost })
     .from(items)
-    .where(and(matchTenant(context, items), not(items.archived), lt(items.qty, items.min_qty)))
+    .where(
+      and(
+        matchTenant(context, items),
+        not(items.archived),
+        lt(items.qty, items.min_qty),
+        // A part for one order is ordered with its order line.
+        or(not(items.is_made_to_order), gt(items.min_qty, 0)),
+      ),
+    )
     .orderBy(items.name)
     // Only an item of a sent order can be filtered out below.
     .limit(MAX_SUPPLY_LINE_COUNT + Object.keys(sentLinesByItemId).length);

@@ -7,7 +7,7 @@ import { getSupplierOrder, listSupplierOrders } from './queries';
 export const supplierOrderRoutes = [
   defineWriteRoute({
     ...supplierEndpoints.createSupplierOrder,
-    summary: 'Create a draft supplier order',
+    summary: 'Create a supplier order, by default a draft',
     permission: 'suppliers.manage',
     write: (context, { body }) => createSupplierOrder(context, body),
     read: getSupplierOrder,

@@ -1,20 +1,23 @@
 import { randomUUID } from 'node:crypto';
+import { calculateQtyToOrder } from '@domkrat/core/orders/supplyStatus';
 import type {
+  CreateSupplierOrderInput,
   SupplierOrderChanges,
   SupplierOrderLine,
   SupplierOrderStatus,
-  SupplyDocumentInput,
   SupplyLine,
 } from '@domkrat/core/suppliers/schemas';
 import { isSupplierOrderEditable } from '@domkrat/core/suppliers/supplierRules';
 import { max } from 'drizzle-orm';
-import { difference } from 'es-toolkit';
-import type { TenantContext, TenantWriteContext } from '../../context';
+import { difference, differenceBy, uniq } from 'es-toolkit';
+import type { TenantContext, TenantWriteContext, WriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
 import { listRowsByIds } from '../../database/rowsById';
 import { items } from '../../database/schema/stock';
 import { supplierOrders, type SupplierOrderRow } from '../../database/schema/suppliers';
 import { ConflictError, NotFoundError } from '../../errors';
+import { refreshLineSupply } from '../orderLines/refreshLineSupply';
+import { assertLinesAwaited } from './awaitedLines';
 import { getSupplierOrder } from './queries';
 
 const REACHABLE_STATUSES: Record<SupplierOrderStatus, SupplierOrderStatus[]> = {
@@ -23,11 +26,15 @@ const REACHABLE_STATUSES: Record<SupplierOrderStatus, SupplierOrderStatus[]> = {
   received: ['received'],
 };
 
+function listItemIds(lines: readonly SupplyLine[]): string[] {
+  return uniq(lines.map((line) => line.item_id));
+}
+
 async function buildOrderLines(
   context: TenantContext,
   lines: SupplyLine[],
 ): Promise<SupplierOrderLine[]> {
-  const itemIds = lines.map((line) => line.item_id);
+  const itemIds = listItemIds(lines);
   const existingIds = (await listRowsByIds(context, items, itemIds)).map((item) => item.id);
 
   const [missingId] = difference(itemIds, existingIds);
@@ -47,10 +54,11 @@ function assertEditable(order: SupplierOrderRow): void {
 }
 
 export async function createSupplierOrder(
-  context: TenantWriteContext,
-  { id = randomUUID(), ...fields }: SupplyDocumentInput,
+  context: WriteContext,
+  { id = randomUUID(), ...fields }: CreateSupplierOrderInput,
 ): Promise<string> {
   const lines = await buildOrderLines(context, fields.lines);
+  await assertLinesAwaited(context, lines, calculateQtyToOrder);
   const [lastOrder] = await context.database
     .select({ number: max(supplierOrders.number) })
     .from(supplierOrders)
@@ -64,17 +72,18 @@ export async function createSupplierOrder(
     lines,
     created_at: context.now,
   });
+  await refreshLineSupply(context, listItemIds(lines));
   return id;
 }
 
 /** Setting the status `received` closes an order whose remaining goods will not arrive. */
 export async function updateSupplierOrder(
-  context: TenantWriteContext,
+  context: WriteContext,
   id: string,
   changes: SupplierOrderChanges,
 ): Promise<string> {
   const order = await getSupplierOrder(context, id);
-  const { status = order.status, comment } = changes;
+  const { status = order.status, comment, expected_at } = changes;
 
   if (!REACHABLE_STATUSES[order.status].includes(status)) {
     throw new ConflictError(
@@ -86,11 +95,18 @@ export async function updateSupplierOrder(
     assertEditable(order);
   }
 
-  const lines = changes.lines && (await buildOrderLines(context, changes.lines));
+  const lines = changes.lines ? await buildOrderLines(context, changes.lines) : order.lines;
+  if (status === 'sent') {
+    const sentLines = order.status === 'sent' ? order.lines : [];
+    const newLines = differenceBy(lines, sentLines, (line) => line.order_line_id);
+    await assertLinesAwaited(context, newLines, calculateQtyToOrder);
+  }
+
   await context.database
     .update(supplierOrders)
-    .set({ status, comment, lines })
+    .set({ status, comment, expected_at, lines })
     .where(matchRow(context, supplierOrders, id));
+  await refreshLineSupply(context, listItemIds([...order.lines, ...lines]));
   return id;
 }
 
@@ -105,6 +121,7 @@ export async function deleteSupplierOrder(
     .update(supplierOrders)
     .set({ archived: true })
     .where(matchRow(context, supplierOrders, id));
+  await refreshLineSupply(context, listItemIds(order.lines));
   context.auditEvents.push({
     action: 'supplier_order.deleted',
     entity_id: id,

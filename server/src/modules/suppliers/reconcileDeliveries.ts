@@ -1,10 +1,11 @@
-import { sumQuantities } from '@domkrat/core/common/quantity';
 import { listOutstandingLines } from '@domkrat/core/suppliers/supplierRules';
+import { allocateDeliveries } from '@domkrat/core/suppliers/supplyAllocation';
 import { and, eq } from 'drizzle-orm';
-import { compact, groupBy, uniq } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
 import { supplierEntries, supplierOrders } from '../../database/schema/suppliers';
+import { refreshLineSupply } from '../orderLines/refreshLineSupply';
 import { effectiveEntryCondition } from './queries';
 
 /** Derives an order's received quantities, `invoice_no` and status from its goods receipts. */
@@ -30,14 +31,8 @@ export async function reconcileDeliveries(
     )
     .orderBy(supplierEntries.sequence);
 
-  const deliveredLines = groupBy(
-    deliveries.flatMap((delivery) => delivery.lines),
-    (line) => line.item_id,
-  );
-  const lines = order.lines.map((line) => ({
-    ...line,
-    received_qty: sumQuantities((deliveredLines[line.item_id] ?? []).map(({ qty }) => qty)),
-  }));
+  const deliveredLines = deliveries.flatMap((delivery) => delivery.lines);
+  const lines = allocateDeliveries(order.lines, deliveredLines);
 
   const isClosedByHand = order.status === 'received' && listOutstandingLines(order).length > 0;
   const isComplete = listOutstandingLines({ lines }).length === 0;
@@ -50,4 +45,8 @@ export async function reconcileDeliveries(
       invoice_no: uniq(compact(deliveries.map((delivery) => delivery.invoice_no))).join(', '),
     })
     .where(orderCondition);
+  await refreshLineSupply(
+    context,
+    lines.map((line) => line.item_id),
+  );
 }

@@ -3,6 +3,7 @@ import { BellIcon } from 'phosphor-react-native/src/icons/Bell';
 import { BookOpenIcon } from 'phosphor-react-native/src/icons/BookOpen';
 import { CalendarBlankIcon } from 'phosphor-react-native/src/icons/CalendarBlank';
 import { ChatCircleTextIcon } from 'phosphor-react-native/src/icons/ChatCircleText';
+import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import { ReceiptXIcon } from 'phosphor-react-native/src/icons/ReceiptX';
 import { StarIcon } from 'phosphor-react-native/src/icons/Star';
 import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
@@ -15,6 +16,8 @@ import { Badge, Card, Column, IconTile, Row, Text, type IconComponent } from '..
 
 const KIND_ICONS: Record<NotificationKind, { icon: IconComponent; tone: Tone }> = {
   order_assigned: { icon: WrenchIcon, tone: 'brand' },
+  parts_arrived: { icon: PackageIcon, tone: 'success' },
+  part_requested: { icon: PackageIcon, tone: 'warning' },
   booking_assigned: { icon: CalendarBlankIcon, tone: 'brand' },
   booking_changed: { icon: CalendarBlankIcon, tone: 'warning' },
   payout_pending: { icon: WalletIcon, tone: 'success' },

@@ -1,5 +1,4 @@
 // Computes on the device what the server will store once it receives an order's operation.
-import { sumQuantities } from '@domkrat/core/common/quantity';
 import { fillLineDiscount, type OrderPricing } from '@domkrat/core/orders/discounts';
 import type { NewLine } from '@domkrat/core/orders/inputSchemas';
 import { buildLine, calculateStockChanges } from '@domkrat/core/orders/lines';
@@ -11,6 +10,7 @@ import { calculatePoints } from '@domkrat/core/payments/loyalty/points';
 import { sumBy } from 'es-toolkit';
 import { listRows, type Tables, type TablesDraft } from '../../../sync/tables';
 import { clearOutdatedCosts } from './lineCosts';
+import { predictSupply } from './predictSupply';
 
 export type IdentifiedLine = NewLine & { id: string };
 
@@ -22,7 +22,8 @@ export function buildPredictedLine(
   const item = input.item_id ? tables.items.get(input.item_id) : undefined;
   const service = input.service_id ? tables.services.get(input.service_id) : undefined;
 
-  return buildLine(order.id, fillLineDiscount(input, order), item ?? service);
+  const line = buildLine(order.id, fillLineDiscount(input, order), item ?? service);
+  return { ...line, expected_cost: input.expected_cost };
 }
 
 function listPostedLines(order: WorkOrder | undefined): OrderLine[] {
@@ -51,19 +52,17 @@ export function storeOrder(draft: TablesDraft, order: WorkOrder): void {
     order,
     (vehicleId) => draft.tables.vehicles.get(vehicleId)?.mileage,
   );
-  draft.setRow('work_orders', recalculateBalance({ ...order, previous_mileage }, draft.tables));
   vehicleUpdates.forEach(({ id, mileage }) => draft.updateRow('vehicles', id, { mileage }));
 
   const stockChanges = calculateStockChanges(
     listPostedLines(previousOrder),
     listPostedLines(order),
   );
-  for (const { item_id, qty } of stockChanges) {
-    const item = draft.tables.items.get(item_id);
-    if (item) {
-      draft.updateRow('items', item_id, { qty: sumQuantities([item.qty, qty]) });
-    }
-  }
+  const lines = predictSupply(draft, order, stockChanges);
+  draft.setRow(
+    'work_orders',
+    recalculateBalance({ ...order, previous_mileage, lines }, draft.tables),
+  );
 }
 
 /** Does nothing for a finished order, because the server will reject the operation. */

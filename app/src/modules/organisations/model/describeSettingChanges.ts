@@ -29,6 +29,7 @@ const SETTING_FORMATS: Record<keyof OrganisationSettings, SettingFormat> = {
   loyalty_earn_pct: ['Начисление баллов', formatPercent],
   loyalty_max_pay_pct: ['Оплата баллами', formatPercent],
   winback_days: ['Дней без визита', String],
+  markup_tiers: ['Наценка на запчасти'],
   warranty_text: ['Условия гарантии'],
   sbp_link: ['QR-код СБП', String],
 };

@@ -12,6 +12,8 @@ export const stockFieldFormats: FieldFormats = {
   ...commonFieldFormats,
   category_id: ['Категория', (id, tables) => tables.categories.get(String(id))?.name],
   sku: ['Артикул', formatText],
+  alternative_skus: ['Другие артикулы', (skus) => [skus].flat().join(', ')],
+  supplier_id: ['Поставщик', (id, tables) => tables.suppliers.get(String(id))?.name],
   barcode: ['Штрихкод', formatText],
   manufacturer: ['Производитель', formatText],
   storage_location: ['Место хранения', formatText],

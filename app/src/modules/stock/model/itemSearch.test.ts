@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 import { searchItems } from './itemSearch';
 
-const oil = { id: 'oil', name: 'Масло', sku: '5W30' };
-const filter = { id: 'filter', name: 'Фильтр', sku: 'W712' };
+const oil = { id: 'oil', name: 'Масло', sku: '5W30', alternative_skus: [] };
+const filter = { id: 'filter', name: 'Фильтр', sku: 'W712', alternative_skus: [] };
 
 /** Indexes the oil and the filter, then searches in `changedItems`. */
 function searchAfterChange(changedItems, query = '') {

@@ -14,8 +14,8 @@ interface SearchIndex {
   searchKeys: string[];
 }
 
-export const getItemSearchKey = memoizeByReference(({ name, sku, barcode, manufacturer }: Item) =>
-  buildSearchKey([name, sku, barcode, manufacturer]),
+export const getItemSearchKey = memoizeByReference((item: Item) =>
+  buildSearchKey([item.name, item.sku, item.barcode, item.manufacturer, ...item.alternative_skus]),
 );
 
 function isActive(item: Item): boolean {
@@ -75,7 +75,7 @@ function searchIndex({ sortedItems, searchKeys }: SearchIndex, query: string): I
 }
 
 /**
- * Returns the items outside the archive, sorted by name, that have `query` in their name, SKU,
+ * Returns the items outside the archive, sorted by name, that have `query` in their name, SKUs,
  * barcode or manufacturer. The index of the previous call is updated with the changed items.
  */
 export function searchItems(items: readonly Item[], query: string): Item[] {

@@ -3,13 +3,13 @@ import { sumQuantities } from '@domkrat/core/common/quantity';
 import { isOrderActive } from '@domkrat/core/orders/orderStatus';
 import type { OrderLine, WorkOrder } from '@domkrat/core/orders/schemas';
 import type { Item } from '@domkrat/core/stock/schemas';
-import { isLowStock } from '@domkrat/core/stock/stockBalance';
+import { isListedByDefault, isLowStock } from '@domkrat/core/stock/stockBalance';
 import { calculateExpectedQty } from '@domkrat/core/stock/stocktakeTotals';
 import { searchArchivedItems, searchItems } from './itemSearch';
 
 export type StockFilter = 'all' | 'low' | 'archived' | `category:${string}`;
 
-/** Counts the items that are below their minimum or negative. */
+/** Counts the items that are below their minimum. */
 export const countLowStockItems = memoizeByReference(
   (items: readonly Item[]) => items.filter(isLowStock).length,
 );
@@ -21,7 +21,8 @@ export const countArchivedItems = memoizeByReference(
 export function filterItems(items: readonly Item[], filter: StockFilter, query: string): Item[] {
   if (filter === 'archived') return searchArchivedItems(items, query);
 
-  const matchingItems = searchItems(items, query);
+  const foundItems = searchItems(items, query);
+  const matchingItems = query === '' ? foundItems.filter(isListedByDefault) : foundItems;
   if (filter === 'all') return matchingItems;
   if (filter === 'low') return matchingItems.filter(isLowStock);
 
@@ -50,7 +51,7 @@ export const sumOpenOrderQuantities = memoizeByReference((orders: readonly WorkO
 );
 
 function isLineAwaited(line: OrderLine): boolean {
-  return typeof line.expected_cost === 'number';
+  return typeof line.expected_cost === 'number' || line.supply_status === 'ordered';
 }
 
 const sumAwaitedQuantities = memoizeByReference((orders: readonly WorkOrder[]) =>

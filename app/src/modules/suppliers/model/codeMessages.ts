@@ -6,6 +6,8 @@ export const supplierCodeMessages: CodeMessages<SupplierResponseCode> = {
     `Накладную № ${String(invoice_no)} уже принимали. Если это повтор, отмените лишний приход.`,
   item_not_delivered: ({ name }) =>
     `Товар «${String(name)}» у этого поставщика не покупали. Если это ошибка, отмените возврат.`,
+  part_not_awaited:
+    'Одну из этих запчастей уже заказали, получили или убрали из заказа. Откройте список заново.',
   supplier_order_locked:
     'Заказ уже отправлен или по нему был приход. Обновите экран и проверьте его.',
   supplier_order_received: 'Этот заказ уже получен. Проверьте приходы по нему.',

@@ -5,14 +5,16 @@ import {
   type Allocation,
   type Lot,
 } from '@domkrat/core/stock/lots/itemStock';
-import { isEqual, pick, uniq } from 'es-toolkit';
+import { compact, isEqual, pick, uniq } from 'es-toolkit';
 import type { TenantWriteContext } from '../../../context';
 import { deleteRows } from '../../../database/deleteRows';
 import { insertRows } from '../../../database/insertRows';
 import { items } from '../../../database/schema/stock';
 import { stockAllocations, stockLots } from '../../../database/schema/stockLots';
 import { updateRows } from '../../../writes/patchRows';
+import { notifyPartsArrived } from '../../orderLines/notifyPartsArrived';
 import { refreshLineCosts, type LineCostChange } from '../../orderLines/refreshLineCosts';
+import { refreshLineSupply } from '../../orderLines/refreshLineSupply';
 import { getRestockedCosts, insertMovements, type ValuedMovement } from '../insertMovements';
 import { recordCostCorrections, type StockChange } from './recordCostCorrections';
 
@@ -109,6 +111,23 @@ function saveItemTotals(
   return updateRows(context, items, Object.fromEntries(totals));
 }
 
+async function propagateShortfallChanges(
+  context: TenantWriteContext,
+  { movements, changedLines }: StockResult,
+): Promise<void> {
+  const lines = changedLines
+    .filter(({ before, after }) => before.shortfall_qty !== after.shortfall_qty)
+    .map(({ after }) => after);
+  await refreshLineSupply(context, uniq(compact(lines.map((line) => line.item_id))));
+
+  // A shortfall that the line's own movement removes was reduced, not delivered.
+  const movedLineIds = new Set(movements.map(({ origin_id }) => origin_id));
+  const coveredLines = lines.filter(
+    (line) => line.shortfall_qty === 0 && !movedLineIds.has(line.id),
+  );
+  await notifyPartsArrived(context, uniq(coveredLines.map((line) => line.order_id)));
+}
+
 /**
  * The only writer of the lots, allocations, `qty` and `cost` of stored items. It also books what
  * the changes mean for order lines and profit.
@@ -135,5 +154,6 @@ export async function saveItemStocks(
     .filter(({ source }) => source === 'order')
     .map(({ origin_id }) => origin_id);
   const changedLines = await refreshLineCosts(context, uniq(lineIds), getRestockedCosts(movements));
+  await propagateShortfallChanges(context, { movements, changedLines });
   return { movements, changedLines };
 }

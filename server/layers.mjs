@@ -15,6 +15,8 @@ export const serverLayers = {
 
   // Both orders and stock change order lines and their sale entries.
   orderLines: LINES,
+  // Both the till and the allocation of transfers write payments.
+  paymentEntries: LINES,
 
   board: RECORDS,
   catalogue: RECORDS,
@@ -23,6 +25,7 @@ export const serverLayers = {
   fiscal: RECORDS,
   installation: RECORDS,
   instalments: RECORDS,
+  invoices: RECORDS,
   knowledge: RECORDS,
   media: RECORDS,
   orderLinks: RECORDS,
@@ -36,6 +39,8 @@ export const serverLayers = {
   reviews: OPERATIONS,
   shifts: OPERATIONS,
 
+  balances: ACCOUNTS,
+  bankTransfers: ACCOUNTS,
   dashboard: ACCOUNTS,
   finance: ACCOUNTS,
   marketing: ACCOUNTS,

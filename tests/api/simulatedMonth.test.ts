@@ -152,7 +152,7 @@ describe('analytics', () => {
       order_count: 3,
       average_order: 674_667,
       sales_by_kind: { service: 1_380_000, goods: 544_000 },
-      revenue_by_method: { cash: 650_000, card: 524_000, fps: 400_000 },
+      revenue_by_method: { cash: 650_000, card: 524_000, fps: 400_000, bank_transfer: 0 },
       new_client_count: 1,
       returning_client_count: 1,
     });

@@ -26,6 +26,7 @@ export const QUERY_DEPENDENCIES: Partial<Record<string, string[]>> = {
   '/payroll/:id': ['employees', 'pay_entries', 'pay_period_totals'],
   '/reports/balances': ['instalment_plans', 'stock_lots', 'suppliers', 'work_orders'],
   '/reports/cash-flow-entries': [
+    'bank_transfers',
     'cash_shifts',
     'clients',
     'employees',
@@ -40,7 +41,13 @@ export const QUERY_DEPENDENCIES: Partial<Record<string, string[]>> = {
   '/reports/expenses': ['expenses'],
   '/reports/finance': ['finance_daily_totals'],
   '/reports/mechanics': ['absences', 'bookings', 'employees', 'sale_daily_totals', 'working_hours'],
-  '/reports/sales': ['finance_daily_totals', 'payments', 'sale_daily_totals', 'work_orders'],
+  '/reports/sales': [
+    'bank_transfers',
+    'finance_daily_totals',
+    'payments',
+    'sale_daily_totals',
+    'work_orders',
+  ],
   '/reports/top-sales': ['items', 'sale_entries', 'services'],
   '/reviews': ['reviews'],
   '/reviews/summary': ['review_counts'],

@@ -3,7 +3,7 @@ import { listClientPhones } from './clientFields';
 import type { Client, ClientFields, Vehicle, VehicleFields } from './schemas';
 
 type ClientValues = Omit<ClientFields, 'marketing_consent_at'> &
-  Pick<Client, 'loyalty_points' | 'last_visit_at' | 'archived' | 'created_at'>;
+  Pick<Client, 'loyalty_points' | 'advance_balance' | 'last_visit_at' | 'archived' | 'created_at'>;
 
 type VehicleValues = VehicleFields & Pick<Vehicle, 'archived'>;
 
@@ -27,6 +27,7 @@ export function combineClients(target: ClientValues, source: ClientValues): Clie
     goods_discount_pct: target.goods_discount_pct || source.goods_discount_pct,
     notes: uniq(compact([target.notes, source.notes])).join('\n'),
     loyalty_points: target.loyalty_points + source.loyalty_points,
+    advance_balance: target.advance_balance + source.advance_balance,
     last_visit_at: compact([target.last_visit_at, source.last_visit_at]).sort().at(-1) ?? null,
     archived: target.archived && source.archived,
     created_at: source.created_at < target.created_at ? source.created_at : target.created_at,

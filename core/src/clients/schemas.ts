@@ -48,6 +48,8 @@ export const clientSchema = z
     goods_discount_pct: z.number(),
     notes: z.string(),
     loyalty_points: z.number(),
+    /** Transferred money that no order has used. */
+    advance_balance: z.number(),
     last_visit_at: z.string().nullable(),
     marketing_consent_at: z.string().nullable(),
     archived: z.boolean(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { bankTransferSummarySchema } from '../bankTransfers/schemas';
 import { PAYMENT_KINDS, PAYMENT_METHODS } from '../payments/schemas';
 import { PAY_ENTRY_TYPES } from '../payroll/schemas';
 import { PAYMENT_SOURCES } from '../shifts/schemas';
@@ -20,6 +21,8 @@ const financeTotalsSchema = z.object({
   cost_of_goods: z.number(),
   /** Write-offs and shortages, minus surpluses. */
   stock_losses: z.number(),
+  /** Debts written off, net of reversals and returns. */
+  bad_debts: z.number(),
   /** Accruals plus bonuses, minus fines. */
   pay: z.number(),
   expenses: z.number(),
@@ -66,6 +69,12 @@ export const cashFlowEntrySchema = z
       client_name: z.string(),
       kind: z.enum(PAYMENT_KINDS),
       method: z.enum(PAYMENT_METHODS),
+    }),
+    entrySchema.extend({
+      source: z.literal('bank_transfer'),
+      client_name: z.string(),
+      ...bankTransferSummarySchema.pick({ kind: true, number: true, reversed_transfer_id: true })
+        .shape,
     }),
     entrySchema.extend({
       source: z.literal('expense'),

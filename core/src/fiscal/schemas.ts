@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { shortTextSchema } from '../common/fieldSchemas';
 import { UNITS } from '../common/quantity';
 import { TAX_SYSTEMS, VAT_RATES } from '../organisations/schemas';
-import { paymentSchema } from '../payments/schemas';
+import { paymentSchema, RECEIPT_STATUSES } from '../payments/schemas';
 import { FAILURE_REASONS } from './failureReasons';
 import { parseReceiptQr, receiptQrFieldsSchema } from './receiptQr';
 
@@ -147,6 +147,7 @@ export const fiscalDocumentSchema = fiscalDocumentSummarySchema
 export type FiscalDocument = z.output<typeof fiscalDocumentSchema>;
 
 export const paymentReceiptSchema = paymentSchema.extend({
+  receipt_status: z.enum(RECEIPT_STATUSES),
   receipt_error: z.enum(FAILURE_REASONS).optional(),
 });
 export type PaymentReceipt = z.output<typeof paymentReceiptSchema>;

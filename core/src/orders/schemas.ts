@@ -84,6 +84,7 @@ export const workOrderSchema = z
     points_earned: z.number(),
     /** The settlement receipt value of the lines returned after handover. */
     returned_amount: z.number(),
+    written_off_amount: z.number(),
     amount_due: z.number(),
     service_discount_pct: z.number(),
     goods_discount_pct: z.number(),

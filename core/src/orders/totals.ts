@@ -14,6 +14,7 @@ export interface OrderBalance {
   paid: number;
   points_spent: number;
   returned_amount: number;
+  written_off_amount?: number;
 }
 
 /** Returns qty × price less `discount_pct`, rounded half up to a kopeck, less `discount_amount`. */
@@ -35,5 +36,7 @@ export function calculateOrderTotal(lines: readonly PricedLine[]): number {
 
 /** Negative when an edit lowered the total below what was paid. One point is one rouble. */
 export function calculateAmountDue(order: OrderBalance): number {
-  return order.total - order.points_spent * KOPECKS_PER_ROUBLE - order.returned_amount - order.paid;
+  const { total, points_spent, returned_amount, written_off_amount = 0, paid } = order;
+
+  return total - points_spent * KOPECKS_PER_ROUBLE - returned_amount - written_off_amount - paid;
 }

@@ -14,6 +14,7 @@ export const organisationSchema = z
     name: z.string(),
     legal_name: z.string(),
     tax_id: z.string(),
+    kpp: z.string(),
     /** OGRN or OGRNIP. */
     registration_number: z.string(),
     address: z.string(),
@@ -28,6 +29,10 @@ export const organisationSchema = z
     warranty_text: z.string(),
     markup_tiers: z.array(markupTierSchema),
     sbp_link: z.string().nullable(),
+    bank_name: z.string(),
+    bank_bic: z.string(),
+    bank_account: z.string(),
+    correspondent_account: z.string(),
     revision: z.number(),
   })
   .meta({ id: 'Organisation' });

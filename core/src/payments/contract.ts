@@ -27,6 +27,7 @@ const PAYMENT_VALIDATION_CODES = [
   'refund_qty_exceeds_sold',
   'refund_marking_codes_mismatch',
   'payment_method_unchanged',
+  'company_transfer_at_till',
 ] as const;
 export type PaymentValidationCode = (typeof PAYMENT_VALIDATION_CODES)[number];
 

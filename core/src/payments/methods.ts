@@ -35,6 +35,13 @@ export const PAYMENT_METHOD_TABLE = [
     shiftTotal: 'takings',
   },
   {
+    method: 'bank_transfer',
+    label: 'Перевод',
+    isMoney: true,
+    registerTender: 'electronically',
+    shiftTotal: 'takings',
+  },
+  {
     method: 'instalment',
     label: 'Рассрочка',
     isMoney: false,

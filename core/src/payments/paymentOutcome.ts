@@ -1,4 +1,5 @@
-import type { OrderStatus } from '../orders/schemas';
+import type { Client } from '../clients/schemas';
+import type { OrderKind, OrderStatus } from '../orders/schemas';
 import { calculateAmountDue, type OrderBalance } from '../orders/totals';
 import {
   addSchedulePayment,
@@ -14,10 +15,11 @@ import {
   type Receipt,
 } from './receipts/receipts';
 import type { PaymentTerms } from './requestSchemas';
-import { sumMoney } from './tenders';
+import { sumAllocations, sumMoney, type LedgerAmount } from './tenders';
 
 export interface PayableOrder extends OrderBalance {
   status: OrderStatus;
+  kind?: OrderKind;
 }
 
 /** Returns `order` with the points and the tenders of `terms` added. */
@@ -57,12 +59,9 @@ export function buildPaymentReceipt(
   order: PayableOrder & { number: number },
   lines: readonly ReceiptLine[],
   terms: PaymentTerms,
-): Receipt | null {
+): Receipt {
   const payment = { tenders: terms.tenders, contact: terms.receipt_contact };
 
-  if (!isReceiptRequired(order, terms)) {
-    return null;
-  }
   if (terms.hand_over) {
     const soldAmounts = listSoldAmounts(lines, order.points_spent + terms.points_spent);
     const credit = calculateRemainingAmount(order, terms);
@@ -73,11 +72,28 @@ export function buildPaymentReceipt(
     });
   }
   return order.status === 'closed'
-    ? buildCreditPaymentReceipt(order.number, payment)
+    ? buildCreditPaymentReceipt('credit_payment', order.number, payment)
     : buildPrepaymentReceipt('prepayment', order.number, payment);
 }
 
-/** A handover needs a receipt even when no money moves, unless the order's total is 0. */
-function isReceiptRequired(order: OrderBalance, terms: PaymentTerms): boolean {
-  return terms.hand_over ? order.total > 0 : terms.tenders.length > 0;
+interface ReceiptState {
+  order: OrderBalance;
+  client?: Pick<Client, 'kind'> | null;
+  payments: readonly LedgerAmount[];
+}
+
+/**
+ * Money at the till always has a receipt. A handover without it has one for a person, and for a
+ * company only when it offsets a prepayment that had one. An order with total 0 has none.
+ */
+export function isReceiptRequired(
+  { order, client, payments }: ReceiptState,
+  terms: { tenders: readonly unknown[]; hand_over: boolean },
+): boolean {
+  if (terms.tenders.length > 0) {
+    return true;
+  }
+
+  const hasTillPrepayment = order.paid > sumAllocations(payments);
+  return terms.hand_over && order.total > 0 && (client?.kind !== 'company' || hasTillPrepayment);
 }

@@ -1,4 +1,5 @@
 import type { LocalDate } from '../common/localTime';
+import { applyClientTerms, findTenderMethodViolation, type PayingClient } from './clientTerms';
 import { findPlanTermsViolation, getPlanState, type Schedule } from './instalments/schedule';
 import {
   calculatePaymentSchedule,
@@ -11,6 +12,7 @@ import type { Violation } from './violation';
 
 export interface PaymentState {
   order: PayableOrder;
+  client?: PayingClient | null;
   openPlan: Schedule | null;
   /** The result of `calculateSpendablePoints`. */
   spendablePoints: number;
@@ -135,10 +137,17 @@ function findHandoverViolation(state: PaymentState, terms: PaymentTerms): Violat
 }
 
 /** Returns the first rule that a payment or a handover breaks. */
-export function findPaymentViolation(state: PaymentState, terms: PaymentTerms): Violation | null {
+export function findPaymentViolation(
+  initialState: PaymentState,
+  requestedTerms: PaymentTerms,
+): Violation | null {
+  const { state, terms } = applyClientTerms(initialState, requestedTerms);
+  const methods = terms.tenders.map(({ method }) => method);
+
   return (
     findOrderStatusViolation(state.order) ??
     findPointsViolation(state, terms) ??
+    findTenderMethodViolation(state.client, methods) ??
     findTenderViolation(state, terms) ??
     findNewPlanViolation(state, terms) ??
     findHandoverViolation(state, terms)

@@ -7,7 +7,7 @@ export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 
 const TENDER_RULES = PAYMENT_METHOD_TABLE.filter((rule) => rule.shiftTotal === 'takings');
 
-/** The methods by which the till takes and refunds money. Their payments are revenue. */
+/** The methods by which the till takes and refunds money. */
 export const TENDER_METHODS = TENDER_RULES.map((rule) => rule.method);
 export type TenderMethod = (typeof TENDER_METHODS)[number];
 
@@ -29,14 +29,17 @@ export const paymentSchema = z
   .object({
     id: z.string(),
     order_id: z.string(),
-    shift_id: z.string(),
+    /** Null for an allocation, as are the three receipt fields. */
+    shift_id: z.string().nullable(),
+    /** Set on an allocation: a part of a transfer that moves between the advance and the order. */
+    bank_transfer_id: z.string().nullable(),
     kind: z.enum(PAYMENT_KINDS),
     method: z.enum(PAYMENT_METHODS),
     amount: z.number(),
     /** Set on both entries of a correction. */
     corrected_payment_id: z.string().nullable(),
-    fiscal_document_id: z.string(),
-    receipt_status: z.enum(RECEIPT_STATUSES),
+    fiscal_document_id: z.string().nullable(),
+    receipt_status: z.enum(RECEIPT_STATUSES).nullable(),
     receipt_ref: z.string().nullable(),
     created_by: z.string(),
     created_at: z.string(),
@@ -63,15 +66,24 @@ export const instalmentPlanSchema = z
 export type InstalmentPlan = z.output<typeof instalmentPlanSchema>;
 
 /** `restored` returns spent points to the client; `revoked` takes earned points back. */
-export const LOYALTY_ENTRY_KINDS = ['earned', 'spent', 'restored', 'revoked'] as const;
+export const LOYALTY_ENTRY_KINDS = [
+  'earned',
+  'spent',
+  'restored',
+  'revoked',
+  'opening',
+  'adjusted',
+] as const;
 export type LoyaltyEntryKind = (typeof LOYALTY_ENTRY_KINDS)[number];
 
 export const loyaltyEntrySchema = z
   .object({
     id: z.string(),
     client_id: z.string(),
-    order_id: z.string(),
-    order_number: z.number(),
+    /** Null for an opening balance and an adjustment. */
+    order_id: z.string().nullable(),
+    order_number: z.number().nullable(),
+    reason: z.string().nullable(),
     kind: z.enum(LOYALTY_ENTRY_KINDS),
     /** Signed: negative when the balance decreases. */
     points: z.number(),

@@ -10,6 +10,15 @@ export interface MethodAmount {
   amount: number;
 }
 
+export interface LedgerAmount extends MethodAmount {
+  bank_transfer_id?: string | null;
+}
+
+/** Returns the net amount that bank transfers and the advance have paid, outside the till. */
+export function sumAllocations(entries: readonly LedgerAmount[]): number {
+  return sumBy(entries, ({ bank_transfer_id, amount }) => (bank_transfer_id ? amount : 0));
+}
+
 /** Leaves out the entries that record credit. */
 export function sumMoney(entries: readonly MethodAmount[]): number {
   return sumBy(entries, ({ method, amount }) => (isMoneyMethod(method) ? amount : 0));

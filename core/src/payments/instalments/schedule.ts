@@ -1,4 +1,4 @@
-import { clamp, sumBy } from 'es-toolkit';
+import { clamp, sortBy, sumBy } from 'es-toolkit';
 import { addMonths, type LocalDate } from '../../common/localTime';
 import { distributeAmount } from '../../common/money';
 import type { PlanTerms } from '../requestSchemas';
@@ -65,6 +65,25 @@ export function shrinkSchedule(schedule: Schedule, amountDue: number): Schedule 
   const total = Math.min(schedule.total, paid + Math.max(0, amountDue));
 
   return { total, paid, instalments: truncateInstalments(instalments, total) };
+}
+
+/** Takes `reversedAmount` out of `paid`. What the instalments then lack of `amountDue` is due today. */
+export function reopenSchedule(
+  schedule: Schedule,
+  { reversedAmount, amountDue }: { reversedAmount: number; amountDue: number },
+  today: LocalDate,
+): Schedule {
+  const paid = Math.max(0, schedule.paid - reversedAmount);
+  const total = paid + amountDue;
+  if (total <= schedule.total) {
+    return shrinkSchedule({ ...schedule, paid }, amountDue);
+  }
+
+  const instalments = [
+    ...schedule.instalments,
+    { due_date: today, amount: total - schedule.total },
+  ];
+  return { total, paid, instalments: sortBy(instalments, ['due_date']) };
 }
 
 /** Keeps the paid part and replaces the unpaid remainder with `amountDue` on new terms. */

@@ -51,11 +51,15 @@ export function buildPrepaymentReceipt(
   return buildReceipt(kind, 'advance', [position], payment);
 }
 
-export function buildCreditPaymentReceipt(orderNumber: number, payment: ReceiptPayment): Receipt {
+export function buildCreditPaymentReceipt(
+  kind: 'credit_payment' | 'return',
+  orderNumber: number,
+  payment: ReceiptPayment,
+): Receipt {
   const name = `Оплата рассрочки по заказ-наряду № ${orderNumber}`;
   const position = buildPaymentPosition(name, sumMoney(payment.tenders));
 
-  return buildReceipt('credit_payment', 'creditPayment', [position], payment);
+  return buildReceipt(kind, 'creditPayment', [position], payment);
 }
 
 function getSettlementMethod({

@@ -15,22 +15,28 @@ export function getCorrectableAmount(
   payments: readonly LedgerPayment[],
   payment: LedgerPayment,
 ): number {
-  return Math.min(payment.amount, sumMethodAmounts(payments, payment.method));
+  const tillPayments = payments.filter(({ fiscal_document_id }) => fiscal_document_id !== null);
+
+  return Math.min(payment.amount, sumMethodAmounts(tillPayments, payment.method));
 }
 
-/** True for received money that no correction has replaced and no refund has returned. */
+/** True for money received at the till that no correction has replaced and no refund has returned. */
 export function isCorrectable<Entry extends LedgerPayment>(
   payments: readonly LedgerPayment[],
   payment: Entry,
-): payment is Entry & { method: TenderMethod } {
+): payment is Entry & { method: TenderMethod; fiscal_document_id: string } {
   return (
+    payment.fiscal_document_id !== null &&
     isTenderMethod(payment.method) &&
     getCorrectableAmount(payments, payment) > 0 &&
     !isCorrected(payments, payment)
   );
 }
 
-function getOriginalReceiptId(payments: readonly LedgerPayment[], payment: LedgerPayment): string {
+function getOriginalReceiptId(
+  payments: readonly LedgerPayment[],
+  payment: LedgerPayment,
+): string | null {
   const correctedPayment = payments.find(({ id }) => id === payment.corrected_payment_id);
   return correctedPayment
     ? getOriginalReceiptId(payments, correctedPayment)
@@ -43,12 +49,12 @@ function getOriginalReceiptId(payments: readonly LedgerPayment[], payment: Ledge
  */
 export function getCurrentReceiptId(
   payments: readonly LedgerPayment[],
-  payment: LedgerPayment,
+  payment: LedgerPayment & { fiscal_document_id: string },
 ): string {
   const originalId = getOriginalReceiptId(payments, payment);
   const relatedPayments = payments.filter(
     (entry) => entry.amount > 0 && getOriginalReceiptId(payments, entry) === originalId,
   );
 
-  return (relatedPayments.at(-1) ?? payment).fiscal_document_id;
+  return relatedPayments.at(-1)?.fiscal_document_id ?? payment.fiscal_document_id;
 }

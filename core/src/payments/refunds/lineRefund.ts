@@ -15,10 +15,12 @@ export interface ReturnedAmount<Line> extends LineAmount<Line> {
 
 export interface LineRefund<Line> {
   returnedAmounts: ReturnedAmount<Line>[];
-  /** The settlement receipt value of the returned quantities: `creditAmount` + `moneyAmount`. */
+  /** The settlement receipt value of the returned quantities: the sum of the next three. */
   amount: number;
   /** The part that reduces unpaid credit. */
   creditAmount: number;
+  /** The part that reduces a written-off debt. */
+  writtenOffAmount: number;
   moneyAmount: number;
   restoredPoints: number;
 }
@@ -68,6 +70,7 @@ export function calculateLineRefund<Line extends ReceiptLine>(
 
   const amount = sumBy(returnedAmounts, (returnedAmount) => returnedAmount.amount);
   const creditAmount = Math.min(amount, calculateAmountDue(order));
+  const writtenOffAmount = Math.min(amount - creditAmount, order.written_off_amount ?? 0);
   // Rounding the cumulative amount carries a fraction of a point over to the next return.
   const restoredPoints =
     Math.floor((earlierPointsAmount + addedPointsAmount) / KOPECKS_PER_ROUBLE) -
@@ -77,7 +80,8 @@ export function calculateLineRefund<Line extends ReceiptLine>(
     returnedAmounts,
     amount,
     creditAmount,
-    moneyAmount: amount - creditAmount,
+    writtenOffAmount,
+    moneyAmount: amount - creditAmount - writtenOffAmount,
     restoredPoints,
   };
 }

@@ -15,6 +15,14 @@ export interface RefundableOrder extends PayableOrder {
 
 type RefundTerms = Pick<CreateRefundInput, 'tenders' | 'lines'>;
 
+/** A sold order is refunded by lines. Any other order, also an opening debt, by an amount. */
+export function isRefundedByLines({
+  status,
+  kind,
+}: Pick<PayableOrder, 'status' | 'kind'>): boolean {
+  return status === 'closed' && kind !== 'imported';
+}
+
 /** Returns the net amount paid by each method that has one. It limits a refund by that method. */
 export function listRefundableTenders(payments: readonly MethodAmount[]): Tender[] {
   return TENDER_METHODS.map((method) => ({
@@ -63,7 +71,7 @@ function findPrepaymentRefundViolation({ lines }: RefundTerms): Violation | null
   return {
     type: 'validation',
     code: 'refund_lines_before_handover',
-    message: 'lines must be empty for an order that is not closed',
+    message: 'lines must be empty for an order that is imported or not closed',
   };
 }
 
@@ -112,7 +120,7 @@ function findLineRefundViolation(order: RefundableOrder, terms: RefundTerms): Vi
 export function findRefundViolation(order: RefundableOrder, terms: RefundTerms): Violation | null {
   return (
     findOrderStatusViolation(order) ??
-    (order.status === 'closed'
+    (isRefundedByLines(order)
       ? findLineRefundViolation(order, terms)
       : findPrepaymentRefundViolation(terms)) ??
     findMethodLimitViolation(order.payments, terms.tenders)

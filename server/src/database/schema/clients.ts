@@ -2,11 +2,12 @@ import { PLATE_FORMATS } from '@domkrat/core/clients/plates';
 import { CLIENT_KINDS, MESSENGERS } from '@domkrat/core/clients/schemas';
 import { sql } from 'drizzle-orm';
 import { boolean, date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { defineEnumCheck } from '../checks';
+import { defineEnumCheck, defineNonNegativeCheck } from '../checks';
 import {
   defineForeignKey,
   definePrimaryKey,
   instant,
+  kopecks,
   mergeColumns,
   percent,
   syncColumns,
@@ -32,6 +33,7 @@ export const clients = pgTable(
     goods_discount_pct: percent().notNull().default(0),
     notes: text().notNull().default(''),
     loyalty_points: integer().notNull().default(0),
+    advance_balance: kopecks().notNull().default(0),
     last_visit_at: date(),
     marketing_consent_at: instant(),
     archived: boolean().notNull().default(false),
@@ -55,7 +57,11 @@ export const clients = pgTable(
     index()
       .using('gin', table.merged_ids)
       .where(sql`merged_ids <> '[]'`),
+    index()
+      .on(table.org_id, table.tax_id)
+      .where(sql`tax_id <> ''`),
     defineEnumCheck(table.kind, CLIENT_KINDS),
+    defineNonNegativeCheck(table.advance_balance),
   ],
 );
 export type ClientRow = typeof clients.$inferSelect;

@@ -45,6 +45,7 @@ export const financeDailyTotals = pgTable(
     returns: kopecks().notNull().default(0),
     cost_of_goods: kopecks().notNull().default(0),
     stock_losses: kopecks().notNull().default(0),
+    bad_debts: kopecks().notNull().default(0),
     pay: kopecks().notNull().default(0),
     expenses: kopecks().notNull().default(0),
     cash_difference: kopecks().notNull().default(0),

@@ -3,7 +3,17 @@ import type { DamageMark } from '@domkrat/core/orders/damageMarks';
 import type { HandoverSnapshot } from '@domkrat/core/orders/handoverSnapshot';
 import { LINE_KINDS, ORDER_KINDS, ORDER_STATUSES } from '@domkrat/core/orders/schemas';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { defineCheck, defineEnumCheck, defineNonNegativeCheck } from '../checks';
 import {
   defineForeignKey,
@@ -42,6 +52,7 @@ export const workOrders = pgTable(
     points_spent: integer().notNull().default(0),
     points_earned: integer().notNull().default(0),
     returned_amount: kopecks().notNull().default(0),
+    written_off_amount: kopecks().notNull().default(0),
     service_discount_pct: percent().notNull().default(0),
     goods_discount_pct: percent().notNull().default(0),
     notes: text().notNull().default(''),
@@ -63,6 +74,8 @@ export const workOrders = pgTable(
     /** The time of the handover or the cancellation. */
     closed_at: instant(),
     handover_snapshot: jsonb().$type<HandoverSnapshot>(),
+    /** Identifies a past order in its source file, so that a repeated import skips it. */
+    import_key: text(),
   },
   (table) => [
     definePrimaryKey(table),
@@ -80,6 +93,10 @@ export const workOrders = pgTable(
     index()
       .on(table.org_id, table.original_order_id)
       .where(sql`original_order_id is not null`),
+    uniqueIndex()
+      .on(table.org_id, table.import_key)
+      .where(sql`import_key is not null`),
+    defineNonNegativeCheck(table.written_off_amount),
     defineEnumCheck(table.kind, ORDER_KINDS),
     defineCheck(table.client_id, sql`client_id is not null or kind = 'counter_sale'`),
     defineEnumCheck(table.status, ORDER_STATUSES),

@@ -34,6 +34,11 @@ export const organisations = pgTable('organisations', {
   markup_tiers: jsonb().$type<MarkupTier[]>().notNull().default(DEFAULT_MARKUP_TIERS),
   warranty_text: text().notNull().default(''),
   sbp_link: text(),
+  kpp: text().notNull().default(''),
+  bank_name: text().notNull().default(''),
+  bank_bic: text().notNull().default(''),
+  bank_account: text().notNull().default(''),
+  correspondent_account: text().notNull().default(''),
   created_at: instant().notNull(),
 });
 export type OrganisationRow = typeof organisations.$inferSelect;

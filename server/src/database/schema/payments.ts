@@ -20,6 +20,7 @@ import {
   sequenceColumns,
   tenantColumns,
 } from '../columns';
+import { bankTransfers } from './bankTransfers';
 import { clients } from './clients';
 import { fiscalDocuments } from './fiscal';
 import { workOrders } from './orders';
@@ -32,12 +33,14 @@ export const payments = pgTable(
     ...tenantColumns,
     ...sequenceColumns,
     order_id: uuid().notNull(),
-    shift_id: uuid().notNull(),
+    shift_id: uuid(),
+    /** Set on an allocation, which has no shift and no receipt. */
+    bank_transfer_id: uuid(),
     kind: text({ enum: PAYMENT_KINDS }).notNull(),
     method: text().$type<PaymentMethod>().notNull(),
     amount: kopecks().notNull(),
     corrected_payment_id: uuid(),
-    fiscal_document_id: uuid().notNull(),
+    fiscal_document_id: uuid(),
     created_by: uuid().notNull(),
     created_at: instant().notNull(),
     /** The local date of `created_at`. */
@@ -50,7 +53,15 @@ export const payments = pgTable(
     defineForeignKey(table, table.fiscal_document_id, fiscalDocuments),
     index().on(table.org_id, table.order_id),
     index().on(table.org_id, table.shift_id),
-    index().on(table.org_id, table.date, table.method, table.amount),
+    defineForeignKey(table, table.bank_transfer_id, bankTransfers),
+    index()
+      .on(table.org_id, table.bank_transfer_id)
+      .where(sql`bank_transfer_id is not null`),
+    defineCheck(
+      table.bank_transfer_id,
+      sql`num_nonnulls(shift_id, fiscal_document_id) = case when bank_transfer_id is null then 2 else 0 end`,
+    ),
+    index().on(table.org_id, table.date, table.method, table.amount, table.bank_transfer_id),
     defineEnumCheck(table.kind, PAYMENT_KINDS),
     defineEnumCheck(table.method, PAYMENT_METHODS),
     defineCheck(
@@ -92,8 +103,9 @@ export const loyaltyEntries = pgTable(
     ...tenantColumns,
     ...sequenceColumns,
     client_id: uuid().notNull(),
-    order_id: uuid().notNull(),
+    order_id: uuid(),
     kind: text({ enum: LOYALTY_ENTRY_KINDS }).notNull(),
+    reason: text(),
     points: integer().notNull(),
     /** The rate of an `earned` entry. A refund applies it instead of the current rate. */
     earn_pct: percent(),
@@ -107,7 +119,7 @@ export const loyaltyEntries = pgTable(
     defineEnumCheck(table.kind, LOYALTY_ENTRY_KINDS),
     defineCheck(
       table.points,
-      sql`case when kind in ('spent', 'revoked') then points < 0 else points > 0 end`,
+      sql`case when kind = 'adjusted' then points <> 0 when kind in ('spent', 'revoked') then points < 0 else points > 0 end`,
     ),
   ],
 );

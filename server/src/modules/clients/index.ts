@@ -1,4 +1,5 @@
 import { listRowsByIds } from '../../database/rowsById';
+import { bankTransfers } from '../../database/schema/bankTransfers';
 import { clients, vehicles } from '../../database/schema/clients';
 import { loyaltyEntries } from '../../database/schema/payments';
 import type { ServerModule } from '../../serverModule';
@@ -23,5 +24,6 @@ export const clientModule: ServerModule = {
   mergeReferences: [
     { entity: 'client', table: vehicles, column: vehicles.client_id },
     { entity: 'client', table: loyaltyEntries, column: loyaltyEntries.client_id },
+    { entity: 'client', table: bankTransfers, column: bankTransfers.client_id },
   ],
 };

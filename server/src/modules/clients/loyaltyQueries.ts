@@ -19,7 +19,7 @@ export async function listLoyaltyEntries(
   const rows = await context.database
     .select({ ...getTableColumns(loyaltyEntries), order_number: workOrders.number })
     .from(loyaltyEntries)
-    .innerJoin(workOrders, matchReference(loyaltyEntries, loyaltyEntries.order_id, workOrders))
+    .leftJoin(workOrders, matchReference(loyaltyEntries, loyaltyEntries.order_id, workOrders))
     .where(
       and(
         matchTenant(context, loyaltyEntries),

@@ -2,15 +2,16 @@ import type { LoyaltyEntryKind } from '@domkrat/core/payments/schemas';
 import type { TenantWriteContext } from '../../context';
 import { insertRows } from '../../database/insertRows';
 import { loyaltyEntries } from '../../database/schema/payments';
-import { addLoyaltyPoints } from './clientWrites';
+import { addToClientBalances } from './clientWrites';
 
 interface NewLoyaltyEntry {
   client_id: string | null;
-  order_id: string;
+  order_id: string | null;
   kind: LoyaltyEntryKind;
   /** Signed: negative when the balance decreases. */
   points: number;
   earn_pct?: number;
+  reason?: string;
 }
 
 /** The only writer of `loyalty_entries` and `loyalty_points`. It skips an entry without points or a client. */
@@ -23,7 +24,9 @@ export async function recordLoyaltyEntries(
   );
 
   await insertRows(context, loyaltyEntries, rows);
-  for (const { client_id, points } of rows) {
-    await addLoyaltyPoints(context, client_id, points);
-  }
+  await addToClientBalances(
+    context,
+    'loyalty_points',
+    rows.map(({ client_id, points }) => ({ client_id, amount: points })),
+  );
 }

@@ -8,6 +8,7 @@ import {
   sumPayByType,
 } from '@domkrat/core/payroll/payBalance';
 import { calculateMovementLoss } from '@domkrat/core/stock/lots/valueChanges';
+import type { BankTransferRow } from '../../database/schema/bankTransfers';
 import type { ExpenseRow } from '../../database/schema/finance';
 import type { PaymentRow } from '../../database/schema/payments';
 import type { PayEntryRow } from '../../database/schema/payroll';
@@ -17,13 +18,34 @@ import type { TotalsContext } from '../../database/storedTotals';
 import { addToFinanceDailyTotals } from './financeDailyTotals';
 import { addToSaleDailyTotals, type SaleAmount } from './saleDailyTotals';
 
+/** An allocation is not revenue, because its transfer is. */
 export function addPaymentsToDailyTotals(
   context: TotalsContext,
-  payments: readonly Pick<PaymentRow, 'date' | 'method' | 'amount'>[],
+  payments: readonly Pick<PaymentRow, 'date' | 'method' | 'amount' | 'bank_transfer_id'>[],
 ): Promise<void> {
-  const changes = payments.map((payment) => ({ date: payment.date, revenue: sumMoney([payment]) }));
+  const changes = payments
+    .filter(({ bank_transfer_id }) => !bank_transfer_id)
+    .map((payment) => ({ date: payment.date, revenue: sumMoney([payment]) }));
 
   return addToFinanceDailyTotals(context, changes);
+}
+
+export function addBankTransfersToDailyTotals(
+  context: TotalsContext,
+  transfers: readonly Pick<BankTransferRow, 'date' | 'kind' | 'amount'>[],
+): Promise<void> {
+  const changes = transfers
+    .filter(({ kind }) => kind !== 'opening')
+    .map(({ date, amount }) => ({ date, revenue: amount }));
+
+  return addToFinanceDailyTotals(context, changes);
+}
+
+export function addDebtWriteOffToDailyTotals(
+  context: TotalsContext,
+  { date, amount }: { date: LocalDate; amount: number },
+): Promise<void> {
+  return addToFinanceDailyTotals(context, [{ date, bad_debts: amount }]);
 }
 
 export async function addSaleEntriesToDailyTotals(

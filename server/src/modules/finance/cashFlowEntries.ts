@@ -6,6 +6,7 @@ import {
   listClientPayments,
   listExpenses,
   listPayouts,
+  listRevenueTransfers,
   listShiftsWithCashDifference,
   listSupplierPayments,
 } from './ledgerQueries';
@@ -19,6 +20,7 @@ export async function listCashFlowEntries(
   const canViewPay = context.permissions.has('payroll.manage');
 
   const clientPayments = await listClientPayments(context, range);
+  const transfers = await listRevenueTransfers(context, range);
   const expenses = await listExpenses(context, range);
   const supplierPayments = await listSupplierPayments(context, range);
   const payouts = await listPayouts(context, range);
@@ -26,6 +28,7 @@ export async function listCashFlowEntries(
 
   const entries = [
     ...clientPayments.map((payment): CashFlowEntry => ({ ...payment, source: 'order' })),
+    ...transfers.map((transfer): CashFlowEntry => ({ ...transfer, source: 'bank_transfer' })),
     ...expenses.map((expense): CashFlowEntry => ({
       ...expense,
       source: 'expense',

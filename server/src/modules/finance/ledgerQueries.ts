@@ -7,6 +7,7 @@ import { and, between, eq, getTableColumns, gte, inArray, lt, ne, sql } from 'dr
 import { pick } from 'es-toolkit';
 import type { TenantContext } from '../../context';
 import { matchReference, matchTenant } from '../../database/conditions';
+import { bankTransfers, type BankTransferRow } from '../../database/schema/bankTransfers';
 import { clients } from '../../database/schema/clients';
 import { employees } from '../../database/schema/employees';
 import { expenses, type ExpenseRow } from '../../database/schema/finance';
@@ -35,7 +36,7 @@ interface ClientPayment extends Pick<PaymentRow, (typeof CLIENT_PAYMENT_COLUMN_N
   receipt_ref: string | null;
 }
 
-/** Includes refunds and method corrections. Credit is not money and is left out. */
+/** Money at the till, with refunds and corrections. An allocation has no receipt and is left out. */
 export function listClientPayments(
   context: TenantContext,
   range: DateRange,
@@ -56,6 +57,23 @@ export function listClientPayments(
     )
     .where(and(matchDateRange(context, payments, range), inArray(payments.method, MONEY_METHODS)))
     .orderBy(payments.sequence);
+}
+
+/** Received transfers, repayments and the reversals of both. An opening advance is not revenue. */
+export function listRevenueTransfers(
+  context: TenantContext,
+  range: DateRange,
+): Promise<(BankTransferRow & { client_name: string; client_tax_id: string })[]> {
+  return context.database
+    .select({
+      ...getTableColumns(bankTransfers),
+      client_name: clients.name,
+      client_tax_id: clients.tax_id,
+    })
+    .from(bankTransfers)
+    .innerJoin(clients, matchReference(bankTransfers, bankTransfers.client_id, clients))
+    .where(and(matchDateRange(context, bankTransfers, range), ne(bankTransfers.kind, 'opening')))
+    .orderBy(bankTransfers.date, bankTransfers.sequence);
 }
 
 export function listExpenses(context: TenantContext, range: DateRange): Promise<ExpenseRow[]> {

@@ -1,4 +1,4 @@
-import type { ReceiptContent, TaxSettings } from '@domkrat/core/fiscal/schemas';
+import type { ReceiptContent, ReceiptKind, TaxSettings } from '@domkrat/core/fiscal/schemas';
 import { and, desc, eq, ne } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { TenantContext } from '../../context';
@@ -18,6 +18,11 @@ export function getCurrentTaxSettings({ organisation }: TenantContext): TaxSetti
   return pick(organisation, ['tax_system', 'vat_rate']);
 }
 
+function getReturnedReceiptKind({ payment_method }: ReceiptContent): ReceiptKind {
+  if (payment_method === 'advance') return 'prepayment';
+  return payment_method === 'creditPayment' ? 'credit_payment' : 'settlement';
+}
+
 /** Returns the tax settings of the last receipt whose money or lines `refund` returns. */
 async function getReturnedTaxSettings(
   context: TenantContext,
@@ -30,22 +35,13 @@ async function getReturnedTaxSettings(
       and(
         matchTenant(context, fiscalDocuments),
         eq(fiscalDocuments.order_id, order_id),
-        eq(
-          fiscalDocuments.kind,
-          content.payment_method === 'advance' ? 'prepayment' : 'settlement',
-        ),
+        eq(fiscalDocuments.kind, getReturnedReceiptKind(content)),
       ),
     )
     .orderBy(desc(fiscalDocuments.sequence))
     .limit(1);
-  if (receipt?.tax_settings) {
-    return receipt.tax_settings;
-  }
 
-  // A handover that a company paid by transfer has no receipt, but its act states a VAT rate.
-  const { handover_snapshot } = await getRowById(context, workOrders, order_id);
-  const { vat_rate } = handover_snapshot?.organisation ?? context.organisation;
-  return { ...getCurrentTaxSettings(context), vat_rate };
+  return receipt?.tax_settings ?? getCurrentTaxSettings(context);
 }
 
 async function findBuyer(

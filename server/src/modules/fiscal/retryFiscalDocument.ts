@@ -4,7 +4,8 @@ import { eq } from 'drizzle-orm';
 import type { TenantContext, WriteContext } from '../../context';
 import { getRowById } from '../../database/rowsById';
 import { fiscalDocuments } from '../../database/schema/fiscal';
-import { payments } from '../../database/schema/payments';
+import { payments, type PaymentRow } from '../../database/schema/payments';
+import { NotFoundError } from '../../errors';
 import { waitUntil } from '../../writes/waitUntil';
 import { requeueFailedDocuments } from './documentQueue';
 import { getFiscalDocument, type FiscalDocumentDetail } from './queries';
@@ -39,12 +40,19 @@ export async function waitForDocumentOutcome(
   return getFiscalDocument(context, documentId);
 }
 
+function getReceiptId({ id, fiscal_document_id }: PaymentRow): string {
+  if (fiscal_document_id === null) {
+    throw new NotFoundError('The receipt of payment', id);
+  }
+  return fiscal_document_id;
+}
+
 export async function retryPaymentReceipt(
   context: WriteContext,
   paymentId: string,
 ): Promise<string> {
   const payment = await getRowById(context, payments, paymentId);
-  await retryFiscalDocument(context, payment.fiscal_document_id);
+  await retryFiscalDocument(context, getReceiptId(payment));
   return payment.id;
 }
 
@@ -53,7 +61,7 @@ export async function waitForPaymentReceipt(
   paymentId: string,
 ): Promise<PaymentReceipt> {
   const payment = await getRowById(context, payments, paymentId);
-  const receipt = await waitForDocumentOutcome(context, payment.fiscal_document_id);
+  const receipt = await waitForDocumentOutcome(context, getReceiptId(payment));
   if (receipt.status === 'skipped') {
     throw new Error(`Receipt ${receipt.id} has status skipped`);
   }

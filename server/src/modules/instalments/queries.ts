@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { instalmentPlans, type InstalmentPlanRow } from '../../database/schema/payments';
@@ -19,4 +19,18 @@ export async function findOpenPlan(
     );
 
   return plan ?? null;
+}
+
+export async function findLastPlan(
+  context: TenantContext,
+  orderId: string,
+): Promise<InstalmentPlanRow | undefined> {
+  const [plan] = await context.database
+    .select()
+    .from(instalmentPlans)
+    .where(and(matchTenant(context, instalmentPlans), eq(instalmentPlans.order_id, orderId)))
+    .orderBy(desc(instalmentPlans.sequence))
+    .limit(1);
+
+  return plan;
 }

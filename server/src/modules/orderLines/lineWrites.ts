@@ -2,12 +2,15 @@
 import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { insertRows } from '../../database/insertRows';
-import { orderLines, type CostedLine, type OrderLineRow } from '../../database/schema/orders';
+import { orderLines, type OrderLineRow } from '../../database/schema/orders';
 import { updateRows } from '../../writes/patchRows';
 
 type LineChanges = Partial<Omit<OrderLineRow, 'org_id' | 'id' | 'order_id' | 'sequence'>>;
 
-export async function insertLines(context: TenantWriteContext, lines: CostedLine[]): Promise<void> {
+export async function insertLines(
+  context: TenantWriteContext,
+  lines: readonly Omit<typeof orderLines.$inferInsert, 'org_id'>[],
+): Promise<void> {
   await insertRows(context, orderLines, lines);
 }
 

@@ -6,8 +6,9 @@ import { assertOrderUnfinished } from './orderChecks';
 import { postLineChange } from './orderEffects';
 import { saveOrderChanges } from './orderWrites';
 import { getOrderRow, listOrderLineRows } from './queries';
+import { returnToAdvance } from './transferAllocations';
 
-/** Returns the order's stock and points, closes its plan and cancels its future bookings. */
+/** Returns the order's stock, points and transfers, closes its plan and cancels its future bookings. */
 export async function cancelOrder(
   context: WriteContext,
   id: string,
@@ -15,11 +16,12 @@ export async function cancelOrder(
 ): Promise<string> {
   const order = await getOrderRow(context, id);
   assertOrderUnfinished(order);
-  if (order.paid !== 0) {
+  const paid = order.paid - (await returnToAdvance(context, order, order.paid));
+  if (paid !== 0) {
     throw new ConflictError(
       'order_has_payments',
-      `Order ${id} has paid ${order.paid}, expected 0`,
-      { paid: order.paid },
+      `Order ${id} has ${paid} paid at the till, expected 0`,
+      { paid },
     );
   }
 

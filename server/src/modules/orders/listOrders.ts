@@ -22,6 +22,7 @@ const summaryColumns = {
     'paid',
     'points_spent',
     'returned_amount',
+    'written_off_amount',
     'complaint',
     'mileage',
     'created_at',

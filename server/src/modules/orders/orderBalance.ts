@@ -6,6 +6,7 @@ import type { WorkOrderRow } from '../../database/schema/orders';
 import { recordLoyaltyEntries } from '../clients/recordLoyaltyEntries';
 import { shrinkOpenPlan } from '../instalments/shrinkOpenPlan';
 import { saveOrderChanges } from './orderWrites';
+import { returnToAdvance } from './transferAllocations';
 
 /** Sets the order's `points_spent` and moves the difference from or to the client's balance. */
 export async function setPointsSpent(
@@ -33,8 +34,8 @@ export async function setPointsSpent(
 }
 
 /**
- * Returns the points above the cap to the client and shrinks the plan to `amount_due`.
- * `order` holds the total after an edit.
+ * Returns the points above the cap and the excess of transferred money to the client, and shrinks
+ * the plan to `amount_due`. `order` holds the total after an edit.
  */
 export async function reconcileOrderBalance(
   context: TenantWriteContext,
@@ -51,7 +52,9 @@ export async function reconcileOrderBalance(
     });
   }
 
-  await shrinkOpenPlan(context, order.id, calculateAmountDue({ ...order, points_spent }));
+  const amountDue = calculateAmountDue({ ...order, points_spent });
+  await returnToAdvance(context, order, -amountDue);
+  await shrinkOpenPlan(context, order.id, amountDue);
 }
 
 /** Returns the spent points of a cancelled order to its client and closes its plan. */

@@ -23,7 +23,7 @@ const detailColumns = {
     from (
       select payments.*, document.status as receipt_status, document.receipt_ref
       from payments
-      join fiscal_documents document
+      left join fiscal_documents document
         on document.org_id = payments.org_id and document.id = payments.fiscal_document_id
       where payments.org_id = work_orders.org_id and payments.order_id = work_orders.id
     ) payment

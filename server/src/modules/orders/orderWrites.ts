@@ -3,6 +3,7 @@ import { getOrderStatusForColumn } from '@domkrat/core/board/columnStatus';
 import { and, eq, max, sql } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
+import { insertRows } from '../../database/insertRows';
 import type { BoardColumnRow } from '../../database/schema/board';
 import { workOrders } from '../../database/schema/orders';
 
@@ -29,6 +30,29 @@ export async function insertOrder(context: TenantWriteContext, order: NewOrder):
     throw new Error(`The insert of order ${order.id} returned no row`);
   }
   return row.number;
+}
+
+/** Inserts closed orders with the next numbers. `paid` is what was paid outside the app. */
+export async function insertImportedOrders(
+  context: TenantWriteContext,
+  orders: readonly (Omit<NewOrder, 'kind' | 'status'> & { paid: number })[],
+): Promise<void> {
+  const [last] = await context.database
+    .select({ number: max(workOrders.number) })
+    .from(workOrders)
+    .where(matchTenant(context, workOrders));
+  const firstNumber = (last?.number ?? 0) + 1;
+
+  await insertRows(
+    context,
+    workOrders,
+    orders.map((order, index) => ({
+      ...order,
+      kind: 'imported' as const,
+      status: 'closed' as const,
+      number: firstNumber + index,
+    })),
+  );
 }
 
 export async function saveOrderChanges(

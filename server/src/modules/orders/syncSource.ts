@@ -1,7 +1,7 @@
-import { KOPECKS_PER_ROUBLE } from '@domkrat/core/common/money';
 import { and, inArray, sql, type SQL } from 'drizzle-orm';
 import type { EmployeeContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
+import { ORDER_AMOUNT_DUE } from '../../database/orderConditions';
 import { fiscalDocuments } from '../../database/schema/fiscal';
 import { workOrders } from '../../database/schema/orders';
 import { addRetentionPeriod, type SyncSource } from '../../syncSource';
@@ -9,8 +9,6 @@ import { listOrderDetails } from './orderDetails';
 
 /** Keeps an order while it is unfinished or has debt or an unresolved receipt. */
 function selectOrderExpiry(context: EmployeeContext): SQL {
-  const { total, points_spent, returned_amount, paid } = workOrders;
-  const hasAmountDue = sql`${total} <> ${points_spent}::bigint * ${KOPECKS_PER_ROUBLE} + ${returned_amount} + ${paid}`;
   const unresolvedOrderIds = context.database
     .select({ order_id: fiscalDocuments.order_id })
     .from(fiscalDocuments)
@@ -22,7 +20,7 @@ function selectOrderExpiry(context: EmployeeContext): SQL {
     );
 
   return sql`case
-    when ${workOrders.status} = 'closed' and ${hasAmountDue} then null
+    when ${workOrders.status} = 'closed' and ${ORDER_AMOUNT_DUE} <> 0 then null
     when ${inArray(workOrders.id, unresolvedOrderIds)} then null
     else ${addRetentionPeriod(workOrders.closed_at)}
   end`;

@@ -1,10 +1,12 @@
+import { applyClientTerms } from '@domkrat/core/payments/clientTerms';
 import { calculateSpendablePoints } from '@domkrat/core/payments/loyalty/points';
 import {
   addPaymentToOrder,
   buildPaymentReceipt,
   calculatePaymentSchedule,
+  isReceiptRequired,
 } from '@domkrat/core/payments/paymentOutcome';
-import { findPaymentViolation } from '@domkrat/core/payments/paymentRules';
+import { findPaymentViolation, type PaymentState } from '@domkrat/core/payments/paymentRules';
 import type { PaymentTerms } from '@domkrat/core/payments/requestSchemas';
 import { getToday, type WriteContext } from '../../context';
 import type { WorkOrderRow } from '../../database/schema/orders';
@@ -14,10 +16,12 @@ import { findOpenPlan } from '../instalments/queries';
 import { finaliseLineMarking } from '../orders/marking/finaliseLineMarking';
 import { setPointsSpent } from '../orders/orderBalance';
 import { listOrderLineRows } from '../orders/queries';
+import { allocateAdvance } from '../orders/transferAllocations';
 import { getOpenShift } from '../shifts/queries';
 import { assertNoViolation } from './assertNoViolation';
 import { closeOrder } from './closeOrder';
 import { recordPayments } from './paymentLedger';
+import { findOrderClient, listOrderPaymentRows } from './queries';
 
 export async function getSpendablePoints(
   context: WriteContext,
@@ -34,29 +38,41 @@ export async function getSpendablePoints(
 /** Spends points, takes money, updates the plan and hands over, as far as `terms` asks for each. */
 export async function applyPaymentTerms(
   context: WriteContext,
-  order: WorkOrderRow,
-  terms: PaymentTerms,
+  initialOrder: WorkOrderRow,
+  requestedTerms: PaymentTerms,
 ): Promise<void> {
-  const openPlan = await findOpenPlan(context, order.id);
-  const spendablePoints = terms.points_spent > 0 ? await getSpendablePoints(context, order) : 0;
+  const client = await findOrderClient(context, initialOrder);
+  const openPlan = await findOpenPlan(context, initialOrder.id);
+  const spendablePoints =
+    requestedTerms.points_spent > 0 ? await getSpendablePoints(context, initialOrder) : 0;
+  const initialState: PaymentState & { order: WorkOrderRow } = {
+    order: initialOrder,
+    client,
+    openPlan,
+    spendablePoints,
+    today: getToday(context),
+  };
+  assertNoViolation(findPaymentViolation(initialState, requestedTerms));
 
-  const today = getToday(context);
-  assertNoViolation(findPaymentViolation({ order, openPlan, spendablePoints, today }, terms));
+  const { state, terms, advanceAmount } = applyClientTerms(initialState, requestedTerms);
+  const { order } = state;
+  const payments = initialOrder.paid > 0 ? await listOrderPaymentRows(context, order.id) : [];
   const lines = terms.hand_over
     ? await finaliseLineMarking(context, await listOrderLineRows(context, order.id))
     : [];
 
+  await allocateAdvance(context, order, advanceAmount);
   await setPointsSpent(context, order, order.points_spent + terms.points_spent);
 
-  const schedule = calculatePaymentSchedule(order, openPlan, terms);
+  const schedule = calculatePaymentSchedule(order, state.openPlan, terms);
   if (schedule && openPlan) {
     await updatePlan(context, openPlan.id, schedule);
   } else if (schedule) {
     await insertPlan(context, order.id, schedule);
   }
 
-  const receipt = buildPaymentReceipt(order, lines, terms);
-  if (receipt) {
+  if (isReceiptRequired({ order: initialOrder, client, payments }, terms)) {
+    const receipt = buildPaymentReceipt(order, lines, terms);
     const shift = await getOpenShift(context);
     await recordPayments(context, [
       {

@@ -1,16 +1,14 @@
-// The only writer of `payments` and of an order's `paid`, so money never moves without a receipt,
-// the daily totals and an audit entry.
+// Every payment at the till is written here, so money never moves without a receipt.
 import { randomUUID } from 'node:crypto';
 import { replaceTenderMethod, type Receipt } from '@domkrat/core/payments/receipts/receipts';
 import type { Tender } from '@domkrat/core/payments/requestSchemas';
 import type { TenderMethod } from '@domkrat/core/payments/schemas';
 import { sumMoney, type MethodAmount } from '@domkrat/core/payments/tenders';
-import { getToday, type WriteContext } from '../../context';
-import { insertRows } from '../../database/insertRows';
-import { payments, type PaymentRow } from '../../database/schema/payments';
-import { addPaymentsToDailyTotals } from '../dailyTotals/ledgerTotals';
+import type { WriteContext } from '../../context';
+import type { PaymentRow } from '../../database/schema/payments';
 import { createFiscalDocument } from '../fiscal/createFiscalDocument';
 import { addPaidAmount } from '../orders/orderWrites';
+import { insertPayments, type NewPaymentRow } from '../paymentEntries/insertPayments';
 
 interface OrderReceipt {
   order_id: string;
@@ -32,13 +30,8 @@ interface NewPayment extends OrderReceipt {
   tenders: Tender[];
 }
 
-interface NewRefund extends NewPayment {
-  reason: string;
-  lines: { name: string; qty: number }[];
-}
-
 async function appendEntries(context: WriteContext, groups: readonly EntryGroup[]): Promise<void> {
-  const rows: Omit<PaymentRow, 'org_id' | 'sequence'>[] = [];
+  const rows: NewPaymentRow[] = [];
 
   for (const group of groups) {
     const { order_id, shift_id, kind, receipt, firstPaymentId = randomUUID() } = group;
@@ -58,14 +51,12 @@ async function appendEntries(context: WriteContext, groups: readonly EntryGroup[
         corrected_payment_id: group.corrected_payment_id ?? null,
         fiscal_document_id: documentId,
         created_by: context.employee.id,
-        created_at: context.now,
-        date: getToday(context),
+        bank_transfer_id: null,
       });
     }
   }
 
-  await insertRows(context, payments, rows);
-  await addPaymentsToDailyTotals(context, rows);
+  await insertPayments(context, rows);
 }
 
 /** Returns the tenders and the credit of the receipt, as positive amounts. */
@@ -94,29 +85,16 @@ export async function recordPayments(
   }
 }
 
-export async function recordRefund(context: WriteContext, refund: NewRefund): Promise<void> {
-  const { order_id, receipt, tenders, reason, lines } = refund;
+export async function recordRefund(context: WriteContext, refund: NewPayment): Promise<void> {
   const entries = listEntries(refund).map(({ method, amount }) => ({ method, amount: -amount }));
 
   await appendEntries(context, [{ ...refund, kind: 'refund', entries }]);
-  context.auditEvents.push({
-    action: 'payment.refunded',
-    entity_id: order_id,
-    order_id,
-    details: {
-      amount: sumMoney(tenders),
-      credit_amount: receipt.content.tenders.credit,
-      tenders,
-      reason,
-      lines,
-    },
-  });
 }
 
 /** Cancels the whole `receipt` and issues it again, with `payment` made by `method`. */
 export async function recordCorrection(
   context: WriteContext,
-  payment: PaymentRow & Tender,
+  payment: PaymentRow & Tender & { shift_id: string },
   receipt: Receipt,
   method: TenderMethod,
 ): Promise<void> {

@@ -38,6 +38,7 @@ export const createClientOperation: OperationDefinition<CreateClientInput & { id
       phone_suffix: getPhoneSuffix(fields.phone ?? null),
       merged_ids: [],
       loyalty_points: 0,
+      advance_balance: 0,
       last_visit_at: null,
       archived: false,
       created_at: editedAt,

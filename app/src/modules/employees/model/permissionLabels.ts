@@ -31,6 +31,14 @@ export const PERMISSION_LABELS: Record<Permission, { title: string; description:
   },
   'revenue.view': { title: 'Выручка', description: 'Видеть выручку за последние 7 дней' },
   'payments.refund': { title: 'Возвраты', description: 'Возвращать деньги клиентам' },
+  'invoices.manage': {
+    title: 'Счета и переводы',
+    description: 'Выставлять счета организациям, вносить переводы и загружать выписку',
+  },
+  'balances.adjust': {
+    title: 'Списание долгов',
+    description: 'Списывать долги, вносить начальные остатки клиентов и менять баллы',
+  },
   'finance.view': { title: 'Финансы', description: 'Видеть прибыль, расходы и аналитику' },
   'payroll.manage': {
     title: 'Зарплата',
@@ -69,6 +77,8 @@ export const PERMISSION_GROUPS: { title: string; permissions: Permission[] }[] =
       'till.operate',
       'revenue.view',
       'payments.refund',
+      'invoices.manage',
+      'balances.adjust',
       'finance.view',
       'payroll.manage',
     ],

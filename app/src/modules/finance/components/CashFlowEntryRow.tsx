@@ -4,6 +4,7 @@ import { getLocalDate, type LocalDate } from '@domkrat/core/common/localTime';
 import { formatSignedMoney } from '@domkrat/core/common/numberFormat';
 import type { CashFlowEntry } from '@domkrat/core/finance/reportSchemas';
 import { useNavigation } from '@react-navigation/native';
+import { BankIcon } from 'phosphor-react-native/src/icons/Bank';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
 import { CoinsIcon } from 'phosphor-react-native/src/icons/Coins';
 import { HandCoinsIcon } from 'phosphor-react-native/src/icons/HandCoins';
@@ -18,6 +19,7 @@ import { describeCashFlowEntry } from '../model/cashFlowLabels';
 
 const SOURCE_ICONS: Record<CashFlowEntry['source'], IconComponent> = {
   order: WrenchIcon,
+  bank_transfer: BankIcon,
   expense: ReceiptIcon,
   supplier: TruckIcon,
   payout: HandCoinsIcon,

@@ -1,3 +1,4 @@
+import { formatTransferTitle } from '@domkrat/core/bankTransfers/transferLabels';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { PAYMENT_KIND_LABELS } from '@domkrat/core/finance/labels';
 import type { CashFlowEntry } from '@domkrat/core/finance/reportSchemas';
@@ -27,6 +28,8 @@ export function describeCashFlowEntry(entry: CashFlowEntry): { title: string; de
           entry.client_name,
         ]),
       };
+    case 'bank_transfer':
+      return { title: formatTransferTitle(entry), details: entry.client_name };
     case 'expense':
       return { title: entry.category, details: describeOutflow(entry) };
     case 'supplier':

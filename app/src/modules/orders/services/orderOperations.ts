@@ -98,6 +98,7 @@ export const createOrderOperation: OperationDefinition<NewOrder> = {
       points_spent: 0,
       points_earned: 0,
       returned_amount: 0,
+      written_off_amount: 0,
       amount_due: 0,
       photos: photo_ids,
       cancellation_reason: null,

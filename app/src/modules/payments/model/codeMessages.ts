@@ -37,6 +37,8 @@ export const paymentCodeMessages: CodeMessages<PaymentResponseCode> = {
     `Можно вернуть не больше ${formatNumber(Number(max_qty))}.`,
   refund_marking_codes_mismatch: 'Отметьте коды маркировки тех штук, которые возвращает клиент.',
   payment_method_unchanged: 'Оплата уже проведена этим способом. Выберите другой.',
+  company_transfer_at_till:
+    'Перевод от организации проходит без кассы. Внесите его в карточке клиента.',
   excess_points_restored: ({ points }) =>
     `Заказ подешевел, лишние баллы вернулись клиенту: ${formatNumber(Number(points))}.`,
 };

@@ -19,6 +19,8 @@ export const LOYALTY_ENTRY_LABELS: Record<LoyaltyEntryKind, string> = {
   spent: 'Списаны в оплату',
   restored: 'Возвращены клиенту',
   revoked: 'Сняты после возврата',
+  opening: 'Начальный остаток',
+  adjusted: 'Изменены вручную',
 };
 
 export function getPaymentMethodLabel(method: string): string {

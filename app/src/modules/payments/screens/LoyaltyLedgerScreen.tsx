@@ -25,16 +25,19 @@ import { LOYALTY_ENTRY_LABELS } from '../model/paymentLabels';
 function LoyaltyEntryRow({ entry }: { entry: LoyaltyEntry }): ReactNode {
   const navigation = useNavigation();
   const formatDateTime = useDateTimeFormatter();
-  const orderNumber = formatOrderNumber({ number: entry.order_number });
+  const orderId = entry.order_id;
+  const cause = orderId
+    ? `Заказ ${formatOrderNumber({ number: entry.order_number })}`
+    : entry.reason;
 
   return (
     <ListCard>
       <ListRow
         title={getEnumEntry(LOYALTY_ENTRY_LABELS, entry.kind, 'Изменение баланса')}
-        subtitle={joinDetails([`Заказ ${orderNumber}`, formatDateTime(entry.created_at)])}
+        subtitle={joinDetails([cause, formatDateTime(entry.created_at)])}
         value={formatSignedNumber(entry.points)}
         valueColor={entry.points > 0 ? 'success' : 'text'}
-        onPress={() => navigation.navigate('Order', { orderId: entry.order_id })}
+        onPress={orderId ? () => navigation.navigate('Order', { orderId }) : undefined}
       />
     </ListCard>
   );

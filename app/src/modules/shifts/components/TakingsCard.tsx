@@ -56,4 +56,5 @@ const useStyles = createStylesHook((colors) => ({
   cash: { backgroundColor: colors.brand },
   card: { backgroundColor: colors.accent },
   fps: { backgroundColor: colors.accentSoft },
+  bank_transfer: { backgroundColor: colors.secondary },
 }));

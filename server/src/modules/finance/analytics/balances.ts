@@ -1,9 +1,9 @@
 import type { Balances } from '@domkrat/core/finance/analyticsSchemas';
-import { calculateAmountDue } from '@domkrat/core/orders/totals';
 import { and, eq, gt, ne, sql } from 'drizzle-orm';
 import { sumBy } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
 import { matchReference, matchTenant, sumValues } from '../../../database/conditions';
+import { ORDER_AMOUNT_DUE } from '../../../database/orderConditions';
 import { workOrders } from '../../../database/schema/orders';
 import { instalmentPlans } from '../../../database/schema/payments';
 import { stockLots } from '../../../database/schema/stockLots';
@@ -12,10 +12,8 @@ import { getAggregateRow } from './aggregates';
 
 /** A closed order with an amount due always has an open plan, so only those orders are read. */
 async function sumClientDebt(context: TenantContext): Promise<number> {
-  const { total, paid, points_spent, returned_amount } = workOrders;
-
   const orders = await context.database
-    .select({ total, paid, points_spent, returned_amount })
+    .select({ amount_due: ORDER_AMOUNT_DUE })
     .from(instalmentPlans)
     .innerJoin(workOrders, matchReference(instalmentPlans, instalmentPlans.order_id, workOrders))
     .where(
@@ -25,7 +23,7 @@ async function sumClientDebt(context: TenantContext): Promise<number> {
         eq(workOrders.status, 'closed'),
       ),
     );
-  return sumBy(orders, calculateAmountDue);
+  return sumBy(orders, (order) => order.amount_due);
 }
 
 /** An overpayment to one supplier does not reduce the debt to another. */

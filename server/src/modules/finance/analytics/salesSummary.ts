@@ -1,10 +1,11 @@
 import type { SalesSummary } from '@domkrat/core/finance/analyticsSchemas';
 import type { DateRange } from '@domkrat/core/finance/dateRanges';
 import { TENDER_METHODS } from '@domkrat/core/payments/schemas';
-import { and, eq, gt, gte, lt, min } from 'drizzle-orm';
+import { and, eq, gt, gte, isNull, lt, min, ne } from 'drizzle-orm';
 import { zipObject } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
 import { matchTenant, sumValues } from '../../../database/conditions';
+import { bankTransfers } from '../../../database/schema/bankTransfers';
 import { financeDailyTotals, saleDailyTotals } from '../../../database/schema/finance';
 import { workOrders } from '../../../database/schema/orders';
 import { payments } from '../../../database/schema/payments';
@@ -59,7 +60,7 @@ function sumSalesByKind(
   );
 }
 
-function sumRevenueByMethod(
+async function sumRevenueByMethod(
   context: TenantContext,
   range: DateRange,
 ): Promise<SalesSummary['revenue_by_method']> {
@@ -68,12 +69,19 @@ function sumRevenueByMethod(
     sumValues(amount, eq(method, tenderMethod)),
   );
 
-  return getAggregateRow(
+  const tillRevenue = await getAggregateRow(
     context.database
       .select(zipObject(TENDER_METHODS, methodSums))
       .from(payments)
-      .where(matchDateRange(context, payments, range)),
+      .where(and(matchDateRange(context, payments, range), isNull(payments.bank_transfer_id))),
   );
+  const transfers = await getAggregateRow(
+    context.database
+      .select({ amount: sumValues(bankTransfers.amount, ne(bankTransfers.kind, 'opening')) })
+      .from(bankTransfers)
+      .where(matchDateRange(context, bankTransfers, range)),
+  );
+  return { ...tillRevenue, bank_transfer: tillRevenue.bank_transfer + transfers.amount };
 }
 
 function sumSales(context: TenantContext, range: DateRange): Promise<{ sales: number }> {

@@ -1,5 +1,6 @@
 import { removePositionCodes } from '@domkrat/core/fiscal/markedPositions';
 import { RECEIPT_KINDS, receiptContentSchema } from '@domkrat/core/fiscal/schemas';
+import { findTenderMethodViolation } from '@domkrat/core/payments/clientTerms';
 import {
   getCorrectableAmount,
   getCurrentReceiptId,
@@ -12,11 +13,12 @@ import { getRowById } from '../../../database/rowsById';
 import { fiscalDocuments } from '../../../database/schema/fiscal';
 import { payments } from '../../../database/schema/payments';
 import { ConflictError, ValidationError } from '../../../errors';
-import { listOrderLineRows } from '../../orders/queries';
+import { getOrderRow, listOrderLineRows } from '../../orders/queries';
 import { assertCashAvailable } from '../../shifts/cashBalance';
 import { getOpenShift } from '../../shifts/queries';
+import { assertNoViolation } from '../assertNoViolation';
 import { recordCorrection } from '../paymentLedger';
-import { listOrderPaymentRows } from '../queries';
+import { findOrderClient, listOrderPaymentRows } from '../queries';
 
 const receiptRowSchema = z.object({
   kind: z.enum(RECEIPT_KINDS),
@@ -38,7 +40,7 @@ export async function correctPayment(
   if (!isCorrectable(orderPayments, payment)) {
     throw new ConflictError(
       'payment_not_correctable',
-      `Payment ${paymentId} is a refund, a credit entry, refunded or already corrected`,
+      `Payment ${paymentId} is a refund, a credit entry, an allocation, refunded or already corrected`,
     );
   }
   if (payment.shift_id !== shift.id) {
@@ -54,6 +56,9 @@ export async function correctPayment(
     );
   }
 
+  const client = await findOrderClient(context, await getOrderRow(context, orderId));
+  assertNoViolation(findTenderMethodViolation(client, [method]));
+
   const amount = getCorrectableAmount(orderPayments, payment);
   if (payment.method === 'cash') {
     await assertCashAvailable(context, shift, amount);
@@ -68,7 +73,7 @@ export async function correctPayment(
 
   await recordCorrection(
     context,
-    { ...payment, amount },
+    { ...payment, amount, shift_id: shift.id },
     { ...receipt, content, corrected_document_id: receiptId },
     method,
   );

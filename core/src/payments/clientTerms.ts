@@ -1,0 +1,76 @@
+import type { Client } from '../clients/schemas';
+import { addDays, type LocalDate } from '../common/localTime';
+import { addSchedulePayment } from './instalments/schedule';
+import { calculateRemainingAmount } from './paymentOutcome';
+import type { PaymentState } from './paymentRules';
+import type { PaymentTerms, PlanTerms } from './requestSchemas';
+import { TENDER_METHODS, type TenderMethod } from './schemas';
+import type { Violation } from './violation';
+
+export type PayingClient = Pick<Client, 'kind' | 'payment_term_days' | 'advance_balance'>;
+
+export interface ResolvedPayment<State> {
+  /** The part of the client's advance that the handover uses. */
+  advanceAmount: number;
+  /** The state with `advanceAmount` paid. */
+  state: State;
+  terms: PaymentTerms;
+}
+
+/** A company's transfer is recorded from the bank statement and not at the till. */
+export function listTenderMethods(client: Pick<Client, 'kind'> | null | undefined): TenderMethod[] {
+  return TENDER_METHODS.filter(
+    (method) => method !== 'bank_transfer' || client?.kind !== 'company',
+  );
+}
+
+export function findTenderMethodViolation(
+  client: Pick<Client, 'kind'> | null | undefined,
+  methods: readonly TenderMethod[],
+): Violation | null {
+  if (methods.every((method) => listTenderMethods(client).includes(method))) {
+    return null;
+  }
+  return {
+    type: 'validation',
+    code: 'company_transfer_at_till',
+    message: 'A company cannot pay with method bank_transfer; use POST /bank-transfers',
+  };
+}
+
+function getDeferredPlanTerms(
+  { payment_term_days }: PayingClient,
+  today: LocalDate,
+): PlanTerms | null {
+  return payment_term_days
+    ? { instalment_count: 1, first_due_date: addDays(today, payment_term_days) }
+    : null;
+}
+
+/**
+ * Covers what a handover leaves unpaid: first from the client's advance, then by a deferred payment
+ * of `payment_term_days`. A counter sale takes neither.
+ */
+export function applyClientTerms<State extends PaymentState>(
+  state: State,
+  terms: PaymentTerms,
+): ResolvedPayment<State> {
+  const { order, client, openPlan, today } = state;
+  const remainingAmount = calculateRemainingAmount(order, terms);
+  if (!client || !terms.hand_over || order.kind === 'counter_sale' || remainingAmount <= 0) {
+    return { advanceAmount: 0, state, terms };
+  }
+
+  const advanceAmount = Math.min(client.advance_balance, remainingAmount);
+  const planTerms =
+    terms.instalment_plan ?? (openPlan ? null : getDeferredPlanTerms(client, today));
+  return {
+    advanceAmount,
+    state: {
+      ...state,
+      order: { ...order, paid: order.paid + advanceAmount },
+      openPlan: openPlan && addSchedulePayment(openPlan, advanceAmount),
+    },
+    terms: { ...terms, instalment_plan: advanceAmount < remainingAmount ? planTerms : null },
+  };
+}

@@ -1,8 +1,8 @@
 import { and, gt, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
-import { chunk, groupBy, pick } from 'es-toolkit';
+import { compact, groupBy, pick } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
-import { matchAny, matchReference, matchRows, matchTenant } from '../../../database/conditions';
+import { matchAny, matchReference, matchTenant } from '../../../database/conditions';
 import { catalogueServices, type ServiceRow } from '../../../database/schema/catalogue';
 import {
   clients,
@@ -34,53 +34,64 @@ export interface StoredItem extends Pick<ItemRow, (typeof ITEM_COLUMN_NAMES)[num
   category: string | null;
 }
 
-/** Reads pages, because mapping one result of 60,000 rows blocks the event loop. */
-async function listInPages<Row>(
+type RecordTable = typeof items | typeof catalogueServices | typeof clients | typeof vehicles;
+
+type RowSelector<Row> = (condition: SQL | undefined) => {
+  orderBy(column: PgColumn): { limit(rowCount: number): Promise<Row[]> };
+};
+
+/** Pages by id, because mapping one result of 60,000 rows blocks the event loop. */
+async function* readPages<Row extends { id: string }>(
   context: TenantContext,
-  table: typeof items | typeof catalogueServices | typeof clients | typeof vehicles,
+  table: RecordTable,
+  selectRows: RowSelector<Row>,
+): AsyncGenerator<Row[]> {
+  let lastId: string | undefined;
+
+  do {
+    const condition = and(matchTenant(context, table), lastId ? gt(table.id, lastId) : undefined);
+    const page = await selectRows(condition).orderBy(table.id).limit(PAGE_SIZE);
+
+    yield page;
+    lastId = page.at(-1)?.id;
+  } while (lastId);
+}
+
+/** The ids are sorted by the database, which knows the collation. */
+async function listInPages<Row extends { id: string }>(
+  context: TenantContext,
+  table: RecordTable,
   sortColumns: PgColumn[],
-  selectPage: (condition: SQL | undefined) => { orderBy(...columns: PgColumn[]): Promise<Row[]> },
+  selectRows: RowSelector<Row>,
 ): Promise<Row[]> {
-  const idRows = await context.database
+  const sortedIds = await context.database
     .select({ id: table.id })
     .from(table)
     .where(matchTenant(context, table))
     .orderBy(...sortColumns);
 
-  const rows: Row[] = [];
-  for (const page of chunk(idRows, PAGE_SIZE)) {
-    const ids = page.map(({ id }) => id);
-    rows.push(...(await selectPage(matchRows(context, table, ids)).orderBy(...sortColumns)));
+  const rowsById = new Map<string, Row>();
+  for await (const page of readPages(context, table, selectRows)) {
+    page.forEach((row) => rowsById.set(row.id, row));
   }
-  return rows;
+  return compact(sortedIds.map(({ id }) => rowsById.get(id)));
+}
+
+function createItemSelector({ database }: TenantContext): RowSelector<StoredItem> {
+  return (condition) =>
+    database
+      .select(STORED_ITEM_COLUMNS)
+      .from(items)
+      .leftJoin(categories, matchReference(items, items.category_id, categories))
+      .where(condition);
 }
 
 export function listStoredItems(context: TenantContext): Promise<StoredItem[]> {
-  return listInPages<StoredItem>(context, items, [items.name], (condition) =>
-    context.database
-      .select(STORED_ITEM_COLUMNS)
-      .from(items)
-      .leftJoin(categories, matchReference(items, items.category_id, categories))
-      .where(condition),
-  );
+  return listInPages(context, items, [items.name], createItemSelector(context));
 }
 
-/** Holds one page in memory at a time. */
-export async function* readStoredItemPages(context: TenantContext): AsyncGenerator<StoredItem[]> {
-  let lastId: string | undefined;
-
-  do {
-    const page = await context.database
-      .select(STORED_ITEM_COLUMNS)
-      .from(items)
-      .leftJoin(categories, matchReference(items, items.category_id, categories))
-      .where(and(matchTenant(context, items), lastId ? gt(items.id, lastId) : undefined))
-      .orderBy(items.id)
-      .limit(PAGE_SIZE);
-
-    yield page;
-    lastId = page.at(-1)?.id;
-  } while (lastId);
+export function readStoredItemPages(context: TenantContext): AsyncGenerator<StoredItem[]> {
+  return readPages(context, items, createItemSelector(context));
 }
 
 /** Without `itemIds`, checks every item. */

@@ -37,6 +37,7 @@ export const tableOwners = {
   winbackSkips: 'marketing',
   mediaFiles: 'media',
   mediaQuotas: 'media',
+  inboundMessages: 'messages',
   messageLogs: 'messages',
   messageQueueLeases: 'messages',
   messageTemplates: 'messages',

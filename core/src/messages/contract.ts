@@ -1,4 +1,5 @@
 import type { ModuleContract } from '../api/moduleContract';
+import { inboundMessageSchema } from './conversationSchemas';
 import { messageLogSchema, messageTemplateSchema, telegramChatSchema } from './schemas';
 
 export const messageContract = {
@@ -7,8 +8,10 @@ export const messageContract = {
     'reminder_without_plan',
     'reminder_too_soon',
     'telegram_not_configured',
+    'reply_unavailable',
   ],
   syncedTables: {
+    inbound_messages: inboundMessageSchema,
     message_logs: messageLogSchema,
     message_templates: messageTemplateSchema,
     telegram_chats: telegramChatSchema,

@@ -31,6 +31,10 @@ function formatVehicleValue({
   return order?.number ? `(заказ № ${order.number})` : undefined;
 }
 
+export function formatAmountDue(order: OrderBalance): string {
+  return formatMoney(Math.max(0, calculateAmountDue(order)));
+}
+
 /** `amount` is the order's amount due. */
 export function buildPlaceholderValues({
   organisation,
@@ -45,7 +49,7 @@ export function buildPlaceholderValues({
     shop_address: organisation.address,
     vehicle: formatVehicleValue({ order, vehicle }),
     order_number: order?.number?.toString(),
-    amount: order && formatMoney(Math.max(0, calculateAmountDue(order))),
+    amount: order && formatAmountDue(order),
   };
 }
 

@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { pageQuerySchema } from '../api/envelope';
 import { MESSENGERS } from '../clients/schemas';
 import { createTextSchema } from '../common/fieldSchemas';
-import { hasUnpairedBrace, listUnknownTokens, TEMPLATE_NAMES } from './templates';
+import { PLACEHOLDER_TOKENS, TEMPLATE_NAMES, TEMPLATES } from './templateDefinitions';
+import { hasPlaceholder, hasUnpairedBrace, listUnknownTokens } from './templates';
 
 const MAX_TEMPLATE_LENGTH = 1000;
 
@@ -12,6 +13,10 @@ export type MessageChannel = (typeof MESSAGE_CHANNELS)[number];
 /** `manual` is a single message that an employee confirmed. It ignores the sending hours. */
 export const MESSAGE_ORIGINS = ['manual', 'automatic', 'bulk'] as const;
 export type MessageOrigin = (typeof MESSAGE_ORIGINS)[number];
+
+/** `reply` is a text that an employee typed. */
+export const MESSAGE_KINDS = [...TEMPLATE_NAMES, 'reply'] as const;
+export type MessageKind = (typeof MESSAGE_KINDS)[number];
 
 export const MESSAGE_STATUSES = ['queued', 'sent', 'failed'] as const;
 export type MessageStatus = (typeof MESSAGE_STATUSES)[number];
@@ -36,6 +41,8 @@ export const MESSAGE_FAILURE_REASONS = [
   'rate_limited',
   'unreachable',
   'outcome_unknown',
+  'reply_window_closed',
+  'chat_restricted',
 ] as const;
 export type MessageFailureReason = (typeof MESSAGE_FAILURE_REASONS)[number];
 
@@ -48,7 +55,9 @@ export const messageLogSchema = z
     client_id: z.string(),
     order_id: z.string().nullable(),
     channel: z.enum(MESSENGERS),
-    template: z.enum(TEMPLATE_NAMES),
+    template: z.enum(MESSAGE_KINDS),
+    /** The employee who typed a `reply`. */
+    author_id: z.string().nullable(),
     origin: z.enum(MESSAGE_ORIGINS),
     status: z.enum(MESSAGE_STATUSES),
     delivery_status: z.enum(DELIVERY_STATUSES).nullable(),
@@ -88,6 +97,7 @@ export const saveTemplateSchema = z
   })
   .superRefine(({ template, text = '' }, context) => {
     const unknownTokens = listUnknownTokens(template, text);
+    const { requiredPlaceholder } = TEMPLATES[template];
 
     if (unknownTokens.length > 0) {
       const message = `В этом сообщении нет подстановки ${unknownTokens.join(', ')}`;
@@ -95,13 +105,22 @@ export const saveTemplateSchema = z
     } else if (hasUnpairedBrace(text)) {
       const message = 'Проверьте фигурные скобки: у одной из них нет пары';
       context.addIssue({ code: 'custom', path: ['text'], message });
+    } else if (text && requiredPlaceholder && !hasPlaceholder(text, requiredPlaceholder)) {
+      const message = `Добавьте в текст ${PLACEHOLDER_TOKENS[requiredPlaceholder]}: без этой подстановки сообщение бесполезно`;
+      context.addIssue({ code: 'custom', path: ['text'], message });
     }
   });
 export type SaveTemplateInput = z.output<typeof saveTemplateSchema>;
 
 /** Exists for each client who has started the organisation's bot. `id` is the client's id. */
 export const telegramChatSchema = z
-  .object({ id: z.string(), linked_at: z.string(), revision: z.number() })
+  .object({
+    id: z.string(),
+    linked_at: z.string(),
+    /** False when the link came from an employee without `clients.view_contacts`. */
+    accepts_feedback: z.boolean(),
+    revision: z.number(),
+  })
   .meta({ id: 'TelegramChat' });
 
 export const telegramLinkSchema = z

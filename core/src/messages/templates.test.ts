@@ -1,11 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { saveTemplateSchema } from './schemas';
-import {
-  DEFAULT_TEMPLATE_TEXTS,
-  listTemplateParameters,
-  renderTemplate,
-  TEMPLATE_NAMES,
-} from './templates';
+import { TEMPLATES, TEMPLATE_NAMES } from './templateDefinitions';
+import { listTemplateParameters, renderTemplate } from './templates';
 
 function getTextError(text: string) {
   return saveTemplateSchema.safeParse({ template: 'winback', text }).error?.issues[0]?.message;
@@ -45,7 +41,7 @@ describe('listTemplateParameters', () => {
 describe('saveTemplateSchema', () => {
   it.each(TEMPLATE_NAMES)('accepts the default text of %s', (template) => {
     expect(
-      saveTemplateSchema.safeParse({ template, text: DEFAULT_TEMPLATE_TEXTS[template] }).success,
+      saveTemplateSchema.safeParse({ template, text: TEMPLATES[template].defaultText }).success,
     ).toBe(true);
   });
 
@@ -63,6 +59,6 @@ describe('saveTemplateSchema', () => {
 it.each(TEMPLATE_NAMES)(
   'the WhatsApp template %s neither starts nor ends with a variable',
   (template) => {
-    expect(DEFAULT_TEMPLATE_TEXTS[template]).not.toMatch(/^\{|\}[.!]?$/);
+    expect(TEMPLATES[template].defaultText).not.toMatch(/^\{|\}[.!]?$/);
   },
 );

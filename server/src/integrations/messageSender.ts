@@ -1,8 +1,9 @@
-import type { MessageFailureReason } from '@domkrat/core/messages/schemas';
-import type { PlaceholderValues, TemplateName } from '@domkrat/core/messages/templates';
+import type { MessageFailureReason, MessageKind } from '@domkrat/core/messages/schemas';
+import type { PlaceholderValues } from '@domkrat/core/messages/templates';
 import { z } from 'zod';
 
-export const SEND_TIMEOUT_MS = 10_000;
+/** Above the 10 s connect timeout of `fetch`, so that a blocked host fails as `unreachable`. */
+export const SEND_TIMEOUT_MS = 15_000;
 
 /** The reasons that fail every message until the organisation's account is repaired. */
 export const ACCOUNT_FAILURE_REASONS: MessageFailureReason[] = [
@@ -16,7 +17,7 @@ export const apiUrlSchema = z
 
 export interface OutgoingMessage {
   id: string;
-  template: TemplateName;
+  template: MessageKind;
   order_id: string | null;
   text: string;
   placeholder_values: PlaceholderValues;

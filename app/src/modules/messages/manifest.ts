@@ -1,4 +1,4 @@
-import type { TemplateName } from '@domkrat/core/messages/templates';
+import type { TemplateName } from '@domkrat/core/messages/templateDefinitions';
 import { ChatCircleTextIcon } from 'phosphor-react-native/src/icons/ChatCircleText';
 import type { ModuleManifest } from '../../manifest/moduleManifest';
 import { messageCodeMessages } from './model/codeMessages';

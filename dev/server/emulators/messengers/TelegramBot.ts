@@ -64,7 +64,7 @@ export class TelegramBot {
     }
 
     if (this.account.mode === 'unreachable') {
-      response.destroy();
+      sendError(response, 503, 'Service Unavailable');
     } else if (this.account.mode === 'invalid_token') {
       sendError(response, 401, 'Unauthorized');
     } else if (method === 'getMe') {

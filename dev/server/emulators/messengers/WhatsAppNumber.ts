@@ -1,6 +1,6 @@
 import { createHmac, randomInt, randomUUID } from 'node:crypto';
 import { DAY_MS, SECOND_MS } from '@domkrat/core/common/localTime';
-import { DEFAULT_TEMPLATE_TEXTS } from '@domkrat/core/messages/templates';
+import { TEMPLATES } from '@domkrat/core/messages/templateDefinitions';
 import type { Clock } from '@domkrat/server/services';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
@@ -13,7 +13,7 @@ const INVALID_PARAMETER_PATTERN = /^$|[\n\t]| {5}/;
 
 /** The text around the variables of each approved template. */
 const TEMPLATE_FRAGMENTS = new Map(
-  Object.entries(DEFAULT_TEMPLATE_TEXTS).map(([name, text]) => [name, text.split(/\{.+?\}/)]),
+  Object.entries(TEMPLATES).map(([name, { defaultText }]) => [name, defaultText.split(/\{.+?\}/)]),
 );
 
 const ERROR_CODES_BY_MODE: Partial<Record<MessengerMode, number>> = {
@@ -61,8 +61,8 @@ function renderApprovedTemplate({
   return text.length > MAX_BODY_LENGTH ? { errorCode: 132005 } : { text };
 }
 
-function sendError(response: Response, code: number): void {
-  response.status(400).json({ error: { message: `(#${code})`, type: 'OAuthException', code } });
+function sendError(response: Response, code: number, status = 400): void {
+  response.status(status).json({ error: { message: `(#${code})`, type: 'OAuthException', code } });
 }
 
 /** One sending number of the WhatsApp Cloud API. */
@@ -83,8 +83,7 @@ export class WhatsAppNumber {
   handleSendRequest(request: Request, response: Response): void {
     this.account.sendRequestCount++;
     if (this.account.mode === 'unreachable') {
-      response.destroy();
-      return;
+      return sendError(response, 131016, 503);
     }
     if (request.get('Authorization') !== `Bearer ${this.settings.access_token}`) {
       return sendError(response, 190);

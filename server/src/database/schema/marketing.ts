@@ -28,6 +28,12 @@ export const reviews = pgTable(
     rating: integer().notNull(),
     text: text().notNull().default(''),
     source: text({ enum: REVIEW_SOURCES }).notNull(),
+    /** True when an employee entered the review. The client never sees it. */
+    is_private: boolean()
+      .notNull()
+      .generatedAlwaysAs(sql`source not in ('client_page', 'telegram', 'whatsapp')`),
+    /** The rating that the client replaced. */
+    previous_rating: integer(),
     created_at: instant().notNull(),
     handled_at: instant(),
     handled_by: uuid(),
@@ -39,7 +45,7 @@ export const reviews = pgTable(
     definePrimaryKey(table),
     defineForeignKey(table, table.order_id, workOrders),
     defineForeignKey(table, table.handled_by, employees),
-    unique().on(table.org_id, table.order_id),
+    unique().on(table.org_id, table.order_id, table.is_private),
     index().on(table.org_id, table.created_at, table.sequence),
     index().on(table.org_id, table.rating),
     index()

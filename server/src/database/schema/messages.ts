@@ -1,12 +1,16 @@
 import { MESSENGERS } from '@domkrat/core/clients/schemas';
+import { CONTENT_KINDS } from '@domkrat/core/messages/conversationSchemas';
 import {
   DELIVERY_STATUSES,
   MESSAGE_CHANNELS,
   MESSAGE_FAILURE_REASONS,
+  MESSAGE_KINDS,
   MESSAGE_ORIGINS,
   MESSAGE_STATUSES,
 } from '@domkrat/core/messages/schemas';
-import { TEMPLATE_NAMES, type PlaceholderValues } from '@domkrat/core/messages/templates';
+import { TEMPLATE_NAMES } from '@domkrat/core/messages/templateDefinitions';
+import type { PlaceholderValues } from '@domkrat/core/messages/templates';
+import { sql } from 'drizzle-orm';
 import {
   bigint,
   boolean,
@@ -29,6 +33,7 @@ import {
   tenantColumns,
 } from '../columns';
 import { clients } from './clients';
+import { employees } from './employees';
 import { workOrders } from './orders';
 
 export interface MessageValues extends PlaceholderValues {
@@ -48,8 +53,13 @@ export const messageLogs = pgTable(
     booking_start: instant(),
     /** Shared by the messages of one bulk send. */
     campaign_id: uuid(),
+    /** The row that the template's cause check reads, when it is not the order. */
+    cause_id: uuid(),
+    author_id: uuid(),
+    /** The phone that a WhatsApp reply answers, which can be an extra phone of the client. */
+    reply_phone: text(),
     channel: text({ enum: MESSENGERS }).notNull(),
-    template: text({ enum: TEMPLATE_NAMES }).notNull(),
+    template: text({ enum: MESSAGE_KINDS }).notNull(),
     origin: text({ enum: MESSAGE_ORIGINS }).notNull(),
     status: text({ enum: MESSAGE_STATUSES }).notNull(),
     delivery_status: text({ enum: DELIVERY_STATUSES }),
@@ -64,6 +74,10 @@ export const messageLogs = pgTable(
     definePrimaryKey(table),
     defineForeignKey(table, table.client_id, clients),
     defineForeignKey(table, table.order_id, workOrders),
+    defineForeignKey(table, table.author_id, employees),
+    index()
+      .on(table.org_id, table.cause_id)
+      .where(sql`cause_id is not null`),
     index().on(table.org_id, table.at, table.sequence),
     index().on(table.org_id, table.status, table.at, table.sequence),
     index().on(table.org_id, table.client_id, table.at, table.sequence),
@@ -76,6 +90,38 @@ export const messageLogs = pgTable(
   ],
 );
 export type MessageLogRow = typeof messageLogs.$inferSelect;
+
+export const inboundMessages = pgTable(
+  'inbound_messages',
+  {
+    ...tenantColumns,
+    ...syncColumns,
+    ...sequenceColumns,
+    client_id: uuid(),
+    channel: text({ enum: MESSAGE_CHANNELS }).notNull(),
+    /** The messenger's id of the message, which a redelivery repeats. */
+    external_id: text().notNull(),
+    sender_address: text().notNull(),
+    sender_name: text().notNull(),
+    content_kind: text({ enum: CONTENT_KINDS }).notNull(),
+    text: text().notNull(),
+    at: instant().notNull(),
+    sent_at: instant().notNull(),
+    read_at: instant(),
+  },
+  (table) => [
+    definePrimaryKey(table),
+    defineForeignKey(table, table.client_id, clients),
+    unique().on(table.org_id, table.channel, table.external_id),
+    index().on(table.org_id, table.at, table.sequence),
+    index().on(table.org_id, table.client_id),
+    index().on(table.org_id, table.sender_address, table.sequence),
+    index('inbound_messages_unread_index')
+      .on(table.org_id, table.sender_address)
+      .where(sql`read_at is null`),
+  ],
+);
+export type InboundMessageRow = typeof inboundMessages.$inferSelect;
 
 /** The delivery state of each message with status `queued`. `id` is the message's id. */
 export const queuedMessages = pgTable(
@@ -126,6 +172,7 @@ export const telegramChats = pgTable(
     ...syncColumns,
     chat_id: bigint({ mode: 'number' }).notNull(),
     linked_at: instant().notNull(),
+    accepts_feedback: boolean().notNull().default(true),
   },
   (table) => [
     definePrimaryKey(table),
@@ -137,11 +184,20 @@ export const telegramChats = pgTable(
 /** The unused `/start` payload of a client. `id` is the client's id. */
 export const telegramLinkTokens = pgTable(
   'telegram_link_tokens',
-  { ...tenantColumns, token: text().notNull(), expires_at: instant().notNull() },
+  {
+    ...tenantColumns,
+    token: text().notNull(),
+    /** Shown to employees without `clients.view_contacts`. */
+    restricted_token: text()
+      .notNull()
+      .default(sql`gen_random_uuid()`),
+    expires_at: instant().notNull(),
+  },
   (table) => [
     definePrimaryKey(table),
     defineForeignKey(table, table.id, clients),
     unique().on(table.org_id, table.token),
+    unique().on(table.org_id, table.restricted_token),
   ],
 );
 

@@ -1,6 +1,6 @@
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import type { MessageFailureReason } from '@domkrat/core/messages/schemas';
-import { Api, GrammyError } from 'grammy';
+import { Api } from 'grammy';
 import type { Update } from 'grammy/types';
 import { z } from 'zod';
 import {
@@ -9,6 +9,7 @@ import {
   type MessageSender,
   type SendFailure,
 } from '../messageSender';
+import { postMessage } from '../postMessage';
 import { buildRatingKeyboard } from './ratingButtons';
 
 const LONG_POLL_TIMEOUT_MS = 25_000;
@@ -41,41 +42,49 @@ export function createTelegramApi(
   return new Api(bot_token, { apiRoot: api_url, timeoutSeconds: timeoutMs / SECOND_MS });
 }
 
-/** Log this result instead of `error`: a network error of grammY contains the bot token. */
-export function classifyTelegramError(error: unknown): SendFailure {
-  if (!(error instanceof GrammyError)) {
-    return { reason: 'unreachable' };
+const apiErrorSchema = z.object({
+  error_code: z.number(),
+  description: z.string(),
+  parameters: z.object({ retry_after: z.number().optional() }).default({}),
+});
+
+function parseRefusal(apiError: unknown): SendFailure | undefined {
+  const { data } = apiErrorSchema.safeParse(apiError);
+  const reason = data && REASONS_BY_ERROR_CODE[data.error_code];
+  if (!data || !reason) {
+    return undefined;
   }
 
-  const { error_code: code, description, parameters } = error;
-  if (description.includes('chat not found')) {
-    return { reason: 'bot_blocked', code };
-  }
+  const { error_code, description, parameters } = data;
   return {
-    reason: REASONS_BY_ERROR_CODE[code] ?? 'unreachable',
-    code,
+    reason: description.includes('chat not found') ? 'bot_blocked' : reason,
+    code: error_code,
     retryAfterMs: parameters.retry_after && parameters.retry_after * SECOND_MS,
   };
 }
 
-/** Sends plain text without `parse_mode`, so names need no escaping. */
-export function createTelegramSender(settings: TelegramSettings): MessageSender {
-  const api = createTelegramApi(settings);
+/** Log this result instead of `error`: a network error of grammY contains the bot token. */
+export function classifyTelegramError(error: unknown): SendFailure {
+  return parseRefusal(error) ?? { reason: 'unreachable' };
+}
 
-  return async (chatId, { template, order_id, text }) => {
-    const reply_markup =
-      template === 'review_request' && order_id ? buildRatingKeyboard(order_id) : undefined;
-
-    try {
-      await api.sendMessage(Number(chatId), text, {
-        reply_markup,
+/**
+ * Sends plain text without `parse_mode`, so names need no escaping. It does not use grammY, whose
+ * single timeout does not tell a failed connection from a lost response.
+ */
+export function createTelegramSender({ api_url, bot_token }: TelegramSettings): MessageSender {
+  return (chatId, { template, order_id, text }) =>
+    postMessage({
+      url: `${api_url}/bot${bot_token}/sendMessage`,
+      body: {
+        chat_id: Number(chatId),
+        text,
+        reply_markup:
+          template === 'review_request' && order_id ? buildRatingKeyboard(order_id) : undefined,
         link_preview_options: { is_disabled: true },
-      });
-      return null;
-    } catch (error) {
-      return classifyTelegramError(error);
-    }
-  };
+      },
+      parseRefusal,
+    });
 }
 
 /** Long-polls for updates. Passing `offset` confirms every update below it. */

@@ -1,7 +1,7 @@
 import type { MessageFailureReason } from '@domkrat/core/messages/schemas';
 import { range } from 'es-toolkit';
 
-const PERMISSION_ERROR_CODES = [3, 10, ...range(200, 300)];
+const PERMISSION_ERROR_CODES = [3, 10, 131005, ...range(200, 300)];
 
 const ERROR_CODES_BY_REASON: [MessageFailureReason, number[]][] = [
   ['unreachable', [1, 2, 131000, 131016, 131057]],
@@ -10,7 +10,8 @@ const ERROR_CODES_BY_REASON: [MessageFailureReason, number[]][] = [
   ['opted_out', [131050]],
   ['marketing_limit', [131049]],
   ['invalid_credentials', [0, 190, ...PERMISSION_ERROR_CODES]],
-  ['account_restricted', [368, 131031, 130497, 131042, 131048]],
+  ['account_restricted', [368, 131031, 130497, 131037, 131042, 131045, 131048, 131064, 133010]],
+  ['reply_window_closed', [131047]],
 ];
 
 /** Any other code, such as the template errors from 132000, is a permanent rejection. */

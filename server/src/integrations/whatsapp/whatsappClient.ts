@@ -1,12 +1,12 @@
 import { listTemplateParameters } from '@domkrat/core/messages/templates';
-import { noop } from 'es-toolkit';
 import { z } from 'zod';
 import {
   apiUrlSchema,
-  SEND_TIMEOUT_MS,
   type MessageSender,
   type OutgoingMessage,
+  type SendFailure,
 } from '../messageSender';
+import { postMessage } from '../postMessage';
 import { classifyWhatsAppError } from './errorCodes';
 
 export const whatsappSettingsSchema = z.object({
@@ -28,22 +28,17 @@ function sanitizeParameter(value: string): string {
   return value.replace(/[ \t\r\n]+/g, ' ').trim() || '—';
 }
 
-function buildRequestBody(
-  phone: string,
-  { id, template, placeholder_values }: OutgoingMessage,
-): object {
+function buildContent({ template, text, placeholder_values }: OutgoingMessage): object {
+  if (template === 'reply') {
+    return { type: 'text', text: { body: text, preview_url: false } };
+  }
+
   const parameters = listTemplateParameters(template, placeholder_values).map((value) => ({
     type: 'text',
     text: sanitizeParameter(value),
   }));
-
   return {
-    messaging_product: 'whatsapp',
-    recipient_type: 'individual',
-    to: phone.replace('+', ''),
     type: 'template',
-    // Status webhooks return this value, even when the response to the request was lost.
-    biz_opaque_callback_data: id,
     template: {
       name: template,
       language: { code: 'ru' },
@@ -52,30 +47,28 @@ function buildRequestBody(
   };
 }
 
+function parseRefusal(responseBody: unknown): SendFailure | undefined {
+  const error = errorResponseSchema.safeParse(responseBody).data?.error;
+  return error && { reason: classifyWhatsAppError(error.code), code: error.code };
+}
+
 export function createWhatsAppSender({
   api_url,
   phone_number_id,
   access_token,
 }: WhatsAppSettings): MessageSender {
-  return async (phone, message) => {
-    try {
-      const response = await fetch(`${api_url}/${phone_number_id}/messages`, {
-        method: 'POST',
-        headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${access_token}` },
-        body: JSON.stringify(buildRequestBody(phone, message)),
-        redirect: 'error',
-        signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
-      });
-      if (response.ok) {
-        // The status confirms acceptance, so a retry after a truncated body would be a duplicate.
-        await response.arrayBuffer().catch(noop);
-        return null;
-      }
-
-      const { code } = errorResponseSchema.parse(await response.json()).error;
-      return { reason: classifyWhatsAppError(code), code };
-    } catch {
-      return { reason: 'unreachable' };
-    }
-  };
+  return (phone, message) =>
+    postMessage({
+      url: `${api_url}/${phone_number_id}/messages`,
+      headers: { Authorization: `Bearer ${access_token}` },
+      body: {
+        messaging_product: 'whatsapp',
+        recipient_type: 'individual',
+        to: phone.replace('+', ''),
+        // Status webhooks return this value, even when the response to the request was lost.
+        biz_opaque_callback_data: message.id,
+        ...buildContent(message),
+      },
+      parseRefusal,
+    });
 }

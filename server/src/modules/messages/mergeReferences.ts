@@ -1,6 +1,11 @@
 import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
-import { messageLogs, telegramChats, telegramLinkTokens } from '../../database/schema/messages';
+import {
+  inboundMessages,
+  messageLogs,
+  telegramChats,
+  telegramLinkTokens,
+} from '../../database/schema/messages';
 import type { MergeIds, MergeReference } from '../../mergeReference';
 
 /** A client has one chat, so the target keeps its own. */
@@ -34,6 +39,7 @@ async function moveLinkToken(context: TenantWriteContext, ids: MergeIds): Promis
 }
 
 export const messageMergeReferences: MergeReference[] = [
+  { entity: 'client', table: inboundMessages, column: inboundMessages.client_id },
   { entity: 'client', table: messageLogs, column: messageLogs.client_id },
   { entity: 'client', table: telegramChats, column: telegramChats.id, moveRows: moveTelegramChat },
   {

@@ -1,4 +1,5 @@
 import { addMilliseconds, MINUTE_MS } from '@domkrat/core/common/localTime';
+import { formatAmountDue } from '@domkrat/core/messages/placeholderValues';
 import type { WriteContext } from '../../context';
 import { requireClientId } from '../../database/requireClientId';
 import { getRowById } from '../../database/rowsById';
@@ -9,7 +10,7 @@ import { queueMessage } from './queueMessage';
 
 const DEDUPLICATION_PERIOD_MS = 10 * MINUTE_MS;
 
-/** Returns the message's id. Two employees who confirm within 10 minutes get the same message. */
+/** Returns the message's id. A repeat within 10 minutes gets the same message, unless the amount changed. */
 export async function notifyCarReady(context: WriteContext, orderId: string): Promise<string> {
   const order = await getRowById(context, workOrders, orderId);
   if (order.status !== 'ready') {
@@ -17,7 +18,10 @@ export async function notifyCarReady(context: WriteContext, orderId: string): Pr
   }
 
   const lastMessage = await findLastOrderMessage(context, order, 'car_ready');
-  if (lastMessage && context.now < addMilliseconds(lastMessage.at, DEDUPLICATION_PERIOD_MS)) {
+  if (
+    lastMessage?.placeholder_values.amount === formatAmountDue(order) &&
+    context.now < addMilliseconds(lastMessage.at, DEDUPLICATION_PERIOD_MS)
+  ) {
     return lastMessage.id;
   }
 

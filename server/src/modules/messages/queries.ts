@@ -5,12 +5,9 @@ import {
   type MessageLog,
   type MessageTemplate,
 } from '@domkrat/core/messages/schemas';
-import {
-  DEFAULT_TEMPLATE_TEXTS,
-  renderTemplate,
-  type TemplateName,
-} from '@domkrat/core/messages/templates';
-import { and, desc, eq, inArray, ne } from 'drizzle-orm';
+import { TEMPLATES, type TemplateName } from '@domkrat/core/messages/templateDefinitions';
+import { renderTemplate } from '@domkrat/core/messages/templates';
+import { and, desc, eq, inArray, ne, or, type SQL } from 'drizzle-orm';
 import type { EmployeeContext, TenantContext } from '../../context';
 import { matchRows, matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
@@ -25,20 +22,37 @@ export const IS_CACHED_MESSAGE = inArray(messageLogs.template, [
   'order_link',
 ]);
 
+/** The messages that count towards a repeat limit: queued, sent or possibly sent. */
+export const IS_COUNTED_MESSAGE = or(
+  ne(messageLogs.status, 'failed'),
+  eq(messageLogs.failure_reason, 'outcome_unknown'),
+);
+
+/** A typed reply can hold a phone or an address, so it needs `clients.view_contacts`. */
+export function matchVisibleMessages(context: EmployeeContext): SQL | undefined {
+  return and(
+    matchTenant(context, messageLogs),
+    context.permissions.has('clients.view_contacts')
+      ? undefined
+      : ne(messageLogs.template, 'reply'),
+  );
+}
+
 /** WhatsApp delivers the approved default text. After a failure, the organisation's text is offered. */
 function buildMessageLog(row: MessageLogRow): MessageLog {
-  const { channel, status, template, placeholder_values } = row;
+  const { channel, status, failure_reason, template, placeholder_values } = row;
+  const mayBeDelivered = status === 'sent' || failure_reason === 'outcome_unknown';
 
-  return channel === 'whatsapp' && status === 'sent'
+  return channel === 'whatsapp' && mayBeDelivered && template !== 'reply'
     ? {
         ...row,
-        text: renderTemplate(template, DEFAULT_TEMPLATE_TEXTS[template], placeholder_values),
+        text: renderTemplate(template, TEMPLATES[template].defaultText, placeholder_values),
       }
     : row;
 }
 
 /** A link that the system sent takes a review as the client's, so it needs `marketing.manage`. */
-function buildVisibleMessage(context: EmployeeContext, row: MessageLogRow): MessageLog {
+export function buildVisibleMessage(context: EmployeeContext, row: MessageLogRow): MessageLog {
   const message = buildMessageLog(row);
   const { link, restricted_link = HIDDEN_LINK_TEXT } = row.placeholder_values;
 
@@ -74,7 +88,7 @@ export async function listMessages(
     .from(messageLogs)
     .where(
       and(
-        matchTenant(context, messageLogs),
+        matchVisibleMessages(context),
         query.client_id ? eq(messageLogs.client_id, query.client_id) : undefined,
         query.status && eq(messageLogs.status, query.status),
         pagination.condition,
@@ -87,14 +101,14 @@ export async function listMessages(
   return { data: data.map((row) => buildVisibleMessage(context, row)), next_cursor };
 }
 
-/** Returns the newest `queued` or `sent` message of `template` to the order's current client. */
+/** Returns the newest counted message of `template` to the order's current client. */
 export async function findLastOrderMessage(
   context: TenantContext,
   order: { id: string; client_id: string | null },
   template: TemplateName,
-): Promise<Pick<MessageLog, 'id' | 'at'> | undefined> {
+): Promise<MessageLogRow | undefined> {
   const [message] = await context.database
-    .select({ id: messageLogs.id, at: messageLogs.at })
+    .select()
     .from(messageLogs)
     .where(
       and(
@@ -102,7 +116,7 @@ export async function findLastOrderMessage(
         eq(messageLogs.order_id, order.id),
         eq(messageLogs.client_id, requireClientId(order)),
         eq(messageLogs.template, template),
-        ne(messageLogs.status, 'failed'),
+        IS_COUNTED_MESSAGE,
       ),
     )
     .orderBy(desc(messageLogs.sequence))

@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { buildPlaceholderValues } from '@domkrat/core/messages/placeholderValues';
 import type { MessageOrigin, MessageTemplate } from '@domkrat/core/messages/schemas';
-import {
-  getTemplateSettings,
-  renderTemplate,
-  type TemplateName,
-} from '@domkrat/core/messages/templates';
+import type { TemplateName } from '@domkrat/core/messages/templateDefinitions';
+import { getTemplateSettings, renderTemplate } from '@domkrat/core/messages/templates';
 import { compact, uniqBy } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchReference, matchRows, matchTenant } from '../../database/conditions';
@@ -28,6 +25,7 @@ export interface NewMessage {
   /** Added to the values read from the organisation, the client and the order, such as `link`. */
   values?: MessageValues;
   campaign_id?: string;
+  cause_id?: string;
   booking_start?: string;
 }
 
@@ -96,15 +94,24 @@ function buildLogRow(
   }
 
   const channel = recipient.client.messenger;
-  const failureReason =
-    resolveAddress(recipient, channel).failureReason ??
-    (sources.integrationKinds.includes(channel) ? null : 'not_configured');
-
   const orderWithVehicle = message.order_id ? sources.ordersById.get(message.order_id) : undefined;
   const placeholderValues = {
     ...buildPlaceholderValues({ organisation, client: recipient.client, ...orderWithVehicle }),
     ...values,
   };
+  if (channel === 'telegram' && !recipient.telegramChat?.accepts_feedback) {
+    placeholderValues.link = values?.restricted_link ?? values?.link;
+  }
+
+  const resolution = resolveAddress(recipient, {
+    channel,
+    template: message.template,
+    placeholder_values: placeholderValues,
+    reply_phone: null,
+  });
+  const failureReason =
+    resolution.failureReason ??
+    (sources.integrationKinds.includes(channel) ? null : 'not_configured');
   const { text } = getTemplateSettings(sources.templates, message.template);
 
   return {
@@ -121,7 +128,7 @@ function buildLogRow(
   };
 }
 
-async function scheduleDelivery(
+export async function scheduleDelivery(
   { database, organisation, now }: TenantWriteContext,
   logRows: NewLogRow[],
 ): Promise<void> {

@@ -1,12 +1,12 @@
-import type { MessageChannel, MessageFailureReason } from '@domkrat/core/messages/schemas';
+import type { MessageFailureReason } from '@domkrat/core/messages/schemas';
 import type { TenantContext } from '../../context';
 import { matchReference, matchRows } from '../../database/conditions';
 import { clients, type ClientRow } from '../../database/schema/clients';
-import { telegramChats } from '../../database/schema/messages';
+import { telegramChats, type MessageLogRow } from '../../database/schema/messages';
 
 export interface Recipient {
   client: ClientRow;
-  telegramChatId: number | null;
+  telegramChat: typeof telegramChats.$inferSelect | null;
 }
 
 /** `address` is a phone for WhatsApp and a chat id for Telegram. */
@@ -15,25 +15,41 @@ type AddressResolution =
 
 export function listRecipients(context: TenantContext, clientIds: string[]): Promise<Recipient[]> {
   return context.database
-    .select({ client: clients, telegramChatId: telegramChats.chat_id })
+    .select({ client: clients, telegramChat: telegramChats })
     .from(clients)
     .leftJoin(telegramChats, matchReference(clients, clients.id, telegramChats))
     .where(matchRows(context, clients, clientIds));
 }
 
+type AddressedMessage = Pick<
+  MessageLogRow,
+  'channel' | 'template' | 'placeholder_values' | 'reply_phone'
+>;
+
+function hasFeedbackLink({ template, placeholder_values }: AddressedMessage): boolean {
+  const { link, restricted_link = link } = placeholder_values;
+  return template === 'review_request' || link !== restricted_link;
+}
+
 export function resolveAddress(
-  { client, telegramChatId }: Recipient,
-  channel: MessageChannel | 'none',
+  { client, telegramChat }: Recipient,
+  message: AddressedMessage,
 ): AddressResolution {
-  if (client.messenger === 'none') {
+  if (client.messenger === 'none' && message.template !== 'reply') {
     return { address: null, failureReason: 'no_messenger' };
   }
-  if (channel === 'telegram') {
-    return telegramChatId === null
-      ? { address: null, failureReason: 'telegram_not_linked' }
-      : { address: String(telegramChatId), failureReason: null };
+
+  if (message.channel === 'telegram') {
+    if (!telegramChat) {
+      return { address: null, failureReason: 'telegram_not_linked' };
+    }
+    return !telegramChat.accepts_feedback && hasFeedbackLink(message)
+      ? { address: null, failureReason: 'chat_restricted' }
+      : { address: String(telegramChat.chat_id), failureReason: null };
   }
-  return client.phone === null
+
+  const phone = message.reply_phone ?? client.phone;
+  return phone === null
     ? { address: null, failureReason: 'no_phone' }
-    : { address: client.phone, failureReason: null };
+    : { address: phone, failureReason: null };
 }

@@ -1,10 +1,29 @@
+import { and, isNull } from 'drizzle-orm';
 import { matchRows } from '../../database/conditions';
 import { listRowsByIds } from '../../database/rowsById';
-import { messageLogs, messageTemplates, telegramChats } from '../../database/schema/messages';
+import {
+  inboundMessages,
+  messageLogs,
+  messageTemplates,
+  telegramChats,
+} from '../../database/schema/messages';
 import { addRetentionPeriod, type SyncSource } from '../../syncSource';
 import { IS_CACHED_MESSAGE, listCachedMessagesByIds } from './queries';
 
+const IS_UNREAD = isNull(inboundMessages.read_at);
+
 export const messageSyncSources: SyncSource[] = [
+  {
+    name: 'inbound_messages',
+    keyColumns: inboundMessages,
+    permission: 'clients.edit',
+    matchCachedRows: () => IS_UNREAD,
+    loadRows: (context, ids) =>
+      context.database
+        .select()
+        .from(inboundMessages)
+        .where(and(matchRows(context, inboundMessages, ids), IS_UNREAD)),
+  },
   {
     name: 'message_logs',
     keyColumns: messageLogs,
@@ -25,6 +44,7 @@ export const messageSyncSources: SyncSource[] = [
         .select({
           id: telegramChats.id,
           linked_at: telegramChats.linked_at,
+          accepts_feedback: telegramChats.accepts_feedback,
           revision: telegramChats.revision,
         })
         .from(telegramChats)

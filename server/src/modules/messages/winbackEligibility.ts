@@ -2,13 +2,14 @@ import { addDays, addMilliseconds, DAY_MS } from '@domkrat/core/common/localTime
 import { WINBACK_INTERVAL_DAYS, type SkipReason } from '@domkrat/core/marketing/winbackSchemas';
 import { ACTIVE_ORDER_STATUSES } from '@domkrat/core/orders/orderStatus';
 import { getMinOverlappingStart } from '@domkrat/core/schedule/bookings';
-import { and, eq, gt, inArray, ne, or, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import { getToday, type TenantContext } from '../../context';
 import { matchRows, matchTenant } from '../../database/conditions';
 import { clients } from '../../database/schema/clients';
 import { messageLogs } from '../../database/schema/messages';
 import { workOrders } from '../../database/schema/orders';
 import { bookings } from '../../database/schema/schedule';
+import { IS_COUNTED_MESSAGE } from './queries';
 
 export function matchLapsedClient(context: TenantContext): SQL {
   const latestVisitDate = addDays(getToday(context), -context.organisation.winback_days);
@@ -47,7 +48,7 @@ export function selectSkipReason(context: TenantContext): SQL<SkipReason | null>
     messageLogs,
     eq(messageLogs.template, 'winback'),
     gt(messageLogs.at, addMilliseconds(context.now, -WINBACK_INTERVAL_DAYS * DAY_MS)),
-    or(ne(messageLogs.status, 'failed'), eq(messageLogs.failure_reason, 'outcome_unknown')),
+    IS_COUNTED_MESSAGE,
   );
 
   return sql`case

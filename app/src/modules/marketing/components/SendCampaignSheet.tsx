@@ -1,10 +1,7 @@
 import type { Campaign } from '@domkrat/core/marketing/winbackSchemas';
 import { buildPlaceholderValues } from '@domkrat/core/messages/placeholderValues';
-import {
-  DEFAULT_TEMPLATE_TEXTS,
-  getTemplateSettings,
-  renderTemplate,
-} from '@domkrat/core/messages/templates';
+import { TEMPLATES } from '@domkrat/core/messages/templateDefinitions';
+import { getTemplateSettings, renderTemplate } from '@domkrat/core/messages/templates';
 import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import type { ReactNode } from 'react';
 import { useOrganisation, useRow, useRows } from '../../../sync/useCache';
@@ -54,7 +51,7 @@ export function SendCampaignSheet({ clientIds, onSent, onClose }: Props): ReactN
       <MessageBubble text={renderTemplate('winback', text, values)} />
       <Text variant="detail" color="secondary">
         Сообщения уходят с 9:00 до 20:00, приложение можно закрыть.
-        {text !== DEFAULT_TEMPLATE_TEXTS.winback && ' В WhatsApp уйдёт стандартный текст.'}
+        {text !== TEMPLATES.winback.defaultText && ' В WhatsApp уйдёт стандартный текст.'}
       </Text>
     </Sheet>
   );

@@ -1,8 +1,8 @@
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { buildPlaceholderValues } from '@domkrat/core/messages/placeholderValues';
 import type { MessageLog } from '@domkrat/core/messages/schemas';
+import { TEMPLATES } from '@domkrat/core/messages/templateDefinitions';
 import {
-  DEFAULT_TEMPLATE_TEXTS,
   getTemplateSettings,
   renderTemplate,
   type PlaceholderValues,
@@ -78,7 +78,7 @@ export function OrderMessageSheet({
   const usesApprovedText = client.messenger === 'whatsapp' && !needsManualSend;
   const text = renderTemplate(
     template,
-    usesApprovedText ? DEFAULT_TEMPLATE_TEXTS[template] : templateSettings.text,
+    usesApprovedText ? TEMPLATES[template].defaultText : templateSettings.text,
     {
       ...buildPlaceholderValues({ organisation, client, order, vehicle }),
       ...values,

@@ -1,5 +1,6 @@
 import { saveTemplateSchema, type SaveTemplateInput } from '@domkrat/core/messages/schemas';
-import { getTemplateSettings, type TemplateName } from '@domkrat/core/messages/templates';
+import type { TemplateName } from '@domkrat/core/messages/templateDefinitions';
+import { getTemplateSettings } from '@domkrat/core/messages/templates';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';

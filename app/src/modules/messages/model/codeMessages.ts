@@ -7,6 +7,7 @@ export const messageCodeMessages: CodeMessages<MessageResponseCode> = {
   reminder_without_plan: 'Рассрочка уже закрыта: напоминать не о чем.',
   reminder_too_soon: ({ next_date }) =>
     `Клиенту уже напоминали. Следующее напоминание можно отправить ${formatDayAndMonth(String(next_date))}.`,
+  reply_unavailable: 'В мессенджере ответить уже нельзя. Позвоните клиенту или отправьте SMS.',
   telegram_not_configured:
     'У автосервиса ещё нет бота в Telegram. Его подключит поддержка «Домкрата».',
 };

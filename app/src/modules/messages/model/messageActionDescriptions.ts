@@ -1,6 +1,6 @@
 import { saveTemplateSchema } from '@domkrat/core/messages/schemas';
 import type { ActionDescriptions } from '../../../common/actionDescriptions';
-import { TEMPLATE_LABELS } from './messageLabels';
+import { getTemplateLabel } from './messageLabels';
 
 export const messageActionDescriptions: ActionDescriptions = {
   'ready_message.requested': ['Сообщение клиенту о готовности'],
@@ -10,7 +10,7 @@ export const messageActionDescriptions: ActionDescriptions = {
     (details) => {
       const { template, text, is_enabled } = saveTemplateSchema.safeParse(details).data ?? {};
       return [
-        template !== undefined && TEMPLATE_LABELS[template],
+        template !== undefined && getTemplateLabel(template),
         is_enabled !== undefined &&
           `Автоматическая отправка ${is_enabled ? 'включена' : 'выключена'}`,
         text ?? false,

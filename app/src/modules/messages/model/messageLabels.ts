@@ -1,16 +1,7 @@
 import type { MessageFailureReason, MessageLog } from '@domkrat/core/messages/schemas';
-import type { TemplateName } from '@domkrat/core/messages/templates';
+import { TEMPLATES } from '@domkrat/core/messages/templateDefinitions';
 import { getEnumEntry } from '../../../common/getEnumEntry';
 import type { Tone } from '../../../theme/colors';
-
-export const TEMPLATE_LABELS: Record<TemplateName, string> = {
-  car_ready: 'Автомобиль готов',
-  instalment_reminder: 'Напоминание о платеже',
-  booking_reminder: 'Напоминание о записи',
-  review_request: 'Просьба об отзыве',
-  order_link: 'Ссылка на заказ',
-  winback: 'Давно не были',
-};
 
 export const FAILURE_TEXTS: Record<MessageFailureReason, string> = {
   no_messenger: 'У клиента не выбран мессенджер.',
@@ -28,11 +19,15 @@ export const FAILURE_TEXTS: Record<MessageFailureReason, string> = {
   polling_conflict: 'Бот подключён ещё к одной программе.',
   rate_limited: 'Мессенджер временно ограничил отправку.',
   unreachable: 'Мессенджер не отвечает.',
-  outcome_unknown: 'Отправка прервалась: неизвестно, дошло ли сообщение.',
+  outcome_unknown:
+    'Мессенджер не подтвердил отправку. Сообщение могло дойти, поэтому мы его не повторяем.',
+  reply_window_closed: 'В WhatsApp можно отвечать 24 часа после сообщения клиента.',
+  chat_restricted:
+    'Чат подключён по ссылке сотрудника без доступа к контактам: отзывы из него не принимаем.',
 };
 
 export function getTemplateLabel(template: string): string {
-  return getEnumEntry(TEMPLATE_LABELS, template, 'Сообщение');
+  return getEnumEntry(TEMPLATES, template, null)?.label ?? 'Сообщение';
 }
 
 export function getFailureText(reason: string): string {
@@ -49,6 +44,8 @@ export function getStatusAppearance({
 } {
   if (status === 'queued') return { label: 'В очереди', tone: 'warning' };
   if (failure_reason === 'outdated') return { label: 'Отменено', tone: 'neutral' };
+  if (failure_reason === 'outcome_unknown') return { label: 'Не подтверждено', tone: 'warning' };
+  if (delivery_status === 'failed') return { label: 'Не доставлено', tone: 'error' };
   if (status === 'failed') return { label: 'Не отправлено', tone: 'error' };
   // A status from a newer server must not read as a delivery.
   if (status !== 'sent') return { label: 'Другой статус', tone: 'neutral' };

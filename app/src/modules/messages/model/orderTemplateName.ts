@@ -1,4 +1,4 @@
-import type { TemplateName } from '@domkrat/core/messages/templates';
+import type { TemplateName } from '@domkrat/core/messages/templateDefinitions';
 
 /** The templates that an employee sends from an order. */
 export type OrderTemplateName = Extract<

@@ -1,32 +1,27 @@
 import { MESSAGE_CHANNELS } from '@domkrat/core/messages/schemas';
 import {
-  DEFAULT_TEMPLATE_TEXTS,
-  getTemplateSettings,
+  TEMPLATES,
   TEMPLATE_NAMES,
-  type AutomaticTemplateName,
-} from '@domkrat/core/messages/templates';
+  type TemplateName,
+} from '@domkrat/core/messages/templateDefinitions';
+import { getTemplateSettings } from '@domkrat/core/messages/templates';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useRows } from '../../../sync/useCache';
 import { ListCard, ListRow, ScrollContent, Section, StackScreen, SwitchField } from '../../../ui';
 import { MessengerStatusRow } from '../components/MessengerStatusRow';
 import { useSaveTemplateWrite } from '../hooks/useMessageWrites';
-import { TEMPLATE_LABELS } from '../model/messageLabels';
 
-function AutomaticMessageSwitch({
-  template,
-  hint,
-}: {
-  template: AutomaticTemplateName;
-  hint: string;
-}): ReactNode {
+const AUTOMATIC_TEMPLATE_NAMES = TEMPLATE_NAMES.filter((name) => TEMPLATES[name].automaticHint);
+
+function AutomaticMessageSwitch({ template }: { template: TemplateName }): ReactNode {
   const settings = getTemplateSettings(useRows('message_templates'), template);
   const { sendWrite, isSending } = useSaveTemplateWrite();
 
   return (
     <SwitchField
-      label={TEMPLATE_LABELS[template]}
-      hint={hint}
+      label={TEMPLATES[template].label}
+      hint={TEMPLATES[template].automaticHint}
       value={settings.is_enabled}
       isDisabled={isSending}
       onChange={(is_enabled) => sendWrite({ template, is_enabled })}
@@ -50,12 +45,9 @@ export function MessageSettingsScreen(): ReactNode {
         </Section>
         <Section title="Отправлять автоматически, с 9:00 до 20:00">
           <ListCard>
-            <AutomaticMessageSwitch template="booking_reminder" hint="Накануне визита" />
-            <AutomaticMessageSwitch
-              template="instalment_reminder"
-              hint="При просрочке, раз в 3 дня"
-            />
-            <AutomaticMessageSwitch template="review_request" hint="После выдачи автомобиля" />
+            {AUTOMATIC_TEMPLATE_NAMES.map((template) => (
+              <AutomaticMessageSwitch key={template} template={template} />
+            ))}
           </ListCard>
         </Section>
         <Section title="Шаблоны">
@@ -63,9 +55,9 @@ export function MessageSettingsScreen(): ReactNode {
             {TEMPLATE_NAMES.map((template) => (
               <ListRow
                 key={template}
-                title={TEMPLATE_LABELS[template]}
+                title={TEMPLATES[template].label}
                 subtitle={
-                  getTemplateSettings(templates, template).text === DEFAULT_TEMPLATE_TEXTS[template]
+                  getTemplateSettings(templates, template).text === TEMPLATES[template].defaultText
                     ? 'Стандартный текст'
                     : 'Свой текст'
                 }

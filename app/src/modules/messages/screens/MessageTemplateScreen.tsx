@@ -1,12 +1,14 @@
 import { buildPlaceholderValues } from '@domkrat/core/messages/placeholderValues';
 import {
-  DEFAULT_TEMPLATE_TEXTS,
+  TEMPLATES,
   PLACEHOLDER_TOKENS,
-  renderTemplate,
   TEMPLATE_NAMES,
-  TEMPLATE_PLACEHOLDERS,
-  type PlaceholderValues,
   type TemplateName,
+} from '@domkrat/core/messages/templateDefinitions';
+import {
+  renderTemplate,
+  listPlaceholders,
+  type PlaceholderValues,
 } from '@domkrat/core/messages/templates';
 import type { ReactNode } from 'react';
 import { useRouteParams } from '../../../navigation/routeParams';
@@ -25,7 +27,6 @@ import {
 } from '../../../ui';
 import { MessageBubble } from '../components/MessageBubble';
 import { useTemplateForm } from '../hooks/useTemplateForm';
-import { TEMPLATE_LABELS } from '../model/messageLabels';
 
 const EXAMPLE_CLIENT = { name: 'Андрей' };
 const EXAMPLE_VALUES: PlaceholderValues = {
@@ -50,7 +51,7 @@ function TemplateForm({ template }: { template: TemplateName }): ReactNode {
   return (
     <StackScreen
       title="Шаблон"
-      subtitle={TEMPLATE_LABELS[template]}
+      subtitle={TEMPLATES[template].label}
       footer={<Button label="Сохранить" size="large" isLoading={isSending} onPress={submitForm} />}
     >
       <ScrollContent isRefreshable={false}>
@@ -64,7 +65,7 @@ function TemplateForm({ template }: { template: TemplateName }): ReactNode {
         />
         <Section title="Вставить в текст">
           <Row wrap>
-            {TEMPLATE_PLACEHOLDERS[template].map((placeholder) => (
+            {listPlaceholders(template).map((placeholder) => (
               <Chip
                 key={placeholder}
                 label={PLACEHOLDER_TOKENS[placeholder]}
@@ -81,11 +82,11 @@ function TemplateForm({ template }: { template: TemplateName }): ReactNode {
             </Text>
           </Card>
         </Section>
-        {text !== DEFAULT_TEMPLATE_TEXTS[template] && (
+        {text !== TEMPLATES[template].defaultText && (
           <Button
             label="Вернуть стандартный текст"
             variant="text"
-            onPress={() => replaceText(DEFAULT_TEMPLATE_TEXTS[template])}
+            onPress={() => replaceText(TEMPLATES[template].defaultText)}
           />
         )}
       </ScrollContent>

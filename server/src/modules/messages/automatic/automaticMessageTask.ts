@@ -1,5 +1,5 @@
 import { canSendAt } from '@domkrat/core/messages/sendingRules';
-import type { AutomaticTemplateName } from '@domkrat/core/messages/templates';
+import type { TemplateName } from '@domkrat/core/messages/templateDefinitions';
 import { and, eq, not, notExists } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../../context';
 import { messageTemplates } from '../../../database/schema/messages';
@@ -13,7 +13,7 @@ import { runTenantWrite } from '../../../writes/runTenantWrite';
 const MAX_MESSAGE_COUNT = 100;
 
 interface AutomaticMessage<Subject> {
-  template: AutomaticTemplateName;
+  template: TemplateName;
   intervalMs: number;
   /** Returns the plans, bookings or orders that need the message and have not had it. */
   listDueSubjects(context: TenantContext): Promise<Subject[]>;
@@ -23,7 +23,7 @@ interface AutomaticMessage<Subject> {
 /** Returns a context for each organisation that sends `template` at this time. */
 async function listSendingContexts(
   services: Services,
-  template: AutomaticTemplateName,
+  template: TemplateName,
 ): Promise<TenantContext[]> {
   const { database, clock } = services;
   const now = clock.now().toISOString();

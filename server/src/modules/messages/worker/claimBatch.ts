@@ -58,7 +58,7 @@ async function listDueMessages(
     .select({
       message: messageLogs,
       client: clients,
-      telegramChatId: telegramChats.chat_id,
+      telegramChat: telegramChats,
       attemptIndex: queuedMessages.attempt_count,
     })
     .from(queuedMessages)
@@ -83,7 +83,7 @@ export async function claimBatch(
 ): Promise<ClaimedMessage[]> {
   const batch = uniqBy(
     await listDueMessages(context, queue),
-    (dueMessage) => resolveAddress(dueMessage, queue.channel).address ?? dueMessage.message.id,
+    (dueMessage) => resolveAddress(dueMessage, dueMessage.message).address ?? dueMessage.message.id,
   );
   const messageIds = batch.map(({ message }) => message.id);
 

@@ -6,7 +6,7 @@ import { messageQueueLeases } from '../../../database/schema/messages';
 import { SEND_TIMEOUT_MS } from '../../../integrations/messageSender';
 import type { MessageQueue } from '../queueJob';
 
-const LEASE_DURATION_MS = 3 * SEND_TIMEOUT_MS;
+const LEASE_DURATION_MS = 2 * SEND_TIMEOUT_MS;
 const MAX_CLOCK_SKEW_MS = MINUTE_MS;
 
 /** Returns false while another batch of `queue` is in flight or the pause after one lasts. */

@@ -94,7 +94,7 @@ export async function recordOutcomes(
 
   const blockedChatIds = compact(
     outcomes.map(
-      ({ failure, telegramChatId }) => failure?.reason === 'bot_blocked' && telegramChatId,
+      ({ failure, telegramChat }) => failure?.reason === 'bot_blocked' && telegramChat?.chat_id,
     ),
   );
   if (blockedChatIds.length > 0) {

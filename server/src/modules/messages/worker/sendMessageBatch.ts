@@ -1,5 +1,6 @@
 import type { MessageChannel, MessageFailureReason } from '@domkrat/core/messages/schemas';
 import { canSendAt } from '@domkrat/core/messages/sendingRules';
+import { isAdvertisingTemplate } from '@domkrat/core/messages/templates';
 import type { TenantContext } from '../../../context';
 import {
   ACCOUNT_FAILURE_REASONS,
@@ -8,11 +9,11 @@ import {
 } from '../../../integrations/messageSender';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
 import { reportIntegrationStatus } from '../../organisations/integrations';
+import { CAUSE_CHECKS } from '../causeChecks';
 import { findMessageSender } from '../messengerSettings';
 import type { MessageQueue } from '../queueJob';
 import { resolveAddress } from '../recipients';
 import { claimBatch, listInFlightMessageIds, type ClaimedMessage } from './claimBatch';
-import { listOutdatedMessageIds } from './listOutdatedMessageIds';
 import { acquireLease, releaseLease } from './queueLease';
 import { BATCH_INTERVAL_MS } from './rateLimits';
 import { finishMessages, recordOutcomes, type SendOutcome } from './recordOutcomes';
@@ -21,6 +22,7 @@ import { finishMessages, recordOutcomes, type SendOutcome } from './recordOutcom
 const CONNECTION_FAILURE_REASONS: MessageFailureReason[] = [
   ...ACCOUNT_FAILURE_REASONS,
   'unreachable',
+  'outcome_unknown',
 ];
 
 /** Neither messenger has an idempotency key, so a message that may have arrived is not resent. */
@@ -34,19 +36,32 @@ async function failInterruptedMessages(context: TenantContext, queue: MessageQue
   }
 }
 
+async function listOutdatedMessageIds(
+  context: TenantContext,
+  batch: ClaimedMessage[],
+): Promise<string[]> {
+  const outdatedIds: string[] = [];
+
+  for (const { message } of batch) {
+    if (message.template !== 'reply' && !(await CAUSE_CHECKS[message.template](context, message))) {
+      outdatedIds.push(message.id);
+    }
+  }
+  return outdatedIds;
+}
+
 /** Checks the client again, since the address or the consent can change while a message is queued. */
 async function attemptDelivery(
   claimedMessage: ClaimedMessage,
-  channel: MessageChannel,
   sendMessage: MessageSender | undefined,
 ): Promise<SendFailure | null> {
   const { message, client } = claimedMessage;
-  const { address, failureReason } = resolveAddress(claimedMessage, channel);
+  const { address, failureReason } = resolveAddress(claimedMessage, message);
 
   if (address === null) {
     return { reason: failureReason };
   }
-  if (message.template === 'winback' && client.marketing_consent_at === null) {
+  if (isAdvertisingTemplate(message.template) && client.marketing_consent_at === null) {
     return { reason: 'opted_out' };
   }
   return sendMessage ? sendMessage(address, message) : { reason: 'not_configured' };
@@ -84,14 +99,13 @@ export async function sendMessageBatch(context: TenantContext, queue: MessageQue
     return releaseLease(context, queue, 0);
   }
 
-  const messages = batch.map(({ message }) => message);
-  const outdatedIds = await listOutdatedMessageIds(context, queue, messages);
+  const outdatedIds = await listOutdatedMessageIds(context, batch);
   const outcomes = await Promise.all(
     batch.map(async (claimedMessage): Promise<SendOutcome> => ({
       ...claimedMessage,
       failure: outdatedIds.includes(claimedMessage.message.id)
         ? { reason: 'outdated' }
-        : await attemptDelivery(claimedMessage, queue.channel, sendMessage),
+        : await attemptDelivery(claimedMessage, sendMessage),
     })),
   );
   const retryAfterMs = Math.max(...outcomes.map(({ failure }) => failure?.retryAfterMs ?? 0));

@@ -1,0 +1,92 @@
+import type { SkipReason } from '@domkrat/core/marketing/winbackSchemas';
+import { buildInstalmentValues, formatAmountDue } from '@domkrat/core/messages/placeholderValues';
+import type { TemplateName } from '@domkrat/core/messages/templateDefinitions';
+import { and, eq } from 'drizzle-orm';
+import { getToday, type TenantContext } from '../../context';
+import { matchTenant } from '../../database/conditions';
+import { getRowById } from '../../database/rowsById';
+import { reviews } from '../../database/schema/marketing';
+import type { MessageLogRow } from '../../database/schema/messages';
+import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
+import { bookings } from '../../database/schema/schedule';
+import { findOpenPlan } from '../instalments/queries';
+import { listSkipReasons } from './winbackEligibility';
+
+/** Resolves to false when the cause of `message` has ended or its text is no longer true. */
+type CauseCheck = (context: TenantContext, message: MessageLogRow) => Promise<boolean>;
+
+const RETURNED_CLIENT_REASONS: SkipReason[] = ['not_listed', 'open_order', 'future_booking'];
+
+/** Returns undefined when the order has passed to another client. */
+async function findClientOrder(
+  context: TenantContext,
+  { order_id, client_id }: MessageLogRow,
+): Promise<WorkOrderRow | undefined> {
+  const order = order_id ? await getRowById(context, workOrders, order_id) : undefined;
+  return order?.client_id === client_id ? order : undefined;
+}
+
+const isOrderReady: CauseCheck = async (context, message) => {
+  const order = await findClientOrder(context, message);
+  return order?.status === 'ready' && formatAmountDue(order) === message.placeholder_values.amount;
+};
+
+const isOrderViewable: CauseCheck = async (context, message) => {
+  const order = await findClientOrder(context, message);
+  return order !== undefined && order.status !== 'cancelled';
+};
+
+const isOrderUnreviewed: CauseCheck = async (context, message) => {
+  const order = await findClientOrder(context, message);
+  if (order?.status !== 'closed') {
+    return false;
+  }
+
+  const reviewCount = await context.database.$count(
+    reviews,
+    and(matchTenant(context, reviews), eq(reviews.order_id, order.id)),
+  );
+  return reviewCount === 0;
+};
+
+const isInstalmentUnpaid: CauseCheck = async (context, { order_id, placeholder_values }) => {
+  const plan = order_id ? await findOpenPlan(context, order_id) : undefined;
+  if (!plan) {
+    return false;
+  }
+
+  const { amount, date } = buildInstalmentValues(plan, getToday(context));
+  return amount === placeholder_values.amount && date === placeholder_values.date;
+};
+
+const isVisitUpcoming: CauseCheck = async (context, { client_id, booking_start }) => {
+  if (booking_start === null || booking_start <= context.now) {
+    return false;
+  }
+
+  const bookingCount = await context.database.$count(
+    bookings,
+    and(
+      matchTenant(context, bookings),
+      eq(bookings.client_id, client_id),
+      eq(bookings.start, booking_start),
+      eq(bookings.status, 'booked'),
+    ),
+  );
+  return bookingCount > 0;
+};
+
+const isClientLapsed: CauseCheck = async (context, { client_id }) => {
+  const [skip] = await listSkipReasons(context, [client_id]);
+  return !RETURNED_CLIENT_REASONS.some((reason) => reason === skip?.reason);
+};
+
+/** Runs before each attempt, because retries and rate limits can delay a message for days. */
+export const CAUSE_CHECKS: Record<TemplateName, CauseCheck> = {
+  car_ready: isOrderReady,
+  instalment_reminder: isInstalmentUnpaid,
+  booking_reminder: isVisitUpcoming,
+  review_request: isOrderUnreviewed,
+  order_link: isOrderViewable,
+  winback: isClientLapsed,
+};

@@ -63,8 +63,8 @@ export function UnscheduledOrdersButton({ date, variant }: Props): ReactNode {
 const useStyles = createStylesHook((colors) => ({
   button: {
     position: 'absolute',
-    left: SCREEN_PADDING,
-    bottom: SCREEN_PADDING + 6,
+    right: SCREEN_PADDING,
+    bottom: 8,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,

@@ -1,4 +1,5 @@
 import { getLocalDate } from '@domkrat/core/common/localTime';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { compareByStart, isActiveBooking, listDayBookings } from '@domkrat/core/schedule/bookings';
 import { getJobId } from '@domkrat/core/schedule/jobs';
@@ -7,12 +8,24 @@ import {
   getWorkingRange,
   isWithinWorkingHours,
   type BookableSchedule,
+  type WorkCalendar,
 } from '@domkrat/core/schedule/workingHours';
-import { uniqBy } from 'es-toolkit';
+import { memoize, orderBy, uniqBy } from 'es-toolkit';
 
 interface OrderLookup {
   get(id: string): Pick<WorkOrder, 'status'> | undefined;
 }
+
+// Checking every future booking after each change would take half of the overview's 16 ms target.
+const getHoursCheck = memoizeByReference((workingHours: WorkCalendar['workingHours']) =>
+  memoizeByReference((absences: WorkCalendar['absences']) =>
+    memoize((timeZone: string) =>
+      memoizeByReference((booking: Booking) =>
+        isWithinWorkingHours({ workingHours, absences, timeZone }, booking),
+      ),
+    ),
+  ),
+);
 
 /** True when the booking still needs a mechanic, and its own is inactive or not working then. */
 export function isUnstaffed(
@@ -34,10 +47,12 @@ export function isUnstaffed(
     return true;
   }
 
+  const isWithinHours = getHoursCheck(schedule.workingHours)(schedule.absences)(schedule.timeZone);
+
   // Work that has begun may run into overtime.
   return orderStatus === 'open' && Date.parse(start) <= now
     ? getWorkingRange(schedule, mechanic_id, getLocalDate(start, schedule.timeZone)) === null
-    : !isWithinWorkingHours(schedule, booking);
+    : !isWithinHours(booking);
 }
 
 /** Returns the first unstaffed part of each job, sorted by `start`. */
@@ -58,15 +73,15 @@ export function listOverrunBookings(
   orders: OrderLookup,
   now: number,
 ): Booking[] {
-  const isLastOfOrder = ({ order_id, end }: Booking): boolean =>
-    !bookings.some(
-      (other) => other.order_id === order_id && other.end > end && isActiveBooking(other),
-    );
+  const openBookings = bookings.filter(
+    (booking) =>
+      booking.order_id !== null &&
+      isActiveBooking(booking) &&
+      orders.get(booking.order_id)?.status === 'open',
+  );
+  const lastBookings = uniqBy(orderBy(openBookings, ['end'], ['desc']), ({ order_id }) => order_id);
 
-  return listDayBookings(bookings, getLocalDate(now, timeZone), timeZone)
-    .filter(
-      ({ order_id, end }) =>
-        Date.parse(end) <= now && orders.get(order_id ?? '')?.status === 'open',
-    )
-    .filter(isLastOfOrder);
+  return listDayBookings(lastBookings, getLocalDate(now, timeZone), timeZone).filter(
+    ({ end }) => Date.parse(end) <= now,
+  );
 }

@@ -206,9 +206,9 @@ export function getFirstVisibleMinutes(
 }
 
 /** Splits the free working time of a column at each multiple of `cellMinutes`. */
-export function listFreeCells(
+export function splitFreeTime(
   { workingRange, blocks }: DayColumn,
-  cellMinutes = FREE_CELL_MINUTES,
+  cellMinutes: number,
 ): TimeRange[] {
   const cells: TimeRange[] = [];
 
@@ -221,4 +221,8 @@ export function listFreeCells(
     }
   }
   return cells;
+}
+
+export function listFreeCells(column: DayColumn): TimeRange[] {
+  return splitFreeTime(column, FREE_CELL_MINUTES);
 }

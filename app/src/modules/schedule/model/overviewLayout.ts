@@ -1,7 +1,7 @@
 import { subtractIntervals } from '@domkrat/core/schedule/intervals';
 import type { TimeRange } from '@domkrat/core/schedule/schemas';
 import { maxBy, range } from 'es-toolkit';
-import { getUsedRange, listFreeCells, type DayBlock, type DayColumn } from './dayLayout';
+import { getUsedRange, splitFreeTime, type DayBlock, type DayColumn } from './dayLayout';
 
 const MIN_HOUR_LABEL_WIDTH = 20;
 
@@ -56,7 +56,7 @@ export function buildOverviewLayout(
     return {
       column,
       blocks: blocks.map((block) => ({ block, frame: getFrame(block) })),
-      cells: listFreeCells(column, 60).map((cell) => ({
+      cells: splitFreeTime(column, 60).map((cell) => ({
         start: cell.start,
         frame: getFrame(cell),
       })),

@@ -12,7 +12,7 @@ import { getBlockStyle } from '../blockStyle';
 
 /** A narrower block opens the mechanic's day, where it has the full touch size. */
 const MIN_BLOCK_TOUCH_WIDTH = 24;
-const LABEL_INSETS = 6;
+const LABEL_INSETS = 4;
 const CHARACTER_WIDTH = 6.4;
 
 export interface OverviewHandlers {

@@ -38,6 +38,7 @@ export const appLayers = {
   widgets: FEATURES,
 
   board: WORKFLOWS,
+  counterSale: WORKFLOWS,
   intake: WORKFLOWS,
 
   audit: OVERVIEWS,

@@ -7,6 +7,7 @@ import type {
 import { useEffect, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { convertCanvasToPhoto } from './fakeFiles';
+import { SAMPLE_CODES } from './sampleCodes';
 
 const FRAME_INTERVAL_MS = 100;
 
@@ -33,6 +34,22 @@ function FakeBarcodeScannerView({
         onSubmitEditing={({ nativeEvent }) => setVisibleBarcode(nativeEvent.text)}
         style={styles.barcodeInput}
       />
+      <select
+        aria-label="Образец кода"
+        value=""
+        onChange={({ target }) =>
+          setVisibleBarcode(SAMPLE_CODES[Number(target.value)]?.generateCode() ?? '')
+        }
+      >
+        <option value="" disabled>
+          Образец кода…
+        </option>
+        {SAMPLE_CODES.map(({ label }, index) => (
+          <option key={label} value={index}>
+            {label}
+          </option>
+        ))}
+      </select>
     </View>
   );
 }
@@ -65,5 +82,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: '#22282c',
   },
-  barcodeInput: { padding: 12, fontSize: 16, textAlign: 'center', color: 'white' },
+  barcodeInput: { padding: 12, fontSize: 14, textAlign: 'center', color: 'white' },
 });

@@ -47,7 +47,7 @@ test('the main job runs from sign-in to the Z report', async ({
   await test.step('close the shift', async () => {
     await tapButton(page, 'Назад');
     await tapButton(page, 'На главную');
-    await tapButton(page, 'Смена');
+    await tapButton(page, /^Касса/);
     await tapButton(page, 'Закрыть смену');
     await fillField(page, 'Наличных по пересчёту', '7 499,50');
     await tapButton(page, 'Закрыть и снять Z-отчёт');

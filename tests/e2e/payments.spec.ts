@@ -181,12 +181,13 @@ test('a payment with a lost response is resent after a restart and stored once',
   await tapButton(page, /^К оплате/);
   await selectOption(page, 'Наличные');
   await fillField(page, 'Сумма', '500');
+  await fillField(page, 'Получено', '800');
   await tapButton(page, 'Принять предоплату');
-  await getButton(page, 'Отправить ещё раз').waitFor();
+  await getButton(page, 'Проверить').waitFor();
   await page.reload();
   await tapButton(page, 'Проверить оплату');
-  await tapButton(getSheet(page, 'Оплата не подтверждена'), 'Отправить ещё раз');
+  await tapButton(getSheet(page, 'Оплата не подтверждена'), 'Проверить');
 
-  await expect(getSheet(page, 'Операция проведена')).toBeVisible();
+  await expect(getSheet(page, 'Операция проведена').getByLabel(/^Сдача: 300\s₽/)).toBeVisible();
   expect((await getOrder(admin, order)).payments).toMatchObject([{ amount: 50_000 }]);
 });

@@ -98,7 +98,7 @@ test.describe('with a float of 5,000', () => {
     await expect(getButton(page, 'Закрыть смену')).toBeDisabled();
   });
 
-  test('a collection resent after a lost response is recorded once', async ({ openApp }) => {
+  test('a collection checked after a lost response is recorded once', async ({ openApp }) => {
     const page = await openApp(till.cashier, '/shift');
     await page.route(
       '**/collections',
@@ -112,7 +112,7 @@ test.describe('with a float of 5,000', () => {
     await tapButton(page, 'Инкассация');
     await fillField(page, 'Сумма', '1000');
     await tapButton(page, 'Изъять из кассы');
-    await tapButton(page, 'Отправить ещё раз');
+    await tapButton(page, 'Проверить');
 
     await getVisibleText(page, 'Операция проведена').waitFor();
     expect(await getExpectedCash(till.cashier, till.shift)).toBe(400_000);

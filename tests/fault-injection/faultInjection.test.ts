@@ -18,7 +18,7 @@ describe('a shift with every register fault and SIGKILL', () => {
   it('registers exactly one receipt per payment', () => {
     expect(report).toMatchObject({
       killCount: 3,
-      paymentCount: 169,
+      paymentCount: 195,
       lostCount: 0,
       duplicateCount: 0,
     });

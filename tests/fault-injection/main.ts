@@ -10,5 +10,5 @@ const { serverTotals, registerTotals, ...counts } = await runFaultInjection(
 console.table({ seed, ...counts });
 console.table({ server: serverTotals, register: registerTotals });
 
-assert.deepEqual(counts, { killCount: 25, paymentCount: 1300, lostCount: 0, duplicateCount: 0 });
+assert.deepEqual(counts, { killCount: 25, paymentCount: 1500, lostCount: 0, duplicateCount: 0 });
 assert.deepEqual(serverTotals, registerTotals);

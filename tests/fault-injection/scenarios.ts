@@ -2,7 +2,7 @@ import { calculateLineRefund } from '@domkrat/core/payments/refunds/lineRefund';
 import { range } from 'es-toolkit';
 import { buildMarkedLine } from '../support/markingFixtures';
 import { buildGoodsLine } from '../support/orderFixtures';
-import { buildPaymentBody } from '../support/paymentFixtures';
+import { buildCounterSaleBody, buildPaymentBody } from '../support/paymentFixtures';
 import type { ServerCluster } from './serverCluster';
 
 export interface ScenarioContext {
@@ -83,6 +83,15 @@ async function sellRefundAndCorrect(context: ScenarioContext, sale: Sale) {
   return correctMethod(context, await sellAndRefund(context, sale));
 }
 
+async function sellAtCounterAndRefund(context: ScenarioContext, sale: Sale) {
+  const { lines, tenders } = buildCounterSaleBody(buildMarkedLines(context, sale));
+  const order = await context.cluster.sendRequest('POST', '/counter-sales', {
+    lines,
+    tenders: [{ ...tenders[0], method: sale.method }],
+  });
+  return refundSecondTyre(context, order, sale.method);
+}
+
 /** Every round runs each of these. A scenario returns its order after its last write. */
 export const SCENARIOS = [
   sellLines,
@@ -91,4 +100,5 @@ export const SCENARIOS = [
   sellAndRefund,
   sellAndCorrect,
   sellRefundAndCorrect,
+  sellAtCounterAndRefund,
 ];

@@ -148,6 +148,7 @@ export const EXPECTED_PERMISSIONS = {
   'PATCH /organisation': 'settings.manage',
   // payments
   'POST /payments': 'till.operate',
+  'POST /counter-sales': 'till.operate',
   'POST /orders/:id/hand-over': 'orders.edit or till.operate',
   'POST /orders/:id/refunds': 'payments.refund',
   'POST /payments/:id/correct': 'payments.refund',
@@ -183,6 +184,7 @@ export const EXPECTED_PERMISSIONS = {
   'POST /shifts': 'till.operate',
   'GET /shifts': 'till.operate or revenue.view or finance.view',
   'GET /shifts/:id': 'till.operate or revenue.view or finance.view',
+  'GET /shifts/:id/payments': 'till.operate or revenue.view or finance.view',
   'POST /shifts/:id/collections': 'till.operate',
   'POST /cash-collections/:id/reverse': 'till.operate',
   'POST /shifts/:id/close': 'till.operate',
@@ -225,6 +227,8 @@ export const EXPECTED_PERMISSIONS = {
   'PUT /calls/:id/returned': 'clients.edit or schedule.edit',
   // sync
   'GET /sync': 'authenticated',
+  'GET /writes/status': 'authenticated',
+  'POST /writes/discard': 'authenticated',
   // health
   'GET /health': 'public',
 };

@@ -1,3 +1,4 @@
+import { calculateOrderTotal } from '@domkrat/core/orders/totals';
 import { buildGoodsLine, createTestOrder, SERVICE_LINE } from './orderFixtures';
 import { createTestItem } from './stockFixtures';
 import { requireData, type TestEmployee } from './testClient';
@@ -26,6 +27,12 @@ export function buildPaymentBody(order: PayableOrder, fields = {}) {
 /** Sends `buildPaymentBody` and returns the order detail. It needs an open shift. */
 export function payTestOrder(employee: TestEmployee, order: PayableOrder, fields = {}) {
   return requireData(employee.post('/payments', buildPaymentBody(order, fields)));
+}
+
+/** The body of `POST /counter-sales`: by default the total of `lines` in cash. */
+export function buildCounterSaleBody(lines, fields = {}) {
+  const total = calculateOrderTotal(lines.map((line) => ({ discount_pct: 0, ...line })));
+  return { lines, tenders: buildTenders({ cash: total }), ...fields };
 }
 
 export function sendRefund(employee: TestEmployee, order: { id: string }, fields = {}) {

@@ -27,7 +27,7 @@ export const generalCodeMessages: CodeMessages<GeneralErrorCode | LocalErrorCode
   order_has_rejected_edits:
     'Часть правок этого заказа не сохранилась. Сначала разберите список «Не отправлено».',
   write_in_progress: 'Прошлая операция ещё отправляется. Дождитесь её результата.',
-  write_unconfirmed: 'Прошлая операция ещё не подтверждена. Сначала отправьте её повторно.',
+  write_unconfirmed: 'Прошлая операция ещё не подтверждена. Сначала проверьте, прошла ли она.',
   malformed_request: 'Сервер не понял запрос. Обновите приложение и повторите.',
   unauthenticated: 'Сеанс завершён. Войдите заново.',
   permission_denied: 'У вас нет прав на это действие. Обратитесь к директору.',
@@ -42,6 +42,7 @@ export const generalCodeMessages: CodeMessages<GeneralErrorCode | LocalErrorCode
       : 'Проверьте введённые данные.';
   },
   idempotency_key_reused: 'Этот запрос уже был отправлен с другими данными. Откройте форму заново.',
+  write_discarded: 'Эту операцию отменили, она не проведена. Если она нужна, введите её заново.',
   rate_limited: describeRateLimit,
   request_timeout: 'Данные отправлялись слишком долго. Проверьте интернет и повторите.',
   internal_error: 'На сервере произошла ошибка. Повторите чуть позже.',

@@ -11,6 +11,7 @@ interface MoneyWriteDefinition<Input, Data> {
   buildRequest: (input: Input) => OnlineWriteRequest<Data>;
   /** The text shown if the outcome stays unknown: `Оплата 2 000 ₽ по заказу № 12`. */
   describeWrite: (input: Input) => string;
+  getChangeAmount?: (input: Input) => number;
 }
 
 export interface MoneyWriteState {
@@ -26,7 +27,7 @@ export interface MoneyWrite<Input = void, Data = unknown> extends MoneyWriteStat
 
 /** Sends a write that moves money. */
 export function useMoneyWrite<Input = void, Data = unknown>(
-  { scope, buildRequest, describeWrite }: MoneyWriteDefinition<Input, Data>,
+  { scope, buildRequest, describeWrite, getChangeAmount }: MoneyWriteDefinition<Input, Data>,
   options?: AsyncActionOptions,
 ): MoneyWrite<Input, Data> {
   const { sync } = useSession();
@@ -41,6 +42,7 @@ export function useMoneyWrite<Input = void, Data = unknown>(
         scope,
         request: buildRequest(input),
         description: describeWrite(input),
+        changeAmount: getChangeAmount?.(input),
       }),
     );
   }

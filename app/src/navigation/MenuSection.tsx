@@ -42,7 +42,7 @@ export function MenuSection({ group, badgeCounts = {} }: Props): ReactNode {
       <ListCard>
         {entries.map(({ screen, params, title, subtitle, icon, iconTone }) => (
           <ListRow
-            key={screen}
+            key={title}
             title={title}
             subtitle={subtitle}
             icon={icon}

@@ -1,6 +1,8 @@
-import type { WriteRequest } from '@domkrat/core/api/buildRequest';
+import { buildRequest, type WriteRequest } from '@domkrat/core/api/buildRequest';
 import type { WriteResponse } from '@domkrat/core/api/envelope';
 import { SECOND_MS } from '@domkrat/core/common/localTime';
+import { syncEndpoints } from '@domkrat/core/sync/endpoints';
+import type { WriteStatus } from '@domkrat/core/sync/writeStatus';
 import { ApiError, isDefiniteRejection } from '../api/ApiError';
 import type { CacheLocation } from './cacheStorage';
 import { listKeys, readJsonValues } from './keyValueStorage';
@@ -16,7 +18,7 @@ export interface OnlineWriteRequest<Data = unknown> extends WriteRequest<Data> {
   orderId?: string;
 }
 
-type NewMoneyWrite<Data> = Pick<UnconfirmedWrite, 'scope' | 'description'> & {
+type NewMoneyWrite<Data> = Pick<UnconfirmedWrite, 'scope' | 'description' | 'changeAmount'> & {
   request: OnlineWriteRequest<Data>;
 };
 
@@ -28,6 +30,10 @@ export interface OnlineWrites {
   /** Persists the key and the body first, so an unknown outcome can be resolved after a restart. */
   sendMoneyWrite: <Data>(write: NewMoneyWrite<Data>) => Promise<WriteResponse<Data>>;
   resendMoneyWrite: <Data>(write: UnconfirmedWrite<Data>) => Promise<WriteResponse<Data>>;
+  /** Asks the server whether the write arrived. It stays unconfirmed if it is `not_received`. */
+  checkMoneyWrite: (write: UnconfirmedWrite) => Promise<WriteStatus['status']>;
+  /** Resolves to `applied` when the write reached the server first. */
+  discardMoneyWrite: (write: UnconfirmedWrite) => Promise<WriteStatus['status']>;
 }
 
 function getKeyPrefix({ employeeId }: CacheLocation): string {
@@ -68,6 +74,10 @@ export function createOnlineWrites(context: SyncContext, wakeLoop: () => void): 
     }
   }
 
+  async function waitForRevision(revision: number): Promise<void> {
+    await waitForState(store, CACHE_UPDATE_TIMEOUT_MS, ({ cache }) => cache.revision >= revision);
+  }
+
   async function sendAndPull<Data>(
     request: WriteRequest<Data>,
     idempotencyKey: string,
@@ -75,11 +85,7 @@ export function createOnlineWrites(context: SyncContext, wakeLoop: () => void): 
     const response = await api.sendWrite(request, idempotencyKey).finally(wakeLoop);
 
     context.onWriteResponse(response);
-    await waitForState(
-      store,
-      CACHE_UPDATE_TIMEOUT_MS,
-      ({ cache }) => cache.revision >= response.revision,
-    );
+    await waitForRevision(response.revision);
     return response;
   }
 
@@ -107,6 +113,19 @@ export function createOnlineWrites(context: SyncContext, wakeLoop: () => void): 
       await recordOutcome(write, isDefiniteRejection(error));
       throw error;
     }
+  }
+
+  async function recordStatus(
+    write: UnconfirmedWrite,
+    { status, revision }: WriteStatus,
+  ): Promise<WriteStatus['status']> {
+    wakeLoop();
+
+    if (revision !== null) {
+      await waitForRevision(revision);
+      await recordOutcome(write, true);
+    }
+    return status;
   }
 
   function assertScopeAvailable(scope: string): void {
@@ -142,5 +161,18 @@ export function createOnlineWrites(context: SyncContext, wakeLoop: () => void): 
     },
 
     resendMoneyWrite: sendStoredWrite,
+
+    async checkMoneyWrite(write) {
+      const query = { idempotency_key: write.idempotencyKey };
+      const status = await api.readData(buildRequest(syncEndpoints.getWriteStatus, { query }));
+      return recordStatus(write, status);
+    },
+
+    async discardMoneyWrite(write) {
+      const body = { idempotency_key: write.idempotencyKey, description: write.description };
+      const request = buildRequest(syncEndpoints.discardWrite, { body });
+      const response = await api.sendWrite(request, context.generateId());
+      return recordStatus(write, response.data);
+    },
   };
 }

@@ -31,6 +31,8 @@ export interface UnconfirmedWrite<Data = unknown> {
   idempotencyKey: string;
   request: WriteRequest<Data>;
   description: string;
+  /** The change of a cash payment, which the request does not hold. */
+  changeAmount?: number;
 }
 
 export interface SyncState {

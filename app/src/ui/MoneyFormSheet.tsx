@@ -11,7 +11,7 @@ interface Props {
   moneyWrite: MoneyWriteState;
   hasUnsavedInput: boolean;
   onSubmit: PressHandler;
-  /** Called after an unconfirmed write is resent successfully. The default is `onClose`. */
+  /** Called after an unconfirmed write proves applied or is resent. The default is `onClose`. */
   onResent?: () => void;
   onClose: () => void;
   children: ReactNode;
@@ -19,7 +19,7 @@ interface Props {
 
 /**
  * The sheet of a form that moves money. Offline it refuses with the reason, and while the outcome
- * of its last write is unknown it offers only to resend that write.
+ * of its last write is unknown it offers only to resolve that write.
  */
 export function MoneyFormSheet({
   title,

@@ -10,6 +10,7 @@ export type GeneralErrorCode =
   | 'payload_too_large'
   | 'invalid_value'
   | 'idempotency_key_reused'
+  | 'write_discarded'
   | 'app_update_required'
   | 'rate_limited'
   | 'request_timeout'

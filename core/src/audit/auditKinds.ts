@@ -51,6 +51,7 @@ export const AUDIT_KIND_ACTIONS: Record<AuditKind, readonly string[]> = {
     'shift.closed',
     'cash.deposited',
     'cash.collected',
+    'money_write.discarded',
     'receipt.resolved',
     'receipt.duplicate_reversed',
     'receipt.confirmed_new',

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { findItemByGtin } from './gtin';
 import { parseMarkingCode } from './markingCode';
@@ -46,6 +47,43 @@ describe('parseMarkingCode', () => {
     ['empty text', ''],
   ])('returns null for %s', (_description, text) => {
     expect(parseMarkingCode(text)).toBeNull();
+  });
+});
+
+describe('parseMarkingCode with damaged scans', () => {
+  const FUZZ_OPTIONS = { seed: 16, numRuns: 2000 };
+  const insertion = fc.oneof(
+    fc.constantFrom('', GS, '<GS>', '(92)', '93', ']d2', ' '),
+    fc.string({ unit: 'binary', maxLength: 4 }),
+  );
+  const damagedScan = fc
+    .array(fc.tuple(fc.nat(CODE.length), fc.nat(6), insertion), { maxLength: 3 })
+    .map((edits) =>
+      edits.reduce(
+        (text, [index, length, insertedText]) =>
+          text.slice(0, index) + insertedText + text.slice(index + length),
+        CODE,
+      ),
+    );
+
+  it('returns null or a code that parses to itself', () => {
+    fc.assert(
+      fc.property(damagedScan, (text) => {
+        const parsedCode = parseMarkingCode(text);
+
+        expect(parseMarkingCode(parsedCode?.code ?? '')).toEqual(parsedCode);
+      }),
+      FUZZ_OPTIONS,
+    );
+  });
+
+  it('accepts only printable ASCII and group separators', () => {
+    fc.assert(
+      fc.property(damagedScan, (text) => {
+        expect(parseMarkingCode(text)?.code.replaceAll(GS, '') ?? '').toMatch(/^[!-z]*$/);
+      }),
+      FUZZ_OPTIONS,
+    );
   });
 });
 

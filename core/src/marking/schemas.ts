@@ -3,7 +3,7 @@ import { editTimeShape } from '../api/envelope';
 import { shortTextSchema } from '../common/fieldSchemas';
 import { parseMarkingCode } from './markingCode';
 
-const MAX_SCAN_LENGTH = 300;
+export const MAX_SCAN_LENGTH = 300;
 const MAX_CODE_COUNT = 200;
 
 /** Normalises scanner output. Other text stays, and gets the error `marking_code_malformed`. */

@@ -25,6 +25,7 @@ const PAYMENT_VALIDATION_CODES = [
   'refund_lines_required',
   'refund_lines_before_handover',
   'refund_qty_exceeds_sold',
+  'refund_qty_not_whole',
   'refund_marking_codes_mismatch',
   'payment_method_unchanged',
   'company_transfer_at_till',

@@ -1,6 +1,7 @@
 import type { Endpoints } from '../api/endpoint';
 import { pageQuerySchema } from '../api/envelope';
 import { workOrderSchema } from '../orders/schemas';
+import { counterSaleSchema } from './counterSale';
 import {
   correctPaymentSchema,
   createPaymentSchema,
@@ -16,6 +17,13 @@ export const paymentEndpoints = {
     path: '/payments',
     envelope: 'write',
     body: createPaymentSchema,
+    response: workOrderSchema,
+  },
+  createCounterSale: {
+    method: 'post',
+    path: '/counter-sales',
+    envelope: 'write',
+    body: counterSaleSchema,
     response: workOrderSchema,
   },
   handOverOrder: {

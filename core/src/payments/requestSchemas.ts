@@ -23,7 +23,7 @@ export const tenderMethodSchema = z.enum(TENDER_METHODS, 'Выберите сп�
 export const tenderSchema = z.object({ method: tenderMethodSchema, amount: positiveAmountSchema });
 export type Tender = z.output<typeof tenderSchema>;
 
-const tendersSchema = z.array(tenderSchema).max(MAX_TENDER_COUNT).default([]);
+export const tendersSchema = z.array(tenderSchema).max(MAX_TENDER_COUNT).default([]);
 
 export const pointsSchema = z
   .int('Введите целое число баллов')

@@ -1,6 +1,12 @@
 import type { Endpoints } from '../api/endpoint';
 import { pageQuerySchema } from '../api/envelope';
-import { cashShiftSchema, cashTransferSchema, closeShiftSchema, openShiftSchema } from './schemas';
+import {
+  cashShiftSchema,
+  cashTransferSchema,
+  closeShiftSchema,
+  openShiftSchema,
+  shiftPaymentSchema,
+} from './schemas';
 
 export const shiftEndpoints = {
   openShift: {
@@ -22,6 +28,13 @@ export const shiftEndpoints = {
     path: '/shifts/:id',
     envelope: 'data',
     response: cashShiftSchema,
+  },
+  listShiftPayments: {
+    method: 'get',
+    path: '/shifts/:id/payments',
+    envelope: 'list',
+    query: pageQuerySchema,
+    response: shiftPaymentSchema,
   },
   transferCash: {
     method: 'post',

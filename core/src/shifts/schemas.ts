@@ -6,7 +6,8 @@ import {
   shortTextSchema,
 } from '../common/fieldSchemas';
 import { fiscalDocumentSummarySchema } from '../fiscal/schemas';
-import { TENDER_METHODS } from '../payments/schemas';
+import { ORDER_KINDS } from '../orders/schemas';
+import { paymentSchema, TENDER_METHODS } from '../payments/schemas';
 
 export const SHIFT_STATUSES = ['open', 'closed'] as const;
 
@@ -68,7 +69,7 @@ export const shiftTotalsSchema = z
     /** Money refunded, as positive amounts. */
     refunds: amountByMethodSchema,
     payment_count: z.number(),
-    /** Handed over on credit. It is not part of `takings`. */
+    /** Handed over on credit, net of its returns in the same shift. It is not part of `takings`. */
     credit_amount: z.number(),
     /** Positive when cash left the till. */
     collections: z.record(z.enum(CASH_COLLECTION_KINDS), totalSchema),
@@ -96,6 +97,8 @@ export const cashShiftSchema = z
     revision: z.number(),
     // The remaining fields are omitted unless `canViewShiftAmounts` is true for the caller.
     float: z.number().optional(),
+    /** `float` minus the cash counted at the previous close; 0 for the first shift. */
+    float_difference: z.number().optional(),
     expected_cash: z.number().optional(),
     counted_cash: z.number().nullable().optional(),
     /** Counted minus expected cash. */
@@ -105,6 +108,16 @@ export const cashShiftSchema = z
   })
   .meta({ id: 'CashShift' });
 export type CashShift = z.output<typeof cashShiftSchema>;
+
+export const shiftPaymentSchema = paymentSchema
+  .extend({
+    /** Omitted unless `canViewShiftAmounts` is true for the caller. */
+    amount: z.number().optional(),
+    order_number: z.number(),
+    order_kind: z.enum(ORDER_KINDS),
+  })
+  .meta({ id: 'ShiftPayment' });
+export type ShiftPayment = z.output<typeof shiftPaymentSchema>;
 
 export const openShiftSchema = z.object({ id: idSchema.optional(), float: amountSchema });
 export type OpenShiftInput = z.output<typeof openShiftSchema>;

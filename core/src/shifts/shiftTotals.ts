@@ -37,7 +37,7 @@ export function calculateShiftTotals(
     .map((group) => ({ ...group, amount: -group.amount }));
   const receivedGroups = paymentGroups.filter(({ kind }) => kind === 'payment');
   const moneyGroups = receivedGroups.filter(({ method }) => isTenderMethod(method));
-  const creditGroups = receivedGroups.filter(
+  const creditGroups = paymentGroups.filter(
     ({ method }) => PAYMENT_METHOD_RULES[method].shiftTotal === 'credit_amount',
   );
 

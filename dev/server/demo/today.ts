@@ -2,6 +2,7 @@ import { convertToKopecks } from '@domkrat/core/common/money';
 import { createRecommendation } from '@domkrat/server/modules/offers/createRecommendation';
 import { scheduleArrivedBooking, scheduleBooking } from './bookings';
 import { generateClient, type ClientPool } from './ClientPool';
+import { scheduleCounterSales } from './counterSales';
 import { OPEN_ORDERS, type OpenOrder } from './data/openOrders';
 import { REPAIRS, type Repair } from './data/repairs';
 import { scheduleTillWrite, scheduleWrite, type DemoShop, type MechanicKey } from './demoShop';
@@ -46,6 +47,7 @@ function getShiftInterval({ today, now }: DemoShop): { start: Date; end: Date } 
 function scheduleOpenShift(shop: DemoShop, clientPool: ClientPool): DemoOrder[] {
   const { start, end } = getShiftInterval(shop);
   scheduleShiftOpening(shop, start);
+  scheduleCounterSales(shop, start, end);
 
   const orders = HANDOVERS.map(([repair, mechanic, method], index) => {
     const paidAt = interpolateTime(start, end, (index + 1) / (HANDOVERS.length + 1));

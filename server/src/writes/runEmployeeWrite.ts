@@ -3,8 +3,11 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { EmployeeContext, WriteContext } from '../context';
 import { definePreparedQuery } from '../database/connection';
 import { idempotencyRecords } from '../database/schema/idempotency';
-import { ValidationError } from '../errors';
+import { ConflictError, ValidationError } from '../errors';
 import { runTenantWrite } from './runTenantWrite';
+
+/** The `request_hash` of a key that was discarded before its request arrived. */
+export const DISCARDED_REQUEST_HASH = 'discarded';
 
 export interface IdempotentRequest {
   key: string;
@@ -74,6 +77,9 @@ async function findRecordedOutcome(
     return undefined;
   }
 
+  if (record.request_hash === DISCARDED_REQUEST_HASH) {
+    throw new ConflictError('write_discarded', `Idempotency-Key ${key} was discarded`);
+  }
   if (record.request_hash !== requestHash) {
     throw new ValidationError(
       'idempotency_key_reused',

@@ -4,12 +4,14 @@ import type { ModuleManifest } from '../../manifest/moduleManifest';
 import { shiftCodeMessages } from './model/codeMessages';
 import { shiftActionDescriptions } from './model/shiftActionDescriptions';
 import { ShiftHistoryScreen } from './screens/ShiftHistoryScreen';
+import { ShiftPaymentsScreen } from './screens/ShiftPaymentsScreen';
 import { ShiftScreen } from './screens/ShiftScreen';
 
 declare module '../../navigation/routeParams' {
   interface RouteParams {
     Shift: { shiftId?: string } | undefined;
     ShiftHistory: undefined;
+    ShiftPayments: { shiftId: string };
   }
 }
 
@@ -26,6 +28,12 @@ export const shiftManifest = {
       name: 'ShiftHistory',
       component: ShiftHistoryScreen,
       path: 'shifts',
+      permission: SHIFT_VIEW_PERMISSIONS,
+    },
+    {
+      name: 'ShiftPayments',
+      component: ShiftPaymentsScreen,
+      path: 'shift/:shiftId/payments',
       permission: SHIFT_VIEW_PERMISSIONS,
     },
   ],

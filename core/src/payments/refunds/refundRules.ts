@@ -7,6 +7,7 @@ import { sumMethodAmounts, sumMoney, type MethodAmount } from '../tenders';
 import type { Violation } from '../violation';
 import { calculateLineRefund, getReturnableQty } from './lineRefund';
 import { findReturnedCodesViolation } from './returnedCodes';
+import { findWholeUnitViolation } from './wholeUnits';
 
 export interface RefundableOrder extends PayableOrder {
   lines: readonly ReceiptLine[];
@@ -98,9 +99,12 @@ function findLineRefundViolation(order: RefundableOrder, terms: RefundTerms): Vi
       };
     }
 
-    const codesViolation = line && findReturnedCodesViolation(line, returnedLine);
-    if (codesViolation) {
-      return codesViolation;
+    const unitViolation =
+      line &&
+      (findWholeUnitViolation(line, returnedLine) ??
+        findReturnedCodesViolation(line, returnedLine));
+    if (unitViolation) {
+      return unitViolation;
     }
   }
 

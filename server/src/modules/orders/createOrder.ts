@@ -6,10 +6,9 @@ import { calculateOrderTotal } from '@domkrat/core/orders/totals';
 import { assertPermission, type WriteContext } from '../../context';
 import { ConflictError } from '../../errors';
 import { resolveEditTime } from '../../writes/mergePatch';
-import { auditLineDiscounts } from '../audit/auditLineDiscounts';
 import { getSystemColumnId } from '../board/queries';
 import { getClient } from '../clients/queries';
-import { insertLines } from '../orderLines/lineWrites';
+import { insertOrderWithLines } from './insertOrderWithLines';
 import { buildNewLines } from './newLines';
 import {
   assertClientOwnsVehicle,
@@ -19,7 +18,6 @@ import {
 } from './orderChecks';
 import { postLineChange } from './orderEffects';
 import { addOrderPhotos } from './orderPhotos';
-import { insertOrder } from './orderWrites';
 import { propagateMileage } from './propagateMileage';
 import { getOrderRow } from './queries';
 
@@ -80,15 +78,7 @@ export async function createOrder(context: WriteContext, input: CreateOrderInput
     created_by: context.employee.id,
     created_at: createdAt,
   };
-  const number = await insertOrder(context, order);
-  context.auditEvents.push({
-    action: 'order.created',
-    entity_id: id,
-    order_id: id,
-    details: { number, status, total, line_names: lines.map((line) => line.name) },
-  });
-  auditLineDiscounts(context, order, lines);
-  await insertLines(context, lines);
+  const number = await insertOrderWithLines(context, order, lines);
 
   if (status === 'open') {
     const change = {

@@ -7,7 +7,10 @@ import { insertRows } from '../../database/insertRows';
 import type { BoardColumnRow } from '../../database/schema/board';
 import { workOrders } from '../../database/schema/orders';
 
-type NewOrder = Omit<typeof workOrders.$inferInsert, 'org_id' | 'number' | 'paid' | 'revision'>;
+export type NewOrder = Omit<
+  typeof workOrders.$inferInsert,
+  'org_id' | 'number' | 'paid' | 'revision'
+>;
 
 /** Returns the number of the new order. */
 export async function insertOrder(context: TenantWriteContext, order: NewOrder): Promise<number> {

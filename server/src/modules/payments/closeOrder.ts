@@ -32,7 +32,8 @@ export async function closeOrder(
 
   await saveOrderChanges(context, order.id, {
     status: 'closed',
-    column_id: await getSystemColumnId(context, 'handed_over'),
+    column_id:
+      order.kind === 'counter_sale' ? null : await getSystemColumnId(context, 'handed_over'),
     points_earned: points,
     closed_at: context.now,
     handover_snapshot: await loadHandoverSnapshot(context, order, lines),

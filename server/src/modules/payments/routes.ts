@@ -2,6 +2,7 @@ import { paymentEndpoints } from '@domkrat/core/payments/endpoints';
 import { defineListRoute, defineWriteRoute } from '../../http/defineRoute';
 import { listLoyaltyEntries } from '../clients/loyaltyQueries';
 import { getOrderDetail } from '../orders/orderDetails';
+import { createCounterSale } from './createCounterSale';
 import { createPayment } from './createPayment';
 import { handOverOrder } from './handOverOrder';
 import { correctPayment } from './refunds/correctPayment';
@@ -14,6 +15,14 @@ export const paymentRoutes = [
     summary: 'Take money, spend points, create an instalment plan and hand over',
     permission: 'till.operate',
     write: (context, { body }) => createPayment(context, body),
+    read: getOrderDetail,
+  }),
+
+  defineWriteRoute({
+    ...paymentEndpoints.createCounterSale,
+    summary: 'Create, pay and close a counter sale',
+    permission: 'till.operate',
+    write: (context, { body }) => createCounterSale(context, body),
     read: getOrderDetail,
   }),
 

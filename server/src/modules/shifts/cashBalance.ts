@@ -5,17 +5,24 @@ import {
   calculateShiftTotals,
   type PaymentGroup,
 } from '@domkrat/core/shifts/shiftTotals';
-import { and, count, desc, eq } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, ne, or } from 'drizzle-orm';
 import { getToday, type EmployeeContext, type TenantContext } from '../../context';
 import { matchAny, matchTenant, sumValues } from '../../database/conditions';
 import { payments } from '../../database/schema/payments';
 import { cashCollections, type CashShiftRow } from '../../database/schema/shifts';
 import { ConflictError } from '../../errors';
 
+/** Omits the return of credit that an earlier shift gave. */
 export function listPaymentGroups(
   context: TenantContext,
   shiftId: string,
 ): Promise<PaymentGroup[]> {
+  const isInShift = and(matchTenant(context, payments), eq(payments.shift_id, shiftId));
+  const creditOrderIds = context.database
+    .select({ order_id: payments.order_id })
+    .from(payments)
+    .where(and(isInShift, eq(payments.kind, 'payment'), eq(payments.method, 'instalment')));
+
   return context.database
     .select({
       kind: payments.kind,
@@ -24,7 +31,12 @@ export function listPaymentGroups(
       count: count(),
     })
     .from(payments)
-    .where(and(matchTenant(context, payments), eq(payments.shift_id, shiftId)))
+    .where(
+      and(
+        isInShift,
+        or(ne(payments.method, 'instalment'), inArray(payments.order_id, creditOrderIds)),
+      ),
+    )
     .groupBy(payments.kind, payments.method);
 }
 

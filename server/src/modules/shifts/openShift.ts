@@ -3,7 +3,7 @@ import type { OpenShiftInput } from '@domkrat/core/shifts/schemas';
 import type { WriteContext } from '../../context';
 import { ConflictError } from '../../errors';
 import { createFiscalDocument } from '../fiscal/createFiscalDocument';
-import { findOpenShift } from './queries';
+import { findOpenShift, listFloatDifferences } from './queries';
 import { insertShift } from './shiftWrites';
 
 /** Opens a shift and enqueues its opening report, without waiting for the register. */
@@ -18,7 +18,13 @@ export async function openShift(
 
   const number = await insertShift(context, id, float);
   await createFiscalDocument(context, { kind: 'opening_report', shift_id: id, amount: float });
-  context.auditEvents.push({ action: 'shift.opened', entity_id: id, details: { number, float } });
+
+  const [float_difference] = await listFloatDifferences(context, [{ number, float }]);
+  context.auditEvents.push({
+    action: 'shift.opened',
+    entity_id: id,
+    details: { number, float, float_difference },
+  });
 
   return id;
 }

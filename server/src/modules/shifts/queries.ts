@@ -1,4 +1,4 @@
-import { and, sql } from 'drizzle-orm';
+import { and, inArray, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { getRowById } from '../../database/rowsById';
@@ -45,4 +45,19 @@ export async function getLastShiftNumber(context: TenantContext): Promise<number
     .from(cashShifts)
     .where(matchTenant(context, cashShifts));
   return row?.number ?? 0;
+}
+
+/** Returns, for each of `shifts`, its float minus the cash counted at the close of the one before. */
+export async function listFloatDifferences(
+  context: TenantContext,
+  shifts: readonly Pick<CashShiftRow, 'number' | 'float'>[],
+): Promise<number[]> {
+  const previousNumbers = shifts.map(({ number }) => number - 1);
+  const previousShifts = await context.database
+    .select({ number: cashShifts.number, counted_cash: cashShifts.counted_cash })
+    .from(cashShifts)
+    .where(and(matchTenant(context, cashShifts), inArray(cashShifts.number, previousNumbers)));
+  const cashByNumber = new Map(previousShifts.map((shift) => [shift.number, shift.counted_cash]));
+
+  return shifts.map(({ number, float }) => float - (cashByNumber.get(number - 1) ?? float));
 }

@@ -2,6 +2,7 @@ import { shiftEndpoints } from '@domkrat/core/shifts/endpoints';
 import { SHIFT_VIEW_PERMISSIONS } from '@domkrat/core/shifts/shiftAccess';
 import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
 import { closeShift } from './closeShift';
+import { listShiftPayments } from './listShiftPayments';
 import { openShift } from './openShift';
 import { reverseCashTransfer } from './reverseCashTransfer';
 import { getShift, listShifts } from './shiftDetails';
@@ -29,6 +30,13 @@ export const shiftRoutes = [
     summary: 'Get a cash shift with its totals and cash movements',
     permission: SHIFT_VIEW_PERMISSIONS,
     read: (context, { params }) => getShift(context, params.id),
+  }),
+
+  defineListRoute({
+    ...shiftEndpoints.listShiftPayments,
+    summary: "List a shift's payments, refunds and corrections, newest first",
+    permission: SHIFT_VIEW_PERMISSIONS,
+    list: (context, { params, query }) => listShiftPayments(context, params.id, query),
   }),
 
   defineWriteRoute({

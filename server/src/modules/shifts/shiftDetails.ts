@@ -17,11 +17,11 @@ import { cashShifts, type CashShiftRow } from '../../database/schema/shifts';
 import { NotFoundError } from '../../errors';
 import { listZReports } from '../fiscal/queries';
 import { listCashCollections, listPaymentGroups } from './cashBalance';
-import { getLastShiftNumber } from './queries';
+import { getLastShiftNumber, listFloatDifferences } from './queries';
 
 type ReportedShift = CashShiftRow & Pick<CashShift, 'z_report'>;
 
-function canViewAmounts(context: EmployeeContext, { closed_at }: CashShiftRow): boolean {
+export function canViewAmounts(context: EmployeeContext, { closed_at }: CashShiftRow): boolean {
   const closingDate = closed_at && getLocalDate(closed_at, context.organisation.time_zone);
   return canViewShiftAmounts(context.permissions, closingDate, getToday(context));
 }
@@ -39,7 +39,7 @@ async function omitAmounts(context: EmployeeContext, shift: ReportedShift): Prom
 
 async function addAmounts(
   context: EmployeeContext,
-  shift: ReportedShift,
+  shift: ReportedShift & Pick<CashShift, 'float_difference'>,
   collections: CashCollection[],
 ): Promise<CashShift> {
   const totals = shift.totals
@@ -67,13 +67,18 @@ async function buildShiftDetails(
     await listZReports(context, shiftIds),
     (report) => report.shift_id,
   );
+  const floatDifferences = await listFloatDifferences(context, rows);
 
   const shifts: CashShift[] = [];
-  for (const row of rows) {
+  for (const [index, row] of rows.entries()) {
     const shift = { ...row, z_report: reportsByShiftId[row.id] ?? null };
     shifts.push(
       canViewAmounts(context, shift)
-        ? await addAmounts(context, shift, collectionsByShiftId[shift.id] ?? [])
+        ? await addAmounts(
+            context,
+            { ...shift, float_difference: floatDifferences[index] },
+            collectionsByShiftId[shift.id] ?? [],
+          )
         : await omitAmounts(context, shift),
     );
   }

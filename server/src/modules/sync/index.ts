@@ -4,9 +4,11 @@ import type { ServerModule } from '../../serverModule';
 import { deleteUncachedRows } from '../../writes/deleteUncachedRows';
 import { conflictSyncSource } from './conflictSyncSource';
 import { pruneRowChanges } from './pruneRowChanges';
+import { writeStatusRoutes } from './writeStatusRoutes';
 
-/** The registry adds the route, which needs the sync sources of all modules. */
+/** The registry adds `GET /sync`, which needs the sync sources of all modules. */
 export const syncModule: ServerModule = {
+  routes: writeStatusRoutes,
   syncSources: [conflictSyncSource],
   periodicTasks: [
     {

@@ -25,7 +25,10 @@ export function filterBoardOrders(
   return orders.filter(
     (order) =>
       isOrderActive(order) ||
-      (order.status === 'closed' && order.closed_at !== null && order.closed_at >= yesterdayStart),
+      (order.status === 'closed' &&
+        order.kind !== 'counter_sale' &&
+        order.closed_at !== null &&
+        order.closed_at >= yesterdayStart),
   );
 }
 

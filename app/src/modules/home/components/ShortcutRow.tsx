@@ -1,6 +1,7 @@
 import { hasPermission } from '@domkrat/core/employees/permissions';
 import { useNavigation } from '@react-navigation/native';
 import { BarcodeIcon } from 'phosphor-react-native/src/icons/Barcode';
+import { BasketIcon } from 'phosphor-react-native/src/icons/Basket';
 import { CalendarPlusIcon } from 'phosphor-react-native/src/icons/CalendarPlus';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
@@ -11,10 +12,14 @@ import { Card, IconTile, Row, Text } from '../../../ui';
 
 const SHORTCUTS = [
   { screen: 'NewOrder', label: 'Заказ', icon: PlusIcon, permission: 'orders.edit' },
+  { screen: 'CounterSale', label: 'Продажа', icon: BasketIcon, permission: 'till.operate' },
   { screen: 'BookingForm', label: 'Запись', icon: CalendarPlusIcon, permission: 'schedule.edit' },
   { screen: 'Scanner', label: 'Сканер', icon: BarcodeIcon, permission: 'authenticated' },
   { screen: 'Shift', label: 'Смена', icon: CashRegisterIcon, permission: 'till.operate' },
 ] as const;
+
+/** More do not fit 360 dp. The till tile also opens the shift, so that shortcut gives way. */
+const MAX_SHORTCUT_COUNT = 4;
 
 export function ShortcutRow(): ReactNode {
   const navigation = useNavigation();
@@ -22,8 +27,9 @@ export function ShortcutRow(): ReactNode {
 
   return (
     <Row align="stretch">
-      {SHORTCUTS.filter(({ permission }) => hasPermission(permissions, permission)).map(
-        ({ screen, label, icon }) => (
+      {SHORTCUTS.filter(({ permission }) => hasPermission(permissions, permission))
+        .slice(0, MAX_SHORTCUT_COUNT)
+        .map(({ screen, label, icon }) => (
           <Card
             key={screen}
             gap={4}
@@ -35,8 +41,7 @@ export function ShortcutRow(): ReactNode {
               {label}
             </Text>
           </Card>
-        ),
-      )}
+        ))}
     </Row>
   );
 }

@@ -20,12 +20,14 @@ import { useUnstaffedBookings } from '../../schedule/hooks/useUnstaffedBookings'
 import { formatUnstaffedCount } from '../../schedule/model/scheduleLabels';
 import { useOpenShift } from '../../shifts/hooks/useOpenShift';
 import { countLowStockItems } from '../../stock/model/stockSelectors';
+import { useTillAttentionEntries } from './useTillAttentionEntries';
 
 /** Returns an entry for each kind of problem that the shop has now, the most urgent first. */
 export function useAttentionEntries(): MenuEntry[] {
   const today = useToday();
   const { time_zone } = useOrganisation();
   const shift = useOpenShift();
+  const tillEntries = useTillAttentionEntries();
   const failedReceiptCount = useUnresolvedReceipts().filter(
     ({ status }) => status === 'failed',
   ).length;
@@ -38,6 +40,7 @@ export function useAttentionEntries(): MenuEntry[] {
   const lowStockCount = countLowStockItems(useRows('items'));
 
   return compact<MenuEntry | false>([
+    ...tillEntries,
     failedReceiptCount > 0 && {
       screen: 'UnresolvedReceipts',
       title: formatCount(failedReceiptCount, [

@@ -28,7 +28,10 @@ export function useOrderSubtitle(order: WorkOrder): string {
       : `срок ${formatRelativeDate(date, today)} в\u00A0${time}`;
   }
 
-  const eventLabel = getEnumEntry(LAST_EVENT_LABELS, order.status, 'Оформлен');
+  const eventLabel =
+    order.kind === 'counter_sale'
+      ? 'Оформлена'
+      : getEnumEntry(LAST_EVENT_LABELS, order.status, 'Оформлен');
   const eventTime = order.closed_at ?? getIntakeTime(order);
   const eventDate = formatRelativeDate(getLocalDate(eventTime, time_zone), today);
 

@@ -5,12 +5,14 @@ import { Notice, QueryContent, ScrollContent, StackScreen } from '../../../ui';
 import { CarReadySection } from '../../messages/components/CarReadySection';
 import { OrderDocumentButtons } from '../../orderDocuments/components/OrderDocumentButtons';
 import { OrderLinesSection } from '../../orderLines/components/OrderLinesSection';
+import { OrderMarkingSection } from '../../orders/components/marking/OrderMarkingSection';
 import { useOrder } from '../../orders/hooks/useOrder';
 import { formatOrderTitle } from '../../orders/model/orderLabels';
 import { OrderPaymentsSection } from '../../payments/components/OrderPaymentsSection';
 import { DeferredRecommendationsSection } from '../../recommendations/components/DeferredRecommendationsSection';
 import { OrderRecommendationsSection } from '../../recommendations/components/OrderRecommendationsSection';
 import { OrderBookingsSection } from '../../schedule/components/OrderBookingsSection';
+import { CounterSaleCard } from '../components/CounterSaleCard';
 import { NextStepButtons } from '../components/NextStepButtons';
 import { OrderActionMenu } from '../components/OrderActionMenu';
 import { OrderDetailsSection } from '../components/OrderDetailsSection';
@@ -46,6 +48,7 @@ function OrderContent({ order }: { order: WorkOrder }): ReactNode {
         <DeferredRecommendationsSection order={order} />
         <OrderLinesSection order={order} kind="service" />
         <OrderLinesSection order={order} kind="goods" />
+        <OrderMarkingSection order={order} />
         <OrderPaymentsSection order={order} totalControls={<TotalControls order={order} />} />
         <OrderRecommendationsSection order={order} />
         <OrderBookingsSection order={order} />
@@ -59,6 +62,9 @@ export function OrderScreen(): ReactNode {
   const { orderId } = useRouteParams('Order');
   const { order, query } = useOrder(orderId);
 
+  if (order?.kind === 'counter_sale') {
+    return <CounterSaleCard order={order} />;
+  }
   if (order) {
     return <OrderContent key={order.id} order={order} />;
   }

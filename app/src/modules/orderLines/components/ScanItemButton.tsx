@@ -3,9 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../../../theme';
 import { Icon, IconButton, PressableView } from '../../../ui';
-import { getItemEntry } from '../../catalogue/model/pickerEntry';
 import { BarcodeScannerSheet } from '../../stock/components/BarcodeScannerSheet';
-import { useLinePicks } from '../hooks/useLinePicks';
+import { useItemScans } from '../hooks/useItemScans';
 
 const LABEL = 'Сканировать штрихкод';
 
@@ -16,7 +15,7 @@ interface Props {
 }
 
 export function ScanItemButton({ orderId, isInHeader }: Props): ReactNode {
-  const { addEntry } = useLinePicks(orderId);
+  const scanHandlers = useItemScans(orderId);
   const [isScanning, setIsScanning] = useState(false);
 
   return (
@@ -28,12 +27,7 @@ export function ScanItemButton({ orderId, isInHeader }: Props): ReactNode {
           <Icon icon={BarcodeIcon} color="brandText" />
         </PressableView>
       )}
-      {isScanning && (
-        <BarcodeScannerSheet
-          onItemScanned={(item) => addEntry(getItemEntry(item))}
-          onClose={() => setIsScanning(false)}
-        />
-      )}
+      {isScanning && <BarcodeScannerSheet {...scanHandlers} onClose={() => setIsScanning(false)} />}
     </>
   );
 }

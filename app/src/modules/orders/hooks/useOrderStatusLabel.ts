@@ -4,5 +4,10 @@ import { getOrderStatusLabel } from '../model/orderLabels';
 
 /** Returns the title of the order's column, or the name of its status when it is off the board. */
 export function useOrderStatusLabel(order: OrderSummary): string {
-  return useRow('board_columns', order.column_id)?.title ?? getOrderStatusLabel(order.status);
+  const column = useRow('board_columns', order.column_id);
+
+  if (order.kind === 'counter_sale') {
+    return 'Оформлена';
+  }
+  return column?.title ?? getOrderStatusLabel(order.status);
 }

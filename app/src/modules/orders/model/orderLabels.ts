@@ -78,8 +78,12 @@ export function formatOrderNumber({ number }: Pick<WorkOrder, 'number'>): string
   return number === null ? 'Новый' : `№\u00A0${number}`;
 }
 
-/** Formats as `Заказ-наряд № 1042`, `Расчёт № 1043` or `Новый заказ`. */
-export function formatOrderTitle(order: Pick<WorkOrder, 'number' | 'status'>): string {
+/** Formats as `Заказ-наряд № 1042`, `Расчёт № 1043`, `Продажа № 1044` or `Новый заказ`. */
+export function formatOrderTitle(order: Pick<WorkOrder, 'number' | 'status' | 'kind'>): string {
+  if (order.kind === 'counter_sale') {
+    return `Продажа ${formatOrderNumber(order)}`;
+  }
+
   const isDraft = order.status === 'draft';
   if (order.number === null) {
     return isDraft ? 'Новый расчёт' : 'Новый заказ';

@@ -1,4 +1,5 @@
 // Computes on the device what the server will store once it receives an order's operation.
+import { isMeasuredUnit } from '@domkrat/core/marking/lineMarking';
 import { fillLineDiscount, type OrderPricing } from '@domkrat/core/orders/discounts';
 import type { NewLine } from '@domkrat/core/orders/inputSchemas';
 import { buildLine, calculateStockChanges } from '@domkrat/core/orders/lines';
@@ -75,5 +76,18 @@ export function replaceLines(
   if (order && !isOrderFinished(order)) {
     const lines = clearOutdatedCosts(order.lines, changeLines(order.lines, order));
     storeOrder(draft, { ...order, lines });
+  }
+}
+
+/** A scan makes its item marked, and the code of measured goods becomes their open container. */
+export function markScannedItem(
+  draft: TablesDraft,
+  { item_id, marking_codes: [code] = [] }: Pick<NewLine, 'item_id' | 'marking_codes'>,
+): void {
+  const item = item_id ? draft.tables.items.get(item_id) : undefined;
+
+  if (item && code) {
+    const container = isMeasuredUnit(item.unit) && { open_container_code: code };
+    draft.updateRow('items', item.id, { is_marked: true, ...container });
   }
 }

@@ -21,21 +21,22 @@ import { getLinesRoute } from '../model/orderFormRoutes';
 import { formatLinePricing } from '../model/orderLabels';
 import {
   buildPredictedLine,
+  markScannedItem,
   replaceLines,
   storeOrder,
   type IdentifiedLine,
 } from '../model/orderPrediction';
 
-interface LineKey {
+export interface LineKey {
   orderId: string;
   lineId: string;
 }
 
-function findLine({ orderId, lineId }: LineKey, tables: Tables): OrderLine | undefined {
+export function findLine({ orderId, lineId }: LineKey, tables: Tables): OrderLine | undefined {
   return tables.work_orders.get(orderId)?.lines.find(({ id }) => id === lineId);
 }
 
-function getLineName(key: LineKey, tables: Tables): string {
+export function getLineName(key: LineKey, tables: Tables): string {
   return findLine(key, tables)?.name ?? 'Позиция';
 }
 
@@ -75,6 +76,7 @@ export const addLinesOperation: OperationDefinition<{ orderId: string; lines: Id
       values: describeNewLines(orderId, lines),
     }),
     applyEdit(draft, { orderId, lines: inputs }) {
+      inputs.forEach((input) => markScannedItem(draft, input));
       replaceLines(draft, orderId, (lines, order) => {
         const newLines = inputs.map((input) => buildPredictedLine(draft.tables, order, input));
         return unionBy(lines, newLines, (line) => line.id);

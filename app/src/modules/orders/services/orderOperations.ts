@@ -23,6 +23,7 @@ import { orderFieldFormats } from '../model/fieldFormats';
 import { getOrderFieldsRoute } from '../model/orderFormRoutes';
 import { buildPredictedLine, storeOrder, type IdentifiedLine } from '../model/orderPrediction';
 import { describeNewLines, lineOperations, mergeLineEdit } from './lineOperations';
+import { markingOperations } from './markingOperations';
 
 interface NewOrder extends CreateOrderInput {
   id: string;
@@ -185,4 +186,5 @@ export const orderOperations = [
   addOrderPhotosOperation,
   removeOrderPhotoOperation,
   ...lineOperations,
+  ...markingOperations,
 ];

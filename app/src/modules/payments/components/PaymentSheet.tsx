@@ -43,7 +43,9 @@ export function PaymentSheet({ orderId, isHandover = false, onClose }: Props): R
       <Sheet title="Оплата не подтверждена" onClose={onClose}>
         <UnconfirmedWriteNotice
           write={moneyWrite.unconfirmedWrite}
-          onConfirmed={() => setResult({ title: 'Операция проведена', firstReceiptIndex: 0 })}
+          onConfirmed={({ changeAmount }) =>
+            setResult({ title: 'Операция проведена', firstReceiptIndex: 0, changeAmount })
+          }
         />
       </Sheet>
     );

@@ -44,7 +44,7 @@ export function useCheckout({ latestOrder, isHandover, moneyWrite, onSaved }: Op
   const isAmountOutdated = initialOrder.amount_due !== latestOrder.amount_due;
   const order = isAmountOutdated ? initialOrder : latestOrder;
 
-  const form = usePaymentForm(order, isHandover);
+  const form = usePaymentForm(order, { hand_over: isHandover });
   const confirmDebt = useDebtConfirmation('handover');
 
   async function savePayment({
@@ -56,15 +56,16 @@ export function useCheckout({ latestOrder, isHandover, moneyWrite, onSaved }: Op
       return null;
     }
 
-    const response = await moneyWrite.sendWrite({ order, terms });
+    const { moneyAmount, changeAmount } = form.preview;
+    const response = await moneyWrite.sendWrite({ order, terms, changeAmount });
 
     return (
       response && {
         title: getResultTitle(order, terms),
         savedOrder: response.data,
         firstReceiptIndex: order.receipts.length,
-        moneyAmount: form.preview.moneyAmount,
-        changeAmount: form.preview.changeAmount,
+        moneyAmount,
+        changeAmount,
       }
     );
   }

@@ -1,12 +1,14 @@
 import { idSchema } from '@domkrat/core/common/fieldSchemas';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { listTenderMethods } from '@domkrat/core/payments/clientTerms';
 import { correctPaymentSchema } from '@domkrat/core/payments/requestSchemas';
-import { TENDER_METHODS, type Payment, type TenderMethod } from '@domkrat/core/payments/schemas';
+import type { Payment, PaymentMethod, TenderMethod } from '@domkrat/core/payments/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import type { SchemaControl } from '../../../common/SchemaControl';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { showToast } from '../../../stores/toastStore';
+import { useRow } from '../../../sync/useCache';
 import type { CorrectionWrite } from './usePaymentWrites';
 
 const formSchema = correctPaymentSchema.extend({ payment_id: idSchema });
@@ -28,13 +30,23 @@ export function useCorrectionForm(
   moneyWrite: CorrectionWrite,
   onSaved: () => void,
 ): CorrectionForm {
+  function getRecordedMethod(paymentId: string): PaymentMethod | undefined {
+    return payments.find(({ id }) => id === paymentId)?.method;
+  }
+
+  // Switching to a payment made by the selected method leaves no method selected.
+  const correctionSchema = formSchema.refine(
+    ({ payment_id, method }) => method !== getRecordedMethod(payment_id),
+    { path: ['method'], error: 'Выберите способ оплаты' },
+  );
+
+  const client = useRow('clients', order.client_id);
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(correctionSchema),
     defaultValues: { payment_id: payments.at(-1)?.id },
   });
   const { field: methodField, fieldState } = useController({ control, name: 'method' });
-  const paymentId = useWatch({ control, name: 'payment_id' });
-  const recordedMethod = payments.find(({ id }) => id === paymentId)?.method;
+  const recordedMethod = getRecordedMethod(useWatch({ control, name: 'payment_id' }));
 
   const submitForm = useFormSubmit(handleSubmit, moneyWrite.sendWrite, () => {
     showToast('success', 'Способ оплаты исправлен');
@@ -43,7 +55,7 @@ export function useCorrectionForm(
 
   return {
     control,
-    methods: TENDER_METHODS.filter((method) => method !== recordedMethod),
+    methods: listTenderMethods(client).filter((method) => method !== recordedMethod),
     selectedMethod: methodField.value,
     selectMethod: methodField.onChange,
     methodError: fieldState.error?.message,

@@ -1,7 +1,9 @@
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { calculateSpendablePoints } from '@domkrat/core/payments/loyalty/points';
+import type { PayableOrder } from '@domkrat/core/payments/paymentOutcome';
 import type { PaymentState } from '@domkrat/core/payments/paymentRules';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import {
   useController,
   useForm,
@@ -33,24 +35,28 @@ export interface PaymentForm {
   handleSubmit: UseFormHandleSubmit<{ payment: PaymentFormValues }, { payment: PaymentFormOutput }>;
 }
 
-export function usePaymentForm(order: WorkOrder, isHandover: boolean): PaymentForm {
+/** A stored order, or a counter sale that is not sent yet. */
+type FormOrder = PayableOrder & Pick<WorkOrder, 'client_id' | 'instalment_plan'>;
+
+export function usePaymentForm(order: FormOrder, initialValues: PaymentFormChanges): PaymentForm {
   const { loyalty_max_pay_pct } = useOrganisation();
-  const pointsBalance = useRow('clients', order.client_id)?.loyalty_points ?? 0;
+  const client = useRow('clients', order.client_id);
   const today = useToday();
   const state = {
     order,
+    client,
     today,
     openPlan: getOpenPlan(order),
     spendablePoints:
       order.status === 'closed'
         ? 0
-        : calculateSpendablePoints(order, pointsBalance, loyalty_max_pay_pct),
+        : calculateSpendablePoints(order, client?.loyalty_points ?? 0, loyalty_max_pay_pct),
   };
 
   const paymentSchema = createPaymentFormSchema(state);
 
   // The fields depend on each other, so they are one form value that is validated as a whole.
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, trigger } = useForm({
     resolver: zodResolver(z.object({ payment: paymentSchema })),
     defaultValues: {
       payment: {
@@ -59,12 +65,19 @@ export function usePaymentForm(order: WorkOrder, isHandover: boolean): PaymentFo
         is_first_amount_typed: false,
         points_spent: null,
         instalment_plan: null,
-        hand_over: isHandover,
+        hand_over: false,
         receipt_contact: '',
+        ...initialValues,
       },
     },
   });
   const { value: values, onChange } = useController({ control, name: 'payment' }).field;
+
+  // A new schedule or balance can resolve an error without a change of any field.
+  const hasErrors = formState.errors.payment !== undefined;
+  useEffect(() => {
+    if (hasErrors) void trigger();
+  }, [hasErrors, trigger, state.openPlan, client]);
 
   return {
     state,

@@ -14,7 +14,10 @@ import {
   buildRefundRequest,
 } from '../services/paymentRequests';
 
-export type PaymentWrite = MoneyWrite<{ order: WorkOrder; terms: PaymentTerms }, WorkOrder>;
+export type PaymentWrite = MoneyWrite<
+  { order: WorkOrder; terms: PaymentTerms; changeAmount: number },
+  WorkOrder
+>;
 export type CorrectionWrite = MoneyWrite<CorrectPaymentInput & { payment_id: string }>;
 
 function describeTerms(terms: PaymentTerms): string {
@@ -34,6 +37,7 @@ export function usePaymentWrite(orderId: string): PaymentWrite {
     buildRequest: ({ order, terms }) => buildPaymentRequest(order, terms),
     describeWrite: ({ order, terms }) =>
       `${describeTerms(terms)}, заказ ${formatOrderNumber(order)}`,
+    getChangeAmount: ({ changeAmount }) => changeAmount,
   });
 }
 

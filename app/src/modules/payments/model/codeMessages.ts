@@ -35,6 +35,7 @@ export const paymentCodeMessages: CodeMessages<PaymentResponseCode> = {
     'До выдачи возвращается только предоплата. Позиции измените в заказе.',
   refund_qty_exceeds_sold: ({ max_qty }) =>
     `Можно вернуть не больше ${formatNumber(Number(max_qty))}.`,
+  refund_qty_not_whole: 'Штучная позиция возвращается целиком. Введите целое число.',
   refund_marking_codes_mismatch: 'Отметьте коды маркировки тех штук, которые возвращает клиент.',
   payment_method_unchanged: 'Оплата уже проведена этим способом. Выберите другой.',
   company_transfer_at_till:

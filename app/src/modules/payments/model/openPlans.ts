@@ -7,7 +7,9 @@ import { sortBy } from 'es-toolkit';
 
 export type OrderWithPlan = WorkOrder & { instalment_plan: InstalmentPlan };
 
-export function getOpenPlan({ instalment_plan }: WorkOrder): InstalmentPlan | null {
+export function getOpenPlan({
+  instalment_plan,
+}: Pick<WorkOrder, 'instalment_plan'>): InstalmentPlan | null {
   return instalment_plan?.status === 'closed' ? null : instalment_plan;
 }
 

@@ -71,6 +71,19 @@ describe('a form with two tenders', () => {
     cash_received: 100_000,
   });
 
+  it('subtracts points from the tender that was not typed', () => {
+    expect(changePoints(STATE, values, 500).tenders).toEqual([
+      { method: 'cash', amount: 24_900 },
+      { method: 'card', amount: 125_100 },
+    ]);
+  });
+
+  it('lowers the typed tender when points exceed the other one', () => {
+    expect(changePoints({ ...STATE, spendablePoints: 900 }, values, 900).tenders).toEqual([
+      { method: 'card', amount: 110_000 },
+    ]);
+  });
+
   it('gives the remainder to the last tender', () => {
     expect(changeTender(STATE, values, 0, { amount: 50_000 }).tenders?.[1]?.amount).toBe(150_000);
   });

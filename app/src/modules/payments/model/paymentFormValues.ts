@@ -114,6 +114,26 @@ export function selectMethod(
   return { ...replaceTenders([{ method, amount }, ...otherTenders]), instalment_plan: null };
 }
 
+/** Typed amounts stay as far as `amountDue` allows, and the calculated tender covers the rest. */
+function fitTenders(
+  { tenders, is_first_amount_typed }: PaymentFormValues,
+  amountDue: number,
+): TenderValues[] {
+  const calculatedTender = tenders.at(is_first_amount_typed ? -1 : 0);
+  const typedAmounts = new Map<TenderValues, number>();
+  let remainder = amountDue;
+
+  for (const tender of tenders.filter((candidate) => candidate !== calculatedTender)) {
+    const amount = Math.min(sumValidAmounts([tender]), remainder);
+    typedAmounts.set(tender, amount);
+    remainder -= amount;
+  }
+
+  return tenders
+    .map((tender) => ({ ...tender, amount: typedAmounts.get(tender) ?? remainder }))
+    .filter(({ amount }) => amount > 0);
+}
+
 /** Tenders that paid the whole amount keep doing so. A partial amount stays as it was typed. */
 export function changePoints(
   state: PaymentState,
@@ -126,7 +146,7 @@ export function changePoints(
     return { ...replaceTenders([]), instalment_plan: null, points_spent };
   }
   return calculatePreview(state, values).remainingAmount === 0
-    ? { points_spent, tenders: balanceLastTender(values.tenders, amountDue) }
+    ? { points_spent, tenders: fitTenders(values, amountDue) }
     : { points_spent };
 }
 

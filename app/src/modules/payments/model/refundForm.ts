@@ -6,7 +6,12 @@ import {
   type LineRefund,
 } from '@domkrat/core/payments/refunds/lineRefund';
 import {
+  hasSettlementReceipt,
+  splitRefundMoney,
+} from '@domkrat/core/payments/refunds/refundOutcome';
+import {
   findRefundViolation,
+  isRefundedByLines,
   suggestRefundTenders,
 } from '@domkrat/core/payments/refunds/refundRules';
 import {
@@ -15,6 +20,7 @@ import {
   tenderMethodSchema,
   type CreateRefundInput,
   type ReturnedLine,
+  type Tender,
 } from '@domkrat/core/payments/requestSchemas';
 import { TENDER_METHODS } from '@domkrat/core/payments/schemas';
 import type { Violation } from '@domkrat/core/payments/violation';
@@ -29,10 +35,10 @@ const fieldsSchema = z.object({
 });
 export type RefundFormValues = z.input<typeof fieldsSchema>;
 
-export function isRefundable({ status, total, paid, lines }: WorkOrder): boolean {
-  return status === 'closed'
-    ? total > 0 && lines.some((line) => getReturnableQty(line) > 0)
-    : paid > 0;
+export function isRefundable(order: WorkOrder): boolean {
+  return isRefundedByLines(order)
+    ? order.total > 0 && order.lines.some((line) => getReturnableQty(line) > 0)
+    : order.paid > 0;
 }
 
 /** Values the selected lines while the form is being filled. An invalid quantity counts as 0. */
@@ -65,9 +71,21 @@ export function getDefaultRefundValues(order: WorkOrder): RefundFormValues {
 
   return {
     lines: [],
-    amounts: suggestAmounts(order, order.status === 'closed' ? 0 : prepaymentAmount),
+    amounts: suggestAmounts(order, isRefundedByLines(order) ? 0 : prepaymentAmount),
     reason: order.amount_due < 0 ? 'Переплата' : '',
   };
+}
+
+function listTenders(amounts: RefundFormValues['amounts']): Tender[] {
+  return TENDER_METHODS.map((method) => ({ method, amount: amounts[method] ?? 0 })).filter(
+    ({ amount }) => amount > 0,
+  );
+}
+
+/** False for a refund that has no receipt, and so needs no open shift. */
+export function needsReceipt(order: WorkOrder, { amounts }: RefundFormValues): boolean {
+  const { tenders } = splitRefundMoney(order.payments, listTenders(amounts));
+  return tenders.length > 0 || hasSettlementReceipt(order);
 }
 
 /** Returns the path of the field that shows `violation`. */
@@ -79,6 +97,8 @@ function getViolationPath(
     case 'refund_lines_required':
       return ['lines'];
     case 'refund_qty_exceeds_sold':
+    case 'refund_qty_not_whole':
+    case 'refund_marking_codes_mismatch':
       return ['lines', lines.findIndex(({ line_id }) => line_id === details?.line_id), 'qty'];
     case 'refund_exceeds_paid':
       return ['amounts', String(details?.method)];
@@ -92,10 +112,7 @@ export function createRefundFormSchema(
   order: WorkOrder,
 ): z.ZodType<CreateRefundInput, RefundFormValues> {
   return fieldsSchema.transform(({ lines, amounts, reason }, context) => {
-    const tenders = TENDER_METHODS.map((method) => ({
-      method,
-      amount: amounts[method] ?? 0,
-    })).filter(({ amount }) => amount > 0);
+    const tenders = listTenders(amounts);
 
     const violation = findRefundViolation(order, { lines, tenders });
     if (violation) {

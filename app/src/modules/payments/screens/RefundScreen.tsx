@@ -14,13 +14,13 @@ import {
 } from '../../../ui';
 import { UnconfirmedWriteNotice } from '../../../ui/UnconfirmedWriteNotice';
 import { useOrder } from '../../orders/hooks/useOrder';
-import { formatOrderNumber } from '../../orders/model/orderLabels';
+import { formatOrderTitle } from '../../orders/model/orderLabels';
 import { OpenShiftSheet } from '../../shifts/components/OpenShiftSheet';
 import { useOpenShift } from '../../shifts/hooks/useOpenShift';
 import { ClosedShiftNotice } from '../components/ClosedShiftNotice';
 import { RefundFields } from '../components/refunds/RefundFields';
 import { useRefundForm } from '../hooks/useRefundForm';
-import { isRefundable } from '../model/refundForm';
+import { isRefundable, needsReceipt } from '../model/refundForm';
 
 function RefundForm({ order }: { order: WorkOrder }): ReactNode {
   const isOnline = useIsOnline();
@@ -29,18 +29,19 @@ function RefundForm({ order }: { order: WorkOrder }): ReactNode {
   const { values, changeValues, errors, isSending, unconfirmedWrite, submitForm, exitForm } =
     useRefundForm(order);
 
+  const isShiftMissing = !openShift && needsReceipt(order, values);
   const isEditable = !unconfirmedWrite && isRefundable(order);
   return (
     <StackScreen
       title="Возврат"
-      subtitle={`Заказ-наряд ${formatOrderNumber(order)}`}
+      subtitle={formatOrderTitle(order)}
       footer={
         isEditable && (
           <Button
             label="Оформить возврат"
             size="large"
             isLoading={isSending}
-            isDisabled={!isOnline || !openShift}
+            isDisabled={!isOnline || isShiftMissing}
             onPress={submitForm}
           />
         )
@@ -53,7 +54,7 @@ function RefundForm({ order }: { order: WorkOrder }): ReactNode {
         {isEditable && (
           <>
             {!isOnline && <Notice tone="warning" message={getCodeMessage({ code: 'offline' })} />}
-            {!openShift && <ClosedShiftNotice onOpenShift={() => setIsOpeningShift(true)} />}
+            {isShiftMissing && <ClosedShiftNotice onOpenShift={() => setIsOpeningShift(true)} />}
             <RefundFields order={order} values={values} errors={errors} onChange={changeValues} />
           </>
         )}

@@ -5,9 +5,11 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useFormSubmit } from '../../../common/useFormSubmit';
-import { Card, FormMoneyField, ValueRow } from '../../../ui';
+import { Card, FormMoneyField, Sheet, Text, ValueRow } from '../../../ui';
 import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
+import { UnconfirmedWriteNotice } from '../../../ui/UnconfirmedWriteNotice';
 import { useCloseShiftWrite } from '../hooks/useShiftWrites';
+import { useUnconfirmedWrites } from '../hooks/useUnconfirmedWrites';
 import { CashDifferenceNotice } from './CashDifferenceNotice';
 
 export function CloseShiftSheet({
@@ -18,11 +20,25 @@ export function CloseShiftSheet({
   onClose: () => void;
 }): ReactNode {
   const moneyWrite = useCloseShiftWrite(shift);
+  const earlierWrite = useUnconfirmedWrites().find(
+    (write) => write !== moneyWrite.unconfirmedWrite,
+  );
   const { control, handleSubmit, formState } = useForm({ resolver: zodResolver(closeShiftSchema) });
   const validCount = amountSchema.safeParse(useWatch({ control, name: 'counted_cash' })).data;
   const expectedCash = shift.expected_cash;
 
   const submitForm = useFormSubmit(handleSubmit, moneyWrite.sendWrite, () => onClose());
+
+  if (earlierWrite) {
+    return (
+      <Sheet title="Закрытие смены" onClose={onClose}>
+        <Text color="secondary">
+          Сначала разберитесь с этой операцией, иначе она попадёт в следующую смену.
+        </Text>
+        <UnconfirmedWriteNotice key={earlierWrite.idempotencyKey} write={earlierWrite} />
+      </Sheet>
+    );
+  }
 
   return (
     <MoneyFormSheet

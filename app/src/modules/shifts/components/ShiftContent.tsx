@@ -12,11 +12,13 @@ import { useOrganisation, usePermissions } from '../../../sync/useCache';
 import { Button, FigureCard, Notice, ScrollContent, Section } from '../../../ui';
 import { UnresolvedReceiptCard } from '../../fiscal/components/UnresolvedReceiptCard';
 import { useBlockingReceipts } from '../hooks/useBlockingReceipts';
-import { describeExpectedCash } from '../model/shiftLabels';
+import { describeExpectedCash, describeFloatDifference } from '../model/shiftLabels';
 import { CashCollectionsSection } from './CashCollectionsSection';
 import { ClosingSummary } from './ClosingSummary';
 import { ShiftActions } from './ShiftActions';
+import { ShiftPaymentsSection } from './ShiftPaymentsSection';
 import { TakingsCard } from './TakingsCard';
+import { TillAlerts } from './TillAlerts';
 
 function OpenShiftAlerts({ shift }: { shift: CashShift }): ReactNode {
   const navigation = useNavigation();
@@ -48,7 +50,7 @@ function OpenShiftAlerts({ shift }: { shift: CashShift }): ReactNode {
   );
 }
 
-export function ShiftContent({ shift }: { shift: CashShift }): ReactNode {
+export function ShiftContent({ shift, isLast }: { shift: CashShift; isLast: boolean }): ReactNode {
   const permissions = usePermissions();
   const isOpen = shift.status === 'open';
 
@@ -72,6 +74,13 @@ export function ShiftContent({ shift }: { shift: CashShift }): ReactNode {
           }
         />
       )}
+      {!!shift.float_difference && (
+        <Notice
+          tone="neutral"
+          message={`${describeFloatDifference(shift.float_difference)}, чем было в кассе при закрытии прошлой смены.`}
+        />
+      )}
+      {isLast && <TillAlerts />}
       {isOpen ? <OpenShiftAlerts shift={shift} /> : <ClosingSummary shift={shift} />}
       {shift.totals && (
         <Section title="Выручка за смену">
@@ -79,6 +88,7 @@ export function ShiftContent({ shift }: { shift: CashShift }): ReactNode {
         </Section>
       )}
       {isOpen && permissions.has('till.operate') && <ShiftActions shift={shift} />}
+      <ShiftPaymentsSection shiftId={shift.id} />
       {hasShiftAmounts(shift) && shift.collections.length > 0 && (
         <CashCollectionsSection shift={shift} />
       )}

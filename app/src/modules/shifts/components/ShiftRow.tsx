@@ -8,6 +8,7 @@ import { useOrganisation } from '../../../sync/useCache';
 import { Badge, Card, Row, Text } from '../../../ui';
 import {
   describeCashDifference,
+  describeFloatDifference,
   describeShiftInterval,
   formatShiftNumber,
 } from '../model/shiftLabels';
@@ -40,6 +41,11 @@ export function ShiftRow({ shift }: { shift: CashShift }): ReactNode {
         </Text>
         <ShiftBadge shift={shift} />
       </Row>
+      {!!shift.float_difference && (
+        <Text variant="detail" color="warning">
+          {describeFloatDifference(shift.float_difference)} прошлого остатка
+        </Text>
+      )}
     </Card>
   );
 }

@@ -1,7 +1,11 @@
-import type { CashShift } from '@domkrat/core/shifts/schemas';
+import type { CashShift, ShiftPayment } from '@domkrat/core/shifts/schemas';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useServerList, useServerQuery, type ServerList } from '../../../api/useServerQuery';
-import { buildGetShiftRequest, buildListShiftsRequest } from '../services/shiftRequests';
+import {
+  buildGetShiftRequest,
+  buildListShiftPaymentsRequest,
+  buildListShiftsRequest,
+} from '../services/shiftRequests';
 
 export function useShiftList(): ServerList<CashShift> {
   return useServerList(buildListShiftsRequest());
@@ -9,4 +13,8 @@ export function useShiftList(): ServerList<CashShift> {
 
 export function useShiftQuery(shiftId: string): UseQueryResult<CashShift> {
   return useServerQuery(buildGetShiftRequest(shiftId));
+}
+
+export function useShiftPayments(shiftId: string): ServerList<ShiftPayment> {
+  return useServerList(buildListShiftPaymentsRequest(shiftId));
 }

@@ -16,6 +16,7 @@ import {
   buildCashTransferRequest,
   buildCloseShiftRequest,
   buildOpenShiftRequest,
+  buildRetryPrintingRequest,
   buildXReportRequest,
 } from '../services/shiftRequests';
 
@@ -60,4 +61,8 @@ export function useCashReversalWrite(transfer: CashCollection): MoneyWrite {
 
 export function useXReportWrite(shiftId: string): OnlineWrite {
   return useOnlineWrite(() => buildXReportRequest(shiftId));
+}
+
+export function usePrintingRetryWrite(shiftId: string): OnlineWrite<void, CashShift> {
+  return useOnlineWrite(() => buildRetryPrintingRequest(shiftId));
 }

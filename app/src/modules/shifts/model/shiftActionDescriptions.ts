@@ -1,6 +1,7 @@
 import type { Details } from '@domkrat/core/api/envelope';
 import type { ActionDescriptions } from '../../../common/actionDescriptions';
 import { formatKopecks } from '../../../common/detailValues';
+import { describeFloatDifference } from './shiftLabels';
 
 function describeCashTransfer({ number, amount, comment }: Details): (string | false)[] {
   return [
@@ -17,7 +18,12 @@ function describeCashDifference(difference: number): string {
 export const shiftActionDescriptions: ActionDescriptions = {
   'shift.opened': [
     'Открыта смена',
-    ({ number, float }) => [`Смена № ${String(number)}`, `В кассе: ${formatKopecks(float)}`],
+    ({ number, float, float_difference }) => [
+      `Смена № ${String(number)}`,
+      `В кассе: ${formatKopecks(float)}`,
+      Boolean(float_difference) &&
+        `${describeFloatDifference(Number(float_difference))} прошлого остатка`,
+    ],
   ],
   'shift.closed': [
     'Закрыта смена',
@@ -25,6 +31,10 @@ export const shiftActionDescriptions: ActionDescriptions = {
       `Смена № ${String(number)}`,
       describeCashDifference(Number(cash_difference)),
     ],
+  ],
+  'money_write.discarded': [
+    'Отменена операция, не дошедшая до сервера',
+    ({ description }) => [Boolean(description) && String(description)],
   ],
   'cash.deposited': ['Внесение в кассу', describeCashTransfer],
   'cash.collected': ['Инкассация', describeCashTransfer],

@@ -1,6 +1,11 @@
 import { formatDate, formatRelativeDate, formatTime } from '@domkrat/core/common/dateFormat';
 import { getLocalDate, type LocalDate } from '@domkrat/core/common/localTime';
-import { formatAmount, formatCount, selectPluralForm } from '@domkrat/core/common/numberFormat';
+import {
+  formatAmount,
+  formatCount,
+  formatMoney,
+  selectPluralForm,
+} from '@domkrat/core/common/numberFormat';
 import { isCashReversal } from '@domkrat/core/shifts/cashTransfers';
 import {
   CASH_COLLECTION_LABELS,
@@ -75,6 +80,11 @@ export function describeCashDifference(difference: number): { label: string; ton
   return difference < 0
     ? { label: 'Недостача', tone: 'error' }
     : { label: 'Излишек', tone: 'warning' };
+}
+
+/** `difference` is the float minus the cash counted at the previous close. */
+export function describeFloatDifference(difference: number): string {
+  return `Размен на ${formatMoney(Math.abs(difference))} ${difference < 0 ? 'меньше' : 'больше'}`;
 }
 
 export function describeBlockedClose(receiptCount: number): string {

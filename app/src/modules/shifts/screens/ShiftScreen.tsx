@@ -62,7 +62,7 @@ function ShiftView({ shift, isLast }: { shift: CashShift; isLast: boolean }): Re
         )
       }
     >
-      <ShiftContent shift={shift} />
+      <ShiftContent shift={shift} isLast={isLast} />
     </StackScreen>
   );
 }

@@ -11,6 +11,7 @@ import type {
   CashTransferInput,
   CloseShiftInput,
   OpenShiftInput,
+  ShiftPayment,
 } from '@domkrat/core/shifts/schemas';
 
 export function buildListShiftsRequest(): ListRequest<CashShift> {
@@ -19,6 +20,10 @@ export function buildListShiftsRequest(): ListRequest<CashShift> {
 
 export function buildGetShiftRequest(id: string): ReadRequest<CashShift> {
   return buildRequest(shiftEndpoints.getShift, { params: { id } });
+}
+
+export function buildListShiftPaymentsRequest(id: string): ListRequest<ShiftPayment> {
+  return buildRequest(shiftEndpoints.listShiftPayments, { params: { id }, query: {} });
 }
 
 export function buildOpenShiftRequest(body: OpenShiftInput): WriteRequest {
@@ -39,4 +44,8 @@ export function buildCloseShiftRequest(shiftId: string, body: CloseShiftInput): 
 
 export function buildXReportRequest(shiftId: string): WriteRequest {
   return buildRequest(fiscalEndpoints.printXReport, { params: { id: shiftId } });
+}
+
+export function buildRetryPrintingRequest(shiftId: string): WriteRequest<CashShift> {
+  return buildRequest(fiscalEndpoints.retryShiftPrinting, { params: { id: shiftId } });
 }

@@ -37,7 +37,7 @@ export function BarcodeField({ value, error, onChange }: Props): ReactNode {
       />
       {isScanning && (
         <Sheet title="Штрихкод товара" onClose={() => setIsScanning(false)}>
-          <BarcodeScanner onBarcode={acceptBarcode} />
+          <BarcodeScanner onScan={({ barcode }) => acceptBarcode(barcode)} />
         </Sheet>
       )}
     </Row>

@@ -1,27 +1,29 @@
-import { MAX_NAME_LENGTH } from '@domkrat/core/common/fieldSchemas';
+import { MAX_SCAN_LENGTH } from '@domkrat/core/marking/schemas';
 import { FlashlightIcon } from 'phosphor-react-native/src/icons/Flashlight';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDevice } from '../../../device/DeviceContext';
 import { CORNER_RADII, createStylesHook } from '../../../theme';
 import { Button, IconButton, Row, ScannerFrame, TextField } from '../../../ui';
-import { createScanFilter, extractProductCode } from '../model/barcodes';
+import { createScanFilter, parseScan, type Scan } from '../model/barcodes';
 
 interface Props {
   /** Called once for a code held in view, and for each code that is typed. */
-  onBarcode: (barcode: string) => void;
+  onScan: (scan: Scan) => void;
   /** False stops the camera. */
   isActive?: boolean;
+  /** A lower frame without manual entry, for a screen that has its own search. */
+  isCompact?: boolean;
 }
 
-function Viewfinder({ onBarcode, isActive = true }: Props): ReactNode {
+function Viewfinder({ onScan, isActive = true }: Props): ReactNode {
   const styles = useStyles();
   const { BarcodeScannerView } = useDevice().camera;
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [filterNewBarcodes] = useState(createScanFilter);
 
   function handleFrame(scannedTexts: string[]): void {
-    filterNewBarcodes(scannedTexts, Date.now()).forEach((barcode) => onBarcode(barcode));
+    filterNewBarcodes(scannedTexts, Date.now()).forEach((scan) => onScan(scan));
   }
 
   return (
@@ -44,16 +46,16 @@ function Viewfinder({ onBarcode, isActive = true }: Props): ReactNode {
   );
 }
 
-function ManualEntry({ onBarcode }: Props): ReactNode {
+function ManualEntry({ onScan }: Props): ReactNode {
   const styles = useStyles();
   const [text, setText] = useState('');
-  const barcode = extractProductCode(text);
+  const scan = parseScan(text);
 
   function submitBarcode(): void {
-    if (barcode === '') return;
+    if (scan.barcode === '') return;
 
     setText('');
-    onBarcode(barcode);
+    onScan(scan);
   }
 
   return (
@@ -65,30 +67,30 @@ function ManualEntry({ onBarcode }: Props): ReactNode {
         value={text}
         onChangeText={setText}
         onSubmitEditing={submitBarcode}
-        maxLength={MAX_NAME_LENGTH}
+        maxLength={MAX_SCAN_LENGTH}
         keyboardType="numbers-and-punctuation"
-        autoCapitalize="characters"
+        autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="done"
       />
       <View style={styles.submitButton}>
-        <Button label="Ввести" isDisabled={barcode === ''} onPress={submitBarcode} />
+        <Button label="Ввести" isDisabled={scan.barcode === ''} onPress={submitBarcode} />
       </View>
     </Row>
   );
 }
 
-/** Scans continuously. Manual entry is always available, and is all that remains without a camera. */
+/** Scans continuously. Manual entry is all that remains without a camera. */
 export function BarcodeScanner(props: Props): ReactNode {
   return (
     <>
       <ScannerFrame
-        height={210}
-        deniedMessage="Введите штрихкод вручную или разрешите доступ в настройках телефона."
+        height={props.isCompact ? 168 : 210}
+        deniedMessage={`${props.isCompact ? 'Найдите товар поиском' : 'Введите штрихкод вручную'} или разрешите доступ в настройках телефона.`}
       >
         <Viewfinder {...props} />
       </ScannerFrame>
-      <ManualEntry onBarcode={props.onBarcode} />
+      {!props.isCompact && <ManualEntry onScan={props.onScan} />}
     </>
   );
 }
@@ -96,10 +98,10 @@ export function BarcodeScanner(props: Props): ReactNode {
 const useStyles = createStylesHook((colors) => ({
   targetFrame: {
     position: 'absolute',
-    top: 56,
-    bottom: 56,
-    left: 44,
-    right: 44,
+    top: '20%',
+    bottom: '20%',
+    left: 60,
+    right: 60,
     borderRadius: CORNER_RADII.card,
     borderWidth: 2,
     borderColor: colors.onBand,

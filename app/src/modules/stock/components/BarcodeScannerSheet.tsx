@@ -2,24 +2,28 @@ import type { Item } from '@domkrat/core/stock/schemas';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { useState, type ReactNode } from 'react';
 import { Button, Notice, Sheet } from '../../../ui';
-import { ItemScanner } from './ItemScanner';
+import { ItemScanner, type ItemScanHandlers } from './ItemScanner';
 
-interface Props {
-  /** Called for each scan. The sheet stays open until the user or the parent closes it. */
-  onItemScanned: (item: Item) => unknown;
+interface Props extends ItemScanHandlers {
   /** Replaces the confirmation of the last scan. */
   renderLastScan?: (itemId: string) => ReactNode;
   onClose: () => void;
 }
 
-export function BarcodeScannerSheet({ onItemScanned, renderLastScan, onClose }: Props): ReactNode {
+/** The sheet stays open after a scan, until the user or the parent closes it. */
+export function BarcodeScannerSheet({
+  onItemScanned,
+  checkMarkingCode,
+  renderLastScan,
+  onClose,
+}: Props): ReactNode {
   const [scannedItems, setScannedItems] = useState<Item[]>([]);
   const lastItem = scannedItems.at(-1);
   const scanCount = scannedItems.filter(({ id }) => id === lastItem?.id).length;
 
-  function recordScan(item: Item): void {
+  function recordScan(item: Item, markingCode: string | null): void {
     setScannedItems((previousItems) => [...previousItems, item]);
-    onItemScanned(item);
+    onItemScanned(item, markingCode);
   }
 
   return (
@@ -28,7 +32,7 @@ export function BarcodeScannerSheet({ onItemScanned, renderLastScan, onClose }: 
       onClose={onClose}
       footer={<Button label="Готово" size="large" onPress={onClose} />}
     >
-      <ItemScanner onItemScanned={recordScan} />
+      <ItemScanner onItemScanned={recordScan} checkMarkingCode={checkMarkingCode} />
       {lastItem &&
         (renderLastScan?.(lastItem.id) ?? (
           <Notice

@@ -1,12 +1,7 @@
 import type { Item } from '@domkrat/core/stock/schemas';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
-import { useRows } from '../../../sync/useCache';
-import { Column, NoMatchMessage, SearchField, Sheet, Text } from '../../../ui';
-import { searchItems } from '../model/itemSearch';
-import { formatItemCount } from '../model/stockLabels';
-import { ItemRow } from './ItemRow';
-
-const MAX_VISIBLE_COUNT = 20;
+import { useState, type ReactNode } from 'react';
+import { SearchField, Sheet } from '../../../ui';
+import { ItemSearchResults } from './ItemSearchResults';
 
 interface Props {
   title?: string;
@@ -16,26 +11,12 @@ interface Props {
 }
 
 export function ItemPickerSheet({ title = 'Выберите товар', onSelect, onClose }: Props): ReactNode {
-  const items = useRows('items');
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
-  const matchingItems = useMemo(() => searchItems(items, deferredQuery), [items, deferredQuery]);
-  const hiddenCount = matchingItems.length - MAX_VISIBLE_COUNT;
 
   return (
     <Sheet title={title} onClose={onClose}>
       <SearchField placeholder="Название или артикул" value={query} onChange={setQuery} />
-      <Column gap={8}>
-        {matchingItems.slice(0, MAX_VISIBLE_COUNT).map((item) => (
-          <ItemRow key={item.id} item={item} onPress={() => onSelect(item)} />
-        ))}
-        {matchingItems.length === 0 && <NoMatchMessage />}
-      </Column>
-      {hiddenCount > 0 && (
-        <Text variant="detail" color="secondary" align="center">
-          И ещё {formatItemCount(hiddenCount)}. Уточните запрос.
-        </Text>
-      )}
+      <ItemSearchResults query={query} onSelect={onSelect} />
     </Sheet>
   );
 }

@@ -1,56 +1,79 @@
 import type { Item } from '@domkrat/core/stock/schemas';
 import { useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Vibration } from 'react-native';
 import { useRows } from '../../../sync/useCache';
-import { findItemByBarcode } from '../model/barcodes';
+import { findItemByBarcode, type Scan } from '../model/barcodes';
 import { ArchivedItemNotice } from './ArchivedItemNotice';
 import { BarcodeScanner } from './BarcodeScanner';
+import { RefusedCodeNotice } from './RefusedCodeNotice';
+import { signalScan } from './signalScan';
 import { UnknownBarcodeNotice, type BarcodeSheetName } from './UnknownBarcodeNotice';
 
-const VIBRATION_MS = 40;
+export interface ItemScanHandlers {
+  onItemScanned: (item: Item, markingCode: string | null) => unknown;
+  /** Returns the message that refuses a code. Without it, a marking code only identifies the item. */
+  checkMarkingCode?: (item: Item, markingCode: string) => string | null;
+}
 
-interface Props {
-  onItemScanned: (item: Item) => unknown;
+interface Props extends ItemScanHandlers {
   isActive?: boolean;
+  isCompact?: boolean;
+  /** Ignores scans. The camera keeps running, so a code that stays in view is not counted again. */
+  isPaused?: boolean;
 }
 
 /** Turns scanned codes into items, and offers to restore, create or choose one for an unknown code. */
-export function ItemScanner({ onItemScanned, isActive }: Props): ReactNode {
+export function ItemScanner({
+  onItemScanned,
+  checkMarkingCode,
+  isPaused,
+  ...cameraProps
+}: Props): ReactNode {
   const items = useRows('items');
-  const [unknownBarcode, setUnknownBarcode] = useState<string | null>(null);
+  const [unknownScan, setUnknownScan] = useState<Scan | null>(null);
+  const [refusal, setRefusal] = useState<string | null>(null);
   const [openSheet, setOpenSheet] = useState<BarcodeSheetName | null>(null);
-  const archivedItem = findItemByBarcode(items, unknownBarcode ?? '', { archived: true });
+  const archivedItem = findItemByBarcode(items, unknownScan?.barcode ?? '', { archived: true });
 
-  function acceptItem(item: Item): void {
-    setUnknownBarcode(null);
+  function acceptItem(item: Item, { markingCode }: Scan): void {
+    const message = markingCode && checkMarkingCode ? checkMarkingCode(item, markingCode) : null;
+    setUnknownScan(null);
     setOpenSheet(null);
-    Vibration.vibrate(VIBRATION_MS);
-    AccessibilityInfo.announceForAccessibility(item.name);
-    onItemScanned(item);
+    setRefusal(message);
+
+    if (message === null) {
+      signalScan(item.name);
+      onItemScanned(item, markingCode);
+    }
   }
 
-  function handleBarcode(barcode: string): void {
-    // The camera keeps running under a sheet, so a code that stays in view is not counted twice.
-    if (openSheet) return;
+  function handleScan(scan: Scan): void {
+    if (isPaused || openSheet || (scan.isSameUnit && !checkMarkingCode)) return;
 
-    const item = findItemByBarcode(items, barcode);
+    const item = findItemByBarcode(items, scan.barcode);
     if (item) {
-      acceptItem(item);
+      acceptItem(item, scan);
     } else {
-      setUnknownBarcode(barcode);
+      setRefusal(null);
+      setUnknownScan(scan);
     }
   }
 
   return (
     <>
-      <BarcodeScanner isActive={isActive} onBarcode={handleBarcode} />
-      {archivedItem && <ArchivedItemNotice item={archivedItem} onRestored={acceptItem} />}
-      {unknownBarcode !== null && !archivedItem && (
+      <BarcodeScanner {...cameraProps} onScan={handleScan} />
+      <RefusedCodeNotice message={refusal} />
+      {unknownScan && archivedItem && (
+        <ArchivedItemNotice
+          item={archivedItem}
+          onRestored={(item) => acceptItem(item, unknownScan)}
+        />
+      )}
+      {unknownScan && !archivedItem && (
         <UnknownBarcodeNotice
-          barcode={unknownBarcode}
+          barcode={unknownScan.barcode}
           openSheet={openSheet}
           onSheetChange={setOpenSheet}
-          onResolved={acceptItem}
+          onResolved={(item) => acceptItem(item, unknownScan)}
         />
       )}
     </>

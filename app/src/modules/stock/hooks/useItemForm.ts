@@ -46,6 +46,8 @@ const EMPTY_VALUES: DefaultValues<FormInput> = {
   min_qty: null,
   opening_qty: null,
   photos: [],
+  is_marked: false,
+  is_excisable: false,
 };
 
 interface ItemForm {

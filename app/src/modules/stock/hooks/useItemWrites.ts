@@ -15,6 +15,7 @@ import {
   addItemPhotosOperation,
   adjustmentOperation,
   createItemOperation,
+  openContainerOperation,
   removeItemPhotoOperation,
   updateItemOperation,
   writeOffOperation,
@@ -40,6 +41,10 @@ export function useCreateItem(): (fields: CreateItemInput) => Promise<Item | nul
 
 export function useUpdateItem(): OfflineWrite<UpdateItemInput & { id: string }> {
   return useOfflineWrite(updateItemOperation);
+}
+
+export function useSetOpenContainer(): OfflineWrite<{ id: string; marking_code: string | null }> {
+  return useOfflineWrite(openContainerOperation);
 }
 
 export function useWriteOffStock(): OfflineWrite<AdjustmentInput & { id: string }> {

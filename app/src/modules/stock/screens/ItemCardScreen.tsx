@@ -20,6 +20,7 @@ import { PhotoStrip } from '../../media/components/PhotoStrip';
 import { AdjustmentSheet, type AdjustmentKind } from '../components/AdjustmentSheet';
 import { ItemSummary } from '../components/ItemSummary';
 import { LotsSection } from '../components/LotsSection';
+import { OpenContainerSection } from '../components/OpenContainerSection';
 import { PriceHistorySection } from '../components/PriceHistorySection';
 import { RecentMovementsSection } from '../components/RecentMovementsSection';
 import { useItemArchiveAction } from '../hooks/useItemArchiveAction';
@@ -104,6 +105,7 @@ export function ItemCardScreen(): ReactNode {
       <ScrollContent>
         {item.archived && <Notice tone="neutral" icon={ArchiveIcon} title="Товар в архиве" />}
         <ItemSummary item={item} />
+        <OpenContainerSection item={item} />
         {isOnServer && canViewCost && item.qty > 0 && <LotsSection item={item} />}
         <PhotoSection item={item} canEdit={canEdit} />
         {isOnServer ? (

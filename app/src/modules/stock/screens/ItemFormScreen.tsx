@@ -12,6 +12,7 @@ import {
   FormChipField,
   FormMoneyField,
   FormNumberField,
+  FormSwitchField,
   FormTextField,
   MissingRecordScreen,
   Row,
@@ -29,6 +30,7 @@ function ItemForm({ item }: { item: Item | undefined }): ReactNode {
   const { control, canViewCost, draftOffer, submitForm } = useItemForm(item);
   const unitLabel = getUnitLabel(useWatch({ control, name: 'unit' }));
   const cost = useWatch({ control, name: 'cost' });
+  const isMarked = useWatch({ control, name: 'is_marked' });
   const isRevalued = !!item && !item.is_cost_unknown && cost !== null && cost !== item.cost;
 
   return (
@@ -105,6 +107,20 @@ function ItemForm({ item }: { item: Item | undefined }): ReactNode {
           hint="Для акционного товара: доля механика с продажи"
           suffix="%"
         />
+        <FormSwitchField
+          control={control}
+          name="is_marked"
+          label="Маркированный товар"
+          hint="Продаётся только с кодом «Честного знака»"
+        />
+        {isMarked && (
+          <FormSwitchField
+            control={control}
+            name="is_excisable"
+            label="Подакцизный товар"
+            hint="Например, моторное масло"
+          />
+        )}
         {!item && (
           <Controller
             control={control}

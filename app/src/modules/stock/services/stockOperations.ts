@@ -1,6 +1,8 @@
 import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { formatQuantity } from '@domkrat/core/common/numberFormat';
 import { sumQuantities } from '@domkrat/core/common/quantity';
+import { markingEndpoints } from '@domkrat/core/marking/endpoints';
+import { getMarkingSerial } from '@domkrat/core/marking/markingCode';
 import { stockEndpoints } from '@domkrat/core/stock/endpoints';
 import type {
   AdjustmentInput,
@@ -142,11 +144,30 @@ export const postStocktakeOperation: OperationDefinition<{ id: string; lines: Po
     lines.forEach((line) => addToQuantity(draft, line.item_id, line.difference_qty)),
 };
 
+export const openContainerOperation: OperationDefinition<{
+  id: string;
+  marking_code: string | null;
+}> = {
+  type: 'item.set_open_container',
+  buildRequest: ({ id, ...body }) =>
+    buildRequest(markingEndpoints.setOpenContainer, { params: { id }, body }),
+  describeEdit: ({ id, marking_code }, tables) => ({
+    title: formatTitle('Открытая тара', id, tables),
+    values: [marking_code ? `Код ${getMarkingSerial(marking_code)}` : 'Закончилась'],
+  }),
+  applyEdit: (draft, { id, marking_code }) =>
+    draft.updateRow('items', id, {
+      open_container_code: marking_code,
+      ...(marking_code !== null && { is_marked: true }),
+    }),
+};
+
 export const stockOperations = [
   createItemOperation,
   updateItemOperation,
   addItemPhotosOperation,
   removeItemPhotoOperation,
+  openContainerOperation,
   writeOffOperation,
   adjustmentOperation,
   postStocktakeOperation,

@@ -1,32 +1,46 @@
+import { KOPECKS_PER_ROUBLE } from '@domkrat/core/common/money';
 import type { SalesSummary } from '@domkrat/core/finance/analyticsSchemas';
 import type { DateRange } from '@domkrat/core/finance/dateRanges';
 import { TENDER_METHODS } from '@domkrat/core/payments/schemas';
-import { and, eq, gt, gte, isNull, lt, min, ne } from 'drizzle-orm';
+import { and, eq, gt, gte, inArray, isNull, lt, ne, not, sql } from 'drizzle-orm';
 import { zipObject } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
 import { matchTenant, sumValues } from '../../../database/conditions';
 import { bankTransfers } from '../../../database/schema/bankTransfers';
-import { financeDailyTotals, saleDailyTotals } from '../../../database/schema/finance';
+import { saleDailyTotals } from '../../../database/schema/finance';
 import { workOrders } from '../../../database/schema/orders';
 import { payments } from '../../../database/schema/payments';
 import { getRangeInstants, matchDateRange } from '../rangeConditions';
 import { countRows, getAggregateRow } from './aggregates';
 
-function countOrdersAndClients(
-  context: TenantContext,
-  range: DateRange,
-): Promise<Pick<SalesSummary, 'order_count' | 'new_client_count' | 'returning_client_count'>> {
+type RepairTotals = Pick<
+  SalesSummary,
+  'order_count' | 'new_client_count' | 'returning_client_count'
+> & { sales: number };
+
+/** Only repairs count. An imported order shows that its client has visited before. */
+function sumRepairs(context: TenantContext, range: DateRange): Promise<RepairTotals> {
   const { start, end } = getRangeInstants(context, range);
-  const { closed_at } = workOrders;
+  const { closed_at, kind, total, points_spent } = workOrders;
+  const isCounted = sql`(${eq(kind, 'repair')} and ${gte(closed_at, start)})`;
 
   const visits = context.database
     .select({
-      first_handover_at: min(closed_at).as('first_handover_at'),
-      order_count: countRows(gte(closed_at, start)).as('order_count'),
+      order_count: countRows(isCounted).as('order_count'),
+      earlier_count: countRows(not(isCounted)).as('earlier_count'),
+      sales: sumValues(
+        sql`${total} - ${points_spent}::bigint * ${KOPECKS_PER_ROUBLE}`,
+        isCounted,
+      ).as('sales'),
     })
     .from(workOrders)
     .where(
-      and(matchTenant(context, workOrders), eq(workOrders.status, 'closed'), lt(closed_at, end)),
+      and(
+        matchTenant(context, workOrders),
+        eq(workOrders.status, 'closed'),
+        inArray(kind, ['repair', 'imported']),
+        lt(closed_at, end),
+      ),
     )
     .groupBy(workOrders.client_id)
     .as('client_visits');
@@ -34,9 +48,10 @@ function countOrdersAndClients(
   return getAggregateRow(
     context.database
       .select({
+        sales: sumValues(visits.sales),
         order_count: sumValues(visits.order_count),
-        new_client_count: countRows(gte(visits.first_handover_at, start)),
-        returning_client_count: countRows(lt(visits.first_handover_at, start)),
+        new_client_count: countRows(eq(visits.earlier_count, 0)),
+        returning_client_count: countRows(gt(visits.earlier_count, 0)),
       })
       .from(visits)
       .where(gt(visits.order_count, 0)),
@@ -84,21 +99,11 @@ async function sumRevenueByMethod(
   return { ...tillRevenue, bank_transfer: tillRevenue.bank_transfer + transfers.amount };
 }
 
-function sumSales(context: TenantContext, range: DateRange): Promise<{ sales: number }> {
-  return getAggregateRow(
-    context.database
-      .select({ sales: sumValues(financeDailyTotals.sales) })
-      .from(financeDailyTotals)
-      .where(matchDateRange(context, financeDailyTotals, range)),
-  );
-}
-
 export async function getSalesSummary(
   context: TenantContext,
   range: DateRange,
 ): Promise<SalesSummary> {
-  const counts = await countOrdersAndClients(context, range);
-  const { sales } = await sumSales(context, range);
+  const { sales, ...counts } = await sumRepairs(context, range);
 
   return {
     ...counts,

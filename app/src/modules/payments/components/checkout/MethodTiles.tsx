@@ -13,7 +13,7 @@ import { Icon, PressableView, Row, Text, type IconComponent } from '../../../../
 const MIN_TILE_WIDTH = 74;
 
 /** A method without an entry gets `WalletIcon`. */
-const METHOD_ICONS: Partial<Record<PaymentMethod, IconComponent>> = {
+export const METHOD_ICONS: Partial<Record<PaymentMethod, IconComponent>> = {
   cash: MoneyIcon,
   card: CreditCardIcon,
   fps: QrCodeIcon,

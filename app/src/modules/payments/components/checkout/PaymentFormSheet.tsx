@@ -1,9 +1,13 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button, Notice } from '../../../../ui';
 import { MoneyFormSheet } from '../../../../ui/MoneyFormSheet';
 import { ClientDebtNotice } from '../../../orders/components/ClientDebtNotice';
+import { MarkingRow } from '../../../orders/components/marking/MarkingRow';
+import { MarkingSheet } from '../../../orders/components/marking/MarkingSheet';
+import { useOrderMarking } from '../../../orders/hooks/useOrderMarking';
+import { isMarkingComplete } from '../../../orders/model/markedLines';
 import { useCheckout, type PaymentResult } from '../../hooks/useCheckout';
 import type { PaymentWrite } from '../../hooks/usePaymentWrites';
 import { getSubmitLabel, hasEnteredValues } from '../../model/paymentFormValues';
@@ -36,14 +40,23 @@ export function PaymentFormSheet({
     onSaved,
   });
   const { state, values, preview } = form;
+  const marking = useOrderMarking(latestOrder);
+  const needsCodes = values.hand_over && !isMarkingComplete(marking.entries);
+  // The codes come first, before the cashier charges a card.
+  const [isScanning, setIsScanning] = useState(needsCodes);
+
+  if (isScanning) {
+    const closeScanner = (): void => setIsScanning(false);
+    return <MarkingSheet editor={marking} onContinue={closeScanner} onClose={closeScanner} />;
+  }
 
   return (
     <MoneyFormSheet
       title={getPaymentSheetTitle(order)}
-      submitLabel={getSubmitLabel(state, values)}
+      submitLabel={needsCodes ? 'Отсканировать коды' : getSubmitLabel(state, values)}
       moneyWrite={moneyWrite}
       hasUnsavedInput={hasEnteredValues(state, values)}
-      onSubmit={submitForm}
+      onSubmit={needsCodes ? () => setIsScanning(true) : submitForm}
       onClose={onClose}
     >
       {isAmountOutdated && !moneyWrite.isSending && (
@@ -68,6 +81,7 @@ export function PaymentFormSheet({
           message="После выдачи заказ будет закрыт, и его состав нельзя будет изменить."
         />
       )}
+      {needsCodes && <MarkingRow entries={marking.entries} onPress={() => setIsScanning(true)} />}
       <PaymentFields form={form} order={order} />
     </MoneyFormSheet>
   );

@@ -1,3 +1,4 @@
+import { listTenderMethods } from '@domkrat/core/payments/clientTerms';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactNode } from 'react';
 import { ChipGroup, Divider, FieldFrame, IconButton, MoneyField, Row, Text } from '../../../../ui';
@@ -39,7 +40,9 @@ export function TenderFields({ form, tender, index }: Props): ReactNode {
             >
               <ChipGroup
                 layout="wrap"
-                options={TENDER_METHOD_OPTIONS}
+                options={TENDER_METHOD_OPTIONS.filter(({ value }) =>
+                  listTenderMethods(state.client).includes(value),
+                )}
                 value={tender.method}
                 onChange={(method) => changeFields({ method })}
               />

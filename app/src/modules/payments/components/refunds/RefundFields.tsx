@@ -2,9 +2,13 @@ import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { listSoldAmounts } from '@domkrat/core/payments/receipts/positions';
 import { calculateReturnShare, getReturnableQty } from '@domkrat/core/payments/refunds/lineRefund';
-import { listRefundableTenders } from '@domkrat/core/payments/refunds/refundRules';
+import {
+  isRefundedByLines,
+  listRefundableTenders,
+} from '@domkrat/core/payments/refunds/refundRules';
 import type { ReturnedLine } from '@domkrat/core/payments/requestSchemas';
 import { PAYMENT_METHOD_LABELS } from '@domkrat/core/payments/schemas';
+import { sumAllocations } from '@domkrat/core/payments/tenders';
 import type { ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { Card, ErrorText, MoneyField, Section, Text, TextField, ValueRow } from '../../../../ui';
@@ -75,14 +79,18 @@ function RefundSummary({ order, values }: Props): ReactNode {
 }
 
 function AmountFields({ order, values, errors, onChange }: Props): ReactNode {
+  function isAdvance(method: string): boolean {
+    return method === 'bank_transfer' && sumAllocations(order.payments) > 0;
+  }
+
   return (
     <>
       {listRefundableTenders(order.payments).map(({ method, amount: paidAmount }) => (
         <MoneyField
           key={method}
-          label={PAYMENT_METHOD_LABELS[method]}
+          label={isAdvance(method) ? 'В аванс клиента' : PAYMENT_METHOD_LABELS[method]}
           hint={
-            method === 'cash'
+            method === 'cash' || isAdvance(method)
               ? `Оплачено ${formatMoney(paidAmount)}`
               : `Оплачено ${formatMoney(paidAmount)}. Верните деньги через банк.`
           }
@@ -100,8 +108,8 @@ function AmountFields({ order, values, errors, onChange }: Props): ReactNode {
 
 export function RefundFields(props: Props): ReactNode {
   const { order, values, errors, onChange } = props;
-  const isHandedOver = order.status === 'closed';
-  const isMoneyReturned = !isHandedOver || previewLineRefund(order, values.lines).moneyAmount > 0;
+  const hasLines = isRefundedByLines(order);
+  const isMoneyReturned = !hasLines || previewLineRefund(order, values.lines).moneyAmount > 0;
 
   return (
     <>
@@ -112,7 +120,7 @@ export function RefundFields(props: Props): ReactNode {
         error={errors?.reason?.message}
         onChangeText={(reason) => onChange({ ...values, reason })}
       />
-      {isHandedOver && <LineFields {...props} />}
+      {hasLines && <LineFields {...props} />}
       {values.lines.length > 0 && <RefundSummary {...props} />}
       {isMoneyReturned && <AmountFields {...props} />}
     </>

@@ -1,0 +1,17 @@
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { useState, type ReactNode } from 'react';
+import { useOrderMarking } from '../../hooks/useOrderMarking';
+import { MarkingRow } from './MarkingRow';
+import { MarkingSheet } from './MarkingSheet';
+
+export function OrderMarkingSection({ order }: { order: WorkOrder }): ReactNode {
+  const editor = useOrderMarking(order);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <MarkingRow entries={editor.entries} onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && <MarkingSheet editor={editor} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

@@ -52,6 +52,8 @@ export const tableOwners = {
   integrations: 'organisations',
   organisations: 'organisations',
   payments: 'paymentEntries',
+  lineReassignments: 'payroll',
+  orderPayRates: 'payroll',
   payEntries: 'payroll',
   payPeriodTotals: 'payroll',
   recommendations: 'recommendations',

@@ -180,12 +180,14 @@ describe('an administrator with team.manage', () => {
     expect((await updateEmployee(admin, mechanic, changes)).error.code).toBe('director_required');
   });
 
-  it.each([{ service_rate_pct: 50 }, { monthly_base_pay: 0 }])(
-    'needs payroll.manage to set %o',
-    async (changes) => {
-      expect((await updateEmployee(admin, mechanic, changes)).error.code).toBe('permission_denied');
-    },
-  );
+  it.each([
+    { service_rate_pct: 50 },
+    { turnover_rate_pct: 3 },
+    { monthly_base_pay: 0 },
+    { hired_on: '2027-01-01' },
+  ])('needs payroll.manage to set %o', async (changes) => {
+    expect((await updateEmployee(admin, mechanic, changes)).error.code).toBe('permission_denied');
+  });
 
   it('needs payroll.manage to add an employee with pay terms', async () => {
     expect((await addEmployee(admin, { service_rate_pct: 50 })).status).toBe(403);

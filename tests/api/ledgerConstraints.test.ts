@@ -20,6 +20,7 @@ const IMMUTABLE_COLUMNS = {
   cost_corrections: ['stock_losses', 'cost_of_goods', 'date'],
   loyalty_entries: ['points', 'created_at'],
   pay_entries: ['amount', 'date', 'period'],
+  line_reassignments: ['amount', 'date'],
   supplier_entries: ['amount', 'lines', 'local_date'],
   expenses: ['amount', 'date'],
   cash_collections: ['amount', 'at'],

@@ -45,6 +45,12 @@ describe('POST /pay-entries', () => {
     });
   });
 
+  it('gives no warning for a payout that an earlier period covers', async () => {
+    await createTestPayEntry(director, mechanic, { type: 'bonus', period: '2026-12' });
+
+    expect(await postPayEntry()).toMatchObject({ status: 200, warnings: [] });
+  });
+
   it('notifies the recipient of a payout', async () => {
     await createTestPayEntry(director, mechanic);
 

@@ -38,6 +38,7 @@ export const SENTINELS = {
   /** A service of 2,000, an item of 649.50 and a first instalment of 1,000 roubles. */
   revenueTotal: 364_950,
   colleagueRatePercent: 37.31,
+  colleagueTurnoverPercent: 2.93,
   colleagueAccrual: 74_620,
   colleagueBasePay: 5_173_147,
   colleagueBonus: 918_273,
@@ -60,6 +61,7 @@ async function createPaidColleague(server: GuardServer, { orgId, director }: Tes
   await requireData(
     director.patch(`/employees/${colleague.id}`, {
       service_rate_pct: SENTINELS.colleagueRatePercent,
+      turnover_rate_pct: SENTINELS.colleagueTurnoverPercent,
       monthly_base_pay: SENTINELS.colleagueBasePay,
     }),
   );

@@ -99,6 +99,7 @@ export function listSampleValues(
   // A further part must not overlap the first one.
   if (keys.includes('additional_slots') && schema.format === 'date-time')
     return [getMoscowInstant(fieldName === 'start' ? '17:00' : '18:00')];
+  if (fieldName === 'share_pct') return [100];
   if (schema.type === 'string' && fieldName in VALUES_BY_FIELD_NAME)
     return VALUES_BY_FIELD_NAME[fieldName];
   if (schema.enum) return schema.enum;

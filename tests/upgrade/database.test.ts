@@ -154,6 +154,24 @@ describe.each(listReleaseFixtures())('writing to the database of release $versio
     expect(payslip.entries).toMatchObject([{ accrual_kind: 'base_pay', amount: 2_000_000 }]);
   });
 
+  it('keeps the released rate of a mechanic who stays on a reassigned line', async () => {
+    const [{ id, mechanic_id }] = (await getOrder(director, { id: ids.closedOrder })).lines;
+    await requireData(director.patch(`/employees/${mechanic_id}`, { service_rate_pct: 10 }));
+    const mechanic_shares = [mechanic_id, director.id].map((employee_id) => ({
+      employee_id,
+      share_pct: 50,
+    }));
+
+    await requireData(
+      director.post(`/orders/${ids.closedOrder}/lines/${id}/reassign`, { mechanic_shares }),
+    );
+
+    const payslip = await requireData(
+      director.get(`/payroll/${mechanic_id}`, { period: '2027-01' }),
+    );
+    expect(payslip.entries[0]).toMatchObject({ rate_pct: 40, amount: -40_000 });
+  });
+
   it('refreshes the released session', async () => {
     const { refresh_token } = director.tokens;
 

@@ -1,4 +1,4 @@
-import { isString } from 'es-toolkit';
+import { isNil, isString } from 'es-toolkit';
 import { formatText, type FieldFormats } from './fieldFormats';
 import type { Tables } from './tables';
 
@@ -12,11 +12,10 @@ export function formatFieldValue(
     return value.map((element) => formatFieldValue(field, element, formats, tables)).join(', ');
   }
 
-  const [, formatValue = formatText] = formats[field] ?? [];
-  const isScalar =
-    typeof value === 'string' || typeof value === 'number' || typeof value === 'boolean';
+  // A list or an object has no text unless its field has a formatter.
+  const formatValue = formats[field]?.[1] ?? (typeof value === 'object' ? undefined : formatText);
 
-  return (isScalar && formatValue(value, tables)) || 'не указано';
+  return (!isNil(value) && formatValue?.(value, tables)) || 'не указано';
 }
 
 /** Returns a `label: value` line for each field of `fields` that has an entry in `formats`. */

@@ -4,7 +4,7 @@ import { formatPhone } from '@domkrat/core/common/phone';
 import { UNIT_LABELS } from '@domkrat/core/common/quantity';
 import { listRows, type Tables } from './tables';
 
-type ValueFormatter = (value: string | number | boolean, tables: Tables) => string | undefined;
+type ValueFormatter = (value: unknown, tables: Tables) => string | undefined;
 
 /** The label and the formatter of each field, by its name. */
 export type FieldFormats = Partial<Record<string, [label: string, formatValue: ValueFormatter]>>;

@@ -71,6 +71,8 @@ export const AUDIT_KIND_ACTIONS: Record<AuditKind, readonly string[]> = {
   payroll: [
     'employee.pay_terms_changed',
     'item.promo_changed',
+    'order_line.reassigned',
+    'order.pay_corrected',
     'pay_entry.created',
     'pay_entry.confirmed',
     'pay_entry.reversed',

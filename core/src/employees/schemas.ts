@@ -4,6 +4,7 @@ import {
   amountSchema,
   emailSchema,
   idSchema,
+  localDateSchema,
   nameSchema,
   percentSchema,
   phoneSchema,
@@ -25,7 +26,9 @@ export const employeeSchema = z
     active: z.boolean(),
     /** Pay terms are omitted unless they are the caller's own or the caller has `payroll.manage`. */
     service_rate_pct: z.number().optional(),
+    turnover_rate_pct: z.number().optional(),
     monthly_base_pay: z.number().optional(),
+    hired_on: z.string().optional(),
     revision: z.number(),
   })
   .meta({ id: 'Employee' });
@@ -40,9 +43,20 @@ export const employeeFieldsSchema = z.strictObject({
   permissions: permissionOverridesSchema,
   active: z.boolean(),
   service_rate_pct: percentSchema,
+  turnover_rate_pct: percentSchema,
   monthly_base_pay: amountSchema,
+  /** The first day of base pay. The default is the day of creation. */
+  hired_on: localDateSchema,
 });
 export type EmployeeFields = z.output<typeof employeeFieldsSchema>;
+
+/** Changing one of these, or reading a colleague's, needs `payroll.manage`. */
+export const PAY_TERM_FIELDS = [
+  'service_rate_pct',
+  'turnover_rate_pct',
+  'monthly_base_pay',
+  'hired_on',
+] as const;
 
 export function hasLogin({ phone, email }: Partial<Pick<Employee, 'phone' | 'email'>>): boolean {
   return Boolean(phone) || Boolean(email);

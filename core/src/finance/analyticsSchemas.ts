@@ -46,6 +46,10 @@ export const mechanicOutputSchema = z
     /** Service lines handed over, net of points and returns. */
     service_sales: z.number(),
     service_count: z.number(),
+    /** Warranty orders handed over in the period that redo an order of this employee. */
+    rework_count: z.number(),
+    /** Those of `rework_count` with `is_mechanic_fault`. */
+    fault_rework_count: z.number(),
     /** Both are 0 for an employee who is not in the schedule. */
     booked_minutes: z.number(),
     working_minutes: z.number(),

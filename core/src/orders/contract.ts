@@ -20,6 +20,7 @@ export const orderContract = {
     'too_many_order_photos',
     'order_total_too_large',
     'line_deleted',
+    'goods_line_not_shareable',
   ],
   syncedTables: { work_orders: workOrderSchema },
 } as const satisfies ModuleContract;

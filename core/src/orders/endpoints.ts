@@ -5,6 +5,7 @@ import {
   addLineSchema,
   addLinesSchema,
   addOrderPhotosSchema,
+  assignMechanicSchema,
   cancelOrderSchema,
   createOrderSchema,
   deletionSchema,
@@ -45,6 +46,13 @@ export const orderEndpoints = {
     path: '/orders/:id/lines/:line_id',
     envelope: 'write',
     body: updateLineSchema,
+    response: workOrderSchema,
+  },
+  assignMechanic: {
+    method: 'post',
+    path: '/orders/:id/assign-mechanic',
+    envelope: 'write',
+    body: assignMechanicSchema,
     response: workOrderSchema,
   },
   incrementLine: {

@@ -14,6 +14,7 @@ import {
 } from '../common/fieldSchemas';
 import { exemptionReasonSchema, markingCodesSchema } from '../marking/schemas';
 import { BODY_PARTS, DAMAGE_KINDS, damageMarkSchema } from './damageMarks';
+import { mechanicSharesSchema } from './mechanicShares';
 import { LINE_KINDS, ORDER_STATUSES } from './schemas';
 
 export const MAX_LINE_COUNT = 200;
@@ -25,7 +26,9 @@ export const lineFieldsSchema = z.object({
   qty: positiveQtySchema,
   price: amountSchema,
   discount_pct: percentSchema,
+  /** Replaces the shares, unless `mechanic_shares` is also given. */
   mechanic_id: idSchema.nullable(),
+  mechanic_shares: mechanicSharesSchema,
 });
 
 /** Setting it needs `cost.view`. */
@@ -36,7 +39,7 @@ export const editableLineSchema = lineFieldsSchema.extend({ expected_cost: expec
 export type LineFields = z.output<typeof editableLineSchema>;
 
 export const newLineSchema = lineFieldsSchema
-  .partial({ unit: true, discount_pct: true, mechanic_id: true })
+  .partial({ unit: true, discount_pct: true, mechanic_id: true, mechanic_shares: true })
   .extend({
     id: idSchema.optional(),
     kind: z.enum(LINE_KINDS),
@@ -81,6 +84,12 @@ export const updateAllLinesSchema = z.object({
   ...patchShape,
 });
 export type UpdateAllLinesInput = z.output<typeof updateAllLinesSchema>;
+
+export const assignMechanicSchema = z.object({
+  mechanic_id: idSchema,
+  line_ids: z.array(idSchema).min(1).max(MAX_LINE_COUNT),
+});
+export type AssignMechanicInput = z.output<typeof assignMechanicSchema>;
 
 export const incrementLineSchema = z.object({ qty: positiveQtySchema, ...editTimeShape });
 export type IncrementLineInput = z.output<typeof incrementLineSchema>;

@@ -2,6 +2,7 @@
 import { sumQuantities, type Unit } from '../common/quantity';
 import { calculateUncodedQty } from '../marking/lineMarking';
 import type { LineFields, NewLine } from './inputSchemas';
+import { completeAssignment, hasAssignment } from './mechanicShares';
 import type { OrderLine } from './schemas';
 import { calculateLineTotal, type PricedLine } from './totals';
 
@@ -39,7 +40,7 @@ export function buildLine(
     received_qty: 0,
     expected_at: null,
     supplier_order_id: null,
-    mechanic_id: input.mechanic_id ?? null,
+    ...completeAssignment(input),
     is_client_part: input.is_client_part ?? false,
     returned_qty: 0,
     marking_codes,
@@ -68,7 +69,8 @@ export function applyLineChanges<Line extends OrderLine>(
   changes: Partial<LineFields>,
 ): Line {
   const price = line.is_client_part ? 0 : (changes.price ?? line.price);
-  const changedLine = { ...line, ...changes, price };
+  const assignment = completeAssignment(hasAssignment(changes) ? changes : line);
+  const changedLine = { ...line, ...changes, ...assignment, price };
 
   if (!hasSamePricing(line, changedLine)) {
     changedLine.discount_amount = 0;

@@ -1,14 +1,23 @@
 import { compact, uniq } from 'es-toolkit';
+import { listMechanicShares, type Assignment } from './mechanicShares';
 
-interface Assignment {
+export interface AssignedOrder {
   mechanic_id?: string | null;
+  lines: readonly Assignment[];
 }
-
-export type AssignedOrder = Assignment & { lines: readonly Assignment[] };
 
 /** Returns the mechanics of the lines or, while no line has one, the order's own. */
 export function listOrderMechanicIds(order: AssignedOrder): string[] {
-  const lineMechanicIds = uniq(compact(order.lines.map((line) => line.mechanic_id)));
+  const shares = order.lines.flatMap(listMechanicShares);
 
-  return lineMechanicIds.length > 0 ? lineMechanicIds : compact([order.mechanic_id]);
+  return shares.length > 0
+    ? uniq(shares.map((share) => share.employee_id))
+    : compact([order.mechanic_id]);
+}
+
+/** Returns null for an order with no mechanic or with several. */
+export function findOnlyMechanicId(order: AssignedOrder): string | null {
+  const [mechanicId = null, ...otherIds] = listOrderMechanicIds(order);
+
+  return otherIds.length === 0 ? mechanicId : null;
 }

@@ -1,6 +1,7 @@
-import { pick } from 'es-toolkit';
+import { compact, pick } from 'es-toolkit';
 import type { InstalmentPlan } from '../payments/schemas';
 import type { PrintedTerms, Signer } from './handoverSnapshot';
+import type { MechanicShare } from './mechanicShares';
 import type { OrderLine, WorkOrder } from './schemas';
 
 const ORDER_FIELDS = [
@@ -18,7 +19,7 @@ type PrintedOrder = Pick<
   WorkOrder,
   (typeof ORDER_FIELDS)[number] | 'photos' | 'advisor_id' | 'created_by'
 > & {
-  lines: readonly Pick<OrderLine, 'id' | 'kind' | 'mechanic_id'>[];
+  lines: readonly Pick<OrderLine, 'id' | 'kind' | 'mechanic_shares'>[];
   instalment_plan: Pick<InstalmentPlan, 'status' | 'instalments'> | null;
 };
 
@@ -33,6 +34,10 @@ export function buildPrintedTerms(
     return employee ? pick(employee, ['name', 'role']) : null;
   }
 
+  function formatMechanicNames(shares: MechanicShare[]): string {
+    return compact(shares.map((share) => employees.get(share.employee_id)?.name)).join(', ');
+  }
+
   const plan = order.instalment_plan;
   const serviceLines = order.lines.filter((line) => line.kind === 'service');
 
@@ -41,7 +46,7 @@ export function buildPrintedTerms(
     photo_count: order.photos.length,
     instalments: plan && plan.status !== 'closed' ? plan.instalments : [],
     mechanic_names: Object.fromEntries(
-      serviceLines.map((line) => [line.id, findSigner(line.mechanic_id)?.name ?? '']),
+      serviceLines.map((line) => [line.id, formatMechanicNames(line.mechanic_shares)]),
     ),
     advisor: findSigner(order.advisor_id ?? order.created_by),
     signer: findSigner(signerId),

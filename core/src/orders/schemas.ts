@@ -4,6 +4,7 @@ import { fiscalDocumentSummarySchema } from '../fiscal/schemas';
 import { instalmentPlanSchema, paymentSchema } from '../payments/schemas';
 import { damageMarkSchema } from './damageMarks';
 import { handoverSnapshotSchema } from './handoverSnapshot';
+import { mechanicShareSchema } from './mechanicShares';
 
 export const ORDER_STATUSES = ['draft', 'open', 'ready', 'closed', 'cancelled'] as const;
 export type OrderStatus = (typeof ORDER_STATUSES)[number];
@@ -53,7 +54,9 @@ export const orderLineSchema = z
     expected_at: z.string().nullable(),
     /** The supplier order that delivers the last of `ordered_qty`. */
     supplier_order_id: z.string().nullable(),
+    /** The employee of the first share. */
     mechanic_id: z.string().nullable(),
+    mechanic_shares: z.array(mechanicShareSchema),
     is_client_part: z.boolean(),
     returned_qty: z.number(),
     /** One for each unit, or the code of the container of measured goods. */

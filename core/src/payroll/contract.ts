@@ -8,6 +8,8 @@ export const payrollContract = {
     'payout_confirmed',
     'pay_entry_reversed',
     'pay_entry_not_reversible',
+    'order_pay_not_accrued',
+    'order_not_warranty',
   ],
   syncedTables: { pay_entries: payEntrySchema },
 } as const satisfies ModuleContract;

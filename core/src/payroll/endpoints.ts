@@ -1,5 +1,14 @@
 import { z } from 'zod';
 import type { Endpoints } from '../api/endpoint';
+import { dateRangeSchema } from '../finance/dateRanges';
+import { workOrderSchema } from '../orders/schemas';
+import {
+  correctOrderPaySchema,
+  reassignLineSchema,
+  unassignedLineCountSchema,
+  unassignedLineQuerySchema,
+  unassignedLineSchema,
+} from './corrections';
 import {
   createPayEntrySchema,
   payEntrySchema,
@@ -42,5 +51,33 @@ export const payrollEndpoints = {
     path: '/pay-entries/:id/reverse',
     envelope: 'write',
     response: payEntrySchema,
+  },
+  reassignLine: {
+    method: 'post',
+    path: '/orders/:id/lines/:line_id/reassign',
+    envelope: 'write',
+    body: reassignLineSchema,
+    response: workOrderSchema,
+  },
+  correctOrderPay: {
+    method: 'post',
+    path: '/orders/:id/pay-corrections',
+    envelope: 'write',
+    body: correctOrderPaySchema,
+    response: workOrderSchema,
+  },
+  countUnassignedLines: {
+    method: 'get',
+    path: '/reports/unassigned-lines/count',
+    envelope: 'data',
+    query: dateRangeSchema,
+    response: unassignedLineCountSchema,
+  },
+  listUnassignedLines: {
+    method: 'get',
+    path: '/reports/unassigned-lines',
+    envelope: 'list',
+    query: unassignedLineQuerySchema,
+    response: unassignedLineSchema,
   },
 } as const satisfies Endpoints;

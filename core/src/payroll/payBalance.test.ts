@@ -35,6 +35,18 @@ describe('calculatePayBalance', () => {
     expect(calculatePayBalance(amounts, '2027-02').carried_over).toBe(0);
   });
 
+  it.each(['2027-01', '2027-02'])(
+    'sums 15,380 and −740 to a total_balance of 14,640 in %s',
+    (period) => {
+      const amounts: PayAmount[] = [
+        { period: '2027-01', type: 'accrual', amount: 1_538_000 },
+        { period: '2027-02', type: 'accrual', amount: -74_000 },
+      ];
+
+      expect(calculatePayBalance(amounts, period).total_balance).toBe(1_464_000);
+    },
+  );
+
   it('keeps a positive balance in its own period', () => {
     const amounts: PayAmount[] = [{ period: '2027-01', type: 'accrual', amount: 3_000_000 }];
 

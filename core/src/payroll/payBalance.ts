@@ -30,7 +30,7 @@ export function calculateBalanceChange(amounts: readonly PayAmount[]): number {
   return calculateEarnings(totals) - calculatePayouts(totals);
 }
 
-/** `amounts` must cover one employee's whole history up to `period`. */
+/** `amounts` must cover one employee's whole history. */
 export function calculatePayBalance(amounts: readonly PayAmount[], period: string): PayBalance {
   const amountsByPeriod = groupBy(amounts, (amount) => amount.period);
   const earlierPeriods = Object.keys(amountsByPeriod).filter((month) => month < period);
@@ -47,6 +47,8 @@ export function calculatePayBalance(amounts: readonly PayAmount[], period: strin
   return {
     period,
     totals: sumPayByType(periodAmounts),
+    total_balance: calculateBalanceChange(amounts),
+    opening_balance: calculateBalanceChange(amounts.filter((amount) => amount.period < period)),
     carried_over: carriedOver,
     balance: carriedOver + calculateBalanceChange(periodAmounts),
     unpaid_periods: unpaidPeriods,
@@ -63,9 +65,8 @@ export function exceedsFineLimit(totals: PayTotals, newFineAmount: number): bool
 
 export function hasPayActivity(summary: PayrollSummary): boolean {
   return (
-    summary.balance !== 0 ||
+    summary.total_balance !== 0 ||
     summary.pending_payout_count > 0 ||
-    summary.unpaid_periods.length > 0 ||
     Object.values(summary.totals).some((amount) => amount !== 0)
   );
 }

@@ -23,7 +23,7 @@ export function isAwaitingConfirmation(entry: PayEntry): boolean {
 /** Returns null when `entry` can be reversed. */
 export function getReversalErrorCode(entry: PayEntry): PayrollResponseCode | null {
   if (entry.reversed_at !== null) return 'pay_entry_reversed';
-  if (entry.order_id !== null || entry.reversed_entry_id !== null) {
+  if (entry.type === 'accrual' || entry.reversed_entry_id !== null) {
     return 'pay_entry_not_reversible';
   }
   return isPayout(entry.type) && entry.status === 'confirmed' ? 'payout_confirmed' : null;

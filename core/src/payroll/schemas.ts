@@ -26,14 +26,25 @@ export const PAY_ENTRY_TYPE_LABELS: Record<PayEntryType, string> = {
 
 export const PAY_ENTRY_STATUSES = ['pending', 'confirmed'] as const;
 
-export const ACCRUAL_KINDS = ['service', 'promo', 'base_pay'] as const;
+export const ACCRUAL_KINDS = ['service', 'promo', 'turnover', 'base_pay'] as const;
+
+/** Why an order's pay changed. `fault_change` corrects who is at fault in a warranty order. */
+export const ACCRUAL_REASONS = ['handover', 'refund', 'reassignment', 'fault_change'] as const;
+export type AccrualReason = (typeof ACCRUAL_REASONS)[number];
+
+const basePayTermsSchema = z.object({
+  monthly_base_pay: z.number(),
+  worked_day_count: z.number(),
+  scheduled_day_count: z.number(),
+});
+export type BasePayTerms = z.output<typeof basePayTermsSchema>;
 
 export const payEntrySchema = z
   .object({
     id: z.string(),
     employee_id: z.string(),
     type: z.enum(PAY_ENTRY_TYPES),
-    /** Positive for every type. Negative in a reversal and in the share of a refund. */
+    /** Positive for every type. Negative in a reversal and in a reduction of an accrual. */
     amount: z.number(),
     /** In an accrual from an order, the name of the line. */
     comment: z.string(),
@@ -42,11 +53,17 @@ export const payEntrySchema = z
     /** The local date of `created_at`. It can lie outside `period`. */
     date: z.string(),
     accrual_kind: z.enum(ACCRUAL_KINDS).nullable(),
+    accrual_reason: z.enum(ACCRUAL_REASONS).nullable(),
     order_id: z.string().nullable(),
     order_number: z.number().nullable(),
-    /** The part of the line total to which `rate_pct` was applied. */
+    is_warranty: z.boolean(),
+    /** The employee's share of the line after this entry. */
+    share_pct: z.number().nullable(),
+    /** The amount to which `rate_pct` was applied. */
     line_amount: z.number().nullable(),
     rate_pct: z.number().nullable(),
+    /** In base pay, the terms of the month so far. Null in a month that was accrued in full. */
+    base_pay_terms: basePayTermsSchema.nullable(),
     /** Null unless the entry is a payout. */
     payment_source: z.enum(PAYMENT_SOURCES).nullable(),
     /** In a reversal, the entry that it reverses. */
@@ -84,6 +101,10 @@ export type PayTotals = z.output<typeof payTotalsSchema>;
 const payBalanceSchema = z.object({
   period: z.string(),
   totals: payTotalsSchema,
+  /** The balance of all periods, including those after `period`. */
+  total_balance: z.number(),
+  /** The balance of all periods before `period`. */
+  opening_balance: z.number(),
   /** The negative balance of the preceding period, or 0. */
   carried_over: z.number(),
   /** Includes `carried_over` and pending payouts. */

@@ -17,9 +17,10 @@ import {
 import { getDayOfMonth, getPastTime, getTime } from './demoTime';
 
 const SERVICE_RATES = { sergey: 40, artem: 38, denis: 35 };
+const ADVISOR_TURNOVER_RATE = 1;
 const BASE_PAY_ROUBLES = { admin: 38_000, cashier: 30_000 };
 const SALARIED_KEYS = ['admin', 'cashier'] as const;
-const ADVANCE_AMOUNT = convertToKopecks(20_000);
+const ADVANCE_AMOUNT = convertToKopecks(18_000);
 const ADVANCE_DAY = 20;
 const SALARY_DAY = 5;
 
@@ -77,12 +78,13 @@ async function payStaff(shop: DemoShop, type: 'advance' | 'salary', period: stri
   }
 }
 
-export async function setServiceRates(context: WriteContext, { staff }: DemoShop): Promise<void> {
+export async function setPayRates(context: WriteContext, { staff }: DemoShop): Promise<void> {
   for (const mechanic of MECHANIC_KEYS) {
     await updateEmployee(context, staff[mechanic].id, {
       service_rate_pct: SERVICE_RATES[mechanic],
     });
   }
+  await updateEmployee(context, staff.admin.id, { turnover_rate_pct: ADVISOR_TURNOVER_RATE });
 }
 
 function scheduleBasePay(shop: DemoShop): void {
@@ -96,10 +98,8 @@ function scheduleBasePay(shop: DemoShop): void {
     }
   });
 
-  for (const [index, date] of [...historyDates, shop.today].entries()) {
-    if (index === 0 || getDayOfMonth(date) === 1) {
-      timeline.addEvent(getTime(date, 0), () => accrueBasePay(server.services));
-    }
+  for (const date of [...historyDates, shop.today]) {
+    timeline.addEvent(getTime(date, 0), () => accrueBasePay(server.services));
   }
 }
 

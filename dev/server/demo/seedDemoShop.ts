@@ -24,9 +24,10 @@ import { scheduleDocs } from './knowledge';
 import { scheduleMarkedSale } from './markedGoods';
 import { scheduleAutomaticMessages, setAutomaticMessages } from './messages';
 import { scheduleOrderVariants } from './orderVariants';
-import { schedulePayroll, setServiceRates } from './payroll';
+import { schedulePayroll, setPayRates } from './payroll';
 import { scheduleReviews } from './reviews';
 import { seedSecondSite } from './secondSite';
+import { scheduleSharedJobs } from './sharedJobs';
 import { scheduleClosedShifts } from './shifts';
 import { createStaff, createWorkCalendar } from './staff';
 import { createSuppliers, scheduleDeliveries, scheduleStocktake } from './supplies';
@@ -79,7 +80,7 @@ function scheduleEvents(shop: DemoShop, createdAt: Date): void {
 
   scheduleWrite(shop, createdAt, 'director', async (context) => {
     await updateOrganisation(context, organisationSettingsSchema.partial().parse(SHOP_SETTINGS));
-    await setServiceRates(context, shop);
+    await setPayRates(context, shop);
     await createWorkCalendar(context, shop);
     await createCatalogue(context, shop, supplyPlan.openingStock);
     await createSuppliers(context);
@@ -99,6 +100,7 @@ function scheduleEvents(shop: DemoShop, createdAt: Date): void {
   scheduleCalls(shop, todayOrders);
   scheduleDocs(shop);
   scheduleOrderVariants(shop, dailyOrders, todayOrders);
+  scheduleSharedJobs(shop, todayOrders);
   scheduleMarkedSale(shop, clientPool);
   scheduleClosedShifts(shop);
   scheduleWorkshopDay(shop);

@@ -17,12 +17,14 @@ export function resolveEditTime(context: TenantContext, deviceTime: string | und
 /**
  * Applies last write wins per field. Returns the values for the UPDATE: the fields of `patch` that
  * won, and the new `field_edits`. Each conflict is added to the response and the audit log.
+ * `editKeys` maps a field to another one with which it merges as a single field.
  */
 export function mergePatch<Fields extends object>(
   context: TenantWriteContext,
   tableName: string,
   row: MergeableRow & Record<keyof NoInfer<Fields>, unknown>,
   patch: Patch<Fields>,
+  editKeys: Partial<Record<string, string>> = {},
 ): Partial<Fields> & { field_edits: FieldEdits } {
   const editedAt = resolveEditTime(context, patch.edited_at);
   const edit = {
@@ -36,14 +38,15 @@ export function mergePatch<Fields extends object>(
 
   for (const field of Object.keys(patch.changed_fields) as (keyof Fields & string)[]) {
     const value = patch.changed_fields[field];
-    const lastEdit = row.field_edits[field];
+    const editKey = editKeys[field] ?? field;
+    const lastEdit = row.field_edits[editKey];
 
     // A stored time later than now was written while the server's clock was ahead.
     const isApplied =
       !lastEdit || editedAt >= lastEdit.edited_at || lastEdit.edited_at > context.now;
     if (isApplied) {
       winningFields[field] = value;
-      fieldEdits[field] = edit;
+      fieldEdits[editKey] = edit;
     }
 
     const isConcurrent =

@@ -1,3 +1,4 @@
+import type { DateRange } from '@domkrat/core/finance/dateRanges';
 import { HandCoinsIcon } from 'phosphor-react-native/src/icons/HandCoins';
 import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
 import type { ModuleManifest } from '../../manifest/moduleManifest';
@@ -6,12 +7,14 @@ import { payrollActionDescriptions } from './model/payrollActionDescriptions';
 import { EmployeePayScreen } from './screens/EmployeePayScreen';
 import { MyPayScreen } from './screens/MyPayScreen';
 import { PayrollScreen } from './screens/PayrollScreen';
+import { UnassignedLinesScreen } from './screens/UnassignedLinesScreen';
 
 declare module '../../navigation/routeParams' {
   interface RouteParams {
     Payroll: undefined;
     EmployeePay: { employeeId: string; period?: string };
     MyPay: undefined;
+    UnassignedLines: DateRange | undefined;
   }
 }
 
@@ -35,6 +38,12 @@ export const payrollManifest = {
       component: MyPayScreen,
       path: 'my-pay',
       menuEntry: { group: 'money', position: 50, title: 'Моя зарплата', icon: WalletIcon },
+    },
+    {
+      name: 'UnassignedLines',
+      component: UnassignedLinesScreen,
+      path: 'unassigned-lines',
+      permission: ['finance.view', 'payroll.manage'],
     },
   ],
   codeMessages: payrollCodeMessages,

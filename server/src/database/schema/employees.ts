@@ -1,6 +1,7 @@
 import { ROLES, type PermissionOverrides } from '@domkrat/core/employees/permissions';
+import type { InactiveInterval, ReplacedBasePay } from '@domkrat/core/payroll/employment';
 import { sql } from 'drizzle-orm';
-import { boolean, foreignKey, jsonb, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
+import { boolean, date, foreignKey, jsonb, pgTable, text, uniqueIndex } from 'drizzle-orm/pg-core';
 import {
   definePrimaryKey,
   instant,
@@ -26,8 +27,12 @@ export const employees = pgTable(
     role: text({ enum: ROLES }).notNull(),
     permissions: jsonb().$type<PermissionOverrides>().notNull().default({}),
     active: boolean().notNull().default(true),
+    inactive_intervals: jsonb().$type<InactiveInterval[]>().notNull().default([]),
+    hired_on: date().notNull().defaultNow(),
     service_rate_pct: percent().notNull().default(0),
+    turnover_rate_pct: percent().notNull().default(0),
     monthly_base_pay: kopecks().notNull().default(0),
+    base_pay_history: jsonb().$type<ReplacedBasePay[]>().notNull().default([]),
     created_at: instant().notNull(),
   },
   (table) => [

@@ -55,7 +55,7 @@ export const financeDailyTotals = pgTable(
   (table) => [primaryKey({ columns: [table.org_id, table.date] })],
 );
 
-/** The sums of `sale_entries`, kept by `dailyTotals`. */
+/** The sums of `sale_entries` and `line_reassignments`, kept by `dailyTotals`. */
 export const saleDailyTotals = pgTable(
   'sale_daily_totals',
   {

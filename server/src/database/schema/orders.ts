@@ -1,6 +1,7 @@
 import { UNITS } from '@domkrat/core/common/quantity';
 import type { DamageMark } from '@domkrat/core/orders/damageMarks';
 import type { HandoverSnapshot } from '@domkrat/core/orders/handoverSnapshot';
+import type { MechanicShare } from '@domkrat/core/orders/mechanicShares';
 import { LINE_KINDS, ORDER_KINDS, ORDER_STATUSES } from '@domkrat/core/orders/schemas';
 import { sql } from 'drizzle-orm';
 import {
@@ -137,7 +138,11 @@ export const orderLines = pgTable(
     ordered_qty: quantity().notNull().default(0),
     expected_at: instant(),
     supplier_order_id: uuid(),
+    /** The employee of the first share. */
     mechanic_id: uuid(),
+    mechanic_shares: jsonb().$type<MechanicShare[]>().notNull().default([]),
+    /** True for a handed-over line whose pay went to nobody. */
+    is_pay_unassigned: boolean().notNull().default(false),
     is_client_part: boolean().notNull().default(false),
     returned_qty: quantity().notNull().default(0),
     marking_codes: jsonb().$type<string[]>().notNull().default([]),
@@ -155,6 +160,9 @@ export const orderLines = pgTable(
     index('order_lines_awaited_index')
       .on(table.org_id, table.item_id)
       .where(sql`shortfall_qty > 0 or ordered_qty > 0`),
+    index('order_lines_unassigned_pay_index')
+      .on(table.org_id, table.sequence)
+      .where(sql`is_pay_unassigned`),
     index('order_lines_unknown_cost_index')
       .on(table.org_id, table.sequence)
       .where(sql`is_cost_unknown`),
@@ -174,4 +182,7 @@ export const orderLines = pgTable(
 export type OrderLineRow = typeof orderLines.$inferSelect;
 
 /** A line with its cost, whether or not it is stored yet. */
-export type CostedLine = Omit<OrderLineRow, 'org_id' | 'sequence' | 'field_edits'>;
+export type CostedLine = Omit<
+  OrderLineRow,
+  'org_id' | 'sequence' | 'field_edits' | 'is_pay_unassigned'
+>;

@@ -1,3 +1,4 @@
+import type { MechanicShare } from '@domkrat/core/orders/mechanicShares';
 import { LINE_KINDS } from '@domkrat/core/orders/schemas';
 import {
   LOYALTY_ENTRY_KINDS,
@@ -138,6 +139,8 @@ export const saleEntries = pgTable(
     item_id: uuid(),
     service_id: uuid(),
     mechanic_id: uuid(),
+    /** Null unless several mechanics share the line. */
+    mechanic_shares: jsonb().$type<MechanicShare[]>(),
     name: text().notNull(),
     qty: quantity().notNull(),
     /** The settlement receipt value, which is net of points. */

@@ -1,17 +1,27 @@
-import { ACCRUAL_KINDS, PAY_ENTRY_STATUSES, PAY_ENTRY_TYPES } from '@domkrat/core/payroll/schemas';
+import type { MechanicShare } from '@domkrat/core/orders/mechanicShares';
+import { LINE_KINDS } from '@domkrat/core/orders/schemas';
+import type { PayRate } from '@domkrat/core/payroll/payRates';
+import {
+  ACCRUAL_KINDS,
+  ACCRUAL_REASONS,
+  PAY_ENTRY_STATUSES,
+  PAY_ENTRY_TYPES,
+  type BasePayTerms,
+} from '@domkrat/core/payroll/schemas';
 import { PAYMENT_SOURCES } from '@domkrat/core/shifts/schemas';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   date,
   index,
   integer,
+  jsonb,
   pgTable,
   primaryKey,
   text,
-  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { defineCheck, defineEnumCheck } from '../checks';
+import { defineCheck, defineEnumCheck, defineNonNegativeCheck } from '../checks';
 import {
   defineForeignKey,
   definePrimaryKey,
@@ -23,7 +33,7 @@ import {
   tenantColumns,
 } from '../columns';
 import { employees } from './employees';
-import { workOrders } from './orders';
+import { orderLines, workOrders } from './orders';
 
 /** A ledger: only `status`, `confirmed_at` and `reversed_at` change after the insert. */
 export const payEntries = pgTable(
@@ -34,7 +44,7 @@ export const payEntries = pgTable(
     ...sequenceColumns,
     employee_id: uuid().notNull(),
     type: text({ enum: PAY_ENTRY_TYPES }).notNull(),
-    /** Positive for every type. Negative in a reversal and in the share of a refund. */
+    /** Positive for every type. Negative in a reversal and in a reduction of an accrual. */
     amount: kopecks().notNull(),
     comment: text().notNull().default(''),
     status: text({ enum: PAY_ENTRY_STATUSES }).notNull().default('confirmed'),
@@ -42,11 +52,15 @@ export const payEntries = pgTable(
     /** The local date of `created_at`. */
     date: date().notNull(),
     accrual_kind: text({ enum: ACCRUAL_KINDS }),
+    accrual_reason: text({ enum: ACCRUAL_REASONS }),
     order_id: uuid(),
     order_number: integer(),
+    is_warranty: boolean().notNull().default(false),
     line_id: uuid(),
+    share_pct: percent(),
     line_amount: kopecks(),
     rate_pct: percent(),
+    base_pay_terms: jsonb().$type<BasePayTerms>(),
     payment_source: text({ enum: PAYMENT_SOURCES }),
     reversed_entry_id: uuid(),
     reversed_at: instant(),
@@ -64,12 +78,13 @@ export const payEntries = pgTable(
     index('pay_entries_pending_index')
       .on(table.org_id, table.employee_id)
       .where(sql`status = 'pending' and reversed_at is null`),
-    uniqueIndex('pay_entries_base_pay_index')
-      .on(table.org_id, table.employee_id, table.period)
-      .where(sql`accrual_kind = 'base_pay' and reversed_entry_id is null`),
+    index('pay_entries_base_pay_period_index')
+      .on(table.org_id, table.period)
+      .where(sql`accrual_kind = 'base_pay'`),
     defineEnumCheck(table.type, PAY_ENTRY_TYPES),
     defineEnumCheck(table.status, PAY_ENTRY_STATUSES),
     defineEnumCheck(table.accrual_kind, ACCRUAL_KINDS),
+    defineEnumCheck(table.accrual_reason, ACCRUAL_REASONS),
     defineEnumCheck(table.payment_source, PAYMENT_SOURCES),
     defineCheck(
       table.amount,
@@ -78,6 +93,36 @@ export const payEntries = pgTable(
   ],
 );
 export type PayEntryRow = typeof payEntries.$inferSelect;
+
+/** The rates that a closed order has copied. `id` is the order's. */
+export const orderPayRates = pgTable(
+  'order_pay_rates',
+  { ...tenantColumns, rates: jsonb().$type<PayRate[]>().notNull() },
+  (table) => [definePrimaryKey(table), defineForeignKey(table, table.id, workOrders)],
+);
+
+/** A ledger of the output that moved between mechanics after a handover. */
+export const lineReassignments = pgTable(
+  'line_reassignments',
+  {
+    ...tenantColumns,
+    date: date().notNull(),
+    line_id: uuid().notNull(),
+    kind: text({ enum: LINE_KINDS }).notNull(),
+    /** The sale amount of the unreturned quantity. */
+    amount: kopecks().notNull(),
+    previous_shares: jsonb().$type<MechanicShare[]>().notNull(),
+    mechanic_shares: jsonb().$type<MechanicShare[]>().notNull(),
+  },
+  (table) => [
+    definePrimaryKey(table),
+    defineForeignKey(table, table.line_id, orderLines),
+    index().on(table.org_id, table.line_id),
+    defineEnumCheck(table.kind, LINE_KINDS),
+    defineNonNegativeCheck(table.amount),
+  ],
+);
+export type LineReassignmentRow = typeof lineReassignments.$inferSelect;
 
 /** The sums of `pay_entries`, stored so that a balance does not read the whole ledger. */
 export const payPeriodTotals = pgTable(

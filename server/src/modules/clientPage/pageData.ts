@@ -16,7 +16,7 @@ import { listMapListings, type MapListing } from '../reviews/mapLinks';
 import { findOrderReview } from '../reviews/queries';
 import { createOfferToken } from './offerTokens';
 
-export type PageLine = Omit<OrderLineRow, 'cost' | 'mechanic_id'>;
+export type PageLine = Omit<OrderLineRow, 'cost' | 'mechanic_id' | 'mechanic_shares'>;
 export type PageRecommendation = RecommendationRow & { offerToken: string };
 
 export interface PageData extends LinkedOrder {

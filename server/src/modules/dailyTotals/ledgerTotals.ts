@@ -10,13 +10,18 @@ import {
 import { calculateMovementLoss } from '@domkrat/core/stock/lots/valueChanges';
 import type { BankTransferRow } from '../../database/schema/bankTransfers';
 import type { ExpenseRow } from '../../database/schema/finance';
-import type { PaymentRow } from '../../database/schema/payments';
-import type { PayEntryRow } from '../../database/schema/payroll';
+import type { PaymentRow, saleEntries } from '../../database/schema/payments';
+import type { LineReassignmentRow, PayEntryRow } from '../../database/schema/payroll';
 import type { StockMovementRow } from '../../database/schema/stock';
 import type { SupplierEntryRow } from '../../database/schema/suppliers';
 import type { TotalsContext } from '../../database/storedTotals';
 import { addToFinanceDailyTotals } from './financeDailyTotals';
-import { addToSaleDailyTotals, type SaleAmount } from './saleDailyTotals';
+import { addToSaleDailyTotals } from './saleDailyTotals';
+
+type SaleAmount = Pick<
+  typeof saleEntries.$inferSelect,
+  'date' | 'kind' | 'mechanic_id' | 'mechanic_shares' | 'qty' | 'amount' | 'cost'
+>;
 
 /** An allocation is not revenue, because its transfer is. */
 export function addPaymentsToDailyTotals(
@@ -60,7 +65,22 @@ export async function addSaleEntriesToDailyTotals(
   }));
 
   await addToFinanceDailyTotals(context, changes);
-  await addToSaleDailyTotals(context, entries);
+  await addToSaleDailyTotals(
+    context,
+    entries.map((entry) => ({ ...entry, line_count: entry.qty > 0 ? 1 : 0 })),
+  );
+}
+
+export function addReassignmentsToDailyTotals(
+  context: TotalsContext,
+  reassignments: readonly Omit<LineReassignmentRow, 'org_id' | 'id'>[],
+): Promise<void> {
+  const changes = reassignments.flatMap(({ date, kind, amount, ...shares }) => [
+    { date, kind, mechanic_shares: shares.previous_shares, amount: -amount, line_count: -1 },
+    { date, kind, mechanic_shares: shares.mechanic_shares, amount, line_count: 1 },
+  ]);
+
+  return addToSaleDailyTotals(context, changes);
 }
 
 export function addStockMovementsToDailyTotals(

@@ -1,23 +1,37 @@
+import {
+  listMechanicShares,
+  splitAmountByShares,
+  type Assignment,
+} from '@domkrat/core/orders/mechanicShares';
 import { saleDailyTotals } from '../../database/schema/finance';
-import type { saleEntries } from '../../database/schema/payments';
 import { addInsertedValue, type TotalsContext } from '../../database/storedTotals';
 
-export type SaleAmount = Pick<
-  typeof saleEntries.$inferSelect,
-  'date' | 'kind' | 'mechanic_id' | 'qty' | 'amount' | 'cost'
->;
+type SaleTotal = Omit<typeof saleDailyTotals.$inferSelect, 'org_id'>;
+type SaleChange = Omit<SaleTotal, 'mechanic_id'> & Assignment;
 
-/** Adds `entries` to the totals of their date, kind and mechanic, in one statement. */
+/** Each mechanic of a shared line gets their share of `amount` and the whole `line_count`. */
+function splitByMechanic({ date, kind, amount, line_count, ...line }: SaleChange): SaleTotal[] {
+  const unassignedTotal = { date, kind, mechanic_id: null, amount, line_count };
+  const mechanicTotals = splitAmountByShares(amount, listMechanicShares(line)).map((part) => ({
+    ...unassignedTotal,
+    mechanic_id: part.employee_id,
+    amount: part.amount,
+  }));
+
+  return mechanicTotals.length > 0 ? mechanicTotals : [unassignedTotal];
+}
+
+/** Adds `changes` to the totals of their date, kind and mechanics, in one statement. */
 export async function addToSaleDailyTotals(
   context: TotalsContext,
-  entries: readonly SaleAmount[],
+  changes: readonly SaleChange[],
 ): Promise<void> {
-  if (entries.length === 0) {
+  if (changes.length === 0) {
     return;
   }
 
   const rowsByKey = new Map<string, typeof saleDailyTotals.$inferInsert>();
-  for (const { date, kind, mechanic_id, qty, amount } of entries) {
+  for (const { date, kind, mechanic_id, amount, line_count } of changes.flatMap(splitByMechanic)) {
     const key = [date, kind, mechanic_id].join();
     const row = rowsByKey.get(key) ?? {
       org_id: context.organisation.id,
@@ -29,7 +43,7 @@ export async function addToSaleDailyTotals(
     };
 
     row.amount += amount;
-    if (qty > 0) row.line_count += 1;
+    row.line_count += line_count;
     rowsByKey.set(key, row);
   }
 

@@ -3,7 +3,7 @@ import {
   listUngrantablePermissions,
   type EmployeeAccess,
 } from '@domkrat/core/employees/permissionGrants';
-import type { EmployeeFields } from '@domkrat/core/employees/schemas';
+import { PAY_TERM_FIELDS, type EmployeeFields } from '@domkrat/core/employees/schemas';
 import { assertPermission, type EmployeeContext } from '../../context';
 import { ForbiddenError } from '../../errors';
 
@@ -39,7 +39,7 @@ export function assertPayTermsEditable(
   context: EmployeeContext,
   fields: Partial<EmployeeFields>,
 ): void {
-  if (fields.service_rate_pct !== undefined || fields.monthly_base_pay !== undefined) {
+  if (PAY_TERM_FIELDS.some((field) => fields[field] !== undefined)) {
     assertPermission(context, 'payroll.manage');
   }
 }

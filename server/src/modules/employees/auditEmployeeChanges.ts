@@ -4,6 +4,7 @@ import {
   type EmployeeAccess,
 } from '@domkrat/core/employees/permissionGrants';
 import type { Permission } from '@domkrat/core/employees/permissions';
+import { PAY_TERM_FIELDS } from '@domkrat/core/employees/schemas';
 import { isEqual } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import type { EmployeeRow } from '../../database/schema/employees';
@@ -25,7 +26,11 @@ export function auditEmployeeChanges(
   before: EmployeeRow,
   after: EmployeeRow,
 ): void {
-  function auditChange(fields: (keyof EmployeeRow)[], action: string, details?: Details): void {
+  function auditChange(
+    fields: readonly (keyof EmployeeRow)[],
+    action: string,
+    details?: Details,
+  ): void {
     if (fields.some((field) => !isEqual(before[field], after[field]))) {
       context.auditEvents.push({
         action,
@@ -45,6 +50,6 @@ export function auditEmployeeChanges(
     role: after.role,
     ...comparePermissions(context, before, after),
   });
-  auditChange(['service_rate_pct', 'monthly_base_pay'], 'employee.pay_terms_changed');
+  auditChange(PAY_TERM_FIELDS, 'employee.pay_terms_changed');
   auditChange(['active'], after.active ? 'employee.reactivated' : 'employee.deactivated');
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { compact } from 'es-toolkit';
-import type { TenantWriteContext } from '../../context';
+import { getToday, type TenantWriteContext } from '../../context';
 import { employees } from '../../database/schema/employees';
 import { ConflictError } from '../../errors';
 import { listMemberships } from '../auth/memberships';
@@ -36,9 +36,15 @@ export async function insertEmployee(
   await assertLoginsAvailable(context, employee);
 
   const id = employee.id ?? randomUUID();
-  await context.database
-    .insert(employees)
-    .values({ ...employee, id, org_id: context.organisation.id, created_at: context.now });
+  await context.database.insert(employees).values({
+    ...employee,
+    id,
+    org_id: context.organisation.id,
+    hired_on: employee.hired_on ?? getToday(context),
+    inactive_intervals:
+      employee.active === false ? [{ deactivated_on: null, reactivated_on: null }] : [],
+    created_at: context.now,
+  });
 
   return id;
 }

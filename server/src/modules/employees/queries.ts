@@ -1,4 +1,4 @@
-import type { Employee } from '@domkrat/core/employees/schemas';
+import { PAY_TERM_FIELDS, type Employee } from '@domkrat/core/employees/schemas';
 import { omit } from 'es-toolkit';
 import type { EmployeeContext, TenantContext } from '../../context';
 import { getRowById, listRowsByIds } from '../../database/rowsById';
@@ -17,9 +17,7 @@ export function redactEmployee(context: EmployeeContext, employee: EmployeeRow):
   const colleague = context.permissions.has('team.manage')
     ? employee
     : { ...employee, phone: null, email: null };
-  return context.permissions.has('payroll.manage')
-    ? colleague
-    : omit(colleague, ['service_rate_pct', 'monthly_base_pay']);
+  return context.permissions.has('payroll.manage') ? colleague : omit(colleague, PAY_TERM_FIELDS);
 }
 
 export async function getEmployee(context: EmployeeContext, id: string): Promise<Employee> {

@@ -1,6 +1,8 @@
+import { getLocalDate } from '@domkrat/core/common/localTime';
 import { hasLogin, type EmployeeFields } from '@domkrat/core/employees/schemas';
+import { buildBasePayHistory, buildInactiveIntervals } from '@domkrat/core/payroll/employment';
 import { and, eq, ne } from 'drizzle-orm';
-import type { WriteContext } from '../../context';
+import { getToday, type WriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
 import { employees, type EmployeeRow } from '../../database/schema/employees';
 import { ConflictError, ForbiddenError, ValidationError } from '../../errors';
@@ -46,6 +48,21 @@ function assertLoginChangeAllowed(context: WriteContext, employee: EmployeeRow):
   }
 }
 
+/** Returns what base pay needs to know about the time before this change. */
+function buildEmploymentHistory(
+  context: WriteContext,
+  before: EmployeeRow,
+  after: EmployeeRow,
+): Pick<EmployeeRow, 'inactive_intervals' | 'base_pay_history'> {
+  const today = getToday(context);
+  const created_on = getLocalDate(before.created_at, context.organisation.time_zone);
+
+  return {
+    inactive_intervals: buildInactiveIntervals(before, after.active, today),
+    base_pay_history: buildBasePayHistory({ ...before, created_on }, after.monthly_base_pay, today),
+  };
+}
+
 export async function updateEmployee(
   context: WriteContext,
   id: string,
@@ -75,7 +92,7 @@ export async function updateEmployee(
 
   await context.database
     .update(employees)
-    .set(changes)
+    .set({ ...changes, ...buildEmploymentHistory(context, before, after) })
     .where(matchRow(context, employees, id));
   if (isLoginChanged || !after.active) {
     await deleteAllDeviceSessions(context, id);

@@ -1,9 +1,10 @@
 import { addDays, getDayStart } from '@domkrat/core/common/localTime';
 import type { DateRange } from '@domkrat/core/finance/dateRanges';
-import { between, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
+import { workOrders } from '../../database/schema/orders';
 
 /** Matches the organisation's rows whose `date` is in `range`. */
 export function matchDateRange(
@@ -23,4 +24,16 @@ export function getRangeInstants(
     start: getDayStart(range.start_date, time_zone).toISOString(),
     end: getDayStart(addDays(range.end_date, 1), time_zone).toISOString(),
   };
+}
+
+/** Matches the organisation's orders that were handed over in `range`. */
+export function matchHandovers(context: TenantContext, range: DateRange): SQL | undefined {
+  const { start, end } = getRangeInstants(context, range);
+
+  return and(
+    matchTenant(context, workOrders),
+    eq(workOrders.status, 'closed'),
+    gte(workOrders.closed_at, start),
+    lt(workOrders.closed_at, end),
+  );
 }

@@ -1,4 +1,5 @@
 import { financeEndpoints } from '@domkrat/core/finance/endpoints';
+import { payrollEndpoints } from '@domkrat/core/payroll/endpoints';
 import { defineListRoute, defineProtectedRoute, defineReadRoute } from '../../http/defineRoute';
 import { sendWorkbook } from '../../spreadsheets/writeWorkbook';
 import { getBalances } from './analytics/balances';
@@ -9,6 +10,7 @@ import { listCashFlowEntries } from './cashFlowEntries';
 import { listCategoryTotals } from './expenses/queries';
 import { buildAccountantSheets } from './export/accountantSheets';
 import { getFinanceReport } from './financeReport';
+import { countUnassignedLines, listUnassignedLines } from './unassignedLines';
 import { countUnknownCosts, listUnknownCostItems, listUnknownCostLines } from './unknownCosts';
 
 export const reportRoutes = [
@@ -80,6 +82,20 @@ export const reportRoutes = [
     summary: 'List the items in stock or written off whose cost is unknown, by descending price',
     permission: 'finance.view',
     list: (context, { query }) => listUnknownCostItems(context, query),
+  }),
+
+  defineReadRoute({
+    ...payrollEndpoints.countUnassignedLines,
+    summary: 'Count the lines handed over in a period whose pay went to nobody',
+    permission: ['finance.view', 'payroll.manage'],
+    read: (context, { query }) => countUnassignedLines(context, query),
+  }),
+
+  defineListRoute({
+    ...payrollEndpoints.listUnassignedLines,
+    summary: 'List the lines handed over in a period whose pay went to nobody, newest first',
+    permission: ['finance.view', 'payroll.manage'],
+    list: (context, { query }) => listUnassignedLines(context, query),
   }),
 
   defineProtectedRoute({

@@ -1,5 +1,6 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { fillLineDiscount } from '@domkrat/core/orders/discounts';
+import { listOrderMechanicIds } from '@domkrat/core/orders/listOrderMechanicIds';
 import {
   calculateOfferTotal,
   type Answer,
@@ -7,7 +8,7 @@ import {
   type Offer,
 } from '@domkrat/core/recommendations/schemas';
 import { selectAssigneeId } from '@domkrat/core/recommendations/selectAssigneeId';
-import { compact, isEqual } from 'es-toolkit';
+import { isEqual } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
 import { requireClientId } from '../../database/requireClientId';
 import { findRowById } from '../../database/rowsById';
@@ -94,7 +95,7 @@ export async function answerRecommendation(
   const details = { client_name: client.name, is_from_client_page: context.employee === null };
   auditRecommendation(context, answer, { ...recommendation, offer }, details);
 
-  const mechanicIds = compact(lines.map((line) => line.mechanic_id));
+  const mechanicIds = listOrderMechanicIds({ lines });
   await notifyEmployees(
     context,
     [recommendation.created_by, order.advisor_id ?? order.created_by, ...mechanicIds],

@@ -17,6 +17,7 @@ export async function recordSaleEntries(
   const date = getToday(context);
   const rows = entries.map(({ line, client_id, qty, amount, cost }) => ({
     ...pick(line, ['kind', 'item_id', 'service_id', 'mechanic_id', 'name']),
+    mechanic_shares: line.mechanic_shares.length > 1 ? line.mechanic_shares : null,
     date,
     order_id: line.order_id,
     client_id,

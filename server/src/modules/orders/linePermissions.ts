@@ -1,5 +1,7 @@
+import { hasOtherMechanic } from '@domkrat/core/orders/mechanicShares';
+import { isEqual } from 'es-toolkit';
 import { assertPermission, type WriteContext } from '../../context';
-import type { CostedLine } from '../../database/schema/orders';
+import type { CostedLine, OrderLineRow } from '../../database/schema/orders';
 import { isCataloguePrice } from '../catalogue/cataloguePrices';
 
 /** A free-text line has no catalogue entry, so any price is its regular price. */
@@ -12,6 +14,19 @@ async function hasRegularPrice(
   return true;
 }
 
+/** The author of the line's last assignment may correct it. */
+function isTakenFromColleague(
+  { employee }: WriteContext,
+  line: CostedLine,
+  previousLine: OrderLineRow,
+): boolean {
+  return (
+    hasOtherMechanic(previousLine, employee.id) &&
+    !isEqual(line.mechanic_shares, previousLine.mechanic_shares) &&
+    previousLine.field_edits.mechanic_id?.employee_id !== employee.id
+  );
+}
+
 /**
  * A discount, a price outside the catalogue and the reassignment of another employee's line need
  * `orders.manage`. `previousLine` is omitted for a new line.
@@ -19,7 +34,7 @@ async function hasRegularPrice(
 export async function assertLinePermitted(
   context: WriteContext,
   line: CostedLine,
-  previousLine?: CostedLine,
+  previousLine?: OrderLineRow,
 ): Promise<void> {
   if (line.expected_cost !== (previousLine?.expected_cost ?? null)) {
     assertPermission(context, 'cost.view');
@@ -28,8 +43,7 @@ export async function assertLinePermitted(
     return;
   }
 
-  const assigneeId = previousLine?.mechanic_id ?? context.employee.id;
-  const isReassigned = assigneeId !== context.employee.id && assigneeId !== line.mechanic_id;
+  const isReassigned = !!previousLine && isTakenFromColleague(context, line, previousLine);
   const isDiscountChanged = line.discount_pct !== (previousLine?.discount_pct ?? 0);
   const isRepriced = line.price !== previousLine?.price && !(await hasRegularPrice(context, line));
 

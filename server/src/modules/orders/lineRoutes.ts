@@ -4,7 +4,7 @@ import { addLines } from './addLines';
 import { deleteLine } from './deleteLine';
 import { getOrderDetail } from './orderDetails';
 import { setLineCost } from './setLineCost';
-import { incrementLine, updateAllLines, updateLine } from './updateLines';
+import { assignMechanic, incrementLine, updateAllLines, updateLine } from './updateLines';
 
 export const lineRoutes = [
   defineWriteRoute({
@@ -37,6 +37,14 @@ export const lineRoutes = [
     summary: 'Change a line',
     permission: 'orders.edit',
     write: (context, { params, body }) => updateLine(context, params.id, params.line_id, body),
+    read: getOrderDetail,
+  }),
+
+  defineWriteRoute({
+    ...orderEndpoints.assignMechanic,
+    summary: 'Name the mechanic of unassigned lines before the handover',
+    permission: ['orders.edit', 'till.operate'],
+    write: (context, { params, body }) => assignMechanic(context, params.id, body),
     read: getOrderDetail,
   }),
 

@@ -14,6 +14,7 @@ import { catalogueServices } from '../../database/schema/catalogue';
 import type { CostedLine } from '../../database/schema/orders';
 import { items } from '../../database/schema/stock';
 import { NotFoundError } from '../../errors';
+import { assertSharesValid } from './lineAssignment';
 import { assertLinePermitted } from './linePermissions';
 import { acceptNewLineMarking } from './marking/acceptNewLineMarking';
 
@@ -64,6 +65,7 @@ export async function buildNewLines(
     // The order's own percentage needs no permission.
     const discount_pct = hasOwnDiscount(line, order) ? line.discount_pct : 0;
     await assertLinePermitted(context, { ...line, discount_pct });
+    await assertSharesValid(context, line);
   }
   await acceptNewLineMarking(context, lines, inputs);
   return lines;

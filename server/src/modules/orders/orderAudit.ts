@@ -5,6 +5,8 @@ import type { FieldEdits } from '../../database/columns';
 import type { AuditEvent } from '../../database/schema/audit';
 import { mergePatch } from '../../writes/mergePatch';
 
+const EDIT_KEYS = { mechanic_shares: 'mechanic_id' };
+
 /** `mergePatch` for an order or its line. The losing values appear in the order's history. */
 export function mergeOrderPatch<Fields extends object>(
   context: TenantWriteContext,
@@ -16,7 +18,8 @@ export function mergeOrderPatch<Fields extends object>(
   patch: Patch<Fields>,
 ): Partial<Fields> & { field_edits: FieldEdits } {
   const conflictEvents: AuditEvent[] = [];
-  const changes = mergePatch({ ...context, auditEvents: conflictEvents }, tableName, row, patch);
+  const mergeContext = { ...context, auditEvents: conflictEvents };
+  const changes = mergePatch(mergeContext, tableName, row, patch, EDIT_KEYS);
 
   for (const event of conflictEvents) {
     context.auditEvents.push({

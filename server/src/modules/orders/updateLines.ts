@@ -3,11 +3,13 @@ import { sumQuantities } from '@domkrat/core/common/quantity';
 import { buildEqualDiscounts } from '@domkrat/core/orders/discounts';
 import {
   lineFieldsSchema,
+  type AssignMechanicInput,
   type IncrementLineInput,
   type UpdateAllLinesInput,
   type UpdateLineInput,
 } from '@domkrat/core/orders/inputSchemas';
 import { applyLineChanges } from '@domkrat/core/orders/lines';
+import { without } from 'es-toolkit';
 import { assertPermission, type WriteContext } from '../../context';
 import type { OrderLineRow } from '../../database/schema/orders';
 import { parseValue } from '../../http/requestInput';
@@ -15,6 +17,11 @@ import { resolveEditTime } from '../../writes/mergePatch';
 import { saveLineChanges } from '../orderLines/lineWrites';
 import { redactCostConflicts } from '../stock/redactCost';
 import { assertLineDeleted } from './deleteLine';
+import {
+  assertSharesValid,
+  getRedundantAssignmentField,
+  normalizeAssignment,
+} from './lineAssignment';
 import { assertLinePermitted } from './linePermissions';
 import { auditFieldChanges, mergeOrderPatch } from './orderAudit';
 import { assertOrderUnfinished } from './orderChecks';
@@ -31,16 +38,20 @@ async function saveLinePatch(
   line: OrderLineRow,
   patch: UpdateLineInput,
 ): Promise<OrderLineRow> {
-  const changes = mergeOrderPatch(context, 'order_lines', line, patch);
+  const changed_fields = normalizeAssignment(line, patch.changed_fields);
+  const changes = mergeOrderPatch(context, 'order_lines', line, { ...patch, changed_fields });
   redactCostConflicts(context);
   const nextLine = applyLineChanges(line, changes);
   await assertLinePermitted(context, nextLine, line);
+  await assertSharesValid(context, nextLine);
 
   await saveLineChanges(context, line.id, {
     ...changes,
     price: nextLine.price,
     total: nextLine.total,
     discount_amount: nextLine.discount_amount,
+    mechanic_id: nextLine.mechanic_id,
+    mechanic_shares: nextLine.mechanic_shares,
   });
   return nextLine;
 }
@@ -76,7 +87,8 @@ export async function updateLine(
     order_id: orderId,
     details: { name: after.name },
   };
-  auditFieldChanges(context, event, AUDITED_FIELDS, { before, after });
+  const auditedFields = without(AUDITED_FIELDS, getRedundantAssignmentField(before, after));
+  auditFieldChanges(context, event, auditedFields, { before, after });
   if (after.expected_cost !== before.expected_cost) {
     context.auditEvents.push({ ...event, action: 'order_line.cost_changed' });
   }
@@ -88,6 +100,18 @@ export async function updateLine(
     nextLines,
     editedAt: patch.edited_at,
   });
+  return orderId;
+}
+
+/** Answers the handover's question of who did the work. */
+export async function assignMechanic(
+  context: WriteContext,
+  orderId: string,
+  { mechanic_id, line_ids }: AssignMechanicInput,
+): Promise<string> {
+  for (const lineId of line_ids) {
+    await updateLine(context, orderId, lineId, { changed_fields: { mechanic_id } });
+  }
   return orderId;
 }
 

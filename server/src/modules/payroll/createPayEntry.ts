@@ -15,11 +15,11 @@ async function recordPayout(
 ): Promise<void> {
   const { id, employee_id, amount, period } = payout;
 
-  const { balance } = await getPayBalance(context, employee_id, period);
-  if (amount > balance) {
+  const { total_balance } = await getPayBalance(context, employee_id, period);
+  if (amount > total_balance) {
     context.warnings.push({
       code: 'payout_exceeds_balance',
-      details: { excess_amount: amount - balance },
+      details: { excess_amount: amount - total_balance },
     });
   }
 

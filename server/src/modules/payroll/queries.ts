@@ -1,21 +1,16 @@
 import { calculatePayBalance, hasPayActivity } from '@domkrat/core/payroll/payBalance';
-import type {
-  PayBalance,
-  PayrollSummary,
-  Payslip,
-  PayslipQuery,
-} from '@domkrat/core/payroll/schemas';
-import { and, desc, eq, lte, sql } from 'drizzle-orm';
+import type { PayBalance, PayrollSummary } from '@domkrat/core/payroll/schemas';
+import { and, eq, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
-import { assertPermission, type EmployeeContext, type TenantContext } from '../../context';
+import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import { runTransaction } from '../../database/connection';
 import { getRowById } from '../../database/rowsById';
 import { employees } from '../../database/schema/employees';
 import { payEntries, payPeriodTotals, type PayEntryRow } from '../../database/schema/payroll';
-import { getEmployeeRow } from '../employees/queries';
 
 export const matchPendingPayouts = sql`${payEntries.status} = 'pending' and ${payEntries.reversed_at} is null`;
+
+export const matchBasePay = sql`${payEntries.accrual_kind} = 'base_pay'`;
 
 export function getPayEntry(context: TenantContext, id: string): Promise<PayEntryRow> {
   return getRowById(context, payEntries, id);
@@ -34,43 +29,6 @@ export async function getPayBalance(
   return calculatePayBalance(amounts, period);
 }
 
-/** Every employee may read their own payslip; another employee's needs `payroll.manage`. */
-export async function getPayslip(
-  context: EmployeeContext,
-  employeeId: string,
-  { period, entry_limit }: PayslipQuery,
-): Promise<Payslip> {
-  const employee = await getEmployeeRow(context, employeeId);
-  if (employee.id !== context.employee.id) {
-    assertPermission(context, 'payroll.manage');
-  }
-
-  // One snapshot makes the entries sum to the totals during a concurrent write.
-  return runTransaction(context.services.pool, 'snapshot', async (database) => {
-    const balance = await getPayBalance({ ...context, database }, employee.id, period);
-    const entrySelect = database
-      .select()
-      .from(payEntries)
-      .where(
-        and(
-          matchTenant(context, payEntries),
-          eq(payEntries.employee_id, employee.id),
-          eq(payEntries.period, period),
-        ),
-      )
-      .orderBy(desc(payEntries.sequence));
-    const rows = await (entry_limit ? entrySelect.limit(entry_limit + 1) : entrySelect);
-    const entries = rows.slice(0, entry_limit);
-
-    return {
-      ...balance,
-      employee_id: employee.id,
-      entries,
-      has_more_entries: rows.length > entries.length,
-    };
-  });
-}
-
 /** Lists the active employees, and the inactive ones with pay in `period` or an open balance. */
 export async function listPayrollSummaries(
   context: TenantContext,
@@ -84,7 +42,7 @@ export async function listPayrollSummaries(
   const amounts = await database
     .select()
     .from(payPeriodTotals)
-    .where(and(matchTenant(context, payPeriodTotals), lte(payPeriodTotals.period, period)));
+    .where(matchTenant(context, payPeriodTotals));
   const pendingPayouts = await database
     .select({ employee_id: payEntries.employee_id })
     .from(payEntries)

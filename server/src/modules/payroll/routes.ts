@@ -1,8 +1,12 @@
 import { payrollEndpoints } from '@domkrat/core/payroll/endpoints';
 import { defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
+import { getOrderDetail } from '../orders/orderDetails';
 import { confirmPayout } from './confirmPayout';
+import { correctOrderPay } from './correctOrderPay';
 import { createPayEntry } from './createPayEntry';
-import { getPayEntry, getPayslip, listPayrollSummaries } from './queries';
+import { getPayslip } from './getPayslip';
+import { getPayEntry, listPayrollSummaries } from './queries';
+import { reassignLine } from './reassignLine';
 import { reversePayEntry } from './reversePayEntry';
 
 export const payrollRoutes = [
@@ -38,9 +42,25 @@ export const payrollRoutes = [
 
   defineWriteRoute({
     ...payrollEndpoints.reversePayEntry,
-    summary: 'Reverse base pay, a bonus, a fine or a pending payout',
+    summary: 'Reverse a bonus, a fine or a pending payout',
     permission: 'payroll.manage',
     write: (context, { params }) => reversePayEntry(context, params.id),
     read: getPayEntry,
+  }),
+
+  defineWriteRoute({
+    ...payrollEndpoints.reassignLine,
+    summary: "Change a line's mechanics after the handover, and move its pay and output",
+    permission: 'payroll.manage',
+    write: (context, { params, body }) => reassignLine(context, params.id, params.line_id, body),
+    read: getOrderDetail,
+  }),
+
+  defineWriteRoute({
+    ...payrollEndpoints.correctOrderPay,
+    summary: "Change an order's advisor or is_mechanic_fault after the handover, and move its pay",
+    permission: 'payroll.manage',
+    write: (context, { params, body }) => correctOrderPay(context, params.id, body),
+    read: getOrderDetail,
   }),
 ];

@@ -4,17 +4,15 @@ import {
   REVIEW_SOURCE_LABELS,
   type ReviewSource,
 } from '@domkrat/core/marketing/schemas';
-import { and, eq } from 'drizzle-orm';
-import { compact, uniq } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
-import { matchTenant } from '../../database/conditions';
 import { getRowById } from '../../database/rowsById';
 import { reviews, type ReviewRow } from '../../database/schema/marketing';
-import { orderLines, workOrders } from '../../database/schema/orders';
+import { workOrders } from '../../database/schema/orders';
 import { ConflictError } from '../../errors';
 import { listEmployeeIdsWithPermission, notifyEmployees } from '../notifications/notifyEmployees';
 import { addToReviewCounts } from './addToReviewCounts';
 import { findOrderReview } from './queries';
+import { listRatedMechanicIds } from './reviewMechanics';
 
 const MAX_EXCERPT_LENGTH = 200;
 
@@ -37,23 +35,11 @@ async function loadOrderFields(context: TenantContext, orderId: string): Promise
     );
   }
 
-  const serviceLines = await context.database
-    .select({ mechanic_id: orderLines.mechanic_id })
-    .from(orderLines)
-    .where(
-      and(
-        matchTenant(context, orderLines),
-        eq(orderLines.order_id, orderId),
-        eq(orderLines.kind, 'service'),
-      ),
-    )
-    .orderBy(orderLines.sequence);
-
   return {
     order_id: orderId,
     order_number: order.number,
     client_id: order.client_id,
-    mechanic_ids: uniq(compact(serviceLines.map((line) => line.mechanic_id))),
+    mechanic_ids: await listRatedMechanicIds(context, orderId),
   };
 }
 

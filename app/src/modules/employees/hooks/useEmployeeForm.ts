@@ -1,4 +1,5 @@
 import { emailSchema, phoneSchema } from '@domkrat/core/common/fieldSchemas';
+import type { LocalDate } from '@domkrat/core/common/localTime';
 import { formatPhone } from '@domkrat/core/common/phone';
 import { canManageEmployee } from '@domkrat/core/employees/permissionGrants';
 import { ROLE_LABELS, ROLES, type Role } from '@domkrat/core/employees/permissions';
@@ -21,6 +22,7 @@ import { allowBlank, pickChangedFields } from '../../../common/formValues';
 import type { SubmittableForm } from '../../../common/submittableForm';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
+import { useToday } from '../../../common/useNow';
 import { requestConfirmation } from '../../../stores/confirmationStore';
 import { showErrorToast } from '../../../stores/toastStore';
 import { useCurrentEmployee, useHasPermission } from '../../../sync/useCache';
@@ -34,19 +36,20 @@ const formSchema = employeeFieldsSchema
     phone: allowBlank(phoneSchema),
     email: allowBlank(emailSchema),
     service_rate_pct: employeeFieldsSchema.shape.service_rate_pct.nullable(),
+    turnover_rate_pct: employeeFieldsSchema.shape.turnover_rate_pct.nullable(),
     monthly_base_pay: employeeFieldsSchema.shape.monthly_base_pay.nullable(),
   })
   .refine(hasLogin, MISSING_LOGIN_ISSUE);
 type FormInput = z.input<typeof formSchema>;
 type FormOutput = z.output<typeof formSchema>;
 
-interface EmployeeForm extends SubmittableForm<FormInput, FormOutput> {
+export interface EmployeeForm extends SubmittableForm<FormInput, FormOutput> {
   roleOptions: Option<Role>[];
   canEditLogin: boolean;
   canEditPay: boolean;
 }
 
-function getDefaultValues(employee: Employee | undefined): FormInput {
+function getDefaultValues(employee: Employee | undefined, today: LocalDate): FormInput {
   return {
     name: employee?.name ?? '',
     phone: employee?.phone ? formatPhone(employee.phone) : '',
@@ -54,7 +57,9 @@ function getDefaultValues(employee: Employee | undefined): FormInput {
     role: employee?.role ?? 'mechanic',
     permissions: employee?.permissions ?? {},
     service_rate_pct: employee?.service_rate_pct ?? null,
+    turnover_rate_pct: employee?.turnover_rate_pct ?? null,
     monthly_base_pay: employee?.monthly_base_pay ?? null,
+    hired_on: employee?.hired_on ?? today,
   };
 }
 
@@ -74,9 +79,10 @@ export function useEmployeeForm(cachedEmployee: Employee | undefined): EmployeeF
   const [id] = useState(() => employee?.id ?? randomUUID());
   const navigation = useNavigation();
   const manager = useCurrentEmployee();
+  const today = useToday();
   const form = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: getDefaultValues(employee),
+    defaultValues: getDefaultValues(employee, today),
   });
   const exitForm = useFormExit(form.formState.isDirty);
   const creation = useOnlineWrite(buildCreateEmployeeRequest, { onError: reportError });
@@ -92,10 +98,12 @@ export function useEmployeeForm(cachedEmployee: Employee | undefined): EmployeeF
   }
 
   async function saveEmployee(values: FormOutput): Promise<unknown> {
-    const { service_rate_pct, monthly_base_pay, ...profile } = values;
+    const { service_rate_pct, turnover_rate_pct, monthly_base_pay, hired_on, ...profile } = values;
     const payTerms = {
       service_rate_pct: service_rate_pct ?? 0,
+      turnover_rate_pct: turnover_rate_pct ?? 0,
       monthly_base_pay: monthly_base_pay ?? 0,
+      hired_on,
     };
     const fields = { ...profile, ...(canEditPay && payTerms) };
     if (!employee) {

@@ -6,14 +6,12 @@ import { useRow } from '../../../sync/useCache';
 import {
   Button,
   FormChipField,
-  FormMoneyField,
-  FormNumberField,
   FormTextField,
   MissingRecordScreen,
-  Row,
   ScrollContent,
   StackScreen,
 } from '../../../ui';
+import { PayTermFields } from '../components/PayTermFields';
 import { PermissionToggles } from '../components/PermissionToggles';
 import { useEmployeeForm } from '../hooks/useEmployeeForm';
 
@@ -53,25 +51,7 @@ function EmployeeForm({ employee }: { employee: Employee | undefined }): ReactNo
           readOnly={!canEditLogin}
         />
         <FormChipField control={control} name="role" label="Должность" options={roleOptions} />
-        {canEditPay && (
-          <Row gap={10} align="flex-start">
-            <FormNumberField
-              fill
-              control={control}
-              name="service_rate_pct"
-              label="Процент с работ"
-              placeholder="0"
-              suffix="%"
-            />
-            <FormMoneyField
-              fill
-              control={control}
-              name="monthly_base_pay"
-              label="Оклад в месяц"
-              placeholder="0"
-            />
-          </Row>
-        )}
+        {canEditPay && <PayTermFields control={control} />}
         <PermissionToggles
           savedAccess={employee ?? null}
           access={{ role, permissions: overridesField.value }}

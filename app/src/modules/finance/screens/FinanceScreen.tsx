@@ -14,6 +14,7 @@ import {
   ScrollContent,
   StackScreen,
 } from '../../../ui';
+import { UnassignedLinesNotice } from '../../payroll/components/UnassignedLinesNotice';
 import { AddExpenseButton } from '../components/AddExpenseButton';
 import { BalancesSection } from '../components/BalancesSection';
 import { ExportButton } from '../components/ExportButton';
@@ -58,6 +59,7 @@ export function FinanceScreen(): ReactNode {
             <>
               <ResultCard label="Прибыль" report={report} field="profit" />
               <UnknownCostsNotice range={range} />
+              <UnassignedLinesNotice range={range} title="Зарплата учтена не вся" />
               <TrendCard report={report} initialMetric={routeParams?.metric} />
               <StatementCard totals={report} lines={PROFIT_LINES} resultLabel="Прибыль" />
             </>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
-import { sortByName } from '../../../common/sortByName';
-import { useRows } from '../../../sync/useCache';
 import { Chip, FieldFrame, Row } from '../../../ui';
+import { useActiveMechanics } from '../../employees/hooks/useActiveMechanics';
 
 interface Props {
   value: string | null;
@@ -9,9 +8,7 @@ interface Props {
 }
 
 export function MechanicChips({ value, onChange }: Props): ReactNode {
-  const mechanics = sortByName(useRows('employees')).filter(
-    ({ active, role }) => active && role === 'mechanic',
-  );
+  const mechanics = useActiveMechanics();
   if (mechanics.length === 0) {
     return null;
   }

@@ -81,7 +81,9 @@ export function useNewOrderForm(params: RouteParams['NewOrder']): NewOrderForm {
 
   function selectMechanic(mechanicId: string | null): void {
     setValue('mechanic_id', mechanicId, { shouldDirty: true });
-    changeLines((lines) => lines.map((line) => ({ ...line, mechanic_id: mechanicId })));
+    changeLines((lines) =>
+      lines.map((line) => ({ ...line, mechanic_id: mechanicId, mechanic_shares: undefined })),
+    );
   }
 
   function addPhotos(photoIds: string[]): void {

@@ -4,7 +4,7 @@ import { getRoleLabel } from '../../../common/enumLabels';
 import { sortByName } from '../../../common/sortByName';
 import { useRows } from '../../../sync/useCache';
 import { OptionSheet } from '../../../ui';
-import { useOrderUpdate } from '../hooks/useOrderUpdate';
+import { usePayFieldEditor } from '../hooks/usePayFieldEditor';
 
 export function AdvisorSheet({
   order,
@@ -13,7 +13,7 @@ export function AdvisorSheet({
   order: WorkOrder;
   onClose: () => void;
 }): ReactNode {
-  const updateOrder = useOrderUpdate(order);
+  const { saveFields } = usePayFieldEditor(order);
   const options = sortByName(useRows('employees'))
     .filter((employee) => employee.active)
     .map(({ id, name, role }) => ({ value: id, label: name, description: getRoleLabel(role) }));
@@ -23,7 +23,7 @@ export function AdvisorSheet({
       title="Приёмщик"
       options={options}
       value={order.advisor_id ?? undefined}
-      onSelect={(advisor_id) => updateOrder({ advisor_id })}
+      onSelect={(advisor_id) => saveFields({ advisor_id })}
       onClose={onClose}
     />
   );

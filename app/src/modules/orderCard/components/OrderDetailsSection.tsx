@@ -26,6 +26,7 @@ import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
 import { useOrderRepair } from '../../orders/hooks/useOrderRepair';
 import { describeDamage } from '../../orders/model/damageLabels';
 import { useOrderPhotoActions } from '../hooks/useOrderPhotoActions';
+import { usePayFieldEditor } from '../hooks/usePayFieldEditor';
 import { AdvisorSheet } from './AdvisorSheet';
 import { OrderNotesSheet } from './OrderNotesSheet';
 
@@ -64,7 +65,7 @@ export function OrderDetailsSection({ order }: { order: WorkOrder }): ReactNode 
   const { addPhotos, removePhoto } = useOrderPhotoActions(order.id);
   const [isEditingNotes, setIsEditingNotes] = useState(useOrderRepair().hasNotes);
   const [isSelectingAdvisor, setIsSelectingAdvisor] = useState(false);
-  const canChangeAdvisor = useHasPermission('orders.manage') && canEditIntake;
+  const canChangeAdvisor = usePayFieldEditor(order).canEdit;
   const advisor = useRow('employees', order.advisor_id);
 
   const { id, promised_at, notes, photos } = order;

@@ -2,16 +2,15 @@ import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import type { ReactNode } from 'react';
-import { useHasPermission, useRows } from '../../../sync/useCache';
+import { useRows } from '../../../sync/useCache';
 import { ListCard, ListRow, SwitchField } from '../../../ui';
-import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
 import { useOrder } from '../../orders/hooks/useOrder';
 import {
   formatOrderNumber,
   formatOrderTitle,
   MECHANIC_FAULT_TEXTS,
 } from '../../orders/model/orderLabels';
-import { useOrderUpdate } from '../hooks/useOrderUpdate';
+import { usePayFieldEditor } from '../hooks/usePayFieldEditor';
 
 function OrderLink({
   orderId,
@@ -42,9 +41,7 @@ function OriginalOrderCard({
   originalOrderId: string;
 }): ReactNode {
   const originalOrder = useOrder(originalOrderId).order;
-  const canEdit = useCanEditLines(order);
-  const canManage = useHasPermission('orders.manage');
-  const updateOrder = useOrderUpdate(order);
+  const { canEdit, saveFields } = usePayFieldEditor(order);
 
   return (
     <ListCard>
@@ -55,11 +52,11 @@ function OriginalOrderCard({
           originalOrder ? `По заказу ${formatOrderNumber(originalOrder)}` : 'По прошлому заказу'
         }
       />
-      {canEdit && canManage ? (
+      {canEdit ? (
         <SwitchField
           {...MECHANIC_FAULT_TEXTS}
           value={order.is_mechanic_fault}
-          onChange={(is_mechanic_fault) => void updateOrder({ is_mechanic_fault })}
+          onChange={(is_mechanic_fault) => void saveFields({ is_mechanic_fault })}
         />
       ) : (
         order.is_mechanic_fault && (

@@ -1,4 +1,5 @@
 import type { UpdateAllLinesInput } from '@domkrat/core/orders/inputSchemas';
+import { hasOtherMechanic } from '@domkrat/core/orders/mechanicShares';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useCurrentEmployee, useHasPermission } from '../../../sync/useCache';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
@@ -18,8 +19,7 @@ export function useAllLinesEditor(order: WorkOrder): AllLinesEditor {
   const enqueueOperation = useEnqueueOperation();
 
   const canAssignAll =
-    canManage ||
-    order.lines.every(({ mechanic_id }) => !mechanic_id || mechanic_id === employee.id);
+    canManage || !order.lines.some((line) => hasOtherMechanic(line, employee.id));
 
   function updateAllLines(changed_fields: UpdateAllLinesInput['changed_fields']): Promise<boolean> {
     return enqueueOperation(updateAllLinesOperation, {

@@ -1,7 +1,9 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { getUnitLabel, UNITS } from '@domkrat/core/common/quantity';
 import type { LineFields } from '@domkrat/core/orders/inputSchemas';
+import { hasOtherMechanic } from '@domkrat/core/orders/mechanicShares';
 import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 import { useCurrentEmployee, useHasPermission } from '../../../sync/useCache';
 import {
   Button,
@@ -15,7 +17,7 @@ import {
   ValueRow,
   type PressHandler,
 } from '../../../ui';
-import { useMechanicOptions } from '../../orders/hooks/useMechanicOptions';
+import { MechanicSharesField } from '../../orders/components/MechanicSharesField';
 import { isLineCostEditable } from '../../orders/model/lineCosts';
 import { useLineForm, type LineDraft } from '../hooks/useLineForm';
 
@@ -41,11 +43,11 @@ export function LineSheet({ line, isWarranty, onSave, onDelete, onClose }: Props
   const employee = useCurrentEmployee();
   const canManage = useHasPermission('orders.manage');
   const canViewCost = useHasPermission('cost.view');
-  const mechanicOptions = useMechanicOptions(line.mechanic_id);
   const { control, isDirty, unit, total, submitForm } = useLineForm(line, onSave, onClose);
+  const shares = useController({ control, name: 'mechanic_shares' });
   const isFreeText = !line.item_id && !line.service_id;
   const isPriced = !line.is_client_part;
-  const canAssign = canManage || !line.mechanic_id || line.mechanic_id === employee.id;
+  const canAssign = canManage || !hasOtherMechanic(line, employee.id);
 
   const footer = (
     <>
@@ -103,11 +105,11 @@ export function LineSheet({ line, isWarranty, onSave, onDelete, onClose }: Props
         </Text>
       )}
       {isPriced && canAssign && (
-        <FormSelectField
-          control={control}
-          name="mechanic_id"
-          label="Механик"
-          options={mechanicOptions}
+        <MechanicSharesField
+          isShareable={line.kind === 'service'}
+          value={shares.field.value}
+          isInvalid={shares.fieldState.invalid}
+          onChange={shares.field.onChange}
         />
       )}
     </Sheet>

@@ -3,16 +3,17 @@ import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
 import type { LineKind, OrderLine, WorkOrder } from '@domkrat/core/orders/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useRow } from '../../../sync/useCache';
+import { useRows } from '../../../sync/useCache';
 import { Button, Card, ListCard, ListRow, Section, Text, type PressHandler } from '../../../ui';
-import { LineCostSheet } from '../../orders/components/LineCostSheet';
 import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
-import { useCanSetLineCost, useLineCostText } from '../../orders/hooks/useLineCosts';
+import { useLineCostText } from '../../orders/hooks/useLineCosts';
 import { useOrderRepair } from '../../orders/hooks/useOrderRepair';
-import { isLineCostEditable } from '../../orders/model/lineCosts';
+import { formatMechanicShares } from '../../orders/model/mechanicLabels';
 import { formatLinePricing } from '../../orders/model/orderLabels';
+import { useLineCorrections } from '../hooks/useLineCorrections';
 import type { LineSnapshot } from '../hooks/useLineEditor';
 import { EditLineSheet } from './EditLineSheet';
+import { LineCorrectionSheet } from './LineCorrectionSheet';
 import { ScanItemButton } from './ScanItemButton';
 
 const SECTION_TEXTS = {
@@ -21,7 +22,7 @@ const SECTION_TEXTS = {
 };
 
 function LineRow({ line, onPress }: { line: OrderLine; onPress?: PressHandler }): ReactNode {
-  const mechanic = useRow('employees', line.mechanic_id);
+  const mechanicText = formatMechanicShares(line.mechanic_shares, useRows('employees'));
   const costText = useLineCostText(line);
 
   return (
@@ -30,7 +31,7 @@ function LineRow({ line, onPress }: { line: OrderLine; onPress?: PressHandler })
       subtitle={joinDetails([
         formatLinePricing(line),
         costText,
-        line.kind === 'service' && mechanic?.name,
+        line.kind === 'service' && mechanicText,
         line.returned_qty > 0 && `возврат ${formatQuantity(line.returned_qty, line.unit)}`,
       ])}
       value={line.is_client_part ? undefined : formatMoney(line.total)}
@@ -49,8 +50,8 @@ export function OrderLinesSection({
 }): ReactNode {
   const navigation = useNavigation();
   const canEdit = useCanEditLines(order);
-  const canSetCost = useCanSetLineCost() && order.status === 'closed';
-  const [costedLine, setCostedLine] = useState<OrderLine | null>(null);
+  const listCorrections = useLineCorrections(order);
+  const [correctedLine, setCorrectedLine] = useState<OrderLine | null>(null);
   const { lineId } = useOrderRepair();
   const [editedLine, setEditedLine] = useState((): LineSnapshot | null => {
     const line = order.lines.find(({ id }) => id === lineId);
@@ -65,7 +66,7 @@ export function OrderLinesSection({
 
   function getPressHandler(line: OrderLine): PressHandler | undefined {
     if (canEdit) return () => setEditedLine({ line, revision: order.revision });
-    return canSetCost && isLineCostEditable(line) ? () => setCostedLine(line) : undefined;
+    return listCorrections(line).length > 0 ? () => setCorrectedLine(line) : undefined;
   }
 
   const action = canEdit && (
@@ -94,8 +95,19 @@ export function OrderLinesSection({
           ))}
         </ListCard>
       )}
+      {kind === 'service' && lines.some((line) => listCorrections(line).length > 0) && (
+        <Text variant="detail" color="secondary">
+          Чтобы указать или исправить механика, нажмите на работу.
+        </Text>
+      )}
       {editedLine && <EditLineSheet {...editedLine} onClose={() => setEditedLine(null)} />}
-      {costedLine && <LineCostSheet line={costedLine} onClose={() => setCostedLine(null)} />}
+      {correctedLine && (
+        <LineCorrectionSheet
+          order={order}
+          line={correctedLine}
+          onClose={() => setCorrectedLine(null)}
+        />
+      )}
     </Section>
   );
 }

@@ -7,6 +7,7 @@ import {
   type NewLine,
 } from '@domkrat/core/orders/inputSchemas';
 import { hasSamePricing } from '@domkrat/core/orders/lines';
+import { completeAssignment, listMechanicShares } from '@domkrat/core/orders/mechanicShares';
 import { calculateLineTotal } from '@domkrat/core/orders/totals';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch, type Control } from 'react-hook-form';
@@ -18,11 +19,13 @@ const pricingSchema = lineFieldsSchema.pick({ qty: true, price: true }).extend({
 });
 
 const formSchema = editableLineSchema
+  .omit({ mechanic_id: true })
   .extend(pricingSchema.shape)
   .refine(({ qty, price }) => qty * price <= MAX_AMOUNT, {
     path: ['qty'],
     error: 'Слишком большая сумма',
-  });
+  })
+  .transform((fields) => ({ ...fields, ...completeAssignment(fields) }));
 
 /** An existing line, or what is already known about a new one. */
 export type LineDraft = Partial<NewLine> & Pick<NewLine, 'kind'> & { discount_amount?: number };
@@ -53,7 +56,7 @@ export function useLineForm(
       qty: line.qty ?? 1,
       price: line.is_client_part ? 0 : line.price,
       discount_pct: line.discount_pct || null,
-      mechanic_id: line.mechanic_id ?? null,
+      mechanic_shares: listMechanicShares(line),
       expected_cost: line.expected_cost,
     },
   });

@@ -1,10 +1,8 @@
 import { subtractQuantity, sumQuantities } from '@domkrat/core/common/quantity';
 import type { Employee } from '@domkrat/core/employees/schemas';
 import type { NewLine } from '@domkrat/core/orders/inputSchemas';
-import {
-  listOrderMechanicIds,
-  type AssignedOrder,
-} from '@domkrat/core/orders/listOrderMechanicIds';
+import { findOnlyMechanicId, type AssignedOrder } from '@domkrat/core/orders/listOrderMechanicIds';
+import { hasOtherMechanic } from '@domkrat/core/orders/mechanicShares';
 import { getLineKey, type PickerEntry } from '../../catalogue/model/pickerEntry';
 import type { IdentifiedLine } from '../../orders/model/orderPrediction';
 
@@ -18,12 +16,11 @@ export function getDefaultMechanicId(
   employee: Pick<Employee, 'id' | 'role'>,
   order: AssignedOrder,
 ): string | null {
-  if (employee.role === 'mechanic') {
-    return employee.id;
-  }
+  return employee.role === 'mechanic' ? employee.id : findOnlyMechanicId(order);
+}
 
-  const [mechanicId = null, ...otherIds] = listOrderMechanicIds(order);
-  return otherIds.length === 0 ? mechanicId : null;
+function involvesColleague(line: IdentifiedLine, mechanicId: string | null): boolean {
+  return mechanicId !== null && hasOtherMechanic(line, mechanicId);
 }
 
 /** An existing line gains quantity, unless it has another price or is another mechanic's. */
@@ -37,8 +34,8 @@ export function addPick(
 
   for (const template of entry.lines) {
     const line = listMatchingLines(nextLines, template).find(
-      ({ price, mechanic_id }) =>
-        price === template.price && (!mechanicId || !mechanic_id || mechanic_id === mechanicId),
+      (candidate) =>
+        candidate.price === template.price && !involvesColleague(candidate, mechanicId),
     );
 
     if (line) {
@@ -58,12 +55,12 @@ function findRemovableLine(
   lines: IdentifiedLine[],
   mechanicId: string | null,
 ): IdentifiedLine | undefined {
-  const ownLines = lines.filter((line) => line.mechanic_id === mechanicId);
-  const sharedLines = lines.filter(
-    (line) => !mechanicId || !line.mechanic_id || line.kind === 'goods',
+  const removableLines = lines.filter(
+    (line) => line.kind === 'goods' || !involvesColleague(line, mechanicId),
   );
+  const ownLines = removableLines.filter((line) => line.mechanic_id === mechanicId);
 
-  return ownLines.at(-1) ?? sharedLines.at(-1);
+  return ownLines.at(-1) ?? removableLines.at(-1);
 }
 
 /** Reverses one `addPick`. A line with no quantity left is removed. */

@@ -25,5 +25,6 @@ export const orderCodeMessages = {
   too_many_lines: `В заказе может быть не больше ${MAX_LINE_COUNT} позиций. Остальные оформите вторым заказом.`,
   too_many_order_photos: `К заказу можно приложить не больше ${MAX_PHOTO_COUNT} фото. Удалите лишние.`,
   order_total_too_large: `Сумма заказа не может превышать ${formatMoney(MAX_AMOUNT)}. Проверьте цену и количество.`,
+  goods_line_not_shareable: 'Разделить между механиками можно только работу. Выберите одного.',
   line_deleted: 'Эту позицию уже удалили из заказа на другом устройстве. Правка не применена.',
 } satisfies CodeMessages<OrderResponseCode>;

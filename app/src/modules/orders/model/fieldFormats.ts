@@ -1,4 +1,5 @@
 import { damageMarkSchema } from '@domkrat/core/orders/damageMarks';
+import { mechanicShareSchema } from '@domkrat/core/orders/mechanicShares';
 import {
   commonFieldFormats,
   formatDecimal,
@@ -6,8 +7,10 @@ import {
   formatText,
   type FieldFormats,
 } from '../../../sync/fieldFormats';
+import { listRows } from '../../../sync/tables';
 import { formatVehicleLabel } from '../../clients/model/clientLabels';
 import { describeDamage } from './damageLabels';
+import { formatMechanicShares } from './mechanicLabels';
 
 export const orderFieldFormats: FieldFormats = {
   ...commonFieldFormats,
@@ -15,6 +18,14 @@ export const orderFieldFormats: FieldFormats = {
   vehicle_id: ['Автомобиль', (id, tables) => formatVehicleLabel(tables.vehicles.get(String(id)))],
   column_id: ['Этап', (id, tables) => tables.board_columns.get(String(id))?.title],
   mechanic_id: ['Механик', (id, tables) => tables.employees.get(String(id))?.name],
+  mechanic_shares: [
+    'Механики',
+    (shares, tables) =>
+      formatMechanicShares(
+        mechanicShareSchema.array().safeParse(shares).data ?? [],
+        listRows(tables.employees),
+      ),
+  ],
   complaint: ['Причина обращения', formatText],
   visible_damage: ['Повреждения', formatText],
   damage_marks: [

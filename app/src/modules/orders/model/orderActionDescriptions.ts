@@ -16,6 +16,10 @@ function describeChanges({ before, after }: Details, tables: Tables): string[] {
   );
 }
 
+function describeLineChanges(details: Details, tables: Tables): string[] {
+  return [String(details.name), ...describeChanges(details, tables)];
+}
+
 function describeLine({ name, qty, unit, total }: Details, tables: Tables): string {
   const quantity = `${formatNumber(Number(qty))}\u00A0${formatFieldValue('unit', unit, orderFieldFormats, tables)}`;
   return `${String(name)}: ${quantity} на ${formatKopecks(total)}`;
@@ -54,10 +58,9 @@ export const orderActionDescriptions: ActionDescriptions = {
     'Изменены все позиции',
     (details, tables) => describeFields(details, orderFieldFormats, tables),
   ],
-  'order_line.updated': [
-    'Изменена позиция',
-    (details, tables) => [String(details.name), ...describeChanges(details, tables)],
-  ],
+  'order_line.updated': ['Изменена позиция', describeLineChanges],
+  'order_line.reassigned': ['Исправлен механик после выдачи', describeLineChanges],
+  'order.pay_corrected': ['Исправлены данные для зарплаты', describeChanges],
   'order_line.deleted': ['Удалена позиция', (details, tables) => [describeLine(details, tables)]],
   'order.photos_added': [
     'Добавлены фото',

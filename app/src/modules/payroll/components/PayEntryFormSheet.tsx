@@ -17,6 +17,7 @@ import { reportTillError } from '../../shifts/components/reportTillError';
 import { useCreatePayEntryWrite } from '../hooks/usePayrollWrites';
 import { describeRecipientAction } from '../model/payLabels';
 import { PayEntryWarning } from './PayEntryWarning';
+import { SalaryAmountChips } from './SalaryAmountChips';
 
 const SUBMIT_LABELS: Record<ManualPayEntryType, string> = {
   bonus: 'Начислить премию',
@@ -33,15 +34,15 @@ interface Props {
 }
 
 export function PayEntryFormSheet({ type, employee, payBalance, onClose }: Props): ReactNode {
-  const { period, balance } = payBalance;
+  const { period, total_balance } = payBalance;
   const title = formatPayEntryPurpose({ type, period });
-  const { control, handleSubmit, formState, setError } = useForm({
+  const { control, handleSubmit, formState, setError, setValue } = useForm({
     resolver: zodResolver(createPayEntrySchema),
     defaultValues: {
       employee_id: employee.id,
       type,
       period,
-      amount: type === 'salary' && balance > 0 ? balance : undefined,
+      amount: type === 'salary' && total_balance > 0 ? total_balance : undefined,
       comment: '',
       payment_source: 'external',
     },
@@ -65,6 +66,13 @@ export function PayEntryFormSheet({ type, employee, payBalance, onClose }: Props
     >
       <Text color="secondary">{describeRecipientAction(type, employee)}</Text>
       <FormMoneyField control={control} name="amount" label="Сумма" />
+      {type === 'salary' && (
+        <SalaryAmountChips
+          employeeId={employee.id}
+          value={validAmount}
+          onChange={(amount) => setValue('amount', amount, { shouldValidate: true })}
+        />
+      )}
       {validAmount !== undefined && (
         <PayEntryWarning type={type} amount={validAmount} payBalance={payBalance} />
       )}

@@ -5,6 +5,8 @@ import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
 import { HandCoinsIcon } from 'phosphor-react-native/src/icons/HandCoins';
 import { MinusCircleIcon } from 'phosphor-react-native/src/icons/MinusCircle';
 import { MoneyIcon } from 'phosphor-react-native/src/icons/Money';
+import { PercentIcon } from 'phosphor-react-native/src/icons/Percent';
+import { UserIcon } from 'phosphor-react-native/src/icons/User';
 import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
 import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import type { ReactNode } from 'react';
@@ -22,12 +24,8 @@ import {
   type IconComponent,
   type PressHandler,
 } from '../../../ui';
-import {
-  describePayEntryBasis,
-  formatBalanceChange,
-  getPayEntryStatus,
-  getPayEntryTitle,
-} from '../model/payLabels';
+import { describePayEntryBasis, getPayEntryTitle } from '../model/payEntryTexts';
+import { formatBalanceChange, getPayEntryStatus } from '../model/payLabels';
 
 const TYPE_ICONS: Record<PayEntryType, { icon: IconComponent; tone: Tone }> = {
   accrual: { icon: WrenchIcon, tone: 'brand' },
@@ -35,6 +33,12 @@ const TYPE_ICONS: Record<PayEntryType, { icon: IconComponent; tone: Tone }> = {
   fine: { icon: MinusCircleIcon, tone: 'error' },
   advance: { icon: HandCoinsIcon, tone: 'neutral' },
   salary: { icon: MoneyIcon, tone: 'neutral' },
+};
+
+const ACCRUAL_ICONS: Partial<Record<string, IconComponent>> = {
+  promo: PercentIcon,
+  turnover: UserIcon,
+  base_pay: WalletIcon,
 };
 
 const DEFAULT_ICON = { icon: WalletIcon, tone: 'neutral' } as const;
@@ -55,7 +59,7 @@ export function PayEntryRow({
   return (
     <Card onPress={onPress}>
       <Row gap={12}>
-        <IconTile icon={entry.accrual_kind === 'base_pay' ? WalletIcon : icon} tone={tone} />
+        <IconTile icon={ACCRUAL_ICONS[entry.accrual_kind ?? ''] ?? icon} tone={tone} />
         <Column fill gap={2}>
           <Row align="flex-start">
             <Text fill variant="rowTitle" numberOfLines={2}>
@@ -70,7 +74,7 @@ export function PayEntryRow({
             </Text>
           </Row>
           {!!basis && (
-            <Text variant="detail" color="secondary" numberOfLines={2}>
+            <Text variant="detail" color="secondary" numberOfLines={4}>
               {basis}
             </Text>
           )}

@@ -7,7 +7,8 @@ import { getPaymentSourceLabel } from '../../../common/enumLabels';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useHasPermission, useRow } from '../../../sync/useCache';
 import { Badge, Card, Row, Sheet, Text, ValueRow } from '../../../ui';
-import { getPayEntryStatus, getPayEntryTitle } from '../model/payLabels';
+import { getPayEntryTitle } from '../model/payEntryTexts';
+import { getPayEntryStatus } from '../model/payLabels';
 import { ReversePayEntryButton } from './ReversePayEntryButton';
 
 export function PayEntrySheet({

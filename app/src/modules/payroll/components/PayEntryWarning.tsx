@@ -1,4 +1,3 @@
-import { formatMonth } from '@domkrat/core/common/dateFormat';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import {
   calculateFineLimit,
@@ -18,7 +17,7 @@ interface Props {
 
 /** Warns about a fine above the legal limit or a payout above the balance. Neither blocks saving. */
 export function PayEntryWarning({ type, amount, payBalance }: Props): ReactNode {
-  const { totals, balance, unpaid_periods } = payBalance;
+  const { totals, total_balance } = payBalance;
 
   if (type === 'fine' && exceedsFineLimit(totals, amount)) {
     return (
@@ -30,17 +29,12 @@ export function PayEntryWarning({ type, amount, payBalance }: Props): ReactNode 
     );
   }
 
-  if (isPayout(type) && amount > balance) {
-    const [oldestUnpaid] = unpaid_periods;
-    const advice = oldestUnpaid
-      ? ` Чтобы заплатить за ${formatMonth(oldestUnpaid.period).toLowerCase()}, откройте тот месяц.`
-      : '';
-
+  if (isPayout(type) && amount > total_balance) {
     return (
       <Notice
         tone="warning"
         title="Сумма больше остатка к выплате"
-        message={`Переплата ${formatMoney(amount - balance)} перейдёт на следующий месяц.${advice}`}
+        message={`Переплата ${formatMoney(amount - total_balance)} уменьшит следующую выплату.`}
       />
     );
   }

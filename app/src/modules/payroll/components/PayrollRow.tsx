@@ -2,7 +2,6 @@ import { formatAmount, formatMoney } from '@domkrat/core/common/numberFormat';
 import { calculateEarnings, calculatePayouts } from '@domkrat/core/payroll/payBalance';
 import type { PayrollSummary } from '@domkrat/core/payroll/schemas';
 import { useNavigation } from '@react-navigation/native';
-import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Avatar, Badge, Card, Column, Row, Text } from '../../../ui';
 
@@ -14,10 +13,10 @@ export function PayrollRow({
   summary: PayrollSummary;
 }): ReactNode {
   const navigation = useNavigation();
-  const { employee_id, period, totals, balance, unpaid_periods, pending_payout_count } = summary;
+  const { employee_id, period, totals, total_balance, opening_balance, pending_payout_count } =
+    summary;
   const earnings = calculateEarnings(totals);
   const payouts = calculatePayouts(totals);
-  const earlierBalance = sumBy(unpaid_periods, (unpaid) => unpaid.balance);
 
   return (
     <Card onPress={() => navigation.navigate('EmployeePay', { employeeId: employee_id, period })}>
@@ -28,8 +27,8 @@ export function PayrollRow({
             <Text fill variant="rowTitle" numberOfLines={2}>
               {name}
             </Text>
-            <Text variant="amount" color={balance > 0 ? 'text' : 'secondary'}>
-              {formatMoney(balance)}
+            <Text variant="amount" color={total_balance > 0 ? 'text' : 'secondary'}>
+              {formatMoney(total_balance)}
             </Text>
           </Row>
           <Text variant="detail" color="secondary">
@@ -37,13 +36,10 @@ export function PayrollRow({
               ? 'Начислений нет'
               : `Заработок ${formatAmount(earnings)} · выдано ${formatAmount(payouts)}`}
           </Text>
-          {earlierBalance > 0 && (
-            <Row>
-              <Badge
-                tone="warning"
-                label={`Ещё ${formatMoney(earlierBalance)} за прошлые месяцы`}
-              />
-            </Row>
+          {opening_balance !== 0 && (
+            <Text variant="detail" color="secondary">
+              С прошлых месяцев {formatAmount(opening_balance)}
+            </Text>
           )}
           {pending_payout_count > 0 && (
             <Row>

@@ -51,13 +51,7 @@ export function PayslipList({ employee, period, onPeriodChange, header }: Props)
           <>
             {header}
             <PeriodSwitcher period={period} onChange={onPeriodChange} />
-            {payslip && (
-              <PayBalanceCards
-                employee={employee}
-                payBalance={payslip}
-                onSelectPeriod={onPeriodChange}
-              />
-            )}
+            {payslip && <PayBalanceCards employee={employee} payBalance={payslip} />}
             {entries.length > 0 && (
               <Text variant="label" color="secondary" role="heading">
                 Начисления и выплаты

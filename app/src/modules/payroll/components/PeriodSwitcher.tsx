@@ -1,5 +1,5 @@
 import { formatMonth } from '@domkrat/core/common/dateFormat';
-import { addMonths } from '@domkrat/core/common/localTime';
+import { addPeriods, getPayPeriod } from '@domkrat/core/payroll/payPeriods';
 import { CaretLeftIcon } from 'phosphor-react-native/src/icons/CaretLeft';
 import { CaretRightIcon } from 'phosphor-react-native/src/icons/CaretRight';
 import type { ReactNode } from 'react';
@@ -11,12 +11,8 @@ interface Props {
   onChange: (period: string) => void;
 }
 
-function addPeriods(period: string, monthCount: number): string {
-  return addMonths(`${period}-01`, monthCount).slice(0, 7);
-}
-
 export function PeriodSwitcher({ period, onChange }: Props): ReactNode {
-  const currentPeriod = useToday().slice(0, 7);
+  const currentPeriod = getPayPeriod(useToday());
 
   return (
     <Row>

@@ -29,7 +29,7 @@ export function usePayrollOverview(summaries: PayrollSummary[]): PayrollOverview
   const rows = partition(rowsByName, ({ summary }) => hasPayActivity(summary)).flat();
 
   // One employee's debt does not reduce what the others are due.
-  const dueAmount = sumBy(summaries, ({ balance }) => Math.max(0, balance));
+  const dueAmount = sumBy(summaries, ({ total_balance }) => Math.max(0, total_balance));
   const earnings = sumBy(summaries, ({ totals }) => calculateEarnings(totals));
 
   return { rows, dueAmount, earnings };

@@ -1,39 +1,24 @@
 import { formatMoney, formatNumber, formatSignedMoney } from '@domkrat/core/common/numberFormat';
 import type { Employee } from '@domkrat/core/employees/schemas';
-import { calculateBalanceChange } from '@domkrat/core/payroll/payBalance';
+import {
+  calculateBalanceChange,
+  calculateEarnings,
+  calculatePayouts,
+} from '@domkrat/core/payroll/payBalance';
 import { isPayout } from '@domkrat/core/payroll/payEntries';
 import {
-  PAY_ENTRY_TYPE_LABELS,
   PAY_ENTRY_TYPES,
   type PayBalance,
   type PayEntry,
   type PayEntryType,
 } from '@domkrat/core/payroll/schemas';
 import { getRoleLabel } from '../../../common/enumLabels';
-import { getEnumEntry } from '../../../common/getEnumEntry';
 import type { Tone } from '../../../theme';
-
-export function getPayEntryTitle(entry: PayEntry): string {
-  if (entry.accrual_kind === 'base_pay') return 'Оклад';
-  if (entry.order_id === null)
-    return getEnumEntry(PAY_ENTRY_TYPE_LABELS, entry.type, 'Другая запись');
-  return entry.amount < 0 ? `Возврат: ${entry.comment}` : entry.comment;
-}
+import { getPayEntryTitle } from './payEntryTexts';
 
 /** Formats as `Премия 5 000 ₽`. */
 export function formatPayEntrySummary(entry: PayEntry): string {
   return `${getPayEntryTitle(entry)} ${formatMoney(entry.amount)}`;
-}
-
-/** Returns the order and the rate of an accrual from an order, and the comment of any other entry. */
-export function describePayEntryBasis({
-  order_number,
-  rate_pct,
-  line_amount,
-  comment,
-}: PayEntry): string {
-  if (order_number === null || rate_pct === null || line_amount === null) return comment;
-  return `Заказ №\u00A0${order_number} · ${formatNumber(rate_pct)}%\u00A0от\u00A0${formatMoney(Math.abs(line_amount))}`;
 }
 
 /** Returns null for an entry that needs no confirmation and is not reversed. */
@@ -75,26 +60,32 @@ export function getBalanceLabel(balance: number): string {
 export function describePayTerms({
   role,
   service_rate_pct = 0,
+  turnover_rate_pct = 0,
   monthly_base_pay = 0,
 }: Employee): string {
   const terms = [getRoleLabel(role)];
   if (service_rate_pct > 0) terms.push(`${formatNumber(service_rate_pct)}% с работ`);
+  if (turnover_rate_pct > 0) terms.push(`${formatNumber(turnover_rate_pct)}% с заказов`);
   if (monthly_base_pay > 0) terms.push(`оклад ${formatMoney(monthly_base_pay)}`);
 
   return terms.join(' · ');
 }
 
-/** Returns the signed non-zero lines that sum to the balance. */
+/** Returns the signed non-zero lines that sum to `total_balance`. */
 export function listBalanceLines({
   totals,
-  carried_over,
+  opening_balance,
+  total_balance,
 }: PayBalance): { label: string; amount: number }[] {
+  const closingBalance = opening_balance + calculateEarnings(totals) - calculatePayouts(totals);
+
   return [
-    { label: 'Долг с прошлого месяца', amount: carried_over },
+    { label: 'Остаток с прошлых месяцев', amount: opening_balance },
     { label: 'Начислено', amount: totals.accrual },
     { label: 'Премии', amount: totals.bonus },
     { label: 'Штрафы', amount: -totals.fine },
     { label: 'Выдано авансом', amount: -totals.advance },
     { label: 'Выплачено', amount: -totals.salary },
+    { label: 'Записи следующих месяцев', amount: total_balance - closingBalance },
   ].filter(({ amount }) => amount !== 0);
 }

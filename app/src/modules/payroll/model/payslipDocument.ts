@@ -12,12 +12,11 @@ import {
   renderSignature,
   type PdfDocument,
 } from '../../documents/model/printLayout';
+import { describePayEntryBasis, getPayEntryTitle } from './payEntryTexts';
 import {
-  describePayEntryBasis,
   describePayTerms,
   getBalanceLabel,
   getPayEntryStatus,
-  getPayEntryTitle,
   listBalanceLines,
 } from './payLabels';
 
@@ -67,14 +66,9 @@ function renderTotalRow(label: string, amount: number, className = ''): Html {
 }
 
 function renderBalance(payslip: Payslip): Html {
-  const unpaidRows = payslip.unpaid_periods.map(({ period, balance }) =>
-    renderTotalRow(`Не выплачено за ${formatMonth(period).toLowerCase()}`, balance),
-  );
-
   return html`<table class="totals">
     ${listBalanceLines(payslip).map(({ label, amount }) => renderTotalRow(label, amount))}
-    ${renderTotalRow(getBalanceLabel(payslip.balance), Math.abs(payslip.balance), 'total')}
-    ${unpaidRows}
+    ${renderTotalRow(getBalanceLabel(payslip.total_balance), Math.abs(payslip.total_balance), 'total')}
   </table>`;
 }
 

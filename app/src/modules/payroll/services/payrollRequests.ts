@@ -1,4 +1,11 @@
-import { buildRequest, type ReadRequest, type WriteRequest } from '@domkrat/core/api/buildRequest';
+import {
+  buildRequest,
+  type ListRequest,
+  type ReadRequest,
+  type WriteRequest,
+} from '@domkrat/core/api/buildRequest';
+import type { DateRange } from '@domkrat/core/finance/dateRanges';
+import type { UnassignedLine, UnassignedLineCount } from '@domkrat/core/payroll/corrections';
 import { payrollEndpoints } from '@domkrat/core/payroll/endpoints';
 import type {
   CreatePayEntryInput,
@@ -28,4 +35,14 @@ export function buildConfirmPayoutRequest(entryId: string): WriteRequest {
 
 export function buildReversePayEntryRequest(entryId: string): WriteRequest {
   return buildRequest(payrollEndpoints.reversePayEntry, { params: { id: entryId } });
+}
+
+export function buildCountUnassignedLinesRequest(
+  range: DateRange,
+): ReadRequest<UnassignedLineCount> {
+  return buildRequest(payrollEndpoints.countUnassignedLines, { query: range });
+}
+
+export function buildListUnassignedLinesRequest(range: DateRange): ListRequest<UnassignedLine> {
+  return buildRequest(payrollEndpoints.listUnassignedLines, { query: range });
 }

@@ -6,6 +6,7 @@ import type { BookableSchedule } from '@domkrat/core/schedule/workingHours';
 import { union } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { formatShortName } from '../../../common/formatShortName';
 import { useToday } from '../../../common/useNow';
 import { CORNER_RADII, createStylesHook, SCREEN_PADDING } from '../../../theme';
 import {
@@ -21,7 +22,7 @@ import {
 import { useSchedule } from '../hooks/useSchedule';
 import { useSlotFormatter } from '../hooks/useSlotFormatter';
 import { ANY_RESOURCE, useSlotSearch, type SlotFilter } from '../hooks/useSlotSearch';
-import { formatDayTitle, formatShortName } from '../model/scheduleLabels';
+import { formatDayTitle } from '../model/scheduleLabels';
 import { JobPlanList } from './JobPlanList';
 import { WeekStrip } from './WeekStrip';
 

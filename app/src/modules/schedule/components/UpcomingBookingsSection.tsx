@@ -3,13 +3,13 @@ import { joinDetails } from '@domkrat/core/common/joinDetails';
 import type { Booking } from '@domkrat/core/schedule/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { formatShortName } from '../../../common/formatShortName';
 import { useNow } from '../../../common/useNow';
 import { useTable } from '../../../sync/useCache';
 import { Badge, Button, Card, Column, ListCard, ListRow, Row, Section, Text } from '../../../ui';
 import { useBookingDescriber } from '../hooks/useBookingDescriber';
 import { useSchedule } from '../hooks/useSchedule';
 import { useUpcomingBookings } from '../hooks/useUpcomingBookings';
-import { formatShortName } from '../model/scheduleLabels';
 import { ArrivalButton } from './ArrivalButton';
 import { BookingSheet } from './BookingSheet';
 

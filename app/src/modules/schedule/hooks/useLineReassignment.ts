@@ -1,3 +1,4 @@
+import { transferShare, type MechanicShare } from '@domkrat/core/orders/mechanicShares';
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import type { OrderLine } from '@domkrat/core/orders/schemas';
 import type { JobChange } from '@domkrat/core/schedule/jobs';
@@ -9,9 +10,10 @@ import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { updateLineOperation } from '../../orders/services/lineOperations';
 
 interface LineTransfer {
-  /** Holds the previous mechanic. */
+  /** Holds the previous shares. */
   line: OrderLine;
-  mechanicId: string | null;
+  shares: MechanicShare[];
+  mechanicId: string;
 }
 
 interface LineReassignment {
@@ -25,12 +27,12 @@ export function useLineReassignment(): LineReassignment {
   const permissions = usePermissions();
   const canReassign = permissions.has('orders.edit') && permissions.has('orders.manage');
 
-  async function assignLines(transfers: LineTransfer[]): Promise<void> {
-    for (const { line, mechanicId } of transfers) {
+  async function assignLines(transfers: Pick<LineTransfer, 'line' | 'shares'>[]): Promise<void> {
+    for (const { line, shares } of transfers) {
       await enqueueOperation(updateLineOperation, {
         orderId: line.order_id,
         lineId: line.id,
-        changed_fields: { mechanic_id: mechanicId },
+        changed_fields: { mechanic_shares: shares },
         base_revision: store.getState().tables.work_orders.get(line.order_id)?.revision,
       });
     }
@@ -41,19 +43,29 @@ export function useLineReassignment(): LineReassignment {
     const order = work_orders.get(bookings.get(booking_id)?.order_id ?? '');
     const previousId = expected_slots.at(-1)?.mechanic_id;
     const mechanicId = slots.at(-1)?.mechanic_id;
-    if (!order || isOrderFinished(order) || !mechanicId || mechanicId === previousId) {
+    if (
+      !order ||
+      isOrderFinished(order) ||
+      !previousId ||
+      !mechanicId ||
+      mechanicId === previousId
+    ) {
       return [];
     }
 
     return order.lines
-      .filter((line) => line.mechanic_id === previousId)
-      .map((line) => ({ line, mechanicId }));
+      .filter((line) => line.mechanic_shares.some((share) => share.employee_id === previousId))
+      .map((line) => ({
+        line,
+        shares: transferShare(line.mechanic_shares, previousId, mechanicId),
+        mechanicId,
+      }));
   }
 
   function describeTransfers(transfers: LineTransfer[]): string {
     const { employees } = store.getState().tables;
 
-    return Object.entries(groupBy(transfers, ({ mechanicId }) => mechanicId ?? ''))
+    return Object.entries(groupBy(transfers, ({ mechanicId }) => mechanicId))
       .map(
         ([id, rows]) =>
           `${rows.map(({ line }) => line.name).join(', ')}. Исполнителем станет ${employees.get(id)?.name}.`,
@@ -75,7 +87,7 @@ export function useLineReassignment(): LineReassignment {
     const confirmedTransfers = isConfirmed ? transfers : [];
     await assignLines(confirmedTransfers);
     return () =>
-      assignLines(confirmedTransfers.map(({ line }) => ({ line, mechanicId: line.mechanic_id })));
+      assignLines(confirmedTransfers.map(({ line }) => ({ line, shares: line.mechanic_shares })));
   }
 
   return { offerReassignment };

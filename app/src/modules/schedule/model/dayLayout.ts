@@ -20,7 +20,8 @@ import {
 } from '@domkrat/core/schedule/workingHours';
 import { calculateDayWorkload, getWorkloadPercent } from '@domkrat/core/schedule/workload';
 import { clamp, compact, partition } from 'es-toolkit';
-import { formatShortName, getAbsenceReasonLabel } from './scheduleLabels';
+import { formatShortName } from '../../../common/formatShortName';
+import { getAbsenceReasonLabel } from './scheduleLabels';
 
 const FREE_CELL_MINUTES = 30;
 const EDGE_MARGIN_MINUTES = 15;

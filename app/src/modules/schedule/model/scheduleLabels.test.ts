@@ -1,4 +1,4 @@
-import { formatPattern, formatShortName } from './scheduleLabels';
+import { formatPattern } from './scheduleLabels';
 
 describe('formatPattern', () => {
   it('merges weekdays with equal hours', () => {
@@ -8,15 +8,5 @@ describe('formatPattern', () => {
     expect(formatPattern({ kind: 'weekly', days })).toBe(
       'Пн–Вт, Чт–Пт 09:00–18:00\nСб 10:00–15:00',
     );
-  });
-});
-
-describe('formatShortName', () => {
-  it('returns a unique first name', () => {
-    expect(formatShortName('Сергей Козлов', ['Сергей Козлов', 'Денис Котов'])).toBe('Сергей');
-  });
-
-  it('returns the surname when the first name is ambiguous', () => {
-    expect(formatShortName('Сергей Козлов', ['Сергей Козлов', 'Сергей Котов'])).toBe('Козлов');
   });
 });

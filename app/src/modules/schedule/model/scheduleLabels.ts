@@ -16,7 +16,7 @@ import type {
   WorkingPattern,
 } from '@domkrat/core/schedule/schemas';
 import { getWorkingPattern, type WorkCalendar } from '@domkrat/core/schedule/workingHours';
-import { upperFirst, without } from 'es-toolkit';
+import { upperFirst } from 'es-toolkit';
 import { getEnumEntry } from '../../../common/getEnumEntry';
 
 /** A workload from this value is drawn in the warning colour. */
@@ -55,12 +55,6 @@ export function formatSlotTimes({ start, end }: Slot, timeZone: string): string 
 /** Formats as `Сегодня, пт` or `18 января, пн`. */
 export function formatDayTitle(date: LocalDate, today: LocalDate): string {
   return `${upperFirst(formatRelativeDate(date, today))}, ${formatWeekday(date).toLowerCase()}`;
-}
-
-/** Returns the first word of `name` that no other of `allNames` contains, or else the whole name. */
-export function formatShortName(name: string, allNames: readonly string[]): string {
-  const otherWords = without(allNames, name).join(' ').split(' ');
-  return name.split(' ').find((word) => !otherWords.includes(word)) ?? name;
 }
 
 function formatWeeklyPattern({ days }: WeeklyPattern): string {

@@ -2,7 +2,6 @@ import { getLocalMonth } from '@domkrat/core/common/localTime';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { Payslip } from '@domkrat/core/payroll/schemas';
 import { useNavigation } from '@react-navigation/native';
-import { sumBy } from 'es-toolkit';
 import { HandCoinsIcon } from 'phosphor-react-native/src/icons/HandCoins';
 import type { ReactNode } from 'react';
 import { useNow } from '../../../common/useNow';
@@ -17,17 +16,15 @@ export function FinalPayCard({ employeeId }: { employeeId: string }): ReactNode 
   const period = getLocalMonth(useNow(), useOrganisation().time_zone);
   const payslipQuery = usePayslip(employeeId, period);
 
-  function renderBalance(payslip: Payslip): ReactNode {
-    const totalBalance = payslip.balance + sumBy(payslip.unpaid_periods, ({ balance }) => balance);
-
+  function renderBalance({ total_balance }: Payslip): ReactNode {
     return (
       <ListCard>
         <ListRow
           icon={HandCoinsIcon}
-          iconTone={totalBalance === 0 ? 'brand' : 'warning'}
-          title={getBalanceLabel(totalBalance)}
+          iconTone={total_balance === 0 ? 'brand' : 'warning'}
+          title={getBalanceLabel(total_balance)}
           subtitle="За все месяцы"
-          value={formatMoney(Math.abs(totalBalance))}
+          value={formatMoney(Math.abs(total_balance))}
           onPress={() => navigation.navigate('EmployeePay', { employeeId })}
         />
       </ListCard>

@@ -1,3 +1,4 @@
+import { listOrderMechanicIds } from '@domkrat/core/orders/listOrderMechanicIds';
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { compareByStart, isActiveBooking } from '@domkrat/core/schedule/bookings';
@@ -11,7 +12,7 @@ export function useOpenWork(employeeId: string): { orders: WorkOrder[]; bookings
   const now = useNow();
   const orders = useRows('work_orders')
     .filter((order) => !isOrderFinished(order))
-    .filter((order) => order.lines.some((line) => line.mechanic_id === employeeId));
+    .filter((order) => listOrderMechanicIds(order).includes(employeeId));
   const bookings = useRows('bookings')
     .filter((booking) => booking.mechanic_id === employeeId)
     .filter((booking) => isActiveBooking(booking) && Date.parse(booking.end) > now)

@@ -1,3 +1,4 @@
+import { formatFullDate } from '@domkrat/core/common/dateFormat';
 import { formatMoney, formatNumber } from '@domkrat/core/common/numberFormat';
 import { formatPhone } from '@domkrat/core/common/phone';
 import { canManageEmployee } from '@domkrat/core/employees/permissionGrants';
@@ -72,7 +73,13 @@ function LoginCard({ employee: { name, phone, email } }: Props): ReactNode {
 
 function PayTermsSection({ employee }: Props): ReactNode {
   const navigation = useNavigation();
-  const { id, service_rate_pct = 0, monthly_base_pay = 0 } = employee;
+  const {
+    id,
+    service_rate_pct = 0,
+    turnover_rate_pct = 0,
+    monthly_base_pay = 0,
+    hired_on,
+  } = employee;
 
   return (
     <Section
@@ -88,7 +95,11 @@ function PayTermsSection({ employee }: Props): ReactNode {
     >
       <Card>
         <ValueRow label="Процент с работ" value={`${formatNumber(service_rate_pct)}%`} />
+        {turnover_rate_pct > 0 && (
+          <ValueRow label="Процент с заказов" value={`${formatNumber(turnover_rate_pct)}%`} />
+        )}
         <ValueRow label="Оклад в месяц" value={formatMoney(monthly_base_pay)} />
+        {!!hired_on && <ValueRow label="Дата приёма" value={formatFullDate(hired_on)} />}
       </Card>
     </Section>
   );

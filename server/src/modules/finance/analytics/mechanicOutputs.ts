@@ -1,4 +1,3 @@
-import { getLocalDate } from '@domkrat/core/common/localTime';
 import type { MechanicOutput } from '@domkrat/core/finance/analyticsSchemas';
 import { listRangeDates, type DateRange } from '@domkrat/core/finance/dateRanges';
 import { calculateRangeWorkload, listWorkingIntervals } from '@domkrat/core/finance/rangeWorkload';
@@ -13,6 +12,7 @@ import { saleDailyTotals } from '../../../database/schema/finance';
 import { loadWorkCalendar } from '../../schedule/queries';
 import { matchDateRange } from '../rangeConditions';
 import { listBookedIntervalsByMechanic } from './bookedIntervals';
+import { listRework } from './rework';
 
 type ServiceTotals = Pick<MechanicOutput, 'service_sales' | 'service_count'>;
 
@@ -49,18 +49,17 @@ async function listWorkingIntervalsByMechanic(
   const dates = listRangeDates(range);
 
   return new Map(
-    mechanics.map(({ id, role, created_at }) => {
-      const hireDate = getLocalDate(created_at, calendar.timeZone);
+    mechanics.map(({ id, role, hired_on }) => {
       const employedDates = dates.filter(
         (date) =>
-          date >= hireDate && (role === 'mechanic' || findStoredPattern(calendar, id, date)),
+          date >= hired_on && (role === 'mechanic' || findStoredPattern(calendar, id, date)),
       );
       return [id, listWorkingIntervals(calendar, id, employedDates)];
     }),
   );
 }
 
-/** Lists the employees who are in the schedule or sold a service, by descending sales. */
+/** Lists the employees who are in the schedule, sold a service or have rework, by descending sales. */
 export async function listMechanicOutputs(
   context: TenantContext,
   range: DateRange,
@@ -76,11 +75,13 @@ export async function listMechanicOutputs(
     employeeRows,
   );
   const totalsByMechanic = await sumServicesByMechanic(context, range);
+  const allRework = await listRework(context, range);
 
   const outputs = employeeRows.flatMap((employee): MechanicOutput[] => {
     const totals = totalsByMechanic.get(employee.id);
     const workingIntervals = workingIntervalsByMechanic.get(employee.id);
-    if (!totals && !workingIntervals) {
+    const rework = allRework.filter((row) => row.originalMechanicIds.includes(employee.id));
+    if (!totals && !workingIntervals && rework.length === 0) {
       return [];
     }
 
@@ -95,6 +96,8 @@ export async function listMechanicOutputs(
         name: employee.name,
         service_sales: totals?.service_sales ?? 0,
         service_count: totals?.service_count ?? 0,
+        rework_count: rework.length,
+        fault_rework_count: rework.filter((row) => row.isMechanicFault).length,
         booked_minutes: workload.bookedMinutes,
         working_minutes: workload.workingMinutes,
       },

@@ -11,7 +11,7 @@ import { shrinkOpenPlan } from '../../instalments/shrinkOpenPlan';
 import { saveLineChanges } from '../../orderLines/lineWrites';
 import { recordSaleEntries } from '../../orderLines/recordSaleEntries';
 import { saveOrderChanges } from '../../orders/orderWrites';
-import { reverseOrderPay } from '../../payroll/orderPay';
+import { reverseReturnedPay } from '../../payroll/orderPay';
 import { getRestockedCosts } from '../../stock/insertMovements';
 import { recordStockMovements } from '../../stock/recordStockMovements';
 
@@ -75,7 +75,7 @@ export async function returnLines(
 
   await shrinkOpenPlan(context, order.id, calculateAmountDue(order) - refund.creditAmount);
   const restockedCosts = await restockLines(context, returnedAmounts);
-  await reverseOrderPay(context, order, returnedAmounts);
+  await reverseReturnedPay(context, order);
   await recordSaleEntries(
     context,
     returnedAmounts.map((returned) => ({

@@ -14,7 +14,16 @@ import {
   Section,
   Text,
 } from '../../../../ui';
+import { UnassignedLinesNotice } from '../../../payroll/components/UnassignedLinesNotice';
 import { useMechanicOutputsQuery } from '../../hooks/useReportQueries';
+
+/** Formats as `2 переделки по гарантии · 1 по вине механика`. */
+function describeRework({ rework_count, fault_rework_count }: MechanicOutput): string {
+  return joinDetails([
+    `${formatCount(rework_count, ['переделка', 'переделки', 'переделок'])} по гарантии`,
+    fault_rework_count > 0 && `${fault_rework_count}\u00A0по вине механика`,
+  ]);
+}
 
 function MechanicRow({ output }: { output: MechanicOutput }): ReactNode {
   const { name, service_sales, service_count, booked_minutes, working_minutes } = output;
@@ -41,6 +50,11 @@ function MechanicRow({ output }: { output: MechanicOutput }): ReactNode {
             formatCount(service_count, ['работа', 'работы', 'работ']),
           ])}
         </Text>
+        {output.rework_count > 0 && (
+          <Text variant="detail" color="warning">
+            {describeRework(output)}
+          </Text>
+        )}
       </Column>
     </Row>
   );
@@ -51,17 +65,13 @@ export function MechanicsSection({ range }: { range: DateRange }): ReactNode {
 
   return (
     <Section title="Выработка механиков">
+      <UnassignedLinesNotice range={range} title="Выработка учтена не вся" />
       <QueryContent query={query}>
         {(outputs) => (
           <Card gap={16}>
             {outputs.map((output) => (
               <MechanicRow key={output.employee_id} output={output} />
             ))}
-            {outputs.some(({ working_minutes }) => working_minutes > 0) && (
-              <Text variant="detail" color="secondary">
-                Загрузка — по нынешнему графику работы
-              </Text>
-            )}
             {outputs.length === 0 && <Text color="secondary">В команде пока нет механиков</Text>}
           </Card>
         )}

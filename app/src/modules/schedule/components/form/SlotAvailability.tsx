@@ -6,13 +6,14 @@ import { isWithinWorkingHours } from '@domkrat/core/schedule/workingHours';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
 import { WarningCircleIcon } from 'phosphor-react-native/src/icons/WarningCircle';
 import type { ReactNode } from 'react';
+import { formatShortName } from '../../../../common/formatShortName';
 import { useDateTimeFormatter, useNow } from '../../../../common/useNow';
 import { Chip, Icon, Row, Text } from '../../../../ui';
 import type { BookingForm } from '../../hooks/useBookingForm';
 import { useSchedule } from '../../hooks/useSchedule';
 import { useJobFormatter, useSlotFormatter } from '../../hooks/useSlotFormatter';
 import { spreadFormJob } from '../../model/formSlots';
-import { formatShortName, formatSlotTimes, NO_FREE_TIME_MESSAGE } from '../../model/scheduleLabels';
+import { formatSlotTimes, NO_FREE_TIME_MESSAGE } from '../../model/scheduleLabels';
 
 const ALTERNATIVE_COUNT = 2;
 

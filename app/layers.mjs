@@ -40,6 +40,7 @@ export const appLayers = {
   board: WORKFLOWS,
   counterSale: WORKFLOWS,
   intake: WORKFLOWS,
+  invoices: WORKFLOWS,
 
   audit: OVERVIEWS,
   clientCard: OVERVIEWS,

@@ -47,6 +47,7 @@ export const tableOwners = {
   notifications: 'notifications',
   orderLines: 'orderLines',
   saleEntries: 'orderLines',
+  dispatcherLinks: 'orderLinks',
   orderLinks: 'orderLinks',
   workOrders: 'orders',
   integrations: 'organisations',

@@ -1,5 +1,7 @@
 // The registry: one line for each module.
 export { authContract } from './auth/contract';
+export { balanceContract } from './balances/contract';
+export { bankTransferContract } from './bankTransfers/contract';
 export { boardContract } from './board/contract';
 export { catalogueContract } from './catalogue/contract';
 export { clientContract } from './clients/contract';
@@ -7,6 +9,7 @@ export { employeeContract } from './employees/contract';
 export { financeContract } from './finance/contract';
 export { fiscalContract } from './fiscal/contract';
 export { importContract } from './imports/contract';
+export { invoiceContract } from './invoices/contract';
 export { knowledgeContract } from './knowledge/contract';
 export { marketingContract } from './marketing/contract';
 export { markingContract } from './marking/contract';

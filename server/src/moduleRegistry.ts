@@ -2,6 +2,8 @@ import { healthRoute } from './http/healthRoute';
 import { arrivalModule } from './modules/arrival';
 import { auditModule } from './modules/audit';
 import { authModule } from './modules/auth';
+import { balanceModule } from './modules/balances';
+import { bankTransferModule } from './modules/bankTransfers';
 import { boardModule } from './modules/board';
 import { catalogueModule } from './modules/catalogue';
 import { clientPageModule } from './modules/clientPage';
@@ -16,6 +18,7 @@ import { importModule } from './modules/imports';
 import { inboundMessageModule } from './modules/inboundMessages';
 import { installationModule } from './modules/installation';
 import { instalmentModule } from './modules/instalments';
+import { invoiceModule } from './modules/invoices';
 import { knowledgeModule } from './modules/knowledge';
 import { marketingModule } from './modules/marketing';
 import { mediaModule } from './modules/media';
@@ -44,6 +47,8 @@ const modules: ServerModule[] = [
   arrivalModule,
   auditModule,
   authModule,
+  balanceModule,
+  bankTransferModule,
   boardModule,
   catalogueModule,
   clientPageModule,
@@ -57,6 +62,7 @@ const modules: ServerModule[] = [
   inboundMessageModule,
   installationModule,
   instalmentModule,
+  invoiceModule,
   knowledgeModule,
   marketingModule,
   mediaModule,

@@ -12,6 +12,22 @@ export const EXPECTED_PERMISSIONS = {
   'GET /auth/organisations': 'authenticated',
   'POST /auth/switch-organisation': 'authenticated',
   'POST /auth/sign-out': 'authenticated',
+  // balances
+  'GET /clients/:id/balance': 'authenticated',
+  'GET /clients/:id/account-entries': 'invoices.manage or balances.adjust or finance.view',
+  'GET /clients/:id/reconciliation': 'invoices.manage or balances.adjust or finance.view',
+  'POST /clients/:id/opening-balances': 'balances.adjust',
+  'POST /clients/:id/loyalty-entries': 'balances.adjust',
+  'POST /orders/:id/opening-debt/cancel': 'balances.adjust',
+  'POST /orders/:id/debt-write-offs': 'balances.adjust',
+  'POST /orders/:id/debt-write-offs/reverse': 'balances.adjust',
+  // bankTransfers
+  'POST /bank-transfers': 'invoices.manage',
+  'GET /bank-transfers/:id': 'invoices.manage or balances.adjust or finance.view',
+  'POST /bank-transfers/:id/reverse': 'invoices.manage or balances.adjust',
+  'POST /clients/:id/advance-repayments': 'invoices.manage',
+  'POST /clients/:id/advance-allocations': 'invoices.manage',
+  'POST /bank-statements/parse': 'invoices.manage',
   // board
   'GET /board-columns': 'authenticated',
   'POST /board-columns': 'settings.manage',
@@ -30,6 +46,11 @@ export const EXPECTED_PERMISSIONS = {
   'POST /o/:token/answer': 'public',
   'POST /o/:token/review': 'public',
   'POST /o/:token/consent': 'public',
+  'GET /clients/:id/dispatcher-link': 'invoices.manage',
+  'POST /clients/:id/dispatcher-link': 'invoices.manage',
+  'DELETE /clients/:id/dispatcher-link': 'invoices.manage',
+  'GET /fleet/:token': 'public',
+  'GET /fleet/:token/invoices/:invoice_id': 'public',
   // clients
   'POST /clients': 'clients.edit or orders.edit',
   'GET /clients/:id': 'authenticated',
@@ -86,6 +107,10 @@ export const EXPECTED_PERMISSIONS = {
   'POST /imports': 'stock.edit or clients.edit',
   'GET /imports/:key/progress': 'stock.edit or clients.edit',
   'GET /exports': 'stock.edit or clients.edit',
+  // invoices
+  'POST /invoices': 'invoices.manage',
+  'GET /invoices/:id': 'invoices.manage or balances.adjust or finance.view',
+  'POST /invoices/:id/cancel': 'invoices.manage',
   // knowledge
   'POST /docs': 'knowledge.edit',
   'PATCH /docs/:id': 'knowledge.edit',

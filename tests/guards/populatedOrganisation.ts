@@ -6,15 +6,11 @@ import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { groupBy, mapValues, sortBy } from 'es-toolkit';
 import { vi } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
+import { createOpeningDebt, createTestCompany, createTestInvoice, createTestTransfer, writeOffTestDebt } from '../support/companyFixtures';
 import { createTestExpense } from '../support/financeFixtures';
 import { createImportClient } from '../support/importFixtures';
 import { createTestProcedure } from '../support/knowledgeFixtures';
-import {
-  createTestRecommendation,
-  insertLapsedClients,
-  issueTestLink,
-  submitPageForm,
-} from '../support/marketingFixtures';
+import { createTestRecommendation, insertLapsedClients, issueTestLink, submitPageForm } from '../support/marketingFixtures';
 import { createMediaClient, createTestImage, createTestVideo } from '../support/mediaFixtures';
 import { createOrderWithPlan } from '../support/messageFixtures';
 import { buildGoodsLine, createTestOrder, SERVICE_LINE } from '../support/orderFixtures';
@@ -25,11 +21,7 @@ import { openTestShift } from '../support/shiftFixtures';
 import { createTestItem } from '../support/stockFixtures';
 import { createTestSupplier } from '../support/supplierFixtures';
 import { requireData, requireSuccess, type TestEmployee } from '../support/testClient';
-import {
-  createTestEmployee,
-  createTestOrganisation,
-  type TestOrganisation,
-} from '../support/testOrganisation';
+import { createTestEmployee, createTestOrganisation, type TestOrganisation } from '../support/testOrganisation';
 import type { GuardServer } from './guardServer';
 
 /** Each value occurs in the organisation with this one meaning. */
@@ -135,6 +127,21 @@ async function createOrders(director: TestEmployee, item, colleague: TestEmploye
   return order;
 }
 
+/** The transfer is dated in December, so it leaves the revenue sentinel as it is. */
+async function createCompanyRecords(director: TestEmployee) {
+  const company = await createTestCompany(director, { address: CONTACT_SENTINELS.address });
+  await createTestTransfer(director, company, 70_000, { date: '2026-12-01' });
+  const orders = [await createOpeningDebt(director, company, 50_000), await createOpeningDebt(director, company, 60_000)];
+
+  await createTestInvoice(director, [orders[0]]);
+  await writeOffTestDebt(director, orders[1]);
+  return {
+    companies: [company.id],
+    opening_debts: orders.map(({ id }) => id),
+    opening_debt_lines: orders.map(({ lines }) => lines[0].id),
+  };
+}
+
 async function createScheduleRecords({ director, mechanic }: TestOrganisation, order) {
   const absence = {
     employee_id: mechanic.id,
@@ -212,6 +219,7 @@ export async function createPopulatedOrganisation(server: GuardServer) {
   const order = await createOrders(director, await createStockRecords(director), colleague);
   const orderLink = await issueTestLink(director, order);
   await requireSuccess(submitPageForm(orderLink, 'consent', { consent: 'given' }));
+  const companyIdsByPool = await createCompanyRecords(director);
   await createSupplierRecords(director);
   await createScheduleRecords(organisation, order);
   await createClientContactRecords(server, organisation);
@@ -232,10 +240,13 @@ export async function createPopulatedOrganisation(server: GuardServer) {
   const rows = sortBy(await server.listTenantRows(orgId), [
     ({ record }) => record.sequence ?? record.revision ?? record.created_at,
   ]);
+  // Only the routes of POOL_NAMES_BY_PATH sample these, so the other samples stay mostly valid.
+  const companyIds = Object.values(companyIdsByPool).flat();
   const idsByTable = mapValues(
     groupBy(rows, (row) => row.table_name),
-    (tableRows) => tableRows.map(({ record }) => record.id),
+    (tableRows) => tableRows.map(({ record }) => record.id).filter((id) => !companyIds.includes(id)),
   );
+  Object.assign(idsByTable, companyIdsByPool);
   // These lines are stored in the JSON of their entry.
   idsByTable.goods_receipt_lines = rows
     .filter(({ record }) => record.type === 'goods_receipt')

@@ -25,6 +25,15 @@ const TABLE_NAMES = {
   video: 'media_files',
 };
 
+/** Routes that accept only a company or a debt. */
+const POOL_NAMES_BY_PATH = {
+  '/bank-transfers': { client: 'companies' },
+  '/clients/:id/advance-repayments': { client: 'companies' },
+  '/orders/:id/debt-write-offs': { order: 'opening_debts' },
+  '/orders/:id/debt-write-offs/reverse': { order: 'opening_debts' },
+  '/orders/:id/opening-debt/cancel': { order: 'opening_debts' },
+};
+
 /** Fields with a rule that JSON Schema does not express. */
 const VALUES_BY_FIELD_NAME = {
   // A declined recommendation ignores the offer of the request.
@@ -68,6 +77,7 @@ function listRecordIds({ idsByTable }: PopulatedOrganisation, route: Route, fiel
       : fieldName.replace(/_ids?$/, '');
   const singularName = getSingular(resourceName);
   const tableName =
+    POOL_NAMES_BY_PATH[route.path]?.[singularName] ??
     TABLE_NAMES[resourceName] ??
     TABLE_NAMES[singularName] ??
     Object.keys(idsByTable).find((name) => `_${getSingular(name)}`.endsWith(`_${singularName}`));

@@ -13,6 +13,7 @@ export { fiscalManifest } from './fiscal/manifest';
 export { homeManifest } from './home/manifest';
 export { importManifest } from './imports/manifest';
 export { intakeManifest } from './intake/manifest';
+export { invoiceManifest } from './invoices/manifest';
 export { knowledgeManifest } from './knowledge/manifest';
 export { marketingManifest } from './marketing/manifest';
 export { mediaManifest } from './media/manifest';

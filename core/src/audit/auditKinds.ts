@@ -10,6 +10,7 @@ export const AUDIT_KINDS = [
   'team',
   'price',
   'client',
+  'account',
   'till',
   'expense',
   'payroll',
@@ -45,7 +46,11 @@ export const AUDIT_KIND_ACTIONS: Record<AuditKind, readonly string[]> = {
     'device.signed_out',
   ],
   price: ['item.price_changed', 'service.repriced'],
-  client: ['client.terms_changed', 'client.merged', 'vehicle.merged', 'client.contacts_viewed'],
+  client: ['client.terms_changed', 'client.merged', 'vehicle.merged', 'client.contacts_viewed', 'dispatcher_link.issued', 'dispatcher_link.revoked'],
+  account: [
+    'invoice.created', 'invoice.cancelled', 'bank_transfer.recorded', 'bank_transfer.reversed', 'advance.repaid',
+    'debt.written_off', 'debt.restored', 'opening_balance.created', 'opening_debt.cancelled', 'points.adjusted',
+  ],
   till: [
     'shift.opened',
     'shift.closed',
@@ -82,6 +87,7 @@ export const AUDIT_KIND_ACTIONS: Record<AuditKind, readonly string[]> = {
 
 /** What a viewer needs in addition to `team.manage`, which opens the log. */
 const KIND_PERMISSIONS: Partial<Record<AuditKind, Permission>> = {
+  account: 'finance.view',
   till: 'finance.view',
   expense: 'finance.view',
   payroll: 'payroll.manage',

@@ -1,16 +1,7 @@
 import { z } from 'zod';
 import { editTimeShape, patchShape } from '../api/envelope';
-import {
-  createTextSchema,
-  idSchema,
-  instantSchema,
-  nameSchema,
-  notesSchema,
-  percentSchema,
-  phoneSchema,
-  shortTextSchema,
-} from '../common/fieldSchemas';
-import { taxIdSchema } from '../organisations/settingsSchemas';
+import { createTextSchema, idSchema, instantSchema, nameSchema, notesSchema, percentSchema, phoneSchema, shortTextSchema } from '../common/fieldSchemas';
+import { kppSchema, taxIdSchema } from '../organisations/settingsSchemas';
 import { compactPlate, normalizePlate, PLATE_FORMATS } from './plates';
 
 /** A sole trader is a `company`. */
@@ -71,9 +62,7 @@ export const clientFieldsSchema = z.object({
   messenger: z.enum(MESSENGERS),
   address: shortTextSchema,
   tax_id: taxIdSchema,
-  kpp: shortTextSchema
-    .toUpperCase()
-    .regex(/^(\d{4}[\dA-Z]{2}\d{3})?$/, 'В КПП 9 знаков, например 770101001'),
+  kpp: kppSchema,
   payment_term_days: z
     .int('Введите целое число дней')
     .min(1, 'Отсрочка от 1 до 365 дней')

@@ -77,3 +77,6 @@ export const phoneSchema = shortTextSchema
 export const emailSchema = shortTextSchema
   .toLowerCase()
   .pipe(z.email('Проверьте адрес, например name@example.ru'));
+
+/** The body of an audited decision. */
+export const reasonBodySchema = z.object({ reason: shortTextSchema.min(1, 'Укажите причину') });

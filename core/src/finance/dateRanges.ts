@@ -16,12 +16,14 @@ export const CALENDAR_UNITS = ['day', 'week', 'month', 'year'] as const;
 export type CalendarUnit = (typeof CALENDAR_UNITS)[number];
 
 /** Both dates are inclusive. */
-export const dateRangeSchema = z
+export const unlimitedDateRangeSchema = z
   .object({ start_date: localDateSchema, end_date: localDateSchema })
   .refine(({ start_date, end_date }) => start_date <= end_date, {
     path: ['end_date'],
     error: 'Конец периода раньше его начала',
-  })
+  });
+
+export const dateRangeSchema = unlimitedDateRangeSchema
   .refine(
     ({ start_date, end_date }) => countDaysBetween(start_date, end_date) < MAX_RANGE_DAY_COUNT,
     {

@@ -19,6 +19,11 @@ export const taxIdSchema = shortTextSchema.refine(
   'В ИНН ошибка. Сверьте каждую цифру: у организации их 10, у ИП — 12',
 );
 
+/** May be empty. */
+export const kppSchema = shortTextSchema.toUpperCase().regex(/^(\d{4}[\dA-Z]{2}\d{3})?$/, 'В КПП 9 знаков, например 770101001');
+
+const accountSchema = shortTextSchema.overwrite((text) => text.replace(/\s/g, '')).regex(/^(\d{20})?$/, 'В номере счёта 20 цифр');
+
 export const sbpLinkSchema = createTextSchema(300)
   .refine(isSbpLink, 'Нужна ссылка из QR-кода СБП: https://qr.nspk.ru/…')
   .refine(
@@ -30,6 +35,7 @@ export const organisationSettingsSchema = z.object({
   name: nameSchema,
   legal_name: shortTextSchema,
   tax_id: taxIdSchema,
+  kpp: kppSchema,
   registration_number: shortTextSchema.refine(
     (ogrn) => ogrn === '' || isValidOgrn(ogrn),
     'В номере ошибка. Сверьте каждую цифру: в ОГРН их 13, в ОГРНИП — 15',
@@ -48,6 +54,10 @@ export const organisationSettingsSchema = z.object({
   markup_tiers: markupTiersSchema,
   warranty_text: notesSchema,
   sbp_link: sbpLinkSchema.nullable(),
+  bank_name: shortTextSchema,
+  bank_bic: shortTextSchema.regex(/^(\d{9})?$/, 'В БИК 9 цифр'),
+  bank_account: accountSchema,
+  correspondent_account: accountSchema,
 });
 export type OrganisationSettings = z.output<typeof organisationSettingsSchema>;
 

@@ -79,11 +79,15 @@ export function reopenSchedule(
     return shrinkSchedule({ ...schedule, paid }, amountDue);
   }
 
-  const instalments = [
-    ...schedule.instalments,
-    { due_date: today, amount: total - schedule.total },
-  ];
-  return { total, paid, instalments: sortBy(instalments, ['due_date']) };
+  const unpaidInstalments = listInstalmentBalances({ ...schedule, paid })
+    .map(({ due_date, unpaidAmount }) => ({ due_date, amount: unpaidAmount }))
+    .filter(({ amount }) => amount > 0);
+  const addedInstalment = { due_date: today, amount: total - schedule.total };
+  return {
+    total,
+    paid,
+    instalments: [...truncateInstalments(schedule.instalments, paid), ...sortBy([...unpaidInstalments, addedInstalment], ['due_date'])],
+  };
 }
 
 /** Keeps the paid part and replaces the unpaid remainder with `amountDue` on new terms. */

@@ -23,3 +23,16 @@ export const orderLinks = pgTable(
     index().on(table.org_id, table.client_id),
   ],
 );
+
+/** Valid until it is deleted. A client has several only after a merge. */
+export const dispatcherLinks = pgTable(
+  'dispatcher_links',
+  {
+    ...tenantColumns,
+    token_hash: text().notNull().unique(),
+    /** Lets the shop send the same link again. */
+    encrypted_token: text().notNull(),
+    client_id: uuid().notNull(),
+  },
+  (table) => [definePrimaryKey(table), defineForeignKey(table, table.client_id, clients), index().on(table.org_id, table.client_id)],
+);

@@ -13,7 +13,7 @@ import { recordBankTransfers } from '../clients/transferLedger';
 import { insertPlans } from '../instalments/planWrites';
 import { recordImportedOrders } from './importedOrders';
 
-const OPENING_DEBT_NAME = 'Долг на начало учёта';
+export const OPENING_DEBT_NAME = 'Долг на начало учёта';
 
 export interface OpeningAmounts {
   debt: number;

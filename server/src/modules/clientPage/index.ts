@@ -1,5 +1,6 @@
 import type { ServerModule } from '../../serverModule';
+import { dispatcherRoutes } from './dispatcher/routes';
 import { linkRoutes } from './linkRoutes';
 import { pageRoutes } from './pageRoutes';
 
-export const clientPageModule: ServerModule = { routes: [...linkRoutes, ...pageRoutes] };
+export const clientPageModule: ServerModule = { routes: [...linkRoutes, ...pageRoutes, ...dispatcherRoutes] };

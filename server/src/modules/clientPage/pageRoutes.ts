@@ -1,5 +1,3 @@
-import type { Html } from '@domkrat/core/common/html';
-import type { Response } from 'express';
 import { z } from 'zod';
 import type { TenantWriteContext } from '../../context';
 import type { WorkOrderRow } from '../../database/schema/orders';
@@ -13,15 +11,10 @@ import { sendMediaFile } from '../media/mediaStorage';
 import { findLinkedOrder } from '../orderLinks/orderLinks';
 import { listOrderRecommendations } from '../recommendations/queries';
 import { saveReview } from '../reviews/saveReview';
-import {
-  answerFormSchema,
-  consentFormSchema,
-  reviewFormSchema,
-  saveClientAnswer,
-  saveClientConsent,
-} from './formWrites';
+import { answerFormSchema, consentFormSchema, reviewFormSchema, saveClientAnswer, saveClientConsent } from './formWrites';
 import { listUploadedPhotoIds, loadPageData } from './pageData';
-import { CONTENT_SECURITY_POLICY, EXPIRED_LINK_PAGE } from './views/document';
+import { sendPage } from './sendPage';
+import { EXPIRED_LINK_PAGE } from './views/document';
 import { renderOrderPage } from './views/orderPage';
 
 const reviewDraftSchema = z.object({ text: z.string() });
@@ -34,13 +27,6 @@ interface FormDeclaration<Form> {
   /** True for a submission that needs a link with `acceptsFeedback`. */
   isFeedback?: (form: Form) => boolean;
   write: (context: TenantWriteContext, order: WorkOrderRow, form: Form) => Promise<unknown>;
-}
-
-function sendPage(response: Response, status: number, page: Html): void {
-  response
-    .status(status)
-    .set({ 'Content-Security-Policy': CONTENT_SECURITY_POLICY, 'X-Robots-Tag': 'noindex' })
-    .send(page.markup);
 }
 
 /** A saved form redirects to the page. A refused one renders the page with the reason. */

@@ -1,5 +1,5 @@
 import type { SkipReason } from '@domkrat/core/marketing/winbackSchemas';
-import { buildInstalmentValues, formatAmountDue } from '@domkrat/core/messages/placeholderValues';
+import { buildDebtReminderValues, formatAmountDue } from '@domkrat/core/messages/placeholderValues';
 import type { TemplateName } from '@domkrat/core/messages/templateDefinitions';
 import { and, eq } from 'drizzle-orm';
 import { getToday, type TenantContext } from '../../context';
@@ -9,7 +9,7 @@ import { reviews } from '../../database/schema/marketing';
 import type { MessageLogRow } from '../../database/schema/messages';
 import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
 import { bookings } from '../../database/schema/schedule';
-import { findOpenPlan } from '../instalments/queries';
+import { listCoveredDebts } from './remindableDebts';
 import { listSkipReasons } from './winbackEligibility';
 
 /** Resolves to false when the cause of `message` has ended or its text is no longer true. */
@@ -49,13 +49,13 @@ const isOrderUnreviewed: CauseCheck = async (context, message) => {
   return reviewCount === 0;
 };
 
-const isInstalmentUnpaid: CauseCheck = async (context, { order_id, placeholder_values }) => {
-  const plan = order_id ? await findOpenPlan(context, order_id) : undefined;
-  if (!plan) {
+const isInstalmentUnpaid: CauseCheck = async (context, { client_id, order_id, placeholder_values }) => {
+ const debts = order_id ? await listCoveredDebts(context, client_id, order_id) : [];
+ if (debts.length === 0) {
     return false;
   }
 
-  const { amount, date } = buildInstalmentValues(plan, getToday(context));
+  const { amount, date } = buildDebtReminderValues(debts, getToday(context));
   return amount === placeholder_values.amount && date === placeholder_values.date;
 };
 

@@ -106,6 +106,7 @@ export async function findLastOrderMessage(
   context: TenantContext,
   order: { id: string; client_id: string | null },
   template: TemplateName,
+  { includesOtherOrders = false } = {},
 ): Promise<MessageLogRow | undefined> {
   const [message] = await context.database
     .select()
@@ -113,7 +114,7 @@ export async function findLastOrderMessage(
     .where(
       and(
         matchTenant(context, messageLogs),
-        eq(messageLogs.order_id, order.id),
+        includesOtherOrders ? undefined : eq(messageLogs.order_id, order.id),
         eq(messageLogs.client_id, requireClientId(order)),
         eq(messageLogs.template, template),
         IS_COUNTED_MESSAGE,

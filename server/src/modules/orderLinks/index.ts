@@ -1,7 +1,7 @@
 import { DAY_MS } from '@domkrat/core/common/localTime';
 import { lte } from 'drizzle-orm';
 import { deleteInBatches } from '../../database/deleteInBatches';
-import { orderLinks } from '../../database/schema/clientPage';
+import { dispatcherLinks, orderLinks } from '../../database/schema/clientPage';
 import type { ServerModule } from '../../serverModule';
 import type { Services } from '../../services';
 
@@ -11,7 +11,7 @@ function deleteExpiredLinks({ database, clock }: Services): Promise<void> {
 }
 
 export const orderLinkModule: ServerModule = {
-  mergeReferences: [{ entity: 'client', table: orderLinks, column: orderLinks.client_id }],
+  mergeReferences: [{ entity: 'client', table: orderLinks, column: orderLinks.client_id }, { entity: 'client', table: dispatcherLinks, column: dispatcherLinks.client_id }],
   periodicTasks: [
     { name: 'delete_expired_order_links', intervalMs: DAY_MS, run: deleteExpiredLinks },
   ],

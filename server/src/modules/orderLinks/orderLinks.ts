@@ -10,6 +10,7 @@ import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
 import { organisations } from '../../database/schema/organisations';
 import { hashText } from '../../encryption';
 import type { Services } from '../../services';
+import { findDispatcherOrder } from './dispatcherLinks';
 
 const LINK_LIFETIME_MS = 30 * DAY_MS;
 
@@ -24,7 +25,7 @@ export interface LinkedOrder {
   acceptsFeedback: boolean;
 }
 
-function buildPagePath(token: string): string {
+export function buildPagePath(token: string): string {
   return `/o/${token}`;
 }
 
@@ -52,6 +53,11 @@ export async function findLinkedOrder(
   services: Services,
   token: string,
 ): Promise<LinkedOrder | undefined> {
+  const dispatcherOrder = await findDispatcherOrder(services, token);
+  if (dispatcherOrder) {
+    return { ...dispatcherOrder, pagePath: buildPagePath(token), acceptsFeedback: false };
+  }
+
   const { database, clock } = services;
   const now = clock.now().toISOString();
 

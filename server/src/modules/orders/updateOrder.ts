@@ -1,15 +1,7 @@
 import { getOrderStatusForColumn } from '@domkrat/core/board/columnStatus';
 import { buildAcceptance, getIntakeTime } from '@domkrat/core/orders/acceptance';
-import {
-  DISCOUNT_FIELDS,
-  getDiscountsForClient,
-  type Discounts,
-} from '@domkrat/core/orders/discounts';
-import {
-  LOCKED_ORDER_FIELDS,
-  MANAGED_ORDER_FIELDS,
-  type UpdateOrderInput,
-} from '@domkrat/core/orders/inputSchemas';
+import { DISCOUNT_FIELDS, getDiscountsForClient, type Discounts } from '@domkrat/core/orders/discounts';
+import { LOCKED_ORDER_FIELDS, MANAGED_ORDER_FIELDS, type UpdateOrderInput } from '@domkrat/core/orders/inputSchemas';
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import { and, eq } from 'drizzle-orm';
 import { assertPermission, type WriteContext } from '../../context';
@@ -22,6 +14,7 @@ import { ConflictError } from '../../errors';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { getBoardColumn } from '../board/queries';
 import { getClient } from '../clients/queries';
+import { assertOrderNotInvoiced } from '../invoices/queries';
 import { copyVehicleToRecommendations } from '../recommendations/recommendationWrites';
 import { copyOwnerToBookings } from '../schedule/bookingWrites';
 import { auditFieldChanges, mergeOrderPatch } from './orderAudit';
@@ -94,6 +87,7 @@ async function resolveOwnerChange(
 ): Promise<Discounts> {
   if (nextOrder.client_id !== order.client_id) {
     await assertClientChangeable(context, order);
+    await assertOrderNotInvoiced(context, order);
   }
 
   const previousClient = await getClient(context, requireClientId(order));

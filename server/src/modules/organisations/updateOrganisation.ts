@@ -1,3 +1,4 @@
+import { listMismatchedAccounts } from '@domkrat/core/organisations/identifiers';
 import type { OrganisationSettings } from '@domkrat/core/organisations/settingsSchemas';
 import { isVatRateAllowed } from '@domkrat/core/organisations/taxes';
 import { eq } from 'drizzle-orm';
@@ -22,6 +23,11 @@ export async function updateOrganisation(
       'patent_with_vat',
       `tax_system ${tax_system} does not allow vat_rate ${vat_rate}`,
     );
+  }
+
+  const [field] = listMismatchedAccounts({ ...organisation, ...changes });
+  if (field) {
+    throw new ValidationError('bank_account_mismatch', `The check digit of ${field} does not match bank_bic`, { field });
   }
 
   await context.database

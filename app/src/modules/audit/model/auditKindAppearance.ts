@@ -1,5 +1,6 @@
 import type { AuditKind } from '@domkrat/core/audit/auditKinds';
 import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
+import { BankIcon } from 'phosphor-react-native/src/icons/Bank';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
 import { GearIcon } from 'phosphor-react-native/src/icons/Gear';
 import { HandCoinsIcon } from 'phosphor-react-native/src/icons/HandCoins';
@@ -27,6 +28,7 @@ export const AUDIT_KIND_APPEARANCE: Record<AuditKind, KindAppearance> = {
   team: { label: 'Права', icon: KeyIcon, tone: 'brand' },
   price: { label: 'Цены', icon: TagIcon, tone: 'brand' },
   client: { label: 'Клиенты', icon: UsersIcon, tone: 'brand' },
+  account: { label: 'Счета и долги', icon: BankIcon, tone: 'brand' },
   till: { label: 'Касса', icon: CashRegisterIcon, tone: 'brand' },
   expense: { label: 'Расходы', icon: ReceiptIcon, tone: 'brand' },
   payroll: { label: 'Зарплата', icon: HandCoinsIcon, tone: 'brand' },

@@ -32,6 +32,11 @@ const SETTING_FORMATS: Record<keyof OrganisationSettings, SettingFormat> = {
   markup_tiers: ['Наценка на запчасти'],
   warranty_text: ['Условия гарантии'],
   sbp_link: ['QR-код СБП', String],
+  kpp: ['КПП', String],
+  bank_name: ['Банк', String],
+  bank_bic: ['БИК', String],
+  bank_account: ['Расчётный счёт', String],
+  correspondent_account: ['Корр. счёт', String],
 };
 
 export function describeSettingChanges(details: Details): string[] {

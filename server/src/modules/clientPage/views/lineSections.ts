@@ -43,13 +43,13 @@ function renderLineSection(allLines: PageLine[], kind: LineKind): HtmlValue {
   </section>`;
 }
 
-function renderAmountRow(label: string, amount: number): Html {
+export function renderAmountRow(label: string, amount: number): Html {
   return html`<p class="row">${label} <span class="amount">${formatMoney(amount)}</span></p>`;
 }
 
 function renderBalance(order: WorkOrderRow): Html {
   const amountDue = calculateAmountDue(order);
-  if (amountDue === 0 && order.paid > 0) {
+  if (amountDue === 0 && order.paid > 0 && order.written_off_amount === 0) {
     return html`<p class="figure success">Заказ оплачен полностью</p>`;
   }
 
@@ -64,6 +64,7 @@ function renderTotals(order: WorkOrderRow): Html {
   return html`<section class="card stack" aria-label="Оплата">
     ${renderAmountRow('Итого', order.total)}
     ${order.returned_amount > 0 && renderAmountRow('Возврат', order.returned_amount)}
+    ${order.written_off_amount > 0 && renderAmountRow('Долг списан', order.written_off_amount)}
     ${pointsAmount > 0 && renderAmountRow('Оплачено баллами', pointsAmount)}
     ${order.paid > 0 && renderAmountRow('Оплачено', order.paid)} ${renderBalance(order)}
   </section>`;

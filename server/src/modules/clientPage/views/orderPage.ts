@@ -33,7 +33,7 @@ function renderFailure({ code }: FormFailure): Html {
   return html`<p class="notice error" role="alert">${message}</p>`;
 }
 
-function renderFooter({ name, address, phone }: OrganisationRow): Html {
+export function renderFooter({ name, address, phone }: OrganisationRow): Html {
   return html`<footer class="detail">
     <strong>${name}</strong>
     <p>${address}</p>

@@ -3,6 +3,7 @@ import { html, type Html, type HtmlValue } from '@domkrat/core/common/html';
 import type { OrderStatus } from '@domkrat/core/orders/schemas';
 import { getToday } from '../../../context';
 import type { VehicleRow } from '../../../database/schema/clients';
+import type { OrganisationRow } from '../../../database/schema/organisations';
 import type { PageData } from '../pageData';
 
 const STATUS_HEADINGS: Record<OrderStatus, string> = {
@@ -38,7 +39,7 @@ function renderSteps(status: OrderStatus): HtmlValue {
   );
 }
 
-function renderPlate({ plate, plate_format }: VehicleRow): Html {
+export function renderPlate({ plate, plate_format }: VehicleRow): Html {
   const series = `${plate.slice(0, 1)} ${plate.slice(1, 4)} ${plate.slice(4, 6)}`;
   const parts = plate_format === 'ru' ? [series, plate.slice(6)] : [plate];
 
@@ -66,15 +67,19 @@ function formatSubtitle({ context, order }: PageData): string {
   return order.status === 'ready' ? `${title} · можно забирать` : title;
 }
 
+export function renderShopRow({ name, phone }: OrganisationRow): Html {
+  return html`<div class="row centered">
+    <strong>${name}</strong>
+    ${phone && html`<a class="button" href="tel:${phone}">Позвонить</a>`}
+  </div>`;
+}
+
 export function renderPageHeader(page: PageData): Html {
   const { order, vehicle } = page;
-  const { name, phone } = page.context.organisation;
+  
 
   return html`
-    <div class="row centered">
-      <strong>${name}</strong>
-      ${phone && html`<a class="button" href="tel:${phone}">Позвонить</a>`}
-    </div>
+    ${renderShopRow(page.context.organisation)}
     <div>
       <h1>${(vehicle ? STATUS_HEADINGS : HEADINGS_WITHOUT_VEHICLE)[order.status]}</h1>
       <p class="detail">${formatSubtitle(page)}</p>

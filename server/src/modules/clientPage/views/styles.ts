@@ -64,6 +64,8 @@ footer { text-align: center; }
 .steps [aria-current='step'] ~ li::before { background: var(--band-control); }
 
 .lines li + li { margin-top: 12px; padding-top: 12px; border-top: 1px solid var(--border); }
+.entry { display: grid; gap: 4px; position: relative; padding-right: 20px; text-decoration: none; }
+.entry::after { content: '›'; position: absolute; top: 50%; right: 0; translate: 0 -50%; color: var(--secondary); font-size: 1.5rem; }
 .figure {
   margin: 4px -16px -16px; padding: 16px; border-radius: 0 0 15px 15px;
   background: var(--brand-tint); color: var(--brand-text); font-weight: 600;

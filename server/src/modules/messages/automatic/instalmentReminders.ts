@@ -1,20 +1,22 @@
 import { addDays, getDayStart, MINUTE_MS } from '@domkrat/core/common/localTime';
-import { buildInstalmentValues } from '@domkrat/core/messages/placeholderValues';
+import { buildDebtReminderValues } from '@domkrat/core/messages/placeholderValues';
 import { REMINDER_INTERVAL_DAYS } from '@domkrat/core/messages/sendingRules';
-import { and, eq, gte, lt, notExists, sql } from 'drizzle-orm';
+import { and, eq, gte, lt, notExists, or } from 'drizzle-orm';
+import { uniqBy } from 'es-toolkit';
 import { getToday, type TenantContext } from '../../../context';
-import { matchReference, matchTenant } from '../../../database/conditions';
+import { matchReference } from '../../../database/conditions';
 import { clients } from '../../../database/schema/clients';
 import { messageLogs } from '../../../database/schema/messages';
 import { workOrders } from '../../../database/schema/orders';
-import { instalmentPlans, type InstalmentPlanRow } from '../../../database/schema/payments';
+import { instalmentPlans } from '../../../database/schema/payments';
 import { queueMessages } from '../queueMessage';
+import { getReminderKey, listRemindableDebts, type RemindableDebt } from '../remindableDebts';
 import { defineAutomaticMessageTask } from './automaticMessageTask';
 
 /** A failed reminder counts here too, or an unreachable client would get a log entry at every run. */
 function listPlansToRemind(
   context: TenantContext,
-): Promise<{ plan: InstalmentPlanRow; clientId: string }[]> {
+): Promise<RemindableDebt[]> {
   const today = getToday(context);
   const intervalStart = getDayStart(
     addDays(today, 1 - REMINDER_INTERVAL_DAYS),
@@ -25,25 +27,14 @@ function listPlansToRemind(
     .from(messageLogs)
     .where(
       and(
-        matchReference(messageLogs, messageLogs.order_id, workOrders),
+        matchReference(messageLogs, messageLogs.client_id, clients),
+ or(eq(clients.kind, 'company'), eq(messageLogs.order_id, workOrders.id)),
         eq(messageLogs.template, 'instalment_reminder'),
         gte(messageLogs.at, intervalStart.toISOString()),
       ),
     );
 
-  return context.database
-    .select({ plan: instalmentPlans, clientId: clients.id })
-    .from(instalmentPlans)
-    .innerJoin(workOrders, matchReference(instalmentPlans, instalmentPlans.order_id, workOrders))
-    .innerJoin(clients, matchReference(workOrders, workOrders.client_id, clients))
-    .where(
-      and(
-        matchTenant(context, instalmentPlans),
-        sql`${instalmentPlans.status} <> 'closed'`,
-        lt(instalmentPlans.next_due, today),
-        notExists(recentReminder),
-      ),
-    );
+  return listRemindableDebts(context, and(lt(instalmentPlans.next_due, today), notExists(recentReminder)));
 }
 
 export const instalmentReminderTask = defineAutomaticMessageTask({
@@ -53,12 +44,12 @@ export const instalmentReminderTask = defineAutomaticMessageTask({
   queueSubjectMessages: (context, subjects) =>
     queueMessages(
       context,
-      subjects.map(({ plan, clientId }) => ({
+      uniqBy(subjects, getReminderKey).map((debt) => ({
         template: 'instalment_reminder',
         origin: 'automatic',
-        client_id: clientId,
-        order_id: plan.order_id,
-        values: buildInstalmentValues(plan, getToday(context)),
+        client_id: debt.client.id,
+ order_id: debt.plan.order_id,
+ values: buildDebtReminderValues(subjects.filter((subject) => getReminderKey(subject) === getReminderKey(debt)), getToday(context)),
       })),
     ),
 });

@@ -1,5 +1,5 @@
 import { formatRelativeDate } from '@domkrat/core/common/dateFormat';
-import { buildInstalmentValues } from '@domkrat/core/messages/placeholderValues';
+import { buildDebtReminderValues } from '@domkrat/core/messages/placeholderValues';
 import { getNextReminderDate } from '@domkrat/core/messages/sendingRules';
 import { BellRingingIcon } from 'phosphor-react-native/src/icons/BellRinging';
 import { useState, type ReactNode } from 'react';
@@ -10,8 +10,14 @@ import { OrderMessageSheet } from '../../../messages/components/OrderMessageShee
 import { useLastOrderMessage } from '../../../messages/hooks/useLastOrderMessage';
 import type { OrderWithPlan } from '../../model/openPlans';
 
+interface Props {
+  order: OrderWithPlan;
+  /** A company's reminder covers all of its invoiced orders. */
+  coveredOrders?: OrderWithPlan[];
+}
+
 /** Shows the plan's last reminder and, outside the 3-day limit, the button that sends another. */
-export function InstalmentReminderRow({ order }: { order: OrderWithPlan }): ReactNode {
+export function InstalmentReminderRow({ order, coveredOrders = [order] }: Props): ReactNode {
   const { time_zone } = useOrganisation();
   const today = useToday();
   const formatDateTime = useDateTimeFormatter();
@@ -51,7 +57,7 @@ export function InstalmentReminderRow({ order }: { order: OrderWithPlan }): Reac
           title="Напомнить о платеже?"
           order={order}
           template="instalment_reminder"
-          values={buildInstalmentValues(order.instalment_plan, today)}
+          values={buildDebtReminderValues(coveredOrders.map(({ number, instalment_plan }) => ({ number, plan: instalment_plan })), today)}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

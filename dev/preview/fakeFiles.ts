@@ -49,6 +49,7 @@ export function convertCanvasToPhoto(canvas: HTMLCanvasElement): LocalFile {
 export const fakePickers: PickerAdapter = {
   pickPhotos: (maxCount) => pickFiles('image/*', maxCount),
   pickVideo: async () => (await pickFiles('video/*', 1))[0] ?? null,
+  pickDocument: async () => (await pickFiles('', 1))[0] ?? null,
   pickSpreadsheet: async () => (await pickFiles('.xlsx,.xls,.csv', 1))[0] ?? null,
 };
 

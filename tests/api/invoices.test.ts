@@ -4,7 +4,7 @@ import { BANK_DETAILS, createClientOrder, createHandedOverOrder, createTestCompa
 import { getReport } from '../support/financeFixtures';
 import { listClientMessages } from '../support/messageFixtures';
 import { requireData } from '../support/testClient';
-import { createTestOrganisation } from '../support/testOrganisation';
+import { createTestOrganisation, createTestSession } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -26,6 +26,7 @@ describe('a month of ten fleet orders', () => {
     const orders = [];
     for (const index of range(10)) {
       server.clock.setTime(`2027-01-${16 + index}T12:00:00+03:00`);
+ admin = await createTestSession(server, admin.login);
       orders.push(await createHandedOverOrder(admin, company, 1_000_010));
     }
     const invoice = await createTestInvoice(admin, orders);
@@ -34,7 +35,8 @@ describe('a month of ten fleet orders', () => {
 
     expect(await reloadInvoice(invoice)).toMatchObject({ number: 1, total: 10_000_100, amount_due: 0, status: 'paid' });
     expect(await requireData(admin.get('/orders'))).toMatchObject(Array(10).fill({ amount_due: 0, receipts: [] }));
-    expect(await getReport(director, 'finance')).toMatchObject({ revenue: 10_000_100, sales: 10_000_100 });
+    director = await createTestSession(server, director.login);
+expect(await getReport(director, 'finance')).toMatchObject({ revenue: 10_000_100, sales: 10_000_100 });
   });
 });
 
@@ -113,6 +115,7 @@ describe("a company's debt reminder", () => {
 
     await server.setTime('2027-01-30T10:00:00+03:00');
     await server.setTime('2027-02-01T10:00:00+03:00');
+ director = await createTestSession(server, director.login);
 
     expect(await listClientMessages(director, orders[0])).toMatchObject([{ text: expect.stringContaining('№ 1, 2: 3\u00A0000\u00A0₽') }]);
   });

@@ -67,6 +67,8 @@ export interface PickerAdapter {
   pickPhotos(maxCount: number): Promise<LocalFile[]>;
   pickVideo(): Promise<LocalFile | null>;
   pickSpreadsheet(): Promise<LocalFile | null>;
+  /** Offers every file, because messengers save attachments with arbitrary types. */
+  pickDocument(): Promise<LocalFile | null>;
 }
 
 export interface FileDownload {

@@ -61,7 +61,7 @@ export const pointsChangeSchema = z
   .int('Введите целое число баллов')
   .min(-MAX_POINTS, 'Не больше 1 000 000')
   .max(MAX_POINTS, 'Не больше 1 000 000')
-  .refine((points) => points !== 0, 'Введите число баллов');
+  .refine((points) => points !== 0, 'Число баллов не изменилось');
 
 export const pointsAdjustmentSchema = reasonBodySchema.extend({
   /** Negative to lower the balance. */

@@ -29,7 +29,7 @@ export function calculateDurationHours(repairs: Repair[]): number {
   return Math.max(1, Math.ceil(sumBy(services, (service) => service.labour_hours) * 2) / 2);
 }
 
-export function buildLines(shop: DemoShop, order: DemoOrder): NewLine[] {
+export function buildLines(shop: DemoShop, order: Omit<DemoOrder, 'id' | 'client'>): NewLine[] {
   const { repairs, mechanic, createdAt, discountPercent: discount_pct = 0 } = order;
   const mechanic_id = mechanic ? shop.staff[mechanic].id : null;
 

@@ -19,6 +19,7 @@ import { scheduleWrite, type DemoShop } from './demoShop';
 import { addWorkingHours, getDayOfMonth, getPastTime, OPENING_HOUR, TIME_ZONE } from './demoTime';
 import { scheduleExpenses } from './expenses';
 import { createFleet } from './fleet';
+import { scheduleFleetBilling } from './fleetBilling';
 import { scheduleDailyOrders, scheduleSpecialOrders } from './history';
 import { scheduleDocs } from './knowledge';
 import { scheduleMarkedSale } from './markedGoods';
@@ -99,6 +100,7 @@ function scheduleEvents(shop: DemoShop, createdAt: Date): void {
   scheduleAutomaticMessages(shop);
   scheduleCalls(shop, todayOrders);
   scheduleDocs(shop);
+  scheduleFleetBilling(shop);
   scheduleOrderVariants(shop, dailyOrders, todayOrders);
   scheduleSharedJobs(shop, todayOrders);
   scheduleMarkedSale(shop, clientPool);

@@ -13,6 +13,8 @@ const LINK_PARAMETERS_QUERY = `
     (select id from fiscal_documents where order_id is not null limit 1) as "documentId",
     (select id from bookings order by start desc limit 1) as "bookingId",
     (select id from docs limit 1) as "docId",
+    (select id from invoices limit 1) as "invoiceId",
+    (select id from bank_transfers limit 1) as "transferId",
     (select id from items limit 1) as "itemId",
     (select id from stocktakes limit 1) as "stocktakeId",
     (select id from suppliers limit 1) as "supplierId",

@@ -53,18 +53,22 @@ async function copyDocument(document: DocumentPickerResponse): Promise<LocalFile
   return { uri: copy.localUri, name, mimeType, size: document.size };
 }
 
+async function pickFile(fileTypes: string[]): Promise<LocalFile | null> {
+  try {
+    const [document] = await pick({ type: fileTypes });
+    return await copyDocument(document);
+  } catch (error) {
+    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+    throw error;
+  }
+}
+
 export const pickers: PickerAdapter = {
   pickPhotos: (maxCount) => pickMedia('photo', maxCount),
 
   pickVideo: async () => (await pickMedia('video', 1))[0] ?? null,
 
-  async pickSpreadsheet() {
-    try {
-      const [document] = await pick({ type: [types.xlsx, types.xls, types.csv].flat() });
-      return await copyDocument(document);
-    } catch (error) {
-      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
-      throw error;
-    }
-  },
+  pickSpreadsheet: () => pickFile([types.xlsx, types.xls, types.csv].flat()),
+
+  pickDocument: () => pickFile([types.allFiles]),
 };

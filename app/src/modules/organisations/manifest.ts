@@ -1,3 +1,4 @@
+import { BankIcon } from 'phosphor-react-native/src/icons/Bank';
 import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { GearIcon } from 'phosphor-react-native/src/icons/Gear';
 import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
@@ -6,6 +7,7 @@ import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import { UserSwitchIcon } from 'phosphor-react-native/src/icons/UserSwitch';
 import type { ModuleManifest } from '../../manifest/moduleManifest';
 import { organisationActionDescriptions } from './model/organisationActionDescriptions';
+import { BankDetailsScreen } from './screens/BankDetailsScreen';
 import { LoyaltySettingsScreen } from './screens/LoyaltySettingsScreen';
 import { OrganisationDetailsScreen } from './screens/OrganisationDetailsScreen';
 import { OrganisationListScreen } from './screens/OrganisationListScreen';
@@ -22,6 +24,7 @@ declare module '../../navigation/routeParams' {
     WarrantySettings: undefined;
     TillMode: undefined;
     SbpSettings: undefined;
+    BankDetails: undefined;
     LoyaltySettings: undefined;
   }
 }
@@ -89,6 +92,13 @@ export const organisationManifest = {
         subtitle: 'QR-код вашего банка',
         icon: QrCodeIcon,
       },
+    },
+    {
+      name: 'BankDetails',
+      component: BankDetailsScreen,
+      path: 'settings/bank',
+      permission,
+      menuEntry: { group: 'paymentSettings', position: 40, title: 'Банковские реквизиты', subtitle: 'Для счетов организациям', icon: BankIcon },
     },
     {
       name: 'LoyaltySettings',

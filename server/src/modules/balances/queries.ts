@@ -1,9 +1,9 @@
 import type { ListResponse, PageQuery } from '@domkrat/core/api/envelope';
 import type { AccountEntry, ClientBalance } from '@domkrat/core/balances/schemas';
 import { idSchema, instantSchema, localDateSchema } from '@domkrat/core/common/fieldSchemas';
-import { and, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, ne, sql, type SQL } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
-import { pick, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { TenantContext } from '../../context';
 import { matchAny, matchReference, matchRow, matchTenant, sumValues } from '../../database/conditions';
@@ -52,8 +52,8 @@ export async function listAccountEntries(context: TenantContext, clientId: strin
   }
 
   const keys = await unionAll(
-    context.database.select(pick(getTableColumns(invoices), ['date', 'created_at', 'id'])).from(invoices).where(matchEntries(invoices)),
-    context.database.select(pick(getTableColumns(bankTransfers), ['date', 'created_at', 'id'])).from(bankTransfers).where(matchEntries(bankTransfers)),
+    context.database.select({ date: invoices.date, created_at: invoices.created_at, id: invoices.id }).from(invoices).where(matchEntries(invoices)),
+    context.database.select({ date: bankTransfers.date, created_at: bankTransfers.created_at, id: bankTransfers.id }).from(bankTransfers).where(matchEntries(bankTransfers)),
   )
     .orderBy(sql`date desc, created_at desc, id desc`)
     .limit(query.limit + 1);

@@ -1,6 +1,7 @@
 import type { Client, Vehicle } from '@domkrat/core/clients/schemas';
 import type { ReactNode } from 'react';
 import { ListCard, ListRow, Text } from '../../../ui';
+import { AdvanceCard } from '../../invoices/components/AdvanceCard';
 import { ClientMessagesSection } from '../../messages/components/ClientMessagesSection';
 import { ClientBalanceSection } from '../../payments/components/ClientBalanceSection';
 import { ClientBookingsSection } from '../../schedule/components/ClientBookingsSection';
@@ -26,6 +27,7 @@ export function PersonCard({
           <ClientNotices client={client} />
           <ContactCard client={client} />
           <ClientBalanceSection client={client} />
+<AdvanceCard client={client} />
           <ClientVehiclesSection clientId={client.id}>
             <ListCard>
               {vehicles.map((vehicle) => (

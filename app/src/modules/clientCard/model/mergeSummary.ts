@@ -24,6 +24,8 @@ export interface MergeSummary {
 const TABLE_LABELS = {
   vehicles: 'Автомобили',
   work_orders: 'Заказы',
+  invoices: 'Счета',
+  bank_transfers: 'Переводы',
   bookings: 'Записи',
   recommendations: 'Рекомендации',
   message_logs: 'Сообщения',
@@ -81,6 +83,7 @@ export function summarizeClientMerge(
     lostValues,
     movedValues: compact([
       sourceDebt > 0 && { label: 'Долг', value: formatMoney(sourceDebt) },
+      source.advance_balance > 0 && { label: 'Аванс', value: formatMoney(source.advance_balance) },
       source.loyalty_points !== 0 && { label: 'Баллы', value: formatNumber(source.loyalty_points) },
       phones.length > 0 && { label: 'Телефон', value: phones.map(formatPhone).join('\n') },
       ...movedValues,

@@ -127,6 +127,20 @@ export const PRINT_STYLES = html`<style>
     text-anchor: middle;
     dominant-baseline: central;
   }
+  .payment {
+    display: flex;
+    gap: 18pt;
+    margin-top: 10pt;
+  }
+  .payment div {
+    flex: none;
+    width: 128pt;
+    text-align: center;
+  }
+  .payment svg {
+    margin-bottom: 6pt;
+  }
+
   .fields th,
   .fields td {
     padding: 2pt 0;

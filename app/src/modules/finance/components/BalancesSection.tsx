@@ -22,7 +22,7 @@ export function BalancesSection(): ReactNode {
               icon={ClockCountdownIcon}
               title="Долг клиентов"
               value={formatMoney(client_debt)}
-              onPress={() => navigation.navigate('Instalments')}
+              onPress={() => navigation.navigate('Debts')}
             />
             <ListRow
               icon={TruckIcon}

@@ -42,6 +42,8 @@ export function CashFlowEntryRow({ entry, date, onOpenExpense }: Props): ReactNo
     switch (entry.source) {
       case 'order':
         return () => navigation.navigate('Order', { orderId: entry.order_id });
+      case 'bank_transfer':
+        return () => navigation.navigate('BankTransfer', { transferId: entry.id });
       case 'expense':
         return () => onOpenExpense(entry.expense_id);
       case 'supplier':

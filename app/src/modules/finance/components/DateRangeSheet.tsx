@@ -19,15 +19,16 @@ const PRESET_LABELS: Record<CalendarUnit, string> = {
 };
 
 interface Props {
+  schema?: typeof dateRangeSchema;
   initialRange: DateRange;
   onSelect: (range: DateRange) => void;
   onClose: () => void;
 }
 
-export function DateRangeSheet({ initialRange, onSelect, onClose }: Props): ReactNode {
+export function DateRangeSheet({ schema = dateRangeSchema, initialRange, onSelect, onClose }: Props): ReactNode {
   const today = useToday();
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(dateRangeSchema),
+    resolver: zodResolver(schema),
     defaultValues: initialRange,
   });
 

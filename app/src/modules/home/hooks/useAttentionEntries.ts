@@ -79,11 +79,11 @@ export function useAttentionEntries(): MenuEntry[] {
       permission: CALL_PERMISSIONS,
     },
     overduePlanCount > 0 && {
-      screen: 'Instalments',
+      screen: 'Debts',
       title: formatCount(overduePlanCount, [
-        'рассрочка просрочена',
-        'рассрочки просрочены',
-        'рассрочек просрочены',
+        'долг просрочен',
+        'долга просрочены',
+        'долгов просрочены',
       ]),
       icon: ClockCountdownIcon,
       iconTone: 'warning',

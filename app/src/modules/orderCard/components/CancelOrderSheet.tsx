@@ -1,4 +1,6 @@
+import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { sumAllocations } from '@domkrat/core/payments/tenders';
 import type { ReactNode } from 'react';
 import { Button, Chip, FormTextField, Notice, Row, Sheet, Text } from '../../../ui';
 import { orderCodeMessages } from '../../orders/model/codeMessages';
@@ -19,7 +21,7 @@ export function CancelOrderSheet({
     onClose,
   );
 
-  if (order.paid !== 0) {
+  if (order.paid !== sumAllocations(order.payments)) {
     return (
       <Sheet title="Отмена заказа" onClose={onClose}>
         <Notice
@@ -51,7 +53,8 @@ export function CancelOrderSheet({
         Запчасти вернутся на склад, баллы — клиенту, будущие записи отменятся. Восстановить заказ
         будет нельзя.
       </Text>
-      <FormTextField control={control} name="reason" label="Причина" />
+      {order.paid > 0 && <Notice tone="neutral" message={`Оплата переводом, ${formatMoney(order.paid)}, станет авансом клиента.`} />}
+<FormTextField control={control} name="reason" label="Причина" />
       <Row wrap>
         {COMMON_REASONS.map((reason) => (
           <Chip key={reason} label={reason} onPress={() => selectReason(reason)} />

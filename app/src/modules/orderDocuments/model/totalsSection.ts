@@ -6,7 +6,7 @@ import { calculateIncludedVat, formatVatRate } from '@domkrat/core/organisations
 import { formatAmountInWords } from '../../documents/model/amountInWords';
 import type { PrintedValues } from './orderDocumentData';
 
-function renderAmountRow(label: string, amount: number | null, className = ''): Html {
+export function renderAmountRow(label: string, amount: number | null, className = ''): Html {
   return html`<tr class="${className}">
     <td>${label}</td>
     <td class="number">${amount === null ? '—' : `${formatFixedAmount(amount)} ₽`}</td>
@@ -42,11 +42,14 @@ export function renderTotals({ order, organisation: { vat_rate } }: PrintedValue
     <p><b>Итого прописью:</b> ${formatAmountInWords(netTotal)}.</p>`;
 }
 
-export function renderPaymentTerms({ order }: PrintedValues): Html {
+export function renderPaymentTerms({ order, client }: PrintedValues): Html {
   if (order.kind === 'warranty') {
     return html`<p><b>Порядок оплаты:</b> гарантийный ремонт выполняется за счёт исполнителя.</p>`;
   }
-  if (order.instalments.length === 0) {
+  if (order.instalments.length === 0 && client?.kind === 'company') {
+ return html`<p><b>Порядок оплаты:</b> переводом по счёту или в кассе исполнителя.</p>`;
+}
+if (order.instalments.length === 0) {
     return html`<p>
       <b>Порядок оплаты:</b> наличными, картой или через СБП не позднее выдачи
       ${order.vehicle_id ? 'автомобиля' : 'заказа'}.
@@ -56,5 +59,6 @@ export function renderPaymentTerms({ order }: PrintedValues): Html {
   const instalments = order.instalments.map(
     ({ amount, due_date }) => `${formatMoney(amount)} до ${formatNumericDate(due_date)}`,
   );
-  return html`<p><b>Порядок оплаты:</b> в рассрочку: ${instalments.join('; ')}.</p>`;
+  const termsName = instalments.length === 1 ? 'с отсрочкой' : 'в рассрочку';
+  return html`<p><b>Порядок оплаты:</b> ${termsName}: ${instalments.join('; ')}.</p>`;
 }

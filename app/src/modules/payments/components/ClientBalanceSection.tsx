@@ -38,7 +38,7 @@ export function ClientBalanceSection({ client }: { client: Client }): ReactNode 
           subtitle={`По ${formatCount(debtOrders.length, ['заказу', 'заказам', 'заказам'])}`}
           value={formatMoney(sumBy(debtOrders, (order) => order.amount_due))}
           valueColor="warning"
-          onPress={() => navigation.navigate('Instalments', { clientId: client.id })}
+          onPress={() => navigation.navigate('ClientDebts', { clientId: client.id })}
         />
       )}
     </ListCard>

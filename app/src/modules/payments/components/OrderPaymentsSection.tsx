@@ -4,6 +4,7 @@ import { useHasPermission } from '../../../sync/useCache';
 import { Card, Divider, Section } from '../../../ui';
 import { UnresolvedReceiptCard } from '../../fiscal/components/UnresolvedReceiptCard';
 import { hasOpenPlan } from '../model/openPlans';
+import { DebtActions } from './debts/DebtActions';
 import { PlanProgress } from './instalments/PlanProgress';
 import { RescheduleButton } from './instalments/RescheduleButton';
 import { ScheduleList } from './instalments/ScheduleList';
@@ -19,6 +20,7 @@ interface Props {
 /** The totals of an order with its payments, failed receipts, refund actions and plan. */
 export function OrderPaymentsSection({ order, totalControls }: Props): ReactNode {
   const canRefund = useHasPermission('payments.refund');
+  const canAdjust = useHasPermission('balances.adjust');
   const firstFailedReceipt = order.receipts.find(({ status }) => status === 'failed');
 
   return (
@@ -27,7 +29,7 @@ export function OrderPaymentsSection({ order, totalControls }: Props): ReactNode
       {firstFailedReceipt && <UnresolvedReceiptCard receipt={firstFailedReceipt} />}
       {canRefund && <RefundActions order={order} />}
       {hasOpenPlan(order) && (
-        <Section title="Рассрочка">
+        <Section title={order.instalment_plan.instalments.length === 1 ? 'Отсрочка' : 'Рассрочка'}>
           <Card gap={12}>
             <PlanProgress plan={order.instalment_plan} />
             <Divider />
@@ -36,6 +38,7 @@ export function OrderPaymentsSection({ order, totalControls }: Props): ReactNode
           </Card>
         </Section>
       )}
+{canAdjust && <DebtActions order={order} />}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { KOPECKS_PER_ROUBLE } from '@domkrat/core/common/money';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { sumAllocations } from '@domkrat/core/payments/tenders';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -62,8 +63,9 @@ export function OrderTotalsCard({
   children: ReactNode;
 }): ReactNode {
   const entries = listStatementEntries(order);
-  const hasBalanceRow =
-    order.status !== 'cancelled' && (entries.length > 0 || order.points_spent > 0);
+  const transferredAmount = sumAllocations(order.payments);
+ const hasSettlements = entries.length > 0 || order.amount_due !== order.total || (order.status === 'closed' && order.amount_due > 0);
+ const hasBalanceRow = order.status !== 'cancelled' && hasSettlements;
 
   return (
     <Card>
@@ -78,7 +80,9 @@ export function OrderTotalsCard({
       {entries.map((entry) => (
         <StatementRow key={entry.receipt.id} {...entry} />
       ))}
-      {hasBalanceRow && (
+      {transferredAmount > 0 && <ValueRow label="Переводом, без чека" value={formatMoney(transferredAmount)} />}
+{order.written_off_amount > 0 && <ValueRow label="Долг списан" value={formatMoney(order.written_off_amount)} />}
+{hasBalanceRow && (
         <>
           <Divider />
           <BalanceRow order={order} />

@@ -3,22 +3,15 @@ import { formatNumber, formatSignedNumber } from '@domkrat/core/common/numberFor
 import type { LoyaltyEntry } from '@domkrat/core/payments/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
-import { useOrganisation, useRow } from '../../../sync/useCache';
-import {
-  FigureCard,
-  ListCard,
-  ListRow,
-  MissingRecordScreen,
-  PagedList,
-  StackScreen,
-  StateMessage,
-} from '../../../ui';
+import { useHasPermission, useOrganisation, useRow } from '../../../sync/useCache';
+import { Button, FigureCard, ListCard, ListRow, MissingRecordScreen, PagedList, StackScreen, StateMessage } from '../../../ui';
 import { formatPoints } from '../../clients/model/clientLabels';
 import { formatOrderNumber } from '../../orders/model/orderLabels';
+import { PointsAdjustmentSheet } from '../components/PointsAdjustmentSheet';
 import { useLoyaltyEntries } from '../hooks/useLoyaltyEntries';
 import { LOYALTY_ENTRY_LABELS } from '../model/paymentLabels';
 
@@ -48,13 +41,15 @@ export function LoyaltyLedgerScreen(): ReactNode {
   const client = useRow('clients', clientId);
   const { loyalty_earn_pct, loyalty_max_pay_pct } = useOrganisation();
   const entries = useLoyaltyEntries(clientId);
+  const canAdjust = useHasPermission('balances.adjust');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   if (!client) {
     return <MissingRecordScreen title="Баллы" />;
   }
 
   return (
-    <StackScreen title="Баллы" subtitle={client.name}>
+    <StackScreen title="Баллы" subtitle={client.name} footer={canAdjust && <Button label="Изменить баллы" variant="outlined" size="large" onPress={() => setIsSheetOpen(true)} />}>
       <PagedList
         list={entries}
         header={
@@ -77,6 +72,7 @@ export function LoyaltyLedgerScreen(): ReactNode {
           />
         }
       />
-    </StackScreen>
+    {isSheetOpen && <PointsAdjustmentSheet client={client} onClose={() => setIsSheetOpen(false)} />}
+</StackScreen>
   );
 }

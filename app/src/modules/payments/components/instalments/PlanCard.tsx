@@ -1,9 +1,11 @@
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { getPlanState } from '@domkrat/core/payments/instalments/schedule';
 import { useNavigation } from '@react-navigation/native';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
-import type { ReactNode } from 'react';
+import { EraserIcon } from 'phosphor-react-native/src/icons/Eraser';
+import { useState, type ReactNode } from 'react';
 import { useToday } from '../../../../common/useNow';
 import { useHasPermission, useRow } from '../../../../sync/useCache';
 import { createStylesHook } from '../../../../theme';
@@ -12,6 +14,7 @@ import { PlateBadge } from '../../../clients/components/PlateBadge';
 import { formatVehicleName } from '../../../clients/model/clientLabels';
 import { formatOrderNumber } from '../../../orders/model/orderLabels';
 import type { OrderWithPlan } from '../../model/openPlans';
+import { WriteOffSheet } from '../debts/WriteOffSheet';
 import { InstalmentReminderRow } from './InstalmentReminderRow';
 import { PlanProgress } from './PlanProgress';
 
@@ -27,6 +30,8 @@ export function PlanCard({ order, onPay, onReschedule }: Props): ReactNode {
   const canOperateTill = useHasPermission('till.operate');
   const client = useRow('clients', order.client_id);
   const vehicle = useRow('vehicles', order.vehicle_id);
+  const canWriteOff = useHasPermission('balances.adjust') && order.status === 'closed';
+  const [writeOffOrder, setWriteOffOrder] = useState<WorkOrder | null>(null);
   const plan = order.instalment_plan;
   const { status } = getPlanState(plan, useToday());
 
@@ -53,7 +58,7 @@ export function PlanCard({ order, onPay, onReschedule }: Props): ReactNode {
         </Text>
       </PressableView>
       <PlanProgress plan={plan} />
-      {canOperateTill && <InstalmentReminderRow order={order} />}
+      {canOperateTill && client?.kind !== 'company' && <InstalmentReminderRow order={order} />}
       <Row justify="flex-end">
         {canOperateTill && (
           <>
@@ -66,9 +71,11 @@ export function PlanCard({ order, onPay, onReschedule }: Props): ReactNode {
             />
           </>
         )}
-        {!!client?.phone && <CallButton phone={client.phone} />}
+        {canWriteOff && <IconButton icon={EraserIcon} label="Списать долг" onPress={() => setWriteOffOrder(order)} />}
+{!!client?.phone && <CallButton phone={client.phone} />}
       </Row>
-    </Card>
+    {writeOffOrder && <WriteOffSheet order={writeOffOrder} onClose={() => setWriteOffOrder(null)} />}
+</Card>
   );
 }
 

@@ -1,5 +1,13 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { BANK_DETAILS, buildStatementText, createHandedOverOrder, createTestCompany, createTestInvoice, createTestTransfer, uploadStatement } from '../support/companyFixtures';
+import {
+  BANK_DETAILS,
+  buildStatementText,
+  createHandedOverOrder,
+  createTestCompany,
+  createTestInvoice,
+  createTestTransfer,
+  uploadStatement,
+} from '../support/companyFixtures';
 import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
@@ -15,21 +23,37 @@ beforeEach(async () => {
 });
 
 async function parseDocuments(documents) {
-  return (await requireData(uploadStatement(server, admin, buildStatementText(documents)))).transfers;
+  return (await requireData(uploadStatement(server, admin, buildStatementText(documents))))
+    .transfers;
 }
 
 describe('POST /bank-statements/parse', () => {
   it('proposes the client and the invoice of the incoming transfers only', async () => {
     await requireData(director.patch('/organisation', BANK_DETAILS));
-    const invoice = await createTestInvoice(admin, [await createHandedOverOrder(admin, company, 2_000_000)]);
+    const invoice = await createTestInvoice(admin, [
+      await createHandedOverOrder(admin, company, 2_000_000),
+    ]);
 
-    expect(await parseDocuments([{}, { Номер: '5', ПолучательСчет: '40702810000000000001' }])).toMatchObject([
-      { number: '884', date: '2027-01-15', amount: 1_000_000, payer_name: 'ООО "Такси Плюс"', client_id: company.id, invoice_id: invoice.id, is_recorded: false },
+    expect(
+      await parseDocuments([{}, { Номер: '5', ПолучательСчет: '40702810000000000001' }]),
+    ).toMatchObject([
+      {
+        number: '884',
+        date: '2027-01-15',
+        amount: 1_000_000,
+        payer_name: 'ООО "Такси Плюс"',
+        client_id: company.id,
+        invoice_id: invoice.id,
+        is_recorded: false,
+      },
     ]);
   });
 
   it("proposes no client for a personal account or a bank's card settlement", async () => {
-    const transfers = await parseDocuments([{ ПлательщикСчет: '40817810000000000001' }, { ПлательщикСчет: '30233810000000000001' }]);
+    const transfers = await parseDocuments([
+      { ПлательщикСчет: '40817810000000000001' },
+      { ПлательщикСчет: '30233810000000000001' },
+    ]);
 
     expect(transfers).toMatchObject([{ client_id: null }, { client_id: null }]);
   });
@@ -38,14 +62,22 @@ describe('POST /bank-statements/parse', () => {
     const [transfer] = await parseDocuments([{}]);
     await requireData(admin.post('/bank-transfers', transfer));
 
-    expect(await parseDocuments([{}, { Номер: '885' }])).toMatchObject([{ is_recorded: true }, { is_recorded: false }]);
-    expect((await admin.post('/bank-transfers', transfer)).error.code).toBe('transfer_already_recorded');
+    expect(await parseDocuments([{}, { Номер: '885' }])).toMatchObject([
+      { is_recorded: true },
+      { is_recorded: false },
+    ]);
+    expect((await admin.post('/bank-transfers', transfer)).error.code).toBe(
+      'transfer_already_recorded',
+    );
   });
 
   it('matches a transfer typed in without a number to one document', async () => {
     await createTestTransfer(admin, company, 1_000_000, { date: '2027-01-14' });
 
-    expect(await parseDocuments([{}, { Номер: '885' }])).toMatchObject([{ is_recorded: true }, { is_recorded: false }]);
+    expect(await parseDocuments([{}, { Номер: '885' }])).toMatchObject([
+      { is_recorded: true },
+      { is_recorded: false },
+    ]);
   });
 
   it.each([

@@ -1,5 +1,13 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { createHandedOverOrder, createTestCompany, createTestInvoice, createTestTransfer, getBalance, sendTransfer, TRANSFER_DATE } from '../support/companyFixtures';
+import {
+  createHandedOverOrder,
+  createTestCompany,
+  createTestInvoice,
+  createTestTransfer,
+  getBalance,
+  sendTransfer,
+  TRANSFER_DATE,
+} from '../support/companyFixtures';
 import { getDayTotals } from '../support/financeFixtures';
 import { getOrder } from '../support/orderFixtures';
 import { requireData } from '../support/testClient';
@@ -50,19 +58,28 @@ describe('a transfer for debts of 10,000, 6,000 and 4,000', () => {
 
     const transfer = await createTestTransfer(admin, company, 500_000, { invoice_id: invoice.id });
 
-    expect(transfer.allocations).toMatchObject([{ order_number: 3, amount: 400_000 }, { order_number: 1, amount: 100_000 }]);
+    expect(transfer.allocations).toMatchObject([
+      { order_number: 3, amount: 400_000 },
+      { order_number: 1, amount: 100_000 },
+    ]);
   });
 
   it('reopens the plan with its due date when it is reversed', async () => {
     await requireData(reverseTransfer(await createTestTransfer(admin, company, 1_300_000)));
 
-    expect((await getOrder(admin, orders[0])).instalment_plan).toMatchObject({ status: 'active', paid: 0, next_due: '2027-01-29' });
+    expect((await getOrder(admin, orders[0])).instalment_plan).toMatchObject({
+      status: 'active',
+      paid: 0,
+      next_due: '2027-01-29',
+    });
   });
 });
 
 describe('a transfer', () => {
   it('is revenue on its own date, and its reversal today', async () => {
-    await requireData(reverseTransfer(await createTestTransfer(admin, company, 500_000, { date: '2027-01-11' })));
+    await requireData(
+      reverseTransfer(await createTestTransfer(admin, company, 500_000, { date: '2027-01-11' })),
+    );
 
     expect((await getDayTotals(director, '2027-01-11')).revenue).toBe(500_000);
     expect((await getDayTotals(director, '2027-01-15')).revenue).toBe(-500_000);
@@ -75,11 +92,15 @@ describe('a transfer', () => {
   });
 
   it('is refused with a future date', async () => {
-    expect((await sendTransfer(admin, company, 100, { date: '2027-01-16' })).error.code).toBe('transfer_date_in_future');
+    expect((await sendTransfer(admin, company, 100, { date: '2027-01-16' })).error.code).toBe(
+      'transfer_date_in_future',
+    );
   });
 
   it('is recorded once when two employees enter its number', async () => {
-    const responses = await Promise.all([admin, director].map((employee) => sendTransfer(employee, company, 100, { number: '7' })));
+    const responses = await Promise.all(
+      [admin, director].map((employee) => sendTransfer(employee, company, 100, { number: '7' })),
+    );
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 409]);
   });
@@ -100,7 +121,9 @@ describe('an advance of 5,000', () => {
 
   it('is used by the next handover, which defers the rest', async () => {
     expect(await createHandedOverOrder(admin, company, 800_000)).toMatchObject({
-      payments: [{ method: 'bank_transfer', amount: 500_000, shift_id: null, receipt_status: null }],
+      payments: [
+        { method: 'bank_transfer', amount: 500_000, shift_id: null, receipt_status: null },
+      ],
       instalment_plan: { total: 300_000 },
       receipts: [],
     });
@@ -111,7 +134,10 @@ describe('an advance of 5,000', () => {
 
     await requireData(reverseTransfer(transfer));
 
-    expect((await getOrder(admin, order)).instalment_plan).toMatchObject({ total: 400_000, next_due: '2027-01-15' });
+    expect((await getOrder(admin, order)).instalment_plan).toMatchObject({
+      total: 400_000,
+      next_due: '2027-01-15',
+    });
   });
 
   it('lowers revenue when it is paid back', async () => {
@@ -127,7 +153,10 @@ describe('an advance of 5,000', () => {
     const firstPage = await admin.get(path, { limit: 1 });
     const lastPage = await admin.get(path, { limit: 1, cursor: firstPage.next_cursor });
 
-    expect([firstPage, lastPage]).toMatchObject([{ data: [{ amount: 500_000 }] }, { data: [{ amount: 100 }], next_cursor: null }]);
+    expect([firstPage, lastPage]).toMatchObject([
+      { data: [{ amount: 500_000 }] },
+      { data: [{ amount: 100 }], next_cursor: null },
+    ]);
   });
 
   it('limits a repayment', async () => {
@@ -143,10 +172,16 @@ describe('an advance of 5,000', () => {
   it('moves in a merge and can then pay the invoice of the remaining client', async () => {
     const target = await createTestCompany(director);
     await createTestInvoice(admin, [await createHandedOverOrder(admin, target, 400_000)]);
-    await requireData(director.post(`/clients/${target.id}/merge`, { source_client_id: company.id }));
+    await requireData(
+      director.post(`/clients/${target.id}/merge`, { source_client_id: company.id }),
+    );
 
     await requireData(admin.post(`/clients/${target.id}/advance-allocations`));
 
-    expect(await getBalance(admin, target)).toMatchObject({ debt: 0, advance_balance: 100_000, unpaid_invoices: [] });
+    expect(await getBalance(admin, target)).toMatchObject({
+      debt: 0,
+      advance_balance: 100_000,
+      unpaid_invoices: [],
+    });
   });
 });

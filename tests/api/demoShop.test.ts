@@ -43,9 +43,11 @@ describe('seedDemoShop just after midnight', () => {
   });
 
   it('leaves two instalment plans overdue', async () => {
-    expect(await selectRows(`select from instalment_plans where status = 'overdue' and jsonb_array_length(instalments) > 1`)).toHaveLength(
-      2,
-    );
+    expect(
+      await selectRows(
+        `select from instalment_plans where status = 'overdue' and jsonb_array_length(instalments) > 1`,
+      ),
+    ).toHaveLength(2);
   });
 
   it('dates no write in the future', async () => {

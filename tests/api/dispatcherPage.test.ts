@@ -1,6 +1,16 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { createClientOrder, createHandedOverOrder, createTestCompany, createTestInvoice } from '../support/companyFixtures';
-import { createTestRecommendation, readOfferToken, readPage, submitPageForm } from '../support/marketingFixtures';
+import {
+  createClientOrder,
+  createHandedOverOrder,
+  createTestCompany,
+  createTestInvoice,
+} from '../support/companyFixtures';
+import {
+  createTestRecommendation,
+  readOfferToken,
+  readPage,
+  submitPageForm,
+} from '../support/marketingFixtures';
 import { createTestOrder, getOrder } from '../support/orderFixtures';
 import { requireData, requireSuccess } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
@@ -28,8 +38,12 @@ describe("the dispatcher's page", () => {
   }
 
   it("shows the client's debt, invoice and spending, and no other client's order", async () => {
-    const vehicle = await requireData(admin.post('/vehicles', { client_id: company.id, make: 'Skoda' }));
-    await createTestInvoice(admin, [await createHandedOverOrder(admin, company, 640_000, { vehicle_id: vehicle.id })]);
+    const vehicle = await requireData(
+      admin.post('/vehicles', { client_id: company.id, make: 'Skoda' }),
+    );
+    await createTestInvoice(admin, [
+      await createHandedOverOrder(admin, company, 640_000, { vehicle_id: vehicle.id }),
+    ]);
     await createTestOrder(admin);
 
     const page = (await readPage(url)).replaceAll('\u00A0', ' ');
@@ -42,7 +56,12 @@ describe("the dispatcher's page", () => {
     await createTestRecommendation(admin, order);
     const orderUrl = await readOrderUrl();
 
-    await requireSuccess(submitPageForm(orderUrl, 'answer', { answer: 'approved', offer_token: await readOfferToken(orderUrl) }));
+    await requireSuccess(
+      submitPageForm(orderUrl, 'answer', {
+        answer: 'approved',
+        offer_token: await readOfferToken(orderUrl),
+      }),
+    );
 
     expect((await getOrder(admin, order)).lines).toHaveLength(2);
   });
@@ -62,7 +81,10 @@ describe("the dispatcher's page", () => {
   });
 
   it('opens only the invoices of its client', async () => {
-    const invoices = [await createTestInvoice(admin, [order]), await createTestInvoice(admin, [await createTestOrder(admin)])];
+    const invoices = [
+      await createTestInvoice(admin, [order]),
+      await createTestInvoice(admin, [await createTestOrder(admin)]),
+    ];
 
     const responses = await Promise.all(invoices.map(({ id }) => fetch(`${url}/invoices/${id}`)));
 

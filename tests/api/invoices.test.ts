@@ -1,6 +1,15 @@
 import { range } from 'es-toolkit';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { BANK_DETAILS, createClientOrder, createHandedOverOrder, createTestCompany, createTestInvoice, createTestTransfer, getBalance, sendInvoice } from '../support/companyFixtures';
+import {
+  BANK_DETAILS,
+  createClientOrder,
+  createHandedOverOrder,
+  createTestCompany,
+  createTestInvoice,
+  createTestTransfer,
+  getBalance,
+  sendInvoice,
+} from '../support/companyFixtures';
 import { getReport } from '../support/financeFixtures';
 import { listClientMessages } from '../support/messageFixtures';
 import { requireData } from '../support/testClient';
@@ -26,17 +35,30 @@ describe('a month of ten fleet orders', () => {
     const orders = [];
     for (const index of range(10)) {
       server.clock.setTime(`2027-01-${16 + index}T12:00:00+03:00`);
- admin = await createTestSession(server, admin.login);
+      admin = await createTestSession(server, admin.login);
       orders.push(await createHandedOverOrder(admin, company, 1_000_010));
     }
     const invoice = await createTestInvoice(admin, orders);
 
-    await createTestTransfer(admin, company, 10_000_100, { invoice_id: invoice.id, date: '2027-01-25' });
+    await createTestTransfer(admin, company, 10_000_100, {
+      invoice_id: invoice.id,
+      date: '2027-01-25',
+    });
 
-    expect(await reloadInvoice(invoice)).toMatchObject({ number: 1, total: 10_000_100, amount_due: 0, status: 'paid' });
-    expect(await requireData(admin.get('/orders'))).toMatchObject(Array(10).fill({ amount_due: 0, receipts: [] }));
+    expect(await reloadInvoice(invoice)).toMatchObject({
+      number: 1,
+      total: 10_000_100,
+      amount_due: 0,
+      status: 'paid',
+    });
+    expect(await requireData(admin.get('/orders'))).toMatchObject(
+      Array(10).fill({ amount_due: 0, receipts: [] }),
+    );
     director = await createTestSession(server, director.login);
-expect(await getReport(director, 'finance')).toMatchObject({ revenue: 10_000_100, sales: 10_000_100 });
+    expect(await getReport(director, 'finance')).toMatchObject({
+      revenue: 10_000_100,
+      sales: 10_000_100,
+    });
   });
 });
 
@@ -47,10 +69,15 @@ describe('an invoice for an unfinished order of 10,000', () => {
     invoice = await createTestInvoice(admin, [order]);
   });
 
-  const payInvoice = () => createTestTransfer(admin, company, 1_000_000, { invoice_id: invoice.id });
-  const setQuantity = (qty) => requireData(admin.patch(`/orders/${order.id}/lines/${order.lines[0].id}`, { qty }));
+  const payInvoice = () =>
+    createTestTransfer(admin, company, 1_000_000, { invoice_id: invoice.id });
+  const setQuantity = (qty) =>
+    requireData(admin.patch(`/orders/${order.id}/lines/${order.lines[0].id}`, { qty }));
 
-  it.each([[1, 500_000], [3, 1_000_000]])('with qty %d keeps its total and has amount_due %d', async (qty, amount_due) => {
+  it.each([
+    [1, 500_000],
+    [3, 1_000_000],
+  ])('with qty %d keeps its total and has amount_due %d', async (qty, amount_due) => {
     await setQuantity(qty);
 
     expect(await reloadInvoice(invoice)).toMatchObject({ total: 1_000_000, amount_due });
@@ -69,7 +96,9 @@ describe('an invoice for an unfinished order of 10,000', () => {
   it('refuses another client for the order', async () => {
     const { id } = await createTestCompany(director);
 
-    expect((await admin.patch(`/orders/${order.id}`, { client_id: id })).error.code).toBe('order_invoiced');
+    expect((await admin.patch(`/orders/${order.id}`, { client_id: id })).error.code).toBe(
+      'order_invoiced',
+    );
   });
 
   it('frees the order for the next number when it is cancelled', async () => {
@@ -87,7 +116,10 @@ describe('an invoice for an unfinished order of 10,000', () => {
 
     await setQuantity(1);
 
-    expect(await getBalance(admin, company)).toMatchObject({ advance_balance: 500_000, prepaid_amount: 500_000 });
+    expect(await getBalance(admin, company)).toMatchObject({
+      advance_balance: 500_000,
+      prepaid_amount: 500_000,
+    });
   });
 
   it('moves the payment to the advance when the order is cancelled', async () => {
@@ -95,13 +127,19 @@ describe('an invoice for an unfinished order of 10,000', () => {
 
     await requireData(admin.post(`/orders/${order.id}/cancel`, { reason: 'Отказ' }));
 
-    expect(await getBalance(admin, company)).toMatchObject({ advance_balance: 1_000_000, unpaid_invoices: [] });
+    expect(await getBalance(admin, company)).toMatchObject({
+      advance_balance: 1_000_000,
+      unpaid_invoices: [],
+    });
   });
 });
 
 describe("the shop's bank details", () => {
   it('refuse an account whose check digit does not match the BIC', async () => {
-    const response = await director.patch('/organisation', { ...BANK_DETAILS, bank_account: '40702810138250123018' });
+    const response = await director.patch('/organisation', {
+      ...BANK_DETAILS,
+      bank_account: '40702810138250123018',
+    });
 
     expect(response.error.code).toBe('bank_account_mismatch');
   });
@@ -109,20 +147,27 @@ describe("the shop's bank details", () => {
 
 describe("a company's debt reminder", () => {
   it('is one message in 3 days that covers only the invoiced orders', async () => {
-    const orders = [await createHandedOverOrder(admin, company, 100_000), await createHandedOverOrder(admin, company, 200_000)];
+    const orders = [
+      await createHandedOverOrder(admin, company, 100_000),
+      await createHandedOverOrder(admin, company, 200_000),
+    ];
     await createHandedOverOrder(admin, company, 400_000);
     await createTestInvoice(admin, orders);
 
     await server.setTime('2027-01-30T10:00:00+03:00');
     await server.setTime('2027-02-01T10:00:00+03:00');
- director = await createTestSession(server, director.login);
+    director = await createTestSession(server, director.login);
 
-    expect(await listClientMessages(director, orders[0])).toMatchObject([{ text: expect.stringContaining('№ 1, 2: 3\u00A0000\u00A0₽') }]);
+    expect(await listClientMessages(director, orders[0])).toMatchObject([
+      { text: expect.stringContaining('№ 1, 2: 3\u00A0000\u00A0₽') },
+    ]);
   });
 
   it('is refused for an order without an invoice', async () => {
     const order = await createHandedOverOrder(admin, company, 100_000);
 
-    expect((await admin.post(`/orders/${order.id}/instalment-plan/remind`)).error.code).toBe('reminder_without_invoice');
+    expect((await admin.post(`/orders/${order.id}/instalment-plan/remind`)).error.code).toBe(
+      'reminder_without_invoice',
+    );
   });
 });

@@ -34,7 +34,8 @@ describe('the route table', () => {
 
 describe('public routes', () => {
   it('are limited to health, sign-in and routes with a credential of their own', () => {
-    const publicPathPattern = /^\/(health$|auth\/|webhooks\/|o\/:token|fleet\/:token|media\/:id\/stream$)/;
+    const publicPathPattern =
+      /^\/(health$|auth\/|webhooks\/|o\/:token|fleet\/:token|media\/:id\/stream$)/;
 
     const unexpectedRoutes = routes.filter(
       ({ permission, path }) => permission === 'public' && !publicPathPattern.test(path),

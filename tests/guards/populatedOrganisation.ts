@@ -6,11 +6,22 @@ import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { groupBy, mapValues, sortBy } from 'es-toolkit';
 import { vi } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
-import { createOpeningDebt, createTestCompany, createTestInvoice, createTestTransfer, writeOffTestDebt } from '../support/companyFixtures';
+import {
+  createOpeningDebt,
+  createTestCompany,
+  createTestInvoice,
+  createTestTransfer,
+  writeOffTestDebt,
+} from '../support/companyFixtures';
 import { createTestExpense } from '../support/financeFixtures';
 import { createImportClient } from '../support/importFixtures';
 import { createTestProcedure } from '../support/knowledgeFixtures';
-import { createTestRecommendation, insertLapsedClients, issueTestLink, submitPageForm } from '../support/marketingFixtures';
+import {
+  createTestRecommendation,
+  insertLapsedClients,
+  issueTestLink,
+  submitPageForm,
+} from '../support/marketingFixtures';
 import { createMediaClient, createTestImage, createTestVideo } from '../support/mediaFixtures';
 import { createOrderWithPlan } from '../support/messageFixtures';
 import { buildGoodsLine, createTestOrder, SERVICE_LINE } from '../support/orderFixtures';
@@ -21,7 +32,11 @@ import { openTestShift } from '../support/shiftFixtures';
 import { createTestItem } from '../support/stockFixtures';
 import { createTestSupplier } from '../support/supplierFixtures';
 import { requireData, requireSuccess, type TestEmployee } from '../support/testClient';
-import { createTestEmployee, createTestOrganisation, type TestOrganisation } from '../support/testOrganisation';
+import {
+  createTestEmployee,
+  createTestOrganisation,
+  type TestOrganisation,
+} from '../support/testOrganisation';
 import type { GuardServer } from './guardServer';
 
 /** Each value occurs in the organisation with this one meaning. */
@@ -131,7 +146,10 @@ async function createOrders(director: TestEmployee, item, colleague: TestEmploye
 async function createCompanyRecords(director: TestEmployee) {
   const company = await createTestCompany(director, { address: CONTACT_SENTINELS.address });
   await createTestTransfer(director, company, 70_000, { date: '2026-12-01' });
-  const orders = [await createOpeningDebt(director, company, 50_000), await createOpeningDebt(director, company, 60_000)];
+  const orders = [
+    await createOpeningDebt(director, company, 50_000),
+    await createOpeningDebt(director, company, 60_000),
+  ];
 
   await createTestInvoice(director, [orders[0]]);
   await writeOffTestDebt(director, orders[1]);
@@ -244,7 +262,8 @@ export async function createPopulatedOrganisation(server: GuardServer) {
   const companyIds = Object.values(companyIdsByPool).flat();
   const idsByTable = mapValues(
     groupBy(rows, (row) => row.table_name),
-    (tableRows) => tableRows.map(({ record }) => record.id).filter((id) => !companyIds.includes(id)),
+    (tableRows) =>
+      tableRows.map(({ record }) => record.id).filter((id) => !companyIds.includes(id)),
   );
   Object.assign(idsByTable, companyIdsByPool);
   // These lines are stored in the JSON of their entry.

@@ -17,36 +17,78 @@ export const COMPANY_TAX_ID = '1234567894';
 /** By default the company pays within 14 days of a handover. */
 export function createTestCompany(employee: TestEmployee, fields = {}) {
   return requireData(
-    employee.post('/clients', { kind: 'company', name: 'ООО «Такси Плюс»', tax_id: COMPANY_TAX_ID, payment_term_days: 14, ...fields }),
+    employee.post('/clients', {
+      kind: 'company',
+      name: 'ООО «Такси Плюс»',
+      tax_id: COMPANY_TAX_ID,
+      payment_term_days: 14,
+      ...fields,
+    }),
   );
 }
 
 /** Creates an open order of two units of one service that sum to `total`. */
-export function createClientOrder(employee: TestEmployee, client: { id: string }, total: number, fields = {}) {
-  return createTestOrder(employee, { client_id: client.id, vehicle_id: undefined, lines: [{ ...SERVICE_LINE, qty: 2, price: total / 2 }], ...fields });
+export function createClientOrder(
+  employee: TestEmployee,
+  client: { id: string },
+  total: number,
+  fields = {},
+) {
+  return createTestOrder(employee, {
+    client_id: client.id,
+    vehicle_id: undefined,
+    lines: [{ ...SERVICE_LINE, qty: 2, price: total / 2 }],
+    ...fields,
+  });
 }
 
 export function handOverTestOrder(employee: TestEmployee, order: { id: string }) {
   return requireData(employee.post(`/orders/${order.id}/hand-over`, {}));
 }
 
-export async function createHandedOverOrder(employee: TestEmployee, client: { id: string }, total: number, fields = {}) {
+export async function createHandedOverOrder(
+  employee: TestEmployee,
+  client: { id: string },
+  total: number,
+  fields = {},
+) {
   return handOverTestOrder(employee, await createClientOrder(employee, client, total, fields));
 }
 
 export function sendInvoice(employee: TestEmployee, orders: { id: string; client_id: string }[]) {
-  return employee.post('/invoices', { client_id: orders[0].client_id, order_ids: orders.map(({ id }) => id) });
+  return employee.post('/invoices', {
+    client_id: orders[0].client_id,
+    order_ids: orders.map(({ id }) => id),
+  });
 }
 
-export function createTestInvoice(employee: TestEmployee, orders: { id: string; client_id: string }[]) {
+export function createTestInvoice(
+  employee: TestEmployee,
+  orders: { id: string; client_id: string }[],
+) {
   return requireData(sendInvoice(employee, orders));
 }
 
-export function sendTransfer(employee: TestEmployee, client: { id: string }, amount: number, fields = {}) {
-  return employee.post('/bank-transfers', { client_id: client.id, amount, date: TRANSFER_DATE, ...fields });
+export function sendTransfer(
+  employee: TestEmployee,
+  client: { id: string },
+  amount: number,
+  fields = {},
+) {
+  return employee.post('/bank-transfers', {
+    client_id: client.id,
+    amount,
+    date: TRANSFER_DATE,
+    ...fields,
+  });
 }
 
-export function createTestTransfer(employee: TestEmployee, client: { id: string }, amount: number, fields = {}) {
+export function createTestTransfer(
+  employee: TestEmployee,
+  client: { id: string },
+  amount: number,
+  fields = {},
+) {
   return requireData(sendTransfer(employee, client, amount, fields));
 }
 
@@ -55,12 +97,20 @@ export function getBalance(employee: TestEmployee, client: { id: string }) {
 }
 
 export function writeOffTestDebt(director: TestEmployee, order: { id: string }) {
-  return requireData(director.post(`/orders/${order.id}/debt-write-offs`, { reason: 'Банкротство' }));
+  return requireData(
+    director.post(`/orders/${order.id}/debt-write-offs`, { reason: 'Банкротство' }),
+  );
 }
 
 /** Returns the imported order that holds the debt. */
-export async function createOpeningDebt(director: TestEmployee, client: { id: string }, amount: number) {
-  await requireData(director.post(`/clients/${client.id}/opening-balances`, { kind: 'debt', amount }));
+export async function createOpeningDebt(
+  director: TestEmployee,
+  client: { id: string },
+  amount: number,
+) {
+  await requireData(
+    director.post(`/clients/${client.id}/opening-balances`, { kind: 'debt', amount }),
+  );
   const [order] = await requireData(director.get('/orders', { client_id: client.id }));
 
   return getOrder(director, order);
@@ -85,13 +135,25 @@ export function buildStatementText(documents: Record<string, string>[]) {
     'КонецДокумента',
   ]);
 
-  return ['1CClientBankExchange', 'ВерсияФормата=1.03', `РасчСчет=${BANK_DETAILS.bank_account}`, ...documentLines, 'КонецФайла'].join('\r\n');
+  return [
+    '1CClientBankExchange',
+    'ВерсияФормата=1.03',
+    `РасчСчет=${BANK_DETAILS.bank_account}`,
+    ...documentLines,
+    'КонецФайла',
+  ].join('\r\n');
 }
 
-export async function uploadStatement({ apiUrl }: TestServer, employee: TestEmployee, content: string | Uint8Array) {
+export async function uploadStatement(
+  { apiUrl }: TestServer,
+  employee: TestEmployee,
+  content: string | Uint8Array,
+) {
   const body = new FormData();
   body.append('file', new Blob([content]), 'kl_to_1c.txt');
 
   const headers = { Authorization: `Bearer ${employee.tokens.access_token}` };
-  return readEnvelope(await fetch(`${apiUrl}/bank-statements/parse`, { method: 'POST', headers, body }));
+  return readEnvelope(
+    await fetch(`${apiUrl}/bank-statements/parse`, { method: 'POST', headers, body }),
+  );
 }

@@ -8,5 +8,7 @@ export function isOrderBillable(order: DebtOrder): boolean {
 }
 
 export function isOpeningDebtCancellable(order: DebtOrder): boolean {
-  return order.kind === 'imported' && isOrderBillable(order) && calculateAmountDue(order) === order.total;
+  return (
+    order.kind === 'imported' && isOrderBillable(order) && calculateAmountDue(order) === order.total
+  );
 }

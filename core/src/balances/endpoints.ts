@@ -3,23 +3,67 @@ import { pageQuerySchema, resourceIdSchema } from '../api/envelope';
 import { reasonBodySchema } from '../common/fieldSchemas';
 import { unlimitedDateRangeSchema } from '../finance/dateRanges';
 import { workOrderSchema } from '../orders/schemas';
-import { accountEntrySchema, clientBalanceSchema, openingBalanceSchema, pointsAdjustmentSchema, reconciliationSchema } from './schemas';
+import {
+  accountEntrySchema,
+  clientBalanceSchema,
+  openingBalanceSchema,
+  pointsAdjustmentSchema,
+  reconciliationSchema,
+} from './schemas';
 
 export const balanceEndpoints = {
   getClientBalance: {
- method: 'get', path: '/clients/:id/balance', envelope: 'data',  response: clientBalanceSchema },
+    method: 'get',
+    path: '/clients/:id/balance',
+    envelope: 'data',
+    response: clientBalanceSchema,
+  },
   listAccountEntries: {
- method: 'get', path: '/clients/:id/account-entries', envelope: 'list', query: pageQuerySchema, response: accountEntrySchema },
+    method: 'get',
+    path: '/clients/:id/account-entries',
+    envelope: 'list',
+    query: pageQuerySchema,
+    response: accountEntrySchema,
+  },
   getReconciliation: {
- method: 'get', path: '/clients/:id/reconciliation', envelope: 'data', query: unlimitedDateRangeSchema, response: reconciliationSchema },
+    method: 'get',
+    path: '/clients/:id/reconciliation',
+    envelope: 'data',
+    query: unlimitedDateRangeSchema,
+    response: reconciliationSchema,
+  },
   createOpeningBalance: {
- method: 'post', path: '/clients/:id/opening-balances', envelope: 'write', body: openingBalanceSchema, response: clientBalanceSchema },
+    method: 'post',
+    path: '/clients/:id/opening-balances',
+    envelope: 'write',
+    body: openingBalanceSchema,
+    response: clientBalanceSchema,
+  },
   cancelOpeningDebt: {
- method: 'post', path: '/orders/:id/opening-debt/cancel', envelope: 'write', body: reasonBodySchema, response: workOrderSchema },
+    method: 'post',
+    path: '/orders/:id/opening-debt/cancel',
+    envelope: 'write',
+    body: reasonBodySchema,
+    response: workOrderSchema,
+  },
   adjustPoints: {
- method: 'post', path: '/clients/:id/loyalty-entries', envelope: 'write', body: pointsAdjustmentSchema, response: resourceIdSchema },
+    method: 'post',
+    path: '/clients/:id/loyalty-entries',
+    envelope: 'write',
+    body: pointsAdjustmentSchema,
+    response: resourceIdSchema,
+  },
   writeOffDebt: {
- method: 'post', path: '/orders/:id/debt-write-offs', envelope: 'write', body: reasonBodySchema, response: workOrderSchema },
+    method: 'post',
+    path: '/orders/:id/debt-write-offs',
+    envelope: 'write',
+    body: reasonBodySchema,
+    response: workOrderSchema,
+  },
   reverseDebtWriteOff: {
- method: 'post', path: '/orders/:id/debt-write-offs/reverse', envelope: 'write',  response: workOrderSchema },
+    method: 'post',
+    path: '/orders/:id/debt-write-offs/reverse',
+    envelope: 'write',
+    response: workOrderSchema,
+  },
 } as const satisfies Endpoints;

@@ -6,7 +6,11 @@ import { invoiceSummarySchema } from '../invoices/schemas';
 const MAX_POINTS = 1_000_000;
 
 /** Any of them shows a client's invoices and transfers. */
-export const ACCOUNT_VIEW_PERMISSIONS = ['invoices.manage', 'balances.adjust', 'finance.view'] as const;
+export const ACCOUNT_VIEW_PERMISSIONS = [
+  'invoices.manage',
+  'balances.adjust',
+  'finance.view',
+] as const;
 
 export const clientBalanceSchema = z
   .object({

@@ -7,6 +7,13 @@ export function getReversalPermission(kind: BankTransferKind): Permission {
 }
 
 /** Returns the part of received money that was paid back. It blocks the transfer's reversal. */
-export function calculateRepaidAmount({ amount, unallocated_amount, allocations }: BankTransfer): number {
-  return Math.max(0, amount - unallocated_amount - sumBy(allocations, (allocation) => allocation.amount));
+export function calculateRepaidAmount({
+  amount,
+  unallocated_amount,
+  allocations,
+}: BankTransfer): number {
+  return Math.max(
+    0,
+    amount - unallocated_amount - sumBy(allocations, (allocation) => allocation.amount),
+  );
 }

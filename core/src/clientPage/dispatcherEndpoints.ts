@@ -11,9 +11,21 @@ export type DispatcherLink = z.output<typeof dispatcherLinkSchema>;
 
 export const dispatcherEndpoints = {
   getDispatcherLink: {
- method: 'get', path: '/clients/:id/dispatcher-link', envelope: 'data',  response: dispatcherLinkSchema },
+    method: 'get',
+    path: '/clients/:id/dispatcher-link',
+    envelope: 'data',
+    response: dispatcherLinkSchema,
+  },
   issueDispatcherLink: {
- method: 'post', path: '/clients/:id/dispatcher-link', envelope: 'write',  response: dispatcherLinkSchema },
+    method: 'post',
+    path: '/clients/:id/dispatcher-link',
+    envelope: 'write',
+    response: dispatcherLinkSchema,
+  },
   revokeDispatcherLink: {
- method: 'delete', path: '/clients/:id/dispatcher-link', envelope: 'write',  response: dispatcherLinkSchema },
+    method: 'delete',
+    path: '/clients/:id/dispatcher-link',
+    envelope: 'write',
+    response: dispatcherLinkSchema,
+  },
 } as const satisfies Endpoints;

@@ -1,6 +1,15 @@
 import { z } from 'zod';
 import { editTimeShape, patchShape } from '../api/envelope';
-import { createTextSchema, idSchema, instantSchema, nameSchema, notesSchema, percentSchema, phoneSchema, shortTextSchema } from '../common/fieldSchemas';
+import {
+  createTextSchema,
+  idSchema,
+  instantSchema,
+  nameSchema,
+  notesSchema,
+  percentSchema,
+  phoneSchema,
+  shortTextSchema,
+} from '../common/fieldSchemas';
 import { kppSchema, taxIdSchema } from '../organisations/settingsSchemas';
 import { compactPlate, normalizePlate, PLATE_FORMATS } from './plates';
 

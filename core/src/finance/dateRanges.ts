@@ -23,14 +23,13 @@ export const unlimitedDateRangeSchema = z
     error: 'Конец периода раньше его начала',
   });
 
-export const dateRangeSchema = unlimitedDateRangeSchema
-  .refine(
-    ({ start_date, end_date }) => countDaysBetween(start_date, end_date) < MAX_RANGE_DAY_COUNT,
-    {
-      path: ['end_date'],
-      error: 'Выберите период не длиннее двух лет',
-    },
-  );
+export const dateRangeSchema = unlimitedDateRangeSchema.refine(
+  ({ start_date, end_date }) => countDaysBetween(start_date, end_date) < MAX_RANGE_DAY_COUNT,
+  {
+    path: ['end_date'],
+    error: 'Выберите период не длиннее двух лет',
+  },
+);
 export type DateRange = z.output<typeof dateRangeSchema>;
 
 export function countRangeDays({ start_date, end_date }: DateRange): number {

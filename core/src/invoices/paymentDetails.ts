@@ -13,21 +13,29 @@ export function hasBankDetails({ bank_name, bank_bic, bank_account }: InvoiceSel
   return [bank_name, bank_bic, bank_account].every(Boolean);
 }
 
-export function getLegalName({ legal_name, name }: Pick<InvoiceSeller, 'legal_name' | 'name'>): string {
+export function getLegalName({
+  legal_name,
+  name,
+}: Pick<InvoiceSeller, 'legal_name' | 'name'>): string {
   return legal_name || name;
 }
 
 /** VAT is rounded for each order, so the invoice equals the sum of its acts. */
-export function listVatAmounts(lines: PayableInvoice['lines']): { vatRate: VatRate; amount: number }[] {
+export function listVatAmounts(
+  lines: PayableInvoice['lines'],
+): { vatRate: VatRate; amount: number }[] {
   return VAT_RATES.map((vatRate) => ({
     vatRate,
-    amount: sumBy(lines, (line) => (line.vat_rate === vatRate ? calculateIncludedVat(line.amount, vatRate) : 0)),
+    amount: sumBy(lines, (line) =>
+      line.vat_rate === vatRate ? calculateIncludedVat(line.amount, vatRate) : 0,
+    ),
   })).filter(({ amount }) => amount > 0);
 }
 
 export function formatPaymentPurpose({ number, date, lines }: PayableInvoice): string {
   const vatTexts = listVatAmounts(lines).map(
-    ({ vatRate, amount }) => `${formatVatRate(vatRate)} - ${convertToRoubles(amount).toFixed(2)} руб.`,
+    ({ vatRate, amount }) =>
+      `${formatVatRate(vatRate)} - ${convertToRoubles(amount).toFixed(2)} руб.`,
   );
   const vatText = vatTexts.length > 0 ? `В том числе ${vatTexts.join(', ')}` : 'Без НДС';
 

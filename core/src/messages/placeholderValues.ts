@@ -6,7 +6,11 @@ import { formatMoney } from '../common/numberFormat';
 import { formatPhone } from '../common/phone';
 import { calculateAmountDue, type OrderBalance } from '../orders/totals';
 import type { Organisation } from '../organisations/schemas';
-import { calculateOverdueAmount, findNextInstalment, type Schedule } from '../payments/instalments/schedule';
+import {
+  calculateOverdueAmount,
+  findNextInstalment,
+  type Schedule,
+} from '../payments/instalments/schedule';
 import type { PlaceholderValues } from './templates';
 
 interface MessageSubject {
@@ -51,21 +55,32 @@ export function buildPlaceholderValues({
 
 /** Returns the overdue amount or, with nothing overdue, the rest of the next instalment. */
 function calculateRemindedAmount(schedule: Schedule, today: LocalDate): number {
-  return calculateOverdueAmount(schedule, today) || (findNextInstalment(schedule)?.unpaidAmount ?? 0);
+  return (
+    calculateOverdueAmount(schedule, today) || (findNextInstalment(schedule)?.unpaidAmount ?? 0)
+  );
 }
 
 const MAX_LISTED_ORDER_COUNT = 10;
 
 /** One reminder covers several plans: the overdue ones or, with nothing overdue, all of them. */
-export function buildDebtReminderValues(debts: readonly { number: number | null; plan: Schedule }[], today: LocalDate): PlaceholderValues {
+export function buildDebtReminderValues(
+  debts: readonly { number: number | null; plan: Schedule }[],
+  today: LocalDate,
+): PlaceholderValues {
   const overdueDebts = debts.filter(({ plan }) => calculateOverdueAmount(plan, today) > 0);
   const listedDebts = sortBy(overdueDebts.length > 0 ? overdueDebts : debts, ['number']);
-  const [firstDueDate = today] = compact(listedDebts.map(({ plan }) => findNextInstalment(plan)?.due_date)).sort();
-  const numbersText = listedDebts.slice(0, MAX_LISTED_ORDER_COUNT).map(({ number }) => number).join(', ');
+  const [firstDueDate = today] = compact(
+    listedDebts.map(({ plan }) => findNextInstalment(plan)?.due_date),
+  ).sort();
+  const numbersText = listedDebts
+    .slice(0, MAX_LISTED_ORDER_COUNT)
+    .map(({ number }) => number)
+    .join(', ');
 
   return {
     amount: formatMoney(sumBy(listedDebts, ({ plan }) => calculateRemindedAmount(plan, today))),
     date: formatDate(firstDueDate, today),
-    order_number: listedDebts.length > MAX_LISTED_ORDER_COUNT ? `${numbersText} и др.` : numbersText,
+    order_number:
+      listedDebts.length > MAX_LISTED_ORDER_COUNT ? `${numbersText} и др.` : numbersText,
   };
 }

@@ -35,18 +35,27 @@ export function isValidOgrn(ogrn: string): boolean {
 }
 
 function hasAccountKey(prefix: string, account: string): boolean {
-  const weightedDigits = Array.from(prefix + account, (digit, index) => Number(digit) * (ACCOUNT_WEIGHTS[index % 3] ?? 0));
+  const weightedDigits = Array.from(
+    prefix + account,
+    (digit, index) => Number(digit) * (ACCOUNT_WEIGHTS[index % 3] ?? 0),
+  );
 
   return /^\d{20}$/.test(account) && weightedDigits.reduce((sum, value) => sum + value) % 10 === 0;
 }
 
 /** Returns the filled accounts whose check digit does not match `bank_bic`. */
-export function listMismatchedAccounts(details: Record<'bank_bic' | AccountField, string>): AccountField[] {
+export function listMismatchedAccounts(
+  details: Record<'bank_bic' | AccountField, string>,
+): AccountField[] {
   const { bank_bic } = details;
-  const prefixes = { bank_account: bank_bic.slice(-3), correspondent_account: `0${bank_bic.slice(4, 6)}` };
+  const prefixes = {
+    bank_account: bank_bic.slice(-3),
+    correspondent_account: `0${bank_bic.slice(4, 6)}`,
+  };
 
   return ACCOUNT_FIELDS.filter(
-    (field) => details[field] !== '' && !(bank_bic !== '' && hasAccountKey(prefixes[field], details[field])),
+    (field) =>
+      details[field] !== '' && !(bank_bic !== '' && hasAccountKey(prefixes[field], details[field])),
   );
 }
 

@@ -20,9 +20,13 @@ export const taxIdSchema = shortTextSchema.refine(
 );
 
 /** May be empty. */
-export const kppSchema = shortTextSchema.toUpperCase().regex(/^(\d{4}[\dA-Z]{2}\d{3})?$/, 'В КПП 9 знаков, например 770101001');
+export const kppSchema = shortTextSchema
+  .toUpperCase()
+  .regex(/^(\d{4}[\dA-Z]{2}\d{3})?$/, 'В КПП 9 знаков, например 770101001');
 
-const accountSchema = shortTextSchema.overwrite((text) => text.replace(/\s/g, '')).regex(/^(\d{20})?$/, 'В номере счёта 20 цифр');
+const accountSchema = shortTextSchema
+  .overwrite((text) => text.replace(/\s/g, ''))
+  .regex(/^(\d{20})?$/, 'В номере счёта 20 цифр');
 
 export const sbpLinkSchema = createTextSchema(300)
   .refine(isSbpLink, 'Нужна ссылка из QR-кода СБП: https://qr.nspk.ru/…')

@@ -1,13 +1,21 @@
 import type { Client } from '../clients/schemas';
 import { addDays, type LocalDate } from '../common/localTime';
-import { addSchedulePayment } from './instalments/schedule';
-import { calculateRemainingAmount } from './paymentOutcome';
-import type { PaymentState } from './paymentRules';
+import { addSchedulePayment, type Schedule } from './instalments/schedule';
+import { calculateRemainingAmount, type PayableOrder } from './paymentOutcome';
 import type { PaymentTerms, PlanTerms } from './requestSchemas';
 import { TENDER_METHODS, type TenderMethod } from './schemas';
 import type { Violation } from './violation';
 
-export type PayingClient = Pick<Client, 'kind' | 'payment_term_days' | 'advance_balance'>;
+type PayingClient = Pick<Client, 'kind' | 'payment_term_days' | 'advance_balance'>;
+
+export interface ClientTermsState {
+  order: PayableOrder;
+  client?: PayingClient | null;
+  openPlan: Schedule | null;
+  today: LocalDate;
+}
+
+export const HANDOVER_ONLY_TERMS: PaymentTerms = { tenders: [], points_spent: 0, hand_over: true };
 
 export interface ResolvedPayment<State> {
   /** The part of the client's advance that the handover uses. */
@@ -51,7 +59,7 @@ function getDeferredPlanTerms(
  * Covers what a handover leaves unpaid: first from the client's advance, then by a deferred payment
  * of `payment_term_days`. A counter sale takes neither.
  */
-export function applyClientTerms<State extends PaymentState>(
+export function applyClientTerms<State extends ClientTermsState>(
   state: State,
   terms: PaymentTerms,
 ): ResolvedPayment<State> {
@@ -73,4 +81,17 @@ export function applyClientTerms<State extends PaymentState>(
     },
     terms: { ...terms, instalment_plan: advanceAmount < remainingAmount ? planTerms : null },
   };
+}
+
+/** True when an advance, a payment term or a plan covers what a handover with `terms` leaves unpaid. */
+export function isHandoverCovered(
+  initialState: ClientTermsState,
+  requestedTerms: PaymentTerms,
+): boolean {
+  const { state, terms } = applyClientTerms(initialState, requestedTerms);
+
+  return (
+    calculateRemainingAmount(state.order, terms) <= 0 ||
+    Boolean(state.openPlan ?? terms.instalment_plan)
+  );
 }

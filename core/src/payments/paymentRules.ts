@@ -1,6 +1,5 @@
-import type { LocalDate } from '../common/localTime';
-import { applyClientTerms, findTenderMethodViolation, type PayingClient } from './clientTerms';
-import { findPlanTermsViolation, getPlanState, type Schedule } from './instalments/schedule';
+import { applyClientTerms, findTenderMethodViolation, type ClientTermsState } from './clientTerms';
+import { findPlanTermsViolation, getPlanState } from './instalments/schedule';
 import {
   calculatePaymentSchedule,
   calculateRemainingAmount,
@@ -10,13 +9,9 @@ import type { PaymentTerms } from './requestSchemas';
 import { sumMoney } from './tenders';
 import type { Violation } from './violation';
 
-export interface PaymentState {
-  order: PayableOrder;
-  client?: PayingClient | null;
-  openPlan: Schedule | null;
+export interface PaymentState extends ClientTermsState {
   /** The result of `calculateSpendablePoints`. */
   spendablePoints: number;
-  today: LocalDate;
 }
 
 export function findOrderStatusViolation({ status }: PayableOrder): Violation | null {

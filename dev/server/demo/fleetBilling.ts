@@ -20,7 +20,12 @@ const BILLED_PERIODS = [
 const UNBILLED_ORDER_DAYS = [9, 6, 4, 2];
 
 /** The fleet brings its own parts, so its orders need no supplies. */
-const FLEET_REPAIRS = [REPAIRS.frontStruts, REPAIRS.majorService, REPAIRS.brakeDiscs, REPAIRS.rearShocks].map((repair) => ({ ...repair, parts: [] }));
+const FLEET_REPAIRS = [
+  REPAIRS.frontStruts,
+  REPAIRS.majorService,
+  REPAIRS.brakeDiscs,
+  REPAIRS.rearShocks,
+].map((repair) => ({ ...repair, parts: [] }));
 
 function scheduleFleetOrder(shop: DemoShop, daysAgo: number): string {
   const id = randomUUID();
@@ -43,9 +48,15 @@ function scheduleFleetOrder(shop: DemoShop, daysAgo: number): string {
 
 export function scheduleFleetBilling(shop: DemoShop): void {
   for (const { orderDays, invoiceDay, transferDay, paidPercent } of BILLED_PERIODS) {
-    const invoice = { id: randomUUID(), client_id: FLEET_CLIENT_ID, order_ids: orderDays.map((daysAgo) => scheduleFleetOrder(shop, daysAgo)) };
+    const invoice = {
+      id: randomUUID(),
+      client_id: FLEET_CLIENT_ID,
+      order_ids: orderDays.map((daysAgo) => scheduleFleetOrder(shop, daysAgo)),
+    };
 
-    scheduleWrite(shop, getPastTime(shop, invoiceDay, 12), 'admin', (context) => createInvoice(context, invoice));
+    scheduleWrite(shop, getPastTime(shop, invoiceDay, 12), 'admin', (context) =>
+      createInvoice(context, invoice),
+    );
     scheduleWrite(shop, getPastTime(shop, transferDay, 12), 'admin', async (context) =>
       createBankTransfer(context, {
         client_id: FLEET_CLIENT_ID,

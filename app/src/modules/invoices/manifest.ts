@@ -30,13 +30,38 @@ const permission = ACCOUNT_VIEW_PERMISSIONS;
 
 export const invoiceManifest = {
   screens: [
-    { name: 'Debts', component: DebtsScreen, path: 'instalments', menuEntry: { group: 'money', position: 30, title: 'Долги', icon: ClockCountdownIcon } },
+    {
+      name: 'Debts',
+      component: DebtsScreen,
+      path: 'instalments',
+      menuEntry: { group: 'money', position: 30, title: 'Долги', icon: ClockCountdownIcon },
+    },
     { name: 'ClientDebts', component: ClientDebtsScreen, path: 'debts/:clientId' },
-    { name: 'ClientAccount', component: ClientAccountScreen, path: 'account/:clientId', permission },
-    { name: 'Reconciliation', component: ReconciliationScreen, path: 'reconciliation/:clientId', permission },
-    { name: 'NewInvoice', component: NewInvoiceScreen, path: 'new-invoice/:clientId', permission: 'invoices.manage' },
+    {
+      name: 'ClientAccount',
+      component: ClientAccountScreen,
+      path: 'account/:clientId',
+      permission,
+    },
+    {
+      name: 'Reconciliation',
+      component: ReconciliationScreen,
+      path: 'reconciliation/:clientId',
+      permission,
+    },
+    {
+      name: 'NewInvoice',
+      component: NewInvoiceScreen,
+      path: 'new-invoice/:clientId',
+      permission: 'invoices.manage',
+    },
     { name: 'Invoice', component: InvoiceScreen, path: 'invoice/:invoiceId', permission },
-    { name: 'BankTransfer', component: BankTransferScreen, path: 'bank-transfer/:transferId', permission },
+    {
+      name: 'BankTransfer',
+      component: BankTransferScreen,
+      path: 'bank-transfer/:transferId',
+      permission,
+    },
     {
       name: 'BankStatement',
       component: BankStatementScreen,

@@ -98,7 +98,13 @@ export const organisationManifest = {
       component: BankDetailsScreen,
       path: 'settings/bank',
       permission,
-      menuEntry: { group: 'paymentSettings', position: 40, title: 'Банковские реквизиты', subtitle: 'Для счетов организациям', icon: BankIcon },
+      menuEntry: {
+        group: 'paymentSettings',
+        position: 40,
+        title: 'Банковские реквизиты',
+        subtitle: 'Для счетов организациям',
+        icon: BankIcon,
+      },
     },
     {
       name: 'LoyaltySettings',

@@ -6,7 +6,6 @@ import { RefundScreen } from './screens/RefundScreen';
 
 declare module '../../navigation/routeParams' {
   interface RouteParams {
-    
     LoyaltyLedger: { clientId: string };
     Refund: { orderId: string };
   }

@@ -86,7 +86,10 @@ export function reopenSchedule(
   return {
     total,
     paid,
-    instalments: [...truncateInstalments(schedule.instalments, paid), ...sortBy([...unpaidInstalments, addedInstalment], ['due_date'])],
+    instalments: [
+      ...truncateInstalments(schedule.instalments, paid),
+      ...sortBy([...unpaidInstalments, addedInstalment], ['due_date']),
+    ],
   };
 }
 

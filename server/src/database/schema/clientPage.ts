@@ -34,5 +34,9 @@ export const dispatcherLinks = pgTable(
     encrypted_token: text().notNull(),
     client_id: uuid().notNull(),
   },
-  (table) => [definePrimaryKey(table), defineForeignKey(table, table.client_id, clients), index().on(table.org_id, table.client_id)],
+  (table) => [
+    definePrimaryKey(table),
+    defineForeignKey(table, table.client_id, clients),
+    index().on(table.org_id, table.client_id),
+  ],
 );

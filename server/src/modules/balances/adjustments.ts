@@ -9,37 +9,74 @@ import { saveOrderChanges } from '../orders/orderWrites';
 import { getOrderRow } from '../orders/queries';
 import { recordOpeningBalances } from './openingBalances';
 
-export async function createOpeningBalance(context: WriteContext, clientId: string, { kind, amount, due_date }: OpeningBalanceInput): Promise<string> {
+export async function createOpeningBalance(
+  context: WriteContext,
+  clientId: string,
+  { kind, amount, due_date }: OpeningBalanceInput,
+): Promise<string> {
   const { name } = await getClient(context, clientId);
 
   await recordOpeningBalances(context, [{ client_id: clientId, [kind]: amount, due_date }]);
 
-  context.auditEvents.push({ action: 'opening_balance.created', entity_id: clientId, details: { name, kind, amount } });
+  context.auditEvents.push({
+    action: 'opening_balance.created',
+    entity_id: clientId,
+    details: { name, kind, amount },
+  });
   return clientId;
 }
 
 /** Removes a debt that was entered by mistake. Unlike a write-off, it does not change profit. */
-export async function cancelOpeningDebt(context: WriteContext, orderId: string, reason: string): Promise<string> {
+export async function cancelOpeningDebt(
+  context: WriteContext,
+  orderId: string,
+  reason: string,
+): Promise<string> {
   const order = await getOrderRow(context, orderId);
   if (!isOpeningDebtCancellable(order)) {
-    throw new ConflictError('opening_debt_not_cancellable', `Order ${orderId} is not a wholly unpaid opening debt`);
+    throw new ConflictError(
+      'opening_debt_not_cancellable',
+      `Order ${orderId} is not a wholly unpaid opening debt`,
+    );
   }
 
-  await saveOrderChanges(context, orderId, { status: 'cancelled', cancellation_reason: reason, closed_at: context.now });
+  await saveOrderChanges(context, orderId, {
+    status: 'cancelled',
+    cancellation_reason: reason,
+    closed_at: context.now,
+  });
   await shrinkOpenPlan(context, orderId, 0);
 
-  context.auditEvents.push({ action: 'opening_debt.cancelled', entity_id: orderId, order_id: orderId, details: { amount: order.total, reason } });
+  context.auditEvents.push({
+    action: 'opening_debt.cancelled',
+    entity_id: orderId,
+    order_id: orderId,
+    details: { amount: order.total, reason },
+  });
   return orderId;
 }
 
-export async function adjustPoints(context: WriteContext, clientId: string, { points, reason }: PointsAdjustmentInput): Promise<string> {
+export async function adjustPoints(
+  context: WriteContext,
+  clientId: string,
+  { points, reason }: PointsAdjustmentInput,
+): Promise<string> {
   const { name, loyalty_points } = await getClient(context, clientId);
   if (points < 0 && loyalty_points + points < 0) {
-    throw new ValidationError('points_below_zero', `points ${points} exceeds loyalty_points ${loyalty_points}`);
+    throw new ValidationError(
+      'points_below_zero',
+      `points ${points} exceeds loyalty_points ${loyalty_points}`,
+    );
   }
 
-  await recordLoyaltyEntries(context, [{ client_id: clientId, order_id: null, kind: 'adjusted', points, reason }]);
+  await recordLoyaltyEntries(context, [
+    { client_id: clientId, order_id: null, kind: 'adjusted', points, reason },
+  ]);
 
-  context.auditEvents.push({ action: 'points.adjusted', entity_id: clientId, details: { name, points, reason } });
+  context.auditEvents.push({
+    action: 'points.adjusted',
+    entity_id: clientId,
+    details: { name, points, reason },
+  });
   return clientId;
 }

@@ -21,14 +21,24 @@ function matchClientOrders(context: TenantContext, clientId: string): SQL | unde
   return and(matchTenant(context, workOrders), eq(workOrders.client_id, clientId));
 }
 
-async function listOpeningDebts(context: TenantContext, clientId: string): Promise<ReconciliationEntry[]> {
+async function listOpeningDebts(
+  context: TenantContext,
+  clientId: string,
+): Promise<ReconciliationEntry[]> {
   const { time_zone } = context.organisation;
-  const orders = await context.database.select().from(workOrders).where(and(matchClientOrders(context, clientId), matchOpeningDebt(context)));
+  const orders = await context.database
+    .select()
+    .from(workOrders)
+    .where(and(matchClientOrders(context, clientId), matchOpeningDebt(context)));
 
   return orders.flatMap(({ status, total, created_at, closed_at }) =>
     compact([
       { date: getLocalDate(created_at, time_zone), description: OPENING_DEBT_NAME, amount: total },
-      status === 'cancelled' && { date: getLocalDate(closed_at ?? created_at, time_zone), description: 'Отмена начального долга', amount: -total },
+      status === 'cancelled' && {
+        date: getLocalDate(closed_at ?? created_at, time_zone),
+        description: 'Отмена начального долга',
+        amount: -total,
+      },
     ]),
   );
 }
@@ -37,7 +47,13 @@ async function listOpeningDebts(context: TenantContext, clientId: string): Promi
 async function listSales(context: TenantContext, clientId: string): Promise<ReconciliationEntry[]> {
   const { number, total, points_spent } = workOrders;
   const rows = await context.database
-    .select({ number, total, points_spent, date: saleEntries.date, amount: sumValues(saleEntries.amount) })
+    .select({
+      number,
+      total,
+      points_spent,
+      date: saleEntries.date,
+      amount: sumValues(saleEntries.amount),
+    })
     .from(saleEntries)
     .innerJoin(workOrders, matchReference(saleEntries, saleEntries.order_id, workOrders))
     .where(and(matchTenant(context, saleEntries), eq(saleEntries.client_id, clientId)))
@@ -50,19 +66,31 @@ async function listSales(context: TenantContext, clientId: string): Promise<Reco
 
     return [
       { date: row.date, description: `Акт выполненных работ № ${row.number}`, amount: soldAmount },
-      { date: row.date, description: `Возврат по заказу № ${row.number}`, amount: row.amount - soldAmount },
+      {
+        date: row.date,
+        description: `Возврат по заказу № ${row.number}`,
+        amount: row.amount - soldAmount,
+      },
     ];
   });
 }
 
 /** The two entries of a method correction cancel out and are left out. */
-async function listTillPayments(context: TenantContext, clientId: string): Promise<ReconciliationEntry[]> {
+async function listTillPayments(
+  context: TenantContext,
+  clientId: string,
+): Promise<ReconciliationEntry[]> {
   const rows = await context.database
     .select({ number: workOrders.number, date: payments.date, amount: payments.amount })
     .from(payments)
     .innerJoin(workOrders, matchReference(payments, payments.order_id, workOrders))
     .where(
-      and(matchClientOrders(context, clientId), isNull(payments.bank_transfer_id), ne(payments.kind, 'correction'), inArray(payments.method, TENDER_METHODS)),
+      and(
+        matchClientOrders(context, clientId),
+        isNull(payments.bank_transfer_id),
+        ne(payments.kind, 'correction'),
+        inArray(payments.method, TENDER_METHODS),
+      ),
     )
     .orderBy(payments.sequence);
 
@@ -73,13 +101,23 @@ async function listTillPayments(context: TenantContext, clientId: string): Promi
   }));
 }
 
-async function listTransfers(context: TenantContext, clientId: string): Promise<ReconciliationEntry[]> {
+async function listTransfers(
+  context: TenantContext,
+  clientId: string,
+): Promise<ReconciliationEntry[]> {
   const transfers = await listBankTransfers(context, eq(bankTransfers.client_id, clientId));
 
-  return transfers.map((transfer) => ({ date: transfer.date, description: formatTransferTitle(transfer), amount: -transfer.amount }));
+  return transfers.map((transfer) => ({
+    date: transfer.date,
+    description: formatTransferTitle(transfer),
+    amount: -transfer.amount,
+  }));
 }
 
-async function listWriteOffs(context: TenantContext, clientId: string): Promise<ReconciliationEntry[]> {
+async function listWriteOffs(
+  context: TenantContext,
+  clientId: string,
+): Promise<ReconciliationEntry[]> {
   const rows = await context.database
     .select({ number: workOrders.number, date: debtWriteOffs.date, amount: debtWriteOffs.amount })
     .from(debtWriteOffs)
@@ -97,7 +135,11 @@ async function listWriteOffs(context: TenantContext, clientId: string): Promise<
 const ENTRY_SOURCES = [listOpeningDebts, listSales, listTillPayments, listTransfers, listWriteOffs];
 
 /** Through today, `closing_balance` is the client's debt less the advance and the prepayments. */
-export async function getReconciliation(context: TenantContext, clientId: string, range: DateRange): Promise<Reconciliation> {
+export async function getReconciliation(
+  context: TenantContext,
+  clientId: string,
+  range: DateRange,
+): Promise<Reconciliation> {
   const client = await getClient(context, clientId);
 
   // One snapshot keeps a handover together with its payment during a concurrent write.
@@ -109,8 +151,13 @@ export async function getReconciliation(context: TenantContext, clientId: string
     return lists;
   });
 
-  const pastEntries = entryLists.flat().filter(({ date, amount }) => amount !== 0 && date <= range.end_date);
-  const [earlierEntries, entries] = partition(sortBy(pastEntries, ['date']), ({ date }) => date < range.start_date);
+  const pastEntries = entryLists
+    .flat()
+    .filter(({ date, amount }) => amount !== 0 && date <= range.end_date);
+  const [earlierEntries, entries] = partition(
+    sortBy(pastEntries, ['date']),
+    ({ date }) => date < range.start_date,
+  );
   return {
     ...range,
     opening_balance: sumBy(earlierEntries, ({ amount }) => amount),

@@ -6,7 +6,13 @@ import { unionAll } from 'drizzle-orm/pg-core';
 import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { TenantContext } from '../../context';
-import { matchAny, matchReference, matchRow, matchTenant, sumValues } from '../../database/conditions';
+import {
+  matchAny,
+  matchReference,
+  matchRow,
+  matchTenant,
+  sumValues,
+} from '../../database/conditions';
 import { ORDER_AMOUNT_DUE } from '../../database/orderConditions';
 import { decodeCursor, encodeCursor } from '../../database/pagination';
 import { bankTransfers } from '../../database/schema/bankTransfers';
@@ -18,7 +24,10 @@ import { getClient } from '../clients/queries';
 import { listBankTransfers } from '../clients/transferQueries';
 import { listInvoicesByIds, listUnpaidInvoices } from '../invoices/queries';
 
-export async function getClientBalance(context: TenantContext, clientId: string): Promise<ClientBalance> {
+export async function getClientBalance(
+  context: TenantContext,
+  clientId: string,
+): Promise<ClientBalance> {
   const [amounts] = await context.database
     .select({
       debt: sumValues(ORDER_AMOUNT_DUE, eq(workOrders.status, 'closed')),
@@ -39,7 +48,11 @@ export async function getClientBalance(context: TenantContext, clientId: string)
 const entryKeySchema = z.tuple([localDateSchema, instantSchema, idSchema]);
 
 /** Returns the client's invoices and transfers, newest first. */
-export async function listAccountEntries(context: TenantContext, clientId: string, query: PageQuery): Promise<ListResponse<AccountEntry>> {
+export async function listAccountEntries(
+  context: TenantContext,
+  clientId: string,
+  query: PageQuery,
+): Promise<ListResponse<AccountEntry>> {
   const client = await getClient(context, clientId);
   const lastKey = query.cursor ? decodeCursor(query.cursor, entryKeySchema) : undefined;
 
@@ -52,8 +65,18 @@ export async function listAccountEntries(context: TenantContext, clientId: strin
   }
 
   const keys = await unionAll(
-    context.database.select({ date: invoices.date, created_at: invoices.created_at, id: invoices.id }).from(invoices).where(matchEntries(invoices)),
-    context.database.select({ date: bankTransfers.date, created_at: bankTransfers.created_at, id: bankTransfers.id }).from(bankTransfers).where(matchEntries(bankTransfers)),
+    context.database
+      .select({ date: invoices.date, created_at: invoices.created_at, id: invoices.id })
+      .from(invoices)
+      .where(matchEntries(invoices)),
+    context.database
+      .select({
+        date: bankTransfers.date,
+        created_at: bankTransfers.created_at,
+        id: bankTransfers.id,
+      })
+      .from(bankTransfers)
+      .where(matchEntries(bankTransfers)),
   )
     .orderBy(sql`date desc, created_at desc, id desc`)
     .limit(query.limit + 1);
@@ -70,5 +93,10 @@ export async function listAccountEntries(context: TenantContext, clientId: strin
   );
 
   const lastEntry = keys.length > query.limit ? data.at(-1) : undefined;
-  return { data, next_cursor: lastEntry ? encodeCursor([lastEntry.date, lastEntry.created_at, lastEntry.id]) : null };
+  return {
+    data,
+    next_cursor: lastEntry
+      ? encodeCursor([lastEntry.date, lastEntry.created_at, lastEntry.id])
+      : null,
+  };
 }

@@ -34,7 +34,7 @@ export const balanceRoutes = [
     summary: "Enter a client's opening debt or advance",
     permission: 'balances.adjust',
     write: (context, { params, body }) => createOpeningBalance(context, params.id, body),
- read: getClientBalance,
+    read: getClientBalance,
   }),
 
   defineWriteRoute({
@@ -42,7 +42,7 @@ export const balanceRoutes = [
     summary: 'Cancel an opening debt that was entered by mistake',
     permission: 'balances.adjust',
     write: (context, { params, body }) => cancelOpeningDebt(context, params.id, body.reason),
- read: getOrderDetail,
+    read: getOrderDetail,
   }),
 
   defineWriteRoute({
@@ -50,7 +50,7 @@ export const balanceRoutes = [
     summary: "Add or remove a client's points",
     permission: 'balances.adjust',
     write: (context, { params, body }) => adjustPoints(context, params.id, body),
- read: (_context, id) => ({ id }),
+    read: (_context, id) => ({ id }),
   }),
 
   defineWriteRoute({
@@ -58,7 +58,7 @@ export const balanceRoutes = [
     summary: 'Write the debt of a closed order off',
     permission: 'balances.adjust',
     write: (context, { params, body }) => writeOffDebt(context, params.id, body.reason),
- read: getOrderDetail,
+    read: getOrderDetail,
   }),
 
   defineWriteRoute({
@@ -66,6 +66,6 @@ export const balanceRoutes = [
     summary: 'Restore a debt that was written off',
     permission: 'balances.adjust',
     write: (context, { params }) => reverseDebtWriteOff(context, params.id),
- read: getOrderDetail,
+    read: getOrderDetail,
   }),
 ];

@@ -7,17 +7,29 @@ import { getOrderRow } from '../orders/queries';
 import { recordDebtWriteOff } from './recordDebtWriteOff';
 
 /** Writes the whole debt of a closed order off and closes its plan. */
-export async function writeOffDebt(context: WriteContext, orderId: string, reason: string): Promise<string> {
+export async function writeOffDebt(
+  context: WriteContext,
+  orderId: string,
+  reason: string,
+): Promise<string> {
   const order = await getOrderRow(context, orderId);
   const amount = calculateAmountDue(order);
   if (order.status !== 'closed' || amount <= 0) {
-    throw new ConflictError('order_without_debt', `Order ${orderId} has status ${order.status} and amount_due ${amount}`);
+    throw new ConflictError(
+      'order_without_debt',
+      `Order ${orderId} has status ${order.status} and amount_due ${amount}`,
+    );
   }
 
   await recordDebtWriteOff(context, order, amount, reason);
   await shrinkOpenPlan(context, orderId, 0);
 
-  context.auditEvents.push({ action: 'debt.written_off', entity_id: orderId, order_id: orderId, details: { amount, reason } });
+  context.auditEvents.push({
+    action: 'debt.written_off',
+    entity_id: orderId,
+    order_id: orderId,
+    details: { amount, reason },
+  });
   return orderId;
 }
 
@@ -32,6 +44,11 @@ export async function reverseDebtWriteOff(context: WriteContext, orderId: string
   await recordDebtWriteOff(context, order, -amount, '');
   await reopenPlan(context, { ...order, written_off_amount: 0 }, 0);
 
-  context.auditEvents.push({ action: 'debt.restored', entity_id: orderId, order_id: orderId, details: { amount } });
+  context.auditEvents.push({
+    action: 'debt.restored',
+    entity_id: orderId,
+    order_id: orderId,
+    details: { amount },
+  });
   return orderId;
 }

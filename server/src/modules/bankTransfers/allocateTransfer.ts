@@ -12,7 +12,11 @@ import { findOpenPlan } from '../instalments/queries';
 import { getOrderRow, listDebtOrderRows } from '../orders/queries';
 import { recordAllocations } from '../orders/transferAllocations';
 
-async function payOrder(context: WriteContext, order: WorkOrderRow, part: TransferPart): Promise<void> {
+async function payOrder(
+  context: WriteContext,
+  order: WorkOrderRow,
+  part: TransferPart,
+): Promise<void> {
   await recordAllocations(context, order, [part]);
 
   const plan = await findOpenPlan(context, order.id);
@@ -28,9 +32,15 @@ export async function allocateTransfer(
   { bank_transfer_id, amount }: TransferPart,
   invoiceLines: readonly InvoiceLine[] = [],
 ): Promise<void> {
-  const invoiceParts = takeParts(invoiceLines.map(({ order_id, amount_due }) => ({ order_id, amount: amount_due })), amount);
+  const invoiceParts = takeParts(
+    invoiceLines.map(({ order_id, amount_due }) => ({ order_id, amount: amount_due })),
+    amount,
+  );
   for (const part of invoiceParts) {
-    await payOrder(context, await getOrderRow(context, part.order_id), { bank_transfer_id, amount: part.amount });
+    await payOrder(context, await getOrderRow(context, part.order_id), {
+      bank_transfer_id,
+      amount: part.amount,
+    });
   }
 
   const debtOrders = await listDebtOrderRows(context, clientId);

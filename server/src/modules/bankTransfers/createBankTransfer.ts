@@ -20,7 +20,10 @@ export function assertTransferDate(context: TenantContext, date: LocalDate): voi
 
 function assertInvoicePayable(invoice: Invoice, clientId: string): void {
   if (invoice.client_id !== clientId) {
-    throw new ValidationError('invoice_client_mismatch', `Invoice ${invoice.id} does not belong to client ${clientId}`);
+    throw new ValidationError(
+      'invoice_client_mismatch',
+      `Invoice ${invoice.id} does not belong to client ${clientId}`,
+    );
   }
   if (invoice.status === 'cancelled') {
     throw new ConflictError('invoice_cancelled', `Invoice ${invoice.id} has status cancelled`);
@@ -28,31 +31,52 @@ function assertInvoicePayable(invoice: Invoice, clientId: string): void {
 }
 
 /** Without a number and an account, nothing tells a repeated transfer from a second one. */
-async function assertNotRecorded(context: TenantContext, transfer: TransferIdentity): Promise<void> {
+async function assertNotRecorded(
+  context: TenantContext,
+  transfer: TransferIdentity,
+): Promise<void> {
   if (transfer.number === '' && transfer.payer_account === '') {
     return;
   }
 
   const storedTransfers = await listReceivedTransfers(context, [transfer.date]);
   const duplicate = storedTransfers.find(
-    (stored) => stored.number === transfer.number && stored.amount === transfer.amount && hasSamePayer(stored, transfer),
+    (stored) =>
+      stored.number === transfer.number &&
+      stored.amount === transfer.amount &&
+      hasSamePayer(stored, transfer),
   );
   if (duplicate) {
-    throw new ConflictError('transfer_already_recorded', `Transfer ${duplicate.id} has the same number, date, amount and payer`, {
-      bank_transfer_id: duplicate.id,
-    });
+    throw new ConflictError(
+      'transfer_already_recorded',
+      `Transfer ${duplicate.id} has the same number, date, amount and payer`,
+      {
+        bank_transfer_id: duplicate.id,
+      },
+    );
   }
 }
 
 /** Records a company's transfer as revenue of its own date, and allocates it. */
-export async function createBankTransfer(context: WriteContext, input: CreateBankTransferInput): Promise<string> {
+export async function createBankTransfer(
+  context: WriteContext,
+  input: CreateBankTransferInput,
+): Promise<string> {
   const { id = randomUUID(), client_id, invoice_id, amount, date } = input;
-  const transfer = { ...input, id, number: input.number ?? '', payer_account: input.payer_account ?? '' };
+  const transfer = {
+    ...input,
+    id,
+    number: input.number ?? '',
+    payer_account: input.payer_account ?? '',
+  };
   const client = await getClient(context, client_id);
   const invoice = invoice_id ? await getInvoice(context, invoice_id) : undefined;
 
   if (client.kind !== 'company') {
-    throw new ValidationError('client_not_company', `Client ${client_id} is a person; use a bank_transfer tender of POST /payments`);
+    throw new ValidationError(
+      'client_not_company',
+      `Client ${client_id} is a person; use a bank_transfer tender of POST /payments`,
+    );
   }
   if (invoice) {
     assertInvoicePayable(invoice, client_id);
@@ -63,6 +87,10 @@ export async function createBankTransfer(context: WriteContext, input: CreateBan
   await recordBankTransfers(context, [{ ...transfer, kind: 'incoming' }]);
   await allocateTransfer(context, client_id, { bank_transfer_id: id, amount }, invoice?.lines);
 
-  context.auditEvents.push({ action: 'bank_transfer.recorded', entity_id: id, details: { name: client.name, number: transfer.number, amount } });
+  context.auditEvents.push({
+    action: 'bank_transfer.recorded',
+    entity_id: id,
+    details: { name: client.name, number: transfer.number, amount },
+  });
   return id;
 }

@@ -9,9 +9,16 @@ import { payments } from '../../database/schema/payments';
 import { NotFoundError } from '../../errors';
 import { listBankTransfers, type TransferDetailRow } from '../clients/transferQueries';
 
-function listAllocations(context: TenantContext, transferId: string): Promise<BankTransfer['allocations']> {
+function listAllocations(
+  context: TenantContext,
+  transferId: string,
+): Promise<BankTransfer['allocations']> {
   return context.database
-    .select({ order_id: payments.order_id, order_number: workOrders.number, amount: sumValues(payments.amount) })
+    .select({
+      order_id: payments.order_id,
+      order_number: workOrders.number,
+      amount: sumValues(payments.amount),
+    })
     .from(payments)
     .innerJoin(workOrders, matchReference(payments, payments.order_id, workOrders))
     .where(and(matchTenant(context, payments), eq(payments.bank_transfer_id, transferId)))
@@ -20,7 +27,10 @@ function listAllocations(context: TenantContext, transferId: string): Promise<Ba
     .orderBy(max(payments.sequence));
 }
 
-export async function getBankTransfer(context: TenantContext, id: string): Promise<TransferDetailRow & BankTransfer> {
+export async function getBankTransfer(
+  context: TenantContext,
+  id: string,
+): Promise<TransferDetailRow & BankTransfer> {
   const [transfer] = await listBankTransfers(context, eq(bankTransfers.id, id));
   if (!transfer) {
     throw new NotFoundError('Bank transfer', id);
@@ -30,10 +40,17 @@ export async function getBankTransfer(context: TenantContext, id: string): Promi
 }
 
 /** Returns the incoming transfers of `dates` that are not reversed. */
-export async function listReceivedTransfers(context: TenantContext, dates: LocalDate[]): Promise<TransferDetailRow[]> {
+export async function listReceivedTransfers(
+  context: TenantContext,
+  dates: LocalDate[],
+): Promise<TransferDetailRow[]> {
   const transfers = await listBankTransfers(
     context,
-    and(matchAny(bankTransfers.date, dates), eq(bankTransfers.kind, 'incoming'), isNull(bankTransfers.reversed_transfer_id)),
+    and(
+      matchAny(bankTransfers.date, dates),
+      eq(bankTransfers.kind, 'incoming'),
+      isNull(bankTransfers.reversed_transfer_id),
+    ),
   );
 
   return transfers.filter((transfer) => !transfer.is_reversed);

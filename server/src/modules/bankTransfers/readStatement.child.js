@@ -51,7 +51,10 @@ function isIncoming(fields, accounts, shop) {
   if (shop.bank_account === '') {
     return accounts.has(account);
   }
-  return account === shop.bank_account || (accounts.has(account) && fields.get('ПолучательИНН') === shop.tax_id);
+  return (
+    account === shop.bank_account ||
+    (accounts.has(account) && fields.get('ПолучательИНН') === shop.tax_id)
+  );
 }
 
 /** Converts `DD.MM.YYYY`. Returns undefined for anything but a calendar date. */
@@ -85,7 +88,10 @@ function readDocument(fields, maxLengths) {
     payer_name: payerName.replace(/^(ИНН\s*)?\d{10,12}[,\s]*/, '').slice(0, maxLengths.name),
     payer_tax_id: (fields.get('ПлательщикИНН') ?? '').slice(0, maxLengths.name),
     payer_account: getAccount(fields, 'Плательщик').slice(0, maxLengths.account),
-    purpose: (fields.get('НазначениеПлатежа') ?? fields.get('НазначениеПлатежа1') ?? '').slice(0, maxLengths.purpose),
+    purpose: (fields.get('НазначениеПлатежа') ?? fields.get('НазначениеПлатежа1') ?? '').slice(
+      0,
+      maxLengths.purpose,
+    ),
   };
 }
 

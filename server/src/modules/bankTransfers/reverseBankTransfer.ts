@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { calculateRepaidAmount, getReversalPermission } from '@domkrat/core/bankTransfers/reversalRules';
+import {
+  calculateRepaidAmount,
+  getReversalPermission,
+} from '@domkrat/core/bankTransfers/reversalRules';
 import type { BankTransfer } from '@domkrat/core/bankTransfers/schemas';
 import { assertPermission, getToday, type WriteContext } from '../../context';
 import { ConflictError } from '../../errors';
@@ -15,13 +18,20 @@ async function withdrawReceivedMoney(context: WriteContext, transfer: BankTransf
   const { id, client_id, amount, allocations } = transfer;
   const repaidAmount = calculateRepaidAmount(transfer);
   if (repaidAmount > 0) {
-    throw new ConflictError('transfer_partly_repaid', `A repayment has returned ${repaidAmount} of transfer ${id}`);
+    throw new ConflictError(
+      'transfer_partly_repaid',
+      `A repayment has returned ${repaidAmount} of transfer ${id}`,
+    );
   }
 
   for (const allocation of allocations) {
     const order = await getOrderRow(context, allocation.order_id);
     await recordAllocations(context, order, [{ bank_transfer_id: id, amount: -allocation.amount }]);
-    await reopenPlan(context, { ...order, paid: order.paid - allocation.amount }, allocation.amount);
+    await reopenPlan(
+      context,
+      { ...order, paid: order.paid - allocation.amount },
+      allocation.amount,
+    );
   }
   await addToAdvance(context, client_id, [{ bank_transfer_id: id, amount: -amount }]);
 }
@@ -34,7 +44,10 @@ export async function reverseBankTransfer(context: WriteContext, id: string): Pr
 
   assertPermission(context, getReversalPermission(kind));
   if (transfer.is_reversed || transfer.reversed_transfer_id !== null) {
-    throw new ConflictError('transfer_not_reversible', `Transfer ${id} is reversed or is a reversal`);
+    throw new ConflictError(
+      'transfer_not_reversible',
+      `Transfer ${id} is reversed or is a reversal`,
+    );
   }
 
   if (kind === 'repayment') {
@@ -43,9 +56,21 @@ export async function reverseBankTransfer(context: WriteContext, id: string): Pr
     await withdrawReceivedMoney(context, transfer);
   }
   await recordBankTransfers(context, [
-    { id: randomUUID(), client_id, kind, number, amount: -amount, date: getToday(context), reversed_transfer_id: id },
+    {
+      id: randomUUID(),
+      client_id,
+      kind,
+      number,
+      amount: -amount,
+      date: getToday(context),
+      reversed_transfer_id: id,
+    },
   ]);
 
-  context.auditEvents.push({ action: 'bank_transfer.reversed', entity_id: id, details: { name, number, amount: Math.abs(amount) } });
+  context.auditEvents.push({
+    action: 'bank_transfer.reversed',
+    entity_id: id,
+    details: { name, number, amount: Math.abs(amount) },
+  });
   return id;
 }

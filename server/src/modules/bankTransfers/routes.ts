@@ -16,7 +16,7 @@ export const bankTransferRoutes = [
     summary: "Record a company's transfer and allocate it",
     permission: 'invoices.manage',
     write: (context, { body }) => createBankTransfer(context, body),
- read: getBankTransfer,
+    read: getBankTransfer,
   }),
 
   defineReadRoute({
@@ -31,7 +31,7 @@ export const bankTransferRoutes = [
     summary: 'Reverse a transfer, a repayment or an opening advance',
     permission: ['invoices.manage', 'balances.adjust'],
     write: (context, { params }) => reverseBankTransfer(context, params.id),
- read: getBankTransfer,
+    read: getBankTransfer,
   }),
 
   defineWriteRoute({
@@ -39,7 +39,7 @@ export const bankTransferRoutes = [
     summary: "Record a transfer that pays a client's advance back",
     permission: 'invoices.manage',
     write: (context, { params, body }) => repayAdvance(context, params.id, body),
- read: getBankTransfer,
+    read: getBankTransfer,
   }),
 
   defineWriteRoute({
@@ -47,7 +47,7 @@ export const bankTransferRoutes = [
     summary: "Pay a client's oldest debts from the advance",
     permission: 'invoices.manage',
     write: (context, { params }) => applyAdvance(context, params.id),
- read: (_context, id) => ({ id }),
+    read: (_context, id) => ({ id }),
   }),
 
   defineProtectedRoute({

@@ -3,4 +3,6 @@ import { dispatcherRoutes } from './dispatcher/routes';
 import { linkRoutes } from './linkRoutes';
 import { pageRoutes } from './pageRoutes';
 
-export const clientPageModule: ServerModule = { routes: [...linkRoutes, ...pageRoutes, ...dispatcherRoutes] };
+export const clientPageModule: ServerModule = {
+  routes: [...linkRoutes, ...pageRoutes, ...dispatcherRoutes],
+};

@@ -11,7 +11,13 @@ import { sendMediaFile } from '../media/mediaStorage';
 import { findLinkedOrder } from '../orderLinks/orderLinks';
 import { listOrderRecommendations } from '../recommendations/queries';
 import { saveReview } from '../reviews/saveReview';
-import { answerFormSchema, consentFormSchema, reviewFormSchema, saveClientAnswer, saveClientConsent } from './formWrites';
+import {
+  answerFormSchema,
+  consentFormSchema,
+  reviewFormSchema,
+  saveClientAnswer,
+  saveClientConsent,
+} from './formWrites';
 import { listUploadedPhotoIds, loadPageData } from './pageData';
 import { sendPage } from './sendPage';
 import { EXPIRED_LINK_PAGE } from './views/document';

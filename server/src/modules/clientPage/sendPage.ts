@@ -8,4 +8,3 @@ export function sendPage(response: Response, status: number, page: Html): void {
     .set({ 'Content-Security-Policy': CONTENT_SECURITY_POLICY, 'X-Robots-Tag': 'noindex' })
     .send(page.markup);
 }
-

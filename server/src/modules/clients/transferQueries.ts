@@ -8,10 +8,14 @@ import { invoices } from '../../database/schema/invoices';
 
 const reversals = alias(bankTransfers, 'reversals');
 
-export type TransferDetailRow = BankTransferRow & Pick<BankTransferSummary, 'invoice_number' | 'is_reversed'>;
+export type TransferDetailRow = BankTransferRow &
+  Pick<BankTransferSummary, 'invoice_number' | 'is_reversed'>;
 
 /** Returns the transfers that satisfy `condition`, oldest first. */
-export function listBankTransfers(context: TenantContext, condition: SQL | undefined): Promise<TransferDetailRow[]> {
+export function listBankTransfers(
+  context: TenantContext,
+  condition: SQL | undefined,
+): Promise<TransferDetailRow[]> {
   return context.database
     .select({
       ...getTableColumns(bankTransfers),

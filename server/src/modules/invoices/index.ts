@@ -3,6 +3,6 @@ import type { ServerModule } from '../../serverModule';
 import { invoiceRoutes } from './routes';
 
 export const invoiceModule: ServerModule = {
- routes: invoiceRoutes,
- mergeReferences: [{ entity: 'client', table: invoices, column: invoices.client_id }],
+  routes: invoiceRoutes,
+  mergeReferences: [{ entity: 'client', table: invoices, column: invoices.client_id }],
 };

@@ -24,7 +24,12 @@ export function matchInvoicedOrder({ database }: TenantContext): SQL {
       .select({ id: invoiceLines.id })
       .from(invoiceLines)
       .innerJoin(invoices, matchReference(invoiceLines, invoiceLines.invoice_id, invoices))
-      .where(and(matchReference(invoiceLines, invoiceLines.order_id, workOrders), gt(LINE_AMOUNT_DUE, 0))),
+      .where(
+        and(
+          matchReference(invoiceLines, invoiceLines.order_id, workOrders),
+          gt(LINE_AMOUNT_DUE, 0),
+        ),
+      ),
   );
 }
 
@@ -41,10 +46,19 @@ function buildInvoice(row: InvoiceRow, lines: InvoiceLine[]): Invoice {
   };
 }
 
-function listInvoiceLines(context: TenantContext, invoiceIds: string[]): Promise<(InvoiceLine & { invoice_id: string })[]> {
+function listInvoiceLines(
+  context: TenantContext,
+  invoiceIds: string[],
+): Promise<(InvoiceLine & { invoice_id: string })[]> {
   return context.database
     .select({
-      ...pick(getTableColumns(invoiceLines), ['invoice_id', 'order_id', 'description', 'vat_rate', 'amount']),
+      ...pick(getTableColumns(invoiceLines), [
+        'invoice_id',
+        'order_id',
+        'description',
+        'vat_rate',
+        'amount',
+      ]),
       order_number: workOrders.number,
       amount_due: LINE_AMOUNT_DUE,
     })
@@ -56,7 +70,10 @@ function listInvoiceLines(context: TenantContext, invoiceIds: string[]): Promise
 }
 
 export async function getInvoice(context: TenantContext, id: string): Promise<Invoice> {
-  return buildInvoice(await getRowById(context, invoices, id), await listInvoiceLines(context, [id]));
+  return buildInvoice(
+    await getRowById(context, invoices, id),
+    await listInvoiceLines(context, [id]),
+  );
 }
 
 /** Returns the invoices by ascending number. */
@@ -70,7 +87,10 @@ export async function listInvoicesByIds(context: TenantContext, ids: string[]): 
   return sortBy(rows, ['number']).map((row) => buildInvoice(row, linesByInvoiceId[row.id] ?? []));
 }
 
-export async function listUnpaidInvoices(context: TenantContext, clientIds: string[]): Promise<Invoice[]> {
+export async function listUnpaidInvoices(
+  context: TenantContext,
+  clientIds: string[],
+): Promise<Invoice[]> {
   const rows = await context.database
     .selectDistinct({ id: invoices.id })
     .from(workOrders)
@@ -86,16 +106,28 @@ export async function listUnpaidInvoices(context: TenantContext, clientIds: stri
       ),
     );
 
-  return listInvoicesByIds(context, rows.map(({ id }) => id));
+  return listInvoicesByIds(
+    context,
+    rows.map(({ id }) => id),
+  );
 }
 
 /** An invoice names its buyer, so its orders keep their client until it is cancelled. */
-export async function assertOrderNotInvoiced(context: TenantContext, order: WorkOrderRow): Promise<void> {
+export async function assertOrderNotInvoiced(
+  context: TenantContext,
+  order: WorkOrderRow,
+): Promise<void> {
   const [invoice] = await context.database
     .select({ number: invoices.number })
     .from(invoiceLines)
     .innerJoin(invoices, matchReference(invoiceLines, invoiceLines.invoice_id, invoices))
-    .where(and(matchTenant(context, invoiceLines), eq(invoiceLines.order_id, order.id), isNull(invoices.cancellation_reason)))
+    .where(
+      and(
+        matchTenant(context, invoiceLines),
+        eq(invoiceLines.order_id, order.id),
+        isNull(invoices.cancellation_reason),
+      ),
+    )
     .limit(1);
 
   if (invoice) {
@@ -103,7 +135,10 @@ export async function assertOrderNotInvoiced(context: TenantContext, order: Work
   }
 }
 
-export function createOrderInvoicedError(order: WorkOrderRow, invoiceNumber: number): ConflictError {
+export function createOrderInvoicedError(
+  order: WorkOrderRow,
+  invoiceNumber: number,
+): ConflictError {
   return new ConflictError('order_invoiced', `Order ${order.id} is on invoice ${invoiceNumber}`, {
     order_number: order.number,
     invoice_number: invoiceNumber,

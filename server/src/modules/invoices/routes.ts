@@ -10,7 +10,9 @@ import { getInvoice } from './queries';
 async function getVisibleInvoice(context: EmployeeContext, id: string): Promise<Invoice> {
   const invoice = await getInvoice(context, id);
 
-  return context.permissions.has('clients.view_contacts') ? invoice : { ...invoice, buyer: { ...invoice.buyer, address: '' } };
+  return context.permissions.has('clients.view_contacts')
+    ? invoice
+    : { ...invoice, buyer: { ...invoice.buyer, address: '' } };
 }
 
 export const invoiceRoutes = [
@@ -19,7 +21,7 @@ export const invoiceRoutes = [
     summary: 'Issue an invoice for orders of one client',
     permission: 'invoices.manage',
     write: (context, { body }) => createInvoice(context, body),
- read: getVisibleInvoice,
+    read: getVisibleInvoice,
   }),
 
   defineReadRoute({
@@ -34,6 +36,6 @@ export const invoiceRoutes = [
     summary: 'Cancel an invoice',
     permission: 'invoices.manage',
     write: (context, { params, body }) => cancelInvoice(context, params.id, body.reason),
- read: getVisibleInvoice,
+    read: getVisibleInvoice,
   }),
 ];

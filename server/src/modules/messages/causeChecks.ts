@@ -49,9 +49,12 @@ const isOrderUnreviewed: CauseCheck = async (context, message) => {
   return reviewCount === 0;
 };
 
-const isInstalmentUnpaid: CauseCheck = async (context, { client_id, order_id, placeholder_values }) => {
- const debts = order_id ? await listCoveredDebts(context, client_id, order_id) : [];
- if (debts.length === 0) {
+const isInstalmentUnpaid: CauseCheck = async (
+  context,
+  { client_id, order_id, placeholder_values },
+) => {
+  const debts = order_id ? await listCoveredDebts(context, client_id, order_id) : [];
+  if (debts.length === 0) {
     return false;
   }
 

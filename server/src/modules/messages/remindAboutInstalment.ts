@@ -29,11 +29,16 @@ export async function remindAboutInstalment(
   const isCompany = client.kind === 'company';
   const debts = await listCoveredDebts(context, client.id, orderId);
   if (!debts.some((debt) => debt.plan.id === plan.id)) {
-    throw new ConflictError('reminder_without_invoice', `Order ${orderId} of a company is on no unpaid invoice`);
+    throw new ConflictError(
+      'reminder_without_invoice',
+      `Order ${orderId} of a company is on no unpaid invoice`,
+    );
   }
 
   const today = getToday(context);
-  const lastReminder = await findLastOrderMessage(context, order, 'instalment_reminder', { includesOtherOrders: isCompany });
+  const lastReminder = await findLastOrderMessage(context, order, 'instalment_reminder', {
+    includesOtherOrders: isCompany,
+  });
   const next_date =
     lastReminder && getNextReminderDate(lastReminder.at, context.organisation.time_zone);
   if (next_date && today < next_date) {

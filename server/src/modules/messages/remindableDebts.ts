@@ -13,9 +13,16 @@ export interface RemindableDebt {
 }
 
 /** Returns the open plans that satisfy `condition`. A company is reminded only of invoiced orders. */
-export function listRemindableDebts(context: TenantContext, condition: SQL | undefined): Promise<RemindableDebt[]> {
+export function listRemindableDebts(
+  context: TenantContext,
+  condition: SQL | undefined,
+): Promise<RemindableDebt[]> {
   return context.database
-    .select({ plan: instalmentPlans, number: workOrders.number, client: { id: clients.id, kind: clients.kind } })
+    .select({
+      plan: instalmentPlans,
+      number: workOrders.number,
+      client: { id: clients.id, kind: clients.kind },
+    })
     .from(instalmentPlans)
     .innerJoin(workOrders, matchReference(instalmentPlans, instalmentPlans.order_id, workOrders))
     .innerJoin(clients, matchReference(workOrders, workOrders.client_id, clients))
@@ -36,6 +43,13 @@ export function getReminderKey({ client, plan }: RemindableDebt): string {
 }
 
 /** Returns the debts that a reminder about the order covers. */
-export function listCoveredDebts(context: TenantContext, clientId: string, orderId: string): Promise<RemindableDebt[]> {
-  return listRemindableDebts(context, and(eq(clients.id, clientId), or(eq(clients.kind, 'company'), eq(workOrders.id, orderId))));
+export function listCoveredDebts(
+  context: TenantContext,
+  clientId: string,
+  orderId: string,
+): Promise<RemindableDebt[]> {
+  return listRemindableDebts(
+    context,
+    and(eq(clients.id, clientId), or(eq(clients.kind, 'company'), eq(workOrders.id, orderId))),
+  );
 }

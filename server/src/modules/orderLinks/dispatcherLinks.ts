@@ -8,7 +8,14 @@ import { dispatcherLinks } from '../../database/schema/clientPage';
 import { clients, type ClientRow } from '../../database/schema/clients';
 import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
 import { organisations } from '../../database/schema/organisations';
-import { areSecretsEqual, decryptText, encryptText, generateToken, hashText, signText } from '../../encryption';
+import {
+  areSecretsEqual,
+  decryptText,
+  encryptText,
+  generateToken,
+  hashText,
+  signText,
+} from '../../encryption';
 import type { Services } from '../../services';
 
 export interface LinkedClient {
@@ -25,16 +32,31 @@ function matchClientLinks(context: TenantContext, client: ClientRow): SQL | unde
   return and(matchTenant(context, dispatcherLinks), eq(dispatcherLinks.client_id, client.id));
 }
 
-export async function getDispatcherLink(context: TenantContext, clientId: string): Promise<DispatcherLink> {
+export async function getDispatcherLink(
+  context: TenantContext,
+  clientId: string,
+): Promise<DispatcherLink> {
   const { publicUrl, secretKey } = context.services.settings;
   const client = await getRowById(context, clients, clientId);
-  const [link] = await context.database.select().from(dispatcherLinks).where(matchClientLinks(context, client)).orderBy(dispatcherLinks.id).limit(1);
+  const [link] = await context.database
+    .select()
+    .from(dispatcherLinks)
+    .where(matchClientLinks(context, client))
+    .orderBy(dispatcherLinks.id)
+    .limit(1);
 
-  return { url: link ? publicUrl + buildDispatcherPath(decryptText(link.encrypted_token, secretKey)) : null };
+  return {
+    url: link
+      ? publicUrl + buildDispatcherPath(decryptText(link.encrypted_token, secretKey))
+      : null,
+  };
 }
 
 /** Keeps an existing link. Returns `clientId`. */
-export async function issueDispatcherLink(context: WriteContext, clientId: string): Promise<string> {
+export async function issueDispatcherLink(
+  context: WriteContext,
+  clientId: string,
+): Promise<string> {
   const client = await getRowById(context, clients, clientId);
   if ((await context.database.$count(dispatcherLinks, matchClientLinks(context, client))) > 0) {
     return clientId;
@@ -42,25 +64,45 @@ export async function issueDispatcherLink(context: WriteContext, clientId: strin
 
   const token = generateToken();
   await insertRows(context, dispatcherLinks, [
-    { client_id: clientId, token_hash: hashText(token), encrypted_token: encryptText(token, context.services.settings.secretKey) },
+    {
+      client_id: clientId,
+      token_hash: hashText(token),
+      encrypted_token: encryptText(token, context.services.settings.secretKey),
+    },
   ]);
 
-  context.auditEvents.push({ action: 'dispatcher_link.issued', entity_id: clientId, details: { name: client.name } });
+  context.auditEvents.push({
+    action: 'dispatcher_link.issued',
+    entity_id: clientId,
+    details: { name: client.name },
+  });
   return clientId;
 }
 
 /** Also ends every order page that was opened from the link. Returns `clientId`. */
-export async function revokeDispatcherLinks(context: WriteContext, clientId: string): Promise<string> {
+export async function revokeDispatcherLinks(
+  context: WriteContext,
+  clientId: string,
+): Promise<string> {
   const client = await getRowById(context, clients, clientId);
-  const { rowCount } = await context.database.delete(dispatcherLinks).where(matchClientLinks(context, client));
+  const { rowCount } = await context.database
+    .delete(dispatcherLinks)
+    .where(matchClientLinks(context, client));
 
   if (rowCount) {
-    context.auditEvents.push({ action: 'dispatcher_link.revoked', entity_id: clientId, details: { name: client.name } });
+    context.auditEvents.push({
+      action: 'dispatcher_link.revoked',
+      entity_id: clientId,
+      details: { name: client.name },
+    });
   }
   return clientId;
 }
 
-export async function findLinkedClient(services: Services, tokenHash: string): Promise<LinkedClient | undefined> {
+export async function findLinkedClient(
+  services: Services,
+  tokenHash: string,
+): Promise<LinkedClient | undefined> {
   const { database, clock } = services;
   const [row] = await database
     .select({ organisation: organisations, client: clients })
@@ -72,7 +114,12 @@ export async function findLinkedClient(services: Services, tokenHash: string): P
     return undefined;
   }
 
-  const context = { services, database, organisation: row.organisation, now: clock.now().toISOString() };
+  const context = {
+    services,
+    database,
+    organisation: row.organisation,
+    now: clock.now().toISOString(),
+  };
   return { context, client: row.client, tokenHash };
 }
 
@@ -84,7 +131,10 @@ export function signOrderToken({ settings }: Services, tokenHash: string, orderI
 }
 
 /** Resolves a token of `signOrderToken` while its link exists and the order is that client's. */
-export async function findDispatcherOrder(services: Services, token: string): Promise<{ context: TenantContext; order: WorkOrderRow } | undefined> {
+export async function findDispatcherOrder(
+  services: Services,
+  token: string,
+): Promise<{ context: TenantContext; order: WorkOrderRow } | undefined> {
   const [tokenHash = '', orderId = ''] = token.split('.');
   if (!areSecretsEqual(token, signOrderToken(services, tokenHash, orderId))) {
     return undefined;

@@ -11,7 +11,10 @@ function deleteExpiredLinks({ database, clock }: Services): Promise<void> {
 }
 
 export const orderLinkModule: ServerModule = {
-  mergeReferences: [{ entity: 'client', table: orderLinks, column: orderLinks.client_id }, { entity: 'client', table: dispatcherLinks, column: dispatcherLinks.client_id }],
+  mergeReferences: [
+    { entity: 'client', table: orderLinks, column: orderLinks.client_id },
+    { entity: 'client', table: dispatcherLinks, column: dispatcherLinks.client_id },
+  ],
   periodicTasks: [
     { name: 'delete_expired_order_links', intervalMs: DAY_MS, run: deleteExpiredLinks },
   ],

@@ -3,7 +3,12 @@ import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { OLDEST_DEBT_FIRST, ORDER_AMOUNT_DUE } from '../../database/orderConditions';
 import { getRowById } from '../../database/rowsById';
-import { orderLines, workOrders, type OrderLineRow, type WorkOrderRow } from '../../database/schema/orders';
+import {
+  orderLines,
+  workOrders,
+  type OrderLineRow,
+  type WorkOrderRow,
+} from '../../database/schema/orders';
 
 export function getOrderRow(context: TenantContext, id: string): Promise<WorkOrderRow> {
   return getRowById(context, workOrders, id);
@@ -22,10 +27,20 @@ export function listOrderLineRows(
 }
 
 /** Returns the client's closed orders that have an amount due, oldest first. */
-export function listDebtOrderRows(context: TenantContext, clientId: string): Promise<WorkOrderRow[]> {
+export function listDebtOrderRows(
+  context: TenantContext,
+  clientId: string,
+): Promise<WorkOrderRow[]> {
   return context.database
     .select()
     .from(workOrders)
-    .where(and(matchTenant(context, workOrders), eq(workOrders.client_id, clientId), eq(workOrders.status, 'closed'), gt(ORDER_AMOUNT_DUE, 0)))
+    .where(
+      and(
+        matchTenant(context, workOrders),
+        eq(workOrders.client_id, clientId),
+        eq(workOrders.status, 'closed'),
+        gt(ORDER_AMOUNT_DUE, 0),
+      ),
+    )
     .orderBy(...OLDEST_DEBT_FIRST);
 }

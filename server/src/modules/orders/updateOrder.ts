@@ -1,7 +1,15 @@
 import { getOrderStatusForColumn } from '@domkrat/core/board/columnStatus';
 import { buildAcceptance, getIntakeTime } from '@domkrat/core/orders/acceptance';
-import { DISCOUNT_FIELDS, getDiscountsForClient, type Discounts } from '@domkrat/core/orders/discounts';
-import { LOCKED_ORDER_FIELDS, MANAGED_ORDER_FIELDS, type UpdateOrderInput } from '@domkrat/core/orders/inputSchemas';
+import {
+  DISCOUNT_FIELDS,
+  getDiscountsForClient,
+  type Discounts,
+} from '@domkrat/core/orders/discounts';
+import {
+  LOCKED_ORDER_FIELDS,
+  MANAGED_ORDER_FIELDS,
+  type UpdateOrderInput,
+} from '@domkrat/core/orders/inputSchemas';
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import { and, eq } from 'drizzle-orm';
 import { assertPermission, type WriteContext } from '../../context';

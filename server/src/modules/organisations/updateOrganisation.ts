@@ -27,7 +27,11 @@ export async function updateOrganisation(
 
   const [field] = listMismatchedAccounts({ ...organisation, ...changes });
   if (field) {
-    throw new ValidationError('bank_account_mismatch', `The check digit of ${field} does not match bank_bic`, { field });
+    throw new ValidationError(
+      'bank_account_mismatch',
+      `The check digit of ${field} does not match bank_bic`,
+      { field },
+    );
   }
 
   await context.database

@@ -1,3 +1,4 @@
+import { HANDOVER_ONLY_TERMS } from '@domkrat/core/payments/clientTerms';
 import type { HandOverOrderInput } from '@domkrat/core/payments/requestSchemas';
 import type { WriteContext } from '../../context';
 import { getOrderRow } from '../orders/queries';
@@ -11,11 +12,6 @@ export async function handOverOrder(
 ): Promise<string> {
   const order = await getOrderRow(context, orderId);
 
-  await applyPaymentTerms(context, order, {
-    tenders: [],
-    points_spent: 0,
-    hand_over: true,
-    receipt_contact,
-  });
+  await applyPaymentTerms(context, order, { ...HANDOVER_ONLY_TERMS, receipt_contact });
   return order.id;
 }

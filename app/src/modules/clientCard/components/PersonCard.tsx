@@ -27,7 +27,7 @@ export function PersonCard({
           <ClientNotices client={client} />
           <ContactCard client={client} />
           <ClientBalanceSection client={client} />
-<AdvanceCard client={client} />
+          <AdvanceCard client={client} />
           <ClientVehiclesSection clientId={client.id}>
             <ListCard>
               {vehicles.map((vehicle) => (

@@ -39,18 +39,23 @@ function ClientCard({ client }: { client: Client }): ReactNode {
   const canCreateOrder = useHasPermission('orders.edit');
   const vehicles = useClientVehicles(client.id);
   const canViewAccount = useHasPermission(ACCOUNT_VIEW_PERMISSIONS);
- const canManageInvoices = useHasPermission('invoices.manage');
- const editActions = useClientActions(client);
-  
+  const canManageInvoices = useHasPermission('invoices.manage');
+  const editActions = useClientActions(client);
+
   const isCompany = client.kind === 'company';
   const hasAccountFooter = isCompany && canManageInvoices;
-  const newOrderAction = canCreateOrder && !client.archived && {
-    label: 'Новый заказ',
-    onPress: () => navigation.navigate('NewOrder', { clientId: client.id }),
-  };
+  const newOrderAction = canCreateOrder &&
+    !client.archived && {
+      label: 'Новый заказ',
+      onPress: () => navigation.navigate('NewOrder', { clientId: client.id }),
+    };
   const actions = compact([
     hasAccountFooter && newOrderAction && { ...newOrderAction, icon: PlusIcon },
-    canViewAccount && { label: 'Расчёты и остатки', icon: ScalesIcon, onPress: () => navigation.navigate('ClientAccount', { clientId: client.id }) },
+    canViewAccount && {
+      label: 'Расчёты и остатки',
+      icon: ScalesIcon,
+      onPress: () => navigation.navigate('ClientAccount', { clientId: client.id }),
+    },
     ...(canEdit ? editActions : []),
   ]);
 
@@ -59,7 +64,13 @@ function ClientCard({ client }: { client: Client }): ReactNode {
       title={isCompany ? client.name : 'Клиент'}
       subtitle={formatSubtitle(client, vehicles, today)}
       actions={actions.length > 0 && <ActionMenu actions={actions} />}
-      footer={hasAccountFooter ? <AccountFooter client={client} /> : newOrderAction && <Button {...newOrderAction} size="large" />}
+      footer={
+        hasAccountFooter ? (
+          <AccountFooter client={client} />
+        ) : (
+          newOrderAction && <Button {...newOrderAction} size="large" />
+        )
+      }
     >
       {isCompany ? (
         <CompanyCard client={client} vehicles={vehicles} />

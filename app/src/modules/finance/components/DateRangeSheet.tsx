@@ -25,7 +25,12 @@ interface Props {
   onClose: () => void;
 }
 
-export function DateRangeSheet({ schema = dateRangeSchema, initialRange, onSelect, onClose }: Props): ReactNode {
+export function DateRangeSheet({
+  schema = dateRangeSchema,
+  initialRange,
+  onSelect,
+  onClose,
+}: Props): ReactNode {
   const today = useToday();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),

@@ -22,14 +22,21 @@ function getInvoiceTone({ status }: InvoiceSummary, isOverdue: boolean): Tone {
 function InvoiceEntryRow({ invoice }: { invoice: InvoiceSummary }): ReactNode {
   const navigation = useNavigation();
   const orders = useTable('work_orders');
-  const isOverdue = invoice.order_ids.some((id) => orders.get(id)?.instalment_plan?.status === 'overdue');
+  const isOverdue = invoice.order_ids.some(
+    (id) => orders.get(id)?.instalment_plan?.status === 'overdue',
+  );
 
   return (
     <ListRow
       title={formatInvoiceTitle(invoice)}
-      subtitle={joinDetails([formatDate(invoice.date, useToday()), formatOrderCount(invoice.order_ids.length)])}
+      subtitle={joinDetails([
+        formatDate(invoice.date, useToday()),
+        formatOrderCount(invoice.order_ids.length),
+      ])}
       value={formatMoney(invoice.total)}
-      trailing={<Badge label={formatInvoiceStatus(invoice)} tone={getInvoiceTone(invoice, isOverdue)} />}
+      trailing={
+        <Badge label={formatInvoiceStatus(invoice)} tone={getInvoiceTone(invoice, isOverdue)} />
+      }
       onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}
     />
   );
@@ -52,5 +59,9 @@ function TransferEntryRow({ transfer }: { transfer: BankTransferSummary }): Reac
 }
 
 export function AccountEntryRow({ entry }: { entry: AccountEntry }): ReactNode {
-  return entry.type === 'invoice' ? <InvoiceEntryRow invoice={entry} /> : <TransferEntryRow transfer={entry} />;
+  return entry.type === 'invoice' ? (
+    <InvoiceEntryRow invoice={entry} />
+  ) : (
+    <TransferEntryRow transfer={entry} />
+  );
 }

@@ -15,9 +15,17 @@ export function AccountFooter({ client }: { client: Client }): ReactNode {
   return (
     <Row>
       <Button fill label="Внести перевод" variant="outlined" onPress={() => setIsSheetOpen(true)} />
-      <Button fill label="Выставить счёт" onPress={() => navigation.navigate('NewInvoice', { clientId: client.id })} />
+      <Button
+        fill
+        label="Выставить счёт"
+        onPress={() => navigation.navigate('NewInvoice', { clientId: client.id })}
+      />
       {isSheetOpen && isFormReady && (
-        <TransferFormSheet client={client} invoices={balanceQuery.data?.unpaid_invoices ?? []} onClose={() => setIsSheetOpen(false)} />
+        <TransferFormSheet
+          client={client}
+          invoices={balanceQuery.data?.unpaid_invoices ?? []}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </Row>
   );

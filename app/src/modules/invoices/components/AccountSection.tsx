@@ -9,7 +9,11 @@ import type { ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
 import { useHasPermission, useOrganisation } from '../../../sync/useCache';
 import { Button, ListCard, ListRow, QueryContent, Section } from '../../../ui';
-import { useAccountEntries, useClientBalance, useUninvoicedOrders } from '../hooks/useAccountQueries';
+import {
+  useAccountEntries,
+  useClientBalance,
+  useUninvoicedOrders,
+} from '../hooks/useAccountQueries';
 import { formatOrderCount } from '../model/accountLabels';
 import { AccountEntryRow } from './AccountEntryRow';
 import { AdvanceCard } from './AdvanceCard';
@@ -17,14 +21,22 @@ import { DispatcherLinkCard } from './DispatcherLinkCard';
 
 const VISIBLE_ENTRY_COUNT = 5;
 
-function UninvoicedOrdersCard({ clientId, balance }: { clientId: string; balance: ClientBalance }): ReactNode {
+function UninvoicedOrdersCard({
+  clientId,
+  balance,
+}: {
+  clientId: string;
+  balance: ClientBalance;
+}): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const { time_zone } = useOrganisation();
   const canManage = useHasPermission('invoices.manage');
   const orders = useUninvoicedOrders(clientId, balance).filter(({ status }) => status === 'closed');
 
-  const dates = orders.map(({ closed_at, created_at }) => getLocalDate(closed_at ?? created_at, time_zone)).sort();
+  const dates = orders
+    .map(({ closed_at, created_at }) => getLocalDate(closed_at ?? created_at, time_zone))
+    .sort();
   const [start_date] = dates;
   return (
     start_date !== undefined && (
@@ -47,7 +59,14 @@ function RecentEntriesSection({ clientId }: { clientId: string }): ReactNode {
   return (
     <Section
       title="Счета и оплаты"
-      action={<Button label="Акт сверки" variant="text" size="small" onPress={() => navigation.navigate('Reconciliation', { clientId })} />}
+      action={
+        <Button
+          label="Акт сверки"
+          variant="text"
+          size="small"
+          onPress={() => navigation.navigate('Reconciliation', { clientId })}
+        />
+      }
     >
       <QueryContent query={{ ...list, data: list.rows }}>
         {(entries) => (
@@ -55,9 +74,15 @@ function RecentEntriesSection({ clientId }: { clientId: string }): ReactNode {
             {entries.slice(0, VISIBLE_ENTRY_COUNT).map((entry) => (
               <AccountEntryRow key={entry.id} entry={entry} />
             ))}
-            {entries.length === 0 && <ListRow title="Счетов и переводов пока нет" titleColor="secondary" />}
+            {entries.length === 0 && (
+              <ListRow title="Счетов и переводов пока нет" titleColor="secondary" />
+            )}
             {entries.length > VISIBLE_ENTRY_COUNT && (
-              <ListRow title="Все счета и оплаты" titleColor="brandText" onPress={() => navigation.navigate('ClientAccount', { clientId })} />
+              <ListRow
+                title="Все счета и оплаты"
+                titleColor="brandText"
+                onPress={() => navigation.navigate('ClientAccount', { clientId })}
+              />
             )}
           </ListCard>
         )}

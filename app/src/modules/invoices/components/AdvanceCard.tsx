@@ -18,12 +18,34 @@ export function AdvanceCard({ client }: { client: Client }): ReactNode {
     <>
       {client.advance_balance > 0 && (
         <Card>
-          <ValueRow isTotal label="Аванс" value={formatMoney(client.advance_balance)} valueColor="success" />
-          <Text variant="detail" color="secondary">Зачтётся при выдаче следующего заказа</Text>
+          <ValueRow
+            isTotal
+            label="Аванс"
+            value={formatMoney(client.advance_balance)}
+            valueColor="success"
+          />
+          <Text variant="detail" color="secondary">
+            Зачтётся при выдаче следующего заказа
+          </Text>
           {canManage && (
             <Row>
-              {hasDebt && <Button fill label="Зачесть в долг" variant="outlined" size="small" isLoading={isSending} onPress={() => sendWrite(client.id)} />}
-              <Button fill label="Вернуть" variant="outlined" size="small" onPress={() => setIsRepaying(true)} />
+              {hasDebt && (
+                <Button
+                  fill
+                  label="Зачесть в долг"
+                  variant="outlined"
+                  size="small"
+                  isLoading={isSending}
+                  onPress={() => sendWrite(client.id)}
+                />
+              )}
+              <Button
+                fill
+                label="Вернуть"
+                variant="outlined"
+                size="small"
+                onPress={() => setIsRepaying(true)}
+              />
             </Row>
           )}
         </Card>

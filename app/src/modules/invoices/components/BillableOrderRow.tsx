@@ -23,15 +23,28 @@ export function BillableOrderRow({ order, isSelected, onToggle }: Props): ReactN
   const today = useToday();
   const { time_zone } = useOrganisation();
   const vehicle = useRow('vehicles', order.vehicle_id);
-  const dateText = order.closed_at ? formatDate(getLocalDate(order.closed_at, time_zone), today) : 'ещё не выдан';
+  const dateText = order.closed_at
+    ? formatDate(getLocalDate(order.closed_at, time_zone), today)
+    : 'ещё не выдан';
 
   return (
     <ListCard>
-      <PressableView role="checkbox" aria-checked={isSelected} style={styles.row} onPress={onToggle}>
-        {isSelected ? <Icon icon={CheckCircleIcon} size={26} color="brand" weight="fill" /> : <Icon icon={CircleIcon} size={26} color="secondary" />}
+      <PressableView
+        role="checkbox"
+        aria-checked={isSelected}
+        style={styles.row}
+        onPress={onToggle}
+      >
+        {isSelected ? (
+          <Icon icon={CheckCircleIcon} size={26} color="brand" weight="fill" />
+        ) : (
+          <Icon icon={CircleIcon} size={26} color="secondary" />
+        )}
         <Column fill>
           <ListRow
-            title={order.kind === 'imported' ? 'Начальный долг' : `Заказ ${formatOrderNumber(order)}`}
+            title={
+              order.kind === 'imported' ? 'Начальный долг' : `Заказ ${formatOrderNumber(order)}`
+            }
             subtitle={joinDetails([formatVehicleLabel(vehicle), dateText])}
             value={formatMoney(order.amount_due)}
           />

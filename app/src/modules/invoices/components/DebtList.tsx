@@ -49,7 +49,11 @@ export function DebtList({ clientId }: { clientId?: string }): ReactNode {
           orders.length > 0 && (
             <>
               <DebtTotals orders={orders} />
-              <SearchField placeholder="Госномер, клиент или № заказа" value={query} onChange={setQuery} />
+              <SearchField
+                placeholder="Госномер, клиент или № заказа"
+                value={query}
+                onChange={setQuery}
+              />
             </>
           )
         }
@@ -57,7 +61,11 @@ export function DebtList({ clientId }: { clientId?: string }): ReactNode {
           'orders' in row ? (
             <DebtorCard debtor={row} />
           ) : (
-            <PlanCard order={row} onPay={() => setPaymentOrderId(row.id)} onReschedule={() => setRescheduleOrderId(row.id)} />
+            <PlanCard
+              order={row}
+              onPay={() => setPaymentOrderId(row.id)}
+              onReschedule={() => setRescheduleOrderId(row.id)}
+            />
           )
         }
         emptyState={
@@ -68,14 +76,21 @@ export function DebtList({ clientId }: { clientId?: string }): ReactNode {
               icon={CalendarDotsIcon}
               title="Долгов нет"
               hint="Здесь появятся заказы, выданные в долг или в рассрочку."
-              action={{ label: 'Выбрать заказ', onPress: () => navigation.navigate('Tabs', { screen: 'Orders' }, { pop: true }) }}
+              action={{
+                label: 'Выбрать заказ',
+                onPress: () => navigation.navigate('Tabs', { screen: 'Orders' }, { pop: true }),
+              }}
             />
           )
         }
       />
 
-      {paymentOrderId !== null && <PaymentSheet orderId={paymentOrderId} onClose={() => setPaymentOrderId(null)} />}
-      {rescheduleOrder && <RescheduleSheet order={rescheduleOrder} onClose={() => setRescheduleOrderId(null)} />}
+      {paymentOrderId !== null && (
+        <PaymentSheet orderId={paymentOrderId} onClose={() => setPaymentOrderId(null)} />
+      )}
+      {rescheduleOrder && (
+        <RescheduleSheet order={rescheduleOrder} onClose={() => setRescheduleOrderId(null)} />
+      )}
     </>
   );
 }

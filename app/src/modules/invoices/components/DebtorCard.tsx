@@ -12,13 +12,21 @@ import { sumPlanDebts, type Debtor } from '../model/debtors';
 
 function CompanyReminderRow({ debtor: { id, orders } }: { debtor: Debtor }): ReactNode {
   const invoices = useClientBalance(id).data?.unpaid_invoices;
-  const invoicedOrders = orders.filter((order) => invoices?.some(({ order_ids }) => order_ids.includes(order.id)));
+  const invoicedOrders = orders.filter((order) =>
+    invoices?.some(({ order_ids }) => order_ids.includes(order.id)),
+  );
   const [firstOrder] = invoicedOrders;
 
   if (firstOrder) {
     return <InstalmentReminderRow order={firstOrder} coveredOrders={invoicedOrders} />;
   }
-  return invoices && <Text variant="detail" color="secondary">Чтобы напомнить о долге, выставите счёт</Text>;
+  return (
+    invoices && (
+      <Text variant="detail" color="secondary">
+        Чтобы напомнить о долге, выставите счёт
+      </Text>
+    )
+  );
 }
 
 /** The sum of a company's debts, or of a person's several plans. */
@@ -34,15 +42,35 @@ export function DebtorCard({ debtor }: { debtor: Debtor }): ReactNode {
   return (
     <Card gap={12} style={overdueAmount > 0 && styles.overdueCard}>
       <Row align="flex-start">
-        <Text fill variant="rowTitle" numberOfLines={2}>{client?.name}</Text>
+        <Text fill variant="rowTitle" numberOfLines={2}>
+          {client?.name}
+        </Text>
         <Text variant="amount">{formatMoney(amount)}</Text>
       </Row>
-      {overdueAmount > 0 && <Row><Badge label={`Просрочено ${formatMoney(overdueAmount)}`} tone="error" /></Row>}
+      {overdueAmount > 0 && (
+        <Row>
+          <Badge label={`Просрочено ${formatMoney(overdueAmount)}`} tone="error" />
+        </Row>
+      )}
       {isCompany && canOperateTill && <CompanyReminderRow debtor={debtor} />}
 
       <Row>
-        <Button fill label={formatOrderCount(debtor.orders.length)} variant="outlined" size="small" onPress={() => navigation.navigate('ClientDebts', params)} />
-        {isCompany && <Button fill label="Расчёты" variant="outlined" size="small" onPress={() => navigation.navigate('ClientCard', params)} />}
+        <Button
+          fill
+          label={formatOrderCount(debtor.orders.length)}
+          variant="outlined"
+          size="small"
+          onPress={() => navigation.navigate('ClientDebts', params)}
+        />
+        {isCompany && (
+          <Button
+            fill
+            label="Расчёты"
+            variant="outlined"
+            size="small"
+            onPress={() => navigation.navigate('ClientCard', params)}
+          />
+        )}
         {!!client?.phone && <CallButton phone={client.phone} />}
       </Row>
     </Card>

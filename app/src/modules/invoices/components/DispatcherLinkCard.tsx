@@ -23,10 +23,30 @@ export function DispatcherLinkCard({ clientId }: { clientId: string }): ReactNod
       </ListCard>
 
       {isSheetOpen && (
-        <Sheet title={TITLE} footer={<Button label="Отправить ссылку" size="large" icon={ShareNetworkIcon} isLoading={isIssuing} onPress={shareLink} />} onClose={() => setIsSheetOpen(false)}>
-          <Text>По ссылке видны автомобили в работе, счета, долг и расходы по каждой машине. Закупочных цен и других клиентов там нет.</Text>
-          <Text color="secondary">Любой, у кого есть ссылка, может согласовать работы. Если диспетчер сменился, отзовите её.</Text>
-          {hasLink && <Button label="Отозвать ссылку" variant="destructiveText" onPress={revokeLink} />}
+        <Sheet
+          title={TITLE}
+          footer={
+            <Button
+              label="Отправить ссылку"
+              size="large"
+              icon={ShareNetworkIcon}
+              isLoading={isIssuing}
+              onPress={shareLink}
+            />
+          }
+          onClose={() => setIsSheetOpen(false)}
+        >
+          <Text>
+            По ссылке видны автомобили в работе, счета, долг и расходы по каждой машине. Закупочных
+            цен и других клиентов там нет.
+          </Text>
+          <Text color="secondary">
+            Любой, у кого есть ссылка, может согласовать работы. Если диспетчер сменился, отзовите
+            её.
+          </Text>
+          {hasLink && (
+            <Button label="Отозвать ссылку" variant="destructiveText" onPress={revokeLink} />
+          )}
         </Sheet>
       )}
     </>

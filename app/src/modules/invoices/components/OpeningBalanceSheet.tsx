@@ -14,7 +14,13 @@ const KIND_OPTIONS = [
   { value: 'advance', label: 'Аванс клиента' },
 ];
 
-export function OpeningBalanceSheet({ clientId, onClose }: { clientId: string; onClose: () => void }): ReactNode {
+export function OpeningBalanceSheet({
+  clientId,
+  onClose,
+}: {
+  clientId: string;
+  onClose: () => void;
+}): ReactNode {
   const moneyWrite = useOpeningBalanceWrite(clientId);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(openingBalanceSchema),
@@ -28,9 +34,26 @@ export function OpeningBalanceSheet({ clientId, onClose }: { clientId: string; o
   });
 
   return (
-    <MoneyFormSheet title="Начальный остаток" submitLabel="Внести" moneyWrite={moneyWrite} hasUnsavedInput={formState.isDirty} onSubmit={submitForm} onClose={onClose}>
-      <FormChipField control={control} name="kind" label="Что осталось из прежнего учёта" options={KIND_OPTIONS} />
-      <FormMoneyField control={control} name="amount" label="Сумма" hint="Не попадёт в продажи, выручку и кассу" />
+    <MoneyFormSheet
+      title="Начальный остаток"
+      submitLabel="Внести"
+      moneyWrite={moneyWrite}
+      hasUnsavedInput={formState.isDirty}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <FormChipField
+        control={control}
+        name="kind"
+        label="Что осталось из прежнего учёта"
+        options={KIND_OPTIONS}
+      />
+      <FormMoneyField
+        control={control}
+        name="amount"
+        label="Сумма"
+        hint="Не попадёт в продажи, выручку и кассу"
+      />
       {isDebt && <FormDateField control={control} name="due_date" label="Оплатить до" />}
     </MoneyFormSheet>
   );

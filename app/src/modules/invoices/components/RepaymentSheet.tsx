@@ -11,11 +11,20 @@ import { FormDateField, FormMoneyField, FormTextField, Text } from '../../../ui'
 import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
 import { useRepaymentWrite } from '../hooks/useAccountWrites';
 
-export function RepaymentSheet({ client, onClose }: { client: Client; onClose: () => void }): ReactNode {
+export function RepaymentSheet({
+  client,
+  onClose,
+}: {
+  client: Client;
+  onClose: () => void;
+}): ReactNode {
   const today = useToday();
   const moneyWrite = useRepaymentWrite(client.id);
   const formSchema = transferFieldsSchema.extend({
-    amount: positiveAmountSchema.max(client.advance_balance, `Не больше ${formatMoney(client.advance_balance)}`),
+    amount: positiveAmountSchema.max(
+      client.advance_balance,
+      `Не больше ${formatMoney(client.advance_balance)}`,
+    ),
   });
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(formSchema),
@@ -24,11 +33,23 @@ export function RepaymentSheet({ client, onClose }: { client: Client; onClose: (
   const submitForm = useFormSubmit(handleSubmit, moneyWrite.sendWrite, () => onClose());
 
   return (
-    <MoneyFormSheet title="Возврат аванса" submitLabel="Записать возврат" moneyWrite={moneyWrite} hasUnsavedInput={formState.isDirty} onSubmit={submitForm} onClose={onClose}>
+    <MoneyFormSheet
+      title="Возврат аванса"
+      submitLabel="Записать возврат"
+      moneyWrite={moneyWrite}
+      hasUnsavedInput={formState.isDirty}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
       <Text color="secondary">Отправьте деньги из своего банка и запишите перевод здесь.</Text>
       <FormMoneyField control={control} name="amount" label="Сумма" />
       <FormDateField control={control} name="date" label="Дата списания" maxDate={today} />
-      <FormTextField control={control} name="number" label="Номер платёжного поручения" inputMode="numeric" />
+      <FormTextField
+        control={control}
+        name="number"
+        label="Номер платёжного поручения"
+        inputMode="numeric"
+      />
     </MoneyFormSheet>
   );
 }

@@ -25,15 +25,29 @@ export function TransferFormSheet({ client, invoices, onClose }: Props): ReactNo
   const moneyWrite = useTransferWrite();
   const { control, handleSubmit, formState, setValue, resetField } = useForm({
     resolver: zodResolver(createBankTransferSchema),
-    defaultValues: { client_id: client.id, invoice_id: invoices[0]?.id ?? null, amount: invoices[0]?.amount_due, date: today, number: '' },
+    defaultValues: {
+      client_id: client.id,
+      invoice_id: invoices[0]?.id ?? null,
+      amount: invoices[0]?.amount_due,
+      date: today,
+      number: '',
+    },
   });
   const invoiceId = useWatch({ control, name: 'invoice_id' });
   const isAmountTyped = formState.dirtyFields.amount;
 
-  const submitForm = useFormSubmit(handleSubmit, moneyWrite.sendWrite, ({ data: { unallocated_amount } }) => {
-    showToast('success', 'Перевод внесён', unallocated_amount > 0 ? `${formatMoney(unallocated_amount)} — в аванс` : undefined);
-    onClose();
-  });
+  const submitForm = useFormSubmit(
+    handleSubmit,
+    moneyWrite.sendWrite,
+    ({ data: { unallocated_amount } }) => {
+      showToast(
+        'success',
+        'Перевод внесён',
+        unallocated_amount > 0 ? `${formatMoney(unallocated_amount)} — в аванс` : undefined,
+      );
+      onClose();
+    },
+  );
 
   function selectInvoice(id: string | null): void {
     const invoice = invoices.find((candidate) => candidate.id === id);
@@ -44,11 +58,26 @@ export function TransferFormSheet({ client, invoices, onClose }: Props): ReactNo
     }
   }
 
-  const invoiceOptions = invoices.map((invoice) => ({ value: invoice.id, label: `${formatInvoiceTitle(invoice)} · ${formatMoney(invoice.amount_due)}` }));
+  const invoiceOptions = invoices.map((invoice) => ({
+    value: invoice.id,
+    label: `${formatInvoiceTitle(invoice)} · ${formatMoney(invoice.amount_due)}`,
+  }));
   return (
-    <MoneyFormSheet title="Перевод от клиента" submitLabel="Внести" moneyWrite={moneyWrite} hasUnsavedInput={formState.isDirty} onSubmit={submitForm} onClose={onClose}>
+    <MoneyFormSheet
+      title="Перевод от клиента"
+      submitLabel="Внести"
+      moneyWrite={moneyWrite}
+      hasUnsavedInput={formState.isDirty}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
       {invoices.length > 0 && (
-        <ChipGroup layout="wrap" options={[...invoiceOptions, { value: null, label: 'Без счёта' }]} value={invoiceId} onChange={selectInvoice} />
+        <ChipGroup
+          layout="wrap"
+          options={[...invoiceOptions, { value: null, label: 'Без счёта' }]}
+          value={invoiceId}
+          onChange={selectInvoice}
+        />
       )}
       <FormMoneyField
         control={control}
@@ -57,7 +86,12 @@ export function TransferFormSheet({ client, invoices, onClose }: Props): ReactNo
         hint={`Погасит ${invoiceId ? 'счёт, затем ' : ''}самые старые долги. Остаток станет авансом`}
       />
       <FormDateField control={control} name="date" label="Дата поступления" maxDate={today} />
-      <FormTextField control={control} name="number" label="Номер платёжного поручения" inputMode="numeric" />
+      <FormTextField
+        control={control}
+        name="number"
+        label="Номер платёжного поручения"
+        inputMode="numeric"
+      />
     </MoneyFormSheet>
   );
 }

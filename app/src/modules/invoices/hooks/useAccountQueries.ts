@@ -8,7 +8,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { sortBy } from 'es-toolkit';
 import { useServerList, useServerQuery, type ServerList } from '../../../api/useServerQuery';
 import { useRows } from '../../../sync/useCache';
-import { buildGetBalanceRequest, buildGetInvoiceRequest, buildGetReconciliationRequest, buildListAccountEntriesRequest } from '../services/accountRequests';
+import {
+  buildGetBalanceRequest,
+  buildGetInvoiceRequest,
+  buildGetReconciliationRequest,
+  buildListAccountEntriesRequest,
+} from '../services/accountRequests';
 import { buildGetTransferRequest } from '../services/transferRequests';
 
 export function useClientBalance(clientId: string): UseQueryResult<ClientBalance> {
@@ -19,7 +24,10 @@ export function useAccountEntries(clientId: string): ServerList<AccountEntry> {
   return useServerList(buildListAccountEntriesRequest(clientId));
 }
 
-export function useReconciliation(clientId: string, dateRange: DateRange): UseQueryResult<Reconciliation> {
+export function useReconciliation(
+  clientId: string,
+  dateRange: DateRange,
+): UseQueryResult<Reconciliation> {
   return useServerQuery(buildGetReconciliationRequest(clientId, dateRange));
 }
 
@@ -32,10 +40,17 @@ export function useBankTransfer(id: string): UseQueryResult<BankTransfer> {
 }
 
 /** Returns the client's orders that a new invoice can bill, by number. */
-export function useUninvoicedOrders(clientId: string, { unpaid_invoices }: ClientBalance): WorkOrder[] {
+export function useUninvoicedOrders(
+  clientId: string,
+  { unpaid_invoices }: ClientBalance,
+): WorkOrder[] {
   const invoicedIds = new Set(unpaid_invoices.flatMap((invoice) => invoice.order_ids));
   const orders = useRows('work_orders').filter(
-    (order) => order.client_id === clientId && order.number !== null && isOrderBillable(order) && !invoicedIds.has(order.id),
+    (order) =>
+      order.client_id === clientId &&
+      order.number !== null &&
+      isOrderBillable(order) &&
+      !invoicedIds.has(order.id),
   );
 
   return sortBy(orders, ['number']);

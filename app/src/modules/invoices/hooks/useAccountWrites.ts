@@ -1,11 +1,24 @@
 import type { OpeningBalanceInput } from '@domkrat/core/balances/schemas';
-import type { BankTransfer, CreateBankTransferInput, TransferFields } from '@domkrat/core/bankTransfers/schemas';
+import type {
+  BankTransfer,
+  CreateBankTransferInput,
+  TransferFields,
+} from '@domkrat/core/bankTransfers/schemas';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { CreateInvoiceInput, Invoice } from '@domkrat/core/invoices/schemas';
 import { useMoneyWrite, type MoneyWrite } from '../../../api/useMoneyWrite';
 import { useOnlineWrite, type OnlineWrite } from '../../../api/useOnlineWrite';
-import { buildCancelInvoiceRequest, buildCreateInvoiceRequest, buildOpeningBalanceRequest } from '../services/accountRequests';
-import { buildApplyAdvanceRequest, buildCreateTransferRequest, buildRepayAdvanceRequest, buildReverseTransferRequest } from '../services/transferRequests';
+import {
+  buildCancelInvoiceRequest,
+  buildCreateInvoiceRequest,
+  buildOpeningBalanceRequest,
+} from '../services/accountRequests';
+import {
+  buildApplyAdvanceRequest,
+  buildCreateTransferRequest,
+  buildRepayAdvanceRequest,
+  buildReverseTransferRequest,
+} from '../services/transferRequests';
 
 export type TransferWrite = MoneyWrite<CreateBankTransferInput, BankTransfer>;
 

@@ -3,7 +3,11 @@ import { useServerQuery } from '../../../api/useServerQuery';
 import { useDevice } from '../../../device/DeviceContext';
 import { requestConfirmation } from '../../../stores/confirmationStore';
 import { showToast } from '../../../stores/toastStore';
-import { buildGetDispatcherLinkRequest, buildIssueDispatcherLinkRequest, buildRevokeDispatcherLinkRequest } from '../services/accountRequests';
+import {
+  buildGetDispatcherLinkRequest,
+  buildIssueDispatcherLinkRequest,
+  buildRevokeDispatcherLinkRequest,
+} from '../services/accountRequests';
 
 interface DispatcherLinkState {
   hasLink: boolean;
@@ -29,7 +33,8 @@ export function useDispatcherLink(clientId: string): DispatcherLinkState {
   async function revokeLink(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Отозвать ссылку?',
-      message: 'Страница и открытые с неё заказы перестанут открываться у всех. Потом можно отправить новую ссылку.',
+      message:
+        'Страница и открытые с неё заказы перестанут открываться у всех. Потом можно отправить новую ссылку.',
       confirmLabel: 'Отозвать',
       isDestructive: true,
     });

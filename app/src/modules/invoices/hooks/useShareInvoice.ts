@@ -37,7 +37,13 @@ export function useShareInvoice(invoice: Invoice): InvoiceSharing {
     for (const id of invoice.order_ids) {
       const order = orders.get(id) ?? (await api.readData(buildGetOrderRequest(id)));
       if (order.status === 'closed' && order.kind !== 'imported') {
-        acts.push(buildCompletionActDocument({ ...sharedData, order, vehicle: findRow(vehicles, order.vehicle_id) }));
+        acts.push(
+          buildCompletionActDocument({
+            ...sharedData,
+            order,
+            vehicle: findRow(vehicles, order.vehicle_id),
+          }),
+        );
       }
     }
     return acts;
@@ -50,5 +56,9 @@ export function useShareInvoice(invoice: Invoice): InvoiceSharing {
     }
   }
 
-  return { shareInvoice: () => sharePdf(buildInvoiceDocument(invoice)), shareWithActs, isSharing: isSharing || isRunning };
+  return {
+    shareInvoice: () => sharePdf(buildInvoiceDocument(invoice)),
+    shareWithActs,
+    isSharing: isSharing || isRunning,
+  };
 }

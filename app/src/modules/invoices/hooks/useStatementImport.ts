@@ -48,11 +48,15 @@ export function useStatementImport(): StatementImport {
     const { transfers } = await uploadBankStatement(api, files, newFile);
     const newRows = transfers.map((transfer, index) => ({ ...transfer, id: String(index) }));
     setFile(newFile);
-    setRows(sortBy(newRows, [(row) => Number(!isPending(row)), (row) => Number(row.client_id === null)]));
+    setRows(
+      sortBy(newRows, [(row) => Number(!isPending(row)), (row) => Number(row.client_id === null)]),
+    );
   }
 
   function updateRow(rowId: string, changes: Partial<StatementRow>): void {
-    setRows((currentRows) => currentRows?.map((row) => (row.id === rowId ? { ...row, ...changes } : row)));
+    setRows((currentRows) =>
+      currentRows?.map((row) => (row.id === rowId ? { ...row, ...changes } : row)),
+    );
   }
 
   async function sendPendingRows(): Promise<void> {
@@ -73,7 +77,8 @@ export function useStatementImport(): StatementImport {
     transferWrite,
     pickFile: () => runAction(async () => readFile(await pickers.pickDocument())),
     reloadFile: () => runAction(() => readFile(file)),
-    assignClient: (rowId, client_id) => updateRow(rowId, { client_id, invoice_id: null, invoice_number: null }),
+    assignClient: (rowId, client_id) =>
+      updateRow(rowId, { client_id, invoice_id: null, invoice_number: null }),
     recordTransfers: () => runAction(sendPendingRows),
   };
 }

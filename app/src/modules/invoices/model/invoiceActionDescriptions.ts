@@ -30,11 +30,17 @@ export const invoiceActionDescriptions: ActionDescriptions = {
   'opening_debt.cancelled': ['Отменён начальный долг', describeEntry],
   'opening_balance.created': [
     'Внесён начальный остаток',
-    ({ name, kind, amount }) => [readText(name), `${kind === 'debt' ? 'Долг' : 'Аванс'} ${formatKopecks(amount)}`],
+    ({ name, kind, amount }) => [
+      readText(name),
+      `${kind === 'debt' ? 'Долг' : 'Аванс'} ${formatKopecks(amount)}`,
+    ],
   ],
   'points.adjusted': [
     'Изменены баллы',
-    ({ name, points, reason }) => [`${readText(name)}: ${formatSignedNumber(Number(points))}`, `Причина: ${readText(reason)}`],
+    ({ name, points, reason }) => [
+      `${readText(name)}: ${formatSignedNumber(Number(points))}`,
+      `Причина: ${readText(reason)}`,
+    ],
   ],
   'dispatcher_link.issued': ['Открыта страница диспетчера', describeName],
   'dispatcher_link.revoked': ['Закрыта страница диспетчера', describeName],

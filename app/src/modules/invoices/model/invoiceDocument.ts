@@ -1,43 +1,74 @@
 import { formatFullDate } from '@domkrat/core/common/dateFormat';
 import { html, type Html } from '@domkrat/core/common/html';
 import { formatFixedAmount } from '@domkrat/core/common/numberFormat';
-import { buildPaymentQrText, hasBankDetails, listPaymentDetails, listVatAmounts } from '@domkrat/core/invoices/paymentDetails';
+import {
+  buildPaymentQrText,
+  hasBankDetails,
+  listPaymentDetails,
+  listVatAmounts,
+} from '@domkrat/core/invoices/paymentDetails';
 import type { Invoice, InvoiceBuyer } from '@domkrat/core/invoices/schemas';
 import { formatVatRate } from '@domkrat/core/organisations/taxes';
 import { compact } from 'es-toolkit';
 import { create as createQrCode } from 'qrcode';
 import { formatAmountInWords } from '../../documents/model/amountInWords';
-import { renderFields, renderLetterhead, renderPrintPage, renderSignature, type PdfDocument } from '../../documents/model/printLayout';
+import {
+  renderFields,
+  renderLetterhead,
+  renderPrintPage,
+  renderSignature,
+  type PdfDocument,
+} from '../../documents/model/printLayout';
 import { renderAmountRow } from '../../orderDocuments/model/totalsSection';
 
 function renderQrCode(text: string): Html {
   const { size, data } = createQrCode(text).modules;
-  const squares = Array.from(data, (isDark, index) => (isDark ? `M${index % size} ${Math.floor(index / size)}h1v1h-1z` : ''));
+  const squares = Array.from(data, (isDark, index) =>
+    isDark ? `M${index % size} ${Math.floor(index / size)}h1v1h-1z` : '',
+  );
 
-  return html`<svg viewBox="0 0 ${size} ${size}" shape-rendering="crispEdges"><path d="${squares.join('')}" /></svg>`;
+  return html`<svg viewBox="0 0 ${size} ${size}" shape-rendering="crispEdges">
+    <path d="${squares.join('')}" />
+  </svg>`;
 }
 
 function renderPaymentSection(invoice: Invoice): Html {
   return html`<section class="payment unbroken">
     ${renderFields(listPaymentDetails(invoice))}
-    <div>${renderQrCode(buildPaymentQrText(invoice))}<small>Для оплаты в приложении банка</small></div>
+    <div>
+      ${renderQrCode(buildPaymentQrText(invoice))}<small>Для оплаты в приложении банка</small>
+    </div>
   </section>`;
 }
 
 function renderLineTable({ lines }: Invoice): Html {
   const rows = lines.map(
     ({ description, amount }, index) =>
-      html`<tr><td>${index + 1}</td><td>${description}</td><td class="number">1</td><td class="number">${formatFixedAmount(amount)}</td></tr>`,
+      html`<tr>
+        <td>${index + 1}</td>
+        <td>${description}</td>
+        <td class="number">1</td>
+        <td class="number">${formatFixedAmount(amount)}</td>
+      </tr>`,
   );
 
   return html`<table>
-    <thead><tr><th class="index">№</th><th>Наименование</th><th class="number quantity">Кол-во</th><th class="number amount">Сумма, ₽</th></tr></thead>
+    <thead>
+      <tr>
+        <th class="index">№</th>
+        <th>Наименование</th>
+        <th class="number quantity">Кол-во</th>
+        <th class="number amount">Сумма, ₽</th>
+      </tr>
+    </thead>
     ${rows}
   </table>`;
 }
 
 function renderInvoiceTotals({ lines, total }: Invoice): Html {
-  const vatRows = listVatAmounts(lines).map(({ vatRate, amount }) => renderAmountRow(`В том числе ${formatVatRate(vatRate)}`, amount));
+  const vatRows = listVatAmounts(lines).map(({ vatRate, amount }) =>
+    renderAmountRow(`В том числе ${formatVatRate(vatRate)}`, amount),
+  );
 
   return html`<table class="totals">
       ${renderAmountRow('Всего к оплате', total, 'total')}
@@ -63,7 +94,9 @@ export function buildInvoiceDocument(invoice: Invoice): PdfDocument {
     ${renderLineTable(invoice)}
     <section class="unbroken">
       ${renderInvoiceTotals(invoice)}
-      <div class="columns">${renderSignature('Руководитель', '')} ${renderSignature('Бухгалтер', '')}</div>
+      <div class="columns">
+        ${renderSignature('Руководитель', '')} ${renderSignature('Бухгалтер', '')}
+      </div>
     </section>`;
   return { markup: renderPrintPage(title, body), fileName: `Счёт ${number}.pdf` };
 }

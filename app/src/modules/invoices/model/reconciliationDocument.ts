@@ -7,15 +7,26 @@ import { getLegalName } from '@domkrat/core/invoices/paymentDetails';
 import type { Organisation } from '@domkrat/core/organisations/schemas';
 import { sumBy } from 'es-toolkit';
 import { formatAmountInWords } from '../../documents/model/amountInWords';
-import { renderFields, renderLetterhead, renderPrintPage, renderSignature, type PdfDocument } from '../../documents/model/printLayout';
+import {
+  renderFields,
+  renderLetterhead,
+  renderPrintPage,
+  renderSignature,
+  type PdfDocument,
+} from '../../documents/model/printLayout';
 import { formatParty } from './invoiceDocument';
 
 function renderAmountCells(debit: number, credit: number): Html[] {
-  return [debit, credit].map((amount) => html`<td class="number">${amount > 0 && formatFixedAmount(amount)}</td>`);
+  return [debit, credit].map(
+    (amount) => html`<td class="number">${amount > 0 && formatFixedAmount(amount)}</td>`,
+  );
 }
 
 function renderTotalRow(label: string, debit: number, credit: number): Html {
-  return html`<tr class="total"><td colspan="2">${label}</td>${renderAmountCells(debit, credit)}</tr>`;
+  return html`<tr class="total">
+    <td colspan="2">${label}</td>
+    ${renderAmountCells(debit, credit)}
+  </tr>`;
 }
 
 function renderEntryTable({ entries, opening_balance, closing_balance }: Reconciliation): Html {
@@ -23,18 +34,33 @@ function renderEntryTable({ entries, opening_balance, closing_balance }: Reconci
   const credit = sumBy(entries, ({ amount }) => Math.max(-amount, 0));
   const rows = entries.map(
     ({ date, description, amount }) =>
-      html`<tr><td class="narrow">${formatNumericDate(date)}</td><td>${description}</td>${renderAmountCells(amount, -amount)}</tr>`,
+      html`<tr>
+        <td class="narrow">${formatNumericDate(date)}</td>
+        <td>${description}</td>
+        ${renderAmountCells(amount, -amount)}
+      </tr>`,
   );
 
   return html`<table>
-    <thead><tr><th class="narrow">Дата</th><th>Документ</th><th class="number detail">Дебет, ₽</th><th class="number detail">Кредит, ₽</th></tr></thead>
+    <thead>
+      <tr>
+        <th class="narrow">Дата</th>
+        <th>Документ</th>
+        <th class="number detail">Дебет, ₽</th>
+        <th class="number detail">Кредит, ₽</th>
+      </tr>
+    </thead>
     ${renderTotalRow('Сальдо начальное', opening_balance, -opening_balance)} ${rows}
     ${renderTotalRow('Обороты за период', debit, credit)}
     ${renderTotalRow('Сальдо конечное', closing_balance, -closing_balance)}
   </table>`;
 }
 
-export function buildReconciliationDocument(organisation: Organisation, client: Client, statement: Reconciliation): PdfDocument {
+export function buildReconciliationDocument(
+  organisation: Organisation,
+  client: Client,
+  statement: Reconciliation,
+): PdfDocument {
   const { closing_balance } = statement;
   const shopName = getLegalName(organisation);
   const endDate = formatNumericDate(statement.end_date);
@@ -56,7 +82,9 @@ export function buildReconciliationDocument(organisation: Organisation, client: 
     ${renderEntryTable(statement)}
     <section class="unbroken">
       <h2>На ${endDate} ${conclusion}.</h2>
-      <div class="columns">${renderSignature(`От ${shopName}`, '')} ${renderSignature(`От ${client.name}`, '')}</div>
+      <div class="columns">
+        ${renderSignature(`От ${shopName}`, '')} ${renderSignature(`От ${client.name}`, '')}
+      </div>
     </section>`;
   return { markup: renderPrintPage(title, body), fileName: `Акт сверки ${statement.end_date}.pdf` };
 }

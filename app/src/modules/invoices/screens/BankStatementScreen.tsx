@@ -3,16 +3,35 @@ import { sortBy, sumBy } from 'es-toolkit';
 import { BankIcon } from 'phosphor-react-native/src/icons/Bank';
 import { useState, type ReactNode } from 'react';
 import { useRows } from '../../../sync/useCache';
-import { Button, FigureCard, OptionSheet, StackScreen, StateMessage, VirtualList } from '../../../ui';
+import {
+  Button,
+  FigureCard,
+  OptionSheet,
+  StackScreen,
+  StateMessage,
+  VirtualList,
+} from '../../../ui';
 import { UnconfirmedWriteNotice } from '../../../ui/UnconfirmedWriteNotice';
 import { StatementTransferRow } from '../components/StatementTransferRow';
 import { useStatementImport, type StatementRow } from '../hooks/useStatementImport';
 
 const TRANSFER_FORMS = ['перевод', 'перевода', 'переводов'] as const;
 
-function CompanySheet({ row, onSelect, onClose }: { row: StatementRow; onSelect: (clientId: string | null) => void; onClose: () => void }): ReactNode {
+function CompanySheet({
+  row,
+  onSelect,
+  onClose,
+}: {
+  row: StatementRow;
+  onSelect: (clientId: string | null) => void;
+  onClose: () => void;
+}): ReactNode {
   const companies = useRows('clients').filter(({ kind }) => kind === 'company');
-  const options = sortBy(companies, ['name']).map(({ id, name, tax_id }) => ({ value: id, label: name, description: tax_id && `ИНН ${tax_id}` }));
+  const options = sortBy(companies, ['name']).map(({ id, name, tax_id }) => ({
+    value: id,
+    label: name,
+    description: tax_id && `ИНН ${tax_id}`,
+  }));
 
   return (
     <OptionSheet
@@ -26,13 +45,28 @@ function CompanySheet({ row, onSelect, onClose }: { row: StatementRow; onSelect:
 }
 
 export function BankStatementScreen(): ReactNode {
-  const { rows, pendingRows, isBusy, transferWrite, pickFile, reloadFile, assignClient, recordTransfers } = useStatementImport();
+  const {
+    rows,
+    pendingRows,
+    isBusy,
+    transferWrite,
+    pickFile,
+    reloadFile,
+    assignClient,
+    recordTransfers,
+  } = useStatementImport();
   const [editedRow, setEditedRow] = useState<StatementRow | null>(null);
   const unconfirmedWrite = isBusy ? undefined : transferWrite.unconfirmedWrite;
 
   const footer =
     pendingRows.length > 0 ? (
-      <Button label={`Внести ${formatCount(pendingRows.length, TRANSFER_FORMS)}`} size="large" isLoading={isBusy} isDisabled={unconfirmedWrite !== undefined} onPress={recordTransfers} />
+      <Button
+        label={`Внести ${formatCount(pendingRows.length, TRANSFER_FORMS)}`}
+        size="large"
+        isLoading={isBusy}
+        isDisabled={unconfirmedWrite !== undefined}
+        onPress={recordTransfers}
+      />
     ) : (
       <Button label="Выбрать файл" size="large" isLoading={isBusy} onPress={pickFile} />
     );
@@ -42,7 +76,12 @@ export function BankStatementScreen(): ReactNode {
         rows={rows ?? []}
         header={
           <>
-            {unconfirmedWrite && <UnconfirmedWriteNotice write={unconfirmedWrite} onConfirmed={() => void reloadFile()} />}
+            {unconfirmedWrite && (
+              <UnconfirmedWriteNotice
+                write={unconfirmedWrite}
+                onConfirmed={() => void reloadFile()}
+              />
+            )}
             {!!rows?.length && (
               <FigureCard
                 label="Новые переводы"
@@ -52,16 +91,35 @@ export function BankStatementScreen(): ReactNode {
             )}
           </>
         }
-        renderRow={(row) => <StatementTransferRow row={row} onSelectClient={isBusy ? undefined : () => setEditedRow(row)} />}
+        renderRow={(row) => (
+          <StatementTransferRow
+            row={row}
+            onSelectClient={isBusy ? undefined : () => setEditedRow(row)}
+          />
+        )}
         emptyState={
           rows ? (
-            <StateMessage icon={BankIcon} title="Поступлений на ваш счёт нет" hint="Проверьте период выписки и расчётный счёт в настройках." />
+            <StateMessage
+              icon={BankIcon}
+              title="Поступлений на ваш счёт нет"
+              hint="Проверьте период выписки и расчётный счёт в настройках."
+            />
           ) : (
-            <StateMessage icon={BankIcon} title="Загрузите выписку" hint="Выгрузите её из банка в формате 1С. Переводы сами найдут клиентов и счета, а уже внесённые не повторятся." />
+            <StateMessage
+              icon={BankIcon}
+              title="Загрузите выписку"
+              hint="Выгрузите её из банка в формате 1С. Переводы сами найдут клиентов и счета, а уже внесённые не повторятся."
+            />
           )
         }
       />
-      {editedRow && <CompanySheet row={editedRow} onSelect={(clientId) => assignClient(editedRow.id, clientId)} onClose={() => setEditedRow(null)} />}
+      {editedRow && (
+        <CompanySheet
+          row={editedRow}
+          onSelect={(clientId) => assignClient(editedRow.id, clientId)}
+          onClose={() => setEditedRow(null)}
+        />
+      )}
     </StackScreen>
   );
 }

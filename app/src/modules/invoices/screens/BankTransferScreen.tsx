@@ -1,4 +1,7 @@
-import { calculateRepaidAmount, getReversalPermission } from '@domkrat/core/bankTransfers/reversalRules';
+import {
+  calculateRepaidAmount,
+  getReversalPermission,
+} from '@domkrat/core/bankTransfers/reversalRules';
 import type { BankTransfer } from '@domkrat/core/bankTransfers/schemas';
 import { formatTransferTitle } from '@domkrat/core/bankTransfers/transferLabels';
 import { formatDate } from '@domkrat/core/common/dateFormat';
@@ -10,7 +13,16 @@ import { getCodeMessage } from '../../../api/getErrorMessage';
 import { useToday } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useHasPermission, useRow } from '../../../sync/useCache';
-import { FigureCard, ListCard, ListRow, Notice, QueryContent, ScrollContent, Section, StackScreen } from '../../../ui';
+import {
+  FigureCard,
+  ListCard,
+  ListRow,
+  Notice,
+  QueryContent,
+  ScrollContent,
+  Section,
+  StackScreen,
+} from '../../../ui';
 import { ReversalButton } from '../../../ui/ReversalButton';
 import { formatOrderNumber } from '../../orders/model/orderLabels';
 import { useBankTransfer } from '../hooks/useAccountQueries';
@@ -20,7 +32,8 @@ import { formatInvoiceReference } from '../model/accountLabels';
 function TransferReversal({ transfer }: { transfer: BankTransfer }): ReactNode {
   const moneyWrite = useTransferReversalWrite(transfer);
   const canReverse = useHasPermission(getReversalPermission(transfer.kind));
-  const isReversible = canReverse && !transfer.is_reversed && transfer.reversed_transfer_id === null;
+  const isReversible =
+    canReverse && !transfer.is_reversed && transfer.reversed_transfer_id === null;
 
   if (isReversible && calculateRepaidAmount(transfer) > 0) {
     return <Notice tone="neutral" message={getCodeMessage({ code: 'transfer_partly_repaid' })} />;
@@ -46,11 +59,16 @@ function TransferContent({ transfer }: { transfer: BankTransfer }): ReactNode {
   return (
     <ScrollContent>
       <FigureCard
-        label={joinDetails([formatDate(transfer.date, useToday()), formatInvoiceReference(transfer.invoice_number)])}
+        label={joinDetails([
+          formatDate(transfer.date, useToday()),
+          formatInvoiceReference(transfer.invoice_number),
+        ])}
         value={formatSignedMoney(transfer.amount)}
         caption={purpose}
       />
-      {transfer.is_reversed && <Notice tone="warning" message="Запись отменена и на расчёты больше не влияет." />}
+      {transfer.is_reversed && (
+        <Notice tone="warning" message="Запись отменена и на расчёты больше не влияет." />
+      )}
 
       {(allocations.length > 0 || unallocated_amount > 0) && (
         <Section title="Куда зачтено">
@@ -63,7 +81,9 @@ function TransferContent({ transfer }: { transfer: BankTransfer }): ReactNode {
                 onPress={() => navigation.navigate('Order', { orderId: order_id })}
               />
             ))}
-            {unallocated_amount > 0 && <ListRow title="Аванс" value={formatMoney(unallocated_amount)} />}
+            {unallocated_amount > 0 && (
+              <ListRow title="Аванс" value={formatMoney(unallocated_amount)} />
+            )}
           </ListCard>
         </Section>
       )}
@@ -77,8 +97,13 @@ export function BankTransferScreen(): ReactNode {
   const client = useRow('clients', query.data?.client_id);
 
   return (
-    <StackScreen title={query.data ? formatTransferTitle(query.data) : 'Перевод'} subtitle={client?.name}>
-      <QueryContent query={query}>{(transfer) => <TransferContent transfer={transfer} />}</QueryContent>
+    <StackScreen
+      title={query.data ? formatTransferTitle(query.data) : 'Перевод'}
+      subtitle={client?.name}
+    >
+      <QueryContent query={query}>
+        {(transfer) => <TransferContent transfer={transfer} />}
+      </QueryContent>
     </StackScreen>
   );
 }

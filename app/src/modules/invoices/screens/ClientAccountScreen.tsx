@@ -6,7 +6,14 @@ import { ScalesIcon } from 'phosphor-react-native/src/icons/Scales';
 import { useState, type ReactNode } from 'react';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useHasPermission, useRow } from '../../../sync/useCache';
-import { ListCard, ListRow, MissingRecordScreen, PagedList, StackScreen, StateMessage } from '../../../ui';
+import {
+  ListCard,
+  ListRow,
+  MissingRecordScreen,
+  PagedList,
+  StackScreen,
+  StateMessage,
+} from '../../../ui';
 import { ClientBalanceSection } from '../../payments/components/ClientBalanceSection';
 import { AccountEntryRow } from '../components/AccountEntryRow';
 import { AdvanceCard } from '../components/AdvanceCard';
@@ -34,10 +41,25 @@ export function ClientAccountScreen(): ReactNode {
             <ClientBalanceSection client={client} />
             <AdvanceCard client={client} />
             <ListCard>
-              {canManage && <ListRow icon={FileTextIcon} title="Выставить счёт" onPress={() => navigation.navigate('NewInvoice', params)} />}
-              <ListRow icon={ScalesIcon} title="Акт сверки" onPress={() => navigation.navigate('Reconciliation', params)} />
+              {canManage && (
+                <ListRow
+                  icon={FileTextIcon}
+                  title="Выставить счёт"
+                  onPress={() => navigation.navigate('NewInvoice', params)}
+                />
+              )}
+              <ListRow
+                icon={ScalesIcon}
+                title="Акт сверки"
+                onPress={() => navigation.navigate('Reconciliation', params)}
+              />
               {canAdjust && (
-                <ListRow icon={ClockCounterClockwiseIcon} title="Начальный остаток" subtitle="Долг или аванс из прежнего учёта" onPress={() => setIsSheetOpen(true)} />
+                <ListRow
+                  icon={ClockCounterClockwiseIcon}
+                  title="Начальный остаток"
+                  subtitle="Долг или аванс из прежнего учёта"
+                  onPress={() => setIsSheetOpen(true)}
+                />
               )}
             </ListCard>
           </>
@@ -47,9 +69,17 @@ export function ClientAccountScreen(): ReactNode {
             <AccountEntryRow entry={entry} />
           </ListCard>
         )}
-        emptyState={<StateMessage icon={BankIcon} title="Счетов и переводов пока нет" hint="Оплаты в кассе видны в заказах и в акте сверки." />}
+        emptyState={
+          <StateMessage
+            icon={BankIcon}
+            title="Счетов и переводов пока нет"
+            hint="Оплаты в кассе видны в заказах и в акте сверки."
+          />
+        }
       />
-      {isSheetOpen && <OpeningBalanceSheet clientId={client.id} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <OpeningBalanceSheet clientId={client.id} onClose={() => setIsSheetOpen(false)} />
+      )}
     </StackScreen>
   );
 }

@@ -10,7 +10,18 @@ export function DebtsScreen(): ReactNode {
   const canManage = useHasPermission('invoices.manage');
 
   return (
-    <StackScreen title="Долги" actions={canManage && <IconButton icon={BankIcon} label="Выписка банка" onPress={() => navigation.navigate('BankStatement')} />}>
+    <StackScreen
+      title="Долги"
+      actions={
+        canManage && (
+          <IconButton
+            icon={BankIcon}
+            label="Выписка банка"
+            onPress={() => navigation.navigate('BankStatement')}
+          />
+        )
+      }
+    >
       <DebtList />
     </StackScreen>
   );

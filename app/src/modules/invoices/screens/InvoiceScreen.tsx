@@ -9,7 +9,17 @@ import { useState, type ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useHasPermission } from '../../../sync/useCache';
-import { Badge, Button, FigureCard, ListCard, ListRow, QueryContent, Row, StackScreen, VirtualList } from '../../../ui';
+import {
+  Badge,
+  Button,
+  FigureCard,
+  ListCard,
+  ListRow,
+  QueryContent,
+  Row,
+  StackScreen,
+  VirtualList,
+} from '../../../ui';
 import { ReasonSheet } from '../../fiscal/components/ReasonSheet';
 import { formatOrderNumber } from '../../orders/model/orderLabels';
 import { useInvoice } from '../hooks/useAccountQueries';
@@ -21,7 +31,13 @@ function ShareButtons({ invoice }: { invoice: Invoice }): ReactNode {
 
   return (
     <Row>
-      <Button label="Счёт" icon={FilePdfIcon} variant="outlined" isDisabled={isSharing} onPress={shareInvoice} />
+      <Button
+        label="Счёт"
+        icon={FilePdfIcon}
+        variant="outlined"
+        isDisabled={isSharing}
+        onPress={shareInvoice}
+      />
       <Button fill label="Отправить с актами" isLoading={isSharing} onPress={shareWithActs} />
     </Row>
   );
@@ -33,7 +49,11 @@ function CancelInvoiceButton({ invoiceId }: { invoiceId: string }): ReactNode {
 
   return (
     <>
-      <Button label="Отменить счёт" variant="destructiveText" onPress={() => setIsSheetOpen(true)} />
+      <Button
+        label="Отменить счёт"
+        variant="destructiveText"
+        onPress={() => setIsSheetOpen(true)}
+      />
       {isSheetOpen && (
         <ReasonSheet
           title="Отмена счёта"
@@ -70,7 +90,9 @@ function InvoiceContent({ invoice }: { invoice: Invoice }): ReactNode {
             title={`Заказ ${formatOrderNumber({ number: order_number })}`}
             subtitle={description}
             value={formatMoney(amount)}
-            trailing={status === 'unpaid' && amount_due === 0 && <Badge label="Без долга" tone="success" />}
+            trailing={
+              status === 'unpaid' && amount_due === 0 && <Badge label="Без долга" tone="success" />
+            }
             onPress={() => navigation.navigate('Order', { orderId: order_id })}
           />
         </ListCard>

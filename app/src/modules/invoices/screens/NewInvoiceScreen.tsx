@@ -10,7 +10,17 @@ import { FileTextIcon } from 'phosphor-react-native/src/icons/FileText';
 import { useState, type ReactNode } from 'react';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useHasPermission, useOrganisation, useRow } from '../../../sync/useCache';
-import { Button, FigureCard, MissingRecordScreen, QueryContent, Row, StackScreen, StateMessage, Text, VirtualList } from '../../../ui';
+import {
+  Button,
+  FigureCard,
+  MissingRecordScreen,
+  QueryContent,
+  Row,
+  StackScreen,
+  StateMessage,
+  Text,
+  VirtualList,
+} from '../../../ui';
 import { BillableOrderRow } from '../components/BillableOrderRow';
 import { useClientBalance, useUninvoicedOrders } from '../hooks/useAccountQueries';
 import { useCreateInvoiceWrite } from '../hooks/useAccountWrites';
@@ -27,12 +37,20 @@ function MissingBankDetailsMessage(): ReactNode {
       icon={BankIcon}
       title="Нужны банковские реквизиты"
       hint="Без них клиент не сможет оплатить счёт. Директор вносит их в настройках один раз."
-      action={canEdit && { label: 'Внести реквизиты', onPress: () => navigation.navigate('BankDetails') }}
+      action={
+        canEdit && { label: 'Внести реквизиты', onPress: () => navigation.navigate('BankDetails') }
+      }
     />
   );
 }
 
-function OrderSelection({ client, balance }: { client: Client; balance: ClientBalance }): ReactNode {
+function OrderSelection({
+  client,
+  balance,
+}: {
+  client: Client;
+  balance: ClientBalance;
+}): ReactNode {
   const navigation = useNavigation();
   const orders = useUninvoicedOrders(client.id, balance);
   const { sendWrite, isSending } = useCreateInvoiceWrite();
@@ -45,7 +63,10 @@ function OrderSelection({ client, balance }: { client: Client; balance: ClientBa
   const isEmpty = selectedOrders.length === 0;
 
   async function issueInvoice(): Promise<void> {
-    const response = await sendWrite({ client_id: client.id, order_ids: selectedOrders.map(({ id }) => id) });
+    const response = await sendWrite({
+      client_id: client.id,
+      order_ids: selectedOrders.map(({ id }) => id),
+    });
     if (response) {
       navigation.dispatch(StackActions.replace('Invoice', { invoiceId: response.data.id }));
     }
@@ -55,30 +76,57 @@ function OrderSelection({ client, balance }: { client: Client; balance: ClientBa
     <StackScreen
       title={TITLE}
       subtitle={client.name}
-      footer={orders.length > 0 && <Button label="Выставить" size="large" isLoading={isSending} isDisabled={isEmpty} onPress={issueInvoice} />}
+      footer={
+        orders.length > 0 && (
+          <Button
+            label="Выставить"
+            size="large"
+            isLoading={isSending}
+            isDisabled={isEmpty}
+            onPress={issueInvoice}
+          />
+        )
+      }
     >
       <VirtualList
         rows={orders}
         header={
           orders.length > 0 && (
             <>
-              <FigureCard label="Сумма счёта" value={formatMoney(sumBy(selectedOrders, (order) => order.amount_due))} />
+              <FigureCard
+                label="Сумма счёта"
+                value={formatMoney(sumBy(selectedOrders, (order) => order.amount_due))}
+              />
               <Row>
-                <Text fill color="secondary">Выбрано: {formatOrderCount(selectedOrders.length)}</Text>
+                <Text fill color="secondary">
+                  Выбрано: {formatOrderCount(selectedOrders.length)}
+                </Text>
                 <Button
                   label={isEmpty ? 'Выбрать все' : 'Снять выбор'}
                   variant="text"
                   size="small"
-                  onPress={() => setSelectionById(Object.fromEntries(orders.map(({ id }) => [id, isEmpty])))}
+                  onPress={() =>
+                    setSelectionById(Object.fromEntries(orders.map(({ id }) => [id, isEmpty])))
+                  }
                 />
               </Row>
             </>
           )
         }
         renderRow={(order) => (
-          <BillableOrderRow order={order} isSelected={isSelected(order)} onToggle={() => setSelectionById({ ...selectionById, [order.id]: !isSelected(order) })} />
+          <BillableOrderRow
+            order={order}
+            isSelected={isSelected(order)}
+            onToggle={() => setSelectionById({ ...selectionById, [order.id]: !isSelected(order) })}
+          />
         )}
-        emptyState={<StateMessage icon={FileTextIcon} title="Нет заказов без счёта" hint="Все заказы клиента оплачены или уже входят в счета." />}
+        emptyState={
+          <StateMessage
+            icon={FileTextIcon}
+            title="Нет заказов без счёта"
+            hint="Все заказы клиента оплачены или уже входят в счета."
+          />
+        }
       />
     </StackScreen>
   );
@@ -98,7 +146,11 @@ export function NewInvoiceScreen(): ReactNode {
   }
   return (
     <StackScreen title={TITLE} subtitle={client.name}>
-      {canBePaid ? <QueryContent query={balanceQuery}>{() => null}</QueryContent> : <MissingBankDetailsMessage />}
+      {canBePaid ? (
+        <QueryContent query={balanceQuery}>{() => null}</QueryContent>
+      ) : (
+        <MissingBankDetailsMessage />
+      )}
     </StackScreen>
   );
 }

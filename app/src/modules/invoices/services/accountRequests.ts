@@ -1,7 +1,15 @@
 import { buildRequest, type ListRequest, type ReadRequest } from '@domkrat/core/api/buildRequest';
 import { balanceEndpoints } from '@domkrat/core/balances/endpoints';
-import type { AccountEntry, ClientBalance, OpeningBalanceInput, Reconciliation } from '@domkrat/core/balances/schemas';
-import { dispatcherEndpoints, type DispatcherLink } from '@domkrat/core/clientPage/dispatcherEndpoints';
+import type {
+  AccountEntry,
+  ClientBalance,
+  OpeningBalanceInput,
+  Reconciliation,
+} from '@domkrat/core/balances/schemas';
+import {
+  dispatcherEndpoints,
+  type DispatcherLink,
+} from '@domkrat/core/clientPage/dispatcherEndpoints';
 import type { DateRange } from '@domkrat/core/finance/dateRanges';
 import { invoiceEndpoints } from '@domkrat/core/invoices/endpoints';
 import type { CreateInvoiceInput, Invoice } from '@domkrat/core/invoices/schemas';
@@ -15,11 +23,17 @@ export function buildListAccountEntriesRequest(clientId: string): ListRequest<Ac
   return buildRequest(balanceEndpoints.listAccountEntries, { params: { id: clientId }, query: {} });
 }
 
-export function buildGetReconciliationRequest(clientId: string, query: DateRange): ReadRequest<Reconciliation> {
+export function buildGetReconciliationRequest(
+  clientId: string,
+  query: DateRange,
+): ReadRequest<Reconciliation> {
   return buildRequest(balanceEndpoints.getReconciliation, { params: { id: clientId }, query });
 }
 
-export function buildOpeningBalanceRequest(clientId: string, body: OpeningBalanceInput): OnlineWriteRequest {
+export function buildOpeningBalanceRequest(
+  clientId: string,
+  body: OpeningBalanceInput,
+): OnlineWriteRequest {
   return buildRequest(balanceEndpoints.createOpeningBalance, { params: { id: clientId }, body });
 }
 
@@ -39,7 +53,9 @@ export function buildGetDispatcherLinkRequest(clientId: string): ReadRequest<Dis
   return buildRequest(dispatcherEndpoints.getDispatcherLink, { params: { id: clientId } });
 }
 
-export function buildIssueDispatcherLinkRequest(clientId: string): OnlineWriteRequest<DispatcherLink> {
+export function buildIssueDispatcherLinkRequest(
+  clientId: string,
+): OnlineWriteRequest<DispatcherLink> {
   return buildRequest(dispatcherEndpoints.issueDispatcherLink, { params: { id: clientId } });
 }
 

@@ -53,8 +53,13 @@ export function CancelOrderSheet({
         Запчасти вернутся на склад, баллы — клиенту, будущие записи отменятся. Восстановить заказ
         будет нельзя.
       </Text>
-      {order.paid > 0 && <Notice tone="neutral" message={`Оплата переводом, ${formatMoney(order.paid)}, станет авансом клиента.`} />}
-<FormTextField control={control} name="reason" label="Причина" />
+      {order.paid > 0 && (
+        <Notice
+          tone="neutral"
+          message={`Оплата переводом, ${formatMoney(order.paid)}, станет авансом клиента.`}
+        />
+      )}
+      <FormTextField control={control} name="reason" label="Причина" />
       <Row wrap>
         {COMMON_REASONS.map((reason) => (
           <Chip key={reason} label={reason} onPress={() => selectReason(reason)} />

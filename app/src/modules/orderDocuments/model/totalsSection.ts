@@ -47,9 +47,9 @@ export function renderPaymentTerms({ order, client }: PrintedValues): Html {
     return html`<p><b>Порядок оплаты:</b> гарантийный ремонт выполняется за счёт исполнителя.</p>`;
   }
   if (order.instalments.length === 0 && client?.kind === 'company') {
- return html`<p><b>Порядок оплаты:</b> переводом по счёту или в кассе исполнителя.</p>`;
-}
-if (order.instalments.length === 0) {
+    return html`<p><b>Порядок оплаты:</b> переводом по счёту или в кассе исполнителя.</p>`;
+  }
+  if (order.instalments.length === 0) {
     return html`<p>
       <b>Порядок оплаты:</b> наличными, картой или через СБП не позднее выдачи
       ${order.vehicle_id ? 'автомобиля' : 'заказа'}.

@@ -9,10 +9,20 @@ import { FormTextField } from '../../../ui';
 import { SettingsForm } from '../components/SettingsForm';
 
 const formSchema = organisationSettingsSchema
-  .pick({ bank_name: true, bank_bic: true, bank_account: true, correspondent_account: true, kpp: true })
+  .pick({
+    bank_name: true,
+    bank_bic: true,
+    bank_account: true,
+    correspondent_account: true,
+    kpp: true,
+  })
   .superRefine((details, context) => {
     for (const field of listMismatchedAccounts(details)) {
-      context.addIssue({ code: 'custom', path: [field], message: getCodeMessage({ code: 'bank_account_mismatch' }) });
+      context.addIssue({
+        code: 'custom',
+        path: [field],
+        message: getCodeMessage({ code: 'bank_account_mismatch' }),
+      });
     }
   });
 
@@ -22,11 +32,32 @@ export function BankDetailsScreen(): ReactNode {
 
   return (
     <SettingsForm title="Банковские реквизиты" form={form}>
-      <FormTextField control={control} name="bank_name" label="Банк" hint="Реквизиты печатаются в новых счетах" />
+      <FormTextField
+        control={control}
+        name="bank_name"
+        label="Банк"
+        hint="Реквизиты печатаются в новых счетах"
+      />
       <FormTextField control={control} name="bank_bic" label="БИК" inputMode="numeric" />
-      <FormTextField control={control} name="bank_account" label="Расчётный счёт" inputMode="numeric" />
-      <FormTextField control={control} name="correspondent_account" label="Корреспондентский счёт" inputMode="numeric" />
-      <FormTextField control={control} name="kpp" label="КПП автосервиса" hint="У ИП его нет" autoCapitalize="characters" />
+      <FormTextField
+        control={control}
+        name="bank_account"
+        label="Расчётный счёт"
+        inputMode="numeric"
+      />
+      <FormTextField
+        control={control}
+        name="correspondent_account"
+        label="Корреспондентский счёт"
+        inputMode="numeric"
+      />
+      <FormTextField
+        control={control}
+        name="kpp"
+        label="КПП автосервиса"
+        hint="У ИП его нет"
+        autoCapitalize="characters"
+      />
     </SettingsForm>
   );
 }

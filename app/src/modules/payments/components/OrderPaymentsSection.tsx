@@ -38,7 +38,7 @@ export function OrderPaymentsSection({ order, totalControls }: Props): ReactNode
           </Card>
         </Section>
       )}
-{canAdjust && <DebtActions order={order} />}
+      {canAdjust && <DebtActions order={order} />}
     </>
   );
 }

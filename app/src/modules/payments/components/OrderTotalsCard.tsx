@@ -64,8 +64,11 @@ export function OrderTotalsCard({
 }): ReactNode {
   const entries = listStatementEntries(order);
   const transferredAmount = sumAllocations(order.payments);
- const hasSettlements = entries.length > 0 || order.amount_due !== order.total || (order.status === 'closed' && order.amount_due > 0);
- const hasBalanceRow = order.status !== 'cancelled' && hasSettlements;
+  const hasSettlements =
+    entries.length > 0 ||
+    order.amount_due !== order.total ||
+    (order.status === 'closed' && order.amount_due > 0);
+  const hasBalanceRow = order.status !== 'cancelled' && hasSettlements;
 
   return (
     <Card>
@@ -80,9 +83,13 @@ export function OrderTotalsCard({
       {entries.map((entry) => (
         <StatementRow key={entry.receipt.id} {...entry} />
       ))}
-      {transferredAmount > 0 && <ValueRow label="Переводом, без чека" value={formatMoney(transferredAmount)} />}
-{order.written_off_amount > 0 && <ValueRow label="Долг списан" value={formatMoney(order.written_off_amount)} />}
-{hasBalanceRow && (
+      {transferredAmount > 0 && (
+        <ValueRow label="Переводом, без чека" value={formatMoney(transferredAmount)} />
+      )}
+      {order.written_off_amount > 0 && (
+        <ValueRow label="Долг списан" value={formatMoney(order.written_off_amount)} />
+      )}
+      {hasBalanceRow && (
         <>
           <Divider />
           <BalanceRow order={order} />

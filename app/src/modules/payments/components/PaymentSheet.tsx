@@ -1,4 +1,7 @@
+import { HANDOVER_ONLY_TERMS } from '@domkrat/core/payments/clientTerms';
+import { isReceiptRequired } from '@domkrat/core/payments/paymentOutcome';
 import { useState, type ReactNode } from 'react';
+import { useToday } from '../../../common/useNow';
 import { useOrganisation, usePermissions, useRow } from '../../../sync/useCache';
 import { Notice, Sheet } from '../../../ui';
 import { UnconfirmedWriteNotice } from '../../../ui/UnconfirmedWriteNotice';
@@ -6,6 +9,7 @@ import { OpenShiftSheet } from '../../shifts/components/OpenShiftSheet';
 import { useOpenShift } from '../../shifts/hooks/useOpenShift';
 import type { PaymentResult } from '../hooks/useCheckout';
 import { usePaymentWrite } from '../hooks/usePaymentWrites';
+import { getOpenPlan } from '../model/openPlans';
 import { getPaymentSheetTitle } from '../model/paymentLabels';
 import { findPaymentRefusal } from '../model/paymentRefusal';
 import { PaymentFormSheet } from './checkout/PaymentFormSheet';
@@ -23,6 +27,8 @@ interface Props {
 /** Takes a payment, hands the order over, or shows the reason that prevents both. */
 export function PaymentSheet({ orderId, isHandover = false, onClose }: Props): ReactNode {
   const order = useRow('work_orders', orderId);
+  const client = useRow('clients', order?.client_id);
+  const today = useToday();
   const permissions = usePermissions();
   const { till_mode } = useOrganisation();
   const openShift = useOpenShift();
@@ -51,8 +57,9 @@ export function PaymentSheet({ orderId, isHandover = false, onClose }: Props): R
     );
   }
 
+  const state = { order, client, today, openPlan: getOpenPlan(order), payments: order.payments };
   // The sync can deliver this sheet's own payment before the response to it.
-  const refusal = moneyWrite.isSending ? null : findPaymentRefusal(order, permissions, till_mode);
+  const refusal = moneyWrite.isSending ? null : findPaymentRefusal(state, permissions, till_mode);
   if (refusal) {
     return (
       <Sheet title={getPaymentSheetTitle(order)} onClose={onClose}>
@@ -62,7 +69,7 @@ export function PaymentSheet({ orderId, isHandover = false, onClose }: Props): R
     );
   }
 
-  if (!openShift && order.total > 0) {
+  if (!openShift && (order.status === 'closed' || isReceiptRequired(state, HANDOVER_ONLY_TERMS))) {
     return isOpeningShift ? (
       <OpenShiftSheet onClose={() => setIsOpeningShift(false)} />
     ) : (

@@ -5,7 +5,7 @@ import { pointsSchema } from '@domkrat/core/payments/requestSchemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import type { z } from 'zod';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { FormNumberField, FormTextField } from '../../../ui';
 import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
@@ -14,7 +14,13 @@ import { usePointsAdjustmentWrite } from '../hooks/useDebtWrites';
 
 const formSchema = reasonBodySchema.extend({ balance: pointsSchema });
 
-export function PointsAdjustmentSheet({ client, onClose }: { client: Client; onClose: () => void }): ReactNode {
+export function PointsAdjustmentSheet({
+  client,
+  onClose,
+}: {
+  client: Client;
+  onClose: () => void;
+}): ReactNode {
   const moneyWrite = usePointsAdjustmentWrite(client.id);
   const { control, handleSubmit, formState, setError } = useForm({
     resolver: zodResolver(formSchema),
@@ -32,9 +38,27 @@ export function PointsAdjustmentSheet({ client, onClose }: { client: Client; onC
   const submitForm = useFormSubmit(handleSubmit, saveBalance, () => onClose());
 
   return (
-    <MoneyFormSheet title="Изменить баллы" submitLabel="Сохранить" moneyWrite={moneyWrite} hasUnsavedInput={formState.isDirty} onSubmit={submitForm} onClose={onClose}>
-      <FormNumberField control={control} name="balance" label="Сколько должно быть" hint={`Сейчас ${formatPoints(client.loyalty_points)}`} inputMode="numeric" />
-      <FormTextField control={control} name="reason" label="Причина" hint="Например, остаток из прежней программы" />
+    <MoneyFormSheet
+      title="Изменить баллы"
+      submitLabel="Сохранить"
+      moneyWrite={moneyWrite}
+      hasUnsavedInput={formState.isDirty}
+      onSubmit={submitForm}
+      onClose={onClose}
+    >
+      <FormNumberField
+        control={control}
+        name="balance"
+        label="Сколько должно быть"
+        hint={`Сейчас ${formatPoints(client.loyalty_points)}`}
+        inputMode="numeric"
+      />
+      <FormTextField
+        control={control}
+        name="reason"
+        label="Причина"
+        hint="Например, остаток из прежней программы"
+      />
     </MoneyFormSheet>
   );
 }

@@ -4,7 +4,12 @@ import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useMoneyWrite, type MoneyWrite } from '../../../api/useMoneyWrite';
 import { useOnlineWrite, type OnlineWrite } from '../../../api/useOnlineWrite';
 import { formatOrderNumber } from '../../orders/model/orderLabels';
-import { buildAdjustPointsRequest, buildCancelOpeningDebtRequest, buildReverseWriteOffRequest, buildWriteOffRequest } from '../services/debtRequests';
+import {
+  buildAdjustPointsRequest,
+  buildCancelOpeningDebtRequest,
+  buildReverseWriteOffRequest,
+  buildWriteOffRequest,
+} from '../services/debtRequests';
 
 export function useWriteOffWrite(orderId: string): OnlineWrite<string> {
   return useOnlineWrite((reason: string) => buildWriteOffRequest(orderId, reason));

@@ -20,11 +20,8 @@ import {
   type PaymentFormOutput,
   type PaymentFormValues,
 } from '../model/paymentFormSchema';
-import {
-  calculatePreview,
-  type PaymentFormChanges,
-  type PaymentPreview,
-} from '../model/paymentFormValues';
+import type { PaymentFormChanges } from '../model/paymentFormValues';
+import { calculatePreview, type PaymentPreview } from '../model/paymentPreview';
 
 export interface PaymentForm {
   state: PaymentState;

@@ -1,6 +1,7 @@
-import { addMonths, type LocalDate } from '@domkrat/core/common/localTime';
+import { addDays, addMonths, type LocalDate } from '@domkrat/core/common/localTime';
 import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import type { PaymentState } from '@domkrat/core/payments/paymentRules';
 import type { PlanTerms } from '@domkrat/core/payments/requestSchemas';
 import type { InstalmentPlan } from '@domkrat/core/payments/schemas';
 import { sortBy } from 'es-toolkit';
@@ -24,4 +25,13 @@ export const listOrdersWithOpenPlan = memoizeByReference((orders: readonly WorkO
 
 export function getDefaultPlanTerms(today: LocalDate): PlanTerms {
   return { instalment_count: 3, first_due_date: addMonths(today, 1) };
+}
+
+const DEFAULT_DEFERRAL_DAYS = 7;
+
+export function getDefaultDeferralTerms({ client, today }: PaymentState): PlanTerms {
+  return {
+    instalment_count: 1,
+    first_due_date: addDays(today, client?.payment_term_days ?? DEFAULT_DEFERRAL_DAYS),
+  };
 }

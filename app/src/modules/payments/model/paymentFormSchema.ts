@@ -1,6 +1,6 @@
 import { amountSchema } from '@domkrat/core/common/fieldSchemas';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
-import { calculateRemainingAmount } from '@domkrat/core/payments/paymentOutcome';
+import { isHandoverCovered } from '@domkrat/core/payments/clientTerms';
 import { findPaymentViolation, type PaymentState } from '@domkrat/core/payments/paymentRules';
 import {
   planTermsSchema,
@@ -34,13 +34,11 @@ export type PaymentFormValues = z.input<typeof fieldsSchema>;
 export type PaymentFormOutput = z.output<typeof fieldsSchema>;
 export type TenderValues = PaymentFormValues['tenders'][number];
 
-function isMethodMissing({ order, openPlan }: PaymentState, terms: PaymentTerms): boolean {
+function isMethodMissing(state: PaymentState, terms: PaymentTerms): boolean {
   if (terms.tenders.length > 0 || terms.instalment_plan) {
     return false;
   }
-  return terms.hand_over
-    ? !openPlan && calculateRemainingAmount(order, terms) > 0
-    : terms.points_spent === 0;
+  return terms.hand_over ? !isHandoverCovered(state, terms) : terms.points_spent === 0;
 }
 
 /** Returns the path of the field that shows `violation`. */

@@ -1,14 +1,9 @@
 import { createSchedule } from '@domkrat/core/payments/instalments/schedule';
 import type { PaymentState } from '@domkrat/core/payments/paymentRules';
+import { describe, expect, it } from 'vitest';
 import type { PaymentFormValues } from './paymentFormSchema';
-import {
-  calculatePreview,
-  changePoints,
-  changeTender,
-  previewSchedule,
-  removeTender,
-  selectMethod,
-} from './paymentFormValues';
+import { changePoints, changeTender, removeTender, selectMethod } from './paymentFormValues';
+import { calculatePreview, previewSchedule } from './paymentPreview';
 
 const PLAN_TERMS = { instalment_count: 4, first_due_date: '2027-01-10' };
 

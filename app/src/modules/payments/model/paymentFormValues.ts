@@ -1,71 +1,21 @@
 // How the fields of the payment form follow each other. An empty or unparsable amount is NaN.
-import { amountSchema } from '@domkrat/core/common/fieldSchemas';
-import { KOPECKS_PER_ROUBLE } from '@domkrat/core/common/money';
 import { calculateAmountDue } from '@domkrat/core/orders/totals';
 import {
   calculateOverdueAmount,
   findNextInstalment,
-  type Schedule,
 } from '@domkrat/core/payments/instalments/schedule';
-import { calculatePaymentSchedule } from '@domkrat/core/payments/paymentOutcome';
 import type { PaymentState } from '@domkrat/core/payments/paymentRules';
-import { planTermsSchema, pointsSchema } from '@domkrat/core/payments/requestSchemas';
-import type { PaymentMethod } from '@domkrat/core/payments/schemas';
-import { sumBy } from 'es-toolkit';
-import { getDefaultPlanTerms } from './openPlans';
+import { getDefaultDeferralTerms, getDefaultPlanTerms } from './openPlans';
 import type { PaymentFormValues, TenderValues } from './paymentFormSchema';
+import type { PaymentChoice } from './paymentLabels';
+import {
+  calculatePreview,
+  previewHandover,
+  previewSchedule,
+  sumValidAmounts,
+} from './paymentPreview';
 
 export type PaymentFormChanges = Partial<PaymentFormValues>;
-
-/** The figures that the sheet shows while it is being filled. An invalid field counts as 0. */
-export interface PaymentPreview {
-  points: number;
-  /** After the points and before the tenders. */
-  amountDue: number;
-  moneyAmount: number;
-  remainingAmount: number;
-  cashAmount: number;
-  changeAmount: number;
-}
-
-function sumValidAmounts(tenders: readonly TenderValues[]): number {
-  return sumBy(tenders, ({ amount }) => amountSchema.safeParse(amount).data ?? 0);
-}
-
-export function calculatePreview(state: PaymentState, values: PaymentFormValues): PaymentPreview {
-  const enteredPoints = pointsSchema.safeParse(values.points_spent).data ?? 0;
-  const points = Math.min(enteredPoints, state.spendablePoints);
-  const amountDue = calculateAmountDue(state.order) - points * KOPECKS_PER_ROUBLE;
-  const moneyAmount = sumValidAmounts(values.tenders);
-  const cashAmount = sumValidAmounts(values.tenders.filter(({ method }) => method === 'cash'));
-  const cashReceived = amountSchema.safeParse(values.cash_received).data ?? 0;
-
-  return {
-    points,
-    amountDue,
-    moneyAmount,
-    remainingAmount: amountDue - moneyAmount,
-    cashAmount,
-    changeAmount: Math.max(0, cashReceived - cashAmount),
-  };
-}
-
-/** Returns the schedule of the plan that the form would create; null without valid terms. */
-export function previewSchedule(state: PaymentState, values: PaymentFormValues): Schedule | null {
-  const { points, moneyAmount, amountDue } = calculatePreview(state, values);
-  const planTerms = planTermsSchema.safeParse(values.instalment_plan).data;
-  if (!planTerms || amountDue <= 0) {
-    return null;
-  }
-
-  return calculatePaymentSchedule(state.order, null, {
-    // The schedule depends only on the sum of the tenders, whose methods may not be chosen yet.
-    tenders: [{ method: 'cash', amount: moneyAmount }],
-    points_spent: points,
-    instalment_plan: planTerms,
-    hand_over: values.hand_over,
-  });
-}
 
 /** With an open plan it is the overdue amount or the next instalment; otherwise `amountDue`. */
 export function getDefaultAmount({ openPlan, today }: PaymentState, amountDue: number): number {
@@ -99,17 +49,19 @@ function replaceTenders(tenders: TenderValues[]): PaymentFormChanges {
 export function selectMethod(
   state: PaymentState,
   values: PaymentFormValues,
-  method: PaymentMethod,
+  method: PaymentChoice,
 ): PaymentFormChanges {
-  if (method === 'instalment') {
+  if (method === 'instalment' || method === 'deferral') {
+    const instalment_plan =
+      method === 'deferral' ? getDefaultDeferralTerms(state) : getDefaultPlanTerms(state.today);
     return values.instalment_plan
-      ? {}
-      : { ...replaceTenders([]), instalment_plan: getDefaultPlanTerms(state.today) };
+      ? { instalment_plan }
+      : { ...replaceTenders([]), instalment_plan };
   }
 
   const [firstTender, ...otherTenders] = values.instalment_plan ? [] : values.tenders;
-  const amount =
-    firstTender?.amount ?? getDefaultAmount(state, calculatePreview(state, values).amountDue);
+  const { debtAmount, advanceAmount } = previewHandover(state, { ...values, tenders: [] });
+  const amount = firstTender?.amount ?? getDefaultAmount(state, debtAmount || advanceAmount);
 
   return { ...replaceTenders([{ method, amount }, ...otherTenders]), instalment_plan: null };
 }
@@ -213,13 +165,19 @@ export function removeTender(
 
 export function getSubmitLabel(state: PaymentState, values: PaymentFormValues): string {
   const { amountDue, points } = calculatePreview(state, values);
+  const { debtAmount, deferredUntil } = previewHandover(state, values);
   const hasTenders = values.tenders.length > 0;
+
+  if (values.instalment_plan?.instalment_count === 1) {
+    return values.hand_over ? 'Выдать в долг' : 'Оформить отсрочку';
+  }
 
   if (values.instalment_plan) {
     return values.hand_over ? 'Оформить и выдать' : 'Оформить рассрочку';
   }
   if (values.hand_over) {
-    if (amountDue === 0) return 'Выдать автомобиль';
+    if (amountDue === 0 || (debtAmount === 0 && !hasTenders)) return 'Выдать автомобиль';
+    if (deferredUntil && !hasTenders) return 'Выдать с отсрочкой';
     return state.openPlan && !hasTenders ? 'Выдать в рассрочку' : 'Оплатить и выдать';
   }
   if (points > 0 && !hasTenders) {

@@ -4,6 +4,7 @@ import {
   PAYMENT_METHOD_LABELS,
   TENDER_METHODS,
   type LoyaltyEntryKind,
+  type PaymentMethod,
 } from '@domkrat/core/payments/schemas';
 import type { MethodAmount } from '@domkrat/core/payments/tenders';
 import { getEnumEntry } from '../../../common/getEnumEntry';
@@ -13,6 +14,14 @@ export const TENDER_METHOD_OPTIONS = TENDER_METHODS.map((value) => ({
   value,
   label: getPaymentMethodLabel(value),
 }));
+
+/** `deferral` is a plan with one instalment. */
+export type PaymentChoice = PaymentMethod | 'deferral';
+
+export const PAYMENT_CHOICE_LABELS: Record<PaymentChoice, string> = {
+  ...PAYMENT_METHOD_LABELS,
+  deferral: 'В долг',
+};
 
 export const LOYALTY_ENTRY_LABELS: Record<LoyaltyEntryKind, string> = {
   earned: 'Начислены за заказ',

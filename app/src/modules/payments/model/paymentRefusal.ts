@@ -1,39 +1,46 @@
 import { hasPermission, type Permission, type TillMode } from '@domkrat/core/employees/permissions';
-import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { calculateAmountDue } from '@domkrat/core/orders/totals';
+import {
+  HANDOVER_ONLY_TERMS,
+  isHandoverCovered,
+  type ClientTermsState,
+} from '@domkrat/core/payments/clientTerms';
 import { findOrderStatusViolation } from '@domkrat/core/payments/paymentRules';
 import { getCodeMessage } from '../../../api/getErrorMessage';
-import { hasOpenPlan } from './openPlans';
 
 export interface PaymentRefusal {
   title: string;
   message: string;
 }
 
-/** Returns the reason why the employee can neither take a payment for `order` nor hand it over. */
+/** Returns the reason why the employee can neither take a payment for the order nor hand it over. */
 export function findPaymentRefusal(
-  order: WorkOrder,
+  state: ClientTermsState,
   permissions: ReadonlySet<Permission>,
   tillMode: TillMode,
 ): PaymentRefusal | null {
+  const { order } = state;
+  const amountDue = calculateAmountDue(order);
+
   const statusViolation = findOrderStatusViolation(order);
   if (statusViolation) {
     return { title: 'Оплата недоступна', message: getCodeMessage(statusViolation) };
   }
 
-  if (order.status === 'closed' && order.amount_due === 0) {
+  if (order.status === 'closed' && amountDue === 0) {
     return {
       title: 'Заказ оплачен',
       message: getCodeMessage({ code: 'order_already_handed_over' }),
     };
   }
 
-  if (order.amount_due < 0) {
-    const details = { overpaid_amount: -order.amount_due };
+  if (amountDue < 0) {
+    const details = { overpaid_amount: -amountDue };
     return { title: 'Нужен возврат', message: getCodeMessage({ code: 'order_overpaid', details }) };
   }
 
   const isHandoverPossible =
-    order.status !== 'closed' && (order.amount_due === 0 || hasOpenPlan(order));
+    order.status !== 'closed' && isHandoverCovered(state, HANDOVER_ONLY_TERMS);
   if (
     hasPermission(
       permissions,

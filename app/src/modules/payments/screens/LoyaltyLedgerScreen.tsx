@@ -8,7 +8,16 @@ import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useHasPermission, useOrganisation, useRow } from '../../../sync/useCache';
-import { Button, FigureCard, ListCard, ListRow, MissingRecordScreen, PagedList, StackScreen, StateMessage } from '../../../ui';
+import {
+  Button,
+  FigureCard,
+  ListCard,
+  ListRow,
+  MissingRecordScreen,
+  PagedList,
+  StackScreen,
+  StateMessage,
+} from '../../../ui';
 import { formatPoints } from '../../clients/model/clientLabels';
 import { formatOrderNumber } from '../../orders/model/orderLabels';
 import { PointsAdjustmentSheet } from '../components/PointsAdjustmentSheet';
@@ -49,7 +58,20 @@ export function LoyaltyLedgerScreen(): ReactNode {
   }
 
   return (
-    <StackScreen title="Баллы" subtitle={client.name} footer={canAdjust && <Button label="Изменить баллы" variant="outlined" size="large" onPress={() => setIsSheetOpen(true)} />}>
+    <StackScreen
+      title="Баллы"
+      subtitle={client.name}
+      footer={
+        canAdjust && (
+          <Button
+            label="Изменить баллы"
+            variant="outlined"
+            size="large"
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )
+      }
+    >
       <PagedList
         list={entries}
         header={
@@ -72,7 +94,9 @@ export function LoyaltyLedgerScreen(): ReactNode {
           />
         }
       />
-    {isSheetOpen && <PointsAdjustmentSheet client={client} onClose={() => setIsSheetOpen(false)} />}
-</StackScreen>
+      {isSheetOpen && (
+        <PointsAdjustmentSheet client={client} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </StackScreen>
   );
 }

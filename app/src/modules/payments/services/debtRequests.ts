@@ -4,17 +4,32 @@ import type { PointsAdjustmentInput } from '@domkrat/core/balances/schemas';
 import type { OnlineWriteRequest } from '../../../sync/onlineWrites';
 
 export function buildWriteOffRequest(orderId: string, reason: string): OnlineWriteRequest {
-  return { ...buildRequest(balanceEndpoints.writeOffDebt, { params: { id: orderId }, body: { reason } }), orderId };
+  return {
+    ...buildRequest(balanceEndpoints.writeOffDebt, { params: { id: orderId }, body: { reason } }),
+    orderId,
+  };
 }
 
 export function buildReverseWriteOffRequest(orderId: string): OnlineWriteRequest {
-  return { ...buildRequest(balanceEndpoints.reverseDebtWriteOff, { params: { id: orderId } }), orderId };
+  return {
+    ...buildRequest(balanceEndpoints.reverseDebtWriteOff, { params: { id: orderId } }),
+    orderId,
+  };
 }
 
 export function buildCancelOpeningDebtRequest(orderId: string, reason: string): OnlineWriteRequest {
-  return { ...buildRequest(balanceEndpoints.cancelOpeningDebt, { params: { id: orderId }, body: { reason } }), orderId };
+  return {
+    ...buildRequest(balanceEndpoints.cancelOpeningDebt, {
+      params: { id: orderId },
+      body: { reason },
+    }),
+    orderId,
+  };
 }
 
-export function buildAdjustPointsRequest(clientId: string, body: PointsAdjustmentInput): OnlineWriteRequest {
+export function buildAdjustPointsRequest(
+  clientId: string,
+  body: PointsAdjustmentInput,
+): OnlineWriteRequest {
   return buildRequest(balanceEndpoints.adjustPoints, { params: { id: clientId }, body });
 }

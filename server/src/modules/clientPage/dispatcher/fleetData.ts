@@ -43,14 +43,23 @@ export interface FleetData extends LinkedClient {
 function listUnfinishedOrders({ context, client }: LinkedClient): Promise<FleetOrder[]> {
   const pendingOfferCount = context.database.$count(
     recommendations,
-    and(matchReference(recommendations, recommendations.order_id, workOrders), eq(recommendations.status, 'pending')),
+    and(
+      matchReference(recommendations, recommendations.order_id, workOrders),
+      eq(recommendations.status, 'pending'),
+    ),
   );
 
   return context.database
     .select({ order: workOrders, vehicle: vehicles, pendingOfferCount })
     .from(workOrders)
     .leftJoin(vehicles, matchReference(workOrders, workOrders.vehicle_id, vehicles))
-    .where(and(matchTenant(context, workOrders), eq(workOrders.client_id, client.id), inArray(workOrders.status, ACTIVE_ORDER_STATUSES)))
+    .where(
+      and(
+        matchTenant(context, workOrders),
+        eq(workOrders.client_id, client.id),
+        inArray(workOrders.status, ACTIVE_ORDER_STATUSES),
+      ),
+    )
     .orderBy(workOrders.number);
 }
 
@@ -69,7 +78,13 @@ function listVehicleSpending({ context, client }: LinkedClient): Promise<Vehicle
     .from(saleEntries)
     .innerJoin(workOrders, matchReference(saleEntries, saleEntries.order_id, workOrders))
     .leftJoin(vehicles, matchReference(workOrders, workOrders.vehicle_id, vehicles))
-    .where(and(matchTenant(context, saleEntries), eq(saleEntries.client_id, client.id), gt(date, addMonths(today, -12))))
+    .where(
+      and(
+        matchTenant(context, saleEntries),
+        eq(saleEntries.client_id, client.id),
+        gt(date, addMonths(today, -12)),
+      ),
+    )
     .groupBy(vehicles.org_id, vehicles.id)
     .orderBy(desc(sumValues(amount)));
 }
@@ -83,13 +98,20 @@ export async function loadFleetData(link: LinkedClient): Promise<FleetData> {
     .where(and(matchTenant(context, invoices), eq(invoices.client_id, client.id)))
     .orderBy(desc(invoices.date), desc(invoices.number))
     .limit(RECENT_INVOICE_COUNT);
-  const recentInvoices = await listInvoicesByIds(context, recentRows.map(({ id }) => id));
+  const recentInvoices = await listInvoicesByIds(
+    context,
+    recentRows.map(({ id }) => id),
+  );
 
   return {
     ...link,
     balance,
     orders: await listUnfinishedOrders(link),
-    invoices: orderBy(uniqBy([...balance.unpaid_invoices, ...recentInvoices], ({ id }) => id), ['number'], ['desc']),
+    invoices: orderBy(
+      uniqBy([...balance.unpaid_invoices, ...recentInvoices], ({ id }) => id),
+      ['number'],
+      ['desc'],
+    ),
     spending: await listVehicleSpending(link),
   };
 }

@@ -22,27 +22,44 @@ function buildOrderPath({ context, tokenHash }: FleetData, orderId: string): str
 }
 
 function renderVehicleRow(vehicle: VehicleRow | null): Html {
-  const name = vehicle ? `${vehicle.make} ${vehicle.model}`.trim() || 'Автомобиль' : 'Без автомобиля';
+  const name = vehicle
+    ? `${vehicle.make} ${vehicle.model}`.trim() || 'Автомобиль'
+    : 'Без автомобиля';
 
-  return html`<div class="row centered"><h3>${name}</h3>${vehicle?.plate && renderPlate(vehicle)}</div>`;
+  return html`<div class="row centered">
+    <h3>${name}</h3>
+    ${vehicle?.plate && renderPlate(vehicle)}
+  </div>`;
 }
 
 function renderListSection(title: string, rows: Html[]): HtmlValue {
-  return rows.length > 0 && html`<section class="stack"><h2>${title}</h2><ul class="card lines">${rows}</ul></section>`;
+  return (
+    rows.length > 0 &&
+    html`<section class="stack">
+      <h2>${title}</h2>
+      <ul class="card lines">
+        ${rows}
+      </ul>
+    </section>`
+  );
 }
 
 function formatOrderStatus({ context }: FleetData, { status, promised_at }: WorkOrderRow): string {
   if (status === 'ready') {
     return 'Готов, можно забирать';
   }
-  return promised_at ? `В работе, срок: ${formatDateTime(promised_at, context.organisation.time_zone, getToday(context))}` : 'В работе';
+  return promised_at
+    ? `В работе, срок: ${formatDateTime(promised_at, context.organisation.time_zone, getToday(context))}`
+    : 'В работе';
 }
 
 function renderOrder(page: FleetData, { order, vehicle, pendingOfferCount }: FleetOrder): Html {
   const path = buildOrderPath(page, order.id);
   const button =
     pendingOfferCount > 0
-      ? html`<a class="button filled" href="${path}#answer">Согласовать работы: ${pendingOfferCount}</a>`
+      ? html`<a class="button filled" href="${path}#answer"
+          >Согласовать работы: ${pendingOfferCount}</a
+        >`
       : html`<a class="button" href="${path}">Открыть заказ</a>`;
 
   return html`<article class="card stack ${pendingOfferCount > 0 && 'pending'}">
@@ -66,7 +83,9 @@ function renderInvoiceRow(page: FleetData, pagePath: string, invoice: InvoiceSum
   return html`<li>
     <a class="entry" href="${pagePath}/invoices/${invoice.id}">
       ${renderAmountRow(formatInvoiceTitle(invoice), invoice.total)}
-      <p class="detail">${formatDate(invoice.date, getToday(page.context))} · ${formatInvoiceStatus(invoice)}</p>
+      <p class="detail">
+        ${formatDate(invoice.date, getToday(page.context))} · ${formatInvoiceStatus(invoice)}
+      </p>
     </a>
   </li>`;
 }
@@ -84,7 +103,10 @@ function renderSpendingRow(page: FleetData, spending: VehicleSpending): Html {
 }
 
 function formatBalance({ debt, advance_balance }: ClientBalance): string {
-  return joinDetails([debt > 0 ? `Долг ${formatMoney(debt)}` : 'Долга нет', advance_balance > 0 && `аванс ${formatMoney(advance_balance)}`]);
+  return joinDetails([
+    debt > 0 ? `Долг ${formatMoney(debt)}` : 'Долга нет',
+    advance_balance > 0 && `аванс ${formatMoney(advance_balance)}`,
+  ]);
 }
 
 export function renderFleetPage(page: FleetData, pagePath: string): Html {
@@ -94,8 +116,14 @@ export function renderFleetPage(page: FleetData, pagePath: string): Html {
     <h2>${formatBalance(page.balance)}</h2>`;
   const sections = [
     renderOrderSection(page),
-    renderListSection('Счета', page.invoices.map((invoice) => renderInvoiceRow(page, pagePath, invoice))),
-    renderListSection('Расходы за 12 месяцев', page.spending.map((spending) => renderSpendingRow(page, spending))),
+    renderListSection(
+      'Счета',
+      page.invoices.map((invoice) => renderInvoiceRow(page, pagePath, invoice)),
+    ),
+    renderListSection(
+      'Расходы за 12 месяцев',
+      page.spending.map((spending) => renderSpendingRow(page, spending)),
+    ),
     renderFooter(organisation),
   ];
 

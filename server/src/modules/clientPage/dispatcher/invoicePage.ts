@@ -10,12 +10,27 @@ import { renderFooter } from '../views/orderPage';
 import { renderShopRow } from '../views/pageHeader';
 
 function renderBankDetails(invoice: Invoice): Html {
-  const rows = listPaymentDetails(invoice).map(([label, value]) => html`<li><p class="detail">${label}</p><p>${value}</p></li>`);
+  const rows = listPaymentDetails(invoice).map(
+    ([label, value]) =>
+      html`<li>
+        <p class="detail">${label}</p>
+        <p>${value}</p>
+      </li>`,
+  );
 
-  return html`<section class="stack"><h2>Реквизиты для оплаты</h2><ul class="card lines">${rows}</ul></section>`;
+  return html`<section class="stack">
+    <h2>Реквизиты для оплаты</h2>
+    <ul class="card lines">
+      ${rows}
+    </ul>
+  </section>`;
 }
 
-export function renderInvoicePage({ organisation }: TenantContext, invoice: Invoice, fleetPath: string): Html {
+export function renderInvoicePage(
+  { organisation }: TenantContext,
+  invoice: Invoice,
+  fleetPath: string,
+): Html {
   const title = formatInvoiceTitle(invoice);
   const header = html`${renderShopRow(organisation)}
     <div>

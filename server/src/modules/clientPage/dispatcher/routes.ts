@@ -2,7 +2,13 @@ import { dispatcherEndpoints } from '@domkrat/core/clientPage/dispatcherEndpoint
 import { hashText } from '../../../encryption';
 import { definePublicRoute, defineReadRoute, defineWriteRoute } from '../../../http/defineRoute';
 import { listInvoicesByIds } from '../../invoices/queries';
-import { buildDispatcherPath, findLinkedClient, getDispatcherLink, issueDispatcherLink, revokeDispatcherLinks } from '../../orderLinks/dispatcherLinks';
+import {
+  buildDispatcherPath,
+  findLinkedClient,
+  getDispatcherLink,
+  issueDispatcherLink,
+  revokeDispatcherLinks,
+} from '../../orderLinks/dispatcherLinks';
 import { sendPage } from '../sendPage';
 import { EXPIRED_LINK_PAGE } from '../views/document';
 import { loadFleetData } from './fleetData';
@@ -22,7 +28,7 @@ export const dispatcherRoutes = [
     summary: "Issue the link to a client's dispatcher page",
     permission: 'invoices.manage',
     write: (context, { params }) => issueDispatcherLink(context, params.id),
- read: getDispatcherLink,
+    read: getDispatcherLink,
   }),
 
   defineWriteRoute({
@@ -30,7 +36,7 @@ export const dispatcherRoutes = [
     summary: "Revoke the link to a client's dispatcher page",
     permission: 'invoices.manage',
     write: (context, { params }) => revokeDispatcherLinks(context, params.id),
- read: getDispatcherLink,
+    read: getDispatcherLink,
   }),
 
   definePublicRoute({
@@ -42,7 +48,11 @@ export const dispatcherRoutes = [
       const link = await findLinkedClient(services, hashText(token));
 
       if (link) {
-        sendPage(response, 200, renderFleetPage(await loadFleetData(link), buildDispatcherPath(token)));
+        sendPage(
+          response,
+          200,
+          renderFleetPage(await loadFleetData(link), buildDispatcherPath(token)),
+        );
       } else {
         sendPage(response, 404, EXPIRED_LINK_PAGE);
       }
@@ -59,7 +69,11 @@ export const dispatcherRoutes = [
       const [invoice] = link ? await listInvoicesByIds(link.context, [invoice_id]) : [];
 
       if (link && invoice?.client_id === link.client.id) {
-        sendPage(response, 200, renderInvoicePage(link.context, invoice, buildDispatcherPath(token)));
+        sendPage(
+          response,
+          200,
+          renderInvoicePage(link.context, invoice, buildDispatcherPath(token)),
+        );
       } else {
         sendPage(response, 404, EXPIRED_LINK_PAGE);
       }

@@ -76,7 +76,6 @@ export function renderShopRow({ name, phone }: OrganisationRow): Html {
 
 export function renderPageHeader(page: PageData): Html {
   const { order, vehicle } = page;
-  
 
   return html`
     ${renderShopRow(page.context.organisation)}

@@ -14,9 +14,7 @@ import { getReminderKey, listRemindableDebts, type RemindableDebt } from '../rem
 import { defineAutomaticMessageTask } from './automaticMessageTask';
 
 /** A failed reminder counts here too, or an unreachable client would get a log entry at every run. */
-function listPlansToRemind(
-  context: TenantContext,
-): Promise<RemindableDebt[]> {
+function listPlansToRemind(context: TenantContext): Promise<RemindableDebt[]> {
   const today = getToday(context);
   const intervalStart = getDayStart(
     addDays(today, 1 - REMINDER_INTERVAL_DAYS),
@@ -28,13 +26,16 @@ function listPlansToRemind(
     .where(
       and(
         matchReference(messageLogs, messageLogs.client_id, clients),
- or(eq(clients.kind, 'company'), eq(messageLogs.order_id, workOrders.id)),
+        or(eq(clients.kind, 'company'), eq(messageLogs.order_id, workOrders.id)),
         eq(messageLogs.template, 'instalment_reminder'),
         gte(messageLogs.at, intervalStart.toISOString()),
       ),
     );
 
-  return listRemindableDebts(context, and(lt(instalmentPlans.next_due, today), notExists(recentReminder)));
+  return listRemindableDebts(
+    context,
+    and(lt(instalmentPlans.next_due, today), notExists(recentReminder)),
+  );
 }
 
 export const instalmentReminderTask = defineAutomaticMessageTask({
@@ -48,8 +49,11 @@ export const instalmentReminderTask = defineAutomaticMessageTask({
         template: 'instalment_reminder',
         origin: 'automatic',
         client_id: debt.client.id,
- order_id: debt.plan.order_id,
- values: buildDebtReminderValues(subjects.filter((subject) => getReminderKey(subject) === getReminderKey(debt)), getToday(context)),
+        order_id: debt.plan.order_id,
+        values: buildDebtReminderValues(
+          subjects.filter((subject) => getReminderKey(subject) === getReminderKey(debt)),
+          getToday(context),
+        ),
       })),
     ),
 });

@@ -1,5 +1,6 @@
-import { PAYMENT_METHOD_LABELS, type PaymentMethod } from '@domkrat/core/payments/schemas';
+import { BankIcon } from 'phosphor-react-native/src/icons/Bank';
 import { CalendarDotsIcon } from 'phosphor-react-native/src/icons/CalendarDots';
+import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdown';
 import { CreditCardIcon } from 'phosphor-react-native/src/icons/CreditCard';
 import { MoneyIcon } from 'phosphor-react-native/src/icons/Money';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
@@ -8,15 +9,18 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { CORNER_RADII, createStylesHook } from '../../../../theme';
 import { Icon, PressableView, Row, Text, type IconComponent } from '../../../../ui';
+import { PAYMENT_CHOICE_LABELS, type PaymentChoice } from '../../model/paymentLabels';
 
 /** Fits the longest label at the default font scale. Larger text wraps the tiles. */
 const MIN_TILE_WIDTH = 74;
 
 /** A method without an entry gets `WalletIcon`. */
-export const METHOD_ICONS: Partial<Record<PaymentMethod, IconComponent>> = {
+export const METHOD_ICONS: Partial<Record<PaymentChoice, IconComponent>> = {
   cash: MoneyIcon,
   card: CreditCardIcon,
   fps: QrCodeIcon,
+  bank_transfer: BankIcon,
+  deferral: ClockCountdownIcon,
   instalment: CalendarDotsIcon,
 };
 
@@ -26,13 +30,14 @@ interface Props<Method> {
   onChange: (method: Method) => void;
 }
 
-export function MethodTiles<Method extends PaymentMethod>({
+export function MethodTiles<Method extends PaymentChoice>({
   methods,
   value,
   onChange,
 }: Props<Method>): ReactNode {
   const styles = useStyles();
-  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = methods.length > 4 ? '30%' : minWidth;
 
   return (
     <Row wrap role="radiogroup" aria-label="Способ оплаты" align="stretch">
@@ -46,7 +51,7 @@ export function MethodTiles<Method extends PaymentMethod>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(method)}
-            style={[styles.tile, { flexBasis }, isSelected && styles.selectedTile]}
+            style={[styles.tile, { flexBasis, minWidth }, isSelected && styles.selectedTile]}
           >
             <Icon
               icon={METHOD_ICONS[method] ?? WalletIcon}
@@ -55,7 +60,7 @@ export function MethodTiles<Method extends PaymentMethod>({
               color={color}
             />
             <Text variant="chip" color={color}>
-              {PAYMENT_METHOD_LABELS[method]}
+              {PAYMENT_CHOICE_LABELS[method]}
             </Text>
           </PressableView>
         );

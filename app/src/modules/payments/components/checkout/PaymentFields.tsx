@@ -1,13 +1,14 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { listTenderMethods } from '@domkrat/core/payments/clientTerms';
-import type { PaymentMethod } from '@domkrat/core/payments/schemas';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useHasPermission } from '../../../../sync/useCache';
-import { Divider, ErrorText, SwitchField } from '../../../../ui';
+import { DateField, Divider, ErrorText, SwitchField } from '../../../../ui';
 import type { PaymentForm } from '../../hooks/usePaymentForm';
 import { hasOpenPlan } from '../../model/openPlans';
-import { hasPlan, previewSchedule, selectMethod } from '../../model/paymentFormValues';
+import { hasPlan, selectMethod } from '../../model/paymentFormValues';
+import type { PaymentChoice } from '../../model/paymentLabels';
+import { previewHandover, previewSchedule } from '../../model/paymentPreview';
 import { PlanTermsFields } from '../instalments/PlanTermsFields';
 import { RescheduleButton } from '../instalments/RescheduleButton';
 import { MethodTiles } from './MethodTiles';
@@ -19,21 +20,37 @@ export function MethodFields({ form }: { form: PaymentForm }): ReactNode {
   const { state, values, errors, changeValues } = form;
   const tenderMethods = listTenderMethods(state.client);
   const isCreditAvailable = !state.openPlan && state.order.kind !== 'counter_sale';
-  const methods: PaymentMethod[] = isCreditAvailable
-    ? [...tenderMethods, 'instalment']
+  const methods: PaymentChoice[] = isCreditAvailable
+    ? [...tenderMethods, 'deferral', 'instalment']
     : tenderMethods;
+  const [planChoice, setPlanChoice] = useState<PaymentChoice>('instalment');
+  const planTerms = values.instalment_plan;
+  const selectedChoice = planTerms ? planChoice : values.tenders[0]?.method;
+
+  function selectChoice(choice: PaymentChoice): void {
+    if (choice !== selectedChoice) {
+      setPlanChoice(choice);
+      changeValues(selectMethod(state, values, choice));
+    }
+  }
 
   return (
     <>
-      <MethodTiles
-        methods={methods}
-        value={values.instalment_plan ? 'instalment' : values.tenders[0]?.method}
-        onChange={(method) => changeValues(selectMethod(state, values, method))}
-      />
+      <MethodTiles methods={methods} value={selectedChoice} onChange={selectChoice} />
       <ErrorText message={errors?.tenders?.message ?? errors?.instalment_plan?.message} />
-      {values.instalment_plan && (
+      {planTerms && planChoice === 'deferral' && (
+        <DateField
+          label="Оплатить до"
+          minDate={state.today}
+          value={planTerms.first_due_date}
+          onChange={(first_due_date) =>
+            changeValues({ instalment_plan: { ...planTerms, first_due_date } })
+          }
+        />
+      )}
+      {planTerms && planChoice !== 'deferral' && (
         <PlanTermsFields
-          value={values.instalment_plan}
+          value={planTerms}
           errors={errors?.instalment_plan}
           schedule={previewSchedule(state, values)}
           onChange={(instalment_plan) => changeValues({ instalment_plan })}
@@ -46,15 +63,17 @@ export function MethodFields({ form }: { form: PaymentForm }): ReactNode {
   );
 }
 
-function getHandoverHint({ state, values, preview: { remainingAmount } }: PaymentForm): string {
+function getHandoverHint({ state, values }: PaymentForm): string {
+  const { debtAmount, deferredUntil } = previewHandover(state, values);
+
   if (!values.hand_over) {
     return 'Заказ останется открытым';
   }
-  if (remainingAmount > 0 && hasPlan(state, values)) {
-    return `Заказ будет закрыт с долгом ${formatMoney(remainingAmount)}`;
+  if (debtAmount > 0 && (deferredUntil || hasPlan(state, values))) {
+    return `Заказ будет закрыт с долгом ${formatMoney(debtAmount)}`;
   }
-  if (remainingAmount > 0 && values.tenders.length > 0) {
-    return `Осталось оплатить ${formatMoney(remainingAmount)}`;
+  if (debtAmount > 0 && values.tenders.length > 0) {
+    return `Осталось оплатить ${formatMoney(debtAmount)}`;
   }
   return 'Заказ будет закрыт';
 }

@@ -1,18 +1,21 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useState, type ReactNode } from 'react';
-import { Button, Notice } from '../../../../ui';
+import { Button, Notice, type PressHandler } from '../../../../ui';
 import { MoneyFormSheet } from '../../../../ui/MoneyFormSheet';
 import { ClientDebtNotice } from '../../../orders/components/ClientDebtNotice';
 import { MarkingRow } from '../../../orders/components/marking/MarkingRow';
 import { MarkingSheet } from '../../../orders/components/marking/MarkingSheet';
 import { useOrderMarking } from '../../../orders/hooks/useOrderMarking';
 import { isMarkingComplete } from '../../../orders/model/markedLines';
+import { OpenShiftSheet } from '../../../shifts/components/OpenShiftSheet';
+import { useOpenShift } from '../../../shifts/hooks/useOpenShift';
 import { useCheckout, type PaymentResult } from '../../hooks/useCheckout';
 import type { PaymentWrite } from '../../hooks/usePaymentWrites';
 import { getSubmitLabel, hasEnteredValues } from '../../model/paymentFormValues';
 import { getPaymentSheetTitle } from '../../model/paymentLabels';
 import { AmountHeading } from './AmountHeading';
+import { ClientTermsNotice } from './ClientTermsNotice';
 import { PaymentFields } from './PaymentFields';
 
 interface Props {
@@ -44,19 +47,33 @@ export function PaymentFormSheet({
   const needsCodes = values.hand_over && !isMarkingComplete(marking.entries);
   // The codes come first, before the cashier charges a card.
   const [isScanning, setIsScanning] = useState(needsCodes);
+  const needsShift = !useOpenShift() && values.tenders.length > 0;
+  const [isOpeningShift, setIsOpeningShift] = useState(false);
 
+  if (isOpeningShift) {
+    return <OpenShiftSheet onClose={() => setIsOpeningShift(false)} />;
+  }
   if (isScanning) {
     const closeScanner = (): void => setIsScanning(false);
     return <MarkingSheet editor={marking} onContinue={closeScanner} onClose={closeScanner} />;
   }
 
+  function getNextStep(): { submitLabel: string; onSubmit: PressHandler } {
+    if (needsShift)
+      return { submitLabel: 'Открыть смену', onSubmit: () => setIsOpeningShift(true) };
+    if (needsCodes)
+      return { submitLabel: 'Отсканировать коды', onSubmit: () => setIsScanning(true) };
+
+    return { submitLabel: getSubmitLabel(state, values), onSubmit: submitForm };
+  }
+
   return (
     <MoneyFormSheet
       title={getPaymentSheetTitle(order)}
-      submitLabel={needsCodes ? 'Отсканировать коды' : getSubmitLabel(state, values)}
+      {...getNextStep()}
       moneyWrite={moneyWrite}
       hasUnsavedInput={hasEnteredValues(state, values)}
-      onSubmit={needsCodes ? () => setIsScanning(true) : submitForm}
+
       onClose={onClose}
     >
       {isAmountOutdated && !moneyWrite.isSending && (
@@ -71,7 +88,11 @@ export function PaymentFormSheet({
       {order.status !== 'closed' && <ClientDebtNotice clientId={order.client_id} />}
       {order.amount_due > 0 ? (
         <AmountHeading
-          label={state.openPlan ? 'Остаток по рассрочке' : 'К оплате'}
+          label={
+            state.openPlan && state.openPlan.instalments.length > 1
+              ? 'Остаток по рассрочке'
+              : 'К оплате'
+          }
           amount={preview.amountDue}
         />
       ) : (
@@ -82,6 +103,7 @@ export function PaymentFormSheet({
         />
       )}
       {needsCodes && <MarkingRow entries={marking.entries} onPress={() => setIsScanning(true)} />}
+      <ClientTermsNotice form={form} />
       <PaymentFields form={form} order={order} />
     </MoneyFormSheet>
   );

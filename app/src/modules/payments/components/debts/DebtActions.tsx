@@ -16,8 +16,20 @@ export function DebtActions({ order }: { order: WorkOrder }): ReactNode {
 
   return (
     <>
-      {order.status === 'closed' && order.amount_due > 0 && <Button label="Списать долг" variant="destructiveText" onPress={() => setOpenSheet('writeOff')} />}
-      {isOpeningDebtCancellable(order) && <Button label="Долг внесён по ошибке" variant="text" onPress={() => setOpenSheet('cancellation')} />}
+      {order.status === 'closed' && order.amount_due > 0 && (
+        <Button
+          label="Списать долг"
+          variant="destructiveText"
+          onPress={() => setOpenSheet('writeOff')}
+        />
+      )}
+      {isOpeningDebtCancellable(order) && (
+        <Button
+          label="Долг внесён по ошибке"
+          variant="text"
+          onPress={() => setOpenSheet('cancellation')}
+        />
+      )}
       <ReversalButton
         label="Отменить списание долга"
         confirmationMessage={`Клиент снова будет должен ${formatMoney(order.written_off_amount)} со сроком оплаты сегодня.`}
@@ -25,7 +37,9 @@ export function DebtActions({ order }: { order: WorkOrder }): ReactNode {
         isReversible={order.written_off_amount > 0}
       />
 
-      {openSheet === 'writeOff' && <WriteOffSheet order={order} onClose={() => setOpenSheet(null)} />}
+      {openSheet === 'writeOff' && (
+        <WriteOffSheet order={order} onClose={() => setOpenSheet(null)} />
+      )}
       {openSheet === 'cancellation' && (
         <ReasonSheet
           title="Отмена начального долга"

@@ -5,7 +5,13 @@ import { ReasonSheet } from '../../../fiscal/components/ReasonSheet';
 import { formatOrderNumber } from '../../../orders/model/orderLabels';
 import { useWriteOffWrite } from '../../hooks/useDebtWrites';
 
-export function WriteOffSheet({ order, onClose }: { order: WorkOrder; onClose: () => void }): ReactNode {
+export function WriteOffSheet({
+  order,
+  onClose,
+}: {
+  order: WorkOrder;
+  onClose: () => void;
+}): ReactNode {
   const { sendWrite } = useWriteOffWrite(order.id);
 
   return (

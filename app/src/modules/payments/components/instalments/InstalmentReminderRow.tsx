@@ -57,7 +57,10 @@ export function InstalmentReminderRow({ order, coveredOrders = [order] }: Props)
           title="Напомнить о платеже?"
           order={order}
           template="instalment_reminder"
-          values={buildDebtReminderValues(coveredOrders.map(({ number, instalment_plan }) => ({ number, plan: instalment_plan })), today)}
+          values={buildDebtReminderValues(
+            coveredOrders.map(({ number, instalment_plan }) => ({ number, plan: instalment_plan })),
+            today,
+          )}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

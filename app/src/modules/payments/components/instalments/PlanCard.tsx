@@ -71,11 +71,19 @@ export function PlanCard({ order, onPay, onReschedule }: Props): ReactNode {
             />
           </>
         )}
-        {canWriteOff && <IconButton icon={EraserIcon} label="Списать долг" onPress={() => setWriteOffOrder(order)} />}
-{!!client?.phone && <CallButton phone={client.phone} />}
+        {canWriteOff && (
+          <IconButton
+            icon={EraserIcon}
+            label="Списать долг"
+            onPress={() => setWriteOffOrder(order)}
+          />
+        )}
+        {!!client?.phone && <CallButton phone={client.phone} />}
       </Row>
-    {writeOffOrder && <WriteOffSheet order={writeOffOrder} onClose={() => setWriteOffOrder(null)} />}
-</Card>
+      {writeOffOrder && (
+        <WriteOffSheet order={writeOffOrder} onClose={() => setWriteOffOrder(null)} />
+      )}
+    </Card>
   );
 }
 

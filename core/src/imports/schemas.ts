@@ -8,7 +8,7 @@ export const MAX_IMPORT_ROW_COUNT = 100_000;
 export const DECIMAL_SEPARATORS = [',', '.'] as const;
 export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
 
-const jsonTextSchema = z.string().transform((text, context): unknown => {
+export const jsonTextSchema = z.string().transform((text, context): unknown => {
   try {
     return JSON.parse(text);
   } catch {

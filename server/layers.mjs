@@ -21,6 +21,7 @@ export const serverLayers = {
   board: RECORDS,
   catalogue: RECORDS,
   clients: RECORDS,
+  deliveryNotes: RECORDS,
   employees: RECORDS,
   fiscal: RECORDS,
   installation: RECORDS,

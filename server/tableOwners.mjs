@@ -77,6 +77,7 @@ export const tableOwners = {
   stocktakeLines: 'stock',
   stocktakes: 'stock',
   supplierEntries: 'suppliers',
+  supplierItemMatches: 'suppliers',
   supplierOrders: 'suppliers',
   suppliers: 'suppliers',
   syncCheckpoints: 'sync',

@@ -5,6 +5,7 @@ export { bankTransferContract } from './bankTransfers/contract';
 export { boardContract } from './board/contract';
 export { catalogueContract } from './catalogue/contract';
 export { clientContract } from './clients/contract';
+export { deliveryNoteContract } from './deliveryNotes/contract';
 export { employeeContract } from './employees/contract';
 export { financeContract } from './finance/contract';
 export { fiscalContract } from './fiscal/contract';

@@ -241,6 +241,7 @@ export const EXPECTED_PERMISSIONS = {
   'PATCH /suppliers/:id': 'suppliers.manage',
   'GET /suppliers/:id/entries': 'suppliers.manage',
   'POST /goods-receipts': 'suppliers.manage',
+  'POST /goods-receipts/parse': 'suppliers.manage',
   'POST /supplier-returns': 'suppliers.manage',
   'POST /supplier-payments': 'suppliers.manage',
   'GET /supplier-entries/:id': 'suppliers.manage',

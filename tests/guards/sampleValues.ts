@@ -19,6 +19,7 @@ const TABLE_NAMES = {
   original_order: 'work_orders',
   photo: 'media_files',
   previous: 'recommendations',
+  replaced_entry: 'supplier_entries',
   source_client: 'clients',
   source_vehicle: 'vehicles',
   target_column: 'board_columns',

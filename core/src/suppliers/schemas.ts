@@ -15,6 +15,7 @@ import {
 import { MAX_AMOUNT } from '../common/money';
 import { taxIdSchema } from '../organisations/settingsSchemas';
 import { PAYMENT_SOURCES, paymentSourceSchema } from '../shifts/schemas';
+import { createItemSchema } from '../stock/schemas';
 import { calculateSupplyTotal } from './supplyTotal';
 
 export const MAX_SUPPLY_LINE_COUNT = 200;
@@ -160,14 +161,41 @@ const receivedLineSchema = z
     total: amountSchema.optional(),
     /** The order line for which the part was bought. */
     order_line_id: idSchema.nullish(),
+    /** As the supplier prints them. They match `item_id` in its later delivery notes. */
+    name: shortTextSchema.optional(),
+    sku: shortTextSchema.optional(),
   })
   .refine((line) => line.price !== undefined || line.total !== undefined, MISSING_PRICE_ISSUE);
+
+export const receivedItemSchema = createItemSchema
+  .pick({
+    name: true,
+    sku: true,
+    barcode: true,
+    manufacturer: true,
+    unit: true,
+    is_marked: true,
+  })
+  .extend({
+    id: idSchema,
+    /** The sale price. By default it follows the organisation's markup. */
+    price: amountSchema.nullish(),
+  });
+export type ReceivedItemInput = z.output<typeof receivedItemSchema>;
 
 export const goodsReceiptSchema = supplyDocumentSchema.extend({
   supplier_order_id: idSchema.optional(),
   invoice_no: shortTextSchema.optional(),
   invoice_date: localDateSchema.nullish(),
   lines: createLinesSchema(receivedLineSchema),
+  /** Created first, so that `lines` can name their ids. Needs `stock.edit`. */
+  new_items: z.array(receivedItemSchema).max(MAX_SUPPLY_LINE_COUNT).optional(),
+  /** Creates the supplier `supplier_id` with this name. */
+  new_supplier_name: nameSchema.optional(),
+  /** Stored if the supplier has no INN. */
+  supplier_tax_id: taxIdSchema.optional(),
+  /** The goods receipt that this one corrects, which is reversed. */
+  replaced_entry_id: idSchema.optional(),
 });
 export type GoodsReceiptInput = z.output<typeof goodsReceiptSchema>;
 
@@ -201,6 +229,10 @@ const supplierEntryLineSchema = storedLineSchema.extend({
   total: z.number(),
   order_line_id: z.string().nullish(),
   goods_receipt_line_id: z.string().nullish(),
+  name: z.string().optional(),
+  sku: z.string().optional(),
+  /** The sent orders that the line delivers, in an entry without `supplier_order_id`. */
+  deliveries: z.array(z.object({ supplier_order_id: z.string(), qty: z.number() })).optional(),
 });
 export type SupplierEntryLine = z.output<typeof supplierEntryLineSchema>;
 

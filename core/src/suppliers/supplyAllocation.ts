@@ -12,11 +12,12 @@ interface ItemQuantity {
 interface Coverage<Demand, Supply> {
   demand: Demand;
   qty: number;
+  /** Each with the quantity that this demand takes. */
   supplies: Supply[];
 }
 
 /** A supply covers the demand with the same `order_line_id`, then the earliest of its item. */
-function allocateSupplies<Demand extends ItemQuantity, Supply extends ItemQuantity>(
+export function allocateSupplies<Demand extends ItemQuantity, Supply extends ItemQuantity>(
   demands: readonly Demand[],
   supplies: readonly Supply[],
 ): Coverage<Demand, Supply>[] {
@@ -37,7 +38,7 @@ function allocateSupplies<Demand extends ItemQuantity, Supply extends ItemQuanti
 
         supply.qty = subtractQuantity(supply.qty, qty);
         coverage.qty = sumQuantities([coverage.qty, qty]);
-        coverage.supplies.push(supply);
+        coverage.supplies.push({ ...supply, qty });
       }
     }
   }

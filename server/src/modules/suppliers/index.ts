@@ -1,11 +1,12 @@
 import { listRowsByIds } from '../../database/rowsById';
 import { suppliers } from '../../database/schema/suppliers';
 import type { ServerModule } from '../../serverModule';
+import { parseNoteRoute } from './notes/parseNoteRoute';
 import { supplierOrderRoutes } from './orderRoutes';
 import { supplierRoutes } from './routes';
 
 export const supplierModule: ServerModule = {
-  routes: [...supplierRoutes, ...supplierOrderRoutes],
+  routes: [...supplierRoutes, ...supplierOrderRoutes, parseNoteRoute],
   syncSources: [
     {
       name: 'suppliers',

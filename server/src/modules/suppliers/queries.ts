@@ -1,7 +1,7 @@
 import type { ListResponse } from '@domkrat/core/api/envelope';
 import { buildSearchKey } from '@domkrat/core/common/search';
 import type { SupplierEntryQuery, SupplierOrderQuery } from '@domkrat/core/suppliers/schemas';
-import { and, eq, isNull, ne, not, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, ne, not, or, sql, type SQL } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
@@ -67,7 +67,16 @@ export function getSupplierEntry(context: TenantContext, id: string): Promise<Su
   return getRowById(context, supplierEntries, id);
 }
 
-function matchInvoice(invoiceNumber: string): SQL | undefined {
+/** Selects the entries that deliver a supplier order, wholly or in some of their lines. */
+export function matchOrderDelivery(orderId: string): SQL | undefined {
+  const lines = JSON.stringify([{ deliveries: [{ supplier_order_id: orderId }] }]);
+  return or(
+    eq(supplierEntries.supplier_order_id, orderId),
+    sql`${supplierEntries.lines} @> ${lines}::jsonb`,
+  );
+}
+
+export function matchInvoice(invoiceNumber: string): SQL | undefined {
   return and(
     eq(supplierEntries.invoice_key, buildSearchKey([invoiceNumber])),
     ne(supplierEntries.invoice_key, ''),
@@ -90,7 +99,7 @@ export async function listSupplierEntries(
       and(
         matchTenant(context, supplierEntries),
         eq(supplierEntries.supplier_id, supplier.id),
-        supplier_order_id ? eq(supplierEntries.supplier_order_id, supplier_order_id) : undefined,
+        supplier_order_id ? matchOrderDelivery(supplier_order_id) : undefined,
         invoice_no ? matchInvoice(invoice_no) : undefined,
         pagination.condition,
       ),

@@ -9,15 +9,21 @@ import { compact } from 'es-toolkit';
 import type { WriteContext } from '../../context';
 import { listRowsByIds } from '../../database/rowsById';
 import { orderLines } from '../../database/schema/orders';
+import type { SupplierEntryRow } from '../../database/schema/suppliers';
 import { ConflictError, ValidationError } from '../../errors';
 import { assertLineDeleted } from '../orders/deleteLine';
-import { getSupplierOrder, listSupplierEntries } from './queries';
+import { saveItemMatches } from './notes/itemMatches';
+import { addDeliveries } from './orderDeliveries';
+import { getSupplierEntry, getSupplierOrder, listSupplierEntries } from './queries';
+import { createReceivedItems, saveReceiptSupplier } from './receiptRecords';
 import { recordSupplierEntry } from './recordSupplierEntries';
+import { reverseSupplierEntry } from './reverseSupplierEntry';
 
 async function assertOrderReceivable(
   context: WriteContext,
   orderId: string,
   supplierId: string,
+  replacedEntry: SupplierEntryRow | undefined,
 ): Promise<void> {
   const order = await getSupplierOrder(context, orderId);
 
@@ -27,7 +33,8 @@ async function assertOrderReceivable(
       `Supplier order ${orderId} does not belong to supplier_id ${supplierId}`,
     );
   }
-  if (order.status === 'received') {
+  // A correction also applies to an order that was closed by hand.
+  if (order.status === 'received' && replacedEntry?.supplier_order_id !== orderId) {
     throw new ConflictError(
       'supplier_order_received',
       `Supplier order ${orderId} has status received`,
@@ -59,7 +66,7 @@ async function assertOrderLinesMatch(
 }
 
 function buildReceivedLine(line: GoodsReceiptInput['lines'][number]): SupplierEntryLine {
-  const { item_id, qty, price = 0, order_line_id = null } = line;
+  const { item_id, qty, price = 0, order_line_id = null, name, sku } = line;
 
   return {
     id: randomUUID(),
@@ -68,19 +75,39 @@ function buildReceivedLine(line: GoodsReceiptInput['lines'][number]): SupplierEn
     price: line.total === undefined ? price : divideAmount(line.total, qty),
     total: calculateSupplyLineTotal(line),
     order_line_id,
+    name,
+    sku,
   };
+}
+
+async function reverseReplacedEntry(context: WriteContext, id: string): Promise<SupplierEntryRow> {
+  const entry = await getSupplierEntry(context, id);
+  if (entry.type !== 'goods_receipt') {
+    throw new ValidationError(
+      'invalid_value',
+      `replaced_entry_id ${id} has type ${entry.type}, expected goods_receipt`,
+    );
+  }
+
+  // The stock is negative only until the replacement is recorded, so the warnings are dropped.
+  await reverseSupplierEntry({ ...context, warnings: [] }, id);
+  return entry;
 }
 
 export async function receiveGoods(
   context: WriteContext,
   input: GoodsReceiptInput,
 ): Promise<string> {
-  const { supplier_id, supplier_order_id, invoice_no } = input;
+  const { supplier_id, supplier_order_id, invoice_no, replaced_entry_id } = input;
   const lines = input.lines.map(buildReceivedLine);
 
   await assertOrderLinesMatch(context, lines);
+  await saveReceiptSupplier(context, input);
+  const replacedEntry = replaced_entry_id
+    ? await reverseReplacedEntry(context, replaced_entry_id)
+    : undefined;
   if (supplier_order_id) {
-    await assertOrderReceivable(context, supplier_order_id, supplier_id);
+    await assertOrderReceivable(context, supplier_order_id, supplier_id, replacedEntry);
   }
   if (invoice_no) {
     const duplicates = await listSupplierEntries(context, supplier_id, { invoice_no, limit: 1 });
@@ -89,10 +116,13 @@ export async function receiveGoods(
     }
   }
 
-  return recordSupplierEntry(context, {
+  await createReceivedItems(context, input, lines);
+  const entryId = await recordSupplierEntry(context, {
     ...input,
     type: 'goods_receipt',
-    lines,
+    lines: supplier_order_id ? lines : await addDeliveries(context, supplier_id, lines),
     amount: calculateSupplyTotal(lines),
   });
+  await saveItemMatches(context, supplier_id, lines);
+  return entryId;
 }

@@ -6,7 +6,8 @@ import type { TenantWriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
 import { supplierEntries, supplierOrders } from '../../database/schema/suppliers';
 import { refreshLineSupply } from '../orderLines/refreshLineSupply';
-import { effectiveEntryCondition } from './queries';
+import { listDeliveredLines } from './orderDeliveries';
+import { effectiveEntryCondition, matchOrderDelivery } from './queries';
 
 /** Derives an order's received quantities, `invoice_no` and status from its goods receipts. */
 export async function reconcileDeliveries(
@@ -25,13 +26,14 @@ export async function reconcileDeliveries(
     .where(
       and(
         matchTenant(context, supplierEntries),
-        eq(supplierEntries.supplier_order_id, orderId),
+        eq(supplierEntries.supplier_id, order.supplier_id),
+        matchOrderDelivery(orderId),
         effectiveEntryCondition,
       ),
     )
     .orderBy(supplierEntries.sequence);
 
-  const deliveredLines = deliveries.flatMap((delivery) => delivery.lines);
+  const deliveredLines = deliveries.flatMap((delivery) => listDeliveredLines(delivery, orderId));
   const lines = allocateDeliveries(order.lines, deliveredLines);
 
   const isClosedByHand = order.status === 'received' && listOutstandingLines(order).length > 0;

@@ -13,6 +13,7 @@ import { addSupplierEntriesToDailyTotals } from '../dailyTotals/ledgerTotals';
 import { recordCashCollections } from '../shifts/recordCashCollections';
 import type { StockResult } from '../stock/lots/saveItemStocks';
 import { recordStockMovements } from '../stock/recordStockMovements';
+import { listDeliveredOrderIds } from './orderDeliveries';
 import { getSupplier } from './queries';
 import { reconcileDeliveries } from './reconcileDeliveries';
 
@@ -70,8 +71,8 @@ async function applyEntryEffects(context: WriteContext, entry: SupplierEntryRow)
       { kind: 'supplier', amount, ref_id: id, comment: supplier.name },
     ]);
   }
-  if (entry.supplier_order_id) {
-    await reconcileDeliveries(context, entry.supplier_order_id);
+  for (const orderId of listDeliveredOrderIds(entry)) {
+    await reconcileDeliveries(context, orderId);
   }
 
   context.auditEvents.push({

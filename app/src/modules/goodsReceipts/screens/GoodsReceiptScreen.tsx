@@ -1,16 +1,20 @@
 import type { ReactNode } from 'react';
 import { useRouteParams } from '../../../navigation/routeParams';
-import { StockEntryForm } from '../components/StockEntryForm';
-import { SupplierOrderLoader } from '../components/SupplierOrderLoader';
+import { SupplierOrderLoader } from '../../suppliers/components/SupplierOrderLoader';
+import { ReceiptEditor } from '../components/ReceiptEditor';
+
+export function NewGoodsReceiptScreen(): ReactNode {
+  return <ReceiptEditor />;
+}
 
 export function GoodsReceiptScreen(): ReactNode {
   const { supplierId, orderId } = useRouteParams('GoodsReceipt');
 
   return orderId ? (
     <SupplierOrderLoader title="Приход" orderId={orderId}>
-      {(order) => <StockEntryForm type="goods_receipt" supplierId={supplierId} order={order} />}
+      {(order) => <ReceiptEditor supplierId={supplierId} order={order} />}
     </SupplierOrderLoader>
   ) : (
-    <StockEntryForm type="goods_receipt" supplierId={supplierId} />
+    <ReceiptEditor supplierId={supplierId} />
   );
 }

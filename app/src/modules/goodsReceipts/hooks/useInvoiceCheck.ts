@@ -4,7 +4,7 @@ import { useAsyncAction } from '../../../common/useAsyncAction';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useSession } from '../../../session/SessionContext';
 import { requestConfirmation } from '../../../stores/confirmationStore';
-import { buildListSupplierEntriesRequest } from '../services/supplierRequests';
+import { buildListSupplierEntriesRequest } from '../../suppliers/services/supplierRequests';
 
 interface InvoiceCheck {
   /** Resolves to true when the delivery note number is empty, new, or confirmed by the user. */

@@ -1,0 +1,118 @@
+import fc from 'fast-check';
+import { afterAll, describe, expect, it } from 'vitest';
+import {
+  buildNoteCsv,
+  buildUpdXml,
+  formatCsv,
+  parseNoteFile,
+  TORG12_ROWS,
+} from '../support/deliveryNoteFixtures';
+import { buildWorkbook } from '../support/importFixtures';
+import { requireData } from '../support/testClient';
+import { createTestOrganisation } from '../support/testOrganisation';
+import { startTestServer } from '../support/testServer';
+
+const server = await startTestServer();
+afterAll(() => server.stop());
+
+const { admin } = await createTestOrganisation(server);
+
+const UNKNOWN_LAYOUT = 'Что;Сколько;Почём\nСвеча;4;250\nЛампа;1;500';
+
+function parseFile(content, fields?) {
+  return parseNoteFile(server, admin, content, fields);
+}
+
+describe('POST /goods-receipts/parse', () => {
+  it.each([
+    ['XLSX', buildWorkbook({ Лист1: TORG12_ROWS })],
+    ['XLS', buildWorkbook({ Лист1: TORG12_ROWS }, 'biff8')],
+    ['CSV', formatCsv(TORG12_ROWS)],
+  ])('reads %s', async (_format, content) => {
+    const { documents } = await requireData(parseFile(content));
+
+    expect(documents).toMatchObject([{ total: 374_500, printed_total: 374_500 }]);
+  });
+
+  it.each(['5.01', '5.03'] as const)('reads the electronic УПД %s', async (version) => {
+    const { documents } = await requireData(parseFile(buildUpdXml(version)));
+
+    expect(documents).toMatchObject([
+      {
+        invoice_no: '2088',
+        invoice_date: '2027-01-08',
+        supplier_name: 'ООО "Автодеталь-Север"',
+        supplier_tax_id: '5000318473',
+        total: 2_501_000,
+        printed_total: 2_501_000,
+        lines: [
+          { sku: 'T731350', qty: 4, total: 2_440_000, is_marked: true },
+          { name: 'Перевозка', qty: 1, total: 61_000, is_service: true },
+        ],
+      },
+    ]);
+  });
+
+  it('lists the columns of an unrecognised layout', async () => {
+    const { error } = await parseFile(UNKNOWN_LAYOUT);
+
+    expect(error.code).toBe('column_mapping_required');
+    expect(error.details.columns[2]).toEqual({ title: 'Почём', example: '250' });
+  });
+
+  it('reads the columns of column_mapping', async () => {
+    const column_mapping = { name: 0, qty: 1, price: 2 };
+
+    const { documents } = await requireData(parseFile(UNKNOWN_LAYOUT, { column_mapping }));
+
+    expect(documents[0].lines).toMatchObject([{ total: 100_000 }, { total: 50_000 }]);
+  });
+
+  it.each([
+    ['pdf_or_image', '%PDF-1.7\n'],
+    ['malformed_xml', buildUpdXml().slice(0, 400)],
+    ['malformed_xml', '<!DOCTYPE Файл [<!ENTITY name "text">]><Файл>&name;</Файл>'],
+    ['buyer_reply', '<Файл><ИнфПок КНД="1115132"/></Файл>'],
+    ['adjustment', '<Файл><Документ><СвКСчФ/></Документ></Файл>'],
+    ['foreign_currency', buildUpdXml().replace('643', '840')],
+    ['no_lines', 'Товар;Кол-во;Сумма'],
+  ])('rejects a file with reason %s', async (reason, content) => {
+    const { error } = await parseFile(content);
+
+    expect(error).toMatchObject({ code: 'delivery_note_unsupported', details: { reason } });
+  });
+
+  it('names the row and the value of an unreadable quantity', async () => {
+    const { error } = await parseFile(buildNoteCsv([['A1', 'Свеча', 'две', 500]]));
+
+    expect(error).toMatchObject({
+      code: 'delivery_note_line_invalid',
+      details: { row_number: 4, field: 'qty', value: 'две' },
+    });
+  });
+
+  it('does not guess whether 1,500 is a fraction', async () => {
+    const { error } = await parseFile(buildNoteCsv([['A1', 'Масло', '1,500', 900]]));
+
+    expect(error.code).toBe('delivery_note_number_ambiguous');
+  });
+
+  it('rejects a document of 201 lines', async () => {
+    const { error } = await parseFile(buildNoteCsv(Array(201).fill(['A1', 'Свеча', 1, 250])));
+
+    expect(error.code).toBe('delivery_note_too_long');
+  });
+
+  it('answers a file with damaged bytes without a server error', async () => {
+    const samples = [buildUpdXml(), formatCsv(TORG12_ROWS), buildWorkbook({ Лист1: TORG12_ROWS })];
+    const edits = fc.array(fc.tuple(fc.nat(), fc.nat(255)), { minLength: 1 });
+
+    const property = fc.asyncProperty(fc.constantFrom(...samples), edits, async (sample, byteEdits) => {
+      const bytes = Buffer.from(sample);
+      for (const [index, value] of byteEdits) bytes[index % bytes.length] = value;
+
+      expect([200, 413, 422]).toContain((await parseFile(bytes)).status);
+    });
+    await fc.assert(property, { seed: 15, numRuns: 9, endOnFailure: true });
+  });
+});

@@ -28,6 +28,7 @@ export const appLayers = {
   suppliers: DOMAIN,
 
   finance: FEATURES,
+  goodsReceipts: FEATURES,
   marketing: FEATURES,
   orderDocuments: FEATURES,
   orderLines: FEATURES,

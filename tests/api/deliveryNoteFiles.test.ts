@@ -107,12 +107,16 @@ describe('POST /goods-receipts/parse', () => {
     const samples = [buildUpdXml(), formatCsv(TORG12_ROWS), buildWorkbook({ Лист1: TORG12_ROWS })];
     const edits = fc.array(fc.tuple(fc.nat(), fc.nat(255)), { minLength: 1 });
 
-    const property = fc.asyncProperty(fc.constantFrom(...samples), edits, async (sample, byteEdits) => {
-      const bytes = Buffer.from(sample);
-      for (const [index, value] of byteEdits) bytes[index % bytes.length] = value;
+    const property = fc.asyncProperty(
+      fc.constantFrom(...samples),
+      edits,
+      async (sample, byteEdits) => {
+        const bytes = Buffer.from(sample);
+        for (const [index, value] of byteEdits) bytes[index % bytes.length] = value;
 
-      expect([200, 413, 422]).toContain((await parseFile(bytes)).status);
-    });
+        expect([200, 413, 422]).toContain((await parseFile(bytes)).status);
+      },
+    );
     await fc.assert(property, { seed: 15, numRuns: 9, endOnFailure: true });
   });
 });

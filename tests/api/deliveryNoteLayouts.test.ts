@@ -134,7 +134,9 @@ describe('readSheetNotes', () => {
     const sample = fc.constantFrom(TORG12_ROWS, buildUpdRows('1'), [HEADER, ...LINES, [], []]);
 
     const property = fc.property(sample, edits, (sampleRows, cellEdits) => {
-      const rows = sampleRows.map((cells) => Array.from({ length: 14 }, (_value, index) => cells[index] ?? ''));
+      const rows = sampleRows.map((cells) =>
+        Array.from({ length: 14 }, (_value, index) => cells[index] ?? ''),
+      );
       for (const [rowIndex, columnIndex, value] of cellEdits) {
         rows[rowIndex % rows.length][columnIndex] = value;
       }

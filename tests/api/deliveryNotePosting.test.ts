@@ -26,7 +26,9 @@ beforeEach(async () => {
 });
 
 async function parseNote(lines, seller?) {
-  const { documents } = await requireData(parseNoteFile(server, admin, buildNoteCsv(lines, seller)));
+  const { documents } = await requireData(
+    parseNoteFile(server, admin, buildNoteCsv(lines, seller)),
+  );
   return documents[0];
 }
 
@@ -37,7 +39,9 @@ function postReceipt(fields) {
 
 function sendSupplierOrder(line) {
   const lines = [{ item_id: item.id, price: 45_000, ...line }];
-  return requireData(admin.post('/supplier-orders', { supplier_id: supplier.id, status: 'sent', lines }));
+  return requireData(
+    admin.post('/supplier-orders', { supplier_id: supplier.id, status: 'sent', lines }),
+  );
 }
 
 function getSupplierOrder(order) {
@@ -109,7 +113,9 @@ describe('matching a delivery note', () => {
   });
 
   it('recognises a posted note, and not its number from another year', async () => {
-    const entry = await requireData(postReceipt({ invoice_no: '2088', invoice_date: '2027-01-08' }));
+    const entry = await requireData(
+      postReceipt({ invoice_no: '2088', invoice_date: '2027-01-08' }),
+    );
     await requireData(postReceipt({ invoice_no: '2088', invoice_date: '2026-01-08' }));
 
     expect((await parseNote([['A1', 'Свеча', 1, 250]])).posted_entry_id).toBe(entry.id);
@@ -165,7 +171,10 @@ describe('POST /goods-receipts', () => {
 
     await reverseTestEntry(admin, await requireData(postReceipt({})));
 
-    expect(await getSupplierOrder(order)).toMatchObject({ status: 'sent', lines: [{ received_qty: 0 }] });
+    expect(await getSupplierOrder(order)).toMatchObject({
+      status: 'sent',
+      lines: [{ received_qty: 0 }],
+    });
   });
 
   it('corrects the debt and the cost of a used part with replaced_entry_id', async () => {

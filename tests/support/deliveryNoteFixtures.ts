@@ -99,5 +99,7 @@ export async function parseNoteFile(
   }
 
   const headers = { Authorization: `Bearer ${employee.tokens.access_token}` };
-  return readEnvelope(await fetch(`${apiUrl}/goods-receipts/parse`, { method: 'POST', headers, body }));
+  return readEnvelope(
+    await fetch(`${apiUrl}/goods-receipts/parse`, { method: 'POST', headers, body }),
+  );
 }

@@ -10,6 +10,7 @@ export { documentManifest } from './documents/manifest';
 export { employeeManifest } from './employees/manifest';
 export { financeManifest } from './finance/manifest';
 export { fiscalManifest } from './fiscal/manifest';
+export { goodsReceiptManifest } from './goodsReceipts/manifest';
 export { homeManifest } from './home/manifest';
 export { importManifest } from './imports/manifest';
 export { intakeManifest } from './intake/manifest';

@@ -27,7 +27,7 @@ export function HeaderTitle({ title, subtitle, isOnBand }: Props): ReactNode {
         <Text
           variant="detail"
           color={isOnBand ? 'onBandSecondary' : 'secondary'}
-          numberOfLines={isLargeText ? 2 : 1}
+          numberOfLines={isLargeText || !isOnBand ? 2 : 1}
         >
           {subtitle}
         </Text>

@@ -10,7 +10,8 @@ import { Text, useIsLargeText } from './Text';
 interface ListRowProps {
   title: string;
   titleColor?: ColorName;
-  subtitle?: string;
+  /** Text, which can hold nested `Text` elements. */
+  subtitle?: ReactNode;
   icon?: IconComponent;
   iconTone?: Tone;
   leading?: ReactNode;

@@ -74,7 +74,7 @@ const TOTAL_LIMIT_MESSAGE = 'Итог больше 99 999 999,99 ₽';
 
 export const supplyTotalSchema = z.number().max(MAX_AMOUNT, TOTAL_LIMIT_MESSAGE);
 
-function createLinesSchema<Line extends z.ZodType<{ qty: number; price?: number }>>(
+export function createLinesSchema<Line extends z.ZodType<{ qty: number; price?: number }>>(
   lineSchema: Line,
 ): z.ZodArray<Line> {
   return z

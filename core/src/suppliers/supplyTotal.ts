@@ -8,8 +8,8 @@ interface PricedLine {
 }
 
 /** A stated `total` takes precedence over `price`. */
-export function calculateSupplyLineTotal({ qty, price = 0, total }: PricedLine): number {
-  return total ?? multiplyAmount(price, qty);
+export function calculateSupplyLineTotal({ qty, price, total }: PricedLine): number {
+  return total ?? multiplyAmount(price ?? 0, qty);
 }
 
 /** Rounds each line to kopecks before adding, as a delivery note does. */

@@ -27,6 +27,10 @@ function renderOrganisation(
   return html`<section>
     <h2>${organisation.name}</h2>
     <p>org_id <code>${organisation.id}</code></p>
+    <p>
+      <a href="/organisations/${organisation.id}/delivery-note.xlsx">Sample delivery note</a> with
+      the awaited parts, for «Склад», «Приход», «Из файла»
+    </p>
     <h3>Logins and their last codes</h3>
     <table>
       ${rows}

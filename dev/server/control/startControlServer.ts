@@ -1,5 +1,5 @@
 import { loginSchema } from '@domkrat/core/auth/schemas';
-import { instantSchema } from '@domkrat/core/common/fieldSchemas';
+import { idSchema, instantSchema } from '@domkrat/core/common/fieldSchemas';
 import { isValidTimeZone } from '@domkrat/core/common/localTime';
 import { ROLE_LABELS, ROLES } from '@domkrat/core/employees/permissions';
 import { NotFoundError } from '@domkrat/server/errors';
@@ -13,6 +13,7 @@ import { startLoopbackServer, type LoopbackServer } from '../loopbackServer';
 import { printPdf } from '../printPdf';
 import { allowPreviewOrigin, type DevServer } from '../startDevServer';
 import { getDemoShopLogins, getEmptyShopLogins } from '../testLogins';
+import { buildSampleDeliveryNote } from './buildSampleDeliveryNote';
 import { renderControlPage } from './renderControlPage';
 
 const organisationBodySchema = z.object({
@@ -36,6 +37,11 @@ export function startControlServer(server: DevServer, port?: number): Promise<Lo
   app.post('/organisations', async (request, response) => {
     const options = parseValue(organisationBodySchema, request.body ?? {}, 'body');
     response.json(await createDevOrganisation(server, options));
+  });
+
+  app.get('/organisations/:id/delivery-note.xlsx', async (request, response) => {
+    const orgId = parseValue(idSchema, request.params.id, 'id');
+    response.attachment('УПД.xlsx').send(await buildSampleDeliveryNote(server, orgId));
   });
 
   app.get('/verification-codes', (request, response) => {

@@ -1,3 +1,4 @@
+import type { LocalFile } from '../../device/deviceAdapters';
 import type { ModuleManifest } from '../../manifest/moduleManifest';
 import { deliveryNoteCodeMessages } from './model/codeMessages';
 import { GoodsReceiptScreen, NewGoodsReceiptScreen } from './screens/GoodsReceiptScreen';
@@ -5,7 +6,8 @@ import { ReceiptCorrectionScreen } from './screens/ReceiptCorrectionScreen';
 
 declare module '../../navigation/routeParams' {
   interface RouteParams {
-    NewGoodsReceipt: undefined;
+    /** `file` is a delivery note that another screen has picked. */
+    NewGoodsReceipt: { file: LocalFile } | undefined;
     GoodsReceipt: { supplierId: string; orderId?: string };
     GoodsReceiptCorrection: { entryId: string };
   }
@@ -15,7 +17,12 @@ const permission = 'suppliers.manage';
 
 export const goodsReceiptManifest = {
   screens: [
-    { name: 'NewGoodsReceipt', component: NewGoodsReceiptScreen, path: 'goods-receipt', permission },
+    {
+      name: 'NewGoodsReceipt',
+      component: NewGoodsReceiptScreen,
+      path: 'goods-receipt',
+      permission,
+    },
     {
       name: 'GoodsReceipt',
       component: GoodsReceiptScreen,

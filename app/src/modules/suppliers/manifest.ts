@@ -2,7 +2,6 @@ import { TruckIcon } from 'phosphor-react-native/src/icons/Truck';
 import type { ModuleManifest } from '../../manifest/moduleManifest';
 import { supplierCodeMessages } from './model/codeMessages';
 import { supplierActionDescriptions } from './model/supplierActionDescriptions';
-import { GoodsReceiptScreen } from './screens/GoodsReceiptScreen';
 import { SupplierCardScreen } from './screens/SupplierCardScreen';
 import { SupplierEntryScreen } from './screens/SupplierEntryScreen';
 import { SupplierListScreen } from './screens/SupplierListScreen';
@@ -17,7 +16,6 @@ declare module '../../navigation/routeParams' {
     SupplierCard: { supplierId: string };
     SupplierOrder: { orderId: string };
     SupplierOrderForm: { supplierId: string; orderId?: string };
-    GoodsReceipt: { supplierId: string; orderId?: string };
     SupplierReturn: { supplierId: string };
     SupplierEntry: { entryId: string };
   }
@@ -50,12 +48,6 @@ export const supplierManifest = {
       name: 'SupplierOrderForm',
       component: SupplierOrderFormScreen,
       path: 'supplier/:supplierId/order-form',
-      permission,
-    },
-    {
-      name: 'GoodsReceipt',
-      component: GoodsReceiptScreen,
-      path: 'supplier/:supplierId/goods-receipt',
       permission,
     },
     {

@@ -36,7 +36,10 @@ export function readText(cell: Cell = ''): string {
 /** Returns null for a blank or unreadable date, which the user can enter later. */
 export function readDate(cell: Cell, today: LocalDate): LocalDate | null {
   try {
-    return parsePastDateCell(readText(cell).replace(/["«»“”]/g, ''), addDays(today, MAX_DAYS_AHEAD));
+    return parsePastDateCell(
+      readText(cell).replace(/["«»“”]/g, ''),
+      addDays(today, MAX_DAYS_AHEAD),
+    );
   } catch (error) {
     if (error instanceof RowRejection) return null;
     throw error;

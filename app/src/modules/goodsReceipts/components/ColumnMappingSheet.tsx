@@ -1,4 +1,7 @@
-import { noteColumnMappingSchema } from '@domkrat/core/deliveryNotes/schemas';
+import {
+  noteColumnMappingSchema,
+  type NoteColumnMapping,
+} from '@domkrat/core/deliveryNotes/schemas';
 import type { FileLayout } from '@domkrat/core/imports/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
@@ -17,7 +20,7 @@ interface Props {
 export function ColumnMappingSheet({ layout, noteDrafts, onClose }: Props): ReactNode {
   const { sheet_name, sheet_names, columns, column_mapping } = layout;
   const { readFileAgain, isReading } = noteDrafts;
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit } = useForm<NoteColumnMapping>({
     resolver: zodResolver(noteColumnMappingSchema),
     defaultValues: column_mapping,
   });
@@ -50,7 +53,12 @@ export function ColumnMappingSheet({ layout, noteDrafts, onClose }: Props): Reac
       <FormSelectField control={control} name="name" label="Название" options={options} />
       <FormSelectField control={control} name="sku" label="Артикул" options={optionalOptions} />
       <FormSelectField control={control} name="qty" label="Количество" options={options} />
-      <FormSelectField control={control} name="total" label="Сумма с НДС" options={optionalOptions} />
+      <FormSelectField
+        control={control}
+        name="total"
+        label="Сумма с НДС"
+        options={optionalOptions}
+      />
       <FormSelectField
         control={control}
         name="price"

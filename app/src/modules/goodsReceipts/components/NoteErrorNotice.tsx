@@ -14,7 +14,10 @@ interface Props {
   children?: ReactNode;
 }
 
-export function NoteErrorNotice({ noteDrafts: { error, readFileAgain }, children }: Props): ReactNode {
+export function NoteErrorNotice({
+  noteDrafts: { error, readFileAgain },
+  children,
+}: Props): ReactNode {
   if (!error) {
     return null;
   }

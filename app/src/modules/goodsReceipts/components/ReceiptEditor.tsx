@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { LocalFile } from '../../../device/deviceAdapters';
 import type { ReceiptSource } from '../hooks/useManualReceiptForm';
 import { useNoteDrafts } from '../hooks/useNoteDrafts';
 import { ManualReceiptForm } from './manual/ManualReceiptForm';
@@ -6,8 +7,11 @@ import { NoteFilePicker } from './manual/NoteFilePicker';
 import { NoteReview } from './note/NoteReview';
 
 /** Shows the manual form until a file is read. */
-export function ReceiptEditor(source: ReceiptSource): ReactNode {
-  const noteDrafts = useNoteDrafts();
+export function ReceiptEditor({
+  file,
+  ...source
+}: ReceiptSource & { file?: LocalFile }): ReactNode {
+  const noteDrafts = useNoteDrafts(file);
   if (noteDrafts.note) {
     return <NoteReview note={noteDrafts.note} noteDrafts={noteDrafts} />;
   }

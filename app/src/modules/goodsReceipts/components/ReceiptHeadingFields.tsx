@@ -5,10 +5,16 @@ import { useRows } from '../../../sync/useCache';
 import { FormDateField, FormSelectField, FormTextField, Row } from '../../../ui';
 import { NEW_SUPPLIER, type ReceiptHeading } from '../model/receiptHeading';
 
-export function ReceiptHeadingFields({ isSupplierFixed }: { isSupplierFixed?: boolean }): ReactNode {
+export function ReceiptHeadingFields({
+  isSupplierFixed,
+}: {
+  isSupplierFixed?: boolean;
+}): ReactNode {
   const { control } = useFormContext<ReceiptHeading>();
   const supplierId = useWatch({ control, name: 'supplier_id' });
-  const suppliers = useRows('suppliers').filter(({ id, archived }) => !archived || id === supplierId);
+  const suppliers = useRows('suppliers').filter(
+    ({ id, archived }) => !archived || id === supplierId,
+  );
   const options = [
     ...sortByName(suppliers).map(({ id, name }) => ({ value: id, label: name })),
     { value: NEW_SUPPLIER, label: 'Новый поставщик' },

@@ -3,7 +3,9 @@ import { ScrollContent, StackScreen } from '../../../ui';
 import { UnconfirmedWriteNotice } from '../../../ui/UnconfirmedWriteNotice';
 
 /** Replaces the form while the outcome of the last goods receipt is unknown. */
-export function UnconfirmedReceipt(props: ComponentProps<typeof UnconfirmedWriteNotice>): ReactNode {
+export function UnconfirmedReceipt(
+  props: ComponentProps<typeof UnconfirmedWriteNotice>,
+): ReactNode {
   return (
     <StackScreen title="Приход">
       <ScrollContent>

@@ -17,15 +17,16 @@ export function useInvoiceCheck(): InvoiceCheck {
   const formatDateTime = useDateTimeFormatter();
   const { runAction, isRunning } = useAsyncAction();
 
-  async function confirmInvoice({ supplier_id, invoice_no }: GoodsReceiptInput): Promise<boolean> {
+  async function confirmInvoice(input: GoodsReceiptInput): Promise<boolean> {
+    const { supplier_id, invoice_no, replaced_entry_id } = input;
     if (!invoice_no) {
       return true;
     }
 
     const page = await runAction(() =>
-      api.sendRequest(buildListSupplierEntriesRequest(supplier_id, { invoice_no, limit: 1 })),
+      api.sendRequest(buildListSupplierEntriesRequest(supplier_id, { invoice_no, limit: 2 })),
     );
-    const duplicate = page?.data[0];
+    const duplicate = page?.data.find(({ id }) => id !== replaced_entry_id);
     if (!duplicate) {
       return page !== null;
     }

@@ -75,7 +75,10 @@ export function useManualReceiptForm(source: ReceiptSource): ManualReceiptForm {
     formName: `goods-receipt:${entry?.id ?? order?.id ?? supplierId ?? ''}`,
     schema: manualReceiptSchema,
   });
-  const exitForm = useFormExit(form.formState.isDirty && !writeState.unconfirmedWrite, draft.clearDraft);
+  const exitForm = useFormExit(
+    form.formState.isDirty && !writeState.unconfirmedWrite,
+    draft.clearDraft,
+  );
 
   async function postValues(values: ManualReceipt): Promise<boolean> {
     // The order of a corrected entry belongs to that entry's supplier.
@@ -97,7 +100,8 @@ export function useManualReceiptForm(source: ReceiptSource): ManualReceiptForm {
   function closeForm(): void {
     // The screen below a correction shows the entry that it has reversed.
     exitForm(
-      entry && (() => navigation.dispatch(StackActions.popTo('SupplierEntry', { entryId: draft.id }))),
+      entry &&
+        (() => navigation.dispatch(StackActions.popTo('SupplierEntry', { entryId: draft.id }))),
     );
   }
 

@@ -1,13 +1,15 @@
 import type { NoteOptions, ParsedNoteFile } from '@domkrat/core/deliveryNotes/schemas';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { z } from 'zod';
+import type { LocalFile } from '../../../device/deviceAdapters';
 import { useDraft, type Draft } from '../../../drafts/useDraft';
 import { useSuppliers } from '../../suppliers/hooks/useSuppliers';
 import {
   applyMatches,
   createNoteDraft,
   noteDraftSchema,
+  resolveNewSupplier,
   type NoteDraft,
   type NoteLine,
 } from '../model/noteDraft';
@@ -30,8 +32,8 @@ export interface NoteDrafts extends Pick<NoteFile, 'isReading' | 'error' | 'layo
   removeNote: () => void;
 }
 
-export function useNoteDrafts(): NoteDrafts {
-  const { pickFile, readFileAgain, ...fileState } = useNoteFile();
+export function useNoteDrafts(initialFile: LocalFile | undefined): NoteDrafts {
+  const { pickFile, readFileAgain, ...fileState } = useNoteFile(initialFile);
   const { activeSuppliers } = useSuppliers();
   const [notes, setNotes] = useState<NoteDraft[]>([]);
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -57,6 +59,9 @@ export function useNoteDrafts(): NoteDrafts {
     return true;
   }
 
+  const readInitialFile = useEffectEvent(() => void readFileAgain({}).then(showDocuments));
+  useEffect(() => readInitialFile(), []);
+
   function updateNote(getChanges: (current: NoteDraft) => Partial<NoteDraft>): void {
     setNotes((currentNotes) =>
       currentNotes.map((current) =>
@@ -79,7 +84,7 @@ export function useNoteDrafts(): NoteDrafts {
   return {
     ...fileState,
     notes,
-    note,
+    note: note && resolveNewSupplier(note, activeSuppliers),
     draft,
     pickFile: async (supplier_id) => showDocuments(await pickFile({ supplier_id })),
     readFileAgain: async (options) => showDocuments(await readFileAgain(options)),
@@ -87,7 +92,9 @@ export function useNoteDrafts(): NoteDrafts {
 
     updateLine: (editedLine) =>
       updateNote(({ lines }) => ({
-        lines: lines.map((line) => (line.id === editedLine.id ? { ...editedLine, is_edited: true } : line)),
+        lines: lines.map((line) =>
+          line.id === editedLine.id ? { ...editedLine, is_edited: true } : line,
+        ),
       })),
 
     updateHeading(heading) {
@@ -101,7 +108,7 @@ export function useNoteDrafts(): NoteDrafts {
     removeNote() {
       setNotes((currentNotes) => currentNotes.filter(({ index }) => index !== note?.index));
       draft.restartDraft();
-      // A posted document can have created the supplier and the items of the next one.
+      // A posted document can have created the items of the next one.
       if (notes.length > 1) void refreshMatches({});
     },
   };

@@ -3,6 +3,7 @@ import { fileLayoutSchema, type FileLayout } from '@domkrat/core/imports/schemas
 import { useState } from 'react';
 import { ApiError } from '../../../api/ApiError';
 import { useAsyncAction } from '../../../common/useAsyncAction';
+import type { LocalFile } from '../../../device/deviceAdapters';
 import { useDevice } from '../../../device/DeviceContext';
 import { useSession } from '../../../session/SessionContext';
 import { uploadNoteFile, type NoteUpload } from '../services/uploadNoteFile';
@@ -17,10 +18,12 @@ export interface NoteFile {
   readFileAgain: (options: NoteOptions) => Promise<ParsedNoteFile | null>;
 }
 
-export function useNoteFile(): NoteFile {
+export function useNoteFile(initialFile: LocalFile | undefined): NoteFile {
   const { api } = useSession();
   const { files, pickers } = useDevice();
-  const [lastUpload, setLastUpload] = useState<NoteUpload>();
+  const [lastUpload, setLastUpload] = useState<NoteUpload | undefined>(
+    initialFile && { file: initialFile, options: {} },
+  );
   const [layout, setLayout] = useState<FileLayout>();
   const [error, setError] = useState<unknown>(null);
   const { runAction, isRunning } = useAsyncAction({ onError: recordError });
@@ -58,7 +61,9 @@ export function useNoteFile(): NoteFile {
     // A restored draft has no file.
     readFileAgain: async (options) =>
       lastUpload
-        ? runAction(() => sendFile({ ...lastUpload, options: { ...lastUpload.options, ...options } }))
+        ? runAction(() =>
+            sendFile({ ...lastUpload, options: { ...lastUpload.options, ...options } }),
+          )
         : null,
   };
 }

@@ -44,7 +44,10 @@ function listRisks(note: NoteDraft, uncertainCount: number): string[] {
   return risks;
 }
 
-export function useNoteReview(note: NoteDraft, { notes, draft, removeNote }: NoteDrafts): NoteReview {
+export function useNoteReview(
+  note: NoteDraft,
+  { notes, draft, removeNote }: NoteDrafts,
+): NoteReview {
   const orders = useRows('work_orders');
   const canCreateItems = useHasPermission('stock.edit');
   const { postReceipt, ...writeState } = useReceiptWrite();
@@ -69,7 +72,11 @@ export function useNoteReview(note: NoteDraft, { notes, draft, removeNote }: Not
       return false;
     }
     if (uncertainCount > 0 && !canCreateItems) {
-      showToast('error', 'Выберите товары в разделе «Проверьте»', 'У вас нет права создавать новые.');
+      showToast(
+        'error',
+        'Выберите товары в разделе «Проверьте»',
+        'У вас нет права создавать новые.',
+      );
       return false;
     }
 

@@ -1,4 +1,8 @@
-import { amountSchema, positiveQtySchema, shortTextSchema } from '@domkrat/core/common/fieldSchemas';
+import {
+  amountSchema,
+  positiveQtySchema,
+  shortTextSchema,
+} from '@domkrat/core/common/fieldSchemas';
 import { divideAmount, multiplyAmount } from '@domkrat/core/common/money';
 import { sumQuantities } from '@domkrat/core/common/quantity';
 import {
@@ -72,5 +76,7 @@ export function addScan(line: ManualLine): ManualLine {
 
 /** Once scanning has started, a quantity that still comes from the order is unconfirmed. */
 export function isLineUnscanned(line: ManualLine, lines: readonly ManualLine[]): boolean {
-  return !line.is_scanned && line.qty === line.ordered_qty && lines.some(({ is_scanned }) => is_scanned);
+  return (
+    !line.is_scanned && line.qty === line.ordered_qty && lines.some(({ is_scanned }) => is_scanned)
+  );
 }

@@ -12,7 +12,11 @@ function buildInput(note, shortfalls = []) {
 describe('buildNoteLines', () => {
   it('splits a line between its named order, the other orders and stock', () => {
     const note = buildNote({ qty: 3, total: 100_000, order_line_id: 'second' });
-    const shortfalls = ['first', 'second'].map((id) => ({ item_id: 'plug', order_line_id: id, qty: 1 }));
+    const shortfalls = ['first', 'second'].map((id) => ({
+      item_id: 'plug',
+      order_line_id: id,
+      qty: 1,
+    }));
 
     expect(buildInput(note, shortfalls).lines).toMatchObject([
       { order_line_id: 'second', qty: 1, total: 33_333 },
@@ -30,7 +34,9 @@ describe('buildNoteLines', () => {
   });
 
   it('creates one item for a new article at two prices', () => {
-    const input = buildInput(buildNote({ item_id: null, total: 100 }, { item_id: null, total: 200 }));
+    const input = buildInput(
+      buildNote({ item_id: null, total: 100 }, { item_id: null, total: 200 }),
+    );
 
     expect(input).toMatchObject({
       new_items: [{ id: 'line-0' }],

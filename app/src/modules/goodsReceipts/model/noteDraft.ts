@@ -29,7 +29,13 @@ const noteLineSchema = matchedLineSchema.extend({
 export type NoteLine = z.output<typeof noteLineSchema>;
 
 export const noteDraftSchema = matchedNoteSchema
-  .omit({ supplier_id: true, supplier_name: true, invoice_no: true, invoice_date: true, total: true })
+  .omit({
+    supplier_id: true,
+    supplier_name: true,
+    invoice_no: true,
+    invoice_date: true,
+    total: true,
+  })
   .extend({
     /** Among the documents of the file. */
     index: z.number(),
@@ -74,12 +80,28 @@ export function createNoteDraft(
 }
 
 /** Takes the matches that the server found once it knew the supplier, and keeps the user's own. */
-export function applyMatches(note: NoteDraft, { lines, posted_entry_id }: MatchedNote): NoteDraft {
+export function applyMatches(
+  note: NoteDraft,
+  { supplier_id, lines, posted_entry_id }: MatchedNote,
+): NoteDraft {
   return {
     ...note,
+    heading: { ...note.heading, supplier_id: note.heading.supplier_id || (supplier_id ?? '') },
     posted_entry_id,
     lines: note.lines.map((line, index) => (line.is_edited ? line : { ...line, ...lines[index] })),
   };
+}
+
+/** An earlier document of the file can have created the new supplier already. */
+export function resolveNewSupplier(note: NoteDraft, suppliers: readonly Supplier[]): NoteDraft {
+  const { heading } = note;
+  const supplier = suppliers.find(
+    ({ name, tax_id }) => name === heading.new_supplier_name && tax_id === note.supplier_tax_id,
+  );
+
+  return supplier && heading.supplier_id === NEW_SUPPLIER
+    ? { ...note, heading: { ...heading, supplier_id: supplier.id } }
+    : note;
 }
 
 /** A line that did not arrive has quantity 0. */
@@ -114,7 +136,10 @@ function buildItemKey({ sku, name, manufacturer }: NoteLine): string {
 
 /** Lines that repeat one new article create one item. */
 export function listNewItemLines(lines: readonly NoteLine[]): NoteLine[] {
-  return uniqBy(lines.filter((line) => !line.item_id && !line.is_service), buildItemKey);
+  return uniqBy(
+    lines.filter((line) => !line.item_id && !line.is_service),
+    buildItemKey,
+  );
 }
 
 /** Services are distributed over the goods, so the debt equals the note and the costs include them. */

@@ -40,7 +40,10 @@ function buildOrderGroup(order: WorkOrder, allPortions: readonly NotePortion[]):
     .filter(({ shortfall_qty }) => shortfall_qty > 0)
     .map(({ id, shortfall_qty }) => {
       const portions = allPortions.filter(({ order_line_id }) => order_line_id === id);
-      return { portions, isCovered: sumQuantities(portions.map(({ qty }) => qty)) >= shortfall_qty };
+      return {
+        portions,
+        isCovered: sumQuantities(portions.map(({ qty }) => qty)) >= shortfall_qty,
+      };
     });
 
   return {

@@ -14,7 +14,8 @@ const KIND_LABELS: Record<NoteDraft['kind'], string> = {
 };
 
 export const NOTE_WARNINGS: Record<NoteDraft['warnings'][number], string> = {
-  vat_unknown: 'Суммы в файле без НДС, а ставки нет. Если поставщик начисляет НДС, исправьте суммы.',
+  vat_unknown:
+    'Суммы в файле без НДС, а ставки нет. Если поставщик начисляет НДС, исправьте суммы.',
   replaces_earlier_document:
     'Это исправленный документ. Если прежний уже принят, сначала отмените тот приход.',
 };
@@ -38,7 +39,10 @@ export function describeTotalCheck({ lines, printed_total, printed_qty }: NoteDr
   const difference = calculateSupplyTotal(lines) - printed_total;
   if (difference !== 0) {
     const comparison = `${formatMoney(Math.abs(difference))} ${difference > 0 ? 'больше' : 'меньше'}`;
-    return { text: `На ${comparison} итога накладной: ${formatMoney(printed_total)}`, color: 'error' };
+    return {
+      text: `На ${comparison} итога накладной: ${formatMoney(printed_total)}`,
+      color: 'error',
+    };
   }
 
   const qty = sumQuantities(lines.map((line) => line.qty));

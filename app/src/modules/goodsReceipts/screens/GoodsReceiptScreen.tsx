@@ -4,7 +4,7 @@ import { SupplierOrderLoader } from '../../suppliers/components/SupplierOrderLoa
 import { ReceiptEditor } from '../components/ReceiptEditor';
 
 export function NewGoodsReceiptScreen(): ReactNode {
-  return <ReceiptEditor />;
+  return <ReceiptEditor file={useRouteParams('NewGoodsReceipt')?.file} />;
 }
 
 export function GoodsReceiptScreen(): ReactNode {

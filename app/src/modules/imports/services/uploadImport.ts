@@ -1,12 +1,8 @@
 import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { MINUTE_MS } from '@domkrat/core/common/localTime';
 import { importEndpoints } from '@domkrat/core/imports/endpoints';
-import {
-  MAX_IMPORT_BYTE_COUNT,
-  type ImportOptions,
-  type ImportResult,
-} from '@domkrat/core/imports/schemas';
-import { ApiError } from '../../../api/ApiError';
+import { type ImportOptions, type ImportResult } from '@domkrat/core/imports/schemas';
+import { buildDocumentForm } from '../../../api/buildDocumentForm';
 import type { ApiClient } from '../../../api/createApiClient';
 import type { FileAdapter, LocalFile } from '../../../device/deviceAdapters';
 
@@ -25,24 +21,8 @@ export async function uploadImport(
   files: FileAdapter,
   { file, options, idempotencyKey, onUploadProgress }: ImportUpload,
 ): Promise<ImportResult> {
-  if (file.size !== null && file.size > MAX_IMPORT_BYTE_COUNT) {
-    throw new ApiError(
-      413,
-      'spreadsheet_too_large',
-      `size ${file.size} exceeds ${MAX_IMPORT_BYTE_COUNT} bytes`,
-    );
-  }
-
-  const formData = new FormData();
-  for (const [name, value] of Object.entries(options)) {
-    if (value !== undefined) {
-      formData.append(name, typeof value === 'string' ? value : JSON.stringify(value));
-    }
-  }
-  await files.appendToFormData(formData, 'file', file);
-
   const response = await api.sendRequest(buildRequest(importEndpoints.importFile, {}), {
-    data: formData,
+    data: await buildDocumentForm(files, file, options),
     // In React Native axios would otherwise label the body as URL-encoded.
     headers: { 'Content-Type': 'multipart/form-data', 'Idempotency-Key': idempotencyKey },
     timeout: IMPORT_TIMEOUT_MS,

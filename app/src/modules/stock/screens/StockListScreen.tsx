@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { BarcodeIcon } from 'phosphor-react-native/src/icons/Barcode';
 import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
+import { TruckIcon } from 'phosphor-react-native/src/icons/Truck';
 import type { ReactNode } from 'react';
 import { useImportAction } from '../../../navigation/useImportAction';
 import { useHasPermission } from '../../../sync/useCache';
@@ -22,6 +23,7 @@ import { formatItemCount, formatLowStockCount } from '../model/stockLabels';
 export function StockListScreen(): ReactNode {
   const navigation = useNavigation();
   const canEdit = useHasPermission('stock.edit');
+  const canReceiveGoods = useHasPermission('suppliers.manage');
   const importAction = useImportAction('items');
   const { filter, options, setFilter } = useStockFilter();
   const { visibleItems, hasItems, activeCount, lowStockCount, query, setQuery } =
@@ -38,11 +40,20 @@ export function StockListScreen(): ReactNode {
         lowStockCount > 0 ? formatLowStockCount(lowStockCount) : formatItemCount(activeCount)
       }
       actions={
-        <IconButton
-          icon={BarcodeIcon}
-          label="Сканировать штрихкод"
-          onPress={() => navigation.navigate('Scanner')}
-        />
+        <>
+          {canReceiveGoods && (
+            <IconButton
+              icon={TruckIcon}
+              label="Приход"
+              onPress={() => navigation.navigate('NewGoodsReceipt')}
+            />
+          )}
+          <IconButton
+            icon={BarcodeIcon}
+            label="Сканировать штрихкод"
+            onPress={() => navigation.navigate('Scanner')}
+          />
+        </>
       }
       searchField={
         <SearchField

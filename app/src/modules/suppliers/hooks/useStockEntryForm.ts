@@ -10,7 +10,6 @@ import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { STOCK_ENTRY_LABELS } from '../model/supplierLabels';
 import { buildGoodsReceiptRequest, buildSupplierReturnRequest } from '../services/supplierRequests';
-import { useInvoiceCheck } from './useInvoiceCheck';
 import { supplyFormSchema, type SupplyForm, type SupplyFormValues } from './useSupplyLines';
 
 export interface StockEntryFormOptions {
@@ -33,7 +32,6 @@ export function useStockEntryForm({
   order,
 }: StockEntryFormOptions): StockEntryForm {
   const [expectedLines] = useState(() => (order ? listOutstandingLines(order) : []));
-  const { confirmInvoice, isChecking } = useInvoiceCheck();
   const { sendWrite, isSending, unconfirmedWrite } = useMoneyWrite<SupplyFormValues>({
     scope: `supplier-${type}:${supplierId}`,
     buildRequest: type === 'return' ? buildSupplierReturnRequest : buildGoodsReceiptRequest,
@@ -52,22 +50,18 @@ export function useStockEntryForm({
   });
   const exitForm = useFormExit(form.formState.isDirty && !unconfirmedWrite);
 
-  async function postEntry(input: SupplyFormValues): Promise<unknown> {
-    return (await confirmInvoice(input)) && sendWrite(input);
-  }
-
   function closeForm(): void {
     exitForm();
   }
 
-  const submitForm = useFormSubmit(form.handleSubmit, postEntry, closeForm);
+  const submitForm = useFormSubmit(form.handleSubmit, sendWrite, closeForm);
 
   return {
     form,
     expectedLines,
     unconfirmedWrite,
     submitForm,
-    isSending: isChecking || isSending,
+    isSending,
     closeForm,
   };
 }

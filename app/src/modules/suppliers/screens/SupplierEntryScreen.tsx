@@ -1,11 +1,15 @@
+import { formatFullDate } from '@domkrat/core/common/dateFormat';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { SupplierEntry } from '@domkrat/core/suppliers/schemas';
+import { isSupplierEntryReversible } from '@domkrat/core/suppliers/supplierRules';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { getPaymentSourceLabel } from '../../../common/enumLabels';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
 import {
+  Button,
   Card,
   FigureCard,
   Notice,
@@ -21,6 +25,7 @@ import { useSupplierEntryQuery } from '../hooks/useSupplierQueries';
 import { describeDebt, getSupplierEntryTitle } from '../model/supplierLabels';
 
 function EntryDetails({ entry }: { entry: SupplierEntry }): ReactNode {
+  const navigation = useNavigation();
   const formatDateTime = useDateTimeFormatter();
   const author = useRow('employees', entry.created_by);
 
@@ -36,6 +41,9 @@ function EntryDetails({ entry }: { entry: SupplierEntry }): ReactNode {
       />
       <Card>
         {!!entry.invoice_no && <ValueRow label="Накладная" value={`№ ${entry.invoice_no}`} />}
+        {!!entry.invoice_date && (
+          <ValueRow label="Дата накладной" value={formatFullDate(entry.invoice_date)} />
+        )}
         {entry.payment_source && (
           <ValueRow label="Откуда деньги" value={getPaymentSourceLabel(entry.payment_source)} />
         )}
@@ -44,6 +52,13 @@ function EntryDetails({ entry }: { entry: SupplierEntry }): ReactNode {
         {!!entry.comment && <Text color="secondary">{entry.comment}</Text>}
       </Card>
       {entry.lines.length > 0 && <SupplyLinesSection lines={entry.lines} />}
+      {entry.type === 'goods_receipt' && isSupplierEntryReversible(entry) && (
+        <Button
+          label="Исправить"
+          variant="outlined"
+          onPress={() => navigation.navigate('GoodsReceiptCorrection', { entryId: entry.id })}
+        />
+      )}
       <ReverseSupplierEntryButton entry={entry} />
     </>
   );

@@ -3,7 +3,14 @@ import { useNavigation } from '@react-navigation/native';
 import { ArchiveIcon } from 'phosphor-react-native/src/icons/Archive';
 import { TruckIcon } from 'phosphor-react-native/src/icons/Truck';
 import { useState, type ReactNode } from 'react';
-import { ChipGroup, FigureCard, FloatingButton, StackScreen, StateMessage } from '../../../ui';
+import {
+  Button,
+  ChipGroup,
+  FigureCard,
+  FloatingButton,
+  StackScreen,
+  StateMessage,
+} from '../../../ui';
 import { SupplierFormSheet } from '../components/SupplierFormSheet';
 import { SupplierList } from '../components/SupplierList';
 import { SupplierOrderList } from '../components/SupplierOrderList';
@@ -29,7 +36,17 @@ export function SupplierListScreen(): ReactNode {
   }
 
   return (
-    <StackScreen title="Поставщики">
+    <StackScreen
+      title="Поставщики"
+      actions={
+        <Button
+          label="Приход"
+          size="small"
+          variant="outlined"
+          onPress={() => navigation.navigate('NewGoodsReceipt')}
+        />
+      }
+    >
       <ChipGroup options={TAB_OPTIONS} value={tab} onChange={setTab} />
 
       {tab === 'active' && (

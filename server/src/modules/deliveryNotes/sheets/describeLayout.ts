@@ -28,7 +28,9 @@ export function describeLayout(
   const dataRows = sampleRows.filter(({ cells }) => cells.filter(isNumericCell).length > 1);
   const { cells = [], rowNumber = 0 } = maxBy(dataRows, countFilledCells) ?? {};
 
-  const rowsAbove = sampleRows.filter((row) => row.rowNumber < rowNumber && !dataRows.includes(row));
+  const rowsAbove = sampleRows.filter(
+    (row) => row.rowNumber < rowNumber && !dataRows.includes(row),
+  );
   const titles = combineTitles(
     takeRightWhile(rowsAbove, (row) => isTitleRow(row) && countFilledCells(row) > 2),
   );

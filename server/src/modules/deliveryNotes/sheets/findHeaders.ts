@@ -35,7 +35,9 @@ export function matchColumns(titles: readonly Cell[]): NoteColumns {
   }
 
   // Beside a better name column, «Товар» holds a code.
-  const codeColumns = columns.name?.slice(1).filter((index) => compactLabel(titles[index] ?? '') === 'товар');
+  const codeColumns = columns.name
+    ?.slice(1)
+    .filter((index) => compactLabel(titles[index] ?? '') === 'товар');
   return codeColumns?.length ? { sku: codeColumns, ...columns } : columns;
 }
 
@@ -60,7 +62,10 @@ export function isTitleRow({ cells }: SheetRow): boolean {
 }
 
 function readHeader(rows: readonly SheetRow[], startIndex: number): NoteHeader | undefined {
-  const titleRows = takeWhile(rows.slice(startIndex, startIndex + MAX_HEADER_ROW_COUNT), isTitleRow);
+  const titleRows = takeWhile(
+    rows.slice(startIndex, startIndex + MAX_HEADER_ROW_COUNT),
+    isTitleRow,
+  );
   if (Object.keys(matchColumns(titleRows[0]?.cells ?? [])).length < 2) {
     return undefined;
   }
@@ -68,7 +73,11 @@ function readHeader(rows: readonly SheetRow[], startIndex: number): NoteHeader |
   // A row of text below the titles can be a group name, so shorter headers are tried too.
   for (let rowCount = titleRows.length; rowCount > 0; rowCount--) {
     const columns = matchColumns(combineTitles(titleRows.slice(0, rowCount)));
-    if ((columns.name ?? columns.sku) && columns.qty && MONEY_FIELDS.some((name) => columns[name])) {
+    if (
+      (columns.name ?? columns.sku) &&
+      columns.qty &&
+      MONEY_FIELDS.some((name) => columns[name])
+    ) {
       return { startIndex, endIndex: startIndex + rowCount, columns };
     }
   }
@@ -79,7 +88,7 @@ function readHeader(rows: readonly SheetRow[], startIndex: number): NoteHeader |
 export function findHeaders(rows: readonly SheetRow[]): NoteHeader[] {
   const headers: NoteHeader[] = [];
 
-  for (let index = 0; index < rows.length; ) {
+  for (let index = 0; index < rows.length;) {
     const header = readHeader(rows, index);
     if (header) headers.push(header);
     index = header?.endIndex ?? index + 1;

@@ -7,7 +7,8 @@ export type NotePages = [NotePage, ...NotePage[]];
 function isContinuation(pages: NotePages, page: NotePage): boolean {
   const previousPage = pages.at(-1) ?? pages[0];
   const [firstRow] = page.lineRows;
-  const firstLineNumber = firstRow && parseInt(String(getCell(firstRow, page.columns, 'lineNumber')), 10);
+  const firstLineNumber =
+    firstRow && parseInt(String(getCell(firstRow, page.columns, 'lineNumber')), 10);
   // The footer of a page can repeat the document's number.
   const { number } = readTitle(page.headingRows);
 

@@ -8,8 +8,8 @@ const CONSIGNOR_PATTERN = /^(?:грузоотправитель|отправит
 const COMPANY_PATTERN = /^((?:ООО|[ЗОП]?АО|ИП|Общество с|Индивидуальный предприниматель) .+)/;
 const BUYER_PATTERN = /(ИНН\S* )?(покупател|грузополучател|плательщик|заказчик|кому:).*/i;
 const TAX_ID_PATTERN = /ИНН(?: ?\/ ?КПП)?(?: продавца| поставщика)?[: ]*(\d{9,12})(?!\d)/i;
-/** What follows a name: the INN, an address or a form's line marker such as «(2)». */
-const NAME_END_PATTERN = /(,| ИНН| \(\d).*/;
+/** What follows a name: the INN, an address, or a form's caption or line marker. */
+const NAME_END_PATTERN = /(,|ИНН[ :/]|по ОКПО|Форма по|\(\d).*/;
 
 /** Reads the supplier from the rows above a table, where the buyer's details look the same. */
 export function readSeller(

@@ -75,7 +75,10 @@ export function readSheetNotes(
   const sheets = filledSheets.filter(({ name }) => name === (options.sheet_name ?? name));
   const mainSheet = maxBy(sheets, ({ rows }) => rows.length);
   if (!mainSheet) {
-    throw new ValidationError('spreadsheet_empty', 'The file or the sheet of sheet_name has no cells');
+    throw new ValidationError(
+      'spreadsheet_empty',
+      'The file or the sheet of sheet_name has no cells',
+    );
   }
   if (sumBy(sheets, ({ rows }) => rows.at(-1)?.rowNumber ?? 0) > MAX_SHEET_ROW_COUNT) {
     throw createLengthError();

@@ -17,7 +17,10 @@ const DOCUMENT_NAMES: [kind: PrintedNote['kind'], source: string][] = [
 ];
 const TITLE_PATTERNS = DOCUMENT_NAMES.map(([kind, source]) => ({
   kind,
-  pattern: new RegExp(`(?<![\\p{L}/.]|(?:ный|корр?\\.) )(?:${source}):? ?${NUMBER}(?: от ${DATE})?`, 'iu'),
+  pattern: new RegExp(
+    `(?<![\\p{L}/.]|(?:ный|корр?\\.) )(?:${source}):? ?${NUMBER}(?: от ${DATE})?`,
+    'iu',
+  ),
 }));
 
 const NUMBER_LABEL_PATTERN = /^(номер|№)(документа|накладной|счета)$/;

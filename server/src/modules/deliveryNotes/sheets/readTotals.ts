@@ -52,7 +52,8 @@ export function readTotals(
   });
   const sums = entries.filter(
     ({ label, amount }) =>
-      amount !== null && ![VAT_PATTERN, DISCOUNT_PATTERN, NO_VAT_PATTERN].some((pattern) => pattern.test(label)),
+      amount !== null &&
+      ![VAT_PATTERN, DISCOUNT_PATTERN, NO_VAT_PATTERN].some((pattern) => pattern.test(label)),
   );
   const sum = sums.findLast(({ label }) => PAYABLE_PATTERN.test(label)) ?? sums.at(-1);
   const vat = entries.find(({ label }) => VAT_PATTERN.test(label))?.amount;

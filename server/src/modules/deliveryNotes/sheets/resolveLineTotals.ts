@@ -50,7 +50,9 @@ export function resolveLineTotals(
     ((totals.vat !== null || lines.some(({ vat }) => vat)) &&
       VAT_RATES.some((rate) => isNear(totals.vat ?? vatSum, calculatePercentage(lineSum, rate))));
 
-  let amounts = lines.map(({ line }, index) => line.total + ((isVatAdded && addedVat?.[index]) || 0));
+  let amounts = lines.map(
+    ({ line }, index) => line.total + ((isVatAdded && addedVat?.[index]) || 0),
+  );
   const total = isVatAdded && totals.total === lineSum ? lineSum + vatSum : totals.total;
   if (total && totals.discount && sum(amounts) - totals.discount === total) {
     amounts = distributeAmount(total, amounts);

@@ -35,13 +35,17 @@ function createTermMap(terms: readonly string[]): ItemsByTerm {
 function listItemPage(
   context: TenantContext,
   lastId: string | undefined,
-): Promise<Pick<ItemRow, 'id' | 'name' | 'sku' | 'alternative_skus' | 'barcode' | 'manufacturer'>[]> {
+): Promise<
+  Pick<ItemRow, 'id' | 'name' | 'sku' | 'alternative_skus' | 'barcode' | 'manufacturer'>[]
+> {
   const { id, name, sku, alternative_skus, barcode, manufacturer } = items;
 
   return context.database
     .select({ id, name, sku, alternative_skus, barcode, manufacturer })
     .from(items)
-    .where(and(matchTenant(context, items), not(items.archived), lastId ? gt(id, lastId) : undefined))
+    .where(
+      and(matchTenant(context, items), not(items.archived), lastId ? gt(id, lastId) : undefined),
+    )
     .orderBy(id)
     .limit(PAGE_SIZE);
 }

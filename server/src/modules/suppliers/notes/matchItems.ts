@@ -24,7 +24,11 @@ function hasOtherArticle({ skuKey }: LineTerms, item: IndexedItem): boolean {
 }
 
 /** Returns the items that the first of barcode, article, article in the name, and name identifies. */
-function listIdentifiedItems(terms: LineTerms, index: ItemIndex, isNameUnique: boolean): IndexedItem[] {
+function listIdentifiedItems(
+  terms: LineTerms,
+  index: ItemIndex,
+  isNameUnique: boolean,
+): IndexedItem[] {
   const { barcode, skuKey, nameArticles, nameKey } = terms;
   const candidateLists = [
     index.byBarcode.get(barcode) ?? [],
@@ -35,7 +39,9 @@ function listIdentifiedItems(terms: LineTerms, index: ItemIndex, isNameUnique: b
     uniq(nameArticles.flatMap((key) => index.bySku.get(key) ?? [])).filter(
       (item) => !nameArticles.includes(skuKey) && calculateSimilarity(terms, item) > 0,
     ),
-    (index.byName.get(nameKey) ?? []).filter((item) => isNameUnique && !hasOtherArticle(terms, item)),
+    (index.byName.get(nameKey) ?? []).filter(
+      (item) => isNameUnique && !hasOtherArticle(terms, item),
+    ),
   ];
   return candidateLists.find((candidates) => candidates.length > 0) ?? [];
 }
@@ -57,7 +63,9 @@ function findRenamedItemId(
   skuMatches: readonly SupplierItemMatchRow[],
 ): string | undefined {
   const [itemId, otherItemId] = uniq(skuMatches.map((match) => match.item_id));
-  const keepsWord = skuMatches.some(({ name_key }) => stems.some((stem) => name_key.includes(stem)));
+  const keepsWord = skuMatches.some(({ name_key }) =>
+    stems.some((stem) => name_key.includes(stem)),
+  );
   return skuKey && keepsWord && !otherItemId ? itemId : undefined;
 }
 
@@ -100,7 +108,8 @@ export function matchItems(
 
     const savedItemId = terms.skuKey ? skuMatches[0]?.item_id : undefined;
     const similarItem =
-      maxBy(candidates, (item) => calculateSimilarity(terms, item)) ?? findSimilarItem(terms, index);
+      maxBy(candidates, (item) => calculateSimilarity(terms, item)) ??
+      findSimilarItem(terms, index);
     return { ...line, item_id: null, suggested_item_id: savedItemId ?? similarItem?.id ?? null };
   });
 }

@@ -8,7 +8,12 @@ import { partition } from 'es-toolkit';
 import { getToday, type TenantContext } from '../../../context';
 import { matchTenant } from '../../../database/conditions';
 import type { OrderLineRow } from '../../../database/schema/orders';
-import { supplierEntries, suppliers, type SupplierOrderRow, type SupplierRow } from '../../../database/schema/suppliers';
+import {
+  supplierEntries,
+  suppliers,
+  type SupplierOrderRow,
+  type SupplierRow,
+} from '../../../database/schema/suppliers';
 import { listAwaitedLines } from '../awaitedLines';
 import { listSentOrders } from '../orderDeliveries';
 import { effectiveEntryCondition, matchInvoice } from '../queries';

@@ -30,7 +30,13 @@ function TotalRow(): ReactNode {
   const lines = useWatch<ManualReceipt, 'lines'>({ name: 'lines' });
   const total = sumBy(lines, calculateManualLineTotal);
 
-  return <ValueRow isTotal label={`Итого, ${formatLineCount(lines.length)}`} value={formatMoney(total)} />;
+  return (
+    <ValueRow
+      isTotal
+      label={`Итого, ${formatLineCount(lines.length)}`}
+      value={formatMoney(total)}
+    />
+  );
 }
 
 export function ManualReceiptForm({ title, source, header }: Props): ReactNode {

@@ -44,7 +44,13 @@ export function NewItemSheet({ query, onAdd, onClose }: Props): ReactNode {
       footer={<Button label="Добавить" size="large" onPress={submitForm} />}
     >
       <FormTextField control={control} name="name" label="Название" />
-      <FormTextField control={control} name="sku" label="Артикул" autoCapitalize="characters" autoCorrect={false} />
+      <FormTextField
+        control={control}
+        name="sku"
+        label="Артикул"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
       <FormTextField control={control} name="manufacturer" label="Производитель" />
       <FormChipField control={control} name="unit" label="Единица" options={ITEM_UNIT_OPTIONS} />
       <FormMoneyField

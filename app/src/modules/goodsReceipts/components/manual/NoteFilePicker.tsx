@@ -10,7 +10,10 @@ import { NoteErrorNotice } from '../NoteErrorNotice';
 
 export function NoteFilePicker({ noteDrafts }: { noteDrafts: NoteDrafts }): ReactNode {
   const { draft, layout, isReading, pickFile } = noteDrafts;
-  const supplier = useRow('suppliers', useWatch<ReceiptHeading, 'supplier_id'>({ name: 'supplier_id' }));
+  const supplier = useRow(
+    'suppliers',
+    useWatch<ReceiptHeading, 'supplier_id'>({ name: 'supplier_id' }),
+  );
   const [isMappingOpen, setIsMappingOpen] = useState(false);
 
   return (
@@ -29,7 +32,9 @@ export function NoteFilePicker({ noteDrafts }: { noteDrafts: NoteDrafts }): Reac
         </Text>
       </Card>
       <NoteErrorNotice noteDrafts={noteDrafts}>
-        {layout && <Button label="Выбрать столбцы" size="small" onPress={() => setIsMappingOpen(true)} />}
+        {layout && (
+          <Button label="Выбрать столбцы" size="small" onPress={() => setIsMappingOpen(true)} />
+        )}
       </NoteErrorNotice>
 
       {isMappingOpen && layout && (

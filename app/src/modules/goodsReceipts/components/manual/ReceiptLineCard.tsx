@@ -7,7 +7,16 @@ import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useRow } from '../../../../sync/useCache';
-import { ActionMenu, Badge, Card, Column, FormMoneyField, FormNumberField, Row, Text } from '../../../../ui';
+import {
+  ActionMenu,
+  Badge,
+  Card,
+  Column,
+  FormMoneyField,
+  FormNumberField,
+  Row,
+  Text,
+} from '../../../../ui';
 import { formatItemDetails } from '../../../stock/model/stockLabels';
 import { isLineUnscanned, type ManualLine, type ManualReceipt } from '../../model/manualReceipt';
 

@@ -17,7 +17,9 @@ import { NewItemSheet } from './NewItemSheet';
 import { ReceiptLineCard } from './ReceiptLineCard';
 
 /** `lineIndex` is the line whose item is being replaced. */
-type OpenSheet = { lineIndex?: number } & ({ name: 'picker' | 'scanner' } | { name: 'newItem'; query: string });
+type OpenSheet = { lineIndex?: number } & (
+  { name: 'picker' | 'scanner' } | { name: 'newItem'; query: string }
+);
 
 function createLine({ id, cost }: Item): ManualLine {
   return { item_id: id, qty: 1, price: cost || null };
@@ -94,18 +96,24 @@ export function ReceiptLinesEditor(): ReactNode {
       {openSheet?.name === 'picker' && (
         <ItemPickerSheet
           onSelect={(item) => applyPickedLine(createLine(item))}
-          onCreate={canCreateItems && ((query) => setOpenSheet({ ...openSheet, name: 'newItem', query }))}
+          onCreate={
+            canCreateItems && ((query) => setOpenSheet({ ...openSheet, name: 'newItem', query }))
+          }
           onClose={closeSheet}
         />
       )}
       {openSheet?.name === 'newItem' && (
         <NewItemSheet
           query={openSheet.query}
-          onAdd={(item) => applyPickedLine({ item_id: item.id, new_item: item, qty: 1, price: null })}
+          onAdd={(item) =>
+            applyPickedLine({ item_id: item.id, new_item: item, qty: 1, price: null })
+          }
           onClose={closeSheet}
         />
       )}
-      {openSheet?.name === 'scanner' && <BarcodeScannerSheet onItemScanned={scanItem} onClose={closeSheet} />}
+      {openSheet?.name === 'scanner' && (
+        <BarcodeScannerSheet onItemScanned={scanItem} onClose={closeSheet} />
+      )}
     </Section>
   );
 }

@@ -22,22 +22,43 @@ function buildSection(
   title: string,
   cards: Pick<PortionCard, 'portions' | 'orderGroup'>[],
 ): PortionCard[] {
-  return cards.map((card, index) => ({ ...card, id: `${id}:${index}`, title: index === 0 ? title : undefined }));
+  return cards.map((card, index) => ({
+    ...card,
+    id: `${id}:${index}`,
+    title: index === 0 ? title : undefined,
+  }));
 }
 
 function splitIntoCards(allPortions: NotePortion[]): Pick<PortionCard, 'portions'>[] {
   return chunk(allPortions, MAX_CARD_ROW_COUNT).map((portions) => ({ portions }));
 }
 
-function listCards({ uncertainPortions, orderGroups, stockPortions, otherLines }: NoteGroups): PortionCard[] {
+function listCards({
+  uncertainPortions,
+  orderGroups,
+  stockPortions,
+  otherLines,
+}: NoteGroups): PortionCard[] {
   const newCount = listNewItemLines(stockPortions.map(({ line }) => line)).length;
   const stockTitle = `На склад · ${stockPortions.length}${newCount > 0 ? `, новых ${newCount}` : ''}`;
   const orderTitle = `Под заказы · ${sumBy(orderGroups, ({ portions }) => portions.length)}`;
-  const orderCards = orderGroups.map((orderGroup) => ({ orderGroup, portions: orderGroup.portions }));
-  const otherPortions = otherLines.map((line) => ({ line, order_line_id: null, qty: line.qty, total: line.total }));
+  const orderCards = orderGroups.map((orderGroup) => ({
+    orderGroup,
+    portions: orderGroup.portions,
+  }));
+  const otherPortions = otherLines.map((line) => ({
+    line,
+    order_line_id: null,
+    qty: line.qty,
+    total: line.total,
+  }));
 
   return [
-    ...buildSection('uncertain', `Проверьте · ${uncertainPortions.length}`, splitIntoCards(uncertainPortions)),
+    ...buildSection(
+      'uncertain',
+      `Проверьте · ${uncertainPortions.length}`,
+      splitIntoCards(uncertainPortions),
+    ),
     ...buildSection('orders', orderTitle, orderCards),
     ...buildSection('stock', stockTitle, splitIntoCards(stockPortions)),
     ...buildSection('other', `Не на склад · ${otherLines.length}`, splitIntoCards(otherPortions)),
@@ -59,7 +80,9 @@ export function NoteLineList({ header, groups, onLinePress }: Props): ReactNode 
           <NotePortionRow
             key={`${portion.line.id}:${portion.order_line_id}`}
             portion={portion}
-            expectedCost={orderGroup?.order.lines.find(({ id }) => id === portion.order_line_id)?.expected_cost}
+            expectedCost={
+              orderGroup?.order.lines.find(({ id }) => id === portion.order_line_id)?.expected_cost
+            }
             needsChoice={groups.uncertainPortions.includes(portion)}
             onPress={() => onLinePress(portion.line)}
           />
@@ -69,5 +92,12 @@ export function NoteLineList({ header, groups, onLinePress }: Props): ReactNode 
     return title ? <Section title={title}>{card}</Section> : card;
   }
 
-  return <VirtualList header={header} rows={listCards(groups)} renderRow={renderCard} emptyState={null} />;
+  return (
+    <VirtualList
+      header={header}
+      rows={listCards(groups)}
+      renderRow={renderCard}
+      emptyState={null}
+    />
+  );
 }

@@ -51,7 +51,10 @@ export function NoteLineSheet({ line, awaitedLines, onSave, onClose }: Props): R
     .filter(({ orderLine }) => orderLine.item_id === item?.id)
     .map(({ order, orderLine }) => ({
       value: orderLine.id,
-      label: joinDetails([formatOrderNumber(order), formatVehicleLabel(findRow(vehicles, order.vehicle_id))]),
+      label: joinDetails([
+        formatOrderNumber(order),
+        formatVehicleLabel(findRow(vehicles, order.vehicle_id)),
+      ]),
     }));
 
   return (
@@ -61,7 +64,11 @@ export function NoteLineSheet({ line, awaitedLines, onSave, onClose }: Props): R
       onClose={onClose}
       footer={<Button label="Готово" size="large" onPress={form.submitForm} />}
     >
-      <Notice tone="neutral" title={line.name} message={joinDetails([line.sku, line.manufacturer])} />
+      <Notice
+        tone="neutral"
+        title={line.name}
+        message={joinDetails([line.sku, line.manufacturer])}
+      />
       <FormChipField control={control} name="target" label="Что это" options={form.targetOptions} />
       {target === 'item' && (
         <PickerField
@@ -73,12 +80,22 @@ export function NoteLineSheet({ line, awaitedLines, onSave, onClose }: Props): R
         />
       )}
       {orderOptions.length > 1 && (
-        <FormSelectField control={control} name="order_line_id" label="Сначала в заказ" options={orderOptions} />
+        <FormSelectField
+          control={control}
+          name="order_line_id"
+          label="Сначала в заказ"
+          options={orderOptions}
+        />
       )}
       {target === 'new_item' && (
         <>
           <FormTextField control={control} name="item_name" label="Название" />
-          <FormChipField control={control} name="unit" label="Единица" options={ITEM_UNIT_OPTIONS} />
+          <FormChipField
+            control={control}
+            name="unit"
+            label="Единица"
+            options={ITEM_UNIT_OPTIONS}
+          />
           <FormMoneyField
             control={control}
             name="sale_price"

@@ -8,7 +8,11 @@ import { PlateBadge } from '../../../clients/components/PlateBadge';
 import { formatOrderNumber } from '../../../orders/model/orderLabels';
 import type { OrderGroup } from '../../model/noteGroups';
 
-export function NoteOrderRow({ group: { order, awaitedCount, coveredCount } }: { group: OrderGroup }): ReactNode {
+export function NoteOrderRow({
+  group: { order, awaitedCount, coveredCount },
+}: {
+  group: OrderGroup;
+}): ReactNode {
   const vehicle = useRow('vehicles', order.vehicle_id);
   const mechanic = useRow('employees', listOrderMechanicIds(order)[0]);
 
@@ -17,7 +21,9 @@ export function NoteOrderRow({ group: { order, awaitedCount, coveredCount } }: {
       <Column fill gap={2}>
         <Row wrap gap={6}>
           {vehicle && <PlateBadge vehicle={vehicle} />}
-          <Text variant="rowTitle">{vehicle ? vehicle.model || vehicle.make : 'Без автомобиля'}</Text>
+          <Text variant="rowTitle">
+            {vehicle ? vehicle.model || vehicle.make : 'Без автомобиля'}
+          </Text>
         </Row>
         <Text variant="detail" color="secondary">
           {joinDetails([formatOrderNumber(order), mechanic?.name])}
@@ -27,7 +33,10 @@ export function NoteOrderRow({ group: { order, awaitedCount, coveredCount } }: {
         {coveredCount === awaitedCount ? (
           <Badge label="Всё пришло" tone="success" />
         ) : (
-          <Badge label={coveredCount > 0 ? `${coveredCount} из ${awaitedCount}` : 'Не всё'} tone="warning" />
+          <Badge
+            label={coveredCount > 0 ? `${coveredCount} из ${awaitedCount}` : 'Не всё'}
+            tone="warning"
+          />
         )}
       </Column>
     </Row>

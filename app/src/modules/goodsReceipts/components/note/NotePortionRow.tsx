@@ -16,14 +16,28 @@ interface Props {
   onPress: () => void;
 }
 
-function findWarning(line: NoteLine, item: Item | undefined, excessCost: number): string | undefined {
-  if (!line.is_edited && line.unit && item && isMeasuredUnit(line.unit) !== isMeasuredUnit(item.unit)) {
+function findWarning(
+  line: NoteLine,
+  item: Item | undefined,
+  excessCost: number,
+): string | undefined {
+  if (
+    !line.is_edited &&
+    line.unit &&
+    item &&
+    isMeasuredUnit(line.unit) !== isMeasuredUnit(item.unit)
+  ) {
     return `в накладной ${getUnitLabel(line.unit)}, проверьте количество`;
   }
   return excessCost > 0 ? `дороже на ${formatMoney(excessCost)}` : undefined;
 }
 
-export function NotePortionRow({ portion: { line, qty, total }, expectedCost, needsChoice, onPress }: Props): ReactNode {
+export function NotePortionRow({
+  portion: { line, qty, total },
+  expectedCost,
+  needsChoice,
+  onPress,
+}: Props): ReactNode {
   const item = useRow('items', line.item_id);
   const suggestedItem = useRow('items', line.suggested_item_id);
 
@@ -31,7 +45,9 @@ export function NotePortionRow({ portion: { line, qty, total }, expectedCost, ne
     return (
       <ListRow
         title={line.name}
-        subtitle={suggestedItem ? `Похоже на «${suggestedItem.name}»` : 'Такого товара нет на складе'}
+        subtitle={
+          suggestedItem ? `Похоже на «${suggestedItem.name}»` : 'Такого товара нет на складе'
+        }
         trailing={<Badge label="Выбрать" tone="warning" />}
         onPress={onPress}
       />
@@ -42,7 +58,12 @@ export function NotePortionRow({ portion: { line, qty, total }, expectedCost, ne
   }
   if (line.is_service) {
     return (
-      <ListRow title={line.name} subtitle="Услуга войдёт в себестоимость товаров" value={formatMoney(total)} onPress={onPress} />
+      <ListRow
+        title={line.name}
+        subtitle="Услуга войдёт в себестоимость товаров"
+        value={formatMoney(total)}
+        onPress={onPress}
+      />
     );
   }
 

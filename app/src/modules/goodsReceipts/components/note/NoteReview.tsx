@@ -52,13 +52,25 @@ export function NoteReview({ note, noteDrafts }: Props): ReactNode {
   return (
     <StackScreen
       title="Приход из файла"
-      subtitle={joinDetails([supplier?.name ?? heading.new_supplier_name, formatNoteTitle(note, today)])}
+      subtitle={joinDetails([
+        supplier?.name ?? heading.new_supplier_name,
+        formatNoteTitle(note, today),
+      ])}
       actions={
         <ActionMenu
           actions={[
             { label: 'Поставщик, номер и дата', icon: PencilSimpleIcon, onPress: editHeading },
-            !!layout && { label: 'Выбрать столбцы', icon: ColumnsIcon, onPress: () => setOpenSheet('columns') },
-            { label: 'Не принимать эту накладную', icon: TrashIcon, isDestructive: true, onPress: discardNote },
+            !!layout && {
+              label: 'Выбрать столбцы',
+              icon: ColumnsIcon,
+              onPress: () => setOpenSheet('columns'),
+            },
+            {
+              label: 'Не принимать эту накладную',
+              icon: TrashIcon,
+              isDestructive: true,
+              onPress: discardNote,
+            },
           ]}
         />
       }
@@ -78,11 +90,23 @@ export function NoteReview({ note, noteDrafts }: Props): ReactNode {
       />
 
       {editedLine && (
-        <NoteLineSheet line={editedLine} awaitedLines={review.awaitedLines} onSave={updateLine} onClose={closeSheet} />
+        <NoteLineSheet
+          line={editedLine}
+          awaitedLines={review.awaitedLines}
+          onSave={updateLine}
+          onClose={closeSheet}
+        />
       )}
-      {openSheet === 'heading' && <NoteHeadingSheet heading={heading} onSave={updateHeading} onClose={closeSheet} />}
+      {openSheet === 'heading' && (
+        <NoteHeadingSheet heading={heading} onSave={updateHeading} onClose={closeSheet} />
+      )}
       {openSheet === 'columns' && layout && (
-        <ColumnMappingSheet key={layout.sheet_name} layout={layout} noteDrafts={noteDrafts} onClose={closeSheet} />
+        <ColumnMappingSheet
+          key={layout.sheet_name}
+          layout={layout}
+          noteDrafts={noteDrafts}
+          onClose={closeSheet}
+        />
       )}
     </StackScreen>
   );

@@ -25,7 +25,10 @@ export function NoteSummary({ note, noteDrafts, onEditHeading }: Props): ReactNo
   const navigation = useNavigation();
   const today = useToday();
   const totalCheck = describeTotalCheck(note);
-  const printedSupplier = joinDetails([heading.new_supplier_name, supplier_tax_id && `ИНН ${supplier_tax_id}`]);
+  const printedSupplier = joinDetails([
+    heading.new_supplier_name,
+    supplier_tax_id && `ИНН ${supplier_tax_id}`,
+  ]);
 
   return (
     <Column gap={12}>
@@ -33,7 +36,10 @@ export function NoteSummary({ note, noteDrafts, onEditHeading }: Props): ReactNo
         <Section title="Документы файла принимаются по одному">
           <ChipGroup
             layout="wrap"
-            options={notes.map((option) => ({ value: option.index, label: formatNoteTitle(option, today) }))}
+            options={notes.map((option) => ({
+              value: option.index,
+              label: formatNoteTitle(option, today),
+            }))}
             value={note.index}
             onChange={selectNote}
           />
@@ -67,7 +73,11 @@ export function NoteSummary({ note, noteDrafts, onEditHeading }: Props): ReactNo
         </Notice>
       )}
       {note.warnings.map((warning) => (
-        <Notice key={warning} tone="warning" message={getEnumEntry(NOTE_WARNINGS, warning, 'Сверьте строки с накладной.')} />
+        <Notice
+          key={warning}
+          tone="warning"
+          message={getEnumEntry(NOTE_WARNINGS, warning, 'Сверьте строки с накладной.')}
+        />
       ))}
     </Column>
   );

@@ -65,6 +65,11 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
     isCleared: false,
   }));
   const isSubmitted = useSyncState((state) => isRecordSubmitted(state, id));
+
+  function isEarlierDraft(draft: StoredDraft & { isOpen?: boolean }): boolean {
+    const isSameForm = draft.formName === formName && draft.record?.id === record?.id;
+    return isSameForm && draft.employeeId === employeeId && !draft.isOpen && draft.id !== id;
+  }
   const earlierDrafts = useDraftStore(useShallow((state) => state.drafts.filter(isEarlierDraft)));
 
   const shouldStore = hasInput && !isCleared && !isSubmitted;
@@ -87,11 +92,6 @@ export function useDraft<Values extends object>(options: DraftOptions<Values>): 
   }, [id, shouldStore, valuesJson]);
 
   useEffect(() => () => releaseDraft(id), [id]);
-
-  function isEarlierDraft(draft: StoredDraft & { isOpen?: boolean }): boolean {
-    const isSameForm = draft.formName === formName && draft.record?.id === record?.id;
-    return isSameForm && draft.employeeId === employeeId && !draft.isOpen && draft.id !== id;
-  }
 
   function createOffer(draft: StoredDraft): DraftOffer[] {
     const draftValues = mergeDraftValues(schema, initialValues, draft.values);

@@ -1,6 +1,13 @@
 import which from 'which';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
+// The headless shell has no browser interface to start, so it opens a page faster.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+  'chrome',
+];
 
 /** Returns Playwright launch options for `CHROMIUM_PATH` or the Chromium on `PATH`. */
 export function getChromiumLaunchOptions(): { executablePath: string; args: string[] } {

@@ -32,6 +32,7 @@ export const appLayers = {
   marketing: FEATURES,
   orderDocuments: FEATURES,
   orderLines: FEATURES,
+  parts: FEATURES,
   payments: FEATURES,
   recommendations: FEATURES,
   schedule: FEATURES,

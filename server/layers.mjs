@@ -55,6 +55,7 @@ export const serverLayers = {
   imports: WORKFLOWS,
   inboundMessages: WORKFLOWS,
   onboarding: WORKFLOWS,
+  parts: WORKFLOWS,
   payments: WORKFLOWS,
   sync: WORKFLOWS,
 };

@@ -19,6 +19,7 @@ export { messageContract } from './messages/contract';
 export { notificationContract } from './notifications/contract';
 export { orderContract } from './orders/contract';
 export { organisationContract } from './organisations/contract';
+export { partContract } from './parts/contract';
 export { paymentContract } from './payments/contract';
 export { payrollContract } from './payroll/contract';
 export { recommendationContract } from './recommendations/contract';

@@ -30,6 +30,7 @@ import { orderLineModule } from './modules/orderLines';
 import { orderLinkModule } from './modules/orderLinks';
 import { orderModule } from './modules/orders';
 import { organisationModule } from './modules/organisations';
+import { partModule } from './modules/parts';
 import { paymentModule } from './modules/payments';
 import { payrollModule } from './modules/payroll';
 import { recommendationModule } from './modules/recommendations';
@@ -74,6 +75,7 @@ const modules: ServerModule[] = [
   orderLinkModule,
   orderModule,
   organisationModule,
+  partModule,
   paymentModule,
   payrollModule,
   recommendationModule,

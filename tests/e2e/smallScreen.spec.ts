@@ -19,7 +19,7 @@ test('a focused field stays visible when its sheet shrinks', async ({
 }) => {
   const order = await createTestOrder(admin);
   const page = await openApp(admin, `/order/${order.id}/add?kind=goods`, { viewport });
-  await tapButton(page, 'Не со склада');
+  await tapButton(page, 'Под заказ');
   await getField(page, 'Цена').tap();
 
   await page.setViewportSize({ ...viewport, height: viewport.height - KEYBOARD_HEIGHT });

@@ -174,6 +174,12 @@ export const EXPECTED_PERMISSIONS = {
   'POST /items/:id/open-container': 'stock.edit or orders.edit or till.operate',
   // organisations
   'PATCH /organisation': 'settings.manage',
+  // parts
+  'POST /orders/:id/parts': 'orders.edit',
+  'PUT /orders/:id/parts/:line_id': 'suppliers.manage',
+  'POST /cash-purchases': 'suppliers.manage',
+  'GET /unfitted-parts': 'suppliers.manage',
+  'POST /stock-lots/:id/keep': 'suppliers.manage',
   // payments
   'POST /payments': 'till.operate',
   'POST /counter-sales': 'till.operate',
@@ -242,6 +248,7 @@ export const EXPECTED_PERMISSIONS = {
   'GET /suppliers/:id/entries': 'suppliers.manage',
   'POST /goods-receipts': 'suppliers.manage',
   'POST /goods-receipts/parse': 'suppliers.manage',
+  'GET /suppliers/:id/returnable-lines': 'suppliers.manage',
   'POST /supplier-returns': 'suppliers.manage',
   'POST /supplier-payments': 'suppliers.manage',
   'GET /supplier-entries/:id': 'suppliers.manage',
@@ -249,6 +256,7 @@ export const EXPECTED_PERMISSIONS = {
   'POST /supplier-orders': 'suppliers.manage',
   'GET /supplier-orders': 'suppliers.manage',
   'GET /supplier-orders/:id': 'suppliers.manage',
+  'GET /supplier-orders/:id/workbook': 'suppliers.manage',
   'PATCH /supplier-orders/:id': 'suppliers.manage',
   'DELETE /supplier-orders/:id': 'suppliers.manage',
   'GET /reorder-lines': 'suppliers.manage',

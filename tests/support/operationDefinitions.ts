@@ -2,6 +2,7 @@ import { catalogueOperations } from '@domkrat/app/modules/catalogue/services/cat
 import { clientOperations } from '@domkrat/app/modules/clients/services/clientOperations';
 import { acknowledgeDocOperation } from '@domkrat/app/modules/knowledge/services/docRequests';
 import { markNotificationsReadOperation } from '@domkrat/app/modules/notifications/services/notificationRequests';
+import { partOperations } from '@domkrat/app/modules/orderLines/services/partOperations';
 import { orderOperations } from '@domkrat/app/modules/orders/services/orderOperations';
 import { recommendationOperations } from '@domkrat/app/modules/recommendations/services/recommendationOperations';
 import { stockOperations } from '@domkrat/app/modules/stock/services/stockOperations';
@@ -12,6 +13,7 @@ export const operationDefinitions = [
   ...clientOperations,
   ...stockOperations,
   ...orderOperations,
+  ...partOperations,
   ...recommendationOperations,
   acknowledgeDocOperation,
   markNotificationsReadOperation,

@@ -26,6 +26,7 @@ export { orderDocumentManifest } from './orderDocuments/manifest';
 export { orderLineManifest } from './orderLines/manifest';
 export { orderManifest } from './orders/manifest';
 export { organisationManifest } from './organisations/manifest';
+export { partManifest } from './parts/manifest';
 export { paymentManifest } from './payments/manifest';
 export { payrollManifest } from './payroll/manifest';
 export { recommendationManifest } from './recommendations/manifest';

@@ -1,6 +1,12 @@
 import { z } from 'zod';
 import { editTimeShape, patchShape } from '../api/envelope';
-import { createTextSchema, idSchema } from '../common/fieldSchemas';
+import {
+  createTextSchema,
+  idSchema,
+  nameSchema,
+  positiveAmountSchema,
+  shortTextSchema,
+} from '../common/fieldSchemas';
 import { MAX_AMOUNT } from '../common/money';
 import { MAX_PHOTO_COUNT } from '../media/schemas';
 import { lineFieldsSchema } from '../orders/inputSchemas';
@@ -13,6 +19,24 @@ export type Answer = (typeof ANSWERS)[number];
 /** A `removed` recommendation was deleted by staff or copied to a later order. */
 export const RECOMMENDATION_STATUSES = ['pending', ...ANSWERS, 'removed'] as const;
 
+export const MAX_ALTERNATIVE_COUNT = 3;
+
+/** One brand of a recommended part. */
+export const alternativeSchema = z.object({
+  manufacturer: nameSchema,
+  /** Not shown to the client. */
+  sku: shortTextSchema.optional(),
+  price: positiveAmountSchema,
+  /** 0 means the same day. */
+  delivery_days: z.int('Введите число дней').min(0, 'От 0 до 365').max(365, 'От 0 до 365'),
+});
+export type Alternative = z.output<typeof alternativeSchema>;
+
+export const alternativeIndexSchema = z
+  .int()
+  .min(0)
+  .max(MAX_ALTERNATIVE_COUNT - 1);
+
 /** What the client agrees to. Approval turns it into an order line. */
 export const offerSchema = lineFieldsSchema
   .pick({ name: true, unit: true, qty: true, price: true })
@@ -20,15 +44,27 @@ export const offerSchema = lineFieldsSchema
     kind: z.enum(LINE_KINDS),
     item_id: idSchema.nullable(),
     service_id: idSchema.nullable(),
+    /** Approval creates an item for the part, as it does for an alternative. */
+    is_made_to_order: z.boolean().optional(),
+    /** The client chooses one, which alone stays. Until then `price` is the lowest of them. */
+    alternatives: z.array(alternativeSchema).max(MAX_ALTERNATIVE_COUNT).optional(),
   })
   .refine((offer) => (offer.kind === 'goods' ? !offer.service_id : !offer.item_id), {
     path: ['kind'],
     error: 'Выберите работу или запчасть',
   })
-  .refine(({ qty, price }) => qty * price <= MAX_AMOUNT, {
-    path: ['qty'],
-    error: 'Слишком большая сумма',
-  });
+  .refine((offer) => !offer.alternatives?.length || (offer.kind === 'goods' && !offer.item_id), {
+    path: ['kind'],
+    error: 'Варианты бывают только у запчасти под заказ. Уберите их',
+  })
+  .refine(
+    (offer) =>
+      [offer, ...(offer.alternatives ?? [])].every(({ price }) => offer.qty * price <= MAX_AMOUNT),
+    {
+      path: ['qty'],
+      error: 'Слишком большая сумма',
+    },
+  );
 export type Offer = z.output<typeof offerSchema>;
 
 export function calculateOfferTotal({ qty, price }: Offer): number {
@@ -89,6 +125,8 @@ export const answerRecommendationSchema = z.object({
   answer: z.enum(ANSWERS),
   /** The offer quoted to the client. The default is the current one. */
   offer: offerSchema.optional(),
+  /** Required to approve an offer with several alternatives. */
+  alternative_index: alternativeIndexSchema.optional(),
   ...editTimeShape,
 });
 export type AnswerRecommendationInput = z.output<typeof answerRecommendationSchema>;

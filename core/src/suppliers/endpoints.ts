@@ -4,6 +4,8 @@ import {
   createSupplierOrderSchema,
   createSupplierSchema,
   goodsReceiptSchema,
+  returnableLineQuerySchema,
+  returnableLineSchema,
   storedLineSchema,
   supplierEntryQuerySchema,
   supplierEntrySchema,
@@ -37,6 +39,7 @@ export const supplierEndpoints = {
     envelope: 'data',
     response: supplierOrderSchema,
   },
+  exportSupplierOrder: { method: 'get', path: '/supplier-orders/:id/workbook', envelope: 'none' },
   updateSupplierOrder: {
     method: 'patch',
     path: '/supplier-orders/:id',
@@ -89,6 +92,13 @@ export const supplierEndpoints = {
     envelope: 'write',
     body: goodsReceiptSchema,
     response: supplierEntrySchema,
+  },
+  listReturnableLines: {
+    method: 'get',
+    path: '/suppliers/:id/returnable-lines',
+    envelope: 'data',
+    query: returnableLineQuerySchema,
+    response: returnableLineSchema.array(),
   },
   returnGoods: {
     method: 'post',

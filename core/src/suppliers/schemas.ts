@@ -265,3 +265,18 @@ export const supplierEntryQuerySchema = pageQuerySchema.extend({
   invoice_no: nameSchema.optional(),
 });
 export type SupplierEntryQuery = z.output<typeof supplierEntryQuerySchema>;
+
+/** A line of a goods receipt that a return can name. */
+export const returnableLineSchema = z
+  .object({
+    id: z.string(),
+    /** The received quantity, less earlier returns. */
+    qty: z.number(),
+    price: z.number(),
+    invoice_no: z.string(),
+    received_at: z.string(),
+  })
+  .meta({ id: 'ReturnableLine' });
+export type ReturnableLine = z.output<typeof returnableLineSchema>;
+
+export const returnableLineQuerySchema = z.object({ item_id: idSchema });

@@ -1,4 +1,5 @@
-import { subtractQuantity } from '../common/quantity';
+import { groupBy } from 'es-toolkit';
+import { subtractQuantity, sumQuantities } from '../common/quantity';
 import type { SupplierEntry, SupplierOrder, SupplyLine } from './schemas';
 
 export function calculateDebtChange({
@@ -29,4 +30,14 @@ export function listOutstandingLines({ lines }: Pick<SupplierOrder, 'lines'>): S
       qty: subtractQuantity(line.qty, received_qty),
     }))
     .filter((line) => line.qty > 0);
+}
+
+/** Returns one row for each item, because a supplier does not need the split by vehicle. */
+export function sumOrderedQuantities({
+  lines,
+}: Pick<SupplierOrder, 'lines'>): Pick<SupplyLine, 'item_id' | 'qty'>[] {
+  return Object.entries(groupBy(lines, (line) => line.item_id)).map(([item_id, itemLines]) => ({
+    item_id,
+    qty: sumQuantities(itemLines.map(({ qty }) => qty)),
+  }));
 }

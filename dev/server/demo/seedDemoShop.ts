@@ -10,6 +10,7 @@ import { range } from 'es-toolkit';
 import { createDevOrganisation, type DevOrganisation } from '../createDevOrganisation';
 import type { DevServer } from '../startDevServer';
 import { getDemoShopLogins } from '../testLogins';
+import { scheduleAwaitedParts } from './awaitedParts';
 import { scheduleFutureBookings } from './bookings';
 import { scheduleCalls } from './calls';
 import { createCatalogue, schedulePriceChange } from './catalogue';
@@ -101,6 +102,7 @@ function scheduleEvents(shop: DemoShop, createdAt: Date): void {
   scheduleCalls(shop, todayOrders);
   scheduleDocs(shop);
   scheduleFleetBilling(shop);
+  scheduleAwaitedParts(shop, todayOrders);
   scheduleOrderVariants(shop, dailyOrders, todayOrders);
   scheduleSharedJobs(shop, todayOrders);
   scheduleMarkedSale(shop, clientPool);

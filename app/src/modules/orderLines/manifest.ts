@@ -1,6 +1,7 @@
 import type { LineKind } from '@domkrat/core/orders/schemas';
 import type { ModuleManifest } from '../../manifest/moduleManifest';
 import { LinePickerScreen } from './screens/LinePickerScreen';
+import { partOperations } from './services/partOperations';
 
 declare module '../../navigation/routeParams' {
   interface RouteParams {
@@ -17,4 +18,5 @@ export const orderLineManifest = {
       permission: 'orders.edit',
     },
   ],
+  operations: partOperations,
 } satisfies ModuleManifest;

@@ -4,11 +4,13 @@ import { GearIcon } from 'phosphor-react-native/src/icons/Gear';
 import { GiftIcon } from 'phosphor-react-native/src/icons/Gift';
 import { QrCodeIcon } from 'phosphor-react-native/src/icons/QrCode';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
+import { TrendUpIcon } from 'phosphor-react-native/src/icons/TrendUp';
 import { UserSwitchIcon } from 'phosphor-react-native/src/icons/UserSwitch';
 import type { ModuleManifest } from '../../manifest/moduleManifest';
 import { organisationActionDescriptions } from './model/organisationActionDescriptions';
 import { BankDetailsScreen } from './screens/BankDetailsScreen';
 import { LoyaltySettingsScreen } from './screens/LoyaltySettingsScreen';
+import { MarkupSettingsScreen } from './screens/MarkupSettingsScreen';
 import { OrganisationDetailsScreen } from './screens/OrganisationDetailsScreen';
 import { OrganisationListScreen } from './screens/OrganisationListScreen';
 import { SbpSettingsScreen } from './screens/SbpSettingsScreen';
@@ -26,6 +28,7 @@ declare module '../../navigation/routeParams' {
     SbpSettings: undefined;
     BankDetails: undefined;
     LoyaltySettings: undefined;
+    MarkupSettings: undefined;
   }
 }
 
@@ -104,6 +107,19 @@ export const organisationManifest = {
         title: 'Банковские реквизиты',
         subtitle: 'Для счетов организациям',
         icon: BankIcon,
+      },
+    },
+    {
+      name: 'MarkupSettings',
+      component: MarkupSettingsScreen,
+      path: 'settings/markup',
+      permission,
+      menuEntry: {
+        group: 'shopSettings',
+        position: 35,
+        title: 'Наценка на запчасти',
+        subtitle: 'Цена продажи из закупочной',
+        icon: TrendUpIcon,
       },
     },
     {

@@ -1,5 +1,6 @@
 import { TruckIcon } from 'phosphor-react-native/src/icons/Truck';
 import type { ModuleManifest } from '../../manifest/moduleManifest';
+import type { ReturnLine } from './hooks/useReturnForm';
 import { supplierCodeMessages } from './model/codeMessages';
 import { supplierActionDescriptions } from './model/supplierActionDescriptions';
 import { SupplierCardScreen } from './screens/SupplierCardScreen';
@@ -16,7 +17,7 @@ declare module '../../navigation/routeParams' {
     SupplierCard: { supplierId: string };
     SupplierOrder: { orderId: string };
     SupplierOrderForm: { supplierId: string; orderId?: string };
-    SupplierReturn: { supplierId: string };
+    SupplierReturn: { supplierId: string; line?: ReturnLine };
     SupplierEntry: { entryId: string };
   }
 }

@@ -1,5 +1,5 @@
 import { ratingSchema, reviewTextSchema } from '@domkrat/core/marketing/schemas';
-import { ANSWERS } from '@domkrat/core/recommendations/schemas';
+import { alternativeIndexSchema, ANSWERS } from '@domkrat/core/recommendations/schemas';
 import { z } from 'zod';
 import type { TenantWriteContext } from '../../context';
 import { requireClientId } from '../../database/requireClientId';
@@ -12,7 +12,11 @@ import { getRecommendation } from '../recommendations/queries';
 import { parseOfferToken } from './offerTokens';
 import { formatConsentText } from './views/consentSection';
 
-export const answerFormSchema = z.object({ answer: z.enum(ANSWERS), offer_token: z.string() });
+export const answerFormSchema = z.object({
+  answer: z.enum(ANSWERS),
+  offer_token: z.string(),
+  alternative_index: z.string().transform(Number).pipe(alternativeIndexSchema).optional(),
+});
 
 export const reviewFormSchema = z.object({
   rating: z.string().transform(Number).pipe(ratingSchema),
@@ -29,7 +33,7 @@ export const consentFormSchema = z.object({ consent: z.enum(['given', 'withdrawn
 export async function saveClientAnswer(
   context: TenantWriteContext,
   order: WorkOrderRow,
-  { answer, offer_token }: z.output<typeof answerFormSchema>,
+  { answer, offer_token, alternative_index }: z.output<typeof answerFormSchema>,
 ): Promise<void> {
   const { recommendation_id, offer } = parseOfferToken(context.services, offer_token);
   const recommendation = await getRecommendation(context, recommendation_id);
@@ -37,7 +41,7 @@ export async function saveClientAnswer(
     throw new NotFoundError('Recommendation', recommendation_id);
   }
 
-  await answerRecommendation(context, recommendation, { answer, offer });
+  await answerRecommendation(context, recommendation, { answer, offer, alternative_index });
 }
 
 /** The audit entry keeps the wording, because the sender of advertising must prove the consent. */

@@ -1,11 +1,14 @@
-import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { fillLineDiscount } from '@domkrat/core/orders/discounts';
 import { listOrderMechanicIds } from '@domkrat/core/orders/listOrderMechanicIds';
 import {
-  calculateOfferTotal,
-  type Answer,
-  type AnswerRecommendationInput,
-  type Offer,
+  buildOfferItem,
+  chooseAlternative,
+  formatOfferTotal,
+} from '@domkrat/core/recommendations/alternatives';
+import type {
+  Answer,
+  AnswerRecommendationInput,
+  Offer,
 } from '@domkrat/core/recommendations/schemas';
 import { selectAssigneeId } from '@domkrat/core/recommendations/selectAssigneeId';
 import { isEqual } from 'es-toolkit';
@@ -15,6 +18,7 @@ import { findRowById } from '../../database/rowsById';
 import { employees } from '../../database/schema/employees';
 import type { OrderLineRow, WorkOrderRow } from '../../database/schema/orders';
 import type { RecommendationRow } from '../../database/schema/recommendations';
+import { ValidationError } from '../../errors';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { getClient } from '../clients/queries';
 import { notifyEmployees } from '../notifications/notifyEmployees';
@@ -26,6 +30,7 @@ import { getOrderRow, listOrderLineRows } from '../orders/queries';
 import { assertRecommendationOpen } from '../recommendations/assertRecommendationOpen';
 import { auditRecommendation } from '../recommendations/auditRecommendation';
 import { saveRecommendationChanges } from '../recommendations/recommendationWrites';
+import { createItems } from '../stock/createItem';
 
 const NOTIFICATION_TITLES: Record<Answer, string> = {
   approved: 'Клиент согласовал',
@@ -45,8 +50,13 @@ async function addApprovedLine(
   const author = await findRowById(context, employees, created_by);
   const mechanic_id = selectAssigneeId(author, previousLines);
 
+  const item = buildOfferItem(id, offer);
+  if (item) {
+    await createItems(context, [item]);
+  }
+
   const lines = await buildCostedLines(context, order.id, [
-    fillLineDiscount({ ...offer, id, mechanic_id }, order),
+    fillLineDiscount({ ...offer, id, item_id: item?.id ?? offer.item_id, mechanic_id }, order),
   ]);
   await insertLines(context, lines);
   await propagateLineChange(context, order, {
@@ -56,20 +66,23 @@ async function addApprovedLine(
 }
 
 function formatOffer(offer: Offer): string {
-  return `${offer.name}, ${formatMoney(calculateOfferTotal(offer))}`;
+  return `${offer.name}, ${formatOfferTotal(offer)}`;
 }
 
-function formatNotificationBody(answeredOffer: Offer, latestOffer: Offer): string {
-  return isEqual(answeredOffer, latestOffer)
-    ? formatOffer(answeredOffer)
-    : `${formatOffer(answeredOffer)}. Новых условий (${formatOffer(latestOffer)}) клиент не видел.`;
+function formatOutdatedAnswer(answeredOffer: Offer, latestOffer: Offer): string {
+  return `${formatOffer(answeredOffer)}. Новых условий (${formatOffer(latestOffer)}) клиент не видел.`;
 }
 
 /** Records the client's answer. A repeated answer changes nothing, and an approval is final. */
 export async function answerRecommendation(
   context: TenantWriteContext,
   recommendation: RecommendationRow,
-  { answer, offer: seenOffer = recommendation.offer, edited_at }: AnswerRecommendationInput,
+  {
+    answer,
+    offer: seenOffer = recommendation.offer,
+    alternative_index,
+    edited_at,
+  }: AnswerRecommendationInput,
 ): Promise<void> {
   if (recommendation.status === answer) {
     return;
@@ -79,7 +92,15 @@ export async function answerRecommendation(
   const order = await getOrderRow(context, recommendation.order_id);
   const lines = await listOrderLineRows(context, order.id);
   const client = await getClient(context, requireClientId(order));
-  const offer = answer === 'approved' ? seenOffer : recommendation.offer;
+  const answeredOffer = answer === 'approved' ? seenOffer : recommendation.offer;
+  const offer =
+    answer === 'approved' ? chooseAlternative(seenOffer, alternative_index) : answeredOffer;
+  if (!offer) {
+    throw new ValidationError(
+      'invalid_value',
+      `alternative_index ${alternative_index} names no alternative of the offer`,
+    );
+  }
 
   if (answer === 'approved') {
     await addApprovedLine(context, order, lines, { ...recommendation, offer });
@@ -102,7 +123,9 @@ export async function answerRecommendation(
     {
       kind: 'recommendation_answered',
       title: `${NOTIFICATION_TITLES[answer]}: заказ № ${order.number}`,
-      body: formatNotificationBody(offer, recommendation.offer),
+      body: isEqual(answeredOffer, recommendation.offer)
+        ? formatOffer(offer)
+        : formatOutdatedAnswer(offer, recommendation.offer),
       screen_path: `order/${order.id}`,
     },
   );

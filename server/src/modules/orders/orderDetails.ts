@@ -65,6 +65,7 @@ function buildDetail(context: EmployeeContext, row: Omit<WorkOrder, 'amount_due'
   const lines = row.lines.map((line) => ({
     ...line,
     supply_status: getSupplyStatus(line, row.status),
+    expected_at: line.expected_at && normalizeInstant(line.expected_at),
   }));
 
   return {

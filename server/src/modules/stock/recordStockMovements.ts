@@ -88,7 +88,13 @@ function warnAboutNegativeStock(
   if (qty < 0 && qty < item.qty && !isAwaited) {
     context.warnings.push({
       code: 'negative_stock',
-      details: { item_id: item.id, name: item.name, unit: item.unit, qty },
+      details: {
+        item_id: item.id,
+        name: item.name,
+        unit: item.unit,
+        qty,
+        source: movements[0]?.source,
+      },
     });
   }
 }

@@ -1,5 +1,12 @@
 import { supplierEndpoints } from '@domkrat/core/suppliers/endpoints';
-import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
+import {
+  defineListRoute,
+  defineProtectedRoute,
+  defineReadRoute,
+  defineWriteRoute,
+} from '../../http/defineRoute';
+import { sendWorkbook } from '../../spreadsheets/writeWorkbook';
+import { buildOrderSheet } from './buildOrderSheet';
 import { listReorderLines } from './listReorderLines';
 import { createSupplierOrder, deleteSupplierOrder, updateSupplierOrder } from './orderWrites';
 import { getSupplierOrder, listSupplierOrders } from './queries';
@@ -23,6 +30,18 @@ export const supplierOrderRoutes = [
     summary: 'Get a supplier order',
     permission: 'suppliers.manage',
     read: (context, { params }) => getSupplierOrder(context, params.id),
+  }),
+  defineProtectedRoute({
+    ...supplierEndpoints.exportSupplierOrder,
+    summary: 'Download a supplier order as XLSX',
+    permission: 'suppliers.manage',
+    async respond(context, { params, response }) {
+      const order = await getSupplierOrder(context, params.id);
+
+      await sendWorkbook(context, response, `supplier-order-${order.number}.xlsx`, async () => [
+        await buildOrderSheet(context, order),
+      ]);
+    },
   }),
   defineWriteRoute({
     ...supplierEndpoints.updateSupplierOrder,

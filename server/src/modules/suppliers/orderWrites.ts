@@ -96,11 +96,10 @@ export async function updateSupplierOrder(
   }
 
   const lines = changes.lines ? await buildOrderLines(context, changes.lines) : order.lines;
-  if (status === 'sent') {
-    const sentLines = order.status === 'sent' ? order.lines : [];
-    const newLines = differenceBy(lines, sentLines, (line) => line.order_line_id);
-    await assertLinesAwaited(context, newLines, calculateQtyToOrder);
-  }
+  // A draft reserves nothing, so all its lines are checked again when it is sent.
+  const isBeingSent = order.status === 'draft' && status === 'sent';
+  const addedLines = differenceBy(lines, order.lines, (line) => line.order_line_id);
+  await assertLinesAwaited(context, isBeingSent ? lines : addedLines, calculateQtyToOrder);
 
   await context.database
     .update(supplierOrders)

@@ -20,7 +20,7 @@ import { recordSupplierEntry } from './recordSupplierEntries';
 
 type ReturnLine = SupplierReturnInput['lines'][number];
 
-function matchEffectiveEntries(context: TenantContext, supplierId: string): SQL | undefined {
+export function matchEffectiveEntries(context: TenantContext, supplierId: string): SQL | undefined {
   return and(
     matchTenant(context, supplierEntries),
     eq(supplierEntries.supplier_id, supplierId),

@@ -1,5 +1,6 @@
 import { supplierEndpoints } from '@domkrat/core/suppliers/endpoints';
 import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
+import { listReturnableLines } from './listReturnableLines';
 import { getSupplier, getSupplierEntry, listSupplierEntries } from './queries';
 import { receiveGoods } from './receiveGoods';
 import { recordSupplierEntry } from './recordSupplierEntries';
@@ -40,6 +41,12 @@ export const supplierRoutes = [
     permission: 'suppliers.manage',
     write: (context, { body }) => receiveGoods(context, body),
     read: getSupplierEntry,
+  }),
+  defineReadRoute({
+    ...supplierEndpoints.listReturnableLines,
+    summary: "List the supplier's latest deliveries of an item, which a return can name",
+    permission: 'suppliers.manage',
+    read: (context, { params, query }) => listReturnableLines(context, params.id, query.item_id),
   }),
   defineWriteRoute({
     ...supplierEndpoints.returnGoods,

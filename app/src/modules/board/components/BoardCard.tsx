@@ -9,6 +9,7 @@ import { useOrganisation, useSyncState } from '../../../sync/useCache';
 import { useThemeColors } from '../../../theme';
 import { Avatar, Badge, Card, Column, Row, Text } from '../../../ui';
 import { PlateBadge } from '../../clients/components/PlateBadge';
+import { getOrderSupplyBadge } from '../../orders/model/supplyLabels';
 import { useBoardTables } from '../hooks/useBoardTables';
 import { buildBoardCard } from '../model/boardCard';
 import { getStripeColor, listCardBadges } from '../model/cardStatus';
@@ -30,6 +31,7 @@ export const BoardCard = memo(function BoardCard({ order }: { order: WorkOrder }
   const now = useNow();
   const { time_zone } = useOrganisation();
   const { vehicle, title, subtitle, mechanicNames } = buildBoardCard(order, useBoardTables());
+  const supplyBadge = getOrderSupplyBadge(order, now, time_zone);
   const hasUnsentEdits = useSyncState(({ operations }) =>
     operations.some(
       (operation) => operation.status !== 'accepted' && mentionsId(operation, order.id),
@@ -55,6 +57,7 @@ export const BoardCard = memo(function BoardCard({ order }: { order: WorkOrder }
         {listCardBadges(order, now, time_zone).map((badge) => (
           <Badge key={badge.label} {...badge} />
         ))}
+        {supplyBadge && <Badge {...supplyBadge} />}
         {hasUnsentEdits && <Badge label="Не отправлено" icon={CloudArrowUpIcon} />}
       </Row>
     </Card>

@@ -10,11 +10,13 @@ import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdo
 import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import { PhoneXIcon } from 'phosphor-react-native/src/icons/PhoneX';
 import { ReceiptXIcon } from 'phosphor-react-native/src/icons/ReceiptX';
+import { ShoppingCartIcon } from 'phosphor-react-native/src/icons/ShoppingCart';
 import { StarHalfIcon } from 'phosphor-react-native/src/icons/StarHalf';
 import { useToday } from '../../../common/useNow';
 import type { MenuEntry } from '../../../navigation/MenuSection';
 import { useOrganisation, useRows } from '../../../sync/useCache';
 import { useUnresolvedReceipts } from '../../fiscal/hooks/useUnresolvedReceipts';
+import { listLinesToOrder } from '../../parts/model/awaitedParts';
 import { listOrdersWithOpenPlan } from '../../payments/model/openPlans';
 import { useUnstaffedBookings } from '../../schedule/hooks/useUnstaffedBookings';
 import { formatUnstaffedCount } from '../../schedule/model/scheduleLabels';
@@ -37,6 +39,7 @@ export function useAttentionEntries(): MenuEntry[] {
   const unstaffedCount = useUnstaffedBookings().length;
   const missedCallCount = listCallsToReturn(useRows('calls')).length;
   const lowRatingCount = useRows('reviews').length;
+  const partCount = listLinesToOrder(useRows('work_orders')).length;
   const lowStockCount = countLowStockItems(useRows('items'));
 
   return compact<MenuEntry | false>([
@@ -66,6 +69,13 @@ export function useAttentionEntries(): MenuEntry[] {
       icon: CalendarXIcon,
       iconTone: 'error',
       permission: 'schedule.edit',
+    },
+    partCount > 0 && {
+      screen: 'Parts',
+      title: `Нужно заказать ${formatCount(partCount, ['запчасть', 'запчасти', 'запчастей'])}`,
+      icon: ShoppingCartIcon,
+      iconTone: 'error',
+      permission: 'suppliers.manage',
     },
     missedCallCount > 0 && {
       screen: 'CallLog',

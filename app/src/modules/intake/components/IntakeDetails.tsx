@@ -2,11 +2,11 @@ import { without } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { FieldFrame, FormNumberField } from '../../../ui';
+import { DeadlineChips } from '../../../ui/fields/DeadlineChips';
 import { formatMileage } from '../../clients/model/clientLabels';
 import { PhotoStrip } from '../../media/components/PhotoStrip';
 import type { NewOrderForm } from '../hooks/useNewOrderForm';
 import { DamageRow } from './DamageField';
-import { DeadlineChips } from './DeadlineChips';
 import { MechanicChips } from './MechanicChips';
 
 /** The optional fields of a new order. */

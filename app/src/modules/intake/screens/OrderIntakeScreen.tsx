@@ -12,9 +12,9 @@ import {
   ScrollContent,
   StackScreen,
 } from '../../../ui';
+import { PromisedTimeField } from '../../../ui/fields/PromisedTimeField';
 import { formatOrderTitle } from '../../orders/model/orderLabels';
 import { DamageField } from '../components/DamageField';
-import { PromisedTimeField } from '../components/PromisedTimeField';
 import { useIntakeForm } from '../hooks/useIntakeForm';
 
 function IntakeForm({ order }: { order: WorkOrder }): ReactNode {

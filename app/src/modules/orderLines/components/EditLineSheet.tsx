@@ -1,7 +1,11 @@
+import { isPartUnpriced } from '@domkrat/core/parts/partRules';
+import { pick } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useRow } from '../../../sync/useCache';
+import { useHasPermission, useRow } from '../../../sync/useCache';
 import { useLineEditor, type LineSnapshot } from '../hooks/useLineEditor';
+import { usePricePartWrite } from '../hooks/usePartWrites';
 import { LineSheet } from './LineSheet';
+import { PartSheet } from './PartSheet';
 
 export function EditLineSheet({
   line,
@@ -10,6 +14,25 @@ export function EditLineSheet({
 }: LineSnapshot & { onClose: () => void }): ReactNode {
   const { saveLine, deleteLine } = useLineEditor({ line, revision }, onClose);
   const isWarranty = useRow('work_orders', line.order_id)?.kind === 'warranty';
+  const item = useRow('items', line.item_id);
+  const canPrice = useHasPermission('suppliers.manage');
+  const pricePart = usePricePartWrite(line);
+
+  if (item && canPrice && isPartUnpriced(line, item)) {
+    const part = {
+      ...pick(item, ['sku', 'manufacturer', 'supplier_id']),
+      ...pick(line, ['name', 'qty']),
+    };
+    return (
+      <PartSheet
+        part={part}
+        itemId={item.id}
+        onSave={pricePart}
+        onDelete={deleteLine}
+        onClose={onClose}
+      />
+    );
+  }
 
   return (
     <LineSheet

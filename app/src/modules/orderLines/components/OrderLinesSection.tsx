@@ -5,11 +5,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useRows } from '../../../sync/useCache';
 import { Button, Card, ListCard, ListRow, Section, Text, type PressHandler } from '../../../ui';
+import { LineSupplyBadge } from '../../orders/components/LineSupplyBadge';
 import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
 import { useLineCostText } from '../../orders/hooks/useLineCosts';
 import { useOrderRepair } from '../../orders/hooks/useOrderRepair';
 import { formatMechanicShares } from '../../orders/model/mechanicLabels';
 import { formatLinePricing } from '../../orders/model/orderLabels';
+import { formatAwaitedCount } from '../../orders/model/supplyLabels';
 import { useLineCorrections } from '../hooks/useLineCorrections';
 import type { LineSnapshot } from '../hooks/useLineEditor';
 import { EditLineSheet } from './EditLineSheet';
@@ -35,7 +37,7 @@ function LineRow({ line, onPress }: { line: OrderLine; onPress?: PressHandler })
         line.returned_qty > 0 && `возврат ${formatQuantity(line.returned_qty, line.unit)}`,
       ])}
       value={line.is_client_part ? undefined : formatMoney(line.total)}
-      trailing={null}
+      trailing={line.item_id ? <LineSupplyBadge line={line} /> : null}
       onPress={onPress}
     />
   );
@@ -83,7 +85,10 @@ export function OrderLinesSection({
   );
 
   return (
-    <Section title={title} action={action}>
+    <Section
+      title={joinDetails([title, kind === 'goods' && formatAwaitedCount(order)])}
+      action={action}
+    >
       {lines.length === 0 ? (
         <Card>
           <Text color="secondary">{emptyText}</Text>

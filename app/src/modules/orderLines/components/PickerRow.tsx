@@ -49,8 +49,8 @@ export function PickerRow({ entry, usage, orderLines, picks }: Props): ReactNode
               <Text variant="smallStrong" color="brandText" aria-live="polite">
                 В заказе {formatQuantity(pickedQty, lineUnit ?? 'set')}
               </Text>
-              {entry.item && entry.item.qty < 0 && (
-                <Text variant="detail" color="error">
+              {entry.item && entry.item.qty < 0 && !entry.item.is_made_to_order && (
+                <Text variant="detail" color="warning">
                   На складе не хватает {formatQuantity(-entry.item.qty, entry.item.unit)}
                 </Text>
               )}

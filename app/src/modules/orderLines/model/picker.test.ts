@@ -150,8 +150,8 @@ describe('searchPickerEntries', () => {
 });
 
 describe('searchPickerEntries after an item changes', () => {
-  const oil = { id: 'oil', name: 'Масло', qty: 5 };
-  const filter = { id: 'filter', name: 'Фильтр', qty: 3 };
+  const oil = { id: 'oil', name: 'Масло', qty: 5, alternative_skus: [] };
+  const filter = { id: 'filter', name: 'Фильтр', qty: 3, alternative_skus: [] };
 
   function listItemsAfterEdit(changedFields) {
     const usage = countLineUsage([], undefined);

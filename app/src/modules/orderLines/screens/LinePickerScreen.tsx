@@ -21,10 +21,12 @@ import {
   VirtualList,
 } from '../../../ui';
 import { LineSheet } from '../components/LineSheet';
+import { PartSheet } from '../components/PartSheet';
 import { PickerRow } from '../components/PickerRow';
 import { ScanItemButton } from '../components/ScanItemButton';
 import type { LineDraft } from '../hooks/useLineForm';
 import { useLinePicker } from '../hooks/useLinePicker';
+import { useAddPartWrite } from '../hooks/usePartWrites';
 import { getDefaultMechanicId } from '../model/linePicks';
 
 const KIND_OPTIONS = [
@@ -41,7 +43,7 @@ const KIND_APPEARANCES = {
   },
   goods: {
     placeholder: 'Название или артикул',
-    freeTextLabel: 'Не со склада',
+    freeTextLabel: 'Под заказ',
     emptyTitle: 'Склад пока пуст',
     icon: PackageIcon,
   },
@@ -58,8 +60,23 @@ function LinePicker({
   const mechanic_id = getDefaultMechanicId(useCurrentEmployee(), order);
   const [kind, setKind] = useState(initialKind);
   const [lineDraft, setLineDraft] = useState<LineDraft | null>(null);
+  const [isAddingPart, setIsAddingPart] = useState(false);
   const { placeholder, freeTextLabel, emptyTitle, icon } = KIND_APPEARANCES[kind];
   const { query, setQuery, entries, usage, picks, addFreeTextLine } = useLinePicker(order, kind);
+  const addPart = useAddPartWrite(order);
+
+  function openNewLineSheet(): void {
+    if (kind === 'goods') {
+      setIsAddingPart(true);
+    } else {
+      setLineDraft({
+        kind,
+        name: query,
+        mechanic_id,
+        discount_pct: getDiscountPercent(order, kind),
+      });
+    }
+  }
 
   const footer = (
     <>
@@ -69,14 +86,7 @@ function LinePicker({
           label={freeTextLabel}
           variant="outlined"
           size="small"
-          onPress={() =>
-            setLineDraft({
-              kind,
-              name: query,
-              mechanic_id,
-              discount_pct: getDiscountPercent(order, kind),
-            })
-          }
+          onPress={openNewLineSheet}
         />
         {kind === 'goods' && (
           <Button
@@ -118,6 +128,13 @@ function LinePicker({
           />
         }
       />
+      {isAddingPart && (
+        <PartSheet
+          part={{ name: query, qty: 1 }}
+          onSave={addPart}
+          onClose={() => setIsAddingPart(false)}
+        />
+      )}
       {lineDraft && (
         <LineSheet
           line={lineDraft}

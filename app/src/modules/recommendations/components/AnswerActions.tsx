@@ -1,13 +1,9 @@
-import { formatMoney } from '@domkrat/core/common/numberFormat';
-import {
-  calculateOfferTotal,
-  type Answer,
-  type Recommendation,
-} from '@domkrat/core/recommendations/schemas';
+import type { Recommendation } from '@domkrat/core/recommendations/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { Button, OptionSheet, Row, type Option } from '../../../ui';
+import { Button, OptionSheet, Row } from '../../../ui';
 import { useRecommendationAnswer } from '../hooks/useRecommendationAnswer';
+import { listAnswerOptions } from '../model/listAnswerOptions';
 
 interface Props {
   recommendation: Recommendation;
@@ -15,21 +11,18 @@ interface Props {
 
 function AnswerSheet({ recommendation, onClose }: Props & { onClose: () => void }): ReactNode {
   const { offer, recordAnswer } = useRecommendationAnswer(recommendation);
+  const options = listAnswerOptions(offer).map((option, value) => ({ ...option, value }));
 
-  const options: Option<Answer>[] = [
-    {
-      value: 'approved',
-      label: 'Клиент согласен',
-      description: `Добавим в заказ: ${offer.name}, ${formatMoney(calculateOfferTotal(offer))}`,
-    },
-    { value: 'declined', label: 'Клиент отказался', description: 'Предложим в следующий визит' },
-  ];
+  function selectOption(index: number): unknown {
+    const option = options[index];
+    return option && recordAnswer(option.answer, option.alternativeIndex);
+  }
 
   return (
     <OptionSheet
       title="Ответ клиента"
       options={options}
-      onSelect={recordAnswer}
+      onSelect={selectOption}
       onClose={onClose}
     />
   );

@@ -18,6 +18,7 @@ import {
   type Option,
 } from '../../../ui';
 import { BLANK_OFFER } from '../hooks/useRecommendationForm';
+import { AlternativeFields } from './AlternativeFields';
 import { OfferSuggestions } from './OfferSuggestions';
 
 const KIND_OPTIONS: Option<LineKind>[] = [
@@ -26,14 +27,12 @@ const KIND_OPTIONS: Option<LineKind>[] = [
 ];
 
 /** The offer is free text until a suggestion links it to a service or an item. */
-export function OfferFields({
-  form: { control, setValue },
-}: {
-  form: UseFormReturn<RecommendationFields>;
-}): ReactNode {
+export function OfferFields({ form }: { form: UseFormReturn<RecommendationFields> }): ReactNode {
+  const { control, setValue } = form;
   const offer = useWatch({ control, name: 'offer' });
   const canManage = useHasPermission('orders.manage');
   const isFreeText = !offer.item_id && !offer.service_id;
+  const hasAlternatives = !!offer.alternatives?.length;
 
   function replaceOffer(nextOffer: Offer): void {
     setValue('offer', nextOffer, { shouldDirty: true });
@@ -53,9 +52,9 @@ export function OfferFields({
             control={control}
             name="offer.name"
             label="Наименование"
-            placeholder={offer.kind === 'goods' ? 'Со склада или своё' : 'Из прайса или своё'}
+            placeholder={offer.kind === 'goods' ? 'Со склада или под заказ' : 'Из прайса или своё'}
           />
-          {offer.name.trim() !== '' && (
+          {offer.name.trim() !== '' && !hasAlternatives && (
             <OfferSuggestions kind={offer.kind} query={offer.name} onSelect={replaceOffer} />
           )}
         </>
@@ -82,10 +81,13 @@ export function OfferFields({
           label="Количество"
           suffix={getUnitLabel(offer.unit)}
         />
-        {(isFreeText || canManage) && (
+        {(isFreeText || canManage) && !hasAlternatives && (
           <FormMoneyField fill control={control} name="offer.price" label="Цена" />
         )}
       </Row>
+      {(hasAlternatives || (isFreeText && offer.kind === 'goods')) && (
+        <AlternativeFields form={form} />
+      )}
     </>
   );
 }

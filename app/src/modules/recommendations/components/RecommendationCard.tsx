@@ -1,9 +1,15 @@
 import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
-import { calculateOfferTotal, type Recommendation } from '@domkrat/core/recommendations/schemas';
+import {
+  applyAlternative,
+  formatDeliveryTime,
+  formatOfferTotal,
+  hasChoice,
+} from '@domkrat/core/recommendations/alternatives';
+import type { Recommendation } from '@domkrat/core/recommendations/schemas';
 import type { ReactNode } from 'react';
 import { getEnumEntry } from '../../../common/getEnumEntry';
 import type { Tone } from '../../../theme';
-import { Badge, Card, Column, Row, Text } from '../../../ui';
+import { Badge, Card, Column, Row, Text, ValueRow } from '../../../ui';
 import { PhotoStrip } from '../../media/components/PhotoStrip';
 import { useLastEventText } from '../hooks/useLastEventText';
 
@@ -32,11 +38,19 @@ export function RecommendationCard({ recommendation, children }: Props): ReactNo
         <Column fill gap={2}>
           <Text variant="rowTitle">{offer.name}</Text>
           <Text variant="detail" color="secondary">
-            {formatQuantity(offer.qty, offer.unit)} × {formatMoney(offer.price)}
+            {formatQuantity(offer.qty, offer.unit)}
+            {!hasChoice(offer) && ` × ${formatMoney(offer.price)}`}
           </Text>
         </Column>
-        <Text variant="amount">{formatMoney(calculateOfferTotal(offer))}</Text>
+        <Text variant="amount">{formatOfferTotal(offer)}</Text>
       </Row>
+      {offer.alternatives?.map((alternative, index) => (
+        <ValueRow
+          key={index}
+          label={`${alternative.manufacturer}, ${formatDeliveryTime(alternative)}`}
+          value={formatOfferTotal(applyAlternative(offer, alternative))}
+        />
+      ))}
       {comment !== '' && <Text>{comment}</Text>}
       {photos.length > 0 && <PhotoStrip photoIds={photos} />}
       <Row>

@@ -5,7 +5,7 @@ import { answerRecommendationOperation } from '../services/recommendationOperati
 
 interface RecommendationAnswer {
   offer: Offer;
-  recordAnswer: (answer: Answer) => Promise<boolean>;
+  recordAnswer: (answer: Answer, alternativeIndex?: number) => Promise<boolean>;
 }
 
 export function useRecommendationAnswer(recommendation: Recommendation): RecommendationAnswer {
@@ -15,7 +15,7 @@ export function useRecommendationAnswer(recommendation: Recommendation): Recomme
 
   return {
     offer,
-    recordAnswer: (answer) =>
-      enqueueOperation(answerRecommendationOperation, { id, answer, offer }),
+    recordAnswer: (answer, alternative_index) =>
+      enqueueOperation(answerRecommendationOperation, { id, answer, offer, alternative_index }),
   };
 }

@@ -2,11 +2,12 @@ import {
   calculateOfferTotal,
   offerSchema,
   recommendationFieldsSchema,
+  type Offer,
   type Recommendation,
   type RecommendationFields,
 } from '@domkrat/core/recommendations/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { pick, without } from 'es-toolkit';
+import { omit, pick, without } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { pickChangedFields } from '../../../common/formValues';
@@ -38,6 +39,15 @@ interface RecommendationForm {
   removeAndExit: () => Promise<void>;
 }
 
+/** A part without an item is made to order. An empty list of alternatives is omitted. */
+function normalizeOffer({ alternatives, ...offer }: Offer): Offer {
+  return {
+    ...omit(offer, ['is_made_to_order']),
+    ...(offer.kind === 'goods' && !offer.item_id && { is_made_to_order: true }),
+    ...(!!alternatives?.length && { alternatives }),
+  };
+}
+
 export function useRecommendationForm(
   orderId: string,
   recommendation: Recommendation | undefined,
@@ -54,7 +64,8 @@ export function useRecommendationForm(
   const exitForm = useFormExit(form.formState.isDirty);
   const validOffer = offerSchema.safeParse(offer).data;
 
-  async function saveRecommendation(fields: RecommendationFields): Promise<boolean> {
+  async function saveRecommendation(values: RecommendationFields): Promise<boolean> {
+    const fields = { ...values, offer: normalizeOffer(values.offer) };
     if (!recommendation) {
       return enqueueOperation(createRecommendationOperation, {
         ...fields,

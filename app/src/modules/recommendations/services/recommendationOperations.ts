@@ -1,5 +1,6 @@
 import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { buildOfferItem, chooseAlternative } from '@domkrat/core/recommendations/alternatives';
 import { recommendationEndpoints } from '@domkrat/core/recommendations/endpoints';
 import {
   calculateOfferTotal,
@@ -17,6 +18,7 @@ import { definePatchTarget, type OperationDefinition } from '../../../sync/opera
 import type { Tables } from '../../../sync/tables';
 import { getLinesRoute } from '../../orders/model/orderFormRoutes';
 import { buildPredictedLine, replaceLines } from '../../orders/model/orderPrediction';
+import { createItemOperation } from '../../stock/services/stockOperations';
 
 function describeValues({ offer, comment }: Partial<RecommendationFields> = {}): string[] {
   return compact([offer && `${offer.name}: ${formatMoney(calculateOfferTotal(offer))}`, comment]);
@@ -107,32 +109,42 @@ export const answerRecommendationOperation: OperationDefinition<{
   id: string;
   answer: Answer;
   offer: Offer;
+  alternative_index?: number;
 }> = {
   type: 'recommendation.answer',
   buildRequest: ({ id, ...body }) =>
     buildRequest(recommendationEndpoints.answerRecommendation, { params: { id }, body }),
-  describeEdit: ({ answer, offer }) => ({
+  describeEdit: ({ answer, offer, alternative_index }) => ({
     title: answer === 'approved' ? 'Согласие клиента' : 'Отказ клиента',
-    values: describeValues({ offer }),
+    values: describeValues({ offer: chooseAlternative(offer, alternative_index) ?? offer }),
   }),
-  applyEdit(draft, { id, answer, offer }, { editedAt, employeeId }) {
+  applyEdit(draft, { id, answer, offer: quotedOffer, alternative_index }, context) {
     const recommendation = findOpenRecommendation(draft.tables, id);
     if (!recommendation) {
       return;
     }
 
+    const offer =
+      (answer === 'approved' && chooseAlternative(quotedOffer, alternative_index)) || quotedOffer;
     const { order_id, created_by } = recommendation;
     draft.updateRow('recommendations', id, {
       status: answer,
       offer,
-      answered_at: editedAt,
-      answer_recorded_by: employeeId,
+      answered_at: context.editedAt,
+      answer_recorded_by: context.employeeId,
     });
 
     if (answer === 'approved') {
+      const item = buildOfferItem(id, offer);
+      const item_id = item?.id ?? offer.item_id;
+      if (item) createItemOperation.applyEdit(draft, item, context);
+
       replaceLines(draft, order_id, (lines, order) => {
         const mechanic_id = selectAssigneeId(draft.tables.employees.get(created_by), lines);
-        return [...lines, buildPredictedLine(draft.tables, order, { ...offer, id, mechanic_id })];
+        return [
+          ...lines,
+          buildPredictedLine(draft.tables, order, { ...offer, id, item_id, mechanic_id }),
+        ];
       });
     }
   },

@@ -7,12 +7,16 @@ import { useRow, useRows } from '../../../sync/useCache';
 import type { ColorName } from '../../../theme';
 import { Card, Column, FigureTile, Row, Text, ValueRow } from '../../../ui';
 import { formatItemDetails } from '../model/stockLabels';
-import { sumOpenOrderQuantities } from '../model/stockSelectors';
+import { isItemAwaited, sumOpenOrderQuantities } from '../model/stockSelectors';
 import { ItemThumbnail } from './ItemThumbnail';
 
-function describeStockLevel(item: Item): { caption: string; valueColor?: ColorName } {
+function describeStockLevel(
+  item: Item,
+  isAwaited: boolean,
+): { caption: string; valueColor?: ColorName } {
   const minimumText = formatQuantity(item.min_qty, item.unit);
 
+  if (isAwaited) return { caption: 'ждём для заказа' };
   if (item.qty < 0) return { caption: 'оформите приход', valueColor: 'error' };
   if (isLowStock(item)) return { caption: `мало, нужно ${minimumText}`, valueColor: 'warning' };
   return { caption: item.min_qty > 0 ? `минимум ${minimumText}` : 'без минимума' };
@@ -20,7 +24,8 @@ function describeStockLevel(item: Item): { caption: string; valueColor?: ColorNa
 
 export function ItemSummary({ item }: { item: Item }): ReactNode {
   const category = useRow('categories', item.category_id);
-  const openOrderQty = sumOpenOrderQuantities(useRows('work_orders')).get(item.id);
+  const orders = useRows('work_orders');
+  const openOrderQty = sumOpenOrderQuantities(orders).get(item.id);
   const details = formatItemDetails(item);
 
   return (
@@ -40,7 +45,7 @@ export function ItemSummary({ item }: { item: Item }): ReactNode {
         <FigureTile
           label="Остаток"
           value={formatQuantity(item.qty, item.unit)}
-          {...describeStockLevel(item)}
+          {...describeStockLevel(item, isItemAwaited(item, orders))}
         />
         <FigureTile
           label="Цена"
@@ -52,6 +57,9 @@ export function ItemSummary({ item }: { item: Item }): ReactNode {
         <ValueRow label="Категория" value={category?.name ?? 'Без категории'} />
         {!!item.storage_location && (
           <ValueRow label="Место хранения" value={item.storage_location} />
+        )}
+        {item.alternative_skus.length > 0 && (
+          <ValueRow label="Другие артикулы" value={item.alternative_skus.join('\n')} />
         )}
         {!!item.barcode && <ValueRow label="Штрихкод" value={item.barcode} />}
         {item.cost !== undefined && (

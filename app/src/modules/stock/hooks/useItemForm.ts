@@ -6,7 +6,7 @@ import { itemFieldsSchema, type Item } from '@domkrat/core/stock/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm, type Control, type DefaultValues } from 'react-hook-form';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { pickChangedFields } from '../../../common/formValues';
 import { useFormExit } from '../../../common/useFormExit';
 import { useFormSubmit } from '../../../common/useFormSubmit';
@@ -24,6 +24,10 @@ function treatBlankAsZero(schema: z.ZodNumber): z.ZodType<number, number | null>
 }
 
 const formSchema = itemFieldsSchema.extend({
+  alternative_skus: z
+    .array(z.string())
+    .transform((skus) => skus.filter((sku) => sku.trim() !== ''))
+    .pipe(itemFieldsSchema.shape.alternative_skus.unwrap()),
   cost: amountSchema.nullable(),
   min_qty: treatBlankAsZero(qtySchema),
   opening_qty: treatBlankAsZero(qtySchema),
@@ -36,6 +40,8 @@ const EMPTY_VALUES: DefaultValues<FormInput> = {
   name: '',
   category_id: null,
   sku: '',
+  alternative_skus: [],
+  supplier_id: null,
   barcode: '',
   manufacturer: '',
   storage_location: '',

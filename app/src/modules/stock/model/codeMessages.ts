@@ -4,7 +4,11 @@ import type { StockResponseCode } from '@domkrat/core/stock/contract';
 import type { CodeMessages } from '../../../api/codeMessage';
 
 export const stockCodeMessages: CodeMessages<StockResponseCode> = {
-  negative_stock: ({ name, qty, unit }) => {
+  negative_stock: ({ name, qty, unit, source }) => {
+    if (source === 'order') {
+      return `«${String(name)}»: на складе не хватает. Закажите или оформите приход.`;
+    }
+
     const quantityText = formatQuantity(Number(qty), unitSchema.catch('piece').parse(unit));
     return `«${String(name)}»: остаток ${quantityText}. Оформите приход или пересчитайте товар.`;
   },

@@ -32,8 +32,20 @@ describe('searchItems after a change', () => {
   });
 
   it('includes every item of a bulk change', () => {
-    const importedItems = range(500).map((index) => ({ id: `belt-${index}`, name: 'Ремень' }));
+    const importedItems = range(500).map((index) => ({
+      id: `belt-${index}`,
+      name: 'Ремень',
+      alternative_skus: [],
+    }));
 
     expect(searchAfterChange([oil, filter, ...importedItems])).toHaveLength(502);
+  });
+});
+
+describe('searchItems', () => {
+  it('finds an item by an alternative SKU', () => {
+    expect(searchAfterChange([oil, { ...filter, alternative_skus: ['OC 90'] }], 'oc90')).toEqual([
+      'filter',
+    ]);
   });
 });

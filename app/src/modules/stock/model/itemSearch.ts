@@ -9,6 +9,9 @@ import {
 import { findSortedIndex, sortByNameInSteps } from '../../../common/sortByName';
 import { mapInSteps, runSteps, type Steps } from '../../../common/steps';
 
+/** A shorter text matches most of the catalogue while it is being typed. */
+const MIN_SKU_LENGTH = 4;
+
 interface SearchIndex {
   sortedItems: Item[];
   searchKeys: string[];
@@ -84,4 +87,16 @@ export function searchItems(items: readonly Item[], query: string): Item[] {
 
 export function searchArchivedItems(items: readonly Item[], query: string): Item[] {
   return searchIndex(getArchivedIndex(items), query);
+}
+
+/** Returns the items outside the archive that have exactly this article, in any spelling. */
+export function listItemsWithSku(items: readonly Item[], sku: string): Item[] {
+  const key = buildSearchKey([sku]);
+  if (key.length < MIN_SKU_LENGTH) {
+    return [];
+  }
+
+  return searchItems(items, sku).filter((item) =>
+    [item.sku, ...item.alternative_skus].some((itemSku) => buildSearchKey([itemSku]) === key),
+  );
 }

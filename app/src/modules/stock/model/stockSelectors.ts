@@ -64,3 +64,14 @@ export function excludeAwaitedQty(item: Item, orders: readonly WorkOrder[]): Ite
 
   return { ...item, qty: calculateExpectedQty(item.qty, awaitedQty) };
 }
+
+const sumShortfalls = memoizeByReference((orders: readonly WorkOrder[]) =>
+  sumQuantitiesByItemId(
+    listOpenLines(orders).map((line) => ({ ...line, qty: line.shortfall_qty })),
+  ),
+);
+
+/** True when the item is negative only by what unfinished orders await. */
+export function isItemAwaited(item: Item, orders: readonly WorkOrder[]): boolean {
+  return item.qty < 0 && (sumShortfalls(orders).get(item.id) ?? 0) >= -item.qty;
+}

@@ -4,7 +4,7 @@ import { without } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useRouteParams } from '../../../navigation/routeParams';
-import { useRow } from '../../../sync/useCache';
+import { useRow, useRows } from '../../../sync/useCache';
 import {
   Button,
   DraftNotice,
@@ -13,6 +13,7 @@ import {
   FormMoneyField,
   FormNumberField,
   FormSwitchField,
+  FormSelectField,
   FormTextField,
   MissingRecordScreen,
   Row,
@@ -21,6 +22,7 @@ import {
   Text,
 } from '../../../ui';
 import { PhotoStrip } from '../../media/components/PhotoStrip';
+import { AlternativeSkusField } from '../components/AlternativeSkusField';
 import { BarcodeField } from '../components/BarcodeField';
 import { CategoryField } from '../components/CategoryField';
 import { useItemForm } from '../hooks/useItemForm';
@@ -31,6 +33,9 @@ function ItemForm({ item }: { item: Item | undefined }): ReactNode {
   const unitLabel = getUnitLabel(useWatch({ control, name: 'unit' }));
   const cost = useWatch({ control, name: 'cost' });
   const isMarked = useWatch({ control, name: 'is_marked' });
+  const supplierOptions = useRows('suppliers')
+    .filter(({ id, archived }) => !archived || id === item?.supplier_id)
+    .map(({ id, name }) => ({ value: id, label: name }));
   const isRevalued = !!item && !item.is_cost_unknown && cost !== null && cost !== item.cost;
 
   return (
@@ -99,6 +104,25 @@ function ItemForm({ item }: { item: Item | undefined }): ReactNode {
             />
           )}
         />
+        <Controller
+          control={control}
+          name="alternative_skus"
+          render={({ field, fieldState }) => (
+            <AlternativeSkusField
+              value={field.value}
+              error={fieldState.error && (fieldState.error.message ?? 'Слишком длинный артикул')}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        {supplierOptions.length > 0 && (
+          <FormSelectField
+            control={control}
+            name="supplier_id"
+            label="Поставщик"
+            options={[{ value: null, label: 'Не выбран' }, ...supplierOptions]}
+          />
+        )}
         <FormTextField control={control} name="storage_location" label="Место хранения" />
         <FormNumberField
           control={control}

@@ -7,23 +7,25 @@ import type { ReactNode } from 'react';
 import { useRow } from '../../../sync/useCache';
 import { Badge, ListCard, ListRow, Section } from '../../../ui';
 import { formatItemDetails } from '../../stock/model/stockLabels';
+import { useOrderLineLabel } from '../hooks/useOrderLineLabel';
 
 type Line = SupplyLine & { received_qty?: number };
 
 function SupplyLineRow({
-  line: { item_id, qty, price, received_qty = 0 },
+  line: { item_id, qty, price, received_qty = 0, order_line_id },
 }: {
   line: Line;
 }): ReactNode {
   const navigation = useNavigation();
   const item = useRow('items', item_id);
+  const orderLabel = useOrderLineLabel(order_line_id);
   const unit = item?.unit ?? 'piece';
   const pricing = `${formatQuantity(qty, unit)} × ${formatMoney(price)}`;
 
   return (
     <ListRow
       title={item?.name ?? 'Товар'}
-      subtitle={compact([item && formatItemDetails(item), pricing]).join('\n')}
+      subtitle={compact([item && formatItemDetails(item), pricing, orderLabel]).join('\n')}
       value={formatMoney(multiplyAmount(price, qty))}
       trailing={
         received_qty > 0 && (
@@ -42,8 +44,8 @@ export function SupplyLinesSection({ lines }: { lines: Line[] }): ReactNode {
   return (
     <Section title="Товары">
       <ListCard>
-        {lines.map((line) => (
-          <SupplyLineRow key={line.item_id} line={line} />
+        {lines.map((line, index) => (
+          <SupplyLineRow key={index} line={line} />
         ))}
       </ListCard>
     </Section>

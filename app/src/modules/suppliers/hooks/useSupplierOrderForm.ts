@@ -15,7 +15,7 @@ import {
   buildCreateSupplierOrderRequest,
   buildUpdateSupplierOrderRequest,
 } from '../services/supplierOrderRequests';
-import type { SupplyForm, SupplyFormValues } from './useSupplyLines';
+import type { SupplyForm } from './useSupplyLines';
 
 interface SupplierOrderForm {
   form: SupplyForm;
@@ -29,7 +29,7 @@ export function useSupplierOrderForm(
   order: SupplierOrder | undefined,
 ): SupplierOrderForm {
   const navigation = useNavigation();
-  const form = useForm<SupplyFormValues>({
+  const form = useForm<SupplyDocumentInput>({
     resolver: zodResolver(supplyDocumentSchema),
     defaultValues: {
       supplier_id: supplierId,

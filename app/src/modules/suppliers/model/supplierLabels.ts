@@ -14,11 +14,6 @@ const REVERSAL_TITLES: Record<SupplierEntryType, string> = {
   payment: 'Отмена оплаты',
 };
 
-export const STOCK_ENTRY_LABELS = {
-  goods_receipt: { title: 'Приход', submitLabel: 'Принять на склад' },
-  return: { title: 'Возврат поставщику', submitLabel: 'Провести возврат' },
-};
-
 export function getSupplierEntryTitle({
   type,
   reversed_entry_id,

@@ -26,6 +26,7 @@ function SupplierOrderForm({
       footer={
         <SupplyFormFooter
           control={control}
+          name="lines"
           submitLabel="Сохранить заказ"
           isSending={isSending}
           onSubmit={submitForm}
@@ -34,7 +35,7 @@ function SupplierOrderForm({
     >
       <ScrollContent isRefreshable={false}>
         <DraftNotice offer={draftOffer} />
-        <SupplyLinesEditor form={form} hasReorderButton />
+        <SupplyLinesEditor form={form} />
         <FormTextField
           control={control}
           name="comment"

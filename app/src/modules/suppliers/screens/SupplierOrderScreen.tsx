@@ -2,22 +2,21 @@ import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { SupplierOrder } from '@domkrat/core/suppliers/schemas';
 import { calculateSupplyTotal } from '@domkrat/core/suppliers/supplyTotal';
 import { useNavigation } from '@react-navigation/native';
-import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import type { ReactNode } from 'react';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
-import { useOrganisation, useRow, useTable } from '../../../sync/useCache';
+import { useRow } from '../../../sync/useCache';
 import { Button, Card, Row, ScrollContent, Section, StackScreen, Text } from '../../../ui';
-import { useSharePdf } from '../../documents/hooks/useSharePdf';
+import { ExpectedTimeRow } from '../components/ExpectedTimeRow';
 import { SupplierEntryRow } from '../components/SupplierEntryRow';
 import { SupplierOrderBadge } from '../components/SupplierOrderBadge';
 import { SupplierOrderLoader } from '../components/SupplierOrderLoader';
 import { SupplierOrderMenu } from '../components/SupplierOrderMenu';
+import { SupplierOrderSharing } from '../components/SupplierOrderSharing';
 import { SupplyLinesSection } from '../components/SupplyLinesSection';
 import { useDeliveryList } from '../hooks/useSupplierQueries';
 import { useUpdateSupplierOrderWrite } from '../hooks/useSupplierWrites';
 import { formatLineCount } from '../model/supplierLabels';
-import { buildSupplierOrderDocument } from '../model/supplierOrderDocument';
 
 interface Props {
   order: SupplierOrder;
@@ -60,11 +59,8 @@ function DeliveriesSection({ order }: Props): ReactNode {
 }
 
 function SupplierOrderContent({ order }: Props): ReactNode {
-  const organisation = useOrganisation();
   const supplier = useRow('suppliers', order.supplier_id);
-  const items = useTable('items');
   const formatDateTime = useDateTimeFormatter();
-  const { sharePdf, isSharing } = useSharePdf();
   const isOpen = order.status !== 'received';
 
   return (
@@ -86,18 +82,9 @@ function SupplierOrderContent({ order }: Props): ReactNode {
             {formatLineCount(order.lines.length)} · создан {formatDateTime(order.created_at)}
           </Text>
           {!!order.comment && <Text>{order.comment}</Text>}
-          {supplier && (
-            <Button
-              label="Отправить PDF"
-              variant="outlined"
-              icon={ShareNetworkIcon}
-              isLoading={isSharing}
-              onPress={() =>
-                sharePdf(buildSupplierOrderDocument({ organisation, supplier, order, items }))
-              }
-            />
-          )}
+          {isOpen && <ExpectedTimeRow order={order} />}
         </Card>
+        {supplier && <SupplierOrderSharing order={order} supplier={supplier} />}
         <SupplyLinesSection lines={order.lines} />
         <DeliveriesSection order={order} />
       </ScrollContent>

@@ -1,14 +1,15 @@
 import {
   buildRequest,
+  type ApiRequest,
   type ListRequest,
   type ReadRequest,
   type WriteRequest,
 } from '@domkrat/core/api/buildRequest';
 import { supplierEndpoints } from '@domkrat/core/suppliers/endpoints';
 import type {
+  CreateSupplierOrderInput,
   SupplierOrder,
   SupplierOrderChanges,
-  SupplyDocumentInput,
   SupplyLine,
 } from '@domkrat/core/suppliers/schemas';
 
@@ -23,12 +24,16 @@ export function buildGetSupplierOrderRequest(id: string): ReadRequest<SupplierOr
   return buildRequest(supplierEndpoints.getSupplierOrder, { params: { id } });
 }
 
+export function buildExportSupplierOrderRequest(id: string): ApiRequest {
+  return buildRequest(supplierEndpoints.exportSupplierOrder, { params: { id } });
+}
+
 export function buildListReorderLinesRequest(): ReadRequest<SupplyLine[]> {
   return buildRequest(supplierEndpoints.listReorderLines, {});
 }
 
 export function buildCreateSupplierOrderRequest(
-  body: SupplyDocumentInput,
+  body: CreateSupplierOrderInput,
 ): WriteRequest<SupplierOrder> {
   return buildRequest(supplierEndpoints.createSupplierOrder, { body });
 }

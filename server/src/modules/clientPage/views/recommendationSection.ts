@@ -2,12 +2,13 @@ import { formatDateTime } from '@domkrat/core/common/dateFormat';
 import { html, type Html, type HtmlValue } from '@domkrat/core/common/html';
 import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
-import { calculateOfferTotal } from '@domkrat/core/recommendations/schemas';
+import { formatOfferTotal, hasChoice } from '@domkrat/core/recommendations/alternatives';
 import { getToday } from '../../../context';
 import type { PageData, PageRecommendation } from '../pageData';
+import { renderAlternativeChoice } from './alternativeChoice';
 
 const PENDING_BUTTONS = html`
-  <button class="button" name="answer" value="declined">Отказаться</button>
+  <button class="button" name="answer" value="declined" formnovalidate>Отказаться</button>
   <button class="button filled" name="answer" value="approved">Согласовать</button>
 `;
 
@@ -46,7 +47,7 @@ function renderRecommendation(page: PageData, recommendation: PageRecommendation
 
   const form = html`<form class="actions" method="post" action="${page.pagePath}/answer">
     <input type="hidden" name="offer_token" value="${offerToken}" />
-    ${status === 'pending' ? PENDING_BUTTONS : DECLINED_BUTTONS}
+    ${renderAlternativeChoice(offer)} ${status === 'pending' ? PENDING_BUTTONS : DECLINED_BUTTONS}
   </form>`;
 
   return html`<article class="card stack ${isAnswerable && status}">
@@ -54,9 +55,11 @@ function renderRecommendation(page: PageData, recommendation: PageRecommendation
     <div class="row">
       <div>
         <h3>${offer.name}</h3>
-        <p class="detail">${formatQuantity(offer.qty, offer.unit)} × ${formatMoney(offer.price)}</p>
+        <p class="detail">
+          ${formatQuantity(offer.qty, offer.unit)}${!hasChoice(offer) && ` × ${formatMoney(offer.price)}`}
+        </p>
       </div>
-      <p class="amount">${formatMoney(calculateOfferTotal(offer))}</p>
+      <p class="amount">${formatOfferTotal(offer)}</p>
     </div>
     ${comment && html`<p class="multiline">${comment}</p>`} ${renderAnswer(page, recommendation)}
     ${isAnswerable && form}

@@ -99,6 +99,15 @@ textarea {
   border-radius: 12px; background: var(--page); color: inherit; font: inherit; resize: vertical;
 }
 
+.choice { flex: 1 0 100%; margin-bottom: 4px; border: 0; }
+.choice label {
+  display: flex; gap: 12px; align-items: center; margin-top: 8px; padding: 10px 12px;
+  border: 1px solid var(--border); border-radius: 14px; cursor: pointer;
+}
+.choice label:has(:checked) { border-color: var(--brand); background: var(--brand-tint); }
+.choice input { flex: none; width: 20px; height: 20px; accent-color: var(--brand); }
+.choice-text { display: grid; flex: 1; }
+
 .stars { display: flex; position: relative; }
 .stars input { position: absolute; opacity: 0; }
 .stars label { flex: 1; padding: 4px; border-radius: 12px; cursor: pointer; }

@@ -6,6 +6,7 @@ import { MoneyFormSheet } from '../../../../ui/MoneyFormSheet';
 import { ClientDebtNotice } from '../../../orders/components/ClientDebtNotice';
 import { MarkingRow } from '../../../orders/components/marking/MarkingRow';
 import { MarkingSheet } from '../../../orders/components/marking/MarkingSheet';
+import { UnpricedPartsNotice } from '../../../orders/components/UnpricedPartsNotice';
 import { useOrderMarking } from '../../../orders/hooks/useOrderMarking';
 import { isMarkingComplete } from '../../../orders/model/markedLines';
 import { OpenShiftSheet } from '../../../shifts/components/OpenShiftSheet';
@@ -85,6 +86,7 @@ export function PaymentFormSheet({
           <Button label="Обновить сумму" variant="outlined" size="small" onPress={onReset} />
         </Notice>
       )}
+      <UnpricedPartsNotice order={order} />
       {order.status !== 'closed' && <ClientDebtNotice clientId={order.client_id} />}
       {order.amount_due > 0 ? (
         <AmountHeading

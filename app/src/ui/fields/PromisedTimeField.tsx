@@ -5,18 +5,27 @@ import {
   type LocalDate,
 } from '@domkrat/core/common/localTime';
 import type { ReactNode } from 'react';
-import { useToday } from '../../../common/useNow';
-import { useOrganisation } from '../../../sync/useCache';
-import { Button, Column, DateField, ErrorText, Row, TimeField } from '../../../ui';
-import { EVENING_MINUTES } from '../model/deadlines';
+import { EVENING_MINUTES } from '../../common/suggestDeadlines';
+import { useToday } from '../../common/useNow';
+import { useOrganisation } from '../../sync/useCache';
+import { Button } from '../Button';
+import { Column, Row } from '../layout';
+import { DateField, TimeField } from './DateField';
+import { ErrorText } from './ErrorText';
 
 interface Props {
+  label?: string;
   value: string | null;
   error: string | undefined;
   onChange: (instant: string | null) => void;
 }
 
-export function PromisedTimeField({ value, error, onChange }: Props): ReactNode {
+export function PromisedTimeField({
+  label = 'Срок готовности',
+  value,
+  error,
+  onChange,
+}: Props): ReactNode {
   const { time_zone } = useOrganisation();
   const today = useToday();
   const date = value ? getLocalDate(value, time_zone) : null;
@@ -33,7 +42,7 @@ export function PromisedTimeField({ value, error, onChange }: Props): ReactNode 
       <Row align="flex-start">
         <DateField
           fill
-          label="Срок готовности"
+          label={label}
           value={date}
           minDate={today}
           onChange={(nextDate) => changeInstant(nextDate, minutes)}

@@ -1,18 +1,26 @@
 import { useState, type ReactNode } from 'react';
-import { useNow } from '../../../common/useNow';
-import { useOrganisation } from '../../../sync/useCache';
-import { Chip, FieldFrame, Row } from '../../../ui';
-import { suggestDeadlines } from '../model/deadlines';
+import { suggestDeadlines } from '../../common/suggestDeadlines';
+import { useNow } from '../../common/useNow';
+import { useOrganisation } from '../../sync/useCache';
+import { Chip } from '../Chip';
+import { Row } from '../layout';
+import { FieldFrame } from './FieldFrame';
 import { PromisedTimeField } from './PromisedTimeField';
 
 interface Props {
+  label?: string;
   value: string | null;
-  error: string | undefined;
+  error?: string;
   onChange: (instant: string | null) => void;
 }
 
 /** Sets a usual deadline in one tap, and any other with the date and time pickers. */
-export function DeadlineChips({ value, error, onChange }: Props): ReactNode {
+export function DeadlineChips({
+  label = 'Срок готовности',
+  value,
+  error,
+  onChange,
+}: Props): ReactNode {
   const { time_zone } = useOrganisation();
   const now = useNow();
   // Fixed when the form opens, so that the selected chip does not disappear.
@@ -25,11 +33,13 @@ export function DeadlineChips({ value, error, onChange }: Props): ReactNode {
   }
 
   if (isPicking || (value !== null && !options.some((option) => option.value === value))) {
-    return <PromisedTimeField value={value} error={error} onChange={changePickedTime} />;
+    return (
+      <PromisedTimeField label={label} value={value} error={error} onChange={changePickedTime} />
+    );
   }
 
   return (
-    <FieldFrame label="Срок готовности" error={error}>
+    <FieldFrame label={label} error={error}>
       <Row wrap>
         {options.map((option) => (
           <Chip

@@ -98,6 +98,23 @@ test.describe('with a float of 5,000', () => {
     await expect(getButton(page, 'Закрыть смену')).toBeDisabled();
   });
 
+  test('closing asks to resolve an unconfirmed write first', async ({ openApp }) => {
+    const page = await openApp(till.cashier, '/shift');
+    await page.route('**/collections', (route) => route.abort(), { times: 1 });
+    await tapButton(page, 'Инкассация');
+    await fillField(page, 'Сумма', '1000');
+    await tapButton(page, 'Изъять из кассы');
+    await getVisibleText(page, 'Нет ответа от сервера').waitFor();
+    await page.reload();
+
+    await tapButton(page, 'Закрыть смену');
+    const sheet = page.getByRole('dialog', { name: 'Закрытие смены' });
+    await tapButton(sheet, 'Проверить');
+    await tapButton(sheet, 'Отправить ещё раз');
+
+    await expect(page.getByLabel(/^Должно быть в кассе: 4\s000/)).toBeVisible();
+  });
+
   test('a collection checked after a lost response is recorded once', async ({ openApp }) => {
     const page = await openApp(till.cashier, '/shift');
     await page.route(

@@ -8,6 +8,7 @@ const LINK_PARAMETERS_QUERY = `
     (select id from work_orders order by number desc limit 1) as "orderId",
     (select order_id from sale_entries limit 1) as "paidOrderId",
     (select client_id from loyalty_entries limit 1) as "clientId",
+    (select shift_id from payments where shift_id is not null limit 1) as "shiftId",
     (select id from vehicles limit 1) as "vehicleId",
     (select id from employees where role = 'mechanic' limit 1) as "employeeId",
     (select id from fiscal_documents where order_id is not null limit 1) as "documentId",

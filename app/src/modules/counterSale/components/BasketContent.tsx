@@ -14,7 +14,7 @@ import { ClientPickerSheet } from './ClientPickerSheet';
 
 interface Props {
   basket: BasketEditor;
-  /** The scanner adds nothing while the basket is being paid. */
+  /** Stops the camera, which the sheet of missing codes needs for itself. */
   isPaying: boolean;
 }
 
@@ -68,8 +68,7 @@ export function BasketContent({ basket, isPaying }: Props): ReactNode {
         {query === '' && (
           <ItemScanner
             isCompact
-            isActive={isFocused}
-            isPaused={isPaying || isChoosingClient || editedEntry !== undefined}
+            isActive={isFocused && !isPaying && !isChoosingClient && !editedEntry}
             checkMarkingCode={(item, code) =>
               checkCode({ item, unit: item.unit, order: basket.marking.order }, code)
             }

@@ -3,6 +3,8 @@ import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import type { PaymentTerms } from '@domkrat/core/payments/requestSchemas';
 import { sumMoney } from '@domkrat/core/payments/tenders';
 import { useMoneyWrite, type MoneyWrite } from '../../../api/useMoneyWrite';
+import { useCurrentEmployee } from '../../../sync/useCache';
+import { getDefaultMechanicId } from '../../orderLines/model/linePicks';
 import type { PricedSale } from '../model/pricedSale';
 import { buildCounterSaleRequest } from '../services/counterSaleRequests';
 
@@ -17,9 +19,11 @@ export interface SaleResult {
 }
 
 export function useSaleWrite(): SaleWrite {
+  const mechanicId = getDefaultMechanicId(useCurrentEmployee(), { lines: [] });
+
   return useMoneyWrite({
     scope: 'counter-sale',
-    buildRequest: ({ sale, terms }) => buildCounterSaleRequest(sale, terms),
+    buildRequest: ({ sale, terms }) => buildCounterSaleRequest(sale, terms, mechanicId),
     describeWrite: ({ terms }) => `Продажа на ${formatMoney(sumMoney(terms.tenders))}`,
     getChangeAmount: ({ changeAmount }) => changeAmount,
   });

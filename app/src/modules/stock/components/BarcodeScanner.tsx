@@ -1,6 +1,6 @@
 import { MAX_SCAN_LENGTH } from '@domkrat/core/marking/schemas';
 import { FlashlightIcon } from 'phosphor-react-native/src/icons/Flashlight';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDevice } from '../../../device/DeviceContext';
 import { CORNER_RADII, createStylesHook } from '../../../theme';
@@ -21,9 +21,21 @@ function Viewfinder({ onScan, isActive = true }: Props): ReactNode {
   const { BarcodeScannerView } = useDevice().camera;
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [filterNewBarcodes] = useState(createScanFilter);
+  const inactiveDurationMs = useRef(0);
+
+  // The filter's clock stops with the camera, so a code that is still in view is not counted again.
+  useEffect(() => {
+    if (isActive) return undefined;
+
+    const stopTimeMs = Date.now();
+    return () => {
+      inactiveDurationMs.current += Date.now() - stopTimeMs;
+    };
+  }, [isActive]);
 
   function handleFrame(scannedTexts: string[]): void {
-    filterNewBarcodes(scannedTexts, Date.now()).forEach((scan) => onScan(scan));
+    const frameTimeMs = Date.now() - inactiveDurationMs.current;
+    filterNewBarcodes(scannedTexts, frameTimeMs).forEach((scan) => onScan(scan));
   }
 
   return (

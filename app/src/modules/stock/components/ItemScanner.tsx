@@ -17,17 +17,10 @@ export interface ItemScanHandlers {
 interface Props extends ItemScanHandlers {
   isActive?: boolean;
   isCompact?: boolean;
-  /** Ignores scans. The camera keeps running, so a code that stays in view is not counted again. */
-  isPaused?: boolean;
 }
 
 /** Turns scanned codes into items, and offers to restore, create or choose one for an unknown code. */
-export function ItemScanner({
-  onItemScanned,
-  checkMarkingCode,
-  isPaused,
-  ...cameraProps
-}: Props): ReactNode {
+export function ItemScanner({ onItemScanned, checkMarkingCode, ...cameraProps }: Props): ReactNode {
   const items = useRows('items');
   const [unknownScan, setUnknownScan] = useState<Scan | null>(null);
   const [refusal, setRefusal] = useState<string | null>(null);
@@ -47,7 +40,8 @@ export function ItemScanner({
   }
 
   function handleScan(scan: Scan): void {
-    if (isPaused || openSheet || (scan.isSameUnit && !checkMarkingCode)) return;
+    if (cameraProps.isActive === false || openSheet || (scan.isSameUnit && !checkMarkingCode))
+      return;
 
     const item = findItemByBarcode(items, scan.barcode);
     if (item) {

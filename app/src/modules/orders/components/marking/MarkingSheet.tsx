@@ -1,5 +1,6 @@
 import { parseMarkingCode } from '@domkrat/core/marking/markingCode';
 import type { OrderLine } from '@domkrat/core/orders/schemas';
+import { sortBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { getCodeMessage } from '../../../../api/getErrorMessage';
 import { Button, Sheet } from '../../../../ui';
@@ -34,6 +35,11 @@ export function MarkingSheet({ editor, onContinue, onClose }: Props): ReactNode 
   const checkCode = useMarkingCodeCheck();
   const [refusal, setRefusal] = useState<string | null>(null);
   const [exemptedLine, setExemptedLine] = useState<OrderLine | null>(null);
+  // The lines that need attention at first stay on top, so that no card moves under the finger.
+  const [completeLineIds] = useState(() =>
+    entries.filter((entry) => isMarkingComplete([entry])).map(({ line }) => line.id),
+  );
+  const sortedEntries = sortBy(entries, [({ line }) => Number(completeLineIds.includes(line.id))]);
 
   /** Returns the message that refuses the scan. */
   function attachScan({ markingCode }: Scan): string | null {
@@ -71,7 +77,7 @@ export function MarkingSheet({ editor, onContinue, onClose }: Props): ReactNode 
         <BarcodeScanner isActive={!exemptedLine} onScan={(scan) => setRefusal(attachScan(scan))} />
       )}
       <RefusedCodeNotice message={refusal} />
-      {entries.map((entry) => (
+      {sortedEntries.map((entry) => (
         <MarkedLineCard
           key={entry.line.id}
           entry={entry}

@@ -31,8 +31,8 @@ function ShareList({ value, isInvalid, onChange }: ShareListProps): ReactNode {
   const employees = useTable('employees');
   const employeeIds = value.map((share) => share.employee_id);
   const issue = isInvalid ? mechanicSharesSchema.safeParse(value).error?.issues[0] : undefined;
-  // An error of the whole list is shown under its last field.
-  const errorIndex = issue?.path[0] ?? value.length - 1;
+  // An error of the whole list is shown under its first field.
+  const errorIndex = issue?.path[0] ?? 0;
 
   return value.map(({ employee_id, share_pct }, index) => {
     const name = employees.get(employee_id)?.name ?? 'Сотрудник';

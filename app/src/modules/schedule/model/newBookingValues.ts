@@ -7,6 +7,7 @@ import {
   type LocalDate,
 } from '@domkrat/core/common/localTime';
 import { formatPhone } from '@domkrat/core/common/phone';
+import { listOrderMechanicIds } from '@domkrat/core/orders/listOrderMechanicIds';
 import { getDurationMinutes } from '@domkrat/core/schedule/bookings';
 import type { BookingFields } from '@domkrat/core/schedule/schemas';
 import { roundUpToGrid } from '@domkrat/core/schedule/slotSearch';
@@ -94,7 +95,7 @@ function getInitialSlotValues(
   const preferredIds = schedule.mechanicIds.filter((id) =>
     params.mechanicId
       ? id === params.mechanicId
-      : order?.lines.some((line) => line.mechanic_id === id),
+      : order && listOrderMechanicIds(order).includes(id),
   );
   const mechanicIds = preferredIds.length > 0 ? preferredIds : schedule.mechanicIds;
 

@@ -6,6 +6,7 @@ import { MoneyFormSheet } from '../../../../ui/MoneyFormSheet';
 import { ClientDebtNotice } from '../../../orders/components/ClientDebtNotice';
 import { MarkingRow } from '../../../orders/components/marking/MarkingRow';
 import { MarkingSheet } from '../../../orders/components/marking/MarkingSheet';
+import { UnassignedWorkPrompt } from '../../../orders/components/UnassignedWorkPrompt';
 import { UnpricedPartsNotice } from '../../../orders/components/UnpricedPartsNotice';
 import { useOrderMarking } from '../../../orders/hooks/useOrderMarking';
 import { isMarkingComplete } from '../../../orders/model/markedLines';
@@ -88,6 +89,7 @@ export function PaymentFormSheet({
       )}
       <UnpricedPartsNotice order={order} />
       {order.status !== 'closed' && <ClientDebtNotice clientId={order.client_id} />}
+      {values.hand_over && <UnassignedWorkPrompt order={latestOrder} />}
       {order.amount_due > 0 ? (
         <AmountHeading
           label={

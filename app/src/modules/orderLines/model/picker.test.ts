@@ -127,6 +127,7 @@ describe('searchPickerEntries', () => {
     const orders = usedLines.map(({ vehicle_id, ...line }) => ({
       vehicle_id,
       status: 'closed',
+      created_at: '2027-01-15T09:00:00.000Z',
       lines: [{ kind: 'service', ...line }],
     }));
     return searchPickerEntries(tables, countLineUsage(orders, 'camry'), 'service', '').map(

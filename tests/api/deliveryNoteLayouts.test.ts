@@ -35,6 +35,18 @@ describe('readSheetNotes', () => {
     ]);
   });
 
+  it('ignores a remark beside the column numbers', () => {
+    const rows = buildUpdRows('1').map((cells) =>
+      cells[0] === 'А' ? [...cells, 'сверено'] : cells,
+    );
+
+    expect(readNotes(rows)[0].lines).toHaveLength(1);
+  });
+
+  it('reads a header with a number beside it', () => {
+    expect(readNotes([[...HEADER, 1], ...LINES])[0].lines).toHaveLength(2);
+  });
+
   it('reads a printed УПД', () => {
     expect(readNotes(buildUpdRows('2088'))).toMatchObject([
       {

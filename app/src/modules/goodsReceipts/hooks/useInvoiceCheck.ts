@@ -19,7 +19,7 @@ export function useInvoiceCheck(): InvoiceCheck {
 
   async function confirmInvoice(input: GoodsReceiptInput): Promise<boolean> {
     const { supplier_id, invoice_no, replaced_entry_id } = input;
-    if (!invoice_no) {
+    if (!invoice_no || input.new_supplier_name) {
       return true;
     }
 

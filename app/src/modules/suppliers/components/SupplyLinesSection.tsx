@@ -1,6 +1,6 @@
-import { multiplyAmount } from '@domkrat/core/common/money';
 import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
 import type { SupplyLine } from '@domkrat/core/suppliers/schemas';
+import { calculateSupplyLineTotal } from '@domkrat/core/suppliers/supplyTotal';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
@@ -9,10 +9,10 @@ import { Badge, ListCard, ListRow, Section } from '../../../ui';
 import { formatItemDetails } from '../../stock/model/stockLabels';
 import { useOrderLineLabel } from '../hooks/useOrderLineLabel';
 
-type Line = SupplyLine & { received_qty?: number };
+type Line = SupplyLine & { total?: number; received_qty?: number };
 
 function SupplyLineRow({
-  line: { item_id, qty, price, received_qty = 0, order_line_id },
+  line: { item_id, qty, price, total, received_qty = 0, order_line_id },
 }: {
   line: Line;
 }): ReactNode {
@@ -26,7 +26,7 @@ function SupplyLineRow({
     <ListRow
       title={item?.name ?? 'Товар'}
       subtitle={compact([item && formatItemDetails(item), pricing, orderLabel]).join('\n')}
-      value={formatMoney(multiplyAmount(price, qty))}
+      value={formatMoney(calculateSupplyLineTotal({ qty, price, total }))}
       trailing={
         received_qty > 0 && (
           <Badge

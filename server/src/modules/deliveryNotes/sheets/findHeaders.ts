@@ -62,14 +62,18 @@ export function isTitleRow({ cells }: SheetRow): boolean {
 }
 
 function readHeader(rows: readonly SheetRow[], startIndex: number): NoteHeader | undefined {
-  const titleRows = takeWhile(
-    rows.slice(startIndex, startIndex + MAX_HEADER_ROW_COUNT),
-    isTitleRow,
-  );
-  if (Object.keys(matchColumns(titleRows[0]?.cells ?? [])).length < 2) {
+  const [firstRow, ...lowerRows] = rows.slice(startIndex, startIndex + MAX_HEADER_ROW_COUNT);
+  if (!firstRow) {
     return undefined;
   }
 
+  // A number beside the titles, such as a page number, needs more evidence of a header.
+  const minFieldCount = isTitleRow(firstRow) ? 2 : 4;
+  if (Object.keys(matchColumns(firstRow.cells)).length < minFieldCount) {
+    return undefined;
+  }
+
+  const titleRows = [firstRow, ...takeWhile(lowerRows, isTitleRow)];
   // A row of text below the titles can be a group name, so shorter headers are tried too.
   for (let rowCount = titleRows.length; rowCount > 0; rowCount--) {
     const columns = matchColumns(combineTitles(titleRows.slice(0, rowCount)));

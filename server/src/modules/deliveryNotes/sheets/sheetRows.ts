@@ -3,6 +3,7 @@ import { parseTextCell, type Cell } from '@domkrat/core/imports/cells/textCells'
 const MAX_LABEL_LENGTH = 300;
 const MAX_ROW_TEXT_LENGTH = 1000;
 const MIN_COLUMN_NUMBER_COUNT = 3;
+const COLUMN_CODE_PATTERN = /^(\d{1,2}([.,]0+)?\p{L}?|\p{L})$/u;
 
 export interface SheetRow {
   /** As a spreadsheet shows it, from 1. */
@@ -42,10 +43,11 @@ export function isNumericCell(cell: Cell = ''): boolean {
   );
 }
 
-/** The row «1 2 3…» or «А 1 1а 1б 2 2а 3…» below a header. */
-export function isColumnNumberRow({ cells }: SheetRow): boolean {
-  const codes = listFilledCells(cells).map((cell) => String(cell).trim());
-  if (!codes.every((code) => /^(\d{1,2}([.,]0+)?\p{L}?|\p{L})$/u.test(code))) {
+/** The row «1 2 3…» or «А 1 1а 1б 2 2а 3…» below a header. With a code in `nameCell`, it can hold notes. */
+export function isColumnNumberRow({ cells }: SheetRow, nameCell: Cell = ''): boolean {
+  const texts = listFilledCells(cells).map((cell) => String(cell).trim());
+  const codes = texts.filter((text) => COLUMN_CODE_PATTERN.test(text));
+  if (codes.length < texts.length && !COLUMN_CODE_PATTERN.test(String(nameCell).trim())) {
     return false;
   }
 

@@ -25,17 +25,13 @@ export interface NotePage {
   isClosed: boolean;
 }
 
-export function hasTotalsLabel(row: SheetRow): boolean {
-  return TOTALS_PATTERN.test(getRowText(row));
-}
-
 function isTotalsRow(row: SheetRow, columns: NoteColumns): boolean {
   const isUnlabelledSum =
     isNumericCell(getCell(row, columns, ...AMOUNT_FIELDS)) &&
     (['name', 'sku', 'lineNumber', ...PRICE_FIELDS] as const).every(
       (field) => getCell(row, columns, field) === '',
     );
-  return isUnlabelledSum || hasTotalsLabel(row);
+  return isUnlabelledSum || TOTALS_PATTERN.test(getRowText(row));
 }
 
 /** Counts the quantity and the amount. A line with neither is blank or was not shipped. */
@@ -51,7 +47,9 @@ function readBody(
   const lineRows: SheetRow[] = [];
   let totalRows: SheetRow[] = [];
 
-  for (const row of rows.filter((candidate) => !isColumnNumberRow(candidate))) {
+  for (const row of rows) {
+    if (isColumnNumberRow(row, getCell(row, columns, 'name'))) continue;
+
     if (isTotalsRow(row, columns)) {
       totalRows.push(row);
       if (CLOSING_PATTERN.test(compactLabel(getRowText(row)))) {

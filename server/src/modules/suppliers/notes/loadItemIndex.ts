@@ -12,7 +12,7 @@ const PAGE_SIZE = 2000;
 export interface IndexedItem {
   id: string;
   skuKey: string;
-  manufacturerKey: string;
+  manufacturer: string;
   stems: string[];
   isAwaited: boolean;
 }
@@ -74,7 +74,7 @@ export async function loadItemIndex(
       const item = {
         id: row.id,
         skuKey: buildSearchKey([row.sku]),
-        manufacturerKey: listWords(row.manufacturer.replace('-', ' '))[0] ?? '',
+        manufacturer: row.manufacturer,
         stems: listStems(words),
         isAwaited: awaitedItemIds.has(row.id),
       };

@@ -2,7 +2,7 @@ import { buildSearchKey } from '@domkrat/core/common/search';
 import type { MatchedLine, PrintedLine } from '@domkrat/core/deliveryNotes/schemas';
 import { maxBy, sortBy, uniq } from 'es-toolkit';
 import type { SupplierItemMatchRow } from '../../../database/schema/suppliers';
-import { buildLineTerms, isDistinctiveArticle, type LineTerms } from './lineTerms';
+import { buildLineTerms, isDistinctiveArticle, listWords, type LineTerms } from './lineTerms';
 import type { IndexedItem, ItemIndex } from './loadItemIndex';
 
 const MIN_SIMILARITY = 0.6;
@@ -49,7 +49,9 @@ function listIdentifiedItems(
 /** Two manufacturers can use one article, so the line's manufacturer decides between items. */
 function selectCertainItem(line: PrintedLine, candidates: IndexedItem[]): IndexedItem | undefined {
   const lineKey = buildSearchKey([line.name, line.manufacturer]);
-  const namedItems = candidates.filter((item) => lineKey.includes(item.manufacturerKey));
+  const namedItems = candidates.filter((item) =>
+    lineKey.includes(listWords(item.manufacturer.replace('-', ' '))[0] ?? ''),
+  );
   const possibleItems = namedItems.length > 0 || line.manufacturer ? namedItems : candidates;
 
   return [possibleItems, possibleItems.filter((item) => item.isAwaited)].find(

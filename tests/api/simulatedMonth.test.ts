@@ -32,6 +32,7 @@ const EXPECTED_TOTALS = {
   returns: 100_000,
   cost_of_goods: 215_000 + 120_000,
   stock_losses: 25_000 + 40_000,
+  bad_debts: 0,
   pay: 80_000 + 17_200 + 400_000 + 80_000 + 100_000 - 30_000,
   expenses: 300_000 + 85_000,
   cash_difference: -15_000,

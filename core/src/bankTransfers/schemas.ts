@@ -35,7 +35,6 @@ export type BankTransferSummary = z.output<typeof bankTransferSummarySchema>;
 
 export const bankTransferSchema = bankTransferSummarySchema
   .extend({
-    /** For a reversal, its reason. */
     purpose: z.string(),
     /** The part that is in the client's advance. */
     unallocated_amount: z.number(),

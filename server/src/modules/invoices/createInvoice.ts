@@ -68,7 +68,7 @@ function describeOrder(
     order.handover_snapshot?.vehicle ?? currentVehicles.find(({ id }) => id === order.vehicle_id);
   const date = getLocalDate(getIntakeTime(order), context.organisation.time_zone);
   return compact([
-    `Работы и запчасти по заказ-наряду № ${order.number} от ${formatNumericDate(date)}`,
+    `Работы и запчасти по заказ-наряду №\u00a0${order.number} от ${formatNumericDate(date)}`,
     vehicle && compact([vehicle.make, vehicle.model, vehicle.plate]).join(' '),
   ]).join(', ');
 }

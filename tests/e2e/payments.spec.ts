@@ -161,7 +161,7 @@ test('a payment is refused offline with the reason', async ({
   await expect(getButton(page, 'Оплатить и выдать')).toBeDisabled();
 });
 
-test('a payment with a lost response is resent after a restart and stored once', async ({
+test('a payment with a lost response is checked after a restart and stored once', async ({
   server,
   organisation: { admin },
   openApp,

@@ -1,6 +1,5 @@
 import { createSchedule } from '@domkrat/core/payments/instalments/schedule';
 import type { PaymentState } from '@domkrat/core/payments/paymentRules';
-import { describe, expect, it } from 'vitest';
 import type { PaymentFormValues } from './paymentFormSchema';
 import { changePoints, changeTender, removeTender, selectMethod } from './paymentFormValues';
 import { calculatePreview, previewSchedule } from './paymentPreview';

@@ -13,6 +13,6 @@ module.exports = {
   },
   transform: { '\\.(m?js|tsx?)$': './jest.transformer.js' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|standard-navigation|@gorhom|@shopify|expo|phosphor-react-native|marked|react-error-boundary))',
+    'node_modules/(?!(@?react-native|@react-navigation|standard-navigation|@gorhom|@shopify|expo|phosphor-react-native|marked|uuid|react-error-boundary))',
   ],
 };

@@ -41,6 +41,7 @@ export const appLayers = {
 
   board: WORKFLOWS,
   counterSale: WORKFLOWS,
+  inspections: WORKFLOWS,
   intake: WORKFLOWS,
   invoices: WORKFLOWS,
 

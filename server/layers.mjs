@@ -20,6 +20,7 @@ export const serverLayers = {
 
   board: RECORDS,
   catalogue: RECORDS,
+  checkHistories: RECORDS,
   clients: RECORDS,
   deliveryNotes: RECORDS,
   employees: RECORDS,
@@ -35,6 +36,7 @@ export const serverLayers = {
   stock: RECORDS,
   telephony: RECORDS,
 
+  inspections: OPERATIONS,
   messages: OPERATIONS,
   orders: OPERATIONS,
   reviews: OPERATIONS,

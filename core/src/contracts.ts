@@ -10,6 +10,7 @@ export { employeeContract } from './employees/contract';
 export { financeContract } from './finance/contract';
 export { fiscalContract } from './fiscal/contract';
 export { importContract } from './imports/contract';
+export { inspectionContract } from './inspections/contract';
 export { invoiceContract } from './invoices/contract';
 export { knowledgeContract } from './knowledge/contract';
 export { marketingContract } from './marketing/contract';

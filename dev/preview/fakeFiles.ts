@@ -77,6 +77,7 @@ export const fakeFiles: FileAdapter = {
 
   persistFile: (file) => Promise.resolve(file),
   deleteFile: () => Promise.resolve(),
+  readDataUri: (file) => Promise.resolve(file.uri),
 
   async appendToFormData(formData, fieldName, file) {
     formData.append(fieldName, await fetchBlob(file.uri), file.name);

@@ -6,6 +6,7 @@ import { balanceModule } from './modules/balances';
 import { bankTransferModule } from './modules/bankTransfers';
 import { boardModule } from './modules/board';
 import { catalogueModule } from './modules/catalogue';
+import { checkHistoryModule } from './modules/checkHistories';
 import { clientPageModule } from './modules/clientPage';
 import { clientModule } from './modules/clients';
 import { createMergeRoutes } from './modules/clients/mergeRoutes';
@@ -16,6 +17,7 @@ import { fiscalModule } from './modules/fiscal';
 import { fiscalRegisterModule } from './modules/fiscalRegister';
 import { importModule } from './modules/imports';
 import { inboundMessageModule } from './modules/inboundMessages';
+import { inspectionModule } from './modules/inspections';
 import { installationModule } from './modules/installation';
 import { instalmentModule } from './modules/instalments';
 import { invoiceModule } from './modules/invoices';
@@ -52,6 +54,7 @@ const modules: ServerModule[] = [
   bankTransferModule,
   boardModule,
   catalogueModule,
+  checkHistoryModule,
   clientPageModule,
   clientModule,
   dashboardModule,
@@ -61,6 +64,7 @@ const modules: ServerModule[] = [
   fiscalRegisterModule,
   importModule,
   inboundMessageModule,
+  inspectionModule,
   installationModule,
   instalmentModule,
   invoiceModule,

@@ -15,6 +15,7 @@ import {
 } from '../support/companyFixtures';
 import { createTestExpense } from '../support/financeFixtures';
 import { createImportClient } from '../support/importFixtures';
+import { createTestFinding } from '../support/inspectionFixtures';
 import { createTestProcedure } from '../support/knowledgeFixtures';
 import {
   createTestRecommendation,
@@ -239,6 +240,7 @@ export async function createPopulatedOrganisation(server: GuardServer) {
   await requireSuccess(submitPageForm(orderLink, 'consent', { consent: 'given' }));
   const companyIdsByPool = await createCompanyRecords(director);
   await createSupplierRecords(director);
+  await createTestFinding(director, order);
   await createScheduleRecords(organisation, order);
   await createClientContactRecords(server, organisation);
   await uploadFiles(server, director);

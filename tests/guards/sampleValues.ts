@@ -23,6 +23,7 @@ const TABLE_NAMES = {
   source_client: 'clients',
   source_vehicle: 'vehicles',
   target_column: 'board_columns',
+  template: 'inspection_templates',
   video: 'media_files',
 };
 

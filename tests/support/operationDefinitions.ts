@@ -1,5 +1,6 @@
 import { catalogueOperations } from '@domkrat/app/modules/catalogue/services/catalogueOperations';
 import { clientOperations } from '@domkrat/app/modules/clients/services/clientOperations';
+import { inspectionOperations } from '@domkrat/app/modules/inspections/services/inspectionOperations';
 import { acknowledgeDocOperation } from '@domkrat/app/modules/knowledge/services/docRequests';
 import { markNotificationsReadOperation } from '@domkrat/app/modules/notifications/services/notificationRequests';
 import { partOperations } from '@domkrat/app/modules/orderLines/services/partOperations';
@@ -11,6 +12,7 @@ import { stockOperations } from '@domkrat/app/modules/stock/services/stockOperat
 export const operationDefinitions = [
   ...catalogueOperations,
   ...clientOperations,
+  ...inspectionOperations,
   ...stockOperations,
   ...orderOperations,
   ...partOperations,

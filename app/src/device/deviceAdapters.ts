@@ -87,6 +87,7 @@ export interface FileAdapter {
   persistFile(file: LocalFile): Promise<LocalFile>;
   /** Ignores a file that is missing or outside the app's directories. */
   deleteFile(file: LocalFile): Promise<void>;
+  readDataUri(file: LocalFile): Promise<string>;
   appendToFormData(formData: FormData, fieldName: string, file: LocalFile): Promise<void>;
   downloadFile(download: FileDownload): Promise<LocalFile>;
   /** Opens the system share sheet, which also offers viewing and printing. Cancelling resolves. */

@@ -13,6 +13,7 @@ export { fiscalManifest } from './fiscal/manifest';
 export { goodsReceiptManifest } from './goodsReceipts/manifest';
 export { homeManifest } from './home/manifest';
 export { importManifest } from './imports/manifest';
+export { inspectionManifest } from './inspections/manifest';
 export { intakeManifest } from './intake/manifest';
 export { invoiceManifest } from './invoices/manifest';
 export { knowledgeManifest } from './knowledge/manifest';

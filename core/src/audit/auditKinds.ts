@@ -27,7 +27,13 @@ export const AUDIT_KIND_ACTIONS: Record<AuditKind, readonly string[]> = {
     'order.lines_updated',
     'order_line.updated',
   ],
-  deletion: ['order_line.deleted', 'order.cancelled', 'supplier_order.deleted', 'doc.deleted'],
+  deletion: [
+    'order_line.deleted',
+    'order.cancelled',
+    'inspection.removed',
+    'supplier_order.deleted',
+    'doc.deleted',
+  ],
   refund: ['payment.refunded', 'payment.corrected'],
   stock: [
     'stock.adjusted',
@@ -97,7 +103,12 @@ export const AUDIT_KIND_ACTIONS: Record<AuditKind, readonly string[]> = {
     'pay_entry.confirmed',
     'pay_entry.reversed',
   ],
-  settings: ['organisation.updated', 'import.completed'],
+  settings: [
+    'organisation.updated',
+    'inspection_template.created',
+    'inspection_template.updated',
+    'import.completed',
+  ],
 };
 
 /** What a viewer needs in addition to `team.manage`, which opens the log. */

@@ -61,3 +61,10 @@ export const balancesSchema = z
   .object({ client_debt: z.number(), supplier_debt: z.number(), stock_value: z.number() })
   .meta({ id: 'Balances' });
 export type Balances = z.output<typeof balancesSchema>;
+
+const statusTotalSchema = z.object({ count: z.number(), amount: z.number() });
+
+export const recommendationTotalsSchema = z
+  .object({ approved: statusTotalSchema, declined: statusTotalSchema, pending: statusTotalSchema })
+  .meta({ id: 'RecommendationTotals' });
+export type RecommendationTotals = z.output<typeof recommendationTotalsSchema>;

@@ -5,6 +5,7 @@ import { localDateSchema } from '../common/fieldSchemas';
 import {
   balancesSchema,
   mechanicOutputSchema,
+  recommendationTotalsSchema,
   salesSummarySchema,
   topSaleSchema,
   topSalesQuerySchema,
@@ -56,6 +57,13 @@ export const financeEndpoints = {
     envelope: 'data',
     query: dateRangeSchema,
     response: salesSummarySchema,
+  },
+  getRecommendationTotals: {
+    method: 'get',
+    path: '/reports/recommendations',
+    envelope: 'data',
+    query: dateRangeSchema,
+    response: recommendationTotalsSchema,
   },
   listTopSales: {
     method: 'get',

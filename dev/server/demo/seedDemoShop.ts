@@ -22,6 +22,7 @@ import { scheduleExpenses } from './expenses';
 import { createFleet } from './fleet';
 import { scheduleFleetBilling } from './fleetBilling';
 import { scheduleDailyOrders, scheduleSpecialOrders } from './history';
+import { scheduleInspections } from './inspections';
 import { scheduleDocs } from './knowledge';
 import { scheduleMarkedSale } from './markedGoods';
 import { scheduleAutomaticMessages, setAutomaticMessages } from './messages';
@@ -103,6 +104,7 @@ function scheduleEvents(shop: DemoShop, createdAt: Date): void {
   scheduleDocs(shop);
   scheduleFleetBilling(shop);
   scheduleAwaitedParts(shop, todayOrders);
+  scheduleInspections(shop, todayOrders);
   scheduleOrderVariants(shop, dailyOrders, todayOrders);
   scheduleSharedJobs(shop, todayOrders);
   scheduleMarkedSale(shop, clientPool);

@@ -14,6 +14,7 @@ const LINK_PARAMETERS_QUERY = `
     (select id from fiscal_documents where order_id is not null limit 1) as "documentId",
     (select id from bookings order by start desc limit 1) as "bookingId",
     (select id from docs limit 1) as "docId",
+    (select id from inspections order by created_at desc limit 1) as "inspectionId",
     (select id from invoices limit 1) as "invoiceId",
     (select id from bank_transfers limit 1) as "transferId",
     (select id from items limit 1) as "itemId",

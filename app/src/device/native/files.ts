@@ -5,6 +5,7 @@ import {
   exists,
   mkdir,
   moveFile,
+  readFile,
   stat,
   unlink,
 } from '@dr.pogodin/react-native-fs';
@@ -104,6 +105,11 @@ export const files: FileAdapter = {
   async deleteFile(file) {
     const path = convertUriToPath(resolveUri(file));
     if (isAppFile(path) && (await exists(path))) await unlink(path);
+  },
+
+  async readDataUri(file) {
+    const content = await readFile(convertUriToPath(resolveUri(file)), 'base64');
+    return `data:${file.mimeType};base64,${content}`;
   },
 
   async appendToFormData(formData, fieldName, file) {

@@ -41,6 +41,7 @@ export const recommendations = pgTable(
     defineForeignKey(table, table.vehicle_id, vehicles),
     defineForeignKey(table, table.answered_by_client_id, clients),
     index().on(table.org_id, table.order_id),
+    index().on(table.org_id, table.created_at),
     index()
       .on(table.org_id, table.answered_by_client_id)
       .where(sql`answered_by_client_id is not null`),

@@ -1,3 +1,5 @@
+import { isUnchecked } from '@domkrat/core/inspections/checks';
+import type { Inspection } from '@domkrat/core/inspections/schemas';
 import { and, eq } from 'drizzle-orm';
 import { intersection } from 'es-toolkit';
 import type { TenantContext } from '../../context';
@@ -9,6 +11,7 @@ import { mediaFiles } from '../../database/schema/media';
 import type { OrderLineRow } from '../../database/schema/orders';
 import type { RecommendationRow } from '../../database/schema/recommendations';
 import { getClient, getVehicle } from '../clients/queries';
+import { listOrderInspections } from '../inspections/queries';
 import type { LinkedOrder } from '../orderLinks/orderLinks';
 import { listOrderLineRows } from '../orders/queries';
 import { listOrderRecommendations } from '../recommendations/queries';
@@ -24,16 +27,25 @@ export interface PageData extends LinkedOrder {
   hasMarketingConsent: boolean;
   lines: PageLine[];
   recommendations: PageRecommendation[];
+  inspections: Inspection[];
   review: Pick<ReviewRow, 'rating' | 'text'> | undefined;
   mapListings: MapListing[];
+}
+
+/** The page shows an inspection from its first mark. */
+export async function listPageInspections({ context, order }: LinkedOrder): Promise<Inspection[]> {
+  const inspections = await listOrderInspections(context, order);
+  return inspections.filter(({ checks }) => !checks.every(isUnchecked));
 }
 
 /** A photo's id is stored before the phone has uploaded its file. */
 export async function listUploadedPhotoIds(
   context: TenantContext,
   recommendations: RecommendationRow[],
+  inspections: Inspection[],
 ): Promise<string[]> {
-  const photoIds = recommendations.flatMap((recommendation) => recommendation.photos);
+  const checks = inspections.flatMap((inspection) => inspection.checks);
+  const photoIds = [...recommendations, ...checks].flatMap(({ photos }) => photos);
   if (photoIds.length === 0) {
     return [];
   }
@@ -52,7 +64,8 @@ export async function loadPageData(link: LinkedOrder): Promise<PageData> {
   const lines = await listOrderLineRows(context, order.id);
   const recommendations = await listOrderRecommendations(context, order.id);
   const review = order.status === 'closed' ? await findOrderReview(context, order.id) : undefined;
-  const photoIds = await listUploadedPhotoIds(context, recommendations);
+  const inspections = await listPageInspections(link);
+  const photoIds = await listUploadedPhotoIds(context, recommendations, inspections);
 
   return {
     ...link,
@@ -66,6 +79,13 @@ export async function loadPageData(link: LinkedOrder): Promise<PageData> {
         recommendation_id: row.id,
         offer: row.offer,
       }),
+    })),
+    inspections: inspections.map((inspection) => ({
+      ...inspection,
+      checks: inspection.checks.map((check) => ({
+        ...check,
+        photos: intersection(check.photos, photoIds),
+      })),
     })),
     review,
     mapListings: review ? await listMapListings(context) : [],

@@ -18,7 +18,7 @@ import {
   saveClientAnswer,
   saveClientConsent,
 } from './formWrites';
-import { listUploadedPhotoIds, loadPageData } from './pageData';
+import { listPageInspections, listUploadedPhotoIds, loadPageData } from './pageData';
 import { sendPage } from './sendPage';
 import { EXPIRED_LINK_PAGE } from './views/document';
 import { renderOrderPage } from './views/orderPage';
@@ -100,7 +100,7 @@ export const pageRoutes = [
   definePublicRoute({
     method: 'get',
     path: '/o/:token/photos/:photo_id',
-    summary: "Download a photo of one of the order's recommendations",
+    summary: "Download a photo of one of the order's recommendations or inspections",
     envelope: 'none',
     async respond(services, { params, response }) {
       const link = await findLinkedOrder(services, params.token);
@@ -110,7 +110,8 @@ export const pageRoutes = [
       }
 
       const recommendations = await listOrderRecommendations(link.context, link.order.id);
-      const photoIds = await listUploadedPhotoIds(link.context, recommendations);
+      const inspections = await listPageInspections(link);
+      const photoIds = await listUploadedPhotoIds(link.context, recommendations, inspections);
       if (!photoIds.includes(params.photo_id)) {
         throw new NotFoundError('Photo', params.photo_id);
       }

@@ -4,6 +4,7 @@ import { defineListRoute, defineProtectedRoute, defineReadRoute } from '../../ht
 import { sendWorkbook } from '../../spreadsheets/writeWorkbook';
 import { getBalances } from './analytics/balances';
 import { listMechanicOutputs } from './analytics/mechanicOutputs';
+import { getRecommendationTotals } from './analytics/recommendationTotals';
 import { getSalesSummary } from './analytics/salesSummary';
 import { listTopSales } from './analytics/topSales';
 import { listCashFlowEntries } from './cashFlowEntries';
@@ -40,6 +41,13 @@ export const reportRoutes = [
     summary: 'Get the average order, sales by kind, revenue by method and client counts',
     permission: 'finance.view',
     read: (context, { query }) => getSalesSummary(context, query),
+  }),
+
+  defineReadRoute({
+    ...financeEndpoints.getRecommendationTotals,
+    summary: "Get the count and the amount of a period's recommendations by status",
+    permission: 'finance.view',
+    read: (context, { query }) => getRecommendationTotals(context, query),
   }),
 
   defineReadRoute({

@@ -1,9 +1,11 @@
+import { inspectionEndpoints } from '@domkrat/core/inspections/endpoints';
 import { recommendationEndpoints } from '@domkrat/core/recommendations/endpoints';
 import { defineWriteRoute } from '../../http/defineRoute';
 import { getRecommendation } from '../recommendations/queries';
 import { answerRecommendation } from './answerRecommendation';
 import { assertOfferPermitted } from './assertOfferPermitted';
 import { createRecommendation } from './createRecommendation';
+import { recommendFinding } from './recommendFinding';
 import { updateRecommendation } from './updateRecommendation';
 
 export const offerRoutes = [
@@ -12,6 +14,14 @@ export const offerRoutes = [
     summary: 'Recommend a service or a part',
     permission: 'orders.edit',
     write: (context, { body }) => createRecommendation(context, body),
+    read: getRecommendation,
+  }),
+
+  defineWriteRoute({
+    ...inspectionEndpoints.recommendFinding,
+    summary: "Create the one recommendation of an inspection's finding",
+    permission: 'orders.edit',
+    write: (context, { params, body }) => recommendFinding(context, params.id, body),
     read: getRecommendation,
   }),
 

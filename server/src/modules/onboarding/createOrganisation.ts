@@ -2,6 +2,7 @@ import type { Services } from '../../services';
 import { runTenantWrite } from '../../writes/runTenantWrite';
 import { insertSystemColumns } from '../board/insertSystemColumns';
 import { insertEmployee } from '../employees/insertEmployee';
+import { insertDefaultInspectionTemplates } from '../inspections/templateWrites';
 import {
   deleteEmptyOrganisation,
   insertOrganisation,
@@ -12,7 +13,7 @@ export interface NewOrganisation extends InitialSettings {
   director: { name: string; phone?: string; email?: string };
 }
 
-/** Creates an organisation with its board columns and first director. */
+/** Creates an organisation with its board columns, inspection templates and first director. */
 export async function createOrganisation(
   services: Services,
   { director, ...settings }: NewOrganisation,
@@ -22,6 +23,7 @@ export async function createOrganisation(
   try {
     return await runTenantWrite(services, orgId, async (context) => {
       await insertSystemColumns(context);
+      await insertDefaultInspectionTemplates(context);
       const directorId = await insertEmployee(context, { ...director, role: 'director' });
       return { org_id: orgId, director_id: directorId };
     });

@@ -21,6 +21,7 @@ import { payments } from '../../database/schema/payments';
 import { ConflictError } from '../../errors';
 import { resolveEditTime } from '../../writes/mergePatch';
 import { getBoardColumn } from '../board/queries';
+import { rebuildCheckHistory } from '../checkHistories/rebuildCheckHistory';
 import { getClient } from '../clients/queries';
 import { assertOrderNotInvoiced } from '../invoices/queries';
 import { copyVehicleToRecommendations } from '../recommendations/recommendationWrites';
@@ -168,6 +169,8 @@ export async function updateOrder(
   if (isOwnerChanged) {
     await copyOwnerToBookings(context, after);
     await copyVehicleToRecommendations(context, after);
+    await rebuildCheckHistory(context, before.vehicle_id);
+    await rebuildCheckHistory(context, after.vehicle_id);
   }
   if (DISCOUNT_FIELDS.some((field) => after[field] !== before[field])) {
     await propagateOrderDiscounts(context, after, before);

@@ -30,6 +30,7 @@ import {
   formatVehicleWithYear,
 } from '../../clients/model/clientLabels';
 import { findDuplicateVehicle } from '../../clients/model/duplicates';
+import { VehicleInspectionsSection } from '../../inspections/components/VehicleInspectionsSection';
 import { VehicleRecommendationsSection } from '../../recommendations/components/VehicleRecommendationsSection';
 import { DuplicateRow } from '../components/DuplicateRow';
 import { OrderHistoryList } from '../components/OrderHistoryList';
@@ -139,6 +140,7 @@ export function VehicleCardScreen(): ReactNode {
             {canEdit && <DuplicateVehicleRow vehicle={vehicle} />}
             <VehicleDetails vehicle={vehicle} owner={owner} />
             <VehicleRecommendationsSection vehicleId={vehicleId} />
+            <VehicleInspectionsSection vehicleId={vehicleId} />
             <Text variant="label" color="secondary" role="heading">
               История обслуживания
             </Text>

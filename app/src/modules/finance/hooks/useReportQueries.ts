@@ -2,6 +2,7 @@ import type { LocalDate } from '@domkrat/core/common/localTime';
 import type {
   Balances,
   MechanicOutput,
+  RecommendationTotals,
   SalesSummary,
   TopSale,
   TopSalesQuery,
@@ -14,6 +15,7 @@ import { useServerQuery } from '../../../api/useServerQuery';
 import {
   buildGetBalancesRequest,
   buildGetFinanceReportRequest,
+  buildGetRecommendationTotalsRequest,
   buildGetSalesSummaryRequest,
   buildListCashFlowEntriesRequest,
   buildListCategoryTotalsRequest,
@@ -40,6 +42,12 @@ export function useCategoryTotalsQuery(range: DateRange): UseQueryResult<Categor
 
 export function useSalesSummaryQuery(range: DateRange): UseQueryResult<SalesSummary> {
   return useServerQuery(buildGetSalesSummaryRequest(range));
+}
+
+export function useRecommendationTotalsQuery(
+  range: DateRange,
+): UseQueryResult<RecommendationTotals> {
+  return useServerQuery(buildGetRecommendationTotalsRequest(range));
 }
 
 export function useTopSalesQuery(query: TopSalesQuery): UseQueryResult<TopSale[]> {

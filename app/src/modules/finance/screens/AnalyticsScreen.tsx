@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useHasPermission } from '../../../sync/useCache';
 import { QueryContent, ScrollContent, StackScreen } from '../../../ui';
 import { MechanicsSection } from '../components/analytics/MechanicsSection';
+import { RecommendationsSection } from '../components/analytics/RecommendationsSection';
 import { SalesSections } from '../components/analytics/SalesSections';
 import { TopSalesSection } from '../components/analytics/TopSalesSection';
 import { ReportPeriodPicker } from '../components/ReportPeriodPicker';
@@ -22,6 +23,7 @@ export function AnalyticsScreen(): ReactNode {
           {(summary) => (
             <>
               <SalesSections summary={summary} />
+              <RecommendationsSection range={range} />
               <MechanicsSection range={range} />
               <TopSalesSection title="Самые доходные работы" kind="service" range={range} />
               <TopSalesSection

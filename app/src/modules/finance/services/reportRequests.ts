@@ -3,6 +3,7 @@ import type { LocalDate } from '@domkrat/core/common/localTime';
 import type {
   Balances,
   MechanicOutput,
+  RecommendationTotals,
   SalesSummary,
   TopSale,
   TopSalesQuery,
@@ -32,6 +33,12 @@ export function buildListCategoryTotalsRequest(range: DateRange): ReadRequest<Ca
 
 export function buildGetSalesSummaryRequest(range: DateRange): ReadRequest<SalesSummary> {
   return buildRequest(financeEndpoints.getSalesSummary, { query: range });
+}
+
+export function buildGetRecommendationTotalsRequest(
+  range: DateRange,
+): ReadRequest<RecommendationTotals> {
+  return buildRequest(financeEndpoints.getRecommendationTotals, { query: range });
 }
 
 export function buildListTopSalesRequest(query: TopSalesQuery): ReadRequest<TopSale[]> {

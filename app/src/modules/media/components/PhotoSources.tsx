@@ -5,6 +5,7 @@ import { useAsyncAction } from '../../../common/useAsyncAction';
 import type { LocalFile } from '../../../device/deviceAdapters';
 import { useDevice } from '../../../device/DeviceContext';
 import { showToast } from '../../../stores/toastStore';
+import { IconButton } from '../../../ui';
 import { usePhotoQueue } from '../hooks/usePhotoQueue';
 import { CameraModal } from './CameraModal';
 import { AddPhotoTile } from './PhotoTiles';
@@ -13,6 +14,8 @@ interface Props {
   /** The number of photos that can still be added. */
   remainingCount: number;
   onAdd: (ids: string[]) => unknown;
+  /** Shows icon buttons instead of tiles. */
+  isCompact?: boolean;
 }
 
 function showPhotoError(): void {
@@ -20,7 +23,7 @@ function showPhotoError(): void {
 }
 
 /** The camera and gallery tiles. Each new photo is queued for upload before `onAdd` receives it. */
-export function PhotoSources({ remainingCount, onAdd }: Props): ReactNode {
+export function PhotoSources({ remainingCount, onAdd, isCompact }: Props): ReactNode {
   const { camera, pickers } = useDevice();
   const { enqueuePhoto } = usePhotoQueue();
   const [isCameraOpen, setIsCameraOpen] = useState(false);
@@ -58,13 +61,27 @@ export function PhotoSources({ remainingCount, onAdd }: Props): ReactNode {
 
   return (
     <>
-      <AddPhotoTile icon={CameraIcon} label="Камера" onPress={openCamera} />
-      <AddPhotoTile
-        icon={ImagesIcon}
-        label="Галерея"
-        isLoading={isRunning}
-        onPress={() => runAction(pickPhotos)}
-      />
+      {isCompact ? (
+        <>
+          <IconButton
+            icon={ImagesIcon}
+            label="Галерея"
+            isDisabled={isRunning}
+            onPress={() => runAction(pickPhotos)}
+          />
+          <IconButton icon={CameraIcon} label="Камера" onPress={openCamera} />
+        </>
+      ) : (
+        <>
+          <AddPhotoTile icon={CameraIcon} label="Камера" onPress={openCamera} />
+          <AddPhotoTile
+            icon={ImagesIcon}
+            label="Галерея"
+            isLoading={isRunning}
+            onPress={() => runAction(pickPhotos)}
+          />
+        </>
+      )}
       {isCameraOpen && (
         <CameraModal onCapture={addCapturedPhoto} onClose={() => setIsCameraOpen(false)} />
       )}

@@ -2,6 +2,7 @@ import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import type { ReactNode } from 'react';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { Notice, QueryContent, ScrollContent, StackScreen } from '../../../ui';
+import { OrderInspectionsSection } from '../../inspections/components/OrderInspectionsSection';
 import { CarReadySection } from '../../messages/components/CarReadySection';
 import { OrderDocumentButtons } from '../../orderDocuments/components/OrderDocumentButtons';
 import { OrderLinesSection } from '../../orderLines/components/OrderLinesSection';
@@ -50,6 +51,7 @@ function OrderContent({ order }: { order: WorkOrder }): ReactNode {
         <OrderLinesSection order={order} kind="goods" />
         <OrderMarkingSection order={order} />
         <OrderPaymentsSection order={order} totalControls={<TotalControls order={order} />} />
+        <OrderInspectionsSection order={order} />
         <OrderRecommendationsSection order={order} />
         <OrderBookingsSection order={order} />
         <OrderDetailsSection order={order} />

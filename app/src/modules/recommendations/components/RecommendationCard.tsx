@@ -22,6 +22,10 @@ const STATUS_BADGES: Record<Recommendation['status'], { label: string; tone: Ton
 
 const UNKNOWN_STATUS_BADGE = { label: 'Другой статус', tone: 'neutral' } as const;
 
+export function RecommendationBadge({ status }: Pick<Recommendation, 'status'>): ReactNode {
+  return <Badge {...getEnumEntry(STATUS_BADGES, status, UNKNOWN_STATUS_BADGE)} />;
+}
+
 interface Props {
   recommendation: Recommendation;
   /** The actions at the bottom of the card. */
@@ -54,7 +58,7 @@ export function RecommendationCard({ recommendation, children }: Props): ReactNo
       {comment !== '' && <Text>{comment}</Text>}
       {photos.length > 0 && <PhotoStrip photoIds={photos} />}
       <Row>
-        <Badge {...getEnumEntry(STATUS_BADGES, status, UNKNOWN_STATUS_BADGE)} />
+        <RecommendationBadge status={status} />
         <Text fill variant="detail" color="secondary">
           {lastEventText}
         </Text>

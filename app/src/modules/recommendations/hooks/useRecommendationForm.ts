@@ -40,7 +40,7 @@ interface RecommendationForm {
 }
 
 /** A part without an item is made to order. An empty list of alternatives is omitted. */
-function normalizeOffer({ alternatives, ...offer }: Offer): Offer {
+export function normalizeOffer({ alternatives, ...offer }: Offer): Offer {
   return {
     ...omit(offer, ['is_made_to_order']),
     ...(offer.kind === 'goods' && !offer.item_id && { is_made_to_order: true }),

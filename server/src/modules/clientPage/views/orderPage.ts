@@ -1,11 +1,13 @@
 import type { ResponseCode } from '@domkrat/core/api/codes';
-import { html, type Html } from '@domkrat/core/common/html';
+import { html, type Html, type HtmlValue } from '@domkrat/core/common/html';
 import { formatPhone } from '@domkrat/core/common/phone';
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
+import { compact } from 'es-toolkit';
 import type { OrganisationRow } from '../../../database/schema/organisations';
 import type { PageData } from '../pageData';
 import { renderConsentSection } from './consentSection';
 import { renderDocument } from './document';
+import { listOtherRecommendations, renderInspectionSection } from './inspectionSection';
 import { renderLineSections } from './lineSections';
 import { renderPageHeader } from './pageHeader';
 import { renderRecommendationSection } from './recommendationSection';
@@ -41,10 +43,20 @@ export function renderFooter({ name, address, phone }: OrganisationRow): Html {
   </footer>`;
 }
 
+/** The browser returns to these sections after an answer. */
+function renderAnswerSections(page: PageData): HtmlValue {
+  const sections = compact([
+    renderInspectionSection(page),
+    renderRecommendationSection({ ...page, recommendations: listOtherRecommendations(page) }),
+  ]);
+
+  return sections.length > 0 && html`<div id="answer">${sections}</div>`;
+}
+
 export function renderOrderPage(page: PageData, failure?: FormFailure): Html {
   const { order, context } = page;
   const lines = renderLineSections(page);
-  const recommendations = renderRecommendationSection(page);
+  const recommendations = renderAnswerSections(page);
 
   const sections = [
     failure && renderFailure(failure),

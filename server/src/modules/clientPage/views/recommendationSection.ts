@@ -16,11 +16,11 @@ const DECLINED_BUTTONS = html`
   <button class="button" name="answer" value="approved">Всё-таки согласовать</button>
 `;
 
-function renderPhotos({ pagePath }: PageData, { photos, offer }: PageRecommendation): HtmlValue {
+export function renderPhotos({ pagePath }: PageData, photos: string[], subject: string): HtmlValue {
   const links = photos.map((photoId, index) => {
     const path = `${pagePath}/photos/${photoId}`;
     return html`<a href="${path}"
-      ><img src="${path}" alt="${offer.name}, фото ${index + 1}" loading="lazy"
+      ><img src="${path}" alt="${subject}, фото ${index + 1}" loading="lazy"
     /></a>`;
   });
 
@@ -41,7 +41,12 @@ function renderAnswer(
     : html`<p class="notice">Вы отказались ${time}</p>`;
 }
 
-function renderRecommendation(page: PageData, recommendation: PageRecommendation): Html {
+/** `finding` describes what an inspection found, above the photos. */
+export function renderRecommendation(
+  page: PageData,
+  recommendation: PageRecommendation,
+  finding?: Html,
+): Html {
   const { offer, comment, status, offerToken } = recommendation;
   const isAnswerable = status !== 'approved' && !isOrderFinished(page.order);
 
@@ -51,7 +56,8 @@ function renderRecommendation(page: PageData, recommendation: PageRecommendation
   </form>`;
 
   return html`<article class="card stack ${isAnswerable && status}">
-    ${renderPhotos(page, recommendation)}
+    ${finding} ${renderPhotos(page, recommendation.photos, offer.name)}
+    ${finding && html`<p class="detail offer-title">Мастер рекомендует</p>`}
     <div class="row">
       <div>
         <h3>${offer.name}</h3>
@@ -80,7 +86,7 @@ export function renderRecommendationSection(page: PageData): HtmlValue {
     ? ['Советуем в следующий раз', 'В заказ это не вошло. Цену уточним при записи.']
     : ['Мастер рекомендует', 'Добавим в заказ только с вашего согласия.'];
 
-  return html`<section id="answer" class="stack">
+  return html`<section class="stack">
     <div>
       <h2>${title}</h2>
       <p class="detail">${hint}</p>

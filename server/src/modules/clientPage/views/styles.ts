@@ -8,6 +8,7 @@ export const PAGE_STYLES = `
   --band-start: #022f33; --band-end: #0b5e66; --on-band: #fff; --on-band-secondary: #cddadb;
   --band-control: rgba(255, 255, 255, 0.16); --band-accent: #9ad3da; --star: #c77700;
   --success: #157f3c; --success-tint: #ecfdf3; --error: #b42318; --error-tint: #fef3f2;
+  --warning: #b54708; --warning-tint: #fffaeb;
 }
 @media (prefers-color-scheme: dark) {
   :root {
@@ -16,6 +17,7 @@ export const PAGE_STYLES = `
     --brand: #9ad3da; --brand-text: #b7e1e6; --brand-tint: #0b2a2d; --on-brand: #03444a;
     --band-start: #01191c; --band-end: #03444a; --star: #e8c45a;
     --success: #9ccc4f; --success-tint: #1c2a10; --error: #f97066; --error-tint: #2e1512;
+    --warning: #e8c45a; --warning-tint: #332a10;
   }
 }
 
@@ -80,6 +82,17 @@ footer { text-align: center; }
   display: block; width: 100%; aspect-ratio: 16 / 10; object-fit: cover; border-radius: 12px;
   background: var(--inset);
 }
+
+#answer { display: grid; gap: 20px; scroll-margin-top: 16px; }
+.badge { flex: none; padding: 3px 10px; border-radius: 8px; font-size: 0.875rem; font-weight: 600; }
+.badge.warning { background: var(--warning-tint); color: var(--warning); }
+.badge.critical { background: var(--error-tint); color: var(--error); }
+.status-bar { display: flex; height: 8px; border-radius: 4px; overflow: hidden; background: var(--border); }
+.status-bar i { flex: 1; }
+.status-bar .passed { background: var(--success); }
+.status-bar .warning { background: var(--warning); }
+.status-bar .critical { background: var(--error); }
+.offer-title { margin-bottom: -10px; padding-top: 12px; border-top: 1px solid var(--border); }
 
 .actions { display: flex; flex-wrap: wrap; gap: 8px; }
 .button {

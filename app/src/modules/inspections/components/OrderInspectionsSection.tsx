@@ -1,0 +1,42 @@
+import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import type { ReactNode } from 'react';
+import { sortByName } from '../../../common/sortByName';
+import { useRows } from '../../../sync/useCache';
+import { Chip, Row, Section } from '../../../ui';
+import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
+import { useOrderInspections } from '../hooks/useInspectionQueries';
+import { useStartInspection } from '../hooks/useStartInspection';
+import { InspectionCard } from './InspectionCard';
+
+export function OrderInspectionsSection({ order }: { order: WorkOrder }): ReactNode {
+  const inspections = useOrderInspections(order);
+  const startInspection = useStartInspection(order.id);
+  const unusedTemplates = sortByName(useRows('inspection_templates')).filter(
+    ({ id, archived }) => !archived && !inspections.some(({ template_id }) => template_id === id),
+  );
+  const canStart =
+    useCanEditLines(order) && order.vehicle_id !== null && unusedTemplates.length > 0;
+
+  if (inspections.length === 0 && !canStart) {
+    return null;
+  }
+
+  return (
+    <Section title="Осмотр">
+      {inspections.map((inspection) => (
+        <InspectionCard key={inspection.id} inspection={inspection} />
+      ))}
+      {canStart && (
+        <Row wrap>
+          {unusedTemplates.map((template) => (
+            <Chip
+              key={template.id}
+              label={`+ ${template.name}`}
+              onPress={() => startInspection(template)}
+            />
+          ))}
+        </Row>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,45 @@
+import { dropRightWhile, orderBy, uniq, uniqBy } from 'es-toolkit';
+import { isFinding, isUnchecked } from './checks';
+import { getCheckKey } from './identifiers';
+import type { CheckResult, Inspection } from './schemas';
+
+/** The order in progress and the one before it. */
+const KEPT_ORDER_COUNT = 2;
+
+function isPlainPass(result: CheckResult): boolean {
+  return result.measurement === null && !isFinding(result);
+}
+
+/**
+ * Reduces a vehicle's results to those that a phone caches. A pass without a measurement stays only
+ * where it supersedes an older finding or measurement.
+ */
+export function compactResults(results: readonly CheckResult[]): CheckResult[] {
+  const filledResults = results.filter(
+    (result) => !isUnchecked(result) || result.measurement !== null,
+  );
+  const newestFirst = orderBy(filledResults, ['inspected_at'], ['desc']);
+
+  return uniq(newestFirst.map(getCheckKey)).flatMap((key) => {
+    const checkResults = newestFirst.filter((result) => getCheckKey(result) === key);
+    const latestResults = uniqBy(checkResults, (result) => result.order_id).slice(
+      0,
+      KEPT_ORDER_COUNT,
+    );
+    return dropRightWhile(latestResults, isPlainPass);
+  });
+}
+
+/** Returns the result of the same check in an earlier order. `results` are newest first. */
+export function findPreviousResult(
+  results: readonly CheckResult[],
+  inspection: Pick<Inspection, 'order_id' | 'created_at'>,
+  check: { name: string },
+): CheckResult | undefined {
+  return results.find(
+    (result) =>
+      result.order_id !== inspection.order_id &&
+      result.inspected_at <= inspection.created_at &&
+      getCheckKey(result) === getCheckKey(check),
+  );
+}

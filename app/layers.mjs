@@ -27,6 +27,7 @@ export const appLayers = {
   payroll: DOMAIN,
   suppliers: DOMAIN,
 
+  conversations: FEATURES,
   finance: FEATURES,
   goodsReceipts: FEATURES,
   marketing: FEATURES,

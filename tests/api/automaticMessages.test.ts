@@ -7,7 +7,7 @@ import {
   listClientMessages,
   suspendOrganisation,
 } from '../support/messageFixtures';
-import { createTestOrder } from '../support/orderFixtures';
+import { createTestOrder, SERVICE_LINE } from '../support/orderFixtures';
 import { payTestOrder } from '../support/paymentFixtures';
 import { buildSlot, createTestBooking } from '../support/scheduleFixtures';
 import { closeTestShift, openTestShift } from '../support/shiftFixtures';
@@ -224,10 +224,10 @@ describe('booking reminders', () => {
 });
 
 describe('review requests', () => {
-  let order;
+  let shift, order;
   beforeEach(async () => {
     await setMoscowTime('2027-01-15T20:30');
-    await openTestShift(director);
+    shift = await openTestShift(director);
     order = await payTestOrder(director, await createTestOrder(director), { hand_over: true });
   });
 
@@ -245,6 +245,49 @@ describe('review requests', () => {
     await setMoscowTime('2027-01-16T09:00');
 
     expect((await listClientMessages(director, order))[0].text).toContain(`${server.apiUrl}/o/`);
+  });
+
+  it.each([
+    ['2027-02-14', 1],
+    ['2027-02-15', 2],
+  ])("after the client's next handover on %s number %i", async (date, expectedCount) => {
+    const { client_id, vehicle_id } = order;
+    await setMoscowTime('2027-01-16T09:00');
+    await closeTestShift(director, shift);
+    await setMoscowTime(`${date}T12:00`);
+    await openTestShift(director);
+
+    const nextOrder = await createTestOrder(director, { client_id, vehicle_id });
+    await payTestOrder(director, nextOrder, { hand_over: true });
+    await setMoscowTime(`${date}T12:05`);
+
+    expect(await listClientMessages(director, order)).toHaveLength(expectedCount);
+  });
+
+  it('number one for two orders of a client handed over together', async () => {
+    const { client_id, vehicle_id } = order;
+    const otherOrder = await createTestOrder(director, { client_id, vehicle_id });
+    await payTestOrder(director, otherOrder, { hand_over: true });
+
+    await setMoscowTime('2027-01-16T09:00');
+
+    expect(await listClientMessages(director, order)).toHaveLength(1);
+  });
+
+  it('skip warranty work', async () => {
+    const { id, client_id, vehicle_id } = order;
+    await requireData(director.post('/reviews', { order_id: id, rating: 5, source: 'other' }));
+    const warrantyOrder = await createTestOrder(director, {
+      client_id,
+      vehicle_id,
+      original_order_id: id,
+      lines: [{ ...SERVICE_LINE, discount_pct: 0 }],
+    });
+    await payTestOrder(director, warrantyOrder, { hand_over: true });
+
+    await setMoscowTime('2027-01-16T09:00');
+
+    expect(await listClientMessages(director, order)).toEqual([]);
   });
 
   it('skip an order handed over more than 24 hours ago', async () => {

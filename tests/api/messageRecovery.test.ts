@@ -5,7 +5,7 @@ import { uniq } from 'es-toolkit';
 import { Client } from 'pg';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { queryDatabase } from '../support/databaseAccess';
-import { createReadyOrder, linkTelegramChat } from '../support/messageFixtures';
+import { createReadyOrder, linkTelegramChat, listClientMessages } from '../support/messageFixtures';
 import { createProductionOrganisation, startProductionServer } from '../support/productionServer';
 import { createTestClient, requireData } from '../support/testClient';
 
@@ -142,4 +142,24 @@ it('polls Telegram from one process, and from the other after the first is kille
 
   expect(telegram.account.messages).toHaveLength(3);
   expect(telegram.pollConflictCount).toBe(0);
+});
+
+it('does not resend a Telegram reply after its process is killed', async () => {
+  const employee = connectDirector(currentProcess);
+  const { client_id } = await createReadyOrder(employee);
+  const listReplies = () => telegram.account.messages.filter(({ text }) => text === 'Ждём вас');
+  await linkTelegramChat(telegram, employee, client_id);
+  telegram.account.mode = 'no_response';
+  await requireData(employee.post(`/clients/${client_id}/messages`, { text: 'Ждём вас' }));
+  await expect.poll(listReplies).toHaveLength(1);
+
+  await currentProcess.kill();
+  telegram.account.mode = 'working';
+  await runStatement('update message_queue_leases set expires_at = now()');
+  currentProcess = await server.addProcess();
+
+  await expect
+    .poll(() => listClientMessages(connectDirector(currentProcess), { client_id }))
+    .toMatchObject([{ failure_reason: 'outcome_unknown' }]);
+  expect(listReplies()).toHaveLength(1);
 });

@@ -1,5 +1,10 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { createClosedOrder, issueTestLink, submitPageForm } from '../support/marketingFixtures';
+import {
+  createClosedOrder,
+  issueTestLink,
+  readPage,
+  submitPageForm,
+} from '../support/marketingFixtures';
 import { createTestOrder, SERVICE_LINE } from '../support/orderFixtures';
 import { openTestShift } from '../support/shiftFixtures';
 import { listSyncedRows, requireData, requireSuccess } from '../support/testClient';
@@ -124,10 +129,69 @@ describe('a rating of 3', () => {
     expect(await listSyncedRows(admin, 'reviews')).toHaveLength(1);
   });
 
+  it('stays visible with its note after the client changes it twice', async () => {
+    await requireData(markHandled());
+    await requireSuccess(submitReview(4));
+    await requireSuccess(submitReview(5));
+
+    expect(await listReviews()).toMatchObject([
+      { rating: 5, previous_rating: 3, handling_note: 'Позвонили' },
+    ]);
+  });
+
+  it('cannot be edited by an employee', async () => {
+    const [{ id }] = await listReviews();
+
+    const { error } = await admin.put(`/reviews/${id}`, { rating: 5, source: 'other' });
+
+    expect(error.code).toBe('review_not_editable');
+  });
+
+  it('cannot be deleted by an employee', async () => {
+    const [{ id }] = await listReviews();
+
+    expect((await admin.delete(`/reviews/${id}`)).error.code).toBe('review_not_editable');
+  });
+
   it('needs no handling after the client raises it to 4', async () => {
     await requireSuccess(submitReview(4));
 
     expect(await listSyncedRows(admin, 'reviews')).toEqual([]);
+  });
+});
+
+describe('a review that an employee entered for an order', () => {
+  let fields, review;
+  beforeEach(async () => {
+    fields = { order_id: order.id, rating: 2, text: 'Скандальный клиент', source: 'in_person' };
+    review = await requireData(admin.post('/reviews', fields));
+  });
+
+  it('is absent from the client page', async () => {
+    expect(await readPage(url)).not.toContain('Скандальный');
+  });
+
+  it("stays beside the client's own review", async () => {
+    await requireSuccess(submitReview(5));
+
+    expect(await listReviews()).toMatchObject([
+      { rating: 5, is_private: false },
+      { rating: 2, is_private: true },
+    ]);
+  });
+
+  it('changes the summary when it is edited', async () => {
+    await requireData(admin.put(`/reviews/${review.id}`, { ...fields, rating: 4 }));
+
+    const { data } = await admin.get('/reviews/summary', { mechanic_id: mechanic.id });
+
+    expect(data).toMatchObject({ review_count: 1, average_rating: 4 });
+  });
+
+  it('leaves the summary when it is deleted', async () => {
+    await requireData(admin.delete(`/reviews/${review.id}`));
+
+    expect((await admin.get('/reviews/summary')).data.review_count).toBe(0);
   });
 });
 

@@ -1,4 +1,5 @@
 import { afterAll, afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
+import { submitPageForm } from '../support/marketingFixtures';
 import {
   createMessagingOrganisation,
   createReadyOrder,
@@ -20,9 +21,9 @@ const UNLINKED_CHAT_REPLY =
 const server = await startTestServer();
 afterAll(() => server.stop());
 
-let orgId, director, telegram, order, chatId;
+let orgId, director, mechanic, telegram, order, chatId;
 beforeEach(async () => {
-  ({ orgId, director, telegram } = await createMessagingOrganisation(server));
+  ({ orgId, director, mechanic, telegram } = await createMessagingOrganisation(server));
   order = await createReadyOrder(director, { marketing_consent_at: '2027-01-10T09:00:00.000Z' });
 });
 afterEach(() => suspendOrganisation(server, orgId));
@@ -64,6 +65,63 @@ describe('a Telegram link', () => {
     server.clock.setTime('2027-01-22T12:05:00+03:00');
 
     expect(await sendTextToBot(telegram, OTHER_CHAT_ID, command)).toBe(UNLINKED_CHAT_REPLY);
+  });
+});
+
+describe('a link from an employee without clients.view_contacts', () => {
+  async function handOverOrder() {
+    await openTestShift(director);
+    await payTestOrder(director, order, { hand_over: true });
+    await server.advanceTime(60_000);
+  }
+
+  /** Sends the order's link to the chat, and posts a consent through it. */
+  async function submitConsentFromChat() {
+    await requireData(mechanic.post(`/orders/${order.id}/send-link`));
+    await waitForMessage({ status: 'sent' });
+
+    const [url] = /http\S+/.exec(telegram.account.messages.at(-1).text);
+    return submitPageForm(url, 'consent', { consent: 'given' });
+  }
+
+  it('does not replace an existing chat', async () => {
+    await linkTelegramChat(telegram, director, order.client_id);
+    const command = await getStartCommand(mechanic, order.client_id);
+
+    expect(await sendTextToBot(telegram, OTHER_CHAT_ID, command)).toBe(UNLINKED_CHAT_REPLY);
+  });
+
+  it('connects a chat whose order links accept no feedback', async () => {
+    await linkTelegramChat(telegram, mechanic, order.client_id);
+
+    expect((await submitConsentFromChat()).status).toBe(403);
+  });
+
+  it("leaves an administrator's earlier link able to connect a chat with feedback", async () => {
+    const command = await getStartCommand(director, order.client_id);
+    await linkTelegramChat(telegram, mechanic, order.client_id);
+
+    await sendTextToBot(telegram, OTHER_CHAT_ID, command);
+
+    expect((await submitConsentFromChat()).status).toBe(200);
+  });
+
+  it('leaves the review request to WhatsApp', async () => {
+    await linkTelegramChat(telegram, mechanic, order.client_id);
+
+    await handOverOrder();
+
+    await waitForMessage({ template: 'review_request', channel: 'whatsapp', status: 'sent' });
+  });
+
+  it('connects a chat whose rating is ignored', async () => {
+    chatId = await linkTelegramChat(telegram, mechanic, order.client_id);
+    await handOverOrder();
+
+    telegram.pressButton(chatId, `r:${order.id}:5`);
+    await expect.poll(() => telegram.unconfirmedUpdates).toEqual([]);
+
+    expect((await director.get('/reviews')).data).toEqual([]);
   });
 });
 

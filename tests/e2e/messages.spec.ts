@@ -116,3 +116,14 @@ test('an unknown placeholder is shown as an error of the template form', async (
 
   await expect(getVisibleText(page, 'В этом сообщении нет подстановки {имя}')).toBeVisible();
 });
+
+test('a template that uses empty shop details prompts to fill them', async ({
+  organisation: { director },
+  openApp,
+}) => {
+  const page = await openApp(director, '/settings/messages/car_ready');
+
+  await fillField(page, 'Текст', 'Звоните {телефон}, адрес {адрес}.');
+
+  await expect(getVisibleText(page, 'Укажите телефон и адрес автосервиса')).toBeVisible();
+});

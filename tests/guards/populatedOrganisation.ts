@@ -187,6 +187,9 @@ async function createClientContactRecords(
   await requireData(director.post('/winback/campaigns', { client_ids: [lapsedClient.id] }));
   await requireData(director.post('/reviews', { rating: 2, source: 'yandex' }));
 
+  const { whatsapp } = server.emulators.messengers.getMessengers(orgId);
+  await whatsapp.postReply(`7${CONTACT_SENTINELS.clientPhone}`, CONTACT_SENTINELS.address);
+
   await runTenantWrite(server.services, orgId, async (context) => {
     await context.database.insert(calls).values({
       org_id: orgId,

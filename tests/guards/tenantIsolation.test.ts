@@ -21,7 +21,7 @@ const UNCHECKED_FIELD_PATTERNS = [
   // These succeed for a record that is already deleted.
   /^DELETE \S+ params\.photo_id$/,
   /^DELETE \/(absences|working-hours)\//,
-  /^POST \/notifications\/mark-read /,
+  /^POST \/(notifications|inbound-messages)\/mark-read /,
 ];
 
 const server = await startGuardServer();

@@ -1,5 +1,6 @@
 import { catalogueOperations } from '@domkrat/app/modules/catalogue/services/catalogueOperations';
 import { clientOperations } from '@domkrat/app/modules/clients/services/clientOperations';
+import { markMessagesReadOperation } from '@domkrat/app/modules/conversations/services/conversationRequests';
 import { inspectionOperations } from '@domkrat/app/modules/inspections/services/inspectionOperations';
 import { acknowledgeDocOperation } from '@domkrat/app/modules/knowledge/services/docRequests';
 import { markNotificationsReadOperation } from '@domkrat/app/modules/notifications/services/notificationRequests';
@@ -18,5 +19,6 @@ export const operationDefinitions = [
   ...partOperations,
   ...recommendationOperations,
   acknowledgeDocOperation,
+  markMessagesReadOperation,
   markNotificationsReadOperation,
 ];

@@ -5,6 +5,7 @@ export { boardManifest } from './board/manifest';
 export { catalogueManifest } from './catalogue/manifest';
 export { clientCardManifest } from './clientCard/manifest';
 export { clientManifest } from './clients/manifest';
+export { conversationManifest } from './conversations/manifest';
 export { counterSaleManifest } from './counterSale/manifest';
 export { documentManifest } from './documents/manifest';
 export { employeeManifest } from './employees/manifest';

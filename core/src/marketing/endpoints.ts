@@ -2,6 +2,7 @@ import type { Endpoints } from '../api/endpoint';
 import { pageQuerySchema } from '../api/envelope';
 import {
   createReviewSchema,
+  deletedReviewSchema,
   handleReviewSchema,
   mapLinksSchema,
   reviewFilterSchema,
@@ -39,6 +40,25 @@ export const marketingEndpoints = {
     envelope: 'write',
     body: createReviewSchema,
     response: reviewSchema,
+  },
+  getReview: {
+    method: 'get',
+    path: '/reviews/:id',
+    envelope: 'data',
+    response: reviewSchema,
+  },
+  replaceReview: {
+    method: 'put',
+    path: '/reviews/:id',
+    envelope: 'write',
+    body: createReviewSchema,
+    response: reviewSchema,
+  },
+  deleteReview: {
+    method: 'delete',
+    path: '/reviews/:id',
+    envelope: 'write',
+    response: deletedReviewSchema,
   },
   markReviewHandled: {
     method: 'post',

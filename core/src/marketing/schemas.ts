@@ -41,6 +41,10 @@ export const reviewSchema = z
     rating: z.number(),
     text: z.string(),
     source: z.enum(REVIEW_SOURCES),
+    /** True when an employee entered the review. Staff can edit it, and the client never sees it. */
+    is_private: z.boolean(),
+    /** The rating that the client replaced. */
+    previous_rating: z.number().nullable(),
     created_at: z.string(),
     handled_at: z.string().nullable(),
     handled_by: z.string().nullable(),
@@ -61,6 +65,8 @@ export const createReviewSchema = z.object({
   source: z.enum(MANUAL_REVIEW_SOURCES, 'Выберите источник'),
 });
 export type CreateReviewInput = z.output<typeof createReviewSchema>;
+
+export const deletedReviewSchema = z.object({ id: z.string() });
 
 export const handleReviewSchema = z.object({
   note: reviewTextSchema.min(1, 'Напишите, чем всё закончилось'),

@@ -46,6 +46,8 @@ export const campaignSchema = z
     queued_count: z.number(),
     sent_count: z.number(),
     failed_count: z.number(),
+    /** The part of `failed_count` with `outcome_unknown`. */
+    unconfirmed_count: z.number(),
     skipped_count: z.number(),
   })
   .meta({ id: 'WinbackCampaign' });

@@ -67,4 +67,8 @@ export const sendReplySchema = z.object({
 });
 export type SendReplyInput = z.output<typeof sendReplySchema>;
 
-export const markMessagesReadSchema = z.object({ ids: z.array(idSchema).min(1).max(10_000) });
+export const markMessagesReadSchema = z.object({
+  inbound_message_ids: z.array(idSchema).min(1).max(10_000),
+});
+
+export const unreadCountSchema = z.object({ unread_count: z.number() });

@@ -89,13 +89,14 @@ export const messageTemplateSchema = z
 export type MessageTemplate = z.output<typeof messageTemplateSchema>;
 
 /** An omitted field keeps its value. */
-export const saveTemplateSchema = z
-  .object({
-    template: z.enum(TEMPLATE_NAMES),
-    text: createTextSchema(MAX_TEMPLATE_LENGTH).min(1, 'Введите текст сообщения').optional(),
-    is_enabled: z.boolean().optional(),
-  })
-  .superRefine(({ template, text = '' }, context) => {
+export const templateFieldsSchema = z.object({
+  template: z.enum(TEMPLATE_NAMES),
+  text: createTextSchema(MAX_TEMPLATE_LENGTH).min(1, 'Введите текст сообщения').optional(),
+  is_enabled: z.boolean().optional(),
+});
+
+export const saveTemplateSchema = templateFieldsSchema.superRefine(
+  ({ template, text = '' }, context) => {
     const unknownTokens = listUnknownTokens(template, text);
     const { requiredPlaceholder } = TEMPLATES[template];
 
@@ -106,10 +107,11 @@ export const saveTemplateSchema = z
       const message = 'Проверьте фигурные скобки: у одной из них нет пары';
       context.addIssue({ code: 'custom', path: ['text'], message });
     } else if (text && requiredPlaceholder && !hasPlaceholder(text, requiredPlaceholder)) {
-      const message = `Добавьте в текст ${PLACEHOLDER_TOKENS[requiredPlaceholder]}: без этой подстановки сообщение бесполезно`;
+      const message = `Добавьте в текст ${PLACEHOLDER_TOKENS[requiredPlaceholder]}: без неё клиент не поймёт, что делать`;
       context.addIssue({ code: 'custom', path: ['text'], message });
     }
-  });
+  },
+);
 export type SaveTemplateInput = z.output<typeof saveTemplateSchema>;
 
 /** Exists for each client who has started the organisation's bot. `id` is the client's id. */

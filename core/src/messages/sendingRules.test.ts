@@ -29,6 +29,15 @@ describe('isOptOutText', () => {
     ['СТОП', true],
     [' стоп! ', true],
     ['/stop', true],
+    ['СТОП, больше не надо', true],
+    ['Спасибо. Стоп', true],
+    ['Стоп - надоело', true],
+    ['Хочу отписаться от рассылки', true],
+    ['Стоп-сигнал не горит', false],
+    ['Стоп сигнал не горит', false],
+    ['Стопорное кольцо привезу', false],
+    ['Не работает старт-стоп', false],
+    ['Горит лампа стоп', false],
     ['Не горит стоп-сигнал', false],
   ])('for "%s" returns %s', (text, expected) => {
     expect(isOptOutText(text)).toBe(expected);

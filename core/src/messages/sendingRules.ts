@@ -1,5 +1,6 @@
 import {
   addDays,
+  DAY_MS,
   getLocalDate,
   getLocalMinutes,
   type Instant,
@@ -10,7 +11,18 @@ import type { MessageOrigin } from './schemas';
 const SENDING_START_MINUTES = 9 * 60;
 const SENDING_END_MINUTES = 20 * 60;
 
+const OPT_OUT_PATTERNS = [
+  /^(\/stop\b|\/?stop[.!]*$)/i,
+  /отписаться/i,
+  // «Стоп» starts a sentence as a whole word. «Стоп-сигнал» is often typed without its hyphen.
+  /(^|[.!?…\n])[ "«/]*стоп(?![\p{L}\d]|[-‑]\p{L}|[ –—-]*сигнал)/iu,
+];
+
 export const REMINDER_INTERVAL_DAYS = 3;
+export const REVIEW_REQUEST_INTERVAL_MS = 30 * DAY_MS;
+
+/** WhatsApp accepts a typed text for this long after the client's last message. */
+export const WHATSAPP_REPLY_WINDOW_MS = DAY_MS;
 
 /** Automatic and bulk messages are sent from 09:00 until 20:00 in the organisation's time zone. */
 export function canSendAt(origin: MessageOrigin, instant: Instant, timeZone: string): boolean {
@@ -25,5 +37,5 @@ export function getNextReminderDate(lastReminderAt: Instant, timeZone: string): 
 
 /** Returns whether a client's reply withdraws the marketing consent. */
 export function isOptOutText(text: string): boolean {
-  return /^\/?(стоп|stop)[.!]*$/i.test(text.trim());
+  return OPT_OUT_PATTERNS.some((pattern) => pattern.test(text.trim()));
 }

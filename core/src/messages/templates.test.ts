@@ -49,6 +49,12 @@ describe('saveTemplateSchema', () => {
     expect(getTextError('Долг {сумма}')).toBe('В этом сообщении нет подстановки {сумма}');
   });
 
+  it.each(['review_request', 'order_link'])('rejects %s without the link', (template) => {
+    const { error } = saveTemplateSchema.safeParse({ template, text: 'Оцените нас' });
+
+    expect(error?.issues[0]?.message).toContain('Добавьте в текст {ссылка}');
+  });
+
   it('rejects an unpaired brace', () => {
     expect(getTextError('Здравствуйте, {клиент')).toBe(
       'Проверьте фигурные скобки: у одной из них нет пары',

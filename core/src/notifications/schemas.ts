@@ -10,6 +10,7 @@ export const NOTIFICATION_KINDS = [
   'payout_pending',
   'receipt_failed',
   'procedure_published',
+  'message_received',
   'recommendation_answered',
   'low_rating',
 ] as const;

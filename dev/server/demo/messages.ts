@@ -17,7 +17,7 @@ const SENDING_HOURS = [10, 19.5];
 /** A message that is still queued after this time is sent at a later event's time. */
 const DELIVERY_TIMEOUT_MS = 2 * SECOND_MS;
 
-async function waitForDelivery({ server, orgId }: DemoShop): Promise<void> {
+export async function waitForDelivery({ server, orgId }: DemoShop): Promise<void> {
   const context = await loadTenantContext(server.services, orgId);
 
   await waitUntil(context, DELIVERY_TIMEOUT_MS, async () => {

@@ -15,6 +15,7 @@ import { scheduleFutureBookings } from './bookings';
 import { scheduleCalls } from './calls';
 import { createCatalogue, schedulePriceChange } from './catalogue';
 import { ClientPool } from './ClientPool';
+import { scheduleConversations } from './conversations';
 import { SHOP_NAME, SHOP_SETTINGS } from './data/settings';
 import { scheduleWrite, type DemoShop } from './demoShop';
 import { addWorkingHours, getDayOfMonth, getPastTime, OPENING_HOUR, TIME_ZONE } from './demoTime';
@@ -101,6 +102,7 @@ function scheduleEvents(shop: DemoShop, createdAt: Date): void {
   scheduleReviews(shop, dailyOrders);
   scheduleAutomaticMessages(shop);
   scheduleCalls(shop, todayOrders);
+  scheduleConversations(shop, todayOrders);
   scheduleDocs(shop);
   scheduleFleetBilling(shop);
   scheduleAwaitedParts(shop, todayOrders);

@@ -14,7 +14,7 @@ import { WinbackScreen } from './screens/WinbackScreen';
 declare module '../../navigation/routeParams' {
   interface RouteParams {
     Reviews: undefined;
-    ReviewForm: undefined;
+    ReviewForm: { reviewId?: string } | undefined;
     MapLinks: undefined;
     Winback: undefined;
     Campaigns: undefined;

@@ -1,9 +1,9 @@
 import type { TemplateName } from '@domkrat/core/messages/templateDefinitions';
 import { ChatCircleTextIcon } from 'phosphor-react-native/src/icons/ChatCircleText';
+import { PaperPlaneTiltIcon } from 'phosphor-react-native/src/icons/PaperPlaneTilt';
 import type { ModuleManifest } from '../../manifest/moduleManifest';
 import { messageCodeMessages } from './model/codeMessages';
 import { messageActionDescriptions } from './model/messageActionDescriptions';
-import { ClientMessagesScreen } from './screens/ClientMessagesScreen';
 import { MessageLogScreen } from './screens/MessageLogScreen';
 import { MessageSettingsScreen } from './screens/MessageSettingsScreen';
 import { MessageTemplateScreen } from './screens/MessageTemplateScreen';
@@ -11,7 +11,6 @@ import { MessageTemplateScreen } from './screens/MessageTemplateScreen';
 declare module '../../navigation/routeParams' {
   interface RouteParams {
     MessageLog: undefined;
-    ClientMessages: { clientId: string };
     MessageSettings: undefined;
     MessageTemplate: { template: TemplateName };
   }
@@ -24,9 +23,13 @@ export const messageManifest = {
       component: MessageLogScreen,
       path: 'messages',
       permission: ['clients.edit', 'marketing.manage'],
-      menuEntry: { group: 'clients', position: 40, title: 'Сообщения', icon: ChatCircleTextIcon },
+      menuEntry: {
+        group: 'clients',
+        position: 40,
+        title: 'Отправленные сообщения',
+        icon: PaperPlaneTiltIcon,
+      },
     },
-    { name: 'ClientMessages', component: ClientMessagesScreen, path: 'client/:clientId/messages' },
     {
       name: 'MessageSettings',
       component: MessageSettingsScreen,

@@ -2,16 +2,27 @@ import type { MessageChannel } from '@domkrat/core/messages/schemas';
 import type { Clock } from '@domkrat/server/services';
 import type { Response } from 'express';
 
-/** `no_response` accepts a message and never answers the request. */
+/**
+ * The modes from `no_response` to `truncated_response` accept a message and then fail its response.
+ * `repeated_events` delivers each webhook and update twice.
+ */
 export const MESSENGER_MODES = [
   'working',
   'unreachable',
   'rate_limited',
   'invalid_token',
   'recipient_unavailable',
+  'account_restricted',
   'no_response',
+  'connection_dropped',
+  'gateway_timeout',
+  'truncated_response',
+  'repeated_events',
 ] as const;
 export type MessengerMode = (typeof MESSENGER_MODES)[number];
+
+export const ATTACHMENT_KINDS = ['photo', 'voice'] as const;
+export type AttachmentKind = (typeof ATTACHMENT_KINDS)[number];
 
 export interface AcceptedMessage {
   channel: MessageChannel;
@@ -59,7 +70,13 @@ export class MessengerAccount {
     this.messages.push(message);
     this.acceptances.push({ message, atMs: now.getTime() });
 
-    if (this.mode !== 'no_response') {
+    if (this.mode === 'connection_dropped') {
+      response.destroy();
+    } else if (this.mode === 'gateway_timeout') {
+      response.status(504).send('<h1>504 Gateway Time-out</h1>');
+    } else if (this.mode === 'truncated_response') {
+      response.type('json').send(JSON.stringify(responseBody).slice(0, 10));
+    } else if (this.mode !== 'no_response') {
       response.json(responseBody);
     }
   }

@@ -3,7 +3,7 @@ import { SECOND_MS } from '@domkrat/core/common/localTime';
 import type { Clock } from '@domkrat/server/services';
 import type { Response } from 'express';
 import { z } from 'zod';
-import { MessengerAccount } from './MessengerAccount';
+import { MessengerAccount, type AttachmentKind } from './MessengerAccount';
 
 const MAX_MESSAGES_PER_SECOND = 30;
 /** A chat takes one message per second on average, in bursts of this size. */
@@ -41,16 +41,25 @@ export class TelegramBot {
 
   private readonly chatIds = new Set<number>();
   private lastUpdateId = 0;
+  private lastMessageId = 0;
   private pendingPoll: Response | undefined;
 
   constructor(clock: Clock) {
     this.account = new MessengerAccount('telegram', clock);
   }
 
-  /** A user writes to the bot, which lets the bot write back. */
   receiveText(chatId: number, text: string): void {
-    this.chatIds.add(chatId);
-    this.addUpdate({ message: { ...this.buildMessage(chatId), text } });
+    this.receiveMessage(chatId, { text });
+  }
+
+  receiveAttachment(chatId: number, kind: AttachmentKind, caption?: string): void {
+    const file = { file_id: randomUUID(), file_unique_id: randomUUID() };
+    const content =
+      kind === 'photo'
+        ? { photo: [{ ...file, width: 1280, height: 960 }] }
+        : { voice: { ...file, duration: 7, mime_type: 'audio/ogg' } };
+
+    this.receiveMessage(chatId, { ...content, caption });
   }
 
   pressButton(chatId: number, data: string): void {
@@ -65,7 +74,7 @@ export class TelegramBot {
 
     if (this.account.mode === 'unreachable') {
       sendError(response, 503, 'Service Unavailable');
-    } else if (this.account.mode === 'invalid_token') {
+    } else if (['invalid_token', 'account_restricted'].includes(this.account.mode)) {
       sendError(response, 401, 'Unauthorized');
     } else if (method === 'getMe') {
       response.json({
@@ -83,17 +92,30 @@ export class TelegramBot {
     }
   }
 
+  /** A user writes to the bot, which lets the bot write back. */
+  private receiveMessage(chatId: number, content: object): void {
+    const from = { id: chatId, is_bot: false, first_name: 'Игорь' };
+
+    this.chatIds.add(chatId);
+    this.addUpdate({ message: { ...this.buildMessage(chatId), from, ...content } });
+  }
+
   private buildMessage(chatId: number): object {
     const date = Math.floor(this.account.clock.now().getTime() / SECOND_MS);
     return {
-      message_id: this.account.messages.length + 1,
+      message_id: ++this.lastMessageId,
       date,
       chat: { id: chatId, type: 'private' },
     };
   }
 
   private addUpdate(content: object): void {
-    this.unconfirmedUpdates.push({ update_id: ++this.lastUpdateId, ...content });
+    const update = { update_id: ++this.lastUpdateId, ...content };
+
+    this.unconfirmedUpdates.push(update);
+    if (this.account.mode === 'repeated_events') {
+      this.unconfirmedUpdates.push(update);
+    }
     this.finishPoll();
   }
 

@@ -9,11 +9,12 @@ import { sortBy } from 'es-toolkit';
 import { Router } from 'express';
 import { z } from 'zod';
 import { renderControlForm } from '../renderControlForm';
-import { MESSENGER_MODES, type AcceptedMessage } from './MessengerAccount';
+import { ATTACHMENT_KINDS, MESSENGER_MODES, type AcceptedMessage } from './MessengerAccount';
 import type { TelegramBot } from './TelegramBot';
 import type { WhatsAppNumber } from './WhatsAppNumber';
 
 const MAX_MESSAGE_COUNT = 15;
+const REPLY_KINDS = ['text', ...ATTACHMENT_KINDS] as const;
 const DEEP_LINK_PREFIX_PATTERN = /^https:\/\/t\.me\/\w+\?start=/;
 
 export interface Messengers {
@@ -29,6 +30,11 @@ const replyBodySchema = z.object({
   channel: z.enum(MESSAGE_CHANNELS),
   from: z.string().regex(/^\d{1,15}$/),
   text: z.string(),
+  kind: z.enum(REPLY_KINDS).default('text'),
+});
+const preferenceBodySchema = z.object({
+  from: replyBodySchema.shape.from,
+  value: z.enum(['stop', 'resume']),
 });
 const buttonBodySchema = z.object({ chat_id: z.coerce.number().int(), callback_data: z.string() });
 const statusBodySchema = z.object({ callback_data: z.string(), status: z.enum(DELIVERY_STATUSES) });
@@ -53,14 +59,24 @@ export function createMessengerControlRouter(getMessengers: (orgId: string) => M
   });
 
   router.post('/messengers/:org_id/replies', async (request, response) => {
-    const { channel, from, text } = parseValue(replyBodySchema, request.body, 'body');
+    const { channel, from, text, kind } = parseValue(replyBodySchema, request.body, 'body');
     const { telegram, whatsapp } = getMessengers(request.params.org_id);
 
-    if (channel === 'telegram') {
+    if (channel === 'whatsapp') {
+      await (kind === 'text'
+        ? whatsapp.postReply(from, text)
+        : whatsapp.postAttachment(from, kind, text));
+    } else if (kind === 'text') {
       telegram.receiveText(Number(from), text.replace(DEEP_LINK_PREFIX_PATTERN, '/start '));
     } else {
-      await whatsapp.postReply(from, text);
+      telegram.receiveAttachment(Number(from), kind, text);
     }
+    response.json({});
+  });
+
+  router.post('/messengers/:org_id/preferences', async (request, response) => {
+    const { from, value } = parseValue(preferenceBodySchema, request.body, 'body');
+    await getMessengers(request.params.org_id).whatsapp.postPreference(from, value);
     response.json({});
   });
 
@@ -113,7 +129,7 @@ function renderChannelForms(
       ? html`<input name="from" value="5000000001" />
           <input name="text" size="40" placeholder="Text, or the link from a client's card" />`
       : html`<input name="from" placeholder="79001234567" />
-          <input name="text" size="40" value="СТОП" />`;
+          <input name="text" size="40" value="Заберу завтра" />`;
 
   return [
     renderControlForm(
@@ -127,7 +143,11 @@ function renderChannelForms(
     ),
     renderControlForm(
       `${basePath}/replies`,
-      html`${channelField}${replyFields} <button>Write as the client</button>`,
+      html`${channelField}${replyFields}
+        <select name="kind">
+          ${REPLY_KINDS.map((kind) => html`<option>${kind}</option>`)}
+        </select>
+        <button>Write as the client</button>`,
     ),
   ];
 }
@@ -136,8 +156,13 @@ export function renderMessengerSection(orgId: string, messengers: Messengers): H
   const basePath = `/messengers/${orgId}`;
   const messages = listAcceptedMessages(messengers).reverse();
 
+  const preferenceFields = html`<input name="from" placeholder="79001234567" />
+    <button name="value" value="stop">Stop WhatsApp marketing</button>
+    <button name="value" value="resume">Resume</button>`;
+
   return html`<h3>Messengers</h3>
     ${MESSAGE_CHANNELS.map((channel) => renderChannelForms(basePath, messengers, channel))}
+    ${renderControlForm(`${basePath}/preferences`, preferenceFields)}
     <p>Accepted messages: ${messages.length}, newest first</p>
     <ul>
       ${messages.slice(0, MAX_MESSAGE_COUNT).map((message) => renderMessage(basePath, message))}

@@ -1,26 +1,30 @@
 import { createHmac } from 'node:crypto';
 import { z } from 'zod';
+import type { ReceivedMessage } from '../receivedMessage';
+import { contactSchema, convertMessage, messageSchema, timestampSchema } from './webhookMessage';
 
 const statusSchema = z.object({
   status: z.string(),
+  recipient_id: z.string().optional(),
   biz_opaque_callback_data: z.string().optional(),
   errors: z.array(z.object({ code: z.number() })).default([]),
 });
 export type WhatsAppStatus = z.output<typeof statusSchema>;
 
-const replySchema = z.object({
-  from: z.string().optional(),
-  /** Unix seconds. */
-  timestamp: z.coerce.number(),
-  text: z.object({ body: z.string() }).optional(),
+const preferenceSchema = z.object({
+  wa_id: z.string().optional(),
+  category: z.string(),
+  value: z.string(),
+  timestamp: timestampSchema,
 });
-export type WhatsAppReply = z.output<typeof replySchema>;
 
 const changeSchema = z.object({
   value: z.object({
     metadata: z.object({ phone_number_id: z.string() }).optional(),
+    contacts: z.array(contactSchema).default([]),
     statuses: z.array(statusSchema).default([]),
-    messages: z.array(replySchema).default([]),
+    messages: z.array(messageSchema).default([]),
+    user_preferences: z.array(preferenceSchema).default([]),
   }),
 });
 
@@ -28,7 +32,9 @@ const payloadSchema = z.object({ entry: z.array(z.object({ changes: z.array(chan
 
 export interface WhatsAppEvents {
   statuses: WhatsAppStatus[];
-  replies: WhatsAppReply[];
+  messages: ReceivedMessage[];
+  /** Users who stopped marketing messages in WhatsApp's own settings. */
+  optOuts: z.output<typeof preferenceSchema>[];
 }
 
 /** Returns the value of the `X-Hub-Signature-256` header for `rawBody`. */
@@ -46,7 +52,14 @@ export function parseWebhookEvents(rawBody: Buffer, phoneNumberId: string): What
 
     return {
       statuses: values.flatMap((value) => value.statuses),
-      replies: values.flatMap((value) => value.messages),
+      messages: values.flatMap(({ messages, contacts }) =>
+        messages
+          .filter(({ type }) => type !== 'system')
+          .map((message) => convertMessage(message, contacts)),
+      ),
+      optOuts: values
+        .flatMap((value) => value.user_preferences)
+        .filter(({ category, value }) => category === 'marketing_messages' && value === 'stop'),
     };
   } catch {
     return null;

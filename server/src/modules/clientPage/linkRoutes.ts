@@ -27,11 +27,7 @@ export const linkRoutes = [
     async write(context, { params }) {
       const order = await getRowById(context, workOrders, params.id);
       const client = await getClient(context, requireClientId(order));
-      // An employee with orders.edit can connect their own Telegram chat to a client.
-      const acceptsFeedback =
-        client.messenger !== 'telegram' || context.permissions.has('marketing.manage');
-
-      const link = await issueOrderLink(context, order.id, { acceptsFeedback });
+      const link = await issueOrderLink(context, order.id, { acceptsFeedback: true });
       const restricted_link = await issueOrderLink(context, order.id, { acceptsFeedback: false });
 
       return queueMessage(context, {

@@ -30,6 +30,10 @@ const CAMPAIGN_FIELDS = {
   queued_count: sql`${PENDING_CLIENT_COUNT} + ${countMessages('queued')}`.mapWith(Number),
   sent_count: countMessages('sent'),
   failed_count: countMessages('failed'),
+  unconfirmed_count: countCampaignRows(
+    messageLogs,
+    and(eq(messageLogs.status, 'failed'), eq(messageLogs.failure_reason, 'outcome_unknown')),
+  ),
   skipped_count: countCampaignRows(winbackSkips),
 };
 

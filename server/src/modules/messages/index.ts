@@ -4,6 +4,7 @@ import type { ServerModule } from '../../serverModule';
 import { bookingReminderTask } from './automatic/bookingReminders';
 import { instalmentReminderTask } from './automatic/instalmentReminders';
 import { reviewRequestTask } from './automatic/reviewRequests';
+import { conversationRoutes } from './conversations/routes';
 import { messageMergeReferences } from './mergeReferences';
 import { setTelegramCommand, setWhatsAppCommand } from './messengerSettings';
 import { messageBatchJob } from './queueJob';
@@ -14,7 +15,7 @@ import { enqueueDueBatches } from './worker/enqueueDueBatches';
 import { sendMessageBatch } from './worker/sendMessageBatch';
 
 export const messageModule: ServerModule = {
-  routes: messageRoutes,
+  routes: [...messageRoutes, ...conversationRoutes],
   syncSources: messageSyncSources,
   jobHandlers: [defineJobHandler(messageBatchJob, sendMessageBatch)],
   periodicTasks: [

@@ -13,7 +13,7 @@ import { integrations } from '../../database/schema/organisations';
 import { NotFoundError } from '../../errors';
 import { listMessageTemplates } from './queries';
 import { enqueueMessageBatchJob } from './queueJob';
-import { listRecipients, resolveAddress, type Recipient } from './recipients';
+import { listRecipients, resolveAddress, selectChannel, type Recipient } from './recipients';
 
 export interface NewMessage {
   id?: string;
@@ -93,7 +93,7 @@ function buildLogRow(
     throw new NotFoundError('Client', message.client_id);
   }
 
-  const channel = recipient.client.messenger;
+  const channel = selectChannel(recipient, message.template);
   const orderWithVehicle = message.order_id ? sources.ordersById.get(message.order_id) : undefined;
   const placeholderValues = {
     ...buildPlaceholderValues({ organisation, client: recipient.client, ...orderWithVehicle }),

@@ -21,6 +21,15 @@ export function listRecipients(context: TenantContext, clientIds: string[]): Pro
     .where(matchRows(context, clients, clientIds));
 }
 
+/** A review request bypasses a restricted chat, so connecting one cannot suppress a review. */
+export function selectChannel(
+  { client, telegramChat }: Recipient,
+  template: MessageLogRow['template'],
+): MessageLogRow['channel'] {
+  const isRestricted = client.messenger === 'telegram' && telegramChat?.accepts_feedback === false;
+  return isRestricted && template === 'review_request' ? 'whatsapp' : client.messenger;
+}
+
 type AddressedMessage = Pick<
   MessageLogRow,
   'channel' | 'template' | 'placeholder_values' | 'reply_phone'

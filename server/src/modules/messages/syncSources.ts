@@ -1,4 +1,4 @@
-import { and, isNull } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 import { matchRows } from '../../database/conditions';
 import { listRowsByIds } from '../../database/rowsById';
 import {
@@ -8,9 +8,8 @@ import {
   telegramChats,
 } from '../../database/schema/messages';
 import { addRetentionPeriod, type SyncSource } from '../../syncSource';
+import { IS_UNREAD } from './conversations/queries';
 import { IS_CACHED_MESSAGE, listCachedMessagesByIds } from './queries';
-
-const IS_UNREAD = isNull(inboundMessages.read_at);
 
 export const messageSyncSources: SyncSource[] = [
   {

@@ -1,10 +1,11 @@
 import { getDefaultMessenger } from '@domkrat/core/clients/schemas';
 import { addMilliseconds, DAY_MS } from '@domkrat/core/common/localTime';
 import type { TelegramLink } from '@domkrat/core/messages/schemas';
-import { and, eq, gt, lte } from 'drizzle-orm';
-import type { TenantContext, TenantWriteContext } from '../../context';
+import { and, eq, gt, lte, or } from 'drizzle-orm';
+import type { EmployeeContext, TenantContext, TenantWriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
 import { deleteInBatches } from '../../database/deleteInBatches';
+import { findRowById } from '../../database/rowsById';
 import { telegramChats, telegramLinkTokens } from '../../database/schema/messages';
 import { generateToken } from '../../encryption';
 import { ConflictError, NotFoundError } from '../../errors';
@@ -44,8 +45,10 @@ export async function issueTelegramLink(
     );
   }
 
+  const unusedLink = await findValidToken(context, client.id);
   const values = {
-    token: (await findValidToken(context, client.id))?.token ?? generateToken(),
+    token: unusedLink?.token ?? generateToken(),
+    restricted_token: unusedLink?.restricted_token ?? generateToken(),
     expires_at: addMilliseconds(context.now, LINK_LIFETIME_MS),
   };
   await context.database
@@ -59,7 +62,7 @@ export async function issueTelegramLink(
 }
 
 export async function getTelegramLink(
-  context: TenantContext,
+  context: EmployeeContext,
   clientId: string,
 ): Promise<TelegramLink> {
   const settings = await findTelegramSettings(context);
@@ -68,38 +71,65 @@ export async function getTelegramLink(
     throw new NotFoundError('Telegram link of client', clientId);
   }
 
+  const token = context.permissions.has('clients.view_contacts') ? row.token : row.restricted_token;
   return {
-    url: `https://t.me/${settings.bot_username}?start=${row.token}`,
+    url: `https://t.me/${settings.bot_username}?start=${token}`,
     expires_at: row.expires_at,
   };
 }
 
-/** Consumes `token` and makes Telegram its client's messenger. Returns false for an invalid one. */
+/** A restricted token leaves the client's other token valid. */
+async function consumeToken(
+  context: TenantWriteContext,
+  token: string,
+): Promise<{ clientId: string; isRestricted: boolean } | undefined> {
+  const [row] = await context.database
+    .select()
+    .from(telegramLinkTokens)
+    .where(
+      and(
+        matchTenant(context, telegramLinkTokens),
+        or(eq(telegramLinkTokens.token, token), eq(telegramLinkTokens.restricted_token, token)),
+        gt(telegramLinkTokens.expires_at, context.now),
+      ),
+    );
+  if (!row) {
+    return undefined;
+  }
+
+  const isRestricted = row.restricted_token === token;
+  const rowCondition = matchRow(context, telegramLinkTokens, row.id);
+  if (isRestricted) {
+    await context.database
+      .update(telegramLinkTokens)
+      .set({ restricted_token: generateToken() })
+      .where(rowCondition);
+  } else {
+    await context.database.delete(telegramLinkTokens).where(rowCondition);
+  }
+  return { clientId: row.id, isRestricted };
+}
+
+/**
+ * Makes Telegram the messenger of the token's client, or returns false. The chat of a restricted
+ * token may be an employee's own, so it accepts no feedback and replaces no other chat.
+ */
 export async function linkTelegramChat(
   context: TenantWriteContext,
   token: string,
   chatId: number,
 ): Promise<boolean> {
-  const [usedToken] = await context.database
-    .delete(telegramLinkTokens)
-    .where(
-      and(
-        matchTenant(context, telegramLinkTokens),
-        eq(telegramLinkTokens.token, token),
-        gt(telegramLinkTokens.expires_at, context.now),
-      ),
-    )
-    .returning({ clientId: telegramLinkTokens.id });
-  if (!usedToken) {
+  const link = await consumeToken(context, token);
+  if (!link || (link.isRestricted && (await findRowById(context, telegramChats, link.clientId)))) {
     return false;
   }
 
-  const values = { chat_id: chatId, linked_at: context.now };
+  const values = { chat_id: chatId, linked_at: context.now, accepts_feedback: !link.isRestricted };
   await context.database
     .insert(telegramChats)
-    .values({ org_id: context.organisation.id, id: usedToken.clientId, ...values })
+    .values({ org_id: context.organisation.id, id: link.clientId, ...values })
     .onConflictDoUpdate({ target: [telegramChats.org_id, telegramChats.id], set: values });
-  await updateClient(context, usedToken.clientId, { changed_fields: { messenger: 'telegram' } });
+  await updateClient(context, link.clientId, { changed_fields: { messenger: 'telegram' } });
   return true;
 }
 

@@ -22,15 +22,20 @@ export function getReview(context: TenantContext, id: string): Promise<ReviewRow
   return getRowById(context, reviews, id);
 }
 
+/** An order has at most one private review and one from its client. */
+export function listOrderReviews(context: TenantContext, orderId: string): Promise<ReviewRow[]> {
+  return context.database
+    .select()
+    .from(reviews)
+    .where(and(matchTenant(context, reviews), eq(reviews.order_id, orderId)));
+}
+
+/** Returns the review that the order's client left. */
 export async function findOrderReview(
   context: TenantContext,
   orderId: string,
 ): Promise<ReviewRow | undefined> {
-  const [review] = await context.database
-    .select()
-    .from(reviews)
-    .where(and(matchTenant(context, reviews), eq(reviews.order_id, orderId)));
-  return review;
+  return (await listOrderReviews(context, orderId)).find((review) => !review.is_private);
 }
 
 export function listUnhandledReviewsByIds(

@@ -5,7 +5,7 @@ import { matchRow, matchTenant } from '../../database/conditions';
 import { reviews } from '../../database/schema/marketing';
 import { orderLines } from '../../database/schema/orders';
 import { addToReviewCounts } from './addToReviewCounts';
-import { findOrderReview } from './queries';
+import { listOrderReviews } from './queries';
 
 /** A review rates every mechanic of the order's services. */
 export async function listRatedMechanicIds(
@@ -27,21 +27,18 @@ export async function listRatedMechanicIds(
   return listOrderMechanicIds({ lines });
 }
 
-/** Moves the order's review, if it has one, to its mechanics after a reassignment. */
+/** Moves the order's reviews to its mechanics after a reassignment. */
 export async function refreshReviewMechanics(
   context: TenantWriteContext,
   orderId: string,
 ): Promise<void> {
-  const review = await findOrderReview(context, orderId);
-  if (!review) {
-    return;
+  for (const review of await listOrderReviews(context, orderId)) {
+    const mechanic_ids = await listRatedMechanicIds(context, orderId);
+    await context.database
+      .update(reviews)
+      .set({ mechanic_ids })
+      .where(matchRow(context, reviews, review.id));
+    await addToReviewCounts(context, review, -1);
+    await addToReviewCounts(context, { ...review, mechanic_ids }, 1);
   }
-
-  const mechanic_ids = await listRatedMechanicIds(context, orderId);
-  await context.database
-    .update(reviews)
-    .set({ mechanic_ids })
-    .where(matchRow(context, reviews, review.id));
-  await addToReviewCounts(context, review, -1);
-  await addToReviewCounts(context, { ...review, mechanic_ids }, 1);
 }

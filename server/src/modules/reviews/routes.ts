@@ -1,8 +1,8 @@
 import { marketingEndpoints } from '@domkrat/core/marketing/endpoints';
 import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
-import { createReview } from './createReview';
 import { getMapLinks, saveMapLinks } from './mapLinks';
 import { markReviewHandled } from './markReviewHandled';
+import { createReview, deleteReview, replaceReview } from './privateReviews';
 import { getReview, getReviewSummary, listReviews } from './queries';
 
 export const reviewRoutes = [
@@ -26,6 +26,29 @@ export const reviewRoutes = [
     permission: 'marketing.manage',
     write: (context, { body }) => createReview(context, body),
     read: getReview,
+  }),
+
+  defineReadRoute({
+    ...marketingEndpoints.getReview,
+    summary: 'Get a review',
+    permission: 'marketing.manage',
+    read: (context, { params }) => getReview(context, params.id),
+  }),
+
+  defineWriteRoute({
+    ...marketingEndpoints.replaceReview,
+    summary: 'Correct a review that an employee entered',
+    permission: 'marketing.manage',
+    write: (context, { params, body }) => replaceReview(context, params.id, body),
+    read: getReview,
+  }),
+
+  defineWriteRoute({
+    ...marketingEndpoints.deleteReview,
+    summary: 'Delete a review that an employee entered',
+    permission: 'marketing.manage',
+    write: (context, { params }) => deleteReview(context, params.id),
+    read: (_context, id) => ({ id }),
   }),
 
   defineWriteRoute({

@@ -26,7 +26,10 @@ export interface ReviewInput {
 
 type OrderFields = Pick<ReviewRow, 'order_id' | 'order_number' | 'client_id' | 'mechanic_ids'>;
 
-async function loadOrderFields(context: TenantContext, orderId: string): Promise<OrderFields> {
+export async function loadOrderFields(
+  context: TenantContext,
+  orderId: string,
+): Promise<OrderFields> {
   const order = await getRowById(context, workOrders, orderId);
   if (order.status !== 'closed') {
     throw new ConflictError(
@@ -43,7 +46,12 @@ async function loadOrderFields(context: TenantContext, orderId: string): Promise
   };
 }
 
-/** An order has one review: a different rating or text replaces it and makes it unhandled again. */
+/** Keeps the rating that staff last handled, or else the client's first one. */
+function getPreviousRating(review: ReviewRow): number {
+  return review.handled_at ? review.rating : (review.previous_rating ?? review.rating);
+}
+
+/** A different rating or text replaces the client's review and makes it unhandled again. */
 export async function saveReview(context: TenantWriteContext, input: ReviewInput): Promise<string> {
   const { order_id: orderId, rating, source } = input;
   const orderFields = orderId ? await loadOrderFields(context, orderId) : undefined;
@@ -59,7 +67,15 @@ export async function saveReview(context: TenantWriteContext, input: ReviewInput
   const shouldNotify =
     !wasNotified && rating <= MAX_LOW_RATING && rating !== previousReview?.rating;
   const is_notified = wasNotified || shouldNotify;
-  const values = { rating, text, source, is_notified, handled_at: null, handled_by: null };
+  const values = {
+    rating,
+    text,
+    previous_rating: previousReview && getPreviousRating(previousReview),
+    source,
+    is_notified,
+    handled_at: null,
+    handled_by: null,
+  };
   await context.database
     .insert(reviews)
     .values({

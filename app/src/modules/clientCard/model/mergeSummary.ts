@@ -29,6 +29,7 @@ const TABLE_LABELS = {
   bookings: 'Записи',
   recommendations: 'Рекомендации',
   message_logs: 'Сообщения',
+  inbound_messages: 'Ответы клиента',
   reviews: 'Отзывы',
 };
 

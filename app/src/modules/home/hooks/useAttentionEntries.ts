@@ -6,6 +6,7 @@ import { CALL_PERMISSIONS } from '@domkrat/core/telephony/schemas';
 import { compact } from 'es-toolkit';
 import { CalendarXIcon } from 'phosphor-react-native/src/icons/CalendarX';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
+import { ChatCircleDotsIcon } from 'phosphor-react-native/src/icons/ChatCircleDots';
 import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdown';
 import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import { PhoneXIcon } from 'phosphor-react-native/src/icons/PhoneX';
@@ -16,6 +17,7 @@ import { useToday } from '../../../common/useNow';
 import type { MenuEntry } from '../../../navigation/MenuSection';
 import { useOrganisation, useRows } from '../../../sync/useCache';
 import { useUnresolvedReceipts } from '../../fiscal/hooks/useUnresolvedReceipts';
+import { formatUnreadCount, listUnreadMessages } from '../../messages/model/unreadMessages';
 import { listLinesToOrder } from '../../parts/model/awaitedParts';
 import { listOrdersWithOpenPlan } from '../../payments/model/openPlans';
 import { useUnstaffedBookings } from '../../schedule/hooks/useUnstaffedBookings';
@@ -38,6 +40,7 @@ export function useAttentionEntries(): MenuEntry[] {
   ).length;
   const unstaffedCount = useUnstaffedBookings().length;
   const missedCallCount = listCallsToReturn(useRows('calls')).length;
+  const unreadMessageCount = listUnreadMessages(useRows('inbound_messages')).length;
   const lowRatingCount = useRows('reviews').length;
   const partCount = listLinesToOrder(useRows('work_orders')).length;
   const lowStockCount = countLowStockItems(useRows('items'));
@@ -87,6 +90,13 @@ export function useAttentionEntries(): MenuEntry[] {
       icon: PhoneXIcon,
       iconTone: 'error',
       permission: CALL_PERMISSIONS,
+    },
+    unreadMessageCount > 0 && {
+      screen: 'Conversations',
+      title: formatUnreadCount(unreadMessageCount),
+      icon: ChatCircleDotsIcon,
+      iconTone: 'warning',
+      permission: 'clients.edit',
     },
     overduePlanCount > 0 && {
       screen: 'Debts',

@@ -1,7 +1,40 @@
-import { Lexer, type MarkedToken, type Token, type TokensList } from 'marked';
+import {
+  Lexer,
+  Tokenizer,
+  type MarkedToken,
+  type Token,
+  type Tokens,
+  type TokensList,
+} from 'marked';
 
 const LINK_SCHEME_PATTERN = /^(https?|tel|mailto):/i;
+const ALPHANUMERIC_PATTERN = /[\p{L}\d]/u;
 const MAX_NESTING_DEPTH = 16;
+
+/** Keeps technical notation as typed: `М12*1.5` is a size and `~0.5` is an approximate value. */
+class NotationTokenizer extends Tokenizer {
+  override emStrong(
+    source: string,
+    maskedSource: string,
+    previousCharacter = '',
+  ): Tokens.Em | Tokens.Strong | undefined {
+    const token = super.emStrong(source, maskedSource, previousCharacter);
+    if (token?.type !== 'em') {
+      return token;
+    }
+
+    const adjacentCharacters = previousCharacter + source.charAt(token.raw.length);
+    return ALPHANUMERIC_PATTERN.test(adjacentCharacters) ? undefined : token;
+  }
+
+  override del(
+    source: string,
+    maskedSource: string,
+    previousCharacter?: string,
+  ): Tokens.Del | undefined {
+    return source.startsWith('~~') ? super.del(source, maskedSource, previousCharacter) : undefined;
+  }
+}
 
 /** The lexer and the views recurse into nested quotes, lists and emphasis. */
 class DepthLimitedLexer extends Lexer {
@@ -38,7 +71,8 @@ export function narrowTokens(tokens: Token[] = []): MarkedToken[] {
  */
 export function parseMarkdown(markdown: string): MarkedToken[] {
   try {
-    return narrowTokens(new DepthLimitedLexer({ gfm: true, breaks: true }).lex(markdown));
+    const options = { gfm: true, breaks: true, tokenizer: new NotationTokenizer() };
+    return narrowTokens(new DepthLimitedLexer(options).lex(markdown));
   } catch {
     const content = { raw: markdown, text: markdown };
     return [{ type: 'paragraph', ...content, tokens: [{ type: 'text', ...content }] }];

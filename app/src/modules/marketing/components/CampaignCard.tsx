@@ -28,12 +28,14 @@ export function CampaignCard({
   onPress?: PressHandler;
 }): ReactNode {
   const formatDateTime = useDateTimeFormatter();
-  const { queued_count, sent_count, failed_count, skipped_count } = campaign;
+  const { queued_count, sent_count, failed_count, unconfirmed_count, skipped_count } = campaign;
+  const undeliveredCount = failed_count - unconfirmed_count;
   const clientCount = queued_count + sent_count + failed_count + skipped_count;
 
   const details = joinDetails([
     queued_count > 0 && `В очереди: ${formatNumber(queued_count)}`,
-    failed_count > 0 && `Не дошло: ${formatNumber(failed_count)}`,
+    undeliveredCount > 0 && `Не дошло: ${formatNumber(undeliveredCount)}`,
+    unconfirmed_count > 0 && `Не подтверждено: ${formatNumber(unconfirmed_count)}`,
     skipped_count > 0 && `Пропущено: ${formatNumber(skipped_count)}`,
   ]);
 

@@ -6,11 +6,12 @@ import {
 } from '@domkrat/core/marketing/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { CheckCircleIcon } from 'phosphor-react-native/src/icons/CheckCircle';
+import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import type { ReactNode } from 'react';
 import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useDateTimeFormatter } from '../../../common/useNow';
 import { useRow, useTable } from '../../../sync/useCache';
-import { Button, CallButton, Card, Column, Notice, Row, Text } from '../../../ui';
+import { Button, CallButton, Card, Column, IconButton, Notice, Row, Text } from '../../../ui';
 import { formatOrderNumber } from '../../orders/model/orderLabels';
 import { RatingStars } from './RatingStars';
 
@@ -45,11 +46,24 @@ export function ReviewCard({ review, onHandle }: Props): ReactNode {
             onPress={() => navigation.navigate('Order', { orderId })}
           />
         )}
+        {review.is_private && (
+          <IconButton
+            icon={PencilSimpleIcon}
+            label="Изменить отзыв"
+            onPress={() => navigation.navigate('ReviewForm', { reviewId: review.id })}
+          />
+        )}
       </Row>
       {review.text !== '' && <Text selectable>{review.text}</Text>}
       <Text variant="detail" color="secondary">
         {joinDetails([formatDateTime(review.created_at), client && sourceLabel, ...mechanicNames])}
       </Text>
+      {review.previous_rating !== null && review.previous_rating !== review.rating && (
+        <Text variant="label">{`Клиент изменил оценку: было ${review.previous_rating} из 5`}</Text>
+      )}
+      {review.handled_at === null && review.handling_note !== '' && (
+        <Notice tone="neutral" title="Разбор прежнего отзыва" message={review.handling_note} />
+      )}
       {review.handled_at !== null && (
         <Notice
           tone="success"

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useOrganisation, useRow, useRows } from '../../../sync/useCache';
 import { Button, Sheet, Text } from '../../../ui';
 import { MessageBubble } from '../../messages/components/MessageBubble';
+import { MissingDetailsNotice } from '../../messages/components/MissingDetailsNotice';
 import { useCreateCampaignWrite } from '../hooks/useMarketingWrites';
 import { formatRecipientCount } from '../model/winbackLabels';
 
@@ -49,6 +50,7 @@ export function SendCampaignSheet({ clientIds, onSent, onClose }: Props): ReactN
       onClose={onClose}
     >
       <MessageBubble text={renderTemplate('winback', text, values)} />
+      <MissingDetailsNotice templateText={text} />
       <Text variant="detail" color="secondary">
         Сообщения уходят с 9:00 до 20:00, приложение можно закрыть.
         {text !== TEMPLATES.winback.defaultText && ' В WhatsApp уйдёт стандартный текст.'}

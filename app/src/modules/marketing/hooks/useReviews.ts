@@ -1,9 +1,11 @@
 import type { Review, ReviewSummary } from '@domkrat/core/marketing/schemas';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { orderBy } from 'es-toolkit';
 import { type ServerList, useServerList, useServerQuery } from '../../../api/useServerQuery';
 import { listRows } from '../../../sync/tables';
 import { useTable } from '../../../sync/useCache';
 import {
+  buildGetReviewRequest,
   buildGetReviewSummaryRequest,
   buildListReviewsRequest,
 } from '../services/marketingRequests';
@@ -28,4 +30,8 @@ export function useReviews(mechanicId: string | null): Reviews {
   const otherReviews = list.rows?.filter((review) => !cachedReviews.has(review.id));
 
   return { summary, unhandledReviews, otherReviews: { ...list, rows: otherReviews } };
+}
+
+export function useReviewQuery(reviewId: string): UseQueryResult<Review> {
+  return useServerQuery(buildGetReviewRequest(reviewId));
 }

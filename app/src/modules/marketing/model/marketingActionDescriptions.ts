@@ -1,10 +1,13 @@
 import type { ActionDescriptions } from '../../../common/actionDescriptions';
 
+function describeReview({ rating, text }: Record<string, unknown>): (string | false)[] {
+  return [`Оценка: ${String(rating)} из 5`, text !== '' && String(text)];
+}
+
 export const marketingActionDescriptions: ActionDescriptions = {
-  'review.saved': [
-    'Получен отзыв',
-    ({ rating, text }) => [`Оценка: ${String(rating)} из 5`, text !== '' && String(text)],
-  ],
+  'review.saved': ['Получен отзыв', describeReview],
+  'review.updated': ['Отзыв исправлен', describeReview],
+  'review.deleted': ['Отзыв удалён', describeReview],
   'review.handled': ['Отзыв разобран', ({ note }) => [String(note)]],
   'client.consent_given': [
     'Клиент согласился на рассылку',

@@ -33,6 +33,18 @@ export function buildCreateReviewRequest(body: CreateReviewInput): WriteRequest 
   return buildRequest(marketingEndpoints.createReview, { body });
 }
 
+export function buildGetReviewRequest(id: string): ReadRequest<Review> {
+  return buildRequest(marketingEndpoints.getReview, { params: { id } });
+}
+
+export function buildReplaceReviewRequest(id: string, body: CreateReviewInput): WriteRequest {
+  return buildRequest(marketingEndpoints.replaceReview, { params: { id }, body });
+}
+
+export function buildDeleteReviewRequest(id: string): WriteRequest {
+  return buildRequest(marketingEndpoints.deleteReview, { params: { id } });
+}
+
 export function buildMarkHandledRequest(reviewId: string, note: string): WriteRequest {
   return buildRequest(marketingEndpoints.markReviewHandled, {
     params: { id: reviewId },

@@ -1,12 +1,10 @@
 import { ChatTextIcon } from 'phosphor-react-native/src/icons/ChatText';
 import { ShareNetworkIcon } from 'phosphor-react-native/src/icons/ShareNetwork';
 import type { ReactNode } from 'react';
-import { Platform } from 'react-native';
 import { useDevice } from '../../../device/DeviceContext';
-import { showErrorToast, showToast } from '../../../stores/toastStore';
+import { showErrorToast } from '../../../stores/toastStore';
 import { Button, CallButton, Row } from '../../../ui';
-
-const SMS_BODY_SEPARATOR = Platform.OS === 'ios' ? '&' : '?';
+import { useSmsDraft } from '../hooks/useSmsDraft';
 
 interface Props {
   /** Null leaves only the share sheet. */
@@ -16,13 +14,8 @@ interface Props {
 
 /** Sends `text` from the employee's own phone, which needs neither a messenger nor the server. */
 export function ManualSendButtons({ phone, text }: Props): ReactNode {
-  const { openUrl, files } = useDevice();
-
-  function openSmsDraft(): Promise<void> {
-    return openUrl(`sms:${phone}${SMS_BODY_SEPARATOR}body=${encodeURIComponent(text)}`).catch(() =>
-      showToast('error', 'С этого устройства нельзя отправить SMS.'),
-    );
-  }
+  const { files } = useDevice();
+  const openSmsDraft = useSmsDraft();
 
   return (
     <Row>
@@ -34,7 +27,7 @@ export function ManualSendButtons({ phone, text }: Props): ReactNode {
           variant="outlined"
           size="small"
           icon={ChatTextIcon}
-          onPress={openSmsDraft}
+          onPress={() => openSmsDraft(phone, text)}
         />
       )}
       <Button

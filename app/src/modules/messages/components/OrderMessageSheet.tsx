@@ -22,6 +22,7 @@ import { getFailureText } from '../model/messageLabels';
 import type { OrderTemplateName } from '../model/orderTemplateName';
 import { ManualSendButtons } from './ManualSendButtons';
 import { MessageBubble } from './MessageBubble';
+import { MissingDetailsNotice } from './MissingDetailsNotice';
 
 interface Props {
   title: string;
@@ -41,6 +42,27 @@ function ProgressNotice({
 }): ReactNode {
   if (failure_reason === null) {
     return <Notice tone="brand" icon={PaperPlaneTiltIcon} title="Отправляем…" />;
+  }
+
+  if (failure_reason === 'outdated') {
+    return (
+      <Notice
+        tone="warning"
+        icon={WarningCircleIcon}
+        title="Сообщение отменено"
+        message="Заказ изменился, пока оно ждало отправки."
+      />
+    );
+  }
+  if (failure_reason === 'outcome_unknown') {
+    return (
+      <Notice
+        tone="warning"
+        icon={WarningCircleIcon}
+        title="Отправка не подтверждена"
+        message="Сообщение могло дойти, поэтому мы его не повторяем. Если это срочно, позвоните клиенту."
+      />
+    );
   }
 
   return (
@@ -76,14 +98,11 @@ export function OrderMessageSheet({
   const hasMessenger = client.messenger !== 'none';
   const needsManualSend = !isOnline || !hasMessenger || !!message?.failure_reason;
   const usesApprovedText = client.messenger === 'whatsapp' && !needsManualSend;
-  const text = renderTemplate(
-    template,
-    usesApprovedText ? TEMPLATES[template].defaultText : templateSettings.text,
-    {
-      ...buildPlaceholderValues({ organisation, client, order, vehicle }),
-      ...values,
-    },
-  );
+  const templateText = usesApprovedText ? TEMPLATES[template].defaultText : templateSettings.text;
+  const text = renderTemplate(template, templateText, {
+    ...buildPlaceholderValues({ organisation, client, order, vehicle }),
+    ...values,
+  });
 
   const footer =
     isOnline && !message ? (
@@ -120,6 +139,7 @@ export function OrderMessageSheet({
         {client.phone === null && <OrderCallButton order={order} />}
       </Row>
       <MessageBubble text={text} />
+      <MissingDetailsNotice templateText={templateText} />
       {message && <ProgressNotice message={message} />}
       {!message && !isOnline && (
         <Notice

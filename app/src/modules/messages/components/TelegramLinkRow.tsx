@@ -36,7 +36,11 @@ function UnlinkButton({ clientId }: { clientId: string }): ReactNode {
 }
 
 export function TelegramLinkRow({ client }: { client: Client }): ReactNode {
-  const isLinked = useRow('telegram_chats', client.id) !== undefined;
+  const chat = useRow('telegram_chats', client.id);
+  const isLinked = chat !== undefined;
+  const linkedText = chat?.accepts_feedback
+    ? 'Подключён'
+    : 'Подключён. Для отзывов нужна ссылка от администратора';
   const canLink = useHasPermission(['clients.edit', 'orders.edit']);
   const canUnlink = useHasPermission('clients.edit');
   const { sendWrite, isSending } = useTelegramLinkWrite(client.id);
@@ -63,7 +67,7 @@ export function TelegramLinkRow({ client }: { client: Client }): ReactNode {
         icon={TelegramLogoIcon}
         iconTone={isLinked ? 'success' : 'brand'}
         title="Telegram"
-        subtitle={isLinked ? 'Подключён' : 'Не подключён'}
+        subtitle={isLinked ? linkedText : 'Не подключён'}
         trailing={isLinked ? canUnlink && <UnlinkButton clientId={client.id} /> : linkButton}
       />
       {link && <TelegramLinkSheet client={client} link={link} onClose={() => setLink(undefined)} />}

@@ -1,4 +1,4 @@
-import { saveTemplateSchema } from '@domkrat/core/messages/schemas';
+import { templateFieldsSchema } from '@domkrat/core/messages/schemas';
 import type { ActionDescriptions } from '../../../common/actionDescriptions';
 import { getTemplateLabel } from './messageLabels';
 
@@ -8,7 +8,7 @@ export const messageActionDescriptions: ActionDescriptions = {
   'message_template.updated': [
     'Изменён шаблон сообщения',
     (details) => {
-      const { template, text, is_enabled } = saveTemplateSchema.safeParse(details).data ?? {};
+      const { template, text, is_enabled } = templateFieldsSchema.safeParse(details).data ?? {};
       return [
         template !== undefined && getTemplateLabel(template),
         is_enabled !== undefined &&

@@ -9,7 +9,7 @@ export const FAILURE_TEXTS: Record<MessageFailureReason, string> = {
   telegram_not_linked: 'Клиент ещё не подключил Telegram.',
   not_configured: 'Этот мессенджер не подключён к автосервису.',
   opted_out: 'Клиент отказался от рассылки.',
-  outdated: 'Пока сообщение ждало отправки, оно стало ненужным.',
+  outdated: 'Пока сообщение ждало отправки, оно устарело.',
   bot_blocked: 'Клиент остановил бота в Telegram.',
   undeliverable: 'WhatsApp не смог доставить сообщение на этот номер.',
   marketing_limit: 'WhatsApp ограничил рекламу для этого клиента.',

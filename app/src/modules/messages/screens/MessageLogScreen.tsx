@@ -20,7 +20,7 @@ export function MessageLogScreen(): ReactNode {
       <ChipGroup layout="strip" options={STATUS_OPTIONS} value={status} onChange={setStatus} />
       <PagedList
         list={list}
-        renderRow={(message) => <MessageCard message={message} showsClient />}
+        renderRow={(message) => <MessageCard message={message} />}
         emptyState={
           <StateMessage
             icon={ChatCircleTextIcon}

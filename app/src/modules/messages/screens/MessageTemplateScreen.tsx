@@ -10,6 +10,7 @@ import {
   listPlaceholders,
   type PlaceholderValues,
 } from '@domkrat/core/messages/templates';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useOrganisation } from '../../../sync/useCache';
@@ -26,6 +27,7 @@ import {
   Text,
 } from '../../../ui';
 import { MessageBubble } from '../components/MessageBubble';
+import { MissingDetailsNotice } from '../components/MissingDetailsNotice';
 import { useTemplateForm } from '../hooks/useTemplateForm';
 
 const EXAMPLE_CLIENT = { name: 'Андрей' };
@@ -39,12 +41,16 @@ const EXAMPLE_VALUES: PlaceholderValues = {
 };
 
 function TemplateForm({ template }: { template: TemplateName }): ReactNode {
+  const navigation = useNavigation();
   const organisation = useOrganisation();
   const { control, text, setSelection, replaceText, insertToken, submitForm, isSending } =
     useTemplateForm(template);
 
+  const shopValues = buildPlaceholderValues({ organisation, client: EXAMPLE_CLIENT });
   const previewValues = {
-    ...buildPlaceholderValues({ organisation, client: EXAMPLE_CLIENT }),
+    ...shopValues,
+    shop_phone: shopValues.shop_phone ?? '[телефон]',
+    shop_address: organisation.address || '[адрес]',
     ...EXAMPLE_VALUES,
   };
 
@@ -74,6 +80,10 @@ function TemplateForm({ template }: { template: TemplateName }): ReactNode {
             ))}
           </Row>
         </Section>
+        <MissingDetailsNotice
+          templateText={text}
+          onOpenDetails={() => navigation.navigate('OrganisationDetails')}
+        />
         <Section title="Пример сообщения">
           <Card gap={10}>
             <MessageBubble text={renderTemplate(template, text, previewValues)} />

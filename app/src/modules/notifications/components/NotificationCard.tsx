@@ -23,6 +23,7 @@ const KIND_ICONS: Record<NotificationKind, { icon: IconComponent; tone: Tone }> 
   payout_pending: { icon: WalletIcon, tone: 'success' },
   receipt_failed: { icon: ReceiptXIcon, tone: 'error' },
   procedure_published: { icon: BookOpenIcon, tone: 'brand' },
+  message_received: { icon: ChatCircleTextIcon, tone: 'brand' },
   recommendation_answered: { icon: ChatCircleTextIcon, tone: 'success' },
   low_rating: { icon: StarIcon, tone: 'warning' },
 };

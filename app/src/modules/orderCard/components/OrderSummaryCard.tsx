@@ -16,6 +16,7 @@ import {
   formatPoints,
   formatVehicleWithYear,
 } from '../../clients/model/clientLabels';
+import { ConversationButton } from '../../conversations/components/ConversationButton';
 import { useClientDebt } from '../../orders/hooks/useClientDebt';
 import { formatDiscounts, getOrderKindLabel } from '../../orders/model/orderLabels';
 import { OrderStatusButton } from './OrderStatusButton';
@@ -73,6 +74,7 @@ function ClientLink({ client, order }: { client: Client; order: WorkOrder }): Re
           ])}
         </Text>
       </PressableView>
+      <ConversationButton client={client} orderId={order.id} />
       <OrderCallButton order={order} />
     </Row>
   );

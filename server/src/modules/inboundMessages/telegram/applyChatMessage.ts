@@ -1,45 +1,41 @@
-import { formatPhone } from '@domkrat/core/common/phone';
 import { isOptOutText } from '@domkrat/core/messages/sendingRules';
-import { and, eq } from 'drizzle-orm';
-import type { TenantContext, TenantWriteContext } from '../../../context';
-import { matchAny, matchTenant } from '../../../database/conditions';
-import { clients } from '../../../database/schema/clients';
-import { telegramChats } from '../../../database/schema/messages';
+import type { TenantWriteContext } from '../../../context';
+import type { ReceivedMessage } from '../../../integrations/receivedMessage';
+import { saveInboundMessage } from '../../messages/conversations/saveInboundMessage';
+import { listSenderClients } from '../../messages/conversations/senders';
 import { linkTelegramChat } from '../../messages/telegramLinks';
 import { withdrawConsent } from '../withdrawConsent';
 
-const START_COMMAND_PATTERN = /^\/start ([\w-]{1,64})$/;
+const START_COMMAND_PATTERN = /^\/start(?: ([\w-]{1,64}))?$/;
+const UNLINKED_CHAT_REPLY =
+  'Чтобы получать сообщения, попросите в автосервисе новую ссылку или QR-код.';
 
-export async function listChatClientIds(context: TenantContext, chatId: number): Promise<string[]> {
-  const rows = await context.database
-    .select({ id: telegramChats.id })
-    .from(telegramChats)
-    .where(and(matchTenant(context, telegramChats), eq(telegramChats.chat_id, chatId)));
-
-  return rows.map((row) => row.id);
-}
-
-/** Applies a message from a private chat. Returns the text of the bot's reply. */
+/** Applies a message from a private chat. Returns the bot's reply, or null when it has none. */
 export async function applyChatMessage(
   context: TenantWriteContext,
-  chatId: number,
-  text: string,
-): Promise<string> {
-  const { name, phone } = context.organisation;
-
-  const token = START_COMMAND_PATTERN.exec(text)?.[1];
-  if (token && (await linkTelegramChat(context, token, chatId))) {
-    return `Здравствуйте! Это ${name}. Здесь мы сообщим, когда автомобиль будет готов, и напомним о записи.`;
+  message: ReceivedMessage,
+): Promise<string | null> {
+  const [startCommand, token] = START_COMMAND_PATTERN.exec(message.text) ?? [];
+  if (token && (await linkTelegramChat(context, token, Number(message.sender_address)))) {
+    return `Здравствуйте! Это ${context.organisation.name}. Здесь мы сообщим, когда автомобиль будет готов, напомним о записи и ответим на вопросы.`;
   }
 
-  const clientIds = await listChatClientIds(context, chatId);
-  if (clientIds.length === 0) {
-    return 'Чтобы получать сообщения, попросите в автосервисе новую ссылку или QR-код.';
+  const isLinked = (await listSenderClients(context, message)).length > 0;
+  if (startCommand) {
+    return isLinked
+      ? 'Уведомления подключены. С вопросами пишите прямо сюда.'
+      : UNLINKED_CHAT_REPLY;
   }
 
-  if (isOptOutText(text)) {
-    await withdrawConsent(context, matchAny(clients.id, clientIds), context.now);
+  if (!(await saveInboundMessage(context, message))) {
+    return null;
+  }
+  if (!isLinked) {
+    return UNLINKED_CHAT_REPLY;
+  }
+  if (isOptOutText(message.text)) {
+    await withdrawConsent(context, message, message.sent_at);
     return 'Рассылка отключена. Мы будем писать только о ваших заказах и записях.';
   }
-  return `Уведомления подключены. Ответы здесь не читают: с вопросами звоните ${phone ? `по номеру ${formatPhone(phone)}` : 'в автосервис'}.`;
+  return null;
 }

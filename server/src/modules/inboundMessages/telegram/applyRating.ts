@@ -1,16 +1,16 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { CallbackQuery } from 'grammy/types';
 import type { TenantWriteContext } from '../../../context';
-import { matchAny, matchRow } from '../../../database/conditions';
+import { matchRow, matchTenant } from '../../../database/conditions';
+import { telegramChats } from '../../../database/schema/messages';
 import { workOrders } from '../../../database/schema/orders';
 import { parseRatingData } from '../../../integrations/telegram/ratingButtons';
 import { listMapListings } from '../../reviews/mapLinks';
 import { saveReview } from '../../reviews/saveReview';
-import { listChatClientIds } from './applyChatMessage';
 
 /**
  * Saves the rating of a pressed button and returns the text of the bot's reply. Returns null unless
- * the sender is the client of that closed order.
+ * the sender is the client of that closed order, in a chat that accepts feedback.
  */
 export async function applyRating(
   context: TenantWriteContext,
@@ -21,13 +21,22 @@ export async function applyRating(
     return null;
   }
 
-  const clientIds = await listChatClientIds(context, from.id);
+  const clientIds = context.database
+    .select({ id: telegramChats.id })
+    .from(telegramChats)
+    .where(
+      and(
+        matchTenant(context, telegramChats),
+        eq(telegramChats.chat_id, from.id),
+        telegramChats.accepts_feedback,
+      ),
+    );
   const orderCount = await context.database.$count(
     workOrders,
     and(
       matchRow(context, workOrders, review.order_id),
       eq(workOrders.status, 'closed'),
-      matchAny(workOrders.client_id, clientIds),
+      inArray(workOrders.client_id, clientIds),
     ),
   );
   if (orderCount === 0) {

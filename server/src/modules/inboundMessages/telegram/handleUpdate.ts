@@ -1,7 +1,12 @@
 import type { Api } from 'grammy';
 import type { CallbackQuery, Update } from 'grammy/types';
 import type { TenantContext } from '../../../context';
-import { classifyTelegramError } from '../../../integrations/telegram/telegramClient';
+import { convertMessage } from '../../../integrations/telegram/convertMessage';
+import {
+  classifyTelegramError,
+  createTelegramApi,
+  type TelegramSettings,
+} from '../../../integrations/telegram/telegramClient';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
 import { applyChatMessage } from './applyChatMessage';
 import { applyRating } from './applyRating';
@@ -25,9 +30,11 @@ async function answerRating(
 /** Commits the effect of `update`, which is idempotent, and then replies without retries. */
 export async function handleUpdate(
   { services, organisation }: TenantContext,
-  api: Api,
+  settings: TelegramSettings,
   { message, callback_query }: Update,
 ): Promise<void> {
+  const api = createTelegramApi(settings);
+
   function logReplyFailure(error: unknown): void {
     services.logger.info(
       { org_id: organisation.id, ...classifyTelegramError(error) },
@@ -37,9 +44,11 @@ export async function handleUpdate(
 
   if (message?.chat.type === 'private') {
     const reply = await runTenantWrite(services, organisation.id, (context) =>
-      applyChatMessage(context, message.chat.id, message.text ?? ''),
+      applyChatMessage(context, convertMessage(message, settings.bot_id)),
     );
-    await api.sendMessage(message.chat.id, reply).catch(logReplyFailure);
+    if (reply !== null) {
+      await api.sendMessage(message.chat.id, reply).catch(logReplyFailure);
+    }
   }
 
   if (callback_query) {

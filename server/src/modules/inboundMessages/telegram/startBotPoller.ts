@@ -7,7 +7,6 @@ import { loadTenantContext } from '../../../database/organisationQueries';
 import { telegramOffsets } from '../../../database/schema/messages';
 import {
   classifyTelegramError,
-  createTelegramApi,
   fetchTelegramUpdates,
 } from '../../../integrations/telegram/telegramClient';
 import type { RunningProcess } from '../../../jobs/periodicTasks';
@@ -59,7 +58,7 @@ async function pollUpdates(context: TenantContext, signal: AbortSignal): Promise
 
   await reportIntegrationStatus(context, 'telegram', null);
   for (const update of result) {
-    await handleUpdate(context, createTelegramApi(settings), update);
+    await handleUpdate(context, settings, update);
     await saveOffset(context, settings.bot_id, update.update_id + 1);
   }
   return 0;

@@ -1,34 +1,49 @@
-import { addMilliseconds, SECOND_MS } from '@domkrat/core/common/localTime';
 import { type MessageFailureReason } from '@domkrat/core/messages/schemas';
 import { isOptOutText } from '@domkrat/core/messages/sendingRules';
 import type { TenantWriteContext } from '../../../context';
-import { matchClientPhones } from '../../../database/clientConditions';
 import { ACCOUNT_FAILURE_REASONS } from '../../../integrations/messageSender';
-import type { WhatsAppEvents, WhatsAppReply } from '../../../integrations/whatsapp/webhookPayload';
+import type { WhatsAppEvents } from '../../../integrations/whatsapp/webhookPayload';
 import { applyDeliveryStatus } from '../../messages/applyDeliveryStatus';
+import { saveInboundMessage } from '../../messages/conversations/saveInboundMessage';
 import { withdrawConsent } from '../withdrawConsent';
 
-async function applyReply(
+async function applyOptOut(
   context: TenantWriteContext,
-  { from, text, timestamp }: WhatsAppReply,
+  phoneDigits: string | undefined,
+  requestedAt: string,
 ): Promise<void> {
-  if (from && text && isOptOutText(text.body)) {
-    const endOfSecond = addMilliseconds(timestamp * SECOND_MS, SECOND_MS);
-    await withdrawConsent(context, matchClientPhones([`+${from}`]), endOfSecond);
+  if (phoneDigits) {
+    await withdrawConsent(
+      context,
+      { channel: 'whatsapp', sender_address: `+${phoneDigits}` },
+      requestedAt,
+    );
   }
 }
 
 /** Returns the failure of the organisation's account, if a new status reports one. */
 export async function applyWebhookEvents(
   context: TenantWriteContext,
-  { statuses, replies }: WhatsAppEvents,
+  { statuses, messages, optOuts }: WhatsAppEvents,
 ): Promise<MessageFailureReason | undefined> {
   const failureReasons: (MessageFailureReason | null)[] = [];
   for (const status of statuses) {
-    failureReasons.push(await applyDeliveryStatus(context, status));
+    const failureReason = await applyDeliveryStatus(context, status);
+    failureReasons.push(failureReason);
+    if (failureReason === 'opted_out') {
+      await applyOptOut(context, status.recipient_id, context.now);
+    }
   }
-  for (const reply of replies) {
-    await applyReply(context, reply);
+
+  for (const message of messages) {
+    await saveInboundMessage(context, message);
+    if (isOptOutText(message.text)) {
+      await withdrawConsent(context, message, message.sent_at);
+    }
+  }
+
+  for (const { wa_id, timestamp } of optOuts) {
+    await applyOptOut(context, wa_id, timestamp);
   }
 
   return ACCOUNT_FAILURE_REASONS.find((reason) => failureReasons.includes(reason));

@@ -1,4 +1,5 @@
 import { addMilliseconds, DAY_MS, SECOND_MS } from '@domkrat/core/common/localTime';
+import { REVIEW_REQUEST_INTERVAL_MS } from '@domkrat/core/messages/sendingRules';
 import { and, eq, gt, notExists } from 'drizzle-orm';
 import type { TenantContext } from '../../../context';
 import { matchReference, matchTenant } from '../../../database/conditions';
@@ -7,6 +8,7 @@ import { reviews } from '../../../database/schema/marketing';
 import { messageLogs } from '../../../database/schema/messages';
 import { workOrders } from '../../../database/schema/orders';
 import { issueOrderLink } from '../../orderLinks/orderLinks';
+import { IS_COUNTED_MESSAGE } from '../queries';
 import { queueMessages, type NewMessage } from '../queueMessage';
 import { defineAutomaticMessageTask } from './automaticMessageTask';
 
@@ -27,8 +29,20 @@ function listOrdersToReview(context: TenantContext): Promise<{ id: string; clien
       ),
     );
 
+  const recentClientRequest = database
+    .select()
+    .from(messageLogs)
+    .where(
+      and(
+        matchReference(messageLogs, messageLogs.client_id, clients),
+        eq(messageLogs.template, 'review_request'),
+        gt(messageLogs.at, addMilliseconds(now, -REVIEW_REQUEST_INTERVAL_MS)),
+        IS_COUNTED_MESSAGE,
+      ),
+    );
+
   return database
-    .select({ id: workOrders.id, client_id: clients.id })
+    .selectDistinctOn([clients.id], { id: workOrders.id, client_id: clients.id })
     .from(workOrders)
     .innerJoin(clients, matchReference(workOrders, workOrders.client_id, clients))
     .where(
@@ -39,6 +53,7 @@ function listOrdersToReview(context: TenantContext): Promise<{ id: string; clien
         eq(clients.kind, 'person'),
         gt(workOrders.closed_at, addMilliseconds(now, -DAY_MS)),
         notExists(request),
+        notExists(recentClientRequest),
         notExists(review),
       ),
     );

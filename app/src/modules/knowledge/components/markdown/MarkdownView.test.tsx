@@ -25,6 +25,21 @@ describe('MarkdownView', () => {
     expect(screen.getByText('выше')).toHaveStyle({ fontWeight: '700' });
   });
 
+  it.each(['М12*1.5 и М14*1.5', '5*114.3 и 4*100', '~0.5~0.7', 'ABS_FL и ABS_FR', '2*(3+4)*5'])(
+    'shows %s as typed',
+    (markdown) => {
+      renderMarkdown(markdown);
+
+      expect(screen.getByText(markdown)).toBeOnTheScreen();
+    },
+  );
+
+  it.each(['не *выше* 5', 'не _выше_ 5'])('renders italic text in %s', (markdown) => {
+    renderMarkdown(markdown);
+
+    expect(screen.getByText('выше')).toHaveStyle({ fontStyle: 'italic' });
+  });
+
   it('shows HTML and special characters as typed', () => {
     renderMarkdown('Зазор < 2 мм & <b>"люфт"</b>');
 

@@ -24,7 +24,8 @@ export function InstalmentReminderRow({ order, coveredOrders = [order] }: Props)
   const reminder = useLastOrderMessage(order, 'instalment_reminder');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  const hasFailed = reminder?.status === 'failed';
+  const isUnconfirmed = reminder?.failure_reason === 'outcome_unknown';
+  const hasFailed = reminder?.status === 'failed' && !isUnconfirmed;
   const nextDate = reminder && !hasFailed ? getNextReminderDate(reminder.at, time_zone) : today;
   const canRemind = nextDate <= today;
 
@@ -32,7 +33,9 @@ export function InstalmentReminderRow({ order, coveredOrders = [order] }: Props)
     if (!reminder) return 'Недавно не напоминали';
     if (hasFailed) return 'Напоминание не отправлено';
 
-    const sentText = `Напомнили ${formatDateTime(reminder.at)}`;
+    const sentText = isUnconfirmed
+      ? 'Отправка напоминания не подтверждена'
+      : `Напомнили ${formatDateTime(reminder.at)}`;
     return canRemind
       ? sentText
       : `${sentText}. Снова можно ${formatRelativeDate(nextDate, today)}.`;

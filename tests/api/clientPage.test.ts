@@ -43,6 +43,10 @@ describe('GET /o/:token', () => {
     expect(await readPage(url)).not.toMatch(/412,37|Внутренняя заметка/);
   });
 
+  it('shows a car in the intake column as accepted', async () => {
+    expect(await readPage(url)).toContain('<h1>Автомобиль принят</h1>');
+  });
+
   it('forbids scripts', async () => {
     const policy = (await fetch(url)).headers.get('Content-Security-Policy');
 
@@ -136,6 +140,26 @@ describe('POST /o/:token/answer', () => {
     await requireSuccess(submitPageForm(url, 'answer', form));
 
     expect((await getOrder(admin, order)).lines[1].price).toBe(150_000);
+  });
+
+  it('uses a price that was lowered while the page was open', async () => {
+    await requireData(
+      admin.patch(`/recommendations/${recommendation.id}`, {
+        offer: { ...TEST_OFFER, price: 60_000 },
+      }),
+    );
+
+    await requireSuccess(submitPageForm(url, 'answer', form));
+
+    expect((await getOrder(admin, order)).lines[1].price).toBe(60_000);
+  });
+
+  it('is shown as removed after its line is deleted', async () => {
+    await requireSuccess(submitPageForm(url, 'answer', form));
+
+    await requireData(admin.delete(`/orders/${order.id}/lines/${recommendation.id}`));
+
+    expect(await readPage(url)).toContain('Убрали из заказа');
   });
 
   it('does not restore a deleted line when the form is posted again', async () => {

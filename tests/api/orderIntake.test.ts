@@ -103,7 +103,7 @@ describe('a job without a vehicle', () => {
   it("has a client's page", async () => {
     const { url } = await requireData(admin.post(`/orders/${order.id}/links`));
 
-    expect(await (await fetch(url)).text()).toContain('Заказ в работе');
+    expect(await (await fetch(url)).text()).toContain('Заказ принят');
   });
 });
 

@@ -5,6 +5,8 @@ import { intersection } from 'es-toolkit';
 import type { TenantContext } from '../../context';
 import { matchRows } from '../../database/conditions';
 import { requireClientId } from '../../database/requireClientId';
+import { findRowById } from '../../database/rowsById';
+import { boardColumns } from '../../database/schema/board';
 import type { VehicleRow } from '../../database/schema/clients';
 import type { ReviewRow } from '../../database/schema/marketing';
 import { mediaFiles } from '../../database/schema/media';
@@ -24,6 +26,7 @@ export type PageRecommendation = RecommendationRow & { offerToken: string };
 
 export interface PageData extends LinkedOrder {
   vehicle: VehicleRow | null;
+  isInIntake: boolean;
   hasMarketingConsent: boolean;
   lines: PageLine[];
   recommendations: PageRecommendation[];
@@ -60,6 +63,7 @@ export async function listUploadedPhotoIds(
 export async function loadPageData(link: LinkedOrder): Promise<PageData> {
   const { context, order } = link;
   const client = await getClient(context, requireClientId(order));
+  const column = order.column_id ? await findRowById(context, boardColumns, order.column_id) : null;
   const vehicle = order.vehicle_id ? await getVehicle(context, order.vehicle_id) : null;
   const lines = await listOrderLineRows(context, order.id);
   const recommendations = await listOrderRecommendations(context, order.id);
@@ -69,6 +73,7 @@ export async function loadPageData(link: LinkedOrder): Promise<PageData> {
 
   return {
     ...link,
+    isInIntake: order.status === 'open' && column?.system_status === 'intake',
     vehicle,
     hasMarketingConsent: client.marketing_consent_at !== null,
     lines,

@@ -5,6 +5,7 @@ import {
   chooseAlternative,
   formatOfferTotal,
 } from '@domkrat/core/recommendations/alternatives';
+import { applyLowerPrice } from '@domkrat/core/recommendations/applyLowerPrice';
 import type {
   Answer,
   AnswerRecommendationInput,
@@ -93,15 +94,16 @@ export async function answerRecommendation(
   const lines = await listOrderLineRows(context, order.id);
   const client = await getClient(context, requireClientId(order));
   const answeredOffer = answer === 'approved' ? seenOffer : recommendation.offer;
-  const offer =
+  const chosenOffer =
     answer === 'approved' ? chooseAlternative(seenOffer, alternative_index) : answeredOffer;
-  if (!offer) {
+  if (!chosenOffer) {
     throw new ValidationError(
       'invalid_value',
       `alternative_index ${alternative_index} names no alternative of the offer`,
     );
   }
 
+  const offer = applyLowerPrice(chosenOffer, recommendation.offer);
   if (answer === 'approved') {
     await addApprovedLine(context, order, lines, { ...recommendation, offer });
   }

@@ -24,8 +24,15 @@ const HEADINGS_WITHOUT_VEHICLE: Record<OrderStatus, string> = {
 const STEP_LABELS = ['Принят', 'В работе', 'Готов', 'Выдан'];
 const STEP_INDEXES: Partial<Record<OrderStatus, number>> = { open: 1, ready: 2, closed: 3 };
 
-function renderSteps(status: OrderStatus): HtmlValue {
-  const currentIndex = STEP_INDEXES[status];
+function getHeading({ order, vehicle, isInIntake }: PageData): string {
+  if (isInIntake) {
+    return vehicle ? 'Автомобиль принят' : 'Заказ принят';
+  }
+  return (vehicle ? STATUS_HEADINGS : HEADINGS_WITHOUT_VEHICLE)[order.status];
+}
+
+function renderSteps({ order, isInIntake }: PageData): HtmlValue {
+  const currentIndex = isInIntake ? 0 : STEP_INDEXES[order.status];
   const steps = STEP_LABELS.map(
     (label, index) =>
       html`<li aria-current="${index === currentIndex ? 'step' : 'false'}">${label}</li>`,
@@ -75,14 +82,14 @@ export function renderShopRow({ name, phone }: OrganisationRow): Html {
 }
 
 export function renderPageHeader(page: PageData): Html {
-  const { order, vehicle } = page;
+  const { vehicle } = page;
 
   return html`
     ${renderShopRow(page.context.organisation)}
     <div>
-      <h1>${(vehicle ? STATUS_HEADINGS : HEADINGS_WITHOUT_VEHICLE)[order.status]}</h1>
+      <h1>${getHeading(page)}</h1>
       <p class="detail">${formatSubtitle(page)}</p>
     </div>
-    ${vehicle && renderVehicle(vehicle)} ${renderSteps(order.status)}
+    ${vehicle && renderVehicle(vehicle)} ${renderSteps(page)}
   `;
 }

@@ -28,11 +28,14 @@ export function renderPhotos({ pagePath }: PageData, photos: string[], subject: 
 }
 
 function renderAnswer(
-  { context }: PageData,
-  { status, answered_at }: PageRecommendation,
+  { context, lines }: PageData,
+  { id, status, answered_at }: PageRecommendation,
 ): HtmlValue {
   if (status === 'pending' || answered_at === null) {
     return null;
+  }
+  if (status === 'approved' && !lines.some((line) => line.id === id)) {
+    return html`<p class="notice">Убрали из заказа: платить за это не нужно</p>`;
   }
 
   const time = formatDateTime(answered_at, context.organisation.time_zone, getToday(context));

@@ -47,6 +47,15 @@ describe('readSheetNotes', () => {
     expect(readNotes([[...HEADER, 1], ...LINES])[0].lines).toHaveLength(2);
   });
 
+  it.each(['Универсальный передаточный документ', 'Расходная накладная', 'Товарный чек'])(
+    'reads the number and the date after «%s»',
+    (name) => {
+      const [note] = readNotes([[`${name} № 2088 от 08.01.2027`], HEADER, ...LINES]);
+
+      expect(note).toMatchObject({ invoice_no: '2088', invoice_date: '2027-01-08' });
+    },
+  );
+
   it('reads a printed УПД', () => {
     expect(readNotes(buildUpdRows('2088'))).toMatchObject([
       {

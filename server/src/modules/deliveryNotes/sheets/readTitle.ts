@@ -18,7 +18,7 @@ const DOCUMENT_NAMES: [kind: PrintedNote['kind'], source: string][] = [
 const TITLE_PATTERNS = DOCUMENT_NAMES.map(([kind, source]) => ({
   kind,
   pattern: new RegExp(
-    `(?<![\\p{L}/.]|(?:ный|корр?\\.) )(?:${source}):? ?${NUMBER}(?: от ${DATE})?`,
+    `(?<![\\p{L}/.]|(?:расч[её]тный|корр?\\.) )(?:${source}):? ?${NUMBER}(?: от ${DATE})?`,
     'iu',
   ),
 }));

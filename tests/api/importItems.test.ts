@@ -154,8 +154,8 @@ describe('item import', () => {
     expect(data.price).toBe(70_000);
   });
 
-  it('reports the second of two rows with one SKU', async () => {
-    const { data } = await importFile('items', 'Артикул;Товар;Цена\nA1;Фильтр;100\na1;Свеча;200');
+  it('reports the second of two rows with one SKU and name', async () => {
+    const { data } = await importFile('items', 'Артикул;Товар;Цена\nA1;Фильтр;100\na1;Фильтр;200');
 
     expect(data).toMatchObject({
       created_count: 1,

@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit';
 import { afterAll, describe, expect, it } from 'vitest';
-import { getReport, JANUARY, readSheetRows } from '../support/financeFixtures';
+import { downloadSheets, getReport } from '../support/financeFixtures';
 import { simulateMonth } from '../support/simulatedMonth';
-import { requireData, type TestEmployee } from '../support/testClient';
+import { requireData } from '../support/testClient';
 import { createTestEmployee, createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
@@ -41,13 +41,6 @@ const EXPECTED_TOTALS = {
   profit: 476_800,
   cash_flow: 524_000,
 };
-
-async function downloadSheets(employee: TestEmployee) {
-  const response = await fetch(`${server.apiUrl}/reports/export?${new URLSearchParams(JANUARY)}`, {
-    headers: { Authorization: `Bearer ${employee.tokens.access_token}` },
-  });
-  return readSheetRows(new Uint8Array(await response.arrayBuffer()));
-}
 
 describe('Home, shifts and payroll', () => {
   it("shows each day's revenue on Home", () => {
@@ -200,13 +193,13 @@ describe('analytics', () => {
 
 describe('GET /reports/export', () => {
   it('lists payments that sum to the revenue', async () => {
-    const sheets = await downloadSheets(director);
+    const sheets = await downloadSheets(server, director);
 
     expect(sumBy(sheets['Оплаты'], (row) => row[6])).toBe(15_740);
   });
 
   it('lists the summary, expenses, supplier payments and payroll in roubles', async () => {
-    expect(await downloadSheets(director)).toMatchObject({
+    expect(await downloadSheets(server, director)).toMatchObject({
       Сводка: expect.arrayContaining([['Итого прибыль', 4768]]),
       Расходы: [
         [new Date('2027-01-05'), 'Аренда', 3000, 'Не из кассы'],
@@ -222,8 +215,16 @@ describe('GET /reports/export', () => {
   });
 
   it('omits the payroll sheets without payroll.manage', async () => {
-    const sheets = await downloadSheets(accountant);
+    const sheets = await downloadSheets(server, accountant);
 
-    expect(Object.keys(sheets)).toEqual(['Сводка', 'Оплаты', 'Расходы', 'Поставщики']);
+    expect(Object.keys(sheets)).toEqual([
+      'Сводка',
+      'Оплаты',
+      'Расходы',
+      'Поставщики',
+      'Продажи',
+      'Переводы',
+      'Должники',
+    ]);
   });
 });

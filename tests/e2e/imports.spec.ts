@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { listRowsByName, readFirstSheet } from '../support/importFixtures';
 import { createTestItem } from '../support/stockFixtures';
-import { getSheet, getVisibleText, tapButton } from './support/actions';
+import { fillField, getSheet, getVisibleText, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { pickFile } from './support/pickFile';
 
@@ -57,4 +57,32 @@ test('an export is shared as a workbook', async ({ organisation: { admin }, open
   ]);
 
   expect(readFirstSheet(await readFile(await download.path())).A2.v).toBe('Фильтр масляный');
+});
+
+test('going back from the columns returns to the preview', async ({
+  organisation: { admin },
+  openApp,
+}) => {
+  const page = await openApp(admin, '/import');
+  await pickFile(page, 'Загрузить: Товары', 'Склад.csv', 'Товар;Цена\nСвеча;390');
+  await tapButton(page, /^Столбцы/);
+
+  await tapButton(page, 'Назад');
+
+  await expect(getVisibleText(page, 'Загрузить 1 товар')).toBeVisible();
+});
+
+test('a group is renamed in the preview', async ({ organisation: { admin }, openApp }) => {
+  const page = await openApp(admin, '/import');
+  await pickFile(page, 'Загрузить: Товары', 'Склад.csv', 'Товар;Цена\nГСМ\nМасло моторное;850');
+
+  await tapButton(page, /^Группы/);
+  await tapButton(page, /^ГСМ/);
+  await fillField(page, 'Название категории', 'Масла');
+  await tapButton(page, 'Готово');
+  await tapButton(page, 'Проверить');
+  await tapButton(page, 'Загрузить 1 товар');
+
+  await expect(getVisibleText(page, 'Файл загружен')).toBeVisible();
+  expect(await listRowsByName(admin, 'categories')).toMatchObject([{ name: 'Масла' }]);
 });

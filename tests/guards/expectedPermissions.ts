@@ -105,9 +105,9 @@ export const EXPECTED_PERMISSIONS = {
   'POST /shifts/:id/x-report': 'till.operate',
   'GET /fiscal-register': 'till.operate or settings.manage',
   // imports
-  'POST /imports': 'stock.edit or clients.edit',
-  'GET /imports/:key/progress': 'stock.edit or clients.edit',
-  'GET /exports': 'stock.edit or clients.edit',
+  'POST /imports': 'stock.edit or clients.edit or suppliers.manage',
+  'GET /imports/:key/progress': 'stock.edit or clients.edit or suppliers.manage',
+  'GET /exports': 'stock.edit or clients.edit or suppliers.manage',
   // inspections
   'POST /inspection-templates': 'settings.manage',
   'PATCH /inspection-templates/:id': 'settings.manage',
@@ -275,6 +275,7 @@ export const EXPECTED_PERMISSIONS = {
   'GET /suppliers/:id/returnable-lines': 'suppliers.manage',
   'POST /supplier-returns': 'suppliers.manage',
   'POST /supplier-payments': 'suppliers.manage',
+  'POST /supplier-opening-debts': 'balances.adjust',
   'GET /supplier-entries/:id': 'suppliers.manage',
   'POST /supplier-entries/:id/reverse': 'suppliers.manage',
   'POST /supplier-orders': 'suppliers.manage',

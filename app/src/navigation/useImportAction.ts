@@ -1,12 +1,12 @@
-import { IMPORT_PERMISSIONS, type ImportEntityType } from '@domkrat/core/imports/fields';
+import { isImportPermitted, type ImportEntityType } from '@domkrat/core/imports/fields';
 import { useNavigation } from '@react-navigation/native';
-import { useHasPermission } from '../sync/useCache';
+import { usePermissions } from '../sync/useCache';
 import type { StateAction } from '../ui';
 
 /** Returns the link from an empty list to the import, or false without the permission. */
 export function useImportAction(entityType: ImportEntityType): StateAction | false {
   const navigation = useNavigation();
-  const canImport = useHasPermission(IMPORT_PERMISSIONS[entityType]);
+  const canImport = isImportPermitted({ entityType, permissions: usePermissions() });
 
   return (
     canImport && {

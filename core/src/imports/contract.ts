@@ -9,6 +9,7 @@ export const importContract = {
     'spreadsheet_too_large',
     'column_mapping_required',
     'import_in_progress',
+    'import_interrupted',
   ],
   syncedTables: {},
 } as const satisfies ModuleContract;

@@ -9,6 +9,7 @@ import {
   storedLineSchema,
   supplierEntryQuerySchema,
   supplierEntrySchema,
+  supplierOpeningDebtSchema,
   supplierOrderQuerySchema,
   supplierOrderSchema,
   supplierPaymentSchema,
@@ -112,6 +113,13 @@ export const supplierEndpoints = {
     path: '/supplier-payments',
     envelope: 'write',
     body: supplierPaymentSchema,
+    response: supplierEntrySchema,
+  },
+  recordOpeningDebt: {
+    method: 'post',
+    path: '/supplier-opening-debts',
+    envelope: 'write',
+    body: supplierOpeningDebtSchema,
     response: supplierEntrySchema,
   },
   getSupplierEntry: {

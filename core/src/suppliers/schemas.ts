@@ -23,7 +23,7 @@ export const MAX_SUPPLY_LINE_COUNT = 200;
 export const SUPPLIER_ORDER_STATUSES = ['draft', 'sent', 'received'] as const;
 export type SupplierOrderStatus = (typeof SUPPLIER_ORDER_STATUSES)[number];
 
-export const SUPPLIER_ENTRY_TYPES = ['goods_receipt', 'return', 'payment'] as const;
+export const SUPPLIER_ENTRY_TYPES = ['goods_receipt', 'return', 'payment', 'opening_debt'] as const;
 export type SupplierEntryType = (typeof SUPPLIER_ENTRY_TYPES)[number];
 
 export const supplierSchema = z
@@ -222,6 +222,9 @@ export const supplierPaymentSchema = z.object({
   comment: shortTextSchema.optional(),
 });
 export type SupplierPaymentInput = z.output<typeof supplierPaymentSchema>;
+
+export const supplierOpeningDebtSchema = supplierPaymentSchema.omit({ payment_source: true });
+export type SupplierOpeningDebtInput = z.output<typeof supplierOpeningDebtSchema>;
 
 const supplierEntryLineSchema = storedLineSchema.extend({
   /** A reversal repeats the line ids of its entry. */

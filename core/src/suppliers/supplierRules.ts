@@ -6,7 +6,7 @@ export function calculateDebtChange({
   type,
   amount,
 }: Pick<SupplierEntry, 'type' | 'amount'>): number {
-  return type === 'goods_receipt' ? amount : -amount;
+  return type === 'goods_receipt' || type === 'opening_debt' ? amount : -amount;
 }
 
 export function isSupplierEntryReversible(entry: SupplierEntry): boolean {

@@ -27,6 +27,7 @@ import { scheduleInspections } from './inspections';
 import { scheduleDocs } from './knowledge';
 import { scheduleMarkedSale } from './markedGoods';
 import { scheduleAutomaticMessages, setAutomaticMessages } from './messages';
+import { createOpeningHistory } from './openingHistory';
 import { scheduleOrderVariants } from './orderVariants';
 import { schedulePayroll, setPayRates } from './payroll';
 import { scheduleReviews } from './reviews';
@@ -89,6 +90,7 @@ function scheduleEvents(shop: DemoShop, createdAt: Date): void {
     await createCatalogue(context, shop, supplyPlan.openingStock);
     await createSuppliers(context);
     await createFleet(context);
+    await createOpeningHistory(context);
     await setAutomaticMessages(context, false);
   });
 

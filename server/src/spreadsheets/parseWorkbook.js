@@ -1,5 +1,7 @@
-/** The format `00000` is how 1C and Excel show a numeric code with leading zeros. */
 function convertNumber(value, numberFormat = '') {
+  // A cell that shows 10% holds 0.1.
+  if (numberFormat.endsWith('0%')) return `${Number((value * 100).toFixed(2))}%`;
+  // The format `00000` is how 1C and Excel show a numeric code with leading zeros.
   return /^0{2,}$/.test(numberFormat) ? String(value).padStart(numberFormat.length, '0') : value;
 }
 

@@ -35,11 +35,13 @@ function listCandidateDates(text: string, today: LocalDate): LocalDate[] {
   return uniq(dates.map((date) => formatISO(date, { representation: 'date' })));
 }
 
-/** Parses a date that is not after `today`. A time of day is ignored. */
-export function parsePastDateCell(cell: Cell, today: LocalDate): LocalDate {
-  const text = parseTextCell(cell)
-    .replace(/(T|,? )\d{1,2}:\d\d.*$/, '')
-    .replace(/(\d) ?(г\.?|года)$/i, '$1');
+export function removeTimeOfDay(text: string): string {
+  return text.replace(/(T|,? )\d{1,2}:\d\d.*$/, '');
+}
+
+/** `today` resolves a two-digit year. A time of day is ignored. */
+export function parseDateCell(cell: Cell, today: LocalDate): LocalDate {
+  const text = removeTimeOfDay(parseTextCell(cell)).replace(/(\d) ?(г\.?|года)$/i, '$1');
 
   const [date, otherDate] = listCandidateDates(text, today);
   if (!date) {
@@ -50,6 +52,12 @@ export function parsePastDateCell(cell: Cell, today: LocalDate): LocalDate {
       'Непонятно, где день, а где месяц. Запишите дату через точки: 15.01.2026',
     );
   }
+  return date;
+}
+
+/** Parses a date that is not after `today`. */
+export function parsePastDateCell(cell: Cell, today: LocalDate): LocalDate {
+  const date = parseDateCell(cell, today);
   if (date > today) {
     throw new RowRejection('Эта дата ещё не наступила');
   }

@@ -13,6 +13,8 @@ const PLAIN_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]\d{1,2})?$/;
 const GROUPED_PATTERN = /^([+-]?\d{1,3}([ '’.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const ROUBLE_SIGN_PATTERN = /^(₽|руб\.?|rub) ?| ?(₽|р|руб|рубл(ь|я|ей)|rub|rur)\.?( ?\/ ?\D+)?$/g;
 const UNIT_SUFFIX_PATTERN = / ?\p{L}[\p{L} ./-]{0,15}$/u;
+const INEXACT_QUANTITY_PATTERN =
+  /^([<>≤≥~]|бол(ее|ьше)|мен(ее|ьше)|свыше|около|от |до |много|мало|достаточно|есть|да$|нет|в наличии|под заказ|ожида|[+*]+$)|\d ?\+$/i;
 // Fewer digits than a double holds, which removes the rounding error of `0.1 + 0.2`.
 const SIGNIFICANT_DIGIT_COUNT = 13;
 
@@ -111,4 +113,29 @@ export function parseIntegerCell(cell: Cell, roles: SeparatorRoles): number {
   return thousandsText
     ? Math.round(parseNumberText(thousandsText, roles) * 1000)
     : parseNumberText(text, roles);
+}
+
+/** True for a quantity such as `больше 30`, `>40`, `10+` or `много`. */
+export function isInexactQuantity(text: string): boolean {
+  return INEXACT_QUANTITY_PATTERN.test(text);
+}
+
+/** Parses a number with an optional `suffixPattern`. `нет` is 0. */
+function parseSuffixedCell(cell: Cell, roles: SeparatorRoles, suffixPattern: RegExp): number {
+  const text = normalizeNumberText(cell);
+  return text === 'нет' ? 0 : parseNumberText(text.replace(suffixPattern, ''), roles);
+}
+
+export function parsePercentCell(cell: Cell, roles: SeparatorRoles): number {
+  return parseSuffixedCell(cell, roles, / ?%$/);
+}
+
+/** Returns null for a term of 0 days. */
+export function parseDayCountCell(cell: Cell, roles: SeparatorRoles): number | null {
+  return parseSuffixedCell(cell, roles, / ?(д|дн|день|дня|дней)\.?$/) || null;
+}
+
+/** Drops a fraction of a point. */
+export function parsePointsCell(cell: Cell, roles: SeparatorRoles): number {
+  return Math.floor(parseSuffixedCell(cell, roles, / ?(б\.?|балл(а|ов)?|₽|руб\.?)$/));
 }

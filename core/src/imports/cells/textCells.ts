@@ -1,4 +1,4 @@
-import type { Messenger } from '../../clients/schemas';
+import type { ClientKind, Messenger } from '../../clients/schemas';
 import { UNITS, type Unit } from '../../common/quantity';
 import { RowRejection } from '../RowRejection';
 
@@ -8,7 +8,7 @@ const EMPTY_VALUE_PATTERN = /^([-–—?]*|н\/д|n\/a|null|\\n|нет данн�
 
 const UNIT_PATTERNS: Record<Unit, RegExp> = {
   piece:
-    /^(шт|штук[аи]?|ед|уп|упак|упаковка|бут|кан|канистра|бан|банка|фл|усл|услуга|раз|pcs?|piece)$/,
+    /^(шт|штук[аи]?|ед|уп|упак|упаковка|бут|кан|канистра|бан|банка|фл|флакон|баллон|туба|рул|рулон|меш|мешок|пач|пачка|кор|коробка|ведро|лист|усл|услуга|раз|pcs?|piece)$/,
   hour: /^(ч|час(а|ов)?|нч|нормоч(ас(а|ов|ы)?)?|h|hours?)$/,
   liter: /^(л|л\(дм3\)|литр(а|ов|ы)?|l|liter)$/,
   kilogram: /^(кг|килограмм|kg|kilogram)$/,
@@ -45,6 +45,13 @@ export function parseCodeCell(cell: Cell): string {
   return text;
 }
 
+/** Returns undefined for a text such as `б/н`, which says that there is no identifier. */
+export function omitPlaceholder(text: string): string | undefined {
+  return /^(нет|отсутствует|б[/\\.][на]\.?|без (номер(а|ов)|артикула))$/i.test(text)
+    ? undefined
+    : text;
+}
+
 /** Parses a phone or a barcode, to which a spreadsheet may have added digit groups or `,00`. */
 export function parseDigitsCell(cell: Cell): string {
   const text = parseCodeCell(cell).replace(/^(\d+(?:[ .,]\d{3})*)[.,]00?$/, '$1');
@@ -78,4 +85,26 @@ export function parseMessengerCell(cell: Cell): Messenger {
   if (/^(telegram|tg|тг|телеграмм?)$/i.test(text)) return 'telegram';
   if (text === 'none' || findBoolean(text) === false) return 'none';
   throw new RowRejection('Укажите WhatsApp, Telegram или «нет»');
+}
+
+export function parseMultilineCell(cell: Cell): string {
+  return String(cell)
+    .split(/\r\n?|\n/)
+    .map(parseTextCell)
+    .join('\n');
+}
+
+export function parseClientKindCell(cell: Cell): ClientKind {
+  const text = parseTextCell(cell);
+  if (/^(физ|фл$|частн|человек|person$)/i.test(text)) return 'person';
+  if (/^(юр|юл$|организация|компания|ип$|ооо$|индивидуальный|company$)/i.test(text))
+    return 'company';
+  throw new RowRejection('Укажите «физлицо», «юрлицо» или «ИП»');
+}
+
+export function parseLineKindCell(cell: Cell): 'service' | 'goods' {
+  const text = parseTextCell(cell);
+  if (/^(работ|услуг|service$)/i.test(text)) return 'service';
+  if (/^(товар|запчаст|запас|з\/ч|детал|материал|goods$)/i.test(text)) return 'goods';
+  throw new RowRejection('Укажите «работа» или «товар»');
 }

@@ -38,6 +38,8 @@ export const clients = pgTable(
     marketing_consent_at: instant(),
     archived: boolean().notNull().default(false),
     merged_ids: jsonb().$type<string[]>().notNull().default([]),
+    /** An import finds a merged duplicate by its name here. */
+    merged_names: jsonb().$type<string[]>().notNull().default([]),
     created_at: instant().notNull(),
   },
   (table) => [
@@ -83,6 +85,8 @@ export const vehicles = pgTable(
     mileage: integer(),
     archived: boolean().notNull().default(false),
     merged_ids: jsonb().$type<string[]>().notNull().default([]),
+    /** An import finds a merged duplicate by its plate here. */
+    merged_plates: jsonb().$type<string[]>().notNull().default([]),
   },
   (table) => [
     definePrimaryKey(table),

@@ -26,8 +26,8 @@ export interface ImportedOrder extends Partial<
   isPaid: boolean;
 }
 
-/** A CLI import has no employee, so its orders belong to a director. */
-async function getAuthorId(context: TenantWriteContext): Promise<string> {
+/** A CLI import has no employee, so its entries belong to a director. */
+export async function getAuthorId(context: TenantWriteContext): Promise<string> {
   if (context.employee) {
     return context.employee.id;
   }

@@ -40,6 +40,7 @@ export async function mergeClients(
       ...combineClients(target, source),
       marketing_consent_at: target.marketing_consent_at ?? source.marketing_consent_at,
       merged_ids: [...target.merged_ids, ...source.merged_ids, source.id],
+      merged_names: [...target.merged_names, ...source.merged_names, source.name],
     })
     .where(matchRow(context, clients, target.id));
 
@@ -76,6 +77,7 @@ export async function mergeVehicles(
     .set({
       ...combineVehicles(target, source),
       merged_ids: [...target.merged_ids, ...source.merged_ids, source.id],
+      merged_plates: compact([...target.merged_plates, ...source.merged_plates, source.plate]),
     })
     .where(matchRow(context, vehicles, target.id));
 

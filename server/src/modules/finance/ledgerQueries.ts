@@ -3,8 +3,8 @@ import type { DateRange } from '@domkrat/core/finance/dateRanges';
 import { isMoneyMethod } from '@domkrat/core/payments/methods';
 import { PAYMENT_METHODS } from '@domkrat/core/payments/schemas';
 import { PAYOUT_TYPES } from '@domkrat/core/payroll/payEntries';
-import { and, between, eq, getTableColumns, gte, inArray, lt, ne, sql } from 'drizzle-orm';
-import { pick } from 'es-toolkit';
+import { and, between, getTableColumns, gte, inArray, lt, ne, sql } from 'drizzle-orm';
+import { omit, pick } from 'es-toolkit';
 import type { TenantContext } from '../../context';
 import { matchReference, matchTenant } from '../../database/conditions';
 import { bankTransfers, type BankTransferRow } from '../../database/schema/bankTransfers';
@@ -84,22 +84,47 @@ export function listExpenses(context: TenantContext, range: DateRange): Promise<
     .orderBy(expenses.date, expenses.sequence);
 }
 
-export function listSupplierPayments(
+type NamedSupplierEntry = Omit<SupplierEntryRow, 'lines'> & {
+  supplier_name: string;
+  supplier_tax_id: string;
+};
+
+function listSupplierEntries(
   context: TenantContext,
   range: DateRange,
-): Promise<(SupplierEntryRow & { supplier_name: string })[]> {
+  types: SupplierEntryRow['type'][],
+): Promise<NamedSupplierEntry[]> {
   return context.database
-    .select({ ...getTableColumns(supplierEntries), supplier_name: suppliers.name })
+    .select({
+      ...omit(getTableColumns(supplierEntries), ['lines']),
+      supplier_name: suppliers.name,
+      supplier_tax_id: suppliers.tax_id,
+    })
     .from(supplierEntries)
     .innerJoin(suppliers, matchReference(supplierEntries, supplierEntries.supplier_id, suppliers))
     .where(
       and(
         matchTenant(context, supplierEntries),
-        eq(supplierEntries.type, 'payment'),
+        inArray(supplierEntries.type, types),
         between(supplierEntries.local_date, range.start_date, range.end_date),
       ),
     )
     .orderBy(supplierEntries.sequence);
+}
+
+export function listSupplierPayments(
+  context: TenantContext,
+  range: DateRange,
+): Promise<NamedSupplierEntry[]> {
+  return listSupplierEntries(context, range, ['payment']);
+}
+
+/** Goods receipts, returns and the reversals of both. */
+export function listDeliveries(
+  context: TenantContext,
+  range: DateRange,
+): Promise<NamedSupplierEntry[]> {
+  return listSupplierEntries(context, range, ['goods_receipt', 'return']);
 }
 
 export function listPayouts(

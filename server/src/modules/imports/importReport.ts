@@ -1,59 +1,59 @@
-import type { RowRejection } from '@domkrat/core/imports/RowRejection';
-import type {
-  FileLayout,
-  ImportResult,
-  RecordChange,
-  RowError,
-  RowMessage,
-} from '@domkrat/core/imports/schemas';
+import type { ImportResult, RecordChange } from '@domkrat/core/imports/schemas';
+import { compact, pick } from 'es-toolkit';
 import type { RowPlan } from './entities/importer';
+import type { ImportSource, PlannedRows } from './planImport';
 
 const MAX_LISTED_RECORD_COUNT = 200;
 const MAX_LISTED_MESSAGE_COUNT = 1000;
 
-interface ImportReport {
-  addPlan(rowNumber: number, plan: RowPlan<unknown>): void;
-  addNotice(rowNumber: number, message: string): void;
-  addRejection(rowNumber: number, rejection: RowRejection): void;
-  buildSummary(): Omit<ImportResult, keyof FileLayout>;
+export function hasChanges({ values }: RowPlan<unknown>): boolean {
+  return Object.keys(values).length > 0;
+}
+
+function describeChange(
+  row_number: number,
+  { name, values, storedValues }: RowPlan<unknown>,
+): RecordChange {
+  return {
+    row_number,
+    name,
+    values,
+    previous_values: storedValues && pick(storedValues, Object.keys(values)),
+  };
 }
 
 /** Counts records, so a client with several rows of vehicles counts once. */
-export function createImportReport(): ImportReport {
+export function buildImportResult(
+  { table, outline }: ImportSource,
+  { plans, errors }: PlannedRows<unknown>,
+): ImportResult {
   const recordIds = new Set<string>();
   const created = { ids: new Set<string>(), records: new Array<RecordChange>() };
   const updated = { ids: new Set<string>(), records: new Array<RecordChange>() };
-  const errors: RowError[] = [];
-  const notices: RowMessage[] = [];
+  const notices = [...outline.notices];
+
+  for (const { row_number, plan } of plans) {
+    recordIds.add(plan.recordId);
+    compact(plan.notices ?? []).forEach((message) => notices.push({ row_number, message }));
+    if (!hasChanges(plan)) continue;
+
+    const { ids, records } = plan.isNewRecord || created.ids.has(plan.recordId) ? created : updated;
+    ids.add(plan.recordId);
+    if (records.length < MAX_LISTED_RECORD_COUNT) records.push(describeChange(row_number, plan));
+  }
+  notices.sort((a, b) => a.row_number - b.row_number);
 
   return {
-    addPlan(row_number, { recordId, isNewRecord, name, values }) {
-      recordIds.add(recordId);
-      if (Object.keys(values).length === 0) return;
-
-      const { ids, records } = isNewRecord || created.ids.has(recordId) ? created : updated;
-      ids.add(recordId);
-      if (records.length < MAX_LISTED_RECORD_COUNT) records.push({ row_number, name, values });
-    },
-
-    addNotice(row_number, message) {
-      notices.push({ row_number, message });
-    },
-
-    addRejection(row_number, { code, message }) {
-      errors.push({ row_number, code, message });
-    },
-
-    buildSummary: () => ({
-      created_count: created.ids.size,
-      updated_count: updated.ids.size,
-      unchanged_count: recordIds.size - created.ids.size - updated.ids.size,
-      rejected_count: errors.length,
-      notice_count: notices.length,
-      created_records: created.records,
-      updated_records: updated.records,
-      row_errors: errors.slice(0, MAX_LISTED_MESSAGE_COUNT),
-      row_notices: notices.slice(0, MAX_LISTED_MESSAGE_COUNT),
-    }),
+    ...table.layout,
+    created_count: created.ids.size,
+    updated_count: updated.ids.size,
+    unchanged_count: recordIds.size - created.ids.size - updated.ids.size,
+    rejected_count: errors.length,
+    notice_count: notices.length,
+    created_records: created.records,
+    updated_records: updated.records,
+    groups: outline.groups.slice(0, MAX_LISTED_MESSAGE_COUNT),
+    row_errors: errors.slice(0, MAX_LISTED_MESSAGE_COUNT),
+    row_notices: notices.slice(0, MAX_LISTED_MESSAGE_COUNT),
   };
 }

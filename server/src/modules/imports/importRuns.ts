@@ -39,7 +39,7 @@ export async function importUpload(
   upload: ImportUpload,
   key: string | undefined,
 ): Promise<ImportResult> {
-  const request = { ...upload, canViewCost: context.permissions.has('cost.view'), author: context };
+  const request = { ...upload, permissions: context.permissions, author: context };
   if (key === undefined || upload.options.dry_run) {
     return importFile(context, { ...request, onProgress: noop });
   }

@@ -1,7 +1,11 @@
 import { importEndpoints } from '@domkrat/core/imports/endpoints';
-import { ANY_IMPORT_PERMISSION, IMPORT_PERMISSIONS } from '@domkrat/core/imports/fields';
+import {
+  ANY_IMPORT_PERMISSION,
+  IMPORT_PERMISSIONS,
+  type ImportEntityType,
+} from '@domkrat/core/imports/fields';
 import { importResultSchema } from '@domkrat/core/imports/schemas';
-import { assertPermission } from '../../context';
+import { assertPermission, type EmployeeContext } from '../../context';
 import { getOrganisation } from '../../database/organisationQueries';
 import { defineProtectedRoute, defineReadRoute } from '../../http/defineRoute';
 import { readIdempotentRequest } from '../../http/requestInput';
@@ -10,16 +14,20 @@ import { buildExportSheet } from './buildExportSheet';
 import { getImportRun, importUpload } from './importRuns';
 import { receiveUpload } from './receiveUpload';
 
+function assertImportPermitted(context: EmployeeContext, entityType: ImportEntityType): void {
+  IMPORT_PERMISSIONS[entityType].forEach((permission) => assertPermission(context, permission));
+}
+
 export const importRoutes = [
   defineProtectedRoute({
     ...importEndpoints.importFile,
     summary:
-      'Import a spreadsheet sent as the multipart fields file, entity_type, column_mapping, dry_run, sheet_name and decimal_separator',
+      'Import a spreadsheet sent as the multipart fields file, entity_type, column_mapping, group_overrides, dry_run, sheet_name and decimal_separator',
     permission: ANY_IMPORT_PERMISSION,
     bodyContentType: 'multipart/form-data',
     async respond(context, { request, response }) {
       const upload = await receiveUpload(request, response);
-      assertPermission(context, IMPORT_PERMISSIONS[upload.options.entity_type]);
+      assertImportPermitted(context, upload.options.entity_type);
 
       const result = await importUpload(context, upload, readIdempotentRequest(request)?.key);
       const { current_revision } = await getOrganisation(context.database, context.organisation.id);
@@ -39,14 +47,16 @@ export const importRoutes = [
   }),
   defineProtectedRoute({
     ...importEndpoints.exportRecords,
-    summary: 'Download the items, the services or the clients as XLSX',
+    summary: 'Download the records of entity_type as XLSX',
     permission: ANY_IMPORT_PERMISSION,
     async respond(context, { query: { entity_type }, response }) {
-      assertPermission(context, IMPORT_PERMISSIONS[entity_type]);
+      assertImportPermitted(context, entity_type);
 
-      const canViewCost = context.permissions.has('cost.view');
       await sendWorkbook(context, response, `${entity_type}.xlsx`, async () => [
-        await buildExportSheet(context, { entityType: entity_type, canViewCost }),
+        await buildExportSheet(context, {
+          entityType: entity_type,
+          permissions: context.permissions,
+        }),
       ]);
     },
   }),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildSearchKey } from '@domkrat/core/common/search';
 import { calculateDebtChange } from '@domkrat/core/suppliers/supplierRules';
-import { getToday, type WriteContext } from '../../context';
+import { getToday, type TenantWriteContext, type WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import {
   supplierEntries,
@@ -50,7 +50,10 @@ function moveStock(
 }
 
 /** Returns the new debt. An archived supplier is restored, so that no debt is hidden in the archive. */
-async function addToSupplierDebt(context: WriteContext, entry: NewSupplierEntry): Promise<number> {
+async function addToSupplierDebt(
+  context: TenantWriteContext,
+  entry: NewSupplierEntry,
+): Promise<number> {
   const supplier = await getSupplier(context, entry.supplier_id);
   const debt = supplier.debt + calculateDebtChange(entry);
 
@@ -82,13 +85,14 @@ async function applyEntryEffects(context: WriteContext, entry: SupplierEntryRow)
   });
 }
 
-/** The only writer of supplier entries. Each changes the debt, the stock, the till and its order. */
-export async function recordSupplierEntries(
-  context: WriteContext,
+/** The only writer of supplier entries and of the debts that they sum to. */
+async function insertEntries(
+  context: TenantWriteContext,
   entries: readonly NewSupplierEntry[],
-): Promise<void> {
+  authorId: string,
+): Promise<SupplierEntryRow[]> {
   if (entries.length === 0) {
-    return;
+    return [];
   }
 
   const newRows: (typeof supplierEntries.$inferInsert)[] = [];
@@ -99,7 +103,7 @@ export async function recordSupplierEntries(
       org_id: context.organisation.id,
       debt_after: debt,
       invoice_key: buildSearchKey([entry.invoice_no]),
-      created_by: context.employee.id,
+      created_by: authorId,
       at: context.now,
       local_date: getToday(context),
     });
@@ -107,7 +111,28 @@ export async function recordSupplierEntries(
 
   const rows = await context.database.insert(supplierEntries).values(newRows).returning();
   await addSupplierEntriesToDailyTotals(context, rows);
-  for (const row of rows) {
+  return rows;
+}
+
+/** An opening debt has no effect on stock, the till or profit. */
+export async function recordImportedDebts(
+  context: TenantWriteContext,
+  debts: readonly Pick<NewSupplierEntry, 'supplier_id' | 'amount'>[],
+  authorId: string,
+): Promise<void> {
+  await insertEntries(
+    context,
+    debts.map((debt) => ({ ...debt, type: 'opening_debt' })),
+    authorId,
+  );
+}
+
+/** Each entry changes the debt, the stock, the till and its order. */
+export async function recordSupplierEntries(
+  context: WriteContext,
+  entries: readonly NewSupplierEntry[],
+): Promise<void> {
+  for (const row of await insertEntries(context, entries, context.employee.id)) {
     await applyEntryEffects(context, row);
   }
 }

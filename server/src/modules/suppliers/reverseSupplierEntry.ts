@@ -1,6 +1,6 @@
 import { isSupplierEntryReversible } from '@domkrat/core/suppliers/supplierRules';
 import { pick } from 'es-toolkit';
-import type { WriteContext } from '../../context';
+import { assertPermission, type WriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
 import { supplierEntries } from '../../database/schema/suppliers';
 import { ConflictError } from '../../errors';
@@ -10,6 +10,9 @@ import { recordSupplierEntry } from './recordSupplierEntries';
 /** Appends the opposite entry, dated today. Cash of a till payment returns to the open shift. */
 export async function reverseSupplierEntry(context: WriteContext, id: string): Promise<string> {
   const entry = await getSupplierEntry(context, id);
+  if (entry.type === 'opening_debt') {
+    assertPermission(context, 'balances.adjust');
+  }
   if (!isSupplierEntryReversible(entry)) {
     throw new ConflictError(
       'supplier_entry_irreversible',

@@ -1,14 +1,16 @@
 import { formatNumber } from '@domkrat/core/common/numberFormat';
 import {
   IMPORT_ENTITY_LABELS,
-  IMPORT_PERMISSIONS,
+  isImportPermitted,
   type ImportEntityType,
 } from '@domkrat/core/imports/fields';
+import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
+import { TruckIcon } from 'phosphor-react-native/src/icons/Truck';
 import { UsersIcon } from 'phosphor-react-native/src/icons/Users';
 import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import type { ReactNode } from 'react';
-import { useHasPermission, useRows } from '../../../sync/useCache';
+import { usePermissions } from '../../../sync/useCache';
 import {
   Badge,
   Button,
@@ -20,12 +22,18 @@ import {
   type IconComponent,
   type PressHandler,
 } from '../../../ui';
+import { useRecordCount } from '../hooks/useRecordCount';
 import { useRecordExport } from '../hooks/useRecordExport';
 
 const ENTITY_APPEARANCE: Record<ImportEntityType, { icon: IconComponent; description: string }> = {
   items: { icon: PackageIcon, description: 'Цены, артикулы и остатки' },
   services: { icon: WrenchIcon, description: 'Цены и нормо-часы' },
-  clients: { icon: UsersIcon, description: 'Телефоны и автомобили' },
+  clients: { icon: UsersIcon, description: 'Автомобили, скидки, долги и баллы' },
+  suppliers: { icon: TruckIcon, description: 'ИНН, телефоны и долги' },
+  orders: {
+    icon: ClockCounterClockwiseIcon,
+    description: 'История из прежней программы. В выручку и склад не войдёт',
+  },
 };
 
 interface Props {
@@ -34,8 +42,8 @@ interface Props {
 }
 
 export function EntityCard({ entityType, onImport }: Props): ReactNode {
-  const isPermitted = useHasPermission(IMPORT_PERMISSIONS[entityType]);
-  const recordCount = useRows(entityType).filter(({ archived }) => !archived).length;
+  const isPermitted = isImportPermitted({ entityType, permissions: usePermissions() });
+  const recordCount = useRecordCount(entityType);
   const { shareWorkbook, isSharing } = useRecordExport(entityType);
   if (!isPermitted) {
     return null;

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { Button, ScrollContent, SelectField, StackScreen, Text, type Option } from '../../../ui';
 import { useColumnMapping } from '../hooks/useColumnMapping';
 import type { FileImport, ImportAttempt } from '../hooks/useFileImport';
-import { getColumnLabel } from '../model/importLabels';
+import { getColumnLabel, getMappingPrompt } from '../model/importLabels';
 import { ImportErrorNotice } from './ImportErrorNotice';
 
 const SEPARATOR_OPTIONS: Option<DecimalSeparator | null>[] = [
@@ -34,7 +34,7 @@ export function MappingStep({
   layout,
 }: Props): ReactNode {
   const { entity_type: entityType, decimal_separator = null } = attempt.options;
-  const { fields, mapping, hasName, selectColumn } = useColumnMapping(entityType, layout);
+  const { fields, mapping, missingFields, selectColumn } = useColumnMapping(entityType, layout);
   const columnOptions = listColumnOptions(layout);
 
   const [separator, setSeparator] = useState(decimal_separator);
@@ -47,7 +47,7 @@ export function MappingStep({
         <Button
           label="Проверить"
           size="large"
-          isDisabled={!hasName}
+          isDisabled={missingFields.length > 0}
           onPress={() =>
             previewFile(attempt, {
               column_mapping: mapping,
@@ -69,7 +69,11 @@ export function MappingStep({
             options={layout.sheet_names.map((name) => ({ value: name, label: name }))}
             value={layout.sheet_name}
             onChange={(name) =>
-              void previewFile(attempt, { sheet_name: name, column_mapping: undefined })
+              void previewFile(attempt, {
+                sheet_name: name,
+                column_mapping: undefined,
+                group_overrides: undefined,
+              })
             }
           />
         )}
@@ -77,9 +81,8 @@ export function MappingStep({
           const columnIndex = mapping[field] ?? null;
           const example = columnIndex !== null && layout.columns[columnIndex]?.example;
           const isUnresolved =
-            field === 'name'
-              ? !hasName
-              : columnIndex === null && layout.unresolved_fields.includes(field);
+            missingFields.includes(field) ||
+            (columnIndex === null && layout.unresolved_fields.includes(field));
 
           return (
             <SelectField
@@ -88,7 +91,7 @@ export function MappingStep({
               options={columnOptions}
               value={columnIndex}
               hint={example ? `Например: ${example}` : undefined}
-              error={isUnresolved ? 'Выберите столбец' : undefined}
+              error={isUnresolved ? getMappingPrompt(field) : undefined}
               onChange={(index) => selectColumn(field, index)}
             />
           );

@@ -1,11 +1,13 @@
 import type { ImportResult } from '@domkrat/core/imports/schemas';
 import { compact } from 'es-toolkit';
+import { FolderIcon } from 'phosphor-react-native/src/icons/Folder';
 import { TableIcon } from 'phosphor-react-native/src/icons/Table';
 import type { ReactNode } from 'react';
 import { Button, Column, ListCard, ListRow, Notice, Row, StackScreen, Text } from '../../../ui';
 import type { FileImport, ImportAttempt } from '../hooks/useFileImport';
-import { formatRecordCount, listIgnoredColumns } from '../model/importLabels';
+import { formatRecordCount, listIgnoredColumns, summarizeGroups } from '../model/importLabels';
 import { ImportErrorNotice } from './ImportErrorNotice';
+import { LayoutNotices } from './LayoutNotices';
 import { ResultList } from './ResultList';
 
 interface Props {
@@ -51,6 +53,7 @@ export function PreviewStep({ fileImport, attempt, result }: Props): ReactNode {
   const header = (
     <>
       <ImportErrorNotice error={error} />
+      <LayoutNotices attempt={attempt} layout={result} />
       {result.row_errors.some(({ code }) => code === 'ambiguous_number') && (
         <Notice
           tone="warning"
@@ -80,6 +83,14 @@ export function PreviewStep({ fileImport, attempt, result }: Props): ReactNode {
           subtitle={describeLayout(result)}
           onPress={() => openStep({ name: 'mapping', attempt, layout: result })}
         />
+        {result.groups.length > 0 && (
+          <ListRow
+            icon={FolderIcon}
+            title="Группы"
+            subtitle={summarizeGroups(result.groups)}
+            onPress={() => openStep({ name: 'groups', attempt, result })}
+          />
+        )}
       </ListCard>
     </>
   );

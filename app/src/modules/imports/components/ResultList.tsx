@@ -84,7 +84,7 @@ export function ResultList({ entityType, result, header }: Props): ReactNode {
           ) : (
             <>
               <Text variant="rowTitle">{entry.name}</Text>
-              <Text variant="detail" color="secondary" numberOfLines={6}>
+              <Text variant="detail" color="secondary" numberOfLines={12}>
                 {describeRecordChange(entityType, entry)}
               </Text>
             </>

@@ -1,18 +1,20 @@
 import {
-  listImportFields,
+  listMissingFields,
+  listPermittedFields,
   type ImportEntityType,
   type ImportField,
 } from '@domkrat/core/imports/fields';
 import type { FileLayout } from '@domkrat/core/imports/schemas';
-import { mapValues } from 'es-toolkit';
+import { mapValues, partition } from 'es-toolkit';
 import { useState } from 'react';
-import { useHasPermission } from '../../../sync/useCache';
+import { usePermissions } from '../../../sync/useCache';
 
 interface ColumnSelection {
+  /** The fields that need a decision come first. */
   fields: ImportField[];
   /** The column index of each field, or null for a field that is not read. */
   mapping: Record<string, number | null>;
-  hasName: boolean;
+  missingFields: ImportField[];
   selectColumn: (field: string, columnIndex: number | null) => void;
 }
 
@@ -20,11 +22,13 @@ export function useColumnMapping(
   entityType: ImportEntityType,
   layout: FileLayout,
 ): ColumnSelection {
-  const fields = listImportFields({ entityType, canViewCost: useHasPermission('cost.view') });
+  const fields = partition(
+    listPermittedFields({ entityType, permissions: usePermissions() }),
+    (field) => layout.unresolved_fields.includes(field),
+  ).flat();
   const [mapping, setMapping] = useState(() =>
     Object.fromEntries(fields.map((field) => [field, layout.column_mapping[field] ?? null])),
   );
-  const hasName = (mapping.name ?? mapping.last_name ?? null) !== null;
 
   /** A column belongs to one field, so selecting it clears its previous field. */
   function selectColumn(field: string, columnIndex: number | null): void {
@@ -34,5 +38,5 @@ export function useColumnMapping(
     });
   }
 
-  return { fields, mapping, hasName, selectColumn };
+  return { fields, mapping, missingFields: listMissingFields(entityType, mapping), selectColumn };
 }

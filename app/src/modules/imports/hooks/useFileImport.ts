@@ -22,7 +22,7 @@ export type ImportAttempt = Omit<ImportUpload, 'onUploadProgress'>;
 export type ImportStep =
   | { name: 'start' }
   | { name: 'mapping'; attempt: ImportAttempt; layout: FileLayout }
-  | { name: 'preview' | 'completed'; attempt: ImportAttempt; result: ImportResult };
+  | { name: 'preview' | 'groups' | 'completed'; attempt: ImportAttempt; result: ImportResult };
 
 export interface RunningUpload extends ImportAttempt {
   sentFraction: number;
@@ -36,12 +36,15 @@ export interface FileImport {
   previewFile: (attempt: ImportAttempt, options: ReadingOptions) => Promise<unknown>;
   commitImport: (attempt: ImportAttempt) => Promise<unknown>;
   openStep: (step: ImportStep) => void;
+  /** Returns from the columns or the groups to the file's last preview, and otherwise to the start. */
+  closeStep: () => void;
 }
 
 export function useFileImport(): FileImport {
   const { api, sync } = useSession();
   const { files, pickers } = useDevice();
   const [step, setStep] = useState<ImportStep>({ name: 'start' });
+  const [returnStep, setReturnStep] = useState(step);
   const [runningUpload, setRunningUpload] = useState<RunningUpload | null>(null);
   const [error, setError] = useState<unknown>(null);
   const { runAction } = useAsyncAction({ onError: setError });
@@ -49,6 +52,7 @@ export function useFileImport(): FileImport {
   function openStep(nextStep: ImportStep): void {
     setError(null);
     setStep(nextStep);
+    if (nextStep.name === 'preview') setReturnStep(nextStep);
   }
 
   function sendFile(attempt: ImportAttempt): Promise<ImportResult> {
@@ -77,11 +81,16 @@ export function useFileImport(): FileImport {
     runningUpload,
     error,
     openStep,
+    closeStep: () =>
+      openStep(step.name === 'mapping' || step.name === 'groups' ? returnStep : { name: 'start' }),
 
     pickFile: (entityType) =>
       runAction(async () => {
         const file = await pickers.pickSpreadsheet();
-        if (file) await loadPreview(file, { entity_type: entityType, dry_run: true });
+        if (!file) return;
+
+        setReturnStep({ name: 'start' });
+        await loadPreview(file, { entity_type: entityType, dry_run: true });
       }),
 
     previewFile: (attempt, options) =>

@@ -27,5 +27,7 @@ export const importCodeMessages: CodeMessages<ImportResponseCode> = {
   spreadsheet_empty: 'В файле нет строк с данными. Выберите другой файл.',
   spreadsheet_too_large: describeFileLimit,
   column_mapping_required: 'Укажите, в каких столбцах файла лежат данные.',
+  import_interrupted:
+    'Коллеги сейчас добавляют много записей, и загрузка остановилась. Повторите её позже: дублей не будет.',
   import_in_progress: 'Предыдущая загрузка ещё идёт. Повторите через минуту.',
 };

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ScrollContent, StackScreen, Text } from '../../../ui';
 import { CompletedStep } from '../components/CompletedStep';
 import { EntityCard } from '../components/EntityCard';
+import { GroupsStep } from '../components/GroupsStep';
 import { ImportErrorNotice } from '../components/ImportErrorNotice';
 import { MappingStep } from '../components/MappingStep';
 import { PreviewStep } from '../components/PreviewStep';
@@ -12,13 +13,9 @@ import { useFileImport } from '../hooks/useFileImport';
 
 export function ImportScreen(): ReactNode {
   const fileImport = useFileImport();
-  const { step, runningUpload, error, pickFile, openStep } = fileImport;
+  const { step, runningUpload, error, pickFile, closeStep } = fileImport;
 
-  function openStartStep(): void {
-    openStep({ name: 'start' });
-  }
-
-  usePreventRemove(step.name !== 'start' && !runningUpload, openStartStep);
+  usePreventRemove(step.name !== 'start' && !runningUpload, closeStep);
 
   if (runningUpload) {
     return <UploadProgress upload={runningUpload} />;
@@ -29,8 +26,13 @@ export function ImportScreen(): ReactNode {
   if (step.name === 'preview') {
     return <PreviewStep fileImport={fileImport} attempt={step.attempt} result={step.result} />;
   }
+  if (step.name === 'groups') {
+    return (
+      <GroupsStep fileImport={fileImport} attempt={step.attempt} groups={step.result.groups} />
+    );
+  }
   if (step.name === 'completed') {
-    return <CompletedStep attempt={step.attempt} result={step.result} onClose={openStartStep} />;
+    return <CompletedStep attempt={step.attempt} result={step.result} onClose={closeStep} />;
   }
 
   return (

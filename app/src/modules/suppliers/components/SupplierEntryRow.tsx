@@ -7,6 +7,7 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
+import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import { TruckIcon } from 'phosphor-react-native/src/icons/Truck';
 import { WalletIcon } from 'phosphor-react-native/src/icons/Wallet';
@@ -22,6 +23,7 @@ const ENTRY_ICONS: Record<SupplierEntryType, { icon: IconComponent; tone: Tone }
   goods_receipt: { icon: PackageIcon, tone: 'brand' },
   return: { icon: ArrowUUpLeftIcon, tone: 'warning' },
   payment: { icon: WalletIcon, tone: 'success' },
+  opening_debt: { icon: ClockCounterClockwiseIcon, tone: 'warning' },
 };
 
 const DEFAULT_ICON = { icon: TruckIcon, tone: 'neutral' } as const;

@@ -3,6 +3,7 @@ import type {
   Supplier,
   SupplierEntry,
   SupplierFields,
+  SupplierOpeningDebtInput,
   SupplierOrderChanges,
   SupplierPaymentInput,
   UpdateSupplierInput,
@@ -15,6 +16,7 @@ import { getSupplierEntryTitle } from '../model/supplierLabels';
 import { buildUpdateSupplierOrderRequest } from '../services/supplierOrderRequests';
 import {
   buildCreateSupplierRequest,
+  buildOpeningDebtRequest,
   buildReverseSupplierEntryRequest,
   buildSupplierPaymentRequest,
   buildUpdateSupplierRequest,
@@ -55,6 +57,15 @@ export function useSupplierPaymentWrite(
     },
     options,
   );
+}
+
+export function useOpeningDebtWrite({ id, name }: Supplier): MoneyWrite<SupplierOpeningDebtInput> {
+  return useMoneyWrite({
+    scope: `supplier-opening-debt:${id}`,
+    buildRequest: buildOpeningDebtRequest,
+    describeWrite: ({ amount }) =>
+      `Долг поставщику «${name}» на начало учёта ${formatMoney(amount)}`,
+  });
 }
 
 export function useSupplierEntryReversalWrite(entry: SupplierEntry): MoneyWrite {

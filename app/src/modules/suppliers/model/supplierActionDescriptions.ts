@@ -2,7 +2,12 @@ import type { Details } from '@domkrat/core/api/envelope';
 import type { ActionDescriptions } from '../../../common/actionDescriptions';
 import { getLabel } from '../../../common/detailValues';
 
-const SUPPLIER_ENTRY_LABELS = { goods_receipt: 'Поставка', return: 'Возврат', payment: 'Оплата' };
+const SUPPLIER_ENTRY_LABELS = {
+  goods_receipt: 'Поставка',
+  return: 'Возврат',
+  payment: 'Оплата',
+  opening_debt: 'Долг на начало учёта',
+};
 
 function describeSupplierEntry({ name, type, invoice_no }: Details): (string | false)[] {
   return [

@@ -6,12 +6,14 @@ const ENTRY_TITLES: Record<SupplierEntryType, string> = {
   goods_receipt: 'Приход',
   return: 'Возврат',
   payment: 'Оплата',
+  opening_debt: 'Начальный долг',
 };
 
 const REVERSAL_TITLES: Record<SupplierEntryType, string> = {
   goods_receipt: 'Отмена прихода',
   return: 'Отмена возврата',
   payment: 'Отмена оплаты',
+  opening_debt: 'Отмена долга',
 };
 
 export function getSupplierEntryTitle({

@@ -1,12 +1,14 @@
 import type { Supplier } from '@domkrat/core/suppliers/schemas';
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import { ArrowUUpLeftIcon } from 'phosphor-react-native/src/icons/ArrowUUpLeft';
+import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import { PencilSimpleIcon } from 'phosphor-react-native/src/icons/PencilSimple';
 import { useState, type ReactNode } from 'react';
 import { buildArchiveAction } from '../../../common/buildArchiveAction';
 import { useRouteParams } from '../../../navigation/routeParams';
-import { useRow } from '../../../sync/useCache';
+import { useHasPermission, useRow } from '../../../sync/useCache';
 import {
   ActionMenu,
   Button,
@@ -16,6 +18,7 @@ import {
   StackScreen,
   StateMessage,
 } from '../../../ui';
+import { OpeningDebtSheet } from '../components/OpeningDebtSheet';
 import { SupplierEntryRow } from '../components/SupplierEntryRow';
 import { SupplierFormSheet } from '../components/SupplierFormSheet';
 import { SupplierOrderList } from '../components/SupplierOrderList';
@@ -33,22 +36,28 @@ function SupplierCard({ supplier }: { supplier: Supplier }): ReactNode {
   const navigation = useNavigation();
   const { sendWrite } = useUpdateSupplierWrite();
   const ledger = useSupplierEntryList(supplier.id);
+  const canAdjustBalances = useHasPermission('balances.adjust');
   const [tab, setTab] = useState<'ledger' | 'orders'>('ledger');
-  const [openSheet, setOpenSheet] = useState<'form' | 'payment' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'form' | 'payment' | 'openingDebt' | null>(null);
 
   function closeSheet(): void {
     setOpenSheet(null);
   }
 
-  const menuActions = [
+  const menuActions = compact([
     {
       label: 'Вернуть товар',
       icon: ArrowUUpLeftIcon,
       onPress: () => navigation.navigate('SupplierReturn', { supplierId: supplier.id }),
     },
     { label: 'Изменить данные', icon: PencilSimpleIcon, onPress: () => setOpenSheet('form') },
+    canAdjustBalances && {
+      label: 'Долг на начало учёта',
+      icon: ClockCounterClockwiseIcon,
+      onPress: () => setOpenSheet('openingDebt'),
+    },
     buildArchiveAction(supplier, sendWrite),
-  ];
+  ]);
   const header = (
     <>
       <SupplierSummary supplier={supplier} />
@@ -84,6 +93,7 @@ function SupplierCard({ supplier }: { supplier: Supplier }): ReactNode {
         <SupplierFormSheet supplier={supplier} onSaved={closeSheet} onClose={closeSheet} />
       )}
       {openSheet === 'payment' && <SupplierPaymentSheet supplier={supplier} onClose={closeSheet} />}
+      {openSheet === 'openingDebt' && <OpeningDebtSheet supplier={supplier} onClose={closeSheet} />}
     </StackScreen>
   );
 }

@@ -11,6 +11,7 @@ import type {
   Supplier,
   SupplierEntry,
   SupplierEntryQuery,
+  SupplierOpeningDebtInput,
   SupplierPaymentInput,
   SupplyDocumentInput,
   UpdateSupplierInput,
@@ -48,6 +49,10 @@ export function buildSupplierReturnRequest(body: SupplyDocumentInput): WriteRequ
 
 export function buildSupplierPaymentRequest(body: SupplierPaymentInput): WriteRequest {
   return buildRequest(supplierEndpoints.paySupplier, { body });
+}
+
+export function buildOpeningDebtRequest(body: SupplierOpeningDebtInput): WriteRequest {
+  return buildRequest(supplierEndpoints.recordOpeningDebt, { body });
 }
 
 export function buildReverseSupplierEntryRequest(id: string): WriteRequest {

@@ -1,6 +1,6 @@
 import type { Balances } from '@domkrat/core/finance/analyticsSchemas';
 import { and, eq, gt, ne, sql } from 'drizzle-orm';
-import { sumBy } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
 import { matchReference, matchTenant, sumValues } from '../../../database/conditions';
 import { ORDER_AMOUNT_DUE } from '../../../database/orderConditions';
@@ -11,9 +11,11 @@ import { suppliers } from '../../../database/schema/suppliers';
 import { getAggregateRow } from './aggregates';
 
 /** A closed order with an amount due always has an open plan, so only those orders are read. */
-async function sumClientDebt(context: TenantContext): Promise<number> {
-  const orders = await context.database
-    .select({ amount_due: ORDER_AMOUNT_DUE })
+export async function sumDebtsByClient(
+  context: TenantContext,
+): Promise<Map<string | null, number>> {
+  const rows = await context.database
+    .select({ clientId: workOrders.client_id, debt: sumValues(ORDER_AMOUNT_DUE) })
     .from(instalmentPlans)
     .innerJoin(workOrders, matchReference(instalmentPlans, instalmentPlans.order_id, workOrders))
     .where(
@@ -22,8 +24,9 @@ async function sumClientDebt(context: TenantContext): Promise<number> {
         ne(instalmentPlans.status, 'closed'),
         eq(workOrders.status, 'closed'),
       ),
-    );
-  return sumBy(orders, (order) => order.amount_due);
+    )
+    .groupBy(workOrders.client_id);
+  return new Map(rows.map(({ clientId, debt }) => [clientId, debt]));
 }
 
 /** An overpayment to one supplier does not reduce the debt to another. */
@@ -49,7 +52,7 @@ async function sumStockValue(context: TenantContext): Promise<number> {
 
 export async function getBalances(context: TenantContext): Promise<Balances> {
   return {
-    client_debt: await sumClientDebt(context),
+    client_debt: sum([...(await sumDebtsByClient(context)).values()]),
     supplier_debt: await sumSupplierDebt(context),
     stock_value: await sumStockValue(context),
   };

@@ -15,8 +15,13 @@ import { runTransaction } from '../../../database/connection';
 import type { WorkbookSheet, WorkbookValue } from '../../../spreadsheets/writeWorkbook';
 import { getFinanceReport } from '../financeReport';
 import { listClientPayments, listExpenses, listSupplierPayments } from '../ledgerQueries';
+import { buildDebtorSheet, buildStockSheet } from './balanceSheets';
+import { buildDeliverySheet, buildTransferSheet } from './documentSheets';
 import { buildOutflowSheet, DATE_COLUMN, defineMoneyColumn } from './outflowSheet';
 import { buildPayoutSheet, buildPayTotalsSheet } from './payrollSheets';
+import { buildSalesSheet } from './salesSheet';
+
+type SheetBuilder = (context: EmployeeContext, range: DateRange) => Promise<WorkbookSheet>;
 
 async function buildSummarySheet(context: TenantContext, range: DateRange): Promise<WorkbookSheet> {
   const report = await getFinanceReport(context, range);
@@ -89,12 +94,12 @@ async function buildSupplierSheet(
   return buildOutflowSheet('Поставщики', 'Поставщик', outflows);
 }
 
-/** The payroll sheets need `payroll.manage`. */
+/** The payroll sheets need `payroll.manage`. Deliveries and stock need `cost.view`. */
 export function buildAccountantSheets(
   context: EmployeeContext,
   range: DateRange,
 ): Promise<WorkbookSheet[]> {
-  const sheetBuilders = [
+  const sheetBuilders: SheetBuilder[] = [
     buildSummarySheet,
     buildPaymentSheet,
     buildExpenseSheet,
@@ -102,6 +107,10 @@ export function buildAccountantSheets(
   ];
   if (context.permissions.has('payroll.manage')) {
     sheetBuilders.push(buildPayTotalsSheet, buildPayoutSheet);
+  }
+  sheetBuilders.push(buildSalesSheet, buildTransferSheet, buildDebtorSheet);
+  if (context.permissions.has('cost.view')) {
+    sheetBuilders.push(buildDeliverySheet, buildStockSheet);
   }
 
   // One snapshot makes the sheets sum to the summary during a concurrent write.

@@ -14,6 +14,7 @@ interface Outflow {
 }
 
 export const DATE_COLUMN: WorkbookColumn = { title: 'Дата', isDate: true };
+export const TAX_ID_COLUMN: WorkbookColumn = { title: 'ИНН', width: 14 };
 
 export function defineMoneyColumn(title: string): WorkbookColumn {
   return { title: `${title}, ₽`, width: 16, isMoney: true };

@@ -1,142 +1,189 @@
-import { randomUUID } from 'node:crypto';
-import { getDefaultMessenger, type ClientFields } from '@domkrat/core/clients/schemas';
-import { shortTextSchema } from '@domkrat/core/common/fieldSchemas';
-import { parseTextCell } from '@domkrat/core/imports/cells/textCells';
+import { applyClientDefaults } from '@domkrat/core/clients/clientFields';
+import type { ClientFields } from '@domkrat/core/clients/schemas';
+import type { RecordChange } from '@domkrat/core/imports/schemas';
 import { compact, omit } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../../context';
-import { createClients, updateClients } from '../../clients/clientWrites';
+import { clients, vehicles } from '../../../database/schema/clients';
+import { recordOpeningBalances } from '../../balances/openingBalances';
+import { createClients, recordPastVisits, updateClients } from '../../clients/clientWrites';
 import { createVehicles, updateVehicles } from '../../clients/vehicleWrites';
-import { processInBatches } from '../processInBatches';
-import { createClientIndex, type StoredClient } from './clientIndex';
-import type { Importer, RowPlanner } from './importer';
+import type { Table } from '../table/tableRows';
+import { createBalancePlanner, omitRepeatedBalances, type BalanceValues } from './clientBalances';
+import { buildClient, loadClientIndex } from './clientIndex';
+import type { Importer, ImportRow, Planner, RowPlan } from './importer';
+import { isMergedDuplicate, planClientUpdate } from './planClientUpdate';
 import { planVehicle, type VehiclePlan } from './planVehicle';
 import { readClientValues, readVehicleValues, type ClientValues } from './readClientRow';
 import {
   ARCHIVED_RECORD_NOTICE,
   createDuplicateRejection,
-  normalizeKey,
+  isCompatible,
   pickChangedValues,
 } from './recordMatching';
 import { buildUpdateInputs, type RowPatch } from './rowPatches';
-import { listStoredClients } from './storedRecords';
 
-interface ClientWrite extends Pick<VehiclePlan, 'newVehicle' | 'vehiclePatch'> {
-  newClient?: Omit<StoredClient, 'vehicles'>;
-  clientPatch?: RowPatch<Partial<ClientFields>>;
+interface ClientWrite
+  extends RowPatch<Partial<ClientFields>>, Pick<VehiclePlan, 'newVehicle' | 'vehiclePatch'> {
+  newClient?: ClientFields;
+  balances: BalanceValues;
 }
 
-interface AcceptedRow {
-  rowNumber: number;
-  values: ClientValues;
-  plate: string | undefined;
+/** What the earlier rows of one client have planned. */
+interface AcceptedRows {
+  firstRowNumber: number;
+  values: Partial<ClientValues>;
+  balances: BalanceValues;
+  vehicleIds: Set<string | undefined>;
 }
 
-const TEXT_FIELDS = ['name', 'phone', 'messenger', 'address', 'notes'] as const;
+const TEXT_FIELDS = ['name', 'phone', 'messenger', 'address'] as const;
 
-function buildClient(values: ClientValues): StoredClient {
-  const { name, phone = null, address = '', notes = '', marketing_consent_at = null } = values;
-  const { messenger = getDefaultMessenger(phone) } = values;
-  const fields = { name, phone, messenger, address, notes, marketing_consent_at };
-  return { ...fields, id: randomUUID(), archived: false, field_edits: {}, vehicles: [] };
-}
-
-function hasConflict(values: ClientValues, otherValues: ClientValues): boolean {
+function hasConflict(values: ClientValues, otherValues: Partial<ClientValues>): boolean {
   const consents = [values.marketing_consent_at, otherValues.marketing_consent_at];
   const hasTextConflict = TEXT_FIELDS.some(
-    (field) =>
-      values[field] &&
-      otherValues[field] &&
-      normalizeKey(values[field]) !== normalizeKey(otherValues[field]),
+    (field) => !isCompatible(values[field], otherValues[field]),
   );
   return hasTextConflict || (consents.includes(null) && consents.some(Boolean));
 }
 
-/** A client may take several rows only to list different vehicles. */
-function assertAddsVehicle(row: AcceptedRow, earlierRows: AcceptedRow[]): void {
-  for (const { rowNumber, values, plate } of earlierRows) {
-    if (hasConflict(row.values, values)) {
-      throw createDuplicateRejection(rowNumber, 'тот же телефон или клиент, но данные отличаются');
-    }
-    if (!row.plate || row.plate === plate) {
-      throw createDuplicateRejection(rowNumber, 'тот же клиент');
-    }
-  }
-}
-
-/** Keeps the time of an existing consent, and never restores one that was withdrawn. */
-function planClientUpdate(
-  client: StoredClient,
+/** A client may take several rows only to list different vehicles. Returns the row's new balances. */
+function acceptLaterRow(
+  earlier: AcceptedRows,
   values: ClientValues,
-): { changes: Partial<ClientFields>; notice: string | false } {
-  const changes = pickChangedValues(values, client);
-  const isWithdrawn = !client.marketing_consent_at && !!client.field_edits.marketing_consent_at;
-  const grantsConsent = !!changes.marketing_consent_at;
-
-  if (grantsConsent && (client.marketing_consent_at || isWithdrawn)) {
-    delete changes.marketing_consent_at;
+  balances: BalanceValues,
+  vehicleId: string | undefined,
+): BalanceValues {
+  if (hasConflict(values, earlier.values)) {
+    throw createDuplicateRejection(
+      earlier.firstRowNumber,
+      'тот же телефон или клиент, но данные отличаются',
+    );
   }
-  return {
-    changes,
-    notice:
-      grantsConsent &&
-      isWithdrawn &&
-      'Клиент отказался от рассылки. Новое согласие отметьте в его карточке',
-  };
+  const addedBalances = omitRepeatedBalances(balances, earlier.balances);
+  if (!addedBalances) {
+    throw createDuplicateRejection(
+      earlier.firstRowNumber,
+      'тот же клиент, но другой долг, аванс или баллы. Укажите общую сумму в одной строке',
+    );
+  }
+  if (!vehicleId || earlier.vehicleIds.has(vehicleId)) {
+    throw createDuplicateRejection(earlier.firstRowNumber, 'тот же клиент');
+  }
+  return pickChangedValues(addedBalances);
 }
 
-async function createClientPlanner(context: TenantContext): Promise<RowPlanner<ClientWrite>> {
-  const index = createClientIndex();
-  const rowsByClientId = new Map<string, AcceptedRow[]>();
-  await processInBatches(await listStoredClients(context), index.addClient);
+function describeFields({
+  extra_phones,
+  ...fields
+}: Partial<ClientFields>): RecordChange['values'] {
+  return extra_phones?.length ? { ...fields, extra_phones: extra_phones.join(', ') } : fields;
+}
 
-  return ({ rowNumber, readField }) => {
-    const id = readField('id', parseTextCell, shortTextSchema);
-    const values = readClientValues(context, readField);
-    const vehicleValues = readVehicleValues(readField);
-    const row = { rowNumber, values, plate: vehicleValues.plate };
+async function createClientPlanner(
+  context: TenantContext,
+  table: Table,
+): Promise<Planner<ClientWrite>> {
+  const index = await loadClientIndex(context);
+  const planBalances = await createBalancePlanner(context, table);
+  const acceptedRowsById = new Map<string, AcceptedRows>();
 
-    const knownClient = index.findClient({
-      id,
-      name: values.name,
-      phone: values.phone,
-      plate: row.plate,
-    });
+  function planRecord(row: ImportRow): RowPlan<ClientWrite> {
+    const values = readClientValues(context, row.readField);
+    const vehicleValues = readVehicleValues(row.readField);
+    const identity = { ...values, ...vehicleValues, id: row.readText('id') || undefined };
+
+    const knownClient = index.findClient(identity);
     const client = knownClient ?? buildClient(values);
-    const earlierRows = rowsByClientId.get(client.id) ?? [];
-    assertAddsVehicle(row, earlierRows);
+    const { id, name } = client;
+    if (isMergedDuplicate(client, identity)) {
+      const notices = [`Строка пропущена: этот клиент объединён с «${name}»`];
+      return {
+        recordId: id,
+        isNewRecord: false,
+        name,
+        values: {},
+        notices,
+        write: { id, changes: {}, balances: {} },
+      };
+    }
 
-    const { changes, notice } = planClientUpdate(client, {
-      ...values,
-      name: earlierRows[0]?.values.name ?? values.name,
+    const earlier = acceptedRowsById.get(id);
+    const { storedVehicle, newVehicle, vehiclePatch, ...vehiclePlan } = planVehicle(
+      index,
+      client,
+      vehicleValues,
+    );
+    const vehicleId = (storedVehicle ?? newVehicle)?.id;
+    const balancePlan = planBalances(client, row);
+    const balances = earlier
+      ? acceptLaterRow(earlier, values, balancePlan.values, vehicleId)
+      : balancePlan.values;
+    const { changes, notice } = planClientUpdate(client, values, !!earlier);
+    const fields = applyClientDefaults(client);
+    const writtenFields = knownClient
+      ? changes
+      : pickChangedValues({ ...values, kind: client.kind }, { kind: 'person' });
+
+    Object.assign(client, changes);
+    if (newVehicle) index.addVehicle(client, newVehicle);
+    index.addClient(client, identity.id);
+    acceptedRowsById.set(id, {
+      firstRowNumber: earlier?.firstRowNumber ?? row.rowNumber,
+      values: { ...pickChangedValues(values), ...earlier?.values },
+      balances: { ...earlier?.balances, ...balances },
+      vehicleIds: (earlier?.vehicleIds ?? new Set<string | undefined>()).add(vehicleId),
     });
-    const { newVehicle, vehiclePatch, ...vehiclePlan } = planVehicle(index, client, vehicleValues);
-    const clientWrite = knownClient
-      ? { clientPatch: { id: client.id, changes } }
-      : { newClient: omit(client, ['vehicles']) };
-    const plan = {
-      recordId: client.id,
-      isNewRecord: !knownClient,
-      name: client.name,
-      values: { ...(knownClient ? changes : pickChangedValues(values)), ...vehiclePlan.values },
-      notices: [client.archived && ARCHIVED_RECORD_NOTICE, notice, vehiclePlan.notice],
-      write: { ...clientWrite, newVehicle, vehiclePatch },
-    };
 
-    Object.assign(client, changes, { vehicles: compact([...client.vehicles, newVehicle]) });
-    index.addClient(client, id);
-    rowsByClientId.set(client.id, [...earlierRows, row]);
-    return plan;
-  };
+    return {
+      recordId: id,
+      isNewRecord: !knownClient,
+      name,
+      values: { ...describeFields(writtenFields), ...vehiclePlan.values, ...balances },
+      storedValues: knownClient && {
+        ...describeFields(fields),
+        last_visit_at: client.last_visit_at,
+        ...(storedVehicle && omit(storedVehicle, ['archived', 'merged_plates'])),
+      },
+      notices: [
+        client.archived && ARCHIVED_RECORD_NOTICE,
+        notice,
+        vehiclePlan.notice,
+        ...balancePlan.notices,
+      ],
+      write: {
+        id,
+        changes,
+        newClient: knownClient ? undefined : fields,
+        newVehicle,
+        vehiclePatch,
+        balances,
+      },
+    };
+  }
+
+  return { planRecord, hasRecord: index.hasRecord };
 }
 
 async function writeClients(context: TenantWriteContext, writes: ClientWrite[]): Promise<void> {
-  await createClients(context, compact(writes.map(({ newClient }) => newClient)));
-  await updateClients(context, buildUpdateInputs(writes.map(({ clientPatch }) => clientPatch)));
+  await createClients(
+    context,
+    compact(writes.map(({ id, newClient }) => newClient && { ...newClient, id })),
+  );
+  await updateClients(context, buildUpdateInputs(writes));
   await createVehicles(context, compact(writes.map(({ newVehicle }) => newVehicle)));
   await updateVehicles(context, buildUpdateInputs(writes.map(({ vehiclePatch }) => vehiclePatch)));
+  await recordOpeningBalances(
+    context,
+    writes.map(({ id, balances }) => ({ ...balances, client_id: id })),
+  );
+  await recordPastVisits(
+    context,
+    writes.flatMap(({ id, balances: { last_visit_at: date } }) => (date ? [{ id, date }] : [])),
+  );
 }
 
 export const clientImporter: Importer<ClientWrite> = {
+  tables: [clients, vehicles],
   createPlanner: createClientPlanner,
   writeBatch: writeClients,
 };

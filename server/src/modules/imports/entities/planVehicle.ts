@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { normalizePlate } from '@domkrat/core/clients/plates';
+import { hasVehicleIdentity } from '@domkrat/core/clients/schemas';
 import { RowRejection } from '@domkrat/core/imports/RowRejection';
 import type { ClientIndex, StoredClient, StoredVehicle } from './clientIndex';
 import type { VehicleValues } from './readClientRow';
-import { normalizeKey, pickChangedValues } from './recordMatching';
+import { isCompatible, normalizeKey, pickChangedValues } from './recordMatching';
 import type { RowPatch } from './rowPatches';
 
 const VEHICLE_DEFAULTS = {
@@ -13,11 +14,13 @@ const VEHICLE_DEFAULTS = {
   vin: '',
   mileage: null,
   archived: false,
+  merged_plates: [],
 };
 
 export interface VehiclePlan {
   values: VehicleValues;
   notice: string | false;
+  storedVehicle?: StoredVehicle;
   newVehicle?: StoredVehicle;
   vehiclePatch?: RowPatch<VehicleValues>;
 }
@@ -32,44 +35,70 @@ function planVehicleUpdate(vehicle: StoredVehicle, values: VehicleValues): Vehic
   return {
     values: changes,
     notice: isMileageOutdated && 'Пробег не изменится: в файле он меньше записанного',
+    storedVehicle: vehicle,
     vehiclePatch: { id: vehicle.id, changes },
+  };
+}
+
+/** Finds by the plate, by the VIN when one side has no plate, or without both by the description. */
+export function findVehicle(
+  { vehicles }: StoredClient,
+  { plate, vin, make, model, year }: VehicleValues,
+): StoredVehicle | undefined {
+  if (!plate && !vin) {
+    const candidates = vehicles.filter(
+      (vehicle) =>
+        !!make &&
+        normalizeKey(vehicle.make) === normalizeKey(make) &&
+        isCompatible(model, vehicle.model) &&
+        (!year || (vehicle.year ?? year) === year),
+    );
+    return candidates.find((vehicle) => !vehicle.plate && !vehicle.vin) ?? candidates[0];
+  }
+
+  return (
+    vehicles.find(
+      (vehicle) =>
+        !!plate &&
+        [vehicle.plate, ...vehicle.merged_plates].map(normalizeKey).includes(normalizeKey(plate)),
+    ) ??
+    vehicles.find(
+      (vehicle) =>
+        !!vin && normalizeKey(vehicle.vin) === normalizeKey(vin) && !(plate && vehicle.plate),
+    )
+  );
+}
+
+export function buildVehicle(client: StoredClient, values: VehicleValues): StoredVehicle {
+  return {
+    ...VEHICLE_DEFAULTS,
+    ...pickChangedValues(values),
+    ...normalizePlate(values.plate ?? ''),
+    id: randomUUID(),
+    client_id: client.id,
   };
 }
 
 export function planVehicle(
   index: ClientIndex,
   client: StoredClient,
-  { plate, ...details }: VehicleValues,
+  values: VehicleValues,
 ): VehiclePlan {
-  const filledDetails = pickChangedValues(details);
-  if (!plate) {
-    const hasDetails = Object.keys(filledDetails).length > 0;
-    return { values: {}, notice: hasDetails && 'Автомобиль пропущен: не указан госномер' };
+  const filledValues = pickChangedValues(values);
+  if (!hasVehicleIdentity(values)) {
+    const hasDetails = Object.keys(filledValues).length > 0;
+    return { values: {}, notice: hasDetails && 'Автомобиль пропущен: нет госномера, марки и VIN' };
   }
 
-  const vehicle = client.vehicles.find(
-    (candidate) => normalizeKey(candidate.plate) === normalizeKey(plate),
-  );
+  const vehicle = findVehicle(client, values);
   if (vehicle) {
-    return planVehicleUpdate(vehicle, details);
+    return planVehicleUpdate(vehicle, vehicle.plate ? { ...values, plate: undefined } : values);
   }
 
-  const owner = index.findPlateOwner(plate);
+  const owner = index.findVehicleOwner(values);
   if (owner) {
-    throw new RowRejection(
-      `Госномер ${plate} уже записан за клиентом «${owner.name}»`,
-      'duplicate_row',
-    );
+    const label = values.plate ? `Госномер ${values.plate}` : `VIN ${values.vin}`;
+    throw new RowRejection(`${label} уже записан за клиентом «${owner.name}»`, 'duplicate_row');
   }
-  return {
-    values: { plate, ...filledDetails },
-    notice: false,
-    newVehicle: {
-      ...VEHICLE_DEFAULTS,
-      ...filledDetails,
-      ...normalizePlate(plate),
-      id: randomUUID(),
-      client_id: client.id,
-    },
-  };
+  return { values: filledValues, notice: false, newVehicle: buildVehicle(client, values) };
 }

@@ -1,55 +1,50 @@
 import { normalizePlate } from '@domkrat/core/clients/plates';
 import {
   clientFieldsSchema,
+  MAX_EXTRA_PHONE_COUNT,
   vehicleFieldsSchema,
   type ClientFields,
   type VehicleFields,
 } from '@domkrat/core/clients/schemas';
-import { nameSchema } from '@domkrat/core/common/fieldSchemas';
+import { nameSchema, percentSchema } from '@domkrat/core/common/fieldSchemas';
 import { getDayStart } from '@domkrat/core/common/localTime';
+import {
+  findKppInTaxIdCell,
+  parseKppCell,
+  parsePhonesCell,
+  parseTaxIdCell,
+} from '@domkrat/core/imports/cells/contactCells';
 import { parsePastDateCell } from '@domkrat/core/imports/cells/dateCells';
-import { parseIntegerCell } from '@domkrat/core/imports/cells/numberCells';
+import {
+  parseDayCountCell,
+  parseIntegerCell,
+  parsePercentCell,
+} from '@domkrat/core/imports/cells/numberCells';
 import {
   findBoolean,
+  omitPlaceholder,
+  parseClientKindCell,
   parseCodeCell,
   parseDigitsCell,
   parseMessengerCell,
+  parseMultilineCell,
   parseTextCell,
   type Cell,
 } from '@domkrat/core/imports/cells/textCells';
 import { RowRejection } from '@domkrat/core/imports/RowRejection';
-import { compact } from 'es-toolkit';
+import { compact, uniq } from 'es-toolkit';
+import { z } from 'zod';
 import { getToday, type TenantContext } from '../../../context';
 import { validateValue, type FieldReader } from '../table/rowReader';
 
-export type ImportedClientFields = Pick<
-  ClientFields,
-  'name' | 'phone' | 'messenger' | 'address' | 'notes' | 'marketing_consent_at'
->;
-export type ClientValues = Partial<ImportedClientFields> & { name: string };
+export type ClientValues = Partial<ClientFields> & { name: string };
 export type VehicleValues = Partial<Omit<VehicleFields, 'plate_format'>>;
 
-const NO_NUMBER_PATTERN = /^(нет|б\/н|без номер(а|ов))$/i;
-const optionalPhoneSchema = clientFieldsSchema.shape.phone.optional();
+const phonesSchema = z.array(z.string()).max(MAX_EXTRA_PHONE_COUNT, 'Слишком много телефонов');
+const optionalTaxIdSchema = clientFieldsSchema.shape.tax_id.optional();
+const optionalKppSchema = clientFieldsSchema.shape.kpp.optional();
 const optionalPlateSchema = vehicleFieldsSchema.shape.plate.optional();
 const optionalVinSchema = vehicleFieldsSchema.shape.vin.optional();
-
-function parseOptionalNumberCell(cell: Cell): string | undefined {
-  const text = parseDigitsCell(cell);
-  return NO_NUMBER_PATTERN.test(text) ? undefined : text;
-}
-
-function parseVinCell(cell: Cell): string | undefined {
-  const text = parseCodeCell(cell);
-  return NO_NUMBER_PATTERN.test(text) ? undefined : text;
-}
-
-function parseMultilineCell(cell: Cell): string {
-  return String(cell)
-    .split(/\r\n?|\n/)
-    .map(parseTextCell)
-    .join('\n');
-}
 
 /** Returns the time of the consent, or null for a refusal. */
 function parseConsentCell(context: TenantContext, cell: Cell): string | null {
@@ -82,12 +77,35 @@ function readFullName(readField: FieldReader): string {
   return validateValue(parts.join(' '), nameSchema);
 }
 
+/** Returns the main phone first. */
+export function readPhones(readField: FieldReader): string[] {
+  const fields = ['phone', 'extra_phones'] as const;
+  return uniq(fields.flatMap((field) => readField(field, parsePhonesCell, phonesSchema) ?? []));
+}
+
+export function readTaxId(readField: FieldReader): string | undefined {
+  return readField('tax_id', parseTaxIdCell, optionalTaxIdSchema);
+}
+
 export function readClientValues(context: TenantContext, readField: FieldReader): ClientValues {
   const { shape } = clientFieldsSchema;
+  const [phone, ...extraPhones] = readPhones(readField);
+  const discountPercent = readField('discount_pct', parsePercentCell, percentSchema);
 
   return {
     name: readFullName(readField),
-    phone: readField('phone', parseOptionalNumberCell, optionalPhoneSchema),
+    phone,
+    extra_phones: extraPhones,
+    kind: readField('kind', parseClientKindCell, shape.kind),
+    tax_id: readTaxId(readField),
+    kpp:
+      readField('kpp', parseKppCell, optionalKppSchema) ??
+      readField('tax_id', findKppInTaxIdCell, optionalKppSchema),
+    payment_term_days: readField('payment_term_days', parseDayCountCell, shape.payment_term_days),
+    service_discount_pct:
+      readField('service_discount_pct', parsePercentCell, percentSchema) ?? discountPercent,
+    goods_discount_pct:
+      readField('goods_discount_pct', parsePercentCell, percentSchema) ?? discountPercent,
     messenger: readField('messenger', parseMessengerCell, shape.messenger),
     marketing_consent_at: readField(
       'marketing_consent_at',
@@ -101,14 +119,18 @@ export function readClientValues(context: TenantContext, readField: FieldReader)
 
 export function readVehicleValues(readField: FieldReader): VehicleValues {
   const { shape } = vehicleFieldsSchema;
-  const plate = readField('plate', parseOptionalNumberCell, optionalPlateSchema);
+  const plate = readField(
+    'plate',
+    (cell) => omitPlaceholder(parseDigitsCell(cell)),
+    optionalPlateSchema,
+  );
 
   return {
     plate: plate && normalizePlate(plate).plate,
     make: readField('make', parseTextCell, shape.make),
     model: readField('model', parseTextCell, shape.model),
     year: readField('year', parseIntegerCell, shape.year),
-    vin: readField('vin', parseVinCell, optionalVinSchema),
+    vin: readField('vin', (cell) => omitPlaceholder(parseCodeCell(cell)), optionalVinSchema),
     mileage: readField('mileage', parseIntegerCell, shape.mileage),
   };
 }

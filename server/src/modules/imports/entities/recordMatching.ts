@@ -28,6 +28,14 @@ export function normalizeKey(text: string): string {
   return convertLookalikesToCyrillic(text.toUpperCase().replaceAll('Ё', 'Е').replace(/\s/g, ''));
 }
 
+/** False only when both values are set and differ. */
+export function isCompatible(
+  value: string | null | undefined,
+  otherValue: string | null | undefined,
+): boolean {
+  return !value || !otherValue || normalizeKey(value) === normalizeKey(otherValue);
+}
+
 /** Returns the records that satisfy `isPreferred`, or all of them when none does. */
 export function preferRecords<Row>(records: Row[], isPreferred: (record: Row) => boolean): Row[] {
   const preferredRecords = records.length > 1 ? records.filter(isPreferred) : records;

@@ -3,12 +3,13 @@ import { serviceFieldsSchema, type ServiceFields } from '@domkrat/core/catalogue
 import { shortTextSchema } from '@domkrat/core/common/fieldSchemas';
 import { parseAmountCell, parseQuantityCell } from '@domkrat/core/imports/cells/numberCells';
 import { parseTextCell, parseUnitCell } from '@domkrat/core/imports/cells/textCells';
-import { compact } from 'es-toolkit';
+import { compact, omit } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../../context';
+import { catalogueServices } from '../../../database/schema/catalogue';
+import { processInBatches } from '../../../spreadsheets/processInBatches';
 import { createServices, updateServices } from '../../catalogue/serviceWrites';
-import { processInBatches } from '../processInBatches';
 import { requireValue, type FieldReader } from '../table/rowReader';
-import type { Importer, RowPlanner } from './importer';
+import type { Importer, ImportRow, Planner, RowPlan } from './importer';
 import {
   ARCHIVED_RECORD_NOTICE,
   createDuplicateRejection,
@@ -43,14 +44,16 @@ function listServiceKeys(id: string | undefined, name: string): string[] {
   return compact([id && `id:${id}`, `name:${normalizeKey(name)}`]);
 }
 
-async function createServicePlanner(context: TenantContext): Promise<RowPlanner<ServiceWrite>> {
+async function createServicePlanner(context: TenantContext): Promise<Planner<ServiceWrite>> {
   const index = createRecordIndex<StoredService>();
   const rowNumbersByServiceId = new Map<string, number>();
-  await processInBatches(await listStoredServices(context), (service) =>
+  const storedServices = await listStoredServices(context);
+  const storedIds = new Set(storedServices.map(({ id }) => id));
+  await processInBatches(storedServices, (service) =>
     index.addRecord(service, listServiceKeys(service.id, service.name)),
   );
 
-  return ({ rowNumber, readField }) => {
+  function planRecord({ rowNumber, readField }: ImportRow): RowPlan<ServiceWrite> {
     const values = readServiceValues(readField);
     const { name } = values;
     const keys = listServiceKeys(readField('id', parseTextCell, shortTextSchema), name);
@@ -81,10 +84,13 @@ async function createServicePlanner(context: TenantContext): Promise<RowPlanner<
       isNewRecord: false,
       name: service.name,
       values: changes,
+      storedValues: omit(service, ['archived']),
       notices: [service.archived && ARCHIVED_RECORD_NOTICE],
       write: { patch: { id: service.id, changes } },
     };
-  };
+  }
+
+  return { planRecord, hasRecord: (id) => storedIds.has(id) || rowNumbersByServiceId.has(id) };
 }
 
 async function writeServices(context: TenantWriteContext, writes: ServiceWrite[]): Promise<void> {
@@ -93,6 +99,7 @@ async function writeServices(context: TenantWriteContext, writes: ServiceWrite[]
 }
 
 export const serviceImporter: Importer<ServiceWrite> = {
+  tables: [catalogueServices],
   createPlanner: createServicePlanner,
   writeBatch: writeServices,
 };

@@ -11,6 +11,7 @@ import {
   type VehicleRow,
 } from '../../../database/schema/clients';
 import { categories, items, stockMovements, type ItemRow } from '../../../database/schema/stock';
+import { suppliers, type SupplierRow } from '../../../database/schema/suppliers';
 
 const ITEM_COLUMN_NAMES = [
   'id',
@@ -29,10 +30,10 @@ const ITEM_COLUMN_NAMES = [
 const STORED_ITEM_COLUMNS = { ...pick(items, ITEM_COLUMN_NAMES), category: categories.name };
 const PAGE_SIZE = 500;
 
-export interface StoredItem extends Pick<ItemRow, (typeof ITEM_COLUMN_NAMES)[number]> {
+export type StoredItem = Pick<ItemRow, (typeof ITEM_COLUMN_NAMES)[number]> & {
   /** The category's name. */
   category: string | null;
-}
+};
 
 type RecordTable = typeof items | typeof catalogueServices | typeof clients | typeof vehicles;
 
@@ -136,4 +137,12 @@ export async function listStoredClients(
 
   const vehiclesByClientId = groupBy(vehicleRows, (vehicle) => vehicle.client_id);
   return clientRows.map((client) => ({ ...client, vehicles: vehiclesByClientId[client.id] ?? [] }));
+}
+
+export function listStoredSuppliers(context: TenantContext): Promise<SupplierRow[]> {
+  return context.database
+    .select()
+    .from(suppliers)
+    .where(matchTenant(context, suppliers))
+    .orderBy(suppliers.name);
 }

@@ -8,10 +8,15 @@ import { createCategories } from '../../stock/categoryWrites';
 import { buildOpeningMovement, createItems } from '../../stock/createItem';
 import { recordStockMovements } from '../../stock/recordStockMovements';
 import { updateItems } from '../../stock/updateItem';
-import type { ItemWrite } from './createItemPlanner';
+import type { ItemValues } from './readItemRow';
 import { normalizeKey } from './recordMatching';
-import { buildUpdateInputs } from './rowPatches';
-import { listItemIdsWithMovements } from './storedRecords';
+import { buildUpdateInputs, type RowPatch } from './rowPatches';
+import { listItemIdsWithMovements, type StoredItem } from './storedRecords';
+
+/** `changes.qty` is the opening stock. `newItem` is set when the item does not exist yet. */
+export interface ItemWrite extends RowPatch<Partial<ItemValues>> {
+  newItem?: StoredItem;
+}
 
 /** Creates the categories that are missing. Returns the ids of all by their normalised names. */
 async function ensureCategories(

@@ -1,10 +1,19 @@
 import { parseTextCell, type Cell } from '@domkrat/core/imports/cells/textCells';
-import { listImportFields, type ImportField, type ImportScope } from '@domkrat/core/imports/fields';
+import {
+  listEntityFields,
+  type ImportEntityType,
+  type ImportField,
+} from '@domkrat/core/imports/fields';
 import { compact, maxBy, uniq } from 'es-toolkit';
 import { HEADER_PATTERNS } from './headerPatterns';
 
 export const MAX_HEADER_ROW_NUMBER = 100;
 export const MAX_COLUMN_COUNT = 200;
+
+/** The columns under these titles hold neither the current stock nor the sale price. */
+const EXCLUDED_SECTION_PATTERN =
+  /^(ожидается|прогноз|в пути|приход|расход|оборот|нач\S* ост\S*|(остаток )?на начало( периода)?|(в )?резерве?|опт|оптовая)$/;
+const INCLUDED_SECTION_PATTERN = /^(сейчас|кон\S* ост\S*|закупочная|розничная)$/;
 
 export interface ColumnMatch {
   field: ImportField;
@@ -35,17 +44,20 @@ export function countMatchedFields({ matches }: Header): number {
   return uniq(matches.map(({ field }) => field)).length;
 }
 
-function matchColumn(
-  scope: ImportScope,
+export function matchColumn(
+  entityType: ImportEntityType,
   parts: TitleParts,
   columnIndex: number,
 ): ColumnMatch | undefined {
   // The whole title goes first, so that «Цена» under «Закупочная» is not the sale price.
   const titles = uniq([parts.join(' '), ...parts.toReversed()].map(normalizeTitle));
+  if (titles.some((title) => EXCLUDED_SECTION_PATTERN.test(title))) {
+    return undefined;
+  }
 
   for (const title of compact(titles)) {
-    for (const field of listImportFields(scope)) {
-      const patterns = HEADER_PATTERNS[scope.entityType][field] ?? [];
+    for (const field of listEntityFields(entityType)) {
+      const patterns = HEADER_PATTERNS[entityType][field] ?? [];
       const rank = patterns.findIndex((pattern) => pattern.test(title));
       if (rank >= 0) return { field, columnIndex, rank };
     }
@@ -53,11 +65,15 @@ function matchColumn(
   return undefined;
 }
 
-function buildHeader(scope: ImportScope, columns: TitleParts[], dataRowIndex: number): Header {
+function buildHeader(
+  entityType: ImportEntityType,
+  columns: TitleParts[],
+  dataRowIndex: number,
+): Header {
   return {
     dataRowIndex,
     titles: columns.map((parts) => compact(parts).join(' ')),
-    matches: compact(columns.map((parts, index) => matchColumn(scope, parts, index))),
+    matches: compact(columns.map((parts, index) => matchColumn(entityType, parts, index))),
   };
 }
 
@@ -77,15 +93,33 @@ function hasNumber(row: string[]): boolean {
   return row.some((text) => /^[+-]?\d/.test(text));
 }
 
-function readHeader(scope: ImportScope, rows: string[][], rowIndex: number): Header | undefined {
+function hasSectionTitle(row: string[]): boolean {
+  return row
+    .map(normalizeTitle)
+    .some(
+      (title, index) =>
+        index > 0 && (EXCLUDED_SECTION_PATTERN.test(title) || INCLUDED_SECTION_PATTERN.test(title)),
+    );
+}
+
+function readHeader(
+  entityType: ImportEntityType,
+  rows: string[][],
+  rowIndex: number,
+): Header | undefined {
   const [row = [], nextRow = []] = rows.slice(rowIndex, rowIndex + 2);
   const header = buildHeader(
-    scope,
+    entityType,
     row.map((text) => [text]),
     rowIndex + 1,
   );
   if (countMatchedFields(header) < (hasNumber(row) ? 2 : 1)) {
     return undefined;
+  }
+
+  const previousRow = rows[rowIndex - 1] ?? [];
+  if (hasSectionTitle(previousRow) && !hasNumber(row)) {
+    return buildHeader(entityType, combineRows(previousRow, row), rowIndex + 1);
   }
   if (hasNumber(nextRow) || compact(nextRow).length === 0 || compact(row).length === 1) {
     return header;
@@ -94,24 +128,27 @@ function readHeader(scope: ImportScope, rows: string[][], rowIndex: number): Hea
   // A row of data or a group row has a name below the name's title, and a second header row has none.
   const nameMatch = header.matches.find(({ field }) => field === 'name');
   const lowerNameText = nameMatch && nextRow[nameMatch.columnIndex];
-  if (lowerNameText && !matchColumn(scope, [lowerNameText], nameMatch.columnIndex)) {
+  if (lowerNameText && !matchColumn(entityType, [lowerNameText], nameMatch.columnIndex)) {
     return header;
   }
 
-  const twoRowHeader = buildHeader(scope, combineRows(row, nextRow), rowIndex + 2);
+  const twoRowHeader = buildHeader(entityType, combineRows(row, nextRow), rowIndex + 2);
   const addedFieldCount = countMatchedFields(twoRowHeader) - countMatchedFields(header);
   const addsMatches = twoRowHeader.matches.length > header.matches.length;
-  return addedFieldCount > 0 || addsMatches || (nameMatch && compact(nextRow).length > 1)
+  return addedFieldCount > 0 ||
+    addsMatches ||
+    hasSectionTitle(nextRow) ||
+    (nameMatch && compact(nextRow).length > 1)
     ? twoRowHeader
     : header;
 }
 
 /** Returns the header of one or two rows that names the most fields. It is empty when there is none. */
-export function findHeader(scope: ImportScope, rows: Cell[][]): Header {
+export function findHeader(entityType: ImportEntityType, rows: Cell[][]): Header {
   const textRows = rows
     .slice(0, MAX_HEADER_ROW_NUMBER)
     .map((row) => row.slice(0, MAX_COLUMN_COUNT).map(parseTextCell));
-  const headers = compact(textRows.map((_row, index) => readHeader(scope, textRows, index)));
+  const headers = compact(textRows.map((_row, index) => readHeader(entityType, textRows, index)));
 
   return maxBy(headers, countMatchedFields) ?? { dataRowIndex: 0, titles: [], matches: [] };
 }

@@ -1,4 +1,4 @@
-import { parseTextCell, type Cell } from '@domkrat/core/imports/cells/textCells';
+import { parseTextCell } from '@domkrat/core/imports/cells/textCells';
 import type { ImportScope } from '@domkrat/core/imports/fields';
 import {
   MAX_IMPORT_BYTE_COUNT,
@@ -10,6 +10,8 @@ import { maxBy } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
 import { RequestError, ValidationError } from '../../../errors';
 import { readSpreadsheet } from '../../../spreadsheets/readSpreadsheet';
+import { isDeliveryNote } from '../../deliveryNotes/sheets/isDeliveryNote';
+import { isColumnNumberRow } from './classifyRow';
 import {
   countMatchedFields,
   findHeader,
@@ -18,31 +20,14 @@ import {
   type Header,
 } from './findHeader';
 import { resolveColumnMapping } from './resolveColumnMapping';
+import { splitNameColumn } from './splitNameColumn';
+import { isFilledCell, type Table, type TableRow } from './tableRows';
 
 const MAX_ROW_NUMBER = MAX_HEADER_ROW_NUMBER + MAX_IMPORT_ROW_COUNT;
 // Reading past the last allowed row tells a sheet that is too long from one with trailing empty rows.
 const READ_ROW_LIMIT = MAX_ROW_NUMBER + 1000;
 const EXAMPLE_ROW_COUNT = 200;
 const MAX_EXAMPLE_LENGTH = 60;
-
-export interface TableRow {
-  /** As a spreadsheet shows it, from 1. */
-  rowNumber: number;
-  cells: Cell[];
-}
-
-export interface Table {
-  layout: FileLayout;
-  /** The cells of the header's last row. Empty without a header. */
-  headerCells: Cell[];
-  isDelimitedText: boolean;
-  /** The rows below the header that are not empty. */
-  rows: TableRow[];
-}
-
-export function isFilledCell(cell: Cell): boolean {
-  return typeof cell === 'number' || /[^\s\p{C}]/u.test(cell);
-}
 
 export function createFileSizeError(): RequestError {
   return new RequestError(
@@ -57,7 +42,9 @@ function describeColumns({ titles }: Header, rows: TableRow[]): FileLayout['colu
   const columnCount = Math.max(titles.length, ...sampleRows.map((cells) => cells.length));
   // A row with one cell is usually a group title, which makes a poor example.
   const exampleRows = [
-    ...sampleRows.filter((cells) => cells.filter(isFilledCell).length > 1),
+    ...sampleRows.filter(
+      (cells) => cells.filter(isFilledCell).length > 1 && !isColumnNumberRow(cells),
+    ),
     ...sampleRows,
   ];
 
@@ -85,7 +72,7 @@ export async function readTable(
   const sheets = allSheets.filter(({ rows }) => rows.some((cells) => cells.some(isFilledCell)));
   const candidates = sheets
     .filter(({ name }) => !options.sheet_name || name === options.sheet_name)
-    .map((candidate) => ({ ...candidate, header: findHeader(scope, candidate.rows) }));
+    .map((candidate) => ({ ...candidate, header: findHeader(scope.entityType, candidate.rows) }));
   const sheet = maxBy(candidates, ({ header }) => countMatchedFields(header));
   if (!sheet) {
     throw new ValidationError(
@@ -94,8 +81,8 @@ export async function readTable(
     );
   }
 
-  const { header } = sheet;
-  const rows = sheet.rows
+  const { header, rows: sheetRows } = await splitNameColumn(scope.entityType, sheet);
+  const rows = sheetRows
     .map((cells, index) => ({ rowNumber: index + 1, cells }))
     .filter(({ cells }, index) => index >= header.dataRowIndex && cells.some(isFilledCell));
   const lastRow = rows.at(-1);
@@ -107,11 +94,17 @@ export async function readTable(
   }
 
   const columns = describeColumns(header, rows);
+  const isNote = scope.entityType === 'items' && isDeliveryNote(sheet.rows);
   const layout = {
     sheet_name: sheet.name,
     sheet_names: sheets.map(({ name }) => name),
     columns,
-    ...resolveColumnMapping(scope, columns, header.matches, options.column_mapping),
+    is_delivery_note: isNote,
+    ...resolveColumnMapping(
+      scope,
+      { columns, rows, matches: header.matches, isDeliveryNote: isNote },
+      options.column_mapping,
+    ),
   };
   if (layout.unresolved_fields.length > 0) {
     throw new ValidationError(
@@ -121,6 +114,6 @@ export async function readTable(
     );
   }
 
-  const headerCells = sheet.rows[header.dataRowIndex - 1] ?? [];
+  const headerCells = sheetRows[header.dataRowIndex - 1] ?? [];
   return { layout, headerCells, isDelimitedText: sheet.isDelimitedText, rows };
 }

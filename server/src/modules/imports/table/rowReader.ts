@@ -3,20 +3,12 @@ import {
   type SeparatorRoles,
 } from '@domkrat/core/imports/cells/numberCells';
 import { isEmptyValue, parseTextCell, type Cell } from '@domkrat/core/imports/cells/textCells';
-import { getFieldLabel, type ImportField } from '@domkrat/core/imports/fields';
+import { DECIMAL_FIELDS, getFieldLabel, type ImportField } from '@domkrat/core/imports/fields';
 import { RowRejection } from '@domkrat/core/imports/RowRejection';
 import type { ImportOptions } from '@domkrat/core/imports/schemas';
 import type { z } from 'zod';
-import type { Table, TableRow } from './readTable';
+import { getCell, type Table, type TableRow } from './tableRows';
 
-const DECIMAL_FIELDS: ImportField[] = [
-  'price',
-  'cost',
-  'total_cost',
-  'qty',
-  'min_qty',
-  'labour_hours',
-];
 const FORMULA_ERROR_PATTERN = /^#([\p{L}/0]+[!?]|N\/A|Н\/Д|#+)$/u;
 const MAX_QUOTED_LENGTH = 40;
 
@@ -51,21 +43,17 @@ export function validateValue<Value>(value: unknown, schema: z.ZodType<Value>): 
 
 /** Returns the function that creates the field reader of one row of `table`. */
 export function prepareFieldReaders(
-  { layout, rows }: Table,
+  table: Table,
   options: ImportOptions,
 ): (row: TableRow) => FieldReader {
-  function getCell({ cells }: TableRow, field: ImportField): Cell {
-    const columnIndex = layout.column_mapping[field];
-    return columnIndex === undefined ? '' : (cells[columnIndex] ?? '');
-  }
-
+  const decimalFields = DECIMAL_FIELDS.filter((field) => field in table.layout.column_mapping);
   const separatorRoles = resolveSeparatorRoles(
-    DECIMAL_FIELDS.flatMap((field) => rows.map((row) => getCell(row, field))),
+    decimalFields.flatMap((field) => table.rows.map((row) => getCell(table, row, field))),
     options.decimal_separator,
   );
 
   return (row) => (field, parseCell, schema) => {
-    const cell = getCell(row, field);
+    const cell = getCell(table, row, field);
     if (isEmptyValue(cell)) {
       return undefined;
     }

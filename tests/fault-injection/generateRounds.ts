@@ -38,6 +38,8 @@ function createSaleArbitrary(runScenario: (typeof SCENARIOS)[number]) {
 export interface RunOptions {
   seed: number;
   roundCount: number;
+  /** The rounds cycle through these. */
+  faults: readonly (typeof FAULTS)[number][];
   /** How often a round runs each scenario. */
   repeatCount: number;
   /** The server is killed in every nth round. */
@@ -49,14 +51,15 @@ function getKillPhase(roundIndex: number, killInterval: number) {
   return (roundIndex / killInterval) % 2 === 0 ? 'registration' : 'payment';
 }
 
-export function generateRounds({ seed, roundCount, repeatCount, killInterval }: RunOptions) {
+export function generateRounds(options: RunOptions) {
+  const { seed, roundCount, faults, repeatCount, killInterval } = options;
   const saleArbitraries = range(repeatCount).flatMap(() => SCENARIOS.map(createSaleArbitrary));
 
   return fc
     .sample(fc.tuple(...saleArbitraries), { seed, numRuns: roundCount, unbiased: true })
     .map((sales, index) => ({
       sales,
-      fault: FAULTS[index % FAULTS.length],
+      fault: faults[index % faults.length],
       killPhase: getKillPhase(index, killInterval),
     }));
 }

@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
+import { FAULTS } from './generateRounds';
 import { runFaultInjection } from './runFaultInjection';
 
 const seed = Number(process.env.SEED ?? 54);
 const { serverTotals, registerTotals, ...counts } = await runFaultInjection(
-  { seed, roundCount: 50, repeatCount: 2, killInterval: 2 },
+  { seed, roundCount: 50, faults: FAULTS, repeatCount: 2, killInterval: 2 },
   console.log,
 );
 

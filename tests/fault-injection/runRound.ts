@@ -43,11 +43,18 @@ function waitForWorker({ cluster, register }: RunContext, documentId: string) {
   });
 }
 
-function retryUntilFiscalised({ cluster }: RunContext, paymentId: string) {
-  return waitUntil(async () => {
-    const payment = await cluster.sendRequest('POST', `/payments/${paymentId}/receipt`, {});
-    return payment.receipt_status === 'fiscalised' && payment;
-  });
+/** Only the first retries are concurrent, because every write wakes each waiting request. */
+async function retryUntilFiscalised({ cluster }: RunContext, payments: { id: string }[]) {
+  function retryReceipt({ id }: { id: string }) {
+    return cluster.sendRequest('POST', `/payments/${id}/receipt`, {});
+  }
+
+  const retriedPayments = await Promise.all(payments.map(retryReceipt));
+  for (const payment of retriedPayments) {
+    if (payment.receipt_status !== 'fiscalised') {
+      await waitUntil(async () => (await retryReceipt(payment)).receipt_status === 'fiscalised');
+    }
+  }
 }
 
 /** Sells concurrently during the fault, then retries every receipt at once. Returns the orders. */
@@ -65,6 +72,6 @@ export async function runRound(context: RunContext, { sales, fault, killPhase }:
   await waitForWorker(context, payments.at(-1).fiscal_document_id);
   endFault(context, fault);
 
-  await Promise.all([restart, ...payments.map(({ id }) => retryUntilFiscalised(context, id))]);
+  await Promise.all([restart, retryUntilFiscalised(context, payments)]);
   return orders;
 }

@@ -31,6 +31,7 @@ export const appLayers = {
   finance: FEATURES,
   goodsReceipts: FEATURES,
   marketing: FEATURES,
+  onlineBooking: FEATURES,
   orderDocuments: FEATURES,
   orderLines: FEATURES,
   parts: FEATURES,

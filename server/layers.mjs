@@ -48,6 +48,7 @@ export const serverLayers = {
   finance: ACCOUNTS,
   marketing: ACCOUNTS,
   offers: ACCOUNTS,
+  onlineBooking: ACCOUNTS,
   payroll: ACCOUNTS,
   suppliers: ACCOUNTS,
 

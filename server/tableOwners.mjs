@@ -49,6 +49,8 @@ export const tableOwners = {
   telegramChats: 'messages',
   telegramLinkTokens: 'messages',
   notifications: 'notifications',
+  bookingRequests: 'onlineBooking',
+  onlineBookingSettings: 'onlineBooking',
   orderLines: 'orderLines',
   saleEntries: 'orderLines',
   dispatcherLinks: 'orderLinks',

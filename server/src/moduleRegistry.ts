@@ -28,6 +28,7 @@ import { messageModule } from './modules/messages';
 import { notificationModule } from './modules/notifications';
 import { offerModule } from './modules/offers';
 import { onboardingModule } from './modules/onboarding';
+import { onlineBookingModule } from './modules/onlineBooking';
 import { orderLineModule } from './modules/orderLines';
 import { orderLinkModule } from './modules/orderLinks';
 import { orderModule } from './modules/orders';
@@ -75,6 +76,7 @@ const modules: ServerModule[] = [
   notificationModule,
   offerModule,
   onboardingModule,
+  onlineBookingModule,
   orderLineModule,
   orderLinkModule,
   orderModule,

@@ -51,6 +51,11 @@ export const EXPECTED_PERMISSIONS = {
   'DELETE /clients/:id/dispatcher-link': 'invoices.manage',
   'GET /fleet/:token': 'public',
   'GET /fleet/:token/invoices/:invoice_id': 'public',
+  'GET /book/:token': 'public',
+  'POST /book/:token': 'public',
+  'GET /book/:token/consent': 'public',
+  'GET /visit/:token': 'public',
+  'POST /visit/:token/cancel': 'public',
   // clients
   'POST /clients': 'clients.edit or orders.edit',
   'GET /clients/:id': 'authenticated',
@@ -196,6 +201,10 @@ export const EXPECTED_PERMISSIONS = {
   'DELETE /orders/:id/lines/:line_id/marking-codes': 'orders.edit or till.operate',
   'POST /orders/:id/lines/:line_id/marking-exemption': 'orders.manage',
   'POST /items/:id/open-container': 'stock.edit or orders.edit or till.operate',
+  // onlineBooking
+  'GET /online-booking': 'settings.manage',
+  'PUT /online-booking': 'settings.manage',
+  'POST /bookings/:id/confirm': 'schedule.edit',
   // organisations
   'PATCH /organisation': 'settings.manage',
   // parts

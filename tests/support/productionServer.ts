@@ -90,7 +90,8 @@ export async function startProductionServer(environmentOverrides = {}) {
     MEDIA_DIRECTORY: path.join(runDirectory, 'media'),
     SMTP_URL: smtpServer.url,
     MAIL_FROM: 'no-reply@domkrat.test',
-    LIMITS: 'session_requests_per_second=100000',
+    LIMITS:
+      'session_requests_per_second=100000,organisation_open_requests=1000,address_requests_per_day=1000,link_posts_per_hour=1000',
     ...environmentOverrides,
   };
 

@@ -23,6 +23,7 @@ export { mediaManifest } from './media/manifest';
 export { messageManifest } from './messages/manifest';
 export { moreManifest } from './more/manifest';
 export { notificationManifest } from './notifications/manifest';
+export { onlineBookingManifest } from './onlineBooking/manifest';
 export { orderCardManifest } from './orderCard/manifest';
 export { orderDocumentManifest } from './orderDocuments/manifest';
 export { orderLineManifest } from './orderLines/manifest';

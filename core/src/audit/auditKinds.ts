@@ -33,6 +33,7 @@ export const AUDIT_KIND_ACTIONS: Record<AuditKind, readonly string[]> = {
     'inspection.removed',
     'supplier_order.deleted',
     'doc.deleted',
+    'booking_request.cancelled',
   ],
   refund: ['payment.refunded', 'payment.corrected'],
   stock: [
@@ -105,6 +106,7 @@ export const AUDIT_KIND_ACTIONS: Record<AuditKind, readonly string[]> = {
   ],
   settings: [
     'organisation.updated',
+    'online_booking.updated',
     'inspection_template.created',
     'inspection_template.updated',
     'import.completed',

@@ -1,7 +1,7 @@
 import { compact, sortBy, sumBy } from 'es-toolkit';
 import type { Client, Vehicle } from '../clients/schemas';
-import { formatDate } from '../common/dateFormat';
-import type { LocalDate } from '../common/localTime';
+import { formatDate, formatDayAndMonth, formatTime } from '../common/dateFormat';
+import { getLocalDate, type LocalDate } from '../common/localTime';
 import { formatMoney } from '../common/numberFormat';
 import { formatPhone } from '../common/phone';
 import { calculateAmountDue, type OrderBalance } from '../orders/totals';
@@ -50,6 +50,13 @@ export function buildPlaceholderValues({
     vehicle: formatVehicleValue({ order, vehicle }),
     order_number: order?.number?.toString(),
     amount: order && formatAmountDue(order),
+  };
+}
+
+export function buildVisitValues(start: string, timeZone: string): { date: string; time: string } {
+  return {
+    date: formatDayAndMonth(getLocalDate(start, timeZone)),
+    time: formatTime(start, timeZone),
   };
 }
 

@@ -1,6 +1,7 @@
 export const TEMPLATE_NAMES = [
   'car_ready',
   'instalment_reminder',
+  'booking_confirmation',
   'booking_reminder',
   'review_request',
   'order_link',
@@ -50,6 +51,11 @@ export const TEMPLATES: Record<TemplateName, TemplateDefinition> = {
     placeholders: ['amount', 'date', 'vehicle', 'order_number'],
     defaultText: `${GREETING} Напоминаем о платеже по заказу № {заказ}: {сумма}, срок — {дата}. Спасибо!`,
     automaticHint: 'При просрочке, раз в 3 дня',
+  },
+  booking_confirmation: {
+    label: 'Подтверждение онлайн-записи',
+    placeholders: ['date', 'time'],
+    defaultText: `${GREETING} Ваша запись подтверждена: ждём вас {дата} в {время}. До встречи!`,
   },
   booking_reminder: {
     label: 'Напоминание о записи',

@@ -7,6 +7,7 @@ export const NOTIFICATION_KINDS = [
   'part_requested',
   'booking_assigned',
   'booking_changed',
+  'booking_requested',
   'payout_pending',
   'receipt_failed',
   'procedure_published',

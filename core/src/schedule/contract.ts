@@ -15,6 +15,7 @@ export const scheduleContract = {
     'booking_not_active',
     'booking_plan_outdated',
     'booking_no_free_time',
+    'booking_request_closed',
     'bay_name_taken',
     'outside_working_hours',
   ],

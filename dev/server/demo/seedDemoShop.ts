@@ -27,6 +27,7 @@ import { scheduleInspections } from './inspections';
 import { scheduleDocs } from './knowledge';
 import { scheduleMarkedSale } from './markedGoods';
 import { scheduleAutomaticMessages, setAutomaticMessages } from './messages';
+import { scheduleOnlineBooking } from './onlineBooking';
 import { createOpeningHistory } from './openingHistory';
 import { scheduleOrderVariants } from './orderVariants';
 import { schedulePayroll, setPayRates } from './payroll';
@@ -114,6 +115,7 @@ function scheduleEvents(shop: DemoShop, createdAt: Date): void {
   scheduleMarkedSale(shop, clientPool);
   scheduleClosedShifts(shop);
   scheduleWorkshopDay(shop);
+  scheduleOnlineBooking(shop);
   scheduleWrite(shop, shop.now, 'director', (context) =>
     markNotificationsRead(context, addWorkingHours(shop.now, -6)),
   );

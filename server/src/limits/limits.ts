@@ -19,6 +19,10 @@ export const limitsSchema = z.strictObject({
   organisation_uploads: defineLimit(10),
   link_posts_per_hour: defineLimit(60),
 
+  phone_open_requests: defineLimit(2),
+  organisation_open_requests: defineLimit(30),
+  address_requests_per_day: defineLimit(10),
+
   parser_memory_megabytes: defineLimit(650),
   parser_seconds: defineLimit(60),
   inflated_megabytes: defineLimit(200),

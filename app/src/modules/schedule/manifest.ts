@@ -8,6 +8,7 @@ import { scheduleActionDescriptions } from './model/scheduleActionDescriptions';
 import { AbsenceFormScreen } from './screens/AbsenceFormScreen';
 import { BaysScreen } from './screens/BaysScreen';
 import { BookingFormScreen } from './screens/BookingFormScreen';
+import { BookingRequestsScreen } from './screens/BookingRequestsScreen';
 import { BookingScreen } from './screens/BookingScreen';
 import { BookingSearchScreen } from './screens/BookingSearchScreen';
 import { ScheduleScreen } from './screens/ScheduleScreen';
@@ -20,6 +21,7 @@ declare module '../../navigation/routeParams' {
     /** The day opens scrolled to the instant `start` and to `mechanicId`. */
     Schedule: { date?: LocalDate; start?: string; mechanicId?: string } | undefined;
     Booking: { bookingId: string };
+    BookingRequests: undefined;
     BookingSearch: undefined;
     BookingForm: BookingFormParams | undefined;
     Bays: undefined;
@@ -39,6 +41,12 @@ export const scheduleManifest = {
       menuEntry: { group: 'work', position: 10, title: 'Расписание', icon: CalendarBlankIcon },
     },
     { name: 'Booking', component: BookingScreen, path: 'booking/:bookingId' },
+    {
+      name: 'BookingRequests',
+      component: BookingRequestsScreen,
+      path: 'booking-requests',
+      permission: 'schedule.edit',
+    },
     { name: 'BookingSearch', component: BookingSearchScreen, path: 'booking-search' },
     {
       name: 'BookingForm',

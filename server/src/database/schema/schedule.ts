@@ -58,6 +58,9 @@ export const bookings = pgTable(
     defineForeignKey(table, table.client_id, clients),
     defineForeignKey(table, table.vehicle_id, vehicles),
     index().on(table.org_id, table.start),
+    index('bookings_requested_index')
+      .on(table.org_id, table.start)
+      .where(sql`status = 'requested'`),
     index().on(table.org_id, table.order_id),
     index().on(table.org_id, table.booking_group_id),
     index().on(table.org_id, table.client_id, table.start),

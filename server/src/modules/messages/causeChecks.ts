@@ -1,10 +1,14 @@
 import type { SkipReason } from '@domkrat/core/marketing/winbackSchemas';
-import { buildDebtReminderValues, formatAmountDue } from '@domkrat/core/messages/placeholderValues';
+import {
+  buildDebtReminderValues,
+  buildVisitValues,
+  formatAmountDue,
+} from '@domkrat/core/messages/placeholderValues';
 import type { TemplateName } from '@domkrat/core/messages/templateDefinitions';
 import { and, eq } from 'drizzle-orm';
 import { getToday, type TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import { getRowById } from '../../database/rowsById';
+import { findRowById, getRowById } from '../../database/rowsById';
 import { reviews } from '../../database/schema/marketing';
 import type { MessageLogRow } from '../../database/schema/messages';
 import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
@@ -79,6 +83,23 @@ const isVisitUpcoming: CauseCheck = async (context, { client_id, booking_start }
   return bookingCount > 0;
 };
 
+const isBookingConfirmed: CauseCheck = async (
+  context,
+  { cause_id, client_id, placeholder_values },
+) => {
+  const booking = cause_id ? await findRowById(context, bookings, cause_id) : undefined;
+  if (
+    booking?.status !== 'booked' ||
+    booking.client_id !== client_id ||
+    booking.start <= context.now
+  ) {
+    return false;
+  }
+
+  const { date, time } = buildVisitValues(booking.start, context.organisation.time_zone);
+  return date === placeholder_values.date && time === placeholder_values.time;
+};
+
 const isClientLapsed: CauseCheck = async (context, { client_id }) => {
   const [skip] = await listSkipReasons(context, [client_id]);
   return !RETURNED_CLIENT_REASONS.some((reason) => reason === skip?.reason);
@@ -88,6 +109,7 @@ const isClientLapsed: CauseCheck = async (context, { client_id }) => {
 export const CAUSE_CHECKS: Record<TemplateName, CauseCheck> = {
   car_ready: isOrderReady,
   instalment_reminder: isInstalmentUnpaid,
+  booking_confirmation: isBookingConfirmed,
   booking_reminder: isVisitUpcoming,
   review_request: isOrderUnreviewed,
   order_link: isOrderViewable,

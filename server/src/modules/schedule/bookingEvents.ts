@@ -72,6 +72,13 @@ export async function auditJobEdit(
   if (!booking) {
     return;
   }
+  if (previousBooking?.status === 'requested' && booking.status === 'cancelled') {
+    context.auditEvents.push({
+      action: 'booking_request.cancelled',
+      entity_id: booking.id,
+      details: { start: booking.start },
+    });
+  }
   if (!previousBooking || (previousBooking.status === 'requested' && booking.status === 'booked')) {
     await auditBooking(context, 'booking.created', booking);
     return;

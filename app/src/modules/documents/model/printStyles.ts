@@ -140,6 +140,22 @@ export const PRINT_STYLES = html`<style>
   .payment svg {
     margin-bottom: 6pt;
   }
+  .poster {
+    font-size: 18pt;
+    text-align: center;
+  }
+  .poster h1 {
+    margin: 60pt 0 12pt;
+    font-size: 40pt;
+  }
+  .poster svg {
+    display: block;
+    width: 300pt;
+    margin: 48pt auto;
+  }
+  .poster small {
+    font-size: 14pt;
+  }
 
   .fields th,
   .fields td {

@@ -8,6 +8,7 @@ import { CalendarXIcon } from 'phosphor-react-native/src/icons/CalendarX';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
 import { ChatCircleDotsIcon } from 'phosphor-react-native/src/icons/ChatCircleDots';
 import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdown';
+import { GlobeIcon } from 'phosphor-react-native/src/icons/Globe';
 import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import { PhoneXIcon } from 'phosphor-react-native/src/icons/PhoneX';
 import { ReceiptXIcon } from 'phosphor-react-native/src/icons/ReceiptX';
@@ -20,6 +21,7 @@ import { useUnresolvedReceipts } from '../../fiscal/hooks/useUnresolvedReceipts'
 import { formatUnreadCount, listUnreadMessages } from '../../messages/model/unreadMessages';
 import { listLinesToOrder } from '../../parts/model/awaitedParts';
 import { listOrdersWithOpenPlan } from '../../payments/model/openPlans';
+import { useOpenRequests, useRequestSummary } from '../../schedule/hooks/useOpenRequests';
 import { useUnstaffedBookings } from '../../schedule/hooks/useUnstaffedBookings';
 import { formatUnstaffedCount } from '../../schedule/model/scheduleLabels';
 import { useOpenShift } from '../../shifts/hooks/useOpenShift';
@@ -39,6 +41,8 @@ export function useAttentionEntries(): MenuEntry[] {
     (order) => calculateOverdueAmount(order.instalment_plan, today) > 0,
   ).length;
   const unstaffedCount = useUnstaffedBookings().length;
+  const requests = useOpenRequests();
+  const requestSummary = useRequestSummary(requests);
   const missedCallCount = listCallsToReturn(useRows('calls')).length;
   const unreadMessageCount = listUnreadMessages(useRows('inbound_messages')).length;
   const lowRatingCount = useRows('reviews').length;
@@ -66,6 +70,13 @@ export function useAttentionEntries(): MenuEntry[] {
         iconTone: 'warning',
         permission: 'till.operate',
       },
+    requests.length > 0 && {
+      screen: 'BookingRequests',
+      title: requestSummary,
+      icon: GlobeIcon,
+      iconTone: 'brand',
+      permission: 'schedule.edit',
+    },
     unstaffedCount > 0 && {
       screen: 'UnstaffedBookings',
       title: formatUnstaffedCount(unstaffedCount),

@@ -10,7 +10,6 @@ import {
 import type { Invoice, InvoiceBuyer } from '@domkrat/core/invoices/schemas';
 import { formatVatRate } from '@domkrat/core/organisations/taxes';
 import { compact } from 'es-toolkit';
-import { create as createQrCode } from 'qrcode';
 import { formatAmountInWords } from '../../documents/model/amountInWords';
 import {
   renderFields,
@@ -19,18 +18,8 @@ import {
   renderSignature,
   type PdfDocument,
 } from '../../documents/model/printLayout';
+import { renderQrCode } from '../../documents/model/renderQrCode';
 import { renderAmountRow } from '../../orderDocuments/model/totalsSection';
-
-function renderQrCode(text: string): Html {
-  const { size, data } = createQrCode(text).modules;
-  const squares = Array.from(data, (isDark, index) =>
-    isDark ? `M${index % size} ${Math.floor(index / size)}h1v1h-1z` : '',
-  );
-
-  return html`<svg viewBox="0 0 ${size} ${size}" shape-rendering="crispEdges">
-    <path d="${squares.join('')}" />
-  </svg>`;
-}
 
 function renderPaymentSection(invoice: Invoice): Html {
   return html`<section class="payment unbroken">

@@ -20,6 +20,7 @@ const KIND_ICONS: Record<NotificationKind, { icon: IconComponent; tone: Tone }> 
   part_requested: { icon: PackageIcon, tone: 'warning' },
   booking_assigned: { icon: CalendarBlankIcon, tone: 'brand' },
   booking_changed: { icon: CalendarBlankIcon, tone: 'warning' },
+  booking_requested: { icon: CalendarBlankIcon, tone: 'success' },
   payout_pending: { icon: WalletIcon, tone: 'success' },
   receipt_failed: { icon: ReceiptXIcon, tone: 'error' },
   procedure_published: { icon: BookOpenIcon, tone: 'brand' },

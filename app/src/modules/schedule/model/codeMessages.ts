@@ -31,6 +31,8 @@ export const scheduleCodeMessages: CodeMessages<ScheduleResponseCode> = {
   booking_not_active: 'Запись отменена или отмечена «Не приехал». Сначала восстановите её.',
   booking_plan_outdated: 'Расписание только что изменилось. Проверьте время и повторите.',
   booking_no_free_time: NO_FREE_TIME_MESSAGE,
+  booking_request_closed:
+    'Заявка отменена, или её время прошло. Позвоните клиенту и запишите его заново.',
   bay_name_taken: ({ name }) => `Пост «${String(name)}» уже есть. Выберите другое название.`,
   outside_working_hours: ({ name }) =>
     `Запись сохранена, но ${String(name)} в это время не работает.`,

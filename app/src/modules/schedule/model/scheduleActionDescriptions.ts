@@ -16,4 +16,5 @@ export const scheduleActionDescriptions: ActionDescriptions = {
   'booking.missed': ['Клиент не приехал', describeBooking],
   'booking.cancelled': ['Запись отменена', describeBooking],
   'booking.restored': ['Запись восстановлена', describeBooking],
+  'booking_request.cancelled': ['Заявка с сайта отменена', describeBooking],
 };

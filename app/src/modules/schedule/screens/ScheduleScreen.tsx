@@ -24,6 +24,7 @@ import { DayView } from '../components/day/DayView';
 import { NoMechanicsMessage } from '../components/NoMechanicsMessage';
 import { OverrunStrip } from '../components/OverrunStrip';
 import { OverviewView } from '../components/overview/OverviewView';
+import { RequestStrip } from '../components/requests/RequestStrip';
 import { ScheduleHeaderActions } from '../components/ScheduleHeaderActions';
 import { SlotSearchSheet } from '../components/SlotSearchSheet';
 import { UnscheduledOrdersButton } from '../components/UnscheduledOrdersButton';
@@ -120,7 +121,12 @@ function ScheduleContent({
     });
   }
 
-  const bottomStrips = canBook && <OverrunStrip />;
+  const bottomStrips = canBook && (
+    <>
+      <RequestStrip onOpenRequest={setOpenedBooking} />
+      <OverrunStrip />
+    </>
+  );
 
   function renderView(schedule: CachedSchedule): ReactNode {
     if (schedule.mechanics.length === 0) {

@@ -5,6 +5,8 @@ import {
   type WriteRequest,
 } from '@domkrat/core/api/buildRequest';
 import type { LocalDate } from '@domkrat/core/common/localTime';
+import { onlineBookingEndpoints } from '@domkrat/core/onlineBooking/endpoints';
+import type { ConfirmedBooking } from '@domkrat/core/onlineBooking/schemas';
 import { scheduleEndpoints } from '@domkrat/core/schedule/endpoints';
 import { areSlotListsEqual, sortSlots } from '@domkrat/core/schedule/jobs';
 import type {
@@ -158,4 +160,8 @@ export function buildSaveBookingRequest({
       ? undefined
       : { expected_slots: sortSlots(savedParts), slots },
   );
+}
+
+export function buildConfirmationRequest(id: string): WriteRequest<ConfirmedBooking> {
+  return buildRequest(onlineBookingEndpoints.confirmRequest, { params: { id } });
 }

@@ -1,20 +1,33 @@
 import { createHash } from 'node:crypto';
 import { html, type Html } from '@domkrat/core/common/html';
+import { FORM_STYLES } from '../booking/formStyles';
 import { PAGE_STYLES } from './styles';
 
-const STYLE_ELEMENT: Html = { markup: `<style>${PAGE_STYLES}</style>` };
+function renderStyleElement(styles: string): Html {
+  return { markup: `<style>${styles}</style>` };
+}
+
+function buildHashSource(styles: string): string {
+  return `'sha256-${createHash('sha256').update(styles).digest('base64')}'`;
+}
 
 /** Omits `upgrade-insecure-requests`, which would break photos and forms over plain HTTP. */
 export const CONTENT_SECURITY_POLICY = [
   "default-src 'none'",
-  `style-src 'sha256-${createHash('sha256').update(PAGE_STYLES).digest('base64')}'`,
+  `style-src ${[PAGE_STYLES, FORM_STYLES].map(buildHashSource).join(' ')}`,
   "img-src 'self'",
   "form-action 'self'",
   "base-uri 'none'",
   "frame-ancestors 'none'",
 ].join('; ');
 
-export function renderDocument(title: string, header: Html, content: Html): Html {
+/** `additionalStyles` apply only when `CONTENT_SECURITY_POLICY` holds their hash. */
+export function renderDocument(
+  title: string,
+  header: Html,
+  content: Html,
+  additionalStyles?: string,
+): Html {
   return html`<!doctype html>
     <html lang="ru">
       <head>
@@ -22,7 +35,8 @@ export function renderDocument(title: string, header: Html, content: Html): Html
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="theme-color" content="#022f33" />
         <title>${title}</title>
-        ${STYLE_ELEMENT}
+        ${renderStyleElement(PAGE_STYLES)}
+        ${additionalStyles && renderStyleElement(additionalStyles)}
       </head>
       <body>
         <header><div class="content">${header}</div></header>

@@ -1,5 +1,5 @@
-import { formatDayAndMonth, formatTime } from '@domkrat/core/common/dateFormat';
-import { addDays, getDayStart, getLocalDate, MINUTE_MS } from '@domkrat/core/common/localTime';
+import { addDays, getDayStart, MINUTE_MS } from '@domkrat/core/common/localTime';
+import { buildVisitValues } from '@domkrat/core/messages/placeholderValues';
 import { and, eq, gte, isNull, lt, notExists, or } from 'drizzle-orm';
 import { getToday, type TenantContext } from '../../../context';
 import { matchReference, matchTenant } from '../../../database/conditions';
@@ -64,10 +64,7 @@ export const bookingReminderTask = defineAutomaticMessageTask({
         origin: 'automatic',
         client_id: clientId,
         booking_start: start,
-        values: {
-          date: formatDayAndMonth(getLocalDate(start, time_zone)),
-          time: formatTime(start, time_zone),
-        },
+        values: buildVisitValues(start, time_zone),
       })),
     );
   },

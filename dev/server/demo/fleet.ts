@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { WriteContext } from '@domkrat/server/context';
 import { createClient } from '@domkrat/server/modules/clients/clientWrites';
-import { createVehicle, createVehicles } from '@domkrat/server/modules/clients/vehicleWrites';
+import { createVehicles } from '@domkrat/server/modules/clients/vehicleWrites';
 import { range } from 'es-toolkit';
-
-const DISPATCHER_PHONE = '+79165550142';
 
 export const FLEET_CLIENT_ID = randomUUID();
 
@@ -17,7 +15,7 @@ export const FLEET_VEHICLES = range(10).map((index) => ({
   mileage: 118_400 + index * 9350,
 }));
 
-/** Creates a company with ten cars, and a duplicate of it and of its first car to merge. */
+/** Creates a company with ten cars. */
 export async function createFleet(context: WriteContext): Promise<void> {
   await createClient(context, {
     id: FLEET_CLIENT_ID,
@@ -26,22 +24,11 @@ export async function createFleet(context: WriteContext): Promise<void> {
     tax_id: '5047004049',
     kpp: '504701001',
     address: '141400, Химки, ул. Заводская, 12, офис 4',
-    phone: DISPATCHER_PHONE,
+    phone: '+79165550142',
     extra_phones: ['+74955550117'],
     payment_term_days: 14,
     service_discount_pct: 5,
     notes: 'Диспетчер Ольга. Городской номер — бухгалтерия',
   });
   await createVehicles(context, FLEET_VEHICLES);
-
-  const duplicateId = await createClient(context, {
-    name: 'Такси Плюс, Ольга',
-    phone: DISPATCHER_PHONE,
-  });
-  await createVehicle(context, {
-    client_id: duplicateId,
-    plate: 'Т301АХ790',
-    make: 'Skoda',
-    vin: 'XW8AC2NH5LK104417',
-  });
 }

@@ -3,11 +3,9 @@ import { convertToKopecks } from '@domkrat/core/common/money';
 import type { DamageMark } from '@domkrat/core/orders/damageMarks';
 import { updateClient } from '@domkrat/server/modules/clients/clientWrites';
 import { createOrder } from '@domkrat/server/modules/orders/createOrder';
-import { getOrderRow } from '@domkrat/server/modules/orders/queries';
 import { roundOrderTotal } from '@domkrat/server/modules/orders/roundOrderTotal';
 import { updateOrder } from '@domkrat/server/modules/orders/updateOrder';
 import { handOverOrder } from '@domkrat/server/modules/payments/handOverOrder';
-import { roundAmountDown } from './catalogue';
 import { generateClient } from './ClientPool';
 import { REPAIRS } from './data/repairs';
 import { isRecent, scheduleWrite, type DemoShop } from './demoShop';
@@ -26,9 +24,6 @@ function scheduleDiscountAndDamage(shop: DemoShop, { id, client, createdAt }: De
     const discount = { service_discount_pct: 5 };
     await updateClient(context, client.id, { changed_fields: discount });
     await updateOrder(context, id, { changed_fields: { ...discount, damage_marks: DAMAGE_MARKS } });
-
-    const { total } = await getOrderRow(context, id);
-    await roundOrderTotal(context, id, { target_total: roundAmountDown(total, 500) });
   });
 }
 
@@ -73,6 +68,9 @@ function scheduleJobWithoutVehicle(shop: DemoShop): void {
     },
   );
 
+  scheduleWrite(shop, addMinutes(createdAt, 2), 'director', (context) =>
+    roundOrderTotal(context, order.id, { target_total: convertToKopecks(2500) }),
+  );
   scheduleHandover(shop, addMinutes(createdAt, 180), order, 'card');
 }
 

@@ -19,6 +19,7 @@ import { scheduleConversations } from './conversations';
 import { SHOP_NAME, SHOP_SETTINGS } from './data/settings';
 import { scheduleWrite, type DemoShop } from './demoShop';
 import { addWorkingHours, getDayOfMonth, getPastTime, OPENING_HOUR, TIME_ZONE } from './demoTime';
+import { createDuplicateClient } from './duplicateClient';
 import { scheduleExpenses } from './expenses';
 import { createFleet } from './fleet';
 import { scheduleFleetBilling } from './fleetBilling';
@@ -92,6 +93,7 @@ function scheduleEvents(shop: DemoShop, createdAt: Date): void {
     await createSuppliers(context);
     await createFleet(context);
     await createOpeningHistory(context);
+    await createDuplicateClient(context);
     await setAutomaticMessages(context, false);
   });
 

@@ -53,6 +53,7 @@ test('the director corrects the mechanic of a handed-over service', async ({ ope
   const page = await openApp(director, `/order/${order.id}`);
 
   await tapButton(page, /Замена масла/);
+  await tapButton(page, 'Исправить механика');
   await tapButton(page, 'Механик: Олег Титов');
   await tapButton(page, /Денис Новиков/);
   await tapButton(page, 'Сохранить');

@@ -1,8 +1,9 @@
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { sortByName } from '../../../common/sortByName';
 import { useRows } from '../../../sync/useCache';
-import { Chip, Row, Section } from '../../../ui';
+import { Chip, Row, Section, Text } from '../../../ui';
 import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
 import { useOrderInspections } from '../hooks/useInspectionQueries';
 import { useStartInspection } from '../hooks/useStartInspection';
@@ -17,8 +18,31 @@ export function OrderInspectionsSection({ order }: { order: WorkOrder }): ReactN
   const canStart =
     useCanEditLines(order) && order.vehicle_id !== null && unusedTemplates.length > 0;
 
-  if (inspections.length === 0 && !canStart) {
-    return null;
+  const startChips = (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <Row style={styles.chips}>
+        {unusedTemplates.map((template) => (
+          <Chip
+            key={template.id}
+            label={`+ ${template.name}`}
+            onPress={() => startInspection(template)}
+          />
+        ))}
+      </Row>
+    </ScrollView>
+  );
+
+  if (inspections.length === 0) {
+    return (
+      canStart && (
+        <Row gap={12}>
+          <Text variant="label" color="secondary" role="heading">
+            Осмотр
+          </Text>
+          {startChips}
+        </Row>
+      )
+    );
   }
 
   return (
@@ -26,17 +50,10 @@ export function OrderInspectionsSection({ order }: { order: WorkOrder }): ReactN
       {inspections.map((inspection) => (
         <InspectionCard key={inspection.id} inspection={inspection} />
       ))}
-      {canStart && (
-        <Row wrap>
-          {unusedTemplates.map((template) => (
-            <Chip
-              key={template.id}
-              label={`+ ${template.name}`}
-              onPress={() => startInspection(template)}
-            />
-          ))}
-        </Row>
-      )}
+      {canStart && startChips}
     </Section>
   );
 }
+
+// A scroll view clips the `hitSlop` of a chip without this padding.
+const styles = StyleSheet.create({ chips: { paddingVertical: 4 } });

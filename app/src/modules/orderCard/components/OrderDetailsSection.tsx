@@ -109,7 +109,7 @@ export function OrderDetailsSection({ order }: { order: WorkOrder }): ReactNode 
             onPress={canEditIntake ? openIntakeForm : undefined}
           />
         )}
-        {(canEditIntake || damageText !== '') && (
+        {damageText !== '' && (
           <DetailRow
             icon={CarProfileIcon}
             title="Повреждения"

@@ -3,9 +3,9 @@ import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { listOrderMechanicIds } from '@domkrat/core/orders/listOrderMechanicIds';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { sumBy } from 'es-toolkit';
-import { PercentIcon } from 'phosphor-react-native/src/icons/Percent';
 import { WrenchIcon } from 'phosphor-react-native/src/icons/Wrench';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useRow } from '../../../sync/useCache';
 import { Button, OptionSheet, Row, Text } from '../../../ui';
 import { OrderMarginText } from '../../orders/components/OrderMarginText';
@@ -29,7 +29,7 @@ export function TotalControls({ order }: { order: WorkOrder }): ReactNode {
 
   return (
     <>
-      {discountAmount > 0 && (
+      {discountAmount > 0 && !canSetDiscount && (
         <Text variant="detail" color="secondary">
           {order.kind === 'warranty' ? 'За счёт сервиса' : 'Учтена скидка'}{' '}
           {formatMoney(discountAmount)}
@@ -37,24 +37,22 @@ export function TotalControls({ order }: { order: WorkOrder }): ReactNode {
       )}
       <OrderMarginText order={order} />
       {(canAssignMechanic || canSetDiscount) && (
-        <Row>
+        <Row wrap justify="space-between" style={styles.buttons}>
           {canAssignMechanic && (
             <Button
-              fill
               label={onlyMechanic?.name ?? 'Механик на всё'}
               accessibilityLabel="Механик на весь заказ"
               icon={WrenchIcon}
-              variant="outlined"
+              variant="text"
               size="small"
               onPress={() => setOpenSheet('mechanic')}
             />
           )}
           {canSetDiscount && (
             <Button
-              label="Скидка"
+              label={discountAmount > 0 ? `Скидка ${formatMoney(discountAmount)}` : 'Скидка'}
               accessibilityLabel="Скидка на весь заказ"
-              icon={PercentIcon}
-              variant="outlined"
+              variant="text"
               size="small"
               onPress={() => setOpenSheet('discount')}
             />
@@ -76,3 +74,6 @@ export function TotalControls({ order }: { order: WorkOrder }): ReactNode {
     </>
   );
 }
+
+// The touch targets are taller than their labels and replace the gaps around them.
+const styles = StyleSheet.create({ buttons: { marginVertical: -8 } });

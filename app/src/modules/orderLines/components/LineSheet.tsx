@@ -20,6 +20,7 @@ import {
 import { MechanicSharesField } from '../../orders/components/MechanicSharesField';
 import { isLineCostEditable } from '../../orders/model/lineCosts';
 import { useLineForm, type LineDraft } from '../hooks/useLineForm';
+import { LinePriceRows } from './LinePriceRows';
 
 const UNIT_OPTIONS = UNITS.map((value) => ({ value, label: getUnitLabel(value) }));
 
@@ -47,6 +48,7 @@ export function LineSheet({ line, isWarranty, onSave, onDelete, onClose }: Props
   const shares = useController({ control, name: 'mechanic_shares' });
   const isFreeText = !line.item_id && !line.service_id;
   const isPriced = !line.is_client_part;
+  const canEditPrice = canManage || isFreeText;
   const canAssign = canManage || !hasOtherMechanic(line, employee.id);
 
   const footer = (
@@ -90,7 +92,8 @@ export function LineSheet({ line, isWarranty, onSave, onDelete, onClose }: Props
       {canViewCost && isLineCostEditable(line) && (
         <FormMoneyField control={control} name="expected_cost" label="Закупочная цена" />
       )}
-      {isPriced && (canManage || isFreeText) && (
+      {isPriced && !canEditPrice && <LinePriceRows line={line} />}
+      {isPriced && canEditPrice && (
         <Row align="flex-start">
           <FormMoneyField fill control={control} name="price" label="Цена" />
           {canManage && !isWarranty && (

@@ -1,17 +1,8 @@
-import { COST_ENTRY_PERMISSIONS, isPurchasedPart } from '@domkrat/core/orders/lineCosts';
+import { COST_ENTRY_PERMISSIONS } from '@domkrat/core/orders/lineCosts';
 import type { OrderLine } from '@domkrat/core/orders/schemas';
 import { useOnlineWrite } from '../../../api/useOnlineWrite';
-import { useHasPermission, useRow } from '../../../sync/useCache';
-import { formatLineCost, getLineCost } from '../model/lineCosts';
+import { useHasPermission } from '../../../sync/useCache';
 import { buildSetLineCostRequest } from '../services/lineCostRequests';
-
-/** Returns undefined without `cost.view`, and for a line that the shop did not buy. */
-export function useLineCostText(line: OrderLine): string | undefined {
-  const canViewCost = useHasPermission('cost.view');
-  const item = useRow('items', line.item_id);
-
-  return canViewCost && isPurchasedPart(line) ? formatLineCost(getLineCost(line, item)) : undefined;
-}
 
 export function useCanSetLineCost(): boolean {
   const canViewCost = useHasPermission('cost.view');

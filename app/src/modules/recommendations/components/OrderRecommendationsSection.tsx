@@ -3,7 +3,7 @@ import { isRecommendationOpen } from '@domkrat/core/recommendations/schemas';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useHasPermission, useRows } from '../../../sync/useCache';
-import { Button, Card, Section, Text } from '../../../ui';
+import { Button, Section } from '../../../ui';
 import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
 import { listVehicleRecommendations } from '../model/recommendationSelectors';
 import { AnswerActions } from './AnswerActions';
@@ -38,11 +38,6 @@ export function OrderRecommendationsSection({ order }: { order: WorkOrder }): Re
               {canEdit && isRecommendationOpen(row) && <AnswerActions recommendation={row} />}
             </RecommendationCard>
           ))}
-          {rows.length === 0 && (
-            <Card>
-              <Text color="secondary">Нашли что-то ещё? Предложите клиенту</Text>
-            </Card>
-          )}
         </Section>
       )}
       {canSendLink && <OrderLinkRow order={order} />}

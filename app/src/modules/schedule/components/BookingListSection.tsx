@@ -8,7 +8,8 @@ import { BookingSheet } from './BookingSheet';
 
 interface Props {
   bookings: readonly Booking[];
-  emptyText: string;
+  /** Without it an empty section is only its title row. */
+  emptyText?: string;
   /** Omit it when nothing more can be booked. */
   onAdd?: () => void;
   children?: ReactNode;
@@ -48,9 +49,8 @@ export function BookingListSection({ bookings, emptyText, onAdd, children }: Pro
 
   return (
     <Section title="Записи" action={addButton}>
-      {bookings.length > 0 ? (
-        <ListCard>{bookings.map(renderBooking)}</ListCard>
-      ) : (
+      {bookings.length > 0 && <ListCard>{bookings.map(renderBooking)}</ListCard>}
+      {bookings.length === 0 && emptyText !== undefined && (
         <Card>
           <Text color="secondary">{emptyText}</Text>
         </Card>

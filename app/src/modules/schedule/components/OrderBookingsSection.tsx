@@ -22,7 +22,6 @@ export function OrderBookingsSection({ order }: { order: WorkOrder }): ReactNode
   return (
     <BookingListSection
       bookings={bookings}
-      emptyText="Заказа нет в расписании"
       onAdd={
         isBookable ? () => navigation.navigate('BookingForm', { orderId: order.id }) : undefined
       }

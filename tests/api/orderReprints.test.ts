@@ -2,6 +2,7 @@ import { buildCompletionActDocument } from '@domkrat/app/modules/orderDocuments/
 import { buildWorkOrderDocument } from '@domkrat/app/modules/orderDocuments/model/workOrderDocument';
 import { afterAll, describe, expect, it } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
+import { buildMarkedLine, createTestTyre } from '../support/markingFixtures';
 import { loadDocumentData } from '../support/orderDocumentFixtures';
 import { createTestOrder, getOrder, SERVICE_LINE } from '../support/orderFixtures';
 import { payTestOrder, sendRefund } from '../support/paymentFixtures';
@@ -83,4 +84,13 @@ it("omits the client's contacts from the snapshot without clients.view_contacts"
   const { handover_snapshot } = await getOrder(mechanic, order);
 
   expect(Object.keys(handover_snapshot.client).sort()).toEqual(['kind', 'kpp', 'name', 'tax_id']);
+});
+
+it('prints the marking code of a line in the act', async () => {
+  const lines = [buildMarkedLine(await createTestTyre(director), [7])];
+  const { id } = await createTestOrder(director, { lines });
+
+  const { markup } = buildCompletionActDocument(await loadDocumentData(director, id));
+
+  expect(markup).toContain('SN00000000007');
 });

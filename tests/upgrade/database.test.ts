@@ -172,6 +172,18 @@ describe.each(listReleaseFixtures())('writing to the database of release $versio
     expect(payslip.entries[0]).toMatchObject({ rate_pct: 40, amount: -40_000 });
   });
 
+  it('keeps the printed mechanic of a reassigned line', async () => {
+    const [{ id }] = (await getOrder(director, { id: ids.closedOrder })).lines;
+
+    const { handover_snapshot } = await requireData(
+      director.post(`/orders/${ids.closedOrder}/lines/${id}/reassign`, {
+        mechanic_shares: [{ employee_id: director.id, share_pct: 100 }],
+      }),
+    );
+
+    expect(handover_snapshot.terms.mechanic_names[id]).toBe('Сергей Козлов');
+  });
+
   it('refreshes the released session', async () => {
     const { refresh_token } = director.tokens;
 

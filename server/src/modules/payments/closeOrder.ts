@@ -8,7 +8,7 @@ import { recordClientVisit } from '../clients/clientWrites';
 import { getClientEarnPercent } from '../clients/loyaltyQueries';
 import { recordLoyaltyEntries } from '../clients/recordLoyaltyEntries';
 import { recordSaleEntries } from '../orderLines/recordSaleEntries';
-import { loadHandoverSnapshot } from '../orders/loadHandoverSnapshot';
+import { loadHandoverSnapshot } from '../orders/handoverSnapshots';
 import { saveOrderChanges } from '../orders/orderWrites';
 import { accrueOrderPay } from '../payroll/orderPay';
 import { releaseRemainingTime } from '../schedule/releaseOrderBookings';

@@ -4,6 +4,7 @@ import {
 } from '@domkrat/core/payroll/corrections';
 import type { WriteContext } from '../../context';
 import { ValidationError } from '../../errors';
+import { freezePrintedTerms } from '../orders/handoverSnapshots';
 import { auditFieldChanges } from '../orders/orderAudit';
 import { saveOrderChanges } from '../orders/orderWrites';
 import { getAccruedOrder } from './getAccruedOrder';
@@ -28,6 +29,7 @@ export async function correctOrderPay(
   }
 
   const after = { ...before, advisor_id, is_mechanic_fault };
+  await freezePrintedTerms(context, before);
   await saveOrderChanges(context, orderId, { advisor_id, is_mechanic_fault });
   await repostOrderPay(context, after, isWarranty ? 'fault_change' : 'reassignment');
 

@@ -12,6 +12,7 @@ import { lineReassignments } from '../../database/schema/payroll';
 import { NotFoundError } from '../../errors';
 import { addReassignmentsToDailyTotals } from '../dailyTotals/ledgerTotals';
 import { saveLineChanges } from '../orderLines/lineWrites';
+import { freezePrintedTerms } from '../orders/handoverSnapshots';
 import { assertSharesValid } from '../orders/lineAssignment';
 import { listOrderLineRows } from '../orders/queries';
 import { refreshReviewMechanics } from '../reviews/reviewMechanics';
@@ -102,6 +103,7 @@ export async function reassignLine(
     movedLines.includes(line),
   );
 
+  await freezePrintedTerms(context, order);
   for (const line of movedLines) {
     await saveShares(context, line, mechanic_shares);
   }

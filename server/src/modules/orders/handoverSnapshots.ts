@@ -1,6 +1,7 @@
 import {
   handoverSnapshotSchema,
   type HandoverSnapshot,
+  type PrintedTerms,
 } from '@domkrat/core/orders/handoverSnapshot';
 import { listOrderMechanicIds } from '@domkrat/core/orders/listOrderMechanicIds';
 import { buildPrintedTerms } from '@domkrat/core/orders/printedTerms';
@@ -11,6 +12,29 @@ import { employees } from '../../database/schema/employees';
 import type { OrderLineRow, WorkOrderRow } from '../../database/schema/orders';
 import { getClient, getVehicle } from '../clients/queries';
 import { findOpenPlan } from '../instalments/queries';
+import { saveOrderChanges } from './orderWrites';
+import { listOrderLineRows } from './queries';
+
+async function loadPrintedTerms(
+  context: WriteContext,
+  order: WorkOrderRow,
+  lines: OrderLineRow[],
+  signerId: string,
+): Promise<PrintedTerms> {
+  const amount_due = calculateAmountDue(order);
+  const plan = amount_due > 0 ? await findOpenPlan(context, order.id) : undefined;
+  const namedEmployees = await listRowsByIds(context, employees, [
+    signerId,
+    order.advisor_id ?? order.created_by,
+    ...listOrderMechanicIds({ lines }),
+  ]);
+
+  return buildPrintedTerms(
+    { ...order, amount_due, lines, instalment_plan: plan ?? null },
+    new Map(namedEmployees.map((employee) => [employee.id, employee])),
+    signerId,
+  );
+}
 
 /** `order` includes the points and the money of the request that hands it over. */
 export async function loadHandoverSnapshot(
@@ -18,23 +42,28 @@ export async function loadHandoverSnapshot(
   order: WorkOrderRow,
   lines: OrderLineRow[],
 ): Promise<HandoverSnapshot> {
-  const amount_due = calculateAmountDue(order);
-  const plan = amount_due > 0 ? await findOpenPlan(context, order.id) : undefined;
-  const namedEmployees = await listRowsByIds(context, employees, [
-    context.employee.id,
-    order.advisor_id ?? order.created_by,
-    ...listOrderMechanicIds({ lines }),
-  ]);
-
   return handoverSnapshotSchema.parse({
     organisation: context.organisation,
     client: order.client_id && (await getClient(context, order.client_id)),
     vehicle: order.vehicle_id && (await getVehicle(context, order.vehicle_id)),
     handed_over_by: context.employee.id,
-    terms: buildPrintedTerms(
-      { ...order, amount_due, lines, instalment_plan: plan ?? null },
-      new Map(namedEmployees.map((employee) => [employee.id, employee])),
-      context.employee.id,
-    ),
+    terms: await loadPrintedTerms(context, order, lines, context.employee.id),
+  });
+}
+
+/** Adds `terms` to a snapshot without them, so that a pay correction does not change a reprint. */
+export async function freezePrintedTerms(
+  context: WriteContext,
+  order: WorkOrderRow,
+): Promise<void> {
+  const snapshot = order.handover_snapshot;
+  if (!snapshot || snapshot.terms) {
+    return;
+  }
+
+  const lines = await listOrderLineRows(context, order.id);
+  const terms = await loadPrintedTerms(context, order, lines, snapshot.handed_over_by);
+  await saveOrderChanges(context, order.id, {
+    handover_snapshot: handoverSnapshotSchema.parse({ ...snapshot, terms }),
   });
 }

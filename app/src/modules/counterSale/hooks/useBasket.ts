@@ -3,7 +3,8 @@ import { addMarkingCode } from '@domkrat/core/marking/lineMarking';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import type { Item } from '@domkrat/core/stock/schemas';
 import { without } from 'es-toolkit';
-import { useState, type Dispatch, type SetStateAction } from 'react';
+import { useEffect, useState, type Dispatch, type SetStateAction } from 'react';
+import { deleteDraft } from '../../../drafts/draftStore';
 import { useDraft, type Draft } from '../../../drafts/useDraft';
 import { showToast } from '../../../stores/toastStore';
 import type { UnconfirmedWrite } from '../../../sync/syncState';
@@ -81,6 +82,11 @@ export function useBasket(unconfirmedWrite: UnconfirmedWrite | undefined): Baske
     useTable('items'),
     useRow('clients', basket.client_id),
   );
+
+  // An app that ended during the request has left a draft of the same basket.
+  useEffect(() => {
+    if (sentSale) deleteDraft(sentSale.id);
+  }, [sentSale]);
 
   function removeItem({ id, name }: Item): void {
     const removedLine = basket.lines.find((line) => line.item_id === id);

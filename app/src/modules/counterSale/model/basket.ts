@@ -2,6 +2,7 @@ import { idSchema, percentSchema, positiveQtySchema } from '@domkrat/core/common
 import { sumQuantities } from '@domkrat/core/common/quantity';
 import { addMarkingCode } from '@domkrat/core/marking/lineMarking';
 import type { Item } from '@domkrat/core/stock/schemas';
+import { omit } from 'es-toolkit';
 import { z } from 'zod';
 
 const basketLineSchema = z.object({
@@ -26,13 +27,22 @@ export type Basket = z.output<typeof basketSchema>;
 
 export const EMPTY_BASKET: Basket = { client_id: null, lines: [] };
 
+/** As in an order, an exemption does not extend to a unit that is added later without a code. */
+function applyChanges(line: BasketLine, changes: Partial<BasketLine>): BasketLine {
+  const nextLine = { ...line, ...changes };
+  const hasNewUncodedUnit =
+    nextLine.qty > line.qty && nextLine.marking_codes.length === line.marking_codes.length;
+
+  return hasNewUncodedUnit ? omit(nextLine, ['marking_exemption_reason']) : nextLine;
+}
+
 export function changeLine(
   basket: Basket,
   itemId: string,
   getChanges: (line: BasketLine) => Partial<BasketLine>,
 ): Basket {
   const lines = basket.lines.map((line) =>
-    line.item_id === itemId ? { ...line, ...getChanges(line) } : line,
+    line.item_id === itemId ? applyChanges(line, getChanges(line)) : line,
   );
   return { ...basket, lines };
 }

@@ -270,7 +270,7 @@ describe("the visitor's link", () => {
 it('audits a declined request', async () => {
   const { id } = await createTestRequest();
 
-  await requireData(admin.patch(`/bookings/${id}`, { changed_fields: { status: 'cancelled' } }));
+  await requireData(admin.patch(`/bookings/${id}`, { status: 'cancelled' }));
 
   const [entry] = await requireData(director.get('/audit-log'));
   expect(entry.action).toBe('booking_request.cancelled');

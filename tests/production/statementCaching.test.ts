@@ -42,6 +42,16 @@ describe('StatementCachingClient', () => {
     expect((await selectValue(2)).rows).toEqual([{ value: 2 }]);
   });
 
+  it.each([
+    ['between', sql`select 2 between ${1} and ${3}`],
+    ['a lower bound', sql`select 2 >= ${1}`],
+    ['an upper bound', sql`select 2 < ${3}`],
+  ])('does not prepare a statement with %s', async (_condition, statement) => {
+    await database.execute(statement);
+
+    expect(await listPreparedStatements()).toEqual([]);
+  });
+
   it('does not prepare a statement with 51 parameters', async () => {
     await database.execute(sql`select 0 in ${range(51)}`);
 

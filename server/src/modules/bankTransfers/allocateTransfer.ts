@@ -4,24 +4,21 @@ import { addSchedulePayment } from '@domkrat/core/payments/instalments/schedule'
 import { sumBy } from 'es-toolkit';
 import type { WriteContext } from '../../context';
 import type { TransferPart } from '../../database/schema/bankTransfers';
-import type { WorkOrderRow } from '../../database/schema/orders';
 import { getClient } from '../clients/queries';
 import { listAdvanceParts, takeParts } from '../clients/transferLedger';
 import { updatePlan } from '../instalments/planWrites';
 import { findOpenPlan } from '../instalments/queries';
-import { getOrderRow, listDebtOrderRows } from '../orders/queries';
-import { recordAllocations } from '../orders/transferAllocations';
+import { listDebtOrderRows } from '../orders/queries';
+import { loadAllocations, recordAllocations, type Allocation } from '../orders/transferAllocations';
 
-async function payOrder(
-  context: WriteContext,
-  order: WorkOrderRow,
-  part: TransferPart,
-): Promise<void> {
-  await recordAllocations(context, order, [part]);
+async function payOrders(context: WriteContext, allocations: readonly Allocation[]): Promise<void> {
+  await recordAllocations(context, allocations);
 
-  const plan = await findOpenPlan(context, order.id);
-  if (plan) {
-    await updatePlan(context, plan.id, addSchedulePayment(plan, part.amount));
+  for (const { order, amount } of allocations) {
+    const plan = await findOpenPlan(context, order.id);
+    if (plan) {
+      await updatePlan(context, plan.id, addSchedulePayment(plan, amount));
+    }
   }
 }
 
@@ -36,21 +33,14 @@ export async function allocateTransfer(
     invoiceLines.map(({ order_id, amount_due }) => ({ order_id, amount: amount_due })),
     amount,
   );
-  for (const part of invoiceParts) {
-    await payOrder(context, await getOrderRow(context, part.order_id), {
-      bank_transfer_id,
-      amount: part.amount,
-    });
-  }
+  await payOrders(context, await loadAllocations(context, bank_transfer_id, invoiceParts));
 
   const debtOrders = await listDebtOrderRows(context, clientId);
-  const debtParts = takeParts(
-    debtOrders.map((order) => ({ order, amount: calculateAmountDue(order) })),
+  const debtAllocations = takeParts(
+    debtOrders.map((order) => ({ order, bank_transfer_id, amount: calculateAmountDue(order) })),
     amount - sumBy(invoiceParts, (part) => part.amount),
   );
-  for (const part of debtParts) {
-    await payOrder(context, part.order, { bank_transfer_id, amount: part.amount });
-  }
+  await payOrders(context, debtAllocations);
 }
 
 /** Pays the oldest debts from the advance. A refund, a reversal or a merge can leave a client both. */

@@ -9,8 +9,7 @@ import { ConflictError } from '../../errors';
 import { getClient } from '../clients/queries';
 import { addToAdvance, recordBankTransfers } from '../clients/transferLedger';
 import { reopenPlan } from '../instalments/reopenPlan';
-import { getOrderRow } from '../orders/queries';
-import { recordAllocations } from '../orders/transferAllocations';
+import { loadAllocations, recordAllocations } from '../orders/transferAllocations';
 import { getBankTransfer } from './queries';
 
 /** Takes the transfer's money out of its orders and then out of the advance. */
@@ -24,14 +23,13 @@ async function withdrawReceivedMoney(context: WriteContext, transfer: BankTransf
     );
   }
 
-  for (const allocation of allocations) {
-    const order = await getOrderRow(context, allocation.order_id);
-    await recordAllocations(context, order, [{ bank_transfer_id: id, amount: -allocation.amount }]);
-    await reopenPlan(
-      context,
-      { ...order, paid: order.paid - allocation.amount },
-      allocation.amount,
-    );
+  const orderAllocations = await loadAllocations(context, id, allocations);
+  await recordAllocations(
+    context,
+    orderAllocations.map((allocation) => ({ ...allocation, amount: -allocation.amount })),
+  );
+  for (const { order, amount: reversedAmount } of orderAllocations) {
+    await reopenPlan(context, { ...order, paid: order.paid - reversedAmount }, reversedAmount);
   }
   await addToAdvance(context, client_id, [{ bank_transfer_id: id, amount: -amount }]);
 }

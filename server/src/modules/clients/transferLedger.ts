@@ -1,5 +1,6 @@
 // The only writer of `bank_transfers` and of a client's `advance_balance`.
 import { and, eq, gt, sql } from 'drizzle-orm';
+import { groupBy, sumBy } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
 import { insertRows } from '../../database/insertRows';
@@ -74,11 +75,13 @@ export async function addToAdvance(
   clientId: string,
   parts: readonly TransferPart[],
 ): Promise<void> {
-  for (const { bank_transfer_id, amount } of parts) {
+  const partsByTransferId = groupBy(parts, (part) => part.bank_transfer_id);
+  for (const [transferId, transferParts] of Object.entries(partsByTransferId)) {
+    const amount = sumBy(transferParts, (part) => part.amount);
     await context.database
       .update(bankTransfers)
       .set({ unallocated_amount: sql`${bankTransfers.unallocated_amount} + ${amount}` })
-      .where(matchRow(context, bankTransfers, bank_transfer_id));
+      .where(matchRow(context, bankTransfers, transferId));
   }
   await addToClientBalances(
     context,

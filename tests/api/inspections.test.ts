@@ -34,6 +34,7 @@ async function listCachedMeasurements(vehicleId: string) {
   const histories = await listSyncedRows(mechanic, 'check_histories');
   return histories
     .filter(({ id }) => id === vehicleId)
+    .flatMap(({ visits }) => visits)
     .flatMap(({ results }) => results.map((result) => result.measurement));
 }
 

@@ -3,16 +3,18 @@ import { findDefinition, type Operation } from './operation';
 import type { Cache, SyncContext } from './syncState';
 import { TablesDraft, type Tables } from './tables';
 
+/** Merged records are indexed once for each version of `serverTables`, which only a pull changes. */
 export function applyOperations(
   tables: Tables,
   operations: readonly Operation[],
   { employeeId, operationDefinitions }: SyncContext,
+  serverTables = tables,
 ): Tables {
   const draft = new TablesDraft(tables);
   for (const { type, payload, editedAt } of operations) {
     operationDefinitions
       .find((definition) => definition.type === type)
-      ?.applyEdit(draft, replaceMergedIds(tables, payload), { editedAt, employeeId });
+      ?.applyEdit(draft, replaceMergedIds(serverTables, payload), { editedAt, employeeId });
   }
   return draft.tables;
 }

@@ -85,9 +85,9 @@ export function createOutbox(context: SyncContext, onOperationQueued: () => void
   async function appendOperation(operation: Operation): Promise<void> {
     await writeOperations(context, [operation]);
 
-    store.setState(({ operations, tables }) => ({
+    store.setState(({ cache, operations, tables }) => ({
       operations: [...operations, operation],
-      tables: applyOperations(tables, [operation], context),
+      tables: applyOperations(tables, [operation], context, cache.tables),
     }));
   }
 

@@ -1,5 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { compactResults, findPreviousResult } from './checkHistory';
+import {
+  compactResults,
+  findPreviousResult,
+  groupResultsByVisit,
+  listVisitResults,
+} from './checkHistory';
 import type { CheckResult } from './schemas';
 
 const INSPECTION = { order_id: 'order-9', created_at: '2026-09-01' };
@@ -40,6 +45,25 @@ describe('compactResults', () => {
     ];
 
     expect(compactResults(results).map((result) => result.status)).toEqual(['warning']);
+  });
+});
+
+describe('groupResultsByVisit', () => {
+  const results = [buildResult(3), buildResult(6), buildResult(3, { name: 'Фары' })];
+
+  it('lists each visit once, newest first', () => {
+    expect(groupResultsByVisit(results)).toMatchObject([
+      { order_id: 'order-6', results: [{ name: 'Щётки' }] },
+      { order_id: 'order-3', results: [{ name: 'Щётки' }, { name: 'Фары' }] },
+    ]);
+  });
+
+  it('is reversed by listVisitResults', () => {
+    expect(listVisitResults(groupResultsByVisit(results))).toEqual([
+      buildResult(6),
+      buildResult(3),
+      buildResult(3, { name: 'Фары' }),
+    ]);
   });
 });
 

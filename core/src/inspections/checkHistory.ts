@@ -1,7 +1,7 @@
 import { dropRightWhile, orderBy, uniq, uniqBy } from 'es-toolkit';
 import { isFinding, isUnchecked } from './checks';
 import { getCheckKey } from './identifiers';
-import type { CheckResult, Inspection } from './schemas';
+import type { CheckResult, Inspection, VisitResults } from './schemas';
 
 /** The order in progress and the one before it. */
 const KEPT_ORDER_COUNT = 2;
@@ -28,6 +28,25 @@ export function compactResults(results: readonly CheckResult[]): CheckResult[] {
     );
     return dropRightWhile(latestResults, isPlainPass);
   });
+}
+
+/** Returns the visits newest first. Naming each visit once nearly halves a history in the cache. */
+export function groupResultsByVisit(results: readonly CheckResult[]): VisitResults[] {
+  const visitsByKey = new Map<string, VisitResults>();
+
+  for (const { order_id, inspected_at, ...result } of results) {
+    const key = `${order_id} ${inspected_at}`;
+    const visit = visitsByKey.get(key) ?? { order_id, inspected_at, results: [] };
+    visit.results.push(result);
+    visitsByKey.set(key, visit);
+  }
+  return orderBy([...visitsByKey.values()], ['inspected_at'], ['desc']);
+}
+
+export function listVisitResults(visits: readonly VisitResults[]): CheckResult[] {
+  return visits.flatMap(({ results, ...visit }) =>
+    results.map((result) => ({ ...result, ...visit })),
+  );
 }
 
 /** Returns the result of the same check in an earlier order. `results` are newest first. */

@@ -45,14 +45,21 @@ export const inspectionSchema = inspectionSummarySchema
   .meta({ id: 'Inspection' });
 export type Inspection = z.output<typeof inspectionSchema>;
 
-const checkResultSchema = inspectionCheckSchema
-  .pick({ name: true, status: true, measurement: true, measurement_unit: true })
-  .extend({ order_id: z.string(), inspected_at: z.string() });
-export type CheckResult = z.output<typeof checkResultSchema>;
+const checkValueSchema = inspectionCheckSchema.pick({
+  name: true,
+  status: true,
+  measurement: true,
+  measurement_unit: true,
+});
+const visitSchema = z.object({ order_id: z.string(), inspected_at: z.string() });
+export type CheckResult = z.output<typeof checkValueSchema> & z.output<typeof visitSchema>;
+
+const visitResultsSchema = visitSchema.extend({ results: z.array(checkValueSchema) });
+export type VisitResults = z.output<typeof visitResultsSchema>;
 
 /** The latest results of one vehicle, newest first. `id` is the vehicle's id. */
 export const checkHistorySchema = z
-  .object({ id: z.string(), results: z.array(checkResultSchema), revision: z.number() })
+  .object({ id: z.string(), visits: z.array(visitResultsSchema), revision: z.number() })
   .meta({ id: 'CheckHistory' });
 
 export const startInspectionSchema = z.object({

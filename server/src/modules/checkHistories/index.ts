@@ -1,3 +1,4 @@
+import { groupResultsByVisit } from '@domkrat/core/inspections/checkHistory';
 import { sql } from 'drizzle-orm';
 import { listRowsByIds } from '../../database/rowsById';
 import { checkHistories } from '../../database/schema/inspections';
@@ -10,7 +11,14 @@ export const checkHistoryModule: ServerModule = {
       name: 'check_histories',
       keyColumns: checkHistories,
       selectCacheExpiry: () => sql`(${checkHistories.updated_at} + interval '2 years')`,
-      loadRows: (context, ids) => listRowsByIds(context, checkHistories, ids),
+      async loadRows(context, ids) {
+        const histories = await listRowsByIds(context, checkHistories, ids);
+        return histories.map(({ id, revision, results }) => ({
+          id,
+          revision,
+          visits: groupResultsByVisit(results),
+        }));
+      },
     },
   ],
   mergeReferences: [

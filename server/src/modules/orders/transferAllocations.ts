@@ -88,7 +88,10 @@ export async function allocateAdvance(
   }
 
   const advanceParts = await listAdvanceParts(context, requireClientId(order));
-  await recordAllocations(context, takeParts(advanceParts, amount).map((part) => ({ ...part, order })));
+  await recordAllocations(
+    context,
+    takeParts(advanceParts, amount).map((part) => ({ ...part, order })),
+  );
 }
 
 /** Releases at most `maxAmount` of the order's allocations, newest first, and returns the amount. */
@@ -118,6 +121,9 @@ export async function returnToAdvance(
     .orderBy(desc(max(payments.sequence)));
 
   const releasedParts = takeParts(allocatedParts, maxAmount);
-  await recordAllocations(context, negateParts(releasedParts).map((part) => ({ ...part, order })));
+  await recordAllocations(
+    context,
+    negateParts(releasedParts).map((part) => ({ ...part, order })),
+  );
   return sumBy(releasedParts, (part) => part.amount);
 }

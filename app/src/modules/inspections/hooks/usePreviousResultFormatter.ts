@@ -1,5 +1,5 @@
 import { getLocalDate } from '@domkrat/core/common/localTime';
-import { findPreviousResult } from '@domkrat/core/inspections/checkHistory';
+import { findPreviousResult, listVisitResults } from '@domkrat/core/inspections/checkHistory';
 import type { Inspection, InspectionCheck } from '@domkrat/core/inspections/schemas';
 import { useToday } from '../../../common/useNow';
 import { useOrganisation, useRow } from '../../../sync/useCache';
@@ -10,7 +10,7 @@ export function usePreviousResultFormatter(
   inspection: Inspection,
   vehicleId: string | null,
 ): (check: InspectionCheck) => string | undefined {
-  const results = useRow('check_histories', vehicleId)?.results ?? [];
+  const results = listVisitResults(useRow('check_histories', vehicleId)?.visits ?? []);
   const { time_zone } = useOrganisation();
   const today = useToday();
 

@@ -9,8 +9,16 @@ import { matchTenant } from '../../../database/conditions';
 import { bookings } from '../../../database/schema/schedule';
 import { getRangeInstants } from '../rangeConditions';
 
+type Bounds = [start: number, end: number];
+
 function convertToEpochMs(column: AnyPgColumn): SQL {
   return sql`(date_part('epoch', ${column}) * 1000)::bigint`;
+}
+
+function convertToSortedIntervals(allBounds: readonly Bounds[]): Interval[] {
+  return allBounds
+    .map(([start, end]) => ({ start, end }))
+    .sort((first, second) => first.start - second.start);
 }
 
 /** Returns each mechanic's active bookings as sorted intervals. */
@@ -20,12 +28,13 @@ export async function listBookedIntervalsByMechanic(
 ): Promise<Map<string, Interval[]>> {
   const { mechanic_id, start, end, status } = bookings;
   const instants = getRangeInstants(context, dateRange);
-  const interval = sql`json_build_object('start', ${convertToEpochMs(start)}, 'end', ${convertToEpochMs(end)})`;
+  // Building and sorting a JSON object for each booking takes PostgreSQL three times as long.
+  const bounds = sql`array[${convertToEpochMs(start)}, ${convertToEpochMs(end)}]`;
 
   const rows = await context.database
     .select({
       mechanic_id,
-      intervals: sql<Interval[]>`json_agg(${interval} order by ${start})`,
+      allBounds: sql<Bounds[]>`array_to_json(array_agg(${bounds}))`,
     })
     .from(bookings)
     .where(
@@ -38,5 +47,5 @@ export async function listBookedIntervalsByMechanic(
     )
     .groupBy(mechanic_id);
 
-  return new Map(rows.map((row) => [row.mechanic_id, row.intervals]));
+  return new Map(rows.map((row) => [row.mechanic_id, convertToSortedIntervals(row.allBounds)]));
 }

@@ -20,12 +20,14 @@ export const appLayers = {
   stock: RECORDS,
 
   catalogue: DOMAIN,
+  dueServices: DOMAIN,
   imports: DOMAIN,
   messages: DOMAIN,
   orders: DOMAIN,
   organisations: DOMAIN,
   payroll: DOMAIN,
   suppliers: DOMAIN,
+  tyreSets: DOMAIN,
 
   conversations: FEATURES,
   finance: FEATURES,
@@ -46,6 +48,7 @@ export const appLayers = {
   inspections: WORKFLOWS,
   intake: WORKFLOWS,
   invoices: WORKFLOWS,
+  tyreStorage: WORKFLOWS,
 
   audit: OVERVIEWS,
   clientCard: OVERVIEWS,

@@ -10,6 +10,7 @@ export const serverLayers = {
   audit: FOUNDATION,
   auth: FOUNDATION,
   dailyTotals: FOUNDATION,
+  dueServices: FOUNDATION,
   notifications: FOUNDATION,
   organisations: FOUNDATION,
 
@@ -35,6 +36,7 @@ export const serverLayers = {
   schedule: RECORDS,
   stock: RECORDS,
   telephony: RECORDS,
+  tyreStorage: RECORDS,
 
   inspections: OPERATIONS,
   messages: OPERATIONS,

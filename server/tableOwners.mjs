@@ -20,6 +20,7 @@ export const tableOwners = {
   vehicles: 'clients',
   financeDailyTotals: 'dailyTotals',
   saleDailyTotals: 'dailyTotals',
+  dueServices: 'dueServices',
   employees: 'employees',
   expenses: 'finance',
   fiscalDocuments: 'fiscal',
@@ -88,4 +89,5 @@ export const tableOwners = {
   suppliers: 'suppliers',
   syncCheckpoints: 'sync',
   calls: 'telephony',
+  tyreSets: 'tyreStorage',
 };

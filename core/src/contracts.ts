@@ -30,3 +30,4 @@ export { stockContract } from './stock/contract';
 export { supplierContract } from './suppliers/contract';
 export { syncContract } from './sync/contract';
 export { telephonyContract } from './telephony/contract';
+export { tyreStorageContract } from './tyreStorage/contract';

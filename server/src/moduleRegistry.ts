@@ -11,6 +11,7 @@ import { clientPageModule } from './modules/clientPage';
 import { clientModule } from './modules/clients';
 import { createMergeRoutes } from './modules/clients/mergeRoutes';
 import { dashboardModule } from './modules/dashboard';
+import { dueServiceModule } from './modules/dueServices';
 import { employeeModule } from './modules/employees';
 import { financeModule } from './modules/finance';
 import { fiscalModule } from './modules/fiscal';
@@ -45,6 +46,7 @@ import { supplierModule } from './modules/suppliers';
 import { syncModule } from './modules/sync';
 import { createSyncRoute } from './modules/sync/routes';
 import { telephonyModule } from './modules/telephony';
+import { tyreStorageModule } from './modules/tyreStorage';
 import type { ServerModule } from './serverModule';
 
 const modules: ServerModule[] = [
@@ -59,6 +61,7 @@ const modules: ServerModule[] = [
   clientPageModule,
   clientModule,
   dashboardModule,
+  dueServiceModule,
   employeeModule,
   financeModule,
   fiscalModule,
@@ -92,6 +95,7 @@ const modules: ServerModule[] = [
   supplierModule,
   syncModule,
   telephonyModule,
+  tyreStorageModule,
 ];
 
 export const syncSources = modules.flatMap((module) => module.syncSources ?? []);

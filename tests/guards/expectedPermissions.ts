@@ -70,6 +70,11 @@ export const EXPECTED_PERMISSIONS = {
   'PATCH /vehicles/:id': 'clients.edit',
   // dashboard
   'GET /dashboard': 'authenticated',
+  // dueServices
+  'GET /vehicles/:id/due-services': 'authenticated',
+  'GET /orders/:id/due-services': 'authenticated',
+  'GET /due-vehicles': 'marketing.manage',
+  'GET /due-vehicles/declined': 'marketing.manage',
   // employees
   'POST /employees': 'team.manage',
   'PATCH /employees/:id': 'team.manage',
@@ -149,6 +154,7 @@ export const EXPECTED_PERMISSIONS = {
   'PUT /map-links': 'marketing.manage or settings.manage',
   'GET /winback/clients': 'marketing.manage',
   'GET /winback/selection': 'marketing.manage',
+  'GET /winback/tyre-selection': 'marketing.manage',
   'PUT /winback/settings': 'marketing.manage',
   'POST /winback/campaigns': 'marketing.manage',
   'GET /winback/campaigns': 'marketing.manage',
@@ -298,6 +304,10 @@ export const EXPECTED_PERMISSIONS = {
   'POST /webhooks/telephony/:org_id': 'public',
   'GET /calls': 'clients.edit or schedule.edit',
   'PUT /calls/:id/returned': 'clients.edit or schedule.edit',
+  // tyreStorage
+  'POST /tyre-sets': 'orders.edit',
+  'GET /tyre-sets/:id': 'authenticated',
+  'PATCH /tyre-sets/:id': 'orders.edit',
   // sync
   'GET /sync': 'authenticated',
   'GET /writes/status': 'authenticated',

@@ -38,6 +38,7 @@ import {
   createTestOrganisation,
   type TestOrganisation,
 } from '../support/testOrganisation';
+import { createTestTyreSet, enableTyreStorage } from '../support/tyreStorageFixtures';
 import type { GuardServer } from './guardServer';
 
 /** Each value occurs in the organisation with this one meaning. */
@@ -248,6 +249,8 @@ export async function createPopulatedOrganisation(server: GuardServer) {
   await createClientContactRecords(server, organisation);
   await uploadFiles(server, director);
   await createTestExpense(director);
+  await enableTyreStorage(director);
+  await createTestTyreSet(director, order);
   await createTestProcedure(director);
   await finishBackgroundWork(server);
   await runTenantWrite(server.services, orgId, ({ database, now }) =>

@@ -20,6 +20,7 @@ const TABLE_NAMES = {
   photo: 'media_files',
   previous: 'recommendations',
   replaced_entry: 'supplier_entries',
+  service: 'services',
   source_client: 'clients',
   source_vehicle: 'vehicles',
   target_column: 'board_columns',

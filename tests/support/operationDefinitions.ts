@@ -8,6 +8,7 @@ import { partOperations } from '@domkrat/app/modules/orderLines/services/partOpe
 import { orderOperations } from '@domkrat/app/modules/orders/services/orderOperations';
 import { recommendationOperations } from '@domkrat/app/modules/recommendations/services/recommendationOperations';
 import { stockOperations } from '@domkrat/app/modules/stock/services/stockOperations';
+import { tyreSetOperations } from '@domkrat/app/modules/tyreSets/services/tyreSetOperations';
 
 /** The manifests import screens, which Node cannot load, so their operations are listed here. */
 export const operationDefinitions = [
@@ -18,6 +19,7 @@ export const operationDefinitions = [
   ...orderOperations,
   ...partOperations,
   ...recommendationOperations,
+  ...tyreSetOperations,
   acknowledgeDocOperation,
   markMessagesReadOperation,
   markNotificationsReadOperation,

@@ -1,4 +1,5 @@
 import type { PermissionRequirement } from '@domkrat/core/employees/permissions';
+import type { Organisation } from '@domkrat/core/organisations/schemas';
 import type { ComponentType } from 'react';
 import type { IconComponent } from '../ui';
 import type { MenuGroupName } from './menuGroups';
@@ -11,6 +12,8 @@ interface ScreenMenuEntry {
   title: string;
   subtitle?: string;
   icon: IconComponent;
+  /** For a feature that the organisation enables. */
+  isVisible?: (organisation: Organisation) => boolean;
 }
 
 export interface ScreenDefinition {

@@ -42,6 +42,10 @@ export const AUDIT_KIND_ACTIONS: Record<AuditKind, readonly string[]> = {
     'stocktake.posted',
     'item.cost_corrected',
     'order_line.cost_changed',
+    'tyre_set.updated',
+    'tyre_set.released',
+    'tyre_set.cancelled',
+    'tyre_set.restored',
   ],
   team: [
     'employee.created',

@@ -25,6 +25,9 @@ export const serviceSchema = z
     /** Newest first. */
     earlier_prices: z.array(earlierPriceSchema),
     labour_hours: z.number(),
+    /** The service is due again at the earlier of the two intervals. */
+    interval_months: z.number().nullable(),
+    interval_km: z.number().nullable(),
     archived: z.boolean(),
     revision: z.number(),
   })
@@ -36,6 +39,18 @@ export const serviceFieldsSchema = z.object({
   price: amountSchema,
   unit: unitSchema,
   labour_hours: qtySchema.max(999, 'Не больше 999 часов'),
+  interval_months: z
+    .int('Введите целое число')
+    .min(1, 'От 1 до 240')
+    .max(240, 'От 1 до 240')
+    .nullable()
+    .optional(),
+  interval_km: z
+    .int('Введите целое число')
+    .min(100, 'От 100 до 500 000')
+    .max(500_000, 'От 100 до 500 000')
+    .nullable()
+    .optional(),
 });
 export type ServiceFields = z.output<typeof serviceFieldsSchema>;
 

@@ -14,6 +14,7 @@ import {
   campaignDetailSchema,
   campaignSchema,
   createCampaignSchema,
+  tyreSelectionQuerySchema,
   winbackClientSchema,
   winbackSelectionSchema,
   winbackSettingsSchema,
@@ -91,6 +92,13 @@ export const marketingEndpoints = {
     method: 'get',
     path: '/winback/selection',
     envelope: 'data',
+    response: winbackSelectionSchema,
+  },
+  getTyreSelection: {
+    method: 'get',
+    path: '/winback/tyre-selection',
+    envelope: 'data',
+    query: tyreSelectionQuerySchema,
     response: winbackSelectionSchema,
   },
   saveWinbackSettings: {

@@ -2,13 +2,18 @@ import { z } from 'zod';
 import { idSchema } from '../common/fieldSchemas';
 import { MESSAGE_FAILURE_REASONS } from '../messages/schemas';
 import { organisationSettingsSchema } from '../organisations/settingsSchemas';
+import { TYRE_SEASONS } from '../tyreStorage/schemas';
 
 export const WINBACK_INTERVAL_DAYS = 30;
 export const MAX_CAMPAIGN_SIZE = 2000;
 
+export const CAMPAIGN_TEMPLATES = ['winback', 'tyre_invitation'] as const;
+export type CampaignTemplate = (typeof CAMPAIGN_TEMPLATES)[number];
+
 /** By descending precedence: a client gets the first reason that applies. */
 export const SKIP_REASONS = [
   'not_listed',
+  'no_tyre_set',
   'open_order',
   'future_booking',
   'no_consent',
@@ -32,11 +37,15 @@ export type WinbackClient = z.output<typeof winbackClientSchema>;
 export const winbackSelectionSchema = z.object({ client_ids: z.array(z.string()) });
 export type WinbackSelection = z.output<typeof winbackSelectionSchema>;
 
+export const tyreSelectionQuerySchema = z.object({ season: z.enum(TYRE_SEASONS) });
+
 export const createCampaignSchema = z.object({
   client_ids: z
     .array(idSchema)
     .min(1, 'Выберите клиентов')
     .max(MAX_CAMPAIGN_SIZE, `Не больше ${MAX_CAMPAIGN_SIZE} клиентов за раз`),
+  /** The default is `winback`. */
+  template: z.enum(CAMPAIGN_TEMPLATES).optional(),
 });
 
 export const campaignSchema = z

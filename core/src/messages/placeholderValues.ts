@@ -21,7 +21,7 @@ interface MessageSubject {
 }
 
 /** WhatsApp rejects an empty parameter, so a job without a vehicle is named by its number. */
-function formatVehicleValue({
+export function formatVehicleValue({
   order,
   vehicle,
 }: Pick<MessageSubject, 'order' | 'vehicle'>): string | undefined {

@@ -6,6 +6,8 @@ export const TEMPLATE_NAMES = [
   'review_request',
   'order_link',
   'winback',
+  'service_reminder',
+  'tyre_invitation',
 ] as const;
 export type TemplateName = (typeof TEMPLATE_NAMES)[number];
 
@@ -21,6 +23,8 @@ export const PLACEHOLDER_TOKENS = {
   date: '{дата}',
   time: '{время}',
   link: '{ссылка}',
+  due_services: '{работы}',
+  booking_method: '{запись}',
 };
 export type Placeholder = keyof typeof PLACEHOLDER_TOKENS;
 
@@ -39,6 +43,7 @@ export interface TemplateDefinition {
 }
 
 const GREETING = 'Здравствуйте, {клиент}! Это {автосервис}.';
+const OPT_OUT_HINT = 'Чтобы отказаться от рассылки, ответьте СТОП.';
 
 export const TEMPLATES: Record<TemplateName, TemplateDefinition> = {
   car_ready: {
@@ -79,7 +84,20 @@ export const TEMPLATES: Record<TemplateName, TemplateDefinition> = {
   winback: {
     label: 'Давно не были',
     placeholders: [],
-    defaultText: `${GREETING} Вы давно у нас не были: возможно, автомобилю пора на обслуживание. Будем рады записать вас! Чтобы отказаться от рассылки, ответьте СТОП.`,
+    defaultText: `${GREETING} Вы давно у нас не были: возможно, автомобилю пора на обслуживание. Будем рады записать вас! ${OPT_OUT_HINT}`,
+    isAdvertising: true,
+  },
+  service_reminder: {
+    label: 'Пора на ТО',
+    placeholders: ['vehicle', 'due_services', 'date', 'booking_method'],
+    defaultText: `${GREETING} Вашему автомобилю {автомобиль} скоро на обслуживание: {работы}, срок — {дата}. Записаться можно {запись} ${OPT_OUT_HINT}`,
+    automaticHint: 'За 14 дней до срока, с согласия клиента',
+    isAdvertising: true,
+  },
+  tyre_invitation: {
+    label: 'Приглашение на шиномонтаж',
+    placeholders: ['booking_method'],
+    defaultText: `${GREETING} Пора менять шины: ваш комплект у нас на хранении. Записаться можно {запись} ${OPT_OUT_HINT}`,
     isAdvertising: true,
   },
 };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { clientSchema, vehicleSchema } from '../clients/schemas';
+import { dueServiceSchema } from '../dueServices/schemas';
 import { ROLES } from '../employees/permissions';
 import { organisationSchema } from '../organisations/schemas';
 import { damageMarkSchema } from './damageMarks';
@@ -55,6 +56,7 @@ export const handoverSnapshotSchema = z
     handed_over_by: z.string(),
     /** Omitted for an order that release 1.0.0 closed. */
     terms: printedTermsSchema.optional(),
+    due_services: z.array(dueServiceSchema).optional(),
   })
   .meta({ id: 'HandoverSnapshot' });
 export type HandoverSnapshot = z.output<typeof handoverSnapshotSchema>;

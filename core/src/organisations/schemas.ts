@@ -27,6 +27,7 @@ export const organisationSchema = z
     loyalty_max_pay_pct: z.number(),
     winback_days: z.number(),
     warranty_text: z.string(),
+    is_tyre_storage_enabled: z.boolean(),
     markup_tiers: z.array(markupTierSchema),
     sbp_link: z.string().nullable(),
     bank_name: z.string(),

@@ -57,6 +57,7 @@ export const organisationSettingsSchema = z.object({
     .max(3650, 'От 1 до 3650 дней'),
   markup_tiers: markupTiersSchema,
   warranty_text: notesSchema,
+  is_tyre_storage_enabled: z.boolean(),
   sbp_link: sbpLinkSchema.nullable(),
   bank_name: shortTextSchema,
   bank_bic: shortTextSchema.regex(/^(\d{9})?$/, 'В БИК 9 цифр'),

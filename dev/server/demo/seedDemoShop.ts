@@ -32,6 +32,7 @@ import { scheduleOnlineBooking } from './onlineBooking';
 import { createOpeningHistory } from './openingHistory';
 import { scheduleOrderVariants } from './orderVariants';
 import { schedulePayroll, setPayRates } from './payroll';
+import { scheduleReturnVisits } from './returnVisits';
 import { scheduleReviews } from './reviews';
 import { seedSecondSite } from './secondSite';
 import { scheduleSharedJobs } from './sharedJobs';
@@ -109,6 +110,7 @@ function scheduleEvents(shop: DemoShop, createdAt: Date): void {
   scheduleCalls(shop, todayOrders);
   scheduleConversations(shop, todayOrders);
   scheduleDocs(shop);
+  scheduleReturnVisits(shop);
   scheduleFleetBilling(shop);
   scheduleAwaitedParts(shop, todayOrders);
   scheduleInspections(shop, todayOrders);

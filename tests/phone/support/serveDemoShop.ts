@@ -22,6 +22,7 @@ const LINK_PARAMETERS_QUERY = `
     (select id from suppliers limit 1) as "supplierId",
     (select id from supplier_orders limit 1) as "supplierOrderId",
     (select id from supplier_entries limit 1) as "entryId",
+    (select id from tyre_sets limit 1) as "tyreSetId",
     (select id from winback_campaigns limit 1) as "campaignId",
     (current_date - 1)::text as "date",
     'car_ready' as "template"`;

@@ -1,6 +1,6 @@
 import type { EarlierPrice, PackageLine } from '@domkrat/core/catalogue/schemas';
 import { UNITS } from '@domkrat/core/common/quantity';
-import { boolean, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { defineNonNegativeCheck } from '../checks';
 import {
   definePrimaryKey,
@@ -22,6 +22,8 @@ export const catalogueServices = pgTable(
     price: kopecks().notNull(),
     earlier_prices: jsonb().$type<EarlierPrice[]>().notNull().default([]),
     labour_hours: quantity().notNull().default(0),
+    interval_months: integer(),
+    interval_km: integer(),
     archived: boolean().notNull().default(false),
   },
   (table) => [definePrimaryKey(table), defineNonNegativeCheck(table.price)],

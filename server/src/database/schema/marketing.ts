@@ -1,5 +1,5 @@
 import { REVIEW_SOURCES } from '@domkrat/core/marketing/schemas';
-import { SKIP_REASONS } from '@domkrat/core/marketing/winbackSchemas';
+import { CAMPAIGN_TEMPLATES, SKIP_REASONS } from '@domkrat/core/marketing/winbackSchemas';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import {
@@ -81,6 +81,7 @@ export const winbackCampaigns = pgTable(
   {
     ...tenantColumns,
     ...sequenceColumns,
+    template: text({ enum: CAMPAIGN_TEMPLATES }).notNull().default('winback'),
     /** The selected clients who have neither a message nor a skip yet. */
     pending_client_ids: uuid().array().notNull(),
     created_at: instant().notNull(),

@@ -33,6 +33,7 @@ export const organisations = pgTable('organisations', {
   winback_days: integer().notNull().default(180),
   markup_tiers: jsonb().$type<MarkupTier[]>().notNull().default(DEFAULT_MARKUP_TIERS),
   warranty_text: text().notNull().default(''),
+  is_tyre_storage_enabled: boolean().notNull().default(false),
   sbp_link: text(),
   kpp: text().notNull().default(''),
   bank_name: text().notNull().default(''),

@@ -1,6 +1,6 @@
 import { RECOMMENDATION_STATUSES, type Offer } from '@domkrat/core/recommendations/schemas';
 import { sql } from 'drizzle-orm';
-import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineEnumCheck } from '../checks';
 import {
   defineForeignKey,
@@ -29,6 +29,8 @@ export const recommendations = pgTable(
     comment: text().notNull().default(''),
     photos: text().array().notNull().default([]),
     status: text({ enum: RECOMMENDATION_STATUSES }).notNull().default('pending'),
+    /** True when it comes from a `critical` check, directly or as a copy. */
+    is_urgent: boolean().notNull().default(false),
     created_by: uuid().notNull(),
     created_at: instant().notNull(),
     answered_at: instant(),
@@ -48,6 +50,9 @@ export const recommendations = pgTable(
     index()
       .on(table.org_id, table.vehicle_id)
       .where(sql`vehicle_id is not null`),
+    index('recommendations_declined_urgent_index')
+      .on(table.org_id, table.answered_at, table.sequence)
+      .where(sql`is_urgent and status = 'declined'`),
     defineEnumCheck(table.status, RECOMMENDATION_STATUSES),
   ],
 );

@@ -5,6 +5,7 @@ import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchAny, matchTenant } from '../../database/conditions';
 import { workOrders } from '../../database/schema/orders';
 import { recordPastVisits } from '../clients/clientWrites';
+import { refreshDueServices } from '../dueServices/dueServiceWrites';
 import { recordImportedOrders, type ImportedOrder } from './importedOrders';
 
 export interface PastOrder extends Omit<ImportedOrder, 'id' | 'isPaid'> {
@@ -45,6 +46,10 @@ export async function recordPastOrders(
   await recordImportedOrders(
     context,
     newOrders.map((order) => ({ ...order, id: randomUUID(), isPaid: true })),
+  );
+  await refreshDueServices(
+    context,
+    newOrders.map((order) => order.vehicle_id),
   );
   await recordPastVisits(
     context,

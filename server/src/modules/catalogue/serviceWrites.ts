@@ -1,12 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import type { CreateServiceInput, UpdateServiceInput } from '@domkrat/core/catalogue/schemas';
+import { isPeriodicService } from '@domkrat/core/dueServices/calculateDueServices';
 import type { TenantWriteContext } from '../../context';
 import { insertRows } from '../../database/insertRows';
 import { catalogueServices, type ServiceRow } from '../../database/schema/catalogue';
 import { mergePatch } from '../../writes/mergePatch';
 import { patchRows } from '../../writes/patchRows';
+import { enqueueDueServiceRebuild } from '../dueServices/rebuildJob';
 
-export function createServices(
+/** A line without `service_id` counts by its name, so `name` also moves due dates. */
+const DUE_DATE_FIELDS = ['name', 'interval_months', 'interval_km', 'archived'] as const;
+
+export async function createServices(
   context: TenantWriteContext,
   inputs: readonly (CreateServiceInput & { id: string })[],
 ): Promise<void> {
@@ -16,8 +21,13 @@ export function createServices(
     price: input.price,
     unit: input.unit ?? 'piece',
     labour_hours: input.labour_hours ?? 0,
+    interval_months: input.interval_months,
+    interval_km: input.interval_km,
   }));
-  return insertRows(context, catalogueServices, rows);
+  await insertRows(context, catalogueServices, rows);
+  if (rows.some(isPeriodicService)) {
+    await enqueueDueServiceRebuild(context);
+  }
 }
 
 export async function createService(
@@ -48,11 +58,14 @@ function mergeServicePatch(
   return { ...changes, earlier_prices: [replacedPrice, ...service.earlier_prices] };
 }
 
-export function updateServices(
+export async function updateServices(
   context: TenantWriteContext,
   patches: readonly (UpdateServiceInput & { id: string })[],
 ): Promise<void> {
-  return patchRows(context, catalogueServices, patches, mergeServicePatch);
+  await patchRows(context, catalogueServices, patches, mergeServicePatch);
+  if (patches.some((patch) => DUE_DATE_FIELDS.some((field) => field in patch.changed_fields))) {
+    await enqueueDueServiceRebuild(context);
+  }
 }
 
 export async function updateService(

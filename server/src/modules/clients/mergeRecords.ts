@@ -5,6 +5,7 @@ import { matchRow } from '../../database/conditions';
 import { clients, vehicles, type ClientRow, type VehicleRow } from '../../database/schema/clients';
 import { ValidationError } from '../../errors';
 import { moveReferringRows, type MergeIds, type MergeReference } from '../../mergeReference';
+import { refreshDueServices } from '../dueServices/dueServiceWrites';
 import { updateClient } from './clientWrites';
 import { getClient, getVehicle } from './queries';
 
@@ -80,6 +81,7 @@ export async function mergeVehicles(
       merged_plates: compact([...target.merged_plates, ...source.merged_plates, source.plate]),
     })
     .where(matchRow(context, vehicles, target.id));
+  await refreshDueServices(context, [target.id]);
 
   context.auditEvents.push({
     action: 'vehicle.merged',

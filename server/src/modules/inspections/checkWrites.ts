@@ -52,6 +52,7 @@ async function copyToRecommendation(
   await saveRecommendationChanges(context, id, {
     comment: comment === describeFinding(before) ? describeFinding(after) : comment,
     photos: isEqual(photos, before.photos) ? after.photos : photos,
+    is_urgent: after.status === 'critical',
   });
 }
 

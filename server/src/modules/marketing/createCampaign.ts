@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import type { CampaignTemplate } from '@domkrat/core/marketing/winbackSchemas';
 import { difference, uniq } from 'es-toolkit';
 import type { WriteContext } from '../../context';
 import { matchRows } from '../../database/conditions';
@@ -12,6 +13,7 @@ import { queueCampaignJob } from './queueCampaign';
 export async function createCampaign(
   context: WriteContext,
   selectedIds: string[],
+  template: CampaignTemplate = 'winback',
 ): Promise<string> {
   const clientIds = uniq(selectedIds);
   const clientRows = await context.database
@@ -31,6 +33,7 @@ export async function createCampaign(
   await context.database.insert(winbackCampaigns).values({
     org_id: context.organisation.id,
     id,
+    template,
     pending_client_ids: clientIds,
     created_at: context.now,
   });

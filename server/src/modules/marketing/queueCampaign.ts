@@ -1,9 +1,11 @@
 import { z } from 'zod';
 import type { TenantWriteContext } from '../../context';
 import { matchRow } from '../../database/conditions';
+import { getRowById } from '../../database/rowsById';
 import { winbackCampaigns, winbackSkips } from '../../database/schema/marketing';
 import { defineJobHandler } from '../../jobs/job';
 import { runTenantWrite } from '../../writes/runTenantWrite';
+import { describeBookingMethod } from '../messages/describeBookingMethod';
 import { queueMessages, type NewMessage } from '../messages/queueMessage';
 import { listSkipReasons } from '../messages/winbackEligibility';
 
@@ -20,9 +22,12 @@ async function queueNextBatch(context: TenantWriteContext, campaign_id: string):
   const { database, organisation } = context;
   const campaignCondition = matchRow(context, winbackCampaigns, campaign_id);
 
-  const [campaign] = await database.select().from(winbackCampaigns).where(campaignCondition);
-  const pendingIds = campaign?.pending_client_ids ?? [];
-  const batch = await listSkipReasons(context, pendingIds.slice(0, BATCH_SIZE));
+  const { template, pending_client_ids: pendingIds } = await getRowById(
+    context,
+    winbackCampaigns,
+    campaign_id,
+  );
+  const batch = await listSkipReasons(context, template, pendingIds.slice(0, BATCH_SIZE));
 
   const skips = batch.flatMap(({ client_id, reason }) =>
     reason ? { org_id: organisation.id, campaign_id, client_id, reason } : [],
@@ -31,13 +36,15 @@ async function queueNextBatch(context: TenantWriteContext, campaign_id: string):
     await database.insert(winbackSkips).values(skips);
   }
 
+  const values = { booking_method: await describeBookingMethod(context) };
   const messages = batch
     .filter(({ reason }) => reason === null)
     .map(({ client_id }): NewMessage => ({
-      template: 'winback',
+      template,
       origin: 'bulk',
       campaign_id,
       client_id,
+      values,
     }));
   await queueMessages(context, messages);
 

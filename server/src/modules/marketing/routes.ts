@@ -3,7 +3,7 @@ import { getOrganisation } from '../../database/organisationQueries';
 import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
 import { updateOrganisation } from '../organisations/updateOrganisation';
 import { getCampaignDetail, listCampaigns } from './campaignQueries';
-import { getWinbackSelection, listWinbackClients } from './clientQueries';
+import { getTyreSelection, getWinbackSelection, listWinbackClients } from './clientQueries';
 import { createCampaign } from './createCampaign';
 
 export const winbackRoutes = [
@@ -21,6 +21,13 @@ export const winbackRoutes = [
     read: getWinbackSelection,
   }),
 
+  defineReadRoute({
+    ...marketingEndpoints.getTyreSelection,
+    summary: 'Get the ids of the clients who store tyres of a season and may be messaged',
+    permission: 'marketing.manage',
+    read: (context, { query }) => getTyreSelection(context, query.season),
+  }),
+
   defineWriteRoute({
     ...marketingEndpoints.saveWinbackSettings,
     summary: 'Change winback_days',
@@ -31,9 +38,9 @@ export const winbackRoutes = [
 
   defineWriteRoute({
     ...marketingEndpoints.createCampaign,
-    summary: 'Send the win-back message to the selected clients',
+    summary: 'Send the win-back message or the tyre invitation to the selected clients',
     permission: 'marketing.manage',
-    write: (context, { body }) => createCampaign(context, body.client_ids),
+    write: (context, { body }) => createCampaign(context, body.client_ids, body.template),
     read: getCampaignDetail,
   }),
 

@@ -1,25 +1,34 @@
-import type { SkipReason } from '@domkrat/core/marketing/winbackSchemas';
+import type { CampaignTemplate, SkipReason } from '@domkrat/core/marketing/winbackSchemas';
 import {
   buildDebtReminderValues,
   buildVisitValues,
   formatAmountDue,
 } from '@domkrat/core/messages/placeholderValues';
 import type { TemplateName } from '@domkrat/core/messages/templateDefinitions';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gte, or } from 'drizzle-orm';
 import { getToday, type TenantContext } from '../../context';
+import { matchAnyElement } from '../../database/clientConditions';
 import { matchTenant } from '../../database/conditions';
 import { findRowById, getRowById } from '../../database/rowsById';
+import { vehicles } from '../../database/schema/clients';
+import { dueServices } from '../../database/schema/dueServices';
 import { reviews } from '../../database/schema/marketing';
 import type { MessageLogRow } from '../../database/schema/messages';
 import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
 import { bookings } from '../../database/schema/schedule';
+import { listInvitationDates } from '../dueServices/queries';
 import { listCoveredDebts } from './remindableDebts';
 import { listSkipReasons } from './winbackEligibility';
 
 /** Resolves to false when the cause of `message` has ended or its text is no longer true. */
 type CauseCheck = (context: TenantContext, message: MessageLogRow) => Promise<boolean>;
 
-const RETURNED_CLIENT_REASONS: SkipReason[] = ['not_listed', 'open_order', 'future_booking'];
+const ENDED_INVITATION_REASONS: SkipReason[] = [
+  'not_listed',
+  'no_tyre_set',
+  'open_order',
+  'future_booking',
+];
 
 /** Returns undefined when the order has passed to another client. */
 async function findClientOrder(
@@ -100,9 +109,25 @@ const isBookingConfirmed: CauseCheck = async (
   return date === placeholder_values.date && time === placeholder_values.time;
 };
 
-const isClientLapsed: CauseCheck = async (context, { client_id }) => {
-  const [skip] = await listSkipReasons(context, [client_id]);
-  return !RETURNED_CLIENT_REASONS.some((reason) => reason === skip?.reason);
+function createCampaignCheck(template: CampaignTemplate): CauseCheck {
+  return async (context, { client_id }) => {
+    const [skip] = await listSkipReasons(context, template, [client_id]);
+    return !ENDED_INVITATION_REASONS.some((reason) => reason === skip?.reason);
+  };
+}
+
+const isServiceDue: CauseCheck = async (context, { client_id, cause_id }) => {
+  if (cause_id === null) {
+    return false;
+  }
+
+  const condition = and(
+    eq(vehicles.client_id, client_id),
+    or(eq(vehicles.id, cause_id), matchAnyElement(vehicles.merged_ids, [cause_id])),
+    eq(dueServices.is_reminded, true),
+    gte(dueServices.due_date, getToday(context)),
+  );
+  return (await listInvitationDates(context, condition, { rowLimit: 1 })).length > 0;
 };
 
 /** Runs before each attempt, because retries and rate limits can delay a message for days. */
@@ -113,5 +138,7 @@ export const CAUSE_CHECKS: Record<TemplateName, CauseCheck> = {
   booking_reminder: isVisitUpcoming,
   review_request: isOrderUnreviewed,
   order_link: isOrderViewable,
-  winback: isClientLapsed,
+  winback: createCampaignCheck('winback'),
+  service_reminder: isServiceDue,
+  tyre_invitation: createCampaignCheck('tyre_invitation'),
 };

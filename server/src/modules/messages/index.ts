@@ -4,6 +4,7 @@ import type { ServerModule } from '../../serverModule';
 import { bookingReminderTask } from './automatic/bookingReminders';
 import { instalmentReminderTask } from './automatic/instalmentReminders';
 import { reviewRequestTask } from './automatic/reviewRequests';
+import { serviceReminderTask } from './automatic/serviceReminders';
 import { conversationRoutes } from './conversations/routes';
 import { messageMergeReferences } from './mergeReferences';
 import { setTelegramCommand, setWhatsAppCommand } from './messengerSettings';
@@ -23,6 +24,7 @@ export const messageModule: ServerModule = {
     instalmentReminderTask,
     bookingReminderTask,
     reviewRequestTask,
+    serviceReminderTask,
     { name: 'enqueue_due_message_batches', intervalMs: 500, run: enqueueDueBatches },
   ],
   cliCommands: [setTelegramCommand, setWhatsAppCommand],

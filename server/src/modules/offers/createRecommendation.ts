@@ -15,20 +15,27 @@ import { assertOfferPermitted } from './assertOfferPermitted';
 /** A finished order accepts a recommendation too: it is then offered in the vehicle's next order. */
 export async function createRecommendation(
   context: WriteContext,
-  { id = randomUUID(), previous_id, edited_at, ...fields }: CreateRecommendationInput,
+  {
+    id = randomUUID(),
+    previous_id,
+    edited_at,
+    ...fields
+  }: CreateRecommendationInput & { is_urgent?: boolean },
 ): Promise<string> {
   const order = await getOrderRow(context, fields.order_id);
   await assertOfferPermitted(context, order.id, fields.offer);
 
-  if (previous_id) {
-    assertRecommendationOpen(await getRecommendation(context, previous_id));
-    await saveRecommendationChanges(context, previous_id, { status: 'removed' });
+  const previous = previous_id ? await getRecommendation(context, previous_id) : undefined;
+  if (previous) {
+    assertRecommendationOpen(previous);
+    await saveRecommendationChanges(context, previous.id, { status: 'removed' });
   }
 
   await insertRecommendation(context, {
     ...fields,
     id,
     vehicle_id: order.vehicle_id,
+    is_urgent: fields.is_urgent ?? previous?.is_urgent,
     created_by: context.employee.id,
     created_at: resolveEditTime(context, edited_at),
   });

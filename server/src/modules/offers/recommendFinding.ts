@@ -48,6 +48,7 @@ export async function recommendFinding(
     offer,
     comment: describeFinding(check),
     photos: check.photos,
+    is_urgent: check.status === 'critical',
   };
 
   const recommendation = await findRowById(context, recommendations, id);

@@ -1,5 +1,6 @@
 import type { WriteContext } from '../../context';
 import { ConflictError } from '../../errors';
+import { refreshDueServices } from '../dueServices/dueServiceWrites';
 import { cancelFutureBookings } from '../schedule/releaseOrderBookings';
 import { releaseOrderBalance } from './orderBalance';
 import { assertOrderUnfinished } from './orderChecks';
@@ -44,5 +45,6 @@ export async function cancelOrder(
   }
   await releaseOrderBalance(context, order);
   await cancelFutureBookings(context, id);
+  await refreshDueServices(context, [order.vehicle_id]);
   return id;
 }

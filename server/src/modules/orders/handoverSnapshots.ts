@@ -1,3 +1,4 @@
+import type { DueService } from '@domkrat/core/dueServices/schemas';
 import {
   handoverSnapshotSchema,
   type HandoverSnapshot,
@@ -41,11 +42,13 @@ export async function loadHandoverSnapshot(
   context: WriteContext,
   order: WorkOrderRow,
   lines: OrderLineRow[],
+  dueServices: DueService[],
 ): Promise<HandoverSnapshot> {
   return handoverSnapshotSchema.parse({
     organisation: context.organisation,
     client: order.client_id && (await getClient(context, order.client_id)),
     vehicle: order.vehicle_id && (await getVehicle(context, order.vehicle_id)),
+    due_services: dueServices,
     handed_over_by: context.employee.id,
     terms: await loadPrintedTerms(context, order, lines, context.employee.id),
   });

@@ -23,9 +23,11 @@ import { resolveEditTime } from '../../writes/mergePatch';
 import { getBoardColumn } from '../board/queries';
 import { rebuildCheckHistory } from '../checkHistories/rebuildCheckHistory';
 import { getClient } from '../clients/queries';
+import { refreshDueServices } from '../dueServices/dueServiceWrites';
 import { assertOrderNotInvoiced } from '../invoices/queries';
 import { copyVehicleToRecommendations } from '../recommendations/recommendationWrites';
 import { copyOwnerToBookings } from '../schedule/bookingWrites';
+import { copyOwnerToTyreSets } from '../tyreStorage/copyOwnerToTyreSets';
 import { auditFieldChanges, mergeOrderPatch } from './orderAudit';
 import { assertClientOwnsVehicle, assertOrderUnfinished, assertPromisedAfter } from './orderChecks';
 import { assertDiscountChangeable, propagateOrderDiscounts } from './orderDiscounts';
@@ -168,9 +170,13 @@ export async function updateOrder(
   }
   if (isOwnerChanged) {
     await copyOwnerToBookings(context, after);
+    await copyOwnerToTyreSets(context, after);
     await copyVehicleToRecommendations(context, after);
     await rebuildCheckHistory(context, before.vehicle_id);
     await rebuildCheckHistory(context, after.vehicle_id);
+  }
+  if (isOrderFinished(after) && after.mileage !== before.mileage) {
+    await refreshDueServices(context, [after.vehicle_id]);
   }
   if (DISCOUNT_FIELDS.some((field) => after[field] !== before[field])) {
     await propagateOrderDiscounts(context, after, before);

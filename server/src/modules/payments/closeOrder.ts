@@ -7,6 +7,7 @@ import { getSystemColumnId } from '../board/queries';
 import { recordClientVisit } from '../clients/clientWrites';
 import { getClientEarnPercent } from '../clients/loyaltyQueries';
 import { recordLoyaltyEntries } from '../clients/recordLoyaltyEntries';
+import { refreshDueServices } from '../dueServices/dueServiceWrites';
 import { recordSaleEntries } from '../orderLines/recordSaleEntries';
 import { loadHandoverSnapshot } from '../orders/handoverSnapshots';
 import { saveOrderChanges } from '../orders/orderWrites';
@@ -29,6 +30,7 @@ export async function closeOrder(
     client_id: order.client_id,
     cost: sale.line.total_cost,
   }));
+  const dueServices = await refreshDueServices(context, [order.vehicle_id], order.id);
 
   await saveOrderChanges(context, order.id, {
     status: 'closed',
@@ -36,7 +38,7 @@ export async function closeOrder(
       order.kind === 'counter_sale' ? null : await getSystemColumnId(context, 'handed_over'),
     points_earned: points,
     closed_at: context.now,
-    handover_snapshot: await loadHandoverSnapshot(context, order, lines),
+    handover_snapshot: await loadHandoverSnapshot(context, order, lines, dueServices),
   });
   if (order.client_id && order.kind !== 'counter_sale') {
     await recordClientVisit(context, order.client_id);

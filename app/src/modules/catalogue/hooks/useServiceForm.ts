@@ -34,7 +34,13 @@ export function useServiceForm(service: Service | undefined): ServiceForm {
     ServiceFields
   >({
     resolver: zodResolver(formSchema),
-    defaultValues: initialService ?? { name: '', unit: 'piece', labour_hours: null },
+    defaultValues: initialService ?? {
+      name: '',
+      unit: 'piece',
+      labour_hours: null,
+      interval_months: null,
+      interval_km: null,
+    },
   });
   const exitForm = useFormExit(formState.isDirty);
 

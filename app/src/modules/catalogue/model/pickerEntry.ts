@@ -92,7 +92,12 @@ export function buildRepeatedItemEntry(item: Item, qty: number): PickerEntry {
 }
 
 /** Offers a free-text service of an earlier order again. */
-export function buildFreeTextEntry({ kind, name, unit, price }: OrderLineSummary): PickerEntry {
+export function buildFreeTextEntry({
+  kind,
+  name,
+  unit,
+  price,
+}: Pick<OrderLineSummary, 'kind' | 'name' | 'unit' | 'price'>): PickerEntry {
   const line = { kind, name, unit, price, qty: 1 };
   return { id: getLineKey(line), name, detail: 'Не из прайса', lines: [line] };
 }

@@ -5,13 +5,16 @@ import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow } from '../../../sync/useCache';
 import {
   Button,
+  Column,
   FormChipField,
   FormMoneyField,
   FormNumberField,
   FormTextField,
   MissingRecordScreen,
+  Row,
   ScrollContent,
   StackScreen,
+  Text,
   type Option,
 } from '../../../ui';
 import { ArchiveButton } from '../components/ArchiveButton';
@@ -43,6 +46,29 @@ function ServiceForm({ service }: { service: Service | undefined }): ReactNode {
           suffix="ч"
           hint="Задают длительность записи в расписании"
         />
+        <Column gap={4}>
+          <Row align="flex-start">
+            <FormNumberField
+              fill
+              control={control}
+              name="interval_months"
+              label="Повторять через"
+              suffix="мес."
+              inputMode="numeric"
+            />
+            <FormNumberField
+              fill
+              control={control}
+              name="interval_km"
+              label="Или через пробег"
+              suffix="км"
+              inputMode="numeric"
+            />
+          </Row>
+          <Text variant="detail" color="secondary">
+            Что наступит раньше. По этому сроку напомним клиенту о ТО
+          </Text>
+        </Column>
         {service && (
           <>
             <EarlierPricesSection prices={service.earlier_prices} />

@@ -31,7 +31,14 @@ export const createServiceOperation: OperationDefinition<ServiceFields & { id: s
     values: describeFields(fields, catalogueFieldFormats, tables),
   }),
   applyEdit: (draft, fields) =>
-    draft.setRow('services', { ...fields, earlier_prices: [], archived: false, revision: 0 }),
+    draft.setRow('services', {
+      interval_months: null,
+      interval_km: null,
+      ...fields,
+      earlier_prices: [],
+      archived: false,
+      revision: 0,
+    }),
 };
 
 export const updateServiceOperation: OperationDefinition<UpdateServiceInput & { id: string }> = {

@@ -4,6 +4,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useHasPermission, useRows } from '../../../sync/useCache';
 import { Notice } from '../../../ui';
 import { findDuplicateClient, isSameTaxpayer } from '../../clients/model/duplicates';
+import { StoredTyreSets } from '../../tyreSets/components/StoredTyreSets';
 import { DuplicateRow } from './DuplicateRow';
 
 export function ClientNotices({ client }: { client: Client }): ReactNode {
@@ -25,6 +26,7 @@ export function ClientNotices({ client }: { client: Client }): ReactNode {
           }
         />
       )}
+      <StoredTyreSets clientId={client.id} />
     </>
   );
 }

@@ -27,6 +27,7 @@ const TABLE_LABELS = {
   invoices: 'Счета',
   bank_transfers: 'Переводы',
   bookings: 'Записи',
+  tyre_sets: 'Комплекты шин',
   recommendations: 'Рекомендации',
   message_logs: 'Сообщения',
   inbound_messages: 'Ответы клиента',

@@ -30,6 +30,7 @@ import {
   formatVehicleWithYear,
 } from '../../clients/model/clientLabels';
 import { findDuplicateVehicle } from '../../clients/model/duplicates';
+import { DueServicesSection } from '../../dueServices/components/DueServicesSection';
 import { VehicleInspectionsSection } from '../../inspections/components/VehicleInspectionsSection';
 import { VehicleRecommendationsSection } from '../../recommendations/components/VehicleRecommendationsSection';
 import { DuplicateRow } from '../components/DuplicateRow';
@@ -139,6 +140,7 @@ export function VehicleCardScreen(): ReactNode {
           <>
             {canEdit && <DuplicateVehicleRow vehicle={vehicle} />}
             <VehicleDetails vehicle={vehicle} owner={owner} />
+            <DueServicesSection vehicleId={vehicleId} />
             <VehicleRecommendationsSection vehicleId={vehicleId} />
             <VehicleInspectionsSection vehicleId={vehicleId} />
             <Text variant="label" color="secondary" role="heading">

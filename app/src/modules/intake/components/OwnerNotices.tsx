@@ -9,6 +9,7 @@ import { useRows } from '../../../sync/useCache';
 import { Button, Notice } from '../../../ui';
 import { ClientDebtNotice } from '../../orders/components/ClientDebtNotice';
 import { formatOrderTitle, summarizeOrder } from '../../orders/model/orderLabels';
+import { StoredTyreSets } from '../../tyreSets/components/StoredTyreSets';
 import type { OrderOwnerForm } from '../hooks/useOrderOwnerForm';
 
 function UnfinishedOrderNotice({ order }: { order: WorkOrder }): ReactNode {
@@ -60,6 +61,7 @@ export function OwnerNotices({
         <UnfinishedOrderNotice key={order.id} order={order} />
       ))}
       <ClientDebtNotice clientId={client?.id} />
+      <StoredTyreSets clientId={client?.id} vehicleId={vehicleId} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import type { Campaign } from '@domkrat/core/marketing/winbackSchemas';
+import type { Campaign, CampaignTemplate } from '@domkrat/core/marketing/winbackSchemas';
 import { buildPlaceholderValues } from '@domkrat/core/messages/placeholderValues';
 import { TEMPLATES } from '@domkrat/core/messages/templateDefinitions';
 import { getTemplateSettings, renderTemplate } from '@domkrat/core/messages/templates';
@@ -12,16 +12,17 @@ import { useCreateCampaignWrite } from '../hooks/useMarketingWrites';
 import { formatRecipientCount } from '../model/winbackLabels';
 
 interface Props {
+  template: CampaignTemplate;
   clientIds: string[];
   onSent: (campaign: Campaign) => void;
   onClose: () => void;
 }
 
-export function SendCampaignSheet({ clientIds, onSent, onClose }: Props): ReactNode {
+export function SendCampaignSheet({ template, clientIds, onSent, onClose }: Props): ReactNode {
   const organisation = useOrganisation();
   const firstClient = useRow('clients', clientIds[0]);
-  const { text } = getTemplateSettings(useRows('message_templates'), 'winback');
-  const { sendWrite, isSending } = useCreateCampaignWrite();
+  const { text } = getTemplateSettings(useRows('message_templates'), template);
+  const { sendWrite, isSending } = useCreateCampaignWrite(template);
 
   const values = buildPlaceholderValues({
     organisation,
@@ -49,11 +50,16 @@ export function SendCampaignSheet({ clientIds, onSent, onClose }: Props): ReactN
       }
       onClose={onClose}
     >
-      <MessageBubble text={renderTemplate('winback', text, values)} />
+      <MessageBubble
+        text={renderTemplate(template, text, {
+          ...values,
+          booking_method: 'онлайн или по телефону.',
+        })}
+      />
       <MissingDetailsNotice templateText={text} />
       <Text variant="detail" color="secondary">
         Сообщения уходят с 9:00 до 20:00, приложение можно закрыть.
-        {text !== TEMPLATES.winback.defaultText && ' В WhatsApp уйдёт стандартный текст.'}
+        {text !== TEMPLATES[template].defaultText && ' В WhatsApp уйдёт стандартный текст.'}
       </Text>
     </Sheet>
   );

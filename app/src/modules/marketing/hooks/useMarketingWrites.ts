@@ -1,4 +1,4 @@
-import type { Campaign } from '@domkrat/core/marketing/winbackSchemas';
+import type { Campaign, CampaignTemplate } from '@domkrat/core/marketing/winbackSchemas';
 import { type OnlineWrite, useOnlineWrite } from '../../../api/useOnlineWrite';
 import {
   buildCreateCampaignRequest,
@@ -14,6 +14,8 @@ export function useWinbackDaysWrite(): OnlineWrite<{ winback_days: number }> {
   return useOnlineWrite(({ winback_days }) => buildSaveWinbackDaysRequest(winback_days));
 }
 
-export function useCreateCampaignWrite(): OnlineWrite<string[], Campaign> {
-  return useOnlineWrite(buildCreateCampaignRequest);
+export function useCreateCampaignWrite(
+  template: CampaignTemplate,
+): OnlineWrite<string[], Campaign> {
+  return useOnlineWrite((clientIds) => buildCreateCampaignRequest(template, clientIds));
 }

@@ -3,6 +3,7 @@ import type { SkipReason } from '@domkrat/core/marketing/winbackSchemas';
 
 export const SKIP_REASON_LABELS: Record<SkipReason, string> = {
   not_listed: 'Недавний визит или клиент в архиве',
+  no_tyre_set: 'Шин на хранении уже нет',
   open_order: 'Автомобиль сейчас в работе',
   future_booking: 'Уже есть запись',
   no_consent: 'Нет согласия на рассылку',

@@ -12,8 +12,8 @@ import { Button, IconButton, PagedList, Row, StackScreen, StateMessage } from '.
 import { SendCampaignSheet } from '../components/SendCampaignSheet';
 import { WinbackClientRow } from '../components/WinbackClientRow';
 import { WinbackDaysSheet } from '../components/WinbackDaysSheet';
+import { useClientSelection } from '../hooks/useClientSelection';
 import { useWinbackClientList } from '../hooks/useMarketingQueries';
-import { useWinbackSelection } from '../hooks/useWinbackSelection';
 import { formatRecipientCount } from '../model/winbackLabels';
 
 export function WinbackScreen(): ReactNode {
@@ -21,8 +21,8 @@ export function WinbackScreen(): ReactNode {
   const today = useToday();
   const { winback_days } = useOrganisation();
   const list = useWinbackClientList();
-  const { selectedIds, isLoading, toggleClient, selectAllClients, clearSelection } =
-    useWinbackSelection();
+  const { selectedIds, isLoading, toggleClient, selectLapsedClients, clearSelection } =
+    useClientSelection();
   const [openSheet, setOpenSheet] = useState<'days' | 'send' | null>(null);
 
   const hasClients = !!list.rows?.length;
@@ -49,7 +49,7 @@ export function WinbackScreen(): ReactNode {
           variant="text"
           size="small"
           isLoading={isLoading}
-          onPress={hasSelection ? clearSelection : selectAllClients}
+          onPress={hasSelection ? clearSelection : selectLapsedClients}
         />
       )}
     </Row>
@@ -103,6 +103,7 @@ export function WinbackScreen(): ReactNode {
       {openSheet === 'days' && <WinbackDaysSheet onClose={() => setOpenSheet(null)} />}
       {openSheet === 'send' && (
         <SendCampaignSheet
+          template="winback"
           clientIds={selectedIds}
           onSent={openCampaign}
           onClose={() => setOpenSheet(null)}

@@ -15,9 +15,11 @@ import type {
 import type {
   Campaign,
   CampaignDetail,
+  CampaignTemplate,
   WinbackClient,
   WinbackSelection,
 } from '@domkrat/core/marketing/winbackSchemas';
+import type { TyreSeason } from '@domkrat/core/tyreStorage/schemas';
 
 const CAMPAIGN_PAGE_SIZE = 10;
 
@@ -68,6 +70,10 @@ export function buildGetWinbackSelectionRequest(): ReadRequest<WinbackSelection>
   return buildRequest(marketingEndpoints.getWinbackSelection, {});
 }
 
+export function buildGetTyreSelectionRequest(season: TyreSeason): ReadRequest<WinbackSelection> {
+  return buildRequest(marketingEndpoints.getTyreSelection, { query: { season } });
+}
+
 export function buildSaveWinbackDaysRequest(dayCount: number): WriteRequest {
   return buildRequest(marketingEndpoints.saveWinbackSettings, { body: { winback_days: dayCount } });
 }
@@ -80,6 +86,11 @@ export function buildGetCampaignRequest(id: string): ReadRequest<CampaignDetail>
   return buildRequest(marketingEndpoints.getCampaignDetail, { params: { id } });
 }
 
-export function buildCreateCampaignRequest(clientIds: string[]): WriteRequest<Campaign> {
-  return buildRequest(marketingEndpoints.createCampaign, { body: { client_ids: clientIds } });
+export function buildCreateCampaignRequest(
+  template: CampaignTemplate,
+  clientIds: string[],
+): WriteRequest<Campaign> {
+  return buildRequest(marketingEndpoints.createCampaign, {
+    body: { template, client_ids: clientIds },
+  });
 }

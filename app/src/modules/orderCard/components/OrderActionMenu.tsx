@@ -4,9 +4,10 @@ import { useNavigation } from '@react-navigation/native';
 import { CarProfileIcon } from 'phosphor-react-native/src/icons/CarProfile';
 import { ClockCounterClockwiseIcon } from 'phosphor-react-native/src/icons/ClockCounterClockwise';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
+import { TireIcon } from 'phosphor-react-native/src/icons/Tire';
 import { XCircleIcon } from 'phosphor-react-native/src/icons/XCircle';
 import { useState, type ReactNode } from 'react';
-import { useHasPermission } from '../../../sync/useCache';
+import { useHasPermission, useOrganisation, useRow } from '../../../sync/useCache';
 import { ActionMenu } from '../../../ui';
 import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
 import { CancelOrderSheet } from './CancelOrderSheet';
@@ -16,9 +17,17 @@ export function OrderActionMenu({ order }: { order: WorkOrder }): ReactNode {
   const canEdit = useCanEditLines(order);
   const canCreate = useHasPermission('orders.edit');
   const canManage = useHasPermission('orders.manage');
+  const { is_tyre_storage_enabled } = useOrganisation();
+  const isCached = useRow('work_orders', order.id) !== undefined;
   const [isCancelling, setIsCancelling] = useState(false);
 
   const orderId = order.id;
+  const canStoreTyres =
+    is_tyre_storage_enabled &&
+    canCreate &&
+    isCached &&
+    order.status !== 'cancelled' &&
+    order.status !== 'draft';
   const canClaimWarranty =
     canCreate && canManage && order.status === 'closed' && order.kind !== 'counter_sale';
 
@@ -26,6 +35,11 @@ export function OrderActionMenu({ order }: { order: WorkOrder }): ReactNode {
     <>
       <ActionMenu
         actions={[
+          canStoreTyres && {
+            label: 'Принять шины на хранение',
+            icon: TireIcon,
+            onPress: () => navigation.navigate('TyreIntake', { orderId }),
+          },
           canClaimWarranty && {
             label: 'Гарантийный ремонт',
             icon: ShieldCheckIcon,

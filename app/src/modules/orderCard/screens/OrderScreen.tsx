@@ -13,6 +13,7 @@ import { OrderPaymentsSection } from '../../payments/components/OrderPaymentsSec
 import { DeferredRecommendationsSection } from '../../recommendations/components/DeferredRecommendationsSection';
 import { OrderRecommendationsSection } from '../../recommendations/components/OrderRecommendationsSection';
 import { OrderBookingsSection } from '../../schedule/components/OrderBookingsSection';
+import { StoredTyreSets } from '../../tyreSets/components/StoredTyreSets';
 import { CounterSaleCard } from '../components/CounterSaleCard';
 import { NextStepButtons } from '../components/NextStepButtons';
 import { OrderActionMenu } from '../components/OrderActionMenu';
@@ -53,6 +54,7 @@ function OrderContent({ order }: { order: WorkOrder }): ReactNode {
         <OrderPaymentsSection order={order} totalControls={<TotalControls order={order} />} />
         <OrderInspectionsSection order={order} />
         <OrderRecommendationsSection order={order} />
+        <StoredTyreSets clientId={order.client_id} vehicleId={order.vehicle_id} />
         <OrderBookingsSection order={order} />
         <OrderDetailsSection order={order} />
       </ScrollContent>

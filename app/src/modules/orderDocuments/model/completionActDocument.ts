@@ -7,6 +7,7 @@ import {
   renderPrintPage,
   type PdfDocument,
 } from '../../documents/model/printLayout';
+import { renderDueServices } from './dueServicesSection';
 import { renderLineTables } from './lineTables';
 import { resolvePrintedValues, type OrderDocumentData } from './orderDocumentData';
 import {
@@ -57,7 +58,8 @@ export function buildCompletionActDocument(data: OrderDocumentData): PdfDocument
         ['Неисправности, угрожающие безопасности', null],
       ])}
       ${renderPartySignatures(values, order.signer)}
-    </section>`;
+    </section>
+    ${renderDueServices(values)}`;
 
   return { markup: renderPrintPage(title, body), fileName: buildFileName('Акт', values) };
 }

@@ -1,5 +1,6 @@
 import type { Client, Vehicle } from '@domkrat/core/clients/schemas';
 import type { Instant } from '@domkrat/core/common/localTime';
+import type { DueService } from '@domkrat/core/dueServices/schemas';
 import type { Employee } from '@domkrat/core/employees/schemas';
 import type { HandoverSnapshot, PrintedTerms } from '@domkrat/core/orders/handoverSnapshot';
 import { buildPrintedTerms } from '@domkrat/core/orders/printedTerms';
@@ -15,6 +16,8 @@ export interface OrderDocumentData {
   employees: ReadonlyMap<string, Employee>;
   printedBy: Employee;
   printedAt: Instant;
+  /** The forecast for an order that is not handed over yet. */
+  dueServices?: DueService[];
 }
 
 export interface PrintedValues extends Pick<
@@ -22,6 +25,7 @@ export interface PrintedValues extends Pick<
   'organisation' | 'client' | 'vehicle'
 > {
   order: WorkOrder & PrintedTerms;
+  dueServices: DueService[];
 }
 
 /** The values of a closed order's handover replace the current ones. */
@@ -37,5 +41,6 @@ export function resolvePrintedValues(data: OrderDocumentData): PrintedValues {
     organisation: snapshot?.organisation ?? organisation,
     client: snapshot?.client ? { ...client, ...snapshot.client } : client,
     vehicle: snapshot?.vehicle ?? vehicle,
+    dueServices: (snapshot ? snapshot.due_services : data.dueServices) ?? [],
   };
 }

@@ -22,7 +22,7 @@ export function buildFileName(documentName: string, { order }: PrintedValues): s
   return `${documentName} ${order.number ?? 'без номера'}.pdf`;
 }
 
-function renderClient(client: NonNullable<PrintedValues['client']>): Html {
+export function renderClient(client: NonNullable<PrintedValues['client']>): Html {
   const name = html`<b>${client.name}</b>`;
   const phoneField: PrintField = ['Телефон', client.phone && formatPhone(client.phone)];
   const fields: PrintField[] =

@@ -31,6 +31,7 @@ const SETTING_FORMATS: Record<keyof OrganisationSettings, SettingFormat> = {
   winback_days: ['Дней без визита', String],
   markup_tiers: ['Наценка на запчасти'],
   warranty_text: ['Условия гарантии'],
+  is_tyre_storage_enabled: ['Хранение шин', (value) => (value ? 'включено' : 'выключено')],
   sbp_link: ['QR-код СБП', String],
   kpp: ['КПП', String],
   bank_name: ['Банк', String],

@@ -10,6 +10,7 @@ import { useRows } from '../../../sync/useCache';
 import { Badge, CallButton, Column, ListRow, Notice, Row } from '../../../ui';
 import { PlateBadge } from '../../clients/components/PlateBadge';
 import { formatOrderNumber } from '../../orders/model/orderLabels';
+import { StoredTyreSets } from '../../tyreSets/components/StoredTyreSets';
 import { useBookingDescriber } from '../hooks/useBookingDescriber';
 import { JobPartRows } from './JobPartRows';
 
@@ -65,6 +66,7 @@ export function BookingDetails({ booking, onLeave }: Props): ReactNode {
           />
         )}
       </Column>
+      <StoredTyreSets clientId={clientId} vehicleId={vehicle?.id} onLeave={onLeave} />
       {booking.notes !== '' && <Notice tone="neutral" message={booking.notes} />}
     </>
   );

@@ -1,3 +1,4 @@
+import type { Service } from '@domkrat/core/catalogue/schemas';
 import { listClientPhones } from '@domkrat/core/clients/clientFields';
 import { instantSchema, localDateSchema } from '@domkrat/core/common/fieldSchemas';
 import {
@@ -8,7 +9,7 @@ import {
 } from '@domkrat/core/common/localTime';
 import { formatPhone } from '@domkrat/core/common/phone';
 import { listOrderMechanicIds } from '@domkrat/core/orders/listOrderMechanicIds';
-import { getDurationMinutes } from '@domkrat/core/schedule/bookings';
+import { calculateDurationMinutes, getDurationMinutes } from '@domkrat/core/schedule/bookings';
 import type { BookingFields } from '@domkrat/core/schedule/schemas';
 import { roundUpToGrid } from '@domkrat/core/schedule/slotSearch';
 import { findJobSlots } from '@domkrat/core/schedule/spreadJob';
@@ -30,6 +31,8 @@ export interface BookingFormParams {
   orderId?: string;
   clientId?: string;
   vehicleId?: string;
+  /** Separated by commas. */
+  serviceIds?: string;
   /** The caller's number in E.164. */
   phone?: string;
   mechanicId?: string;
@@ -45,6 +48,13 @@ const timeParamsSchema = z
   .object({ start: instantSchema, end: instantSchema, date: localDateSchema })
   .partial()
   .catch({});
+
+function listRequestedServices({ serviceIds = '' }: BookingFormParams, tables: Tables): Service[] {
+  return serviceIds
+    .split(',')
+    .flatMap((id) => tables.services.get(id) ?? [])
+    .filter((service) => !service.archived);
+}
 
 /** Finds the client by the caller's phone, and selects a client's only vehicle. */
 function getInitialSubject(
@@ -88,7 +98,9 @@ function getInitialSlotValues(
   const order = tables.work_orders.get(params.orderId ?? '');
   const labourMinutes = order
     ? calculateUnscheduledMinutes(order, tables.services, listRows(tables.bookings))
-    : 0;
+    : calculateDurationMinutes(
+        listRequestedServices(params, tables).map((service) => service.labour_hours),
+      );
   const durationMinutes =
     start && end ? getDurationMinutes({ start, end }) : labourMinutes || DEFAULT_DURATION_MINUTES;
 
@@ -139,7 +151,7 @@ export function getNewBookingValues(
     contact_name: '',
     contact_phone: params.phone && !subject.client_id ? formatPhone(params.phone) : '',
     vehicle_name: '',
-    service_ids: [],
+    service_ids: listRequestedServices(params, tables).map((service) => service.id),
     notes: '',
     chosen_minutes: isDurationChosen ? slotValues.duration_minutes : 0,
     is_time_chosen: !!params.start,

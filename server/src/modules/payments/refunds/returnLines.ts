@@ -7,6 +7,7 @@ import type { WriteContext } from '../../../context';
 import type { OrderLineRow, WorkOrderRow } from '../../../database/schema/orders';
 import { getOrderEarnPercent } from '../../clients/loyaltyQueries';
 import { recordLoyaltyEntries } from '../../clients/recordLoyaltyEntries';
+import { refreshDueServices } from '../../dueServices/dueServiceWrites';
 import { shrinkOpenPlan } from '../../instalments/shrinkOpenPlan';
 import { saveLineChanges } from '../../orderLines/lineWrites';
 import { recordSaleEntries } from '../../orderLines/recordSaleEntries';
@@ -76,6 +77,7 @@ export async function returnLines(
   await shrinkOpenPlan(context, order.id, calculateAmountDue(order) - refund.creditAmount);
   const restockedCosts = await restockLines(context, returnedAmounts);
   await reverseReturnedPay(context, order);
+  await refreshDueServices(context, [order.vehicle_id]);
   await recordSaleEntries(
     context,
     returnedAmounts.map((returned) => ({

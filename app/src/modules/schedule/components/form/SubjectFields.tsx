@@ -18,6 +18,7 @@ import { FormCarNameField } from '../../../clients/components/FormCarNameField';
 import { VehicleSuggestions } from '../../../clients/components/VehicleSuggestions';
 import { formatVehicleName } from '../../../clients/model/clientLabels';
 import { formatOrderNumber } from '../../../orders/model/orderLabels';
+import { StoredTyreSets } from '../../../tyreSets/components/StoredTyreSets';
 import type { BookingForm } from '../../hooks/useBookingForm';
 import { ClientVehicleChips } from '../ClientVehicleChips';
 import { OrderChip } from './OrderChip';
@@ -74,6 +75,7 @@ function SelectedSubject({ form, isLocked, clientId }: Props & { clientId: strin
           onSelect={({ id }) => form.changeValues({ vehicle_id: id })}
         />
       )}
+      <StoredTyreSets clientId={clientId} vehicleId={vehicle?.id} />
     </>
   );
 }

@@ -1,18 +1,24 @@
-import { MAX_CAMPAIGN_SIZE } from '@domkrat/core/marketing/winbackSchemas';
+import type { ReadRequest } from '@domkrat/core/api/buildRequest';
+import { MAX_CAMPAIGN_SIZE, type WinbackSelection } from '@domkrat/core/marketing/winbackSchemas';
+import type { TyreSeason } from '@domkrat/core/tyreStorage/schemas';
 import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useAsyncAction } from '../../../common/useAsyncAction';
 import { useSession } from '../../../session/SessionContext';
 import { showToast } from '../../../stores/toastStore';
 import { formatRecipientCount } from '../model/winbackLabels';
-import { buildGetWinbackSelectionRequest } from '../services/marketingRequests';
+import {
+  buildGetTyreSelectionRequest,
+  buildGetWinbackSelectionRequest,
+} from '../services/marketingRequests';
 
 interface Selection {
   selectedIds: string[];
   isLoading: boolean;
   toggleClient: (id: string) => void;
   /** Includes the clients on pages that the list has not loaded. */
-  selectAllClients: () => Promise<void>;
+  selectLapsedClients: () => Promise<void>;
+  selectTyreOwners: (season: TyreSeason) => Promise<void>;
   clearSelection: () => void;
 }
 
@@ -24,7 +30,7 @@ function showLimitToast(): void {
   );
 }
 
-export function useWinbackSelection(): Selection {
+export function useClientSelection(): Selection {
   const { api } = useSession();
   const { runAction, isRunning } = useAsyncAction();
   const [selectedIds, setSelectedIds] = useState<string[]>([]);
@@ -38,15 +44,19 @@ export function useWinbackSelection(): Selection {
     }
   }
 
-  async function selectAllClients(): Promise<void> {
-    const selection = await runAction(() => api.readData(buildGetWinbackSelectionRequest()));
+  async function loadSelection(request: ReadRequest<WinbackSelection>): Promise<void> {
+    const selection = await runAction(() => api.readData(request));
     if (!selection) {
       return;
     }
 
     setSelectedIds(selection.client_ids);
     if (selection.client_ids.length === 0) {
-      showToast('info', 'Сейчас написать некому', 'Проверьте согласие и мессенджер клиентов.');
+      showToast(
+        'info',
+        'Сейчас написать некому',
+        'Клиенты уже приглашены или у них нет согласия и мессенджера.',
+      );
     } else if (selection.client_ids.length === MAX_CAMPAIGN_SIZE) {
       showLimitToast();
     }
@@ -56,7 +66,8 @@ export function useWinbackSelection(): Selection {
     selectedIds,
     isLoading: isRunning,
     toggleClient,
-    selectAllClients,
+    selectLapsedClients: () => loadSelection(buildGetWinbackSelectionRequest()),
+    selectTyreOwners: (season) => loadSelection(buildGetTyreSelectionRequest(season)),
     clearSelection: () => setSelectedIds([]),
   };
 }

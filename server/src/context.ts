@@ -41,6 +41,13 @@ export interface TenantWriteContext extends TenantContext {
   editConflicts: NewEditConflict[];
   /** Inserted into the audit log before the commit. */
   auditEvents: AuditEvent[];
+  /** Set while a goods receipt is reversed and posted again. */
+  receiptCorrection?: {
+    /** The lines of the receipt that move no stock. */
+    unchangedLineIds: string[];
+    /** The orders that had a shortfall before the reversal. */
+    awaitingOrderIds: string[];
+  };
 }
 
 /** A write of a signed-in employee. */

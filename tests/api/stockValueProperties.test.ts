@@ -74,6 +74,16 @@ const ACTIONS = {
     );
   },
 
+  async correctReceipt({ director, supplier, entries }, { cost, index, flag }) {
+    if (pickElement(entries, index)?.type !== 'goods_receipt') return;
+
+    const entry = removeElement(entries, index);
+    const { item_id, qty, total, order_line_id } = entry.lines[0];
+    const lines = [{ item_id, qty, order_line_id, total: flag ? cost : total }];
+    const body = { supplier_id: supplier.id, replaced_entry_id: entry.id, lines };
+    entries.push(await requireData(director.post('/goods-receipts', body)));
+  },
+
   async reverseEntry({ director, entries }, { index }) {
     const entry = removeElement(entries, index);
     if (entry) await reverseTestEntry(director, entry);

@@ -1,6 +1,6 @@
 import { listOrderMechanicIds } from '@domkrat/core/orders/listOrderMechanicIds';
 import { and, inArray } from 'drizzle-orm';
-import { compact } from 'es-toolkit';
+import { compact, intersection } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
 import { matchAny, matchReference, matchRows, matchTenant } from '../../database/conditions';
 import { vehicles } from '../../database/schema/clients';
@@ -10,8 +10,10 @@ import { notifyEmployees } from '../notifications/notifyEmployees';
 /** Notifies the mechanics and the advisor of each active order that no longer awaits a part. */
 export async function notifyPartsArrived(
   context: TenantWriteContext,
-  orderIds: readonly string[],
+  coveredOrderIds: readonly string[],
 ): Promise<void> {
+  const awaitingOrderIds = context.receiptCorrection?.awaitingOrderIds ?? coveredOrderIds;
+  const orderIds = intersection(coveredOrderIds, awaitingOrderIds);
   if (orderIds.length === 0) {
     return;
   }

@@ -1,8 +1,8 @@
-import type { SupplierEntryLine } from '@domkrat/core/suppliers/schemas';
+import type { SupplierEntryLine, SupplyLine } from '@domkrat/core/suppliers/schemas';
 import { listOutstandingLines } from '@domkrat/core/suppliers/supplierRules';
 import { allocateSupplies } from '@domkrat/core/suppliers/supplyAllocation';
 import { and, eq, not } from 'drizzle-orm';
-import { compact, uniq } from 'es-toolkit';
+import { compact, differenceBy, uniq } from 'es-toolkit';
 import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import {
@@ -29,14 +29,28 @@ export function listSentOrders(
     .orderBy(supplierOrders.number);
 }
 
+/** The items of `replacedEntry` arrived earlier, so they deliver only the orders that it delivered. */
+function listDeliverableLines(
+  order: SupplierOrderRow,
+  replacedEntry: SupplierEntryRow | undefined,
+): SupplyLine[] {
+  const lines = listOutstandingLines(order);
+  const isUnrelatedOrder =
+    replacedEntry?.supplier_id === order.supplier_id &&
+    !listDeliveredOrderIds(replacedEntry).includes(order.id);
+
+  return isUnrelatedOrder ? differenceBy(lines, replacedEntry.lines, (line) => line.item_id) : lines;
+}
+
 /** Distributes received lines over what the supplier's sent orders have yet to deliver. */
 export async function addDeliveries(
   context: TenantContext,
   supplierId: string,
   lines: readonly SupplierEntryLine[],
+  replacedEntry: SupplierEntryRow | undefined,
 ): Promise<SupplierEntryLine[]> {
   const outstandingLines = (await listSentOrders(context, supplierId)).flatMap((order) =>
-    listOutstandingLines(order).map((line) => ({ ...line, supplier_order_id: order.id })),
+    listDeliverableLines(order, replacedEntry).map((line) => ({ ...line, supplier_order_id: order.id })),
   );
 
   return allocateSupplies(lines, outstandingLines).map(({ demand: line, supplies }) => {

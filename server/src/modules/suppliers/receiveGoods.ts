@@ -15,6 +15,7 @@ import { assertLineDeleted } from '../orders/deleteLine';
 import { saveItemMatches } from './notes/itemMatches';
 import { addDeliveries } from './orderDeliveries';
 import { getSupplierEntry, getSupplierOrder, listSupplierEntries } from './queries';
+import { createCorrectionContext, getReplacedEntry, reassignLots, reuseLineIds } from './receiptCorrection';
 import { createReceivedItems, saveReceiptSupplier } from './receiptRecords';
 import { recordSupplierEntry } from './recordSupplierEntries';
 import { reverseSupplierEntry } from './reverseSupplierEntry';
@@ -80,32 +81,16 @@ function buildReceivedLine(line: GoodsReceiptInput['lines'][number]): SupplierEn
   };
 }
 
-async function reverseReplacedEntry(context: WriteContext, id: string): Promise<SupplierEntryRow> {
-  const entry = await getSupplierEntry(context, id);
-  if (entry.type !== 'goods_receipt') {
-    throw new ValidationError(
-      'invalid_value',
-      `replaced_entry_id ${id} has type ${entry.type}, expected goods_receipt`,
-    );
-  }
-
-  // The stock is negative only until the replacement is recorded, so the warnings are dropped.
-  await reverseSupplierEntry({ ...context, warnings: [] }, id);
-  return entry;
-}
-
-export async function receiveGoods(
+async function postReceipt(
   context: WriteContext,
   input: GoodsReceiptInput,
+  lines: SupplierEntryLine[],
+  replacedEntry?: SupplierEntryRow,
 ): Promise<string> {
-  const { supplier_id, supplier_order_id, invoice_no, replaced_entry_id } = input;
-  const lines = input.lines.map(buildReceivedLine);
+  const { supplier_id, supplier_order_id, invoice_no } = input;
 
   await assertOrderLinesMatch(context, lines);
   await saveReceiptSupplier(context, input);
-  const replacedEntry = replaced_entry_id
-    ? await reverseReplacedEntry(context, replaced_entry_id)
-    : undefined;
   if (supplier_order_id) {
     await assertOrderReceivable(context, supplier_order_id, supplier_id, replacedEntry);
   }
@@ -120,9 +105,37 @@ export async function receiveGoods(
   const entryId = await recordSupplierEntry(context, {
     ...input,
     type: 'goods_receipt',
-    lines: supplier_order_id ? lines : await addDeliveries(context, supplier_id, lines),
+    lines: supplier_order_id ? lines : await addDeliveries(context, supplier_id, lines, replacedEntry),
     amount: calculateSupplyTotal(lines),
   });
   await saveItemMatches(context, supplier_id, lines);
   return entryId;
+}
+
+async function correctReceipt(
+  writeContext: WriteContext,
+  input: GoodsReceiptInput,
+  newLines: readonly SupplierEntryLine[],
+  replacedEntryId: string,
+): Promise<string> {
+  const replacedEntry = await getReplacedEntry(writeContext, replacedEntryId);
+  const lines = reuseLineIds(newLines, replacedEntry);
+  const context = await createCorrectionContext(writeContext, lines, replacedEntry);
+
+  // The stock is negative only until the replacement is recorded, so the warnings are dropped.
+  await reverseSupplierEntry({ ...context, warnings: [] }, replacedEntryId);
+  const entryId = await postReceipt(context, input, lines, replacedEntry);
+  await reassignLots(context, replacedEntry, entryId);
+  return entryId;
+}
+
+export async function receiveGoods(
+  context: WriteContext,
+  input: GoodsReceiptInput,
+): Promise<string> {
+  const lines = input.lines.map(buildReceivedLine);
+
+  return input.replaced_entry_id
+    ? correctReceipt(context, input, lines, input.replaced_entry_id)
+    : postReceipt(context, input, lines);
 }

@@ -30,10 +30,12 @@ function moveStock(
   const isGoodsReceipt = type === 'goods_receipt';
   const isIncoming = reversed_entry_id ? !isGoodsReceipt : isGoodsReceipt;
   const description = invoice_no ? `${supplier.name}, накладная № ${invoice_no}` : supplier.name;
+  const unchangedLineIds = context.receiptCorrection?.unchangedLineIds ?? [];
+  const movedLines = lines.filter((line) => !unchangedLineIds.includes(line.id));
 
   return recordStockMovements(
     context,
-    lines.map((line) => ({
+    movedLines.map((line) => ({
       item_id: line.item_id,
       type: isIncoming ? 'in' : 'out',
       source: isGoodsReceipt ? 'goods_receipt' : 'supplier_return',

@@ -115,6 +115,15 @@ describe('supply_status', () => {
     ]);
   });
 
+  it('stays to_order after a count of 0 for a made-to-order part without expected_cost', async () => {
+    const requestedLine = await addTestPart(admin, order, { expected_cost: null });
+    const lines = [{ item_id: requestedLine.item_id, counted_qty: 0 }];
+
+    await requireData(director.post('/stocktakes', { lines }));
+
+    expect((await reloadLine(requestedLine)).supply_status).toBe('to_order');
+  });
+
   it('returns to ordered when the delivery is reversed', async () => {
     const { id } = await requireData(sendSupplierOrder());
 
@@ -189,6 +198,23 @@ describe('the parts_arrived notification', () => {
     await requireData(
       director.post(`/items/${line.item_id}/adjustments`, { qty: 2, comment: 'Нашлись' }),
     );
+
+    expect(await countNotifications()).toBe(1);
+  });
+
+  it('is not repeated when the price of the receipt is corrected', async () => {
+    const { id } = await receiveParts();
+    const lines = [{ item_id: line.item_id, order_line_id: line.id, qty: 2, price: 47_000 }];
+
+    await receiveParts([line], { replaced_entry_id: id, lines });
+
+    expect(await countNotifications()).toBe(1);
+  });
+
+  it('is sent when a corrected qty completes the order', async () => {
+    const { id } = await receiveParts([{ ...line, qty: 1 }]);
+
+    await receiveParts([line], { replaced_entry_id: id });
 
     expect(await countNotifications()).toBe(1);
   });

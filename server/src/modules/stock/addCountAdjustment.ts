@@ -9,7 +9,7 @@ import {
   stockAllocations,
   stockLots,
 } from '../../database/schema/stockLots';
-import { matchOrderedItem } from './awaitedQuantities';
+import { isPlannedPurchase, matchOrderedItem } from './awaitedQuantities';
 import type { StockMovementInput } from './insertMovements';
 import type { ItemBalance } from './itemBalances';
 
@@ -87,11 +87,12 @@ async function getUncoveredQty(
 /** The signed part of `movement` that `count` could see: all but the shortfall of an awaited line. */
 async function getCountedQty(
   context: TenantContext,
+  item: ItemBalance,
   movement: StockMovementInput,
   count: PostedCount,
 ): Promise<number> {
-  const { source, qty, expected_cost = null } = movement;
-  const isAwaited = source === 'order' && (expected_cost !== null || count.is_item_ordered);
+  const { source, qty } = movement;
+  const isAwaited = isPlannedPurchase(item, movement) || (source === 'order' && count.is_item_ordered);
   if (!isAwaited) {
     return qty;
   }
@@ -107,12 +108,12 @@ async function getCountedQty(
  */
 export async function addCountAdjustment(
   context: TenantContext,
-  { last_counted_at }: ItemBalance,
+  item: ItemBalance,
   movement: StockMovementInput,
 ): Promise<StockMovementInput[]> {
-  const isLate = last_counted_at !== null && movement.at < last_counted_at;
+  const isLate = item.last_counted_at !== null && movement.at < item.last_counted_at;
   const count = isLate ? await findFollowingCount(context, movement) : undefined;
-  const countedQty = count ? await getCountedQty(context, movement, count) : 0;
+  const countedQty = count ? await getCountedQty(context, item, movement, count) : 0;
   if (!count || countedQty === 0) {
     return [movement];
   }

@@ -6,13 +6,24 @@ import { groupBy } from 'es-toolkit';
 import type { TenantContext } from '../../context';
 import { matchAny, matchReference, matchTenant } from '../../database/conditions';
 import { orderLines, workOrders } from '../../database/schema/orders';
+import { items } from '../../database/schema/stock';
 import {
   allocatedLotCondition,
   stockAllocations,
   stockLots,
 } from '../../database/schema/stockLots';
 import { supplierEntries, supplierOrders } from '../../database/schema/suppliers';
+import type { StockMovementInput } from './insertMovements';
+import type { ItemBalance } from './itemBalances';
 import { isAfterCount } from './stockTime';
+
+/** True when an order takes a part that is known to be bought for it. */
+export function isPlannedPurchase(item: ItemBalance, movement: StockMovementInput): boolean {
+  return (
+    movement.source === 'order' &&
+    (item.is_made_to_order || typeof movement.expected_cost === 'number')
+  );
+}
 
 /** True while a sent supplier order lists the item. */
 export function matchOrderedItem(context: TenantContext, itemId: SQLWrapper): SQL<boolean> {
@@ -26,7 +37,7 @@ export function matchOrderedItem(context: TenantContext, itemId: SQLWrapper): SQ
 
 /**
  * Returns, by item id, the shortfall at `counted_at` of the lines that were unfinished then and
- * have an `expected_cost` or a supplier order.
+ * have an `expected_cost`, a made-to-order item or a supplier order.
  */
 export async function sumAwaitedQuantities(
   context: TenantContext,
@@ -48,6 +59,7 @@ export async function sumAwaitedQuantities(
       stockAllocations,
       matchReference(stockAllocations, stockAllocations.origin_id, orderLines),
     )
+    .innerJoin(items, matchReference(orderLines, orderLines.item_id, items))
     .leftJoin(stockLots, allocatedLotCondition)
     .leftJoin(supplierEntries, matchReference(stockLots, stockLots.ref_id, supplierEntries))
     .where(
@@ -60,6 +72,7 @@ export async function sumAwaitedQuantities(
         matchAny(orderLines.item_id, itemIds),
         or(
           isNotNull(orderLines.expected_cost),
+          items.is_made_to_order,
           isNotNull(supplierEntries.supplier_order_id),
           matchOrderedItem(context, orderLines.item_id),
         ),

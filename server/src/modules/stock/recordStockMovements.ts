@@ -8,6 +8,7 @@ import type { TenantWriteContext } from '../../context';
 import { matchAny } from '../../database/conditions';
 import { stockLots } from '../../database/schema/stockLots';
 import { addCountAdjustment } from './addCountAdjustment';
+import { isPlannedPurchase } from './awaitedQuantities';
 import type { StockMovementInput, ValuedMovement } from './insertMovements';
 import { getItemBalance, loadItemBalances, type ItemBalance } from './itemBalances';
 import { loadItemStocks, type StockScope, type StoredItemStock } from './lots/loadItemStocks';
@@ -68,14 +69,6 @@ function auditMovement(
   if (action) {
     context.auditEvents.push({ action, entity_id: id, details: { name, qty, unit, comment } });
   }
-}
-
-/** True when an order takes a part that is known to be bought for it. */
-function isPlannedPurchase(item: ItemBalance, movement: StockMovementInput): boolean {
-  return (
-    movement.source === 'order' &&
-    (item.is_made_to_order || typeof movement.expected_cost === 'number')
-  );
 }
 
 function warnAboutNegativeStock(

@@ -2,6 +2,7 @@ import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import type { Item } from '@domkrat/core/stock/schemas';
 import {
   countLowStockItems,
+  excludeAwaitedQty,
   filterItems,
   sumOpenOrderQuantities,
   type StockFilter,
@@ -20,7 +21,7 @@ describe('filterItems', () => {
     ['all', 'w71295', ['Фильтр']],
     ['all', '109904', ['Антифриз']],
     ['all', 'ngk свеча', ['Свеча']],
-    ['low', '', ['Свеча', 'Фильтр']],
+    ['low', '', ['Фильтр']],
     ['category:filters', '', ['Фильтр']],
     ['archived', '', ['Тосол']],
   ])('applies filter %s with query "%s"', (filter, query, expectedNames) => {
@@ -29,8 +30,30 @@ describe('filterItems', () => {
 });
 
 describe('countLowStockItems', () => {
-  it('counts low and negative items outside the archive', () => {
-    expect(countLowStockItems(items)).toBe(2);
+  it('counts the items below their minimum outside the archive', () => {
+    expect(countLowStockItems(items)).toBe(1);
+  });
+});
+
+describe('excludeAwaitedQty', () => {
+  const item = { id: 'filter', qty: -3 } as Item;
+  const line = { item_id: 'filter', qty: 1, shortfall_qty: 1, ordered_qty: 0 };
+
+  function buildOrders(fields: object): WorkOrder[] {
+    const lines = [{ ...line, qty: 5, shortfall_qty: 2, ...fields }, line];
+    return [{ status: 'open', lines } as WorkOrder];
+  }
+
+  it('excludes only the shortfall of a line with an expected_cost', () => {
+    expect(excludeAwaitedQty(item, buildOrders({ expected_cost: 47_000 })).qty).toBe(-1);
+  });
+
+  it('excludes every shortfall of a partly ordered item', () => {
+    expect(excludeAwaitedQty(item, buildOrders({ ordered_qty: 1 })).qty).toBe(0);
+  });
+
+  it('excludes every shortfall of a made-to-order item', () => {
+    expect(excludeAwaitedQty({ ...item, is_made_to_order: true }, buildOrders({})).qty).toBe(0);
   });
 });
 

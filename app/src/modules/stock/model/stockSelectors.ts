@@ -5,6 +5,7 @@ import type { OrderLine, WorkOrder } from '@domkrat/core/orders/schemas';
 import type { Item } from '@domkrat/core/stock/schemas';
 import { isListedByDefault, isLowStock } from '@domkrat/core/stock/stockBalance';
 import { calculateExpectedQty } from '@domkrat/core/stock/stocktakeTotals';
+import { groupBy } from 'es-toolkit';
 import { searchArchivedItems, searchItems } from './itemSearch';
 
 export type StockFilter = 'all' | 'low' | 'archived' | `category:${string}`;
@@ -30,48 +31,42 @@ export function filterItems(items: readonly Item[], filter: StockFilter, query: 
   return matchingItems.filter((item) => item.category_id === categoryId);
 }
 
-function sumQuantitiesByItemId(lines: readonly OrderLine[]): ReadonlyMap<string, number> {
-  const quantities = new Map<string, number>();
+const groupOpenLinesByItemId = memoizeByReference((orders: readonly WorkOrder[]) => {
+  const lines = orders.filter(isOrderActive).flatMap((order) => order.lines);
 
-  for (const { item_id, qty, is_client_part } of lines) {
-    if (item_id && !is_client_part) {
-      quantities.set(item_id, sumQuantities([quantities.get(item_id) ?? 0, qty]));
-    }
-  }
-  return quantities;
-}
-
-function listOpenLines(orders: readonly WorkOrder[]): OrderLine[] {
-  return orders.filter(isOrderActive).flatMap(({ lines }) => lines);
-}
+  return groupBy(
+    lines.filter((line) => line.item_id && !line.is_client_part),
+    (line) => line.item_id ?? '',
+  );
+});
 
 /** Returns, by item id, the quantity that unfinished orders have already taken from stock. */
-export const sumOpenOrderQuantities = memoizeByReference((orders: readonly WorkOrder[]) =>
-  sumQuantitiesByItemId(listOpenLines(orders)),
+export const sumOpenOrderQuantities = memoizeByReference(
+  (orders: readonly WorkOrder[]): ReadonlyMap<string, number> =>
+    new Map(
+      Object.entries(groupOpenLinesByItemId(orders)).map(([itemId, lines]) => [
+        itemId,
+        sumQuantities(lines.map((line) => line.qty)),
+      ]),
+    ),
 );
 
-function isLineAwaited(line: OrderLine): boolean {
-  return typeof line.expected_cost === 'number' || line.supply_status === 'ordered';
+function sumShortfalls(lines: readonly OrderLine[] = []): number {
+  return sumQuantities(lines.map((line) => line.shortfall_qty));
 }
 
-const sumAwaitedQuantities = memoizeByReference((orders: readonly WorkOrder[]) =>
-  sumQuantitiesByItemId(listOpenLines(orders).filter(isLineAwaited)),
-);
-
-/** Returns `item` with the quantity that a count should find, as far as the phone can tell. */
+/** Returns `item` with the quantity that a count should find. It mirrors `sumAwaitedQuantities`. */
 export function excludeAwaitedQty(item: Item, orders: readonly WorkOrder[]): Item {
-  const awaitedQty = sumAwaitedQuantities(orders).get(item.id) ?? 0;
+  const lines = groupOpenLinesByItemId(orders)[item.id] ?? [];
+  const isEveryLineAwaited = item.is_made_to_order || lines.some((line) => line.ordered_qty > 0);
+  const awaitedLines = lines.filter(
+    (line) => isEveryLineAwaited || typeof line.expected_cost === 'number',
+  );
 
-  return { ...item, qty: calculateExpectedQty(item.qty, awaitedQty) };
+  return { ...item, qty: calculateExpectedQty(item.qty, sumShortfalls(awaitedLines)) };
 }
-
-const sumShortfalls = memoizeByReference((orders: readonly WorkOrder[]) =>
-  sumQuantitiesByItemId(
-    listOpenLines(orders).map((line) => ({ ...line, qty: line.shortfall_qty })),
-  ),
-);
 
 /** True when the item is negative only by what unfinished orders await. */
 export function isItemAwaited(item: Item, orders: readonly WorkOrder[]): boolean {
-  return item.qty < 0 && (sumShortfalls(orders).get(item.id) ?? 0) >= -item.qty;
+  return item.qty < 0 && sumShortfalls(groupOpenLinesByItemId(orders)[item.id]) >= -item.qty;
 }

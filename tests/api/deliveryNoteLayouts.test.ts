@@ -43,6 +43,26 @@ describe('readSheetNotes', () => {
     expect(readNotes(rows)[0].lines).toHaveLength(1);
   });
 
+  it.each([
+    ['УПД', buildUpdRows('1').slice(6), [940_000], 940_000],
+    ['invoice', [HEADER, ...LINES, ['', 'Итого', 5, 'Х', 1500]], [100_000, 50_000], 150_000],
+  ])('reads an %s whose columns are reversed', (_name, rows, lineTotals, printedTotal) => {
+    const reversedRows = rows.map((cells) =>
+      rows[0].map((_title, index) => cells[index] ?? '').reverse(),
+    );
+
+    const [note] = readNotes(reversedRows);
+
+    expect(note.lines.map((line) => line.total)).toEqual(lineTotals);
+    expect(note.printed_total).toBe(printedTotal);
+  });
+
+  it('keeps a numbered line whose name resembles the label of a total', () => {
+    const [note] = readNotes([HEADER, ...LINES, [3, 'Total 9000', 1, 900, 900]]);
+
+    expect(note.lines).toHaveLength(3);
+  });
+
   it('reads a header with a number beside it', () => {
     expect(readNotes([[...HEADER, 1], ...LINES])[0].lines).toHaveLength(2);
   });

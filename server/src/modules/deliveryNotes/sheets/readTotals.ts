@@ -7,7 +7,7 @@ import type { Cell } from '@domkrat/core/imports/cells/textCells';
 import { attempt } from 'es-toolkit';
 import { AMOUNT_FIELDS } from './columnPatterns';
 import { getCell, type NoteColumns } from './findHeaders';
-import { compactLabel, getRowText, isNumericCell, type SheetRow } from './sheetRows';
+import { compactLabel, getLabelText, getRowText, isNumericCell, type SheetRow } from './sheetRows';
 import type { NotePage } from './splitPages';
 
 const VAT_PATTERN = /^(втч|втомчисле|сумма|итого|всего)*ндс/;
@@ -46,7 +46,7 @@ export function readTotals(
   }
 
   const entries = totalRows.map((row) => {
-    const label = compactLabel(getRowText(row));
+    const label = compactLabel(getLabelText(row));
     const cell = COUNT_PATTERN.test(label) ? undefined : findAmountCell(row, columns);
     return { row, label, amount: parseAmount(cell ?? findAmountInText(row)) };
   });

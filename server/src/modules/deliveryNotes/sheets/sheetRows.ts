@@ -1,4 +1,5 @@
 import { parseTextCell, type Cell } from '@domkrat/core/imports/cells/textCells';
+import { dropWhile } from 'es-toolkit';
 
 const MAX_LABEL_LENGTH = 300;
 const MAX_ROW_TEXT_LENGTH = 1000;
@@ -43,17 +44,26 @@ export function isNumericCell(cell: Cell = ''): boolean {
   );
 }
 
-/** The row «1 2 3…» or «А 1 1а 1б 2 2а 3…» below a header. With a code in `nameCell`, it can hold notes. */
+/** Returns the row's text from its first word, since figures and «Х» can precede a label. */
+export function getLabelText(row: SheetRow): string {
+  const cells = dropWhile(row.cells, (cell) => isNumericCell(cell) || compactLabel(cell).length < 2);
+  return getRowText({ ...row, cells });
+}
+
+/**
+ * The row «1 2 3…» or «А 1 1а 1б 2 2а 3…» below a header. With a column number in `nameCell`, it
+ * can hold remarks and be in any order.
+ */
 export function isColumnNumberRow({ cells }: SheetRow, nameCell: Cell = ''): boolean {
   const texts = listFilledCells(cells).map((cell) => String(cell).trim());
   const codes = texts.filter((text) => COLUMN_CODE_PATTERN.test(text));
-  if (codes.length < texts.length && !COLUMN_CODE_PATTERN.test(String(nameCell).trim())) {
+  const numbers = codes.map((code) => parseInt(code, 10)).filter(Number.isFinite);
+  if (new Set(numbers).size < MIN_COLUMN_NUMBER_COUNT) {
     return false;
   }
 
-  const numbers = codes.map((code) => parseInt(code, 10)).filter(Number.isFinite);
-  return (
-    new Set(numbers).size >= MIN_COLUMN_NUMBER_COUNT &&
-    numbers.every((number, index) => number >= (numbers[index - 1] ?? 0))
-  );
+  const name = String(nameCell).trim();
+  const isNameColumnNumber = codes.includes(name) && /^\d/.test(name);
+  const isAscending = numbers.every((number, index) => number >= (numbers[index - 1] ?? 0));
+  return isNameColumnNumber || (codes.length === texts.length && isAscending);
 }

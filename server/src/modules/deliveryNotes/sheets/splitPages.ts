@@ -2,6 +2,7 @@ import { AMOUNT_FIELDS, MONEY_FIELDS, PRICE_FIELDS } from './columnPatterns';
 import { getCell, type NoteColumns, type NoteHeader } from './findHeaders';
 import {
   compactLabel,
+  getLabelText,
   getRowText,
   isColumnNumberRow,
   isNumericCell,
@@ -31,7 +32,12 @@ function isTotalsRow(row: SheetRow, columns: NoteColumns): boolean {
     (['name', 'sku', 'lineNumber', ...PRICE_FIELDS] as const).every(
       (field) => getCell(row, columns, field) === '',
     );
-  return isUnlabelledSum || TOTALS_PATTERN.test(getRowText(row));
+  // The name of a numbered or priced line, such as «Total 9000», is not a label.
+  const isNumberedOrPriced = (['lineNumber', 'sku', ...PRICE_FIELDS] as const).some((field) =>
+    isNumericCell(getCell(row, columns, field)),
+  );
+  const label = isNumberedOrPriced ? getRowText(row) : getLabelText(row);
+  return isUnlabelledSum || TOTALS_PATTERN.test(label);
 }
 
 /** Counts the quantity and the amount. A line with neither is blank or was not shipped. */
@@ -52,7 +58,7 @@ function readBody(
 
     if (isTotalsRow(row, columns)) {
       totalRows.push(row);
-      if (CLOSING_PATTERN.test(compactLabel(getRowText(row)))) {
+      if (CLOSING_PATTERN.test(compactLabel(getLabelText(row)))) {
         return { lineRows, totalRows, isClosed: true };
       }
       continue;

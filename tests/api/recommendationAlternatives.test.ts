@@ -17,11 +17,11 @@ afterAll(() => server.stop());
 const { admin } = await createTestOrganisation(server);
 
 describe('a recommendation with alternatives', () => {
-  let order, answerPath, url;
+  let order, recommendation, answerPath, url;
   beforeEach(async () => {
     order = await createTestOrder(admin, { lines: [] });
-    const { id } = await createTestRecommendation(admin, order, { offer: ALTERNATIVES_OFFER });
-    answerPath = `/recommendations/${id}/answer`;
+    recommendation = await createTestRecommendation(admin, order, { offer: ALTERNATIVES_OFFER });
+    answerPath = `/recommendations/${recommendation.id}/answer`;
     url = await issueTestLink(admin, order);
   });
 
@@ -43,6 +43,26 @@ describe('a recommendation with alternatives', () => {
     expect((await getOrder(admin, order)).lines).toMatchObject([
       { name: 'Рычаг CTR', sku: 'CQN-41L', total: 1_450_000, supply_status: 'to_order' },
     ]);
+  });
+
+  it.each([
+    ['the chosen brand became cheaper', [540_000, 700_000], 700_000],
+    ['the chosen brand became more expensive', [540_000, 800_000], 725_000],
+    ['another brand became cheaper', [100_000, 725_000], 725_000],
+  ])('applies the lower price of the chosen brand when %s', async (_name, prices, price) => {
+    const offer_token = await readOfferToken(url);
+    const alternatives = ALTERNATIVES_OFFER.alternatives.map((alternative, index) => ({
+      ...alternative,
+      price: prices[index],
+    }));
+    const offer = { ...ALTERNATIVES_OFFER, price: prices[0], alternatives };
+    await requireData(admin.patch(`/recommendations/${recommendation.id}`, { offer }));
+
+    await requireSuccess(
+      submitPageForm(url, 'answer', { answer: 'approved', offer_token, alternative_index: '1' }),
+    );
+
+    expect((await getOrder(admin, order)).lines).toMatchObject([{ name: 'Рычаг CTR', price }]);
   });
 
   it.each([undefined, 2])(

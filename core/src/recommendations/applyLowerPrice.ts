@@ -25,5 +25,9 @@ export function applyLowerPrice(approvedOffer: Offer, currentOffer: Offer): Offe
   }
 
   // Alternatives can share a name, and the cheaper one must not lower the price of the other.
-  return { ...approvedOffer, price: Math.min(approvedOffer.price, Math.max(...currentPrices)) };
+  const price = Math.min(approvedOffer.price, Math.max(...currentPrices));
+  const [alternative] = approvedOffer.alternatives ?? [];
+  return alternative
+    ? applyAlternative(approvedOffer, { ...alternative, price })
+    : { ...approvedOffer, price };
 }

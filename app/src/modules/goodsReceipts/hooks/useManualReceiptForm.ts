@@ -36,16 +36,23 @@ interface ManualReceiptForm extends MoneyWriteState {
   closeForm: () => void;
 }
 
-function buildDefaultValues({ supplierId, order, entry }: ReceiptSource): ManualReceipt {
-  const orderedLines = order ? listOutstandingLines(order) : [];
+/** A supplier order stores an unknown price as 0, and the receipt must ask for it. */
+function buildOrderedLines(order: SupplierOrder): ManualLine[] {
+  return listOutstandingLines(order).map((line) => ({
+    ...line,
+    price: line.price || null,
+    ordered_qty: line.qty,
+  }));
+}
 
+function buildDefaultValues({ supplierId, order, entry }: ReceiptSource): ManualReceipt {
   return {
     supplier_id: entry?.supplier_id ?? supplierId ?? '',
     new_supplier_name: '',
     invoice_no: entry?.invoice_no ?? '',
     invoice_date: entry?.invoice_date ?? null,
     comment: entry?.comment ?? '',
-    lines: entry?.lines ?? orderedLines.map((line) => ({ ...line, ordered_qty: line.qty })),
+    lines: entry?.lines ?? (order ? buildOrderedLines(order) : []),
   };
 }
 

@@ -1,22 +1,26 @@
+import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { getUnitLabel } from '@domkrat/core/common/quantity';
+import type { SupplyLine } from '@domkrat/core/suppliers/schemas';
 import { TrashIcon } from 'phosphor-react-native/src/icons/Trash';
 import type { ReactNode } from 'react';
 import { useRow } from '../../../sync/useCache';
 import { Card, Column, FormMoneyField, FormNumberField, IconButton, Row, Text } from '../../../ui';
 import { formatItemDetails } from '../../stock/model/stockLabels';
+import { useOrderLineLabel } from '../hooks/useOrderLineLabel';
 import type { SupplyForm } from '../hooks/useSupplyLines';
 
 interface Props {
   control: SupplyForm['control'];
   index: number;
-  itemId: string;
+  line: SupplyLine;
   onRemove: () => void;
 }
 
-export function SupplyLineCard({ control, index, itemId, onRemove }: Props): ReactNode {
-  const item = useRow('items', itemId);
+export function SupplyLineCard({ control, index, line, onRemove }: Props): ReactNode {
+  const item = useRow('items', line.item_id);
+  const orderLabel = useOrderLineLabel(line.order_line_id);
   const name = item?.name ?? 'Товар';
-  const details = item && formatItemDetails(item);
+  const details = joinDetails([item && formatItemDetails(item), orderLabel]);
 
   return (
     <Card>

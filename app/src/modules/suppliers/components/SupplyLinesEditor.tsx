@@ -29,7 +29,7 @@ export function SupplyLinesEditor({ form }: { form: SupplyForm }): ReactNode {
           key={line.id}
           control={control}
           index={index}
-          itemId={line.item_id}
+          line={line}
           onRemove={() => removeLine(index)}
         />
       ))}

@@ -18,6 +18,7 @@ import {
   Text,
 } from '../../../../ui';
 import { formatItemDetails } from '../../../stock/model/stockLabels';
+import { useOrderLineLabel } from '../../../suppliers/hooks/useOrderLineLabel';
 import { isLineUnscanned, type ManualLine, type ManualReceipt } from '../../model/manualReceipt';
 
 interface Props {
@@ -32,10 +33,12 @@ export function ReceiptLineCard({ line, index, onReplace, onCopy, onRemove }: Pr
   const { control, getValues } = useFormContext<ManualReceipt>();
   const qty = useWatch({ control, name: `lines.${index}.qty` });
   const item = useRow('items', line.item_id);
+  const orderLabel = useOrderLineLabel(line.order_line_id);
   const { name = 'Товар', unit = 'piece' } = item ?? line.new_item ?? {};
   const details = joinDetails([
     item ? formatItemDetails(item) : line.new_item?.sku,
     line.ordered_qty !== undefined && `заказано ${formatQuantity(line.ordered_qty, unit)}`,
+    orderLabel,
   ]);
 
   return (

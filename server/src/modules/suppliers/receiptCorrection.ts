@@ -1,10 +1,7 @@
 // A correction reverses a goods receipt and posts its replacement. Its unchanged lines move no stock.
 import type { SupplierEntryLine } from '@domkrat/core/suppliers/schemas';
-import { and, eq } from 'drizzle-orm';
 import { intersectionBy } from 'es-toolkit';
 import type { WriteContext } from '../../context';
-import { matchAny, matchTenant } from '../../database/conditions';
-import { stockLots } from '../../database/schema/stockLots';
 import type { SupplierEntryRow } from '../../database/schema/suppliers';
 import { ValidationError } from '../../errors';
 import { listAwaitedLines } from './awaitedLines';
@@ -59,24 +56,4 @@ export async function createCorrectionContext(
       awaitingOrderIds: awaitedLines.map((line) => line.order_id),
     },
   };
-}
-
-/** Links the lots that the reversal of `replacedEntry` left to the entry `entryId`. */
-export async function reassignLots(
-  context: WriteContext,
-  replacedEntry: SupplierEntryRow,
-  entryId: string,
-): Promise<void> {
-  const itemIds = replacedEntry.lines.map((line) => line.item_id);
-
-  await context.database
-    .update(stockLots)
-    .set({ ref_id: entryId })
-    .where(
-      and(
-        matchTenant(context, stockLots),
-        matchAny(stockLots.item_id, itemIds),
-        eq(stockLots.ref_id, replacedEntry.id),
-      ),
-    );
 }

@@ -2,7 +2,7 @@ import { buildNoteCsv, SELLER_TAX_ID } from '../support/deliveryNoteFixtures';
 import { buildGoodsLine, createTestOrder, getOrder } from '../support/orderFixtures';
 import { createTestItem, getItemQty } from '../support/stockFixtures';
 import { createTestSupplier, getSupplierDebt, receiveTestGoods } from '../support/supplierFixtures';
-import { listSyncedRows } from '../support/testClient';
+import { listSyncedRows, requireData } from '../support/testClient';
 import { fillField, getField, getVisibleText, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 import { pickFile } from './support/pickFile';
@@ -98,4 +98,22 @@ test('a mistyped price of a posted note is corrected without retyping', async ({
 
   await expect(getVisibleText(page, 'После этой записи: долг 2 733 ₽')).toBeVisible();
   expect(await getSupplierDebt(admin, supplier)).toBe(273_300);
+});
+
+test('a line that was ordered without a price needs one to be received', async ({
+  organisation: { admin },
+  openApp,
+}) => {
+  const supplier = await createTestSupplier(admin);
+  const lines = [{ item_id: (await createTestItem(admin)).id, qty: 5, price: 0 }];
+  const order = await requireData(
+    admin.post('/supplier-orders', { supplier_id: supplier.id, status: 'sent', lines }),
+  );
+  const page = await openApp(admin, `/supplier-order/${order.id}`);
+
+  await tapButton(page, 'Принять товар');
+  await fillField(page, 'Количество', '4');
+  await tapButton(page, 'Принять на склад');
+
+  await expect(getVisibleText(page, 'Укажите закупочную цену')).toBeVisible();
 });

@@ -3,7 +3,11 @@ import { getReport } from '../support/financeFixtures';
 import { buildGoodsLine, createTestOrder, getOrder } from '../support/orderFixtures';
 import { createTestItem, getItem } from '../support/stockFixtures';
 import { assertStockInvariants } from '../support/stockInvariants';
-import { createTestSupplier, receiveTestGoods, reverseTestEntry } from '../support/supplierFixtures';
+import {
+  createTestSupplier,
+  receiveTestGoods,
+  reverseTestEntry,
+} from '../support/supplierFixtures';
 import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
@@ -26,7 +30,9 @@ afterEach(() => assertStockInvariants(server, orgId));
 
 function postDocument(path, lines, fields = {}) {
   const itemLines = lines.map((line) => ({ item_id: item.id, ...line }));
-  return requireData(director.post(path, { supplier_id: supplier.id, lines: itemLines, ...fields }));
+  return requireData(
+    director.post(path, { supplier_id: supplier.id, lines: itemLines, ...fields }),
+  );
 }
 
 function correctReceipt(lines = [RECEIVED_LINE]) {

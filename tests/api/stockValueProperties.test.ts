@@ -122,9 +122,12 @@ const ACTIONS = {
 
   async refundLine({ director, closedOrders }, { qty, index, flag }) {
     const order = removeElement(closedOrders, index);
-    const returnedQty = order && Math.min(qty, getReturnableQty(order.lines[0]));
-    if (!returnedQty) return;
+    const returnableQty = order && getReturnableQty(order.lines[0]);
+    if (!returnableQty) return;
 
+    // A line that was sold in whole pieces is refunded only in whole pieces.
+    const requestedQty = Number.isInteger(returnableQty) ? Math.ceil(qty) : qty;
+    const returnedQty = Math.min(requestedQty, returnableQty);
     const lines = [{ line_id: order.lines[0].id, qty: returnedQty, restock: flag }];
     const { moneyAmount } = calculateLineRefund(order, order.lines, lines);
     const tenders = suggestRefundTenders(order.payments, moneyAmount);

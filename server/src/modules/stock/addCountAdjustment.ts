@@ -92,7 +92,8 @@ async function getCountedQty(
   count: PostedCount,
 ): Promise<number> {
   const { source, qty } = movement;
-  const isAwaited = isPlannedPurchase(item, movement) || (source === 'order' && count.is_item_ordered);
+  const isAwaited =
+    isPlannedPurchase(item, movement) || (source === 'order' && count.is_item_ordered);
   if (!isAwaited) {
     return qty;
   }

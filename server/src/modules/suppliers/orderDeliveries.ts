@@ -39,7 +39,9 @@ function listDeliverableLines(
     replacedEntry?.supplier_id === order.supplier_id &&
     !listDeliveredOrderIds(replacedEntry).includes(order.id);
 
-  return isUnrelatedOrder ? differenceBy(lines, replacedEntry.lines, (line) => line.item_id) : lines;
+  return isUnrelatedOrder
+    ? differenceBy(lines, replacedEntry.lines, (line) => line.item_id)
+    : lines;
 }
 
 /** Distributes received lines over what the supplier's sent orders have yet to deliver. */
@@ -50,7 +52,10 @@ export async function addDeliveries(
   replacedEntry: SupplierEntryRow | undefined,
 ): Promise<SupplierEntryLine[]> {
   const outstandingLines = (await listSentOrders(context, supplierId)).flatMap((order) =>
-    listDeliverableLines(order, replacedEntry).map((line) => ({ ...line, supplier_order_id: order.id })),
+    listDeliverableLines(order, replacedEntry).map((line) => ({
+      ...line,
+      supplier_order_id: order.id,
+    })),
   );
 
   return allocateSupplies(lines, outstandingLines).map(({ demand: line, supplies }) => {

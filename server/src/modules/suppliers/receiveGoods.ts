@@ -106,7 +106,9 @@ async function postReceipt(
   const entryId = await recordSupplierEntry(context, {
     ...input,
     type: 'goods_receipt',
-    lines: supplier_order_id ? lines : await addDeliveries(context, supplier_id, lines, replacedEntry),
+    lines: supplier_order_id
+      ? lines
+      : await addDeliveries(context, supplier_id, lines, replacedEntry),
     amount: calculateSupplyTotal(lines),
   });
   await saveItemMatches(context, supplier_id, lines);

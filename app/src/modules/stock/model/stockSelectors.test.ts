@@ -13,7 +13,7 @@ const items = [
   { name: 'Антифриз', barcode: '4606882109904', qty: 28, min_qty: 10 },
   { name: 'Свеча', manufacturer: 'NGK', qty: -1, min_qty: 0 },
   { name: 'Тосол', qty: 0, min_qty: 5, archived: true },
-] as Item[];
+].map((item): Partial<Item> => ({ ...item, alternative_skus: [] })) as Item[];
 
 describe('filterItems', () => {
   it.each<[StockFilter, string, string[]]>([

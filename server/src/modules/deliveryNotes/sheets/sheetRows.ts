@@ -46,7 +46,10 @@ export function isNumericCell(cell: Cell = ''): boolean {
 
 /** Returns the row's text from its first word, since figures and «Х» can precede a label. */
 export function getLabelText(row: SheetRow): string {
-  const cells = dropWhile(row.cells, (cell) => isNumericCell(cell) || compactLabel(cell).length < 2);
+  const cells = dropWhile(
+    row.cells,
+    (cell) => isNumericCell(cell) || compactLabel(cell).length < 2,
+  );
   return getRowText({ ...row, cells });
 }
 

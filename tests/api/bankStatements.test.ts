@@ -80,6 +80,31 @@ describe('POST /bank-statements/parse', () => {
     ]);
   });
 
+  it('matches a transfer typed in after its arrival to the nearest earlier document', async () => {
+    await createTestTransfer(admin, company, 1_000_000, { date: '2027-01-15' });
+
+    expect(
+      await parseDocuments([
+        { Номер: '870', Дата: '11.01.2027', ДатаПоступило: '11.01.2027' },
+        { Номер: '884', Дата: '13.01.2027', ДатаПоступило: '13.01.2027' },
+      ]),
+    ).toMatchObject([{ is_recorded: false }, { is_recorded: true }]);
+  });
+
+  it('does not match a typed transfer to an equal document of the previous week', async () => {
+    await createTestTransfer(admin, company, 1_000_000, { date: '2027-01-15' });
+
+    expect(
+      await parseDocuments([{ Дата: '08.01.2027', ДатаПоступило: '08.01.2027' }]),
+    ).toMatchObject([{ is_recorded: false }]);
+  });
+
+  it("ignores the leading zeros of a document's number", async () => {
+    await createTestTransfer(admin, company, 1_000_000, { number: '884' });
+
+    expect(await parseDocuments([{ Номер: '000884' }])).toMatchObject([{ is_recorded: true }]);
+  });
+
   it.each([
     ['another format', 'Наименование;Цена'],
     ['a truncated file', buildStatementText([{}]).slice(0, 200)],

@@ -33,3 +33,8 @@ export function hasSamePayer(stored: TransferIdentity, candidate: TransferIdenti
     ? stored.number !== ''
     : stored.client_id === candidate.client_id;
 }
+
+/** A bank can pad the number with leading zeros. */
+export function hasSameNumber(stored: TransferIdentity, candidate: TransferIdentity): boolean {
+  return stored.number.replace(/^0+/, '') === candidate.number.replace(/^0+/, '');
+}

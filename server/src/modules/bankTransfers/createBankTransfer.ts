@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { CreateBankTransferInput } from '@domkrat/core/bankTransfers/schemas';
-import { hasSamePayer, type TransferIdentity } from '@domkrat/core/bankTransfers/statementRules';
+import { hasSameNumber, hasSamePayer, type TransferIdentity } from '@domkrat/core/bankTransfers/statementRules';
 import type { LocalDate } from '@domkrat/core/common/localTime';
 import type { Invoice } from '@domkrat/core/invoices/schemas';
 import { getToday, type TenantContext, type WriteContext } from '../../context';
@@ -42,7 +42,7 @@ async function assertNotRecorded(
   const storedTransfers = await listReceivedTransfers(context, [transfer.date]);
   const duplicate = storedTransfers.find(
     (stored) =>
-      stored.number === transfer.number &&
+      hasSameNumber(stored, transfer) &&
       stored.amount === transfer.amount &&
       hasSamePayer(stored, transfer),
   );

@@ -7,21 +7,19 @@ import {
 } from '@domkrat/core/bankTransfers/schemas';
 import {
   canBeBusinessAccount,
-  hasSamePayer,
   listInvoiceNumbers,
 } from '@domkrat/core/bankTransfers/statementRules';
 import { MAX_NAME_LENGTH } from '@domkrat/core/common/fieldSchemas';
 import type { LocalDate } from '@domkrat/core/common/localTime';
 import type { Invoice } from '@domkrat/core/invoices/schemas';
 import { and, eq, sql } from 'drizzle-orm';
-import { groupBy, partition, pick, uniq, uniqBy } from 'es-toolkit';
+import { pick, uniq, uniqBy } from 'es-toolkit';
 import { runChildProcess } from '../../childProcesses/runChildProcess';
 import type { TenantContext } from '../../context';
 import { matchAny, matchTenant } from '../../database/conditions';
 import { clients, type ClientRow } from '../../database/schema/clients';
-import type { TransferDetailRow } from '../clients/transferQueries';
 import { listUnpaidInvoices } from '../invoices/queries';
-import { listReceivedTransfers } from './queries';
+import { findRecordedDocuments } from './findRecordedDocuments';
 
 const MAX_LENGTHS = {
   number: MAX_TRANSFER_NUMBER_LENGTH,
@@ -76,46 +74,6 @@ function findPaidInvoice(
   return equalInvoices.length === 1 ? equalInvoices[0] : undefined;
 }
 
-function isDocumentOf(stored: TransferDetailRow, document: MatchedDocument): boolean {
-  return (
-    stored.amount === document.amount &&
-    [document.date, document.document_date].includes(stored.date) &&
-    hasSamePayer(stored, document)
-  );
-}
-
-/** A transfer that was typed in without a number accounts for one document only. */
-async function listRecordedDocuments(
-  context: TenantContext,
-  documents: MatchedDocument[],
-): Promise<Set<MatchedDocument>> {
-  const dates = uniq(documents.flatMap(({ date, document_date }) => [date, document_date]));
-  const documentsByAmount = groupBy(documents, ({ amount }) => amount);
-  const [numberedTransfers, unnumberedTransfers] = partition(
-    await listReceivedTransfers(context, dates),
-    ({ number }) => number !== '',
-  );
-
-  function listCandidates(stored: TransferDetailRow): MatchedDocument[] {
-    return (documentsByAmount[stored.amount] ?? []).filter((document) =>
-      isDocumentOf(stored, document),
-    );
-  }
-
-  const recordedDocuments = new Set(
-    numberedTransfers.flatMap((stored) =>
-      listCandidates(stored).filter(({ number }) => number === stored.number),
-    ),
-  );
-  for (const stored of unnumberedTransfers) {
-    const document = listCandidates(stored).find((candidate) => !recordedDocuments.has(candidate));
-    if (document) {
-      recordedDocuments.add(document);
-    }
-  }
-  return recordedDocuments;
-}
-
 /** Reads the incoming transfers of a 1CClientBankExchange file and proposes their clients and invoices. */
 export async function parseBankStatement(
   context: TenantContext,
@@ -154,7 +112,7 @@ export async function parseBankStatement(
     ...document,
     client_id: findPayer(document, companies, unpaidInvoices)?.id ?? null,
   }));
-  const recordedDocuments = await listRecordedDocuments(context, documents);
+  const recordedDocuments = await findRecordedDocuments(context, documents);
   return {
     transfers: documents.map((document) => {
       const invoice = findPaidInvoice(document, unpaidInvoices);

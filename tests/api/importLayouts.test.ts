@@ -1,5 +1,6 @@
 import { loadTenantContext } from '@domkrat/server/database/organisationQueries';
 import { importFile as runImport } from '@domkrat/server/modules/imports/importFile';
+import { utils, write } from '@e965/xlsx';
 import { range } from 'es-toolkit';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createImportClient, listRowsByName } from '../support/importFixtures';
@@ -55,6 +56,18 @@ describe('column choice', () => {
     ]);
   });
 
+  it('reads a title that is merged over the codes and the names', async () => {
+    expect(await listPreviewValues(['Наименование;;Цена', '070891;Свеча зажигания;390'])).toEqual([
+      { sku: '070891', name: 'Свеча зажигания', price: 39_000 },
+    ]);
+  });
+
+  it('requires no mapping for names beside row numbers and dates', async () => {
+    expect(await listPreviewValues(['№;Товар;Дата', '1;Свеча;02.04.23'])).toEqual([
+      { name: 'Свеча' },
+    ]);
+  });
+
   it('splits a 1С column of several fields', async () => {
     expect(
       await listPreviewValues(['Номенклатура, Артикул;Остаток', 'Антифриз, красный, G12;4']),
@@ -63,6 +76,7 @@ describe('column choice', () => {
 
   it.each([
     ['two price types', ['Товар;Цена СТО;Интернет цена', 'Свеча;390;350'], 'price'],
+    ['names beside unknown numbers', ['Товар;На всех складах', 'Свеча;4'], 'qty'],
     ['only a wholesale price', ['Товар;Опт', 'Свеча;350'], 'price'],
     ['codes for names beside unknown text', ['Товар;Пояснение;Цена', 'NS01;Свеча;390'], 'name'],
     ['a cost that can be a total', ['Товар;Остаток;Себестоимость', 'Свеча;4;1200'], 'total_cost'],
@@ -158,6 +172,28 @@ describe('groups', () => {
       ]);
     },
   );
+
+  it('keeps an item without a price whose quantity equals that of the next item', async () => {
+    const rows = [HEADER, ITEM_ROWS[0], '3000774;Шина 9.50 R17.5;;2', ITEM_ROWS[1]];
+
+    expect(await listPreviewValues(rows)).toHaveLength(3);
+  });
+
+  it("takes the groups from a workbook's outline levels", async () => {
+    const sheet = utils.aoa_to_sheet([
+      ['Товар', 'Остаток'],
+      ['Инструмент', 5],
+      ['Ножницы', 1],
+      ['Ключи 10 мм', 4],
+      ['Ключ рожковый', 4],
+    ]);
+    sheet['!rows'] = [0, 0, 1, 1, 2].map((level) => ({ level }));
+    const content = write(utils.book_new(sheet), { type: 'buffer' });
+
+    const { groups } = await requireData(emptyShop.importFile('items', content, { dry_run: true }));
+
+    expect(groups).toMatchObject([{ name: 'Инструмент' }, { name: 'Ключи 10 мм' }]);
+  });
 
   it('renames a category through group_overrides', async () => {
     const group_overrides = { 2: { role: 'category', name: 'Жидкости' } };

@@ -20,5 +20,5 @@ export function parseDelimitedText(text, rowLimit) {
     ltrim: true,
     to: rowLimit,
   });
-  return [{ name: '', isDelimitedText: true, rows, mergedRanges: [] }];
+  return [{ name: '', isDelimitedText: true, rows, mergedRanges: [], parentRowNumbers: [] }];
 }

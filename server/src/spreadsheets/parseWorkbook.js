@@ -23,8 +23,17 @@ function convertRange({ s: start, e: end }) {
 }
 
 function* convertRows(rows) {
-  // Array.from fills the holes that stand for empty cells.
-  for (const row of rows) yield Array.from(row ?? [], convertCell);
+  for (const row of rows) {
+    // Array.from fills the holes that stand for empty cells.
+    const cells = Array.from(row ?? [], convertCell);
+    yield cells.slice(0, cells.findLastIndex((cell) => cell !== '') + 1);
+  }
+}
+
+function listParentRowNumbers(rowProperties = []) {
+  return rowProperties.flatMap((properties, index) =>
+    (properties?.level ?? 0) > (rowProperties[index - 1]?.level ?? 0) ? [index] : [],
+  );
 }
 
 /** Returns the visible sheets. `options` are those of SheetJS. */
@@ -39,6 +48,8 @@ export async function parseWorkbook(content, options) {
     raw: true,
     cellDates: true,
     cellNF: true,
+    // SheetJS reads the outline levels of rows only together with the styles.
+    cellStyles: true,
     cellText: false,
     cellHTML: false,
     cellFormula: false,
@@ -52,5 +63,6 @@ export async function parseWorkbook(content, options) {
     isDelimitedText: false,
     rows: convertRows(workbook.Sheets[name]?.['!data'] ?? []),
     mergedRanges: (workbook.Sheets[name]?.['!merges'] ?? []).map(convertRange),
+    parentRowNumbers: listParentRowNumbers(workbook.Sheets[name]?.['!rows']),
   }));
 }

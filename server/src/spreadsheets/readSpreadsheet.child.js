@@ -85,7 +85,7 @@ serveTask(async function* readSheets(input, limits) {
   let cellCount = 0;
 
   for (const [sheetIndex, sheet] of sheets.entries()) {
-    const emptyChunk = { ...sheet, sheetIndex, rows: [], mergedRanges: [] };
+    const emptyChunk = { ...sheet, sheetIndex, rows: [], mergedRanges: [], parentRowNumbers: [] };
 
     const rows = [];
     for (const cells of sheet.rows) {
@@ -96,7 +96,7 @@ serveTask(async function* readSheets(input, limits) {
       rows.push(row);
       if (rows.length === CHUNK_LENGTH) yield { ...emptyChunk, rows: rows.splice(0) };
     }
-    yield { ...emptyChunk, rows };
+    yield { ...emptyChunk, rows, parentRowNumbers: sheet.parentRowNumbers };
 
     const ranges = limitRanges(sheet.mergedRanges, input.rowLimit, limits);
     for (let index = 0; index < ranges.length; index += CHUNK_LENGTH) {

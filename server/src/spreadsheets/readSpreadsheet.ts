@@ -18,6 +18,8 @@ export interface SpreadsheetSheet {
   /** Includes empty rows, so an index is the row number minus 1. A date cell is `YYYY-MM-DD`. */
   rows: (string | number)[][];
   mergedRanges: MergedRange[];
+  /** The rows that precede a deeper level of the workbook's outline. */
+  parentRowNumbers: number[];
 }
 
 /** The next rows or merged ranges of a sheet. */
@@ -32,10 +34,11 @@ export async function readSpreadsheet(
   const chunks = await runChildProcess<SheetChunk>(context, SCRIPT_URL, { bytes, rowLimit });
 
   const sheets: SpreadsheetSheet[] = [];
-  for (const { sheetIndex, rows, mergedRanges, ...properties } of chunks) {
-    const sheet = (sheets[sheetIndex] ??= { ...properties, rows: [], mergedRanges: [] });
+  for (const { sheetIndex, rows, mergedRanges, parentRowNumbers, ...properties } of chunks) {
+    const sheet = (sheets[sheetIndex] ??= { ...properties, rows: [], mergedRanges: [], parentRowNumbers: [] });
     sheet.rows.push(...rows);
     sheet.mergedRanges.push(...mergedRanges);
+    sheet.parentRowNumbers = sheet.parentRowNumbers.concat(parentRowNumbers);
   }
   return sheets;
 }

@@ -15,7 +15,7 @@ const ITEM_FIELDS: ImportField[] = [
   'id',
 ];
 /** An outline number such as `1.2`, or a 1С code such as `00-00000012`. */
-const GROUP_CODE_PATTERN = /^(\d{1,2}(\.\d+)*\.?|(\S{2}-?)?00\d+)$/;
+const GROUP_CODE_PATTERN = /^(\d{1,2}(\.\d+)*\.?|(\S{2}-|\p{L}{2})?00\d+)$/u;
 const GROUP_PREFIX_PATTERN = /^(\d+(\.\d+)*[.)]? +|(группа|категория|раздел)( товаров)? ?: *)/i;
 
 /** Returns the row's name without its outline number, «Группа:» or a final colon. */
@@ -81,6 +81,12 @@ export async function findGroupRows(table: Table, rows: ClassifiedRow[]): Promis
   if (candidates.length === 0) {
     return new Set();
   }
+
+  // A 1С report stores its groups as outline levels, which are exact.
+  const parentRows = recordRows.filter((row) => table.parentRowNumbers.has(row.rowNumber));
+  if (parentRows[0] === recordRows[0] && !parentRows.some((row) => hasItemValues(table, row))) {
+    return new Set(parentRows);
+  }
   const subtotals = await findSubtotals(table, rows, new Set(candidates));
 
   // The name of an item usually includes a size or a model.
@@ -95,6 +101,11 @@ export async function findGroupRows(table: Table, rows: ClassifiedRow[]): Promis
     return (price ?? unit) !== undefined && !hasAmount && fitsOutline && hasPlainName(row);
   }
 
+  // An item without a price can equal the next item's quantity. A real outline starts at the first row.
+  function isSubtotal(row: TableRow): boolean {
+    return subtotals.has(row) && (hasPlainName(row) || candidates[0] === recordRows[0]);
+  }
+
   // One misjudged row breaks the sums above it, so the other groups of a report are found by their shape.
   function resemblesSubtotal(row: TableRow): boolean {
     return subtotals.size > 1 && !hasValue(table, row, 'sku') && hasPlainName(row);
@@ -103,12 +114,12 @@ export async function findGroupRows(table: Table, rows: ClassifiedRow[]): Promis
   if (candidates.length <= (recordRows.length * 2) / 3) {
     return new Set(
       candidates.filter(
-        (row) => subtotals.has(row) || resemblesSubtotal(row) || isGroupWithoutQty(row),
+        (row) => isSubtotal(row) || resemblesSubtotal(row) || isGroupWithoutQty(row),
       ),
     );
   }
 
-  // With only names and quantities, a sum can match by chance. A real outline starts at the first row.
+  // With only names and quantities, a sum can match by chance.
   const groupRows = candidates.filter((row) => (subtotals.get(row) ?? 0) > 1 && hasPlainName(row));
   return new Set(groupRows.length > 1 && groupRows[0] === recordRows[0] ? groupRows : []);
 }

@@ -24,6 +24,8 @@ interface SheetColumns {
 /** In a delivery note these are the supplier's price and the delivered quantity. */
 const DELIVERY_FIELDS: ImportField[] = ['price', 'qty'];
 const PRICE_TITLE_PATTERN = /^(?!.*(закуп|себест|сумм)).*(цен[аы]|стоимость|опт|прайс|price)/i;
+/** Row numbers, dates and codes. «№» normalises to an empty title. */
+const NON_QUANTITY_TITLE_PATTERN = /^(n?o? ?(п ?п)?$|номер|дата|год|код)/;
 
 function getColumnIndex(columns: Columns, reference: string | number): number {
   const [index, otherIndex] = columns.flatMap(({ title }, columnIndex) => {
@@ -41,6 +43,19 @@ function getColumnIndex(columns: Columns, reference: string | number): number {
     );
   }
   return index;
+}
+
+/** A name's title that is merged over a code column and a text column is stored above the codes. */
+function splitMergedNameMatch({ columns, rows }: SheetColumns, match: ColumnMatch): ColumnMatch[] {
+  const nextIndex = match.columnIndex + 1;
+  const isMerged =
+    match.field === 'name' &&
+    columns[nextIndex]?.title === '' &&
+    getValueKind(rows, match.columnIndex) !== 'text' &&
+    getValueKind(rows, nextIndex) === 'text';
+
+  const skuMatch = { field: 'sku', columnIndex: match.columnIndex, rank: Infinity } as const;
+  return isMerged ? [skuMatch, { ...match, columnIndex: nextIndex }] : [match];
 }
 
 /** Prefers the columns whose values fit the field, and among them the most specific title. */
@@ -83,6 +98,7 @@ function listCandidates(
 
 /** Returns the fields that another column may hold, so that the user must decide. */
 function listDoubtfulFields(
+  { entityType }: ImportScope,
   { columns, rows, matches, isDeliveryNote }: SheetColumns,
   mapping: Mapping,
 ): ImportField[] {
@@ -97,6 +113,14 @@ function listDoubtfulFields(
   const hasPriceColumn = unknownColumns.some(
     ({ title, valueKind }) => valueKind === 'number' && PRICE_TITLE_PATTERN.test(title),
   );
+  const hasNumberColumn = unknownColumns.some(
+    ({ title, valueKind }) =>
+      valueKind === 'number' && !NON_QUANTITY_TITLE_PATTERN.test(normalizeTitle(title)),
+  );
+  const hasOnlyNames =
+    entityType === 'items' &&
+    mapping.name !== undefined &&
+    (mapping.price ?? mapping.qty ?? mapping.cost) === undefined;
 
   const fields: ImportField[] = [];
   if (hasTextColumn && mapping.name !== undefined && getValueKind(rows, mapping.name) !== 'text') {
@@ -104,6 +128,8 @@ function listDoubtfulFields(
   }
   if (hasPriceColumn && mapping.price === undefined && !isDeliveryNote) {
     fields.push('price');
+  } else if (hasNumberColumn && hasOnlyNames && !isDeliveryNote) {
+    fields.push('qty');
   }
   // 1С titles the total of a row «Себестоимость». Only a sale price tells it from a unit cost.
   const costTitle = mapping.cost === undefined ? '' : (columns[mapping.cost]?.title ?? '');
@@ -138,6 +164,7 @@ export function resolveColumnMapping(
   );
   const reservedIndexes = Object.values(requestedIndexes);
   const freeMatches = matches
+    .flatMap((match) => (scope.entityType === 'items' ? splitMergedNameMatch(sheet, match) : match))
     .filter(({ columnIndex }) => !reservedIndexes.includes(columnIndex))
     .filter(({ field }) => !(isDeliveryNote && DELIVERY_FIELDS.includes(field)));
 
@@ -153,7 +180,7 @@ export function resolveColumnMapping(
     else if (match) mapping[field] = match.columnIndex;
   }
 
-  const doubtfulFields = listDoubtfulFields(sheet, mapping).filter(
+  const doubtfulFields = listDoubtfulFields(scope, sheet, mapping).filter(
     (field) => fields.includes(field) && !(field in requestedMapping),
   );
   return {

@@ -15,6 +15,8 @@ export interface Table {
   isDelimitedText: boolean;
   /** The rows below the header that are not empty. */
   rows: TableRow[];
+  /** The rows that precede a deeper level of the workbook's outline. */
+  parentRowNumbers: ReadonlySet<number>;
 }
 
 export function isFilledCell(cell: Cell): boolean {

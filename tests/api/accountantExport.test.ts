@@ -128,6 +128,21 @@ describe('GET /reports/export', () => {
     ]);
   });
 
+  it('replaces more than 50,000 sold lines with the advice to export by month', async () => {
+    const shop = await createTestOrganisation(server);
+    const order = await createHandedOverOrder(shop.admin, await createTestCompany(shop.director), 200);
+    await server.services.pool.query(
+      `insert into sale_entries (id, org_id, date, order_id, line_id, kind, name, qty, amount, cost)
+       select gen_random_uuid(), org_id, date, order_id, line_id, kind, name, qty, amount, cost
+       from sale_entries, generate_series(1, 50000) where order_id = $1`,
+      [order.id],
+    );
+
+    expect((await downloadSheets(server, shop.director))['Продажи']).toEqual([
+      ['За этот период больше 50 000 строк продаж. Выгрузите его по месяцам'],
+    ]);
+  });
+
   it('omits the cost of a sold line without cost.view', async () => {
     const accountant = await createTestEmployee(server, orgId, {
       permissions: { 'finance.view': true },

@@ -2,7 +2,7 @@ import { convertToRoubles } from '@domkrat/core/common/money';
 import { listRangeDates, type DateRange } from '@domkrat/core/finance/dateRanges';
 import type { VatRate } from '@domkrat/core/organisations/schemas';
 import { calculateIncludedVat, formatVatRate } from '@domkrat/core/organisations/taxes';
-import { and, desc, sql } from 'drizzle-orm';
+import { and, between, desc, sql } from 'drizzle-orm';
 import { chunk, pick } from 'es-toolkit';
 import type { EmployeeContext } from '../../../context';
 import { matchAny, matchReference, matchTenant } from '../../../database/conditions';
@@ -19,8 +19,8 @@ const QUERY_DAY_COUNT = 7;
 const MAX_ROW_COUNT = 50_000;
 const OVERSIZED_SHEET: WorkbookSheet = {
   name: 'Продажи',
-  columns: [{ title: 'За этот период больше 50 000 строк продаж. Выгрузите его по месяцам' }],
-  rows: [],
+  columns: [{ title: 'Продажи не выгружены', width: 72 }],
+  rows: [['За этот период больше 50 000 строк продаж. Выгрузите его по месяцам']],
 };
 
 function getOperationLabel(qty: number): string {
@@ -33,6 +33,17 @@ export async function buildSalesSheet(
   context: EmployeeContext,
   range: DateRange,
 ): Promise<WorkbookSheet> {
+  const rowCount = await context.database.$count(
+    saleEntries,
+    and(
+      matchTenant(context, saleEntries),
+      between(saleEntries.date, range.start_date, range.end_date),
+    ),
+  );
+  if (rowCount > MAX_ROW_COUNT) {
+    return OVERSIZED_SHEET;
+  }
+
   const canViewCost = context.permissions.has('cost.view');
   const rows: WorkbookValue[][] = [];
 
@@ -50,7 +61,6 @@ export async function buildSalesSheet(
       .leftJoin(clients, matchReference(workOrders, workOrders.client_id, clients))
       .where(and(matchTenant(context, saleEntries), matchAny(saleEntries.date, dates)))
       .orderBy(saleEntries.date, workOrders.number, desc(saleEntries.amount));
-    if (rows.length + entries.length > MAX_ROW_COUNT) return OVERSIZED_SHEET;
 
     await processInBatches(entries, (entry) => {
       const vatRate = entry.vat_rate ?? context.organisation.vat_rate;

@@ -109,7 +109,7 @@ describe('opening balances', () => {
     const order = await createOpeningDebt(director, company, 700_000);
 
     await requireData(
-      director.post(`/orders/${order.id}/opening-debt/cancel`, { reason: 'Ошибка' }),
+      director.post(`/orders/${order.id}/cancel-import`, { reason: 'Ошибка' }),
     );
 
     expect((await getBalance(admin, company)).debt).toBe(0);

@@ -11,10 +11,11 @@ afterAll(() => server.stop());
 
 const HEADER = '№ заказа;Дата;Клиент;Госномер;Наименование;Артикул;Кол-во;Сумма';
 const FIRST_ROW = '418;03.11.2025;Ким Олег;А123ВС77;Замена масла;;1;900';
+const EARLIER_ROW = '310;01.02.2025;Ким Олег;Н845ВС77;Мойка;;1;500';
 
-let admin;
+let director, admin;
 beforeEach(async () => {
-  ({ admin } = await createTestOrganisation(server));
+  ({ director, admin } = await createTestOrganisation(server));
 });
 
 function importOrders(...rows: string[]) {
@@ -56,7 +57,7 @@ describe('order import', () => {
   });
 
   it('sets the last visit of one new client from two orders', async () => {
-    await importOrders(FIRST_ROW, '310;01.02.2025;Ким Олег;Н845ВС77;Мойка;;1;500');
+    await importOrders(FIRST_ROW, EARLIER_ROW);
 
     expect(await listRowsByName(admin, 'clients')).toMatchObject([{ last_visit_at: '2025-11-03' }]);
   });
@@ -85,5 +86,45 @@ describe('order import', () => {
     await requireData(admin.post(`/clients/${target.id}/merge`, { source_client_id: source.id }));
 
     expect(await importOrders(FIRST_ROW)).toMatchObject({ created_count: 0, unchanged_count: 1 });
+  });
+});
+
+describe('removal of past orders', () => {
+  beforeEach(() => importOrders(EARLIER_ROW, FIRST_ROW));
+
+  function removeFirstRow(employee, entityType = 'orders') {
+    return createImportClient(server, employee).importFile(entityType, `${HEADER}\n${FIRST_ROW}`, {
+      is_removal: true,
+    });
+  }
+
+  it('removes only the orders that the file lists', async () => {
+    await requireData(removeFirstRow(director));
+
+    expect(await listOrdersOfFirstClient()).toMatchObject([{ total: 50_000 }]);
+  });
+
+  it('lets a corrected order with the same number be imported', async () => {
+    await requireData(removeFirstRow(director));
+
+    await importOrders('418;03.11.2025;Ким Олег;А123ВС77;Замена масла;;1;950');
+
+    expect(await listOrdersOfFirstClient()).toMatchObject([{ total: 95_000 }, { total: 50_000 }]);
+  });
+
+  it('moves the last visit back when the latest order is removed', async () => {
+    const [order] = await listOrdersOfFirstClient();
+
+    await requireData(director.post(`/orders/${order.id}/cancel-import`, { reason: 'Ошибка' }));
+
+    expect(await listRowsByName(admin, 'clients')).toMatchObject([{ last_visit_at: '2025-02-01' }]);
+  });
+
+  it('requires balances.adjust', async () => {
+    expect((await removeFirstRow(admin)).status).toBe(403);
+  });
+
+  it('refuses is_removal for another entity_type', async () => {
+    expect((await removeFirstRow(director, 'clients')).error.code).toBe('invalid_value');
   });
 });

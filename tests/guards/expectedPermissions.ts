@@ -18,7 +18,7 @@ export const EXPECTED_PERMISSIONS = {
   'GET /clients/:id/reconciliation': 'invoices.manage or balances.adjust or finance.view',
   'POST /clients/:id/opening-balances': 'balances.adjust',
   'POST /clients/:id/loyalty-entries': 'balances.adjust',
-  'POST /orders/:id/opening-debt/cancel': 'balances.adjust',
+  'POST /orders/:id/cancel-import': 'balances.adjust',
   'POST /orders/:id/debt-write-offs': 'balances.adjust',
   'POST /orders/:id/debt-write-offs/reverse': 'balances.adjust',
   // bankTransfers

@@ -34,7 +34,7 @@ const POOL_NAMES_BY_PATH = {
   '/clients/:id/advance-repayments': { client: 'companies' },
   '/orders/:id/debt-write-offs': { order: 'opening_debts' },
   '/orders/:id/debt-write-offs/reverse': { order: 'opening_debts' },
-  '/orders/:id/opening-debt/cancel': { order: 'opening_debts' },
+  '/orders/:id/cancel-import': { order: 'opening_debts' },
 };
 
 /** Fields with a rule that JSON Schema does not express. */

@@ -75,6 +75,7 @@ export const AUDIT_KIND_ACTIONS: Record<AuditKind, readonly string[]> = {
     'debt.restored',
     'opening_balance.created',
     'opening_debt.cancelled',
+    'past_orders.removed',
     'points.adjusted',
   ],
   till: [

@@ -12,3 +12,10 @@ export function isOpeningDebtCancellable(order: DebtOrder): boolean {
     order.kind === 'imported' && isOrderBillable(order) && calculateAmountDue(order) === order.total
   );
 }
+
+/** Imported history. An opening debt is also an imported order, but it has a plan. */
+export function isPastOrder(
+  order: Pick<WorkOrder, 'kind' | 'status' | 'instalment_plan'>,
+): boolean {
+  return order.kind === 'imported' && order.status === 'closed' && !order.instalment_plan;
+}

@@ -39,9 +39,9 @@ export const balanceEndpoints = {
     body: openingBalanceSchema,
     response: clientBalanceSchema,
   },
-  cancelOpeningDebt: {
+  cancelImportedOrder: {
     method: 'post',
-    path: '/orders/:id/opening-debt/cancel',
+    path: '/orders/:id/cancel-import',
     envelope: 'write',
     body: reasonBodySchema,
     response: workOrderSchema,

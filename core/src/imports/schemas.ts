@@ -38,6 +38,8 @@ export const importOptionsSchema = z.object({
   /** By the row number of a group. */
   group_overrides: jsonTextSchema.pipe(z.record(z.string(), groupOverrideSchema)).optional(),
   dry_run: z.stringbool().default(false),
+  /** For `orders`: removes the file's orders from the history instead of adding them. */
+  is_removal: z.stringbool().optional(),
   sheet_name: z.string().max(100).optional(),
   decimal_separator: z.enum(DECIMAL_SEPARATORS).optional(),
 });

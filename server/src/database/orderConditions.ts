@@ -1,5 +1,7 @@
 import { KOPECKS_PER_ROUBLE } from '@domkrat/core/common/money';
-import { ne, sql } from 'drizzle-orm';
+import { and, isNotNull, ne, sql, type SQL } from 'drizzle-orm';
+import type { TenantContext } from '../context';
+import { matchAny, matchTenant } from './conditions';
 import { workOrders } from './schema/orders';
 
 const { total, points_spent, returned_amount, written_off_amount, paid } = workOrders;
@@ -16,3 +18,15 @@ export const OLDEST_DEBT_FIRST = [
   workOrders.closed_at,
   workOrders.number,
 ];
+
+/** The null check lets the partial index on `import_key` be used. */
+export function matchImportKeys(
+  context: TenantContext,
+  importKeys: readonly string[],
+): SQL | undefined {
+  return and(
+    matchTenant(context, workOrders),
+    isNotNull(workOrders.import_key),
+    matchAny(workOrders.import_key, importKeys),
+  );
+}

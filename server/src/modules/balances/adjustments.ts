@@ -8,6 +8,7 @@ import { shrinkOpenPlan } from '../instalments/shrinkOpenPlan';
 import { saveOrderChanges } from '../orders/orderWrites';
 import { getOrderRow } from '../orders/queries';
 import { recordOpeningBalances } from './openingBalances';
+import { removePastOrders } from './removePastOrders';
 
 export async function createOpeningBalance(
   context: WriteContext,
@@ -26,17 +27,21 @@ export async function createOpeningBalance(
   return clientId;
 }
 
-/** Removes a debt that was entered by mistake. Unlike a write-off, it does not change profit. */
-export async function cancelOpeningDebt(
+/** Removes a mistaken opening debt or past order. Unlike a write-off, it does not change profit. */
+export async function cancelImportedOrder(
   context: WriteContext,
   orderId: string,
   reason: string,
 ): Promise<string> {
   const order = await getOrderRow(context, orderId);
+  if (order.import_key !== null) {
+    await removePastOrders(context, [order.import_key], reason);
+    return orderId;
+  }
   if (!isOpeningDebtCancellable(order)) {
     throw new ConflictError(
       'opening_debt_not_cancellable',
-      `Order ${orderId} is not a wholly unpaid opening debt`,
+      `Order ${orderId} is neither a past order nor a wholly unpaid opening debt`,
     );
   }
 

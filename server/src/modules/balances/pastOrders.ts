@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { and, isNotNull } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
-import { matchAny, matchTenant } from '../../database/conditions';
+import { matchImportKeys } from '../../database/orderConditions';
 import { workOrders } from '../../database/schema/orders';
 import { recordPastVisits } from '../clients/clientWrites';
 import { refreshDueServices } from '../dueServices/dueServiceWrites';
@@ -19,13 +18,7 @@ export async function listStoredImportKeys(
   const rows = await context.database
     .select({ import_key: workOrders.import_key })
     .from(workOrders)
-    .where(
-      and(
-        matchTenant(context, workOrders),
-        isNotNull(workOrders.import_key),
-        matchAny(workOrders.import_key, importKeys),
-      ),
-    );
+    .where(matchImportKeys(context, importKeys));
 
   return new Set(rows.map((row) => row.import_key));
 }

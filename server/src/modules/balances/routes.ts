@@ -2,7 +2,7 @@ import { balanceEndpoints } from '@domkrat/core/balances/endpoints';
 import { ACCOUNT_VIEW_PERMISSIONS } from '@domkrat/core/balances/schemas';
 import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
 import { getOrderDetail } from '../orders/orderDetails';
-import { adjustPoints, cancelOpeningDebt, createOpeningBalance } from './adjustments';
+import { adjustPoints, cancelImportedOrder, createOpeningBalance } from './adjustments';
 import { getReconciliation } from './getReconciliation';
 import { getClientBalance, listAccountEntries } from './queries';
 import { reverseDebtWriteOff, writeOffDebt } from './writeOffDebt';
@@ -38,10 +38,10 @@ export const balanceRoutes = [
   }),
 
   defineWriteRoute({
-    ...balanceEndpoints.cancelOpeningDebt,
-    summary: 'Cancel an opening debt that was entered by mistake',
+    ...balanceEndpoints.cancelImportedOrder,
+    summary: 'Cancel an opening debt or a past order that was entered by mistake',
     permission: 'balances.adjust',
-    write: (context, { params, body }) => cancelOpeningDebt(context, params.id, body.reason),
+    write: (context, { params, body }) => cancelImportedOrder(context, params.id, body.reason),
     read: getOrderDetail,
   }),
 

@@ -99,6 +99,18 @@ export function recordPastVisits(
   );
 }
 
+/** Replaces a `last_visit_at` that is among `removedDates` with `remainingDate`. */
+export function revertPastVisits(
+  context: TenantWriteContext,
+  visits: readonly { id: string; removedDates: LocalDate[]; remainingDate: LocalDate | null }[],
+): Promise<void> {
+  return patchRows(context, clients, visits, (_context, client: ClientRow, visit) =>
+    visit.removedDates.includes(client.last_visit_at ?? '')
+      ? { last_visit_at: visit.remainingDate }
+      : {},
+  );
+}
+
 /** For the two ledgers' writers only: each balance is the sum of the client's entries. */
 export async function addToClientBalances(
   context: TenantWriteContext,

@@ -5,6 +5,7 @@ import { clientImporter } from './entities/clientImporter';
 import type { Importer } from './entities/importer';
 import { itemImporter } from './entities/itemImporter';
 import { orderImporter } from './entities/orderImporter';
+import { orderRemover } from './entities/orderRemover';
 import { serviceImporter } from './entities/serviceImporter';
 import { supplierImporter } from './entities/supplierImporter';
 import { buildImportResult } from './importReport';
@@ -40,7 +41,9 @@ function runJob(context: TenantContext, job: ImportJob): Promise<ImportResult> {
     case 'suppliers':
       return runImporter(context, job, supplierImporter);
     case 'orders':
-      return runImporter(context, job, orderImporter);
+      return job.options.is_removal
+        ? runImporter(context, job, orderRemover)
+        : runImporter(context, job, orderImporter);
   }
 }
 

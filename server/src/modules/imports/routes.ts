@@ -22,12 +22,13 @@ export const importRoutes = [
   defineProtectedRoute({
     ...importEndpoints.importFile,
     summary:
-      'Import a spreadsheet sent as the multipart fields file, entity_type, column_mapping, group_overrides, dry_run, sheet_name and decimal_separator',
+      'Import a spreadsheet sent as the multipart fields file, entity_type, column_mapping, group_overrides, dry_run, is_removal, sheet_name and decimal_separator',
     permission: ANY_IMPORT_PERMISSION,
     bodyContentType: 'multipart/form-data',
     async respond(context, { request, response }) {
       const upload = await receiveUpload(request, response);
       assertImportPermitted(context, upload.options.entity_type);
+      if (upload.options.is_removal) assertPermission(context, 'balances.adjust');
 
       const result = await importUpload(context, upload, readIdempotentRequest(request)?.key);
       const { current_revision } = await getOrganisation(context.database, context.organisation.id);

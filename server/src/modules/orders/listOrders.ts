@@ -2,7 +2,7 @@ import type { ListResponse } from '@domkrat/core/api/envelope';
 import type { OrderListQuery } from '@domkrat/core/orders/inputSchemas';
 import type { OrderSummary } from '@domkrat/core/orders/schemas';
 import { calculateAmountDue } from '@domkrat/core/orders/totals';
-import { and, eq, getTableColumns, lt, or, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, lt, ne, or, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { TenantContext } from '../../context';
 import { matchAny, matchTenant } from '../../database/conditions';
@@ -64,6 +64,8 @@ export async function listOrders(
         query.vehicle_id ? eq(workOrders.vehicle_id, query.vehicle_id) : undefined,
         query.status && eq(workOrders.status, query.status),
         query.closed_before ? lt(workOrders.closed_at, query.closed_before) : undefined,
+        // A cancelled imported order was a mistake of data entry and is not a part of the history.
+        or(ne(workOrders.kind, 'imported'), ne(workOrders.status, 'cancelled')),
         searchCondition,
         pagination.condition,
       ),

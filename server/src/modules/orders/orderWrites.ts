@@ -4,8 +4,9 @@ import { and, eq, max, sql } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../context';
 import { matchRow, matchTenant } from '../../database/conditions';
 import { insertRows } from '../../database/insertRows';
+import { matchImportKeys } from '../../database/orderConditions';
 import type { BoardColumnRow } from '../../database/schema/board';
-import { workOrders } from '../../database/schema/orders';
+import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
 
 export type NewOrder = Omit<
   typeof workOrders.$inferInsert,
@@ -56,6 +57,19 @@ export async function insertImportedOrders(
       number: firstNumber + index,
     })),
   );
+}
+
+/** Clears `import_key`, so that the same orders can be imported again. */
+export async function cancelPastOrders(
+  context: TenantWriteContext,
+  importKeys: readonly string[],
+  reason: string,
+): Promise<WorkOrderRow[]> {
+  return context.database
+    .update(workOrders)
+    .set({ status: 'cancelled', cancellation_reason: reason, import_key: null, paid: 0 })
+    .where(matchImportKeys(context, importKeys))
+    .returning();
 }
 
 export async function saveOrderChanges(

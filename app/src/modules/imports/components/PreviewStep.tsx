@@ -8,6 +8,7 @@ import type { FileImport, ImportAttempt } from '../hooks/useFileImport';
 import { formatRecordCount, listIgnoredColumns, summarizeGroups } from '../model/importLabels';
 import { ImportErrorNotice } from './ImportErrorNotice';
 import { LayoutNotices } from './LayoutNotices';
+import { OrderRemovalNotice } from './OrderRemovalNotice';
 import { ResultList } from './ResultList';
 
 interface Props {
@@ -28,7 +29,7 @@ function describeLayout(result: ImportResult): string {
 }
 
 export function PreviewStep({ fileImport, attempt, result }: Props): ReactNode {
-  const { error, pickFile, previewFile, commitImport, openStep } = fileImport;
+  const { error, pickFile, previewFile, commitImport, removeOrders, openStep } = fileImport;
   const entityType = attempt.options.entity_type;
   const changedCount = result.created_count + result.updated_count;
 
@@ -54,6 +55,12 @@ export function PreviewStep({ fileImport, attempt, result }: Props): ReactNode {
     <>
       <ImportErrorNotice error={error} />
       <LayoutNotices attempt={attempt} layout={result} />
+      {entityType === 'orders' && (
+        <OrderRemovalNotice
+          orderCount={result.unchanged_count}
+          removeOrders={() => removeOrders(attempt)}
+        />
+      )}
       {result.row_errors.some(({ code }) => code === 'ambiguous_number') && (
         <Notice
           tone="warning"

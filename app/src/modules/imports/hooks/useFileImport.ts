@@ -12,9 +12,11 @@ import { useAsyncAction } from '../../../common/useAsyncAction';
 import type { LocalFile } from '../../../device/deviceAdapters';
 import { useDevice } from '../../../device/DeviceContext';
 import { useSession } from '../../../session/SessionContext';
+import { showToast } from '../../../stores/toastStore';
+import { formatRecordCount } from '../model/importLabels';
 import { uploadImport, type ImportUpload } from '../services/uploadImport';
 
-export type ReadingOptions = Omit<ImportOptions, 'entity_type' | 'dry_run'>;
+export type ReadingOptions = Omit<ImportOptions, 'entity_type' | 'dry_run' | 'is_removal'>;
 
 /** One file with one set of options. A retry of its import reuses `idempotencyKey`. */
 export type ImportAttempt = Omit<ImportUpload, 'onUploadProgress'>;
@@ -35,6 +37,8 @@ export interface FileImport {
   pickFile: (entityType: ImportEntityType) => Promise<unknown>;
   previewFile: (attempt: ImportAttempt, options: ReadingOptions) => Promise<unknown>;
   commitImport: (attempt: ImportAttempt) => Promise<unknown>;
+  /** Removes the past orders that an earlier import of the file has added. */
+  removeOrders: (attempt: ImportAttempt) => Promise<unknown>;
   openStep: (step: ImportStep) => void;
   /** Returns from the columns or the groups to the file's last preview, and otherwise to the start. */
   closeStep: () => void;
@@ -103,6 +107,18 @@ export function useFileImport(): FileImport {
           options: { ...attempt.options, dry_run: false },
         });
         openStep({ name: 'completed', attempt, result });
+        void sync.refreshCache();
+      }),
+
+    removeOrders: ({ file, options }) =>
+      runAction(async () => {
+        const { updated_count } = await sendFile({
+          file,
+          options: { ...options, dry_run: false, is_removal: true },
+          idempotencyKey: randomUUID(),
+        });
+        showToast('success', `Убрали из истории: ${formatRecordCount('orders', updated_count)}`);
+        openStep({ name: 'start' });
         void sync.refreshCache();
       }),
   };

@@ -28,6 +28,10 @@ export const invoiceActionDescriptions: ActionDescriptions = {
   'debt.written_off': ['Списан долг', describeEntry],
   'debt.restored': ['Отменено списание долга', describeEntry],
   'opening_debt.cancelled': ['Отменён начальный долг', describeEntry],
+  'past_orders.removed': [
+    'Убраны прошлые заказы',
+    ({ order_count, reason }) => [`Заказов: ${readText(order_count)}`, `Причина: ${readText(reason)}`],
+  ],
   'opening_balance.created': [
     'Внесён начальный остаток',
     ({ name, kind, amount }) => [

@@ -6,7 +6,7 @@ import { useOnlineWrite, type OnlineWrite } from '../../../api/useOnlineWrite';
 import { formatOrderNumber } from '../../orders/model/orderLabels';
 import {
   buildAdjustPointsRequest,
-  buildCancelOpeningDebtRequest,
+  buildCancelImportedOrderRequest,
   buildReverseWriteOffRequest,
   buildWriteOffRequest,
 } from '../services/debtRequests';
@@ -15,8 +15,8 @@ export function useWriteOffWrite(orderId: string): OnlineWrite<string> {
   return useOnlineWrite((reason: string) => buildWriteOffRequest(orderId, reason));
 }
 
-export function useCancelOpeningDebtWrite(orderId: string): OnlineWrite<string> {
-  return useOnlineWrite((reason: string) => buildCancelOpeningDebtRequest(orderId, reason));
+export function useCancelImportedOrderWrite(orderId: string): OnlineWrite<string> {
+  return useOnlineWrite((reason: string) => buildCancelImportedOrderRequest(orderId, reason));
 }
 
 export function useWriteOffReversalWrite(order: WorkOrder): MoneyWrite {

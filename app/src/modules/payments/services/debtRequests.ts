@@ -17,9 +17,9 @@ export function buildReverseWriteOffRequest(orderId: string): OnlineWriteRequest
   };
 }
 
-export function buildCancelOpeningDebtRequest(orderId: string, reason: string): OnlineWriteRequest {
+export function buildCancelImportedOrderRequest(orderId: string, reason: string): OnlineWriteRequest {
   return {
-    ...buildRequest(balanceEndpoints.cancelOpeningDebt, {
+    ...buildRequest(balanceEndpoints.cancelImportedOrder, {
       params: { id: orderId },
       body: { reason },
     }),

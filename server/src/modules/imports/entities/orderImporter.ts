@@ -1,11 +1,8 @@
 import { hasVehicleIdentity } from '@domkrat/core/clients/schemas';
 import { notesSchema } from '@domkrat/core/common/fieldSchemas';
-import { and, isNotNull } from 'drizzle-orm';
 import { compact, pick } from 'es-toolkit';
 import { getToday, type TenantContext, type TenantWriteContext } from '../../../context';
-import { matchTenant } from '../../../database/conditions';
 import { clients, vehicles } from '../../../database/schema/clients';
-import { workOrders } from '../../../database/schema/orders';
 import { recordPastOrders, type PastOrder } from '../../balances/pastOrders';
 import { createClients } from '../../clients/clientWrites';
 import { createVehicles } from '../../clients/vehicleWrites';
@@ -18,12 +15,12 @@ import {
   type StoredVehicle,
 } from './clientIndex';
 import type { Importer, ImportRow, Planner, RowPlan } from './importer';
+import { buildImportKey, loadImportKeyFinder } from './importKeys';
 import { buildVehicle, findVehicle } from './planVehicle';
 import { createOrderKeyReader, readOrderRows, type OrderValues } from './readOrderRows';
 import {
   createDuplicateRejection,
   isCompatible,
-  normalizeKey,
   pickChangedValues,
 } from './recordMatching';
 
@@ -31,14 +28,6 @@ interface OrderWrite {
   order?: PastOrder;
   newClient?: StoredClient;
   newVehicle?: StoredVehicle;
-}
-
-/** Uses only the values of the file, so that merging or editing a client does not change it. */
-function buildImportKey({ order_number, date, name, phones, vehicle }: OrderValues): string {
-  const identifiers = order_number
-    ? [order_number.replace(/^0+/, '')]
-    : [name, phones[0], vehicle.plate || vehicle.vin];
-  return normalizeKey([date, ...identifiers].join('|'));
 }
 
 /** Order journals rarely have phones, so a row without one also matches by its vehicle or its full name. */
@@ -121,12 +110,7 @@ function planNewOrder(
 async function createOrderPlanner(context: TenantContext): Promise<Planner<OrderWrite>> {
   const today = getToday(context);
   const index = await loadClientIndex(context);
-  const storedOrders = await context.database
-    .select({ id: workOrders.id, importKey: workOrders.import_key })
-    .from(workOrders)
-    .where(and(matchTenant(context, workOrders), isNotNull(workOrders.import_key)));
-  const storedIds = new Set(storedOrders.map(({ id }) => id));
-  const storedKeys = new Set(storedOrders.map(({ importKey }) => importKey));
+  const findStoredKey = await loadImportKeyFinder(context);
   const rowNumbersByKey = new Map<string, number>();
 
   function planRecord(row: ImportRow, laterRows: ImportRow[]): RowPlan<OrderWrite> {
@@ -142,7 +126,7 @@ async function createOrderPlanner(context: TenantContext): Promise<Planner<Order
     }
 
     const plan =
-      storedKeys.has(importKey) || storedIds.has(row.readText('id'))
+      findStoredKey(row, importKey)
         ? {
             recordId: importKey,
             isNewRecord: false,

@@ -1,18 +1,22 @@
-import { isOpeningDebtCancellable } from '@domkrat/core/balances/debtRules';
+import { isOpeningDebtCancellable, isPastOrder } from '@domkrat/core/balances/debtRules';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { useState, type ReactNode } from 'react';
 import { Button } from '../../../../ui';
 import { ReversalButton } from '../../../../ui/ReversalButton';
 import { ReasonSheet } from '../../../fiscal/components/ReasonSheet';
-import { useCancelOpeningDebtWrite, useWriteOffReversalWrite } from '../../hooks/useDebtWrites';
+import { useCancelImportedOrderWrite, useWriteOffReversalWrite } from '../../hooks/useDebtWrites';
 import { WriteOffSheet } from './WriteOffSheet';
 
-/** Writes an order's debt off, reverses that, or cancels a mistaken opening debt. */
+/** Writes an order's debt off, reverses that, or cancels a mistaken opening debt or past order. */
 export function DebtActions({ order }: { order: WorkOrder }): ReactNode {
   const reversalWrite = useWriteOffReversalWrite(order);
-  const cancellationWrite = useCancelOpeningDebtWrite(order.id);
-  const [openSheet, setOpenSheet] = useState<'writeOff' | 'cancellation' | null>(null);
+  const cancellationWrite = useCancelImportedOrderWrite(order.id);
+  const [openSheet, setOpenSheet] = useState<'writeOff' | 'cancellation' | 'removal' | null>(null);
+
+  async function cancelOrder(reason: string): Promise<boolean> {
+    return (await cancellationWrite.sendWrite(reason)) !== null;
+  }
 
   return (
     <>
@@ -28,6 +32,13 @@ export function DebtActions({ order }: { order: WorkOrder }): ReactNode {
           label="Долг внесён по ошибке"
           variant="text"
           onPress={() => setOpenSheet('cancellation')}
+        />
+      )}
+      {isPastOrder(order) && (
+        <Button
+          label="Убрать из истории"
+          variant="destructiveText"
+          onPress={() => setOpenSheet('removal')}
         />
       )}
       <ReversalButton
@@ -46,7 +57,17 @@ export function DebtActions({ order }: { order: WorkOrder }): ReactNode {
           message="Долг исчезнет, а прибыль не изменится. Верную сумму можно внести в карточке клиента."
           commonReasons={['Неверная сумма', 'Не тот клиент', 'Внесён дважды']}
           submitLabel="Отменить долг"
-          saveReason={async (reason) => (await cancellationWrite.sendWrite(reason)) !== null}
+          saveReason={cancelOrder}
+          onClose={() => setOpenSheet(null)}
+        />
+      )}
+      {openSheet === 'removal' && (
+        <ReasonSheet
+          title="Убрать из истории"
+          message="Заказ исчезнет из истории клиента и автомобиля. Исправленный заказ можно загрузить из файла ещё раз."
+          commonReasons={['Не тот клиент', 'Ошибка в файле', 'Загружен дважды']}
+          submitLabel="Убрать заказ"
+          saveReason={cancelOrder}
           onClose={() => setOpenSheet(null)}
         />
       )}

@@ -130,7 +130,11 @@ describe('GET /reports/export', () => {
 
   it('replaces more than 50,000 sold lines with the advice to export by month', async () => {
     const shop = await createTestOrganisation(server);
-    const order = await createHandedOverOrder(shop.admin, await createTestCompany(shop.director), 200);
+    const order = await createHandedOverOrder(
+      shop.admin,
+      await createTestCompany(shop.director),
+      200,
+    );
     await server.services.pool.query(
       `insert into sale_entries (id, org_id, date, order_id, line_id, kind, name, qty, amount, cost)
        select gen_random_uuid(), org_id, date, order_id, line_id, kind, name, qty, amount, cost

@@ -107,8 +107,12 @@ describe('receipts for two marked tyres', () => {
     const sharedFields = { buyerTaxId: COMPANY_TAX_ID, codeCount: 2 };
     expect(await listReceiptSummaries()).toEqual([
       { ...sharedFields, type: 'sell', payments: { cash: 3000, prepaid: 7000 } },
-      { ...sharedFields, type: 'sellReturn', payments: { cash: 3000, prepaid: 7000 } },
-      { ...sharedFields, type: 'sell', payments: { electronically: 3000, prepaid: 7000 } },
+      { ...sharedFields, type: 'sellReturnCorrection', payments: { cash: 3000, prepaid: 7000 } },
+      {
+        ...sharedFields,
+        type: 'sellCorrection',
+        payments: { electronically: 3000, prepaid: 7000 },
+      },
     ]);
   });
 
@@ -133,8 +137,8 @@ describe('receipts for two marked tyres', () => {
     await correctMethod(order, 'cash', 'bank_transfer');
 
     expect((await listReceiptSummaries()).slice(2)).toEqual([
-      { type: 'sellReturn', codeCount: 1, payments: { cash: 10_000 } },
-      { type: 'sell', codeCount: 1, payments: { cash: 5000, electronically: 5000 } },
+      { type: 'sellReturnCorrection', codeCount: 1, payments: { cash: 10_000 } },
+      { type: 'sellCorrection', codeCount: 1, payments: { cash: 5000, electronically: 5000 } },
     ]);
   });
 });

@@ -108,9 +108,7 @@ describe('opening balances', () => {
   it('leave no debt and no loss when a mistaken debt is cancelled', async () => {
     const order = await createOpeningDebt(director, company, 700_000);
 
-    await requireData(
-      director.post(`/orders/${order.id}/cancel-import`, { reason: 'Ошибка' }),
-    );
+    await requireData(director.post(`/orders/${order.id}/cancel-import`, { reason: 'Ошибка' }));
 
     expect((await getBalance(admin, company)).debt).toBe(0);
     expect((await getReport(director, 'finance')).profit).toBe(0);

@@ -35,7 +35,12 @@ export async function readSpreadsheet(
 
   const sheets: SpreadsheetSheet[] = [];
   for (const { sheetIndex, rows, mergedRanges, parentRowNumbers, ...properties } of chunks) {
-    const sheet = (sheets[sheetIndex] ??= { ...properties, rows: [], mergedRanges: [], parentRowNumbers: [] });
+    const sheet = (sheets[sheetIndex] ??= {
+      ...properties,
+      rows: [],
+      mergedRanges: [],
+      parentRowNumbers: [],
+    });
     sheet.rows.push(...rows);
     sheet.mergedRanges.push(...mergedRanges);
     sheet.parentRowNumbers = sheet.parentRowNumbers.concat(parentRowNumbers);

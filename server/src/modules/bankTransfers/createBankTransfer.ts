@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { CreateBankTransferInput } from '@domkrat/core/bankTransfers/schemas';
-import { hasSameNumber, hasSamePayer, type TransferIdentity } from '@domkrat/core/bankTransfers/statementRules';
+import {
+  hasSameNumber,
+  hasSamePayer,
+  type TransferIdentity,
+} from '@domkrat/core/bankTransfers/statementRules';
 import type { LocalDate } from '@domkrat/core/common/localTime';
 import type { Invoice } from '@domkrat/core/invoices/schemas';
 import { getToday, type TenantContext, type WriteContext } from '../../context';

@@ -30,7 +30,10 @@ export const invoiceActionDescriptions: ActionDescriptions = {
   'opening_debt.cancelled': ['Отменён начальный долг', describeEntry],
   'past_orders.removed': [
     'Убраны прошлые заказы',
-    ({ order_count, reason }) => [`Заказов: ${readText(order_count)}`, `Причина: ${readText(reason)}`],
+    ({ order_count, reason }) => [
+      `Заказов: ${readText(order_count)}`,
+      `Причина: ${readText(reason)}`,
+    ],
   ],
   'opening_balance.created': [
     'Внесён начальный остаток',

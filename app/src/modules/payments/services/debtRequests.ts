@@ -17,7 +17,10 @@ export function buildReverseWriteOffRequest(orderId: string): OnlineWriteRequest
   };
 }
 
-export function buildCancelImportedOrderRequest(orderId: string, reason: string): OnlineWriteRequest {
+export function buildCancelImportedOrderRequest(
+  orderId: string,
+  reason: string,
+): OnlineWriteRequest {
   return {
     ...buildRequest(balanceEndpoints.cancelImportedOrder, {
       params: { id: orderId },

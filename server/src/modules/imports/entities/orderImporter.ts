@@ -18,11 +18,7 @@ import type { Importer, ImportRow, Planner, RowPlan } from './importer';
 import { buildImportKey, loadImportKeyFinder } from './importKeys';
 import { buildVehicle, findVehicle } from './planVehicle';
 import { createOrderKeyReader, readOrderRows, type OrderValues } from './readOrderRows';
-import {
-  createDuplicateRejection,
-  isCompatible,
-  pickChangedValues,
-} from './recordMatching';
+import { createDuplicateRejection, isCompatible, pickChangedValues } from './recordMatching';
 
 interface OrderWrite {
   order?: PastOrder;
@@ -125,16 +121,15 @@ async function createOrderPlanner(context: TenantContext): Promise<Planner<Order
       );
     }
 
-    const plan =
-      findStoredKey(row, importKey)
-        ? {
-            recordId: importKey,
-            isNewRecord: false,
-            name: values.name ?? '',
-            values: {},
-            write: {},
-          }
-        : planNewOrder(index, values, importKey);
+    const plan = findStoredKey(row, importKey)
+      ? {
+          recordId: importKey,
+          isNewRecord: false,
+          name: values.name ?? '',
+          values: {},
+          write: {},
+        }
+      : planNewOrder(index, values, importKey);
     rowNumbersByKey.set(importKey, row.rowNumber);
     return plan;
   }

@@ -115,5 +115,11 @@ export async function readTable(
   }
 
   const headerCells = sheetRows[header.dataRowIndex - 1] ?? [];
-  return { layout, headerCells, isDelimitedText: sheet.isDelimitedText, rows, parentRowNumbers: new Set(sheet.parentRowNumbers) };
+  return {
+    layout,
+    headerCells,
+    isDelimitedText: sheet.isDelimitedText,
+    rows,
+    parentRowNumbers: new Set(sheet.parentRowNumbers),
+  };
 }

@@ -13,7 +13,7 @@ import { createMediaClient, createTestImage } from '../support/mediaFixtures';
 import { createTestOrder } from '../support/orderFixtures';
 import { payTestOrder } from '../support/paymentFixtures';
 import { createProductionOrganisation, startProductionServer } from '../support/productionServer';
-import { openTestShift } from '../support/shiftFixtures';
+import { closeTestShift, openTestShift } from '../support/shiftFixtures';
 import { createTestClient, requireData } from '../support/testClient';
 import { startTestDevice } from '../support/testDevice';
 
@@ -24,6 +24,9 @@ const { orgId, director } = await createProductionOrganisation(server);
 const emulator = await startFiscalRegisterEmulator(new AdjustableClock());
 const registerUrl = emulator.addRegister(orgId, 'Europe/Moscow');
 const register = emulator.getRegister(orgId);
+const secondShop = await createProductionOrganisation(server);
+const secondRegisterUrl = emulator.addRegister(secondShop.orgId, 'Europe/Moscow');
+const secondRegister = emulator.getRegister(secondShop.orgId);
 const { DATABASE_URL, MEDIA_DIRECTORY } = server.environment;
 const backupDirectory = await mkdtemp(path.join(tmpdir(), 'domkrat-backup-'));
 const dumpPath = path.join(backupDirectory, 'database.dump');
@@ -77,7 +80,28 @@ function registerReceipts(employee, payments) {
   );
 }
 
-let order, unresolvedPayments, photo, restoredServer, restoredDirector, device;
+/** Queues an opening report, a cash collection and a Z report, and returns their shift. */
+async function queueShiftDocuments() {
+  const { orgId, director } = secondShop;
+  secondRegister.setMode('unreachable');
+  await server.runCli('set-fiscal-register', `--org-id=${orgId}`, `--url=${secondRegisterUrl}`);
+
+  const shift = await openTestShift(director, 500_000);
+  await requireData(
+    director.post(`/shifts/${shift.id}/collections`, { kind: 'collection', amount: 200_000 }),
+  );
+  return closeTestShift(director, shift, 300_000);
+}
+
+function waitForZReference({ apiUrl }, shift) {
+  const client = createTestClient(apiUrl, secondShop.director.tokens.access_token);
+
+  return vi.waitUntil(async () => (await requireData(client.get(`/shifts/${shift.id}`))).z_ref, {
+    timeout: 30_000,
+  });
+}
+
+let order, closedShift, unresolvedPayments, photo, restoredServer, restoredDirector, device;
 
 beforeAll(async () => {
   register.setMode('unreachable');
@@ -91,8 +115,10 @@ beforeAll(async () => {
   ];
   const image = await createTestImage().jpeg().toBuffer();
   photo = await requireData(createMediaClient(server, director).uploadPhoto(image));
+  closedShift = await queueShiftDocuments();
   await createBackup();
 
+  secondRegister.setMode('fiscalised');
   register.setMode('fiscalised');
   await registerReceipts(director, [...unresolvedPayments, await payAnotherOrder(order)]);
   const lostClient = await director.post('/clients', { name: 'После копии' });
@@ -106,6 +132,7 @@ beforeAll(async () => {
   }
   await previousDevice.stop();
 
+  await waitForZReference(server, closedShift);
   await destroyServerData();
   await restoreBackup();
   restoredServer = await server.addProcess();
@@ -151,6 +178,16 @@ describe('a restored server', () => {
 
     expect(receiptRefs).toEqual(['3', '4', '5']);
     expect(register.device.storage.lastDocumentNumber).toBe(6);
+  });
+
+  it('adopts the shift reports and cash tasks that were queued in the backup', async () => {
+    expect(await waitForZReference(restoredServer, closedShift)).toBe('3');
+    expect(secondRegister.listDocuments().map(({ type }) => type)).toEqual([
+      'openShift',
+      'cashIn',
+      'cashOut',
+      'closeShift',
+    ]);
   });
 
   it('lists the receipt of the payment that was made after the backup', async () => {

@@ -9,7 +9,7 @@ const FOLLOW_UP_DELAY_MS = 5 * SECOND_MS;
 export type NewAttempt = Pick<
   FiscalAttemptRow,
   'document_id' | 'task' | 'completes_document' | 'last_document_number' | 'cash_operation_count'
->;
+> & { id?: string };
 
 type AttemptChanges = Partial<
   Pick<FiscalAttemptRow, 'status' | 'error_code' | 'is_print_pending' | 'follow_up_at'>

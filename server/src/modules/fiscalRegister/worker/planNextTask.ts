@@ -31,6 +31,19 @@ function planCashOutflow(task: DocumentTask, outflow: number, state: RegisterSta
     : { task, completesDocument: true };
 }
 
+/** Returns the task that completes a shift report or a cash document, whatever the register's state. */
+export function planCompletingTask(document: TaskSource): PlannedTask {
+  const { kind, amount } = document;
+  const operator = buildOperator(document.operator_role, document.operator_name);
+
+  if (kind === 'opening_report' || kind === 'z_report') {
+    const type = kind === 'z_report' ? 'closeShift' : 'openShift';
+    return { task: { type, operator }, completesDocument: true };
+  }
+  const signedAmount = kind === 'cash_in' ? amount : -amount;
+  return { task: buildCashTask(operator, signedAmount), completesDocument: true };
+}
+
 /**
  * Returns the next task that brings the register from `state` towards holding `document`, or null
  * for an opening report when the register's shift is already open with the float.

@@ -21,10 +21,11 @@ import { markFiscalised } from '../../fiscal/documentQueue';
 import { getFiscalDocument } from '../../fiscal/queries';
 import { applyCurrentTaxSettings } from '../../fiscal/receiptAmendments';
 import { getCurrentTaxSettings } from '../../fiscal/receiptAttributes';
+import { getCompletingRequest } from '../recovery/getCompletingRequest';
 import { hasPossibleMatch } from '../recovery/queries';
 import { readUnknownDocuments } from '../recovery/readUnknownDocuments';
 import { insertNextAttempt, type NewAttempt } from './attempts';
-import { planNextTask } from './planNextTask';
+import { planCompletingTask, planNextTask } from './planNextTask';
 import { recordContentRejection } from './recordFailure';
 
 function hasCorrectedTaxSettings(context: TenantContext, document: FiscalDocumentRow): boolean {
@@ -116,7 +117,13 @@ export async function prepareAttempt(
     return undefined;
   }
 
-  const plan = planNextTask(context, document, state);
+  const request = document.content
+    ? undefined
+    : await getCompletingRequest(context, register, document.id);
+  // The register answers a known uuid with the stored result and executes nothing.
+  const plan = request?.isSubmitted
+    ? planCompletingTask(document)
+    : planNextTask(context, document, state);
   if (!plan) {
     await runTenantWrite(services, organisation.id, (writeContext) =>
       markFiscalised(writeContext, document),
@@ -131,6 +138,7 @@ export async function prepareAttempt(
   }
 
   return commitAttempt(context, document, lastAttempt, {
+    id: plan.completesDocument ? request?.id : undefined,
     document_id: document.id,
     task,
     completes_document: plan.completesDocument,

@@ -1,3 +1,5 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { DAY_MS } from '@domkrat/core/common/localTime';
 import { createMetrics } from '@domkrat/server/metrics';
 import { setMediaQuotaCommand } from '@domkrat/server/modules/media/mediaQuota';
@@ -35,7 +37,10 @@ function buildMp4(metadataBox: Buffer) {
 }
 
 async function uploadAndDownloadVideo(bytes: Buffer) {
-  const { id } = await requireData(mediaClient.uploadVideo(bytes));
+  return downloadVideo(await requireData(mediaClient.uploadVideo(bytes)));
+}
+
+async function downloadVideo({ id }: { id: string }) {
   return Buffer.from(await (await mediaClient.downloadFile(`/media/${id}`)).arrayBuffer());
 }
 
@@ -69,6 +74,18 @@ describe('video metadata', () => {
     expect(await uploadAndDownloadVideo(buildMp4(metadataBox))).toEqual(
       buildMp4(buildBox('free', Buffer.alloc(26))),
     );
+  });
+
+  it('that 1.0.0 stored is erased before the first downloads', async () => {
+    const { settings, pool } = server.services;
+    const bytes = buildMp4(buildBox('udta', buildBox('©xyz', LOCATION)));
+    const video = await requireData(mediaClient.uploadVideo(bytes));
+    await writeFile(path.join(settings.mediaDirectory, orgId, video.id, 'content'), bytes);
+    await pool.query('update media_files set has_metadata = true where id = $1', [video.id]);
+
+    const downloads = await Promise.all([downloadVideo(video), downloadVideo(video)]);
+
+    expect(downloads).toEqual(Array(2).fill(buildMp4(buildBox('free', Buffer.alloc(26)))));
   });
 
   it('of WebM is replaced with padding', async () => {

@@ -1,5 +1,5 @@
 import { MEDIA_KINDS } from '@domkrat/core/media/schemas';
-import { bigint, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { bigint, boolean, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { definePrimaryKey, instant, tenantColumns } from '../columns';
 import { organisations } from './organisations';
 
@@ -11,6 +11,8 @@ export const mediaFiles = pgTable(
     kind: text({ enum: MEDIA_KINDS }).notNull(),
     content_type: text().notNull(),
     byte_count: integer().notNull(),
+    /** True for a video that 1.0.0 stored with its location, until its first download. */
+    has_metadata: boolean().notNull().default(false),
     created_by: uuid().notNull(),
     created_at: instant().notNull(),
     /** When the cleanup first found that no record refers to the file. */

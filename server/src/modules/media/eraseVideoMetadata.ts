@@ -1,7 +1,7 @@
 // Metadata is replaced with padding of the same length, so every offset in the file stays valid.
 import { open, type FileHandle } from 'node:fs/promises';
 import { ValidationError } from '../../errors';
-import { HEADER_BYTE_COUNT, type ElementParser } from './videoElements';
+import { HEADER_BYTE_COUNT, parseMp4Box, parseWebmElement, type ElementParser } from './videoElements';
 
 const MAX_ELEMENT_COUNT = 100_000;
 const ZERO_BYTES = Buffer.alloc(64 * 1024);
@@ -29,7 +29,8 @@ async function eraseElements(file: FileHandle, parseElement: ElementParser): Pro
     const endOffset = Math.min(offset + byteCount, size);
 
     if (paddingHeader) {
-      await writeZeros(file, offset, endOffset);
+      // The header is written last, so an interrupted or a concurrent run leaves a valid file.
+      await writeZeros(file, offset + paddingHeader.length, endOffset);
       await file.write(paddingHeader, 0, paddingHeader.length, offset);
     }
     offset = endOffset;
@@ -37,14 +38,12 @@ async function eraseElements(file: FileHandle, parseElement: ElementParser): Pro
 }
 
 /** Erases the tags of the container, where a camera stores the location. */
-export async function eraseVideoMetadata(
-  filePath: string,
-  parseElement: ElementParser,
-): Promise<void> {
+export async function eraseVideoMetadata(filePath: string, contentType: string): Promise<void> {
   const file = await open(filePath, 'r+');
 
   try {
-    await eraseElements(file, parseElement);
+    await eraseElements(file, contentType === 'video/webm' ? parseWebmElement : parseMp4Box);
+    await file.sync();
   } finally {
     await file.close();
   }

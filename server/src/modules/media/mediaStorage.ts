@@ -1,10 +1,12 @@
 import path from 'node:path';
 import type { Response } from 'express';
 import type { TenantContext } from '../../context';
+import { matchRow } from '../../database/conditions';
 import { getRowById } from '../../database/rowsById';
 import { mediaFiles } from '../../database/schema/media';
 import { NotFoundError } from '../../errors';
 import type { Services } from '../../services';
+import { eraseVideoMetadata } from './eraseVideoMetadata';
 
 /** Also the name of the file in the directory of a photo or a video. */
 export type MediaVariant = 'content' | 'thumbnail';
@@ -30,8 +32,17 @@ export async function sendMediaFile(
     throw new NotFoundError('Thumbnail', id);
   }
 
+  const fileDirectory = getMediaFileDirectory(context, id);
+  if (file.has_metadata) {
+    await eraseVideoMetadata(path.join(fileDirectory, 'content'), file.content_type);
+    await context.database
+      .update(mediaFiles)
+      .set({ has_metadata: false })
+      .where(matchRow(context, mediaFiles, id));
+  }
+
   response.sendFile(variant, {
-    root: getMediaFileDirectory(context, id),
+    root: fileDirectory,
     headers: {
       'Content-Type': file.content_type,
       'Cache-Control': 'private, max-age=31536000, immutable',

@@ -9,7 +9,6 @@ import { ValidationError } from '../../errors';
 import { LimitError } from '../../limits/LimitError';
 import { eraseVideoMetadata } from './eraseVideoMetadata';
 import type { MediaVariant } from './mediaStorage';
-import { parseMp4Box, parseWebmElement } from './videoElements';
 
 const PHOTO_EXTENSIONS = ['jpg', 'png', 'apng', 'webp'];
 const PIXELS_PER_MEGAPIXEL = 1_000_000;
@@ -82,7 +81,7 @@ export async function prepareVideo(inputPath: string, outputDirectory: string): 
     throw new ValidationError('unsupported_video', 'The file is not an MP4, MOV or WebM video');
   }
 
-  await eraseVideoMetadata(inputPath, fileType.ext === 'webm' ? parseWebmElement : parseMp4Box);
+  await eraseVideoMetadata(inputPath, contentType);
   await rename(inputPath, path.join(outputDirectory, 'content'));
   return contentType;
 }

@@ -57,7 +57,8 @@ export function parseWebmElement(header: Buffer): VideoElement {
   const byteCount = headerLength + Number(size);
   if (id !== WEBM_TAGS_ID || byteCount < WEBM_VOID_HEADER_LENGTH) return { byteCount };
 
-  const paddingHeader = Buffer.alloc(WEBM_VOID_HEADER_LENGTH, WEBM_VOID_ID);
+  const paddingHeader = Buffer.alloc(Math.max(WEBM_VOID_HEADER_LENGTH, headerLength));
+  paddingHeader.writeUInt8(WEBM_VOID_ID);
   paddingHeader.writeBigUInt64BE((1n << 56n) + BigInt(byteCount - WEBM_VOID_HEADER_LENGTH), 1);
   return { byteCount, paddingHeader };
 }

@@ -3,9 +3,10 @@ import { randomBytes } from 'node:crypto';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { afterAll, describe, expect, it } from 'vitest';
+import { createTestCompany } from '../support/companyFixtures';
 import { queryDatabase } from '../support/databaseAccess';
 import { createProductionOrganisation, startProductionServer } from '../support/productionServer';
-import { createTestClient, listSyncedRows } from '../support/testClient';
+import { createTestClient, listSyncedRows, requireData } from '../support/testClient';
 
 const KEY_FAILURE = { code: 1, stderr: expect.stringContaining('SECRET_KEY: not the key') };
 
@@ -15,6 +16,8 @@ const server = await startProductionServer();
 afterAll(() => server.stop());
 
 const { orgId, director } = await createProductionOrganisation(server);
+const linkPath = `/clients/${(await createTestCompany(director)).id}/dispatcher-link`;
+await requireData(director.post(linkPath));
 await setWhatsApp();
 await server.kill();
 
@@ -63,8 +66,9 @@ describe('another SECRET_KEY', () => {
     await setWhatsApp();
     const { apiUrl } = await server.addProcess();
 
-    expect(output).toEqual({ deleted_integrations: [{ org_id: orgId, kind: 'whatsapp' }] });
+    expect(output).toEqual({ deleted_integrations: [{ org_id: orgId, kind: 'whatsapp' }], deleted_dispatcher_link_count: 1 });
     const client = createTestClient(apiUrl, director.tokens.access_token);
     expect(await listSyncedRows(client, 'integrations')).toMatchObject([{ kind: 'whatsapp' }]);
+    expect((await client.post(linkPath)).status).toBe(200);
   });
 });

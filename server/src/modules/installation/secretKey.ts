@@ -1,4 +1,6 @@
+import { inArray } from 'drizzle-orm';
 import { attempt } from 'es-toolkit';
+import { dispatcherLinks } from '../../database/schema/clientPage';
 import { integrations, type IntegrationRow } from '../../database/schema/organisations';
 import { decryptText, signText } from '../../encryption';
 import type { Services } from '../../services';
@@ -10,13 +12,25 @@ function calculateKeyFingerprint({ settings }: Services): string {
   return signText('fingerprint', settings.secretKey);
 }
 
+function canDecrypt({ settings }: Services, encryptedText: string): boolean {
+  const [error] = attempt(() => decryptText(encryptedText, settings.secretKey));
+  return error === null;
+}
+
 async function listUndecryptableIntegrations(services: Services): Promise<IntegrationRow[]> {
   const rows = await services.database.select().from(integrations);
+  return rows.filter(({ encrypted_settings }) => !canDecrypt(services, encrypted_settings));
+}
 
-  return rows.filter(({ encrypted_settings }) => {
-    const [error] = attempt(() => decryptText(encrypted_settings, services.settings.secretKey));
-    return error !== null;
-  });
+/** Returns the number of deleted links. */
+async function deleteUndecryptableLinks(services: Services): Promise<number> {
+  const { database } = services;
+  const tokenHashes = (await database.select().from(dispatcherLinks))
+    .filter(({ encrypted_token }) => !canDecrypt(services, encrypted_token))
+    .map(({ token_hash }) => token_hash);
+
+  await database.delete(dispatcherLinks).where(inArray(dispatcherLinks.token_hash, tokenHashes));
+  return tokenHashes.length;
 }
 
 /** A database without a fingerprint accepts the first key that decrypts its integrations. */
@@ -36,16 +50,17 @@ export async function verifySecretKey(services: Services): Promise<void> {
   await saveFingerprint(services.database, 'secret_key', fingerprint);
 }
 
-/** Adopts the configured key, and deletes the integration settings that it cannot decrypt. */
+/** Adopts the configured key, and deletes the integration settings and links that it cannot decrypt. */
 export async function replaceSecretKey(
   services: Services,
-): Promise<{ deleted_integrations: Pick<IntegrationRow, 'org_id' | 'kind'>[] }> {
+): Promise<{ deleted_integrations: Pick<IntegrationRow, 'org_id' | 'kind'>[]; deleted_dispatcher_link_count: number }> {
   const rows = await listUndecryptableIntegrations(services);
 
   for (const { org_id, kind } of rows) {
     await runTenantWrite(services, org_id, (context) => deleteIntegration(context, kind));
   }
+  const deleted_dispatcher_link_count = await deleteUndecryptableLinks(services);
   await saveFingerprint(services.database, 'secret_key', calculateKeyFingerprint(services));
 
-  return { deleted_integrations: rows.map(({ org_id, kind }) => ({ org_id, kind })) };
+  return { deleted_integrations: rows.map(({ org_id, kind }) => ({ org_id, kind })), deleted_dispatcher_link_count };
 }

@@ -39,6 +39,19 @@ describe('order links', () => {
   });
 });
 
+describe('the last used organisation', () => {
+  it('is deleted only for a login that no employee has', async () => {
+    const { pool } = server.services;
+    const logins = ['former@domkrat.test', director.login];
+    await pool.query('insert into last_used_organisations values ($1, $2)', [logins[0], orgId]);
+
+    await server.advanceTime(DAY_MS);
+
+    const statement = 'select login from last_used_organisations where login = any($1)';
+    expect((await pool.query(statement, [logins])).rows).toEqual([{ login: director.login }]);
+  });
+});
+
 describe('notifications that exceed one batch', () => {
   it.each([
     [59, 501],

@@ -49,6 +49,15 @@ describe('POST /bank-statements/parse', () => {
     ]);
   });
 
+  it('refuses more than 5,000 incoming transfers', async () => {
+    const response = await uploadStatement(server, admin, buildStatementText(Array(5001).fill({})));
+
+    expect(response).toMatchObject({
+      status: 413,
+      error: { details: { limit: 'statement_transfers', max_value: 5000 } },
+    });
+  });
+
   it("proposes no client for a personal account or a bank's card settlement", async () => {
     const transfers = await parseDocuments([
       { ПлательщикСчет: '40817810000000000001' },

@@ -103,6 +103,13 @@ describe('POST /goods-receipts/parse', () => {
     expect(error.code).toBe('delivery_note_too_long');
   });
 
+  it.each([
+    ['20,000 filled cells', Array(101).fill(Array(200).fill('a'))],
+    ['500,000 characters', Array(51).fill(Array(2).fill('a'.repeat(5000)))],
+  ])('rejects a file with over %s', async (_limit, rows) => {
+    expect((await parseFile(formatCsv(rows))).error.code).toBe('delivery_note_too_long');
+  });
+
   it('answers a file with damaged bytes without a server error', async () => {
     const samples = [buildUpdXml(), formatCsv(TORG12_ROWS), buildWorkbook({ Лист1: TORG12_ROWS })];
     const edits = fc.array(fc.tuple(fc.nat(), fc.nat(255)), { minLength: 1 });

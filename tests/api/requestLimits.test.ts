@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
+import { promisify } from 'node:util';
 import { gzipSync } from 'node:zlib';
 import { updateClientOperation } from '@domkrat/app/modules/clients/services/clientOperations';
 import { range } from 'es-toolkit';
@@ -38,6 +40,14 @@ function getFirstResponse(requests: ReturnType<typeof openRequest>[]) {
   return Promise.race(requests.map(({ response }) => response));
 }
 
+/** Starts a POST without an access token that declares a body of `byteCount` bytes. */
+function openUnauthenticatedPost(byteCount: number) {
+  const socket = connect(Number(new URL(apiUrl).port), new URL(apiUrl).hostname);
+  onTestFinished(() => void socket.destroy());
+  socket.write(`POST /clients HTTP/1.1\r\nHost: localhost\r\nContent-Length: ${byteCount}\r\n\r\n`);
+  return socket;
+}
+
 async function openLongPolls(count: number) {
   const { cursor } = await requireData(director.get('/sync'));
   const url = `${apiUrl}/sync?since=${cursor}&timeout_seconds=10`;
@@ -47,6 +57,21 @@ async function openLongPolls(count: number) {
 describe('request body', () => {
   it('is not awaited without an access token', async () => {
     expect((await getFirstResponse([stallJsonBody(clientsUrl)])).status).toBe(401);
+  });
+
+  it('does not hide a 401 from a client that sends all 20 MB before it reads', async () => {
+    const socket = openUnauthenticatedPost(20_000_000);
+    await promisify(socket.write.bind(socket))(Buffer.alloc(20_000_000));
+
+    const [responseBytes] = await once(socket, 'data');
+
+    expect(String(responseBytes)).toMatch(/^HTTP\/1.1 401/);
+  });
+
+  it('has its connection closed when it stalls after a refusal', async () => {
+    overrideLimits(server, { body_seconds: 0.01 });
+
+    expect(await text(openUnauthenticatedPost(1000))).toMatch(/^HTTP\/1.1 401/);
   });
 
   it('gets 408 when it stalls', async () => {
@@ -179,6 +204,12 @@ describe('session limits', () => {
 });
 
 describe('client link', () => {
+  it.each(['/o/token', '/fleet/token'])('%s has the request rate of a session', async (path) => {
+    overrideLimits(server, { session_requests_per_second: 0 });
+
+    expect((await fetch(apiUrl + path)).status).toBe(429);
+  });
+
   it('refuses a post over the rate with Russian text', async () => {
     overrideLimits(server, { link_posts_per_hour: 1 });
     const url = await issueTestLink(director, await createTestOrder(director));

@@ -74,8 +74,8 @@ describe('worker pools', () => {
     expect(rows).toEqual([{ key: 'first' }, { key: 'second' }]);
   });
 
-  it('send a message while WhatsApp hangs for other organisations', async () => {
-    const hangingMessages = await Promise.all(range(6).map(() => prepareMessage('no_response')));
+  it('send a message while WhatsApp hangs for 30 other organisations', async () => {
+    const hangingMessages = await Promise.all(range(30).map(() => prepareMessage('no_response')));
     const message = await prepareMessage('working');
     await Promise.all(hangingMessages.map(({ queueMessage }) => queueMessage()));
 
@@ -83,7 +83,7 @@ describe('worker pools', () => {
 
     await expect.poll(message.getStatus).toBe('sent');
     expect(await Promise.all(hangingMessages.map(({ getStatus }) => getStatus()))).toEqual(
-      Array(6).fill('queued'),
+      Array(30).fill('queued'),
     );
   });
 });

@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import { NotFoundError } from '../errors';
 import type { Metrics } from '../metrics';
 import type { Services } from '../services';
+import { discardUnreadBodies } from './discardUnreadBodies';
 import { createErrorHandler } from './errorHandler';
 import { requireSupportedAppVersion } from './requireSupportedAppVersion';
 import type { Route } from './route';
@@ -35,6 +36,7 @@ export function createHttpApp(services: Services, routes: Route[], metrics: Metr
 
   app.set('trust proxy', services.settings.trustedProxyCount ?? 'loopback');
   app.set('etag', false);
+  app.use(discardUnreadBodies(services));
   app.use(helmet(), compression(COMPRESSION_OPTIONS), (_request, response, next) => {
     response.set('Cache-Control', 'no-store');
     next();

@@ -3,6 +3,7 @@ import type { ListResponse } from '@domkrat/core/api/envelope';
 import type { PermissionRequirement } from '@domkrat/core/employees/permissions';
 import { z } from 'zod';
 import { assertPermission, type EmployeeContext, type WriteContext } from '../context';
+import { hashText } from '../encryption';
 import type { Services } from '../services';
 import { runIdempotentWrite } from '../writes/runEmployeeWrite';
 import { authenticateRequest, enforceSessionRate } from './authenticateRequest';
@@ -43,7 +44,10 @@ function runUpload(context: EmployeeContext, upload: () => Promise<void>): Promi
   );
 }
 
-/** A route without authentication that writes its own response. */
+/**
+ * A route without authentication that writes its own response. The path parameter `token` of a link
+ * has the request rate of an access token.
+ */
 export function definePublicRoute<Path extends string, Query = undefined, Body = undefined>(
   declaration: CustomDeclaration &
     InputDeclaration<Path, Query, Body> & {
@@ -57,6 +61,11 @@ export function definePublicRoute<Path extends string, Query = undefined, Body =
     ...declaration,
     permission: 'public',
     async handle(services, request, response) {
+      const { token } = request.params;
+      if (typeof token === 'string') {
+        await services.requestLimiter.countRequest('session_requests_per_second', hashText(token));
+      }
+
       const exchange = { request, response };
       const address = request.ip ?? '';
       await readRequestBody(services, { ...declaration, permission: 'public' }, exchange, address);

@@ -10,6 +10,8 @@ const SOCKET_IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 // Longer than a reverse proxy's own timeout, so that the proxy never reuses a closing connection.
 const KEEP_ALIVE_TIMEOUT_MS = 125 * SECOND_MS;
 const DRAIN_TIMEOUT_MS = 20 * SECOND_MS;
+// One caller's burst overflows the default of 511, and the kernel then drops every new connection.
+const CONNECTION_BACKLOG = 4096;
 
 export interface HttpServer {
   address: AddressInfo | string | null;
@@ -42,7 +44,7 @@ export async function startHttpServer(
     });
     handleRequest(request, response);
   });
-  await once(server.listen(port, host), 'listening');
+  await once(server.listen(port, host, CONNECTION_BACKLOG), 'listening');
 
   return {
     address: server.address(),

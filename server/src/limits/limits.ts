@@ -12,6 +12,7 @@ export const limitsSchema = z.strictObject({
   body_seconds: defineLimit(30),
   json_depth: defineLimit(32),
   pending_body_kilobytes: defineLimit(64 * 1024),
+  address_discarded_bodies: defineLimit(20),
 
   session_requests_per_second: defineLimit(100),
   session_long_polls: defineLimit(4),
@@ -29,6 +30,7 @@ export const limitsSchema = z.strictObject({
   sheet_columns: defineLimit(256),
   cell_characters: defineLimit(5000),
   workbook_cells: defineLimit(5_000_000),
+  statement_transfers: defineLimit(5000),
   organisation_file_tasks: defineLimit(6),
 
   jpeg_megapixels: defineLimit(50),

@@ -1,6 +1,6 @@
 // The child process of parseBankStatement.ts, which declares the type of a chunk.
 import { decodeText } from '../../childProcesses/decodeText.js';
-import { serveTask, TaskError } from '../../childProcesses/serveTask.js';
+import { assertWithinLimit, serveTask, TaskError } from '../../childProcesses/serveTask.js';
 
 const CHUNK_LENGTH = 200;
 
@@ -95,12 +95,13 @@ function readDocument(fields, maxLengths) {
   };
 }
 
-serveTask(function* readIncomingDocuments({ bytes, shop, maxLengths }) {
+serveTask(function* readIncomingDocuments({ bytes, shop, maxLengths }, limits) {
   const { accounts, documents } = parseSections(decodeText(bytes).replaceAll('\0', ''));
   const incomingDocuments = documents
     .filter((fields) => isIncoming(fields, accounts, shop))
     .map((fields) => readDocument(fields, maxLengths))
     .filter(({ amount }) => amount > 0);
+  assertWithinLimit(limits, 'statement_transfers', incomingDocuments.length);
 
   for (let index = 0; index < incomingDocuments.length; index += CHUNK_LENGTH) {
     yield incomingDocuments.slice(index, index + CHUNK_LENGTH);

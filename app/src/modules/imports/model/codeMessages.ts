@@ -6,6 +6,8 @@ function describeFileLimit({ limit, max_value }: Details): string {
   switch (limit) {
     case undefined:
       return 'Файл больше 20 МБ или 100 000 строк. Разделите его на части.';
+    case 'statement_transfers':
+      return `В выписке больше ${Number(max_value)} поступлений. Выгрузите её за период покороче.`;
     case 'sheet_columns':
       return `В таблице больше ${Number(max_value)} столбцов. Удалите лишние столбцы справа.`;
     case 'cell_characters':

@@ -1,5 +1,5 @@
 import { isEmptyValue, type Cell } from '@domkrat/core/imports/cells/textCells';
-import { sortBy, takeWhile } from 'es-toolkit';
+import { takeWhile } from 'es-toolkit';
 import { COLUMN_PATTERNS, MONEY_FIELDS, type NoteField } from './columnPatterns';
 import { compactLabel, isNumericCell, listFilledCells, type SheetRow } from './sheetRows';
 
@@ -29,7 +29,7 @@ export function matchColumns(titles: readonly Cell[]): NoteColumns {
   }));
 
   const columns: NoteColumns = {};
-  for (const { columnIndex, rank } of sortBy(matches, ['rank'])) {
+  for (const { columnIndex, rank } of matches.sort((first, second) => first.rank - second.rank)) {
     const field = COLUMN_PATTERNS[rank]?.field;
     if (field) (columns[field] ??= []).push(columnIndex);
   }

@@ -10,7 +10,7 @@ import { MAX_SUPPLY_LINE_COUNT } from '@domkrat/core/suppliers/schemas';
 import { isEqual, mapValues, maxBy, sumBy, uniqWith } from 'es-toolkit';
 import { ValidationError } from '../../../errors';
 import type { SpreadsheetSheet } from '../../../spreadsheets/readSpreadsheet';
-import { createLengthError, createUnsupportedError, MAX_SHEET_ROW_COUNT } from '../noteErrors';
+import { createLengthError, createUnsupportedError, MAX_CHARACTER_COUNT, MAX_FILLED_CELL_COUNT, MAX_SHEET_ROW_COUNT } from '../noteErrors';
 import { readDate } from '../noteValues';
 import { MONEY_FIELDS } from './columnPatterns';
 import { describeLayout } from './describeLayout';
@@ -21,7 +21,7 @@ import { readSeller } from './readSeller';
 import { readTitle } from './readTitle';
 import { readTotals } from './readTotals';
 import { resolveLineTotals } from './resolveLineTotals';
-import { listFilledRows, type SheetRow } from './sheetRows';
+import { listFilledCells, listFilledRows, type SheetRow } from './sheetRows';
 import { countLineNumbers, splitPages } from './splitPages';
 
 /** The table starts at the first row that has numbers in the chosen columns. */
@@ -63,6 +63,24 @@ function readNote(pages: NotePages, options: NoteOptions, today: LocalDate): Pri
   };
 }
 
+function assertSupportedSize(sheets: readonly { rows: SheetRow[] }[]): void {
+  const rowCount = sumBy(sheets, ({ rows }) => rows.at(-1)?.rowNumber ?? 0);
+  if (rowCount > MAX_SHEET_ROW_COUNT) {
+    throw createLengthError();
+  }
+
+  let cellCount = 0;
+  let characterCount = 0;
+  for (const row of sheets.flatMap(({ rows }) => rows)) {
+    const cells = listFilledCells(row.cells);
+    cellCount += cells.length;
+    characterCount += sumBy(cells, (cell) => String(cell).length);
+    if (cellCount > MAX_FILLED_CELL_COUNT || characterCount > MAX_CHARACTER_COUNT) {
+      throw createLengthError();
+    }
+  }
+}
+
 /** Reads every document of every sheet. `layout` and `column_mapping` concern the longest sheet. */
 export function readSheetNotes(
   allSheets: readonly Pick<SpreadsheetSheet, 'name' | 'rows'>[],
@@ -80,9 +98,7 @@ export function readSheetNotes(
       'The file or the sheet of sheet_name has no cells',
     );
   }
-  if (sumBy(sheets, ({ rows }) => rows.at(-1)?.rowNumber ?? 0) > MAX_SHEET_ROW_COUNT) {
-    throw createLengthError();
-  }
+  assertSupportedSize(sheets);
 
   const layout = {
     sheet_name: mainSheet.name,

@@ -1,4 +1,5 @@
 // The child process of writeWorkbook.ts, which declares the type of `sheets`.
+import { deserialize } from 'node:v8';
 import { utils, write } from '@e965/xlsx';
 import { serveTask } from '../childProcesses/serveTask.js';
 
@@ -15,9 +16,9 @@ function buildCell(value, column) {
   return column?.isMoney ? { t: 'n', v: value, z: MONEY_FORMAT } : { t: 'n', v: value };
 }
 
-function buildWorksheet({ columns, rows }) {
+function buildWorksheet({ columns, rowChunks }) {
   const header = columns.map(({ title }) => title);
-  const cellRows = rows.map((row) => row.map((value, index) => buildCell(value, columns[index])));
+  const cellRows = rowChunks.flatMap((bytes) => deserialize(bytes).map((row) => row.map((value, index) => buildCell(value, columns[index]))));
 
   const worksheet = utils.aoa_to_sheet([header, ...cellRows], { dense: true });
   worksheet['!cols'] = columns.map(({ title, width }) => ({

@@ -1,8 +1,12 @@
+import { setImmediate } from 'node:timers/promises';
+import { serialize } from 'node:v8';
+import { chunk } from 'es-toolkit';
 import type { Response } from 'express';
 import { runChildProcess } from '../childProcesses/runChildProcess';
 import type { TenantContext } from '../context';
 
 const SCRIPT_URL = new URL('writeWorkbook.child.js', import.meta.url);
+const ROWS_PER_CHUNK = 500;
 
 export interface WorkbookColumn {
   title: string;
@@ -23,6 +27,18 @@ export interface WorkbookSheet {
   rows: WorkbookValue[][];
 }
 
+type SerializedSheet = Omit<WorkbookSheet, 'rows'> & { rowChunks: Buffer[] };
+
+/** Sending all rows to the child as values would serialise them without yielding to other requests. */
+async function serializeSheet({ rows, ...properties }: WorkbookSheet): Promise<SerializedSheet> {
+  const rowChunks: Buffer[] = [];
+  for (const rowChunk of chunk(rows, ROWS_PER_CHUNK)) {
+    rowChunks.push(serialize(rowChunk));
+    await setImmediate();
+  }
+  return { ...properties, rowChunks };
+}
+
 /**
  * Calls `loadSheets` in the organisation's turn and builds an XLSX file in a child process. A string
  * never becomes a formula. `fileName` includes the `.xlsx` extension, which sets the content type.
@@ -36,7 +52,8 @@ export function sendWorkbook(
   return context.services.importExportQueue.runTask(context.organisation.id, async () => {
     if (response.closed) return;
 
-    const chunks = await runChildProcess<Uint8Array>(context, SCRIPT_URL, await loadSheets());
+    const sheets = await Promise.all((await loadSheets()).map(serializeSheet));
+    const chunks = await runChildProcess<Uint8Array>(context, SCRIPT_URL, sheets);
     response.attachment(fileName).send(Buffer.concat(chunks));
   });
 }

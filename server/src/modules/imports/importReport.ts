@@ -1,5 +1,6 @@
 import type { ImportResult, RecordChange } from '@domkrat/core/imports/schemas';
 import { compact, pick } from 'es-toolkit';
+import { processInBatches } from '../../spreadsheets/processInBatches';
 import type { RowPlan } from './entities/importer';
 import type { ImportSource, PlannedRows } from './planImport';
 
@@ -23,24 +24,24 @@ function describeChange(
 }
 
 /** Counts records, so a client with several rows of vehicles counts once. */
-export function buildImportResult(
+export async function buildImportResult(
   { table, outline }: ImportSource,
   { plans, errors }: PlannedRows<unknown>,
-): ImportResult {
+): Promise<ImportResult> {
   const recordIds = new Set<string>();
   const created = { ids: new Set<string>(), records: new Array<RecordChange>() };
   const updated = { ids: new Set<string>(), records: new Array<RecordChange>() };
   const notices = [...outline.notices];
 
-  for (const { row_number, plan } of plans) {
+  await processInBatches(plans, ({ row_number, plan }) => {
     recordIds.add(plan.recordId);
     compact(plan.notices ?? []).forEach((message) => notices.push({ row_number, message }));
-    if (!hasChanges(plan)) continue;
+    if (!hasChanges(plan)) return;
 
     const { ids, records } = plan.isNewRecord || created.ids.has(plan.recordId) ? created : updated;
     ids.add(plan.recordId);
     if (records.length < MAX_LISTED_RECORD_COUNT) records.push(describeChange(row_number, plan));
-  }
+  });
   notices.sort((a, b) => a.row_number - b.row_number);
 
   return {

@@ -51,7 +51,7 @@ async function writePlan<Write>(
   importPlan: ImportPlan<Write>,
   firstRowNumber: number,
 ): Promise<{ result: ImportResult; outdatedRowNumber?: number }> {
-  const result = buildImportResult(job, importPlan);
+  const result = await buildImportResult(job, importPlan);
   const details = {
     entity_type: job.options.entity_type,
     ...pick(result, ['created_count', 'updated_count']),

@@ -3,9 +3,10 @@ import { shortTextSchema } from '@domkrat/core/common/fieldSchemas';
 import { formatQuantity } from '@domkrat/core/common/numberFormat';
 import { parseTextCell } from '@domkrat/core/imports/cells/textCells';
 import { RowRejection } from '@domkrat/core/imports/RowRejection';
-import { omit, once } from 'es-toolkit';
+import { omit } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
 import { items } from '../../../database/schema/stock';
+import { processInBatches } from '../../../spreadsheets/processInBatches';
 import { getCell, type Table } from '../table/tableRows';
 import type { Importer, Planner, RecordKeyReader, RowPlan } from './importer';
 import { createItemIndex } from './itemIndex';
@@ -107,14 +108,14 @@ async function createItemPlanner(
   table: Table,
 ): Promise<Planner<ItemWrite>> {
   const rowsByItemId = new Map<string, { rowNumber: number; name: string }>();
-  const getFileNames = once(
-    () =>
-      new Set(table.rows.map((row) => parseTextCell(getCell(table, row, 'name')).toLowerCase())),
+  const fileNames = new Set<string>();
+  await processInBatches(table.rows, (row) =>
+    fileNames.add(parseTextCell(getCell(table, row, 'name')).toLowerCase()),
   );
   const index = createItemIndex(
     (item, rowName) =>
       (rowsByItemId.get(item.id)?.name ?? rowName) !== rowName ||
-      getFileNames().has(parseTextCell(item.name).toLowerCase()),
+      fileNames.has(parseTextCell(item.name).toLowerCase()),
   );
   for await (const page of readStoredItemPages(context)) {
     page.forEach(index.addStoredItem);

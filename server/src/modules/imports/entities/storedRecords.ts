@@ -1,4 +1,4 @@
-import { and, gt, type SQL } from 'drizzle-orm';
+import { and, gt, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { compact, groupBy, pick } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
@@ -11,6 +11,7 @@ import {
   type VehicleRow,
 } from '../../../database/schema/clients';
 import { categories, items, stockMovements, type ItemRow } from '../../../database/schema/stock';
+import { mapInBatches } from '../../../spreadsheets/processInBatches';
 import { suppliers, type SupplierRow } from '../../../database/schema/suppliers';
 
 const ITEM_COLUMN_NAMES = [
@@ -58,24 +59,24 @@ async function* readPages<Row extends { id: string }>(
   } while (lastId);
 }
 
-/** The ids are sorted by the database, which knows the collation. */
+/** The ids are sorted by the database, which knows the collation, and arrive as one row. */
 async function listInPages<Row extends { id: string }>(
   context: TenantContext,
   table: RecordTable,
   sortColumns: PgColumn[],
   selectRows: RowSelector<Row>,
 ): Promise<Row[]> {
-  const sortedIds = await context.database
-    .select({ id: table.id })
+  const order = sql.join(sortColumns, sql`, `);
+  const [sorted] = await context.database
+    .select({ ids: sql<string[] | null>`json_agg(${table.id} order by ${order})` })
     .from(table)
-    .where(matchTenant(context, table))
-    .orderBy(...sortColumns);
+    .where(matchTenant(context, table));
 
   const rowsById = new Map<string, Row>();
   for await (const page of readPages(context, table, selectRows)) {
     page.forEach((row) => rowsById.set(row.id, row));
   }
-  return compact(sortedIds.map(({ id }) => rowsById.get(id)));
+  return compact(await mapInBatches(sorted?.ids ?? [], (id) => rowsById.get(id)));
 }
 
 function createItemSelector({ database }: TenantContext): RowSelector<StoredItem> {

@@ -26,7 +26,6 @@ export const serverLayers = {
   deliveryNotes: RECORDS,
   employees: RECORDS,
   fiscal: RECORDS,
-  installation: RECORDS,
   instalments: RECORDS,
   invoices: RECORDS,
   knowledge: RECORDS,
@@ -39,6 +38,7 @@ export const serverLayers = {
   tyreStorage: RECORDS,
 
   inspections: OPERATIONS,
+  installation: OPERATIONS,
   messages: OPERATIONS,
   orders: OPERATIONS,
   reviews: OPERATIONS,

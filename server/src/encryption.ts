@@ -6,6 +6,7 @@ import {
   randomBytes,
   timingSafeEqual,
 } from 'node:crypto';
+import { attempt } from 'es-toolkit';
 
 const ALGORITHM = 'aes-256-gcm';
 const IV_LENGTH = 12;
@@ -45,4 +46,9 @@ export function decryptText(encryptedText: string, key: Buffer): string {
   const ciphertext = bytes.subarray(IV_LENGTH + TAG_LENGTH);
 
   return Buffer.concat([decipher.update(ciphertext), decipher.final()]).toString();
+}
+
+export function canDecryptText(encryptedText: string, key: Buffer): boolean {
+  const [error] = attempt(() => decryptText(encryptedText, key));
+  return error === null;
 }

@@ -66,7 +66,10 @@ describe('another SECRET_KEY', () => {
     await setWhatsApp();
     const { apiUrl } = await server.addProcess();
 
-    expect(output).toEqual({ deleted_integrations: [{ org_id: orgId, kind: 'whatsapp' }], deleted_dispatcher_link_count: 1 });
+    expect(output).toEqual({
+      deleted_integrations: [{ org_id: orgId, kind: 'whatsapp' }],
+      deleted_dispatcher_link_count: 1,
+    });
     const client = createTestClient(apiUrl, director.tokens.access_token);
     expect(await listSyncedRows(client, 'integrations')).toMatchObject([{ kind: 'whatsapp' }]);
     expect((await client.post(linkPath)).status).toBe(200);

@@ -18,7 +18,9 @@ function buildCell(value, column) {
 
 function buildWorksheet({ columns, rowChunks }) {
   const header = columns.map(({ title }) => title);
-  const cellRows = rowChunks.flatMap((bytes) => deserialize(bytes).map((row) => row.map((value, index) => buildCell(value, columns[index]))));
+  const cellRows = rowChunks.flatMap((bytes) =>
+    deserialize(bytes).map((row) => row.map((value, index) => buildCell(value, columns[index]))),
+  );
 
   const worksheet = utils.aoa_to_sheet([header, ...cellRows], { dense: true });
   worksheet['!cols'] = columns.map(({ title, width }) => ({

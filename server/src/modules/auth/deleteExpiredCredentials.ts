@@ -21,13 +21,20 @@ export async function deleteExpiredCredentials({ database, clock }: Services): P
     .from(deviceSessions)
     .where(eq(deviceSessions.sign_in_id, signIns.id));
   const matchUnusedLogin = (field: 'phone' | 'email'): SQL =>
-    notExists(database.select().from(employees).where(eq(employees[field], lastUsedOrganisations.login)));
+    notExists(
+      database.select().from(employees).where(eq(employees[field], lastUsedOrganisations.login)),
+    );
 
   await deleteInBatches(database, verificationCodes, lt(verificationCodes.expires_at, now));
   await deleteInBatches(database, deviceSessions, lt(deviceSessions.refreshed_at, minIssueTime));
   await deleteInBatches(database, sessionTokens, lt(sessionTokens.issued_at, minIssueTime));
   await deleteInBatches(database, signIns, notExists(signInSessions));
-  await deleteInBatches(database, lastUsedOrganisations, matchUnusedLogin('phone'), matchUnusedLogin('email'));
+  await deleteInBatches(
+    database,
+    lastUsedOrganisations,
+    matchUnusedLogin('phone'),
+    matchUnusedLogin('email'),
+  );
   // rate-limiter-flexible reads the system clock.
   await deleteInBatches(database, rateLimits, lt(rateLimits.expire, Date.now()));
 }

@@ -1,10 +1,8 @@
-import { inArray } from 'drizzle-orm';
-import { attempt } from 'es-toolkit';
-import { dispatcherLinks } from '../../database/schema/clientPage';
 import { integrations, type IntegrationRow } from '../../database/schema/organisations';
-import { decryptText, signText } from '../../encryption';
+import { canDecryptText, signText } from '../../encryption';
 import type { Services } from '../../services';
 import { runTenantWrite } from '../../writes/runTenantWrite';
+import { deleteUndecryptableLinks } from '../orderLinks/dispatcherLinks';
 import { deleteIntegration } from '../organisations/integrations';
 import { findFingerprint, saveFingerprint } from './fingerprints';
 
@@ -12,25 +10,11 @@ function calculateKeyFingerprint({ settings }: Services): string {
   return signText('fingerprint', settings.secretKey);
 }
 
-function canDecrypt({ settings }: Services, encryptedText: string): boolean {
-  const [error] = attempt(() => decryptText(encryptedText, settings.secretKey));
-  return error === null;
-}
-
 async function listUndecryptableIntegrations(services: Services): Promise<IntegrationRow[]> {
   const rows = await services.database.select().from(integrations);
-  return rows.filter(({ encrypted_settings }) => !canDecrypt(services, encrypted_settings));
-}
-
-/** Returns the number of deleted links. */
-async function deleteUndecryptableLinks(services: Services): Promise<number> {
-  const { database } = services;
-  const tokenHashes = (await database.select().from(dispatcherLinks))
-    .filter(({ encrypted_token }) => !canDecrypt(services, encrypted_token))
-    .map(({ token_hash }) => token_hash);
-
-  await database.delete(dispatcherLinks).where(inArray(dispatcherLinks.token_hash, tokenHashes));
-  return tokenHashes.length;
+  return rows.filter(
+    ({ encrypted_settings }) => !canDecryptText(encrypted_settings, services.settings.secretKey),
+  );
 }
 
 /** A database without a fingerprint accepts the first key that decrypts its integrations. */
@@ -51,9 +35,10 @@ export async function verifySecretKey(services: Services): Promise<void> {
 }
 
 /** Adopts the configured key, and deletes the integration settings and links that it cannot decrypt. */
-export async function replaceSecretKey(
-  services: Services,
-): Promise<{ deleted_integrations: Pick<IntegrationRow, 'org_id' | 'kind'>[]; deleted_dispatcher_link_count: number }> {
+export async function replaceSecretKey(services: Services): Promise<{
+  deleted_integrations: Pick<IntegrationRow, 'org_id' | 'kind'>[];
+  deleted_dispatcher_link_count: number;
+}> {
   const rows = await listUndecryptableIntegrations(services);
 
   for (const { org_id, kind } of rows) {
@@ -62,5 +47,8 @@ export async function replaceSecretKey(
   const deleted_dispatcher_link_count = await deleteUndecryptableLinks(services);
   await saveFingerprint(services.database, 'secret_key', calculateKeyFingerprint(services));
 
-  return { deleted_integrations: rows.map(({ org_id, kind }) => ({ org_id, kind })), deleted_dispatcher_link_count };
+  return {
+    deleted_integrations: rows.map(({ org_id, kind }) => ({ org_id, kind })),
+    deleted_dispatcher_link_count,
+  };
 }

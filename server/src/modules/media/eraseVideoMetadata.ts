@@ -1,7 +1,12 @@
 // Metadata is replaced with padding of the same length, so every offset in the file stays valid.
 import { open, type FileHandle } from 'node:fs/promises';
 import { ValidationError } from '../../errors';
-import { HEADER_BYTE_COUNT, parseMp4Box, parseWebmElement, type ElementParser } from './videoElements';
+import {
+  HEADER_BYTE_COUNT,
+  parseMp4Box,
+  parseWebmElement,
+  type ElementParser,
+} from './videoElements';
 
 const MAX_ELEMENT_COUNT = 100_000;
 const ZERO_BYTES = Buffer.alloc(64 * 1024);

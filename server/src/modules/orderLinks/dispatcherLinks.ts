@@ -1,5 +1,5 @@
 import type { DispatcherLink } from '@domkrat/core/clientPage/dispatcherEndpoints';
-import { and, eq, not, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, not, type SQL } from 'drizzle-orm';
 import type { TenantContext, WriteContext } from '../../context';
 import { matchReference, matchTenant } from '../../database/conditions';
 import { insertRows } from '../../database/insertRows';
@@ -10,6 +10,7 @@ import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
 import { organisations } from '../../database/schema/organisations';
 import {
   areSecretsEqual,
+  canDecryptText,
   decryptText,
   encryptText,
   generateToken,
@@ -97,6 +98,16 @@ export async function revokeDispatcherLinks(
     });
   }
   return clientId;
+}
+
+/** Deletes the links of all organisations that another key encrypted. Returns their count. */
+export async function deleteUndecryptableLinks({ database, settings }: Services): Promise<number> {
+  const tokenHashes = (await database.select().from(dispatcherLinks))
+    .filter(({ encrypted_token }) => !canDecryptText(encrypted_token, settings.secretKey))
+    .map(({ token_hash }) => token_hash);
+
+  await database.delete(dispatcherLinks).where(inArray(dispatcherLinks.token_hash, tokenHashes));
+  return tokenHashes.length;
 }
 
 export async function findLinkedClient(

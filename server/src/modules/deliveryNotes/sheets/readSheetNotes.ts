@@ -10,7 +10,13 @@ import { MAX_SUPPLY_LINE_COUNT } from '@domkrat/core/suppliers/schemas';
 import { isEqual, mapValues, maxBy, sumBy, uniqWith } from 'es-toolkit';
 import { ValidationError } from '../../../errors';
 import type { SpreadsheetSheet } from '../../../spreadsheets/readSpreadsheet';
-import { createLengthError, createUnsupportedError, MAX_CHARACTER_COUNT, MAX_FILLED_CELL_COUNT, MAX_SHEET_ROW_COUNT } from '../noteErrors';
+import {
+  createLengthError,
+  createUnsupportedError,
+  MAX_CHARACTER_COUNT,
+  MAX_FILLED_CELL_COUNT,
+  MAX_SHEET_ROW_COUNT,
+} from '../noteErrors';
 import { readDate } from '../noteValues';
 import { MONEY_FIELDS } from './columnPatterns';
 import { describeLayout } from './describeLayout';

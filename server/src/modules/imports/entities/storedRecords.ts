@@ -11,8 +11,8 @@ import {
   type VehicleRow,
 } from '../../../database/schema/clients';
 import { categories, items, stockMovements, type ItemRow } from '../../../database/schema/stock';
-import { mapInBatches } from '../../../spreadsheets/processInBatches';
 import { suppliers, type SupplierRow } from '../../../database/schema/suppliers';
+import { mapInBatches } from '../../../spreadsheets/processInBatches';
 
 const ITEM_COLUMN_NAMES = [
   'id',

@@ -62,7 +62,9 @@ describe('seedDemoShop just after midnight', () => {
     [
       'work_orders',
       'paid',
-      `sum(amount) from payments where order_id = parent.id and method <> 'instalment'`,
+      // An imported past order was paid in full outside the app.
+      `case when parent.import_key is null then 0 else parent.total end + coalesce(sum(amount), 0)
+       from payments where order_id = parent.id and method <> 'instalment'`,
     ],
     [
       'suppliers',

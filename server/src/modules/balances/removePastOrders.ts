@@ -6,6 +6,7 @@ import { matchAny, matchTenant } from '../../database/conditions';
 import { requireClientId } from '../../database/requireClientId';
 import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
 import { revertPastVisits } from '../clients/clientWrites';
+import { refreshDueServices } from '../dueServices/dueServiceWrites';
 import { cancelPastOrders } from '../orders/orderWrites';
 
 async function revertVisits(context: TenantWriteContext, orders: WorkOrderRow[]): Promise<void> {
@@ -49,6 +50,10 @@ export async function removePastOrders(
 ): Promise<void> {
   const orders = await cancelPastOrders(context, importKeys, reason);
   await revertVisits(context, orders);
+  await refreshDueServices(
+    context,
+    orders.map((order) => order.vehicle_id),
+  );
 
   context.auditEvents.push({
     action: 'past_orders.removed',

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
 import { createTestOrder } from '../support/orderFixtures';
 import { openTestShift } from '../support/shiftFixtures';
@@ -57,7 +57,7 @@ it('takes a cash payment and shows its fiscal receipt', async () => {
   const order = await createTestOrder(admin);
   launchApp(admin.tokens, `order/${order.id}`);
 
-  await pressText(/^К оплате.*₽/);
+  fireEvent.press(await screen.findByLabelText(/^К оплате.*₽/));
   await pressText('Наличные');
   await pressText('Принять предоплату');
 

@@ -5,7 +5,7 @@ import { startTestServer } from '../../support/testServer';
 /** Selects a record for each parameter of the screens' link paths. */
 const LINK_PARAMETERS_QUERY = `
   select
-    (select id from work_orders order by number desc limit 1) as "orderId",
+    (select id from work_orders where status = 'open' order by number desc limit 1) as "orderId",
     (select order_id from sale_entries limit 1) as "paidOrderId",
     (select client_id from loyalty_entries limit 1) as "clientId",
     (select shift_id from payments where shift_id is not null limit 1) as "shiftId",
@@ -15,6 +15,7 @@ const LINK_PARAMETERS_QUERY = `
     (select id from bookings order by start desc limit 1) as "bookingId",
     (select id from docs limit 1) as "docId",
     (select id from inspections order by created_at desc limit 1) as "inspectionId",
+    (select id from inbound_messages where client_id is null limit 1) as "messageId",
     (select id from invoices limit 1) as "invoiceId",
     (select id from bank_transfers limit 1) as "transferId",
     (select id from items limit 1) as "itemId",

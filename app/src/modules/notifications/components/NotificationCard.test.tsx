@@ -8,7 +8,7 @@ describe('NotificationCard', () => {
   it('renders the title and the body of a notification of an unknown kind', () => {
     const notification: Notification = {
       id: 'notification-1',
-      kind: 'parts_arrived' as NotificationKind,
+      kind: 'unknown_kind' as NotificationKind,
       title: 'Запчасти пришли',
       body: 'Заказ № 12',
       screen_path: 'parts/1',

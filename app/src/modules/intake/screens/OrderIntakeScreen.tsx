@@ -6,6 +6,7 @@ import { useRow } from '../../../sync/useCache';
 import {
   Button,
   Card,
+  DraftNotice,
   FormNumberField,
   FormTextField,
   MissingRecordScreen,
@@ -18,7 +19,7 @@ import { DamageField } from '../components/DamageField';
 import { useIntakeForm } from '../hooks/useIntakeForm';
 
 function IntakeForm({ order }: { order: WorkOrder }): ReactNode {
-  const { control, submitForm } = useIntakeForm(order);
+  const { control, draftOffer, submitForm } = useIntakeForm(order);
 
   return (
     <StackScreen
@@ -27,6 +28,7 @@ function IntakeForm({ order }: { order: WorkOrder }): ReactNode {
       footer={<Button label="Сохранить" size="large" onPress={submitForm} />}
     >
       <ScrollContent isRefreshable={false}>
+        <DraftNotice offer={draftOffer} />
         <FormTextField control={control} name="complaint" label="Причина обращения" multiline />
         {order.vehicle_id !== null && (
           <FormNumberField

@@ -10,8 +10,6 @@ export const manifests: ModuleManifest[] = Object.values(manifestsByName);
 
 export const stackScreens = manifests.flatMap(({ screens = [] }) => screens);
 
-export const sessionOverlays = manifests.flatMap(({ overlays = [] }) => overlays);
-
 /** Its type has only the declared codes, so a missing one fails at `registerCodeMessages`. */
 export const moduleCodeMessages = Object.fromEntries(
   manifests.flatMap(({ codeMessages = {} }) => Object.entries(codeMessages)),

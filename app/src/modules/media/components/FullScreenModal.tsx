@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
 import type { ReactNode } from 'react';
 import { Modal, StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ModuleOverlays } from '../../../manifest/ModuleOverlays';
 import { darkColors, IsDarkThemeContext, SCREEN_PADDING } from '../../../theme';
 import { Column, IconButton, Row, Text } from '../../../ui';
 
@@ -17,9 +19,12 @@ interface Props {
 /** The frame of the camera and the photo viewer. It is dark in both themes and covers sheets. */
 export function FullScreenModal({ title, actions, footer, onClose, children }: Props): ReactNode {
   const insets = useSafeAreaInsets();
+  // An incoming call can open another screen, which the modal must not cover.
+  const isFocused = useIsFocused();
 
   return (
     <Modal
+      visible={isFocused}
       aria-label={title}
       animationType="fade"
       statusBarTranslucent
@@ -44,6 +49,7 @@ export function FullScreenModal({ title, actions, footer, onClose, children }: P
           <Column gap={12} style={styles.bar}>
             {footer}
           </Column>
+          <ModuleOverlays isAboveSheets />
         </GestureHandlerRootView>
       </IsDarkThemeContext>
     </Modal>

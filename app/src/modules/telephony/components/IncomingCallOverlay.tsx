@@ -1,14 +1,13 @@
-import { listActiveIncomingCalls } from '@domkrat/core/telephony/calls';
 import type { Call } from '@domkrat/core/telephony/schemas';
 import { PhoneIncomingIcon } from 'phosphor-react-native/src/icons/PhoneIncoming';
 import { XIcon } from 'phosphor-react-native/src/icons/X';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import Animated, { FadeInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useNow } from '../../../common/useNow';
 import { useRows } from '../../../sync/useCache';
 import { CORNER_RADII, createStylesHook, FLOATING_SHADOW, SCREEN_PADDING } from '../../../theme';
 import { Column, IconButton, IconTile, Row, Text } from '../../../ui';
+import { dismissCall, useIncomingCall } from '../hooks/useIncomingCall';
 import { findCaller, formatCallerPhone } from '../model/callers';
 import { CallerActions } from './CallerActions';
 import { CallerVehicles } from './CallerVehicles';
@@ -53,16 +52,14 @@ function IncomingCallCard({ call, onDismiss }: { call: Call; onDismiss: () => vo
 
 /** Floats above the current screen without blocking it, until the call ends or is dismissed. */
 export function IncomingCallOverlay(): ReactNode {
-  const activeCalls = listActiveIncomingCalls(useRows('calls'), useNow());
-  const [dismissedIds, setDismissedIds] = useState<string[]>([]);
-  const call = activeCalls.find(({ id }) => !dismissedIds.includes(id));
+  const call = useIncomingCall();
 
   return (
     call && (
       <IncomingCallCard
         key={call.id}
         call={call}
-        onDismiss={() => setDismissedIds([...dismissedIds, call.id])}
+        onDismiss={() => dismissCall(call.id)}
       />
     )
   );

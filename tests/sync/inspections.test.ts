@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   recommendFindingOperation,
   updateCheckOperation,
@@ -80,3 +81,54 @@ describe.each(['earlier', 'later'])(
     });
   },
 );
+
+describe('an inspection that is started again after a rejected start', () => {
+  let device, finding;
+
+  function getCachedCheck() {
+    return listRows(device.getState().cache.tables.inspections)[0].checks[0];
+  }
+
+  async function sendEdit(definition, payload) {
+    await device.enqueueOperation(definition, payload);
+    await device.runSync();
+  }
+
+  beforeEach(async () => {
+    const { director, admin } = await createTestOrganisation(server);
+    const order = await createTestOrder(admin);
+    const { id: template_id, name, sections } = await createTestTemplate(director);
+    const start = { order_id: order.id, template_id, name, sections };
+    const invalidCheck = { ...sections[0].checks[0], service_id: randomUUID() };
+    device = await startTestDevice(server.apiUrl, admin);
+
+    await sendEdit(startInspectionOperation, {
+      ...start,
+      sections: [{ ...sections[0], checks: [invalidCheck] }],
+    });
+    await sendEdit(startInspectionOperation, start);
+    finding = { id: getCachedCheck().id, orderId: order.id };
+    expect(device.getState().operations).toMatchObject([
+      { status: 'rejected', createdIds: expect.arrayContaining([finding.id]) },
+    ]);
+    return device.stop;
+  });
+
+  it('receives the results of its checks', async () => {
+    await sendEdit(updateCheckOperation, { ...finding, changed_fields: { status: 'critical' } });
+
+    expect(getCachedCheck().status).toBe('critical');
+  });
+
+  it('keeps the comment of a rejected result that is corrected', async () => {
+    await sendEdit(updateCheckOperation, {
+      ...finding,
+      changed_fields: { status: 'invalid', comment: 'Стёрты' },
+    });
+    device.setRepairedOperation(device.getState().operations.at(-1));
+
+    await sendEdit(updateCheckOperation, { ...finding, changed_fields: { status: 'critical' } });
+
+    expect(getCachedCheck()).toMatchObject({ status: 'critical', comment: 'Стёрты' });
+  });
+});

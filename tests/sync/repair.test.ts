@@ -5,6 +5,10 @@ import {
   updateClientOperation,
 } from '@domkrat/app/modules/clients/services/clientOperations';
 import {
+  addPartOperation,
+  pricePartOperation,
+} from '@domkrat/app/modules/orderLines/services/partOperations';
+import {
   addLinesOperation,
   deleteLineOperation,
   updateLineOperation,
@@ -175,4 +179,47 @@ describe('a rejected write-off', () => {
     expect(await getItemQty(admin, item)).toBe(3);
     expect(device.getState().operations).toEqual([]);
   });
+});
+
+describe('a rejected made-to-order part', () => {
+  const part = { name: 'Рычаг', sku: 'R-1', qty: 1, price: 640_000 };
+  let orderId;
+
+  beforeEach(async () => {
+    ({ id: orderId } = await createTestOrder(admin, { lines: [] }));
+    await sendEdit(addPartOperation, { ...part, orderId, id, qty: 0 });
+    startRepair();
+  });
+
+  it('is added with its corrected fields', async () => {
+    await sendEdit(pricePartOperation, { ...part, orderId, lineId: id, sku: 'R-2' });
+
+    expect((await getOrder(admin, { id: orderId })).lines).toMatchObject([
+      { id, sku: 'R-2', qty: 1, price: 640_000 },
+    ]);
+  });
+
+  it('becomes a request for a price when it is corrected without one', async () => {
+    await sendEdit(pricePartOperation, { ...part, orderId, lineId: id, price: 0 });
+
+    expect((await getOrder(admin, { id: orderId })).lines).toMatchObject([{ id, price: 0 }]);
+  });
+
+  it('leaves the outbox when it is deleted', async () => {
+    await sendEdit(deleteLineOperation, { orderId, lineId: id });
+
+    expect(device.getState().operations).toEqual([]);
+  });
+});
+
+it('sends a dependant whose rejected cause has left the outbox', async () => {
+  await device.setNetworkMode('offline');
+  await sendEdit(updateClientOperation, { id: client.id, changed_fields: { notes: 'VIP' } });
+  const [operation] = device.getState().operations;
+  const rejection = { code: 'forbidden', details: {}, causeId: randomUUID() };
+  device.store.setState({ operations: [{ ...operation, status: 'rejected', rejection }] });
+
+  await device.setNetworkMode('online');
+
+  expect((await requireData(admin.get(`/clients/${client.id}`))).notes).toBe('VIP');
 });

@@ -17,8 +17,8 @@ export function omitUnchangedFields(
 }
 
 /**
- * Returns the payload of `rejected` with `edit` merged in, or undefined when `edit` concerns
- * something else. `tables` do not include either of them.
+ * Returns the payload of `rejected` with `edit` merged in, null when `edit` deletes its record, or
+ * undefined when `edit` concerns something else. `tables` do not include either of them.
  */
 export function mergeCorrection(
   { form, patchTarget }: OperationDefinition<unknown>,

@@ -1,7 +1,13 @@
 import { Mutex } from 'es-toolkit';
 import { applyOperations, listVisibleOperations, publishState } from './applyOperations';
 import { isEmptyEdit, mergeCorrection } from './corrections';
-import { findDefinition, mentionsId, type Operation, type OperationDefinition } from './operation';
+import {
+  findDefinition,
+  mentionsId,
+  resetToPending,
+  type Operation,
+  type OperationDefinition,
+} from './operation';
 import { removeOperations, replaceOperations, writeOperations } from './outboxStorage';
 import { estimateServerTime } from './serverTime';
 import type { SyncContext } from './syncState';
@@ -21,10 +27,6 @@ export interface Outbox {
    * entered values, and the next edit of the same record is merged into the operation and sends it.
    */
   setRepairedOperation: (operation: Operation | null) => void;
-}
-
-function resetToPending(operation: Operation): Operation {
-  return { ...operation, status: 'pending', serverErrorCount: 0, rejection: undefined };
 }
 
 /** Includes the indirect dependants, and those that were queued during the repair. */
@@ -105,7 +107,7 @@ export function createOutbox(context: SyncContext, onOperationQueued: () => void
       return false;
     }
 
-    if (isEmptyEdit(definition, payload)) {
+    if (payload === null || isEmptyEdit(definition, payload)) {
       await discardOperation(rejected.id);
     } else {
       // A new record keeps its time, so that its dependants stay later.

@@ -26,8 +26,11 @@ interface OperationForm<Payload> {
   getRoute(payload: Payload, tables: Tables, rejectionCode?: string): FormRoute | undefined;
   /** For a form that edits no row: it calls `useRepairedPayload`, and its save replaces the payload. */
   readsPayload?: boolean;
-  /** Replaces the default, which merges a patch of the same row. Undefined for an unrelated edit. */
-  mergeEdit?(payload: Payload, edit: Operation): Payload | undefined;
+  /**
+   * Replaces the default, which merges a patch of the same row. Returns undefined for an unrelated
+   * `edit`, and null when `edit` deletes the record that `payload` creates.
+   */
+  mergeEdit?(payload: Payload, edit: Operation): Payload | null | undefined;
 }
 
 /** The row that a patch changes. An edit conflict is described and restored through this patch. */
@@ -74,6 +77,10 @@ export interface Operation {
 
 export function mentionsId(operation: Operation, id: string): boolean {
   return JSON.stringify(operation.request).includes(id);
+}
+
+export function resetToPending(operation: Operation): Operation {
+  return { ...operation, status: 'pending', serverErrorCount: 0, rejection: undefined };
 }
 
 export function definePatchTarget(tableName: SyncedTableName): PatchTarget<{ id: string }> {

@@ -1,5 +1,5 @@
 import { ApiError, isDefiniteRejection } from '../api/ApiError';
-import { mentionsId, type Operation } from './operation';
+import { mentionsId, resetToPending, type Operation } from './operation';
 import { replaceOperations } from './outboxStorage';
 import type { SyncContext, SyncState } from './syncState';
 
@@ -9,14 +9,35 @@ export function findPendingOperation({ operations }: SyncState): Operation | und
   return operations.find(({ status }) => status === 'pending');
 }
 
-function findRejectedDependency(
-  { operations }: SyncState,
-  operation: Operation,
-): Operation | undefined {
-  return operations.find(
-    ({ status, createdIds }) =>
-      status === 'rejected' && createdIds.some((id) => mentionsId(operation, id)),
+function isStoredOnServer({ cache, operations }: SyncState, id: string): boolean {
+  return (
+    Object.values(cache.tables).some((table) => table.has(id)) ||
+    operations.some(({ status, createdIds }) => status === 'accepted' && createdIds.includes(id))
   );
+}
+
+/** A record with a derived id, such as an inspection, can be created again by another operation. */
+function findRejectedDependency(state: SyncState, operation: Operation): Operation | undefined {
+  return state.operations.find(
+    ({ status, createdIds }) =>
+      status === 'rejected' &&
+      createdIds.some((id) => mentionsId(operation, id)) &&
+      !createdIds.some((id) => isStoredOnServer(state, id)),
+  );
+}
+
+/** A dependant can be rejected while its cause is being retried, corrected or discarded. */
+async function requeueOrphanedDependants(context: SyncContext): Promise<void> {
+  const rejectedOperations = context.store
+    .getState()
+    .operations.filter(({ rejection }) => rejection);
+  const orphans = rejectedOperations.filter(
+    ({ rejection }) => !rejectedOperations.some(({ id }) => id === rejection?.causeId),
+  );
+
+  if (orphans.length > 0) {
+    await replaceOperations(context, orphans.map(resetToPending));
+  }
 }
 
 /** Rejects the operation, or rethrows `error` when the request is to be retried. */
@@ -66,6 +87,7 @@ export async function sendPendingOperations(
   context: SyncContext,
   stopSignal: AbortSignal,
 ): Promise<void> {
+  await requeueOrphanedDependants(context);
   let operation = findPendingOperation(context.store.getState());
 
   while (operation && !stopSignal.aborted) {

@@ -6,6 +6,7 @@ import { getEnumEntry } from '../../../common/getEnumEntry';
 import { MIN_TOUCH_SIZE } from '../../../theme';
 import { Badge, Column, PressableView, Row, Text, useIsLargeText } from '../../../ui';
 import { PhotoStrip } from '../../media/components/PhotoStrip';
+import { useCheckRepair } from '../hooks/useCheckRepair';
 import { useCheckWrites, type CheckWithInspection } from '../hooks/useCheckWrites';
 import { STATUS_TONES } from '../model/statusAppearance';
 import { CheckSheet } from './CheckSheet';
@@ -26,7 +27,7 @@ export function CheckRow({
 }: Props): ReactNode {
   const { check } = target;
   const { saveFields, removePhoto } = useCheckWrites(target);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(useCheckRepair(check.id).hasFields);
   const isLargeText = useIsLargeText();
 
   const measurementPrompt = canEdit && check.measurement_unit !== '' && '+\u00A0Замер';

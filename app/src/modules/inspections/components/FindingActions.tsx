@@ -13,6 +13,7 @@ import { PhotoSources } from '../../media/components/PhotoSources';
 import { OfferFields } from '../../recommendations/components/OfferFields';
 import { RecommendationBadge } from '../../recommendations/components/RecommendationCard';
 import { useFindingOfferForm } from '../hooks/useCheckForms';
+import { useCheckRepair } from '../hooks/useCheckRepair';
 import { useCheckWrites, type CheckWithInspection } from '../hooks/useCheckWrites';
 
 function OfferSheet({
@@ -37,7 +38,9 @@ function OfferSheet({
 function RecommendButton(target: CheckWithInspection): ReactNode {
   const service = useRow('services', target.check.service_id);
   const { recommendOffer } = useCheckWrites(target);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(
+    useCheckRepair(target.check.id).offer !== undefined,
+  );
 
   const offer = service && !service.archived ? buildServiceOffer(service) : undefined;
   const label = offer ? `Предложить за ${formatOfferTotal(offer)}` : 'Предложить работу';

@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { useForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useFormSubmit } from '../../../common/useFormSubmit';
 import { BLANK_OFFER, normalizeOffer } from '../../recommendations/hooks/useRecommendationForm';
+import { useCheckRepair } from './useCheckRepair';
 import { useCheckWrites, type CheckWithInspection } from './useCheckWrites';
 
 interface SheetForm<Values extends FieldValues> {
@@ -38,9 +39,14 @@ export function useFindingOfferForm(
   onSaved: () => void,
 ): SheetForm<RecommendationFields> {
   const { recommendOffer } = useCheckWrites(target);
+  const repairedOffer = useCheckRepair(target.check.id).offer;
   const form = useForm<RecommendationFields>({
     resolver: zodResolver(recommendationFieldsSchema),
-    defaultValues: { offer: { ...BLANK_OFFER, kind: 'service' }, comment: '', photos: [] },
+    defaultValues: {
+      offer: repairedOffer ?? { ...BLANK_OFFER, kind: 'service' },
+      comment: '',
+      photos: [],
+    },
   });
   const submitForm = useFormSubmit(
     form.handleSubmit,

@@ -17,8 +17,9 @@ import {
   formatDecimal,
   type FieldFormats,
 } from '../../../sync/fieldFormats';
-import type { OperationDefinition } from '../../../sync/operation';
+import type { FormRoute, OperationDefinition } from '../../../sync/operation';
 import type { Tables, TablesDraft } from '../../../sync/tables';
+import { getLinesRoute } from '../../orders/model/orderFormRoutes';
 import { createRecommendationOperation } from '../../recommendations/services/recommendationOperations';
 
 /** An edit conflict names the check and its order, but not the inspection. */
@@ -43,6 +44,13 @@ function findCheck(reference: CheckReference, tables: Tables): InspectionCheck |
   return findInspection(reference, tables)?.checks.find((check) => check.id === reference.id);
 }
 
+function getInspectionRoute(reference: CheckReference, tables: Tables): FormRoute | undefined {
+  const inspection = findInspection(reference, tables);
+  return inspection && !inspection.is_removed
+    ? ['Inspection', { inspectionId: inspection.id }]
+    : undefined;
+}
+
 function formatTitle(reference: CheckReference, tables: Tables): string {
   return `Осмотр: ${findCheck(reference, tables)?.name ?? 'пункт'}`;
 }
@@ -63,6 +71,7 @@ function changeCheck(
 
 export const updateCheckOperation: OperationDefinition<CheckReference & UpdateCheckInput> = {
   type: 'inspection_check.update',
+  form: { getRoute: getInspectionRoute },
   patchTarget: {
     tableName: 'inspection_checks',
     getRowKey: ({ row_id, order_id }) => ({ id: row_id, orderId: order_id }),
@@ -114,6 +123,11 @@ export const removeCheckPhotoOperation: OperationDefinition<CheckReference & { p
 
 export const recommendFindingOperation: OperationDefinition<CheckReference & { offer: Offer }> = {
   type: 'inspection_check.recommend',
+  form: {
+    getRoute: (payload, tables) =>
+      getLinesRoute(payload, tables) && getInspectionRoute(payload, tables),
+    readsPayload: true,
+  },
   buildRequest: ({ id, offer }) =>
     buildRequest(inspectionEndpoints.recommendFinding, { params: { id }, body: { offer } }),
   listCreatedIds: ({ id }) => [deriveRecommendationId(id)],

@@ -28,7 +28,10 @@ export function useIntakeForm(order: WorkOrder): IntakeForm {
     defaultValues: pick(order, fieldsSchema.keyof().options),
   });
   const saveFields = useOrderPatch(order);
-  const draft = useFormDraft({ control, reset }, { formName: 'order-intake', record: order, schema: fieldsSchema });
+  const draft = useFormDraft(
+    { control, reset },
+    { formName: 'order-intake', record: order, schema: fieldsSchema },
+  );
   const exitForm = useFormExit(formState.isDirty, draft.clearDraft);
   const submitForm = useFormSubmit(handleSubmit, saveFields, () => exitForm());
 

@@ -1,9 +1,10 @@
 import { isPartUnpriced } from '@domkrat/core/parts/partRules';
 import { pick } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useHasPermission, useRow } from '../../../sync/useCache';
 import { useLineEditor, type LineSnapshot } from '../hooks/useLineEditor';
 import { usePricePartWrite } from '../hooks/usePartWrites';
+import { useRepairedPart } from '../hooks/useRepairedPart';
 import { LineSheet } from './LineSheet';
 import { PartSheet } from './PartSheet';
 
@@ -17,9 +18,12 @@ export function EditLineSheet({
   const item = useRow('items', line.item_id);
   const canPrice = useHasPermission('suppliers.manage');
   const pricePart = usePricePartWrite(line);
+  // A save ends the repair before the sheet closes.
+  const [repairedPart] = useState(useRepairedPart());
+  const repairedFields = repairedPart?.lineId === line.id ? repairedPart.fields : undefined;
 
-  if (item && canPrice && isPartUnpriced(line, item)) {
-    const part = {
+  if (item && (repairedFields || (canPrice && isPartUnpriced(line, item)))) {
+    const part = repairedFields ?? {
       ...pick(item, ['sku', 'manufacturer', 'supplier_id']),
       ...pick(line, ['name', 'qty']),
     };

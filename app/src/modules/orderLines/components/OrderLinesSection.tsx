@@ -8,6 +8,7 @@ import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
 import { useOrderRepair } from '../../orders/hooks/useOrderRepair';
 import { formatAwaitedCount } from '../../orders/model/supplyLabels';
 import type { LineSnapshot } from '../hooks/useLineEditor';
+import { useRepairedPart } from '../hooks/useRepairedPart';
 import { EditLineSheet } from './EditLineSheet';
 import { LineDetailsSheet } from './LineDetailsSheet';
 import { LineRow } from './LineRow';
@@ -28,7 +29,8 @@ export function OrderLinesSection({
   const navigation = useNavigation();
   const canEdit = useCanEditLines(order);
   const [viewedLine, setViewedLine] = useState<OrderLine | null>(null);
-  const { lineId } = useOrderRepair();
+  const repairedPart = useRepairedPart();
+  const lineId = useOrderRepair().lineId ?? repairedPart?.lineId;
   const [editedLine, setEditedLine] = useState((): LineSnapshot | null => {
     const line = order.lines.find(({ id }) => id === lineId);
     return line?.kind === kind ? { line, revision: order.revision } : null;

@@ -3,6 +3,7 @@ import { applyLineChanges } from '@domkrat/core/orders/lines';
 import { partEndpoints } from '@domkrat/core/parts/endpoints';
 import { buildPartLine, getPartItemFields, getPartLineFields } from '@domkrat/core/parts/partRules';
 import type { AddPartInput, PartFields, PricePartInput } from '@domkrat/core/parts/schemas';
+import { omit } from 'es-toolkit';
 import { describeFields } from '../../../sync/describeFields';
 import {
   readPayload,
@@ -13,7 +14,11 @@ import type { Tables } from '../../../sync/tables';
 import { describeOrder } from '../../orders/model/describeOrder';
 import { getLinesRoute } from '../../orders/model/orderFormRoutes';
 import { replaceLines } from '../../orders/model/orderPrediction';
-import { addLinesOperation, updateLineOperation } from '../../orders/services/lineOperations';
+import {
+  addLinesOperation,
+  deleteLineOperation,
+  findLine,
+} from '../../orders/services/lineOperations';
 import { stockFieldFormats } from '../../stock/model/fieldFormats';
 import { createItemOperation } from '../../stock/services/stockOperations';
 
@@ -33,8 +38,12 @@ export const addPartOperation: OperationDefinition<AddPartInput & { orderId: str
     form: {
       getRoute: getLinesRoute,
       mergeEdit(part, edit) {
-        const patch = readPayload(updateLineOperation, edit);
-        return patch?.lineId === part.id ? { ...part, ...patch.changed_fields } : undefined;
+        const correction = readPayload(pricePartOperation, edit);
+        if (correction?.lineId === part.id) {
+          // A part with a price of 0 is a request for a price.
+          return { ...part, ...omit(correction, ['lineId']), price: correction.price || null };
+        }
+        return readPayload(deleteLineOperation, edit)?.lineId === part.id ? null : undefined;
       },
     },
     buildRequest: ({ orderId, ...body }) =>
@@ -53,6 +62,10 @@ export const pricePartOperation: OperationDefinition<
   PricePartInput & { orderId: string; lineId: string }
 > = {
   type: 'order.pricePart',
+  form: {
+    getRoute: (key, tables) => findLine(key, tables) && getLinesRoute(key, tables),
+    readsPayload: true,
+  },
   buildRequest: ({ orderId, lineId, ...body }) =>
     buildRequest(partEndpoints.pricePart, { params: { id: orderId, line_id: lineId }, body }),
   describeEdit: describePart,

@@ -55,13 +55,7 @@ export function IncomingCallOverlay(): ReactNode {
   const call = useIncomingCall();
 
   return (
-    call && (
-      <IncomingCallCard
-        key={call.id}
-        call={call}
-        onDismiss={() => dismissCall(call.id)}
-      />
-    )
+    call && <IncomingCallCard key={call.id} call={call} onDismiss={() => dismissCall(call.id)} />
   );
 }
 

@@ -111,7 +111,7 @@ test('the director resolves a receipt by typing its details', async ({ server, o
   await fillField(page, 'ФП', '2883326683');
   await tapButton(page, 'Записать чек');
 
-  await expect(getVisibleText(page, 'записан по данным с бумажного чека')).toBeVisible();
+  await expect(getVisibleText(page, 'привязан к оплате вручную')).toBeVisible();
 });
 
 test('a QR with another sum is refused beside the amount field', async ({ server, openApp }) => {

@@ -129,7 +129,7 @@ test.describe('with a float of 5,000', () => {
     await tapButton(page, 'Инкассация');
     await fillField(page, 'Сумма', '1000');
     await tapButton(page, 'Изъять из кассы');
-    await tapButton(page, 'Проверить');
+    await tapButton(page.getByRole('dialog'), 'Проверить');
 
     await getVisibleText(page, 'Операция проведена').waitFor();
     expect(await getExpectedCash(till.cashier, till.shift)).toBe(400_000);

@@ -37,6 +37,7 @@ test('removed permissions hide an open screen and delete its cached data', async
 
   await tapButton(directorPage, 'Изменить данные и права');
   await directorPage.getByRole('switch', { name: 'Склад и прайс' }).tap();
+  await directorPage.getByRole('switch', { name: 'Поставщики' }).tap();
   await directorPage.getByRole('switch', { name: 'Себестоимость' }).tap();
   await tapButton(directorPage, 'Сохранить');
 

@@ -6,6 +6,9 @@ import {
 } from '../../support/testOrganisation';
 import { startTestServer, type TestServer } from '../../support/testServer';
 
+/** A Friday noon in the shop's zone: within the working hours and the message sending hours. */
+const DEFAULT_SERVER_TIME = '2027-01-15T12:00:00+03:00';
+
 interface Fixtures {
   server: TestServer;
   organisation: TestOrganisation;
@@ -29,7 +32,7 @@ export const test = baseTest.extend<Fixtures, { workerServer: TestServer }>({
 
   // The tests of a worker run one at a time in separate organisations, so they share only the clock.
   async server({ workerServer }, use) {
-    workerServer.clock.setTime(new Date());
+    workerServer.clock.setTime(DEFAULT_SERVER_TIME);
     await use(workerServer);
   },
 

@@ -4,6 +4,7 @@ import type { EmployeeContext, WriteContext } from '../context';
 import { definePreparedQuery } from '../database/connection';
 import { idempotencyRecords } from '../database/schema/idempotency';
 import { ConflictError, ValidationError } from '../errors';
+import { DeferredConflictError } from './DeferredConflictError';
 import { runTenantWrite } from './runTenantWrite';
 
 /** The `request_hash` of a key that was discarded before its request arrived. */
@@ -52,16 +53,25 @@ const prepareRecordInsert = definePreparedQuery((database) =>
 );
 
 /** `runTenantWrite` on behalf of the signed-in employee. */
-export function runEmployeeWrite<Result>(
-  { services, organisation, employee, sessionId, permissions }: EmployeeContext,
+export async function runEmployeeWrite<Result>(
+  employeeContext: EmployeeContext,
   write: (context: WriteContext) => Promise<Result>,
 ): Promise<Result> {
-  return runTenantWrite(
-    services,
-    organisation.id,
-    (context) => write({ ...context, employee, sessionId, permissions }),
-    { employee, sessionId },
-  );
+  const { services, organisation, employee, sessionId, permissions } = employeeContext;
+
+  try {
+    return await runTenantWrite(
+      services,
+      organisation.id,
+      (context) => write({ ...context, employee, sessionId, permissions }),
+      { employee, sessionId },
+    );
+  } catch (error) {
+    if (error instanceof DeferredConflictError) {
+      throw new ConflictError(error.code, error.message, await error.loadDetails(employeeContext));
+    }
+    throw error;
+  }
 }
 
 async function findRecordedOutcome(

@@ -15,7 +15,8 @@ import { getRowById } from '../../database/rowsById';
 import { clients } from '../../database/schema/clients';
 import { employees } from '../../database/schema/employees';
 import type { BookingRow } from '../../database/schema/schedule';
-import { ConflictError, ValidationError } from '../../errors';
+import { ValidationError } from '../../errors';
+import { DeferredConflictError } from '../../writes/DeferredConflictError';
 import { getBay, listOverlappingBookings, loadSchedule, loadWorkCalendar } from './queries';
 
 const ALTERNATIVE_SLOT_COUNT = 3;
@@ -122,10 +123,10 @@ export async function checkSlot(
   const overlappingBookings = await listOverlappingBookings(context, booking);
   const conflictingBooking = findConflictingBooking(overlappingBookings, booking, booking.id);
   if (conflictingBooking) {
-    throw new ConflictError(
+    throw new DeferredConflictError(
       'booking_overlap',
       `The interval from ${booking.start} to ${booking.end} overlaps booking ${conflictingBooking.id}`,
-      await describeOverlap(context, booking, conflictingBooking),
+      (readContext) => describeOverlap(readContext, booking, conflictingBooking),
     );
   }
 }

@@ -1,4 +1,4 @@
-import { formatDayAndMonth, formatMonth, formatWeekday } from '@domkrat/core/common/dateFormat';
+import { formatDayAndMonth, formatMonth } from '@domkrat/core/common/dateFormat';
 import { instantSchema, localDateSchema } from '@domkrat/core/common/fieldSchemas';
 import { getLocalDate, getLocalMinutes, type LocalDate } from '@domkrat/core/common/localTime';
 import type { Booking, Slot } from '@domkrat/core/schedule/schemas';
@@ -52,7 +52,7 @@ function listViewOptions(isMechanic: boolean, hasBays: boolean): Option<ViewKind
 }
 
 function formatDaySummary(schedule: CachedSchedule | undefined, date: LocalDate): string {
-  const dateText = `${formatWeekday(date)}, ${formatDayAndMonth(date)}`;
+  const dateText = formatDayAndMonth(date);
   const workload = schedule && calculateShopWorkload(schedule, date);
 
   return workload?.workingMinutes

@@ -19,7 +19,7 @@ function ClientMatchHint({ phone }: { phone: string }): ReactNode {
     <Text variant="detail" color="secondary" align="center">
       {client
         ? `Этот телефон уже есть в базе: ${client.name}`
-        : 'Новый клиент: при подтверждении создадим карточку'}
+        : 'Новый клиент: создадим ему карточку'}
     </Text>
   );
 }

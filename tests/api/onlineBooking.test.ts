@@ -68,6 +68,13 @@ describe('settings', () => {
 });
 
 describe('the form', () => {
+  it("shows the mechanics' earliest start and latest end as the opening hours", async () => {
+    const pattern = { kind: 'weekly', days: Array(7).fill({ start: 11 * 60, end: 21 * 60 }) };
+    await requireData(director.put(`/working-hours/${director.id}`, { pattern }));
+
+    expect((await fetchPage(page.url)).markup).toContain('с 09:00 до 21:00');
+  });
+
   it('offers only the starts that fit the duration of the chosen work', async () => {
     await createTestBooking(admin, buildSlot(mechanic, '14:00', '15:30'));
 
@@ -245,6 +252,48 @@ describe('POST /bookings/:id/confirm', () => {
   });
 });
 
+describe('POST /bookings/:id/decline', () => {
+  it('sends a known client one message with the URL of the page', async () => {
+    const { client } = await createTestClientWithVehicle(admin);
+    const { id } = await createTestRequest();
+
+    await requireData(admin.post(`/bookings/${id}/decline`));
+    await requireData(director.post(`/bookings/${id}/decline`));
+
+    await expect
+      .poll(() => listClientMessages(admin, { client_id: client.id }))
+      .toMatchObject([{ status: 'sent', text: expect.stringContaining(page.url) }]);
+  });
+
+  it('reports a visitor without a client record as not notified', async () => {
+    const { id } = await createTestRequest();
+
+    expect(await requireData(admin.post(`/bookings/${id}/decline`))).toMatchObject({
+      status: 'cancelled',
+      client_id: null,
+      is_client_notified: false,
+    });
+  });
+
+  it('refuses a request that a colleague has confirmed', async () => {
+    const { id } = await createTestRequest();
+    await requireData(director.post(`/bookings/${id}/confirm`));
+
+    const { error } = await admin.post(`/bookings/${id}/decline`);
+
+    expect(error.code).toBe('booking_request_confirmed');
+  });
+
+  it('adds an audit entry', async () => {
+    const { id } = await createTestRequest();
+
+    await requireData(admin.post(`/bookings/${id}/decline`));
+
+    const [entry] = await requireData(director.get('/audit-log'));
+    expect(entry.action).toBe('booking_request.cancelled');
+  });
+});
+
 describe("the visitor's link", () => {
   it('shows the confirmation and no data of the linked client', async () => {
     await createTestClientWithVehicle(admin);
@@ -265,15 +314,6 @@ describe("the visitor's link", () => {
 
     expect(await listJanuaryBookings(admin)).toMatchObject([{ status: 'cancelled' }]);
   });
-});
-
-it('audits a declined request', async () => {
-  const { id } = await createTestRequest();
-
-  await requireData(admin.patch(`/bookings/${id}`, { status: 'cancelled' }));
-
-  const [entry] = await requireData(director.get('/audit-log'));
-  expect(entry.action).toBe('booking_request.cancelled');
 });
 
 it('cancels a request that is unconfirmed at its start', async () => {

@@ -211,6 +211,7 @@ export const EXPECTED_PERMISSIONS = {
   'GET /online-booking': 'settings.manage',
   'PUT /online-booking': 'settings.manage',
   'POST /bookings/:id/confirm': 'schedule.edit',
+  'POST /bookings/:id/decline': 'schedule.edit',
   // organisations
   'PATCH /organisation': 'settings.manage',
   // parts

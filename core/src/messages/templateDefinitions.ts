@@ -2,6 +2,7 @@ export const TEMPLATE_NAMES = [
   'car_ready',
   'instalment_reminder',
   'booking_confirmation',
+  'booking_declined',
   'booking_reminder',
   'review_request',
   'order_link',
@@ -61,6 +62,11 @@ export const TEMPLATES: Record<TemplateName, TemplateDefinition> = {
     label: 'Подтверждение онлайн-записи',
     placeholders: ['date', 'time'],
     defaultText: `${GREETING} Ваша запись подтверждена: ждём вас {дата} в {время}. До встречи!`,
+  },
+  booking_declined: {
+    label: 'Отказ по заявке с сайта',
+    placeholders: ['date', 'time', 'booking_method'],
+    defaultText: `${GREETING} К сожалению, {дата} в {время} принять вас не получится. Выбрать другое время можно {запись} Извините за неудобство!`,
   },
   booking_reminder: {
     label: 'Напоминание о записи',

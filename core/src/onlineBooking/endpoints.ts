@@ -1,6 +1,6 @@
 import type { Endpoints } from '../api/endpoint';
 import {
-  confirmedBookingSchema,
+  answeredRequestSchema,
   onlineBookingSettingsSchema,
   saveOnlineBookingSchema,
 } from './schemas';
@@ -23,6 +23,12 @@ export const onlineBookingEndpoints = {
     method: 'post',
     path: '/bookings/:id/confirm',
     envelope: 'write',
-    response: confirmedBookingSchema,
+    response: answeredRequestSchema,
+  },
+  declineRequest: {
+    method: 'post',
+    path: '/bookings/:id/decline',
+    envelope: 'write',
+    response: answeredRequestSchema,
   },
 } as const satisfies Endpoints;

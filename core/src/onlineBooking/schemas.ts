@@ -25,8 +25,8 @@ export const saveOnlineBookingSchema = z
   });
 export type SaveOnlineBookingInput = z.output<typeof saveOnlineBookingSchema>;
 
-export const confirmedBookingSchema = bookingSchema.extend({
-  /** False when no messenger can take the confirmation, so an employee has to call. */
+export const answeredRequestSchema = bookingSchema.extend({
+  /** False when no messenger can take the answer, so an employee has to call. */
   is_client_notified: z.boolean(),
 });
-export type ConfirmedBooking = z.output<typeof confirmedBookingSchema>;
+export type AnsweredRequest = z.output<typeof answeredRequestSchema>;

@@ -16,6 +16,7 @@ export const scheduleContract = {
     'booking_plan_outdated',
     'booking_no_free_time',
     'booking_request_closed',
+    'booking_request_confirmed',
     'bay_name_taken',
     'outside_working_hours',
   ],

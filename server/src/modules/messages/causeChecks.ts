@@ -109,6 +109,11 @@ const isBookingConfirmed: CauseCheck = async (
   return date === placeholder_values.date && time === placeholder_values.time;
 };
 
+const isBookingCancelled: CauseCheck = async (context, { cause_id }) => {
+  const booking = cause_id ? await findRowById(context, bookings, cause_id) : undefined;
+  return booking?.status === 'cancelled' && booking.start > context.now;
+};
+
 function createCampaignCheck(template: CampaignTemplate): CauseCheck {
   return async (context, { client_id }) => {
     const [skip] = await listSkipReasons(context, template, [client_id]);
@@ -135,6 +140,7 @@ export const CAUSE_CHECKS: Record<TemplateName, CauseCheck> = {
   car_ready: isOrderReady,
   instalment_reminder: isInstalmentUnpaid,
   booking_confirmation: isBookingConfirmed,
+  booking_declined: isBookingCancelled,
   booking_reminder: isVisitUpcoming,
   review_request: isOrderUnreviewed,
   order_link: isOrderViewable,

@@ -1,23 +1,16 @@
 import { buildVisitValues } from '@domkrat/core/messages/placeholderValues';
-import {
-  findClientByPhone,
-  findMentionedVehicle,
-  isOpenRequest,
-} from '@domkrat/core/onlineBooking/requests';
-import type { ConfirmedBooking } from '@domkrat/core/onlineBooking/schemas';
-import { and, eq, ne } from 'drizzle-orm';
-import type { EmployeeContext, WriteContext } from '../../context';
-import { matchClientPhones } from '../../database/clientConditions';
+import { findMentionedVehicle, isOpenRequest } from '@domkrat/core/onlineBooking/requests';
+import { and, eq } from 'drizzle-orm';
+import type { WriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
-import { clients, vehicles } from '../../database/schema/clients';
-import { messageLogs } from '../../database/schema/messages';
+import { vehicles } from '../../database/schema/clients';
 import type { BookingRow } from '../../database/schema/schedule';
 import { ConflictError } from '../../errors';
 import { createClient, updateClient } from '../clients/clientWrites';
 import { queueMessage } from '../messages/queueMessage';
 import { getBooking, loadJobParts } from '../schedule/queries';
-import { getVisibleBooking } from '../schedule/redactCallerPhone';
 import { updateBooking } from '../schedule/updateBooking';
+import { findVisitorClient } from './queries';
 
 /** Restores an archived client instead of creating a duplicate. */
 async function findOrCreateClient(
@@ -29,11 +22,7 @@ async function findOrCreateClient(
     return createClient(context, { name });
   }
 
-  const candidates = await context.database
-    .select()
-    .from(clients)
-    .where(and(matchTenant(context, clients), matchClientPhones([phone])));
-  const client = findClientByPhone(candidates, phone);
+  const client = await findVisitorClient(context, phone);
   if (!client) {
     return createClient(context, { name, phone });
   }
@@ -84,20 +73,4 @@ export async function confirmRequest(context: WriteContext, id: string): Promise
     values: buildVisitValues(start, context.organisation.time_zone),
   });
   return booking.id;
-}
-
-export async function getConfirmedBooking(
-  context: EmployeeContext,
-  id: string,
-): Promise<ConfirmedBooking> {
-  const messageCount = await context.database.$count(
-    messageLogs,
-    and(
-      matchTenant(context, messageLogs),
-      eq(messageLogs.cause_id, id),
-      ne(messageLogs.status, 'failed'),
-    ),
-  );
-
-  return { ...(await getVisibleBooking(context, id)), is_client_notified: messageCount > 0 };
 }

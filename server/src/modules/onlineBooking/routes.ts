@@ -1,7 +1,9 @@
 import { onlineBookingEndpoints } from '@domkrat/core/onlineBooking/endpoints';
 import { getOnlineBookingSettings } from '../../database/onlineBookingQueries';
 import { defineReadRoute, defineWriteRoute } from '../../http/defineRoute';
-import { confirmRequest, getConfirmedBooking } from './confirmRequest';
+import { confirmRequest } from './confirmRequest';
+import { declineRequest } from './declineRequest';
+import { getAnsweredRequest } from './queries';
 import { saveOnlineBookingSettings } from './saveSettings';
 
 export const onlineBookingRoutes = [
@@ -25,6 +27,14 @@ export const onlineBookingRoutes = [
     summary: 'Confirm an online request, link or create its client and send the confirmation',
     permission: 'schedule.edit',
     write: (context, { params }) => confirmRequest(context, params.id),
-    read: getConfirmedBooking,
+    read: getAnsweredRequest,
+  }),
+
+  defineWriteRoute({
+    ...onlineBookingEndpoints.declineRequest,
+    summary: 'Decline an online request and send the answer to a known client',
+    permission: 'schedule.edit',
+    write: (context, { params }) => declineRequest(context, params.id),
+    read: getAnsweredRequest,
   }),
 ];

@@ -1,7 +1,11 @@
 import { addDays, getDayStart, getLocalDate, type LocalDate } from '@domkrat/core/common/localTime';
 import type { Slot } from '@domkrat/core/schedule/schemas';
 import { findExactSlot, suggestHourlySlots } from '@domkrat/core/schedule/slotSuggestions';
-import { isBookableEmployee, type BookableSchedule } from '@domkrat/core/schedule/workingHours';
+import {
+  isBookableEmployee,
+  type BookableSchedule,
+  type WorkCalendar,
+} from '@domkrat/core/schedule/workingHours';
 import { and, not } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import type { TenantContext } from '../../context';
@@ -10,17 +14,25 @@ import { employees } from '../../database/schema/employees';
 import { bays } from '../../database/schema/schedule';
 import { loadSchedule } from './queries';
 
+export async function listBookableEmployeeIds(
+  context: TenantContext,
+  calendar: WorkCalendar,
+): Promise<string[]> {
+  const rows = await context.database
+    .select({ id: employees.id, role: employees.role, active: employees.active })
+    .from(employees)
+    .where(matchTenant(context, employees))
+    .orderBy(employees.name);
+
+  return rows.filter((row) => isBookableEmployee(calendar, row)).map(({ id }) => id);
+}
+
 export async function loadBookableSchedule(
   context: TenantContext,
   startDate: LocalDate,
   endDate: LocalDate,
 ): Promise<BookableSchedule> {
   const schedule = await loadSchedule(context, startDate, endDate);
-  const employeeRows = await context.database
-    .select({ id: employees.id, role: employees.role, active: employees.active })
-    .from(employees)
-    .where(matchTenant(context, employees))
-    .orderBy(employees.name);
   const bayRows = await context.database
     .select({ id: bays.id })
     .from(bays)
@@ -29,9 +41,7 @@ export async function loadBookableSchedule(
 
   return {
     ...schedule,
-    mechanicIds: employeeRows
-      .filter((row) => isBookableEmployee(schedule, row))
-      .map(({ id }) => id),
+    mechanicIds: await listBookableEmployeeIds(context, schedule),
     bayIds: bayRows.map(({ id }) => id),
   };
 }

@@ -1,7 +1,9 @@
+import type { AnsweredRequest } from '@domkrat/core/onlineBooking/schemas';
 import { useOnlineWrite } from '../../../api/useOnlineWrite';
+import { useDialler } from '../../../device/useDialler';
 import { requestConfirmation } from '../../../stores/confirmationStore';
 import { showToast } from '../../../stores/toastStore';
-import { buildConfirmationRequest, buildUpdateBookingRequest } from '../services/scheduleRequests';
+import { buildConfirmationRequest, buildDeclineRequest } from '../services/scheduleRequests';
 
 interface RequestDecision {
   confirmRequest: () => Promise<void>;
@@ -11,44 +13,41 @@ interface RequestDecision {
 
 export function useRequestDecision(bookingId: string, onDecided?: () => void): RequestDecision {
   const confirmation = useOnlineWrite(() => buildConfirmationRequest(bookingId));
-  const cancellation = useOnlineWrite(() =>
-    buildUpdateBookingRequest(bookingId, { status: 'cancelled' }),
-  );
+  const decline = useOnlineWrite(() => buildDeclineRequest(bookingId));
+  const dialPhone = useDialler();
+
+  function reportDecision(message: string, request: AnsweredRequest): void {
+    const phone = request.contact_phone;
+    const callAction = phone ? { label: 'Позвонить', onPress: () => dialPhone(phone) } : undefined;
+
+    onDecided?.();
+    if (request.is_client_notified) {
+      showToast('success', message, 'Отправляем клиенту сообщение.');
+    } else {
+      showToast('warning', message, 'Сообщение клиенту не уйдёт.', callAction);
+    }
+  }
 
   async function confirmRequest(): Promise<void> {
     const response = await confirmation.sendWrite();
-    if (!response) {
-      return;
+    if (response) {
+      reportDecision('Запись подтверждена', response.data);
     }
-
-    onDecided?.();
-    showToast(
-      'success',
-      'Запись подтверждена',
-      response.data.is_client_notified
-        ? 'Отправляем клиенту сообщение.'
-        : 'Сообщение отправить не удалось. Позвоните клиенту.',
-    );
   }
 
   async function declineRequest(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Отклонить заявку?',
-      message:
-        'Время освободится. Клиент увидит отмену только по своей ссылке, поэтому лучше ему позвонить.',
+      message: 'Время освободится. Клиенту из базы отправим сообщение, а новому нужно позвонить.',
       confirmLabel: 'Отклонить заявку',
       isDestructive: true,
     });
 
-    if (isConfirmed && (await cancellation.sendWrite())) {
-      onDecided?.();
-      showToast('success', 'Заявка отклонена');
+    const response = isConfirmed && (await decline.sendWrite());
+    if (response) {
+      reportDecision('Заявка отклонена', response.data);
     }
   }
 
-  return {
-    confirmRequest,
-    declineRequest,
-    isSending: confirmation.isSending || cancellation.isSending,
-  };
+  return { confirmRequest, declineRequest, isSending: confirmation.isSending || decline.isSending };
 }

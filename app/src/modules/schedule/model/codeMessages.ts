@@ -33,6 +33,8 @@ export const scheduleCodeMessages: CodeMessages<ScheduleResponseCode> = {
   booking_no_free_time: NO_FREE_TIME_MESSAGE,
   booking_request_closed:
     'Заявка отменена, или её время прошло. Позвоните клиенту и запишите его заново.',
+  booking_request_confirmed:
+    'Эту заявку уже подтвердили. Если принять клиента не получится, позвоните ему и отмените запись.',
   bay_name_taken: ({ name }) => `Пост «${String(name)}» уже есть. Выберите другое название.`,
   outside_working_hours: ({ name }) =>
     `Запись сохранена, но ${String(name)} в это время не работает.`,

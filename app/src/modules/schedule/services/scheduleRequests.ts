@@ -6,7 +6,7 @@ import {
 } from '@domkrat/core/api/buildRequest';
 import type { LocalDate } from '@domkrat/core/common/localTime';
 import { onlineBookingEndpoints } from '@domkrat/core/onlineBooking/endpoints';
-import type { ConfirmedBooking } from '@domkrat/core/onlineBooking/schemas';
+import type { AnsweredRequest } from '@domkrat/core/onlineBooking/schemas';
 import { scheduleEndpoints } from '@domkrat/core/schedule/endpoints';
 import { areSlotListsEqual, sortSlots } from '@domkrat/core/schedule/jobs';
 import type {
@@ -162,6 +162,10 @@ export function buildSaveBookingRequest({
   );
 }
 
-export function buildConfirmationRequest(id: string): WriteRequest<ConfirmedBooking> {
+export function buildConfirmationRequest(id: string): WriteRequest<AnsweredRequest> {
   return buildRequest(onlineBookingEndpoints.confirmRequest, { params: { id } });
+}
+
+export function buildDeclineRequest(id: string): WriteRequest<AnsweredRequest> {
+  return buildRequest(onlineBookingEndpoints.declineRequest, { params: { id } });
 }

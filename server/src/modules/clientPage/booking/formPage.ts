@@ -1,6 +1,8 @@
+import { formatTimeOfDay } from '@domkrat/core/common/dateFormat';
 import { html, type Html } from '@domkrat/core/common/html';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import type { BookingPage, WorkOption } from '../../onlineBooking/bookingPage';
+import { findOpeningHours } from '../../onlineBooking/findOpeningHours';
 import { listOfferedStarts } from '../../onlineBooking/offeredSlots';
 import { renderDocument } from '../views/document';
 import { renderFooter } from '../views/orderPage';
@@ -19,10 +21,15 @@ export function listSelectedWork({ workOptions }: BookingPage, draft: Draft): Wo
   return workOptions.filter(({ id }) => draft.work.includes(id));
 }
 
-function renderFormDocument({ context: { organisation } }: BookingPage, form: Html): Html {
+async function renderFormDocument({ context }: BookingPage, form: Html): Promise<Html> {
+  const { organisation } = context;
+  const hours = await findOpeningHours(context);
+  const hoursText =
+    hours && `с\u00a0${formatTimeOfDay(hours.start)}\u00a0до\u00a0${formatTimeOfDay(hours.end)}`;
+
   const header = html`<div>
     <h1>${organisation.name}</h1>
-    <p class="detail">${joinDetails(['Онлайн-запись', organisation.address])}</p>
+    <p class="detail">${joinDetails(['Онлайн-запись', organisation.address, hoursText])}</p>
   </div>`;
 
   return renderDocument(
@@ -43,7 +50,7 @@ function renderCallNotice({ context }: BookingPage, message: string): Html {
 }
 
 /** The first step. Its form has no personal data, so it is the only one that is sent with GET. */
-export function renderWorkPage(page: BookingPage, state: FormState): Html {
+export function renderWorkPage(page: BookingPage, state: FormState): Promise<Html> {
   return renderFormDocument(
     page,
     html`<form method="get" action="${page.path}#time">

@@ -30,7 +30,7 @@ export const bookingPageRoutes = [
         sendPage(response, 200, await renderFormPage(page, { draft }));
       } else {
         const errors = draft.intent === 'refresh' ? { work: [MISSING_WORK_MESSAGE] } : {};
-        sendPage(response, 200, renderWorkPage(page, { draft, errors }));
+        sendPage(response, 200, await renderWorkPage(page, { draft, errors }));
       }
     },
   }),

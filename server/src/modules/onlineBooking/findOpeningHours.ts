@@ -1,0 +1,27 @@
+import { addDays } from '@domkrat/core/common/localTime';
+import type { TimeRange } from '@domkrat/core/schedule/schemas';
+import { getWorkingRange } from '@domkrat/core/schedule/workingHours';
+import { range } from 'es-toolkit';
+import { getToday, type TenantContext } from '../../context';
+import { listBookableEmployeeIds } from '../schedule/freeSlots';
+import { loadWorkCalendar } from '../schedule/queries';
+import { OFFERED_DAY_COUNT } from './offeredSlots';
+
+/** Returns the mechanics' earliest start and latest end in the offered period, or null when none works. */
+export async function findOpeningHours(context: TenantContext): Promise<TimeRange | null> {
+  const today = getToday(context);
+  const calendar = await loadWorkCalendar(context, today, addDays(today, OFFERED_DAY_COUNT - 1));
+  const mechanicIds = await listBookableEmployeeIds(context, calendar);
+
+  const workingRanges = range(OFFERED_DAY_COUNT)
+    .map((dayIndex) => addDays(today, dayIndex))
+    .flatMap((date) => mechanicIds.flatMap((id) => getWorkingRange(calendar, id, date) ?? []));
+  if (workingRanges.length === 0) {
+    return null;
+  }
+
+  return {
+    start: Math.min(...workingRanges.map(({ start }) => start)),
+    end: Math.max(...workingRanges.map(({ end }) => end)),
+  };
+}

@@ -30,7 +30,7 @@ export function calculatePercentage(amount: number, percent: number): number {
 }
 
 export function convertToRoubles(kopecks: number): number {
-  return new Big(kopecks).div(KOPECKS_PER_ROUBLE).toNumber();
+  return kopecks / KOPECKS_PER_ROUBLE;
 }
 
 /** The result is fractional when `roubles` has more than 2 decimals, which money schemas reject. */

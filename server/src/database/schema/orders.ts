@@ -89,6 +89,10 @@ export const workOrders = pgTable(
     unique().on(table.org_id, table.number),
     index().on(table.org_id, table.status, table.closed_at),
     index().on(table.org_id, table.client_id),
+    // Covers the sales summary, which reads every visit of every client.
+    index('work_orders_visits_index')
+      .on(table.org_id, table.client_id, table.closed_at, table.kind, table.total, table.points_spent)
+      .where(sql`status = 'closed'`),
     index().on(table.org_id, table.vehicle_id),
     index().on(table.org_id, table.column_id),
     index()

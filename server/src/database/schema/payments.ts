@@ -53,7 +53,7 @@ export const payments = pgTable(
     defineForeignKey(table, table.shift_id, cashShifts),
     defineForeignKey(table, table.fiscal_document_id, fiscalDocuments),
     index().on(table.org_id, table.order_id),
-    index().on(table.org_id, table.shift_id),
+    index().on(table.org_id, table.shift_id, table.sequence),
     defineForeignKey(table, table.bank_transfer_id, bankTransfers),
     index()
       .on(table.org_id, table.bank_transfer_id)

@@ -91,7 +91,14 @@ export const workOrders = pgTable(
     index().on(table.org_id, table.client_id),
     // Covers the sales summary, which reads every visit of every client.
     index('work_orders_visits_index')
-      .on(table.org_id, table.client_id, table.closed_at, table.kind, table.total, table.points_spent)
+      .on(
+        table.org_id,
+        table.client_id,
+        table.closed_at,
+        table.kind,
+        table.total,
+        table.points_spent,
+      )
       .where(sql`status = 'closed'`),
     index().on(table.org_id, table.vehicle_id),
     index().on(table.org_id, table.column_id),

@@ -60,6 +60,15 @@ describe('a Telegram link', () => {
     expect(await sendTextToBot(telegram, OTHER_CHAT_ID, command)).toBe(UNLINKED_CHAT_REPLY);
   });
 
+  it('is acknowledged once when its update is redelivered', async () => {
+    telegram.account.mode = 'repeated_events';
+
+    await linkTelegramChat(telegram, director, order.client_id);
+    await expect.poll(() => telegram.unconfirmedUpdates).toEqual([]);
+
+    expect(telegram.account.messages).toHaveLength(1);
+  });
+
   it('expires after 7 days', async () => {
     const command = await getStartCommand(director, order.client_id);
     server.clock.setTime('2027-01-22T12:05:00+03:00');
@@ -215,6 +224,25 @@ describe('rating buttons', () => {
   function listReviews() {
     return requireData(director.get('/reviews'));
   }
+
+  function listAcknowledgements() {
+    return telegram.account.messages.filter(({ text }) => text === 'Спасибо за оценку!');
+  }
+
+  it('acknowledge a redelivered press once', async () => {
+    telegram.account.mode = 'repeated_events';
+
+    await pressButton(chatId, buttons[3].callback_data);
+
+    expect(listAcknowledgements()).toHaveLength(1);
+  });
+
+  it('acknowledge a repeated press once', async () => {
+    await pressButton(chatId, buttons[3].callback_data);
+    await pressButton(chatId, buttons[3].callback_data);
+
+    expect(listAcknowledgements()).toHaveLength(1);
+  });
 
   it('save one review for a repeated press', async () => {
     await pressButton(chatId, buttons[3].callback_data);

@@ -6,11 +6,12 @@ import { telegramChats } from '../../../database/schema/messages';
 import { workOrders } from '../../../database/schema/orders';
 import { parseRatingData } from '../../../integrations/telegram/ratingButtons';
 import { listMapListings } from '../../reviews/mapLinks';
+import { findOrderReview } from '../../reviews/queries';
 import { saveReview } from '../../reviews/saveReview';
 
 /**
  * Saves the rating of a pressed button and returns the text of the bot's reply. Returns null unless
- * the sender is the client of that closed order, in a chat that accepts feedback.
+ * the rating is new and the sender is the closed order's client, in a chat that accepts feedback.
  */
 export async function applyRating(
   context: TenantWriteContext,
@@ -40,6 +41,11 @@ export async function applyRating(
     ),
   );
   if (orderCount === 0) {
+    return null;
+  }
+
+  const storedReview = await findOrderReview(context, review.order_id);
+  if (storedReview?.rating === review.rating) {
     return null;
   }
 

@@ -1,6 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { and, eq } from 'drizzle-orm';
-import { noop } from 'es-toolkit';
+import { noop, uniqBy } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
 import { matchTenant } from '../../../database/conditions';
 import { loadTenantContext } from '../../../database/organisationQueries';
@@ -13,7 +13,8 @@ import type { RunningProcess } from '../../../jobs/periodicTasks';
 import type { Services } from '../../../services';
 import { findTelegramSettings } from '../../messages/messengerSettings';
 import { reportIntegrationStatus } from '../../organisations/integrations';
-import { handleUpdate } from './handleUpdate';
+import { answerUpdate } from './answerUpdate';
+import { applyUpdate } from './applyUpdate';
 
 const RETRY_DELAY_MS = 5000;
 
@@ -57,9 +58,12 @@ async function pollUpdates(context: TenantContext, signal: AbortSignal): Promise
   }
 
   await reportIntegrationStatus(context, 'telegram', null);
-  for (const update of result) {
-    await handleUpdate(context, settings, update);
+  // An `update_id` below `offset` is valid: Telegram restarts the sequence after an idle week.
+  for (const update of uniqBy(result, ({ update_id }) => update_id)) {
+    const reply = await applyUpdate(context, settings.bot_id, update);
+    // The offset is saved first, so that a process exit cannot repeat the reply.
     await saveOffset(context, settings.bot_id, update.update_id + 1);
+    await answerUpdate(context, settings, update, reply);
   }
   return 0;
 }

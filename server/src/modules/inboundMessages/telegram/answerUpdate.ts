@@ -1,15 +1,11 @@
 import type { Api } from 'grammy';
 import type { CallbackQuery, Update } from 'grammy/types';
 import type { TenantContext } from '../../../context';
-import { convertMessage } from '../../../integrations/telegram/convertMessage';
 import {
   classifyTelegramError,
   createTelegramApi,
   type TelegramSettings,
 } from '../../../integrations/telegram/telegramClient';
-import { runTenantWrite } from '../../../writes/runTenantWrite';
-import { applyChatMessage } from './applyChatMessage';
-import { applyRating } from './applyRating';
 
 async function answerRating(
   api: Api,
@@ -27,34 +23,25 @@ async function answerRating(
   await Promise.all(requests);
 }
 
-/** Commits the effect of `update`, which is idempotent, and then replies without retries. */
-export async function handleUpdate(
+/** Sends `reply` without retries. A failure is only logged. */
+export async function answerUpdate(
   { services, organisation }: TenantContext,
   settings: TelegramSettings,
   { message, callback_query }: Update,
+  reply: string | null,
 ): Promise<void> {
   const api = createTelegramApi(settings);
 
-  function logReplyFailure(error: unknown): void {
+  try {
+    if (callback_query) {
+      await answerRating(api, callback_query, reply);
+    } else if (message && reply !== null) {
+      await api.sendMessage(message.chat.id, reply);
+    }
+  } catch (error) {
     services.logger.info(
       { org_id: organisation.id, ...classifyTelegramError(error) },
       'Telegram reply failed',
     );
-  }
-
-  if (message?.chat.type === 'private') {
-    const reply = await runTenantWrite(services, organisation.id, (context) =>
-      applyChatMessage(context, convertMessage(message, settings.bot_id)),
-    );
-    if (reply !== null) {
-      await api.sendMessage(message.chat.id, reply).catch(logReplyFailure);
-    }
-  }
-
-  if (callback_query) {
-    const reply = await runTenantWrite(services, organisation.id, (context) =>
-      applyRating(context, callback_query),
-    );
-    await answerRating(api, callback_query, reply).catch(logReplyFailure);
   }
 }

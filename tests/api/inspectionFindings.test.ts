@@ -189,6 +189,15 @@ describe('GET /reports/recommendations', () => {
     });
   });
 
+  it('keeps a declined recommendation that was offered again', async () => {
+    const { id } = await requireData(recommendCheck(pads));
+    await requireData(mechanic.post(`/recommendations/${id}/answer`, { answer: 'declined' }));
+
+    await createTestRecommendation(mechanic, order, { previous_id: id });
+
+    expect((await getTotals()).declined).toEqual({ count: 1, amount: 180_000 });
+  });
+
   it('omits the recommendations of another period', async () => {
     await requireData(recommendCheck(pads));
 

@@ -1,5 +1,6 @@
 import type { RecommendationTotals } from '@domkrat/core/finance/analyticsSchemas';
 import type { DateRange } from '@domkrat/core/finance/dateRanges';
+import type { Recommendation } from '@domkrat/core/recommendations/schemas';
 import { and, count, gte, lt, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../../context';
 import { matchTenant, sumValues } from '../../../database/conditions';
@@ -8,14 +9,19 @@ import { getRangeInstants } from '../rangeConditions';
 
 const OFFER_TOTAL = sql`round((${recommendations.offer} ->> 'qty')::numeric * (${recommendations.offer} ->> 'price')::numeric)`;
 
-/** Totals the recommendations made in `range` by their current status, without the removed ones. */
+/** An approved recommendation cannot be removed, so a removed one with an answer was declined. */
+const REPORTED_STATUS = sql<Recommendation['status']>`case
+  when ${recommendations.status} = 'removed' and ${recommendations.answered_at} is not null
+  then 'declined' else ${recommendations.status} end`;
+
+/** Totals the recommendations made in `range` by their answer. Omits those removed without one. */
 export async function getRecommendationTotals(
   context: TenantContext,
   range: DateRange,
 ): Promise<RecommendationTotals> {
   const { start, end } = getRangeInstants(context, range);
   const rows = await context.database
-    .select({ status: recommendations.status, count: count(), amount: sumValues(OFFER_TOTAL) })
+    .select({ status: REPORTED_STATUS, count: count(), amount: sumValues(OFFER_TOTAL) })
     .from(recommendations)
     .where(
       and(
@@ -24,7 +30,7 @@ export async function getRecommendationTotals(
         lt(recommendations.created_at, end),
       ),
     )
-    .groupBy(recommendations.status);
+    .groupBy(REPORTED_STATUS);
 
   function getTotal(status: keyof RecommendationTotals): { count: number; amount: number } {
     return rows.find((row) => row.status === status) ?? { count: 0, amount: 0 };

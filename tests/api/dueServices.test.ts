@@ -197,7 +197,7 @@ describe('GET /due-vehicles', () => {
 describe('GET /due-vehicles/declined', () => {
   const listDeclinedWork = () => requireData(director.get('/due-vehicles/declined'));
 
-  async function declineFinding(status) {
+  async function declineFinding(status, offer?) {
     const order = await createOrder({ lines: [{ ...SERVICE_LINE, price: 0 }] });
     const { checks } = await startTestInspection(
       director,
@@ -206,7 +206,7 @@ describe('GET /due-vehicles/declined', () => {
     );
     await updateTestCheck(director, checks[0], { status });
     const { id } = await requireData(
-      director.post(`/inspection-checks/${checks[0].id}/recommendation`),
+      director.post(`/inspection-checks/${checks[0].id}/recommendation`, { offer }),
     );
     await requireData(director.post(`/recommendations/${id}/answer`, { answer: 'declined' }));
     await requireData(director.post(`/orders/${order.id}/hand-over`));
@@ -230,6 +230,15 @@ describe('GET /due-vehicles/declined', () => {
   it('omits work that a later order sold', async () => {
     const check = await declineFinding('critical');
     await handOverService({ id: check.service_id, name: 'Замена колодок' });
+
+    expect(await listDeclinedWork()).toEqual([]);
+  });
+
+  it('omits a free-text offer that a later order sold under its name', async () => {
+    const name = 'Ремонт суппорта';
+    const offer = { ...SERVICE_LINE, name, unit: 'set', item_id: null, service_id: null };
+    await declineFinding('critical', offer);
+    await handOverService({ id: null, name });
 
     expect(await listDeclinedWork()).toEqual([]);
   });

@@ -1,7 +1,7 @@
 import type { ListResponse, PageQuery } from '@domkrat/core/api/envelope';
 import { getLocalDate } from '@domkrat/core/common/localTime';
 import type { DueVehicle } from '@domkrat/core/dueServices/schemas';
-import { and, eq, gte, lt, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gte, lt, notExists, or, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { TenantContext } from '../../context';
 import { matchAny, matchReference, matchTenant } from '../../database/conditions';
@@ -13,7 +13,10 @@ import { matchVehicleToInvite } from './vehicleConditions';
 
 const later = alias(recommendations, 'later');
 
-/** A recommendation stays `declined` when its service or item is later sold as an ordinary line. */
+/**
+ * A recommendation stays `declined` when its offer is later sold as an ordinary line. A free-text
+ * offer or line has no catalogue id, so the names are compared too.
+ */
 function matchDeclinedWork(
   context: TenantContext,
   table: typeof recommendations | typeof later,
@@ -29,8 +32,11 @@ function matchDeclinedWork(
         eq(workOrders.status, 'closed'),
         gte(workOrders.closed_at, table.answered_at),
         lt(orderLines.returned_qty, orderLines.qty),
-        sql`coalesce(${orderLines.service_id}, ${orderLines.item_id})::text
-          in (${table.offer} ->> 'service_id', ${table.offer} ->> 'item_id')`,
+        or(
+          sql`coalesce(${orderLines.service_id}, ${orderLines.item_id})::text
+            in (${table.offer} ->> 'service_id', ${table.offer} ->> 'item_id')`,
+          sql`lower(${orderLines.name}) = lower(${table.offer} ->> 'name')`,
+        ),
       ),
     );
 

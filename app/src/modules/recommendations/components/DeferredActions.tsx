@@ -2,7 +2,7 @@ import type { Recommendation } from '@domkrat/core/recommendations/schemas';
 import type { ReactNode } from 'react';
 import { Button, Row } from '../../../ui';
 import { useCopyRecommendation } from '../hooks/useCopyRecommendation';
-import { useRemoveRecommendation } from '../hooks/useRemoveRecommendation';
+import { DismissButton } from './DismissButton';
 
 interface Props {
   recommendation: Recommendation;
@@ -13,17 +13,11 @@ interface Props {
 /** Offers an earlier order's recommendation again, at the catalogue's current price. */
 export function DeferredActions({ recommendation, orderId }: Props): ReactNode {
   const copyToOrder = useCopyRecommendation(recommendation, orderId);
-  const removeRecommendation = useRemoveRecommendation();
 
   return (
     <Row gap={16}>
       <Button fill label="Предложить снова" variant="outlined" size="small" onPress={copyToOrder} />
-      <Button
-        label="Не нужно"
-        variant="text"
-        size="small"
-        onPress={() => removeRecommendation(recommendation)}
-      />
+      <DismissButton recommendation={recommendation} />
     </Row>
   );
 }

@@ -45,6 +45,7 @@ function OrderContent({ order }: { order: WorkOrder }): ReactNode {
           <Notice tone="error" title="Заказ отменён" message={order.cancellation_reason} />
         )}
         <OrderSummaryCard order={order} />
+        <StoredTyreSets clientId={order.client_id} vehicleId={order.vehicle_id} />
         <WarrantySection order={order} />
         <CarReadySection order={order} />
         <DeferredRecommendationsSection order={order} />
@@ -54,7 +55,6 @@ function OrderContent({ order }: { order: WorkOrder }): ReactNode {
         <OrderPaymentsSection order={order} totalControls={<TotalControls order={order} />} />
         <OrderInspectionsSection order={order} />
         <OrderRecommendationsSection order={order} />
-        <StoredTyreSets clientId={order.client_id} vehicleId={order.vehicle_id} />
         <OrderBookingsSection order={order} />
         <OrderDetailsSection order={order} />
       </ScrollContent>

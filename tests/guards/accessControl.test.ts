@@ -1,4 +1,4 @@
-import { PERMISSIONS } from '@domkrat/core/employees/permissions';
+import { IMPLIED_PERMISSIONS, PERMISSIONS } from '@domkrat/core/employees/permissions';
 import { routes } from '@domkrat/server/moduleRegistry';
 import { memoize } from 'es-toolkit';
 import { afterAll, describe, expect, it } from 'vitest';
@@ -7,14 +7,29 @@ import { EXPECTED_PERMISSIONS } from './expectedPermissions';
 import { startGuardServer } from './guardServer';
 import { formatRoute } from './requestSchema';
 
+/** A shop publishes its `/book` link. A `/visit` token is the credential of one booking. */
+const ONLINE_BOOKING_ROUTES = new Set([
+  'GET /book/:token',
+  'POST /book/:token',
+  'GET /book/:token/consent',
+  'GET /visit/:token',
+  'POST /visit/:token/cancel',
+]);
+
 const server = await startGuardServer();
 afterAll(() => server.stop());
 
 const { orgId } = await createTestOrganisation(server);
 
-/** `permissionList` is comma-separated. The employee holds every other permission. */
+/** `permissionList` is comma-separated. The employee holds all others that imply none of them. */
 const getEmployeeWithout = memoize((permissionList: string) => {
-  const overrides = PERMISSIONS.map((name) => [name, !permissionList.split(',').includes(name)]);
+  const listedNames = permissionList.split(',');
+  const implyingNames = IMPLIED_PERMISSIONS.filter(({ permission }) =>
+    listedNames.includes(permission),
+  ).map(({ impliedBy }) => impliedBy);
+  const deniedNames = [...listedNames, ...implyingNames];
+
+  const overrides = PERMISSIONS.map((name) => [name, !deniedNames.includes(name)]);
   return createTestEmployee(server, orgId, {
     role: 'admin',
     permissions: Object.fromEntries(overrides),
@@ -33,15 +48,15 @@ describe('the route table', () => {
 });
 
 describe('public routes', () => {
-  it('are limited to health, sign-in and routes with a credential of their own', () => {
+  it('are limited to health, sign-in, online booking and routes with their own credential', () => {
     const publicPathPattern =
       /^\/(health$|auth\/|webhooks\/|o\/:token|fleet\/:token|media\/:id\/stream$)/;
 
-    const unexpectedRoutes = routes.filter(
+    const otherRoutes = routes.filter(
       ({ permission, path }) => permission === 'public' && !publicPathPattern.test(path),
     );
 
-    expect(unexpectedRoutes.map(formatRoute)).toEqual([]);
+    expect(new Set(otherRoutes.map(formatRoute))).toEqual(ONLINE_BOOKING_ROUTES);
   });
 });
 

@@ -9,7 +9,7 @@ import { listSyncedRows } from '../../support/testClient';
 import { startTestDevice } from '../../support/testDevice';
 import type { TestServer } from '../../support/testServer';
 import { createTestPhotoQueue, createTestStocktakeDraft } from '../phoneServices';
-import { listOfflineEdits } from './offlineEdits';
+import { listOfflineEdits } from './offlineEdits/listOfflineEdits';
 import type { PopulatedShop } from './populateShop';
 
 const PHOTO_FILE = {
@@ -96,10 +96,15 @@ export async function populatePhone(server: TestServer, shop: PopulatedShop) {
 
   try {
     const [notification] = await listSyncedRows(director, 'notifications');
+    const [inboundMessage] = await listSyncedRows(director, 'inbound_messages');
     const ids = {
+      offlineClient: randomUUID(),
+      offlineVehicle: randomUUID(),
       offlineOrder: randomUUID(),
+      offlinePartOrder: randomUUID(),
       offlineItem: randomUUID(),
       notification: notification.id,
+      inboundMessage: inboundMessage.id,
       queuedPhoto: await createTestPhotoQueue(director.id, storage).enqueuePhoto(PHOTO_FILE),
     };
 

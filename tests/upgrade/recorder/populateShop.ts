@@ -8,6 +8,7 @@ import { createTestSupplier } from '../../support/supplierFixtures';
 import { requireData, signIn, type TestEmployee } from '../../support/testClient';
 import { createTestEmployee, createTestOrganisation } from '../../support/testOrganisation';
 import type { TestServer } from '../../support/testServer';
+import { enableTyreStorage } from '../../support/tyreStorageFixtures';
 import { runDecemberDay, runJanuaryDay, runNovemberDay } from './workingDays';
 
 async function createOwner(director: TestEmployee, client: object, plate: string) {
@@ -75,6 +76,7 @@ async function createShop(server: TestServer) {
     permissions: { 'knowledge.edit': true },
   });
   await requireData(director.patch('/organisation', { loyalty_earn_pct: 5 }));
+  await enableTyreStorage(director);
   await requireData(director.patch(`/employees/${mechanic.id}`, { service_rate_pct: 40 }));
 
   const photoBytes = await createTestImage(8, 8).jpeg().toBuffer();
@@ -129,6 +131,7 @@ export async function populateShop(server: TestServer) {
       openShift: shift.id,
       filter: shop.items.filter.id,
       clamp: shop.items.clamp.id,
+      oil: shop.items.oil.id,
       photo: shop.photo.id,
       procedure: shop.procedure.id,
       salariedMechanic: shop.salariedMechanic.id,

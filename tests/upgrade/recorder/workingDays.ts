@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { MINUTE_MS } from '@domkrat/core/common/localTime';
 import { createTestExpense } from '../../support/financeFixtures';
 import { waitForFiscalWorker } from '../../support/fiscalFixtures';
@@ -165,6 +166,8 @@ export async function runJanuaryDay(day) {
 
   const pbx = server.emulators.pbx.getPbx(orgId);
   await pbx.finishCall(await pbx.startCall('+79001234567'), 'missed');
+  const { whatsapp } = server.emulators.messengers.getMessengers(orgId);
+  assert.equal(await whatsapp.postReply('79001234567', 'Заберу завтра'), 200);
 
   return {
     shift,

@@ -1,0 +1,1 @@
+export type OfflineEdit = [type: string, payload: object];

@@ -21,6 +21,7 @@ import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
+server.clock.setTime('2027-01-15T09:00:00Z');
 
 const CONSENT_TIME = '2026-12-01T09:00:00.000Z';
 

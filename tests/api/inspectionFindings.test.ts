@@ -22,6 +22,7 @@ import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
+server.clock.setTime('2027-01-15T09:00:00Z');
 
 let director, mechanic, order, inspection, pads, discs, url;
 beforeEach(async () => {

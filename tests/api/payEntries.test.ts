@@ -9,6 +9,7 @@ const TILL_ADVANCE = { type: 'advance', amount: 500_000, payment_source: 'till' 
 
 const server = await startTestServer();
 afterAll(() => server.stop());
+server.clock.setTime('2027-01-15T09:00:00Z');
 
 let director, mechanic;
 beforeEach(async () => {

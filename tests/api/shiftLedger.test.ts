@@ -13,6 +13,7 @@ import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
+server.clock.setTime('2027-01-15T09:00:00Z');
 
 let till: TestTill;
 beforeEach(async () => {

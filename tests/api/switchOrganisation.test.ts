@@ -9,6 +9,7 @@ import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
+server.clock.setTime('2027-01-15T09:00:00Z');
 
 /** `owner` is the director of `firstSite`, and `secondEmployee` has the same login. */
 let firstSite, secondSite, owner, secondEmployee;

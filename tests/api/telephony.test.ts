@@ -14,6 +14,7 @@ const CALL_FIELDS = { callid: 'call-1', phone: '79001234567', user: 'admin' };
 
 const server = await startTestServer();
 afterAll(() => server.stop());
+server.clock.setTime('2027-01-15T09:00:00Z');
 
 let orgId, admin, mechanic, pbx;
 beforeEach(async () => {

@@ -46,6 +46,7 @@ describe('StatementCachingClient', () => {
     ['between', sql`select 2 between ${1} and ${3}`],
     ['a lower bound', sql`select 2 >= ${1}`],
     ['an upper bound', sql`select 2 < ${3}`],
+    ['a pattern match', sql`select 'text' ~ ${'^t'}`],
   ])('does not prepare a statement with %s', async (_condition, statement) => {
     await database.execute(statement);
 

@@ -4,15 +4,15 @@ import { Client, type QueryConfig } from 'pg';
 const MAX_STATEMENT_COUNT = 2000;
 // The text of a statement with more parameters depends on a row count and rarely repeats.
 const MAX_PARAMETER_COUNT = 50;
-// The best plan for a range depends on its bounds, which a cached plan ignores.
-const RANGE_CONDITION_PATTERN = / (<=?|>=?|between) \$/;
+// The best plan for a range or a pattern match depends on its values, which a cached plan ignores.
+const UNCACHED_CONDITION_PATTERN = / (<=?|>=?|between) \$| ~ /;
 
 const statementNames = new Map<string, string>();
 
 function findStatementName(text: string): string | undefined {
   const canAddName = !statementNames.has(text) && statementNames.size < MAX_STATEMENT_COUNT;
 
-  if (canAddName && !RANGE_CONDITION_PATTERN.test(text)) {
+  if (canAddName && !UNCACHED_CONDITION_PATTERN.test(text)) {
     statementNames.set(text, `statement_${statementNames.size}`);
   }
   return statementNames.get(text);

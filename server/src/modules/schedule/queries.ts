@@ -3,7 +3,7 @@ import { addDays, getDayStart, type LocalDate } from '@domkrat/core/common/local
 import { getMinOverlappingStart } from '@domkrat/core/schedule/bookings';
 import { listJobParts } from '@domkrat/core/schedule/jobs';
 import type { Schedule, WorkCalendar } from '@domkrat/core/schedule/workingHours';
-import { and, eq, gt, gte, lt, lte } from 'drizzle-orm';
+import { and, eq, gt, gte, lt, lte, type SQL } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
@@ -18,23 +18,40 @@ import {
   type BookingRow,
 } from '../../database/schema/schedule';
 
+function matchOverlappingBookings(
+  context: TenantContext,
+  { start, end }: { start: string; end: string },
+): SQL | undefined {
+  return and(
+    matchTenant(context, bookings),
+    // Implied by the maximum duration; it bounds the scan of the index on `start`.
+    gt(bookings.start, getMinOverlappingStart(start)),
+    lt(bookings.start, end),
+    gt(bookings.end, start),
+  );
+}
+
+/** Both dates are inclusive. */
+function getDatesInterval(
+  { organisation }: TenantContext,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): { start: string; end: string } {
+  return {
+    start: getDayStart(startDate, organisation.time_zone).toISOString(),
+    end: getDayStart(addDays(endDate, 1), organisation.time_zone).toISOString(),
+  };
+}
+
 /** Returns the bookings of every status that overlap the interval, sorted by `start`. */
 export function listOverlappingBookings(
   context: TenantContext,
-  { start, end }: { start: string; end: string },
+  interval: { start: string; end: string },
 ): Promise<BookingRow[]> {
   return context.database
     .select()
     .from(bookings)
-    .where(
-      and(
-        matchTenant(context, bookings),
-        // Implied by the maximum duration; it bounds the scan of the index on `start`.
-        gt(bookings.start, getMinOverlappingStart(start)),
-        lt(bookings.start, end),
-        gt(bookings.end, start),
-      ),
-    )
+    .where(matchOverlappingBookings(context, interval))
     .orderBy(bookings.start);
 }
 
@@ -44,12 +61,7 @@ export function listBookingsByDates(
   startDate: LocalDate,
   endDate: LocalDate,
 ): Promise<BookingRow[]> {
-  const timeZone = context.organisation.time_zone;
-
-  return listOverlappingBookings(context, {
-    start: getDayStart(startDate, timeZone).toISOString(),
-    end: getDayStart(addDays(endDate, 1), timeZone).toISOString(),
-  });
+  return listOverlappingBookings(context, getDatesInterval(context, startDate, endDate));
 }
 
 export async function listClientBookings(
@@ -130,8 +142,13 @@ export async function loadSchedule(
   startDate: LocalDate,
   endDate: LocalDate,
 ): Promise<Schedule> {
-  return {
-    ...(await loadWorkCalendar(context, startDate, endDate)),
-    bookings: await listBookingsByDates(context, startDate, endDate),
-  };
+  const { id, mechanic_id, bay_id, start, end, status } = bookings;
+  const calendar = await loadWorkCalendar(context, startDate, endDate);
+  const bookedSlots = await context.database
+    .select({ id, mechanic_id, bay_id, start, end, status })
+    .from(bookings)
+    .where(matchOverlappingBookings(context, getDatesInterval(context, startDate, endDate)))
+    .orderBy(start);
+
+  return { ...calendar, bookings: bookedSlots };
 }

@@ -52,6 +52,10 @@ describe("the dispatcher's page", () => {
     expect(page).not.toContain('Заказ № 3');
   });
 
+  it('shows an order in the intake column as accepted', async () => {
+    expect(await readPage(url)).toContain('>Принят<');
+  });
+
   it('leads to an order page that takes an approval', async () => {
     await createTestRecommendation(admin, order);
     const orderUrl = await readOrderUrl();

@@ -13,6 +13,7 @@ import { workOrders, type WorkOrderRow } from '../../../database/schema/orders';
 import { saleEntries } from '../../../database/schema/payments';
 import { recommendations } from '../../../database/schema/recommendations';
 import { getClientBalance } from '../../balances/queries';
+import { getSystemColumnId } from '../../board/queries';
 import { listInvoicesByIds } from '../../invoices/queries';
 import type { LinkedClient } from '../../orderLinks/dispatcherLinks';
 
@@ -35,6 +36,7 @@ export interface VehicleSpending {
 export interface FleetData extends LinkedClient {
   balance: ClientBalance;
   orders: FleetOrder[];
+  intakeColumnId: string;
   /** The unpaid and the recent ones, newest first. */
   invoices: InvoiceSummary[];
   spending: VehicleSpending[];
@@ -107,6 +109,7 @@ export async function loadFleetData(link: LinkedClient): Promise<FleetData> {
     ...link,
     balance,
     orders: await listUnfinishedOrders(link),
+    intakeColumnId: await getSystemColumnId(context, 'intake'),
     invoices: orderBy(
       uniqBy([...balance.unpaid_invoices, ...recentInvoices], ({ id }) => id),
       ['number'],

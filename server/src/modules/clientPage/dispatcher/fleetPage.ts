@@ -44,13 +44,18 @@ function renderListSection(title: string, rows: Html[]): HtmlValue {
   );
 }
 
-function formatOrderStatus({ context }: FleetData, { status, promised_at }: WorkOrderRow): string {
+function formatOrderStatus(
+  { context, intakeColumnId }: FleetData,
+  { status, column_id, promised_at }: WorkOrderRow,
+): string {
   if (status === 'ready') {
     return 'Готов, можно забирать';
   }
+
+  const label = column_id === intakeColumnId ? 'Принят' : 'В работе';
   return promised_at
-    ? `В работе, срок: ${formatDateTime(promised_at, context.organisation.time_zone, getToday(context))}`
-    : 'В работе';
+    ? `${label}, срок: ${formatDateTime(promised_at, context.organisation.time_zone, getToday(context))}`
+    : label;
 }
 
 function renderOrder(page: FleetData, { order, vehicle, pendingOfferCount }: FleetOrder): Html {

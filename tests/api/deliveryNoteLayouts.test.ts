@@ -137,6 +137,15 @@ describe('readSheetNotes', () => {
     expect(note.printed_total).toBe(printedTotal);
   });
 
+  it('rejects a discount row without a total', () => {
+    const [error] = attempt(() => readNotes([HEADER, ...LINES, ['', '', '', 'Скидка', 150]]));
+
+    expect(error).toMatchObject({
+      code: 'delivery_note_unsupported',
+      details: { reason: 'discount_without_total' },
+    });
+  });
+
   it('adds each line its own rate from a column titled «НДС»', () => {
     const [note] = readNotes([
       ['Товар', 'Кол-во', 'Цена без НДС', 'НДС'],

@@ -21,4 +21,5 @@ export type UnsupportedReason =
   | 'buyer_reply'
   | 'adjustment'
   | 'foreign_currency'
+  | 'discount_without_total'
   | 'no_lines';

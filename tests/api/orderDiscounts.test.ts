@@ -151,6 +151,13 @@ describe('POST /orders/:id/discount', () => {
     },
   );
 
+  it("loses a deleted line's share, with a warning", async () => {
+    expect(await admin.delete(`${path}/lines/${order.lines[0].id}`)).toMatchObject({
+      data: { total: 639_031 },
+      warnings: [{ code: 'rounding_cleared', details: { amount: 39_031 } }],
+    });
+  });
+
   it('survives the assignment of a mechanic', async () => {
     const response = await admin.patch(`${path}/lines`, { mechanic_id: mechanic.id });
 

@@ -7,6 +7,7 @@ import { auditEntries } from '../../database/schema/audit';
 import { NotFoundError } from '../../errors';
 import { deleteLineRow } from '../orderLines/lineWrites';
 import { assertOrderUnfinished } from './orderChecks';
+import { warnAboutClearedRounding } from './orderDiscounts';
 import { propagateLineChange } from './orderEffects';
 import { getOrderRow, listOrderLineRows } from './queries';
 
@@ -58,6 +59,7 @@ export async function deleteLine(
   });
 
   const nextLines = without(previousLines, line);
+  warnAboutClearedRounding(context, previousLines, nextLines);
   await propagateLineChange(context, order, {
     previousLines,
     nextLines,

@@ -1,3 +1,4 @@
+import { formatMoney } from '@domkrat/core/common/numberFormat';
 import type { LineFields } from '@domkrat/core/orders/inputSchemas';
 import type { OrderLine } from '@domkrat/core/orders/schemas';
 import { pickChangedFields } from '../../../common/formValues';
@@ -15,6 +16,12 @@ interface LineEditor {
   saveLine: (fields: LineFields) => Promise<boolean>;
   /** Asks for confirmation first. */
   deleteLine: () => Promise<void>;
+}
+
+function formatDeletionMessage({ name, discount_amount }: OrderLine): string {
+  return discount_amount > 0
+    ? `${name}. Вместе с позицией снимется её доля округления: ${formatMoney(discount_amount)}.`
+    : name;
 }
 
 export function useLineEditor({ line, revision }: LineSnapshot, onDeleted: () => void): LineEditor {
@@ -36,7 +43,7 @@ export function useLineEditor({ line, revision }: LineSnapshot, onDeleted: () =>
   async function deleteLine(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Удалить из заказа?',
-      message: line.name,
+      message: formatDeletionMessage(line),
       confirmLabel: 'Удалить позицию',
       isDestructive: true,
     });

@@ -47,6 +47,14 @@ describe('POST /orders/:id/parts', () => {
     expect(warnings).toEqual([]);
   });
 
+  it('replaces expected_cost with is_purchase_planned without cost.view', async () => {
+    await addTestPart(admin, order);
+
+    const [line] = (await getOrder(mechanic, order)).lines;
+
+    expect([line.expected_cost, line.is_purchase_planned]).toEqual([undefined, true]);
+  });
+
   it('refuses a price without cost.view', async () => {
     const part = { name: 'Стойка', qty: 1, price: 100 };
 

@@ -10,6 +10,7 @@ interface Props {
   submitLabel: string;
   moneyWrite: MoneyWriteState;
   hasUnsavedInput: boolean;
+  isSubmitDisabled?: boolean;
   onSubmit: PressHandler;
   /** Called after an unconfirmed write proves applied or is resent. The default is `onClose`. */
   onResent?: () => void;
@@ -26,6 +27,7 @@ export function MoneyFormSheet({
   submitLabel,
   moneyWrite: { unconfirmedWrite, isSending },
   hasUnsavedInput,
+  isSubmitDisabled = false,
   onSubmit,
   onClose,
   onResent = onClose,
@@ -51,7 +53,7 @@ export function MoneyFormSheet({
           label={submitLabel}
           size="large"
           isLoading={isSending}
-          isDisabled={!isOnline}
+          isDisabled={!isOnline || isSubmitDisabled}
           onPress={onSubmit}
         />
       }

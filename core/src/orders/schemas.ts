@@ -31,6 +31,8 @@ export const orderLineSchema = z
     manufacturer: z.string(),
     qty: z.number(),
     price: z.number(),
+    /** Present when an edit has set `price` to 0. */
+    is_free: z.boolean().optional(),
     discount_pct: z.number(),
     /** The line's share of a "round to" discount, subtracted after `discount_pct`. */
     discount_amount: z.number(),
@@ -42,6 +44,8 @@ export const orderLineSchema = z
     /** The purchase price of one unit that no lot covers. */
     expected_cost: z.number().nullable().optional(),
     is_cost_unknown: z.boolean().optional(),
+    /** Present without `cost.view` when the line has an `expected_cost`. */
+    is_purchase_planned: z.boolean().optional(),
     /** Derived from the next three fields. Null for a line that takes nothing from stock. */
     supply_status: z.enum(SUPPLY_STATUSES).nullish(),
     /** The quantity that stock does not cover. */

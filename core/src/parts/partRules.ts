@@ -10,10 +10,22 @@ type PartItemFields = Pick<
 >;
 
 export function isPartUnpriced(
-  line: Pick<OrderLine, 'price'>,
+  line: Pick<OrderLine, 'price' | 'is_free'>,
   item: Pick<Item, 'is_made_to_order'> | undefined,
 ): boolean {
-  return line.price === 0 && item?.is_made_to_order === true;
+  return line.price === 0 && !line.is_free && item?.is_made_to_order === true;
+}
+
+/** True for an unpriced part that the client has to pay for. It prevents the handover. */
+export function isPartPriceRequired(
+  line: Pick<OrderLine, 'id' | 'price' | 'is_free' | 'discount_pct' | 'is_client_part'>,
+  item: Pick<Item, 'id' | 'price' | 'is_made_to_order'> | undefined,
+): boolean {
+  if (!item || !isPartUnpriced(line, item) || line.is_client_part || line.discount_pct === 100) {
+    return false;
+  }
+  // Any other line copies the item's price, so a price of 0 for a priced item was entered.
+  return line.id === item.id || item.price === 0;
 }
 
 export function getPartItemFields(part: PartFields): PartItemFields {

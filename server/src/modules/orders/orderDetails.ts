@@ -1,19 +1,22 @@
 import type { HandoverSnapshot } from '@domkrat/core/orders/handoverSnapshot';
 import { LINE_COST_FIELDS } from '@domkrat/core/orders/lineCosts';
-import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import type { OrderLine, WorkOrder } from '@domkrat/core/orders/schemas';
 import { getSupplyStatus } from '@domkrat/core/orders/supplyStatus';
 import { calculateAmountDue } from '@domkrat/core/orders/totals';
 import { desc, getTableColumns, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { EmployeeContext } from '../../context';
 import { matchRow, matchRows } from '../../database/conditions';
-import { workOrders } from '../../database/schema/orders';
+import { workOrders, type OrderLineRow } from '../../database/schema/orders';
 import { NotFoundError } from '../../errors';
+import { isLineFree } from '../orderLines/isLineFree';
+
+type DetailRow = Omit<WorkOrder, 'amount_due' | 'lines'> & { lines: OrderLineRow[] };
 
 // One statement reads an order with its parts, so they come from one snapshot.
 const detailColumns = {
   ...omit(getTableColumns(workOrders), ['org_id', 'field_edits']),
-  lines: sql<WorkOrder['lines']>`(
+  lines: sql<OrderLineRow[]>`(
     select coalesce(json_agg(line order by line.sequence), '[]')
     from order_lines line
     where line.org_id = work_orders.org_id and line.order_id = work_orders.id
@@ -60,10 +63,18 @@ function getVisibleSnapshot(
     : snapshot;
 }
 
-function buildDetail(context: EmployeeContext, row: Omit<WorkOrder, 'amount_due'>): WorkOrder {
+function redactLineCosts(line: OrderLine): OrderLine {
+  return {
+    ...omit(line, LINE_COST_FIELDS),
+    ...(typeof line.expected_cost === 'number' && { is_purchase_planned: true }),
+  };
+}
+
+function buildDetail(context: EmployeeContext, row: DetailRow): WorkOrder {
   const canViewCost = context.permissions.has('cost.view');
   const lines = row.lines.map((line) => ({
     ...line,
+    ...(isLineFree(line) && { is_free: true }),
     supply_status: getSupplyStatus(line, row.status),
     expected_at: line.expected_at && normalizeInstant(line.expected_at),
   }));
@@ -72,7 +83,7 @@ function buildDetail(context: EmployeeContext, row: Omit<WorkOrder, 'amount_due'
     ...row,
     amount_due: calculateAmountDue(row),
     handover_snapshot: getVisibleSnapshot(context, row.handover_snapshot),
-    lines: canViewCost ? lines : lines.map((line) => omit(line, LINE_COST_FIELDS)),
+    lines: canViewCost ? lines : lines.map(redactLineCosts),
     payments: row.payments.map((payment) => ({
       ...payment,
       created_at: normalizeInstant(payment.created_at),

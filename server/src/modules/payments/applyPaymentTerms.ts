@@ -19,6 +19,7 @@ import { listOrderLineRows } from '../orders/queries';
 import { allocateAdvance } from '../orders/transferAllocations';
 import { getOpenShift } from '../shifts/queries';
 import { assertNoViolation } from './assertNoViolation';
+import { assertPartsPriced } from './assertPartsPriced';
 import { closeOrder } from './closeOrder';
 import { recordPayments } from './paymentLedger';
 import { findOrderClient, listOrderPaymentRows } from './queries';
@@ -60,6 +61,7 @@ export async function applyPaymentTerms(
   const lines = terms.hand_over
     ? await finaliseLineMarking(context, await listOrderLineRows(context, order.id))
     : [];
+  await assertPartsPriced(context, lines);
 
   await allocateAdvance(context, order, advanceAmount);
   await setPointsSpent(context, order, order.points_spent + terms.points_spent);

@@ -48,6 +48,10 @@ describe('excludeAwaitedQty', () => {
     expect(excludeAwaitedQty(item, buildOrders({ expected_cost: 47_000 })).qty).toBe(-1);
   });
 
+  it('excludes the shortfall of a line whose expected_cost is redacted', () => {
+    expect(excludeAwaitedQty(item, buildOrders({ is_purchase_planned: true })).qty).toBe(-1);
+  });
+
   it('excludes every shortfall of a partly ordered item', () => {
     expect(excludeAwaitedQty(item, buildOrders({ ordered_qty: 1 })).qty).toBe(0);
   });

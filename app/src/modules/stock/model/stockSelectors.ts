@@ -60,7 +60,8 @@ export function excludeAwaitedQty(item: Item, orders: readonly WorkOrder[]): Ite
   const lines = groupOpenLinesByItemId(orders)[item.id] ?? [];
   const isEveryLineAwaited = item.is_made_to_order || lines.some((line) => line.ordered_qty > 0);
   const awaitedLines = lines.filter(
-    (line) => isEveryLineAwaited || typeof line.expected_cost === 'number',
+    (line) =>
+      isEveryLineAwaited || line.is_purchase_planned || typeof line.expected_cost === 'number',
   );
 
   return { ...item, qty: calculateExpectedQty(item.qty, sumShortfalls(awaitedLines)) };

@@ -9,6 +9,7 @@ import { MarkingSheet } from '../../../orders/components/marking/MarkingSheet';
 import { UnassignedWorkPrompt } from '../../../orders/components/UnassignedWorkPrompt';
 import { UnpricedPartsNotice } from '../../../orders/components/UnpricedPartsNotice';
 import { useOrderMarking } from '../../../orders/hooks/useOrderMarking';
+import { useUnpricedParts } from '../../../orders/hooks/useUnpricedParts';
 import { isMarkingComplete } from '../../../orders/model/markedLines';
 import { OpenShiftSheet } from '../../../shifts/components/OpenShiftSheet';
 import { useOpenShift } from '../../../shifts/hooks/useOpenShift';
@@ -45,6 +46,7 @@ export function PaymentFormSheet({
     onSaved,
   });
   const { state, values, preview } = form;
+  const unpricedParts = useUnpricedParts(latestOrder);
   const marking = useOrderMarking(latestOrder);
   const needsCodes = values.hand_over && !isMarkingComplete(marking.entries);
   // The codes come first, before the cashier charges a card.
@@ -75,7 +77,7 @@ export function PaymentFormSheet({
       {...getNextStep()}
       moneyWrite={moneyWrite}
       hasUnsavedInput={hasEnteredValues(state, values)}
-
+      isSubmitDisabled={values.hand_over && unpricedParts.length > 0}
       onClose={onClose}
     >
       {isAmountOutdated && !moneyWrite.isSending && (
@@ -87,7 +89,7 @@ export function PaymentFormSheet({
           <Button label="Обновить сумму" variant="outlined" size="small" onPress={onReset} />
         </Notice>
       )}
-      <UnpricedPartsNotice order={order} />
+      <UnpricedPartsNotice lines={unpricedParts} />
       {order.status !== 'closed' && <ClientDebtNotice clientId={order.client_id} />}
       {values.hand_over && <UnassignedWorkPrompt order={latestOrder} />}
       {order.amount_due > 0 ? (

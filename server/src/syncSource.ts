@@ -18,6 +18,8 @@ interface TableSyncSource<Name extends SyncedTableName> {
    * first sync skips expired rows, and the phone evicts a row after its `cached_until`.
    */
   selectCacheExpiry?: (context: EmployeeContext) => SQL;
+  /** Limits a batch of the first sync, where a full one would exceed a page and be discarded. */
+  maxBatchRowCount?: number;
   /** Omits rows and fields that the employee may not see. An omitted row is sent as deleted. */
   loadRows: (context: EmployeeContext, ids: string[]) => Promise<SyncedRow<Name>[]>;
 }

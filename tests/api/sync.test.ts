@@ -3,6 +3,7 @@ import { syncSources } from '@domkrat/server/moduleRegistry';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { createTestOrder } from '../support/orderFixtures';
 import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
@@ -71,6 +72,18 @@ describe('GET /sync', () => {
     await insertClients(50);
 
     expect((await readClientIds(firstPage)).size).toBe(2550);
+  });
+
+  it('puts several batches of orders on one page of the first sync', async () => {
+    const { client_id, vehicle_id } = await createTestOrder(admin);
+    for (let index = 0; index < 50; index++) {
+      await createTestOrder(admin, { client_id, vehicle_id });
+    }
+
+    const { changes, has_more } = await readPage(admin);
+
+    expect(changes.work_orders).toHaveLength(51);
+    expect(has_more).toBe(false);
   });
 
   it('ends a long poll when another device commits', async () => {

@@ -1,5 +1,5 @@
 import { sortBy } from 'es-toolkit';
-import { publishState } from './applyOperations';
+import { isIncludedInCache, publishState } from './applyOperations';
 import type { CacheLocation } from './cacheStorage';
 import { listKeys, readJsonValues, removeKeys, writeEntries } from './keyValueStorage';
 import type { Operation } from './operation';
@@ -24,14 +24,7 @@ export function writeOperations(context: SyncContext, operations: Operation[]): 
   );
 }
 
-/** Persists new versions of existing operations, then publishes them. */
-export async function replaceOperations(
-  context: SyncContext,
-  replacements: Operation[],
-): Promise<void> {
-  // Dependants are written first: after an interruption they are rejected with their cause again.
-  await writeOperations(context, [...replacements].reverse());
-
+function publishReplacements(context: SyncContext, replacements: Operation[]): void {
   const { cache, operations } = context.store.getState();
   const replacementsById = new Map(replacements.map((operation) => [operation.id, operation]));
   publishState(
@@ -42,6 +35,35 @@ export async function replaceOperations(
       ['sequence'],
     ),
   );
+}
+
+/** Persists new versions of existing operations, then publishes them. */
+export async function replaceOperations(
+  context: SyncContext,
+  replacements: Operation[],
+): Promise<void> {
+  // Dependants are written first: after an interruption they are rejected with their cause again.
+  await writeOperations(context, [...replacements].reverse());
+  publishReplacements(context, replacements);
+}
+
+/** Keeps the tables when they already show `operation`, which saves a copy of each edited table. */
+export async function markOperationAccepted(
+  context: SyncContext,
+  operation: Operation,
+  acceptedRevision: number,
+): Promise<void> {
+  const accepted: Operation = { ...operation, status: 'accepted', acceptedRevision };
+  await writeOperations(context, [accepted]);
+
+  const { cache, operations } = context.store.getState();
+  if (operations.includes(operation) && !isIncludedInCache(accepted, cache)) {
+    context.store.setState({
+      operations: operations.map((queued) => (queued === operation ? accepted : queued)),
+    });
+  } else {
+    publishReplacements(context, [accepted]);
+  }
 }
 
 export async function removeOperations(

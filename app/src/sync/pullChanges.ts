@@ -2,6 +2,7 @@ import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import { syncEndpoints } from '@domkrat/core/sync/endpoints';
 import { MAX_LONG_POLL_SECONDS, type SyncPage } from '@domkrat/core/sync/schemas';
+import { noop } from 'es-toolkit';
 import { CACHE_SCHEMA_HASH } from './cacheSchemaHash';
 import { commitPages } from './commitPages';
 import { writePage } from './pageStorage';
@@ -54,11 +55,13 @@ export async function pullChanges(context: SyncContext, signals: PullSignals): P
   const { cache } = store.getState();
   let { receivedPages } = store.getState();
   let { clockOffsetMs } = cache;
+  let pageRequest: Promise<SyncPage> | undefined;
 
   while (receivedPages.at(-1)?.has_more ?? true) {
     const cursor = getNextCursor(store.getState());
     const isFirstPage = receivedPages.length === 0;
-    const page = await fetchPage(context, cursor, isFirstPage ? signals : { stopSignal });
+    pageRequest ??= fetchPage(context, cursor, isFirstPage ? signals : { stopSignal });
+    const page: SyncPage = await pageRequest;
     store.setState({ lastServerTime: page.server_time });
 
     clockOffsetMs = measureClockOffset(page, cache.clockOffsetMs);
@@ -67,6 +70,10 @@ export async function pullChanges(context: SyncContext, signals: PullSignals): P
     if (isUnchanged || stopSignal.aborted) {
       return;
     }
+
+    // The next page downloads while `page` is stored. The next iteration throws its error.
+    pageRequest = page.has_more ? fetchPage(context, page.cursor, { stopSignal }) : undefined;
+    pageRequest?.catch(noop);
 
     await context.runCacheWrite(() => writePage(context, cursor, page));
     receivedPages = [...(page.reset_required ? [] : receivedPages), page];

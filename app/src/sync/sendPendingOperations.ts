@@ -1,6 +1,6 @@
 import { ApiError, isDefiniteRejection } from '../api/ApiError';
 import { mentionsId, resetToPending, type Operation } from './operation';
-import { replaceOperations } from './outboxStorage';
+import { markOperationAccepted, replaceOperations } from './outboxStorage';
 import type { SyncContext, SyncState } from './syncState';
 
 const MAX_SERVER_ERROR_COUNT = 5;
@@ -72,9 +72,7 @@ async function sendOperation(context: SyncContext, operation: Operation): Promis
 
   try {
     const response = await context.api.sendWrite(operation.request, operation.id);
-    await replaceOperations(context, [
-      { ...operation, status: 'accepted', acceptedRevision: response.revision },
-    ]);
+    await markOperationAccepted(context, operation, response.revision);
     context.onWriteResponse(response);
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;

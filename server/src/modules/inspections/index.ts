@@ -17,6 +17,7 @@ export const inspectionModule: ServerModule = {
       name: 'inspections',
       keyColumns: inspections,
       selectCacheExpiry: () => addRetentionPeriod(inspections.updated_at),
+      maxBatchRowCount: 100,
       loadRows: listInspectionsByIds,
     },
   ],

@@ -30,5 +30,6 @@ export const orderSyncSource: SyncSource = {
   name: 'work_orders',
   keyColumns: workOrders,
   selectCacheExpiry: selectOrderExpiry,
+  maxBatchRowCount: 50,
   loadRows: listOrderDetails,
 };

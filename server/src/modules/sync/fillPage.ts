@@ -85,7 +85,8 @@ export async function fillPage(
   let pageBytes = 0;
 
   while (pageRowCount < MAX_PAGE_ROW_COUNT) {
-    const selection = await selectRows(page.nextCursor, batchRowCount);
+    const limit = Math.min(batchRowCount, MAX_PAGE_ROW_COUNT - pageRowCount);
+    const selection = await selectRows(page.nextCursor, limit);
     const rows = await loadSelectedRows(context, sources, selection);
     const batchBytes = await estimateResponseBytes(rows);
 
@@ -101,7 +102,7 @@ export async function fillPage(
     page.tableNames = union(page.tableNames, Object.keys(selection.idsByTable));
     page.nextCursor = selection.nextCursor;
     page.hasMore = selection.hasMore;
-    pageRowCount += batchRowCount;
+    pageRowCount += Object.values(selection.idsByTable).flat().length;
     pageBytes += batchBytes;
 
     const isLastBatch = !page.nextCursor.snapshotKey && !page.nextCursor.changeKey;

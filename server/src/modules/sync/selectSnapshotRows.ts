@@ -61,12 +61,13 @@ export async function selectSnapshotRows(
 
   for (const source of sources.slice(startIndex)) {
     const previousId = source.name === snapshotKey?.table ? snapshotKey.id : undefined;
-    const ids = await listCachedRowIds(context, source, previousId, remainingCount);
+    const sourceLimit = Math.min(remainingCount, source.maxBatchRowCount ?? limit);
+    const ids = await listCachedRowIds(context, source, previousId, sourceLimit);
     idsByTable[source.name] = ids;
     remainingCount -= ids.length;
 
     const lastId = ids.at(-1);
-    if (remainingCount === 0 && lastId) {
+    if (ids.length === sourceLimit && lastId) {
       const nextCursor = { ...cursor, snapshotKey: { table: source.name, id: lastId } };
       return { idsByTable, nextCursor, hasMore: true };
     }

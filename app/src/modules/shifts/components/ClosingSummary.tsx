@@ -10,6 +10,7 @@ export function ClosingSummary({ shift }: { shift: CashShift }): ReactNode {
   const formatInstant = useDateTimeFormatter();
   const { opened_at, closed_at, counted_cash, cash_difference } = shift;
   const { closingNumber, interimNumbers } = getZReportNumbers(shift);
+  const missingReportLabel = shift.z_report?.status === 'pending' ? 'Снимается…' : 'Не снят';
 
   return (
     <>
@@ -22,7 +23,7 @@ export function ClosingSummary({ shift }: { shift: CashShift }): ReactNode {
         {!!closed_at && <ValueRow label="Закрыта" value={formatInstant(closed_at)} />}
         <ValueRow
           label="Z-отчёт на кассе"
-          value={closingNumber ? `ФД № ${closingNumber}` : 'Не снят'}
+          value={closingNumber ? `ФД № ${closingNumber}` : missingReportLabel}
           valueColor={closingNumber ? 'success' : 'warning'}
         />
         {interimNumbers.length > 0 && (

@@ -146,6 +146,17 @@ describe('readSheetNotes', () => {
     });
   });
 
+  it('rejects a discount row that follows the only total', () => {
+    const totalRows = [
+      ['', '', '', 'Итого', 1500],
+      ['', '', '', 'Скидка', 150],
+    ];
+
+    const [error] = attempt(() => readNotes([HEADER, ...LINES, ...totalRows]));
+
+    expect(error).toMatchObject({ details: { reason: 'discount_without_total' } });
+  });
+
   it('adds each line its own rate from a column titled «НДС»', () => {
     const [note] = readNotes([
       ['Товар', 'Кол-во', 'Цена без НДС', 'НДС'],

@@ -59,7 +59,7 @@ function readNote(pages: NotePages, options: NoteOptions, today: LocalDate): Pri
   // A later heading starts with the totals of the previous document.
   const totals = readTotals(pages.at(-1) ?? pages[0], isFirstOnSheet ? headingRows : [], roles);
   // Only the total shows whether the figure is an amount and whether the lines already include it.
-  if (totals.discount && totals.total === null) {
+  if (totals.discount && (totals.total === null || totals.isDiscountAfterTotal)) {
     throw createUnsupportedError('discount_without_total');
   }
 

@@ -24,6 +24,8 @@ export interface PrintedTotals {
   /** 0 when the document says that it has no VAT. */
   vat: number | null;
   discount: number | null;
+  /** A bare «Скидка» row follows the last sum, which may or may not include it. */
+  isDiscountAfterTotal: boolean;
 }
 
 function findAmountInText(row: SheetRow): Cell | undefined {
@@ -63,5 +65,9 @@ export function readTotals(
     qty: sum ? attempt(() => parseQuantityCell(getCell(sum.row, columns, 'qty'), roles))[1] : null,
     vat: vat ?? (entries.some(({ label }) => NO_VAT_PATTERN.test(label)) ? 0 : null),
     discount: entries.find(({ label }) => DISCOUNT_PATTERN.test(label))?.amount ?? null,
+    isDiscountAfterTotal:
+      sum !== undefined &&
+      !PAYABLE_PATTERN.test(sum.label) &&
+      entries.slice(entries.indexOf(sum)).some(({ label }) => label.startsWith('скидк')),
   };
 }

@@ -28,7 +28,6 @@ import {
   syncColumns,
   tenantColumns,
 } from '../columns';
-import { items } from './stock';
 
 export const suppliers = pgTable(
   'suppliers',
@@ -119,28 +118,3 @@ export const supplierEntries = pgTable(
   ],
 );
 export type SupplierEntryRow = typeof supplierEntries.$inferSelect;
-
-/** The item that was last received for a line of a supplier's delivery notes. */
-export const supplierItemMatches = pgTable(
-  'supplier_item_matches',
-  {
-    ...tenantColumns,
-    supplier_id: uuid().notNull(),
-    /** The printed article and name as search keys. */
-    sku_key: text().notNull(),
-    name_key: text().notNull(),
-    item_id: uuid().notNull(),
-  },
-  (table) => [
-    definePrimaryKey(table),
-    defineForeignKey(table, table.supplier_id, suppliers),
-    defineForeignKey(table, table.item_id, items),
-    unique('supplier_item_matches_line_unique').on(
-      table.org_id,
-      table.supplier_id,
-      table.sku_key,
-      table.name_key,
-    ),
-  ],
-);
-export type SupplierItemMatchRow = typeof supplierItemMatches.$inferSelect;

@@ -1,7 +1,7 @@
 import { buildSearchKey } from '@domkrat/core/common/search';
 import type { MatchedLine, PrintedLine } from '@domkrat/core/deliveryNotes/schemas';
 import { maxBy, sortBy, uniq } from 'es-toolkit';
-import type { SupplierItemMatchRow } from '../../../database/schema/suppliers';
+import type { SupplierItemMatchRow } from '../../../database/schema/supplierItemMatches';
 import { buildLineTerms, isDistinctiveArticle, listWords, type LineTerms } from './lineTerms';
 import type { IndexedItem, ItemIndex } from './loadItemIndex';
 

@@ -20,11 +20,15 @@ const UNSUPPORTED_MESSAGES: Record<UnsupportedReason, string> = {
 
 const FIELD_LABELS: Record<string, string> = { qty: 'количество', total: 'сумма', sku: 'артикул' };
 
+function quoteCellText(text: string): string {
+  return text ? `«${text}»` : 'пусто';
+}
+
 export const deliveryNoteCodeMessages: CodeMessages<DeliveryNoteResponseCode> = {
   delivery_note_unsupported: ({ reason }) =>
     getEnumEntry(UNSUPPORTED_MESSAGES, String(reason), 'Это не накладная. Выберите другой файл.'),
-  delivery_note_line_invalid: ({ row_number, field, value, reason }) =>
-    `Строка ${Number(row_number)}, ${getEnumEntry(FIELD_LABELS, String(field), 'значение')}: ${value ? `«${String(value)}»` : 'пусто'}. ${String(reason)}. Исправьте файл и выберите его снова.`,
+  delivery_note_line_invalid: ({ row_number, field, value = '', reason }) =>
+    `Строка ${Number(row_number)}, ${getEnumEntry(FIELD_LABELS, String(field), 'значение')}: ${quoteCellText(String(value))}. ${String(reason)}. Исправьте файл и выберите его снова.`,
   delivery_note_number_ambiguous: ({ row_number, value }) =>
     `В строке ${Number(row_number)} число «${String(value)}»: это дробь или тысячи? Укажите, чем в файле отделена дробная часть.`,
   delivery_note_too_long: ({ max_line_count, max_row_count }) =>

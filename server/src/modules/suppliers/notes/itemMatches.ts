@@ -5,7 +5,10 @@ import { uniqBy } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../../context';
 import { matchAny, matchReference, matchTenant } from '../../../database/conditions';
 import { items } from '../../../database/schema/stock';
-import { supplierItemMatches, type SupplierItemMatchRow } from '../../../database/schema/supplierItemMatches';
+import {
+  supplierItemMatches,
+  type SupplierItemMatchRow,
+} from '../../../database/schema/supplierItemMatches';
 
 type PrintedText = Pick<SupplierEntryLine, 'name' | 'sku'>;
 

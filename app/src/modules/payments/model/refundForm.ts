@@ -35,10 +35,11 @@ const fieldsSchema = z.object({
 });
 export type RefundFormValues = z.input<typeof fieldsSchema>;
 
+/** An imported past order is paid, but has no payment to refund. */
 export function isRefundable(order: WorkOrder): boolean {
   return isRefundedByLines(order)
     ? order.total > 0 && order.lines.some((line) => getReturnableQty(line) > 0)
-    : order.paid > 0;
+    : order.paid > 0 && order.payments.length > 0;
 }
 
 /** Values the selected lines while the form is being filled. An invalid quantity counts as 0. */

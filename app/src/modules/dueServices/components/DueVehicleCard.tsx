@@ -35,8 +35,8 @@ export function DueVehicleCard({ dueVehicle: { id, jobs }, reason, today }: Prop
   return (
     <Card>
       <ListRow
-        title={name}
-        subtitle={formatVehicleName(vehicle)}
+        title={formatVehicleName(vehicle)}
+        subtitle={name}
         trailing={<PlateBadge vehicle={vehicle} />}
         onPress={() => navigation.navigate('VehicleCard', { vehicleId: id })}
       />

@@ -34,6 +34,7 @@ export interface DevServerOptions {
 
 export interface DevServer {
   apiUrl: string;
+  httpApp: Express;
   services: Services;
   clock: AdjustableClock;
   pushGateway: FakePushGateway;
@@ -46,9 +47,7 @@ export interface DevServer {
 }
 
 /** Starts everything except the API's listener. */
-async function createDevServer(
-  options: DevServerOptions,
-): Promise<DevServer & { httpApp: Express }> {
+async function createDevServer(options: DevServerOptions): Promise<DevServer> {
   await createDatabaseIfMissing(options.databaseUrl);
 
   const verificationCodes = new Map<string, string>();
@@ -112,10 +111,10 @@ async function createDevServer(
 
 /** Runs the production server with stand-ins for everything outside it except PostgreSQL. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  const { httpApp, ...server } = await createDevServer(options);
+  const server = await createDevServer(options);
   await options.prepareData?.(server);
 
-  const httpServer = await startLoopbackServer(httpApp, options.port);
+  const httpServer = await startLoopbackServer(server.httpApp, options.port);
   // Without `options.port`, the address is known only after listening starts.
   server.services.settings.publicUrl = httpServer.url;
 

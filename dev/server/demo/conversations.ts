@@ -1,6 +1,7 @@
 import { markMessagesRead } from '@domkrat/server/modules/messages/conversations/markMessagesRead';
 import { listConversations } from '@domkrat/server/modules/messages/conversations/queries';
 import { sendReply } from '@domkrat/server/modules/messages/conversations/sendReply';
+import { startLoopbackServer } from '../loopbackServer';
 import { scheduleWrite, type DemoShop } from './demoShop';
 import { addMinutes } from './demoTime';
 import { waitForDelivery } from './messages';
@@ -19,8 +20,23 @@ export function scheduleConversations(shop: DemoShop, todayOrders: DemoOrder[]):
     return { id: client.id, phone: client.phone.replace('+', '') };
   }
 
+  /** The API port opens only after seeding, so `action` posts its webhooks to a temporary one. */
+  async function runWithWebhookServer(action: () => Promise<unknown>): Promise<void> {
+    const { webhook } = whatsapp;
+    const httpServer = await startLoopbackServer(shop.server.httpApp);
+    const { pathname } = new URL(webhook.webhook_url);
+
+    try {
+      whatsapp.webhook = { ...webhook, webhook_url: httpServer.url + pathname };
+      await action();
+    } finally {
+      whatsapp.webhook = webhook;
+      await httpServer.stop();
+    }
+  }
+
   function scheduleEvent(minutesAgo: number, action: () => Promise<unknown>): void {
-    shop.timeline.addEvent(addMinutes(shop.now, -minutesAgo), action);
+    shop.timeline.addEvent(addMinutes(shop.now, -minutesAgo), () => runWithWebhookServer(action));
   }
 
   const answeredClient = getClient('Зуев Константин');

@@ -24,7 +24,7 @@ function generateSubnet() {
 /** `address` is only the value that a loopback proxy would put in X-Forwarded-For. */
 function createRequester(address = generateSubnet(), commonFields = {}) {
   const client = createTestClient(server.apiUrl);
-  const post = (routeName: string, fields = {}) =>
+  const postAuth = (routeName: string, fields = {}) =>
     client.post(
       `/auth/${routeName}`,
       { login, ...commonFields, ...fields },
@@ -33,16 +33,16 @@ function createRequester(address = generateSubnet(), commonFields = {}) {
 
   return {
     address,
-    post,
+    postAuth,
     async requestCode() {
-      const { request_id } = await requireData(post('request-code'));
+      const { request_id } = await requireData(postAuth('request-code'));
       return { request_id, code: server.verificationCodes.get(login) };
     },
     /** Returns the status of the last request. */
     async repeatRequest(count: number, routeName: string, fields = {}) {
       let status;
       for (let index = 0; index < count; index++) {
-        ({ status } = await post(routeName, fields));
+        ({ status } = await postAuth(routeName, fields));
       }
       return status;
     },
@@ -50,7 +50,7 @@ function createRequester(address = generateSubnet(), commonFields = {}) {
 }
 
 async function getSignInStatus(requester) {
-  return (await requester.post('verify', await requester.requestCode())).status;
+  return (await requester.postAuth('verify', await requester.requestCode())).status;
 }
 
 async function createKnownDevice(address?: string) {
@@ -69,7 +69,7 @@ async function sendFiftyIncorrectCodes() {
 describe('code requests', () => {
   it('rejects the sixth of one requester within 10 minutes', async () => {
     expect(await stranger.repeatRequest(5, 'request-code')).toBe(200);
-    expect((await stranger.post('request-code')).error.code).toBe('rate_limited');
+    expect((await stranger.postAuth('request-code')).error.code).toBe('rate_limited');
   });
 
   it('are counted apart for another address', async () => {
@@ -90,13 +90,15 @@ describe('code requests', () => {
     const { device_token } = (await signIn(server, colleague.login)).tokens;
     await stranger.repeatRequest(5, 'request-code');
 
-    expect((await stranger.post('request-code', { device_token })).status).toBe(429);
+    expect((await stranger.postAuth('request-code', { device_token })).status).toBe(429);
   });
 
   it('are counted together within an IPv6 /64', async () => {
     await stranger.repeatRequest(5, 'request-code');
 
-    expect((await createRequester(`${stranger.address}7`).post('request-code')).status).toBe(429);
+    expect((await createRequester(`${stranger.address}7`).postAuth('request-code')).status).toBe(
+      429,
+    );
   });
 
   it('are not counted when the delivery fails', async () => {
@@ -114,20 +116,20 @@ describe('POST /auth/verify', () => {
     await stranger.requestCode();
     await stranger.repeatRequest(5, 'verify', { code: '000000' });
 
-    expect((await owner.post('verify', { code })).status).toBe(200);
+    expect((await owner.postAuth('verify', { code })).status).toBe(200);
   });
 
   it('finds a code by request_id after a change of address', async () => {
     const fields = await owner.requestCode();
 
-    expect((await createRequester().post('verify', fields)).status).toBe(200);
+    expect((await createRequester().postAuth('verify', fields)).status).toBe(200);
   });
 
   it('rejects the request_id and code of another login', async () => {
     const colleague = await createTestEmployee(server, orgId);
     const fields = { ...(await owner.requestCode()), login: colleague.login };
 
-    expect((await owner.post('verify', fields)).error.code).toBe('code_expired');
+    expect((await owner.postAuth('verify', fields)).error.code).toBe('code_expired');
   });
 
   it('rejects a requester without a token after 50 incorrect codes for the login', async () => {
@@ -147,13 +149,13 @@ describe('POST /auth/verify', () => {
     const fields = { login: 'unknown@domkrat.test', code: '000000' };
 
     expect(await stranger.repeatRequest(100, 'verify', fields)).toBe(403);
-    expect((await stranger.post('verify', fields)).status).toBe(429);
+    expect((await stranger.postAuth('verify', fields)).status).toBe(429);
   });
 });
 
 describe('POST /auth/refresh', () => {
   it('limits only the invalid tokens of an address', async () => {
     expect(await stranger.repeatRequest(101, 'refresh', { refresh_token: 'invalid' })).toBe(429);
-    expect((await stranger.post('refresh', tokens)).status).toBe(200);
+    expect((await stranger.postAuth('refresh', tokens)).status).toBe(200);
   });
 });

@@ -86,7 +86,7 @@ export function defineProtectedRoute<Path extends string, Query = undefined, Bod
       ): Promise<void>;
     },
 ): Route {
-  function respond(context: EmployeeContext, exchange: HttpExchange): Promise<void> {
+  function sendResponse(context: EmployeeContext, exchange: HttpExchange): Promise<void> {
     const input = parseRequestInput(declaration, exchange.request);
     return declaration.respond(context, { ...input, ...exchange });
   }
@@ -100,10 +100,10 @@ export function defineProtectedRoute<Path extends string, Query = undefined, Bod
 
       const exchange = { request, response };
       if (declaration.bodyContentType === 'multipart/form-data') {
-        await runUpload(context, () => respond(context, exchange));
+        await runUpload(context, () => sendResponse(context, exchange));
       } else {
         await readRequestBody(services, declaration, exchange, context.organisation.id);
-        await respond(context, exchange);
+        await sendResponse(context, exchange);
       }
     },
   };

@@ -1,3 +1,4 @@
+import { APP_VERSION } from '@domkrat/app/api/appVersion';
 import type { DeviceAdapters } from '@domkrat/app/device/deviceAdapters';
 import { sessionTokensSchema } from '@domkrat/core/auth/schemas';
 import { fakeCamera } from './fakeCamera';
@@ -33,7 +34,7 @@ export const fakeDeviceAdapters: DeviceAdapters = {
   getDeviceDetails: () =>
     Promise.resolve({
       name: 'Браузер',
-      appVersion: '1.0.0',
+      appVersion: APP_VERSION,
       platform: 'preview',
       installationId: 'preview',
     }),

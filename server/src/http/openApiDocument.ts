@@ -114,7 +114,7 @@ export function generateOpenApiDocument(routes: Route[]): string {
 
   const document = new OpenApiGeneratorV31(registry.definitions).generateDocument({
     openapi: '3.1.0',
-    info: { title: 'Domkrat API', version: '1.0.0' },
+    info: { title: 'Domkrat API', version: '2.0.0' },
     security: [{ accessToken: [] }],
   });
   return `${JSON.stringify(document, null, 2)}\n`;

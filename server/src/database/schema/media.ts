@@ -20,7 +20,6 @@ export const mediaFiles = pgTable(
   },
   (table) => [definePrimaryKey(table)],
 );
-export type MediaFileRow = typeof mediaFiles.$inferSelect;
 
 export const mediaQuotas = pgTable('media_quotas', {
   org_id: uuid()

@@ -15,5 +15,9 @@ Object.assign(TextInput.State, {
 enableTouchScrolling();
 startSignInPanel();
 NetInfo.configure({ reachabilityUrl: `${apiUrl}/health` });
+// NetInfo listens only to navigator.connection, whose change event can miss a disconnection.
+for (const eventType of ['online', 'offline']) {
+  addEventListener(eventType, () => void NetInfo.refresh());
+}
 
 registerRootComponent(() => <App apiUrl={apiUrl} device={fakeDeviceAdapters} />);

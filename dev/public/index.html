@@ -111,5 +111,6 @@
   </head>
   <body>
     <div id="root"></div>
+    <script src="/dist/index.js" defer></script>
   </body>
 </html>

@@ -7,22 +7,20 @@ import {
   disableSynchronousCommit,
 } from './databaseAdministration';
 import { prepareOrganisations } from './demo/prepareOrganisations';
-import { DEV_DIRECTORY, spawnExpoCli } from './expoCli';
 import { getLoopbackUrl } from './loopbackServer';
+import { startPreviewServer } from './previewBundler';
 import { startDevServer } from './startDevServer';
 import { lockDatabase, requireFreePort } from './startupChecks';
 import { getDemoShopLogins, getEmptyShopLogins } from './testLogins';
 
-/** Starts Metro, whose lifetime equals that of this process. Returns the preview's address. */
+/** Returns the preview's address. */
 async function startPreview(apiPort: number, controlPort: number): Promise<string> {
-  const port = await requireFreePort('PREVIEW_PORT', 8090, 'localhost');
-  const metroProcess = spawnExpoCli(['start', '--web', '--localhost', '--port', String(port)], {
-    EXPO_PUBLIC_API_URL: getLoopbackUrl(apiPort),
-    EXPO_PUBLIC_CONTROL_URL: getLoopbackUrl(controlPort),
+  const port = await requireFreePort('PREVIEW_PORT', 8090);
+  await startPreviewServer(port, {
+    API_URL: getLoopbackUrl(apiPort),
+    CONTROL_URL: getLoopbackUrl(controlPort),
   });
 
-  process.on('exit', () => metroProcess.kill());
-  metroProcess.on('exit', (exitCode) => process.exit(exitCode ?? 1));
   return `http://localhost:${port}`;
 }
 
@@ -56,7 +54,7 @@ async function main(): Promise<void> {
     : undefined;
   const server = await startDevServer({
     databaseUrl: DATABASE_URL,
-    mediaDirectory: path.join(DEV_DIRECTORY, '.data', 'media'),
+    mediaDirectory: path.join(import.meta.dirname, '..', '.data', 'media'),
     port: apiPort,
     onVerificationCode: (login, code) => console.log(`Sign-in code for ${login}: ${code}`),
     prepareData: prepareOrganisations,

@@ -8,18 +8,14 @@ import { LOOPBACK_HOST } from './loopbackServer';
 const portSchema = z.coerce.number().int().min(1).max(65_535);
 
 /** Returns the port in the environment variable `variableName`. Throws unless it is free. */
-export async function requireFreePort(
-  variableName: string,
-  defaultPort: number,
-  host = LOOPBACK_HOST,
-): Promise<number> {
+export async function requireFreePort(variableName: string, defaultPort: number): Promise<number> {
   const value = process.env[variableName] ?? defaultPort;
   const port = portSchema.safeParse(value).data;
   if (!port) {
     throw new Error(`${variableName}=${value} is not a port number from 1 to 65535.`);
   }
 
-  const server = createServer().listen(port, host);
+  const server = createServer().listen(port, LOOPBACK_HOST);
   try {
     await once(server, 'listening');
   } catch (error) {

@@ -19,10 +19,25 @@
         background: #cfd6d9;
       }
       #root {
+        position: relative;
         display: flex;
         width: 100%;
         height: 100%;
         overflow: clip;
+      }
+      #root.seeding::after {
+        content: 'The demo shop is being prepared. The app opens by itself in about half a minute.';
+        position: absolute;
+        inset: 0;
+        display: grid;
+        place-items: center;
+        padding: 48px;
+        font:
+          17px/1.5 system-ui,
+          sans-serif;
+        text-align: center;
+        color: white;
+        background: #03444a;
       }
       input,
       textarea {
@@ -87,6 +102,15 @@
         }
         button:hover {
           background: #dde3e6;
+        }
+        .stale {
+          color: #b54708;
+        }
+        #recreate-demo {
+          justify-content: center;
+          margin-top: 8px;
+          color: #03444a;
+          background: #eaf6f7;
         }
         .code {
           justify-content: center;

@@ -6,7 +6,8 @@ import {
   DATABASE_URL,
   disableSynchronousCommit,
 } from './databaseAdministration';
-import { prepareOrganisations } from './demo/prepareOrganisations';
+import { DEMO_STATUS_MESSAGES, type DemoStatus } from './demo/demoStatus';
+import { getDemoStatus, prepareOrganisations } from './demo/prepareOrganisations';
 import { getLoopbackUrl } from './loopbackServer';
 import { startPreviewServer } from './previewBundler';
 import { startDevServer } from './startDevServer';
@@ -37,6 +38,13 @@ function printTestLogins(): void {
   console.log('Sign-in codes appear here, beside the preview and on the control page.');
 }
 
+function printDemoStatus(status: DemoStatus): void {
+  console.log(DEMO_STATUS_MESSAGES[status]);
+  if (status === 'stale') {
+    console.log('The button is beside the preview and on the control page.');
+  }
+}
+
 async function main(): Promise<void> {
   // The server and the seed recover from termination at any point, so nothing is drained.
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
@@ -57,9 +65,9 @@ async function main(): Promise<void> {
     mediaDirectory: path.join(import.meta.dirname, '..', '.data', 'media'),
     port: apiPort,
     onVerificationCode: (login, code) => console.log(`Sign-in code for ${login}: ${code}`),
-    prepareData: prepareOrganisations,
   });
   const controlServer = await startControlServer(server, controlPort);
+  await prepareOrganisations(server);
 
   if (previewUrl) {
     console.log(`App preview:  ${previewUrl}`);
@@ -67,6 +75,7 @@ async function main(): Promise<void> {
   console.log(`API:          ${server.apiUrl}`);
   console.log(`Control page: ${controlServer.url}`);
   printTestLogins();
+  printDemoStatus(await getDemoStatus(server));
 }
 
 // The server's exitWithError redacts URLs, which would hide the example DATABASE_URL.

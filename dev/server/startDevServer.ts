@@ -13,6 +13,7 @@ import type { Emulator } from './emulators/emulator';
 import { startEmulators, type Emulators } from './emulators/startEmulators';
 import { FakePushGateway } from './FakePushGateway';
 import { getLoopbackUrl, startLoopbackServer } from './loopbackServer';
+import { MaintenanceMode } from './MaintenanceMode';
 import { startSmtpServer } from './smtpServer';
 
 export const DEV_SECRET_KEY = Buffer.alloc(32, 'development');
@@ -28,17 +29,15 @@ export interface DevServerOptions {
   /** The default is a free port. */
   port?: number;
   onVerificationCode?: (login: string, code: string) => void;
-  /** Runs before `port` accepts connections. */
-  prepareData?: (server: DevServer) => Promise<void>;
 }
 
 export interface DevServer {
   apiUrl: string;
-  httpApp: Express;
   services: Services;
   clock: AdjustableClock;
   pushGateway: FakePushGateway;
   emulators: Emulators;
+  maintenanceMode: MaintenanceMode;
   /** The last code sent to each login, by push or by email. The newest entry is last. */
   verificationCodes: Map<string, string>;
   /** Moves the clock of the server and the emulators, then runs the periodic tasks once. */
@@ -47,7 +46,9 @@ export interface DevServer {
 }
 
 /** Starts everything except the API's listener. */
-async function createDevServer(options: DevServerOptions): Promise<DevServer> {
+async function createDevServer(
+  options: DevServerOptions,
+): Promise<DevServer & { httpApp: Express }> {
   await createDatabaseIfMissing(options.databaseUrl);
 
   const verificationCodes = new Map<string, string>();
@@ -63,6 +64,7 @@ async function createDevServer(options: DevServerOptions): Promise<DevServer> {
   const pushGateway = new FakePushGateway(recordCode);
   const smtpServer = await startSmtpServer(recordCode);
   const emulators = await startEmulators(clock);
+  const maintenanceMode = new MaintenanceMode();
   const apiUrl = getLoopbackUrl(options.port ?? 0);
 
   const server = await createServer({
@@ -87,11 +89,12 @@ async function createDevServer(options: DevServerOptions): Promise<DevServer> {
 
   return {
     apiUrl,
-    httpApp: express().use(allowPreviewOrigin, server.httpApp),
+    httpApp: express().use(allowPreviewOrigin, maintenanceMode.rejectRequests, server.httpApp),
     services: server.services,
     clock,
     pushGateway,
     emulators,
+    maintenanceMode,
     verificationCodes,
 
     async setTime(instant) {
@@ -111,10 +114,8 @@ async function createDevServer(options: DevServerOptions): Promise<DevServer> {
 
 /** Runs the production server with stand-ins for everything outside it except PostgreSQL. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  const server = await createDevServer(options);
-  await options.prepareData?.(server);
-
-  const httpServer = await startLoopbackServer(server.httpApp, options.port);
+  const { httpApp, ...server } = await createDevServer(options);
+  const httpServer = await startLoopbackServer(httpApp, options.port);
   // Without `options.port`, the address is known only after listening starts.
   server.services.settings.publicUrl = httpServer.url;
 

@@ -16,7 +16,7 @@ export const CONTROL_PAGE_STYLES = html`<style>
     grid-template-columns: repeat(auto-fit, minmax(min(560px, 100%), 1fr));
     align-items: start;
     gap: 16px;
-    margin-bottom: 16px;
+    margin: 16px 0;
   }
   section {
     padding: 20px 24px;

@@ -3,7 +3,10 @@ import { ROLE_LABELS } from '@domkrat/core/employees/permissions';
 import { employees, type EmployeeRow } from '@domkrat/server/database/schema/employees';
 import { organisations, type OrganisationRow } from '@domkrat/server/database/schema/organisations';
 import { not } from 'drizzle-orm';
+import { canRecreateDemo, DEMO_STATUS_MESSAGES, type DemoStatus } from '../demo/demoStatus';
+import { getDemoStatus } from '../demo/prepareOrganisations';
 import type { Emulator } from '../emulators/emulator';
+import { renderControlForm } from '../emulators/renderControlForm';
 import type { DevServer } from '../startDevServer';
 import { CONTROL_PAGE_STYLES } from './controlPageStyles';
 
@@ -31,12 +34,25 @@ function renderOrganisation(
       <a href="/organisations/${organisation.id}/delivery-note.xlsx">Sample delivery note</a> with
       the awaited parts, for «Склад», «Приход», «Из файла»
     </p>
+    <p>
+      <a href="/organisations/${organisation.id}/bank-statement.txt">Sample bank statement</a> that
+      pays the unpaid invoices, for «Ещё», «Выписка банка»
+    </p>
     <h3>Logins and their last codes</h3>
     <table>
       ${rows}
     </table>
     ${Object.values<Emulator>(server.emulators).map((emulator) => emulator.renderControlSection(organisation.id))}
   </section>`;
+}
+
+function renderDemoStatus(status: DemoStatus): Html {
+  const button = html`<button onclick="this.textContent = 'Recreating…'">
+    Recreate the demo shop
+  </button>`;
+
+  return html`<p>${DEMO_STATUS_MESSAGES[status]}</p>
+    ${canRecreateDemo(status) && renderControlForm('/demo-shop', button)}`;
 }
 
 export async function renderControlPage(server: DevServer): Promise<Html> {
@@ -57,6 +73,7 @@ export async function renderControlPage(server: DevServer): Promise<Html> {
     ${CONTROL_PAGE_STYLES}
     <h1>Domkrat development controls</h1>
     <p>Server time: ${server.clock.now().toISOString()}. Reload the page to see new data.</p>
+    ${renderDemoStatus(await getDemoStatus(server))}
     <main>
       ${organisationRows.map((organisation) =>
         renderOrganisation(

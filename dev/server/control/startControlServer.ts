@@ -8,11 +8,14 @@ import { parseValue } from '@domkrat/server/http/requestInput';
 import express from 'express';
 import { z } from 'zod';
 import { createDevOrganisation } from '../createDevOrganisation';
+import { canRecreateDemo, DEMO_STATUS_MESSAGES } from '../demo/demoStatus';
+import { getDemoStatus, recreateDemoShop } from '../demo/prepareOrganisations';
 import type { Emulator } from '../emulators/emulator';
 import { startLoopbackServer, type LoopbackServer } from '../loopbackServer';
 import { printPdf } from '../printPdf';
 import { allowPreviewOrigin, type DevServer } from '../startDevServer';
 import { getDemoShopLogins, getEmptyShopLogins } from '../testLogins';
+import { buildSampleBankStatement } from './buildSampleBankStatement';
 import { buildSampleDeliveryNote } from './buildSampleDeliveryNote';
 import { renderControlPage } from './renderControlPage';
 
@@ -44,6 +47,22 @@ export function startControlServer(server: DevServer, port?: number): Promise<Lo
     response.attachment('УПД.xlsx').send(await buildSampleDeliveryNote(server, orgId));
   });
 
+  app.get('/organisations/:id/bank-statement.txt', async (request, response) => {
+    const orgId = parseValue(idSchema, request.params.id, 'id');
+    response.attachment('kl_to_1c.txt').send(await buildSampleBankStatement(server, orgId));
+  });
+
+  app.post('/demo-shop', async (_request, response) => {
+    const status = await getDemoStatus(server);
+    if (!canRecreateDemo(status)) {
+      response.status(409).json({ error: { message: DEMO_STATUS_MESSAGES[status] } });
+      return;
+    }
+
+    await recreateDemoShop(server);
+    response.json({ status: await getDemoStatus(server) });
+  });
+
   app.get('/verification-codes', (request, response) => {
     const login = parseValue(loginSchema, request.query.login, 'login');
     const code = server.verificationCodes.get(login);
@@ -53,12 +72,13 @@ export function startControlServer(server: DevServer, port?: number): Promise<Lo
     response.json({ code });
   });
 
-  app.get('/test-logins', (_request, response) => {
+  app.get('/test-logins', async (_request, response) => {
     response.json({
       shops: [
         { name: 'Demo shop', logins: listLogins(getDemoShopLogins) },
         { name: 'Empty shop', logins: listLogins(getEmptyShopLogins) },
       ],
+      demo_status: await getDemoStatus(server),
       latest_code: [...server.verificationCodes.values()].at(-1) ?? null,
     });
   });

@@ -1,4 +1,3 @@
-import { sortedLastIndexBy } from 'es-toolkit/compat';
 import type { AdjustableClock } from '../AdjustableClock';
 
 interface TimelineEvent {
@@ -18,9 +17,8 @@ export class Timeline {
   /** Drops an action that is later than `endTime`. Actions with equal times keep their order. */
   addEvent(at: Date, action: TimelineEvent['action']): void {
     if (at <= this.endTime) {
-      const event = { at, action };
-      const index = sortedLastIndexBy(this.events, event, (entry) => entry.at.getTime());
-      this.events.splice(index, 0, event);
+      const previousIndex = this.events.findLastIndex((event) => event.at <= at);
+      this.events.splice(previousIndex + 1, 0, { at, action });
     }
   }
 

@@ -1,9 +1,8 @@
 import { markMessagesRead } from '@domkrat/server/modules/messages/conversations/markMessagesRead';
 import { listConversations } from '@domkrat/server/modules/messages/conversations/queries';
 import { sendReply } from '@domkrat/server/modules/messages/conversations/sendReply';
-import { startLoopbackServer } from '../loopbackServer';
 import { scheduleWrite, type DemoShop } from './demoShop';
-import { addMinutes } from './demoTime';
+import { addWorkingHours } from './demoTime';
 import { waitForDelivery } from './messages';
 import type { DemoOrder } from './orders';
 
@@ -20,30 +19,19 @@ export function scheduleConversations(shop: DemoShop, todayOrders: DemoOrder[]):
     return { id: client.id, phone: client.phone.replace('+', '') };
   }
 
-  /** The API port opens only after seeding, so `action` posts its webhooks to a temporary one. */
-  async function runWithWebhookServer(action: () => Promise<unknown>): Promise<void> {
-    const { webhook } = whatsapp;
-    const httpServer = await startLoopbackServer(shop.server.httpApp);
-    const { pathname } = new URL(webhook.webhook_url);
-
-    try {
-      whatsapp.webhook = { ...webhook, webhook_url: httpServer.url + pathname };
-      await action();
-    } finally {
-      whatsapp.webhook = webhook;
-      await httpServer.stop();
-    }
+  function getMessageTime(workingMinutesAgo: number): Date {
+    return addWorkingHours(shop.now, -workingMinutesAgo / 60);
   }
 
-  function scheduleEvent(minutesAgo: number, action: () => Promise<unknown>): void {
-    shop.timeline.addEvent(addMinutes(shop.now, -minutesAgo), () => runWithWebhookServer(action));
+  function scheduleEvent(workingMinutesAgo: number, action: () => Promise<unknown>): void {
+    shop.timeline.addEvent(getMessageTime(workingMinutesAgo), action);
   }
 
   const answeredClient = getClient('Зуев Константин');
   scheduleEvent(14, () =>
     whatsapp.postReply(answeredClient.phone, 'Заберу завтра утром. Дворники тоже поменяйте'),
   );
-  scheduleWrite(shop, addMinutes(shop.now, -12), 'admin', async (context) => {
+  scheduleWrite(shop, getMessageTime(12), 'admin', async (context) => {
     const { data: messages } = await listConversations(context, { limit: 1 });
     await markMessagesRead(
       context,

@@ -23,6 +23,11 @@ export function getPastTime({ today }: { today: LocalDate }, daysAgo: number, ho
   return getTime(addDays(today, -daysAgo), hour);
 }
 
+/** Returns the latest date with sales, which is yesterday until the shop has worked for an hour. */
+export function getLastSalesDate({ today, now }: { today: LocalDate; now: Date }): LocalDate {
+  return now < getTime(today, OPENING_HOUR + 1) ? addDays(today, -1) : today;
+}
+
 export function getDayOfMonth(date: LocalDate): number {
   return Number(date.slice('YYYY-MM-'.length));
 }

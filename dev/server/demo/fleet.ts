@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { WriteContext } from '@domkrat/server/context';
 import { createClient } from '@domkrat/server/modules/clients/clientWrites';
 import { createVehicles } from '@domkrat/server/modules/clients/vehicleWrites';
+import { issueDispatcherLink } from '@domkrat/server/modules/orderLinks/dispatcherLinks';
 import { range } from 'es-toolkit';
 
 export const FLEET_CLIENT_ID = randomUUID();
@@ -15,7 +16,7 @@ export const FLEET_VEHICLES = range(10).map((index) => ({
   mileage: 118_400 + index * 9350,
 }));
 
-/** Creates a company with ten cars. */
+/** Creates a company with ten cars and a dispatcher's page. */
 export async function createFleet(context: WriteContext): Promise<void> {
   await createClient(context, {
     id: FLEET_CLIENT_ID,
@@ -31,4 +32,5 @@ export async function createFleet(context: WriteContext): Promise<void> {
     notes: 'Диспетчер Ольга. Городской номер — бухгалтерия',
   });
   await createVehicles(context, FLEET_VEHICLES);
+  await issueDispatcherLink(context, FLEET_CLIENT_ID);
 }

@@ -1,14 +1,15 @@
 import { countDaysBetween, type LocalDate } from '@domkrat/core/common/localTime';
 import { getPatternHours } from '@domkrat/core/schedule/workingHours';
+import { createCampaign } from '@domkrat/server/modules/marketing/createCampaign';
 import { cancelOrder } from '@domkrat/server/modules/orders/cancelOrder';
-import { SimpleFaker } from '@faker-js/faker';
+import type { SimpleFaker } from '@faker-js/faker';
 import { range, uniq } from 'es-toolkit';
 import { getVisitEnd, pickRepair, scheduleArrivedBooking, type Visit } from './bookings';
 import { generateClient, type ClientPool, type DemoClient } from './ClientPool';
 import { CREDIT_ORDERS, LAPSED_ORDERS, REFUNDED_ORDERS } from './data/pastOrders';
 import { REPAIRS, type Repair } from './data/repairs';
 import { isRecent, MECHANIC_KEYS, scheduleWrite, type DemoShop } from './demoShop';
-import { addMinutes, getPastTime, getTime } from './demoTime';
+import { addMinutes, getLastSalesDate, getPastTime, getTime } from './demoTime';
 import {
   calculateDurationHours,
   scheduleColumnMove,
@@ -23,9 +24,18 @@ import {
 } from './payments';
 import { getWorkingPatterns } from './staff';
 
-const MAX_VISIT_HOURS = 4.5;
-/** Orders of these last days are larger, so that reports show growth. */
-const GROWTH_DAY_COUNT = 28;
+const INVITED_CLIENT_COUNT = 3;
+
+interface WorkingDay {
+  visitCount: number;
+  minRepairCount: number;
+  maxVisitHours: number;
+}
+
+const DETAILED_DAY_COUNT = 14;
+const DETAILED_DAY: WorkingDay = { visitCount: 2, minRepairCount: 2, maxVisitHours: 4.5 };
+/** An earlier day has slightly less work in half as many orders, which are faster to seed. */
+const EARLIER_DAY: WorkingDay = { visitCount: 1, minRepairCount: 3, maxVisitHours: 8 };
 
 const PAYMENT_METHOD_WEIGHTS: { weight: number; value: DemoPaymentMethod }[] = [
   { weight: 45, value: 'card' },
@@ -34,15 +44,15 @@ const PAYMENT_METHOD_WEIGHTS: { weight: number; value: DemoPaymentMethod }[] = [
   { weight: 7, value: 'mixed' },
 ];
 
-function pickRepairs(faker: SimpleFaker, daysAgo: number): Repair[] {
-  const candidateCount = (daysAgo < GROWTH_DAY_COUNT ? 2 : 1) + faker.number.int(1);
+function pickRepairs(faker: SimpleFaker, day: WorkingDay): Repair[] {
+  const candidateCount = day.minRepairCount + faker.number.int(1);
   let repairs: Repair[] = [];
 
   for (const repair of range(candidateCount).map(() => pickRepair(faker))) {
     const candidates = [...repairs, repair];
     const services = candidates.flatMap((candidate) => candidate.services);
     if (
-      calculateDurationHours(candidates) <= MAX_VISIT_HOURS &&
+      calculateDurationHours(candidates) <= day.maxVisitHours &&
       uniq(services).length === services.length
     ) {
       repairs = candidates;
@@ -51,19 +61,22 @@ function pickRepairs(faker: SimpleFaker, daysAgo: number): Repair[] {
   return repairs;
 }
 
-/** Each mechanic on duty has a morning and an afternoon visit. */
-function planPastVisits({ today }: DemoShop, date: LocalDate): Visit[] {
+function planPastVisits({ today, faker }: DemoShop, date: LocalDate): Visit[] {
   const daysAgo = countDaysBetween(date, today);
+  const day = daysAgo <= DETAILED_DAY_COUNT ? DETAILED_DAY : EARLIER_DAY;
   // Seeding by the day's offset gives the recent days the same sales on any date of seeding.
-  const faker = new SimpleFaker({ seed: daysAgo });
+  faker.seed(daysAgo);
 
   return MECHANIC_KEYS.flatMap((mechanic) => {
     const hours = getPatternHours(getWorkingPatterns(today)[mechanic], date);
-    const startHours = hours ? [hours.start / 60, hours.end / 60 - MAX_VISIT_HOURS] : [];
-    return startHours.map((hour) => ({
+    if (!hours) {
+      return [];
+    }
+
+    return range(day.visitCount).map((index) => ({
       mechanic,
-      repairs: pickRepairs(faker, daysAgo),
-      start: getTime(date, hour),
+      repairs: pickRepairs(faker, day),
+      start: getTime(date, hours.start / 60 + index * day.maxVisitHours),
     }));
   });
 }
@@ -96,6 +109,7 @@ function scheduleCompletedVisit(shop: DemoShop, visit: Visit, client: DemoClient
 /** Returns the orders of `historyDates`, oldest day first. */
 export function scheduleDailyOrders(shop: DemoShop, clientPool: ClientPool): DemoOrder[] {
   return shop.historyDates
+    .filter((date) => date < getLastSalesDate(shop))
     .flatMap((date) => planPastVisits(shop, date))
     .map((visit) => scheduleCompletedVisit(shop, visit, clientPool.pickClient(visit.start)));
 }
@@ -121,6 +135,11 @@ export function scheduleSpecialOrders(shop: DemoShop): DemoOrder[] {
     const order = addOrder(daysAgo, repairs);
     scheduleHandover(shop, addMinutes(order.createdAt, 150), order, 'card');
   }
+
+  const invitedClientIds = orders.slice(0, INVITED_CLIENT_COUNT).map(({ client }) => client.id);
+  scheduleWrite(shop, getPastTime(shop, 2, 11), 'director', (context) =>
+    createCampaign(context, invitedClientIds),
+  );
 
   for (const { daysAgo, repairs, paidCount } of CREDIT_ORDERS) {
     scheduleCreditHandover(

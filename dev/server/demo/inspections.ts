@@ -4,7 +4,7 @@ import type { Answer } from '@domkrat/core/recommendations/schemas';
 import type { WriteContext } from '@domkrat/server/context';
 import { matchTenant } from '@domkrat/server/database/conditions';
 import { inspectionTemplates } from '@domkrat/server/database/schema/inspections';
-import { updateCheck } from '@domkrat/server/modules/inspections/checkWrites';
+import { addCheckPhotos, updateCheck } from '@domkrat/server/modules/inspections/checkWrites';
 import { listChecks } from '@domkrat/server/modules/inspections/queries';
 import { passRemainingChecks } from '@domkrat/server/modules/inspections/remainingChecks';
 import { startInspection } from '@domkrat/server/modules/inspections/startInspection';
@@ -12,15 +12,20 @@ import { updateTemplate } from '@domkrat/server/modules/inspections/templateWrit
 import { answerRecommendation } from '@domkrat/server/modules/offers/answerRecommendation';
 import { recommendFinding } from '@domkrat/server/modules/offers/recommendFinding';
 import { getRecommendation } from '@domkrat/server/modules/recommendations/queries';
+import { WORN_PAD_SVG } from './data/drawings';
 import { REPAIRS } from './data/repairs';
 import { SERVICES, type DemoService } from './data/services';
 import { scheduleWrite, type DemoShop } from './demoShop';
 import { addMinutes, addWorkingHours, getPastTime } from './demoTime';
 import { scheduleOrder, type DemoOrder } from './orders';
 import { scheduleHandover } from './payments';
+import { storePhoto } from './storePhoto';
 
 interface DemoInspection {
-  results: Record<string, Partial<CheckFields> & { answer?: Answer | 'pending' }>;
+  results: Record<
+    string,
+    Partial<CheckFields> & { answer?: Answer | 'pending'; photoSvg?: string }
+  >;
   uncheckedSection?: string;
 }
 
@@ -56,7 +61,12 @@ const EARLIER_INSPECTION: DemoInspection = {
 
 const CURRENT_INSPECTION: DemoInspection = {
   results: {
-    'Колодки передние': { status: 'critical', measurement: 2, answer: 'pending' },
+    'Колодки передние': {
+      status: 'critical',
+      measurement: 2,
+      answer: 'pending',
+      photoSvg: WORN_PAD_SVG,
+    },
     'Диски передние': { status: 'warning', measurement: 24.1 },
     'Колодки задние': { measurement: 7 },
     Амортизаторы: { status: 'warning', comment: 'Запотевает левый', answer: 'declined' },
@@ -98,10 +108,11 @@ async function fillInspection(
   }
   const id = await startInspection(context, { order_id: order.id, template_id: template.id });
 
-  for (const [name, { answer, ...changed_fields }] of Object.entries(results)) {
+  for (const [name, { answer, photoSvg, ...changed_fields }] of Object.entries(results)) {
     const checkId = deriveCheckId(id, { name });
     await updateCheck(context, checkId, { changed_fields });
 
+    if (photoSvg) await addCheckPhotos(context, checkId, [await storePhoto(context, photoSvg)]);
     if (answer) await recommendFinding(context, checkId, {});
     if (answer && answer !== 'pending') {
       const recommendation = await getRecommendation(context, deriveRecommendationId(checkId));

@@ -1,12 +1,11 @@
-import { SECOND_MS } from '@domkrat/core/common/localTime';
 import type { WriteContext } from '@domkrat/server/context';
-import { matchTenant } from '@domkrat/server/database/conditions';
-import { loadTenantContext } from '@domkrat/server/database/organisationQueries';
 import { queuedMessages } from '@domkrat/server/database/schema/messages';
 import { notifyCarReady } from '@domkrat/server/modules/messages/notifyCarReady';
 import { saveTemplate } from '@domkrat/server/modules/messages/saveTemplate';
-import { waitUntil } from '@domkrat/server/writes/waitUntil';
-import { range } from 'es-toolkit';
+import { enqueueDueBatches } from '@domkrat/server/modules/messages/worker/enqueueDueBatches';
+import { BATCH_INTERVAL_MS } from '@domkrat/server/modules/messages/worker/rateLimits';
+import { eq } from 'drizzle-orm';
+import { delay, range } from 'es-toolkit';
 import { scheduleWrite, type DemoShop } from './demoShop';
 import { getPastTime } from './demoTime';
 import type { DemoOrder } from './orders';
@@ -14,19 +13,30 @@ import type { DemoOrder } from './orders';
 const AUTOMATIC_TEMPLATES = ['booking_reminder', 'instalment_reminder', 'review_request'] as const;
 const MESSAGE_HISTORY_DAY_COUNT = 3;
 const SENDING_HOURS = [10, 19.5];
-/** A message that is still queued after this time is sent at a later event's time. */
-const DELIVERY_TIMEOUT_MS = 2 * SECOND_MS;
+const POLL_INTERVAL_MS = 25;
+/** A message that is still queued after these polls is sent at a later event's time. */
+const MAX_POLL_COUNT = 80;
 
+/** Advances the clock at each poll, so that the pauses between batches take no real time. */
 export async function waitForDelivery({ server, orgId }: DemoShop): Promise<void> {
-  const context = await loadTenantContext(server.services, orgId);
+  const { services, clock } = server;
 
-  await waitUntil(context, DELIVERY_TIMEOUT_MS, async () => {
-    const queuedCount = await context.database.$count(
-      queuedMessages,
-      matchTenant(context, queuedMessages),
-    );
-    return queuedCount === 0;
-  });
+  for (let pollIndex = 0; pollIndex < MAX_POLL_COUNT; pollIndex++) {
+    const messages = await services.database
+      .select()
+      .from(queuedMessages)
+      .where(eq(queuedMessages.org_id, orgId));
+    if (messages.length === 0) {
+      return;
+    }
+
+    // Advancing the clock during a batch would expire its lease and fail its messages.
+    if (!messages.some((message) => message.is_in_flight)) {
+      clock.advanceTime(BATCH_INTERVAL_MS);
+      await enqueueDueBatches(services);
+    }
+    await delay(POLL_INTERVAL_MS);
+  }
 }
 
 /** Disabled for most of the history: periodic tasks follow real time and would fire on any date. */

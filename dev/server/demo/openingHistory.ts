@@ -1,13 +1,30 @@
 import { addDays } from '@domkrat/core/common/localTime';
 import { convertToKopecks } from '@domkrat/core/common/money';
 import { getToday, type WriteContext } from '@domkrat/server/context';
+import { recordOpeningBalances } from '@domkrat/server/modules/balances/openingBalances';
 import { recordPastOrders } from '@domkrat/server/modules/balances/pastOrders';
+import { createClient } from '@domkrat/server/modules/clients/clientWrites';
 import { recordSupplierEntry } from '@domkrat/server/modules/suppliers/recordSupplierEntries';
 import { createSupplier } from '@domkrat/server/modules/suppliers/supplierWrites';
 import { FLEET_VEHICLES } from './fleet';
 
-/** Adds what the shop imported from its previous program: the fleet's services and a supplier's debt. */
+async function createClientBalances(context: WriteContext): Promise<void> {
+  await recordOpeningBalances(context, [
+    {
+      client_id: await createClient(context, { name: 'Воронин Станислав', phone: '+79075550131' }),
+      debt: convertToKopecks(4300),
+    },
+    {
+      client_id: await createClient(context, { name: 'Ларина Ольга', phone: '+79075550164' }),
+      advance: convertToKopecks(2500),
+      points: 640,
+    },
+  ]);
+}
+
+/** Adds what the shop imported from its previous program: balances and the fleet's past orders. */
 export async function createOpeningHistory(context: WriteContext): Promise<void> {
+  await createClientBalances(context);
   await recordPastOrders(
     context,
     FLEET_VEHICLES.slice(0, 3).map(({ id, client_id, plate, mileage }, index) => ({

@@ -14,6 +14,7 @@ import {
   applyPaymentTerms,
   getSpendablePoints,
 } from '@domkrat/server/modules/payments/applyPaymentTerms';
+import { correctPayment } from '@domkrat/server/modules/payments/refunds/correctPayment';
 import { createRefund } from '@domkrat/server/modules/payments/refunds/createRefund';
 import { range } from 'es-toolkit';
 import { roundAmountDown } from './catalogue';
@@ -85,6 +86,20 @@ export function schedulePrepayment(
         ? buildTenders('card', order.total)
         : buildTenders('cash', roundAmountDown(calculatePercentage(order.total, percent), 500));
     await payOrder(context, order, { tenders });
+  });
+}
+
+/** Moves the order's payments to `method`, which issues correction receipts. */
+export function schedulePaymentCorrection(
+  shop: DemoShop,
+  at: Date,
+  { id }: DemoOrder,
+  method: TenderMethod,
+): void {
+  scheduleTillWrite(shop, at, 'cashier', async (context) => {
+    for (const payment of (await getOrderDetail(context, id)).payments) {
+      await correctPayment(context, payment.id, { method });
+    }
   });
 }
 

@@ -1,3 +1,4 @@
+import { getLocalDate } from '@domkrat/core/common/localTime';
 import { matchTenant } from '@domkrat/server/database/conditions';
 import { employees } from '@domkrat/server/database/schema/employees';
 import { organisations } from '@domkrat/server/database/schema/organisations';
@@ -8,61 +9,80 @@ import { eq } from 'drizzle-orm';
 import { connectEmulators, createDevOrganisation } from '../createDevOrganisation';
 import type { DevServer } from '../startDevServer';
 import { getDemoShopLogins, getEmptyShopLogins } from '../testLogins';
-import { seedDemoShop } from './seedDemoShop';
+import type { DemoStatus } from './demoStatus';
+import { TIME_ZONE } from './demoTime';
+import { seedDemoShop, type DemoShopOptions } from './seedDemoShop';
+import { listSeeds, runRecordedSeed } from './seedLog';
 
-/** This table exists from before the first seeded row until after the last. */
-const MARKER_TABLE = 'dev_seed_in_progress';
-
-async function isSeedInterrupted({ pool }: Services): Promise<boolean> {
-  const { rowCount } = await pool.query('select from pg_tables where tablename = $1', [
-    MARKER_TABLE,
-  ]);
-  return rowCount !== 0;
+/** Releases the test logins that the shops of `directorPhone` hold, without deleting any row. */
+async function suspendShops(services: Services, directorPhone: string): Promise<void> {
+  for (const { organisation } of await listMemberships(services.database, directorPhone)) {
+    await runTenantWrite(services, organisation.id, async (context) => {
+      const { database } = context;
+      await database
+        .update(employees)
+        .set({ active: false })
+        .where(matchTenant(context, employees));
+      await database
+        .update(organisations)
+        .set({ suspended: true })
+        .where(eq(organisations.id, organisation.id));
+    });
+  }
 }
 
-/** Releases the test logins that an interrupted seed holds, without deleting any row. */
-async function suspendIncompleteShops(services: Services): Promise<void> {
-  for (const getLogins of [getDemoShopLogins, getEmptyShopLogins]) {
-    const memberships = await listMemberships(services.database, getLogins('director').phone);
+/** Replaces the demo shop. The empty shop is kept once any seed has finished. */
+async function seedShops(server: DevServer, options?: DemoShopOptions): Promise<void> {
+  const { services } = server;
+  const hasEmptyShop = (await listSeeds(services)).some((seed) => seed.finished_at);
 
-    for (const { employee: director } of memberships) {
-      await runTenantWrite(services, director.org_id, async (context) => {
-        const { database } = context;
-        await database
-          .update(employees)
-          .set({ active: false })
-          .where(matchTenant(context, employees));
-        await database
-          .update(organisations)
-          .set({ suspended: true })
-          .where(eq(organisations.id, director.org_id));
-      });
+  console.log('Seeding the demo shop. Signing in works when it is ready.');
+  console.time('Seeded');
+  await runRecordedSeed(services, async () => {
+    await suspendShops(services, getDemoShopLogins('director').phone);
+    await seedDemoShop(server, options);
+
+    if (!hasEmptyShop) {
+      await suspendShops(services, getEmptyShopLogins('director').phone);
+      await createDevOrganisation(server, { getLogins: getEmptyShopLogins });
     }
-  }
+  });
+  console.timeEnd('Seeded');
 }
 
 /** Connects existing organisations to the emulators, and seeds a new or half-seeded database. */
-export async function prepareOrganisations(server: DevServer): Promise<void> {
-  const { services } = server;
-  const existingOrganisations = await services.database.select().from(organisations);
+export function prepareOrganisations(server: DevServer, options?: DemoShopOptions): Promise<void> {
+  const { services, maintenanceMode } = server;
 
-  // The emulators get new ports at each start.
-  for (const organisation of existingOrganisations) {
-    await connectEmulators(server, organisation.id);
+  return maintenanceMode.runAction(async () => {
+    const existingOrganisations = await services.database.select().from(organisations);
+
+    // The emulators get new ports at each start.
+    for (const organisation of existingOrganisations) {
+      await connectEmulators(server, organisation.id);
+    }
+
+    const isSeedInterrupted = (await listSeeds(services)).at(-1)?.finished_at === null;
+    if (existingOrganisations.length === 0 || isSeedInterrupted) {
+      await seedShops(server, options);
+    }
+  });
+}
+
+/** Suspends the demo shop and seeds one whose history ends now. Check `canRecreateDemo` first. */
+export function recreateDemoShop(server: DevServer): Promise<void> {
+  return server.maintenanceMode.runAction(() => seedShops(server));
+}
+
+export async function getDemoStatus(server: DevServer): Promise<DemoStatus> {
+  const lastSeed = (await listSeeds(server.services)).at(-1);
+  if (server.maintenanceMode.isActive) {
+    return 'seeding';
+  }
+  if (!lastSeed) {
+    return 'absent';
   }
 
-  if (await isSeedInterrupted(services)) {
-    console.log('The previous seed was interrupted. Suspending its incomplete shop.');
-    await suspendIncompleteShops(services);
-  } else if (existingOrganisations.length > 0) {
-    return;
-  }
-
-  console.log('Seeding the demo shop. This runs once per database.');
-  console.time('Seeded');
-  await services.pool.query(`create table if not exists ${MARKER_TABLE} ()`);
-  await seedDemoShop(server);
-  await createDevOrganisation(server, { getLogins: getEmptyShopLogins });
-  await services.pool.query(`drop table ${MARKER_TABLE}`);
-  console.timeEnd('Seeded');
+  const seedDate = lastSeed.finished_at && getLocalDate(lastSeed.finished_at, TIME_ZONE);
+  return seedDate === getLocalDate(server.clock.now(), TIME_ZONE) ? 'current' : 'stale';
 }

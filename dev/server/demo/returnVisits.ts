@@ -12,13 +12,11 @@ import { createRecommendation } from '@domkrat/server/modules/offers/createRecom
 import { updateOrganisation } from '@domkrat/server/modules/organisations/updateOrganisation';
 import { getRecommendation } from '@domkrat/server/modules/recommendations/queries';
 import { createTyreSet } from '@domkrat/server/modules/tyreStorage/createTyreSet';
-import { Faker, ru } from '@faker-js/faker';
 import { calculateMileage, ensureClientSaved, generateClient, type DemoClient } from './ClientPool';
 import { SERVICES, type DemoService } from './data/services';
 import { scheduleWrite, type DemoShop } from './demoShop';
 import { getPastTime } from './demoTime';
 
-const RANDOM_SEED = 20;
 const STORAGE_DAY_COUNT = 183;
 const STORAGE_SERVICE = {
   id: randomUUID(),
@@ -87,11 +85,10 @@ async function recordVisit(
 
 /** Adds clients with a due oil change, a stored tyre set or declined urgent work. */
 export function scheduleReturnVisits(shop: DemoShop): void {
-  const faker = new Faker({ locale: ru, seed: RANDOM_SEED });
   scheduleWrite(shop, getPastTime(shop, 210, 10), 'director', saveSettings);
 
   for (const [index, { daysAgo, declinedService, ...tyres }] of PAST_VISITS.entries()) {
-    const client = generateClient(faker);
+    const client = generateClient(shop.faker);
     const services = [SERVICES.engineOil, SERVICES.cabinFilter, SERVICES.tyres, STORAGE_SERVICE];
 
     scheduleWrite(shop, getPastTime(shop, daysAgo, 12), 'admin', async (context) => {

@@ -5,7 +5,7 @@ import { scheduleWrite, type DemoShop } from './demoShop';
 import { addMinutes } from './demoTime';
 import type { DemoOrder } from './orders';
 
-const ORDERS_PER_REVIEW = 7;
+const ORDERS_PER_REVIEW = 6;
 const REVIEW_DELAY_MINUTES = 340;
 
 /** `completedOrders` are sorted oldest first. */

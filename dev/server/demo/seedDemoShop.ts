@@ -1,10 +1,16 @@
-import { addDays, getLocalDate, type LocalDate } from '@domkrat/core/common/localTime';
+import {
+  addDays,
+  countDaysBetween,
+  getLocalDate,
+  type LocalDate,
+} from '@domkrat/core/common/localTime';
+import { getLastCompleteRange } from '@domkrat/core/finance/dateRanges';
 import { organisationSettingsSchema } from '@domkrat/core/organisations/settingsSchemas';
 import type { WriteContext } from '@domkrat/server/context';
 import { matchTenant } from '@domkrat/server/database/conditions';
 import { notifications } from '@domkrat/server/database/schema/notifications';
 import { updateOrganisation } from '@domkrat/server/modules/organisations/updateOrganisation';
-import { Faker, ru } from '@faker-js/faker';
+import { faker } from '@faker-js/faker/locale/ru';
 import { and, lt } from 'drizzle-orm';
 import { range } from 'es-toolkit';
 import { createDevOrganisation, type DevOrganisation } from '../createDevOrganisation';
@@ -18,7 +24,7 @@ import { ClientPool } from './ClientPool';
 import { scheduleConversations } from './conversations';
 import { SHOP_NAME, SHOP_SETTINGS } from './data/settings';
 import { scheduleWrite, type DemoShop } from './demoShop';
-import { addWorkingHours, getDayOfMonth, getPastTime, OPENING_HOUR, TIME_ZONE } from './demoTime';
+import { addWorkingHours, getPastTime, OPENING_HOUR, TIME_ZONE } from './demoTime';
 import { createDuplicateClient } from './duplicateClient';
 import { scheduleExpenses } from './expenses';
 import { createFleet } from './fleet';
@@ -47,16 +53,15 @@ import { scheduleWorkshopDay } from './workshopDay';
 
 const RANDOM_SEED = 34;
 const SHOP_AGE_DAYS = 270;
-const MIN_HISTORY_DAY_COUNT = 92;
 
 export interface DemoShopOptions {
-  /** The number of days of daily orders before today. The default is three to four months. */
+  /** The number of days of daily orders before today. The default is one to two months. */
   historyDayCount?: number;
 }
 
-/** Starts the history on the first day of a month, so that its earliest month is complete. */
+/** Starts the history with the previous month, which reports compare with the current one. */
 function getDefaultHistoryDayCount(today: LocalDate): number {
-  return MIN_HISTORY_DAY_COUNT + getDayOfMonth(addDays(today, -MIN_HISTORY_DAY_COUNT)) - 1;
+  return countDaysBetween(getLastCompleteRange('month', today).start_date, today);
 }
 
 function listPrecedingDates(today: LocalDate, dayCount: number): LocalDate[] {
@@ -120,6 +125,7 @@ function scheduleEvents(shop: DemoShop, createdAt: Date): void {
   scheduleClosedShifts(shop);
   scheduleWorkshopDay(shop);
   scheduleOnlineBooking(shop);
+  shop.timeline.addEvent(addWorkingHours(shop.now, -0.5), () => seedSecondSite(shop));
   scheduleWrite(shop, shop.now, 'director', (context) =>
     markNotificationsRead(context, addWorkingHours(shop.now, -6)),
   );
@@ -151,7 +157,7 @@ export async function seedDemoShop(
       server,
       orgId: organisation.org_id,
       staff: await createStaff(services, organisation),
-      faker: new Faker({ locale: ru, seed: RANDOM_SEED }),
+      faker,
       timeline: new Timeline(clock, now),
       now,
       today,
@@ -159,9 +165,9 @@ export async function seedDemoShop(
       tillDates: new Set(),
     };
 
+    faker.seed(RANDOM_SEED);
     scheduleEvents(shop, createdAt);
     await shop.timeline.runEvents();
-    await seedSecondSite(shop);
     return organisation;
   } finally {
     await server.setTime(new Date(Date.now() + clockOffsetMs));

@@ -1,4 +1,5 @@
 import { convertToKopecks } from '@domkrat/core/common/money';
+import type { TenderMethod } from '@domkrat/core/payments/schemas';
 import { createRecommendation } from '@domkrat/server/modules/offers/createRecommendation';
 import { scheduleArrivedBooking, scheduleBooking } from './bookings';
 import { generateClient, type ClientPool } from './ClientPool';
@@ -11,6 +12,7 @@ import {
   addWorkingHours,
   CLOSING_HOUR,
   getEarlierTime,
+  getLastSalesDate,
   getLaterTime,
   getTime,
   interpolateTime,
@@ -19,37 +21,45 @@ import {
 } from './demoTime';
 import { scheduleReadyMessage } from './messages';
 import { buildLines, scheduleColumnMove, scheduleOrder, type DemoOrder } from './orders';
-import { scheduleHandover, schedulePrepayment, type DemoPaymentMethod } from './payments';
+import {
+  scheduleHandover,
+  schedulePaymentCorrection,
+  schedulePrepayment,
+  type DemoPaymentMethod,
+} from './payments';
 import { collectCash, scheduleShiftOpening } from './shifts';
 
-const MIN_SHIFT_MINUTES = 100;
 const ORDER_INTERVAL_HOURS = 0.45;
 const COLLECTION_AMOUNT = convertToKopecks(15_000);
 
-const HANDOVERS: [Repair, MechanicKey, DemoPaymentMethod][] = [
+type Handover = [
+  repair: Repair,
+  mechanic: MechanicKey,
+  method: DemoPaymentMethod,
+  correctedMethod?: TenderMethod,
+];
+
+const HANDOVERS: Handover[] = [
   [REPAIRS.minorService, 'sergey', 'cash'],
-  [REPAIRS.headlight, 'artem', 'fps'],
+  [REPAIRS.headlight, 'artem', 'fps', 'card'],
   [REPAIRS.calipers, 'artem', 'cash'],
   [REPAIRS.rearShocks, 'denis', 'fps'],
   [REPAIRS.wheelBearing, 'sergey', 'mixed'],
 ];
 
-/** At night and in the early morning the shift opens before working hours, so today has revenue. */
-function getShiftInterval({ today, now }: DemoShop): { start: Date; end: Date } {
-  const regularStart = addMinutes(getTime(today, OPENING_HOUR), -8);
-  const start = getEarlierTime(regularStart, addMinutes(now, -MIN_SHIFT_MINUTES));
+function getSalesInterval(shop: DemoShop): { start: Date; end: Date } {
+  const date = getLastSalesDate(shop);
   return {
-    start: getLaterTime(start, getTime(today, 0)),
-    end: getEarlierTime(now, getTime(today, CLOSING_HOUR)),
+    start: getTime(date, OPENING_HOUR),
+    end: getEarlierTime(shop.now, getTime(date, CLOSING_HOUR)),
   };
 }
 
-function scheduleOpenShift(shop: DemoShop, clientPool: ClientPool): DemoOrder[] {
-  const { start, end } = getShiftInterval(shop);
-  scheduleShiftOpening(shop, start);
+function scheduleLastSales(shop: DemoShop, clientPool: ClientPool): DemoOrder[] {
+  const { start, end } = getSalesInterval(shop);
   scheduleCounterSales(shop, start, end);
 
-  const orders = HANDOVERS.map(([repair, mechanic, method], index) => {
+  const orders = HANDOVERS.map(([repair, mechanic, method, correctedMethod], index) => {
     const paidAt = interpolateTime(start, end, (index + 1) / (HANDOVERS.length + 1));
     const createdAt = addWorkingHours(paidAt, index * 0.2 - 2.6);
     const order = scheduleOrder(shop, {
@@ -62,6 +72,9 @@ function scheduleOpenShift(shop: DemoShop, clientPool: ClientPool): DemoOrder[] 
     scheduleColumnMove(shop, addWorkingHours(createdAt, 0.2), order, 'in_progress');
     scheduleColumnMove(shop, addWorkingHours(createdAt, 1.5), order, 'ready');
     scheduleHandover(shop, paidAt, order, method);
+    if (correctedMethod) {
+      schedulePaymentCorrection(shop, addMinutes(paidAt, 3), order, correctedMethod);
+    }
     return order;
   });
 
@@ -137,7 +150,7 @@ function scheduleProgress(
     scheduleReadyMessage(shop, readyAt, order);
   }
   if (prepaidPercent) {
-    const { start, end } = getShiftInterval(shop);
+    const { start, end } = getSalesInterval(shop);
     schedulePrepayment(
       shop,
       interpolateTime(getLaterTime(start, order.createdAt), end, 0.3),
@@ -150,13 +163,6 @@ function scheduleProgress(
   }
 }
 
-/** A delay counts clock hours, so that the late order is not late by a whole night. */
-function getPromisedTime({ now }: DemoShop, hourCount: number): Date {
-  return roundUpToHalfHour(
-    hourCount < 0 ? addMinutes(now, hourCount * 60) : addWorkingHours(now, hourCount),
-  );
-}
-
 function scheduleOpenOrders(shop: DemoShop, clientPool: ClientPool): DemoOrder[] {
   return OPEN_ORDERS.map((openOrder, index) => {
     const { repair, mechanic, profile, promisedInHours, visibleDamage } = openOrder;
@@ -165,7 +171,9 @@ function scheduleOpenOrders(shop: DemoShop, clientPool: ClientPool): DemoOrder[]
       getTime(shop.today, openOrder.bookingHour ?? CLOSING_HOUR),
     );
     const client = profile ? generateClient(shop.faker, profile) : clientPool.pickClient(createdAt);
-    const promisedAt = promisedInHours ? getPromisedTime(shop, promisedInHours) : undefined;
+    const promisedAt = promisedInHours
+      ? roundUpToHalfHour(addWorkingHours(shop.now, promisedInHours))
+      : undefined;
 
     const order = scheduleOrder(
       shop,
@@ -194,6 +202,7 @@ function scheduleEstimate(shop: DemoShop, clientPool: ClientPool): void {
 
 /** Returns the orders that take parts from stock. */
 export function scheduleToday(shop: DemoShop, clientPool: ClientPool): DemoOrder[] {
+  scheduleShiftOpening(shop, addMinutes(getTime(shop.today, OPENING_HOUR), -8));
   scheduleEstimate(shop, clientPool);
-  return [...scheduleOpenShift(shop, clientPool), ...scheduleOpenOrders(shop, clientPool)];
+  return [...scheduleLastSales(shop, clientPool), ...scheduleOpenOrders(shop, clientPool)];
 }

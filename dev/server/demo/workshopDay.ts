@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays } from '@domkrat/core/common/localTime';
+import { addDays, type LocalDate } from '@domkrat/core/common/localTime';
 import type { WriteContext } from '@domkrat/server/context';
 import { recordArrival } from '@domkrat/server/modules/arrival/recordArrival';
 import { getSystemColumnId } from '@domkrat/server/modules/board/queries';
@@ -14,7 +14,7 @@ import { REPAIRS, type Repair } from './data/repairs';
 import { scheduleWrite, type DemoShop } from './demoShop';
 import { getPastTime, getTime } from './demoTime';
 
-/** The start and end hours of each part, for today and the following days. */
+/** The start and end hours of each part, on consecutive days. */
 type Job = [Repair, ...[number, number][]];
 
 interface NewMechanic {
@@ -22,6 +22,7 @@ interface NewMechanic {
   bayName: string;
   isSick?: boolean;
   jobs: Job[];
+  nextDayJobs?: Job[];
 }
 
 const NEW_MECHANICS: NewMechanic[] = [
@@ -32,6 +33,7 @@ const NEW_MECHANICS: NewMechanic[] = [
       [REPAIRS.thermostat, [10, 12]],
       [REPAIRS.frontPads, [17.5, 19]],
     ],
+    nextDayJobs: [[REPAIRS.radiator, [13, 16]]],
   },
   {
     name: 'Никита Егоров',
@@ -45,10 +47,8 @@ const NEW_MECHANICS: NewMechanic[] = [
     name: 'Олег Тарасов',
     bayName: 'Диагностика',
     isSick: true,
-    jobs: [
-      [REPAIRS.diagnostics, [14, 15.5]],
-      [REPAIRS.starter, [17, 18.5]],
-    ],
+    jobs: [[REPAIRS.starter, [17, 18.5]]],
+    nextDayJobs: [[REPAIRS.diagnostics, [14, 15.5]]],
   },
   { name: 'Павел Крылов', bayName: 'Шиномонтаж', jobs: [[REPAIRS.tyres, [14.5, 16]]] },
   { name: 'Руслан Сафин', bayName: 'Агрегатный', jobs: [[REPAIRS.clutch, [11, 19], [9, 13]]] },
@@ -69,6 +69,7 @@ async function markReady(context: WriteContext, bookingId: string): Promise<void
 function scheduleJob(
   shop: DemoShop,
   resources: Resources,
+  startDate: LocalDate,
   [repair, ...parts]: Job,
   isSick: boolean,
 ): void {
@@ -76,8 +77,8 @@ function scheduleJob(
   const client = generateClient(shop.faker);
   const [slot, ...additional_slots] = parts.map(([startHour, endHour], dayIndex) => ({
     ...resources,
-    start: getTime(addDays(shop.today, dayIndex), startHour).toISOString(),
-    end: getTime(addDays(shop.today, dayIndex), endHour).toISOString(),
+    start: getTime(addDays(startDate, dayIndex), startHour).toISOString(),
+    end: getTime(addDays(startDate, dayIndex), endHour).toISOString(),
   }));
   if (!slot) return;
 
@@ -105,7 +106,8 @@ function scheduleJob(
 
 /** Fills the overview with five mechanics hired yesterday, a two-day job and a sick leave. */
 export function scheduleWorkshopDay(shop: DemoShop): void {
-  for (const [index, { name, bayName, isSick = false, jobs }] of NEW_MECHANICS.entries()) {
+  for (const [index, mechanic] of NEW_MECHANICS.entries()) {
+    const { name, bayName, isSick = false, jobs, nextDayJobs = [] } = mechanic;
     const resources = { mechanic_id: randomUUID(), bay_id: randomUUID() };
 
     scheduleWrite(shop, getPastTime(shop, 1, 10), 'director', async (context) => {
@@ -127,7 +129,10 @@ export function scheduleWorkshopDay(shop: DemoShop): void {
       }
     });
     for (const job of jobs) {
-      scheduleJob(shop, resources, job, isSick);
+      scheduleJob(shop, resources, shop.today, job, isSick);
+    }
+    for (const job of nextDayJobs) {
+      scheduleJob(shop, resources, addDays(shop.today, 1), job, isSick);
     }
   }
 }

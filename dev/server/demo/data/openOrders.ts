@@ -108,5 +108,5 @@ export const OPEN_ORDERS: OpenOrder[] = [
     promisedInHours: 13,
     visibleDamage: 'Скол на лобовом стекле',
   },
-  { column: 'intake', repair: REPAIRS.diagnostics },
+  { column: 'intake', repair: REPAIRS.diagnostics, profile: { plate: '', model: 'Jolion' } },
 ];

@@ -36,7 +36,7 @@ async function receiveMediaFile(
   return file.path;
 }
 
-async function commitMediaFile(
+export async function commitMediaFile(
   context: WriteContext,
   file: MediaFile,
   preparedDirectory: string,

@@ -1,5 +1,5 @@
 import type { Conflict } from '@domkrat/core/api/envelope';
-import { isMatch } from 'es-toolkit/compat';
+import isMatch from 'es-toolkit/compat/isMatch';
 import type { TenantWriteContext } from '../context';
 
 export interface ConflictingRow {

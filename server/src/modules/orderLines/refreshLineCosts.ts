@@ -1,7 +1,7 @@
 import { divideAmount } from '@domkrat/core/common/money';
 import { estimateLineCost } from '@domkrat/core/orders/lineCosts';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { isMatch } from 'es-toolkit/compat';
+import isMatch from 'es-toolkit/compat/isMatch';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchReference, matchRows, sumValues } from '../../database/conditions';
 import {

@@ -1,7 +1,7 @@
 import { allocateSentOrders } from '@domkrat/core/suppliers/supplyAllocation';
 import { and, eq, getTableColumns, not, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
-import { isMatch } from 'es-toolkit/compat';
+import isMatch from 'es-toolkit/compat/isMatch';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchAny, matchReference, matchTenant } from '../../database/conditions';
 import { orderLines, workOrders } from '../../database/schema/orders';

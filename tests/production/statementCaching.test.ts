@@ -1,7 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { DATABASE_URL, replaceDatabaseName } from '@domkrat/dev/databaseAdministration';
+import { matchAny } from '@domkrat/server/database/conditions';
 import { StatementCachingClient } from '@domkrat/server/database/StatementCachingClient';
 import { sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/node-postgres';
+import { pgTable, uuid } from 'drizzle-orm/pg-core';
 import { range } from 'es-toolkit';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 
@@ -57,5 +60,24 @@ describe('StatementCachingClient', () => {
     await database.execute(sql`select 0 in ${range(51)}`);
 
     expect(await listPreparedStatements()).toEqual([]);
+  });
+});
+
+describe('matchAny', () => {
+  it('lets PostgreSQL reuse its plan for a list of one id from the sixth execution', async () => {
+    const records = pgTable('records', { id: uuid() });
+    await client.query(`
+      create temporary table records (id uuid primary key);
+      insert into records select gen_random_uuid() from generate_series(1, 10000)`);
+
+    for (let index = 0; index < 8; index++) {
+      await database
+        .select()
+        .from(records)
+        .where(matchAny(records.id, [randomUUID()]));
+    }
+
+    const { rows } = await client.query('select generic_plans::int from pg_prepared_statements');
+    expect(rows).toEqual([{ generic_plans: 3 }]);
   });
 });

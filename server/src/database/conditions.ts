@@ -2,6 +2,9 @@ import { eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import type { TenantKeyColumns } from './columns';
 
+/** The length that PostgreSQL's planner assumes for an array whose value it does not know. */
+const ASSUMED_ARRAY_LENGTH = 10;
+
 interface TenantScope {
   organisation: { id: string };
 }
@@ -14,9 +17,19 @@ export function matchRow(context: TenantScope, table: TenantKeyColumns, id: stri
   return sql`${matchTenant(context, table)} and ${eq(table.id, id)}`;
 }
 
-/** Unlike `inArray`, binds `values` as one parameter, so the SQL does not depend on their count. */
+/** The subquery hides the count of `ids`, or PostgreSQL would plan again for every short list. */
+function matchIds(column: AnyPgColumn, ids: SQLWrapper): SQL {
+  return sql`${column} = any((select ${ids}::uuid[])::uuid[])`;
+}
+
+/** Unlike `inArray`, binds `values` as one parameter, so one statement serves many counts. */
 export function matchAny(column: AnyPgColumn, values: readonly string[]): SQL {
-  return sql`${column} = any(${sql.param(values)})`;
+  // Values such as statuses stay visible to the planner, because they select partial indexes.
+  const isShortIdList = column.getSQLType() === 'uuid' && values.length < ASSUMED_ARRAY_LENGTH;
+
+  return isShortIdList
+    ? matchIds(column, sql.param(values))
+    : sql`${column} = any(${sql.param(values)})`;
 }
 
 export function matchRows(
@@ -25,6 +38,11 @@ export function matchRows(
   ids: readonly string[],
 ): SQL {
   return sql`${matchTenant(context, table)} and ${matchAny(table.id, ids)}`;
+}
+
+/** `matchRows` for a prepared query with the placeholders `orgId` and `ids`. */
+export function matchRowPlaceholders(table: TenantKeyColumns): SQL {
+  return sql`${eq(table.org_id, sql.placeholder('orgId'))} and ${matchIds(table.id, sql.placeholder('ids'))}`;
 }
 
 /** Sums `expression` as a number, over the rows that satisfy `filter`; 0 when there are none. */

@@ -1,15 +1,20 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { TenantContext } from '../context';
 import { NotFoundError } from '../errors';
 import type { Services } from '../services';
-import type { Database } from './connection';
+import { definePreparedQuery, type Database } from './connection';
 import { organisations, type OrganisationRow } from './schema/organisations';
 
-export async function getOrganisation(database: Database, orgId: string): Promise<OrganisationRow> {
-  const [organisation] = await database
+const prepareOrganisationSelect = definePreparedQuery((database) =>
+  database
     .select()
     .from(organisations)
-    .where(eq(organisations.id, orgId));
+    .where(eq(organisations.id, sql.placeholder('orgId')))
+    .prepare('select_organisation'),
+);
+
+export async function getOrganisation(database: Database, orgId: string): Promise<OrganisationRow> {
+  const [organisation] = await prepareOrganisationSelect(database).execute({ orgId });
 
   if (!organisation) {
     throw new NotFoundError('Organisation', orgId);

@@ -1,23 +1,31 @@
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { getTableName } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { TenantContext } from '../context';
 import { NotFoundError } from '../errors';
 import type { TenantKeyColumns } from './columns';
-import { matchRow, matchRows } from './conditions';
+import { matchRowPlaceholders } from './conditions';
+import { definePreparedQuery } from './connection';
 
 type TenantTable<Row> = PgTable & TenantKeyColumns & { $inferSelect: Row };
+
+const getRowSelect = memoizeByReference((table: PgTable & TenantKeyColumns) =>
+  definePreparedQuery((database) =>
+    database
+      .select()
+      .from(table)
+      .where(matchRowPlaceholders(table))
+      .prepare(`select_${getTableName(table)}_by_ids`),
+  ),
+);
 
 export async function findRowById<Row>(
   context: TenantContext,
   table: TenantTable<Row>,
   id: string,
 ): Promise<Row | undefined> {
-  const [row] = await context.database
-    .select()
-    .from(table)
-    .where(matchRow(context, table, id));
-
-  return row as Row | undefined;
+  const [row] = await listRowsByIds(context, table, [id]);
+  return row;
 }
 
 /** Throws a 404 when the organisation has no such row. */
@@ -44,10 +52,11 @@ export async function listRowsByIds<Row>(
     return [];
   }
 
-  const rows = await context.database
-    .select()
-    .from(table)
-    .where(matchRows(context, table, ids));
+  const prepareSelect = getRowSelect(table);
+  const rows = await prepareSelect(context.database).execute({
+    orgId: context.organisation.id,
+    ids,
+  });
 
   return rows as Row[];
 }

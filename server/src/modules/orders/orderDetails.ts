@@ -6,7 +6,8 @@ import { calculateAmountDue } from '@domkrat/core/orders/totals';
 import { desc, getTableColumns, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { EmployeeContext } from '../../context';
-import { matchRow, matchRows } from '../../database/conditions';
+import { matchRowPlaceholders } from '../../database/conditions';
+import { definePreparedQuery } from '../../database/connection';
 import { workOrders, type OrderLineRow } from '../../database/schema/orders';
 import { NotFoundError } from '../../errors';
 import { isLineFree } from '../orderLines/isLineFree';
@@ -48,6 +49,15 @@ const detailColumns = {
     ) document
   )`,
 };
+
+const prepareDetailSelect = definePreparedQuery((database) =>
+  database
+    .select(detailColumns)
+    .from(workOrders)
+    .where(matchRowPlaceholders(workOrders))
+    .orderBy(desc(workOrders.number))
+    .prepare('select_order_details'),
+);
 
 /** PostgreSQL writes an instant in JSON with an offset; the API writes it with `Z`. */
 function normalizeInstant(text: string): string {
@@ -97,15 +107,12 @@ function buildDetail(context: EmployeeContext, row: DetailRow): WorkOrder {
 }
 
 export async function getOrderDetail(context: EmployeeContext, id: string): Promise<WorkOrder> {
-  const [row] = await context.database
-    .select(detailColumns)
-    .from(workOrders)
-    .where(matchRow(context, workOrders, id));
+  const [order] = await listOrderDetails(context, [id]);
 
-  if (!row) {
+  if (!order) {
     throw new NotFoundError('Order', id);
   }
-  return buildDetail(context, row);
+  return order;
 }
 
 /** Returns the orders by descending number. */
@@ -113,11 +120,10 @@ export async function listOrderDetails(
   context: EmployeeContext,
   ids: string[],
 ): Promise<WorkOrder[]> {
-  const rows = await context.database
-    .select(detailColumns)
-    .from(workOrders)
-    .where(matchRows(context, workOrders, ids))
-    .orderBy(desc(workOrders.number));
+  const rows = await prepareDetailSelect(context.database).execute({
+    orgId: context.organisation.id,
+    ids,
+  });
 
   return rows.map((row) => buildDetail(context, row));
 }

@@ -1,4 +1,7 @@
-import { MINUTE_MS, SECOND_MS } from '@domkrat/core/common/localTime';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@domkrat/core/common/localTime';
+import { enqueueJob } from '@domkrat/server/jobs/job';
+import { fiscalQueueJob, getFiscalJobKey } from '@domkrat/server/modules/fiscal/queueJob';
+import { enqueueDueQueues } from '@domkrat/server/modules/fiscalRegister/worker/enqueueDueQueues';
 import { processFiscalQueue } from '@domkrat/server/modules/fiscalRegister/worker/processFiscalQueue';
 import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
@@ -230,5 +233,23 @@ describe('a content rejection', () => {
     await restoreRegisterAndRetry(till, payment);
 
     expect(listRegisteredReceipts(till)).toMatchObject([{ taxationType: 'patent', total: 2000 }]);
+  });
+});
+
+describe('enqueueDueQueues', () => {
+  it('does not replace the waiting job of a pending receipt', async () => {
+    const { database, pool } = server.services;
+    const jobKey = getFiscalJobKey(till.orgId);
+    const context = { database, organisation: { id: till.orgId } };
+    await enqueueJob(context, fiscalQueueJob, null, { jobKey, delayMs: HOUR_MS });
+    await createTestSale(till);
+
+    await enqueueDueQueues(server.services);
+
+    // `revision` counts the replacements of a job, and the sale made one.
+    const { rows } = await pool.query('select revision from graphile_worker.jobs where key = $1', [
+      jobKey,
+    ]);
+    expect(rows).toEqual([{ revision: 1 }]);
   });
 });

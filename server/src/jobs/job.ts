@@ -54,6 +54,15 @@ export async function enqueueJob<Payload>(
   `);
 }
 
+/** Returns the `jobKey` of each job that is running or waits for its first attempt. */
+export async function listActiveJobKeys(database: Database): Promise<Set<string>> {
+  const { rows } = await database.execute<{ key: string }>(sql`
+    select key from graphile_worker.jobs
+    where key is not null and (attempts = 0 or locked_at is not null)
+  `);
+  return new Set(rows.map((row) => row.key));
+}
+
 /** A job can run twice, even concurrently, after a crash or a lost connection. */
 export function defineJobHandler<Payload>(
   job: JobDefinition<Payload>,

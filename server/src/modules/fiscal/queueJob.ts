@@ -8,9 +8,13 @@ export const fiscalQueueJob = {
   workerPool: 'receipts',
 } as const;
 
+export function getFiscalJobKey(orgId: string): string {
+  return `fiscal:${orgId}`;
+}
+
 /** Queues one run of the organisation's worker. */
 export function enqueueFiscalQueueJob(database: Database, orgId: string): Promise<void> {
-  const key = `fiscal:${orgId}`;
+  const key = getFiscalJobKey(orgId);
 
   return enqueueJob({ database, organisation: { id: orgId } }, fiscalQueueJob, null, {
     queueName: key,

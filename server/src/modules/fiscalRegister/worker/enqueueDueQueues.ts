@@ -1,9 +1,10 @@
 import { and, eq, lte, or } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
 import { fiscalAttempts, fiscalDocuments } from '../../../database/schema/fiscal';
+import { listActiveJobKeys } from '../../../jobs/job';
 import type { Services } from '../../../services';
 import { IS_UNRESOLVED } from '../../fiscal/queries';
-import { enqueueFiscalQueueJob } from '../../fiscal/queueJob';
+import { enqueueFiscalQueueJob, getFiscalJobKey } from '../../fiscal/queueJob';
 
 /** Enqueues the worker of each organisation that has something due by the injected clock. */
 export async function enqueueDueQueues({ database, clock }: Services): Promise<void> {
@@ -24,8 +25,15 @@ export async function enqueueDueQueues({ database, clock }: Services): Promise<v
       .from(fiscalAttempts)
       .where(lte(fiscalAttempts.follow_up_at, now)),
   );
+  if (dueOrganisations.length === 0) {
+    return;
+  }
 
+  // Replacing a job wakes every worker pool of every process, which would slow down a backlog.
+  const activeJobKeys = await listActiveJobKeys(database);
   for (const { orgId } of dueOrganisations) {
-    await enqueueFiscalQueueJob(database, orgId);
+    if (!activeJobKeys.has(getFiscalJobKey(orgId))) {
+      await enqueueFiscalQueueJob(database, orgId);
+    }
   }
 }

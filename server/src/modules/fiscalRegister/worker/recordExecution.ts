@@ -1,7 +1,11 @@
 import { isSameReceipt } from '@domkrat/core/fiscal/receiptQr';
 import type { TenantContext, TenantWriteContext } from '../../../context';
 import { getRowById } from '../../../database/rowsById';
-import type { FiscalAttemptRow, FiscalDocumentRow } from '../../../database/schema/fiscal';
+import {
+  fiscalDocuments,
+  type FiscalAttemptRow,
+  type FiscalDocumentRow,
+} from '../../../database/schema/fiscal';
 import { cashShifts } from '../../../database/schema/shifts';
 import type { TaskExecution } from '../../../integrations/fiscalRegister/taskExecution';
 import { runTenantWrite } from '../../../writes/runTenantWrite';
@@ -56,7 +60,7 @@ export function recordExecution(
       await advanceCursor(context, Number(documentNumber));
     }
 
-    const document = await getFiscalDocument(context, attempt.document_id);
+    const document = await getRowById(context, fiscalDocuments, attempt.document_id);
     if (task.type === 'closeShift') {
       await recordZReport(context, document, documentNumber);
     }
@@ -65,7 +69,10 @@ export function recordExecution(
     }
 
     if ('items' in task && document.resolved_by && !isRecordedExecution(document, execution)) {
-      await reverseDuplicate(context, document, { taskType: task.type, documentNumber });
+      await reverseDuplicate(context, await getFiscalDocument(context, document.id), {
+        taskType: task.type,
+        documentNumber,
+      });
     } else {
       await markFiscalised(context, document, {
         receipt_ref: documentNumber,

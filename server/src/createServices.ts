@@ -18,6 +18,7 @@ export function createServices(dependencies: ServerDependencies): Services {
     importExportQueue: createFairQueue(limits, 'organisation_file_tasks'),
     childProcessQueue: createFairQueue(limits, 'organisation_file_tasks'),
     imageQueue: createFairQueue(limits, 'organisation_uploads'),
+    longPollQueue: createFairQueue(limits),
     requestLimiter: createRequestLimiter(limits),
     counters: createCounters(),
   };

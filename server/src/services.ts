@@ -54,6 +54,7 @@ export interface Services extends ServerDependencies {
   importExportQueue: FairQueue;
   childProcessQueue: FairQueue;
   imageQueue: FairQueue;
+  longPollQueue: FairQueue;
   requestLimiter: RequestLimiter;
   counters: Counters;
 }

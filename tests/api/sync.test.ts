@@ -95,6 +95,20 @@ describe('GET /sync', () => {
     expect((await longPoll).changes.clients).toMatchObject([{ name: 'Орлова' }]);
   });
 
+  it('answers a long poll with every commit made while it waited in longPollQueue', async () => {
+    const { longPollQueue, revisionListener } = server.services;
+    const { cursor } = await readPage(mechanic);
+    const longPoll = readPage(mechanic, { since: cursor, timeout_seconds: 10 });
+    await expect.poll(() => revisionListener.getSubscriberCount()).toBe(1);
+
+    await longPollQueue.runTask(orgId, async () => {
+      await requireData(admin.post('/clients', { name: 'Орлова' }));
+      await requireData(admin.post('/clients', { name: 'Зайцев' }));
+    });
+
+    expect((await longPoll).changes.clients).toHaveLength(2);
+  });
+
   it('requires a reset when the effective permissions change', async () => {
     const { cursor } = await readPage(mechanic);
 

@@ -45,7 +45,8 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
     Client: StatementCachingClient,
     connectionString: databaseUrl,
     application_name: 'domkrat',
-    max: 20,
+    // Each connection parses and plans every statement anew, so more of them slow a burst down.
+    max: 10,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 60_000,
     keepAlive: true,

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import { syncEndpoints } from '@domkrat/core/sync/endpoints';
 import { syncPageSchema } from '@domkrat/core/sync/schemas';
+import type { Response } from 'express';
 import { z } from 'zod';
 import type { EmployeeContext } from '../../context';
 import { runTransaction } from '../../database/connection';
@@ -30,6 +31,17 @@ function isCursorCurrent(context: EmployeeContext, cursor: SyncCursor): boolean 
 export function createSyncRoute(sources: SyncSource[]): Route {
   const pageSchema = z.compile(syncPageSchema);
 
+  async function sendPage(
+    context: EmployeeContext,
+    cursor: SyncCursor | undefined,
+    response: Response,
+  ): Promise<void> {
+    const page = await runTransaction(context.services.pool, 'snapshot', (database) =>
+      readSyncPage({ ...context, database }, sources, cursor),
+    );
+    response.json({ data: pageSchema.parse(page) });
+  }
+
   return defineProtectedRoute({
     ...syncEndpoints.getSyncPage,
     summary: 'Read the cached set or the changes after a cursor, optionally as a long poll',
@@ -46,19 +58,20 @@ export function createSyncRoute(sources: SyncSource[]): Route {
         context = await authenticateRequest(services, request);
       }
 
-      if (cursor && query.timeout_seconds > 0 && isCursorCurrent(context, cursor)) {
-        const timeoutMs = query.timeout_seconds * SECOND_MS;
-        await holdLongPoll(context, response, cursor.revision, timeoutMs);
-        if (response.closed) return;
-
-        // The commit that ended the wait may have changed the employee's access.
-        context = await authenticateRequest(services, request);
+      if (!cursor || query.timeout_seconds === 0 || !isCursorCurrent(context, cursor)) {
+        return sendPage(context, cursor, response);
       }
 
-      const page = await runTransaction(services.pool, 'snapshot', (database) =>
-        readSyncPage({ ...context, database }, sources, cursor),
-      );
-      response.json({ data: pageSchema.parse(page) });
+      await holdLongPoll(context, response, cursor.revision, query.timeout_seconds * SECOND_MS);
+
+      // A commit ends the polls of all the organisation's phones. The queue leaves CPU time and
+      // connections to writes, and a page that waited in it covers several commits.
+      await services.longPollQueue.runTask(organisation.id, async () => {
+        if (response.closed) return;
+
+        // The commit may have changed the employee's access.
+        await sendPage(await authenticateRequest(services, request), cursor, response);
+      });
     },
   });
 }

@@ -16,11 +16,11 @@ import { defineAutomaticMessageTask } from './automaticMessageTask';
 function listOrdersToReview(context: TenantContext): Promise<{ id: string; client_id: string }[]> {
   const { database, now } = context;
   const review = database
-    .select()
+    .select({ id: reviews.id })
     .from(reviews)
     .where(matchReference(reviews, reviews.order_id, workOrders));
   const request = database
-    .select()
+    .select({ id: messageLogs.id })
     .from(messageLogs)
     .where(
       and(
@@ -30,7 +30,7 @@ function listOrdersToReview(context: TenantContext): Promise<{ id: string; clien
     );
 
   const recentClientRequest = database
-    .select()
+    .select({ id: messageLogs.id })
     .from(messageLogs)
     .where(
       and(

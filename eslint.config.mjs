@@ -1,17 +1,16 @@
+// The rules that need types, the module graph or React Compiler are in .oxlintrc.json.
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import js from '@eslint/js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
 import { importX } from 'eslint-plugin-import-x';
-import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 import { appLayers } from './app/layers.mjs';
 import { serverLayers } from './server/layers.mjs';
 import { tableOwners } from './server/tableOwners.mjs';
 
-const sourceFiles = ['{app,core,server}/src/**/*.{ts,tsx}', 'dev/{server,preview}/**/*.{ts,tsx}'];
 const testFiles = ['**/*.test.{ts,tsx}'];
 
 /** Forbids the files of `workspace` to import from `forbiddenWorkspaces`. */
@@ -93,7 +92,7 @@ function restrictTableWrites(moduleName) {
 }
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '**/.data/', '**/test-results/', 'app/{android,ios}/']),
+  globalIgnores(['**/dist/', '**/.data/', '**/test-results/', 'app/{android,ios}/']),
   {
     extends: [js.configs.recommended, tseslint.configs.recommended],
     plugins: { 'import-x': importX },
@@ -122,25 +121,10 @@ export default defineConfig(
     },
   },
   {
-    files: ['app/*.js', 'tests/phone/support/*.cjs'],
+    files: ['app/*.js', 'app/scripts/*.js', 'tests/phone/support/*.cjs'],
     languageOptions: { globals: globals.jest },
     // React Native's tools load their configuration as CommonJS.
     rules: { '@typescript-eslint/no-require-imports': 'off' },
-  },
-  {
-    files: sourceFiles,
-    ignores: testFiles,
-    extends: [tseslint.configs.recommendedTypeCheckedOnly],
-    languageOptions: { parserOptions: { projectService: true } },
-    rules: {
-      '@typescript-eslint/consistent-type-imports': 'error',
-      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
-      'import-x/no-cycle': ['error', { ignoreExternal: true }],
-    },
-  },
-  {
-    files: ['app/src/**/*.{ts,tsx}', 'dev/preview/**/*.{ts,tsx}'],
-    extends: [reactHooks.configs.flat.recommended],
   },
   {
     files: ['{app,core}/src/**/*.{ts,tsx}'],

@@ -6,7 +6,8 @@ module.exports = (api) => {
 
   return {
     // The preset adds the worklets plugin and handles the `export * as` syntax in zod.
-    presets: ['babel-preset-expo'],
+    // Only Expo CLI selects the profile itself, and the default one targets the legacy Hermes.
+    presets: [['babel-preset-expo', { unstable_transformProfile: 'hermes-stable' }]],
     plugins: [['transform-define', { 'process.env.DOMKRAT_API_URL': apiUrl }]],
   };
 };

@@ -1,4 +1,4 @@
-import { truncate } from 'es-toolkit/compat';
+import truncate from 'es-toolkit/compat/truncate';
 import { useEffect, useEffectEvent } from 'react';
 import { showToast } from '../../../stores/toastStore';
 import type { ConflictDetails } from '../model/conflictDetails';

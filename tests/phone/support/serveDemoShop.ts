@@ -2,6 +2,9 @@ import { seedDemoShop } from '@domkrat/dev/demo/seedDemoShop';
 import { requireData, signIn } from '../../support/testClient';
 import { startTestServer } from '../../support/testServer';
 
+/** A Friday noon in the shop's zone. The seeded records depend on the day and the hour. */
+const SEED_TIME = '2027-01-15T12:00:00+03:00';
+
 /** Selects a record for each parameter of the screens' link paths. */
 const LINK_PARAMETERS_QUERY = `
   select
@@ -25,12 +28,13 @@ const LINK_PARAMETERS_QUERY = `
     (select id from supplier_entries limit 1) as "entryId",
     (select id from tyre_sets limit 1) as "tyreSetId",
     (select id from winback_campaigns limit 1) as "campaignId",
-    (current_date - 1)::text as "date",
+    '2027-01-14' as "date",
     'car_ready' as "template"`;
 
 const server = await startTestServer();
 process.once('disconnect', () => server.stop());
 
+server.clock.setTime(SEED_TIME);
 const { employees } = await seedDemoShop(server, { historyDayCount: 3 });
 const director = await signIn(server, employees.director.phone);
 const [lapsedClient] = await requireData(director.get('/winback/clients'));

@@ -6,6 +6,7 @@ import {
   findFreeSlots,
   GRID_STEP_MS,
   listDayGaps,
+  roundUpToGrid,
   type DayGaps,
   type SlotQuery,
 } from './slotSearch';
@@ -49,24 +50,18 @@ function buildSlot({ mechanicGaps, bayGaps }: DayGaps, interval: Interval): Slot
   );
 }
 
-/**
- * Returns the earliest free slot of each hour, on the first date that has a free slot. Of the
- * mechanics who are free at one time, the one with the lowest workload on that date is chosen.
- */
-export function suggestHourlySlots(schedule: Schedule, query: Omit<SlotQuery, 'limit'>): Slot[] {
-  const firstSlotQuery = { ...query, limit: 1 };
-  const [firstSlot] = findFreeSlots(schedule, firstSlotQuery);
-  if (!firstSlot) {
-    return [];
-  }
-
-  const date = getLocalDate(firstSlot.start, schedule.timeZone);
-  const mechanicIds = sortByWorkload(schedule, query.mechanicIds, date);
-  const gaps = listDayGaps(schedule, date, { ...firstSlotQuery, mechanicIds });
+/** Returns the earliest free slot of each hour of `date`, with the first free one of `mechanicIds`. */
+export function listHourlySlots(
+  schedule: Schedule,
+  date: LocalDate,
+  query: Omit<SlotQuery, 'limit'>,
+): Slot[] {
+  const gaps = listDayGaps(schedule, date, { ...query, limit: 1 });
+  const firstStart = Math.min(...gaps.mechanicGaps.map(({ start }) => start));
   const lastEnd = Math.max(...gaps.mechanicGaps.map(({ end }) => end));
 
   const slots: Slot[] = [];
-  let start = Date.parse(firstSlot.start);
+  let start = roundUpToGrid(firstStart);
   while (start < lastEnd) {
     const slot = buildSlot(gaps, { start, end: start + query.durationMinutes * MINUTE_MS });
 
@@ -78,6 +73,21 @@ export function suggestHourlySlots(schedule: Schedule, query: Omit<SlotQuery, 'l
     }
   }
   return slots;
+}
+
+/**
+ * Returns the earliest free slot of each hour, on the first date that has a free slot. Of the
+ * mechanics who are free at one time, the one with the lowest workload on that date is chosen.
+ */
+export function suggestHourlySlots(schedule: Schedule, query: Omit<SlotQuery, 'limit'>): Slot[] {
+  const [firstSlot] = findFreeSlots(schedule, { ...query, limit: 1 });
+  if (!firstSlot) {
+    return [];
+  }
+
+  const date = getLocalDate(firstSlot.start, schedule.timeZone);
+  const mechanicIds = sortByWorkload(schedule, query.mechanicIds, date);
+  return listHourlySlots(schedule, date, { ...query, mechanicIds });
 }
 
 /** Returns a slot that starts at `earliestStart`, with the free mechanic whose workload is lowest. */

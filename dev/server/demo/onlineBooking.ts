@@ -1,7 +1,10 @@
 import { addMilliseconds, HOUR_MS } from '@domkrat/core/common/localTime';
 import { generateToken } from '@domkrat/server/encryption';
 import { createRequest } from '@domkrat/server/modules/onlineBooking/createRequest';
-import { listOfferedStarts } from '@domkrat/server/modules/onlineBooking/offeredSlots';
+import {
+  listOfferedStarts,
+  loadOfferedSchedule,
+} from '@domkrat/server/modules/onlineBooking/offeredSlots';
 import { saveOnlineBookingSettings } from '@domkrat/server/modules/onlineBooking/saveSettings';
 import { SERVICES } from './data/services';
 import { scheduleWrite, type DemoShop } from './demoShop';
@@ -25,7 +28,8 @@ export function scheduleOnlineBooking(shop: DemoShop): void {
 
     const work = [SERVICES.tyres, SERVICES.alignment];
     const earliestStart = addMilliseconds(context.now, REQUEST_LEAD_MS);
-    const start = (await listOfferedStarts(context, work)).find(
+    const schedule = await loadOfferedSchedule(context);
+    const start = listOfferedStarts(context, schedule, work).find(
       (instant) => instant >= earliestStart,
     );
     if (!start) {

@@ -1,17 +1,33 @@
 import { addDays } from '@domkrat/core/common/localTime';
 import type { TimeRange } from '@domkrat/core/schedule/schemas';
-import { getWorkingRange } from '@domkrat/core/schedule/workingHours';
+import {
+  getWorkingRange,
+  type BookableSchedule,
+  type WorkCalendar,
+} from '@domkrat/core/schedule/workingHours';
 import { range } from 'es-toolkit';
 import { getToday, type TenantContext } from '../../context';
 import { listBookableEmployeeIds } from '../schedule/freeSlots';
 import { loadWorkCalendar } from '../schedule/queries';
 import { OFFERED_DAY_COUNT } from './offeredSlots';
 
-/** Returns the mechanics' earliest start and latest end in the offered period, or null when none works. */
-export async function findOpeningHours(context: TenantContext): Promise<TimeRange | null> {
+export type MechanicCalendar = WorkCalendar & Pick<BookableSchedule, 'mechanicIds'>;
+
+/** The part of `loadOfferedSchedule` that `findOpeningHours` needs. */
+export async function loadMechanicCalendar(context: TenantContext): Promise<MechanicCalendar> {
   const today = getToday(context);
   const calendar = await loadWorkCalendar(context, today, addDays(today, OFFERED_DAY_COUNT - 1));
-  const mechanicIds = await listBookableEmployeeIds(context, calendar);
+
+  return { ...calendar, mechanicIds: await listBookableEmployeeIds(context, calendar) };
+}
+
+/** Returns the mechanics' earliest start and latest end in the offered period, or null when none works. */
+export function findOpeningHours(
+  context: TenantContext,
+  calendar: MechanicCalendar,
+): TimeRange | null {
+  const today = getToday(context);
+  const { mechanicIds } = calendar;
 
   const workingRanges = range(OFFERED_DAY_COUNT)
     .map((dayIndex) => addDays(today, dayIndex))

@@ -1,8 +1,17 @@
-import { addDays, addMilliseconds, getLocalDate, MINUTE_MS } from '@domkrat/core/common/localTime';
+import {
+  addDays,
+  addMilliseconds,
+  getLocalDate,
+  MINUTE_MS,
+  type LocalDate,
+} from '@domkrat/core/common/localTime';
 import type { Slot } from '@domkrat/core/schedule/schemas';
 import { GRID_STEP_MS } from '@domkrat/core/schedule/slotSearch';
-import type { TenantContext } from '../../context';
-import { findFreeSlotAt, listFreeSlots } from '../schedule/freeSlots';
+import { listHourlySlots } from '@domkrat/core/schedule/slotSuggestions';
+import type { BookableSchedule } from '@domkrat/core/schedule/workingHours';
+import { range } from 'es-toolkit';
+import { getToday, type TenantContext } from '../../context';
+import { findFreeSlotAt, loadBookableSchedule } from '../schedule/freeSlots';
 import { calculateWorkMinutes, type WorkOption } from './bookingPage';
 
 export const OFFERED_DAY_COUNT = 14;
@@ -13,17 +22,36 @@ const OFFERED_LEAD_MS = 60 * MINUTE_MS;
 /** Shorter than `OFFERED_LEAD_MS` by the time that a visitor may spend on the form. */
 const ACCEPTED_LEAD_MS = 30 * MINUTE_MS;
 
-export async function listOfferedStarts(
-  context: TenantContext,
-  work: readonly WorkOption[],
-): Promise<string[]> {
-  const slots = await listFreeSlots(context, {
-    earliestStart: addMilliseconds(context.now, OFFERED_LEAD_MS),
-    durationMinutes: calculateWorkMinutes(work),
-    dayCount: OFFERED_DAY_COUNT,
-  });
+function getFirstOfferedDate({ now, organisation }: TenantContext): LocalDate {
+  return getLocalDate(addMilliseconds(now, OFFERED_LEAD_MS), organisation.time_zone);
+}
 
-  return slots.map(({ start }) => start);
+function getLastOfferedDate(context: TenantContext): LocalDate {
+  return addDays(getFirstOfferedDate(context), OFFERED_DAY_COUNT - 1);
+}
+
+/** Loads the schedule from today through the offered period. */
+export function loadOfferedSchedule(context: TenantContext): Promise<BookableSchedule> {
+  return loadBookableSchedule(context, getToday(context), getLastOfferedDate(context));
+}
+
+/** Returns the earliest start of each hour with a free mechanic and, if there are bays, a free bay. */
+export function listOfferedStarts(
+  context: TenantContext,
+  schedule: BookableSchedule,
+  work: readonly WorkOption[],
+): string[] {
+  const firstDate = getFirstOfferedDate(context);
+  const query = {
+    durationMinutes: calculateWorkMinutes(work),
+    earliestStart: Date.parse(context.now) + OFFERED_LEAD_MS,
+    mechanicIds: schedule.mechanicIds,
+    bayIds: schedule.bayIds,
+  };
+
+  return range(OFFERED_DAY_COUNT)
+    .flatMap((dayIndex) => listHourlySlots(schedule, addDays(firstDate, dayIndex), query))
+    .map(({ start }) => start);
 }
 
 /** Returns undefined when `start` is occupied, off the grid or outside the offered period. */
@@ -32,11 +60,9 @@ export async function findOfferedSlot(
   work: readonly WorkOption[],
   start: string,
 ): Promise<Slot | undefined> {
-  const timeZone = context.organisation.time_zone;
-  const firstDate = getLocalDate(addMilliseconds(context.now, OFFERED_LEAD_MS), timeZone);
   const isOffered =
     start >= addMilliseconds(context.now, ACCEPTED_LEAD_MS) &&
-    getLocalDate(start, timeZone) < addDays(firstDate, OFFERED_DAY_COUNT) &&
+    getLocalDate(start, context.organisation.time_zone) <= getLastOfferedDate(context) &&
     Date.parse(start) % GRID_STEP_MS === 0;
 
   return isOffered ? findFreeSlotAt(context, start, calculateWorkMinutes(work)) : undefined;

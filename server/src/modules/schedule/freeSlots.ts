@@ -1,13 +1,12 @@
-import { addDays, getDayStart, getLocalDate, type LocalDate } from '@domkrat/core/common/localTime';
+import { getLocalDate, type LocalDate } from '@domkrat/core/common/localTime';
 import type { Slot } from '@domkrat/core/schedule/schemas';
-import { findExactSlot, suggestHourlySlots } from '@domkrat/core/schedule/slotSuggestions';
+import { findExactSlot } from '@domkrat/core/schedule/slotSuggestions';
 import {
   isBookableEmployee,
   type BookableSchedule,
   type WorkCalendar,
 } from '@domkrat/core/schedule/workingHours';
 import { and, not } from 'drizzle-orm';
-import { range } from 'es-toolkit';
 import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { employees } from '../../database/schema/employees';
@@ -44,34 +43,6 @@ export async function loadBookableSchedule(
     mechanicIds: await listBookableEmployeeIds(context, schedule),
     bayIds: bayRows.map(({ id }) => id),
   };
-}
-
-interface FreeSlotQuery {
-  earliestStart: string;
-  durationMinutes: number;
-  dayCount: number;
-}
-
-/** Returns the earliest free slot of each hour, with a free bay when the organisation has bays. */
-export async function listFreeSlots(
-  context: TenantContext,
-  { earliestStart, durationMinutes, dayCount }: FreeSlotQuery,
-): Promise<Slot[]> {
-  const timeZone = context.organisation.time_zone;
-  const firstDate = getLocalDate(earliestStart, timeZone);
-  const schedule = await loadBookableSchedule(context, firstDate, addDays(firstDate, dayCount - 1));
-
-  return range(dayCount).flatMap((dayIndex) => {
-    const dayStart = getDayStart(addDays(firstDate, dayIndex), timeZone).getTime();
-
-    return suggestHourlySlots(schedule, {
-      durationMinutes,
-      earliestStart: Math.max(dayStart, Date.parse(earliestStart)),
-      mechanicIds: schedule.mechanicIds,
-      bayIds: schedule.bayIds,
-      dayCount: 1,
-    });
-  });
 }
 
 /**

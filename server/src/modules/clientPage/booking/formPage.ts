@@ -2,8 +2,12 @@ import { formatTimeOfDay } from '@domkrat/core/common/dateFormat';
 import { html, type Html } from '@domkrat/core/common/html';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import type { BookingPage, WorkOption } from '../../onlineBooking/bookingPage';
-import { findOpeningHours } from '../../onlineBooking/findOpeningHours';
-import { listOfferedStarts } from '../../onlineBooking/offeredSlots';
+import {
+  findOpeningHours,
+  loadMechanicCalendar,
+  type MechanicCalendar,
+} from '../../onlineBooking/findOpeningHours';
+import { listOfferedStarts, loadOfferedSchedule } from '../../onlineBooking/offeredSlots';
 import { renderDocument } from '../views/document';
 import { renderFooter } from '../views/orderPage';
 import { renderContactSection, renderFieldError, renderWorkSection } from './formFields';
@@ -21,9 +25,13 @@ export function listSelectedWork({ workOptions }: BookingPage, draft: Draft): Wo
   return workOptions.filter(({ id }) => draft.work.includes(id));
 }
 
-async function renderFormDocument({ context }: BookingPage, form: Html): Promise<Html> {
+function renderFormDocument(
+  { context }: BookingPage,
+  calendar: MechanicCalendar,
+  form: Html,
+): Html {
   const { organisation } = context;
-  const hours = await findOpeningHours(context);
+  const hours = findOpeningHours(context, calendar);
   const hoursText =
     hours && `с\u00a0${formatTimeOfDay(hours.start)}\u00a0до\u00a0${formatTimeOfDay(hours.end)}`;
 
@@ -50,9 +58,10 @@ function renderCallNotice({ context }: BookingPage, message: string): Html {
 }
 
 /** The first step. Its form has no personal data, so it is the only one that is sent with GET. */
-export function renderWorkPage(page: BookingPage, state: FormState): Promise<Html> {
+export async function renderWorkPage(page: BookingPage, state: FormState): Promise<Html> {
   return renderFormDocument(
     page,
+    await loadMechanicCalendar(page.context),
     html`<form method="get" action="${page.path}#time">
       <div class="stack" id="time">
         ${renderFieldError(state.errors?.work)} ${renderWorkSection(page, state)}
@@ -66,12 +75,14 @@ export function renderWorkPage(page: BookingPage, state: FormState): Promise<Htm
 
 export async function renderFormPage(page: BookingPage, state: FormState): Promise<Html> {
   const work = listSelectedWork(page, state.draft);
-  const starts = work.length > 0 ? await listOfferedStarts(page.context, work) : [];
+  const schedule = await loadOfferedSchedule(page.context);
+  const starts = work.length > 0 ? listOfferedStarts(page.context, schedule, work) : [];
   const days = groupStartsByDay(page.context, starts);
   const hasTimes = days.length > 0;
 
   return renderFormDocument(
     page,
+    schedule,
     html`<form method="post" action="${page.path}#time">
       <input type="hidden" name="submission_key" value="${state.draft.submission_key}" />
       ${renderWorkSection(page, state)}

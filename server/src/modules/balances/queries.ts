@@ -24,10 +24,12 @@ import { getClient } from '../clients/queries';
 import { listBankTransfers } from '../clients/transferQueries';
 import { listInvoicesByIds, listUnpaidInvoices } from '../invoices/queries';
 
-export async function getClientBalance(
+export type BalanceAmounts = Omit<ClientBalance, 'unpaid_invoices'>;
+
+export async function getBalanceAmounts(
   context: TenantContext,
   clientId: string,
-): Promise<ClientBalance> {
+): Promise<BalanceAmounts> {
   const [amounts] = await context.database
     .select({
       debt: sumValues(ORDER_AMOUNT_DUE, eq(workOrders.status, 'closed')),
@@ -41,8 +43,17 @@ export async function getClientBalance(
   if (!amounts) {
     throw new NotFoundError('Client', clientId);
   }
+  return amounts;
+}
 
-  return { ...amounts, unpaid_invoices: await listUnpaidInvoices(context, [clientId]) };
+export async function getClientBalance(
+  context: TenantContext,
+  clientId: string,
+): Promise<ClientBalance> {
+  return {
+    ...(await getBalanceAmounts(context, clientId)),
+    unpaid_invoices: await listUnpaidInvoices(context, [clientId]),
+  };
 }
 
 const entryKeySchema = z.tuple([localDateSchema, instantSchema, idSchema]);

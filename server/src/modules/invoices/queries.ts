@@ -87,10 +87,10 @@ export async function listInvoicesByIds(context: TenantContext, ids: string[]): 
   return sortBy(rows, ['number']).map((row) => buildInvoice(row, linesByInvoiceId[row.id] ?? []));
 }
 
-export async function listUnpaidInvoices(
+export async function listUnpaidInvoiceIds(
   context: TenantContext,
   clientIds: string[],
-): Promise<Invoice[]> {
+): Promise<string[]> {
   const rows = await context.database
     .selectDistinct({ id: invoices.id })
     .from(workOrders)
@@ -101,15 +101,19 @@ export async function listUnpaidInvoices(
         matchTenant(context, workOrders),
         matchAny(workOrders.client_id, clientIds),
         // The next condition implies this one, which drops the paid orders before the joins.
-        gt(ORDER_AMOUNT_DUE, 0),
-        gt(LINE_AMOUNT_DUE, 0),
+        sql`${ORDER_AMOUNT_DUE} > 0`,
+        sql`${LINE_AMOUNT_DUE} > 0`,
       ),
     );
 
-  return listInvoicesByIds(
-    context,
-    rows.map(({ id }) => id),
-  );
+  return rows.map(({ id }) => id);
+}
+
+export async function listUnpaidInvoices(
+  context: TenantContext,
+  clientIds: string[],
+): Promise<Invoice[]> {
+  return listInvoicesByIds(context, await listUnpaidInvoiceIds(context, clientIds));
 }
 
 /** An invoice names its buyer, so its orders keep their client until it is cancelled. */

@@ -1,40 +1,52 @@
-import type { ClientBalance } from '@domkrat/core/balances/schemas';
 import { addMonths } from '@domkrat/core/common/localTime';
 import { getUnitStart } from '@domkrat/core/finance/dateRanges';
 import type { InvoiceSummary } from '@domkrat/core/invoices/schemas';
 import { ACTIVE_ORDER_STATUSES } from '@domkrat/core/orders/orderStatus';
 import { and, desc, eq, gt, gte, inArray, sql } from 'drizzle-orm';
-import { orderBy, uniqBy } from 'es-toolkit';
+import { pick, union } from 'es-toolkit';
 import { getToday } from '../../../context';
 import { matchReference, matchTenant, sumValues } from '../../../database/conditions';
+import { selectDate } from '../../../database/opaqueValues';
 import { vehicles, type VehicleRow } from '../../../database/schema/clients';
 import { invoices } from '../../../database/schema/invoices';
 import { workOrders, type WorkOrderRow } from '../../../database/schema/orders';
 import { saleEntries } from '../../../database/schema/payments';
 import { recommendations } from '../../../database/schema/recommendations';
-import { getClientBalance } from '../../balances/queries';
+import { getBalanceAmounts, type BalanceAmounts } from '../../balances/queries';
 import { getSystemColumnId } from '../../board/queries';
-import { listInvoicesByIds } from '../../invoices/queries';
+import { listInvoicesByIds, listUnpaidInvoiceIds } from '../../invoices/queries';
 import type { LinkedClient } from '../../orderLinks/dispatcherLinks';
 
 const RECENT_INVOICE_COUNT = 6;
 
+const ORDER_COLUMNS = pick(workOrders, [
+  'id',
+  'number',
+  'status',
+  'column_id',
+  'promised_at',
+  'total',
+]);
+const VEHICLE_COLUMNS = pick(vehicles, ['make', 'model', 'plate', 'plate_format']);
+
+export type FleetVehicle = Pick<VehicleRow, keyof typeof VEHICLE_COLUMNS>;
+
 export interface FleetOrder {
-  order: WorkOrderRow;
-  vehicle: VehicleRow | null;
+  order: Pick<WorkOrderRow, keyof typeof ORDER_COLUMNS>;
+  vehicle: FleetVehicle | null;
   pendingOfferCount: number;
 }
 
 export interface VehicleSpending {
   /** Null for the orders without a vehicle. */
-  vehicle: VehicleRow | null;
+  vehicle: FleetVehicle | null;
   monthAmount: number;
   yearAmount: number;
   lastOrderId: string;
 }
 
 export interface FleetData extends LinkedClient {
-  balance: ClientBalance;
+  balance: BalanceAmounts;
   orders: FleetOrder[];
   intakeColumnId: string;
   /** The unpaid and the recent ones, newest first. */
@@ -52,7 +64,7 @@ function listUnfinishedOrders({ context, client }: LinkedClient): Promise<FleetO
   );
 
   return context.database
-    .select({ order: workOrders, vehicle: vehicles, pendingOfferCount })
+    .select({ order: ORDER_COLUMNS, vehicle: VEHICLE_COLUMNS, pendingOfferCount })
     .from(workOrders)
     .leftJoin(vehicles, matchReference(workOrders, workOrders.vehicle_id, vehicles))
     .where(
@@ -72,8 +84,8 @@ function listVehicleSpending({ context, client }: LinkedClient): Promise<Vehicle
 
   return context.database
     .select({
-      vehicle: vehicles,
-      monthAmount: sumValues(amount, gte(date, getUnitStart('month', today))),
+      vehicle: VEHICLE_COLUMNS,
+      monthAmount: sumValues(amount, gte(date, selectDate(getUnitStart('month', today)))),
       yearAmount: sumValues(amount),
       lastOrderId: sql<string>`(array_agg(${workOrders.id} order by ${workOrders.closed_at} desc))[1]`,
     })
@@ -84,37 +96,35 @@ function listVehicleSpending({ context, client }: LinkedClient): Promise<Vehicle
       and(
         matchTenant(context, saleEntries),
         eq(saleEntries.client_id, client.id),
-        gt(date, addMonths(today, -12)),
+        gt(date, selectDate(addMonths(today, -12))),
       ),
     )
     .groupBy(vehicles.org_id, vehicles.id)
     .orderBy(desc(sumValues(amount)));
 }
 
-export async function loadFleetData(link: LinkedClient): Promise<FleetData> {
-  const { context, client } = link;
-  const balance = await getClientBalance(context, client.id);
+async function listFleetInvoices({ context, client }: LinkedClient): Promise<InvoiceSummary[]> {
+  const unpaidIds = await listUnpaidInvoiceIds(context, [client.id]);
   const recentRows = await context.database
     .select({ id: invoices.id })
     .from(invoices)
     .where(and(matchTenant(context, invoices), eq(invoices.client_id, client.id)))
     .orderBy(desc(invoices.date), desc(invoices.number))
     .limit(RECENT_INVOICE_COUNT);
-  const recentInvoices = await listInvoicesByIds(
-    context,
-    recentRows.map(({ id }) => id),
-  );
+  const recentIds = recentRows.map(({ id }) => id);
+
+  return (await listInvoicesByIds(context, union(unpaidIds, recentIds))).reverse();
+}
+
+export async function loadFleetData(link: LinkedClient): Promise<FleetData> {
+  const { context, client } = link;
 
   return {
     ...link,
-    balance,
+    balance: await getBalanceAmounts(context, client.id),
     orders: await listUnfinishedOrders(link),
     intakeColumnId: await getSystemColumnId(context, 'intake'),
-    invoices: orderBy(
-      uniqBy([...balance.unpaid_invoices, ...recentInvoices], ({ id }) => id),
-      ['number'],
-      ['desc'],
-    ),
+    invoices: await listFleetInvoices(link),
     spending: await listVehicleSpending(link),
   };
 }

@@ -1,4 +1,3 @@
-import type { ClientBalance } from '@domkrat/core/balances/schemas';
 import { formatDate, formatDateTime } from '@domkrat/core/common/dateFormat';
 import { html, type Html, type HtmlValue } from '@domkrat/core/common/html';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
@@ -7,21 +6,20 @@ import { formatInvoiceStatus, formatInvoiceTitle } from '@domkrat/core/invoices/
 import type { InvoiceSummary } from '@domkrat/core/invoices/schemas';
 import { sortBy } from 'es-toolkit';
 import { getToday } from '../../../context';
-import type { VehicleRow } from '../../../database/schema/clients';
-import type { WorkOrderRow } from '../../../database/schema/orders';
+import type { BalanceAmounts } from '../../balances/queries';
 import { signOrderToken } from '../../orderLinks/dispatcherLinks';
 import { buildPagePath } from '../../orderLinks/orderLinks';
 import { renderDocument } from '../views/document';
 import { renderAmountRow } from '../views/lineSections';
 import { renderFooter } from '../views/orderPage';
 import { renderPlate, renderShopRow } from '../views/pageHeader';
-import type { FleetData, FleetOrder, VehicleSpending } from './fleetData';
+import type { FleetData, FleetOrder, FleetVehicle, VehicleSpending } from './fleetData';
 
 function buildOrderPath({ context, tokenHash }: FleetData, orderId: string): string {
   return buildPagePath(signOrderToken(context.services, tokenHash, orderId));
 }
 
-function renderVehicleRow(vehicle: VehicleRow | null): Html {
+function renderVehicleRow(vehicle: FleetVehicle | null): Html {
   const name = vehicle
     ? `${vehicle.make} ${vehicle.model}`.trim() || 'Автомобиль'
     : 'Без автомобиля';
@@ -46,7 +44,7 @@ function renderListSection(title: string, rows: Html[]): HtmlValue {
 
 function formatOrderStatus(
   { context, intakeColumnId }: FleetData,
-  { status, column_id, promised_at }: WorkOrderRow,
+  { status, column_id, promised_at }: FleetOrder['order'],
 ): string {
   if (status === 'ready') {
     return 'Готов, можно забирать';
@@ -107,7 +105,7 @@ function renderSpendingRow(page: FleetData, spending: VehicleSpending): Html {
   </li>`;
 }
 
-function formatBalance({ debt, advance_balance }: ClientBalance): string {
+function formatBalance({ debt, advance_balance }: BalanceAmounts): string {
   return joinDetails([
     debt > 0 ? `Долг ${formatMoney(debt)}` : 'Долга нет',
     advance_balance > 0 && `аванс ${formatMoney(advance_balance)}`,

@@ -46,7 +46,10 @@ function renderSteps({ order, isInIntake }: PageData): HtmlValue {
   );
 }
 
-export function renderPlate({ plate, plate_format }: VehicleRow): Html {
+export function renderPlate({
+  plate,
+  plate_format,
+}: Pick<VehicleRow, 'plate' | 'plate_format'>): Html {
   const series = `${plate.slice(0, 1)} ${plate.slice(1, 4)} ${plate.slice(4, 6)}`;
   const parts = plate_format === 'ru' ? [series, plate.slice(6)] : [plate];
 

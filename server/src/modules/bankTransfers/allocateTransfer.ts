@@ -1,25 +1,31 @@
 import type { InvoiceLine } from '@domkrat/core/invoices/schemas';
 import { calculateAmountDue } from '@domkrat/core/orders/totals';
-import { addSchedulePayment } from '@domkrat/core/payments/instalments/schedule';
+import { addSchedulePayment, type Schedule } from '@domkrat/core/payments/instalments/schedule';
 import { sumBy } from 'es-toolkit';
 import type { WriteContext } from '../../context';
 import type { TransferPart } from '../../database/schema/bankTransfers';
 import { getClient } from '../clients/queries';
 import { listAdvanceParts, takeParts } from '../clients/transferLedger';
-import { updatePlan } from '../instalments/planWrites';
-import { findOpenPlan } from '../instalments/queries';
+import { updatePlans } from '../instalments/planWrites';
+import { loadLastPlans } from '../instalments/queries';
 import { listDebtOrderRows } from '../orders/queries';
 import { loadAllocations, recordAllocations, type Allocation } from '../orders/transferAllocations';
 
+/** Each of `allocations` is for another order. */
 async function payOrders(context: WriteContext, allocations: readonly Allocation[]): Promise<void> {
-  await recordAllocations(context, allocations);
+  const orderIds = allocations.map(({ order }) => order.id);
+  const plansByOrderId = await loadLastPlans(context, orderIds);
 
+  const schedulesByPlanId: Record<string, Schedule> = {};
   for (const { order, amount } of allocations) {
-    const plan = await findOpenPlan(context, order.id);
-    if (plan) {
-      await updatePlan(context, plan.id, addSchedulePayment(plan, amount));
+    const plan = plansByOrderId.get(order.id);
+    if (plan && plan.status !== 'closed') {
+      schedulesByPlanId[plan.id] = addSchedulePayment(plan, amount);
     }
   }
+
+  await recordAllocations(context, allocations);
+  await updatePlans(context, schedulesByPlanId);
 }
 
 /** Pays the invoice and then the client's oldest debts. The rest stays in the advance. */

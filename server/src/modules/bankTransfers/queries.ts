@@ -1,6 +1,6 @@
 import type { BankTransfer } from '@domkrat/core/bankTransfers/schemas';
 import type { LocalDate } from '@domkrat/core/common/localTime';
-import { and, eq, gt, isNull, max } from 'drizzle-orm';
+import { and, eq, isNull, max, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchAny, matchReference, matchTenant, sumValues } from '../../database/conditions';
 import { bankTransfers } from '../../database/schema/bankTransfers';
@@ -23,7 +23,7 @@ function listAllocations(
     .innerJoin(workOrders, matchReference(payments, payments.order_id, workOrders))
     .where(and(matchTenant(context, payments), eq(payments.bank_transfer_id, transferId)))
     .groupBy(payments.order_id, workOrders.number)
-    .having(({ amount }) => gt(amount, 0))
+    .having(({ amount }) => sql`${amount} > 0`)
     .orderBy(max(payments.sequence));
 }
 

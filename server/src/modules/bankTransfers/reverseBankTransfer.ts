@@ -8,7 +8,7 @@ import { assertPermission, getToday, type WriteContext } from '../../context';
 import { ConflictError } from '../../errors';
 import { getClient } from '../clients/queries';
 import { addToAdvance, recordBankTransfers } from '../clients/transferLedger';
-import { reopenPlan } from '../instalments/reopenPlan';
+import { reopenPlans } from '../instalments/reopenPlan';
 import { loadAllocations, recordAllocations } from '../orders/transferAllocations';
 import { getBankTransfer } from './queries';
 
@@ -28,9 +28,13 @@ async function withdrawReceivedMoney(context: WriteContext, transfer: BankTransf
     context,
     orderAllocations.map((allocation) => ({ ...allocation, amount: -allocation.amount })),
   );
-  for (const { order, amount: reversedAmount } of orderAllocations) {
-    await reopenPlan(context, { ...order, paid: order.paid - reversedAmount }, reversedAmount);
-  }
+  await reopenPlans(
+    context,
+    orderAllocations.map(({ order, amount: reversedAmount }) => ({
+      order: { ...order, paid: order.paid - reversedAmount },
+      reversedAmount,
+    })),
+  );
   await addToAdvance(context, client_id, [{ bank_transfer_id: id, amount: -amount }]);
 }
 

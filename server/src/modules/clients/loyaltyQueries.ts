@@ -4,6 +4,7 @@ import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchReference, matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
+import type { ClientRow } from '../../database/schema/clients';
 import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
 import { loyaltyEntries } from '../../database/schema/payments';
 import { getClient } from './queries';
@@ -58,10 +59,6 @@ export async function getOrderEarnPercent(
 }
 
 /** Returns the rate at which a handover earns points. Only a person earns them. */
-export async function getClientEarnPercent(
-  context: TenantContext,
-  clientId: string | null,
-): Promise<number> {
-  const client = clientId ? await getClient(context, clientId) : undefined;
+export function getClientEarnPercent(context: TenantContext, client: ClientRow | null): number {
   return client?.kind === 'person' ? context.organisation.loyalty_earn_pct : 0;
 }

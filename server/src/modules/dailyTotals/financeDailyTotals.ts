@@ -1,7 +1,7 @@
 import type { LocalDate } from '@domkrat/core/common/localTime';
 import { sumLedgerTotals, type LedgerTotals } from '@domkrat/core/finance/totals';
 import { getTableColumns } from 'drizzle-orm';
-import { groupBy, mapValues, omit } from 'es-toolkit';
+import { groupBy, omit } from 'es-toolkit';
 import { financeDailyTotals } from '../../database/schema/finance';
 import { addInsertedValue, type TotalsContext } from '../../database/storedTotals';
 
@@ -21,11 +21,16 @@ export async function addToFinanceDailyTotals(
     return;
   }
 
+  const changedColumns = Object.values(DAILY_AMOUNT_COLUMNS).filter(({ name }) =>
+    changes.some((change) => name in change),
+  );
   await context.database
     .insert(financeDailyTotals)
     .values(rows)
     .onConflictDoUpdate({
       target: [financeDailyTotals.org_id, financeDailyTotals.date],
-      set: mapValues(DAILY_AMOUNT_COLUMNS, addInsertedValue),
+      set: Object.fromEntries(
+        changedColumns.map((column) => [column.name, addInsertedValue(column)]),
+      ),
     });
 }

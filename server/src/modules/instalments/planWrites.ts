@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { getPlanState, type Schedule } from '@domkrat/core/payments/instalments/schedule';
+import { mapValues } from 'es-toolkit';
 import { getToday, type TenantWriteContext } from '../../context';
-import { matchRow } from '../../database/conditions';
 import { insertRows } from '../../database/insertRows';
 import { instalmentPlans } from '../../database/schema/payments';
+import { updateRows } from '../../writes/patchRows';
 
 export async function insertPlans(
   context: TenantWriteContext,
@@ -34,14 +35,23 @@ export function insertPlan(
   return insertPlans(context, [{ ...schedule, order_id: orderId }]);
 }
 
-/** Stores `schedule` with the `status` and `next_due` that follow from it. */
-export async function updatePlan(
+/** Stores each schedule with the `status` and `next_due` that follow from it. */
+export function updatePlans(
+  context: TenantWriteContext,
+  schedulesById: Record<string, Schedule>,
+): Promise<void> {
+  const changesById = mapValues(schedulesById, (schedule) => ({
+    ...schedule,
+    ...getPlanState(schedule, getToday(context)),
+  }));
+
+  return updateRows(context, instalmentPlans, changesById);
+}
+
+export function updatePlan(
   context: TenantWriteContext,
   planId: string,
   schedule: Schedule,
 ): Promise<void> {
-  await context.database
-    .update(instalmentPlans)
-    .set({ ...schedule, ...getPlanState(schedule, getToday(context)) })
-    .where(matchRow(context, instalmentPlans, planId));
+  return updatePlans(context, { [planId]: schedule });
 }

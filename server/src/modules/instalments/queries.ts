@@ -1,6 +1,6 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
-import { matchTenant } from '../../database/conditions';
+import { matchAny, matchTenant } from '../../database/conditions';
 import { instalmentPlans, type InstalmentPlanRow } from '../../database/schema/payments';
 
 /** Written with a literal, so that PostgreSQL can use the partial index with the same condition. */
@@ -21,16 +21,20 @@ export async function findOpenPlan(
   return plan ?? null;
 }
 
-export async function findLastPlan(
+/** Returns the latest plan of each order, by order id. An order's open plan is its latest. */
+export async function loadLastPlans(
   context: TenantContext,
-  orderId: string,
-): Promise<InstalmentPlanRow | undefined> {
-  const [plan] = await context.database
+  orderIds: readonly string[],
+): Promise<Map<string, InstalmentPlanRow>> {
+  if (orderIds.length === 0) {
+    return new Map();
+  }
+
+  const plans = await context.database
     .select()
     .from(instalmentPlans)
-    .where(and(matchTenant(context, instalmentPlans), eq(instalmentPlans.order_id, orderId)))
-    .orderBy(desc(instalmentPlans.sequence))
-    .limit(1);
+    .where(and(matchTenant(context, instalmentPlans), matchAny(instalmentPlans.order_id, orderIds)))
+    .orderBy(instalmentPlans.sequence);
 
-  return plan;
+  return new Map(plans.map((plan) => [plan.order_id, plan]));
 }

@@ -2,6 +2,7 @@ import { divideAmount } from '@domkrat/core/common/money';
 import { estimateLineCost } from '@domkrat/core/orders/lineCosts';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import isMatch from 'es-toolkit/compat/isMatch';
+import { pick } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchReference, matchRows, sumValues } from '../../database/conditions';
 import {
@@ -17,23 +18,37 @@ import {
   stockLots,
 } from '../../database/schema/stockLots';
 import { saveManyLineChanges } from './lineWrites';
-import { recordSaleEntries } from './recordSaleEntries';
+import { recordSaleEntries, SOLD_LINE_FIELDS } from './recordSaleEntries';
 
-type LineCostFields = Pick<
-  OrderLineRow,
-  'cost' | 'total_cost' | 'is_cost_unknown' | 'shortfall_qty' | 'received_qty'
->;
+const COST_FIELDS = [
+  'cost',
+  'total_cost',
+  'is_cost_unknown',
+  'shortfall_qty',
+  'received_qty',
+] as const;
+
+const LINE_COLUMNS = pick(orderLines, [
+  ...COST_FIELDS,
+  ...SOLD_LINE_FIELDS,
+  'qty',
+  'is_client_part',
+  'expected_cost',
+]);
+
+type LineCostFields = Pick<OrderLineRow, (typeof COST_FIELDS)[number]>;
+type StoredLine = Pick<OrderLineRow, keyof typeof LINE_COLUMNS>;
 
 interface LineCostSources {
-  line: OrderLineRow;
+  line: StoredLine;
   order: Pick<WorkOrderRow, 'status' | 'client_id'>;
   item: Pick<ItemRow, 'cost' | 'is_cost_unknown'> | null;
   allocated: Record<'qty' | 'value' | 'unknown_qty' | 'shortfall_qty' | 'received_qty', number>;
 }
 
 export interface LineCostChange {
-  before: OrderLineRow;
-  after: OrderLineRow;
+  before: StoredLine;
+  after: StoredLine;
 }
 
 function listCostSources(
@@ -64,7 +79,7 @@ function listCostSources(
 
   return context.database
     .select({
-      line: orderLines,
+      line: LINE_COLUMNS,
       order: { status: workOrders.status, client_id: workOrders.client_id },
       item: { cost: items.cost, is_cost_unknown: items.is_cost_unknown },
       allocated: {

@@ -11,10 +11,10 @@ import { getClient } from '../clients/queries';
 import { insertOrderWithLines } from './insertOrderWithLines';
 import { buildNewLines } from './newLines';
 import {
-  assertClientOwnsVehicle,
   assertLineCount,
   assertOrderTotal,
   assertPromisedAfter,
+  findClientVehicle,
 } from './orderChecks';
 import { postLineChange } from './orderEffects';
 import { addOrderPhotos } from './orderPhotos';
@@ -52,7 +52,7 @@ export async function createOrder(context: WriteContext, input: CreateOrderInput
   assertLineCount(lineInputs.length);
   assertPromisedAfter(fields.promised_at, createdAt);
   const client = await getClient(context, fields.client_id);
-  await assertClientOwnsVehicle(context, client, vehicle_id);
+  const vehicle = await findClientVehicle(context, client, vehicle_id);
   if (fields.original_order_id) {
     await recordWarrantyClaim(context, fields.original_order_id);
   }
@@ -87,7 +87,7 @@ export async function createOrder(context: WriteContext, input: CreateOrderInput
       editedAt,
       assigneeId: fields.mechanic_id,
     };
-    await postLineChange(context, { ...order, number }, change);
+    await postLineChange(context, { ...order, number, vehicle }, change);
   }
   if (photoIds.length > 0) {
     await addOrderPhotos(context, id, photoIds);

@@ -9,9 +9,10 @@ import { buildPrintedTerms } from '@domkrat/core/orders/printedTerms';
 import { calculateAmountDue } from '@domkrat/core/orders/totals';
 import type { WriteContext } from '../../context';
 import { listRowsByIds } from '../../database/rowsById';
+import type { ClientRow } from '../../database/schema/clients';
 import { employees } from '../../database/schema/employees';
 import type { OrderLineRow, WorkOrderRow } from '../../database/schema/orders';
-import { getClient, getVehicle } from '../clients/queries';
+import { getVehicle } from '../clients/queries';
 import { findOpenPlan } from '../instalments/queries';
 import { saveOrderChanges } from './orderWrites';
 import { listOrderLineRows } from './queries';
@@ -37,16 +38,21 @@ async function loadPrintedTerms(
   );
 }
 
-/** `order` includes the points and the money of the request that hands it over. */
+export interface Handover {
+  /** Includes the points and the money of the request that hands it over. */
+  order: WorkOrderRow;
+  lines: OrderLineRow[];
+  client: ClientRow | null;
+}
+
 export async function loadHandoverSnapshot(
   context: WriteContext,
-  order: WorkOrderRow,
-  lines: OrderLineRow[],
+  { order, lines, client }: Handover,
   dueServices: DueService[],
 ): Promise<HandoverSnapshot> {
   return handoverSnapshotSchema.parse({
     organisation: context.organisation,
-    client: order.client_id && (await getClient(context, order.client_id)),
+    client,
     vehicle: order.vehicle_id && (await getVehicle(context, order.vehicle_id)),
     due_services: dueServices,
     handed_over_by: context.employee.id,

@@ -3,7 +3,7 @@ import { isPromisedBefore } from '@domkrat/core/orders/acceptance';
 import { MAX_LINE_COUNT } from '@domkrat/core/orders/inputSchemas';
 import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import type { TenantContext } from '../../context';
-import type { ClientRow } from '../../database/schema/clients';
+import type { ClientRow, VehicleRow } from '../../database/schema/clients';
 import type { WorkOrderRow } from '../../database/schema/orders';
 import { ConflictError, ValidationError } from '../../errors';
 import { getVehicle } from '../clients/queries';
@@ -44,11 +44,12 @@ export function assertOrderTotal(total: number): void {
   }
 }
 
-export async function assertClientOwnsVehicle(
+/** Throws when the vehicle belongs to another client. */
+export async function findClientVehicle(
   context: TenantContext,
   client: ClientRow,
   vehicleId: string | null,
-): Promise<void> {
+): Promise<VehicleRow | undefined> {
   const vehicle = vehicleId ? await getVehicle(context, vehicleId) : undefined;
 
   if (vehicle && vehicle.client_id !== client.id) {
@@ -57,4 +58,5 @@ export async function assertClientOwnsVehicle(
       `Vehicle ${vehicle.id} does not belong to client ${client.id}`,
     );
   }
+  return vehicle;
 }

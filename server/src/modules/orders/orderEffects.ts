@@ -8,7 +8,7 @@ import { resolveEditTime } from '../../writes/mergePatch';
 import { refreshLineCosts } from '../orderLines/refreshLineCosts';
 import { recordStockMovements } from '../stock/recordStockMovements';
 import { applyExpectedCost } from './applyExpectedCost';
-import { notifyAssignedMechanics } from './notifyAssignedMechanics';
+import { notifyAssignedMechanics, type OrderHeading } from './notifyAssignedMechanics';
 import { reconcileOrderBalance } from './orderBalance';
 import { assertOrderTotal } from './orderChecks';
 import { saveOrderChanges } from './orderWrites';
@@ -21,8 +21,6 @@ interface LineChange {
   /** The mechanic whom the edit assigns to the whole order. */
   assigneeId?: string | null;
 }
-
-type OrderKey = Pick<WorkOrderRow, 'id' | 'number' | 'vehicle_id'>;
 
 async function postStockChanges(
   context: TenantWriteContext,
@@ -70,7 +68,7 @@ async function refreshEditedCosts(
 /** Moves stock and notifies mechanics, for lines that enter or leave an active order. */
 export async function postLineChange(
   context: TenantWriteContext,
-  order: OrderKey,
+  order: OrderHeading,
   change: LineChange,
 ): Promise<void> {
   await postStockChanges(context, order.id, change);

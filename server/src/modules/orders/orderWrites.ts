@@ -1,8 +1,10 @@
 // Every statement that changes `work_orders` is in this file.
 import { getOrderStatusForColumn } from '@domkrat/core/board/columnStatus';
+import { sumMoney, type MethodAmount } from '@domkrat/core/payments/tenders';
 import { and, eq, max, sql } from 'drizzle-orm';
+import { groupBy, mapValues } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
-import { matchRow, matchTenant } from '../../database/conditions';
+import { matchRow, matchRows, matchTenant } from '../../database/conditions';
 import { insertRows } from '../../database/insertRows';
 import { matchImportKeys } from '../../database/orderConditions';
 import type { BoardColumnRow } from '../../database/schema/board';
@@ -84,15 +86,23 @@ export async function saveOrderChanges(
 }
 
 /** For the payment ledger only: `paid` is the sum of the order's money entries. */
-export async function addPaidAmount(
+export async function addPaidAmounts(
   context: TenantWriteContext,
-  id: string,
-  amount: number,
+  entries: readonly (MethodAmount & { order_id: string })[],
 ): Promise<void> {
+  if (entries.length === 0) {
+    return;
+  }
+
+  const amountsById = mapValues(
+    groupBy(entries, (entry) => entry.order_id),
+    (orderEntries) => sumMoney(orderEntries),
+  );
+  const amount = sql`(${JSON.stringify(amountsById)}::jsonb ->> ${workOrders.id}::text)::bigint`;
   await context.database
     .update(workOrders)
     .set({ paid: sql`${workOrders.paid} + ${amount}` })
-    .where(matchRow(context, workOrders, id));
+    .where(matchRows(context, workOrders, Object.keys(amountsById)));
 }
 
 /** Moves every order of a custom column. */

@@ -29,7 +29,7 @@ import { copyVehicleToRecommendations } from '../recommendations/recommendationW
 import { copyOwnerToBookings } from '../schedule/bookingWrites';
 import { copyOwnerToTyreSets } from '../tyreStorage/copyOwnerToTyreSets';
 import { auditFieldChanges, mergeOrderPatch } from './orderAudit';
-import { assertClientOwnsVehicle, assertOrderUnfinished, assertPromisedAfter } from './orderChecks';
+import { findClientVehicle, assertOrderUnfinished, assertPromisedAfter } from './orderChecks';
 import { assertDiscountChangeable, propagateOrderDiscounts } from './orderDiscounts';
 import { postLineChange } from './orderEffects';
 import { saveOrderChanges } from './orderWrites';
@@ -103,7 +103,7 @@ async function resolveOwnerChange(
 
   const previousClient = await getClient(context, requireClientId(order));
   const client = await getClient(context, requireClientId(nextOrder));
-  await assertClientOwnsVehicle(context, client, nextOrder.vehicle_id);
+  await findClientVehicle(context, client, nextOrder.vehicle_id);
 
   return getDiscountsForClient(nextOrder, previousClient, client);
 }

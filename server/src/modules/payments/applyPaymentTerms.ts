@@ -88,6 +88,6 @@ export async function applyPaymentTerms(
   }
 
   if (terms.hand_over) {
-    await closeOrder(context, addPaymentToOrder(order, terms), lines);
+    await closeOrder(context, { order: addPaymentToOrder(order, terms), lines, client });
   }
 }

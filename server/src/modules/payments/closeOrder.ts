@@ -2,28 +2,23 @@ import { calculateAmountDue } from '@domkrat/core/orders/totals';
 import { calculatePoints } from '@domkrat/core/payments/loyalty/points';
 import { listSoldAmounts } from '@domkrat/core/payments/receipts/positions';
 import type { WriteContext } from '../../context';
-import type { OrderLineRow, WorkOrderRow } from '../../database/schema/orders';
+import { requireClientId } from '../../database/requireClientId';
 import { getSystemColumnId } from '../board/queries';
 import { recordClientVisit } from '../clients/clientWrites';
 import { getClientEarnPercent } from '../clients/loyaltyQueries';
 import { recordLoyaltyEntries } from '../clients/recordLoyaltyEntries';
 import { refreshDueServices } from '../dueServices/dueServiceWrites';
 import { recordSaleEntries } from '../orderLines/recordSaleEntries';
-import { loadHandoverSnapshot } from '../orders/handoverSnapshots';
+import { loadHandoverSnapshot, type Handover } from '../orders/handoverSnapshots';
 import { saveOrderChanges } from '../orders/orderWrites';
 import { accrueOrderPay } from '../payroll/orderPay';
 import { releaseRemainingTime } from '../schedule/releaseOrderBookings';
 
-/**
- * Writes every effect of a handover except its receipt. `order` includes the points and the money
- * of the request that hands it over.
- */
-export async function closeOrder(
-  context: WriteContext,
-  order: WorkOrderRow,
-  lines: OrderLineRow[],
-): Promise<void> {
-  const earn_pct = await getClientEarnPercent(context, order.client_id);
+/** Writes every effect of a handover except its receipt. */
+export async function closeOrder(context: WriteContext, handover: Handover): Promise<void> {
+  const { order, lines, client } = handover;
+  const isVisit = order.kind !== 'counter_sale';
+  const earn_pct = getClientEarnPercent(context, client);
   const points = calculatePoints(order.paid, earn_pct);
   const sales = listSoldAmounts(lines, order.points_spent).map((sale) => ({
     ...sale,
@@ -34,21 +29,20 @@ export async function closeOrder(
 
   await saveOrderChanges(context, order.id, {
     status: 'closed',
-    column_id:
-      order.kind === 'counter_sale' ? null : await getSystemColumnId(context, 'handed_over'),
+    column_id: isVisit ? await getSystemColumnId(context, 'handed_over') : null,
     points_earned: points,
     closed_at: context.now,
-    handover_snapshot: await loadHandoverSnapshot(context, order, lines, dueServices),
+    handover_snapshot: await loadHandoverSnapshot(context, handover, dueServices),
   });
-  if (order.client_id && order.kind !== 'counter_sale') {
-    await recordClientVisit(context, order.client_id);
-  }
   await recordLoyaltyEntries(context, [
     { client_id: order.client_id, order_id: order.id, kind: 'earned', points, earn_pct },
   ]);
   await recordSaleEntries(context, sales);
   await accrueOrderPay(context, order, lines);
-  await releaseRemainingTime(context, order.id);
+  if (isVisit) {
+    await recordClientVisit(context, requireClientId(order));
+    await releaseRemainingTime(context, order.id);
+  }
 
   context.auditEvents.push({
     action: 'order.handed_over',

@@ -7,7 +7,7 @@ import { sumMoney, type MethodAmount } from '@domkrat/core/payments/tenders';
 import type { WriteContext } from '../../context';
 import type { PaymentRow } from '../../database/schema/payments';
 import { createFiscalDocument } from '../fiscal/createFiscalDocument';
-import { addPaidAmount } from '../orders/orderWrites';
+import { addPaidAmounts } from '../orders/orderWrites';
 import { insertPayments, type NewPaymentRow } from '../paymentEntries/insertPayments';
 
 interface OrderReceipt {
@@ -36,8 +36,6 @@ async function appendEntries(context: WriteContext, groups: readonly EntryGroup[
   for (const group of groups) {
     const { order_id, shift_id, kind, receipt, firstPaymentId = randomUUID() } = group;
     const entries = group.entries.filter(({ amount }) => amount !== 0);
-
-    await addPaidAmount(context, order_id, sumMoney(entries));
     const documentId = await createFiscalDocument(context, { ...receipt, order_id, shift_id });
 
     for (const [index, { method, amount }] of entries.entries()) {
@@ -56,6 +54,7 @@ async function appendEntries(context: WriteContext, groups: readonly EntryGroup[
     }
   }
 
+  await addPaidAmounts(context, rows);
   await insertPayments(context, rows);
 }
 

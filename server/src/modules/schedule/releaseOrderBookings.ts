@@ -5,6 +5,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import type { TenantWriteContext } from '../../context';
 import { matchAny, matchTenant } from '../../database/conditions';
+import { selectInstant } from '../../database/opaqueValues';
 import { bookings, type BookingRow } from '../../database/schema/schedule';
 import { saveJobEdits } from './jobEdits';
 
@@ -21,7 +22,7 @@ async function editUnendedBookings(
         matchTenant(context, bookings),
         eq(bookings.order_id, orderId),
         matchAny(bookings.status, ACTIVE_BOOKING_STATUSES),
-        gt(bookings.end, context.now),
+        gt(bookings.end, selectInstant(context.now)),
       ),
     )
     .orderBy(bookings.start);

@@ -43,6 +43,10 @@ export async function sumAwaitedQuantities(
   context: TenantContext,
   counts: readonly Required<CountInput>[],
 ): Promise<Map<string, number>> {
+  if (counts.length === 0) {
+    return new Map();
+  }
+
   const itemIds = counts.map(({ item_id }) => item_id);
   const [firstCountedAt = context.now] = counts.map(({ counted_at }) => counted_at).sort();
 

@@ -3,6 +3,7 @@ import { and, lte, max, sql } from 'drizzle-orm';
 import { pick } from 'es-toolkit';
 import type { TenantContext } from '../../context';
 import { matchReference, matchRows } from '../../database/conditions';
+import { selectInstant } from '../../database/opaqueValues';
 import { items, priceChanges, stocktakeLines, type ItemRow } from '../../database/schema/stock';
 import { NotFoundError } from '../../errors';
 
@@ -29,7 +30,7 @@ export async function loadItemBalances(
     .where(
       and(
         matchReference(stocktakeLines, stocktakeLines.item_id, items),
-        lte(stocktakeLines.counted_at, context.now),
+        lte(stocktakeLines.counted_at, selectInstant(context.now)),
       ),
     )
     .as('last_count');

@@ -6,6 +6,8 @@ import { max, sql } from 'drizzle-orm';
 import { chunk } from 'es-toolkit';
 import type { TenantContext, WriteContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
+import { insertRows } from '../../database/insertRows';
+import { selectInstant } from '../../database/opaqueValues';
 import { stockMovements, stocktakeLines, stocktakes } from '../../database/schema/stock';
 import { sumAwaitedQuantities } from './awaitedQuantities';
 import type { StockMovementInput } from './insertMovements';
@@ -35,7 +37,7 @@ async function sumLaterMovements(
       where ${matchTenant(context, stockMovements)}
         and ${stockMovements.item_id} = counts.item_id
         and ${stockMovements.at} > counts.counted_at
-        and ${stockMovements.at} <= ${context.now}
+        and ${stockMovements.at} <= ${selectInstant(context.now)}
     ) as qty
     from json_to_recordset(${JSON.stringify(counts)}) as counts(item_id uuid, counted_at timestamptz)
   `);
@@ -60,11 +62,17 @@ async function postCounts(
   const postedLines = lines.filter((line) => !line.is_skipped);
 
   const laterQuantities = await sumLaterMovements(context, postedLines);
-  const awaitedQuantities = await sumAwaitedQuantities(context, postedLines);
-  const adjustments = postedLines.map((line): StockMovementInput => {
+  const comparedLines = postedLines.map((line) => {
     const currentQty = getItemBalance(balances, line.item_id).qty;
     const recordedQty = subtractQuantity(currentQty, laterQuantities.get(line.item_id) ?? 0);
-    const expectedQty = calculateExpectedQty(recordedQty, awaitedQuantities.get(line.item_id) ?? 0);
+    return { ...line, recordedQty };
+  });
+  const shortLines = comparedLines.filter(({ recordedQty }) => recordedQty < 0);
+  const awaitedQuantities = await sumAwaitedQuantities(context, shortLines);
+
+  const adjustments = comparedLines.map((line): StockMovementInput => {
+    const awaitedQty = awaitedQuantities.get(line.item_id) ?? 0;
+    const expectedQty = calculateExpectedQty(line.recordedQty, awaitedQty);
     return {
       item_id: line.item_id,
       type: 'adjust',
@@ -77,10 +85,11 @@ async function postCounts(
   });
 
   await recordStockMovements(context, adjustments);
-  const parentKey = { org_id: context.organisation.id, stocktake_id: stocktakeId };
-  await context.database
-    .insert(stocktakeLines)
-    .values(lines.map((line) => ({ ...line, ...parentKey })));
+  await insertRows(
+    context,
+    stocktakeLines,
+    lines.map((line) => ({ ...line, stocktake_id: stocktakeId })),
+  );
 
   return { skippedCount: lines.length - postedLines.length };
 }

@@ -13,6 +13,10 @@ export function resolveStockTime(
   deviceTime: string | undefined,
   itemCreatedAt: string | null = null,
 ): string {
+  if (deviceTime === undefined) {
+    return context.now;
+  }
+
   const editTime = resolveEditTime(context, deviceTime);
   const isTooOld = editTime < addMilliseconds(context.now, -MAX_BACKDATING_MS);
   const isBeforeCreation = itemCreatedAt !== null && editTime < itemCreatedAt;

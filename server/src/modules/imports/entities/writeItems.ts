@@ -43,6 +43,10 @@ async function postOpeningStock(context: TenantWriteContext, writes: ItemWrite[]
   const movements = writes.flatMap(({ id, changes: { qty } }) =>
     qty ? buildOpeningMovement(id, qty, context.now) : [],
   );
+  if (movements.length === 0) {
+    return;
+  }
+
   const itemIds = movements.map(({ item_id }) => item_id);
   const itemIdsWithMovements = await listItemIdsWithMovements(context, itemIds);
 

@@ -77,7 +77,9 @@ export async function returnLines(
   await shrinkOpenPlan(context, order.id, calculateAmountDue(order) - refund.creditAmount);
   const restockedCosts = await restockLines(context, returnedAmounts);
   await reverseReturnedPay(context, order);
-  await refreshDueServices(context, [order.vehicle_id]);
+  if (returnedAmounts.some(({ line }) => line.kind === 'service')) {
+    await refreshDueServices(context, [order.vehicle_id]);
+  }
   await recordSaleEntries(
     context,
     returnedAmounts.map((returned) => ({

@@ -1,6 +1,6 @@
 import type { Allocation, ItemStock } from '@domkrat/core/stock/lots/itemStock';
 import { and, getTableColumns, isNull, or, sql, type SQL } from 'drizzle-orm';
-import { groupBy, sortBy, uniq, uniqBy } from 'es-toolkit';
+import { differenceBy, groupBy, sortBy, uniq, uniqBy } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
 import { matchAny, matchReference, matchTenant } from '../../../database/conditions';
 import { orderLines } from '../../../database/schema/orders';
@@ -55,13 +55,16 @@ function listAllocations(
     .where(and(matchTenant(context, stockAllocations), condition));
 }
 
-async function listLotsOfAllocations(
+/** Returns the lots of `allocations` that are not among `loadedLots`. */
+async function listMissingLots(
   context: TenantContext,
   allocations: readonly StoredAllocation[],
+  loadedLots: readonly StockLotRow[],
 ): Promise<StockLotRow[]> {
-  const keys = allocations
+  const allocatedKeys = allocations
     .map(({ item_id, lot_number }) => ({ item_id, number: lot_number }))
     .filter((key) => key.number !== null);
+  const keys = differenceBy(allocatedKeys, loadedLots, (key) => `${key.item_id}:${key.number}`);
   const { item_id, number } = stockLots;
 
   return keys.length > 0
@@ -114,7 +117,7 @@ export async function loadItemStocks(
       or(isNull(stockAllocations.lot_number), matchAny(stockAllocations.origin_id, originIds)),
     ),
   );
-  const allocatedLots = await listLotsOfAllocations(context, allocations);
+  const allocatedLots = await listMissingLots(context, allocations, lots);
   const repricedLots = changedLots ? await listLots(context, and(isItemLot, changedLots)) : [];
   const repricedAllocations = await listAllocationsOfLots(context, repricedLots);
   const siblingAllocations = await listSiblingAllocations(

@@ -3,10 +3,11 @@ import { saveReview } from '@domkrat/server/modules/reviews/saveReview';
 import { REVIEWS } from './data/reviews';
 import { scheduleWrite, type DemoShop } from './demoShop';
 import { addMinutes } from './demoTime';
-import type { DemoOrder } from './orders';
+import { calculateDurationHours, type DemoOrder } from './orders';
 
 const ORDERS_PER_REVIEW = 6;
-const REVIEW_DELAY_MINUTES = 340;
+/** Counted from the end of the work. */
+const REVIEW_DELAY_MINUTES = 70;
 
 /** `completedOrders` are sorted oldest first. */
 export function scheduleReviews(shop: DemoShop, completedOrders: DemoOrder[]): void {
@@ -16,9 +17,10 @@ export function scheduleReviews(shop: DemoShop, completedOrders: DemoOrder[]): v
       return;
     }
 
+    const workMinutes = calculateDurationHours(order.repairs) * 60;
     scheduleWrite(
       shop,
-      addMinutes(order.createdAt, REVIEW_DELAY_MINUTES),
+      addMinutes(order.createdAt, workMinutes + REVIEW_DELAY_MINUTES),
       'admin',
       async (context) => {
         const id = await saveReview(context, { ...review, order_id: order.id });

@@ -1,6 +1,7 @@
 import { createReadyOrder } from '../support/messageFixtures';
 import { listSyncedRows } from '../support/testClient';
 import { fillField, getButton, getField, getVisibleText, tapButton } from './support/actions';
+import { restartApp } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 
 test("a client's message is opened from Home and answered", async ({
@@ -21,7 +22,7 @@ test("a client's message is opened from Home and answered", async ({
   await expect(getVisibleText(page, /Отправлено$/)).toBeVisible();
   await expect(getField(page, 'Сообщение')).toHaveValue('');
   expect(whatsapp.account.messages).toMatchObject([{ text: 'Ждём вас' }]);
-  expect(await listSyncedRows(admin, 'inbound_messages')).toEqual([]);
+  await expect.poll(() => listSyncedRows(admin, 'inbound_messages')).toEqual([]);
 });
 
 test('a reply that failed to send is restored after a restart', async ({
@@ -36,7 +37,7 @@ test('a reply that failed to send is restored after a restart', async ({
   await fillField(page, 'Сообщение', 'Ждём вас');
   await Promise.all([page.waitForEvent('requestfailed'), tapButton(page, 'Отправить сообщение')]);
 
-  await page.reload();
+  await restartApp(page);
 
   await expect(getField(page, 'Сообщение')).toHaveValue('Ждём вас');
 });

@@ -5,6 +5,7 @@ import { buildGoodsLine, createTestOrder, getOrder } from '../support/orderFixtu
 import { createTestItem } from '../support/stockFixtures';
 import { requireData } from '../support/testClient';
 import { getSheet, getVisibleText, selectOption, tapButton } from './support/actions';
+import { restartApp } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 import { startTapCounter } from './support/tapCounter';
 
@@ -48,7 +49,7 @@ test('a basket that never arrived is sold once after a restart and a discard', a
   await tapButton(page, 'Наличные');
   await tapButton(page, 'Принять оплату');
   await getVisibleText(page, 'Нет ответа от сервера').waitFor();
-  await page.reload();
+  await restartApp(page);
 
   await tapButton(page, 'Проверить');
   await tapButton(page, 'Отменить операцию');

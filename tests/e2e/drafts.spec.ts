@@ -1,4 +1,5 @@
 import { fillField, getButton, getField, getVisibleText, tapButton } from './support/actions';
+import { restartApp } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 
 let page;
@@ -6,7 +7,7 @@ test.beforeEach(async ({ organisation: { director }, openApp }) => {
   page = await openApp(director, '/item-form');
   await fillField(page, 'Название', 'Фильтр салона');
   await fillField(page, 'Цена', '750');
-  await page.reload();
+  await restartApp(page);
   await tapButton(page, 'Восстановить');
 });
 
@@ -19,7 +20,7 @@ test('a saved draft is not offered again', async () => {
   await tapButton(page, 'Сохранить');
   await getVisibleText(page, 'Товар добавлен').waitFor();
 
-  await page.goto('/item-form');
+  await restartApp(page, '/item-form');
 
   await expect(getField(page, 'Название')).toHaveValue('');
   await expect(getButton(page, 'Восстановить')).toBeHidden();

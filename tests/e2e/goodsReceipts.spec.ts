@@ -4,6 +4,7 @@ import { createTestItem, getItemQty } from '../support/stockFixtures';
 import { createTestSupplier, getSupplierDebt, receiveTestGoods } from '../support/supplierFixtures';
 import { listSyncedRows, requireData } from '../support/testClient';
 import { fillField, getField, getVisibleText, tapButton } from './support/actions';
+import { restartApp } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 import { pickFile } from './support/pickFile';
 import { startTapCounter } from './support/tapCounter';
@@ -54,7 +55,7 @@ test('a confirmed match survives a restart before posting', async ({
   await tapButton(page, 'Готово');
   await expect(getVisibleText(page, 'На склад · 1')).toBeVisible();
 
-  await page.reload();
+  await restartApp(page);
   await tapButton(page, 'Восстановить');
   await tapButton(page, 'Принять на склад');
 

@@ -13,6 +13,7 @@ import {
   selectOption,
   tapButton,
 } from './support/actions';
+import { restartApp } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 import { startTapCounter } from './support/tapCounter';
 
@@ -107,7 +108,7 @@ test('restores the vehicle and its marked damage after the app has ended', async
   await tapButton(page, 'Готово');
   await getSheet(page, 'Повреждения').waitFor({ state: 'detached' });
 
-  await page.reload();
+  await restartApp(page);
   await tapButton(page, 'Восстановить');
   await tapButton(page, 'Принять');
 

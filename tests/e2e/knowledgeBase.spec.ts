@@ -3,6 +3,7 @@ import { createTestVideo } from '../support/mediaFixtures';
 import { createTestOrder } from '../support/orderFixtures';
 import { openTestShift } from '../support/shiftFixtures';
 import { fillField, getButton, getField, getVisibleText, tapButton } from './support/actions';
+import { restartApp } from './support/deviceStorage';
 import { getCenter } from './support/dragByTouch';
 import { expect, test } from './support/fixtures';
 import { recordTestVideo } from './support/recordTestVideo';
@@ -127,7 +128,7 @@ test('a draft is restored after the app restarts', async ({
   await pickVideo(page, createTestVideo());
   await getVisibleText(page, 'Видео 1').waitFor();
 
-  await page.reload();
+  await restartApp(page);
   await tapButton(page, 'Восстановить');
 
   await expect(getField(page, 'Текст')).toHaveValue('Совместите метки');

@@ -21,6 +21,7 @@ import {
   selectOption,
   tapButton,
 } from './support/actions';
+import { restartApp } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 
 async function createReadyOrder(employee, fields = {}) {
@@ -185,7 +186,7 @@ test('a payment with a lost response is checked after a restart and stored once'
   await fillField(page, 'Получено', '800');
   await tapButton(page, 'Принять предоплату');
   await getButton(page, 'Проверить').waitFor();
-  await page.reload();
+  await restartApp(page);
   await tapButton(page, 'Проверить оплату');
   await tapButton(getSheet(page, 'Оплата не подтверждена'), 'Проверить');
 

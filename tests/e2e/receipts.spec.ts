@@ -17,6 +17,7 @@ import {
   getVisibleText,
   tapButton,
 } from './support/actions';
+import { restartApp } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 
 async function createFailedReceipt(server: TestServer) {
@@ -45,7 +46,7 @@ test('acceptance check 6: an unreachable register keeps the payment and blocks c
   await page.getByRole('radio', { name: 'Наличные' }).tap();
   await tapButton(page, 'Принять предоплату');
   await expect(page.getByRole('dialog').getByText('Чек не пробит')).toBeVisible();
-  await page.goto('/shift');
+  await restartApp(page, '/shift');
 
   await expect(getVisibleText(page, 'Нет связи с кассой')).toBeVisible();
   await expect(getVisibleText(page, 'Смену нельзя закрыть, пока не пробит 1 чек')).toBeVisible();

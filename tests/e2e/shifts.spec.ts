@@ -11,6 +11,7 @@ import {
   getVisibleText,
   tapButton,
 } from './support/actions';
+import { restartApp } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 import { readSharedPdf } from './support/readSharedPdf';
 
@@ -105,7 +106,7 @@ test.describe('with a float of 5,000', () => {
     await fillField(page, 'Сумма', '1000');
     await tapButton(page, 'Изъять из кассы');
     await getVisibleText(page, 'Нет ответа от сервера').waitFor();
-    await page.reload();
+    await restartApp(page);
 
     await tapButton(page, 'Закрыть смену');
     const sheet = page.getByRole('dialog', { name: 'Закрытие смены' });

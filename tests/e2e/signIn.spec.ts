@@ -6,6 +6,7 @@ import {
   openTab,
   tapButton,
 } from './support/actions';
+import { restartApp } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 
 async function requestCode(page, login) {
@@ -36,7 +37,7 @@ test('the session persists across a restart of the app', async ({
   await signInByCode(page, server, organisation.admin.login);
   await getVisibleText(page, 'Выручка сегодня').waitFor();
 
-  await page.reload();
+  await restartApp(page);
 
   await expect(getVisibleText(page, 'Выручка сегодня')).toBeVisible();
 });

@@ -11,6 +11,7 @@ import {
   selectOption,
   tapButton,
 } from './support/actions';
+import { restartApp } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 
 const BARCODE = '4011558727109';
@@ -57,7 +58,7 @@ test('a scanned count persists across a restart and is posted offline', async ({
   await getField(getSheet(page, 'Сканер'), COUNT_FIELD).waitFor();
   await tapButton(page, 'Готово');
 
-  await page.reload();
+  await restartApp(page);
   await tapButton(page, 'Провести');
   await page.context().setOffline(true);
   await tapButton(page, 'Провести инвентаризацию');
@@ -135,7 +136,7 @@ test('a photo taken offline is uploaded after a restart', async ({
   await tapButton(page, 'Снять');
   await getVisibleText(page, 'Снято: 1').waitFor();
 
-  await page.reload();
+  await restartApp(page);
   await getButton(page, 'Фото 1, ждёт отправки').locator('img').waitFor();
   await page.unrouteAll();
 

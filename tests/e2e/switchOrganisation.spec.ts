@@ -1,6 +1,7 @@
 import { listSyncedRows, requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { fillField, getVisibleText, openTab, tapButton } from './support/actions';
+import { restartApp } from './support/deviceStorage';
 import { expect, test as baseTest } from './support/fixtures';
 
 const test = baseTest.extend({
@@ -20,7 +21,7 @@ async function switchOrganisation(page, rowText: RegExp) {
 
 async function restartAfterSwitch(page) {
   await getVisibleText(page, 'Вы перешли в другую организацию').waitFor();
-  await page.goto('/');
+  await restartApp(page, '/');
 }
 
 test('an unsent edit waits for the return to its organisation', async ({
@@ -35,7 +36,7 @@ test('an unsent edit waits for the return to its organisation', async ({
   await fillField(page, 'Фамилия и имя', 'Иван Петров');
   await tapButton(page, 'Сохранить');
   await getVisibleText(page, 'Иван Петров').waitFor();
-  await page.goto('/');
+  await restartApp(page, '/');
 
   await switchOrganisation(page, /Сменить организацию/);
   await restartAfterSwitch(page);

@@ -1,13 +1,10 @@
 import { createTestItem } from '../support/stockFixtures';
 import { signIn } from '../support/testClient';
 import { fillField, getVisibleText, tapButton } from './support/actions';
+import { readDeviceStorage } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 
 const ITEM_COST = 4_071_937;
-
-async function readDeviceStorage(page) {
-  return JSON.stringify(await page.context().storageState({ indexedDB: true }));
-}
 
 test('an employee added by phone can sign in', async ({
   server,
@@ -32,7 +29,7 @@ test('removed permissions hide an open screen and delete its cached data', async
   await createTestItem(admin, { cost: ITEM_COST });
   const adminPage = await openApp(admin, '/stocktakes');
   await getVisibleText(adminPage, 'Начать пересчёт').waitFor();
-  expect(await readDeviceStorage(adminPage)).toContain(String(ITEM_COST));
+  await expect.poll(() => readDeviceStorage(adminPage)).toContain(String(ITEM_COST));
   const directorPage = await openApp(director, `/employee/${admin.id}`);
 
   await tapButton(directorPage, 'Изменить данные и права');
@@ -42,5 +39,5 @@ test('removed permissions hide an open screen and delete its cached data', async
   await tapButton(directorPage, 'Сохранить');
 
   await expect(getVisibleText(adminPage, 'Раздел закрыт')).toBeVisible();
-  expect(await readDeviceStorage(adminPage)).not.toContain(String(ITEM_COST));
+  await expect.poll(() => readDeviceStorage(adminPage)).not.toContain(String(ITEM_COST));
 });

@@ -33,11 +33,11 @@ const CASES = [
 for (const { name, field, value, expectedText } of CASES) {
   test(`the order screen shows a fallback for an unknown ${name}`, async ({ server, openApp }) => {
     const till = await createTestTill(server);
-    const page = await openApp(till.director);
-    await replaceEnumValue(page, server.apiUrl, field, value);
     till.register.setMode('no_paper');
     const payment = await createTestSale(till);
     await waitForFiscalWorker(till);
+    const page = await openApp(till.director, '/blank');
+    await replaceEnumValue(page, server.apiUrl, field, value);
 
     await page.goto(`/order/${payment.order_id}`);
 

@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { getChromiumLaunchOptions } from '@domkrat/dev/chromium';
 import { defineConfig } from '@playwright/test';
+import { PHONE_OPTIONS } from './e2e/support/phoneOptions';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -15,14 +16,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     launchOptions: getChromiumLaunchOptions(),
-    viewport: { width: 390, height: 844 },
-    hasTouch: true,
-    isMobile: true,
-    // Reanimated then opens and closes sheets in one frame.
-    contextOptions: { reducedMotion: 'reduce' },
-    locale: 'ru-RU',
-    // Differs from the shop's zone, so a time shown in the phone's zone fails a test.
-    timezoneId: 'Asia/Vladivostok',
+    contextOptions: PHONE_OPTIONS,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -20,6 +20,7 @@ function getBuildOptions(mode: 'development' | 'production', environment = {}): 
     // The standard setup of react-native-web. Only libraries have `.web` files.
     alias: { 'react-native': 'react-native-web' },
     resolveExtensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.js', '.json'],
+    mainFields: ['browser', 'module', 'main'],
     loader: { '.js': 'jsx', '.png': 'dataurl' },
     define: {
       __DEV__: String(mode === 'development'),

@@ -1,5 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 import { getCenter, startTouch } from './dragByTouch';
+import { pauseClock } from './PagePool';
 
 const RIGHT_EDGE = { x: 380, y: 300 };
 
@@ -18,7 +19,7 @@ export async function dragCardRight(page: Page, sourceTitle: string, targetTitle
   await page.getByText('Потяните к краю экрана').waitFor();
 
   // The board scrolls only while the page's clock runs, so a slow machine cannot pass the target.
-  await page.clock.pauseAt(Date.now());
+  await pauseClock(page);
   await touch.moveTo(RIGHT_EDGE);
   const dropHint = page.getByText(`Отпустите: этап «${targetTitle}»`);
   while (!(await dropHint.isVisible())) {

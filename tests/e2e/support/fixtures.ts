@@ -1,10 +1,12 @@
-import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { test as baseTest, expect, type Page, type ViewportSize } from '@playwright/test';
 import {
   createTestOrganisation,
   createTestSession,
   type TestOrganisation,
 } from '../../support/testOrganisation';
 import { startTestServer, type TestServer } from '../../support/testServer';
+import { PagePool } from './PagePool';
+import { PHONE_OPTIONS } from './phoneOptions';
 
 /** A Friday noon in the shop's zone: within the working hours and the message sending hours. */
 const DEFAULT_SERVER_TIME = '2027-01-15T12:00:00+03:00';
@@ -16,11 +18,13 @@ interface Fixtures {
   openApp: (
     employee: { login: string } | null,
     path?: string,
-    options?: BrowserContextOptions,
+    options?: { viewport: ViewportSize },
   ) => Promise<Page>;
 }
 
-export const test = baseTest.extend<Fixtures, { workerServer: TestServer }>({
+export const test = baseTest.extend<Fixtures, { pagePool: PagePool; workerServer: TestServer }>({
+  pagePool: [({ browser }, use) => use(new PagePool(browser)), { scope: 'worker' }],
+
   workerServer: [
     async ({}, use) => {
       const server = await startTestServer();
@@ -40,32 +44,33 @@ export const test = baseTest.extend<Fixtures, { workerServer: TestServer }>({
     await use(await createTestOrganisation(server));
   },
 
-  async openApp({ browser, server }, use) {
-    const origin = process.env.PREVIEW_URL;
-    const contexts = [];
+  async openApp({ pagePool, server }, use) {
+    const pages = [];
     const uncaughtErrors = [];
+    const recordError = (error: Error) => uncaughtErrors.push(error.stack);
 
-    await use(async (employee, path = '/', options = {}) => {
+    await use(async (employee, path = '/', { viewport } = PHONE_OPTIONS) => {
+      const page = await pagePool.acquirePage();
+      pages.push(page);
+      page.on('pageerror', recordError);
+      await page.setViewportSize(viewport);
+
       const tokens = employee && (await createTestSession(server, employee.login)).tokens;
-      const localStorage = [
-        { name: 'apiUrl', value: server.apiUrl },
-        { name: 'controlUrl', value: server.controlUrl },
-        { name: 'tokens', value: JSON.stringify(tokens) },
-      ];
-      const context = await browser.newContext({
-        baseURL: origin,
-        storageState: { cookies: [], origins: [{ origin, localStorage }] },
-        ...options,
+      await page.goto('/blank');
+      await page.evaluate((items) => void Object.assign(localStorage, items), {
+        apiUrl: server.apiUrl,
+        controlUrl: server.controlUrl,
+        tokens: JSON.stringify(tokens),
       });
-      contexts.push(context);
 
-      const page = await context.newPage();
-      page.on('pageerror', (error) => uncaughtErrors.push(error.stack));
       await page.goto(path);
       return page;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
+    for (const page of pages) {
+      page.off('pageerror', recordError);
+      await pagePool.releasePage(page);
+    }
     expect(uncaughtErrors).toEqual([]);
   },
 });

@@ -1,4 +1,5 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
+import { executeChildTask } from './childProcesses/executeChildTask';
 import { createCounters } from './counters';
 import { createRevisionListener } from './database/revisionListener';
 import { createFairQueue } from './limits/fairQueue';
@@ -17,6 +18,7 @@ export function createServices(dependencies: ServerDependencies): Services {
     writeQueue: createWriteQueue(),
     importExportQueue: createFairQueue(limits, 'organisation_file_tasks'),
     childProcessQueue: createFairQueue(limits, 'organisation_file_tasks'),
+    executeChildTask,
     imageQueue: createFairQueue(limits, 'organisation_uploads'),
     longPollQueue: createFairQueue(limits),
     requestLimiter: createRequestLimiter(limits),

@@ -1,5 +1,6 @@
 import type { Pool } from 'pg';
 import type { Logger } from 'pino';
+import type { executeChildTask } from './childProcesses/executeChildTask';
 import type { Counters } from './counters';
 import type { Database } from './database/connection';
 import type { RevisionListener } from './database/revisionListener';
@@ -53,6 +54,7 @@ export interface Services extends ServerDependencies {
   writeQueue: WriteQueue;
   importExportQueue: FairQueue;
   childProcessQueue: FairQueue;
+  executeChildTask: typeof executeChildTask;
   imageQueue: FairQueue;
   longPollQueue: FairQueue;
   requestLimiter: RequestLimiter;

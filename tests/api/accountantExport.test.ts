@@ -10,6 +10,7 @@ import {
 } from '../support/companyFixtures';
 import { downloadSheets, getReport } from '../support/financeFixtures';
 import { buildGoodsLine } from '../support/orderFixtures';
+import { parseFilesInProcess } from '../support/parseFilesInProcess';
 import {
   buildCounterSaleBody,
   buildTenders,
@@ -30,6 +31,7 @@ import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
+parseFilesInProcess(server);
 await server.setTime('2027-01-15T09:00:00Z');
 
 const { orgId, director } = await createTestOrganisation(server);

@@ -8,12 +8,14 @@ import {
   createTestTransfer,
   uploadStatement,
 } from '../support/companyFixtures';
+import { parseFilesInProcess } from '../support/parseFilesInProcess';
 import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
+parseFilesInProcess(server);
 
 let director, admin, company;
 beforeEach(async () => {

@@ -8,12 +8,14 @@ import {
   TORG12_ROWS,
 } from '../support/deliveryNoteFixtures';
 import { buildWorkbook } from '../support/importFixtures';
+import { parseFilesInProcess } from '../support/parseFilesInProcess';
 import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
+parseFilesInProcess(server);
 server.clock.setTime('2027-01-15T09:00:00Z');
 
 const { admin } = await createTestOrganisation(server);

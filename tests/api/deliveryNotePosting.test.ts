@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { buildNoteCsv, parseNoteFile, SELLER_TAX_ID } from '../support/deliveryNoteFixtures';
 import { buildGoodsLine, createTestOrder, getOrder } from '../support/orderFixtures';
+import { parseFilesInProcess } from '../support/parseFilesInProcess';
 import { createTestItem, getItem } from '../support/stockFixtures';
 import {
   createTestSupplier,
@@ -15,6 +16,7 @@ import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
+parseFilesInProcess(server);
 
 let admin;
 let supplier;

@@ -1,5 +1,6 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createImportClient } from '../support/importFixtures';
+import { parseFilesInProcess } from '../support/parseFilesInProcess';
 import { createTestItem } from '../support/stockFixtures';
 import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
@@ -7,6 +8,7 @@ import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
+parseFilesInProcess(server);
 
 let director, importFile;
 beforeEach(async () => {

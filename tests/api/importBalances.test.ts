@@ -7,6 +7,7 @@ import {
 } from '../support/companyFixtures';
 import { getReport } from '../support/financeFixtures';
 import { buildWorkbook, createImportClient, listRowsByName } from '../support/importFixtures';
+import { parseFilesInProcess } from '../support/parseFilesInProcess';
 import { createTestSupplier, getSupplierDebt, reverseTestEntry } from '../support/supplierFixtures';
 import { requireData } from '../support/testClient';
 import { createTestEmployee, createTestOrganisation } from '../support/testOrganisation';
@@ -14,6 +15,7 @@ import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
+parseFilesInProcess(server);
 await server.setTime('2027-01-15T09:00:00Z');
 
 const FILES = {

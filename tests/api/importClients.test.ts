@@ -1,11 +1,13 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createImportClient, listRowsByName } from '../support/importFixtures';
+import { parseFilesInProcess } from '../support/parseFilesInProcess';
 import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
+parseFilesInProcess(server);
 
 const HEADER = 'ФИО;Телефон;Гос. номер;Пробег;Согласие на рассылку';
 

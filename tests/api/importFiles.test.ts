@@ -1,10 +1,12 @@
 import { afterAll, describe, expect, it } from 'vitest';
 import { buildWorkbook, createImportClient } from '../support/importFixtures';
+import { parseFilesInProcess } from '../support/parseFilesInProcess';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
+parseFilesInProcess(server);
 
 const { admin } = await createTestOrganisation(server);
 const { importFile } = createImportClient(server, admin);

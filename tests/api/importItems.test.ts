@@ -2,6 +2,7 @@ import { writeItems } from '@domkrat/server/modules/imports/entities/writeItems'
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createImportClient, listRowsByName } from '../support/importFixtures';
+import { parseFilesInProcess } from '../support/parseFilesInProcess';
 import { createTestItem, listItemMovements } from '../support/stockFixtures';
 import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
@@ -9,6 +10,7 @@ import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
+parseFilesInProcess(server);
 
 const OIL_CSV = 'Товар;Остаток;Цена\nМасло моторное;4;850\n';
 const TOTAL_COST_CSV = 'Товар;Количество;Себестоимость;Цена\nМасло разливное;41,5;17 430;650';

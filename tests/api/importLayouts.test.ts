@@ -4,6 +4,7 @@ import { utils, write } from '@e965/xlsx';
 import { range } from 'es-toolkit';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createImportClient, listRowsByName } from '../support/importFixtures';
+import { parseFilesInProcess } from '../support/parseFilesInProcess';
 import { createTestItem } from '../support/stockFixtures';
 import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
@@ -11,6 +12,7 @@ import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
+parseFilesInProcess(server);
 
 const emptyShop = createImportClient(server, (await createTestOrganisation(server)).admin);
 

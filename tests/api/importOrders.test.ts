@@ -2,12 +2,14 @@ import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
 import { createImportClient, listRowsByName } from '../support/importFixtures';
 import { getOrder } from '../support/orderFixtures';
+import { parseFilesInProcess } from '../support/parseFilesInProcess';
 import { requireData } from '../support/testClient';
 import { createTestOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
 afterAll(() => server.stop());
+parseFilesInProcess(server);
 
 const HEADER = '№ заказа;Дата;Клиент;Госномер;Наименование;Артикул;Кол-во;Сумма';
 const FIRST_ROW = '418;03.11.2025;Ким Олег;А123ВС77;Замена масла;;1;900';

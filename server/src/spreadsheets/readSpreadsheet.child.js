@@ -1,13 +1,8 @@
 // The child process of readSpreadsheet.ts, which declares the type of a chunk.
 import { fileTypeFromBuffer } from 'file-type';
 import yauzl from 'yauzl';
+import { assertWithinLimit, BYTES_PER_MEGABYTE, TaskError } from '../childProcesses/childTask.js';
 import { decodeText } from '../childProcesses/decodeText.js';
-import {
-  assertWithinLimit,
-  BYTES_PER_MEGABYTE,
-  serveTask,
-  TaskError,
-} from '../childProcesses/serveTask.js';
 import { parseDelimitedText } from './parseDelimitedText.js';
 import { parseWorkbook } from './parseWorkbook.js';
 
@@ -78,7 +73,7 @@ function limitRanges(ranges, rowLimit, limits) {
     }));
 }
 
-serveTask(async function* readSheets(input, limits) {
+export default async function* readSheets(input, limits) {
   const sheets = await parseSheets(input, limits).catch((error) => {
     throw error instanceof TaskError ? error : new TaskError(describeFailure(error));
   });
@@ -103,4 +98,4 @@ serveTask(async function* readSheets(input, limits) {
       yield { ...emptyChunk, mergedRanges: ranges.slice(index, index + CHUNK_LENGTH) };
     }
   }
-});
+}

@@ -1,7 +1,6 @@
 // The child process of writeWorkbook.ts, which declares the type of `sheets`.
 import { deserialize } from 'node:v8';
 import { utils, write } from '@e965/xlsx';
-import { serveTask } from '../childProcesses/serveTask.js';
 
 const MONEY_FORMAT = '#,##0.00';
 const DATE_FORMAT = 'dd\\.mm\\.yyyy';
@@ -29,10 +28,10 @@ function buildWorksheet({ columns, rowChunks }) {
   return worksheet;
 }
 
-serveTask(function* writeSheets(sheets) {
+export default function* writeSheets(sheets) {
   const workbook = utils.book_new();
   for (const sheet of sheets) {
     utils.book_append_sheet(workbook, buildWorksheet(sheet), sheet.name);
   }
   yield write(workbook, { type: 'buffer', bookType: 'xlsx', bookSST: true, compression: true });
-});
+}

@@ -1,6 +1,6 @@
 // The child process of parseBankStatement.ts, which declares the type of a chunk.
+import { assertWithinLimit, TaskError } from '../../childProcesses/childTask.js';
 import { decodeText } from '../../childProcesses/decodeText.js';
-import { assertWithinLimit, serveTask, TaskError } from '../../childProcesses/serveTask.js';
 
 const CHUNK_LENGTH = 200;
 
@@ -95,7 +95,7 @@ function readDocument(fields, maxLengths) {
   };
 }
 
-serveTask(function* readIncomingDocuments({ bytes, shop, maxLengths }, limits) {
+export default function* readIncomingDocuments({ bytes, shop, maxLengths }, limits) {
   const { accounts, documents } = parseSections(decodeText(bytes).replaceAll('\0', ''));
   const incomingDocuments = documents
     .filter((fields) => isIncoming(fields, accounts, shop))
@@ -106,4 +106,4 @@ serveTask(function* readIncomingDocuments({ bytes, shop, maxLengths }, limits) {
   for (let index = 0; index < incomingDocuments.length; index += CHUNK_LENGTH) {
     yield incomingDocuments.slice(index, index + CHUNK_LENGTH);
   }
-});
+}

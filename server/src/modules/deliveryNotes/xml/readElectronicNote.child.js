@@ -1,7 +1,6 @@
 // The child process of readElectronicNote.ts, which declares the type of the only chunk.
 import { XMLParser } from 'fast-xml-parser';
 import { decodeText } from '../../../childProcesses/decodeText.js';
-import { serveTask } from '../../../childProcesses/serveTask.js';
 
 const ROUBLE_CODE = '643';
 const SERVICE_KINDS = ['2', '3'];
@@ -73,7 +72,7 @@ function findUnsupportedReason(xml) {
   return currencyCode && currencyCode !== ROUBLE_CODE ? 'foreign_currency' : undefined;
 }
 
-serveTask(function* readDocument({ bytes, lineLimit }) {
+export default function* readDocument({ bytes, lineLimit }) {
   const xml = parseXml(decodeText(bytes));
   const unsupportedReason = findUnsupportedReason(xml);
   if (unsupportedReason) {
@@ -92,4 +91,4 @@ serveTask(function* readDocument({ bytes, lineLimit }) {
     total: getAttribute(table.ВсегоОпл, 'СтТовУчНалВсего'),
     lines: table.СведТов.slice(0, lineLimit).map(readLine),
   };
-});
+}

@@ -1,6 +1,9 @@
 import { readFile, rm } from 'node:fs/promises';
 import { build } from 'esbuild';
 
+// @domkrat/core is TypeScript source. The others have hundreds of modules, which slow down the start.
+const BUNDLED_DEPENDENCIES = ['@domkrat/core', 'drizzle-orm', 'es-toolkit', 'zod'];
+
 const [outputDirectory = 'dist'] = process.argv.slice(2);
 const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
@@ -14,6 +17,5 @@ await build({
   format: 'esm',
   target: 'node20',
   sourcemap: true,
-  // @domkrat/core is TypeScript source, so it is the one dependency that is bundled.
-  external: Object.keys(dependencies).filter((name) => name !== '@domkrat/core'),
+  external: Object.keys(dependencies).filter((name) => !BUNDLED_DEPENDENCIES.includes(name)),
 });

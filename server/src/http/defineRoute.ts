@@ -1,5 +1,6 @@
 // Responses are parsed with their schema, which removes every column that it does not declare.
 import type { ListResponse } from '@domkrat/core/api/envelope';
+import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import type { PermissionRequirement } from '@domkrat/core/employees/permissions';
 import { z } from 'zod';
 import { assertPermission, type EmployeeContext, type WriteContext } from '../context';
@@ -30,6 +31,11 @@ type CustomDeclaration = Pick<
   Route,
   'method' | 'summary' | 'response' | 'envelope' | 'bodyFormats' | 'bodyContentType'
 >;
+
+// Compiling every response schema at the start would take a fifth of it, and many routes share one.
+const compileSchema = memoizeByReference(<Data>(schema: z.ZodType<Data>): z.ZodType<Data> =>
+  z.compile(schema),
+);
 
 function runUpload(context: EmployeeContext, upload: () => Promise<void>): Promise<void> {
   const { requestLimiter } = context.services;
@@ -120,12 +126,11 @@ export function defineReadRoute<Path extends string, Data, Query = undefined>(
     ): Promise<NoInfer<Data>>;
   },
 ): Route {
-  const dataSchema = z.compile(declaration.response);
-
   return defineProtectedRoute({
     ...declaration,
     async respond(context, input) {
       const resolvedInput = await resolveMergedIds(context, declaration.path, input);
+      const dataSchema = compileSchema(declaration.response);
       const data = await declaration.read(context, resolvedInput);
       input.response.json({ data: dataSchema.parse(data) });
     },
@@ -143,12 +148,11 @@ export function defineListRoute<Path extends string, Row, Query = undefined>(
     ): Promise<ListResponse<NoInfer<Row>>>;
   },
 ): Route {
-  const rowSchema = z.compile(declaration.response);
-
   return defineProtectedRoute({
     ...declaration,
     async respond(context, input) {
       const resolvedInput = await resolveMergedIds(context, declaration.path, input);
+      const rowSchema = compileSchema(declaration.response);
       const { data, next_cursor } = await declaration.list(context, resolvedInput);
       input.response.json({
         data: data.map((row) => rowSchema.parse(row)),
@@ -171,8 +175,6 @@ export function defineWriteRoute<Path extends string, Data, Body = undefined>(
     read(context: EmployeeContext, resourceId: string): Promise<NoInfer<Data>> | NoInfer<Data>;
   },
 ): Route {
-  const dataSchema = z.compile(declaration.response);
-
   return defineProtectedRoute({
     ...declaration,
     body: declaration.body && z.compile(declaration.body),
@@ -186,6 +188,7 @@ export function defineWriteRoute<Path extends string, Data, Body = undefined>(
         },
       );
 
+      const dataSchema = compileSchema(declaration.response);
       const data = await declaration.read(context, resourceId);
       input.response.json({ data: dataSchema.parse(data), ...outcome });
     },

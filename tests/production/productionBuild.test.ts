@@ -5,10 +5,14 @@ import { AdjustableClock } from '@domkrat/dev/AdjustableClock';
 import { startFiscalRegisterEmulator } from '@domkrat/dev/emulators/fiscalRegister/startFiscalRegisterEmulator';
 import { uniq } from 'es-toolkit';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
+import { uploadStatement } from '../support/companyFixtures';
+import { buildUpdXml, parseNoteFile } from '../support/deliveryNoteFixtures';
+import { createImportClient } from '../support/importFixtures';
 import { createTestOrder, getOrder } from '../support/orderFixtures';
 import { payTestOrder } from '../support/paymentFixtures';
 import { createProductionOrganisation, startProductionServer } from '../support/productionServer';
 import { openTestShift } from '../support/shiftFixtures';
+import { createTestItem } from '../support/stockFixtures';
 import { createTestClient, requireData } from '../support/testClient';
 
 const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
@@ -77,9 +81,46 @@ describe('production build', () => {
   });
 });
 
+describe('the built child processes', async () => {
+  const { director } = await createProductionOrganisation(server);
+
+  it('export a workbook that they can import', async () => {
+    const { exportFile, importFile } = createImportClient(server, director);
+    await createTestItem(director);
+
+    const result = await requireData(importFile('items', await exportFile('items')));
+
+    expect(result).toMatchObject({ unchanged_count: 1, rejected_count: 0 });
+  });
+
+  it('read an electronic delivery note', async () => {
+    const { documents } = await requireData(parseNoteFile(server, director, buildUpdXml()));
+
+    expect(documents).toMatchObject([{ total: 2_501_000 }]);
+  });
+
+  it('reject a file that is not a bank statement', async () => {
+    expect(await uploadStatement(server, director, 'Товар;Цена')).toMatchObject({
+      status: 422,
+      error: { code: 'statement_unreadable' },
+    });
+  });
+});
+
 describe('CLI', () => {
+  it('prints the output of a command as JSON', async () => {
+    const output = await server.runBuiltCli(
+      'create-organisation',
+      '--name=Автосервис',
+      '--director-name=Виктор Лебедев',
+      '--director-email=viktor@domkrat.test',
+    );
+
+    expect(output).toEqual({ org_id: expect.any(String), director_id: expect.any(String) });
+  });
+
   it('rejects an INN with a wrong check digit', async () => {
-    const result = server.runCli(
+    const result = server.runBuiltCli(
       'create-organisation',
       '--name=Автосервис',
       '--tax-id=7707083894',

@@ -7,10 +7,12 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import { createDatabaseIfMissing, dropDatabase } from '@domkrat/dev/databaseAdministration';
+import { cloneDatabase, dropDatabase } from '@domkrat/dev/databaseAdministration';
 import { LOOPBACK_HOST } from '@domkrat/dev/loopbackServer';
 import { startSmtpServer } from '@domkrat/dev/smtpServer';
+import { runCli } from '@domkrat/server/cli/runCli';
 import packageJson from '../../package.json' with { type: 'json' };
+import { prepareTemplateDatabase } from './templateDatabase';
 import { signIn } from './testClient';
 import { generateTestDatabaseUrl } from './testServer';
 
@@ -76,7 +78,7 @@ export async function startProductionServer(environmentOverrides = {}) {
   await runProgram(process.execPath, ['build.js', outputDirectory], { cwd: SERVER_DIRECTORY });
 
   const databaseUrl = generateTestDatabaseUrl();
-  await createDatabaseIfMissing(databaseUrl);
+  await cloneDatabase(databaseUrl, await prepareTemplateDatabase());
 
   const verificationCodes = new Map<string, string>();
   const smtpServer = await startSmtpServer((login, code) => verificationCodes.set(login, code));
@@ -112,8 +114,11 @@ export async function startProductionServer(environmentOverrides = {}) {
     /** Starts another process on the same database. */
     addProcess,
 
-    /** Runs the platform manager's CLI and returns its JSON output. */
-    async runCli(...args: string[]) {
+    /** Runs the platform manager's CLI in this process and returns its output. */
+    runCli: (...args: string[]) => runCli(args, env),
+
+    /** Like `runCli`, with the built `cli.js` as a child process. */
+    async runBuiltCli(...args: string[]) {
       const cliPath = path.join(outputDirectory, 'cli.js');
       const { stdout } = await runProgram(process.execPath, [cliPath, ...args], { env });
       return JSON.parse(stdout);

@@ -73,7 +73,7 @@ describe.each(listReleaseFixtures())('writing to the database of release $versio
 
   let server, director;
   beforeEach(async () => {
-    server = await startUpgradedServer(fixture);
+    server = await startUpgradedServer(fixture, { isPremigrated: true });
     director = server.director;
   });
   afterEach(() => server.stop());

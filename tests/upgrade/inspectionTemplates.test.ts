@@ -6,7 +6,8 @@ import { listSyncedRows } from '../support/testClient';
 import { readFixture, RELEASES_DIRECTORY } from './releaseFixtures';
 import { startUpgradedServer } from './startUpgradedServer';
 
-const server = await startUpgradedServer(readFixture(path.join(RELEASES_DIRECTORY, '1.0.0')));
+const fixture = readFixture(path.join(RELEASES_DIRECTORY, '1.0.0'));
+const server = await startUpgradedServer(fixture, { isPremigrated: true });
 afterAll(() => server.stop());
 const { director } = server;
 

@@ -20,7 +20,7 @@ describe.each(listReleaseFixtures())('the phone storage of release $version', (f
 
   let server, director, device;
   beforeAll(async () => {
-    server = await startUpgradedServer(fixture);
+    server = await startUpgradedServer(fixture, { isPremigrated: true });
     director = server.director;
   });
   afterAll(() => server.stop());

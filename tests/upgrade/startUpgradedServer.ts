@@ -1,13 +1,18 @@
 import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { createDatabaseIfMissing, dropDatabase } from '@domkrat/dev/databaseAdministration';
+import {
+  cloneDatabase,
+  createDatabaseIfMissing,
+  dropDatabase,
+} from '@domkrat/dev/databaseAdministration';
 import { startLoopbackServer } from '@domkrat/dev/loopbackServer';
 import { DEV_SECRET_KEY, startDevServer } from '@domkrat/dev/startDevServer';
 import { decryptText, encryptText } from '@domkrat/server/encryption';
 import express from 'express';
 import { vi } from 'vitest';
 import { queryDatabase } from '../support/databaseAccess';
+import { prepareTemplateDatabase } from '../support/templateDatabase';
 import { createTestClient } from '../support/testClient';
 import { generateTestDatabaseUrl } from '../support/testServer';
 import type { ReleaseFixture } from './releaseFixtures';
@@ -33,16 +38,21 @@ async function redirectIntegrations(databaseUrl: string, host: string) {
 
 /**
  * Restores a release's database and media, then starts the current server, which migrates them.
+ * With `isPremigrated`, the database is a clone of one that has been restored and migrated once.
  * Every external system answers 503 until a test connects its emulator.
  */
-export async function startUpgradedServer(fixture: ReleaseFixture) {
+export async function startUpgradedServer(fixture: ReleaseFixture, { isPremigrated = false } = {}) {
   const unavailableService = await startLoopbackServer(
     express().use((_request, response) => response.sendStatus(503)),
   );
 
   const databaseUrl = generateTestDatabaseUrl();
-  await createDatabaseIfMissing(databaseUrl);
-  await queryDatabase(databaseUrl, fixture.databaseDump);
+  if (isPremigrated) {
+    await cloneDatabase(databaseUrl, await prepareTemplateDatabase(fixture.databaseDump));
+  } else {
+    await createDatabaseIfMissing(databaseUrl);
+    await queryDatabase(databaseUrl, fixture.databaseDump);
+  }
   await redirectIntegrations(databaseUrl, new URL(unavailableService.url).host);
 
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'domkrat-media-'));

@@ -13,7 +13,7 @@ const fixture = readFixture(path.join(RELEASES_DIRECTORY, '1.0.0'));
 const { orgId, ids } = fixture;
 
 // The tests share one database. Each changes another item, or only reads.
-const server = await startUpgradedServer(fixture);
+const server = await startUpgradedServer(fixture, { isPremigrated: true });
 afterAll(() => server.stop());
 
 const { director } = server;

@@ -34,7 +34,7 @@ export interface DevOrganisation {
 
 interface Dependencies {
   services: Services;
-  emulators: Emulators;
+  emulators: Partial<Emulators>;
 }
 
 export function generatePhone(): string {
@@ -68,22 +68,20 @@ export async function createDevOrganisation(
     director,
   });
 
-  function createEmployee(role: Role): Promise<DevEmployee> {
-    return runTenantWrite(dependencies.services, org_id, async (context) => {
+  const employees = await runTenantWrite(dependencies.services, org_id, async (context) => {
+    async function createEmployee(role: Role): Promise<DevEmployee> {
       const logins = getLogins(role);
       const id = await insertEmployee(context, { role, name: EMPLOYEE_NAMES[role], ...logins });
       return { id, phone: logins.phone };
-    });
-  }
+    }
 
-  return {
-    org_id,
-    ...(await connectEmulators(dependencies, org_id)),
-    employees: {
+    return {
       director: { id: director_id, phone: director.phone },
       admin: await createEmployee('admin'),
       mechanic: await createEmployee('mechanic'),
       cashier: await createEmployee('cashier'),
-    },
-  };
+    };
+  });
+
+  return { org_id, ...(await connectEmulators(dependencies, org_id)), employees };
 }

@@ -7,6 +7,7 @@ import { DEFAULT_SIGN_IN_LIMITS } from '@domkrat/server/modules/auth/signInLimit
 import type { Services } from '@domkrat/server/services';
 import cors from 'cors';
 import express, { type Express } from 'express';
+import type { PoolConfig } from 'pg';
 import { AdjustableClock } from './AdjustableClock';
 import { createDatabaseIfMissing } from './databaseAdministration';
 import type { Emulator } from './emulators/emulator';
@@ -25,6 +26,7 @@ export const allowPreviewOrigin = cors({
 
 export interface DevServerOptions {
   databaseUrl: string;
+  poolOptions?: PoolConfig;
   mediaDirectory: string;
   /** The default is a free port. */
   port?: number;
@@ -59,7 +61,7 @@ async function createDevServer(
   }
 
   const logger = createLogger('warn');
-  const pool = createPool(options.databaseUrl, logger);
+  const pool = createPool(options.databaseUrl, logger, options.poolOptions);
   const clock = new AdjustableClock();
   const pushGateway = new FakePushGateway(recordCode);
   const smtpServer = await startSmtpServer(recordCode);

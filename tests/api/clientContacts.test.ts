@@ -15,7 +15,7 @@ import { openTestShift } from '../support/shiftFixtures';
 import { listSyncedRows, requireData, requireSuccess } from '../support/testClient';
 import {
   createTestEmployee,
-  createTestOrganisation,
+  createConnectedOrganisation,
   createTestSession,
 } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
@@ -26,7 +26,7 @@ afterAll(() => server.stop());
 let orgId, director, admin, mechanic, order;
 beforeEach(async () => {
   server.clock.setTime(getMoscowInstant('12:00'));
-  ({ orgId, director, admin, mechanic } = await createTestOrganisation(server));
+  ({ orgId, director, admin, mechanic } = await createConnectedOrganisation(server));
   order = await createTestOrder(admin);
   await requireData(
     admin.patch(`/clients/${order.client_id}`, {

@@ -3,7 +3,7 @@ import { enqueueJob } from '@domkrat/server/jobs/job';
 import { fiscalQueueJob, getFiscalJobKey } from '@domkrat/server/modules/fiscal/queueJob';
 import { enqueueDueQueues } from '@domkrat/server/modules/fiscalRegister/worker/enqueueDueQueues';
 import { processFiscalQueue } from '@domkrat/server/modules/fiscalRegister/worker/processFiscalQueue';
-import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { afterAll, beforeAll, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import {
   advanceTillTime,
   createTestSale,
@@ -15,6 +15,7 @@ import {
   waitForReceipt,
   type TestTill,
 } from '../support/fiscalFixtures';
+import { freezeClock } from '../support/freezeClock';
 import { createTestOrder, SERVICE_LINE } from '../support/orderFixtures';
 import { payTestOrder } from '../support/paymentFixtures';
 import { requireData } from '../support/testClient';
@@ -30,14 +31,6 @@ beforeEach(async () => {
   till = await createTestTill(server);
 });
 afterAll(() => server.stop());
-
-/** Stops the clock until the end of the test, so that no automatic retry becomes due. */
-function freezeClock() {
-  const frozenTime = server.clock.now();
-  const clockSpy = vi.spyOn(server.clock, 'now').mockReturnValue(frozenTime);
-  onTestFinished(() => clockSpy.mockRestore());
-  return clockSpy;
-}
 
 describe('one registered document per event', () => {
   it.each(['response_lost', 'device_disconnects'] as const)('is found in mode %s', async (mode) => {
@@ -102,7 +95,7 @@ describe('one registered document per event', () => {
   });
 
   it('holds when 8 runs of the worker overlap', async () => {
-    const clockSpy = freezeClock();
+    const clockSpy = freezeClock(server);
     till.register.setMode('unreachable');
     await Promise.all([createTestSale(till), createTestSale(till), createTestSale(till)]);
     await waitForFiscalWorker(till);
@@ -131,7 +124,7 @@ describe('one registered document per event', () => {
 
 describe('a register failure', () => {
   it('is retried after 5, 15, 30 and then every 60 seconds', async () => {
-    const clockSpy = freezeClock();
+    const clockSpy = freezeClock(server);
     till.register.setMode('unreachable');
     const payment = await createTestSale(till);
 
@@ -146,7 +139,7 @@ describe('a register failure', () => {
   });
 
   it('ends with one retry that drains the queue in creation order', async () => {
-    freezeClock();
+    freezeClock(server);
     till.register.setMode('no_paper');
     const payments = [];
     for (const price of [10_000, 20_000, 30_000]) {
@@ -194,7 +187,7 @@ describe('a content rejection', () => {
   }
 
   it('does not block the receipt of another order', async () => {
-    freezeClock();
+    freezeClock(server);
     await createRejectedPrepayment();
     till.register.setMode('fiscalised');
 

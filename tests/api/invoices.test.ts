@@ -13,7 +13,7 @@ import {
 import { getReport } from '../support/financeFixtures';
 import { listClientMessages } from '../support/messageFixtures';
 import { requireData } from '../support/testClient';
-import { createTestOrganisation, createTestSession } from '../support/testOrganisation';
+import { createConnectedOrganisation, createTestSession } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -22,7 +22,7 @@ afterAll(() => server.stop());
 let director, admin, company;
 beforeEach(async () => {
   server.clock.setTime('2027-01-15T12:00:00+03:00');
-  ({ director, admin } = await createTestOrganisation(server));
+  ({ director, admin } = await createConnectedOrganisation(server));
   company = await createTestCompany(director);
 });
 

@@ -1,5 +1,6 @@
 import { afterAll, afterEach, beforeEach, describe, expect, it } from 'vitest';
 import {
+  advanceMessageQueues,
   createMessagingOrganisation,
   createReadyOrder,
   listClientMessages,
@@ -119,7 +120,9 @@ describe('delivery failures', () => {
     await notifyReady();
 
     await expect
-      .poll(() => server.advanceTime(10_000).then(() => listClientMessages(director, order)))
+      .poll(() =>
+        advanceMessageQueues(server, 10_000).then(() => listClientMessages(director, order)),
+      )
       .toMatchObject([{ status: 'failed', failure_reason: 'unreachable' }]);
     expect(whatsapp.account.sendRequestCount).toBe(3);
   });

@@ -1,6 +1,7 @@
 import { MESSENGER_MODES } from '@domkrat/dev/emulators/messengers/MessengerAccount';
 import { afterAll, afterEach, beforeEach, describe, expect, it } from 'vitest';
 import {
+  advanceMessageQueues,
   createMessagingOrganisation,
   createOrderWithPlan,
   createReadyOrder,
@@ -57,9 +58,7 @@ function waitForFirstAttempts() {
 
 function drainQueues() {
   return expect
-    .poll(() => server.advanceTime(10_000).then(() => listMessages({ status: 'queued' })), {
-      interval: 300,
-    })
+    .poll(() => advanceMessageQueues(server, 10_000).then(() => listMessages({ status: 'queued' })))
     .toEqual([]);
 }
 

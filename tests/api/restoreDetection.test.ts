@@ -36,6 +36,7 @@ async function isResetRequired(apiUrl = server.apiUrl) {
 async function startSecondServer(databaseUrl: string) {
   const secondServer = await startDevServer({ databaseUrl, mediaDirectory: temporaryDirectory });
   onTestFinished(() => secondServer.stop());
+  secondServer.clock.setTime(server.clock.now());
   return secondServer;
 }
 

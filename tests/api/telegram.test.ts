@@ -1,6 +1,7 @@
 import { afterAll, afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { submitPageForm } from '../support/marketingFixtures';
 import {
+  advanceMessageQueues,
   createMessagingOrganisation,
   createReadyOrder,
   getStartCommand,
@@ -163,7 +164,9 @@ describe('a linked chat', () => {
     telegram.account.mode = 'working';
 
     await expect
-      .poll(() => server.advanceTime(5000).then(() => listClientMessages(director, order)))
+      .poll(() =>
+        advanceMessageQueues(server, 5000).then(() => listClientMessages(director, order)),
+      )
       .toMatchObject([{ status: 'sent' }]);
 
     expect(

@@ -7,7 +7,7 @@ import {
   requireData,
   requireSuccess,
 } from '../support/testClient';
-import { createTestOrganisation } from '../support/testOrganisation';
+import { createConnectedOrganisation } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
 const CALL_FIELDS = { callid: 'call-1', phone: '79001234567', user: 'admin' };
@@ -18,7 +18,7 @@ server.clock.setTime('2027-01-15T09:00:00Z');
 
 let orgId, admin, mechanic, pbx;
 beforeEach(async () => {
-  ({ orgId, admin, mechanic } = await createTestOrganisation(server));
+  ({ orgId, admin, mechanic } = await createConnectedOrganisation(server));
   pbx = server.emulators.pbx.getPbx(orgId);
 });
 

@@ -8,7 +8,7 @@ import {
 import { createTestOrder, getOrder } from '../support/orderFixtures';
 import { openTestShift } from '../support/shiftFixtures';
 import { requireData } from '../support/testClient';
-import { createTestOrganisation } from '../support/testOrganisation';
+import { createConnectedOrganisation } from '../support/testOrganisation';
 import { fillField, getButton, getSheet, getVisibleText, tapButton } from './support/actions';
 import { dragCardRight, getCard } from './support/boardActions';
 import { expect, test } from './support/fixtures';
@@ -93,7 +93,7 @@ test("a failed message opens as an SMS on the employee's phone", async ({
 
 test('a sent instalment reminder shows the date of the next one', async ({ server, openApp }) => {
   server.clock.setTime(MESSAGE_TEST_TIME);
-  const { admin, cashier } = await createTestOrganisation(server);
+  const { admin, cashier } = await createConnectedOrganisation(server);
   await openTestShift(admin);
   await createOrderWithPlan(admin);
   const page = await openApp(cashier, '/instalments');

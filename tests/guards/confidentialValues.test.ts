@@ -1,9 +1,9 @@
 import { PERMISSIONS } from '@domkrat/core/employees/permissions';
 import { routes } from '@domkrat/server/moduleRegistry';
-import { pick, sortBy, uniq } from 'es-toolkit';
+import { memoize, pick, sortBy, uniq, uniqBy } from 'es-toolkit';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 import { requireData, type TestEmployee } from '../support/testClient';
-import { createTestEmployee } from '../support/testOrganisation';
+import { createTestEmployee, createTestSession } from '../support/testOrganisation';
 import { startGuardServer } from './guardServer';
 import { CONTACT_SENTINELS, createPopulatedOrganisation, SENTINELS } from './populatedOrganisation';
 import { formatRoute } from './requestSchema';
@@ -20,37 +20,47 @@ afterAll(() => server.stop());
 const organisation = await createPopulatedOrganisation(server);
 const { orgId, director, admin, mechanic, cashier } = organisation;
 
-/** Lists the sample requests of every GET route that succeed for the director. */
+/** Lists one sample request for each distinct response that a GET route gives the director. */
 async function listReadRequests() {
   const successfulRequests = [];
 
   for (const route of routes.filter(({ method }) => method === 'get')) {
     for (const request of requireSampleRequests(organisation, route).slice(0, REQUESTS_PER_ROUTE)) {
-      const { status } = await server.sendRequest(director, route, request);
-      if (status === 200) successfulRequests.push({ route, request });
+      const { status, text } = await server.sendRequest(director, route, request);
+      if (status === 200) successfulRequests.push({ route, request, text });
     }
   }
-  return successfulRequests;
+  return uniqBy(successfulRequests, ({ route, text }) => route.path + text);
 }
 
 const readRequests = await listReadRequests();
 
-/** Matches kopecks, a spreadsheet's roubles and formatted text such as «12 345,71». */
-function containsValue(text: string, value: number) {
-  const normalizedText = text.replace(/(?<=\d)\s(?=\d{3})/g, '').replace(/(?<=\d),(?=\d)/g, '.');
-  const numbers = normalizedText.match(/(?<![\w.:]:|[\w.])\d+(\.\d+)?(?!\w)/g) ?? [];
+/** Sends `readRequests` once for each session. */
+const listReadResponses = memoize(async (employee: TestEmployee | null) => {
+  const responses = [];
 
-  return numbers.map(Number).some((number) => number === value || number === value / 100);
+  for (const { route, request } of readRequests) {
+    responses.push({ route, ...(await server.sendRequest(employee, route, request)) });
+  }
+  return responses;
+});
+
+/** Also reads formatted text such as «12 345,71». */
+function listNumbers(text: string) {
+  const normalizedText = text.replace(/(?<=\d)\s(?=\d{3})/g, '').replace(/(?<=\d),(?=\d)/g, '.');
+  return (normalizedText.match(/(?<![\w.:]:|[\w.])\d+(\.\d+)?(?!\w)/g) ?? []).map(Number);
 }
 
-/** Sends every GET route, and returns for each sentinel the paths whose response holds it. */
+/** Returns for each sentinel the GET paths whose response holds it, in kopecks or in roubles. */
 async function findSentinels(employee: TestEmployee | null) {
   const pathsBySentinel: Record<string, string[]> = {};
 
-  for (const { route, request } of readRequests) {
-    const { text } = await server.sendRequest(employee, route, request);
+  for (const { route, text } of await listReadResponses(employee)) {
+    const numbers = listNumbers(text);
     for (const [name, value] of Object.entries(SENTINELS)) {
-      if (containsValue(text, value)) (pathsBySentinel[name] ??= []).push(route.path);
+      if (numbers.includes(value) || numbers.includes(value / 100)) {
+        (pathsBySentinel[name] ??= []).push(route.path);
+      }
     }
   }
   return pathsBySentinel;
@@ -95,8 +105,9 @@ describe('the responses of all GET routes', () => {
   it('show a mechanic in cashier mode no sentinel', async () => {
     await requireData(director.patch('/organisation', { till_mode: 'cashier' }));
     onTestFinished(() => requireData(director.patch('/organisation', { till_mode: 'mechanic' })));
+    const newSession = await createTestSession(server, mechanic.login);
 
-    expect(await findSentinels(mechanic)).toEqual({});
+    expect(await findSentinels(newSession)).toEqual({});
   });
 
   it('show a client with an order link no sentinel', async () => {
@@ -127,12 +138,11 @@ function listContainedNames(text: string, sentinels: Record<string, string>) {
   return Object.keys(sentinels).filter((name) => compactText.includes(sentinels[name]));
 }
 
-/** Sends each request, and returns for each sentinel the routes whose response holds it. */
-async function findTextSentinels(employee: TestEmployee | null, requests, sentinels) {
+/** Returns for each sentinel the routes whose response holds it. */
+function findTextSentinels(responses, sentinels: Record<string, string>) {
   const routesBySentinel: Record<string, string[]> = {};
 
-  for await (const { route, request } of requests) {
-    const { text } = await server.sendRequest(employee, route, request);
+  for (const { route, text } of responses) {
     for (const name of listContainedNames(text, sentinels)) {
       (routesBySentinel[name] ??= []).push(formatRoute(route));
     }
@@ -145,11 +155,12 @@ function isDestructive({ method, path }) {
   return method === 'delete' || /\/(merge|cancel)$/.test(path);
 }
 
-/** Yields a request for each protected write route that is valid after the preceding ones. */
-async function* generateWriteRequests(targetOrganisation, employee: TestEmployee) {
+/** Sends a request for each protected write route that is valid after the preceding ones. */
+async function listWriteResponses(targetOrganisation, employee: TestEmployee) {
   const writeRoutes = routes.filter(
     ({ method, permission }) => method !== 'get' && permission !== 'public',
   );
+  const responses = [];
 
   // A route under /auth can end the employee's session, so those go last.
   for (const route of sortBy(writeRoutes, [
@@ -158,29 +169,33 @@ async function* generateWriteRequests(targetOrganisation, employee: TestEmployee
   ])) {
     const samples = requireSampleRequests(targetOrganisation, route);
     const [request = samples[0]] = await server.findValidRequests(employee, route, samples);
-    yield { route, request };
+    responses.push({ route, ...(await server.sendRequest(employee, route, request)) });
   }
+  return responses;
 }
 
 describe('client contacts', () => {
   it('are all in the GET responses of the director', async () => {
-    const routesBySentinel = await findTextSentinels(director, readRequests, CONTACT_SENTINELS);
+    const routesBySentinel = findTextSentinels(
+      await listReadResponses(director),
+      CONTACT_SENTINELS,
+    );
 
     expect(Object.keys(routesBySentinel).sort()).toEqual(Object.keys(CONTACT_SENTINELS).sort());
   });
 
   it('are in no GET response of a mechanic', async () => {
-    expect(await findTextSentinels(mechanic, readRequests, CONTACT_SENTINELS)).toEqual({});
+    expect(findTextSentinels(await listReadResponses(mechanic), CONTACT_SENTINELS)).toEqual({});
   });
 
   it('are in no GET response of a visitor with an order link', async () => {
-    expect(await findTextSentinels(null, readRequests, CONTACT_SENTINELS)).toEqual({});
+    expect(findTextSentinels(await listReadResponses(null), CONTACT_SENTINELS)).toEqual({});
   });
 
   it('are in no GET response without clients.view_contacts', async () => {
     const employee = await createAdminWithAllPermissionsExcept(...CONTACT_PERMISSIONS);
 
-    expect(await findTextSentinels(employee, readRequests, CONTACT_SENTINELS)).toEqual({});
+    expect(findTextSentinels(await listReadResponses(employee), CONTACT_SENTINELS)).toEqual({});
   });
 
   it(
@@ -192,10 +207,10 @@ describe('client contacts', () => {
         writtenOrganisation.orgId,
         buildAdminFields(CONTACT_PERMISSIONS),
       );
-      const requests = generateWriteRequests(writtenOrganisation, employee);
 
-      const routesBySentinel = await findTextSentinels(employee, requests, CONTACT_SENTINELS);
+      const responses = await listWriteResponses(writtenOrganisation, employee);
 
+      const routesBySentinel = findTextSentinels(responses, CONTACT_SENTINELS);
       expect(uniq(Object.values(routesBySentinel).flat())).toEqual([
         'POST /orders/:id/client-contacts',
       ]);
@@ -208,7 +223,7 @@ describe("a colleague's login", () => {
   const sentinels = { login: admin.login.slice(2) };
 
   it('is in a GET response of the director', async () => {
-    expect((await findTextSentinels(director, readRequests, sentinels)).login).toContain(
+    expect(findTextSentinels(await listReadResponses(director), sentinels).login).toContain(
       'GET /sync',
     );
   });
@@ -216,6 +231,6 @@ describe("a colleague's login", () => {
   it('is in no GET response without team.manage', async () => {
     const employee = await createAdminWithAllPermissionsExcept('team.manage');
 
-    expect(await findTextSentinels(employee, readRequests, sentinels)).toEqual({});
+    expect(findTextSentinels(await listReadResponses(employee), sentinels)).toEqual({});
   });
 });

@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import type { Route } from '@domkrat/server/http/route';
 import { escapeIdentifier, escapeLiteral } from 'pg';
 import { readSheetRows } from '../support/financeFixtures';
+import { parseFilesInProcess } from '../support/parseFilesInProcess';
 import { getMoscowInstant } from '../support/scheduleFixtures';
+import { sendHttpRequest, type HttpResponse } from '../support/sendHttpRequest';
 import type { TestEmployee } from '../support/testClient';
 import { startTestServer } from '../support/testServer';
 import type { RouteRequest } from './requestSchema';
@@ -25,23 +27,22 @@ function buildUrl(route: Route, { params, query }: RouteRequest) {
   return `${path}?${new URLSearchParams(query)}`;
 }
 
-async function readResponse(response: Response) {
-  const contentType = response.headers.get('Content-Type') ?? '';
+function readResponse({ status, headers, content }: HttpResponse) {
+  const contentType = headers['content-type'] ?? '';
   const text = contentType.includes('spreadsheet')
-    ? JSON.stringify(readSheetRows(new Uint8Array(await response.arrayBuffer())))
-    : await response.text();
+    ? JSON.stringify(readSheetRows(content))
+    : content.toString();
   const error = contentType.includes('json') ? JSON.parse(text).error : undefined;
   const isDryRunSuccess = error?.message.endsWith(`exists: ${DRY_RUN_KEY}`);
 
-  return isDryRunSuccess
-    ? { status: 200, text: '' }
-    : { status: response.status, code: error?.code, text };
+  return isDryRunSuccess ? { status: 200, text: '' } : { status, code: error?.code, text };
 }
 
 /** A test server that sends requests by route and inspects all tables of an organisation. */
 export async function startGuardServer() {
   const server = await startTestServer();
   const { pool } = server.services;
+  parseFilesInProcess(server);
   server.clock.setTime(getMoscowInstant('12:00'));
   await pool.query(DRY_RUN_TRIGGER);
 
@@ -51,9 +52,9 @@ export async function startGuardServer() {
   const tenantRowsQuery = tenantTables
     .map(
       ({ table_name }) =>
-        `select ${escapeLiteral(table_name)} as table_name, to_jsonb(record) as record from ${escapeIdentifier(table_name)} as record where org_id = $1`,
+        `select ${escapeLiteral(table_name)} as table_name, to_json(record) as record from ${escapeIdentifier(table_name)} as record where org_id = $1`,
     )
-    .concat(`select 'organisations', to_jsonb(organisations) from organisations where id = $1`)
+    .concat(`select 'organisations', to_json(organisations) from organisations where id = $1`)
     .join(' union all ');
 
   async function sendRequest(
@@ -62,15 +63,10 @@ export async function startGuardServer() {
     request: RouteRequest = { params: {} },
     idempotencyKey: string = randomUUID(),
   ) {
-    const response = await fetch(server.apiUrl + buildUrl(route, request), {
-      method: route.method.toUpperCase(),
-      redirect: 'manual',
-      headers: {
-        'Content-Type': 'application/json',
-        'Idempotency-Key': idempotencyKey,
-        ...(employee && { Authorization: `Bearer ${employee.tokens.access_token}` }),
-      },
-      body: JSON.stringify(request.body),
+    const url = server.apiUrl + buildUrl(route, request);
+    const response = await sendHttpRequest(route.method.toUpperCase(), url, request.body, {
+      'Idempotency-Key': idempotencyKey,
+      ...(employee && { Authorization: `Bearer ${employee.tokens.access_token}` }),
     });
     return readResponse(response);
   }

@@ -34,8 +34,8 @@ import { createTestItem } from '../support/stockFixtures';
 import { createTestSupplier } from '../support/supplierFixtures';
 import { requireData, requireSuccess, type TestEmployee } from '../support/testClient';
 import {
+  createConnectedOrganisation,
   createTestEmployee,
-  createTestOrganisation,
   type TestOrganisation,
 } from '../support/testOrganisation';
 import { createTestTyreSet, enableTyreStorage } from '../support/tyreStorageFixtures';
@@ -234,7 +234,7 @@ async function finishBackgroundWork(server: GuardServer) {
 
 /** Creates an organisation with a record of every kind that a route refers to. */
 export async function createPopulatedOrganisation(server: GuardServer) {
-  const organisation = await createTestOrganisation(server);
+  const organisation = await createConnectedOrganisation(server);
   const { orgId, director } = organisation;
 
   const colleague = await createPaidColleague(server, organisation);

@@ -24,9 +24,12 @@ const tenantTables = await listNames(
   `select table_name as name from information_schema.columns where column_name = 'org_id'`,
 );
 
+const requestScope = new AsyncLocalStorage<string[]>();
+// An enabled instance slows down every promise of the worker, in later test files too.
+afterAll(() => requestScope.disable());
+
 /** Runs the sample requests of `route`, and returns their statements without those of jobs. */
 async function listStatements(route: Route) {
-  const requestScope = new AsyncLocalStorage<string[]>();
   const statements: string[] = [];
 
   const { handle } = route;

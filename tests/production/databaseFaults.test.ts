@@ -2,6 +2,7 @@ import { createDatabaseIfMissing, dropDatabase } from '@domkrat/dev/databaseAdmi
 import { createPool } from '@domkrat/server/database/connection';
 import { migrateDatabase } from '@domkrat/server/database/migrateDatabase';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
+import { createWriteQueue } from '@domkrat/server/writes/writeQueue';
 import { noop, range, uniq } from 'es-toolkit';
 import { Client } from 'pg';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
@@ -11,6 +12,8 @@ import { generateTestDatabaseUrl, startTestServer } from '../support/testServer'
 
 const server = await startTestServer();
 afterAll(() => server.stop());
+// Restores the production timeout.
+server.services.writeQueue = createWriteQueue();
 
 /** Holds the organisation's row lock until the test ends, as a stalled process would. */
 async function lockOrganisation(orgId: string) {

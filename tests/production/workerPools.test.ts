@@ -27,6 +27,19 @@ function failTask() {
   return Promise.reject(new Error('Expected failure'));
 }
 
+/** Makes the server's HTTP requests time out when the test ends, and not after a real duration. */
+function deferRequestTimeouts() {
+  const controller = new AbortController();
+  const timeoutSpy = vi
+    .spyOn(AbortSignal, 'timeout')
+    .mockImplementation(() => AbortSignal.any([controller.signal]));
+
+  onTestFinished(() => {
+    timeoutSpy.mockRestore();
+    controller.abort();
+  });
+}
+
 async function prepareMessage(messengerMode: string) {
   const { director, whatsapp } = await createMessagingOrganisation(server);
   const order = await createReadyOrder(director);
@@ -75,6 +88,7 @@ describe('worker pools', () => {
   });
 
   it('send a message while WhatsApp hangs for 30 other organisations', async () => {
+    deferRequestTimeouts();
     const hangingMessages = await Promise.all(range(30).map(() => prepareMessage('no_response')));
     const message = await prepareMessage('working');
     await Promise.all(hangingMessages.map(({ queueMessage }) => queueMessage()));

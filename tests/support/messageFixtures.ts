@@ -1,12 +1,14 @@
 import { randomInt } from 'node:crypto';
 import type { TelegramBot } from '@domkrat/dev/emulators/messengers/TelegramBot';
+import { messageBatchJob } from '@domkrat/server/modules/messages/queueJob';
+import { enqueueDueBatches } from '@domkrat/server/modules/messages/worker/enqueueDueBatches';
 import { setSuspension } from '@domkrat/server/modules/organisations/cliCommands';
 import { retry } from 'es-toolkit';
 import { createTestClientWithVehicle } from './clientFixtures';
 import { createTestOrder, moveOrderToReady, SERVICE_LINE } from './orderFixtures';
 import { buildTenders, payTestOrder } from './paymentFixtures';
 import { requireData, type TestEmployee } from './testClient';
-import { createTestOrganisation } from './testOrganisation';
+import { createConnectedOrganisation } from './testOrganisation';
 import type { TestServer } from './testServer';
 
 export const MESSAGE_TEST_TIME = '2027-01-15T12:00:00+03:00';
@@ -14,7 +16,7 @@ export const MESSAGE_TEST_TIME = '2027-01-15T12:00:00+03:00';
 /** Sets the clock within the sending hours, and adds the organisation's emulated messengers. */
 export async function createMessagingOrganisation(server: TestServer) {
   server.clock.setTime(MESSAGE_TEST_TIME);
-  const organisation = await createTestOrganisation(server, { name: 'Мотор' });
+  const organisation = await createConnectedOrganisation(server, { name: 'Мотор' });
 
   return { ...organisation, ...server.emulators.messengers.getMessengers(organisation.orgId) };
 }
@@ -42,6 +44,22 @@ export async function createOrderWithPlan(employee: TestEmployee, fields = {}) {
     tenders: buildTenders({ cash: 100_000 }),
     instalment_plan: { instalment_count: 4, first_due_date: '2027-01-20' },
   });
+}
+
+/**
+ * One step of a poll: advances the clock and enqueues the due batches. It does nothing while a batch
+ * is being sent, whose lease would expire and whose outcome would become unknown.
+ */
+export async function advanceMessageQueues({ services, clock }: TestServer, durationMs: number) {
+  const { rowCount } = await services.pool.query(
+    'select from graphile_worker.jobs where task_identifier = $1 and locked_at is not null',
+    [messageBatchJob.name],
+  );
+
+  if (rowCount === 0) {
+    clock.advanceTime(durationMs);
+    await enqueueDueBatches(services);
+  }
 }
 
 /** Returns the newest message first. */

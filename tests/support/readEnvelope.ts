@@ -1,11 +1,10 @@
 /** The failed responses whose `status` and `error` nobody has read. */
 export const uncheckedFailures = new Set<object>();
 
-/** Returns the JSON envelope together with the HTTP `status`. */
-export async function readEnvelope(response: Response) {
-  const { ok, status, url } = response;
-  const envelope = await response.json();
-  if (ok) {
+/** Returns the JSON envelope in `text` together with the HTTP `status`. */
+export function parseEnvelope(url: string, status: number, text: string) {
+  const envelope = JSON.parse(text);
+  if (status < 300) {
     return { status, ...envelope };
   }
 
@@ -22,4 +21,8 @@ export async function readEnvelope(response: Response) {
       return envelope.error;
     },
   };
+}
+
+export async function readEnvelope(response: Response) {
+  return parseEnvelope(response.url, response.status, await response.text());
 }

@@ -1,20 +1,18 @@
-import { readEnvelope } from './readEnvelope';
+import type { SessionTokens } from '@domkrat/core/auth/schemas';
+import { parseEnvelope } from './readEnvelope';
+import { sendHttpRequest } from './sendHttpRequest';
 import type { TestServer } from './testServer';
 
 /** Each method resolves to the JSON envelope together with the HTTP `status`. */
 export function createTestClient(apiUrl: string, accessToken?: string) {
   async function sendRequest(method: string, path: string, body?: unknown, headers = {}) {
-    const response = await fetch(apiUrl + path, {
-      method,
-      headers: {
-        'Content-Type': 'application/json',
-        ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
-        ...headers,
-      },
-      body: body === undefined ? undefined : JSON.stringify(body),
+    const url = apiUrl + path;
+    const { status, content } = await sendHttpRequest(method, url, body, {
+      ...(accessToken && { Authorization: `Bearer ${accessToken}` }),
+      ...headers,
     });
 
-    return readEnvelope(response);
+    return parseEnvelope(url, status, content.toString());
   }
 
   return {
@@ -29,6 +27,17 @@ export function createTestClient(apiUrl: string, accessToken?: string) {
   };
 }
 
+export function buildTestEmployee(apiUrl: string, login: string, tokens: SessionTokens) {
+  return {
+    ...createTestClient(apiUrl, tokens.access_token),
+    id: tokens.employee_id,
+    login,
+    tokens,
+  };
+}
+
+export type TestEmployee = ReturnType<typeof buildTestEmployee>;
+
 /** Signs in through the API as a new device. */
 export async function signIn(
   server: Pick<TestServer, 'apiUrl' | 'verificationCodes'>,
@@ -39,15 +48,8 @@ export async function signIn(
   const code = server.verificationCodes.get(login);
   const tokens = await requireData(anonymousClient.post('/auth/verify', { login, code }));
 
-  return {
-    ...createTestClient(server.apiUrl, tokens.access_token),
-    id: tokens.employee_id,
-    login,
-    tokens,
-  };
+  return buildTestEmployee(server.apiUrl, login, tokens);
 }
-
-export type TestEmployee = Awaited<ReturnType<typeof signIn>>;
 
 /** Returns `data` of a request that prepares a test, or throws its error. */
 export async function requireData(request: ReturnType<TestEmployee['get']>) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { addMilliseconds } from '@domkrat/core/common/localTime';
+import { addMilliseconds, MINUTE_MS } from '@domkrat/core/common/localTime';
 import { startControlServer } from '@domkrat/dev/control/startControlServer';
 import {
   cloneDatabase,
@@ -11,7 +11,15 @@ import {
   replaceDatabaseName,
 } from '@domkrat/dev/databaseAdministration';
 import { startDevServer } from '@domkrat/dev/startDevServer';
+import { createWriteQueue } from '@domkrat/server/writes/writeQueue';
 import { prepareTemplateDatabase } from './templateDatabase';
+
+/** A Friday noon in the default organisation's time zone. */
+const START_TIME = '2027-01-08T12:00:00+03:00';
+// On a busy machine, the concurrent requests of a test can wait longer than production allows.
+const QUEUE_TIMEOUT_MS = MINUTE_MS;
+// PostgreSQL loads its catalog and plans each statement once for every connection.
+const POOL_OPTIONS = { max: 4, connectionTimeoutMillis: QUEUE_TIMEOUT_MS };
 
 export function generateTestDatabaseUrl() {
   return replaceDatabaseName(DATABASE_URL, `domkrat_test_${randomUUID().replaceAll('-', '')}`);
@@ -22,7 +30,9 @@ export async function startTestServer() {
   const databaseUrl = generateTestDatabaseUrl();
   await cloneDatabase(databaseUrl, await prepareTemplateDatabase());
   const mediaDirectory = await mkdtemp(path.join(tmpdir(), 'domkrat-media-'));
-  const server = await startDevServer({ databaseUrl, mediaDirectory });
+  const server = await startDevServer({ databaseUrl, mediaDirectory, poolOptions: POOL_OPTIONS });
+  server.services.writeQueue = createWriteQueue(QUEUE_TIMEOUT_MS);
+  server.clock.setTime(START_TIME);
   const controlServer = await startControlServer(server);
 
   return {

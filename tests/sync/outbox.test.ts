@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import {
   createClientOperation,
   createVehicleOperation,
@@ -128,9 +129,11 @@ describe('outbox', () => {
     device.network.mode = 'online';
 
     device.setForeground(false);
+    // Only a request that starts at once succeeds, and not one after the retry delay.
+    await setImmediate();
+    device.network.mode = 'offline';
 
-    await vi.waitUntil(() => device.getState().operations.length === 0, { timeout: 7000 });
-    expect((await getServerClient()).notes).toBe('Звонить вечером');
+    await expect.poll(getServerClient).toMatchObject({ notes: 'Звонить вечером' });
   });
 
   it('dates an edit at the last server time when the clock is set back', async () => {

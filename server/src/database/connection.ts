@@ -40,7 +40,7 @@ function openPool(options: PoolConfig, logger: Logger): Pool {
   return pool;
 }
 
-export function createPool(databaseUrl: string, logger: Logger): Pool {
+export function createPool(databaseUrl: string, logger: Logger, overrides?: PoolConfig): Pool {
   const options: PoolConfig = {
     Client: StatementCachingClient,
     connectionString: databaseUrl,
@@ -56,7 +56,7 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
     idle_in_transaction_session_timeout: 60_000,
     options: SESSION_SETTINGS.map((setting) => `-c ${setting}`).join(' '),
   };
-  return openPool(options, logger);
+  return openPool({ ...options, ...overrides }, logger);
 }
 
 /** Opens a separate pool with the connection settings of `pool`. */

@@ -1,6 +1,6 @@
 import { test as baseTest, expect, type Page, type ViewportSize } from '@playwright/test';
 import {
-  createTestOrganisation,
+  createConnectedOrganisation,
   createTestSession,
   type TestOrganisation,
 } from '../../support/testOrganisation';
@@ -41,7 +41,7 @@ export const test = baseTest.extend<Fixtures, { pagePool: PagePool; workerServer
   },
 
   async organisation({ server }, use) {
-    await use(await createTestOrganisation(server));
+    await use(await createConnectedOrganisation(server));
   },
 
   async openApp({ pagePool, server }, use) {

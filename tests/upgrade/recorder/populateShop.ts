@@ -6,7 +6,7 @@ import { getMoscowInstant } from '../../support/scheduleFixtures';
 import { createTestItem } from '../../support/stockFixtures';
 import { createTestSupplier } from '../../support/supplierFixtures';
 import { requireData, signIn, type TestEmployee } from '../../support/testClient';
-import { createTestEmployee, createTestOrganisation } from '../../support/testOrganisation';
+import { createTestEmployee, createConnectedOrganisation } from '../../support/testOrganisation';
 import type { TestServer } from '../../support/testServer';
 import { enableTyreStorage } from '../../support/tyreStorageFixtures';
 import { runDecemberDay, runJanuaryDay, runNovemberDay } from './workingDays';
@@ -69,7 +69,7 @@ async function storeWorkingHours({ director, mechanic, salariedMechanic }) {
 }
 
 async function createShop(server: TestServer) {
-  const { orgId, director, mechanic } = await createTestOrganisation(server);
+  const { orgId, director, mechanic } = await createConnectedOrganisation(server);
   const docAuthor = await createTestEmployee(server, orgId, {
     name: 'Нина Белова',
     role: 'admin',

@@ -1,8 +1,8 @@
 import { without } from 'es-toolkit';
 import { create } from 'zustand';
 
-/** The distance from the bottom of the screen to the top of some controls, or an open sheet. */
-type ReservedArea = number | 'sheet';
+/** A number is the distance from the bottom of the screen to the top of some controls. */
+type ReservedArea = number | 'sheet' | 'screen';
 
 const useToastPlacementStore = create<{ reservations: { area: ReservedArea }[] }>(() => ({
   reservations: [],
@@ -24,6 +24,9 @@ export function reserveBottomArea(area: ReservedArea): () => void {
 export function useReservedBottomArea(): ReservedArea {
   return useToastPlacementStore(({ reservations }) => {
     const areas = reservations.map(({ area }) => area);
-    return areas.every((area) => area !== 'sheet') ? Math.max(0, ...areas) : 'sheet';
+    if (areas.every((area) => typeof area === 'number')) {
+      return Math.max(0, ...areas);
+    }
+    return areas.includes('screen') ? 'screen' : 'sheet';
   });
 }

@@ -6,7 +6,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useReservedBottomArea } from '../stores/toastPlacementStore';
+import { reserveBottomArea, useReservedBottomArea } from '../stores/toastPlacementStore';
 import { dismissToast, useToastStore, type Toast } from '../stores/toastStore';
 import {
   CORNER_RADII,
@@ -75,6 +75,10 @@ export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const isKeyboardOpen = useKeyboardHeight() > 0;
   const reservedArea = useReservedBottomArea();
+  if (reservedArea === 'screen') {
+    return null;
+  }
+
   const position =
     reservedArea === 'sheet' || isKeyboardOpen
       ? { top: insets.top + EDGE_MARGIN }
@@ -82,6 +86,18 @@ export function ToastHost(): ReactNode {
 
   return (
     <View style={[styles.host, position]}>
+      {toast && <ToastCard key={toast.key} toast={toast} />}
+    </View>
+  );
+}
+
+/** A native modal covers `ToastHost`. This shows the toast instead, at the bottom of its parent. */
+export function ModalToastHost(): ReactNode {
+  const toast = useToastStore((state) => state.toasts[0]);
+  useEffect(() => reserveBottomArea('screen'), []);
+
+  return (
+    <View style={[styles.host, { bottom: EDGE_MARGIN }]}>
       {toast && <ToastCard key={toast.key} toast={toast} />}
     </View>
   );

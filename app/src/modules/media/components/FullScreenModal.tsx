@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ModuleOverlays } from '../../../manifest/ModuleOverlays';
 import { darkColors, IsDarkThemeContext, SCREEN_PADDING } from '../../../theme';
 import { Column, IconButton, Row, Text } from '../../../ui';
+import { ModalToastHost } from '../../../ui/ToastHost';
 
 interface Props {
   title: string;
@@ -45,6 +46,7 @@ export function FullScreenModal({ title, actions, footer, onClose, children }: P
           </Row>
           <Column fill style={styles.content}>
             {children}
+            <ModalToastHost />
           </Column>
           <Column gap={12} style={styles.bar}>
             {footer}

@@ -86,6 +86,7 @@ test('corrects and sends an offline order whose car got another owner', async ({
   const page = await openApp(admin, `/new-order?vehicleId=${vehicle.id}`);
   await getButton(page, /^Принять/).waitFor();
   await page.context().setOffline(true);
+  await fillField(page, 'Причина обращения', 'Не заводится');
   await tapButton(page, /^Принять/);
   await saveNotes(page, 'Стук справа');
   await requireData(admin.patch(`/vehicles/${vehicle.id}`, { client_id: newOwner.id }));
@@ -93,7 +94,8 @@ test('corrects and sends an offline order whose car got another owner', async ({
 
   await tapButton(page, 'Не отправлено: 2 правки');
   await tapButton(page, 'Исправить');
-  await tapButton(page, 'Сохранить');
+  await expect(getField(page, 'Причина обращения')).toHaveValue('Не заводится');
+  await tapButton(page, /^Принять/);
 
   await expect(getVisibleText(page, 'Всё отправлено')).toBeVisible();
   const [order] = await requireData(admin.get('/orders'));

@@ -11,8 +11,13 @@ import {
 import {
   addLinesOperation,
   deleteLineOperation,
+  incrementLineOperation,
   updateLineOperation,
 } from '@domkrat/app/modules/orders/services/lineOperations';
+import {
+  attachCodeOperation,
+  setExemptionOperation,
+} from '@domkrat/app/modules/orders/services/markingOperations';
 import {
   addOrderPhotosOperation,
   createOrderOperation,
@@ -21,7 +26,8 @@ import {
 import { writeOffOperation } from '@domkrat/app/modules/stock/services/stockOperations';
 import { afterAll, afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
-import { createTestOrder, getOrder, SERVICE_LINE } from '../support/orderFixtures';
+import { buildMarkedLine, buildMarkingCode, createTestTyre } from '../support/markingFixtures';
+import { buildGoodsLine, createTestOrder, getOrder, SERVICE_LINE } from '../support/orderFixtures';
 import { createTestItem, getItemQty } from '../support/stockFixtures';
 import { requireData } from '../support/testClient';
 import { startTestDevice } from '../support/testDevice';
@@ -51,16 +57,12 @@ function startRepair() {
 
 describe('an order created offline while its car got another owner', () => {
   const photoId = randomUUID();
-  let newOwner;
+  let order, newOwner;
 
   beforeEach(async () => {
     await device.setNetworkMode('offline');
-    await sendEdit(createOrderOperation, {
-      id,
-      client_id: client.id,
-      vehicle_id: vehicle.id,
-      lines: [],
-    });
+    order = { id, client_id: client.id, vehicle_id: vehicle.id, lines: [] };
+    await sendEdit(createOrderOperation, { ...order, visible_damage: 'Скол на капоте' });
     await sendEdit(updateOrderOperation, { id, changed_fields: { notes: 'Стук справа' } });
     await sendEdit(addOrderPhotosOperation, { id, photo_ids: [photoId] });
     newOwner = await requireData(admin.post('/clients', { name: 'Орлова' }));
@@ -69,18 +71,20 @@ describe('an order created offline while its car got another owner', () => {
     startRepair();
   });
 
-  it('is visible with its dependent edits during the repair', () => {
-    expect(device.getState().tables.work_orders.get(id).notes).toBe('Стук справа');
+  it('keeps a field that its correction omits', async () => {
+    await sendEdit(createOrderOperation, { ...order, client_id: newOwner.id });
+
+    expect((await getOrder(admin, order)).visible_damage).toBe('Скол на капоте');
   });
 
-  it('is hidden again when the repair is abandoned', () => {
-    device.setRepairedOperation(null);
+  it('is not replaced by another new order', async () => {
+    await sendEdit(createOrderOperation, { ...order, id: randomUUID(), client_id: newOwner.id });
 
-    expect(device.getState().tables.work_orders.has(id)).toBe(false);
+    expect(device.getState().operations[0]).toMatchObject({ status: 'rejected', payload: { id } });
   });
 
   it('is sent with its note and photo after its client is corrected', async () => {
-    await sendEdit(updateOrderOperation, { id, changed_fields: { client_id: newOwner.id } });
+    await sendEdit(createOrderOperation, { ...order, client_id: newOwner.id });
 
     expect(await getOrder(admin, { id })).toMatchObject({
       client_id: newOwner.id,
@@ -98,7 +102,7 @@ describe('an order created offline while its car got another owner', () => {
       client_id: client.id,
       plate: 'В001ОР25',
     });
-    await sendEdit(updateOrderOperation, { id, changed_fields: { vehicle_id } });
+    await sendEdit(createOrderOperation, { ...order, vehicle_id });
 
     await device.setNetworkMode('online');
 
@@ -110,6 +114,16 @@ describe('a rejected new client', () => {
   beforeEach(async () => {
     await sendEdit(createClientOperation, { id, name: '', notes: 'Звонить вечером' });
     startRepair();
+  });
+
+  it('is visible during the repair', () => {
+    expect(device.getState().tables.clients.get(id).notes).toBe('Звонить вечером');
+  });
+
+  it('is hidden again when the repair is abandoned', () => {
+    device.setRepairedOperation(null);
+
+    expect(device.getState().tables.clients.has(id)).toBe(false);
   });
 
   it('is created with the entered and the corrected fields', async () => {
@@ -164,6 +178,65 @@ describe('a rejected new line', () => {
   it('leaves the outbox when it is deleted', async () => {
     await sendEdit(deleteLineOperation, lineKey);
 
+    expect(device.getState().operations).toEqual([]);
+  });
+});
+
+describe('a rejected quantity increment', () => {
+  let order, lineKey;
+
+  beforeEach(async () => {
+    order = await createTestOrder(admin);
+    lineKey = { orderId: order.id, lineId: order.lines[0].id };
+    await sendEdit(incrementLineOperation, { ...lineKey, qty: 0 });
+    startRepair();
+  });
+
+  it('is replaced by the corrected quantity', async () => {
+    await sendEdit(updateLineOperation, { ...lineKey, changed_fields: { qty: 3 } });
+
+    expect((await getOrder(admin, order)).lines).toMatchObject([{ qty: 3 }]);
+    expect(device.getState().operations).toEqual([]);
+  });
+
+  it('leaves the outbox when its line is deleted', async () => {
+    await sendEdit(deleteLineOperation, lineKey);
+
+    expect(device.getState().operations).toEqual([]);
+  });
+
+  it('stays in the outbox when only the price is edited', async () => {
+    await sendEdit(updateLineOperation, { ...lineKey, changed_fields: { price: 150_000 } });
+
+    expect(device.getState().operations).toMatchObject([{ type: 'order.incrementLine' }]);
+  });
+});
+
+describe('a rejected marking code that another order holds', () => {
+  let order, lineKey;
+
+  beforeEach(async () => {
+    const tyre = await createTestTyre(admin);
+    await createTestOrder(admin, { lines: [buildMarkedLine(tyre, [1])] });
+    order = await createTestOrder(admin, { lines: [buildGoodsLine(tyre, 1)] });
+    lineKey = { orderId: order.id, lineId: order.lines[0].id };
+    await sendEdit(attachCodeOperation, { ...lineKey, marking_code: buildMarkingCode(1) });
+    startRepair();
+  });
+
+  it('is replaced by another code of its line', async () => {
+    await sendEdit(attachCodeOperation, { ...lineKey, marking_code: buildMarkingCode(2) });
+
+    expect((await getOrder(admin, order)).lines).toMatchObject([
+      { qty: 1, marking_codes: [buildMarkingCode(2)] },
+    ]);
+    expect(device.getState().operations).toEqual([]);
+  });
+
+  it('is replaced by an exemption of its line', async () => {
+    await sendEdit(setExemptionOperation, { ...lineKey, reason: 'Код не читается' });
+
+    expect((await getOrder(admin, order)).lines).toMatchObject([{ marking_exempt_qty: 1 }]);
     expect(device.getState().operations).toEqual([]);
   });
 });

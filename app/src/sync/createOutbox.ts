@@ -127,6 +127,16 @@ export function createOutbox(context: SyncContext, onOperationQueued: () => void
     return true;
   }
 
+  async function discardSupersededOperation(edit: Operation): Promise<void> {
+    const rejected = store.getState().repairedOperation;
+    const form = rejected && findDefinition(operationDefinitions, rejected)?.form;
+
+    if (rejected && form?.isSupersededBy?.(rejected.payload, edit)) {
+      await discardOperation(rejected.id);
+      store.setState({ repairedOperation: null });
+    }
+  }
+
   return {
     discardOperation,
 
@@ -136,6 +146,7 @@ export function createOutbox(context: SyncContext, onOperationQueued: () => void
         const operation = buildOperation(definition, payload, getEditTime());
         if (!(await correctOperation(operation))) {
           await appendOperation(operation);
+          await discardSupersededOperation(operation);
         }
       } finally {
         enqueueMutex.release();

@@ -23,7 +23,7 @@ export type FormRoute = {
 /** Lets the user correct a rejected operation. See `Outbox.setRepairedOperation`. */
 interface OperationForm<Payload> {
   /** The screen that edits the record, or undefined when it can no longer be edited. */
-  getRoute(payload: Payload, tables: Tables, rejectionCode?: string): FormRoute | undefined;
+  getRoute(payload: Payload, tables: Tables): FormRoute | undefined;
   /** For a form that edits no row: it calls `useRepairedPayload`, and its save replaces the payload. */
   readsPayload?: boolean;
   /**
@@ -31,6 +31,8 @@ interface OperationForm<Payload> {
    * `edit`, and null when `edit` deletes the record that `payload` creates.
    */
   mergeEdit?(payload: Payload, edit: Operation): Payload | null | undefined;
+  /** True when `edit`, which was not merged, is sent instead of the rejected operation. */
+  isSupersededBy?(payload: Payload, edit: Operation): boolean;
 }
 
 /** The row that a patch changes. An edit conflict is described and restored through this patch. */

@@ -6,8 +6,8 @@ import { OrderVehicleScreen } from './screens/OrderVehicleScreen';
 
 declare module '../../navigation/routeParams' {
   interface RouteParams {
-    NewOrder: { clientId?: string; vehicleId?: string } | undefined;
-    NewWarrantyOrder: { orderId: string };
+    NewOrder: { clientId?: string; vehicleId?: string; rejectedOrderId?: string } | undefined;
+    NewWarrantyOrder: { orderId: string; rejectedOrderId?: string };
     OrderIntake: { orderId: string };
     OrderVehicle: { orderId: string };
   }

@@ -8,8 +8,9 @@ import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
 import { useOrderInspections } from '../hooks/useInspectionQueries';
 import { useStartInspection } from '../hooks/useStartInspection';
 import { InspectionCard } from './InspectionCard';
+import { RestartInspectionSheet } from './RestartInspectionSheet';
 
-export function OrderInspectionsSection({ order }: { order: WorkOrder }): ReactNode {
+function OrderInspections({ order }: { order: WorkOrder }): ReactNode {
   const inspections = useOrderInspections(order);
   const startInspection = useStartInspection(order.id);
   const unusedTemplates = sortByName(useRows('inspection_templates')).filter(
@@ -52,6 +53,15 @@ export function OrderInspectionsSection({ order }: { order: WorkOrder }): ReactN
       ))}
       {canStart && startChips}
     </Section>
+  );
+}
+
+export function OrderInspectionsSection({ order }: { order: WorkOrder }): ReactNode {
+  return (
+    <>
+      <OrderInspections order={order} />
+      <RestartInspectionSheet orderId={order.id} />
+    </>
   );
 }
 

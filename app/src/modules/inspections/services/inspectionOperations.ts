@@ -5,7 +5,7 @@ import { deriveInspectionId } from '@domkrat/core/inspections/identifiers';
 import type { CheckStatus } from '@domkrat/core/inspections/schemas';
 import type { TemplateFields } from '@domkrat/core/inspections/templateSchemas';
 import { unionBy } from 'es-toolkit';
-import type { OperationDefinition } from '../../../sync/operation';
+import { readPayload, type OperationDefinition } from '../../../sync/operation';
 import type { TablesDraft } from '../../../sync/tables';
 import { formatCheckCount } from '../model/inspectionLabels';
 import {
@@ -40,6 +40,15 @@ export const startInspectionOperation: OperationDefinition<
   TemplateFields & { order_id: string; template_id: string }
 > = {
   type: 'inspection.start',
+  form: {
+    getRoute: ({ order_id }, tables) =>
+      tables.work_orders.has(order_id) ? ['Order', { orderId: order_id }] : undefined,
+    readsPayload: true,
+    mergeEdit({ order_id }, edit) {
+      const start = readPayload(startInspectionOperation, edit);
+      return start?.order_id === order_id ? start : undefined;
+    },
+  },
   buildRequest: ({ order_id, template_id, sections }) =>
     buildRequest(inspectionEndpoints.startInspection, {
       body: { order_id, template_id, sections },

@@ -96,7 +96,7 @@ export function NewOrderLines({ form }: { form: NewOrderForm }): ReactNode {
           <ListRow
             key={line.id}
             title={line.name}
-            subtitle={formatLinePricing(buildLine(form.draft.id, line, undefined))}
+            subtitle={formatLinePricing(buildLine(form.orderId, line, undefined))}
             value={formatMoney(calculateNewLinesTotal([line]))}
             onPress={() => setEditedLine(line)}
           />

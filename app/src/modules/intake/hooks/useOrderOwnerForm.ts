@@ -21,9 +21,10 @@ export interface OrderOwnerForm extends ClientVehicleForm {
 /** `useClientVehicleForm` for an order, whose vehicle is optional. */
 export function useOrderOwnerForm(
   options: Parameters<typeof useClientVehicleForm>[0],
+  startsWithVehicle = true,
 ): OrderOwnerForm {
   const form = useClientVehicleForm(options);
-  const [hasVehicle, setHasVehicle] = useState(true);
+  const [hasVehicle, setHasVehicle] = useState(startsWithVehicle);
 
   async function saveOwner(): Promise<OwnerIds | null> {
     if (hasVehicle) {

@@ -1,9 +1,10 @@
 import { idSchema } from '@domkrat/core/common/fieldSchemas';
 import { getDiscountPercent, type Discounts } from '@domkrat/core/orders/discounts';
 import { newLineSchema, orderFieldsSchema } from '@domkrat/core/orders/inputSchemas';
-import { omit } from 'es-toolkit';
+import { omit, pick } from 'es-toolkit';
 import { z } from 'zod';
 import type { IdentifiedLine } from '../../orders/model/orderPrediction';
+import type { NewOrder } from '../../orders/services/orderOperations';
 
 export const newOrderSchema = orderFieldsSchema.omit({ notes: true, visible_damage: true }).extend({
   mechanic_id: idSchema.nullable(),
@@ -23,6 +24,16 @@ export const BLANK_ORDER_VALUES: NewOrderValues = {
   lines: [],
   is_estimate: false,
 };
+
+export function getEnteredValues(order: NewOrder): NewOrderValues {
+  const values = {
+    ...BLANK_ORDER_VALUES,
+    ...order,
+    mechanic_id: order.mechanic_id ?? null,
+    is_estimate: order.status === 'draft',
+  };
+  return pick(values, newOrderSchema.keyof().options);
+}
 
 /** A line without a percentage of its own follows the discount of whichever client is selected. */
 export function omitOrderDiscount(line: IdentifiedLine, discounts: Discounts): IdentifiedLine {

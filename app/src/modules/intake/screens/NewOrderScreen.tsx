@@ -22,7 +22,7 @@ import { useNewOrderForm } from '../hooks/useNewOrderForm';
 
 export function NewOrderScreen(): ReactNode {
   const form = useNewOrderForm(useRouteParams('NewOrder'));
-  const { control, values, ownerForm, pricing, draft, submitForm } = form;
+  const { control, values, ownerForm, pricing, orderId, draftOffer, submitForm } = form;
   const { lines, is_estimate } = values;
 
   const total = calculateNewLinesTotal(lines.map((line) => fillLineDiscount(line, pricing)));
@@ -54,9 +54,9 @@ export function NewOrderScreen(): ReactNode {
       footer={footer}
     >
       <ScrollContent isRefreshable={false}>
-        <DraftNotice offer={draft.offer} />
+        <DraftNotice offer={draftOffer} />
         <OrderVehicleFields form={ownerForm} />
-        <OwnerNotices form={ownerForm} ownOrderId={draft.id} />
+        <OwnerNotices form={ownerForm} ownOrderId={orderId} />
         <FormTextField
           control={control}
           name="complaint"

@@ -30,7 +30,12 @@ const TITLE = 'Гарантийный ремонт';
 
 function WarrantyOrderForm({ order, clientId }: { order: WorkOrder; clientId: string }): ReactNode {
   const formatDateTime = useDateTimeFormatter();
-  const { control, repeatableLines, submitForm } = useWarrantyOrderForm(order, clientId);
+  const { rejectedOrderId } = useRouteParams('NewWarrantyOrder');
+  const { control, repeatableLines, submitForm } = useWarrantyOrderForm(
+    order,
+    clientId,
+    rejectedOrderId,
+  );
   const lineField = useController({ control, name: 'line_ids' }).field;
   const mechanicField = useController({ control, name: 'mechanic_id' }).field;
 

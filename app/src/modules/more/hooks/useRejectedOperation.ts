@@ -20,7 +20,7 @@ export function useRejectedOperation(operation: Operation): RejectedOperationAct
   const tables = useSyncState((state) => state.tables);
   const definitions = useManifests().flatMap(({ operations = [] }) => operations);
   const form = findDefinition(definitions, operation)?.form;
-  const formRoute = form?.getRoute(operation.payload, tables, operation.rejection?.code);
+  const formRoute = form?.getRoute(operation.payload, tables);
 
   function openForm([screenName, params]: FormRoute): void {
     sync.setRepairedOperation(operation);

@@ -2,10 +2,12 @@ import { DISCOUNT_FIELDS } from '@domkrat/core/orders/discounts';
 import { useRepairedPayload } from '../../../sync/useRepairedPayload';
 import {
   addLinesOperation,
+  incrementLineOperation,
   roundTotalOperation,
   updateAllLinesOperation,
   updateLineOperation,
 } from '../services/lineOperations';
+import { attachCodeOperation, setExemptionOperation } from '../services/markingOperations';
 import { updateOrderOperation } from '../services/orderOperations';
 
 type DiscountValues =
@@ -15,6 +17,7 @@ type DiscountValues =
 
 interface OrderRepair {
   lineId: string | undefined;
+  markedLineId: string | undefined;
   hasNotes: boolean;
   discountValues: DiscountValues | undefined;
 }
@@ -34,9 +37,13 @@ export function useOrderRepair(): OrderRepair {
   const orderPatch = useRepairedPayload(updateOrderOperation);
   const linePatch = useRepairedPayload(updateLineOperation);
   const addedLines = useRepairedPayload(addLinesOperation)?.lines;
+  const increment = useRepairedPayload(incrementLineOperation);
+  const markingCode = useRepairedPayload(attachCodeOperation);
+  const exemption = useRepairedPayload(setExemptionOperation);
 
   return {
-    lineId: addedLines?.length === 1 ? addedLines[0]?.id : linePatch?.lineId,
+    lineId: addedLines?.length === 1 ? addedLines[0]?.id : (linePatch ?? increment)?.lineId,
+    markedLineId: (markingCode ?? exemption)?.lineId,
     hasNotes: orderPatch?.changed_fields.notes !== undefined,
     discountValues: useRepairedDiscount(),
   };

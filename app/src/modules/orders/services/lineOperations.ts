@@ -13,7 +13,12 @@ import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import type { OrderLine } from '@domkrat/core/orders/schemas';
 import { unionBy } from 'es-toolkit';
 import { describeFields } from '../../../sync/describeFields';
-import { readPayload, type Operation, type OperationDefinition } from '../../../sync/operation';
+import {
+  readPayload,
+  type FormRoute,
+  type Operation,
+  type OperationDefinition,
+} from '../../../sync/operation';
 import type { Tables } from '../../../sync/tables';
 import { describeOrder } from '../model/describeOrder';
 import { orderFieldFormats } from '../model/fieldFormats';
@@ -32,8 +37,18 @@ export interface LineKey {
   lineId: string;
 }
 
+interface NewLines {
+  orderId: string;
+  lines: IdentifiedLine[];
+}
+
 export function findLine({ orderId, lineId }: LineKey, tables: Tables): OrderLine | undefined {
   return tables.work_orders.get(orderId)?.lines.find(({ id }) => id === lineId);
+}
+
+/** Returns undefined when the line can no longer be edited. */
+export function getLineRoute(key: LineKey, tables: Tables): FormRoute | undefined {
+  return findLine(key, tables) && getLinesRoute(key, tables);
 }
 
 export function getLineName(key: LineKey, tables: Tables): string {
@@ -47,10 +62,7 @@ export function describeNewLines(orderId: string, lines: IdentifiedLine[]): stri
 }
 
 /** Applies an edit or a deletion of one of the new lines of a rejected `payload`. */
-export function mergeLineEdit<Payload extends { lines: IdentifiedLine[] }>(
-  payload: Payload,
-  edit: Operation,
-): Payload | undefined {
+function mergeLineEdit(payload: NewLines, edit: Operation): NewLines | undefined {
   const patch = readPayload(updateLineOperation, edit);
   const lineId = (patch ?? readPayload(deleteLineOperation, edit))?.lineId;
   if (!payload.lines.some(({ id }) => id === lineId)) {
@@ -64,29 +76,28 @@ export function mergeLineEdit<Payload extends { lines: IdentifiedLine[] }>(
   return { ...payload, lines };
 }
 
-export const addLinesOperation: OperationDefinition<{ orderId: string; lines: IdentifiedLine[] }> =
-  {
-    type: 'order.addLines',
-    form: { getRoute: getLinesRoute, mergeEdit: mergeLineEdit },
-    buildRequest: ({ orderId, lines }) =>
-      buildRequest(orderEndpoints.addLines, { params: { id: orderId }, body: { lines } }),
-    listCreatedIds: ({ lines }) => lines.map((line) => line.id),
-    describeEdit: ({ orderId, lines }, tables) => ({
-      title: describeOrder(orderId, tables),
-      values: describeNewLines(orderId, lines),
-    }),
-    applyEdit(draft, { orderId, lines: inputs }) {
-      inputs.forEach((input) => markScannedItem(draft, input));
-      replaceLines(draft, orderId, (lines, order) => {
-        const newLines = inputs.map((input) => buildPredictedLine(draft.tables, order, input));
-        return unionBy(lines, newLines, (line) => line.id);
-      });
-    },
-  };
+export const addLinesOperation: OperationDefinition<NewLines> = {
+  type: 'order.addLines',
+  form: { getRoute: getLinesRoute, mergeEdit: mergeLineEdit },
+  buildRequest: ({ orderId, lines }) =>
+    buildRequest(orderEndpoints.addLines, { params: { id: orderId }, body: { lines } }),
+  listCreatedIds: ({ lines }) => lines.map((line) => line.id),
+  describeEdit: ({ orderId, lines }, tables) => ({
+    title: describeOrder(orderId, tables),
+    values: describeNewLines(orderId, lines),
+  }),
+  applyEdit(draft, { orderId, lines: inputs }) {
+    inputs.forEach((input) => markScannedItem(draft, input));
+    replaceLines(draft, orderId, (lines, order) => {
+      const newLines = inputs.map((input) => buildPredictedLine(draft.tables, order, input));
+      return unionBy(lines, newLines, (line) => line.id);
+    });
+  },
+};
 
 export const updateLineOperation: OperationDefinition<LineKey & UpdateLineInput> = {
   type: 'order.updateLine',
-  form: { getRoute: (key, tables) => findLine(key, tables) && getLinesRoute(key, tables) },
+  form: { getRoute: getLineRoute },
   patchTarget: {
     tableName: 'order_lines',
     getRowKey: ({ order_id, row_id }) => ({ orderId: order_id, lineId: row_id }),
@@ -109,6 +120,15 @@ export const updateLineOperation: OperationDefinition<LineKey & UpdateLineInput>
 
 export const incrementLineOperation: OperationDefinition<LineKey & { qty: number }> = {
   type: 'order.incrementLine',
+  form: {
+    getRoute: getLineRoute,
+    isSupersededBy({ lineId }, edit) {
+      const patch = readPayload(updateLineOperation, edit);
+      return patch
+        ? patch.lineId === lineId && patch.changed_fields.qty !== undefined
+        : readPayload(deleteLineOperation, edit)?.lineId === lineId;
+    },
+  },
   buildRequest: ({ orderId, lineId, qty }) =>
     buildRequest(orderEndpoints.incrementLine, {
       params: { id: orderId, line_id: lineId },

@@ -5,11 +5,16 @@ import { getMarkingSerial } from '@domkrat/core/marking/markingCode';
 import { applyLineChanges } from '@domkrat/core/orders/lines';
 import type { OrderLine } from '@domkrat/core/orders/schemas';
 import { without } from 'es-toolkit';
-import type { OperationDefinition, OperationDescription } from '../../../sync/operation';
+import {
+  readPayload,
+  type Operation,
+  type OperationDefinition,
+  type OperationDescription,
+} from '../../../sync/operation';
 import type { Tables, TablesDraft } from '../../../sync/tables';
 import { describeOrder } from '../model/describeOrder';
 import { markScannedItem, replaceLines } from '../model/orderPrediction';
-import { findLine, getLineName, type LineKey } from './lineOperations';
+import { findLine, getLineName, getLineRoute, type LineKey } from './lineOperations';
 
 type CodePayload = LineKey & { marking_code: string };
 
@@ -27,8 +32,18 @@ function describeLineEdit(key: LineKey, tables: Tables, change: string): Operati
   return { title: describeOrder(key.orderId, tables), values: [getLineName(key, tables), change] };
 }
 
+/** A unit needs either a code or an exemption, so each can stand in for a rejected other. */
+function isMarkingOfLine({ lineId }: LineKey, edit: Operation): boolean {
+  const marking =
+    readPayload(attachCodeOperation, edit) ?? readPayload(setExemptionOperation, edit);
+  return marking?.lineId === lineId;
+}
+
+const markingForm = { getRoute: getLineRoute, readsPayload: true, isSupersededBy: isMarkingOfLine };
+
 export const attachCodeOperation: OperationDefinition<CodePayload> = {
   type: 'order.attachMarkingCode',
+  form: markingForm,
   buildRequest: ({ orderId, lineId, ...body }) =>
     buildRequest(markingEndpoints.attachMarkingCode, {
       params: { id: orderId, line_id: lineId },
@@ -65,6 +80,7 @@ export const removeCodeOperation: OperationDefinition<CodePayload> = {
 
 export const setExemptionOperation: OperationDefinition<LineKey & { reason: string | null }> = {
   type: 'order.setMarkingExemption',
+  form: markingForm,
   buildRequest: ({ orderId, lineId, ...body }) =>
     buildRequest(markingEndpoints.setMarkingExemption, {
       params: { id: orderId, line_id: lineId },

@@ -22,10 +22,10 @@ import { describeOrder } from '../model/describeOrder';
 import { orderFieldFormats } from '../model/fieldFormats';
 import { getOrderFieldsRoute } from '../model/orderFormRoutes';
 import { buildPredictedLine, storeOrder, type IdentifiedLine } from '../model/orderPrediction';
-import { describeNewLines, lineOperations, mergeLineEdit } from './lineOperations';
+import { describeNewLines, lineOperations } from './lineOperations';
 import { markingOperations } from './markingOperations';
 
-interface NewOrder extends CreateOrderInput {
+export interface NewOrder extends CreateOrderInput {
   id: string;
   lines: IdentifiedLine[];
 }
@@ -33,19 +33,14 @@ interface NewOrder extends CreateOrderInput {
 export const createOrderOperation: OperationDefinition<NewOrder> = {
   type: 'order.create',
   form: {
-    getRoute: ({ id }, _tables, rejectionCode) => [
-      rejectionCode === 'vehicle_client_mismatch' ? 'OrderVehicle' : 'Order',
-      { orderId: id },
-    ],
+    getRoute: ({ id, original_order_id }) =>
+      original_order_id
+        ? ['NewWarrantyOrder', { orderId: original_order_id, rejectedOrderId: id }]
+        : ['NewOrder', { rejectedOrderId: id }],
+    readsPayload: true,
     mergeEdit(order, edit) {
-      const patch = readPayload(updateOrderOperation, edit);
-      // A field that a new order cannot have, such as its column, follows as a dependant.
-      const isFieldEdit =
-        patch?.id === order.id &&
-        Object.keys(patch.changed_fields).every(
-          (field) => field in orderEndpoints.createOrder.body.shape,
-        );
-      return isFieldEdit ? { ...order, ...patch.changed_fields } : mergeLineEdit(order, edit);
+      const correction = readPayload(createOrderOperation, edit);
+      return correction?.id === order.id ? { ...order, ...correction } : undefined;
     },
   },
   buildRequest: (body) => buildRequest(orderEndpoints.createOrder, { body }),

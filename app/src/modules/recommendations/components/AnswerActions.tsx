@@ -2,7 +2,7 @@ import type { Recommendation } from '@domkrat/core/recommendations/schemas';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { Button, OptionSheet, Row } from '../../../ui';
-import { useRecommendationAnswer } from '../hooks/useRecommendationAnswer';
+import { useIsAnswerRepaired, useRecommendationAnswer } from '../hooks/useRecommendationAnswer';
 import { listAnswerOptions } from '../model/listAnswerOptions';
 
 interface Props {
@@ -30,7 +30,7 @@ function AnswerSheet({ recommendation, onClose }: Props & { onClose: () => void 
 
 export function AnswerActions({ recommendation }: Props): ReactNode {
   const navigation = useNavigation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(useIsAnswerRepaired(recommendation));
   const formParams = { orderId: recommendation.order_id, recommendationId: recommendation.id };
 
   return (

@@ -1,6 +1,7 @@
 import type { Answer, Offer, Recommendation } from '@domkrat/core/recommendations/schemas';
 import { useState } from 'react';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
+import { useRepairedPayload } from '../../../sync/useRepairedPayload';
 import { answerRecommendationOperation } from '../services/recommendationOperations';
 
 interface RecommendationAnswer {
@@ -18,4 +19,9 @@ export function useRecommendationAnswer(recommendation: Recommendation): Recomme
     recordAnswer: (answer, alternative_index) =>
       enqueueOperation(answerRecommendationOperation, { id, answer, offer, alternative_index }),
   };
+}
+
+/** True while a rejected answer to the recommendation is under repair. */
+export function useIsAnswerRepaired({ id }: Recommendation): boolean {
+  return useRepairedPayload(answerRecommendationOperation)?.id === id;
 }

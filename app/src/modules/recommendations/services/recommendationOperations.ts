@@ -112,6 +112,13 @@ export const answerRecommendationOperation: OperationDefinition<{
   alternative_index?: number;
 }> = {
   type: 'recommendation.answer',
+  form: {
+    getRoute({ id }, tables) {
+      const orderId = findOpenRecommendation(tables, id)?.order_id;
+      return orderId ? getLinesRoute({ orderId }, tables) : undefined;
+    },
+    readsPayload: true,
+  },
   buildRequest: ({ id, ...body }) =>
     buildRequest(recommendationEndpoints.answerRecommendation, { params: { id }, body }),
   describeEdit: ({ answer, offer, alternative_index }) => ({

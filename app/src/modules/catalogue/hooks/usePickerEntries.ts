@@ -4,7 +4,12 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useServerList } from '../../../api/useServerQuery';
 import { useRows, useTable } from '../../../sync/useCache';
 import type { PickerEntry } from '../model/pickerEntry';
-import { countLineUsage, searchPickerEntries, type LineUsage } from '../model/pickerSearch';
+import {
+  countLineUsage,
+  PICKER_PAGE_SIZE,
+  searchPickerEntries,
+  type LineUsage,
+} from '../model/pickerSearch';
 import { buildPreviousOrdersRequest } from '../services/pickerRequests';
 
 interface Options {
@@ -17,11 +22,13 @@ interface Options {
 export function usePickerEntries({ kind, query, vehicleId, orderId }: Options): {
   entries: PickerEntry[];
   usage: LineUsage;
+  showMoreEntries: () => void;
 } {
   const services = useTable('services');
   const service_packages = useTable('service_packages');
   const items = useTable('items');
   const deferredQuery = useDeferredValue(query);
+  const [limit, setLimit] = useState(PICKER_PAGE_SIZE);
 
   // The ranking ignores this order and later syncs, so that rows do not move between taps.
   const [cachedOrders] = useState(useRows('work_orders'));
@@ -39,9 +46,14 @@ export function usePickerEntries({ kind, query, vehicleId, orderId }: Options): 
   }, [cachedOrders, vehicleOrders, orderId, vehicleId]);
 
   const entries = useMemo(
-    () => searchPickerEntries({ services, service_packages, items }, usage, kind, deferredQuery),
-    [services, service_packages, items, usage, kind, deferredQuery],
+    () =>
+      searchPickerEntries({ services, service_packages, items }, usage, kind, deferredQuery, limit),
+    [services, service_packages, items, usage, kind, deferredQuery, limit],
   );
 
-  return { entries, usage };
+  function showMoreEntries(): void {
+    if (entries.length === limit) setLimit(limit + PICKER_PAGE_SIZE);
+  }
+
+  return { entries, usage, showMoreEntries };
 }

@@ -8,7 +8,7 @@ import {
   type PreviousCall,
 } from '../../../common/createIncrementalSelector';
 import { sortByNewest } from '../../../common/sortByNewest';
-import { mapInSteps, runSteps, type Steps } from '../../../common/steps';
+import { forEachInSteps, runSteps, type Steps } from '../../../common/steps';
 import { listRows, type Tables } from '../../../sync/tables';
 import { getItemSearchKey, searchItems } from '../../stock/model/itemSearch';
 import { searchCatalogue } from './catalogueSearch';
@@ -26,6 +26,8 @@ const VEHICLE_RANK_OFFSET = 1_000_000;
 
 /** The newest orders that rank the entries. All of a large shop's exceed the target for a pause. */
 const RANKED_ORDER_COUNT = 1000;
+
+export const PICKER_PAGE_SIZE = 200;
 
 export type PickerTables = Pick<Tables, 'services' | 'service_packages' | 'items'>;
 
@@ -118,10 +120,10 @@ function calculateRank({ lineCount, isUsedOnVehicle, isUsedWithService }: Rankin
 }
 
 /** There are few distinct ranks, so grouping the rows is faster than sorting them. */
-function sortByUsage<Row>(rows: Row[], getUsage: (row: Row) => Ranking | undefined): Row[] {
+function* sortByUsage<Row>(rows: Row[], getUsage: (row: Row) => Ranking | undefined): Steps<Row[]> {
   const rowsByRank = new Map<number, Row[]>();
 
-  rows.forEach((row) => {
+  yield* forEachInSteps(rows, (row) => {
     const usage = getUsage(row);
     const rank = usage ? calculateRank(usage) : 0;
     const rankRows = rowsByRank.get(rank);
@@ -156,9 +158,8 @@ function listServiceEntries(tables: PickerTables, usage: LineUsage): PickerEntry
   ];
 }
 
-function buildGoodsEntries({ items, usage, query }: GoodsSearch): Steps<PickerEntry[]> {
-  const sortedItems = sortByUsage(searchItems(items, query), (item) => usage.get(item.id));
-  return mapInSteps(sortedItems, getItemEntry);
+function rankItems({ items, usage, query }: GoodsSearch): Steps<Item[]> {
+  return sortByUsage(searchItems(items, query), (item) => usage.get(item.id));
 }
 
 /** Returns the values that decide whether an item is listed and at which index. */
@@ -166,11 +167,11 @@ function getListingFields(item: Item): unknown[] {
   return [item.id, item.name, item.archived, getItemSearchKey(item)];
 }
 
-/** Each pick changes an item's stock, which replaces its entry and moves no other. */
-function updateGoodsEntries(
+/** Each pick changes an item's stock, which replaces that item and moves no other. */
+function updateRankedItems(
   { items, usage, query }: GoodsSearch,
-  { source, result }: PreviousCall<GoodsSearch, PickerEntry[]>,
-): PickerEntry[] | null {
+  { source, result }: PreviousCall<GoodsSearch, Item[]>,
+): Item[] | null {
   const changes = usage === source.usage && query === source.query && diffRows(source.items, items);
   if (!changes) {
     return null;
@@ -181,30 +182,35 @@ function updateGoodsEntries(
     return null;
   }
 
-  const entries = result.slice();
+  const rankedItems = result.slice();
   removedRows.forEach((oldItem, changeIndex) => {
-    const entryIndex = entries.indexOf(getItemEntry(oldItem));
-    if (entryIndex !== -1) {
-      entries[entryIndex] = getItemEntry(addedRows[changeIndex] as Item);
+    const itemIndex = rankedItems.indexOf(oldItem);
+    if (itemIndex !== -1) {
+      rankedItems[itemIndex] = addedRows[changeIndex] as Item;
     }
   });
-  return entries;
+  return rankedItems;
 }
 
-/** Incremental: a full build of 60,000 entries takes about 60 ms; an edit's target is 40 ms. */
-const getGoodsEntriesInSteps = createIncrementalSelector(buildGoodsEntries, updateGoodsEntries);
+/** Incremental: ranking 60,000 items again after each pick would approach an edit's target. */
+const getRankedItemsInSteps = createIncrementalSelector(rankItems, updateRankedItems);
 
-/** Orders the matches: this vehicle's previous entries, the shop's most used, the rest by name. */
+/**
+ * Returns the first `limit` matches: this vehicle's previous entries, the shop's most used, and the
+ * rest by name.
+ */
 export function searchPickerEntries(
   tables: PickerTables,
   usage: LineUsage,
   kind: LineKind,
   query: string,
+  limit = PICKER_PAGE_SIZE,
 ): PickerEntry[] {
   if (kind === 'goods') {
-    return runSteps(getGoodsEntriesInSteps({ items: listRows(tables.items), usage, query }));
+    const items = runSteps(getRankedItemsInSteps({ items: listRows(tables.items), usage, query }));
+    return items.slice(0, limit).map(getItemEntry);
   }
 
   const entries = searchCatalogue(listServiceEntries(tables, usage), query);
-  return sortByUsage(entries, (entry) => getEntryUsage(entry, usage));
+  return runSteps(sortByUsage(entries, (entry) => getEntryUsage(entry, usage))).slice(0, limit);
 }

@@ -15,6 +15,7 @@ interface LinePicker {
   query: string;
   setQuery: (query: string) => void;
   entries: PickerEntry[];
+  showMoreEntries: () => void;
   usage: LineUsage;
   picks: LinePicks;
   addFreeTextLine: (draft: LineDraft, fields: LineFields) => Promise<boolean>;
@@ -24,7 +25,7 @@ export function useLinePicker(order: WorkOrder, kind: LineKind): LinePicker {
   const enqueueOperation = useEnqueueOperation();
   const picks = useLinePicks(order.id);
   const [query, setQuery] = useState('');
-  const { entries, usage } = usePickerEntries({
+  const { entries, showMoreEntries, usage } = usePickerEntries({
     kind,
     query,
     vehicleId: order.vehicle_id ?? undefined,
@@ -41,5 +42,5 @@ export function useLinePicker(order: WorkOrder, kind: LineKind): LinePicker {
     return isSaved;
   }
 
-  return { query, setQuery, entries, usage, picks, addFreeTextLine };
+  return { query, setQuery, entries, showMoreEntries, usage, picks, addFreeTextLine };
 }

@@ -180,3 +180,13 @@ describe('searchPickerEntries after an item changes', () => {
     expect(listItemsAfterEdit({ archived: true })).toMatchObject([{ id: 'filter' }]);
   });
 });
+
+it('returns only the first goods of searchPickerEntries within the limit', () => {
+  const items = new Map(
+    ['Фильтр', 'Масло', 'Щётка'].map((name) => [name, { id: name, name, alternative_skus: [] }]),
+  );
+
+  const entries = searchPickerEntries({ items }, new Map(), 'goods', '', 2);
+
+  expect(entries.map(({ name }) => name)).toEqual(['Масло', 'Фильтр']);
+});

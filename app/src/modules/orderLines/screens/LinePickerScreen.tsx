@@ -62,7 +62,8 @@ function LinePicker({
   const [lineDraft, setLineDraft] = useState<LineDraft | null>(null);
   const [isAddingPart, setIsAddingPart] = useState(false);
   const { placeholder, freeTextLabel, emptyTitle, icon } = KIND_APPEARANCES[kind];
-  const { query, setQuery, entries, usage, picks, addFreeTextLine } = useLinePicker(order, kind);
+  const { query, setQuery, entries, showMoreEntries, usage, picks, addFreeTextLine } =
+    useLinePicker(order, kind);
   const addPart = useAddPartWrite(order);
 
   function openNewLineSheet(): void {
@@ -117,6 +118,7 @@ function LinePicker({
       <VirtualList
         key={kind}
         rows={entries}
+        onEndReached={showMoreEntries}
         renderRow={(entry) => (
           <PickerRow entry={entry} usage={usage} orderLines={order.lines} picks={picks} />
         )}

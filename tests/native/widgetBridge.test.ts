@@ -18,7 +18,7 @@ const source: WidgetSource = {
       number: 1,
       status: 'open',
       created_at: '',
-      vehicleName: 'Lada',
+      getVehicleName: () => 'Lada',
       columnTitle: 'Приём',
     },
   ],

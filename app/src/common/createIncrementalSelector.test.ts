@@ -1,4 +1,5 @@
-import { createIncrementalSelector } from './createIncrementalSelector';
+import { range } from 'es-toolkit';
+import { createIncrementalSelector, diffRows } from './createIncrementalSelector';
 import { mapInSteps, runSteps } from './steps';
 
 describe('createIncrementalSelector', () => {
@@ -15,5 +16,39 @@ describe('createIncrementalSelector', () => {
     runSteps(suspendedBuild);
 
     expect(runSteps(getLabelsInSteps(laterSource))).toBe(laterResult);
+  });
+});
+
+describe('diffRows', () => {
+  const [oil, filter, belt, pump] = ['oil', 'filter', 'belt', 'pump'].map((id) => ({ id }));
+
+  it('finds rows that were inserted between others', () => {
+    expect(diffRows([oil, pump], [oil, filter, belt, pump])).toEqual({
+      removedRows: [],
+      addedRows: [filter, belt],
+    });
+  });
+
+  it('finds a removed row', () => {
+    expect(diffRows([oil, filter, belt], [oil, belt])).toEqual({
+      removedRows: [filter],
+      addedRows: [],
+    });
+  });
+
+  it('finds a replaced last row', () => {
+    expect(diffRows([oil, filter], [oil, belt])).toEqual({
+      removedRows: [filter],
+      addedRows: [belt],
+    });
+  });
+
+  it('returns null for more than 100 added rows', () => {
+    expect(
+      diffRows(
+        [],
+        range(101).map((id) => ({ id })),
+      ),
+    ).toBeNull();
   });
 });

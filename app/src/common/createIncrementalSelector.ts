@@ -41,27 +41,37 @@ export function createIncrementalSelector<Source extends object, Result>(
 }
 
 /**
- * Compares by index, since a table keeps an edited row at its index and appends a new one.
- * Returns null when too many indexes differ, as after an import.
+ * Compares by identity in one pass, since a table keeps the order of its unchanged rows.
+ * Returns null when too many rows differ, as after an import.
  */
 export function diffRows<Row extends object>(
   previousRows: readonly Row[],
   rows: readonly Row[],
 ): RowChanges<Row> | null {
-  const changedIndexes: number[] = [];
-  const rowCount = previousRows === rows ? 0 : Math.max(previousRows.length, rows.length);
+  const removedRows: Row[] = [];
+  const addedRanges: Row[][] = [];
+  if (previousRows === rows) {
+    return { removedRows, addedRows: [] };
+  }
 
-  for (let index = 0; index < rowCount; index++) {
-    if (previousRows[index] !== rows[index]) {
-      changedIndexes.push(index);
+  let index = 0;
+  for (let previousIndex = 0; previousIndex < previousRows.length; previousIndex++) {
+    const row = previousRows[previousIndex] as Row;
+    if (row === rows[index]) {
+      index += 1;
+      continue;
+    }
+
+    const laterIndex = rows.indexOf(row, index);
+    if (laterIndex === -1) {
+      removedRows.push(row);
+      if (removedRows.length > MAX_CHANGED_ROW_COUNT) return null;
+    } else {
+      addedRanges.push(rows.slice(index, laterIndex));
+      index = laterIndex + 1;
     }
   }
-  if (changedIndexes.length > MAX_CHANGED_ROW_COUNT) {
-    return null;
-  }
 
-  return {
-    removedRows: changedIndexes.flatMap((index) => previousRows[index] ?? []),
-    addedRows: changedIndexes.flatMap((index) => rows[index] ?? []),
-  };
+  const addedRows = [...addedRanges, rows.slice(index)].flat();
+  return addedRows.length > MAX_CHANGED_ROW_COUNT ? null : { removedRows, addedRows };
 }

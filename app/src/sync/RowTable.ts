@@ -1,104 +1,113 @@
-const MAX_RECENT_INDEX_SIZE = 2000;
+import { sumBy } from 'es-toolkit';
+import { RowChunk, type ChunkRow } from './RowChunk';
 
-function indexRows(rows: readonly { id: string }[]): Map<string, number> {
-  const indexById = new Map<string, number>();
-  rows.forEach((row, index) => indexById.set(row.id, index));
-  return indexById;
-}
+/** A table is split into 16 chunks above the first row count, and into 256 above the second. */
+const SPLIT_ROW_COUNTS = [32, 512];
 
 /**
- * A map of rows by id whose copy costs one array copy. `new Map(table)` hashes every id again,
- * which alone exceeds the large shop's targets for an edit and an insert.
+ * A map of rows by id, divided into chunks by the last hex digits of the id. A copy shares every
+ * chunk that it does not change, so the cost of an edit does not grow with the table.
  */
-export class RowTable<Row extends { id: string }> implements ReadonlyMap<string, Row> {
+export class RowTable<Row extends ChunkRow> implements ReadonlyMap<string, Row> {
+  private readonly ownChunks = new Set<RowChunk<Row>>();
+  private suffixLength: number;
+  private rows?: readonly Row[];
+
   constructor(
-    private readonly rows: Row[] = [],
-    /** Shared by a table and its copies. An entry is valid only if its row still has that id. */
-    private baseIndex: ReadonlyMap<string, number> = indexRows(rows),
-    /** The rows added or moved since `baseIndex` was built. */
-    private recentIndex = new Map<string, number>(),
-  ) {}
+    /** Keyed by the suffix of their ids. All suffixes have the same length. */
+    readonly chunks = new Map<string, RowChunk<Row>>(),
+    private rowCount = sumBy([...chunks.values()], (chunk) => chunk.getSummary().rowCount),
+  ) {
+    const [suffix = ''] = chunks.keys();
+    this.suffixLength = suffix.length;
+  }
 
-  static copyTable<Row extends { id: string }>(source: ReadonlyMap<string, Row>): RowTable<Row> {
-    if (!(source instanceof RowTable)) {
-      return new RowTable([...source.values()]);
-    }
-
-    if (source.recentIndex.size > MAX_RECENT_INDEX_SIZE) {
-      source.baseIndex =
-        source.baseIndex.size > 0 ? indexRows(source.rows as Row[]) : source.recentIndex;
-      source.recentIndex = new Map();
-    }
-    return new RowTable(
-      source.rows.slice() as Row[],
-      source.baseIndex,
-      new Map(source.recentIndex),
-    );
+  copyTable(): RowTable<Row> {
+    return new RowTable(new Map(this.chunks), this.rowCount);
   }
 
   setRow(row: Row): void {
-    const index = this.findIndex(row.id);
+    const chunk = this.getWritableChunk(row.id);
+    if (!chunk.findRow(row.id)) this.rowCount += 1;
+    chunk.setRow(row);
 
-    if (index === undefined) {
-      this.recentIndex.set(row.id, this.rows.length);
-      this.rows.push(row);
-    } else {
-      this.rows[index] = row;
+    if (this.rowCount > (SPLIT_ROW_COUNTS[this.suffixLength] ?? Infinity)) {
+      this.splitChunks();
     }
   }
 
-  /** The last row takes the index of the deleted one. */
   deleteRow(id: string): void {
-    const index = this.findIndex(id);
-    const lastRow = this.rows.at(-1);
-    if (index === undefined || !lastRow) {
-      return;
+    if (this.has(id)) {
+      this.getWritableChunk(id).deleteRow(id);
+      this.rowCount -= 1;
     }
-
-    this.recentIndex.set(lastRow.id, index);
-    this.rows[index] = lastRow;
-    this.rows.pop();
   }
 
   listRows(): readonly Row[] {
-    return this.rows;
+    return (this.rows ??= Array<Row>().concat(
+      ...Array.from(this.chunks.values(), (chunk) => chunk.listRows()),
+    ));
   }
 
   get size(): number {
-    return this.rows.length;
+    return this.rowCount;
   }
 
   get(id: string): Row | undefined {
-    const index = this.findIndex(id);
-    return index === undefined ? undefined : this.rows[index];
+    return this.chunks.get(this.getSuffix(id))?.findRow(id);
   }
 
   has(id: string): boolean {
-    return this.findIndex(id) !== undefined;
+    return this.get(id) !== undefined;
   }
 
   forEach(visitRow: (row: Row, id: string, table: ReadonlyMap<string, Row>) => void): void {
-    this.rows.forEach((row) => visitRow(row, row.id, this));
+    this.listRows().forEach((row) => visitRow(row, row.id, this));
   }
 
   keys(): MapIterator<string> {
-    return this.rows.map((row) => row.id).values();
+    return this.listRows()
+      .map((row) => row.id)
+      .values();
   }
 
   values(): MapIterator<Row> {
-    return this.rows.values();
+    return this.listRows().values();
   }
 
   entries(): MapIterator<[string, Row]> {
-    return this.rows.map((row): [string, Row] => [row.id, row]).values();
+    return this.listRows()
+      .map((row): [string, Row] => [row.id, row])
+      .values();
   }
 
   [Symbol.iterator](): MapIterator<[string, Row]> {
     return this.entries();
   }
 
-  private findIndex(id: string): number | undefined {
-    const index = this.recentIndex.get(id) ?? this.baseIndex.get(id);
-    return index !== undefined && this.rows[index]?.id === id ? index : undefined;
+  private getSuffix(id: string): string {
+    return id.slice(id.length - this.suffixLength);
+  }
+
+  private getWritableChunk(id: string): RowChunk<Row> {
+    const suffix = this.getSuffix(id);
+    let chunk = this.chunks.get(suffix);
+
+    if (!chunk || !this.ownChunks.has(chunk)) {
+      chunk = chunk?.copyChunk() ?? new RowChunk();
+      this.chunks.set(suffix, chunk);
+      this.ownChunks.add(chunk);
+    }
+    this.rows = undefined;
+    return chunk;
+  }
+
+  private splitChunks(): void {
+    const rows = this.listRows();
+
+    this.chunks.clear();
+    this.ownChunks.clear();
+    this.suffixLength += 1;
+    rows.forEach((row) => this.getWritableChunk(row.id).setRow(row));
   }
 }

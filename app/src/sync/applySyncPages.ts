@@ -1,68 +1,56 @@
 import { addMilliseconds } from '@domkrat/core/common/localTime';
 import type { CachedRow, SyncPage } from '@domkrat/core/sync/schemas';
 import { SYNCED_TABLE_NAMES, type SyncedTableName } from '@domkrat/core/sync/syncedTables';
-import type { ChangedIds } from './cacheStorage';
 import { mentionsId, type Operation } from './operation';
 import type { Cache } from './syncState';
-import { listRows, TablesDraft } from './tables';
-
-export interface CacheUpdate {
-  cache: Cache;
-  changedIds: ChangedIds;
-}
+import { getChunks, TablesDraft } from './tables';
 
 function applyTableChanges<Name extends SyncedTableName>(
   draft: TablesDraft,
   name: Name,
   page: SyncPage,
-): string[] {
-  const rows = page.changes[name] ?? [];
-  const deletedIds = (page.deletions[name] ?? []).filter((id) => draft.tables[name].has(id));
-
-  rows.forEach((row) => draft.setRow(name, row));
-  deletedIds.forEach((id) => draft.deleteRow(name, id));
-
-  return [...rows.map((row) => row.id), ...deletedIds];
+): void {
+  page.changes[name]?.forEach((row) => draft.setRow(name, row));
+  page.deletions[name]?.forEach((id) => draft.deleteRow(name, id));
 }
 
 /** Applies all pages of one pull together, because one revision can span pages. */
-export function applySyncPages(baseCache: Cache, pages: readonly SyncPage[]): CacheUpdate {
+export function applySyncPages(baseCache: Cache, pages: readonly SyncPage[]): Cache {
   const draft = new TablesDraft(baseCache.tables);
-  const changedIds: ChangedIds = {};
-  for (const name of SYNCED_TABLE_NAMES) {
-    changedIds[name] = pages.flatMap((page) => applyTableChanges(draft, name, page));
-  }
-
   const cache = { ...baseCache, tables: draft.tables };
+
   for (const page of pages) {
+    SYNCED_TABLE_NAMES.forEach((name) => applyTableChanges(draft, name, page));
     cache.cursor = page.cursor;
     cache.revision = page.revision;
     cache.serverTime = page.server_time;
     cache.revenueByDate = page.revenue_by_date ?? cache.revenueByDate;
   }
-
-  return { cache, changedIds };
+  return cache;
 }
 
 function listExpiredIds(table: ReadonlyMap<string, CachedRow>, serverTime: string): string[] {
-  return listRows(table)
-    .filter((row) => row.cached_until !== undefined && row.cached_until < serverTime)
+  function isExpired(expiry: string | undefined): boolean {
+    return expiry !== undefined && expiry < serverTime;
+  }
+
+  return [...getChunks(table).values()]
+    .filter((chunk) => isExpired(chunk.getSummary().earliestExpiry))
+    .flatMap((chunk) => chunk.listRows().filter((row) => isExpired(row.cached_until)))
     .map((row) => row.id);
 }
 
 /** Removes the rows that have left the cached set and that no operation refers to. */
-export function evictExpiredRows(cache: Cache, operations: readonly Operation[]): CacheUpdate {
+export function evictExpiredRows(cache: Cache, operations: readonly Operation[]): Cache {
   const serverTime = addMilliseconds(Date.now(), cache.clockOffsetMs);
   const draft = new TablesDraft(cache.tables);
-  const changedIds: ChangedIds = {};
 
   for (const name of SYNCED_TABLE_NAMES) {
-    const ids = listExpiredIds(cache.tables[name], serverTime).filter(
-      (id) => !operations.some((operation) => mentionsId(operation, id)),
-    );
-    ids.forEach((id) => draft.deleteRow(name, id));
-    changedIds[name] = ids;
+    listExpiredIds(cache.tables[name], serverTime)
+      .filter((id) => !operations.some((operation) => mentionsId(operation, id)))
+      .forEach((id) => draft.deleteRow(name, id));
   }
 
-  return { cache: { ...cache, tables: draft.tables }, changedIds };
+  const isChanged = SYNCED_TABLE_NAMES.some((name) => draft.tables[name] !== cache.tables[name]);
+  return isChanged ? { ...cache, tables: draft.tables } : cache;
 }

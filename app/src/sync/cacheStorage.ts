@@ -1,5 +1,5 @@
 import { SYNCED_TABLE_NAMES, type SyncedTableName } from '@domkrat/core/sync/syncedTables';
-import { chunk, groupBy, union } from 'es-toolkit';
+import { chunk, groupBy } from 'es-toolkit';
 import {
   listKeys,
   readEntries,
@@ -9,9 +9,10 @@ import {
   writeEntries,
   type KeyValueStorage,
 } from './keyValueStorage';
+import { RowChunk, type ChunkRow } from './RowChunk';
 import { RowTable } from './RowTable';
 import { createEmptyCache, type Cache } from './syncState';
-import { createEmptyTables, type Tables } from './tables';
+import { createEmptyTables, getChunks, type Tables } from './tables';
 
 const CACHE_KEY_PREFIX = 'cached:';
 /** Release 1.0.0 kept one cache for the whole phone under this prefix. */
@@ -20,9 +21,6 @@ const OBSOLETE_CACHE_KEY_PREFIX = 'cache:';
 const CHUNKS_PER_WRITE = 10;
 
 type StoredHeader = Omit<Cache, 'tables'>;
-type StoredRow = { id: string };
-
-export type ChangedIds = Partial<Record<SyncedTableName, string[]>>;
 
 /** Identifies the stored cache of one employee. */
 export interface CacheLocation {
@@ -34,54 +32,65 @@ export function getCacheKey(employeeId: string, name: string): string {
   return `${CACHE_KEY_PREFIX}${employeeId}:${name}`;
 }
 
-/** The last two hex digits of a UUID spread a table over 256 chunks. */
-function getChunkName(id: string): string {
-  return id.slice(-2);
+function getChunkKey({ employeeId }: CacheLocation, name: SyncedTableName, suffix: string): string {
+  return getCacheKey(employeeId, `rows:${name}:${suffix}`);
 }
 
-/** The stored chunks list their rows, which saves a scan of the whole table at each change. */
-async function writeChunks(
-  { storage, employeeId }: CacheLocation,
-  tables: Tables,
+async function writeTable(
+  location: CacheLocation,
   name: SyncedTableName,
-  changedIds: string[],
+  tables: Tables,
+  storedTables: Tables,
 ): Promise<void> {
-  const table: ReadonlyMap<string, StoredRow> = tables[name];
-  const changedChunks = Object.entries(groupBy(changedIds, getChunkName)).map(
-    ([chunkName, ids]) => ({ key: getCacheKey(employeeId, `rows:${name}:${chunkName}`), ids }),
+  const chunks = getChunks(tables[name]);
+  const storedChunks = getChunks(storedTables[name]);
+  const changedChunks = [...chunks].filter(
+    ([suffix, rowChunk]) => rowChunk !== storedChunks.get(suffix),
   );
 
   for (const batch of chunk(changedChunks, CHUNKS_PER_WRITE)) {
-    const chunkKeys = batch.map(({ key }) => key);
-    const storedChunks = new Map(await readEntries(storage, chunkKeys));
-
-    const entries = batch.map(({ key, ids }): [string, string] => {
-      const storedRows = JSON.parse(storedChunks.get(key) ?? '[]') as StoredRow[];
-      const storedIds = storedRows.map(({ id }) => id);
-      const rows = union(storedIds, ids).map((id) => table.get(id));
-      return [key, JSON.stringify(rows.filter(Boolean))];
-    });
-    await writeEntries(storage, entries);
+    await writeEntries(
+      location.storage,
+      batch.map(([suffix, rowChunk]) => [
+        getChunkKey(location, name, suffix),
+        rowChunk.serializeChunk(),
+      ]),
+    );
   }
+
+  const splitSuffixes = [...storedChunks.keys()].filter((suffix) => !chunks.has(suffix));
+  await removeKeys(
+    location.storage,
+    splitSuffixes.map((suffix) => getChunkKey(location, name, suffix)),
+  );
 }
 
-async function readTable(
-  storage: KeyValueStorage,
-  chunkKeys: string[],
-): Promise<RowTable<StoredRow>> {
-  const chunks = await readJsonValues<StoredRow[]>(storage, chunkKeys);
-  return new RowTable(Array<StoredRow>().concat(...chunks));
+async function readTable(storage: KeyValueStorage, keys: string[]): Promise<RowTable<ChunkRow>> {
+  // An interrupted split leaves all of the old chunks, whose keys are shorter, and some new ones.
+  const keyLength = Math.min(...keys.map((key) => key.length));
+  const entries = await readEntries(
+    storage,
+    keys.filter((key) => key.length === keyLength),
+  );
+
+  return new RowTable(
+    new Map(
+      entries.map(([key, text]) => [
+        key.slice(key.lastIndexOf(':') + 1),
+        RowChunk.parseChunk(text),
+      ]),
+    ),
+  );
 }
 
-/** Writes the chunks that hold `changedIds`, and then the header with the cursor. */
+/** Writes the chunks that differ from those of `storedTables`, and then the header with the cursor. */
 export async function writeCache(
   location: CacheLocation,
   { tables, ...header }: Cache,
-  changedIds: ChangedIds,
+  storedTables: Tables,
 ): Promise<void> {
   for (const name of SYNCED_TABLE_NAMES) {
-    const ids = changedIds[name];
-    if (ids?.length) await writeChunks(location, tables, name, ids);
+    if (tables[name] !== storedTables[name]) await writeTable(location, name, tables, storedTables);
   }
 
   const headerKey = getCacheKey(location.employeeId, 'header');

@@ -17,7 +17,7 @@ export async function commitPages(
   const baseCache = isFullSync
     ? { ...createEmptyCache(), clockOffsetMs: previousCache.clockOffsetMs }
     : previousCache;
-  const { cache, changedIds } = applySyncPages(baseCache, pages);
+  const cache = applySyncPages(baseCache, pages);
 
   // The cache is published only after it is stored, so a failed write is repeated.
   await context.runCacheWrite(async () => {
@@ -25,7 +25,7 @@ export async function commitPages(
       await removeObsoleteCache(context.storage);
       await removeCachedRows(context);
     }
-    await writeCache(context, cache, changedIds);
+    await writeCache(context, cache, baseCache.tables);
     await removePages(context, previousCache.cursor, pages);
   });
   publishState(context, cache, store.getState().operations);

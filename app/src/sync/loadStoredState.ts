@@ -33,10 +33,10 @@ export async function loadStoredState(context: SyncContext): Promise<void> {
     return;
   }
 
-  const { cache, changedIds } = evictExpiredRows(storedCache, operations);
+  const cache = evictExpiredRows(storedCache, operations);
   context.store.setState({ receivedPages });
   publishState(context, cache, operations);
-  if (Object.values(changedIds).some((ids) => ids.length > 0)) {
-    await context.runCacheWrite(() => writeCache(context, cache, changedIds));
+  if (cache !== storedCache) {
+    await context.runCacheWrite(() => writeCache(context, cache, storedCache.tables));
   }
 }

@@ -1,51 +1,17 @@
 import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import type { SyncedRow, SyncedTableName } from '@domkrat/core/sync/syncedTables';
 import { cloneDeepWith } from 'es-toolkit';
-import {
-  createIncrementalSelector,
-  diffRows,
-  type PreviousCall,
-} from '../common/createIncrementalSelector';
-import { forEachInSteps, runSteps, type Steps } from '../common/steps';
-import { listRows, type Tables } from './tables';
+import type { ChunkRow } from './RowChunk';
+import { getChunks, type Tables } from './tables';
 
-type MergeableRow = { id: string; merged_ids: string[] };
-type MergeableTable = ReadonlyMap<string, MergeableRow>;
-type RemainingIds = ReadonlyMap<string, string>;
-
-function hasMergedIds(row: MergeableRow): boolean {
-  return row.merged_ids.length > 0;
-}
-
-function* buildRemainingIds(table: MergeableTable): Steps<RemainingIds> {
-  const remainingIds = new Map<string, string>();
-  yield* forEachInSteps(listRows(table).filter(hasMergedIds), (row) =>
-    row.merged_ids.forEach((id) => remainingIds.set(id, row.id)),
-  );
-  return remainingIds;
-}
-
-/** Returns the previous index unless a changed row has `merged_ids`. */
-function reuseRemainingIds(
-  table: MergeableTable,
-  previous: PreviousCall<MergeableTable, RemainingIds>,
-): RemainingIds | null {
-  const changes = diffRows(listRows(previous.source), listRows(table));
-  const isCurrent = changes && ![...changes.removedRows, ...changes.addedRows].some(hasMergedIds);
-  return isCurrent ? previous.result : null;
-}
-
-function createRemainingIdSelector(): (table: MergeableTable) => RemainingIds {
-  const selectInSteps = createIncrementalSelector(buildRemainingIds, reuseRemainingIds);
-  return memoizeByReference((table) => runSteps(selectInSteps(table)));
-}
-
-const getRemainingClientIds = createRemainingIdSelector();
-const getRemainingVehicleIds = createRemainingIdSelector();
+const getRemainingIds = memoizeByReference(
+  (table: ReadonlyMap<string, ChunkRow>) =>
+    new Map([...getChunks(table).values()].flatMap((chunk) => chunk.getSummary().merges)),
+);
 
 /** Returns the id of the client or the vehicle into which `id` was merged. */
 function findRemainingId({ clients, vehicles }: Tables, id: string): string | undefined {
-  return getRemainingClientIds(clients).get(id) ?? getRemainingVehicleIds(vehicles).get(id);
+  return getRemainingIds(clients).get(id) ?? getRemainingIds(vehicles).get(id);
 }
 
 /** An open screen or a draft can name a client or a vehicle that a colleague has merged since. */

@@ -1,6 +1,7 @@
 import type { SyncPage } from '@domkrat/core/sync/schemas';
 import { getCacheKey, type CacheLocation } from './cacheStorage';
 import { readJsonValues, removeKeys, removeKeysByPrefix, writeEntries } from './keyValueStorage';
+import { unpackPage } from './unpackPage';
 
 // Each page is stored under the cursor that requested it until the cache holds the whole pull. The
 // pages let an interrupted pull resume and an interrupted write of the cache be repeated.
@@ -15,7 +16,7 @@ async function readPage(
   cursor: string | null,
 ): Promise<SyncPage | undefined> {
   const [page] = await readJsonValues<SyncPage>(location.storage, [getPageKey(location, cursor)]);
-  return page;
+  return page && unpackPage(page);
 }
 
 export function writePage(

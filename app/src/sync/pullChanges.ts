@@ -1,12 +1,13 @@
 import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import { syncEndpoints } from '@domkrat/core/sync/endpoints';
-import { MAX_LONG_POLL_SECONDS, type SyncPage } from '@domkrat/core/sync/schemas';
+import { MAX_LONG_POLL_SECONDS, type RowFormat, type SyncPage } from '@domkrat/core/sync/schemas';
 import { noop } from 'es-toolkit';
 import { CACHE_SCHEMA_HASH } from './cacheSchemaHash';
 import { commitPages } from './commitPages';
 import { writePage } from './pageStorage';
 import type { SyncContext, SyncState } from './syncState';
+import { unpackPage } from './unpackPage';
 
 // Latency makes each measurement differ, so a smaller change of the offset is ignored.
 const CLOCK_OFFSET_TOLERANCE_MS = 2 * SECOND_MS;
@@ -27,11 +28,13 @@ function getNextCursor({ cache, receivedPages }: SyncState): string | null {
 async function fetchPage(
   { api }: SyncContext,
   cursor: string | null,
+  format: RowFormat,
   { stopSignal, longPollSignal }: PullSignals,
 ): Promise<SyncPage> {
   const query = {
     since: cursor ?? undefined,
     timeout_seconds: longPollSignal ? MAX_LONG_POLL_SECONDS : 0,
+    format,
   };
   const page = await api.readData(
     buildRequest(syncEndpoints.getSyncPage, { query }),
@@ -60,7 +63,10 @@ export async function pullChanges(context: SyncContext, signals: PullSignals): P
   while (receivedPages.at(-1)?.has_more ?? true) {
     const cursor = getNextCursor(store.getState());
     const isFirstPage = receivedPages.length === 0;
-    pageRequest ??= fetchPage(context, cursor, isFirstPage ? signals : { stopSignal });
+    // Most pulls are one page of a few rows, for which packing saves nothing.
+    pageRequest ??= isFirstPage
+      ? fetchPage(context, cursor, 'plain', signals)
+      : fetchPage(context, cursor, 'packed', { stopSignal });
     const page: SyncPage = await pageRequest;
     store.setState({ lastServerTime: page.server_time });
 
@@ -72,11 +78,13 @@ export async function pullChanges(context: SyncContext, signals: PullSignals): P
     }
 
     // The next page downloads while `page` is stored. The next iteration throws its error.
-    pageRequest = page.has_more ? fetchPage(context, page.cursor, { stopSignal }) : undefined;
+    pageRequest = page.has_more
+      ? fetchPage(context, page.cursor, 'packed', { stopSignal })
+      : undefined;
     pageRequest?.catch(noop);
 
     await context.runCacheWrite(() => writePage(context, cursor, page));
-    receivedPages = [...(page.reset_required ? [] : receivedPages), page];
+    receivedPages = [...(page.reset_required ? [] : receivedPages), unpackPage(page)];
     store.setState({ receivedPages, syncError: null, isOnline: true });
   }
 

@@ -4,6 +4,7 @@ import {
   type SyncedRow,
   type SyncedTableName,
 } from '@domkrat/core/sync/syncedTables';
+import type { ChunkRow, RowChunk } from './RowChunk';
 import { RowTable } from './RowTable';
 
 /** Rows by id. A table and its rows keep their identity until they change. */
@@ -11,17 +12,30 @@ export type Table<Name extends SyncedTableName> = ReadonlyMap<string, SyncedRow<
 export type Tables = { [Name in SyncedTableName]: Table<Name> };
 
 export function createEmptyTables(): Tables {
-  const entries = SYNCED_TABLE_NAMES.map((name) => [name, new Map()]);
+  const entries = SYNCED_TABLE_NAMES.map((name) => [name, new RowTable()]);
   return Object.fromEntries(entries) as Tables;
 }
 
-const listValues = memoizeByReference((table: ReadonlyMap<string, unknown>): readonly unknown[] =>
-  table instanceof RowTable ? table.listRows() : Array.from(table.values()),
-);
+const convertMap = memoizeByReference((rowsById: ReadonlyMap<string, ChunkRow>) => {
+  const table = new RowTable();
+  rowsById.forEach((row) => table.setRow(row));
+  return table;
+});
+
+function getRowTable<Row extends ChunkRow>(table: ReadonlyMap<string, Row>): RowTable<Row> {
+  return (table instanceof RowTable ? table : convertMap(table)) as RowTable<Row>;
+}
 
 /** Returns the same array for as long as `table` is unchanged. */
-export function listRows<Row>(table: ReadonlyMap<string, Row>): readonly Row[] {
-  return listValues(table) as Row[];
+export function listRows<Row extends ChunkRow>(table: ReadonlyMap<string, Row>): readonly Row[] {
+  return getRowTable(table).listRows();
+}
+
+/** Returns the chunks by the suffix of their ids. A chunk keeps its identity until it changes. */
+export function getChunks(
+  table: ReadonlyMap<string, ChunkRow>,
+): ReadonlyMap<string, RowChunk<ChunkRow>> {
+  return getRowTable(table).chunks;
 }
 
 /** Changes tables without mutating them: each is copied at its first change. */
@@ -57,7 +71,7 @@ export class TablesDraft {
   private getWritableTable<Name extends SyncedTableName>(name: Name): RowTable<SyncedRow<Name>> {
     if (this.tables[name] === this.baseTables[name]) {
       Object.assign(this.tables, {
-        [name]: RowTable.copyTable<SyncedRow<Name>>(this.baseTables[name]),
+        [name]: getRowTable<SyncedRow<Name>>(this.baseTables[name]).copyTable(),
       });
     }
     const table: Table<Name> = this.tables[name];

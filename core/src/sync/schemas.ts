@@ -1,6 +1,7 @@
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import { revenueByDateSchema, type RevenueByDate } from '../dashboard/schemas';
+import { packedRowsSchema, type PackedRows } from './packedRows';
 import { syncedTableSchemas, type SyncedRow, type SyncedTableName } from './syncedTables';
 
 /** Finished records stay in the phone's cache for this many days. */
@@ -14,7 +15,9 @@ export const MAX_LONG_POLL_SECONDS = 10;
 export const syncQuerySchema = z.object({
   since: z.string().max(1000).optional(),
   timeout_seconds: z.coerce.number().min(0).max(MAX_LONG_POLL_SECONDS).default(0),
+  format: z.enum(['plain', 'packed']).default('plain'),
 });
+export type RowFormat = z.output<typeof syncQuerySchema>['format'];
 
 export interface CachedRow {
   id: string;
@@ -26,6 +29,8 @@ export type SyncChanges = { [Name in SyncedTableName]?: SyncedRow<Name>[] };
 
 export interface SyncPage {
   changes: SyncChanges;
+  /** With `format=packed`, it holds each table's rows in batches, and `changes` is empty. */
+  packed_changes?: Record<string, PackedRows[]>;
   /** Ids of rows that were deleted or that the employee may not see. */
   deletions: Partial<Record<SyncedTableName, string[]>>;
   /** Present with `revenue.view` when it may have changed. */
@@ -42,7 +47,7 @@ export interface SyncPage {
 }
 
 // `mapValues` widens every value to the union of all row schemas, which the assertion narrows again.
-const syncChangesSchema = z.object(
+export const syncChangesSchema = z.object(
   mapValues(syncedTableSchemas, (rowSchema) =>
     z.array(z.object({ ...rowSchema.shape, cached_until: z.string().optional() })).optional(),
   ),
@@ -50,6 +55,7 @@ const syncChangesSchema = z.object(
 
 export const syncPageSchema = z.object({
   changes: syncChangesSchema,
+  packed_changes: z.record(z.string(), z.array(packedRowsSchema)).optional(),
   deletions: z.record(z.string(), z.array(z.string())),
   revenue_by_date: revenueByDateSchema.optional(),
   changed_tables: z.array(z.string()),

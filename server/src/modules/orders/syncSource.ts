@@ -30,6 +30,6 @@ export const orderSyncSource: SyncSource = {
   name: 'work_orders',
   keyColumns: workOrders,
   selectCacheExpiry: selectOrderExpiry,
-  maxBatchRowCount: 50,
+  maxBatchRowCount: 100,
   loadRows: listOrderDetails,
 };

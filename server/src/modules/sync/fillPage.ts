@@ -1,22 +1,24 @@
 import { promisify } from 'node:util';
 import { constants, gzip } from 'node:zlib';
+import type { RowFormat } from '@domkrat/core/sync/schemas';
 import { difference, union } from 'es-toolkit';
 import type { EmployeeContext } from '../../context';
 import type { SyncSource } from '../../syncSource';
+import { encodeChanges, type Changes } from './encodeChanges';
 import { loadSourceRows } from './loadSourceRows';
 import type { RowSelection, SyncCursor } from './syncCursor';
 
 /** With its envelope a page stays within 200 KB, which takes about 5 s at 300 kbit/s. */
 const MAX_PAGE_BYTES = 195_000;
 const MAX_PAGE_ROW_COUNT = 2000;
-const BATCH_ROW_COUNT = 250;
+const BATCH_ROW_COUNT = 1000;
 /** A smaller batch is counted at its plain size, which saves compressing an ordinary pull twice. */
 const MIN_COMPRESSED_BYTES = 20_000;
 
 const compress = promisify(gzip);
 
 interface PageRows {
-  changes: Record<string, unknown[]>;
+  changes: Changes;
   deletions: Record<string, string[]>;
 }
 
@@ -28,6 +30,7 @@ async function loadSelectedRows(
   context: EmployeeContext,
   sources: SyncSource[],
   { idsByTable }: RowSelection,
+  format: RowFormat,
 ): Promise<PageRows> {
   const changes: PageRows['changes'] = {};
   const deletions: PageRows['deletions'] = {};
@@ -45,7 +48,7 @@ async function loadSelectedRows(
     if (missingIds.length > 0) deletions[source.name] = missingIds;
   }
 
-  return { changes, deletions };
+  return { changes: encodeChanges(context, changes, format), deletions };
 }
 
 /** An upper bound: the response is compressed as a whole and at a higher level. */
@@ -71,6 +74,7 @@ export async function fillPage(
   context: EmployeeContext,
   sources: SyncSource[],
   cursor: SyncCursor,
+  format: RowFormat,
   selectRows: (cursor: SyncCursor, limit: number) => Promise<RowSelection>,
 ): Promise<PageContent> {
   const page: PageContent = {
@@ -87,13 +91,14 @@ export async function fillPage(
   while (pageRowCount < MAX_PAGE_ROW_COUNT) {
     const limit = Math.min(batchRowCount, MAX_PAGE_ROW_COUNT - pageRowCount);
     const selection = await selectRows(page.nextCursor, limit);
-    const rows = await loadSelectedRows(context, sources, selection);
+    const selectedCount = Object.values(selection.idsByTable).flat().length;
+    const rows = await loadSelectedRows(context, sources, selection, format);
     const batchBytes = await estimateResponseBytes(rows);
 
     const isTooLarge = pageBytes + batchBytes > MAX_PAGE_BYTES;
     if (isTooLarge && pageRowCount > 0) break;
-    if (isTooLarge && batchRowCount > 1) {
-      batchRowCount = Math.floor(batchRowCount / 2);
+    if (isTooLarge && selectedCount > 1) {
+      batchRowCount = Math.floor(selectedCount / 2);
       continue;
     }
 
@@ -102,7 +107,7 @@ export async function fillPage(
     page.tableNames = union(page.tableNames, Object.keys(selection.idsByTable));
     page.nextCursor = selection.nextCursor;
     page.hasMore = selection.hasMore;
-    pageRowCount += Object.values(selection.idsByTable).flat().length;
+    pageRowCount += selectedCount;
     pageBytes += batchBytes;
 
     const isLastBatch = !page.nextCursor.snapshotKey && !page.nextCursor.changeKey;

@@ -1,5 +1,5 @@
 import { hasPermission } from '@domkrat/core/employees/permissions';
-import type { SyncPage } from '@domkrat/core/sync/schemas';
+import type { RowFormat, SyncPage } from '@domkrat/core/sync/schemas';
 import { eq, sql } from 'drizzle-orm';
 import type { EmployeeContext } from '../../context';
 import { definePreparedQuery } from '../../database/connection';
@@ -12,6 +12,9 @@ import { fillPage } from './fillPage';
 import { selectChangedRows } from './selectChangedRows';
 import { countCachedRows, selectSnapshotRows } from './selectSnapshotRows';
 import { calculateCursorScope, signCursor, type SyncCursor } from './syncCursor';
+
+/** Any of the changed rows can be an order, and more orders would exceed a page. */
+const MAX_BATCH_CHANGE_COUNT = 250;
 
 const prepareRevisionSelect = definePreparedQuery((database) =>
   database
@@ -30,6 +33,7 @@ export async function readSyncPage(
   context: EmployeeContext,
   allSources: SyncSource[],
   requestedCursor: SyncCursor | undefined,
+  format: RowFormat,
 ): Promise<SyncPage> {
   const sources = allSources.filter(({ permission = 'authenticated' }) =>
     hasPermission(context.permissions, permission),
@@ -47,13 +51,19 @@ export async function readSyncPage(
   const cursor = canResume ? requestedCursor : { scope, revision: currentRevision };
 
   const isIncremental = canResume && !cursor.snapshotKey;
-  const { tableNames, nextCursor, hasMore, ...rows } = await fillPage(
+  const { tableNames, nextCursor, hasMore, changes, deletions } = await fillPage(
     context,
     sources,
     cursor,
+    format,
     (batchCursor, limit) =>
       isIncremental
-        ? selectChangedRows(context, batchCursor, currentRevision, limit)
+        ? selectChangedRows(
+            context,
+            batchCursor,
+            currentRevision,
+            Math.min(limit, MAX_BATCH_CHANGE_COUNT),
+          )
         : selectSnapshotRows(context, sources, batchCursor, currentRevision, limit),
   );
 
@@ -62,7 +72,9 @@ export async function readSyncPage(
   const revenue_by_date = isRevenueOutdated ? await getRecentRevenue(context) : undefined;
 
   return {
-    ...rows,
+    changes: {},
+    [format === 'packed' ? 'packed_changes' : 'changes']: changes,
+    deletions,
     revenue_by_date,
     changed_tables: isIncremental ? tableNames : [],
     total_row_count: !canResume && hasMore ? await countCachedRows(context, sources) : undefined,

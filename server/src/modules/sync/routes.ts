@@ -1,8 +1,7 @@
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import { syncEndpoints } from '@domkrat/core/sync/endpoints';
-import { syncPageSchema } from '@domkrat/core/sync/schemas';
+import type { RowFormat } from '@domkrat/core/sync/schemas';
 import type { Response } from 'express';
-import { z } from 'zod';
 import type { EmployeeContext } from '../../context';
 import { runTransaction } from '../../database/connection';
 import { decodeCursor } from '../../database/pagination';
@@ -29,17 +28,16 @@ function isCursorCurrent(context: EmployeeContext, cursor: SyncCursor): boolean 
 }
 
 export function createSyncRoute(sources: SyncSource[]): Route {
-  const pageSchema = z.compile(syncPageSchema);
-
   async function sendPage(
     context: EmployeeContext,
     cursor: SyncCursor | undefined,
+    format: RowFormat,
     response: Response,
   ): Promise<void> {
     const page = await runTransaction(context.services.pool, 'snapshot', (database) =>
-      readSyncPage({ ...context, database }, sources, cursor),
+      readSyncPage({ ...context, database }, sources, cursor, format),
     );
-    response.json({ data: pageSchema.parse(page) });
+    response.json({ data: page });
   }
 
   return defineProtectedRoute({
@@ -59,7 +57,7 @@ export function createSyncRoute(sources: SyncSource[]): Route {
       }
 
       if (!cursor || query.timeout_seconds === 0 || !isCursorCurrent(context, cursor)) {
-        return sendPage(context, cursor, response);
+        return sendPage(context, cursor, query.format, response);
       }
 
       await holdLongPoll(context, response, cursor.revision, query.timeout_seconds * SECOND_MS);
@@ -70,7 +68,8 @@ export function createSyncRoute(sources: SyncSource[]): Route {
         if (response.closed) return;
 
         // The commit may have changed the employee's access.
-        await sendPage(await authenticateRequest(services, request), cursor, response);
+        const currentContext = await authenticateRequest(services, request);
+        await sendPage(currentContext, cursor, query.format, response);
       });
     },
   });

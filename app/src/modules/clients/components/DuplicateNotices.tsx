@@ -4,8 +4,9 @@ import type { Client, Vehicle } from '@domkrat/core/clients/schemas';
 import { normalizePhone } from '@domkrat/core/common/phone';
 import { sortBy } from 'es-toolkit';
 import { useMemo, type ReactNode } from 'react';
-import { useRow, useRows } from '../../../sync/useCache';
+import { useRow } from '../../../sync/useCache';
 import { Button, Notice } from '../../../ui';
+import { usePreparedRows } from '../hooks/useClientDirectory';
 import { formatVehicleName } from '../model/clientLabels';
 
 interface Props<Row> {
@@ -24,7 +25,7 @@ export function DuplicatePhoneNotice({
   actionLabel,
   onSelect,
 }: Props<Client>): ReactNode {
-  const clients = useRows('clients');
+  const clients = usePreparedRows('clients');
   const phone = normalizePhone(text);
   const duplicate = useMemo(
     () =>
@@ -62,7 +63,7 @@ export function DuplicatePlateNotice({
   actionLabel,
   onSelect,
 }: Props<Vehicle>): ReactNode {
-  const vehicles = useRows('vehicles');
+  const vehicles = usePreparedRows('vehicles');
   const { plate } = normalizePlate(text);
   const duplicate = useMemo(
     () =>

@@ -27,10 +27,11 @@ export function VehicleSuggestions({ query, includesArchived, onSelect }: Props)
   const vehicles = useTable('vehicles');
   const deferredQuery = useDeferredValue(query.trim());
   const isSearching = deferredQuery.length >= MIN_QUERY_LENGTH;
+  const searchesArchive = includesArchived && isSearching && directory !== undefined;
 
   const archivedMatches = useMemo(
-    () => (includesArchived && isSearching ? listArchivedMatches(clients, vehicles) : []),
-    [includesArchived, isSearching, clients, vehicles],
+    () => (searchesArchive ? listArchivedMatches(clients, vehicles) : []),
+    [searchesArchive, clients, vehicles],
   );
   const matches = useMemo(() => {
     const activeMatches =

@@ -13,7 +13,8 @@ import { z } from 'zod';
 import { allowBlank } from '../../../common/formValues';
 import { useSession } from '../../../session/SessionContext';
 import { requestConfirmation } from '../../../stores/confirmationStore';
-import { useRow, useRows } from '../../../sync/useCache';
+import { listRows } from '../../../sync/tables';
+import { useRow } from '../../../sync/useCache';
 import { useEnqueueOperation } from '../../../sync/useEnqueueOperation';
 import { splitCarName } from '../model/carNames';
 import { formatVehicleName } from '../model/clientLabels';
@@ -24,6 +25,7 @@ import {
   updateClientOperation,
   updateVehicleOperation,
 } from '../services/clientOperations';
+import { usePreparedRows } from './useClientDirectory';
 
 const newClientSchema = z.object({ name: nameSchema, phone: allowBlank(phoneSchema) });
 const newVehicleSchema = z.object({ plate: plateSchema, car_name: shortTextSchema });
@@ -93,11 +95,7 @@ export function useClientVehicleForm({
   const vehicle_id = selectedIds?.vehicle_id ?? newIds.vehicle_id;
 
   const values = { ...BLANK_VALUES, ...useWatch({ control }) };
-  const samePlateVehicle = findVehicleByPlate(useRows('vehicles'), values.plate, client_id);
-  const retypedVehicle =
-    samePlateVehicle?.client_id === client_id && matchesCarName(samePlateVehicle, values.car_name)
-      ? samePlateVehicle
-      : undefined;
+  const { retypedVehicle } = matchTypedPlate(usePreparedRows('vehicles'), values, client_id);
 
   function createClient(): Promise<boolean> {
     return enqueueOperation(createClientOperation, {
@@ -135,7 +133,9 @@ export function useClientVehicleForm({
   }
 
   async function saveClientAndVehicle(): Promise<ClientVehicleIds | null> {
-    const vehicle = sync.store.getState().tables.vehicles.get(vehicle_id) ?? retypedVehicle;
+    const { vehicles } = sync.store.getState().tables;
+    const match = matchTypedPlate(listRows(vehicles), values, client_id);
+    const vehicle = vehicles.get(vehicle_id) ?? match.retypedVehicle;
     if (vehicle) {
       const isRestored =
         (await storeClient()) &&
@@ -146,7 +146,7 @@ export function useClientVehicleForm({
 
     const isSaved =
       (await validateFields(['plate', 'car_name'])) &&
-      (!samePlateVehicle || (await confirmDuplicatePlate(samePlateVehicle))) &&
+      (!match.samePlateVehicle || (await confirmDuplicatePlate(match.samePlateVehicle))) &&
       (await storeClient()) &&
       (await createVehicle());
     return isSaved ? { client_id, vehicle_id } : null;
@@ -178,6 +178,17 @@ export function useClientVehicleForm({
 function matchesCarName({ make }: Vehicle, carName: string): boolean {
   const typedMake = splitCarName(carName).make;
   return typedMake === '' || make === '' || typedMake.toLowerCase() === make.toLowerCase();
+}
+
+function matchTypedPlate(
+  vehicles: readonly Vehicle[],
+  { plate, car_name }: ClientVehicleValues,
+  clientId: string,
+): { samePlateVehicle?: Vehicle; retypedVehicle?: Vehicle } {
+  const vehicle = findVehicleByPlate(vehicles, plate, clientId);
+  const isRetyped = vehicle?.client_id === clientId && matchesCarName(vehicle, car_name);
+
+  return { samePlateVehicle: vehicle, retypedVehicle: isRetyped ? vehicle : undefined };
 }
 
 function confirmDuplicatePlate(vehicle: Vehicle): Promise<boolean> {

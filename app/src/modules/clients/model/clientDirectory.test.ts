@@ -53,6 +53,15 @@ describe('getClientDirectory', () => {
     expect(listIds(searchClients(directory, '845'))).toEqual(['orlov']);
   });
 
+  it('lists a vehicle that was added before its client', () => {
+    const vehicles = buildTable([camry]);
+    getClientDirectory(buildTable([orlov]), vehicles);
+
+    const directory = getClientDirectory(buildTable([orlov, belov]), vehicles);
+
+    expect(listIds(searchClients(directory, '845'))).toEqual(['belov']);
+  });
+
   it('drops an archived vehicle', () => {
     const directory = updateDirectory([belov, orlov], [{ ...camry, archived: true }]);
 

@@ -2,7 +2,7 @@ import { listClientPhones } from '@domkrat/core/clients/clientFields';
 import type { Client, Vehicle } from '@domkrat/core/clients/schemas';
 import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { buildSearchKey, createQueryMatcher } from '@domkrat/core/common/search';
-import { once } from 'es-toolkit';
+import { compact, union, uniq } from 'es-toolkit';
 import {
   diffRows,
   createIncrementalSelector,
@@ -22,6 +22,12 @@ export interface ClientEntry {
   searchKey: string;
 }
 
+interface Directory {
+  entries: ClientEntry[];
+  /** Vehicles whose client is not in the tables, as after the rejection of a new client. */
+  ownerlessVehicles: Vehicle[];
+}
+
 type DirectoryTables = Pick<Tables, 'clients' | 'vehicles'>;
 
 export const getClientSearchKey = memoizeByReference((client: Client) =>
@@ -32,11 +38,6 @@ export const getVehicleSearchKey = memoizeByReference(
   ({ plate, vin, make, model }: Vehicle) =>
     `${buildSearchKey([plate, vin])}\n${getCarSearchKey([make, model].join(' '))}`,
 );
-
-function buildEntry(client: Client, vehicles: Vehicle[]): ClientEntry {
-  const searchKey = [getClientSearchKey(client), ...vehicles.map(getVehicleSearchKey)].join('\n');
-  return { id: client.id, name: client.name, client, vehicles, searchKey };
-}
 
 function* groupActiveVehicles(vehicles: readonly Vehicle[]): Steps<Map<string, Vehicle[]>> {
   const vehiclesByClientId = new Map<string, Vehicle[]>();
@@ -50,52 +51,61 @@ function* groupActiveVehicles(vehicles: readonly Vehicle[]): Steps<Map<string, V
   return vehiclesByClientId;
 }
 
-function* buildDirectory({ clients, vehicles }: DirectoryTables): Steps<ClientEntry[]> {
+/** Builds the client's entry and removes their vehicles from `vehiclesByClientId`. */
+function takeEntry(client: Client, vehiclesByClientId: Map<string, Vehicle[]>): ClientEntry {
+  const vehicles = vehiclesByClientId.get(client.id) ?? [];
+  vehiclesByClientId.delete(client.id);
+
+  const searchKey = [getClientSearchKey(client), ...vehicles.map(getVehicleSearchKey)].join('\n');
+  return { id: client.id, name: client.name, client, vehicles, searchKey };
+}
+
+function* buildDirectory({ clients, vehicles }: DirectoryTables): Steps<Directory> {
   const vehiclesByClientId = yield* groupActiveVehicles(listRows(vehicles));
   const sortedClients = yield* sortByNameInSteps(listRows(clients));
-
-  return yield* mapInSteps(sortedClients, (client) =>
-    buildEntry(client, vehiclesByClientId.get(client.id) ?? []),
+  const entries = yield* mapInSteps(sortedClients, (client) =>
+    takeEntry(client, vehiclesByClientId),
   );
+
+  return { entries, ownerlessVehicles: [...vehiclesByClientId.values()].flat() };
 }
 
 function updateDirectory(
   tables: DirectoryTables,
-  previous: PreviousCall<DirectoryTables, ClientEntry[]>,
-): ClientEntry[] | null {
+  previous: PreviousCall<DirectoryTables, Directory>,
+): Directory | null {
   const clients = diffRows(listRows(previous.source.clients), listRows(tables.clients));
   const vehicles = diffRows(listRows(previous.source.vehicles), listRows(tables.vehicles));
   if (!clients || !vehicles) {
     return null;
   }
 
-  const ownerIds = [...vehicles.removedRows, ...vehicles.addedRows].map((row) => row.client_id);
-  const clientIds = [...clients.removedRows, ...clients.addedRows].map((row) => row.id);
-  const changedIds = new Set([...ownerIds, ...clientIds]);
-  if (changedIds.size === 0) {
+  const changedIds = union(
+    [...vehicles.removedRows, ...vehicles.addedRows].map((row) => row.client_id),
+    [...clients.removedRows, ...clients.addedRows].map((row) => row.id),
+  );
+  if (changedIds.length === 0) {
     return previous.result;
   }
 
-  const getVehiclesByClientId = once(() => {
-    const ownedVehicles = listRows(tables.vehicles).filter((row) => changedIds.has(row.client_id));
-    return runSteps(groupActiveVehicles(ownedVehicles));
-  });
+  const entries = previous.result.entries.slice();
+  const oldEntries = compact(changedIds.map((id) => previous.source.clients.get(id))).flatMap(
+    (client) => entries.splice(findSortedIndex(entries, client), 1),
+  );
 
-  const entries = previous.result.slice();
-  for (const id of changedIds) {
-    const oldClient = previous.source.clients.get(id);
-    const [oldEntry] = oldClient ? entries.splice(findSortedIndex(entries, oldClient), 1) : [];
+  const vehicleIds = [
+    ...oldEntries.flatMap((entry) => entry.vehicles),
+    ...previous.result.ownerlessVehicles,
+    ...vehicles.addedRows,
+  ].map(({ id }) => id);
+  const vehiclesByClientId = runSteps(
+    groupActiveVehicles(compact(uniq(vehicleIds).map((id) => tables.vehicles.get(id)))),
+  );
 
-    const client = tables.clients.get(id);
-    if (client) {
-      const ownedVehicles =
-        oldEntry && !ownerIds.includes(id)
-          ? oldEntry.vehicles
-          : (getVehiclesByClientId().get(id) ?? []);
-      entries.splice(findSortedIndex(entries, client), 0, buildEntry(client, ownedVehicles));
-    }
+  for (const client of compact(changedIds.map((id) => tables.clients.get(id)))) {
+    entries.splice(findSortedIndex(entries, client), 0, takeEntry(client, vehiclesByClientId));
   }
-  return entries;
+  return { entries, ownerlessVehicles: [...vehiclesByClientId.values()].flat() };
 }
 
 /** Incremental: a full build of 80,000 clients takes about 1 s; an edit's target is 40 ms. */
@@ -106,7 +116,7 @@ export function getClientDirectory(
   clients: Table<'clients'>,
   vehicles: Table<'vehicles'>,
 ): ClientEntry[] {
-  return runSteps(getClientDirectoryInSteps({ clients, vehicles }));
+  return runSteps(getClientDirectoryInSteps({ clients, vehicles })).entries;
 }
 
 /** Matches any part of a name, INN, phone, plate, VIN, make or model. */

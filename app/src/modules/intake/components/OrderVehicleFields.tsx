@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useRows } from '../../../sync/useCache';
 import { Button, ListCard, ListRow, Section } from '../../../ui';
 import { ClientFields, ClientVehicleFields } from '../../clients/components/ClientVehicleFields';
 import { PlateBadge } from '../../clients/components/PlateBadge';
 import { VehicleSuggestions } from '../../clients/components/VehicleSuggestions';
+import { usePreparedRows } from '../../clients/hooks/useClientDirectory';
 import type { ClientVehicleForm } from '../../clients/hooks/useClientVehicleForm';
 import { formatVehicleWithYear } from '../../clients/model/clientLabels';
 import type { VehicleMatch } from '../../clients/model/vehicleSearch';
@@ -12,7 +12,7 @@ import type { OrderOwnerForm } from '../hooks/useOrderOwnerForm';
 const MAX_OWNED_VEHICLE_COUNT = 10;
 
 function PlateSuggestions({ form, query }: { form: ClientVehicleForm; query: string }): ReactNode {
-  const vehicles = useRows('vehicles');
+  const vehicles = usePreparedRows('vehicles');
   const { client } = form;
 
   function selectMatch(match: VehicleMatch): void {

@@ -10,7 +10,7 @@ function buildOrder(number: number, status: 'open' | 'ready') {
     number,
     status,
     created_at: `2027-01-0${number}T00:00:00Z`,
-    vehicleName: 'Lada Vesta',
+    getVehicleName: () => 'Lada Vesta',
     columnTitle: status === 'ready' ? 'Готов' : 'В работе',
   };
 }

@@ -95,7 +95,7 @@ export function buildOrderActivity(
     title: formatOpenOrderCount(openOrders.length),
     orderCount: openOrders.length,
     orders: sortedOrders.slice(0, MAX_ACTIVITY_ORDER_COUNT).map((order) => ({
-      title: joinDetails([formatOrderNumber(order), order.vehicleName]),
+      title: joinDetails([formatOrderNumber(order), order.getVehicleName()]),
       status: order.columnTitle,
       link: `domkrat://order/${order.id}`,
     })),

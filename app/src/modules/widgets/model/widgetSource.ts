@@ -9,7 +9,8 @@ import { listRows } from '../../../sync/tables';
 import { formatVehicleName } from '../../clients/model/clientLabels';
 
 export interface OpenOrder extends Pick<WorkOrder, 'id' | 'number' | 'status' | 'created_at'> {
-  vehicleName: string;
+  /** Deferred, because reading every order's vehicle at the start would parse most of that table. */
+  getVehicleName: () => string;
   columnTitle: string;
 }
 
@@ -40,9 +41,8 @@ export function selectWidgetSource(
       number,
       status,
       created_at,
-      vehicleName: formatVehicleName(
-        findRow(tables.vehicles, vehicle_id) ?? { make: '', model: '' },
-      ),
+      getVehicleName: () =>
+        formatVehicleName(findRow(tables.vehicles, vehicle_id) ?? { make: '', model: '' }),
       columnTitle: tables.board_columns.get(column_id ?? '')?.title ?? '',
     }));
 

@@ -12,7 +12,8 @@ export async function holdLongPoll(
 
   const abortController = new AbortController();
   const { signal } = abortController;
-  response.once('close', () => abortController.abort());
+  // Without a reason, `abort` creates an exception with a stack trace.
+  response.once('close', () => abortController.abort('closed'));
 
   await services.requestLimiter.runWithReservation(
     { limit: 'session_long_polls', key: sessionId },

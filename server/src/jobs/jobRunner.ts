@@ -1,4 +1,5 @@
 import { SECOND_MS } from '@domkrat/core/common/localTime';
+import { drizzle } from 'drizzle-orm/node-postgres';
 import { uniq } from 'es-toolkit';
 import type { Pool } from 'pg';
 import { clonePool } from '../database/connection';
@@ -59,11 +60,20 @@ export async function startJobRunner(
   const poolNames = uniq(handlers.map(getPoolName));
   const connectionCount = poolNames.length + SHARED_CONNECTION_COUNT;
   const queuePool = clonePool(services.pool, connectionCount, services.logger);
+  // A burst of receipts waits for these few connections, which leaves CPU time to requests. Only a
+  // transaction, which can wait for the organisation's lock, takes a connection of `services.pool`.
+  const receiptServices = { ...services, database: drizzle(queuePool) };
 
   const workerPools = await Promise.all(
     poolNames.map((poolName) => {
       const poolHandlers = handlers.filter((handler) => getPoolName(handler) === poolName);
-      return superviseWorkerPool(services, queuePool, poolHandlers, WORKER_POOL_OPTIONS[poolName]);
+      const poolServices = poolName === 'receipts' ? receiptServices : services;
+      return superviseWorkerPool(
+        poolServices,
+        queuePool,
+        poolHandlers,
+        WORKER_POOL_OPTIONS[poolName],
+      );
     }),
   );
   const recovery = startPeriodicTasks(services, [

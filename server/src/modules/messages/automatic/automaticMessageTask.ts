@@ -1,6 +1,7 @@
 import { canSendAt } from '@domkrat/core/messages/sendingRules';
 import type { TemplateName } from '@domkrat/core/messages/templateDefinitions';
 import { and, eq, not, notExists } from 'drizzle-orm';
+import { shuffle } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../../context';
 import { messageTemplates } from '../../../database/schema/messages';
 import { organisations } from '../../../database/schema/organisations';
@@ -71,7 +72,8 @@ export function defineAutomaticMessageTask<Subject>(
     async run(services) {
       const contexts = await listSendingContexts(services, message.template);
 
-      await processAllItems(contexts, queueDueMessages);
+      // In the same order, two processes would both lock each organisation for the same subjects.
+      await processAllItems(shuffle(contexts), queueDueMessages);
     },
   };
 }

@@ -8,7 +8,11 @@ async function replaceEnumValue(page: Page, apiUrl: string, field: string, value
   const urlPattern = new RegExp(`^${apiUrl}/(sync(\\?|$)|orders/)`);
 
   await page.route(urlPattern, async (route) => {
-    const response = await route.fetch();
+    // A packed sync page holds columns, in which the replacement would find no field.
+    const url = new URL(route.request().url());
+    url.searchParams.delete('format');
+
+    const response = await route.fetch({ url: url.href });
     const body = await response.text();
     await route.fulfill({
       response,

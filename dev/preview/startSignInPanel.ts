@@ -93,7 +93,8 @@ export function startSignInPanel(): void {
     const button = target instanceof Element ? target.closest('button') : null;
     if (button?.id === RECREATE_BUTTON_ID) {
       button.disabled = true;
-      void fetch(`${controlUrl}/demo-shop`, { method: 'POST' });
+      // The reload ends the previous shop's session without waiting for the next sync attempt.
+      void fetch(`${controlUrl}/demo-shop`, { method: 'POST' }).then(() => location.reload());
     } else if (button) {
       fillField(button.name, button.value);
     }

@@ -1,3 +1,4 @@
+import { fork } from 'node:child_process';
 import path from 'node:path';
 import { ROLES } from '@domkrat/core/employees/permissions';
 import { startControlServer } from './control/startControlServer';
@@ -9,19 +10,21 @@ import {
 import { DEMO_STATUS_MESSAGES, type DemoStatus } from './demo/demoStatus';
 import { getDemoStatus, prepareOrganisations } from './demo/prepareOrganisations';
 import { getLoopbackUrl } from './loopbackServer';
-import { startPreviewServer } from './previewBundler';
 import { startDevServer } from './startDevServer';
 import { lockDatabase, requireFreePort } from './startupChecks';
 import { getDemoShopLogins, getEmptyShopLogins } from './testLogins';
 
-/** Returns the preview's address. */
+/** Starts the bundler, whose lifetime equals that of this process. Returns the preview's address. */
 async function startPreview(apiPort: number, controlPort: number): Promise<string> {
   const port = await requireFreePort('PREVIEW_PORT', 8090);
-  await startPreviewServer(port, {
-    API_URL: getLoopbackUrl(apiPort),
-    CONTROL_URL: getLoopbackUrl(controlPort),
-  });
+  const previewProcess = fork(new URL('previewProcess.ts', import.meta.url), [
+    String(port),
+    getLoopbackUrl(apiPort),
+    getLoopbackUrl(controlPort),
+  ]);
 
+  process.on('exit', () => previewProcess.kill());
+  previewProcess.on('exit', (exitCode) => process.exit(exitCode ?? 1));
   return `http://localhost:${port}`;
 }
 

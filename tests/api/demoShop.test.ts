@@ -5,7 +5,7 @@ import { uploadStatement } from '../support/companyFixtures';
 import { requireData, signIn, type TestEmployee } from '../support/testClient';
 import { startTestServer, type TestServer } from '../support/testServer';
 
-/** 00:05 on Monday 1 March in the shop's time zone. */
+/** 00:05 on Monday 1 March in the shop's time zone, which gives the shortest history. */
 const SEED_TIME = '2027-02-28T21:05:00.000Z';
 
 let server: TestServer;
@@ -25,7 +25,7 @@ beforeAll(async () => {
   server = await startTestServer();
   server.clock.setTime(SEED_TIME);
 
-  const seeding = prepareOrganisations(server, { historyDayCount: 3 });
+  const seeding = prepareOrganisations(server);
   stateDuringSeed = {
     demoStatus: await fetchDemoStatus(),
     apiStatus: (await fetch(`${server.apiUrl}/health`)).status,

@@ -11,7 +11,7 @@ import type { DevServer } from '../startDevServer';
 import { getDemoShopLogins, getEmptyShopLogins } from '../testLogins';
 import type { DemoStatus } from './demoStatus';
 import { TIME_ZONE } from './demoTime';
-import { seedDemoShop, type DemoShopOptions } from './seedDemoShop';
+import { seedDemoShop } from './seedDemoShop';
 import { listSeeds, runRecordedSeed } from './seedLog';
 
 /** Releases the test logins that the shops of `directorPhone` hold, without deleting any row. */
@@ -32,7 +32,7 @@ async function suspendShops(services: Services, directorPhone: string): Promise<
 }
 
 /** Replaces the demo shop. The empty shop is kept once any seed has finished. */
-async function seedShops(server: DevServer, options?: DemoShopOptions): Promise<void> {
+async function seedShops(server: DevServer): Promise<void> {
   const { services } = server;
   const hasEmptyShop = (await listSeeds(services)).some((seed) => seed.finished_at);
 
@@ -40,7 +40,7 @@ async function seedShops(server: DevServer, options?: DemoShopOptions): Promise<
   console.time('Seeded');
   await runRecordedSeed(services, async () => {
     await suspendShops(services, getDemoShopLogins('director').phone);
-    await seedDemoShop(server, options);
+    await seedDemoShop(server);
 
     if (!hasEmptyShop) {
       await suspendShops(services, getEmptyShopLogins('director').phone);
@@ -51,7 +51,7 @@ async function seedShops(server: DevServer, options?: DemoShopOptions): Promise<
 }
 
 /** Connects existing organisations to the emulators, and seeds a new or half-seeded database. */
-export function prepareOrganisations(server: DevServer, options?: DemoShopOptions): Promise<void> {
+export function prepareOrganisations(server: DevServer): Promise<void> {
   const { services, maintenanceMode } = server;
 
   return maintenanceMode.runAction(async () => {
@@ -64,7 +64,7 @@ export function prepareOrganisations(server: DevServer, options?: DemoShopOption
 
     const isSeedInterrupted = (await listSeeds(services)).at(-1)?.finished_at === null;
     if (existingOrganisations.length === 0 || isSeedInterrupted) {
-      await seedShops(server, options);
+      await seedShops(server);
     }
   });
 }

@@ -1,9 +1,9 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { createStylesHook, MIN_TOUCH_SIZE, TONE_COLORS, useThemeColors, type Tone } from '../theme';
+import { StyleSheet } from 'react-native';
+import { MIN_TOUCH_SIZE, TONE_COLORS, useThemeColors, type Tone } from '../theme';
+import { CountBadge, formatCountLabel } from './CountBadge';
 import { Icon, type IconComponent } from './Icon';
 import { PressableView, type PressHandler } from './PressableView';
-import { Text } from './Text';
 
 /** True inside the dark header band of a tab. */
 export const IsOnBandContext = createContext(false);
@@ -29,14 +29,13 @@ export function IconButton({
   badgeCount = 0,
   isDisabled,
 }: Props): ReactNode {
-  const styles = useStyles();
   const colors = useThemeColors();
   const contextColors = useContext(IsOnBandContext) ? BAND_COLORS : DEFAULT_COLORS;
   const { foreground, background } = tone ? TONE_COLORS[tone] : contextColors;
 
   return (
     <PressableView
-      aria-label={badgeCount > 0 ? `${label}: ${badgeCount}` : label}
+      aria-label={formatCountLabel(label, badgeCount)}
       disabled={isDisabled}
       onPress={onPress}
       style={[
@@ -46,18 +45,12 @@ export function IconButton({
       ]}
     >
       <Icon icon={icon} color={foreground} />
-      {badgeCount > 0 && (
-        <View style={styles.badge}>
-          <Text variant="footnote" color="onError" allowFontScaling={false}>
-            {badgeCount > 99 ? '99+' : badgeCount}
-          </Text>
-        </View>
-      )}
+      <CountBadge count={badgeCount} />
     </PressableView>
   );
 }
 
-const useStyles = createStylesHook((colors) => ({
+const styles = StyleSheet.create({
   button: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,
@@ -66,16 +59,4 @@ const useStyles = createStylesHook((colors) => ({
     justifyContent: 'center',
   },
   disabled: { opacity: 0.4 },
-  badge: {
-    position: 'absolute',
-    top: -2,
-    right: -2,
-    minWidth: 18,
-    height: 18,
-    paddingHorizontal: 4,
-    borderRadius: 9,
-    alignItems: 'center',
-    justifyContent: 'center',
-    backgroundColor: colors.error,
-  },
-}));
+});

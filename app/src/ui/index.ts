@@ -1,4 +1,5 @@
 export { ActionMenu, type MenuAction } from './ActionMenu';
+export { ActionTile } from './ActionTile';
 export { Avatar } from './Avatar';
 export { Badge } from './Badge';
 export { BottomControls } from './BottomControls';
@@ -20,6 +21,7 @@ export { FigureCard, FigureTile } from './FigureCard';
 export { FigureText } from './FigureText';
 export { FloatingButton } from './FloatingButton';
 export { FormScrollView } from './FormScrollView';
+export { GridCard } from './GridCard';
 export { Icon, IconTile, type IconComponent } from './Icon';
 export { IconButton } from './IconButton';
 export { KeyboardSpacer } from './KeyboardSpacer';

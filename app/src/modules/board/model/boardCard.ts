@@ -28,14 +28,17 @@ function abbreviateClientName(name: string): string {
   return name.replace(/^([А-ЯЁ][а-яё]\S*) ([А-ЯЁ])[а-яё]+( [А-ЯЁ][а-яё]+)?$/, '$1 $2.');
 }
 
+/** Returns the mechanics of the order's lines and of its bookings. */
+export function listAssignedMechanicIds(order: WorkOrder, bookings: Table<'bookings'>): string[] {
+  const orderBookings = groupBookingsByOrderId(bookings)[order.id] ?? [];
+
+  return uniq([...listOrderMechanicIds(order), ...orderBookings.map((row) => row.mechanic_id)]);
+}
+
 export function buildBoardCard(order: WorkOrder, tables: BoardTables): BoardCardData {
   const vehicle = findRow(tables.vehicles, order.vehicle_id);
   const client = findRow(tables.clients, order.client_id);
-  const bookings = groupBookingsByOrderId(tables.bookings)[order.id] ?? [];
-  const mechanicIds = uniq([
-    ...listOrderMechanicIds(order),
-    ...bookings.map((row) => row.mechanic_id),
-  ]);
+  const mechanicIds = listAssignedMechanicIds(order, tables.bookings);
 
   return {
     vehicle,

@@ -30,7 +30,7 @@ function formatDelay(delayMs: number): string {
   return formatDuration(Math.ceil(delayMs / MINUTE_MS));
 }
 
-function getTimeBadge(order: CardOrder, now: number, timeZone: string): CardBadge | null {
+export function getTimeBadge(order: CardOrder, now: number, timeZone: string): CardBadge | null {
   const { status, promised_at, closed_at } = order;
   const today = getLocalDate(now, timeZone);
   if (closed_at) {

@@ -1,14 +1,11 @@
-import { hasPermission } from '@domkrat/core/employees/permissions';
-import { useNavigation } from '@react-navigation/native';
 import { BarcodeIcon } from 'phosphor-react-native/src/icons/Barcode';
 import { BasketIcon } from 'phosphor-react-native/src/icons/Basket';
 import { CalendarPlusIcon } from 'phosphor-react-native/src/icons/CalendarPlus';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { usePermissions } from '../../../sync/useCache';
-import { Card, IconTile, Row, Text } from '../../../ui';
+import { useMenuItems } from '../../../navigation/useMenuItems';
+import { ActionTile, GridCard } from '../../../ui';
 
 const SHORTCUTS = [
   { screen: 'NewOrder', label: 'Заказ', icon: PlusIcon, permission: 'orders.edit' },
@@ -20,32 +17,16 @@ const SHORTCUTS = [
 
 /** More do not fit 360 dp. The till tile also opens the shift, so that shortcut gives way. */
 const MAX_SHORTCUT_COUNT = 4;
+const MIN_SHORTCUT_WIDTH = 56;
 
 export function ShortcutRow(): ReactNode {
-  const navigation = useNavigation();
-  const permissions = usePermissions();
+  const shortcuts = useMenuItems(SHORTCUTS).slice(0, MAX_SHORTCUT_COUNT);
 
   return (
-    <Row align="stretch">
-      {SHORTCUTS.filter(({ permission }) => hasPermission(permissions, permission))
-        .slice(0, MAX_SHORTCUT_COUNT)
-        .map(({ screen, label, icon }) => (
-          <Card
-            key={screen}
-            gap={4}
-            onPress={() => navigation.navigate(screen)}
-            style={styles.shortcut}
-          >
-            <IconTile icon={icon} size={44} />
-            <Text variant="chip" numberOfLines={1}>
-              {label}
-            </Text>
-          </Card>
-        ))}
-    </Row>
+    <GridCard minCellWidth={MIN_SHORTCUT_WIDTH} maxColumnCount={shortcuts.length}>
+      {shortcuts.map(({ screen, label, icon, onPress }) => (
+        <ActionTile key={screen} label={label} icon={icon} onPress={onPress} />
+      ))}
+    </GridCard>
   );
 }
-
-const styles = StyleSheet.create({
-  shortcut: { flex: 1, alignItems: 'center', paddingHorizontal: 4, paddingVertical: 12 },
-});

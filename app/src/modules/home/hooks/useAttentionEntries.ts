@@ -1,42 +1,30 @@
-import { getLocalDate } from '@domkrat/core/common/localTime';
 import { formatCount } from '@domkrat/core/common/numberFormat';
 import { calculateOverdueAmount } from '@domkrat/core/payments/instalments/schedule';
 import { listCallsToReturn } from '@domkrat/core/telephony/calls';
 import { CALL_PERMISSIONS } from '@domkrat/core/telephony/schemas';
 import { compact } from 'es-toolkit';
 import { CalendarXIcon } from 'phosphor-react-native/src/icons/CalendarX';
-import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
 import { ChatCircleDotsIcon } from 'phosphor-react-native/src/icons/ChatCircleDots';
 import { ClockCountdownIcon } from 'phosphor-react-native/src/icons/ClockCountdown';
 import { GlobeIcon } from 'phosphor-react-native/src/icons/Globe';
 import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import { PhoneXIcon } from 'phosphor-react-native/src/icons/PhoneX';
-import { ReceiptXIcon } from 'phosphor-react-native/src/icons/ReceiptX';
 import { ShoppingCartIcon } from 'phosphor-react-native/src/icons/ShoppingCart';
 import { StarHalfIcon } from 'phosphor-react-native/src/icons/StarHalf';
 import { useToday } from '../../../common/useNow';
 import type { MenuEntry } from '../../../navigation/MenuSection';
-import { useOrganisation, useRows } from '../../../sync/useCache';
-import { useUnresolvedReceipts } from '../../fiscal/hooks/useUnresolvedReceipts';
+import { useRows } from '../../../sync/useCache';
 import { formatUnreadCount, listUnreadMessages } from '../../messages/model/unreadMessages';
 import { listLinesToOrder } from '../../parts/model/awaitedParts';
 import { listOrdersWithOpenPlan } from '../../payments/model/openPlans';
 import { useOpenRequests, useRequestSummary } from '../../schedule/hooks/useOpenRequests';
 import { useUnstaffedBookings } from '../../schedule/hooks/useUnstaffedBookings';
 import { formatUnstaffedCount } from '../../schedule/model/scheduleLabels';
-import { useOpenShift } from '../../shifts/hooks/useOpenShift';
 import { countLowStockItems } from '../../stock/model/stockSelectors';
-import { useTillAttentionEntries } from './useTillAttentionEntries';
 
-/** Returns an entry for each kind of problem that the shop has now, the most urgent first. */
+/** Returns an entry for each kind of pending work outside the till, the most urgent first. */
 export function useAttentionEntries(): MenuEntry[] {
   const today = useToday();
-  const { time_zone } = useOrganisation();
-  const shift = useOpenShift();
-  const tillEntries = useTillAttentionEntries();
-  const failedReceiptCount = useUnresolvedReceipts().filter(
-    ({ status }) => status === 'failed',
-  ).length;
   const overduePlanCount = listOrdersWithOpenPlan(useRows('work_orders')).filter(
     (order) => calculateOverdueAmount(order.instalment_plan, today) > 0,
   ).length;
@@ -50,26 +38,6 @@ export function useAttentionEntries(): MenuEntry[] {
   const lowStockCount = countLowStockItems(useRows('items'));
 
   return compact<MenuEntry | false>([
-    ...tillEntries,
-    failedReceiptCount > 0 && {
-      screen: 'UnresolvedReceipts',
-      title: formatCount(failedReceiptCount, [
-        'чек не пробит',
-        'чека не пробиты',
-        'чеков не пробиты',
-      ]),
-      icon: ReceiptXIcon,
-      iconTone: 'error',
-      permission: 'till.operate',
-    },
-    shift !== undefined &&
-      getLocalDate(shift.opened_at, time_zone) < today && {
-        screen: 'Shift',
-        title: 'Прошлая смена не закрыта',
-        icon: CashRegisterIcon,
-        iconTone: 'warning',
-        permission: 'till.operate',
-      },
     requests.length > 0 && {
       screen: 'BookingRequests',
       title: requestSummary,

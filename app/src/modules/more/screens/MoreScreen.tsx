@@ -2,13 +2,13 @@ import { SignOutIcon } from 'phosphor-react-native/src/icons/SignOut';
 import type { ReactNode } from 'react';
 import { getRoleLabel } from '../../../common/enumLabels';
 import { MORE_GROUP_TITLES } from '../../../navigation/menuGroups';
-import { MenuSection } from '../../../navigation/MenuSection';
 import { useMenuGroups } from '../../../navigation/useMenuGroups';
 import { useThemeStore, type ThemePreference } from '../../../stores/themeStore';
 import { useCurrentEmployee } from '../../../sync/useCache';
 import { Button, ChipGroup, ScrollContent, Section, TabScreen, type Option } from '../../../ui';
 import { usePendingProcedures } from '../../knowledge/hooks/usePendingProcedures';
 import { OrganisationSwitchRow } from '../../organisations/components/OrganisationSwitchRow';
+import { MenuGridSection } from '../components/MenuGridSection';
 import { useOutboxEntries } from '../hooks/useOutbox';
 import { useSignOut } from '../hooks/useSignOut';
 
@@ -33,7 +33,7 @@ export function MoreScreen(): ReactNode {
       <ScrollContent>
         <OrganisationSwitchRow />
         {menuGroups.map((group) => (
-          <MenuSection key={group.title} group={group} badgeCounts={badgeCounts} />
+          <MenuGridSection key={group.title} group={group} badgeCounts={badgeCounts} />
         ))}
         <Section title="Тема">
           <ChipGroup

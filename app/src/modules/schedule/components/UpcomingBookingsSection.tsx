@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { formatShortName } from '../../../common/formatShortName';
 import { useNow } from '../../../common/useNow';
-import { useTable } from '../../../sync/useCache';
+import { useCurrentEmployee, useTable } from '../../../sync/useCache';
 import { Badge, Button, Card, Column, ListCard, ListRow, Row, Section, Text } from '../../../ui';
 import { useBookingDescriber } from '../hooks/useBookingDescriber';
 import { useSchedule } from '../hooks/useSchedule';
@@ -13,10 +13,16 @@ import { useUpcomingBookings } from '../hooks/useUpcomingBookings';
 import { ArrivalButton } from './ArrivalButton';
 import { BookingSheet } from './BookingSheet';
 
-const MAX_ROW_COUNT = 4;
+const MAX_ROW_COUNT = 3;
+
+function getTitle(isMechanic: boolean, isTomorrow: boolean): string {
+  if (isMechanic) return isTomorrow ? 'Мои записи на завтра' : 'Мои записи';
+  return isTomorrow ? 'Записи на завтра' : 'Ближайшие записи';
+}
 
 export function UpcomingBookingsSection(): ReactNode {
   const navigation = useNavigation();
+  const isMechanic = useCurrentEmployee().role === 'mechanic';
   const employees = useTable('employees');
   const schedule = useSchedule();
   const { timeZone } = schedule;
@@ -25,7 +31,7 @@ export function UpcomingBookingsSection(): ReactNode {
   const [openedBooking, setOpenedBooking] = useState<Booking | null>(null);
 
   const mechanicNames = schedule.mechanics.map(({ name }) => name);
-  const bookings = useUpcomingBookings(now).slice(0, MAX_ROW_COUNT);
+  const { bookings, isTomorrow } = useUpcomingBookings(now);
 
   function renderBooking(booking: Booking): ReactNode {
     const { vehicleName, clientName, workText, state, isAwaitingArrival, isUnstaffed } =
@@ -45,21 +51,23 @@ export function UpcomingBookingsSection(): ReactNode {
             title={vehicleName || clientName}
             subtitle={joinDetails([
               isLate && 'Опаздывает',
-              isUnstaffed ? state.label : formatShortName(mechanicName, mechanicNames),
+              isUnstaffed
+                ? state.label
+                : !isMechanic && formatShortName(mechanicName, mechanicNames),
               workText,
             ])}
             trailing={!isAwaitingArrival && <Badge {...state} />}
             onPress={() => setOpenedBooking(booking)}
           />
         </Column>
-        {isAwaitingArrival && <ArrivalButton booking={booking} size="small" />}
+        {isAwaitingArrival && !isTomorrow && <ArrivalButton booking={booking} size="small" />}
       </Row>
     );
   }
 
   return (
     <Section
-      title="Ближайшие записи"
+      title={getTitle(isMechanic, isTomorrow)}
       action={
         <Button
           label="Все записи"
@@ -70,7 +78,7 @@ export function UpcomingBookingsSection(): ReactNode {
       }
     >
       {bookings.length > 0 ? (
-        <ListCard>{bookings.map(renderBooking)}</ListCard>
+        <ListCard>{bookings.slice(0, MAX_ROW_COUNT).map(renderBooking)}</ListCard>
       ) : (
         <Card>
           <Text color="secondary">На сегодня больше никто не записан</Text>

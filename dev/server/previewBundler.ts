@@ -23,7 +23,8 @@ function getBuildOptions(mode: 'development' | 'production', environment = {}): 
     mainFields: ['browser', 'module', 'main'],
     loader: { '.js': 'jsx', '.png': 'dataurl' },
     define: {
-      __DEV__: String(mode === 'development'),
+      // Otherwise Expo's modules connect to Metro, and reload the page when that fails.
+      __DEV__: 'false',
       global: 'globalThis',
       'process.env': JSON.stringify({ EXPO_OS: 'web', ...environment }),
       'process.env.NODE_ENV': JSON.stringify(mode),

@@ -46,20 +46,22 @@ function compileBytecode(bundlePath) {
 
   const hermescPath = resolvePackageFile('hermes-compiler', 'hermesc', HERMESC_PATHS[host]);
   const bytecodePath = `${bundlePath}.hbc`;
-  const flags = ['-O', '-w', '-emit-binary', '-output-source-map', '-out', bytecodePath];
+  // Hermes rejects unsupported code before it optimises, and -O takes eight times as long.
+  const flags = ['-O0', '-w', '-emit-binary', '-out', bytecodePath];
   execFileSync(hermescPath, [...flags, bundlePath], { stdio: 'inherit' });
-  reportFileSize(bytecodePath);
 }
+
+rmSync(path.join(appDirectory, 'dist'), { recursive: true, force: true });
 
 for (const platform of ['android', 'ios']) {
   const outputDirectory = path.join(appDirectory, 'dist', platform);
   const bundlePath = path.join(outputDirectory, 'index.bundle');
-  rmSync(outputDirectory, { recursive: true, force: true });
   mkdirSync(outputDirectory, { recursive: true });
 
   runReactNativeCommand('codegen', { platform, outputPath: path.join(outputDirectory, 'codegen') });
   runReactNativeCommand('bundle', {
     platform,
+    config: path.join(import.meta.dirname, 'metro.config.js'),
     dev: 'false',
     // Gradle and Xcode also skip minification, because Hermes compiles the bundle.
     minify: 'false',

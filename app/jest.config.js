@@ -2,6 +2,8 @@ module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-worklets/jest/resolver.js',
   roots: ['src'],
+  // Each further worker would compile and load React Native again, which outlasts the tests.
+  maxWorkers: 1,
   testTimeout: 60_000,
   setupFiles: ['react-native-gesture-handler/jestSetup.js', '@shopify/flash-list/jestSetup.js'],
   setupFilesAfterEnv: ['./jest.setup.js'],

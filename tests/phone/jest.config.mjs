@@ -1,7 +1,7 @@
 import appJestConfig from '../../app/jest.config.js';
 
-// `testTimeout` is not an option of a project.
-const { testTimeout, ...appConfig } = appJestConfig;
+// `maxWorkers` and `testTimeout` are not options of a project.
+const { maxWorkers, testTimeout, ...appConfig } = appJestConfig;
 
 function createProject(platform) {
   return {
@@ -11,6 +11,8 @@ function createProject(platform) {
     // Babel reads its configuration from the root directory.
     rootDir: `${import.meta.dirname}/../../app`,
     roots: [import.meta.dirname],
+    // React reads these globals constantly, and a lookup through Jest's sandbox is slow.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
     setupFilesAfterEnv: [
       ...appConfig.setupFilesAfterEnv,
@@ -23,6 +25,6 @@ export default {
   projects: ['ios', 'android'].map(createProject),
   globalSetup: './support/startServerProcess.cjs',
   globalTeardown: './support/stopServerProcess.cjs',
-  maxWorkers: 2,
+  maxWorkers,
   testTimeout: 180_000,
 };

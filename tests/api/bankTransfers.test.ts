@@ -28,6 +28,12 @@ async function listAmountsDue(orders) {
   return Promise.all(orders.map(async (order) => (await getOrder(admin, order)).amount_due));
 }
 
+async function listPlanPayments(orders) {
+  return Promise.all(
+    orders.map(async (order) => (await getOrder(admin, order)).instalment_plan.paid),
+  );
+}
+
 function reverseTransfer(transfer) {
   return admin.post(`/bank-transfers/${transfer.id}/reverse`);
 }
@@ -62,6 +68,19 @@ describe('a transfer for debts of 10,000, 6,000 and 4,000', () => {
       { order_number: 3, amount: 400_000 },
       { order_number: 1, amount: 100_000 },
     ]);
+  });
+
+  it("adds each order's part to that order's plan", async () => {
+    await createTestTransfer(admin, company, 1_300_000);
+
+    expect(await listPlanPayments(orders)).toEqual([1_000_000, 300_000, 0]);
+  });
+
+  it('takes only its own parts out of the plans when it is reversed', async () => {
+    await createTestTransfer(admin, company, 700_000);
+    await requireData(reverseTransfer(await createTestTransfer(admin, company, 1_000_000)));
+
+    expect(await listPlanPayments(orders)).toEqual([700_000, 0, 0]);
   });
 
   it('reopens the plan with its due date when it is reversed', async () => {

@@ -74,7 +74,7 @@ function listMechanicGaps(
       end: workingInterval.end,
     };
     const gaps = listSufficientGaps(bounds, bookingsByMechanicId[mechanicId] ?? [], query);
-    return gaps.map((gap) => ({ ...gap, mechanicId }));
+    return gaps.map(({ start, end }) => ({ start, end, mechanicId }));
   });
 }
 
@@ -86,7 +86,7 @@ function listBayGaps(dayBookings: BookedSlot[], query: SlotQuery): BayGap[] {
   const bookingsByBayId = groupBy(dayBookings, (booking) => booking.bay_id ?? '');
   return query.bayIds.flatMap((bayId) => {
     const gaps = listSufficientGaps(UNBOUNDED_INTERVAL, bookingsByBayId[bayId] ?? [], query);
-    return gaps.map((gap) => ({ ...gap, bayId }));
+    return gaps.map(({ start, end }) => ({ start, end, bayId }));
   });
 }
 

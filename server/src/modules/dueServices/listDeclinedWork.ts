@@ -54,11 +54,11 @@ export async function listVehiclesWithDeclinedWork(
   query: PageQuery,
 ): Promise<ListResponse<DueVehicle>> {
   const { database, organisation } = context;
-  const { vehicle_id, answered_at, sequence } = recommendations;
+  const { vehicle_id, offer, answered_at, created_at, sequence } = recommendations;
   const pagination = createPagination(query, answered_at, sequence);
 
   const laterRefusals = database
-    .select()
+    .select({ id: later.id })
     .from(later)
     .where(
       and(
@@ -86,7 +86,7 @@ export async function listVehiclesWithDeclinedWork(
 
   const vehicleIds = page.data.map((row) => row.id);
   const refusals = await database
-    .select()
+    .select({ vehicle_id, offer, answered_at, created_at })
     .from(recommendations)
     .where(and(matchDeclinedWork(context, recommendations), matchAny(vehicle_id, vehicleIds)))
     .orderBy(sequence);

@@ -22,7 +22,7 @@ export async function listVehiclesWithDueServices(
 
   const later = alias(dueServices, 'later');
   const laterServices = context.database
-    .select()
+    .select({ id: later.id })
     .from(later)
     .where(
       and(

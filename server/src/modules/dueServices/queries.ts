@@ -2,6 +2,7 @@ import type { LocalDate } from '@domkrat/core/common/localTime';
 import { and, between, type SQL } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchAny, matchReference, matchTenant } from '../../database/conditions';
+import { selectDate } from '../../database/opaqueValues';
 import { catalogueServices } from '../../database/schema/catalogue';
 import { clients, vehicles } from '../../database/schema/clients';
 import { dueServices } from '../../database/schema/dueServices';
@@ -47,7 +48,7 @@ export function listServicesDueBetween(
       and(
         matchTenant(context, dueServices),
         matchAny(vehicle_id, vehicleIds),
-        between(due_date, startDate, endDate),
+        between(due_date, selectDate(startDate), selectDate(endDate)),
       ),
     )
     .orderBy(due_date, catalogueServices.name);

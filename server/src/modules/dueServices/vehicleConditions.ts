@@ -1,15 +1,15 @@
 import { ACTIVE_ORDER_STATUSES } from '@domkrat/core/orders/orderStatus';
 import { getMinOverlappingStart } from '@domkrat/core/schedule/bookings';
-import { and, gt, inArray, isNull, not, notExists, type SQL } from 'drizzle-orm';
+import { and, exists, gt, inArray, isNull, not, sql, type SQL } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchReference } from '../../database/conditions';
 import { clients, vehicles } from '../../database/schema/clients';
 import { workOrders } from '../../database/schema/orders';
 import { bookings } from '../../database/schema/schedule';
 
-function matchNoUpcomingBooking({ database, now }: TenantContext, ...conditions: SQL[]): SQL {
+function matchUpcomingBooking({ database, now }: TenantContext, ...conditions: SQL[]): SQL {
   const upcomingBookings = database
-    .select()
+    .select({ id: bookings.id })
     .from(bookings)
     .where(
       and(
@@ -20,7 +20,7 @@ function matchNoUpcomingBooking({ database, now }: TenantContext, ...conditions:
       ),
     );
 
-  return notExists(upcomingBookings);
+  return exists(upcomingBookings);
 }
 
 /**
@@ -29,7 +29,7 @@ function matchNoUpcomingBooking({ database, now }: TenantContext, ...conditions:
  */
 export function matchVehicleToInvite(context: TenantContext): SQL | undefined {
   const openOrders = context.database
-    .select()
+    .select({ id: workOrders.id })
     .from(workOrders)
     .where(
       and(
@@ -37,16 +37,17 @@ export function matchVehicleToInvite(context: TenantContext): SQL | undefined {
         inArray(workOrders.status, ACTIVE_ORDER_STATUSES),
       ),
     );
-
-  return and(
-    not(vehicles.archived),
-    not(clients.archived),
-    notExists(openOrders),
-    matchNoUpcomingBooking(context, matchReference(bookings, bookings.vehicle_id, vehicles)),
-    matchNoUpcomingBooking(
-      context,
-      matchReference(bookings, bookings.client_id, clients),
-      isNull(bookings.vehicle_id),
-    ),
+  const hasBooking = matchUpcomingBooking(
+    context,
+    matchReference(bookings, bookings.vehicle_id, vehicles),
   );
+  const hasOwnerBooking = matchUpcomingBooking(
+    context,
+    matchReference(bookings, bookings.client_id, clients),
+    isNull(bookings.vehicle_id),
+  );
+  // Three `not exists` conditions become joins, whose order takes longer to plan than to execute.
+  const isExpected = sql`(${exists(openOrders)} or ${hasBooking} or ${hasOwnerBooking})`;
+
+  return and(not(vehicles.archived), not(clients.archived), not(isExpected));
 }

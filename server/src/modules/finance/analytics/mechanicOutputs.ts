@@ -68,14 +68,14 @@ export async function listMechanicOutputs(
     .select()
     .from(employees)
     .where(matchTenant(context, employees));
-  const bookedIntervalsByMechanic = await listBookedIntervalsByMechanic(context, range);
-  const workingIntervalsByMechanic = await listWorkingIntervalsByMechanic(
-    context,
-    range,
-    employeeRows,
-  );
-  const totalsByMechanic = await sumServicesByMechanic(context, range);
-  const allRework = await listRework(context, range);
+  // PostgreSQL takes longer to read the bookings than all the other steps take together.
+  const [bookedIntervalsByMechanic, workingIntervalsByMechanic, totalsByMechanic, allRework] =
+    await Promise.all([
+      listBookedIntervalsByMechanic(context, range),
+      listWorkingIntervalsByMechanic(context, range, employeeRows),
+      sumServicesByMechanic(context, range),
+      listRework(context, range),
+    ]);
 
   const outputs = employeeRows.flatMap((employee): MechanicOutput[] => {
     const totals = totalsByMechanic.get(employee.id);

@@ -44,6 +44,7 @@ export function preferRecords<Row>(records: Row[], isPreferred: (record: Row) =>
 
 export function createRecordIndex<Row extends IndexedRecord>(): RecordIndex<Row> {
   const recordsByKey = new Map<string, Row[]>();
+  const listRecords = (key: string): Row[] => recordsByKey.get(key) ?? [];
 
   return {
     addRecord(record, keys) {
@@ -56,7 +57,7 @@ export function createRecordIndex<Row extends IndexedRecord>(): RecordIndex<Row>
 
     findRecord(keys, name, selectCandidates = (records) => records) {
       for (const key of keys) {
-        const records = [key].flat().flatMap((groupKey) => recordsByKey.get(groupKey) ?? []);
+        const records = Array.isArray(key) ? key.flatMap(listRecords) : listRecords(key);
         if (records.length === 0) continue;
 
         const candidates = selectCandidates(uniq(records));

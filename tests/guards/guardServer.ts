@@ -47,15 +47,19 @@ export async function startGuardServer() {
   await pool.query(DRY_RUN_TRIGGER);
 
   const { rows: tenantTables } = await pool.query(
-    `select table_name from information_schema.columns where table_schema = 'public' and column_name = 'org_id'`,
+    `select table_name, column_name from information_schema.columns where table_schema = 'public' and column_name = 'org_id'`,
   );
-  const tenantRowsQuery = tenantTables
-    .map(
-      ({ table_name }) =>
-        `select ${escapeLiteral(table_name)} as table_name, to_json(record) as record from ${escapeIdentifier(table_name)} as record where org_id = $1`,
-    )
-    .concat(`select 'organisations', to_json(organisations) from organisations where id = $1`)
-    .join(' union all ');
+
+  /** Selects `table_name` and `expression` for each `record` of the organisation `$1`. */
+  function buildTenantQuery(expression: string) {
+    return [...tenantTables, { table_name: 'organisations', column_name: 'id' }]
+      .map(
+        ({ table_name, column_name }) =>
+          `select ${escapeLiteral(table_name)} as table_name, ${expression}
+           from ${escapeIdentifier(table_name)} as record where ${column_name} = $1`,
+      )
+      .join(' union all ');
+  }
 
   async function sendRequest(
     employee: TestEmployee | null,
@@ -94,13 +98,13 @@ export async function startGuardServer() {
     },
 
     async listTenantRows(orgId: string) {
-      return (await pool.query(tenantRowsQuery, [orgId])).rows;
+      return (await pool.query(buildTenantQuery('to_json(record) as record'), [orgId])).rows;
     },
 
     async hashTenantRows(orgId: string) {
       const { rows } = await pool.query({
         name: 'hash_tenant_rows',
-        text: `select sum(hashtextextended(record::text, 0)) as hash from (${tenantRowsQuery}) as records`,
+        text: `select sum(hash) as hash from (${buildTenantQuery('hashtextextended(record::text, 0) as hash')}) as hashes`,
         values: [orgId],
       });
       return rows[0].hash;

@@ -18,12 +18,9 @@ import { generateSampleRequests, requireSampleRequests, SEED } from './sampleReq
 
 const WRONG_TYPES = [null, true, 7, 'text', [], [null], {}];
 const EXTREME_NUMBERS = [0, -1, 0.5, 1e-7, 2 ** 31, -(2 ** 31) - 1, Number.MAX_SAFE_INTEGER, 1e308];
-const EXTREME_STRINGS = [
-  '',
-  'a\0b',
-  '\uD800',
-  `%_\\'"{}`,
-  'a'.repeat(6000),
+const EXTREME_STRINGS = ['', 'a\0b', '\uD800', `%_\\'"{}`, 'a'.repeat(6000)];
+const UNKNOWN_ID = 'ffffffff-ffff-4fff-8fff-ffffffffffff';
+const FORMATTED_STRINGS = [
   '0000-01-01',
   '1970-01-01',
   '2027-02-30',
@@ -31,8 +28,8 @@ const EXTREME_STRINGS = [
   '1970-01-01T00:00:00+14:00',
   '9999-12-31T23:59:59Z',
   encodeCursor(['text', 1e308]),
+  UNKNOWN_ID,
 ];
-const UNKNOWN_ID = 'ffffffff-ffff-4fff-8fff-ffffffffffff';
 
 const server = await startGuardServer();
 afterAll(() => server.stop());
@@ -40,7 +37,8 @@ afterAll(() => server.stop());
 const organisation = await createPopulatedOrganisation(server);
 const { orgId, director } = organisation;
 
-function listReplacementValues({ schema }: RequestField) {
+/** In a name or a comment, a date or an id is the same case as any other text. */
+function listReplacementValues({ schema }: RequestField, isFreeText: boolean) {
   const boundaries = [
     schema.minimum,
     schema.maximum,
@@ -51,7 +49,7 @@ function listReplacementValues({ schema }: RequestField) {
     ...WRONG_TYPES,
     ...EXTREME_NUMBERS,
     ...EXTREME_STRINGS,
-    UNKNOWN_ID,
+    ...(isFreeText ? [] : FORMATTED_STRINGS),
     ...boundaries.filter(Boolean),
   ];
 }
@@ -82,9 +80,11 @@ function generateFieldVariants(
   seed: number,
 ) {
   const baseRequest = includeField(route, validRequest, field.path);
-  const variants = listReplacementValues(field).map((value) =>
-    set(structuredClone(baseRequest), field.path, value),
-  );
+  const buildVariant = (value: unknown) => set(structuredClone(baseRequest), field.path, value);
+  const isFreeText =
+    field.path.startsWith('body.') && !isRejectedBySchema(route, buildVariant('text'));
+
+  const variants = listReplacementValues(field, isFreeText).map(buildVariant);
   const [rejectedVariants, passingVariants] = partition(variants, (variant) =>
     isRejectedBySchema(route, variant),
   );

@@ -1,5 +1,5 @@
 import { createDatabaseIfMissing, dropDatabase } from '@domkrat/dev/databaseAdministration';
-import { createPool } from '@domkrat/server/database/connection';
+import { createPool, LOCK_TIMEOUT_MS } from '@domkrat/server/database/connection';
 import { migrateDatabase } from '@domkrat/server/database/migrateDatabase';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { createWriteQueue } from '@domkrat/server/writes/writeQueue';
@@ -12,8 +12,6 @@ import { generateTestDatabaseUrl, startTestServer } from '../support/testServer'
 
 const server = await startTestServer();
 afterAll(() => server.stop());
-// Restores the production timeout.
-server.services.writeQueue = createWriteQueue();
 
 /** Holds the organisation's row lock until the test ends, as a stalled process would. */
 async function lockOrganisation(orgId: string) {
@@ -48,6 +46,8 @@ describe('an organisation whose lock is held', () => {
   it('answers its writes with 503 after the lock timeout', async () => {
     const { orgId, admin } = await createTestOrganisation(server);
     await lockOrganisation(orgId);
+    // The first write waits for the row lock, and the others in this queue.
+    server.services.writeQueue = createWriteQueue(LOCK_TIMEOUT_MS / 2);
 
     const responses = await Promise.all(
       range(3).map(() => admin.post('/clients', { name: 'Орлова' })),

@@ -204,3 +204,14 @@ describe('an advance of 5,000', () => {
     });
   });
 });
+
+describe('GET /sync after a transfer', () => {
+  it('returns the new revenue', async () => {
+    const { cursor } = await requireData(director.get('/sync'));
+
+    await createTestTransfer(admin, company, 500_000);
+
+    const page = await requireData(director.get('/sync', { since: cursor }));
+    expect(page.revenue_by_date).toEqual({ [TRANSFER_DATE]: 500_000 });
+  });
+});

@@ -67,8 +67,7 @@ export async function readSyncPage(
         : selectSnapshotRows(context, sources, batchCursor, currentRevision, limit),
   );
 
-  // Each payment stamps its shift, so revenue can change only together with cash_shifts.
-  const isRevenueOutdated = !canResume || tableNames.includes('cash_shifts');
+  const isRevenueOutdated = !canResume || tableNames.includes('finance_daily_totals');
   const revenue_by_date = isRevenueOutdated ? await getRecentRevenue(context) : undefined;
 
   return {

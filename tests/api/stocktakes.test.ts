@@ -1,7 +1,7 @@
 import { items } from '@domkrat/server/database/schema/stock';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { buildGoodsLine, createTestOrder } from '../support/orderFixtures';
+import { buildGoodsLine, createTestOrder, moveOrderToReady } from '../support/orderFixtures';
 import { createTestItem, getItemQty, listItemMovements } from '../support/stockFixtures';
 import { requireData } from '../support/testClient';
 import { createTestEmployee, createTestOrganisation } from '../support/testOrganisation';
@@ -167,6 +167,20 @@ describe('a movement that arrives after a count', () => {
     expect(await listStocktakeMovements()).toMatchObject([
       { qty: 2, at: '2027-03-10T11:00:00.000Z' },
     ]);
+  });
+
+  it("is dated at the opening of its order when it edited that order's draft", async () => {
+    const draft = await createTestOrder(admin, {
+      status: 'draft',
+      edited_at: buildInstant('09:00'),
+    });
+    await requireData(postCount(10, '11:00'));
+    await moveOrderToReady(admin, draft);
+
+    const line = { ...buildGoodsLine(item, 2), edited_at: buildInstant('10:00') };
+    await requireData(mechanic.post(`/orders/${draft.id}/lines`, line));
+
+    expect(await getItemQty(admin, item)).toBe(8);
   });
 
   it('removes the shortage that it explains from the stocktake', async () => {

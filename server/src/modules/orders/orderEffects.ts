@@ -1,3 +1,4 @@
+import { getIntakeTime } from '@domkrat/core/orders/acceptance';
 import { calculateStockChanges } from '@domkrat/core/orders/lines';
 import { listOrderMechanicIds } from '@domkrat/core/orders/listOrderMechanicIds';
 import { isOrderActive } from '@domkrat/core/orders/orderStatus';
@@ -92,7 +93,11 @@ export async function propagateLineChange(
     await reconcileOrderBalance(context, { ...order, total });
   }
   if (isOrderActive(order)) {
-    await postLineChange(context, order, change);
+    // An offline edit of a draft can arrive after a colleague has opened the order.
+    const editTime = resolveEditTime(context, change.editedAt);
+    const intakeTime = getIntakeTime(order);
+    const editedAt = editTime < intakeTime ? intakeTime : editTime;
+    await postLineChange(context, order, { ...change, editedAt });
   }
   await refreshEditedCosts(context, order, change);
 }

@@ -116,6 +116,12 @@ describe('POST /bank-statements/parse', () => {
     expect(await parseDocuments([{ Номер: '000884' }])).toMatchObject([{ is_recorded: true }]);
   });
 
+  it('leaves no half of a surrogate pair at the end of a truncated purpose', async () => {
+    const [{ purpose }] = await parseDocuments([{ НазначениеПлатежа: `${'я'.repeat(499)}🔧` }]);
+
+    expect(purpose.isWellFormed()).toBe(true);
+  });
+
   it.each([
     ['another format', 'Наименование;Цена'],
     ['a truncated file', buildStatementText([{}]).slice(0, 200)],

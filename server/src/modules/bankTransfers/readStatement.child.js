@@ -70,8 +70,13 @@ function parseKopecks(text = '') {
   return match ? Number(match[1] + (match[2] ?? '').padEnd(2, '0')) : undefined;
 }
 
+/** A cut can split a surrogate pair, whose half `POST /bank-transfers` would reject. */
+function truncateText(text, maxLength) {
+  return text.slice(0, maxLength).toWellFormed();
+}
+
 function readDocument(fields, maxLengths) {
-  const number = (fields.get('Номер') ?? '').slice(0, maxLengths.number);
+  const number = truncateText(fields.get('Номер') ?? '', maxLengths.number);
   const documentDate = parseDate(fields.get('Дата'));
   const date = parseDate(fields.get('ДатаПоступило')) ?? documentDate;
   const amount = parseKopecks(fields.get('Сумма'));
@@ -80,6 +85,7 @@ function readDocument(fields, maxLengths) {
   }
 
   const payerName = fields.get('Плательщик1') ?? fields.get('Плательщик') ?? '';
+  const purpose = fields.get('НазначениеПлатежа') ?? fields.get('НазначениеПлатежа1') ?? '';
   return {
     number,
     date,
@@ -87,11 +93,8 @@ function readDocument(fields, maxLengths) {
     amount,
     payer_name: payerName.replace(/^(ИНН\s*)?\d{10,12}[,\s]*/, '').slice(0, maxLengths.name),
     payer_tax_id: (fields.get('ПлательщикИНН') ?? '').slice(0, maxLengths.name),
-    payer_account: getAccount(fields, 'Плательщик').slice(0, maxLengths.account),
-    purpose: (fields.get('НазначениеПлатежа') ?? fields.get('НазначениеПлатежа1') ?? '').slice(
-      0,
-      maxLengths.purpose,
-    ),
+    payer_account: truncateText(getAccount(fields, 'Плательщик'), maxLengths.account),
+    purpose: truncateText(purpose, maxLengths.purpose),
   };
 }
 

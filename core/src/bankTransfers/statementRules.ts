@@ -2,7 +2,7 @@ import type { LocalDate } from '../common/localTime';
 
 /** «по счёту № 31», «сч. 31», «счет на оплату N31». It skips «счет-фактура» and a bank account. */
 const INVOICE_NUMBER_PATTERN =
-  /(?:^|[^а-яё/])сч(?:[её]т[а-я]{0,2}|-?т?у)?\.?\s*(?:на оплату\s*)?(?:№|#|no?|номер)?\.?\s*(\d{1,9})(?!\d)/gi;
+  /(?:^|[^а-яё/])сч(?:[её]т[а-я]{0,2}|-?т?у)?\.?\s*(?:на оплату\s*)?(?:(?:№|#|no?|номер)\.?\s*)?(\d{1,9})(?!\d)/gi;
 
 /** Companies and sole traders are 405–408, except for the personal accounts. 03 is the treasury. */
 const BUSINESS_ACCOUNT_PATTERN = /^(40[5-7]|408(?!17|20)|03)/;

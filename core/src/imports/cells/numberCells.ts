@@ -9,7 +9,7 @@ import { findUnit, parseTextCell, removeTextMarker, type Cell } from './textCell
 export type SeparatorRoles = Partial<Record<string, 'decimal' | 'grouping'>>;
 
 const AMBIGUOUS_PATTERN = /^[+-]?[1-9]\d{0,2}([.,])\d{3}$/;
-const PLAIN_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]\d{1,2})?$/;
+const PLAIN_PATTERN = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]\d{1,2})?$/;
 const GROUPED_PATTERN = /^([+-]?\d{1,3}([ '’.,])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const ROUBLE_SIGN_PATTERN = /^(₽|руб\.?|rub) ?| ?(₽|р|руб|рубл(ь|я|ей)|rub|rur)\.?( ?\/ ?\D+)?$/g;
 const UNIT_SUFFIX_PATTERN = / ?\p{L}[\p{L} ./-]{0,15}$/u;

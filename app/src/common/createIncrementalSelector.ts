@@ -9,7 +9,7 @@ export interface PreviousCall<Source, Result> {
 }
 
 /** An edited row is in both arrays: its old version is removed and its new version is added. */
-interface RowChanges<Row> {
+export interface RowChanges<Row> {
   removedRows: Row[];
   addedRows: Row[];
 }

@@ -10,7 +10,7 @@ const LISTED_TABLE_NAMES = without(SYNCED_TABLE_NAMES, 'check_histories');
 
 function* parseTablesInSteps(tables: Tables, names: SyncedTableName[]): Steps<void> {
   for (const chunk of names.flatMap((name) => [...getChunks(tables[name]).values()])) {
-    chunk.listRows();
+    chunk.prepareRows();
     yield;
   }
 }

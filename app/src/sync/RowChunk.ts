@@ -41,7 +41,8 @@ export class RowChunk<Row extends ChunkRow> {
   /** Reads the result of `serializeChunk`, and throws if `text` is anything else. */
   static parseChunk<Row extends ChunkRow>(text: string): RowChunk<Row> {
     const summaryEnd = text.indexOf('\n');
-    const { rowTextLength, ...summary } = JSON.parse(text.slice(0, summaryEnd)) as StoredSummary;
+    const summary = JSON.parse(text.slice(0, summaryEnd)) as StoredSummary;
+    const { rowTextLength } = summary;
 
     const chunk = new RowChunk<Row>();
     chunk.summary = summary;
@@ -93,6 +94,11 @@ export class RowChunk<Row extends ChunkRow> {
   deleteRow(id: string): void {
     this.getRowsById().delete(id);
     this.rows = this.summary = undefined;
+  }
+
+  /** Parses and indexes the rows ahead of their first use. */
+  prepareRows(): void {
+    this.getRowsById();
   }
 
   private getRowsById(): Map<string, Row> {

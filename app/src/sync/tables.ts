@@ -4,6 +4,8 @@ import {
   type SyncedRow,
   type SyncedTableName,
 } from '@domkrat/core/sync/syncedTables';
+import { difference } from 'es-toolkit';
+import { diffRows, type RowChanges } from '../common/createIncrementalSelector';
 import type { ChunkRow, RowChunk } from './RowChunk';
 import { RowTable } from './RowTable';
 
@@ -36,6 +38,20 @@ export function getChunks(
   table: ReadonlyMap<string, ChunkRow>,
 ): ReadonlyMap<string, RowChunk<ChunkRow>> {
   return getRowTable(table).chunks;
+}
+
+/** `diffRows` for two versions of a table. It skips the chunks that they share. */
+export function diffTables<Row extends ChunkRow>(
+  previousTable: ReadonlyMap<string, Row>,
+  table: ReadonlyMap<string, Row>,
+): RowChanges<Row> | null {
+  const previousChunks = [...getRowTable(previousTable).chunks.values()];
+  const chunks = [...getRowTable(table).chunks.values()];
+
+  return diffRows(
+    difference(previousChunks, chunks).flatMap((chunk) => chunk.listRows()),
+    difference(chunks, previousChunks).flatMap((chunk) => chunk.listRows()),
+  );
 }
 
 /** Changes tables without mutating them: each is copied at its first change. */

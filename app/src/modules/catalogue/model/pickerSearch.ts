@@ -1,3 +1,4 @@
+import { createQueryMatcher } from '@domkrat/core/common/search';
 import type { NewLine } from '@domkrat/core/orders/inputSchemas';
 import type { LineKind, OrderLineSummary, OrderSummary } from '@domkrat/core/orders/schemas';
 import type { Item } from '@domkrat/core/stock/schemas';
@@ -7,9 +8,10 @@ import {
   createIncrementalSelector,
   type PreviousCall,
 } from '../../../common/createIncrementalSelector';
+import { sortByName } from '../../../common/sortByName';
 import { sortByNewest } from '../../../common/sortByNewest';
 import { forEachInSteps, runSteps, type Steps } from '../../../common/steps';
-import { listRows, type Tables } from '../../../sync/tables';
+import { listRows, type Table, type Tables } from '../../../sync/tables';
 import { getItemSearchKey, searchItems } from '../../stock/model/itemSearch';
 import { searchCatalogue } from './catalogueSearch';
 import {
@@ -159,7 +161,9 @@ function listServiceEntries(tables: PickerTables, usage: LineUsage): PickerEntry
 }
 
 function rankItems({ items, usage, query }: GoodsSearch): Steps<Item[]> {
-  return sortByUsage(searchItems(items, query), (item) => usage.get(item.id));
+  const matchesQuery = createQueryMatcher(query);
+  const matches = items.filter((item) => !item.archived && matchesQuery(getItemSearchKey(item)));
+  return sortByUsage(sortByName(matches), (item) => usage.get(item.id));
 }
 
 /** Returns the values that decide whether an item is listed and at which index. */
@@ -192,8 +196,24 @@ function updateRankedItems(
   return rankedItems;
 }
 
-/** Incremental: ranking 60,000 items again after each pick would approach an edit's target. */
+/** Incremental: ranking 3,000 used items again after each pick would approach an edit's target. */
 const getRankedItemsInSteps = createIncrementalSelector(rankItems, updateRankedItems);
+
+/** Only the used items are ranked, because visiting all of a large shop's delays the opening. */
+function searchGoods(
+  items: Table<'items'>,
+  usage: LineUsage,
+  query: string,
+  limit: number,
+): Item[] {
+  const usedItems = compact(Array.from(usage.keys(), (lineKey) => items.get(lineKey)));
+  const rankedItems = runSteps(getRankedItemsInSteps({ items: usedItems, usage, query }));
+  const otherItems = searchItems(listRows(items), query)
+    .slice(0, limit)
+    .filter((item) => !usage.has(item.id));
+
+  return [...rankedItems, ...otherItems].slice(0, limit);
+}
 
 /**
  * Returns the first `limit` matches: this vehicle's previous entries, the shop's most used, and the
@@ -207,8 +227,7 @@ export function searchPickerEntries(
   limit = PICKER_PAGE_SIZE,
 ): PickerEntry[] {
   if (kind === 'goods') {
-    const items = runSteps(getRankedItemsInSteps({ items: listRows(tables.items), usage, query }));
-    return items.slice(0, limit).map(getItemEntry);
+    return searchGoods(tables.items, usage, query, limit).map(getItemEntry);
   }
 
   const entries = searchCatalogue(listServiceEntries(tables, usage), query);

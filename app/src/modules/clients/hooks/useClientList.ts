@@ -1,4 +1,3 @@
-import { partition } from 'es-toolkit';
 import { useDeferredValue, useMemo } from 'react';
 import { searchClients, type ClientEntry } from '../model/clientDirectory';
 import { useClientDirectory } from './useClientDirectory';
@@ -16,15 +15,19 @@ export function useClientList(filter: ClientFilter, query: string): ClientList {
   const directory = useClientDirectory();
   const deferredQuery = useDeferredValue(query);
 
-  const [archivedEntries, activeEntries] = useMemo(
-    () => partition(directory, ({ client }) => client.archived),
-    [directory],
+  const activeEntries = useMemo(() => directory.filter((entry) => !entry.archived), [directory]);
+  const filteredEntries = useMemo(
+    () => (filter === 'archived' ? directory.filter((entry) => entry.archived) : activeEntries),
+    [filter, directory, activeEntries],
   );
-  const filteredEntries = filter === 'archived' ? archivedEntries : activeEntries;
   const entries = useMemo(
     () => searchClients(filteredEntries, deferredQuery),
     [filteredEntries, deferredQuery],
   );
 
-  return { entries, activeCount: activeEntries.length, archivedCount: archivedEntries.length };
+  return {
+    entries,
+    activeCount: activeEntries.length,
+    archivedCount: directory.length - activeEntries.length,
+  };
 }

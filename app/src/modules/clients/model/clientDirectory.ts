@@ -4,18 +4,18 @@ import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { buildSearchKey, createQueryMatcher } from '@domkrat/core/common/search';
 import { compact, union, uniq } from 'es-toolkit';
 import {
-  diffRows,
   createIncrementalSelector,
   type PreviousCall,
 } from '../../../common/createIncrementalSelector';
 import { findSortedIndex, sortByNameInSteps } from '../../../common/sortByName';
 import { forEachInSteps, mapInSteps, runSteps, type Steps } from '../../../common/steps';
-import { listRows, type Table, type Tables } from '../../../sync/tables';
+import { diffTables, listRows, type Table, type Tables } from '../../../sync/tables';
 import { getCarSearchKey } from './carNames';
 
 export interface ClientEntry {
   id: string;
   name: string;
+  archived: boolean;
   client: Client;
   /** Without the archived ones. */
   vehicles: Vehicle[];
@@ -57,7 +57,14 @@ function takeEntry(client: Client, vehiclesByClientId: Map<string, Vehicle[]>): 
   vehiclesByClientId.delete(client.id);
 
   const searchKey = [getClientSearchKey(client), ...vehicles.map(getVehicleSearchKey)].join('\n');
-  return { id: client.id, name: client.name, client, vehicles, searchKey };
+  return {
+    id: client.id,
+    name: client.name,
+    archived: client.archived,
+    client,
+    vehicles,
+    searchKey,
+  };
 }
 
 function* buildDirectory({ clients, vehicles }: DirectoryTables): Steps<Directory> {
@@ -74,8 +81,8 @@ function updateDirectory(
   tables: DirectoryTables,
   previous: PreviousCall<DirectoryTables, Directory>,
 ): Directory | null {
-  const clients = diffRows(listRows(previous.source.clients), listRows(tables.clients));
-  const vehicles = diffRows(listRows(previous.source.vehicles), listRows(tables.vehicles));
+  const clients = diffTables(previous.source.clients, tables.clients);
+  const vehicles = diffTables(previous.source.vehicles, tables.vehicles);
   if (!clients || !vehicles) {
     return null;
   }

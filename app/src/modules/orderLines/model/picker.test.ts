@@ -155,7 +155,7 @@ describe('searchPickerEntries after an item changes', () => {
   const filter = { id: 'filter', name: 'Фильтр', qty: 3, alternative_skus: [] };
 
   function listItemsAfterEdit(changedFields) {
-    const usage = countLineUsage([], undefined);
+    const usage = new Map([oil, filter].map(({ id }) => [id, { lineCount: 1 }]));
     const searchGoods = (items) =>
       searchPickerEntries(
         { ...createEmptyTables(), items: new Map(items.map((item) => [item.id, item])) },
@@ -181,12 +181,24 @@ describe('searchPickerEntries after an item changes', () => {
   });
 });
 
-it('returns only the first goods of searchPickerEntries within the limit', () => {
-  const items = new Map(
-    ['Фильтр', 'Масло', 'Щётка'].map((name) => [name, { id: name, name, alternative_skus: [] }]),
-  );
+describe('searchPickerEntries for goods', () => {
+  const names = ['Фильтр', 'Масло', 'Щётка'];
+  const items = new Map(names.map((name) => [name, { id: name, name, alternative_skus: [] }]));
 
-  const entries = searchPickerEntries({ items }, new Map(), 'goods', '', 2);
+  function listNames(usedName, query, limit?) {
+    const usage = new Map([[usedName, { lineCount: 1 }]]);
+    return searchPickerEntries({ items }, usage, 'goods', query, limit).map(({ name }) => name);
+  }
 
-  expect(entries.map(({ name }) => name)).toEqual(['Масло', 'Фильтр']);
+  it('lists a used item before the others', () => {
+    expect(listNames('Щётка', '')).toEqual(['Щётка', 'Масло', 'Фильтр']);
+  });
+
+  it('omits a used item that does not match the query', () => {
+    expect(listNames('Щётка', 'мас')).toEqual(['Масло']);
+  });
+
+  it('returns as many entries as the limit', () => {
+    expect(listNames('Масло', '', 2)).toEqual(['Масло', 'Фильтр']);
+  });
 });

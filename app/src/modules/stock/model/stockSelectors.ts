@@ -16,7 +16,7 @@ export const countLowStockItems = memoizeByReference(
 );
 
 export const countArchivedItems = memoizeByReference(
-  (items: readonly Item[]) => items.filter((item) => item.archived).length,
+  (items: readonly Item[]) => items.length - searchItems(items, '').length,
 );
 
 export function filterItems(items: readonly Item[], filter: StockFilter, query: string): Item[] {

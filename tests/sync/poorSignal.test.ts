@@ -149,6 +149,15 @@ describe('an interrupted write of the cache', () => {
     expect(device.getState().tables.clients.size).toBe(200);
   });
 
+  it('does not hide the rows of a full sync whose pages are stored', async () => {
+    await insertClients();
+    interruptCacheWrite();
+
+    const device = await startDevice(server.apiUrl);
+
+    expect(device.getState().tables.clients.size).toBe(200);
+  });
+
   it('keeps the earlier rows of a table that was being split into chunks', async () => {
     await requireData(admin.post('/clients', { name: 'Орлова' }));
     const firstDevice = await startDevice(server.apiUrl);

@@ -1,7 +1,7 @@
 import { packRows, unpackRows, type PackedRows } from '@domkrat/core/sync/packedRows';
 import type { CachedRow } from '@domkrat/core/sync/schemas';
 
-/** Fewer rows, such as the orders of a chunk, are parsed and written faster as plain JSON. */
+/** Fewer rows are parsed and written faster as plain JSON. */
 const MIN_PACKED_ROW_COUNT = 100;
 
 export type ChunkRow = CachedRow & { merged_ids?: string[] };
@@ -56,9 +56,10 @@ export class RowChunk<Row extends ChunkRow> {
   }
 
   /** Returns two lines of JSON: the summary and the rows. */
-  serializeChunk(): string {
+  serializeChunk(allowsPacking: boolean): string {
     const rows = this.listRows();
-    const rowText = JSON.stringify(rows.length < MIN_PACKED_ROW_COUNT ? rows : packRows(rows));
+    const isPacked = allowsPacking && rows.length >= MIN_PACKED_ROW_COUNT;
+    const rowText = JSON.stringify(isPacked ? packRows(rows) : rows);
     const summary: StoredSummary = { ...this.getSummary(), rowTextLength: rowText.length };
     return `${JSON.stringify(summary)}\n${rowText}`;
   }

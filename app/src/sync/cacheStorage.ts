@@ -20,6 +20,9 @@ const OBSOLETE_CACHE_KEY_PREFIX = 'cache:';
 /** Limits the text that is held in memory, and the pause that serialising it takes. */
 const CHUNKS_PER_WRITE = 10;
 
+/** Unpacked rows are slower to scan, which for these tables exceeds an edit's target. */
+const PLAIN_TABLE_NAMES: SyncedTableName[] = ['items', 'work_orders'];
+
 type StoredHeader = Omit<Cache, 'tables'>;
 
 /** Identifies the stored cache of one employee. */
@@ -53,7 +56,7 @@ async function writeTable(
       location.storage,
       batch.map(([suffix, rowChunk]) => [
         getChunkKey(location, name, suffix),
-        rowChunk.serializeChunk(),
+        rowChunk.serializeChunk(!PLAIN_TABLE_NAMES.includes(name)),
       ]),
     );
   }

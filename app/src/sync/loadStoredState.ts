@@ -25,7 +25,7 @@ export async function loadStoredState(context: SyncContext): Promise<void> {
     readUnconfirmedWrites(context),
   ]);
   const lastServerTime = receivedPages.at(-1)?.server_time ?? storedCache.serverTime;
-  context.store.setState({ operations, unconfirmedWrites, lastServerTime });
+  context.store.setState({ operations, unconfirmedWrites, receivedPages, lastServerTime });
 
   // The pages of a complete pull remain only when the app ended while it was writing them.
   if (receivedPages.at(-1)?.has_more === false) {
@@ -34,7 +34,6 @@ export async function loadStoredState(context: SyncContext): Promise<void> {
   }
 
   const cache = evictExpiredRows(storedCache, operations);
-  context.store.setState({ receivedPages });
   publishState(context, cache, operations);
   if (cache !== storedCache) {
     await context.runCacheWrite(() => writeCache(context, cache, storedCache.tables));

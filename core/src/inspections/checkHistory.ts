@@ -34,10 +34,10 @@ export function compactResults(results: readonly CheckResult[]): CheckResult[] {
 export function groupResultsByVisit(results: readonly CheckResult[]): VisitResults[] {
   const visitsByKey = new Map<string, VisitResults>();
 
-  for (const { order_id, inspected_at, ...result } of results) {
+  for (const { order_id, inspected_at, name, status, measurement, measurement_unit } of results) {
     const key = `${order_id} ${inspected_at}`;
     const visit = visitsByKey.get(key) ?? { order_id, inspected_at, results: [] };
-    visit.results.push(result);
+    visit.results.push({ name, status, measurement, measurement_unit });
     visitsByKey.set(key, visit);
   }
   return orderBy([...visitsByKey.values()], ['inspected_at'], ['desc']);

@@ -9,6 +9,7 @@ describe('packed rows', () => {
   it.each([
     ['no rows', []],
     ['equal and different values', [{ qty: 1 }, { qty: 0 }, { qty: 1 }]],
+    ['repeated strings', ['', 'oil', '', 'oil', 'oil', 'belt'].map((name) => ({ name }))],
     ['null among other values', [{ vin: '' }, { vin: null }, { vin: 'XTA' }]],
     ['a field that only a later row has', [{ qty: 1 }, { qty: 1, cost: null }]],
     ['a field that only the first row has', [{ cost: 0 }, {}]],

@@ -4,14 +4,19 @@ import { z } from 'zod';
 
 type Row = Record<string, unknown>;
 
-/** Objects and lists of objects, such as the lines of all orders of a chunk, are packed in turn. */
-type PackedValues = unknown[] | { objects: PackedRows; list_lengths?: number[] };
+type PackedValues =
+  | unknown[]
+  /** Repeated strings, as indexes of `dictionary`. */
+  | { dictionary: unknown[]; indexes: number[] }
+  /** Objects, or with `list_lengths` lists of objects, such as the lines of all orders. */
+  | { objects: PackedRows; list_lengths?: number[] };
 
 /** Rows stored by column: each field name once, and only the values that differ from a default. */
 export interface PackedRows {
   row_count: number;
   defaults: Row;
-  columns: [field: string, rowIndexes: number[], values: PackedValues][];
+  /** Each value follows a gap, which is a count of rows that have the default. */
+  columns: [field: string, gaps: number[], values: PackedValues][];
 }
 
 export const packedRowsSchema: z.ZodType<PackedRows> = z
@@ -57,37 +62,62 @@ function selectDefault(values: unknown[]): unknown {
   return values.includes(null) ? null : values[0];
 }
 
-function listDifferentIndexes(values: unknown[], defaultValue: unknown): number[] {
+function omitDefaults(values: unknown[], defaultValue: unknown): [gaps: number[], unknown[]] {
   const isDefaultEmptyList = isEmptyList(defaultValue);
+  const gaps: number[] = [];
+  const differentValues: unknown[] = [];
+  let gap = 0;
+
+  for (let index = 0; index < values.length; index++) {
+    const value = values[index];
+    if (isDefaultEmptyList ? isEmptyList(value) : value === defaultValue) {
+      gap += 1;
+    } else {
+      gaps.push(gap);
+      differentValues.push(value);
+      gap = 0;
+    }
+  }
+  return [gaps, differentValues];
+}
+
+/** Returns `values` themselves when more than half of them are distinct. */
+function packRepeatedValues(values: unknown[]): PackedValues {
+  const indexByValue = new Map<unknown, number>();
   const indexes: number[] = [];
 
   for (let index = 0; index < values.length; index++) {
-    const isDefault = isDefaultEmptyList
-      ? isEmptyList(values[index])
-      : values[index] === defaultValue;
-    if (!isDefault) indexes.push(index);
+    let dictionaryIndex = indexByValue.get(values[index]);
+    if (dictionaryIndex === undefined) {
+      dictionaryIndex = indexByValue.size;
+      indexByValue.set(values[index], dictionaryIndex);
+      if (indexByValue.size > values.length / 2) return values;
+    }
+    indexes.push(dictionaryIndex);
   }
-  return indexes;
+  return { dictionary: [...indexByValue.keys()], indexes };
 }
 
 function packValues(values: unknown[]): PackedValues {
+  if (typeof values[0] === 'string') {
+    return packRepeatedValues(values);
+  }
   if (values.every(isObjectList)) {
     return { objects: packRows(values.flat()), list_lengths: values.map((list) => list.length) };
   }
   return values.every(isObject) ? { objects: packRows(values) } : values;
 }
 
-/** As JSON, the result for many rows takes a third to a half of their size. */
+/** As JSON, the result for many rows takes a quarter to a half of their size. */
 export function packRows(rows: readonly object[]): PackedRows {
   const packed: PackedRows = { row_count: rows.length, defaults: {}, columns: [] };
 
   for (const [field, values] of groupValuesByField(rows as Row[])) {
     packed.defaults[field] = selectDefault(values);
 
-    const rowIndexes = listDifferentIndexes(values, packed.defaults[field]);
-    if (rowIndexes.length > 0) {
-      const differentValues = rowIndexes.map((index) => values[index]);
-      packed.columns.push([field, rowIndexes, packValues(differentValues)]);
+    const [gaps, differentValues] = omitDefaults(values, packed.defaults[field]);
+    if (differentValues.length > 0) {
+      packed.columns.push([field, gaps, packValues(differentValues)]);
     }
   }
   return packed;
@@ -96,6 +126,9 @@ export function packRows(rows: readonly object[]): PackedRows {
 function unpackValues(packed: PackedValues): unknown[] {
   if (Array.isArray(packed)) {
     return packed;
+  }
+  if ('dictionary' in packed) {
+    return packed.indexes.map((index) => packed.dictionary[index]);
   }
 
   const objects = unpackRows(packed.objects);
@@ -116,11 +149,13 @@ export function unpackRows({ row_count, defaults, columns }: PackedRows): object
     rows.push({ ...defaults });
   }
 
-  for (const [field, rowIndexes, packedValues] of columns) {
+  for (const [field, gaps, packedValues] of columns) {
     const values = unpackValues(packedValues);
+    let rowIndex = -1;
+
     for (let index = 0; index < values.length; index++) {
-      const row = rows[rowIndexes[index] as number] as Row;
-      row[field] = values[index];
+      rowIndex += (gaps[index] as number) + 1;
+      (rows[rowIndex] as Row)[field] = values[index];
     }
   }
   return rows;

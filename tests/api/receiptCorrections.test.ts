@@ -5,6 +5,7 @@ import { createTestItem, getItem } from '../support/stockFixtures';
 import { assertStockInvariants } from '../support/stockInvariants';
 import {
   createTestSupplier,
+  getSupplierDebt,
   receiveTestGoods,
   reverseTestEntry,
 } from '../support/supplierFixtures';
@@ -72,6 +73,57 @@ describe('an unchanged line of a corrected goods receipt', () => {
     await correctReceipt([RECEIVED_LINE, RECEIVED_LINE]);
 
     expect((await getItem(director, item)).qty).toBe(16);
+  });
+});
+
+describe('a supplier return from a corrected line', () => {
+  const correctedLine = { qty: 6, price: 10_000 };
+  beforeEach(async () => {
+    await postDocument('/supplier-returns', [{ qty: 2, goods_receipt_line_id: entry.lines[0].id }]);
+  });
+
+  it('takes the corrected price', async () => {
+    const previousDebt = await getSupplierDebt(director, supplier);
+
+    await correctReceipt([correctedLine]);
+
+    expect(previousDebt - (await getSupplierDebt(director, supplier))).toBe(360_000);
+  });
+
+  it('takes the corrected lot', async () => {
+    await correctReceipt([correctedLine]);
+
+    expect(await getItem(director, item)).toMatchObject({ qty: 8, cost: 25_000 });
+    expect((await getReport(director, 'finance')).stock_losses).toBe(0);
+  });
+
+  it("leaves a later order's shortfall with that order", async () => {
+    const order = await createTestOrder(director, { lines: [buildGoodsLine(item, 9)] });
+
+    await correctReceipt([correctedLine]);
+
+    expect((await getOrder(director, order)).lines[0].shortfall_qty).toBe(1);
+  });
+
+  it('follows the receipt to another supplier', async () => {
+    const otherSupplier = await createTestSupplier(director, { name: 'Север' });
+
+    await postDocument('/goods-receipts', [RECEIVED_LINE], {
+      replaced_entry_id: entry.id,
+      supplier_id: otherSupplier.id,
+    });
+
+    expect(await getSupplierDebt(director, otherSupplier)).toBe(400_000);
+  });
+
+  it('blocks the removal of its item from the receipt', async () => {
+    const { error } = await director.post('/goods-receipts', {
+      replaced_entry_id: entry.id,
+      supplier_id: supplier.id,
+      lines: [{ ...RECEIVED_LINE, item_id: (await createTestItem(director)).id }],
+    });
+
+    expect(error.code).toBe('received_line_returned');
   });
 });
 

@@ -81,7 +81,16 @@ const ACTIONS = {
     const { item_id, qty, total, order_line_id } = entry.lines[0];
     const lines = [{ item_id, qty, order_line_id, total: flag ? cost : total }];
     const body = { supplier_id: supplier.id, replaced_entry_id: entry.id, lines };
-    entries.push(await requireData(director.post('/goods-receipts', body)));
+    await requireData(director.post('/goods-receipts', body));
+
+    // The correction also replaces the returns of a changed line.
+    const ledger = await requireData(
+      director.get(`/suppliers/${supplier.id}/entries`, { limit: 200 }),
+    );
+    const effectiveEntries = ledger.filter(
+      (row) => row.lines[0].item_id === item_id && !row.reversed_at && !row.reversed_entry_id,
+    );
+    entries.splice(0, entries.length, ...effectiveEntries);
   },
 
   async reverseEntry({ director, entries }, { index }) {

@@ -6,6 +6,7 @@ export const supplierContract = {
     'duplicate_invoice',
     'item_not_delivered',
     'part_not_awaited',
+    'received_line_returned',
     'supplier_order_locked',
     'supplier_order_received',
     'supplier_entry_irreversible',

@@ -16,6 +16,8 @@ export interface LotMovement extends Origin {
   order_line_id?: string | null;
   /** The received line that a supplier return names. */
   goods_receipt_line_id?: string | null;
+  /** The inflow reverses an outflow that the same write posts again, so it covers no shortfall. */
+  is_replaced?: boolean;
 }
 
 function buildNewLot(movement: LotMovement, qty: number, value: number): NewLot {
@@ -104,7 +106,9 @@ function moveQuantity(stock: ItemStock, movement: LotMovement): ItemStock {
   return movement.qty > 0 ? applyInflow(stock, movement) : applyOutflow(stock, movement);
 }
 
-/** The result never has both a lot on hand and a shortfall. */
+/** Except after `is_replaced`, the result never has both a lot on hand and a shortfall. */
 export function applyMovement(stock: ItemStock, movement: LotMovement): ItemStock {
-  return valueShortfalls(coverShortfalls(moveQuantity(stock, movement)));
+  const nextStock = moveQuantity(stock, movement);
+
+  return valueShortfalls(movement.is_replaced ? nextStock : coverShortfalls(nextStock));
 }

@@ -13,6 +13,7 @@ import type { SupplierEntryRow } from '../../database/schema/suppliers';
 import { ConflictError, ValidationError } from '../../errors';
 import { assertLineDeleted } from '../orders/deleteLine';
 import { reassignLots } from '../stock/lots/reassignLots';
+import { correctReturns } from './correctReturns';
 import { saveItemMatches } from './notes/itemMatches';
 import { addDeliveries } from './orderDeliveries';
 import { getSupplierOrder, listSupplierEntries } from './queries';
@@ -129,6 +130,7 @@ async function correctReceipt(
   await reverseSupplierEntry({ ...context, warnings: [] }, replacedEntryId);
   const entryId = await postReceipt(context, input, lines, replacedEntry);
   await reassignLots(context, replacedEntry, entryId);
+  await correctReturns(context, replacedEntry, { supplier_id: input.supplier_id, lines });
   return entryId;
 }
 

@@ -45,6 +45,7 @@ function moveStock(
       supplier_amount: isIncoming ? line.total : -line.total,
       order_line_id: line.order_line_id,
       goods_receipt_line_id: line.goods_receipt_line_id,
+      is_replaced: !isGoodsReceipt && isIncoming && context.receiptCorrection !== undefined,
       at: context.now,
       comment: reversed_entry_id ? `Отмена: ${description}` : description,
     })),

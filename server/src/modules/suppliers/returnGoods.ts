@@ -12,7 +12,7 @@ import { compact } from 'es-toolkit';
 import type { TenantContext, WriteContext } from '../../context';
 import { matchRows, matchTenant } from '../../database/conditions';
 import { items } from '../../database/schema/stock';
-import { supplierEntries } from '../../database/schema/suppliers';
+import { supplierEntries, type SupplierEntryRow } from '../../database/schema/suppliers';
 import { NotFoundError } from '../../errors';
 import { parseValue } from '../../http/requestInput';
 import { effectiveEntryCondition } from './queries';
@@ -28,29 +28,30 @@ export function matchEffectiveEntries(context: TenantContext, supplierId: string
   );
 }
 
-/** Returns the lines of the receipts that `input` names, and of the earlier returns from them. */
-async function listRelatedLines(
+/** Returns the receipts that hold `receivedLineIds` and the returns that name them, oldest first. */
+export function listRelatedEntries(
   context: TenantContext,
-  input: SupplierReturnInput,
-): Promise<SupplierEntryLine[]> {
-  const patterns = compact(input.lines.map((line) => line.goods_receipt_line_id))
+  supplierId: string,
+  receivedLineIds: readonly string[],
+): Promise<SupplierEntryRow[]> {
+  const patterns = receivedLineIds
     .flatMap((id) => [[{ id }], [{ goods_receipt_line_id: id }]])
     .map((pattern) => JSON.stringify(pattern));
 
-  const entries = await context.database
-    .select({ lines: supplierEntries.lines })
+  return context.database
+    .select()
     .from(supplierEntries)
     .where(
       and(
-        matchEffectiveEntries(context, input.supplier_id),
+        matchEffectiveEntries(context, supplierId),
         sql`${supplierEntries.lines} @> any(${sql.param(patterns)}::jsonb[])`,
       ),
-    );
-  return entries.flatMap((entry) => entry.lines);
+    )
+    .orderBy(supplierEntries.sequence);
 }
 
 /** Rounds cumulatively, so returning a whole received line in parts gives exactly its total. */
-function priceReturnLine(
+export function priceReturnLine(
   { item_id, qty, price = 0, goods_receipt_line_id }: ReturnLine,
   relatedLines: readonly SupplierEntryLine[],
 ): Pick<SupplierEntryLine, 'price' | 'total'> {
@@ -104,7 +105,9 @@ export async function returnGoods(
   context: WriteContext,
   input: SupplierReturnInput,
 ): Promise<string> {
-  const relatedLines = await listRelatedLines(context, input);
+  const receivedLineIds = compact(input.lines.map((line) => line.goods_receipt_line_id));
+  const relatedEntries = await listRelatedEntries(context, input.supplier_id, receivedLineIds);
+  const relatedLines = relatedEntries.flatMap((entry) => entry.lines);
 
   const lines: SupplierEntryLine[] = [];
   for (const line of input.lines) {

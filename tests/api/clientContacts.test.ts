@@ -153,6 +153,44 @@ describe("a booking's hidden contact_phone", () => {
   });
 });
 
+describe('a phone in free text', () => {
+  const notes = 'Звонить жене: 8 900 777-00-22';
+  const maskedNotes = 'Звонить жене: •••••••0022';
+  beforeEach(async () => {
+    await requireData(admin.patch(`/orders/${order.id}`, { notes, complaint: notes }));
+  });
+
+  it("is masked in a mechanic's response", async () => {
+    expect((await mechanic.get(`/orders/${order.id}`)).data).toMatchObject({
+      notes: maskedNotes,
+      complaint: maskedNotes,
+    });
+  });
+
+  it("is masked in a mechanic's cache", async () => {
+    await requireData(admin.patch(`/clients/${order.client_id}`, { notes }));
+
+    expect(await listSyncedRows(mechanic, 'clients')).toMatchObject([{ notes: maskedNotes }]);
+  });
+
+  it("survives a mechanic's edit of the masked text", async () => {
+    await requireData(mechanic.patch(`/orders/${order.id}`, { notes: `${maskedNotes}. Готов` }));
+
+    expect((await admin.get(`/orders/${order.id}`)).data.notes).toBe(`${notes}. Готов`);
+  });
+
+  it("survives an edit of a booking's masked notes", async () => {
+    const { id } = await createTestBooking(admin, buildSlot(mechanic, '13:00', '14:00'), { notes });
+    const employee = await createTestEmployee(server, orgId, {
+      permissions: { 'schedule.edit': true },
+    });
+
+    await requireData(employee.patch(`/bookings/${id}`, { notes: `Стук. ${maskedNotes}` }));
+
+    expect((await admin.get(`/bookings/${id}`)).data.notes).toBe(`Стук. ${notes}`);
+  });
+});
+
 describe('a link of a closed order', () => {
   beforeEach(async () => {
     await openTestShift(admin);

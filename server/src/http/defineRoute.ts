@@ -9,6 +9,7 @@ import type { Services } from '../services';
 import { runIdempotentWrite } from '../writes/runEmployeeWrite';
 import { authenticateRequest, enforceSessionRate } from './authenticateRequest';
 import { readRequestBody } from './readRequestBody';
+import { redactTypedPhones } from './redactTypedPhones';
 import {
   parseRequestInput,
   readIdempotentRequest,
@@ -132,7 +133,7 @@ export function defineReadRoute<Path extends string, Data, Query = undefined>(
       const resolvedInput = await resolveMergedIds(context, declaration.path, input);
       const dataSchema = compileSchema(declaration.response);
       const data = await declaration.read(context, resolvedInput);
-      input.response.json({ data: dataSchema.parse(data) });
+      input.response.json(redactTypedPhones(context, { data: dataSchema.parse(data) }));
     },
   });
 }
@@ -154,10 +155,8 @@ export function defineListRoute<Path extends string, Row, Query = undefined>(
       const resolvedInput = await resolveMergedIds(context, declaration.path, input);
       const rowSchema = compileSchema(declaration.response);
       const { data, next_cursor } = await declaration.list(context, resolvedInput);
-      input.response.json({
-        data: data.map((row) => rowSchema.parse(row)),
-        next_cursor,
-      });
+      const rows = data.map((row) => rowSchema.parse(row));
+      input.response.json(redactTypedPhones(context, { data: rows, next_cursor }));
     },
   });
 }
@@ -190,7 +189,7 @@ export function defineWriteRoute<Path extends string, Data, Body = undefined>(
 
       const dataSchema = compileSchema(declaration.response);
       const data = await declaration.read(context, resourceId);
-      input.response.json({ data: dataSchema.parse(data), ...outcome });
+      input.response.json(redactTypedPhones(context, { data: dataSchema.parse(data), ...outcome }));
     },
   });
 }

@@ -1,4 +1,5 @@
 import type { Patch } from '@domkrat/core/api/envelope';
+import { restoreTypedPhones } from '@domkrat/core/clients/typedPhones';
 import { isEqual } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../context';
 import type { FieldEdits } from '../database/columns';
@@ -12,6 +13,13 @@ interface MergeableRow extends ConflictingRow {
 /** Returns a time reported by a device, capped at the server's time and defaulting to it. */
 export function resolveEditTime(context: TenantContext, deviceTime: string | undefined): string {
   return deviceTime !== undefined && deviceTime < context.now ? deviceTime : context.now;
+}
+
+/** An employee without `clients.view_contacts` edits free text whose phones are masked. */
+function restoreMaskedValue<Value>(value: Value, storedValue: unknown): Value {
+  return typeof value === 'string' && typeof storedValue === 'string'
+    ? (restoreTypedPhones(value, storedValue) as Value)
+    : value;
 }
 
 /**
@@ -37,7 +45,7 @@ export function mergePatch<Fields extends object>(
   const fieldEdits = { ...row.field_edits };
 
   for (const field of Object.keys(patch.changed_fields) as (keyof Fields & string)[]) {
-    const value = patch.changed_fields[field];
+    const value = restoreMaskedValue(patch.changed_fields[field], row[field]);
     const editKey = editKeys[field] ?? field;
     const lastEdit = row.field_edits[editKey];
 

@@ -1,3 +1,4 @@
+import { restoreTypedPhones } from '@domkrat/core/clients/typedPhones';
 import type { BookingChanges } from '@domkrat/core/schedule/schemas';
 import { omit } from 'es-toolkit';
 import type { EmployeeContext } from '../../context';
@@ -15,9 +16,19 @@ export async function getVisibleBooking(context: EmployeeContext, id: string): P
   return redactCallerPhone(context, await getBooking(context, id));
 }
 
-/** Drops the null `contact_phone` that an employee who cannot see the stored one sends back. */
-export function keepHiddenPhone(context: EmployeeContext, changes: BookingChanges): BookingChanges {
-  return changes.contact_phone === null && !context.permissions.has('clients.view_contacts')
-    ? omit(changes, ['contact_phone'])
-    : changes;
+/** An employee who cannot see phones sends back a null `contact_phone` and masked `notes`. */
+export async function keepHiddenPhones(
+  context: EmployeeContext,
+  id: string,
+  changes: BookingChanges,
+): Promise<BookingChanges> {
+  if (context.permissions.has('clients.view_contacts')) {
+    return changes;
+  }
+
+  const { notes } = await getBooking(context, id);
+  return {
+    ...(changes.contact_phone === null ? omit(changes, ['contact_phone']) : changes),
+    ...(changes.notes && { notes: restoreTypedPhones(changes.notes, notes) }),
+  };
 }

@@ -3,7 +3,7 @@ import { defineListRoute, defineReadRoute, defineWriteRoute } from '../../http/d
 import { createBay, updateBay } from './bayWrites';
 import { createBooking } from './createBooking';
 import { getBay, listBookingsByDates, listClientBookings } from './queries';
-import { getVisibleBooking, keepHiddenPhone, redactCallerPhone } from './redactCallerPhone';
+import { getVisibleBooking, keepHiddenPhones, redactCallerPhone } from './redactCallerPhone';
 import { rescheduleBookings } from './rescheduleBookings';
 import { searchBookings } from './searchBookings';
 import { updateBooking } from './updateBooking';
@@ -44,8 +44,10 @@ export const scheduleRoutes = [
     ...scheduleEndpoints.updateBooking,
     summary: 'Move, change, cancel or restore a booking, or mark a no-show',
     permission: 'schedule.edit',
-    write: (context, { params, body }) =>
-      updateBooking(context, params.id, keepHiddenPhone(context, body.changed_fields), body.plan),
+    async write(context, { params, body }) {
+      const changes = await keepHiddenPhones(context, params.id, body.changed_fields);
+      return updateBooking(context, params.id, changes, body.plan);
+    },
     read: getVisibleBooking,
   }),
 

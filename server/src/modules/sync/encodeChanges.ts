@@ -3,6 +3,7 @@ import { syncChangesSchema, type RowFormat } from '@domkrat/core/sync/schemas';
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import type { EmployeeContext } from '../../context';
+import { redactTypedPhones } from '../../http/redactTypedPhones';
 
 /** By table: its rows, or in the packed format its batches of rows. */
 export type Changes = Record<string, object[]>;
@@ -11,10 +12,12 @@ const changesSchema = z.compile(syncChangesSchema);
 
 /** Returns the loaded rows as they are sent, without the columns that their schema lacks. */
 export function encodeChanges(
-  _context: EmployeeContext,
+  context: EmployeeContext,
   loadedRows: Changes,
   format: RowFormat,
 ): Changes {
   const changes: Changes = changesSchema.parse(loadedRows);
+  redactTypedPhones(context, changes);
+
   return format === 'packed' ? mapValues(changes, (rows) => [packRows(rows)]) : changes;
 }

@@ -99,6 +99,56 @@ describe('video metadata', () => {
   });
 });
 
+describe('a GPS track', () => {
+  function buildTable(type: string, ...values: number[]) {
+    return buildBox(type, Buffer.from(Uint32Array.of(0, ...values).buffer).swap32());
+  }
+
+  /** The samples start at offset 24. The track has two samples in one chunk and one in another. */
+  function buildVideo(samples: string, { boxType = 'trak', handler = 'meta', sizes = [3, 3, 4] }) {
+    const sampleTable = buildBox(
+      'stbl',
+      buildTable('stsc', 2, 1, 2, 1, 2, 1, 1),
+      buildTable('stsz', 0, 3, ...sizes),
+      buildTable('stco', 2, 29, 40),
+    );
+    const media = buildBox(
+      'mdia',
+      buildBox('hdlr', Buffer.alloc(8), handler),
+      buildBox('minf', sampleTable),
+    );
+
+    return Buffer.concat([
+      buildBox('ftyp', 'isom0000'),
+      buildBox('mdat', samples),
+      buildBox('moov', buildBox(boxType, media)),
+    ]);
+  }
+
+  const samples = 'frameN55E37frameN55Eframe';
+
+  it('is erased between the frames', async () => {
+    expect(await uploadAndDownloadVideo(buildVideo(samples, {}))).toEqual(
+      buildVideo('frame\0\0\0\0\0\0frame\0\0\0\0frame', { boxType: 'free' }),
+    );
+  });
+
+  it('is told from a video track by its handler', async () => {
+    const bytes = buildVideo(samples, { handler: 'vide' });
+
+    expect(await uploadAndDownloadVideo(bytes)).toEqual(bytes);
+  });
+
+  it.each([
+    ['a truncated size table', [3]],
+    ['samples larger than the file', [3, 3, 4_000_000_000]],
+  ])('with %s is refused', async (_description, sizes) => {
+    const { error } = await mediaClient.uploadVideo(buildVideo(samples, { sizes }));
+
+    expect(error.code).toBe('unsupported_video');
+  });
+});
+
 describe('media quota', () => {
   const videoBytes = createTestVideo(600_000);
 

@@ -6,13 +6,14 @@ interface VideoElement {
   byteCount: number;
   /** Set for metadata: the header of a padding element of the same length. */
   paddingHeader?: Buffer;
+  /** Set for the MP4 box that describes the tracks: its whole length. */
+  movieByteCount?: number;
 }
 
 export type ElementParser = (header: Buffer) => VideoElement;
 
 const LAST_ELEMENT: VideoElement = { byteCount: Infinity };
 
-const MP4_PARENT_TYPES = ['moov', 'trak'];
 // Android writes the location to `udta`, iOS to `meta`, and editors to XMP in `uuid`.
 const MP4_METADATA_TYPES = ['udta', 'meta', 'uuid'];
 
@@ -24,7 +25,8 @@ export function parseMp4Box(header: Buffer): VideoElement {
   const byteCount = size === 1 ? Number(header.readBigUInt64BE(8)) : size || Infinity;
 
   if (byteCount < headerLength) return LAST_ELEMENT;
-  if (MP4_PARENT_TYPES.includes(type)) return { byteCount: headerLength };
+  if (type === 'moov') return { byteCount: headerLength, movieByteCount: byteCount };
+  if (type === 'trak') return { byteCount: headerLength };
   if (!MP4_METADATA_TYPES.includes(type)) return { byteCount };
 
   const paddingHeader = Buffer.from(header.subarray(0, headerLength));

@@ -45,6 +45,11 @@ async function createTestRequest(fields = {}) {
   return { ...booking, url };
 }
 
+function listWhatsAppTexts() {
+  const { whatsapp } = server.emulators.messengers.getMessengers(orgId);
+  return whatsapp.account.messages.map(({ text }) => text);
+}
+
 function saveSettings(is_enabled: boolean, service_ids = [page.serviceId]) {
   return director.put('/online-booking', { is_enabled, service_ids });
 }
@@ -265,8 +270,29 @@ describe('POST /bookings/:id/decline', () => {
       .toMatchObject([{ status: 'sent', text: expect.stringContaining(page.url) }]);
   });
 
-  it('reports a visitor without a client record as not notified', async () => {
+  it('sends a new visitor a message without the name that they typed', async () => {
     const { id } = await createTestRequest();
+
+    await requireData(admin.post(`/bookings/${id}/decline`));
+
+    await expect
+      .poll(listWhatsAppTexts)
+      .toEqual([expect.stringContaining('Здравствуйте, уважаемый клиент!')]);
+  });
+
+  it("archives a new visitor's client record", async () => {
+    const { id } = await createTestRequest();
+
+    await requireData(admin.post(`/bookings/${id}/decline`));
+
+    expect(await listSyncedRows(admin, 'clients')).toMatchObject([{ archived: true }]);
+  });
+
+  it('reports a new visitor as not notified when the shop has no WhatsApp', async () => {
+    const { id } = await createTestRequest();
+    await runTenantWrite(server.services, orgId, ({ database }) =>
+      database.$client.query('delete from integrations where org_id = $1', [orgId]),
+    );
 
     expect(await requireData(admin.post(`/bookings/${id}/decline`))).toMatchObject({
       status: 'cancelled',
@@ -314,6 +340,16 @@ describe("the visitor's link", () => {
 
     expect(await listJanuaryBookings(admin)).toMatchObject([{ status: 'cancelled' }]);
   });
+});
+
+it('tells the visitor that an unconfirmed request has expired', async () => {
+  await createTestRequest();
+
+  await server.setTime(getMoscowInstant('15:00'));
+
+  await expect
+    .poll(listWhatsAppTexts)
+    .toEqual([expect.stringContaining('принять вас не получится')]);
 });
 
 it('cancels a request that is unconfirmed at its start', async () => {

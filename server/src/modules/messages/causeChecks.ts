@@ -111,7 +111,7 @@ const isBookingConfirmed: CauseCheck = async (
 
 const isBookingCancelled: CauseCheck = async (context, { cause_id }) => {
   const booking = cause_id ? await findRowById(context, bookings, cause_id) : undefined;
-  return booking?.status === 'cancelled' && booking.start > context.now;
+  return booking?.status === 'cancelled' && booking.end > context.now;
 };
 
 function createCampaignCheck(template: CampaignTemplate): CauseCheck {

@@ -1,16 +1,10 @@
-import { buildVisitValues } from '@domkrat/core/messages/placeholderValues';
 import type { WriteContext } from '../../context';
 import { ConflictError } from '../../errors';
-import { describeBookingMethod } from '../messages/describeBookingMethod';
-import { queueMessage } from '../messages/queueMessage';
 import { getBooking, loadJobParts } from '../schedule/queries';
 import { updateBooking } from '../schedule/updateBooking';
-import { findVisitorClient } from './queries';
+import { notifyDeclinedVisitor } from './notifyDeclinedVisitor';
 
-/**
- * Changes nothing when the booking is cancelled already. It creates no client, because the request
- * can be spam, so only an existing client gets a message.
- */
+/** Changes nothing when the booking is cancelled already. */
 export async function declineRequest(context: WriteContext, id: string): Promise<string> {
   const addressedPart = await getBooking(context, id);
   const [booking = addressedPart] = await loadJobParts(context, addressedPart);
@@ -25,18 +19,6 @@ export async function declineRequest(context: WriteContext, id: string): Promise
   }
 
   await updateBooking(context, booking.id, { status: 'cancelled' });
-
-  const client = booking.contact_phone && (await findVisitorClient(context, booking.contact_phone));
-  if (client) {
-    await queueMessage(context, {
-      template: 'booking_declined',
-      client_id: client.id,
-      cause_id: booking.id,
-      values: {
-        ...buildVisitValues(booking.start, context.organisation.time_zone),
-        booking_method: await describeBookingMethod(context),
-      },
-    });
-  }
+  await notifyDeclinedVisitor(context, booking);
   return booking.id;
 }

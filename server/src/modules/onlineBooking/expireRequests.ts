@@ -6,6 +6,7 @@ import { processAllItems } from '../../jobs/processAllItems';
 import type { Services } from '../../services';
 import { runTenantWrite } from '../../writes/runTenantWrite';
 import { updateBooking } from '../schedule/updateBooking';
+import { notifyDeclinedVisitor } from './notifyDeclinedVisitor';
 import { notifySchedulers } from './notifySchedulers';
 
 /** Cancels each request that is unconfirmed at its start. */
@@ -24,6 +25,7 @@ export async function expireRequests(services: Services): Promise<void> {
       }
 
       await updateBooking(context, id, { status: 'cancelled' });
+      await notifyDeclinedVisitor(context, booking);
       await notifySchedulers(context, booking, {
         kind: 'booking_changed',
         title: 'Заявка осталась без ответа',

@@ -88,3 +88,31 @@ describe('a full sync', () => {
     expect(await isResetRequired()).toBe(false);
   });
 });
+
+describe('a cursor from before a start of PostgreSQL', () => {
+  /** Bypasses the triggers, as a copy of the files does. */
+  function updateOrganisationRow(assignment: string) {
+    return server.services.pool.query(`
+      set local session_replication_role = replica;
+      update organisations set ${assignment} where id = '${orgId}'`);
+  }
+
+  beforeEach(async () => {
+    await updateOrganisationRow('history_id = history_id - 1');
+    directorCursor = (await requireData(director.get('/sync'))).cursor;
+  });
+
+  it('stays valid when no write was lost', async () => {
+    await requireData(admin.post('/clients', { name: 'После запуска' }));
+
+    expect(await isResetRequired()).toBe(false);
+  });
+
+  it('starts a full sync when a restored snapshot has issued its revision again', async () => {
+    await updateOrganisationRow('current_revision = current_revision - 1');
+
+    await requireData(admin.post('/clients', { name: 'После снимка' }));
+
+    expect(await isResetRequired()).toBe(true);
+  });
+});

@@ -17,6 +17,13 @@ export const organisations = pgTable('organisations', {
   current_revision: bigint({ mode: 'number' }).notNull().default(0),
   /** Replaced after a restore from backup, which forces a full sync on every device. */
   sync_epoch: uuid().notNull().defaultRandom(),
+  /**
+   * The start of the PostgreSQL server, in milliseconds, that issued `current_revision`. A restored
+   * disk snapshot issues revisions again, but under a new start. A trigger maintains these three.
+   */
+  history_id: bigint({ mode: 'number' }).notNull().default(0),
+  previous_history_id: bigint({ mode: 'number' }).notNull().default(0),
+  previous_history_revision: bigint({ mode: 'number' }).notNull().default(0),
   suspended: boolean().notNull().default(false),
   name: text().notNull(),
   legal_name: text().notNull().default(''),

@@ -11,7 +11,7 @@ import { getRecentRevenue } from '../dashboard/queries';
 import { fillPage } from './fillPage';
 import { selectChangedRows } from './selectChangedRows';
 import { countCachedRows, selectSnapshotRows } from './selectSnapshotRows';
-import { calculateCursorScope, signCursor, type SyncCursor } from './syncCursor';
+import { calculateCursorScope, isCursorInHistory, signCursor, type SyncCursor } from './syncCursor';
 
 /** Any of the changed rows can be an order, and more orders would exceed a page. */
 const MAX_BATCH_CHANGE_COUNT = 250;
@@ -20,6 +20,7 @@ const prepareRevisionSelect = definePreparedQuery((database) =>
   database
     .select({
       revision: organisations.current_revision,
+      historyId: organisations.history_id,
       prunedRevision: syncCheckpoints.pruned_revision,
     })
     .from(organisations)
@@ -42,12 +43,14 @@ export async function readSyncPage(
     orgId: context.organisation.id,
   });
   const currentRevision = organisation?.revision ?? 0;
+  const history = { id: organisation?.historyId, revision: currentRevision };
 
   const scope = calculateCursorScope(context);
   const canResume =
     requestedCursor?.scope === scope &&
     requestedCursor.revision >= (organisation?.prunedRevision ?? 0) &&
-    requestedCursor.revision <= currentRevision;
+    requestedCursor.revision <= currentRevision &&
+    isCursorInHistory(context.organisation, requestedCursor);
   const cursor = canResume ? requestedCursor : { scope, revision: currentRevision };
 
   const isIncremental = canResume && !cursor.snapshotKey;
@@ -78,7 +81,7 @@ export async function readSyncPage(
     changed_tables: isIncremental ? tableNames : [],
     total_row_count: !canResume && hasMore ? await countCachedRows(context, sources) : undefined,
     revision: nextCursor.revision,
-    cursor: encodeCursor({ ...nextCursor, signature: signCursor(context, nextCursor) }),
+    cursor: encodeCursor({ ...nextCursor, history, signature: signCursor(context, nextCursor) }),
     has_more: hasMore,
     reset_required: requestedCursor !== undefined && !canResume,
     server_time: context.services.clock.now().toISOString(),

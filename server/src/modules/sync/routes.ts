@@ -50,7 +50,7 @@ export function createSyncRoute(sources: SyncSource[]): Route {
       const cursor = query.since ? decodeCursor(query.since, syncCursorSchema) : undefined;
       let context = initialContext;
 
-      // A restored disk snapshot has an unchanged fingerprint, so only a cursor reveals it.
+      // A restored snapshot has an unchanged fingerprint, and with its memory the same history_id.
       if (cursor && isCursorAhead(context, cursor)) {
         await rotateSyncEpoch(services, organisation.id);
         context = await authenticateRequest(services, request);

@@ -1,6 +1,7 @@
 import { SYNCED_TABLE_NAMES, syncedTableSchemas } from '@domkrat/core/sync/syncedTables';
 import { z } from 'zod';
 import type { EmployeeContext } from '../../context';
+import type { OrganisationRow } from '../../database/schema/organisations';
 import { areSecretsEqual, hashText, signText } from '../../encryption';
 
 const rowFormatHash = hashText(JSON.stringify(z.toJSONSchema(z.object(syncedTableSchemas))));
@@ -11,6 +12,8 @@ export const syncCursorSchema = z.object({
   revision: z.int().min(0),
   /** Proves that the server issued `revision` within `scope`. */
   signature: z.string().optional(),
+  /** The organisation's `history_id` and `current_revision` when the last page was read. */
+  history: z.object({ id: z.int(), revision: z.int() }).optional(),
   /** During the first sync: the last row sent. */
   snapshotKey: z.object({ table: z.enum(SYNCED_TABLE_NAMES), id: z.uuid() }).optional(),
   /** When a page of changes was full: the last change sent. */
@@ -48,5 +51,14 @@ export function isCursorAhead(context: EmployeeContext, cursor: SyncCursor): boo
     cursor.revision > context.organisation.current_revision &&
     cursor.scope === calculateCursorScope(context) &&
     areSecretsEqual(cursor.signature ?? '', signCursor(context, cursor))
+  );
+}
+
+/** False when the phone may hold writes that a restore has lost, whatever was written since. */
+export function isCursorInHistory(organisation: OrganisationRow, { history }: SyncCursor): boolean {
+  return (
+    history?.id === organisation.history_id ||
+    (history?.id === organisation.previous_history_id &&
+      history.revision <= organisation.previous_history_revision)
   );
 }

@@ -49,6 +49,8 @@ export const bookings = pgTable(
     vehicle_name: text().notNull().default(''),
     service_ids: uuid().array().notNull().default([]),
     notes: text().notNull().default(''),
+    /** True once the booking has ended unstaffed. It stays cached while its status is `booked`. */
+    is_retained: boolean().notNull().default(false),
   },
   (table) => [
     definePrimaryKey(table),

@@ -19,6 +19,7 @@ export async function createBooking(
     notes: '',
     ...fields,
     ...(await resolveSubject(context, fields)),
+    is_retained: false,
     org_id: context.organisation.id,
     id,
     status,

@@ -1,6 +1,7 @@
 import type { Vehicle } from '@domkrat/core/clients/schemas';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { isActiveBooking } from '@domkrat/core/schedule/bookings';
+import { isUnstaffed } from '@domkrat/core/schedule/isUnstaffed';
 import { listJobParts } from '@domkrat/core/schedule/jobs';
 import type { Booking, BookingStatus } from '@domkrat/core/schedule/schemas';
 import type { BookableSchedule } from '@domkrat/core/schedule/workingHours';
@@ -14,7 +15,6 @@ import {
   getOrderStatusTone,
   summarizeOrder,
 } from '../../orders/model/orderLabels';
-import { isUnstaffed } from './bookingFlags';
 
 interface BookingState {
   label: string;

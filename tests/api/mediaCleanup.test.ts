@@ -5,7 +5,7 @@ import { deleteUnreferencedMedia } from '@domkrat/server/modules/media/deleteUnr
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { createTestProcedure } from '../support/knowledgeFixtures';
 import { createTestRecommendation } from '../support/marketingFixtures';
-import { createMediaClient, createTestImage } from '../support/mediaFixtures';
+import { createMediaClient, createTestImage, createTestVideo } from '../support/mediaFixtures';
 import { createTestOrder } from '../support/orderFixtures';
 import { createTestItem } from '../support/stockFixtures';
 import { requireData, signIn } from '../support/testClient';
@@ -39,14 +39,25 @@ function attachPhoto(recordPath: string) {
   return requireData(director.post(`${recordPath}/photos`, { photo_ids: [photoId] }));
 }
 
+/** The photo is attached to an item for 91 days. */
+async function attachAndRemovePhoto() {
+  const item = await createTestItem(director);
+  await attachPhoto(`/items/${item.id}`);
+  await advanceDays(91);
+  await requireData(director.delete(`/items/${item.id}/photos/${photoId}`));
+}
+
 describe('deleteUnreferencedMedia', () => {
-  it('deletes a file that is unreferenced for 91 days', async () => {
+  it('deletes a photo 91 days after its removal', async () => {
+    await attachAndRemovePhoto();
+
     await advanceDays(91);
 
     expect(await listStoredIds()).toEqual([]);
   });
 
   it('makes the download of a deleted file a 404', async () => {
+    await attachAndRemovePhoto();
     await advanceDays(91);
 
     const response = await createMediaClient(server, director).downloadFile(`/media/${photoId}`);
@@ -54,7 +65,24 @@ describe('deleteUnreferencedMedia', () => {
     expect(response.status).toBe(404);
   });
 
-  it('keeps a file whose reference arrives 89 days after its upload', async () => {
+  it('keeps a photo whose edit is still unsent after 91 days', async () => {
+    await advanceDays(91);
+
+    expect(await listStoredIds()).toEqual([photoId]);
+  });
+
+  it('deletes a video that was never attached', async () => {
+    const video = await requireData(
+      createMediaClient(server, director).uploadVideo(createTestVideo()),
+    );
+
+    await advanceDays(91);
+
+    expect(await listStoredIds()).not.toContain(video.id);
+  });
+
+  it('keeps a photo that is attached again 89 days after its removal', async () => {
+    await attachAndRemovePhoto();
     await advanceDays(89);
     await attachPhoto(`/items/${(await createTestItem(director)).id}`);
 
@@ -65,6 +93,7 @@ describe('deleteUnreferencedMedia', () => {
 
   it.each(['text', 'uuid'])('keeps a file that only a new %s[] column lists', async (type) => {
     const { pool } = server.services;
+    await attachAndRemovePhoto();
     await pool.query(`create table inspections_${type} (org_id uuid, damage_photos ${type}[])`);
     await pool.query(`insert into inspections_${type} values ($1, $2)`, [orgId, [photoId]]);
 
@@ -84,10 +113,7 @@ describe('deleteUnreferencedMedia', () => {
   });
 
   it('counts the grace period from the removal of the last reference', async () => {
-    const item = await createTestItem(director);
-    await attachPhoto(`/items/${item.id}`);
-    await advanceDays(91);
-    await requireData(director.delete(`/items/${item.id}/photos/${photoId}`));
+    await attachAndRemovePhoto();
 
     await advanceDays(89);
 

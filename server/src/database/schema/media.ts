@@ -15,6 +15,8 @@ export const mediaFiles = pgTable(
     has_metadata: boolean().notNull().default(false),
     created_by: uuid().notNull(),
     created_at: instant().notNull(),
+    /** True once the cleanup has found a record that refers to the file. */
+    was_referenced: boolean().notNull().default(false),
     /** When the cleanup first found that no record refers to the file. */
     unreferenced_since: instant(),
   },

@@ -1,6 +1,6 @@
 import { rm } from 'node:fs/promises';
 import { addMilliseconds, DAY_MS } from '@domkrat/core/common/localTime';
-import { and, isNotNull, isNull, lt, not, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lt, not, or, sql } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchAny, matchRow, matchRows, matchTenant } from '../../database/conditions';
 import { runTransaction, type Database } from '../../database/connection';
@@ -11,7 +11,6 @@ import type { Services } from '../../services';
 import { addMediaUsage, FILE_OVERHEAD_BYTE_COUNT } from './mediaQuota';
 import { getMediaFileDirectory } from './mediaStorage';
 
-// The edit that refers to an uploaded file can still be in the outbox of an offline phone.
 const GRACE_PERIOD_MS = 90 * DAY_MS;
 
 type ArrayColumn = { table_name: string; column_name: string };
@@ -53,11 +52,11 @@ async function markUnreferencedFiles(context: TenantContext, ids: string[]): Pro
     .where(and(matchRows(context, mediaFiles, ids), isNull(mediaFiles.unreferenced_since)));
   await context.database
     .update(mediaFiles)
-    .set({ unreferenced_since: null })
+    .set({ unreferenced_since: null, was_referenced: true })
     .where(
       and(
         matchTenant(context, mediaFiles),
-        isNotNull(mediaFiles.unreferenced_since),
+        or(isNotNull(mediaFiles.unreferenced_since), not(mediaFiles.was_referenced)),
         not(matchAny(mediaFiles.id, ids)),
       ),
     );
@@ -76,12 +75,22 @@ function deleteFileRow(context: TenantContext, id: string): Promise<void> {
   });
 }
 
+/**
+ * Keeps a photo that no record has referred to yet, because its edit can wait on a phone for any
+ * time. A video is attached only online.
+ */
 async function deleteExpiredFiles(context: TenantContext): Promise<void> {
   const cutoffTime = addMilliseconds(context.now, -GRACE_PERIOD_MS);
   const expiredFiles = await context.database
     .select({ id: mediaFiles.id })
     .from(mediaFiles)
-    .where(and(matchTenant(context, mediaFiles), lt(mediaFiles.unreferenced_since, cutoffTime)));
+    .where(
+      and(
+        matchTenant(context, mediaFiles),
+        lt(mediaFiles.unreferenced_since, cutoffTime),
+        or(mediaFiles.was_referenced, eq(mediaFiles.kind, 'video')),
+      ),
+    );
 
   // The row is deleted last, so the next run completes an interrupted deletion.
   for (const { id } of expiredFiles) {

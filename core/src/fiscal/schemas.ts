@@ -40,6 +40,11 @@ export const FISCAL_DOCUMENT_KIND_LABELS: Record<FiscalDocumentKind, string> = {
   z_report: 'Z-отчёт',
 };
 
+/** Names what a receipt is for, after «к» or «по». */
+export function formatReceiptSubject(orderNumber: number | null): string {
+  return orderNumber === null ? 'авансу клиента' : `заказу № ${orderNumber}`;
+}
+
 export const RECEIPT_RETRY_PERMISSIONS = ['till.operate', 'payments.refund'] as const;
 export const CODE_REPLACEMENT_PERMISSIONS = ['till.operate', 'orders.manage'] as const;
 export const REGISTER_STATUS_PERMISSIONS = ['till.operate', 'settings.manage'] as const;

@@ -21,7 +21,8 @@ export const unmatchedReceiptSchema = z
     candidates: z.array(
       z.object({
         fiscal_document_id: z.string(),
-        order_number: z.number(),
+        /** Null for the receipt of a repaid advance. */
+        order_number: z.number().nullable(),
         amount: z.number(),
         created_at: z.string(),
       }),

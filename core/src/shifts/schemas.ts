@@ -92,6 +92,8 @@ export const cashShiftSchema = z
     z_report: fiscalDocumentSummarySchema
       .pick({ id: true, status: true, receipt_ref: true, failure_reason: true })
       .nullable(),
+    /** The receipts that belong to no order, such as that of a repaid advance. */
+    receipts: z.array(fiscalDocumentSummarySchema),
     /** Why the register has not finished printing a document that it registered. */
     print_failure_reason: z.string().nullable(),
     revision: z.number(),

@@ -51,6 +51,16 @@ export function buildPrepaymentReceipt(
   return buildReceipt(kind, 'advance', [position], payment);
 }
 
+/** A transfer that pays a client's advance back. */
+export function buildRepaymentReceipt(amount: number, contact: string | null): Receipt {
+  const tenders = [{ method: 'bank_transfer', amount }] as const;
+
+  return buildReceipt('return', 'advance', [buildPaymentPosition('Аванс', amount)], {
+    tenders,
+    contact,
+  });
+}
+
 export function buildCreditPaymentReceipt(
   kind: 'credit_payment' | 'return',
   orderNumber: number,

@@ -22,6 +22,9 @@ import {
 import { workOrders } from './orders';
 import { cashShifts } from './shifts';
 
+/** The documents that are synced with their shift. */
+export const IS_SHIFT_DOCUMENT = sql`(kind = 'z_report' or (order_id is null and content is not null))`;
+
 export const fiscalDocuments = pgTable(
   'fiscal_documents',
   {
@@ -69,9 +72,9 @@ export const fiscalDocuments = pgTable(
     index()
       .on(table.org_id, table.receipt_ref)
       .where(sql`receipt_ref is not null`),
-    index('fiscal_documents_z_report_index')
+    index('fiscal_documents_shift_documents_index')
       .on(table.org_id, table.shift_id)
-      .where(sql`kind = 'z_report'`),
+      .where(IS_SHIFT_DOCUMENT),
     index('fiscal_documents_queue_index')
       .on(table.org_id, table.sequence)
       .where(sql`status in ('pending', 'failed')`),

@@ -11,6 +11,7 @@ import {
   takeParts,
 } from '../clients/transferLedger';
 import { assertTransferDate } from './createBankTransfer';
+import { issueRepaymentReceipt } from './repaymentReceipts';
 
 /** Records a transfer that pays a part of the advance back. It lowers the revenue of its date. */
 export async function repayAdvance(
@@ -18,7 +19,7 @@ export async function repayAdvance(
   clientId: string,
   { amount, date, number }: TransferFields,
 ): Promise<string> {
-  const { name, advance_balance } = await getClient(context, clientId);
+  const { name, kind, phone, advance_balance } = await getClient(context, clientId);
 
   assertTransferDate(context, date);
   if (amount > advance_balance) {
@@ -35,6 +36,9 @@ export async function repayAdvance(
     { id, client_id: clientId, kind: 'repayment', amount: -amount, date, number, repaid_parts },
   ]);
   await addToAdvance(context, clientId, negateParts(repaid_parts));
+  if (kind === 'person') {
+    await issueRepaymentReceipt(context, { id, amount }, phone);
+  }
 
   context.auditEvents.push({
     action: 'advance.repaid',

@@ -11,6 +11,7 @@ import { addToAdvance, recordBankTransfers } from '../clients/transferLedger';
 import { reopenPlans } from '../instalments/reopenPlan';
 import { loadAllocations, recordAllocations } from '../orders/transferAllocations';
 import { getBankTransfer } from './queries';
+import { reverseRepaymentReceipt } from './repaymentReceipts';
 
 /** Takes the transfer's money out of its orders and then out of the advance. */
 async function withdrawReceivedMoney(context: WriteContext, transfer: BankTransfer): Promise<void> {
@@ -54,6 +55,7 @@ export async function reverseBankTransfer(context: WriteContext, id: string): Pr
 
   if (kind === 'repayment') {
     await addToAdvance(context, client_id, transfer.repaid_parts);
+    await reverseRepaymentReceipt(context, id);
   } else {
     await withdrawReceivedMoney(context, transfer);
   }

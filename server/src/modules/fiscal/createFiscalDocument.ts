@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { FiscalDocumentKind, ReceiptContent } from '@domkrat/core/fiscal/schemas';
+import type { FiscalDocumentKind, ReceiptContent, TaxSettings } from '@domkrat/core/fiscal/schemas';
 import { pick } from 'es-toolkit';
 import type { TenantWriteContext, WriteContext } from '../../context';
 import { fiscalDocuments, type FiscalDocumentRow } from '../../database/schema/fiscal';
@@ -8,6 +8,7 @@ import { enqueueFiscalQueueJob } from './queueJob';
 import { loadReceiptAttributes } from './receiptAttributes';
 
 export interface NewFiscalDocument {
+  id?: string;
   kind: FiscalDocumentKind;
   shift_id: string;
   order_id?: string;
@@ -15,6 +16,8 @@ export interface NewFiscalDocument {
   amount: number;
   /** Required for a receipt. */
   content?: ReceiptContent;
+  /** Required for a receipt without `order_id`. */
+  tax_settings?: TaxSettings | null;
   corrected_document_id?: string;
 }
 
@@ -23,8 +26,7 @@ export async function createFiscalDocument(
   context: WriteContext,
   document: NewFiscalDocument,
 ): Promise<string> {
-  const id = randomUUID();
-  const { order_id, content } = document;
+  const { id = randomUUID(), order_id, content } = document;
   const receiptAttributes =
     order_id && content
       ? await loadReceiptAttributes(context, { ...document, order_id, content })

@@ -12,7 +12,11 @@ import type { TenantContext } from '../../context';
 import { matchAny, matchReference, matchRow, matchTenant } from '../../database/conditions';
 import { getRowById } from '../../database/rowsById';
 import { employees } from '../../database/schema/employees';
-import { fiscalDocuments, type FiscalDocumentRow } from '../../database/schema/fiscal';
+import {
+  fiscalDocuments,
+  IS_SHIFT_DOCUMENT,
+  type FiscalDocumentRow,
+} from '../../database/schema/fiscal';
 import { workOrders } from '../../database/schema/orders';
 import { ConflictError, NotFoundError } from '../../errors';
 
@@ -129,7 +133,8 @@ export function listUnresolvedReceipts(
     .orderBy(fiscalDocuments.sequence);
 }
 
-export function listZReports(
+/** Returns the shifts' Z reports, and their receipts that belong to no order. */
+export function listShiftDocuments(
   context: TenantContext,
   shiftIds: readonly string[],
 ): Promise<FiscalDocumentSummary[]> {
@@ -139,7 +144,7 @@ export function listZReports(
     .where(
       and(
         matchTenant(context, fiscalDocuments),
-        sql`${fiscalDocuments.kind} = 'z_report'`,
+        IS_SHIFT_DOCUMENT,
         matchAny(fiscalDocuments.shift_id, shiftIds),
       ),
     );

@@ -10,20 +10,18 @@ import { getCurrentTaxSettings } from './receiptAttributes';
 /** Also updates the queued refunds and corrections that copied the rejected settings. */
 export async function applyCurrentTaxSettings(
   context: TenantWriteContext,
-  { order_id, tax_settings }: FiscalDocumentRow,
+  { id, order_id, tax_settings }: FiscalDocumentRow,
 ): Promise<void> {
-  if (!order_id || !tax_settings) {
+  if (!tax_settings) {
     return;
   }
 
+  const isRelated = order_id ? eq(fiscalDocuments.order_id, order_id) : eq(fiscalDocuments.id, id);
   await context.database
     .update(fiscalDocuments)
     .set({ tax_settings: getCurrentTaxSettings(context), is_tax_rejected: false })
     .where(
-      matchQueuedDocuments(
-        context,
-        and(eq(fiscalDocuments.order_id, order_id), eq(fiscalDocuments.tax_settings, tax_settings)),
-      ),
+      matchQueuedDocuments(context, and(isRelated, eq(fiscalDocuments.tax_settings, tax_settings))),
     );
 }
 

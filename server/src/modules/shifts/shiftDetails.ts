@@ -8,18 +8,18 @@ import {
 import { canViewShiftAmounts } from '@domkrat/core/shifts/shiftAccess';
 import { calculateExpectedCash, calculateShiftTotals } from '@domkrat/core/shifts/shiftTotals';
 import { and } from 'drizzle-orm';
-import { groupBy, keyBy, omit } from 'es-toolkit';
+import { groupBy, omit, partition } from 'es-toolkit';
 import { getToday, type EmployeeContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { createPagination } from '../../database/pagination';
 import { listRowsByIds } from '../../database/rowsById';
 import { cashShifts, type CashShiftRow } from '../../database/schema/shifts';
 import { NotFoundError } from '../../errors';
-import { listZReports } from '../fiscal/queries';
+import { listShiftDocuments } from '../fiscal/queries';
 import { listCashCollections, listPaymentGroups } from './cashBalance';
 import { getLastShiftNumber, listFloatDifferences } from './queries';
 
-type ReportedShift = CashShiftRow & Pick<CashShift, 'z_report'>;
+type ReportedShift = CashShiftRow & Pick<CashShift, 'z_report' | 'receipts'>;
 
 export function canViewAmounts(context: EmployeeContext, { closed_at }: CashShiftRow): boolean {
   const closingDate = closed_at && getLocalDate(closed_at, context.organisation.time_zone);
@@ -63,15 +63,17 @@ async function buildShiftDetails(
     await listCashCollections(context, shiftIds),
     (collection) => collection.shift_id,
   );
-  const reportsByShiftId = keyBy(
-    await listZReports(context, shiftIds),
-    (report) => report.shift_id,
+  const documentsByShiftId = groupBy(
+    await listShiftDocuments(context, shiftIds),
+    (document) => document.shift_id,
   );
   const floatDifferences = await listFloatDifferences(context, rows);
 
   const shifts: CashShift[] = [];
   for (const [index, row] of rows.entries()) {
-    const shift = { ...row, z_report: reportsByShiftId[row.id] ?? null };
+    const documents = documentsByShiftId[row.id] ?? [];
+    const [zReports, receipts] = partition(documents, ({ kind }) => kind === 'z_report');
+    const shift = { ...row, z_report: zReports[0] ?? null, receipts };
     shifts.push(
       canViewAmounts(context, shift)
         ? await addAmounts(

@@ -67,7 +67,7 @@ export function UnmatchedReceiptCard({ receipt }: { receipt: UnmatchedReceipt })
         <Notice
           key={candidate.fiscal_document_id}
           tone="brand"
-          title={`Заказ № ${candidate.order_number}`}
+          title={candidate.order_number ? `Заказ № ${candidate.order_number}` : 'Аванс клиента'}
           value={formatMoney(candidate.amount)}
           message={`Внесено ${formatDateTime(candidate.created_at)}. Это та же оплата?`}
         >

@@ -1,3 +1,4 @@
+import { formatReceiptSubject } from '@domkrat/core/fiscal/schemas';
 import type { ReceiptCandidate, UnmatchedReceipt } from '@domkrat/core/fiscal/unmatchedReceipts';
 import { useOnlineWrite } from '../../../api/useOnlineWrite';
 import { requestConfirmation } from '../../../stores/confirmationStore';
@@ -29,7 +30,7 @@ export function useUnmatchedReceiptActions(receipt: UnmatchedReceipt): Unmatched
   return {
     async attachReceipt({ fiscal_document_id, order_number }) {
       const isConfirmed = await requestConfirmation({
-        title: `Привязать чек к заказу № ${order_number}?`,
+        title: `Привязать чек к ${formatReceiptSubject(order_number)}?`,
         message: `Чеком этой оплаты станет ФД № ${receipt.document_number}. Второй чек касса не пробьёт.`,
         confirmLabel: 'Привязать',
       });
@@ -41,7 +42,7 @@ export function useUnmatchedReceiptActions(receipt: UnmatchedReceipt): Unmatched
 
     async sendNewReceipt({ fiscal_document_id, order_number }) {
       const isConfirmed = await requestConfirmation({
-        title: `Пробить новый чек по заказу № ${order_number}?`,
+        title: `Пробить новый чек по ${formatReceiptSubject(order_number)}?`,
         message: 'Только если это другая оплата и суммы просто совпали. Иначе чек задвоится.',
         confirmLabel: 'Пробить чек',
       });

@@ -1,6 +1,6 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { OPERATION_TYPES } from '@domkrat/core/fiscal/receiptQr';
-import type { FiscalDocument } from '@domkrat/core/fiscal/schemas';
+import { formatReceiptSubject, type FiscalDocument } from '@domkrat/core/fiscal/schemas';
 import type { ReactNode } from 'react';
 import { useToday } from '../../../common/useNow';
 import { useRouteParams } from '../../../navigation/routeParams';
@@ -35,7 +35,7 @@ function ResolveReceiptForm({ document }: { document: FiscalDocument }): ReactNo
   return (
     <StackScreen
       title={TITLE}
-      subtitle={`Заказ № ${document.order_number} · ${formatMoney(document.amount)}`}
+      subtitle={`По ${formatReceiptSubject(document.order_number)} · ${formatMoney(document.amount)}`}
       footer={
         <Button label="Записать чек" size="large" isLoading={isSending} onPress={submitForm} />
       }

@@ -41,7 +41,10 @@ export function RepaymentSheet({
       onSubmit={submitForm}
       onClose={onClose}
     >
-      <Text color="secondary">Отправьте деньги из своего банка и запишите перевод здесь.</Text>
+      <Text color="secondary">
+        Отправьте деньги из своего банка и запишите перевод здесь.
+        {client.kind === 'person' && ' Касса пробьёт чек возврата, поэтому нужна открытая смена.'}
+      </Text>
       <FormMoneyField control={control} name="amount" label="Сумма" />
       <FormDateField control={control} name="date" label="Дата списания" maxDate={today} />
       <FormTextField

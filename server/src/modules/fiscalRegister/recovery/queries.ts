@@ -4,7 +4,7 @@ import type {
   UnmatchedReceiptQuery,
   UnmatchedReceiptStatus,
 } from '@domkrat/core/fiscal/unmatchedReceipts';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { TenantContext } from '../../../context';
 import { matchReference, matchTenant } from '../../../database/conditions';
 import { createPagination } from '../../../database/pagination';
@@ -21,7 +21,7 @@ import { getDocumentOperationType } from '../worker/receiptTaskType';
 
 interface QueuedReceipt {
   document: FiscalDocumentRow;
-  order_number: number;
+  order_number: number | null;
 }
 
 export function matchReceiptStatus(
@@ -65,8 +65,8 @@ function listQueuedReceipts(context: TenantContext): Promise<QueuedReceipt[]> {
   return context.database
     .select({ document: fiscalDocuments, order_number: workOrders.number })
     .from(fiscalDocuments)
-    .innerJoin(workOrders, matchReference(fiscalDocuments, fiscalDocuments.order_id, workOrders))
-    .where(matchQueuedDocuments(context))
+    .leftJoin(workOrders, matchReference(fiscalDocuments, fiscalDocuments.order_id, workOrders))
+    .where(matchQueuedDocuments(context, isNotNull(fiscalDocuments.content)))
     .orderBy(fiscalDocuments.sequence);
 }
 

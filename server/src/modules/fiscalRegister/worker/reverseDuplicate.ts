@@ -1,4 +1,5 @@
 import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { formatReceiptSubject } from '@domkrat/core/fiscal/schemas';
 import { and, eq } from 'drizzle-orm';
 import type { TenantWriteContext } from '../../../context';
 import { matchTenant } from '../../../database/conditions';
@@ -27,7 +28,7 @@ export async function reverseDuplicate(
   await notifyEmployees(context, await listDirectorIds(context), {
     kind: 'receipt_failed',
     title: `Касса пробила дубль чека на ${formatMoney(document.amount)}`,
-    body: `Чек по заказу № ${document.order_number} уже был внесён вручную. Дубль отменяется автоматически.`,
+    body: `Чек по ${formatReceiptSubject(document.order_number)} уже был внесён вручную. Дубль отменяется автоматически.`,
     screen_path: `receipt/${reversalId}`,
   });
   context.auditEvents.push({

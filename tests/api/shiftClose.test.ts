@@ -8,6 +8,7 @@ import {
   waitForFiscalWorker,
 } from '../support/fiscalFixtures';
 import { requireData } from '../support/testClient';
+import { createTestEmployee } from '../support/testOrganisation';
 import { startTestServer } from '../support/testServer';
 
 const server = await startTestServer();
@@ -95,5 +96,46 @@ describe('GET /shifts/:id of a closed shift', () => {
     const { data } = await till.cashier.get(shiftPath);
 
     expect(data.totals).toMatchObject({ takings: { fps: 0 }, collections: { expense: 0 } });
+  });
+});
+
+describe('a write that another phone has reported as unconfirmed', () => {
+  function reportKeys(employee, idempotency_keys: string[]) {
+    return requireData(employee.put(`${shiftPath}/unconfirmed-writes`, { idempotency_keys }));
+  }
+
+  beforeEach(async () => {
+    await reportKeys(till.mechanic, ['payment-1']);
+  });
+
+  it('stops the close and names its author', async () => {
+    await reportKeys(await createTestEmployee(server, till.orgId, { name: 'Пётр' }), ['sale-1']);
+
+    expect((await postClose()).error).toMatchObject({
+      code: 'writes_not_received',
+      details: { employee_names: expect.arrayContaining(['Пётр']) },
+    });
+  });
+
+  it('is passed over with ignore_unconfirmed_writes', async () => {
+    const { status } = await postClose({ counted_cash: 0, ignore_unconfirmed_writes: true });
+
+    expect(status).toBe(200);
+  });
+
+  it('allows the close once it is discarded', async () => {
+    await requireData(till.mechanic.post('/writes/discard', { idempotency_key: 'payment-1' }));
+
+    expect((await postClose()).status).toBe(200);
+  });
+
+  it("allows the close once that phone's next report omits it", async () => {
+    await reportKeys(till.mechanic, []);
+
+    expect((await postClose()).status).toBe(200);
+  });
+
+  it('does not stop that phone from resending its own close', async () => {
+    expect((await till.mechanic.post(`${shiftPath}/close`, { counted_cash: 0 })).status).toBe(200);
   });
 });

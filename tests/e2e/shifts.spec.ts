@@ -116,6 +116,24 @@ test.describe('with a float of 5,000', () => {
     await expect(page.getByLabel(/^Должно быть в кассе: 4\s000/)).toBeVisible();
   });
 
+  test("closing asks before it passes over a colleague's unsent write", async ({ openApp }) => {
+    const colleaguePage = await openApp(till.mechanic, '/shift');
+    const report = colleaguePage.waitForResponse('**/unconfirmed-writes');
+    await colleaguePage.route('**/collections', (route) => route.abort());
+    await tapButton(colleaguePage, 'Инкассация');
+    await fillField(colleaguePage, 'Сумма', '1000');
+    await tapButton(colleaguePage, 'Изъять из кассы');
+    await report;
+
+    const page = await openApp(till.cashier, '/shift');
+    await tapButton(page, 'Закрыть смену');
+    await fillField(page, 'Наличных по пересчёту', '4000');
+    await tapButton(page, 'Закрыть и снять Z-отчёт');
+    await tapButton(page, 'Закрыть без этой операции');
+
+    await expect(getButton(page, 'Z-отчёт в PDF')).toBeVisible();
+  });
+
   test('a collection checked after a lost response is recorded once', async ({ openApp }) => {
     const page = await openApp(till.cashier, '/shift');
     await page.route(

@@ -263,6 +263,7 @@ export const EXPECTED_PERMISSIONS = {
   'GET /shifts/:id/payments': 'till.operate or revenue.view or finance.view',
   'POST /shifts/:id/collections': 'till.operate',
   'POST /cash-collections/:id/reverse': 'till.operate',
+  'PUT /shifts/:id/unconfirmed-writes': 'authenticated',
   'POST /shifts/:id/close': 'till.operate',
   // stock
   'POST /items': 'stock.edit',

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { startWriteReporting } from '@domkrat/app/modules/shifts/services/startWriteReporting';
 import { afterAll, afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { getExpectedCash, openTestShift } from '../support/shiftFixtures';
 import { requireData } from '../support/testClient';
@@ -38,6 +39,20 @@ describe('an unconfirmed write that never arrived', () => {
   it('stays unconfirmed after a check', async () => {
     expect(await device.checkMoneyWrite(write)).toBe('not_received');
     expect(device.getState().unconfirmedWrites).toEqual([write]);
+  });
+
+  it("stops a colleague's close of the shift once the device has reported it", async () => {
+    const report = await new Promise((resolve) => {
+      startWriteReporting(device.store, shift.id, async ({ path, body }) =>
+        resolve(await cashier.put(path, body)),
+      );
+      void device.runSync();
+    });
+
+    const { error } = await director.post(`/shifts/${shift.id}/close`, { counted_cash: 0 });
+
+    expect(report).toMatchObject({ status: 200 });
+    expect(error.code).toBe('writes_not_received');
   });
 
   it('is removed from the device when it is discarded', async () => {

@@ -1,11 +1,12 @@
 import type { Endpoints } from '../api/endpoint';
-import { pageQuerySchema } from '../api/envelope';
+import { pageQuerySchema, resourceIdSchema } from '../api/envelope';
 import {
   cashShiftSchema,
   cashTransferSchema,
   closeShiftSchema,
   openShiftSchema,
   shiftPaymentSchema,
+  unconfirmedWritesSchema,
 } from './schemas';
 
 export const shiftEndpoints = {
@@ -48,6 +49,13 @@ export const shiftEndpoints = {
     path: '/cash-collections/:id/reverse',
     envelope: 'write',
     response: cashShiftSchema,
+  },
+  reportUnconfirmedWrites: {
+    method: 'put',
+    path: '/shifts/:id/unconfirmed-writes',
+    envelope: 'write',
+    body: unconfirmedWritesSchema,
+    response: resourceIdSchema,
   },
   closeShift: {
     method: 'post',

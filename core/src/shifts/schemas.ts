@@ -8,6 +8,7 @@ import {
 import { fiscalDocumentSummarySchema } from '../fiscal/schemas';
 import { ORDER_KINDS } from '../orders/schemas';
 import { paymentSchema, TENDER_METHODS } from '../payments/schemas';
+import { writeKeySchema } from '../sync/writeStatus';
 
 export const SHIFT_STATUSES = ['open', 'closed'] as const;
 
@@ -133,5 +134,14 @@ export const cashTransferSchema = z.object({
 });
 export type CashTransferInput = z.output<typeof cashTransferSchema>;
 
-export const closeShiftSchema = z.object({ counted_cash: amountSchema });
+export const unconfirmedWritesSchema = z.object({
+  /** The money writes for which this phone has no definite answer. They replace its last report. */
+  idempotency_keys: z.array(writeKeySchema.shape.idempotency_key).max(100),
+});
+
+export const closeShiftSchema = z.object({
+  counted_cash: amountSchema,
+  /** Closes the shift although a write that another phone has reported has not arrived. */
+  ignore_unconfirmed_writes: z.boolean().optional(),
+});
 export type CloseShiftInput = z.output<typeof closeShiftSchema>;

@@ -1,6 +1,7 @@
 import { SHIFT_VIEW_PERMISSIONS } from '@domkrat/core/shifts/shiftAccess';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
 import type { ModuleManifest } from '../../manifest/moduleManifest';
+import { WriteReporter } from './components/WriteReporter';
 import { shiftCodeMessages } from './model/codeMessages';
 import { shiftActionDescriptions } from './model/shiftActionDescriptions';
 import { ShiftHistoryScreen } from './screens/ShiftHistoryScreen';
@@ -37,6 +38,7 @@ export const shiftManifest = {
       permission: SHIFT_VIEW_PERMISSIONS,
     },
   ],
+  overlays: [{ component: WriteReporter }],
   codeMessages: shiftCodeMessages,
   actionDescriptions: shiftActionDescriptions,
 } satisfies ModuleManifest;

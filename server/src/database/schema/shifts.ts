@@ -25,6 +25,11 @@ import {
   tenantColumns,
 } from '../columns';
 
+interface UnconfirmedWrites {
+  employee_id: string;
+  idempotency_keys: string[];
+}
+
 export const cashShifts = pgTable(
   'cash_shifts',
   {
@@ -44,6 +49,8 @@ export const cashShifts = pgTable(
     cash_difference: kopecks(),
     z_ref: text(),
     print_failure_reason: text(),
+    /** The last report of each phone, by session id. */
+    unconfirmed_writes: jsonb().$type<Record<string, UnconfirmedWrites>>().notNull().default({}),
   },
   (table) => [
     definePrimaryKey(table),

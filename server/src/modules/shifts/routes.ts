@@ -6,6 +6,7 @@ import { listShiftPayments } from './listShiftPayments';
 import { openShift } from './openShift';
 import { reverseCashTransfer } from './reverseCashTransfer';
 import { getShift, listShifts } from './shiftDetails';
+import { saveUnconfirmedWrites } from './shiftWrites';
 import { transferCash } from './transferCash';
 import { waitForZReport } from './waitForZReport';
 
@@ -53,6 +54,15 @@ export const shiftRoutes = [
     permission: 'till.operate',
     write: (context, { params }) => reverseCashTransfer(context, params.id),
     read: getShift,
+  }),
+
+  defineWriteRoute({
+    ...shiftEndpoints.reportUnconfirmedWrites,
+    summary: "Report this phone's unconfirmed money writes, for which the shift's close waits",
+    permission: 'authenticated',
+    write: (context, { params, body }) =>
+      saveUnconfirmedWrites(context, params.id, body.idempotency_keys),
+    read: (_context, id) => ({ id }),
   }),
 
   defineWriteRoute({

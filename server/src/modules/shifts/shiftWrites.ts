@@ -5,7 +5,7 @@ import { getToday, type TenantWriteContext, type WriteContext } from '../../cont
 import { matchRow, matchTenant } from '../../database/conditions';
 import { cashShifts } from '../../database/schema/shifts';
 import { addCashDifferenceToDailyTotals } from '../dailyTotals/ledgerTotals';
-import { getLastShiftNumber } from './queries';
+import { getLastShiftNumber, getOpenShiftById } from './queries';
 
 /** Returns the number of the new shift. */
 export async function insertShift(
@@ -60,4 +60,19 @@ export async function savePrintFailure(
     .update(cashShifts)
     .set({ print_failure_reason })
     .where(matchRow(context, cashShifts, id));
+}
+
+export async function saveUnconfirmedWrites(
+  context: WriteContext,
+  id: string,
+  idempotency_keys: string[],
+): Promise<string> {
+  const { unconfirmed_writes } = await getOpenShiftById(context, id);
+  const report = { employee_id: context.employee.id, idempotency_keys };
+
+  await context.database
+    .update(cashShifts)
+    .set({ unconfirmed_writes: { ...unconfirmed_writes, [context.sessionId]: report } })
+    .where(matchRow(context, cashShifts, id));
+  return id;
 }

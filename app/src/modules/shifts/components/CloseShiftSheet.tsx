@@ -2,10 +2,13 @@ import { amountSchema } from '@domkrat/core/common/fieldSchemas';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { closeShiftSchema, type CashShift } from '@domkrat/core/shifts/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { ApiError } from '../../../api/ApiError';
+import { getErrorMessage } from '../../../api/getErrorMessage';
 import { useFormSubmit } from '../../../common/useFormSubmit';
-import { Card, FormMoneyField, Sheet, Text, ValueRow } from '../../../ui';
+import { showErrorToast } from '../../../stores/toastStore';
+import { Button, Card, FormMoneyField, Notice, Sheet, Text, ValueRow } from '../../../ui';
 import { MoneyFormSheet } from '../../../ui/MoneyFormSheet';
 import { UnconfirmedWriteNotice } from '../../../ui/UnconfirmedWriteNotice';
 import { useCloseShiftWrite } from '../hooks/useShiftWrites';
@@ -19,7 +22,16 @@ export function CloseShiftSheet({
   shift: CashShift;
   onClose: () => void;
 }): ReactNode {
-  const moneyWrite = useCloseShiftWrite(shift);
+  const [colleagueWarning, setColleagueWarning] = useState<string>();
+  const moneyWrite = useCloseShiftWrite(shift, {
+    onError(error) {
+      if (error instanceof ApiError && error.code === 'writes_not_received') {
+        setColleagueWarning(getErrorMessage(error));
+      } else {
+        showErrorToast(error);
+      }
+    },
+  });
   const earlierWrite = useUnconfirmedWrites().find(
     (write) => write !== moneyWrite.unconfirmedWrite,
   );
@@ -28,6 +40,11 @@ export function CloseShiftSheet({
   const expectedCash = shift.expected_cash;
 
   const submitForm = useFormSubmit(handleSubmit, moneyWrite.sendWrite, () => onClose());
+  const submitDespiteWarning = useFormSubmit(
+    handleSubmit,
+    (input) => moneyWrite.sendWrite({ ...input, ignore_unconfirmed_writes: true }),
+    () => onClose(),
+  );
 
   if (earlierWrite) {
     return (
@@ -49,6 +66,17 @@ export function CloseShiftSheet({
       onSubmit={submitForm}
       onClose={onClose}
     >
+      {colleagueWarning !== undefined && (
+        <Notice tone="warning" title="Смена не закрыта" message={colleagueWarning}>
+          <Button
+            label="Закрыть без этой операции"
+            variant="outlined"
+            size="small"
+            isDisabled={moneyWrite.isSending}
+            onPress={submitDespiteWarning}
+          />
+        </Notice>
+      )}
       {expectedCash !== undefined && (
         <Card>
           <ValueRow isTotal label="Должно быть в кассе" value={formatMoney(expectedCash)} />

@@ -28,13 +28,19 @@ export function useOpenShiftWrite(shiftNumber: number): MoneyWrite<OpenShiftInpu
   });
 }
 
-export function useCloseShiftWrite(shift: CashShift): MoneyWrite<CloseShiftInput> {
-  return useMoneyWrite({
-    scope: `shift-close:${shift.id}`,
-    buildRequest: (input) => buildCloseShiftRequest(shift.id, input),
-    describeWrite: ({ counted_cash }) =>
-      `Закрытие смены № ${shift.number}, в кассе ${formatMoney(counted_cash)}`,
-  });
+export function useCloseShiftWrite(
+  shift: CashShift,
+  options: AsyncActionOptions,
+): MoneyWrite<CloseShiftInput> {
+  return useMoneyWrite(
+    {
+      scope: `shift-close:${shift.id}`,
+      buildRequest: (input) => buildCloseShiftRequest(shift.id, input),
+      describeWrite: ({ counted_cash }) =>
+        `Закрытие смены № ${shift.number}, в кассе ${formatMoney(counted_cash)}`,
+    },
+    options,
+  );
 }
 
 export function useCashTransferWrite(

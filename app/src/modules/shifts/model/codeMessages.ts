@@ -12,4 +12,6 @@ export const shiftCodeMessages: CodeMessages<ShiftResponseCode> = {
       : `В кассе только ${formatMoney(Number(available_amount))}. Уменьшите сумму или сделайте внесение.`,
   cash_transfer_not_reversible: 'Эту операцию уже отменили.',
   receipts_unresolved: 'Смену нельзя закрыть, пока в ней есть непробитые чеки.',
+  writes_not_received: ({ employee_names }) =>
+    `${[employee_names].flat().join(', ')}: на телефоне есть денежная операция, которая не дошла до сервера. Попросите отправить или отменить её, иначе она попадёт в следующую смену.`,
 };

@@ -38,6 +38,16 @@ export function buildCashReversalRequest(transferId: string): WriteRequest {
   return buildRequest(shiftEndpoints.reverseCashTransfer, { params: { id: transferId } });
 }
 
+export function buildUnconfirmedWritesRequest(
+  shiftId: string,
+  idempotency_keys: string[],
+): WriteRequest {
+  return buildRequest(shiftEndpoints.reportUnconfirmedWrites, {
+    params: { id: shiftId },
+    body: { idempotency_keys },
+  });
+}
+
 export function buildCloseShiftRequest(shiftId: string, body: CloseShiftInput): WriteRequest {
   return buildRequest(shiftEndpoints.closeShift, { params: { id: shiftId }, body });
 }

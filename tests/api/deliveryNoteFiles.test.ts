@@ -49,7 +49,14 @@ describe('POST /goods-receipts/parse', () => {
         total: 2_501_000,
         printed_total: 2_501_000,
         lines: [
-          { sku: 'T731350', qty: 4, total: 2_440_000, is_marked: true },
+          {
+            sku: 'T731350',
+            qty: 4,
+            total: 2_440_000,
+            is_marked: true,
+            country_code: '156',
+            customs_declaration: '10702070/150126/0001234',
+          },
           { name: 'Перевозка', qty: 1, total: 61_000, is_service: true },
         ],
       },

@@ -35,6 +35,17 @@ describe('readSheetNotes', () => {
     ]);
   });
 
+  it('reads the country code and the customs declaration of a УПД', () => {
+    const rows = buildUpdRows('1');
+    rows[6].push('Страна происхождения товара', '', 'Регистрационный номер декларации на товары');
+    rows[7].push(...Array(6).fill(''), 'Циф- ровой код', 'Краткое наименование');
+    rows[9].push('56', 'Бельгия', '10702070/150126/0001234');
+
+    expect(readNotes(rows)[0].lines).toMatchObject([
+      { country_code: '056', customs_declaration: '10702070/150126/0001234' },
+    ]);
+  });
+
   it('ignores a remark beside the column numbers', () => {
     const rows = buildUpdRows('1').map((cells) =>
       cells[0] === 'А' ? [...cells, 'сверено'] : cells,

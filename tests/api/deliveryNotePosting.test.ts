@@ -114,6 +114,23 @@ describe('matching a delivery note', () => {
     expect(lines[0].item_id).toBe(item.id);
   });
 
+  it('multiplies the quantity by the pack size of the last delivery', async () => {
+    const line = { item_id: item.id, sku: 'A1', name: 'Масло 4 л', qty: 4, total: 100 };
+    await requireData(postReceipt({ lines: [{ ...line, pack_size: 4 }] }));
+
+    const { lines } = await parseNote([['A1', 'Масло 4 л', 3, 9000]]);
+
+    expect(lines).toMatchObject([{ qty: 12, pack_size: 4, total: 900_000 }]);
+  });
+
+  it('keeps the pack size after a correction of that delivery', async () => {
+    const line = { item_id: item.id, sku: 'A1', name: 'Масло 4 л', qty: 4, total: 100 };
+    const entry = await requireData(postReceipt({ lines: [{ ...line, pack_size: 4 }] }));
+    await requireData(postReceipt({ lines: [line], replaced_entry_id: entry.id }));
+
+    expect((await parseNote([['A1', 'Масло 4 л', 3, 9000]])).lines[0].pack_size).toBe(4);
+  });
+
   it('recognises a posted note, and not its number from another year', async () => {
     const entry = await requireData(
       postReceipt({ invoice_no: '2088', invoice_date: '2027-01-08' }),
@@ -147,6 +164,14 @@ describe('POST /goods-receipts', () => {
     expect(status).toBe(404);
     expect(await listSyncedRows(admin, 'items')).toHaveLength(1);
     expect(await listSyncedRows(admin, 'suppliers')).toHaveLength(1);
+  });
+
+  it("copies a line's origin to its item", async () => {
+    const origin = { country_code: '156', customs_declaration: '10702070/150126/0001234' };
+
+    await requireData(postReceipt({ lines: [{ item_id: item.id, qty: 1, total: 1, ...origin }] }));
+
+    expect(await getItem(admin, item)).toMatchObject(origin);
   });
 
   it('stores supplier_tax_id for a supplier without an INN', async () => {

@@ -1,4 +1,5 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { createTestCompany } from '../support/companyFixtures';
 import {
   createTestSale,
   createTestTill,
@@ -9,8 +10,9 @@ import {
   restoreRegisterAndRetry,
   type TestTill,
 } from '../support/fiscalFixtures';
-import { getOrder, SERVICE_LINE } from '../support/orderFixtures';
+import { buildGoodsLine, getOrder, SERVICE_LINE } from '../support/orderFixtures';
 import { buildTenders, sendRefund } from '../support/paymentFixtures';
+import { createTestItem } from '../support/stockFixtures';
 import { requireData } from '../support/testClient';
 import { startTestServer } from '../support/testServer';
 
@@ -154,6 +156,25 @@ describe("a company's receipt", () => {
     expect((await getLastReceipt()).clientInfo).toEqual({
       name: 'ООО "Такси"',
       vatin: '7707083893',
+    });
+  });
+
+  it('names the origin of its goods', async () => {
+    const company = await createTestCompany(till.director);
+    const item = await createTestItem(till.director, {
+      country_code: '156',
+      customs_declaration: '10702070/150126/0001234',
+    });
+
+    await createTestSale(till, {
+      client_id: company.id,
+      vehicle_id: null,
+      lines: [buildGoodsLine(item)],
+    });
+
+    expect((await getLastReceipt()).items[0]).toMatchObject({
+      countryCode: '156',
+      customsDeclaration: '10702070/150126/0001234',
     });
   });
 });

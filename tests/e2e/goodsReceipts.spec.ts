@@ -39,6 +39,25 @@ test('a 25-line delivery note is received in 4 taps', async ({
   expect(await listSyncedRows(admin, 'items')).toHaveLength(25);
 });
 
+test('a pack size applies to the next delivery note', async ({
+  organisation: { admin },
+  openApp,
+}) => {
+  const item = await createTestItem(admin, { name: 'Клипса', sku: 'KL-2040', opening_qty: 0 });
+  const page = await openApp(admin, '/goods-receipt');
+  await pickFile(page, 'Из файла', 'note.csv', buildNoteCsv([['KL-2040', 'Клипсы', 2, 500]]));
+  await tapButton(page, /^Клипса/);
+  await fillField(page, 'В одной упаковке', '10');
+  await tapButton(page, 'Готово');
+  await tapButton(page, 'Принять на склад');
+  await expect.poll(() => getItemQty(admin, item)).toBe(20);
+
+  const nextPage = await openApp(admin, '/goods-receipt');
+  await pickFile(nextPage, 'Из файла', 'note.csv', buildNoteCsv([['KL-2040', 'Клипсы', 3, 750]]));
+
+  await expect(getVisibleText(nextPage, /30\sшт × 25\s₽ · по 10\sшт в упаковке/)).toBeVisible();
+});
+
 test('a confirmed match survives a restart before posting', async ({
   organisation: { admin },
   openApp,

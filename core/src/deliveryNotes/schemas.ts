@@ -43,6 +43,8 @@ const printedLineSchema = z.object({
   is_service: z.boolean(),
   /** The document lists marking codes for the line. */
   is_marked: z.boolean(),
+  country_code: z.string(),
+  customs_declaration: z.string(),
 });
 export type PrintedLine = z.output<typeof printedLineSchema>;
 
@@ -62,6 +64,8 @@ export type PrintedNote = z.output<typeof printedNoteSchema>;
 
 export const matchedLineSchema = printedLineSchema.extend({
   item_id: z.string().nullable(),
+  /** The item's units in one printed unit, as at the last delivery. `qty` includes it. */
+  pack_size: z.number(),
   /** A similar item, for a line without `item_id`. */
   suggested_item_id: z.string().nullable(),
   /** The first awaited order line that the quantity covers. */

@@ -72,6 +72,9 @@ export const receiptPositionSchema = z.object({
     'exciseWithoutMarking',
   ]),
   marking_code: z.string().optional(),
+  /** Set for goods on a receipt with a `buyer`, as is the next field. */
+  country_code: z.string().optional(),
+  customs_declaration: z.string().optional(),
 });
 export type ReceiptPosition = z.output<typeof receiptPositionSchema>;
 

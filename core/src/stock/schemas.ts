@@ -13,6 +13,7 @@ import {
 } from '../common/fieldSchemas';
 import { UNITS } from '../common/quantity';
 import { photoIdsSchema } from '../media/schemas';
+import { originSchema } from './origin';
 
 export const MOVEMENT_TYPES = ['in', 'out', 'adjust', 'return'] as const;
 export type MovementType = (typeof MOVEMENT_TYPES)[number];
@@ -70,6 +71,8 @@ export const itemSchema = z
     is_marked: z.boolean(),
     /** Changes FFD tag 1212 of a marked item, such as motor oil. */
     is_excisable: z.boolean(),
+    country_code: z.string(),
+    customs_declaration: z.string(),
     /** The marking code of the container from which the item is sold by measure. */
     open_container_code: z.string().nullable(),
     photos: z.array(z.string()),
@@ -97,6 +100,7 @@ export const itemFieldsSchema = z.object({
   supplier_id: idSchema.nullish(),
   is_marked: z.boolean().optional(),
   is_excisable: z.boolean().optional(),
+  ...originSchema.partial().shape,
 });
 
 export const createItemSchema = itemFieldsSchema.partial().extend({

@@ -15,6 +15,7 @@ import {
 import { MAX_AMOUNT } from '../common/money';
 import { taxIdSchema } from '../organisations/settingsSchemas';
 import { PAYMENT_SOURCES, paymentSourceSchema } from '../shifts/schemas';
+import { originSchema } from '../stock/origin';
 import { createItemSchema } from '../stock/schemas';
 import { calculateSupplyTotal } from './supplyTotal';
 
@@ -164,6 +165,10 @@ const receivedLineSchema = z
     /** As the supplier prints them. They match `item_id` in its later delivery notes. */
     name: shortTextSchema.optional(),
     sku: shortTextSchema.optional(),
+    /** The item's units in one printed unit. It is saved with the match, and `qty` includes it. */
+    pack_size: positiveQtySchema.optional(),
+    /** A line with either value replaces both in its item. */
+    ...originSchema.partial().shape,
   })
   .refine((line) => line.price !== undefined || line.total !== undefined, MISSING_PRICE_ISSUE);
 

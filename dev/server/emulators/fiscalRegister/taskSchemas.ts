@@ -51,6 +51,8 @@ const positionSchema = z.object({
     'commodity excise job service payment another commodityWithMarking commodityWithoutMarking exciseWithMarking exciseWithoutMarking',
   ).optional(),
   imcParams: markingParamsSchema.optional(),
+  countryCode: z.string().length(3).optional(),
+  customsDeclaration: z.string().min(1).max(32).optional(),
   tax: z.object({
     type: createEnumSchema(
       'none vat0 vat5 vat7 vat10 vat20 vat22 vat105 vat107 vat110 vat120 vat122',

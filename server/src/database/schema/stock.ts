@@ -64,6 +64,8 @@ export const items = pgTable(
     supplier_id: uuid(),
     is_marked: boolean().notNull().default(false),
     is_excisable: boolean().notNull().default(false),
+    country_code: text().notNull().default(''),
+    customs_declaration: text().notNull().default(''),
     open_container_code: text(),
     photos: text().array().notNull().default([]),
     archived: boolean().notNull().default(false),

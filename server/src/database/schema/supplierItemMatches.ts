@@ -1,5 +1,5 @@
 import { pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
-import { defineForeignKey, definePrimaryKey, tenantColumns } from '../columns';
+import { defineForeignKey, definePrimaryKey, quantity, tenantColumns } from '../columns';
 import { items } from './stock';
 import { suppliers } from './suppliers';
 
@@ -13,6 +13,8 @@ export const supplierItemMatches = pgTable(
     sku_key: text().notNull(),
     name_key: text().notNull(),
     item_id: uuid().notNull(),
+    /** The item's units in one printed unit. Null counts as 1. */
+    pack_size: quantity(),
   },
   (table) => [
     definePrimaryKey(table),

@@ -33,6 +33,8 @@ export interface PositionItem {
   paymentObject: string;
   tax: { type: string };
   imcParams?: MarkingParams;
+  countryCode?: string;
+  customsDeclaration?: string;
 }
 
 /** FFD tag 1084. The fiscal storage keeps it, so it identifies a receipt whose result was lost. */

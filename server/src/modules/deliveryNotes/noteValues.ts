@@ -18,6 +18,7 @@ import {
 } from '@domkrat/core/imports/cells/textCells';
 import { RowRejection } from '@domkrat/core/imports/RowRejection';
 import { taxIdSchema } from '@domkrat/core/organisations/settingsSchemas';
+import { originSchema, type GoodsOrigin } from '@domkrat/core/stock/origin';
 import { ZodError } from 'zod';
 import { ValidationError } from '../../errors';
 
@@ -49,6 +50,17 @@ export function readDate(cell: Cell, today: LocalDate): LocalDate | null {
 /** Returns an empty string for an invalid INN. A numeric cell has lost its leading zero. */
 export function readTaxId(digits = ''): string {
   return taxIdSchema.safeParse(digits.length % 2 === 1 ? `0${digits}` : digits).data ?? '';
+}
+
+/** Drops an invalid value. A numeric cell has lost the leading zeros of the country's code. */
+export function readOrigin(countryCell: Cell, declarationCell: Cell): GoodsOrigin {
+  const { country_code, customs_declaration } = originSchema.shape;
+  const countryText = readText(countryCell);
+
+  return {
+    country_code: country_code.safeParse(countryText && countryText.padStart(3, '0')).data ?? '',
+    customs_declaration: customs_declaration.safeParse(readText(declarationCell)).data ?? '',
+  };
 }
 
 export interface LineValueReader {

@@ -6,7 +6,8 @@ import { matchReference, matchRow, matchTenant } from '../../database/conditions
 import { getRowById } from '../../database/rowsById';
 import { clients } from '../../database/schema/clients';
 import { fiscalDocuments, type FiscalDocumentRow } from '../../database/schema/fiscal';
-import { workOrders } from '../../database/schema/orders';
+import { orderLines, workOrders } from '../../database/schema/orders';
+import { items } from '../../database/schema/stock';
 
 interface NewReceipt extends Pick<FiscalDocumentRow, 'kind'> {
   order_id: string;
@@ -62,12 +63,36 @@ async function findBuyer(
   return buyer;
 }
 
+/** A company's receipt names the buyer and the origin of its goods (54-FZ, article 4.7). */
+async function addCompanyDetails(
+  context: TenantContext,
+  { order_id, content }: NewReceipt,
+): Promise<ReceiptContent> {
+  const buyer = await findBuyer(context, order_id);
+  if (!buyer) {
+    return content;
+  }
+
+  const { country_code, customs_declaration } = items;
+  const origins = await context.database
+    .select({ line_id: orderLines.id, country_code, customs_declaration })
+    .from(orderLines)
+    .innerJoin(items, matchReference(orderLines, orderLines.item_id, items))
+    .where(and(matchTenant(context, orderLines), eq(orderLines.order_id, order_id)));
+  const positions = content.positions.map((position) => ({
+    ...position,
+    ...origins.find(({ line_id }) => line_id === position.line_id),
+  }));
+
+  return { ...content, buyer, positions };
+}
+
 /** Returns what a receipt fixes at its creation besides its amounts. */
 export async function loadReceiptAttributes(
   context: TenantContext,
   receipt: NewReceipt,
 ): Promise<Pick<FiscalDocumentRow, 'content' | 'tax_settings' | 'is_correction'>> {
-  const { kind, order_id, content, corrected_document_id } = receipt;
+  const { kind, content, corrected_document_id } = receipt;
 
   if (corrected_document_id) {
     const { tax_settings } = await getRowById(context, fiscalDocuments, corrected_document_id);
@@ -75,7 +100,7 @@ export async function loadReceiptAttributes(
   }
 
   return {
-    content: { ...content, buyer: await findBuyer(context, order_id) },
+    content: await addCompanyDetails(context, receipt),
     tax_settings:
       kind === 'return'
         ? await getReturnedTaxSettings(context, receipt)

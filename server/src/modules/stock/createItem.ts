@@ -51,6 +51,8 @@ export async function createItems(
     supplier_id: input.supplier_id ?? null,
     is_marked: input.is_marked ?? false,
     is_excisable: input.is_excisable ?? false,
+    country_code: input.country_code ?? '',
+    customs_declaration: input.customs_declaration ?? '',
     photos: input.photos ?? [],
   }));
   const firstPrices = inputs.map(({ id, price, edited_at }) => ({

@@ -1,9 +1,10 @@
-// The supplier and the items that a goods receipt creates.
+// The supplier and the items that a goods receipt creates or completes.
 import { calculateSalePrice } from '@domkrat/core/stock/markup';
 import type { GoodsReceiptInput, SupplierEntryLine } from '@domkrat/core/suppliers/schemas';
 import { assertPermission, type WriteContext } from '../../context';
 import { ValidationError } from '../../errors';
 import { createItems } from '../stock/createItem';
+import { updateItems } from '../stock/updateItem';
 import { getSupplier } from './queries';
 import { createSupplier, updateSupplier } from './supplierWrites';
 
@@ -50,5 +51,21 @@ export async function createReceivedItems(
       entity_id: id,
       details: { name, price, opening_qty: 0 },
     });
+  }
+}
+
+export async function saveItemOrigins(
+  context: WriteContext,
+  { lines }: GoodsReceiptInput,
+): Promise<void> {
+  const patches = lines
+    .filter((line) => line.country_code || line.customs_declaration)
+    .map(({ item_id, country_code = '', customs_declaration = '' }) => ({
+      id: item_id,
+      changed_fields: { country_code, customs_declaration },
+    }));
+
+  if (patches.length > 0) {
+    await updateItems(context, patches);
   }
 }

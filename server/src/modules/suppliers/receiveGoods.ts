@@ -18,7 +18,7 @@ import { saveItemMatches } from './notes/itemMatches';
 import { addDeliveries } from './orderDeliveries';
 import { getSupplierOrder, listSupplierEntries } from './queries';
 import { createCorrectionContext, getReplacedEntry, reuseLineIds } from './receiptCorrection';
-import { createReceivedItems, saveReceiptSupplier } from './receiptRecords';
+import { createReceivedItems, saveItemOrigins, saveReceiptSupplier } from './receiptRecords';
 import { recordSupplierEntry } from './recordSupplierEntries';
 import { reverseSupplierEntry } from './reverseSupplierEntry';
 
@@ -112,7 +112,8 @@ async function postReceipt(
       : await addDeliveries(context, supplier_id, lines, replacedEntry),
     amount: calculateSupplyTotal(lines),
   });
-  await saveItemMatches(context, supplier_id, lines);
+  await saveItemMatches(context, supplier_id, input.lines);
+  await saveItemOrigins(context, input);
   return entryId;
 }
 

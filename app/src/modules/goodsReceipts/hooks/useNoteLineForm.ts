@@ -1,4 +1,11 @@
-import { amountSchema, nameSchema, qtySchema, unitSchema } from '@domkrat/core/common/fieldSchemas';
+import {
+  amountSchema,
+  nameSchema,
+  positiveQtySchema,
+  qtySchema,
+  unitSchema,
+} from '@domkrat/core/common/fieldSchemas';
+import { convertPackQuantity } from '@domkrat/core/deliveryNotes/convertPackQuantity';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -15,13 +22,18 @@ const formSchema = z
     item_name: nameSchema,
     unit: unitSchema,
     sale_price: amountSchema.nullable(),
-    qty: qtySchema,
+    /** In printed units. */
+    pack_qty: qtySchema,
+    pack_size: positiveQtySchema,
     total: amountSchema,
   })
-  .refine(({ target, item_id, qty }) => target !== 'item' || item_id !== null || qty === 0, {
-    path: ['item_id'],
-    error: 'Выберите товар',
-  });
+  .refine(
+    ({ target, item_id, pack_qty }) => target !== 'item' || item_id !== null || pack_qty === 0,
+    {
+      path: ['item_id'],
+      error: 'Выберите товар',
+    },
+  );
 type FormValues = z.output<typeof formSchema>;
 
 const TARGET_OPTIONS: Option<FormValues['target']>[] = [
@@ -52,18 +64,20 @@ export function useNoteLineForm(line: NoteLine, onSave: (line: NoteLine) => void
       target: line.is_service ? 'service' : goodsTarget,
       item_id: itemId,
       unit: line.unit ?? 'piece',
+      pack_qty: convertPackQuantity(line.qty, line.pack_size, 1),
     },
   });
   const values = useWatch({ control, compute: (formValues: FormValues) => ({ ...formValues }) });
 
-  function saveLine({ target, item_id, total, ...fields }: FormValues): void {
+  function saveLine({ target, item_id, pack_qty, total, ...fields }: FormValues): void {
     onSave({
       ...line,
       ...fields,
       item_id: target === 'item' ? item_id : null,
       suggested_item_id: null,
       is_service: target === 'service',
-      total: fields.qty === 0 ? 0 : total,
+      qty: convertPackQuantity(pack_qty, 1, fields.pack_size),
+      total: pack_qty === 0 ? 0 : total,
     });
   }
 

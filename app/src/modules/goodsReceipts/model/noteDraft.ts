@@ -167,8 +167,7 @@ export function buildNoteLines(
   return {
     lines: portions.map(({ line, order_line_id, qty, total }, index) => ({
       item_id: line.item_id ?? newItemIds.get(buildItemKey(line)) ?? line.id,
-      name: line.name,
-      sku: line.sku,
+      ...pick(line, ['name', 'sku', 'pack_size', 'country_code', 'customs_declaration']),
       order_line_id,
       qty,
       total: total + (serviceShares[index] ?? 0),

@@ -2,6 +2,7 @@ import { formatDate } from '@domkrat/core/common/dateFormat';
 import type { LocalDate } from '@domkrat/core/common/localTime';
 import { formatMoney, formatNumber } from '@domkrat/core/common/numberFormat';
 import { sumQuantities } from '@domkrat/core/common/quantity';
+import { convertPackQuantity } from '@domkrat/core/deliveryNotes/convertPackQuantity';
 import { calculateSupplyTotal } from '@domkrat/core/suppliers/supplyTotal';
 import { compact } from 'es-toolkit';
 import { getEnumEntry } from '../../../common/getEnumEntry';
@@ -45,7 +46,7 @@ export function describeTotalCheck({ lines, printed_total, printed_qty }: NoteDr
     };
   }
 
-  const qty = sumQuantities(lines.map((line) => line.qty));
+  const qty = sumQuantities(lines.map((line) => convertPackQuantity(line.qty, line.pack_size, 1)));
   return printed_qty && printed_qty !== qty
     ? {
         text: `Сумма совпадает, но количество ${formatNumber(qty)}, а в накладной ${formatNumber(printed_qty)}`,

@@ -54,6 +54,8 @@ const EMPTY_VALUES: DefaultValues<FormInput> = {
   photos: [],
   is_marked: false,
   is_excisable: false,
+  country_code: '',
+  customs_declaration: '',
 };
 
 interface ItemForm {

@@ -23,6 +23,8 @@ export const stockFieldFormats: FieldFormats = {
   expected_cost: ['Закупочная цена', formatKopecks],
   is_marked: ['Маркированный товар', formatFlag],
   is_excisable: ['Подакцизный товар', formatFlag],
+  country_code: ['Код страны', formatText],
+  customs_declaration: ['Таможенная декларация', formatText],
   open_container_code: ['Открытая тара', (code) => getMarkingSerial(String(code))],
   promo_pct: ['Процент механику', formatDecimal],
 };

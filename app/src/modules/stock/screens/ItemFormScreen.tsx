@@ -145,6 +145,20 @@ function ItemForm({ item }: { item: Item | undefined }): ReactNode {
             hint="Например, моторное масло"
           />
         )}
+        <FormTextField
+          control={control}
+          name="country_code"
+          label="Код страны происхождения"
+          hint="Для чеков организациям. Россия — 643, Китай — 156"
+          inputMode="numeric"
+        />
+        <FormTextField
+          control={control}
+          name="customs_declaration"
+          label="Таможенная декларация"
+          hint="Номер и страна заполнятся сами при приходе из файла УПД"
+          autoCorrect={false}
+        />
         {!item && (
           <Controller
             control={control}

@@ -51,6 +51,8 @@ export const createItemOperation: OperationDefinition<CreateItemInput & { id: st
       supplier_id: null,
       is_marked: false,
       is_excisable: false,
+      country_code: '',
+      customs_declaration: '',
       open_container_code: null,
       photos: [],
       ...fields,

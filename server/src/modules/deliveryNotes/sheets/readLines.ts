@@ -2,7 +2,7 @@ import { convertToRoubles, multiplyAmount } from '@domkrat/core/common/money';
 import type { PrintedLine } from '@domkrat/core/deliveryNotes/schemas';
 import { findQuantityUnit, type SeparatorRoles } from '@domkrat/core/imports/cells/numberCells';
 import { findUnit, type Cell } from '@domkrat/core/imports/cells/textCells';
-import { createLineValueReader, readText } from '../noteValues';
+import { createLineValueReader, readOrigin, readText } from '../noteValues';
 import { AMOUNT_FIELDS, MONEY_FIELDS } from './columnPatterns';
 import { getCell, type NoteColumns } from './findHeaders';
 import { isNumericCell, type SheetRow } from './sheetRows';
@@ -67,6 +67,10 @@ function readLine(row: SheetRow, columns: NoteColumns, roles: SeparatorRoles): S
       total: isLineAmount ? amount : readAmount(convertToRoubles(multiplyAmount(amount, qty))),
       is_service: isService,
       is_marked: false,
+      ...readOrigin(
+        getCell(row, columns, 'countryCode'),
+        getCell(row, columns, 'customsDeclaration'),
+      ),
     },
     moneyField,
     vat: isNumericCell(vatCell) ? readAmount(vatCell) : undefined,

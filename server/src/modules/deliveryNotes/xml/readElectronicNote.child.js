@@ -43,6 +43,8 @@ function readSeller(identity) {
 function readLine(line) {
   const details = line.ДопСведТов;
   const vat = line.СумНал?.СумНал;
+  // Of two names, the first is that of version 5.03 and the second that of 5.01.
+  const [origin] = [line.СвДТ ?? line.СвТД].flat();
 
   return {
     name: getAttribute(line, 'НаимТов'),
@@ -54,6 +56,8 @@ function readLine(line) {
     grossAmount: getAttribute(line, 'СтТовУчНал'),
     netAmount: getAttribute(line, 'СтТовБезНДС'),
     vat: typeof vat === 'string' ? vat.slice(0, MAX_ATTRIBUTE_LENGTH) : '',
+    countryCode: getAttribute(origin, 'КодПроисх'),
+    customsDeclaration: getAttribute(origin, 'НомерДТ') || getAttribute(origin, 'НомерТД'),
     isService: SERVICE_KINDS.includes(getAttribute(details, 'ПрТовРаб')),
     isMarked: details?.НомСредИдентТов !== undefined,
   };

@@ -7,7 +7,7 @@ import { MAX_SUPPLY_LINE_COUNT } from '@domkrat/core/suppliers/schemas';
 import { runChildProcess } from '../../../childProcesses/runChildProcess';
 import { getToday, type TenantContext } from '../../../context';
 import { createLengthError, createUnsupportedError } from '../noteErrors';
-import { createLineValueReader, readDate, readTaxId, readText } from '../noteValues';
+import { createLineValueReader, readDate, readOrigin, readTaxId, readText } from '../noteValues';
 
 const SCRIPT_URL = new URL('readElectronicNote.child.js', import.meta.url);
 
@@ -25,6 +25,8 @@ type AmountAttribute = 'grossAmount' | 'netAmount' | 'vat';
 
 /** A missing attribute is an empty string. */
 interface XmlLine extends Record<LineAttribute | AmountAttribute, string> {
+  countryCode: string;
+  customsDeclaration: string;
   isService: boolean;
   isMarked: boolean;
 }
@@ -61,6 +63,7 @@ function convertLine(line: XmlLine, index: number): PrintedLine {
       : readAmount(convertDecimal(line.netAmount)) + readAmount(convertDecimal(line.vat || '0')),
     is_service: line.isService || !hasQuantity,
     is_marked: line.isMarked,
+    ...readOrigin(line.countryCode, line.customsDeclaration),
   };
 }
 

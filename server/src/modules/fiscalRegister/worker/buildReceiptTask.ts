@@ -7,6 +7,7 @@ import type { ReceiptContent, ReceiptPosition } from '@domkrat/core/fiscal/schem
 import { isMeasuredUnit } from '@domkrat/core/marking/lineMarking';
 import type { TaxSystem, VatRate } from '@domkrat/core/organisations/schemas';
 import { MAX_CONTACT_LENGTH } from '@domkrat/core/payments/requestSchemas';
+import { MAX_DECLARATION_LENGTH } from '@domkrat/core/stock/origin';
 import { sumBy } from 'es-toolkit';
 import type { OrganisationRow } from '../../../database/schema/organisations';
 import { sanitizeText } from '../../../integrations/fiscalRegister/sanitizeText';
@@ -130,6 +131,9 @@ function buildPositions(
     paymentObject: getPaymentObject(position, ffdVersion),
     tax: { type: getVatType(content.payment_method, vatRate) },
     imcParams: buildMarkingParams(position, type),
+    countryCode: position.country_code || undefined,
+    customsDeclaration:
+      sanitizeText(position.customs_declaration ?? '', MAX_DECLARATION_LENGTH) || undefined,
   }));
 }
 

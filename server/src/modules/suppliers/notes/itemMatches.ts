@@ -1,5 +1,5 @@
 import { buildSearchKey } from '@domkrat/core/common/search';
-import type { SupplierEntryLine } from '@domkrat/core/suppliers/schemas';
+import type { GoodsReceiptInput, SupplierEntryLine } from '@domkrat/core/suppliers/schemas';
 import { and, eq, getTableColumns, not, sql } from 'drizzle-orm';
 import { uniqBy } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../../../context';
@@ -44,7 +44,7 @@ export function listItemMatches(
 export async function saveItemMatches(
   context: TenantWriteContext,
   supplierId: string,
-  lines: readonly SupplierEntryLine[],
+  lines: GoodsReceiptInput['lines'],
 ): Promise<void> {
   const rows = lines
     .map((line) => ({
@@ -52,18 +52,26 @@ export async function saveItemMatches(
       org_id: context.organisation.id,
       supplier_id: supplierId,
       item_id: line.item_id,
+      pack_size: line.pack_size,
     }))
     .filter((row) => row.sku_key || row.name_key);
   if (rows.length === 0) {
     return;
   }
 
-  const { org_id, supplier_id, sku_key, name_key } = supplierItemMatches;
+  const { org_id, supplier_id, sku_key, name_key, item_id, pack_size } = supplierItemMatches;
   await context.database
     .insert(supplierItemMatches)
     .values(uniqBy(rows, (row) => `${row.sku_key} ${row.name_key}`))
     .onConflictDoUpdate({
       target: [org_id, supplier_id, sku_key, name_key],
-      set: { item_id: sql`excluded.item_id` },
+      set: {
+        item_id: sql`excluded.item_id`,
+        // A correction sends no pack size, and keeps that of the same item.
+        pack_size: sql`coalesce(
+          excluded.pack_size,
+          case when ${item_id} = excluded.item_id then ${pack_size} end
+        )`,
+      },
     });
 }

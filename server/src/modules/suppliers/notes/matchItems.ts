@@ -1,4 +1,5 @@
 import { buildSearchKey } from '@domkrat/core/common/search';
+import { convertPackQuantity } from '@domkrat/core/deliveryNotes/convertPackQuantity';
 import type { MatchedLine, PrintedLine } from '@domkrat/core/deliveryNotes/schemas';
 import { maxBy, sortBy, uniq } from 'es-toolkit';
 import type { SupplierItemMatchRow } from '../../../database/schema/supplierItemMatches';
@@ -100,18 +101,32 @@ export function matchItems(
     const isNameUnique = lines.every(({ name, sku }) => name !== line.name || sku === line.sku);
     const candidates = listIdentifiedItems(terms, index, isNameUnique);
 
+    const savedMatch = skuMatches.find(({ name_key }) => name_key === terms.nameKey);
     const itemId =
-      skuMatches.find(({ name_key }) => name_key === terms.nameKey)?.item_id ??
+      savedMatch?.item_id ??
       selectCertainItem(line, candidates)?.id ??
       findRenamedItemId(terms, skuMatches);
     if (itemId || line.is_service) {
-      return { ...line, is_service: !itemId, item_id: itemId ?? null, suggested_item_id: null };
+      const pack_size = savedMatch?.pack_size ?? 1;
+      return {
+        ...line,
+        is_service: !itemId,
+        item_id: itemId ?? null,
+        suggested_item_id: null,
+        pack_size,
+        qty: convertPackQuantity(line.qty, 1, pack_size),
+      };
     }
 
     const savedItemId = terms.skuKey ? skuMatches[0]?.item_id : undefined;
     const similarItem =
       maxBy(candidates, (item) => calculateSimilarity(terms, item)) ??
       findSimilarItem(terms, index);
-    return { ...line, item_id: null, suggested_item_id: savedItemId ?? similarItem?.id ?? null };
+    return {
+      ...line,
+      item_id: null,
+      suggested_item_id: savedItemId ?? similarItem?.id ?? null,
+      pack_size: 1,
+    };
   });
 }

@@ -1,7 +1,8 @@
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { divideAmount, prorateAmount } from '@domkrat/core/common/money';
-import { formatMoney } from '@domkrat/core/common/numberFormat';
+import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
 import { getUnitLabel } from '@domkrat/core/common/quantity';
+import { convertPackQuantity } from '@domkrat/core/deliveryNotes/convertPackQuantity';
 import { calculateSalePrice } from '@domkrat/core/stock/markup';
 import { useState, type ReactNode } from 'react';
 import { findRow } from '../../../../sync/findRow';
@@ -38,13 +39,15 @@ export function NoteLineSheet({ line, awaitedLines, onSave, onClose }: Props): R
     onSave(editedLine);
     onClose();
   });
-  const { target, qty, total } = values;
+  const { target, pack_qty, pack_size, total } = values;
   const { markup_tiers } = useOrganisation();
   const vehicles = useTable('vehicles');
   const item = useRow('items', target === 'item' ? values.item_id : null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
   // A number that is being typed can be null or NaN.
+  const qty = pack_qty > 0 && pack_size > 0 ? convertPackQuantity(pack_qty, 1, pack_size) : 0;
+  const unit = item?.unit ?? values.unit;
   const cost = qty > 0 && total > 0 ? divideAmount(total, qty) : 0;
   const proratedTotal = qty > 0 && qty < line.qty ? prorateAmount(line.total, qty, line.qty) : null;
   const orderOptions = awaitedLines
@@ -108,13 +111,22 @@ export function NoteLineSheet({ line, awaitedLines, onSave, onClose }: Props): R
         <FormNumberField
           fill
           control={control}
-          name="qty"
+          name="pack_qty"
           label="Количество"
           hint="0, если не привезли"
-          suffix={getUnitLabel(item?.unit ?? values.unit)}
+          suffix={pack_size === 1 ? getUnitLabel(unit) : 'уп.'}
         />
         <FormMoneyField fill control={control} name="total" label="Сумма с НДС" />
       </Row>
+      {target !== 'service' && (
+        <FormNumberField
+          control={control}
+          name="pack_size"
+          label="В одной упаковке"
+          hint={`На склад придёт ${formatQuantity(qty, unit)}. Запомним для следующих накладных`}
+          suffix={getUnitLabel(unit)}
+        />
+      )}
       {proratedTotal !== null && proratedTotal !== total && (
         <Button
           label={`Уменьшить сумму до ${formatMoney(proratedTotal)}`}

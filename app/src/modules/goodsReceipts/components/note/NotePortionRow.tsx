@@ -23,6 +23,7 @@ function findWarning(
 ): string | undefined {
   if (
     !line.is_edited &&
+    line.pack_size === 1 &&
     line.unit &&
     item &&
     isMeasuredUnit(line.unit) !== isMeasuredUnit(item.unit)
@@ -68,6 +69,7 @@ export function NotePortionRow({
   }
 
   const price = divideAmount(line.total, line.qty);
+  const unit = item?.unit ?? line.unit ?? 'piece';
   const warning = findWarning(line, item, expectedCost ? price - expectedCost : 0);
 
   return (
@@ -75,7 +77,8 @@ export function NotePortionRow({
       title={item?.name ?? line.item_name}
       subtitle={
         <>
-          {formatQuantity(qty, item?.unit ?? line.unit ?? 'piece')} × {formatMoney(price)}
+          {formatQuantity(qty, unit)} × {formatMoney(price)}
+          {line.pack_size !== 1 && ` · по ${formatQuantity(line.pack_size, unit)} в упаковке`}
           {!!warning && (
             <Text variant="detail" color="warning">
               {` · ${warning}`}

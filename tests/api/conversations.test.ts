@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { createMediaClient } from '../support/mediaFixtures';
 import {
   createMessagingOrganisation,
   createReadyOrder,
@@ -49,6 +50,13 @@ function waitForUpdates() {
 
 async function getConsentTime(id = clientId) {
   return (await requireData(admin.get(`/clients/${id}`))).marketing_consent_at;
+}
+
+async function downloadReceivedPhoto() {
+  await expect.poll(() => listConversation()).toMatchObject([{ photos: [expect.any(String)] }]);
+
+  const [{ photos }] = await listConversation();
+  return createMediaClient(server, admin).downloadFile(`/media/${photos[0]}`);
 }
 
 describe('a WhatsApp message', () => {
@@ -102,6 +110,12 @@ describe('a WhatsApp message', () => {
     expect(await whatsapp.postAttachment(PHONE, kind)).toBe(200);
 
     expect(await listConversation()).toMatchObject([{ content_kind: kind }]);
+  });
+
+  it('has a photo that staff can download', async () => {
+    await whatsapp.postAttachment(PHONE, 'photo');
+
+    expect((await downloadReceivedPhoto()).headers.get('Content-Type')).toBe('image/jpeg');
   });
 
   it('is stored without a NUL character', async () => {
@@ -246,6 +260,12 @@ describe('a Telegram chat', () => {
     await expect
       .poll(() => listConversation())
       .toMatchObject([{ content_kind: 'photo', text: 'Вот тут' }]);
+  });
+
+  it('delivers a photo that staff can download', async () => {
+    telegram.receiveAttachment(chatId, 'photo');
+
+    expect((await downloadReceivedPhoto()).headers.get('Content-Type')).toBe('image/jpeg');
   });
 
   it('is listed without a client when it is not linked', async () => {

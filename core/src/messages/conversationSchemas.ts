@@ -29,6 +29,8 @@ export const inboundMessageSchema = z
     /** The name in the sender's messenger profile. */
     sender_name: z.string(),
     content_kind: z.enum(CONTENT_KINDS),
+    /** The media id of the photo, once it is downloaded. */
+    photos: z.array(z.string()),
     /** The text, or the caption of an attachment. */
     text: z.string(),
     /** The time of arrival at the server. */

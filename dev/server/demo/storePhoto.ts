@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { WriteContext } from '@domkrat/server/context';
 import { getUploadRootDirectory } from '@domkrat/server/modules/media/mediaStorage';
 import { preparePhoto } from '@domkrat/server/modules/media/prepareMedia';
-import { commitMediaFile } from '@domkrat/server/modules/media/uploadMedia';
+import { commitMediaFile } from '@domkrat/server/modules/media/storeMedia';
 import sharp from 'sharp';
 
 /** Renders `svg` and stores it like an uploaded photo. Returns the photo's id. */
@@ -19,6 +19,10 @@ export async function storePhoto(context: WriteContext, svg: string): Promise<st
   await rm(inputPath);
 
   const { size: byte_count } = await stat(path.join(outputDirectory, 'content'));
-  await commitMediaFile(context, { id, kind: 'photo', content_type, byte_count }, outputDirectory);
+  await commitMediaFile(
+    context,
+    { id, kind: 'photo', content_type, byte_count, created_by: context.employee.id },
+    outputDirectory,
+  );
   return id;
 }

@@ -7,4 +7,6 @@ export interface ReceivedMessage extends Pick<
 > {
   /** The same for each delivery of one message. */
   external_id: string;
+  /** The messenger's id of the photo's file. */
+  photo_file_id?: string;
 }

@@ -81,6 +81,8 @@ export class TelegramBot {
         ok: true,
         result: { id: this.id, is_bot: true, username: 'autoservice_bot' },
       });
+    } else if (method === 'getFile') {
+      response.json({ ok: true, result: { file_path: 'photos/file_0.jpg' } });
     } else if (method === 'getUpdates') {
       this.startPoll(body, response);
     } else if (method === 'sendMessage') {

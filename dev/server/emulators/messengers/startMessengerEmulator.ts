@@ -13,6 +13,7 @@ import {
   renderMessengerSection,
   type Messengers,
 } from './messengerControls';
+import { sendSamplePhoto } from './sendSamplePhoto';
 import { TelegramBot } from './TelegramBot';
 import { WhatsAppNumber } from './WhatsAppNumber';
 
@@ -37,6 +38,25 @@ export async function startMessengerEmulator(clock: Clock): Promise<MessengerEmu
       bot.handleRequest(params.method, body, response);
     } else {
       response.status(401).json({ ok: false, error_code: 401, description: 'Unauthorized' });
+    }
+  });
+
+  app.get('/file/bot:token/photos/:name', ({ params }, response) =>
+    botsByToken.has(params.token) ? sendSamplePhoto(response) : response.sendStatus(404),
+  );
+
+  // WhatsApp first returns the URL of a media id.
+  app.get(['/:mediaId', '/attachments/:mediaId'], async (request, response) => {
+    const isAuthorised = [...messengersByOrgId.values()].some(
+      ({ whatsapp }) => request.get('Authorization') === `Bearer ${whatsapp.settings.access_token}`,
+    );
+
+    if (!isAuthorised) {
+      response.status(401).json({ error: { type: 'OAuthException', code: 190 } });
+    } else if (request.path.startsWith('/attachments/')) {
+      await sendSamplePhoto(response);
+    } else {
+      response.json({ url: `${server.url}/attachments${request.path}`, mime_type: 'image/jpeg' });
     }
   });
 

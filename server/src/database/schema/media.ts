@@ -13,7 +13,7 @@ export const mediaFiles = pgTable(
     byte_count: integer().notNull(),
     /** True for a video that 1.0.0 stored with its location, until its first download. */
     has_metadata: boolean().notNull().default(false),
-    created_by: uuid().notNull(),
+    created_by: uuid(),
     created_at: instant().notNull(),
     /** True once the cleanup has found a record that refers to the file. */
     was_referenced: boolean().notNull().default(false),

@@ -104,6 +104,7 @@ export const inboundMessages = pgTable(
     sender_address: text().notNull(),
     sender_name: text().notNull(),
     content_kind: text({ enum: CONTENT_KINDS }).notNull(),
+    photos: text().array().notNull().default([]),
     text: text().notNull(),
     at: instant().notNull(),
     sent_at: instant().notNull(),

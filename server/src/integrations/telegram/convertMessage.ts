@@ -43,6 +43,8 @@ export function convertMessage(message: Message, botId: number): ReceivedMessage
       from?.username && `@${from.username}`,
     ]).join(' '),
     content_kind: contentKind,
+    // The sizes are listed from the smallest.
+    photo_file_id: message.photo?.at(-1)?.file_id,
     text: getText(message),
     sent_at: new Date(date * SECOND_MS).toISOString(),
   };

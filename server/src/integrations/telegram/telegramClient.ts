@@ -3,6 +3,7 @@ import type { MessageFailureReason } from '@domkrat/core/messages/schemas';
 import { Api } from 'grammy';
 import type { Update } from 'grammy/types';
 import { z } from 'zod';
+import { downloadPhoto } from '../downloadPhoto';
 import {
   apiUrlSchema,
   SEND_TIMEOUT_MS,
@@ -85,6 +86,19 @@ export function createTelegramSender({ api_url, bot_token }: TelegramSettings): 
       },
       parseRefusal,
     });
+}
+
+export async function downloadTelegramPhoto(
+  settings: TelegramSettings,
+  fileId: string,
+): Promise<Buffer> {
+  const { file_path = '' } = await createTelegramApi(settings)
+    .getFile(fileId)
+    .catch((error: unknown) => {
+      throw new Error(`getFile failed with reason ${classifyTelegramError(error).reason}`);
+    });
+
+  return downloadPhoto(`${settings.api_url}/file/bot${settings.bot_token}/${file_path}`);
 }
 
 /** Long-polls for updates. Passing `offset` confirms every update below it. */

@@ -28,7 +28,10 @@ export const contactSchema = z.object({
   profile: z.object({ name: z.string().optional() }).optional(),
 });
 
-const mediaSchema = z.object({ caption: z.string(), filename: z.string() }).partial().optional();
+const mediaSchema = z
+  .object({ id: z.string(), caption: z.string(), filename: z.string() })
+  .partial()
+  .optional();
 
 export const messageSchema = z.object({
   id: z.string().optional(),
@@ -78,6 +81,7 @@ export function convertMessage(
     sender_address: message.from ? `+${message.from}` : message.from_user_id,
     sender_name: contacts.find(({ wa_id }) => wa_id === message.from)?.profile?.name ?? '',
     content_kind: CONTENT_KINDS_BY_TYPE.get(message.type) ?? 'other',
+    photo_file_id: message.image?.id,
     text: getText(message),
     sent_at: message.timestamp,
   };

@@ -1,7 +1,9 @@
 import { listTemplateParameters } from '@domkrat/core/messages/templates';
 import { z } from 'zod';
+import { downloadPhoto } from '../downloadPhoto';
 import {
   apiUrlSchema,
+  SEND_TIMEOUT_MS,
   type MessageSender,
   type OutgoingMessage,
   type SendFailure,
@@ -22,6 +24,7 @@ export const whatsappSettingsSchema = z.object({
 export type WhatsAppSettings = z.output<typeof whatsappSettingsSchema>;
 
 const errorResponseSchema = z.object({ error: z.object({ code: z.number() }) });
+const mediaResponseSchema = z.object({ url: z.url() });
 
 /** A parameter may not be empty or contain a newline, a tab or a run of spaces. */
 function sanitizeParameter(value: string): string {
@@ -71,4 +74,18 @@ export function createWhatsAppSender({
       },
       parseRefusal,
     });
+}
+
+/** The media id gives a URL that lasts five minutes and needs the same token. */
+export async function downloadWhatsAppPhoto(
+  { api_url, access_token }: WhatsAppSettings,
+  mediaId: string,
+): Promise<Buffer> {
+  const headers = { Authorization: `Bearer ${access_token}` };
+  const response = await fetch(`${api_url}/${encodeURIComponent(mediaId)}`, {
+    headers,
+    signal: AbortSignal.timeout(SEND_TIMEOUT_MS),
+  });
+
+  return downloadPhoto(mediaResponseSchema.parse(await response.json()).url, headers);
 }

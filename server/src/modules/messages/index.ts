@@ -5,6 +5,7 @@ import { bookingReminderTask } from './automatic/bookingReminders';
 import { instalmentReminderTask } from './automatic/instalmentReminders';
 import { reviewRequestTask } from './automatic/reviewRequests';
 import { serviceReminderTask } from './automatic/serviceReminders';
+import { inboundPhotoHandler } from './conversations/inboundPhotos';
 import { conversationRoutes } from './conversations/routes';
 import { messageMergeReferences } from './mergeReferences';
 import { setTelegramCommand, setWhatsAppCommand } from './messengerSettings';
@@ -18,7 +19,7 @@ import { sendMessageBatch } from './worker/sendMessageBatch';
 export const messageModule: ServerModule = {
   routes: [...messageRoutes, ...conversationRoutes],
   syncSources: messageSyncSources,
-  jobHandlers: [defineJobHandler(messageBatchJob, sendMessageBatch)],
+  jobHandlers: [inboundPhotoHandler, defineJobHandler(messageBatchJob, sendMessageBatch)],
   periodicTasks: [
     { name: 'delete_expired_telegram_links', intervalMs: DAY_MS, run: deleteExpiredTelegramLinks },
     instalmentReminderTask,

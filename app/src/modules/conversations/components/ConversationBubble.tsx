@@ -13,6 +13,7 @@ import { getEnumEntry } from '../../../common/getEnumEntry';
 import { useOrganisation, useRow } from '../../../sync/useCache';
 import { CORNER_RADII, createStylesHook, TONE_COLORS } from '../../../theme';
 import { Button, Column, IconTile, Row, Text } from '../../../ui';
+import { PhotoStrip } from '../../media/components/PhotoStrip';
 import { MessageFailure } from '../../messages/components/MessageFailure';
 import { getStatusAppearance } from '../../messages/model/messageLabels';
 
@@ -30,16 +31,18 @@ export function InboundBubble({ message }: { message: InboundMessage }): ReactNo
   const styles = useStyles();
   const { time_zone } = useOrganisation();
   const attachmentLabel = getAttachmentLabel(message.content_kind);
+  const hasPhoto = message.photos.length > 0;
 
   return (
     <View style={[styles.bubble, styles.inbound]}>
-      {attachmentLabel !== null && (
+      {hasPhoto && <PhotoStrip photoIds={message.photos} />}
+      {!hasPhoto && attachmentLabel !== null && (
         <Row gap={10} style={styles.attachment}>
           <IconTile icon={getEnumEntry(ATTACHMENT_ICONS, message.content_kind, PaperclipIcon)} />
           <Column style={styles.attachmentText}>
             <Text variant="label">{attachmentLabel}</Text>
             <Text variant="detail" color="secondary">
-              В приложении не открывается
+              {message.content_kind === 'photo' ? 'Не загружено' : 'В приложении не открывается'}
             </Text>
           </Column>
         </Row>

@@ -5,15 +5,19 @@ import type { TenantContext, TenantWriteContext } from '../../../context';
 import { matchTenant } from '../../../database/conditions';
 import { inboundMessages } from '../../../database/schema/messages';
 import type { ReceivedMessage } from '../../../integrations/receivedMessage';
+import { enqueueJob } from '../../../jobs/job';
 import {
   listEmployeeIdsWithPermission,
   notifyEmployees,
 } from '../../notifications/notifyEmployees';
+import { inboundPhotoJob } from './inboundPhotos';
 import { IS_UNREAD } from './queries';
 import { listSenderClients, type Sender } from './senders';
 
 /** Anyone can write to a bot, and phones cache every unread message. */
 const MAX_HOURLY_COUNT_OF_UNKNOWN_SENDER = 50;
+/** Their photos also use up the media quota. */
+const MAX_HOURLY_PHOTO_COUNT_OF_UNKNOWN_SENDER = 10;
 
 function countRecentUnreadMessages(context: TenantContext, sender: Sender): Promise<number> {
   return context.database.$count(
@@ -53,6 +57,11 @@ export async function saveInboundMessage(
     .returning();
   if (!message) {
     return false;
+  }
+
+  const { channel, photo_file_id: file_id } = input;
+  if (file_id && (client || unreadCount < MAX_HOURLY_PHOTO_COUNT_OF_UNKNOWN_SENDER)) {
+    await enqueueJob(context, inboundPhotoJob, { message_id: message.id, channel, file_id });
   }
 
   if (unreadCount === 0) {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { saveTemplateSchema } from './schemas';
 import { TEMPLATES, TEMPLATE_NAMES } from './templateDefinitions';
-import { listTemplateParameters, renderTemplate } from './templates';
+import { buildWhatsAppBody, listTemplateParameters, renderTemplate } from './templates';
 
 function getTextError(text: string) {
   return saveTemplateSchema.safeParse({ template: 'winback', text }).error?.issues[0]?.message;
@@ -68,3 +68,11 @@ it.each(TEMPLATE_NAMES)(
     expect(TEMPLATES[template].defaultText).not.toMatch(/^\{|\}[.!]?$/);
   },
 );
+
+describe('buildWhatsAppBody', () => {
+  it('numbers the placeholders of the default text', () => {
+    expect(buildWhatsAppBody('car_ready')).toBe(
+      'Здравствуйте, {{1}}! Это {{2}}. Ваш автомобиль {{3}} готов, к оплате {{4}}. Ждём вас!',
+    );
+  });
+});

@@ -78,3 +78,9 @@ export function listTemplateParameters(
     renderTemplate(template, token, values),
   );
 }
+
+/** Returns the body that Meta approves, with the variables that `listTemplateParameters` fills. */
+export function buildWhatsAppBody(template: TemplateName): string {
+  let variableNumber = 0;
+  return TEMPLATES[template].defaultText.replace(TOKEN_PATTERN, () => `{{${++variableNumber}}}`);
+}

@@ -1,5 +1,7 @@
 import { idSchema } from '@domkrat/core/common/fieldSchemas';
 import type { MessageChannel } from '@domkrat/core/messages/schemas';
+import { TEMPLATE_NAMES } from '@domkrat/core/messages/templateDefinitions';
+import { buildWhatsAppBody, isAdvertisingTemplate } from '@domkrat/core/messages/templates';
 import { z } from 'zod';
 import { defineCliCommand } from '../../cliCommand';
 import type { TenantContext } from '../../context';
@@ -112,7 +114,8 @@ export const setTelegramCommand = defineCliCommand({
 
 export const setWhatsAppCommand = defineCliCommand({
   name: 'set-whatsapp',
-  description: "Set an organisation's WhatsApp Cloud API number and print its webhook settings",
+  description:
+    "Set an organisation's WhatsApp Cloud API number and print its webhook and templates",
   flags: {
     '--org-id <id>': 'id of the organisation',
     '--phone-number-id <id>': 'id of the sending number',
@@ -129,12 +132,18 @@ export const setWhatsAppCommand = defineCliCommand({
     dailyRecipientLimit: whatsappSettingsSchema.shape.daily_recipient_limit,
     apiUrl: whatsappSettingsSchema.shape.api_url,
   }),
-  run: (services, options) =>
-    setWhatsAppAccount(services, options.orgId, {
+  run: async (services, options) => ({
+    ...(await setWhatsAppAccount(services, options.orgId, {
       api_url: options.apiUrl,
       phone_number_id: options.phoneNumberId,
       access_token: options.accessToken,
       app_secret: options.appSecret,
       daily_recipient_limit: options.dailyRecipientLimit,
-    }),
+    })),
+    templates: TEMPLATE_NAMES.map((name) => ({
+      name,
+      category: isAdvertisingTemplate(name) ? 'MARKETING' : 'UTILITY',
+      body: buildWhatsAppBody(name),
+    })),
+  }),
 });

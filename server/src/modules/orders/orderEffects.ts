@@ -40,6 +40,7 @@ async function postStockChanges(
       type: qty < 0 ? 'out' : 'return',
       source: 'order',
       origin_id: line.id,
+      isNewOrigin: !previousLines.some(({ id }) => id === line.id),
       ref_id: orderId,
       qty,
       expected_cost: line.expected_cost,

@@ -10,6 +10,8 @@ export interface StockMovementInput extends LotMovement {
   item_id: string;
   type: MovementType;
   comment?: string;
+  /** True when `origin_id` holds no stock yet, so that its allocations need no loading. */
+  isNewOrigin?: boolean;
 }
 
 export interface ValuedMovement extends StockMovementInput {

@@ -24,7 +24,9 @@ const AUDIT_ACTIONS: Partial<Record<MovementSource, string>> = {
 
 /** A receipt prices the lots of an unknown cost. Its reversal also needs the other received costs. */
 function buildScope(movements: readonly StockMovementInput[]): StockScope {
-  const originIds = uniq(movements.map(({ origin_id }) => origin_id));
+  const originIds = uniq(
+    movements.filter(({ isNewOrigin }) => !isNewOrigin).map(({ origin_id }) => origin_id),
+  );
   const receipts = movements.filter(({ source }) => source === 'goods_receipt');
   const isUnknown = sql`${stockLots.is_cost_unknown}`;
 

@@ -55,6 +55,29 @@ function listAllocations(
     .where(and(matchTenant(context, stockAllocations), condition));
 }
 
+/** Returns the shortfalls of `items`, and their allocations to `originIds`. */
+async function listScopeAllocations(
+  context: TenantContext,
+  items: readonly ItemBalance[],
+  originIds: readonly string[],
+): Promise<StoredAllocation[]> {
+  const itemIds = items.map((item) => item.id);
+  // An item never has both a lot on hand and a shortfall.
+  const shortItemIds = items.filter((item) => item.qty < 0).map((item) => item.id);
+  if (shortItemIds.length === 0 && originIds.length === 0) {
+    return [];
+  }
+
+  const { item_id, lot_number, origin_id } = stockAllocations;
+  return listAllocations(
+    context,
+    or(
+      and(matchAny(item_id, shortItemIds), isNull(lot_number)),
+      and(matchAny(origin_id, originIds), matchAny(item_id, itemIds)),
+    ),
+  );
+}
+
 /** Returns the lots of `allocations` that are not among `loadedLots`. */
 async function listMissingLots(
   context: TenantContext,
@@ -97,7 +120,7 @@ async function listSiblingAllocations(
     : [];
 }
 
-/** Returns the stock of each of `items`. A new order line needs two statements. */
+/** Returns the stock of each of `items`. A new order line usually needs one statement. */
 export async function loadItemStocks(
   context: TenantContext,
   items: readonly ItemBalance[],
@@ -110,13 +133,7 @@ export async function loadItemStocks(
     context,
     and(isItemLot, or(sql`${stockLots.remaining_qty} > 0`, readLots)),
   );
-  const allocations = await listAllocations(
-    context,
-    and(
-      matchAny(stockAllocations.item_id, itemIds),
-      or(isNull(stockAllocations.lot_number), matchAny(stockAllocations.origin_id, originIds)),
-    ),
-  );
+  const allocations = await listScopeAllocations(context, items, originIds);
   const allocatedLots = await listMissingLots(context, allocations, lots);
   const repricedLots = changedLots ? await listLots(context, and(isItemLot, changedLots)) : [];
   const repricedAllocations = await listAllocationsOfLots(context, repricedLots);

@@ -1,8 +1,8 @@
 import { divideAmount } from '@domkrat/core/common/money';
 import { estimateLineCost } from '@domkrat/core/orders/lineCosts';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import isMatch from 'es-toolkit/compat/isMatch';
 import { pick } from 'es-toolkit';
+import isMatch from 'es-toolkit/compat/isMatch';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchReference, matchRows, sumValues } from '../../database/conditions';
 import {

@@ -105,6 +105,14 @@ describe('a supplier return from a corrected line', () => {
     expect((await getOrder(director, order)).lines[0].shortfall_qty).toBe(1);
   });
 
+  it("keeps a later order's shortfall in the item's qty", async () => {
+    await createTestOrder(director, { lines: [buildGoodsLine(item, 9)] });
+
+    await correctReceipt([correctedLine]);
+
+    expect((await getItem(director, item)).qty).toBe(-1);
+  });
+
   it('follows the receipt to another supplier', async () => {
     const otherSupplier = await createTestSupplier(director, { name: 'Север' });
 

@@ -1,3 +1,4 @@
+import { sumQuantities } from '@domkrat/core/common/quantity';
 import type { Allocation, ItemStock } from '@domkrat/core/stock/lots/itemStock';
 import { and, getTableColumns, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { differenceBy, groupBy, sortBy, uniq, uniqBy } from 'es-toolkit';
@@ -55,15 +56,25 @@ function listAllocations(
     .where(and(matchTenant(context, stockAllocations), condition));
 }
 
+/** An item's `qty` is the remainder of its lots less its shortfalls. */
+function listShortItemIds(items: readonly ItemBalance[], lots: readonly StockLotRow[]): string[] {
+  const lotsByItemId = groupBy(lots, (lot) => lot.item_id);
+
+  function hasShortfall({ id, qty }: ItemBalance): boolean {
+    return qty < sumQuantities((lotsByItemId[id] ?? []).map((lot) => lot.remaining_qty));
+  }
+  return items.filter(hasShortfall).map((item) => item.id);
+}
+
 /** Returns the shortfalls of `items`, and their allocations to `originIds`. */
 async function listScopeAllocations(
   context: TenantContext,
   items: readonly ItemBalance[],
+  lotsOnHand: readonly StockLotRow[],
   originIds: readonly string[],
 ): Promise<StoredAllocation[]> {
   const itemIds = items.map((item) => item.id);
-  // An item never has both a lot on hand and a shortfall.
-  const shortItemIds = items.filter((item) => item.qty < 0).map((item) => item.id);
+  const shortItemIds = listShortItemIds(items, lotsOnHand);
   if (shortItemIds.length === 0 && originIds.length === 0) {
     return [];
   }
@@ -133,7 +144,7 @@ export async function loadItemStocks(
     context,
     and(isItemLot, or(sql`${stockLots.remaining_qty} > 0`, readLots)),
   );
-  const allocations = await listScopeAllocations(context, items, originIds);
+  const allocations = await listScopeAllocations(context, items, lots, originIds);
   const allocatedLots = await listMissingLots(context, allocations, lots);
   const repricedLots = changedLots ? await listLots(context, and(isItemLot, changedLots)) : [];
   const repricedAllocations = await listAllocationsOfLots(context, repricedLots);

@@ -108,6 +108,15 @@ describe('a cursor from before a start of PostgreSQL', () => {
     expect(await isResetRequired()).toBe(false);
   });
 
+  it('starts a full sync when its last page was read at a lost revision', async () => {
+    const cursor = decodeCursor(directorCursor, syncCursorSchema);
+    directorCursor = encodeCursor({ ...cursor, revision: cursor.revision - 1 });
+
+    await updateOrganisationRow('current_revision = current_revision - 1');
+
+    expect(await isResetRequired()).toBe(true);
+  });
+
   it('starts a full sync when a restored snapshot has issued its revision again', async () => {
     await updateOrganisationRow('current_revision = current_revision - 1');
 

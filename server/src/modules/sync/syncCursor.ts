@@ -57,7 +57,8 @@ export function isCursorAhead(context: EmployeeContext, cursor: SyncCursor): boo
 /** False when the phone may hold writes that a restore has lost, whatever was written since. */
 export function isCursorInHistory(organisation: OrganisationRow, { history }: SyncCursor): boolean {
   return (
-    history?.id === organisation.history_id ||
+    (history?.id === organisation.history_id &&
+      history.revision <= organisation.current_revision) ||
     (history?.id === organisation.previous_history_id &&
       history.revision <= organisation.previous_history_revision)
   );

@@ -179,6 +179,19 @@ describe('a phone in free text', () => {
     expect((await admin.get(`/orders/${order.id}`)).data.notes).toBe(`${notes}. Готов`);
   });
 
+  it('survives the restoration of a masked text that lost a conflict', async () => {
+    const path = `/orders/${order.id}`;
+    const { conflicts } = await mechanic.patch(
+      path,
+      { notes: 'Сын: 8 900 555-00-11' },
+      { edited_at: '2020-01-01T00:00:00Z' },
+    );
+
+    await requireData(mechanic.patch(path, { notes: conflicts[0].losing_value }));
+
+    expect((await admin.get(path)).data.notes).toBe('Сын: 8 900 555-00-11');
+  });
+
   it("survives an edit of a booking's masked notes", async () => {
     const { id } = await createTestBooking(admin, buildSlot(mechanic, '13:00', '14:00'), { notes });
     const employee = await createTestEmployee(server, orgId, {

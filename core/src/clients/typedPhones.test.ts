@@ -34,6 +34,14 @@ describe('restoreTypedPhones', () => {
     );
   });
 
+  it.each([
+    ['арт. •••••••4567', 'арт. [•••••••4567]'],
+    ['•••••••45670', '[•••••••4567]0'],
+    ['x•••••••4567', 'x[•••••••4567]'],
+  ])('keeps the phone of %s maskable', (editedText, expected) => {
+    expect(maskTypedPhones(restoreTypedPhones(editedText, '89001234567'))).toBe(expected);
+  });
+
   it('restores two phones with one suffix in their order', () => {
     expect(restoreTypedPhones('•••••••4567 и •••••••4567', '89001234567, 89121114567')).toBe(
       '89001234567 и 89121114567',

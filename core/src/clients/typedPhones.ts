@@ -25,16 +25,39 @@ export function maskTypedPhones(text: string): string {
   return text.replace(PHONE_PATTERN, maskPhone);
 }
 
-/** Puts the phones of `storedText` back into `editedText`, an edit of its masked form. */
-export function restoreTypedPhones(editedText: string, storedText: string): string {
+export function listTypedPhones(text: string): string[] {
+  return text.match(PHONE_PATTERN) ?? [];
+}
+
+function replaceMasks(
+  text: string,
+  phones: readonly string[],
+  formatPhone: (phone: string) => string,
+): string {
+  const unusedPhones = [...phones];
+
+  return text.replace(MASKED_PHONE_PATTERN, (maskedPhone) => {
+    const index = unusedPhones.findIndex((phone) => maskPhone(phone) === maskedPhone);
+    const [phone] = index === -1 ? [] : unusedPhones.splice(index, 1);
+    return phone ? formatPhone(phone) : maskedPhone;
+  });
+}
+
+/** Replaces each mask in `editedText` with its phone from `storedText`, or else from `otherPhones`. */
+export function restoreTypedPhones(
+  editedText: string,
+  storedText: string,
+  otherPhones: readonly string[] = [],
+): string {
   if (!editedText.includes(MASK)) {
     return editedText;
   }
 
-  const phones: string[] = storedText.match(PHONE_PATTERN) ?? [];
-  return editedText.replace(MASKED_PHONE_PATTERN, (maskedPhone) => {
-    const index = phones.findIndex((phone) => maskPhone(phone) === maskedPhone);
-    const [phone = maskedPhone] = index === -1 ? [] : phones.splice(index, 1);
-    return phone;
-  });
+  const phones = [...listTypedPhones(storedText), ...otherPhones];
+  const restoredText = replaceMasks(editedText, phones, (phone) => phone);
+
+  // Beside a digit, a Latin letter or «арт.», a phone is masked only if brackets separate it.
+  return maskTypedPhones(restoredText) === maskTypedPhones(editedText)
+    ? restoredText
+    : replaceMasks(editedText, phones, (phone) => `[${phone}]`);
 }

@@ -58,6 +58,8 @@ export interface FieldEdit {
   session_id: string | null;
   /** Absent when no employee made the edit, and in edits stored by release 1.0.0. */
   employee_id?: string;
+  /** The phones of the last text that lost a conflict. Its author may send them back masked. */
+  losing_phones?: string[];
 }
 export type FieldEdits = Partial<Record<string, FieldEdit>>;
 

@@ -1,8 +1,8 @@
 import type { Patch } from '@domkrat/core/api/envelope';
-import { restoreTypedPhones } from '@domkrat/core/clients/typedPhones';
+import { listTypedPhones, restoreTypedPhones } from '@domkrat/core/clients/typedPhones';
 import { isEqual } from 'es-toolkit';
 import type { TenantContext, TenantWriteContext } from '../context';
-import type { FieldEdits } from '../database/columns';
+import type { FieldEdit, FieldEdits } from '../database/columns';
 import { recordEditConflict, type ConflictingRow } from './editConflicts';
 
 interface MergeableRow extends ConflictingRow {
@@ -16,10 +16,19 @@ export function resolveEditTime(context: TenantContext, deviceTime: string | und
 }
 
 /** An employee without `clients.view_contacts` edits free text whose phones are masked. */
-function restoreMaskedValue<Value>(value: Value, storedValue: unknown): Value {
+function restoreMaskedValue<Value>(
+  value: Value,
+  storedValue: unknown,
+  lastEdit?: FieldEdit,
+): Value {
   return typeof value === 'string' && typeof storedValue === 'string'
-    ? (restoreTypedPhones(value, storedValue) as Value)
+    ? (restoreTypedPhones(value, storedValue, lastEdit?.losing_phones) as Value)
     : value;
+}
+
+function addLosingPhones(edit: FieldEdit, losingValue: unknown): FieldEdit {
+  const losing_phones = typeof losingValue === 'string' ? listTypedPhones(losingValue) : [];
+  return losing_phones.length > 0 ? { ...edit, losing_phones } : edit;
 }
 
 /**
@@ -45,16 +54,16 @@ export function mergePatch<Fields extends object>(
   const fieldEdits = { ...row.field_edits };
 
   for (const field of Object.keys(patch.changed_fields) as (keyof Fields & string)[]) {
-    const value = restoreMaskedValue(patch.changed_fields[field], row[field]);
     const editKey = editKeys[field] ?? field;
     const lastEdit = row.field_edits[editKey];
+    const value = restoreMaskedValue(patch.changed_fields[field], row[field], lastEdit);
 
     // A stored time later than now was written while the server's clock was ahead.
     const isApplied =
       !lastEdit || editedAt >= lastEdit.edited_at || lastEdit.edited_at > context.now;
     if (isApplied) {
       winningFields[field] = value;
-      fieldEdits[editKey] = edit;
+      fieldEdits[editKey] = { ...lastEdit, ...edit };
     }
 
     const isConcurrent =
@@ -73,6 +82,7 @@ export function mergePatch<Fields extends object>(
         is_applied: isApplied,
         ...values,
       };
+      fieldEdits[editKey] = addLosingPhones(fieldEdits[editKey] ?? edit, values.losing_value);
       context.conflicts.push(conflict);
       recordEditConflict(context, row, conflict, lastEdit?.employee_id ?? null);
       context.auditEvents.push({

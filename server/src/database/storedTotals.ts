@@ -9,3 +9,12 @@ export type TotalsContext = Pick<TenantContext, 'database' | 'organisation'>;
 export function addInsertedValue(column: AnyPgColumn): SQL {
   return sql`${column} + excluded.${sql.identifier(column.name)}`;
 }
+
+/** For an UPDATE of several rows: the stored value of `column` plus the amount of the row's id. */
+export function addRowAmount(
+  column: AnyPgColumn,
+  idColumn: AnyPgColumn,
+  amountsById: Record<string, number>,
+): SQL {
+  return sql`${column} + (${JSON.stringify(amountsById)}::jsonb ->> ${idColumn}::text)::bigint`;
+}

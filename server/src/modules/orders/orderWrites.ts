@@ -9,6 +9,7 @@ import { insertRows } from '../../database/insertRows';
 import { matchImportKeys } from '../../database/orderConditions';
 import type { BoardColumnRow } from '../../database/schema/board';
 import { workOrders, type WorkOrderRow } from '../../database/schema/orders';
+import { addRowAmount } from '../../database/storedTotals';
 
 export type NewOrder = Omit<
   typeof workOrders.$inferInsert,
@@ -98,10 +99,9 @@ export async function addPaidAmounts(
     groupBy(entries, (entry) => entry.order_id),
     (orderEntries) => sumMoney(orderEntries),
   );
-  const amount = sql`(${JSON.stringify(amountsById)}::jsonb ->> ${workOrders.id}::text)::bigint`;
   await context.database
     .update(workOrders)
-    .set({ paid: sql`${workOrders.paid} + ${amount}` })
+    .set({ paid: addRowAmount(workOrders.paid, workOrders.id, amountsById) })
     .where(matchRows(context, workOrders, Object.keys(amountsById)));
 }
 

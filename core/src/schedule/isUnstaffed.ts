@@ -7,7 +7,7 @@ import type { Booking } from './schemas';
 import {
   getWorkingRange,
   isWithinWorkingHours,
-  type BookableSchedule,
+  type MechanicCalendar,
   type WorkCalendar,
 } from './workingHours';
 
@@ -28,7 +28,7 @@ const getHoursCheck = memoizeByReference((workingHours: WorkCalendar['workingHou
 
 /** True when the booking still needs a mechanic, and its own is inactive or not working then. */
 export function isUnstaffed(
-  schedule: WorkCalendar & Pick<BookableSchedule, 'mechanicIds'>,
+  schedule: MechanicCalendar,
   orders: OrderLookup,
   booking: Booking,
   now: number,

@@ -29,6 +29,11 @@ export interface Schedule<Row extends BookedSlot = BookedSlot> extends WorkCalen
   bookings: readonly Row[];
 }
 
+/** A calendar with the employees who can take a new booking. */
+export interface MechanicCalendar extends WorkCalendar {
+  mechanicIds: readonly string[];
+}
+
 /** A schedule with the employees and the bays that can take a new booking. */
 export interface BookableSchedule<Row extends BookedSlot = BookedSlot> extends Schedule<Row> {
   mechanicIds: readonly string[];

@@ -1,25 +1,9 @@
 import { addDays } from '@domkrat/core/common/localTime';
 import type { TimeRange } from '@domkrat/core/schedule/schemas';
-import {
-  getWorkingRange,
-  type BookableSchedule,
-  type WorkCalendar,
-} from '@domkrat/core/schedule/workingHours';
+import { getWorkingRange, type MechanicCalendar } from '@domkrat/core/schedule/workingHours';
 import { range } from 'es-toolkit';
 import { getToday, type TenantContext } from '../../context';
-import { listBookableEmployeeIds } from '../schedule/freeSlots';
-import { loadWorkCalendar } from '../schedule/queries';
 import { OFFERED_DAY_COUNT } from './offeredSlots';
-
-export type MechanicCalendar = WorkCalendar & Pick<BookableSchedule, 'mechanicIds'>;
-
-/** The part of `loadOfferedSchedule` that `findOpeningHours` needs. */
-export async function loadMechanicCalendar(context: TenantContext): Promise<MechanicCalendar> {
-  const today = getToday(context);
-  const calendar = await loadWorkCalendar(context, today, addDays(today, OFFERED_DAY_COUNT - 1));
-
-  return { ...calendar, mechanicIds: await listBookableEmployeeIds(context, calendar) };
-}
 
 /** Returns the mechanics' earliest start and latest end in the offered period, or null when none works. */
 export function findOpeningHours(

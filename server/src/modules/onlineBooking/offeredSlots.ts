@@ -8,10 +8,10 @@ import {
 import type { Slot } from '@domkrat/core/schedule/schemas';
 import { GRID_STEP_MS } from '@domkrat/core/schedule/slotSearch';
 import { listHourlySlots } from '@domkrat/core/schedule/slotSuggestions';
-import type { BookableSchedule } from '@domkrat/core/schedule/workingHours';
+import type { BookableSchedule, MechanicCalendar } from '@domkrat/core/schedule/workingHours';
 import { range } from 'es-toolkit';
 import { getToday, type TenantContext } from '../../context';
-import { findFreeSlotAt, loadBookableSchedule } from '../schedule/freeSlots';
+import { findFreeSlotAt, loadBookableSchedule, loadMechanicCalendar } from '../schedule/freeSlots';
 import { calculateWorkMinutes, type WorkOption } from './bookingPage';
 
 export const OFFERED_DAY_COUNT = 14;
@@ -33,6 +33,11 @@ function getLastOfferedDate(context: TenantContext): LocalDate {
 /** Loads the schedule from today through the offered period. */
 export function loadOfferedSchedule(context: TenantContext): Promise<BookableSchedule> {
   return loadBookableSchedule(context, getToday(context), getLastOfferedDate(context));
+}
+
+/** `loadOfferedSchedule` without the bookings and the bays. */
+export function loadOfferedCalendar(context: TenantContext): Promise<MechanicCalendar> {
+  return loadMechanicCalendar(context, getToday(context), getLastOfferedDate(context));
 }
 
 /** Returns the earliest start of each hour with a free mechanic and, if there are bays, a free bay. */

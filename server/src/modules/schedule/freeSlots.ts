@@ -4,6 +4,7 @@ import { findExactSlot } from '@domkrat/core/schedule/slotSuggestions';
 import {
   isBookableEmployee,
   type BookableSchedule,
+  type MechanicCalendar,
   type WorkCalendar,
 } from '@domkrat/core/schedule/workingHours';
 import { and, not } from 'drizzle-orm';
@@ -11,9 +12,9 @@ import type { TenantContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { employees } from '../../database/schema/employees';
 import { bays } from '../../database/schema/schedule';
-import { loadSchedule } from './queries';
+import { loadSchedule, loadWorkCalendar } from './queries';
 
-export async function listBookableEmployeeIds(
+async function listBookableEmployeeIds(
   context: TenantContext,
   calendar: WorkCalendar,
 ): Promise<string[]> {
@@ -24,6 +25,16 @@ export async function listBookableEmployeeIds(
     .orderBy(employees.name);
 
   return rows.filter((row) => isBookableEmployee(calendar, row)).map(({ id }) => id);
+}
+
+export async function loadMechanicCalendar(
+  context: TenantContext,
+  startDate: LocalDate,
+  endDate: LocalDate,
+): Promise<MechanicCalendar> {
+  const calendar = await loadWorkCalendar(context, startDate, endDate);
+
+  return { ...calendar, mechanicIds: await listBookableEmployeeIds(context, calendar) };
 }
 
 export async function loadBookableSchedule(

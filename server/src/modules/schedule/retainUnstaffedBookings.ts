@@ -1,20 +1,18 @@
 import { addMilliseconds, DAY_MS, getLocalDate } from '@domkrat/core/common/localTime';
 import { isUnstaffed } from '@domkrat/core/schedule/isUnstaffed';
-import { isBookableEmployee } from '@domkrat/core/schedule/workingHours';
 import { CACHE_RETENTION_DAYS } from '@domkrat/core/sync/schemas';
 import { and, between, eq, not } from 'drizzle-orm';
 import { compact, groupBy } from 'es-toolkit';
 import { getToday, type TenantContext } from '../../context';
 import { loadTenantContext } from '../../database/organisationQueries';
 import { listRowsByIds } from '../../database/rowsById';
-import { employees } from '../../database/schema/employees';
 import { workOrders } from '../../database/schema/orders';
 import { bookings, type BookingRow } from '../../database/schema/schedule';
 import { processAllItems } from '../../jobs/processAllItems';
 import type { Services } from '../../services';
 import { runTenantWrite } from '../../writes/runTenantWrite';
 import { saveBookingChanges } from './bookingWrites';
-import { loadWorkCalendar } from './queries';
+import { loadMechanicCalendar } from './freeSlots';
 
 /** A booking is checked on each of its last days in the cache, so downtime skips none. */
 const CHECKED_DAY_COUNT = 7;
@@ -25,24 +23,16 @@ async function filterUnstaffedBookings(
   minStart: string,
 ): Promise<BookingRow[]> {
   const startDate = getLocalDate(minStart, context.organisation.time_zone);
-  const calendar = await loadWorkCalendar(context, startDate, getToday(context));
-  const mechanics = await listRowsByIds(
-    context,
-    employees,
-    candidates.map((booking) => booking.mechanic_id),
-  );
+  const calendar = await loadMechanicCalendar(context, startDate, getToday(context));
   const orders = await listRowsByIds(
     context,
     workOrders,
     compact(candidates.map((booking) => booking.order_id)),
   );
 
-  const mechanicIds = mechanics
-    .filter((mechanic) => isBookableEmployee(calendar, mechanic))
-    .map(({ id }) => id);
   const ordersById = new Map(orders.map((order) => [order.id, order]));
   return candidates.filter((booking) =>
-    isUnstaffed({ ...calendar, mechanicIds }, ordersById, booking, Date.parse(context.now)),
+    isUnstaffed(calendar, ordersById, booking, Date.parse(context.now)),
   );
 }
 

@@ -1,13 +1,14 @@
 import { formatTimeOfDay } from '@domkrat/core/common/dateFormat';
 import { html, type Html } from '@domkrat/core/common/html';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
+import type { MechanicCalendar } from '@domkrat/core/schedule/workingHours';
 import type { BookingPage, WorkOption } from '../../onlineBooking/bookingPage';
+import { findOpeningHours } from '../../onlineBooking/findOpeningHours';
 import {
-  findOpeningHours,
-  loadMechanicCalendar,
-  type MechanicCalendar,
-} from '../../onlineBooking/findOpeningHours';
-import { listOfferedStarts, loadOfferedSchedule } from '../../onlineBooking/offeredSlots';
+  listOfferedStarts,
+  loadOfferedCalendar,
+  loadOfferedSchedule,
+} from '../../onlineBooking/offeredSlots';
 import { renderDocument } from '../views/document';
 import { renderFooter } from '../views/orderPage';
 import { renderContactSection, renderFieldError, renderWorkSection } from './formFields';
@@ -61,7 +62,7 @@ function renderCallNotice({ context }: BookingPage, message: string): Html {
 export async function renderWorkPage(page: BookingPage, state: FormState): Promise<Html> {
   return renderFormDocument(
     page,
-    await loadMechanicCalendar(page.context),
+    await loadOfferedCalendar(page.context),
     html`<form method="get" action="${page.path}#time">
       <div class="stack" id="time">
         ${renderFieldError(state.errors?.work)} ${renderWorkSection(page, state)}

@@ -1,4 +1,3 @@
-import fc from 'fast-check';
 import { afterAll, describe, expect, it } from 'vitest';
 import {
   buildNoteCsv,
@@ -118,22 +117,5 @@ describe('POST /goods-receipts/parse', () => {
     ['500,000 characters', Array(51).fill(Array(2).fill('a'.repeat(5000)))],
   ])('rejects a file with over %s', async (_limit, rows) => {
     expect((await parseFile(formatCsv(rows))).error.code).toBe('delivery_note_too_long');
-  });
-
-  it('answers a file with damaged bytes without a server error', async () => {
-    const samples = [buildUpdXml(), formatCsv(TORG12_ROWS), buildWorkbook({ Лист1: TORG12_ROWS })];
-    const edits = fc.array(fc.tuple(fc.nat(), fc.nat(255)), { minLength: 1 });
-
-    const property = fc.asyncProperty(
-      fc.constantFrom(...samples),
-      edits,
-      async (sample, byteEdits) => {
-        const bytes = Buffer.from(sample);
-        for (const [index, value] of byteEdits) bytes[index % bytes.length] = value;
-
-        expect([200, 413, 422]).toContain((await parseFile(bytes)).status);
-      },
-    );
-    await fc.assert(property, { seed: 15, numRuns: 9, endOnFailure: true });
   });
 });

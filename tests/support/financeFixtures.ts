@@ -33,9 +33,13 @@ export function readSheetRows(bytes: Uint8Array) {
   );
 }
 
-/** Returns the rows of the accountant's export for January 2027, by sheet name. */
-export async function downloadSheets({ apiUrl }: { apiUrl: string }, employee: TestEmployee) {
-  const response = await fetch(`${apiUrl}/reports/export?${new URLSearchParams(JANUARY)}`, {
+/** Returns the rows of the accountant's export by sheet name, by default for January 2027. */
+export async function downloadSheets(
+  { apiUrl }: { apiUrl: string },
+  employee: TestEmployee,
+  range = JANUARY,
+) {
+  const response = await fetch(`${apiUrl}/reports/export?${new URLSearchParams(range)}`, {
     headers: { Authorization: `Bearer ${employee.tokens.access_token}` },
   });
   return readSheetRows(new Uint8Array(await response.arrayBuffer()));

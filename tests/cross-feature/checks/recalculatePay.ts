@@ -1,6 +1,6 @@
 // Restates the pay rules in integer arithmetic. It shares no code with the product.
 
-function roundRatio(amount: number, numerator: number, denominator: number) {
+export function roundRatio(amount: number, numerator: number, denominator: number) {
   const [dividend, divisor] = [numerator, denominator].map((value) =>
     BigInt(Math.round(value * 1000)),
   );
@@ -25,11 +25,8 @@ function splitAmount(amount: number, shares) {
 }
 
 function listMechanicIds(order): string[] {
-  return [
-    ...new Set<string>(
-      order.lines.flatMap((line) => line.mechanic_shares.map((share) => share.employee_id)),
-    ),
-  ];
+  const ids = order.lines.flatMap((line) => line.mechanic_shares.map((share) => share.employee_id));
+  return ids.length > 0 ? [...new Set<string>(ids)] : [order.mechanic_id];
 }
 
 function calculateServicePay(order, line, employee) {
@@ -51,11 +48,13 @@ function calculatePromoPay(order, line, employee, promoPercent: number) {
   return isOnlyRecipient ? roundRatio(line.total, promoPercent, 100) : 0;
 }
 
-/** Returns what the closed `orders` owe `employee`, if every goods line earns `promoPercent`. */
-export function recalculatePay(orders, employee, promoPercent: number) {
+/** Returns what the closed `orders` owe `employee`, if no rate has changed since their handover. */
+export function recalculatePay(orders, employee, items) {
   let pay = 0;
 
-  for (const order of orders.filter(({ status }) => status === 'closed')) {
+  for (const order of orders.filter(
+    ({ status, kind }) => status === 'closed' && kind !== 'imported',
+  )) {
     const originalOrder = orders.find(({ id }) => id === order.original_order_id);
     if (order.is_mechanic_fault && listMechanicIds(originalOrder).includes(employee.id)) continue;
 
@@ -64,7 +63,12 @@ export function recalculatePay(orders, employee, promoPercent: number) {
       const linePay =
         line.kind === 'service'
           ? calculateServicePay(order, line, employee)
-          : calculatePromoPay(order, line, employee, promoPercent);
+          : calculatePromoPay(
+              order,
+              line,
+              employee,
+              items.find(({ id }) => id === line.item_id)?.promo_pct ?? 0,
+            );
       pay += subtractReturned(linePay, line);
       turnover += subtractReturned(line.total, line);
     }

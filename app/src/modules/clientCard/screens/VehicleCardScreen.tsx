@@ -140,7 +140,7 @@ export function VehicleCardScreen(): ReactNode {
           <>
             {canEdit && <DuplicateVehicleRow vehicle={vehicle} />}
             <VehicleDetails vehicle={vehicle} owner={owner} />
-            <DueServicesSection vehicleId={vehicleId} />
+            <DueServicesSection vehicle={vehicle} />
             <VehicleRecommendationsSection vehicleId={vehicleId} />
             <VehicleInspectionsSection vehicleId={vehicleId} />
             <Text variant="label" color="secondary" role="heading">

@@ -20,6 +20,7 @@ export function HeaderTitle({ title, subtitle, isOnBand }: Props): ReactNode {
         numberOfLines={1}
         adjustsFontSizeToFit
         minimumFontScale={0.75}
+        maxFontSizeMultiplier={1.3}
       >
         {title}
       </Text>

@@ -34,6 +34,7 @@ export function PlanCard({ order, onPay, onReschedule }: Props): ReactNode {
   const [writeOffOrder, setWriteOffOrder] = useState<WorkOrder | null>(null);
   const plan = order.instalment_plan;
   const { status } = getPlanState(plan, useToday());
+  const amountText = <Text variant="amount">{formatMoney(plan.total - plan.paid)}</Text>;
 
   return (
     <Card gap={12} style={status === 'overdue' && styles.overdueCard}>
@@ -41,15 +42,18 @@ export function PlanCard({ order, onPay, onReschedule }: Props): ReactNode {
         style={styles.header}
         onPress={() => navigation.navigate('Order', { orderId: order.id })}
       >
-        <Row style={styles.plateRow}>
-          {vehicle && <PlateBadge vehicle={vehicle} />}
-          <Text fill variant="amount" align="right">
-            {formatMoney(plan.total - plan.paid)}
+        {vehicle && (
+          <Row justify="space-between" style={styles.plateRow}>
+            <PlateBadge vehicle={vehicle} />
+            {amountText}
+          </Row>
+        )}
+        <Row>
+          <Text fill variant="rowTitle" numberOfLines={2}>
+            {client?.name}
           </Text>
+          {!vehicle && amountText}
         </Row>
-        <Text variant="rowTitle" numberOfLines={2}>
-          {client?.name}
-        </Text>
         <Text variant="detail" color="secondary" numberOfLines={1}>
           {joinDetails([
             `Заказ ${formatOrderNumber(order)}`,

@@ -68,6 +68,7 @@ const CURRENT_INSPECTION: DemoInspection = {
       photoSvg: WORN_PAD_SVG,
     },
     'Диски передние': { status: 'warning', measurement: 24.1 },
+    'Тормозная жидкость': { status: 'warning', comment: 'Много влаги', answer: 'approved' },
     'Колодки задние': { measurement: 7 },
     Амортизаторы: { status: 'warning', comment: 'Запотевает левый', answer: 'declined' },
     'Воздушный фильтр': { status: 'warning', comment: 'Забит пылью', answer: 'approved' },

@@ -41,7 +41,7 @@ export function createStaff(
   });
 }
 
-function buildWeeklyPattern(today: LocalDate, dayOffOffsets: number[]): WorkingPattern {
+export function buildWeeklyPattern(today: LocalDate, dayOffOffsets: number[]): WorkingPattern {
   const dayOffIndexes = dayOffOffsets.map((offset) => getWeekdayIndex(addDays(today, offset)));
   const hours = { start: 9 * 60, end: 19 * 60 };
   return {

@@ -8,11 +8,12 @@ import { updateOrder } from '@domkrat/server/modules/orders/updateOrder';
 import { createBay } from '@domkrat/server/modules/schedule/bayWrites';
 import { createBooking } from '@domkrat/server/modules/schedule/createBooking';
 import { getBooking } from '@domkrat/server/modules/schedule/queries';
-import { setAbsence } from '@domkrat/server/modules/schedule/workCalendarWrites';
+import { setAbsence, setWorkingHours } from '@domkrat/server/modules/schedule/workCalendarWrites';
 import { ensureClientSaved, generateClient } from './ClientPool';
 import { REPAIRS, type Repair } from './data/repairs';
 import { scheduleWrite, type DemoShop } from './demoShop';
 import { getPastTime, getTime } from './demoTime';
+import { buildWeeklyPattern } from './staff';
 
 /** The start and end hours of each part, on consecutive days. */
 type Job = [Repair, ...[number, number][]];
@@ -119,6 +120,9 @@ export function scheduleWorkshopDay(shop: DemoShop): void {
         service_rate_pct: 35,
       });
       await createBay(context, { id: resources.bay_id, name: bayName });
+      await setWorkingHours(context, resources.mechanic_id, {
+        pattern: buildWeeklyPattern(shop.today, index % 2 === 0 ? [3, 4] : [5, 6]),
+      });
       if (isSick) {
         await setAbsence(context, randomUUID(), {
           employee_id: resources.mechanic_id,

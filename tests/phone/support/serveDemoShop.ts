@@ -25,7 +25,7 @@ const LINK_PARAMETERS_QUERY = `
     (select id from stocktakes limit 1) as "stocktakeId",
     (select id from suppliers limit 1) as "supplierId",
     (select id from supplier_orders limit 1) as "supplierOrderId",
-    (select id from supplier_entries limit 1) as "entryId",
+    (select id from supplier_entries where type = 'goods_receipt' limit 1) as "entryId",
     (select id from tyre_sets limit 1) as "tyreSetId",
     (select id from winback_campaigns limit 1) as "campaignId",
     '2027-01-14' as "date",

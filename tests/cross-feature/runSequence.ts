@@ -1,5 +1,6 @@
 import { ApiError } from '@domkrat/app/api/ApiError';
 import { addMilliseconds, MINUTE_MS } from '@domkrat/core/common/localTime';
+import { assertStockInvariants } from '../support/stockInvariants';
 import { OPERATIONS } from './operations';
 import { OFFLINE_ROLES, reconnectPhone } from './operations/network';
 import { repairRegister } from './operations/register';
@@ -47,6 +48,8 @@ async function runStep(shop: Shop, log: SequenceLog, name: string, prefersOfflin
         ? createOfflineStep(shop, role)
         : createOnlineStep(shop, role, (request) => log.acceptedRequests.push(request)),
     );
+    // The next movement of an item recalculates its totals, which would hide a violation.
+    await assertStockInvariants(shop.server, shop.orgId);
   } catch (error) {
     if (error instanceof NoCandidateError) return;
     if (!(error instanceof ApiError && expectedCodes.includes(error.code))) {

@@ -41,11 +41,18 @@ export function createMemoryStorage(entries = new Map<string, string>()) {
   };
 }
 
+interface DeviceOptions {
+  storage?: ReturnType<typeof createMemoryStorage>;
+  networkMode?: NetworkMode;
+  /** With it the loop starts after a failure of `loadStoredState`, as it does in the app. */
+  onLoadError?: (error: unknown) => void;
+}
+
 /** Runs the app's sync engine in Node, over a network that a test can break. */
 export async function startTestDevice(
   apiUrl: string,
   employee: TestEmployee,
-  { storage = createMemoryStorage(), networkMode = 'online' as NetworkMode } = {},
+  { storage = createMemoryStorage(), networkMode = 'online', onLoadError }: DeviceOptions = {},
 ) {
   const api = createApiClient({
     apiUrl,
@@ -82,7 +89,7 @@ export async function startTestDevice(
     onCacheReset: () => {},
     onChangesPulled: () => {},
   });
-  await engine.loadStoredState();
+  await engine.loadStoredState().catch(onLoadError);
   const loop = engine.runLoop();
 
   /** The cycle in progress may have started before the call, so this waits for two. */

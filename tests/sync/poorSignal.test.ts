@@ -185,4 +185,21 @@ describe('an interrupted write of the cache', () => {
 
     expect(device.getState().tables.clients.size).toBe(200);
   });
+
+  it('loses no earlier rows when it fails again at the next start', async () => {
+    await requireData(admin.post('/clients', { name: 'Орлова' }));
+    const firstDevice = await startDevice(server.apiUrl);
+    const failingWrite = interruptCacheWrite();
+    await insertClients();
+    await firstDevice.runSync();
+    await firstDevice.stop();
+
+    const device = await startTestDevice(server.apiUrl, admin, {
+      storage,
+      onLoadError: () => failingWrite.mockRestore(),
+    });
+    onTestFinished(device.stop);
+
+    expect(device.getState().tables.clients.size).toBe(201);
+  });
 });

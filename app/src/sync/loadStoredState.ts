@@ -18,6 +18,20 @@ async function readCacheAndPages(context: SyncContext): Promise<[Cache, SyncPage
   }
 }
 
+async function repeatCommit(
+  context: SyncContext,
+  storedCache: Cache,
+  pages: readonly SyncPage[],
+): Promise<void> {
+  try {
+    await commitPages(context, storedCache, pages);
+  } catch (error) {
+    // The loop lacks `storedCache`, to which pages of changes apply, so it must start a full sync.
+    if (!pages[0]?.reset_required) context.store.setState({ receivedPages: [] });
+    throw error;
+  }
+}
+
 export async function loadStoredState(context: SyncContext): Promise<void> {
   const [[storedCache, receivedPages], operations, unconfirmedWrites] = await Promise.all([
     readCacheAndPages(context),
@@ -29,7 +43,7 @@ export async function loadStoredState(context: SyncContext): Promise<void> {
 
   // The pages of a complete pull remain only when the app ended while it was writing them.
   if (receivedPages.at(-1)?.has_more === false) {
-    await commitPages(context, storedCache, receivedPages);
+    await repeatCommit(context, storedCache, receivedPages);
     return;
   }
 

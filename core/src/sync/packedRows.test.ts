@@ -29,4 +29,10 @@ describe('packed rows', () => {
 
     expect(json.match(/piece/g)).toHaveLength(1);
   });
+
+  it('have no column for each key of objects that are keyed by id', () => {
+    const rows = ['line1', 'line2', 'line3'].map((id) => ({ mechanic_names: { [id]: 'Орлов' } }));
+
+    expect(packToJson(rows)).toContain('[{"line2":"Орлов"},{"line3":"Орлов"}]');
+  });
 });

@@ -39,6 +39,12 @@ function isEmptyList(value: unknown): boolean {
   return Array.isArray(value) && value.length === 0;
 }
 
+/** False for objects keyed by id, whose columns would take time quadratic in their count. */
+function hasCommonField(objects: readonly Row[]): boolean {
+  const [field] = Object.keys(objects[0] ?? {});
+  return field !== undefined && objects.every((object) => field in object);
+}
+
 /** Each list has the index of its row, and undefined for a row that lacks the field. */
 function groupValuesByField(rows: readonly Row[]): Map<string, unknown[]> {
   const valuesByField = new Map<string, unknown[]>();
@@ -105,7 +111,7 @@ function packValues(values: unknown[]): PackedValues {
   if (values.every(isObjectList)) {
     return { objects: packRows(values.flat()), list_lengths: values.map((list) => list.length) };
   }
-  return values.every(isObject) ? { objects: packRows(values) } : values;
+  return values.every(isObject) && hasCommonField(values) ? { objects: packRows(values) } : values;
 }
 
 /** As JSON, the result for many rows takes a quarter to a half of their size. */

@@ -1,3 +1,4 @@
+import { unpackPage } from '@domkrat/app/sync/unpackPage';
 import { DAY_MS } from '@domkrat/core/common/localTime';
 import { PERMISSIONS } from '@domkrat/core/employees/permissions';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
@@ -171,6 +172,12 @@ describe('a phone in free text', () => {
     await requireData(admin.patch(`/clients/${order.client_id}`, { notes }));
 
     expect(await listSyncedRows(mechanic, 'clients')).toMatchObject([{ notes: maskedNotes }]);
+  });
+
+  it("is masked in a mechanic's packed sync page", async () => {
+    const page = await requireData(mechanic.get('/sync', { format: 'packed' }));
+
+    expect(unpackPage(page).changes.work_orders).toMatchObject([{ notes: maskedNotes }]);
   });
 
   it("survives a mechanic's edit of the masked text", async () => {

@@ -2,6 +2,7 @@ import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { ShieldCheckIcon } from 'phosphor-react-native/src/icons/ShieldCheck';
 import type { ReactNode } from 'react';
+import { sortByNewest } from '../../../common/sortByNewest';
 import { useRows } from '../../../sync/useCache';
 import { ListCard, ListRow, SwitchField } from '../../../ui';
 import { useOrder } from '../../orders/hooks/useOrder';
@@ -80,7 +81,7 @@ export function WarrantySection({ order }: { order: WorkOrder }): ReactNode {
       )}
       {warrantyOrders.length > 0 && (
         <ListCard>
-          {warrantyOrders.map((row) => (
+          {sortByNewest(warrantyOrders).map((row) => (
             <OrderLink
               key={row.id}
               orderId={row.id}

@@ -1,6 +1,7 @@
 import type { Vehicle } from '@domkrat/core/clients/schemas';
 import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { createQueryMatcher } from '@domkrat/core/common/search';
+import { sortBy } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useRows } from '../../../sync/useCache';
 import { Chip, Row, SearchField } from '../../../ui';
@@ -24,7 +25,9 @@ export function ClientVehicleChips({ clientId, onSelect }: Props): ReactNode {
   }
 
   const matchesQuery = createQueryMatcher(query);
-  const matches = vehicles.filter((vehicle) => matchesQuery(getVehicleSearchKey(vehicle)));
+  const matches = sortBy(vehicles, ['plate']).filter((vehicle) =>
+    matchesQuery(getVehicleSearchKey(vehicle)),
+  );
 
   return (
     <>

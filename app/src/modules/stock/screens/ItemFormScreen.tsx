@@ -3,6 +3,7 @@ import type { Item } from '@domkrat/core/stock/schemas';
 import { without } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
+import { sortByName } from '../../../common/sortByName';
 import { useRouteParams } from '../../../navigation/routeParams';
 import { useRow, useRows } from '../../../sync/useCache';
 import {
@@ -33,7 +34,7 @@ function ItemForm({ item }: { item: Item | undefined }): ReactNode {
   const unitLabel = getUnitLabel(useWatch({ control, name: 'unit' }));
   const cost = useWatch({ control, name: 'cost' });
   const isMarked = useWatch({ control, name: 'is_marked' });
-  const supplierOptions = useRows('suppliers')
+  const supplierOptions = sortByName(useRows('suppliers'))
     .filter(({ id, archived }) => !archived || id === item?.supplier_id)
     .map(({ id, name }) => ({ value: id, label: name }));
   const isRevalued = !!item && !item.is_cost_unknown && cost !== null && cost !== item.cost;

@@ -2,6 +2,7 @@ import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
 import { union } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
+import { sortByNewest } from '../../../../common/sortByNewest';
 import { useRows, useTable } from '../../../../sync/useCache';
 import { Chip } from '../../../../ui';
 import type { BookingForm } from '../../hooks/useBookingForm';
@@ -36,7 +37,7 @@ export function OrderChip({ form }: { form: BookingForm }): ReactNode {
       {isOpen && (
         <OrderPickerSheet
           title="Открытые заказы"
-          orders={union(listUnscheduledOrders(orders, bookings), orders)}
+          orders={union(listUnscheduledOrders(orders, bookings), sortByNewest(orders))}
           onSelect={selectOrder}
           onClose={() => setIsOpen(false)}
         />

@@ -10,9 +10,18 @@ import {
   type PrimaryKeyBuilder,
 } from 'drizzle-orm/pg-core';
 
+const UTC_TIMESTAMP_PATTERN = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d)(?:\.(\d{1,3}))?\+00$/;
+
 /** Converts PostgreSQL's `2027-01-08 05:00:00.12+00` to ISO 8601. */
 export function convertToIsoText(text: string): string {
-  return new Date(text).toISOString();
+  // Rearranging the text is several times faster than parsing and formatting a Date.
+  const match = UTC_TIMESTAMP_PATTERN.exec(text);
+  if (!match) {
+    return new Date(text).toISOString();
+  }
+
+  const [, date, time, fraction = ''] = match;
+  return `${date}T${time}.${fraction.padEnd(3, '0')}Z`;
 }
 
 /** A timestamptz that is read and written as an ISO 8601 string, as in the API. */

@@ -18,7 +18,7 @@ export function matchRow(context: TenantScope, table: TenantKeyColumns, id: stri
 }
 
 /** The subquery hides the count of `ids`, or PostgreSQL would plan again for every short list. */
-function matchIds(column: AnyPgColumn, ids: SQLWrapper): SQL {
+export function matchIds(column: AnyPgColumn, ids: SQLWrapper): SQL {
   return sql`${column} = any((select ${ids}::uuid[])::uuid[])`;
 }
 

@@ -1,23 +1,30 @@
 import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
-import { getTableName } from 'drizzle-orm';
+import { getTableColumns, getTableName, sql } from 'drizzle-orm';
 import type { PgTable } from 'drizzle-orm/pg-core';
 import type { TenantContext } from '../context';
 import { NotFoundError } from '../errors';
 import type { TenantKeyColumns } from './columns';
-import { matchRowPlaceholders } from './conditions';
-import { definePreparedQuery } from './connection';
+import { matchIds, matchTenant } from './conditions';
 
 type TenantTable<Row> = PgTable & TenantKeyColumns & { $inferSelect: Row };
 
-const getRowSelect = memoizeByReference((table: PgTable & TenantKeyColumns) =>
-  definePreparedQuery((database) =>
-    database
-      .select()
-      .from(table)
-      .where(matchRowPlaceholders(table))
-      .prepare(`select_${getTableName(table)}_by_ids`),
+const getSelectList = memoizeByReference((table: PgTable) =>
+  sql.raw(
+    Object.entries(getTableColumns(table))
+      .map(([field, column]) => `"${column.name}" as "${field}"`)
+      .join(', '),
   ),
 );
+
+/** Converts `rows` in place, as Drizzle's `select()` would at several times the cost. */
+function decodeRows(table: PgTable, rows: Record<string, unknown>[]): void {
+  for (const [field, column] of Object.entries(getTableColumns(table))) {
+    for (const row of rows) {
+      const value = row[field];
+      if (value !== null) row[field] = column.mapFromDriverValue(value);
+    }
+  }
+}
 
 export async function findRowById<Row>(
   context: TenantContext,
@@ -52,11 +59,11 @@ export async function listRowsByIds<Row>(
     return [];
   }
 
-  const prepareSelect = getRowSelect(table);
-  const rows = await prepareSelect(context.database).execute({
-    orgId: context.organisation.id,
-    ids,
-  });
+  const { rows } = await context.database.execute(
+    sql`select ${getSelectList(table)} from ${table}
+      where ${matchTenant(context, table)} and ${matchIds(table.id, sql.param(ids))}`,
+  );
+  decodeRows(table, rows);
 
   return rows as Row[];
 }

@@ -5,6 +5,8 @@ import { sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { EmployeeContext } from './context';
 import type { TenantKeyColumns } from './database/columns';
 
+const CACHE_RETENTION_HOURS = CACHE_RETENTION_DAYS * 24;
+
 interface TableSyncSource<Name extends SyncedTableName> {
   name: Name;
   /** The Drizzle table. */
@@ -29,5 +31,6 @@ export type SyncSource = { [Name in SyncedTableName]: TableSyncSource<Name> }[Sy
 
 /** The cache expiry of a record that finished at `finishedAt`; null when that is null. */
 export function addRetentionPeriod(finishedAt: SQLWrapper): SQL {
-  return sql`(${finishedAt} + make_interval(days => ${CACHE_RETENTION_DAYS}))`;
+  // Unlike days, hours are added without a calendar conversion of each scanned row.
+  return sql`(${finishedAt} + make_interval(hours => ${CACHE_RETENTION_HOURS}))`;
 }

@@ -5,7 +5,7 @@ import type { ClientRow } from '../../database/schema/clients';
 
 /** Returns the client as the employee may see it. */
 export function redactContacts(context: EmployeeContext, row: ClientRow): Client {
-  const client = { ...row, phone_suffix: getPhoneSuffix(row.phone) };
+  const client = { phone_suffix: getPhoneSuffix(row.phone), ...row };
 
   return context.permissions.has('clients.view_contacts')
     ? client

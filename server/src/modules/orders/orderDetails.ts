@@ -82,16 +82,17 @@ function redactLineCosts(line: OrderLine): OrderLine {
 
 function buildDetail(context: EmployeeContext, row: DetailRow): WorkOrder {
   const canViewCost = context.permissions.has('cost.view');
-  const lines = row.lines.map((line) => ({
-    ...line,
-    ...(isLineFree(line) && { is_free: true }),
-    supply_status: getSupplyStatus(line, row.status),
-    expected_at: line.expected_at && normalizeInstant(line.expected_at),
-  }));
+  const lines = row.lines.map((line): OrderLine =>
+    Object.assign(line, {
+      supply_status: getSupplyStatus(line, row.status),
+      expected_at: line.expected_at && normalizeInstant(line.expected_at),
+      ...(isLineFree(line) && { is_free: true }),
+    }),
+  );
 
   return {
-    ...row,
     amount_due: calculateAmountDue(row),
+    ...row,
     handover_snapshot: getVisibleSnapshot(context, row.handover_snapshot),
     lines: canViewCost ? lines : lines.map(redactLineCosts),
     payments: row.payments.map((payment) => ({

@@ -1,7 +1,7 @@
 import { promisify } from 'node:util';
 import { constants, gzip } from 'node:zlib';
 import type { RowFormat } from '@domkrat/core/sync/schemas';
-import { difference, union } from 'es-toolkit';
+import { difference, range, sumBy, union } from 'es-toolkit';
 import type { EmployeeContext } from '../../context';
 import type { SyncSource } from '../../syncSource';
 import { encodeChanges, type Changes } from './encodeChanges';
@@ -14,6 +14,9 @@ const MAX_PAGE_ROW_COUNT = 2000;
 const BATCH_ROW_COUNT = 1000;
 /** A smaller batch is counted at its plain size, which saves compressing an ordinary pull twice. */
 const MIN_COMPRESSED_BYTES = 20_000;
+/** The thread pool compresses the parts of a batch in parallel, each in one task. */
+const ESTIMATE_PART_BYTES = 100_000;
+const ESTIMATE_OPTIONS = { level: constants.Z_BEST_SPEED, chunkSize: ESTIMATE_PART_BYTES };
 
 const compress = promisify(gzip);
 
@@ -57,7 +60,13 @@ async function estimateResponseBytes(rows: PageRows): Promise<number> {
   if (json.length < MIN_COMPRESSED_BYTES) {
     return json.length;
   }
-  return (await compress(json, { level: constants.Z_BEST_SPEED })).length;
+
+  const parts = await Promise.all(
+    range(0, json.length, ESTIMATE_PART_BYTES).map((start) =>
+      compress(json.subarray(start, start + ESTIMATE_PART_BYTES), ESTIMATE_OPTIONS),
+    ),
+  );
+  return sumBy(parts, (part) => part.length);
 }
 
 function appendByTable<Value>(

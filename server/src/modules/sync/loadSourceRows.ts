@@ -19,7 +19,7 @@ export async function loadSourceRows(
 
   const expiries = await context.database
     .select({
-      id: sql<string>`${keyColumns.id}`,
+      id: keyColumns.id,
       expiresAt: sql`${selectCacheExpiry(context)}`.mapWith(convertToIsoText),
     })
     .from(keyColumns.id.table)
@@ -31,6 +31,6 @@ export async function loadSourceRows(
 
   return rows.map((row) => {
     const expiry = expiriesById.get(row.id) ?? undefined;
-    return { ...row, cached_until: expiry && expiry < context.now ? minExpiry : expiry };
+    return { cached_until: expiry && expiry < context.now ? minExpiry : expiry, ...row };
   });
 }

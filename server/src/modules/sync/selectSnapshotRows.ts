@@ -19,12 +19,13 @@ export async function countCachedRows(
   context: EmployeeContext,
   sources: SyncSource[],
 ): Promise<number> {
-  let rowCount = 0;
-  for (const source of sources) {
-    const { table } = source.keyColumns.id;
-    rowCount += await context.database.$count(table, matchCachedSet(context, source));
-  }
-  return rowCount;
+  const tableCounts = sources.map((source) =>
+    context.database.$count(source.keyColumns.id.table, matchCachedSet(context, source)),
+  );
+  const { rows } = await context.database.execute(
+    sql`select ${sql.join(tableCounts, sql` + `)} as row_count`,
+  );
+  return Number(rows[0]?.row_count);
 }
 
 async function listCachedRowIds(
@@ -35,13 +36,13 @@ async function listCachedRowIds(
 ): Promise<string[]> {
   const { id } = source.keyColumns;
   const rows = await context.database
-    .select({ id: sql<string>`${id}` })
+    .select({ id })
     .from(id.table)
     .where(and(matchCachedSet(context, source), lastId === undefined ? undefined : gt(id, lastId)))
     .orderBy(id)
     .limit(limit);
 
-  return rows.map((row) => row.id);
+  return rows.map((row) => row.id as string);
 }
 
 /**

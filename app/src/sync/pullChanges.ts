@@ -2,7 +2,7 @@ import { buildRequest } from '@domkrat/core/api/buildRequest';
 import { SECOND_MS } from '@domkrat/core/common/localTime';
 import { syncEndpoints } from '@domkrat/core/sync/endpoints';
 import { MAX_LONG_POLL_SECONDS, type RowFormat, type SyncPage } from '@domkrat/core/sync/schemas';
-import { noop } from 'es-toolkit';
+import { delay, noop } from 'es-toolkit';
 import { CACHE_SCHEMA_HASH } from './cacheSchemaHash';
 import { commitPages } from './commitPages';
 import { writePage } from './pageStorage';
@@ -81,7 +81,11 @@ export async function pullChanges(context: SyncContext, signals: PullSignals): P
     pageRequest = page.has_more
       ? fetchPage(context, page.cursor, 'packed', { stopSignal })
       : undefined;
-    pageRequest?.catch(noop);
+    if (pageRequest) {
+      pageRequest.catch(noop);
+      // Axios sends a request asynchronously, so it would wait until `page` is serialised.
+      await delay(0);
+    }
 
     await context.runCacheWrite(() => writePage(context, cursor, page));
     receivedPages = [...(page.reset_required ? [] : receivedPages), unpackPage(page)];

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { countDaysBetween, type LocalDate } from '../common/localTime';
 import { RECENT_REVENUE_DAY_COUNT } from '../dashboard/schemas';
 import type { Permission } from '../employees/permissions';
@@ -24,4 +25,24 @@ export function canViewShiftAmounts(
 
 export function hasShiftAmounts(shift: CashShift): shift is ShiftWithAmounts {
   return shift.totals !== undefined;
+}
+
+/** A till operator keeps `counted_cash` of the last shift, which is the default of the next float. */
+export function omitShiftAmounts(
+  shift: CashShift,
+  permissions: ReadonlySet<Permission>,
+  isLastShift: boolean,
+): CashShift {
+  const { counted_cash, ...redactedShift } = omit(shift, [
+    'float',
+    'float_difference',
+    'expected_cash',
+    'cash_difference',
+    'totals',
+    'collections',
+  ]);
+  const isDefaultFloat =
+    isLastShift && shift.status === 'closed' && permissions.has('till.operate');
+
+  return isDefaultFloat ? { ...redactedShift, counted_cash } : redactedShift;
 }

@@ -1,7 +1,8 @@
+import { omitOldAmounts } from '@domkrat/app/modules/shifts/model/omitOldAmounts';
 import { addDays } from '@domkrat/core/common/localTime';
 import { RECENT_REVENUE_DAY_COUNT } from '@domkrat/core/dashboard/schemas';
-import { ROLES, type Role } from '@domkrat/core/employees/permissions';
-import { mapValues, omitBy, pick, range } from 'es-toolkit';
+import { resolvePermissions, ROLES, type Role } from '@domkrat/core/employees/permissions';
+import { keyBy, mapValues, omitBy, range } from 'es-toolkit';
 import { expect } from 'vitest';
 import { createMemoryStorage } from '../../support/testDevice';
 import { startPhone, type Checks, type Shop } from '../shop';
@@ -11,7 +12,7 @@ const TABLES_WITH_OLD_ROWS = ['cash_shifts', 'pay_entries', 'work_orders'];
 
 /** Starts the app on a copy of `storageEntries`. A start evicts the rows that have expired. */
 async function readTablesAfterStart(
-  { server, actors }: Shop,
+  { server, actors, getToday }: Shop,
   role: Role,
   storageEntries?: Map<string, string>,
 ) {
@@ -19,7 +20,17 @@ async function readTablesAfterStart(
   const phone = await startPhone(server, actors[role].login, { storage });
   await phone.stop();
 
-  return mapValues(phone.getState().tables, (table) => Object.fromEntries(table));
+  const tables = mapValues(phone.getState().tables, (table) => Object.fromEntries(table));
+
+  // The app shows the amounts of a cached shift only through omitOldAmounts.
+  const [organisation] = Object.values(tables.organisations);
+  const employee = tables.employees[actors[role].id];
+  const shifts = omitOldAmounts(Object.values(tables.cash_shifts), {
+    permissions: resolvePermissions(employee, organisation.till_mode),
+    timeZone: organisation.time_zone,
+    today: getToday(),
+  });
+  return { ...tables, cash_shifts: keyBy(shifts, (shift) => shift.id) };
 }
 
 async function assertEqualToFreshPhone(shop: Shop, role: Role) {
@@ -31,12 +42,6 @@ async function assertEqualToFreshPhone(shop: Shop, role: Role) {
       tables[name],
       ({ id, cached_until }) => cached_until && !freshTables[name][id],
     );
-  }
-  // A phone keeps the amounts of a shift that has since left the 7 days of `revenue.view`.
-  for (const [id, freshShift] of Object.entries(freshTables.cash_shifts)) {
-    if (!freshShift.totals) {
-      tables.cash_shifts[id] = pick(tables.cash_shifts[id], Object.keys(freshShift));
-    }
   }
   expect(tables).toEqual(freshTables);
 }

@@ -5,7 +5,7 @@ import {
   type CashCollection,
   type CashShift,
 } from '@domkrat/core/shifts/schemas';
-import { canViewShiftAmounts } from '@domkrat/core/shifts/shiftAccess';
+import { canViewShiftAmounts, omitShiftAmounts } from '@domkrat/core/shifts/shiftAccess';
 import { calculateExpectedCash, calculateShiftTotals } from '@domkrat/core/shifts/shiftTotals';
 import { and } from 'drizzle-orm';
 import { groupBy, omit, partition } from 'es-toolkit';
@@ -26,15 +26,10 @@ export function canViewAmounts(context: EmployeeContext, { closed_at }: CashShif
   return canViewShiftAmounts(context.permissions, closingDate, getToday(context));
 }
 
-/** A till operator keeps `counted_cash` of the last shift, which is the default of the next float. */
 async function omitAmounts(context: EmployeeContext, shift: ReportedShift): Promise<CashShift> {
-  const redactedShift = omit(shift, ['float', 'totals', 'counted_cash', 'cash_difference']);
-  const isDefaultFloat =
-    shift.status === 'closed' &&
-    context.permissions.has('till.operate') &&
-    shift.number === (await getLastShiftNumber(context));
-
-  return isDefaultFloat ? { ...redactedShift, counted_cash: shift.counted_cash } : redactedShift;
+  const isLastShift =
+    shift.status === 'open' || shift.number === (await getLastShiftNumber(context));
+  return omitShiftAmounts(omit(shift, ['totals']), context.permissions, isLastShift);
 }
 
 async function addAmounts(

@@ -1,8 +1,15 @@
 import type { CashShift } from '@domkrat/core/shifts/schemas';
 import { maxBy } from 'es-toolkit';
-import { useRows } from '../../../sync/useCache';
+import { useToday } from '../../../common/useNow';
+import { useOrganisation, usePermissions, useRows } from '../../../sync/useCache';
+import { omitOldAmounts } from '../model/omitOldAmounts';
 
 /** Returns the open shift, or else the last closed one. */
 export function useLastShift(): CashShift | undefined {
-  return maxBy(useRows('cash_shifts'), (shift) => shift.number);
+  const shifts = omitOldAmounts(useRows('cash_shifts'), {
+    permissions: usePermissions(),
+    timeZone: useOrganisation().time_zone,
+    today: useToday(),
+  });
+  return maxBy(shifts, (shift) => shift.number);
 }

@@ -38,7 +38,7 @@ export function TabScreen({ title, subtitle, actions, searchField, children }: P
                 onPress={() => navigation.navigate('Tabs', { screen: 'Home' })}
               />
             )}
-            <HeaderTitle title={title} subtitle={subtitle} isOnBand />
+            <HeaderTitle title={title} subtitle={subtitle} isOnBand canWrap />
             {actions}
           </Row>
           {searchField}

@@ -1,5 +1,4 @@
 import type { SupplierEntry, SupplierOrder } from '@domkrat/core/suppliers/schemas';
-import { listOutstandingLines } from '@domkrat/core/suppliers/supplierRules';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
@@ -14,6 +13,7 @@ import { requestConfirmation } from '../../../stores/confirmationStore';
 import { formatLineCount } from '../../suppliers/model/supplierLabels';
 import {
   buildManualLines,
+  buildOrderedLines,
   isLineUnscanned,
   manualReceiptSchema,
   type ManualLine,
@@ -34,15 +34,6 @@ interface ManualReceiptForm extends MoneyWriteState {
   draftOffer: DraftOffer | undefined;
   submitForm: () => Promise<void>;
   closeForm: () => void;
-}
-
-/** A supplier order stores an unknown price as 0, and the receipt must ask for it. */
-function buildOrderedLines(order: SupplierOrder): ManualLine[] {
-  return listOutstandingLines(order).map((line) => ({
-    ...line,
-    price: line.price || null,
-    ordered_qty: line.qty,
-  }));
 }
 
 function buildDefaultValues({ supplierId, order, entry }: ReceiptSource): ManualReceipt {

@@ -9,7 +9,9 @@ import {
   createLinesSchema,
   receivedItemSchema,
   type GoodsReceiptInput,
+  type SupplierOrder,
 } from '@domkrat/core/suppliers/schemas';
+import { listOutstandingLines } from '@domkrat/core/suppliers/supplierRules';
 import { compact, pick, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { receiptHeadingSchema } from './receiptHeading';
@@ -35,6 +37,15 @@ export const manualReceiptSchema = receiptHeadingSchema.safeExtend({
   lines: createLinesSchema(manualLineSchema),
 });
 export type ManualReceipt = z.input<typeof manualReceiptSchema>;
+
+/** A supplier order stores an unknown price as 0, and the receipt must ask for it. */
+export function buildOrderedLines(order: SupplierOrder): ManualLine[] {
+  return listOutstandingLines(order).map((line) => ({
+    ...line,
+    price: line.price || null,
+    ordered_qty: line.qty,
+  }));
+}
 
 /** A posted total holds while it agrees with the price, which is rounded to kopecks. */
 export function calculateManualLineTotal({ qty, price, total }: ManualLine): number {

@@ -2,19 +2,21 @@ import type { Item } from '@domkrat/core/stock/schemas';
 import { BarcodeIcon } from 'phosphor-react-native/src/icons/Barcode';
 import { PlusIcon } from 'phosphor-react-native/src/icons/Plus';
 import { useState, type ReactNode } from 'react';
-import { useFieldArray, useFormContext, useFormState } from 'react-hook-form';
-import { useHasPermission } from '../../../../sync/useCache';
+import { useFieldArray, useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useHasPermission, useRow } from '../../../../sync/useCache';
 import { Button, ErrorText, Row, Section } from '../../../../ui';
 import { BarcodeScannerSheet } from '../../../stock/components/BarcodeScannerSheet';
 import { ItemPickerSheet } from '../../../stock/components/ItemPickerSheet';
 import {
   addScan,
+  buildOrderedLines,
   findScannedLineIndex,
   type ManualLine,
   type ManualReceipt,
 } from '../../model/manualReceipt';
 import { NewItemSheet } from './NewItemSheet';
 import { ReceiptLineCard } from './ReceiptLineCard';
+import { SentOrderButtons } from './SentOrderButtons';
 
 /** `lineIndex` is the line whose item is being replaced. */
 type OpenSheet = { lineIndex?: number } & (
@@ -27,8 +29,12 @@ function createLine({ id, cost }: Item): ManualLine {
 
 export function ReceiptLinesEditor(): ReactNode {
   const { control, getValues } = useFormContext<ManualReceipt>();
-  const { fields, append, insert, update, remove } = useFieldArray({ control, name: 'lines' });
+  const { fields, append, insert, update, remove, replace } = useFieldArray({
+    control,
+    name: 'lines',
+  });
   const { errors } = useFormState({ control });
+  const supplier = useRow('suppliers', useWatch({ control, name: 'supplier_id' }));
   const canCreateItems = useHasPermission('stock.edit');
   const [openSheet, setOpenSheet] = useState<OpenSheet>();
 
@@ -91,6 +97,12 @@ export function ReceiptLinesEditor(): ReactNode {
           onPress={() => setOpenSheet({ name: 'scanner' })}
         />
       </Row>
+      {fields.length === 0 && supplier && (
+        <SentOrderButtons
+          supplierId={supplier.id}
+          onSelect={(order) => replace(buildOrderedLines(order))}
+        />
+      )}
       <ErrorText message={errors.lines?.message ?? errors.lines?.root?.message} />
 
       {openSheet?.name === 'picker' && (

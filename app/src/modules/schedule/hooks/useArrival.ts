@@ -11,6 +11,7 @@ import { useBookingDescriber } from './useBookingDescriber';
 import { useEarlyStart } from './useEarlyStart';
 import { useLineReassignment } from './useLineReassignment';
 import { useSchedule } from './useSchedule';
+import { useSecondOrderConfirmation } from './useSecondOrderConfirmation';
 
 export type ArrivalProblem = 'unstaffed' | 'other_day';
 
@@ -27,6 +28,7 @@ export function useArrival(booking: Booking, onRecorded: (orderId: string) => vo
   const today = useToday();
   const describeBooking = useBookingDescriber();
   const confirmDebt = useDebtConfirmation('intake');
+  const confirmSecondOrder = useSecondOrderConfirmation();
   const findEarlyStart = useEarlyStart(booking);
   const { offerReassignment } = useLineReassignment();
   const canEditSchedule = useHasPermission('schedule.edit');
@@ -43,6 +45,9 @@ export function useArrival(booking: Booking, onRecorded: (orderId: string) => vo
   }
 
   async function recordArrival(vehicleId?: string, slots?: Slot[]): Promise<void> {
+    if (!booking.order_id && !(await confirmSecondOrder(vehicleId ?? booking.vehicle_id))) {
+      return;
+    }
     if (!(await confirmDebt(booking.client_id))) {
       return;
     }

@@ -34,7 +34,7 @@ const UNSTAFFED_STATE: BookingState = { label: 'Без механика', tone: 
 export interface BookingDescription {
   order: WorkOrder | undefined;
   vehicle: Vehicle | undefined;
-  /** Empty when the car is unknown. */
+  /** Empty when the make of the car is unknown. */
   vehicleName: string;
   clientName: string;
   phone: string | null;
@@ -72,7 +72,7 @@ export function describeBooking(
   return {
     order,
     vehicle,
-    vehicleName: vehicle ? formatVehicleName(vehicle) : booking.vehicle_name,
+    vehicleName: vehicle?.make ? formatVehicleName(vehicle) : booking.vehicle_name,
     clientName: client?.name ?? (booking.contact_name || 'Без имени'),
     phone: client?.phone ?? booking.contact_phone,
     workText: serviceNames.join(', ') || (order ? summarizeOrder(order) : ''),

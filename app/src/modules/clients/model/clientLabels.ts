@@ -18,6 +18,14 @@ export function formatVehicleName({ make, model }: Pick<Vehicle, 'make' | 'model
   return `${make} ${model}`.trim() || 'Автомобиль';
 }
 
+/** For a text without a plate badge: a vehicle with no make or model is named by its plate. */
+export function formatVehicleNameOrPlate(
+  vehicle: Pick<Vehicle, 'plate' | 'make' | 'model'>,
+): string {
+  const hasOnlyPlate = vehicle.plate && !vehicle.make && !vehicle.model;
+  return hasOnlyPlate ? vehicle.plate : formatVehicleName(vehicle);
+}
+
 /** Names a vehicle by its plate, or else its make and model, or else its VIN. */
 export function formatVehicleLabel(
   vehicle: Pick<Vehicle, 'plate' | 'make' | 'model' | 'vin'> | null | undefined,

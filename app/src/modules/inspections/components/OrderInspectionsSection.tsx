@@ -1,7 +1,7 @@
 import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { sortByName } from '../../../common/sortByName';
 import { useRows } from '../../../sync/useCache';
 import { Chip, Row, Section, Text } from '../../../ui';
 import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
@@ -13,7 +13,9 @@ import { RestartInspectionSheet } from './RestartInspectionSheet';
 function OrderInspections({ order }: { order: WorkOrder }): ReactNode {
   const inspections = useOrderInspections(order);
   const startInspection = useStartInspection(order.id);
-  const unusedTemplates = sortByName(useRows('inspection_templates')).filter(
+  // The shortest names come first, so that more chips are visible without scrolling.
+  const templates = sortBy(useRows('inspection_templates'), [({ name }) => name.length, 'name']);
+  const unusedTemplates = templates.filter(
     ({ id, archived }) => !archived && !inspections.some(({ template_id }) => template_id === id),
   );
   const canStart =

@@ -23,7 +23,7 @@ import {
   Section,
   StackScreen,
 } from '../../../ui';
-import { formatVehicleName } from '../../clients/model/clientLabels';
+import { formatVehicleNameOrPlate } from '../../clients/model/clientLabels';
 import { useCanEditLines } from '../../orders/hooks/useCanEditLines';
 import { useOrder } from '../../orders/hooks/useOrder';
 import { CheckRow } from '../components/CheckRow';
@@ -69,7 +69,7 @@ function Checklist({ inspection, order }: { inspection: Inspection; order: WorkO
   return (
     <StackScreen
       title={name}
-      subtitle={joinDetails([vehicle && formatVehicleName(vehicle), formatProgress(checks)])}
+      subtitle={joinDetails([vehicle && formatVehicleNameOrPlate(vehicle), formatProgress(checks)])}
       actions={<ActionMenu actions={actions} />}
       footer={<InspectionFooter inspection={inspection} order={order} />}
     >

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import { BuildingsIcon } from 'phosphor-react-native/src/icons/Buildings';
 import { CashRegisterIcon } from 'phosphor-react-native/src/icons/CashRegister';
+import { ClockIcon } from 'phosphor-react-native/src/icons/Clock';
 import { FileXlsIcon } from 'phosphor-react-native/src/icons/FileXls';
 import { ListChecksIcon } from 'phosphor-react-native/src/icons/ListChecks';
 import { UsersThreeIcon } from 'phosphor-react-native/src/icons/UsersThree';
@@ -11,6 +12,8 @@ import { useOrganisation, useRows, useTable } from '../../../sync/useCache';
 export function useFirstStepEntries(): MenuEntry[] {
   const { tax_id, address } = useOrganisation();
   const employeeCount = useTable('employees').size;
+  const hasMechanic = useRows('employees').some(({ role }) => role === 'mechanic');
+  const hasWorkingHours = useTable('working_hours').size > 0;
   const serviceCount = useTable('services').size;
   const itemCount = useTable('items').size;
   const clientCount = useTable('clients').size;
@@ -40,6 +43,16 @@ export function useFirstStepEntries(): MenuEntry[] {
         subtitle: 'Они войдут по телефону или почте',
         icon: UsersThreeIcon,
         permission: 'team.manage',
+      },
+    // A shop that hands orders over with the default hours has accepted them.
+    hasMechanic &&
+      !hasWorkingHours &&
+      !hasClosedOrder && {
+        screen: 'WorkingHours',
+        title: 'Задайте графики работы',
+        subtitle: 'Пока у механиков нет выходных',
+        icon: ClockIcon,
+        permission: 'schedule.edit',
       },
     serviceCount === 0 && {
       screen: 'Catalogue',

@@ -73,7 +73,11 @@ function ClientCard({ client }: { client: Client }): ReactNode {
       }
     >
       {isCompany ? (
-        <CompanyCard client={client} vehicles={vehicles} />
+        <CompanyCard
+          client={client}
+          vehicles={vehicles}
+          newOrderAction={hasAccountFooter && newOrderAction}
+        />
       ) : (
         <PersonCard client={client} vehicles={vehicles} />
       )}

@@ -1,7 +1,7 @@
 import type { Client, Vehicle } from '@domkrat/core/clients/schemas';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
 import { useState, type ReactNode } from 'react';
-import { ChipGroup, FigureCard } from '../../../../ui';
+import { Button, ChipGroup, FigureCard } from '../../../../ui';
 import { useClientDebt } from '../../../orders/hooks/useClientDebt';
 import { ClientBookingsSection } from '../../../schedule/components/ClientBookingsSection';
 import { ClientNotices } from '../ClientNotices';
@@ -15,13 +15,13 @@ const TABS = [
   { value: 'orders', label: 'Заказы' },
 ] as const;
 
-export function CompanyCard({
-  client,
-  vehicles,
-}: {
+interface Props {
   client: Client;
   vehicles: Vehicle[];
-}): ReactNode {
+  newOrderAction: { label: string; onPress: () => void } | false;
+}
+
+export function CompanyCard({ client, vehicles, newOrderAction }: Props): ReactNode {
   const [tab, setTab] = useState<(typeof TABS)[number]['value']>('balance');
   const { amount, overdueAmount } = useClientDebt(client.id);
 
@@ -52,6 +52,7 @@ export function CompanyCard({
         <>
           {header}
           <ClientBookingsSection clientId={client.id} />
+          {newOrderAction && <Button {...newOrderAction} variant="outlined" />}
         </>
       }
     />

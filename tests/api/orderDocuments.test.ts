@@ -212,6 +212,12 @@ describe('the completion act PDF', () => {
 });
 
 describe('buildWorkOrderDocument', () => {
+  it('names the unpriced parts that the total omits', () => {
+    const data = { ...buildDocumentData(referenceOrder), unpricedLines: [{ name: 'Стойка' }] };
+
+    expect(buildWorkOrderDocument(data).markup).toContain('цена которых уточняется: Стойка.');
+  });
+
   it.each([
     [{ status: 'draft' }, 'Предварительный расчёт 1.pdf'],
     [{ number: null }, 'Заказ-наряд без номера.pdf'],

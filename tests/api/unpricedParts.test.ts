@@ -1,4 +1,5 @@
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import { issueTestLink, readPage } from '../support/marketingFixtures';
 import { createTestOrder, getOrder } from '../support/orderFixtures';
 import { addTestPart, TEST_PART } from '../support/partFixtures';
 import { buildPaymentBody, payTestOrder } from '../support/paymentFixtures';
@@ -44,6 +45,19 @@ describe('an order with a requested part', () => {
     await requireData(director.patch(`/items/${line.item_id}`, { price: 50_000 }));
 
     expect((await sendHandover(order)).error.code).toBe('part_price_required');
+  });
+
+  it("has no price of 0 on the client's page", async () => {
+    const page = await readPage(await issueTestLink(director, order));
+
+    expect(page).toContain('цена которых уточняется: Стойка передняя.');
+    expect(page).not.toMatch(/×\s0\s₽/);
+  });
+
+  it("is not shown as fully paid on the client's page", async () => {
+    await payTestOrder(director, order);
+
+    expect(await readPage(await issueTestLink(director, order))).not.toContain('оплачен полностью');
   });
 
   it('takes a prepayment', async () => {

@@ -28,6 +28,11 @@ export function isPartPriceRequired(
   return line.id === item.id || item.price === 0;
 }
 
+/** Null while the purchase price is unknown. */
+export function getPurchasePrice(line: OrderLine): number | null {
+  return line.expected_cost ?? (line.is_cost_unknown ? null : (line.cost ?? null));
+}
+
 export function getPartItemFields(part: PartFields): PartItemFields {
   return {
     name: part.name,

@@ -1,5 +1,6 @@
 import { isUnchecked } from '@domkrat/core/inspections/checks';
 import type { Inspection } from '@domkrat/core/inspections/schemas';
+import { isOrderFinished } from '@domkrat/core/orders/orderStatus';
 import { and, eq } from 'drizzle-orm';
 import { intersection } from 'es-toolkit';
 import type { TenantContext } from '../../context';
@@ -14,6 +15,7 @@ import type { OrderLineRow } from '../../database/schema/orders';
 import type { RecommendationRow } from '../../database/schema/recommendations';
 import { getClient, getVehicle } from '../clients/queries';
 import { listOrderInspections } from '../inspections/queries';
+import { listUnpricedLines } from '../orderLines/listUnpricedLines';
 import type { LinkedOrder } from '../orderLinks/orderLinks';
 import { listOrderLineRows } from '../orders/queries';
 import { listOrderRecommendations } from '../recommendations/queries';
@@ -29,6 +31,8 @@ export interface PageData extends LinkedOrder {
   isInIntake: boolean;
   hasMarketingConsent: boolean;
   lines: PageLine[];
+  /** The elements of `lines` whose price of 0 is not final. */
+  unpricedLines: PageLine[];
   recommendations: PageRecommendation[];
   inspections: Inspection[];
   review: Pick<ReviewRow, 'rating' | 'text'> | undefined;
@@ -77,6 +81,7 @@ export async function loadPageData(link: LinkedOrder): Promise<PageData> {
     vehicle,
     hasMarketingConsent: client.marketing_consent_at !== null,
     lines,
+    unpricedLines: isOrderFinished(order) ? [] : await listUnpricedLines(context, lines),
     recommendations: recommendations.map((row) => ({
       ...row,
       photos: intersection(row.photos, photoIds),

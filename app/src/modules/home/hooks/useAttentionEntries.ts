@@ -11,11 +11,12 @@ import { PackageIcon } from 'phosphor-react-native/src/icons/Package';
 import { PhoneXIcon } from 'phosphor-react-native/src/icons/PhoneX';
 import { ShoppingCartIcon } from 'phosphor-react-native/src/icons/ShoppingCart';
 import { StarHalfIcon } from 'phosphor-react-native/src/icons/StarHalf';
+import { TagIcon } from 'phosphor-react-native/src/icons/Tag';
 import { useToday } from '../../../common/useNow';
 import type { MenuEntry } from '../../../navigation/MenuSection';
-import { useRows } from '../../../sync/useCache';
+import { useRows, useTable } from '../../../sync/useCache';
 import { formatUnreadCount, listUnreadMessages } from '../../messages/model/unreadMessages';
-import { listLinesToOrder } from '../../parts/model/awaitedParts';
+import { listLinesToOrder, listLinesToPrice } from '../../parts/model/awaitedParts';
 import { listOrdersWithOpenPlan } from '../../payments/model/openPlans';
 import { useOpenRequests, useRequestSummary } from '../../schedule/hooks/useOpenRequests';
 import { useUnstaffedBookings } from '../../schedule/hooks/useUnstaffedBookings';
@@ -35,6 +36,7 @@ export function useAttentionEntries(): MenuEntry[] {
   const unreadMessageCount = listUnreadMessages(useRows('inbound_messages')).length;
   const lowRatingCount = useRows('reviews').length;
   const partCount = listLinesToOrder(useRows('work_orders')).length;
+  const linesToPrice = listLinesToPrice(useRows('work_orders'), useTable('items'));
   const lowStockCount = countLowStockItems(useRows('items'));
 
   return compact<MenuEntry | false>([
@@ -56,6 +58,14 @@ export function useAttentionEntries(): MenuEntry[] {
       screen: 'Parts',
       title: `Нужно заказать ${formatCount(partCount, ['запчасть', 'запчасти', 'запчастей'])}`,
       icon: ShoppingCartIcon,
+      iconTone: 'error',
+      permission: 'suppliers.manage',
+    },
+    linesToPrice.length > 0 && {
+      screen: 'Order',
+      params: { orderId: linesToPrice[0]?.order_id },
+      title: `${formatCount(linesToPrice.length, ['запчасть', 'запчасти', 'запчастей'])} без цены`,
+      icon: TagIcon,
       iconTone: 'error',
       permission: 'suppliers.manage',
     },

@@ -4,7 +4,7 @@ import type { DueService } from '@domkrat/core/dueServices/schemas';
 import type { Employee } from '@domkrat/core/employees/schemas';
 import type { HandoverSnapshot, PrintedTerms } from '@domkrat/core/orders/handoverSnapshot';
 import { buildPrintedTerms } from '@domkrat/core/orders/printedTerms';
-import type { WorkOrder } from '@domkrat/core/orders/schemas';
+import type { OrderLine, WorkOrder } from '@domkrat/core/orders/schemas';
 import type { Organisation } from '@domkrat/core/organisations/schemas';
 
 /** The current rows from which the documents of one order are printed. */
@@ -18,6 +18,8 @@ export interface OrderDocumentData {
   printedAt: Instant;
   /** The forecast for an order that is not handed over yet. */
   dueServices?: DueService[];
+  /** The requested parts whose price of 0 is not final. */
+  unpricedLines?: OrderLine[];
 }
 
 export interface PrintedValues extends Pick<
@@ -26,6 +28,7 @@ export interface PrintedValues extends Pick<
 > {
   order: WorkOrder & PrintedTerms;
   dueServices: DueService[];
+  unpricedLines: OrderLine[];
 }
 
 /** The values of a closed order's handover replace the current ones. */
@@ -42,5 +45,6 @@ export function resolvePrintedValues(data: OrderDocumentData): PrintedValues {
     client: snapshot?.client ? { ...client, ...snapshot.client } : client,
     vehicle: snapshot?.vehicle ?? vehicle,
     dueServices: (snapshot ? snapshot.due_services : data.dueServices) ?? [],
+    unpricedLines: data.unpricedLines ?? [],
   };
 }

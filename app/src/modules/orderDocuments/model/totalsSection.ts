@@ -3,6 +3,7 @@ import { html, type Html } from '@domkrat/core/common/html';
 import { KOPECKS_PER_ROUBLE } from '@domkrat/core/common/money';
 import { formatFixedAmount, formatMoney } from '@domkrat/core/common/numberFormat';
 import { calculateIncludedVat, formatVatRate } from '@domkrat/core/organisations/taxes';
+import { describeUnpricedParts } from '@domkrat/core/parts/describeUnpricedParts';
 import { formatAmountInWords } from '../../documents/model/amountInWords';
 import type { PrintedValues } from './orderDocumentData';
 
@@ -14,7 +15,11 @@ export function renderAmountRow(label: string, amount: number | null, className 
 }
 
 /** Points are a discount, so the printed total and its VAT are net of them, as on the receipt. */
-export function renderTotals({ order, organisation: { vat_rate } }: PrintedValues): Html {
+export function renderTotals({
+  order,
+  organisation: { vat_rate },
+  unpricedLines,
+}: PrintedValues): Html {
   const pointsDiscount = order.points_spent * KOPECKS_PER_ROUBLE;
   const netTotal = order.total - pointsDiscount;
   const balanceLabel = order.amount_due < 0 ? 'К возврату' : 'К оплате';
@@ -39,7 +44,8 @@ export function renderTotals({ order, organisation: { vat_rate } }: PrintedValue
   return html`<table class="totals">
       ${rows}
     </table>
-    <p><b>Итого прописью:</b> ${formatAmountInWords(netTotal)}.</p>`;
+    <p><b>Итого прописью:</b> ${formatAmountInWords(netTotal)}.</p>
+    ${unpricedLines.length > 0 && html`<p><b>${describeUnpricedParts(unpricedLines)}</b></p>`}`;
 }
 
 export function renderPaymentTerms({ order, client }: PrintedValues): Html {

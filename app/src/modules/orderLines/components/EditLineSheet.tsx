@@ -1,4 +1,4 @@
-import { isPartUnpriced } from '@domkrat/core/parts/partRules';
+import { getPurchasePrice, isPartUnpriced } from '@domkrat/core/parts/partRules';
 import { pick } from 'es-toolkit';
 import { useState, type ReactNode } from 'react';
 import { useHasPermission, useRow } from '../../../sync/useCache';
@@ -26,6 +26,7 @@ export function EditLineSheet({
     const part = repairedFields ?? {
       ...pick(item, ['sku', 'manufacturer', 'supplier_id']),
       ...pick(line, ['name', 'qty']),
+      expected_cost: getPurchasePrice(line),
     };
     return (
       <PartSheet

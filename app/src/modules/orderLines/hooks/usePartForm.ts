@@ -1,5 +1,6 @@
 import { positiveAmountSchema } from '@domkrat/core/common/fieldSchemas';
 import { MAX_AMOUNT } from '@domkrat/core/common/money';
+import type { Organisation } from '@domkrat/core/organisations/schemas';
 import { partFieldsSchema, type PartFields } from '@domkrat/core/parts/schemas';
 import { calculateSalePrice } from '@domkrat/core/stock/markup';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -14,6 +15,14 @@ const pricedPartSchema = partFieldsSchema
     path: ['qty'],
     error: 'Слишком большая сумма',
   });
+
+function suggestPrice(
+  cost: PartFields['expected_cost'],
+  { markup_tiers }: Organisation,
+): number | null {
+  const validCost = positiveAmountSchema.safeParse(cost).data;
+  return validCost ? calculateSalePrice(validCost, markup_tiers) : null;
+}
 
 interface PartForm {
   control: Control<PartFields>;
@@ -30,8 +39,9 @@ export function usePartForm(
   onSaved: () => void,
 ): PartForm {
   const canPrice = useHasPermission('cost.view');
-  const { markup_tiers } = useOrganisation();
-  const suggestedPrice = useRef<number | null>(null);
+  const organisation = useOrganisation();
+  const initialPrice = suggestPrice(part.expected_cost, organisation);
+  const suggestedPrice = useRef(initialPrice);
   const { control, handleSubmit, formState, getValues, setValue } = useForm<PartFields>({
     resolver: zodResolver(canPrice ? pricedPartSchema : partFieldsSchema),
     defaultValues: {
@@ -39,7 +49,7 @@ export function usePartForm(
       manufacturer: '',
       supplier_id: null,
       expected_cost: null,
-      price: null,
+      price: initialPrice,
       ...part,
     },
   });
@@ -49,11 +59,10 @@ export function usePartForm(
   function changeCost(cost: number | null): void {
     const options = { shouldDirty: true, shouldValidate: isSubmitted };
     const price = getValues('price');
-    const validCost = positiveAmountSchema.safeParse(cost).data;
 
     setValue('expected_cost', cost, options);
     if (!price || price === suggestedPrice.current) {
-      suggestedPrice.current = validCost ? calculateSalePrice(validCost, markup_tiers) : null;
+      suggestedPrice.current = suggestPrice(cost, organisation);
       setValue('price', suggestedPrice.current, options);
     }
   }

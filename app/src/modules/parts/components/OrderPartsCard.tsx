@@ -2,6 +2,7 @@ import { joinDetails } from '@domkrat/core/common/joinDetails';
 import { formatMoney, formatQuantity } from '@domkrat/core/common/numberFormat';
 import type { OrderLine } from '@domkrat/core/orders/schemas';
 import { calculateQtyToOrder } from '@domkrat/core/orders/supplyStatus';
+import { getPurchasePrice } from '@domkrat/core/parts/partRules';
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
@@ -11,7 +12,6 @@ import { PlateBadge } from '../../clients/components/PlateBadge';
 import { formatVehicleName } from '../../clients/model/clientLabels';
 import { LineSupplyBadge } from '../../orders/components/LineSupplyBadge';
 import type { LineGroup } from '../model/awaitedParts';
-import { getPurchasePrice } from '../model/purchaseForm';
 
 function PartRow({ line }: { line: OrderLine }): ReactNode {
   const navigation = useNavigation();

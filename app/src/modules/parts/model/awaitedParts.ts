@@ -1,6 +1,7 @@
 import { memoizeByReference } from '@domkrat/core/common/memoizeByReference';
 import { isOrderActive } from '@domkrat/core/orders/orderStatus';
 import type { OrderLine, WorkOrder } from '@domkrat/core/orders/schemas';
+import { isPartPriceRequired } from '@domkrat/core/parts/partRules';
 import type { Supplier } from '@domkrat/core/suppliers/schemas';
 import { groupBy, sortBy } from 'es-toolkit';
 import { findRow } from '../../../sync/findRow';
@@ -26,6 +27,21 @@ export const listLinesToOrder = memoizeByReference((orders: readonly WorkOrder[]
 export const listOrderedLines = memoizeByReference((orders: readonly WorkOrder[]) =>
   listActiveLines(orders).filter((line) => line.supply_status === 'ordered'),
 );
+
+const listZeroPriceLines = memoizeByReference((orders: readonly WorkOrder[]) =>
+  listActiveLines(orders).filter((line) => line.price === 0),
+);
+
+/** Returns the requested parts that have left `listLinesToOrder` without a sale price. */
+export function listLinesToPrice(
+  orders: readonly WorkOrder[],
+  items: Tables['items'],
+): OrderLine[] {
+  return listZeroPriceLines(orders).filter(
+    (line) =>
+      line.supply_status !== 'to_order' && isPartPriceRequired(line, findRow(items, line.item_id)),
+  );
+}
 
 /** The id of each group is that of its order. */
 export function groupLinesByOrder(orderLines: readonly OrderLine[]): LineGroup[] {

@@ -1,7 +1,7 @@
 import { amountSchema } from '@domkrat/core/common/fieldSchemas';
 import { formatMoney } from '@domkrat/core/common/numberFormat';
-import type { OrderLine } from '@domkrat/core/orders/schemas';
 import { calculateQtyToOrder } from '@domkrat/core/orders/supplyStatus';
+import { getPurchasePrice } from '@domkrat/core/parts/partRules';
 import { paymentSourceSchema } from '@domkrat/core/shifts/schemas';
 import { MAX_SUPPLY_LINE_COUNT, type SupplyLine } from '@domkrat/core/suppliers/schemas';
 import { calculateSupplyTotal } from '@domkrat/core/suppliers/supplyTotal';
@@ -45,11 +45,6 @@ export const paidPurchaseFormSchema = purchaseFormSchema.superRefine(({ lines },
     }
   }
 });
-
-/** Null while the purchase price is unknown. */
-export function getPurchasePrice(line: OrderLine): number | null {
-  return line.expected_cost ?? (line.is_cost_unknown ? null : (line.cost ?? null));
-}
 
 export function buildPurchaseValues({ supplier, lines }: SupplierGroup): PurchaseValues {
   return {

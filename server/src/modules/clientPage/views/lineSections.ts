@@ -3,8 +3,8 @@ import { KOPECKS_PER_ROUBLE } from '@domkrat/core/common/money';
 import { formatMoney, formatNumber, formatQuantity } from '@domkrat/core/common/numberFormat';
 import type { LineKind } from '@domkrat/core/orders/schemas';
 import { calculateAmountDue } from '@domkrat/core/orders/totals';
+import { describeUnpricedParts } from '@domkrat/core/parts/describeUnpricedParts';
 import { compact } from 'es-toolkit';
-import type { WorkOrderRow } from '../../../database/schema/orders';
 import type { PageData, PageLine } from '../pageData';
 
 const SECTION_TITLES: Record<LineKind, string> = { service: 'Работы', goods: 'Запчасти' };
@@ -29,16 +29,26 @@ function renderLine(line: PageLine): Html {
   </li>`;
 }
 
-function renderLineSection(allLines: PageLine[], kind: LineKind): HtmlValue {
-  const lines = allLines.filter((line) => line.kind === kind);
+function renderUnpricedLine(line: PageLine): Html {
+  return html`<li>
+    <p>${line.name}</p>
+    <p class="detail">${formatQuantity(line.qty, line.unit)} · цена уточняется</p>
+  </li>`;
+}
+
+function renderLineSection(page: PageData, kind: LineKind): HtmlValue {
+  const lines = page.lines.filter((line) => line.kind === kind);
   if (lines.length === 0) {
     return null;
   }
 
+  const rows = lines.map((line) =>
+    page.unpricedLines.includes(line) ? renderUnpricedLine(line) : renderLine(line),
+  );
   return html`<section class="stack">
     <h2>${SECTION_TITLES[kind]}</h2>
     <ul class="card lines">
-      ${lines.map(renderLine)}
+      ${rows}
     </ul>
   </section>`;
 }
@@ -47,9 +57,10 @@ export function renderAmountRow(label: string, amount: number): Html {
   return html`<p class="row">${label} <span class="amount">${formatMoney(amount)}</span></p>`;
 }
 
-function renderBalance(order: WorkOrderRow): Html {
+function renderBalance({ order, unpricedLines }: PageData): Html {
   const amountDue = calculateAmountDue(order);
-  if (amountDue === 0 && order.paid > 0 && order.written_off_amount === 0) {
+  const isPaid = amountDue === 0 && order.paid > 0 && order.written_off_amount === 0;
+  if (isPaid && unpricedLines.length === 0) {
     return html`<p class="figure success">Заказ оплачен полностью</p>`;
   }
 
@@ -58,19 +69,22 @@ function renderBalance(order: WorkOrderRow): Html {
   return html`<div class="figure">${row}</div>`;
 }
 
-function renderTotals(order: WorkOrderRow): Html {
+function renderTotals(page: PageData): Html {
+  const { order, unpricedLines } = page;
   const pointsAmount = order.points_spent * KOPECKS_PER_ROUBLE;
+  const unpricedNote = html`<p class="detail">${describeUnpricedParts(unpricedLines)}</p>`;
 
   return html`<section class="card stack" aria-label="Оплата">
-    ${renderAmountRow('Итого', order.total)}
+    ${renderAmountRow('Итого', order.total)} ${unpricedLines.length > 0 && unpricedNote}
     ${order.returned_amount > 0 && renderAmountRow('Возврат', order.returned_amount)}
     ${order.written_off_amount > 0 && renderAmountRow('Долг списан', order.written_off_amount)}
     ${pointsAmount > 0 && renderAmountRow('Оплачено баллами', pointsAmount)}
-    ${order.paid > 0 && renderAmountRow('Оплачено', order.paid)} ${renderBalance(order)}
+    ${order.paid > 0 && renderAmountRow('Оплачено', order.paid)} ${renderBalance(page)}
   </section>`;
 }
 
-export function renderLineSections({ order, lines }: PageData): HtmlValue {
+export function renderLineSections(page: PageData): HtmlValue {
+  const { order, lines } = page;
   if (order.status === 'cancelled') {
     return html`<p class="card">Платить по этому заказу не нужно. Будем рады видеть вас снова.</p>`;
   }
@@ -78,9 +92,5 @@ export function renderLineSections({ order, lines }: PageData): HtmlValue {
     return html`<p class="card">Работы и запчасти появятся здесь после осмотра автомобиля.</p>`;
   }
 
-  return [
-    renderLineSection(lines, 'service'),
-    renderLineSection(lines, 'goods'),
-    renderTotals(order),
-  ];
+  return [renderLineSection(page, 'service'), renderLineSection(page, 'goods'), renderTotals(page)];
 }

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { insertRows } from '@domkrat/server/database/insertRows';
+import { messageLogs } from '@domkrat/server/database/schema/messages';
 import { bookings } from '@domkrat/server/database/schema/schedule';
 import { runTenantWrite } from '@domkrat/server/writes/runTenantWrite';
+import { eq } from 'drizzle-orm';
 import { countBy, range } from 'es-toolkit';
 import { afterAll, afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { createTestClientWithVehicle } from '../support/clientFixtures';
@@ -342,14 +344,48 @@ describe("the visitor's link", () => {
   });
 });
 
-it('tells the visitor that an unconfirmed request has expired', async () => {
-  await createTestRequest();
+describe('an expired request', () => {
+  function countMessages() {
+    return server.services.database.$count(messageLogs, eq(messageLogs.org_id, orgId));
+  }
 
-  await server.setTime(getMoscowInstant('15:00'));
+  it('sends an existing client a message', async () => {
+    await createTestClientWithVehicle(admin);
+    await createTestRequest();
 
-  await expect
-    .poll(listWhatsAppTexts)
-    .toEqual([expect.stringContaining('принять вас не получится')]);
+    await server.setTime(getMoscowInstant('15:00'));
+
+    await expect
+      .poll(listWhatsAppTexts)
+      .toEqual([expect.stringContaining('принять вас не получится')]);
+  });
+
+  it('sends a new visitor no message', async () => {
+    await createTestRequest();
+
+    await server.setTime(getMoscowInstant('15:00'));
+
+    expect(await countMessages()).toBe(0);
+  });
+
+  it('sends an archived client no message', async () => {
+    const { client } = await createTestClientWithVehicle(admin);
+    await requireData(admin.patch(`/clients/${client.id}`, { archived: true }));
+    await createTestRequest();
+
+    await server.setTime(getMoscowInstant('15:00'));
+
+    expect(await countMessages()).toBe(0);
+  });
+
+  it('creates no client', async () => {
+    await createTestRequest();
+
+    await server.setTime(getMoscowInstant('15:00'));
+
+    const session = await createTestSession(server, admin.login);
+    expect(await listSyncedRows(session, 'clients')).toEqual([]);
+  });
 });
 
 it('cancels a request that is unconfirmed at its start', async () => {

@@ -1,13 +1,29 @@
 import { and, lte } from 'drizzle-orm';
+import type { TenantWriteContext } from '../../context';
 import { IS_REQUESTED_BOOKING } from '../../database/onlineBookingQueries';
 import { findRowById } from '../../database/rowsById';
-import { bookings } from '../../database/schema/schedule';
+import { bookings, type BookingRow } from '../../database/schema/schedule';
 import { processAllItems } from '../../jobs/processAllItems';
 import type { Services } from '../../services';
 import { runTenantWrite } from '../../writes/runTenantWrite';
 import { updateBooking } from '../schedule/updateBooking';
 import { notifyDeclinedVisitor } from './notifyDeclinedVisitor';
 import { notifySchedulers } from './notifySchedulers';
+import { findVisitorClient } from './queries';
+
+/**
+ * `contact_phone` is unverified and no employee has acted, so a stranger could otherwise have a
+ * paid message sent to any phone. An archived client can come from an earlier declined request.
+ */
+async function notifyExistingClient(
+  context: TenantWriteContext,
+  booking: BookingRow,
+): Promise<void> {
+  const client = booking.contact_phone && (await findVisitorClient(context, booking.contact_phone));
+  if (client && !client.archived) {
+    await notifyDeclinedVisitor(context, booking);
+  }
+}
 
 /** Cancels each request that is unconfirmed at its start. */
 export async function expireRequests(services: Services): Promise<void> {
@@ -25,7 +41,7 @@ export async function expireRequests(services: Services): Promise<void> {
       }
 
       await updateBooking(context, id, { status: 'cancelled' });
-      await notifyDeclinedVisitor(context, booking);
+      await notifyExistingClient(context, booking);
       await notifySchedulers(context, booking, {
         kind: 'booking_changed',
         title: 'Заявка осталась без ответа',

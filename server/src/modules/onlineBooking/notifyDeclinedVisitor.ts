@@ -19,7 +19,7 @@ async function createArchivedClient(
   return updateClient(context, id, { changed_fields: { archived: true } });
 }
 
-/** Sends `booking_declined` for a request that was declined or has expired. */
+/** Sends `booking_declined`, and creates the client if the phone has none. */
 export async function notifyDeclinedVisitor(
   context: TenantWriteContext,
   booking: BookingRow,

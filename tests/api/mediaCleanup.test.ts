@@ -56,6 +56,27 @@ describe('deleteUnreferencedMedia', () => {
     expect(await listStoredIds()).toEqual([]);
   });
 
+  it('deletes a photo that was attached and removed between two cleanups', async () => {
+    const order = await createTestOrder(director);
+    await attachPhoto(`/orders/${order.id}`);
+    await requireData(director.delete(`/orders/${order.id}/photos/${photoId}`));
+
+    await advanceDays(91);
+
+    expect(await listStoredIds()).toEqual([]);
+  });
+
+  it("keeps an unsent edit's photo when another photo is removed", async () => {
+    const unsentPhoto = await requireData(
+      createMediaClient(server, director).uploadPhoto(photoBytes),
+    );
+    await attachAndRemovePhoto();
+
+    await advanceDays(91);
+
+    expect(await listStoredIds()).toEqual([unsentPhoto.id]);
+  });
+
   it('makes the download of a deleted file a 404', async () => {
     await attachAndRemovePhoto();
     await advanceDays(91);
@@ -107,6 +128,16 @@ describe('deleteUnreferencedMedia', () => {
       select table_name, column_name from information_schema.columns
       where table_schema = 'public' and udt_name not in ('_text', '_uuid', 'bool', 'int4', 'int8')
         and column_name ~ '(^|_)(photo|image|video|media|logo|avatar|attachment)s?(_ids?)?$'
+    `);
+
+    expect(rows).toEqual([]);
+  });
+
+  it('has the trigger mark_referenced_media on each table with photos', async () => {
+    const { rows } = await server.services.pool.query(`
+      select table_name::text from information_schema.columns
+      where table_schema = 'public' and column_name in ('photos', 'media')
+      except select tgrelid::regclass::text from pg_trigger where tgname = 'mark_referenced_media'
     `);
 
     expect(rows).toEqual([]);

@@ -15,7 +15,7 @@ export const mediaFiles = pgTable(
     has_metadata: boolean().notNull().default(false),
     created_by: uuid(),
     created_at: instant().notNull(),
-    /** True once the cleanup has found a record that refers to the file. */
+    /** True once the cleanup or the trigger `mark_referenced_media` has seen a reference. */
     was_referenced: boolean().notNull().default(false),
     /** When the cleanup first found that no record refers to the file. */
     unreferenced_since: instant(),

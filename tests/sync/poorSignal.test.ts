@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
+import { writePage } from '@domkrat/app/sync/pageStorage';
 import { calculateSyncProgress } from '@domkrat/app/sync/syncProgress';
 import { unpackPage } from '@domkrat/app/sync/unpackPage';
 import { insertRows } from '@domkrat/server/database/insertRows';
@@ -180,6 +181,21 @@ describe('an interrupted write of the cache', () => {
     await firstDevice.runSync();
     await firstDevice.stop();
     failingWrite.mockRestore();
+
+    const device = await startDevice(server.apiUrl, 'offline');
+
+    expect(device.getState().tables.clients.size).toBe(200);
+  });
+
+  it('is completed before a full sync that started after it', async () => {
+    const firstDevice = await startDevice(server.apiUrl);
+    const failingWrite = interruptCacheWrite();
+    await insertClients();
+    await firstDevice.runSync();
+    await firstDevice.stop();
+    failingWrite.mockRestore();
+    const firstPage = { ...(await requireData(admin.get('/sync'))), has_more: true };
+    await writePage({ storage, employeeId: admin.id }, null, firstPage);
 
     const device = await startDevice(server.apiUrl, 'offline');
 

@@ -5,7 +5,7 @@ import { readCache, writeCache } from './cacheStorage';
 import { commitPages } from './commitPages';
 import { readUnconfirmedWrites } from './onlineWrites';
 import { readOperations } from './outboxStorage';
-import { readPages } from './pageStorage';
+import { isPullComplete, readPages } from './pageStorage';
 import { createEmptyCache, type Cache, type SyncContext } from './syncState';
 
 async function readCacheAndPages(context: SyncContext): Promise<[Cache, SyncPage[]]> {
@@ -42,7 +42,7 @@ export async function loadStoredState(context: SyncContext): Promise<void> {
   context.store.setState({ operations, unconfirmedWrites, receivedPages, lastServerTime });
 
   // The pages of a complete pull remain only when the app ended while it was writing them.
-  if (receivedPages.at(-1)?.has_more === false) {
+  if (isPullComplete(receivedPages)) {
     await repeatCommit(context, storedCache, receivedPages);
     return;
   }

@@ -28,19 +28,36 @@ export function writePage(
   return writeEntries(location.storage, [[key, JSON.stringify(page)]]);
 }
 
-/** Returns the stored pages of a full sync, or else those that follow `cursor`. */
-export async function readPages(
-  location: CacheLocation,
-  cursor: string | null,
-): Promise<SyncPage[]> {
+async function readPull(location: CacheLocation, cursor: string | null): Promise<SyncPage[]> {
   const pages: SyncPage[] = [];
-  let page = (await readPage(location, null)) ?? (await readPage(location, cursor));
+  let page = await readPage(location, cursor);
 
   while (page) {
     pages.push(page);
     page = page.has_more ? await readPage(location, page.cursor) : undefined;
   }
   return pages;
+}
+
+export function isPullComplete(pages: readonly SyncPage[]): boolean {
+  return pages.at(-1)?.has_more === false;
+}
+
+/**
+ * Returns the stored pages of a full sync, or else those that follow `cursor`. A complete pull of
+ * changes precedes an incomplete full sync, because the cache holds only a part of those changes.
+ */
+export async function readPages(
+  location: CacheLocation,
+  cursor: string | null,
+): Promise<SyncPage[]> {
+  const fullSyncPages = await readPull(location, null);
+  if (cursor === null || isPullComplete(fullSyncPages)) {
+    return fullSyncPages;
+  }
+
+  const changePages = await readPull(location, cursor);
+  return fullSyncPages.length === 0 || isPullComplete(changePages) ? changePages : fullSyncPages;
 }
 
 /** Deletes `pages`, the pull that started at `cursor`. */

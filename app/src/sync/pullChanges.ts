@@ -5,7 +5,7 @@ import { MAX_LONG_POLL_SECONDS, type RowFormat, type SyncPage } from '@domkrat/c
 import { delay, noop } from 'es-toolkit';
 import { CACHE_SCHEMA_HASH } from './cacheSchemaHash';
 import { commitPages } from './commitPages';
-import { writePage } from './pageStorage';
+import { isPullComplete, writePage } from './pageStorage';
 import type { SyncContext, SyncState } from './syncState';
 import { unpackPage } from './unpackPage';
 
@@ -60,7 +60,7 @@ export async function pullChanges(context: SyncContext, signals: PullSignals): P
   let { clockOffsetMs } = cache;
   let pageRequest: Promise<SyncPage> | undefined;
 
-  while (receivedPages.at(-1)?.has_more ?? true) {
+  while (!isPullComplete(receivedPages)) {
     const cursor = getNextCursor(store.getState());
     const isFirstPage = receivedPages.length === 0;
     // Most pulls are one page of a few rows, for which packing saves nothing.

@@ -64,9 +64,9 @@ export function enforceSessionRate(services: Services, request: Request): Promis
 export async function authenticateRequest(
   services: Services,
   request: Request,
+  database = services.database,
 ): Promise<EmployeeContext> {
-  const { database, clock } = services;
-  const now = clock.now().toISOString();
+  const now = services.clock.now().toISOString();
   const [session] = await prepareSessionSelect(database).execute({
     tokenHash: readTokenHash(request),
     minIssueTime: addMilliseconds(now, -ACCESS_TOKEN_LIFETIME_MS),

@@ -22,8 +22,7 @@ import {
 function isCursorCurrent(context: EmployeeContext, cursor: SyncCursor): boolean {
   return (
     cursor.scope === calculateCursorScope(context) &&
-    cursor.revision === context.organisation.current_revision &&
-    !cursor.snapshotKey
+    cursor.revision === context.organisation.current_revision
   );
 }
 
@@ -56,20 +55,26 @@ export function createSyncRoute(sources: SyncSource[]): Route {
         context = await authenticateRequest(services, request);
       }
 
-      if (!cursor || query.timeout_seconds === 0 || !isCursorCurrent(context, cursor)) {
+      if (!cursor || cursor.snapshotKey || query.timeout_seconds === 0) {
         return sendPage(context, cursor, query.format, response);
       }
 
-      await holdLongPoll(context, response, cursor.revision, query.timeout_seconds * SECOND_MS);
+      if (isCursorCurrent(context, cursor)) {
+        await holdLongPoll(context, response, cursor.revision, query.timeout_seconds * SECOND_MS);
+      }
 
-      // A commit ends the polls of all the organisation's phones. The queue leaves CPU time and
-      // connections to writes, and a page that waited in it covers several commits.
+      // A commit ends the polls of all the organisation's phones, and after a crash every phone
+      // reconnects at once. The queue leaves CPU time and connections to writes, and a page that
+      // waited in it covers several commits.
       await services.longPollQueue.runTask(organisation.id, async () => {
         if (response.closed) return;
 
-        // The commit may have changed the employee's access.
-        const currentContext = await authenticateRequest(services, request);
-        await sendPage(currentContext, cursor, query.format, response);
+        const page = await runTransaction(services.pool, 'snapshot', async (database) => {
+          // The commit may have changed the employee's access.
+          const currentContext = await authenticateRequest(services, request, database);
+          return readSyncPage(currentContext, sources, cursor, query.format);
+        });
+        response.json({ data: page });
       });
     },
   });

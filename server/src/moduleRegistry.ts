@@ -101,9 +101,10 @@ const modules: ServerModule[] = [
 export const syncSources = modules.flatMap((module) => module.syncSources ?? []);
 export const mergeReferences = modules.flatMap((module) => module.mergeReferences ?? []);
 export const routes = [
+  // Express tries the routes in order, and most requests are long polls.
+  createSyncRoute(syncSources),
   ...modules.flatMap((module) => module.routes ?? []),
   ...createMergeRoutes(mergeReferences),
-  createSyncRoute(syncSources),
   healthRoute,
 ];
 export const jobHandlers = modules.flatMap((module) => module.jobHandlers ?? []);

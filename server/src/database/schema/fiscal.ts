@@ -84,6 +84,9 @@ export const fiscalDocuments = pgTable(
 );
 export type FiscalDocumentRow = typeof fiscalDocuments.$inferSelect;
 
+/** Written with literals, so that PostgreSQL can use the partial index with the same condition. */
+export const IS_UNRESOLVED = sql`${fiscalDocuments.status} in ('pending', 'failed')`;
+
 const ATTEMPT_STATUSES = ['unknown', 'executed', 'not_executed'] as const;
 
 /** One request to the register, committed before it is sent. `id` is the request's uuid. */

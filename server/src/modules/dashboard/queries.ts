@@ -8,6 +8,7 @@ import { ACTIVE_ORDER_STATUSES } from '@domkrat/core/orders/orderStatus';
 import { and, eq, gt, inArray, ne } from 'drizzle-orm';
 import { getToday, type EmployeeContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
+import { selectDate } from '../../database/opaqueValues';
 import { financeDailyTotals } from '../../database/schema/finance';
 import { workOrders } from '../../database/schema/orders';
 import { cashShifts } from '../../database/schema/shifts';
@@ -26,7 +27,11 @@ export async function getRecentRevenue(
     .select({ date, revenue })
     .from(financeDailyTotals)
     .where(
-      and(matchTenant(context, financeDailyTotals), gt(date, lastExcludedDate), ne(revenue, 0)),
+      and(
+        matchTenant(context, financeDailyTotals),
+        gt(date, selectDate(lastExcludedDate)),
+        ne(revenue, 0),
+      ),
     );
 
   return Object.fromEntries(rows.map((row) => [row.date, row.revenue]));

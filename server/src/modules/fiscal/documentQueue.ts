@@ -6,8 +6,11 @@ import {
 import { and, eq, notInArray, or, sql, type SQL } from 'drizzle-orm';
 import type { TenantContext, TenantWriteContext } from '../../context';
 import { matchAny, matchRow, matchTenant } from '../../database/conditions';
-import { fiscalDocuments, type FiscalDocumentRow } from '../../database/schema/fiscal';
-import { IS_UNRESOLVED } from './queries';
+import {
+  fiscalDocuments,
+  IS_UNRESOLVED,
+  type FiscalDocumentRow,
+} from '../../database/schema/fiscal';
 
 export type QueuedDocument = Pick<
   FiscalDocumentRow,

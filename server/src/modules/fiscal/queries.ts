@@ -5,7 +5,7 @@ import {
   type FiscalDocumentSummary,
   type ReceiptContent,
 } from '@domkrat/core/fiscal/schemas';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { pick } from 'es-toolkit';
 import type { TenantContext } from '../../context';
@@ -15,13 +15,11 @@ import { employees } from '../../database/schema/employees';
 import {
   fiscalDocuments,
   IS_SHIFT_DOCUMENT,
+  IS_UNRESOLVED,
   type FiscalDocumentRow,
 } from '../../database/schema/fiscal';
 import { workOrders } from '../../database/schema/orders';
 import { ConflictError, NotFoundError } from '../../errors';
-
-/** Written with literals, so that PostgreSQL can use the partial index with the same condition. */
-export const IS_UNRESOLVED = sql`${fiscalDocuments.status} in ('pending', 'failed')`;
 
 const correctedDocuments = alias(fiscalDocuments, 'corrected_documents');
 

@@ -2,7 +2,7 @@ import { and, inArray, sql, type SQL } from 'drizzle-orm';
 import type { EmployeeContext } from '../../context';
 import { matchTenant } from '../../database/conditions';
 import { ORDER_AMOUNT_DUE } from '../../database/orderConditions';
-import { fiscalDocuments } from '../../database/schema/fiscal';
+import { fiscalDocuments, IS_UNRESOLVED } from '../../database/schema/fiscal';
 import { workOrders } from '../../database/schema/orders';
 import { addRetentionPeriod, type SyncSource } from '../../syncSource';
 import { listOrderDetails } from './orderDetails';
@@ -12,12 +12,7 @@ function selectOrderExpiry(context: EmployeeContext): SQL {
   const unresolvedOrderIds = context.database
     .select({ order_id: fiscalDocuments.order_id })
     .from(fiscalDocuments)
-    .where(
-      and(
-        matchTenant(context, fiscalDocuments),
-        inArray(fiscalDocuments.status, ['pending', 'failed']),
-      ),
-    );
+    .where(and(matchTenant(context, fiscalDocuments), IS_UNRESOLVED));
 
   return sql`case
     when ${workOrders.status} = 'closed' and ${ORDER_AMOUNT_DUE} <> 0 then null

@@ -1,9 +1,8 @@
 import { and, eq, lte, or } from 'drizzle-orm';
 import { union } from 'drizzle-orm/pg-core';
-import { fiscalAttempts, fiscalDocuments } from '../../../database/schema/fiscal';
+import { fiscalAttempts, fiscalDocuments, IS_UNRESOLVED } from '../../../database/schema/fiscal';
 import { listActiveJobKeys } from '../../../jobs/job';
 import type { Services } from '../../../services';
-import { IS_UNRESOLVED } from '../../fiscal/queries';
 import { enqueueFiscalQueueJob, getFiscalJobKey } from '../../fiscal/queueJob';
 
 /** Enqueues the worker of each organisation that has something due by the injected clock. */

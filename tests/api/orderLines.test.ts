@@ -58,9 +58,11 @@ describe('stock movements of an order', () => {
 
   it('dates a movement at edited_at', async () => {
     const edited_at = addMilliseconds(server.clock.now(), -HOUR_MS);
-    item = await createTestItem(admin, { edited_at: addMilliseconds(edited_at, -HOUR_MS) });
+    const createdAt = addMilliseconds(edited_at, -HOUR_MS);
+    item = await createTestItem(admin, { edited_at: createdAt });
+    const { id } = await createTestOrder(admin, { edited_at: createdAt });
 
-    await requireData(admin.post(linesPath, { ...buildGoodsLine(item), edited_at }));
+    await requireData(admin.post(`/orders/${id}/lines`, { ...buildGoodsLine(item), edited_at }));
 
     expect((await listItemMovements(admin, item))[0]).toMatchObject({
       source: 'order',

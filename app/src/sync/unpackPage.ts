@@ -1,5 +1,5 @@
 import { unpackRows } from '@domkrat/core/sync/packedRows';
-import type { SyncChanges, SyncPage } from '@domkrat/core/sync/schemas';
+import type { SyncPage } from '@domkrat/core/sync/schemas';
 import { mapValues } from 'es-toolkit';
 
 /** Returns the page with its rows in `changes`, in whichever format they were sent. */
@@ -9,5 +9,5 @@ export function unpackPage({ packed_changes, ...page }: SyncPage): SyncPage {
   }
 
   const changes = mapValues(packed_changes, (batches) => batches.flatMap(unpackRows));
-  return { ...page, changes: changes as SyncChanges };
+  return { ...page, changes };
 }

@@ -29,7 +29,7 @@ async function createFailedReceipt(server: TestServer) {
 async function scanQr(page: Page, qr: string) {
   await tapButton(page, 'Сканировать QR-код');
   await fillField(page, 'Штрихкод перед камерой', qr);
-  await page.keyboard.press('Enter');
+  await page.getByLabel('Штрихкод перед камерой').press('Enter');
   await expect(getField(page, 'ФН')).not.toBeEmpty();
 }
 

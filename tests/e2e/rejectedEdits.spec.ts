@@ -25,7 +25,7 @@ async function startRepair(page: Page) {
 
 async function scanCode(page: Page, code: string) {
   await fillField(page, 'Штрихкод перед камерой', code);
-  await page.keyboard.press('Enter');
+  await getField(page, 'Штрихкод перед камерой').press('Enter');
 }
 
 test('reopens a rejected warranty order with its selected line', async ({
@@ -55,7 +55,7 @@ test('replaces a rejected marking code with another scan', async ({
   const page = await openApp(admin, `/order/${order.id}`);
   await rejectNextRequest(page, /\/marking-codes$/);
   await tapButton(page, /^Коды маркировки/);
-  await scanCode(page, buildMarkingCode(1));
+  await Promise.all([page.waitForRequest(/\/marking-codes$/), scanCode(page, buildMarkingCode(1))]);
   await tapButton(page, 'Готово');
 
   await startRepair(page);

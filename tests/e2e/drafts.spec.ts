@@ -1,4 +1,4 @@
-import { fillField, getButton, getField, getVisibleText, tapButton } from './support/actions';
+import { fillField, getButton, getField, tapButton } from './support/actions';
 import { restartApp } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 
@@ -18,7 +18,7 @@ test('a restored draft fills the form', async () => {
 
 test('a saved draft is not offered again', async () => {
   await tapButton(page, 'Сохранить');
-  await getVisibleText(page, 'Товар добавлен').waitFor();
+  await expect(getField(page, 'Название')).toBeHidden();
 
   await restartApp(page, '/item-form');
 

@@ -13,7 +13,7 @@ test('a 25-line delivery note is received in 4 taps', async ({
   organisation: { admin },
   openApp,
 }) => {
-  await createTestSupplier(admin, { tax_id: SELLER_TAX_ID });
+  const supplier = await createTestSupplier(admin, { tax_id: SELLER_TAX_ID });
   const item = await createTestItem(admin, { opening_qty: 0 });
   const order = await createTestOrder(admin, { lines: [buildGoodsLine(item)] });
   const newLines = Array.from({ length: 24 }, (_value, index) => [`BKR${index}E`, 'Свеча', 1, 250]);
@@ -30,7 +30,7 @@ test('a 25-line delivery note is received in 4 taps', async ({
   await expect(getVisibleText(page, 'Всё пришло')).toBeVisible();
   await tapButton(page, 'Принять на склад');
 
-  await expect(getVisibleText(page, 'Приход на 6 911 ₽ проведён')).toBeVisible();
+  await expect.poll(() => getSupplierDebt(admin, supplier)).toBe(691_100);
   // The fourth tap selects the file in the system's picker.
   expect(await getTapCount()).toBe(3);
   expect((await getOrder(admin, order)).lines).toMatchObject([

@@ -28,7 +28,7 @@ test('acceptance check 8: a card dragged to the ready column prompts, and confir
   await dragCardRight(page, 'Приёмка', 'Готов');
   await tapButton(getReadyPrompt(page), 'Отправить');
 
-  await expect(getVisibleText(page, 'Сообщение отправлено')).toBeVisible();
+  await expect(getReadyPrompt(page)).toBeHidden();
   expect(await listClientMessages(mechanic, order)).toMatchObject([
     { template: 'car_ready', status: 'sent' },
   ]);

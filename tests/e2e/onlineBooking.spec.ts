@@ -1,5 +1,5 @@
 import { enableOnlineBooking } from '../support/onlineBookingFixtures';
-import { getVisibleText, tapButton } from './support/actions';
+import { getButton, tapButton } from './support/actions';
 import { expect, test } from './support/fixtures';
 
 test('confirms in the app a request from the public page with scripts disabled', async ({
@@ -25,7 +25,7 @@ test('confirms in the app a request from the public page with scripts disabled',
   await tapButton(appPage, /Заявка с сайта на завтра, 12:00/);
   await tapButton(appPage, /Вероника · Замена ремня/);
   await tapButton(appPage, 'Подтвердить');
-  await expect(getVisibleText(appPage, 'Запись подтверждена')).toBeVisible();
+  await expect(getButton(appPage, 'Подтвердить')).toBeHidden();
 
   await visitorPage.reload();
   await expect(visitorPage.getByRole('heading', { name: 'Вы записаны' })).toBeVisible();

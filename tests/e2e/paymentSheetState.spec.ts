@@ -20,7 +20,7 @@ test('rescheduling in the payment sheet clears the handover error', async ({ ser
   await tapButton(sheet, 'Изменить график');
   await tapButton(page, 'Сохранить график');
 
-  await getVisibleText(page, 'График изменён').waitFor();
+  await expect(getSheet(page, 'Новый график')).toBeHidden();
   await expect(sheet.getByText(/не покрывает остаток/)).toBeHidden();
 });
 

@@ -90,7 +90,7 @@ test('repeats a rejected start of an inspection', async ({
   await createTestTemplate(director);
   const order = await createTestOrder(director);
   const page = await openApp(director, `/order/${order.id}`);
-  await rejectNextRequest(page, /\d\/inspections$/);
+  await rejectNextRequest(page, /:\d+\/inspections$/);
   await getVisibleText(page, '+ Осмотр тормозов').tap();
 
   await startRepair(page);

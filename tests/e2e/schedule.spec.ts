@@ -34,6 +34,8 @@ async function dragBlock(
   part: 'middle' | 'handle',
   { columns = 0, hours = 0 },
 ) {
+  // The grid mounts at 00:00 and then scrolls to the working hours.
+  await expect(block).toBeInViewport();
   const { x, y, width, height } = await block.boundingBox();
   const point = { x: x + width / 2, y: y + (part === 'handle' ? height - 6 : height / 2) };
 

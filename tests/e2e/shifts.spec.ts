@@ -1,4 +1,4 @@
-import { createTestTill } from '../support/fiscalFixtures';
+import { createTestTill, waitForFiscalWorker } from '../support/fiscalFixtures';
 import { createTestOrder } from '../support/orderFixtures';
 import { payTestOrder } from '../support/paymentFixtures';
 import { closeTestShift, getExpectedCash, openTestShift } from '../support/shiftFixtures';
@@ -15,8 +15,11 @@ import { restartApp } from './support/deviceStorage';
 import { expect, test } from './support/fixtures';
 import { readSharedPdf } from './support/readSharedPdf';
 
-test('a shift runs from its opening to the Z report PDF', async ({ organisation, openApp }) => {
-  const { admin, cashier } = organisation;
+test('a shift runs from its opening to the Z report PDF', async ({
+  server,
+  organisation: { orgId, admin, cashier },
+  openApp,
+}) => {
   const page = await openApp(cashier, '/shift');
 
   await tapButton(page, 'Открыть смену');
@@ -24,6 +27,7 @@ test('a shift runs from its opening to the Z report PDF', async ({ organisation,
   await tapButton(getSheet(page, 'Открытие смены'), 'Открыть смену');
   await getVisibleText(page, 'Смена № 1').waitFor();
   await payTestOrder(cashier, await createTestOrder(admin), { hand_over: true });
+  await waitForFiscalWorker({ server, orgId });
 
   await tapButton(page, 'Инкассация');
   await fillField(page, 'Сумма', '3000');
@@ -118,10 +122,10 @@ test.describe('with a float of 5,000', () => {
 
   test("closing asks before it passes over a colleague's unsent write", async ({ openApp }) => {
     const colleaguePage = await openApp(till.mechanic, '/shift');
-    const report = colleaguePage.waitForResponse('**/unconfirmed-writes');
     await colleaguePage.route('**/collections', (route) => route.abort());
     await tapButton(colleaguePage, 'Инкассация');
     await fillField(colleaguePage, 'Сумма', '1000');
+    const report = colleaguePage.waitForResponse('**/unconfirmed-writes');
     await tapButton(colleaguePage, 'Изъять из кассы');
     await report;
 
@@ -150,7 +154,7 @@ test.describe('with a float of 5,000', () => {
     await tapButton(page, 'Изъять из кассы');
     await tapButton(page.getByRole('dialog'), 'Проверить');
 
-    await getVisibleText(page, 'Операция проведена').waitFor();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
     expect(await getExpectedCash(till.cashier, till.shift)).toBe(400_000);
   });
 });

@@ -19,8 +19,10 @@ async function switchOrganisation(page, rowText: RegExp) {
   await tapButton(page, 'Перейти');
 }
 
-async function restartAfterSwitch(page) {
-  await getVisibleText(page, 'Вы перешли в другую организацию').waitFor();
+async function restartAfterSwitch(page, previousEmployeeId: string) {
+  await expect
+    .poll(() => page.evaluate(() => localStorage.getItem('tokens')))
+    .not.toContain(previousEmployeeId);
   await restartApp(page, '/');
 }
 
@@ -39,7 +41,7 @@ test('an unsent edit waits for the return to its organisation', async ({
   await restartApp(page, '/');
 
   await switchOrganisation(page, /Сменить организацию/);
-  await restartAfterSwitch(page);
+  await restartAfterSwitch(page, director.id);
   await page.unrouteAll();
   await switchOrganisation(page, /Новый автосервис: не отправлено правок — 1/);
 
@@ -66,7 +68,7 @@ test('a switch can be repeated after its response is lost', async ({
 
   await tapButton(page, 'Перейти');
 
-  await restartAfterSwitch(page);
+  await restartAfterSwitch(page, organisation.director.id);
   await openTab(page, 'Клиенты');
   await expect(getVisibleText(page, 'Иван Петров')).toBeVisible();
 });

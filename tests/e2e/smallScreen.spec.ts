@@ -37,9 +37,11 @@ test('a toast appears above the floating button', async ({
   await fillField(page, 'Название', 'Фильтр');
   await fillField(page, 'Цена', '500');
 
-  await tapButton(page, 'Сохранить');
+  const [toast] = await Promise.all([
+    page.getByRole('alert').filter({ hasText: 'Товар добавлен' }).boundingBox(),
+    tapButton(page, 'Сохранить'),
+  ]);
 
-  const toast = await page.getByRole('alert').filter({ hasText: 'Товар добавлен' }).boundingBox();
   const button = await getButton(page, 'Добавить товар').boundingBox();
   expect(toast.y).toBeGreaterThan(viewport.height / 2);
   expect(toast.y + toast.height).toBeLessThan(button.y);

@@ -1,13 +1,13 @@
 import { ACTIVE_ORDER_STATUSES } from '@domkrat/core/orders/orderStatus';
 import { getMinOverlappingStart } from '@domkrat/core/schedule/bookings';
-import { and, exists, gt, inArray, isNull, not, sql, type SQL } from 'drizzle-orm';
+import { and, gt, inArray, isNull, not, notExists, type SQL } from 'drizzle-orm';
 import type { TenantContext } from '../../context';
 import { matchReference } from '../../database/conditions';
 import { clients, vehicles } from '../../database/schema/clients';
 import { workOrders } from '../../database/schema/orders';
 import { bookings } from '../../database/schema/schedule';
 
-function matchUpcomingBooking({ database, now }: TenantContext, ...conditions: SQL[]): SQL {
+function matchNoUpcomingBooking({ database, now }: TenantContext, ...conditions: SQL[]): SQL {
   const upcomingBookings = database
     .select({ id: bookings.id })
     .from(bookings)
@@ -20,7 +20,7 @@ function matchUpcomingBooking({ database, now }: TenantContext, ...conditions: S
       ),
     );
 
-  return exists(upcomingBookings);
+  return notExists(upcomingBookings);
 }
 
 /**
@@ -37,17 +37,16 @@ export function matchVehicleToInvite(context: TenantContext): SQL | undefined {
         inArray(workOrders.status, ACTIVE_ORDER_STATUSES),
       ),
     );
-  const hasBooking = matchUpcomingBooking(
-    context,
-    matchReference(bookings, bookings.vehicle_id, vehicles),
-  );
-  const hasOwnerBooking = matchUpcomingBooking(
-    context,
-    matchReference(bookings, bookings.client_id, clients),
-    isNull(bookings.vehicle_id),
-  );
-  // Three `not exists` conditions become joins, whose order takes longer to plan than to execute.
-  const isExpected = sql`(${exists(openOrders)} or ${hasBooking} or ${hasOwnerBooking})`;
 
-  return and(not(vehicles.archived), not(clients.archived), not(isExpected));
+  return and(
+    not(vehicles.archived),
+    not(clients.archived),
+    notExists(openOrders),
+    matchNoUpcomingBooking(context, matchReference(bookings, bookings.vehicle_id, vehicles)),
+    matchNoUpcomingBooking(
+      context,
+      matchReference(bookings, bookings.client_id, clients),
+      isNull(bookings.vehicle_id),
+    ),
+  );
 }

@@ -1,4 +1,5 @@
-import { afterAll, beforeEach, describe, expect, it } from 'vitest';
+import * as recoveryQueries from '@domkrat/server/modules/fiscalRegister/recovery/queries';
+import { afterAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import {
   createTestSale,
   createTestTill,
@@ -82,6 +83,21 @@ describe('a payment with the amount of an unmatched receipt', () => {
 
   it('gets its own receipt once the unmatched one is attached elsewhere', async () => {
     await requireData(attachReceipt(await createTestSale(till)));
+
+    expect((await waitForReceipt(till, payment)).receipt_ref).toBe('4');
+  });
+
+  it('gets no second receipt when the first is attached during the check for a match', async () => {
+    const { hasPossibleMatch } = recoveryQueries;
+    const matchCheck = vi
+      .spyOn(recoveryQueries, 'hasPossibleMatch')
+      .mockImplementationOnce(async (context, document) => {
+        await requireData(attachReceipt({ fiscal_document_id: document.id }));
+        return hasPossibleMatch(context, document);
+      });
+    onTestFinished(() => matchCheck.mockRestore());
+
+    await waitForReceipt(till, await createTestSale(till));
 
     expect((await waitForReceipt(till, payment)).receipt_ref).toBe('4');
   });

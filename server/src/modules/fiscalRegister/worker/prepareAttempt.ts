@@ -3,7 +3,12 @@ import { supportsCorrections, supportsMarking } from '@domkrat/core/fiscal/ffdVe
 import { isDocumentUnresolved } from '@domkrat/core/fiscal/schemas';
 import { isEqual } from 'es-toolkit';
 import type { TenantContext } from '../../../context';
-import type { FiscalAttemptRow, FiscalDocumentRow } from '../../../database/schema/fiscal';
+import { getRowById } from '../../../database/rowsById';
+import {
+  fiscalDocuments,
+  type FiscalAttemptRow,
+  type FiscalDocumentRow,
+} from '../../../database/schema/fiscal';
 import {
   listMarkedPositions,
   validateMarkingCodes,
@@ -99,14 +104,14 @@ export async function prepareAttempt(
   }
 
   const document = await getFiscalDocument(context, documentId);
-  if (!isDocumentUnresolved(document)) {
+  const isPossibleDuplicate =
+    !!document.content && !document.is_confirmed_new && (await hasPossibleMatch(context, document));
+
+  // The status is read last: attaching the match to this document also makes the check above false.
+  if (!isDocumentUnresolved(await getRowById(context, fiscalDocuments, documentId))) {
     return undefined;
   }
-  if (
-    document.content &&
-    !document.is_confirmed_new &&
-    (await hasPossibleMatch(context, document))
-  ) {
+  if (isPossibleDuplicate) {
     await recordContentRejection(context, document, { reason: 'possible_duplicate', detail: null });
     return undefined;
   }

@@ -1,20 +1,15 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { TenantContext } from '../context';
 import { NotFoundError } from '../errors';
 import type { Services } from '../services';
-import { definePreparedQuery, type Database } from './connection';
+import type { Database } from './connection';
 import { organisations, type OrganisationRow } from './schema/organisations';
 
-const prepareOrganisationSelect = definePreparedQuery((database) =>
-  database
+export async function getOrganisation(database: Database, orgId: string): Promise<OrganisationRow> {
+  const [organisation] = await database
     .select()
     .from(organisations)
-    .where(eq(organisations.id, sql.placeholder('orgId')))
-    .prepare('select_organisation'),
-);
-
-export async function getOrganisation(database: Database, orgId: string): Promise<OrganisationRow> {
-  const [organisation] = await prepareOrganisationSelect(database).execute({ orgId });
+    .where(eq(organisations.id, orgId));
 
   if (!organisation) {
     throw new NotFoundError('Organisation', orgId);

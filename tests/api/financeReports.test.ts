@@ -100,6 +100,21 @@ describe('analytics', () => {
     ]);
   });
 
+  it('omits warranty rework from the sold qty', async () => {
+    await openTestShift(director);
+    const order = await createTestOrder(director);
+    const { id, client_id, vehicle_id } = await payTestOrder(director, order, { hand_over: true });
+    const rework = await createTestOrder(director, {
+      original_order_id: id,
+      client_id,
+      vehicle_id,
+    });
+
+    await requireData(director.post(`/orders/${rework.id}/hand-over`, {}));
+
+    expect(await getReport(director, 'top-sales', { kind: 'service' })).toMatchObject([{ qty: 1 }]);
+  });
+
   it('counts working time from the day that the mechanic was added', async () => {
     const [output] = await getReport(director, 'mechanics');
 

@@ -1,9 +1,10 @@
 import type { TopSale, TopSalesQuery } from '@domkrat/core/finance/analyticsSchemas';
-import { and, desc, eq, gt, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, notInArray, sql } from 'drizzle-orm';
 import { omit } from 'es-toolkit';
 import type { EmployeeContext } from '../../../context';
 import { matchTenant, sumValues } from '../../../database/conditions';
 import { catalogueServices } from '../../../database/schema/catalogue';
+import { workOrders } from '../../../database/schema/orders';
 import { saleEntries } from '../../../database/schema/payments';
 import { items } from '../../../database/schema/stock';
 import { matchDateRange } from '../rangeConditions';
@@ -21,18 +22,25 @@ export async function listTopSales(
   const catalogueId = sql<string | null>`coalesce(${item_id}, ${service_id})`;
   const freeTextName = sql`case when ${catalogueId} is null then ${name} end`;
 
+  // Warranty rework is not sold, but the cost of its parts lowers the margin.
+  const warrantyOrderIds = context.database
+    .select({ id: workOrders.id })
+    .from(workOrders)
+    .where(and(matchTenant(context, workOrders), isNotNull(workOrders.original_order_id)));
+  const soldQty = sumValues(qty, notInArray(saleEntries.order_id, warrantyOrderIds));
+
   const top = context.database
     .select({
       catalogue_id: catalogueId.as('catalogue_id'),
       free_text_name: freeTextName.as('free_text_name'),
-      qty: sumValues(qty).as('sold_qty'),
+      qty: soldQty.as('sold_qty'),
       amount: sumValues(amount).as('sold_amount'),
       margin: sumValues(sql`${amount} - ${cost}`).as('margin'),
     })
     .from(saleEntries)
     .where(and(matchDateRange(context, saleEntries, query), eq(saleEntries.kind, query.kind)))
     .groupBy(catalogueId, freeTextName)
-    .having(gt(sumValues(qty), 0))
+    .having(gt(soldQty, 0))
     .orderBy((fields) => [desc(fields[rankField]), catalogueId, freeTextName])
     .limit(TOP_SALE_COUNT)
     .as('top_sales');

@@ -1,5 +1,6 @@
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { getMoscowInstant } from './scheduleFixtures';
+import { getMoscowInstant, listJanuaryBookings } from './scheduleFixtures';
 import { requireData, type TestEmployee } from './testClient';
 
 /** Offers one service of 2 hours. */
@@ -39,6 +40,19 @@ export function submitBookingForm(
   });
 
   return fetchPage(url, { method: 'POST', body });
+}
+
+/** Returns the organisation's first booking, with the `url` of the visitor's page. */
+export async function createTestBookingRequest(
+  employee: TestEmployee,
+  page: { url: string; serviceId: string },
+  fields = {},
+) {
+  const { status, url } = await submitBookingForm(page, fields);
+  assert.equal(status, 200);
+
+  const [booking] = await listJanuaryBookings(employee);
+  return { ...booking, url };
 }
 
 export function listOfferedStarts(markup: string) {

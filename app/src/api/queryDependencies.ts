@@ -53,7 +53,7 @@ export const QUERY_DEPENDENCIES: Partial<Record<string, string[]>> = {
   ],
   '/reports/recommendations': ['recommendations'],
   '/reports/sales': ['bank_transfers', 'payments', 'sale_daily_totals', 'work_orders'],
-  '/reports/top-sales': ['items', 'sale_entries', 'services'],
+  '/reports/top-sales': ['items', 'sale_entries', 'services', 'work_orders'],
   '/reports/unassigned-lines': ['order_lines', 'work_orders'],
   '/reports/unassigned-lines/count': ['order_lines', 'work_orders'],
   '/reviews': ['reviews'],
